@@ -1,0 +1,73 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const { TEST_FILES } = require('./testFiles');
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** The directories of `src/` that each directory may import, in addition to `domain` and `theme`. */
+const ALLOWED_LAYERS = {
+  'src/domain': [],
+  'src/theme': [],
+  'src/services': ['services'],
+  'src/database': ['database', 'services'],
+  'src/adapters': ['adapters', 'services'],
+  'src/ui': ['ui', 'services'],
+  'src/use-cases': ['use-cases', 'database', 'services'],
+  'src/features': ['features', 'use-cases', 'database', 'ui', 'services', 'generated'],
+  'src/shell': ['shell', 'features', 'use-cases', 'database', 'ui', 'services', 'generated'],
+  webview: [],
+  'share-page': [],
+};
+
+const layerZones = Object.entries(ALLOWED_LAYERS).map(([target, layers]) => ({
+  target,
+  from: 'src',
+  except: ['domain', 'theme', ...layers],
+}));
+
+const featureNames = readdirSync(path.join(ROOT_DIRECTORY, 'src/features'));
+const featureZones = featureNames.map((featureName) => ({
+  target: `src/features/${featureName}`,
+  from: 'src/features',
+  except: [featureName, ...featureNames.map((name) => `${name}/index.ts`)],
+  message: 'Import another feature through its index.ts.',
+}));
+
+const topLevelZones = [
+  { target: 'src', from: ['dev', 'test', 'bench', 'scripts', 'webview', 'share-page'] },
+  { target: ['webview', 'share-page'], from: ['dev', 'test', 'bench', 'scripts'] },
+  { target: ['share-page', 'webview/renderer'], from: 'webview', except: ['renderer'] },
+  { target: 'webview/editor', from: 'webview', except: ['renderer', 'editor'] },
+];
+
+exports.importBoundaryConfigs = [
+  {
+    files: ['{src,webview,share-page}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: ROOT_DIRECTORY, zones: [...layerZones, ...featureZones, ...topLevelZones] },
+      ],
+    },
+  },
+  {
+    files: ['src/{domain,theme,database,use-cases}/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo)($|[-/])|^@(expo|react-native|tanstack|shopify)|^node:',
+              message: 'This layer must not depend on React, Expo or Node.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+];

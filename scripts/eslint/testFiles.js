@@ -1,0 +1,1 @@
+exports.TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{js,ts,tsx}'];
