@@ -1,0 +1,23 @@
+import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+
+/** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
+export type CalendarDate = string;
+
+/** Returns the day that contains `instant` in the device's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the start of `date` in the device's time zone. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+}

@@ -1,0 +1,56 @@
+export type AttributeValue = string | number | boolean | null;
+
+export type MarkType = 'bold' | 'italic' | 'strike' | 'code' | 'link' | 'highlight' | 'font';
+
+export interface DocumentMark {
+  type: MarkType;
+  /** link: `href`. highlight: `color` (a `HighlightColor`). font: `fontId`. */
+  attrs?: Record<string, AttributeValue>;
+}
+
+export type NodeType =
+  | 'doc'
+  | 'text'
+  | 'hardBreak'
+  /** `prompt`: a template's question, shown as a placeholder while the paragraph is empty. */
+  | 'paragraph'
+  /** `level`: 1 to 3. */
+  | 'heading'
+  | 'blockquote'
+  /** `language` */
+  | 'codeBlock'
+  | 'horizontalRule'
+  | 'bulletList'
+  /** `start` */
+  | 'orderedList'
+  | 'listItem'
+  | 'taskList'
+  /** `checked`, and `todoId` when the checkbox is linked to a to-do. */
+  | 'taskItem'
+  /** `chartType`: the chart shown under the table, or null. The first row holds the headings. */
+  | 'table'
+  | 'tableRow'
+  | 'tableHeader'
+  | 'tableCell'
+  /** A block. `assetId`, `alt`, and `width` and `height` in pixels. */
+  | 'image'
+  /** A PDF, as a block. `assetId`, `fileName`, `byteCount`. */
+  | 'attachment'
+  /** `latex` */
+  | 'inlineMath'
+  /** `latex` */
+  | 'blockMath';
+
+/** A node in ProseMirror's JSON form. An absent attribute has its default value. */
+export interface DocumentNode {
+  type: NodeType;
+  attrs?: Record<string, AttributeValue>;
+  content?: DocumentNode[];
+  marks?: DocumentMark[];
+  text?: string;
+}
+
+export interface NoteDocument extends DocumentNode {
+  type: 'doc';
+  content: DocumentNode[];
+}

@@ -1,0 +1,14 @@
+import type { ModuleColor } from '../appearance/appearance';
+
+export interface Module {
+  id: string;
+  code: string | null;
+  /** Equals `code` when the timetable gives no title. */
+  title: string;
+  color: ModuleColor;
+}
+
+/** Returns the name used in tags and captions. */
+export function getModuleShortName({ code, title }: Pick<Module, 'code' | 'title'>): string {
+  return code ?? title;
+}

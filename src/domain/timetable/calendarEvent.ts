@@ -1,0 +1,23 @@
+/** One occurrence from a device calendar or an `.ics` file. Cancelled occurrences are omitted. */
+export interface CalendarEvent {
+  /** Shared by all occurrences of a recurring event. */
+  id: string;
+  title: string;
+  notes: string;
+  location: string;
+  /** For an all-day event, local midnight of its first day. */
+  startsAt: Date;
+  /** Exclusive. For an all-day event, local midnight after its last day. */
+  endsAt: Date;
+  isAllDay: boolean;
+}
+
+export interface DeviceCalendar {
+  id: string;
+  title: string;
+  /** The account or subscription that the calendar belongs to. */
+  sourceName: string;
+  isSubscribed: boolean;
+  /** `false` for an Android calendar that is hidden or not synced, which returns no events. */
+  isSynced: boolean;
+}

@@ -1,0 +1,12 @@
+export interface DeviceSettings {
+  /** A BCP 47 language tag, such as `en-GB`. */
+  getLocale(): string;
+  /** An ISO 3166-1 alpha-2 code, such as `GB`. */
+  getRegionCode(): string | null;
+  /** An IANA name, such as `Europe/London`. */
+  getTimeZone(): string;
+  /** The system text size as a multiplier, 1 by default. */
+  getFontScale(): number;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+}

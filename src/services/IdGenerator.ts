@@ -1,0 +1,4 @@
+export interface IdGenerator {
+  /** Returns a random UUID. */
+  createId(): string;
+}

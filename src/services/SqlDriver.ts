@@ -1,0 +1,14 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface SqlConnection {
+  /** Runs one statement and returns its rows as positional values. */
+  executeStatement(sql: string, parameters?: SqlValue[]): Promise<unknown[][]>;
+  /** Runs several statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  /** Opens the database at `path`, relative to the document directory, creating it if absent. */
+  openConnection(path: string): Promise<SqlConnection>;
+}

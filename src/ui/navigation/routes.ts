@@ -1,0 +1,11 @@
+/** The parameters of every screen. Each feature adds its screens by module augmentation. */
+export interface RouteParams {
+  ThisWeek: undefined;
+  Todos: undefined;
+  Exams: undefined;
+  Settings: undefined;
+}
+
+export interface ScreenProps<Name extends keyof RouteParams> {
+  route: { params: RouteParams[Name] };
+}
