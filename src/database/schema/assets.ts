@@ -1,0 +1,33 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { createInstantColumn } from './columns';
+import { notes } from './notes';
+
+export const assets = sqliteTable('assets', {
+  id: text().primaryKey(),
+  kind: text({ enum: ['image', 'pdf'] }).notNull(),
+  /** Relative to the document directory: `assets/<id>.<extension>`. */
+  path: text().notNull(),
+  fileName: text().notNull(),
+  byteCount: integer().notNull(),
+  width: integer(),
+  height: integer(),
+  createdAt: createInstantColumn().notNull(),
+});
+
+/** The assets that a note's body, versions, drawing or undo entries refer to. */
+export const noteAssets = sqliteTable(
+  'note_assets',
+  {
+    noteId: text()
+      .notNull()
+      .references(() => notes.id, { onDelete: 'cascade' }),
+    assetId: text()
+      .notNull()
+      .references(() => assets.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.noteId, table.assetId] }),
+    index('note_assets_asset').on(table.assetId),
+  ],
+);

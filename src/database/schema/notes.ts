@@ -1,0 +1,86 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { FONT_IDS, LINE_SPACINGS, TEXT_SIZES } from '@/domain/appearance/appearance';
+import type { DocumentNode, NoteDocument } from '@/domain/document/noteDocument';
+import type { NoteEdit } from '@/domain/notes/noteEdit';
+
+import { weeks } from './calendar';
+import { createBytesColumn, createInstantColumn } from './columns';
+import { modules } from './modules';
+
+/** What lists show. The body is in `note_bodies`, so that a list never reads it. */
+export const notes = sqliteTable(
+  'notes',
+  {
+    id: text().primaryKey(),
+    moduleId: text()
+      .notNull()
+      .references(() => modules.id, { onDelete: 'cascade' }),
+    weekId: text()
+      .notNull()
+      .references(() => weeks.id),
+    preview: text().notNull().default(''),
+    wordCount: integer().notNull().default(0),
+    imageCount: integer().notNull().default(0),
+    chartCount: integer().notNull().default(0),
+    fontId: text({ enum: FONT_IDS }),
+    textSize: text({ enum: TEXT_SIZES }),
+    lineSpacing: text({ enum: LINE_SPACINGS }),
+    createdAt: createInstantColumn().notNull(),
+    updatedAt: createInstantColumn().notNull(),
+    deletedAt: createInstantColumn(),
+  },
+  (table) => [
+    uniqueIndex('notes_week_module')
+      .on(table.weekId, table.moduleId)
+      .where(sql`deleted_at IS NULL`),
+    index('notes_module').on(table.moduleId),
+    index('notes_created_at').on(table.createdAt),
+  ],
+);
+
+export const noteBodies = sqliteTable('note_bodies', {
+  /** An explicit rowid, which the full-text index refers to. */
+  id: integer().primaryKey(),
+  noteId: text()
+    .notNull()
+    .unique()
+    .references(() => notes.id, { onDelete: 'cascade' }),
+  plainText: text().notNull(),
+  body: text({ mode: 'json' }).$type<NoteDocument>().notNull(),
+});
+
+export const noteVersions = sqliteTable(
+  'note_versions',
+  {
+    id: text().primaryKey(),
+    noteId: text()
+      .notNull()
+      .references(() => notes.id, { onDelete: 'cascade' }),
+    savedAt: createInstantColumn().notNull(),
+    preview: text().notNull(),
+    wordCount: integer().notNull(),
+    compressedBody: createBytesColumn().notNull(),
+  },
+  (table) => [index('note_versions_note').on(table.noteId, table.savedAt)],
+);
+
+/** Edits to the open note from outside the editor. The save that contains an edit deletes its row. */
+export const pendingNoteEdits = sqliteTable('pending_note_edits', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  noteId: text()
+    .notNull()
+    .references(() => notes.id, { onDelete: 'cascade' }),
+  edit: text({ mode: 'json' }).$type<NoteEdit>().notNull(),
+});
+
+/** Tables, pictures and attachments deleted from a note. */
+export const undoEntries = sqliteTable('undo_entries', {
+  id: text().primaryKey(),
+  noteId: text()
+    .notNull()
+    .references(() => notes.id, { onDelete: 'cascade' }),
+  node: text({ mode: 'json' }).$type<DocumentNode>().notNull(),
+  deletedAt: createInstantColumn().notNull(),
+});
