@@ -1,0 +1,54 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+
+export interface ModuleIdentity {
+  /** Derived from the code, else the title, so it is the same in every sync of a feed. */
+  matchKey: string;
+  code: string | null;
+  /** Equals `code` when the timetable gives no title. */
+  title: string;
+}
+
+export interface DetectedClass {
+  /** As displayed: "Lecture", "Lab". */
+  classType: string | null;
+  location: string | null;
+  startsAt: Date;
+  endsAt: Date;
+}
+
+export interface DetectedModule extends ModuleIdentity {
+  /** `false` for a doubtful or personal group of events, which is offered unticked. */
+  isLikelyModule: boolean;
+  /** In start order, never empty. */
+  classes: DetectedClass[];
+}
+
+/** A span of weeks with classes, before a calendar system shifts or numbers them. All Mondays. */
+export interface ObservedTerm {
+  startDate: CalendarDate;
+  lastTeachingWeekStartDate: CalendarDate;
+  nonTeachingWeekStartDates: CalendarDate[];
+}
+
+/** An exam sitting or a hand-in deadline. A deadline falls at `startsAt`. */
+export interface DetectedAssessment {
+  /** `CalendarEvent.id`, which the occurrences of a recurring event share. */
+  eventId: string;
+  /** The event's own title. */
+  title: string;
+  /** Null if the event names no module. A module with no classes is absent from `modules`. */
+  module: ModuleIdentity | null;
+  location: string | null;
+  startsAt: Date;
+  endsAt: Date;
+  isAllDay: boolean;
+}
+
+export interface DetectedTimetable {
+  /** Likely modules first, each part in order of first class. */
+  modules: DetectedModule[];
+  /** Observed in the classes of likely modules. */
+  terms: ObservedTerm[];
+  exams: DetectedAssessment[];
+  deadlines: DetectedAssessment[];
+}
