@@ -141,6 +141,36 @@ CREATE TABLE `undo_entries` (
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `plan_steps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`plan_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`title` text NOT NULL,
+	`estimated_minutes` integer NOT NULL,
+	`word_count` integer,
+	`marks_label` text,
+	`due_date` text NOT NULL,
+	`state` text NOT NULL,
+	`completed_at` integer,
+	`substeps` text NOT NULL,
+	FOREIGN KEY (`plan_id`) REFERENCES `plans`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `plan_steps_plan` ON `plan_steps` (`plan_id`,`sort_index`);--> statement-breakpoint
+CREATE TABLE `plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`todo_id` text NOT NULL,
+	`work_kind` text NOT NULL,
+	`word_count` integer,
+	`scheduled_due_date` text NOT NULL,
+	`includes_holidays` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`deleted_at` integer,
+	`brief_text` text NOT NULL,
+	FOREIGN KEY (`todo_id`) REFERENCES `todos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `plans_active_todo` ON `plans` (`todo_id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `device_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text

@@ -1,0 +1,53 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { STEP_STATES, type Substep, WORK_KINDS } from '@/domain/planning/plan';
+
+import { createBooleanColumn, createInstantColumn } from './columns';
+import { todos } from './todos';
+
+export const plans = sqliteTable(
+  'plans',
+  {
+    id: text().primaryKey(),
+    /** The assignment, which carries the title, module, deadline and reminders. */
+    todoId: text()
+      .notNull()
+      .references(() => todos.id, { onDelete: 'cascade' }),
+    workKind: text({ enum: WORK_KINDS }).notNull(),
+    wordCount: integer(),
+    /** The assignment's due date when the steps were last scheduled. */
+    scheduledDueDate: text().notNull(),
+    includesHolidays: createBooleanColumn().notNull(),
+    createdAt: createInstantColumn().notNull(),
+    deletedAt: createInstantColumn(),
+    // Last, so that reading the other columns does not traverse its overflow pages.
+    briefText: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('plans_active_todo')
+      .on(table.todoId)
+      .where(sql`deleted_at is null`),
+  ],
+);
+
+export const planSteps = sqliteTable(
+  'plan_steps',
+  {
+    id: text().primaryKey(),
+    planId: text()
+      .notNull()
+      .references(() => plans.id, { onDelete: 'cascade' }),
+    /** Zero-based and without gaps within a plan. */
+    sortIndex: integer().notNull(),
+    title: text().notNull(),
+    estimatedMinutes: integer().notNull(),
+    wordCount: integer(),
+    marksLabel: text(),
+    dueDate: text().notNull(),
+    state: text({ enum: STEP_STATES }).notNull(),
+    completedAt: createInstantColumn(),
+    substeps: text({ mode: 'json' }).$type<Substep[]>().notNull(),
+  },
+  (table) => [index('plan_steps_plan').on(table.planId, table.sortIndex)],
+);
