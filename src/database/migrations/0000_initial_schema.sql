@@ -22,7 +22,9 @@ CREATE TABLE `terms` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`start_date` text NOT NULL,
-	`week_count` integer NOT NULL
+	`week_count` integer NOT NULL,
+	`break_start_dates` text DEFAULT '[]' NOT NULL,
+	`first_week_number` integer
 );
 --> statement-breakpoint
 CREATE TABLE `weeks` (
@@ -30,6 +32,7 @@ CREATE TABLE `weeks` (
 	`term_id` text,
 	`start_date` text NOT NULL,
 	`is_teaching` integer NOT NULL,
+	`number` integer,
 	`label` text NOT NULL,
 	FOREIGN KEY (`term_id`) REFERENCES `terms`(`id`) ON UPDATE no action ON DELETE set null
 );
