@@ -193,6 +193,7 @@ CREATE TABLE `todos` (
 	`module_id` text,
 	`exam_id` text,
 	`note_id` text,
+	`is_checked_in_note` integer,
 	`created_at` integer NOT NULL,
 	`completed_at` integer,
 	`deleted_at` integer,
@@ -202,4 +203,5 @@ CREATE TABLE `todos` (
 );
 --> statement-breakpoint
 CREATE INDEX `todos_completed_at` ON `todos` (`completed_at`,`due_date`);--> statement-breakpoint
+CREATE INDEX `todos_due_date` ON `todos` (`due_date`);--> statement-breakpoint
 CREATE INDEX `todos_note` ON `todos` (`note_id`);

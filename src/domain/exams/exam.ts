@@ -1,3 +1,5 @@
+import type { Module } from '../modules/module';
+
 export const EXAM_FORMATS = [
   'essay',
   'problems',
@@ -7,3 +9,11 @@ export const EXAM_FORMATS = [
   'other',
 ] as const;
 export type ExamFormat = (typeof EXAM_FORMATS)[number];
+
+export interface Exam {
+  id: string;
+  module: Module;
+  startsAt: Date;
+  format: ExamFormat;
+  location: string | null;
+}

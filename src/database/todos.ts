@@ -1,0 +1,130 @@
+import { and, between, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
+
+import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
+import type { Todo } from '@/domain/todos/todo';
+
+import type { QueryExecutor } from './Database';
+import { exams } from './schema/exams';
+import { modules } from './schema/modules';
+import { todos } from './schema/todos';
+
+type TodoRow = typeof todos.$inferSelect;
+
+/** The tables that a query for `Todo` values reads. */
+export const TODO_TABLES = [todos, modules, exams];
+
+async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<Todo[]> {
+  const rows = await executor
+    .select({
+      id: todos.id,
+      title: todos.title,
+      type: todos.type,
+      dueDate: todos.dueDate,
+      dueAt: todos.dueAt,
+      moduleId: todos.moduleId,
+      examId: todos.examId,
+      noteId: todos.noteId,
+      examStartsAt: exams.startsAt,
+      completedAt: todos.completedAt,
+    })
+    .from(todos)
+    .leftJoin(modules, eq(modules.id, todos.moduleId))
+    .leftJoin(exams, and(eq(exams.id, todos.examId), isNull(exams.deletedAt)))
+    .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), condition))
+    .orderBy(todos.createdAt);
+  // The stored day of a timed deadline belongs to the time zone in which it was saved.
+  return rows.map((row) => (row.dueAt ? { ...row, dueDate: toCalendarDate(row.dueAt) } : row));
+}
+
+/** Returns null if the to-do or its module is deleted. */
+export async function getTodo(executor: QueryExecutor, todoId: string): Promise<Todo | null> {
+  const [todo] = await selectTodos(executor, eq(todos.id, todoId));
+  return todo ?? null;
+}
+
+/** Returns open and completed to-dos, oldest first. */
+export function listTodos(
+  executor: QueryExecutor,
+  { moduleId, examId, noteId }: { moduleId?: string; examId?: string; noteId?: string } = {},
+): Promise<Todo[]> {
+  return selectTodos(
+    executor,
+    and(
+      moduleId === undefined ? undefined : eq(todos.moduleId, moduleId),
+      examId === undefined ? undefined : eq(todos.examId, examId),
+      noteId === undefined ? undefined : eq(todos.noteId, noteId),
+    ),
+  );
+}
+
+/** Returns the open to-dos, and also those completed at or after `completedSince`. */
+export function listOpenTodos(executor: QueryExecutor, completedSince?: Date): Promise<Todo[]> {
+  return selectTodos(
+    executor,
+    or(isNull(todos.completedAt), completedSince && gte(todos.completedAt, completedSince)),
+  );
+}
+
+/** Time zones span 26 hours, so the day of an instant differs between two by at most this. */
+const MAX_TIME_ZONE_SHIFT_DAYS = 2;
+
+/** Returns open and completed to-dos due from `startDate` to `endDate` inclusive. */
+export async function listTodosDueBetween(
+  executor: QueryExecutor,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): Promise<Todo[]> {
+  const candidates = await selectTodos(
+    executor,
+    between(
+      todos.dueDate,
+      addCalendarDays(startDate, -MAX_TIME_ZONE_SHIFT_DAYS),
+      addCalendarDays(endDate, MAX_TIME_ZONE_SHIFT_DAYS),
+    ),
+  );
+  return candidates.filter(
+    ({ dueDate }) => dueDate !== null && dueDate >= startDate && dueDate <= endDate,
+  );
+}
+
+/** Includes deleted to-dos, so that one restored later still agrees with its checkbox. */
+export function listNoteLinks(
+  executor: QueryExecutor,
+  noteId: string,
+): Promise<Pick<TodoRow, 'id' | 'isCheckedInNote' | 'completedAt'>[]> {
+  return executor
+    .select({
+      id: todos.id,
+      isCheckedInNote: todos.isCheckedInNote,
+      completedAt: todos.completedAt,
+    })
+    .from(todos)
+    .where(eq(todos.noteId, noteId));
+}
+
+/** Has no effect on a to-do that is already linked to a note. */
+export async function linkTodoToNote(
+  executor: QueryExecutor,
+  todoId: string,
+  link: { noteId: string; isCheckedInNote: boolean },
+): Promise<void> {
+  await executor
+    .update(todos)
+    .set(link)
+    .where(and(eq(todos.id, todoId), isNull(todos.noteId)));
+}
+
+export async function insertTodo(
+  executor: QueryExecutor,
+  row: typeof todos.$inferInsert,
+): Promise<void> {
+  await executor.insert(todos).values(row);
+}
+
+export async function updateTodo(
+  executor: QueryExecutor,
+  todoId: string,
+  changes: Partial<Omit<TodoRow, 'id'>>,
+): Promise<void> {
+  await executor.update(todos).set(changes).where(eq(todos.id, todoId));
+}

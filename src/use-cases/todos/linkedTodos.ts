@@ -1,0 +1,53 @@
+import type { QueryExecutor } from '@/database/Database';
+import { linkTodoToNote, listNoteLinks, updateTodo } from '@/database/todos';
+import type { NoteDocument } from '@/domain/document/noteDocument';
+import { applyCheckboxStates, getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
+
+/**
+ * Updates to-dos from the linked checkboxes in `body`. Call it in every transaction that writes a
+ * note's body. Only a checkbox that changed since the previous body changes its to-do, so a body
+ * that has not yet received a tick from the to-do list cannot undo that tick.
+ */
+export async function syncLinkedTodos(
+  transaction: QueryExecutor,
+  { noteId, body, now }: { noteId: string; body: NoteDocument; now: Date },
+): Promise<void> {
+  const checkboxStates = getCheckboxStates(body);
+  const links = await listNoteLinks(transaction, noteId);
+
+  for (const { id, isCheckedInNote, completedAt } of links) {
+    const isChecked = checkboxStates.get(id) ?? null;
+    if (isChecked === isCheckedInNote) continue;
+
+    if (isChecked === null) {
+      await updateTodo(transaction, id, { noteId: null, isCheckedInNote: null });
+    } else if (isCheckedInNote === null) {
+      await updateTodo(transaction, id, { isCheckedInNote: isChecked });
+    } else {
+      await updateTodo(transaction, id, {
+        isCheckedInNote: isChecked,
+        completedAt: isChecked ? (completedAt ?? now) : null,
+      });
+    }
+  }
+
+  const linkedTodoIds = new Set(links.map(({ id }) => id));
+  for (const [todoId, isCheckedInNote] of checkboxStates) {
+    if (linkedTodoIds.has(todoId)) continue;
+    await linkTodoToNote(transaction, todoId, { noteId, isCheckedInNote });
+  }
+}
+
+/**
+ * Returns `body` with each linked checkbox set from its to-do. A checkbox whose to-do is not linked
+ * to `noteId` becomes a plain one. Call it on an old body before that body is written again.
+ */
+export async function applyLinkedTodoStates(
+  executor: QueryExecutor,
+  noteId: string,
+  body: NoteDocument,
+): Promise<NoteDocument> {
+  const links = await listNoteLinks(executor, noteId);
+  const checkboxStates = new Map(links.map(({ id, completedAt }) => [id, completedAt !== null]));
+  return applyCheckboxStates(body, checkboxStates);
+}
