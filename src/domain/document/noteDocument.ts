@@ -1,6 +1,16 @@
 export type AttributeValue = string | number | boolean | null;
 
-export type MarkType = 'bold' | 'italic' | 'strike' | 'code' | 'link' | 'highlight' | 'font';
+/** In nesting order, outermost first. */
+export const MARK_TYPES = [
+  'link',
+  'font',
+  'highlight',
+  'bold',
+  'italic',
+  'strike',
+  'code',
+] as const;
+export type MarkType = (typeof MARK_TYPES)[number];
 
 export interface DocumentMark {
   type: MarkType;
@@ -8,38 +18,40 @@ export interface DocumentMark {
   attrs?: Record<string, AttributeValue>;
 }
 
-export type NodeType =
-  | 'doc'
-  | 'text'
-  | 'hardBreak'
+export const NODE_TYPES = [
+  'doc',
+  'text',
+  'hardBreak',
   /** `prompt`: a template's question, shown as a placeholder while the paragraph is empty. */
-  | 'paragraph'
+  'paragraph',
   /** `level`: 1 to 3. */
-  | 'heading'
-  | 'blockquote'
+  'heading',
+  'blockquote',
   /** `language` */
-  | 'codeBlock'
-  | 'horizontalRule'
-  | 'bulletList'
+  'codeBlock',
+  'horizontalRule',
+  'bulletList',
   /** `start` */
-  | 'orderedList'
-  | 'listItem'
-  | 'taskList'
+  'orderedList',
+  'listItem',
+  'taskList',
   /** `checked`, and `todoId` when the checkbox is linked to a to-do. */
-  | 'taskItem'
+  'taskItem',
   /** `chartType`: the chart shown under the table, or null. The first row holds the headings. */
-  | 'table'
-  | 'tableRow'
-  | 'tableHeader'
-  | 'tableCell'
+  'table',
+  'tableRow',
+  'tableHeader',
+  'tableCell',
   /** A block. `assetId`, `alt`, and `width` and `height` in pixels. */
-  | 'image'
+  'image',
   /** A PDF, as a block. `assetId`, `fileName`, `byteCount`. */
-  | 'attachment'
+  'attachment',
   /** `latex` */
-  | 'inlineMath'
+  'inlineMath',
   /** `latex` */
-  | 'blockMath';
+  'blockMath',
+] as const;
+export type NodeType = (typeof NODE_TYPES)[number];
 
 /** A node in ProseMirror's JSON form. An absent attribute has its default value. */
 export interface DocumentNode {

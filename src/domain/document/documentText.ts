@@ -1,0 +1,88 @@
+import { findNodes } from './documentContent';
+import { getChartType, getLatex, getStringAttribute } from './nodeAttributes';
+import type { DocumentNode, NoteDocument } from './noteDocument';
+import { collapseWhitespace } from '../text/normalizeText';
+
+const MAX_PREVIEW_LENGTH = 160;
+
+/**
+ * One Chinese or Japanese character, or a run that starts with a letter or digit: "don’t", "3.5".
+ * Code point ranges are several times faster than Unicode property escapes on Hermes.
+ */
+const WORD_PATTERN =
+  /[\u3040-\u9fff]|[0-9A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\uac00-\ud7af][^\s\u3040-\u9fff]*/g;
+/** The first half of a surrogate pair, left at the end of a truncated string. */
+const TRAILING_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+/** The "." of "Prices rose." */
+const TRAILING_PUNCTUATION_PATTERN = /[.!?:;,…。]$/;
+
+export interface DocumentSummary {
+  preview: string;
+  wordCount: number;
+  imageCount: number;
+  chartCount: number;
+}
+
+function getChildTexts(node: DocumentNode): string[] {
+  return (node.content ?? []).map(getPlainText);
+}
+
+/** Returns the searchable text of `node`, with one line for each block or table row. */
+export function getPlainText(node: DocumentNode): string {
+  switch (node.type) {
+    case 'text':
+      return node.text ?? '';
+    case 'hardBreak':
+      return '\n';
+    case 'inlineMath':
+    case 'blockMath':
+      return getLatex(node);
+    case 'image':
+      return getStringAttribute(node, 'alt') ?? '';
+    case 'attachment':
+      return getStringAttribute(node, 'fileName') ?? '';
+    case 'paragraph':
+    case 'heading':
+    case 'codeBlock':
+      return getChildTexts(node).join('');
+    case 'tableRow':
+      return getChildTexts(node).filter(Boolean).join(' ');
+    default:
+      return getChildTexts(node).filter(Boolean).join('\n');
+  }
+}
+
+/** Returns the text of each cell of `table`, by row. */
+export function getTableRows(table: DocumentNode): string[][] {
+  return (table.content ?? []).map(getChildTexts);
+}
+
+function joinPreviewLines(preview: string, line: string): string {
+  if (!preview) return line;
+  return `${preview}${TRAILING_PUNCTUATION_PATTERN.test(preview) ? ' ' : ' · '}${line}`;
+}
+
+function getLeadingText(blocks: readonly DocumentNode[]): string {
+  let preview = '';
+  for (const block of blocks) {
+    const lines = getPlainText(block).trim().slice(0, MAX_PREVIEW_LENGTH).split('\n');
+    preview = lines.map(collapseWhitespace).filter(Boolean).reduce(joinPreviewLines, preview);
+    if (preview.length >= MAX_PREVIEW_LENGTH) break;
+  }
+  return preview.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_SURROGATE_PATTERN, '');
+}
+
+function isProseBlock({ type }: DocumentNode): boolean {
+  return type === 'paragraph' || type === 'blockquote' || type.endsWith('List');
+}
+
+/** The preview is prose if there is any, because notes from one template share their headings. */
+export function summarizeDocument(body: NoteDocument): DocumentSummary {
+  const figures = findNodes(body, ({ type }) => type === 'image' || type === 'table');
+  return {
+    preview: getLeadingText(body.content.filter(isProseBlock)) || getLeadingText(body.content),
+    wordCount: getPlainText(body).match(WORD_PATTERN)?.length ?? 0,
+    imageCount: figures.filter(({ type }) => type === 'image').length,
+    chartCount: figures.filter((figure) => getChartType(figure) !== null).length,
+  };
+}

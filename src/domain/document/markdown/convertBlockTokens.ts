@@ -1,0 +1,127 @@
+import type { Token } from 'markdown-it';
+
+import { convertInlineTokens } from './convertInlineTokens';
+import { CHART_TYPES } from '../../chart/chartType';
+import { createParagraph } from '../documentContent';
+import { assertNestingDepth } from '../inputLimits';
+import { MAX_HEADING_LEVEL } from '../nodeAttributes';
+import type { DocumentNode } from '../noteDocument';
+
+/** An opening token with the tokens up to its closing token, or a token that has no content. */
+interface TokenTree {
+  token: Token;
+  children: TokenTree[];
+}
+
+function buildTokenTrees(tokens: readonly Token[]): TokenTree[] {
+  const roots: TokenTree[] = [];
+  const ancestors: TokenTree[] = [];
+  for (const token of tokens) {
+    if (token.nesting < 0) {
+      ancestors.pop();
+      continue;
+    }
+    const tree: TokenTree = { token, children: [] };
+    (ancestors.at(-1)?.children ?? roots).push(tree);
+    if (token.nesting > 0) ancestors.push(tree);
+  }
+  return roots;
+}
+
+function convertTextBlock({ children }: TokenTree, block: DocumentNode): DocumentNode {
+  const content = convertInlineTokens(children[0]?.token.children ?? []);
+  return content.length > 0 ? { ...block, content } : block;
+}
+
+function convertCode({ content, info }: Token): DocumentNode {
+  const text = content.endsWith('\n') ? content.slice(0, -1) : content;
+  const [language] = info.trim().split(' ');
+  if (language === 'math') return { type: 'blockMath', attrs: { latex: text } };
+  return {
+    type: 'codeBlock',
+    ...(language ? { attrs: { language } } : {}),
+    ...(text ? { content: [{ type: 'text', text }] } : {}),
+  };
+}
+
+function convertTable({ children }: TokenTree, nextToken: Token | undefined): DocumentNode {
+  const rows = children.flatMap((section) => section.children);
+  const content = rows.map<DocumentNode>((row) => ({
+    type: 'tableRow',
+    content: row.children.map((cell) => ({
+      type: cell.token.tag === 'th' ? 'tableHeader' : 'tableCell',
+      content: [convertTextBlock(cell, createParagraph())],
+    })),
+  }));
+  const chartType = CHART_TYPES.find(
+    (type) => nextToken?.type === 'chart' && nextToken.info === type,
+  );
+  return chartType ? { type: 'table', attrs: { chartType }, content } : { type: 'table', content };
+}
+
+function convertListItem({ token, children }: TokenTree, depth: number): DocumentNode {
+  const blocks = convertBlocks(children, depth);
+  // The editor's schema requires an item to start with a paragraph.
+  const content = blocks[0]?.type === 'paragraph' ? blocks : [createParagraph(), ...blocks];
+  const checked = token.meta?.isChecked;
+  return typeof checked === 'boolean'
+    ? { type: 'taskItem', attrs: { checked }, content }
+    : { type: 'listItem', content };
+}
+
+function createList(listToken: Token, firstItem: DocumentNode, itemIndex: number): DocumentNode {
+  const content = [firstItem];
+  if (firstItem.type === 'taskItem') return { type: 'taskList', content };
+  if (listToken.tag === 'ul') return { type: 'bulletList', content };
+  const start = Number(listToken.attrGet('start') ?? 1) + itemIndex;
+  return { type: 'orderedList', attrs: { start }, content };
+}
+
+/** Markdown can mix checkboxes and other items in a list. Each run of one kind becomes a list. */
+function convertList({ token, children }: TokenTree, depth: number): DocumentNode[] {
+  const lists: DocumentNode[] = [];
+  children.forEach((child, itemIndex) => {
+    const item = convertListItem(child, depth);
+    const currentItems = lists.at(-1)?.content;
+    if (currentItems?.[0]?.type === item.type) currentItems.push(item);
+    else lists.push(createList(token, item, itemIndex));
+  });
+  return lists;
+}
+
+function convertBlocks(trees: readonly TokenTree[], depth: number): DocumentNode[] {
+  assertNestingDepth(depth);
+  return trees.flatMap((tree, index): DocumentNode | DocumentNode[] => {
+    const { token, children } = tree;
+    switch (token.type) {
+      case 'paragraph_open':
+        return convertTextBlock(tree, createParagraph());
+      case 'heading_open': {
+        const level = Math.min(Number(token.tag.slice(1)), MAX_HEADING_LEVEL);
+        return convertTextBlock(tree, { type: 'heading', attrs: { level } });
+      }
+      case 'blockquote_open': {
+        const blocks = convertBlocks(children, depth + 1);
+        return { type: 'blockquote', content: blocks.length > 0 ? blocks : [createParagraph()] };
+      }
+      case 'bullet_list_open':
+      case 'ordered_list_open':
+        return convertList(tree, depth + 1);
+      case 'fence':
+      case 'code_block':
+        return convertCode(token);
+      case 'math_block':
+        return { type: 'blockMath', attrs: { latex: token.content } };
+      case 'table_open':
+        return convertTable(tree, trees[index + 1]?.token);
+      case 'hr':
+        return { type: 'horizontalRule' };
+      default:
+        return [];
+    }
+  });
+}
+
+export function convertBlockTokens(tokens: readonly Token[]): DocumentNode[] {
+  return convertBlocks(buildTokenTrees(tokens), 0);
+}

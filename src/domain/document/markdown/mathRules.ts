@@ -1,0 +1,94 @@
+import type { StateBlock, StateInline } from 'markdown-it';
+
+/**
+ * Each pattern captures the LaTeX. The length bounds keep parsing linear when delimiters are
+ * unmatched.
+ */
+const INLINE_MATH_PATTERNS = [
+  // $$x^2$$
+  /\$\$((?:\\[^]|[^\\$]){1,2000})\$\$/y,
+  // $x^2$, by Pandoc's rule: no space inside either dollar sign and no digit after the second.
+  // "$5 and $10" and "$5-$10" are therefore text.
+  /\$(?!\s)((?:\\[^]|[^\\$`]){1,2000})(?<!\s)\$(?!\d)/y,
+  // \(x^2\)
+  /\\\(((?:\\[^()]|[^\\]){1,2000})\\\)/y,
+  // \[x^2\]
+  /\\\[((?:\\[^[\]]|[^\\]){1,2000})\\\]/y,
+];
+
+/** Matches of the patterns above that are prose: escaped brackets, as in "\[12\]" and "\[sic\]". */
+const ESCAPED_BRACKETS_PATTERN = /^\\\[(?:[\d,–-][\d ,–-]*|[A-Za-z.…]{2}[A-Za-z\d ,.…]*)\\\]$/;
+/** The same for amounts with a trailing dollar sign: "$-10$" in "5$-10$". */
+const AMOUNT_RANGE_PATTERN = /(?<=\d)\$[^$\\^_=]{0,200}\d\$/y;
+
+const BLOCK_DELIMITERS = new Map([
+  ['$$', '$$'],
+  ['\\[', '\\]'],
+]);
+
+function matchAt(pattern: RegExp, { src, pos }: StateInline): RegExpExecArray | null {
+  pattern.lastIndex = pos;
+  return pattern.exec(src);
+}
+
+/** A markdown-it inline rule for maths inside a paragraph. */
+export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boolean {
+  const character = state.src[state.pos];
+  if (character !== '$' && character !== '\\') return false;
+  if (matchAt(AMOUNT_RANGE_PATTERN, state)) return false;
+
+  for (const pattern of INLINE_MATH_PATTERNS) {
+    const [source, latex] = matchAt(pattern, state) ?? [];
+    if (!source || !latex?.trim() || state.pos + source.length > state.posMax) continue;
+    if (ESCAPED_BRACKETS_PATTERN.test(source)) return false;
+    if (!isSilent) state.push('math_inline', 'math', 0).content = latex.trim();
+    state.pos += source.length;
+    return true;
+  }
+  return false;
+}
+
+function getLineText(state: StateBlock, lineIndex: number): string {
+  return state.src
+    .slice(state.bMarks[lineIndex], state.eMarks[lineIndex])
+    .slice(state.tShift[lineIndex])
+    .trimEnd();
+}
+
+/** Returns the index of the line that ends with the closing delimiter, or null. */
+function findClosingLine(state: StateBlock, startLine: number, endLine: number): number | null {
+  const opener = getLineText(state, startLine).slice(0, 2);
+  const closer = BLOCK_DELIMITERS.get(opener);
+  if (!closer) return null;
+
+  for (let lineIndex = startLine; lineIndex < endLine; lineIndex += 1) {
+    if (state.isEmpty(lineIndex)) return null;
+    const text = getLineText(state, lineIndex).slice(lineIndex === startLine ? opener.length : 0);
+    const closerIndex = text.indexOf(closer);
+    if (closerIndex >= 0) return closerIndex === text.length - closer.length ? lineIndex : null;
+    if (text.startsWith(opener)) return null;
+  }
+  return null;
+}
+
+/**
+ * A markdown-it block rule for maths on lines of its own. It runs before the other block rules,
+ * which would read a line such as "- b" or "=" as a list or a heading underline.
+ */
+export function tokenizeBlockMath(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+  isSilent: boolean,
+): boolean {
+  const closingLine = findClosingLine(state, startLine, endLine);
+  if (closingLine === null) return false;
+  const source = state.getLines(startLine, closingLine + 1, state.blkIndent, false).trim();
+  const latex = source.slice(2, -2).trim();
+  if (!latex || ESCAPED_BRACKETS_PATTERN.test(source)) return false;
+  if (isSilent) return true;
+
+  state.push('math_block', 'math', 0).content = latex;
+  state.line = closingLine + 1;
+  return true;
+}

@@ -1,0 +1,11 @@
+import { convertBlockTokens } from './convertBlockTokens';
+import { tokenizeMarkdown } from './tokenizeMarkdown';
+import { createDocument } from '../documentContent';
+import { assertTextSize } from '../inputLimits';
+import type { NoteDocument } from '../noteDocument';
+
+/** Throws a `UserFacingError` if `markdown` exceeds the size or nesting limit. */
+export function parseMarkdown(markdown: string): NoteDocument {
+  assertTextSize(markdown);
+  return createDocument(convertBlockTokens(tokenizeMarkdown(markdown)));
+}

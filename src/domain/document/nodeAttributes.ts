@@ -1,0 +1,46 @@
+import type { DocumentMark, DocumentNode } from './noteDocument';
+import {
+  FONT_IDS,
+  type FontId,
+  HIGHLIGHT_COLORS,
+  type HighlightColor,
+} from '../appearance/appearance';
+import { CHART_TYPES, type ChartType } from '../chart/chartType';
+
+export const MAX_HEADING_LEVEL = 3;
+
+type AttributeOwner = DocumentNode | DocumentMark;
+
+export function getStringAttribute(owner: AttributeOwner, name: string): string | null {
+  const value = owner.attrs?.[name];
+  return typeof value === 'string' ? value : null;
+}
+
+export function getNumberAttribute(owner: AttributeOwner, name: string): number | null {
+  const value = owner.attrs?.[name];
+  return typeof value === 'number' ? value : null;
+}
+
+export function getBooleanAttribute(owner: AttributeOwner, name: string): boolean {
+  return owner.attrs?.[name] === true;
+}
+
+export function getHeadingLevel(heading: DocumentNode): number {
+  return Math.min(Math.max(getNumberAttribute(heading, 'level') ?? 1, 1), MAX_HEADING_LEVEL);
+}
+
+export function getLatex(math: DocumentNode): string {
+  return getStringAttribute(math, 'latex') ?? '';
+}
+
+export function getChartType(table: DocumentNode): ChartType | null {
+  return CHART_TYPES.find((chartType) => chartType === table.attrs?.chartType) ?? null;
+}
+
+export function getHighlightColor(highlight: DocumentMark): HighlightColor {
+  return HIGHLIGHT_COLORS.find((color) => color === highlight.attrs?.color) ?? 'yellow';
+}
+
+export function getFontId(font: DocumentMark): FontId | null {
+  return FONT_IDS.find((fontId) => fontId === font.attrs?.fontId) ?? null;
+}
