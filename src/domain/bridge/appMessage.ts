@@ -1,0 +1,74 @@
+import type { NoteAppearance } from '@/theme/noteAppearance';
+
+import type { ModuleColor } from '../appearance/appearance';
+import type { NoteDocument } from '../document/noteDocument';
+import type { NoteEdit } from '../notes/noteEdit';
+import type { EditorCommand } from './editorCommand';
+import type { EditorResource } from './editorResource';
+
+/** Shown above the text, and scrolls away with it. */
+export interface NoteHeader {
+  moduleCode: string | null;
+  moduleTitle: string;
+  moduleColor: ModuleColor;
+  /** For example "Spring, Week 4". */
+  weekLabel: string;
+  /** For example "Saved". Empty for no status. */
+  statusLabel: string;
+  isStatusError: boolean;
+}
+
+/** The tag after a checkbox that is linked to a to-do. */
+export interface TodoTag {
+  todoId: string;
+  /** For example "Reading · Fri". */
+  label: string;
+  isOverdue: boolean;
+}
+
+export interface OpenNoteMessage {
+  type: 'open';
+  document: NoteDocument;
+  appearance: NoteAppearance;
+  header: NoteHeader;
+  /** Focuses the editor with the caret at the end. */
+  shouldFocus: boolean;
+  /** Highlights the matches and scrolls to the first. Empty for none. */
+  findText: string;
+  isSelfTestEnabled: boolean;
+}
+
+export type AppMessageBody =
+  /** Closes the open note, if any, and shows `document` at revision 0 with no undo history. */
+  | OpenNoteMessage
+  /** Commits text that the keyboard is composing. Answered by `flushed`. */
+  | { type: 'flush' }
+  /** Flushes and empties the page. Answered by `closed`. */
+  | { type: 'close' }
+  /** Answered by `document`. */
+  | { type: 'requestDocument' }
+  /** Applied once per `editId`, outside undo history. Acknowledged in `change.appliedEditIds`. */
+  | { type: 'applyEdit'; editId: number; edit: NoteEdit }
+  | { type: 'command'; command: EditorCommand }
+  | { type: 'focus'; position: 'selection' | 'end' }
+  /** Hides the keyboard. The selection is kept for later commands. */
+  | { type: 'blur' }
+  | { type: 'setHeader'; header: NoteHeader }
+  | { type: 'setAppearance'; appearance: NoteAppearance }
+  /** The height, in points, of any sheet or keyboard that covers the bottom of the page. */
+  | { type: 'setBottomInset'; height: number }
+  | { type: 'setTodoTags'; tags: TodoTag[] }
+  /** "Test yourself": the note is read-only, and each heading's section is hidden until tapped. */
+  | { type: 'setSelfTest'; isEnabled: boolean }
+  /** Ignores case and accents. Empty `text` ends the search. Answered by `findResult`. */
+  | { type: 'find'; text: string }
+  | { type: 'findNext' }
+  | { type: 'findPrevious' }
+  /** Answers `resourceRequested`. Accepted with any `editorInstanceId`. */
+  | { type: 'resource'; resource: EditorResource };
+
+/**
+ * A message from the app to the editor page, sent as JSON. `editorInstanceId` is new for each
+ * `open`. The page handles messages in order and ignores those of another instance.
+ */
+export type AppMessage = AppMessageBody & { editorInstanceId: string };
