@@ -1,19 +1,72 @@
 import type { Database as WasmDatabase, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
-import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
+import type { SqlConnection, SqlDriver, SqlValue } from '@/services/SqlDriver';
 
+import { FailureInjector } from './FailureInjector';
+import type { FakeFileStorage } from './FakeFileStorage';
+
+/** The header bytes that hold 2 in WAL mode, which an in-memory database cannot use. */
+const JOURNAL_VERSION_RANGE = { start: 18, end: 20 };
+
+/** Real SQLite in memory. Each database is a file in `FakeFileStorage`, serialized when it is read. */
 export class WasmSqlDriver implements SqlDriver {
-  constructor(private readonly sqlite: Sqlite3Static) {}
+  /** `write` fails a commit, which every write through `Database` ends with. `statement` fails any SQL except ROLLBACK. */
+  readonly failures = new FailureInjector<'open' | 'write' | 'statement'>();
 
-  async openConnection(): Promise<SqlConnection> {
-    const database: WasmDatabase = new this.sqlite.oo1.DB(':memory:');
-    return {
-      executeStatement: async (sql, parameters = []) =>
-        database.exec({ sql, bind: parameters, rowMode: 'array', returnValue: 'resultRows' }),
-      executeScript: async (sql) => {
-        database.exec(sql);
-      },
-      close: async () => database.close(),
+  constructor(
+    private readonly sqlite: Sqlite3Static,
+    private readonly fileStorage: FakeFileStorage,
+  ) {}
+
+  async openConnection(path: string): Promise<SqlConnection> {
+    this.failures.throwIfInjected('open');
+    const database = new this.sqlite.oo1.DB(':memory:');
+    const initialBytes = this.fileStorage.findBytes(path) ?? new Uint8Array();
+    this.loadBytes(database, 'main', initialBytes);
+    this.fileStorage.setFileSource(path, () => initialBytes);
+    const serialize = (): Uint8Array => this.sqlite.capi.sqlite3_js_db_export(database);
+    let isModified = false;
+
+    const execute = (sql: string, bind: SqlValue[] = []): unknown[][] => {
+      if (sql !== 'ROLLBACK') this.failures.throwIfInjected('statement');
+      if (sql === 'COMMIT') this.failures.throwIfInjected('write');
+      const rows = database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' });
+      isModified ||= sql === 'COMMIT' || database.changes(true) > 0;
+      const isRead = sql.trimStart().slice(0, 6).toLowerCase() === 'select';
+      if (isModified && !isRead) this.fileStorage.setFileSource(path, serialize);
+      return rows;
     };
+
+    return {
+      executeStatement: async (sql, parameters) => execute(sql, parameters),
+      executeScript: async (sql) => {
+        execute(sql);
+      },
+      writeSnapshot: (snapshotPath) => this.fileStorage.writeFile(snapshotPath, serialize()),
+      attachDatabase: async (attachedPath, schemaName) => {
+        const bytes = this.fileStorage.getBytes(attachedPath);
+        execute(`ATTACH ':memory:' AS ?`, [schemaName]);
+        this.loadBytes(database, schemaName, bytes);
+      },
+      close: async () => {
+        if (isModified && database.isOpen()) {
+          const bytes = serialize();
+          this.fileStorage.setFileSource(path, () => bytes);
+        }
+        database.close();
+      },
+    };
+  }
+
+  private loadBytes(database: WasmDatabase, schemaName: string, bytes: Uint8Array): void {
+    if (bytes.length === 0) return;
+    const { capi, wasm } = this.sqlite;
+    const pointer = wasm.allocFromTypedArray(
+      new Uint8Array(bytes).fill(1, JOURNAL_VERSION_RANGE.start, JOURNAL_VERSION_RANGE.end),
+    );
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    database.checkRc(
+      capi.sqlite3_deserialize(database, schemaName, pointer, bytes.length, bytes.length, flags),
+    );
   }
 }

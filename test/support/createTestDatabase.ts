@@ -1,6 +1,7 @@
 import { openDatabase } from '@/database/openDatabase';
-import { WasmSqlDriver } from '@dev/fakes/WasmSqlDriver';
+
+import { createTestServices } from './createTestContext';
 
 export function createTestDatabase() {
-  return openDatabase(new WasmSqlDriver(globalThis.sqlite));
+  return openDatabase(createTestServices().sqlDriver);
 }

@@ -1,0 +1,29 @@
+import type { DeviceSettings } from '@/services/DeviceSettings';
+
+export class FakeDeviceSettings implements DeviceSettings {
+  locale = 'en-GB';
+  regionCode: string | null = 'GB';
+  fontScale = 1;
+  appSettingsOpenCount = 0;
+
+  getLocale(): string {
+    return this.locale;
+  }
+
+  getRegionCode(): string | null {
+    return this.regionCode;
+  }
+
+  /** Returns the runtime's zone, so that it always agrees with `Date`. */
+  getTimeZone(): string {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
+
+  getFontScale(): number {
+    return this.fontScale;
+  }
+
+  async openAppSettings(): Promise<void> {
+    this.appSettingsOpenCount += 1;
+  }
+}

@@ -1,0 +1,31 @@
+import type { LinkingService } from '@/services/LinkingService';
+import { ListenerSet } from '@/services/ListenerSet';
+
+import { FailureInjector } from './FailureInjector';
+
+export class FakeLinkingService implements LinkingService {
+  readonly failures = new FailureInjector<'open'>();
+  readonly openedUrls: string[] = [];
+  initialUrl: string | null = null;
+  onOpenUrl?: (url: string) => void;
+  private readonly listeners = new ListenerSet<string>();
+
+  getInitialUrl(): string | null {
+    return this.initialUrl;
+  }
+
+  subscribeToUrls(listener: (url: string) => void): () => void {
+    return this.listeners.subscribe(listener);
+  }
+
+  async openUrl(url: string): Promise<void> {
+    this.failures.throwIfInjected('open');
+    this.openedUrls.push(url);
+    this.onOpenUrl?.(url);
+  }
+
+  /** Delivers `url` to the running app. For a cold start, set `initialUrl`. */
+  receiveUrl(url: string): void {
+    this.listeners.emit(url);
+  }
+}

@@ -1,0 +1,19 @@
+/** Receives a value from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** ZIP files. Paths are those of `FileStorage`, and no file content enters JavaScript. */
+export interface ArchiveService {
+  /** Entry names are relative to `directoryPath`. */
+  createArchive(
+    directoryPath: string,
+    archivePath: string,
+    onProgress?: ProgressListener,
+  ): Promise<void>;
+  extractArchive(
+    archivePath: string,
+    directoryPath: string,
+    onProgress?: ProgressListener,
+  ): Promise<void>;
+  /** Returns the total size of the entries in bytes. Rejects if the file is not a readable ZIP. */
+  getUncompressedSize(archivePath: string): Promise<number>;
+}

@@ -1,0 +1,14 @@
+import type { PickedFile } from './FilePicker';
+
+export type ImageSource = 'camera' | 'library';
+
+export type ImagePickerResult =
+  | { status: 'picked'; files: PickedFile[] }
+  | { status: 'canceled' }
+  /** Only the camera needs a permission. */
+  | { status: 'denied' };
+
+export interface ImagePicker {
+  /** The library allows several pictures. Pass each file to `ImageProcessor` before storing it. */
+  pickImages(source: ImageSource): Promise<ImagePickerResult>;
+}
