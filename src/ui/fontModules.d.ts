@@ -1,0 +1,4 @@
+declare module '*.otf' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}
