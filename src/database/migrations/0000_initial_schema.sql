@@ -12,6 +12,7 @@ CREATE TABLE `assets` (
 CREATE TABLE `note_assets` (
 	`note_id` text NOT NULL,
 	`asset_id` text NOT NULL,
+	`is_in_body` integer NOT NULL,
 	PRIMARY KEY(`note_id`, `asset_id`),
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`asset_id`) REFERENCES `assets`(`id`) ON UPDATE no action ON DELETE no action
@@ -98,20 +99,22 @@ CREATE TABLE `note_bodies` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `note_bodies_noteId_unique` ON `note_bodies` (`note_id`);--> statement-breakpoint
 CREATE TABLE `note_versions` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`note_id` text NOT NULL,
 	`saved_at` integer NOT NULL,
 	`preview` text NOT NULL,
 	`word_count` integer NOT NULL,
+	`asset_ids` text NOT NULL,
 	`compressed_body` blob NOT NULL,
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `note_versions_note` ON `note_versions` (`note_id`,`saved_at`);--> statement-breakpoint
+CREATE INDEX `note_versions_note` ON `note_versions` (`note_id`);--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`module_id` text NOT NULL,
 	`week_id` text NOT NULL,
+	`has_body` integer DEFAULT false NOT NULL,
 	`preview` text DEFAULT '' NOT NULL,
 	`word_count` integer DEFAULT 0 NOT NULL,
 	`image_count` integer DEFAULT 0 NOT NULL,

@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn } from './columns';
 import { notes } from './notes';
 
 export const assets = sqliteTable('assets', {
@@ -15,7 +15,7 @@ export const assets = sqliteTable('assets', {
   createdAt: createInstantColumn().notNull(),
 });
 
-/** The assets that a note's body, versions, drawing or undo entries refer to. */
+/** The assets that a note's body refers to, or once did. */
 export const noteAssets = sqliteTable(
   'note_assets',
   {
@@ -25,6 +25,8 @@ export const noteAssets = sqliteTable(
     assetId: text()
       .notNull()
       .references(() => assets.id),
+    /** False once only the note's versions or undo entries can refer to the asset. */
+    isInBody: createBooleanColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.noteId, table.assetId] }),

@@ -6,7 +6,7 @@ import type { DocumentNode, NoteDocument } from '@/domain/document/noteDocument'
 import type { NoteEdit } from '@/domain/notes/noteEdit';
 
 import { weeks } from './calendar';
-import { createBytesColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createBytesColumn, createInstantColumn } from './columns';
 import { modules } from './modules';
 
 /** What lists show. The body is in `note_bodies`, so that a list never reads it. */
@@ -20,6 +20,8 @@ export const notes = sqliteTable(
     weekId: text()
       .notNull()
       .references(() => weeks.id),
+    /** False when the row only holds a drawing, a font choice or the history of an emptied note. */
+    hasBody: createBooleanColumn().notNull().default(false),
     preview: text().notNull().default(''),
     wordCount: integer().notNull().default(0),
     imageCount: integer().notNull().default(0),
@@ -54,19 +56,24 @@ export const noteBodies = sqliteTable('note_bodies', {
 export const noteVersions = sqliteTable(
   'note_versions',
   {
-    id: text().primaryKey(),
+    /** Increases with each version, so the order survives a change of the device's clock. */
+    id: integer().primaryKey({ autoIncrement: true }),
     noteId: text()
       .notNull()
       .references(() => notes.id, { onDelete: 'cascade' }),
     savedAt: createInstantColumn().notNull(),
     preview: text().notNull(),
     wordCount: integer().notNull(),
+    assetIds: text({ mode: 'json' }).$type<string[]>().notNull(),
     compressedBody: createBytesColumn().notNull(),
   },
-  (table) => [index('note_versions_note').on(table.noteId, table.savedAt)],
+  (table) => [index('note_versions_note').on(table.noteId)],
 );
 
-/** Edits to the open note from outside the editor. The save that contains an edit deletes its row. */
+/**
+ * Outside edits that the stored body contains and the editor's copy may not. Each save replays them
+ * onto that copy; the first save whose copy contains an edit deletes its row.
+ */
 export const pendingNoteEdits = sqliteTable('pending_note_edits', {
   id: integer().primaryKey({ autoIncrement: true }),
   noteId: text()
