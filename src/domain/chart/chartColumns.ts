@@ -1,0 +1,71 @@
+import { isMissingValue, isNumericCell, parseNumberColumn } from './parseNumbers';
+import { collapseWhitespace } from '../text/normalizeText';
+import { UserFacingError } from '../UserFacingError';
+
+const MAX_QUOTED_CELL_LENGTH = 30;
+
+export interface Column {
+  heading: string;
+  cells: string[];
+}
+
+export interface Series {
+  name: string;
+  /** Null is a gap. */
+  values: (number | null)[];
+}
+
+/** Returns the columns under the first of `rows`, without the rows that are empty. */
+export function getColumns(rows: readonly string[][]): Column[] {
+  const [headings = [], ...bodyRows] = rows.map((row) => row.map(collapseWhitespace));
+  const filledRows = bodyRows.filter((row) => row.some(Boolean));
+  return headings.map((heading, columnIndex) => ({
+    heading: heading || `Column ${columnIndex + 1}`,
+    cells: filledRows.map((row) => row[columnIndex] ?? ''),
+  }));
+}
+
+export function createColumnError(heading: string, reason: string): UserFacingError {
+  return new UserFacingError('column cannot be charted', {
+    userMessage: `The “${heading}” column ${reason}`,
+  });
+}
+
+function quoteCell(cell: string): string {
+  return cell.length > MAX_QUOTED_CELL_LENGTH
+    ? `“${cell.slice(0, MAX_QUOTED_CELL_LENGTH)}…”`
+    : `“${cell}”`;
+}
+
+function parseSeries({ heading, cells }: Column): Series {
+  const result = parseNumberColumn(cells);
+  if (result.type === 'numbers') return { name: heading, values: result.values };
+  const cell = quoteCell(result.cell);
+  const reasons = {
+    notNumber: `needs numbers, but it has ${cell}.`,
+    mixedUnits: `mixes units. Write ${cell} in the same unit as the rest.`,
+    mixedDecimalMarks: `mixes decimal points and commas, so ${cell} could mean two things.`,
+  };
+  throw createColumnError(heading, reasons[result.type]);
+}
+
+/** Returns a series for each of `columns` that has values. Throws if one is not numeric. */
+export function parseValueColumns(columns: readonly Column[]): [Series, ...Series[]] {
+  const [firstColumn] = columns;
+  if (!firstColumn) {
+    throw new UserFacingError('columns must not be empty', {
+      userMessage: 'This chart needs another column of numbers. Add one on the right.',
+    });
+  }
+  const filledColumns = columns.filter(({ cells }) => !cells.every(isMissingValue));
+  const [firstSeries, ...otherSeries] = filledColumns.map(parseSeries);
+  if (!firstSeries) throw createColumnError(firstColumn.heading, 'has no numbers yet.');
+  return [firstSeries, ...otherSeries];
+}
+
+/** Omits the first of several columns if it holds more text than numbers. */
+export function omitLabelColumn(columns: readonly Column[]): readonly Column[] {
+  const cells = columns[0]?.cells.filter((cell) => !isMissingValue(cell)) ?? [];
+  const isLabelColumn = cells.filter(isNumericCell).length < cells.length / 2;
+  return isLabelColumn && columns.length > 1 ? columns.slice(1) : columns;
+}
