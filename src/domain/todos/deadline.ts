@@ -1,0 +1,71 @@
+import { differenceInCalendarDays, isSameYear, set, startOfDay } from 'date-fns';
+
+import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
+import { DAYS_PER_WEEK } from '../calendar/week';
+import type { DateFormatter } from '../text/dateFormatter';
+import { formatCount } from '../text/formatText';
+import type { Deadline } from './todo';
+
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
+export function getTimeOfDay(instant: Date): TimeOfDay {
+  return { hours: instant.getHours(), minutes: instant.getMinutes() };
+}
+
+export function createDeadline(day: Date, time?: TimeOfDay | null): Deadline {
+  return { dueDate: toCalendarDate(day), dueAt: time ? set(startOfDay(day), time) : null };
+}
+
+/** A deadline with no time lasts until the end of its day. */
+export function isOverdue({ dueDate, dueAt }: Deadline, now: Date): boolean {
+  if (dueAt) return dueAt < now;
+  return dueDate !== null && dueDate < toCalendarDate(now);
+}
+
+/** Orders by day, then timed before untimed. Deadlines with no date come last. */
+export function compareDeadlines(first: Deadline, second: Deadline): number {
+  if (first.dueDate === second.dueDate) {
+    const getSortTime = ({ dueAt }: Deadline): number => dueAt?.getTime() ?? Number.MAX_VALUE;
+    return getSortTime(first) - getSortTime(second);
+  }
+  if (first.dueDate === null) return 1;
+  return second.dueDate === null || first.dueDate < second.dueDate ? -1 : 1;
+}
+
+/** Returns "Tomorrow 12:00", "Fri" or "16 Feb". The time appears in the last week only. */
+export function formatShortDeadline(
+  { dueDate, dueAt }: Deadline,
+  now: Date,
+  formatter: DateFormatter,
+): string | null {
+  if (dueDate === null) return null;
+  const day = parseCalendarDate(dueDate);
+  const dayText = formatter.formatRelativeDay(day, now);
+  const dayOffset = differenceInCalendarDays(day, now);
+  const isNear = dayOffset >= 0 && dayOffset < DAYS_PER_WEEK;
+  return dueAt && isNear ? `${dayText} ${formatter.formatTime(dueAt)}` : dayText;
+}
+
+/** Returns "Fri 26 Feb, 12:00", or "26 Feb 2028" in another year. */
+export function formatFullDeadline(
+  { dueDate, dueAt }: Deadline,
+  now: Date,
+  formatter: DateFormatter,
+): string | null {
+  if (dueDate === null) return null;
+  const day = parseCalendarDate(dueDate);
+  const dayText = isSameYear(day, now)
+    ? formatter.formatDate(day)
+    : formatter.formatDayMonthYear(day);
+  return dueAt ? `${dayText}, ${formatter.formatTime(dueAt)}` : dayText;
+}
+
+/** Returns "12 days to exam", counted in calendar days. */
+export function formatExamCountdown(examStartsAt: Date, now: Date): string {
+  const dayCount = differenceInCalendarDays(examStartsAt, now);
+  if (dayCount < 0) return 'Exam over';
+  return dayCount === 0 ? 'Exam today' : `${formatCount(dayCount, 'day')} to exam`;
+}

@@ -1,0 +1,27 @@
+import type { Todo } from '../todos/todo';
+import { isReminderKindEnabled, REMINDER_SCHEDULE_LABELS, type ReminderSettings } from './reminder';
+import { getExamCountdownTimes, getTodoReminderTimes } from './reminderTimes';
+
+/** Tells the student, before saving, when a to-do will remind them or why it will not. */
+export function describeTodoReminders(
+  todo: Pick<Todo, 'type' | 'dueDate' | 'dueAt' | 'examStartsAt'>,
+  settings: ReminderSettings,
+  now: Date,
+): { text: string; hasReminders: boolean } {
+  if (!isReminderKindEnabled(todo.type, settings)) {
+    return { text: 'These reminders are switched off in Settings', hasReminders: false };
+  }
+  const isRevision = todo.type === 'revision';
+  const examStartsAt = isRevision ? todo.examStartsAt : null;
+  const times = examStartsAt ? getExamCountdownTimes(examStartsAt) : getTodoReminderTimes(todo);
+  if (times.length === 0) {
+    const text = isRevision ? 'Link an exam to count down to it' : 'Add a date to get a reminder';
+    return { text, hasReminders: false };
+  }
+  if (times.every((fireAt) => fireAt <= now)) {
+    return { text: 'No reminder, as its time has already passed', hasReminders: false };
+  }
+  // Revision with no exam reminds on the due morning, as reading does.
+  const scheduleKind = isRevision && !examStartsAt ? 'reading' : todo.type;
+  return { text: REMINDER_SCHEDULE_LABELS[scheduleKind], hasReminders: true };
+}

@@ -1,0 +1,111 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  parseCalendarDate,
+  toCalendarDate,
+} from '../calendar/calendarDate';
+import { DAYS_PER_WEEK, getCurrentWeek, getWeekEndDate, type Week } from '../calendar/week';
+import { groupByKey } from '../collections';
+import { compareDeadlines, isOverdue } from './deadline';
+import type { TodoType } from './todo';
+import type { TodoListItem } from './todoListItem';
+
+const TODO_GROUP_IDS = ['overdue', 'thisWeek', 'later'] as const;
+export type TodoGroupId = (typeof TODO_GROUP_IDS)[number];
+
+export interface TodoGroup {
+  id: TodoGroupId;
+  items: TodoListItem[];
+}
+
+export interface TodoFilter {
+  moduleId: string | null;
+  type: TodoType | null;
+}
+
+/** The days whose to-dos a week lists. */
+export interface DueRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  /** Whether open to-dos due before `startDate` are listed too. */
+  includesEarlier: boolean;
+}
+
+/** Monday's deadline must already show on Friday, Saturday and Sunday. */
+const LOOKAHEAD_DAY_COUNT = 3;
+const MONDAY_INDEX = 1;
+
+/** Returns the last day that counts as "this week". `weeks` only supplies the first weekday. */
+export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
+  const [week] = weeks;
+  const firstWeekdayIndex = week ? parseCalendarDate(week.startDate).getDay() : MONDAY_INDEX;
+  const elapsedDayCount =
+    (parseCalendarDate(today).getDay() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const remainingDayCount = DAYS_PER_WEEK - 1 - elapsedDayCount;
+  return addCalendarDays(today, Math.max(remainingDayCount, LOOKAHEAD_DAY_COUNT));
+}
+
+/** The week that the app opens on follows `today`, also outside the terms. Others list their own days. */
+export function getDueRange(week: Week, weeks: readonly Week[], today: CalendarDate): DueRange {
+  const weekEndDate = getWeekEndDate(week);
+  if (getCurrentWeek(weeks, today)?.id !== week.id) {
+    return { startDate: week.startDate, endDate: weekEndDate, includesEarlier: false };
+  }
+  const endDate = today < week.startDate ? weekEndDate : getThisWeekEndDate(weeks, today);
+  return { startDate: today, endDate, includesEarlier: true };
+}
+
+export function filterTodoItems(
+  items: readonly TodoListItem[],
+  { moduleId, type }: TodoFilter,
+): TodoListItem[] {
+  return items.filter(
+    (item) =>
+      (moduleId === null || item.module?.id === moduleId) && (type === null || item.type === type),
+  );
+}
+
+function wasCompletedBefore({ completedAt }: TodoListItem, instant: Date): boolean {
+  return completedAt !== null && completedAt < instant;
+}
+
+/**
+ * Sorts by deadline, with the items completed before `shownAt` last. An item ticked since the list
+ * was shown keeps its position, so that no row moves under the student's finger.
+ */
+export function sortTodoItems(items: readonly TodoListItem[], shownAt: Date): TodoListItem[] {
+  const getRank = (item: TodoListItem): number => Number(wasCompletedBefore(item, shownAt));
+  return [...items].sort(
+    (first, second) => getRank(first) - getRank(second) || compareDeadlines(first, second),
+  );
+}
+
+/** Returns the non-empty groups. Items completed before `shownAt` are at the end of `thisWeek`. */
+export function groupTodoItems(
+  items: readonly TodoListItem[],
+  { now, shownAt, weeks }: { now: Date; shownAt: Date; weeks: readonly Week[] },
+): TodoGroup[] {
+  const thisWeekEndDate = getThisWeekEndDate(weeks, toCalendarDate(now));
+
+  function getGroupId(item: TodoListItem): TodoGroupId {
+    if (wasCompletedBefore(item, shownAt)) return 'thisWeek';
+    if (item.dueDate === null || item.dueDate > thisWeekEndDate) return 'later';
+    return isOverdue(item, now) ? 'overdue' : 'thisWeek';
+  }
+
+  const itemsByGroupId = groupByKey(sortTodoItems(items, shownAt), getGroupId);
+  return TODO_GROUP_IDS.flatMap((id) => {
+    const groupItems = itemsByGroupId.get(id);
+    return groupItems ? [{ id, items: groupItems }] : [];
+  });
+}
+
+/** Groups the completed items by their day of completion, latest first. */
+export function groupByCompletionDate(
+  items: readonly TodoListItem[],
+): Map<CalendarDate, TodoListItem[]> {
+  const completedItems = items
+    .flatMap(({ completedAt, ...item }) => (completedAt ? [{ ...item, completedAt }] : []))
+    .sort((first, second) => second.completedAt.getTime() - first.completedAt.getTime());
+  return groupByKey(completedItems, ({ completedAt }) => toCalendarDate(completedAt));
+}

@@ -1,0 +1,56 @@
+import type { Module } from '../../modules/module';
+import { foldText } from '../../text/normalizeText';
+import type { QuickAddSpan } from './quickAddResult';
+import { createRange, extendRangeStart, type TextRange } from './textRange';
+
+/** A run of letters or of digits, so that "LAW204", "law 204" and "Law-204" give equal tokens. */
+const TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+/gu;
+/** "for " in "essay for law204", or "#" in "#law204". */
+const CODE_PREFIX_PATTERN = /(?:\b(?:for|in)\s+|#)$/i;
+
+interface Token extends TextRange {
+  value: string;
+}
+
+function tokenizeText(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
+    ...createRange(match.index, match[0]),
+    value: foldText(match[0]),
+  }));
+}
+
+function findPhrase(tokens: readonly Token[], phrase: string): TextRange | null {
+  const values = tokenizeText(phrase).map(({ value }) => value);
+  if (values.length === 0) return null;
+
+  const firstIndex = tokens.findIndex((_, index) =>
+    values.every((value, offset) => tokens[index + offset]?.value === value),
+  );
+  const firstToken = tokens[firstIndex];
+  const lastToken = tokens[firstIndex + values.length - 1];
+  if (!firstToken || !lastToken) return null;
+  return { startIndex: firstToken.startIndex, endIndex: lastToken.endIndex };
+}
+
+/** Finds a module by its code or, failing that, by the longest title that `text` contains. */
+export function findNamedModule(
+  text: string,
+  modules: readonly Module[],
+): { moduleId: string; span: QuickAddSpan } | null {
+  const tokens = tokenizeText(text);
+
+  for (const key of ['code', 'title'] as const) {
+    const candidates = modules
+      .map((module) => ({ moduleId: module.id, phrase: module[key] ?? '' }))
+      .sort((first, second) => second.phrase.length - first.phrase.length);
+
+    for (const { moduleId, phrase } of candidates) {
+      const range = findPhrase(tokens, phrase);
+      if (!range) continue;
+      const isPartOfTitle = key === 'title';
+      const spanRange = isPartOfTitle ? range : extendRangeStart(text, range, CODE_PREFIX_PATTERN);
+      return { moduleId, span: { ...spanRange, field: 'module', isPartOfTitle } };
+    }
+  }
+  return null;
+}

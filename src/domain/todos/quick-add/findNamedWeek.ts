@@ -1,0 +1,29 @@
+import type { CalendarDate } from '../../calendar/calendarDate';
+import { getWeekEndDate, type Week } from '../../calendar/week';
+import { createRange, type TextRange } from './textRange';
+
+/** "week 6", "wk6" or "6th week", but not the range "week 1-6". */
+export const WEEK_NUMBER_PATTERN =
+  /\b(?:(?:week|wk)\s*(\d{1,2})(?![-–]\d)|(\d{1,2})(?:st|nd|rd|th)\s+week)\b/gi;
+
+/**
+ * Finds the last week that `text` names by number and that has not ended. A number that the current
+ * term has passed, as in "revise week 2", names a topic and not a week of the next term.
+ */
+export function findNamedWeek(
+  text: string,
+  weeks: readonly Week[],
+  today: CalendarDate,
+): { week: Week; range: TextRange } | null {
+  const hasNotEnded = (week: Week): boolean => getWeekEndDate(week) >= today;
+
+  for (const match of Array.from(text.matchAll(WEEK_NUMBER_PATTERN)).reverse()) {
+    const weekNumber = Number(match[1] ?? match[2]);
+    const currentTermId = weeks.find((week) => week.termId !== null && hasNotEnded(week))?.termId;
+    const week = weeks
+      .filter(({ number }) => number === weekNumber)
+      .find((candidate) => candidate.termId === currentTermId || hasNotEnded(candidate));
+    if (week && hasNotEnded(week)) return { week, range: createRange(match.index, match[0]) };
+  }
+  return null;
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+
+import type { Exam } from '../exams/exam';
+import type { Settings } from '../settings/settings';
+import type { Todo } from '../todos/todo';
+
+export const REMINDER_KINDS = [
+  'assignment',
+  'task',
+  'reading',
+  'revision',
+  'exam',
+  'recall',
+  'renewal',
+] as const;
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+/** When each kind fires, as students read it. */
+export const REMINDER_SCHEDULE_LABELS: Record<ReminderKind, string> = {
+  assignment: '14, 7, 3 and 1 days before, and on the morning',
+  task: 'The morning before it’s due',
+  reading: 'On the morning it’s due',
+  revision: 'Each of the last 7 days before the exam',
+  exam: 'The evening before, with the time and room',
+  recall: '1, 2 and 4 weeks after you write a note',
+  renewal: 'A week before a yearly plan renews',
+};
+
+export type ReminderSettings = Pick<Settings, 'isRecallEnabled' | 'disabledReminderKinds'>;
+
+export interface RecallNote {
+  id: string;
+  moduleTitle: string;
+  weekLabel: string;
+  createdAt: Date;
+}
+
+export type ReminderSubject =
+  | { type: 'todo'; todo: Todo }
+  | { type: 'examCountdown'; exam: Exam; openTodoCount: number }
+  | { type: 'examEve'; exam: Exam }
+  | { type: 'recall'; note: RecallNote }
+  | { type: 'renewal'; renewsAt: Date };
+
+export interface Reminder {
+  kind: ReminderKind;
+  fireAt: Date;
+  subject: ReminderSubject;
+}
+
+/** What a notification opens. It is stored by the system, so it is validated when it returns. */
+export const reminderTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('todo'), todoId: z.string() }),
+  z.object({ type: z.literal('exam'), examId: z.string() }),
+  z.object({ type: z.literal('note'), noteId: z.string() }),
+  z.object({ type: z.literal('subscription') }),
+]);
+export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
+
+export function isReminderKindEnabled(kind: ReminderKind, settings: ReminderSettings): boolean {
+  if (kind === 'recall') return settings.isRecallEnabled;
+  return !settings.disabledReminderKinds.includes(kind);
+}
+
+/** Returns the settings to store so that `kind` is switched on or off. */
+export function getReminderKindChanges(
+  settings: ReminderSettings,
+  kind: ReminderKind,
+  isEnabled: boolean,
+): Partial<ReminderSettings> {
+  if (kind === 'recall') return { isRecallEnabled: isEnabled };
+  const otherKinds = settings.disabledReminderKinds.filter((otherKind) => otherKind !== kind);
+  return { disabledReminderKinds: isEnabled ? otherKinds : [...otherKinds, kind] };
+}

@@ -1,0 +1,84 @@
+import { differenceInCalendarDays } from 'date-fns';
+
+import { parseCalendarDate } from '../calendar/calendarDate';
+import { DAYS_PER_WEEK } from '../calendar/week';
+import { getModuleShortName, type Module } from '../modules/module';
+import type { DateFormatter } from '../text/dateFormatter';
+import { formatCount, joinDetails } from '../text/formatText';
+import { formatExamCountdown, formatFullDeadline } from '../todos/deadline';
+import type { Todo } from '../todos/todo';
+import type { Reminder, ReminderTarget } from './reminder';
+
+export interface ReminderContent {
+  title: string;
+  body: string;
+  target: ReminderTarget;
+}
+
+/** Returns "Due tomorrow at 12:00" or "Due in 7 days, Fri 26 Feb", as read at `fireAt`. */
+function formatDueText(todo: Todo, fireAt: Date, formatter: DateFormatter): string | null {
+  if (todo.dueDate === null) return null;
+  const dayCount = differenceInCalendarDays(parseCalendarDate(todo.dueDate), fireAt);
+  if (dayCount > 1)
+    return `Due in ${dayCount} days, ${formatFullDeadline(todo, fireAt, formatter)}`;
+
+  const dayText = dayCount === 0 ? 'Due today' : 'Due tomorrow';
+  return todo.dueAt ? `${dayText} at ${formatter.formatTime(todo.dueAt)}` : dayText;
+}
+
+export function getReminderContent(
+  { subject, fireAt }: Reminder,
+  modules: readonly Module[],
+  formatter: DateFormatter,
+): ReminderContent {
+  switch (subject.type) {
+    case 'todo': {
+      const { todo } = subject;
+      const module = modules.find(({ id }) => id === todo.moduleId);
+      return {
+        title: todo.title,
+        body: joinDetails([
+          module && getModuleShortName(module),
+          formatDueText(todo, fireAt, formatter),
+        ]),
+        target: { type: 'todo', todoId: todo.id },
+      };
+    }
+    case 'examCountdown': {
+      const { exam, openTodoCount } = subject;
+      return {
+        title: formatExamCountdown(exam.startsAt, fireAt),
+        body: joinDetails([
+          exam.module.title,
+          `${formatCount(openTodoCount, 'revision to-do')} left`,
+        ]),
+        target: { type: 'exam', examId: exam.id },
+      };
+    }
+    case 'examEve': {
+      const { exam } = subject;
+      return {
+        title: `${exam.module.title} exam tomorrow`,
+        body: joinDetails([formatter.formatTime(exam.startsAt), exam.location]),
+        target: { type: 'exam', examId: exam.id },
+      };
+    }
+    case 'recall': {
+      const { note } = subject;
+      const weekCount = Math.round(
+        differenceInCalendarDays(fireAt, note.createdAt) / DAYS_PER_WEEK,
+      );
+      return {
+        title: `${note.moduleTitle}, ${note.weekLabel}`,
+        body: `You wrote this ${formatCount(weekCount, 'week')} ago. How much do you remember?`,
+        target: { type: 'note', noteId: note.id },
+      };
+    }
+    case 'renewal':
+      return {
+        title: 'Plus renews in a week',
+        body: `Your yearly plan renews on ${formatter.formatDate(subject.renewsAt)}. You can change or cancel it before then.`,
+        target: { type: 'subscription' },
+      };
+  }
+}
