@@ -25,7 +25,7 @@ export const noteAssets = sqliteTable(
     assetId: text()
       .notNull()
       .references(() => assets.id),
-    /** False once only the note's versions or undo entries can refer to the asset. */
+    /** False once only the note's versions can refer to the asset. */
     isInBody: createBooleanColumn().notNull(),
   },
   (table) => [

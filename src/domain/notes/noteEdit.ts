@@ -1,4 +1,5 @@
-import type { DocumentNode } from '../document/noteDocument';
+import { appendNodes } from '../document/documentContent';
+import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
 /** Identifies a note whether or not it is stored yet. */
 export interface NoteKey {
@@ -10,3 +11,27 @@ export interface NoteKey {
 export type NoteEdit =
   | { type: 'appendNodes'; nodes: DocumentNode[] }
   | { type: 'setTodoChecked'; todoId: string; isChecked: boolean };
+
+/** The app's copy of the document in the editor page. */
+export interface WorkingCopy {
+  body: NoteDocument;
+  /** The latest outside edit that `body` contains, or 0. */
+  lastAppliedEditId: number;
+}
+
+function setTodoChecked(node: DocumentNode, todoId: string, isChecked: boolean): DocumentNode {
+  if (node.type === 'taskItem' && node.attrs?.todoId === todoId) {
+    return { ...node, attrs: { ...node.attrs, checked: isChecked } };
+  }
+  if (!node.content) return node;
+  return {
+    ...node,
+    content: node.content.map((child) => setTodoChecked(child, todoId, isChecked)),
+  };
+}
+
+export function applyEditToBody(body: NoteDocument, edit: NoteEdit): NoteDocument {
+  if (edit.type === 'appendNodes') return appendNodes(body, edit.nodes);
+  const content = body.content.map((node) => setTodoChecked(node, edit.todoId, edit.isChecked));
+  return { ...body, content };
+}

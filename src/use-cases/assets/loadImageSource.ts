@@ -1,0 +1,33 @@
+import { findAsset } from '@/database/assets';
+import type { Asset } from '@/domain/notes/asset';
+
+import type { AppContext } from '../AppContext';
+
+/** The widest note column at twice the point size. */
+const DEFAULT_MAX_WIDTH = 1440;
+
+/** Returns null if the row or the file is missing, as after a cloud restore that omitted the file. */
+export async function findAssetWithFile(
+  { database, services }: AppContext,
+  assetId: string,
+): Promise<Asset | null> {
+  const asset = await findAsset(database, assetId);
+  return asset && (await services.fileStorage.getFileSize(asset.path)) !== null ? asset : null;
+}
+
+/** Returns a `data:` URL at most `maxWidth` pixels wide, or null if the picture is missing or damaged. */
+export async function loadImageSource(
+  context: AppContext,
+  assetId: string,
+  maxWidth = DEFAULT_MAX_WIDTH,
+): Promise<string | null> {
+  const asset = await findAssetWithFile(context, assetId);
+  if (!asset?.width || !asset.height) return null;
+  const maxDimension = Math.round(maxWidth * Math.max(1, asset.height / asset.width));
+  try {
+    return await context.services.imageProcessor.createDataUrl(asset.path, maxDimension);
+  } catch (error) {
+    context.services.diagnostics.reportError(error);
+    return null;
+  }
+}

@@ -1,0 +1,97 @@
+import { listPendingNoteEdits } from '@/database/pendingNoteEdits';
+import { pendingNoteEdits } from '@/database/schema/notes';
+import type { AppMessage, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
+
+import { EditorInstance } from './EditorInstance';
+import { NoteSaveQueue } from './NoteSaveQueue';
+import type { StorageContext } from './noteStorage';
+
+/** A note held in memory. It outlives its editor instances, so a terminated page loses nothing. */
+export class NoteSession {
+  readonly saveQueue: NoteSaveQueue;
+  editor: EditorInstance | null = null;
+  private readonly unsubscribeFunctions: (() => void)[];
+
+  constructor(
+    private readonly context: StorageContext,
+    readonly noteKey: NoteKey,
+    storedCopy: WorkingCopy,
+    onSaveEnd: () => void,
+  ) {
+    this.saveQueue = new NoteSaveQueue(context, noteKey, storedCopy, onSaveEnd);
+    this.unsubscribeFunctions = [
+      context.database.subscribeToTables([pendingNoteEdits], () => this.sendPendingEdits()),
+      context.services.appLifecycle.subscribeToStateChange((state) => {
+        if (state === 'background') void this.flush();
+        // A suspended page may have dropped them.
+        else this.sendPendingEdits();
+      }),
+    ];
+  }
+
+  /** Shows the working copy in the editor page, as a new editor instance. */
+  attachEditor(
+    postMessage: (message: AppMessage) => void,
+    presentation: Omit<OpenNoteMessage, 'type' | 'document'>,
+  ): EditorInstance {
+    const { workingCopy } = this.saveQueue.store.getState();
+    const editor = new EditorInstance({
+      id: this.context.services.idGenerator.createId(),
+      workingCopy,
+      postMessage,
+      onChange: (changedCopy) => this.saveQueue.updateWorkingCopy(changedCopy),
+    });
+    this.editor = editor;
+    editor.subscribeToMessages((message) => this.handleMessage(message));
+    editor.sendMessage({ ...presentation, type: 'open', document: workingCopy.body });
+    this.sendPendingEdits();
+    return editor;
+  }
+
+  /** Saves without waiting for the page, then again with the changes that were still in transit. */
+  async flush({ shouldAddVersion = false } = {}): Promise<void> {
+    await Promise.all([this.saveQueue.save(), this.editor?.flush()]);
+    await this.saveQueue.save({ shouldAddVersion });
+  }
+
+  /** Closes the editor instance and saves. Rejects if the save fails. */
+  async close(): Promise<void> {
+    await this.editor?.close();
+    // If the reply timed out, a later change must not schedule a save behind the caller's write.
+    this.editor?.receiveMessage({ type: 'closed' });
+    await this.saveQueue.save({ shouldAddVersion: true });
+    this.saveQueue.assertSaveSucceeded();
+  }
+
+  /** Returns whether storage has everything and the page can send nothing more. */
+  isIdle(): boolean {
+    const isEditorOpen = this.editor !== null && !this.editor.isClosed;
+    return !isEditorOpen && this.saveQueue.isIdle();
+  }
+
+  dispose(): void {
+    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+  }
+
+  private sendPendingEdits(): void {
+    listPendingNoteEdits(this.context.database, this.noteKey)
+      .then((pendingEdits) => this.editor?.sendEdits(pendingEdits))
+      .catch((error: unknown) => this.context.services.diagnostics.reportError(error));
+  }
+
+  private handleMessage(message: PageMessageBody): void {
+    if (message.type === 'nodesDeleted') {
+      this.saveQueue.addUndoEntryChanges(
+        message.deletions.map(({ deletionId, node }) => ({ entryId: deletionId, node })),
+      );
+    } else if (message.type === 'nodesRestored') {
+      this.saveQueue.addUndoEntryChanges(
+        message.deletionIds.map((entryId) => ({ entryId, node: null })),
+      );
+    } else if (message.type === 'closed') {
+      void this.saveQueue.save({ shouldAddVersion: true });
+    }
+  }
+}

@@ -1,0 +1,39 @@
+import type { QueryExecutor } from '@/database/Database';
+import { getNoteBodyById } from '@/database/noteBodies';
+import { getNoteById } from '@/database/notes';
+import { insertPendingNoteEdit } from '@/database/pendingNoteEdits';
+import type { DocumentNode } from '@/domain/document/noteDocument';
+import { applyEditToBody, type NoteEdit, type NoteKey } from '@/domain/notes/noteEdit';
+
+import type { AppContext } from '../AppContext';
+import { getOrCreateNoteId, writeNoteBody } from './noteStorage';
+
+/**
+ * Applies an outside edit inside the caller's transaction, whether or not the note is open.
+ * The stored body gets the edit at once, so a crash after the commit needs no recovery.
+ */
+export async function applyNoteEdit(
+  { services, openNote }: AppContext,
+  transaction: QueryExecutor,
+  noteId: string,
+  edit: NoteEdit,
+): Promise<void> {
+  const note = await getNoteById(transaction, noteId);
+  const body = applyEditToBody(await getNoteBodyById(transaction, noteId), edit);
+  await writeNoteBody(transaction, noteId, body, services.clock.getCurrentTime());
+  if (note.deletedAt === null && openNote.hasSession(note)) {
+    await insertPendingNoteEdit(transaction, noteId, edit);
+  }
+}
+
+/** Appends `nodes` in a transaction of its own, creating the note if necessary. */
+export function appendToNote(
+  context: AppContext,
+  noteKey: NoteKey,
+  nodes: DocumentNode[],
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const noteId = await getOrCreateNoteId(context, transaction, noteKey);
+    await applyNoteEdit(context, transaction, noteId, { type: 'appendNodes', nodes });
+  });
+}

@@ -1,0 +1,55 @@
+import { min } from 'date-fns';
+
+import type { QueryExecutor } from '@/database/Database';
+import { getNoteBodyById } from '@/database/noteBodies';
+import { deleteNoteRow, findNote, getNoteById, updateNote } from '@/database/notes';
+import { addNoteVersion, pruneNoteVersions } from '@/database/noteVersions';
+import { reassignNoteRows } from '@/database/reassignNoteRows';
+import { appendNodes, isDocumentEmpty } from '@/domain/document/documentContent';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+
+import { addStoredBodyVersion, writeNoteBody } from './noteStorage';
+
+/** Appends the source note to the target and deletes the source's row. Neither may be open. */
+export async function mergeNotes(
+  transaction: QueryExecutor,
+  { sourceNoteId, targetNoteId, now }: { sourceNoteId: string; targetNoteId: string; now: Date },
+): Promise<void> {
+  const source = await getNoteById(transaction, sourceNoteId);
+  const target = await getNoteById(transaction, targetNoteId);
+  const sourceBody = await getNoteBodyById(transaction, sourceNoteId);
+  const targetBody = await getNoteBodyById(transaction, targetNoteId);
+  const body = isDocumentEmpty(sourceBody)
+    ? targetBody
+    : appendNodes(targetBody, sourceBody.content);
+
+  await addStoredBodyVersion(transaction, sourceNoteId);
+  await addStoredBodyVersion(transaction, targetNoteId);
+  await reassignNoteRows(transaction, sourceNoteId, targetNoteId);
+  await deleteNoteRow(transaction, sourceNoteId);
+  await writeNoteBody(transaction, targetNoteId, body, now);
+  await addNoteVersion(transaction, targetNoteId, body, now);
+  await pruneNoteVersions(transaction, targetNoteId);
+  await updateNote(transaction, targetNoteId, {
+    createdAt: min([source.createdAt, target.createdAt]),
+    fontId: target.fontId ?? source.fontId,
+    textSize: target.textSize ?? source.textSize,
+    lineSpacing: target.lineSpacing ?? source.lineSpacing,
+  });
+}
+
+/**
+ * Gives the note `noteKey`, undeleting it, or appends it to the note that already has that key.
+ * Neither note may be open.
+ */
+export async function assignNoteKey(
+  transaction: QueryExecutor,
+  noteId: string,
+  { moduleId, weekId }: NoteKey,
+  now: Date,
+): Promise<void> {
+  const target = await findNote(transaction, { moduleId, weekId });
+  if (!target) await updateNote(transaction, noteId, { moduleId, weekId, deletedAt: null });
+  else if (target.id !== noteId)
+    await mergeNotes(transaction, { sourceNoteId: noteId, targetNoteId: target.id, now });
+}

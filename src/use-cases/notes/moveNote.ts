@@ -1,0 +1,21 @@
+import { findNote } from '@/database/notes';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+
+import type { AppContext } from '../AppContext';
+import { assignNoteKey } from './mergeNotes';
+
+/** Moves a note, appending it to any note at `targetKey`. If it is open, the pane follows it. */
+export function moveNote(
+  { database, services, openNote }: AppContext,
+  sourceKey: NoteKey,
+  targetKey: NoteKey,
+): Promise<void> {
+  return openNote.runWithNotesUnloaded([sourceKey, targetKey], async () => {
+    await database.runTransaction(async (transaction) => {
+      const note = await findNote(transaction, sourceKey);
+      if (note)
+        await assignNoteKey(transaction, note.id, targetKey, services.clock.getCurrentTime());
+    });
+    openNote.redirectRequest(sourceKey, targetKey);
+  });
+}

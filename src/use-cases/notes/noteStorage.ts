@@ -1,0 +1,50 @@
+import { setBodyAssets } from '@/database/assets';
+import type { QueryExecutor } from '@/database/Database';
+import { getNoteBodyById, setNoteBody } from '@/database/noteBodies';
+import { findNote, getNoteById, insertNote } from '@/database/notes';
+import { addNoteVersion } from '@/database/noteVersions';
+import { getAssetIds } from '@/domain/document/documentContent';
+import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+
+import type { AppContext } from '../AppContext';
+import { syncLinkedTodos } from '../todos/linkedTodos';
+
+/** The part of the context that the open note itself depends on. */
+export type StorageContext = Pick<AppContext, 'database' | 'services'>;
+
+/** A created note stays out of every list until it has a body or a drawing. */
+export async function getOrCreateNoteId(
+  { services }: StorageContext,
+  transaction: QueryExecutor,
+  { moduleId, weekId }: NoteKey,
+): Promise<string> {
+  const note = await findNote(transaction, { moduleId, weekId });
+  if (note) return note.id;
+
+  const id = services.idGenerator.createId();
+  const now = services.clock.getCurrentTime();
+  await insertNote(transaction, { id, moduleId, weekId, createdAt: now, updatedAt: now });
+  return id;
+}
+
+/** Stores `body` and updates everything derived from it. Every write of a body goes through here. */
+export async function writeNoteBody(
+  transaction: QueryExecutor,
+  noteId: string,
+  body: NoteDocument,
+  now: Date,
+): Promise<void> {
+  await setNoteBody(transaction, noteId, body, now);
+  await setBodyAssets(transaction, noteId, getAssetIds(body));
+  await syncLinkedTodos(transaction, { noteId, body, now });
+}
+
+/** Adds the stored body to the history, dated when it was written, unless it is already the latest version. */
+export async function addStoredBodyVersion(
+  transaction: QueryExecutor,
+  noteId: string,
+): Promise<void> {
+  const { updatedAt } = await getNoteById(transaction, noteId);
+  await addNoteVersion(transaction, noteId, await getNoteBodyById(transaction, noteId), updatedAt);
+}

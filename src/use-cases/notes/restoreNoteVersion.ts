@@ -1,0 +1,20 @@
+import { getNoteById } from '@/database/notes';
+import { getNoteVersion } from '@/database/noteVersions';
+
+import type { AppContext } from '../AppContext';
+import { applyLinkedTodoStates } from '../todos/linkedTodos';
+import { replaceNoteBody } from './saveNoteSnapshot';
+
+/** Makes the version's body current, as a new version. Linked to-dos keep their present state. */
+export async function restoreNoteVersion(context: AppContext, versionId: number): Promise<void> {
+  const { database, openNote } = context;
+  const version = await getNoteVersion(database, versionId);
+  const note = await getNoteById(database, version.noteId);
+  await openNote.runWithNotesUnloaded([note], async () => {
+    await replaceNoteBody(
+      context,
+      note,
+      await applyLinkedTodoStates(database, note.id, version.body),
+    );
+  });
+}

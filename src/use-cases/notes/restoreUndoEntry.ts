@@ -1,0 +1,20 @@
+import { getNoteById } from '@/database/notes';
+import { deleteUndoEntries, findUndoEntry } from '@/database/undoEntries';
+
+import type { AppContext } from '../AppContext';
+import { applyNoteEdit } from './applyNoteEdit';
+import { getOrCreateNoteId } from './noteStorage';
+import { flushOpenNote } from './openNote';
+
+/** Appends a deleted table, picture or attachment to the note of its module and week, once. */
+export async function restoreUndoEntry(context: AppContext, entryId: string): Promise<void> {
+  await flushOpenNote(context);
+  await context.database.runTransaction(async (transaction) => {
+    const entry = await findUndoEntry(transaction, entryId);
+    if (!entry) return;
+    const noteKey = await getNoteById(transaction, entry.noteId);
+    const noteId = await getOrCreateNoteId(context, transaction, noteKey);
+    await applyNoteEdit(context, transaction, noteId, { type: 'appendNodes', nodes: [entry.node] });
+    await deleteUndoEntries(transaction, [entryId]);
+  });
+}
