@@ -7,21 +7,20 @@ export function describeTodoReminders(
   todo: Pick<Todo, 'type' | 'dueDate' | 'dueAt' | 'examStartsAt'>,
   settings: ReminderSettings,
   now: Date,
-): { text: string; hasReminders: boolean } {
+): string {
   if (!isReminderKindEnabled(todo.type, settings)) {
-    return { text: 'These reminders are switched off in Settings', hasReminders: false };
+    return 'These reminders are switched off in Settings';
   }
   const isRevision = todo.type === 'revision';
   const examStartsAt = isRevision ? todo.examStartsAt : null;
   const times = examStartsAt ? getExamCountdownTimes(examStartsAt) : getTodoReminderTimes(todo);
   if (times.length === 0) {
-    const text = isRevision ? 'Link an exam to count down to it' : 'Add a date to get a reminder';
-    return { text, hasReminders: false };
+    return isRevision ? 'Link an exam to count down to it' : 'Add a date to get a reminder';
   }
   if (times.every((fireAt) => fireAt <= now)) {
-    return { text: 'No reminder, as its time has already passed', hasReminders: false };
+    return 'No reminder, as its time has already passed';
   }
   // Revision with no exam reminds on the due morning, as reading does.
   const scheduleKind = isRevision && !examStartsAt ? 'reading' : todo.type;
-  return { text: REMINDER_SCHEDULE_LABELS[scheduleKind], hasReminders: true };
+  return REMINDER_SCHEDULE_LABELS[scheduleKind];
 }

@@ -6,7 +6,7 @@ import { createRange, extendRangeStart, type TextRange } from './textRange';
 /** A run of letters or of digits, so that "LAW204", "law 204" and "Law-204" give equal tokens. */
 const TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+/gu;
 /** "for " in "essay for law204", or "#" in "#law204". */
-const CODE_PREFIX_PATTERN = /(?:\b(?:for|in)\s+|#)$/i;
+const CODE_PREFIX_PATTERN = /(?:\bfor\s+|#)$/i;
 
 interface Token extends TextRange {
   value: string;

@@ -7,7 +7,8 @@ import { EMPTY_QUICK_ADD_RESULT, type QuickAddResult, type QuickAddSpan } from '
 import { extendRangeStart, maskRange } from './textRange';
 
 /** "due by " in "essay due by Friday". */
-const DEADLINE_PREFIX_PATTERN = /(?:\b(?:due|deadline|by|before|for|on|in|at|of|the):?\s+){1,3}$/i;
+const DEADLINE_PREFIX_PATTERN =
+  /(?:\b(?:due|deadline|by|before|for|on|(?<!hand[ -])in|at|of|the):?\s+){1,3}$/i;
 
 /** Reads a to-do's type, module and deadline from text such as "essay law204 26 feb noon". */
 export function parseQuickAdd(

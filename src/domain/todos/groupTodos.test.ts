@@ -1,0 +1,125 @@
+import { buildTodoListItem } from '@test/support/buildTodo';
+
+import {
+  filterTodoItems,
+  getDueRange,
+  getThisWeekEndDate,
+  groupByCompletionDate,
+  groupTodoItems,
+  sortTodoItems,
+} from './groupTodos';
+
+const WEDNESDAY = new Date(2027, 1, 3, 10, 24);
+const WEEKS = ['2027-01-25', '2027-02-01', '2027-02-08'].map((startDate) => ({
+  id: startDate,
+  termId: 'spring',
+  startDate,
+}));
+
+function getGroupId(overrides, now = WEDNESDAY) {
+  return groupTodoItems([buildTodoListItem(overrides)], { now, shownAt: now, weeks: WEEKS })[0].id;
+}
+
+describe('groupTodoItems', () => {
+  it.each([
+    ['2027-02-02', 'overdue'],
+    ['2027-02-03', 'thisWeek'],
+    ['2027-02-07', 'thisWeek'],
+    ['2027-02-08', 'later'],
+    [null, 'later'],
+  ])('puts dueDate %s in %s', (dueDate, expectedGroupId) => {
+    expect(getGroupId({ dueDate })).toBe(expectedGroupId);
+  });
+
+  it('treats a time earlier today as overdue', () => {
+    expect(getGroupId({ dueDate: '2027-02-03', dueAt: new Date(2027, 1, 3, 10) })).toBe('overdue');
+  });
+
+  it('puts a Monday deadline in thisWeek on Sunday night', () => {
+    expect(getGroupId({ dueDate: '2027-02-08' }, new Date(2027, 1, 7, 22))).toBe('thisWeek');
+  });
+
+  it('keeps a just-completed item in its group', () => {
+    expect(getGroupId({ dueDate: '2027-02-02', completedAt: WEDNESDAY })).toBe('overdue');
+  });
+
+  it('moves an item completed before shownAt to thisWeek', () => {
+    const completedAt = new Date(2027, 1, 3, 9);
+
+    expect(getGroupId({ dueDate: '2027-02-02', completedAt })).toBe('thisWeek');
+  });
+});
+
+describe('sortTodoItems', () => {
+  it('orders timed, untimed, undated, then completed items', () => {
+    const items = [
+      { id: 'completed', dueDate: '2027-02-03', completedAt: new Date(2027, 1, 3, 9) },
+      { id: 'undated' },
+      { id: 'untimed', dueDate: '2027-02-04' },
+      { id: 'timed', dueDate: '2027-02-04', dueAt: new Date(2027, 1, 4, 17) },
+    ].map(buildTodoListItem);
+
+    const sortedIds = sortTodoItems(items, WEDNESDAY).map(({ id }) => id);
+
+    expect(sortedIds).toEqual(['timed', 'untimed', 'undated', 'completed']);
+  });
+});
+
+describe('getThisWeekEndDate', () => {
+  it('ends on Saturday when weeks start on Sunday', () => {
+    expect(getThisWeekEndDate([{ startDate: '2027-01-10' }], '2027-02-01')).toBe('2027-02-06');
+  });
+
+  it('ends on Sunday when there are no weeks', () => {
+    expect(getThisWeekEndDate([], '2027-02-01')).toBe('2027-02-07');
+  });
+});
+
+describe('getDueRange', () => {
+  it('includes earlier to-dos in the current week', () => {
+    expect(getDueRange(WEEKS[1], WEEKS, '2027-02-03')).toMatchObject({
+      endDate: '2027-02-07',
+      includesEarlier: true,
+    });
+  });
+
+  it('covers only the days of another week', () => {
+    expect(getDueRange(WEEKS[2], WEEKS, '2027-02-03')).toEqual({
+      startDate: '2027-02-08',
+      endDate: '2027-02-14',
+      includesEarlier: false,
+    });
+  });
+
+  it('follows today after the last term', () => {
+    expect(getDueRange(WEEKS[2], WEEKS, '2027-05-04').endDate).toBe('2027-05-09');
+  });
+
+  it('reaches the end of the first week before the first term', () => {
+    expect(getDueRange(WEEKS[0], WEEKS, '2027-01-05').endDate).toBe('2027-01-31');
+  });
+});
+
+describe('filterTodoItems', () => {
+  it('keeps the items that match every set field', () => {
+    const items = [
+      { id: 'match', type: 'reading', module: { id: 'law' } },
+      { id: 'otherType', type: 'task', module: { id: 'law' } },
+      { id: 'noModule', type: 'reading' },
+    ].map(buildTodoListItem);
+
+    const matches = filterTodoItems(items, { moduleId: 'law', type: 'reading' });
+
+    expect(matches.map(({ id }) => id)).toEqual(['match']);
+  });
+});
+
+describe('groupByCompletionDate', () => {
+  it('lists the latest day first', () => {
+    const items = [new Date(2027, 1, 1), null, new Date(2027, 1, 3)].map((completedAt) =>
+      buildTodoListItem({ completedAt }),
+    );
+
+    expect([...groupByCompletionDate(items).keys()]).toEqual(['2027-02-03', '2027-02-01']);
+  });
+});

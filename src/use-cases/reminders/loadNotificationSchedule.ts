@@ -1,0 +1,74 @@
+import { listExams } from '@/database/exams';
+import { listModules } from '@/database/modules';
+import { listRecallNotes } from '@/database/reminders';
+import { weeks } from '@/database/schema/calendar';
+import { settings as settingsTable } from '@/database/schema/settings';
+import { getSettings } from '@/database/settings';
+import { listOpenTodos, TODO_TABLES } from '@/database/todos';
+import { deriveReminders } from '@/domain/reminders/deriveReminders';
+import type { Reminder, ReminderKind } from '@/domain/reminders/reminder';
+import { getReminderContent } from '@/domain/reminders/reminderContent';
+import { createDateFormatter } from '@/domain/text/dateFormatter';
+import type { NotificationChannel, ScheduledNotification } from '@/services/NotificationService';
+
+import type { AppContext } from '../AppContext';
+
+/** The tables that reminders derive from, apart from `notes`. */
+export const REMINDER_TABLES = [...TODO_TABLES, weeks, settingsTable];
+
+const CHANNELS_BY_KIND: Record<ReminderKind, NotificationChannel> = {
+  assignment: 'deadlines',
+  task: 'deadlines',
+  reading: 'deadlines',
+  revision: 'deadlines',
+  exam: 'deadlines',
+  recall: 'recall',
+  renewal: 'subscription',
+};
+
+const OPEN_APP_MESSAGE = 'More deadlines follow. Open the app to keep your reminders coming.';
+
+interface NotificationSchedule {
+  /** What should be pending, earliest first. */
+  notifications: ScheduledNotification[];
+  /** Due, and possibly still waiting for delivery. They must not be cancelled. */
+  recentlyDueIds: string[];
+}
+
+export async function loadNotificationSchedule({
+  database,
+  services,
+}: AppContext): Promise<NotificationSchedule> {
+  const now = services.clock.getCurrentTime();
+  const [openTodos, exams, notes, modules, settings] = await Promise.all([
+    listOpenTodos(database),
+    listExams(database),
+    listRecallNotes(database, now),
+    listModules(database),
+    getSettings(database),
+  ]);
+  const schedule = deriveReminders({ openTodos, exams, notes, settings }, now);
+  // A new formatter each time, because one keeps the time zone of its first use.
+  const formatter = createDateFormatter(services.deviceSettings.getLocale());
+
+  function buildNotification(reminder: Reminder): ScheduledNotification {
+    const { kind, fireAt } = reminder;
+    const { title, body, target } = getReminderContent(reminder, modules, formatter);
+    const shouldAskToOpenApp =
+      schedule.hasOmittedDeadlines && reminder === schedule.reminders.at(-1);
+    return {
+      id: [kind, ...Object.values(target), fireAt.getTime()].join(':'),
+      title,
+      body: shouldAskToOpenApp ? `${body}\n${OPEN_APP_MESSAGE}` : body,
+      fireAt,
+      channel: CHANNELS_BY_KIND[kind],
+      hasDoneAction: target.type === 'todo',
+      data: target,
+    };
+  }
+
+  return {
+    notifications: schedule.reminders.map(buildNotification),
+    recentlyDueIds: schedule.recentlyDueReminders.map((reminder) => buildNotification(reminder).id),
+  };
+}

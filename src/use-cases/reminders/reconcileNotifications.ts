@@ -1,0 +1,69 @@
+import { Mutex } from 'async-mutex';
+
+import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
+import type { ScheduledNotification } from '@/services/NotificationService';
+
+import type { AppContext } from '../AppContext';
+import { loadNotificationSchedule } from './loadNotificationSchedule';
+
+const mutexesByContext = new WeakMap<AppContext, Mutex>();
+
+async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
+  const { notifications: service } = context.services;
+  const { notifications, recentlyDueIds } = await loadNotificationSchedule(context);
+  const pendingNotifications = await service.listPendingNotifications();
+
+  // Cancelling comes first, so that the count never exceeds the system limit.
+  const expectedIds = new Set([...notifications.map(({ id }) => id), ...recentlyDueIds]);
+  const obsoleteNotifications = pendingNotifications.filter(({ id }) => !expectedIds.has(id));
+  await waitForAll(obsoleteNotifications.map(({ id }) => service.cancelNotification(id)));
+  if (notifications.length === 0) return 'upToDate';
+
+  const permissionStatus = await service.getPermissionStatus();
+  if (permissionStatus === 'undetermined') return 'permissionRequired';
+  if (permissionStatus === 'denied') return 'permissionDenied';
+
+  // An id determines every field except the text.
+  const isPending = ({ id, title, body }: ScheduledNotification): boolean =>
+    pendingNotifications.some(
+      (pending) => pending.id === id && pending.title === title && pending.body === body,
+    );
+  const missingNotifications = notifications.filter((notification) => !isPending(notification));
+  await waitForAll(
+    missingNotifications.map((notification) => service.scheduleNotification(notification)),
+  );
+  return 'upToDate';
+}
+
+/** Unlike `Promise.all`, rejects only after every operation has ended, so none outlives the mutex. */
+async function waitForAll(operations: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(operations);
+  await Promise.all(operations);
+}
+
+/**
+ * Makes the system's pending notifications equal to the derived reminders, and stores the result in
+ * `SCHEDULING_STATUS`. Calls run one at a time, and only differences reach the system.
+ */
+export function reconcileNotifications(context: AppContext): Promise<void> {
+  const { database, services } = context;
+  const mutex = mutexesByContext.get(context) ?? new Mutex();
+  mutexesByContext.set(context, mutex);
+
+  return mutex.runExclusive(async () => {
+    const status = await applySchedule(context).catch((error: unknown): SchedulingStatus => {
+      services.diagnostics.reportError(error);
+      return 'failed';
+    });
+    if (status !== (await getDeviceState(database, SCHEDULING_STATUS))) {
+      await setDeviceState(database, SCHEDULING_STATUS, status);
+    }
+  });
+}
+
+/** Shows the system's permission prompt, then schedules what it allows. */
+export async function requestReminderPermission(context: AppContext): Promise<void> {
+  await context.services.notifications.requestPermission();
+  await reconcileNotifications(context);
+}

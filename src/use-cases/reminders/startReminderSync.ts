@@ -1,0 +1,68 @@
+import { listRecallNotes } from '@/database/reminders';
+import { notes } from '@/database/schema/notes';
+
+import type { AppContext } from '../AppContext';
+import { REMINDER_TABLES } from './loadNotificationSchedule';
+import { reconcileNotifications } from './reconcileNotifications';
+
+interface ReminderSync {
+  /** Resolves when every change so far has been reconciled. */
+  waitUntilIdle(): Promise<void>;
+  stop(): void;
+}
+
+/** Reconciles now, on foreground, on a time zone change and after each write that affects reminders. */
+export function startReminderSync(context: AppContext): ReminderSync {
+  const { database, services } = context;
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
+  let isScheduleStale = false;
+  let recallNotesSnapshot = '';
+  let timeZone = services.deviceSettings.getTimeZone();
+
+  // Autosave writes to `notes` every 2 s. Unless it adds or removes a note, it costs one query.
+  async function reconcileIfStale(): Promise<void> {
+    const wasScheduleStale = isScheduleStale;
+    isRunQueued = false;
+    isScheduleStale = false;
+
+    const previousSnapshot = recallNotesSnapshot;
+    const recallNotes = await listRecallNotes(database, services.clock.getCurrentTime());
+    recallNotesSnapshot = JSON.stringify(recallNotes);
+    if (wasScheduleStale || recallNotesSnapshot !== previousSnapshot) {
+      await reconcileNotifications(context);
+    }
+  }
+
+  /** A burst of writes shares one run, which starts after the last of them. */
+  function queueRun(): void {
+    if (isRunQueued) return;
+    isRunQueued = true;
+    lastRun = lastRun
+      .then(reconcileIfStale)
+      .catch((error: unknown) => services.diagnostics.reportError(error));
+  }
+
+  function invalidateSchedule(): void {
+    isScheduleStale = true;
+    timeZone = services.deviceSettings.getTimeZone();
+    queueRun();
+  }
+
+  const unsubscribeFunctions = [
+    database.subscribeToTables(REMINDER_TABLES, invalidateSchedule),
+    database.subscribeToTables([notes], queueRun),
+    services.appLifecycle.subscribeToStateChange((state) => {
+      if (state === 'foreground') invalidateSchedule();
+    }),
+    services.clock.subscribeToMinuteChange(() => {
+      if (services.deviceSettings.getTimeZone() !== timeZone) invalidateSchedule();
+    }),
+  ];
+  invalidateSchedule();
+
+  return {
+    waitUntilIdle: () => lastRun,
+    stop: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
+  };
+}

@@ -1,0 +1,72 @@
+import { startOfDay } from 'date-fns';
+
+import type { QueryExecutor } from '@/database/Database';
+import { listModules } from '@/database/modules';
+import { getPlanProgressByTodoId, listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
+import { listOpenTodos, listTodos, listTodosDueBetween, TODO_TABLES } from '@/database/todos';
+import type { PlanStepListItem } from '@/domain/planning/plan';
+import type { DueRange } from '@/domain/todos/groupTodos';
+import type { Todo } from '@/domain/todos/todo';
+import { buildTodoListItems, type TodoListItem } from '@/domain/todos/todoListItem';
+
+import type { AppContext } from '../AppContext';
+
+/** The tables that every function in this file reads. */
+export const TODO_LIST_TABLES = [...TODO_TABLES, ...PLAN_TABLES];
+
+async function buildItems(
+  executor: QueryExecutor,
+  todos: Todo[],
+  includesStep: (step: PlanStepListItem) => boolean,
+): Promise<TodoListItem[]> {
+  const [steps, modules, progressByTodoId] = await Promise.all([
+    listPlanStepItems(executor),
+    listModules(executor),
+    getPlanProgressByTodoId(executor),
+  ]);
+  return buildTodoListItems({
+    todos,
+    steps: steps.filter(includesStep),
+    modules,
+    progressByTodoId,
+  });
+}
+
+/** Returns the open items and those completed today. */
+export async function loadActiveTodoItems({
+  database,
+  services,
+}: AppContext): Promise<TodoListItem[]> {
+  const startOfToday = startOfDay(services.clock.getCurrentTime());
+  return buildItems(
+    database,
+    await listOpenTodos(database, startOfToday),
+    ({ completedAt }) => completedAt === null || completedAt >= startOfToday,
+  );
+}
+
+export async function loadAllTodoItems({ database }: AppContext): Promise<TodoListItem[]> {
+  return buildItems(database, await listTodos(database), () => true);
+}
+
+export async function loadExamTodoItems(
+  { database }: AppContext,
+  examId: string,
+): Promise<TodoListItem[]> {
+  return buildItems(database, await listTodos(database, { examId }), () => false);
+}
+
+export async function loadDueTodoItems(
+  context: AppContext,
+  { startDate, endDate, includesEarlier }: DueRange,
+): Promise<TodoListItem[]> {
+  if (includesEarlier) {
+    const items = await loadActiveTodoItems(context);
+    return items.filter(({ dueDate }) => dueDate !== null && dueDate <= endDate);
+  }
+  return buildItems(
+    context.database,
+    await listTodosDueBetween(context.database, startDate, endDate),
+    ({ dueDate }) => dueDate >= startDate && dueDate <= endDate,
+  );
+}

@@ -1,0 +1,19 @@
+export function buildTodo(overrides = {}) {
+  return {
+    id: 'todo-1',
+    title: 'Essay',
+    type: 'task',
+    dueDate: null,
+    dueAt: null,
+    moduleId: null,
+    examId: null,
+    noteId: null,
+    examStartsAt: null,
+    completedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildTodoListItem(overrides = {}) {
+  return buildTodo({ kind: 'todo', description: 'Task', module: null, planId: null, ...overrides });
+}
