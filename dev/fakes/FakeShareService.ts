@@ -19,16 +19,19 @@ export class FakeShareService implements ShareService {
   onSendFile?: (file: SentFile) => void;
   onSendText?: (text: string) => void;
   private payloads: SharedPayload[] = [];
+  private hasUnreadShare = false;
   private readonly listeners = new ListenerSet();
 
   constructor(private readonly fileStorage: FakeFileStorage) {}
 
   async getSharedPayloads(): Promise<SharedPayload[]> {
+    this.hasUnreadShare = false;
     return this.payloads.map((payload) => ({ ...payload }));
   }
 
   async clearSharedPayloads(): Promise<void> {
     this.failures.throwIfInjected('clear');
+    if (this.hasUnreadShare) return;
     for (const payload of this.payloads) {
       if (payload.kind === 'file') this.fileStorage.deleteExternalFile(payload.uri);
     }
@@ -58,6 +61,7 @@ export class FakeShareService implements ShareService {
     this.payloads = items.map((item) =>
       item.kind === 'file' ? this.createFilePayload(item) : item,
     );
+    this.hasUnreadShare = true;
     this.listeners.emit();
   }
 

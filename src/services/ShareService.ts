@@ -18,7 +18,7 @@ export interface ShareService {
    * one slot without ids: the next share overwrites an unread one.
    */
   getSharedPayloads(): Promise<SharedPayload[]>;
-  /** Also deletes the shared files. */
+  /** Clears the payloads last read and deletes their files. A share that arrived since then is kept. */
   clearSharedPayloads(): Promise<void>;
   /**
    * Calls `listener` when a share may have arrived in the running app, possibly more than once for

@@ -1,0 +1,72 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import { releaseConfigurationSchema } from '@/services/AppConfiguration';
+import type { Services } from '@/services/Services';
+
+import { nativeAppLifecycle } from './nativeAppLifecycle';
+import { nativeArchive } from './nativeArchive';
+import { nativeCalendar } from './nativeCalendar';
+import { nativeClipboard } from './nativeClipboard';
+import { nativeClock } from './nativeClock';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeDeviceSettings } from './nativeDeviceSettings';
+import { createNativeDiagnostics } from './nativeDiagnostics';
+import { nativeFilePicker } from './nativeFilePicker';
+import { deleteStaleTemporaryFiles, nativeFileStorage } from './nativeFileStorage';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeImagePicker } from './nativeImagePicker';
+import { nativeImageProcessor } from './nativeImageProcessor';
+import { nativeLanguageModel } from './nativeLanguageModel';
+import { nativeLinking } from './nativeLinking';
+import { createNativeNotifications } from './nativeNotifications';
+import { nativePrinter } from './nativePrinter';
+import { createNativePurchases } from './nativePurchases';
+import { createNativeShare } from './nativeShare';
+import { nativeSqlDriver } from './nativeSqlDriver';
+import { NativeWebViewHost } from './NativeWebViewHost';
+
+/** Deletion is synchronous, so it waits until the launch has finished. */
+const CLEANUP_DELAY_MS = 5000;
+
+/** Call once, at module scope of the entry point, so that the splash screen is still visible. */
+export function createNativeServices(): Services {
+  void preventAutoHideAsync();
+  setTimeout(deleteStaleTemporaryFiles, CLEANUP_DELAY_MS);
+
+  const { applicationId, sentryDsn, ...release } = releaseConfigurationSchema.parse(
+    Constants.expoConfig?.extra?.release,
+  );
+
+  return {
+    appLifecycle: nativeAppLifecycle,
+    archive: nativeArchive,
+    calendar: nativeCalendar,
+    clipboard: nativeClipboard,
+    clock: nativeClock,
+    configuration: {
+      ...release,
+      platform: Platform.OS === 'ios' ? 'ios' : 'android',
+      isDiagnosticsConfigured: sentryDsn !== undefined,
+    },
+    deviceSettings: nativeDeviceSettings,
+    diagnostics: createNativeDiagnostics(sentryDsn, `${applicationId}@${release.version}`),
+    filePicker: nativeFilePicker,
+    fileStorage: nativeFileStorage,
+    haptics: nativeHaptics,
+    idGenerator: { createId: randomUUID },
+    imagePicker: nativeImagePicker,
+    imageProcessor: nativeImageProcessor,
+    languageModel: nativeLanguageModel,
+    linking: nativeLinking,
+    notifications: createNativeNotifications(),
+    printer: nativePrinter,
+    purchases: createNativePurchases(release.productIds, applicationId),
+    share: createNativeShare(),
+    sqlDriver: nativeSqlDriver,
+    DateTimePicker: NativeDateTimePicker,
+    WebViewHost: NativeWebViewHost,
+  };
+}

@@ -1,0 +1,22 @@
+import { File, Paths } from 'expo-file-system';
+
+import { TEMPORARY_DIRECTORY } from '@/services/FileStorage';
+
+/** Returns the percent-encoded `file://` URI of a `FileStorage` path. */
+export function resolveUri(path: string): string {
+  const segments = path.split('/');
+  if (segments.includes('..')) throw new Error(`path must not contain "..", received ${path}`);
+  return Paths.join(segments[0] === TEMPORARY_DIRECTORY ? Paths.cache : Paths.document, path);
+}
+
+/** Returns the decoded absolute path, for libraries that do not accept URIs. */
+export function resolveAbsolutePath(path: string): string {
+  return decodeURIComponent(resolveUri(path).replace('file://', ''));
+}
+
+/** Creates the parent directories of `path` and returns its file, which may not exist yet. */
+export function prepareDestination(path: string): File {
+  const file = new File(resolveUri(path));
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}

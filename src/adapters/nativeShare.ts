@@ -1,0 +1,79 @@
+import { File } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
+import {
+  clearSharedPayloads,
+  getSharedPayloads,
+  shareAsync,
+  type SharePayload,
+} from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+import { ListenerSet } from '@/services/ListenerSet';
+import type { SharedPayload, ShareService } from '@/services/ShareService';
+
+import { resolveUri } from './filePaths';
+import { isFileUrl, isShareUrl, subscribeToIncomingUrls } from './incomingUrls';
+import { deleteIfPresent } from './nativeFileStorage';
+
+function createFilePayload(uri: string, mimeType: string | null): SharedPayload {
+  const file = new File(uri);
+  return { kind: 'file', uri, fileName: file.name, mimeType, byteCount: file.size || null };
+}
+
+function convertPayload({
+  shareType,
+  value,
+  mimeType = 'text/plain',
+}: SharePayload): SharedPayload {
+  // Android also labels text without a scheme, such as "example.com", as a URL.
+  if (shareType === 'url') {
+    return value.includes('://') ? { kind: 'url', url: value } : { kind: 'text', text: value };
+  }
+  // Android labels a text file, such as Markdown, as text, with its URI as the value.
+  if (shareType === 'text' && !value.startsWith('content://')) return { kind: 'text', text: value };
+  return createFilePayload(value, mimeType);
+}
+
+export function createNativeShare(): ShareService {
+  const listeners = new ListenerSet();
+  const launchUrl = getLinkingURL();
+  /** Files from "Open with", which is registered only for Markdown and plain text. */
+  const openedFileUris = launchUrl && isFileUrl(launchUrl) ? [launchUrl] : [];
+  /** Clears what the latest `getSharedPayloads` returned, and nothing that has arrived since. */
+  let clearReadPayloads: (() => void) | undefined;
+
+  subscribeToIncomingUrls((url) => {
+    if (isFileUrl(url) && !openedFileUris.includes(url)) openedFileUris.push(url);
+    if (isShareUrl(url)) listeners.emit();
+  });
+
+  return {
+    async getSharedPayloads() {
+      const payloads = getSharedPayloads();
+      const openedFileCount = openedFileUris.length;
+      clearReadPayloads = () => {
+        const isOverwritten = JSON.stringify(getSharedPayloads()) !== JSON.stringify(payloads);
+        if (payloads.length > 0 && !isOverwritten) clearSharedPayloads();
+        for (const uri of openedFileUris.splice(0, openedFileCount)) {
+          // iOS copies an opened file into the app's Inbox. On Android, `uri` is the original.
+          if (uri.includes('/Documents/Inbox/') && Platform.OS === 'ios')
+            deleteIfPresent(new File(uri));
+        }
+      };
+      return [
+        ...payloads.map(convertPayload),
+        ...openedFileUris.map((uri) => createFilePayload(uri, 'text/markdown')),
+      ];
+    },
+    async clearSharedPayloads() {
+      clearReadPayloads?.();
+      clearReadPayloads = undefined;
+    },
+    subscribeToShares: (listener) => listeners.subscribe(listener),
+    sendFile: (path, mimeType) => shareAsync(resolveUri(path), { mimeType }),
+    async sendText(text) {
+      // Android ignores the `url` field, so a link is sent as the message.
+      await Share.share({ message: text });
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlDriver, SqlValue } from '@/services/SqlDriver';
+
+import { prepareDestination, resolveAbsolutePath } from './filePaths';
+
+function openFile(path: string): Promise<SQLiteDatabase> {
+  const file = prepareDestination(path);
+  // FTS5 finalizes its own statements on close. Finalizing them first is a use-after-free.
+  const options = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
+  return openDatabaseAsync(file.name, options, file.parentDirectory.uri);
+}
+
+async function executeStatement(
+  database: SQLiteDatabase,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<unknown[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+async function writeSnapshot(sourceDatabase: SQLiteDatabase, path: string): Promise<void> {
+  const snapshot = await openFile(path);
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase: snapshot });
+  } finally {
+    await snapshot.closeAsync();
+  }
+}
+
+export const nativeSqlDriver: SqlDriver = {
+  async openConnection(path) {
+    const database = await openFile(path);
+    return {
+      executeStatement: (sql, parameters) => executeStatement(database, sql, parameters),
+      executeScript: (sql) => database.execAsync(sql),
+      writeSnapshot: (snapshotPath) => writeSnapshot(database, snapshotPath),
+      async attachDatabase(attachedPath, schemaName) {
+        const parameters = [resolveAbsolutePath(attachedPath), schemaName];
+        await executeStatement(database, 'ATTACH ? AS ?', parameters);
+      },
+      close: () => database.closeAsync(),
+    };
+  },
+};
