@@ -1,0 +1,106 @@
+import { getNoteBody } from '@/database/noteBodies';
+import { listDeletedNotes, listWeekNotes } from '@/database/notes';
+import { listUndoEntries } from '@/database/undoEntries';
+import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
+import {
+  createNoteTestContext,
+  ECONOMICS_KEY,
+  getStoredText,
+  openInEditor,
+} from '@test/support/noteFixtures';
+
+import { deleteNote, restoreNote } from './deleteNote';
+import { closeOpenNote, flushOpenNote } from './openNote';
+import { restoreUndoEntry } from './restoreUndoEntry';
+import { saveNote } from './saveNote';
+
+let context;
+
+beforeEach(async () => {
+  context = await createNoteTestContext();
+});
+
+describe('a deleted note', () => {
+  let noteId;
+
+  beforeEach(async () => {
+    const page = await openInEditor(context, ECONOMICS_KEY);
+    page.typeParagraph('Deleted');
+    noteId = await deleteNote(context, ECONOMICS_KEY);
+  });
+
+  it('leaves its week', async () => {
+    expect(await listWeekNotes(context.database, 'week-4')).toEqual([]);
+  });
+
+  it('is closed', () => {
+    expect(context.openNote.store.getState().request).toBeNull();
+  });
+
+  it('is listed with its deletion time', async () => {
+    expect(await listDeletedNotes(context.database)).toMatchObject([
+      { preview: 'Deleted', deletedAt: new Date(2027, 1, 3, 10, 24) },
+    ]);
+  });
+
+  it('is restored with the text that was unsaved at deletion', async () => {
+    await restoreNote(context, noteId);
+
+    expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Deleted');
+  });
+
+  it('is appended to a newer note in the same week', async () => {
+    const page = await openInEditor(context, ECONOMICS_KEY);
+    page.typeParagraph('Newer');
+
+    await restoreNote(context, noteId);
+
+    expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Newer\nDeleted');
+  });
+});
+
+describe('a deleted table', () => {
+  const getBlockTypes = async () =>
+    (await getNoteBody(context.database, ECONOMICS_KEY)).content.map(({ type }) => type);
+  let page;
+
+  beforeEach(async () => {
+    await saveNote(context, ECONOMICS_KEY, parseMarkdown('| Price |\n|---|\n| 2 |\n\nText'));
+    page = await openInEditor(context, ECONOMICS_KEY);
+    page.deleteBlock(0, 'deletion');
+  });
+
+  it('becomes an undo entry', async () => {
+    await flushOpenNote(context);
+
+    expect(await listUndoEntries(context.database)).toMatchObject([
+      { ...ECONOMICS_KEY, node: { type: 'table' } },
+    ]);
+  });
+
+  it('loses its undo entry when the editor restores it', async () => {
+    await flushOpenNote(context);
+    page.sendMessage({ type: 'nodesRestored', deletionIds: ['deletion'] });
+
+    await flushOpenNote(context);
+
+    expect(await listUndoEntries(context.database)).toEqual([]);
+  });
+
+  it('is restored once, at the end of its note', async () => {
+    await closeOpenNote(context);
+
+    await restoreUndoEntry(context, 'deletion');
+    await restoreUndoEntry(context, 'deletion');
+
+    expect(await getBlockTypes()).toEqual(['paragraph', 'table']);
+  });
+
+  it('is restored into a new note if its note was deleted', async () => {
+    await deleteNote(context, ECONOMICS_KEY);
+
+    await restoreUndoEntry(context, 'deletion');
+
+    expect(await getBlockTypes()).toEqual(['table']);
+  });
+});

@@ -1,0 +1,87 @@
+import { listModuleNotes, listWeekNotes } from '@/database/notes';
+import { drawingElements } from '@/database/schema/drawings';
+import {
+  createNoteTestContext,
+  EARLIER_ECONOMICS_KEY,
+  ECONOMICS_KEY,
+  getStoredText,
+  getVersionTexts,
+  insertDrawingRow,
+  LAW_KEY,
+  openInEditor,
+  saveNoteText,
+} from '@test/support/noteFixtures';
+
+import { moveNote } from './moveNote';
+
+let context;
+
+beforeEach(async () => {
+  context = await createNoteTestContext();
+  await saveNoteText(context, ECONOMICS_KEY, 'Moved');
+});
+
+it('gives the note another week', async () => {
+  await moveNote(context, ECONOMICS_KEY, EARLIER_ECONOMICS_KEY);
+
+  expect(await listModuleNotes(context.database, 'economics')).toMatchObject([
+    { weekId: 'week-3', preview: 'Moved' },
+  ]);
+});
+
+it('includes unsaved text', async () => {
+  const page = await openInEditor(context, ECONOMICS_KEY);
+  page.typeParagraph('Unsaved');
+
+  await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+  expect(await getStoredText(context, LAW_KEY)).toBe('Moved\nUnsaved');
+});
+
+it('keeps the moved note open', async () => {
+  await openInEditor(context, ECONOMICS_KEY);
+
+  await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+  expect(context.openNote.store.getState().session.noteKey).toEqual(LAW_KEY);
+});
+
+describe('onto an existing note', () => {
+  beforeEach(() => saveNoteText(context, LAW_KEY, 'Existing'));
+
+  it('appends the body', async () => {
+    await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+    expect(await getStoredText(context, LAW_KEY)).toBe('Existing\nMoved');
+  });
+
+  it('leaves one note', async () => {
+    await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+    expect(await listWeekNotes(context.database, 'week-4')).toMatchObject([{ moduleId: 'law' }]);
+  });
+
+  it('keeps both histories', async () => {
+    await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+    expect(await getVersionTexts(context, LAW_KEY)).toEqual([
+      'Existing\nMoved',
+      'Existing',
+      'Moved',
+    ]);
+  });
+
+  it('sorts the moved drawing after the existing one', async () => {
+    await insertDrawingRow(context, ECONOMICS_KEY, { id: 'moved' });
+    await insertDrawingRow(context, LAW_KEY, { id: 'existing' });
+
+    await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+    expect(
+      await context.database.select().from(drawingElements).orderBy(drawingElements.sortIndex),
+    ).toMatchObject([
+      { id: 'existing', sortIndex: 0 },
+      { id: 'moved', sortIndex: 1 },
+    ]);
+  });
+});
