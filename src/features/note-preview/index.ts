@@ -1,0 +1,1 @@
+export { loadLibraryScript } from './loadLibraryScript';

@@ -1,0 +1,143 @@
+import type { EChartsOption } from 'echarts';
+
+import type {
+  BoxPlotChart,
+  CategoryChart,
+  Chart,
+  PieChart,
+  ScatterChart,
+} from '@/domain/chart/buildChart';
+
+import { getCategoryXAxis, getValueXAxis, getValueYAxis, LABEL_STYLE } from './chartAxes';
+import type { ChartLayout } from './libraries';
+import { getSeriesColor } from './seriesColor';
+
+const SURFACE_COLOR = 'var(--color-surface)';
+const BAR_RADIUS = 4;
+
+function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
+  const isHistogram = chart.type === 'histogram';
+  const isStacked = chart.type === 'stackedBar';
+  const spacing = isHistogram
+    ? { barGap: '0%', barCategoryGap: 2 }
+    : { barGap: '14%', barCategoryGap: '34%', barMaxWidth: 44 };
+  const outline = isStacked ? { borderColor: SURFACE_COLOR, borderWidth: 1 } : {};
+  return {
+    xAxis: getCategoryXAxis(chart.xTitle, chart.categories, layout),
+    yAxis: getValueYAxis(chart.yTitle, layout, isHistogram ? { minInterval: 1 } : {}),
+    series: chart.series.map(({ values }, index) => ({
+      type: 'bar',
+      data: values,
+      stack: isStacked ? 'total' : undefined,
+      itemStyle: { color: getSeriesColor(index), borderRadius: BAR_RADIUS, ...outline },
+      ...spacing,
+    })),
+  };
+}
+
+function getLineOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
+  const { positions } = chart;
+  return {
+    xAxis: positions
+      ? getValueXAxis(chart.xTitle, layout)
+      : getCategoryXAxis(chart.xTitle, chart.categories, layout),
+    yAxis: getValueYAxis(chart.yTitle, layout, { scale: chart.type === 'line' }),
+    series: chart.series.map(({ values }, index) => ({
+      type: 'line',
+      data: positions?.map((position, rowIndex) => [position, values[rowIndex]]) ?? values,
+      symbol: 'circle',
+      symbolSize: 7,
+      // A value between two gaps has no line, only a symbol.
+      showAllSymbol: true,
+      itemStyle: { color: getSeriesColor(index) },
+      lineStyle: { width: 2.5 },
+      areaStyle: chart.type === 'area' ? { opacity: 0.2 } : undefined,
+    })),
+  };
+}
+
+function getScatterOption(chart: ScatterChart, layout: ChartLayout): EChartsOption {
+  return {
+    xAxis: getValueXAxis(chart.xTitle, layout),
+    yAxis: getValueYAxis(chart.yTitle, layout, { scale: true }),
+    series: chart.series.map(({ points }, index) => ({
+      type: 'scatter',
+      data: points,
+      symbolSize: 10,
+      itemStyle: { color: getSeriesColor(index), opacity: 0.9 },
+    })),
+  };
+}
+
+function getPieOption(chart: PieChart): EChartsOption {
+  return {
+    series: {
+      type: 'pie',
+      radius: '76%',
+      label: LABEL_STYLE,
+      labelLine: { length: 8, length2: 8 },
+      itemStyle: { borderColor: SURFACE_COLOR, borderWidth: 2, borderRadius: BAR_RADIUS },
+      data: chart.slices.map(({ name, value }, index) => ({
+        name,
+        value,
+        itemStyle: { color: getSeriesColor(index) },
+      })),
+    },
+  };
+}
+
+function getBoxPlotOption(chart: BoxPlotChart, layout: ChartLayout): EChartsOption {
+  const names = chart.series.map(({ name }) => name);
+  const boxes = chart.series.map((box, index) => ({
+    value: [box.lowerWhisker, box.lowerQuartile, box.median, box.upperQuartile, box.upperWhisker],
+    itemStyle: { color: 'var(--color-panel)', borderColor: getSeriesColor(index), borderWidth: 2 },
+  }));
+  const outliers = chart.series.flatMap((box, index) =>
+    box.outliers.map((value) => ({
+      value: [index, value],
+      itemStyle: { color: getSeriesColor(index) },
+    })),
+  );
+  return {
+    xAxis: getCategoryXAxis(chart.xTitle, names, layout),
+    yAxis: getValueYAxis(chart.yTitle, layout, { scale: true }),
+    series: [
+      { type: 'boxplot', data: boxes },
+      { type: 'scatter', data: outliers, symbolSize: 7 },
+    ],
+  };
+}
+
+function getPlotOption(chart: Chart, layout: ChartLayout): EChartsOption {
+  switch (chart.type) {
+    case 'bar':
+    case 'stackedBar':
+    case 'histogram':
+      return getBarOption(chart, layout);
+    case 'line':
+    case 'area':
+      return getLineOption(chart, layout);
+    case 'scatter':
+      return getScatterOption(chart, layout);
+    case 'pie':
+      return getPieOption(chart);
+    case 'boxPlot':
+      return getBoxPlotOption(chart, layout);
+  }
+}
+
+export function getChartOption(chart: Chart, layout: ChartLayout): EChartsOption {
+  return {
+    animation: false,
+    textStyle: { fontFamily: layout.fontFamily },
+    // ECharts shrinks the grid until the axis labels and titles fit inside the outer bounds.
+    grid: {
+      top: 14,
+      right: 6,
+      bottom: 0,
+      left: 0,
+      outerBounds: { top: 0, right: 0, bottom: 2, left: 2 },
+    },
+    ...getPlotOption(chart, layout),
+  };
+}

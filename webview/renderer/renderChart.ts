@@ -1,0 +1,50 @@
+import escapeHtml from 'escape-html';
+
+import { buildChart, type Chart } from '@/domain/chart/buildChart';
+import type { ChartType } from '@/domain/chart/chartType';
+import { describeChart, getLegendEntries } from '@/domain/chart/describeChart';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+import { getSeriesColor } from './seriesColor';
+
+/** Also applies to a container that is not laid out yet, whose width is 0. */
+const MIN_PLOT_WIDTH = 240;
+const MIN_PLOT_HEIGHT = 200;
+const MAX_PLOT_HEIGHT = 280;
+const PLOT_ASPECT_RATIO = 2.2;
+
+function renderLegend(chart: Chart): string {
+  const entries = getLegendEntries(chart).map(({ name, detail }, index) => {
+    const swatch = `<span class="chart-swatch" style="background:${getSeriesColor(index)}"></span>`;
+    return `<span>${swatch}${escapeHtml(name)}${detail ? ` <b>${escapeHtml(detail)}</b>` : ''}</span>`;
+  });
+  return `<div class="chart-legend" aria-hidden="true">${entries.join('')}</div>`;
+}
+
+function renderPlot(chart: Chart, containerWidth: number): string {
+  const width = Math.max(containerWidth, MIN_PLOT_WIDTH);
+  const height = Math.round(
+    Math.min(Math.max(width / PLOT_ASPECT_RATIO, MIN_PLOT_HEIGHT), MAX_PLOT_HEIGHT),
+  );
+  const svg = window.renderChartSvg?.(chart, {
+    width,
+    height,
+    fontFamily: getComputedStyle(document.body).fontFamily,
+  });
+  const label = escapeHtml(describeChart(chart));
+  return `<div class="chart-plot" role="img" aria-label="${label}" style="height:${height}px">${svg ?? ''}</div>`;
+}
+
+/**
+ * Returns the content of a chart card: the legend and plot, or the reason that `rows` cannot be
+ * charted. The plot is empty, at its final height, until the chart library is installed.
+ */
+export function renderChartHtml(type: ChartType, rows: readonly string[][], width: number): string {
+  try {
+    const chart = buildChart(type, rows);
+    return renderLegend(chart) + renderPlot(chart, width);
+  } catch (error) {
+    if (!(error instanceof UserFacingError)) throw error;
+    return `<div class="chart-message"><strong>No chart yet</strong>${escapeHtml(error.userMessage)}</div>`;
+  }
+}

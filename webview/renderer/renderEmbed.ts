@@ -1,0 +1,23 @@
+import { getTableRows } from '@/domain/document/documentText';
+import { getChartType, getLatex } from '@/domain/document/nodeAttributes';
+import type { DocumentNode } from '@/domain/document/noteDocument';
+
+import { renderChartHtml } from './renderChart';
+import { renderMathHtml } from './renderMath';
+
+const MAX_NOTE_WIDTH = 720;
+/** The padding of `.note` plus the padding and border of `.chart`, on both sides. */
+const CHART_INSET = 58;
+
+/** Returns the width of a chart in a note that fills the window. */
+export function getChartWidth(): number {
+  return Math.min(document.documentElement.clientWidth, MAX_NOTE_WIDTH) - CHART_INSET;
+}
+
+/** Renders a node that needs a library: a table's chart, or maths. */
+export function renderEmbedHtml(node: DocumentNode, chartWidth: number): string {
+  const chartType = getChartType(node);
+  return chartType
+    ? renderChartHtml(chartType, getTableRows(node), chartWidth)
+    : renderMathHtml(getLatex(node), node.type === 'blockMath');
+}

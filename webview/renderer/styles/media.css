@@ -1,0 +1,108 @@
+.picture img {
+  display: block;
+  max-width: 100%;
+  height: auto;
+  margin: 0 auto;
+  border-radius: 12px;
+  background: var(--color-panel);
+  color: transparent;
+}
+
+.picture.is-missing {
+  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M5 3h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM6 21l10-10 5 5M7 9a2 2 0 1 0 4 0a2 2 0 1 0-4 0'/%3E%3C/svg%3E");
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  padding: 28px 16px;
+  border-radius: var(--block-radius);
+  background: var(--color-panel);
+  color: var(--color-secondary-text);
+  font-size: 0.85em;
+  text-align: center;
+}
+
+.attachment {
+  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M14 2H6a2 2 0 0 0-2 2v16a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2V8zM14 2v6h6M8 13h8M8 17h8'/%3E%3C/svg%3E");
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  justify-content: center;
+  min-height: 66px;
+  padding: 10px 12px 10px 64px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--block-radius);
+  background: var(--color-surface);
+  line-height: 1.35;
+}
+
+.attachment::before {
+  content: '';
+  position: absolute;
+  top: calc(50% - 20px);
+  left: 12px;
+  width: 40px;
+  height: 40px;
+  border-radius: 10px;
+  background: var(--color-danger-tint);
+}
+
+.attachment::after {
+  position: absolute;
+  top: calc(50% - 11px);
+  left: 21px;
+  color: var(--color-danger);
+}
+
+.attachment::after,
+.picture.is-missing::before {
+  content: '';
+  width: 22px;
+  height: 22px;
+  background: currentColor;
+  mask: var(--icon);
+}
+
+.attachment-name {
+  overflow: hidden;
+  font-size: 0.92em;
+  font-weight: 600;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.attachment-detail {
+  color: var(--color-secondary-text);
+  font-size: 0.78em;
+}
+
+.math-block {
+  overflow: auto hidden;
+  padding: 0.3em 0;
+  text-align: center;
+}
+
+.note .katex {
+  font-size: 1.12em;
+  white-space: normal;
+}
+
+.note .katex-display {
+  margin: 0;
+}
+
+.note .katex-display > .katex {
+  white-space: nowrap;
+}
+
+.math-source {
+  color: var(--color-secondary-text);
+  font-family: var(--code-font);
+  font-size: 0.86em;
+}
+
+.math-source.is-invalid {
+  color: var(--color-danger);
+  text-decoration-line: underline;
+  text-decoration-style: dotted;
+}

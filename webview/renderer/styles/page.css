@@ -1,0 +1,70 @@
+:root {
+  --code-font: ui-monospace, Menlo, 'Roboto Mono', monospace;
+  --block-radius: 16px;
+  --block-gap: 0.55em;
+  --figure-gap: 0.8em;
+}
+
+*,
+*::before,
+*::after {
+  box-sizing: border-box;
+}
+
+html {
+  background: var(--color-surface);
+  -webkit-text-size-adjust: 100%;
+  -webkit-tap-highlight-color: transparent;
+}
+
+body {
+  min-height: 100vh;
+  margin: 0;
+  background-image: var(--paper-image);
+  background-position: center top;
+  background-size: 24px 24px;
+  color: var(--color-text);
+  font-family: var(--note-font);
+  font-size: var(--note-font-size);
+  line-height: var(--note-line-height);
+  overflow-wrap: break-word;
+  -webkit-font-smoothing: antialiased;
+}
+
+.note,
+.note-header {
+  max-width: 720px;
+  margin: 0 auto;
+  padding: 8px 16px 32px;
+}
+
+.note-header {
+  padding-bottom: 4px;
+}
+
+.note-header h1 {
+  margin: 6px 0 0;
+  font-size: min(1.6em, 40px);
+  line-height: 1.2;
+  letter-spacing: -0.025em;
+}
+
+.note-context {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 8px;
+  margin: 0;
+  color: var(--color-secondary-text);
+  font-size: 0.78em;
+}
+
+.module-tag {
+  padding: 0.25em 0.65em;
+  border-radius: 8px;
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+  font-size: 0.92em;
+  font-weight: 600;
+  line-height: 1.3;
+}
