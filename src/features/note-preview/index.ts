@@ -1,1 +1,2 @@
+export { loadFontFiles } from './loadFontFiles';
 export { loadLibraryScript } from './loadLibraryScript';

@@ -13,7 +13,7 @@ const INLINE_MATH_PATTERNS = [
   // \(x^2\)
   /\\\(((?:\\[^()]|[^\\]){1,2000})\\\)/y,
   // \[x^2\]
-  /\\\[((?:\\[^[\]]|[^\\]){1,2000})\\\]/y,
+  /\\\[((?:\\[^[\]]|[^\\`]){1,2000})\\\]/y,
 ];
 
 /** Matches of the patterns above that are prose: escaped brackets, as in "\[12\]" and "\[sic\]". */

@@ -1,4 +1,5 @@
 import { convertBlockTokens } from './convertBlockTokens';
+import { normalizeMarkdown } from './normalizeMarkdown';
 import { tokenizeMarkdown } from './tokenizeMarkdown';
 import { createDocument } from '../documentContent';
 import { assertTextSize } from '../inputLimits';
@@ -7,5 +8,5 @@ import type { NoteDocument } from '../noteDocument';
 /** Throws a `UserFacingError` if `markdown` exceeds the size or nesting limit. */
 export function parseMarkdown(markdown: string): NoteDocument {
   assertTextSize(markdown);
-  return createDocument(convertBlockTokens(tokenizeMarkdown(markdown)));
+  return createDocument(convertBlockTokens(tokenizeMarkdown(normalizeMarkdown(markdown))));
 }

@@ -32,8 +32,12 @@ function createTokenizer(): MarkdownIt {
   const maxNesting = 2 * (MAX_NESTING_DEPTH + 2);
   const tokenizer = createMarkdownIt({ html: true, linkify: true, maxNesting });
   tokenizer.disable('html_block');
-  // File names such as "notes.md" and "main.py" are not links.
-  tokenizer.linkify.set({ fuzzyLink: false });
+  // Only bare http and https URLs become links: "notes.md" and "main.py" are also domain names.
+  tokenizer.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
+  ['//', 'ftp:', 'mailto:'].forEach((prefix) => tokenizer.linkify.add(prefix, null));
+  // A note stores each URL as written, without percent-encoding or Punycode.
+  tokenizer.normalizeLink = (url) => url;
+  tokenizer.normalizeLinkText = (url) => url;
   tokenizer.inline.ruler.before('escape', 'math_inline', tokenizeInlineMath);
   tokenizer.block.ruler.before('table', 'math_block', tokenizeBlockMath, INTERRUPTIBLE_BLOCKS);
   tokenizer.block.ruler.before('table', 'chart', tokenizeChartComment, INTERRUPTIBLE_BLOCKS);
@@ -43,7 +47,15 @@ function createTokenizer(): MarkdownIt {
 
 let cachedTokenizer: MarkdownIt | undefined;
 
-export function tokenizeMarkdown(markdown: string): Token[] {
+function getTokenizer(): MarkdownIt {
   cachedTokenizer ??= createTokenizer();
-  return cachedTokenizer.parse(markdown, {});
+  return cachedTokenizer;
+}
+
+export function tokenizeMarkdown(markdown: string): Token[] {
+  return getTokenizer().parse(markdown, {});
+}
+
+export function tokenizeInlineMarkdown(markdown: string): Token[] {
+  return getTokenizer().parseInline(markdown, {})[0]?.children ?? [];
 }

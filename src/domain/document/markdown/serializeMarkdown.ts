@@ -1,0 +1,156 @@
+import { escapeLineStart, escapeText, formatDestination, getBacktickFence } from './escapeMarkdown';
+import { serializeInline } from './serializeInline';
+import { getPlainText } from '../documentText';
+import {
+  getBooleanAttribute,
+  getChartType,
+  getHeadingLevel,
+  getLatex,
+  getNumberAttribute,
+  getStringAttribute,
+} from '../nodeAttributes';
+import type { DocumentNode, NoteDocument } from '../noteDocument';
+
+interface MarkdownOptions {
+  /** Returns the relative path of an asset's file. An asset with no path is omitted. */
+  getAssetPath?: (assetId: string) => string | undefined;
+}
+
+/** A list may follow a paragraph with no blank line only if it starts like "- a" or "1. a". */
+const INTERRUPTING_LIST_PATTERN = /^(?:[-*]|1[.)]) \S/;
+/** The "#" of "Item #", which would close a heading. */
+const CLOSING_HASH_PATTERN = /(?<=^|[\s#])#$/;
+/** "c++" or "objective-c" */
+const LANGUAGE_PATTERN = /^[\w+#.-]+$/;
+
+function serializeLines(block: DocumentNode): string[] {
+  const lines = serializeInline(block.content ?? []).split('\n');
+  return lines.map((line) => line.trimEnd());
+}
+
+function serializeParagraph(paragraph: DocumentNode): string {
+  const lines = serializeLines(paragraph).map(escapeLineStart);
+  // An empty line would end the paragraph.
+  return lines.join(lines.includes('') ? '<br>' : '  \n');
+}
+
+function serializeHeading(heading: DocumentNode): string {
+  const text = serializeLines(heading).join('<br>').replace(CLOSING_HASH_PATTERN, '\\#');
+  return `${'#'.repeat(getHeadingLevel(heading))} ${text}`.trimEnd();
+}
+
+function serializeFence(code: string, language: string): string {
+  const fence = getBacktickFence(code, 3);
+  return `${fence}${LANGUAGE_PATTERN.test(language) ? language : ''}\n${code}\n${fence}`;
+}
+
+function serializeBlockMath(latex: string): string {
+  const hasBlankLine = latex.split('\n').some((line) => line.trim() === '');
+  return hasBlankLine || latex.includes('$$') ? serializeFence(latex, 'math') : `$$\n${latex}\n$$`;
+}
+
+function serializeAsset(node: DocumentNode, { getAssetPath }: MarkdownOptions): string {
+  const path = getAssetPath?.(getStringAttribute(node, 'assetId') ?? '');
+  if (!path) return '';
+  const link = `[${escapeText(getPlainText(node), { isLinkLabel: true })}](${formatDestination(path)})`;
+  return node.type === 'image' ? `!${link}` : link;
+}
+
+function serializeCell(cell: DocumentNode, options: MarkdownOptions): string {
+  const lines = (cell.content ?? []).flatMap((block) =>
+    block.type === 'paragraph'
+      ? serializeLines(block)
+      : serializeBlocks([block], options).split('\n'),
+  );
+  return lines.join('<br>').replaceAll('|', '\\|');
+}
+
+function serializeTable(table: DocumentNode, options: MarkdownOptions): string {
+  const [headings = [], ...rows] = (table.content ?? []).map((row) =>
+    (row.content ?? []).map((cell) => serializeCell(cell, options)),
+  );
+  const lines = [headings, headings.map(() => '---'), ...rows].map(
+    (cells) => `| ${cells.join(' | ')} |`,
+  );
+  const chartType = getChartType(table);
+  return lines.join('\n') + (chartType ? `\n\n<!-- chart: ${chartType} -->` : '');
+}
+
+function serializeListItem(item: DocumentNode, marker: string, options: MarkdownOptions): string {
+  const blocks = item.content ?? [];
+  const checkbox = getBooleanAttribute(item, 'checked') ? '[x] ' : '[ ] ';
+  const firstBlock = serializeBlocks(blocks.slice(0, 1), options);
+  const head = `${marker} ${item.type === 'taskItem' ? checkbox : ''}${firstBlock}`.trimEnd();
+  const tail = serializeBlocks(blocks.slice(1), options);
+  // A blank line after a bare marker would end the item.
+  const separator = head === marker || INTERRUPTING_LIST_PATTERN.test(tail) ? '\n' : '\n\n';
+  const indentation = ' '.repeat(marker.length + 1);
+  const lines = (tail ? head + separator + tail : head).split('\n');
+  return lines.map((line, index) => (index > 0 && line ? indentation + line : line)).join('\n');
+}
+
+function serializeList(
+  list: DocumentNode,
+  usesAlternateMarker: boolean,
+  options: MarkdownOptions,
+): string {
+  const start = getNumberAttribute(list, 'start') ?? 1;
+  const [bullet, numberSuffix] = usesAlternateMarker ? ['*', ')'] : ['-', '.'];
+  const items = (list.content ?? []).map((item, index) => {
+    const marker = list.type === 'orderedList' ? `${start + index}${numberSuffix}` : bullet;
+    return serializeListItem(item, marker, options);
+  });
+  return items.join('\n');
+}
+
+function serializeBlock(
+  block: DocumentNode,
+  usesAlternateMarker: boolean,
+  options: MarkdownOptions,
+): string {
+  switch (block.type) {
+    case 'heading':
+      return serializeHeading(block);
+    case 'blockquote': {
+      const lines = serializeBlocks(block.content ?? [], options).split('\n');
+      return lines.map((line) => (line ? `> ${line}` : '>')).join('\n');
+    }
+    case 'bulletList':
+    case 'orderedList':
+    case 'taskList':
+      return serializeList(block, usesAlternateMarker, options);
+    case 'codeBlock':
+      return serializeFence(getPlainText(block), getStringAttribute(block, 'language') ?? '');
+    case 'blockMath':
+      return serializeBlockMath(getLatex(block).trim());
+    case 'table':
+      return serializeTable(block, options);
+    case 'horizontalRule':
+      return '---';
+    case 'image':
+    case 'attachment':
+      return serializeAsset(block, options);
+    default:
+      return serializeParagraph(block);
+  }
+}
+
+function serializeBlocks(blocks: readonly DocumentNode[], options: MarkdownOptions): string {
+  const sections: string[] = [];
+  let previous: { block: DocumentNode; usesAlternateMarker: boolean } | undefined;
+  for (const block of blocks) {
+    // Adjacent lists with the same marker would be read as one list.
+    const usesAlternateMarker: boolean =
+      previous?.block.type === block.type && !previous.usesAlternateMarker;
+    const markdown = serializeBlock(block, usesAlternateMarker, options);
+    if (!markdown) continue;
+    sections.push(markdown);
+    previous = { block, usesAlternateMarker };
+  }
+  return sections.join('\n\n');
+}
+
+/** Empty paragraphs, template prompts, trailing spaces and links to to-dos are omitted. */
+export function serializeMarkdown(body: NoteDocument, options: MarkdownOptions = {}): string {
+  return serializeBlocks(body.content, options);
+}
