@@ -26,6 +26,8 @@ const EXPECTED_PERMISSIONS = {
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
+    // A build phase of expo-dev-client removes this one from release builds.
+    'NSLocalNetworkUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ],
 };
