@@ -16,7 +16,7 @@ interface CalendarEntry {
 
 export class FakeCalendarService extends FakePermission implements CalendarService {
   readonly failures = new FailureInjector<'read'>();
-  private readonly entries = new Map<string, CalendarEntry>();
+  readonly entries = new Map<string, CalendarEntry>();
 
   async listCalendars(): Promise<DeviceCalendar[]> {
     return this.readEntries().map(({ calendar }) => calendar);
