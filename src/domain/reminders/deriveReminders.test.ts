@@ -2,8 +2,8 @@ import { lightFormat } from 'date-fns';
 
 import { buildTodo } from '@test/support/buildTodo';
 
-import { addCalendarDays } from '../calendar/calendarDate';
 import { deriveReminders } from './deriveReminders';
+import { addCalendarDays } from '../calendar/calendarDate';
 
 const NOW = new Date(2027, 1, 3, 10, 24);
 const EXAM = { id: 'exam', startsAt: new Date(2027, 1, 15, 9, 30) };

@@ -1,8 +1,6 @@
 import { subHours } from 'date-fns';
 
 import { groupByKey } from '../collections';
-import type { Exam } from '../exams/exam';
-import type { Todo } from '../todos/todo';
 import {
   isReminderKindEnabled,
   type RecallNote,
@@ -18,6 +16,8 @@ import {
   getRenewalNoticeTime,
   getTodoReminderTimes,
 } from './reminderTimes';
+import type { Exam } from '../exams/exam';
+import type { Todo } from '../todos/todo';
 
 /** iOS keeps at most 64 pending notifications per app. */
 const MAX_PENDING_REMINDER_COUNT = 60;

@@ -1,6 +1,6 @@
-import type { Todo } from '../todos/todo';
 import { isReminderKindEnabled, REMINDER_SCHEDULE_LABELS, type ReminderSettings } from './reminder';
 import { getExamCountdownTimes, getTodoReminderTimes } from './reminderTimes';
+import type { Todo } from '../todos/todo';
 
 /** Tells the student, before saving, when a to-do will remind them or why it will not. */
 export function describeTodoReminders(

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns';
 
+import type { Reminder, ReminderTarget } from './reminder';
 import { parseCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { getModuleShortName, type Module } from '../modules/module';
@@ -7,7 +8,6 @@ import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
 import { formatExamCountdown, formatFullDeadline } from '../todos/deadline';
 import type { Todo } from '../todos/todo';
-import type { Reminder, ReminderTarget } from './reminder';
 
 export interface ReminderContent {
   title: string;

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays, isSameYear, set, startOfDay } from 'date-fns';
 
+import type { Deadline } from './todo';
 import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
-import type { Deadline } from './todo';
 
 export interface TimeOfDay {
   hours: number;

@@ -1,7 +1,7 @@
 import { buildTodoListItem } from '@test/support/buildTodo';
 
-import { createDateFormatter } from '../text/dateFormatter';
 import { getTodoLabels } from './todoListItem';
+import { createDateFormatter } from '../text/dateFormatter';
 
 const NOW = new Date(2027, 1, 3, 10, 24);
 

@@ -1,3 +1,5 @@
+import { formatExamCountdown, formatShortDeadline } from './deadline';
+import { type Deadline, type Todo, TODO_TYPE_LABELS, type TodoType } from './todo';
 import { addCalendarDays, toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
 import {
@@ -8,8 +10,6 @@ import {
 } from '../planning/plan';
 import type { DateFormatter } from '../text/dateFormatter';
 import { joinDetails } from '../text/formatText';
-import { formatExamCountdown, formatShortDeadline } from './deadline';
-import { type Deadline, type Todo, TODO_TYPE_LABELS, type TodoType } from './todo';
 
 /** A row of a to-do list: a to-do, or a step of an assignment's plan. */
 export interface TodoListItem extends Deadline {

@@ -1,7 +1,7 @@
-import type { Module } from '../../modules/module';
-import { foldText } from '../../text/normalizeText';
 import type { QuickAddSpan } from './quickAddResult';
 import { createRange, extendRangeStart, type TextRange } from './textRange';
+import type { Module } from '../../modules/module';
+import { foldText } from '../../text/normalizeText';
 
 /** A run of letters or of digits, so that "LAW204", "law 204" and "Law-204" give equal tokens. */
 const TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+/gu;

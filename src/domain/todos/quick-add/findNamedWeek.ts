@@ -1,6 +1,6 @@
+import { createRange, type TextRange } from './textRange';
 import type { CalendarDate } from '../../calendar/calendarDate';
 import { getWeekEndDate, type Week } from '../../calendar/week';
-import { createRange, type TextRange } from './textRange';
 
 /** "week 6", "wk6" or "6th week", but not the range "week 1-6". */
 export const WEEK_NUMBER_PATTERN =

@@ -1,5 +1,6 @@
 import {
   casual as monthFirstParser,
+  type Chrono,
   GB as dayFirstParser,
   type ParsedResult,
 } from 'chrono-node/en';
@@ -77,12 +78,11 @@ function getTime({ start, text }: ParsedResult): TimeOfDay | null {
 
 function isDeadlinePhrase(result: ParsedResult): boolean {
   if (NOW_PATTERN.test(result.text) || DURATION_PATTERN.test(result.text)) return false;
-  return getDayKind(result) !== null || EXPLICIT_TIME_PATTERN.test(result.text);
+  if (getDayKind(result) !== null) return true;
+  return !result.start.isCertain('month') && EXPLICIT_TIME_PATTERN.test(result.text);
 }
 
-/** Returns the English phrases in `text` that could be a deadline, in text order. */
-export function parseDatePhrases(text: string, now: Date, locale: string): DatePhrase[] {
-  const parser = isDayBeforeMonth(locale) ? dayFirstParser : monthFirstParser;
+function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
   return parser
     .parse(NON_DATE_PATTERNS.reduce(maskMatches, text), now, { forwardDate: true })
     .filter(isDeadlinePhrase)
@@ -95,4 +95,14 @@ export function parseDatePhrases(text: string, now: Date, locale: string): DateP
       const dayOffset = differenceInCalendarDays(date, now);
       return dayOffset >= -MAX_PAST_DAY_COUNT && dayOffset <= MAX_FUTURE_DAY_COUNT;
     });
+}
+
+/** Returns the English phrases in `text` that could be a deadline, in text order. */
+export function parseDatePhrases(text: string, now: Date, locale: string): DatePhrase[] {
+  if (isDayBeforeMonth(locale)) {
+    const phrases = runParser(dayFirstParser, text, now);
+    // The day-first parser finds no day in "Feb 26", which it takes for February 2026.
+    if (phrases.some(({ dayKind }) => dayKind !== null)) return phrases;
+  }
+  return runParser(monthFirstParser, text, now);
 }

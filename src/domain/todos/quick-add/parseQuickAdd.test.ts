@@ -1,9 +1,9 @@
 import { lightFormat } from 'date-fns';
 import fc from 'fast-check';
 
-import { addCalendarDays } from '../../calendar/calendarDate';
 import { parseQuickAdd } from './parseQuickAdd';
 import { removeSpans } from './quickAddResult';
+import { addCalendarDays } from '../../calendar/calendarDate';
 
 function buildTermWeeks(termId, startDate, firstNumber = 1) {
   return Array.from({ length: 11 }, (_, index) => ({

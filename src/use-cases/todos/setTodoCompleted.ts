@@ -1,0 +1,37 @@
+import { updateStepState } from '@/database/planSteps';
+import { getTodo, updateTodo } from '@/database/todos';
+import type { TodoListItem } from '@/domain/todos/todoListItem';
+
+import type { AppContext } from '../AppContext';
+import { applyNoteEdit } from '../notes/applyNoteEdit';
+
+/** Also sets the to-do's checkbox in its note. Has no effect on a deleted to-do. */
+export function setTodoCompleted(
+  context: AppContext,
+  todoId: string,
+  isCompleted: boolean,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const todo = await getTodo(transaction, todoId);
+    if (!todo || (todo.completedAt !== null) === isCompleted) return;
+
+    const completedAt = isCompleted ? context.services.clock.getCurrentTime() : null;
+    await updateTodo(transaction, todoId, { completedAt });
+    if (todo.noteId === null) return;
+    await applyNoteEdit(context, transaction, todo.noteId, {
+      type: 'setTodoChecked',
+      todoId,
+      isChecked: isCompleted,
+    });
+  });
+}
+
+export function setItemCompleted(
+  context: AppContext,
+  { kind, id }: TodoListItem,
+  isCompleted: boolean,
+): Promise<void> {
+  if (kind === 'todo') return setTodoCompleted(context, id, isCompleted);
+  const now = context.services.clock.getCurrentTime();
+  return updateStepState(context.database, id, isCompleted ? 'done' : 'todo', now);
+}
