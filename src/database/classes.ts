@@ -1,9 +1,10 @@
-import { and, eq, gte, isNull, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt } from 'drizzle-orm';
 
-import type { ModuleClass } from '@/domain/modules/moduleClass';
+import type { CachedClass, ModuleClass } from '@/domain/modules/moduleClass';
 
 import type { QueryExecutor } from './Database';
 import { classes, modules } from './schema/modules';
+import { writeInChunks } from './writeInChunks';
 
 const classColumns = {
   id: classes.id,
@@ -26,4 +27,22 @@ export function listClassesBetween(
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)))
     .orderBy(classes.startsAt);
+}
+
+/** Returns every class in time order, including those of deleted modules. */
+export function listCachedClasses(executor: QueryExecutor): Promise<CachedClass[]> {
+  return executor.select().from(classes).orderBy(classes.startsAt);
+}
+
+export function insertClasses(
+  executor: QueryExecutor,
+  rows: readonly CachedClass[],
+): Promise<void> {
+  return writeInChunks(rows, (chunk) => executor.insert(classes).values(chunk));
+}
+
+export function deleteClasses(executor: QueryExecutor, classIds: readonly string[]): Promise<void> {
+  return writeInChunks(classIds, (chunk) =>
+    executor.delete(classes).where(inArray(classes.id, chunk)),
+  );
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, max } from 'drizzle-orm';
 
 import type { Module } from '@/domain/modules/module';
 
@@ -44,4 +44,23 @@ export async function listTermModuleIds(
     .where(and(eq(moduleTerms.termId, termId), isNull(modules.deletedAt)))
     .orderBy(modules.sortIndex);
   return rows.map(({ id }) => id);
+}
+
+/** Inserts `module` last in the student's order. */
+export async function insertModule(executor: QueryExecutor, module: Module): Promise<void> {
+  const [last] = await executor.select({ sortIndex: max(modules.sortIndex) }).from(modules);
+  await executor.insert(modules).values({ ...module, sortIndex: (last?.sortIndex ?? -1) + 1 });
+}
+
+export async function updateModule(
+  executor: QueryExecutor,
+  moduleId: string,
+  changes: Partial<Omit<typeof modules.$inferInsert, 'id'>>,
+): Promise<void> {
+  await executor.update(modules).set(changes).where(eq(modules.id, moduleId));
+}
+
+/** Permanently deletes the module with its notes, to-dos, exams and classes. */
+export async function deleteModuleRow(executor: QueryExecutor, moduleId: string): Promise<void> {
+  await executor.delete(modules).where(eq(modules.id, moduleId));
 }

@@ -1,6 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { MODULE_COLORS } from '@/domain/appearance/appearance';
+import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
 
 import { terms } from './calendar';
 import { createInstantColumn } from './columns';
@@ -13,6 +14,13 @@ export const modules = sqliteTable('modules', {
   sortIndex: integer().notNull(),
   /** Deleting a module hides its notes, to-dos, exams and plans without changing their rows. */
   deletedAt: createInstantColumn(),
+});
+
+/** Maps each group of timetable events to its module. A merged module has several keys. */
+export const moduleMatchKeys = sqliteTable('module_match_keys', {
+  matchKey: text().primaryKey(),
+  /** Null for a declined or purged module, which no sync offers again. */
+  moduleId: text().references(() => modules.id, { onDelete: 'set null' }),
 });
 
 export const moduleTerms = sqliteTable(
@@ -40,6 +48,7 @@ export const classes = sqliteTable(
     location: text(),
     startsAt: createInstantColumn().notNull(),
     endsAt: createInstantColumn().notNull(),
+    source: text({ enum: CLASS_SOURCES }).notNull().default('calendar'),
   },
   (table) => [index('classes_starts_at').on(table.startsAt)],
 );

@@ -1,0 +1,17 @@
+import { type CalendarProfile, DEFAULT_CALENDAR_PROFILE } from '@/domain/calendar/calendarProfile';
+
+import type { QueryExecutor } from './Database';
+import { calendarProfiles } from './schema/calendar';
+
+export async function getCalendarProfile(executor: QueryExecutor): Promise<CalendarProfile> {
+  const [profile] = await executor.select().from(calendarProfiles);
+  return profile ?? DEFAULT_CALENDAR_PROFILE;
+}
+
+export async function setCalendarProfile(
+  transaction: QueryExecutor,
+  profile: CalendarProfile,
+): Promise<void> {
+  await transaction.delete(calendarProfiles);
+  await transaction.insert(calendarProfiles).values(profile);
+}

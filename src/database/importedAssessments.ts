@@ -1,0 +1,30 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import type { DetectedAssessment, DetectedTimetable } from '@/domain/timetable/detectedTimetable';
+
+import type { QueryExecutor } from './Database';
+import { importedAssessments } from './schema/calendar';
+import { writeInChunks } from './writeInChunks';
+
+type Assessments = Pick<DetectedTimetable, 'exams' | 'deadlines'>;
+type AssessmentRow = typeof importedAssessments.$inferInsert;
+
+const { kind: kindColumn, ...assessmentColumns } = getTableColumns(importedAssessments);
+
+export async function getImportedAssessments(executor: QueryExecutor): Promise<Assessments> {
+  const listByKind = (kind: AssessmentRow['kind']): Promise<DetectedAssessment[]> =>
+    executor.select(assessmentColumns).from(importedAssessments).where(eq(kindColumn, kind));
+  return { exams: await listByKind('exam'), deadlines: await listByKind('deadline') };
+}
+
+export async function setImportedAssessments(
+  transaction: QueryExecutor,
+  { exams, deadlines }: Assessments,
+): Promise<void> {
+  const rows = [
+    ...exams.map((exam): AssessmentRow => ({ ...exam, kind: 'exam' })),
+    ...deadlines.map((deadline): AssessmentRow => ({ ...deadline, kind: 'deadline' })),
+  ];
+  await transaction.delete(importedAssessments);
+  await writeInChunks(rows, (chunk) => transaction.insert(importedAssessments).values(chunk));
+}

@@ -1,0 +1,41 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { QueryExecutor } from './Database';
+import { addModuleTerms } from './moduleTerms';
+import { exams } from './schema/exams';
+import { classes, moduleMatchKeys, moduleTerms } from './schema/modules';
+import { notes } from './schema/notes';
+import { todos } from './schema/todos';
+
+/** Includes empty notes, which may hold history. */
+export function listModuleNoteRows(
+  executor: QueryExecutor,
+  moduleId: string,
+): Promise<{ id: string; weekId: string }[]> {
+  return executor
+    .select({ id: notes.id, weekId: notes.weekId })
+    .from(notes)
+    .where(and(eq(notes.moduleId, moduleId), isNull(notes.deletedAt)));
+}
+
+/**
+ * Points every row that refers to `sourceId` at `targetId`. Plans follow their to-dos. The modules
+ * must not both have a note in the same week.
+ */
+export async function reassignModuleRows(
+  transaction: QueryExecutor,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  for (const table of [notes, todos, exams, classes, moduleMatchKeys]) {
+    await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
+  }
+  const sourceTerms = await transaction
+    .select()
+    .from(moduleTerms)
+    .where(eq(moduleTerms.moduleId, sourceId));
+  await addModuleTerms(
+    transaction,
+    sourceTerms.map(({ termId }) => ({ moduleId: targetId, termId })),
+  );
+}

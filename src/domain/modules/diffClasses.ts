@@ -1,0 +1,82 @@
+import { endOfISOWeek, max, min, startOfISOWeek } from 'date-fns';
+
+import { groupByKey } from '../collections';
+import type { CachedClass, ClassSource, ModuleClass } from './moduleClass';
+
+export type IncomingClass = Omit<ModuleClass, 'id'>;
+
+interface DiffOptions {
+  source: ClassSource;
+  /** `false` if a connected calendar was unavailable, so that an absent module proves nothing. */
+  isComplete: boolean;
+  now: Date;
+}
+
+type ClassPredicate = (cachedClass: CachedClass) => boolean;
+
+function getSeriesKey({ moduleId, classType }: IncomingClass): string {
+  return `${moduleId}\n${classType}`;
+}
+
+function getSlotKey({ moduleId, startsAt }: IncomingClass): string {
+  return `${moduleId}\n${startsAt.getTime()}`;
+}
+
+function getContentKey(moduleClass: IncomingClass): string {
+  const { endsAt, classType, location } = moduleClass;
+  return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}`;
+}
+
+/** A feed states the whole future, but the past only from the first class that a series still has. */
+function createFeedScope(incoming: readonly IncomingClass[], options: DiffOptions): ClassPredicate {
+  const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
+  const slotKeys = new Set(incoming.map(getSlotKey));
+  const seriesStarts = new Map(
+    [...groupByKey(incoming, getSeriesKey)].map(([seriesKey, series]) => [
+      seriesKey,
+      min(series.map(({ startsAt }) => startsAt)),
+    ]),
+  );
+  return (cachedClass) => {
+    if (slotKeys.has(getSlotKey(cachedClass))) return true;
+    const seriesStart = seriesStarts.get(getSeriesKey(cachedClass));
+    if (cachedClass.startsAt < options.now) {
+      return seriesStart !== undefined && cachedClass.startsAt >= seriesStart;
+    }
+    if (seriesStart) return true;
+    return (
+      options.isComplete &&
+      (cachedClass.source === 'calendar' || moduleIds.has(cachedClass.moduleId))
+    );
+  };
+}
+
+/** A file states only its own modules and weeks: students import one per semester or per module. */
+function createFileScope(incoming: readonly IncomingClass[]): ClassPredicate {
+  const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
+  const startTimes = incoming.map(({ startsAt }) => startsAt);
+  const start = startOfISOWeek(min(startTimes));
+  const end = endOfISOWeek(max(startTimes));
+  return ({ moduleId, startsAt }) =>
+    moduleIds.has(moduleId) && start <= startsAt && startsAt <= end;
+}
+
+/** Returns the writes that bring `cached` up to date. Empty `incoming` removes nothing. */
+export function diffClasses(
+  cached: readonly CachedClass[],
+  incoming: readonly IncomingClass[],
+  options: DiffOptions,
+): { addedClasses: IncomingClass[]; removedIds: string[] } {
+  if (incoming.length === 0) return { addedClasses: [], removedIds: [] };
+  const isInScope =
+    options.source === 'file' ? createFileScope(incoming) : createFeedScope(incoming, options);
+  const unmatchedClasses = new Map(
+    incoming.map((moduleClass) => [getContentKey(moduleClass), moduleClass]),
+  );
+  const removedIds: string[] = [];
+  for (const cachedClass of cached) {
+    const isUnchanged = unmatchedClasses.delete(getContentKey(cachedClass));
+    if (!isUnchanged && isInScope(cachedClass)) removedIds.push(cachedClass.id);
+  }
+  return { addedClasses: [...unmatchedClasses.values()], removedIds };
+}

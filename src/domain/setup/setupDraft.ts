@@ -1,0 +1,98 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import { type CalendarProfile, createCalendarProfile } from '../calendar/calendarProfile';
+import { countMissingWeeks, deriveTerms } from '../calendar/deriveTerms';
+import { matchCalendarSystem } from '../calendar/matchCalendarSystem';
+import { matchClinicalPattern } from '../calendar/matchClinicalPattern';
+import { getAcademicYear } from '../calendar/nominalTerms';
+import { type ClassTimes, observeTermDates } from '../calendar/observeTermDates';
+import { recognizeUniversity } from '../calendar/recognizeUniversity';
+import {
+  alignTerm,
+  findOverlappingTerm,
+  getTermEndDate,
+  isDateInTerm,
+  sortTerms,
+  type Term,
+} from '../calendar/term';
+import { DEFAULT_WEEK_NUMBERING } from '../calendar/weekNumbering';
+import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import type { TimetableSnapshot } from './timetableSnapshot';
+
+/** What the student reviews before set-up writes anything. Its ids are provisional. */
+export interface SetupDraft {
+  /** Null in a manual set-up. */
+  snapshot: TimetableSnapshot | null;
+  profile: CalendarProfile;
+  terms: Term[];
+  dismissedTerms: Term[];
+  modules: DraftModule[];
+}
+
+/** A calendar often still holds last year's classes, which set-up leaves out. */
+function deriveCurrentTerms(
+  classes: ClassTimes,
+  profile: CalendarProfile,
+  today: CalendarDate,
+): Term[] {
+  const terms = deriveTerms(classes, profile);
+  const currentTerm = terms.find((term) => getTermEndDate(term) >= today) ?? terms.at(-1);
+  if (!currentTerm) return [];
+  const currentYear = getAcademicYear(profile, currentTerm);
+  return terms.slice(terms.findIndex((term) => getAcademicYear(profile, term) === currentYear));
+}
+
+export function createSetupDraft(
+  snapshot: TimetableSnapshot,
+  { today, regionCode }: { today: CalendarDate; regionCode: string | null },
+): SetupDraft {
+  const likelyModules = snapshot.detected.modules.filter(({ isLikelyModule }) => isLikelyModule);
+  const classes = likelyModules.flatMap((module) => module.classes);
+  const spans = observeTermDates(classes, DEFAULT_WEEK_NUMBERING.firstWeekday);
+
+  const university = recognizeUniversity({ ...snapshot, regionCode });
+  const standardProfile = createCalendarProfile({
+    systemId: university?.systemId ?? matchCalendarSystem(spans, regionCode),
+    universityId: university?.id ?? null,
+  });
+  const titles = likelyModules.map(({ title }) => title);
+  const profile = {
+    ...standardProfile,
+    clinicalPatternId: matchClinicalPattern(spans, titles, standardProfile),
+  };
+
+  const [firstTerm] = deriveCurrentTerms(classes, profile, today);
+  const modules = createDraftModules(snapshot.detected.modules, firstTerm?.startDate ?? today);
+  return rederiveDraftTerms({ snapshot, profile, modules, terms: [], dismissedTerms: [] }, today);
+}
+
+/** Derives the terms after a change of selection or profile, keeping those that the student edited. */
+export function rederiveDraftTerms(draft: SetupDraft, today: CalendarDate): SetupDraft {
+  const { firstWeekday } = draft.profile.numbering;
+  const editedTerms = draft.terms
+    .filter(({ editScope }) => editScope !== 'none')
+    .map((term) => alignTerm(term, firstWeekday));
+  const reservedTerms = [...editedTerms, ...draft.dismissedTerms];
+  const derivedTerms = deriveCurrentTerms(
+    listSelectedClasses(draft.modules),
+    draft.profile,
+    today,
+  ).filter(
+    (term) =>
+      !findOverlappingTerm(reservedTerms, term) && !reservedTerms.some(({ id }) => id === term.id),
+  );
+  return { ...draft, terms: sortTerms([...editedTerms, ...derivedTerms]) };
+}
+
+/** Returns `true` if the feed seems to start mid-term and no university says when the term began. */
+export function isCurrentWeekUncertain(
+  { terms, profile }: SetupDraft,
+  today: CalendarDate,
+): boolean {
+  const [firstTerm] = terms;
+  if (!firstTerm || profile.universityId || profile.numbering.labelStyle === 'iso') return false;
+  return (
+    firstTerm.editScope === 'none' &&
+    isDateInTerm(firstTerm, today) &&
+    countMissingWeeks(firstTerm, profile) > 0
+  );
+}

@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { CalendarProfile } from '../calendar/calendarProfile';
+import { deriveTerms } from '../calendar/deriveTerms';
+import { findOverlappingTerm, getTermEndDate, type Term } from '../calendar/term';
+import type { Module } from '../modules/module';
+import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
+import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import type { TimetableSnapshot } from './timetableSnapshot';
+
+/** The new modules and terms of a snapshot, which need the student's confirmation. */
+export interface TimetableOffer {
+  snapshot: TimetableSnapshot;
+  modules: DraftModule[];
+  terms: (Term & { isSelected: boolean })[];
+}
+
+interface OfferInput {
+  snapshot: TimetableSnapshot;
+  unknownModules: DetectedModule[];
+  existingModules: Module[];
+  existingClasses: DetectedClass[];
+  terms: Term[];
+  dismissedTerms: Term[];
+  profile: CalendarProfile;
+  today: CalendarDate;
+}
+
+export function createTimetableOffer(input: OfferInput): TimetableOffer {
+  const { terms, today } = input;
+  const sinceDate = terms[0] && terms[0].startDate < today ? terms[0].startDate : today;
+  const modules = createDraftModules(input.unknownModules, sinceDate, input.existingModules);
+  const knownTerms = [...terms, ...input.dismissedTerms];
+  const newTerms = deriveTerms(
+    [...input.existingClasses, ...listSelectedClasses(modules)],
+    input.profile,
+  )
+    .filter((term) => getTermEndDate(term) >= sinceDate && !findOverlappingTerm(knownTerms, term))
+    .map((term) => ({ ...term, isSelected: true }));
+  return { snapshot: input.snapshot, modules, terms: newTerms };
+}
+
+/** Doubtful groups of events start unselected, so a new personal event is not a change. */
+export function countSelectedChanges({ modules, terms }: TimetableOffer): number {
+  return [...modules, ...terms].filter(({ isSelected }) => isSelected).length;
+}

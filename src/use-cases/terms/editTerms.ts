@@ -1,0 +1,97 @@
+import { getCalendarProfile, setCalendarProfile } from '@/database/calendarProfiles';
+import { listCachedClasses } from '@/database/classes';
+import type { QueryExecutor } from '@/database/Database';
+import { listModules, listTermModuleIds } from '@/database/modules';
+import { addModuleTerms } from '@/database/moduleTerms';
+import { listTerms, upsertTerm } from '@/database/terms';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import { deriveTerms } from '@/domain/calendar/deriveTerms';
+import { applyTermEdit } from '@/domain/calendar/editTerms';
+import { replaceUneditedTerms } from '@/domain/calendar/refreshTerms';
+import { alignTerm, findOverlappingTerm, sortTerms, type Term } from '@/domain/calendar/term';
+import { filterClassesByModules } from '@/domain/modules/moduleClass';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+import type { AppContext } from '../AppContext';
+import { reconcileWeeks } from './ensureWeeks';
+import { writeTerms } from './writeTerms';
+
+/** Gives a term without modules those of the term before it, so that its weeks have cards. */
+async function carryOverModules(
+  transaction: QueryExecutor,
+  terms: Term[],
+  term: Term,
+): Promise<void> {
+  const sourceTerm = terms.findLast(({ startDate }) => startDate < term.startDate) ?? terms[0];
+  if (!sourceTerm || (await listTermModuleIds(transaction, term.id)).length > 0) return;
+  const moduleIds = await listTermModuleIds(transaction, sourceTerm.id);
+  await addModuleTerms(
+    transaction,
+    moduleIds.map((moduleId) => ({ moduleId, termId: term.id })),
+  );
+}
+
+/** Adds or edits `term`. Saving a deleted term restores it with its modules. */
+export function saveTerm({ database, services }: AppContext, term: Term): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const { numbering } = await getCalendarProfile(transaction);
+    const terms = await listTerms(transaction);
+    const classes = await listCachedClasses(transaction);
+    const today = toCalendarDate(services.clock.getCurrentTime());
+    await writeTerms(transaction, services.idGenerator, {
+      previous: { terms, classes },
+      next: {
+        terms: applyTermEdit(terms, alignTerm(term, numbering.firstWeekday), today),
+        classes,
+      },
+    });
+    if (!terms.some(({ id }) => id === term.id)) await carryOverModules(transaction, terms, term);
+  });
+}
+
+/** The term's weeks become vacation weeks and keep their notes. */
+export function deleteTerm({ database, services }: AppContext, termId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const terms = await listTerms(transaction);
+    const term = terms.find(({ id }) => id === termId);
+    if (!term) return;
+    if (terms.length === 1) {
+      throw new UserFacingError(`termId ${termId} is the only term`, {
+        userMessage: 'You need at least one term. Change its dates instead.',
+      });
+    }
+    await upsertTerm(transaction, term, { isDismissed: true });
+    await reconcileWeeks(transaction, services.idGenerator);
+  });
+}
+
+/** Changes the university, system, clinical pattern or numbering, and relabels the weeks. */
+export function saveCalendarProfile(
+  { database, services: { idGenerator } }: AppContext,
+  profile: CalendarProfile,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const terms = await listTerms(transaction);
+    const classes = filterClassesByModules(
+      await listCachedClasses(transaction),
+      await listModules(transaction),
+    );
+    const alignedTerms = terms.map((term) => alignTerm(term, profile.numbering.firstWeekday));
+    const derivedTerms = deriveTerms(classes, profile);
+    const replacedTerms = replaceUneditedTerms(alignedTerms, derivedTerms);
+    // A system of shorter terms splits a stored term, whose other parts become terms of their own.
+    const splitTerms = derivedTerms
+      .filter(
+        (term) =>
+          findOverlappingTerm(alignedTerms, term) && !findOverlappingTerm(replacedTerms, term),
+      )
+      .map((term) => ({ ...term, id: idGenerator.createId() }));
+
+    await setCalendarProfile(transaction, profile);
+    await writeTerms(transaction, idGenerator, {
+      previous: { terms, classes },
+      next: { terms: sortTerms([...replacedTerms, ...splitTerms]), classes },
+    });
+  });
+}

@@ -1,0 +1,36 @@
+import type { QueryExecutor } from '@/database/Database';
+import { addModuleTerms } from '@/database/moduleTerms';
+import { upsertTerm } from '@/database/terms';
+import { areTermsEqual } from '@/domain/calendar/editTerms';
+import type { Term } from '@/domain/calendar/term';
+import type { ModuleClass } from '@/domain/modules/moduleClass';
+import { deriveModuleTerms, subtractModuleTerms } from '@/domain/modules/moduleTerms';
+import type { IdGenerator } from '@/services/IdGenerator';
+
+import { reconcileWeeks } from './ensureWeeks';
+
+interface Schedule {
+  terms: readonly Term[];
+  classes: readonly ModuleClass[];
+}
+
+/** Stores the terms that changed between two schedules, with their weeks and new modules. */
+export async function writeTerms(
+  transaction: QueryExecutor,
+  idGenerator: IdGenerator,
+  { previous, next }: { previous: Schedule; next: Schedule },
+): Promise<void> {
+  for (const term of next.terms) {
+    const previousTerm = previous.terms.find(({ id }) => id === term.id);
+    if (!previousTerm || !areTermsEqual(previousTerm, term)) await upsertTerm(transaction, term);
+  }
+  // Only pairs that are new are added, so a module that the student took out of a term stays out.
+  await addModuleTerms(
+    transaction,
+    subtractModuleTerms(
+      deriveModuleTerms(next.classes, next.terms),
+      deriveModuleTerms(previous.classes, previous.terms),
+    ),
+  );
+  await reconcileWeeks(transaction, idGenerator);
+}

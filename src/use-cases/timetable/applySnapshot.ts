@@ -1,0 +1,91 @@
+import { getCalendarProfile } from '@/database/calendarProfiles';
+import { deleteClasses, insertClasses, listCachedClasses } from '@/database/classes';
+import type { QueryExecutor } from '@/database/Database';
+import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatchKeys';
+import { listModules } from '@/database/modules';
+import { listTerms } from '@/database/terms';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { deriveTerms } from '@/domain/calendar/deriveTerms';
+import { refreshTerms } from '@/domain/calendar/refreshTerms';
+import { diffClasses } from '@/domain/modules/diffClasses';
+import type { Module } from '@/domain/modules/module';
+import { filterClassesByModules } from '@/domain/modules/moduleClass';
+import { isSameModuleName } from '@/domain/modules/moduleInput';
+import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
+import type { DetectedModule } from '@/domain/timetable/detectedTimetable';
+import type { DeviceServices } from '@/services/Services';
+
+import { writeTerms } from '../terms/writeTerms';
+
+/** Returns the module id by match key, after linking modules that the student typed to their events. */
+async function resolveMatchKeys(
+  transaction: QueryExecutor,
+  detectedModules: readonly DetectedModule[],
+  modules: readonly Module[],
+): Promise<Map<string, string | null>> {
+  const moduleIds = await getModuleIdsByMatchKey(transaction);
+  const linkedIds = new Set(moduleIds.values());
+  for (const module of modules.filter(({ id }) => !linkedIds.has(id))) {
+    const match = detectedModules.find(
+      (detected) =>
+        isSameModuleName(detected, module) &&
+        !modules.some(({ id }) => id === moduleIds.get(detected.matchKey)),
+    );
+    if (!match) continue;
+    await setModuleMatchKey(transaction, match.matchKey, module.id);
+    moduleIds.set(match.matchKey, module.id);
+  }
+  return moduleIds;
+}
+
+/**
+ * Applies what needs no confirmation: the classes of known modules and the later weeks of known
+ * terms. Returns the rest as an offer. It writes nothing if nothing changed.
+ */
+export async function applySnapshot(
+  transaction: QueryExecutor,
+  { clock, idGenerator }: DeviceServices,
+  snapshot: TimetableSnapshot,
+): Promise<TimetableOffer> {
+  const { source, isComplete, detected } = snapshot;
+  const now = clock.getCurrentTime();
+  const today = toCalendarDate(now);
+  const modules = await listModules(transaction);
+  const moduleIds = await resolveMatchKeys(transaction, detected.modules, modules);
+  const previous = {
+    terms: await listTerms(transaction),
+    classes: await listCachedClasses(transaction),
+  };
+
+  const incomingClasses = detected.modules.flatMap(({ matchKey, classes }) => {
+    const moduleId = moduleIds.get(matchKey);
+    return moduleId ? classes.map((detectedClass) => ({ ...detectedClass, moduleId })) : [];
+  });
+  const diff = diffClasses(previous.classes, incomingClasses, { source, isComplete, now });
+  const addedClasses = diff.addedClasses.map((added) => ({
+    ...added,
+    id: idGenerator.createId(),
+    source,
+  }));
+  await deleteClasses(transaction, diff.removedIds);
+  await insertClasses(transaction, addedClasses);
+
+  const removedIds = new Set(diff.removedIds);
+  const classes = [...previous.classes.filter(({ id }) => !removedIds.has(id)), ...addedClasses];
+  const activeClasses = filterClassesByModules(classes, modules);
+  const profile = await getCalendarProfile(transaction);
+  const terms = refreshTerms(previous.terms, deriveTerms(activeClasses, profile), today);
+  await writeTerms(transaction, idGenerator, { previous, next: { terms, classes } });
+
+  return createTimetableOffer({
+    snapshot,
+    unknownModules: detected.modules.filter(({ matchKey }) => !moduleIds.has(matchKey)),
+    existingModules: modules,
+    existingClasses: activeClasses,
+    terms,
+    dismissedTerms: await listTerms(transaction, { isDismissed: true }),
+    profile,
+    today,
+  });
+}

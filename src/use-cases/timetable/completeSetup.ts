@@ -1,0 +1,40 @@
+import { setCalendarProfile } from '@/database/calendarProfiles';
+import { setConnectedCalendars } from '@/database/connectedCalendars';
+import { setImportedAssessments } from '@/database/importedAssessments';
+import { getSettings, updateSettings } from '@/database/settings';
+import type { SetupDraft } from '@/domain/setup/setupDraft';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+import type { AppContext } from '../AppContext';
+import { applySnapshot } from './applySnapshot';
+import { storeSelection } from './storeSelection';
+
+/** Stores `draft` in one transaction. It does nothing once set-up is complete. */
+export function completeSetup(
+  { database, services }: AppContext,
+  draft: SetupDraft,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    if ((await getSettings(transaction)).isSetupComplete) return;
+    if (draft.terms.length === 0) {
+      throw new UserFacingError('draft.terms must not be empty', {
+        userMessage: 'Tick a module or add a term first.',
+      });
+    }
+    const { snapshot } = draft;
+    await setCalendarProfile(transaction, draft.profile);
+    await storeSelection(transaction, services.idGenerator, {
+      modules: draft.modules,
+      terms: [
+        ...draft.terms.map((term) => ({ ...term, isSelected: true })),
+        ...draft.dismissedTerms.map((term) => ({ ...term, isSelected: false })),
+      ],
+    });
+    if (snapshot) {
+      await applySnapshot(transaction, services, snapshot);
+      await setConnectedCalendars(transaction, services.idGenerator, snapshot.calendars);
+    }
+    if (snapshot?.source === 'file') await setImportedAssessments(transaction, snapshot.detected);
+    await updateSettings(transaction, { isSetupComplete: true });
+  });
+}

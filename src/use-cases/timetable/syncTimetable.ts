@@ -1,0 +1,100 @@
+import { listConnectedCalendars, setConnectedCalendars } from '@/database/connectedCalendars';
+import { setImportedAssessments } from '@/database/importedAssessments';
+import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
+import type { TimetableOffer } from '@/domain/setup/timetableOffer';
+import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
+import { UserFacingError } from '@/domain/UserFacingError';
+import type { PickedFile } from '@/services/FilePicker';
+
+import type { AppContext } from '../AppContext';
+import { applySnapshot } from './applySnapshot';
+import { readCalendarSnapshot, readFileSnapshot } from './readTimetable';
+import { storeSelection } from './storeSelection';
+import { getTimetableSync, type TimetableSyncState } from './timetableSyncState';
+
+async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
+  const { database, services } = context;
+  const connectedCalendars = await listConnectedCalendars(database);
+  if (connectedCalendars.length === 0) return getTimetableSync(context).store.getInitialState();
+  if ((await services.calendar.getPermissionStatus()) !== 'granted')
+    return { problem: 'accessRevoked' };
+
+  const deviceCalendars = await services.calendar.listCalendars();
+  const calendars = connectedCalendars
+    .flatMap((connected) => findDeviceCalendar(deviceCalendars, connected) ?? [])
+    .filter(({ isSynced }) => isSynced);
+  if (calendars.length === 0) return { problem: 'calendarMissing' };
+
+  const isComplete = calendars.length === connectedCalendars.length;
+  const snapshot = { ...(await readCalendarSnapshot(context, calendars)), isComplete };
+  const offer = await database.runTransaction((transaction) =>
+    applySnapshot(transaction, services, snapshot),
+  );
+  const problem = isComplete ? null : 'calendarMissing';
+  return { problem, snapshot, offer, lastSyncedAt: services.clock.getCurrentTime() };
+}
+
+/** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
+export function syncTimetable(context: AppContext): Promise<void> {
+  const { store, mutex } = getTimetableSync(context);
+  return mutex.runExclusive(async () => {
+    store.setState({ isSyncing: true });
+    try {
+      store.setState({ ...(await syncConnectedCalendars(context)), isSyncing: false });
+    } catch (error) {
+      context.services.diagnostics.reportError(error);
+      store.setState({ problem: 'readFailed', isSyncing: false });
+    }
+  });
+}
+
+/** Replaces the connected calendars and syncs them. Modules, terms and notes stay. */
+export async function connectCalendars(
+  context: AppContext,
+  calendars: readonly DeviceCalendar[],
+): Promise<void> {
+  await context.database.runTransaction((transaction) =>
+    setConnectedCalendars(transaction, context.services.idGenerator, calendars),
+  );
+  await syncTimetable(context);
+}
+
+/** Prompts for access, or opens the system settings once the system no longer prompts. */
+export async function restoreCalendarAccess(context: AppContext): Promise<void> {
+  const { calendar, deviceSettings } = context.services;
+  const previousStatus = await calendar.getPermissionStatus();
+  if ((await calendar.requestPermission()) === 'granted') await syncTimetable(context);
+  else if (previousStatus === 'denied') await deviceSettings.openAppSettings();
+}
+
+/** Updates the classes of known modules from an `.ics` file, and returns its new modules and terms. */
+export async function importTimetableFile(
+  context: AppContext,
+  file: PickedFile,
+): Promise<TimetableOffer> {
+  const snapshot = await readFileSnapshot(context, file);
+  if (snapshot.detected.modules.length === 0) {
+    throw new UserFacingError(`file has ${snapshot.events.length} events and no classes`, {
+      userMessage: 'There are no classes in that file. Nothing has changed.',
+    });
+  }
+  return context.database.runTransaction(async (transaction) => {
+    await setImportedAssessments(transaction, snapshot.detected);
+    return applySnapshot(transaction, context.services, snapshot);
+  });
+}
+
+/** Adds the selected modules and terms of `offer`. The others are never offered again. */
+export function confirmTimetableOffer(context: AppContext, offer: TimetableOffer): Promise<void> {
+  const { database, services } = context;
+  const { store, mutex } = getTimetableSync(context);
+  return mutex.runExclusive(async () => {
+    const isFromCalendar = offer.snapshot.source === 'calendar';
+    const snapshot = (isFromCalendar && store.getState().snapshot) || offer.snapshot;
+    const remainingOffer = await database.runTransaction(async (transaction) => {
+      await storeSelection(transaction, services.idGenerator, offer);
+      return applySnapshot(transaction, services, snapshot);
+    });
+    if (isFromCalendar) store.setState({ offer: remainingOffer });
+  });
+}

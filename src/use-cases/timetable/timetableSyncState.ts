@@ -1,0 +1,45 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { TimetableOffer } from '@/domain/setup/timetableOffer';
+import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
+
+import type { AppContext } from '../AppContext';
+
+export type SyncProblem = 'accessRevoked' | 'calendarMissing' | 'readFailed';
+
+export interface TimetableSyncState {
+  isSyncing: boolean;
+  problem: SyncProblem | null;
+  /** Null until the first sync of this launch. It is not stored, so that an idle sync writes nothing. */
+  lastSyncedAt: Date | null;
+  /** The connected calendars' events and detection result, replaced by each successful sync. */
+  snapshot: TimetableSnapshot | null;
+  offer: TimetableOffer | null;
+}
+
+interface TimetableSync {
+  store: StoreApi<TimetableSyncState>;
+  /** Serializes syncs and confirmations, so that an older result never replaces a newer one. */
+  mutex: Mutex;
+}
+
+const syncsByContext = new WeakMap<AppContext, TimetableSync>();
+
+function createTimetableSync(): TimetableSync {
+  const store = createStore<TimetableSyncState>(() => ({
+    isSyncing: false,
+    problem: null,
+    lastSyncedAt: null,
+    snapshot: null,
+    offer: null,
+  }));
+  return { store, mutex: new Mutex() };
+}
+
+/** Returns the in-memory sync state of this app instance. */
+export function getTimetableSync(context: AppContext): TimetableSync {
+  const timetableSync = syncsByContext.get(context) ?? createTimetableSync();
+  syncsByContext.set(context, timetableSync);
+  return timetableSync;
+}
