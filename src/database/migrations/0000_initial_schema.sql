@@ -19,13 +19,39 @@ CREATE TABLE `note_assets` (
 );
 --> statement-breakpoint
 CREATE INDEX `note_assets_asset` ON `note_assets` (`asset_id`);--> statement-breakpoint
+CREATE TABLE `calendar_profiles` (
+	`system_id` text NOT NULL,
+	`university_id` text,
+	`clinical_pattern_id` text,
+	`numbering` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `connected_calendars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`source_name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `imported_assessments` (
+	`kind` text NOT NULL,
+	`event_id` text NOT NULL,
+	`title` text NOT NULL,
+	`module` text,
+	`location` text,
+	`starts_at` integer NOT NULL,
+	`ends_at` integer NOT NULL,
+	`is_all_day` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `terms` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`start_date` text NOT NULL,
 	`week_count` integer NOT NULL,
 	`break_start_dates` text DEFAULT '[]' NOT NULL,
-	`first_week_number` integer
+	`first_week_number` integer,
+	`edit_scope` text DEFAULT 'none' NOT NULL,
+	`is_dismissed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `weeks` (
@@ -68,10 +94,17 @@ CREATE TABLE `classes` (
 	`location` text,
 	`starts_at` integer NOT NULL,
 	`ends_at` integer NOT NULL,
+	`source` text DEFAULT 'calendar' NOT NULL,
 	FOREIGN KEY (`module_id`) REFERENCES `modules`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `classes_starts_at` ON `classes` (`starts_at`);--> statement-breakpoint
+CREATE TABLE `module_match_keys` (
+	`match_key` text PRIMARY KEY NOT NULL,
+	`module_id` text,
+	FOREIGN KEY (`module_id`) REFERENCES `modules`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `module_terms` (
 	`module_id` text NOT NULL,
 	`term_id` text NOT NULL,
