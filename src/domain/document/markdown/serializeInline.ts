@@ -51,9 +51,8 @@ function serializeCode(nodes: readonly DocumentNode[]): string {
 }
 
 function wrapRun({ mark, nodes }: MarkRun, content: string, delimiters: Delimiters): string {
-  switch (mark?.type) {
-    case undefined:
-      return content;
+  if (!mark) return content;
+  switch (mark.type) {
     case 'code':
       return serializeCode(nodes);
     case 'link': {
