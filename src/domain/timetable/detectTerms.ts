@@ -1,43 +1,116 @@
-import { startOfISOWeek } from 'date-fns';
+import { groupByKey } from '../collections';
+import type { DetectedModule, ObservedTerm } from './detectedTimetable';
+import { getShare } from './statistics';
+import { TEST_CLASS_TYPE } from './vocabulary/classTypes';
+import { getMondayOfWeekIndex, getWeekIndex } from './weekIndex';
 
-import {
-  addCalendarDays,
-  type CalendarDate,
-  countDaysBetween,
-  toCalendarDate,
-} from '../calendar/calendarDate';
-import type { ObservedTerm } from './detectedTimetable';
+interface TermClass {
+  startsAt: Date;
+  classType?: string | null;
+  /** Identifies the module. Without it, only the length of a gap separates two terms. */
+  matchKey?: string;
+}
 
-const DAYS_PER_WEEK = 7;
-/** A longer run of weeks without classes is a vacation between two terms. */
-const MAX_BREAK_WEEK_COUNT = 2;
+interface WeekSpan {
+  firstWeekIndex: number;
+  lastWeekIndex: number;
+  classes: TermClass[];
+}
 
-function listWeeksBetween(earlierWeek: CalendarDate, laterWeek: CalendarDate): CalendarDate[] {
-  const weekCount = countDaysBetween(earlierWeek, laterWeek) / DAYS_PER_WEEK - 1;
-  return Array.from({ length: weekCount }, (_, index) =>
-    addCalendarDays(earlierWeek, (index + 1) * DAYS_PER_WEEK),
+/** A shorter gap is usually a break inside a term, and a longer one is always a vacation. */
+const AMBIGUOUS_GAP_WEEK_COUNT = 3;
+const MIN_SEMESTER_WEEK_COUNT = 10;
+const MIN_NEW_TERM_WEEK_COUNT = 4;
+/** A longer span after a three-week gap is a term of its own. */
+const MAX_REMAINDER_WEEK_COUNT = 6;
+/** This many classes alone in a vacation make no term. */
+const MAX_ISOLATED_CLASS_COUNT = 2;
+
+function countSpanWeeks({ firstWeekIndex, lastWeekIndex }: WeekSpan): number {
+  return lastWeekIndex - firstWeekIndex + 1;
+}
+
+function countGapWeeks(earlier: WeekSpan, later: WeekSpan): number {
+  return later.firstWeekIndex - earlier.lastWeekIndex - 1;
+}
+
+/** Returns the share of the classes in `later` whose module also has classes in `earlier`. */
+function getContinuingShare(earlier: WeekSpan, later: WeekSpan): number {
+  const earlierKeys = new Set(earlier.classes.map(({ matchKey }) => matchKey));
+  return getShare(later.classes, ({ matchKey }) => earlierKeys.has(matchKey));
+}
+
+function isAdjacent(earlier: WeekSpan, later: WeekSpan): boolean {
+  return countGapWeeks(earlier, later) === 0;
+}
+
+/** A gap of one or two weeks is a break, unless a semester ends and other modules begin. */
+function isAfterShortBreak(earlier: WeekSpan, later: WeekSpan): boolean {
+  if (countGapWeeks(earlier, later) >= AMBIGUOUS_GAP_WEEK_COUNT) return false;
+  return (
+    countSpanWeeks(earlier) < MIN_SEMESTER_WEEK_COUNT ||
+    countSpanWeeks(later) < MIN_NEW_TERM_WEEK_COUNT ||
+    getContinuingShare(earlier, later) >= 0.25
   );
 }
 
-/** Returns the spans of weeks that contain `classes`, in the device's time zone. */
-export function detectTerms(classes: readonly { startsAt: Date }[]): ObservedTerm[] {
-  const weeks = [
-    ...new Set(classes.map(({ startsAt }) => toCalendarDate(startOfISOWeek(startsAt)))),
-  ].sort();
-  const terms: ObservedTerm[] = [];
-  for (const week of weeks) {
-    const term = terms.at(-1);
-    const gapWeeks = term ? listWeeksBetween(term.lastTeachingWeekStartDate, week) : [];
-    if (term && gapWeeks.length <= MAX_BREAK_WEEK_COUNT) {
-      term.nonTeachingWeekStartDates.push(...gapWeeks);
-      term.lastTeachingWeekStartDate = week;
+/** A gap of three weeks is a break if the same modules resume for a few weeks, as after Easter. */
+function isAfterLongBreak(earlier: WeekSpan, later: WeekSpan): boolean {
+  return (
+    countGapWeeks(earlier, later) === AMBIGUOUS_GAP_WEEK_COUNT &&
+    countSpanWeeks(later) <= MAX_REMAINDER_WEEK_COUNT &&
+    getContinuingShare(earlier, later) >= 0.8
+  );
+}
+
+function mergeSpans(
+  spans: readonly WeekSpan[],
+  isSameTerm: (earlier: WeekSpan, later: WeekSpan) => boolean,
+): WeekSpan[] {
+  const mergedSpans: WeekSpan[] = [];
+  for (const span of spans) {
+    const previous = mergedSpans.at(-1);
+    if (previous && isSameTerm(previous, span)) {
+      previous.lastWeekIndex = span.lastWeekIndex;
+      for (const termClass of span.classes) previous.classes.push(termClass);
     } else {
-      terms.push({
-        startDate: week,
-        lastTeachingWeekStartDate: week,
-        nonTeachingWeekStartDates: [],
-      });
+      mergedSpans.push({ ...span, classes: [...span.classes] });
     }
   }
-  return terms;
+  return mergedSpans;
+}
+
+/** Stage 6: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
+export function detectTerms(classes: readonly TermClass[]): ObservedTerm[] {
+  const taughtClasses = classes.filter(({ classType }) => classType !== TEST_CLASS_TYPE);
+  const classesByWeek = groupByKey(taughtClasses, ({ startsAt }) => getWeekIndex(startsAt));
+  const weeks: WeekSpan[] = [...classesByWeek]
+    .sort(([left], [right]) => left - right)
+    .map(([index, weekClasses]) => ({
+      firstWeekIndex: index,
+      lastWeekIndex: index,
+      classes: weekClasses,
+    }));
+
+  const spans = [isAdjacent, isAfterShortBreak, isAfterLongBreak].reduce(mergeSpans, weeks);
+  const fullSpans = spans.filter((span) => span.classes.length > MAX_ISOLATED_CLASS_COUNT);
+  return (fullSpans.length > 0 ? fullSpans : spans).map((span) => ({
+    startDate: getMondayOfWeekIndex(span.firstWeekIndex),
+    lastTeachingWeekStartDate: getMondayOfWeekIndex(span.lastWeekIndex),
+    nonTeachingWeekStartDates: Array.from(
+      { length: countSpanWeeks(span) },
+      (_, offset) => span.firstWeekIndex + offset,
+    )
+      .filter((weekIndex) => !classesByWeek.has(weekIndex))
+      .map(getMondayOfWeekIndex),
+  }));
+}
+
+/** Returns the terms of `modules`. A change of modules can separate two terms. */
+export function detectModuleTerms(
+  modules: readonly Pick<DetectedModule, 'matchKey' | 'classes'>[],
+): ObservedTerm[] {
+  return detectTerms(
+    modules.flatMap(({ matchKey, classes }) => classes.map((item) => ({ ...item, matchKey }))),
+  );
 }

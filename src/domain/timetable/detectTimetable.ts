@@ -1,64 +1,94 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { groupByKey } from '../collections';
-import { collapseWhitespace, foldText } from '../text/normalizeText';
+import { collapseWhitespace } from '../text/normalizeText';
 import type { CalendarEvent } from './calendarEvent';
-import type { DetectedAssessment, DetectedTimetable, ModuleIdentity } from './detectedTimetable';
-import { detectTerms } from './detectTerms';
+import type { DetectedAssessment, DetectedTimetable } from './detectedTimetable';
+import { detectModuleTerms } from './detectTerms';
+import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
+import { groupModules } from './stages/groupModules';
+import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
+import { parseEvents } from './stages/parseEvents';
+import { selectCodes } from './stages/selectCodes';
+import { countWeeks, RECURRING_WEEK_COUNT } from './statistics';
 
-/** "ECON2061", "MATH 231" */
-const CODE_PATTERN = /\b[A-Z]{2,5} ?\d{3,5}[A-Z]?\b/;
-const CLASS_TYPE_PATTERN = /\b(Lecture|Seminar|Lab|Tutorial|Workshop|Practical)\b/;
-const EXAM_PATTERN = /\bexam\b/i;
-const DEADLINE_PATTERN = /\b(due|deadline)\b/i;
+/** The day on which the clocks go back. */
+const LONGEST_DAY_MS = 25 * millisecondsInHour;
 
-function identifyModule(event: CalendarEvent): ModuleIdentity {
-  const code = CODE_PATTERN.exec(event.title)?.[0] ?? null;
-  const name = collapseWhitespace(
-    event.title.replace(CODE_PATTERN, '').replace(CLASS_TYPE_PATTERN, ''),
-  );
-  return { matchKey: foldText(code ?? name), code, title: name || (code ?? event.title) };
+/** Merges the copies of an event that two calendars hold, or that one holds for each room. */
+function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
+  const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
+    `${startsAt.getTime()}\n${endsAt.getTime()}\n${title}\n${notes}`;
+  return [...groupByKey(events, getKey).values()].map((copies) => {
+    if (copies.length === 1) return copies[0];
+    const rooms = new Set(copies.map((event) => event.location).filter(Boolean));
+    return { ...copies[0], location: [...rooms].join(', ') };
+  });
 }
 
-function toAssessment(event: CalendarEvent): DetectedAssessment {
-  const { id, title, startsAt, endsAt, isAllDay } = event;
+function identifyEvents(events: readonly CalendarEvent[]): IdentifiedEvent[] {
+  const sortedEvents = mergeDuplicates(events).sort(
+    (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
+  );
+  const classifiedEvents = classifyEvents(parseEvents(sortedEvents));
+  return identifyModules(selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')));
+}
+
+function toAssessment(event: IdentifiedEvent): DetectedAssessment {
+  const { id, title, startsAt, endsAt, isAllDay } = event.source;
   return {
     eventId: id,
-    title,
-    module: identifyModule(event),
-    location: event.location || null,
+    title: collapseWhitespace(title),
+    module: event.module,
+    location: event.location,
     startsAt,
     endsAt,
     isAllDay,
   };
 }
 
+/** Finds the modules, terms, exams and deadlines in the `events` of one or more calendars. */
 export function detectTimetable(events: readonly CalendarEvent[]): DetectedTimetable {
-  const classEvents = events.filter(
-    ({ title, isAllDay }) =>
-      !isAllDay && !EXAM_PATTERN.test(title) && !DEADLINE_PATTERN.test(title),
-  );
-  const modules = [
-    ...groupByKey(classEvents, (event) => identifyModule(event).matchKey).values(),
-  ].map((group) => ({
-    ...identifyModule(group[0]),
-    isLikelyModule: CODE_PATTERN.test(group[0].title),
-    classes: group.map((event) => ({
-      classType: CLASS_TYPE_PATTERN.exec(event.title)?.[0] ?? null,
-      location: event.location || null,
-      startsAt: event.startsAt,
-      endsAt: event.endsAt,
-    })),
-  }));
+  const identifiedEvents = identifyEvents(events);
+  const modules = groupModules(identifiedEvents);
+  const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
+  // An all-day exam event that names no module marks the exam period.
+  const isSitting = (event: IdentifiedEvent): boolean =>
+    !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
   return {
     modules,
-    terms: detectTerms(
-      modules.filter((module) => module.isLikelyModule).flatMap((module) => module.classes),
-    ),
-    exams: events.filter(({ title }) => EXAM_PATTERN.test(title)).map(toAssessment),
-    deadlines: events.filter(({ title }) => DEADLINE_PATTERN.test(title)).map(toAssessment),
+    terms: detectModuleTerms(modules.filter(({ isLikelyModule }) => isLikelyModule)),
+    exams: identifiedEvents
+      .filter((event) => event.kind === 'exam' && isSitting(event))
+      .map(toAssessment),
+    deadlines: identifiedEvents.filter(({ kind }) => kind === 'deadline').map(toAssessment),
   };
 }
 
-/** Reads `events` that the student has declared to be an exam timetable. */
+/**
+ * Returns the sittings in `events`, which the student has declared to be an exam timetable. A
+ * sitting needs no exam word, but holidays, deadlines and weekly classes are still left out.
+ */
 export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedAssessment[] {
-  return events.filter((event) => !event.isAllDay).map(toAssessment);
+  const identifiedEvents = identifyEvents(events).filter(({ kind }) => kind !== 'deadline');
+  const classes = identifiedEvents.filter(({ kind }) => kind === 'class');
+  const weeklyClasses = new Set(
+    [...groupByKey(classes, ({ module }) => module).values()]
+      .filter((group) => countWeeks(group) > RECURRING_WEEK_COUNT)
+      .flat(),
+  );
+  // The one-off events of a teaching timetable that names its exams are talks and meetings.
+  const requiresExamWord =
+    weeklyClasses.size > 0 && identifiedEvents.some(({ kind }) => kind === 'exam');
+  const candidates = identifiedEvents.filter((event) =>
+    requiresExamWord ? event.kind === 'exam' : !weeklyClasses.has(event),
+  );
+
+  const hasTimedSittings = !candidates.every(isUntimed);
+  const isSitting = (event: IdentifiedEvent): boolean => {
+    if (!isUntimed(event) || event.code !== null) return true;
+    const isOneModuleOnOneDay = event.module !== null && getDurationMs(event) <= LONGEST_DAY_MS;
+    return isOneModuleOnOneDay && !requiresExamWord && (event.kind === 'exam' || !hasTimedSittings);
+  };
+  return candidates.filter(isSitting).map(toAssessment);
 }

@@ -1,44 +1,94 @@
-import ICAL from 'ical.js';
-
+import { UserFacingError } from '../../UserFacingError';
 import type { CalendarEvent } from '../calendarEvent';
+import { expandEvent, type ExpansionContext } from './expandEvent';
+import { createRecurrenceExpander } from './expandRecurrence';
+import { type ContentLine, readIcsComponents, readText } from './readIcsComponents';
+import { createTimeZoneResolver, type TimeZoneResolver } from './timeZones';
+import { readZonedTimes, toInstant } from './zonedTime';
 
 export const MAX_ICS_BYTE_COUNT = 20 * 1024 * 1024;
-const MAX_SERIES_LENGTH = 500;
+const MAX_OCCURRENCE_COUNT = 50_000;
+const MAX_HOST_COUNT = 10;
+const MAX_ADDRESS_LENGTH = 300;
+const ADDRESS_PROPERTY_NAMES = new Set(['UID', 'URL', 'SOURCE', 'ORGANIZER']);
+/** "example.ac.uk" in "123@example.ac.uk" or "https://example.ac.uk/timetable" */
+const HOST_PATTERN = /(?:@|\/\/)((?:[a-z\d-]+\.)+[a-z]{2,})/i;
 
 export interface IcsCalendar {
   name: string | null;
   /** The exporter's PRODID, the calendar's description, and host names in UIDs and URLs. */
   sourceHints: string[];
+  /** In start order. */
   events: CalendarEvent[];
 }
 
+function listHosts(lines: readonly ContentLine[]): string[] {
+  const hosts = lines
+    .filter(({ name }) => ADDRESS_PROPERTY_NAMES.has(name))
+    .flatMap(
+      ({ value }) =>
+        HOST_PATTERN.exec(value.slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ?? [],
+    );
+  return [...new Set(hosts)].slice(0, MAX_HOST_COUNT);
+}
+
+function indexReplacedInstants(
+  events: readonly ContentLine[][],
+  resolveTimeZone: TimeZoneResolver,
+): Map<string, Set<number>> {
+  const instantsByUid = new Map<string, Set<number>>();
+  for (const lines of events) {
+    const [replacedTime] = readZonedTimes(lines, 'RECURRENCE-ID', resolveTimeZone);
+    if (!replacedTime) continue;
+    const uid = readText(lines, 'UID');
+    const instants = instantsByUid.get(uid) ?? new Set();
+    instantsByUid.set(uid, instants.add(toInstant(replacedTime)));
+  }
+  return instantsByUid;
+}
+
+/**
+ * Reads an iCalendar file and expands its recurrences. Floating times and dates are in the device's
+ * time zone. Throws `UserFacingError` if `text` is invalid or exceeds a limit.
+ */
 export function parseIcsCalendar(text: string): IcsCalendar {
-  const calendar = ICAL.Component.fromString(text);
-  const events = calendar.getAllSubcomponents('vevent').flatMap((component) => {
-    const event = new ICAL.Event(component);
-    const iterator = event.iterator();
-    const occurrences: CalendarEvent[] = [];
-    for (
-      let time = iterator.next();
-      time && occurrences.length < MAX_SERIES_LENGTH;
-      time = iterator.next()
-    ) {
-      const startsAt = time.toJSDate();
-      occurrences.push({
-        id: event.uid,
-        title: event.summary ?? '',
-        notes: event.description ?? '',
-        location: event.location ?? '',
-        startsAt,
-        endsAt: new Date(startsAt.getTime() + event.duration.toSeconds() * 1000),
-        isAllDay: time.isDate,
+  if (text.length > MAX_ICS_BYTE_COUNT) {
+    throw new UserFacingError(
+      `text length must be at most ${MAX_ICS_BYTE_COUNT}, received ${text.length}`,
+      {
+        userMessage:
+          'This calendar file is larger than 20 MB. Export just your timetable and try again.',
+      },
+    );
+  }
+  const { calendarLines, events: eventComponents, timeZones } = readIcsComponents(text);
+  const resolveTimeZone = createTimeZoneResolver(timeZones);
+  const context: ExpansionContext = {
+    resolveTimeZone,
+    expandRecurrence: createRecurrenceExpander(resolveTimeZone),
+    replacedInstants: indexReplacedInstants(eventComponents, resolveTimeZone),
+  };
+
+  let occurrenceCount = 0;
+  const events = eventComponents.flatMap((lines) => {
+    const occurrences = expandEvent(lines, context);
+    occurrenceCount += occurrences.length;
+    if (occurrenceCount > MAX_OCCURRENCE_COUNT) {
+      throw new UserFacingError(`Occurrence count exceeds ${MAX_OCCURRENCE_COUNT}`, {
+        userMessage:
+          'This calendar file has more than 50,000 events. Export just your timetable and try again.',
       });
     }
     return occurrences;
   });
+
   return {
-    name: calendar.getFirstPropertyValue('x-wr-calname')?.toString() ?? null,
-    sourceHints: [String(calendar.getFirstPropertyValue('prodid') ?? '')],
-    events,
+    name: readText(calendarLines, 'X-WR-CALNAME') || readText(calendarLines, 'NAME') || null,
+    sourceHints: [
+      readText(calendarLines, 'PRODID'),
+      readText(calendarLines, 'X-WR-CALDESC'),
+      ...listHosts([calendarLines, ...eventComponents].flat()),
+    ].filter(Boolean),
+    events: events.sort((left, right) => left.startsAt.getTime() - right.startsAt.getTime()),
   };
 }

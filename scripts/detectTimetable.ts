@@ -1,0 +1,42 @@
+// Usage: npm run --silent detect:timetable -- <file.ics> [--time-zone <IANA name>]
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { detectTimetable } from '@/domain/timetable/detectTimetable';
+import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+const USAGE = 'Usage: npm run detect:timetable -- <file.ics> [--time-zone <IANA name>]';
+
+function printTimetable(): void {
+  const { values, positionals } = parseArgs({
+    options: { 'time-zone': { type: 'string' } },
+    allowPositionals: true,
+  });
+  const [inputPath] = positionals;
+  if (inputPath === undefined || positionals.length > 1) throw new Error(USAGE);
+  const timeZone = values['time-zone'];
+  // `Intl` throws for an unknown name, which `TZ` would silently read as UTC.
+  if (timeZone)
+    process.env.TZ = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+
+  const calendar = parseIcsCalendar(readFileSync(inputPath, 'utf8'));
+  const { modules, terms, exams } = detectTimetable(calendar.events);
+  const result = {
+    university: null,
+    modules: modules
+      .filter(({ isLikelyModule }) => isLikelyModule)
+      .map(({ code, title }) => ({ code, title })),
+    terms,
+    exams: exams.map(({ module, startsAt }) => ({ moduleCode: module?.code ?? null, startsAt })),
+  };
+  console.log(JSON.stringify(result, null, 2));
+}
+
+try {
+  printTimetable();
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  console.error(error instanceof UserFacingError ? error.userMessage : error.message);
+  process.exitCode = 1;
+}

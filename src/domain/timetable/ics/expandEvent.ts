@@ -1,0 +1,116 @@
+import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
+import ICAL from 'ical.js';
+
+import type { CalendarEvent } from '../calendarEvent';
+import type { RecurrenceExpander } from './expandRecurrence';
+import { createInvalidLineError } from './icsErrors';
+import { type ContentLine, findLine, formatLine, readText } from './readIcsComponents';
+import type { TimeZoneResolver } from './timeZones';
+import { readZonedTimes, toInstant, type ZonedTime } from './zonedTime';
+
+export interface ExpansionContext {
+  resolveTimeZone: TimeZoneResolver;
+  expandRecurrence: RecurrenceExpander;
+  /** By UID, the instants of the occurrences that an event with a RECURRENCE-ID replaces. */
+  replacedInstants: ReadonlyMap<string, ReadonlySet<number>>;
+}
+
+const MIN_WALL_TIME = Date.UTC(1971, 0, 1);
+const MAX_WALL_TIME = Date.UTC(2100, 0, 1);
+const MAX_DURATION_MS = 10 * 366 * millisecondsInDay;
+const CANCELLED_STATUS_PATTERN = /^CANCELL?ED$/i;
+
+function readDurationMs(
+  lines: readonly ContentLine[],
+  start: ZonedTime,
+  context: ExpansionContext,
+): number {
+  const [end] = readZonedTimes(lines, 'DTEND', context.resolveTimeZone);
+  if (end) return start.isDate ? end.wallTime - start.wallTime : toInstant(end) - toInstant(start);
+  const line = findLine(lines, 'DURATION');
+  if (!line?.value) return 0;
+  try {
+    return ICAL.Duration.fromString(line.value.toUpperCase()).toSeconds() * millisecondsInSecond;
+  } catch (error) {
+    throw createInvalidLineError(formatLine(line), error);
+  }
+}
+
+function getEndInstant(start: ZonedTime, durationMs: number): number {
+  if (!start.isDate) return toInstant(start) + Math.max(durationMs, 0);
+  const dayCount = Math.max(Math.ceil(durationMs / millisecondsInDay), 1);
+  return toInstant({ ...start, wallTime: start.wallTime + dayCount * millisecondsInDay });
+}
+
+/** An EXDATE that equals no occurrence excludes its day: exporters often write it as midnight. */
+function removeExceptions(
+  occurrences: ZonedTime[],
+  exceptions: ZonedTime[],
+  start: ZonedTime,
+): ZonedTime[] {
+  if (exceptions.length === 0) return occurrences;
+  function getDayIndex(time: ZonedTime): number {
+    const instant = toInstant(time);
+    const wallTime = time.isDate ? time.wallTime : instant + start.timeZone(instant);
+    return Math.floor(wallTime / millisecondsInDay);
+  }
+  const occurrenceInstants = new Set(occurrences.map(toInstant));
+  const excludedInstants = new Set(exceptions.map(toInstant));
+  const excludedDays = new Set(
+    exceptions.filter((time) => !occurrenceInstants.has(toInstant(time))).map(getDayIndex),
+  );
+  return occurrences.filter(
+    (time) => !excludedInstants.has(toInstant(time)) && !excludedDays.has(getDayIndex(time)),
+  );
+}
+
+function listStartTimes(
+  lines: readonly ContentLine[],
+  start: ZonedTime,
+  context: ExpansionContext,
+): ZonedTime[] {
+  if (findLine(lines, 'RECURRENCE-ID')?.value) return [start];
+  const rule = findLine(lines, 'RRULE')?.value;
+  const ruleTimes = rule ? context.expandRecurrence(rule, start) : [start];
+  const addedTimes = readZonedTimes(lines, 'RDATE', context.resolveTimeZone);
+  const timesByInstant = new Map(
+    [...ruleTimes, ...addedTimes].map((time) => [toInstant(time), time]),
+  );
+  const replacedInstants = context.replacedInstants.get(readText(lines, 'UID'));
+  const exceptions = readZonedTimes(lines, 'EXDATE', context.resolveTimeZone);
+  return removeExceptions([...timesByInstant.values()], exceptions, start).filter(
+    (time) => !replacedInstants?.has(toInstant(time)),
+  );
+}
+
+/** `CalendarEvent` has no categories, yet some exporters give the type or module only there. */
+function readNotes(lines: readonly ContentLine[]): string {
+  const description = readText(lines, 'DESCRIPTION');
+  const categories = readText(lines, 'CATEGORIES');
+  return categories ? `${description}\nCategories: ${categories}`.trimStart() : description;
+}
+
+/** Returns the occurrences of one VEVENT: none if it is cancelled, unscheduled or out of range. */
+export function expandEvent(
+  lines: readonly ContentLine[],
+  context: ExpansionContext,
+): CalendarEvent[] {
+  if (CANCELLED_STATUS_PATTERN.test(readText(lines, 'STATUS'))) return [];
+  const [start] = readZonedTimes(lines, 'DTSTART', context.resolveTimeZone);
+  if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];
+
+  const title = readText(lines, 'SUMMARY');
+  const sharedFields = {
+    id: readText(lines, 'UID') || `${start.wallTime}:${title}`,
+    title,
+    notes: readNotes(lines),
+    location: readText(lines, 'LOCATION'),
+    isAllDay: start.isDate,
+  };
+  const durationMs = Math.min(readDurationMs(lines, start, context), MAX_DURATION_MS);
+  return listStartTimes(lines, start, context).map((time) => ({
+    ...sharedFields,
+    startsAt: new Date(toInstant(time)),
+    endsAt: new Date(getEndInstant(time, durationMs)),
+  }));
+}

@@ -1,0 +1,79 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createInvalidLineError } from './icsErrors';
+import { type ContentLine, formatLine } from './readIcsComponents';
+import { DEVICE_ZONE, type TimeZone, type TimeZoneResolver, UTC_ZONE } from './timeZones';
+
+export interface ZonedTime {
+  /** The clock reading in `timeZone`, encoded as if it were epoch milliseconds in UTC. */
+  wallTime: number;
+  timeZone: TimeZone;
+  isDate: boolean;
+}
+
+/** "20261005", "20261005T090000Z", and the irregular "2026-10-05T09:00" and "20261005T90000" */
+const DATE_TIME_PATTERN =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?([0-5]\d)(?::?([0-5]\d|60)(?:\.\d+)?)?|T)?(Z{0,2}|[+-]\d\d:?\d\d)$/i;
+/** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
+const TIME_ZONE_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
+const DIGIT_PATTERN = /\d/;
+
+/** Returns null if `value` is no valid DATE or DATE-TIME. Dates are in the device's zone. */
+export function parseZonedTime(
+  value: string,
+  defaultZone: TimeZone,
+  resolveTimeZone: TimeZoneResolver,
+): ZonedTime | null {
+  const match = DATE_TIME_PATTERN.exec(value.trim());
+  if (!match) return null;
+  const [year = 0, month = 0, day = 0, hour = 0, minute = 0, second = 0] = match
+    .slice(1, 7)
+    .map((digits) => Number(digits ?? 0));
+  const isExistingDay = new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+  if (!isExistingDay || hour > 24) return null;
+
+  const wallTime = Date.UTC(year, month - 1, day, hour, minute, second);
+  if (match[4] === undefined) return { wallTime, timeZone: DEVICE_ZONE, isDate: true };
+  const suffix = match[7];
+  if (!suffix) return { wallTime, timeZone: defaultZone, isDate: false };
+  const timeZone = DIGIT_PATTERN.test(suffix) ? resolveTimeZone(`UTC${suffix}`) : UTC_ZONE;
+  return { wallTime, timeZone, isDate: false };
+}
+
+/**
+ * Returns the values of every property called `name`. A value without digits, such as the "TBA" of
+ * an unscheduled course, is omitted. A PERIOD is read as its start.
+ */
+export function readZonedTimes(
+  lines: readonly ContentLine[],
+  name: string,
+  resolveTimeZone: TimeZoneResolver,
+): ZonedTime[] {
+  return lines
+    .filter((line) => line.name === name)
+    .flatMap((line) => {
+      const [, quotedId, plainId] = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters) ?? [];
+      const timeZoneId = (quotedId ?? plainId)?.trim();
+      const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
+      return line.value
+        .split(',')
+        .filter((value) => DIGIT_PATTERN.test(value))
+        .map((value) => {
+          const time = parseZonedTime(value.split('/')[0] ?? '', timeZone, resolveTimeZone);
+          if (!time) throw createInvalidLineError(formatLine(line));
+          return time;
+        });
+    });
+}
+
+/** As RFC 5545 requires, a repeated or skipped clock reading takes the offset before the change. */
+export function toInstant({
+  wallTime,
+  timeZone,
+}: Pick<ZonedTime, 'wallTime' | 'timeZone'>): number {
+  const earlierOffset = timeZone(wallTime - millisecondsInDay);
+  const laterOffset = timeZone(wallTime - earlierOffset);
+  const isAfterChange =
+    laterOffset !== earlierOffset && timeZone(wallTime - laterOffset) === laterOffset;
+  return wallTime - (isAfterChange ? laterOffset : earlierOffset);
+}

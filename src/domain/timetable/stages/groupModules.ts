@@ -1,0 +1,109 @@
+import { groupByKey, sumValues } from '../../collections';
+import type { DetectedClass, DetectedModule, ModuleIdentity } from '../detectedTimetable';
+import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
+import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
+import { PERSONAL_WORDS } from '../vocabulary/personalEvents';
+import { splitWords } from '../vocabulary/Vocabulary';
+import type { IdentifiedEvent } from './identifyModules';
+
+interface ClassGroup {
+  module: ModuleIdentity;
+  events: IdentifiedEvent[];
+}
+
+/** What the groups that may be modules have in common. */
+interface TimetableProfile {
+  usesCodes: boolean;
+  /** The `TRAITS` that nearly all classes have. */
+  usualTraits: Trait[];
+  /** The number of weeks that makes a group a series. Lower if the feed is short. */
+  minWeekCount: number;
+}
+
+type Trait = (event: IdentifiedEvent) => boolean;
+
+/** Gyms and clubs hold classes and workshops too. */
+const GENERAL_CLASS_TYPES = new Set(['Class', 'Workshop', 'Drop-in', 'Revision', 'Presentation']);
+const USUAL_TRAIT_SHARE = 0.6;
+
+const hasAcademicType: Trait = ({ classType, moduleField }) =>
+  moduleField.segments.length > 0 || (classType !== null && !GENERAL_CLASS_TYPES.has(classType));
+const hasLocation: Trait = (event) => event.location !== null;
+const hasNotes: Trait = ({ source }) => source.notes !== '';
+const TRAITS = [hasAcademicType, hasLocation, hasNotes];
+
+function isPersonal({ module, events }: ClassGroup): boolean {
+  if (
+    module.code !== null &&
+    countWeeks(events) >= RECURRING_WEEK_COUNT &&
+    events.some(hasLocation)
+  )
+    return false;
+  const words = splitWords(module.title);
+  const matches = PERSONAL_WORDS.findMatches(words);
+  const isAcademic = events.some(hasAcademicType);
+  if (matches.some(({ value }) => value === 'certain'))
+    return !(isAcademic && module.code !== null);
+  if (isAcademic || (module.code !== null && events.length > 2)) return false;
+  if (KIND_KEYWORDS.findMatches(words).some(({ value }) => value === 'nonTeaching')) return true;
+
+  const personalWordCount = sumValues(
+    matches.map(({ startIndex, endIndex }) => endIndex - startIndex),
+  );
+  const hasNumberedRoom = events.some((event) => /\d/.test(event.location ?? ''));
+  return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
+}
+
+function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
+  const longestWeekCount = groups.reduce(
+    (count, { events }) => Math.max(count, countWeeks(events)),
+    0,
+  );
+  const minWeekCount = Math.min(RECURRING_WEEK_COUNT, Math.ceil(longestWeekCount / 2));
+  const events = groups.flatMap((group) =>
+    countWeeks(group.events) >= minWeekCount ? group.events : [],
+  );
+  return {
+    usesCodes: getShare(events, ({ module }) => Boolean(module?.code)) >= 0.5,
+    usualTraits: TRAITS.filter((trait) => getShare(events, trait) >= USUAL_TRAIT_SHARE),
+    minWeekCount,
+  };
+}
+
+function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfile): boolean {
+  const isAcademic = events.some(hasAcademicType);
+  const isSeries = countWeeks(events) >= profile.minWeekCount;
+  if (module.code !== null) return isSeries || isAcademic || events.length > 1;
+  if (!events.some(({ fitsLayout }) => fitsLayout)) return false;
+  if (profile.usesCodes) return isSeries && isAcademic;
+  if (isAcademic) return isSeries || events.length > 1;
+
+  const { usualTraits } = profile;
+  const sharedTraitCount = usualTraits.filter((trait) => events.some(trait)).length;
+  const isBlockCourse = events.length > RECURRING_WEEK_COUNT && sharedTraitCount > 0;
+  const isRepeated = (isSeries && (events.length > 1 || sharedTraitCount > 0)) || isBlockCourse;
+  return isRepeated && sharedTraitCount >= usualTraits.length / 2;
+}
+
+function toClass({ classType, location: room, source }: IdentifiedEvent): DetectedClass {
+  return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
+}
+
+/** Stage 5: collects each module's classes and marks the personal and doubtful groups. */
+export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
+  const classes = events.filter(({ kind }) => kind === 'class');
+  const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>
+    module ? { module, events: group } : [],
+  );
+  const academicGroups = new Set(groups.filter((group) => !isPersonal(group)));
+  const profile = buildProfile([...academicGroups]);
+  const modules = groups.map((group) => ({
+    ...group.module,
+    isLikelyModule: academicGroups.has(group) && isLikelyModule(group, profile),
+    classes: group.events.map(toClass),
+  }));
+  return [
+    ...modules.filter((module) => module.isLikelyModule),
+    ...modules.filter((module) => !module.isLikelyModule),
+  ];
+}

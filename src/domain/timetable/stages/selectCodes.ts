@@ -1,0 +1,154 @@
+import { groupByKey } from '../../collections';
+import { memoizeByKey } from '../memoizeByKey';
+import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
+import { type CodeCandidate, findCodeCandidates } from '../text/findCodeCandidates';
+import { toComparisonKey } from '../text/toComparisonKey';
+import type { ClassifiedEvent } from './classifyEvents';
+
+export interface CodedEvent extends ClassifiedEvent {
+  code: string | null;
+}
+
+/** Where a candidate was found, from the most to the least trusted. */
+const POSITIONS = ['label', 'titleStart', 'title', 'titleOtherShape', 'notes'] as const;
+type Position = (typeof POSITIONS)[number];
+
+/** One appearance of a candidate in an event. */
+interface Mention {
+  event: ClassifiedEvent;
+  weekIndex: number;
+  /** The first name in the event, or an empty string. */
+  name: string;
+  code: string;
+  position: Position;
+}
+
+/** A shorter unconventional token at the start of a title may be a room, such as "B101". */
+const MIN_LEADING_CODE_LENGTH = 5;
+/** A module may be listed under two names. A token with more is a cohort or a room. */
+const MAX_NAME_COUNT = 2;
+/** A labeled code of no known shape: "ALG-B", "inf_2" */
+const FREE_FORM_CODE_PATTERN = /^[\p{L}\d][\p{L}\d._-]{1,19}(?=$|[,;])/u;
+
+function getFirstName({ moduleField, title }: ClassifiedEvent): string {
+  const segments = [...moduleField.segments, ...title.segments];
+  return segments.find(({ stem, isBracketed }) => stem && !isBracketed)?.stem.toLowerCase() ?? '';
+}
+
+function parseCodeField(value: string): string[] {
+  const code = findCodeCandidates(value)[0]?.code ?? FREE_FORM_CODE_PATTERN.exec(value)?.[0];
+  return code ? [code] : [];
+}
+
+function getTitlePosition({ code, index, isConventional }: CodeCandidate): Position {
+  if (index === 0 && code.length >= MIN_LEADING_CODE_LENGTH) return 'titleStart';
+  return isConventional ? 'title' : 'titleOtherShape';
+}
+
+function listMentions(event: ClassifiedEvent, labeledCodes: string[]): Mention[] {
+  const name = getFirstName(event);
+  const createMention = (code: string, position: Position): Mention => ({
+    event,
+    weekIndex: event.weekIndex,
+    name,
+    code,
+    position,
+  });
+  const noteCandidates = [...event.noteLines, event.categoryField, event.typeField]
+    .flatMap(({ codeCandidates }) => codeCandidates.slice(0, 1))
+    .filter(
+      ({ code, index, isConventional }) =>
+        isConventional || (index === 0 && code.length >= MIN_LEADING_CODE_LENGTH),
+    );
+  return [
+    ...labeledCodes.map((code) => createMention(code, 'label')),
+    ...event.moduleField.codeCandidates.map(({ code }) => createMention(code, 'label')),
+    ...event.title.codeCandidates.map((candidate) =>
+      createMention(candidate.code, getTitlePosition(candidate)),
+    ),
+    ...noteCandidates.map(({ code }) => createMention(code, 'notes')),
+  ].filter(
+    ({ code, position }) =>
+      position === 'label' || position === 'titleStart' || !event.location?.includes(code),
+  );
+}
+
+function countRecurringNames(items: readonly Pick<Mention, 'name' | 'weekIndex'>[]): number {
+  return [...groupByKey(items, ({ name }) => name)].filter(
+    ([name, group]) => name !== '' && countWeeks(group) >= RECURRING_WEEK_COUNT,
+  ).length;
+}
+
+/** Returns how `code` starts: "A9" for "ECON2061" and "CSC207H1", "9-" for "15-213". */
+function getShape(code: string): string {
+  return code
+    .replace(/\p{L}+/gu, 'A')
+    .replace(/\d+/g, '9')
+    .slice(0, 2);
+}
+
+/** Returns the `mentions` in one position whose tokens behave like module codes in `events`. */
+function filterCodeMentions(
+  mentions: Mention[],
+  position: Position,
+  events: readonly ClassifiedEvent[],
+): Mention[] {
+  const names = events.map((event) => ({ name: getFirstName(event), weekIndex: event.weekIndex }));
+  const eventsByName = groupByKey(names, ({ name }) => name);
+  const isTrusted = position === 'label' || position === 'titleStart';
+  const maxNameCount = isTrusted
+    ? Math.max(MAX_NAME_COUNT, countRecurringNames(names) / 2)
+    : MAX_NAME_COUNT;
+  const tokens = [...groupByKey(mentions, ({ code }) => code).values()].filter(
+    (token) => countRecurringNames(token) <= maxNameCount,
+  );
+  if (isTrusted) return tokens.flat();
+
+  // A code accompanies its name everywhere. A room, a section or a booking number does not.
+  const accompaniesName = (token: Mention[]): boolean =>
+    [...groupByKey(token, ({ name }) => name)].some(
+      ([name, group]) => name === '' || group.length >= 0.8 * (eventsByName.get(name)?.length ?? 0),
+    );
+  return [...groupByKey(tokens, ([{ code }]) => getShape(code)).values()]
+    .filter((similarTokens) => getShare(similarTokens, accompaniesName) > 0.5)
+    .filter((similarTokens) => {
+      if (position === 'title') return true;
+      const eventShare =
+        new Set(similarTokens.flat().map(({ event }) => event)).size / events.length;
+      const isOnlyModule = eventsByName.size === 1;
+      return isOnlyModule || (similarTokens.length > 1 && eventShare >= 0.3);
+    })
+    .flat(2);
+}
+
+/** Stage 3: chooses each event's module code by how its candidates recur in the whole timetable. */
+export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
+  const getLabeledCodes = memoizeByKey(parseCodeField);
+  const getKey = memoizeByKey(toComparisonKey);
+  const allMentions = events.flatMap((event) =>
+    listMentions(event, getLabeledCodes(event.codeField ?? '')),
+  );
+  const codesByEvent = new Map<ClassifiedEvent, string>();
+  const acceptedKeys = new Set<string>();
+
+  for (const position of POSITIONS) {
+    const mentions = allMentions.filter(
+      (mention) => mention.position === position && !codesByEvent.has(mention.event),
+    );
+    if (mentions.length === 0) continue;
+    const uncodedEvents = events.filter((event) => !codesByEvent.has(event));
+    // Where most titles have a code, the notes of the other events name cohorts and prerequisites.
+    const acceptsNewCodes = position !== 'notes' || uncodedEvents.length >= events.length / 4;
+    const codeMentions = new Set(
+      acceptsNewCodes ? filterCodeMentions(mentions, position, uncodedEvents) : [],
+    );
+    for (const mention of mentions) {
+      const key = getKey(mention.code);
+      if (codesByEvent.has(mention.event) || !(codeMentions.has(mention) || acceptedKeys.has(key)))
+        continue;
+      codesByEvent.set(mention.event, mention.code);
+      acceptedKeys.add(key);
+    }
+  }
+  return events.map((event) => ({ ...event, code: codesByEvent.get(event) ?? null }));
+}

@@ -1,0 +1,31 @@
+import { groupByKey } from '../collections';
+
+/** Text that occurs in this many weeks belongs to a series and not to a single occasion. */
+export const RECURRING_WEEK_COUNT = 3;
+
+/** Returns the fraction of `items` that satisfy `isMatch`, or 0 if there are none. */
+export function getShare<Item>(items: readonly Item[], isMatch: (item: Item) => boolean): number {
+  return items.length === 0 ? 0 : items.filter(isMatch).length / items.length;
+}
+
+export function countWeeks(items: readonly { weekIndex: number }[]): number {
+  return new Set(items.map(({ weekIndex }) => weekIndex)).size;
+}
+
+/** Returns the most frequent of `values`, and the earliest of those that tie. */
+export function findMode<Value>(values: readonly Value[]): { value: Value; count: number } | null {
+  let mode: { value: Value; count: number } | null = null;
+  for (const [value, { length: count }] of groupByKey(values, (item) => item)) {
+    if (!mode || count > mode.count) mode = { value, count };
+  }
+  return mode;
+}
+
+/** Returns the distinct values that `pairs` gives for each key. */
+export function collectSets<Key, Value>(
+  pairs: Iterable<readonly [Key, Value]>,
+): Map<Key, Set<Value>> {
+  const sets = new Map<Key, Set<Value>>();
+  for (const [key, value] of pairs) sets.set(key, (sets.get(key) ?? new Set<Value>()).add(value));
+  return sets;
+}

@@ -1,0 +1,84 @@
+import { collapseWhitespace } from '../../text/normalizeText';
+import { type CodeCandidate, findCodeCandidates } from './findCodeCandidates';
+import { parsePhrase, type Phrase } from './parsePhrase';
+
+/** The text between two separators. */
+export interface Segment extends Phrase {
+  text: string;
+  /** The separator before the segment, as written. Null after a code. */
+  separator: string | null;
+  isBracketed: boolean;
+}
+
+export interface ParsedText {
+  codeCandidates: CodeCandidate[];
+  segments: Segment[];
+}
+
+/** Stands in for a code while the text is split. */
+const CODE_PLACEHOLDER = '¦';
+/** A run of brackets, list punctuation and spaced dashes: " - ", ", ", ") [" */
+const SEPARATOR_PATTERN = /((?: ?[()[\]{}<>|;,:/@•·¦（）【】，：]| [-–—]+(?= ))+ ?)/;
+const LAST_BRACKET_PATTERN = /([([{<（【])[^)\]}>）】]*$|[)\]}>）】][^([{<（【]*$/;
+const URL_PATTERN = /https?:\/\/\S+/g;
+/** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10" */
+const TIME_OR_DATE_PATTERN =
+  /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b/gi;
+/** The offering or section joined to a code: "-4-FY", "_AUT_U_1", but not "-DATA MINING". */
+const CODE_SUFFIX_PATTERN = /^(?:[-_.](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z]))(?![\p{L}\d]))+/u;
+/** The section after a code: " 001", " L2A", or " AB" with no name after it. */
+const SECTION_PATTERN = /^ (?:\d{2,4}|[A-Z]{1,2}\d[A-Z\d]{0,2}|[A-Z]{1,3}(?! ?[\p{L}&]))(?= |$)/u;
+
+/** Replaces each code with a placeholder, and returns the suffixes and sections removed with them. */
+function removeCodes(
+  text: string,
+  candidates: CodeCandidate[],
+): { remainder: string; suffixes: string[] } {
+  let remainder = text.slice(0, candidates[0]?.index);
+  const suffixes = candidates.map(({ code, index }, candidateIndex) => {
+    const followingText = text.slice(index + code.length, candidates[candidateIndex + 1]?.index);
+    const suffix =
+      (CODE_SUFFIX_PATTERN.exec(followingText) ?? SECTION_PATTERN.exec(followingText))?.[0] ?? '';
+    remainder += CODE_PLACEHOLDER + followingText.slice(suffix.length);
+    return suffix;
+  });
+  return { remainder, suffixes: suffixes.filter(Boolean) };
+}
+
+function splitSegments(text: string): Segment[] {
+  // The pattern captures, so the parts alternate between segments and separators.
+  const parts = text.split(SEPARATOR_PATTERN);
+  const segments: Segment[] = [];
+  let isBracketed = false;
+  for (let index = 0; index < parts.length; index += 2) {
+    const separator = parts[index - 1] ?? '';
+    const segmentText = parts[index] ?? '';
+    const lastBracket = LAST_BRACKET_PATTERN.exec(separator);
+    if (lastBracket) isBracketed = lastBracket[1] !== undefined;
+    const phrase = parsePhrase(segmentText);
+    if (phrase.words.length === 0) continue;
+    segments.push({
+      ...phrase,
+      text: segmentText.trim(),
+      separator: separator.includes(CODE_PLACEHOLDER) ? null : separator,
+      isBracketed,
+    });
+  }
+  return segments;
+}
+
+/** Splits one line of an event into the tokens that may be codes and the segments around them. */
+export function parseText(line: string): ParsedText {
+  const text = collapseWhitespace(line.replace(URL_PATTERN, ''));
+  const codeCandidates = findCodeCandidates(text);
+  const { remainder, suffixes } = removeCodes(text, codeCandidates);
+  const plainText = remainder.replace(TIME_OR_DATE_PATTERN, '|').replaceAll('_', ' ');
+  // A suffix names no module, but it may give the class type: "COMP1001_LEC".
+  const suffixSegments = suffixes
+    .flatMap(splitSegments)
+    .map((segment) => ({ ...segment, name: '', stem: '' }));
+  return {
+    codeCandidates,
+    segments: [...splitSegments(collapseWhitespace(plainText)), ...suffixSegments],
+  };
+}

@@ -1,0 +1,77 @@
+import { createWordList, Vocabulary } from './Vocabulary';
+
+export type KindKeyword = 'cancellation' | 'nonTeaching' | 'deadline' | 'exam';
+
+/** Words that make an event something other than a class. Earlier lists win among compounds. */
+export const KIND_KEYWORDS = new Vocabulary<KindKeyword>([
+  [
+    'cancellation',
+    `cancelled, canceled, postponed, no class, no classes, no lecture, no lectures, no lab
+    no tutorial, no seminar, no teaching, annulé, annulée, annulation, pas de cours, abgesagt, entfällt
+    fällt aus, ausfall, geannuleerd, vervalt, inställd, inställt, avlyst, aflyst, peruttu, odwołane
+    zrušeno, elmarad, cancelado, cancelada, annullata, annullato, отменено, 休講, 停课, 휴강`,
+  ],
+  [
+    'nonTeaching',
+    `holiday, holidays, vacation, break, recess, closed, closure, reading week, reading day
+    study week, study day, revision week, consolidation week, academic week, teaching week, swotvac
+    non-teaching, blackout, self study, self studies, independent study, private study, christmas
+    easter, thanksgiving, good friday, first day, last day, term starts, term ends, term begins
+    start of term, end of term, classes begin, classes end, induction, orientation, welcome, freshers
+    enrolment, enrollment, registration, graduation, open day, careers fair, career fair, grading, marking
+    vacances, férié, fériés, congé, congés, fermeture, rentrée, réunion, soutenance, soutenances
+    banalisé, banalisée, autonomie, toussaint, noël, pâques, relâche, interruption
+    *ferien, *feiertag, vorlesungsfrei*, selbststudium, *einsicht, *anmeldung, prüfungswoche
+    prüfungszeitraum, prüfungsphase, klausurphase, klausurwoche, einführungsveranstaltung, weihnacht*
+    *vakantie, feestdag, zelfstudie, onderwijsvrij, lesvrij, *inzage, tentamenweek, tentamenperiode
+    självstudier, *anmälan, tentamensperiod, helgdag, jullov, påsklov, ferie, juleferie, påskeferie
+    helligdag, selvstudium, selvstudie, egenstudie, eksamensperiode, loma, tenttiviikko
+    vacaciones, festivo, feriado, no lectivo, férias, vacanza, vacanze, festività, sospensione
+    wakacje, dzień wolny, święto, prázdniny, svátek, szünet, tatil, каникулы, выходной
+    nghỉ, *放假*, *假期*, 祝日, 休日, 공휴일`,
+  ],
+  [
+    'deadline',
+    `due, due date, deadline, deadlines, hand-in, handin, submission, submit, closes
+    abgabe*, *abgabe, fällig, date limite, à rendre, rendu, échéance, inleveren, inlämning, innlevering
+    aflevering, frist, palautus, entrega, fecha límite, prazo, consegna, scadenza, termin oddania
+    odevzdání, határidő, дедлайн, hạn nộp, *截止*, *締切*, 마감`,
+  ],
+  [
+    'exam',
+    `exam, exams, examination, examinations, midterm, midterms, mid-term, midsem, endsem, resit
+    re-sit, retake, re-exam, osce, osces, ospe, viva, examen, examens, partiel, partiels, rattrapage
+    épreuve, devoir surveillé, contrôle terminal, contrôle final, *klausur, *prüfung, *pruefung
+    prüfungstermin, *tentamen, herkansing, herexamen, tenta, omtenta, *eksamen, *tentti, välikoe, lokapróf
+    egzamin, zkouška, skúška, *vizsga, ispit, izpit, eksam, egzaminas, esame, esami, appello, prova scritta
+    exame, parcial, sınav, sınavı, vize, bütünleme, экзамен, іспит, εξέταση, thi cuối kỳ, thi giữa kỳ
+    lịch thi, ujian, peperiksaan, *考试*, *考試*, *試験*, 시험, 중간고사, 기말고사, امتحان, מבחן, בחינה`,
+  ],
+]);
+
+/** Words that name an exam only when they stand alone: "Final Year Project" is a module. */
+export const STANDALONE_EXAM_WORDS = createWordList(
+  'final, finals, prelim, ds, prova, koe, thi, ck, gk, cuối kỳ, giữa kỳ, uts, uas',
+);
+
+/** Beside an exam word, these name something about an exam and not a sitting. */
+export const EXAM_MODIFIERS = new Vocabulary<'administration' | 'preparation'>([
+  [
+    'administration',
+    `week, weeks, period, season, block, begin, begins, end of exams, check-in, sign-up, registration
+    register, results, feedback, review, inspection, viewing, board, briefing, info, information
+    timetable, semaine, période, inscription, consultation, correction, anmeldung, einsicht, inzage
+    anmälan, periodo, semana, revisión de examen`,
+  ],
+  [
+    'preparation',
+    `revision, prep, preparation, practice, technique, skills, q&a, vorbereitung
+    voorbereiding, repaso`,
+  ],
+]);
+
+/** An event with one of these words and no duration is a deadline, as learning platforms write it. */
+export const COURSEWORK_WORDS =
+  createWordList(`assignment, essay, coursework, homework, hw, problem set
+  pset, report, quiz, project, paper, portfolio, dissertation, proposal, draft, worksheet, devoir, rapport
+  hausarbeit, hausaufgabe, übungsblatt, opdracht, verslag, uppgift, oblig, tehtävä, tarea, trabalho`);

@@ -1,0 +1,32 @@
+import { Vocabulary } from './Vocabulary';
+
+/**
+ * Words of events that are no module. A `certain` word decides alone. A `possible` word also occurs
+ * in module names, such as "Social Work", so it decides only in a short name with no other evidence.
+ */
+export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible'>([
+  [
+    'certain',
+    `gym, workout, shift, shifts, birthday, bday, anniversary, dentist, haircut, appointment
+    lunch, dinner, breakfast, brunch, coffee, drinks, pub, yoga, pilates, zumba, spin class, parkrun
+    crossfit, bouldering, laundry, groceries, shopping, rent, payday, babysitting, volunteering, commute
+    mum, mom, dad, grandma, date night, movie night, game night, driving lesson, flight to, train to
+    bus to, work at, club, soc, meeting, meetup, catch-up, standup, study group, rehearsal
+    to be advised, to be confirmed, to be announced, placeholder, reserved
+    anniversaire, déjeuner, dîner, muscu, rdv, rendez-vous, boulot, réservation
+    geburtstag, zahnarzt, mittagessen, mittagspause, fitnessstudio, schicht, nebenjob, werkstudent
+    verjaardag, tandarts, bijbaan, borrel, födelsedag, bursdag, fødselsdag, syntymäpäivä, lounas
+    kuntosali, urodziny, siłownia, cumpleaños, gimnasio, almuerzo, aniversário, almoço, compleanno
+    palestra, pranzo, день рождения, *生日*, *健身*, バイト`,
+  ],
+  [
+    'possible',
+    `work, job, training, practice, match, run, running, swim, swimming, climbing, cycling
+    football, soccer, rugby, netball, hockey, tennis, badminton, basketball, volleyball, cricket, rowing
+    boxing, karate, judo, dance, salsa, fitness, choir, band, orchestra, piano, guitar, chess, society
+    social, party, church, mosque, prayer, therapy, doctor, call, flight, train, study, library, cleaning
+    bins, walk, sleep, night, morning, evening, team, lesson, class, travail, foot, piscine, pause, arbeit
+    fußball, schwimmen, chor, werk, werken, sporten, voetbal, jobb, träning, trening, työ, praca
+    trabajo, fútbol, entrenamiento, treino, lavoro, allenamento, работа`,
+  ],
+]);
