@@ -13,6 +13,8 @@ declare global {
     renderChartSvg?: (chart: Chart, layout: ChartLayout) => string;
     /** Set by mathLibrary.ts. Returns null if `latex` is invalid. */
     renderLatex?: (latex: string, isBlock: boolean) => string | null;
+    /** Set by mathLibrary.ts. The stylesheet that the HTML from `renderLatex` needs. */
+    mathCss?: string;
   }
 }
 

@@ -11,7 +11,8 @@ declare const KATEX_CSS: string;
 /** Limits lengths such as `\rule{500em}{500em}`. */
 const MAX_SIZE_EM = 20;
 
-appendStyle(KATEX_CSS);
+window.mathCss = KATEX_CSS;
+appendStyle(window.mathCss);
 
 window.renderLatex = (latex, isBlock) => {
   try {

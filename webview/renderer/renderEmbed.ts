@@ -9,9 +9,22 @@ const MAX_NOTE_WIDTH = 720;
 /** The padding of `.note` plus the padding and border of `.chart`, on both sides. */
 const CHART_INSET = 58;
 
+/** Fits between the margins of A4 and Letter paper. */
+export const PRINT_CHART_WIDTH = 620;
+
 /** Returns the width of a chart in a note that fills the window. */
 export function getChartWidth(): number {
   return Math.min(document.documentElement.clientWidth, MAX_NOTE_WIDTH) - CHART_INSET;
+}
+
+/** Ignores changes of height alone, which a phone's browser reports while the page scrolls. */
+export function subscribeToChartWidth(listener: () => void): void {
+  let chartWidth = getChartWidth();
+  window.addEventListener('resize', () => {
+    if (getChartWidth() === chartWidth) return;
+    chartWidth = getChartWidth();
+    listener();
+  });
 }
 
 /** Renders a node that needs a library: a table's chart, or maths. */

@@ -1,0 +1,60 @@
+import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
+import { getRequiredLibraries, type LibraryName } from '@/domain/document/libraries';
+import { type LinkedNote, parseNoteLink } from '@/domain/share-link/noteLink';
+import { joinDetails } from '@/domain/text/formatText';
+import { getUserMessage } from '@/domain/UserFacingError';
+
+import {
+  getChartWidth,
+  PRINT_CHART_WIDTH,
+  renderEmbedHtml,
+  subscribeToChartWidth,
+} from '../webview/renderer/renderEmbed';
+
+/** The app's URL scheme. scripts/buildSharePage.ts defines it. */
+declare const APP_SCHEME: string;
+
+function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (!element) throw new Error(`index.html has no element with id "${id}"`);
+  return element;
+}
+
+function renderNote(note: LinkedNote, chartWidth = getChartWidth()): void {
+  getElement('note').innerHTML = renderNoteHtml(note, {
+    getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
+    getImageSource: () => null,
+  });
+}
+
+function loadLibrary(name: LibraryName, onLoad: () => void): void {
+  const script = document.createElement('script');
+  script.src = `/assets/${name}.js`;
+  script.addEventListener('load', onLoad);
+  document.head.append(script);
+}
+
+function showNote(note: LinkedNote): void {
+  const renderForScreen = (): void => renderNote(note);
+  renderForScreen();
+  // The text is readable at once. Charts and maths follow when their library has loaded.
+  getRequiredLibraries(note.body).forEach((name) => loadLibrary(name, renderForScreen));
+  subscribeToChartWidth(renderForScreen);
+  window.addEventListener('beforeprint', () => renderNote(note, PRINT_CHART_WIDTH));
+  window.addEventListener('afterprint', renderForScreen);
+
+  document.title = joinDetails([note.header.module.title, note.header.weekTitle]);
+  getElement('open-in-app').setAttribute('href', `${APP_SCHEME}://n${location.hash}`);
+  getElement('print').addEventListener('click', () => window.print());
+  for (const id of ['note', 'open-in-app', 'footer']) getElement(id).hidden = false;
+}
+
+// A browser does not reload for another link to this page, because only the fragment differs.
+window.addEventListener('hashchange', () => location.reload());
+
+try {
+  showNote(parseNoteLink(location.href));
+} catch (error) {
+  getElement('error').hidden = false;
+  getElement('error-message').textContent = getUserMessage(error);
+}

@@ -1,0 +1,33 @@
+import type { NoteAppearance } from '@/theme/noteAppearance';
+
+import type { NoteHeader } from './html/renderNoteHtml';
+import type { DocumentNode, NoteDocument } from './noteDocument';
+import type { EditorResource, EditorResourceRequest } from '../bridge/editorResource';
+
+export interface PreviewContent {
+  header?: NoteHeader;
+  body: NoteDocument;
+  appearance: NoteAppearance;
+}
+
+/** A message from the app to the preview page, sent as JSON. */
+export type PreviewAppMessage =
+  | { type: 'show'; content: PreviewContent }
+  | { type: 'resource'; resource: EditorResource }
+  /** Renders charts and maths for a PDF. Send the libraries that `nodes` need first. */
+  | { type: 'renderEmbeds'; nodes: DocumentNode[] };
+
+export interface RenderedEmbeds {
+  /** The HTML of each requested node, in order. */
+  fragments: string[];
+  /** The styles that `fragments` need in addition to the note's stylesheet. */
+  css: string;
+}
+
+/** A message from the preview page to the app, sent as JSON. */
+export type PreviewPageMessage =
+  | { type: 'ready' }
+  | { type: 'resourceRequested'; request: EditorResourceRequest }
+  | { type: 'linkPressed'; href: string }
+  | { type: 'embedsRendered'; embeds: RenderedEmbeds }
+  | { type: 'error'; message: string };

@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+
+import { createLinkError } from './linkErrors';
+import { decodeFragment, encodeFragment } from './linkFragment';
+import { MODULE_COLORS } from '../appearance/appearance';
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { NoteHeader } from '../document/html/renderNoteHtml';
+import { parseMarkdown } from '../document/markdown/parseMarkdown';
+import { serializeMarkdown } from '../document/markdown/serializeMarkdown';
+import type { NoteDocument } from '../document/noteDocument';
+
+export interface LinkedNote {
+  header: NoteHeader;
+  weekStartDate: CalendarDate;
+  body: NoteDocument;
+}
+
+const payloadSchema = z.object({
+  moduleCode: z.nullable(z.string()),
+  moduleTitle: z.string().check(z.minLength(1)),
+  moduleColor: z.enum(MODULE_COLORS),
+  weekTitle: z.string(),
+  weekStartDate: z.iso.date(),
+  markdown: z.string(),
+});
+
+/** Returns null if the note is too long for a link. Pictures and attachments are omitted. */
+export function createNoteLink(
+  { header, weekStartDate, body }: LinkedNote,
+  sharePageBaseUrl: string,
+): string | null {
+  const payload: z.infer<typeof payloadSchema> = {
+    moduleCode: header.module.code,
+    moduleTitle: header.module.title,
+    moduleColor: header.module.color,
+    weekTitle: header.weekTitle,
+    weekStartDate,
+    markdown: serializeMarkdown(body),
+  };
+  const fragment = encodeFragment(JSON.stringify(payload));
+  return fragment && `${sharePageBaseUrl}/n#${fragment}`;
+}
+
+/** Returns true for the recipient page's URL, and for the URL behind its "Open in the app". */
+export function isNoteLink(
+  url: string,
+  { scheme, sharePageBaseUrl }: { scheme: string; sharePageBaseUrl: string },
+): boolean {
+  const [address] = url.split(/[?#]/);
+  return [`${sharePageBaseUrl}/n`, `${scheme}://n`].some(
+    (pageUrl) => address === pageUrl || address === `${pageUrl}/`,
+  );
+}
+
+/** Throws a `UserFacingError` if `url` is truncated, damaged, oversized or from a newer app. */
+export function parseNoteLink(url: string): LinkedNote {
+  const [, fragment = ''] = url.split('#');
+  const json = decodeFragment(fragment);
+  try {
+    const payload = payloadSchema.parse(JSON.parse(json));
+    const module = {
+      code: payload.moduleCode,
+      title: payload.moduleTitle,
+      color: payload.moduleColor,
+    };
+    return {
+      header: { module, weekTitle: payload.weekTitle },
+      weekStartDate: payload.weekStartDate,
+      body: parseMarkdown(payload.markdown),
+    };
+  } catch (error) {
+    throw createLinkError('damaged', error);
+  }
+}
