@@ -1,0 +1,104 @@
+import type { Editor } from '@tiptap/core';
+import { GapCursor } from '@tiptap/pm/gapcursor';
+import { EditorState } from '@tiptap/pm/state';
+
+import { type EditorCommand, INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
+import { createEmptyDocument } from '@/domain/document/documentContent';
+import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { NoteEdit } from '@/domain/notes/noteEdit';
+
+import type { AppChannel } from './bridge/AppChannel';
+import { ChangeTracker } from './bridge/ChangeTracker';
+import { getSelectionState } from './bridge/getSelectionState';
+import { createEditTransaction } from './commands/createEditTransaction';
+import {
+  getEndSelection,
+  isUnansweredPrompt,
+  moveCaretToEnd,
+  moveCaretToParagraph,
+} from './commands/insertBlocks';
+import { runCommand } from './commands/runCommand';
+import { revealEditingPosition } from './viewport';
+
+/** The commands after which the student is not about to type. */
+const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
+  'insertNodes',
+  'setChartType',
+  'insertMath',
+  'updateMath',
+  'deleteSelectedNode',
+  'restoreNode',
+  'linkTodo',
+]);
+
+/** A new state resets every plugin, so no undo history or search carries over to another note. */
+function replaceState({ schema, state, view }: Editor, body: NoteDocument): void {
+  const doc = schema.nodeFromJSON(body);
+  const selection = getEndSelection(doc);
+  view.updateState(EditorState.create({ doc, selection, plugins: state.plugins }));
+}
+
+/** One opening of one note in the page's editor. */
+export class EditorInstance {
+  private readonly changeTracker: ChangeTracker;
+  private sentSelectionJson = JSON.stringify(INITIAL_SELECTION_STATE);
+
+  constructor(
+    private readonly editor: Editor,
+    private readonly channel: AppChannel,
+    body: NoteDocument,
+  ) {
+    replaceState(editor, body);
+    this.changeTracker = new ChangeTracker(body, editor.state.doc);
+    editor.on('transaction', this.sendUpdates);
+  }
+
+  close(): void {
+    this.editor.off('transaction', this.sendUpdates);
+    this.editor.view.dom.blur();
+    replaceState(this.editor, createEmptyDocument());
+  }
+
+  sendDocument(): void {
+    this.channel.send(this.changeTracker.createDocumentMessage());
+  }
+
+  applyEdit(editId: number, edit: NoteEdit): void {
+    if (this.changeTracker.hasAppliedEdit(editId)) return;
+    const transaction = createEditTransaction(this.editor.state, edit);
+    this.changeTracker.recordEdit(editId);
+    this.editor.view.dispatch(transaction);
+  }
+
+  runCommand(command: EditorCommand): void {
+    const { view } = this.editor;
+    if (!view.editable && command.type !== 'restoreNode') return;
+    if (!UNFOCUSED_COMMAND_TYPES.has(command.type)) view.focus();
+    runCommand(this.editor, command);
+
+    const isAtPrompt = isUnansweredPrompt(view.state.selection.$from.parent);
+    if (command.type === 'insertNodes' && isAtPrompt) view.focus();
+    revealEditingPosition(view);
+  }
+
+  focus(position: 'selection' | 'end'): void {
+    const { view } = this.editor;
+    if (!view.editable) return;
+    const { selection, tr: transaction } = view.state;
+    if (position === 'end') moveCaretToEnd(transaction);
+    else if (selection instanceof GapCursor) moveCaretToParagraph(transaction, selection.from);
+    view.focus();
+    view.dispatch(transaction.scrollIntoView());
+  }
+
+  private readonly sendUpdates = (): void => {
+    const change = this.changeTracker.takeChange(this.editor.state.doc);
+    if (change) this.channel.send(change);
+
+    const selection = getSelectionState(this.editor.view);
+    const selectionJson = JSON.stringify(selection);
+    if (selectionJson === this.sentSelectionJson) return;
+    this.sentSelectionJson = selectionJson;
+    this.channel.send({ type: 'selectionChanged', selection });
+  };
+}

@@ -1,0 +1,138 @@
+import type { Editor } from '@tiptap/core';
+
+import type { AppMessage, AppMessageBody, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { NoteAppearance } from '@/theme/noteAppearance';
+
+import { AppChannel } from './bridge/AppChannel';
+import { ResourceLoader } from './bridge/ResourceLoader';
+import { commitComposition } from './commitComposition';
+import { createEditor } from './createEditor';
+import { EditorInstance } from './EditorInstance';
+import { findText, moveActiveMatch } from './plugins/find';
+import { setSelfTest } from './plugins/selfTest';
+import { setTodoTags } from './plugins/todoTags';
+import { revealEditingPosition, setBottomInset } from './viewport';
+import { addPressListener, createElement } from './views/elements';
+import { HeaderView } from './views/HeaderView';
+import { applyAppearance } from '../renderer/pageStyles';
+
+/** The messages that need the composed text, or that change the text or selection under it. */
+const COMPOSITION_ENDING_TYPES = new Set<AppMessage['type']>([
+  'open',
+  'flush',
+  'close',
+  'command',
+  'focus',
+  'setSelfTest',
+]);
+
+/** Builds the page once, and shows one note after another in it as the app's messages direct. */
+export class EditorPage {
+  private readonly channel = new AppChannel();
+  private readonly resources = new ResourceLoader(this.channel);
+  private readonly header = new HeaderView(() => this.channel.send({ type: 'moduleTitlePressed' }));
+  private readonly root: HTMLElement;
+  private readonly editor: Editor;
+  private instance: EditorInstance | null = null;
+  private messageQueue = Promise.resolve();
+
+  constructor() {
+    const noteContainer = createElement('div', 'note-container', this.header.dom);
+    const endSpace = createElement('div', 'end-space');
+    addPressListener(endSpace, () => this.instance?.focus('end'));
+    this.root = createElement('main', '', endSpace, noteContainer);
+    this.root.hidden = true;
+    document.body.append(this.root);
+    this.editor = createEditor(noteContainer, this.channel, this.resources);
+  }
+
+  start(): void {
+    const { view } = this.editor;
+    setBottomInset(view, 0);
+    window.visualViewport?.addEventListener('resize', () => revealEditingPosition(view));
+    window.addEventListener('error', (event) =>
+      this.channel.reportError(event.error ?? event.message),
+    );
+    this.channel.connect((message) => {
+      this.messageQueue = this.messageQueue
+        .then(() => this.handleMessage(message))
+        .catch((error: unknown) => this.channel.reportError(error));
+    });
+  }
+
+  private async handleMessage(message: AppMessage): Promise<void> {
+    if (message.type === 'resource') return this.resources.receiveResource(message.resource);
+    const isForCurrentInstance = message.editorInstanceId === this.channel.editorInstanceId;
+    if (message.type !== 'open' && !isForCurrentInstance) return;
+
+    if (COMPOSITION_ENDING_TYPES.has(message.type)) await commitComposition(this.editor.view);
+    if (message.type === 'open') this.openNote(message.editorInstanceId, message);
+    else if (this.instance) this.handleInstanceMessage(this.instance, message);
+  }
+
+  private handleInstanceMessage(instance: EditorInstance, message: AppMessageBody): void {
+    const { view } = this.editor;
+    switch (message.type) {
+      case 'flush':
+        return this.channel.send({ type: 'flushed' });
+      case 'close':
+        return this.closeNote();
+      case 'requestDocument':
+        return instance.sendDocument();
+      case 'applyEdit':
+        return instance.applyEdit(message.editId, message.edit);
+      case 'command':
+        return instance.runCommand(message.command);
+      case 'focus':
+        return instance.focus(message.position);
+      case 'blur':
+        return view.dom.blur();
+      case 'setHeader':
+        return this.header.update(message.header);
+      case 'setAppearance':
+        return this.setAppearance(message.appearance);
+      case 'setBottomInset':
+        return setBottomInset(view, message.height);
+      case 'setTodoTags':
+        return setTodoTags(view, message.tags);
+      case 'setSelfTest':
+        return setSelfTest(view, message.isEnabled);
+      case 'find':
+        return findText(view, message.text);
+      case 'findNext':
+        return moveActiveMatch(view, 1);
+      case 'findPrevious':
+        return moveActiveMatch(view, -1);
+    }
+  }
+
+  private openNote(editorInstanceId: string, message: OpenNoteMessage): void {
+    const { view } = this.editor;
+    this.closeNote();
+    this.channel.editorInstanceId = editorInstanceId;
+    this.setAppearance(message.appearance);
+    this.header.update(message.header);
+    this.instance = new EditorInstance(this.editor, this.channel, message.document);
+    this.root.hidden = false;
+    this.channel.send({ type: 'opened' });
+
+    if (message.isSelfTestEnabled) setSelfTest(view, true);
+    if (message.shouldFocus) this.instance.focus('end');
+    if (message.findText) findText(view, message.findText);
+  }
+
+  private closeNote(): void {
+    if (!this.instance) return;
+    window.scrollTo(0, 0);
+    this.instance.close();
+    this.instance = null;
+    this.root.hidden = true;
+    this.resources.cancelRequests();
+    this.channel.send({ type: 'closed' });
+  }
+
+  private setAppearance(appearance: NoteAppearance): void {
+    applyAppearance(appearance);
+    this.resources.loadFont(appearance.fontId);
+  }
+}

@@ -1,0 +1,125 @@
+import type { Editor } from '@tiptap/core';
+import { closeHistory } from '@tiptap/pm/history';
+import type { Attrs } from '@tiptap/pm/model';
+import { NodeSelection } from '@tiptap/pm/state';
+
+import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
+import { isAllowedLink } from '@/domain/document/links';
+import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
+import { createTable } from '@/domain/document/parseText';
+
+import { createFragment, insertBlocks, moveCaretToParagraph } from './insertBlocks';
+import { runTableAction } from './tableCommands';
+import { findAncestor } from '../documentQueries';
+import { restoreNode } from '../plugins/deletedNodes';
+import { finishMath, insertMath, updateMath } from '../plugins/mathEditing';
+
+const EMPTY_ROW = ['', '', ''];
+const HEADING_LEVELS = { heading1: 1, heading2: 2, heading3: 3 } as const;
+
+/** Removes the mark if `attributes` is null. */
+function setMark(editor: Editor, type: MarkType, attributes: Attrs | null): void {
+  if (attributes) editor.commands.setMark(type, attributes);
+  else editor.commands.unsetMark(type);
+}
+
+function setLink(editor: Editor, href: string, text: string | undefined): void {
+  if (!isAllowedLink(href)) return;
+  editor.commands.extendMarkRange('link');
+  const { doc, schema, selection, tr: transaction } = editor.state;
+  const selectedText = doc.textBetween(selection.from, selection.to);
+  const linkText = text || selectedText || href;
+  if (linkText !== selectedText) transaction.insertText(linkText);
+  const endPosition = transaction.selection.to;
+  editor.view.dispatch(
+    transaction.addMark(selection.from, endPosition, schema.mark('link', { href })),
+  );
+  editor.commands.setTextSelection(endPosition);
+}
+
+function setBlockType(editor: Editor, blockType: BlockType): void {
+  if (blockType === 'paragraph' || blockType === 'codeBlock') editor.commands.setNode(blockType);
+  else editor.commands.setHeading({ level: HEADING_LEVELS[blockType] });
+}
+
+function toggleList(editor: Editor, listType: ListType): void {
+  editor.commands.toggleList(listType, listType === 'taskList' ? 'taskItem' : 'listItem');
+}
+
+function changeIndent(editor: Editor, direction: 'indent' | 'outdent'): void {
+  const itemType = findAncestor(editor.state.selection, 'listItem', 'taskItem')?.node.type;
+  if (!itemType) return;
+  if (direction === 'indent') editor.commands.sinkListItem(itemType);
+  else editor.commands.liftListItem(itemType);
+}
+
+function insertNodes({ schema, state, view }: Editor, nodes: DocumentNode[]): void {
+  view.dispatch(insertBlocks(closeHistory(state.tr), createFragment(schema, nodes)));
+}
+
+function setAncestorAttribute(
+  { state, view }: Editor,
+  type: NodeType,
+  name: string,
+  value: string | null,
+): void {
+  const ancestor = findAncestor(state.selection, type);
+  if (ancestor) view.dispatch(closeHistory(state.tr).setNodeAttribute(ancestor.pos, name, value));
+}
+
+function deleteSelectedNode({ state, view }: Editor): void {
+  if (!(state.selection instanceof NodeSelection)) return;
+  const { from, to } = state.selection;
+  view.dispatch(moveCaretToParagraph(closeHistory(state.tr).delete(from, to), from));
+}
+
+export function runCommand(editor: Editor, command: EditorCommand): void {
+  switch (command.type) {
+    case 'undo':
+    case 'redo':
+      editor.commands[command.type]();
+      return;
+    case 'toggleTextStyle':
+      editor.commands.toggleMark(command.textStyle);
+      return;
+    case 'setHighlight':
+      return setMark(editor, 'highlight', command.color && { color: command.color });
+    case 'setFont':
+      return setMark(editor, 'font', command.fontId && { fontId: command.fontId });
+    case 'setLink':
+      return setLink(editor, command.href, command.text);
+    case 'removeLink':
+      editor.commands.unsetLink();
+      return;
+    case 'setBlockType':
+      return setBlockType(editor, command.blockType);
+    case 'toggleQuote':
+      editor.commands.toggleBlockquote();
+      return;
+    case 'toggleList':
+      return toggleList(editor, command.listType);
+    case 'indent':
+    case 'outdent':
+      return changeIndent(editor, command.type);
+    case 'insertNodes':
+      return insertNodes(editor, command.nodes);
+    case 'insertTable':
+      return insertNodes(editor, [createTable([EMPTY_ROW, EMPTY_ROW, EMPTY_ROW])]);
+    case 'editTable':
+      return runTableAction(editor, command.action);
+    case 'setChartType':
+      return setAncestorAttribute(editor, 'table', 'chartType', command.chartType);
+    case 'insertMath':
+      return insertMath(editor.view, command.isBlock);
+    case 'updateMath':
+      return updateMath(editor.view, command.latex, command.isBlock);
+    case 'finishMath':
+      return finishMath(editor.view);
+    case 'deleteSelectedNode':
+      return deleteSelectedNode(editor);
+    case 'restoreNode':
+      return restoreNode(editor.view, command.deletionId, command.node);
+    case 'linkTodo':
+      return setAncestorAttribute(editor, 'taskItem', 'todoId', command.todoId);
+  }
+}

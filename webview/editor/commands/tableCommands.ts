@@ -1,0 +1,55 @@
+import type { Editor } from '@tiptap/core';
+import { Selection } from '@tiptap/pm/state';
+import {
+  addRow,
+  isInTable,
+  nextCell,
+  removeRow,
+  selectedRect,
+  selectionCell,
+} from '@tiptap/pm/tables';
+import type { EditorView } from '@tiptap/pm/view';
+
+import type { TableAction } from '@/domain/bridge/editorCommand';
+
+import { moveCaretToParagraph } from './insertBlocks';
+
+export function runTableAction(editor: Editor, action: TableAction): void {
+  if (!isInTable(editor.state)) return;
+  const isApplied = editor.commands[action]();
+  if (isApplied) return;
+
+  if (action === 'goToNextCell') editor.chain().addRowAfter().goToNextCell().run();
+  // prosemirror-tables refuses to delete the last row or column.
+  if (action === 'deleteRow' || action === 'deleteColumn') editor.commands.deleteTable();
+}
+
+/**
+ * Handles Enter in a table: moves to the cell below, adding a row if needed. In an empty last row
+ * it leaves the table, as in a list.
+ */
+export function goToCellBelow({ state, dispatch }: EditorView): boolean {
+  if (!isInTable(state)) return false;
+  const rect = selectedRect(state);
+  const { table, tableStart, bottom } = rect;
+  const row = table.child(bottom - 1);
+  const isLastRow = bottom === table.childCount;
+  const isRowEmpty = row.textBetween(0, row.content.size, '', ' ') === '';
+  const transaction = state.tr.scrollIntoView();
+
+  if (isLastRow && isRowEmpty && bottom > 1) {
+    removeRow(transaction, rect, bottom - 1);
+    const tableEnd = transaction.mapping.map(tableStart + table.content.size + 1);
+    dispatch(moveCaretToParagraph(transaction, tableEnd));
+    return true;
+  }
+
+  if (isLastRow) addRow(transaction, rect, bottom);
+  const $cellBelow = nextCell(transaction.doc.resolve(selectionCell(state).pos), 'vert', 1);
+  if ($cellBelow?.nodeAfter) {
+    const $cellEnd = transaction.doc.resolve($cellBelow.pos + $cellBelow.nodeAfter.nodeSize);
+    transaction.setSelection(Selection.near($cellEnd, -1));
+  }
+  dispatch(transaction);
+  return true;
+}

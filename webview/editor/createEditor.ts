@@ -1,0 +1,62 @@
+import { Editor, Extension } from '@tiptap/core';
+
+import type { AppChannel } from './bridge/AppChannel';
+import type { ResourceLoader } from './bridge/ResourceLoader';
+import { createPastePlugin } from './paste/pastePlugin';
+import { createDeletedNodesPlugin } from './plugins/deletedNodes';
+import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
+import { createFindPlugin } from './plugins/find';
+import { createInputHandlersPlugin } from './plugins/inputHandlers';
+import { INPUT_RULES } from './plugins/inputRules';
+import { createMathEditingPlugin } from './plugins/mathEditing';
+import { createPromptsPlugin } from './plugins/prompts';
+import { createSelfTestPlugin } from './plugins/selfTest';
+import { createTodoTagsPlugin } from './plugins/todoTags';
+import { SCHEMA_EXTENSIONS } from './schema/schemaExtensions';
+import { createNodeViewsPlugin } from './views/nodeViews';
+
+/** Above every built-in extension, so that the note's key and paste handlers run first. */
+const NOTE_BEHAVIOR_PRIORITY = 2000;
+
+export function createEditor(
+  element: HTMLElement,
+  channel: AppChannel,
+  resources: ResourceLoader,
+): Editor {
+  const NoteBehavior = Extension.create({
+    name: 'noteBehavior',
+    priority: NOTE_BEHAVIOR_PRIORITY,
+    addInputRules: () => INPUT_RULES,
+    addProseMirrorPlugins: () => [
+      createNodeViewsPlugin(channel, resources),
+      createInputHandlersPlugin(channel),
+      createPastePlugin(channel),
+      createDocumentInvariantsPlugin(),
+      createDeletedNodesPlugin(channel),
+      createMathEditingPlugin(channel),
+      createPromptsPlugin(),
+      createTodoTagsPlugin(channel),
+      createFindPlugin(channel),
+      createSelfTestPlugin(channel),
+    ],
+  });
+
+  return new Editor({
+    element,
+    extensions: [...SCHEMA_EXTENSIONS, NoteBehavior],
+    // The paste plugin parses Markdown as a whole, and nothing listens to the delete event.
+    enablePasteRules: false,
+    enableCoreExtensions: { delete: false },
+    coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },
+    editorProps: {
+      attributes: {
+        class: 'note',
+        'aria-label': 'Note',
+        'aria-multiline': 'true',
+        spellcheck: 'true',
+        autocorrect: 'on',
+        autocapitalize: 'sentences',
+      },
+    },
+  });
+}

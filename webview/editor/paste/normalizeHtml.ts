@@ -1,0 +1,51 @@
+import { MAX_HEADING_LEVEL } from '@/domain/document/nodeAttributes';
+
+import { createInertElement, renameElement, selectElements } from './htmlElements';
+import { normalizeLists } from './normalizeLists';
+import { normalizeMath } from './normalizeMath';
+import { normalizeTables } from './normalizeTables';
+import { normalizeTextStyles } from './normalizeTextStyles';
+
+/** Page furniture that a selection includes, such as a chat's "Copy" buttons. */
+const NON_CONTENT_SELECTOR =
+  'script, style, template, noscript, iframe, svg, button, select, textarea, [hidden], br.Apple-interchange-newline';
+
+function normalizeHeadings(body: HTMLElement): void {
+  selectElements(body, 'h4, h5, h6').forEach((heading) => renameElement(heading, 'h3'));
+  selectElements(body, 'p.MsoTitle').forEach((title) => renameElement(title, 'h1'));
+  for (const heading of selectElements(body, 'p[role="heading"], div[role="heading"]')) {
+    const level = Number.parseInt(heading.getAttribute('aria-level') ?? '', 10) || 1;
+    renameElement(heading, `h${Math.min(Math.abs(level), MAX_HEADING_LEVEL)}`);
+  }
+}
+
+/** Chat apps put a title bar and syntax coloring inside `<pre>`. */
+function normalizeCodeBlocks(body: HTMLElement): void {
+  for (const block of selectElements(body, 'pre')) {
+    const source = block.querySelector('code') ?? block;
+    selectElements(source, 'br').forEach((lineBreak) => lineBreak.replaceWith('\n'));
+    const code = createInertElement(block, 'code', { class: source.className });
+    code.textContent = source.textContent.trimEnd();
+    block.replaceChildren(code);
+  }
+}
+
+/** Word processors space paragraphs with blank lines, and a note's paragraphs have margins. */
+function removeBlankLines(body: HTMLElement): void {
+  const candidates = selectElements(body, 'p[class^="Mso"], b[id^="docs-internal-guid"] > br');
+  for (const element of candidates) {
+    if (element.textContent.trim() === '' && !element.closest('td, th')) element.remove();
+  }
+}
+
+/** Rewrites the HTML of other apps, in place, into the markup that the schema parses. */
+export function normalizeHtml(body: HTMLElement): void {
+  selectElements(body, NON_CONTENT_SELECTOR).forEach((element) => element.remove());
+  removeBlankLines(body);
+  normalizeCodeBlocks(body);
+  normalizeMath(body);
+  normalizeHeadings(body);
+  normalizeLists(body);
+  normalizeTables(body);
+  normalizeTextStyles(body);
+}

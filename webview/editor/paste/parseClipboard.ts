@@ -1,0 +1,67 @@
+import { DOMParser as SchemaParser, type Fragment, type Schema } from '@tiptap/pm/model';
+
+import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
+import { parseText } from '@/domain/document/parseText';
+
+import { normalizeHtml } from './normalizeHtml';
+import { createFragment } from '../commands/insertBlocks';
+import { hasType } from '../documentQueries';
+
+/** Word's HTML is ten times the size of its text. Past this length the plain text is used. */
+const MAX_HTML_LENGTH = 10_000_000;
+/** "https://example.com/a" and nothing else. */
+const BARE_LINK_PATTERN = /^https?:\/\/\S+$/i;
+
+export interface ClipboardContent {
+  text: string;
+  html: string;
+}
+
+export function isBareLink(text: string): boolean {
+  return BARE_LINK_PATTERN.test(text.trim());
+}
+
+function isUnformatted(blocks: Fragment): boolean {
+  return blocks.content.every(
+    (block) =>
+      hasType(block, 'paragraph') &&
+      block.children.every((node) => hasType(node, 'text', 'hardBreak') && node.marks.length === 0),
+  );
+}
+
+function assertHtmlDepth(element: Element, depth: number): void {
+  assertNestingDepth(depth);
+  for (const child of element.children) {
+    assertHtmlDepth(child, child.matches('ul, ol, blockquote') ? depth + 1 : depth);
+  }
+}
+
+/** A document from `DOMParser` is inert: it runs no script and loads no resource. */
+function parseInertHtml(html: string): HTMLElement {
+  const { body } = new DOMParser().parseFromString(html, 'text/html');
+  assertHtmlDepth(body, 0);
+  return body;
+}
+
+function convertHtml(schema: Schema, body: HTMLElement): Fragment {
+  normalizeHtml(body);
+  const doc = SchemaParser.fromSchema(schema).parse(body);
+  assertTextSize(doc.textContent);
+  return doc.content;
+}
+
+/**
+ * Returns the blocks to insert, or null for what ProseMirror pastes exactly: its own HTML, and an
+ * unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
+ */
+export function parseClipboard(schema: Schema, { text, html }: ClipboardContent): Fragment | null {
+  const body = html && html.length <= MAX_HTML_LENGTH ? parseInertHtml(html) : null;
+  if (body?.querySelector('[data-pm-slice]')) return null;
+  const htmlBlocks = body && convertHtml(schema, body);
+  if (htmlBlocks && !isUnformatted(htmlBlocks)) return htmlBlocks;
+
+  // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
+  const textBlocks = createFragment(schema, parseText(text).content);
+  if (!isUnformatted(textBlocks)) return textBlocks;
+  return htmlBlocks ?? (html || text.includes('\n') ? textBlocks : null);
+}

@@ -1,0 +1,75 @@
+import { Fragment, type Node, Slice } from '@tiptap/pm/model';
+import { Plugin, Selection } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
+
+import { assertTextSize } from '@/domain/document/inputLimits';
+
+import { insertPastedBlocks } from './insertPastedBlocks';
+import { type ClipboardContent, isBareLink, parseClipboard } from './parseClipboard';
+import { sendPastedImages } from './sendPastedImages';
+import type { AppChannel } from '../bridge/AppChannel';
+
+/** ProseMirror's clipboard HTML carries the attributes of the nodes around the copied text. */
+function unlinkTodos(node: Node): Node {
+  if (node.isLeaf || node.isTextblock) return node;
+  return node.type.create({ ...node.attrs, todoId: null }, node.children.map(unlinkTodos));
+}
+
+/** Returns false to leave `content` to ProseMirror's own paste handling. */
+function pasteContent(view: EditorView, content: ClipboardContent): boolean {
+  assertTextSize(content.text);
+  const { schema, selection } = view.state;
+  const isLinkingSelection = !selection.empty && isBareLink(content.text);
+  if (selection.$from.parent.type.spec.code || isLinkingSelection) return false;
+
+  const blocks = parseClipboard(schema, content);
+  if (blocks) insertPastedBlocks(view, blocks);
+  return blocks !== null;
+}
+
+/** Converts pasted and dropped content, and refuses what exceeds a limit. */
+export function createPastePlugin(channel: AppChannel): Plugin {
+  function handleContent(view: EditorView, event: Event, content: ClipboardContent): void {
+    try {
+      if (view.editable && pasteContent(view, content)) event.preventDefault();
+    } catch (error) {
+      event.preventDefault();
+      channel.reportError(error);
+    }
+  }
+
+  function handleTransfer(view: EditorView, event: Event, data: DataTransfer | null): void {
+    if (!data || !view.editable) return;
+    const text = data.getData('text/plain');
+    const images = [...data.files].filter(({ type }) => type.startsWith('image/'));
+    // Office apps add a picture of the copied text, and browsers add the address of a picture.
+    if (images.length > 0 && (text.trim() === '' || isBareLink(text))) {
+      event.preventDefault();
+      sendPastedImages(channel, images).catch((error: unknown) => channel.reportError(error));
+      return;
+    }
+    handleContent(view, event, { text, html: data.getData('text/html') });
+  }
+
+  return new Plugin({
+    props: {
+      handleDOMEvents: {
+        paste: (view, event) => handleTransfer(view, event, event.clipboardData),
+        drop: (view, event) => {
+          const target = view.posAtCoords({ left: event.clientX, top: event.clientY });
+          if (view.dragging || !target) return;
+          const { doc, tr: transaction } = view.state;
+          view.dispatch(transaction.setSelection(Selection.near(doc.resolve(target.pos))));
+          handleTransfer(view, event, event.dataTransfer);
+        },
+        // An Android keyboard's clipboard key inserts its text with no paste event.
+        beforeinput: (view, event) => {
+          const text = event.inputType === 'insertText' ? (event.data ?? '') : '';
+          if (text.trim().includes('\n')) handleContent(view, event, { text, html: '' });
+        },
+      },
+      transformPasted: ({ content, openStart, openEnd }) =>
+        new Slice(Fragment.from(content.content.map(unlinkTodos)), openStart, openEnd),
+    },
+  });
+}

@@ -1,0 +1,97 @@
+import type { Node } from '@tiptap/pm/model';
+import { type EditorState, Plugin, PluginKey } from '@tiptap/pm/state';
+import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
+
+import { type FindMatch, findMatches } from './findMatches';
+import type { AppChannel } from '../bridge/AppChannel';
+
+/** One letter can match 50,000 times in a long note, so only the nearby matches are highlighted. */
+const MAX_HIGHLIGHT_DISTANCE = 300;
+
+interface FindRequest {
+  text: string;
+  activeIndex: number;
+}
+
+interface FindState {
+  request: FindRequest;
+  matchCount: number;
+  activeIndex: number;
+  decorations: DecorationSet;
+}
+
+const INITIAL_STATE: FindState = {
+  request: { text: '', activeIndex: 0 },
+  matchCount: 0,
+  activeIndex: 0,
+  decorations: DecorationSet.empty,
+};
+
+const findKey = new PluginKey<FindState>('find');
+
+function getFindState(state: EditorState): FindState {
+  return findKey.getState(state) ?? INITIAL_STATE;
+}
+
+function createDecoration({ from, to, isNode }: FindMatch, isActive: boolean): Decoration {
+  const attributes = { class: isActive ? 'find-match is-active' : 'find-match' };
+  return isNode ? Decoration.node(from, to, attributes) : Decoration.inline(from, to, attributes);
+}
+
+function createFindState(doc: Node, request: FindRequest): FindState {
+  const matches = findMatches(doc, request.text);
+  const activeIndex = Math.max(Math.min(request.activeIndex, matches.length - 1), 0);
+  const decorations = matches
+    .slice(Math.max(activeIndex - MAX_HIGHLIGHT_DISTANCE, 0), activeIndex + MAX_HIGHLIGHT_DISTANCE)
+    .map((match) => createDecoration(match, match === matches[activeIndex]));
+  return {
+    request,
+    matchCount: matches.length,
+    activeIndex,
+    decorations: DecorationSet.create(doc, decorations),
+  };
+}
+
+export function createFindPlugin(channel: AppChannel): Plugin {
+  return new Plugin<FindState>({
+    key: findKey,
+    state: {
+      init: () => INITIAL_STATE,
+      apply: (transaction, previous) => {
+        const { doc, docChanged, mapping } = transaction;
+        const request: FindRequest | undefined = transaction.getMeta(findKey);
+        if (request) return createFindState(doc, request);
+        if (!docChanged || !previous.request.text) return previous;
+        // A new highlight would replace the DOM text that the keyboard is composing.
+        return transaction.getMeta('composition')
+          ? { ...previous, decorations: previous.decorations.map(mapping, doc) }
+          : createFindState(doc, previous.request);
+      },
+    },
+    props: { decorations: (state) => getFindState(state).decorations },
+    view: () => ({
+      update: ({ state }, previousState) => {
+        const { request, matchCount, activeIndex } = getFindState(state);
+        const previous = getFindState(previousState);
+        if (request === previous.request && matchCount === previous.matchCount) return;
+        channel.send({ type: 'findResult', matchCount, activeIndex });
+      },
+    }),
+  });
+}
+
+function showMatch(view: EditorView, request: FindRequest): void {
+  view.dispatch(view.state.tr.setMeta(findKey, request));
+  view.dom.querySelector('.find-match.is-active')?.scrollIntoView({ block: 'center' });
+}
+
+export function findText(view: EditorView, text: string): void {
+  showMatch(view, { text, activeIndex: 0 });
+}
+
+/** Moves to the next or previous match, wrapping around at the ends. */
+export function moveActiveMatch(view: EditorView, offset: 1 | -1): void {
+  const { request, matchCount, activeIndex } = getFindState(view.state);
+  if (matchCount === 0) return;
+  showMatch(view, { ...request, activeIndex: (activeIndex + offset + matchCount) % matchCount });
+}

@@ -1,0 +1,63 @@
+import { keydownHandler } from '@tiptap/pm/keymap';
+import { NodeSelection, Plugin } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
+
+import { isAllowedLink } from '@/domain/document/links';
+
+import type { AppChannel } from '../bridge/AppChannel';
+import { moveCaretToParagraph } from '../commands/insertBlocks';
+import { goToCellBelow } from '../commands/tableCommands';
+
+function getLinkHref({ target }: MouseEvent): string | null {
+  return target instanceof Element ? (target.closest('a')?.getAttribute('href') ?? null) : null;
+}
+
+/** While the student is writing, a plain tap puts the caret in the link so that it can be edited. */
+function shouldOpenLink(view: EditorView, { ctrlKey, metaKey }: MouseEvent): boolean {
+  return !view.editable || !view.hasFocus() || ctrlKey || metaKey;
+}
+
+/** By default, a letter typed while a picture is selected would replace the picture. */
+function insertTextAfterSelectedBlock({ state, dispatch }: EditorView, text: string): boolean {
+  const { selection } = state;
+  if (!(selection instanceof NodeSelection) || !selection.node.isBlock) return false;
+  dispatch(moveCaretToParagraph(state.tr, selection.to).insertText(text).scrollIntoView());
+  return true;
+}
+
+/** Handles the keys and taps whose behavior differs from Tiptap's. */
+export function createInputHandlersPlugin(channel: AppChannel): Plugin {
+  function sendShortcut(action: 'editLink' | 'find'): boolean {
+    channel.send({ type: 'shortcutPressed', action });
+    return true;
+  }
+
+  return new Plugin({
+    props: {
+      handleKeyDown: keydownHandler({
+        Enter: (_state, _dispatch, view) => view !== undefined && goToCellBelow(view),
+        'Mod-k': () => sendShortcut('editLink'),
+        'Mod-f': () => sendShortcut('find'),
+        // Tab indents in lists and tables, so a keyboard user needs another way to leave.
+        Escape: (_state, _dispatch, view) => {
+          view?.dom.blur();
+          return true;
+        },
+      }),
+      handleTextInput: (view, _from, _to, text) => insertTextAfterSelectedBlock(view, text),
+      handleDOMEvents: {
+        mousedown: (view, event) => {
+          if (getLinkHref(event) !== null && shouldOpenLink(view, event)) event.preventDefault();
+        },
+        click: (view, event) => {
+          const href = getLinkHref(event);
+          if (href === null) return;
+          event.preventDefault();
+          if (isAllowedLink(href) && shouldOpenLink(view, event)) {
+            channel.send({ type: 'linkPressed', href });
+          }
+        },
+      },
+    },
+  });
+}

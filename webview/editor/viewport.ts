@@ -1,0 +1,28 @@
+import type { EditorView } from '@tiptap/pm/view';
+
+import { getEditedMath } from './plugins/mathEditing';
+
+/** The space kept between the caret and the edges of the visible area, in CSS pixels. */
+const CARET_MARGIN = 28;
+
+/** Scrolls to the formula being edited, or else to the caret if the student is writing. */
+export function revealEditingPosition(view: EditorView): void {
+  const math = getEditedMath(view.state);
+  const mathElement = math && view.nodeDOM(math.pos);
+  if (mathElement instanceof Element) mathElement.scrollIntoView({ block: 'nearest' });
+  else if (view.hasFocus()) view.dispatch(view.state.tr.scrollIntoView());
+}
+
+/** `height` is the part of the page, in CSS pixels, that a sheet or keyboard covers. */
+export function setBottomInset(view: EditorView, height: number): void {
+  const margin = {
+    top: CARET_MARGIN,
+    right: CARET_MARGIN,
+    bottom: CARET_MARGIN + height,
+    left: CARET_MARGIN,
+  };
+  document.body.style.paddingBottom = `${height}px`;
+  document.documentElement.style.scrollPaddingBlock = `${margin.top}px ${margin.bottom}px`;
+  view.setProps({ scrollMargin: margin, scrollThreshold: { ...margin, left: 0, right: 0 } });
+  revealEditingPosition(view);
+}

@@ -1,0 +1,104 @@
+import type { Node } from '@tiptap/pm/model';
+import { Selection } from '@tiptap/pm/state';
+import type { NodeView, ViewMutationRecord } from '@tiptap/pm/view';
+
+import { CHART_TYPE_LABELS, type ChartType } from '@/domain/chart/chartType';
+import { getNumericColumnsAttribute } from '@/domain/chart/numericColumns';
+import { getTableRows } from '@/domain/document/documentText';
+
+import { createButton, createElement, preventFocusChange } from './elements';
+import type { NodeViewProps } from './NodeViewProps';
+import { renderChartHtml } from '../../renderer/renderChart';
+import { getChartWidth } from '../../renderer/renderEmbed';
+import { serializeNode } from '../bridge/serializeNode';
+import { findAncestor } from '../documentQueries';
+
+/** Drawing a chart takes longer than a keystroke may, so it waits for a pause in typing. */
+const RENDER_DELAY_MS = 150;
+
+/** A table that scrolls sideways, with its live chart below. */
+export class TableView implements NodeView {
+  readonly dom: HTMLElement;
+  readonly contentDOM = createElement('tbody');
+  private readonly table = createElement('table', '', this.contentDOM);
+  private readonly typeButton = createButton('chart-type-button', () => this.requestChartMenu());
+  private readonly chartContent = createElement('div', 'chart-content');
+  private readonly chart = createElement('figure', 'chart', this.typeButton, this.chartContent);
+  private node: Node;
+  private chartWidth = 0;
+  private renderTimer: number | undefined;
+
+  constructor(private readonly props: NodeViewProps) {
+    this.node = props.node;
+    this.dom = createElement(
+      'div',
+      'table-block',
+      createElement('div', 'table-scroll', this.table),
+    );
+    this.chart.contentEditable = 'false';
+    preventFocusChange(this.chart);
+    window.addEventListener('resize', this.handleResize);
+    this.render();
+  }
+
+  update(node: Node): boolean {
+    if (node === this.node) return true;
+    const delayMs = node.sameMarkup(this.node) ? RENDER_DELAY_MS : 0;
+    this.node = node;
+    this.scheduleRender(delayMs);
+    return true;
+  }
+
+  ignoreMutation({ type, target }: ViewMutationRecord): boolean {
+    return type !== 'selection' && !this.contentDOM.contains(target);
+  }
+
+  stopEvent(event: Event): boolean {
+    return event.composedPath().includes(this.chart);
+  }
+
+  destroy(): void {
+    window.clearTimeout(this.renderTimer);
+    window.removeEventListener('resize', this.handleResize);
+  }
+
+  private get chartType(): ChartType | null {
+    return this.node.attrs.chartType;
+  }
+
+  private readonly handleResize = (): void => {
+    if (this.chartType && getChartWidth() !== this.chartWidth) this.scheduleRender(0);
+  };
+
+  private scheduleRender(delayMs: number): void {
+    window.clearTimeout(this.renderTimer);
+    this.renderTimer = window.setTimeout(() => this.render(), delayMs);
+  }
+
+  private render(): void {
+    const { chartType } = this;
+    const rows = getTableRows(serializeNode(this.node));
+    this.table.dataset.numericColumns = getNumericColumnsAttribute(rows);
+    if (!chartType) {
+      this.chart.remove();
+      return;
+    }
+    if (!this.chart.parentNode) this.dom.append(this.chart);
+    this.typeButton.textContent = CHART_TYPE_LABELS[chartType];
+    this.typeButton.ariaLabel = `Chart type: ${CHART_TYPE_LABELS[chartType]}`;
+    this.props.resources.loadLibrary('chart', () => this.render());
+    this.chartWidth = getChartWidth();
+    this.chartContent.innerHTML = renderChartHtml(chartType, rows, this.chartWidth);
+  }
+
+  private requestChartMenu(): void {
+    const { view, getPosition, channel } = this.props;
+    const position = getPosition();
+    if (!view.editable || position === undefined || !this.chartType) return;
+    const { doc, selection, tr: transaction } = view.state;
+    if (findAncestor(selection, 'table')?.pos !== position) {
+      view.dispatch(transaction.setSelection(Selection.near(doc.resolve(position + 1))));
+    }
+    channel.send({ type: 'chartMenuRequested', chartType: this.chartType });
+  }
+}

@@ -1,0 +1,71 @@
+import { NodeSelection } from '@tiptap/pm/state';
+import type { NodeView } from '@tiptap/pm/view';
+
+import { formatByteCount } from '@/domain/text/formatByteCount';
+
+import { addPressListener, createElement } from './elements';
+import type { NodeViewProps } from './NodeViewProps';
+import { serializeNode } from '../bridge/serializeNode';
+
+const MISSING_IMAGE_TEXT = 'This picture is missing';
+
+function addAssetPressListener(dom: HTMLElement, props: NodeViewProps): void {
+  const { node, view, getPosition, channel } = props;
+  dom.setAttribute('role', 'button');
+  addPressListener(dom, () => {
+    const position = getPosition();
+    if (position === undefined) return;
+    // With the keyboard open, Android would compose the next word over the selected node.
+    view.dom.blur();
+    if (view.editable) {
+      view.dispatch(view.state.tr.setSelection(NodeSelection.create(view.state.doc, position)));
+    }
+    channel.send({ type: 'assetPressed', node: serializeNode(node) });
+  });
+}
+
+/** Reserves the picture's space at once, and requests its file when it nears the viewport. */
+export function createImageView(props: NodeViewProps): NodeView {
+  const { assetId, alt, width, height } = props.node.attrs;
+  const image = createElement('img');
+  if (width && height) Object.assign(image, { width, height });
+  image.ariaHidden = 'true';
+  image.draggable = false;
+  const dom = createElement('div', 'picture', image);
+  dom.ariaLabel = alt || 'Picture';
+  addAssetPressListener(dom, props);
+
+  function showMissingImage(): void {
+    dom.classList.add('is-missing');
+    dom.textContent = MISSING_IMAGE_TEXT;
+    dom.ariaLabel = MISSING_IMAGE_TEXT;
+  }
+  image.addEventListener('error', showMissingImage);
+
+  const observer = new IntersectionObserver(
+    (entries) => {
+      if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
+      observer.disconnect();
+      const maxWidth = Math.ceil(dom.clientWidth * window.devicePixelRatio);
+      props.resources.loadImage(assetId, maxWidth, (dataUri) => {
+        if (dataUri) image.src = dataUri;
+        else showMissingImage();
+      });
+    },
+    { root: document, rootMargin: '100% 0px' },
+  );
+  observer.observe(dom);
+  return { dom, destroy: () => observer.disconnect() };
+}
+
+export function createAttachmentView(props: NodeViewProps): NodeView {
+  const { fileName, byteCount } = props.node.attrs;
+  const dom = createElement(
+    'div',
+    'attachment',
+    createElement('span', 'attachment-name', fileName ?? 'Attachment'),
+    createElement('span', 'attachment-detail', `PDF · ${formatByteCount(byteCount ?? 0)}`),
+  );
+  addAssetPressListener(dom, props);
+  return { dom };
+}

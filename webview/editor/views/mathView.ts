@@ -1,0 +1,28 @@
+import type { NodeView } from '@tiptap/pm/view';
+
+import { addPressListener, createElement } from './elements';
+import type { NodeViewProps } from './NodeViewProps';
+import { renderMathHtml } from '../../renderer/renderMath';
+import { requestMathEdit } from '../plugins/mathEditing';
+
+export function createMathView({ node, view, getPosition, resources }: NodeViewProps): NodeView {
+  const dom = node.isBlock
+    ? createElement('div', 'math-block')
+    : createElement('span', 'math-inline');
+  const latex: string = node.attrs.latex;
+
+  function renderFormula(): void {
+    if (latex.trim()) dom.innerHTML = renderMathHtml(latex, node.isBlock);
+    else dom.replaceChildren(createElement('span', 'math-placeholder', 'Formula'));
+  }
+
+  addPressListener(dom, () => {
+    const position = getPosition();
+    if (!view.editable || position === undefined) return;
+    view.dispatch(requestMathEdit(view.state.tr, position));
+  });
+
+  renderFormula();
+  resources.loadLibrary('math', renderFormula);
+  return { dom };
+}

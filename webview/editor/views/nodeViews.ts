@@ -1,0 +1,39 @@
+import { Plugin } from '@tiptap/pm/state';
+import type { MarkViewConstructor, NodeView, NodeViewConstructor } from '@tiptap/pm/view';
+
+import { createAttachmentView, createImageView } from './assetViews';
+import { createElement } from './elements';
+import { createMathView } from './mathView';
+import type { NodeViewProps } from './NodeViewProps';
+import { TableView } from './TableView';
+import { createTaskItemView } from './taskItemView';
+import type { AppChannel } from '../bridge/AppChannel';
+import type { ResourceLoader } from '../bridge/ResourceLoader';
+
+/** Draws the interactive nodes with the markup that ../../renderer/note.css styles. */
+export function createNodeViewsPlugin(channel: AppChannel, resources: ResourceLoader): Plugin {
+  function bindView(createView: (props: NodeViewProps) => NodeView): NodeViewConstructor {
+    return (node, view, getPosition) => createView({ node, view, getPosition, channel, resources });
+  }
+
+  const createFontView: MarkViewConstructor = ({ attrs }) => {
+    resources.loadFont(attrs.fontId);
+    const dom = createElement('span');
+    dom.dataset.font = attrs.fontId;
+    return { dom };
+  };
+
+  return new Plugin({
+    props: {
+      nodeViews: {
+        taskItem: bindView(createTaskItemView),
+        table: bindView((props) => new TableView(props)),
+        image: bindView(createImageView),
+        attachment: bindView(createAttachmentView),
+        inlineMath: bindView(createMathView),
+        blockMath: bindView(createMathView),
+      },
+      markViews: { font: createFontView },
+    },
+  });
+}

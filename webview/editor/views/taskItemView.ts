@@ -1,0 +1,36 @@
+import { closeHistory } from '@tiptap/pm/history';
+import type { Node } from '@tiptap/pm/model';
+import type { NodeView } from '@tiptap/pm/view';
+
+import { createElement, preventFocusChange } from './elements';
+import type { NodeViewProps } from './NodeViewProps';
+
+/** Unlike Tiptap's own view, ticking the checkbox does not open the keyboard. */
+export function createTaskItemView({ node, view, getPosition, channel }: NodeViewProps): NodeView {
+  const checkbox = createElement('input');
+  checkbox.type = 'checkbox';
+  const label = createElement('label', '', checkbox);
+  label.contentEditable = 'false';
+  const contentDOM = createElement('div');
+  const dom = createElement('li', '', label, contentDOM);
+
+  function update(taskItem: Node): boolean {
+    checkbox.checked = taskItem.attrs.checked;
+    checkbox.ariaLabel = taskItem.child(0).textContent || 'Empty to-do';
+    dom.dataset.checked = String(taskItem.attrs.checked);
+    return true;
+  }
+
+  preventFocusChange(label);
+  checkbox.addEventListener('change', () => {
+    const position = getPosition();
+    if (position === undefined) return;
+    const isChecked = checkbox.checked;
+    view.dispatch(closeHistory(view.state.tr).setNodeAttribute(position, 'checked', isChecked));
+    const todoId = view.state.doc.nodeAt(position)?.attrs.todoId ?? null;
+    channel.send({ type: 'taskToggled', todoId, isChecked });
+  });
+
+  update(node);
+  return { dom, contentDOM, update, stopEvent: (event) => event.composedPath().includes(label) };
+}
