@@ -1,0 +1,28 @@
+const BYTE_UNITS = ['KB', 'MB', 'GB'];
+
+/** At four bytes per character, this leaves room within the 255 bytes that file systems allow. */
+const MAX_FILE_NAME_LENGTH = 50;
+
+/** Matches whitespace and what Windows, macOS or Android forbids in a name, such as ": " or "/". */
+const UNSAFE_CHARACTERS_PATTERN = /[\\/:*?"<>|\s\p{Cc}\p{Cs}]+/gu;
+
+/** Matches leading and trailing dots and spaces, as in ".. Law.". */
+const UNSAFE_ENDS_PATTERN = /^[. ]+|[. ]+$/g;
+
+/** Returns, for example, "340 KB", "1.2 MB" or "24 MB". */
+export function formatByteCount(byteCount: number): string {
+  let value = Math.ceil(byteCount / 1024);
+  let unitIndex = 0;
+  while (value >= 1000 && unitIndex < BYTE_UNITS.length - 1) {
+    value /= 1024;
+    unitIndex += 1;
+  }
+  return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
+}
+
+/** Returns `text` as one path segment, without an extension. */
+export function sanitizeFileName(text: string): string {
+  const characters = [...text.replace(UNSAFE_CHARACTERS_PATTERN, ' ')];
+  const name = characters.slice(0, MAX_FILE_NAME_LENGTH).join('').replace(UNSAFE_ENDS_PATTERN, '');
+  return name || 'Untitled';
+}
