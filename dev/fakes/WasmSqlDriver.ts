@@ -8,6 +8,9 @@ import type { FakeFileStorage } from './FakeFileStorage';
 /** The header bytes that hold 2 in WAL mode, which an in-memory database cannot use. */
 const JOURNAL_VERSION_RANGE = { start: 18, end: 20 };
 
+/** An in-memory file that connections share until the last one closes. */
+const SNAPSHOT_URI = 'file:/snapshot?vfs=memdb';
+
 /** Real SQLite in memory. Each database is a file in `FakeFileStorage`, serialized when it is read. */
 export class WasmSqlDriver implements SqlDriver {
   /** `write` fails a commit, which every write through `Database` ends with. `statement` fails any SQL except ROLLBACK. */
@@ -42,7 +45,8 @@ export class WasmSqlDriver implements SqlDriver {
       executeScript: async (sql) => {
         execute(sql);
       },
-      writeSnapshot: (snapshotPath) => this.fileStorage.writeFile(snapshotPath, serialize()),
+      writeSnapshot: async (snapshotPath) =>
+        this.fileStorage.writeFile(snapshotPath, this.createSnapshot(database)),
       attachDatabase: async (attachedPath, schemaName) => {
         const bytes = this.fileStorage.getBytes(attachedPath);
         execute(`ATTACH ':memory:' AS ?`, [schemaName]);
@@ -56,6 +60,16 @@ export class WasmSqlDriver implements SqlDriver {
         database.close();
       },
     };
+  }
+
+  private createSnapshot(database: WasmDatabase): Uint8Array {
+    const snapshot = new this.sqlite.oo1.DB(SNAPSHOT_URI);
+    try {
+      database.exec({ sql: 'VACUUM INTO ?', bind: [SNAPSHOT_URI] });
+      return this.sqlite.capi.sqlite3_js_db_export(snapshot);
+    } finally {
+      snapshot.close();
+    }
   }
 
   private loadBytes(database: WasmDatabase, schemaName: string, bytes: Uint8Array): void {

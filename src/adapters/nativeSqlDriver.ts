@@ -1,4 +1,4 @@
-import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from '@/services/SqlDriver';
 
@@ -25,22 +25,16 @@ async function executeStatement(
   }
 }
 
-async function writeSnapshot(sourceDatabase: SQLiteDatabase, path: string): Promise<void> {
-  const snapshot = await openFile(path);
-  try {
-    await backupDatabaseAsync({ sourceDatabase, destDatabase: snapshot });
-  } finally {
-    await snapshot.closeAsync();
-  }
-}
-
 export const nativeSqlDriver: SqlDriver = {
   async openConnection(path) {
     const database = await openFile(path);
     return {
       executeStatement: (sql, parameters) => executeStatement(database, sql, parameters),
       executeScript: (sql) => database.execAsync(sql),
-      writeSnapshot: (snapshotPath) => writeSnapshot(database, snapshotPath),
+      async writeSnapshot(snapshotPath) {
+        prepareDestination(snapshotPath);
+        await executeStatement(database, 'VACUUM INTO ?', [resolveAbsolutePath(snapshotPath)]);
+      },
       async attachDatabase(attachedPath, schemaName) {
         const parameters = [resolveAbsolutePath(attachedPath), schemaName];
         await executeStatement(database, 'ATTACH ? AS ?', parameters);

@@ -5,7 +5,7 @@ export interface SqlConnection {
   executeStatement(sql: string, parameters?: SqlValue[]): Promise<unknown[][]>;
   /** Runs several statements that have no parameters. */
   executeScript(sql: string): Promise<void>;
-  /** Writes a consistent copy of the database to a new file at `path`. Call it outside a transaction. */
+  /** Writes a copy without free pages or deleted rows to a new file at `path`. Call it outside a transaction. */
   writeSnapshot(path: string): Promise<void>;
   /** Attaches the closed database at `path` for reading, until `DETACH schemaName`. */
   attachDatabase(path: string, schemaName: string): Promise<void>;

@@ -1,0 +1,60 @@
+import { formatByteCount } from '../text/fileText';
+import { UserFacingError } from '../UserFacingError';
+
+const USER_MESSAGES = {
+  notBackup: 'This file isn’t a backup from this app. Choose the file that “Export backup” made.',
+  damaged: 'This backup is incomplete or damaged. Download or export it again.',
+  newerFormat: 'This backup was made by a newer version of the app. Update the app to restore it.',
+  diskFull: 'There isn’t enough free space on this device. Free some up and try again.',
+  interrupted: 'The device’s storage stopped responding part-way. Try again.',
+};
+
+type BackupFailureReason = keyof typeof USER_MESSAGES;
+
+/** Matches, for example, "ENOSPC (No space left on device)" and "database or disk is full". */
+const DISK_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
+
+export class BackupError extends UserFacingError {
+  constructor(
+    readonly reason: BackupFailureReason,
+    message: string,
+    options: { cause?: unknown; userMessage?: string } = {},
+  ) {
+    super(message, { userMessage: USER_MESSAGES[reason], ...options });
+    this.name = 'BackupError';
+  }
+}
+
+function isDiskFullError(error: unknown): boolean {
+  return (
+    DISK_FULL_PATTERN.test(String(error)) ||
+    (error instanceof Error && isDiskFullError(error.cause))
+  );
+}
+
+/** Runs `operation` and converts a storage error to a `BackupError`, by default with `defaultReason`. */
+export async function classifyFailures<Result>(
+  defaultReason: BackupFailureReason,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (error instanceof UserFacingError) throw error;
+    const reason = isDiskFullError(error) ? 'diskFull' : defaultReason;
+    throw new BackupError(reason, `Backup operation failed with reason ${reason}`, {
+      cause: error,
+    });
+  }
+}
+
+export function assertFreeSpace(requiredByteCount: number, freeByteCount: number): void {
+  if (requiredByteCount <= freeByteCount) return;
+  throw new BackupError(
+    'diskFull',
+    `freeByteCount must be at least ${requiredByteCount}, received ${freeByteCount}`,
+    {
+      userMessage: `There isn’t enough free space on this device. Free up at least ${formatByteCount(requiredByteCount - freeByteCount)} and try again.`,
+    },
+  );
+}

@@ -1,0 +1,55 @@
+import * as z from 'zod/mini';
+
+import { BackupError } from './BackupError';
+
+export const MANIFEST_FILE_NAME = 'manifest.json';
+export const SNAPSHOT_FILE_NAME = 'notes.db';
+
+const APPLICATION_NAME = 'university-notes-planner';
+const FORMAT_VERSION = 1;
+
+/** Matches "assets/0b9c-41d2.jpg", and no path outside that directory. */
+const ASSET_PATH_PATTERN = /^assets\/[\w-]+\.\w+$/;
+
+const headerSchema = z.object({ application: z.literal(APPLICATION_NAME), formatVersion: z.int() });
+const manifestSchema = z.object({ createdAt: z.iso.datetime() });
+
+/** What a student would recognize in a set of data. Deleted items are not counted. */
+export const backupContentsSchema = z.object({
+  moduleCount: z.number(),
+  noteCount: z.number(),
+  drawingCount: z.number(),
+  imageCount: z.number(),
+  pdfCount: z.number(),
+  todoCount: z.number(),
+  examCount: z.number(),
+});
+
+export type BackupContents = z.infer<typeof backupContentsSchema>;
+
+export function serializeManifest(createdAt: Date, appVersion: string): string {
+  const header = { application: APPLICATION_NAME, formatVersion: FORMAT_VERSION };
+  return JSON.stringify({ ...header, appVersion, createdAt }, null, 2);
+}
+
+/** Validates the parsed content of `manifest.json`. */
+export function parseManifest(json: unknown): { createdAt: Date } {
+  const header = headerSchema.safeParse(json).data;
+  if (!header) throw new BackupError('notBackup', `application must be ${APPLICATION_NAME}`);
+  if (header.formatVersion > FORMAT_VERSION) {
+    throw new BackupError(
+      'newerFormat',
+      `formatVersion must be at most ${FORMAT_VERSION}, received ${header.formatVersion}`,
+    );
+  }
+  const manifest = manifestSchema.safeParse(json).data;
+  if (!manifest) throw new BackupError('damaged', 'createdAt must be an ISO 8601 instant');
+  return { createdAt: new Date(manifest.createdAt) };
+}
+
+/** A restore writes to `path`, so it must not name any other file of the app. */
+export function assertAssetPath(path: string): void {
+  if (!ASSET_PATH_PATTERN.test(path)) {
+    throw new BackupError('damaged', `An asset path must match ${ASSET_PATH_PATTERN}`);
+  }
+}

@@ -1,0 +1,231 @@
+import { createHash } from 'node:crypto';
+
+import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
+import { getDeviceState } from '@/database/deviceState';
+import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
+import { createPopulatedContext, dumpData, editBackupDatabase } from '@test/support/backupFixtures';
+import {
+  createTestServices,
+  openTestContext,
+  restartTestContext,
+} from '@test/support/createTestContext';
+import { getStoredText, insertDrawingRow, LAW_KEY, saveNoteText } from '@test/support/noteFixtures';
+
+import { CloudBackupScheduler } from './CloudBackupScheduler';
+import { refreshCloudBackup } from './refreshCloudBackup';
+import { restoreCloudBackup } from './restoreCloudBackup';
+import { importImage } from '../assets/importAsset';
+
+const MEGABYTE = 1024 * 1024;
+
+let context;
+
+beforeEach(async () => {
+  context = await createPopulatedContext();
+  context.services.configuration.platform = 'android';
+});
+
+/** Imports an incompressible picture that is newer than everything before it. */
+function importNewestImage(byteCount) {
+  context.services.clock.advanceTime(1000);
+  const content = new Uint8Array(createHash('shake128', { outputLength: byteCount }).digest());
+  return importImage(
+    context,
+    context.services.fileStorage.addPickedFile({ fileName: 'a.jpg', content }),
+  );
+}
+
+function getCloudFile() {
+  return context.services.fileStorage.findBytes(CLOUD_BACKUP_PATH);
+}
+
+async function createNewDevice(cloudFile = getCloudFile()) {
+  const services = createTestServices({ platform: 'android' });
+  await services.fileStorage.writeFile(CLOUD_BACKUP_PATH, cloudFile);
+  return services;
+}
+
+async function launchApp(services) {
+  await restoreCloudBackup(services);
+  return openTestContext(services);
+}
+
+describe('refreshCloudBackup', () => {
+  it('omits the oldest picture to stay under 24 MB', async () => {
+    const oldestImage = await importNewestImage(8 * MEGABYTE);
+    await importNewestImage(8 * MEGABYTE);
+    await importNewestImage(8 * MEGABYTE);
+    const allPaths = await context.services.fileStorage.listFiles('assets');
+
+    await refreshCloudBackup(context);
+
+    const { services } = await launchApp(await createNewDevice());
+    expect(await services.fileStorage.listFiles('assets')).toEqual(
+      allPaths.filter((path) => path !== oldestImage.path),
+    );
+  });
+
+  it('omits only an oversized picture, not the older ones', async () => {
+    await importNewestImage(100_000);
+    await importNewestImage(500_000);
+
+    await refreshCloudBackup(context, 400_000);
+
+    expect(await getDeviceState(context.database, CLOUD_BACKUP_STATUS)).toMatchObject({
+      state: 'partial',
+      omissions: { imageCount: 1, pdfCount: 0, drawingCount: 0, byteCount: 500_000 },
+    });
+  });
+
+  it('omits a drawing that does not fit', async () => {
+    await refreshCloudBackup(context);
+    for (let index = 0; index < 500; index += 1) await insertDrawingRow(context, LAW_KEY);
+
+    await refreshCloudBackup(context, getCloudFile().length + 500);
+
+    const { tables } = await dumpData(await launchApp(await createNewDevice()));
+    expect(tables.drawing_elements).toEqual([]);
+  });
+
+  it('says so when the text alone is too large', async () => {
+    await Promise.allSettled([refreshCloudBackup(context, 100)]);
+
+    expect(await getDeviceState(context.database, CLOUD_BACKUP_STATUS)).toEqual({
+      state: 'failed',
+      userMessage: 'Your notes’ text no longer fits in the 25 MB that Android allows.',
+    });
+  });
+
+  it('keeps the previous file after a failure', async () => {
+    await refreshCloudBackup(context);
+    const previousFile = getCloudFile();
+    context.services.fileStorage.failures.inject('write', { skipCount: 3 });
+
+    await Promise.allSettled([refreshCloudBackup(context)]);
+
+    expect(getCloudFile()).toBe(previousFile);
+  });
+});
+
+describe('restoreCloudBackup', () => {
+  beforeEach(async () => {
+    await insertDrawingRow(context, LAW_KEY);
+    await refreshCloudBackup(context);
+  });
+
+  it('restores everything except history on a first launch', async () => {
+    const { tables, files } = await dumpData(context);
+
+    const restoredContext = await launchApp(await createNewDevice());
+
+    expect(await dumpData(restoredContext)).toEqual({
+      files,
+      tables: { ...tables, note_versions: [] },
+    });
+  });
+
+  it('never replaces an existing database', async () => {
+    await saveNoteText(context, LAW_KEY, 'Newer than the file');
+    await context.database.close();
+
+    const relaunchedContext = await launchApp(context.services);
+
+    expect(await getStoredText(relaunchedContext, LAW_KEY)).toBe('Newer than the file');
+  });
+
+  it('completes at the next launch after a full disk', async () => {
+    const services = await createNewDevice();
+    services.fileStorage.failures.inject('write', { skipCount: 4, error: new Error('ENOSPC') });
+    await expect(launchApp(services)).rejects.toMatchObject({ reason: 'diskFull' });
+
+    const { tables } = await dumpData(await launchApp(services));
+
+    expect(tables.notes).toHaveLength(2);
+  });
+
+  it('stops the launch for a file from a newer version', async () => {
+    const services = await createNewDevice(
+      await editBackupDatabase(getCloudFile(), 'PRAGMA user_version = 999'),
+    );
+
+    await expect(launchApp(services)).rejects.toMatchObject({ reason: 'newerFormat' });
+  });
+
+  it('launches without data when the file is damaged', async () => {
+    const services = await createNewDevice(getCloudFile().slice(0, 500));
+
+    const { tables } = await dumpData(await launchApp(services));
+
+    expect(tables.notes).toEqual([]);
+  });
+});
+
+describe('CloudBackupScheduler', () => {
+  let scheduler;
+
+  async function startScheduler() {
+    scheduler = new CloudBackupScheduler(context);
+    scheduler.start();
+    await scheduler.waitUntilIdle();
+  }
+
+  function moveToBackground() {
+    context.services.appLifecycle.setState('background');
+    return scheduler.waitUntilIdle();
+  }
+
+  function advanceOneMinute() {
+    context.services.clock.advanceTime(60_000);
+    return scheduler.waitUntilIdle();
+  }
+
+  it('does not rewrite the file when nothing has changed', async () => {
+    await startScheduler();
+    await moveToBackground();
+    const previousFile = getCloudFile();
+
+    await moveToBackground();
+
+    expect(getCloudFile()).toBe(previousFile);
+  });
+
+  it('backs up a change that an earlier launch left out', async () => {
+    await startScheduler();
+    await moveToBackground();
+    await saveNoteText(context, LAW_KEY, 'Offer');
+    scheduler.stop();
+    await scheduler.waitUntilIdle();
+    context = await restartTestContext(context);
+    await startScheduler();
+
+    await moveToBackground();
+
+    expect(await getStoredText(await launchApp(await createNewDevice()), LAW_KEY)).toBe('Offer');
+  });
+
+  it('refreshes after an idle minute in the foreground', async () => {
+    await startScheduler();
+
+    await advanceOneMinute();
+
+    expect(getCloudFile()).toBeDefined();
+  });
+
+  it('waits while the student is writing', async () => {
+    await startScheduler();
+    await saveNoteText(context, LAW_KEY, 'Offer');
+
+    await advanceOneMinute();
+
+    expect(getCloudFile()).toBeUndefined();
+  });
+
+  it('writes no file on iOS', async () => {
+    context.services.configuration.platform = 'ios';
+    await startScheduler();
+
+    await moveToBackground();
+
+    expect(getCloudFile()).toBeUndefined();
+  });
+});

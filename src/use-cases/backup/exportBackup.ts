@@ -1,0 +1,80 @@
+import { getStoredByteCount } from '@/database/backup/backupQueries';
+import { runWithSnapshot } from '@/database/backup/snapshots';
+import { updateSettings } from '@/database/settings';
+import { assertFreeSpace } from '@/domain/backup/BackupError';
+import { SNAPSHOT_FILE_NAME } from '@/domain/backup/backupFormat';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import type { ProgressListener } from '@/services/ArchiveService';
+
+import type { AppContext } from '../AppContext';
+import { runBackupOperation, runInTemporaryDirectory, scaleProgress } from './runBackupOperation';
+import { writeBackupDirectory } from './writeBackupDirectory';
+import { writeMarkdownCopies } from './writeMarkdownCopies';
+import { flushOpenNote } from '../notes/openNote';
+
+export interface BackupFile {
+  /** A temporary file. */
+  path: string;
+  fileName: string;
+  byteCount: number;
+  createdAt: Date;
+}
+
+async function writeArchive(
+  context: AppContext,
+  { path, createdAt }: Pick<BackupFile, 'path' | 'createdAt'>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { archive, fileStorage, sqlDriver } = context.services;
+  await runInTemporaryDirectory(context.services, async (directoryPath) => {
+    await writeBackupDirectory(context, directoryPath, {
+      onProgress: scaleProgress(onProgress, 0, 0.2),
+    });
+    await runWithSnapshot(sqlDriver, `${directoryPath}/${SNAPSHOT_FILE_NAME}`, async (snapshot) => {
+      await updateSettings(snapshot, { lastBackupAt: createdAt.getTime() });
+      await writeMarkdownCopies(
+        snapshot,
+        fileStorage,
+        directoryPath,
+        scaleProgress(onProgress, 0.2, 0.5),
+      );
+    });
+    await archive.createArchive(directoryPath, path, scaleProgress(onProgress, 0.5, 1));
+  });
+}
+
+/** Writes everything except `device_state` to one file. */
+export function createBackupFile(
+  context: AppContext,
+  onProgress?: ProgressListener,
+): Promise<BackupFile> {
+  const { clock, fileStorage } = context.services;
+  return runBackupOperation(async () => {
+    await flushOpenNote(context);
+    // The unpacked backup and its archive exist at the same time.
+    assertFreeSpace(
+      2 * (await getStoredByteCount(context.database)),
+      await fileStorage.getFreeByteCount(),
+    );
+
+    const createdAt = clock.getCurrentTime();
+    const fileName = `Notes backup ${toCalendarDate(createdAt)}.zip`;
+    const path = fileStorage.createTemporaryPath(fileName);
+    try {
+      await writeArchive(context, { path, createdAt }, onProgress);
+    } catch (error) {
+      await fileStorage.deleteFile(path);
+      throw error;
+    }
+    return { path, fileName, createdAt, byteCount: (await fileStorage.getFileSize(path)) ?? 0 };
+  });
+}
+
+/** Opens the share sheet with `file` and records the time of the backup. */
+export async function sendBackupFile(
+  { database, services }: AppContext,
+  file: BackupFile,
+): Promise<void> {
+  await services.share.sendFile(file.path, 'application/zip');
+  await updateSettings(database, { lastBackupAt: file.createdAt.getTime() });
+}

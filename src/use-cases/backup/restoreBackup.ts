@@ -1,0 +1,82 @@
+import { countContents, getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
+import { RESTORE_ASSET_PATHS, UNDO_POINT, type UndoPoint } from '@/database/backup/backupState';
+import { replaceAllTables } from '@/database/backup/replaceAllTables';
+import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { getSettings } from '@/database/settings';
+import { assertFreeSpace } from '@/domain/backup/BackupError';
+import type { ProgressListener } from '@/services/ArchiveService';
+
+import type { AppContext } from '../AppContext';
+import { copyAssetsFromBackup } from './copyAssets';
+import { cleanUpRestoreFiles, getUnusedUndoDirectory } from './restoreFiles';
+import { runBackupOperation, scaleProgress } from './runBackupOperation';
+import { readBackupDirectory, type StagedBackup } from './stageBackup';
+import { writeBackupDirectory } from './writeBackupDirectory';
+
+/** Copies the current data aside. Returns `null` before set-up, when there is none. */
+async function createUndoPoint(
+  context: AppContext,
+  onProgress: ProgressListener,
+): Promise<UndoPoint | null> {
+  const { database, services } = context;
+  if (!(await getSettings(database)).isSetupComplete) return null;
+
+  const directoryPath = getUnusedUndoDirectory(await getDeviceState(database, UNDO_POINT));
+  await services.fileStorage.deleteDirectory(directoryPath);
+  await writeBackupDirectory(context, directoryPath, { onProgress });
+  const createdAtMs = services.clock.getCurrentTime().getTime();
+  return { directoryPath, createdAtMs, contents: await countContents(database) };
+}
+
+/** Every step before `replaceAllTables` only adds files, so a failure leaves the current data whole. */
+async function replaceData(
+  context: AppContext,
+  backup: StagedBackup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { database, services } = context;
+  const requiredByteCount = backup.byteCount + (await getStoredByteCount(database));
+  assertFreeSpace(requiredByteCount, await services.fileStorage.getFreeByteCount());
+
+  const undoPoint = await createUndoPoint(context, scaleProgress(onProgress, 0, 0.4));
+  const currentAssetPaths = await listAssetPaths(database);
+  await setDeviceState(database, RESTORE_ASSET_PATHS, [...currentAssetPaths, ...backup.assetPaths]);
+  await copyAssetsFromBackup(services.fileStorage, {
+    ...backup,
+    onProgress: scaleProgress(onProgress, 0.4, 0.8),
+  });
+  await replaceAllTables(database, backup.snapshotPath, undoPoint);
+  onProgress?.(1);
+}
+
+/** Replaces the current data with `backup`, and keeps the replaced data for `undoRestore`. */
+export async function restoreBackup(
+  context: AppContext,
+  backup: StagedBackup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { openNote } = context;
+  try {
+    await runBackupOperation(() =>
+      openNote.runWithNotesUnloaded('all', async () => {
+        await openNote.close();
+        await replaceData(context, backup, onProgress);
+      }),
+    );
+  } finally {
+    await cleanUpRestoreFiles(context);
+  }
+}
+
+/** Restores the data that the latest restore replaced. Calling it again reverses that. */
+export async function undoRestore(
+  context: AppContext,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const backup = await runBackupOperation(async () => {
+    const undoPoint = await getDeviceState(context.database, UNDO_POINT);
+    if (!undoPoint) throw new Error('No undo point exists');
+    return readBackupDirectory(context.services, undoPoint.directoryPath);
+  });
+  await restoreBackup(context, backup, onProgress);
+}

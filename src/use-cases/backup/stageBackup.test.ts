@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { UserFacingError } from '@/domain/UserFacingError';
+import {
+  createPopulatedContext,
+  dumpData,
+  editBackupDatabase,
+  exportBackupBytes,
+  restoreBackupBytes,
+  stageBackupBytes,
+} from '@test/support/backupFixtures';
+import { createTestContext } from '@test/support/createTestContext';
+
+let backupBytes;
+
+beforeAll(async () => {
+  backupBytes = await exportBackupBytes(await createPopulatedContext());
+});
+
+function replaceEntry(name, content) {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return zipSync({ ...unzipSync(backupBytes), [name]: bytes }, { level: 0 });
+}
+
+it('reports what the backup holds', async () => {
+  const backup = await stageBackupBytes(await createTestContext(), backupBytes);
+
+  expect(backup).toMatchObject({
+    createdAt: new Date(2027, 1, 3, 10, 24),
+    contents: { moduleCount: 2, noteCount: 1, drawingCount: 0, imageCount: 1, todoCount: 0 },
+  });
+});
+
+it('reads a backup that was unzipped and zipped again on a Mac', async () => {
+  const bytes = zipSync({
+    'Notes backup': { ...unzipSync(backupBytes), '.DS_Store': strToU8('finder') },
+    '__MACOSX/Notes backup/._manifest.json': strToU8('attributes'),
+  });
+
+  const backup = await stageBackupBytes(await createTestContext(), bytes);
+
+  expect(backup.contents.noteCount).toBe(1);
+});
+
+const NEWER_MANIFEST = '{"application":"university-notes-planner","formatVersion":2}';
+
+it.each([
+  ['a truncated file', 'damaged', () => backupBytes.slice(0, -100)],
+  ['an empty file', 'damaged', () => new Uint8Array()],
+  ['a PDF', 'notBackup', () => strToU8('%PDF-1.7')],
+  ['a ZIP without a manifest', 'notBackup', () => zipSync({ 'essay.txt': strToU8('text') })],
+  ['another app’s manifest', 'notBackup', () => replaceEntry('manifest.json', '{"name":"other"}')],
+  ['a manifest that is not JSON', 'notBackup', () => replaceEntry('manifest.json', '<html>')],
+  ['a newer format', 'newerFormat', () => replaceEntry('manifest.json', NEWER_MANIFEST)],
+  [
+    'a newer schema',
+    'newerFormat',
+    () => editBackupDatabase(backupBytes, 'PRAGMA user_version = 999'),
+  ],
+  ['an empty database', 'damaged', () => replaceEntry('notes.db', '')],
+  [
+    'a truncated database',
+    'damaged',
+    () => replaceEntry('notes.db', unzipSync(backupBytes)['notes.db'].slice(0, 20_000)),
+  ],
+  [
+    'a note without its module',
+    'damaged',
+    () => editBackupDatabase(backupBytes, 'DELETE FROM modules'),
+  ],
+  [
+    'an asset path outside the asset directory',
+    'damaged',
+    () => editBackupDatabase(backupBytes, `UPDATE assets SET path = 'assets/../database/notes.db'`),
+  ],
+])('refuses %s as %s', async (_description, reason, createBytes) => {
+  const context = await createTestContext();
+
+  await expect(stageBackupBytes(context, await createBytes())).rejects.toMatchObject({ reason });
+});
+
+describe('free space', () => {
+  async function stageWithSpareBytes(spareByteCount) {
+    const context = await createTestContext();
+    const sizes = Object.values(unzipSync(backupBytes)).map((bytes) => bytes.length);
+    context.services.fileStorage.freeByteCount = sizes.reduce(
+      (sum, size) => sum + size,
+      spareByteCount,
+    );
+    return stageBackupBytes(context, backupBytes);
+  }
+
+  it('accepts a backup whose unpacked size equals it', async () => {
+    await expect(stageWithSpareBytes(0)).resolves.toMatchObject({ contents: { noteCount: 1 } });
+  });
+
+  it('refuses a backup that is one byte larger', async () => {
+    await expect(stageWithSpareBytes(-1)).rejects.toMatchObject({
+      userMessage:
+        'There isn’t enough free space on this device. Free up at least 1 KB and try again.',
+    });
+  });
+});
+
+describe('with random bytes overwritten', () => {
+  const mutationsArbitrary = fc.array(fc.tuple(fc.noBias(fc.nat()), fc.nat(255)), {
+    minLength: 1,
+    maxLength: 60,
+    size: 'max',
+  });
+
+  function mutateBytes(bytes, mutations) {
+    const mutatedBytes = bytes.slice();
+    for (const [index, byte] of mutations) mutatedBytes[index % bytes.length] = byte;
+    return mutatedBytes;
+  }
+
+  it.each([
+    ['archive', (mutations) => mutateBytes(backupBytes, mutations.slice(0, 2))],
+    [
+      'database',
+      (mutations) =>
+        replaceEntry('notes.db', mutateBytes(unzipSync(backupBytes)['notes.db'], mutations)),
+    ],
+  ])(
+    'restores the %s or refuses it without changing anything',
+    async (_description, createBytes) => {
+      await fc.assert(
+        fc.asyncProperty(mutationsArbitrary, async (mutations) => {
+          const context = await createPopulatedContext('Current');
+          const expectedData = await dumpData(context);
+
+          const [{ status, reason }] = await Promise.allSettled([
+            restoreBackupBytes(context, createBytes(mutations)),
+          ]);
+
+          if (status === 'rejected') {
+            expect(reason).toBeInstanceOf(UserFacingError);
+            expect(await dumpData(context)).toEqual(expectedData);
+          }
+          await context.database.close();
+        }),
+        { numRuns: 40 },
+      );
+    },
+  );
+});

@@ -1,0 +1,28 @@
+import * as z from 'zod/mini';
+
+import { type DeviceStateEntry, getDeviceState, setDeviceState } from '@/database/deviceState';
+
+import type { AppContext } from '../AppContext';
+
+const IS_DIAGNOSTICS_ENABLED: DeviceStateEntry<boolean> = {
+  key: 'isDiagnosticsEnabled',
+  schema: z.boolean(),
+  defaultValue: true,
+};
+
+export function getDiagnosticsPreference({ database }: AppContext): Promise<boolean> {
+  return getDeviceState(database, IS_DIAGNOSTICS_ENABLED);
+}
+
+/** Enables reporting unless the student has opted out. Call it at launch. */
+export async function applyDiagnosticsPreference(context: AppContext): Promise<void> {
+  context.services.diagnostics.setEnabled(await getDiagnosticsPreference(context));
+}
+
+export async function setDiagnosticsPreference(
+  context: AppContext,
+  isEnabled: boolean,
+): Promise<void> {
+  await setDeviceState(context.database, IS_DIAGNOSTICS_ENABLED, isEnabled);
+  context.services.diagnostics.setEnabled(isEnabled);
+}

@@ -1,0 +1,74 @@
+import { unzipSync, zipSync } from 'fflate';
+
+import { updateSettings } from '@/database/settings';
+import { createDocument, createParagraph } from '@/domain/document/documentContent';
+import { createAssetNode } from '@/domain/notes/asset';
+import { createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
+import { restoreBackup } from '@/use-cases/backup/restoreBackup';
+import { stageBackup } from '@/use-cases/backup/stageBackup';
+import { saveNote } from '@/use-cases/notes/saveNote';
+
+import { createTestServices } from './createTestContext';
+import { createNoteTestContext, ECONOMICS_KEY, importTestImage } from './noteFixtures';
+
+/** Returns a set-up context whose note at `ECONOMICS_KEY` holds `text` and a picture. */
+export async function createPopulatedContext(text = 'Demand slopes down') {
+  const context = await createNoteTestContext();
+  await updateSettings(context.database, { isSetupComplete: true });
+  const imageNode = createAssetNode(await importTestImage(context));
+  await saveNote(context, ECONOMICS_KEY, createDocument([createParagraph(text), imageNode]));
+  return context;
+}
+
+export async function exportBackupBytes(context) {
+  await sendBackupFile(context, await createBackupFile(context));
+  return context.services.share.sentFiles.at(-1).content;
+}
+
+export function stageBackupBytes({ services }, content) {
+  return stageBackup(
+    services,
+    services.fileStorage.addPickedFile({ fileName: 'backup.zip', content }).path,
+  );
+}
+
+export async function restoreBackupBytes(context, content) {
+  await restoreBackup(context, await stageBackupBytes(context, content));
+}
+
+/** Returns the backup after running `sql` on its database. */
+export async function editBackupDatabase(archiveBytes, sql) {
+  const entries = unzipSync(archiveBytes);
+  const { fileStorage, sqlDriver } = createTestServices();
+  await fileStorage.writeFile('notes.db', entries['notes.db']);
+  const connection = await sqlDriver.openConnection('notes.db');
+  for (const script of ['PRAGMA foreign_keys = OFF', 'BEGIN', sql, 'COMMIT']) {
+    await connection.executeScript(script);
+  }
+  await connection.close();
+  return zipSync({ ...entries, 'notes.db': fileStorage.getBytes('notes.db') });
+}
+
+export function queryRows({ database }, sql, parameters) {
+  return database.runExclusive((connection) => connection.executeStatement(sql, parameters));
+}
+
+/** Asks SQLite directly, so that it also finds a table that the backup code overlooks. */
+export async function listAllTableNames(context) {
+  const rows = await queryRows(
+    context,
+    `SELECT name FROM pragma_table_list
+     WHERE schema = 'main' AND type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`,
+  );
+  return rows.flat();
+}
+
+/** Returns every row outside `device_state` and the content of every asset, for comparison. */
+export async function dumpData(context) {
+  const tables = {};
+  for (const name of await listAllTableNames(context)) {
+    if (name !== 'device_state') tables[name] = await queryRows(context, `SELECT * FROM "${name}"`);
+  }
+  const paths = (await queryRows(context, 'SELECT path FROM assets')).flat();
+  return { tables, files: paths.map((path) => context.services.fileStorage.findBytes(path)) };
+}
