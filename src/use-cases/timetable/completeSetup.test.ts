@@ -1,0 +1,139 @@
+import { listCachedClasses } from '@/database/classes';
+import { getImportedAssessments } from '@/database/importedAssessments';
+import { listTerms } from '@/database/terms';
+import { MAX_ICS_BYTE_COUNT } from '@/domain/timetable/ics/parseIcsCalendar';
+import { createTestContext } from '@test/support/createTestContext';
+import {
+  buildEconomicsEvents,
+  buildWeeklyEvents,
+  createTimetableContext,
+  listModuleCodes,
+  syncEvents,
+} from '@test/support/timetableFixtures';
+
+import { completeSetup } from './completeSetup';
+import { createDraftFromSnapshot, listCalendarCandidates, readFileSnapshot } from './readTimetable';
+import { confirmTimetableOffer, importTimetableFile } from './syncTimetable';
+
+const LECTURES = { title: 'MATH101 Algebra Lecture', date: '20261005', count: 10, room: 'Room 2' };
+
+function pickIcsFile({ services }, seriesList) {
+  const eventLines = seriesList.flatMap(({ title, date, count, room }) => [
+    'BEGIN:VEVENT',
+    `UID:${date}`,
+    `SUMMARY:${title}`,
+    `LOCATION:${room}`,
+    `DTSTART:${date}T100000`,
+    `DTEND:${date}T110000`,
+    `RRULE:FREQ=WEEKLY;COUNT=${count}`,
+    'END:VEVENT',
+  ]);
+  const content = ['BEGIN:VCALENDAR', ...eventLines, 'END:VCALENDAR'].join('\r\n');
+  return services.fileStorage.addPickedFile({ fileName: 'timetable.ics', content });
+}
+
+async function createFileDraft(context, seriesList = [LECTURES]) {
+  return createDraftFromSnapshot(
+    context,
+    await readFileSnapshot(context, pickIcsFile(context, seriesList)),
+  );
+}
+
+let context;
+beforeEach(async () => {
+  context = await createTestContext({ now: new Date(2026, 9, 28) });
+});
+
+describe('listCalendarCandidates', () => {
+  it('lists the calendar with classes first', async () => {
+    const { calendar } = context.services;
+    calendar.permissionStatus = 'granted';
+    calendar.setCalendar(
+      { id: 'home', title: 'Home' },
+      buildWeeklyEvents('Gym', '2026-09-01T18:00', 30),
+    );
+    calendar.setCalendar({ id: 'empty', title: 'Old timetable' }, []);
+    calendar.setCalendar({ id: 'feed', title: 'Feed' }, buildEconomicsEvents());
+
+    const [candidate] = await listCalendarCandidates(context);
+
+    expect(candidate).toMatchObject({ calendar: { id: 'feed' }, moduleCount: 1, classCount: 10 });
+  });
+});
+
+describe('readFileSnapshot', () => {
+  it('reads a file at the size limit', async () => {
+    const file = { ...pickIcsFile(context, [LECTURES]), byteCount: MAX_ICS_BYTE_COUNT };
+
+    expect((await readFileSnapshot(context, file)).events).toHaveLength(10);
+  });
+
+  it('refuses a file past the size limit', async () => {
+    const file = { ...pickIcsFile(context, [LECTURES]), byteCount: MAX_ICS_BYTE_COUNT + 1 };
+
+    await expect(readFileSnapshot(context, file)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('20 MB'),
+    });
+  });
+});
+
+describe('completeSetup', () => {
+  it('stores the draft once when it is called twice', async () => {
+    const draft = await createFileDraft(context);
+
+    await Promise.all([completeSetup(context, draft), completeSetup(context, draft)]);
+
+    expect(await listModuleCodes(context)).toEqual(['MATH101']);
+  });
+
+  it('stores nothing when a write fails', async () => {
+    const draft = await createFileDraft(context);
+    context.services.sqlDriver.failures.inject('statement', { skipCount: 20, failureCount: 1 });
+
+    await expect(completeSetup(context, draft)).rejects.toThrow();
+
+    expect(await listTerms(context.database)).toEqual([]);
+  });
+
+  it('keeps the exams of an imported file', async () => {
+    const exam = { title: 'MATH101 Algebra Exam', date: '20270112', count: 1, room: 'Sports Hall' };
+
+    await completeSetup(context, await createFileDraft(context, [LECTURES, exam]));
+
+    expect((await getImportedAssessments(context.database)).exams).toMatchObject([
+      { module: { code: 'MATH101' }, startsAt: new Date(2027, 0, 12, 10) },
+    ]);
+  });
+});
+
+describe('importTimetableFile', () => {
+  it('replaces the classes of an earlier import', async () => {
+    await completeSetup(context, await createFileDraft(context));
+
+    await importTimetableFile(context, pickIcsFile(context, [{ ...LECTURES, room: 'Main Hall' }]));
+
+    const rooms = (await listCachedClasses(context.database)).map(({ location }) => location);
+    expect(rooms).toEqual(Array(10).fill('Main Hall'));
+  });
+
+  it('keeps the first term’s classes when the file holds only the second', async () => {
+    await completeSetup(context, await createFileDraft(context));
+
+    await importTimetableFile(context, pickIcsFile(context, [{ ...LECTURES, date: '20270111' }]));
+
+    expect(await listCachedClasses(context.database)).toHaveLength(20);
+  });
+
+  it('adds classes that survive a calendar sync', async () => {
+    const calendarContext = await createTimetableContext();
+    const offer = await importTimetableFile(
+      calendarContext,
+      pickIcsFile(calendarContext, [LECTURES]),
+    );
+    await confirmTimetableOffer(calendarContext, offer);
+
+    await syncEvents(calendarContext);
+
+    expect(await listCachedClasses(calendarContext.database)).toHaveLength(30);
+  });
+});
