@@ -129,7 +129,8 @@ function getPlotOption(chart: Chart, layout: ChartLayout): EChartsOption {
 export function getChartOption(chart: Chart, layout: ChartLayout): EChartsOption {
   return {
     animation: false,
-    textStyle: { fontFamily: layout.fontFamily },
+    // ECharts writes the family into a double-quoted attribute without escaping it.
+    textStyle: { fontFamily: layout.fontFamily.replaceAll('"', "'") },
     // ECharts shrinks the grid until the axis labels and titles fit inside the outer bounds.
     grid: {
       top: 14,

@@ -9,7 +9,7 @@ import { getSeriesColor } from './seriesColor';
 
 /** Also applies to a container that is not laid out yet, whose width is 0. */
 const MIN_PLOT_WIDTH = 240;
-const MIN_PLOT_HEIGHT = 200;
+const MIN_PLOT_HEIGHT = 220;
 const MAX_PLOT_HEIGHT = 280;
 const PLOT_ASPECT_RATIO = 2.2;
 

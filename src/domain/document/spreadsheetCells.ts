@@ -30,10 +30,12 @@ export function parseSpreadsheetCells(text: string): string[][] | null {
   const columnCount = rows[0]?.length ?? 0;
   if (rows.length < 2 || columnCount < 2) return null;
 
-  // A row is shorter than the first when its trailing tabs were trimmed.
+  // A row is shorter than the first when its trailing tabs were trimmed. The first test bounds
+  // the cells that filling such rows would add.
   const isGrid =
+    rows.length * columnCount <= 2 * text.length &&
     rows.every((cells) => cells.length <= columnCount) &&
-    rows.filter(hasSeveralValues).length > rows.length / 2;
+    rows.slice(1).filter(hasSeveralValues).length >= (rows.length - 1) / 2;
   if (!isGrid) return null;
   return rows.map((cells) => Array.from({ length: columnCount }, (_, index) => cells[index] ?? ''));
 }

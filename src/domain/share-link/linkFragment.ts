@@ -4,14 +4,16 @@ import { base64url } from 'rfc4648';
 
 import { createLinkError } from './linkErrors';
 
-export const MAX_FRAGMENT_LENGTH = 8 * 1024;
-export const MAX_INFLATED_BYTE_COUNT = 256 * 1024;
+const MAX_FRAGMENT_LENGTH = 8 * 1024;
+const MAX_INFLATED_BYTE_COUNT = 256 * 1024;
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_LENGTH = 8;
 
 /** "1.q1bKzU8p.0a1b2c3d", or its start. Punctuation that a message adds after it is ignored. */
-const FRAGMENT_PATTERN = /^(\d+)\.([\w-]*)(?:$|\.([\da-f]{0,8}))/;
+const FRAGMENT_PATTERN = /^([1-9]\d*)\.([\w-]*)(?:$|\.([\da-f]{0,8}))/;
+/** A space or line break from a mail app that wrapped the link: "\n" or "%20". */
+const WHITESPACE_PATTERN = /\s|%(?:20|0A|0D)/gi;
 
 function computeChecksum(data: string): string {
   // crc-32 returns a signed integer.
@@ -44,7 +46,8 @@ function inflateData(data: string): Uint8Array {
 /** Returns the text given to `encodeFragment`, or throws a `UserFacingError` that names the fault. */
 export function decodeFragment(fragment: string): string {
   if (!fragment) throw createLinkError('empty');
-  const [match, version, data = '', checksum = ''] = FRAGMENT_PATTERN.exec(fragment) ?? [];
+  const [match, version, data = '', checksum = ''] =
+    FRAGMENT_PATTERN.exec(fragment.replace(WHITESPACE_PATTERN, '')) ?? [];
   if (!match) throw createLinkError('damaged');
   if (Number(version) > FORMAT_VERSION) throw createLinkError('newerVersion');
   if (match.length > MAX_FRAGMENT_LENGTH) throw createLinkError('oversized');

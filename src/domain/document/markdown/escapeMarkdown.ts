@@ -19,11 +19,13 @@ export function escapeText(text: string, { isLinkLabel }: { isLinkLabel: boolean
     : escapedText.replaceAll('\\]', `\\${CLOSING_BRACKET_ENTITY}`);
 }
 
+export function escapeLeadingSymbol(line: string): string {
+  return line.replace(LEADING_SYMBOL_PATTERN, (character) => `&#${character.charCodeAt(0)};`);
+}
+
 /** Keeps a line of a paragraph from starting another block or losing its indentation. */
 export function escapeLineStart(line: string): string {
-  return line
-    .replace(BLOCK_SYNTAX_PATTERN, '\\$&')
-    .replace(LEADING_SYMBOL_PATTERN, (character) => `&#${character.charCodeAt(0)};`);
+  return escapeLeadingSymbol(line.replace(BLOCK_SYNTAX_PATTERN, '\\$&'));
 }
 
 /** Returns at least `minLength` backticks, and more than any run of backticks in `code`. */

@@ -8,8 +8,10 @@ const INLINE_MATH_PATTERNS = [
   // $$x^2$$
   /\$\$((?:\\[^]|[^\\$]){1,2000})\$\$/y,
   // $x^2$, by Pandoc's rule: no space inside either dollar sign and no digit after the second.
-  // "$5 and $10" and "$5-$10" are therefore text.
-  /\$(?!\s)((?:\\[^]|[^\\$`]){1,2000})(?<!\s)\$(?!\d)/y,
+  // "$5 and $10" is therefore text. So are "$HOME/$USER" and "df$age+df$mass", but not "$n$th".
+  /\$(?!\s)((?:\\[^]|[^\\$`]){1,2000})(?<!\s)\$(?!\d|[A-Za-z]{3})/y,
+  // $ x^2 $, if it has a character that is typical of LaTeX
+  /\$ (?=[^$\n]{0,200}[\\^_=])([^$`\n]{1,200}) \$(?! ?\d)/y,
   // \(x^2\)
   /\\\(((?:\\[^()]|[^\\]){1,2000})\\\)/y,
   // \[x^2\]
@@ -18,8 +20,9 @@ const INLINE_MATH_PATTERNS = [
 
 /** Matches of the patterns above that are prose: escaped brackets, as in "\[12\]" and "\[sic\]". */
 const ESCAPED_BRACKETS_PATTERN = /^\\\[(?:[\d,–-][\d ,–-]*|[A-Za-z.…]{2}[A-Za-z\d ,.…]*)\\\]$/;
-/** The same for amounts with a trailing dollar sign: "$-10$" in "5$-10$". */
-const AMOUNT_RANGE_PATTERN = /(?<=\d)\$[^$\\^_=]{0,200}\d\$/y;
+/** Amounts that satisfy Pandoc's rule: the "$-10$" of "5$-10$", the "$5 or A$" of "US$5 or A$ 8". */
+const AMOUNTS_PATTERN =
+  /(?<=\d)\$[^$\\^_=]{0,200}\d\$|\$[\d.,]+(?: [a-z]{2,20}){1,9} [A-Z]{1,2}\$/y;
 
 const BLOCK_DELIMITERS = new Map([
   ['$$', '$$'],
@@ -35,7 +38,7 @@ function matchAt(pattern: RegExp, { src, pos }: StateInline): RegExpExecArray | 
 export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boolean {
   const character = state.src[state.pos];
   if (character !== '$' && character !== '\\') return false;
-  if (matchAt(AMOUNT_RANGE_PATTERN, state)) return false;
+  if (matchAt(AMOUNTS_PATTERN, state)) return false;
 
   for (const pattern of INLINE_MATH_PATTERNS) {
     const [source, latex] = matchAt(pattern, state) ?? [];

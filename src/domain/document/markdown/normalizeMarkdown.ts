@@ -5,6 +5,8 @@ const FRONT_MATTER_PATTERN = /^---\n([a-z_-]+:.*\n(?:.+\n)*?)---(?=\n|$)/;
 const LINE_ENDING_PATTERN = /\r\n?/g;
 /** The "```" or "~~~" that opens or closes a code block. */
 const CODE_FENCE_PATTERN = /^\s*(`{3,}(?!.*`)|~{3,})/;
+/** The "\t•\t" or "\t1.\t" that starts a list item copied on an iPhone. */
+const TAB_PADDED_MARKER_PATTERN = /^\t([•◦▪]|\d+\.)\t/;
 /** The indentation and bullet of "  • item". */
 const TYPOGRAPHIC_BULLET_PATTERN = /^(\s*)(?:[•◦▪●○‣]\s|(?=[☐☑☒]))/;
 /** The indentation, marker and following spaces of "- item", "1. item" or "## Heading". */
@@ -40,6 +42,7 @@ function splitAtCodeFences(lines: readonly string[]): Section[] {
 
 function normalizeMarker(line: string): string {
   return line
+    .replace(TAB_PADDED_MARKER_PATTERN, '$1 ')
     .replace(TYPOGRAPHIC_BULLET_PATTERN, '$1- ')
     .replace(LINE_PREFIX_PATTERN, (prefix) => prefix.replaceAll(NO_BREAK_SPACE, ' '));
 }

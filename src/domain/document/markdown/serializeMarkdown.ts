@@ -1,4 +1,10 @@
-import { escapeLineStart, escapeText, formatDestination, getBacktickFence } from './escapeMarkdown';
+import {
+  escapeLeadingSymbol,
+  escapeLineStart,
+  escapeText,
+  formatDestination,
+  getBacktickFence,
+} from './escapeMarkdown';
 import { serializeInline } from './serializeInline';
 import { getPlainText } from '../documentText';
 import {
@@ -34,8 +40,13 @@ function serializeParagraph(paragraph: DocumentNode): string {
   return lines.join(lines.includes('') ? '<br>' : '  \n');
 }
 
+/** A heading or table cell cannot contain a line feed. */
+function serializeSingleLine(block: DocumentNode): string {
+  return escapeLeadingSymbol(serializeLines(block).join('<br>'));
+}
+
 function serializeHeading(heading: DocumentNode): string {
-  const text = serializeLines(heading).join('<br>').replace(CLOSING_HASH_PATTERN, '\\#');
+  const text = serializeSingleLine(heading).replace(CLOSING_HASH_PATTERN, '\\#');
   return `${'#'.repeat(getHeadingLevel(heading))} ${text}`.trimEnd();
 }
 
@@ -59,7 +70,7 @@ function serializeAsset(node: DocumentNode, { getAssetPath }: MarkdownOptions): 
 function serializeCell(cell: DocumentNode, options: MarkdownOptions): string {
   const lines = (cell.content ?? []).flatMap((block) =>
     block.type === 'paragraph'
-      ? serializeLines(block)
+      ? serializeSingleLine(block)
       : serializeBlocks([block], options).split('\n'),
   );
   return lines.join('<br>').replaceAll('|', '\\|');

@@ -1,0 +1,93 @@
+import { buildChart } from './buildChart';
+import { CHART_TYPES } from './chartType';
+import { describeChart } from './describeChart';
+
+const SALES = ['Price|Coffee|Tea', '£2|90|70', '£3||62', '||'];
+
+function buildChartFromLines(type, lines) {
+  return buildChart(
+    type,
+    lines.map((line) => line.split('|')),
+  );
+}
+
+it.each(['bar', 'line', 'area', 'stackedBar', 'scatter'])(
+  'takes the axis titles of a %s chart from the headings',
+  (type) => {
+    expect(buildChartFromLines(type, SALES)).toMatchObject({
+      xTitle: 'Price',
+      yTitle: 'Coffee, Tea',
+    });
+  },
+);
+
+it('leaves a gap for an empty cell', () => {
+  expect(buildChartFromLines('line', SALES).series[0].values).toEqual([90, null]);
+});
+
+it('omits a scatter point with an empty cell', () => {
+  expect(buildChartFromLines('scatter', SALES).series[0].points).toEqual([[2, 90]]);
+});
+
+it('ignores an empty column', () => {
+  expect(buildChartFromLines('bar', ['A|B|', 'x|1|']).yTitle).toBe('B');
+});
+
+it('positions uneven x values of a line numerically', () => {
+  expect(buildChartFromLines('line', ['t|v', '0|1', '1|2', '30|3']).positions).toEqual([0, 1, 30]);
+});
+
+it('skips a column of names in a scatter chart', () => {
+  expect(buildChartFromLines('scatter', ['Name|Height|Mass', 'Ada|160|55']).xTitle).toBe('Height');
+});
+
+it('computes the share of each pie slice', () => {
+  expect(buildChartFromLines('pie', ['Cost|£', 'Rent|300', 'Food|100']).slices).toEqual([
+    { name: 'Rent', value: 300, percentage: 75 },
+    { name: 'Food', value: 100, percentage: 25 },
+  ]);
+});
+
+it('bins the values beside a column of row numbers', () => {
+  expect(
+    buildChartFromLines('histogram', ['No.|Mark', '1|42', '2|48', '3|55', '4|68']),
+  ).toMatchObject({
+    categories: ['40–50', '50–60', '60–70'],
+    series: [{ name: 'Mark', values: [2, 1, 1] }],
+  });
+});
+
+it('makes a box for each numeric column', () => {
+  expect(buildChartFromLines('boxPlot', ['A|B', '1|10', '3|30']).series).toMatchObject([
+    { name: 'A', median: 2 },
+    { name: 'B', median: 20 },
+  ]);
+});
+
+it('describes a chart for a screen reader', () => {
+  expect(describeChart(buildChartFromLines('bar', SALES))).toBe(
+    'Bar chart of Coffee, Tea by Price. Coffee: £2, 90; £3, no value. Tea: £2, 70; £3, 62.',
+  );
+});
+
+describe('a table that cannot be charted', () => {
+  it.each(CHART_TYPES)('names the column that has text, for a %s chart', (type) => {
+    const userMessage = 'The “Cups” column needs numbers, but it has “lots”.';
+
+    expect(() => buildChartFromLines(type, ['Price|Cups', '2|lots'])).toThrow(
+      expect.objectContaining({ userMessage }),
+    );
+  });
+
+  it.each([
+    ['bar', ['A|B'], 'The “B” column has no numbers yet.'],
+    ['bar', ['A', '1'], 'This chart needs another column of numbers. Add one on the right.'],
+    ['scatter', ['A|B', 'x|1'], 'The “A” column needs numbers, but it has “x”.'],
+    ['pie', ['A|B', 'x|-1'], 'The “B” column has a negative number, which a pie chart can’t show.'],
+    ['pie', ['A|', 'x|0'], 'The “Column 2” column needs a number above zero.'],
+  ])('explains a %s chart of %j', (type, lines, userMessage) => {
+    expect(() => buildChartFromLines(type, lines)).toThrow(
+      expect.objectContaining({ userMessage }),
+    );
+  });
+});
