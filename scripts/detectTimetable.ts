@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { recognizeUniversity } from '@/domain/calendar/recognizeUniversity';
 import { detectTimetable } from '@/domain/timetable/detectTimetable';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -22,8 +23,13 @@ function printTimetable(): void {
 
   const calendar = parseIcsCalendar(readFileSync(inputPath, 'utf8'));
   const { modules, terms, exams } = detectTimetable(calendar.events);
+  const university = recognizeUniversity({
+    sourceTexts: [calendar.name ?? '', ...calendar.sourceHints],
+    events: calendar.events,
+    regionCode: null,
+  });
   const result = {
-    university: null,
+    university: university?.name ?? null,
     modules: modules
       .filter(({ isLikelyModule }) => isLikelyModule)
       .map(({ code, title }) => ({ code, title })),

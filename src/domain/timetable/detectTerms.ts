@@ -1,7 +1,8 @@
+import { parseCalendarDate } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
 import type { DetectedModule, ObservedTerm } from './detectedTimetable';
 import { getShare } from './statistics';
-import { TEST_CLASS_TYPE } from './vocabulary/classTypes';
+import { isAcademicClassType, TEST_CLASS_TYPE } from './vocabulary/classTypes';
 import { getMondayOfWeekIndex, getWeekIndex } from './weekIndex';
 
 interface TermClass {
@@ -10,6 +11,8 @@ interface TermClass {
   /** Identifies the module. Without it, only the length of a gap separates two terms. */
   matchKey?: string;
 }
+
+type ClassGroup = Pick<DetectedModule, 'matchKey' | 'classes'>;
 
 interface WeekSpan {
   firstWeekIndex: number;
@@ -106,11 +109,25 @@ export function detectTerms(classes: readonly TermClass[]): ObservedTerm[] {
   }));
 }
 
-/** Returns the terms of `modules`. A change of modules can separate two terms. */
+/**
+ * Returns the terms of `modules`. A change of modules can separate two terms. An academic class of
+ * one of the `otherGroups`, as in a project week, extends no term but shows that its week is no break.
+ */
 export function detectModuleTerms(
-  modules: readonly Pick<DetectedModule, 'matchKey' | 'classes'>[],
+  modules: readonly ClassGroup[],
+  otherGroups: readonly ClassGroup[] = [],
 ): ObservedTerm[] {
-  return detectTerms(
+  const terms = detectTerms(
     modules.flatMap(({ matchKey, classes }) => classes.map((item) => ({ ...item, matchKey }))),
   );
+  const otherClasses = otherGroups
+    .flatMap(({ classes }) => classes)
+    .filter(({ classType }) => isAcademicClassType(classType));
+  const otherWeeks = new Set(otherClasses.map(({ startsAt }) => getWeekIndex(startsAt)));
+  return terms.map((term) => ({
+    ...term,
+    nonTeachingWeekStartDates: term.nonTeachingWeekStartDates.filter(
+      (date) => !otherWeeks.has(getWeekIndex(parseCalendarDate(date))),
+    ),
+  }));
 }

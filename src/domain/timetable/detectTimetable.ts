@@ -15,14 +15,16 @@ import { countWeeks, RECURRING_WEEK_COUNT } from './statistics';
 /** The day on which the clocks go back. */
 const LONGEST_DAY_MS = 25 * millisecondsInHour;
 
-/** Merges the copies of an event that two calendars hold, or that one holds for each room. */
+function joinLocations(events: readonly { location: string | null }[]): string {
+  return [...new Set(events.map((event) => event.location))].filter(Boolean).join(', ');
+}
+
+/** Merges the copies of an event that two calendars hold. */
 function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
   const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
     `${startsAt.getTime()}\n${endsAt.getTime()}\n${title}\n${notes}`;
   return [...groupByKey(events, getKey).values()].map((copies) => {
-    if (copies.length === 1) return copies[0];
-    const rooms = new Set(copies.map((event) => event.location).filter(Boolean));
-    return { ...copies[0], location: [...rooms].join(', ') };
+    return copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) };
   });
 }
 
@@ -47,6 +49,15 @@ function toAssessment(event: IdentifiedEvent): DetectedAssessment {
   };
 }
 
+/** A large exam has one booking for each room. */
+function toSittings(events: readonly IdentifiedEvent[]): DetectedAssessment[] {
+  const getKey = ({ source, module }: IdentifiedEvent): string =>
+    `${source.startsAt.getTime()}\n${source.title}\n${module?.matchKey}`;
+  return [...groupByKey(events, getKey).values()].map((bookings) =>
+    toAssessment({ ...bookings[0], location: joinLocations(bookings) || null }),
+  );
+}
+
 /** Finds the modules, terms, exams and deadlines in the `events` of one or more calendars. */
 export function detectTimetable(events: readonly CalendarEvent[]): DetectedTimetable {
   const identifiedEvents = identifyEvents(events);
@@ -57,10 +68,13 @@ export function detectTimetable(events: readonly CalendarEvent[]): DetectedTimet
     !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
   return {
     modules,
-    terms: detectModuleTerms(modules.filter(({ isLikelyModule }) => isLikelyModule)),
-    exams: identifiedEvents
-      .filter((event) => event.kind === 'exam' && isSitting(event))
-      .map(toAssessment),
+    terms: detectModuleTerms(
+      modules.filter(({ isLikelyModule }) => isLikelyModule),
+      modules.filter(({ isLikelyModule }) => !isLikelyModule),
+    ),
+    exams: toSittings(
+      identifiedEvents.filter((event) => event.kind === 'exam' && isSitting(event)),
+    ),
     deadlines: identifiedEvents.filter(({ kind }) => kind === 'deadline').map(toAssessment),
   };
 }
@@ -77,9 +91,10 @@ export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedA
       .filter((group) => countWeeks(group) > RECURRING_WEEK_COUNT)
       .flat(),
   );
-  // The one-off events of a teaching timetable that names its exams are talks and meetings.
-  const requiresExamWord =
-    weeklyClasses.size > 0 && identifiedEvents.some(({ kind }) => kind === 'exam');
+  // The other one-off events of a teaching timetable are talks and meetings.
+  const requiresExamWord = groupModules([...weeklyClasses]).some(
+    ({ isLikelyModule }) => isLikelyModule,
+  );
   const candidates = identifiedEvents.filter((event) =>
     requiresExamWord ? event.kind === 'exam' : !weeklyClasses.has(event),
   );
@@ -90,5 +105,5 @@ export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedA
     const isOneModuleOnOneDay = event.module !== null && getDurationMs(event) <= LONGEST_DAY_MS;
     return isOneModuleOnOneDay && !requiresExamWord && (event.kind === 'exam' || !hasTimedSittings);
   };
-  return candidates.filter(isSitting).map(toAssessment);
+  return toSittings(candidates.filter(isSitting));
 }

@@ -1,8 +1,9 @@
 import { groupByKey, sumValues } from '../../collections';
 import type { DetectedClass, DetectedModule, ModuleIdentity } from '../detectedTimetable';
 import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
+import { isAcademicClassType } from '../vocabulary/classTypes';
 import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
-import { PERSONAL_WORDS } from '../vocabulary/personalEvents';
+import { PERSONAL_WORDS, PLACEHOLDER_WORDS } from '../vocabulary/personalEvents';
 import { splitWords } from '../vocabulary/Vocabulary';
 import type { IdentifiedEvent } from './identifyModules';
 
@@ -22,15 +23,22 @@ interface TimetableProfile {
 
 type Trait = (event: IdentifiedEvent) => boolean;
 
-/** Gyms and clubs hold classes and workshops too. */
-const GENERAL_CLASS_TYPES = new Set(['Class', 'Workshop', 'Drop-in', 'Revision', 'Presentation']);
+const DIGIT_PATTERN = /\d/;
 const USUAL_TRAIT_SHARE = 0.6;
 
 const hasAcademicType: Trait = ({ classType, moduleField }) =>
-  moduleField.segments.length > 0 || (classType !== null && !GENERAL_CLASS_TYPES.has(classType));
+  moduleField.segments.length > 0 || isAcademicClassType(classType);
 const hasLocation: Trait = (event) => event.location !== null;
 const hasNotes: Trait = ({ source }) => source.notes !== '';
 const TRAITS = [hasAcademicType, hasLocation, hasNotes];
+
+function hasAcademicWord(title: string): boolean {
+  return PERSONAL_WORDS.findMatches(splitWords(title)).some(({ value }) => value === 'academic');
+}
+
+function isPlaceholder({ title }: IdentifiedEvent): boolean {
+  return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
+}
 
 function isPersonal({ module, events }: ClassGroup): boolean {
   if (
@@ -45,12 +53,13 @@ function isPersonal({ module, events }: ClassGroup): boolean {
   if (matches.some(({ value }) => value === 'certain'))
     return !(isAcademic && module.code !== null);
   if (isAcademic || (module.code !== null && events.length > 2)) return false;
+  if (hasAcademicWord(module.title)) return false;
   if (KIND_KEYWORDS.findMatches(words).some(({ value }) => value === 'nonTeaching')) return true;
 
   const personalWordCount = sumValues(
     matches.map(({ startIndex, endIndex }) => endIndex - startIndex),
   );
-  const hasNumberedRoom = events.some((event) => /\d/.test(event.location ?? ''));
+  const hasNumberedRoom = events.some((event) => DIGIT_PATTERN.test(event.location ?? ''));
   return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
 }
 
@@ -74,9 +83,11 @@ function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfil
   const isAcademic = events.some(hasAcademicType);
   const isSeries = countWeeks(events) >= profile.minWeekCount;
   if (module.code !== null) return isSeries || isAcademic || events.length > 1;
-  if (!events.some(({ fitsLayout }) => fitsLayout)) return false;
+  if (getShare(events, ({ fitsLayout }) => fitsLayout) < 0.5 || events.every(isPlaceholder))
+    return false;
   if (profile.usesCodes) return isSeries && isAcademic;
   if (isAcademic) return isSeries || events.length > 1;
+  if (isSeries && events.length > 1 && hasAcademicWord(module.title)) return true;
 
   const { usualTraits } = profile;
   const sharedTraitCount = usualTraits.filter((trait) => events.some(trait)).length;

@@ -10,6 +10,8 @@ export interface ParsedEvent {
   source: CalendarEvent;
   weekIndex: number;
   title: ParsedText;
+  /** The reading of the title that applies if none of its name-like candidates is a code. */
+  uncodedTitle: ParsedText;
   /** The values of "Module code:", "Module:", "Type:" and "Categories:" in any language. */
   codeField: string | null;
   moduleField: ParsedText;
@@ -79,7 +81,12 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
   // A timetable repeats a few texts many times.
   const getLineFields = memoizeByKey(extractLineFields);
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(getLineFields));
-  const getParsedText = memoizeByKey(parseText);
+  const getParsedText = memoizeByKey((text: string) => parseText(text));
+  const getUncodedText = memoizeByKey((text: string) => {
+    const parsedText = getParsedText(text);
+    const isAmbiguous = parsedText.codeCandidates.some(({ isNameLike }) => isNameLike);
+    return isAmbiguous ? parseText(text, { allowsNameLikeCodes: false }) : parsedText;
+  });
 
   return events.map((source) => {
     const titleFields = getFields(source.title);
@@ -93,12 +100,14 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
       ({ name }) => name !== 'type' && name !== 'module',
     );
     const room = (isPlainLocation && collapseWhitespace(source.location)) || getValue('room');
+    const title = removeRoom(listValues(titleFields, 'text').join(' | '), room);
     const event = {
       source,
       weekIndex: getWeekIndex(source.startsAt),
-      title: getParsedText(removeRoom(listValues(titleFields, 'text').join(' | '), room)),
+      title: getParsedText(title),
+      uncodedTitle: getUncodedText(title),
       codeField: getValue('code') || null,
-      moduleField: getParsedText(getValue('module')),
+      moduleField: getUncodedText(getValue('module')),
       typeField: getParsedText(getValue('type')),
       categoryField: getParsedText(getValue('category')),
       noteLines: listValues(noteFields, 'text')

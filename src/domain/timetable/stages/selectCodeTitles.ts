@@ -1,6 +1,7 @@
 import { groupByKey } from '../../collections';
-import { collectSets, findMode } from '../statistics';
+import { collectSets, findMode, getShare } from '../statistics';
 import type { ParsedText } from '../text/parseText';
+import { CLASS_TYPES } from '../vocabulary/classTypes';
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
 
@@ -12,6 +13,8 @@ type TitleSource = (event: CodedEvent) => string[];
 const MAX_SHARING_CODE_COUNT = 2;
 /** A name in fewer of a module's events is the topic of a class. */
 const MIN_EVENT_SHARE = 0.3;
+/** Text that continues a sentence, or that has more than 14 words. */
+const PROSE_PATTERN = /^\p{Ll}|^(\S+ ){14}/u;
 const EMPTY_TEXT: ParsedText = { codeCandidates: [], segments: [] };
 
 /** "Algebra Exam" names the module "Algebra", whatever the layout of the classes. */
@@ -22,23 +25,51 @@ export function removeAssessmentWords(text: ParsedText): ParsedText {
   return { ...text, segments };
 }
 
-function createTitleSources(events: readonly CodedEvent[]): TitleSource[] {
+export function findNamedNoteLine({ noteLines }: CodedEvent): ParsedText | undefined {
+  return noteLines.find(({ segments: [first] }) => first?.name && !PROSE_PATTERN.test(first.name));
+}
+
+/** In "Studio 2 - Tutorial" the first of the two class types is the module's name. */
+function readTypeLikeName({ title }: CodedEvent): string[] {
+  const [first, second] = title.segments.filter(({ classType }) => classType !== null);
+  return first && second && !CLASS_TYPES.hasMatch(first.words) ? [first.text] : [];
+}
+
+/** Returns `names` with the one that shares a field with the code first: "Sam Lee, AB1234 Algebra". */
+function sortByCodeAttachment(names: string[], { segments }: ParsedText): string[] {
+  const stem = segments.find(({ isAttachedToCode }) => isAttachedToCode)?.stem;
+  const attachedName = stem ? names.find((name) => name.startsWith(stem)) : undefined;
+  return attachedName ? [attachedName, ...names.filter((name) => name !== attachedName)] : names;
+}
+
+/** Returns the sources from the most to the least trusted. `groups` has each module's events. */
+function createTitleSources(groups: readonly CodedEvent[][]): TitleSource[] {
   function createSource(getText: (event: CodedEvent) => ParsedText | undefined): TitleSource {
-    const readNames = createNameReader(events.map((event) => getText(event) ?? EMPTY_TEXT));
+    const readNames = createNameReader(
+      groups.map((events) => events.map((event) => getText(event) ?? EMPTY_TEXT)),
+    );
     return (event) => readNames(getText(event) ?? EMPTY_TEXT).names;
   }
-  const readTitleNames = createNameReader(events.map(({ title }) => title));
+  const readFirstLine = createSource(findNamedNoteLine);
+  const hasFirstLineName = (event: CodedEvent): boolean => readFirstLine(event).length > 0;
+  const readTitleNames = createNameReader(groups.map((events) => events.map(({ title }) => title)));
   return [
     createSource(({ moduleField }) => moduleField),
     ({ title, kind }) =>
-      readTitleNames(kind === 'exam' ? removeAssessmentWords(title) : title).names,
+      sortByCodeAttachment(
+        readTitleNames(kind === 'exam' ? removeAssessmentWords(title) : title).names,
+        title,
+      ),
     createSource(({ noteLines, code }) =>
-      noteLines.find(({ codeCandidates }) =>
-        codeCandidates.some((candidate) => candidate.code === code),
+      noteLines.find(
+        ({ codeCandidates, segments }) =>
+          codeCandidates.some((candidate) => candidate.code === code) &&
+          !PROSE_PATTERN.test(segments[0]?.name ?? ''),
       ),
     ),
     ({ title }) => readTitleNames(title).bracketedNames,
-    createSource(({ noteLines }) => noteLines.find(({ segments }) => segments[0]?.name)),
+    ...(getShare(groups.flat(), hasFirstLineName) >= 0.5 ? [readFirstLine] : []),
+    readTypeLikeName,
   ];
 }
 

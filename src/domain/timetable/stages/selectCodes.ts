@@ -30,6 +30,14 @@ const MAX_NAME_COUNT = 2;
 /** A labeled code of no known shape: "ALG-B", "inf_2" */
 const FREE_FORM_CODE_PATTERN = /^[\p{L}\d][\p{L}\d._-]{1,19}(?=$|[,;])/u;
 
+const NUMBER_PATTERN = /\d{3,}/g;
+/** The share of a name's events in which its code appears. */
+const MIN_NAME_COVERAGE = 0.8;
+/** The share of events that tokens of an unusual shape, or of a name-like one, must account for. */
+const MIN_UNUSUAL_SHAPE_SHARE = 0.3;
+const MIN_NAME_LIKE_SHAPE_SHARE = 0.7;
+const NAME_LIKE_SHAPE = 'W ';
+
 function getFirstName({ moduleField, title }: ClassifiedEvent): string {
   const segments = [...moduleField.segments, ...title.segments];
   return segments.find(({ stem, isBracketed }) => stem && !isBracketed)?.stem.toLowerCase() ?? '';
@@ -40,9 +48,22 @@ function parseCodeField(value: string): string[] {
   return code ? [code] : [];
 }
 
-function getTitlePosition({ code, index, isConventional }: CodeCandidate): Position {
+function getTitlePosition({ code, index, isConventional, isNameLike }: CodeCandidate): Position {
+  if (isNameLike) return 'titleOtherShape';
   if (index === 0 && code.length >= MIN_LEADING_CODE_LENGTH) return 'titleStart';
   return isConventional ? 'title' : 'titleOtherShape';
+}
+
+/** A location may quote the code, as in "AB1234 online", so a title's only leading code is kept. */
+function isRoom({ event, code, position }: Mention): boolean {
+  const isOnlyLeadingCode = position === 'titleStart' && event.title.codeCandidates.length === 1;
+  return position !== 'label' && !isOnlyLeadingCode && Boolean(event.location?.includes(code));
+}
+
+/** True for "MED204" at "Medical School, room 204". */
+function hasRoomNumber({ event, code }: Mention): boolean {
+  const roomNumbers: string[] = event.location?.match(NUMBER_PATTERN) ?? [];
+  return code.match(NUMBER_PATTERN)?.some((number) => roomNumbers.includes(number)) ?? false;
 }
 
 function listMentions(event: ClassifiedEvent, labeledCodes: string[]): Mention[] {
@@ -67,10 +88,7 @@ function listMentions(event: ClassifiedEvent, labeledCodes: string[]): Mention[]
       createMention(candidate.code, getTitlePosition(candidate)),
     ),
     ...noteCandidates.map(({ code }) => createMention(code, 'notes')),
-  ].filter(
-    ({ code, position }) =>
-      position === 'label' || position === 'titleStart' || !event.location?.includes(code),
-  );
+  ].filter((mention) => !isRoom(mention));
 }
 
 function countRecurringNames(items: readonly Pick<Mention, 'name' | 'weekIndex'>[]): number {
@@ -79,10 +97,10 @@ function countRecurringNames(items: readonly Pick<Mention, 'name' | 'weekIndex'>
   ).length;
 }
 
-/** Returns how `code` starts: "A9" for "ECON2061" and "CSC207H1", "9-" for "15-213". */
+/** Returns how `code` starts: "W9" for "ECON2061", "L9" for "B101" and "9-" for "15-213". */
 function getShape(code: string): string {
   return code
-    .replace(/\p{L}+/gu, 'A')
+    .replace(/\p{L}+/gu, (letters) => (letters.length > 1 ? 'W' : 'L'))
     .replace(/\d+/g, '9')
     .slice(0, 2);
 }
@@ -92,6 +110,7 @@ function filterCodeMentions(
   mentions: Mention[],
   position: Position,
   events: readonly ClassifiedEvent[],
+  acceptedShapes: ReadonlySet<string>,
 ): Mention[] {
   const names = events.map((event) => ({ name: getFirstName(event), weekIndex: event.weekIndex }));
   const eventsByName = groupByKey(names, ({ name }) => name);
@@ -109,16 +128,22 @@ function filterCodeMentions(
     [...groupByKey(token, ({ name }) => name)].some(
       ([name, group]) => name === '' || group.length >= 0.8 * (eventsByName.get(name)?.length ?? 0),
     );
-  return [...groupByKey(tokens, ([{ code }]) => getShape(code)).values()]
-    .filter((similarTokens) => getShare(similarTokens, accompaniesName) > 0.5)
-    .filter((similarTokens) => {
-      if (position === 'title') return true;
+  return [...groupByKey(tokens, ([{ code }]) => getShape(code))]
+    .filter(([shape, similarTokens]) => {
+      if (getShare(similarTokens, accompaniesName) <= 0.5) return false;
+      if (getShare(similarTokens, (token) => token.every(hasRoomNumber)) > 0.5) return false;
+      if (position === 'title' || acceptedShapes.has(shape)) return true;
       const eventShare =
         new Set(similarTokens.flat().map(({ event }) => event)).size / events.length;
       const isOnlyModule = eventsByName.size === 1;
-      return isOnlyModule || (similarTokens.length > 1 && eventShare >= 0.3);
+      return (
+        isOnlyModule ||
+        (similarTokens.length > 1 &&
+          eventShare >=
+            (shape === NAME_LIKE_SHAPE ? MIN_NAME_LIKE_SHAPE_SHARE : MIN_UNUSUAL_SHAPE_SHARE))
+      );
     })
-    .flat(2);
+    .flatMap(([, similarTokens]) => similarTokens.flat());
 }
 
 /** Stage 3: chooses each event's module code by how its candidates recur in the whole timetable. */
@@ -139,8 +164,9 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
     const uncodedEvents = events.filter((event) => !codesByEvent.has(event));
     // Where most titles have a code, the notes of the other events name cohorts and prerequisites.
     const acceptsNewCodes = position !== 'notes' || uncodedEvents.length >= events.length / 4;
+    const acceptedShapes = new Set([...new Set(codesByEvent.values())].map(getShape));
     const codeMentions = new Set(
-      acceptsNewCodes ? filterCodeMentions(mentions, position, uncodedEvents) : [],
+      acceptsNewCodes ? filterCodeMentions(mentions, position, uncodedEvents, acceptedShapes) : [],
     );
     for (const mention of mentions) {
       const key = getKey(mention.code);
@@ -150,5 +176,11 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
       acceptedKeys.add(key);
     }
   }
-  return events.map((event) => ({ ...event, code: codesByEvent.get(event) ?? null }));
+  return events.map((event) => {
+    const code = codesByEvent.get(event) ?? null;
+    const usesNameLikeCode = event.title.codeCandidates.some(
+      (candidate) => candidate.isNameLike && candidate.code === code,
+    );
+    return { ...event, code, title: usesNameLikeCode ? event.title : event.uncodedTitle };
+  });
 }

@@ -1,10 +1,11 @@
 import { groupByKey } from '../../collections';
+import { collapseWhitespace } from '../../text/normalizeText';
 import { countWeeks, findMode, getShare, RECURRING_WEEK_COUNT } from '../statistics';
 import { CLASS_TYPES } from '../vocabulary/classTypes';
 import { splitWords } from '../vocabulary/Vocabulary';
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
-import { removeAssessmentWords } from './selectCodeTitles';
+import { findNamedNoteLine, removeAssessmentWords } from './selectCodeTitles';
 
 export interface UncodedName {
   name: string;
@@ -30,15 +31,15 @@ function groupByName(rows: readonly NameRow[], index: number): NameRow[][] {
 /** Returns which of a title's names is the module. It is the first unless the others show not. */
 function findNameIndex(allRows: readonly NameRow[]): number {
   const rows = allRows.filter(({ names }) => names.length > 1);
-  if (rows.length <= allRows.length / 2) return 0;
+  if (rows.length <= allRows.length / 3) return 0;
   const isRecurring = (group: NameRow[]): boolean => countWeeks(group) >= RECURRING_WEEK_COUNT;
   const firstGroups = groupByName(rows, 0);
 
   // "Cell membranes - Physiology": a topic that changes from class to class comes first.
   const lastGroups = groupByName(rows, LAST_INDEX);
   const startsWithTopic =
-    getShare(firstGroups, isRecurring) < 0.25 && firstGroups.length >= 3 * lastGroups.length;
-  if (startsWithTopic && lastGroups.length > 1) return LAST_INDEX;
+    getShare(firstGroups, isRecurring) < 1 / 3 && firstGroups.length >= 2 * lastGroups.length;
+  if (startsWithTopic && lastGroups.length > 2 && lastGroups.some(isRecurring)) return LAST_INDEX;
 
   // "BSc Physics - Optics": a programme that many modules share comes first.
   const secondGroups = groupByName(rows, 1).filter(isRecurring);
@@ -54,7 +55,8 @@ function findSharedSuffix(names: readonly string[]): string {
 }
 
 /** Returns a name for a title that reads as keywords and identifiers only, such as "MA1 Lecture". */
-function getAbbreviatedName({ title, source }: CodedEvent): UncodedName {
+function getFallbackName(event: CodedEvent): UncodedName {
+  const { title, source, classType } = event;
   const abbreviation = (title.codeCandidates[0]?.code ?? title.segments[0]?.text ?? '')
     .split(' ')
     .find(
@@ -63,17 +65,18 @@ function getAbbreviatedName({ title, source }: CodedEvent): UncodedName {
         word !== word.toLowerCase() &&
         !CLASS_TYPES.hasMatch(splitWords(word)),
     );
-  return abbreviation && abbreviation.length > 1
-    ? { name: abbreviation, fitsLayout: true }
-    : { name: source.title.trim(), fitsLayout: false };
+  if (abbreviation && abbreviation.length > 1) return { name: abbreviation, fitsLayout: true };
+  const isBareType = classType !== null && title.segments.length === 1;
+  const noteName = isBareType ? findNamedNoteLine(event)?.segments[0]?.name : undefined;
+  return { name: noteName ?? collapseWhitespace(source.title), fitsLayout: noteName !== undefined };
 }
 
 /** Returns the module name of each of `events`, which have no code, that names anything. */
 export function selectUncodedNames(events: readonly CodedEvent[]): Map<CodedEvent, UncodedName> {
   const classes = events.filter(({ kind }) => kind === 'class');
   const layoutEvents = classes.length > 0 ? classes : events;
-  const readTitleNames = createNameReader(layoutEvents.map(({ title }) => title));
-  const readFieldNames = createNameReader(layoutEvents.map(({ moduleField }) => moduleField));
+  const readTitleNames = createNameReader([layoutEvents.map(({ title }) => title)]);
+  const readFieldNames = createNameReader([layoutEvents.map(({ moduleField }) => moduleField)]);
 
   const rows = layoutEvents.map(({ title, weekIndex }) => ({
     names: readTitleNames(title).names,
@@ -96,7 +99,7 @@ export function selectUncodedNames(events: readonly CodedEvent[]): Map<CodedEven
       isClass ? event.title : removeAssessmentWords(event.title),
     );
     const name = names.at(nameIndex) ?? names[0] ?? bracketedNames[0];
-    if (!name) return isClass ? getAbbreviatedName(event) : null;
+    if (!name) return isClass ? getFallbackName(event) : null;
     return {
       name: name.endsWith(suffix) ? name.slice(0, name.length - suffix.length) : name,
       fitsLayout:

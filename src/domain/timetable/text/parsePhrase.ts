@@ -34,6 +34,9 @@ const SIMPLE_IDENTIFIER_PATTERN = /^(\d+|[a-z])$/;
 /** The signs that belong to the word before them: "C++", "C#", "Why War?" */
 const WORD_SUFFIX_PATTERN = /^[+#?!]+/;
 
+/** The initial of a class type: "V Statik", "Statik Ü" */
+const TYPE_INITIAL_PATTERN = /^[VÜUSPTLW] | [VÜUSPTLW]$/;
+
 /** True for a number, a single letter, and the letters of "AL1" or "CLAa02". */
 function isIdentifier(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
@@ -122,7 +125,9 @@ export function parsePhrase(text: string): Phrase {
   ];
   // "Clinical Practice" is a name, although each of its words can be a class type.
   const hasName =
-    (standaloneTypes.length > 1 && activities.length === 0) ||
+    (classTypes.length === 0 &&
+      standaloneTypes.length > 0 &&
+      standaloneTypes.length + assessments.length > 1) ||
     isNameWord.some((isName, index) => isName && !isInRanges(standaloneKeywords, index));
   if (!hasName) {
     const classType = (classTypes[0] ?? standaloneTypes[0])?.value ?? null;
@@ -131,10 +136,11 @@ export function parsePhrase(text: string): Phrase {
 
   const stemRange = findStemRange(words, activities, isNameWord);
   const name = sliceText(text, tokens);
+  const stem = sliceText(text, tokens.slice(stemRange.startIndex, stemRange.endIndex));
   return {
     words: allWords,
     name,
-    stem: sliceText(text, tokens.slice(stemRange.startIndex, stemRange.endIndex)) || name,
+    stem: stem.replace(TYPE_INITIAL_PATTERN, '') || name,
     classType:
       classTypes.find(({ startIndex }) => !isInRanges([stemRange], startIndex))?.value ?? null,
   };

@@ -8,6 +8,8 @@ export interface Segment extends Phrase {
   /** The separator before the segment, as written. Null after a code. */
   separator: string | null;
   isBracketed: boolean;
+  /** Follows a code that starts a field, as "Algebra" does in "Sam Lee, AB1234 Algebra". */
+  isAttachedToCode: boolean;
 }
 
 export interface ParsedText {
@@ -19,13 +21,15 @@ export interface ParsedText {
 const CODE_PLACEHOLDER = '¦';
 /** A run of brackets, list punctuation and spaced dashes: " - ", ", ", ") [" */
 const SEPARATOR_PATTERN = /((?: ?[()[\]{}<>|;,:/@•·¦（）【】，：]| [-–—]+(?= ))+ ?)/;
+const FIELD_START_CODE_PATTERN = /[-–,;|] ¦ $/;
+/** The last bracket of a separator, captured if it is an opening one. */
 const LAST_BRACKET_PATTERN = /([([{<（【])[^)\]}>）】]*$|[)\]}>）】][^([{<（【]*$/;
 const URL_PATTERN = /https?:\/\/\S+/g;
 /** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10" */
 const TIME_OR_DATE_PATTERN =
   /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b/gi;
 /** The offering or section joined to a code: "-4-FY", "_AUT_U_1", but not "-DATA MINING". */
-const CODE_SUFFIX_PATTERN = /^(?:[-_.](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z]))(?![\p{L}\d]))+/u;
+const CODE_SUFFIX_PATTERN = /^(?:[-_.*](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z]))(?![\p{L}\d]))+/u;
 /** The section after a code: " 001", " L2A", or " AB" with no name after it. */
 const SECTION_PATTERN = /^ (?:\d{2,4}|[A-Z]{1,2}\d[A-Z\d]{0,2}|[A-Z]{1,3}(?! ?[\p{L}&]))(?= |$)/u;
 
@@ -62,15 +66,18 @@ function splitSegments(text: string): Segment[] {
       text: segmentText.trim(),
       separator: separator.includes(CODE_PLACEHOLDER) ? null : separator,
       isBracketed,
+      isAttachedToCode: FIELD_START_CODE_PATTERN.test(separator),
     });
   }
   return segments;
 }
 
 /** Splits one line of an event into the tokens that may be codes and the segments around them. */
-export function parseText(line: string): ParsedText {
+export function parseText(line: string, { allowsNameLikeCodes = true } = {}): ParsedText {
   const text = collapseWhitespace(line.replace(URL_PATTERN, ''));
-  const codeCandidates = findCodeCandidates(text);
+  const codeCandidates = findCodeCandidates(text).filter(
+    ({ isNameLike }) => allowsNameLikeCodes || !isNameLike,
+  );
   const { remainder, suffixes } = removeCodes(text, codeCandidates);
   const plainText = remainder.replace(TIME_OR_DATE_PATTERN, '|').replaceAll('_', ' ');
   // A suffix names no module, but it may give the class type: "COMP1001_LEC".

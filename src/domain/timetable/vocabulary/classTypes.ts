@@ -2,6 +2,20 @@ import { Vocabulary } from './Vocabulary';
 
 export const TEST_CLASS_TYPE = 'Test';
 
+/** Gyms and clubs hold classes and workshops too. */
+const GENERAL_CLASS_TYPES = [
+  'Class',
+  'Workshop',
+  'Drop-in',
+  'Revision',
+  'Presentation',
+  TEST_CLASS_TYPE,
+];
+
+export function isAcademicClassType(classType: string | null): boolean {
+  return classType !== null && !GENERAL_CLASS_TYPES.includes(classType);
+}
+
 /** Words that name a class type even beside a module's name, as in "Algebra Lecture". */
 export const CLASS_TYPES = new Vocabulary([
   [
@@ -10,7 +24,7 @@ export const CLASS_TYPES = new Vocabulary([
     vorlesung, vorlesungen, ringvorlesung, vorl, vo, vl, vu, cours magistral, cours, cm, hoorcollege, hc
     föreläsning, forelesning, forelesing, forelæsning, luento, luennot, luento-opetus, fyrirlestur
     wykład, wyk, přednáška, prednáška, előadás, predavanje, predavanja, loeng, paskaita, lekcija
-    lezione, lezioni, clase magistral, clase teórica, aula teórica, лекция, лекція, лек, διάλεξη, kuliah`,
+    lezione, lezioni, clase magistral, clase teórica, aula teórica, лекция, лекція, лек, лк, διάλεξη, kuliah`,
   ],
   [
     'Seminar',
@@ -19,7 +33,8 @@ export const CLASS_TYPES = new Vocabulary([
   ],
   [
     'Tutorial',
-    `tutorial, tutorials, tut, tute, supervision, recitation, tutorium, tutorat, tutoría, tutorato
+    `problem based learning, team based learning, small group teaching
+    tutorial, tutorials, tut, tute, supervision, recitation, tutorium, tutorat, tutoría, tutorato
     td, tds, ctd, travaux dirigés, werkcollege, werkgroep, instructie, handledning, lektion, veiledning`,
   ],
   [
@@ -27,20 +42,20 @@ export const CLASS_TYPES = new Vocabulary([
     `problem class, problems class, problem session, examples class, example class
     exercise class, exercise session, exercises, übung, übungen, uebung, uebungen, ue, zentralübung
     tutorübung, hörsaalübung, gruppenübung, tafelübung, übungsgruppe, exercices, oefeningen, oefenzitting
-    övning, räkneövning, räknestuga, øving, øvinger, øvingstime, øvelse, øvelser, harjoitus, harjoitukset
+    övning, räkneövning, räknestuga, øving, teoriøving, regneøving, gruppeøving, øvinger, øvingstime, øvelse, øvelser, harjoitus, harjoitukset
     laskuharjoitus, ćwiczenia, cwi, ćw, cvičení, cvičenie, gyakorlat, vježbe, vaje, esercitazione, esercitazioni`,
   ],
   [
     'Lab',
     `lab, labs, laboratory, labprac, computer lab, computing lab, computer laboratory, labor, labo
     laborübung, rechnerübung, laboratoire, laboratorio, laboratorium, laboratori, laborator, laboration
-    datorlaboration, datorövning, laboratuvar, td machine, tdm, tme, лабораторная работа, лабораторная, лаб`,
+    datorlaboration, datorövning, laboratuvar, td machine, tdm, tme, лабораторная работа, лабораторная, лаб, лр`,
   ],
   [
     'Practical',
     `practical, practicals, prac, pra, computer practical, practicum, computerpracticum
     praktikum, tp, travaux pratiques, prácticas, clase práctica, aula prática, pràctiques
-    практическое занятие, практика`,
+    практическое занятие, практика, пр, пз`,
   ],
   ['Workshop', 'workshop, workshops, computer workshop, wksp, wks, wrk, wsh'],
   ['Discussion', 'discussion, discussion section, dis, disc, precept'],

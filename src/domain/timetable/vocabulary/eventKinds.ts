@@ -41,7 +41,8 @@ export const KIND_KEYWORDS = new Vocabulary<KindKeyword>([
     'exam',
     `exam, exams, examination, examinations, midterm, midterms, mid-term, midsem, endsem, resit
     re-sit, retake, re-exam, osce, osces, ospe, viva, examen, examens, partiel, partiels, rattrapage
-    épreuve, devoir surveillé, contrôle terminal, contrôle final, *klausur, *prüfung, *pruefung
+    épreuve, devoir surveillé, contrôle terminal, contrôle final, *klausur, prüfung, pruefung
+    modulprüfung, abschlussprüfung, zwischenprüfung, nachprüfung, wiederholungsprüfung, teilprüfung
     prüfungstermin, *tentamen, herkansing, herexamen, tenta, omtenta, *eksamen, *tentti, välikoe, lokapróf
     egzamin, zkouška, skúška, *vizsga, ispit, izpit, eksam, egzaminas, esame, esami, appello, prova scritta
     exame, parcial, sınav, sınavı, vize, bütünleme, экзамен, іспит, εξέταση, thi cuối kỳ, thi giữa kỳ

@@ -35,7 +35,7 @@ export const FIELD_LABELS = new Vocabulary<FieldName>([
     'room',
     `room, rooms, room(s), location, locations, location(s), venue, where, classroom, salle, salles
     lieu, local, raum, räume, ort, zaal, lokaal, locatie, lokal, lokale, sal, rom, tila, sala, místnost
-    terem, aula, salón, аудитория, phòng, ruang, 教室, 地点, 강의실`,
+    romnavn, lokalnamn, room name, terem, aula, salón, аудитория, phòng, ruang, 教室, 地点, 강의실`,
   ],
   [
     'text',

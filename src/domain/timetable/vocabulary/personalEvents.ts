@@ -1,10 +1,17 @@
-import { Vocabulary } from './Vocabulary';
+import { createWordList, Vocabulary } from './Vocabulary';
 
 /**
  * Words of events that are no module. A `certain` word decides alone. A `possible` word also occurs
- * in module names, such as "Social Work", so it decides only in a short name with no other evidence.
+ * in module names, such as "Social Work", so it decides only in a short name with no `academic` word.
  */
-export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible'>([
+export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible' | 'academic'>([
+  [
+    'academic',
+    `*ology, *ologie, *ología, *nomics, *physik, *matik, *technik, *physics, *matics, *istics, *graphy, *sophy, theory, studies
+    science, sciences, introduction, intro, principles, foundations, methods, analysis, history, law
+    policy, politics, ethics, management, engineering, design, media, research, professional, clinical
+    social work, soziale arbeit, travail social, trabajo social, droit, derecho, diritto`,
+  ],
   [
     'certain',
     `gym, workout, shift, shifts, birthday, bday, anniversary, dentist, haircut, appointment
@@ -12,7 +19,6 @@ export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible'>([
     crossfit, bouldering, laundry, groceries, shopping, rent, payday, babysitting, volunteering, commute
     mum, mom, dad, grandma, date night, movie night, game night, driving lesson, flight to, train to
     bus to, work at, club, soc, meeting, meetup, catch-up, standup, study group, rehearsal
-    to be advised, to be confirmed, to be announced, placeholder, reserved
     anniversaire, déjeuner, dîner, muscu, rdv, rendez-vous, boulot, réservation
     geburtstag, zahnarzt, mittagessen, mittagspause, fitnessstudio, schicht, nebenjob, werkstudent
     verjaardag, tandarts, bijbaan, borrel, födelsedag, bursdag, fødselsdag, syntymäpäivä, lounas
@@ -30,3 +36,8 @@ export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible'>([
     trabajo, fútbol, entrenamiento, treino, lavoro, allenamento, работа`,
   ],
 ]);
+
+/** Words of a slot that the timetable holds open for no module in particular. */
+export const PLACEHOLDER_WORDS = createWordList(
+  'to be advised, to be confirmed, to be announced, placeholder, reserved, platzhalter, à définir',
+);

@@ -15,7 +15,7 @@ export const DELIVERY_WORDS =
   createWordList(`online, on campus, in person, face to face, live, remote
   virtual, hybrid, recorded, synchronous, asynchronous, zoom, teams, weekly, fortnightly, optional
   mandatory, mand, compulsory, required, extra, additional, rescheduled, repeat, makeup, embedded, only
-  style, module, session, sessions, activity, event, day, group, small group, all, none, other, null, tba
+  style, module, section, session, sessions, activity, event, day, small group, all, none, other, null, tba
   tbc, tbd, final, written, oral, am, pm, présentiel, distanciel, à distance, en ligne, intégré, écrit
   séance, standardgruppe, präsenz, schriftlich, schriftliche, mündlich, mündliche, schriftelijk
   skriftlig, muntlig, obligatorisk, distans, presencial, scritto, orale`);
@@ -26,5 +26,5 @@ export const HONORIFICS = createWordList(
 
 /** Words that join a class type to what follows: "Übung zu Analysis", "Lecture with Sam Lee". */
 export const CONNECTIVES =
-  createWordList(`and, or, in, on, of, for, to, at, by, with, is, et, de, d, du
+  createWordList(`group, and, or, in, on, of, for, to, at, by, with, is, et, de, d, du
   des, en, avec, und, zu, zur, zum, für, bei, mit, van, och, og, med, y, con, di, del, della, da, do, z`);

@@ -1,0 +1,157 @@
+import fc from 'fast-check';
+
+import {
+  buildCalendarEvent,
+  buildEventSeries,
+  buildWeeklyTimetable,
+} from '@test/support/buildCalendarEvents';
+
+import { detectExamTimetable, detectTimetable } from './detectTimetable';
+import layouts from './layouts.fixture.json';
+
+const EXAM_TIME = new Date(2027, 0, 12, 9, 30);
+const EXAM_DAY = { isAllDay: true, startsAt: new Date(2027, 0, 12), endsAt: new Date(2027, 0, 13) };
+
+function listLikelyModules(events) {
+  return detectTimetable(events).modules.filter((module) => module.isLikelyModule);
+}
+
+describe('detectTimetable', () => {
+  it.each(layouts)('finds the modules in a layout with $layout', ({ series, expectedModules }) => {
+    const modules = listLikelyModules(buildWeeklyTimetable(series));
+
+    expect(modules.map(({ code, title }) => (code ? `${code} = ${title}` : title))).toEqual(
+      expectedModules,
+    );
+  });
+
+  it.each(layouts)('keeps match keys when old weeks leave a layout with $layout', ({ series }) => {
+    const events = buildWeeklyTimetable(series);
+    const lastEvents = events.filter(({ startsAt }) => startsAt >= new Date(2026, 10, 23));
+
+    const matchKeys = listLikelyModules(lastEvents).map(({ matchKey }) => matchKey);
+
+    expect(listLikelyModules(events).map(({ matchKey }) => matchKey)).toEqual(
+      expect.arrayContaining(matchKeys),
+    );
+  });
+
+  it('returns nothing for an empty calendar', () => {
+    expect(detectTimetable([])).toEqual({ modules: [], terms: [], exams: [], deadlines: [] });
+  });
+
+  it('describes a class', () => {
+    const events = [buildCalendarEvent({ title: 'AB1234 Algebra Vorlesung', location: 'B12' })];
+
+    expect(detectTimetable(events).modules[0].classes).toEqual([
+      {
+        classType: 'Lecture',
+        location: 'B12',
+        startsAt: new Date(2026, 9, 5, 9),
+        endsAt: new Date(2026, 9, 5, 10),
+      },
+    ]);
+  });
+
+  it('counts a class that is in two calendars once', () => {
+    const events = buildWeeklyTimetable(['AB1234 Algebra', 'AB1234 Algebra']);
+
+    expect(detectTimetable(events).modules[0].classes).toHaveLength(8);
+  });
+
+  it('does not extend a term with personal events', () => {
+    const events = [...buildEventSeries('AB1234 Algebra', 8), ...buildEventSeries('Gym', 20)];
+
+    expect(detectTimetable(events).terms[0].lastTeachingWeekStartDate).toBe('2026-11-23');
+  });
+
+  it('links an exam without a code to its module', () => {
+    const exam = buildCalendarEvent({ title: 'Algebra final exam', startsAt: EXAM_TIME });
+
+    const { exams } = detectTimetable([...buildEventSeries('AB1234 Algebra'), exam]);
+
+    expect(exams[0].module).toEqual({ matchKey: 'code:ab1234', code: 'AB1234', title: 'Algebra' });
+  });
+
+  it('merges the room bookings of one sitting', () => {
+    const bookings = ['Hall A', 'Hall B'].map((room) =>
+      buildCalendarEvent({ title: 'AB1234 Exam', location: room, notes: `Seats in ${room}` }),
+    );
+
+    expect(detectTimetable(bookings).exams).toMatchObject([{ location: 'Hall A, Hall B' }]);
+  });
+
+  it('omits an all-day marker of the exam period', () => {
+    expect(
+      detectTimetable([buildCalendarEvent({ title: 'January exams', ...EXAM_DAY })]).exams,
+    ).toEqual([]);
+  });
+
+  it('links a deadline to its module', () => {
+    const deadline = buildCalendarEvent('Deadline: AB1234 Essay 1');
+
+    const { deadlines } = detectTimetable([...buildEventSeries('AB1234 Algebra'), deadline]);
+
+    expect(deadlines).toMatchObject([
+      { title: 'Deadline: AB1234 Essay 1', module: { title: 'Algebra' } },
+    ]);
+  });
+
+  it('gives every module a title and its own key, whatever the text', () => {
+    const word = fc.oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.constantFrom('AB1234', 'Lab', ' - ', '(', 'Room: ', 'G1', 'Exam'),
+    );
+    const text = fc.array(word, { maxLength: 6 }).map((words) => words.join(' '));
+
+    fc.assert(
+      fc.property(fc.array(fc.record({ title: text, notes: text, location: text })), (fields) => {
+        const { modules } = detectTimetable(fields.map(buildCalendarEvent));
+
+        expect(
+          new Set(modules.filter(({ title }) => title).map(({ matchKey }) => matchKey)).size,
+        ).toBe(modules.length);
+      }),
+    );
+  });
+});
+
+describe('detectExamTimetable', () => {
+  it('reads a sitting that has no exam word', () => {
+    const exams = detectExamTimetable([
+      buildCalendarEvent({ title: 'AB1234 Algebra', startsAt: EXAM_TIME }),
+    ]);
+
+    expect(exams).toMatchObject([
+      { module: { code: 'AB1234', title: 'Algebra' }, startsAt: EXAM_TIME },
+    ]);
+  });
+
+  it('names a module without the exam word', () => {
+    expect(detectExamTimetable([buildCalendarEvent('Klausur Statik')])[0].module.title).toBe(
+      'Statik',
+    );
+  });
+
+  it('reads sittings that have a date but no time', () => {
+    expect(
+      detectExamTimetable([buildCalendarEvent({ title: 'Algebra', ...EXAM_DAY })]),
+    ).toHaveLength(1);
+  });
+
+  it.each(['Bank holiday', 'Exam week', 'Exam registration', 'Essay due'])(
+    'omits "%s"',
+    (title) => {
+      expect(detectExamTimetable([buildCalendarEvent(title)])).toEqual([]);
+    },
+  );
+
+  it('reads only the exams of a teaching timetable', () => {
+    const events = [
+      ...buildEventSeries('AB1234 Algebra'),
+      ...['Guest talk', 'AB1234 Exam'].map(buildCalendarEvent),
+    ];
+
+    expect(detectExamTimetable(events)).toMatchObject([{ title: 'AB1234 Exam' }]);
+  });
+});
