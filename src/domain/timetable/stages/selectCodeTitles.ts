@@ -103,7 +103,7 @@ export function selectCodeTitles(eventsByKey: EventsByKey): Map<string, string> 
   const namingEvents = new Map(
     [...eventsByKey].map(([key, events]) => [key, listNamingEvents(events)]),
   );
-  const results = createTitleSources([...namingEvents.values()].flat()).map((source) =>
+  const results = createTitleSources([...namingEvents.values()]).map((source) =>
     readTitles(namingEvents, source),
   );
 
