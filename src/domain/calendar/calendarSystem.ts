@@ -38,6 +38,8 @@ export const calendarSystemSchema = z.strictObject({
   name: nameSchema,
   /** ISO 3166-1 alpha-2. Null for the systems that serve every other region. */
   regionCode: z.nullable(z.string().check(z.length(2))),
+  /** Limits the regions in which a system without a `regionCode` is matched. */
+  candidateRegionCodes: z.optional(z.array(z.string().check(z.length(2)))),
   /** An institution-specific system is never chosen from term shape alone. */
   isInstitutionSpecific: z.optional(z.boolean()),
   /** In the order of the academic year. */

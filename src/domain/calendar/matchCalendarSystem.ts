@@ -11,6 +11,12 @@ import { countWeeksBetween } from './weekGrid';
 const UNMATCHED_TERM_COST = 12;
 const GENERAL_SYSTEM_COST = 4;
 
+function isCandidate(system: CalendarSystem, regionCode: string | null): boolean {
+  if (system.isInstitutionSpecific) return false;
+  if (system.regionCode !== null) return system.regionCode === regionCode;
+  return system.candidateRegionCodes?.some((code) => code === regionCode) ?? true;
+}
+
 function getShapeCost(system: CalendarSystem, spans: readonly TermDates[]): number {
   const profile = createCalendarProfile({ systemId: system.id, universityId: null });
   const termCosts = fitTermDates(spans, profile).map((term) => {
@@ -30,8 +36,7 @@ export function matchCalendarSystem(
   regionCode: string | null,
 ): string {
   const [bestMatch] = getCalendarCatalog()
-    .systems.filter((system) => system.regionCode === null || system.regionCode === regionCode)
-    .filter((system) => !system.isInstitutionSpecific)
+    .systems.filter((system) => isCandidate(system, regionCode))
     .map((system) => ({
       systemId: system.id,
       cost: getShapeCost(system, spans) + (system.regionCode === null ? GENERAL_SYSTEM_COST : 0),

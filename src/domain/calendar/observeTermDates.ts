@@ -1,6 +1,5 @@
 import type { Day } from 'date-fns';
 
-import { detectTerms } from '../timetable/detectTerms';
 import { toCalendarDate } from './calendarDate';
 import type { TermDates } from './term';
 import {
@@ -9,6 +8,7 @@ import {
   countWeeksBetween,
   getWeekStartDate,
 } from './weekGrid';
+import { detectTerms } from '../timetable/detectTerms';
 
 export type ClassTimes = Parameters<typeof detectTerms>[0];
 

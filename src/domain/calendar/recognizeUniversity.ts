@@ -1,8 +1,8 @@
 import { groupByKey } from '../collections';
-import type { CalendarEvent } from '../timetable/calendarEvent';
 import { getCalendarCatalog, getCalendarSystem } from './calendarCatalog';
 import type { University } from './calendarSystem';
 import { splitNameWords } from './splitNameWords';
+import type { CalendarEvent } from '../timetable/calendarEvent';
 
 interface UniversityEvidence {
   /** The calendars' names and sources, or a file's name and source hints. */

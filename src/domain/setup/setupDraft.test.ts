@@ -4,8 +4,8 @@ import {
   buildWeeklyEvents,
 } from '@test/support/timetableFixtures';
 
-import { detectTimetable } from '../timetable/detectTimetable';
 import { createSetupDraft, isCurrentWeekUncertain, rederiveDraftTerms } from './setupDraft';
+import { detectTimetable } from '../timetable/detectTimetable';
 
 const TODAY = '2026-10-28';
 
@@ -28,6 +28,7 @@ describe('the system of an unknown university', () => {
     ['US', '2026-09-28T10:00', 10, 'us-quarters'],
     ['AU', '2027-03-01T10:00', 13, 'au-semesters'],
     ['FR', '2026-09-14T10:00', 14, 'general-semesters'],
+    ['PL', '2027-02-22T10:00', 16, 'general-semesters'],
     ['BR', '2027-03-01T10:00', 15, 'general-southern-semesters'],
   ])('in %s from %s for %d weeks is %s', (regionCode, start, weekCount, systemId) => {
     const { profile } = createDraft(buildAlgebraEvents(start, weekCount), { regionCode });

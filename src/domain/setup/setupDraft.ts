@@ -1,3 +1,5 @@
+import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { type CalendarProfile, createCalendarProfile } from '../calendar/calendarProfile';
 import { countMissingWeeks, deriveTerms } from '../calendar/deriveTerms';
@@ -15,8 +17,6 @@ import {
   type Term,
 } from '../calendar/term';
 import { DEFAULT_WEEK_NUMBERING } from '../calendar/weekNumbering';
-import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
-import type { TimetableSnapshot } from './timetableSnapshot';
 
 /** What the student reviews before set-up writes anything. Its ids are provisional. */
 export interface SetupDraft {

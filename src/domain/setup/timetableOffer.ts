@@ -1,11 +1,11 @@
+import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { CalendarProfile } from '../calendar/calendarProfile';
 import { deriveTerms } from '../calendar/deriveTerms';
 import { findOverlappingTerm, getTermEndDate, type Term } from '../calendar/term';
 import type { Module } from '../modules/module';
 import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
-import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
-import type { TimetableSnapshot } from './timetableSnapshot';
 
 /** The new modules and terms of a snapshot, which need the student's confirmation. */
 export interface TimetableOffer {

@@ -13,10 +13,10 @@ import {
   syncEvents,
 } from '@test/support/timetableFixtures';
 
-import { deleteNote } from '../notes/deleteNote';
 import { deleteModule, restoreModule } from './deleteModule';
 import { addModule, moveModule } from './editModules';
 import { mergeModules } from './mergeModules';
+import { deleteNote } from '../notes/deleteNote';
 
 let context;
 let economicsKey;

@@ -19,11 +19,11 @@ import {
   syncEvents,
 } from '@test/support/timetableFixtures';
 
+import { confirmTimetableOffer } from './syncTimetable';
 import { mergeModules } from '../modules/mergeModules';
 import { appendToNote } from '../notes/applyNoteEdit';
 import { deleteTerm, saveCalendarProfile, saveTerm } from '../terms/editTerms';
 import { getOrCreateWeekForDate } from '../terms/ensureWeeks';
-import { confirmTimetableOffer } from './syncTimetable';
 
 function pickItem(items, index) {
   return items[index % items.length];

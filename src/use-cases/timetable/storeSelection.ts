@@ -1,10 +1,10 @@
+import { getCalendarProfile } from '@/database/calendarProfiles';
 import { listCachedClasses } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatchKeys';
 import { insertModule } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
 import { listTerms, upsertTerm } from '@/database/terms';
-import { getCalendarProfile } from '@/database/calendarProfiles';
 import { alignTerm, findOverlappingTerm } from '@/domain/calendar/term';
 import { deriveModuleTerms } from '@/domain/modules/moduleTerms';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';

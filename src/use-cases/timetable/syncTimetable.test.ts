@@ -14,9 +14,9 @@ import {
   TIMETABLE_CALENDAR,
 } from '@test/support/timetableFixtures';
 
+import { confirmTimetableOffer, connectCalendars, restoreCalendarAccess } from './syncTimetable';
 import { deleteModule } from '../modules/deleteModule';
 import { addModule, editModule } from '../modules/editModules';
-import { confirmTimetableOffer, connectCalendars, restoreCalendarAccess } from './syncTimetable';
 
 const autumnEvents = [...buildEconomicsEvents(), ...buildLawEvents()];
 const springEvents = buildWeeklyEvents('STAT210 Statistics Lecture', '2027-01-12T09:00', 10);
