@@ -12,9 +12,14 @@ const CHART_INSET = 58;
 /** Fits between the margins of A4 and Letter paper. */
 export const PRINT_CHART_WIDTH = 620;
 
+export function getNoteWidth(): number {
+  // The window of a WebView that is not laid out yet has a width of 0.
+  return Math.min(document.documentElement.clientWidth || MAX_NOTE_WIDTH, MAX_NOTE_WIDTH);
+}
+
 /** Returns the width of a chart in a note that fills the window. */
 export function getChartWidth(): number {
-  return Math.min(document.documentElement.clientWidth, MAX_NOTE_WIDTH) - CHART_INSET;
+  return getNoteWidth() - CHART_INSET;
 }
 
 /** Ignores changes of height alone, which a phone's browser reports while the page scrolls. */

@@ -29,6 +29,13 @@ it('omits a scatter point with an empty cell', () => {
   expect(buildChartFromLines('scatter', SALES).series[0].points).toEqual([[2, 90]]);
 });
 
+it('ignores a row of totals', () => {
+  expect(buildChartFromLines('bar', ['A|B', 'x|1', 'y|2', 'Total|3']).categories).toEqual([
+    'x',
+    'y',
+  ]);
+});
+
 it('ignores an empty column', () => {
   expect(buildChartFromLines('bar', ['A|B|', 'x|1|']).yTitle).toBe('B');
 });

@@ -3,6 +3,8 @@ import { collapseWhitespace } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
+/** "Total" or "Grand total:". Such a row would be half of a pie chart. */
+const TOTAL_LABEL_PATTERN = /^(?:grand )?totals?:?$/i;
 
 export interface Column {
   heading: string;
@@ -15,13 +17,15 @@ export interface Series {
   values: (number | null)[];
 }
 
-/** Returns the columns under the first of `rows`, without the rows that are empty. */
+/** Returns the columns under the first of `rows`, without empty rows and totals. */
 export function getColumns(rows: readonly string[][]): Column[] {
   const [headings = [], ...bodyRows] = rows.map((row) => row.map(collapseWhitespace));
-  const filledRows = bodyRows.filter((row) => row.some(Boolean));
+  const dataRows = bodyRows.filter(
+    (row) => row.some(Boolean) && !TOTAL_LABEL_PATTERN.test(row[0] ?? ''),
+  );
   return headings.map((heading, columnIndex) => ({
     heading: heading || `Column ${columnIndex + 1}`,
-    cells: filledRows.map((row) => row[columnIndex] ?? ''),
+    cells: dataRows.map((row) => row[columnIndex] ?? ''),
   }));
 }
 

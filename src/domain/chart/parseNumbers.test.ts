@@ -17,6 +17,7 @@ it.each([
   ['1’200', 1200],
   ['1,20,000', 120_000],
   ['.5', 0.5],
+  ['１２．５', 12.5],
   ['1.5e-3', 0.0015],
   ['9.8 m/s²', 9.8],
 ])('reads %j as %d', (cell, expected) => {
@@ -52,9 +53,12 @@ it('allows a currency symbol in only some cells', () => {
   expect(parseNumberColumn(['£4', '5']).values).toEqual([4, 5]);
 });
 
-it.each(['lots', '1-2', '1/2', '10:30', '1.2.3', '1e999'])('reports %j as not a number', (cell) => {
-  expect(parseNumberColumn(['1', cell])).toEqual({ type: 'notNumber', cell });
-});
+it.each(['lots', '1-2', '1/2', '10:30', '1.2.3', '1e999', '10²'])(
+  'reports %j as not a number',
+  (cell) => {
+    expect(parseNumberColumn(['1', cell])).toEqual({ type: 'notNumber', cell });
+  },
+);
 
 it.each([
   ['1.2k', '900'],

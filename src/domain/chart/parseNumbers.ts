@@ -2,6 +2,8 @@
 const MISSING_VALUE_PATTERN = /^(?:[-–—?]*|n\/?a)$/i;
 /** An accountant's negative: "(1,200)" */
 const PARENTHESIZED_PATTERN = /^\((.*)\)$/;
+/** "１２．５". Normalizing the whole cell would also turn "10²" into "102". */
+const FULLWIDTH_PATTERN = /[\uff01-\uffe6]/g;
 /** The minus sign and en dash of "−3" and "–3". */
 const MINUS_PATTERN = /[−–]/g;
 /** Sign, currency, sign, digits, exponent and unit: "-£1,200", "$-4", "1.5e3", "12 %", "9.8 m/s²". */
@@ -37,7 +39,11 @@ function parseDigits(digits: string, exponent: string, pattern: RegExp): number 
 }
 
 function parseQuantity(cell: string): Quantity | null {
-  const text = cell.trim().replace(MINUS_PATTERN, '-').replace(PARENTHESIZED_PATTERN, '-$1');
+  const text = cell
+    .trim()
+    .replace(FULLWIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .replace(MINUS_PATTERN, '-')
+    .replace(PARENTHESIZED_PATTERN, '-$1');
   const match = QUANTITY_PATTERN.exec(text);
   if (!match) return null;
 

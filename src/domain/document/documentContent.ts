@@ -1,4 +1,5 @@
-import { getStringAttribute } from './nodeAttributes';
+import type { FontId } from '../appearance/appearance';
+import { getFontId, getStringAttribute } from './nodeAttributes';
 import type { DocumentNode, NoteDocument } from './noteDocument';
 
 export function createParagraph(text = ''): DocumentNode {
@@ -59,4 +60,12 @@ export function getAssetIds(root: DocumentNode): string[] {
     if (assetId) assetIds.add(assetId);
   });
   return [...assetIds];
+}
+
+/** Returns the distinct fonts that are applied to selections in `root`. */
+export function getMarkFontIds(root: DocumentNode): FontId[] {
+  const marks = findNodes(root, (node) => node.marks !== undefined).flatMap(
+    (node) => node.marks ?? [],
+  );
+  return [...new Set(marks.flatMap((mark) => getFontId(mark) ?? []))];
 }

@@ -47,3 +47,13 @@ it('makes no table from short rows under one very wide row', () => {
 
   expect(parseText(text).content[0].type).toBe('paragraph');
 });
+
+it('puts a title row above the table', () => {
+  const blocks = parseText('Sales\t\n\t\nPrice\tCups\n£2\t90').content;
+
+  expect(blocks.map(({ type }) => type)).toEqual(['paragraph', 'table']);
+});
+
+it('omits trailing empty columns', () => {
+  expect(parseRows('a\tb\t\n1\t2\t')[0]).toEqual(['a', 'b']);
+});

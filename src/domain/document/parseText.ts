@@ -21,6 +21,8 @@ export function createTable(rows: readonly string[][]): DocumentNode {
 /** Converts pasted or shared text. Spreadsheet cells become a table; other text is Markdown. */
 export function parseText(text: string): NoteDocument {
   assertTextSize(text);
-  const rows = parseSpreadsheetCells(text);
-  return rows ? createDocument([createTable(rows)]) : parseMarkdown(text);
+  const cells = parseSpreadsheetCells(text);
+  if (!cells) return parseMarkdown(text);
+  const titleBlocks = cells.titles.flatMap((title) => parseMarkdown(title).content);
+  return createDocument([...titleBlocks, createTable(cells.rows)]);
 }

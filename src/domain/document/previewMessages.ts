@@ -14,8 +14,8 @@ export interface PreviewContent {
 export type PreviewAppMessage =
   | { type: 'show'; content: PreviewContent }
   | { type: 'resource'; resource: EditorResource }
-  /** Renders charts and maths for a PDF. Send the libraries that `nodes` need first. */
-  | { type: 'renderEmbeds'; nodes: DocumentNode[] };
+  /** Renders charts and maths for a PDF. */
+  | { type: 'renderEmbeds'; nodes: DocumentNode[]; libraryScripts: string[] };
 
 export interface RenderedEmbeds {
   /** The HTML of each requested node, in order. */

@@ -106,3 +106,14 @@
   text-decoration-line: underline;
   text-decoration-style: dotted;
 }
+
+/* A note's drawing, which follows its text in a PDF. */
+.drawing {
+  margin: 24px 0 0;
+}
+
+.drawing svg {
+  display: block;
+  max-width: 100%;
+  height: auto;
+}

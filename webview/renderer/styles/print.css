@@ -1,5 +1,5 @@
 @page {
-  margin: 18mm;
+  margin: 48pt;
 }
 
 @media print {

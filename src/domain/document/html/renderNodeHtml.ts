@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { renderTextHtml } from './renderTextHtml';
 import { getNumericColumnsAttribute } from '../../chart/numericColumns';
-import { formatByteCount } from '../../text/formatByteCount';
+import { formatByteCount } from '../../text/fileText';
 import { getPlainText, getTableRows } from '../documentText';
 import {
   getBooleanAttribute,

@@ -1,0 +1,82 @@
+import { createDocument, createParagraph, getAssetIds } from '@/domain/document/documentContent';
+import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
+import type { DocumentNode } from '@/domain/document/noteDocument';
+import { sanitizeFileName } from '@/domain/text/fileText';
+import { joinDetails } from '@/domain/text/formatText';
+
+import type { AppContext } from '../AppContext';
+import type { ExportedNote, NoteExport } from './loadNoteExport';
+import { findAssetWithFile } from '../assets/loadImageSource';
+
+export interface ExportedFile {
+  /** A temporary file in `FileStorage`. */
+  path: string;
+  mimeType: string;
+}
+
+/** Returns the path of each asset whose file exists, by id. The archive uses the same paths. */
+async function findAssetPaths(
+  context: AppContext,
+  notes: readonly ExportedNote[],
+): Promise<Map<string, string>> {
+  const assetIds = notes.flatMap(({ body }) => getAssetIds(body));
+  const assets = await Promise.all(assetIds.map((assetId) => findAssetWithFile(context, assetId)));
+  return new Map(assets.filter((asset) => asset !== null).map(({ id, path }) => [id, path]));
+}
+
+function getDrawingPath({ weekStartDate }: ExportedNote): string {
+  return `assets/pad-${weekStartDate}.svg`;
+}
+
+function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, string>): string {
+  const title = joinDetails([note.header.module.title, note.header.weekTitle]);
+  const heading: DocumentNode = { ...createParagraph(title), type: 'heading', attrs: { level: 1 } };
+  const markdown = serializeMarkdown(createDocument([heading, ...note.body.content]), {
+    getAssetPath: (assetId) => assetPaths.get(assetId),
+  });
+  return note.drawingSvg ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
+}
+
+async function writeArchive(
+  { services }: AppContext,
+  { fileName, notes }: NoteExport,
+  assetPaths: ReadonlyMap<string, string>,
+): Promise<ExportedFile> {
+  const { fileStorage, archive } = services;
+  const directoryPath = fileStorage.createTemporaryPath('markdown');
+  const path = fileStorage.createTemporaryPath(`${fileName}.zip`);
+  try {
+    for (const note of notes) {
+      const noteName = sanitizeFileName(`${note.weekStartDate} ${note.header.weekTitle}`);
+      await fileStorage.writeFile(
+        `${directoryPath}/${noteName}.md`,
+        serializeNote(note, assetPaths),
+      );
+      if (note.drawingSvg)
+        await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, note.drawingSvg);
+    }
+    for (const assetPath of assetPaths.values()) {
+      await fileStorage.copyFile(assetPath, `${directoryPath}/${assetPath}`);
+    }
+    await archive.createArchive(directoryPath, path);
+  } finally {
+    await fileStorage.deleteDirectory(directoryPath);
+  }
+  return { path, mimeType: 'application/zip' };
+}
+
+/** Writes a `.md` file for one note that has only text, and otherwise a ZIP. */
+export async function exportMarkdown(
+  context: AppContext,
+  noteExport: NoteExport,
+): Promise<ExportedFile> {
+  const [note, secondNote] = noteExport.notes;
+  const assetPaths = await findAssetPaths(context, noteExport.notes);
+  if (!note || secondNote || note.drawingSvg || assetPaths.size > 0) {
+    return writeArchive(context, noteExport, assetPaths);
+  }
+  const { fileStorage } = context.services;
+  const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.md`);
+  await fileStorage.writeFile(path, serializeNote(note, assetPaths));
+  return { path, mimeType: 'text/markdown' };
+}

@@ -1,0 +1,117 @@
+import { strFromU8, unzipSync } from 'fflate';
+
+import { createAssetNode } from '@/domain/notes/asset';
+import { buildDocument, buildMath } from '@test/support/documentBuilders';
+import {
+  createNoteTestContext,
+  EARLIER_ECONOMICS_KEY,
+  ECONOMICS_KEY,
+  importTestImage,
+  saveNoteText,
+} from '@test/support/noteFixtures';
+
+import { exportMarkdown } from './exportMarkdown';
+import { exportPdf } from './exportPdf';
+import { loadNoteExport } from './loadNoteExport';
+import { saveNote } from '../notes/saveNote';
+
+const MODULE_SCOPE = { moduleId: 'economics' };
+const PDF_RESOURCES = {
+  noteCss: '',
+  loadFontFiles: async () => [],
+  renderEmbeds: async (nodes) => ({
+    fragments: nodes.map(({ attrs }) => `<i>${attrs.latex}</i>`),
+    css: '',
+  }),
+};
+
+let context;
+beforeEach(async () => {
+  context = await createNoteTestContext();
+  await saveNoteText(context, ECONOMICS_KEY, 'Demand');
+  await saveNoteText(context, EARLIER_ECONOMICS_KEY, 'Supply');
+});
+
+async function saveNoteWithImage() {
+  const image = await importTestImage(context);
+  await saveNote(context, ECONOMICS_KEY, buildDocument(createAssetNode(image)));
+  return image;
+}
+
+describe('exportMarkdown', () => {
+  async function exportArchive(scope) {
+    const { path } = await exportMarkdown(context, await loadNoteExport(context, scope));
+    const entries = Object.entries(unzipSync(await context.services.fileStorage.readBytes(path)));
+    return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
+  }
+
+  it('writes a note that has only text as one file', async () => {
+    const { path } = await exportMarkdown(context, await loadNoteExport(context, ECONOMICS_KEY));
+
+    expect(path).toMatch(/\/ECON201 Week 4\.md$/);
+    expect(await context.services.fileStorage.readText(path)).toBe(
+      '# Microeconomics · Week 4\n\nDemand\n',
+    );
+  });
+
+  it('archives a picture at the path that the note links to', async () => {
+    const image = await saveNoteWithImage();
+
+    expect(await exportArchive(ECONOMICS_KEY)).toEqual({
+      '2027-02-01 Week 4.md': `# Microeconomics · Week 4\n\n![](${image.path})\n`,
+      [image.path]: 'pixels',
+    });
+  });
+
+  it('archives one file for each note of a module', async () => {
+    expect(Object.keys(await exportArchive(MODULE_SCOPE))).toEqual([
+      '2027-01-25 Week 3.md',
+      '2027-02-01 Week 4.md',
+    ]);
+  });
+});
+
+describe('exportPdf', () => {
+  async function printNotes(scope) {
+    const writePdf = jest.spyOn(context.services.printer, 'writePdf');
+    await exportPdf(context, await loadNoteExport(context, scope), PDF_RESOURCES);
+    const [html, , paperSize] = writePdf.mock.lastCall;
+    return { html, paperSize };
+  }
+
+  it('prints a module’s notes in week order', async () => {
+    expect((await printNotes(MODULE_SCOPE)).html).toMatch(/Week 3.*Supply.*Week 4.*Demand/);
+  });
+
+  it('inlines a picture', async () => {
+    await saveNoteWithImage();
+
+    expect((await printNotes(ECONOMICS_KEY)).html).toContain('src="data:image/');
+  });
+
+  it('marks a picture whose file is missing', async () => {
+    await context.services.fileStorage.deleteFile((await saveNoteWithImage()).path);
+
+    expect((await printNotes(ECONOMICS_KEY)).html).toContain('This picture is missing');
+  });
+
+  it('inserts each rendered formula in order', async () => {
+    await saveNote(
+      context,
+      ECONOMICS_KEY,
+      buildDocument(buildMath('a', 'blockMath'), buildMath('b', 'blockMath')),
+    );
+
+    expect((await printNotes(ECONOMICS_KEY)).html).toMatch(/<i>a<\/i>.*<i>b<\/i>/);
+  });
+
+  it.each([
+    ['GB', 'a4'],
+    ['US', 'letter'],
+    [null, 'a4'],
+  ])('uses the paper of region %s', async (regionCode, expected) => {
+    context.services.deviceSettings.regionCode = regionCode;
+
+    expect((await printNotes(ECONOMICS_KEY)).paperSize).toBe(expected);
+  });
+});

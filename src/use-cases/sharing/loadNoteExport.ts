@@ -1,0 +1,70 @@
+import { findModule } from '@/database/modules';
+import { getNoteBodyById } from '@/database/noteBodies';
+import { getNoteTypography, listModuleNotes } from '@/database/notes';
+import { listWeeks } from '@/database/weeks';
+import type { FontId } from '@/domain/appearance/appearance';
+import { formatWeekTitle, type Week } from '@/domain/calendar/week';
+import { getModuleShortName, type Module } from '@/domain/modules/module';
+import type { NoteSummary } from '@/domain/notes/note';
+import type { LinkedNote } from '@/domain/share-link/noteLink';
+import { sanitizeFileName } from '@/domain/text/fileText';
+
+import type { AppContext } from '../AppContext';
+import { flushOpenNote } from '../notes/openNote';
+
+export interface ExportedNote extends LinkedNote {
+  /** Null inherits the app's font. */
+  fontId: FontId | null;
+  /** The note's drawing as a standalone SVG file, or null if it has none. */
+  drawingSvg: string | null;
+}
+
+export interface NoteExport {
+  module: Module;
+  /** Has no extension. */
+  fileName: string;
+  /** Earliest week first, without empty notes. */
+  notes: ExportedNote[];
+}
+
+/** A whole module, or one of its notes if `weekId` is set. */
+export interface ExportScope {
+  moduleId: string;
+  weekId?: string;
+}
+
+async function loadExportedNote(
+  { database }: AppContext,
+  note: NoteSummary,
+  module: Module,
+  week: Week,
+): Promise<ExportedNote> {
+  return {
+    header: { module, weekTitle: formatWeekTitle(week) },
+    weekStartDate: week.startDate,
+    body: await getNoteBodyById(database, note.id),
+    fontId: (await getNoteTypography(database, note)).fontId,
+    drawingSvg: null,
+  };
+}
+
+export async function loadNoteExport(
+  context: AppContext,
+  { moduleId, weekId }: ExportScope,
+): Promise<NoteExport> {
+  const { database } = context;
+  await flushOpenNote(context);
+  const module = await findModule(database, moduleId);
+  if (!module) throw new Error(`moduleId ${moduleId} matches no module`);
+
+  const weeks = (await listWeeks(database)).filter(({ id }) => !weekId || id === weekId);
+  const summaries = await listModuleNotes(database, moduleId);
+  const notes = await Promise.all(
+    summaries.flatMap((summary) => {
+      const week = weeks.find(({ id }) => id === summary.weekId);
+      return week ? loadExportedNote(context, summary, module, week) : [];
+    }),
+  );
+  const suffix = weekId && weeks[0] ? formatWeekTitle(weeks[0]) : 'notes';
+  return { module, notes, fileName: sanitizeFileName(`${getModuleShortName(module)} ${suffix}`) };
+}
