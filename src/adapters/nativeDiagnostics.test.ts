@@ -1,0 +1,92 @@
+// These tests run the real Sentry SDK and replace only its transport.
+import * as Sentry from '@sentry/react-native';
+
+import { createNativeDiagnostics } from './nativeDiagnostics';
+
+const mockEnvelopes = [];
+
+jest.mock('@sentry/react-native', () => {
+  const sdk = jest.requireActual('@sentry/react-native');
+  const transport = () => ({
+    send: async (envelope) => {
+      mockEnvelopes.push(envelope);
+      return {};
+    },
+    flush: async () => true,
+  });
+  return {
+    __esModule: true,
+    ...sdk,
+    init: jest.fn((options) => sdk.init({ ...options, transport })),
+  };
+});
+
+const DSN = 'https://key@sentry.invalid/1';
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockEnvelopes.length = 0;
+});
+
+async function waitForDelivery() {
+  await new Promise((resolve) => setTimeout(resolve));
+  await Sentry.flush();
+}
+
+async function sendReport(error) {
+  const diagnostics = createNativeDiagnostics(DSN, 'app@1.0.0');
+  diagnostics.setEnabled(true);
+  diagnostics.reportError(error);
+  await waitForDelivery();
+  const [[, [[, event]]]] = mockEnvelopes;
+  return event;
+}
+
+it('sends only the fields that the privacy screen names', async () => {
+  const event = await sendReport(new TypeError('failed'));
+
+  expect(Object.keys(JSON.parse(JSON.stringify(event))).sort()).toEqual([
+    'contexts',
+    'event_id',
+    'exception',
+    'level',
+    'platform',
+    'release',
+    'sdk',
+    'timestamp',
+  ]);
+});
+
+it.each([
+  ['a message', new Error('Failed query, params: secret')],
+  ['a message that resembles stack frames', new Error('params:\n    at secret (secret.md:1:2)')],
+  ['a cause', new Error('failed', { cause: new Error('secret') })],
+  ['a thrown string', 'secret'],
+  ['a thrown object', { secret: 'secret' }],
+])('sends no text from %s', async (_description, error) => {
+  await sendReport(error);
+
+  expect(JSON.stringify(mockEnvelopes)).not.toContain('secret');
+});
+
+it('drops an unhandled error after an opt-out', async () => {
+  const diagnostics = createNativeDiagnostics(DSN, 'app@1.0.0');
+  diagnostics.setEnabled(true);
+  await waitForDelivery();
+
+  diagnostics.setEnabled(false);
+  Sentry.captureException(new Error('unhandled'));
+  await waitForDelivery();
+
+  expect(mockEnvelopes).toEqual([]);
+});
+
+it.each([
+  ['without a DSN', undefined, true],
+  ['for a student who opted out', DSN, false],
+])('does not start the SDK %s', async (_description, dsn, isEnabled) => {
+  createNativeDiagnostics(dsn, 'app@1.0.0').setEnabled(isEnabled);
+  await waitForDelivery();
+
+  expect(Sentry.init).not.toHaveBeenCalled();
+});

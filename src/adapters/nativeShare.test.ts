@@ -1,0 +1,91 @@
+import * as Linking from 'expo-linking';
+import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { nativeLinking } from './nativeLinking';
+import { createNativeShare } from './nativeShare';
+
+jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getSharedPayloads: jest.fn() }));
+
+const FILE_URI = Platform.select({
+  ios: 'file:///group/Week%204.md',
+  android: 'content://provider/Week%204.md',
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  Linking.getLinkingURL.mockReturnValue(null);
+  Sharing.getSharedPayloads.mockReturnValue([]);
+});
+
+function shareText(value) {
+  Sharing.getSharedPayloads.mockReturnValue([{ shareType: 'text', value, mimeType: 'text/plain' }]);
+}
+
+it('reads a shared Markdown file as a file', async () => {
+  const shareType = Platform.select({ ios: 'file', android: 'text' });
+  Sharing.getSharedPayloads.mockReturnValue([
+    { shareType, value: FILE_URI, mimeType: 'text/markdown' },
+  ]);
+
+  const payloads = await createNativeShare().getSharedPayloads();
+
+  expect(payloads).toMatchObject([{ kind: 'file', uri: FILE_URI, fileName: 'Week 4.md' }]);
+});
+
+it('keeps shared text that spells a file URL as text', async () => {
+  shareText('file:///data/notes.db');
+
+  expect(await createNativeShare().getSharedPayloads()).toEqual([
+    { kind: 'text', text: 'file:///data/notes.db' },
+  ]);
+});
+
+it.each([
+  ['clears the share that was read', 'First', 1],
+  ['keeps a share that arrived after the read', 'Second', 0],
+])('%s', async (_description, currentText, expectedClearCount) => {
+  const share = createNativeShare();
+  shareText('First');
+  await share.getSharedPayloads();
+  shareText(currentText);
+
+  await share.clearSharedPayloads();
+
+  expect(Sharing.clearSharedPayloads).toHaveBeenCalledTimes(expectedClearCount);
+});
+
+it('notifies its listeners of a share into the running app', () => {
+  const listener = jest.fn();
+  createNativeShare().subscribeToShares(listener);
+
+  Linking.addEventListener.mock.lastCall[1]({ url: 'uninotes://expo-sharing' });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+describe('a file that launched the app through “Open with”', () => {
+  beforeEach(() => {
+    Linking.getLinkingURL.mockReturnValue(FILE_URI);
+  });
+
+  it('is a shared payload', async () => {
+    expect(await createNativeShare().getSharedPayloads()).toMatchObject([
+      { uri: FILE_URI, mimeType: 'text/markdown' },
+    ]);
+  });
+
+  it('is absent after clearing', async () => {
+    const share = createNativeShare();
+    await share.getSharedPayloads();
+
+    await share.clearSharedPayloads();
+
+    expect(await share.getSharedPayloads()).toEqual([]);
+  });
+
+  it('is not a link', () => {
+    expect(nativeLinking.getInitialUrl()).toBeNull();
+  });
+});
