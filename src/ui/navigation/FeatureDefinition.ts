@@ -6,6 +6,7 @@ export type ScreenMap = { [Name in keyof RouteParams]?: ComponentType<ScreenProp
 
 /** What a feature adds to the shell. Its `index.ts` exports one. */
 export interface FeatureDefinition {
+  tabScreens?: ScreenMap;
   /** Pushed over the tabs. The note pane covers them on a phone and sits beside them on a tablet. */
   browsingScreens?: ScreenMap;
   /** Pushed over the tabs and the note pane. They are also reachable during onboarding. */

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import type { ToneName } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+
+import { Icon, type IconComponent } from './Icon';
+import { resolveColor } from './resolveColor';
+import { Text } from './Text';
+import { useTheme } from './ThemeContext';
+import { Touchable } from './Touchable';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** Replaces `label` for screen readers where the label alone is ambiguous, such as "Add". */
+  accessibilityLabel?: string;
+  variant?: 'filled' | 'tinted' | 'plain';
+  tone?: ToneName;
+  icon?: IconComponent;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = 'filled',
+  tone = 'accent',
+  icon,
+  isDisabled = false,
+  isLoading = false,
+  style,
+}: ButtonProps): ReactElement {
+  const { palette } = useTheme();
+  const { color, tint } = palette.tones[tone];
+  const backgroundColor = { filled: color, tinted: tint, plain: 'transparent' }[variant];
+  const contentColor = variant === 'filled' ? 'onAccent' : tone;
+  const isPlain = variant === 'plain';
+
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, !isPlain && styles.solid, { backgroundColor }, style]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={resolveColor(palette, contentColor)} />}
+      {icon && !isLoading && <Icon icon={icon} color={contentColor} size={20} />}
+      <Text variant={isPlain ? 'section' : 'headline'} color={contentColor} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  solid: {
+    minHeight: 52,
+    borderRadius: RADIUS.button,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/layout';
+
+import { Button } from './Button';
+import type { ButtonAction } from './Section';
+import { Text } from './Text';
+import { TileIllustration, type TileIllustrationProps } from './TileIllustration';
+
+interface EmptyStateProps extends TileIllustrationProps {
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+}
+
+export function EmptyState({
+  title,
+  message,
+  action,
+  ...illustrationProps
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <TileIllustration {...illustrationProps} />
+      <Text role="heading" variant="title" style={[styles.text, styles.title]}>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="secondaryText" style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {action && <Button variant="tinted" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxl,
+  },
+  text: { maxWidth: 340, textAlign: 'center' },
+  title: { marginTop: SPACING.lg },
+  action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,106 @@
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ToneName } from '@/theme/colors';
+import { SPACING } from '@/theme/layout';
+
+import { Icon, type IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import type { ColorName } from './resolveColor';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
+
+export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'onPress'>> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  /** The current value, shown at the end of the row. */
+  value?: string;
+  icon?: IconComponent;
+  tone?: ToneName;
+  /** Shown at the end of the row, such as a tag or a switch. */
+  accessory?: ReactNode;
+  /** Defaults to true for a pressable row with no accessory. */
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  icon,
+  tone,
+  accessory,
+  onPress,
+  hasChevron = Boolean(onPress) && !accessory,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
+  const valueText = Boolean(value) && (
+    <Text
+      variant="section"
+      weight={400}
+      color="secondaryText"
+      numberOfLines={2}
+      style={!isLargeText && styles.trailingValue}
+    >
+      {value}
+    </Text>
+  );
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.labels}>
+        <Text color={titleColor}>{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {accessory}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRightIcon} color={titleColor ?? 'secondaryText'} size={18} />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+
+  const label = [title, subtitle, value]
+    .filter((part) => part && typeof part === 'string')
+    .join(', ');
+  return (
+    <Touchable
+      {...touchableProps}
+      accessibilityLabel={touchableProps.accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 9,
+  },
+  labels: { flex: 1 },
+  trailingValue: { maxWidth: '50%', textAlign: 'right' },
+  chevron: { marginHorizontal: -SPACING.xs },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+
+import { SurfaceContext, type SurfaceName } from './SurfaceContext';
+import { useTheme } from './ThemeContext';
+
+export interface ScreenLayoutProps {
+  children: ReactNode;
+  /** The main buttons. They stay above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  surface?: SurfaceName;
+}
+
+/** A screen that does not scroll by itself. It keeps clear of the status bar and the keyboard. */
+export function Screen({
+  children,
+  footer,
+  surface = 'background',
+}: ScreenLayoutProps): ReactElement {
+  const { palette } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <SurfaceContext value={surface}>
+      <View
+        style={[
+          styles.fill,
+          {
+            backgroundColor: palette[surface],
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.fill, { paddingTop: insets.top }]}
+        >
+          <View style={styles.fill}>{children}</View>
+          {Boolean(footer) && (
+            <View
+              style={[
+                screenStyles.column,
+                styles.footer,
+                { paddingBottom: insets.bottom + SPACING.sm },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
+        </KeyboardAvoidingView>
+      </View>
+    </SurfaceContext>
+  );
+}
+
+export const screenStyles = StyleSheet.create({
+  /** The screen margins, centred on a wide window. */
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { paddingTop: SPACING.md, gap: SPACING.xs },
+});

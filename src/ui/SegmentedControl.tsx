@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+
+import type { SelectionProps } from './ChipGroup';
+import { createThemedStyles } from './createThemedStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  selectedValue,
+  onSelect,
+  style,
+}: SelectionProps<Value> & { style?: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={label}
+            style={styles.target}
+            onPress={() => onSelect(value)}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="detail"
+                weight={500}
+                color={isSelected ? 'text' : 'secondaryText'}
+                numberOfLines={1}
+              >
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: palette.controlBackground,
+  },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.full,
+  },
+  selectedSegment: { backgroundColor: palette.surface },
+}));

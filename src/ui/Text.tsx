@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { FontId } from '@/domain/appearance/appearance';
+import { FONTS, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+
+import { type ColorName, resolveColor } from './resolveColor';
+import { useTheme } from './ThemeContext';
+import { getFontFamily } from './useLoadedFont';
+
+interface TextOptions {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  /** Overrides the app's font. Load it first with `useLoadedFont`. */
+  fontId?: FontId;
+}
+
+export function useTextStyle(options: TextOptions): TextStyle {
+  const theme = useTheme();
+  const { variant = 'body', color = 'text', fontId = theme.fontId } = options;
+  const metrics = TEXT_VARIANTS[variant];
+  const scale = Math.min(theme.fontScale, metrics.maxScale);
+
+  return {
+    color: resolveColor(theme.palette, color),
+    fontFamily: getFontFamily(fontId, options.weight ?? metrics.weight),
+    fontSize: metrics.fontSize * scale * FONTS[fontId].sizeFactor,
+    lineHeight: Math.round(metrics.lineHeight * scale),
+    // The tight tracking is tuned for Inter and would harm the legibility fonts.
+    letterSpacing: fontId === 'inter' ? metrics.letterSpacing : 0,
+  };
+}
+
+export function Text({
+  variant,
+  color,
+  weight,
+  fontId,
+  style,
+  ...textProps
+}: TextOptions & NativeTextProps): ReactElement {
+  const textStyle = useTextStyle({ variant, color, weight, fontId });
+  // `useTextStyle` has already applied the system font scale.
+  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+}

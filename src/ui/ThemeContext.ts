@@ -1,0 +1,14 @@
+import type { FontId } from '@/domain/appearance/appearance';
+import { createRequiredContext } from '@/services/createRequiredContext';
+import type { ColorScheme, Palette } from '@/theme/colors';
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  palette: Palette;
+  /** A font that is loaded. */
+  fontId: FontId;
+  /** The system text size as a multiplier. */
+  fontScale: number;
+}
+
+export const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');

@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTheme } from './ThemeContext';
+
+const MIN_SPLIT_VIEW_WIDTH = 740;
+/** Excludes a phone in landscape. */
+const MIN_SPLIT_VIEW_HEIGHT = 520;
+const MIN_LARGE_TEXT_SCALE = 1.3;
+
+interface WindowLayout {
+  /** The window has room for the side rail and two panes. */
+  isSplitView: boolean;
+  /** Side-by-side text should stack. */
+  isLargeText: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const { fontScale } = useTheme();
+  return {
+    isSplitView: width >= MIN_SPLIT_VIEW_WIDTH && height >= MIN_SPLIT_VIEW_HEIGHT,
+    isLargeText: fontScale >= MIN_LARGE_TEXT_SCALE,
+  };
+}
