@@ -21,5 +21,7 @@ export interface Database extends QueryExecutor {
   runExclusive<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit that changes one of `tables`. Returns a function that unsubscribes. */
   subscribeToTables(tables: readonly SQLiteTable[], listener: () => void): () => void;
+  /** Calls `listener` after each commit that changes any table. Returns a function that unsubscribes. */
+  subscribeToChanges(listener: (changedTableNames: string[]) => void): () => void;
   close(): Promise<void>;
 }

@@ -1,19 +1,15 @@
 import { getTableName } from 'drizzle-orm';
 
+import { ListenerSet } from '@/services/ListenerSet';
 import type { SqlConnection } from '@/services/SqlDriver';
 
 import type { Database } from './Database';
 import { listTableNames } from './listTableNames';
 
-interface ChangeTracker extends Pick<Database, 'subscribeToTables'> {
+interface ChangeTracker extends Pick<Database, 'subscribeToChanges' | 'subscribeToTables'> {
   /** Returns the names of the tables changed since the previous call. */
   takeChangedTableNames(): Promise<string[]>;
   notifyListeners(changedTableNames: string[]): void;
-}
-
-interface Subscription {
-  tableNames: string[];
-  listener: () => void;
 }
 
 function buildTrackingSql(tableName: string): string {
@@ -31,7 +27,7 @@ function buildTrackingSql(tableName: string): string {
  * discards their records, so no write needs to declare what it invalidates.
  */
 export async function createChangeTracker(connection: SqlConnection): Promise<ChangeTracker> {
-  const subscriptions = new Set<Subscription>();
+  const listeners = new ListenerSet<string[]>();
   const tableNames = await listTableNames(connection);
   await connection.executeScript(`
     CREATE TEMP TABLE table_changes (name TEXT PRIMARY KEY, is_changed INTEGER NOT NULL) WITHOUT ROWID;
@@ -45,15 +41,12 @@ export async function createChangeTracker(connection: SqlConnection): Promise<Ch
       return rows.map(([name]) => String(name));
     },
     notifyListeners(changedTableNames) {
-      for (const subscription of subscriptions) {
-        if (subscription.tableNames.some((name) => changedTableNames.includes(name)))
-          subscription.listener();
-      }
+      if (changedTableNames.length > 0) listeners.emit(changedTableNames);
     },
-    subscribeToTables(tables, listener) {
-      const subscription = { tableNames: tables.map(getTableName), listener };
-      subscriptions.add(subscription);
-      return () => subscriptions.delete(subscription);
-    },
+    subscribeToChanges: (listener) => listeners.subscribe(listener),
+    subscribeToTables: (tables, listener) =>
+      listeners.subscribe((changedTableNames) => {
+        if (tables.some((table) => changedTableNames.includes(getTableName(table)))) listener();
+      }),
   };
 }

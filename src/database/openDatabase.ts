@@ -62,6 +62,7 @@ async function createDatabase(connection: SqlConnection): Promise<Database> {
   const methods: Omit<Database, keyof QueryExecutor> = {
     runTransaction: (operation) => runWrite(() => operation(transaction)),
     runExclusive,
+    subscribeToChanges: changeTracker.subscribeToChanges,
     subscribeToTables: changeTracker.subscribeToTables,
     close: () => mutex.runExclusive(() => connection.close()),
   };
