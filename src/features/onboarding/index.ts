@@ -1,3 +1,4 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 export const onboardingFeature: FeatureDefinition = {};
+export const WelcomeScreen = (): null => null;

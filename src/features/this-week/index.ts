@@ -1,0 +1,5 @@
+import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
+
+import { ThisWeekScreen } from './ThisWeekScreen';
+
+export const thisWeekFeature: FeatureDefinition = { tabScreens: { ThisWeek: ThisWeekScreen } };

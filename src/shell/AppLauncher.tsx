@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { AppContextProvider, CoreDataProvider } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { launchApp } from '@/use-cases/launchApp';
+
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootLayout } from './RootLayout';
+
+/** Opens the database behind the splash screen, then shows the app or the reason it cannot start. */
+export function AppLauncher(): ReactElement | null {
+  const services = useServices();
+  const launch = useQuery({
+    queryKey: ['launch'],
+    queryFn: () => launchApp(services),
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+
+  if (launch.data) {
+    return (
+      <AppContextProvider context={launch.data}>
+        <ErrorBoundary>
+          <CoreDataProvider>
+            <RootLayout />
+          </CoreDataProvider>
+        </ErrorBoundary>
+      </AppContextProvider>
+    );
+  }
+  if (!launch.isFetched) return null;
+  return (
+    <DatabaseErrorScreen
+      error={launch.error}
+      isRetrying={launch.isFetching}
+      onRetry={() => void launch.refetch()}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+import { BROWSING_SCREENS, TAB_SCREENS } from './features';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+/** The tabs and the screens pushed over them, with the side rail in a split view. */
+export function BrowsingNavigator(): ReactElement {
+  const { isSplitView } = useWindowLayout();
+  const [activeTabName, setActiveTabName] = useState('ThisWeek');
+
+  const renderTabs = (): ReactElement => (
+    <Tab.Navigator
+      initialRouteName="ThisWeek"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => setActiveTabName(route.name) })}
+      tabBar={() => !isSplitView && <TabBar position="bottom" activeTabName={activeTabName} />}
+    >
+      {TAB_SCREENS.map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+
+  return (
+    <View style={styles.container}>
+      {isSplitView && <TabBar position="side" activeTabName={activeTabName} />}
+      <View style={styles.content}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs">{renderTabs}</Stack.Screen>
+          {BROWSING_SCREENS.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { type FallbackProps, ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
+
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+
+import { FailureScreen } from './FailureScreen';
+
+function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <FailureScreen
+      icon={TriangleAlertIcon}
+      title="Something went wrong"
+      message="Your notes are safe on this phone. Try again to pick up where you left off."
+    >
+      <Button label="Try again" onPress={resetErrorBoundary} />
+    </FailureScreen>
+  );
+}
+
+export function ErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+  const { diagnostics } = useServices();
+  const { reset } = useQueryErrorResetBoundary();
+  return (
+    <ReactErrorBoundary
+      FallbackComponent={UnexpectedErrorScreen}
+      onError={(error) => diagnostics.reportError(error)}
+      onReset={reset}
+    >
+      {children}
+    </ReactErrorBoundary>
+  );
+}

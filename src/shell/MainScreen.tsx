@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/features/app-data';
+import { NotePane } from '@/features/note';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useBackHandler } from '@/ui/useBackHandler';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+import { AfterFirstFrame } from './AfterFirstFrame';
+import { BrowsingNavigator } from './BrowsingNavigator';
+import { PaneContainer } from './PaneContainer';
+
+const MAX_SIDEBAR_WIDTH = 480;
+const MAX_SIDEBAR_FRACTION = 0.54;
+
+/** The element tree is the same in both layouts, so the editor stays loaded when the window is resized. */
+export function MainScreen(): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const { isSplitView } = useWindowLayout();
+  const { openNote } = useAppContext();
+  const isNoteOpen = useStore(openNote.store, ({ request }) => request !== null);
+  const isFocused = useIsFocused();
+  const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
+
+  const closeNote = (): void => void openNote.close();
+  useBackHandler(isNoteOpen && isFocused, closeNote);
+
+  if (isSidebarCollapsed && !isNoteOpen) setIsSidebarCollapsed(false);
+  const sidebarStyle = [
+    styles.sidebar,
+    { width: Math.min(MAX_SIDEBAR_WIDTH, width * MAX_SIDEBAR_FRACTION) },
+    isSidebarCollapsed && styles.hidden,
+  ];
+
+  return (
+    <View style={styles.container}>
+      <View
+        collapsable={false}
+        aria-hidden={isNoteOpen && !isSplitView}
+        style={isSplitView ? sidebarStyle : styles.fullScreen}
+      >
+        <BrowsingNavigator />
+      </View>
+      <PaneContainer isSplitView={isSplitView} isOpen={isNoteOpen} onClose={closeNote}>
+        <AfterFirstFrame>
+          <NotePane
+            isSplitView={isSplitView}
+            onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
+          />
+        </AfterFirstFrame>
+      </PaneContainer>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  container: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  fullScreen: { flex: 1 },
+  sidebar: { borderRightWidth: 1, borderColor: palette.border },
+  hidden: { display: 'none' },
+}));

@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { ANIMATION_DURATION_MS, FLOATING_SHADOW } from '@/theme/layout';
+
+const EDGE_WIDTH = 20;
+const MIN_DRAG_DISTANCE = 10;
+/** On release, the drag is projected this far ahead at its current velocity. */
+const PROJECTION_SECONDS = 0.2;
+const SLIDE_TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+interface PaneContainerProps {
+  isSplitView: boolean;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Sits beside the navigator in a split view. Otherwise slides over it and closes on an edge swipe. */
+export function PaneContainer({
+  isSplitView,
+  isOpen,
+  onClose,
+  children,
+}: PaneContainerProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const hiddenFraction = useSharedValue(isOpen ? 0 : 1);
+
+  useEffect(
+    () => hiddenFraction.set(withTiming(isOpen ? 0 : 1, SLIDE_TIMING)),
+    [isOpen, hiddenFraction],
+  );
+
+  const edgeSwipe = Gesture.Pan()
+    .enabled(isOpen && !isSplitView)
+    .hitSlop({ left: 0, width: EDGE_WIDTH })
+    .activeOffsetX(MIN_DRAG_DISTANCE)
+    .onUpdate(({ translationX }) => hiddenFraction.set(Math.max(0, translationX / width)))
+    .onEnd(({ translationX, velocityX }) => {
+      if (translationX + velocityX * PROJECTION_SECONDS > width / 2) scheduleOnRN(onClose);
+      else hiddenFraction.set(withTiming(0, SLIDE_TIMING));
+    });
+
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: isSplitView ? 0 : hiddenFraction.get() * width }],
+  }));
+
+  return (
+    <GestureDetector gesture={edgeSwipe}>
+      <Animated.View
+        aria-hidden={!isOpen && !isSplitView}
+        style={[
+          isSplitView ? styles.splitPane : [StyleSheet.absoluteFill, isOpen && styles.shadow],
+          slideStyle,
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  splitPane: { flex: 1 },
+  shadow: { boxShadow: FLOATING_SHADOW },
+});

@@ -1,0 +1,64 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { useSettings } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { SheetProvider } from '@/ui/SheetProvider';
+import { useTheme } from '@/ui/ThemeContext';
+
+import { AfterFirstFrame } from './AfterFirstFrame';
+import { AppNavigationProvider } from './AppNavigationProvider';
+import { FEATURE_HOSTS } from './features';
+import { RootNavigator } from './RootNavigator';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastHost } from './ToastHost';
+
+function NavigationRoot(): ReactElement {
+  const { appLifecycle } = useServices();
+  const { colorScheme, palette } = useTheme();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
+  }, [colorScheme, palette]);
+
+  function handleReady(): void {
+    setIsReady(true);
+    appLifecycle.hideSplashScreen();
+  }
+
+  return (
+    <AppNavigationProvider navigationRef={navigationRef}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
+        <SheetProvider>
+          <RootNavigator />
+          {isReady && (
+            <AfterFirstFrame>
+              {FEATURE_HOSTS.map((Host, index) => (
+                <Host key={index} />
+              ))}
+            </AfterFirstFrame>
+          )}
+        </SheetProvider>
+      </NavigationContainer>
+    </AppNavigationProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { fontId, colorSchemePreference } = useSettings();
+  return (
+    <ThemeProvider fontId={fontId} colorSchemePreference={colorSchemePreference}>
+      <NavigationRoot />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Icon } from '@/ui/Icon';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { TABS } from './tabs';
+
+interface TabBarProps {
+  position: 'bottom' | 'side';
+  activeTabName: string;
+}
+
+export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { navigateTo } = useAppNavigation();
+  const isSide = position === 'side';
+
+  return (
+    <View
+      role="tablist"
+      style={
+        isSide
+          ? [styles.sideBar, { paddingTop: insets.top + SPACING.md }]
+          : [styles.bottomBar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {TABS.map(({ name, label, icon }) => {
+        const isActive = name === activeTabName;
+        const color = isActive ? 'accent' : 'secondaryText';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            accessibilityLabel={label}
+            style={[styles.tab, !isSide && styles.bottomTab]}
+            onPress={() => navigateTo(name)}
+          >
+            <Icon icon={icon} color={color} size={24} strokeWidth={isActive ? 2.1 : 1.8} />
+            <Text variant="tabLabel" color={color} weight={isActive ? 600 : 500} numberOfLines={1}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  bottomBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  sideBar: {
+    width: 84,
+    gap: SPACING.md,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  tab: {
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingTop: SPACING.xs,
+  },
+  bottomTab: { flex: 1 },
+}));

@@ -1,0 +1,57 @@
+import type { ComponentType } from 'react';
+
+import { backupFeature } from '@/features/backup';
+import { deletedItemsFeature } from '@/features/deleted-items';
+import { examsFeature } from '@/features/exams';
+import { fontsFeature } from '@/features/fonts';
+import { historyFeature } from '@/features/history';
+import { looksFeature } from '@/features/looks';
+import { noteFeature } from '@/features/note';
+import { onboardingFeature } from '@/features/onboarding';
+import { planningFeature } from '@/features/planning';
+import { plusFeature } from '@/features/plus';
+import { privacyFeature } from '@/features/privacy';
+import { remindersFeature } from '@/features/reminders';
+import { revisionFeature } from '@/features/revision';
+import { shareIntakeFeature } from '@/features/share-intake';
+import { sharingFeature } from '@/features/sharing';
+import { thisWeekFeature } from '@/features/this-week';
+import { timetableSettingsFeature } from '@/features/timetable-settings';
+import { todosFeature } from '@/features/todos';
+import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
+
+const FEATURES: FeatureDefinition[] = [
+  thisWeekFeature,
+  backupFeature,
+  deletedItemsFeature,
+  examsFeature,
+  fontsFeature,
+  historyFeature,
+  looksFeature,
+  noteFeature,
+  onboardingFeature,
+  planningFeature,
+  plusFeature,
+  privacyFeature,
+  remindersFeature,
+  revisionFeature,
+  shareIntakeFeature,
+  sharingFeature,
+  timetableSettingsFeature,
+  todosFeature,
+];
+
+/** `FeatureDefinition` has checked each screen against its route, so the navigators need no param types. */
+function listScreens(
+  kind: 'tabScreens' | 'browsingScreens' | 'rootScreens',
+): [string, ComponentType][] {
+  return FEATURES.flatMap((feature) => {
+    const screens: object = feature[kind] ?? {};
+    return Object.entries(screens);
+  });
+}
+
+export const TAB_SCREENS = listScreens('tabScreens');
+export const BROWSING_SCREENS = listScreens('browsingScreens');
+export const ROOT_SCREENS = listScreens('rootScreens');
+export const FEATURE_HOSTS = FEATURES.flatMap(({ Host }) => Host ?? []);
