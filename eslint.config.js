@@ -8,7 +8,7 @@ const { phoneRuntimeConfigs } = require('./scripts/eslint/phoneRuntime');
 const { TEST_FILES } = require('./scripts/eslint/testFiles');
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'ios', 'android', '**/.expo', 'src/generated', 'dev/public']),
+  globalIgnores(['**/dist', 'ios', 'android', '**/.expo', 'src/generated', 'dev/public']),
   expoConfig,
   {
     settings: {

@@ -14,6 +14,7 @@ const moduleNameMapper = Object.fromEntries(
 const nodeProject = {
   displayName: 'node',
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
+  resolver: '<rootDir>/test/support/nodeResolver.js',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
   transform: { '\\.[jt]sx?$': '@swc/jest' },
@@ -21,8 +22,50 @@ const nodeProject = {
   moduleNameMapper,
 };
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** Packages that ship untranspiled code for React Native. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@sentry',
+  '@shopify',
+  'lucide-react-native',
+  'sonner-native',
+];
+
+function createPhoneProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  // Metro implements import() itself. Jest needs it compiled to require().
+  const scriptTransform = [
+    transformer,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
+  return {
+    ...preset,
+    displayName: platform,
+    testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+    resolver: '<rootDir>/test/support/phoneResolver.js',
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: scriptTransform,
+      '\\.mjs$': scriptTransform,
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.js'],
+  };
+}
+
 module.exports = {
-  projects: [nodeProject],
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.screens.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,

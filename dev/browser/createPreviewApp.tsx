@@ -1,0 +1,65 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { ComponentType, ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { createApp } from '@/shell/createApp';
+
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from '../fakes/createFakeDeviceServices';
+import { DEFAULT_TIME, runScenario } from '../scenarios/scenario';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { connectBrowserApis } from './connectBrowserApis';
+import { DeviceChrome } from './DeviceChrome';
+import { IframeWebViewHost } from './IframeWebViewHost';
+import { createPreviewControls } from './previewControls';
+import { restorePreviewState, savePreviewState, startPreviewAutosave } from './previewState';
+import { getScenario } from './scenarioRegistry';
+
+const SQLITE_URL = '/vendor/sqlite3.mjs';
+const CLOCK_TICK_MS = 10_000;
+
+async function loadSqlite(): Promise<Sqlite3Static> {
+  const { default: initializeSqlite } = await import(/* @metro-ignore */ SQLITE_URL);
+  return initializeSqlite();
+}
+
+/** Runs the scenario in the URL, else restores the state before the reload, else starts afresh. */
+async function loadInitialState(services: FakeDeviceServices): Promise<void> {
+  const url = new URL(location.href);
+  const scenarioName = url.searchParams.get('scenario');
+  if (scenarioName === null && (await restorePreviewState(services))) return;
+
+  for (const name of (scenarioName ?? 'first-run').split(','))
+    await runScenario(services, getScenario(name));
+  await savePreviewState(services);
+  url.searchParams.delete('scenario');
+  history.replaceState(null, '', url);
+}
+
+export async function createPreviewApp(): Promise<ComponentType> {
+  // The bottom sheet calls this, and react-native-web lacks it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  const services = createFakeDeviceServices({ sqlite: await loadSqlite(), now: DEFAULT_TIME });
+  services.idGenerator.prefix = Date.now().toString(16).slice(-8);
+  connectBrowserApis(services);
+  await loadInitialState(services);
+  startPreviewAutosave(services);
+  setInterval(() => services.clock.advanceTime(CLOCK_TICK_MS), CLOCK_TICK_MS);
+  window.preview = createPreviewControls(services);
+
+  const App = createApp({
+    ...services,
+    DateTimePicker: BrowserDateTimePicker,
+    WebViewHost: IframeWebViewHost,
+  });
+  return function PreviewApp(): ReactElement {
+    return (
+      <DeviceChrome clock={services.clock}>
+        <App />
+      </DeviceChrome>
+    );
+  };
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import type { FakePermission } from '../fakes/FakePermission';
+import { SelectField } from './SelectField';
+
+export function PermissionField({
+  label,
+  service,
+  onChange,
+}: {
+  label: string;
+  service: FakePermission;
+  onChange: () => void;
+}): ReactElement {
+  return (
+    <SelectField
+      label={label}
+      options={['undetermined', 'granted', 'denied']}
+      value={service.permissionStatus}
+      onChange={(permissionStatus) => {
+        Object.assign(service, { permissionStatus });
+        onChange();
+      }}
+    />
+  );
+}
