@@ -5,8 +5,8 @@ import type { SqlConnection } from '@/services/SqlDriver';
 import type { Database } from '../Database';
 import { listTableNames } from '../listTableNames';
 import { runSqlTransaction } from '../runSqlTransaction';
-import { deviceState } from '../schema/settings';
 import { UNDO_POINT, type UndoPoint } from './backupState';
+import { deviceState } from '../schema/settings';
 
 /** Returns the name of every table that a backup holds. */
 export async function listBackupTableNames(connection: SqlConnection): Promise<string[]> {
