@@ -16,6 +16,11 @@
       #root {
         display: flex;
       }
+      /* Focusing a field in a sheet that is still sliding in must not scroll its containers. */
+      [role='dialog'],
+      [role='dialog'] > div > div {
+        overflow: clip !important;
+      }
       /* A phone draws no focus ring around a text field. */
       #root [dir]:is(input, textarea) {
         outline: none;

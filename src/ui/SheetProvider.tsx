@@ -1,40 +1,44 @@
-import { PortalProvider } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
 
-/** Adds a sheet to the stack and returns a function that removes it. */
-type RegisterSheet = (sheetId: string) => () => void;
+import { SheetOverlay, type SheetProps } from './SheetOverlay';
 
-const [RegisterSheetContext, useRegisterSheet] =
-  createRequiredContext<RegisterSheet>('RegisterSheetContext');
-const [OpenSheetIdsContext, useOpenSheetIds] =
-  createRequiredContext<string[]>('OpenSheetIdsContext');
+interface SheetStack {
+  /** Adds the sheet on top of the others, or updates its props. */
+  showSheet: (sheetId: string, props: SheetProps) => void;
+  removeSheet: (sheetId: string) => void;
+}
 
-export { useOpenSheetIds, useRegisterSheet };
+const [SheetStackContext, useSheetStack] = createRequiredContext<SheetStack>('SheetStackContext');
+
+export { useSheetStack };
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
-  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
-  const registerSheet = useCallback<RegisterSheet>((sheetId) => {
-    setOpenSheetIds((ids) => [...ids, sheetId]);
-    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, []);
+  const [sheets, setSheets] = useState(new Map<string, SheetProps>());
+  const sheetStack = useMemo<SheetStack>(
+    () => ({
+      showSheet: (sheetId, props) => setSheets((previous) => new Map(previous).set(sheetId, props)),
+      removeSheet: (sheetId) =>
+        setSheets((previous) => new Map([...previous].filter(([id]) => id !== sheetId))),
+    }),
+    [],
+  );
 
   return (
-    <RegisterSheetContext value={registerSheet}>
-      <OpenSheetIdsContext value={openSheetIds}>
-        <PortalProvider>
-          <View collapsable={false} aria-hidden={openSheetIds.length > 0} style={styles.content}>
-            {children}
-          </View>
-        </PortalProvider>
-      </OpenSheetIdsContext>
-    </RegisterSheetContext>
+    <SheetStackContext value={sheetStack}>
+      <View collapsable={false} aria-hidden={sheets.size > 0} style={styles.content}>
+        {children}
+      </View>
+      {[...sheets].map(([sheetId, props], index) => (
+        <SheetOverlay key={sheetId} {...props} isTopmost={index === sheets.size - 1} />
+      ))}
+    </SheetStackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import {
 
 import type { TextVariant } from '@/theme/typography';
 
-import { IsInSheetContext } from './Sheet';
+import { IsInSheetContext } from './SheetOverlay';
 import { useTextStyle } from './Text';
 import { useTheme } from './ThemeContext';
 
