@@ -7,8 +7,8 @@ import { buildSync } from 'esbuild';
 import { LIBRARY_NAMES } from '@/domain/document/libraries';
 import { getAppearanceCss, getDefaultAppearance } from '@/theme/noteAppearance';
 
-import { bundleLibrary } from './pages/libraryBundling';
 import { releaseConfiguration } from '../release.config';
+import { bundleLibrary } from './pages/libraryBundling';
 
 const OUTPUT_DIRECTORY = 'dist/share-page';
 
@@ -40,22 +40,15 @@ function writePage(): void {
   writeOutputFile('n/index.html', readFileSync('share-page/index.html'));
 }
 
-/** Returns the comma-separated values of an environment variable. */
-function readVariableValues(name: string, platformName: string): string[] {
-  const { [name]: text = '' } = process.env;
-  if (!text)
-    console.log(`${name} is not set, so ${platformName} opens links in the browser first.`);
-  return text
-    .split(',')
-    .map((value) => value.trim())
-    .filter(Boolean);
-}
-
 function writeAssociationFiles(): void {
   const { applicationId } = releaseConfiguration;
-  const appIDs = readVariableValues('APPLE_TEAM_ID', 'iOS').map(
-    (teamId) => `${teamId}.${applicationId}`,
-  );
+  const teamId = process.env.APPLE_TEAM_ID;
+  const fingerprints: string = process.env.ANDROID_CERTIFICATE_SHA256 ?? '';
+  if (!teamId || !fingerprints) {
+    console.log('Set APPLE_TEAM_ID and ANDROID_CERTIFICATE_SHA256 before you publish this build.');
+  }
+
+  const appIDs = teamId ? [`${teamId}.${applicationId}`] : [];
   const applinks = { details: [{ appIDs, components: [{ '/': '/n' }, { '/': '/n/' }] }] };
   writeOutputFile('.well-known/apple-app-site-association', JSON.stringify({ applinks }, null, 2));
 
@@ -64,7 +57,10 @@ function writeAssociationFiles(): void {
     target: {
       namespace: 'android_app',
       package_name: applicationId,
-      sha256_cert_fingerprints: readVariableValues('ANDROID_CERTIFICATE_SHA256', 'Android'),
+      sha256_cert_fingerprints: fingerprints
+        .split(',')
+        .map((value) => value.trim())
+        .filter(Boolean),
     },
   };
   writeOutputFile('.well-known/assetlinks.json', JSON.stringify([statement], null, 2));

@@ -1,6 +1,6 @@
-import type { FontId } from '../appearance/appearance';
 import { getFontId, getStringAttribute } from './nodeAttributes';
 import type { DocumentNode, NoteDocument } from './noteDocument';
+import type { FontId } from '../appearance/appearance';
 
 export function createParagraph(text = ''): DocumentNode {
   return text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' };

@@ -1,10 +1,10 @@
 import { convertInlineTokens } from './convertInlineTokens';
 import { escapeText, formatDestination, getBacktickFence } from './escapeMarkdown';
 import { tokenizeInlineMarkdown } from './tokenizeMarkdown';
+import { collapseWhitespace } from '../../text/normalizeText';
 import { isAllowedLink } from '../links';
 import { getFontId, getHighlightColor, getLatex, getStringAttribute } from '../nodeAttributes';
 import { type DocumentMark, type DocumentNode, MARK_TYPES, type MarkType } from '../noteDocument';
-import { collapseWhitespace } from '../../text/normalizeText';
 
 type Delimiters = Record<'bold' | 'italic' | 'strike' | 'math', readonly [string, string]>;
 
