@@ -1,0 +1,1 @@
+export { useNoteNavigation } from './useNoteNavigation';
