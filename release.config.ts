@@ -1,11 +1,13 @@
 // The values that differ between releases. docs/release.md describes each environment variable.
+import { env } from 'node:process';
+
 import { version } from './package.json';
 import { releaseConfigurationSchema } from './src/services/AppConfiguration';
 
 /** Returns the variable's value. A production build fails rather than ship `placeholder`. */
 function readRequiredVariable(name: string, placeholder: string): string {
-  const { [name]: value } = process.env;
-  if (!value && process.env.EAS_BUILD_PROFILE === 'production') {
+  const value = env[name];
+  if (!value && env.EAS_BUILD_PROFILE === 'production') {
     throw new Error(`${name} must be set for a production build`);
   }
   return value || placeholder;
@@ -22,8 +24,8 @@ export const releaseConfiguration = releaseConfigurationSchema.parse({
   applicationId: readRequiredVariable('APPLICATION_ID', 'com.example.uninotes'),
   scheme: 'uninotes',
   sharePageBaseUrl: origin,
-  paidTierLaunchDate: process.env.PAID_TIER_LAUNCH_DATE || '2027-01-01',
-  sentryDsn: process.env.SENTRY_DSN || undefined,
+  paidTierLaunchDate: env.PAID_TIER_LAUNCH_DATE || '2027-01-01',
+  sentryDsn: env.SENTRY_DSN || undefined,
   termsUrl: readRequiredVariable('TERMS_URL', `${origin}/terms`),
   privacyPolicyUrl: readRequiredVariable('PRIVACY_POLICY_URL', `${origin}/privacy`),
   productIds: { monthly: 'plus_monthly', yearly: 'plus_yearly', yearPass: 'plus_year_pass' },
