@@ -126,6 +126,15 @@ main {
   background: var(--color-accent-tint);
 }
 
+.table-entry {
+  position: absolute;
+}
+
+.table-entry:focus-visible + table {
+  outline: 2px solid var(--color-accent);
+  outline-offset: -2px;
+}
+
 /* An empty table needs column lines to show where its cells are. */
 .note.ProseMirror-focused :is(th, td) + * {
   box-shadow: inset 1px 0 var(--color-border);

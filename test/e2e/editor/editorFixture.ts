@@ -56,6 +56,11 @@ export function buildNodes(...parts) {
   return parts.flatMap((part) => (typeof part === 'string' ? parseMarkdown(part).content : part));
 }
 
+/** Returns `markdown` as `getMarkdown` writes it, with the same markers and escapes. */
+export function formatMarkdown(markdown) {
+  return serializeMarkdown(parseMarkdown(markdown)).trim();
+}
+
 /** The app's side of the bridge, for the real editor page. */
 class EditorDriver {
   instanceCount = 0;

@@ -38,10 +38,18 @@ function removeBlankLines(body: HTMLElement): void {
   }
 }
 
+/** Browsers copy a space next to formatted text as a no-break space, which would not wrap. */
+function restoreSpaces(body: HTMLElement): void {
+  for (const span of selectElements(body, 'span')) {
+    if (span.childElementCount === 0 && span.textContent === '\u00a0') span.textContent = ' ';
+  }
+}
+
 /** Rewrites the HTML of other apps, in place, into the markup that the schema parses. */
 export function normalizeHtml(body: HTMLElement): void {
   selectElements(body, NON_CONTENT_SELECTOR).forEach((element) => element.remove());
   removeBlankLines(body);
+  restoreSpaces(body);
   normalizeCodeBlocks(body);
   normalizeMath(body);
   normalizeHeadings(body);

@@ -1,4 +1,4 @@
-import { DOMParser as SchemaParser, type Fragment, type Schema } from '@tiptap/pm/model';
+import { DOMParser as SchemaParser, Fragment, type Schema } from '@tiptap/pm/model';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
 import { parseText } from '@/domain/document/parseText';
@@ -27,6 +27,18 @@ function isUnformatted(blocks: Fragment): boolean {
       hasType(block, 'paragraph') &&
       block.children.every((node) => hasType(node, 'text', 'hardBreak') && node.marks.length === 0),
   );
+}
+
+/** Both parsers trim a phrase, which would join it to the words around the caret. */
+export function restoreEdgeSpaces(blocks: Fragment, text: string): Fragment {
+  const paragraph = blocks.child(0);
+  if (blocks.childCount > 1 || !hasType(paragraph, 'paragraph')) return blocks;
+  const space = Fragment.from(paragraph.type.schema.text(' '));
+  let { content } = paragraph;
+  if (text.startsWith(' ') && !paragraph.textContent.startsWith(' '))
+    content = space.append(content);
+  if (text.endsWith(' ') && !paragraph.textContent.endsWith(' ')) content = content.append(space);
+  return Fragment.from(paragraph.copy(content));
 }
 
 function assertHtmlDepth(element: Element, depth: number): void {

@@ -5,9 +5,15 @@ import type { EditorView } from '@tiptap/pm/view';
 import { assertTextSize } from '@/domain/document/inputLimits';
 
 import { insertPastedBlocks } from './insertPastedBlocks';
-import { type ClipboardContent, isBareLink, parseClipboard } from './parseClipboard';
+import {
+  type ClipboardContent,
+  isBareLink,
+  parseClipboard,
+  restoreEdgeSpaces,
+} from './parseClipboard';
 import { sendPastedImages } from './sendPastedImages';
 import type { AppChannel } from '../bridge/AppChannel';
+import { hasType } from '../documentQueries';
 
 /** ProseMirror's clipboard HTML carries the attributes of the nodes around the copied text. */
 function unlinkTodos(node: Node): Node {
@@ -23,8 +29,14 @@ function pasteContent(view: EditorView, content: ClipboardContent): boolean {
   if (selection.$from.parent.type.spec.code || isLinkingSelection) return false;
 
   const blocks = parseClipboard(schema, content);
-  if (blocks) insertPastedBlocks(view, blocks);
-  return blocks !== null;
+  if (!blocks) return false;
+  // In the middle of a line, "> 5" is a comparison and "- 2" is a subtraction.
+  const isPhrase =
+    !content.html && !content.text.includes('\n') && selection.$from.parentOffset > 0;
+  if (isPhrase && !hasType(blocks.firstChild, 'paragraph', 'blockMath')) return false;
+
+  insertPastedBlocks(view, restoreEdgeSpaces(blocks, content.text));
+  return true;
 }
 
 /** Converts pasted and dropped content, and refuses what exceeds a limit. */

@@ -1,5 +1,5 @@
 import { keydownHandler } from '@tiptap/pm/keymap';
-import { NodeSelection, Plugin } from '@tiptap/pm/state';
+import { NodeSelection, Plugin, Selection } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 
 import { isAllowedLink } from '@/domain/document/links';
@@ -25,6 +25,17 @@ function insertTextAfterSelectedBlock({ state, dispatch }: EditorView, text: str
   return true;
 }
 
+/**
+ * Chromium anchors the caret of a newly focused editor to the editor, not to its first paragraph.
+ * If a table is then inserted above that paragraph, the next letter is typed into the table's frame.
+ */
+function anchorInitialCaret(view: EditorView): void {
+  const { doc, selection } = view.state;
+  if (!selection.empty || !selection.eq(Selection.atStart(doc))) return;
+  const { node, offset } = view.domAtPos(selection.head);
+  window.getSelection()?.collapse(node, offset);
+}
+
 /** Handles the keys and taps whose behavior differs from Tiptap's. */
 export function createInputHandlersPlugin(channel: AppChannel): Plugin {
   function sendShortcut(action: 'editLink' | 'find'): boolean {
@@ -46,6 +57,7 @@ export function createInputHandlersPlugin(channel: AppChannel): Plugin {
       }),
       handleTextInput: (view, _from, _to, text) => insertTextAfterSelectedBlock(view, text),
       handleDOMEvents: {
+        focus: anchorInitialCaret,
         mousedown: (view, event) => {
           if (getLinkHref(event) !== null && shouldOpenLink(view, event)) event.preventDefault();
         },

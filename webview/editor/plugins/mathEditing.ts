@@ -1,6 +1,15 @@
 import type { NodeWithPos } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
-import { type EditorState, Plugin, PluginKey, Selection, type Transaction } from '@tiptap/pm/state';
+import { keydownHandler } from '@tiptap/pm/keymap';
+import {
+  type Command,
+  type EditorState,
+  NodeSelection,
+  Plugin,
+  PluginKey,
+  Selection,
+  type Transaction,
+} from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
@@ -91,6 +100,13 @@ export function finishMath({ state, dispatch }: EditorView): void {
   dispatch(transaction);
 }
 
+const editSelectedMath: Command = ({ selection, tr: transaction }, dispatch) => {
+  const isMathSelected =
+    selection instanceof NodeSelection && hasType(selection.node, 'inlineMath', 'blockMath');
+  if (isMathSelected) dispatch?.(requestMathEdit(transaction, selection.from));
+  return isMathSelected;
+};
+
 function getDecorations(state: EditorState): DecorationSet | null {
   const math = getEditedMath(state);
   if (!math) return null;
@@ -115,7 +131,10 @@ export function createMathEditingPlugin(channel: AppChannel): Plugin {
         };
       },
     },
-    props: { decorations: getDecorations },
+    props: {
+      decorations: getDecorations,
+      handleKeyDown: keydownHandler({ Enter: editSelectedMath }),
+    },
     view: () => ({
       update: ({ state }, previousState) => {
         const math = getEditedMath(state)?.node;

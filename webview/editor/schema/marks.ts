@@ -1,15 +1,37 @@
-import { Mark, markInputRule } from '@tiptap/core';
+import { type InputRule, Mark, markInputRule } from '@tiptap/core';
+import { Bold } from '@tiptap/extension-bold';
+import { Italic } from '@tiptap/extension-italic';
 import { Link } from '@tiptap/extension-link';
+import type { Attrs, MarkType } from '@tiptap/pm/model';
 
 import { FONT_IDS, HIGHLIGHT_COLORS } from '@/domain/appearance/appearance';
 import { isAllowedLink } from '@/domain/document/links';
 
-/** "==key term==", but not "a == b ==". */
-const HIGHLIGHT_INPUT_PATTERN = /(?:^|\s)(==([^=\s](?:[^=]*[^=\s])?)==)$/;
 /** The "javascript:" of "javascript:alert(1)". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 /** "https://a.org", "www.a.org" or "me@a.org", but not "main.py" or "the end.So". */
 const EXPLICIT_ADDRESS_PATTERN = /^(?:https?:\/\/|www\.)|@/i;
+
+/** Matches "*term*" for the delimiter "*". Tiptap's own rules also match the "* 3 *" of "2 * 3 * 4". */
+function createDelimiterRule(type: MarkType, delimiter: string, attributes?: Attrs): InputRule {
+  const character = delimiter.charAt(0);
+  const delimiterPattern = `[${character}]{${delimiter.length}}`;
+  const textPattern = `(?!\\s)[^${character}]+(?<!\\s)`;
+  const find = new RegExp(`(?:^|\\s)(${delimiterPattern}(${textPattern})${delimiterPattern})$`);
+  return markInputRule({ find, type, getAttributes: attributes });
+}
+
+export const NoteBold = Bold.extend({
+  addInputRules() {
+    return ['**', '__'].map((delimiter) => createDelimiterRule(this.type, delimiter));
+  },
+});
+
+export const NoteItalic = Italic.extend({
+  addInputRules() {
+    return ['*', '_'].map((delimiter) => createDelimiterRule(this.type, delimiter));
+  },
+});
 
 export const Highlight = Mark.create({
   name: 'highlight',
@@ -23,8 +45,7 @@ export const Highlight = Mark.create({
   parseHTML: () => [{ tag: 'mark' }],
   renderHTML: ({ mark }) => ['mark', { 'data-color': mark.attrs.color ?? 'yellow' }, 0],
   addInputRules() {
-    const getAttributes = { color: 'yellow' };
-    return [markInputRule({ find: HIGHLIGHT_INPUT_PATTERN, type: this.type, getAttributes })];
+    return [createDelimiterRule(this.type, '==', { color: 'yellow' })];
   },
   addKeyboardShortcuts() {
     return { 'Mod-Shift-h': () => this.editor.commands.toggleMark(this.name, { color: 'yellow' }) };

@@ -6,7 +6,7 @@ import { StarterKit } from '@tiptap/starter-kit';
 import { CHART_TYPES } from '@/domain/chart/chartType';
 
 import { Attachment, Image } from './assetNodes';
-import { Font, Highlight, NoteLink } from './marks';
+import { Font, Highlight, NoteBold, NoteItalic, NoteLink } from './marks';
 import { BlockMath, InlineMath } from './mathNodes';
 
 /** An attribute that neither Enter nor the clipboard copies to another node. */
@@ -56,6 +56,8 @@ export const SCHEMA_EXTENSIONS: Extensions = [
   StarterKit.configure({
     heading: { levels: [1, 2, 3] },
     dropcursor: { color: 'var(--color-accent)', width: 2 },
+    bold: false,
+    italic: false,
     link: false,
     orderedList: false,
     underline: false,
@@ -63,6 +65,8 @@ export const SCHEMA_EXTENSIONS: Extensions = [
     trailingNode: false,
   }),
   NoteAttributes,
+  NoteBold,
+  NoteItalic,
   NoteLink,
   Highlight,
   Font,

@@ -30,11 +30,15 @@ export class TableView implements NodeView {
 
   constructor(private readonly props: NodeViewProps) {
     this.node = props.node;
-    this.dom = createElement(
-      'div',
-      'table-block',
-      createElement('div', 'table-scroll', this.table),
-    );
+    // With the focus on this button, the arrow keys scroll a wide table, also in a self-test.
+    const entryButton = createButton('table-entry', () => {
+      this.selectTable();
+      props.view.focus();
+    });
+    entryButton.ariaLabel = 'Go to table';
+    entryButton.contentEditable = 'false';
+    const scroller = createElement('div', 'table-scroll', entryButton, this.table);
+    this.dom = createElement('div', 'table-block', scroller);
     this.chart.contentEditable = 'false';
     preventFocusChange(this.chart);
     window.addEventListener('resize', this.handleResize);
@@ -91,14 +95,17 @@ export class TableView implements NodeView {
     this.chartContent.innerHTML = renderChartHtml(chartType, rows, this.chartWidth);
   }
 
-  private requestChartMenu(): void {
-    const { view, getPosition, channel } = this.props;
-    const position = getPosition();
-    if (!view.editable || position === undefined || !this.chartType) return;
+  private selectTable(): void {
+    const { view, getPosition } = this.props;
     const { doc, selection, tr: transaction } = view.state;
-    if (findAncestor(selection, 'table')?.pos !== position) {
-      view.dispatch(transaction.setSelection(Selection.near(doc.resolve(position + 1))));
-    }
-    channel.send({ type: 'chartMenuRequested', chartType: this.chartType });
+    const position = getPosition();
+    if (position === undefined || findAncestor(selection, 'table')?.pos === position) return;
+    view.dispatch(transaction.setSelection(Selection.near(doc.resolve(position + 1))));
+  }
+
+  private requestChartMenu(): void {
+    if (!this.props.view.editable || !this.chartType) return;
+    this.selectTable();
+    this.props.channel.send({ type: 'chartMenuRequested', chartType: this.chartType });
   }
 }

@@ -9,6 +9,8 @@ export function createMathView({ node, view, getPosition, resources }: NodeViewP
   const dom = node.isBlock
     ? createElement('div', 'math-block')
     : createElement('span', 'math-inline');
+  // A wide formula scrolls, which a keyboard can do only with the focus on it.
+  if (node.isBlock) dom.tabIndex = 0;
   const latex: string = node.attrs.latex;
 
   function renderFormula(): void {
@@ -24,5 +26,5 @@ export function createMathView({ node, view, getPosition, resources }: NodeViewP
 
   renderFormula();
   resources.loadLibrary('math', renderFormula);
-  return { dom };
+  return { dom, stopEvent: (event) => event instanceof KeyboardEvent };
 }

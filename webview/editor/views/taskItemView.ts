@@ -22,6 +22,12 @@ export function createTaskItemView({ node, view, getPosition, channel }: NodeVie
   }
 
   preventFocusChange(label);
+  label.addEventListener('click', (event) => {
+    if (event.target === checkbox) return;
+    // A label's default action also moves the focus to its checkbox.
+    event.preventDefault();
+    checkbox.click();
+  });
   checkbox.addEventListener('change', () => {
     const position = getPosition();
     if (position === undefined) return;

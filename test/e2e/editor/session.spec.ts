@@ -1,0 +1,210 @@
+import { getDefaultAppearance } from '@/theme/noteAppearance';
+
+import { buildNodes, expect, HEADER, TABLE_MARKDOWN, test } from './editorFixture';
+
+const APPEND_MESSAGE = {
+  type: 'applyEdit',
+  editId: 7,
+  edit: { type: 'appendNodes', nodes: buildNodes('Shared') },
+};
+
+test.describe('opening and closing', () => {
+  test('announces that the page is ready', async ({ editor }) => {
+    expect(await editor.getAllMessages()).toEqual([{ type: 'ready' }]);
+  });
+
+  test('sends no change for a note that is only read', async ({ editor, page }) => {
+    await editor.openNote(TABLE_MARKDOWN, { shouldFocus: false });
+
+    await page.getByText('Coffee').click();
+
+    expect(await editor.getMessages('change')).toEqual([]);
+  });
+
+  test('sends only the typed character', async ({ editor }) => {
+    await editor.openNote('First\n\nSecond');
+
+    await editor.typeText('s');
+
+    expect(await editor.getMessages('change')).toEqual([
+      {
+        revision: 1,
+        appliedEditIds: [],
+        path: [1, 0],
+        startIndex: 6,
+        deleteCount: 0,
+        nodes: [{ type: 'text', text: 's' }],
+      },
+    ]);
+  });
+
+  test('sends the whole document on request', async ({ editor }) => {
+    await editor.openNote('Demand');
+    await editor.typeText('s');
+
+    await editor.sendMessage({ type: 'requestDocument' });
+
+    expect(await editor.waitForMessage('document')).toEqual({
+      revision: 1,
+      appliedEditIds: [],
+      document: { type: 'doc', content: buildNodes('Demands') },
+    });
+  });
+
+  test('does not undo into the previous note', async ({ editor }) => {
+    await editor.openNote('First');
+    await editor.pressKey('Backspace');
+    await editor.openNote('Second');
+
+    await editor.runCommand({ type: 'undo' });
+
+    expect(await editor.getMarkdown()).toBe('Second');
+  });
+
+  test('ignores a message for the previous note', async ({ editor }) => {
+    await editor.openNote('First');
+    await editor.openNote('Second');
+
+    await editor.sendMessage({ ...APPEND_MESSAGE, editorInstanceId: 'instance-1' });
+
+    await expect(editor.note).toHaveText('Second');
+  });
+});
+
+test.describe('composition', () => {
+  test('delivers composed text before closing', async ({ editor }) => {
+    await editor.openNote('Elastic');
+    await editor.composeText('ity');
+
+    await editor.sendMessage({ type: 'close' });
+    await editor.waitForMessage('closed');
+
+    expect(await editor.getMarkdown()).toBe('Elasticity');
+  });
+
+  test('continues typing after a flush', async ({ editor }) => {
+    await editor.openNote('Elastic');
+    await editor.composeText('ity');
+
+    await editor.sendMessage({ type: 'flush' });
+    await editor.waitForMessage('flushed');
+    await editor.typeText('?');
+
+    expect(await editor.getMarkdown()).toBe('Elasticity?');
+  });
+
+  test('keeps composed text out of the next note', async ({ editor }) => {
+    await editor.openNote('Elastic');
+    await editor.composeText('ity');
+
+    await editor.openNote('Contract');
+    await editor.typeText('s');
+
+    expect(await editor.getMarkdown()).toBe('Contracts');
+  });
+
+  test('commits composed text before a command', async ({ editor }) => {
+    await editor.openNote('Elastic');
+    await editor.composeText('ity');
+
+    await editor.runCommand({ type: 'setBlockType', blockType: 'heading2' });
+
+    await expect.poll(() => editor.getMarkdown()).toBe('## Elasticity');
+  });
+
+  test('keeps composing through an outside edit', async ({ editor, page }) => {
+    await editor.openNote('Tokyo:');
+    await editor.composeText('とう');
+
+    await editor.sendMessage(APPEND_MESSAGE);
+    await page.keyboard.insertText('東京');
+
+    await expect.poll(() => editor.getMarkdown()).toBe('Tokyo:東京\n\nShared');
+  });
+});
+
+test.describe('outside edits', () => {
+  test('acknowledges an edit in the change that contains it', async ({ editor }) => {
+    await editor.openNote('Mine');
+
+    await editor.sendMessage(APPEND_MESSAGE);
+
+    expect(await editor.getMessages('change')).toMatchObject([
+      { appliedEditIds: [7], nodes: buildNodes('Shared') },
+    ]);
+  });
+
+  test('acknowledges an edit that has no effect', async ({ editor }) => {
+    await editor.openNote('Mine');
+    const edit = { type: 'setTodoChecked', todoId: 'unlinked', isChecked: true };
+
+    await editor.sendMessage({ type: 'applyEdit', editId: 8, edit });
+
+    expect(await editor.getMessages('change')).toMatchObject([
+      { appliedEditIds: [8], deleteCount: 0, nodes: [] },
+    ]);
+  });
+
+  test('applies a repeated edit once', async ({ editor }) => {
+    await editor.openNote('Mine');
+
+    await editor.sendMessage(APPEND_MESSAGE);
+    await editor.sendMessage(APPEND_MESSAGE);
+
+    expect(await editor.getMarkdown()).toBe('Mine\n\nShared');
+  });
+
+  test('keeps an edit when the student undoes their typing', async ({ editor }) => {
+    await editor.openNote('Mine');
+    await editor.typeText('s');
+    await editor.sendMessage(APPEND_MESSAGE);
+
+    await editor.runCommand({ type: 'undo' });
+
+    expect(await editor.getMarkdown()).toBe('Mine\n\nShared');
+  });
+});
+
+test.describe('header and appearance', () => {
+  test('updates the header', async ({ editor, page }) => {
+    await editor.openNote();
+
+    await editor.sendMessage({ type: 'setHeader', header: { ...HEADER, statusLabel: 'Saving…' } });
+
+    await expect(page.getByText('Saving…')).toBeVisible();
+  });
+
+  test('reports a tap on the module title', async ({ editor, page }) => {
+    await editor.openNote();
+
+    await page.getByRole('button', { name: 'Microeconomics' }).click();
+
+    expect(await editor.getMessages('moduleTitlePressed')).toHaveLength(1);
+  });
+
+  test('applies a new text size', async ({ editor }) => {
+    await editor.openNote('Text');
+    const appearance = { ...getDefaultAppearance('light'), textSize: 'extraLarge' };
+
+    await editor.sendMessage({ type: 'setAppearance', appearance });
+
+    await expect(editor.note).toHaveCSS('font-size', '24px');
+  });
+
+  test('requests only the font for a plain note', async ({ editor }) => {
+    await editor.openNote('Text');
+
+    expect(await editor.getMessages('resourceRequested')).toEqual([
+      { request: { type: 'font', fontId: 'inter' } },
+    ]);
+  });
+
+  test('keeps fonts and libraries for the next note', async ({ editor }) => {
+    await editor.openNote('$x$');
+    await editor.answerResourceRequests();
+
+    await editor.openNote('$y$');
+
+    expect(await editor.getMessages('resourceRequested')).toEqual([]);
+  });
+});

@@ -1,0 +1,151 @@
+import { getTableRows } from '@/domain/document/documentText';
+
+import { buildNodes, expect, TABLE_MARKDOWN, test } from './editorFixture';
+
+const [TABLE] = buildNodes(TABLE_MARKDOWN);
+const CHARTED_TABLE = { ...TABLE, attrs: { chartType: 'bar' } };
+
+async function getRowTexts(editor) {
+  const table = (await editor.getBlocks()).find(({ type }) => type === 'table');
+  return getTableRows(table).map((cells) => cells.join('|'));
+}
+
+test.describe('tables', () => {
+  test('puts the caret in the first cell of a new table', async ({ editor }) => {
+    await editor.openNote('Results');
+
+    await editor.runCommand({ type: 'insertTable' });
+    await editor.typeText('Year');
+
+    expect(await getRowTexts(editor)).toEqual(['Year||', '||', '||']);
+  });
+
+  const EXPECTED_ROWS = {
+    addRowBefore: ['Price|Coffee', '£2|90', '|', '£3|72'],
+    addRowAfter: ['Price|Coffee', '£2|90', '£3|72', '|'],
+    deleteRow: ['Price|Coffee', '£2|90'],
+    addColumnBefore: ['Price||Coffee', '£2||90', '£3||72'],
+    addColumnAfter: ['Price|Coffee|', '£2|90|', '£3|72|'],
+    deleteColumn: ['Price', '£2', '£3'],
+    goToNextCell: ['Price|Coffee', '£2|90', '£3|72', '|'],
+  };
+  for (const [action, expected] of Object.entries(EXPECTED_ROWS)) {
+    test(`applies ${action} in the last cell`, async ({ editor }) => {
+      await editor.openNote(TABLE_MARKDOWN);
+      await editor.moveCaretAfter('72');
+
+      await editor.runCommand({ type: 'editTable', action });
+
+      expect(await getRowTexts(editor)).toEqual(expected);
+    });
+  }
+
+  test('makes the new first row the headings', async ({ editor }) => {
+    await editor.openNote(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('Price');
+
+    await editor.runCommand({ type: 'editTable', action: 'deleteRow' });
+
+    await expect(editor.note.locator('th')).toHaveText(['£2', '90']);
+  });
+
+  test('moves to the cell below on Enter', async ({ editor }) => {
+    await editor.openNote(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('90');
+
+    await editor.typeText('\n0\n48');
+
+    expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|90', '£3|720', '|48']);
+  });
+
+  test('leaves the table on Enter in an empty last row', async ({ editor }) => {
+    await editor.openNote(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('72');
+
+    await editor.typeText('\n\nAfter');
+
+    expect(await editor.getBlocks()).toEqual(buildNodes(TABLE, 'After'));
+  });
+
+  for (const key of ['ArrowRight', 'ArrowDown']) {
+    test(`enters a table with ${key}`, async ({ editor }) => {
+      await editor.openNote(['Before', TABLE]);
+      await editor.moveCaretAfter('Before');
+
+      await editor.pressKey(key);
+
+      await expect.poll(() => editor.getSelection()).toMatchObject({ table: { chartType: null } });
+    });
+  }
+
+  test('scrolls a wide table without widening the page', async ({ editor, page }) => {
+    await editor.openNote(`${'|Heading'.repeat(9)}|Last|\n${'|-'.repeat(10)}|`);
+
+    await page.getByText('Last').scrollIntoViewIfNeeded();
+
+    await expect(page.getByText('Last')).toBeInViewport();
+    await expect(page.getByText('ECON201')).toBeInViewport();
+  });
+
+  test('fills cells from a pasted spreadsheet range', async ({ editor }) => {
+    await editor.openNote(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('£3');
+
+    await editor.pasteContent({ text: '£4\t48\n£5\t26' });
+
+    expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|90', '£4|48', '£5|26']);
+  });
+
+  test('keeps a pasted list inside its cell', async ({ editor }) => {
+    await editor.openNote(TABLE_MARKDOWN);
+    await editor.selectText('90');
+
+    await editor.pasteContent({ text: '- one\n- two' });
+
+    expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|one\ntwo', '£3|72']);
+  });
+});
+
+test.describe('acceptance check 4: a table becomes a bar chart', () => {
+  test('titles the axes with the column headings', async ({ editor }) => {
+    await editor.openNote('|Price|Coffee|Tea|\n|-|-|-|\n|£2|90|70|\n|£3|72|62|');
+    await editor.moveCaretAfter('90');
+
+    await editor.runCommand({ type: 'setChartType', chartType: 'bar' });
+    await editor.note.getByRole('img').waitFor();
+    await editor.answerResourceRequests();
+
+    await expect(editor.note.locator('svg').getByText('Price')).toBeVisible();
+    await expect(editor.note.locator('svg').getByText('Coffee, Tea')).toBeVisible();
+  });
+});
+
+test.describe('charts', () => {
+  test('follows an edit of its table', async ({ editor }) => {
+    await editor.openNote([CHARTED_TABLE]);
+    await editor.answerResourceRequests();
+    await editor.selectText('Price');
+
+    await editor.typeText('Cost');
+
+    await expect(editor.note.locator('svg').getByText('Cost')).toBeVisible();
+  });
+
+  test('asks the app for the chart menu', async ({ editor, page }) => {
+    await editor.openNote([CHARTED_TABLE], { shouldFocus: false });
+
+    await page.getByRole('button', { name: 'Chart type: Bar' }).click();
+
+    expect(await editor.getMessages('chartMenuRequested')).toEqual([{ chartType: 'bar' }]);
+  });
+
+  test('changes the type of the chart whose button was tapped', async ({ editor, page }) => {
+    await editor.openNote([CHARTED_TABLE, CHARTED_TABLE], { shouldFocus: false });
+    const typeButtons = page.getByRole('button', { name: 'Chart type' });
+    await typeButtons.first().click();
+
+    await editor.runCommand({ type: 'setChartType', chartType: 'pie' });
+
+    await expect(typeButtons).toHaveText(['Pie', 'Bar']);
+  });
+});
