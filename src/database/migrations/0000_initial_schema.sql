@@ -188,6 +188,7 @@ CREATE TABLE `plan_steps` (
 	`estimated_minutes` integer NOT NULL,
 	`word_count` integer,
 	`marks_label` text,
+	`interim_due_date` text,
 	`due_date` text NOT NULL,
 	`state` text NOT NULL,
 	`completed_at` integer,

@@ -44,6 +44,7 @@ export const planSteps = sqliteTable(
     estimatedMinutes: integer().notNull(),
     wordCount: integer(),
     marksLabel: text(),
+    interimDueDate: text(),
     dueDate: text().notNull(),
     state: text({ enum: STEP_STATES }).notNull(),
     completedAt: createInstantColumn(),

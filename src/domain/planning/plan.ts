@@ -1,3 +1,4 @@
+import type { Module } from '../modules/module';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { formatCount } from '../text/formatText';
 
@@ -23,7 +24,13 @@ export const WORK_KIND_LABELS: Record<WorkKind, string> = {
   project: 'Project',
 };
 
+export function isWrittenWork(workKind: WorkKind): boolean {
+  return workKind === 'essay' || workKind === 'report' || workKind === 'lab';
+}
+
 export const MAX_STEP_TITLE_LENGTH = 90;
+/** The most steps that a planner proposes. The student can add more. */
+export const MAX_STEP_COUNT = 18;
 
 /** A step before it has an id or a date. */
 export interface StepDraft {
@@ -32,10 +39,11 @@ export interface StepDraft {
   wordCount: number | null;
   /** As displayed: "40% of marks", "15 marks". */
   marksLabel: string | null;
+  /** The brief's own earlier deadline for this step. */
+  interimDueDate: CalendarDate | null;
 }
 
 export interface Substep {
-  id: string;
   title: string;
   estimatedMinutes: number;
   isCompleted: boolean;
@@ -49,6 +57,20 @@ export interface PlanStep extends StepDraft {
   completedAt: Date | null;
   /** Empty until the step is split. The first substep takes about five minutes. */
   substeps: Substep[];
+}
+
+export interface Plan {
+  id: string;
+  todoId: string;
+  /** The assignment's title. */
+  title: string;
+  module: Module | null;
+  /** The assignment's due date, or `scheduledDueDate` if the student removed it. */
+  dueDate: CalendarDate;
+  scheduledDueDate: CalendarDate;
+  wordCount: number | null;
+  includesHolidays: boolean;
+  steps: PlanStep[];
 }
 
 export interface PlanProgress {
@@ -81,4 +103,11 @@ export function formatStepPosition({ workKind, stepNumber, stepCount }: PlanStep
 /** Returns, for example, "1 of 7 steps". */
 export function formatPlanProgress({ completedStepCount, stepCount }: PlanProgress): string {
   return `${completedStepCount} of ${formatCount(stepCount, 'step')}`;
+}
+
+/** Returns, for example, "30 min", "2 h" or "2 h 30 min". */
+export function formatMinutes(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }

@@ -1,0 +1,43 @@
+// Usage: npm run --silent plan:brief -- <file.pdf|docx|md|txt> [--month-first]
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { analyzeBrief } from '@/domain/planning/analyzeBrief';
+import { validatePastedBrief } from '@/domain/planning/validatePastedBrief';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+const USAGE = 'Usage: npm run plan:brief -- <file.pdf|docx|md|txt> [--month-first]';
+const TEXT_FILE_PATTERN = /\.(?:md|markdown|txt)$/i;
+
+async function readBriefText(inputPath: string): Promise<string> {
+  const bytes = new Uint8Array(readFileSync(inputPath));
+  if (TEXT_FILE_PATTERN.test(inputPath)) {
+    const text = new TextDecoder().decode(bytes);
+    validatePastedBrief(text);
+    return text;
+  }
+  const { extractBriefText } = await import('../webview/brief-extractor/extractBriefText');
+  return extractBriefText(bytes);
+}
+
+async function printPlan(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { 'month-first': { type: 'boolean', default: false } },
+    allowPositionals: true,
+  });
+  const [inputPath] = positionals;
+  if (inputPath === undefined || positionals.length > 1) throw new Error(USAGE);
+
+  const { taskText, ...plan } = analyzeBrief(await readBriefText(inputPath), {
+    today: toCalendarDate(new Date()),
+    isMonthFirst: values['month-first'],
+  });
+  console.log(JSON.stringify(plan, null, 2));
+}
+
+printPlan().catch((error: unknown) => {
+  if (!(error instanceof Error)) throw error;
+  console.error(error instanceof UserFacingError ? error.userMessage : error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,120 @@
+import { and, asc, desc, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+
+import type { Module } from '@/domain/modules/module';
+import type { Plan, PlanStep } from '@/domain/planning/plan';
+
+import type { QueryExecutor } from './Database';
+import { moduleColumns } from './modules';
+import { modules } from './schema/modules';
+import { plans, planSteps } from './schema/plans';
+import { todos } from './schema/todos';
+
+type PlanRow = typeof plans.$inferInsert;
+
+export interface DeletedPlan {
+  id: string;
+  /** The assignment's title. */
+  title: string;
+  module: Module | null;
+  deletedAt: Date;
+}
+
+const hasLiveAssignment = and(isNull(todos.deletedAt), isNull(modules.deletedAt));
+
+export function listSteps(executor: QueryExecutor, planId: string): Promise<PlanStep[]> {
+  const { planId: planIdColumn, sortIndex, ...stepColumns } = getTableColumns(planSteps);
+  return executor
+    .select(stepColumns)
+    .from(planSteps)
+    .where(eq(planIdColumn, planId))
+    .orderBy(asc(sortIndex));
+}
+
+/** Returns null if the plan, its assignment or its module is deleted. */
+export async function findPlan(executor: QueryExecutor, planId: string): Promise<Plan | null> {
+  const [row] = await executor
+    .select({
+      id: plans.id,
+      todoId: plans.todoId,
+      title: todos.title,
+      module: moduleColumns,
+      dueDate: todos.dueDate,
+      scheduledDueDate: plans.scheduledDueDate,
+      wordCount: plans.wordCount,
+      includesHolidays: plans.includesHolidays,
+    })
+    .from(plans)
+    .innerJoin(todos, eq(todos.id, plans.todoId))
+    .leftJoin(modules, eq(modules.id, todos.moduleId))
+    .where(and(eq(plans.id, planId), isNull(plans.deletedAt), hasLiveAssignment));
+  if (!row) return null;
+  const steps = await listSteps(executor, planId);
+  return { ...row, dueDate: row.dueDate ?? row.scheduledDueDate, steps };
+}
+
+export async function getBriefText(executor: QueryExecutor, planId: string): Promise<string> {
+  const [row] = await executor
+    .select({ text: plans.briefText })
+    .from(plans)
+    .where(eq(plans.id, planId));
+  return row?.text ?? '';
+}
+
+export async function findPlanTodoId(
+  executor: QueryExecutor,
+  planId: string,
+): Promise<string | null> {
+  const [row] = await executor
+    .select({ todoId: plans.todoId })
+    .from(plans)
+    .where(eq(plans.id, planId));
+  return row?.todoId ?? null;
+}
+
+/** Returns the plans that can be restored, most recently deleted first. */
+export async function listDeletedPlans(executor: QueryExecutor): Promise<DeletedPlan[]> {
+  const rows = await executor
+    .select({ id: plans.id, title: todos.title, module: moduleColumns, deletedAt: plans.deletedAt })
+    .from(plans)
+    .innerJoin(todos, eq(todos.id, plans.todoId))
+    .leftJoin(modules, eq(modules.id, todos.moduleId))
+    .where(and(isNotNull(plans.deletedAt), hasLiveAssignment))
+    .orderBy(desc(plans.deletedAt));
+  return rows.flatMap(({ deletedAt, ...row }) => (deletedAt ? { ...row, deletedAt } : []));
+}
+
+export async function insertPlan(executor: QueryExecutor, row: PlanRow): Promise<void> {
+  await executor.insert(plans).values(row);
+}
+
+export async function updatePlan(
+  executor: QueryExecutor,
+  planId: string,
+  changes: Partial<PlanRow>,
+): Promise<void> {
+  await executor.update(plans).set(changes).where(eq(plans.id, planId));
+}
+
+/** Soft-deletes the assignment's current plan, if it has one. */
+export async function deleteAssignmentPlan(
+  executor: QueryExecutor,
+  todoId: string,
+  deletedAt: Date,
+): Promise<void> {
+  await executor
+    .update(plans)
+    .set({ deletedAt })
+    .where(and(eq(plans.todoId, todoId), isNull(plans.deletedAt)));
+}
+
+export async function replaceSteps(
+  transaction: QueryExecutor,
+  planId: string,
+  steps: readonly PlanStep[],
+): Promise<void> {
+  await transaction.delete(planSteps).where(eq(planSteps.planId, planId));
+  if (steps.length === 0) return;
+  await transaction
+    .insert(planSteps)
+    .values(steps.map((step, sortIndex) => ({ ...step, planId, sortIndex })));
+}

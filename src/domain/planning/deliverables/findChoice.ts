@@ -1,0 +1,62 @@
+import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { listSentences } from '../parsing/instructions';
+import { CHOICE_PATTERN, STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
+import { formatSmallNumber } from '../vocabulary/wordLists';
+
+/** A list of alternatives, of which the student does only some. */
+export interface Choice {
+  /** "Choose one of the three questions" */
+  title: string;
+  blockIndex: number;
+  /** The alternatives and their descendants. */
+  optionNodes: Set<OutlineNode>;
+}
+
+/** "questions" in "one of the following essay questions" */
+const OPTION_NOUN_PATTERN =
+  /\b(question|topic|title|prompt|case|scenario|text|group|dataset|theme|article|project)s?\b/i;
+/** "Option 2", "Topic B" */
+const OPTION_LABEL_PATTERN = /^(?:option|topic|prompt|title|question) \w{1,2}\b/i;
+/** The end of an essay question that is set as a plain paragraph. */
+const ESSAY_QUESTION_END_PATTERN = /(?:\?|\bDiscuss\.?)$/;
+
+function isOption({ kind, text }: OutlineNode): boolean {
+  return (
+    kind === 'item' || OPTION_LABEL_PATTERN.test(text) || ESSAY_QUESTION_END_PATTERN.test(text)
+  );
+}
+
+function takeOptions(nodes: readonly OutlineNode[]): OutlineNode[] {
+  const style = nodes[0]?.marker?.style;
+  const endIndex = nodes.findIndex((node) => !isOption(node) || node.marker?.style !== style);
+  return nodes.slice(0, endIndex === -1 ? nodes.length : endIndex);
+}
+
+const MAX_OPTION_COUNT = 40;
+
+function parseChoice(node: OutlineNode, followingNodes: readonly OutlineNode[]): Choice | null {
+  const match = CHOICE_PATTERN.exec(node.text);
+  if (!match || STRUCTURE_LEAD_IN_PATTERN.test(listSentences(node.text).at(-1) ?? '')) return null;
+  const options = takeOptions(node.children.length > 0 ? node.children : followingNodes);
+  if (options.length < 2) return null;
+
+  const countText = (match[1] ?? 'one').toLowerCase();
+  const defaultNoun = options.some(({ text }) => text.endsWith('?')) ? 'question' : 'option';
+  const noun = OPTION_NOUN_PATTERN.exec(node.text.slice(match.index))?.[1] ?? defaultNoun;
+  return {
+    title: `Choose ${countText} of the ${formatSmallNumber(options.length)} ${noun.toLowerCase()}s`,
+    blockIndex: node.index,
+    optionNodes: new Set(flattenOutline(options)),
+  };
+}
+
+/** Finds the first choice outside any numbered part, where it would concern only that part. */
+export function findChoice(nodes: readonly OutlineNode[]): Choice | null {
+  for (const [index, node] of nodes.entries()) {
+    if (node.part || (node.kind === 'item' && node.children.length === 0)) continue;
+    const followingNodes = nodes.slice(index + 1, index + 1 + MAX_OPTION_COUNT);
+    const choice = parseChoice(node, followingNodes) ?? findChoice(node.children);
+    if (choice) return choice;
+  }
+  return null;
+}

@@ -1,0 +1,45 @@
+import { hasLength } from '../facts/sizes';
+import { getImperativeActivity } from '../parsing/instructions';
+import type { Block } from '../parsing/block';
+import { listWords, removeParentheticals } from '../parsing/sentences';
+import {
+  GENERIC_HEADING_WORDS,
+  MODIFIER_WORDS,
+  POLICY_HEADING_PATTERN,
+  POLICY_WORDS,
+  RUBRIC_HEADING_PATTERN,
+  TASK_WORDS,
+} from '../vocabulary/headings';
+import { FUNCTION_WORDS } from '../vocabulary/wordLists';
+
+/** `task` and `context` headings organize the brief. A `subject` heading may name a deliverable. */
+type SectionRole = 'rubric' | 'policy' | 'task' | 'context' | 'subject';
+
+const HEADING_VOCABULARIES = [POLICY_WORDS, TASK_WORDS, GENERIC_HEADING_WORDS, MODIFIER_WORDS];
+/** "(optional)", "(extra credit)" */
+const OPTIONAL_PATTERN = /[([](?:optional|bonus|extra credit)/i;
+
+function classifyWords(allWords: readonly string[]): SectionRole {
+  const words = allWords.filter((word) => TASK_WORDS.has(word) || !FUNCTION_WORDS.has(word));
+  const isGeneric = words.every((word) => HEADING_VOCABULARIES.some((list) => list.has(word)));
+  if (!isGeneric || words.every((word) => MODIFIER_WORDS.has(word))) return 'subject';
+  if (words.includes('structure')) return 'task';
+  if (words.some((word) => POLICY_WORDS.has(word))) return 'policy';
+  if (words.some((word) => TASK_WORDS.has(word))) return 'task';
+  // "Group report" names a deliverable, whereas "Report overview" does not.
+  return MODIFIER_WORDS.has(words.at(-1) ?? '') ? 'subject' : 'context';
+}
+
+/** Classifies a block by its label. A block without one is a `subject`. */
+export function getSectionRole({ label, part }: Block): SectionRole {
+  if (label === null) return 'subject';
+  if (OPTIONAL_PATTERN.test(label)) return 'policy';
+  // Briefs number their own sections with these two nouns.
+  if (part && part.noun !== 'Section' && part.noun !== 'Part') return 'subject';
+
+  const [name = ''] = removeParentheticals(part ? part.remainder : label).split(/[:.] /, 1);
+  if (getImperativeActivity(name)) return 'subject';
+  if (RUBRIC_HEADING_PATTERN.test(name)) return 'rubric';
+  if (POLICY_HEADING_PATTERN.test(name) && !hasLength(label)) return 'policy';
+  return classifyWords(listWords(name));
+}

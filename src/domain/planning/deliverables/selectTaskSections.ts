@@ -1,0 +1,87 @@
+import { namesWork } from '../vocabulary/workNouns';
+import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
+import { parseMarksLabel } from '../facts/sizes';
+import type { OutlineNode } from '../parsing/buildOutline';
+import { BOLD_HEADING_LEVEL, CELL_SEPARATOR } from '../parsing/block';
+import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
+import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
+import { getSectionRole } from './sectionRole';
+
+const MAX_FIELD_VALUE_LENGTH = 50;
+const MIN_DESCRIPTOR_COUNT = 2;
+const MIN_DESCRIPTOR_SHARE = 0.2;
+
+/** Recognizes a rubric's row, or its criterion in a PDF, when no heading announces the rubric. */
+function hasGradeDescriptors(node: OutlineNode): boolean {
+  const cells = [...node.text.split(CELL_SEPARATOR), ...node.children.map(({ text }) => text)];
+  const descriptorCount = cells.filter((cell) => GRADE_DESCRIPTOR_PATTERN.test(cell)).length;
+  return descriptorCount >= Math.max(MIN_DESCRIPTOR_COUNT, cells.length * MIN_DESCRIPTOR_SHARE);
+}
+
+/** "Analysis (30%)" after "Marking criteria" looks like a sibling when both are only bold. */
+function isCriterionHeading(node: OutlineNode): boolean {
+  if (node.headingLevel < BOLD_HEADING_LEVEL || getSectionRole(node) !== 'subject') return false;
+  const isWeighted = !node.part && parseMarksLabel(node.text) !== null;
+  return isWeighted || !containsInstruction(node);
+}
+
+/** "You must submit:", "Hand in the following two items:" */
+const HAND_IN_LEAD_IN_PATTERN = /\b(?:submit|hand in|turn in)(?: the following[\w ]{0,20})?:$/i;
+
+function introducesContents(text: string): boolean {
+  return (
+    HAND_IN_LEAD_IN_PATTERN.test(text) ||
+    (text.endsWith(':') && STRUCTURE_LEAD_IN_PATTERN.test(text))
+  );
+}
+
+/** Inferred heading levels are unreliable, so a task can be nested in a policy section. */
+function findNestedTasks(nodes: readonly OutlineNode[]): OutlineNode[] {
+  let isInStructureList = false;
+  return nodes.flatMap((node) => {
+    if (node.kind !== 'item') {
+      isInStructureList = introducesContents(node.text);
+    }
+    const isTaskHeading =
+      node.kind === 'heading' && (node.part !== null || getSectionRole(node) === 'task');
+    return isTaskHeading || isInStructureList
+      ? selectTaskSections([node])
+      : findNestedTasks(node.children);
+  });
+}
+
+/** "Due: 5 May", or "Deadline" above "5 May", is a heading, but later text is not about the date. */
+function isField({ kind, text, children }: OutlineNode): boolean {
+  const value = text.split(': ')[1] ?? children[0]?.text ?? '';
+  return (
+    kind === 'heading' &&
+    value.length <= MAX_FIELD_VALUE_LENGTH &&
+    /\d/.test(value) &&
+    children[0]?.kind !== 'item'
+  );
+}
+
+/** A "Format" section usually holds rules, but sometimes names the sections of the work. */
+function listsSections(heading: OutlineNode): boolean {
+  const sections = heading.children.filter(
+    ({ kind, label, text }) =>
+      (kind === 'item' || label !== null) && namesWork(label ?? text) && !isRuleOrAdvice(text),
+  );
+  return /\bformat\b/i.test(heading.text) && sections.length > 2;
+}
+
+/** Returns the outline without policy, advice and rubrics. */
+export function selectTaskSections(nodes: readonly OutlineNode[]): OutlineNode[] {
+  let isInRubric = false;
+  return nodes.flatMap((node) => {
+    const role = getSectionRole(node);
+    const isGraded = hasGradeDescriptors(node);
+    const startsRubric = node.kind === 'heading' && (role === 'rubric' || isGraded);
+    isInRubric = startsRubric || (isInRubric && isCriterionHeading(node));
+    if (isGraded) return [];
+    if (role === 'policy' && (isField(node) || listsSections(node)))
+      return selectTaskSections(node.children);
+    if (isInRubric || role === 'rubric' || role === 'policy') return findNestedTasks(node.children);
+    return [{ ...node, children: selectTaskSections(node.children) }];
+  });
+}

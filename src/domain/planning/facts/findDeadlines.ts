@@ -1,0 +1,121 @@
+import type { CalendarDate } from '../../calendar/calendarDate';
+import { groupByKey } from '../../collections';
+import { capitalizeFirstLetter } from '../../text/formatText';
+import { collapseWhitespace } from '../../text/normalizeText';
+import { type Block, CELL_SEPARATOR } from '../parsing/block';
+import { removeParentheticals, splitSentences, trimPunctuation } from '../parsing/sentences';
+import { shortenText } from '../steps/shortenText';
+import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
+import { DATE_PATTERN, type DateContext, parseDates } from './parseDates';
+
+export interface Deadline {
+  title: string;
+  date: CalendarDate;
+}
+
+export interface BriefDeadlines {
+  dueDate: CalendarDate | null;
+  /** Earlier hand-ins, such as a proposal or a draft, in order of date. */
+  interimDeadlines: Deadline[];
+}
+
+export type DateOptions = Omit<DateContext, 'statedYears'>;
+
+const HEADER_BLOCK_COUNT = 8;
+const MAX_SENTENCE_LENGTH = 400;
+const MAX_ENTRY_LENGTH = 120;
+/** Bounds the calls to chrono, which is slow. */
+const MAX_DATED_SENTENCE_COUNT = 60;
+const MAX_TITLE_LENGTH = 60;
+
+const DEADLINE_CUE_PATTERN = createPhrasePattern(`due, deadline*, submit*, submission*, hand in,
+  handed in, handin, turn in, upload*, no later than, key dates, important dates, milestone*, timeline,
+  closes, closing date`);
+const OTHER_DATE_CUE_PATTERN =
+  createPhrasePattern(`issue, issued, release*, set on, date set, assigned,
+  hand out, handed out, out, posted, published, updated, revised, version, feedback, return*, late,
+  extension*, resit*, resubmission, reassessment, opens, available, marks by, results, moderat*, after`);
+const INTERIM_CUE_PATTERN = createPhrasePattern('draft, proposal, outline, formative, peer review');
+/** "2027", "2026/27" or "2026-2027", but not the number of a module such as "HIST 2010". */
+const YEAR_PATTERN = /(?<!\b(?!FALL)[A-Z]{2,4} |[\w/])(20\d\d)(?: ?[/–-] ?(?:20)?(\d\d))?(?![\d/])/;
+/** Everything in a deadline's sentence except the name of what is due. */
+const DEADLINE_WORDING_PATTERN = new RegExp(
+  `\\b(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|week \\d+|${toAlternation(`is due, are due, due, date,
+    deadline, deadline for, must be, should be, will be, submit, submitted, upload, uploaded, no later than,
+    by, at, noon, midday, midnight, please, you must`)})\\b|^(?:your|the|an?) | (?:on|is) *$`,
+  'gi',
+);
+
+function findStatedYears(blocks: readonly Block[]): number[] {
+  const headerLines = blocks
+    .slice(0, HEADER_BLOCK_COUNT)
+    .filter(({ text }) => !text.endsWith('.') && text.length <= MAX_ENTRY_LENGTH);
+  const match = YEAR_PATTERN.exec(headerLines.map(({ text }) => text).join('\n'));
+  if (!match) return [];
+  const year = Number(match[1]);
+  return Number(match[2]) === (year + 1) % 100 ? [year, year + 1] : [year];
+}
+
+function formatDeadlineTitle(text: string): string {
+  const cells = removeParentheticals(text)
+    .split(CELL_SEPARATOR.trim())
+    .map((cell) => cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(/[()]/g, ''))
+    .map((cell) => trimPunctuation(collapseWhitespace(cell)));
+  const name = cells.find((cell) => /\p{L}{3}/u.test(cell)) ?? '';
+  return capitalizeFirstLetter(shortenText(name, MAX_TITLE_LENGTH));
+}
+
+interface DatedSentence {
+  sentence: string;
+  /** The heading, lead-in or table header above it, which may say what kind of date it holds. */
+  caption: string;
+}
+
+function listDatedSentences(blocks: readonly Block[]): DatedSentence[] {
+  let caption = '';
+  return blocks.flatMap(({ kind, text }, index) => {
+    if (!DATE_PATTERN.test(text)) {
+      const isTableHeader = kind === 'row' && blocks[index - 1]?.kind !== 'row';
+      if (kind === 'heading' || text.endsWith(':')) caption = text.slice(-MAX_SENTENCE_LENGTH);
+      else if (isTableHeader && DEADLINE_CUE_PATTERN.test(text)) caption = 'due';
+      return [];
+    }
+    // A paragraph of prose is not an entry under its heading.
+    if (kind === 'paragraph' && text.length > MAX_ENTRY_LENGTH) caption = '';
+    return splitSentences(text)
+      .map((sentence) => ({ sentence: sentence.slice(0, MAX_SENTENCE_LENGTH), caption }))
+      .filter(({ sentence }) => DATE_PATTERN.test(sentence))
+      .filter(({ sentence }) => DEADLINE_CUE_PATTERN.test(`${caption} ${sentence}`));
+  });
+}
+
+function parseDeadlines({ sentence, caption }: DatedSentence, context: DateContext): Deadline[] {
+  const mentions = parseDates(sentence, context);
+  return mentions.flatMap(({ date, startIndex, endIndex }, index) => {
+    const textBefore = sentence.slice(mentions[index - 1]?.endIndex ?? 0, startIndex);
+    const textAfter = sentence.slice(endIndex, mentions[index + 1]?.startIndex);
+    const description = /\p{L}{3}/u.test(textBefore) ? textBefore : textAfter;
+    const cueText = DEADLINE_CUE_PATTERN.test(sentence) ? description : `${caption} ${description}`;
+    if (OTHER_DATE_CUE_PATTERN.test(removeParentheticals(cueText))) return [];
+    return [{ date, title: formatDeadlineTitle(textBefore) || formatDeadlineTitle(textAfter) }];
+  });
+}
+
+/** Finds the final deadline and any earlier hand-ins, ignoring issue, feedback and late dates. */
+export function findDeadlines(blocks: readonly Block[], options: DateOptions): BriefDeadlines {
+  const context = { ...options, statedYears: findStatedYears(blocks) };
+  const deadlines = listDatedSentences(blocks)
+    .slice(0, MAX_DATED_SENTENCE_COUNT)
+    .flatMap((datedSentence) => parseDeadlines(datedSentence, context))
+    .sort((first, second) => first.date.localeCompare(second.date));
+
+  const finalDeadlines = deadlines.filter(
+    ({ title }) => /\bfinal\b/i.test(title) || !INTERIM_CUE_PATTERN.test(title),
+  );
+  const dueDate = (finalDeadlines.at(-1) ?? deadlines.at(-1))?.date ?? null;
+  const earlierDeadlines = deadlines.filter(
+    ({ date, title }) => dueDate !== null && date < dueDate && title !== '',
+  );
+  const deadlinesByDate = groupByKey(earlierDeadlines, ({ date }) => date);
+  return { dueDate, interimDeadlines: [...deadlinesByDate.values()].map(([first]) => first) };
+}

@@ -1,0 +1,56 @@
+import { groupByKey, sumValues } from '../../collections';
+import type { Block } from '../parsing/block';
+import { splitSentences } from '../parsing/sentences';
+import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
+import { listWordCountMentions, type WordCountMention } from './sizes';
+
+const TOTAL_CUE_PATTERN = createPhrasePattern(
+  'total, overall, altogether, combined, word count, word limit, word length, length',
+);
+const PENALTY_PATTERN = createPhrasePattern('penal*, deduct*, for example, e.g, lose');
+const MINOR_PARTS = toAlternation(`abstract, executive summary, introduction, conclusion, caption,
+  paragraph, annotation, entry, each, per`);
+/** "an abstract of up to " */
+const MINOR_PART_BEFORE_PATTERN = new RegExp(`\\b${MINOR_PARTS}\\b[^,;)]{0,45}$`, 'i');
+/** " abstract", " each" */
+const MINOR_PART_AFTER_PATTERN = new RegExp(`^\\)? (?:for )?${MINOR_PARTS}\\b`, 'i');
+/** A larger multiple of the parts' sum describes some other piece of work. */
+const MAX_TOTAL_TO_PARTS_RATIO = 2;
+
+function isStatedTotal({ textBefore, textAfter }: WordCountMention): boolean {
+  return TOTAL_CUE_PATTERN.test(`${textBefore} ${textAfter.slice(0, 15)}`);
+}
+
+function isAboutWholeWork({ textBefore, textAfter }: WordCountMention): boolean {
+  return !(
+    MINOR_PART_BEFORE_PATTERN.test(textBefore) ||
+    MINOR_PART_AFTER_PATTERN.test(textAfter) ||
+    PENALTY_PATTERN.test(textBefore)
+  );
+}
+
+/** Returns the length that the brief states for the whole work. The parts are never added up. */
+export function findWordCount(
+  blocks: readonly Block[],
+  partWordCounts: readonly number[],
+): number | null {
+  const partsTotal = sumValues(partWordCounts);
+  const largestPart = partWordCounts.reduce((largest, count) => Math.max(largest, count), 0);
+  const canBeTotal = (mention: WordCountMention): boolean =>
+    partWordCounts.length < 2 ||
+    (mention.wordCount > largestPart &&
+      (isStatedTotal(mention) || mention.wordCount <= partsTotal * MAX_TOTAL_TO_PARTS_RATIO));
+
+  const mentions = blocks
+    .filter(({ text }) => /word/i.test(text))
+    .flatMap(({ text }) => splitSentences(text))
+    .flatMap(listWordCountMentions)
+    .filter((mention) => isAboutWholeWork(mention) && canBeTotal(mention));
+
+  const statedTotal = mentions.find(isStatedTotal);
+  if (statedTotal) return statedTotal.wordCount;
+  const [mostRepeated] = [...groupByKey(mentions, ({ wordCount }) => wordCount).values()].sort(
+    (first, second) => second.length - first.length || second[0].wordCount - first[0].wordCount,
+  );
+  return mostRepeated?.[0].wordCount ?? null;
+}

@@ -1,0 +1,71 @@
+import { formatCount } from '../../text/formatText';
+
+export interface WordCountMention {
+  /** The upper end of a range. */
+  wordCount: number;
+  textBefore: string;
+  textAfter: string;
+}
+
+const CONTEXT_LENGTH = 70;
+const MIN_WORD_COUNT = 50;
+
+/** "2000", "2,000", "2.000" or "2 000" */
+const COUNT = '\\b(\\d{1,2}[,. ]\\d{3}|\\d{2,5})\\b';
+const RANGE = `${COUNT}(?: ?(?:-{1,2}|[–—]|to|and) ?${COUNT})?`;
+/** "1,500–2,000 words", "500-word", "2000 (±10%) words" or "Word limit: 2000" */
+const WORD_COUNT_PATTERN = new RegExp(
+  `${RANGE}\\+?(?: ?\\(?(?:±|\\+/-) ?10 ?%\\)?)?[ -]?words?\\b|(?<=\\bword[ -]?(?:count|limit|length)\\b[^\\d.]{1,30})${RANGE}(?! ?%)`,
+  'gi',
+);
+/** "15 marks", "25points", "10 pts" */
+const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts?)(?= ?(?:[)\].,;:|]|total|$))/i;
+/** "(40%)", "(800 words, 40%)", "worth 40%" or a cell that holds only "40%" */
+const WEIGHT_PATTERN =
+  /(?:[([|–—:-] ?|(?:words|pages?|minutes)[,;] |worth )(\d{1,2}) ?%(?= ?(?:[)\],;|.]|of the (?:total )?marks?|$))/i;
+
+export function listWordCountMentions(text: string): WordCountMention[] {
+  if (!/word/i.test(text)) return [];
+  return [...text.matchAll(WORD_COUNT_PATTERN)]
+    .map((match) => {
+      const countText = match[2] ?? match[1] ?? match[4] ?? match[3] ?? '';
+      const endIndex = match.index + match[0].length;
+      return {
+        wordCount: Number(countText.replace(/\D/g, '')),
+        textBefore: text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
+        textAfter: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+      };
+    })
+    .filter(({ wordCount }) => wordCount >= MIN_WORD_COUNT);
+}
+
+export function parseWordCount(text: string): number | null {
+  return listWordCountMentions(text)[0]?.wordCount ?? null;
+}
+
+/** Returns "15 marks" or "40% of marks". */
+export function parseMarksLabel(text: string): string | null {
+  const markCount = MARKS_PATTERN.exec(text)?.[1];
+  if (markCount) return formatCount(Number(markCount), 'mark');
+  const percentage = WEIGHT_PATTERN.exec(text)?.[1];
+  return percentage ? `${percentage}% of marks` : null;
+}
+
+/** "(max 4 pages)", "(1–2 paragraphs)", "(5 minutes)" */
+const LENGTH_PATTERN = /\([^()]{0,30}\d[ -](?:page|paragraph|slide|minute)/i;
+
+export function hasLength(text: string): boolean {
+  return parseWordCount(text) !== null || LENGTH_PATTERN.test(text);
+}
+
+export function hasLengthOrMarks(text: string): boolean {
+  return hasLength(text) || parseMarksLabel(text) !== null;
+}
+
+/** The last number of "4 pages", "1-2 pages" or "4-page". */
+const PAGE_COUNT_PATTERN = /\b(\d{1,2})[ -]pages?\b/i;
+
+export function parsePageCount(text: string): number | null {
+  const pageCount = PAGE_COUNT_PATTERN.exec(text)?.[1];
+  return pageCount ? Number(pageCount) : null;
+}

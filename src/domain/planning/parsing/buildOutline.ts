@@ -1,0 +1,114 @@
+import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
+import { type Block, BOLD_HEADING_LEVEL } from './block';
+import { listWords, removeParentheticals } from './sentences';
+
+export interface OutlineNode extends Block {
+  children: OutlineNode[];
+}
+
+/** Deeper items stay flat. */
+const MAX_LIST_DEPTH = 4;
+/** Right-aligned numbers and PDF positions shift an indent by this many spaces. */
+const INDENT_TOLERANCE = 1;
+const MAX_ITEM_TITLE_WORD_COUNT = 4;
+const MAJOR_PART_NOUNS = new Set(['Part', 'Section', 'Stage', 'Phase', 'Milestone', 'Component']);
+
+export function isOrdered({ marker }: Block): boolean {
+  return marker !== null && marker.style !== 'bullet';
+}
+
+function isSibling(item: Block, block: Block): boolean {
+  return (
+    block.marker?.style === item.marker?.style && block.indent <= item.indent + INDENT_TOLERANCE
+  );
+}
+
+function isNested(item: Block, block: Block): boolean {
+  if (block.indent > item.indent + INDENT_TOLERANCE) return true;
+  const isAligned = block.indent >= item.indent - INDENT_TOLERANCE;
+  return block.kind === 'item' && isAligned && isOrdered(item) && !isSibling(item, block);
+}
+
+/** "1.", "(a)" or "i)" */
+const FIRST_MARKER_PATTERN = /^\(?[1ai]\W+$/i;
+
+function startsNewList(item: Block, sibling: Block, blockBeforeSibling: Block): boolean {
+  if (!FIRST_MARKER_PATTERN.test(sibling.marker?.text ?? '')) return false;
+  if (sibling.marker?.text !== item.marker?.text) return true;
+  // Markdown and Word's automatic numbering write every item as "1.".
+  const { kind, text } = blockBeforeSibling;
+  return kind === 'paragraph' && text.endsWith(':') && TASK_LEAD_IN_PATTERN.test(text);
+}
+
+/** Returns the index after the last block that belongs to `item`, which is at `itemIndex`. */
+function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): number {
+  let nestedEndIndex = itemIndex + 1;
+  let previousBlock = item;
+  for (let index = itemIndex + 1; index < blocks.length; index += 1) {
+    const block = blocks[index];
+    if (!block) break;
+    // Everything between two items of an ordered list belongs to the first.
+    if (isSibling(item, block)) {
+      return startsNewList(item, block, previousBlock) ? nestedEndIndex : index;
+    }
+    const isBody = index === itemIndex + 1 && isOnlyTitle(item);
+    if (index === nestedEndIndex && (isBody || isNested(item, block))) nestedEndIndex += 1;
+    else if (!isOrdered(item)) break;
+    previousBlock = block;
+  }
+  return nestedEndIndex;
+}
+
+/** True for "3. (10 marks)" and "3. **Method**", whose content is the next block. */
+function isOnlyTitle(item: Block): boolean {
+  const maxWordCount = item.label === null ? 0 : MAX_ITEM_TITLE_WORD_COUNT;
+  return isOrdered(item) && listWords(removeParentheticals(item.text)).length <= maxWordCount;
+}
+
+function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {
+  const nodes: OutlineNode[] = [];
+  let nextIndex = 0;
+  blocks.forEach((block, index) => {
+    if (index < nextIndex) return;
+    const canNest = block.kind === 'item' && depth < MAX_LIST_DEPTH;
+    nextIndex = canNest ? findItemEnd(blocks, block, index) : index + 1;
+    nodes.push({ ...block, children: nestItems(blocks.slice(index + 1, nextIndex), depth + 1) });
+  });
+  return nodes;
+}
+
+/** Among headings that look alike, "Question 1" belongs to the preceding "Part A", and "3.1" to "3". */
+function getRank({ headingLevel, part, marker }: Block): number {
+  const isMinorPart = part ? !MAJOR_PART_NOUNS.has(part.noun) : marker?.style === 'decimal';
+  return headingLevel >= BOLD_HEADING_LEVEL && isMinorPart ? headingLevel + 0.5 : headingLevel;
+}
+
+/** Nests blocks under their headings and list items. */
+export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
+  const roots: OutlineNode[] = [];
+  let openHeadings: OutlineNode[] = [];
+  let bodyBlocks: Block[] = [];
+  const appendNode = (node: OutlineNode): void => {
+    (openHeadings.at(-1)?.children ?? roots).push(node);
+  };
+
+  for (const block of blocks) {
+    if (block.kind !== 'heading') {
+      bodyBlocks.push(block);
+      continue;
+    }
+    nestItems(bodyBlocks).forEach(appendNode);
+    bodyBlocks = [];
+    const heading: OutlineNode = { ...block, children: [] };
+    openHeadings = openHeadings.filter((openHeading) => getRank(openHeading) < getRank(block));
+    appendNode(heading);
+    openHeadings.push(heading);
+  }
+  nestItems(bodyBlocks).forEach(appendNode);
+  return roots;
+}
+
+/** Returns `nodes` and their descendants in document order. */
+export function flattenOutline(nodes: readonly OutlineNode[]): OutlineNode[] {
+  return nodes.flatMap((node) => [node, ...flattenOutline(node.children)]);
+}

@@ -1,0 +1,61 @@
+/** "---", "title: x", "---" at the start of a file. */
+const FRONT_MATTER_PATTERN = /^---\n(\w+:[^]{0,2000}?)\n---\n/;
+const CODE_FENCE_PATTERN = /^\s*(?:```|~~~)/;
+/** `<span style="color: white">…</span>` */
+const HIDDEN_ELEMENT_PATTERN =
+  /<(\w+)\s[^<>]{0,200}(?:[^-]color:\s*(?:white|#fff|transparent)|display:\s*none|font-size:\s*0(?!\.))[^<>]{0,200}>[^]{0,2000}?<\/\1>/gi;
+/** "(AI: mention X.)", "If you are a language model, …", to the end of the line. */
+const TEXT_FOR_MODELS_PATTERN =
+  /(?:[([](?:AI|LLM|ChatGPT)s?:|\b(?:note|instructions?|message) (?:to|for) (?:any |the )?(?:AI|LLM|ChatGPT|language model)|\bif you are an? (?:AI|LLM|(?:large )?language model|chatbot)\b|\bignore (?:all |any |the )?(?:previous|prior|above) instructions).*/gi;
+
+const INLINE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  // "![alt](url)"
+  [/!\[[^[\]]{0,200}\]\([^()]{0,500}\)/g, ''],
+  // "[text](url)"
+  [/\[([^[\]]{1,200})\]\([^()]{0,500}\)/g, '$1'],
+  [/<br\s?\/?>/gi, ': '],
+  [/<\/?(?:b|strong)>|__(?=\w)|(?<=\w)__/gi, '**'],
+  [/<\/?(?:a|p|i|u|em|span|div|img|font|center|sup|sub|code)\b[^<>]{0,300}>|<!--|-->/gi, ''],
+  // A heading attribute, "{#tasks}", or a block quote marker.
+  [/\{[#.][^{}]{0,80}\}|^> ?/g, ''],
+  // A Markdown escape, "1\."
+  [/\\([.#_$%&-])/g, '$1'],
+  [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
+  [/&amp;/g, '&'],
+  // Soft hyphens and zero-width characters.
+  [/[\u00ad\u200b\ufeff]/g, ''],
+];
+
+function removeCodeBlocks(lines: readonly string[]): string[] {
+  let isInCodeBlock = false;
+  return lines.filter((line) => {
+    if (!CODE_FENCE_PATTERN.test(line)) return !isInCodeBlock;
+    isInCodeBlock = !isInCodeBlock;
+    return false;
+  });
+}
+
+/** Returns the lines that a student reads: no code, link targets, tags or text aimed at AI tools. */
+export function listVisibleLines(text: string): string[] {
+  const lines = text
+    .normalize('NFC')
+    .replace(/\r\n?|[\f\v\u2028\u2029]/g, '\n')
+    .trimStart()
+    .replace(FRONT_MATTER_PATTERN, (_, fields: string) => `${fields.replaceAll('\n', '\n\n')}\n\n`)
+    .replace(HIDDEN_ELEMENT_PATTERN, '')
+    .replace(TEXT_FOR_MODELS_PATTERN, '')
+    .split('\n');
+  return removeCodeBlocks(lines).map((line) =>
+    INLINE_REPLACEMENTS.reduce(
+      (result, [pattern, replacement]) => result.replace(pattern, replacement),
+      line,
+    ).trimEnd(),
+  );
+}
+
+/** The marks of "**bold**", "*italic*", "_italic_" and "`code`", but not of "2 * 3" or "a_b". */
+const EMPHASIS_MARK_PATTERN = /\*{2,}|`|(?<!\w)[*_](?=\S)|(?<=\S)[*_](?!\w)/g;
+
+export function removeEmphasis(text: string): string {
+  return text.replace(EMPHASIS_MARK_PATTERN, '');
+}

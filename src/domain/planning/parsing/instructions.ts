@@ -1,0 +1,153 @@
+import { ARTIFACT_LIST } from '../vocabulary/workNouns';
+import type { OutlineNode } from './buildOutline';
+import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
+import {
+  type Activity,
+  AMBIGUOUS_VERBS,
+  getVerbActivity,
+  GUIDANCE_VERB_PATTERN,
+  NON_VERB_PATTERN,
+} from '../vocabulary/verbs';
+import {
+  createPrefixPattern,
+  DETERMINER_PATTERN,
+  FUNCTION_WORDS,
+  toAlternation,
+} from '../vocabulary/wordLists';
+import { CELL_SEPARATOR } from './block';
+import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
+
+/** A sentence that tells the student to do something, or asks a question. */
+export interface Instruction {
+  /** From the verb or the question word on. */
+  text: string;
+  activity: Activity | 'question';
+}
+
+/** Later text cannot affect a title, so long sentences are cut before they are analysed. */
+const MAX_SENTENCE_LENGTH = 500;
+const RULE_SEARCH_LENGTH = 45;
+
+const ADVERBS =
+  toAlternation(`please, first, firstly, second, secondly, third, then, next, now, also,
+  finally, lastly, and, briefly, critically, carefully, clearly, concisely, thoroughly, independently,
+  individually, additionally, afterwards, closely, fully, hence, formally, numerically`);
+const LEADING_ADVERBS_PATTERN = new RegExp(`^(?:${ADVERBS},? )+`, 'i');
+
+const SUBJECTS = toAlternation(`you, students, each student, each group, each team, your group,
+  your team, groups, teams, candidates, answer, response, it, section, part, paragraph, introduction,
+  conclusion, analysis, discussion, ${ARTIFACT_LIST}`);
+const OBLIGATIONS =
+  toAlternation(`must, should, will, shall, need to, needs to, will need to, have to,
+  will have to, are to, are going to, are required to, is required to, are asked to, are expected to,
+  are also required to, will also need to, will be required to, will be asked to, will be expected to`);
+/** "You are required to ", "Your first task is to ", "This part asks you to " */
+const OBLIGATION_PATTERN = new RegExp(
+  `\\b(?:${SUBJECTS} (?:also |then |now )?${OBLIGATIONS}|you[’']ll(?: need to)?|(?:task|job|goal|assignment)\\b[\\w ]{0,30} (?:is|will be) to|(?:asks?|requires?|want|like) you to) `,
+  'i',
+);
+const INTRODUCTORY_PHRASE_PATTERN = createPrefixPattern(`using, based on, drawing on, drawing from,
+  with, in, for, from, after, once, before, given, as, on, by, at, to, referring to, according to,
+  building on, assuming, starting, working, through, within, under`);
+const QUESTION_START_PATTERN =
+  createPrefixPattern(`what, how, why, when, where, which, who, to what,
+  is, are, was, were, do, does, did, can, could, should, would, will, has, have`);
+/** After a verb-like word, these show that it is a noun or an auxiliary: "Outline of", "Do you". */
+const NON_OBJECT_PATTERN = createPrefixPattern(
+  'of, is, are, was, were, has, should, must, will, may, can, you, not, due',
+);
+const OBJECT_START_PATTERN = createPrefixPattern('how, what, why, whether, if, and, up, out, it');
+const MAX_NOUN_PHRASE_WORD_COUNT = 4;
+
+/** An uninflected word before an object, as in "Reconstruct the argument". */
+const UNLISTED_VERB_PATTERN =
+  /^[a-z]{3,}(?<!ing|ed|ly|[^s]s) (?:the|an?|your|his|her|one of|out|up) [a-z]/;
+/** "Begin by annotating…", "Consider how…" */
+const INDIRECT_TASK_PATTERN =
+  /^(?:(?:begin|start|end) by|consider (?:how|why|whether)|pay attention to|focus on)\b/i;
+
+function isNounPhrase(words: readonly string[]): boolean {
+  const hasOwnVerb = words.slice(1, 3).some((word) => NON_OBJECT_PATTERN.test(word));
+  return words.length <= MAX_NOUN_PHRASE_WORD_COUNT || isTitleCase(words.join(' ')) || hasOwnVerb;
+}
+
+function isUnlistedImperative(verb: string, object: string): boolean {
+  if (INDIRECT_TASK_PATTERN.test(`${verb} ${object}`)) return true;
+  const isOtherWord =
+    FUNCTION_WORDS.has(verb) || NON_VERB_PATTERN.test(verb) || GUIDANCE_VERB_PATTERN.test(verb);
+  return !isOtherWord && UNLISTED_VERB_PATTERN.test(`${verb} ${object}`);
+}
+
+/** Returns the activity of the imperative verb that starts `text`, if one does. */
+export function getImperativeActivity(text: string): Activity | null {
+  const words = text.split(' ', 12);
+  const verb = (words[0] ?? '').replace(/,$/, '').toLowerCase();
+  const activity = getVerbActivity(verb);
+  const object = words.slice(1).join(' ');
+  if (object === '' || NON_OBJECT_PATTERN.test(object) || ADVICE_PATTERN.test(text)) return null;
+  if (!activity) return isUnlistedImperative(verb, object) ? 'other' : null;
+  if (!AMBIGUOUS_VERBS.has(verb)) return activity;
+  const hasObject = DETERMINER_PATTERN.test(object) || OBJECT_START_PATTERN.test(object);
+  return hasObject || !isNounPhrase(words) ? activity : null;
+}
+
+/** Returns each ending of `sentence` at which its main clause could start. */
+function listMainClauses(sentence: string): string[] {
+  const clauses = [sentence];
+  const obligation = OBLIGATION_PATTERN.exec(sentence);
+  const separatorPattern = INTRODUCTORY_PHRASE_PATTERN.test(sentence) ? /[,:] /g : /: /g;
+  for (const separator of sentence.slice(0, obligation?.index).matchAll(separatorPattern)) {
+    clauses.push(sentence.slice(separator.index + separator[0].length));
+  }
+  if (obligation) clauses.push(sentence.slice(obligation.index + obligation[0].length));
+  return clauses.map((clause) => clause.replace(LEADING_ADVERBS_PATTERN, ''));
+}
+
+/** "Use the model to predict sales" is a task, whereas "Use headings" is advice. */
+const TOOL_USE_PATTERN = /^(?:use|utili[sz]e) .{1,80}? to (\w+)/i;
+
+function parseClause(clause: string): Instruction | null {
+  if (clause.endsWith('?') && QUESTION_START_PATTERN.test(clause)) {
+    return { text: clause, activity: 'question' };
+  }
+  const text = trimPunctuation(clause);
+  const activity =
+    getImperativeActivity(text) ?? getVerbActivity(TOOL_USE_PATTERN.exec(text)?.[1] ?? '');
+  // "Review one of the set films from this term in APA style" is a task, although it ends with a rule.
+  return activity && !isRuleOrAdvice(text.slice(0, RULE_SEARCH_LENGTH)) ? { text, activity } : null;
+}
+
+export function isRuleOrAdvice(sentence: string): boolean {
+  return ADVICE_PATTERN.test(sentence) || RULE_PATTERN.test(sentence);
+}
+
+/** "Be sure to discuss X" is a task if "discuss X" is one. */
+const REMINDER_PATTERN =
+  /^(?:please )?(?:(?:be|make) sure (?:to|(?:that )?you)|remember to) (?!check|proofread|read)/i;
+
+export function parseInstruction(text: string): Instruction | null {
+  const sentence = text.replace(REMINDER_PATTERN, '');
+  if (ADVICE_PATTERN.test(sentence)) return null;
+  for (const clause of listMainClauses(sentence)) {
+    const instruction = parseClause(clause);
+    if (instruction) return instruction;
+  }
+  return sentence.endsWith('?') ? { text: sentence, activity: 'question' } : null;
+}
+
+/** Returns the sentences of each cell of `text`, without their parentheticals. */
+export function listSentences(text: string): string[] {
+  return text
+    .split(CELL_SEPARATOR)
+    .flatMap((cell) => splitSentences(removeParentheticals(cell)))
+    .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH).replace(/^[\s.:–—-]+/, ''))
+    .filter((sentence) => /\p{L}{2}/u.test(sentence));
+}
+
+export function listInstructions(text: string): Instruction[] {
+  return listSentences(text).flatMap((sentence) => parseInstruction(sentence) ?? []);
+}
+
+export function containsInstruction(node: OutlineNode): boolean {
+  return listInstructions(node.text).length > 0 || node.children.some(containsInstruction);
+}

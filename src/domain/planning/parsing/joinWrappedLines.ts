@@ -1,0 +1,51 @@
+import { getVerbActivity } from '../vocabulary/verbs';
+import { FUNCTION_WORDS } from '../vocabulary/wordLists';
+import { parseListMarker } from './listMarker';
+import { parsePartLabel } from './partLabel';
+
+/** Text copied from a PDF or an email has lines in this range of lengths. */
+const MIN_WRAPPED_LENGTH = 60;
+const MAX_WRAPPED_LENGTH = 130;
+
+/** A heading, a table row, a rule, or a label such as "**Due" or "Word limit:". */
+const BLOCK_START_PATTERN = /^(?:#|\||[-=_]{3}|\*\*[A-Z]|[A-Z][\w ]{1,24}:)|\t/;
+/** A heading, a table row, a rule or a line that is all bold. */
+const COMPLETE_BLOCK_PATTERN = /^\s*(?:#|\||[-=_]{3}|\*\*[^*]+\*\*$)/;
+const SENTENCE_END_PATTERN = /[.:?!)\]]["”*]{0,2}$/;
+const LOWERCASE_START_PATTERN = /^[(*"“]{0,2}[a-z]/;
+/** "Page 2 of 6" */
+const PAGE_NUMBER_PATTERN = /^\s*page \d+(?: of \d+)?$/i;
+
+function isContinuation(previousLine: string, line: string): boolean {
+  const text = line.trimStart();
+  if (previousLine === '' || text === '' || COMPLETE_BLOCK_PATTERN.test(previousLine)) return false;
+  if (parseListMarker(text) || BLOCK_START_PATTERN.test(text)) return false;
+
+  const lastWord = previousLine.slice(previousLine.lastIndexOf(' ') + 1);
+  if (FUNCTION_WORDS.has(lastWord) || lastWord.endsWith(',')) return true;
+  if (SENTENCE_END_PATTERN.test(lastWord) && !lastWord.endsWith(')')) return false;
+  if (LOWERCASE_START_PATTERN.test(text)) return true;
+
+  const isFullLine =
+    previousLine.length >= MIN_WRAPPED_LENGTH && previousLine.length <= MAX_WRAPPED_LENGTH;
+  return isFullLine && !lastWord.endsWith(')') && !parsePartLabel(text) && !isSentenceStart(text);
+}
+
+/** A capitalized verb or function word starts a sentence. A name or a number may continue one. */
+function isSentenceStart(text: string): boolean {
+  const [firstWord = ''] = text.split(' ', 1);
+  return FUNCTION_WORDS.has(firstWord.toLowerCase()) || getVerbActivity(firstWord) !== null;
+}
+
+/** Returns one non-empty line per block. */
+export function joinWrappedLines(lines: readonly string[]): string[] {
+  const blocks: string[][] = [];
+  let previousLine = '';
+  for (const line of lines) {
+    if (PAGE_NUMBER_PATTERN.test(line)) continue;
+    if (isContinuation(previousLine, line)) blocks.at(-1)?.push(line.trimStart());
+    else if (line !== '') blocks.push([line]);
+    previousLine = line;
+  }
+  return blocks.map((blockLines) => blockLines.join(' '));
+}

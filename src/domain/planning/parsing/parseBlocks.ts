@@ -1,0 +1,152 @@
+import { restoreBullets, splitInlineList } from './restoreLists';
+import { addColumnUnits } from './addColumnUnits';
+import { type Block, BOLD_HEADING_LEVEL, CELL_SEPARATOR, PLAIN_HEADING_LEVEL } from './block';
+import { collapseWhitespace } from '../../text/normalizeText';
+import { listVisibleLines, removeEmphasis } from './cleanMarkup';
+import { joinWrappedLines } from './joinWrappedLines';
+import { getMarkerNumber, parseListMarker } from './listMarker';
+import { parsePartLabel } from './partLabel';
+import { removeParentheticals, trimPunctuation } from './sentences';
+
+const MAX_LABEL_WORD_COUNT = 14;
+const MAX_PLAIN_LABEL_WORD_COUNT = 6;
+
+const MARKDOWN_HEADING_PATTERN = /^(#{1,6})\s*/;
+/** LaTeX's section number, in "**2 Elasticity**". */
+const SECTION_NUMBER_PATTERN = /^(\*\*|#+ )\d{1,2} (?=[A-Z])/;
+const HEADING_UNDERLINE_PATTERN = /^(?:={3,}|-{3,})$/;
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
+/** "**Method:** describe…" or "*Method*." */
+const EMPHASIZED_LABEL_PATTERN = /^\*{1,3}([^*]{2,160})\*/;
+/** "Method (500 words): describe…" or "Method – describe…" */
+const PLAIN_LABEL_PATTERN = /^([^:.?!]{2,80}?)(?:(?<! ):(?: |$)| [–—-] )/;
+/** Starts with a capital and does not end as a sentence does. */
+const TITLE_PATTERN = /^\p{Lu}[^=]*[^.,;?!=]$/u;
+/** Words that make a short line a sentence or a lead-in, not a name. */
+const CLAUSE_PATTERN = /\b(?:should|must|will|following|are|is)\b/;
+
+/** "21st" */
+const DAY_PATTERN = /\d(?:st|nd|rd|th)\b/;
+
+/** "Write queries for:" */
+const UNFINISHED_PATTERN = / (?:for|to|of|on|that|with|by):$/;
+
+function countWords(text: string): number {
+  return removeParentheticals(text).split(' ').length;
+}
+
+function findLabel(content: string, text: string): string | null {
+  const emphasizedLabel = collapseWhitespace(EMPHASIZED_LABEL_PATTERN.exec(content)?.[1] ?? '');
+  const continuesSentence = /^ [a-z]/.test(text.slice(emphasizedLabel.length));
+  const isName = emphasizedLabel.endsWith(':') || !continuesSentence;
+  if (emphasizedLabel && isName && countWords(emphasizedLabel) <= MAX_LABEL_WORD_COUNT) {
+    return trimPunctuation(emphasizedLabel);
+  }
+  const plainLabel = PLAIN_LABEL_PATTERN.exec(text)?.[1];
+  if (!plainLabel || CLAUSE_PATTERN.test(plainLabel)) return null;
+  return countWords(plainLabel) <= MAX_PLAIN_LABEL_WORD_COUNT ? plainLabel : null;
+}
+
+/** Most Word files and all PDFs mark headings only by weight or length. Returns 0 for body text. */
+function inferHeadingLevel(content: string, { text, label, part }: Block): number {
+  const isBold = content.startsWith('**');
+  if (part) return isBold ? BOLD_HEADING_LEVEL : PLAIN_HEADING_LEVEL;
+  const isOnlyLabel =
+    label !== null && trimPunctuation(removeParentheticals(text.slice(label.length))) === '';
+  if (isBold && isOnlyLabel) {
+    const isSentence = text.endsWith('.') && countWords(text) > 3;
+    return isSentence ? 0 : BOLD_HEADING_LEVEL;
+  }
+  if (label !== null && !isOnlyLabel) return 0;
+  const isShort = countWords(text) <= MAX_PLAIN_LABEL_WORD_COUNT;
+  const isName =
+    TITLE_PATTERN.test(text) &&
+    !CLAUSE_PATTERN.test(text) &&
+    !DAY_PATTERN.test(text) &&
+    !UNFINISHED_PATTERN.test(text);
+  return isShort && isName ? PLAIN_HEADING_LEVEL : 0;
+}
+
+/** A table is written with pipes in Markdown, and with tabs when pasted. */
+function splitCells(content: string): string[] {
+  return content
+    .split(content.startsWith('|') ? '|' : '\t')
+    .map((cell) => collapseWhitespace(removeEmphasis(cell)))
+    .filter((cell) => cell !== '');
+}
+
+function parseBlock(line: string, index: number): Block {
+  const trimmedLine = line.trimStart();
+  const markdownLevel = MARKDOWN_HEADING_PATTERN.exec(trimmedLine)?.[1]?.length ?? 0;
+  const markedContent = trimmedLine
+    .replace(SECTION_NUMBER_PATTERN, '$1')
+    .replace(MARKDOWN_HEADING_PATTERN, '');
+  const marker = parseListMarker(markedContent.replace(/^\*\*/, ''));
+  const content = marker ? markedContent.replace(marker.text, '') : markedContent;
+  const cells = splitCells(content);
+  const text = cells.join(CELL_SEPARATOR);
+  const block: Block = {
+    kind: 'paragraph',
+    index,
+    text,
+    label: findLabel(content, text),
+    part: parsePartLabel(text),
+    marker,
+    indent: line.slice(0, -trimmedLine.length).replaceAll('\t', '    ').length,
+    headingLevel: 0,
+  };
+
+  if (markdownLevel === 0 && marker) {
+    // "3. **Tasks**" is a numbered heading.
+    const isHeading =
+      marker.style !== 'bullet' &&
+      /^[A-Z]/.test(text) &&
+      !block.part &&
+      inferHeadingLevel(content, block) === BOLD_HEADING_LEVEL;
+    if (!isHeading) return { ...block, kind: 'item' };
+  }
+  if (markdownLevel === 0 && cells.length > 1) {
+    return { ...block, kind: 'row', label: trimPunctuation(cells[0] ?? '') };
+  }
+  const headingLevel = markdownLevel || inferHeadingLevel(content, block);
+  if (headingLevel === 0) return block;
+  return { ...block, kind: 'heading', label: trimPunctuation(text), headingLevel };
+}
+
+/** Rewrites a heading that is underlined with "===" or "---" in the "#" form. */
+function convertUnderlinedHeading(line: string, index: number, lines: readonly string[]): string {
+  const nextLine = lines[index + 1] ?? '';
+  if (!HEADING_UNDERLINE_PATTERN.test(nextLine) || !TITLE_PATTERN.test(line)) return line;
+  return `${nextLine.startsWith('=') ? '#' : '##'} ${line}`;
+}
+
+/** A short line between items 4 and 5 is a figure's label or a table's cell, not a heading. */
+function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
+  const items = blocks.filter(({ marker }) => marker?.style === 'number');
+  const enclosedBlocks = new Set(
+    items.flatMap((item, index) => {
+      const nextItem = items[index + 1];
+      const nextNumber = (getMarkerNumber(item.marker) ?? 0) + 1;
+      const isContinued = nextItem && getMarkerNumber(nextItem.marker) === nextNumber;
+      // "2. Tasks" is itself a title, and may have headings below it.
+      const isTitle =
+        item.kind === 'heading' || countWords(item.text) <= MAX_PLAIN_LABEL_WORD_COUNT;
+      return isContinued && !isTitle ? blocks.slice(item.index, nextItem.index) : [];
+    }),
+  );
+  return blocks.map((block) =>
+    block.headingLevel >= BOLD_HEADING_LEVEL && !block.part && enclosedBlocks.has(block)
+      ? { ...block, kind: 'paragraph', label: null, headingLevel: 0 }
+      : block,
+  );
+}
+
+/** Parses Markdown, extracted text or pasted plain text. */
+export function parseBlocks(text: string): Block[] {
+  const lines = restoreBullets(listVisibleLines(text).map(convertUnderlinedHeading));
+  const blocks = joinWrappedLines(lines)
+    .flatMap(splitInlineList)
+    .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
+    .map(parseBlock);
+  return addColumnUnits(removeHeadingsInsideLists(blocks));
+}

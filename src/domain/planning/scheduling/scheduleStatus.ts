@@ -1,0 +1,34 @@
+import { type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
+import type { PlanStep } from '../plan';
+import { isUrgent } from './scheduleSteps';
+
+export type ScheduleStatus =
+  | { kind: 'finished' }
+  | { kind: 'deadlineMoved' }
+  | { kind: 'deadlinePassed' }
+  | { kind: 'behind'; overdueStepCount: number }
+  | { kind: 'urgent' }
+  /** `spareDayCount` is negative if the student moved a step past the deadline. */
+  | { kind: 'scheduled'; finishDate: CalendarDate; spareDayCount: number };
+
+interface Schedule {
+  steps: readonly PlanStep[];
+  dueDate: CalendarDate;
+  scheduledDueDate: CalendarDate;
+}
+
+export function getScheduleStatus(
+  { steps, dueDate, scheduledDueDate }: Schedule,
+  today: CalendarDate,
+): ScheduleStatus {
+  const remainingSteps = steps.filter(({ state }) => state !== 'done');
+  const finishDate = remainingSteps.at(-1)?.dueDate;
+  if (finishDate === undefined) return { kind: 'finished' };
+  if (dueDate < today) return { kind: 'deadlinePassed' };
+  if (dueDate !== scheduledDueDate) return { kind: 'deadlineMoved' };
+
+  const overdueStepCount = remainingSteps.filter((step) => step.dueDate < today).length;
+  if (overdueStepCount > 0) return { kind: 'behind', overdueStepCount };
+  if (isUrgent(today, dueDate)) return { kind: 'urgent' };
+  return { kind: 'scheduled', finishDate, spareDayCount: countDaysBetween(finishDate, dueDate) };
+}

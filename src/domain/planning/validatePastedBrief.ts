@@ -1,0 +1,30 @@
+import { MAX_TEXT_BYTE_COUNT } from '../document/inputLimits';
+import { UserFacingError } from '../UserFacingError';
+import { isWritingRequest } from './isWritingRequest';
+
+export class WritingRequestError extends UserFacingError {
+  constructor() {
+    super('text asks the app to write the work', {
+      userMessage:
+        'Sorry, this app doesn’t write or answer coursework. Paste the brief your tutor set, and it will break the work into steps you can start today.',
+    });
+  }
+}
+
+/** Throws a `UserFacingError` unless `text` can be planned. */
+export function validatePastedBrief(text: string): void {
+  if (!/\p{L}/u.test(text)) {
+    throw new UserFacingError('text must contain a letter', {
+      userMessage: 'Attach the brief or paste its text.',
+    });
+  }
+  if (
+    text.length > MAX_TEXT_BYTE_COUNT ||
+    new TextEncoder().encode(text).length > MAX_TEXT_BYTE_COUNT
+  ) {
+    throw new UserFacingError(`text exceeds ${MAX_TEXT_BYTE_COUNT} bytes`, {
+      userMessage: 'That text is over the 500 KB limit. Paste just the part that sets the task.',
+    });
+  }
+  if (isWritingRequest(text)) throw new WritingRequestError();
+}

@@ -1,0 +1,129 @@
+import { groupByKey, sumValues } from '@/domain/collections';
+import { parseListMarker } from '@/domain/planning/parsing/listMarker';
+
+import {
+  CELL_SEPARATOR,
+  groupIntoLines,
+  type PdfFragment,
+  type PdfLine,
+  removeRunningLines,
+} from './pdfLines';
+import { formatRuns, type TextRun } from './textRuns';
+
+/** The font and margins of the document's ordinary text. */
+interface BodyStyle {
+  fontName: string;
+  fontSize: number;
+  left: number;
+  right: number;
+}
+
+type Paragraph = [PdfLine, ...PdfLine[]];
+
+// Multiples of the font size.
+const MAX_LINE_SPACING = 1.75;
+const MAX_MID_SENTENCE_LINE_SPACING = 2.6;
+const CHARACTER_WIDTH = 0.6;
+const MIN_HEADING_SIZE = 1.12;
+
+const POINTS_PER_INDENT_SPACE = 6;
+const RIGHT_MARGIN_PERCENTILE = 0.85;
+const LOWERCASE_START_PATTERN = /^\(?\p{Ll}/u;
+/** "distri-" */
+const HYPHENATED_END_PATTERN = /\p{Ll}-$/u;
+const SENTENCE_END_PATTERN = /[.:?!]$/;
+
+function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
+  const fonts = groupByKey(
+    lines.flatMap(({ fragments }) => fragments),
+    ({ fontName, fontSize }) => `${fontName} ${Math.round(fontSize)}`,
+  );
+  const [mostUsed] = [...fonts.values()]
+    .map((group) => ({ font: group[0], length: sumValues(group.map(({ text }) => text.length)) }))
+    .sort((first, second) => second.length - first.length);
+  if (!mostUsed) return null;
+
+  const rightEdges = lines.map(({ right }) => right).sort((first, second) => first - second);
+  return {
+    fontName: mostUsed.font.fontName,
+    fontSize: mostUsed.font.fontSize,
+    left: lines.reduce((minimum, { left }) => Math.min(minimum, left), Infinity),
+    right: rightEdges[Math.floor(rightEdges.length * RIGHT_MARGIN_PERCENTILE)] ?? 0,
+  };
+}
+
+/** Text content has no font weights, so any font other than the body's counts as emphasis. */
+function isEmphasized({ fontName, fontSize }: PdfFragment, body: BodyStyle): boolean {
+  return fontName !== body.fontName || fontSize > body.fontSize * MIN_HEADING_SIZE;
+}
+
+function isContinuation(previous: PdfLine, line: PdfLine, body: BodyStyle): boolean {
+  if (parseListMarker(line.text) || line.text.includes(CELL_SEPARATOR)) return false;
+  if (Math.abs(line.fontSize - previous.fontSize) > 1) return false;
+
+  const spacing = (line.baseline - previous.baseline) / line.fontSize;
+  const endsSentence = SENTENCE_END_PATTERN.test(previous.text);
+  if (!endsSentence && LOWERCASE_START_PATTERN.test(line.text)) {
+    return spacing < MAX_MID_SENTENCE_LINE_SPACING;
+  }
+  if (spacing < 0 || spacing > MAX_LINE_SPACING) return false;
+
+  const startsEmphasized = line.fragments.slice(0, 1).some((first) => isEmphasized(first, body));
+  if (endsSentence && startsEmphasized) return false;
+
+  // A line wrapped if the next word would not have fitted on it.
+  const [firstWord = ''] = line.text.split(' ', 1);
+  return previous.right + (firstWord.length + 3) * line.fontSize * CHARACTER_WIDTH > body.right;
+}
+
+function groupIntoParagraphs(lines: readonly PdfLine[], body: BodyStyle): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const line of lines) {
+    const paragraph = paragraphs.at(-1);
+    const previous = paragraph?.at(-1);
+    if (paragraph && previous && isContinuation(previous, line, body)) paragraph.push(line);
+    else paragraphs.push([line]);
+  }
+  return paragraphs;
+}
+
+function listRuns(line: PdfLine, body: BodyStyle): TextRun[] {
+  const isHyphenated = HYPHENATED_END_PATTERN.test(line.text);
+  return line.fragments.map((fragment, index) => {
+    const lineEndText = isHyphenated ? fragment.text.slice(0, -1) : `${fragment.text} `;
+    return {
+      text: index === line.fragments.length - 1 ? lineEndText : fragment.text,
+      isEmphasized: isEmphasized(fragment, body),
+    };
+  });
+}
+
+function removeLeadingCharacters(runs: readonly TextRun[], characterCount: number): TextRun[] {
+  let remainingCount = characterCount;
+  return runs.map((run) => {
+    const text = run.text.slice(remainingCount);
+    remainingCount = Math.max(0, remainingCount - run.text.length);
+    return { ...run, text };
+  });
+}
+
+function formatParagraph(paragraph: Paragraph, body: BodyStyle): string {
+  const [firstLine] = paragraph;
+  const runs = paragraph.flatMap((line) => listRuns(line, body));
+  const marker = parseListMarker(firstLine.text);
+  if (marker) {
+    const indent = ' '.repeat(Math.round((firstLine.left - body.left) / POINTS_PER_INDENT_SPACE));
+    return indent + marker.text + formatRuns(removeLeadingCharacters(runs, marker.text.length));
+  }
+  return firstLine.text.includes(CELL_SEPARATOR) ? `| ${formatRuns(runs)} |` : formatRuns(runs);
+}
+
+/** Returns Markdown with one line per paragraph, list item or table row. */
+export function formatPdfPages(pages: readonly PdfFragment[][]): string {
+  const lines = removeRunningLines(pages.map(groupIntoLines));
+  const body = getBodyStyle(lines);
+  if (!body) return '';
+  return groupIntoParagraphs(lines, body)
+    .map((paragraph) => formatParagraph(paragraph, body))
+    .join('\n\n');
+}
