@@ -31,3 +31,7 @@ export type PreviewPageMessage =
   | { type: 'linkPressed'; href: string }
   | { type: 'embedsRendered'; embeds: RenderedEmbeds }
   | { type: 'error'; message: string };
+
+export function encodePreviewMessage(message: PreviewAppMessage): string {
+  return JSON.stringify(message);
+}

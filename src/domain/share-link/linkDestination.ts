@@ -8,6 +8,12 @@ const MIDWEEK_OFFSET_DAYS = 3;
 /** The separators of "ECON 201" and "econ-201". */
 const SEPARATOR_PATTERN = /[\s_-]/g;
 
+export interface LinkDestination {
+  /** Null creates the sender's module, in the term of `week`. */
+  module: Module | null;
+  week: Week;
+}
+
 function isSameName(first: string | null, second: string | null): boolean {
   if (first === null || second === null) return false;
   return (

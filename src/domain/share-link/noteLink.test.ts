@@ -5,7 +5,8 @@ import { deflateSync, strToU8 } from 'fflate';
 import { buildIncompressibleText, buildLinkedNote } from '@test/support/buildLinkedNote';
 
 import { decodeFragment, encodeFragment } from './linkFragment';
-import { createNoteLink, isNoteLink, parseNoteLink } from './noteLink';
+import { isNoteLink } from './isNoteLink';
+import { createNoteLink, parseNoteLink } from './noteLink';
 import { UserFacingError } from '../UserFacingError';
 
 const BASE_URL = 'https://notes.example.com';

@@ -41,17 +41,6 @@ export function createNoteLink(
   return fragment && `${sharePageBaseUrl}/n#${fragment}`;
 }
 
-/** Returns true for the recipient page's URL, and for the URL behind its "Open in the app". */
-export function isNoteLink(
-  url: string,
-  { scheme, sharePageBaseUrl }: { scheme: string; sharePageBaseUrl: string },
-): boolean {
-  const [address] = url.split(/[?#]/);
-  return [`${sharePageBaseUrl}/n`, `${scheme}://n`].some(
-    (pageUrl) => address === pageUrl || address === `${pageUrl}/`,
-  );
-}
-
 /** Throws a `UserFacingError` if `url` is truncated, damaged, oversized or from a newer app. */
 export function parseNoteLink(url: string): LinkedNote {
   const [, fragment = ''] = url.split('#');

@@ -19,7 +19,10 @@ beforeEach(async () => {
 it('appends to the recipient’s own text', async () => {
   await saveNoteText(context, ECONOMICS_KEY, 'Mine');
 
-  await addLinkedNote(context, buildLinkedNote('Theirs'), { moduleId: 'economics', week: WEEK });
+  await addLinkedNote(context, buildLinkedNote('Theirs'), {
+    module: { id: 'economics' },
+    week: WEEK,
+  });
 
   expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Mine\nTheirs');
 });
@@ -28,7 +31,7 @@ it('creates a module that the recipient lacks', async () => {
   const module = { code: 'HIST110', title: 'Modern Europe' };
 
   const { moduleId } = await addLinkedNote(context, buildLinkedNote('a', { module }), {
-    moduleId: null,
+    module: null,
     week: WEEK,
   });
 

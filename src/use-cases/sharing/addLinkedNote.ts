@@ -1,6 +1,6 @@
 import type { QueryExecutor } from '@/database/Database';
 import { getNoteBody } from '@/database/noteBodies';
-import type { Week } from '@/domain/calendar/week';
+import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
@@ -9,12 +9,6 @@ import type { AppContext } from '../AppContext';
 import { createModule } from '../modules/editModules';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
 import { getOrCreateNoteId } from '../notes/noteStorage';
-
-interface LinkDestination {
-  /** Null creates the sender's module, in the term of `week`. */
-  moduleId: string | null;
-  week: Pick<Week, 'id' | 'termId'>;
-}
 
 /** Returns true if the note already has every block of `linkedNote`, as its sender's note does. */
 export async function hasLinkedNote(
@@ -30,14 +24,15 @@ export async function hasLinkedNote(
 export function addLinkedNote(
   context: AppContext,
   linkedNote: LinkedNote,
-  { moduleId, week }: LinkDestination,
+  { module, week }: LinkDestination,
 ): Promise<NoteKey> {
   const { code, title } = linkedNote.header.module;
   const moduleInput = { code, title, termIds: week.termId === null ? [] : [week.termId] };
   return context.database.runTransaction(async (transaction) => {
     const noteKey = {
       moduleId:
-        moduleId ?? (await createModule(transaction, context.services.idGenerator, moduleInput)).id,
+        module?.id ??
+        (await createModule(transaction, context.services.idGenerator, moduleInput)).id,
       weekId: week.id,
     };
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);

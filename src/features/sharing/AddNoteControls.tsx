@@ -1,0 +1,89 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import BookPlusIcon from 'lucide-react-native/icons/book-plus';
+import CheckIcon from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+
+import { NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { getModuleShortName } from '@/domain/modules/module';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+import type { LinkDestination } from '@/domain/share-link/linkDestination';
+import type { LinkedNote } from '@/domain/share-link/noteLink';
+import { joinDetails } from '@/domain/text/formatText';
+import { useAction, useAppContext, useDatabaseQuery } from '@/features/app-data';
+import { Button } from '@/ui/Button';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { showToast } from '@/ui/showToast';
+import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
+
+import { DestinationSheet } from './DestinationSheet';
+
+interface AddNoteControlsProps {
+  note: LinkedNote;
+  initialDestination: LinkDestination;
+}
+
+export function AddNoteControls({ note, initialDestination }: AddNoteControlsProps): ReactElement {
+  const { openNote } = useAppContext();
+  const { dismissRootScreens } = useAppNavigation();
+  const [destination, setDestination] = useState(initialDestination);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { module, week } = destination;
+  const noteKey = module && { moduleId: module.id, weekId: week.id };
+  const explanation = module ? 'Goes after what you’ve written' : 'You don’t have this module yet';
+
+  const isAlreadyAdded = useDatabaseQuery({
+    key: ['hasLinkedNote', noteKey, note],
+    tables: NOTE_SUMMARY_TABLES,
+    read: async ({ database }) => noteKey !== null && hasLinkedNote(database, noteKey, note),
+  });
+
+  function showOwnNote(ownNoteKey: NoteKey): void {
+    dismissRootScreens();
+    void openNote.open(ownNoteKey);
+  }
+
+  const addNote = useAction(addLinkedNote, {
+    onSuccess: (addedNoteKey) => {
+      showOwnNote(addedNoteKey);
+      showToast({ message: 'Added to the end of your note', icon: CheckIcon });
+    },
+  });
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={module ? BookOpenIcon : BookPlusIcon}
+          tone={module?.color ?? 'slate'}
+          title={joinDetails([
+            getModuleShortName(module ?? note.header.module),
+            formatWeekTitle(week),
+          ])}
+          subtitle={isAlreadyAdded ? 'Already in your note' : explanation}
+          accessibilityHint="Changes the module or week"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      {isAlreadyAdded && noteKey ? (
+        <Button label="Open my note" onPress={() => showOwnNote(noteKey)} />
+      ) : (
+        <Button
+          label={module ? 'Add to my note' : 'Add module and note'}
+          isLoading={addNote.isPending || isAlreadyAdded === undefined}
+          onPress={() => addNote.run(note, destination)}
+        />
+      )}
+      {isSheetOpen && (
+        <DestinationSheet
+          newModuleTitle={initialDestination.module ? null : note.header.module.title}
+          destination={destination}
+          onChange={setDestination}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

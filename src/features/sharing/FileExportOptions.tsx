@@ -1,0 +1,75 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import HashIcon from 'lucide-react-native/icons/hash';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Banner } from '@/ui/Banner';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useTheme } from '@/ui/ThemeContext';
+
+import { EmbedRenderer } from './EmbedRenderer';
+import type { FileExport } from './useFileExport';
+
+const FORMAT_OPTIONS = [
+  {
+    format: 'pdf',
+    title: 'PDF',
+    subtitle: 'With pictures, charts and maths',
+    icon: FileTextIcon,
+    tone: 'orange',
+  },
+  {
+    format: 'markdown',
+    title: 'Markdown',
+    subtitle: 'Text and pictures for other apps',
+    icon: HashIcon,
+    tone: 'purple',
+  },
+] as const;
+
+interface FileExportOptionsProps extends FileExport {
+  /** Rows shown above the file formats. */
+  children?: ReactNode;
+}
+
+export function FileExportOptions({
+  sendFile,
+  pendingFormat,
+  hasFailed,
+  embedJob,
+  children,
+}: FileExportOptionsProps): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <>
+      {hasFailed && (
+        <Banner
+          icon={CircleAlertIcon}
+          tone="danger"
+          title="The file wasn’t sent"
+          message="Your notes are safe. Check that there’s free space on this device, then try again."
+        />
+      )}
+      <ListGroup>
+        {children}
+        {FORMAT_OPTIONS.map(({ format, subtitle, ...rowProps }) => (
+          <ListRow
+            key={format}
+            {...rowProps}
+            subtitle={format === pendingFormat ? 'Preparing…' : subtitle}
+            accessory={
+              format === pendingFormat && (
+                <ActivityIndicator aria-hidden color={palette.secondaryText} />
+              )
+            }
+            disabled={pendingFormat !== null}
+            onPress={() => sendFile(format)}
+          />
+        ))}
+      </ListGroup>
+      {embedJob && <EmbedRenderer {...embedJob} />}
+    </>
+  );
+}

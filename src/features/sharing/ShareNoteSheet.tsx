@@ -1,0 +1,90 @@
+import CopyIcon from 'lucide-react-native/icons/copy';
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
+import LinkIcon from 'lucide-react-native/icons/link';
+import UnlinkIcon from 'lucide-react-native/icons/unlink';
+import { type ReactElement, useMemo } from 'react';
+
+import type { NoteKey } from '@/domain/notes/noteEdit';
+import { useAction } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { Banner } from '@/ui/Banner';
+import { ListRow } from '@/ui/ListRow';
+import { ModuleCaption } from '@/ui/ModuleCaption';
+import { showToast } from '@/ui/showToast';
+import { describeOmittedContent } from '@/domain/share-link/describeOmittedContent';
+import { createNoteLink } from '@/domain/share-link/noteLink';
+
+import { type ExportOptionsProps, ExportSheet } from './ExportSheet';
+import { FileExportOptions } from './FileExportOptions';
+import { useFileExport } from './useFileExport';
+
+function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElement {
+  const { configuration, share, clipboard } = useServices();
+  const [note] = noteExport.notes;
+  const link = useMemo(
+    () => note && createNoteLink(note, configuration.sharePageBaseUrl),
+    [note, configuration],
+  );
+  const omittedContent = note && describeOmittedContent(note.body, note.drawingSvg !== null);
+
+  const fileExport = useFileExport(noteExport, onSent);
+  const sendLink = useAction((_context, url: string) => share.sendText(url), {
+    onSuccess: () => onSent(),
+  });
+  const copyLink = useAction((_context, url: string) => clipboard.writeText(url), {
+    onSuccess: () => {
+      showToast({ message: 'Link copied', icon: CopyIcon });
+      onSent();
+    },
+  });
+  const pdfAction = { label: 'Send a PDF instead', onPress: () => fileExport.sendFile('pdf') };
+
+  return (
+    <>
+      <ModuleCaption module={noteExport.module} detail={note?.header.weekTitle} />
+      {!link && (
+        <Banner
+          icon={UnlinkIcon}
+          tone="orange"
+          title="Too long for a link"
+          message="A link holds the whole note and can’t be over 8 KB."
+          action={fileExport.pendingFormat ? undefined : pdfAction}
+        />
+      )}
+      {link && omittedContent && (
+        <Banner icon={ImageOffIcon} tone="ochre" title={`A link leaves out ${omittedContent}`} />
+      )}
+      <FileExportOptions {...fileExport}>
+        {link && (
+          <ListRow
+            icon={LinkIcon}
+            title="Send a link"
+            subtitle="Anyone with it can read this note"
+            onPress={() => sendLink.run(link)}
+          />
+        )}
+        {link && (
+          <ListRow
+            icon={CopyIcon}
+            tone="teal"
+            title="Copy link"
+            hasChevron={false}
+            onPress={() => copyLink.run(link)}
+          />
+        )}
+      </FileExportOptions>
+    </>
+  );
+}
+
+export function ShareNoteSheet({
+  noteKey,
+  onClose,
+}: {
+  noteKey: NoteKey;
+  onClose: () => void;
+}): ReactElement {
+  return (
+    <ExportSheet {...noteKey} title="Share note" Options={NoteShareOptions} onClose={onClose} />
+  );
+}
