@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { analyzeBrief } from '@/domain/planning/analyzeBrief';
-import { validatePastedBrief } from '@/domain/planning/validatePastedBrief';
+import { findPastedBriefError } from '@/domain/planning/pastedBriefErrors';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 const USAGE = 'Usage: npm run plan:brief -- <file.pdf|docx|md|txt> [--month-first]';
@@ -14,7 +14,8 @@ async function readBriefText(inputPath: string): Promise<string> {
   const bytes = new Uint8Array(readFileSync(inputPath));
   if (TEXT_FILE_PATTERN.test(inputPath)) {
     const text = new TextDecoder().decode(bytes);
-    validatePastedBrief(text);
+    const error = findPastedBriefError(text);
+    if (error) throw error;
     return text;
   }
   const { extractBriefText } = await import('../webview/brief-extractor/extractBriefText');

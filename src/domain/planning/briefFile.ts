@@ -15,6 +15,7 @@ export const EXTRACTION_FAILURES = [
   'fileTooLarge',
   'tooManyPages',
   'terminated',
+  'timedOut',
 ] as const;
 export type ExtractionFailure = (typeof EXTRACTION_FAILURES)[number];
 
@@ -28,6 +29,7 @@ const FAILURE_MESSAGES: Record<ExtractionFailure, string> = {
   fileTooLarge: 'This file is over the 50 MB limit.',
   tooManyPages: `This brief is over the ${MAX_BRIEF_PAGE_COUNT}-page limit.`,
   terminated: 'Your device stopped reading this file, probably because it ran out of memory.',
+  timedOut: 'This file is taking too long to read.',
 };
 
 export class BriefExtractionError extends UserFacingError {

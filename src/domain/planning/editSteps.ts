@@ -40,7 +40,8 @@ function validateInput(input: StepInput): StepInput {
       { userMessage },
     );
   }
-  return { ...input, title: collapseWhitespace(input.title) };
+  const { estimatedMinutes, dueDate } = input;
+  return { title: collapseWhitespace(input.title), estimatedMinutes, dueDate };
 }
 
 /** Within a week, swaps the step with its neighbour. At the edge of one, joins the neighbour's week. */

@@ -1,6 +1,7 @@
+import { sumValues } from '../collections';
 import type { Module } from '../modules/module';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { formatCount } from '../text/formatText';
+import { formatCount, joinDetails } from '../text/formatText';
 
 export const WORK_KINDS = [
   'essay',
@@ -110,4 +111,14 @@ export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** Returns, for example, "800 words · 40% of marks · 3 h". */
+export function formatStepSize({ wordCount, marksLabel, estimatedMinutes }: StepDraft): string {
+  const length = wordCount !== null && formatCount(wordCount, 'word');
+  return joinDetails([length, marksLabel, formatMinutes(estimatedMinutes)]);
+}
+
+export function sumMinutes(steps: readonly Pick<StepDraft, 'estimatedMinutes'>[]): number {
+  return sumValues(steps.map(({ estimatedMinutes }) => estimatedMinutes));
 }

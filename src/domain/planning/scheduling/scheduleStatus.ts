@@ -1,5 +1,6 @@
 import { type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
 import type { PlanStep } from '../plan';
+import { formatSmallNumber } from '../vocabulary/wordLists';
 import { isUrgent } from './scheduleSteps';
 
 export type ScheduleStatus =
@@ -8,7 +9,6 @@ export type ScheduleStatus =
   | { kind: 'deadlinePassed' }
   | { kind: 'behind'; overdueStepCount: number }
   | { kind: 'urgent' }
-  /** `spareDayCount` is negative if the student moved a step past the deadline. */
   | { kind: 'scheduled'; finishDate: CalendarDate; spareDayCount: number };
 
 interface Schedule {
@@ -31,4 +31,10 @@ export function getScheduleStatus(
   if (overdueStepCount > 0) return { kind: 'behind', overdueStepCount };
   if (isUrgent(today, dueDate)) return { kind: 'urgent' };
   return { kind: 'scheduled', finishDate, spareDayCount: countDaysBetween(finishDate, dueDate) };
+}
+
+/** Returns, for example, "two days early". */
+export function formatSpareDays(spareDayCount: number): string {
+  if (spareDayCount <= 0) return 'the day it’s due';
+  return spareDayCount === 1 ? 'a day early' : `${formatSmallNumber(spareDayCount)} days early`;
 }

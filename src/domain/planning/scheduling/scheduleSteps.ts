@@ -1,7 +1,6 @@
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
 import { findWeekContaining, getWeekEndDate, type Week } from '../../calendar/week';
-import { sumValues } from '../../collections';
-import type { PlanStep } from '../plan';
+import { type PlanStep, sumMinutes } from '../plan';
 
 export type ScheduleWeek = Pick<Week, 'startDate' | 'isTeaching'>;
 
@@ -78,7 +77,7 @@ function spreadSteps(
     Array.from({ length: dayCount }, () => endDate),
   );
 
-  const totalMinutes = sumValues(steps.map(({ estimatedMinutes }) => estimatedMinutes));
+  const totalMinutes = sumMinutes(steps);
   let elapsedMinutes = 0;
   return steps.map((step) => {
     const midpoint = (elapsedMinutes + step.estimatedMinutes / 2) / totalMinutes;

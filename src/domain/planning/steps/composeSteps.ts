@@ -6,6 +6,7 @@ import {
   MAX_STEP_COUNT,
   MAX_STEP_TITLE_LENGTH,
   type StepDraft,
+  sumMinutes,
   type WorkKind,
 } from '../plan';
 import { createPhrasePattern } from '../vocabulary/wordLists';
@@ -66,7 +67,7 @@ function mergeExcessSteps(steps: readonly StepDraft[]): StepDraft[] {
     return {
       ...first,
       title: formatMergedTitle(first, last),
-      estimatedMinutes: roundMinutes(sumValues(chunk.map((step) => step.estimatedMinutes))),
+      estimatedMinutes: roundMinutes(sumMinutes(chunk)),
       wordCount: null,
       marksLabel: null,
     };

@@ -11,10 +11,10 @@ export class WritingRequestError extends UserFacingError {
   }
 }
 
-/** Throws a `UserFacingError` unless `text` can be planned. */
-export function validatePastedBrief(text: string): void {
+/** Returns why `text` cannot be planned, or null if it can. */
+export function findPastedBriefError(text: string): UserFacingError | null {
   if (!/\p{L}/u.test(text)) {
-    throw new UserFacingError('text must contain a letter', {
+    return new UserFacingError('text must contain a letter', {
       userMessage: 'Attach the brief or paste its text.',
     });
   }
@@ -22,9 +22,9 @@ export function validatePastedBrief(text: string): void {
     text.length > MAX_TEXT_BYTE_COUNT ||
     new TextEncoder().encode(text).length > MAX_TEXT_BYTE_COUNT
   ) {
-    throw new UserFacingError(`text exceeds ${MAX_TEXT_BYTE_COUNT} bytes`, {
+    return new UserFacingError(`text exceeds ${MAX_TEXT_BYTE_COUNT} bytes`, {
       userMessage: 'That text is over the 500 KB limit. Paste just the part that sets the task.',
     });
   }
-  if (isWritingRequest(text)) throw new WritingRequestError();
+  return isWritingRequest(text) ? new WritingRequestError() : null;
 }

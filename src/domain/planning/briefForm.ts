@@ -1,0 +1,70 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { Module } from '../modules/module';
+import { foldText } from '../text/normalizeText';
+import type { UserFacingError } from '../UserFacingError';
+import type { BriefAnalysis } from './analyzeBrief';
+import { findPastedBriefError } from './pastedBriefErrors';
+
+export interface BriefSource {
+  pastedText: string;
+  /** Takes precedence over `pastedText`, which is kept in case the file is removed. */
+  attachment: { fileName: string; text: string } | null;
+}
+
+export interface AssignmentDetails {
+  title: string;
+  moduleId: string | null;
+  dueDate: CalendarDate | null;
+}
+
+/** A brief names its own module near the top. Later mentions may be of other modules. */
+const HEADER_LENGTH = 1500;
+
+export function findSourceError({ attachment, pastedText }: BriefSource): UserFacingError | null {
+  return attachment ? null : findPastedBriefError(pastedText);
+}
+
+export function getSourceText({ attachment, pastedText }: BriefSource): string {
+  return attachment?.text ?? pastedText;
+}
+
+function findNamedModule(source: BriefSource, modules: readonly Module[]): Module | undefined {
+  const normalize = (text: string): string => foldText(text).replace(/[\s_-]/g, '');
+  const header = normalize(
+    `${source.attachment?.fileName ?? ''} ${getSourceText(source).slice(0, HEADER_LENGTH)}`,
+  );
+  return (
+    modules.find(({ code }) => code && header.includes(normalize(code))) ??
+    modules.find(({ title }) => title.includes(' ') && header.includes(normalize(title)))
+  );
+}
+
+/** Returns the details that the brief itself gives. A deadline in the past is last year's. */
+export function suggestDetails(
+  source: BriefSource,
+  analysis: BriefAnalysis | null,
+  modules: readonly Module[],
+  today: CalendarDate,
+): AssignmentDetails {
+  return {
+    title: analysis?.title ?? '',
+    moduleId: findNamedModule(source, modules)?.id ?? null,
+    dueDate: analysis?.dueDate && analysis.dueDate >= today ? analysis.dueDate : null,
+  };
+}
+
+export interface DetailErrors {
+  title?: string;
+  dueDate?: string;
+}
+
+export function findDetailErrors(
+  { title, dueDate }: AssignmentDetails,
+  today: CalendarDate,
+): DetailErrors {
+  const errors: DetailErrors = {};
+  if (title.trim() === '') errors.title = 'Give the assignment a name.';
+  if (dueDate === null) errors.dueDate = 'Add the date it’s due.';
+  else if (dueDate < today) errors.dueDate = 'That date has passed. Choose a later one.';
+  return errors;
+}

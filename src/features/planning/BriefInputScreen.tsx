@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import { getTodo, TODO_TABLES } from '@/database/todos';
+import { getSourceText } from '@/domain/planning/briefForm';
+import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
+import { type PlanProposal, proposePlan } from '@/use-cases/planning/proposePlan';
+
+import { BriefForm } from './brief/BriefForm';
+import { useBriefForm } from './brief/useBriefForm';
+import { ProposalEditor } from './ProposalEditor';
+
+/** "Break it down": the form, then the proposal. Accepting replaces this screen with the plan. */
+export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactElement {
+  const { todoId } = route.params;
+  const { goBack, navigateTo } = useAppNavigation();
+  const todo = useDatabaseQuery({
+    key: ['briefAssignment', todoId],
+    tables: TODO_TABLES,
+    read: async ({ database }) => (todoId ? getTodo(database, todoId) : null),
+  });
+  const form = useBriefForm(todo ?? null);
+  const [proposal, setProposal] = useState<PlanProposal | null>(null);
+  const [acceptedPlanId, setAcceptedPlanId] = useState<string | null>(null);
+  const propose = useAction(proposePlan, { onSuccess: setProposal });
+
+  // Navigation waits for the render that releases the guard below.
+  const showPlan = useEffectEvent((planId: string) => {
+    goBack();
+    navigateTo('Plan', { planId });
+  });
+  useEffect(() => {
+    if (acceptedPlanId) showPlan(acceptedPlanId);
+  }, [acceptedPlanId]);
+
+  function requestProposal(): void {
+    const request = form.submitForm();
+    if (request) propose.run(request);
+  }
+
+  return (
+    <>
+      {proposal ? (
+        <ProposalEditor
+          initialProposal={proposal}
+          onAccept={setAcceptedPlanId}
+          onBack={() => setProposal(null)}
+        />
+      ) : (
+        <BriefForm form={form} isPlanning={propose.isPending} onSubmit={requestProposal} />
+      )}
+      <UnsavedChangesGuard
+        hasUnsavedChanges={!acceptedPlanId && getSourceText(form.source) !== ''}
+      />
+    </>
+  );
+}

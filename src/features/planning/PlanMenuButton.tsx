@@ -1,0 +1,56 @@
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+
+import { useAction } from '@/features/app-data';
+import { IconButton } from '@/ui/IconButton';
+import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { showUndoToast } from '@/ui/showToast';
+import { deletePlan, restorePlan } from '@/use-cases/planning/deletePlan';
+
+interface PlanMenuButtonProps {
+  planId: string;
+  onReschedule: () => void;
+}
+
+export function PlanMenuButton({ planId, onReschedule }: PlanMenuButtonProps): ReactElement {
+  const { goBack, navigateTo } = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const restoration = useAction(restorePlan);
+  const deletion = useAction(deletePlan, {
+    onSuccess: () => {
+      goBack();
+      showUndoToast('Plan deleted', () => restoration.run(planId));
+    },
+  });
+
+  const items: MenuItem[] = [
+    {
+      title: 'Read the brief',
+      icon: FileTextIcon,
+      onPress: () => navigateTo('BriefText', { planId }),
+    },
+    { title: 'Spread what’s left', icon: CalendarClockIcon, tone: 'orange', onPress: onReschedule },
+    {
+      title: 'Delete plan',
+      subtitle: 'The assignment and its reminders stay',
+      icon: TrashIcon,
+      tone: 'danger',
+      onPress: () => deletion.run(planId),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisIcon}
+        accessibilityLabel="Plan options"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <MenuSheet title="Plan" items={items} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import ListChecksIcon from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findPlan } from '@/database/plans';
+import { PLAN_TABLES } from '@/database/planSteps';
+import type { Plan } from '@/domain/planning/plan';
+import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
+import { useAction, useDatabaseQuery, useWeeks } from '@/features/app-data';
+import { useEntitlement } from './useEntitlement';
+import { SPACING } from '@/theme/layout';
+import { EmptyState } from '@/ui/EmptyState';
+import { Footnote } from '@/ui/Footnote';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { useToday } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { editPlanSteps, reschedulePlan } from '@/use-cases/planning/editPlan';
+
+import { HolidaySwitch } from './HolidaySwitch';
+import { PlanHeader } from './PlanHeader';
+import { PlanMenuButton } from './PlanMenuButton';
+import { PlanProgressBar } from './PlanProgressBar';
+import { ScheduleBanner } from './ScheduleBanner';
+import { StepList } from './steps/StepList';
+
+function PlanDetails({ plan }: { plan: Plan }): ReactElement {
+  const { id: planId, steps, dueDate, includesHolidays } = plan;
+  const today = useToday();
+  const weeks = useWeeks();
+  const { isPlus, requirePlus } = useEntitlement();
+  const editSteps = useAction(editPlanSteps);
+  const reschedule = useAction(reschedulePlan);
+  const rescheduleSteps = (): void => requirePlus(() => reschedule.run(planId));
+
+  return (
+    <ScrollScreen
+      topBar={
+        <TopBar>
+          <PlanMenuButton planId={planId} onReschedule={rescheduleSteps} />
+        </TopBar>
+      }
+    >
+      <PlanHeader {...plan} />
+      {steps.length > 0 && (
+        <>
+          <View style={styles.progress}>
+            <PlanProgressBar plan={plan} />
+          </View>
+          <ScheduleBanner status={getScheduleStatus(plan, today)} onReschedule={rescheduleSteps} />
+        </>
+      )}
+      <StepList
+        isAccepted
+        steps={steps}
+        weeks={weeks}
+        dueDate={dueDate}
+        onEdit={(edit) => editSteps.run(planId, edit)}
+      />
+      {isPlus ? (
+        <HolidaySwitch
+          options={{ weeks, today, dueDate, includesHolidays }}
+          onChange={(isOn) => reschedule.run(planId, { includesHolidays: isOn })}
+        />
+      ) : (
+        <Footnote>You can still tick off these steps. Changing them needs Plus.</Footnote>
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
+  const { planId } = route.params;
+  const { goBack } = useAppNavigation();
+  const plan = useDatabaseQuery({
+    key: ['plan', planId],
+    tables: PLAN_TABLES,
+    read: ({ database }) => findPlan(database, planId),
+  });
+  if (plan) return <PlanDetails plan={plan} />;
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      {plan === null && (
+        <EmptyState
+          icons={[FileTextIcon, ListChecksIcon, TrashIcon]}
+          title="This plan was deleted"
+          message="Recently deleted, in Settings, keeps it for 30 days."
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { paddingHorizontal: SPACING.xs } });

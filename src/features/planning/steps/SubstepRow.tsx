@@ -1,0 +1,56 @@
+import CornerDownRightIcon from 'lucide-react-native/icons/corner-down-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatMinutes, type Substep } from '@/domain/planning/plan';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { Checkbox } from '@/ui/Checkbox';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+interface SubstepRowProps {
+  substep: Substep;
+  isFirstMove: boolean;
+  /** Omitted in a proposal, where nothing can be ticked yet. */
+  onToggle?: () => void;
+}
+
+export function SubstepRow({ substep, isFirstMove, onToggle }: SubstepRowProps): ReactElement {
+  const styles = useStyles();
+  const { title, estimatedMinutes, isCompleted } = substep;
+
+  return (
+    <View style={[styles.row, isFirstMove && styles.firstMove]}>
+      {onToggle ? (
+        <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={onToggle} />
+      ) : (
+        <View style={styles.icon}>
+          <Icon
+            icon={CornerDownRightIcon}
+            color={isFirstMove ? 'accent' : 'secondaryText'}
+            size={18}
+          />
+        </View>
+      )}
+      <Text variant="detail" color={isCompleted ? 'secondaryText' : 'text'} style={styles.title}>
+        {isFirstMove && (
+          <Text variant="detail" weight={600} color="accent">
+            {'First move: '}
+          </Text>
+        )}
+        {title}
+        <Text variant="caption" color="secondaryText">
+          {` · ${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+  firstMove: { borderRadius: RADIUS.field, backgroundColor: palette.tones.accent.tint },
+  icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+}));
