@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withAndroidBackupRules } from './plugins/withAndroidBackupRules';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutReplayedIntent } from './plugins/withoutReplayedIntent';
+import { withShareExtensionName } from './plugins/withShareExtensionName';
 import { releaseConfiguration } from './release.config';
 
 const { applicationId, scheme, sharePageBaseUrl, version } = releaseConfiguration;
@@ -143,4 +144,11 @@ const config: ExpoConfig = {
   extra: { release: releaseConfiguration, eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
-export default withAndroidBackupRules(withoutReplayedIntent(withoutPushEntitlement(config)));
+const localPlugins = [
+  withAndroidBackupRules,
+  withoutPushEntitlement,
+  withoutReplayedIntent,
+  withShareExtensionName,
+];
+
+export default localPlugins.reduce((result, applyPlugin) => applyPlugin(result), config);

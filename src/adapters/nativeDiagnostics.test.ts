@@ -6,6 +6,8 @@ import { createNativeDiagnostics } from './nativeDiagnostics';
 const mockEnvelopes = [];
 
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval on import, which would keep the test process alive.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
   const transport = () => ({
     send: async (envelope) => {

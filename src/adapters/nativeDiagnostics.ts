@@ -27,7 +27,7 @@ function redactEvent(event: ErrorEvent): ErrorEvent {
     event_id: event.event_id,
     timestamp: event.timestamp,
     level: event.level,
-    platform: event.platform,
+    platform: 'javascript',
     release: event.release,
     contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: { values: event.exception?.values?.map(redactException) },

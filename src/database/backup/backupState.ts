@@ -38,3 +38,10 @@ export const IS_CLOUD_BACKUP_STALE: DeviceStateEntry<boolean> = {
   schema: z.boolean(),
   defaultValue: true,
 };
+
+/** The `state` of the cloud backup when the student last opened the app. */
+export const LAST_SEEN_CLOUD_BACKUP_STATE: DeviceStateEntry<string> = {
+  key: 'lastSeenCloudBackupState',
+  schema: z.string(),
+  defaultValue: 'pending',
+};

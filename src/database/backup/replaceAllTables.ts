@@ -1,17 +1,9 @@
-import { getTableName } from 'drizzle-orm';
-
 import type { SqlConnection } from '@/services/SqlDriver';
 
 import type { Database } from '../Database';
-import { listTableNames } from '../listTableNames';
 import { runSqlTransaction } from '../runSqlTransaction';
 import { UNDO_POINT, type UndoPoint } from './backupState';
-import { deviceState } from '../schema/settings';
-
-/** Returns the name of every table that a backup holds. */
-export async function listBackupTableNames(connection: SqlConnection): Promise<string[]> {
-  return (await listTableNames(connection)).filter((name) => name !== getTableName(deviceState));
-}
+import { listBackupTableNames } from './backupTables';
 
 async function replaceTable(connection: SqlConnection, tableName: string): Promise<void> {
   const rows = await connection.executeStatement(`SELECT name FROM pragma_table_info(?, 'main')`, [

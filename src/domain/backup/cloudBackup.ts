@@ -31,7 +31,7 @@ export const cloudBackupStatusSchema = z.discriminatedUnion('state', [
 ]);
 
 export type CloudBackupStatus = z.infer<typeof cloudBackupStatusSchema>;
-export type Omissions = z.infer<typeof omissionsSchema>;
+export type IncompleteStatus = Extract<CloudBackupStatus, { state: 'partial' | 'failed' }>;
 
 export function sumByteCounts(items: readonly { byteCount: number }[]): number {
   return sumValues(items.map(({ byteCount }) => byteCount));

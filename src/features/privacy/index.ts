@@ -1,3 +1,27 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const privacyFeature: FeatureDefinition = {};
+import { AboutScreen } from './AboutScreen';
+import { DiagnosticsHost } from './DiagnosticsHost';
+import { LibrariesScreen } from './LibrariesScreen';
+import { LicenseScreen } from './LicenseScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import type { License } from './useLicenses';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    Privacy: undefined;
+    About: undefined;
+    Libraries: undefined;
+    License: License;
+  }
+}
+
+export const privacyFeature: FeatureDefinition = {
+  rootScreens: {
+    Privacy: PrivacyScreen,
+    About: AboutScreen,
+    Libraries: LibrariesScreen,
+    License: LicenseScreen,
+  },
+  Host: DiagnosticsHost,
+};

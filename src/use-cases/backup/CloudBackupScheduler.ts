@@ -1,7 +1,5 @@
-import { sqliteTable } from 'drizzle-orm/sqlite-core';
-
 import { IS_CLOUD_BACKUP_STALE } from '@/database/backup/backupState';
-import { listBackupTableNames } from '@/database/backup/replaceAllTables';
+import { subscribeToBackupTables } from '@/database/backup/backupTables';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { getSettings } from '@/database/settings';
 
@@ -45,10 +43,8 @@ export class CloudBackupScheduler {
   private async subscribe(): Promise<void> {
     const { database, services } = this.context;
     this.isStale = await getDeviceState(database, IS_CLOUD_BACKUP_STALE);
-    const tableNames = await database.runExclusive(listBackupTableNames);
-    const tables = tableNames.map((name) => sqliteTable(name, {}));
     this.unsubscribeFunctions = [
-      database.subscribeToTables(tables, () => this.handleChange()),
+      await subscribeToBackupTables(database, () => this.handleChange()),
       services.clock.subscribeToMinuteChange(() => this.handleMinuteChange()),
       services.appLifecycle.subscribeToStateChange((state) => {
         if (state === 'background') this.enqueue(() => this.refreshIfStale());

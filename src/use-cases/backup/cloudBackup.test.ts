@@ -14,6 +14,7 @@ import { getStoredText, insertDrawingRow, LAW_KEY, saveNoteText } from '@test/su
 import { CloudBackupScheduler } from './CloudBackupScheduler';
 import { refreshCloudBackup } from './refreshCloudBackup';
 import { restoreCloudBackup } from './restoreCloudBackup';
+import { takeCloudBackupWarning } from './takeCloudBackupWarning';
 import { importImage } from '../assets/importAsset';
 
 const MEGABYTE = 1024 * 1024;
@@ -105,6 +106,15 @@ describe('refreshCloudBackup', () => {
 
     expect(getCloudFile()).toBe(previousFile);
   });
+});
+
+it('warns once that the cloud backup is incomplete', async () => {
+  await importNewestImage(500_000);
+  await refreshCloudBackup(context, 400_000);
+
+  const results = [await takeCloudBackupWarning(context), await takeCloudBackupWarning(context)];
+
+  expect(results).toMatchObject([{ state: 'partial' }, null]);
 });
 
 describe('restoreCloudBackup', () => {

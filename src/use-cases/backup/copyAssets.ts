@@ -22,6 +22,7 @@ async function copyAssetFiles(
     }
     onProgress?.((index + 1) / copies.length);
   }
+  if (copies.length === 0) onProgress?.(1);
 }
 
 interface AssetTransfer {

@@ -4,12 +4,14 @@ import { UNDO_POINT } from '@/database/backup/backupState';
 import { getDeviceState } from '@/database/deviceState';
 import { notes } from '@/database/schema/notes';
 import { todos } from '@/database/schema/todos';
+import { getSettings, updateSettings } from '@/database/settings';
 import {
   createPopulatedContext,
   dumpData,
   exportBackupBytes,
   queryRows,
   restoreBackupBytes,
+  stageBackupBytes,
 } from '@test/support/backupFixtures';
 import { createTestContext, restartTestContext } from '@test/support/createTestContext';
 import {
@@ -20,7 +22,7 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { undoRestore } from './restoreBackup';
+import { restoreBackup, undoRestore } from './restoreBackup';
 import { cleanUpRestoreFiles } from './restoreFiles';
 import {
   getDiagnosticsPreference,
@@ -124,6 +126,18 @@ describe('undoRestore', () => {
     await undoRestore(target);
 
     expect(await getStoredText(target, ECONOMICS_KEY)).toBe('Written after the restore');
+  });
+
+  it('brings back a write that arrived during the restore', async () => {
+    const backup = await stageBackupBytes(target, await exportBackupBytes(source));
+    let write;
+    await restoreBackup(target, backup, (fraction) => {
+      if (fraction > 0.7) write ??= updateSettings(target.database, { fontId: 'lora' });
+    });
+
+    await undoRestore(target);
+
+    expect((await getSettings(target.database)).fontId).toBe('lora');
   });
 
   it('is not offered on a device that had no data', async () => {

@@ -1,5 +1,6 @@
 import { countContents, getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
 import { RESTORE_ASSET_PATHS, UNDO_POINT, type UndoPoint } from '@/database/backup/backupState';
+import { subscribeToBackupTables } from '@/database/backup/backupTables';
 import { replaceAllTables } from '@/database/backup/replaceAllTables';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { getSettings } from '@/database/settings';
@@ -22,10 +23,23 @@ async function createUndoPoint(
   if (!(await getSettings(database)).isSetupComplete) return null;
 
   const directoryPath = getUnusedUndoDirectory(await getDeviceState(database, UNDO_POINT));
-  await services.fileStorage.deleteDirectory(directoryPath);
-  await writeBackupDirectory(context, directoryPath, { onProgress });
-  const createdAtMs = services.clock.getCurrentTime().getTime();
-  return { directoryPath, createdAtMs, contents: await countContents(database) };
+  const contents = await countContents(database);
+
+  // A share can arrive while files are copied. The copy is then repeated, so that it is not lost.
+  let isStale = true;
+  const unsubscribe = await subscribeToBackupTables(database, () => {
+    isStale = true;
+  });
+  try {
+    while (isStale) {
+      isStale = false;
+      await services.fileStorage.deleteDirectory(directoryPath);
+      await writeBackupDirectory(context, directoryPath, { onProgress });
+    }
+  } finally {
+    unsubscribe();
+  }
+  return { directoryPath, contents, createdAtMs: services.clock.getCurrentTime().getTime() };
 }
 
 /** Every step before `replaceAllTables` only adds files, so a failure leaves the current data whole. */
@@ -38,13 +52,13 @@ async function replaceData(
   const requiredByteCount = backup.byteCount + (await getStoredByteCount(database));
   assertFreeSpace(requiredByteCount, await services.fileStorage.getFreeByteCount());
 
-  const undoPoint = await createUndoPoint(context, scaleProgress(onProgress, 0, 0.4));
   const currentAssetPaths = await listAssetPaths(database);
   await setDeviceState(database, RESTORE_ASSET_PATHS, [...currentAssetPaths, ...backup.assetPaths]);
   await copyAssetsFromBackup(services.fileStorage, {
     ...backup,
-    onProgress: scaleProgress(onProgress, 0.4, 0.8),
+    onProgress: scaleProgress(onProgress, 0, 0.4),
   });
+  const undoPoint = await createUndoPoint(context, scaleProgress(onProgress, 0.4, 0.8));
   await replaceAllTables(database, backup.snapshotPath, undoPoint);
   onProgress?.(1);
 }

@@ -1,0 +1,38 @@
+import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
+import { useEffect } from 'react';
+
+import { useAction, useAppContext } from '@/features/app-data';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { showToast } from '@/ui/showToast';
+import { useForegroundEffect } from '@/ui/useForegroundEffect';
+import { CloudBackupScheduler } from '@/use-cases/backup/CloudBackupScheduler';
+import { cleanUpRestoreFiles } from '@/use-cases/backup/restoreFiles';
+import { takeCloudBackupWarning } from '@/use-cases/backup/takeCloudBackupWarning';
+
+import { describeCloudBackupProblem } from './backupText';
+
+export function BackupHost(): null {
+  const context = useAppContext();
+  const { navigateTo } = useAppNavigation();
+
+  useEffect(() => {
+    void cleanUpRestoreFiles(context);
+    const scheduler = new CloudBackupScheduler(context);
+    scheduler.start();
+    return () => scheduler.stop();
+  }, [context]);
+
+  const warningCheck = useAction(takeCloudBackupWarning, {
+    onSuccess: (status) => {
+      if (!status) return;
+      showToast({
+        message: describeCloudBackupProblem(status).title,
+        icon: CloudAlertIcon,
+        actions: [{ label: 'Export', onPress: () => navigateTo('Backup') }],
+      });
+    },
+  });
+  useForegroundEffect(warningCheck.run);
+
+  return null;
+}

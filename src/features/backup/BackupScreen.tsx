@@ -1,0 +1,74 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+
+import { formatByteCount } from '@/domain/text/fileText';
+import { useAction, useSettings } from '@/features/app-data';
+import { Banner } from '@/ui/Banner';
+import { Footnote } from '@/ui/Footnote';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { showToast } from '@/ui/showToast';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { type BackupFile, createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
+import { undoRestore } from '@/use-cases/backup/restoreBackup';
+
+import { CloudBackupSection } from './CloudBackupSection';
+import { ExportCard } from './ExportCard';
+import { FailureBanner } from './FailureBanner';
+import { RestoreProgressScreen } from './RestoreProgressScreen';
+import { RestoreSection } from './RestoreSection';
+import { useProgressAction } from './useProgressAction';
+
+export function BackupScreen(): ReactElement {
+  const { lastBackupAt } = useSettings();
+  const { formatDayMonthYear } = useDateFormatter();
+  const [file, setFile] = useState<BackupFile | null>(null);
+  const sendAction = useAction(sendBackupFile);
+  const exportAction = useProgressAction(createBackupFile, (createdFile) => {
+    setFile(createdFile);
+    sendAction.run(createdFile);
+  });
+  const undoAction = useProgressAction(undoRestore, () =>
+    showToast({ message: 'Restore undone', icon: CircleCheckIcon, hapticKind: 'success' }),
+  );
+
+  if (undoAction.isPending) {
+    return <RestoreProgressScreen title="Undoing the restore…" fraction={undoAction.fraction} />;
+  }
+
+  const isFileCurrent = !exportAction.isPending && exportAction.errorMessage === null;
+  const lastExportText =
+    lastBackupAt === null
+      ? 'Never exported'
+      : `Exported ${formatDayMonthYear(new Date(lastBackupAt))}`;
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader
+        title="Backup"
+        description="Your notes live only on this device. Keep a copy somewhere else."
+      />
+      <FailureBanner title="The restore wasn’t undone" action={undoAction} />
+      <FailureBanner title="The backup wasn’t made" action={exportAction} />
+      {file && isFileCurrent && (
+        <Banner
+          icon={CircleCheckIcon}
+          tone="green"
+          title="Your backup is ready"
+          message={`Save “${file.fileName}” (${formatByteCount(file.byteCount)}) to cloud storage or a computer.`}
+          action={{ label: 'Save or send', onPress: () => sendAction.run(file) }}
+        />
+      )}
+      <Section title="On this device" detail={lastExportText}>
+        <ExportCard action={exportAction} />
+        <Footnote>
+          One file holds it all, with a Markdown copy of each note. Anyone who has the file can read
+          it.
+        </Footnote>
+      </Section>
+      <RestoreSection onUndo={undoAction.run} />
+      <CloudBackupSection onExport={exportAction.run} />
+    </ScrollScreen>
+  );
+}

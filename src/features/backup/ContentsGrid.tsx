@@ -1,0 +1,49 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import ImageIcon from 'lucide-react-native/icons/image';
+import PaperclipIcon from 'lucide-react-native/icons/paperclip';
+import PenToolIcon from 'lucide-react-native/icons/pen-tool';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BackupContents } from '@/domain/backup/backupFormat';
+import { formatCount } from '@/domain/text/formatText';
+import { SPACING } from '@/theme/layout';
+import { IconTile } from '@/ui/IconTile';
+import { Text } from '@/ui/Text';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+const ITEMS = [
+  { key: 'noteCount', noun: 'note', icon: FileTextIcon, tone: 'blue' },
+  { key: 'moduleCount', noun: 'module', icon: BookOpenIcon, tone: 'orange' },
+  { key: 'drawingCount', noun: 'drawing', icon: PenToolIcon, tone: 'pink' },
+  { key: 'imageCount', noun: 'picture', icon: ImageIcon, tone: 'teal' },
+  { key: 'pdfCount', noun: 'PDF', icon: PaperclipIcon, tone: 'slate' },
+  { key: 'todoCount', noun: 'to-do', icon: CircleCheckIcon, tone: 'green' },
+  { key: 'examCount', noun: 'exam', icon: GraduationCapIcon, tone: 'purple' },
+] as const;
+
+export function ContentsGrid({ contents }: { contents: BackupContents }): ReactElement {
+  const { isLargeText } = useWindowLayout();
+  const items = ITEMS.filter(({ key }) => key === 'noteCount' || contents[key] > 0);
+  return (
+    <View style={styles.grid}>
+      {items.map(({ key, noun, icon, tone }) => (
+        <View key={key} style={[styles.item, { width: isLargeText ? '100%' : '50%' }]}>
+          <IconTile icon={icon} tone={tone} size={32} />
+          <Text variant="section" weight={500} style={styles.label}>
+            {formatCount(contents[key], noun)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import FileXIcon from 'lucide-react-native/icons/file-x';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { TopBar } from '@/ui/TopBar';
+import { pickBackup } from '@/use-cases/backup/pickBackup';
+import { discardStagedBackup, type StagedBackup } from '@/use-cases/backup/stageBackup';
+
+import { RestoreConfirmationScreen } from './RestoreConfirmationScreen';
+import { RestoreProgressScreen } from './RestoreProgressScreen';
+import { useProgressAction } from './useProgressAction';
+
+export function RestoreBackupScreen(): ReactElement {
+  const services = useServices();
+  const [backup, setBackup] = useState<StagedBackup | null>(null);
+  const { run, isPending, fraction, errorMessage } = useProgressAction(pickBackup, setBackup);
+
+  useEffect(() => {
+    if (!backup) return undefined;
+    return () => void discardStagedBackup(services, backup);
+  }, [services, backup]);
+
+  if (backup) return <RestoreConfirmationScreen backup={backup} />;
+  if (isPending && fraction > 0)
+    return <RestoreProgressScreen title="Checking your backup…" fraction={fraction} />;
+
+  const buttonLabel = errorMessage === null ? 'Choose a backup file' : 'Choose another file';
+  return (
+    <ScrollScreen
+      topBar={<TopBar />}
+      footer={<Button label={buttonLabel} isLoading={isPending} onPress={run} />}
+    >
+      {errorMessage === null ? (
+        <EmptyState
+          icons={[FileTextIcon, ArchiveRestoreIcon, ImageIcon]}
+          title="Bring your notes back"
+          message="Choose a file named “Notes backup”. You’ll see what’s in it before anything changes."
+        />
+      ) : (
+        <EmptyState
+          icons={[FileTextIcon, FileXIcon, ImageIcon]}
+          tone="danger"
+          title="Can’t restore that file"
+          message={`${errorMessage} Nothing on this device has changed.`}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

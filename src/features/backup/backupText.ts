@@ -1,0 +1,26 @@
+import type { BackupContents } from '@/domain/backup/backupFormat';
+import type { IncompleteStatus } from '@/domain/backup/cloudBackup';
+import { formatByteCount } from '@/domain/text/fileText';
+import { formatCount } from '@/domain/text/formatText';
+
+/** Returns, for example, "12 notes and 1 to-do". */
+export function summarizeContents({ noteCount, todoCount }: BackupContents): string {
+  return `${formatCount(noteCount, 'note')} and ${formatCount(todoCount, 'to-do')}`;
+}
+
+export function describeCloudBackupProblem(status: IncompleteStatus): {
+  title: string;
+  message: string;
+} {
+  if (status.state === 'failed') {
+    return { title: 'Google backup is out of date', message: status.userMessage };
+  }
+  const { drawingCount, imageCount, pdfCount, byteCount } = status.omissions;
+  const counts = Object.entries({ drawing: drawingCount, picture: imageCount, PDF: pdfCount })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  return {
+    title: `${formatByteCount(byteCount)} doesn’t fit in Google backup`,
+    message: `Android allows 25 MB for each app, which leaves out ${counts.join(', ')}. All your text is included.`,
+  };
+}

@@ -1,0 +1,95 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+
+/** Returns a `prepare` function that opens Settings and presses each named button in turn. */
+function pressInSettings(...buttonNames) {
+  return async (page) => {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    for (const name of buttonNames) await page.getByRole('button', { name }).click();
+  };
+}
+
+const openBackup = pressInSettings('Back up and restore');
+const exportBackup = pressInSettings('Back up and restore', 'Export backup');
+const chooseFile = pressInSettings(
+  'Back up and restore',
+  'Restore from a backup',
+  'Choose a backup file',
+);
+
+defineScreenStates('backup', [
+  { name: 'overview', scenario: 'mid-term', prepare: openBackup },
+  {
+    name: 'progress',
+    scenario: 'mid-term',
+    prepare: async (page) => {
+      await page.evaluate(() => {
+        window.preview.services.archive.createArchive = () => new Promise(() => {});
+      });
+      await exportBackup(page);
+    },
+  },
+  { name: 'success', scenario: 'mid-term', prepare: exportBackup },
+  { name: 'failure', scenario: 'backup-disk-full', prepare: exportBackup },
+  {
+    name: 'android-partial',
+    scenario: 'backup-android-partial',
+    prepare: async (page) => {
+      await openBackup(page);
+      await page.getByRole('button', { name: 'Export everything' }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'after-restore', scenario: 'backup-restored', prepare: openBackup },
+  {
+    name: 'undo',
+    scenario: 'backup-restored',
+    prepare: pressInSettings('Back up and restore', 'Undo last restore'),
+  },
+]);
+
+function restoreAfter(changeServices) {
+  return async (page) => {
+    await chooseFile(page);
+    const button = page.getByRole('button', { name: 'Replace with this backup' });
+    await button.waitFor();
+    await page.evaluate(changeServices);
+    await button.click();
+  };
+}
+
+defineScreenStates('restore', [
+  { name: 'confirmation', scenario: 'backup-file', prepare: chooseFile },
+  {
+    name: 'choose-file',
+    scenario: 'mid-term',
+    prepare: pressInSettings('Back up and restore', 'Restore from a backup'),
+  },
+  { name: 'damaged-file', scenario: 'backup-truncated-file', prepare: chooseFile },
+  {
+    name: 'progress',
+    scenario: 'backup-file',
+    prepare: restoreAfter(() => {
+      window.preview.services.fileStorage.writeFile = () => new Promise(() => {});
+    }),
+  },
+  {
+    name: 'failure',
+    scenario: 'backup-file',
+    prepare: restoreAfter(() => {
+      window.preview.services.fileStorage.freeByteCount = 0;
+    }),
+  },
+]);
+
+defineScreenStates('privacy', [
+  { name: 'overview', scenario: 'mid-term', prepare: pressInSettings('Privacy and diagnostics') },
+]);
+
+defineScreenStates('about', [
+  { name: 'overview', scenario: 'mid-term', prepare: pressInSettings('About') },
+  {
+    name: 'libraries',
+    scenario: 'mid-term',
+    prepare: pressInSettings('About', 'Open-source licences'),
+  },
+  { name: 'license', scenario: 'mid-term', prepare: pressInSettings('About', 'Literata') },
+]);
