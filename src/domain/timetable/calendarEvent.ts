@@ -1,3 +1,6 @@
+/** Only this many characters of an event's title, notes or location are read. */
+export const MAX_EVENT_TEXT_LENGTH = 2000;
+
 /** One occurrence from a device calendar or an `.ics` file. Cancelled occurrences are omitted. */
 export interface CalendarEvent {
   /** Shared by all occurrences of a recurring event. */

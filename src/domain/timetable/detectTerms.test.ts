@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { setTimeZone } from '@test/support/setTimeZone';
 
-import { addCalendarDays, parseCalendarDate } from '../calendar/calendarDate';
 import { detectModuleTerms, detectTerms } from './detectTerms';
+import { addCalendarDays, parseCalendarDate } from '../calendar/calendarDate';
 
 /** `pattern` has one character a week from 5 October 2026, and "x" marks a week with a class. */
 function buildModule(pattern, matchKey = 'algebra', classType = 'Lecture') {

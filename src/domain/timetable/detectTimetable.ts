@@ -1,10 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { groupByKey } from '../collections';
-import { collapseWhitespace } from '../text/normalizeText';
 import type { CalendarEvent } from './calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from './detectedTimetable';
 import { detectModuleTerms } from './detectTerms';
+import { memoizeByKey } from './memoizeByKey';
+import { collapseWhitespace } from '../text/normalizeText';
 import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
 import { groupModules } from './stages/groupModules';
 import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
@@ -21,8 +22,11 @@ function joinLocations(events: readonly { location: string | null }[]): string {
 
 /** Merges the copies of an event that two calendars hold. */
 function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
+  // Keys hold numbers, so that a series does not copy its notes once per occurrence.
+  let textCount = 0;
+  const getTextId = memoizeByKey<string, number>(() => (textCount += 1));
   const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
-    `${startsAt.getTime()}\n${endsAt.getTime()}\n${title}\n${notes}`;
+    [startsAt.getTime(), endsAt.getTime(), getTextId(title), getTextId(notes)].join();
   return [...groupByKey(events, getKey).values()].map((copies) => {
     return copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) };
   });

@@ -12,6 +12,11 @@ export function countWeeks(items: readonly { weekIndex: number }[]): number {
   return new Set(items.map(({ weekIndex }) => weekIndex)).size;
 }
 
+/** Returns the weeks that make a series in a feed of `feedWeekCount` weeks: fewer as it runs out. */
+export function getSeriesWeekCount(feedWeekCount: number): number {
+  return Math.min(RECURRING_WEEK_COUNT, Math.ceil(feedWeekCount / 2));
+}
+
 /** Returns the most frequent of `values`, and the earliest of those that tie. */
 export function findMode<Value>(values: readonly Value[]): { value: Value; count: number } | null {
   let mode: { value: Value; count: number } | null = null;

@@ -94,6 +94,12 @@ describe('recurrence', () => {
     );
   });
 
+  it('refuses a file of rules that no day matches', () => {
+    const series = Array(100).fill(buildSeries('FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=300'));
+
+    expect(() => listStartTimes(...series)).toThrow('Recurrence expansion exceeds');
+  });
+
   describe('occurrence limit', () => {
     const series = Array(50).fill(
       buildIcsEvent('DTSTART:20261019T090000Z', 'RRULE:FREQ=DAILY;COUNT=1000'),

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import ICAL from 'ical.js';
 
-import { createInvalidLineError, createRecurrenceLimitError } from './icsErrors';
+import { createInvalidLineError, createLimitError } from './icsErrors';
 import { type TimeZoneResolver, toFloatingTime } from './timeZones';
 import { parseZonedTime, toInstant, type ZonedTime } from './zonedTime';
 
@@ -14,23 +14,23 @@ interface Frequency {
   maxInterval: number;
   /** The parts that add occurrences. ical.js receives only these. */
   expandingParts: string[];
-  /** Charged once per rule, for the dates that ical.js may try without returning one. */
-  searchStepCount: number;
+  /** ical.js tests every day against every BYDAY value, and each test counts as a step. */
+  scansDays: boolean;
 }
 
 const FREQUENCIES = new Map<string, Frequency>([
-  ['DAILY', { maxInterval: 366, expandingParts: [], searchStepCount: 0 }],
-  ['WEEKLY', { maxInterval: 52, expandingParts: ['BYDAY'], searchStepCount: 0 }],
+  ['DAILY', { maxInterval: 366, expandingParts: [], scansDays: false }],
+  ['WEEKLY', { maxInterval: 52, expandingParts: ['BYDAY'], scansDays: false }],
   [
     'MONTHLY',
-    { maxInterval: 12, expandingParts: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS'], searchStepCount: 500 },
+    { maxInterval: 12, expandingParts: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS'], scansDays: true },
   ],
   [
     'YEARLY',
     {
       maxInterval: 1,
       expandingParts: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS', 'BYMONTH', 'BYYEARDAY'],
-      searchStepCount: 20,
+      scansDays: true,
     },
   ],
 ]);
@@ -42,6 +42,9 @@ const OPEN_SERIES_DAY_COUNT = 366;
 const MAX_SERIES_DAY_COUNT = 4 * 366;
 const MAX_RULE_LENGTH = 300;
 const MAX_STEP_COUNT = 100_000;
+const RULE_STEP_COUNT = 10;
+/** ical.js scans 28 years before it abandons a rule that no day matches. */
+const FAILED_SCAN_DAY_COUNT = 28 * 366;
 
 /** Tolerates spaces, lower case and empty parts: "freq=weekly;BYDAY=MO ,WE,;COUNT=;" */
 function parseRuleParts(rule: string): RuleParts {
@@ -112,7 +115,10 @@ export function createRecurrenceExpander(resolveTimeZone: TimeZoneResolver): Rec
   function countSteps(addedStepCount: number): void {
     stepCount += addedStepCount;
     if (stepCount > MAX_STEP_COUNT) {
-      throw createRecurrenceLimitError(`Recurrence expansion exceeds ${MAX_STEP_COUNT} steps`);
+      throw createLimitError(
+        `Recurrence expansion exceeds ${MAX_STEP_COUNT} steps`,
+        'has too many repeating events',
+      );
     }
   }
 
@@ -120,7 +126,10 @@ export function createRecurrenceExpander(resolveTimeZone: TimeZoneResolver): Rec
     const parts = parseRuleParts(rule);
     const frequencyName = parts.get('FREQ') ?? '';
     if (SUB_DAILY_FREQUENCIES.includes(frequencyName)) {
-      throw createRecurrenceLimitError(`FREQ must be DAILY or longer, received ${frequencyName}`);
+      throw createLimitError(
+        `FREQ must be DAILY or longer, received ${frequencyName}`,
+        'has an event that repeats every hour or more often',
+      );
     }
     const frequency = FREQUENCIES.get(frequencyName);
     if (!frequency || rule.length > MAX_RULE_LENGTH) throw createInvalidLineError(`RRULE:${rule}`);
@@ -134,15 +143,17 @@ export function createRecurrenceExpander(resolveTimeZone: TimeZoneResolver): Rec
     // Exporters write a single event as a series whose UNTIL is the midnight before it.
     if (toInstant(start) > lastInstant) return [start];
 
-    countSteps(frequency.searchStepCount);
+    const scanStepCount = frequency.scansDays ? (parts.get('BYDAY')?.split(',').length ?? 0) : 0;
+    countSteps(RULE_STEP_COUNT + scanStepCount * dayCount);
     const occurrences: ZonedTime[] = [];
     for (const wallTime of iterateWallTimes(parts, frequency, range)) {
       countSteps(1);
       const occurrence = { ...start, wallTime };
-      if (toInstant(occurrence) > lastInstant) break;
+      if (toInstant(occurrence) > lastInstant) return occurrences;
       if (matchesLimitingParts(wallTime, parts, frequency)) occurrences.push(occurrence);
-      if (occurrences.length >= maxCount) break;
+      if (occurrences.length >= maxCount) return occurrences;
     }
+    if (occurrences.length <= 1) countSteps(scanStepCount * FAILED_SCAN_DAY_COUNT);
     return occurrences;
   };
 }

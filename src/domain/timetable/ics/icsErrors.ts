@@ -10,9 +10,9 @@ export function createInvalidLineError(line: string, cause?: unknown): UserFacin
   });
 }
 
-export function createRecurrenceLimitError(message: string): UserFacingError {
+/** `userReason` completes the sentence "This calendar file …". */
+export function createLimitError(message: string, userReason: string): UserFacingError {
   return new UserFacingError(message, {
-    userMessage:
-      'This calendar file repeats its events too often to be a timetable. Export just your timetable and try again.',
+    userMessage: `This calendar file ${userReason}. Export just your timetable and try again.`,
   });
 }

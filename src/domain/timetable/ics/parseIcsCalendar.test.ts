@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
 import { setTimeZone } from '@test/support/setTimeZone';
 
-import { UserFacingError } from '../../UserFacingError';
 import { MAX_ICS_BYTE_COUNT, parseIcsCalendar } from './parseIcsCalendar';
+import { UserFacingError } from '../../UserFacingError';
 
 const CUSTOM_ZONE = `BEGIN:VTIMEZONE
 TZID:Campus time
@@ -104,6 +104,12 @@ describe('parseIcsCalendar', () => {
     ]);
   });
 
+  it('reads only the start of very long notes', () => {
+    const [event] = parseEvents('DTSTART:20261005', `DESCRIPTION:${'a'.repeat(2001)}`);
+
+    expect(event.notes).toHaveLength(2000);
+  });
+
   it('omits a cancelled event', () => {
     expect(parseEvents('DTSTART:20261005T090000', 'STATUS:CANCELLED')).toEqual([]);
   });
@@ -114,6 +120,21 @@ describe('parseIcsCalendar', () => {
 
   it.each([
     ['an empty file', '', 'no BEGIN:VCALENDAR'],
+    ['more than a million lines', CLEAN_TEXT + 'x\n'.repeat(1_000_000), 'Line count exceeds'],
+    [
+      'a list of too many dates',
+      buildIcsText(buildIcsEvent(`RDATE:${'20261005,'.repeat(50_000)}20261005`)),
+      'Occurrence count exceeds',
+    ],
+    [
+      'too many time zones',
+      buildIcsText(
+        ...Array.from({ length: 101 }, (_, index) =>
+          buildIcsEvent(`DTSTART;TZID=Z${index}:20261005T090000`),
+        ),
+      ),
+      'TZID count exceeds',
+    ],
     ['a sign-in page', '<html>Sign in</html>', 'no BEGIN:VCALENDAR'],
     ['a truncated file', CLEAN_TEXT.slice(0, -40), 'ends inside a component'],
     ['a date that does not exist', CLEAN_TEXT.replace('20261005', '20260231'), '20260231'],

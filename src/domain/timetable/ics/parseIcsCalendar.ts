@@ -1,10 +1,11 @@
-import { UserFacingError } from '../../UserFacingError';
+import { sumValues } from '../../collections';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
+import { createLimitError } from './icsErrors';
 import { type ContentLine, readIcsComponents, readText } from './readIcsComponents';
 import { createTimeZoneResolver, type TimeZoneResolver } from './timeZones';
-import { readZonedTimes, toInstant } from './zonedTime';
+import { DATE_LIST_PROPERTY_NAMES, readZonedTimes, toInstant } from './zonedTime';
 
 export const MAX_ICS_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_OCCURRENCE_COUNT = 50_000;
@@ -32,6 +33,20 @@ function listHosts(lines: readonly ContentLine[]): string[] {
   return [...new Set(hosts)].slice(0, MAX_HOST_COUNT);
 }
 
+function assertOccurrenceCount(count: number): void {
+  if (count <= MAX_OCCURRENCE_COUNT) return;
+  throw createLimitError(
+    `Occurrence count exceeds ${MAX_OCCURRENCE_COUNT}`,
+    'has more than 50,000 events',
+  );
+}
+
+/** Counts the RDATE and EXDATE values without parsing them. One line can hold millions. */
+function countListedDates(lines: readonly ContentLine[]): number {
+  const listLines = lines.filter(({ name }) => DATE_LIST_PROPERTY_NAMES.includes(name));
+  return sumValues(listLines.map(({ value }) => value.split(',', MAX_OCCURRENCE_COUNT + 1).length));
+}
+
 function indexReplacedInstants(
   events: readonly ContentLine[][],
   resolveTimeZone: TimeZoneResolver,
@@ -53,15 +68,13 @@ function indexReplacedInstants(
  */
 export function parseIcsCalendar(text: string): IcsCalendar {
   if (text.length > MAX_ICS_BYTE_COUNT) {
-    throw new UserFacingError(
+    throw createLimitError(
       `text length must be at most ${MAX_ICS_BYTE_COUNT}, received ${text.length}`,
-      {
-        userMessage:
-          'This calendar file is larger than 20 MB. Export just your timetable and try again.',
-      },
+      'is larger than 20 MB',
     );
   }
   const { calendarLines, events: eventComponents, timeZones } = readIcsComponents(text);
+  assertOccurrenceCount(countListedDates(eventComponents.flat()));
   const resolveTimeZone = createTimeZoneResolver(timeZones);
   const context: ExpansionContext = {
     resolveTimeZone,
@@ -73,12 +86,7 @@ export function parseIcsCalendar(text: string): IcsCalendar {
   const events = eventComponents.flatMap((lines) => {
     const occurrences = expandEvent(lines, context);
     occurrenceCount += occurrences.length;
-    if (occurrenceCount > MAX_OCCURRENCE_COUNT) {
-      throw new UserFacingError(`Occurrence count exceeds ${MAX_OCCURRENCE_COUNT}`, {
-        userMessage:
-          'This calendar file has more than 50,000 events. Export just your timetable and try again.',
-      });
-    }
+    assertOccurrenceCount(occurrenceCount);
     return occurrences;
   });
 

@@ -1,6 +1,8 @@
 import ICAL from 'ical.js';
 
 import { UserFacingError } from '../../UserFacingError';
+import { MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
+import { createLimitError } from './icsErrors';
 
 export interface ContentLine {
   /** In upper case. */
@@ -28,6 +30,7 @@ const PROPERTY_NAME_PATTERNS = [
   /^(x-.*|begin|end|uid|dt\w+|summary|description|duration|rrule|(ex|r)date|recurrence-id)$/i,
   /^(location|status|categories|sequence|transp|created|last-modified|url|class)$/,
 ];
+const MAX_LINE_COUNT = 1_000_000;
 const TEXT_PROPERTY_NAMES = new Set(['SUMMARY', 'DESCRIPTION', 'LOCATION']);
 /** The start of a file that was generated from an indented template. */
 const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
@@ -35,7 +38,11 @@ const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
 function unfoldLines(text: string): string[] {
   const isIndented = INDENTED_EVENT_PATTERN.test(text);
   const lines: string[] = [];
-  for (const line of text.trimStart().split(LINE_END_PATTERN)) {
+  const foldedLines = text.trim().split(LINE_END_PATTERN, MAX_LINE_COUNT + 1);
+  if (foldedLines.length > MAX_LINE_COUNT) {
+    throw createLimitError(`Line count exceeds ${MAX_LINE_COUNT}`, 'has more than a million lines');
+  }
+  for (const line of foldedLines) {
     const isContinuation = !isIndented && (line.startsWith(' ') || line.startsWith('\t'));
     if (isContinuation) lines.push(`${lines.pop() ?? ''}${line.slice(1)}`);
     else if (line !== '') lines.push(line.trimStart());
@@ -110,5 +117,7 @@ export function readText(lines: readonly ContentLine[], name: string): string {
   const value = findLine(lines, name)?.value;
   if (!value) return '';
   // ical.js unescapes only the properties that it knows to hold a single text value.
-  return String(ICAL.Property.fromString(`COMMENT:${value}`).getFirstValue()).trim();
+  return String(
+    ICAL.Property.fromString(`COMMENT:${value.slice(0, MAX_EVENT_TEXT_LENGTH)}`).getFirstValue(),
+  ).trim();
 }

@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
 import { memoizeByKey } from '../memoizeByKey';
-import { createInvalidLineError, createRecurrenceLimitError } from './icsErrors';
+import { createInvalidLineError, createLimitError } from './icsErrors';
 import { type ContentLine, formatLine, readText } from './readIcsComponents';
 
 /** Returns the offset from UTC at an instant. Both are in milliseconds. */
@@ -23,6 +23,7 @@ const FIXED_OFFSET_PATTERN = /^(?:UTC|GMT) ?([+-])(\d\d?):?(\d\d)?$/;
 const TRANSITION_RULE_PART_PATTERN =
   /^(FREQ=YEARLY|INTERVAL=1|BYMONTH=\d\d?|BYDAY=[+-]?[1-4][A-Z]{2}|(UNTIL|COUNT|WKST)=\w+)$/;
 const MAX_TRANSITION_RULE_COUNT = 50;
+const MAX_TIME_ZONE_COUNT = 100;
 
 /** `tzOffset` of @date-fns/tz needs the `longOffset` format, for which Hermes needs a polyfill. */
 function createIanaZone(timeZone: string): TimeZone | null {
@@ -92,6 +93,7 @@ function cacheOffsetsByDay(timeZone: TimeZone): TimeZone {
 export function createTimeZoneResolver(definitions: readonly ContentLine[][]): TimeZoneResolver {
   const definitionsById = new Map(definitions.map((lines) => [readText(lines, 'TZID'), lines]));
   let ruleCount = 0;
+  let timeZoneCount = 0;
 
   function findDefinedZone(timeZoneId: string): TimeZone | null {
     const lines = definitionsById.get(timeZoneId);
@@ -104,12 +106,22 @@ export function createTimeZoneResolver(definitions: readonly ContentLine[][]): T
       ruleCount += 1;
     }
     if (ruleCount > MAX_TRANSITION_RULE_COUNT) {
-      throw createRecurrenceLimitError(`VTIMEZONE rule count exceeds ${MAX_TRANSITION_RULE_COUNT}`);
+      throw createLimitError(
+        `VTIMEZONE rule count exceeds ${MAX_TRANSITION_RULE_COUNT}`,
+        `defines more than ${MAX_TRANSITION_RULE_COUNT} clock changes`,
+      );
     }
     return createDefinedZone(timeZoneId, lines);
   }
 
   return memoizeByKey((timeZoneId: string) => {
+    timeZoneCount += 1;
+    if (timeZoneCount > MAX_TIME_ZONE_COUNT) {
+      throw createLimitError(
+        `TZID count exceeds ${MAX_TIME_ZONE_COUNT}`,
+        `uses more than ${MAX_TIME_ZONE_COUNT} time zones`,
+      );
+    }
     const ianaName = findIana(timeZoneId, '001')[0] ?? IANA_SUFFIX_PATTERN.exec(timeZoneId)?.[0];
     const timeZone =
       createFixedZone(timeZoneId) ??

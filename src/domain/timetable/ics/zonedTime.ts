@@ -16,6 +16,7 @@ const DATE_TIME_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?([0-5]\d)(?::?([0-5]\d|60)(?:\.\d+)?)?|T)?(Z{0,2}|[+-]\d\d:?\d\d)$/i;
 /** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
 const TIME_ZONE_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
+export const DATE_LIST_PROPERTY_NAMES = ['RDATE', 'EXDATE'];
 const DIGIT_PATTERN = /\d/;
 
 /** Returns null if `value` is no valid DATE or DATE-TIME. Dates are in the device's zone. */
@@ -55,8 +56,8 @@ export function readZonedTimes(
       const [, quotedId, plainId] = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters) ?? [];
       const timeZoneId = (quotedId ?? plainId)?.trim();
       const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
-      return line.value
-        .split(',')
+      const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? line.value.split(',') : [line.value];
+      return values
         .filter((value) => DIGIT_PATTERN.test(value))
         .map((value) => {
           const time = parseZonedTime(value.split('/')[0] ?? '', timeZone, resolveTimeZone);

@@ -2,6 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { memoizeByKey } from '../memoizeByKey';
 import { collectSets, RECURRING_WEEK_COUNT } from '../statistics';
+import { listKeywordSegments, type ParsedEvent } from './parseEvents';
 import type { Segment } from '../text/parseText';
 import { TEST_CLASS_TYPE } from '../vocabulary/classTypes';
 import {
@@ -11,7 +12,6 @@ import {
   type KindKeyword,
   STANDALONE_EXAM_WORDS,
 } from '../vocabulary/eventKinds';
-import { listKeywordSegments, type ParsedEvent } from './parseEvents';
 
 /** An `untimed` event lasts all day and has no keyword. A `marker` is a holiday or a notice. */
 type EventKind = 'class' | 'exam' | 'deadline' | 'untimed' | 'marker';
@@ -46,6 +46,18 @@ function findKeyword({ words }: Segment): KindKeyword | null {
   return keywords.includes('deadline') ? 'deadline' : 'exam';
 }
 
+function listNoteKeywords({ noteLines, categoryField }: ParsedEvent): Segment[] {
+  const exactCategories = categoryField.segments.filter(({ words }) =>
+    KIND_KEYWORDS.getValue(words),
+  );
+  return [...listKeywordSegments([...noteLines, categoryField]), ...exactCategories];
+}
+
+/** The notes of a weekly class may announce its exam, so they are counted per title. */
+function getNoteKey({ source }: ParsedEvent, { text }: Segment): string {
+  return `${source.title}\n${text}`;
+}
+
 /** Returns the segments whose keywords count. Those in a module's name or a topic do not. */
 function listDescriptors(event: ParsedEvent, isRecurring: (text: string) => boolean): Segment[] {
   const nameSegments = [...event.title.segments, ...event.moduleField.segments];
@@ -60,7 +72,9 @@ function listDescriptors(event: ParsedEvent, isRecurring: (text: string) => bool
   return [
     ...nameSegments.filter((segment) => !isName(segment)),
     ...event.typeField.segments,
-    ...(isDeclaredClass ? [] : listKeywordSegments([...event.noteLines, event.categoryField])),
+    ...(isDeclaredClass
+      ? []
+      : listNoteKeywords(event).filter((segment) => !isRecurring(getNoteKey(event, segment)))),
   ];
 }
 
@@ -80,9 +94,14 @@ function isCoursework(event: ParsedEvent): boolean {
 /** Stage 2: separates classes from exams, deadlines, holidays and other markers. */
 export function classifyEvents(events: readonly ParsedEvent[]): ClassifiedEvent[] {
   const weeksByText = collectSets(
-    events.filter(hasClassDuration).flatMap(({ source, title, moduleField, weekIndex }) => {
+    events.filter(hasClassDuration).flatMap((event) => {
+      const { source, title, moduleField, weekIndex } = event;
+      const noteKeys = listNoteKeywords(event).map((segment) => getNoteKey(event, segment));
       const texts = [...title.segments, ...moduleField.segments].map(({ text }) => text);
-      return [source.title, ...texts].map((text): [string, number] => [text, weekIndex]);
+      return [source.title, ...texts, ...noteKeys].map((text): [string, number] => [
+        text,
+        weekIndex,
+      ]);
     }),
   );
   // An exam and its resits can fill `RECURRING_WEEK_COUNT` weeks.

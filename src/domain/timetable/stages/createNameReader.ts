@@ -15,6 +15,8 @@ interface NamePair {
 
 /** The separators that also occur inside names: "Mind, Brain and Self", "Calculus (Honours)" */
 const NAME_PUNCTUATION_PATTERN = /^ ?[-–—,:/(（：] ?$/;
+/** "Input/Output" is one word, whatever its halves occur beside. */
+const COMPOUND_JOINER = '/';
 /** A feature of this share of the texts belongs to the exporter's layout. */
 const LAYOUT_SHARE = 0.5;
 /** A name that is paired with more names is a field of its own. */
@@ -92,7 +94,8 @@ export function createNameReader(textGroups: readonly (readonly ParsedText[])[])
   const attachesTypes = getShare(texts, hasAttachedType) >= LAYOUT_SHARE;
 
   const isOneName = ({ head, joiner, tail }: NamePair): boolean =>
-    !fieldSeparators.has(joiner) && !completeNames.has(head) && !completeNames.has(tail);
+    !fieldSeparators.has(joiner) &&
+    (joiner === COMPOUND_JOINER || !(completeNames.has(head) || completeNames.has(tail)));
 
   // "Writing Seminar" keeps its last word unless types are usually attached or "Writing" recurs.
   function getName({ name, stem, classType }: Segment, text: ParsedText): string {

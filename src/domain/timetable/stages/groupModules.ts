@@ -1,11 +1,11 @@
 import { groupByKey, sumValues } from '../../collections';
 import type { DetectedClass, DetectedModule, ModuleIdentity } from '../detectedTimetable';
-import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
+import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../statistics';
+import type { IdentifiedEvent } from './identifyModules';
 import { isAcademicClassType } from '../vocabulary/classTypes';
 import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
 import { PERSONAL_WORDS, PLACEHOLDER_WORDS } from '../vocabulary/personalEvents';
 import { splitWords } from '../vocabulary/Vocabulary';
-import type { IdentifiedEvent } from './identifyModules';
 
 interface ClassGroup {
   module: ModuleIdentity;
@@ -68,7 +68,7 @@ function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
     (count, { events }) => Math.max(count, countWeeks(events)),
     0,
   );
-  const minWeekCount = Math.min(RECURRING_WEEK_COUNT, Math.ceil(longestWeekCount / 2));
+  const minWeekCount = getSeriesWeekCount(longestWeekCount);
   const events = groups.flatMap((group) =>
     countWeeks(group.events) >= minWeekCount ? group.events : [],
   );

@@ -2,11 +2,11 @@ import { groupByKey } from '../../collections';
 import type { ModuleIdentity } from '../detectedTimetable';
 import { memoizeByKey } from '../memoizeByKey';
 import { findMode } from '../statistics';
-import { toComparisonKey } from '../text/toComparisonKey';
-import { splitWords } from '../vocabulary/Vocabulary';
 import type { CodedEvent } from './selectCodes';
 import { selectCodeTitles } from './selectCodeTitles';
 import { selectUncodedNames } from './selectUncodedNames';
+import { toComparisonKey } from '../text/toComparisonKey';
+import { splitWords } from '../vocabulary/Vocabulary';
 
 export interface IdentifiedEvent extends CodedEvent {
   module: ModuleIdentity | null;

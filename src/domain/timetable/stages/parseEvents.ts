@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '../../text/normalizeText';
-import type { CalendarEvent } from '../calendarEvent';
+import { type CalendarEvent, MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
 import { memoizeByKey } from '../memoizeByKey';
 import { extractFields, type Field } from '../text/extractFields';
 import { type ParsedText, parseText, type Segment } from '../text/parseText';
@@ -23,7 +23,6 @@ export interface ParsedEvent {
   classType: string | null;
 }
 
-const MAX_TEXT_LENGTH = 2000;
 const MAX_LINE_LENGTH = 800;
 const MAX_NOTE_LINE_COUNT = 5;
 /** A longer line of the notes is prose. */
@@ -37,7 +36,7 @@ const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 const ROOM_PREFIX_PATTERN = /(?: in | at |[-–,;|@([/] ?)$/;
 
 function splitLines(text: string): string[] {
-  return text.slice(0, MAX_TEXT_LENGTH).split(LINE_BREAK_PATTERN);
+  return text.slice(0, MAX_EVENT_TEXT_LENGTH).split(LINE_BREAK_PATTERN);
 }
 
 function extractLineFields(line: string): Field[] {

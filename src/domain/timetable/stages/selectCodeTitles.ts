@@ -1,9 +1,9 @@
 import { groupByKey } from '../../collections';
 import { collectSets, findMode, getShare } from '../statistics';
-import type { ParsedText } from '../text/parseText';
-import { CLASS_TYPES } from '../vocabulary/classTypes';
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
+import type { ParsedText } from '../text/parseText';
+import { CLASS_TYPES } from '../vocabulary/classTypes';
 
 type EventsByKey = ReadonlyMap<string, readonly CodedEvent[]>;
 /** Returns the names that one part of an event offers as its module's title. */

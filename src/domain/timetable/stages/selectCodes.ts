@@ -1,149 +1,144 @@
 import { groupByKey } from '../../collections';
 import { memoizeByKey } from '../memoizeByKey';
-import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
-import { type CodeCandidate, findCodeCandidates } from '../text/findCodeCandidates';
-import { toComparisonKey } from '../text/toComparisonKey';
+import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../statistics';
 import type { ClassifiedEvent } from './classifyEvents';
+import {
+  CODE_POSITIONS,
+  type CodeMention,
+  type CodePosition,
+  listCodeMentions,
+  parseCodeField,
+} from './listCodeMentions';
+import { toComparisonKey } from '../text/toComparisonKey';
 
 export interface CodedEvent extends ClassifiedEvent {
   code: string | null;
 }
 
-/** Where a candidate was found, from the most to the least trusted. */
-const POSITIONS = ['label', 'titleStart', 'title', 'titleOtherShape', 'notes'] as const;
-type Position = (typeof POSITIONS)[number];
+/** All mentions of one candidate in one position. */
+type Token = [CodeMention, ...CodeMention[]];
+/** Returns a name that may be the module's, or an empty string. */
+type NameGuess = (event: ClassifiedEvent) => string;
 
-/** One appearance of a candidate in an event. */
-interface Mention {
-  event: ClassifiedEvent;
-  weekIndex: number;
-  /** The first name in the event, or an empty string. */
-  name: string;
-  code: string;
-  position: Position;
+interface Evidence {
+  position: CodePosition;
+  /** The events that have no code from a more trusted position. */
+  events: readonly ClassifiedEvent[];
+  acceptedShapes: ReadonlySet<string>;
 }
 
-/** A shorter unconventional token at the start of a title may be a room, such as "B101". */
-const MIN_LEADING_CODE_LENGTH = 5;
 /** A module may be listed under two names. A token with more is a cohort or a room. */
 const MAX_NAME_COUNT = 2;
-/** A labeled code of no known shape: "ALG-B", "inf_2" */
-const FREE_FORM_CODE_PATTERN = /^[\p{L}\d][\p{L}\d._-]{1,19}(?=$|[,;])/u;
-
-const NUMBER_PATTERN = /\d{3,}/g;
+const MAX_COHORT_COUNT = 3;
 /** The share of a name's events in which its code appears. */
 const MIN_NAME_COVERAGE = 0.8;
 /** The share of events that tokens of an unusual shape, or of a name-like one, must account for. */
 const MIN_UNUSUAL_SHAPE_SHARE = 0.3;
 const MIN_NAME_LIKE_SHAPE_SHARE = 0.7;
-const NAME_LIKE_SHAPE = 'W ';
+/** "CS 61A", which reads like the name "FISICA 2" */
+const NAME_LIKE_CODE_PATTERN = / \d\d?[A-Z]*$/;
+const LETTERS_PATTERN = /\p{L}+/gu;
+const DIGITS_PATTERN = /\d+/g;
+const ROOM_NUMBER_PATTERN = /\d{3,}/g;
 
-function getFirstName({ moduleField, title }: ClassifiedEvent): string {
-  const segments = [...moduleField.segments, ...title.segments];
-  return segments.find(({ stem, isBracketed }) => stem && !isBracketed)?.stem.toLowerCase() ?? '';
-}
+const getFirstName: NameGuess = ({ moduleField, title }) =>
+  [...moduleField.segments, ...title.segments]
+    .find(({ stem, isBracketed }) => stem && !isBracketed)
+    ?.stem.toLowerCase() ?? '';
 
-function parseCodeField(value: string): string[] {
-  const code = findCodeCandidates(value)[0]?.code ?? FREE_FORM_CODE_PATTERN.exec(value)?.[0];
-  return code ? [code] : [];
-}
-
-function getTitlePosition({ code, index, isConventional, isNameLike }: CodeCandidate): Position {
-  if (isNameLike) return 'titleOtherShape';
-  if (index === 0 && code.length >= MIN_LEADING_CODE_LENGTH) return 'titleStart';
-  return isConventional ? 'title' : 'titleOtherShape';
-}
-
-/** A location may quote the code, as in "AB1234 online", so a title's only leading code is kept. */
-function isRoom({ event, code, position }: Mention): boolean {
-  const isOnlyLeadingCode = position === 'titleStart' && event.title.codeCandidates.length === 1;
-  return position !== 'label' && !isOnlyLeadingCode && Boolean(event.location?.includes(code));
-}
-
-/** True for "MED204" at "Medical School, room 204". */
-function hasRoomNumber({ event, code }: Mention): boolean {
-  const roomNumbers: string[] = event.location?.match(NUMBER_PATTERN) ?? [];
-  return code.match(NUMBER_PATTERN)?.some((number) => roomNumbers.includes(number)) ?? false;
-}
-
-function listMentions(event: ClassifiedEvent, labeledCodes: string[]): Mention[] {
-  const name = getFirstName(event);
-  const createMention = (code: string, position: Position): Mention => ({
-    event,
-    weekIndex: event.weekIndex,
-    name,
-    code,
-    position,
-  });
-  const noteCandidates = [...event.noteLines, event.categoryField, event.typeField]
-    .flatMap(({ codeCandidates }) => codeCandidates.slice(0, 1))
-    .filter(
-      ({ code, index, isConventional }) =>
-        isConventional || (index === 0 && code.length >= MIN_LEADING_CODE_LENGTH),
-    );
-  return [
-    ...labeledCodes.map((code) => createMention(code, 'label')),
-    ...event.moduleField.codeCandidates.map(({ code }) => createMention(code, 'label')),
-    ...event.title.codeCandidates.map((candidate) =>
-      createMention(candidate.code, getTitlePosition(candidate)),
-    ),
-    ...noteCandidates.map(({ code }) => createMention(code, 'notes')),
-  ].filter((mention) => !isRoom(mention));
-}
-
-function countRecurringNames(items: readonly Pick<Mention, 'name' | 'weekIndex'>[]): number {
-  return [...groupByKey(items, ({ name }) => name)].filter(
-    ([name, group]) => name !== '' && countWeeks(group) >= RECURRING_WEEK_COUNT,
-  ).length;
-}
+/** The first name may be a campus or an unknown class type, as in "Colloque: AB1234 Algebra". */
+const getNameAfterCode: NameGuess = (event) =>
+  event.title.segments
+    .find(({ stem, separator }) => stem && separator === null)
+    ?.stem.toLowerCase() ?? getFirstName(event);
 
 /** Returns how `code` starts: "W9" for "ECON2061", "L9" for "B101" and "9-" for "15-213". */
 function getShape(code: string): string {
   return code
-    .replace(/\p{L}+/gu, (letters) => (letters.length > 1 ? 'W' : 'L'))
-    .replace(/\d+/g, '9')
+    .replace(LETTERS_PATTERN, (letters) => (letters.length > 1 ? 'W' : 'L'))
+    .replace(DIGITS_PATTERN, '9')
     .slice(0, 2);
 }
 
-/** Returns the `mentions` in one position whose tokens behave like module codes in `events`. */
-function filterCodeMentions(
-  mentions: Mention[],
-  position: Position,
-  events: readonly ClassifiedEvent[],
-  acceptedShapes: ReadonlySet<string>,
-): Mention[] {
-  const names = events.map((event) => ({ name: getFirstName(event), weekIndex: event.weekIndex }));
-  const eventsByName = groupByKey(names, ({ name }) => name);
-  const isTrusted = position === 'label' || position === 'titleStart';
-  const maxNameCount = isTrusted
-    ? Math.max(MAX_NAME_COUNT, countRecurringNames(names) / 2)
-    : MAX_NAME_COUNT;
-  const tokens = [...groupByKey(mentions, ({ code }) => code).values()].filter(
-    (token) => countRecurringNames(token) <= maxNameCount,
+/** True for "MED204" at "Medical School, room 204". */
+function hasRoomNumber({ event, code }: CodeMention): boolean {
+  const roomNumbers: string[] = event.location?.match(ROOM_NUMBER_PATTERN) ?? [];
+  return code.match(ROOM_NUMBER_PATTERN)?.some((number) => roomNumbers.includes(number)) ?? false;
+}
+
+function isOrdinaryCode({ event, position }: CodeMention): boolean {
+  const [first, second] = event.title.codeCandidates;
+  return position === 'label' || (first?.isConventional === true && !second);
+}
+
+function countRecurringNames(
+  eventsByName: ReadonlyMap<string, ClassifiedEvent[]>,
+  minWeekCount: number,
+): number {
+  return [...eventsByName].filter(
+    ([name, events]) => name !== '' && countWeeks(events) >= minWeekCount,
+  ).length;
+}
+
+/** An unusual shape is a code only if the timetable uses it throughout. */
+function isShapeEstablished(
+  shape: string,
+  tokens: Token[],
+  { position, events, acceptedShapes }: Evidence,
+): boolean {
+  if (position === 'title' || acceptedShapes.has(shape)) return true;
+  const eventShare = new Set(tokens.flat().map(({ event }) => event)).size / events.length;
+  if (tokens.length === 1) return eventShare === 1;
+  const isNameLike = tokens.every(([{ code }]) => NAME_LIKE_CODE_PATTERN.test(code));
+  return eventShare >= (isNameLike ? MIN_NAME_LIKE_SHAPE_SHARE : MIN_UNUSUAL_SHAPE_SHARE);
+}
+
+/** Returns the tokens that behave like module codes if `getName` gives the module's name. */
+function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameGuess): Token[] {
+  const { position, events } = evidence;
+  const eventsByName = groupByKey(events, getName);
+  const getTokenNames = memoizeByKey((token: Token) =>
+    groupByKey(
+      token.map(({ event }) => event),
+      getName,
+    ),
   );
-  if (isTrusted) return tokens.flat();
+  const isTrusted = position === 'label' || position === 'titleStart';
+  // A timetable has few cohorts, so many trusted tokens are codes whatever text follows them.
+  if (isTrusted && allTokens.length > MAX_COHORT_COUNT) return allTokens;
+  const seriesWeekCount = getSeriesWeekCount(countWeeks(events));
+  const nameCount = countRecurringNames(eventsByName, seriesWeekCount);
+  const maxNameCount = Math.max(MAX_NAME_COUNT, isTrusted ? nameCount / 2 : 0);
+  const tokens = allTokens.filter((token) => {
+    // In a short feed, the names beside an ordinary code are more often topics than modules.
+    const minWeekCount = isOrdinaryCode(token[0]) ? RECURRING_WEEK_COUNT : seriesWeekCount;
+    return countRecurringNames(getTokenNames(token), minWeekCount) <= maxNameCount;
+  });
+  if (isTrusted) return tokens;
 
   // A code accompanies its name everywhere. A room, a section or a booking number does not.
-  const accompaniesName = (token: Mention[]): boolean =>
-    [...groupByKey(token, ({ name }) => name)].some(
-      ([name, group]) => name === '' || group.length >= 0.8 * (eventsByName.get(name)?.length ?? 0),
+  const accompaniesName = (token: Token): boolean =>
+    [...getTokenNames(token)].some(
+      ([name, { length }]) =>
+        name === '' || length >= MIN_NAME_COVERAGE * (eventsByName.get(name)?.length ?? 0),
     );
-  return [...groupByKey(tokens, ([{ code }]) => getShape(code))]
-    .filter(([shape, similarTokens]) => {
-      if (getShare(similarTokens, accompaniesName) <= 0.5) return false;
-      if (getShare(similarTokens, (token) => token.every(hasRoomNumber)) > 0.5) return false;
-      if (position === 'title' || acceptedShapes.has(shape)) return true;
-      const eventShare =
-        new Set(similarTokens.flat().map(({ event }) => event)).size / events.length;
-      const isOnlyModule = eventsByName.size === 1;
-      return (
-        isOnlyModule ||
-        (similarTokens.length > 1 &&
-          eventShare >=
-            (shape === NAME_LIKE_SHAPE ? MIN_NAME_LIKE_SHAPE_SHARE : MIN_UNUSUAL_SHAPE_SHARE))
-      );
-    })
-    .flatMap(([, similarTokens]) => similarTokens.flat());
+  const hasOtherRoom = (token: Token): boolean =>
+    position === 'title' && token.some(({ event }) => event.location !== null);
+  const isCodeLike = (token: Token): boolean =>
+    !token.every(hasRoomNumber) && (accompaniesName(token) || hasOtherRoom(token));
+
+  return [...groupByKey(tokens, ([{ code }]) => getShape(code))].flatMap(([shape, group]) =>
+    getShare(group, isCodeLike) > 0.5 && isShapeEstablished(shape, group, evidence) ? group : [],
+  );
+}
+
+function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<CodeMention> {
+  const tokens = [...groupByKey(mentions, ({ code }) => code).values()];
+  const byFirstName = filterCodeTokens(tokens, evidence, getFirstName);
+  if (byFirstName.length === tokens.length) return new Set(mentions);
+  const byNameAfterCode = filterCodeTokens(tokens, evidence, getNameAfterCode);
+  const isBetter = byNameAfterCode.length > Math.max(byFirstName.length, 1);
+  return new Set((isBetter ? byNameAfterCode : byFirstName).flat());
 }
 
 /** Stage 3: chooses each event's module code by how its candidates recur in the whole timetable. */
@@ -151,31 +146,33 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
   const getLabeledCodes = memoizeByKey(parseCodeField);
   const getKey = memoizeByKey(toComparisonKey);
   const allMentions = events.flatMap((event) =>
-    listMentions(event, getLabeledCodes(event.codeField ?? '')),
+    listCodeMentions(event, getLabeledCodes(event.codeField ?? '')),
   );
   const codesByEvent = new Map<ClassifiedEvent, string>();
   const acceptedKeys = new Set<string>();
 
-  for (const position of POSITIONS) {
+  for (const position of CODE_POSITIONS) {
     const mentions = allMentions.filter(
       (mention) => mention.position === position && !codesByEvent.has(mention.event),
     );
     if (mentions.length === 0) continue;
-    const uncodedEvents = events.filter((event) => !codesByEvent.has(event));
+    const evidence = {
+      position,
+      events: events.filter((event) => !codesByEvent.has(event)),
+      acceptedShapes: new Set([...new Set(codesByEvent.values())].map(getShape)),
+    };
     // Where most titles have a code, the notes of the other events name cohorts and prerequisites.
-    const acceptsNewCodes = position !== 'notes' || uncodedEvents.length >= events.length / 4;
-    const acceptedShapes = new Set([...new Set(codesByEvent.values())].map(getShape));
-    const codeMentions = new Set(
-      acceptsNewCodes ? filterCodeMentions(mentions, position, uncodedEvents, acceptedShapes) : [],
-    );
+    const acceptsNewCodes = position !== 'notes' || evidence.events.length >= events.length / 4;
+    const codeMentions = findCodeMentions(acceptsNewCodes ? mentions : [], evidence);
     for (const mention of mentions) {
       const key = getKey(mention.code);
-      if (codesByEvent.has(mention.event) || !(codeMentions.has(mention) || acceptedKeys.has(key)))
-        continue;
+      const isCode = codeMentions.has(mention) || acceptedKeys.has(key);
+      if (!isCode || codesByEvent.has(mention.event)) continue;
       codesByEvent.set(mention.event, mention.code);
       acceptedKeys.add(key);
     }
   }
+
   return events.map((event) => {
     const code = codesByEvent.get(event) ?? null;
     const usesNameLikeCode = event.title.codeCandidates.some(

@@ -1,11 +1,17 @@
 import { groupByKey } from '../../collections';
 import { collapseWhitespace } from '../../text/normalizeText';
-import { countWeeks, findMode, getShare, RECURRING_WEEK_COUNT } from '../statistics';
-import { CLASS_TYPES } from '../vocabulary/classTypes';
-import { splitWords } from '../vocabulary/Vocabulary';
+import {
+  countWeeks,
+  findMode,
+  getSeriesWeekCount,
+  getShare,
+  RECURRING_WEEK_COUNT,
+} from '../statistics';
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
 import { findNamedNoteLine, removeAssessmentWords } from './selectCodeTitles';
+import { CLASS_TYPES } from '../vocabulary/classTypes';
+import { splitWords } from '../vocabulary/Vocabulary';
 
 export interface UncodedName {
   name: string;
@@ -42,8 +48,18 @@ function findNameIndex(allRows: readonly NameRow[]): number {
   if (startsWithTopic && lastGroups.length > 2 && lastGroups.some(isRecurring)) return LAST_INDEX;
 
   // "BSc Physics - Optics": a programme that many modules share comes first.
-  const secondGroups = groupByName(rows, 1).filter(isRecurring);
-  return firstGroups.length <= 2 && secondGroups.length >= 3 * firstGroups.length ? 1 : 0;
+  const seriesWeekCount = getSeriesWeekCount(countWeeks(rows));
+  const secondGroups = groupByName(rows, 1).filter((group) => countWeeks(group) >= seriesWeekCount);
+  if (firstGroups.length <= 2 && secondGroups.length >= 3 * firstGroups.length) return 1;
+
+  // "Colloque - Optics": one of a few class types that no word list has comes first.
+  const startsWithOneWord = rows.every(({ names }) => !names[0]?.includes(' '));
+  return startsWithOneWord &&
+    firstGroups.length <= 3 &&
+    secondGroups.length >= 2 * firstGroups.length &&
+    firstGroups.length > 1
+    ? 1
+    : 0;
 }
 
 /** Returns the numbered word that ends nearly all `names`, such as " Level 5", or an empty string. */

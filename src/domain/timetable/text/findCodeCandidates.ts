@@ -20,6 +20,8 @@ const CONVENTIONAL_SHAPE = String.raw`${SUBJECT}(?:[-_* ]?[A-Z]?\d{3,7}(?:[A-Z]{
 const OTHER_SHAPES = [
   // "252-0027-00L", "15-213", "01:198:111", "185.A91", "6.006", "INB.04000UF"
   String.raw`(?:\d{1,4}|[A-Z]{1,4}(?=\.))(?:[-.:][A-Z]?\d{2,6}){1,3}[A-Z]{0,2}`,
+  // "CS3AI"
+  String.raw`[A-Z]{2,4}\d[A-Z]{2,5}`,
   // "C2.2", "R1.01"
   String.raw`[A-Z]{1,3}\d(?:\.[A-Z\d]{1,2}){1,2}`,
   // "4TIN918U", "2IL50", "EDAA45", "H01A0B", "IP-18AN1E", "013107"
@@ -29,7 +31,7 @@ const NAME_LIKE_SHAPES = [
   // "CS 61A"
   String.raw`[A-Z]{2,7}[- ]\d\d?[A-Z]{0,2}(?![.:]\d)`,
   // "BI-LIN", "Math 101" and "cs101", at the start of the text or of a bracket
-  String.raw`(?<=^|[[(])(?:[A-Z]{2,3}-[A-Z]{2,4}\d?|[A-Za-z]{2,7} ?\d{3,5}[A-Za-z]?(?![.:]\d|-\d{4}))`,
+  String.raw`(?<=^|[[(])(?:[A-Z]{2,3}-[A-Z]{2,4}\d?|[A-Za-z]{2,7} ?\d{3,5}[A-Za-z]?(?![.:]\d|(?<=\d{4})-\d\d))`,
 ];
 const CODE_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\d])(?:(${CONVENTIONAL_SHAPE})|${OTHER_SHAPES.join('|')}|(${NAME_LIKE_SHAPES.join('|')}))(?![\p{L}\d])`,

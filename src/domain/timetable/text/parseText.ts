@@ -1,6 +1,6 @@
-import { collapseWhitespace } from '../../text/normalizeText';
 import { type CodeCandidate, findCodeCandidates } from './findCodeCandidates';
 import { parsePhrase, type Phrase } from './parsePhrase';
+import { collapseWhitespace } from '../../text/normalizeText';
 
 /** The text between two separators. */
 export interface Segment extends Phrase {
@@ -25,9 +25,9 @@ const FIELD_START_CODE_PATTERN = /[-–,;|] ¦ $/;
 /** The last bracket of a separator, captured if it is an opening one. */
 const LAST_BRACKET_PATTERN = /([([{<（【])[^)\]}>）】]*$|[)\]}>）】][^([{<（【]*$/;
 const URL_PATTERN = /https?:\/\/\S+/g;
-/** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10" */
+/** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10/26", "2026FA" */
 const TIME_OR_DATE_PATTERN =
-  /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b/gi;
+  /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b|\b20\d\d[a-z]{1,2}\d?\b/gi;
 /** The offering or section joined to a code: "-4-FY", "_AUT_U_1", but not "-DATA MINING". */
 const CODE_SUFFIX_PATTERN = /^(?:[-_.*](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z]))(?![\p{L}\d]))+/u;
 /** The section after a code: " 001", " L2A", or " AB" with no name after it. */

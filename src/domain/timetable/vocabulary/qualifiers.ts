@@ -1,7 +1,8 @@
 import { createWordList } from './Vocabulary';
 
 /** Followed by a number or letter, these name a group, room or period: "Group B", "Salle 12". */
-export const NUMBERED_QUALIFIERS = createWordList(`group, groups, grp, gr, gp, g, section, sec, sect
+export const NUMBERED_QUALIFIERS =
+  createWordList(`group, groups, grp, gr, gp, g, l, t, section, sec, sect
   stream, cohort, batch, slot, groupe, gpe, gruppe, parallelgruppe, groep, grupp, ryhmä, grupa, skupina
   csoport, grupo, grup, gruppo, turma, turno, canale, группа, nhóm, kelas
   room, rm, hall, lecture hall, lecture theatre, building, bldg, floor, salle, amphi, amphithéâtre, bât
