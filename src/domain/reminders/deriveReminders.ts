@@ -20,7 +20,7 @@ import type { Exam } from '../exams/exam';
 import type { Todo } from '../todos/todo';
 
 /** iOS keeps at most 64 pending notifications per app. */
-const MAX_PENDING_REMINDER_COUNT = 60;
+export const MAX_PENDING_REMINDER_COUNT = 60;
 /** Android's inexact alarms can be this late. */
 const MAX_DELIVERY_DELAY_HOURS = 1;
 

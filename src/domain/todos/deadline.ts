@@ -1,10 +1,12 @@
-import { differenceInCalendarDays, isSameYear, set, startOfDay } from 'date-fns';
+import { addDays, differenceInCalendarDays, isSameYear, max, set, startOfDay } from 'date-fns';
 
 import type { Deadline } from './todo';
 import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
-import { DAYS_PER_WEEK } from '../calendar/week';
+import { DAYS_PER_WEEK, type Week } from '../calendar/week';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
+
+const FRIDAY_INDEX = 5;
 
 export interface TimeOfDay {
   hours: number;
@@ -17,6 +19,16 @@ export function getTimeOfDay(instant: Date): TimeOfDay {
 
 export function createDeadline(day: Date, time?: TimeOfDay | null): Deadline {
   return { dueDate: toCalendarDate(day), dueAt: time ? set(startOfDay(day), time) : null };
+}
+
+export function getWeekdayInWeek(week: Week, weekdayIndex: number): Date {
+  const start = parseCalendarDate(week.startDate);
+  return addDays(start, (weekdayIndex - start.getDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}
+
+/** Work due in `week`, with no day given, is due on its Friday, or today if that has passed. */
+export function getDefaultDueDay(week: Week, now: Date): Date {
+  return max([getWeekdayInWeek(week, FRIDAY_INDEX), now]);
 }
 
 /** A deadline with no time lasts until the end of its day. */

@@ -6,6 +6,7 @@ import {
   getThisWeekEndDate,
   groupByCompletionDate,
   groupTodoItems,
+  searchTodoItems,
   sortTodoItems,
 } from './groupTodos';
 
@@ -121,5 +122,18 @@ describe('groupByCompletionDate', () => {
     );
 
     expect([...groupByCompletionDate(items).keys()]).toEqual(['2027-02-03', '2027-02-01']);
+  });
+});
+
+describe('searchTodoItems', () => {
+  it.each([
+    ['MOLIERE', 1],
+    ["play moliere's", 1],
+    ['moliere essay', 0],
+    [' ', 0],
+  ])('for "%s" returns %i items', (query, expectedCount) => {
+    const items = [buildTodoListItem({ title: 'Read Molière’s plays' })];
+
+    expect(searchTodoItems(items, query)).toHaveLength(expectedCount);
   });
 });

@@ -6,6 +6,7 @@ import {
 } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK, getCurrentWeek, getWeekEndDate, type Week } from '../calendar/week';
 import { groupByKey } from '../collections';
+import { foldText } from '../text/normalizeText';
 import { compareDeadlines, isOverdue } from './deadline';
 import type { TodoType } from './todo';
 import type { TodoListItem } from './todoListItem';
@@ -23,6 +24,8 @@ export interface TodoFilter {
   type: TodoType | null;
 }
 
+export const EMPTY_TODO_FILTER: TodoFilter = { moduleId: null, type: null };
+
 /** The days whose to-dos a week lists. */
 export interface DueRange {
   startDate: CalendarDate;
@@ -34,6 +37,8 @@ export interface DueRange {
 /** Monday's deadline must already show on Friday, Saturday and Sunday. */
 const LOOKAHEAD_DAY_COUNT = 3;
 const MONDAY_INDEX = 1;
+/** "boyle" and "s" in "boyle’s", so that either apostrophe matches. */
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** Returns the last day that counts as "this week". `weeks` only supplies the first weekday. */
 export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
@@ -63,6 +68,17 @@ export function filterTodoItems(
     (item) =>
       (moduleId === null || item.module?.id === moduleId) && (type === null || item.type === type),
   );
+}
+
+/** Returns the items whose title contains every word of `query`, in any case or accent. */
+export function searchTodoItems(items: readonly TodoListItem[], query: string): TodoListItem[] {
+  const words = foldText(query).match(WORD_PATTERN);
+  if (!words) return [];
+
+  return items.filter(({ title }) => {
+    const foldedTitle = foldText(title);
+    return words.every((word) => foldedTitle.includes(word));
+  });
 }
 
 function wasCompletedBefore({ completedAt }: TodoListItem, instant: Date): boolean {
@@ -108,4 +124,13 @@ export function groupByCompletionDate(
     .flatMap(({ completedAt, ...item }) => (completedAt ? [{ ...item, completedAt }] : []))
     .sort((first, second) => second.completedAt.getTime() - first.completedAt.getTime());
   return groupByKey(completedItems, ({ completedAt }) => toCalendarDate(completedAt));
+}
+
+/** Returns, for example, "4 left this week". Overdue items count as this week's. */
+export function formatRemainingCount(groups: readonly TodoGroup[]): string {
+  const remainingCount = groups
+    .filter(({ id }) => id !== 'later')
+    .flatMap(({ items }) => items)
+    .filter(({ completedAt }) => completedAt === null).length;
+  return `${remainingCount === 0 ? 'Nothing' : remainingCount} left this week`;
 }

@@ -4,7 +4,6 @@ import { parseQuickAdd } from './quick-add/parseQuickAdd';
 import { NO_DEADLINE } from './todo';
 import {
   createDraftFromTodo,
-  EMPTY_TODO_INPUT,
   resolveTodoDraft,
   setDraftDeadline,
   setDraftExam,
@@ -21,7 +20,7 @@ function parseDraft({ text }) {
 
 function resolveDraft(draft, defaults = {}) {
   return resolveTodoDraft(draft, parseDraft(draft), {
-    defaults: { ...EMPTY_TODO_INPUT, ...defaults },
+    defaults,
     upcomingExams: [LAW_EXAM],
   });
 }

@@ -6,7 +6,7 @@ import {
   type QuickAddSpan,
   removeSpans,
 } from './quick-add/quickAddResult';
-import { type Deadline, NO_DEADLINE, type TodoInput, type TodoType } from './todo';
+import type { Deadline, TodoInput, TodoType } from './todo';
 
 /** What the student has entered in the editor. A field is absent until they choose its value. */
 export interface TodoDraft {
@@ -16,14 +16,6 @@ export interface TodoDraft {
   moduleId?: string | null;
   examId?: string | null;
 }
-
-export const EMPTY_TODO_INPUT: TodoInput = {
-  title: '',
-  type: 'task',
-  moduleId: null,
-  examId: null,
-  ...NO_DEADLINE,
-};
 
 /** Every field counts as chosen, so a date in a saved title is never read again. */
 export function createDraftFromTodo(todo: TodoInput): TodoDraft {
@@ -85,15 +77,15 @@ function resolveTitle(draft: TodoDraft, parsed: QuickAddResult): string {
 export function resolveTodoDraft(
   draft: TodoDraft,
   parsed: QuickAddResult,
-  { defaults, upcomingExams }: { defaults: TodoInput; upcomingExams: readonly Exam[] },
+  { defaults, upcomingExams }: { defaults: Partial<TodoInput>; upcomingExams: readonly Exam[] },
 ): TodoInput {
   // "Read past essays", added on an exam's screen, is revision for that exam.
-  const inferredType = defaults.examId === null ? (parsed.type ?? defaults.type) : 'revision';
-  const type = draft.type ?? inferredType;
-  const { dueDate, dueAt } = draft.deadline ?? parsed.deadline ?? defaults;
-  const { moduleId = parsed.moduleId ?? defaults.moduleId } = draft;
+  const inferredType = defaults.examId ? 'revision' : parsed.type;
+  const type = draft.type ?? inferredType ?? defaults.type ?? 'task';
+  const { dueDate = null, dueAt = null } = draft.deadline ?? parsed.deadline ?? defaults;
+  const { moduleId = parsed.moduleId ?? defaults.moduleId ?? null } = draft;
 
-  const defaultExamId = moduleId === defaults.moduleId ? defaults.examId : null;
+  const defaultExamId = moduleId === (defaults.moduleId ?? null) ? defaults.examId : null;
   const nextExam = upcomingExams.find(({ module }) => module.id === moduleId);
   const { examId = defaultExamId ?? nextExam?.id ?? null } = draft;
 

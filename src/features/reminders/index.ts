@@ -1,3 +1,16 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const remindersFeature: FeatureDefinition = {};
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
+import { RemindersHost } from './RemindersHost';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    ReminderSettings: undefined;
+    Exam: { examId: string };
+  }
+}
+
+export const remindersFeature: FeatureDefinition = {
+  browsingScreens: { ReminderSettings: ReminderSettingsScreen },
+  Host: RemindersHost,
+};

@@ -1,13 +1,19 @@
+import { addDays } from 'date-fns';
+
 import { insertTodo, updateTodo } from '@/database/todos';
-import { type TodoInput, validateTodoInput } from '@/domain/todos/todo';
+import { createDeadline, getTimeOfDay } from '@/domain/todos/deadline';
+import { type Todo, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 
 import type { AppContext } from '../AppContext';
 
-/** Returns the new to-do's id. `checkbox` describes the checkbox in a note that it is made from. */
+/** The checkbox in a note that a new to-do is made from. */
+export interface SourceCheckbox { noteId?: string | null; isCompleted?: boolean }
+
+/** Returns the new to-do's id. */
 export async function addTodo(
   { database, services }: AppContext,
   input: TodoInput,
-  checkbox: { noteId?: string | null; isCompleted?: boolean } = {},
+  checkbox: SourceCheckbox = {},
 ): Promise<string> {
   const id = services.idGenerator.createId();
   const now = services.clock.getCurrentTime();
@@ -27,6 +33,12 @@ export async function editTodo(
   input: TodoInput,
 ): Promise<void> {
   await updateTodo(database, todoId, validateTodoInput(input));
+}
+
+/** Keeps the deadline's time of day. */
+export function moveTodoToTomorrow({ database, services }: AppContext, { id, dueAt }: Pick<Todo, 'id' | 'dueAt'>): Promise<void> {
+  const tomorrow = addDays(services.clock.getCurrentTime(), 1);
+  return updateTodo(database, id, createDeadline(tomorrow, dueAt && getTimeOfDay(dueAt)));
 }
 
 export function deleteTodo({ database, services }: AppContext, todoId: string): Promise<void> {

@@ -1,14 +1,12 @@
-import { addDays, max } from 'date-fns';
+import { addDays } from 'date-fns';
 
-import { parseCalendarDate, toCalendarDate } from '../../calendar/calendarDate';
-import { DAYS_PER_WEEK, type Week } from '../../calendar/week';
-import { createDeadline, isOverdue } from '../deadline';
+import { toCalendarDate } from '../../calendar/calendarDate';
+import type { Week } from '../../calendar/week';
+import { createDeadline, getDefaultDueDay, getWeekdayInWeek, isOverdue } from '../deadline';
 import type { Deadline } from '../todo';
 import { findNamedWeek } from './findNamedWeek';
 import { type DatePhrase, parseDatePhrases } from './parseDatePhrases';
 import type { TextRange } from './textRange';
-
-const FRIDAY_INDEX = 5;
 
 export interface DeadlineOptions {
   now: Date;
@@ -16,12 +14,7 @@ export interface DeadlineOptions {
   weeks: readonly Week[];
 }
 
-function getWeekdayInWeek(week: Week, weekdayIndex: number): Date {
-  const start = parseCalendarDate(week.startDate);
-  return addDays(start, (weekdayIndex - start.getDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK);
-}
-
-/** A date outranks a week number, which a weekday refines. A week alone means its Friday. */
+/** A date outranks a week number, which a weekday refines. */
 function findDay(
   text: string,
   dayPhrase: DatePhrase | undefined,
@@ -33,10 +26,7 @@ function findDay(
     return { date, ranges: [weekMatch.range, dayPhrase] };
   }
   if (dayPhrase) return { date: dayPhrase.date, ranges: [dayPhrase] };
-  if (!weekMatch) return null;
-
-  const friday = getWeekdayInWeek(weekMatch.week, FRIDAY_INDEX);
-  return { date: max([friday, now]), ranges: [weekMatch.range] };
+  return weekMatch && { date: getDefaultDueDay(weekMatch.week, now), ranges: [weekMatch.range] };
 }
 
 /** Returns the deadline that `text` names, and the ranges that name it. The last date counts. */

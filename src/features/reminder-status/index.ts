@@ -1,0 +1,2 @@
+export { ReminderBanner } from './ReminderBanner';
+export { ReminderPermissionSheet } from './ReminderPermissionSheet';

@@ -1,0 +1,78 @@
+import CheckCheckIcon from 'lucide-react-native/icons/check-check';
+import ListFilterIcon from 'lucide-react-native/icons/list-filter';
+import ListTreeIcon from 'lucide-react-native/icons/list-tree';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { EMPTY_TODO_FILTER, formatRemainingCount, type TodoGroupId } from '@/domain/todos/groupTodos';
+import { usePlanNavigation } from '@/features/planning';
+import { ReminderBanner } from '@/features/reminder-status';
+import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+
+import { TodoEditorSheet } from './editor/TodoEditorSheet';
+import { type TodoSection, TodoSectionList } from './list/TodoSectionList';
+import { TodoFilterSheet } from './TodoFilterSheet';
+import { TodosEmptyState } from './TodosEmptyState';
+import { useFilterLabel } from './useFilterLabel';
+import { useTodoGroups } from './useTodoGroups';
+
+const GROUP_HEADERS: Record<TodoGroupId, Pick<TodoSection, 'title' | 'titleColor'>> = {
+  overdue: { title: 'Overdue', titleColor: 'danger' },
+  thisWeek: { title: 'This week' },
+  later: { title: 'Later' },
+};
+
+export function TodosScreen(): ReactElement | null {
+  const { navigateTo } = useAppNavigation();
+  const { openBriefInput } = usePlanNavigation();
+  const { groups, filter, setFilter } = useTodoGroups();
+  const filterLabel = useFilterLabel(filter);
+  const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
+  const sections = useMemo(() => groups?.map((group) => ({ ...group, ...GROUP_HEADERS[group.id] })), [groups]);
+  if (!sections) return null;
+
+  const isFiltered = filterLabel !== '';
+  const hasOpenItems = sections.some(({ items }) => items.some((item) => !item.completedAt));
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const header = (
+    <>
+      <ScreenHeader title="To-dos" overline={isFiltered ? filterLabel : formatRemainingCount(sections)}>
+        <IconButton icon={ListFilterIcon} accessibilityLabel="Filter" isSelected={isFiltered} onPress={() => setOpenSheet('filter')} />
+        <IconButton icon={PlusIcon} accessibilityLabel="New to-do" onPress={() => setOpenSheet('add')} />
+      </ScreenHeader>
+      <ReminderBanner />
+    </>
+  );
+  const footer = (
+    <>
+      {!hasOpenItems && (
+        <TodosEmptyState
+          isFiltered={isFiltered}
+          hasCompletedItems={sections.length > 0}
+          onAdd={() => setOpenSheet('add')}
+          onClearFilter={() => setFilter(EMPTY_TODO_FILTER)}
+        />
+      )}
+      <ListGroup>
+        <ListRow icon={ListTreeIcon} title="Break it down" subtitle="Turn an assignment brief into steps" onPress={() => openBriefInput()} />
+        <ListRow icon={CheckCheckIcon} tone="green" title="Completed" onPress={() => navigateTo('CompletedTodos', filter)} />
+      </ListGroup>
+    </>
+  );
+
+  return (
+    <Screen>
+      <TodoSectionList sections={sections} header={header} footer={footer} />
+      {openSheet === 'filter' && <TodoFilterSheet filter={filter} onChange={setFilter} onClose={closeSheet} />}
+      {openSheet === 'add' && (
+        <TodoEditorSheet defaults={{ moduleId: filter.moduleId, type: filter.type ?? 'task' }} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+
+import { addCalendarDays, type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { createDeadline, getTimeOfDay } from '@/domain/todos/deadline';
+import { type Deadline, NO_DEADLINE } from '@/domain/todos/todo';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { DateTimeRow } from '@/ui/DateTimeRow';
+import { ListGroup } from '@/ui/ListGroup';
+import { Sheet } from '@/ui/Sheet';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { useToday } from '@/ui/TimeProvider';
+
+const PRESETS = [
+  { label: 'Today', dayOffset: 0 },
+  { label: 'Tomorrow', dayOffset: 1 },
+  { label: 'In a week', dayOffset: 7 },
+];
+const DEFAULT_TIME = { hours: 12, minutes: 0 };
+
+interface DeadlineSheetProps {
+  deadline: Deadline;
+  onChange: (deadline: Deadline) => void;
+  onClose: () => void;
+}
+
+export function DeadlineSheet({ deadline: { dueDate, dueAt }, onChange, onClose }: DeadlineSheetProps): ReactElement {
+  const today = useToday();
+  const displayedDate = dueDate ?? today;
+  const day = parseCalendarDate(displayedDate);
+  const time = dueAt && getTimeOfDay(dueAt);
+  const presetOptions = PRESETS.map(({ label, dayOffset }) => ({ label, value: addCalendarDays(today, dayOffset) }));
+
+  function submitDate(date: CalendarDate | null): void {
+    onChange(date === null ? NO_DEADLINE : createDeadline(parseCalendarDate(date), time));
+    onClose();
+  }
+
+  return (
+    <Sheet title="Due" onClose={onClose}>
+      <ChipGroup
+        accessibilityLabel="Due"
+        options={[...presetOptions, { label: 'No date', value: null }]}
+        selectedValue={dueDate}
+        onSelect={submitDate}
+      />
+      <ListGroup>
+        <DateTimeRow icon={CalendarIcon} title="Date" mode="date" value={day} onChange={(value) => onChange(createDeadline(value, time))} />
+        <SwitchRow
+          icon={AlarmClockIcon}
+          title="At a set time"
+          isOn={dueAt !== null}
+          onChange={(isOn) => onChange(createDeadline(day, isOn ? DEFAULT_TIME : null))}
+        />
+        {dueAt && (
+          <DateTimeRow icon={ClockIcon} title="Time" mode="time" value={dueAt} onChange={(value) => onChange(createDeadline(day, getTimeOfDay(value)))} />
+        )}
+      </ListGroup>
+      <Button label="Set date" onPress={() => submitDate(displayedDate)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { QuickAddSpan } from '@/domain/todos/quick-add/quickAddResult';
+import { splitByRanges } from '@/domain/todos/quick-add/textRange';
+import type { ToneName } from '@/theme/colors';
+import { SPACING } from '@/theme/layout';
+import { Text, useTextStyle } from '@/ui/Text';
+import { TextInput } from '@/ui/TextInput';
+import { useTheme } from '@/ui/ThemeContext';
+
+interface QuickAddFieldProps {
+  text: string;
+  spans: readonly QuickAddSpan[];
+  moduleTone?: ToneName;
+  errorMessage: string | null;
+  shouldFocus: boolean;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+const PLACEHOLDER = 'Try “Essay Friday noon”';
+const TEXT_OPTIONS = { variant: 'title', weight: 500 } as const;
+
+/** The highlighted text sets the field's height. An input with transparent text lies over it. */
+export function QuickAddField({
+  text,
+  spans,
+  moduleTone = 'accent',
+  errorMessage,
+  shouldFocus,
+  onChangeText,
+  onSubmit,
+}: QuickAddFieldProps): ReactElement {
+  const { tones } = useTheme().palette;
+  const textStyle = useTextStyle(TEXT_OPTIONS);
+
+  const segments = splitByRanges(text, spans).map(({ text: segmentText, range }) => {
+    if (!range) return segmentText;
+    const tone = range.field === 'module' ? moduleTone : 'accent';
+    return (
+      <Text key={range.startIndex} {...TEXT_OPTIONS} color={tone} style={[styles.span, { backgroundColor: tones[tone].tint }]}>
+        {segmentText}
+      </Text>
+    );
+  });
+
+  return (
+    <View style={styles.field}>
+      <View>
+        <Text aria-hidden {...TEXT_OPTIONS} color={text === '' ? 'secondaryText' : 'text'} textBreakStrategy="simple" style={styles.text}>
+          {text === '' ? PLACEHOLDER : segments}
+        </Text>
+        <TextInput
+          accessibilityLabel="To-do name"
+          accessibilityHint="You can include a module and a date"
+          value={text}
+          onChangeText={onChangeText}
+          onSubmitEditing={onSubmit}
+          autoFocus={shouldFocus}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="submit"
+          returnKeyType="done"
+          textBreakStrategy="simple"
+          style={[textStyle, styles.text, styles.input]}
+        />
+      </View>
+      {errorMessage !== null && (
+        <Text role="alert" variant="caption" color="danger">{errorMessage}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginBottom: -SPACING.sm, paddingHorizontal: SPACING.xs },
+  text: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  span: { borderRadius: 6 },
+  // Android treats `transparent`, whose value is 0, as an unset color.
+  input: { position: 'absolute', inset: 0, color: 'rgba(255, 255, 255, 0)' },
+});

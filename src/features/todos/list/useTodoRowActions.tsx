@@ -1,0 +1,46 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import type { TodoListItem } from '@/domain/todos/todoListItem';
+import { useAction } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { setItemCompleted } from '@/use-cases/todos/setTodoCompleted';
+
+import { TodoEditorSheet } from '../editor/TodoEditorSheet';
+import { useDeleteTodo } from '../useDeleteTodo';
+import { TodoMenuSheet } from './TodoMenuSheet';
+import type { TodoRowActions } from './TodoRow';
+
+/** Returns the handlers that a list's rows share, and the sheets that the list must render for them. */
+export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactElement } {
+  const { haptics } = useServices();
+  const { navigateTo } = useAppNavigation();
+  const setCompleted = useAction(setItemCompleted).run;
+  const deleteTodo = useDeleteTodo();
+  const [editedTodoId, setEditedTodoId] = useState<string | null>(null);
+  const [menuItem, setMenuItem] = useState<TodoListItem | null>(null);
+
+  const actions = useMemo<TodoRowActions>(
+    () => ({
+      setCompleted,
+      deleteTodo,
+      openItem({ kind, id, planId }) {
+        if (kind === 'todo') setEditedTodoId(id);
+        else if (planId !== null) navigateTo('Plan', { planId });
+      },
+      openMenu(item) {
+        haptics.playFeedback('selection');
+        setMenuItem(item);
+      },
+    }),
+    [setCompleted, deleteTodo, navigateTo, haptics],
+  );
+
+  const sheets = (
+    <>
+      {menuItem && <TodoMenuSheet item={menuItem} actions={actions} onClose={() => setMenuItem(null)} />}
+      {editedTodoId !== null && <TodoEditorSheet todoId={editedTodoId} onClose={() => setEditedTodoId(null)} />}
+    </>
+  );
+  return { actions, sheets };
+}
