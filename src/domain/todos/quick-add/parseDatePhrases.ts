@@ -6,6 +6,7 @@ import {
 } from 'chrono-node/en';
 import { differenceInCalendarDays, subYears } from 'date-fns';
 
+import { isDayBeforeMonth } from '../../text/dateOrder';
 import type { TimeOfDay } from '../deadline';
 import { WEEK_NUMBER_PATTERN } from './findNamedWeek';
 import { createRange, maskMatches, type TextRange } from './textRange';
@@ -42,12 +43,6 @@ const MIDNIGHT_PATTERN = /midnight/i;
 const MAX_PAST_DAY_COUNT = 30;
 const MAX_FUTURE_DAY_COUNT = 3650;
 const EARLIEST_IMPLICIT_MORNING_HOUR = 8;
-
-function isDayBeforeMonth(locale: string): boolean {
-  const options = { day: 'numeric', month: 'numeric' } as const;
-  const text = new Date(2000, 10, 22, 12).toLocaleDateString(locale, options);
-  return text.indexOf('22') <= text.indexOf('11');
-}
 
 function getDayKind({ start }: ParsedResult): DatePhrase['dayKind'] {
   if (start.isCertain('day')) return 'date';

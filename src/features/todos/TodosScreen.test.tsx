@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { seedTimetable } from '@dev/scenarios/midTerm';
+import { seedTodoList } from '@dev/scenarios/todos.scenarios';
+import { renderApp } from '@test/support/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function renderTodos(scenario = seedTodoList) {
+  const { services, user } = await renderApp({ scenario });
+  await user.press(screen.getByRole('tab', { name: 'To-dos' }));
+  return { services, user, pressButton: async (name) => user.press(await findButton(name)) };
+}
+
+async function enterName(text) {
+  fireEvent.changeText(await screen.findByLabelText('To-do name'), text);
+}
+
+describe('TodosScreen', () => {
+  it('adds the to-do that quick add understood', async () => {
+    const { pressButton } = await renderTodos(seedTimetable);
+    await pressButton('New to-do');
+    await enterName('essay law204 26 feb noon');
+    await findButton('Due, Fri 26 Feb, 12:00');
+
+    await pressButton('Add to-do');
+
+    expect(await findButton('Essay, LAW204, Assignment, 26 Feb')).toBeOnTheScreen();
+  });
+
+  it('saves a date chosen in the picker', async () => {
+    const { pressButton } = await renderTodos();
+    await pressButton(/^Read chapter 6/);
+    await pressButton(/^Due/);
+    fireEvent(await screen.findByLabelText('Date'), 'change', new Date(2027, 1, 6));
+    await pressButton('Set date');
+
+    await pressButton('Save');
+
+    expect(await findButton('Read chapter 6, LAW204, Reading, Sat')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    const { pressButton } = await renderTodos(seedTimetable);
+    await pressButton('New to-do');
+    await enterName('Buy a lab coat');
+
+    await pressButton('Close');
+
+    expect(await findButton(/^Discard/)).toBeOnTheScreen();
+  });
+
+  it('keeps typed text when the save fails', async () => {
+    const { services, pressButton } = await renderTodos(seedTimetable);
+    await pressButton('New to-do');
+    await enterName('Buy a lab coat');
+    services.sqlDriver.failures.inject('write');
+
+    await pressButton('Add to-do');
+
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText('To-do name')).toHaveDisplayValue('Buy a lab coat');
+  });
+
+  it('restores a deleted to-do with Undo', async () => {
+    const { pressButton } = await renderTodos();
+    await pressButton(/^Read chapter 6/);
+    await pressButton('Delete');
+    await waitFor(() => expect(screen.queryByText('Read chapter 6')).not.toBeOnTheScreen());
+
+    await pressButton('Undo');
+
+    expect(await findButton(/^Read chapter 6/)).toBeOnTheScreen();
+  });
+
+  it('moves an overdue to-do to tomorrow from its menu', async () => {
+    const { user, pressButton } = await renderTodos();
+    await user.longPress(await findButton(/^Email lab partner/));
+
+    await pressButton('Move to tomorrow');
+
+    expect(await findButton('Email lab partner, PSY230, Task, Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('counts a ticked step in its assignment', async () => {
+    const { user } = await renderTodos();
+
+    await user.press(await screen.findByRole('checkbox', { name: 'Find six sources' }));
+
+    expect(await findButton(/^Market failure essay.*2 of 3 steps/)).toBeOnTheScreen();
+  });
+
+  it('filters by module', async () => {
+    const { user, pressButton } = await renderTodos();
+    await pressButton('Filter');
+
+    await user.press(await screen.findByRole('radio', { name: 'PSY230' }));
+    await pressButton('Show to-dos');
+
+    expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Email lab partner');
+  });
+});

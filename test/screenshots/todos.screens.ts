@@ -1,0 +1,82 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+
+const clickButton = (page, name, options) => page.getByRole('button', { name }).click(options);
+const openTodos = (page) => page.getByRole('tab', { name: 'To-dos' }).click();
+
+/** Returns a `prepare` function that opens the tab and presses each button in turn. */
+function createPreparation(...buttonNames) {
+  return async (page) => {
+    await openTodos(page);
+    for (const name of buttonNames) await clickButton(page, name);
+  };
+}
+
+function createAddPreparation(text, buttonName) {
+  return async (page) => {
+    await createPreparation('New to-do')(page);
+    await page.getByLabel('To-do name').pressSequentially(text);
+    if (buttonName) await clickButton(page, buttonName);
+  };
+}
+
+async function openReminderSettings(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(page, /^Reminders/);
+}
+
+async function showUpcomingReminders(page) {
+  await openReminderSettings(page);
+  await page.getByText('Coming up').evaluate((heading) => heading.scrollIntoView());
+}
+
+defineScreenStates('todos', [
+  { name: 'groups', scenario: 'todos', prepare: openTodos },
+  { name: 'empty', scenario: 'todos-empty', prepare: openTodos },
+  { name: 'all-done', scenario: 'todos-all-done', prepare: openTodos },
+  { name: 'completed', scenario: 'todos', prepare: createPreparation('Completed') },
+  { name: 'completed-empty', scenario: 'todos-empty', prepare: createPreparation('Completed') },
+  {
+    name: 'filter',
+    scenario: 'todos',
+    prepare: async (page) => {
+      await createPreparation('Filter')(page);
+      await page.getByRole('radio', { name: 'LAW204' }).click();
+    },
+  },
+  {
+    name: 'menu',
+    scenario: 'todos',
+    prepare: async (page) => {
+      await openTodos(page);
+      await clickButton(page, 'Email lab partner', { delay: 800 });
+    },
+  },
+  { name: 'permission-request', scenario: 'todos-permission-required' },
+  { name: 'permission-denied', scenario: 'todos-permission-denied', prepare: openTodos },
+  { name: 'scheduling-failed', scenario: 'todos-scheduling-failed', prepare: openTodos },
+]);
+
+defineScreenStates(
+  'todo-editor',
+  Object.entries({
+    'add-assignment': createAddPreparation('Case note law204 26 feb noon'),
+    'add-task': createAddPreparation('Email Dr Okafor about the cognition experiment sign-up by friday'),
+    'add-reading': createAddPreparation('Read ch 3 week 5'),
+    'add-revision': createAddPreparation('Past paper 2024 stat210'),
+    'add-no-name': createAddPreparation('', 'Add to-do'),
+    'pick-deadline': createAddPreparation('Case note 26 feb noon', /^Due/),
+    'pick-module': createAddPreparation('Case note law204', /^Module/),
+    'pick-exam': createAddPreparation('Past paper 2024 stat210', /^Exam/),
+    'edit-assignment': createPreparation('Problem set 3'),
+    'edit-task': createPreparation('Email lab partner'),
+    'edit-reading': createPreparation('Read chapter 6'),
+    'edit-revision': createPreparation('Past paper 2025'),
+  }).map(([name, prepare]) => ({ name, scenario: 'todos', prepare })),
+);
+
+defineScreenStates('reminders', [
+  { name: 'settings', scenario: 'todos', prepare: openReminderSettings },
+  { name: 'upcoming', scenario: 'reminders-recall', prepare: showUpcomingReminders },
+  { name: 'none', scenario: 'todos-empty', prepare: showUpcomingReminders },
+  { name: 'permission-denied', scenario: 'todos-permission-denied', prepare: openReminderSettings },
+]);
