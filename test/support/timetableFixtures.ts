@@ -1,4 +1,4 @@
-import { addHours, addWeeks, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';
@@ -10,24 +10,17 @@ import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
+import { buildEventSeries } from './buildCalendarEvents';
 import { createTestContext } from './createTestContext';
 
 export const TIMETABLE_CALENDAR = { id: 'timetable', title: 'My Timetable' };
 
 /** `start` is a local date and time. `skippedWeeks` are one-based. */
 export function buildWeeklyEvents(title, start, weekCount, { skippedWeeks = [], ...fields } = {}) {
-  return Array.from({ length: weekCount }, (_, index) => addWeeks(parseISO(start), index))
-    .filter((_, index) => !skippedWeeks.includes(index + 1))
-    .map((startsAt) => ({
-      id: `${title} ${start}`,
-      title,
-      notes: '',
-      location: 'Room 2',
-      startsAt,
-      endsAt: addHours(startsAt, 1),
-      isAllDay: false,
-      ...fields,
-    }));
+  const firstEvent = { title, location: 'Room 2', startsAt: parseISO(start), ...fields };
+  return buildEventSeries(firstEvent, weekCount).filter(
+    (_, index) => !skippedWeeks.includes(index + 1),
+  );
 }
 
 export function buildTerm(startDate, weekCount, overrides = {}) {

@@ -65,3 +65,13 @@ export function getCalendarRules(profile: CalendarProfile): CalendarRules {
     hasFixedDates: !clinicalPattern && (university?.hasFixedDates ?? system.hasFixedDates ?? false),
   };
 }
+
+/** Returns `true` if both profiles give terms the same dates and names, whatever their week labels. */
+export function haveSameTermRules(first: CalendarProfile, second: CalendarProfile): boolean {
+  return (
+    first.systemId === second.systemId &&
+    first.universityId === second.universityId &&
+    first.clinicalPatternId === second.clinicalPatternId &&
+    first.numbering.firstWeekday === second.numbering.firstWeekday
+  );
+}

@@ -4,7 +4,7 @@ import { parseCalendarDate } from './calendarDate';
 import { type CalendarProfile, getCalendarRules } from './calendarProfile';
 import { fitTermDates, NOMINAL_TOLERANCE_WEEKS } from './fitTermDates';
 import { findNominalTerm } from './nominalTerms';
-import { type ClassTimes, observeTermDates } from './observeTermDates';
+import { observeTermDates, type TermClass } from './observeTermDates';
 import { countSharedWeeks, prependWeeks, type Term, type TermDates, type WeekRange } from './term';
 import { addCalendarWeeks, countWeeksBetween } from './weekGrid';
 
@@ -46,7 +46,7 @@ function getEarlyWeekNumber(dates: TermDates, profile: CalendarProfile): number 
 }
 
 /** Returns the sorted terms in which `classes` are taught. Their ids are provisional. */
-export function deriveTerms(classes: ClassTimes, profile: CalendarProfile): Term[] {
+export function deriveTerms(classes: readonly TermClass[], profile: CalendarProfile): Term[] {
   const spans = observeTermDates(classes, profile.numbering.firstWeekday);
   return fitTermDates(spans, profile).map((observed, index, allObserved) => {
     const restored = profile.universityId ? restoreMissingWeeks(observed, profile) : observed;

@@ -18,6 +18,12 @@ describe('validateTerm', () => {
     });
   });
 
+  it('accepts a longer term that a timetable gave', () => {
+    const term = { ...autumn, weekCount: 60 };
+
+    expect(validateTerm({ ...term, name: 'Rotations' }, [term], TODAY)).toEqual({});
+  });
+
   it('rejects a blank name', () => {
     expect(validateTerm({ ...autumn, name: '  ' }, [], TODAY)).toEqual({
       name: 'Give this term a name.',

@@ -4,7 +4,8 @@ import { findClinicalPattern } from './calendarCatalog';
 import type { CalendarDate } from './calendarDate';
 import type { CalendarProfile } from './calendarProfile';
 import { countMissingWeeks, getDefaultTermName } from './deriveTerms';
-import { labelWeeks } from './labelWeeks';
+import { NOMINAL_TOLERANCE_WEEKS } from './fitTermDates';
+import { type LabeledWeek, labelWeeks } from './labelWeeks';
 import { listNominalTerms } from './nominalTerms';
 import { findOverlappingTerm, getTermEndDate, prependWeeks, sortTerms, type Term } from './term';
 import { findWeekContaining } from './week';
@@ -16,7 +17,8 @@ import {
 } from './weekGrid';
 
 export const MAX_TERM_WEEK_COUNT = 52;
-export const MAX_TERM_NAME_LENGTH = 40;
+const MAX_TERM_NAME_LENGTH = 40;
+export const WEEK_NUMBER_RANGE = { minimum: -2, maximum: 53 };
 /** About ten years. Every week in between gets a row. */
 export const MAX_WEEK_DISTANCE = 522;
 const DEFAULT_TERM_WEEK_COUNT = 12;
@@ -34,12 +36,13 @@ export function validateTerm(term: Term, terms: readonly Term[], today: Calendar
   if (Math.abs(countWeeksBetween(today, term.startDate)) > MAX_WEEK_DISTANCE) {
     errors.startDate = 'Pick a date within ten years of today.';
   }
-  if (
-    !Number.isInteger(term.weekCount) ||
-    term.weekCount < 1 ||
-    term.weekCount > MAX_TERM_WEEK_COUNT
-  ) {
-    return { ...errors, weekCount: `Enter between 1 and ${MAX_TERM_WEEK_COUNT} weeks.` };
+  // A timetable without vacations gives a longer term, which must remain editable.
+  const maxWeekCount = Math.max(
+    MAX_TERM_WEEK_COUNT,
+    terms.find(({ id }) => id === term.id)?.weekCount ?? 0,
+  );
+  if (!Number.isInteger(term.weekCount) || term.weekCount < 1 || term.weekCount > maxWeekCount) {
+    return { ...errors, weekCount: `Enter between 1 and ${maxWeekCount} weeks.` };
   }
   const overlappingTerm = findOverlappingTerm(
     terms.filter(({ id }) => id !== term.id),
@@ -53,7 +56,8 @@ export function validateTerm(term: Term, terms: readonly Term[], today: Calendar
 }
 
 function getEditScope(previous: Term | undefined, term: Term): Term['editScope'] {
-  if (!previous || getTermEndDate(previous) !== getTermEndDate(term)) return 'endDate';
+  if (!previous) return term.editScope;
+  if (getTermEndDate(previous) !== getTermEndDate(term)) return 'endDate';
   if (previous.editScope !== 'none') return previous.editScope;
   return areTermsEqual(previous, term) ? 'none' : 'details';
 }
@@ -94,6 +98,10 @@ export function applyTermEdit(
   ]);
 }
 
+export function canRenumberWeek(week: LabeledWeek, profile: CalendarProfile): boolean {
+  return week.termId !== null && week.number !== null && profile.numbering.labelStyle !== 'iso';
+}
+
 /**
  * Returns the edited term in which the week of `date` has `weekNumber`, or `undefined` if that week
  * is not a numbered term week. A term that lacks its first weeks gains them; any other is renumbered.
@@ -111,14 +119,12 @@ export function assignWeekNumber(
   const offset = weekNumber - week.number;
   if (offset === 0) return term;
   const extendedTerm = prependWeeks(term, offset);
-  const otherTerms = terms.filter((other) => other !== term);
-  if (
-    offset > 0 &&
-    countMissingWeeks(term, profile) > 0 &&
-    !findOverlappingTerm(otherTerms, extendedTerm)
-  ) {
+  const missingWeekCount = countMissingWeeks(term, profile);
+  const lacksFirstWeeks =
+    missingWeekCount > 0 && offset > 0 && offset <= missingWeekCount + NOMINAL_TOLERANCE_WEEKS;
+  if (lacksFirstWeeks && Object.keys(validateTerm(extendedTerm, terms, date)).length === 0)
     return extendedTerm;
-  }
+
   const firstNumberedWeek = weeks.find(
     ({ termId, number }) => termId === term.id && number !== null,
   );

@@ -8,16 +8,44 @@ import {
   countWeeksBetween,
   getWeekStartDate,
 } from './weekGrid';
-import { detectTerms } from '../timetable/detectTerms';
+import { groupByKey } from '../collections';
+import type { DetectedClass } from '../timetable/detectedTimetable';
+import { detectModuleTerms } from '../timetable/detectTerms';
+import { TEST_CLASS_TYPE } from '../timetable/vocabulary/classTypes';
 
-export type ClassTimes = Parameters<typeof detectTerms>[0];
+export interface TermClass extends DetectedClass {
+  /** Any key that the classes of one module share. */
+  matchKey: string;
+  /** An unselected class extends no term, but can show that its week is not a break. */
+  isUnselected?: boolean;
+}
+
+function groupByModule(
+  classes: readonly TermClass[],
+): { matchKey: string; classes: TermClass[] }[] {
+  return [...groupByKey(classes, ({ matchKey }) => matchKey)].map(([matchKey, group]) => ({
+    matchKey,
+    classes: group,
+  }));
+}
 
 /** Returns the spans in which `classes` are taught, in weeks that start on `firstWeekday`. */
-export function observeTermDates(classes: ClassTimes, firstWeekday: Day): TermDates[] {
-  const classDates = [...new Set(classes.map(({ startsAt }) => toCalendarDate(startsAt)))].sort();
+export function observeTermDates(classes: readonly TermClass[], firstWeekday: Day): TermDates[] {
+  const taughtClasses = classes.filter(
+    ({ isUnselected, classType }) => !isUnselected && classType !== TEST_CLASS_TYPE,
+  );
+  const otherClasses = classes.filter(({ isUnselected }) => isUnselected);
+  const observedTerms = detectModuleTerms(
+    groupByModule(taughtClasses),
+    groupByModule(otherClasses),
+  );
+  const classDates = [
+    ...new Set(taughtClasses.map(({ startsAt }) => toCalendarDate(startsAt))),
+  ].sort();
+
   const spans: TermDates[] = [];
   let previousLastWeek = '';
-  for (const observed of detectTerms(classes)) {
+  for (const observed of observedTerms) {
     const endDate = addCalendarWeeks(observed.lastTeachingWeekStartDate, 1);
     const classWeeks = classDates
       .filter((date) => observed.startDate <= date && date < endDate)

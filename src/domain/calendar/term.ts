@@ -40,10 +40,6 @@ export function getTermEndDate({ startDate, weekCount }: WeekRange): CalendarDat
   return addCalendarDays(startDate, weekCount * DAYS_PER_WEEK - 1);
 }
 
-export function isDateInTerm(term: WeekRange, date: CalendarDate): boolean {
-  return term.startDate <= date && date <= getTermEndDate(term);
-}
-
 export function countSharedWeeks(first: WeekRange, second: WeekRange): number {
   const offset = countWeeksBetween(first.startDate, second.startDate);
   return Math.max(0, Math.min(first.weekCount, offset + second.weekCount) - Math.max(0, offset));
@@ -92,4 +88,10 @@ export function alignTerm(term: Term, firstWeekday: Day): Term {
     startDate: alignWeekStartDate(term.startDate, firstWeekday),
     breakStartDates: term.breakStartDates.map((date) => alignWeekStartDate(date, firstWeekday)),
   };
+}
+
+/** Returns the terms that have not ended, or the last term if all have. */
+export function listRemainingTerms(terms: readonly Term[], today: CalendarDate): Term[] {
+  const remainingTerms = terms.filter((term) => getTermEndDate(term) >= today);
+  return remainingTerms.length > 0 ? remainingTerms : terms.slice(-1);
 }

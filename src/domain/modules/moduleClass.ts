@@ -1,3 +1,6 @@
+import type { TermClass } from '../calendar/observeTermDates';
+import type { Module } from './module';
+
 /** One timetabled session of a module. */
 export interface ModuleClass {
   id: string;
@@ -16,10 +19,15 @@ export interface CachedClass extends ModuleClass {
   source: ClassSource;
 }
 
-export function filterClassesByModules(
-  classes: readonly CachedClass[],
-  modules: readonly { id: string }[],
-): CachedClass[] {
-  const moduleIds = new Set(modules.map(({ id }) => id));
-  return classes.filter(({ moduleId }) => moduleIds.has(moduleId));
+/** Marks the classes of any module outside `activeModules` as unselected. */
+export function toTermClasses(
+  classes: readonly ModuleClass[],
+  activeModules: readonly Module[],
+): TermClass[] {
+  const activeIds = new Set(activeModules.map(({ id }) => id));
+  return classes.map((moduleClass) => ({
+    ...moduleClass,
+    matchKey: moduleClass.moduleId,
+    isUnselected: !activeIds.has(moduleClass.moduleId),
+  }));
 }

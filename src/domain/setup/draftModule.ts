@@ -1,8 +1,12 @@
-import type { CalendarDate } from '../calendar/calendarDate';
-import { parseCalendarDate } from '../calendar/calendarDate';
+import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
+import type { TermClass } from '../calendar/observeTermDates';
 import type { Module } from '../modules/module';
 import { getNextModuleColor } from '../modules/moduleInput';
+import { formatCount } from '../text/formatText';
 import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
+import { getWeekIndex } from '../timetable/weekIndex';
+
+const MIN_WEEKLY_WEEK_COUNT = 3;
 
 /** A module that awaits the student's confirmation. Its id is provisional. */
 export interface DraftModule extends Module {
@@ -37,6 +41,18 @@ export function createDraftModules(
   return draftModules;
 }
 
-export function listSelectedClasses(modules: readonly DraftModule[]): DetectedClass[] {
-  return modules.filter(({ isSelected }) => isSelected).flatMap(({ classes }) => classes);
+export function listDraftClasses(modules: readonly DraftModule[]): TermClass[] {
+  return modules.flatMap(({ id, isSelected, classes }) =>
+    classes.map((draftClass) => ({ ...draftClass, matchKey: id, isUnselected: !isSelected })),
+  );
+}
+
+/** Returns "3 classes a week" if most weeks with classes are consecutive, otherwise the total. */
+export function formatClassFrequency(classes: readonly DetectedClass[]): string {
+  const weekIndexes = new Set(classes.map(({ startsAt }) => getWeekIndex(startsAt)));
+  const consecutiveCount = [...weekIndexes].filter((index) => weekIndexes.has(index - 1)).length;
+  const isWeekly =
+    weekIndexes.size >= MIN_WEEKLY_WEEK_COUNT && consecutiveCount > weekIndexes.size / 2;
+  if (!isWeekly) return formatCount(classes.length, 'class', 'classes');
+  return `${formatCount(Math.round(classes.length / weekIndexes.size), 'class', 'classes')} a week`;
 }

@@ -1,21 +1,23 @@
-import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
 import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { type CalendarProfile, createCalendarProfile } from '../calendar/calendarProfile';
 import { countMissingWeeks, deriveTerms } from '../calendar/deriveTerms';
+import { canRenumberWeek } from '../calendar/editTerms';
+import { labelWeeks } from '../calendar/labelWeeks';
 import { matchCalendarSystem } from '../calendar/matchCalendarSystem';
 import { matchClinicalPattern } from '../calendar/matchClinicalPattern';
 import { getAcademicYear } from '../calendar/nominalTerms';
-import { type ClassTimes, observeTermDates } from '../calendar/observeTermDates';
+import { observeTermDates, type TermClass } from '../calendar/observeTermDates';
 import { recognizeUniversity } from '../calendar/recognizeUniversity';
 import {
   alignTerm,
   findOverlappingTerm,
-  getTermEndDate,
-  isDateInTerm,
+  listRemainingTerms,
   sortTerms,
   type Term,
 } from '../calendar/term';
+import { findWeekContaining } from '../calendar/week';
 import { DEFAULT_WEEK_NUMBERING } from '../calendar/weekNumbering';
 
 /** What the student reviews before set-up writes anything. Its ids are provisional. */
@@ -30,12 +32,12 @@ export interface SetupDraft {
 
 /** A calendar often still holds last year's classes, which set-up leaves out. */
 function deriveCurrentTerms(
-  classes: ClassTimes,
+  classes: readonly TermClass[],
   profile: CalendarProfile,
   today: CalendarDate,
 ): Term[] {
   const terms = deriveTerms(classes, profile);
-  const currentTerm = terms.find((term) => getTermEndDate(term) >= today) ?? terms.at(-1);
+  const [currentTerm] = listRemainingTerms(terms, today);
   if (!currentTerm) return [];
   const currentYear = getAcademicYear(profile, currentTerm);
   return terms.slice(terms.findIndex((term) => getAcademicYear(profile, term) === currentYear));
@@ -46,7 +48,9 @@ export function createSetupDraft(
   { today, regionCode }: { today: CalendarDate; regionCode: string | null },
 ): SetupDraft {
   const likelyModules = snapshot.detected.modules.filter(({ isLikelyModule }) => isLikelyModule);
-  const classes = likelyModules.flatMap((module) => module.classes);
+  const classes = likelyModules.flatMap((module) =>
+    module.classes.map((detectedClass) => ({ ...detectedClass, matchKey: module.matchKey })),
+  );
   const spans = observeTermDates(classes, DEFAULT_WEEK_NUMBERING.firstWeekday);
 
   const university = recognizeUniversity({ ...snapshot, regionCode });
@@ -73,7 +77,7 @@ export function rederiveDraftTerms(draft: SetupDraft, today: CalendarDate): Setu
     .map((term) => alignTerm(term, firstWeekday));
   const reservedTerms = [...editedTerms, ...draft.dismissedTerms];
   const derivedTerms = deriveCurrentTerms(
-    listSelectedClasses(draft.modules),
+    listDraftClasses(draft.modules),
     draft.profile,
     today,
   ).filter(
@@ -89,10 +93,30 @@ export function isCurrentWeekUncertain(
   today: CalendarDate,
 ): boolean {
   const [firstTerm] = terms;
-  if (!firstTerm || profile.universityId || profile.numbering.labelStyle === 'iso') return false;
+  const week = findWeekContaining(labelWeeks(terms, profile), today);
+  if (profile.universityId || !firstTerm || week?.termId !== firstTerm.id) return false;
   return (
     firstTerm.editScope === 'none' &&
-    isDateInTerm(firstTerm, today) &&
+    canRenumberWeek(week, profile) &&
     countMissingWeeks(firstTerm, profile) > 0
   );
+}
+
+export function dismissDraftTerm(draft: SetupDraft, term: Term): SetupDraft {
+  return {
+    ...draft,
+    terms: draft.terms.filter(({ id }) => id !== term.id),
+    dismissedTerms: [...draft.dismissedTerms, term],
+  };
+}
+
+/** Returns `draft` unchanged if another term has since taken the weeks of `term`. */
+export function restoreDraftTerm(draft: SetupDraft, term: Term): SetupDraft {
+  const alignedTerm = alignTerm(term, draft.profile.numbering.firstWeekday);
+  if (findOverlappingTerm(draft.terms, alignedTerm)) return draft;
+  return {
+    ...draft,
+    terms: sortTerms([...draft.terms, alignedTerm]),
+    dismissedTerms: draft.dismissedTerms.filter(({ id }) => id !== term.id),
+  };
 }

@@ -1,11 +1,12 @@
-import { createDraftModules, type DraftModule, listSelectedClasses } from './draftModule';
+import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
 import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { CalendarProfile } from '../calendar/calendarProfile';
 import { deriveTerms } from '../calendar/deriveTerms';
+import type { TermClass } from '../calendar/observeTermDates';
 import { findOverlappingTerm, getTermEndDate, type Term } from '../calendar/term';
 import type { Module } from '../modules/module';
-import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
+import type { DetectedModule } from '../timetable/detectedTimetable';
 
 /** The new modules and terms of a snapshot, which need the student's confirmation. */
 export interface TimetableOffer {
@@ -18,7 +19,7 @@ interface OfferInput {
   snapshot: TimetableSnapshot;
   unknownModules: DetectedModule[];
   existingModules: Module[];
-  existingClasses: DetectedClass[];
+  existingClasses: TermClass[];
   terms: Term[];
   dismissedTerms: Term[];
   profile: CalendarProfile;
@@ -31,7 +32,7 @@ export function createTimetableOffer(input: OfferInput): TimetableOffer {
   const modules = createDraftModules(input.unknownModules, sinceDate, input.existingModules);
   const knownTerms = [...terms, ...input.dismissedTerms];
   const newTerms = deriveTerms(
-    [...input.existingClasses, ...listSelectedClasses(modules)],
+    [...input.existingClasses, ...listDraftClasses(modules)],
     input.profile,
   )
     .filter((term) => getTermEndDate(term) >= sinceDate && !findOverlappingTerm(knownTerms, term))

@@ -1,4 +1,24 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const onboardingFeature: FeatureDefinition = {};
-export const WelcomeScreen = (): null => null;
+import { ManualSetupScreen } from './ManualSetupScreen';
+import { SetupCalendarsScreen } from './SetupCalendarsScreen';
+import { SetupReviewScreen, type SetupSource } from './SetupReviewScreen';
+
+export { WelcomeScreen } from './WelcomeScreen';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    SetupCalendars: undefined;
+    SetupReview: SetupSource;
+    ManualSetup: undefined;
+    RestoreBackup: undefined;
+  }
+}
+
+export const onboardingFeature: FeatureDefinition = {
+  rootScreens: {
+    SetupCalendars: SetupCalendarsScreen,
+    SetupReview: SetupReviewScreen,
+    ManualSetup: ManualSetupScreen,
+  },
+};

@@ -5,12 +5,12 @@ import { listModules, listTermModuleIds } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
 import { listTerms, upsertTerm } from '@/database/terms';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import { type CalendarProfile, haveSameTermRules } from '@/domain/calendar/calendarProfile';
 import { deriveTerms } from '@/domain/calendar/deriveTerms';
 import { applyTermEdit } from '@/domain/calendar/editTerms';
 import { replaceUneditedTerms } from '@/domain/calendar/refreshTerms';
 import { alignTerm, findOverlappingTerm, sortTerms, type Term } from '@/domain/calendar/term';
-import { filterClassesByModules } from '@/domain/modules/moduleClass';
+import { toTermClasses } from '@/domain/modules/moduleClass';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
@@ -73,12 +73,11 @@ export function saveCalendarProfile(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const terms = await listTerms(transaction);
-    const classes = filterClassesByModules(
-      await listCachedClasses(transaction),
-      await listModules(transaction),
-    );
+    const classes = await listCachedClasses(transaction);
     const alignedTerms = terms.map((term) => alignTerm(term, profile.numbering.firstWeekday));
-    const derivedTerms = deriveTerms(classes, profile);
+    const derivedTerms = haveSameTermRules(await getCalendarProfile(transaction), profile)
+      ? []
+      : deriveTerms(toTermClasses(classes, await listModules(transaction)), profile);
     const replacedTerms = replaceUneditedTerms(alignedTerms, derivedTerms);
     // A system of shorter terms splits a stored term, whose other parts become terms of their own.
     const splitTerms = derivedTerms

@@ -6,10 +6,11 @@ import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { deriveTerms } from '@/domain/calendar/deriveTerms';
+import type { TermClass } from '@/domain/calendar/observeTermDates';
 import { refreshTerms } from '@/domain/calendar/refreshTerms';
 import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
-import { filterClassesByModules } from '@/domain/modules/moduleClass';
+import { toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
 import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
@@ -37,6 +38,17 @@ async function resolveMatchKeys(
     moduleIds.set(match.matchKey, module.id);
   }
   return moduleIds;
+}
+
+function listUnmatchedClasses(
+  detectedModules: readonly DetectedModule[],
+  moduleIds: Map<string, string | null>,
+): TermClass[] {
+  return detectedModules
+    .filter(({ matchKey }) => !moduleIds.get(matchKey))
+    .flatMap(({ matchKey, classes }) =>
+      classes.map((detectedClass) => ({ ...detectedClass, matchKey, isUnselected: true })),
+    );
 }
 
 /**
@@ -73,16 +85,20 @@ export async function applySnapshot(
 
   const removedIds = new Set(diff.removedIds);
   const classes = [...previous.classes.filter(({ id }) => !removedIds.has(id)), ...addedClasses];
-  const activeClasses = filterClassesByModules(classes, modules);
+  const termClasses = toTermClasses(classes, modules);
   const profile = await getCalendarProfile(transaction);
-  const terms = refreshTerms(previous.terms, deriveTerms(activeClasses, profile), today);
+  const derivedTerms = deriveTerms(
+    [...termClasses, ...listUnmatchedClasses(detected.modules, moduleIds)],
+    profile,
+  );
+  const terms = refreshTerms(previous.terms, derivedTerms, today);
   await writeTerms(transaction, idGenerator, { previous, next: { terms, classes } });
 
   return createTimetableOffer({
     snapshot,
     unknownModules: detected.modules.filter(({ matchKey }) => !moduleIds.has(matchKey)),
     existingModules: modules,
-    existingClasses: activeClasses,
+    existingClasses: termClasses,
     terms,
     dismissedTerms: await listTerms(transaction, { isDismissed: true }),
     profile,

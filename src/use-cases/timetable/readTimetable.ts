@@ -1,5 +1,7 @@
 import { addMonths, startOfISOWeek } from 'date-fns';
 
+import { listConnectedCalendars } from '@/database/connectedCalendars';
+import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import {
   type CalendarCandidate,
@@ -64,14 +66,30 @@ export async function readFileSnapshot(
   };
 }
 
-/** Returns the device's calendars with the likely timetable first. */
-export async function listCalendarCandidates(context: AppContext): Promise<CalendarCandidate[]> {
-  const candidates: CalendarCandidate[] = [];
-  for (const calendar of await context.services.calendar.listCalendars()) {
+interface CalendarChoices {
+  hasAccess: boolean;
+  /** The likely timetable comes first. */
+  candidates: CalendarCandidate[];
+  /** The connected calendars, otherwise the likely timetable. */
+  defaultIds: string[];
+}
+
+export async function getCalendarChoices(context: AppContext): Promise<CalendarChoices> {
+  const { database, services } = context;
+  const hasAccess = (await services.calendar.getPermissionStatus()) === 'granted';
+  const calendars = hasAccess ? await services.calendar.listCalendars() : [];
+  const scoredCalendars: CalendarCandidate[] = [];
+  for (const calendar of calendars) {
     const { detected } = await readCalendarSnapshot(context, [calendar]);
-    candidates.push(scoreCalendar(calendar, detected.modules));
+    scoredCalendars.push(scoreCalendar(calendar, detected.modules));
   }
-  return rankCalendars(candidates);
+  const candidates = rankCalendars(scoredCalendars);
+
+  const connectedIds = (await listConnectedCalendars(database)).flatMap(
+    (connected) => findDeviceCalendar(calendars, connected)?.id ?? [],
+  );
+  const likelyIds = candidates[0]?.classCount ? [candidates[0].calendar.id] : [];
+  return { hasAccess, candidates, defaultIds: connectedIds.length > 0 ? connectedIds : likelyIds };
 }
 
 export function createDraftFromSnapshot(

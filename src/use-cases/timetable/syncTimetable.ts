@@ -48,15 +48,14 @@ export function syncTimetable(context: AppContext): Promise<void> {
   });
 }
 
-/** Replaces the connected calendars and syncs them. Modules, terms and notes stay. */
-export async function connectCalendars(
-  context: AppContext,
+/** Replaces the connected calendars, which `TimetableSyncHost` then syncs. Modules and terms stay. */
+export function connectCalendars(
+  { database, services }: AppContext,
   calendars: readonly DeviceCalendar[],
 ): Promise<void> {
-  await context.database.runTransaction((transaction) =>
-    setConnectedCalendars(transaction, context.services.idGenerator, calendars),
+  return database.runTransaction((transaction) =>
+    setConnectedCalendars(transaction, services.idGenerator, calendars),
   );
-  await syncTimetable(context);
 }
 
 /** Prompts for access, or opens the system settings once the system no longer prompts. */

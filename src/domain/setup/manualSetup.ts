@@ -1,0 +1,47 @@
+import type { CalendarProfile } from '../calendar/calendarProfile';
+import type { Term } from '../calendar/term';
+import { getNextModuleColor, type ModuleName, validateModuleName } from '../modules/moduleInput';
+import { collapseWhitespace } from '../text/normalizeText';
+import type { DraftModule } from './draftModule';
+import type { SetupDraft } from './setupDraft';
+
+/** "ECON201: " in "ECON201: Microeconomics", or "MATH 231", but not "Europe 1945" */
+const LEADING_CODE_PATTERN = /^((?:[A-Z]{2,5} |[A-Za-z]{2,5})\d{3,5}[A-Za-z]?)(?:$|[\s:–-]+)/;
+
+function parseModuleText(text: string): ModuleName {
+  const title = collapseWhitespace(text);
+  const [prefix, code] = LEADING_CODE_PATTERN.exec(title) ?? [];
+  if (!prefix || !code) return { code: null, title };
+  return { code: code.toUpperCase(), title: title.slice(prefix.length) || code.toUpperCase() };
+}
+
+/** Returns a message, or `undefined`, for each of `texts`. Blank ones are ignored unless all are. */
+export function validateModuleTexts(texts: readonly string[]): (string | undefined)[] {
+  const names = texts.map(parseModuleText);
+  if (names.every(({ title }) => title === '')) return ['Add at least one module.'];
+  return names.map((name, index) => {
+    if (name.title === '') return undefined;
+    const errors = validateModuleName(name, names.slice(0, index));
+    return errors.title ?? errors.code;
+  });
+}
+
+export function createManualDraft(
+  profile: CalendarProfile,
+  terms: Term[],
+  moduleTexts: readonly string[],
+): SetupDraft {
+  const modules: DraftModule[] = [];
+  for (const name of moduleTexts.map(parseModuleText).filter(({ title }) => title !== '')) {
+    const color = getNextModuleColor(modules);
+    modules.push({
+      ...name,
+      color,
+      id: String(modules.length),
+      matchKey: null,
+      isSelected: true,
+      classes: [],
+    });
+  }
+  return { snapshot: null, profile, terms, dismissedTerms: [], modules };
+}

@@ -1,0 +1,75 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Module } from '@/domain/modules/module';
+import type { DraftModule } from '@/domain/setup/draftModule';
+import { DraftModuleCaption, ModuleSheet } from '@/features/timetable-settings';
+import { useServices } from '@/services/ServicesContext';
+import { Checkbox } from '@/ui/Checkbox';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+
+interface DraftModulesSectionProps {
+  modules: readonly DraftModule[];
+  onSave: (module: DraftModule) => void;
+}
+
+export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProps): ReactElement {
+  const { idGenerator } = useServices();
+  const [editedModule, setEditedModule] = useState<DraftModule | 'new' | null>(null);
+
+  function saveFields(module: DraftModule | 'new', fields: Omit<Module, 'id'>): void {
+    const baseModule =
+      module === 'new' ? { id: idGenerator.createId(), matchKey: null, classes: [] } : module;
+    onSave({ ...baseModule, ...fields, isSelected: true });
+    setEditedModule(null);
+  }
+
+  return (
+    <Section
+      title="Modules"
+      action={{
+        label: 'Add',
+        accessibilityLabel: 'Add module',
+        onPress: () => setEditedModule('new'),
+      }}
+    >
+      <ListGroup>
+        {modules.map((module) => (
+          <View key={module.id} style={styles.row}>
+            <ListRow
+              icon={BookOpenIcon}
+              tone={module.color}
+              title={module.title}
+              subtitle={<DraftModuleCaption module={module} />}
+              accessibilityLabel={`Edit ${module.title}`}
+              hasChevron={false}
+              style={styles.details}
+              onPress={() => setEditedModule(module)}
+            />
+            <Checkbox
+              accessibilityLabel={module.title}
+              isChecked={module.isSelected}
+              onChange={(isSelected) => onSave({ ...module, isSelected })}
+            />
+          </View>
+        ))}
+      </ListGroup>
+      {editedModule && (
+        <ModuleSheet
+          module={editedModule}
+          modules={modules.filter(({ isSelected }) => isSelected)}
+          onSave={(fields) => saveFields(editedModule, fields)}
+          onClose={() => setEditedModule(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 5 },
+  details: { flex: 1, paddingRight: 0 },
+});

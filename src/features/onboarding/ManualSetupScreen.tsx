@@ -1,0 +1,99 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useState } from 'react';
+
+import { createCalendarProfile } from '@/domain/calendar/calendarProfile';
+import { getDefaultTermName } from '@/domain/calendar/deriveTerms';
+import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/calendar/editTerms';
+import { matchCalendarSystem } from '@/domain/calendar/matchCalendarSystem';
+import { alignTerm, type Term } from '@/domain/calendar/term';
+import { createManualDraft, validateModuleTexts } from '@/domain/setup/manualSetup';
+import { useAction } from '@/features/app-data';
+import { TermDatesFields, UniversityCard } from '@/features/timetable-settings';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { showToast } from '@/ui/showToast';
+import { TextField } from '@/ui/TextField';
+import { useToday } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
+import { completeSetup } from '@/use-cases/timetable/completeSetup';
+
+const INITIAL_MODULE_TEXTS = ['', ''];
+
+export function ManualSetupScreen(): ReactElement {
+  const today = useToday();
+  const { deviceSettings } = useServices();
+  const [profile, setProfile] = useState(() =>
+    createCalendarProfile({
+      systemId: matchCalendarSystem([], deviceSettings.getRegionCode()),
+      universityId: null,
+    }),
+  );
+  // The term follows the chosen university until the student edits it.
+  const [editedTerm, setEditedTerm] = useState<Term | null>(null);
+  const [moduleTexts, setModuleTexts] = useState(INITIAL_MODULE_TEXTS);
+  const [moduleErrors, setModuleErrors] = useState<(string | undefined)[]>([]);
+  const complete = useAction(completeSetup);
+
+  const term = editedTerm
+    ? {
+        ...alignTerm(editedTerm, profile.numbering.firstWeekday),
+        name: getDefaultTermName(editedTerm, profile),
+      }
+    : { ...suggestNextTerm([], profile, today), id: 'first-term' };
+  const termErrors = validateTerm(term, [], today);
+
+  /** Keeps one blank field at the end, for the next module. */
+  function changeModuleText(changedIndex: number, text: string): void {
+    const texts = moduleTexts.map((previous, index) => (index === changedIndex ? text : previous));
+    setModuleTexts(texts.at(-1) === '' ? texts : [...texts, '']);
+    setModuleErrors([]);
+  }
+
+  function submitForm(): void {
+    const errors = validateModuleTexts(moduleTexts);
+    setModuleErrors(errors);
+    // The invalid field may have scrolled out of view.
+    const message = [...errors, ...Object.values(termErrors)].find(Boolean);
+    if (message) showToast({ message, icon: CircleAlertIcon });
+    else complete.run(createManualDraft(profile, applyTermEdit([], term, today), moduleTexts));
+  }
+
+  return (
+    <ScrollScreen
+      topBar={<TopBar />}
+      footer={
+        <Button label="Start taking notes" isLoading={complete.isPending} onPress={submitForm} />
+      }
+    >
+      <UnsavedChangesGuard hasUnsavedChanges={moduleTexts.some(Boolean)} />
+      <ScreenHeader title="Set up by hand" description="You can change any of this later." />
+      <Section title="Modules">
+        {moduleTexts.map((text, index) => (
+          <TextField
+            key={index}
+            label={`Module ${index + 1}`}
+            placeholder={index === 0 ? 'e.g. ECON201 Microeconomics' : 'Add another'}
+            value={text}
+            errorMessage={moduleErrors[index]}
+            autoCapitalize="words"
+            returnKeyType="done"
+            onChangeText={(nextText) => changeModuleText(index, nextText)}
+          />
+        ))}
+      </Section>
+      <Section title="Term" detail={term.name}>
+        <UniversityCard profile={profile} onChange={setProfile} />
+        <TermDatesFields
+          term={term}
+          profile={profile}
+          errors={termErrors}
+          onChange={setEditedTerm}
+        />
+      </Section>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+
+import type { SetupDraft } from '@/domain/setup/setupDraft';
+import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
+import { getUserMessage } from '@/domain/UserFacingError';
+import { useAppContext } from '@/features/app-data';
+import type { PickedFile } from '@/services/FilePicker';
+import { EmptyState } from '@/ui/EmptyState';
+import { LoadingState } from '@/ui/LoadingState';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { TopBar } from '@/ui/TopBar';
+import type { AppContext } from '@/use-cases/AppContext';
+import {
+  createDraftFromCalendars,
+  createDraftFromSnapshot,
+  readFileSnapshot,
+} from '@/use-cases/timetable/readTimetable';
+
+import { SetupAlternatives } from './SetupAlternatives';
+import { SetupReview } from './SetupReview';
+
+export type SetupSource = { calendars: DeviceCalendar[] } | { file: PickedFile };
+
+async function readDraft(context: AppContext, source: SetupSource): Promise<SetupDraft> {
+  if ('calendars' in source) return createDraftFromCalendars(context, source.calendars);
+  return createDraftFromSnapshot(context, await readFileSnapshot(context, source.file));
+}
+
+export function SetupReviewScreen({
+  route: { params: source },
+}: ScreenProps<'SetupReview'>): ReactElement {
+  const context = useAppContext();
+  const { goBack } = useAppNavigation();
+  const {
+    data: draft,
+    error,
+    isPending,
+  } = useQuery({
+    queryKey: ['setupDraft', source],
+    queryFn: () => readDraft(context, source),
+    gcTime: 0,
+  });
+
+  if (draft && draft.modules.length > 0) return <SetupReview initialDraft={draft} />;
+  if (isPending) {
+    return (
+      <ScrollScreen topBar={<TopBar />}>
+        <LoadingState label="Reading your timetable…" />
+      </ScrollScreen>
+    );
+  }
+
+  const sourceName = 'file' in source ? 'that file' : 'that calendar';
+  return (
+    <ScrollScreen topBar={<TopBar />} footer={<SetupAlternatives />}>
+      <EmptyState
+        icons={[BookOpenIcon, error ? CalendarXIcon : CalendarSearchIcon, ClockIcon]}
+        tone={error ? 'danger' : 'orange'}
+        title={error ? `Couldn’t read ${sourceName}` : 'No classes found'}
+        message={
+          error
+            ? getUserMessage(error)
+            : `Nothing in ${sourceName} looks like a class. Your timetable may not be published yet.`
+        }
+        action={{ label: 'Back to calendars', onPress: goBack }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { ModuleCard } from '@/ui/ModuleCard';
+import { TermStrip } from '@/ui/TermStrip';
+import { ThemeContext, useTheme } from '@/ui/ThemeContext';
+
+const CANVAS_SIZE = { width: 340, height: 260 };
+/** The illustration shrinks on a short screen, so that the heading stays in view. */
+const MIN_TEXT_AND_BUTTONS_HEIGHT = 520;
+const MIN_SCALE = 0.45;
+
+const EXAMPLE_CARDS: ComponentProps<typeof ModuleCard>[] = [
+  {
+    module: { code: 'LAW204', title: 'Contract Law', color: 'orange' },
+    preview: 'Consideration must be sufficient but need not be adequate.',
+    caption: '655 words',
+    style: { left: 6, top: 22, transform: [{ rotate: '-9deg' }] },
+  },
+  {
+    module: { code: 'STAT210', title: 'Statistics', color: 'green' },
+    preview: 'A 95% interval describes the method, not one sample.',
+    caption: '268 words · 2 photos',
+    style: { right: 6, top: 8, transform: [{ rotate: '8deg' }] },
+  },
+  {
+    module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
+    preview: 'Elasticity measures how far demand moves when the price changes.',
+    caption: '412 words · 1 chart',
+    style: { left: 84, top: 112, transform: [{ rotate: '-1deg' }] },
+  },
+];
+
+const EXAMPLE_WEEKS = Array.from({ length: 11 }, (_, index) => ({ isTeaching: index !== 5 }));
+
+export function WelcomeIllustration(): ReactElement {
+  const theme = useTheme();
+  const { width, height } = useWindowDimensions();
+  const availableHeight = height - MIN_TEXT_AND_BUTTONS_HEIGHT * theme.fontScale;
+  const availableWidth = width - 2 * SCREEN_MARGIN;
+  const scale = Math.max(
+    MIN_SCALE,
+    Math.min(1, availableHeight / CANVAS_SIZE.height, availableWidth / CANVAS_SIZE.width),
+  );
+
+  return (
+    <View aria-hidden style={{ gap: SPACING.xxl * scale }}>
+      <View style={[styles.viewport, { height: CANVAS_SIZE.height * scale }]}>
+        <View style={[CANVAS_SIZE, { transform: [{ scale }] }]}>
+          {/* The cards are a picture, so their text ignores the system text size. */}
+          <ThemeContext value={{ ...theme, fontScale: 1 }}>
+            {EXAMPLE_CARDS.map(({ style, ...card }) => (
+              <View key={card.module.code} style={[styles.card, style]}>
+                <ModuleCard {...card} />
+              </View>
+            ))}
+          </ThemeContext>
+        </View>
+      </View>
+      <TermStrip weeks={EXAMPLE_WEEKS} selectedIndex={3} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { alignItems: 'center', justifyContent: 'center' },
+  card: { position: 'absolute', width: 176, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
+});

@@ -1,0 +1,65 @@
+import LockIcon from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '@/features/app-data';
+import { SPACING } from '@/theme/layout';
+import { Button } from '@/ui/Button';
+import { IconTile } from '@/ui/IconTile';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Text } from '@/ui/Text';
+
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+export function WelcomeScreen(): ReactElement {
+  const { navigateTo } = useAppNavigation();
+  const connect = useAction(({ services }) => services.calendar.requestPermission(), {
+    onSuccess: () => navigateTo('SetupCalendars'),
+  });
+
+  const footer = (
+    <>
+      <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
+      <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
+      <Button
+        label="Restore a backup"
+        variant="plain"
+        onPress={() => navigateTo('RestoreBackup')}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <View style={styles.content}>
+        <WelcomeIllustration />
+        <Text role="heading" variant="largeTitle" style={styles.heading}>
+          {'Your notes,\nweek by week'}
+        </Text>
+        <Text variant="headline" weight={400} color="secondaryText">
+          Connect your timetable and every module gets a note for every teaching week.
+        </Text>
+        <View style={styles.privacy}>
+          <IconTile icon={LockIcon} tone="green" />
+          <Text variant="section" weight={400} style={styles.privacyText}>
+            No account. Your timetable and notes stay on this phone.
+          </Text>
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.lg,
+  },
+  heading: { marginTop: SPACING.md },
+  privacy: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
+  privacyText: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import { applyTermEdit } from '@/domain/calendar/editTerms';
+import type { Term } from '@/domain/calendar/term';
+import type { DraftModule } from '@/domain/setup/draftModule';
+import {
+  dismissDraftTerm,
+  rederiveDraftTerms,
+  restoreDraftTerm,
+  type SetupDraft,
+} from '@/domain/setup/setupDraft';
+import { showUndoToast } from '@/ui/showToast';
+import { useToday } from '@/ui/TimeProvider';
+
+interface SetupDraftEditor {
+  draft: SetupDraft;
+  saveProfile: (profile: CalendarProfile) => void;
+  saveTerm: (term: Term) => void;
+  deleteTerm: (term: Term) => void;
+  saveModule: (module: DraftModule) => void;
+}
+
+export function useSetupDraft(initialDraft: SetupDraft): SetupDraftEditor {
+  const today = useToday();
+  const [draft, setDraft] = useState(initialDraft);
+
+  return {
+    draft,
+    saveProfile: (profile) => setDraft(rederiveDraftTerms({ ...draft, profile }, today)),
+    saveTerm: (term) => setDraft({ ...draft, terms: applyTermEdit(draft.terms, term, today) }),
+    deleteTerm(term) {
+      setDraft(dismissDraftTerm(draft, term));
+      showUndoToast(`${term.name} deleted`, () =>
+        setDraft((current) => restoreDraftTerm(current, term)),
+      );
+    },
+    saveModule(module) {
+      const modules = draft.modules.some(({ id }) => id === module.id)
+        ? draft.modules.map((other) => (other.id === module.id ? module : other))
+        : [...draft.modules, module];
+      setDraft(rederiveDraftTerms({ ...draft, modules }, today));
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import CheckIcon from 'lucide-react-native/icons/check';
+import FileUpIcon from 'lucide-react-native/icons/file-up';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { getCalendarProfile } from '@/database/calendarProfiles';
+import { listConnectedCalendars } from '@/database/connectedCalendars';
+import { calendarProfiles, connectedCalendars } from '@/database/schema/calendar';
+import { countSelectedChanges, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import { useAction, useAppContext, useDatabaseQuery } from '@/features/app-data';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { showToast } from '@/ui/showToast';
+import { TopBar } from '@/ui/TopBar';
+import type { AppContext } from '@/use-cases/AppContext';
+import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
+import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
+import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
+
+import { CalendarsSection } from './CalendarsSection';
+import { UniversityCard } from './editors/UniversityCard';
+import { OfferSection } from './OfferSection';
+import { SyncProblemBanner } from './SyncProblemBanner';
+
+async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
+  const file = await context.services.filePicker.pickDocument(['calendar']);
+  return file && importTimetableFile(context, file);
+}
+
+export function TimetableSettingsScreen(): ReactElement {
+  const { problem, offer } = useStore(getTimetableSync(useAppContext()).store);
+  const settings = useDatabaseQuery({
+    key: ['timetableSettings'],
+    tables: [calendarProfiles, connectedCalendars],
+    read: async ({ database }) => ({
+      profile: await getCalendarProfile(database),
+      calendars: await listConnectedCalendars(database),
+    }),
+  });
+  const [fileOffer, setFileOffer] = useState<TimetableOffer | null>(null);
+  const saveProfile = useAction(saveCalendarProfile);
+  const importFile = useAction(pickAndImportFile, {
+    onSuccess: (importedOffer) => {
+      if (!importedOffer) return;
+      const isEmpty = importedOffer.modules.length + importedOffer.terms.length === 0;
+      if (isEmpty) showToast({ message: 'Timetable updated', icon: CheckIcon });
+      setFileOffer(isEmpty ? null : importedOffer);
+    },
+  });
+  const hasChanges = offer !== null && countSelectedChanges(offer) > 0;
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader title="Timetable" />
+      {problem && <SyncProblemBanner problem={problem} />}
+      {fileOffer && (
+        <OfferSection
+          title="New in that file"
+          offer={fileOffer}
+          onConfirmed={() => setFileOffer(null)}
+        />
+      )}
+      {hasChanges && <OfferSection title="New in your timetable" offer={offer} />}
+      {settings && (
+        <>
+          <CalendarsSection calendars={settings.calendars} />
+          <Section title="University">
+            <UniversityCard profile={settings.profile} onChange={saveProfile.run} />
+          </Section>
+          <Section title="From a file">
+            <ListGroup>
+              <ListRow
+                icon={FileUpIcon}
+                tone="orange"
+                title="Import an .ics file"
+                subtitle={
+                  importFile.isPending ? 'Importing…' : 'Adds a new term, or updates your classes'
+                }
+                disabled={importFile.isPending}
+                onPress={importFile.run}
+              />
+            </ListGroup>
+          </Section>
+        </>
+      )}
+      {settings && offer && !hasChanges && offer.modules.length > 0 && (
+        <OfferSection title="Are these modules?" offer={offer} />
+      )}
+    </ScrollScreen>
+  );
+}

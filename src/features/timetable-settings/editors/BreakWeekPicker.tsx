@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
+import type { LabeledWeek } from '@/domain/calendar/labelWeeks';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useContrastingFill } from '@/ui/SurfaceContext';
+import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+interface BreakWeekPickerProps {
+  weeks: readonly LabeledWeek[];
+  onToggle: (week: LabeledWeek) => void;
+}
+
+/** A term's weeks as checkboxes. An unchecked week has no teaching. */
+export function BreakWeekPicker({ weeks, onToggle }: BreakWeekPickerProps): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useContrastingFill();
+  const { formatDayMonth } = useDateFormatter();
+  const { isLargeText } = useWindowLayout();
+
+  return (
+    <View style={styles.grid}>
+      {weeks.map((week) => {
+        const dateText = formatDayMonth(parseCalendarDate(week.startDate));
+        return (
+          <Touchable
+            key={week.startDate}
+            role="checkbox"
+            aria-checked={week.isTeaching}
+            accessibilityLabel={`Teaching in the week of ${dateText}`}
+            style={[styles.cell, isLargeText && styles.wideCell]}
+            onPress={() => onToggle(week)}
+          >
+            <View style={[styles.week, week.isTeaching ? { backgroundColor } : styles.breakWeek]}>
+              <Text variant="section" color={week.isTeaching ? 'text' : 'secondaryText'}>
+                {week.isTeaching ? week.number : 'Break'}
+              </Text>
+              <Text variant="tag" weight={400} color="secondaryText" numberOfLines={1}>
+                {dateText}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const CELL_PADDING = 3;
+
+const useStyles = createThemedStyles((palette) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { width: '20%', padding: CELL_PADDING },
+  wideCell: { width: '33.3%' },
+  week: {
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  breakWeek: { borderStyle: 'dashed', borderColor: palette.controlBorder },
+}));

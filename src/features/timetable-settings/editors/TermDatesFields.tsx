@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import {
+  MAX_TERM_WEEK_COUNT,
+  type TermErrors,
+  WEEK_NUMBER_RANGE,
+} from '@/domain/calendar/editTerms';
+import { type LabeledWeek, labelWeeks } from '@/domain/calendar/labelWeeks';
+import type { Term } from '@/domain/calendar/term';
+import { getWeekStartDate } from '@/domain/calendar/weekGrid';
+import { SPACING } from '@/theme/layout';
+import { DateTimeRow } from '@/ui/DateTimeRow';
+import { Footnote } from '@/ui/Footnote';
+import { ListGroup } from '@/ui/ListGroup';
+import { StepperRow } from '@/ui/StepperRow';
+import { Text } from '@/ui/Text';
+
+import { BreakWeekPicker } from './BreakWeekPicker';
+
+interface TermDatesFieldsProps {
+  term: Term;
+  /** Continuous numbering depends on them. */
+  earlierTerms?: readonly Term[];
+  profile: CalendarProfile;
+  errors: TermErrors;
+  onChange: (term: Term) => void;
+}
+
+/** Edits a term's start, length, first week number and breaks. */
+export function TermDatesFields({
+  term,
+  earlierTerms = [],
+  profile,
+  errors,
+  onChange,
+}: TermDatesFieldsProps): ReactElement {
+  const { firstWeekday, labelStyle } = profile.numbering;
+  // The picker keeps showing the picked day, although the term starts with that day's week.
+  const [pickedDate, setPickedDate] = useState(term.startDate);
+  const isPickedDateCurrent = getWeekStartDate(pickedDate, firstWeekday) === term.startDate;
+  const weeks = labelWeeks([...earlierTerms, term], profile).filter(
+    ({ termId }) => termId === term.id,
+  );
+  const errorMessage = errors.startDate ?? errors.weekCount;
+
+  function changeStartDate(value: Date): void {
+    const date = toCalendarDate(value);
+    setPickedDate(date);
+    onChange({ ...term, startDate: getWeekStartDate(date, firstWeekday) });
+  }
+
+  function toggleBreak({ startDate, isTeaching }: LabeledWeek): void {
+    const otherDates = term.breakStartDates.filter((date) => date !== startDate);
+    onChange({
+      ...term,
+      breakStartDates: isTeaching ? [...otherDates, startDate].sort() : otherDates,
+    });
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <DateTimeRow
+          title="Starts"
+          mode="date"
+          value={parseCalendarDate(isPickedDateCurrent ? pickedDate : term.startDate)}
+          onChange={changeStartDate}
+        />
+        <StepperRow
+          title="Weeks"
+          value={term.weekCount}
+          minimum={1}
+          maximum={MAX_TERM_WEEK_COUNT}
+          onChange={(weekCount) => onChange({ ...term, weekCount })}
+        />
+        {labelStyle !== 'iso' && (
+          <StepperRow
+            title="Count from"
+            value={weeks.find(({ number }) => number !== null)?.number ?? 1}
+            {...WEEK_NUMBER_RANGE}
+            onChange={(firstWeekNumber) => onChange({ ...term, firstWeekNumber })}
+          />
+        )}
+      </ListGroup>
+      {Boolean(errorMessage) && (
+        <Text role="alert" variant="caption" color="danger" style={styles.error}>
+          {errorMessage}
+        </Text>
+      )}
+      <Footnote>Tap a week to mark a reading week or break.</Footnote>
+      <BreakWeekPicker weeks={weeks} onToggle={toggleBreak} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { formatTermDates } from '@/domain/calendar/formatTerm';
+import type { Term } from '@/domain/calendar/term';
+import { getWeekEndDate } from '@/domain/calendar/week';
+import { formatCount } from '@/domain/text/formatText';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { useDateFormatter, useToday } from '@/ui/TimeProvider';
+
+interface TermsSectionProps {
+  terms: readonly Term[];
+  /** Shown beside the first term if it falls later in that term's first week. */
+  firstClassDate?: CalendarDate;
+  onEdit: (term: Term | 'new') => void;
+}
+
+export function TermsSection({ terms, firstClassDate, onEdit }: TermsSectionProps): ReactElement {
+  const today = useToday();
+  const formatter = useDateFormatter();
+
+  function formatFirstClass(term: Term): string | null {
+    if (
+      !firstClassDate ||
+      firstClassDate <= term.startDate ||
+      firstClassDate > getWeekEndDate(term)
+    )
+      return null;
+    return `First class ${formatter.formatDate(parseCalendarDate(firstClassDate))}`;
+  }
+
+  return (
+    <Section
+      title="Terms"
+      action={{ label: 'Add', accessibilityLabel: 'Add term', onPress: () => onEdit('new') }}
+    >
+      <ListGroup>
+        {terms.map((term) => (
+          <ListRow
+            key={term.id}
+            title={term.name}
+            subtitle={[formatTermDates(term, today, formatter), formatFirstClass(term)]
+              .filter(Boolean)
+              .join('\n')}
+            value={formatCount(term.weekCount, 'week')}
+            onPress={() => onEdit(term)}
+          />
+        ))}
+        {terms.length === 0 && (
+          <ListRow title="No terms yet" subtitle="Tick a module below, or add a term." />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import { assignWeekNumber, WEEK_NUMBER_RANGE } from '@/domain/calendar/editTerms';
+import { labelWeeks } from '@/domain/calendar/labelWeeks';
+import type { Term } from '@/domain/calendar/term';
+import { findWeekContaining } from '@/domain/calendar/week';
+import { Button } from '@/ui/Button';
+import { Footnote } from '@/ui/Footnote';
+import { ListGroup } from '@/ui/ListGroup';
+import { Sheet } from '@/ui/Sheet';
+import { StepperRow } from '@/ui/StepperRow';
+import { useToday } from '@/ui/TimeProvider';
+
+interface WeekNumberSheetProps {
+  terms: readonly Term[];
+  profile: CalendarProfile;
+  onSaveTerm: (term: Term) => void;
+  onClose: () => void;
+}
+
+export function WeekNumberSheet({
+  terms,
+  profile,
+  onSaveTerm,
+  onClose,
+}: WeekNumberSheetProps): ReactElement {
+  const today = useToday();
+  const [weekNumber, setWeekNumber] = useState(
+    () => findWeekContaining(labelWeeks(terms, profile), today)?.number ?? 1,
+  );
+
+  function saveWeekNumber(): void {
+    const term = assignWeekNumber(terms, profile, { date: today, weekNumber });
+    if (term) onSaveTerm(term);
+    onClose();
+  }
+
+  return (
+    <Sheet title="Which week is it?" onClose={onClose}>
+      <ListGroup>
+        <StepperRow
+          title="This is week"
+          value={weekNumber}
+          {...WEEK_NUMBER_RANGE}
+          onChange={setWeekNumber}
+        />
+      </ListGroup>
+      <Footnote>The rest of this term is numbered to match.</Footnote>
+      <Button label="Save" onPress={saveWeekNumber} />
+    </Sheet>
+  );
+}
