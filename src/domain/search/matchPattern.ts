@@ -1,0 +1,47 @@
+import { groupByKey } from '../collections';
+import { foldText } from '../text/normalizeText';
+import type { SearchTerm } from './searchTerms';
+
+const ACCENTED_LATIN_RANGES = [
+  { start: 0x00c0, length: 0x190 },
+  { start: 0x1e00, length: 0x100 },
+];
+
+/** "+" in "C++". */
+const REGEXP_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
+const WORD_SEPARATOR_SOURCE = '[^\\p{L}\\p{N}]+';
+const COMBINING_MARKS_SOURCE = '[\\u0300-\\u036f]*';
+
+let accentedLettersByBase: Map<string, string[]> | undefined;
+
+function getAccentedLetters(baseLetter: string): string[] | undefined {
+  accentedLettersByBase ??= groupByKey(
+    ACCENTED_LATIN_RANGES.flatMap(({ start, length }) =>
+      Array.from({ length }, (_, offset) => String.fromCharCode(start + offset)),
+    ),
+    foldText,
+  );
+  return accentedLettersByBase.get(baseLetter);
+}
+
+function buildLetterSource(letter: string): string {
+  const baseLetter = foldText(letter);
+  const accentedLetters = getAccentedLetters(baseLetter);
+  return accentedLetters
+    ? `[${baseLetter}${accentedLetters.join('')}]${COMBINING_MARKS_SOURCE}`
+    : letter;
+}
+
+function buildTermSource(term: SearchTerm): string {
+  if (term.type === 'literal') return term.text.replace(REGEXP_SYNTAX_PATTERN, '\\$&');
+  const wordSources = term.words.map((word) => [...word].map(buildLetterSource).join(''));
+  return `(${wordSources.join(WORD_SEPARATOR_SOURCE)})`;
+}
+
+/**
+ * Returns a pattern that matches any of `terms` in any case and with any accents. A `words` term
+ * is captured in a group. Matching the original text keeps offsets exact, which folding would not.
+ */
+export function buildMatchPattern(terms: readonly SearchTerm[]): RegExp {
+  return new RegExp(terms.map(buildTermSource).join('|'), 'giu');
+}

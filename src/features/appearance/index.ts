@@ -1,0 +1,3 @@
+import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
+
+export const appearanceFeature: FeatureDefinition = {};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { getModuleShortName } from '@/domain/modules/module';
+import { joinDetails } from '@/domain/text/formatText';
+import { useModules, useWeeks } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
+import { SPACING } from '@/theme/layout';
+import { Card } from '@/ui/Card';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
+
+export function NoteResultCard({
+  result: { snippet, ...noteKey },
+}: {
+  result: NoteSearchResult;
+}): ReactElement | null {
+  const styles = useStyles();
+  const { openNote } = useNoteNavigation();
+  const module = useModules().find(({ id }) => id === noteKey.moduleId);
+  const week = useWeeks().find(({ id }) => id === noteKey.weekId);
+  if (!module || !week) return null;
+
+  function openAtMatch(): void {
+    Keyboard.dismiss();
+    openNote(noteKey, { findText: snippet.find(({ isMatch }) => isMatch)?.text });
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails([
+        module.title,
+        formatWeekTitle(week),
+        snippet.map(({ text }) => text).join(''),
+      ])}
+      onPress={openAtMatch}
+    >
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Tag label={getModuleShortName(module)} tone={module.color} />
+          <Text variant="caption" color="secondaryText">
+            {formatWeekTitle(week)}
+          </Text>
+        </View>
+        <Text variant="section" weight={400} numberOfLines={3}>
+          {snippet.map(({ text, isMatch }, index) => (
+            <Text
+              key={index}
+              variant="section"
+              weight={isMatch ? 600 : 400}
+              style={isMatch && styles.match}
+            >
+              {text}
+            </Text>
+          ))}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: { gap: SPACING.sm, paddingVertical: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  match: { backgroundColor: palette.highlights.yellow },
+}));
