@@ -5,11 +5,14 @@ import { useTheme } from './ThemeContext';
 const MIN_SPLIT_VIEW_WIDTH = 740;
 /** Excludes a phone in landscape. */
 const MIN_SPLIT_VIEW_HEIGHT = 520;
+const MAX_NARROW_WIDTH = 350;
 const MIN_LARGE_TEXT_SCALE = 1.3;
 
 interface WindowLayout {
   /** The window has room for the side rail and two panes. */
   isSplitView: boolean;
+  /** A small phone, or a narrow window on a tablet. */
+  isNarrow: boolean;
   /** Side-by-side text should stack. */
   isLargeText: boolean;
 }
@@ -19,6 +22,7 @@ export function useWindowLayout(): WindowLayout {
   const { fontScale } = useTheme();
   return {
     isSplitView: width >= MIN_SPLIT_VIEW_WIDTH && height >= MIN_SPLIT_VIEW_HEIGHT,
+    isNarrow: width <= MAX_NARROW_WIDTH,
     isLargeText: fontScale >= MIN_LARGE_TEXT_SCALE,
   };
 }

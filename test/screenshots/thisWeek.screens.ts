@@ -1,20 +1,40 @@
 import { defineScreenStates } from '../support/defineScreenStates';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+const openTimetable = (page) => pressButton(page, /^Timetable/);
+const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
+
 defineScreenStates('this-week', [
-  { name: 'a', scenario: 'mid-term' },
+  { name: 'class-now', scenario: 'mid-term' },
+  { name: 'class-next', scenario: 'week-class-next' },
+  { name: 'no-classes-left', scenario: 'week-no-classes-left' },
+  { name: 'no-notes', scenario: 'week-no-notes' },
+  { name: 'nine-modules', scenario: 'week-nine-modules' },
+  { name: 'no-modules', scenario: 'week-no-modules' },
   {
-    name: 'b',
+    name: 'another-week',
     scenario: 'mid-term',
-    prepare: async (page) => {
-      await page.getByRole('button', { name: 'Pick' }).click();
-      await page.getByLabel('Name').pressSequentially('hello');
-    },
+    prepare: (page) => pressButton(page, 'Previous week'),
   },
+  { name: 'reading-week', scenario: 'week-reading' },
+  { name: 'vacation', scenario: 'week-vacation' },
+  { name: 'before-first-term', scenario: 'week-before-first-term' },
+  { name: 'after-last-term', scenario: 'week-after-last-term' },
   {
-    name: 'c',
-    scenario: 'mid-term',
-    prepare: async (page) => {
-      await page.getByRole('button', { name: 'Pick' }).click();
-      await page.getByRole('radio', { name: 'Cognition' }).click();
-    },
+    name: 'calendar-revoked',
+    scenario: 'week-calendar-revoked',
+    prepare: (page) => page.getByText('Calendar access is off').waitFor(),
   },
+  { name: 'week-picker', scenario: 'mid-term', prepare: (page) => pressButton(page, 'Go to week') },
+]);
+
+defineScreenStates('timetable', [
+  { name: 'week', scenario: 'mid-term', prepare: openTimetable },
+  { name: 'overlapping', scenario: 'timetable-overlapping', prepare: openTimetable },
+  { name: 'none', scenario: 'week-no-modules', prepare: openTimetable },
+]);
+
+defineScreenStates('module', [
+  { name: 'notes', scenario: 'mid-term', prepare: openModule },
+  { name: 'no-notes', scenario: 'week-no-notes', prepare: openModule },
 ]);

@@ -1,47 +1,50 @@
-import { type ReactElement, useState } from 'react';
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
 
-import { useAppContext, useCurrentWeek, useModules } from '@/features/app-data';
-import { Button } from '@/ui/Button';
-import { ModuleCard } from '@/ui/ModuleCard';
-import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
-import { ScreenHeader } from '@/ui/ScreenHeader';
+import { formatCount } from '@/domain/text/formatText';
+import { DueTodosSection } from '@/features/todos';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { showUndoToast } from '@/ui/showToast';
-import { TextField } from '@/ui/TextField';
-import { Touchable } from '@/ui/Touchable';
 
-export function ThisWeekScreen(): ReactElement {
-  const week = useCurrentWeek();
-  const modules = useModules();
-  const { openNote } = useAppContext();
-  const [open, setOpen] = useState(false);
-  const [t, setT] = useState('');
+import { ClassCard } from './ClassCard';
+import { ModuleGrid } from './ModuleGrid';
+import { NoTeachingState } from './NoTeachingState';
+import { useWeekSelection } from './useWeekSelection';
+import { WeekBanners } from './WeekBanners';
+import { WeekHeader } from './WeekHeader';
+import { WeekSwipeArea } from './WeekSwipeArea';
+
+export function ThisWeekScreen(): ReactElement | null {
+  const selection = useWeekSelection();
+  const { navigateTo } = useAppNavigation();
+  if (!selection) return null;
+
+  const { overview, currentWeek } = selection;
+  const { week, classes } = overview;
+  const isCurrentWeek = week.id === currentWeek.id;
+
   return (
-    <ScrollScreen>
-      <ScreenHeader title={week?.label ?? ''} />
-      <Button label="Pick" onPress={() => setOpen(true)} />
-      {open && (
-        <ModulePickerSheet
-          modules={modules}
-          onSelect={() => {
-            setOpen(false);
-            showUndoToast('Picture deleted', () => setOpen(true));
-          }}
-          onClose={() => setOpen(false)}
-        >
-          <TextField label="Name" value={t} onChangeText={setT} autoFocus />
-        </ModulePickerSheet>
-      )}
-      {week &&
-        modules.map((module) => (
-          <Touchable
-            key={module.id}
-            accessibilityLabel={`${module.title} note`}
-            onPress={() => void openNote.open({ moduleId: module.id, weekId: week.id })}
-          >
-            <ModuleCard module={module} preview={null} caption="" />
-          </Touchable>
-        ))}
-    </ScrollScreen>
+    <WeekSwipeArea selection={selection}>
+      <ScrollScreen>
+        <WeekHeader selection={selection} />
+        {isCurrentWeek && <WeekBanners currentWeek={week} />}
+        {isCurrentWeek && <ClassCard overview={overview} />}
+        {!week.isTeaching && <NoTeachingState week={week} />}
+        <ModuleGrid overview={overview} />
+        <DueTodosSection week={week} />
+        {week.isTeaching && (
+          <ListGroup>
+            <ListRow
+              icon={CalendarClockIcon}
+              title="Timetable"
+              value={formatCount(classes.length, 'class', 'classes')}
+              onPress={() => navigateTo('Timetable', { weekId: week.id })}
+            />
+          </ListGroup>
+        )}
+      </ScrollScreen>
+    </WeekSwipeArea>
   );
 }

@@ -1,0 +1,42 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { createTestServices } from '@test/support/createTestContext';
+
+import { applyMigrations } from './migrate';
+import MIGRATIONS from './migrations/bundle.json';
+
+const FIRST_MIGRATION = 'CREATE TABLE items (name TEXT); INSERT INTO items VALUES (1);';
+
+function openConnection() {
+  return createTestServices().sqlDriver.openConnection('test.db');
+}
+
+it('applies only the migrations after user_version', async () => {
+  const connection = await openConnection();
+  await applyMigrations(connection, [FIRST_MIGRATION]);
+
+  await applyMigrations(connection, [FIRST_MIGRATION, 'INSERT INTO items VALUES (2)']);
+
+  expect(await connection.executeStatement('SELECT name FROM items')).toEqual([['1'], ['2']]);
+});
+
+it('rolls back the whole of a migration that fails', async () => {
+  const connection = await openConnection();
+
+  await expect(
+    applyMigrations(connection, [FIRST_MIGRATION, 'DELETE FROM items; INVALID SQL']),
+  ).rejects.toThrow('syntax error');
+
+  expect(
+    await connection.executeStatement('SELECT name, user_version FROM items, pragma_user_version'),
+  ).toEqual([['1', 1]]);
+});
+
+it('bundles every SQL migration file', () => {
+  const directory = `${__dirname}/migrations`;
+  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.sql'));
+
+  expect(MIGRATIONS).toEqual(
+    fileNames.map((fileName) => readFileSync(`${directory}/${fileName}`, 'utf8')),
+  );
+});

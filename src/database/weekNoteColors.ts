@@ -1,0 +1,21 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+
+import type { ModuleColor } from '@/domain/appearance/appearance';
+
+import type { QueryExecutor } from './Database';
+import { isListedNote } from './notes';
+import { modules } from './schema/modules';
+import { notes } from './schema/notes';
+
+/** Returns the module colour of each note in `weekIds`, in module order. */
+export function listWeekNoteColors(
+  executor: QueryExecutor,
+  weekIds: string[],
+): Promise<{ weekId: string; color: ModuleColor }[]> {
+  return executor
+    .select({ weekId: notes.weekId, color: modules.color })
+    .from(notes)
+    .innerJoin(modules, eq(modules.id, notes.moduleId))
+    .where(and(inArray(notes.weekId, weekIds), isListedNote, isNull(modules.deletedAt)))
+    .orderBy(modules.sortIndex);
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sumValues } from '@/domain/collections';
+import type { Module } from '@/domain/modules/module';
+import type { NoteSummary } from '@/domain/notes/note';
+import { formatCount, joinDetails } from '@/domain/text/formatText';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
+
+export function ModuleHeader({
+  module,
+  notes,
+}: {
+  module: Module;
+  notes: NoteSummary[];
+}): ReactElement {
+  const { tint } = useTheme().palette.tones[module.color];
+  const wordCount = sumValues(notes.map((note) => note.wordCount));
+
+  return (
+    <View style={[styles.header, { backgroundColor: tint }]}>
+      {module.code !== null && module.code !== module.title && (
+        <Text variant="section" color={module.color}>
+          {module.code}
+        </Text>
+      )}
+      <Text role="heading" variant="title">
+        {module.title}
+      </Text>
+      {notes.length > 0 && (
+        <Text variant="detail" color="secondaryText">
+          {joinDetails([formatCount(notes.length, 'note'), formatCount(wordCount, 'word')])}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, marginTop: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,90 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import HighlighterIcon from 'lucide-react-native/icons/highlighter';
+import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
+import ShareIcon from 'lucide-react-native/icons/share';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+
+import { listModuleNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { useCurrentWeek, useDatabaseQuery, useModules } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
+import { ExportModuleSheet } from '@/features/sharing';
+import { ModuleTodosSection } from '@/features/todos';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { TopBar } from '@/ui/TopBar';
+
+import { ModuleHeader } from './ModuleHeader';
+import { ModuleWeekList } from './ModuleWeekList';
+
+function NoNotesState({ moduleId }: { moduleId: string }): ReactElement {
+  const currentWeek = useCurrentWeek();
+  const { openNote } = useNoteNavigation();
+  return (
+    <EmptyState
+      icons={[BookOpenIcon, NotebookPenIcon, HighlighterIcon]}
+      title="No notes yet"
+      message="Each week’s note will be listed here."
+      action={
+        currentWeek && {
+          label: 'Start this week’s note',
+          onPress: () => openNote({ moduleId, weekId: currentWeek.id }, { shouldFocus: true }),
+        }
+      }
+    />
+  );
+}
+
+export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | null {
+  const { moduleId } = route.params;
+  const module = useModules().find(({ id }) => id === moduleId);
+  const notes = useDatabaseQuery({
+    key: ['moduleNotes', moduleId],
+    tables: NOTE_SUMMARY_TABLES,
+    read: ({ database }) => listModuleNotes(database, moduleId),
+  });
+  const [isExporting, setIsExporting] = useState(false);
+
+  if (!module) {
+    return (
+      <ScrollScreen topBar={<TopBar />}>
+        <EmptyState
+          icons={[BookOpenIcon, TrashIcon, NotebookPenIcon]}
+          title="This module has gone"
+          message="It was merged, or moved to Recently deleted."
+        />
+      </ScrollScreen>
+    );
+  }
+  if (!notes) return null;
+
+  const hasNotes = notes.length > 0;
+  return (
+    <ScrollScreen
+      topBar={
+        <TopBar>
+          {hasNotes && (
+            <IconButton
+              icon={ShareIcon}
+              accessibilityLabel="Export module"
+              onPress={() => setIsExporting(true)}
+            />
+          )}
+        </TopBar>
+      }
+    >
+      <ModuleHeader module={module} notes={notes} />
+      {hasNotes ? (
+        <ModuleWeekList module={module} notes={notes} />
+      ) : (
+        <NoNotesState moduleId={moduleId} />
+      )}
+      <ModuleTodosSection moduleId={moduleId} />
+      {isExporting && (
+        <ExportModuleSheet moduleId={moduleId} onClose={() => setIsExporting(false)} />
+      )}
+    </ScrollScreen>
+  );
+}

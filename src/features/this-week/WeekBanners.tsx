@@ -1,0 +1,51 @@
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+
+import { countDaysBetween, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { getWeekEndDate, type Week } from '@/domain/calendar/week';
+import { formatCount } from '@/domain/text/formatText';
+import { Banner } from '@/ui/Banner';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDateFormatter, useToday } from '@/ui/TimeProvider';
+
+
+/** Explains why the current week does not contain today: it is the first or the last of all terms. */
+function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement | null {
+  const today = useToday();
+  const { navigateTo } = useAppNavigation();
+  const { formatLongDate } = useDateFormatter();
+
+  if (today < currentWeek.startDate) {
+    return (
+      <Banner
+        icon={HourglassIcon}
+        title={`Teaching starts in ${formatCount(countDaysBetween(today, currentWeek.startDate), 'day')}`}
+        message={`Your notes are ready for ${formatLongDate(parseCalendarDate(currentWeek.startDate))}.`}
+      />
+    );
+  }
+  if (today <= getWeekEndDate(currentWeek)) return null;
+  return (
+    <Banner
+      icon={CalendarCheckIcon}
+      tone="green"
+      title="Teaching has finished"
+      message="This was your last week. All your notes stay here."
+      action={{
+        label: 'Add the next term',
+        onPress: () => navigateTo('ModulesAndTerms', { action: 'addTerm' }),
+      }}
+    />
+  );
+}
+
+export function WeekBanners({ currentWeek }: { currentWeek: Week }): ReactElement {
+  return (
+    <>
+      <OutOfTermBanner currentWeek={currentWeek} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+
+import { NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { listWeekNoteColors } from '@/database/weekNoteColors';
+import type { Week } from '@/domain/calendar/week';
+import {
+  findTermSection,
+  splitIntoTermSections,
+  type TermSection,
+} from '@/domain/schedule/termSections';
+import { useCurrentWeek, useDatabaseQuery, useWeeks } from '@/features/app-data';
+import { SPACING } from '@/theme/layout';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { Grid } from '@/ui/Grid';
+import { Sheet } from '@/ui/Sheet';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+import { WeekTile } from './WeekTile';
+
+interface WeekPickerSheetProps {
+  title: string;
+  selectedWeekId: string;
+  onSelect: (week: Week) => void;
+  onClose: () => void;
+}
+
+/** Adds the year once a term name repeats, as it does from the second academic year. */
+function formatTermLabel(
+  { termName, weeks }: TermSection,
+  sections: readonly TermSection[],
+): string {
+  const isRepeated = sections.filter((section) => section.termName === termName).length > 1;
+  return isRepeated ? `${termName} ${weeks[0]?.startDate.slice(0, 4)}` : termName;
+}
+
+export function WeekPickerSheet({
+  title,
+  selectedWeekId,
+  onSelect,
+  onClose,
+}: WeekPickerSheetProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
+  const currentWeek = useCurrentWeek();
+  const sections = splitIntoTermSections(useWeeks());
+  const [termId, setTermId] = useState(findTermSection(sections, selectedWeekId)?.termId ?? null);
+
+  const weeks = sections.find((section) => section.termId === termId)?.weeks ?? [];
+  const weekIds = weeks.map(({ id }) => id);
+  const noteColors =
+    useDatabaseQuery({
+      key: ['weekNoteColors', weekIds],
+      tables: NOTE_SUMMARY_TABLES,
+      read: ({ database }) => listWeekNoteColors(database, weekIds),
+    }) ?? [];
+
+  return (
+    <Sheet
+      title={title}
+      action={currentWeek && { label: 'Today', onPress: () => onSelect(currentWeek) }}
+      onClose={onClose}
+    >
+      <ChipGroup
+        accessibilityLabel="Term"
+        options={sections.map((section) => ({
+          value: section.termId,
+          label: formatTermLabel(section, sections),
+        }))}
+        selectedValue={termId}
+        onSelect={setTermId}
+      />
+      <Grid columnCount={isLargeText ? 1 : 3} gap={SPACING.sm}>
+        {weeks.map((week) => (
+          <WeekTile
+            key={week.id}
+            week={week}
+            noteColors={noteColors
+              .filter(({ weekId }) => weekId === week.id)
+              .map(({ color }) => color)}
+            isSelected={week.id === selectedWeekId}
+            onPress={() => onSelect(week)}
+          />
+        ))}
+      </Grid>
+    </Sheet>
+  );
+}
