@@ -5,7 +5,8 @@ import { deletedItemsFeature } from '@/features/deleted-items';
 import { examsFeature } from '@/features/exams';
 import { fontsFeature } from '@/features/fonts';
 import { historyFeature } from '@/features/history';
-import { looksFeature } from '@/features/looks';
+import { appearanceFeature } from '@/features/appearance';
+import { moduleFeature } from '@/features/module';
 import { noteFeature } from '@/features/note';
 import { onboardingFeature } from '@/features/onboarding';
 import { planningFeature } from '@/features/planning';
@@ -13,6 +14,8 @@ import { plusFeature } from '@/features/plus';
 import { privacyFeature } from '@/features/privacy';
 import { remindersFeature } from '@/features/reminders';
 import { revisionFeature } from '@/features/revision';
+import { searchFeature } from '@/features/search';
+import { settingsFeature } from '@/features/settings';
 import { shareIntakeFeature } from '@/features/share-intake';
 import { sharingFeature } from '@/features/sharing';
 import { thisWeekFeature } from '@/features/this-week';
@@ -21,13 +24,13 @@ import { todosFeature } from '@/features/todos';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 const FEATURES: FeatureDefinition[] = [
-  thisWeekFeature,
   backupFeature,
   deletedItemsFeature,
   examsFeature,
   fontsFeature,
   historyFeature,
-  looksFeature,
+  appearanceFeature,
+  moduleFeature,
   noteFeature,
   onboardingFeature,
   planningFeature,
@@ -35,8 +38,11 @@ const FEATURES: FeatureDefinition[] = [
   privacyFeature,
   remindersFeature,
   revisionFeature,
+  searchFeature,
+  settingsFeature,
   shareIntakeFeature,
   sharingFeature,
+  thisWeekFeature,
   timetableSettingsFeature,
   todosFeature,
 ];

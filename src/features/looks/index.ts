@@ -1,3 +1,0 @@
-import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
-
-export const looksFeature: FeatureDefinition = {};

@@ -1,0 +1,117 @@
+import ArchiveIcon from 'lucide-react-native/icons/archive';
+import BellIcon from 'lucide-react-native/icons/bell';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarSyncIcon from 'lucide-react-native/icons/calendar-sync';
+import InfoIcon from 'lucide-react-native/icons/info';
+import PaletteIcon from 'lucide-react-native/icons/palette';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import TypeIcon from 'lucide-react-native/icons/type';
+import type { ReactElement } from 'react';
+
+import { useSettings, useUpdateSettings } from '@/features/app-data';
+import { FONTS } from '@/theme/typography';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+import { useSettingsSummary } from './useSettingsSummary';
+
+export function SettingsScreen(): ReactElement {
+  const { fontId, isRecallEnabled } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const summary = useSettingsSummary();
+  const { navigateTo } = useAppNavigation();
+
+  return (
+    <ScrollScreen>
+      <ScreenHeader overline="Everything stays on this phone" title="Settings" />
+      <Section title="Reading">
+        <ListGroup>
+          <ListRow
+            icon={TypeIcon}
+            tone="blue"
+            title="Font, size and spacing"
+            value={FONTS[fontId].displayName}
+            onPress={() => navigateTo('FontSettings')}
+          />
+          <ListRow
+            icon={PaletteIcon}
+            tone="purple"
+            title="Looks"
+            onPress={() => navigateTo('Appearance')}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="Studying">
+        <ListGroup>
+          <ListRow
+            icon={CalendarSyncIcon}
+            tone="green"
+            title="Timetable"
+            value={summary.timetable}
+            onPress={() => navigateTo('TimetableSettings')}
+          />
+          <ListRow
+            icon={BookOpenIcon}
+            tone="orange"
+            title="Modules and terms"
+            onPress={() => navigateTo('ModulesAndTerms')}
+          />
+          <ListRow
+            icon={BellIcon}
+            tone="danger"
+            title="Reminders"
+            onPress={() => navigateTo('ReminderSettings')}
+          />
+          <SwitchRow
+            icon={RepeatIcon}
+            title="Bring notes back"
+            subtitle="After 1, 2 and 4 weeks"
+            isOn={isRecallEnabled}
+            onChange={(isOn) => updateSettings({ isRecallEnabled: isOn })}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="Your data">
+        <ListGroup>
+          <ListRow
+            icon={ArchiveIcon}
+            tone="blue"
+            title="Back up and restore"
+            value={summary.backup}
+            onPress={() => navigateTo('Backup')}
+          />
+          <ListRow
+            icon={TrashIcon}
+            tone="orange"
+            title="Recently deleted"
+            onPress={() => navigateTo('DeletedItems')}
+          />
+          <ListRow
+            icon={ShieldCheckIcon}
+            tone="green"
+            title="Privacy and diagnostics"
+            onPress={() => navigateTo('Privacy')}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="The app">
+        <ListGroup>
+          <ListRow
+            icon={SparklesIcon}
+            title="Subscription"
+            onPress={() => navigateTo('Subscription')}
+          />
+          <ListRow icon={InfoIcon} tone="slate" title="About" onPress={() => navigateTo('About')} />
+        </ListGroup>
+      </Section>
+    </ScrollScreen>
+  );
+}

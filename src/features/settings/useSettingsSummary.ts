@@ -1,0 +1,23 @@
+import { isSameDay } from 'date-fns';
+
+import { useSettings } from '@/features/app-data';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+
+/** The value shown at the end of each row. */
+interface SettingsSummary {
+  timetable: string | undefined;
+  backup: string | undefined;
+}
+
+export function useSettingsSummary(): SettingsSummary {
+  const now = useNow();
+  const { formatTime, formatDayMonth, formatRelativeDay } = useDateFormatter();
+  const { lastBackupAt } = useSettings();
+  const formatSyncTime = (time: Date): string =>
+    `Synced ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`;
+
+  return {
+    timetable: undefined,
+    backup: lastBackupAt === null ? undefined : formatRelativeDay(new Date(lastBackupAt), now),
+  };
+}

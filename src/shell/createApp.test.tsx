@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
+
+import { DATABASE_PATH } from '@/database/openDatabase';
+import { scenarios } from '@dev/scenarios/launch.scenarios';
+import { seedTimetable } from '@dev/scenarios/midTerm';
+import { createTestServices } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
+
+const CORRUPT_CONTENT = 'not a database '.repeat(100);
+
+async function renderWithCorruptDatabase() {
+  const services = createTestServices();
+  await services.fileStorage.writeFile(DATABASE_PATH, CORRUPT_CONTENT);
+  return renderApp({ services });
+}
+
+it('hides the splash screen once the first screen is ready', async () => {
+  const { services } = await renderApp({ scenario: seedTimetable });
+
+  expect(services.appLifecycle.isSplashScreenVisible).toBe(false);
+});
+
+describe('a database that cannot open', () => {
+  it('opens after a retry', async () => {
+    const { user } = await renderApp({
+      scenario: async (context) => {
+        await seedTimetable(context);
+        context.services.sqlDriver.failures.inject('open');
+      },
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('Week 4')).toBeOnTheScreen();
+  });
+
+  it('is left unchanged', async () => {
+    const { services } = await renderWithCorruptDatabase();
+
+    expect(await services.fileStorage.readText(DATABASE_PATH)).toBe(CORRUPT_CONTENT);
+  });
+
+  it('can be exported', async () => {
+    const { services, user } = await renderWithCorruptDatabase();
+
+    await user.press(screen.getByRole('button', { name: 'Export the notes file' }));
+
+    expect(services.share.sentFiles).toHaveLength(1);
+  });
+
+  it('asks for an update if a newer app wrote it', async () => {
+    await renderApp({ scenario: ({ database }) => database.run(sql`PRAGMA user_version = 999`) });
+
+    expect(screen.getByText(/Update the app to open them/)).toBeOnTheScreen();
+  });
+});
+
+it('shows the error screen when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  await renderApp({ scenario: scenarios['launch-unexpected-error'] });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
