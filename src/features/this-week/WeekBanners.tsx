@@ -7,10 +7,51 @@ import type { ReactElement } from 'react';
 import { countDaysBetween, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
 import { formatCount } from '@/domain/text/formatText';
+import { useTimetableSyncStatus } from '@/features/timetable-settings';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 
+function SyncBanner(): ReactElement | null {
+  const { navigateTo } = useAppNavigation();
+  const { isAccessRevoked, isCalendarMissing, pendingChangeCount, restoreAccess } =
+    useTimetableSyncStatus();
+  const openSettings = (): void => navigateTo('TimetableSettings');
+
+  if (isAccessRevoked) {
+    return (
+      <Banner
+        icon={CalendarOffIcon}
+        tone="orange"
+        title="Calendar access is off"
+        message="Your notes are safe, but room and time changes won’t show up."
+        action={{ label: 'Allow access', onPress: restoreAccess }}
+      />
+    );
+  }
+  if (isCalendarMissing) {
+    return (
+      <Banner
+        icon={CalendarOffIcon}
+        tone="orange"
+        title="Your timetable calendar isn’t on this phone"
+        message="Your notes and classes are safe."
+        action={{ label: 'Choose a calendar', onPress: openSettings }}
+      />
+    );
+  }
+  if (pendingChangeCount === 0) return null;
+  return (
+    <Banner
+      icon={CalendarPlusIcon}
+      title="There’s something new in your timetable"
+      action={{
+        label: `Review ${formatCount(pendingChangeCount, 'change')}`,
+        onPress: openSettings,
+      }}
+    />
+  );
+}
 
 /** Explains why the current week does not contain today: it is the first or the last of all terms. */
 function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement | null {
@@ -45,6 +86,7 @@ function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement |
 export function WeekBanners({ currentWeek }: { currentWeek: Week }): ReactElement {
   return (
     <>
+      <SyncBanner />
       <OutOfTermBanner currentWeek={currentWeek} />
     </>
   );
