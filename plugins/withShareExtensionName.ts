@@ -1,12 +1,20 @@
-import { type ConfigPlugin, withXcodeProject } from 'expo/config-plugins';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
-/**
- * Gives every target the app's display name. expo-sharing names its own "expo-sharing-extension",
- * which the share sheet could show. Like `withoutPushEntitlement`, this must be applied first.
- */
+import { type ConfigPlugin, withFinalizedMod } from 'expo/config-plugins';
+
+/** Matches "$(PRODUCT_NAME)" in "<key>CFBundleDisplayName</key> <string>$(PRODUCT_NAME)</string>". */
+const DISPLAY_NAME_PATTERN = /(?<=<key>CFBundleDisplayName<\/key>\s*<string>)[^<]*/;
+
+/** Shows the app's name in the share sheet, in place of "expo-sharing-extension". */
 export const withShareExtensionName: ConfigPlugin = (config) =>
-  withXcodeProject(config, (modConfig) => {
-    const displayName = JSON.stringify(config.name);
-    modConfig.modResults.updateBuildProperty('INFOPLIST_KEY_CFBundleDisplayName', displayName);
-    return modConfig;
-  });
+  withFinalizedMod(config, [
+    'ios',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      const filePath = path.join(platformProjectRoot, 'expo-sharing-extension/Info.plist');
+      const plist = await readFile(filePath, 'utf8');
+      await writeFile(filePath, plist.replace(DISPLAY_NAME_PATTERN, config.name));
+      return modConfig;
+    },
+  ]);

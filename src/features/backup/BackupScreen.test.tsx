@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { exportBackupBytes } from '@test/support/backupFixtures';
+import { createTestContext } from '@test/support/createTestContext';
+import { renderApp } from '@test/support/renderApp';
+
+async function seedOneNote(context, text) {
+  await seedTimetable(context);
+  await seedNote(context, 'ECON201', CURRENT_WEEK_DATE, text);
+}
+
+async function pressInBackupScreen(user, ...buttonNames) {
+  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  for (const name of [/^Back up and restore/, ...buttonNames]) {
+    await user.press(await screen.findByRole('button', { name }));
+  }
+}
+
+async function chooseBackupFile(byteCount) {
+  const source = await createTestContext();
+  await seedOneNote(source, 'From the backup');
+  const content = (await exportBackupBytes(source)).slice(0, byteCount);
+  const { services, user } = await renderApp({
+    scenario: (context) => seedOneNote(context, 'Written here'),
+  });
+  services.filePicker.queueFile({ fileName: 'backup.zip', content });
+  await pressInBackupScreen(user, 'Restore from a backup', 'Choose a backup file');
+  return user;
+}
+
+it('opens This Week with the restored notes', async () => {
+  const user = await chooseBackupFile();
+
+  await user.press(await screen.findByRole('button', { name: 'Replace with this backup' }));
+
+  expect(await screen.findByText('From the backup')).toBeOnTheScreen();
+});
+
+it('undoes a restore', async () => {
+  const user = await chooseBackupFile();
+  await user.press(await screen.findByRole('button', { name: 'Replace with this backup' }));
+
+  await pressInBackupScreen(user, /^Undo last restore/, 'Undo restore');
+  await screen.findByText('Restore undone');
+  await user.press(await screen.findByRole('button', { name: 'Back' }));
+  await user.press(await screen.findByRole('tab', { name: 'This Week' }));
+
+  expect(await screen.findByText('Written here')).toBeOnTheScreen();
+});
+
+it('names the cause when a file is refused', async () => {
+  await chooseBackupFile(1000);
+
+  expect(await screen.findByText(/^This backup is incomplete or damaged/)).toBeOnTheScreen();
+});
