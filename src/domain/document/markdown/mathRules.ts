@@ -23,6 +23,8 @@ const ESCAPED_BRACKETS_PATTERN = /^\\\[(?:[\d,–-][\d ,–-]*|[A-Za-z.…]{2}[A
 /** Amounts that satisfy Pandoc's rule: the "$-10$" of "5$-10$", the "$5 or A$" of "US$5 or A$ 8". */
 const AMOUNTS_PATTERN =
   /(?<=\d)\$[^$\\^_=]{0,200}\d\$|\$[\d.,]+(?: [a-z]{2,20}){1,9} [A-Z]{1,2}\$/y;
+/** The asterisks of "2*3*4", "price*tax" and "x**2". */
+const OPERATOR_PATTERN = /(?<=[A-Za-z\d)])(?:\*(?=[A-Za-z\d(])|\*\*(?=\d))/y;
 
 const BLOCK_DELIMITERS = new Map([
   ['$$', '$$'],
@@ -49,6 +51,15 @@ export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boole
     return true;
   }
   return false;
+}
+
+/** A markdown-it inline rule that keeps arithmetic as text. CommonMark would read it as emphasis. */
+export function tokenizeOperator(state: StateInline, isSilent: boolean): boolean {
+  const [operator] = matchAt(OPERATOR_PATTERN, state) ?? [];
+  if (!operator) return false;
+  if (!isSilent) state.pending += operator;
+  state.pos += operator.length;
+  return true;
 }
 
 function getLineText(state: StateBlock, lineIndex: number): string {

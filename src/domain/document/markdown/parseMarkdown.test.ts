@@ -141,6 +141,9 @@ describe('maths', () => {
     '$HOME/$USER',
     'df$age+df$height',
     '$$ unclosed',
+    '2*3*4',
+    '(a+b)*c*d',
+    'x**2 + y**2',
   ])('keeps %j as text', (text) => {
     expect(parseInline(text)).toEqual([buildText(text)]);
   });

@@ -59,3 +59,18 @@ it.each(['- a\n\n  -', '-\n  - a', '- [ ]\n- [x] a'])(
     expect(serializeMarkdown(parseMarkdown(markdown))).toBe(markdown);
   },
 );
+
+it('joins the paragraphs of a table cell with a line break', () => {
+  const cell = buildNode('tableHeader', [buildParagraph('a'), buildParagraph('b')]);
+  const table = buildNode('table', [buildNode('tableRow', [cell])]);
+
+  expect(serializeMarkdown(buildDocument(table))).toBe('| a<br>b |\n| --- |');
+});
+
+it('closes a mark before a marked line break', () => {
+  const lineBreak = { type: 'hardBreak', marks: [{ type: 'bold' }] };
+
+  expect(serializeParagraph(buildText('a', 'bold'), lineBreak, buildText('b', 'bold'))).toBe(
+    '**a**  \n**b**',
+  );
+});

@@ -1,7 +1,7 @@
 import createMarkdownIt, { type MarkdownIt, type StateBlock, type Token } from 'markdown-it';
 
 import { extractCheckboxes } from './checkboxRule';
-import { tokenizeBlockMath, tokenizeInlineMath } from './mathRules';
+import { tokenizeBlockMath, tokenizeInlineMath, tokenizeOperator } from './mathRules';
 import { MAX_NESTING_DEPTH } from '../inputLimits';
 
 /** "<!-- chart: bar -->" */
@@ -39,6 +39,7 @@ function createTokenizer(): MarkdownIt {
   tokenizer.normalizeLink = (url) => url;
   tokenizer.normalizeLinkText = (url) => url;
   tokenizer.inline.ruler.before('escape', 'math_inline', tokenizeInlineMath);
+  tokenizer.inline.ruler.before('emphasis', 'operator', tokenizeOperator);
   tokenizer.block.ruler.before('table', 'math_block', tokenizeBlockMath, INTERRUPTIBLE_BLOCKS);
   tokenizer.block.ruler.before('table', 'chart', tokenizeChartComment, INTERRUPTIBLE_BLOCKS);
   tokenizer.core.ruler.before('inline', 'checkbox', extractCheckboxes);
