@@ -8,7 +8,8 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
 
 import type { QueryExecutor } from './Database';
-import { buildMatchesNoteKey } from './notes';
+import { getNoteBodyById } from './noteBodies';
+import { buildMatchesNoteKey, findNote } from './notes';
 import { notes, noteVersions } from './schema/notes';
 
 /** The fastest level: compression runs on the JavaScript thread. */
@@ -28,15 +29,39 @@ export function listNoteVersions(
     .orderBy(desc(id));
 }
 
-export async function getNoteVersion(
+export async function findNoteVersion(
   executor: QueryExecutor,
   versionId: number,
-): Promise<NoteVersion & { noteId: string; body: NoteDocument }> {
+): Promise<(NoteVersion & { noteId: string; body: NoteDocument }) | undefined> {
   const [row] = await executor.select().from(noteVersions).where(eq(noteVersions.id, versionId));
-  if (!row) throw new Error(`versionId ${versionId} matches no version`);
+  if (!row) return undefined;
   const { compressedBody, ...version } = row;
   const body: NoteDocument = JSON.parse(strFromU8(inflateSync(compressedBody)));
   return { ...version, body };
+}
+
+async function findLatestVersionJson(
+  executor: QueryExecutor,
+  noteId: string,
+): Promise<string | undefined> {
+  const [version] = await executor
+    .select({ compressedBody: noteVersions.compressedBody })
+    .from(noteVersions)
+    .where(eq(noteVersions.noteId, noteId))
+    .orderBy(desc(noteVersions.id))
+    .limit(1);
+  return version && strFromU8(inflateSync(version.compressedBody));
+}
+
+/** Returns whether the note's latest version equals its stored body. */
+export async function isLatestVersionCurrent(
+  executor: QueryExecutor,
+  noteKey: NoteKey,
+): Promise<boolean> {
+  const note = await findNote(executor, noteKey);
+  if (!note) return false;
+  const bodyJson = JSON.stringify(await getNoteBodyById(executor, note.id));
+  return (await findLatestVersionJson(executor, note.id)) === bodyJson;
 }
 
 /** Adds `body` to the history unless it is empty or equals the latest version, and prunes the oldest. */
@@ -48,13 +73,7 @@ export async function addNoteVersion(
 ): Promise<void> {
   if (isDocumentEmpty(body)) return;
   const bodyJson = JSON.stringify(body);
-  const [latestVersion] = await transaction
-    .select({ compressedBody: noteVersions.compressedBody })
-    .from(noteVersions)
-    .where(eq(noteVersions.noteId, noteId))
-    .orderBy(desc(noteVersions.id))
-    .limit(1);
-  if (latestVersion && strFromU8(inflateSync(latestVersion.compressedBody)) === bodyJson) return;
+  if ((await findLatestVersionJson(transaction, noteId)) === bodyJson) return;
 
   const { preview, wordCount } = summarizeDocument(body);
   await transaction.insert(noteVersions).values({

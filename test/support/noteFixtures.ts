@@ -1,5 +1,5 @@
 import { getNoteBody } from '@/database/noteBodies';
-import { getNoteVersion, listNoteVersions } from '@/database/noteVersions';
+import { findNoteVersion, listNoteVersions } from '@/database/noteVersions';
 import { weeks } from '@/database/schema/calendar';
 import { drawingElements } from '@/database/schema/drawings';
 import { modules } from '@/database/schema/modules';
@@ -56,7 +56,7 @@ export async function getStoredText(context, noteKey) {
 export async function getVersionTexts({ database }, noteKey) {
   const versions = await listNoteVersions(database, noteKey);
   return Promise.all(
-    versions.map(async ({ id }) => getPlainText((await getNoteVersion(database, id)).body)),
+    versions.map(async ({ id }) => getPlainText((await findNoteVersion(database, id)).body)),
   );
 }
 

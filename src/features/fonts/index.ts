@@ -1,3 +1,6 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
+export { FontPicker } from './FontPicker';
+export { TypographyControls } from './TypographyControls';
+
 export const fontsFeature: FeatureDefinition = {};

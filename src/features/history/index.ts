@@ -1,3 +1,16 @@
+import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const historyFeature: FeatureDefinition = {};
+import { HistoryScreen } from './HistoryScreen';
+import { NoteVersionScreen } from './NoteVersionScreen';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    History: NoteKey;
+    NoteVersion: { versionId: number; isCurrent: boolean };
+  }
+}
+
+export const historyFeature: FeatureDefinition = {
+  rootScreens: { History: HistoryScreen, NoteVersion: NoteVersionScreen },
+};

@@ -1,5 +1,6 @@
+import { PictureScreen } from '@/features/pictures';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const noteFeature: FeatureDefinition = {};
-export const NotePane = (_props: { isSplitView: boolean; onToggleSidebar: () => void }): null =>
-  null;
+export { NotePane } from './NotePane';
+
+export const noteFeature: FeatureDefinition = { rootScreens: { Picture: PictureScreen } };

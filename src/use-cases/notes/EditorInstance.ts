@@ -61,27 +61,27 @@ export class EditorInstance {
     this.listeners.emit(message);
   }
 
-  /** Resolves when the page has sent every change so far, or after a timeout. */
-  flush(): Promise<void> {
+  /** Resolves to true once the page has sent every change so far, or to false on close or timeout. */
+  flush(): Promise<boolean> {
     return this.sendRequest('flush', 'flushed');
   }
 
   /** Resolves when the page has sent its last change, or after a timeout. */
-  close(): Promise<void> {
-    return this.sendRequest('close', 'closed');
+  async close(): Promise<void> {
+    await this.sendRequest('close', 'closed');
   }
 
-  private sendRequest(type: 'flush' | 'close', replyType: 'flushed' | 'closed'): Promise<void> {
-    if (this.isClosed) return Promise.resolve();
+  private sendRequest(type: 'flush' | 'close', replyType: 'flushed' | 'closed'): Promise<boolean> {
+    if (this.isClosed) return Promise.resolve(false);
     return new Promise((resolve) => {
-      const stopWaiting = (): void => {
+      const stopWaiting = (hasReplied: boolean): void => {
         clearTimeout(timeoutId);
         unsubscribe();
-        resolve();
+        resolve(hasReplied);
       };
-      const timeoutId = setTimeout(stopWaiting, REPLY_TIMEOUT_MS);
+      const timeoutId = setTimeout(() => stopWaiting(false), REPLY_TIMEOUT_MS);
       const unsubscribe = this.subscribeToMessages((message) => {
-        if (message.type === replyType || this.isClosed) stopWaiting();
+        if (message.type === replyType || this.isClosed) stopWaiting(message.type === replyType);
       });
       this.sendMessage({ type });
     });

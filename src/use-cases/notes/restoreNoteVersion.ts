@@ -1,5 +1,5 @@
 import { getNoteById } from '@/database/notes';
-import { getNoteVersion } from '@/database/noteVersions';
+import { findNoteVersion } from '@/database/noteVersions';
 
 import type { AppContext } from '../AppContext';
 import { applyLinkedTodoStates } from '../todos/linkedTodos';
@@ -8,7 +8,8 @@ import { replaceNoteBody } from './saveNoteSnapshot';
 /** Makes the version's body current, as a new version. Linked to-dos keep their present state. */
 export async function restoreNoteVersion(context: AppContext, versionId: number): Promise<void> {
   const { database, openNote } = context;
-  const version = await getNoteVersion(database, versionId);
+  const version = await findNoteVersion(database, versionId);
+  if (!version) throw new Error(`versionId ${versionId} matches no version`);
   const note = await getNoteById(database, version.noteId);
   await openNote.runWithNotesUnloaded([note], async () => {
     await replaceNoteBody(

@@ -1,8 +1,10 @@
 import { getNoteById } from '@/database/notes';
 import { deleteUndoEntries, findUndoEntry } from '@/database/undoEntries';
+import type { NodeDeletion } from '@/domain/bridge/pageMessage';
 
 import type { AppContext } from '../AppContext';
 import { applyNoteEdit } from './applyNoteEdit';
+import type { EditorInstance } from './EditorInstance';
 import { getOrCreateNoteId } from './noteStorage';
 import { flushOpenNote } from './openNote';
 
@@ -17,4 +19,16 @@ export async function restoreUndoEntry(context: AppContext, entryId: string): Pr
     await applyNoteEdit(context, transaction, noteId, { type: 'appendNodes', nodes: [entry.node] });
     await deleteUndoEntries(transaction, [entryId]);
   });
+}
+
+/** Puts the nodes back where they were, or at the end of their note if `editor` has closed. */
+export async function undoNodeDeletions(
+  context: AppContext,
+  editor: EditorInstance,
+  deletions: NodeDeletion[],
+): Promise<void> {
+  for (const deletion of deletions) {
+    if (editor.isClosed) await restoreUndoEntry(context, deletion.deletionId);
+    else editor.sendCommand({ type: 'restoreNode', ...deletion });
+  }
 }

@@ -1,0 +1,119 @@
+import type { CalendarDate } from '@/domain/calendar/calendarDate';
+import { type Asset, createAssetNode } from '@/domain/notes/asset';
+import { importImage, importPdf } from '@/use-cases/assets/importAsset';
+import { appendToNote } from '@/use-cases/notes/applyNoteEdit';
+
+import { drawWhiteboard } from './drawWhiteboard';
+import { CURRENT_WEEK_DATE, findNoteKey, seedMidTerm, seedNote } from './midTerm';
+import type { Scenario, ScenarioContext, ScenarioMap } from './scenario';
+
+const FALLING_CURVE = 'M250 220Q450 560 980 620';
+const RISING_CURVE = 'M250 620Q700 540 960 210';
+const BELL_CURVE = 'M220 660C480 660 480 230 610 230S740 660 1000 660';
+
+const RECALL_TABLE = `## Words recalled
+
+| Minutes | Rehearsal | Control |
+| --- | --- | --- |
+| 1 | 18 | 16 |
+| 5 | 17 | 11 |
+| 10 | 15 | 8 |
+| 20 | 14 | 6 |`;
+
+const THEORIST_TABLE = `## Models of memory
+
+| Model | Authors |
+| --- | --- |
+| Multi-store | Atkinson and Shiffrin |
+| Working memory | Baddeley and Hitch |`;
+
+const HISTORY_ADDITIONS: [localTime: string, markdown: string][] = [
+  [
+    '2027-02-02T16:05',
+    '## Long-term memory\n\nEpisodic memory holds events. Semantic memory holds facts.',
+  ],
+  [
+    '2027-02-02T19:40',
+    '## Encoding\n\nThinking about **meaning** lasts longer than thinking about sound.',
+  ],
+  ['2027-02-03T09:12', '- Space the practice\n- Test instead of rereading'],
+  [
+    '2027-02-03T09:17',
+    '## Forgetting\n\nMost of it happens in the first day, then the curve flattens.',
+  ],
+];
+
+async function seedPicture(
+  context: ScenarioContext,
+  moduleCode: string,
+  date: CalendarDate,
+  title: string,
+  curvePaths: string[],
+): Promise<Asset> {
+  const content = await drawWhiteboard(title, curvePaths);
+  const asset = await importImage(
+    context,
+    context.services.fileStorage.addPickedFile({ fileName: `${title}.png`, content }),
+  );
+  await appendToNote(context, await findNoteKey(context, moduleCode, date), [
+    createAssetNode(asset),
+  ]);
+  return asset;
+}
+
+/** Returns a mid-term scenario with `markdown` as this week's Cognition note. */
+function createCognitionScenario(markdown: string): Scenario {
+  return async (context) => {
+    await seedMidTerm(context);
+    await seedNote(context, 'PSY230', CURRENT_WEEK_DATE, markdown);
+  };
+}
+
+async function seedNoteWithAssets(context: ScenarioContext): Promise<Asset> {
+  await createCognitionScenario('## Forgetting\n\nMost of it happens in the first day.')(context);
+  const picture = await seedPicture(context, 'PSY230', CURRENT_WEEK_DATE, 'Forgetting curve', [
+    FALLING_CURVE,
+  ]);
+  const file = context.services.fileStorage.addPickedFile({
+    fileName: 'Lecture 4 slides.pdf',
+    content: '%PDF-1.7',
+  });
+  await appendToNote(context, await findNoteKey(context, 'PSY230'), [
+    createAssetNode(await importPdf(context, file)),
+  ]);
+  return picture;
+}
+
+export const scenarios: ScenarioMap = {
+  'note-table': createCognitionScenario(RECALL_TABLE),
+  'note-text-table': createCognitionScenario(THEORIST_TABLE),
+  'note-pictures': async (context) => {
+    await seedNoteWithAssets(context);
+    await seedPicture(context, 'ECON201', '2027-01-11', 'Production frontier', [
+      'M190 250Q860 260 930 670',
+    ]);
+    await seedPicture(context, 'ECON201', '2027-01-18', 'Demand', [FALLING_CURVE]);
+    await seedPicture(context, 'ECON201', '2027-01-18', 'Supply', [RISING_CURVE]);
+    await seedPicture(context, 'ECON201', '2027-01-25', 'Equilibrium', [
+      FALLING_CURVE,
+      RISING_CURVE,
+    ]);
+    await seedPicture(context, 'STAT210', '2027-01-18', 'Sample means', [BELL_CURVE]);
+  },
+  'note-missing-picture': async (context) => {
+    const picture = await seedNoteWithAssets(context);
+    await context.services.fileStorage.deleteFile(picture.path);
+  },
+  'note-history': async (context) => {
+    const { clock } = context.services;
+    const now = clock.getCurrentTime();
+    await seedMidTerm(context);
+    let markdown = '';
+    for (const [localTime, addition] of HISTORY_ADDITIONS) {
+      markdown += `${addition}\n\n`;
+      clock.setCurrentTime(new Date(localTime));
+      await seedNote(context, 'PSY230', CURRENT_WEEK_DATE, markdown);
+    }
+    clock.setCurrentTime(now);
+  },
+};

@@ -1,0 +1,15 @@
+import type { DocumentNode, NodeType } from '../document/noteDocument';
+import { capitalizeFirstLetter, formatCount } from '../text/formatText';
+
+const NODE_NAMES: Partial<Record<NodeType, string>> = {
+  table: 'table',
+  image: 'picture',
+  attachment: 'PDF',
+};
+
+/** Returns, for example, "Table", "2 pictures" or, for a mixture, "3 items". */
+export function describeDeletedNodes(nodes: readonly DocumentNode[]): string {
+  const [firstName, ...otherNames] = new Set(nodes.map(({ type }) => NODE_NAMES[type]));
+  const name = firstName && otherNames.length === 0 ? firstName : 'item';
+  return nodes.length === 1 ? capitalizeFirstLetter(name) : formatCount(nodes.length, name);
+}

@@ -1,0 +1,55 @@
+import HistoryIcon from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+
+import { findNoteVersion } from '@/database/noteVersions';
+import { noteVersions } from '@/database/schema/notes';
+import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { NotePreview } from '@/features/note-preview';
+import { Button } from '@/ui/Button';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/showToast';
+import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
+
+export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactElement {
+  const { versionId, isCurrent } = route.params;
+  const { dismissRootScreens } = useAppNavigation();
+  const { formatDateTime } = useDateFormatter();
+  const version = useDatabaseQuery({
+    key: ['noteVersion', versionId],
+    tables: [noteVersions],
+    read: ({ database }) => findNoteVersion(database, versionId),
+  });
+  const restoreAction = useAction(restoreNoteVersion, {
+    onSuccess: () => {
+      dismissRootScreens();
+      showToast({ icon: HistoryIcon, message: 'Version restored', hapticKind: 'success' });
+    },
+  });
+
+  const restoreButton = (
+    <Button
+      label={isCurrent ? 'This is the current version' : 'Restore this version'}
+      isDisabled={isCurrent}
+      isLoading={restoreAction.isPending}
+      onPress={() => restoreAction.run(versionId)}
+    />
+  );
+
+  return (
+    <Screen surface="surface" footer={restoreButton}>
+      <TopBar>
+        {version && (
+          <Text role="heading" variant="section" color="secondaryText">
+            {formatDateTime(version.savedAt)}
+          </Text>
+        )}
+      </TopBar>
+      {version && <NotePreview document={version.body} />}
+    </Screen>
+  );
+}

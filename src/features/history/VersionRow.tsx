@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import type { NoteVersion } from '@/domain/notes/noteVersion';
+import { formatCount } from '@/domain/text/formatText';
+import type { ToneName } from '@/theme/colors';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { Tag } from '@/ui/Tag';
+import { useDateFormatter } from '@/ui/TimeProvider';
+
+interface VersionRowProps {
+  version: NoteVersion;
+  previousVersion: NoteVersion | undefined;
+  isCurrent: boolean;
+}
+
+function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {
+  label: string;
+  tone: ToneName;
+} {
+  if (isCurrent) return { label: 'Current', tone: 'accent' };
+  if (!previousVersion) return { label: 'Oldest', tone: 'slate' };
+  const addedWordCount = version.wordCount - previousVersion.wordCount;
+  if (addedWordCount > 0) return { label: `${addedWordCount} added`, tone: 'green' };
+  if (addedWordCount < 0) return { label: `${-addedWordCount} removed`, tone: 'danger' };
+  return { label: 'Edited', tone: 'slate' };
+}
+
+export function VersionRow(props: VersionRowProps): ReactElement {
+  const { version, isCurrent } = props;
+  const { navigateTo } = useAppNavigation();
+  const time = useDateFormatter().formatTime(version.savedAt);
+  const wordCountLabel = formatCount(version.wordCount, 'word');
+  const change = describeChange(props);
+
+  return (
+    <ListRow
+      accessibilityLabel={`Version from ${time}, ${wordCountLabel}, ${change.label}`}
+      title={time}
+      subtitle={wordCountLabel}
+      accessory={<Tag {...change} />}
+      hasChevron
+      onPress={() => navigateTo('NoteVersion', { versionId: version.id, isCurrent })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import FileDownIcon from 'lucide-react-native/icons/file-down';
+import LayoutTemplateIcon from 'lucide-react-native/icons/layout-template';
+import type { ReactElement } from 'react';
+
+import { usePane } from './PaneContext';
+import { ToolChip, ToolRow } from './toolbar/ToolRow';
+import { useFileInsertion } from './useFileInsertion';
+
+export function EmptyNoteSuggestions(): ReactElement {
+  const { openSheet } = usePane();
+  const { insertPictures, insertMarkdownFile } = useFileInsertion();
+  return (
+    <ToolRow>
+      <ToolChip
+        icon={LayoutTemplateIcon}
+        label="Use a template"
+        tone="accent"
+        onPress={() => openSheet({ name: 'template' })}
+      />
+      <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertPictures('camera')} />
+      <ToolChip icon={FileDownIcon} label="Import" onPress={insertMarkdownFile} />
+    </ToolRow>
+  );
+}

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { isDocumentEmpty } from '@/domain/document/documentContent';
+import { useBackHandler } from '@/ui/useBackHandler';
+import type { NoteSession } from '@/use-cases/notes/NoteSession';
+
+import { EditorConnection } from './editor/EditorConnection';
+import type { EditorPage } from './editor/useEditorPage';
+import { EmptyNoteSuggestions } from './EmptyNoteSuggestions';
+import { usePane, usePaneState } from './PaneContext';
+import { NoteSheet } from './sheets/NoteSheet';
+import { useNoteDetails, useNoteSummary } from './useNoteDetails';
+
+/** The parts of the pane that need the note's content. */
+export function LoadedNote({
+  page,
+  session,
+}: {
+  page: EditorPage;
+  session: NoteSession;
+}): ReactElement | null {
+  const { store } = usePane();
+  const details = useNoteDetails(session.noteKey);
+  const summary = useNoteSummary(session.noteKey);
+  const isEmpty = useStore(session.saveQueue.store, (state) =>
+    isDocumentEmpty(state.workingCopy.body),
+  );
+  const isToolOpen = usePaneState(({ mode, panel }) => mode !== 'edit' || panel !== null);
+  const isScreenFocused = useIsFocused();
+  useBackHandler(isToolOpen && isScreenFocused, () =>
+    store.setState({ mode: 'edit', panel: null }),
+  );
+
+  if (!details) return null;
+  return (
+    <>
+      {page.isReady && <EditorConnection page={page} session={session} details={details} />}
+      {isEmpty && !isToolOpen && <EmptyNoteSuggestions />}
+      <NoteSheet details={details} hasText={!isEmpty} hasDrawing={summary?.hasDrawing ?? false} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import HighlighterIcon from 'lucide-react-native/icons/highlighter';
+import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppContext } from '@/features/app-data';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+import { EditorWebView } from './editor/EditorWebView';
+import { useEditorPage } from './editor/useEditorPage';
+import { LoadedNote } from './LoadedNote';
+import { NoteTopBar, type NoteTopBarProps } from './NoteTopBar';
+import { createPane, PaneContext } from './PaneContext';
+import { SaveFailureBanner } from './SaveFailureBanner';
+import { Toolbar } from './toolbar/Toolbar';
+import { useUnsavedNoteToast } from './useUnsavedNoteToast';
+
+interface NotePaneProps extends NoteTopBarProps {
+  /** Shown between the top bar and the note. */
+  banner?: ReactNode;
+}
+
+/** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
+export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElement {
+  const styles = useStyles();
+  const { openNote } = useAppContext();
+  const { request, session, hasLoadFailed } = useStore(openNote.store);
+  const page = useEditorPage();
+  useUnsavedNoteToast();
+
+  // On a phone the closed note's bars stay in place while the pane slides away.
+  const [lastRequest, setLastRequest] = useState(request);
+  if (request && request !== lastRequest) setLastRequest(request);
+  const shownRequest = request ?? (topBarProps.isSplitView ? null : lastRequest);
+  const pane = useMemo(
+    () => shownRequest && createPane(openNote, shownRequest, page.requestFocus),
+    [openNote, shownRequest, page.requestFocus],
+  );
+
+  return (
+    <Screen surface="surface">
+      {pane && (
+        <PaneContext value={pane}>
+          <NoteTopBar {...topBarProps} />
+          {banner}
+          {session && <SaveFailureBanner session={session} />}
+        </PaneContext>
+      )}
+      <View style={styles.content}>
+        <EditorWebView page={page} isHidden={!pane || hasLoadFailed} />
+        {!pane && (
+          <View style={styles.cover}>
+            <EmptyState
+              icons={[CalendarIcon, NotebookPenIcon, HighlighterIcon]}
+              title="No note open"
+              message="Choose a module to read or write its note for the week."
+            />
+          </View>
+        )}
+        {request && hasLoadFailed && (
+          <View style={styles.cover}>
+            <EmptyState
+              icons={[FileTextIcon, TriangleAlertIcon, RefreshCwIcon]}
+              tone="danger"
+              title="This note didn’t open"
+              message="Nothing in it has changed."
+              action={{
+                label: 'Try again',
+                onPress: () => void openNote.open(request.noteKey, request),
+              }}
+            />
+          </View>
+        )}
+      </View>
+      {pane && (
+        <PaneContext value={pane}>
+          {session && <LoadedNote key={request?.id} page={page} session={session} />}
+          {!hasLoadFailed && <Toolbar />}
+        </PaneContext>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  content: { flex: 1, minHeight: 64 },
+  cover: { position: 'absolute', inset: 0, backgroundColor: palette.surface },
+}));

@@ -1,0 +1,70 @@
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import PanelLeftIcon from 'lucide-react-native/icons/panel-left';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppContext } from '@/features/app-data';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { IconButton } from '@/ui/IconButton';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+
+import { usePane } from './PaneContext';
+
+export interface NoteTopBarProps {
+  isSplitView: boolean;
+  onToggleSidebar: () => void;
+}
+
+export function NoteTopBar({ isSplitView, onToggleSidebar }: NoteTopBarProps): ReactElement {
+  const { noteKey, hideKeyboard, openSheet } = usePane();
+  const { openNote } = useAppContext();
+  const { navigateTo } = useAppNavigation();
+
+  function openHistory(): void {
+    hideKeyboard();
+    void openNote.store.getState().session?.flush({ shouldAddVersion: true });
+    navigateTo('History', noteKey);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {isSplitView ? (
+          <IconButton
+            icon={PanelLeftIcon}
+            accessibilityLabel="Show or hide sidebar"
+            onPress={onToggleSidebar}
+          />
+        ) : (
+          <IconButton
+            icon={ChevronLeftIcon}
+            accessibilityLabel="Back"
+            onPress={() => void openNote.close()}
+          />
+        )}
+      </View>
+      <View style={[styles.side, styles.trailingSide]}>
+        <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
+        <IconButton
+          icon={EllipsisIcon}
+          accessibilityLabel="More"
+          onPress={() => openSheet({ name: 'menu' })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  side: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  trailingSide: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { INITIAL_SELECTION_STATE, type SelectionState } from '@/domain/bridge/editorCommand';
+import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import type { OpenNoteOptions } from '@/use-cases/notes/OpenNoteController';
+
+/** Decides which bar sits above the keyboard. */
+export type PaneMode = 'edit' | 'find' | 'math' | 'selfTest';
+
+/** A menu attached to the format bar. The keyboard stays open under it. */
+export type PanelName = 'insert' | 'text' | 'highlight' | 'chart' | 'row' | 'column';
+
+export type PaneSheet =
+  | { name: 'menu' | 'link' | 'font' | 'move' | 'share' | 'template' | 'reusePicture' }
+  | { name: 'todo'; todoId: string | null };
+
+export interface Formula {
+  latex: string;
+  isBlock: boolean;
+}
+
+/** The transient state of one opening of a note. */
+export interface PaneState {
+  /** Cleared once the page has the note, so that a remounted page does not open the keyboard. */
+  shouldFocus: boolean;
+  mode: PaneMode;
+  panel: PanelName | null;
+  sheet: PaneSheet | null;
+  selection: SelectionState;
+  formula: Formula;
+  findText: string;
+  findResult: { matchCount: number; activeIndex: number };
+  selfTestProgress: { revealedCount: number; sectionCount: number } | null;
+}
+
+export type PaneStore = StoreApi<PaneState>;
+
+export function isTablePanel(panel: PanelName | null): boolean {
+  return panel === 'chart' || panel === 'row' || panel === 'column';
+}
+
+function getInitialMode({ isSelfTest, findText }: OpenNoteOptions): PaneMode {
+  if (isSelfTest) return 'selfTest';
+  return findText ? 'find' : 'edit';
+}
+
+export function createPaneStore(options: OpenNoteOptions): PaneStore {
+  return createStore<PaneState>(() => ({
+    shouldFocus: options.shouldFocus ?? false,
+    mode: getInitialMode(options),
+    panel: null,
+    sheet: null,
+    selection: INITIAL_SELECTION_STATE,
+    formula: { latex: '', isBlock: false },
+    findText: options.findText ?? '',
+    findResult: { matchCount: 0, activeIndex: 0 },
+    selfTestProgress: null,
+  }));
+}
+
+/** Returns the changes that `message` makes, or `state` itself if it makes none. */
+export function reducePageMessage(state: PaneState, message: PageMessageBody): Partial<PaneState> {
+  switch (message.type) {
+    case 'opened':
+      return { shouldFocus: false, selection: INITIAL_SELECTION_STATE };
+    case 'closed':
+      return state.mode === 'math' ? { mode: 'edit' } : state;
+    case 'selectionChanged': {
+      const hasLeftTable = message.selection.table === null && isTablePanel(state.panel);
+      return { selection: message.selection, panel: hasLeftTable ? null : state.panel };
+    }
+    case 'findResult':
+      return { findResult: message };
+    case 'selfTestProgress':
+      return { selfTestProgress: message };
+    case 'mathEditRequested':
+      return {
+        mode: 'math',
+        panel: null,
+        formula: { latex: message.latex, isBlock: message.isBlock },
+      };
+    case 'chartMenuRequested':
+      return { mode: 'edit', panel: 'chart' };
+    case 'shortcutPressed':
+      return message.action === 'find' ? { mode: 'find' } : { sheet: { name: 'link' } };
+    case 'todoTagPressed':
+      return { sheet: { name: 'todo', todoId: message.todoId } };
+    default:
+      return state;
+  }
+}

@@ -1,0 +1,97 @@
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import RedoIcon from 'lucide-react-native/icons/redo-2';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import UnlinkIcon from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+
+import type { SelectionState } from '@/domain/bridge/editorCommand';
+import type { DocumentNode } from '@/domain/document/noteDocument';
+
+import { TableTools } from './TableTools';
+import { ToolChip, ToolRow, TrailingTools } from './ToolRow';
+import { usePane, usePaneState } from '../PaneContext';
+import { isTablePanel } from '../paneState';
+import { useContentOpener } from '../useContentOpener';
+import { useTodoTags } from '../useTodoTags';
+
+function AssetTools({ node }: { node: DocumentNode }): ReactElement {
+  const { sendCommand } = usePane();
+  const { openAsset } = useContentOpener();
+  const name = node.type === 'image' ? 'picture' : 'PDF';
+  return (
+    <>
+      <ToolChip icon={MaximizeIcon} label={`Open ${name}`} onPress={() => openAsset(node)} />
+      <ToolChip
+        icon={TrashIcon}
+        label={`Delete ${name}`}
+        tone="danger"
+        onPress={() => sendCommand({ type: 'deleteSelectedNode' })}
+      />
+    </>
+  );
+}
+
+function LinkTools({ href }: { href: string }): ReactElement {
+  const { sendCommand, openSheet } = usePane();
+  const { openLink } = useContentOpener();
+  return (
+    <>
+      <ToolChip icon={ExternalLinkIcon} label="Open link" onPress={() => openLink(href)} />
+      <ToolChip icon={PencilIcon} label="Edit link" onPress={() => openSheet({ name: 'link' })} />
+      <ToolChip
+        icon={UnlinkIcon}
+        label="Remove link"
+        onPress={() => sendCommand({ type: 'removeLink' })}
+      />
+    </>
+  );
+}
+
+function TodoChip({ checkboxTodoId }: { checkboxTodoId: string | null }): ReactElement {
+  const { openSheet } = usePane();
+  // A checkbox whose to-do was deleted keeps the id but has no tag.
+  const todoId = useTodoTags().find((tag) => tag.todoId === checkboxTodoId)?.todoId ?? null;
+  return (
+    <ToolChip
+      icon={todoId ? PencilIcon : CalendarPlusIcon}
+      label={todoId ? 'Edit to-do' : 'Make a to-do'}
+      tone="accent"
+      onPress={() => openSheet({ name: 'todo', todoId })}
+    />
+  );
+}
+
+function getSelectionTools({
+  selectedNode,
+  link,
+  table,
+  taskItem,
+}: SelectionState): ReactElement | null {
+  if (selectedNode) return <AssetTools node={selectedNode} />;
+  if (link) return <LinkTools href={link.href} />;
+  if (table) return <TableTools />;
+  return taskItem && <TodoChip checkboxTodoId={taskItem.todoId} />;
+}
+
+/** The tools for whatever the caret is in, and Redo once there is something to redo. */
+export function ContextRow(): ReactElement | null {
+  const { sendCommand } = usePane();
+  const selection = usePaneState((state) => state.selection);
+  const isReplacedByPanel = usePaneState(({ panel }) => panel !== null && !isTablePanel(panel));
+  const tools = getSelectionTools(selection);
+
+  if (isReplacedByPanel || (!tools && !selection.canRedo)) return null;
+  return (
+    <ToolRow>
+      {tools}
+      {selection.canRedo && (
+        <TrailingTools>
+          <ToolChip icon={RedoIcon} label="Redo" onPress={() => sendCommand({ type: 'redo' })} />
+        </TrailingTools>
+      )}
+    </ToolRow>
+  );
+}

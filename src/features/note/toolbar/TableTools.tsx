@@ -1,0 +1,102 @@
+import ArrowDownToLineIcon from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeftToLineIcon from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line';
+import ArrowUpToLineIcon from 'lucide-react-native/icons/arrow-up-to-line';
+import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
+import ColumnsIcon from 'lucide-react-native/icons/columns-3';
+import RowsIcon from 'lucide-react-native/icons/rows-3';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import type { TableAction } from '@/domain/bridge/editorCommand';
+
+import { CommandButton } from './ToolButtons';
+import { ToolChip, type ToolChipProps, ToolRow, TrailingTools } from './ToolRow';
+import { usePane, usePaneState } from '../PaneContext';
+
+function TableActionChip({
+  action,
+  ...chipProps
+}: Omit<ToolChipProps, 'onPress'> & { action: TableAction }): ReactElement {
+  const { sendCommand } = usePane();
+  return <ToolChip {...chipProps} onPress={() => sendCommand({ type: 'editTable', action })} />;
+}
+
+export function RowPanel(): ReactElement {
+  return (
+    <ToolRow>
+      <TableActionChip icon={ArrowUpToLineIcon} label="Add above" action="addRowBefore" />
+      <TableActionChip icon={ArrowDownToLineIcon} label="Add below" action="addRowAfter" />
+      <TableActionChip
+        icon={TrashIcon}
+        label="Delete"
+        accessibilityLabel="Delete row"
+        tone="danger"
+        action="deleteRow"
+      />
+    </ToolRow>
+  );
+}
+
+export function ColumnPanel(): ReactElement {
+  return (
+    <ToolRow>
+      <TableActionChip icon={ArrowLeftToLineIcon} label="Add left" action="addColumnBefore" />
+      <TableActionChip icon={ArrowRightToLineIcon} label="Add right" action="addColumnAfter" />
+      <TableActionChip
+        icon={TrashIcon}
+        label="Delete"
+        accessibilityLabel="Delete column"
+        tone="danger"
+        action="deleteColumn"
+      />
+    </ToolRow>
+  );
+}
+
+export function TableTools(): ReactElement {
+  const { togglePanel, hideKeyboard } = usePane();
+  const panel = usePaneState((state) => state.panel);
+
+  function toggleChartPanel(): void {
+    // The keyboard and the panel together would cover the chart.
+    hideKeyboard();
+    togglePanel('chart');
+  }
+
+  return (
+    <>
+      <ToolChip
+        icon={ChartColumnIcon}
+        label="Chart"
+        isExpanded={panel === 'chart'}
+        onPress={toggleChartPanel}
+      />
+      <ToolChip
+        icon={RowsIcon}
+        label="Row"
+        isExpanded={panel === 'row'}
+        onPress={() => togglePanel('row')}
+      />
+      <ToolChip
+        icon={ColumnsIcon}
+        label="Column"
+        isExpanded={panel === 'column'}
+        onPress={() => togglePanel('column')}
+      />
+      <TrailingTools>
+        <CommandButton
+          icon={TrashIcon}
+          label="Delete table"
+          color="danger"
+          command={{ type: 'editTable', action: 'deleteTable' }}
+        />
+        <CommandButton
+          icon={ArrowRightToLineIcon}
+          label="Next cell"
+          command={{ type: 'editTable', action: 'goToNextCell' }}
+        />
+      </TrailingTools>
+    </>
+  );
+}

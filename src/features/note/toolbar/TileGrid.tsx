@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ToneName } from '@/theme/colors';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
+import type { IconComponent } from '@/ui/Icon';
+import { IconTile } from '@/ui/IconTile';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
+import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+export interface Tile {
+  label: string;
+  accessibilityLabel?: string;
+  icon: IconComponent;
+  tone: ToneName;
+  /** Set only when the tiles are alternatives. */
+  isChecked?: boolean;
+  onPress: () => void;
+}
+
+interface TileGridProps {
+  tiles: readonly Tile[];
+  /** Called before the tile's own `onPress`. */
+  onTilePress?: () => void;
+}
+
+export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
+  const { palette } = useTheme();
+  const { isLargeText } = useWindowLayout();
+  return (
+    <View style={styles.grid}>
+      {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
+        <Touchable
+          key={label}
+          role={isChecked === undefined ? 'button' : 'radio'}
+          aria-checked={isChecked}
+          accessibilityLabel={accessibilityLabel}
+          style={[styles.tile, isLargeText && styles.wideTile]}
+          onPress={() => {
+            onTilePress?.();
+            onPress();
+          }}
+        >
+          <IconTile
+            icon={icon}
+            tone={tone}
+            size={44}
+            style={isChecked && { borderWidth: 2, borderColor: palette.tones[tone].color }}
+          />
+          <Text
+            variant="tag"
+            weight={isChecked ? 600 : 500}
+            color={isChecked ? tone : 'text'}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACING.xs,
+  },
+  tile: { width: '20%', alignItems: 'center', gap: SPACING.xs, paddingVertical: 6 },
+  wideTile: { width: '50%' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { ToneName } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { Icon, type IconComponent } from '@/ui/Icon';
+import { useContrastingFill } from '@/ui/SurfaceContext';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
+import { Touchable } from '@/ui/Touchable';
+
+const CHIP_GAP = 6;
+
+interface ToolRowProps {
+  /** Spreads icon buttons across the full width. */
+  isJustified?: boolean;
+  children: ReactNode;
+}
+
+/** One line of controls. It scrolls when they do not fit, and a tap leaves the keyboard open. */
+export function ToolRow({ isJustified, children }: ToolRowProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={[styles.row, isJustified ? styles.justified : styles.packed]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Aligns `children` with the end of a `ToolRow`. */
+export function TrailingTools({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.trailingTools}>{children}</View>;
+}
+
+export interface ToolChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  icon: IconComponent;
+  tone?: ToneName;
+  /** Set only for a chip that opens a panel. */
+  isExpanded?: boolean;
+  onPress: () => void;
+}
+
+export function ToolChip({
+  label,
+  accessibilityLabel = label,
+  icon,
+  isExpanded,
+  tone = isExpanded ? 'accent' : undefined,
+  onPress,
+}: ToolChipProps): ReactElement {
+  const { palette } = useTheme();
+  const neutralFill = useContrastingFill();
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-expanded={isExpanded}
+      style={styles.target}
+      onPress={() => onPress()}
+    >
+      <View
+        style={[styles.chip, { backgroundColor: tone ? palette.tones[tone].tint : neutralFill }]}
+      >
+        <Icon icon={icon} color={tone} size={17} />
+        <Text variant="detail" weight={500} color={tone}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 1, alignItems: 'center', paddingVertical: 2 },
+  justified: { justifyContent: 'space-between', paddingHorizontal: SPACING.sm },
+  packed: { gap: CHIP_GAP, paddingHorizontal: SPACING.md },
+  trailingTools: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginRight: -SPACING.xs,
+  },
+  target: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CHIP_GAP,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
+});

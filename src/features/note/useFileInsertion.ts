@@ -1,0 +1,50 @@
+import CameraOffIcon from 'lucide-react-native/icons/camera-off';
+
+import { useAction } from '@/features/app-data';
+import type { ImageSource } from '@/services/ImagePicker';
+import { useServices } from '@/services/ServicesContext';
+import { showToast } from '@/ui/showToast';
+import {
+  type InsertionTarget,
+  insertMarkdownFile,
+  insertPastedPicture,
+  insertPdf,
+  insertPictures,
+} from '@/use-cases/notes/insertFiles';
+
+import { usePane } from './PaneContext';
+
+interface FileInsertion {
+  insertPictures: (source: ImageSource) => void;
+  insertPastedPicture: (picture: { mimeType: string; base64: string }) => void;
+  insertPdf: () => void;
+  insertMarkdownFile: () => void;
+}
+
+export function useFileInsertion(): FileInsertion {
+  const { noteKey, getEditor } = usePane();
+  const { deviceSettings } = useServices();
+  const getTarget = (): InsertionTarget => ({ noteKey, editor: getEditor() });
+
+  function showCameraDeniedToast(): void {
+    showToast({
+      icon: CameraOffIcon,
+      message: 'Allow camera access to take a photo for your note.',
+      actions: [{ label: 'Settings', onPress: () => void deviceSettings.openAppSettings() }],
+    });
+  }
+
+  const pictureAction = useAction(insertPictures, {
+    onSuccess: (status) => status === 'denied' && showCameraDeniedToast(),
+  });
+  const pasteAction = useAction(insertPastedPicture);
+  const pdfAction = useAction(insertPdf);
+  const markdownAction = useAction(insertMarkdownFile);
+
+  return {
+    insertPictures: (source) => pictureAction.run(getTarget(), source),
+    insertPastedPicture: (picture) => pasteAction.run(getTarget(), picture),
+    insertPdf: () => pdfAction.run(getTarget()),
+    insertMarkdownFile: () => markdownAction.run(getTarget()),
+  };
+}

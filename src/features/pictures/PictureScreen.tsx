@@ -1,0 +1,69 @@
+import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
+import CameraIcon from 'lucide-react-native/icons/camera';
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
+import ShareIcon from 'lucide-react-native/icons/share';
+import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
+import { type ReactElement, useRef } from 'react';
+
+import { assets } from '@/database/schema/assets';
+import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { Screen } from '@/ui/Screen';
+import { TopBar } from '@/ui/TopBar';
+import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
+import { sendAsset } from '@/use-cases/assets/sendAsset';
+
+import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
+
+export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
+  const { assetId } = route.params;
+  const { fileStorage } = useServices();
+  const { goBack } = useAppNavigation();
+  const imageRef = useRef<ZoomableImageHandle>(null);
+  const sendAction = useAction(sendAsset);
+  const asset = useDatabaseQuery({
+    key: ['assetWithFile', assetId],
+    tables: [assets],
+    read: (context) => findAssetWithFile(context, assetId),
+  });
+
+  return (
+    <Screen>
+      <TopBar>
+        {asset && (
+          <>
+            <IconButton
+              icon={ZoomInIcon}
+              accessibilityLabel="Zoom in or out"
+              onPress={() => imageRef.current?.toggleZoom()}
+            />
+            <IconButton
+              icon={ShareIcon}
+              accessibilityLabel="Share picture"
+              onPress={() => sendAction.run(assetId)}
+            />
+          </>
+        )}
+      </TopBar>
+      {asset && (
+        <ZoomableImage
+          ref={imageRef}
+          uri={fileStorage.getUri(asset.path)}
+          aspectRatio={(asset.width ?? 1) / (asset.height ?? 1)}
+        />
+      )}
+      {asset === null && (
+        <EmptyState
+          icons={[CameraIcon, ImageOffIcon, ArchiveRestoreIcon]}
+          title="This picture is missing"
+          message="It isn’t on this device. Restore a backup that has it, or add it again."
+          action={{ label: 'Back to note', onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { base64 } from 'rfc4648';
+
+import type { DocumentNode } from '@/domain/document/noteDocument';
+import { createAssetNode } from '@/domain/notes/asset';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+import type { ImagePickerResult, ImageSource } from '@/services/ImagePicker';
+
+import type { AppContext } from '../AppContext';
+import { appendToNote } from './applyNoteEdit';
+import type { EditorInstance } from './EditorInstance';
+import { readMarkdownFile } from './readMarkdownFile';
+import { importImage, importPdf } from '../assets/importAsset';
+
+/** The note and editor instance at the time the student asked to insert. */
+export interface InsertionTarget {
+  noteKey: NoteKey;
+  editor: EditorInstance | null;
+}
+
+// The system often ends the WebView's process while the camera is open, and the caret goes with it.
+async function insertNodes(
+  context: AppContext,
+  { noteKey, editor }: InsertionTarget,
+  nodes: DocumentNode[],
+): Promise<void> {
+  const isPageResponsive = await editor?.flush();
+  if (editor && isPageResponsive) editor.sendCommand({ type: 'insertNodes', nodes });
+  else await appendToNote(context, noteKey, nodes);
+}
+
+/** Inserts every picture that can be imported, then rejects with the first failure, if any. */
+export async function insertPictures(
+  context: AppContext,
+  target: InsertionTarget,
+  source: ImageSource,
+): Promise<ImagePickerResult['status']> {
+  const result = await context.services.imagePicker.pickImages(source);
+  if (result.status !== 'picked') return result.status;
+
+  const errors: unknown[] = [];
+  // One at a time: each decoded photo takes tens of megabytes.
+  for (const file of result.files) {
+    try {
+      await insertNodes(context, target, [createAssetNode(await importImage(context, file))]);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+  return result.status;
+}
+
+export async function insertPastedPicture(
+  context: AppContext,
+  target: InsertionTarget,
+  picture: { mimeType: string; base64: string },
+): Promise<void> {
+  const { fileStorage } = context.services;
+  const fileName = picture.mimeType === 'image/png' ? 'Pasted picture.png' : 'Pasted picture.jpg';
+  const path = fileStorage.createTemporaryPath(fileName);
+  const bytes = base64.parse(picture.base64);
+  await fileStorage.writeFile(path, bytes);
+  const asset = await importImage(context, { path, fileName, byteCount: bytes.length });
+  await insertNodes(context, target, [createAssetNode(asset)]);
+}
+
+export async function insertPdf(context: AppContext, target: InsertionTarget): Promise<void> {
+  const file = await context.services.filePicker.pickDocument(['pdf']);
+  if (file) await insertNodes(context, target, [createAssetNode(await importPdf(context, file))]);
+}
+
+export async function insertMarkdownFile(
+  context: AppContext,
+  target: InsertionTarget,
+): Promise<void> {
+  const file = await context.services.filePicker.pickDocument(['markdown']);
+  if (file) await insertNodes(context, target, await readMarkdownFile(context, file));
+}

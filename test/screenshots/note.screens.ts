@@ -1,0 +1,119 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+import { getEditor, openNote, pressButtons, selectRadio } from '../support/notePage';
+
+const CHART_LABELS = [
+  'Bar',
+  'Line',
+  'Area',
+  'Stacked bar',
+  'Scatter',
+  'Pie',
+  'Histogram',
+  'Box plot',
+];
+/** The part of a phone's screen that its keyboard leaves. */
+const ABOVE_KEYBOARD_VIEWPORT = { width: 390, height: 490 };
+
+function buildState(name, scenario, moduleTitle, prepareNote) {
+  async function prepare(page) {
+    await openNote(page, moduleTitle);
+    await prepareNote?.(page);
+  }
+  return { name, scenario, prepare };
+}
+
+const buildWrittenState = (name, prepareNote) =>
+  buildState(name, 'mid-term', 'Microeconomics', prepareNote);
+
+function buildMenuState(name, ...buttonNames) {
+  return buildWrittenState(name, async (page) => {
+    await getEditor(page).getByText('Elasticity').dblclick();
+    await pressButtons(page, ...buttonNames);
+  });
+}
+
+async function selectChart(page, label) {
+  await getEditor(page).locator('td').last().click();
+  await pressButtons(page, 'Chart');
+  await selectRadio(page, label);
+}
+
+async function typeWithFailingWrites(page) {
+  await page.evaluate(() =>
+    window.preview.services.sqlDriver.failures.inject('write', { failureCount: Infinity }),
+  );
+  await getEditor(page).getByText('Key ideas').click();
+  await page.keyboard.type(' today');
+  await page.getByText('Your latest changes aren’t saved').waitFor();
+}
+
+const openPicture = (page) => getEditor(page).locator('.picture').click();
+
+defineScreenStates('note', [
+  buildWrittenState('written'),
+  buildState('empty', 'mid-term', 'Cognition'),
+  buildMenuState('insert-menu', 'Insert'),
+  { ...buildMenuState('insert-menu-above-keyboard', 'Insert'), viewport: ABOVE_KEYBOARD_VIEWPORT },
+  { ...buildMenuState('insert-menu-large-text', 'Insert'), scenario: 'large-text,mid-term' },
+  buildMenuState('text-menu', 'Text style'),
+  buildMenuState('highlight-menu', 'Highlight'),
+  buildMenuState('link', 'Insert', 'Link', 'Save link'),
+  buildMenuState('selection-font', 'Text style', 'Font'),
+  buildWrittenState('more-menu', (page) => pressButtons(page, 'More')),
+  buildWrittenState('font', async (page) => {
+    await pressButtons(page, 'More', 'Font, size and spacing');
+    await selectRadio(page, 'Literata');
+  }),
+  buildWrittenState('checkbox', (page) => getEditor(page).getByText('Read chapter 5').click()),
+  buildWrittenState('table', async (page) => {
+    await getEditor(page).getByText('72').click();
+    await pressButtons(page, 'Row');
+  }),
+  ...CHART_LABELS.map((label) =>
+    buildState(
+      `chart-${label.toLowerCase().replace(' ', '-')}`,
+      'note-table',
+      'Cognition',
+      (page) => selectChart(page, label),
+    ),
+  ),
+  buildState('chart-refused', 'note-text-table', 'Cognition', (page) => selectChart(page, 'Bar')),
+  buildState('picture', 'note-pictures', 'Cognition'),
+  buildState('picture-viewer', 'note-pictures', 'Cognition', openPicture),
+  buildState('picture-deleted', 'note-pictures', 'Cognition', async (page) => {
+    await openPicture(page);
+    await page.getByRole('button', { name: 'Share picture' }).waitFor();
+    await pressButtons(page, 'Back', 'Delete picture');
+  }),
+  buildState('picture-missing', 'note-missing-picture', 'Cognition'),
+  buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openPicture),
+  buildState('reuse-picture', 'note-pictures', 'Microeconomics', (page) =>
+    pressButtons(page, 'Insert', 'Reuse picture'),
+  ),
+  buildMenuState('reuse-picture-empty', 'Insert', 'Reuse picture'),
+  buildState('maths', 'mid-term', 'Statistics', (page) =>
+    getEditor(page).locator('.math-block').click(),
+  ),
+  buildWrittenState('find', async (page) => {
+    await pressButtons(page, 'More', 'Find in note');
+    await page.getByRole('textbox', { name: 'Find in note' }).fill('price');
+  }),
+  buildState('self-test', 'mid-term', 'Contract Law', (page) =>
+    pressButtons(page, 'More', /^Test yourself/),
+  ),
+  buildWrittenState('move', (page) => pressButtons(page, 'More', /^Move/, 'Earlier week')),
+  buildWrittenState('save-failed', typeWithFailingWrites),
+  buildWrittenState('save-failed-closed', async (page) => {
+    await typeWithFailingWrites(page);
+    await pressButtons(page, 'Back');
+  }),
+  { name: 'none-selected', scenario: 'mid-term', viewport: { width: 1180, height: 820 } },
+]);
+
+defineScreenStates('history', [
+  buildState('versions', 'note-history', 'Cognition', (page) => pressButtons(page, 'History')),
+  buildState('preview', 'note-history', 'Cognition', (page) =>
+    pressButtons(page, 'History', /^Version from 09:12/),
+  ),
+  buildState('none', 'mid-term', 'Cognition', (page) => pressButtons(page, 'History')),
+]);

@@ -1,0 +1,23 @@
+// Playwright helpers for the note pane in the browser preview.
+
+export function getEditorFrame(page) {
+  return page.frameLocator('iframe[title="Note editor"]');
+}
+
+export function getEditor(page) {
+  return getEditorFrame(page).getByRole('textbox', { name: 'Note' });
+}
+
+/** Presses each of the app's buttons in turn. A string must match the whole name. */
+export async function pressButtons(page, ...names) {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+}
+
+export function selectRadio(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openNote(page, moduleTitle) {
+  await page.getByRole('button', { name: new RegExp(`^${moduleTitle} note`) }).click();
+  await getEditorFrame(page).getByRole('heading', { name: moduleTitle }).waitFor();
+}
