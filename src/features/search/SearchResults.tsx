@@ -28,7 +28,7 @@ export const SearchResults = memo(function SearchResults({
   onChangeModule,
 }: SearchResultsProps): ReactElement | null {
   const { results, suggestions, hasMoreResults, loadMoreResults } = useNoteSearch(query, moduleId);
-  const todos = useMatchingTodos(query, moduleId);
+  const todos = useMatchingTodos(query, moduleId) ?? [];
   if (!results) return null;
 
   return (
