@@ -14,7 +14,7 @@ export interface TextMetrics {
 
 export const TEXT_VARIANTS = {
   largeTitle: { fontSize: 34, lineHeight: 40, weight: 700, letterSpacing: -1, maxScale: 1.2 },
-  title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4, maxScale: 1.6 },
+  title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4, maxScale: 1.55 },
   headline: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.2, maxScale: 2 },
   body: { fontSize: 16, lineHeight: 22, weight: 400, letterSpacing: 0, maxScale: 2 },
   section: { fontSize: 15, lineHeight: 20, weight: 600, letterSpacing: 0, maxScale: 2 },
@@ -51,5 +51,5 @@ export const FONTS: Record<FontId, FontDefinition> = {
   jetBrainsMono: { displayName: 'JetBrains Mono', sizeFactor: 0.9 },
   caveat: { displayName: 'Caveat', sizeFactor: 1.28 },
   atkinsonHyperlegible: { displayName: 'Atkinson Hyperlegible', sizeFactor: 1.04 },
-  openDyslexic: { displayName: 'OpenDyslexic', sizeFactor: 0.88 },
+  openDyslexic: { displayName: 'OpenDyslexic', sizeFactor: 0.82 },
 };

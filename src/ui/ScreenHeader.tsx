@@ -32,7 +32,7 @@ export function ScreenHeader({
         <Text role="heading" variant="largeTitle" style={styles.title}>
           {title}
         </Text>
-        {children}
+        {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
       {Boolean(description) && (
         <Text color="secondaryText" style={styles.description}>
@@ -45,7 +45,14 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.sm, paddingLeft: SPACING.xs },
-  titleRow: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  titleRow: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
   description: { marginVertical: SPACING.xs },
 });
