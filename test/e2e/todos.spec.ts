@@ -1,8 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { getEditor, getEditorFrame, openNote, pressButtons } from '../support/notePage';
 import { test } from '../support/previewTest';
 
-test('reaches the end of 1,500 to-dos with fewer than 100 rows mounted', async ({ page, openScenario }) => {
+test('reaches the end of 1,500 to-dos with fewer than 100 rows mounted', async ({
+  page,
+  openScenario,
+}) => {
   await openScenario('todos-1500');
   await page.getByRole('tab', { name: 'To-dos' }).click();
   await page.getByRole('checkbox', { name: 'Worksheet 3', exact: true }).hover();
@@ -30,4 +34,34 @@ test('deletes a to-do with a swipe', async ({ page, openScenario }) => {
   await expect(page.getByText('To-do deleted')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(row).toHaveCount(0);
+});
+
+test('adds a to-do with the return key', async ({ page, openScenario }) => {
+  await openScenario('todos-empty');
+  await pressButtons(page, 'New to-do');
+  await page.getByLabel('To-do name').pressSequentially('read ch 3 law204 tomorrow');
+  await page.getByRole('button', { name: 'Due, Thu 4 Feb' }).waitFor();
+
+  await page.keyboard.press('Enter');
+
+  await expect(
+    page.getByRole('button', { name: 'Read ch 3, LAW204, Reading, Tomorrow' }),
+  ).toBeVisible();
+});
+
+test('ticks the checkbox in the open note when its to-do is ticked', async ({
+  page,
+  openScenario,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openScenario('todos-empty');
+  await openNote(page, 'Cognition');
+  await getEditor(page).pressSequentially('[ ] Read Baddeley');
+  await pressButtons(page, 'Make a to-do', 'Add to-do');
+  await getEditorFrame(page).getByText('Reading', { exact: true }).waitFor();
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+
+  await page.getByRole('checkbox', { name: 'Read Baddeley' }).click();
+
+  await expect(getEditorFrame(page).getByRole('checkbox')).toBeChecked();
 });

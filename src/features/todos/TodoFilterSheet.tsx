@@ -19,7 +19,10 @@ interface TodoFilterSheetProps {
 
 export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetProps): ReactElement {
   const { navigateTo } = useAppNavigation();
-  const moduleOptions = useModules().map((module) => ({ value: module.id, label: getModuleShortName(module) }));
+  const moduleOptions = useModules().map((module) => ({
+    value: module.id,
+    label: getModuleShortName(module),
+  }));
 
   function showCompleted(): void {
     onClose();
@@ -31,7 +34,7 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
       <Section title="Type">
         <ChipGroup
           accessibilityLabel="Type"
-          options={[{ value: null, label: 'All types' }, ...TODO_TYPE_OPTIONS]}
+          options={[{ value: null, label: 'All' }, ...TODO_TYPE_OPTIONS]}
           selectedValue={filter.type}
           onSelect={(type) => onChange({ ...filter, type })}
         />
@@ -39,7 +42,7 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
       <Section title="Module">
         <ChipGroup
           accessibilityLabel="Module"
-          options={[{ value: null, label: 'All modules' }, ...moduleOptions]}
+          options={[{ value: null, label: 'All' }, ...moduleOptions]}
           selectedValue={filter.moduleId}
           onSelect={(moduleId) => onChange({ ...filter, moduleId })}
         />

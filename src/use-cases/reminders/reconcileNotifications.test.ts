@@ -7,6 +7,7 @@ import {
   insertTestExam,
   LAW_NOTE_KEY,
 } from '@test/support/createTodoTestContext';
+import { restartTestContext } from '@test/support/createTestContext';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { reconcileNotifications } from './reconcileNotifications';
@@ -85,6 +86,16 @@ describe('reconcileNotifications', () => {
     await reconcileNotifications(context);
 
     expect(scheduleNotification).not.toHaveBeenCalled();
+  });
+
+  it('schedules every pending reminder again after a relaunch', async () => {
+    await addTodo(context, ASSIGNMENT);
+    await reconcileNotifications(context);
+    const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
+
+    await reconcileNotifications(await restartTestContext(context));
+
+    expect(scheduleNotification).toHaveBeenCalledTimes(5);
   });
 
   it('does not cancel a due reminder that the system has yet to deliver', async () => {

@@ -7,9 +7,18 @@ import type { ScheduledNotification } from '@/services/NotificationService';
 import type { AppContext } from '../AppContext';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
-const mutexesByContext = new WeakMap<AppContext, Mutex>();
+interface ReconcilerState {
+  mutex: Mutex;
+  /** A force stop on Android cancels alarms but leaves them listed, so a launch sets each one again. */
+  hasScheduledSinceLaunch: boolean;
+}
 
-async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
+const statesByContext = new WeakMap<AppContext, ReconcilerState>();
+
+async function applySchedule(
+  context: AppContext,
+  state: ReconcilerState,
+): Promise<SchedulingStatus> {
   const { notifications: service } = context.services;
   const { notifications, recentlyDueIds } = await loadNotificationSchedule(context);
   const pendingNotifications = await service.listPendingNotifications();
@@ -26,6 +35,7 @@ async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
 
   // An id determines every field except the text.
   const isPending = ({ id, title, body }: ScheduledNotification): boolean =>
+    state.hasScheduledSinceLaunch &&
     pendingNotifications.some(
       (pending) => pending.id === id && pending.title === title && pending.body === body,
     );
@@ -33,6 +43,7 @@ async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
   await waitForAll(
     missingNotifications.map((notification) => service.scheduleNotification(notification)),
   );
+  state.hasScheduledSinceLaunch = true;
   return 'upToDate';
 }
 
@@ -48,11 +59,14 @@ async function waitForAll(operations: Promise<void>[]): Promise<void> {
  */
 export function reconcileNotifications(context: AppContext): Promise<void> {
   const { database, services } = context;
-  const mutex = mutexesByContext.get(context) ?? new Mutex();
-  mutexesByContext.set(context, mutex);
+  const state = statesByContext.get(context) ?? {
+    mutex: new Mutex(),
+    hasScheduledSinceLaunch: false,
+  };
+  statesByContext.set(context, state);
 
-  return mutex.runExclusive(async () => {
-    const status = await applySchedule(context).catch((error: unknown): SchedulingStatus => {
+  return state.mutex.runExclusive(async () => {
+    const status = await applySchedule(context, state).catch((error: unknown): SchedulingStatus => {
       services.diagnostics.reportError(error);
       return 'failed';
     });

@@ -39,7 +39,12 @@ export function QuickAddField({
     if (!range) return segmentText;
     const tone = range.field === 'module' ? moduleTone : 'accent';
     return (
-      <Text key={range.startIndex} {...TEXT_OPTIONS} color={tone} style={[styles.span, { backgroundColor: tones[tone].tint }]}>
+      <Text
+        key={range.startIndex}
+        {...TEXT_OPTIONS}
+        color={tone}
+        style={[styles.span, { backgroundColor: tones[tone].tint }]}
+      >
         {segmentText}
       </Text>
     );
@@ -48,7 +53,13 @@ export function QuickAddField({
   return (
     <View style={styles.field}>
       <View>
-        <Text aria-hidden {...TEXT_OPTIONS} color={text === '' ? 'secondaryText' : 'text'} textBreakStrategy="simple" style={styles.text}>
+        <Text
+          aria-hidden
+          {...TEXT_OPTIONS}
+          color={text === '' ? 'secondaryText' : 'text'}
+          textBreakStrategy="simple"
+          style={styles.text}
+        >
           {text === '' ? PLACEHOLDER : segments}
         </Text>
         <TextInput
@@ -60,14 +71,16 @@ export function QuickAddField({
           autoFocus={shouldFocus}
           multiline
           scrollEnabled={false}
-          submitBehavior="submit"
+          blurOnSubmit
           returnKeyType="done"
           textBreakStrategy="simple"
           style={[textStyle, styles.text, styles.input]}
         />
       </View>
       {errorMessage !== null && (
-        <Text role="alert" variant="caption" color="danger">{errorMessage}</Text>
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
       )}
     </View>
   );

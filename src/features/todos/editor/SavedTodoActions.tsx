@@ -22,10 +22,16 @@ interface SavedTodoActionsProps {
   todo: Todo;
   planId: string | null;
   /** Saves any edits and closes the editor, then calls `runAction`. */
-  onSelect: (runAction: () => void) => void;
+  onSave: (runAction: () => void) => void;
+  onClose: () => void;
 }
 
-export function SavedTodoActions({ todo, planId, onSelect }: SavedTodoActionsProps): ReactElement {
+export function SavedTodoActions({
+  todo,
+  planId,
+  onSave,
+  onClose,
+}: SavedTodoActionsProps): ReactElement {
   const { id, type, noteId } = todo;
   const completeAction = useAction(setTodoCompleted);
   const openNoteAction = useAction(openNoteById);
@@ -33,15 +39,24 @@ export function SavedTodoActions({ todo, planId, onSelect }: SavedTodoActionsPro
   const planMenuItem = usePlanMenuItem({ id, type, planId });
   const isCompleted = todo.completedAt !== null;
 
+  function closeAndDelete(): void {
+    onClose();
+    deleteTodo(id);
+  }
+
   const actions: (MenuItem | false)[] = [
     {
       title: isCompleted ? 'Not done' : 'Mark done',
       icon: isCompleted ? UndoIcon : CheckIcon,
-      onPress: () => completeAction.run(id, !isCompleted),
+      onPress: () => onSave(() => completeAction.run(id, !isCompleted)),
     },
-    planMenuItem ?? false,
-    noteId !== null && { title: 'Open note', icon: FileTextIcon, onPress: () => openNoteAction.run(noteId) },
-    { title: 'Delete', icon: TrashIcon, tone: 'danger', onPress: () => deleteTodo(id) },
+    planMenuItem !== null && { ...planMenuItem, onPress: () => onSave(planMenuItem.onPress) },
+    noteId !== null && {
+      title: 'Open note',
+      icon: FileTextIcon,
+      onPress: () => onSave(() => openNoteAction.run(noteId)),
+    },
+    { title: 'Delete', icon: TrashIcon, tone: 'danger', onPress: closeAndDelete },
   ];
 
   return (
@@ -49,9 +64,11 @@ export function SavedTodoActions({ todo, planId, onSelect }: SavedTodoActionsPro
       {actions
         .filter((action) => action !== false)
         .map(({ title, icon, tone = 'accent', onPress }) => (
-          <Touchable key={title} accessibilityLabel={title} style={styles.action} onPress={() => onSelect(onPress)}>
+          <Touchable key={title} accessibilityLabel={title} style={styles.action} onPress={onPress}>
             <Icon icon={icon} color={tone} size={20} />
-            <Text variant="tag" color={tone}>{title}</Text>
+            <Text variant="tag" color={tone}>
+              {title}
+            </Text>
           </Touchable>
         ))}
     </View>
@@ -60,5 +77,11 @@ export function SavedTodoActions({ todo, planId, onSelect }: SavedTodoActionsPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACING.sm },
-  action: { minWidth: 64, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  action: {
+    minWidth: 64,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
 });

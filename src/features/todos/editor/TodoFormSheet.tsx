@@ -45,7 +45,14 @@ function ReminderHint({ form: { input, exam } }: { form: TodoForm }): ReactEleme
   );
 }
 
-export function TodoFormSheet({ todo, planId, exams, defaults, onSaved, onClose }: TodoFormSheetProps): ReactElement {
+export function TodoFormSheet({
+  todo,
+  planId,
+  exams,
+  defaults,
+  onSaved,
+  onClose,
+}: TodoFormSheetProps): ReactElement {
   const form = useTodoForm(todo, defaults, exams);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -75,7 +82,12 @@ export function TodoFormSheet({ todo, planId, exams, defaults, onSaved, onClose 
   }
 
   return (
-    <FormSheet title={todo ? 'Edit to-do' : 'New to-do'} isTitleHidden hasUnsavedChanges={form.hasChanges} onClose={onClose}>
+    <FormSheet
+      title={todo ? 'Edit to-do' : 'New to-do'}
+      isTitleHidden
+      hasUnsavedChanges={form.hasChanges}
+      onClose={onClose}
+    >
       <QuickAddField
         text={form.text}
         spans={form.spans}
@@ -86,17 +98,35 @@ export function TodoFormSheet({ todo, planId, exams, defaults, onSaved, onClose 
         onSubmit={submitForm}
       />
       <View>
-        <ChipGroup accessibilityLabel="Type" options={TODO_TYPE_OPTIONS} selectedValue={form.input.type} onSelect={form.setType} />
+        <ChipGroup
+          accessibilityLabel="Type"
+          options={TODO_TYPE_OPTIONS}
+          selectedValue={form.input.type}
+          onSelect={form.setType}
+        />
         <TodoDetailFields form={form} />
-        <ReminderHint form={form} />
+        {!todo?.completedAt && <ReminderHint form={form} />}
       </View>
       <Button label={todo ? 'Save' : 'Add to-do'} onPress={submitForm} />
-      {todo && <SavedTodoActions todo={{ ...todo, type: form.input.type }} planId={planId} onSelect={submitAction.run} />}
+      {todo && (
+        <SavedTodoActions
+          todo={{ ...todo, type: form.input.type }}
+          planId={planId}
+          onSave={submitAction.run}
+          onClose={onClose}
+        />
+      )}
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingTop: 2 },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: 2,
+  },
   hintText: { flex: 1 },
 });

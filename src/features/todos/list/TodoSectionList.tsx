@@ -49,9 +49,11 @@ function ListCell({ entry, actions }: { entry: ListEntry; actions: TodoRowAction
   }
   return (
     <View style={screenStyles.column}>
-      <View style={[styles.item, entry.isFirst && styles.firstItem, entry.isLast && styles.lastItem]}>
+      <View
+        style={[styles.item, entry.isFirst && styles.firstItem, entry.isLast && styles.lastItem]}
+      >
+        {!entry.isFirst && <ListSeparator />}
         <TodoRow item={entry.item} actions={actions} />
-        {!entry.isLast && <ListSeparator />}
       </View>
     </View>
   );
@@ -80,7 +82,9 @@ export function TodoSectionList({ sections, header, footer }: TodoSectionListPro
         // When enabled, a row added at the top would scroll the header out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<View style={[screenStyles.column, styles.header]}>{header}</View>}
-        ListFooterComponent={footer && <View style={[screenStyles.column, styles.footer]}>{footer}</View>}
+        ListFooterComponent={
+          footer && <View style={[screenStyles.column, styles.footer]}>{footer}</View>
+        }
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
       />
       {sheets}
