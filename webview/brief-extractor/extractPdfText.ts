@@ -34,7 +34,8 @@ async function readFragments(page: PDFPageProxy): Promise<PdfFragment[]> {
       const matrix: number[] = Util.transform(viewport.transform, item.transform);
       const [scaleX = 0, skewY = 0, , , left = 0, baseline = 0] = matrix;
       const isRotated = Math.abs(skewY) > Math.abs(scaleX) / 2;
-      if (isRotated || item.height < MIN_VISIBLE_FONT_SIZE) continue;
+      const isOffPage = left < 0 || left > viewport.width;
+      if (isRotated || isOffPage || item.height < MIN_VISIBLE_FONT_SIZE) continue;
       fragments.push({
         text: item.str,
         fontName: item.fontName,

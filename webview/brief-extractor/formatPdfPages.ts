@@ -1,3 +1,4 @@
+import { parsePartLabel } from '@/domain/planning/parsing/partLabel';
 import { groupByKey, sumValues } from '@/domain/collections';
 import { parseListMarker } from '@/domain/planning/parsing/listMarker';
 
@@ -31,7 +32,8 @@ const RIGHT_MARGIN_PERCENTILE = 0.85;
 const LOWERCASE_START_PATTERN = /^\(?\p{Ll}/u;
 /** "distri-" */
 const HYPHENATED_END_PATTERN = /\p{Ll}-$/u;
-const SENTENCE_END_PATTERN = /[.:?!]$/;
+/** "end.", "end.”" or "(5 marks)" */
+const SENTENCE_END_PATTERN = /(?:[.:?!][)"”]?|(?:marks?|points|words)[)\]])$/;
 
 function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
   const fonts = groupByKey(
@@ -66,7 +68,8 @@ function isContinuation(previous: PdfLine, line: PdfLine, body: BodyStyle): bool
   if (!endsSentence && LOWERCASE_START_PATTERN.test(line.text)) {
     return spacing < MAX_MID_SENTENCE_LINE_SPACING;
   }
-  if (spacing < 0 || spacing > MAX_LINE_SPACING) return false;
+  if (spacing <= 0 || spacing > MAX_LINE_SPACING) return false;
+  if (endsSentence && parsePartLabel(line.text)) return false;
 
   const startsEmphasized = line.fragments.slice(0, 1).some((first) => isEmphasized(first, body));
   if (endsSentence && startsEmphasized) return false;
@@ -107,15 +110,28 @@ function removeLeadingCharacters(runs: readonly TextRun[], characterCount: numbe
   });
 }
 
-function formatParagraph(paragraph: Paragraph, body: BodyStyle): string {
+function formatParagraph(paragraph: Paragraph, body: BodyStyle, isListItem: boolean): string {
   const [firstLine] = paragraph;
   const runs = paragraph.flatMap((line) => listRuns(line, body));
+  const indent = ' '.repeat(Math.round((firstLine.left - body.left) / POINTS_PER_INDENT_SPACE));
   const marker = parseListMarker(firstLine.text);
-  if (marker) {
-    const indent = ' '.repeat(Math.round((firstLine.left - body.left) / POINTS_PER_INDENT_SPACE));
+  if (marker)
     return indent + marker.text + formatRuns(removeLeadingCharacters(runs, marker.text.length));
-  }
-  return firstLine.text.includes(CELL_SEPARATOR) ? `| ${formatRuns(runs)} |` : formatRuns(runs);
+  if (firstLine.text.includes(CELL_SEPARATOR)) return `| ${formatRuns(runs)} |`;
+  return isListItem ? `${indent}- ${formatRuns(runs)}` : formatRuns(runs);
+}
+
+/** A browser prints bullets as shapes. Their items show as indented paragraphs after a colon. */
+function findUnmarkedItems(paragraphs: readonly Paragraph[]): Set<Paragraph> {
+  const items = new Set<Paragraph>();
+  paragraphs.forEach((paragraph, index) => {
+    const previous = paragraphs[index - 1];
+    if (!previous || parseListMarker(paragraph[0].text)) return;
+    const shift = paragraph[0].left - previous[0].left;
+    const startsList = shift > POINTS_PER_INDENT_SPACE && previous.at(-1)?.text.endsWith(':');
+    if (startsList || (items.has(previous) && Math.abs(shift) < 1)) items.add(paragraph);
+  });
+  return items;
 }
 
 /** Returns Markdown with one line per paragraph, list item or table row. */
@@ -123,7 +139,9 @@ export function formatPdfPages(pages: readonly PdfFragment[][]): string {
   const lines = removeRunningLines(pages.map(groupIntoLines));
   const body = getBodyStyle(lines);
   if (!body) return '';
-  return groupIntoParagraphs(lines, body)
-    .map((paragraph) => formatParagraph(paragraph, body))
+  const paragraphs = groupIntoParagraphs(lines, body);
+  const unmarkedItems = findUnmarkedItems(paragraphs);
+  return paragraphs
+    .map((paragraph) => formatParagraph(paragraph, body, unmarkedItems.has(paragraph)))
     .join('\n\n');
 }

@@ -24,7 +24,7 @@ const REQUEST_PATTERNS = [
   // "Can you write an essay on…", "Could you do it?"
   `${ASKING} ${GREETING}${VERB} (?:it|this|these|(?:\\S+ ){0,4}?${WORK})\\b`,
   // "Give me the answers"
-  `(?:give|send|show|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK}\\b`,
+  `(?:give|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK}\\b`,
 ].map((source) => new RegExp(`(?:^|[.?!:] |\\n)${GREETING}${source}`, 'i'));
 
 /** True if `text` asks the app to produce the work, as opposed to describing the work. */

@@ -86,6 +86,8 @@ export function getImperativeActivity(text: string): Activity | null {
   const object = words.slice(1).join(' ');
   if (object === '' || NON_OBJECT_PATTERN.test(object) || ADVICE_PATTERN.test(text)) return null;
   if (!activity) return isUnlistedImperative(verb, object) ? 'other' : null;
+  // "Find the limit" is a calculation, whereas "Find three articles" is research.
+  if (verb === 'find' && /^(?:the|all|its) /.test(object)) return 'solve';
   if (!AMBIGUOUS_VERBS.has(verb)) return activity;
   const hasObject = DETERMINER_PATTERN.test(object) || OBJECT_START_PATTERN.test(object);
   return hasObject || !isNounPhrase(words) ? activity : null;

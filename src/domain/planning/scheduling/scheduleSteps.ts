@@ -1,3 +1,4 @@
+import { groupByKey } from '../../collections';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
 import { findWeekContaining, getWeekEndDate, type Week } from '../../calendar/week';
 import { type PlanStep, sumMinutes } from '../plan';
@@ -15,10 +16,9 @@ export interface ScheduleOptions extends ScheduleWindow {
   includesHolidays: boolean;
 }
 
-/** The days of one week on which the student can work. */
-interface WorkPeriod {
-  endDate: CalendarDate;
-  dayCount: number;
+interface WorkDay {
+  date: CalendarDate;
+  weekEndDate: CalendarDate;
   isTeaching: boolean;
 }
 
@@ -34,28 +34,27 @@ export function getTargetFinishDate(today: CalendarDate, dueDate: CalendarDate):
   return isUrgent(today, dueDate) ? today : addCalendarDays(dueDate, -FINISH_MARGIN_DAY_COUNT);
 }
 
-function listPeriods(
-  weeks: readonly ScheduleWeek[],
-  firstDate: CalendarDate,
-  lastDate: CalendarDate,
-): WorkPeriod[] {
-  const periods: WorkPeriod[] = [];
-  let startDate = firstDate;
-  while (startDate <= lastDate) {
-    const week = findWeekContaining(weeks, startDate) ?? { startDate, isTeaching: false };
+/** Returns the days from `today` to the target. A day outside every week counts as a holiday. */
+function listDays({ weeks, today, dueDate }: ScheduleWindow): WorkDay[] {
+  const targetDate = getTargetFinishDate(today, dueDate);
+  const days: WorkDay[] = [];
+  let date = today;
+  while (date <= targetDate) {
+    const week = findWeekContaining(weeks, date) ?? { startDate: date, isTeaching: false };
     const weekEndDate = getWeekEndDate(week);
-    const endDate = weekEndDate < lastDate ? weekEndDate : lastDate;
-    const dayCount = countDaysBetween(startDate, endDate) + 1;
-    periods.push({ endDate, dayCount, isTeaching: week.isTeaching });
-    startDate = addCalendarDays(endDate, 1);
+    for (; date <= weekEndDate && date <= targetDate; date = addCalendarDays(date, 1)) {
+      days.push({ date, weekEndDate, isTeaching: week.isTeaching });
+    }
   }
-  return periods;
+  return days;
 }
 
 /** Returns the share, from 0 to 1, of the remaining weeks that are teaching weeks. */
-export function getTeachingShare({ weeks, today, dueDate }: ScheduleWindow): number {
-  const periods = listPeriods(weeks, today, getTargetFinishDate(today, dueDate));
-  return periods.filter(({ isTeaching }) => isTeaching).length / periods.length;
+export function getTeachingShare(scheduleWindow: ScheduleWindow): number {
+  const daysByWeek = [
+    ...groupByKey(listDays(scheduleWindow), ({ weekEndDate }) => weekEndDate).values(),
+  ];
+  return daysByWeek.filter(([firstDay]) => firstDay.isTeaching).length / daysByWeek.length;
 }
 
 /** The initial state of "Work in the holidays". */
@@ -63,50 +62,50 @@ export function shouldIncludeHolidays(scheduleWindow: ScheduleWindow): boolean {
   return getTeachingShare(scheduleWindow) < 0.5;
 }
 
-/** Lays `steps` end to end over the days, and gives each the week that holds its midpoint. */
+/** Lays `steps` end to end over `days`. Each is due at the end of the week that holds its midpoint. */
 function spreadSteps(
   steps: readonly PlanStep[],
-  firstDate: CalendarDate,
+  days: readonly WorkDay[],
   lastDate: CalendarDate,
-  { weeks, includesHolidays }: ScheduleOptions,
 ): PlanStep[] {
-  const allPeriods = listPeriods(weeks, firstDate, lastDate);
-  const teachingPeriods = allPeriods.filter(({ isTeaching }) => isTeaching);
-  const periods = includesHolidays || teachingPeriods.length === 0 ? allPeriods : teachingPeriods;
-  const endDateByDay = periods.flatMap(({ endDate, dayCount }) =>
-    Array.from({ length: dayCount }, () => endDate),
-  );
-
   const totalMinutes = sumMinutes(steps);
   let elapsedMinutes = 0;
   return steps.map((step) => {
     const midpoint = (elapsedMinutes + step.estimatedMinutes / 2) / totalMinutes;
     elapsedMinutes += step.estimatedMinutes;
-    return {
-      ...step,
-      dueDate: endDateByDay[Math.floor(midpoint * endDateByDay.length)] ?? lastDate,
-    };
+    const weekEndDate = days[Math.floor(midpoint * days.length)]?.weekEndDate ?? lastDate;
+    return { ...step, dueDate: weekEndDate < lastDate ? weekEndDate : lastDate };
   });
 }
 
-/** Spreads `steps`, then re-spreads on both sides of the first that misses its interim deadline. */
+/** Spreads `steps`, then re-spreads on both sides of the earliest interim deadline that is missed. */
 function spreadAroundDeadlines(
   steps: readonly PlanStep[],
-  firstDate: CalendarDate,
+  days: readonly WorkDay[],
+  today: CalendarDate,
   lastDate: CalendarDate,
-  options: ScheduleOptions,
 ): PlanStep[] {
-  const scheduledSteps = spreadSteps(steps, firstDate, lastDate, options);
-  for (const [index, { dueDate, interimDueDate }] of scheduledSteps.entries()) {
-    if (interimDueDate === null || interimDueDate < firstDate) continue;
-    const targetDate = getTargetFinishDate(firstDate, interimDueDate);
-    if (dueDate <= targetDate) continue;
-    return [
-      ...spreadAroundDeadlines(steps.slice(0, index + 1), firstDate, targetDate, options),
-      ...spreadAroundDeadlines(steps.slice(index + 1), targetDate, lastDate, options),
-    ];
-  }
-  return scheduledSteps;
+  const scheduledSteps = spreadSteps(steps, days, lastDate);
+  const [missed] = scheduledSteps
+    .flatMap(({ dueDate, interimDueDate }, index) => {
+      if (interimDueDate === null || interimDueDate < today) return [];
+      const targetDate = getTargetFinishDate(today, interimDueDate);
+      return dueDate > targetDate ? { targetDate, stepCount: index + 1 } : [];
+    })
+    .sort((first, second) => first.targetDate.localeCompare(second.targetDate));
+  if (!missed) return scheduledSteps;
+
+  const { targetDate, stepCount } = missed;
+  const earlierDays = days.filter(({ date }) => date <= targetDate);
+  return [
+    ...spreadAroundDeadlines(steps.slice(0, stepCount), earlierDays, today, targetDate),
+    ...spreadAroundDeadlines(
+      steps.slice(stepCount),
+      days.slice(earlierDays.length),
+      today,
+      lastDate,
+    ),
+  ];
 }
 
 /**
@@ -120,5 +119,8 @@ export function scheduleSteps(steps: readonly PlanStep[], options: ScheduleOptio
     .map((step) => (step.dueDate > today ? { ...step, dueDate: today } : step));
   const remainingSteps = steps.filter(({ state }) => state !== 'done');
   const targetDate = getTargetFinishDate(today, dueDate);
-  return [...finishedSteps, ...spreadAroundDeadlines(remainingSteps, today, targetDate, options)];
+  const allDays = listDays(options);
+  const teachingDays = allDays.filter(({ isTeaching }) => isTeaching);
+  const days = options.includesHolidays || teachingDays.length === 0 ? allDays : teachingDays;
+  return [...finishedSteps, ...spreadAroundDeadlines(remainingSteps, days, today, targetDate)];
 }

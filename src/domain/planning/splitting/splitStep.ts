@@ -1,6 +1,7 @@
+import { getImperativeActivity } from '../parsing/instructions';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { listWords, removeParentheticals } from '../parsing/sentences';
-import type { StepDraft, Substep } from '../plan';
+import { type StepDraft, type Substep, sumMinutes } from '../plan';
 import { shortenText } from '../steps/shortenText';
 import { type Activity, findGerundVerb, getVerbActivity } from '../vocabulary/verbs';
 import { namesWork, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
@@ -25,7 +26,10 @@ function classifyTitle(title: string): Activity {
   const override = ACTIVITY_OVERRIDES.find(([pattern]) => pattern.test(title));
   if (override) return override[1];
   const [firstWord = ''] = listWords(title);
-  const activity = getVerbActivity(findGerundVerb(firstWord) ?? firstWord) ?? 'other';
+  const activity =
+    getImperativeActivity(title) ??
+    getVerbActivity(findGerundVerb(firstWord) ?? firstWord) ??
+    'other';
   if (activity !== 'other' || !namesWork(title)) return activity;
   return NON_PROSE_PATTERN.test(title) ? 'build' : 'write';
 }
@@ -43,17 +47,19 @@ export function splitStep({
   estimatedMinutes,
 }: Pick<StepDraft, 'title' | 'estimatedMinutes'>): Substep[] {
   const { firstMove, followUps } = SUBSTEP_TEMPLATES[classifyTitle(title)];
-  const remainingUnitCount = estimatedMinutes / FIRST_MOVE_MINUTES - 1;
-  return [
-    {
-      title: firstMove.replace('{subject}', () => getSubject(title)),
-      estimatedMinutes: FIRST_MOVE_MINUTES,
-      isCompleted: false,
-    },
-    ...followUps.map(([followUpTitle, share]) => ({
-      title: followUpTitle,
-      estimatedMinutes: Math.max(1, Math.round(remainingUnitCount * share)) * FIRST_MOVE_MINUTES,
-      isCompleted: false,
-    })),
+  const firstTitle = firstMove.replace('{subject}', () => getSubject(title));
+  const substeps = [
+    { title: firstTitle, estimatedMinutes: FIRST_MOVE_MINUTES, isCompleted: false },
   ];
+
+  // Rounding each end time, not each duration, keeps the total equal to the step's estimate.
+  const increment = estimatedMinutes >= 45 ? 5 : 1;
+  let elapsedShare = 0;
+  for (const [followUpTitle, share] of followUps) {
+    elapsedShare += share;
+    const endTime = FIRST_MOVE_MINUTES + (estimatedMinutes - FIRST_MOVE_MINUTES) * elapsedShare;
+    const minutes = Math.round(endTime / increment) * increment - sumMinutes(substeps);
+    substeps.push({ title: followUpTitle, estimatedMinutes: minutes, isCompleted: false });
+  }
+  return substeps;
 }

@@ -1,0 +1,43 @@
+import { updateTodo } from '@/database/todos';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { analyzeBrief } from '@/domain/planning/analyzeBrief';
+import { acceptPlan } from '@/use-cases/planning/acceptPlan';
+import { editPlanSteps } from '@/use-cases/planning/editPlan';
+import { proposePlan } from '@/use-cases/planning/proposePlan';
+
+import { findNoteKey, seedMidTerm } from './midTerm';
+import { ESSAY_BRIEF } from './sampleBriefs';
+import type { ScenarioContext, ScenarioMap } from './scenario';
+
+const ESSAY_TODO_ID = 'todo-essay';
+
+/** A mid-term student whose essay has a plan with its first step done. It does not grant Plus. */
+export async function seedAcceptedPlan(context: ScenarioContext): Promise<void> {
+  await seedMidTerm(context);
+  const now = context.services.clock.getCurrentTime();
+  const analysis = analyzeBrief(ESSAY_BRIEF, { today: toCalendarDate(now), isMonthFirst: false });
+  const proposal = await proposePlan(context, {
+    todoId: ESSAY_TODO_ID,
+    title: analysis.title,
+    moduleId: (await findNoteKey(context, 'ECON201')).moduleId,
+    dueDate: '2027-02-24',
+    briefText: ESSAY_BRIEF,
+    analysis,
+  });
+  const planId = await acceptPlan(context, proposal);
+  for (const { id: stepId } of proposal.steps.slice(0, 1)) {
+    await editPlanSteps(context, planId, { type: 'setState', stepId, state: 'done', now });
+  }
+}
+
+export const scenarios: ScenarioMap = {
+  'plan-accepted': seedAcceptedPlan,
+  'plan-behind': async (context) => {
+    await seedAcceptedPlan(context);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 10, 10, 24));
+  },
+  'plan-deadline-moved': async (context) => {
+    await seedAcceptedPlan(context);
+    await updateTodo(context.database, ESSAY_TODO_ID, { dueDate: '2027-03-10' });
+  },
+};

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+
+import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
+import { analyzeLines } from '@test/support/planningFixtures';
+
+const listTitles = (...lines) => analyzeLines(...lines).steps.map(({ title }) => title);
+
+describe('analyzeBrief', () => {
+  it('surrounds an essay’s parts with the steps that an essay needs', () => {
+    expect(listTitles(ESSAY_BRIEF)).toEqual([
+      'Choose one of the three questions',
+      'Find six sources for the essay',
+      'Read your sources and take notes for the essay',
+      'Outline your thesis and argument for the essay',
+      'Draft Part A: the theory',
+      'Draft Part B: the case study',
+      'Check the citations and reference list of the essay',
+      'Revise the essay against the brief',
+      'Proofread and submit the essay',
+    ]);
+  });
+
+  it('reads the facts of a brief', () => {
+    expect(analyzeLines(ESSAY_BRIEF)).toMatchObject({
+      title: 'Market failure essay',
+      dueDate: '2027-02-24',
+      wordCount: 2000,
+    });
+  });
+
+  it('estimates a part from its word count', () => {
+    expect(analyzeLines(ESSAY_BRIEF).steps[4]).toMatchObject({
+      wordCount: 800,
+      estimatedMinutes: 180,
+    });
+  });
+
+  it.each([
+    ['Write an essay on tariffs.', 'essay'],
+    ['Produce a marketing plan for a bakery.', 'report'],
+    ['Write up the practical as a lab report. Your report must be short.', 'lab'],
+    ['1. Prove the lemma.\n2. Find the limit.', 'problemSet'],
+    ['Give a ten-minute talk on tides.', 'presentation'],
+    ['# Project 2: A chess engine', 'project'],
+    ['# Project Management\nThe report should be brief.', 'report'],
+  ])('classifies %j as %s', (text, expectedKind) => {
+    expect(analyzeLines(text).workKind).toBe(expectedKind);
+  });
+
+  it('names the topic of a one-line brief', () => {
+    expect(listTitles('Write an essay on the causes of the Dust Bowl.')[0]).toBe(
+      'Find sources on the causes of the Dust Bowl',
+    );
+  });
+
+  it('starts by unpacking a bare essay question', () => {
+    expect(listTitles('Was Augustus a monarch? 2000 words.')[0]).toBe(
+      'Unpack: was Augustus a monarch?',
+    );
+  });
+
+  it('omits the search for sources when the brief forbids them', () => {
+    expect(
+      listTitles('Write an essay on one sonnet. Do not use outside sources.').join(),
+    ).not.toContain('Find');
+  });
+
+  it('links a step to its interim deadline', () => {
+    const step = analyzeLines(PROJECT_BRIEF).steps.find(({ title }) => title.includes('poster'));
+
+    expect(step.interimDueDate).toBe('2027-03-19');
+  });
+
+  it('groups the questions of a long sheet', () => {
+    const questions = Array.from({ length: 40 }, (_, index) => `${index + 1}. Find the limit.`);
+
+    expect(listTitles(...questions)).toContain('Work through Question 4 to Question 6');
+  });
+
+  it('plans 3 to 18 short steps from any corruption of a brief', () => {
+    const fragment = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('\n', '**', '| ', '\n1. ', '\n# ', '(', '\t', 'due 31/31', PROJECT_BRIEF),
+    );
+    const splices = fc.array(fc.tuple(fc.nat(ESSAY_BRIEF.length), fc.nat(80), fragment));
+
+    fc.assert(
+      fc.property(splices, (changes) => {
+        const text = changes.reduce(
+          (result, [index, deleteCount, insertion]) =>
+            result.slice(0, index) + insertion + result.slice(index + deleteCount),
+          ESSAY_BRIEF,
+        );
+
+        const { steps } = analyzeLines(text);
+
+        expect(steps.length).toBeGreaterThanOrEqual(3);
+        expect(steps.length).toBeLessThanOrEqual(18);
+        expect(
+          steps.filter(
+            ({ title, estimatedMinutes }) => title.length > 90 || !(estimatedMinutes >= 15),
+          ),
+        ).toEqual([]);
+      }),
+    );
+  });
+});

@@ -1,0 +1,49 @@
+import { DATE_OPTIONS } from '@test/support/planningFixtures';
+
+import { parseBlocks } from '../parsing/parseBlocks';
+import { findDeadlines } from './findDeadlines';
+
+const findIn = (text, options) => findDeadlines(parseBlocks(text), { ...DATE_OPTIONS, ...options });
+
+describe('findDeadlines', () => {
+  it.each([
+    'Due: 5 March 2027',
+    'Submit by 5pm, March 5.',
+    '| Hand-in date | 05/03/2027 |',
+    '**Deadline**\n\nFriday 5th March, 12 noon',
+    'Due in week 7 (Fri, Mar. 5)',
+    'Due Friday 3/5/2027',
+    'Issued: 1 Feb 2027   Due: 5 Mar 2027',
+    'Due 5 March 2027. Late work can be submitted until 9 March 2027.',
+    '## Key dates\n- Submission: 5 March 2027\n- Feedback: 26 March 2027',
+  ])('reads 5 March from %j', (text) => {
+    expect(findIn(text).dueDate).toBe('2027-03-05');
+  });
+
+  it('reads an ambiguous numeric date in the locale’s order', () => {
+    expect(findIn('Due 05/03/2027', { isMonthFirst: true }).dueDate).toBe('2027-05-03');
+  });
+
+  it.each([
+    ['2 December', '2022-12-02'],
+    ['2 March', '2023-03-02'],
+  ])('places %s in the academic year of the heading', (day, expectedDate) => {
+    expect(findIn(`# Coursework 2022/23\nDue ${day}`).dueDate).toBe(expectedDate);
+  });
+
+  it('does not read a module number as a year', () => {
+    expect(findIn('# HIST 2010\nDue 5 March').dueDate).toBe('2027-03-05');
+  });
+
+  it('ignores the dates in a scenario', () => {
+    expect(findIn('On 3 January Tom offered to buy the piano.').dueDate).toBeNull();
+  });
+
+  it('lists earlier hand-ins by name', () => {
+    const { interimDeadlines } = findIn(
+      'Your proposal is due on 19 February.\n\nThe report is due 5 March.',
+    );
+
+    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19' }]);
+  });
+});

@@ -1,0 +1,30 @@
+import { parseBlocks } from '../parsing/parseBlocks';
+import { findWordCount } from './findWordCount';
+
+describe('findWordCount', () => {
+  it.each([
+    'Write a 2,000-word essay.',
+    'Length: 1500–2000 words',
+    '| Word limit | 2000 |',
+    'Aim for 2 000 (+/- 10%) words.',
+    'Add an abstract of 250 words. Write 2000 words.',
+  ])('reads 2000 from %j', (text) => {
+    expect(findWordCount(parseBlocks(text), [])).toBe(2000);
+  });
+
+  it('ignores a count that applies to each entry', () => {
+    expect(findWordCount(parseBlocks('Write 150 words for each source.'), [])).toBeNull();
+  });
+
+  it('does not take a part’s count for the total', () => {
+    expect(
+      findWordCount(parseBlocks('Part A (500 words)\n\nPart B (900 words)'), [500, 900]),
+    ).toBeNull();
+  });
+
+  it('ignores a count far above the sum of the parts', () => {
+    expect(
+      findWordCount(parseBlocks('This prepares you for a thesis of 12,000 words.'), [500, 900]),
+    ).toBeNull();
+  });
+});

@@ -1,0 +1,35 @@
+import { buildStep } from '@test/support/planningFixtures';
+
+import { getScheduleStatus } from './scheduleStatus';
+
+const SCHEDULE = {
+  steps: [buildStep('a'), buildStep('b', { dueDate: '2027-02-14' })],
+  dueDate: '2027-02-16',
+  scheduledDueDate: '2027-02-16',
+};
+
+describe('getScheduleStatus', () => {
+  it('is on schedule until a step’s day has ended', () => {
+    expect(getScheduleStatus(SCHEDULE, '2027-02-07')).toEqual({
+      kind: 'scheduled',
+      finishDate: '2027-02-14',
+      spareDayCount: 2,
+    });
+  });
+
+  it('is behind the day after', () => {
+    expect(getScheduleStatus(SCHEDULE, '2027-02-08')).toEqual({
+      kind: 'behind',
+      overdueStepCount: 1,
+    });
+  });
+
+  it.each([
+    ['deadlineMoved', { dueDate: '2027-03-01' }, '2027-02-03'],
+    ['deadlinePassed', {}, '2027-02-17'],
+    ['urgent', { steps: SCHEDULE.steps.slice(1) }, '2027-02-14'],
+    ['finished', { steps: [buildStep('a', { state: 'done' })] }, '2027-02-17'],
+  ])('reports %s', (expectedKind, changes, today) => {
+    expect(getScheduleStatus({ ...SCHEDULE, ...changes }, today).kind).toBe(expectedKind);
+  });
+});

@@ -1,0 +1,206 @@
+import { findPlan, listDeletedPlans } from '@/database/plans';
+import { getPlanProgressByTodoId, listPlanStepItems } from '@/database/planSteps';
+import { getTodo, listOpenTodos, updateTodo } from '@/database/todos';
+import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
+import { analyzeLines } from '@test/support/planningFixtures';
+import { createTimetableContext, findModuleByCode } from '@test/support/timetableFixtures';
+
+import { deleteModule } from '../modules/deleteModule';
+import { addTodo, deleteTodo } from '../todos/editTodos';
+import { acceptPlan } from './acceptPlan';
+import { deletePlan, restorePlan } from './deletePlan';
+import { editPlanSteps, reschedulePlan } from './editPlan';
+import { loadNextStep } from './loadNextStep';
+import { pickBriefFile } from './pickBriefFile';
+import { proposePlan } from './proposePlan';
+
+// Today is Wednesday 28 October 2026, and the term ends on 13 December.
+let context;
+beforeEach(async () => {
+  context = await createTimetableContext();
+});
+
+function propose({ briefText = ESSAY_BRIEF, ...overrides } = {}) {
+  const request = {
+    todoId: null,
+    title: 'Essay',
+    moduleId: null,
+    dueDate: '2026-11-18',
+    briefText,
+  };
+  return proposePlan(context, { ...request, analysis: analyzeLines(briefText), ...overrides });
+}
+
+async function createPlan(overrides) {
+  return findPlan(context.database, await acceptPlan(context, await propose(overrides)));
+}
+
+function setStepState(plan, index, state) {
+  const now = context.services.clock.getCurrentTime();
+  return editPlanSteps(context, plan.id, {
+    type: 'setState',
+    stepId: plan.steps[index].id,
+    state,
+    now,
+  });
+}
+
+const listTodoTitles = async () =>
+  (await listOpenTodos(context.database)).map(({ title }) => title).sort();
+
+describe('acceptPlan', () => {
+  const PROJECT = { briefText: PROJECT_BRIEF, title: 'Project', dueDate: '2027-04-30' };
+
+  it('stores the proposed steps', async () => {
+    const proposal = await propose();
+
+    const plan = await findPlan(context.database, await acceptPlan(context, proposal));
+
+    expect(plan.steps).toEqual(proposal.steps);
+  });
+
+  it('adds an assignment for the plan', async () => {
+    const { todoId } = await createPlan();
+
+    expect(await getTodo(context.database, todoId)).toMatchObject({
+      type: 'assignment',
+      title: 'Essay',
+      dueDate: '2026-11-18',
+    });
+  });
+
+  it('keeps the due time of an existing assignment whose date changes', async () => {
+    const dueAt = new Date(2026, 10, 10, 12);
+    const todoId = await addTodo(context, {
+      title: 'Essay',
+      type: 'assignment',
+      dueDate: '2026-11-10',
+      dueAt,
+    });
+
+    await createPlan({ todoId });
+
+    expect((await getTodo(context.database, todoId)).dueAt).toEqual(new Date(2026, 10, 18, 12));
+  });
+
+  it('adds only the selected interim deadlines', async () => {
+    const proposal = await propose(PROJECT);
+    proposal.interimDeadlines[1].isSelected = false;
+
+    await acceptPlan(context, proposal);
+
+    expect(await listTodoTitles()).toEqual(['Project', 'Proposal']);
+  });
+
+  it('does not duplicate assignments when a brief is planned twice', async () => {
+    await createPlan(PROJECT);
+
+    await createPlan(PROJECT);
+
+    expect(await listTodoTitles()).toEqual(['Poster', 'Project', 'Proposal']);
+  });
+
+  it('works in the holidays when few teaching weeks remain', async () => {
+    expect((await createPlan(PROJECT)).includesHolidays).toBe(true);
+  });
+});
+
+describe('plan steps in lists', () => {
+  it('numbers each step within its plan', async () => {
+    await createPlan();
+
+    const items = await listPlanStepItems(context.database);
+
+    expect(items[1]).toMatchObject({ workKind: 'essay', stepNumber: 2, stepCount: 9 });
+  });
+
+  it('counts finished steps for the assignment', async () => {
+    const plan = await createPlan();
+    await setStepState(plan, 0, 'done');
+
+    const progress = await getPlanProgressByTodoId(context.database);
+
+    expect(progress.get(plan.todoId)).toEqual({
+      planId: plan.id,
+      stepCount: 9,
+      completedStepCount: 1,
+    });
+  });
+
+  it.each([
+    ['plan', (plan) => deletePlan(context, plan.id)],
+    ['assignment', (plan) => deleteTodo(context, plan.todoId)],
+    ['module', (plan) => deleteModule(context, plan.module.id)],
+  ])('hides the steps of a deleted %s', async (_, deleteOwner) => {
+    const module = await findModuleByCode(context, 'ECON201');
+
+    await deleteOwner(await createPlan({ moduleId: module.id }));
+
+    expect(await listPlanStepItems(context.database)).toEqual([]);
+  });
+});
+
+describe('loadNextStep', () => {
+  it('returns the first unfinished step', async () => {
+    await setStepState(await createPlan(), 0, 'done');
+
+    expect((await loadNextStep(context)).step.title).toBe('Find six sources for the essay');
+  });
+
+  it('prefers a step in progress', async () => {
+    await setStepState(await createPlan(), 4, 'doing');
+
+    expect((await loadNextStep(context)).step.title).toBe('Draft Part A: the theory');
+  });
+});
+
+describe('reschedulePlan', () => {
+  it('moves overdue steps into the time that is left', async () => {
+    const { id } = await createPlan();
+    context.services.clock.setCurrentTime(new Date(2026, 10, 10));
+
+    await reschedulePlan(context, id);
+
+    expect((await findPlan(context.database, id)).steps[0].dueDate).toBe('2026-11-15');
+  });
+
+  it('finishes two days before a moved deadline', async () => {
+    const { id, todoId } = await createPlan();
+    await updateTodo(context.database, todoId, { dueDate: '2026-11-07' });
+
+    await reschedulePlan(context, id);
+
+    expect((await findPlan(context.database, id)).steps.at(-1).dueDate).toBe('2026-11-05');
+  });
+});
+
+describe('restorePlan', () => {
+  it('brings back a deleted plan unchanged', async () => {
+    const plan = await createPlan();
+    await deletePlan(context, plan.id);
+
+    await restorePlan(context, plan.id);
+
+    expect(await findPlan(context.database, plan.id)).toEqual(plan);
+  });
+
+  it('moves a newer plan for the assignment to the deleted plans', async () => {
+    const olderPlan = await createPlan();
+    const newerPlan = await createPlan({ todoId: olderPlan.todoId });
+
+    await restorePlan(context, olderPlan.id);
+
+    expect(await listDeletedPlans(context.database)).toMatchObject([{ id: newerPlan.id }]);
+  });
+});
+
+describe('pickBriefFile', () => {
+  it('rejects a file over 50 MB', async () => {
+    context.services.filePicker.queueFile({
+      fileName: 'brief.pdf',
+      content: new Uint8Array(50 * 1024 * 1024 + 1),
+    });
+
+    await expect(pickBriefFile(context)).rejects.toMatchObject({ failure: 'fileTooLarge' });
+  });
+});

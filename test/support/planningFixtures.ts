@@ -1,0 +1,29 @@
+import { addCalendarDays } from '@/domain/calendar/calendarDate';
+import { analyzeBrief } from '@/domain/planning/analyzeBrief';
+import { createPlanStep } from '@/domain/planning/editSteps';
+
+export const DATE_OPTIONS = { today: '2027-02-03', isMonthFirst: false };
+
+export function analyzeLines(...lines) {
+  return analyzeBrief(lines.join('\n\n'), DATE_OPTIONS);
+}
+
+export function buildStep(id, overrides = {}) {
+  const draft = {
+    title: `Draft ${id}`,
+    estimatedMinutes: 60,
+    wordCount: null,
+    marksLabel: null,
+    interimDueDate: null,
+  };
+  return { ...createPlanStep(draft, id, '2027-02-07'), ...overrides };
+}
+
+/** One week per character of `pattern`: "T" is a teaching week and "-" is a holiday. */
+export function buildWeeks(pattern, firstDate = '2027-02-01') {
+  return [...pattern].map((character, index) => ({
+    id: `week${index}`,
+    startDate: addCalendarDays(firstDate, index * 7),
+    isTeaching: character === 'T',
+  }));
+}
