@@ -6,15 +6,15 @@ import { type ReactElement, useState } from 'react';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
-import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { joinDetails } from '@/domain/text/formatText';
-import { useAction, useAppContext, useDatabaseQuery } from '@/features/app-data';
+import { useAction, useDatabaseQuery } from '@/features/app-data';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+import { useNoteNavigation } from '@/features/note-navigation';
 import { showToast } from '@/ui/showToast';
 import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
 
@@ -26,8 +26,8 @@ interface AddNoteControlsProps {
 }
 
 export function AddNoteControls({ note, initialDestination }: AddNoteControlsProps): ReactElement {
-  const { openNote } = useAppContext();
-  const { dismissRootScreens } = useAppNavigation();
+  const { openNote } = useNoteNavigation();
+  const { isLargeText } = useWindowLayout();
   const [destination, setDestination] = useState(initialDestination);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { module, week } = destination;
@@ -40,14 +40,9 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
     read: async ({ database }) => noteKey !== null && hasLinkedNote(database, noteKey, note),
   });
 
-  function showOwnNote(ownNoteKey: NoteKey): void {
-    dismissRootScreens();
-    void openNote.open(ownNoteKey);
-  }
-
   const addNote = useAction(addLinkedNote, {
     onSuccess: (addedNoteKey) => {
-      showOwnNote(addedNoteKey);
+      openNote(addedNoteKey);
       showToast({ message: 'Added to the end of your note', icon: CheckIcon });
     },
   });
@@ -60,15 +55,15 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
           tone={module?.color ?? 'slate'}
           title={joinDetails([
             getModuleShortName(module ?? note.header.module),
-            formatWeekTitle(week),
+            isLargeText ? week.label : formatWeekTitle(week),
           ])}
-          subtitle={isAlreadyAdded ? 'Already in your note' : explanation}
+          subtitle={!isLargeText && (isAlreadyAdded ? 'Already in your note' : explanation)}
           accessibilityHint="Changes the module or week"
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>
       {isAlreadyAdded && noteKey ? (
-        <Button label="Open my note" onPress={() => showOwnNote(noteKey)} />
+        <Button label="Open my note" onPress={() => openNote(noteKey)} />
       ) : (
         <Button
           label={module ? 'Add to my note' : 'Add module and note'}

@@ -44,7 +44,7 @@ body {
 
 .note-header h1 {
   margin: 6px 0 0;
-  font-size: min(1.6em, 40px);
+  font-size: clamp(1em, 8.5vw, 1.6em);
   line-height: 1.2;
   letter-spacing: -0.025em;
 }

@@ -30,12 +30,13 @@
   margin-top: 0;
 }
 
+/* At very large text sizes, headings grow less so that a word still fits on a line. */
 .note h1 {
-  font-size: 1.38em;
+  font-size: clamp(1.1em, 9vw, 1.38em);
 }
 
 .note h2 {
-  font-size: 1.18em;
+  font-size: clamp(1.05em, 8vw, 1.18em);
 }
 
 .note h3 {
