@@ -97,14 +97,11 @@ function spreadAroundDeadlines(
 
   const { targetDate, stepCount } = missed;
   const earlierDays = days.filter(({ date }) => date <= targetDate);
+  // The two sides share a day, so that the later side always has one.
+  const laterDays = days.slice(Math.max(0, earlierDays.length - 1));
   return [
     ...spreadAroundDeadlines(steps.slice(0, stepCount), earlierDays, today, targetDate),
-    ...spreadAroundDeadlines(
-      steps.slice(stepCount),
-      days.slice(earlierDays.length),
-      today,
-      lastDate,
-    ),
+    ...spreadAroundDeadlines(steps.slice(stepCount), laterDays, today, lastDate),
   ];
 }
 

@@ -1,0 +1,105 @@
+import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
+
+import { buildPdf } from '../support/buildBriefFiles';
+import { defineScreenStates } from '../support/defineScreenStates';
+import { attachBrief, openBriefInput, pressButton } from '../support/planningActions';
+
+const ESSAY_PAGE = ESSAY_BRIEF.split('\n');
+
+async function submitBrief(page, text) {
+  await openBriefInput(page);
+  await page.getByLabel('Or paste its text').fill(text);
+  await pressButton(page, 'Plan my steps');
+}
+
+async function openPlan(page) {
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+  await pressButton(page, 'Find six sources');
+  await page.getByRole('button', { name: 'Plan options' }).waitFor();
+}
+
+async function selectStepAction(page, actionName) {
+  await pressButton(page, 'Find six sources');
+  await pressButton(page, actionName);
+}
+
+const scenario = 'mid-term';
+
+defineScreenStates('brief', [
+  { name: 'input', scenario, prepare: openBriefInput },
+  {
+    name: 'reading',
+    scenario,
+    prepare: async (page) => {
+      // Withholds the extractor's messages after the second page.
+      await page.evaluate(() => {
+        const stopLateMessage = (event) => {
+          if (/"pageNumber":[3-9]|"extracted"/.test(event.data)) event.stopImmediatePropagation();
+        };
+        window.addEventListener('message', stopLateMessage, true);
+      });
+      await attachBrief(page, 'ECON201 coursework.pdf', buildPdf([ESSAY_PAGE, [], [], [], []]));
+      await page.getByText('Reading page 2 of 5').waitFor();
+    },
+  },
+  {
+    name: 'attached',
+    scenario,
+    prepare: async (page) => {
+      await attachBrief(page, 'ECON201 coursework.pdf', buildPdf([ESSAY_PAGE]));
+      await page.getByText('Ready to plan').waitFor();
+    },
+  },
+  {
+    name: 'unreadable',
+    scenario,
+    prepare: async (page) => {
+      await attachBrief(page, 'Scan.pdf', buildPdf([[]]));
+      await page.getByText('This PDF is a scan').waitFor();
+    },
+  },
+  { name: 'no-date', scenario, prepare: (page) => submitBrief(page, 'Write an essay on tariffs.') },
+  { name: 'refusal', scenario, prepare: (page) => submitBrief(page, 'Write my essay on tariffs') },
+]);
+
+defineScreenStates('proposal', [
+  { name: 'steps', scenario, prepare: (page) => submitBrief(page, ESSAY_BRIEF) },
+  { name: 'interim-deadlines', scenario, prepare: (page) => submitBrief(page, PROJECT_BRIEF) },
+  {
+    name: 'under-three-days',
+    scenario,
+    prepare: (page) => submitBrief(page, ESSAY_BRIEF.replace('Wednesday 24', 'Friday 5')),
+  },
+  {
+    name: 'smaller-step',
+    scenario,
+    prepare: async (page) => {
+      await submitBrief(page, ESSAY_BRIEF);
+      await selectStepAction(page, 'Make it smaller');
+    },
+  },
+]);
+
+function definePlanState(name, prepare) {
+  return {
+    name,
+    scenario: 'plan-accepted',
+    prepare: async (page) => {
+      await openPlan(page);
+      await prepare?.(page);
+    },
+  };
+}
+
+defineScreenStates('plan', [
+  definePlanState('accepted'),
+  definePlanState('step-menu', (page) => pressButton(page, 'Find six sources')),
+  definePlanState('smaller-step', (page) => selectStepAction(page, 'Make it smaller')),
+  definePlanState('edit-step', (page) => selectStepAction(page, 'Edit or change week')),
+  definePlanState('brief-text', async (page) => {
+    await pressButton(page, 'Plan options');
+    await pressButton(page, 'Read the brief');
+  }),
+  { name: 'behind-schedule', scenario: 'plan-behind', prepare: openPlan },
+  { name: 'deadline-moved', scenario: 'plan-deadline-moved', prepare: openPlan },
+]);
