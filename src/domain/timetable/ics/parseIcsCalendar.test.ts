@@ -89,6 +89,7 @@ describe('parseIcsCalendar', () => {
     [';TZID="W. Europe Standard Time":20261005T090000', '2026-10-05T07:00Z'],
     [';TZID=/example.org/1/Europe/Paris:20261005T090000', '2026-10-05T07:00Z'],
     [';TZID="GMT+05:30":20261005T090000', '2026-10-05T03:30Z'],
+    [';TZID=GMT+05:30:20261005T090000', '2026-10-05T03:30Z'],
     [';TZID=Unknown:20261005T090000', '2026-10-05T00:00Z'],
     [';TZID=Europe/Paris:20261025T023000', '2026-10-25T00:30Z'],
     [';TZID=Europe/Paris:20260329T023000', '2026-03-29T01:30Z'],

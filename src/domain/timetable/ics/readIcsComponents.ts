@@ -23,7 +23,8 @@ interface IcsComponents {
 /** CR LF, LF, CR, and the CR CR LF that results from writing CR LF in Windows text mode. */
 const LINE_END_PATTERN = /\r{0,3}\n|\r/;
 /** `DTSTART;TZID="(UTC+01:00) Paris":20261005T090000` */
-const CONTENT_LINE_PATTERN = /^([A-Za-z][\w-]*) ?(;(?:"[^"]{0,500}"|[^":]){0,1000})?:([^]*)$/;
+const CONTENT_LINE_PATTERN =
+  /^([A-Za-z][\w-]*) ?(;(?:"[^"]{0,500}"|[+-]\d\d:(?=\d\d\D)|[^":]){0,1000})?:([^]*)$/;
 /** A property name in upper case, or a common one in any case. "Room" is neither. */
 const PROPERTY_NAME_PATTERNS = [
   /^[A-Z][A-Z\d_-]+$/,

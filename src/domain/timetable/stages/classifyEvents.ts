@@ -12,6 +12,8 @@ import {
   type KindKeyword,
   STANDALONE_EXAM_WORDS,
 } from '../vocabulary/eventKinds';
+import { CONNECTIVES } from '../vocabulary/qualifiers';
+import type { PhraseMatch } from '../vocabulary/Vocabulary';
 
 /** An `untimed` event lasts all day and has no keyword. A `marker` is a holiday or a notice. */
 type EventKind = 'class' | 'exam' | 'deadline' | 'untimed' | 'marker';
@@ -36,14 +38,31 @@ function hasClassDuration(event: ParsedEvent): boolean {
   return !isUntimed(event) && getDurationMs(event) >= MIN_CLASS_DURATION_MS;
 }
 
+/** True in "Exam review" and "Registration for exams", but not in "Legal Practice Exam". */
+function modifiesExamWord(
+  modifier: PhraseMatch<unknown>,
+  exam: PhraseMatch<unknown>,
+  words: string[],
+): boolean {
+  if (modifier.startIndex >= exam.endIndex) {
+    return modifier.startIndex === exam.endIndex || modifier.endIndex === words.length;
+  }
+  const wordsBetween = words.slice(modifier.endIndex, exam.startIndex);
+  return wordsBetween.length === 0
+    ? modifier.startIndex === 0
+    : CONNECTIVES.matchAt(wordsBetween, 0) !== null;
+}
+
 function findKeyword({ words }: Segment): KindKeyword | null {
-  const keywords = KIND_KEYWORDS.findMatches(words).map(({ value }) => value);
-  if (keywords.includes('cancellation')) return 'cancellation';
-  if (!keywords.includes('exam')) return keywords[0] ?? null;
-  if (keywords.includes('nonTeaching')) return 'nonTeaching';
-  const [modifier] = EXAM_MODIFIERS.findMatches(words);
-  if (modifier) return modifier.value === 'administration' ? 'nonTeaching' : null;
-  return keywords.includes('deadline') ? 'deadline' : 'exam';
+  const matches = KIND_KEYWORDS.findMatches(words);
+  if (matches.some(({ value }) => value === 'cancellation')) return 'cancellation';
+  const exams = matches.filter(({ value }) => value === 'exam');
+  if (exams.length === 0) return matches[0]?.value ?? null;
+  const modifier = [...EXAM_MODIFIERS.findMatches(words), ...matches].find(
+    (match) => match.value !== 'exam' && exams.some((exam) => modifiesExamWord(match, exam, words)),
+  );
+  if (!modifier) return 'exam';
+  return modifier.value === 'preparation' ? null : modifier.value;
 }
 
 function listNoteKeywords({ noteLines, categoryField }: ParsedEvent): Segment[] {

@@ -56,11 +56,11 @@ export const STANDALONE_EXAM_WORDS = createWordList(
 );
 
 /** Beside an exam word, these name something about an exam and not a sitting. */
-export const EXAM_MODIFIERS = new Vocabulary<'administration' | 'preparation'>([
+export const EXAM_MODIFIERS = new Vocabulary<'nonTeaching' | 'preparation'>([
   [
-    'administration',
+    'nonTeaching',
     `week, weeks, period, season, block, begin, begins, end of exams, check-in, sign-up, registration
-    register, results, feedback, review, inspection, viewing, board, briefing, info, information
+    register, results, feedback, review, inspection, viewing, board, briefing, info
     timetable, semaine, période, inscription, consultation, correction, anmeldung, einsicht, inzage
     anmälan, periodo, semana, revisión de examen`,
   ],
