@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { listPurchasedEntitlements } from '@/database/entitlements';
 import { listModules } from '@/database/modules';
 import { terms, weeks } from '@/database/schema/calendar';
 import { modules } from '@/database/schema/modules';
-import { settings } from '@/database/schema/settings';
+import { deviceState, settings } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { listWeeks } from '@/database/weeks';
 import { getCurrentWeek, type Week } from '@/domain/calendar/week';
+import type { Entitlement } from '@/domain/entitlement/entitlement';
 import type { Module } from '@/domain/modules/module';
 import type { Settings } from '@/domain/settings/settings';
 import { createRequiredContext } from '@/services/createRequiredContext';
@@ -19,6 +21,7 @@ interface CoreData {
   settings: Settings;
   weeks: Week[];
   modules: Module[];
+  purchasedEntitlements: Entitlement[];
 }
 
 const [CoreDataContext, useCoreData] = createRequiredContext<CoreData>('CoreDataContext');
@@ -28,6 +31,7 @@ async function readCoreData({ database }: AppContext): Promise<CoreData> {
     settings: await getSettings(database),
     weeks: await listWeeks(database),
     modules: await listModules(database),
+    purchasedEntitlements: await listPurchasedEntitlements(database),
   };
 }
 
@@ -35,7 +39,7 @@ async function readCoreData({ database }: AppContext): Promise<CoreData> {
 export function CoreDataProvider({ children }: { children: ReactNode }): ReactElement | null {
   const coreData = useDatabaseQuery({
     key: ['coreData'],
-    tables: [settings, terms, weeks, modules],
+    tables: [settings, terms, weeks, modules, deviceState],
     read: readCoreData,
   });
   return coreData ? <CoreDataContext value={coreData}>{children}</CoreDataContext> : null;
@@ -53,6 +57,11 @@ export function useWeeks(): Week[] {
 /** Returns the modules that are not deleted, in the student's order. */
 export function useModules(): Module[] {
   return useCoreData().modules;
+}
+
+/** To gate a feature, use `useEntitlement` instead. */
+export function usePurchasedEntitlements(): Entitlement[] {
+  return useCoreData().purchasedEntitlements;
 }
 
 export function useCurrentWeek(): Week | undefined {

@@ -3,9 +3,10 @@ export {
   CoreDataProvider,
   useCurrentWeek,
   useModules,
+  usePurchasedEntitlements,
   useSettings,
   useWeeks,
 } from './CoreDataProvider';
-export { useAction } from './useAction';
+export { type Action, useAction } from './useAction';
 export { useDatabaseQuery } from './useDatabaseQuery';
 export { useUpdateSettings } from './useUpdateSettings';

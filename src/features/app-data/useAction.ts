@@ -13,7 +13,7 @@ interface ActionCallbacks<Args, Result> {
   onError?: (error: Error) => void;
 }
 
-interface Action<Args extends unknown[]> {
+export interface Action<Args extends unknown[]> {
   /** Has a stable identity and never throws. */
   run: (...args: Args) => void;
   isPending: boolean;

@@ -1,0 +1,27 @@
+import { updateSettings } from '@/database/settings';
+import { purchasePlan } from '@/use-cases/purchases/purchasePlan';
+
+import type { ScenarioContext, ScenarioMap } from './scenario';
+
+export async function seedPlus(context: ScenarioContext): Promise<void> {
+  await purchasePlan(context, 'yearPass');
+}
+
+/** Each adds to another scenario, as in `?scenario=mid-term,plus`. */
+export const scenarios: ScenarioMap = {
+  plus: seedPlus,
+  'plus-yearly': async (context) => {
+    await purchasePlan(context, 'yearly');
+  },
+  'plus-canceled': async (context) => {
+    await purchasePlan(context, 'monthly');
+    context.services.purchases.cancelRenewal();
+  },
+  'plus-offline': async (context) => {
+    await purchasePlan(context, 'monthly');
+    context.services.purchases.connectionState = 'unreachable';
+    context.services.clock.setCurrentTime(new Date(2027, 2, 8, 10, 24));
+  },
+  'plus-legacy': ({ database }) =>
+    updateSettings(database, { firstLaunchAt: new Date(2026, 9, 1).getTime() }),
+};

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+
+import { type Entitlement, PURCHASE_PLANS } from '@/domain/entitlement/entitlement';
+
+import type { QueryExecutor } from './Database';
+import { type DeviceStateEntry, getDeviceState, setDeviceState } from './deviceState';
+
+const PURCHASED_ENTITLEMENTS: DeviceStateEntry<Entitlement[]> = {
+  key: 'purchasedEntitlements',
+  schema: z.array(
+    z.object({ plan: z.enum(PURCHASE_PLANS), expiresAt: z.number(), willRenew: z.boolean() }),
+  ),
+  defaultValue: [],
+};
+
+/** Returns what the store last reported. */
+export function listPurchasedEntitlements(executor: QueryExecutor): Promise<Entitlement[]> {
+  return getDeviceState(executor, PURCHASED_ENTITLEMENTS);
+}
+
+export function setPurchasedEntitlements(
+  executor: QueryExecutor,
+  entitlements: Entitlement[],
+): Promise<void> {
+  return setDeviceState(executor, PURCHASED_ENTITLEMENTS, entitlements);
+}

@@ -1,0 +1,90 @@
+import { addDays, addMonths, differenceInMonths } from 'date-fns';
+
+import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
+
+export const PURCHASE_PLANS = ['yearPass', 'yearly', 'monthly'] as const;
+export type PurchasePlan = (typeof PURCHASE_PLANS)[number];
+
+export interface Entitlement {
+  plan: PurchasePlan | 'legacy';
+  /** Epoch milliseconds. */
+  expiresAt: number;
+  willRenew: boolean;
+}
+
+/** How long a renewing plan stays valid past its renewal date while the store cannot be reached. */
+const OFFLINE_GRACE_DAY_COUNT = 14;
+const AUGUST_INDEX = 7;
+const PERIOD_MONTH_COUNTS = { monthly: 1, yearly: 12 };
+
+/** Returns the first 31 August, 23:59 local time, after `purchasedAt`. */
+export function getPassExpiry(purchasedAt: Date): Date {
+  const createExpiry = (year: number): Date => new Date(year, AUGUST_INDEX, 31, 23, 59);
+  const sameYearExpiry = createExpiry(purchasedAt.getFullYear());
+  return purchasedAt < sameYearExpiry
+    ? sameYearExpiry
+    : createExpiry(purchasedAt.getFullYear() + 1);
+}
+
+/** Google Play reports no expiry, so it is the first end of a whole period after `now`. */
+function estimateRenewal(purchasedAt: Date, periodMonthCount: number, now: Date): Date {
+  let periodCount = Math.max(
+    1,
+    Math.floor(differenceInMonths(now, purchasedAt) / periodMonthCount),
+  );
+  while (addMonths(purchasedAt, periodCount * periodMonthCount) <= now) periodCount += 1;
+  return addMonths(purchasedAt, periodCount * periodMonthCount);
+}
+
+interface PurchaseRecord {
+  transactionDate: Date;
+  expiresAt: Date | null;
+  willRenew: boolean;
+}
+
+export function createPurchasedEntitlement(
+  plan: PurchasePlan,
+  { transactionDate, expiresAt, willRenew }: PurchaseRecord,
+  now: Date,
+): Entitlement {
+  if (plan === 'yearPass')
+    return { plan, expiresAt: getPassExpiry(transactionDate).getTime(), willRenew: false };
+  const periodEnd = expiresAt ?? estimateRenewal(transactionDate, PERIOD_MONTH_COUNTS[plan], now);
+  return { plan, expiresAt: periodEnd.getTime(), willRenew };
+}
+
+/** Returns the free entitlement of a student who had the app before Plus existed, or null. */
+export function getLegacyEntitlement(
+  firstLaunchAt: number | null,
+  paidTierLaunchDate: CalendarDate,
+): Entitlement | null {
+  if (firstLaunchAt === null || toCalendarDate(new Date(firstLaunchAt)) >= paidTierLaunchDate)
+    return null;
+  return {
+    plan: 'legacy',
+    expiresAt: new Date(2027, 11, 31, 23, 59, 59, 999).getTime(),
+    willRenew: false,
+  };
+}
+
+function isEntitlementValid({ expiresAt, willRenew }: Entitlement, now: Date): boolean {
+  return now < addDays(expiresAt, willRenew ? OFFLINE_GRACE_DAY_COUNT : 0);
+}
+
+/** Prefers a renewing entitlement, because the student is paying for it, then the longest. */
+export function findActiveEntitlement(
+  entitlements: readonly Entitlement[],
+  now: Date,
+): Entitlement | undefined {
+  return entitlements
+    .filter((entitlement) => isEntitlementValid(entitlement, now))
+    .sort(
+      (left, right) =>
+        Number(right.willRenew) - Number(left.willRenew) || right.expiresAt - left.expiresAt,
+    )[0];
+}
+
+export function findYearlyRenewal(entitlements: readonly Entitlement[]): Date | null {
+  const entitlement = entitlements.find(({ plan, willRenew }) => plan === 'yearly' && willRenew);
+  return entitlement ? new Date(entitlement.expiresAt) : null;
+}

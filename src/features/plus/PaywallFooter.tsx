@@ -1,0 +1,90 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { SPACING } from '@/theme/layout';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import type { PlanOffer, PurchaseStatus } from '@/use-cases/purchases/purchasePlan';
+
+import type { Paywall } from './usePaywall';
+import { useRestorePurchases } from './useRestorePurchases';
+
+function formatPurchaseLabel({ plan, displayPrice }: PlanOffer): string {
+  return {
+    yearPass: `Get the pass for ${displayPrice}`,
+    yearly: `Subscribe for ${displayPrice} a year`,
+    monthly: `Subscribe for ${displayPrice} a month`,
+  }[plan];
+}
+
+function PurchaseNotice({ status }: { status: PurchaseStatus | undefined }): ReactElement {
+  if (status === 'pending')
+    return (
+      <Banner
+        icon={HourglassIcon}
+        tone="ochre"
+        title="Waiting for approval"
+        message="Plus switches on as soon as the store confirms."
+      />
+    );
+  if (status === 'refused' || status === 'canceled')
+    return <Banner icon={CircleAlertIcon} tone="danger" title="Purchase not completed" />;
+  return (
+    <Text variant="caption" color="secondaryText" style={styles.centeredText}>
+      Everything that’s free stays free.
+    </Text>
+  );
+}
+
+export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
+  const { selectedOffer, purchaseStatus, isPurchasing, startPurchase } = paywall;
+  const { termsUrl, privacyPolicyUrl } = useServices().configuration;
+  const restore = useRestorePurchases();
+  const { run: openUrl } = useAction(({ services }, url: string) => services.linking.openUrl(url));
+
+  return (
+    <View style={styles.footer}>
+      <PurchaseNotice status={purchaseStatus} />
+      {selectedOffer && (
+        <Button
+          label={formatPurchaseLabel(selectedOffer)}
+          isLoading={isPurchasing}
+          style={styles.purchaseButton}
+          onPress={() => startPurchase(selectedOffer.plan)}
+        />
+      )}
+      <View style={styles.links}>
+        <Button
+          label="Restore purchase"
+          variant="plain"
+          isLoading={restore.isPending}
+          onPress={restore.run}
+        />
+        <Button label="Terms" variant="plain" tone="slate" onPress={() => openUrl(termsUrl)} />
+        <Button
+          label="Privacy"
+          variant="plain"
+          tone="slate"
+          onPress={() => openUrl(privacyPolicyUrl)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: 'auto', marginBottom: -SPACING.xl },
+  centeredText: { textAlign: 'center' },
+  purchaseButton: { marginTop: SPACING.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+  },
+});

@@ -1,0 +1,86 @@
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
+import CloseIcon from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/layout';
+import { Banner } from '@/ui/Banner';
+import { IconButton } from '@/ui/IconButton';
+import { LoadingState } from '@/ui/LoadingState';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { screenStyles } from '@/ui/Screen';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+
+import { PaywallFooter } from './PaywallFooter';
+import { PlanOption } from './PlanOption';
+import { PlusBenefits } from './PlusBenefits';
+import { type Paywall, usePaywall } from './usePaywall';
+
+function PlanList({ paywall }: { paywall: Paywall }): ReactElement {
+  const { offers, isLoading, reloadOffers, selectedOffer, selectPlan } = paywall;
+
+  if (isLoading) return <LoadingState label="Getting prices…" />;
+  if (offers.length === 0) {
+    return (
+      <Banner
+        icon={CloudOffIcon}
+        tone="orange"
+        title="The store can’t be reached"
+        message="Check your connection. Your notes work without it."
+        action={{ label: 'Try again', onPress: reloadOffers }}
+      />
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+      {offers.map((offer) => (
+        <PlanOption
+          key={offer.plan}
+          offer={offer}
+          isSelected={offer === selectedOffer}
+          onPress={() => selectPlan(offer.plan)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PaywallScreen(): ReactElement {
+  const paywall = usePaywall();
+  const { goBack } = useAppNavigation();
+
+  const topBar = (
+    <View style={[screenStyles.column, styles.topBar]}>
+      <Tag label="Plus" style={styles.tag} />
+      <IconButton icon={CloseIcon} accessibilityLabel="Close" onPress={goBack} />
+    </View>
+  );
+
+  return (
+    <ScrollScreen surface="surface" topBar={topBar}>
+      <View style={styles.introduction}>
+        <Text role="heading" variant="largeTitle">
+          {'Always know\nwhat to do next'}
+        </Text>
+        <PlusBenefits />
+      </View>
+      <PlanList paywall={paywall} />
+      <PaywallFooter paywall={paywall} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  tag: { marginLeft: SPACING.xs },
+  introduction: { gap: SPACING.lg, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  plans: { gap: SPACING.sm },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/planText';
+import { joinDetails } from '@/domain/text/formatText';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Text } from '@/ui/Text';
+import { useNow } from '@/ui/TimeProvider';
+import { Touchable } from '@/ui/Touchable';
+import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
+
+interface PlanOptionProps {
+  offer: PlanOffer;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function PlanOption({
+  offer: { plan, displayPrice },
+  isSelected,
+  onPress,
+}: PlanOptionProps): ReactElement {
+  const styles = useStyles();
+  const terms = formatPlanTerms(plan, useNow());
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={joinDetails([PLAN_NAMES[plan], displayPrice, terms])}
+      style={[styles.option, isSelected && styles.selected]}
+      onPress={onPress}
+    >
+      <View style={styles.titleRow}>
+        <Text variant="headline">{PLAN_NAMES[plan]}</Text>
+        <Text variant="headline">{displayPrice}</Text>
+      </View>
+      <Text variant="caption" color="secondaryText">
+        {terms}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  option: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADIUS.button,
+    borderWidth: 1.5,
+    borderColor: palette.border,
+  },
+  selected: { borderColor: palette.tones.accent.color, backgroundColor: palette.tones.accent.tint },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+}));

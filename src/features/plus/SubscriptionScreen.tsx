@@ -1,0 +1,85 @@
+import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import RotateIcon from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
+import { PLAN_NAMES } from '@/domain/entitlement/planText';
+import { useAction } from '@/features/app-data';
+import { SPACING } from '@/theme/layout';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Footnote } from '@/ui/Footnote';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+
+import { PlusBenefits } from './PlusBenefits';
+import { useActiveEntitlement, useEntitlement } from './useEntitlement';
+import { useRestorePurchases } from './useRestorePurchases';
+
+function useStatusText(entitlement: Entitlement | undefined): string {
+  const now = useNow();
+  const { formatDayMonthYear } = useDateFormatter();
+  if (!entitlement) return 'Notes, to-dos, exams and backups are always free. Plus adds:';
+
+  const expiresAt = new Date(entitlement.expiresAt);
+  const dateText = formatDayMonthYear(expiresAt);
+  if (!entitlement.willRenew) return `Ends on ${dateText}. It won’t renew.`;
+  if (expiresAt <= now)
+    return `It was due to renew on ${dateText}. Go online soon so the store can confirm it.`;
+  return `Renews on ${dateText} unless you cancel.`;
+}
+
+export function SubscriptionScreen(): ReactElement {
+  const entitlement = useActiveEntitlement();
+  const statusText = useStatusText(entitlement);
+  const { requirePlus } = useEntitlement();
+  const restore = useRestorePurchases();
+  const { run: openStore } = useAction(({ services }, plan: PurchasePlan) =>
+    services.purchases.openSubscriptionManagement(services.configuration.productIds[plan]),
+  );
+  const plan = entitlement?.plan;
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader title="Subscription" />
+      <Card style={styles.card}>
+        <View style={styles.status}>
+          {plan && <Tag label="Plus" />}
+          <Text variant="title">{plan ? PLAN_NAMES[plan] : 'Free'}</Text>
+          <Text color="secondaryText">{statusText}</Text>
+        </View>
+        <PlusBenefits />
+        {!plan && <Button label="See plans" onPress={requirePlus} />}
+      </Card>
+      <ListGroup>
+        {(plan === 'monthly' || plan === 'yearly') && (
+          <ListRow
+            icon={ExternalLinkIcon}
+            title="Change or cancel in the store"
+            onPress={() => openStore(plan)}
+          />
+        )}
+        <ListRow
+          icon={RotateIcon}
+          tone="green"
+          title="Restore purchase"
+          disabled={restore.isPending}
+          onPress={restore.run}
+        />
+      </ListGroup>
+      <Footnote>If Plus ends, you can still read and export everything you made with it.</Footnote>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  status: { alignItems: 'flex-start', gap: SPACING.xs },
+});

@@ -1,0 +1,47 @@
+import {
+  type Entitlement,
+  findActiveEntitlement,
+  getLegacyEntitlement,
+} from '@/domain/entitlement/entitlement';
+import { useAppContext, usePurchasedEntitlements, useSettings } from '@/features/app-data';
+import { useServices } from '@/services/ServicesContext';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useNow } from '@/ui/TimeProvider';
+
+import { pendingActions } from './pendingActions';
+
+export function useActiveEntitlement(): Entitlement | undefined {
+  const purchased = usePurchasedEntitlements();
+  const legacy = getLegacyEntitlement(
+    useSettings().firstLaunchAt,
+    useServices().configuration.paidTierLaunchDate,
+  );
+  return findActiveEntitlement(legacy ? [...purchased, legacy] : purchased, useNow());
+}
+
+interface EntitlementGate {
+  isPlus: boolean;
+  /**
+   * Runs `action` now with Plus. Without it, opens the paywall and runs `action` after a purchase.
+   * Close any sheet first, because sheets cover the paywall.
+   */
+  requirePlus: (action?: () => void) => void;
+}
+
+/** Gates every paid feature. */
+export function useEntitlement(): EntitlementGate {
+  const context = useAppContext();
+  const { navigateTo } = useAppNavigation();
+  const isPlus = useActiveEntitlement() !== undefined;
+
+  function requirePlus(action?: () => void): void {
+    if (isPlus) {
+      action?.();
+      return;
+    }
+    pendingActions.set(context, action);
+    navigateTo('Paywall');
+  }
+
+  return { isPlus, requirePlus };
+}

@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { PurchasePlan } from '@/domain/entitlement/entitlement';
+import { useAction, useAppContext } from '@/features/app-data';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { showToast } from '@/ui/showToast';
+import {
+  listPlanOffers,
+  type PlanOffer,
+  purchasePlan,
+  type PurchaseStatus,
+} from '@/use-cases/purchases/purchasePlan';
+
+import { pendingActions } from './pendingActions';
+import { useEntitlement } from './useEntitlement';
+
+export interface Paywall {
+  offers: PlanOffer[];
+  isLoading: boolean;
+  reloadOffers: () => void;
+  selectedOffer: PlanOffer | undefined;
+  selectPlan: (plan: PurchasePlan) => void;
+  /** The result of the last attempt. */
+  purchaseStatus: PurchaseStatus | undefined;
+  isPurchasing: boolean;
+  startPurchase: (plan: PurchasePlan) => void;
+}
+
+/** Leaves for the feature that opened the paywall, whether Plus is bought, restored or approved. */
+function useExitOnActivation(): void {
+  const context = useAppContext();
+  const { isPlus } = useEntitlement();
+  const { goBack } = useAppNavigation();
+
+  const exitPaywall = useEffectEvent(() => {
+    goBack();
+    showToast({ icon: SparklesIcon, message: 'You have Plus. Thank you!', hapticKind: 'success' });
+    pendingActions.get(context)?.();
+    pendingActions.delete(context);
+  });
+
+  useEffect(() => {
+    if (isPlus) exitPaywall();
+  }, [isPlus]);
+}
+
+export function usePaywall(): Paywall {
+  const context = useAppContext();
+  const [selectedPlan, selectPlan] = useState<PurchasePlan>();
+  const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus>();
+  const purchase = useAction(purchasePlan, { onSuccess: (status) => setPurchaseStatus(status) });
+  const {
+    data: offers = [],
+    isFetching,
+    refetch,
+  } = useQuery({ queryKey: ['planOffers'], queryFn: () => listPlanOffers(context), gcTime: 0 });
+  useExitOnActivation();
+
+  return {
+    offers,
+    isLoading: isFetching,
+    reloadOffers: () => void refetch(),
+    selectedOffer: offers.find(({ plan }) => plan === selectedPlan) ?? offers[0],
+    selectPlan,
+    purchaseStatus: purchase.isPending ? undefined : purchaseStatus,
+    isPurchasing: purchase.isPending,
+    startPurchase: purchase.run,
+  };
+}

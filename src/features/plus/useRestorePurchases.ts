@@ -1,0 +1,17 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import InfoIcon from 'lucide-react-native/icons/info';
+
+import { type Action, useAction } from '@/features/app-data';
+import { showToast } from '@/ui/showToast';
+import { restorePurchases } from '@/use-cases/purchases/refreshEntitlements';
+
+export function useRestorePurchases(): Action<[]> {
+  return useAction(restorePurchases, {
+    onSuccess: (isRestored) =>
+      showToast(
+        isRestored
+          ? { icon: CircleCheckIcon, message: 'Purchase restored' }
+          : { icon: InfoIcon, message: 'Nothing to restore on this store account' },
+      ),
+  });
+}

@@ -1,0 +1,165 @@
+import { listPurchasedEntitlements } from '@/database/entitlements';
+import { getSettings } from '@/database/settings';
+import { findActiveEntitlement } from '@/domain/entitlement/entitlement';
+import { createTestContext } from '@test/support/createTestContext';
+
+import { reconcileNotifications } from '../reminders/reconcileNotifications';
+import { listPlanOffers, purchasePlan } from './purchasePlan';
+import { refreshEntitlements, restorePurchases } from './refreshEntitlements';
+
+describe.each(['ios', 'android'])('purchases on %s', (platform) => {
+  let context;
+  let store;
+
+  beforeEach(async () => {
+    context = await createTestContext({ platform });
+    store = context.services.purchases;
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  async function getActivePlan() {
+    const entitlements = await listPurchasedEntitlements(context.database);
+    return findActiveEntitlement(entitlements, context.services.clock.getCurrentTime())?.plan;
+  }
+
+  async function refreshAt(time) {
+    context.services.clock.setCurrentTime(time);
+    await refreshEntitlements(context);
+  }
+
+  async function listNotificationTimes() {
+    context.services.notifications.permissionStatus = 'granted';
+    await reconcileNotifications(context);
+    return context.services.notifications.getPendingNotifications().map(({ fireAt }) => fireAt);
+  }
+
+  it.each(['refused', 'canceled', 'pending'])(
+    'stores nothing for a %s purchase',
+    async (status) => {
+      store.purchaseStatus = status;
+
+      await purchasePlan(context, 'monthly');
+
+      expect(await listPurchasedEntitlements(context.database)).toEqual([]);
+    },
+  );
+
+  it('acknowledges a stored purchase', async () => {
+    await purchasePlan(context, 'monthly');
+    await new Promise(setImmediate);
+
+    expect(store.finishedTransactionIds.size).toBe(1);
+  });
+
+  it('activates a pending purchase once it is approved', async () => {
+    store.purchaseStatus = 'pending';
+    await purchasePlan(context, 'yearly');
+    store.approvePendingPurchase();
+
+    await refreshEntitlements(context);
+
+    expect(await getActivePlan()).toBe('yearly');
+  });
+
+  it('removes a refunded purchase', async () => {
+    await purchasePlan(context, 'yearPass');
+    store.refundPurchase('plus_year_pass');
+
+    await refreshEntitlements(context);
+
+    expect(await getActivePlan()).toBeUndefined();
+  });
+
+  it('extends a subscription that the store renewed', async () => {
+    await purchasePlan(context, 'monthly');
+
+    await refreshAt(new Date(2027, 5, 1));
+
+    expect(await getActivePlan()).toBe('monthly');
+  });
+
+  it('ends a cancelled subscription with its period', async () => {
+    await purchasePlan(context, 'monthly');
+    store.cancelRenewal();
+
+    await refreshAt(new Date(2027, 2, 4));
+
+    expect(await getActivePlan()).toBeUndefined();
+  });
+
+  it('keeps a subscription across its renewal date while the store is unreachable', async () => {
+    await purchasePlan(context, 'monthly');
+    store.connectionState = 'unreachable';
+
+    await refreshAt(new Date(2027, 2, 10));
+
+    expect(await getActivePlan()).toBe('monthly');
+  });
+
+  it('ignores a slow response that predates a purchase', async () => {
+    store.listPurchases = jest
+      .fn()
+      .mockResolvedValue([])
+      .mockImplementationOnce(async () => {
+        await purchasePlan(context, 'monthly');
+        return [];
+      });
+
+    await refreshEntitlements(context);
+
+    expect(await getActivePlan()).toBe('monthly');
+  });
+
+  it('sells the pass again after it expires', async () => {
+    await purchasePlan(context, 'yearPass');
+    await refreshAt(new Date(2027, 8, 20));
+    await new Promise(setImmediate);
+
+    await purchasePlan(context, 'yearPass');
+
+    expect(await getActivePlan()).toBe('yearPass');
+  });
+
+  it('restores a purchase made on another device', async () => {
+    store.addPurchase('plus_yearly');
+
+    await restorePurchases(context);
+
+    expect(await getActivePlan()).toBe('yearly');
+  });
+
+  it('schedules a notice seven days before a yearly renewal', async () => {
+    await purchasePlan(context, 'yearly');
+
+    expect(await listNotificationTimes()).toEqual([new Date(2028, 0, 27, 9)]);
+  });
+
+  it('schedules no notice for a cancelled yearly plan', async () => {
+    await purchasePlan(context, 'yearly');
+    store.cancelRenewal();
+
+    await refreshEntitlements(context);
+
+    expect(await listNotificationTimes()).toEqual([]);
+  });
+
+  it('stops waiting for prices after 15 seconds', async () => {
+    jest.useFakeTimers();
+    store.connectionState = 'unresponsive';
+
+    const offers = listPlanOffers(context);
+    jest.advanceTimersByTime(15_000);
+
+    await expect(offers).rejects.toThrow('The store request failed');
+  });
+});
+
+it('records an earlier App Store download as the first launch', async () => {
+  const context = await createTestContext();
+  context.services.purchases.originalDownloadDate = new Date(1_700_000_000_000);
+
+  await refreshEntitlements(context);
+
+  expect((await getSettings(context.database)).firstLaunchAt).toBe(1_700_000_000_000);
+});

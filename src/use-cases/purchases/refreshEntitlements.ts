@@ -1,0 +1,84 @@
+import { listPurchasedEntitlements, setPurchasedEntitlements } from '@/database/entitlements';
+import { getSettings, updateSettings } from '@/database/settings';
+import {
+  createPurchasedEntitlement,
+  type Entitlement,
+  findActiveEntitlement,
+  getPassExpiry,
+  PURCHASE_PLANS,
+} from '@/domain/entitlement/entitlement';
+import type { StorePurchase } from '@/services/PurchaseService';
+import type { DeviceServices } from '@/services/Services';
+
+import type { AppContext } from '../AppContext';
+import { awaitStoreResponse } from './storeRequest';
+
+/** Restoring can wait for the student to sign in. */
+const RESTORE_TIMEOUT_MS = 120_000;
+
+function convertPurchases(
+  { configuration, clock }: DeviceServices,
+  purchases: StorePurchase[],
+): Entitlement[] {
+  return PURCHASE_PLANS.flatMap((plan) =>
+    purchases
+      .filter(({ productId }) => productId === configuration.productIds[plan])
+      .map((purchase) => createPurchasedEntitlement(plan, purchase, clock.getCurrentTime())),
+  );
+}
+
+function acknowledgePurchase(
+  { purchases, configuration, clock }: DeviceServices,
+  purchase: StorePurchase,
+): Promise<void> {
+  const isExpiredPass =
+    purchase.productId === configuration.productIds.yearPass &&
+    getPassExpiry(purchase.transactionDate) <= clock.getCurrentTime();
+  return isExpiredPass ? purchases.consumePurchase(purchase) : purchases.finishPurchase(purchase);
+}
+
+async function replaceEntitlements(
+  { database, services }: AppContext,
+  listPurchases: () => Promise<StorePurchase[]>,
+): Promise<Entitlement[]> {
+  const previousJson = JSON.stringify(await listPurchasedEntitlements(database));
+  const purchases = await listPurchases();
+  const entitlements = convertPurchases(services, purchases);
+
+  await database.runTransaction(async (transaction) => {
+    const storedJson = JSON.stringify(await listPurchasedEntitlements(transaction));
+    // A purchase that completed during the request may be missing from the response.
+    const isResponseStale = storedJson !== previousJson;
+    if (!isResponseStale && storedJson !== JSON.stringify(entitlements))
+      await setPurchasedEntitlements(transaction, entitlements);
+  });
+  // The next refresh repeats an acknowledgement that fails.
+  void Promise.allSettled(purchases.map((purchase) => acknowledgePurchase(services, purchase)));
+  return entitlements;
+}
+
+/** A download on an earlier phone counts as the first launch, which decides the legacy entitlement. */
+async function applyOriginalDownloadDate({ database, services }: AppContext): Promise<void> {
+  const downloadDate = await services.purchases.getOriginalDownloadDate();
+  const { firstLaunchAt } = await getSettings(database);
+  if (downloadDate && downloadDate.getTime() < (firstLaunchAt ?? Infinity)) {
+    await updateSettings(database, { firstLaunchAt: downloadDate.getTime() });
+  }
+}
+
+/** Stores what the store reports. If the store fails, the stored entitlements stay as they are. */
+export async function refreshEntitlements(context: AppContext): Promise<void> {
+  await Promise.allSettled([
+    replaceEntitlements(context, () => context.services.purchases.listPurchases()),
+    applyOriginalDownloadDate(context),
+  ]);
+}
+
+/** Resolves to whether the store account holds an active purchase. */
+export async function restorePurchases(context: AppContext): Promise<boolean> {
+  const { purchases, clock } = context.services;
+  const entitlements = await replaceEntitlements(context, () =>
+    awaitStoreResponse(purchases.restore(), RESTORE_TIMEOUT_MS),
+  );
+  return findActiveEntitlement(entitlements, clock.getCurrentTime()) !== undefined;
+}
