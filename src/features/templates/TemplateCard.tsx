@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { NoteTemplate } from '@/domain/templates/template';
+import { joinDetails } from '@/domain/text/formatText';
+import type { ToneName } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
+import { Touchable } from '@/ui/Touchable';
+
+interface TemplateCardProps {
+  template: NoteTemplate;
+  tone: ToneName;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+export function TemplateCard({
+  template,
+  tone,
+  isLocked,
+  onPress,
+}: TemplateCardProps): ReactElement {
+  const styles = useStyles();
+  const { tint } = useTheme().palette.tones[tone];
+
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails([template.name, isLocked && 'Plus'])}
+      style={styles.card}
+      onPress={onPress}
+    >
+      <View style={[styles.header, { backgroundColor: tint }]}>
+        <Text variant="section" style={styles.name}>
+          {template.name}
+        </Text>
+        {isLocked && (
+          <Text variant="tag" color={tone}>
+            Plus
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" color="secondaryText" numberOfLines={3} style={styles.headings}>
+        {joinDetails(template.sections.map(([heading]) => heading))}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: {
+    flexGrow: 1,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.button,
+    overflow: 'hidden',
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
+  name: { flex: 1 },
+  headings: { marginHorizontal: SPACING.md, marginVertical: 10 },
+}));

@@ -1,0 +1,1 @@
+export { TemplatePickerSheet } from './TemplatePickerSheet';
