@@ -24,6 +24,7 @@
       /* A phone draws no focus ring around a text field. */
       #root [dir]:is(input, textarea) {
         outline: none;
+        caret-color: #5b73f0;
       }
     </style>
   </head>

@@ -8,6 +8,8 @@ import {
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { useSettings } from '@/features/app-data';
+import { useActiveAppearance } from '@/features/plus';
+import { COLOR_THEMES } from '@/theme/colorThemes';
 import { useServices } from '@/services/ServicesContext';
 import { SheetProvider } from '@/ui/SheetProvider';
 import { useTheme } from '@/ui/ThemeContext';
@@ -55,8 +57,13 @@ function NavigationRoot(): ReactElement {
 
 export function RootLayout(): ReactElement {
   const { fontId, colorSchemePreference } = useSettings();
+  const { palettes } = COLOR_THEMES[useActiveAppearance().colorThemeId];
   return (
-    <ThemeProvider fontId={fontId} colorSchemePreference={colorSchemePreference}>
+    <ThemeProvider
+      palettes={palettes}
+      fontId={fontId}
+      colorSchemePreference={colorSchemePreference}
+    >
       <NavigationRoot />
       <ToastHost />
     </ThemeProvider>

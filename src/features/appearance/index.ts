@@ -1,3 +1,13 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const appearanceFeature: FeatureDefinition = {};
+import { AppearanceScreen } from './AppearanceScreen';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    Appearance: undefined;
+  }
+}
+
+export const appearanceFeature: FeatureDefinition = {
+  browsingScreens: { Appearance: AppearanceScreen },
+};

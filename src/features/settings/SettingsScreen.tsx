@@ -12,6 +12,8 @@ import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
 import { useSettings, useUpdateSettings } from '@/features/app-data';
+import { useEntitlement } from '@/features/plus';
+import { Tag } from '@/ui/Tag';
 import { FONTS } from '@/theme/typography';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -26,6 +28,7 @@ import { useSettingsSummary } from './useSettingsSummary';
 export function SettingsScreen(): ReactElement {
   const { fontId, isRecallEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
+  const { isPlus } = useEntitlement();
   const summary = useSettingsSummary();
   const { navigateTo } = useAppNavigation();
 
@@ -45,6 +48,8 @@ export function SettingsScreen(): ReactElement {
             icon={PaletteIcon}
             tone="purple"
             title="Looks"
+            hasChevron
+            accessory={!isPlus && <Tag label="Plus" />}
             onPress={() => navigateTo('Appearance')}
           />
         </ListGroup>
@@ -107,6 +112,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon={SparklesIcon}
             title="Subscription"
+            value={isPlus ? 'Plus' : 'Free'}
             onPress={() => navigateTo('Subscription')}
           />
           <ListRow icon={InfoIcon} tone="slate" title="About" onPress={() => navigateTo('About')} />

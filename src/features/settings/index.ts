@@ -5,9 +5,6 @@ import { SettingsScreen } from './SettingsScreen';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     DeletedItems: undefined;
-    FontSettings: undefined;
-    Appearance: undefined;
-    Subscription: undefined;
   }
 }
 

@@ -1,0 +1,59 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { seedTimetable } from '@dev/scenarios/midTerm';
+import { renderApp } from '@test/support/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function renderSettingsScreen(rowName) {
+  const app = await renderApp({ scenario: seedTimetable, now: new Date(2027, 9, 10, 12) });
+  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await app.user.press(await findButton(rowName));
+  return app;
+}
+
+async function purchasePass(user) {
+  await user.press(await findButton('See plans'));
+  await user.press(await findButton('Get the pass for £17.99'));
+}
+
+describe('acceptance check 10: a year pass bought on 10 October', () => {
+  it('expires on 31 August of the next year with no renewal', async () => {
+    const { user } = await renderSettingsScreen(/^Subscription/);
+
+    await purchasePass(user);
+
+    expect(await screen.findByText('Ends on 31 Aug 2028. It won’t renew.')).toBeOnTheScreen();
+  });
+
+  it('is inactive on 1 September', async () => {
+    const { user, services } = await renderSettingsScreen(/^Subscription/);
+    await purchasePass(user);
+    await screen.findByText(/^Ends on/);
+
+    await act(async () => services.clock.setCurrentTime(new Date(2028, 8, 1)));
+
+    expect(await findButton('See plans')).toBeOnTheScreen();
+  });
+});
+
+describe('the paywall', () => {
+  it('reports a refused purchase', async () => {
+    const { user, services } = await renderSettingsScreen(/^Subscription/);
+    services.purchases.purchaseStatus = 'refused';
+
+    await purchasePass(user);
+
+    expect(await screen.findByText('Purchase not completed')).toBeOnTheScreen();
+  });
+
+  it('completes the action that opened it after a purchase', async () => {
+    const { user } = await renderSettingsScreen('Looks');
+    await user.press(await screen.findByRole('radio', { name: 'Forest' }));
+    await user.press(await findButton('Keep this look with Plus'));
+
+    await user.press(await findButton('Get the pass for £17.99'));
+
+    expect(await screen.findByRole('radio', { name: 'Forest', checked: true })).toBeOnTheScreen();
+  });
+});

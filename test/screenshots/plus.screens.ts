@@ -1,0 +1,83 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+function createSettingsOpener(rowName) {
+  return async (page) => {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await pressButton(page, rowName);
+  };
+}
+
+const openSubscription = createSettingsOpener('Subscription');
+const openAppearance = createSettingsOpener('Looks');
+
+function definePaywallState(name, { store = {}, buttonName } = {}) {
+  async function openPaywall(page) {
+    await page.evaluate(
+      (values) => void Object.assign(window.preview.services.purchases, values),
+      store,
+    );
+    await openSubscription(page);
+    await pressButton(page, 'See plans');
+    if (buttonName) await pressButton(page, buttonName);
+  }
+  return { name, scenario: 'mid-term', prepare: openPaywall };
+}
+
+async function selectOptions(page, names) {
+  for (const name of names) await page.getByRole('radio', { name, exact: true }).click();
+}
+
+defineScreenStates('paywall', [
+  definePaywallState('plans'),
+  definePaywallState('loading', { store: { connectionState: 'unresponsive' } }),
+  definePaywallState('store-unreachable', { store: { connectionState: 'unreachable' } }),
+  definePaywallState('pending', {
+    store: { purchaseStatus: 'pending' },
+    buttonName: 'Get the pass',
+  }),
+  definePaywallState('not-completed', {
+    store: { purchaseStatus: 'refused' },
+    buttonName: 'Get the pass',
+  }),
+  definePaywallState('purchased', { buttonName: 'Get the pass' }),
+  definePaywallState('nothing-to-restore', { buttonName: 'Restore purchase' }),
+]);
+
+defineScreenStates('subscription', [
+  { name: 'free', scenario: 'mid-term', prepare: openSubscription },
+  ...['yearly', 'canceled', 'offline', 'legacy'].map((name) => ({
+    name,
+    scenario: `mid-term,plus-${name}`,
+    prepare: openSubscription,
+  })),
+]);
+
+defineScreenStates('appearance', [
+  {
+    name: 'plus',
+    scenario: 'mid-term,plus',
+    prepare: async (page) => {
+      await openAppearance(page);
+      await page.getByRole('switch').click();
+      await selectOptions(page, ['Dotted', 'Sepia']);
+    },
+  },
+  {
+    name: 'free-preview',
+    scenario: 'mid-term',
+    prepare: async (page) => {
+      await openAppearance(page);
+      await selectOptions(page, ['Grid', 'Forest']);
+    },
+  },
+]);
+
+defineScreenStates('fonts', [
+  {
+    name: 'settings',
+    scenario: 'mid-term',
+    prepare: createSettingsOpener('Font, size and spacing'),
+  },
+]);
