@@ -52,6 +52,9 @@ const openPicture = (page) => getEditor(page).locator('.picture').click();
 defineScreenStates('note', [
   buildWrittenState('written'),
   buildState('empty', 'mid-term', 'Cognition'),
+  buildState('template-prompts', 'mid-term', 'Cognition', (page) =>
+    pressButtons(page, 'Use a template', /^Cornell/, 'Use this template'),
+  ),
   buildMenuState('insert-menu', 'Insert'),
   { ...buildMenuState('insert-menu-above-keyboard', 'Insert'), viewport: ABOVE_KEYBOARD_VIEWPORT },
   { ...buildMenuState('insert-menu-large-text', 'Insert'), scenario: 'large-text,mid-term' },
@@ -65,10 +68,18 @@ defineScreenStates('note', [
     await selectRadio(page, 'Literata');
   }),
   buildWrittenState('checkbox', (page) => getEditor(page).getByText('Read chapter 5').click()),
+  buildWrittenState('linked-todo', async (page) => {
+    await getEditor(page).getByText('Read chapter 5').click();
+    await pressButtons(page, 'Make a to-do', 'Add to-do');
+    await getEditor(page).locator('.todo-tag').waitFor();
+  }),
   buildWrittenState('table', async (page) => {
     await getEditor(page).getByText('72').click();
     await pressButtons(page, 'Row');
   }),
+  buildWrittenState('chart-menu', (page) =>
+    getEditor(page).getByRole('button', { name: 'Chart type: Bar' }).click(),
+  ),
   ...CHART_LABELS.map((label) =>
     buildState(
       `chart-${label.toLowerCase().replace(' ', '-')}`,
@@ -101,7 +112,10 @@ defineScreenStates('note', [
   buildState('self-test', 'mid-term', 'Contract Law', (page) =>
     pressButtons(page, 'More', /^Test yourself/),
   ),
-  buildWrittenState('move', (page) => pressButtons(page, 'More', /^Move/, 'Earlier week')),
+  buildWrittenState('move', async (page) => {
+    await pressButtons(page, 'More', /^Move/, /^Module, /);
+    await selectRadio(page, /^Statistics/);
+  }),
   buildWrittenState('save-failed', typeWithFailingWrites),
   buildWrittenState('save-failed-closed', async (page) => {
     await typeWithFailingWrites(page);

@@ -1,4 +1,5 @@
 import { applyDocumentChange } from '@/domain/bridge/documentChange';
+import { INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
 import { createParagraph, isDocumentEmpty } from '@/domain/document/documentContent';
 import { getPlainText } from '@/domain/document/documentText';
 import { applyEditToBody } from '@/domain/notes/noteEdit';
@@ -39,6 +40,13 @@ export class FakeEditorPage {
   sendMessage(message) {
     const editorInstanceId = this.#instance.id;
     this.#runTask(() => this.#deliverMessage({ ...message, editorInstanceId }));
+  }
+
+  setSelection(selection) {
+    this.sendMessage({
+      type: 'selectionChanged',
+      selection: { ...INITIAL_SELECTION_STATE, ...selection },
+    });
   }
 
   /** Adds a paragraph at the end. */
@@ -94,6 +102,7 @@ export class FakeEditorPage {
     if (message.type === 'requestDocument') {
       this.sendMessage({ type: 'document', document: this.body, revision, appliedEditIds });
     }
+    if (message.command?.type === 'setChartType') this.#setChartType(message.command.chartType);
     if (message.type === 'applyEdit' && !appliedEditIds.includes(message.editId)) {
       appliedEditIds.push(message.editId);
       const { content } = applyEditToBody(this.body, message.edit);
@@ -101,8 +110,14 @@ export class FakeEditorPage {
     }
   }
 
+  #setChartType(chartType) {
+    const tableIndex = this.body.content.findIndex(({ type }) => type === 'table');
+    this.spliceBlocks(tableIndex, 1, [{ ...this.body.content[tableIndex], attrs: { chartType } }]);
+  }
+
   #closeInstance() {
     if (this.#instance) this.sendMessage({ type: 'closed' });
     this.#instance = null;
+    this.body = null;
   }
 }

@@ -36,7 +36,9 @@ export function LoadedNote({
   if (!details) return null;
   return (
     <>
-      {page.isReady && <EditorConnection page={page} session={session} details={details} />}
+      {page.loadCount > 0 && (
+        <EditorConnection key={page.loadCount} page={page} session={session} details={details} />
+      )}
       {isEmpty && !isToolOpen && <EmptyNoteSuggestions />}
       <NoteSheet details={details} hasText={!isEmpty} hasDrawing={summary?.hasDrawing ?? false} />
     </>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import ImageOffIcon from 'lucide-react-native/icons/image-off';
@@ -8,19 +9,20 @@ import { type ReactElement, useRef } from 'react';
 import { assets } from '@/database/schema/assets';
 import { useAction, useDatabaseQuery } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
+import { DEFAULT_PALETTES } from '@/theme/colors';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen } from '@/ui/Screen';
+import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 import { TopBar } from '@/ui/TopBar';
 import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
 import { sendAsset } from '@/use-cases/assets/sendAsset';
 
 import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
 
-export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
-  const { assetId } = route.params;
+function PictureViewer({ assetId }: { assetId: string }): ReactElement {
   const { fileStorage } = useServices();
   const { goBack } = useAppNavigation();
   const imageRef = useRef<ZoomableImageHandle>(null);
@@ -65,5 +67,16 @@ export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+/** The viewer is dark in both colour schemes. */
+export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
+  const theme = useTheme();
+  return (
+    <ThemeContext value={{ ...theme, colorScheme: 'dark', palette: DEFAULT_PALETTES.dark }}>
+      <StatusBar style="light" />
+      <PictureViewer assetId={route.params.assetId} />
+    </ThemeContext>
   );
 }

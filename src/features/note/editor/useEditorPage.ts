@@ -9,7 +9,8 @@ import type { WebViewHandle, WebViewHostProps } from '@/services/WebViewHost';
 export interface EditorPage {
   /** Changes after the page's process ends, so that the WebView is remounted. */
   mountKey: number;
-  isReady: boolean;
+  /** How often the mounted WebView has loaded the page. It accepts no note while this is 0. */
+  loadCount: number;
   hostProps: Pick<WebViewHostProps, 'ref' | 'onMessage' | 'onProcessTerminated'>;
   postMessage: (message: AppMessage) => void;
   requestFocus: () => void;
@@ -33,13 +34,14 @@ function createPageHandle(): Pick<EditorPage, 'postMessage' | 'requestFocus'> & 
 export function useEditorPage(): EditorPage {
   const context = useAppContext();
   const [{ setWebView, postMessage, requestFocus }] = useState(createPageHandle);
-  const [{ mountKey, isReady }, setStatus] = useState({ mountKey: 0, isReady: false });
+  const [{ mountKey, loadCount }, setStatus] = useState({ mountKey: 0, loadCount: 0 });
 
   const onMessage = useCallback(
     (json: string) => {
       const message: PageMessage = JSON.parse(json);
       if (message.type === 'ready') {
-        setStatus((status) => ({ ...status, isReady: true }));
+        context.openNote.closeEditorInstances();
+        setStatus((status) => ({ ...status, loadCount: status.loadCount + 1 }));
       } else if (message.type === 'resourceRequested') {
         const { editorInstanceId } = message;
         loadPageResource(context, message.request)
@@ -54,9 +56,9 @@ export function useEditorPage(): EditorPage {
 
   function onProcessTerminated(): void {
     context.openNote.closeEditorInstances();
-    setStatus({ mountKey: mountKey + 1, isReady: false });
+    setStatus({ mountKey: mountKey + 1, loadCount: 0 });
   }
 
   const hostProps = { ref: setWebView, onMessage, onProcessTerminated };
-  return { mountKey, isReady, hostProps, postMessage, requestFocus };
+  return { mountKey, loadCount, hostProps, postMessage, requestFocus };
 }

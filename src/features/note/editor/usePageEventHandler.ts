@@ -1,16 +1,20 @@
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { useServices } from '@/services/ServicesContext';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showErrorToast } from '@/ui/showToast';
 import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
 
 import { useDeletionToast } from './useDeletionToast';
+import { usePane } from '../PaneContext';
 import { useContentOpener } from '../useContentOpener';
 import { useFileInsertion } from '../useFileInsertion';
 
 /** Returns the handler for the page messages that have an effect outside the pane's state. */
 export function usePageEventHandler(): (message: PageMessageBody, editor: EditorInstance) => void {
   const { diagnostics, haptics } = useServices();
+  const { navigateTo } = useAppNavigation();
+  const { moduleId } = usePane().noteKey;
   const { openAsset, openLink } = useContentOpener();
   const { insertPastedPicture } = useFileInsertion();
   const { showDeletionToast, dismissDeletionToast } = useDeletionToast();
@@ -25,6 +29,8 @@ export function usePageEventHandler(): (message: PageMessageBody, editor: Editor
         return openAsset(message.node);
       case 'linkPressed':
         return openLink(message.href);
+      case 'moduleTitlePressed':
+        return navigateTo('Module', { moduleId });
       case 'imagePasted':
         return insertPastedPicture(message);
       case 'taskToggled':

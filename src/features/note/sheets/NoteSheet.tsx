@@ -4,6 +4,7 @@ import type { DocumentNode } from '@/domain/document/noteDocument';
 import { createAssetNode } from '@/domain/notes/asset';
 import { PicturePickerSheet } from '@/features/pictures';
 import { ShareNoteSheet } from '@/features/sharing';
+import { TemplatePickerSheet } from '@/features/templates';
 
 import { CheckboxTodoSheet } from './CheckboxTodoSheet';
 import { FontSheet } from './FontSheet';
@@ -14,12 +15,17 @@ import { usePane, usePaneState } from '../PaneContext';
 
 /** Renders whichever sheet is open. */
 export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
-  const { noteKey, sendCommand, closeSheet } = usePane();
+  const { noteKey, sendCommand, focusEditor, closeSheet } = usePane();
   const sheet = usePaneState((state) => state.sheet);
 
   function insertNodes(nodes: DocumentNode[]): void {
     closeSheet();
     sendCommand({ type: 'insertNodes', nodes });
+  }
+
+  function insertTemplate(nodes: DocumentNode[]): void {
+    focusEditor();
+    insertNodes(nodes);
   }
 
   switch (sheet?.name) {
@@ -33,6 +39,8 @@ export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
       return <MoveNoteSheet details={props.details} />;
     case 'todo':
       return <CheckboxTodoSheet todoId={sheet.todoId} />;
+    case 'template':
+      return <TemplatePickerSheet onSelect={insertTemplate} onClose={closeSheet} />;
     case 'share':
       return <ShareNoteSheet noteKey={noteKey} onClose={closeSheet} />;
     case 'reusePicture':

@@ -26,9 +26,8 @@ const CHART_ICONS: Record<ChartType, IconComponent> = {
   boxPlot: ChartCandlestickIcon,
 };
 
-/** Stays open after a choice, so that the student can compare chart types. */
 export function ChartPanel(): ReactElement {
-  const { sendCommand } = usePane();
+  const { sendCommand, closePanel } = usePane();
   const selectedType = usePaneState(({ selection }) => selection.table?.chartType ?? null);
 
   const tiles = [...CHART_TYPES, null].map((chartType): Tile => ({
@@ -39,5 +38,5 @@ export function ChartPanel(): ReactElement {
     onPress: () => sendCommand({ type: 'setChartType', chartType }),
   }));
 
-  return <TileGrid tiles={tiles} />;
+  return <TileGrid tiles={tiles} onTilePress={closePanel} />;
 }

@@ -22,6 +22,7 @@ import { ColumnPanel, RowPanel } from './TableTools';
 import { TextPanel } from './TextPanel';
 import { CommandButton, ListButton, PanelButton, TextStyleButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
+import { useIsFormatBarNarrow } from './useIsFormatBarNarrow';
 import { usePane, usePaneState } from '../PaneContext';
 import type { PanelName } from '../paneState';
 
@@ -39,6 +40,7 @@ export function FormatBar(): ReactElement {
   const { hideKeyboard, focusEditor, closePanel } = usePane();
   const { isFocused, canUndo, highlightColor } = usePaneState(({ selection }) => selection);
   const panel = usePaneState((state) => state.panel);
+  const isNarrow = useIsFormatBarNarrow();
   const Panel = panel && PANELS[panel];
 
   function stopEditing(): void {
@@ -63,7 +65,7 @@ export function FormatBar(): ReactElement {
         <PanelButton icon={PlusIcon} label="Insert" panel="insert" />
         <PanelButton icon={ALargeSmallIcon} label="Text style" panel="text" />
         <TextStyleButton icon={BoldIcon} label="Bold" textStyle="bold" />
-        <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />
+        {!isNarrow && <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />}
         <PanelButton
           icon={HighlighterIcon}
           label="Highlight"
@@ -89,6 +91,6 @@ export function FormatBar(): ReactElement {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  panel: { flexGrow: 0, borderBottomWidth: 1, borderColor: palette.border },
+  panel: { flexGrow: 0, maxHeight: 240, borderBottomWidth: 1, borderColor: palette.border },
   panelContent: { paddingVertical: SPACING.xs },
 }));

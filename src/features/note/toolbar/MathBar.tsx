@@ -96,7 +96,7 @@ export function MathBar(): ReactElement {
           onPress={() => moveCaret(getNextGroupIndex(formula.latex, selection.end))}
         />
       </View>
-      <ToolRow isJustified>
+      <ToolRow>
         {MATH_SNIPPETS.map((snippet) => (
           <Touchable
             key={snippet.name}
@@ -137,5 +137,9 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
+    marginVertical: 6,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.tile,
   },
 }));

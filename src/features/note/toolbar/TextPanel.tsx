@@ -1,4 +1,5 @@
 import CodeIcon from 'lucide-react-native/icons/code';
+import ItalicIcon from 'lucide-react-native/icons/italic';
 import ListIcon from 'lucide-react-native/icons/list';
 import ListIndentDecreaseIcon from 'lucide-react-native/icons/list-indent-decrease';
 import ListIndentIncreaseIcon from 'lucide-react-native/icons/list-indent-increase';
@@ -16,6 +17,7 @@ import { IconButton } from '@/ui/IconButton';
 
 import { CommandButton, ListButton, TextStyleButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
+import { useIsFormatBarNarrow } from './useIsFormatBarNarrow';
 import { usePane, usePaneState } from '../PaneContext';
 
 const BLOCK_OPTIONS: { value: BlockType; label: string }[] = [
@@ -29,6 +31,7 @@ const BLOCK_OPTIONS: { value: BlockType; label: string }[] = [
 export function TextPanel(): ReactElement {
   const { sendCommand, openSheet } = usePane();
   const { blockType, isInQuote, listType } = usePaneState(({ selection }) => selection);
+  const isFormatBarNarrow = useIsFormatBarNarrow();
 
   return (
     <>
@@ -44,6 +47,9 @@ export function TextPanel(): ReactElement {
         />
       </View>
       <ToolRow isJustified>
+        {isFormatBarNarrow && (
+          <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />
+        )}
         <ListButton icon={ListIcon} label="Bulleted list" listType="bulletList" />
         <ListButton icon={ListOrderedIcon} label="Numbered list" listType="orderedList" />
         <CommandButton

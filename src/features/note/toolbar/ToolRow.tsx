@@ -80,7 +80,11 @@ export function ToolChip({
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, alignItems: 'center', paddingVertical: 2 },
-  justified: { justifyContent: 'space-between', paddingHorizontal: SPACING.sm },
+  justified: {
+    justifyContent: 'space-around',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
   packed: { gap: CHIP_GAP, paddingHorizontal: SPACING.md },
   trailingTools: {
     flexGrow: 1,

@@ -1,0 +1,60 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { seedTimetable } from '@dev/scenarios/midTerm';
+import { renderAppWithEditor } from '@test/support/renderAppWithEditor';
+
+const SAVE_FAILURE_TITLE = 'Your latest changes aren’t saved';
+const UNSAVED_NOTE_MESSAGE = 'A note isn’t saved yet. Keep the app open.';
+
+let app;
+
+beforeEach(async () => {
+  app = await renderAppWithEditor({ scenario: seedTimetable });
+  await app.openNote('Cognition');
+});
+
+it('remounts a terminated page with the typed text', async () => {
+  const terminatedPage = app.editor.page;
+  terminatedPage.typeParagraph('Working memory');
+  await waitFor(() => expect(screen.queryByText('Use a template')).not.toBeOnTheScreen());
+
+  await act(async () => app.editor.terminateProcess());
+
+  expect(app.editor.page).not.toBe(terminatedPage);
+  expect(app.editor.page.text).toBe('Working memory');
+});
+
+it('offers the system settings when camera access is denied', async () => {
+  app.services.imagePicker.promptResult = 'denied';
+
+  await app.pressButtons('Insert', 'Camera');
+
+  expect(
+    await screen.findByText('Allow camera access to take a photo for your note.'),
+  ).toBeOnTheScreen();
+});
+
+describe('a failed save', () => {
+  beforeEach(async () => {
+    app.services.sqlDriver.failures.inject('write', { failureCount: Infinity });
+    app.editor.page.typeParagraph('Working memory');
+    await screen.findByText(SAVE_FAILURE_TITLE);
+  });
+
+  it('removes its banner when Try again succeeds', async () => {
+    app.services.sqlDriver.failures.clear();
+
+    await app.pressButtons('Try again');
+
+    await waitFor(() => expect(screen.queryByText(SAVE_FAILURE_TITLE)).not.toBeOnTheScreen());
+  });
+
+  it('shows a toast from closing the note until a retry succeeds', async () => {
+    await app.pressButtons('Back');
+    await screen.findByText(UNSAVED_NOTE_MESSAGE);
+
+    app.services.sqlDriver.failures.clear();
+
+    await waitFor(() => expect(screen.queryByText(UNSAVED_NOTE_MESSAGE)).not.toBeOnTheScreen());
+  });
+});

@@ -1,0 +1,66 @@
+import { getNoteBody } from '@/database/noteBodies';
+import {
+  createNoteTestContext,
+  ECONOMICS_KEY,
+  LAW_KEY,
+  openInEditor,
+} from '@test/support/noteFixtures';
+
+import { insertPastedPicture, insertPdf, insertPictures } from './insertFiles';
+import { loadImageSource } from '../assets/loadImageSource';
+import { sendAsset } from '../assets/sendAsset';
+
+const PICTURE_FILE = { fileName: 'board.jpg', content: 'pixels' };
+
+let context;
+let page;
+let target;
+
+beforeEach(async () => {
+  context = await createNoteTestContext();
+  page = await openInEditor(context, ECONOMICS_KEY);
+  target = { noteKey: ECONOMICS_KEY, editor: context.openNote.store.getState().session.editor };
+});
+
+const getInsertedNodes = () => page.commands.flatMap(({ nodes }) => nodes);
+
+it('inserts the readable pictures of a selection that has a damaged one', async () => {
+  context.services.imagePicker.queueFiles([{ fileName: 'damaged.jpg', content: '' }, PICTURE_FILE]);
+
+  await expect(insertPictures(context, target, 'library')).rejects.toThrow('could not be decoded');
+
+  expect(getInsertedNodes()).toMatchObject([{ type: 'image' }]);
+});
+
+it.each([
+  ['the WebView process ended', () => context.openNote.closeEditorInstances()],
+  ['another note was opened', () => openInEditor(context, LAW_KEY, page)],
+])('appends a photo to its note when %s meanwhile', async (_description, interruptEditor) => {
+  context.services.imagePicker.queueFiles([PICTURE_FILE]);
+  await interruptEditor();
+
+  await insertPictures(context, target, 'camera');
+
+  expect((await getNoteBody(context.database, ECONOMICS_KEY)).content).toMatchObject([
+    { type: 'image' },
+  ]);
+});
+
+it('stores the bytes of a pasted picture', async () => {
+  await insertPastedPicture(context, target, { mimeType: 'image/jpeg', base64: 'cGl4ZWxz' });
+
+  expect(await loadImageSource(context, getInsertedNodes()[0].attrs.assetId)).toBe(
+    'data:image/jpeg;base64,cGl4ZWxz',
+  );
+});
+
+it('sends an attached PDF under its original name', async () => {
+  context.services.filePicker.queueFile({ fileName: 'Week 4.pdf', content: '%PDF-1.7' });
+  await insertPdf(context, target);
+
+  await sendAsset(context, getInsertedNodes()[0].attrs.assetId);
+
+  expect(context.services.share.sentFiles).toMatchObject([
+    { fileName: 'Week 4.pdf', mimeType: 'application/pdf' },
+  ]);
+});

@@ -1,0 +1,166 @@
+import { expect } from '@playwright/test';
+
+import {
+  getEditor,
+  getEditorFrame,
+  openNote,
+  pressButtons,
+  selectRadio,
+} from '../support/notePage';
+import { test } from '../support/previewTest';
+
+const getCard = (page, moduleTitle) => page.getByRole('button', { name: `${moduleTitle} note` });
+
+/** Waits for the page to take the focus back from a control, which it does after the command. */
+async function typeText(page, text) {
+  await page.getByRole('button', { name: 'Hide keyboard' }).waitFor();
+  await page.keyboard.type(text);
+}
+
+test.describe('acceptance check 4: a 3-column table becomes a bar chart', () => {
+  test('takes the axis titles from the column headings', async ({ page, openScenario }) => {
+    await openScenario('note-table');
+    await openNote(page, 'Cognition');
+    await getEditor(page).getByText('Rehearsal').click();
+
+    await pressButtons(page, 'Chart');
+    await selectRadio(page, 'Bar');
+
+    const chart = getEditor(page)
+      .getByRole('img', { name: /^Bar chart/ })
+      .locator('svg');
+    await expect(chart.getByText('Minutes', { exact: true })).toBeVisible();
+    await expect(chart.getByText('Rehearsal, Control', { exact: true })).toBeVisible();
+  });
+});
+
+test.describe('acceptance check 7: restoring the first of three versions', () => {
+  test('shows that body as a fourth version', async ({ page, openScenario }) => {
+    await openScenario('mid-term');
+    for (const text of ['First', ' second', ' third']) {
+      await openNote(page, 'Cognition');
+      await getEditor(page).click();
+      await typeText(page, text);
+      await pressButtons(page, 'Back');
+    }
+    await openNote(page, 'Cognition');
+
+    await pressButtons(page, 'History', /^Version from .*Oldest/, 'Restore this version');
+
+    await expect(getEditor(page)).toHaveText('First');
+    await pressButtons(page, 'History');
+    await expect(page.getByRole('button', { name: /^Version from/ })).toHaveCount(4);
+  });
+});
+
+test.describe('a new note', () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('mid-term');
+    await openNote(page, 'Cognition');
+    await getEditor(page).click();
+  });
+
+  test('keeps formatted text through going back at once and a reload', async ({ page }) => {
+    await typeText(page, 'Memory is ');
+    await pressButtons(page, 'Highlight');
+    await selectRadio(page, 'Green');
+    await typeText(page, 'limited');
+    await pressButtons(page, 'Back');
+    await expect(getCard(page, 'Cognition')).toContainText('Memory is limited');
+    // The preview copies its in-memory files to IndexedDB after a short delay.
+    await page.waitForTimeout(1500);
+
+    await page.reload();
+    await openNote(page, 'Cognition');
+
+    await expect(getEditor(page).locator('mark[data-color="green"]')).toHaveText('limited');
+  });
+
+  test('builds a formula from the symbol keys', async ({ page }) => {
+    await pressButtons(page, 'Insert', 'Maths', 'Fraction');
+    await page.keyboard.type('1');
+    await pressButtons(page, 'Next part', 'Pi');
+
+    await expect(page.getByRole('textbox', { name: 'LaTeX' })).toHaveValue('\\frac{1}{\\pi }');
+    await expect(getEditor(page).locator('.mfrac')).toContainText('π');
+  });
+
+  test('links text to an address typed without a scheme', async ({ page }) => {
+    await pressButtons(page, 'Insert', 'Link');
+    await page.getByRole('textbox', { name: 'Address' }).fill('example.com/reading');
+    await page.getByRole('textbox', { name: 'Text to show' }).fill('Reading');
+
+    await pressButtons(page, 'Save link');
+
+    await expect(getEditor(page).getByRole('link', { name: 'Reading' })).toHaveAttribute(
+      'href',
+      'https://example.com/reading',
+    );
+  });
+
+  test('imports a Markdown file', async ({ page }) => {
+    await page.evaluate(() =>
+      window.preview.services.filePicker.queueFile({ fileName: 'week.md', content: '## Recall' }),
+    );
+
+    await pressButtons(page, 'Import');
+
+    await expect(getEditor(page).getByRole('heading', { name: 'Recall' })).toBeVisible();
+  });
+});
+
+test.describe('a written note', () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('mid-term');
+    await openNote(page, 'Microeconomics');
+  });
+
+  test('puts a deleted table back in its position on Undo', async ({ page }) => {
+    await getEditor(page).getByText('72').click();
+
+    await pressButtons(page, 'Delete table', 'Undo');
+
+    await expect(getEditor(page).locator('h2 + .table-block')).toContainText('Coffee');
+  });
+
+  test('returns on Undo after it is deleted', async ({ page }) => {
+    await pressButtons(page, 'More', 'Delete note');
+    await expect(getCard(page, 'Microeconomics')).toContainText('Start this note');
+
+    await pressButtons(page, 'Undo');
+
+    await expect(getCard(page, 'Microeconomics')).toContainText('Elasticity');
+  });
+
+  test('stays open when it moves to another module', async ({ page }) => {
+    await pressButtons(page, 'More', /^Move/, /^Module, /);
+    await selectRadio(page, /^Cognition/);
+
+    await pressButtons(page, 'Move note');
+
+    await expect(getEditorFrame(page).locator('body')).toContainText(/Cognition.*Key ideas/s);
+  });
+
+  test('shows a tick made in the to-do list on its checkbox', async ({ page }) => {
+    await getEditor(page).getByText('Read chapter 5').click();
+    await pressButtons(page, 'Make a to-do', 'Add to-do');
+    await getEditor(page).locator('.todo-tag').waitFor();
+    await pressButtons(page, 'Back');
+    await page.getByRole('tab', { name: 'To-dos' }).click();
+
+    await page.getByRole('checkbox', { name: /Read chapter 5/ }).click();
+
+    await page.getByRole('tab', { name: 'This Week' }).click();
+    await openNote(page, 'Microeconomics');
+    await expect(getEditor(page).getByRole('checkbox', { name: 'Read chapter 5' })).toBeChecked();
+  });
+});
+
+test('reuses a picture from an earlier week', async ({ page, openScenario }) => {
+  await openScenario('note-pictures');
+  await openNote(page, 'Statistics');
+
+  await pressButtons(page, 'Insert', 'Reuse picture', 'Picture from Statistics · Spring, Week 2');
+
+  await expect(getEditor(page).locator('.picture img')).toHaveAttribute('src', /^data:image/);
+});

@@ -1,0 +1,55 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
+
+import { FakeEditorPage } from './FakeEditorPage';
+import { renderApp } from './renderApp';
+
+/** `renderApp` with a `FakeEditorPage` in the note pane. `editor.page` is the mounted one. */
+export async function renderAppWithEditor(options) {
+  const editor = {};
+
+  function EditorHost({ ref, onMessage, onProcessTerminated }) {
+    const [page] = useState(
+      // As in a WebView, a message never arrives inside the call that caused it.
+      () =>
+        new FakeEditorPage((message) =>
+          setImmediate(() => act(() => onMessage(JSON.stringify(message)))),
+        ),
+    );
+    useImperativeHandle(
+      ref,
+      () => ({ postMessage: (json) => page.postMessage(JSON.parse(json)), requestFocus() {} }),
+      [page],
+    );
+    useEffect(() => void Object.assign(editor, { page, terminateProcess: onProcessTerminated }));
+    useEffect(() => onMessage(JSON.stringify({ type: 'ready' })), [onMessage]);
+    return null;
+  }
+
+  function WebViewHost(props) {
+    const { accessibilityLabel } = props;
+    return (
+      <View aria-label={accessibilityLabel}>
+        {accessibilityLabel === 'Note editor' && <EditorHost {...props} />}
+      </View>
+    );
+  }
+
+  const { services, user } = await renderApp({ ...options, WebViewHost });
+
+  async function pressButtons(...names) {
+    for (const name of names) await user.press(await screen.findByRole('button', { name }));
+  }
+
+  async function openNote(moduleTitle) {
+    await waitFor(() => expect(editor.page).toBeDefined());
+    editor.page.receivedMessages = [];
+    await pressButtons(new RegExp(`^${moduleTitle} note`));
+    await waitFor(() =>
+      expect(editor.page.receivedMessages.map(({ type }) => type)).toContain('open'),
+    );
+  }
+
+  return { services, user, editor, pressButtons, openNote };
+}
