@@ -1,28 +1,6 @@
-import { bundleEntryPoint, writeGeneratedModule } from './pageBundling';
+import { buildNotePageHtml } from './notePageHtml';
+import { writeGeneratedModule } from './pageBundling';
 
-/** No source is a URL, so nothing in a note can make a network request. */
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "script-src 'unsafe-inline'",
-  "script-src-attr 'none'",
-  "style-src 'unsafe-inline'",
-  'img-src data:',
-  'font-src data:',
-  "base-uri 'none'",
-  "form-action 'none'",
-].join('; ');
-
-const EDITOR_PAGE_HTML = `<!doctype html>
-<html lang="en-GB">
-<head>
-<meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
-<meta http-equiv="x-dns-prefetch-control" content="off">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Note</title>
-<style>${bundleEntryPoint('webview/editor/editor.css')}</style>
-</head>
-<body><script>${bundleEntryPoint('webview/editor/main.ts')}</script></body>
-</html>`;
-
-writeGeneratedModule('editorPage', { EDITOR_PAGE_HTML });
+writeGeneratedModule('editorPage', {
+  EDITOR_PAGE_HTML: buildNotePageHtml('webview/editor/editor.css', 'webview/editor/main.ts'),
+});

@@ -1,11 +1,13 @@
 import type { Editor } from '@tiptap/core';
 import { GapCursor } from '@tiptap/pm/gapcursor';
+import type { Node, Schema } from '@tiptap/pm/model';
 import { EditorState } from '@tiptap/pm/state';
 
 import { type EditorCommand, INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
 import { createEmptyDocument } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
+import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppChannel } from './bridge/AppChannel';
 import { ChangeTracker } from './bridge/ChangeTracker';
@@ -31,9 +33,20 @@ const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
   'linkTodo',
 ]);
 
+function parseBody(schema: Schema, body: NoteDocument): Node {
+  try {
+    return schema.nodeFromJSON(body);
+  } catch (cause) {
+    throw new UserFacingError('body does not match the editor schema', {
+      userMessage: 'This note can’t be shown, but it’s still saved. Open History to restore it.',
+      cause,
+    });
+  }
+}
+
 /** A new state resets every plugin, so no undo history or search carries over to another note. */
 function replaceState({ schema, state, view }: Editor, body: NoteDocument): void {
-  const doc = schema.nodeFromJSON(body);
+  const doc = parseBody(schema, body);
   const selection = getEndSelection(doc);
   view.updateState(EditorState.create({ doc, selection, plugins: state.plugins }));
 }
@@ -42,6 +55,7 @@ function replaceState({ schema, state, view }: Editor, body: NoteDocument): void
 export class EditorInstance {
   private readonly changeTracker: ChangeTracker;
   private sentSelectionJson = JSON.stringify(INITIAL_SELECTION_STATE);
+  private isClosed = false;
 
   constructor(
     private readonly editor: Editor,
@@ -54,6 +68,7 @@ export class EditorInstance {
   }
 
   close(): void {
+    this.isClosed = true;
     this.editor.off('transaction', this.sendUpdates);
     this.editor.view.dom.blur();
     replaceState(this.editor, createEmptyDocument());
@@ -94,11 +109,16 @@ export class EditorInstance {
   private readonly sendUpdates = (): void => {
     const change = this.changeTracker.takeChange(this.editor.state.doc);
     if (change) this.channel.send(change);
+    // Deferred, so that the format bar does not flicker through the steps of one command.
+    queueMicrotask(() => this.sendSelection());
+  };
 
+  private sendSelection(): void {
+    if (this.isClosed) return;
     const selection = getSelectionState(this.editor.view);
     const selectionJson = JSON.stringify(selection);
     if (selectionJson === this.sentSelectionJson) return;
     this.sentSelectionJson = selectionJson;
     this.channel.send({ type: 'selectionChanged', selection });
-  };
+  }
 }

@@ -43,7 +43,19 @@ button,
   outline: none;
 }
 
-/* Tapping here continues the note. It lies behind the text and reaches the bottom of the page. */
+/*
+ * Skips the layout and paint of blocks outside the viewport. The condition excludes iOS, where the
+ * caret's behavior in skipped blocks is untested.
+ */
+@supports not (-webkit-touch-callout: none) {
+  .note > :not(.ProseMirror-widget) {
+    content-visibility: auto;
+    contain-intrinsic-block-size: auto 6em;
+    /* Containment would otherwise clip a checkbox's touch target. */
+    overflow-clip-margin: 16px;
+  }
+}
+
 body {
   position: relative;
 }
@@ -52,6 +64,7 @@ main {
   padding-bottom: 120px;
 }
 
+/* Tapping here continues the note. It lies behind the text and reaches the bottom of the page. */
 .end-space {
   position: absolute;
   inset: 0;

@@ -1,10 +1,10 @@
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
+import type { EditorCommand } from './editorCommand';
+import type { EditorResource } from './editorResource';
 import type { ModuleColor } from '../appearance/appearance';
 import type { NoteDocument } from '../document/noteDocument';
 import type { NoteEdit } from '../notes/noteEdit';
-import type { EditorCommand } from './editorCommand';
-import type { EditorResource } from './editorResource';
 
 /** Shown above the text, and scrolls away with it. */
 export interface NoteHeader {

@@ -1,8 +1,8 @@
-import type { ChartType } from '../chart/chartType';
-import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 import type { DocumentChange } from './documentChange';
 import type { SelectionState } from './editorCommand';
 import type { EditorResourceRequest } from './editorResource';
+import type { ChartType } from '../chart/chartType';
+import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
 export interface ChangeMessage extends DocumentChange {
   type: 'change';

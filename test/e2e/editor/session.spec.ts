@@ -51,6 +51,17 @@ test.describe('opening and closing', () => {
     });
   });
 
+  test('reports a document that it cannot show', async ({ editor }) => {
+    await editor.sendMessage({
+      type: 'open',
+      document: { type: 'doc', content: [{ type: 'video' }] },
+      appearance: getDefaultAppearance('light'),
+      header: HEADER,
+    });
+
+    expect((await editor.waitForMessage('error')).userMessage).toContain('can’t be shown');
+  });
+
   test('does not undo into the previous note', async ({ editor }) => {
     await editor.openNote('First');
     await editor.pressKey('Backspace');
@@ -110,6 +121,17 @@ test.describe('composition', () => {
     await editor.runCommand({ type: 'setBlockType', blockType: 'heading2' });
 
     await expect.poll(() => editor.getMarkdown()).toBe('## Elasticity');
+  });
+
+  test('does not report a loss of focus while committing', async ({ editor }) => {
+    await editor.openNote('Elastic');
+    await editor.composeText('ity');
+
+    await editor.sendMessage({ type: 'flush' });
+    await editor.waitForMessage('flushed');
+
+    const messages = await editor.getMessages('selectionChanged');
+    expect(messages.map(({ selection }) => selection.isFocused)).not.toContain(false);
   });
 
   test('keeps composing through an outside edit', async ({ editor, page }) => {

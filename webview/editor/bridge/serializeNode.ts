@@ -21,7 +21,7 @@ function serializeAttributes({ attrs, type }: Node | Mark): Pick<DocumentNode, '
   return entries.length > 0 ? { attrs: Object.fromEntries(entries) } : {};
 }
 
-export function serializeMark(mark: Mark): DocumentMark {
+function serializeMark(mark: Mark): DocumentMark {
   return { type: getTypeName(mark, MARK_TYPES), ...serializeAttributes(mark) };
 }
 

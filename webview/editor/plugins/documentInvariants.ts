@@ -1,4 +1,4 @@
-import { type EditorState, Plugin, type Transaction } from '@tiptap/pm/state';
+import { type EditorState, Plugin, Selection, type Transaction } from '@tiptap/pm/state';
 
 import { findBlocks, hasBlockChange, hasType } from '../documentQueries';
 
@@ -31,8 +31,8 @@ function removeSplitPrompt(transaction: Transaction, oldState: EditorState): voi
   const { $from } = transaction.selection;
   const { prompt } = $from.parent.attrs;
   if (!prompt || prompt !== oldState.selection.$from.parent.attrs.prompt) return;
-  const previousBlock = transaction.doc.resolve($from.before()).nodeBefore;
-  if (previousBlock?.attrs.prompt === prompt) {
+  const previousCaret = Selection.findFrom(transaction.doc.resolve($from.before()), -1, true);
+  if ($from.parent.childCount > 0 && previousCaret?.$from.parent.attrs.prompt === prompt) {
     transaction.setNodeAttribute($from.before(), 'prompt', null);
   }
 }

@@ -1,7 +1,7 @@
 import { NodeSelection } from '@tiptap/pm/state';
 import type { NodeView } from '@tiptap/pm/view';
 
-import { formatByteCount } from '@/domain/text/formatByteCount';
+import { formatByteCount } from '@/domain/text/fileText';
 
 import { addPressListener, createElement } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
