@@ -23,7 +23,7 @@ export const scenarios: ScenarioMap = {
         endsAt: addWeeks(event.endsAt, AUTUMN_TO_SUMMER_WEEK_COUNT),
       }));
     context.services.calendar.setCalendar(SAMPLE_CALENDAR, [
-      ...buildTimetableEvents(SAMPLE_CLASSES),
+      ...buildTimetableEvents([...SAMPLE_CLASSES, ['Gym', 1, 19, '']]),
       ...summerEvents,
     ]);
   },

@@ -15,6 +15,7 @@ function buildState(name, buttonNames, scenario = 'mid-term') {
 defineScreenStates('timetable-settings', [
   buildState('synced', [/^Timetable/]),
   buildState('changes', [/^Timetable/], 'sync-changes'),
+  buildState('other-events', [/^Timetable/, 'Other events'], 'sync-changes'),
   buildState('access-revoked', [/^Timetable/], 'week-calendar-revoked'),
   buildState('calendar-missing', [/^Timetable/], 'sync-calendar-missing'),
   buildState('not-connected', [/^Timetable/], 'sync-not-connected'),

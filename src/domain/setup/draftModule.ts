@@ -12,6 +12,8 @@ const MIN_WEEKLY_WEEK_COUNT = 3;
 export interface DraftModule extends Module {
   /** Null for a module that the student typed. */
   matchKey: string | null;
+  /** Whether it started selected. Only then does leaving it unselected decline it for good. */
+  isSuggested: boolean;
   isSelected: boolean;
   classes: DetectedClass[];
 }
@@ -24,11 +26,11 @@ export function createDraftModules(
 ): DraftModule[] {
   const since = parseCalendarDate(sinceDate);
   const candidates = detectedModules
-    .map(({ isLikelyModule, ...module }) => ({
-      ...module,
-      id: module.matchKey,
-      isSelected: isLikelyModule && module.classes.some(({ startsAt }) => startsAt >= since),
-    }))
+    .map(({ isLikelyModule, ...module }) => {
+      const isSuggested =
+        isLikelyModule && module.classes.some(({ startsAt }) => startsAt >= since);
+      return { ...module, id: module.matchKey, isSuggested, isSelected: isSuggested };
+    })
     .sort((first, second) => Number(second.isSelected) - Number(first.isSelected));
 
   const draftModules: DraftModule[] = [];
@@ -39,6 +41,10 @@ export function createDraftModules(
     });
   }
   return draftModules;
+}
+
+export function createTypedModule(module: Module): DraftModule {
+  return { ...module, matchKey: null, isSuggested: false, isSelected: true, classes: [] };
 }
 
 export function listDraftClasses(modules: readonly DraftModule[]): TermClass[] {

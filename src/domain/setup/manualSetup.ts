@@ -2,7 +2,7 @@ import type { CalendarProfile } from '../calendar/calendarProfile';
 import type { Term } from '../calendar/term';
 import { getNextModuleColor, type ModuleName, validateModuleName } from '../modules/moduleInput';
 import { collapseWhitespace } from '../text/normalizeText';
-import type { DraftModule } from './draftModule';
+import { createTypedModule, type DraftModule } from './draftModule';
 import type { SetupDraft } from './setupDraft';
 
 /** "ECON201: " in "ECON201: Microeconomics", or "MATH 231", but not "Europe 1945" */
@@ -34,14 +34,7 @@ export function createManualDraft(
   const modules: DraftModule[] = [];
   for (const name of moduleTexts.map(parseModuleText).filter(({ title }) => title !== '')) {
     const color = getNextModuleColor(modules);
-    modules.push({
-      ...name,
-      color,
-      id: String(modules.length),
-      matchKey: null,
-      isSelected: true,
-      classes: [],
-    });
+    modules.push(createTypedModule({ ...name, color, id: String(modules.length) }));
   }
   return { snapshot: null, profile, terms, dismissedTerms: [], modules };
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Module } from '@/domain/modules/module';
-import type { DraftModule } from '@/domain/setup/draftModule';
+import { createTypedModule, type DraftModule } from '@/domain/setup/draftModule';
 import { DraftModuleCaption, ModuleSheet } from '@/features/timetable-settings';
 import { useServices } from '@/services/ServicesContext';
 import { Checkbox } from '@/ui/Checkbox';
@@ -21,9 +21,8 @@ export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProp
   const [editedModule, setEditedModule] = useState<DraftModule | 'new' | null>(null);
 
   function saveFields(module: DraftModule | 'new', fields: Omit<Module, 'id'>): void {
-    const baseModule =
-      module === 'new' ? { id: idGenerator.createId(), matchKey: null, classes: [] } : module;
-    onSave({ ...baseModule, ...fields, isSelected: true });
+    if (module === 'new') onSave(createTypedModule({ ...fields, id: idGenerator.createId() }));
+    else onSave({ ...module, ...fields, isSelected: true });
     setEditedModule(null);
   }
 

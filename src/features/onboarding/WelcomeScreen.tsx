@@ -1,6 +1,6 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
@@ -9,11 +9,16 @@ import { IconTile } from '@/ui/IconTile';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+const MIN_STACKED_BUTTONS_HEIGHT = 700;
+
 export function WelcomeScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
+  const { isLargeText } = useWindowLayout();
+  const isShortWindow = useWindowDimensions().height < MIN_STACKED_BUTTONS_HEIGHT;
   const connect = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('SetupCalendars'),
   });
@@ -21,19 +26,21 @@ export function WelcomeScreen(): ReactElement {
   const footer = (
     <>
       <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
-      <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
-      <Button
-        label="Restore a backup"
-        variant="plain"
-        onPress={() => navigateTo('RestoreBackup')}
-      />
+      <View style={isShortWindow && styles.buttonRow}>
+        <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          onPress={() => navigateTo('RestoreBackup')}
+        />
+      </View>
     </>
   );
 
   return (
     <ScrollScreen footer={footer}>
       <View style={styles.content}>
-        <WelcomeIllustration />
+        {!isLargeText && <WelcomeIllustration />}
         <Text role="heading" variant="largeTitle" style={styles.heading}>
           {'Your notes,\nweek by week'}
         </Text>
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.lg,
   },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   heading: { marginTop: SPACING.md },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
   privacyText: { flex: 1 },

@@ -11,7 +11,6 @@ declare module '@/ui/navigation/routes' {
     SetupCalendars: undefined;
     SetupReview: SetupSource;
     ManualSetup: undefined;
-    RestoreBackup: undefined;
   }
 }
 

@@ -6,6 +6,7 @@ import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { useAction, useAppContext } from '@/features/app-data';
@@ -87,14 +88,14 @@ export function CalendarPicker({
       );
     }
     return (
-      <>
+      <View>
         <EmptyState
           icons={[BookOpenIcon, CalendarPlusIcon, ClockIcon]}
           title="No calendars yet"
           message="Subscribe to your timetable first."
         />
         <SubscriptionSteps />
-      </>
+      </View>
     );
   }
 

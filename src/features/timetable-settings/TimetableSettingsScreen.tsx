@@ -22,7 +22,8 @@ import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
 import { CalendarsSection } from './CalendarsSection';
 import { UniversityCard } from './editors/UniversityCard';
-import { OfferSection } from './OfferSection';
+import { OfferForm } from './OfferForm';
+import { OtherEventsRow } from './OtherEventsRow';
 import { SyncProblemBanner } from './SyncProblemBanner';
 
 async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
@@ -51,26 +52,31 @@ export function TimetableSettingsScreen(): ReactElement {
     },
   });
   const hasChanges = offer !== null && countSelectedChanges(offer) > 0;
+  const otherModules = offer?.modules.filter(({ isSuggested }) => !isSuggested) ?? [];
 
   return (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader title="Timetable" />
       {problem && <SyncProblemBanner problem={problem} />}
       {fileOffer && (
-        <OfferSection
-          title="New in that file"
-          offer={fileOffer}
-          onConfirmed={() => setFileOffer(null)}
-        />
+        <Section title="New in that file">
+          <OfferForm offer={fileOffer} onConfirmed={() => setFileOffer(null)} />
+        </Section>
       )}
-      {hasChanges && <OfferSection title="New in your timetable" offer={offer} />}
+      {hasChanges && (
+        <Section title="New in your timetable">
+          <OfferForm
+            offer={{ ...offer, modules: offer.modules.filter(({ isSuggested }) => isSuggested) }}
+          />
+        </Section>
+      )}
       {settings && (
         <>
           <CalendarsSection calendars={settings.calendars} />
           <Section title="University">
             <UniversityCard profile={settings.profile} onChange={saveProfile.run} />
           </Section>
-          <Section title="From a file">
+          <Section title="Something missing?">
             <ListGroup>
               <ListRow
                 icon={FileUpIcon}
@@ -82,12 +88,12 @@ export function TimetableSettingsScreen(): ReactElement {
                 disabled={importFile.isPending}
                 onPress={importFile.run}
               />
+              {offer && otherModules.length > 0 && (
+                <OtherEventsRow offer={{ ...offer, modules: otherModules, terms: [] }} />
+              )}
             </ListGroup>
           </Section>
         </>
-      )}
-      {settings && offer && !hasChanges && offer.modules.length > 0 && (
-        <OfferSection title="Are these modules?" offer={offer} />
       )}
     </ScrollScreen>
   );

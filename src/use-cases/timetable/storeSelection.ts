@@ -36,7 +36,9 @@ async function storeModules(
 ): Promise<void> {
   const knownModuleIds = await getModuleIdsByMatchKey(transaction);
   const terms = await listTerms(transaction);
-  for (const { matchKey, isSelected, classes, code, title, color } of draftModules) {
+  for (const { matchKey, isSuggested, isSelected, classes, code, title, color } of draftModules) {
+    // A doubtful group may prove to be a module once more of its classes are published.
+    if (!isSelected && !isSuggested) continue;
     if (matchKey !== null && knownModuleIds.has(matchKey)) continue;
     const moduleId = isSelected ? idGenerator.createId() : null;
     if (moduleId !== null) {
@@ -53,8 +55,8 @@ async function storeModules(
 }
 
 /**
- * Stores the selected modules and terms, and records the others as declined. It skips any that have
- * been stored since the selection was offered.
+ * Stores the selected modules and terms, and records unselected suggestions as declined. It skips
+ * any that have been stored since the selection was offered.
  */
 export async function storeSelection(
   transaction: QueryExecutor,

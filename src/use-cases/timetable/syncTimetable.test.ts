@@ -171,6 +171,16 @@ describe('a sync with new modules and terms', () => {
     expect((await syncEvents(context)).offer).toMatchObject({ modules: [], terms: [] });
   });
 
+  it('suggests a module that set-up left unticked once it has current classes', async () => {
+    const ethicsEvents = buildWeeklyEvents('PHIL220 Ethics Lecture', '2026-01-13T09:00', 10);
+    const retakeEvents = buildWeeklyEvents('PHIL220 Ethics Lecture', '2027-01-12T09:00', 10);
+    const retakeContext = await createTimetableContext([...ethicsEvents, ...autumnEvents]);
+
+    const { offer } = await syncEvents(retakeContext, [...autumnEvents, ...retakeEvents]);
+
+    expect(offer.modules).toMatchObject([{ code: 'PHIL220', isSelected: true }]);
+  });
+
   it('does not offer a deleted module', async () => {
     await deleteModule(context, (await findModuleByCode(context, 'LAW204')).id);
 

@@ -83,7 +83,7 @@ export async function importTimetableFile(
   });
 }
 
-/** Adds the selected modules and terms of `offer`. The others are never offered again. */
+/** Adds the selected modules and terms of `offer`. Unselected suggestions are never offered again. */
 export function confirmTimetableOffer(context: AppContext, offer: TimetableOffer): Promise<void> {
   const { database, services } = context;
   const { store, mutex } = getTimetableSync(context);

@@ -12,21 +12,19 @@ import { Button } from '@/ui/Button';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { OptionRow } from '@/ui/OptionRow';
-import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { confirmTimetableOffer } from '@/use-cases/timetable/syncTimetable';
 
 import { DraftModuleCaption } from './editors/DraftModuleCaption';
 
-interface OfferSectionProps {
-  title: string;
+interface OfferFormProps {
   offer: TimetableOffer;
   onConfirmed?: () => void;
 }
 
 /** Lists new modules and terms for the student to confirm. */
-export function OfferSection({ title, offer, onConfirmed }: OfferSectionProps): ReactElement {
+export function OfferForm({ offer, onConfirmed }: OfferFormProps): ReactElement {
   const today = useToday();
   const formatter = useDateFormatter();
   // A sync replaces `offer`, so the student's changes are kept apart from it.
@@ -49,7 +47,7 @@ export function OfferSection({ title, offer, onConfirmed }: OfferSectionProps): 
   const hasSelection = countSelectedChanges(selection) > 0;
 
   return (
-    <Section title={title}>
+    <>
       <ListGroup>
         {selection.terms.map((term) => (
           <OptionRow
@@ -78,13 +76,15 @@ export function OfferSection({ title, offer, onConfirmed }: OfferSectionProps): 
           />
         ))}
       </ListGroup>
-      <Footnote>We won’t ask again about anything you leave unticked.</Footnote>
+      {countSelectedChanges(offer) > 0 && (
+        <Footnote>We won’t ask again about anything you untick.</Footnote>
+      )}
       <Button
-        label={hasSelection ? 'Add to my weeks' : 'Ignore these'}
+        label={hasSelection ? 'Add to my weeks' : 'Leave these out'}
         variant={hasSelection ? 'filled' : 'tinted'}
         isLoading={confirm.isPending}
         onPress={() => confirm.run(selection)}
       />
-    </Section>
+    </>
   );
 }
