@@ -35,12 +35,18 @@ test.beforeEach(async ({ page }) => {
   await page.setContent(BRIEF_EXTRACTOR_PAGE_HTML);
 });
 
+test.afterEach(async ({ page }) => {
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 /** Sends `bytes` as the app does, and returns the page's events up to its result. */
 function sendFile(page, bytes) {
   const requests = createExtractorRequests(Buffer.from(bytes).toString('base64'));
   return page.evaluate(async (messages) => {
     window.events.length = 0;
-    for (const message of messages) window.postMessage(JSON.stringify(message), '*');
+    for (const message of messages) {
+      window.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(message) }));
+    }
     while (window.events.every(({ type }) => type === 'progress')) {
       await new Promise((resolve) => setTimeout(resolve, 5));
     }

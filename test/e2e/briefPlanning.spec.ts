@@ -14,7 +14,7 @@ const FILES = {
 
 for (const [fileName, bytes] of Object.entries(FILES)) {
   test(`turns ${fileName} into an accepted plan`, async ({ page, openScenario }) => {
-    await openScenario('mid-term');
+    await openScenario('mid-term,plus');
 
     await attachBrief(page, fileName, bytes);
     await page.getByText('Ready to plan').waitFor();

@@ -23,7 +23,7 @@ async function selectStepAction(page, actionName) {
   await pressButton(page, actionName);
 }
 
-const scenario = 'mid-term';
+const scenario = 'mid-term,plus';
 
 defineScreenStates('brief', [
   { name: 'input', scenario, prepare: openBriefInput },
@@ -83,7 +83,7 @@ defineScreenStates('proposal', [
 function definePlanState(name, prepare) {
   return {
     name,
-    scenario: 'plan-accepted',
+    scenario: 'plan-accepted,plus',
     prepare: async (page) => {
       await openPlan(page);
       await prepare?.(page);
@@ -100,6 +100,7 @@ defineScreenStates('plan', [
     await pressButton(page, 'Plan options');
     await pressButton(page, 'Read the brief');
   }),
-  { name: 'behind-schedule', scenario: 'plan-behind', prepare: openPlan },
-  { name: 'deadline-moved', scenario: 'plan-deadline-moved', prepare: openPlan },
+  { name: 'without-plus', scenario: 'plan-accepted', prepare: openPlan },
+  { name: 'behind-schedule', scenario: 'plan-behind,plus', prepare: openPlan },
+  { name: 'deadline-moved', scenario: 'plan-deadline-moved,plus', prepare: openPlan },
 ]);

@@ -26,7 +26,9 @@ async function extractReceivedFile(): Promise<void> {
   }
 }
 
-window.addEventListener('message', ({ data }: MessageEvent<string>) => {
+window.addEventListener('message', ({ data, source }: MessageEvent<string>) => {
+  // mammoth's setImmediate polyfill posts messages to this window.
+  if (source === window) return;
   const { base64Chunk, isLastChunk } = extractorRequestSchema.parse(JSON.parse(data));
   chunks.push(new Uint8Array(base64.parse(base64Chunk)));
   if (isLastChunk) void extractReceivedFile();

@@ -9,7 +9,7 @@ import { PLAN_TABLES } from '@/database/planSteps';
 import type { Plan } from '@/domain/planning/plan';
 import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
 import { useAction, useDatabaseQuery, useWeeks } from '@/features/app-data';
-import { useEntitlement } from './useEntitlement';
+import { useEntitlement } from '@/features/plus';
 import { SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
 import { Footnote } from '@/ui/Footnote';

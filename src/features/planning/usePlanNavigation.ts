@@ -1,4 +1,4 @@
-import { useEntitlement } from './useEntitlement';
+import { useEntitlement } from '@/features/plus';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
 interface PlanNavigation {

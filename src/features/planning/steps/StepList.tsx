@@ -7,7 +7,7 @@ import type { StepEdit } from '@/domain/planning/editSteps';
 import { formatMinutes, type PlanStep, sumMinutes } from '@/domain/planning/plan';
 import { groupStepsByWeek, listWeekOptions } from '@/domain/planning/scheduling/planWeeks';
 import { joinDetails } from '@/domain/text/formatText';
-import { useEntitlement } from '../useEntitlement';
+import { useEntitlement } from '@/features/plus';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';

@@ -1,6 +1,6 @@
 import type { StepEdit } from '@/domain/planning/editSteps';
 import type { PlanStep, StepState } from '@/domain/planning/plan';
-import { useEntitlement } from '../useEntitlement';
+import { useEntitlement } from '@/features/plus';
 import { useServices } from '@/services/ServicesContext';
 import { showUndoToast } from '@/ui/showToast';
 
