@@ -12,7 +12,7 @@ const FORMAT_VERSION = 1;
 const ASSET_PATH_PATTERN = /^assets\/[\w-]+\.\w+$/;
 
 const headerSchema = z.object({ application: z.literal(APPLICATION_NAME), formatVersion: z.int() });
-const manifestSchema = z.object({ createdAt: z.iso.datetime() });
+const manifestSchema = z.object({ createdAt: z.iso.datetime({ offset: true }) });
 
 /** What a student would recognize in a set of data. Deleted items are not counted. */
 export const backupContentsSchema = z.object({

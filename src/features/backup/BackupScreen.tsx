@@ -55,12 +55,12 @@ export function BackupScreen(): ReactElement {
         <Banner
           icon={CircleCheckIcon}
           tone="green"
-          title="Your backup is ready"
-          message={`Save “${file.fileName}” (${formatByteCount(file.byteCount)}) to cloud storage or a computer.`}
+          title={`Your backup is ready · ${formatByteCount(file.byteCount)}`}
+          message={`Save “${file.fileName}” to cloud storage or a computer.`}
           action={{ label: 'Save or send', onPress: () => sendAction.run(file) }}
         />
       )}
-      <Section title="On this device" detail={lastExportText}>
+      <Section title="Export" detail={lastExportText}>
         <ExportCard action={exportAction} />
         <Footnote>
           One file holds it all, with a Markdown copy of each note. Anyone who has the file can read

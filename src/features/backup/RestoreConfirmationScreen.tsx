@@ -1,8 +1,7 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import ReplaceIcon from 'lucide-react-native/icons/replace';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { formatByteCount } from '@/domain/text/fileText';
 import { useSettings } from '@/features/app-data';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -61,7 +60,7 @@ export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }):
         description={`Made on ${formatDayMonthYear(backup.createdAt)} at ${formatTime(backup.createdAt)}.`}
       />
       <FailureBanner title="The backup wasn’t restored" action={restoreAction} />
-      <Section title="In the backup" detail={formatByteCount(backup.byteCount)}>
+      <Section title="In the backup">
         <Card>
           <ContentsGrid contents={backup.contents} />
         </Card>
@@ -72,7 +71,7 @@ export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }):
             <ContentsGrid contents={currentContents} />
           </Card>
           <Banner
-            icon={ReplaceIcon}
+            icon={TriangleAlertIcon}
             tone="orange"
             title="The backup replaces all of this"
             message={`You can undo it in Settings for ${UNDO_RETENTION_DAYS} days, or until your next restore.`}

@@ -21,6 +21,6 @@ export function describeCloudBackupProblem(status: IncompleteStatus): {
     .map(([noun, count]) => formatCount(count, noun));
   return {
     title: `${formatByteCount(byteCount)} doesn’t fit in Google backup`,
-    message: `Android allows 25 MB for each app, which leaves out ${counts.join(', ')}. All your text is included.`,
+    message: `Android allows 25 MB for each app, which leaves out ${counts.join(' and ')}. All your text is included.`,
   };
 }

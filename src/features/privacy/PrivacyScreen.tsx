@@ -87,7 +87,7 @@ export function PrivacyScreen(): ReactElement {
         <ListGroup>
           <ListRow
             title="What you choose to send"
-            subtitle="Exports, backups and links. A link holds the note itself, so anyone with it can read that note."
+            subtitle="Exports, backups and links. Anyone with a note’s link can read that note."
             icon={ShareIcon}
             tone="orange"
           />

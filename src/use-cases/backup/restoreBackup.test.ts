@@ -67,6 +67,17 @@ it('notifies table subscribers once', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  ['backup', 1],
+  ['device', 0],
+])('updates the search index, so that “%s” matches %d notes', async (word, matchCount) => {
+  await restoreSource();
+
+  expect(await queryRows(target, 'SELECT rowid FROM note_search(?)', [word])).toHaveLength(
+    matchCount,
+  );
+});
+
 it('enforces foreign keys afterwards', async () => {
   await restoreSource();
 

@@ -24,22 +24,31 @@ async function createUndoPoint(
 
   const directoryPath = getUnusedUndoDirectory(await getDeviceState(database, UNDO_POINT));
   const contents = await countContents(database);
+  await services.fileStorage.deleteDirectory(directoryPath);
+  await writeBackupDirectory(context, directoryPath, { onProgress });
+  return { directoryPath, contents, createdAtMs: services.clock.getCurrentTime().getTime() };
+}
 
-  // A share can arrive while files are copied. The copy is then repeated, so that it is not lost.
-  let isStale = true;
-  const unsubscribe = await subscribeToBackupTables(database, () => {
-    isStale = true;
+/** Returns `false` and replaces nothing if a write, such as a share, is missing from the undo point. */
+async function tryReplaceTables(
+  context: AppContext,
+  snapshotPath: string,
+  onProgress: ProgressListener,
+): Promise<boolean> {
+  let hasChanged = false;
+  const unsubscribe = await subscribeToBackupTables(context.database, () => {
+    hasChanged = true;
   });
   try {
-    while (isStale) {
-      isStale = false;
-      await services.fileStorage.deleteDirectory(directoryPath);
-      await writeBackupDirectory(context, directoryPath, { onProgress });
-    }
+    const undoPoint = await createUndoPoint(context, onProgress);
+    return await context.database.runExclusive(async (connection) => {
+      if (hasChanged) return false;
+      await replaceAllTables(connection, snapshotPath, undoPoint);
+      return true;
+    });
   } finally {
     unsubscribe();
   }
-  return { directoryPath, contents, createdAtMs: services.clock.getCurrentTime().getTime() };
 }
 
 /** Every step before `replaceAllTables` only adds files, so a failure leaves the current data whole. */
@@ -58,8 +67,14 @@ async function replaceData(
     ...backup,
     onProgress: scaleProgress(onProgress, 0, 0.4),
   });
-  const undoPoint = await createUndoPoint(context, scaleProgress(onProgress, 0.4, 0.8));
-  await replaceAllTables(database, backup.snapshotPath, undoPoint);
+  let isReplaced = false;
+  while (!isReplaced) {
+    isReplaced = await tryReplaceTables(
+      context,
+      backup.snapshotPath,
+      scaleProgress(onProgress, 0.4, 0.8),
+    );
+  }
   onProgress?.(1);
 }
 
