@@ -1,8 +1,10 @@
-import { eq, max, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+
+import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
 import type { QueryExecutor } from './Database';
+import { listDrawingElements, upsertDrawingElements } from './drawingElements';
 import { noteAssets } from './schema/assets';
-import { drawingElements } from './schema/drawings';
 import { noteVersions, undoEntries } from './schema/notes';
 import { todos } from './schema/todos';
 
@@ -11,15 +13,11 @@ async function appendDrawing(
   sourceNoteId: string,
   targetNoteId: string,
 ): Promise<void> {
-  const [target] = await transaction
-    .select({ maxSortIndex: max(drawingElements.sortIndex) })
-    .from(drawingElements)
-    .where(eq(drawingElements.noteId, targetNoteId));
-  const sortOffset = (target?.maxSortIndex ?? -1) + 1;
-  await transaction
-    .update(drawingElements)
-    .set({ noteId: targetNoteId, sortIndex: sql`${drawingElements.sortIndex} + ${sortOffset}` })
-    .where(eq(drawingElements.noteId, sourceNoteId));
+  const elements = offsetAppendedElements(
+    await listDrawingElements(transaction, sourceNoteId),
+    await listDrawingElements(transaction, targetNoteId),
+  );
+  await upsertDrawingElements(transaction, targetNoteId, elements);
 }
 
 /** Gives the source note's drawing, versions, undo entries, to-do links and assets to the target. */

@@ -9,6 +9,7 @@ import { importImage } from '@/use-cases/assets/importAsset';
 import { getOrCreateNoteId } from '@/use-cases/notes/noteStorage';
 import { saveNote } from '@/use-cases/notes/saveNote';
 
+import { buildStrokeContent } from './buildDrawingElements';
 import { createTestContext } from './createTestContext';
 import { FakeEditorPage } from './FakeEditorPage';
 
@@ -72,5 +73,5 @@ export async function insertDrawingRow(context, noteKey, columns = {}) {
   const id = context.services.idGenerator.createId();
   await context.database
     .insert(drawingElements)
-    .values({ id, noteId, sortIndex: 0, data: {}, ...columns });
+    .values({ id, noteId, sortIndex: 0, data: buildStrokeContent(), ...columns });
 }

@@ -1,5 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { ElementContent } from '@/domain/drawing/drawingElement';
+
 import { assets } from './assets';
 import { notes } from './notes';
 
@@ -13,7 +15,7 @@ export const drawingElements = sqliteTable(
       .references(() => notes.id, { onDelete: 'cascade' }),
     sortIndex: integer().notNull(),
     assetId: text().references(() => assets.id),
-    data: text({ mode: 'json' }).notNull(),
+    data: text({ mode: 'json' }).$type<ElementContent>().notNull(),
   },
   (table) => [index('drawing_elements_note').on(table.noteId, table.sortIndex)],
 );

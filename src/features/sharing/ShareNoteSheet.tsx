@@ -25,7 +25,7 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
     () => note && createNoteLink(note, configuration.sharePageBaseUrl),
     [note, configuration],
   );
-  const omittedContent = note && describeOmittedContent(note.body, note.drawingSvg !== null);
+  const omittedContent = note && describeOmittedContent(note.body, note.drawingElements.length > 0);
 
   const fileExport = useFileExport(noteExport, onSent);
   const sendLink = useAction((_context, url: string) => share.sendText(url), {

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
 import { isMostTextRemoved, VERSION_INTERVAL_MS } from '@/domain/notes/noteVersion';
-import { UserFacingError } from '@/domain/UserFacingError';
 
 import { AutosaveTimer } from './AutosaveTimer';
 import type { StorageContext } from './noteStorage';
@@ -74,13 +73,6 @@ export class NoteSaveQueue {
   /** Returns whether every edit is both stored and in a version. */
   isIdle(): boolean {
     return !this.hasUnsavedChanges() && this.unversionedSince === null;
-  }
-
-  assertSaveSucceeded(): void {
-    if (!this.hasFailed()) return;
-    throw new UserFacingError('The working copy of the note could not be written', {
-      userMessage: 'Your latest changes aren’t saved yet. Free up some storage, then try again.',
-    });
   }
 
   private hasUnsavedChanges(): boolean {

@@ -3,14 +3,17 @@ import { pendingNoteEdits } from '@/database/schema/notes';
 import type { AppMessage, OpenNoteMessage } from '@/domain/bridge/appMessage';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
+import { UserFacingError } from '@/domain/UserFacingError';
 
 import { EditorInstance } from './EditorInstance';
 import { NoteSaveQueue } from './NoteSaveQueue';
 import type { StorageContext } from './noteStorage';
+import { DrawingSession } from '../drawing/DrawingSession';
 
 /** A note held in memory. It outlives its editor instances, so a terminated page loses nothing. */
 export class NoteSession {
   readonly saveQueue: NoteSaveQueue;
+  readonly drawing: DrawingSession;
   editor: EditorInstance | null = null;
   private readonly unsubscribeFunctions: (() => void)[];
 
@@ -21,6 +24,7 @@ export class NoteSession {
     onSaveEnd: () => void,
   ) {
     this.saveQueue = new NoteSaveQueue(context, noteKey, storedCopy, onSaveEnd);
+    this.drawing = new DrawingSession(context, noteKey, onSaveEnd);
     this.unsubscribeFunctions = [
       context.database.subscribeToTables([pendingNoteEdits], () => this.sendPendingEdits()),
       context.services.appLifecycle.subscribeToStateChange((state) => {
@@ -52,7 +56,7 @@ export class NoteSession {
 
   /** Saves without waiting for the page, then again with the changes that were still in transit. */
   async flush({ shouldAddVersion = false } = {}): Promise<void> {
-    await Promise.all([this.saveQueue.save(), this.editor?.flush()]);
+    await Promise.all([this.saveQueue.save(), this.drawing.save(), this.editor?.flush()]);
     await this.saveQueue.save({ shouldAddVersion });
   }
 
@@ -62,13 +66,25 @@ export class NoteSession {
     // If the reply timed out, a later change must not schedule a save behind the caller's write.
     this.editor?.receiveMessage({ type: 'closed' });
     await this.saveQueue.save({ shouldAddVersion: true });
-    this.saveQueue.assertSaveSucceeded();
+    await this.drawing.save();
+    this.assertSaveSucceeded();
+  }
+
+  hasSaveFailed(): boolean {
+    return this.saveQueue.hasFailed() || this.drawing.store.getState().hasSaveFailed;
+  }
+
+  assertSaveSucceeded(): void {
+    if (!this.hasSaveFailed()) return;
+    throw new UserFacingError('The text or the drawing of the note could not be written', {
+      userMessage: 'Your latest changes aren’t saved yet. Free up some storage, then try again.',
+    });
   }
 
   /** Returns whether storage has everything and the page can send nothing more. */
   isIdle(): boolean {
     const isEditorOpen = this.editor !== null && !this.editor.isClosed;
-    return !isEditorOpen && this.saveQueue.isIdle();
+    return !isEditorOpen && this.saveQueue.isIdle() && !this.drawing.hasUnsavedChanges();
   }
 
   dispose(): void {

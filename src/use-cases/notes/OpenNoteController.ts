@@ -72,7 +72,7 @@ export class OpenNoteController {
   async flush(): Promise<void> {
     for (const session of this.sessions) {
       await session.flush();
-      session.saveQueue.assertSaveSucceeded();
+      session.assertSaveSucceeded();
     }
   }
 
@@ -163,7 +163,7 @@ export class OpenNoteController {
     for (const session of closedSessions) {
       if (session.isIdle()) this.removeSession(session);
     }
-    const failedSession = closedSessions.find(({ saveQueue }) => saveQueue.hasFailed());
+    const failedSession = closedSessions.find((session) => session.hasSaveFailed());
     this.store.setState({ unsavedNoteKey: failedSession?.noteKey ?? null });
   }
 

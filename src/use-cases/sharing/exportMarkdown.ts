@@ -1,12 +1,14 @@
-import { createDocument, createParagraph, getAssetIds } from '@/domain/document/documentContent';
+import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { DocumentNode } from '@/domain/document/noteDocument';
+import { isPicture } from '@/domain/drawing/drawingElement';
+import { renderDrawingSvg } from '@/domain/drawing/drawingSvg';
 import { sanitizeFileName } from '@/domain/text/fileText';
 import { joinDetails } from '@/domain/text/formatText';
 
 import type { AppContext } from '../AppContext';
-import type { ExportedNote, NoteExport } from './loadNoteExport';
-import { findAssetWithFile } from '../assets/loadImageSource';
+import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
+import { findAssetWithFile, loadImageSource } from '../assets/loadImageSource';
 
 export interface ExportedFile {
   /** A temporary file in `FileStorage`. */
@@ -19,9 +21,25 @@ async function findAssetPaths(
   context: AppContext,
   notes: readonly ExportedNote[],
 ): Promise<Map<string, string>> {
-  const assetIds = notes.flatMap(({ body }) => getAssetIds(body));
+  const assetIds = getExportedAssetIds(notes);
   const assets = await Promise.all(assetIds.map((assetId) => findAssetWithFile(context, assetId)));
   return new Map(assets.filter((asset) => asset !== null).map(({ id, path }) => [id, path]));
+}
+
+function hasDrawing({ drawingElements }: ExportedNote): boolean {
+  return drawingElements.length > 0;
+}
+
+/** Embeds the pictures, because an SVG that is shown as an image cannot load other files. */
+async function loadDrawingSvg(
+  context: AppContext,
+  { drawingElements }: ExportedNote,
+): Promise<string> {
+  const imageSources = new Map<string, string | null>();
+  for (const { assetId } of drawingElements.filter(isPicture)) {
+    imageSources.set(assetId, await loadImageSource(context, assetId));
+  }
+  return renderDrawingSvg(drawingElements, (assetId) => imageSources.get(assetId));
 }
 
 function getDrawingPath({ weekStartDate }: ExportedNote): string {
@@ -34,15 +52,15 @@ function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, strin
   const markdown = serializeMarkdown(createDocument([heading, ...note.body.content]), {
     getAssetPath: (assetId) => assetPaths.get(assetId),
   });
-  return note.drawingSvg ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
+  return hasDrawing(note) ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
 }
 
 async function writeArchive(
-  { services }: AppContext,
+  context: AppContext,
   { fileName, notes }: NoteExport,
   assetPaths: ReadonlyMap<string, string>,
 ): Promise<ExportedFile> {
-  const { fileStorage, archive } = services;
+  const { fileStorage, archive } = context.services;
   const directoryPath = fileStorage.createTemporaryPath('markdown');
   const path = fileStorage.createTemporaryPath(`${fileName}.zip`);
   try {
@@ -52,8 +70,10 @@ async function writeArchive(
         `${directoryPath}/${noteName}.md`,
         serializeNote(note, assetPaths),
       );
-      if (note.drawingSvg)
-        await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, note.drawingSvg);
+      if (hasDrawing(note)) {
+        const svg = await loadDrawingSvg(context, note);
+        await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, svg);
+      }
     }
     for (const assetPath of assetPaths.values()) {
       await fileStorage.copyFile(assetPath, `${directoryPath}/${assetPath}`);
@@ -72,7 +92,7 @@ export async function exportMarkdown(
 ): Promise<ExportedFile> {
   const [note, secondNote] = noteExport.notes;
   const assetPaths = await findAssetPaths(context, noteExport.notes);
-  if (!note || secondNote || note.drawingSvg || assetPaths.size > 0) {
+  if (!note || secondNote || hasDrawing(note) || assetPaths.size > 0) {
     return writeArchive(context, noteExport, assetPaths);
   }
   const { fileStorage } = context.services;

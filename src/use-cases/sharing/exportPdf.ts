@@ -2,17 +2,13 @@ import escapeHtml from 'escape-html';
 
 import { getSettings } from '@/database/settings';
 import type { FontId } from '@/domain/appearance/appearance';
-import {
-  createDocument,
-  findNodes,
-  getAssetIds,
-  getMarkFontIds,
-} from '@/domain/document/documentContent';
+import { createDocument, findNodes, getMarkFontIds } from '@/domain/document/documentContent';
 import type { HtmlResources } from '@/domain/document/html/renderNodeHtml';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getNodeLibrary } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import type { RenderedEmbeds } from '@/domain/document/previewMessages';
+import { renderDrawingPages } from '@/domain/drawing/drawingSvg';
 import {
   type FontFile,
   getAppearanceCss,
@@ -22,7 +18,7 @@ import {
 
 import type { AppContext } from '../AppContext';
 import type { ExportedFile } from './exportMarkdown';
-import type { ExportedNote, NoteExport } from './loadNoteExport';
+import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
 import { loadImageSource } from '../assets/loadImageSource';
 
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
@@ -67,7 +63,9 @@ async function loadAppearanceCss(
 }
 
 function renderArticleHtml(note: ExportedNote, resources: HtmlResources): string {
-  const drawing = note.drawingSvg ? `<figure class="drawing">${note.drawingSvg}</figure>` : '';
+  const drawing = renderDrawingPages(note.drawingElements, resources.getImageSource)
+    .map((svg) => `<figure class="drawing">${svg}</figure>`)
+    .join('');
   return `<article data-font="${note.fontId ?? ''}">${renderNoteHtml(note, resources)}${drawing}</article>`;
 }
 
@@ -81,7 +79,7 @@ export async function exportPdf(
   const embedNodes = findNodes(allContent, (node) => getNodeLibrary(node) !== null);
   const embeds = embedNodes.length > 0 ? await resources.renderEmbeds(embedNodes) : undefined;
   const embedFragments = new Map(embedNodes.map((node, index) => [node, embeds?.fragments[index]]));
-  const imageSources = await loadImageSources(context, getAssetIds(allContent));
+  const imageSources = await loadImageSources(context, getExportedAssetIds(notes));
 
   const articles = notes.map((note) =>
     renderArticleHtml(note, {

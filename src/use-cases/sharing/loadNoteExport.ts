@@ -1,9 +1,12 @@
+import { listDrawingElements } from '@/database/drawingElements';
 import { findModule } from '@/database/modules';
 import { getNoteBodyById } from '@/database/noteBodies';
 import { getNoteTypography, listModuleNotes } from '@/database/notes';
 import { listWeeks } from '@/database/weeks';
 import type { FontId } from '@/domain/appearance/appearance';
 import { formatWeekTitle, type Week } from '@/domain/calendar/week';
+import { getAssetIds } from '@/domain/document/documentContent';
+import { type DrawingElement, isPicture } from '@/domain/drawing/drawingElement';
 import { getModuleShortName, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
@@ -15,8 +18,7 @@ import { flushOpenNote } from '../notes/openNote';
 export interface ExportedNote extends LinkedNote {
   /** Null inherits the app's font. */
   fontId: FontId | null;
-  /** The note's drawing as a standalone SVG file, or null if it has none. */
-  drawingSvg: string | null;
+  drawingElements: DrawingElement[];
 }
 
 export interface NoteExport {
@@ -33,6 +35,15 @@ export interface ExportScope {
   weekId?: string;
 }
 
+/** Returns each asset in the notes' bodies and drawings once. */
+export function getExportedAssetIds(notes: readonly ExportedNote[]): string[] {
+  const assetIds = notes.flatMap(({ body, drawingElements }) => [
+    ...getAssetIds(body),
+    ...drawingElements.filter(isPicture).map(({ assetId }) => assetId),
+  ]);
+  return [...new Set(assetIds)];
+}
+
 async function loadExportedNote(
   { database }: AppContext,
   note: NoteSummary,
@@ -44,7 +55,7 @@ async function loadExportedNote(
     weekStartDate: week.startDate,
     body: await getNoteBodyById(database, note.id),
     fontId: (await getNoteTypography(database, note)).fontId,
-    drawingSvg: null,
+    drawingElements: await listDrawingElements(database, note.id),
   };
 }
 

@@ -110,6 +110,7 @@
 /* A note's drawing, which follows its text in a PDF. */
 .drawing {
   margin: 24px 0 0;
+  break-inside: avoid;
 }
 
 .drawing svg {

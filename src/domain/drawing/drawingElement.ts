@@ -1,0 +1,79 @@
+import { getBoundingRect, inflateRect, type Point, type Rect, roundCoordinate } from './geometry';
+import { getInkRadius, type Ink } from './ink';
+
+export type StrokePoint = [x: number, y: number, pressure: number];
+
+export interface StrokeContent {
+  kind: 'stroke';
+  ink: Ink;
+  points: StrokePoint[];
+  /** Includes the width of the ink. */
+  bounds: Rect;
+}
+
+export interface PictureContent {
+  kind: 'picture';
+  assetId: string;
+  bounds: Rect;
+}
+
+interface ElementIdentity {
+  id: string;
+  sortIndex: number;
+}
+
+export type ElementContent = StrokeContent | PictureContent;
+export type Stroke = StrokeContent & ElementIdentity;
+export type Picture = PictureContent & ElementIdentity;
+/** Immutable: an edit replaces the element with a new object that has the same id. */
+export type DrawingElement = Stroke | Picture;
+
+/** An edited element is in both lists. */
+export interface DrawingChange {
+  removed: readonly DrawingElement[];
+  added: readonly DrawingElement[];
+}
+
+export function createStrokeContent(ink: Ink, exactPoints: readonly StrokePoint[]): StrokeContent {
+  const points = exactPoints.map(([x, y, pressure]): StrokePoint => [
+    roundCoordinate(x),
+    roundCoordinate(y),
+    roundCoordinate(pressure),
+  ]);
+  const bounds = inflateRect(getBoundingRect(points), getInkRadius(ink, 1));
+  return { kind: 'stroke', ink, points, bounds };
+}
+
+export function isStroke(element: DrawingElement): element is Stroke {
+  return element.kind === 'stroke';
+}
+
+export function isPicture(element: DrawingElement): element is Picture {
+  return element.kind === 'picture';
+}
+
+const LAYER_INDEXES = { picture: 0, highlighter: 1, pen: 2 };
+
+function getLayerIndex(element: DrawingElement): number {
+  return LAYER_INDEXES[isStroke(element) ? element.ink.tool : 'picture'];
+}
+
+/** Sorts pictures below highlighter, and highlighter below pen, so that nothing hides writing. */
+export function sortByPaintOrder<Element extends DrawingElement>(
+  elements: Iterable<Element>,
+): Element[] {
+  return [...elements].sort(
+    (first, second) =>
+      getLayerIndex(first) - getLayerIndex(second) || first.sortIndex - second.sortIndex,
+  );
+}
+
+/** `elements` must not be empty. */
+export function getCombinedBounds(elements: readonly ElementContent[]): Rect {
+  return getBoundingRect(
+    elements.flatMap(({ bounds: { x, y, width, height } }): Point[] => [
+      [x, y],
+      [x + width, y + height],
+    ]),
+  );
+}

@@ -1,0 +1,104 @@
+import type { Drawing } from './Drawing';
+import { type DrawingElement, isPicture, isStroke, type Stroke } from './drawingElement';
+import {
+  getBoundingRect,
+  getDistanceToSegment,
+  getSegments,
+  inflateRect,
+  isPointInRect,
+  type Point,
+  type Segment,
+} from './geometry';
+
+/** A lasso selects an element when it encloses more than this fraction of it. */
+const MIN_ENCLOSED_FRACTION = 0.5;
+const STROKE_SAMPLE_DISTANCE = 8;
+const PICTURE_SAMPLE_FRACTIONS = [0.1, 0.5, 0.9];
+
+/** The sign tells which side of the segment's line `point` is on. */
+function getCrossProduct([start, end]: Segment, point: Point): number {
+  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+}
+
+function isCrossingLine([start, end]: Segment, line: Segment): boolean {
+  return getCrossProduct(line, start) * getCrossProduct(line, end) < 0;
+}
+
+function getSegmentDistance(first: Segment, second: Segment): number {
+  if (isCrossingLine(first, second) && isCrossingLine(second, first)) return 0;
+  return Math.min(
+    getDistanceToSegment(first[0], second),
+    getDistanceToSegment(first[1], second),
+    getDistanceToSegment(second[0], first),
+    getDistanceToSegment(second[1], first),
+  );
+}
+
+/** Returns the strokes that a circle of `radius` touches while it moves along `path`. */
+export function findTouchedStrokes(drawing: Drawing, path: Segment, radius: number): Stroke[] {
+  return drawing
+    .findElements(inflateRect(getBoundingRect(path), radius))
+    .filter(isStroke)
+    .filter(({ points, ink }) =>
+      getSegments(points).some(
+        (segment) => getSegmentDistance(segment, path) <= radius + ink.size / 2,
+      ),
+    );
+}
+
+/** Uses the winding number, so that a lasso drawn twice around a point still encloses it. */
+function isPointEnclosed(point: Point, edges: readonly Segment[]): boolean {
+  let windingNumber = 0;
+  for (const edge of edges) {
+    const isStartAbove = edge[0][1] <= point[1];
+    const isEndAbove = edge[1][1] <= point[1];
+    if (isStartAbove && !isEndAbove && getCrossProduct(edge, point) > 0) windingNumber += 1;
+    if (!isStartAbove && isEndAbove && getCrossProduct(edge, point) < 0) windingNumber -= 1;
+  }
+  return windingNumber !== 0;
+}
+
+function sampleSegment([[startX, startY], [endX, endY]]: Segment): Point[] {
+  const length = Math.hypot(endX - startX, endY - startY);
+  const sampleCount = Math.max(1, Math.round(length / STROKE_SAMPLE_DISTANCE));
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const fraction = (index + 1) / sampleCount;
+    return [startX + (endX - startX) * fraction, startY + (endY - startY) * fraction];
+  });
+}
+
+function sampleElement(element: DrawingElement): Point[] {
+  if (!isPicture(element)) return getSegments(element.points).flatMap(sampleSegment);
+  const { x, y, width, height } = element.bounds;
+  return PICTURE_SAMPLE_FRACTIONS.flatMap((yFraction) =>
+    PICTURE_SAMPLE_FRACTIONS.map((xFraction): Point => [
+      x + width * xFraction,
+      y + height * yFraction,
+    ]),
+  );
+}
+
+/**
+ * Returns the elements that `lasso` encloses once it is closed. A lasso no larger than `tapRadius`
+ * is a tap, which selects the topmost element under it.
+ */
+export function findLassoedElements(
+  drawing: Drawing,
+  lasso: readonly Point[],
+  tapRadius: number,
+): DrawingElement[] {
+  const [start] = lasso;
+  if (!start) return [];
+  const bounds = getBoundingRect(lasso);
+  if (Math.max(bounds.width, bounds.height) <= tapRadius) {
+    const pictures = drawing.pictures.filter((picture) => isPointInRect(start, picture.bounds));
+    return [...pictures, ...findTouchedStrokes(drawing, [start, start], tapRadius)].slice(-1);
+  }
+
+  const edges = getSegments([...lasso, start]);
+  return drawing.findElements(bounds).filter((element) => {
+    const samples = sampleElement(element);
+    const enclosedCount = samples.filter((point) => isPointEnclosed(point, edges)).length;
+    return enclosedCount > samples.length * MIN_ENCLOSED_FRACTION;
+  });
+}

@@ -1,0 +1,61 @@
+import { getStroke } from 'perfect-freehand';
+
+import type { StrokeContent, StrokePoint } from './drawingElement';
+import { type Point, roundCoordinate } from './geometry';
+import { PRESSURE_THINNING } from './ink';
+
+/** The weight of a new input sample against the previous point. */
+const SAMPLE_WEIGHT = 0.6;
+
+/**
+ * perfect-freehand has fixed thresholds that suit this size. Scaling every stroke to it keeps fine
+ * writing intact, and keeps a stroke's shape when it is resized.
+ */
+const REFERENCE_SIZE = 16;
+
+/** A low-pass filter. It runs on input, so the active and the finished stroke share their points. */
+export function smoothPoint(previous: StrokePoint, sample: StrokePoint): StrokePoint {
+  'worklet';
+  return [
+    previous[0] + (sample[0] - previous[0]) * SAMPLE_WEIGHT,
+    previous[1] + (sample[1] - previous[1]) * SAMPLE_WEIGHT,
+    previous[2] + (sample[2] - previous[2]) * SAMPLE_WEIGHT,
+  ];
+}
+
+export function getStrokeOutline({ ink, points }: StrokeContent): Point[] {
+  const scale = REFERENCE_SIZE / ink.size;
+  const outline = getStroke(
+    points.map(([x, y, pressure]) => [x * scale, y * scale, pressure]),
+    {
+      size: REFERENCE_SIZE,
+      thinning: PRESSURE_THINNING[ink.tool],
+      smoothing: 0.3,
+      streamline: 0,
+      simulatePressure: false,
+      last: true,
+    },
+  );
+  return outline.map(([x, y]) => [x / scale, y / scale]);
+}
+
+function formatPoint([x, y]: Point): string {
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+}
+
+function formatMidpoint(first: Point, second: Point): string {
+  return formatPoint([(first[0] + second[0]) / 2, (first[1] + second[1]) / 2]);
+}
+
+/** Returns the outline as SVG path data. The canvas and the exports both fill this path. */
+export function getStrokePathData(stroke: StrokeContent): string {
+  const outline = getStrokeOutline(stroke);
+  const firstPoint = outline[0];
+  const lastPoint = outline.at(-1);
+  if (!firstPoint || !lastPoint) return '';
+  const curves = outline.map(
+    (point, index) =>
+      `Q${formatPoint(point)} ${formatMidpoint(point, outline[index + 1] ?? firstPoint)}`,
+  );
+  return `M${formatMidpoint(lastPoint, firstPoint)}${curves.join('')}Z`;
+}

@@ -1,0 +1,92 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { DrawingChange, DrawingElement } from '@/domain/drawing/drawingElement';
+import type { NoteKey } from '@/domain/notes/noteEdit';
+
+import { DrawingEditor } from './DrawingEditor';
+import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
+import { AutosaveTimer } from '../notes/AutosaveTimer';
+import type { StorageContext } from '../notes/noteStorage';
+
+interface DrawingSessionState {
+  /** Null until `load` succeeds, so that opening a note's text reads no stroke. */
+  editor: DrawingEditor | null;
+  hasLoadFailed: boolean;
+  hasSaveFailed: boolean;
+}
+
+/** Loads one note's drawing and writes each change at once, retrying until storage has all of it. */
+export class DrawingSession {
+  readonly store = createStore<DrawingSessionState>(() => ({
+    editor: null,
+    hasLoadFailed: false,
+    hasSaveFailed: false,
+  }));
+  /** The latest state of each unsaved element, by id. Null is a deletion. */
+  private readonly pendingWrites = new Map<string, DrawingElement | null>();
+  private readonly mutex = new Mutex();
+  private readonly timer = new AutosaveTimer(() => void this.save());
+
+  constructor(
+    private readonly context: StorageContext,
+    readonly noteKey: NoteKey,
+    private readonly onSaveEnd: () => void,
+  ) {}
+
+  /** Never rejects: a failure sets `hasLoadFailed`. */
+  load(): Promise<void> {
+    const { idGenerator, diagnostics } = this.context.services;
+    return this.mutex.runExclusive(async () => {
+      if (this.store.getState().editor) return;
+      try {
+        const elements = await loadDrawingElements(this.context, this.noteKey);
+        const editor = new DrawingEditor(elements, idGenerator, (change) =>
+          this.saveChange(change),
+        );
+        this.store.setState({ editor, hasLoadFailed: false });
+      } catch (error) {
+        diagnostics.reportError(error);
+        this.store.setState({ hasLoadFailed: true });
+      }
+    });
+  }
+
+  /** Never rejects: a failure sets `hasSaveFailed` and schedules a retry. */
+  save(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      this.timer.cancel();
+      if (!this.hasUnsavedChanges()) return;
+      try {
+        await this.flushPendingWrites();
+        this.store.setState({ hasSaveFailed: false });
+      } catch (error) {
+        this.context.services.diagnostics.reportError(error);
+        this.store.setState({ hasSaveFailed: true });
+        this.timer.scheduleRetry();
+      }
+      this.onSaveEnd();
+    });
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.pendingWrites.size > 0;
+  }
+
+  private saveChange({ removed, added }: DrawingChange): void {
+    for (const { id } of removed) this.pendingWrites.set(id, null);
+    for (const element of added) this.pendingWrites.set(element.id, element);
+    void this.save();
+  }
+
+  private async flushPendingWrites(): Promise<void> {
+    const writes = [...this.pendingWrites];
+    const elements = writes.flatMap(([, element]) => element ?? []);
+    const deletedIds = writes.filter(([, element]) => element === null).map(([id]) => id);
+    await saveDrawingElements(this.context, this.noteKey, elements, deletedIds);
+    for (const [id, element] of writes) {
+      // An element that changed again during the write stays pending.
+      if (this.pendingWrites.get(id) === element) this.pendingWrites.delete(id);
+    }
+  }
+}
