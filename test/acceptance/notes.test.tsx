@@ -27,8 +27,8 @@ describe('acceptance check 4: a 3-column table becomes a bar chart', () => {
     const [table] = editor.page.body.content;
     expect(buildChart(table.attrs.chartType, getTableRows(table))).toMatchObject({
       type: 'bar',
-      xAxisTitle: 'Price',
-      yAxisTitle: 'Coffee, Tea',
+      xTitle: 'Price',
+      yTitle: 'Coffee, Tea',
     });
   });
 });

@@ -1,5 +1,5 @@
-import { formatCount, joinDetails } from '../text/formatText';
 import type { NoteSummary } from './note';
+import { formatCount, joinDetails } from '../text/formatText';
 
 /** Returns, for example, "412 words · Drawing · 1 chart". */
 export function formatNoteContents({

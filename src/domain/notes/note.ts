@@ -1,5 +1,5 @@
-import type { FontId, LineSpacing, TextSize } from '../appearance/appearance';
 import type { NoteKey } from './noteEdit';
+import type { FontId, LineSpacing, TextSize } from '../appearance/appearance';
 
 /** What a list shows of a note. */
 export interface NoteSummary extends NoteKey {

@@ -31,7 +31,9 @@ interface NotePaneProps extends NoteTopBarProps {
 export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElement {
   const styles = useStyles();
   const { openNote } = useAppContext();
-  const { request, session, hasLoadFailed } = useStore(openNote.store);
+  const request = useStore(openNote.store, (state) => state.request);
+  const session = useStore(openNote.store, (state) => state.session);
+  const hasLoadFailed = useStore(openNote.store, (state) => state.hasLoadFailed);
   const page = useEditorPage();
   useUnsavedNoteToast();
 

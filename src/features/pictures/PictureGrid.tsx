@@ -1,5 +1,5 @@
-import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { Image } from 'expo-image';
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

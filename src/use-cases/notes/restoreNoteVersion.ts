@@ -2,8 +2,8 @@ import { getNoteById } from '@/database/notes';
 import { findNoteVersion } from '@/database/noteVersions';
 
 import type { AppContext } from '../AppContext';
-import { applyLinkedTodoStates } from '../todos/linkedTodos';
 import { replaceNoteBody } from './saveNoteSnapshot';
+import { applyLinkedTodoStates } from '../todos/linkedTodos';
 
 /** Makes the version's body current, as a new version. Linked to-dos keep their present state. */
 export async function restoreNoteVersion(context: AppContext, versionId: number): Promise<void> {

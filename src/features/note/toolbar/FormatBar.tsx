@@ -7,7 +7,7 @@ import KeyboardOffIcon from 'lucide-react-native/icons/keyboard-off';
 import ListTodoIcon from 'lucide-react-native/icons/list-todo';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { SPACING } from '@/theme/layout';
@@ -26,13 +26,13 @@ import { useIsFormatBarNarrow } from './useIsFormatBarNarrow';
 import { usePane, usePaneState } from '../PaneContext';
 import type { PanelName } from '../paneState';
 
-const PANELS: Record<PanelName, ComponentType> = {
-  insert: InsertPanel,
-  text: TextPanel,
-  highlight: HighlightPanel,
-  chart: ChartPanel,
-  row: RowPanel,
-  column: ColumnPanel,
+const PANELS: Record<PanelName, ReactElement> = {
+  insert: <InsertPanel />,
+  text: <TextPanel />,
+  highlight: <HighlightPanel />,
+  chart: <ChartPanel />,
+  row: <RowPanel />,
+  column: <ColumnPanel />,
 };
 
 export function FormatBar(): ReactElement {
@@ -41,7 +41,6 @@ export function FormatBar(): ReactElement {
   const { isFocused, canUndo, highlightColor } = usePaneState(({ selection }) => selection);
   const panel = usePaneState((state) => state.panel);
   const isNarrow = useIsFormatBarNarrow();
-  const Panel = panel && PANELS[panel];
 
   function stopEditing(): void {
     closePanel();
@@ -50,14 +49,14 @@ export function FormatBar(): ReactElement {
 
   return (
     <>
-      {Panel && (
+      {panel && (
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="always"
           style={styles.panel}
           contentContainerStyle={styles.panelContent}
         >
-          <Panel />
+          {PANELS[panel]}
         </ScrollView>
       )}
       <ContextRow />
