@@ -12,6 +12,8 @@ import { useTextStyle } from './Text';
 import { useTheme } from './ThemeContext';
 
 export interface TextInputProps extends NativeTextInputProps {
+  /** A callback, because the sheet's input and the plain one declare different ref objects. */
+  ref?: (input: NativeTextInput | null | undefined) => void;
   accessibilityLabel: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -10,18 +10,20 @@ const DEFAULT_TIMEOUT_MS = 4000;
 /** Applies to errors and to every toast with an action, including Undo. */
 const LONG_TIMEOUT_MS = 8000;
 
+/** Returns a function that dismisses the toast. */
 export function showToast(
   options: ToastOptions,
   timeoutMs = options.actions?.length ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
-): void {
+): () => void {
   const toastId = toast.custom(<Toast {...options} onDismiss={() => toast.dismiss(toastId)} />, {
     duration: timeoutMs,
   });
+  return () => void toast.dismiss(toastId);
 }
 
 /** Confirms a deletion, as in "Picture deleted", and offers Undo. */
-export function showUndoToast(message: string, onUndo: () => void): void {
-  showToast({
+export function showUndoToast(message: string, onUndo: () => void): () => void {
+  return showToast({
     message,
     icon: TrashIcon,
     hapticKind: 'impact',

@@ -21,7 +21,7 @@ export function useDeletionToast(): DeletionToast {
     showDeletionToast(editor, deletions) {
       const description = describeDeletedNodes(deletions.map(({ node }) => node));
       const dismiss = showUndoToast(`${description} deleted`, () => undo.run(editor, deletions));
-      for (const { deletionId } of deletions) dismissByDeletionId.set(deletionId, () => dismiss);
+      for (const { deletionId } of deletions) dismissByDeletionId.set(deletionId, dismiss);
     },
     dismissDeletionToast: (deletionId) => dismissByDeletionId.get(deletionId)?.(),
   };

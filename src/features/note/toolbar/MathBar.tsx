@@ -1,5 +1,5 @@
 import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 
 import {
@@ -31,7 +31,7 @@ export function MathBar(): ReactElement {
   const styles = useStyles();
   const { store, sendCommand, focusEditor } = usePane();
   const formula = usePaneState((state) => state.formula);
-  const inputRef = useRef<NativeTextInput>(null);
+  const [input, setInput] = useState<NativeTextInput | null>();
   const [selection, setSelection] = useState({
     start: formula.latex.length,
     end: formula.latex.length,
@@ -45,7 +45,7 @@ export function MathBar(): ReactElement {
   }
 
   function moveCaret(caretIndex: number): void {
-    inputRef.current?.focus();
+    input?.focus();
     setSelection({ start: caretIndex, end: caretIndex });
   }
 
@@ -75,6 +75,7 @@ export function MathBar(): ReactElement {
       </View>
       <View style={styles.field}>
         <TextInput
+          ref={setInput}
           accessibilityLabel="LaTeX"
           placeholder="LaTeX, such as x^2 + \frac{1}{2}"
           autoFocus
