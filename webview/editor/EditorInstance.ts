@@ -20,7 +20,8 @@ import {
   moveCaretToParagraph,
 } from './commands/insertBlocks';
 import { runCommand } from './commands/runCommand';
-import { revealEditingPosition } from './viewport';
+import { finishMath } from './plugins/mathEditing';
+import { revealChart, revealEditingPosition } from './viewport';
 
 /** The commands after which the student is not about to type. */
 const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
@@ -68,6 +69,7 @@ export class EditorInstance {
   }
 
   close(): void {
+    finishMath(this.editor.view);
     this.isClosed = true;
     this.editor.off('transaction', this.sendUpdates);
     this.editor.view.dom.blur();
@@ -93,7 +95,8 @@ export class EditorInstance {
 
     const isAtPrompt = isUnansweredPrompt(view.state.selection.$from.parent);
     if (command.type === 'insertNodes' && isAtPrompt) view.focus();
-    revealEditingPosition(view);
+    if (command.type === 'setChartType') revealChart(view);
+    else revealEditingPosition(view);
   }
 
   focus(position: 'selection' | 'end'): void {

@@ -1,5 +1,6 @@
 import type { EditorView } from '@tiptap/pm/view';
 
+import { findAncestor } from './documentQueries';
 import { getEditedMath } from './plugins/mathEditing';
 
 /** The space kept between the caret and the edges of the visible area, in CSS pixels. */
@@ -11,6 +12,14 @@ export function revealEditingPosition(view: EditorView): void {
   const mathElement = math && view.nodeDOM(math.pos);
   if (mathElement instanceof Element) mathElement.scrollIntoView({ block: 'nearest' });
   else if (view.hasFocus()) view.dispatch(view.state.tr.scrollIntoView());
+}
+
+/** Scrolls to the chart of the table that has the selection. */
+export function revealChart(view: EditorView): void {
+  const table = findAncestor(view.state.selection, 'table');
+  const tableElement = table && view.nodeDOM(table.pos);
+  if (!(tableElement instanceof Element)) return;
+  tableElement.querySelector('.chart')?.scrollIntoView({ block: 'nearest' });
 }
 
 /** `height` is the part of the page, in CSS pixels, that a sheet or keyboard covers. */

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { test as baseTest } from '@playwright/test';
 
 import { applyDocumentChange } from '@/domain/bridge/documentChange';
@@ -8,18 +6,10 @@ import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown'
 import { CHART_LIBRARY_SCRIPT } from '@/generated/chartLibrary';
 import { EDITOR_PAGE_HTML } from '@/generated/editorPage';
 import { MATH_LIBRARY_SCRIPT } from '@/generated/mathLibrary';
-import { getDefaultAppearance } from '@/theme/noteAppearance';
+import { buildOpenMessage, readInterResource } from '@test/support/editorMessages';
 
 export { expect } from '@playwright/test';
 
-export const HEADER = {
-  moduleCode: 'ECON201',
-  moduleTitle: 'Microeconomics',
-  moduleColor: 'blue',
-  weekLabel: 'Spring, Week 4',
-  statusLabel: 'Saved',
-  isStatusError: false,
-};
 export const TABLE_MARKDOWN = '| Price | Coffee |\n| --- | --- |\n| £2 | 90 |\n| £3 | 72 |';
 export const IMAGE_NODE = { type: 'image', attrs: { assetId: 'photo', width: 800, height: 400 } };
 export const ATTACHMENT_NODE = {
@@ -31,22 +21,11 @@ const IMAGE_DATA_URI = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" width="800" height="400" style="background:teal"/>',
 )}`;
 
-function readInterFile(fontId, weight, styleName) {
-  const path = `node_modules/@expo-google-fonts/inter/${styleName}/Inter_${styleName}.ttf`;
-  return { fontId, weight, isItalic: false, base64: readFileSync(path, 'base64') };
-}
-
 function createResource(request) {
   if (request.type === 'image') {
     return { ...request, dataUri: request.assetId === 'photo' ? IMAGE_DATA_URI : null };
   }
-  if (request.type === 'font') {
-    const files = [
-      readInterFile(request.fontId, 400, '400Regular'),
-      readInterFile(request.fontId, 700, '700Bold'),
-    ];
-    return { ...request, files };
-  }
+  if (request.type === 'font') return readInterResource();
   const script = request.name === 'chart' ? CHART_LIBRARY_SCRIPT : MATH_LIBRARY_SCRIPT;
   return { ...request, script };
 }
@@ -100,13 +79,8 @@ class EditorDriver {
     this.instanceCount += 1;
     this.initialBody = { type: 'doc', content: buildNodes(...[content].flat()) };
     await this.sendMessage({
-      type: 'open',
-      document: this.initialBody,
-      appearance: getDefaultAppearance('light'),
-      header: HEADER,
+      ...buildOpenMessage(this.initialBody),
       shouldFocus: true,
-      findText: '',
-      isSelfTestEnabled: false,
       ...overrides,
     });
     await this.waitForMessage('opened');

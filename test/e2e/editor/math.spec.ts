@@ -63,6 +63,15 @@ test('removes a formula that is left empty', async ({ editor }) => {
   expect(await editor.getBlocks()).toEqual(buildNodes('Area'));
 });
 
+test('removes an empty formula when the note closes', async ({ editor }) => {
+  await editor.openNote('Area');
+  await editor.runCommand({ type: 'insertMath', isBlock: false });
+
+  await editor.sendMessage({ type: 'close' });
+
+  expect(await editor.getBlocks()).toEqual(buildNodes('Area'));
+});
+
 const CONVERSIONS = [
   { source: '$q$', isBlock: true, expected: '$$y$$' },
   { source: 'So:$q$', isBlock: true, expected: 'So:\n\n$$y$$' },

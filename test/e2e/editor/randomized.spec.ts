@@ -7,7 +7,7 @@ import { HTML_SAMPLES } from './htmlSamples';
 
 const SEED = 20270109;
 const CONTENT = [
-  '## Title\n\n- One $x$\n  - [ ] Two',
+  '## Title\n\n- One $x$\n  - [x] Two',
   TABLE_MARKDOWN,
   IMAGE_NODE,
   '```\ncode\n```',

@@ -1,6 +1,7 @@
 import { getDefaultAppearance } from '@/theme/noteAppearance';
+import { buildOpenMessage, HEADER } from '@test/support/editorMessages';
 
-import { buildNodes, expect, HEADER, TABLE_MARKDOWN, test } from './editorFixture';
+import { buildNodes, expect, TABLE_MARKDOWN, test } from './editorFixture';
 
 const APPEND_MESSAGE = {
   type: 'applyEdit',
@@ -52,12 +53,7 @@ test.describe('opening and closing', () => {
   });
 
   test('reports a document that it cannot show', async ({ editor }) => {
-    await editor.sendMessage({
-      type: 'open',
-      document: { type: 'doc', content: [{ type: 'video' }] },
-      appearance: getDefaultAppearance('light'),
-      header: HEADER,
-    });
+    await editor.sendMessage(buildOpenMessage({ type: 'doc', content: [{ type: 'video' }] }));
 
     expect((await editor.waitForMessage('error')).userMessage).toContain('can’t be shown');
   });

@@ -131,6 +131,16 @@ test.describe('charts', () => {
     await expect(editor.note.locator('svg').getByText('Cost')).toBeVisible();
   });
 
+  test('scrolls a new chart into view', async ({ editor }) => {
+    await editor.openNote(`${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(30)}`);
+    await editor.moveCaretAfter('90');
+    await editor.typeText('0');
+
+    await editor.runCommand({ type: 'setChartType', chartType: 'bar' });
+
+    await expect(editor.note.getByRole('img')).toBeInViewport();
+  });
+
   test('asks the app for the chart menu', async ({ editor, page }) => {
     await editor.openNote([CHARTED_TABLE], { shouldFocus: false });
 

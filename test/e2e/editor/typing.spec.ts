@@ -160,6 +160,17 @@ test.describe('caret', () => {
     expect(await editor.getBlocks()).toEqual(buildNodes(IMAGE_NODE, 'Caption', IMAGE_NODE));
   });
 
+  test('keeps the order of letters typed within a frame of Enter', async ({ editor }) => {
+    await editor.openNote('One');
+
+    await editor.note.evaluate((note) => {
+      note.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter' }));
+      for (const letter of 'Two') document.execCommand('insertText', false, letter);
+    });
+
+    expect(await editor.getMarkdown()).toBe('One\n\nTwo');
+  });
+
   test('stays in view when the viewport shrinks', async ({ editor, page }) => {
     await editor.openNote(LONG_MARKDOWN);
 

@@ -68,7 +68,10 @@ export function createFindPlugin(channel: AppChannel): Plugin {
           : createFindState(doc, previous.request);
       },
     },
-    props: { decorations: (state) => getFindState(state).decorations },
+    props: {
+      decorations: (state) => getFindState(state).decorations,
+      attributes: (state) => ({ class: getFindState(state).request.text ? 'is-searching' : '' }),
+    },
     view: () => ({
       update: ({ state }, previousState) => {
         const { request, matchCount, activeIndex } = getFindState(state);

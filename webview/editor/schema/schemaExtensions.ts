@@ -53,6 +53,9 @@ const CELL_CONFIG = {
 
 /** The nodes and marks of `NoteDocument`, with their commands, shortcuts and input rules. */
 export const SCHEMA_EXTENSIONS: Extensions = [
+  // Later extensions handle keys first, and bold's Mod-B would shadow the quote's Mod-Shift-B.
+  NoteBold,
+  NoteItalic,
   StarterKit.configure({
     heading: { levels: [1, 2, 3] },
     dropcursor: { color: 'var(--color-accent)', width: 2 },
@@ -65,8 +68,6 @@ export const SCHEMA_EXTENSIONS: Extensions = [
     trailingNode: false,
   }),
   NoteAttributes,
-  NoteBold,
-  NoteItalic,
   NoteLink,
   Highlight,
   Font,

@@ -46,10 +46,10 @@ export class TableView implements NodeView {
   }
 
   update(node: Node): boolean {
-    if (node === this.node) return true;
-    const delayMs = node.sameMarkup(this.node) ? RENDER_DELAY_MS : 0;
+    const previousNode = this.node;
     this.node = node;
-    this.scheduleRender(delayMs);
+    if (!node.sameMarkup(previousNode)) this.render();
+    else if (node !== previousNode) this.scheduleRender();
     return true;
   }
 
@@ -71,12 +71,12 @@ export class TableView implements NodeView {
   }
 
   private readonly handleResize = (): void => {
-    if (this.chartType && getChartWidth() !== this.chartWidth) this.scheduleRender(0);
+    if (this.chartType && getChartWidth() !== this.chartWidth) this.render();
   };
 
-  private scheduleRender(delayMs: number): void {
+  private scheduleRender(): void {
     window.clearTimeout(this.renderTimer);
-    this.renderTimer = window.setTimeout(() => this.render(), delayMs);
+    this.renderTimer = window.setTimeout(() => this.render(), RENDER_DELAY_MS);
   }
 
   private render(): void {
