@@ -44,7 +44,7 @@ export function RemindersHost(): ReactElement {
       case 'note':
         return openNoteAction.run(target.noteId, { isSelfTest: true });
       case 'subscription':
-        return navigateTo('Settings');
+        return navigateTo('Subscription');
     }
   }
 
@@ -56,7 +56,11 @@ export function RemindersHost(): ReactElement {
   });
 
   useEffect(() => startReminderSync(context).stop, [context]);
-  useEffect(() => context.services.notifications.subscribeToResponses((response) => handleResponse(response)), [context]);
+  useEffect(
+    () =>
+      context.services.notifications.subscribeToResponses((response) => handleResponse(response)),
+    [context],
+  );
 
   return (
     <>

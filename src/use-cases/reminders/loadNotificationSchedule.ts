@@ -1,10 +1,12 @@
+import { listPurchasedEntitlements } from '@/database/entitlements';
 import { listExams } from '@/database/exams';
 import { listModules } from '@/database/modules';
 import { listRecallNotes } from '@/database/reminders';
 import { weeks } from '@/database/schema/calendar';
-import { settings as settingsTable } from '@/database/schema/settings';
+import { deviceState, settings as settingsTable } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { listOpenTodos, TODO_TABLES } from '@/database/todos';
+import { findYearlyRenewal } from '@/domain/entitlement/entitlement';
 import { deriveReminders } from '@/domain/reminders/deriveReminders';
 import type { Reminder, ReminderKind } from '@/domain/reminders/reminder';
 import { getReminderContent } from '@/domain/reminders/reminderContent';
@@ -14,7 +16,7 @@ import type { NotificationChannel, ScheduledNotification } from '@/services/Noti
 import type { AppContext } from '../AppContext';
 
 /** The tables that reminders derive from, apart from `notes`. */
-export const REMINDER_TABLES = [...TODO_TABLES, weeks, settingsTable];
+export const REMINDER_TABLES = [...TODO_TABLES, weeks, settingsTable, deviceState];
 
 const CHANNELS_BY_KIND: Record<ReminderKind, NotificationChannel> = {
   assignment: 'deadlines',
@@ -40,14 +42,16 @@ export async function loadNotificationSchedule({
   services,
 }: AppContext): Promise<NotificationSchedule> {
   const now = services.clock.getCurrentTime();
-  const [openTodos, exams, notes, modules, settings] = await Promise.all([
+  const [openTodos, exams, notes, modules, settings, entitlements] = await Promise.all([
     listOpenTodos(database),
     listExams(database),
     listRecallNotes(database, now),
     listModules(database),
     getSettings(database),
+    listPurchasedEntitlements(database),
   ]);
-  const schedule = deriveReminders({ openTodos, exams, notes, settings }, now);
+  const renewsAt = findYearlyRenewal(entitlements);
+  const schedule = deriveReminders({ openTodos, exams, notes, settings, renewsAt }, now);
   // A new formatter each time, because one keeps the time zone of its first use.
   const formatter = createDateFormatter(services.deviceSettings.getLocale());
 

@@ -1,4 +1,5 @@
 import { getDeviceState } from '@/database/deviceState';
+import { setPurchasedEntitlements } from '@/database/entitlements';
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { updateSettings } from '@/database/settings';
 import { buildTodo } from '@test/support/buildTodo';
@@ -196,6 +197,21 @@ describe('startReminderSync', () => {
     await sync.waitUntilIdle();
 
     expect(notifications.getPendingNotifications()).toHaveLength(5);
+  });
+
+  it('schedules the renewal notice after a yearly purchase', async () => {
+    const sync = startReminderSync(context);
+    await sync.waitUntilIdle();
+    const expiresAt = new Date(2028, 1, 3, 10, 24).getTime();
+
+    await setPurchasedEntitlements(context.database, [
+      { plan: 'yearly', expiresAt, willRenew: true },
+    ]);
+    await sync.waitUntilIdle();
+
+    expect(notifications.getPendingNotifications()).toMatchObject([
+      { title: 'Plus renews in a week', fireAt: new Date(2028, 0, 27, 9) },
+    ]);
   });
 
   it('follows a time zone change while the app is open', async () => {
