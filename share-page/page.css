@@ -4,7 +4,7 @@
 
 :root {
   --note-font: 'Inter Variable', system-ui, sans-serif;
-  --paper-width: 800px;
+  --paper-width: 736px;
 }
 
 [hidden] {

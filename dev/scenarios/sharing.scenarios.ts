@@ -5,6 +5,7 @@ import { createNoteLink } from '@/domain/share-link/noteLink';
 import { importImage, importPdf } from '@/use-cases/assets/importAsset';
 import { appendToNote } from '@/use-cases/notes/applyNoteEdit';
 
+import { drawWhiteboard } from './drawWhiteboard';
 import { CURRENT_WEEK_DATE, findNoteKey, seedMidTerm, seedNote } from './midTerm';
 import { addSampleCalendars } from './sampleTimetable';
 import type { ScenarioContext, ScenarioMap } from './scenario';
@@ -30,9 +31,7 @@ $$
 
 > Tea has fewer substitutes on campus.`;
 
-const DIAGRAM_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="700" fill="none" stroke-width="10">
-<path d="M0 0h1200v700H0z" fill="#F3F1EA"/><path d="M200 80v540h820" stroke="#333"/>
-<path d="M280 130q200 340 660 420" stroke="#1D5FC4"/><path d="M280 550q460-80 660-420" stroke="#C0283A"/></svg>`;
+const REVENUE_CURVE = 'M190 670Q560 -100 930 670';
 
 const ECONOMICS: Omit<Module, 'id'> = { code: 'ECON201', title: 'Microeconomics', color: 'blue' };
 
@@ -49,10 +48,11 @@ async function seedNoteWithAssets(context: ScenarioContext): Promise<void> {
   const { fileStorage } = context.services;
   await seedMidTerm(context);
   await seedNote(context, 'ECON201', CURRENT_WEEK_DATE, SEMINAR_MARKDOWN);
+  const picture = await drawWhiteboard('Revenue', [REVENUE_CURVE]);
   const assets = [
     await importImage(
       context,
-      fileStorage.addPickedFile({ fileName: 'board.svg', content: DIAGRAM_SVG }),
+      fileStorage.addPickedFile({ fileName: 'Revenue.png', content: picture }),
     ),
     await importPdf(
       context,

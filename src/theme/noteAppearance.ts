@@ -56,7 +56,7 @@ export function getDefaultAppearance(colorScheme: ColorScheme): NoteAppearance {
   };
 }
 
-export function getFontFamily(fontId: FontId): string {
+function getFontFamily(fontId: FontId): string {
   return `note-${fontId}, ${SYSTEM_FONTS}`;
 }
 

@@ -1,4 +1,6 @@
 import { defineScreenStates } from '../support/defineScreenStates';
+import { pressButtons } from '../support/pressButtons';
+import { getPrintedHtml, openShareSheet } from '../support/sharingSteps';
 
 function waitForPreview(page) {
   return page.frameLocator('[title="Note preview"]').locator('.chart svg').waitFor();
@@ -30,5 +32,55 @@ defineScreenStates('link', [
     scenario: 'link-received',
     prepare: openRecipientPage,
     viewport: { width: 1280, height: 1100 },
+  },
+]);
+
+defineScreenStates('share', [
+  { name: 'note', scenario: 'mid-term', prepare: (page) => openShareSheet(page) },
+  {
+    name: 'with-pictures',
+    scenario: 'link-with-pictures',
+    prepare: (page) => openShareSheet(page),
+  },
+  { name: 'too-long', scenario: 'link-too-long', prepare: (page) => openShareSheet(page) },
+  { name: 'empty', scenario: 'mid-term', prepare: (page) => openShareSheet(page, 'Cognition') },
+  {
+    name: 'preparing',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.preview.services.printer.writePdf = () => new Promise(() => {});
+      });
+      await openShareSheet(page);
+      await pressButtons(page, [/^PDF/]);
+    },
+  },
+  {
+    name: 'failed',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await page.evaluate(() => window.preview.services.printer.failures.inject('print'));
+      await openShareSheet(page);
+      await pressButtons(page, [/^PDF/]);
+      await page.getByText('The file wasn’t sent').waitFor();
+    },
+  },
+  {
+    name: 'module',
+    scenario: 'mid-term',
+    prepare: (page) => pressButtons(page, ['All weeks of Microeconomics', 'Export module']),
+  },
+  {
+    name: 'pdf-page',
+    scenario: 'link-with-pictures',
+    viewport: { width: 666, height: 1300 },
+    async prepare(page) {
+      await openShareSheet(page);
+      await pressButtons(page, [/^PDF/]);
+      const html = await getPrintedHtml(page);
+      await page.goto('about:blank');
+      await page.emulateMedia({ media: 'print' });
+      await page.setContent(html);
+    },
   },
 ]);

@@ -5,9 +5,11 @@ import type { DocumentNode } from '@/domain/document/noteDocument';
 import { renderChartHtml } from './renderChart';
 import { renderMathHtml } from './renderMath';
 
-const MAX_NOTE_WIDTH = 720;
-/** The padding of `.note` plus the padding and border of `.chart`, on both sides. */
-const CHART_INSET = 58;
+// These repeat page.css and charts.css, because a chart is rendered before its element exists.
+const MAX_NOTE_WIDTH = 704;
+const MIN_WIDE_NOTE_WIDTH = 600;
+const NOTE_PADDING = { narrow: 16, wide: 48 };
+const CHART_INSET = 13;
 
 /** Fits between the margins of A4 and Letter paper. */
 export const PRINT_CHART_WIDTH = 620;
@@ -19,7 +21,9 @@ export function getNoteWidth(): number {
 
 /** Returns the width of a chart in a note that fills the window. */
 export function getChartWidth(): number {
-  return getNoteWidth() - CHART_INSET;
+  const noteWidth = getNoteWidth();
+  const padding = noteWidth < MIN_WIDE_NOTE_WIDTH ? NOTE_PADDING.narrow : NOTE_PADDING.wide;
+  return noteWidth - 2 * (padding + CHART_INSET);
 }
 
 /** Ignores changes of height alone, which a phone's browser reports while the page scrolls. */

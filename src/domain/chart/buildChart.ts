@@ -12,7 +12,7 @@ import { parseNumberColumn } from './parseNumbers';
 import { type BoxSummary, countValuesByBin, getBinEdges, getBoxSummary } from './statistics';
 import { sumValues } from '../collections';
 
-export interface AxisTitles {
+interface AxisTitles {
   xTitle: string;
   yTitle: string;
 }

@@ -13,7 +13,7 @@ const CHART_NAMES = {
   histogram: 'Histogram',
 };
 
-export interface LegendEntry {
+interface LegendEntry {
   name: string;
   /** A pie slice's share, as in "25%". */
   detail?: string;

@@ -27,7 +27,7 @@ interface Quantity {
   unit: string;
 }
 
-export type ColumnParseResult =
+type ColumnParseResult =
   | { type: 'numbers'; values: (number | null)[] }
   | { type: 'notNumber' | 'mixedUnits' | 'mixedDecimalMarks'; cell: string };
 

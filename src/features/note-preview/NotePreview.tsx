@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
 import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
-import { isAllowedLink } from '@/domain/document/links';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/document/previewMessages';
 import type { NoteTypography } from '@/domain/notes/note';
@@ -9,6 +8,7 @@ import { useAction } from '@/features/app-data';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useServices } from '@/services/ServicesContext';
 import type { WebViewHandle } from '@/services/WebViewHost';
+import { openLink } from '@/use-cases/notes/openLink';
 
 import { loadPageResource } from './loadPageResource';
 import { useNoteAppearance } from './useNoteAppearance';
@@ -52,7 +52,7 @@ export function NotePreview({
         break;
       }
       case 'linkPressed':
-        if (isAllowedLink(message.href)) await context.services.linking.openUrl(message.href);
+        await openLink(context, message.href);
         break;
       case 'error':
         throw new Error(`preview page failed: ${message.message}`);

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { NoteTypography } from '@/domain/notes/note';
 import { useSettings } from '@/features/app-data';
+import { useActiveAppearance } from '@/features/plus';
 import type { NoteAppearance } from '@/theme/noteAppearance';
 import { useTheme } from '@/ui/ThemeContext';
 
@@ -9,7 +10,7 @@ import { useTheme } from '@/ui/ThemeContext';
 export function useNoteAppearance(typography?: Partial<NoteTypography>): NoteAppearance {
   const { colorScheme, palette, fontScale } = useTheme();
   const settings = useSettings();
-  const { backgroundPattern, isHeadingHighlightEnabled } = settings;
+  const { backgroundPattern, isHeadingHighlightEnabled } = useActiveAppearance();
   const fontId = typography?.fontId ?? settings.fontId;
   const textSize = typography?.textSize ?? settings.textSize;
   const lineSpacing = typography?.lineSpacing ?? settings.lineSpacing;

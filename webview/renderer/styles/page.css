@@ -3,6 +3,13 @@
   --block-radius: 16px;
   --block-gap: 0.55em;
   --figure-gap: 0.8em;
+  --note-padding: 16px;
+}
+
+@media (min-width: 600px) {
+  :root {
+    --note-padding: 48px;
+  }
 }
 
 *,
@@ -33,9 +40,9 @@ body {
 
 .note,
 .note-header {
-  max-width: 720px;
+  max-width: 704px;
   margin: 0 auto;
-  padding: 8px 16px 32px;
+  padding: 8px var(--note-padding) 32px;
 }
 
 .note-header {

@@ -1,7 +1,7 @@
 import { FONT_IDS, HIGHLIGHT_COLORS } from '../../appearance/appearance';
 import type { DocumentMark, MarkType } from '../noteDocument';
 
-export type InlineTag =
+type InlineTag =
   | { type: 'openMark'; mark: DocumentMark }
   | { type: 'closeMark'; markType: MarkType }
   | { type: 'lineBreak' }
