@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendarDate';
+import { areTermsEqual } from './editTerms';
 import { countSharedWeeks, findOverlappingTerm, getTermEndDate, type Term } from './term';
 import { countWeeksBetween } from './weekGrid';
 
@@ -41,19 +42,35 @@ function extendTerm(term: Term, derivedTerm: Term, fixedUntil: CalendarDate): Te
   };
 }
 
-/** Applies a sync's `derivedTerms`. It keeps the student's edits and the labels of past weeks. */
+function haveSameFutureLabels(first: Term, second: Term, today: CalendarDate): boolean {
+  const [firstBreaks, secondBreaks] = [first, second].map(({ breakStartDates }) =>
+    breakStartDates.filter((date) => date > today).join(),
+  );
+  return first.startDate === second.startDate && firstBreaks === secondBreaks;
+}
+
+/**
+ * Applies the difference between the terms derived before and after a sync. It keeps the student's
+ * edits and the labels of past weeks.
+ */
 export function refreshTerms(
   terms: readonly Term[],
-  derivedTerms: readonly Term[],
+  derived: { previous: readonly Term[]; next: readonly Term[] },
   today: CalendarDate,
 ): Term[] {
-  return updateTerms(terms, derivedTerms, (term, derivedTerm) => {
-    if (term.editScope === 'endDate') return term;
+  return updateTerms(terms, derived.next, (term, nextTerm) => {
+    const previousTerm = findClosestTerm(derived.previous, term);
+    const isUnchanged = previousTerm && areTermsEqual(previousTerm, nextTerm);
+    if (term.editScope === 'endDate' || isUnchanged) return term;
+
+    // In a distant time zone, Monday classes fall on Sunday and no longer give the stored term.
+    const isReproducible = previousTerm && haveSameFutureLabels(previousTerm, term, today);
     const endDate = getTermEndDate(term);
-    if (term.editScope === 'details' || endDate < today)
-      return extendTerm(term, derivedTerm, endDate);
-    if (term.startDate <= today) return extendTerm(term, derivedTerm, today);
-    return { ...derivedTerm, id: term.id };
+    if (term.editScope === 'details' || !isReproducible || endDate < today) {
+      return extendTerm(term, nextTerm, endDate);
+    }
+    if (term.startDate <= today) return extendTerm(term, nextTerm, today);
+    return { ...nextTerm, id: term.id };
   });
 }
 

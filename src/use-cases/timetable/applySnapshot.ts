@@ -8,9 +8,10 @@ import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { deriveTerms } from '@/domain/calendar/deriveTerms';
 import type { TermClass } from '@/domain/calendar/observeTermDates';
 import { refreshTerms } from '@/domain/calendar/refreshTerms';
+import type { Term } from '@/domain/calendar/term';
 import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
-import { toTermClasses } from '@/domain/modules/moduleClass';
+import { type ModuleClass, toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
 import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
@@ -85,20 +86,25 @@ export async function applySnapshot(
 
   const removedIds = new Set(diff.removedIds);
   const classes = [...previous.classes.filter(({ id }) => !removedIds.has(id)), ...addedClasses];
-  const termClasses = toTermClasses(classes, modules);
   const profile = await getCalendarProfile(transaction);
-  const derivedTerms = deriveTerms(
-    [...termClasses, ...listUnmatchedClasses(detected.modules, moduleIds)],
-    profile,
-  );
-  const terms = refreshTerms(previous.terms, derivedTerms, today);
-  await writeTerms(transaction, idGenerator, { previous, next: { terms, classes } });
+  const unmatchedClasses = listUnmatchedClasses(detected.modules, moduleIds);
+  const deriveClassTerms = (moduleClasses: readonly ModuleClass[]): Term[] =>
+    deriveTerms([...toTermClasses(moduleClasses, modules), ...unmatchedClasses], profile);
+  let { terms } = previous;
+  if (addedClasses.length > 0 || removedIds.size > 0) {
+    const derived = {
+      previous: deriveClassTerms(previous.classes),
+      next: deriveClassTerms(classes),
+    };
+    terms = refreshTerms(terms, derived, today);
+    await writeTerms(transaction, idGenerator, { previous, next: { terms, classes } });
+  }
 
   return createTimetableOffer({
     snapshot,
     unknownModules: detected.modules.filter(({ matchKey }) => !moduleIds.has(matchKey)),
     existingModules: modules,
-    existingClasses: termClasses,
+    existingClasses: toTermClasses(classes, modules),
     terms,
     dismissedTerms: await listTerms(transaction, { isDismissed: true }),
     profile,
