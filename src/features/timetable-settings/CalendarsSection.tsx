@@ -1,6 +1,7 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import UnplugIcon from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -12,7 +13,7 @@ import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
+import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
 import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
 export function CalendarsSection({
@@ -25,6 +26,7 @@ export function CalendarsSection({
   const now = useNow();
   const { isSyncing, lastSyncedAt } = useStore(getTimetableSync(useAppContext()).store);
   const sync = useAction(syncTimetable);
+  const connect = useAction(connectCalendars);
   const chooseCalendars = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('ChooseCalendars'),
   });
@@ -76,6 +78,14 @@ export function CalendarsSection({
           hasChevron={false}
           disabled={isSyncing}
           onPress={sync.run}
+        />
+        <ListRow
+          icon={UnplugIcon}
+          tone="slate"
+          title="Stop syncing"
+          subtitle="Your classes and notes stay"
+          hasChevron={false}
+          onPress={() => connect.run([])}
         />
       </ListGroup>
       <Footnote>

@@ -30,8 +30,9 @@ export function OfferForm({ offer, onConfirmed }: OfferFormProps): ReactElement 
   // A sync replaces `offer`, so the student's changes are kept apart from it.
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const confirm = useAction(confirmTimetableOffer, {
-    onSuccess: () => {
-      showToast({ message: 'Timetable updated', icon: CheckIcon });
+    onSuccess: (_, [confirmedOffer]) => {
+      if (countSelectedChanges(confirmedOffer) > 0)
+        showToast({ message: 'Timetable updated', icon: CheckIcon });
       onConfirmed?.();
     },
   });

@@ -12,6 +12,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { OptionRow } from '@/ui/OptionRow';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { addModule, editModule } from '@/use-cases/modules/editModules';
+import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 import { LabeledField } from './editors/LabeledField';
 import { ModuleSheet } from './editors/ModuleSheet';
@@ -43,7 +44,14 @@ export function StoredModuleSheet({
   );
   const [termIds, setTermIds] = useState(initialTermIds);
   const [isMerging, setIsMerging] = useState(false);
-  const add = useAction(addModule, { onSuccess: onClose });
+  const sync = useAction(syncTimetable);
+  const add = useAction(addModule, {
+    onSuccess: () => {
+      onClose();
+      // The timetable may have classes with the new module's code.
+      sync.run();
+    },
+  });
   const edit = useAction(editModule, { onSuccess: onClose });
 
   function saveModule(fields: Omit<Module, 'id'>): void {

@@ -9,7 +9,7 @@ const COPY_LINK_STEP = 'On your university’s timetable site, copy the “Subsc
 
 const IOS_STEPS = [
   COPY_LINK_STEP,
-  'In Calendar, tap Calendars, Add Calendar, then Add Subscription Calendar, and paste it.',
+  'In the Calendar app, open Calendars, add a subscription calendar and paste the link.',
   'Come back here and it will be in the list.',
 ];
 

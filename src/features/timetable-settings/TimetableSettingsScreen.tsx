@@ -82,9 +82,7 @@ export function TimetableSettingsScreen(): ReactElement {
                 icon={FileUpIcon}
                 tone="orange"
                 title="Import an .ics file"
-                subtitle={
-                  importFile.isPending ? 'Importing…' : 'Adds a new term, or updates your classes'
-                }
+                subtitle={importFile.isPending ? 'Importing…' : 'Add a term or update classes'}
                 disabled={importFile.isPending}
                 onPress={importFile.run}
               />

@@ -14,13 +14,13 @@ import { LabeledField } from './LabeledField';
 type Options<Field extends keyof WeekNumbering> = SelectionProps<WeekNumbering[Field]>['options'];
 
 const WEEKDAY_OPTIONS: Options<'firstWeekday'> = [
+  { value: 0, label: 'Sun' },
   { value: 1, label: 'Mon' },
   { value: 2, label: 'Tue' },
   { value: 3, label: 'Wed' },
   { value: 4, label: 'Thu' },
   { value: 5, label: 'Fri' },
   { value: 6, label: 'Sat' },
-  { value: 0, label: 'Sun' },
 ];
 
 const LABEL_STYLE_OPTIONS: Options<'labelStyle'> = [
@@ -111,7 +111,7 @@ function ChipField<Value extends string | number | null>(
 ): ReactElement {
   return (
     <LabeledField label={props.accessibilityLabel}>
-      <ChipGroup {...props} />
+      <ChipGroup {...props} isScrollable />
     </LabeledField>
   );
 }
