@@ -65,6 +65,23 @@ describe('analyzeBrief', () => {
     ).not.toContain('Find');
   });
 
+  it('builds a project’s product between its plan and its demonstration', () => {
+    const titles = listTitles(
+      '# Team project',
+      'You will build a weather app.',
+      'You must submit:',
+      '- A proposal',
+      '- A project plan',
+      '- A demonstration',
+    );
+
+    expect(titles.slice(2, 5)).toEqual([
+      'Draft a project plan',
+      'Build a weather app',
+      'Prepare a demonstration',
+    ]);
+  });
+
   it('links a step to its interim deadline', () => {
     const step = analyzeLines(PROJECT_BRIEF).steps.find(({ title }) => title.includes('poster'));
 

@@ -37,7 +37,7 @@ export function analyzeBrief(briefText: string, dateOptions: DateOptions): Brief
     blocks,
     parts.flatMap((part) => part.wordCount ?? []),
   );
-  const topic = findTopic(taskBlocks);
+  const topic = workType.workKind === 'problemSet' ? null : findTopic(taskBlocks);
   const deadlines = findDeadlines(blocks, dateOptions);
 
   const steps = composeSteps(parts, {

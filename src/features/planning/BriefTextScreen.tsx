@@ -1,11 +1,11 @@
+import { ScreenHeader } from '@/ui/ScreenHeader';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBriefText } from '@/database/plans';
-import type { Block } from '@/domain/planning/parsing/block';
-import { parseBlocks } from '@/domain/planning/parsing/parseBlocks';
+import { type DisplayBlock, listDisplayBlocks } from '@/domain/planning/parsing/listDisplayBlocks';
 import { useDatabaseQuery } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -13,16 +13,17 @@ import { Screen, screenStyles } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 
-function BriefBlock({ block: { kind, marker, text } }: { block: Block }): ReactElement {
-  const isHeading = kind === 'heading';
+function BriefBlock({ isHeading, markerText, text, listDepth }: DisplayBlock): ReactElement {
   return (
-    <View style={[screenStyles.column, styles.block, isHeading && styles.heading]}>
-      {marker && (
-        <Text color="secondaryText">{marker.style === 'bullet' ? '•' : marker.text.trim()}</Text>
-      )}
-      <Text selectable variant={isHeading ? 'headline' : 'body'} style={styles.text}>
-        {text}
-      </Text>
+    <View style={screenStyles.column}>
+      <View
+        style={[styles.block, isHeading && styles.heading, { marginLeft: listDepth * SPACING.xl }]}
+      >
+        {markerText !== null && <Text color="secondaryText">{markerText}</Text>}
+        <Text selectable variant={isHeading ? 'headline' : 'body'} style={styles.text}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -34,7 +35,7 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactEleme
   const blocks = useDatabaseQuery({
     key: ['briefText', planId],
     tables: [],
-    read: async ({ database }) => parseBlocks(await getBriefText(database, planId)),
+    read: async ({ database }) => listDisplayBlocks(await getBriefText(database, planId)),
   });
 
   return (
@@ -42,7 +43,12 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactEleme
       <TopBar />
       <FlashList
         data={blocks}
-        renderItem={({ item }) => <BriefBlock block={item} />}
+        ListHeaderComponent={
+          <View style={screenStyles.column}>
+            <ScreenHeader title="The brief" />
+          </View>
+        }
+        renderItem={({ item }) => <BriefBlock {...item} />}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}
       />
     </Screen>
@@ -50,7 +56,7 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  block: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  block: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.xs },
   heading: { paddingTop: SPACING.lg },
   text: { flex: 1 },
 });

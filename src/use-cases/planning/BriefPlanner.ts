@@ -10,6 +10,8 @@ import { linkInterimDeadlines } from '@/domain/planning/steps/linkInterimDeadlin
 import type { DiagnosticsService } from '@/services/DiagnosticsService';
 import { LANGUAGE_MODEL_CONTEXT_TOKEN_COUNT, type LanguageModel } from '@/services/LanguageModel';
 
+import { rejectAfterTimeout } from '../rejectAfterTimeout';
+
 const MODEL_TIMEOUT_MS = 20_000;
 /** Left free for the instructions, the schema and the output. */
 const RESERVED_TOKEN_COUNT = 1500;
@@ -26,17 +28,12 @@ export class BriefPlanner {
   ) {}
 
   async planSteps(analysis: BriefAnalysis): Promise<StepDraft[]> {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<null>((resolve) => {
-      timer = setTimeout(() => resolve(null), MODEL_TIMEOUT_MS);
-    });
     try {
-      return (await Promise.race([this.generateSteps(analysis), timeout])) ?? analysis.steps;
+      const modelSteps = await rejectAfterTimeout(this.generateSteps(analysis), MODEL_TIMEOUT_MS);
+      return modelSteps ?? analysis.steps;
     } catch (error) {
       this.diagnostics.reportError(error);
       return analysis.steps;
-    } finally {
-      clearTimeout(timer);
     }
   }
 

@@ -62,7 +62,8 @@ export function isSpecific({ text }: Instruction): boolean {
 /** Returns the short name that starts `node`, such as "Market analysis", if it has one. */
 export function findName(node: OutlineNode): string | null {
   if (!node.part) {
-    const label = removeParentheticals(node.label ?? '');
+    const isTitle = node.children.length > 0 && /^[\w ]{1,40}$/.test(node.text);
+    const label = removeParentheticals(node.label ?? (isTitle ? node.text : ''));
     const isName =
       /\p{L}{2}/u.test(label) && removeParentheticals(getContent(node)).startsWith(label);
     return isName ? label : null;

@@ -42,7 +42,8 @@ function parseChoice(node: OutlineNode, followingNodes: readonly OutlineNode[]):
 
   const countText = (match[1] ?? 'one').toLowerCase();
   const defaultNoun = options.some(({ text }) => text.endsWith('?')) ? 'question' : 'option';
-  const noun = OPTION_NOUN_PATTERN.exec(node.text.slice(match.index))?.[1] ?? defaultNoun;
+  const noun =
+    OPTION_NOUN_PATTERN.exec(`${node.text.slice(match.index)} ${node.text}`)?.[1] ?? defaultNoun;
   return {
     title: `Choose ${countText} of the ${formatSmallNumber(options.length)} ${noun.toLowerCase()}s`,
     blockIndex: node.index,

@@ -88,6 +88,34 @@ describe('findDeliverables', () => {
     expect(listTexts('1. Use Arial.', '2. Add page numbers.', '3. Do not use colour.')).toEqual([]);
   });
 
+  it('ignores a heading that asks the student’s own question', () => {
+    expect(listTexts('**Can I work with a friend?**', 'No.')).toEqual([]);
+  });
+
+  it('ignores a list of objectives', () => {
+    const texts = listTexts(
+      '## Objectives',
+      '- Measure the constant',
+      '- Compare two methods',
+      '## Poster',
+      '## Video',
+    );
+
+    expect(texts).toEqual(['Poster', 'Video']);
+  });
+
+  it('finds what a question requires under its own subheading', () => {
+    const [text] = listTexts(
+      'Question 1',
+      'Sales 120,000',
+      'REQUIRED:',
+      'Compute the taxable profit.',
+      'Question 2',
+    );
+
+    expect(text).toBe('Compute the taxable profit');
+  });
+
   it('ignores a list of examples', () => {
     expect(
       listTexts('Past students chose, for example:', '- Compare two rivers', '- Map a salt marsh'),

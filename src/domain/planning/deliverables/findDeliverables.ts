@@ -14,6 +14,7 @@ import { findProseDeliverables } from './findProseDeliverables';
 const MIN_COMPLETE_LIST_SIZE = 3;
 const MAX_PROSE_COUNT = 9;
 const MAX_SUPPLEMENTARY_PROSE_COUNT = 3;
+const MIN_ESSAY_QUESTION_LENGTH = 50;
 const MIN_DUPLICATE_OVERLAP = 0.6;
 
 export function isPreparation({ activity }: Deliverable): boolean {
@@ -36,6 +37,15 @@ function listProseNodes(nodes: readonly OutlineNode[], parent: OutlineNode | nul
   return nodes
     .filter((node) => !excludedNodes.has(node))
     .flatMap((node) => [node, ...listProseNodes(node.children, node)]);
+}
+
+/** "How do I start?" over its answer is not a task, unlike an essay question set in bold. */
+function isSectionTitle({ kind, part, text }: OutlineNode): boolean {
+  return (
+    kind === 'heading' &&
+    !part &&
+    (text.length < MIN_ESSAY_QUESTION_LENGTH || /\b(?:I|my)\b/.test(text))
+  );
 }
 
 /** Takes each paragraph's first task before any paragraph's second, skipping repetitions. */
@@ -69,7 +79,9 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
   const { deliverables: listed, usedNodes } = findListedDeliverables(outline);
 
   const isListComplete = listed.length >= MIN_COMPLETE_LIST_SIZE;
-  const proseNodes = listProseNodes(outline, null).filter((node) => !usedNodes.has(node));
+  const proseNodes = listProseNodes(outline, null).filter(
+    (node) => !usedNodes.has(node) && !isSectionTitle(node),
+  );
   const candidates = findProseDeliverables(proseNodes).filter(
     (candidate) => !isListComplete || isPreparation(candidate) || findArtifactNoun(candidate.text),
   );

@@ -1,7 +1,7 @@
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { findProseDeliverables } from './findProseDeliverables';
 import { hasLengthOrMarks } from '../facts/sizes';
-import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { flattenOutline, isOrdered, type OutlineNode } from '../parsing/buildOutline';
 import { listSentences } from '../parsing/instructions';
 import { getMarkerNumber } from '../parsing/listMarker';
 import { getWordOverlap } from '../parsing/sentences';
@@ -96,8 +96,10 @@ function findSubtasks(node: OutlineNode): Deliverable[] {
   const parts = findLabeledParts(node.children);
   if (parts.length > 0) return parts.map(createDeliverable);
   const group = findGroups(node.children, node).find(
-    ({ members, score }) =>
-      score >= MIN_ADDITIONAL_GROUP_SCORE && node.children.some((child) => child === members[0]),
+    ({ members: [first], score }) =>
+      first &&
+      node.children.includes(first) &&
+      (isOrdered(first) || score >= MIN_ADDITIONAL_GROUP_SCORE),
   );
   if (group) return createGroupDeliverables(group);
   const isUnit =

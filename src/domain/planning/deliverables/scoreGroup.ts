@@ -85,10 +85,33 @@ function isWorkHeading(node: OutlineNode, isAnnounced: boolean): boolean {
   const labelWithSize = node.text.slice(0, label.length + MAX_SIZE_NOTE_LENGTH);
   if (isAnnounced || hasLengthOrMarks(labelWithSize)) return true;
   if (AMBIGUOUS_HEADING_PATTERN.test(label)) {
-    const body = node.children[0]?.text ?? trimPunctuation(node.text.slice(label.length));
-    return getImperativeActivity(body) !== null;
+    const [firstChild] = node.children;
+    const body = firstChild?.text ?? trimPunctuation(node.text.slice(label.length));
+    return namesWork(label) && firstChild?.kind !== 'item' && getImperativeActivity(body) !== null;
   }
-  return namesWork(label) || containsInstruction(node);
+  const hasRequirement = node.children.some(
+    ({ text }) => /\b(?:must|should)\b/.test(text) && !isRuleOrAdvice(text),
+  );
+  return namesWork(label) || containsInstruction(node) || hasRequirement;
+}
+
+function selectWorkHeadings(headings: readonly OutlineNode[], isAnnounced: boolean): OutlineNode[] {
+  // Beside "Method" and "Results", "Introduction" is a section of the student's work too.
+  const isPaperStructure =
+    headings.filter(({ text }) => PAPER_SECTION_PATTERN.test(text)).length > 1;
+  const isWork = headings.map((heading) =>
+    isWorkHeading(heading, isAnnounced || (isPaperStructure && namesWork(heading.label ?? ''))),
+  );
+  // A heading between two pieces of work needs no evidence of its own.
+  return headings.filter(
+    (heading, index) =>
+      isWork[index] ||
+      (isWork[index - 1] &&
+        isWork[index + 1] &&
+        heading.children.length > 0 &&
+        !AMBIGUOUS_HEADING_PATTERN.test(heading.text) &&
+        isWorkHeading(heading, true)),
+  );
 }
 
 /** Scores how likely `group` is to list the brief's deliverables. */
@@ -105,12 +128,7 @@ export function scoreGroup({ members, parent, leadIn }: SiblingGroup): ScoredGro
   );
 
   if (first.kind === 'heading' || first.kind === 'paragraph') {
-    // Beside "Method" and "Results", "Introduction" is a section of the student's work too.
-    const isPaperStructure =
-      candidates.filter(({ text }) => PAPER_SECTION_PATTERN.test(text)).length > 1;
-    const headings = candidates.filter((member) =>
-      isWorkHeading(member, isAnnounced || (isPaperStructure && namesWork(member.label ?? ''))),
-    );
+    const headings = selectWorkHeadings(candidates, isAnnounced);
     const score = MEMBER_WEIGHT + contextScore + Math.max(0, leadInScore);
     return { members: headings, leadIn, score };
   }

@@ -34,6 +34,10 @@ describe('selectTaskSections', () => {
     expect(listTaskTexts('**Grading**', '**Analysis (60%)**', '**Style (40%)**')).toEqual([]);
   });
 
+  it('removes everything from the first appendix on', () => {
+    expect(listTaskTexts('**Appendix 1**', '**The business plan**', 'It failed.')).toEqual([]);
+  });
+
   it('keeps a question that follows a policy heading', () => {
     expect(
       listTaskTexts('**Late policy**', 'None is accepted.', 'Question 1. Find the mass.'),

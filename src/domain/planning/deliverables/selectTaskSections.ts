@@ -8,6 +8,8 @@ import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { getSectionRole } from './sectionRole';
 
 const MAX_FIELD_VALUE_LENGTH = 50;
+/** "Appendix 1" starts the brief's own background material. */
+const APPENDIX_PATTERN = /^(?:Appendix|APPENDIX) [1AI]\b/;
 const MIN_DESCRIPTOR_COUNT = 2;
 const MIN_DESCRIPTOR_SHARE = 0.2;
 
@@ -43,7 +45,8 @@ function findNestedTasks(nodes: readonly OutlineNode[]): OutlineNode[] {
       isInStructureList = introducesContents(node.text);
     }
     const isTaskHeading =
-      node.kind === 'heading' && (node.part !== null || getSectionRole(node) === 'task');
+      node.kind === 'heading' &&
+      (node.part ? containsInstruction(node) : getSectionRole(node) === 'task');
     return isTaskHeading || isInStructureList
       ? selectTaskSections([node])
       : findNestedTasks(node.children);
@@ -72,8 +75,12 @@ function listsSections(heading: OutlineNode): boolean {
 
 /** Returns the outline without policy, advice and rubrics. */
 export function selectTaskSections(nodes: readonly OutlineNode[]): OutlineNode[] {
+  const appendixIndex = nodes.findIndex(
+    ({ kind, text }) => kind === 'heading' && APPENDIX_PATTERN.test(text),
+  );
+  const bodyNodes = appendixIndex === -1 ? nodes : nodes.slice(0, appendixIndex);
   let isInRubric = false;
-  return nodes.flatMap((node) => {
+  return bodyNodes.flatMap((node) => {
     const role = getSectionRole(node);
     const isGraded = hasGradeDescriptors(node);
     const startsRubric = node.kind === 'heading' && (role === 'rubric' || isGraded);

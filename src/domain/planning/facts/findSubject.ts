@@ -43,7 +43,9 @@ const SOURCE_COUNT_PATTERN = new RegExp(
 function findTitleSegment(block: Block, text: string, workNoun: string): string | undefined {
   const segments = removeParentheticals(text.replace(MODULE_CODE_PATTERN, ''))
     .split(TITLE_SEPARATOR_PATTERN)
-    .map((segment) => trimPunctuation(segment).replace(/^["“]|["”]$/g, ''))
+    .map((segment) =>
+      trimPunctuation(segment).replace(/^["“]|["”]$| (?:guidelines|instructions)$/gi, ''),
+    )
     .filter((segment) => /\p{L}{3}/u.test(segment) && !NON_TITLE_PATTERN.test(segment));
   return (
     segments.findLast((label) => getSectionRole({ ...block, label }) === 'subject') ??

@@ -1,5 +1,5 @@
 import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { type Block, BOLD_HEADING_LEVEL } from './block';
+import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
 import { listWords, removeParentheticals } from './sentences';
 
 export interface OutlineNode extends Block {
@@ -77,10 +77,15 @@ function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {
   return nodes;
 }
 
+/** Headings inside an accounting or law question. */
+const QUESTION_SUBHEADING_PATTERN = /^(?:required|notes?|hints?):?$/i;
+
 /** Among headings that look alike, "Question 1" belongs to the preceding "Part A", and "3.1" to "3". */
-function getRank({ headingLevel, part, marker }: Block): number {
+function getRank({ headingLevel, part, marker, text }: Block): number {
+  if (headingLevel < BOLD_HEADING_LEVEL) return headingLevel;
+  if (QUESTION_SUBHEADING_PATTERN.test(text)) return PLAIN_HEADING_LEVEL + 1;
   const isMinorPart = part ? !MAJOR_PART_NOUNS.has(part.noun) : marker?.style === 'decimal';
-  return headingLevel >= BOLD_HEADING_LEVEL && isMinorPart ? headingLevel + 0.5 : headingLevel;
+  return isMinorPart ? headingLevel + 0.5 : headingLevel;
 }
 
 /** Nests blocks under their headings and list items. */

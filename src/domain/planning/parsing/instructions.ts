@@ -43,7 +43,7 @@ const OBLIGATIONS =
   are also required to, will also need to, will be required to, will be asked to, will be expected to`);
 /** "You are required to ", "Your first task is to ", "This part asks you to " */
 const OBLIGATION_PATTERN = new RegExp(
-  `\\b(?:${SUBJECTS} (?:also |then |now )?${OBLIGATIONS}|you[’']ll(?: need to)?|(?:task|job|goal|assignment)\\b[\\w ]{0,30} (?:is|will be) to|(?:asks?|requires?|want|like) you to) `,
+  `\\b(?<!which |that )(?:${SUBJECTS} (?:also |then |now )?${OBLIGATIONS}|you[’']ll(?: need to)?|(?:task|job|goal|assignment)\\b[\\w ]{0,30} (?:is|will be) to|(?:asks?|requires?|want|like) you to) `,
   'i',
 );
 const INTRODUCTORY_PHRASE_PATTERN = createPrefixPattern(`using, based on, drawing on, drawing from,
@@ -101,6 +101,8 @@ function listMainClauses(sentence: string): string[] {
   for (const separator of sentence.slice(0, obligation?.index).matchAll(separatorPattern)) {
     clauses.push(sentence.slice(separator.index + separator[0].length));
   }
+  // "Go to the gallery and sketch one bust"
+  if (/^(?:go|look|think) /i.test(sentence)) clauses.push(sentence.replace(/^.*? and /, ''));
   if (obligation) clauses.push(sentence.slice(obligation.index + obligation[0].length));
   return clauses.map((clause) => clause.replace(LEADING_ADVERBS_PATTERN, ''));
 }

@@ -25,8 +25,8 @@ const TITLE_PATTERN = /^\p{Lu}[^=]*[^.,;?!=]$/u;
 /** Words that make a short line a sentence or a lead-in, not a name. */
 const CLAUSE_PATTERN = /\b(?:should|must|will|following|are|is)\b/;
 
-/** "21st" */
-const DAY_PATTERN = /\d(?:st|nd|rd|th)\b/;
+/** "21st", "120,000" */
+const DATA_PATTERN = /\d(?:st|nd|rd|th|,\d{3})\b/;
 
 /** "Write queries for:" */
 const UNFINISHED_PATTERN = / (?:for|to|of|on|that|with|by):$/;
@@ -62,7 +62,7 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
   const isName =
     TITLE_PATTERN.test(text) &&
     !CLAUSE_PATTERN.test(text) &&
-    !DAY_PATTERN.test(text) &&
+    !DATA_PATTERN.test(text) &&
     !UNFINISHED_PATTERN.test(text);
   return isShort && isName ? PLAIN_HEADING_LEVEL : 0;
 }

@@ -1,16 +1,14 @@
 import { splitIntoChunks, sumValues } from '../../collections';
-import { type Deliverable, isQuestion, nameAsQuestion } from '../deliverables/deliverable';
+import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { isPreparation } from '../deliverables/findDeliverables';
 import {
-  isWrittenWork,
   MAX_STEP_COUNT,
   MAX_STEP_TITLE_LENGTH,
   type StepDraft,
   sumMinutes,
   type WorkKind,
 } from '../plan';
-import { createPhrasePattern } from '../vocabulary/wordLists';
-import { findArtifactNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
+import { adaptDeliverables, dividesWork, isMainWork } from './adaptDeliverables';
 import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
 import { estimateMinutes, roundMinutes } from './estimateMinutes';
 import { formatStepTitle } from './formatStepTitle';
@@ -72,51 +70,6 @@ function mergeExcessSteps(steps: readonly StepDraft[]): StepDraft[] {
       marksLabel: null,
     };
   });
-}
-
-/** True for "Write an essay on…", which is the whole assignment and not one of its steps. */
-export function isWholeWork(deliverable: Deliverable, workKind: WorkKind): boolean {
-  if (deliverable.isListed || !isWrittenWork(workKind)) return false;
-  const noun = findArtifactNoun(deliverable.text);
-  if (noun === null) return false;
-  const text = deliverable.text.toLowerCase();
-  return createPhrasePattern(WORK_NOUN_LISTS[workKind]).test(
-    text.slice(0, text.indexOf(noun) + noun.length),
-  );
-}
-
-/** True if the brief's own steps make up the main work. */
-function dividesWork(deliverables: readonly Deliverable[]): boolean {
-  return deliverables.filter(isMainWork).length > 1;
-}
-
-function isMainWork(deliverable: Deliverable): boolean {
-  return !isPreparation(deliverable) && deliverable.activity !== 'research';
-}
-
-/** A lone essay question is answered by the whole work, so its own step is to understand it. */
-function convertToPreparation(deliverable: Deliverable): Deliverable {
-  const { activity, text } = deliverable;
-  const isEssayQuestion =
-    activity === 'question' || (activity === 'write' && !/^write/i.test(text));
-  if (!isEssayQuestion) return deliverable;
-  return {
-    ...deliverable,
-    text: `Unpack: ${toMidSentenceCase(text)}`,
-    activity: 'choose',
-    wordCount: null,
-    pageCount: null,
-  };
-}
-
-function adaptDeliverables(
-  deliverables: readonly Deliverable[],
-  workKind: WorkKind,
-): readonly Deliverable[] {
-  if (workKind === 'problemSet') return deliverables.map(nameAsQuestion);
-  return isWrittenWork(workKind) && !dividesWork(deliverables)
-    ? deliverables.map(convertToPreparation)
-    : deliverables;
 }
 
 /** Turns deliverables into steps, between the steps that their kind of work needs. */

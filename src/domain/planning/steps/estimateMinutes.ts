@@ -1,3 +1,4 @@
+import { isProductTask } from './adaptDeliverables';
 import type { Deliverable } from '../deliverables/deliverable';
 import type { WorkKind } from '../plan';
 
@@ -5,6 +6,7 @@ import type { WorkKind } from '../plan';
 const DRAFTING_MINUTES_PER_WORD = 0.22;
 const WORDS_PER_PAGE = 250;
 const MINUTES_PER_MARK = 3;
+const PRODUCT_MINUTES = 10 * 60;
 const MIN_STEP_MINUTES = 15;
 export const MAX_STEP_MINUTES = 20 * 60;
 
@@ -37,10 +39,12 @@ export function estimateDraftingMinutes(wordCount: number): number {
 
 /** `sharedWordCount` is this deliverable's share of the words that the brief does not allocate. */
 export function estimateMinutes(
-  { wordCount, pageCount, activity, marksLabel }: Deliverable,
+  deliverable: Deliverable,
   workKind: WorkKind,
   sharedWordCount: number | null,
 ): number {
+  const { wordCount, pageCount, activity, marksLabel } = deliverable;
+  if (workKind === 'project' && isProductTask(deliverable)) return PRODUCT_MINUTES;
   if (wordCount !== null) return estimateDraftingMinutes(wordCount);
   if (pageCount !== null) return estimateDraftingMinutes(pageCount * WORDS_PER_PAGE);
   const activityMinutes = MINUTES_BY_ACTIVITY.get(activity);

@@ -26,7 +26,7 @@ const INDIRECT_QUESTION_PATTERN = createPrefixPattern('how, what, why, which, wh
 const REQUIREMENT_PATTERN = /^(?:\S+ ){1,5}(?:must|should|is required|needs)\b/;
 /** Text that makes no sense outside the brief, or that the step shows separately. */
 const NOISE_PATTERN =
-  /^(?:submission|provision) of |^\d (?=[A-Z])| (?:if|for|that|to|with|of)$|[ -]*https?:\S+|,? (?:as follows|(?:given |shown |listed |described )?(?:below|above))$|[ ,:–—-]+\d+ ?(?:%|marks|points|pts)$|[,;]? (?:and|or)$/gi;
+  /^(?:submission|provision) of |^\d (?=[A-Z])| (?:if|for|that|to|with|of)$|[ -]*https?:\S+|,? (?:as follows|(?:given |shown |listed |described )?(?:below|above))$|[ ,:–—-]{1,3}\d+ ?(?:marks|points|pts)$|(?::| [–—-]) \d+ ?%$|[,;]? (?:and|or)$/gi;
 
 /** Returns `phrase` as a command if it already implies its verb, as "choosing a topic" does. */
 function convertToImperative(phrase: string): string | null {

@@ -12,7 +12,7 @@ export const TASK_LEAD_IN_PATTERN = new RegExp(
   `\\b${toAlternation(`tasks, question, questions, problems, exercises, steps, points, sections, headings,
     components, elements, parts, items, deliverables, aspects, stages, prompts, structure, areas,
     do the following, complete the following, address the following, include the following,
-    answer the following, submit the following, consists of`)}\\b|\\b(?:to|should|must|will|submit|hand in|turn in):?$`,
+    answer the following, submit the following, consists of`)}\\b|\\b(?:to|should|must|will|submit|hand in|turn in|consider|reflect on|comment on):?$`,
   'i',
 );
 

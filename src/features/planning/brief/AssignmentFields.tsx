@@ -39,12 +39,22 @@ export function AssignmentFields({ form }: { form: BriefFormState }): ReactEleme
     <>
       <TextField
         label="Assignment name"
+        placeholder="Taken from the brief"
         value={details.title}
         maxLength={MAX_TODO_TITLE_LENGTH}
         errorMessage={detailErrors.title}
         onChangeText={(title) => updateDetails({ title })}
       />
       <ListGroup>
+        {modules.length > 0 && (
+          <ListRow
+            icon={BookOpenIcon}
+            tone={module?.color ?? 'slate'}
+            title="Module"
+            value={module?.title ?? 'None'}
+            onPress={() => setIsPickingModule(true)}
+          />
+        )}
         {details.dueDate === null ? (
           <ListRow
             icon={CalendarIcon}
@@ -62,15 +72,6 @@ export function AssignmentFields({ form }: { form: BriefFormState }): ReactEleme
             title="Due"
             value={parseCalendarDate(details.dueDate)}
             onChange={(date) => updateDetails({ dueDate: toCalendarDate(date) })}
-          />
-        )}
-        {modules.length > 0 && (
-          <ListRow
-            icon={BookOpenIcon}
-            tone={module?.color ?? 'slate'}
-            title="Module"
-            value={module?.title ?? 'None'}
-            onPress={() => setIsPickingModule(true)}
           />
         )}
       </ListGroup>

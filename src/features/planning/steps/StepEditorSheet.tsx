@@ -19,7 +19,7 @@ interface StepEditorSheetProps {
   onClose: () => void;
 }
 
-const MINUTE_PRESETS = [15, 30, 60, 120, 180, 240, 360];
+const MINUTE_PRESETS = [15, 30, 60, 120, 180, 240];
 
 export function StepEditorSheet({
   title,

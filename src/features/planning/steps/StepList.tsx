@@ -1,3 +1,4 @@
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -44,6 +45,7 @@ export function StepList({
   const { idGenerator } = useServices();
   const { requirePlus } = useEntitlement();
   const { formatDateRange } = useDateFormatter();
+  const { isLargeText } = useWindowLayout();
   const today = useToday();
   const actions = useStepActions(onEdit);
   const [sheet, setSheet] = useState<OpenSheet>(null);
@@ -58,7 +60,10 @@ export function StepList({
         <Section
           key={week.id}
           title={week.label}
-          detail={joinDetails([formatWeekDates(week), formatMinutes(sumMinutes(weekSteps))])}
+          detail={joinDetails([
+            !isLargeText && formatWeekDates(week),
+            formatMinutes(sumMinutes(weekSteps)),
+          ])}
         >
           <ListGroup>
             {weekSteps.map((step) => (

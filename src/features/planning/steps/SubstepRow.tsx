@@ -41,7 +41,7 @@ export function SubstepRow({ substep, isFirstMove, onToggle }: SubstepRowProps):
         )}
         {title}
         <Text variant="caption" color="secondaryText">
-          {` · ${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
+          {` ·\u00a0${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
         </Text>
       </Text>
     </View>
