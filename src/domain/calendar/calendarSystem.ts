@@ -7,7 +7,7 @@ const MONTH_DAY_PATTERN = /^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 /** "st-andrews.ac.uk" */
 const DOMAIN_PATTERN = /^[a-z-]+(\.[a-z]+)+$/;
 
-export const CLINICAL_PATTERN_IDS = ['medicine', 'dentistry', 'veterinary'] as const;
+const CLINICAL_PATTERN_IDS = ['medicine', 'dentistry', 'veterinary'] as const;
 
 const nameSchema = z.string().check(z.minLength(1));
 const positiveIntegerSchema = z.int().check(z.positive());

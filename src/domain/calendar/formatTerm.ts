@@ -1,9 +1,9 @@
 import { isWeekend, previousFriday } from 'date-fns';
 
-import type { DateFormatter } from '../text/dateFormatter';
 import { type CalendarDate, parseCalendarDate } from './calendarDate';
 import { getTermEndDate, type WeekRange } from './term';
 import { countWeeksBetween } from './weekGrid';
+import type { DateFormatter } from '../text/dateFormatter';
 
 const MAX_WEEK_DISTANCE_WITHOUT_YEAR = 32;
 

@@ -1,5 +1,5 @@
-import type { TermClass } from '../calendar/observeTermDates';
 import type { Module } from './module';
+import type { TermClass } from '../calendar/observeTermDates';
 
 /** One timetabled session of a module. */
 export interface ModuleClass {

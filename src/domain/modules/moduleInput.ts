@@ -3,8 +3,8 @@ import { collapseWhitespace, foldText } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 import type { Module } from './module';
 
-export const MAX_MODULE_TITLE_LENGTH = 200;
-export const MAX_MODULE_CODE_LENGTH = 40;
+const MAX_MODULE_TITLE_LENGTH = 200;
+const MAX_MODULE_CODE_LENGTH = 40;
 
 export type ModuleName = Pick<Module, 'code' | 'title'>;
 export type ModuleErrors = Partial<Record<keyof ModuleName, string>>;

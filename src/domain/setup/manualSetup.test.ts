@@ -1,5 +1,5 @@
-import { DEFAULT_CALENDAR_PROFILE } from '../calendar/calendarProfile';
 import { createManualDraft, validateModuleTexts } from './manualSetup';
+import { DEFAULT_CALENDAR_PROFILE } from '../calendar/calendarProfile';
 
 describe('createManualDraft', () => {
   it.each([

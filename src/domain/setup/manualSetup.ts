@@ -1,9 +1,9 @@
+import { createTypedModule, type DraftModule } from './draftModule';
+import type { SetupDraft } from './setupDraft';
 import type { CalendarProfile } from '../calendar/calendarProfile';
 import type { Term } from '../calendar/term';
 import { getNextModuleColor, type ModuleName, validateModuleName } from '../modules/moduleInput';
 import { collapseWhitespace } from '../text/normalizeText';
-import { createTypedModule, type DraftModule } from './draftModule';
-import type { SetupDraft } from './setupDraft';
 
 /** "ECON201: " in "ECON201: Microeconomics", or "MATH 231", but not "Europe 1945" */
 const LEADING_CODE_PATTERN = /^((?:[A-Z]{2,5} |[A-Za-z]{2,5})\d{3,5}[A-Za-z]?)(?:$|[\s:–-]+)/;

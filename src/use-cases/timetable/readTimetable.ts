@@ -1,13 +1,13 @@
 import { addMonths, startOfISOWeek } from 'date-fns';
 
 import { listConnectedCalendars } from '@/database/connectedCalendars';
-import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import {
   type CalendarCandidate,
   rankCalendars,
   scoreCalendar,
 } from '@/domain/setup/calendarCandidates';
+import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { createSetupDraft, type SetupDraft } from '@/domain/setup/setupDraft';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
