@@ -136,6 +136,7 @@ const config: ExpoConfig = {
   scheme,
   platforms: ['ios', 'android'],
   orientation: 'default',
+  updates: { enabled: false },
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   ios,
