@@ -1,6 +1,6 @@
-import { parsePartLabel } from '@/domain/planning/parsing/partLabel';
 import { groupByKey, sumValues } from '@/domain/collections';
 import { parseListMarker } from '@/domain/planning/parsing/listMarker';
+import { parsePartLabel } from '@/domain/planning/parsing/partLabel';
 
 import {
   CELL_SEPARATOR,

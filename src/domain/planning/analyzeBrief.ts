@@ -4,11 +4,12 @@ import { classifyWork } from './facts/classifyWork';
 import { type BriefDeadlines, type DateOptions, findDeadlines } from './facts/findDeadlines';
 import { findSourceCount, findTitle, findTopic } from './facts/findSubject';
 import { findWordCount } from './facts/findWordCount';
-import { buildOutline, flattenOutline } from './parsing/buildOutline';
 import type { Block } from './parsing/block';
+import { buildOutline, flattenOutline } from './parsing/buildOutline';
 import { parseBlocks } from './parsing/parseBlocks';
 import type { StepDraft, WorkKind } from './plan';
-import { composeSteps, isWholeWork } from './steps/composeSteps';
+import { isWholeWork } from './steps/adaptDeliverables';
+import { composeSteps } from './steps/composeSteps';
 import { linkInterimDeadlines } from './steps/linkInterimDeadlines';
 
 export interface BriefAnalysis extends BriefDeadlines {

@@ -1,6 +1,6 @@
+import type { CalendarDate } from '../calendar/calendarDate';
 import { sumValues } from '../collections';
 import type { Module } from '../modules/module';
-import type { CalendarDate } from '../calendar/calendarDate';
 import { formatCount, joinDetails } from '../text/formatText';
 
 export const WORK_KINDS = [

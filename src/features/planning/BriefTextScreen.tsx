@@ -1,4 +1,3 @@
-import { ScreenHeader } from '@/ui/ScreenHeader';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useDatabaseQuery } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen, screenStyles } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 

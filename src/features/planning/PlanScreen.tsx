@@ -1,6 +1,6 @@
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import TrashIcon from 'lucide-react-native/icons/trash';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

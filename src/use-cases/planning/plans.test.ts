@@ -5,14 +5,14 @@ import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
 import { analyzeLines } from '@test/support/planningFixtures';
 import { createTimetableContext, findModuleByCode } from '@test/support/timetableFixtures';
 
-import { deleteModule } from '../modules/deleteModule';
-import { addTodo, deleteTodo } from '../todos/editTodos';
 import { acceptPlan } from './acceptPlan';
 import { deletePlan, restorePlan } from './deletePlan';
 import { editPlanSteps, reschedulePlan } from './editPlan';
 import { loadNextStep } from './loadNextStep';
 import { pickBriefFile } from './pickBriefFile';
 import { proposePlan } from './proposePlan';
+import { deleteModule } from '../modules/deleteModule';
+import { addTodo, deleteTodo } from '../todos/editTodos';
 
 // Today is Wednesday 28 October 2026, and the term ends on 13 December.
 let context;

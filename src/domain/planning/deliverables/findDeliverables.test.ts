@@ -1,6 +1,6 @@
+import { findDeliverables } from './findDeliverables';
 import { buildOutline } from '../parsing/buildOutline';
 import { parseBlocks } from '../parsing/parseBlocks';
-import { findDeliverables } from './findDeliverables';
 
 const findIn = (...lines) =>
   findDeliverables(buildOutline(parseBlocks(['**Coursework**', ...lines].join('\n\n'))));

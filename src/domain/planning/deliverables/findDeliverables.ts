@@ -1,3 +1,7 @@
+import { createProseDeliverable, type Deliverable } from './deliverable';
+import { findChoice } from './findChoice';
+import { findListedDeliverables } from './findListedDeliverables';
+import { findProseDeliverables } from './findProseDeliverables';
 import { scoreLeadIn } from './scoreGroup';
 import { listSiblingGroups } from './siblingGroups';
 import { groupByKey } from '../../collections';
@@ -5,10 +9,6 @@ import type { OutlineNode } from '../parsing/buildOutline';
 import { getWordOverlap } from '../parsing/sentences';
 import { CHOICE_PATTERN } from '../vocabulary/listCues';
 import { findArtifactNoun } from '../vocabulary/workNouns';
-import { createProseDeliverable, type Deliverable } from './deliverable';
-import { findChoice } from './findChoice';
-import { findListedDeliverables } from './findListedDeliverables';
-import { findProseDeliverables } from './findProseDeliverables';
 
 /** With this many listed deliverables, prose adds only preparation and other things to hand in. */
 const MIN_COMPLETE_LIST_SIZE = 3;

@@ -1,13 +1,3 @@
-import { createPhrasePattern } from '../vocabulary/wordLists';
-import { findProseDeliverables } from './findProseDeliverables';
-import { hasLengthOrMarks } from '../facts/sizes';
-import { flattenOutline, isOrdered, type OutlineNode } from '../parsing/buildOutline';
-import { listSentences } from '../parsing/instructions';
-import { getMarkerNumber } from '../parsing/listMarker';
-import { getWordOverlap } from '../parsing/sentences';
-import { toMidSentenceCase } from '../steps/toMidSentenceCase';
-import { namesWork } from '../vocabulary/workNouns';
-import { getVerbActivity } from '../vocabulary/verbs';
 import {
   createDeliverable,
   type Deliverable,
@@ -17,8 +7,18 @@ import {
   nameAsQuestion,
 } from './deliverable';
 import { findLabeledParts } from './findLabeledParts';
+import { findProseDeliverables } from './findProseDeliverables';
 import { findLeadInVerb, MIN_GROUP_SCORE, type ScoredGroup, scoreGroup } from './scoreGroup';
 import { listSiblingGroups } from './siblingGroups';
+import { hasLengthOrMarks } from '../facts/sizes';
+import { flattenOutline, isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { listSentences } from '../parsing/instructions';
+import { getMarkerNumber } from '../parsing/listMarker';
+import { getWordOverlap } from '../parsing/sentences';
+import { toMidSentenceCase } from '../steps/toMidSentenceCase';
+import { getVerbActivity } from '../vocabulary/verbs';
+import { createPhrasePattern } from '../vocabulary/wordLists';
+import { namesWork } from '../vocabulary/workNouns';
 
 export interface ListedDeliverables {
   deliverables: Deliverable[];

@@ -1,3 +1,4 @@
+import { createProseDeliverable, type Deliverable, isSpecific, type Wording } from './deliverable';
 import type { OutlineNode } from '../parsing/buildOutline';
 import {
   getImperativeActivity,
@@ -8,7 +9,6 @@ import {
 } from '../parsing/instructions';
 import { listWords, trimPunctuation } from '../parsing/sentences';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { createProseDeliverable, type Deliverable, isSpecific, type Wording } from './deliverable';
 import { namesWork } from '../vocabulary/workNouns';
 
 /** ", and then ", "; " or " and ". The capture group keeps separators in a split. */

@@ -1,3 +1,5 @@
+import { getSectionRole } from './sectionRole';
+import type { SiblingGroup } from './siblingGroups';
 import { sumValues } from '../../collections';
 import { hasLengthOrMarks } from '../facts/sizes';
 import { isOrdered, type OutlineNode } from '../parsing/buildOutline';
@@ -19,8 +21,6 @@ import {
 import { AMBIGUOUS_VERBS, getVerbActivity } from '../vocabulary/verbs';
 import { createPhrasePattern, createPrefixPattern } from '../vocabulary/wordLists';
 import { namesWork } from '../vocabulary/workNouns';
-import { getSectionRole } from './sectionRole';
-import type { SiblingGroup } from './siblingGroups';
 
 export interface ScoredGroup {
   /** The members that are work to do. */

@@ -1,6 +1,6 @@
 import { hasLength } from '../facts/sizes';
-import { getImperativeActivity } from '../parsing/instructions';
 import type { Block } from '../parsing/block';
+import { getImperativeActivity } from '../parsing/instructions';
 import { listWords, removeParentheticals } from '../parsing/sentences';
 import {
   GENERIC_HEADING_WORDS,

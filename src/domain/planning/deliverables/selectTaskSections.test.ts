@@ -1,6 +1,6 @@
+import { selectTaskSections } from './selectTaskSections';
 import { buildOutline, flattenOutline } from '../parsing/buildOutline';
 import { parseBlocks } from '../parsing/parseBlocks';
-import { selectTaskSections } from './selectTaskSections';
 
 function listTaskTexts(...lines) {
   const outline = buildOutline(parseBlocks(lines.join('\n\n')));

@@ -1,11 +1,11 @@
-import { namesWork } from '../vocabulary/workNouns';
-import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
+import { getSectionRole } from './sectionRole';
 import { parseMarksLabel } from '../facts/sizes';
-import type { OutlineNode } from '../parsing/buildOutline';
 import { BOLD_HEADING_LEVEL, CELL_SEPARATOR } from '../parsing/block';
+import type { OutlineNode } from '../parsing/buildOutline';
+import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
 import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { getSectionRole } from './sectionRole';
+import { namesWork } from '../vocabulary/workNouns';
 
 const MAX_FIELD_VALUE_LENGTH = 50;
 /** "Appendix 1" starts the brief's own background material. */

@@ -1,7 +1,7 @@
 import { DATE_OPTIONS } from '@test/support/planningFixtures';
 
-import { parseBlocks } from '../parsing/parseBlocks';
 import { findDeadlines } from './findDeadlines';
+import { parseBlocks } from '../parsing/parseBlocks';
 
 const findIn = (text, options) => findDeadlines(parseBlocks(text), { ...DATE_OPTIONS, ...options });
 

@@ -1,3 +1,4 @@
+import { DATE_PATTERN, type DateContext, parseDates } from './parseDates';
 import type { CalendarDate } from '../../calendar/calendarDate';
 import { groupByKey } from '../../collections';
 import { capitalizeFirstLetter } from '../../text/formatText';
@@ -6,7 +7,6 @@ import { type Block, CELL_SEPARATOR } from '../parsing/block';
 import { removeParentheticals, splitSentences, trimPunctuation } from '../parsing/sentences';
 import { shortenText } from '../steps/shortenText';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
-import { DATE_PATTERN, type DateContext, parseDates } from './parseDates';
 
 export interface Deadline {
   title: string;

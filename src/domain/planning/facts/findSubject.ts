@@ -1,7 +1,7 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { getSectionRole } from '../deliverables/sectionRole';
-import { listInstructions } from '../parsing/instructions';
 import type { Block } from '../parsing/block';
+import { listInstructions } from '../parsing/instructions';
 import { removeParentheticals, trimPunctuation } from '../parsing/sentences';
 import { shortenText } from '../steps/shortenText';
 import { createPhrasePattern, NUMBER_WORDS, toAlternation } from '../vocabulary/wordLists';

@@ -1,5 +1,5 @@
-import { parseBlocks } from '../parsing/parseBlocks';
 import { findWordCount } from './findWordCount';
+import { parseBlocks } from '../parsing/parseBlocks';
 
 describe('findWordCount', () => {
   it.each([

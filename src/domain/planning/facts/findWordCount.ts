@@ -1,8 +1,8 @@
+import { listWordCountMentions, type WordCountMention } from './sizes';
 import { groupByKey, sumValues } from '../../collections';
 import type { Block } from '../parsing/block';
 import { splitSentences } from '../parsing/sentences';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
-import { listWordCountMentions, type WordCountMention } from './sizes';
 
 const TOTAL_CUE_PATTERN = createPhrasePattern(
   'total, overall, altogether, combined, word count, word limit, word length, length',

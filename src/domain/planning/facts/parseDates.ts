@@ -1,4 +1,3 @@
-import { groupByKey } from '../../collections';
 import { GB, type ParsedResult, casual as US } from 'chrono-node/en';
 import { isExists, setYear } from 'date-fns';
 
@@ -8,6 +7,7 @@ import {
   parseCalendarDate,
   toCalendarDate,
 } from '../../calendar/calendarDate';
+import { groupByKey } from '../../collections';
 
 type ParsedComponents = ParsedResult['start'];
 

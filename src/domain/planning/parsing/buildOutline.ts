@@ -1,6 +1,6 @@
-import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
 import { listWords, removeParentheticals } from './sentences';
+import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 
 export interface OutlineNode extends Block {
   children: OutlineNode[];

@@ -1,5 +1,6 @@
-import { ARTIFACT_LIST } from '../vocabulary/workNouns';
+import { CELL_SEPARATOR } from './block';
 import type { OutlineNode } from './buildOutline';
+import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
 import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
 import {
   type Activity,
@@ -14,8 +15,7 @@ import {
   FUNCTION_WORDS,
   toAlternation,
 } from '../vocabulary/wordLists';
-import { CELL_SEPARATOR } from './block';
-import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
+import { ARTIFACT_LIST } from '../vocabulary/workNouns';
 
 /** A sentence that tells the student to do something, or asks a question. */
 export interface Instruction {

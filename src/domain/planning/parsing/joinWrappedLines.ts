@@ -1,7 +1,7 @@
-import { getVerbActivity } from '../vocabulary/verbs';
-import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 import { parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
+import { getVerbActivity } from '../vocabulary/verbs';
+import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 
 /** Text copied from a PDF or an email has lines in this range of lengths. */
 const MIN_WRAPPED_LENGTH = 60;

@@ -1,4 +1,4 @@
-export type ListStyle = 'bullet' | 'number' | 'decimal' | 'letter' | 'roman';
+type ListStyle = 'bullet' | 'number' | 'decimal' | 'letter' | 'roman';
 
 export interface ListMarker {
   style: ListStyle;

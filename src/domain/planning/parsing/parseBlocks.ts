@@ -1,12 +1,12 @@
-import { restoreBullets, splitInlineList } from './restoreLists';
 import { addColumnUnits } from './addColumnUnits';
 import { type Block, BOLD_HEADING_LEVEL, CELL_SEPARATOR, PLAIN_HEADING_LEVEL } from './block';
-import { collapseWhitespace } from '../../text/normalizeText';
 import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
+import { restoreBullets, splitInlineList } from './restoreLists';
 import { removeParentheticals, trimPunctuation } from './sentences';
+import { collapseWhitespace } from '../../text/normalizeText';
 
 const MAX_LABEL_WORD_COUNT = 14;
 const MAX_PLAIN_LABEL_WORD_COUNT = 6;

@@ -1,7 +1,7 @@
 import { type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
 import type { PlanStep } from '../plan';
-import { formatSmallNumber } from '../vocabulary/wordLists';
 import { isUrgent } from './scheduleSteps';
+import { formatSmallNumber } from '../vocabulary/wordLists';
 
 export type ScheduleStatus =
   | { kind: 'finished' }

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { buildStep, buildWeeks } from '@test/support/planningFixtures';
 
+import { scheduleSteps, shouldIncludeHolidays } from './scheduleSteps';
 import { addCalendarDays } from '../../calendar/calendarDate';
 import { findWeekContaining } from '../../calendar/week';
-import { scheduleSteps, shouldIncludeHolidays } from './scheduleSteps';
 
 const OPTIONS = {
   weeks: buildWeeks('TTTT'),

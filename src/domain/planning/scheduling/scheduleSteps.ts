@@ -1,9 +1,9 @@
-import { groupByKey } from '../../collections';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../../calendar/calendarDate';
 import { findWeekContaining, getWeekEndDate, type Week } from '../../calendar/week';
+import { groupByKey } from '../../collections';
 import { type PlanStep, sumMinutes } from '../plan';
 
-export type ScheduleWeek = Pick<Week, 'startDate' | 'isTeaching'>;
+type ScheduleWeek = Pick<Week, 'startDate' | 'isTeaching'>;
 
 export interface ScheduleWindow {
   /** Sorted by `startDate`. */

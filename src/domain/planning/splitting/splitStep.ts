@@ -1,11 +1,11 @@
-import { getImperativeActivity } from '../parsing/instructions';
 import { capitalizeFirstLetter } from '../../text/formatText';
+import { getImperativeActivity } from '../parsing/instructions';
 import { listWords, removeParentheticals } from '../parsing/sentences';
 import { type StepDraft, type Substep, sumMinutes } from '../plan';
+import { SUBSTEP_TEMPLATES } from './substepTemplates';
 import { shortenText } from '../steps/shortenText';
 import { type Activity, findGerundVerb, getVerbActivity } from '../vocabulary/verbs';
 import { namesWork, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
-import { SUBSTEP_TEMPLATES } from './substepTemplates';
 
 const FIRST_MOVE_MINUTES = 5;
 const MAX_SUBJECT_LENGTH = 40;

@@ -1,9 +1,9 @@
 import { type Deliverable, nameAsQuestion } from '../deliverables/deliverable';
 import { isPreparation } from '../deliverables/findDeliverables';
 import { isWrittenWork, type WorkKind } from '../plan';
+import { toMidSentenceCase } from './toMidSentenceCase';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { findArtifactNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
-import { toMidSentenceCase } from './toMidSentenceCase';
 
 /** True for "Write an essay on…", which is the whole assignment and not one of its steps. */
 export function isWholeWork(deliverable: Deliverable, workKind: WorkKind): boolean {

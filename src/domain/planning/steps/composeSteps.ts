@@ -1,13 +1,7 @@
 import { splitIntoChunks, sumValues } from '../../collections';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { isPreparation } from '../deliverables/findDeliverables';
-import {
-  MAX_STEP_COUNT,
-  MAX_STEP_TITLE_LENGTH,
-  type StepDraft,
-  sumMinutes,
-  type WorkKind,
-} from '../plan';
+import { MAX_STEP_COUNT, MAX_STEP_TITLE_LENGTH, type StepDraft, sumMinutes } from '../plan';
 import { adaptDeliverables, dividesWork, isMainWork } from './adaptDeliverables';
 import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
 import { estimateMinutes, roundMinutes } from './estimateMinutes';

@@ -1,8 +1,8 @@
 import type { WorkType } from '../facts/classifyWork';
 import { MAX_STEP_TITLE_LENGTH, type StepDraft } from '../plan';
-import { createPhrasePattern, formatSmallNumber } from '../vocabulary/wordLists';
 import { estimateDraftingMinutes, roundMinutes } from './estimateMinutes';
 import { SET_READING_PATTERN, type SupportingStep } from './supportingSteps';
+import { createPhrasePattern, formatSmallNumber } from '../vocabulary/wordLists';
 
 export interface WorkDescription extends WorkType {
   topic: string | null;

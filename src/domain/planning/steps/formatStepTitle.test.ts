@@ -1,5 +1,5 @@
-import { createProseDeliverable } from '../deliverables/deliverable';
 import { formatStepTitle } from './formatStepTitle';
+import { createProseDeliverable } from '../deliverables/deliverable';
 
 function formatTitle(text, fields = {}) {
   return formatStepTitle(

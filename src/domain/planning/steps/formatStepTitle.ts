@@ -2,11 +2,11 @@ import { capitalizeFirstLetter } from '../../text/formatText';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { trimPunctuation } from '../parsing/sentences';
 import { isWrittenWork, MAX_STEP_TITLE_LENGTH, type WorkKind } from '../plan';
+import { shortenText } from './shortenText';
+import { toMidSentenceCase } from './toMidSentenceCase';
 import { findGerundVerb, GUIDANCE_VERB_PATTERN, VERB_BY_NOUN } from '../vocabulary/verbs';
 import { createPrefixPattern, DETERMINER_PATTERN } from '../vocabulary/wordLists';
 import { namesWork, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
-import { shortenText } from './shortenText';
-import { toMidSentenceCase } from './toMidSentenceCase';
 
 const MAX_PARENT_NAME_LENGTH = 30;
 

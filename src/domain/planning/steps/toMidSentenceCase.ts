@@ -1,5 +1,5 @@
-import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 import { isTitleCase } from '../parsing/sentences';
+import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 import { namesWork } from '../vocabulary/workNouns';
 
 /** "Market" or "A", but not "SWOT" or "McDonald". */

@@ -1,4 +1,3 @@
-import { Footnote } from '@/ui/Footnote';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
@@ -10,6 +9,7 @@ import { useModules } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { DateTimeRow } from '@/ui/DateTimeRow';
+import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ModulePickerSheet } from '@/ui/ModulePickerSheet';

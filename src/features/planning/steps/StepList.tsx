@@ -1,4 +1,3 @@
-import { useWindowLayout } from '@/ui/useWindowLayout';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -15,6 +14,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { StepEditorSheet } from './StepEditorSheet';
 import { StepMenuSheet } from './StepMenuSheet';
