@@ -23,6 +23,12 @@ describe('applyDocumentChange', () => {
     );
   });
 
+  it('omits the content of an emptied node', () => {
+    const change = { path: [0], startIndex: 0, deleteCount: 1, nodes: [] };
+
+    expect(applyDocumentChange(buildBody('one'), change).content).toEqual([{ type: 'paragraph' }]);
+  });
+
   it('does not modify its input', () => {
     const body = buildBody('one', 'two');
 

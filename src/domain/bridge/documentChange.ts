@@ -42,11 +42,16 @@ function spliceContent(
   const child = content[childIndex];
   if (!child) throw new RangeError(`path [${path.join(', ')}] has no node at depth ${depth}`);
   const updatedContent = content.slice();
-  updatedContent[childIndex] =
-    child.text === undefined
-      ? { ...child, content: spliceContent(child.content ?? [], change, depth + 1) }
-      : { ...child, text: spliceText(child.text, change) };
+  updatedContent[childIndex] = spliceNode(child, change, depth + 1);
   return updatedContent;
+}
+
+function spliceNode(node: DocumentNode, change: DocumentChange, depth: number): DocumentNode {
+  if (node.text !== undefined) return { ...node, text: spliceText(node.text, change) };
+  const { content = [], ...emptyNode } = node;
+  const updatedContent = spliceContent(content, change, depth);
+  // ProseMirror's JSON has no `content` on an empty node.
+  return updatedContent.length > 0 ? { ...node, content: updatedContent } : emptyNode;
 }
 
 /**
