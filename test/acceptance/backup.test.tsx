@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { countContents } from '@/database/backup/backupQueries';
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
@@ -7,10 +8,11 @@ import { createAssetNode } from '@/domain/notes/asset';
 import { importPdf } from '@/use-cases/assets/importAsset';
 import { saveNote } from '@/use-cases/notes/saveNote';
 import { seedTimetable } from '@dev/scenarios/midTerm';
+import { createSampleDrawing, seedDrawing } from '@dev/scenarios/sampleDrawing';
 
 import { dumpData } from '../support/backupFixtures';
 import { openTestContext } from '../support/createTestContext';
-import { importTestImage, insertDrawingRow } from '../support/noteFixtures';
+import { importTestImage } from '../support/noteFixtures';
 import { renderApp } from '../support/renderApp';
 
 async function seedTwentyNotes(context) {
@@ -28,7 +30,14 @@ async function seedTwentyNotes(context) {
         noteKey,
         createDocument([createParagraph(module.title), ...assets.map(createAssetNode)]),
       );
-      await insertDrawingRow(context, noteKey);
+      await seedDrawing(context, noteKey, [
+        ...createSampleDrawing(),
+        {
+          kind: 'picture',
+          assetId: assets[0].id,
+          bounds: { x: 60, y: 1000, width: 600, height: 400 },
+        },
+      ]);
     }
   }
 }
@@ -57,11 +66,12 @@ describe('acceptance check 11: a backup survives a reinstall', () => {
     await user.press(await screen.findByRole('button', { name: 'Restore this backup' }));
     await screen.findByText('Backup restored');
 
-    const data = await dumpData(await openTestContext(services));
+    const context = await openTestContext(services);
+    const data = await dumpData(context);
     expect(data).toEqual(expectedData);
     expect([
       data.tables.notes.length,
-      data.tables.drawing_elements.length,
+      (await countContents(context.database)).drawingCount,
       data.files.length,
     ]).toEqual([20, 20, 40]);
   });

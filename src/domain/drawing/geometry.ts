@@ -44,6 +44,16 @@ export function isPointInRect([x, y]: Point, rect: Rect): boolean {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
+/** `scale` is screen points per page unit. */
+export function getScreenPoint(
+  [x, y]: Point,
+  visibleRect: Rect,
+  scale: number,
+): { x: number; y: number } {
+  'worklet';
+  return { x: (x - visibleRect.x) * scale, y: (y - visibleRect.y) * scale };
+}
+
 export function areRectsOverlapping(first: Rect, second: Rect): boolean {
   return (
     first.x < second.x + second.width &&

@@ -25,8 +25,10 @@ export function smoothPoint(previous: StrokePoint, sample: StrokePoint): StrokeP
 
 export function getStrokeOutline({ ink, points }: StrokeContent): Point[] {
   const scale = REFERENCE_SIZE / ink.size;
+  // perfect-freehand would extend a single point diagonally, past the stroke's bounds.
+  const inputPoints = points.length === 1 ? [...points, ...points] : points;
   const outline = getStroke(
-    points.map(([x, y, pressure]) => [x * scale, y * scale, pressure]),
+    inputPoints.map(([x, y, pressure]) => [x * scale, y * scale, pressure]),
     {
       size: REFERENCE_SIZE,
       thinning: PRESSURE_THINNING[ink.tool],

@@ -9,6 +9,7 @@ import type { NoteSession } from '@/use-cases/notes/NoteSession';
 import { EditorConnection } from './editor/EditorConnection';
 import type { EditorPage } from './editor/useEditorPage';
 import { EmptyNoteSuggestions } from './EmptyNoteSuggestions';
+import type { NoteSide } from './NoteSideSwitch';
 import { usePane, usePaneState } from './PaneContext';
 import { NoteSheet } from './sheets/NoteSheet';
 import { useNoteDetails, useNoteSummary } from './useNoteDetails';
@@ -17,9 +18,11 @@ import { useNoteDetails, useNoteSummary } from './useNoteDetails';
 export function LoadedNote({
   page,
   session,
+  side,
 }: {
   page: EditorPage;
   session: NoteSession;
+  side: NoteSide;
 }): ReactElement | null {
   const { store } = usePane();
   const details = useNoteDetails(session.noteKey);
@@ -39,7 +42,7 @@ export function LoadedNote({
       {page.loadCount > 0 && (
         <EditorConnection key={page.loadCount} page={page} session={session} details={details} />
       )}
-      {isEmpty && !isToolOpen && <EmptyNoteSuggestions />}
+      {isEmpty && !isToolOpen && side === 'text' && <EmptyNoteSuggestions />}
       <NoteSheet details={details} hasText={!isEmpty} hasDrawing={summary?.hasDrawing ?? false} />
     </>
   );

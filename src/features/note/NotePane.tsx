@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppContext } from '@/features/app-data';
+import { DrawingPad } from '@/features/drawing';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
@@ -17,7 +18,7 @@ import { EditorWebView } from './editor/EditorWebView';
 import { useEditorPage } from './editor/useEditorPage';
 import { LoadedNote } from './LoadedNote';
 import { NoteTopBar, type NoteTopBarProps } from './NoteTopBar';
-import { createPane, PaneContext } from './PaneContext';
+import { createPane, type Pane, PaneContext } from './PaneContext';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { Toolbar } from './toolbar/Toolbar';
 import { useUnsavedNoteToast } from './useUnsavedNoteToast';
@@ -46,17 +47,29 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
     [openNote, shownRequest, page.requestFocus],
   );
 
+  // Each opening has a new pane, so it starts on the text side.
+  const [drawingPane, setDrawingPane] = useState<Pane | null>(null);
+  const side = pane && pane === drawingPane ? 'drawing' : 'text';
+
   return (
     <Screen surface="surface">
       {pane && (
         <PaneContext value={pane}>
-          <NoteTopBar {...topBarProps} />
+          <NoteTopBar
+            {...topBarProps}
+            session={session}
+            side={side}
+            onSideChange={(nextSide) => setDrawingPane(nextSide === 'drawing' ? pane : null)}
+          />
           {banner}
           {session && <SaveFailureBanner session={session} />}
         </PaneContext>
       )}
       <View style={styles.content}>
-        <EditorWebView page={page} isHidden={!pane || hasLoadFailed} />
+        <EditorWebView page={page} isHidden={!pane || hasLoadFailed || side === 'drawing'} />
+        {side === 'drawing' && (
+          <View style={styles.cover}>{session && <DrawingPad session={session.drawing} />}</View>
+        )}
         {!pane && (
           <View style={styles.cover}>
             <EmptyState
@@ -83,8 +96,8 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
       </View>
       {pane && (
         <PaneContext value={pane}>
-          {session && <LoadedNote key={request?.id} page={page} session={session} />}
-          {!hasLoadFailed && <Toolbar />}
+          {session && <LoadedNote key={request?.id} page={page} session={session} side={side} />}
+          {!hasLoadFailed && side === 'text' && <Toolbar />}
         </PaneContext>
       )}
     </Screen>

@@ -6,10 +6,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppContext } from '@/features/app-data';
-import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { DrawingHistoryButtons } from '@/features/drawing';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { IconButton } from '@/ui/IconButton';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
+import { type NoteSideProps, NoteSideSwitch } from './NoteSideSwitch';
 import { usePane } from './PaneContext';
 
 export interface NoteTopBarProps {
@@ -17,7 +19,12 @@ export interface NoteTopBarProps {
   onToggleSidebar: () => void;
 }
 
-export function NoteTopBar({ isSplitView, onToggleSidebar }: NoteTopBarProps): ReactElement {
+export function NoteTopBar({
+  isSplitView,
+  onToggleSidebar,
+  ...sideProps
+}: NoteTopBarProps & NoteSideProps): ReactElement {
+  const { session, side } = sideProps;
   const { noteKey, hideKeyboard, openSheet } = usePane();
   const { openNote } = useAppContext();
   const { navigateTo } = useAppNavigation();
@@ -45,13 +52,20 @@ export function NoteTopBar({ isSplitView, onToggleSidebar }: NoteTopBarProps): R
           />
         )}
       </View>
+      <NoteSideSwitch {...sideProps} />
       <View style={[styles.side, styles.trailingSide]}>
-        <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
-        <IconButton
-          icon={EllipsisIcon}
-          accessibilityLabel="More"
-          onPress={() => openSheet({ name: 'menu' })}
-        />
+        {side === 'drawing' && session && <DrawingHistoryButtons session={session.drawing} />}
+        {side === 'text' && (
+          <>
+            {' '}
+            <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
+            <IconButton
+              icon={EllipsisIcon}
+              accessibilityLabel="More"
+              onPress={() => openSheet({ name: 'menu' })}
+            />
+          </>
+        )}
       </View>
     </View>
   );
@@ -66,5 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   side: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  trailingSide: { justifyContent: 'flex-end' },
+  trailingSide: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.sm, justifyContent: 'flex-end' },
 });

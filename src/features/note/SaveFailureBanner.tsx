@@ -8,21 +8,21 @@ import { Banner } from '@/ui/Banner';
 import { screenStyles } from '@/ui/Screen';
 import type { NoteSession } from '@/use-cases/notes/NoteSession';
 
-export function SaveFailureBanner({
-  session: { saveQueue },
-}: {
-  session: NoteSession;
-}): ReactElement | null {
-  const hasFailed = useStore(saveQueue.store, ({ saveStatus }) => saveStatus === 'failed');
-  if (!hasFailed) return null;
+export function SaveFailureBanner({ session }: { session: NoteSession }): ReactElement | null {
+  const hasTextFailed = useStore(
+    session.saveQueue.store,
+    ({ saveStatus }) => saveStatus === 'failed',
+  );
+  const hasDrawingFailed = useStore(session.drawing.store, ({ hasSaveFailed }) => hasSaveFailed);
+  if (!hasTextFailed && !hasDrawingFailed) return null;
   return (
     <View style={[screenStyles.column, styles.container]}>
       <Banner
         icon={TriangleAlertIcon}
         tone="danger"
         title="Your latest changes aren’t saved"
-        message="Storage may be full. Your text is safe while the app stays open, and it will keep trying."
-        action={{ label: 'Try again', onPress: () => void saveQueue.save() }}
+        message="Storage may be full. Your work is safe while the app stays open, and it will keep trying."
+        action={{ label: 'Try again', onPress: () => void session.flush() }}
       />
     </View>
   );

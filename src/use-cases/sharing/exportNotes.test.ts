@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { createAssetNode } from '@/domain/notes/asset';
+import { buildPicture, buildStroke } from '@test/support/buildDrawingElements';
 import { buildDocument, buildMath } from '@test/support/documentBuilders';
 import {
   createNoteTestContext,
@@ -13,6 +14,7 @@ import {
 import { exportMarkdown } from './exportMarkdown';
 import { exportPdf } from './exportPdf';
 import { loadNoteExport } from './loadNoteExport';
+import { saveDrawingElements } from '../drawing/drawingStorage';
 import { saveNote } from '../notes/saveNote';
 
 const MODULE_SCOPE = { moduleId: 'economics' };
@@ -63,6 +65,15 @@ describe('exportMarkdown', () => {
     });
   });
 
+  it('archives a drawing as an SVG file that the note links to', async () => {
+    await saveDrawingElements(context, ECONOMICS_KEY, [buildStroke('stroke')]);
+
+    expect(await exportArchive(ECONOMICS_KEY)).toEqual({
+      '2027-02-01 Week 4.md': expect.stringContaining('![Pad](assets/pad-2027-02-01.svg)'),
+      'assets/pad-2027-02-01.svg': expect.stringMatching(/^<svg .*<path .*<\/svg>$/),
+    });
+  });
+
   it('archives one file for each note of a module', async () => {
     expect(Object.keys(await exportArchive(MODULE_SCOPE))).toEqual([
       '2027-01-25 Week 3.md',
@@ -81,6 +92,21 @@ describe('exportPdf', () => {
 
   it('prints a module’s notes in week order', async () => {
     expect((await printNotes(MODULE_SCOPE)).html).toMatch(/Week 3.*Supply.*Week 4.*Demand/);
+  });
+
+  it('prints the drawing after the text', async () => {
+    await saveDrawingElements(context, ECONOMICS_KEY, [buildStroke('stroke')]);
+
+    expect((await printNotes(ECONOMICS_KEY)).html).toMatch(
+      /Demand.*<figure class="drawing"><svg .*<path /,
+    );
+  });
+
+  it('inlines a picture that only the drawing uses', async () => {
+    const { id: assetId } = await importTestImage(context);
+    await saveDrawingElements(context, ECONOMICS_KEY, [{ ...buildPicture('picture'), assetId }]);
+
+    expect((await printNotes(ECONOMICS_KEY)).html).toContain('href="data:image/');
   });
 
   it('inlines a picture', async () => {

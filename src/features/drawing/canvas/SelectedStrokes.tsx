@@ -1,0 +1,35 @@
+import {
+  ClipOp,
+  createPicture,
+  Picture as RecordedPicture,
+  Skia,
+} from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
+
+import { isStroke, type Picture } from '@/domain/drawing/drawingElement';
+import type { ColorScheme } from '@/theme/colors';
+import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+
+import { drawStrokes } from './drawStrokes';
+
+interface SelectedStrokesProps {
+  selection: Selection;
+  pictures: Picture[];
+  colorScheme: ColorScheme;
+}
+
+/** Selected strokes leave the tiles and are drawn as vectors, so that the UI thread can drag them. */
+export function SelectedStrokes({
+  selection,
+  pictures,
+  colorScheme,
+}: SelectedStrokesProps): ReactElement {
+  const recording = useMemo(() => {
+    const strokes = selection.elements.filter(isStroke);
+    return createPicture(
+      (canvas) => drawStrokes({ Skia, ClipOp }, canvas, strokes, pictures, colorScheme),
+      selection.bounds,
+    );
+  }, [selection, pictures, colorScheme]);
+  return <RecordedPicture picture={recording} />;
+}

@@ -1,0 +1,19 @@
+import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { TileRange } from '@/domain/drawing/tiles';
+import { useTheme } from '@/ui/ThemeContext';
+import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+
+import { type Tile, TileCache } from './TileCache';
+
+export function useInkTiles(editor: DrawingEditor, range: TileRange | null): Tile[] {
+  const { colorScheme } = useTheme();
+  const cache = useMemo(() => new TileCache({ Skia, ClipOp }, editor), [editor]);
+  useLayoutEffect(() => cache.subscribeToEditor(), [cache]);
+  useLayoutEffect(() => {
+    if (range) cache.showRange(range, colorScheme);
+  }, [cache, range, colorScheme]);
+  return useStore(cache.store).tiles;
+}

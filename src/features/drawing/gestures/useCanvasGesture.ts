@@ -1,0 +1,118 @@
+import {
+  type ComposedGesture,
+  Gesture,
+  type GestureTouchEvent,
+  PointerType,
+  type TouchData,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
+
+import type { StrokePoint } from '@/domain/drawing/drawingElement';
+import { clampNumber, PAGE_WIDTH } from '@/domain/drawing/geometry';
+import { DEFAULT_PRESSURE, normalizePressure } from '@/domain/drawing/ink';
+
+import type { ToolHandlers } from './ToolHandlers';
+import { useToolStore } from '../toolStore';
+import type { Viewport } from '../useViewport';
+
+/** Routes each touch to `handlers` or to the viewport. With null `handlers`, every touch scrolls. */
+export function useCanvasGesture(
+  viewport: Viewport,
+  handlers: ToolHandlers | null,
+  onToolDown: () => void,
+): ComposedGesture {
+  const { scale, visibleRect, panByDelta, zoomByFactor, startMomentum, stopMomentum } = viewport;
+  const toolStore = useToolStore();
+  const isFingerDrawingEnabled = useStore(toolStore, (state) => state.isFingerDrawingEnabled);
+  const toolPointer = useSharedValue<{ id: number; isStylus: boolean } | null>(null);
+  const isScrolling = useSharedValue(false);
+  const pressure = useSharedValue(DEFAULT_PRESSURE);
+
+  function handleToolDown(isStylus: boolean): void {
+    // Gesture Handler cannot tell a palm from a finger, so fingers stop drawing once a stylus is used.
+    if (isStylus && !toolStore.getState().hasDetectedStylus) {
+      toolStore.setState({ hasDetectedStylus: true, isFingerDrawingEnabled: false });
+    }
+    onToolDown();
+  }
+
+  function getPagePoint({ x, y }: TouchData): StrokePoint {
+    'worklet';
+    return [
+      clampNumber(visibleRect.get().x + x / scale.get(), 0, PAGE_WIDTH),
+      Math.max(0, visibleRect.get().y + y / scale.get()),
+      toolPointer.get()?.isStylus ? pressure.get() : DEFAULT_PRESSURE,
+    ];
+  }
+
+  function findToolTouch({ changedTouches }: GestureTouchEvent): TouchData | undefined {
+    'worklet';
+    return changedTouches.find(({ id }) => id === toolPointer.get()?.id);
+  }
+
+  function cancelTool(): void {
+    'worklet';
+    if (toolPointer.get()) handlers?.onCancel();
+    toolPointer.set(null);
+  }
+
+  function handleTouchesDown({
+    pointerType,
+    numberOfTouches,
+    changedTouches,
+  }: GestureTouchEvent): void {
+    'worklet';
+    const touch = changedTouches[0];
+    const isPalm = numberOfTouches > 1 && toolPointer.get()?.isStylus;
+    if (!touch || isPalm) return;
+    stopMomentum();
+    cancelTool();
+
+    const isStylus = pointerType === PointerType.STYLUS;
+    const isToolTouch =
+      handlers !== null && (isStylus || (isFingerDrawingEnabled && numberOfTouches === 1));
+    isScrolling.set(!isToolTouch);
+    if (!isToolTouch) return;
+    toolPointer.set({ id: touch.id, isStylus });
+    handlers.onDown(getPagePoint(touch));
+    scheduleOnRN(handleToolDown, isStylus);
+  }
+
+  // Tools read touch events, which keep pointers apart. The pan's own events average all pointers.
+  const pan = Gesture.Pan()
+    .withTestId('drawingPan')
+    .minDistance(1)
+    .averageTouches(true)
+    .onTouchesDown(handleTouchesDown)
+    .onTouchesMove((event) => {
+      const touch = findToolTouch(event);
+      if (touch) handlers?.onMove(getPagePoint(touch));
+    })
+    .onTouchesUp((event) => {
+      const touch = findToolTouch(event);
+      if (!touch) return;
+      handlers?.onUp(getPagePoint(touch));
+      toolPointer.set(null);
+    })
+    .onTouchesCancelled((event) => {
+      if (findToolTouch(event)) cancelTool();
+    })
+    .onBegin(({ stylusData }) => pressure.set(normalizePressure(stylusData?.pressure)))
+    .onChange(({ stylusData, changeX, changeY }) => {
+      pressure.set(normalizePressure(stylusData?.pressure));
+      if (isScrolling.get()) panByDelta(changeX, changeY);
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      if (isScrolling.get()) startMomentum(velocityX, velocityY);
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('drawingPinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      if (isScrolling.get()) zoomByFactor(scaleChange, focalX, focalY);
+    });
+
+  return Gesture.Simultaneous(pan, pinch);
+}

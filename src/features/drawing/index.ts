@@ -1,0 +1,2 @@
+export { DrawingHistoryButtons } from './DrawingHistoryButtons';
+export { DrawingPad } from './DrawingPad';

@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { InkColor, InkTool, SizedTool, ToolWidth } from '@/domain/drawing/ink';
+import { useAppContext } from '@/features/app-data';
+import type { AppContext } from '@/use-cases/AppContext';
+
+export type Tool = SizedTool | 'lasso' | 'pan';
+
+export interface ToolState {
+  tool: Tool;
+  /** The ink tool that was selected last. */
+  inkTool: InkTool;
+  colors: Record<InkTool, InkColor>;
+  widths: Record<SizedTool, ToolWidth>;
+  hasDetectedStylus: boolean;
+  isFingerDrawingEnabled: boolean;
+}
+
+const INITIAL_TOOL_STATE: ToolState = {
+  tool: 'pen',
+  inkTool: 'pen',
+  colors: { pen: 'black', highlighter: 'yellow' },
+  widths: { pen: 'medium', highlighter: 'medium', eraser: 'medium' },
+  hasDetectedStylus: false,
+  isFingerDrawingEnabled: true,
+};
+
+const toolStores = new WeakMap<AppContext, StoreApi<ToolState>>();
+
+export function isInkTool(tool: Tool): tool is InkTool {
+  return tool === 'pen' || tool === 'highlighter';
+}
+
+export function isSizedTool(tool: Tool): tool is SizedTool {
+  return isInkTool(tool) || tool === 'eraser';
+}
+
+/** There is one store for each app instance, so the tools carry over from one note to the next. */
+export function useToolStore(): StoreApi<ToolState> {
+  const context = useAppContext();
+  const store = toolStores.get(context) ?? createStore(() => INITIAL_TOOL_STATE);
+  toolStores.set(context, store);
+  return store;
+}

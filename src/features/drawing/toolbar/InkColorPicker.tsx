@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getInkPaint, INK_COLORS, type InkColor, type InkTool } from '@/domain/drawing/ink';
+import { capitalizeFirstLetter } from '@/domain/text/formatText';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { useTheme } from '@/ui/ThemeContext';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
+
+interface InkSwatchProps extends TouchableProps {
+  tool: InkTool;
+  color: InkColor;
+  hasRing: boolean;
+}
+
+export function InkSwatch({
+  tool,
+  color,
+  hasRing,
+  ...touchableProps
+}: InkSwatchProps): ReactElement {
+  const paint = getInkPaint({ tool, color }, useTheme().colorScheme);
+  return (
+    <Touchable style={styles.swatch} {...touchableProps}>
+      <View style={[styles.ring, { borderColor: hasRing ? paint.color : 'transparent' }]}>
+        <View style={[styles.fill, { backgroundColor: paint.color }]} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface InkColorPickerProps {
+  tool: InkTool;
+  selectedColor?: InkColor;
+  onSelect: (color: InkColor) => void;
+}
+
+export function InkColorPicker({
+  tool,
+  selectedColor,
+  onSelect,
+}: InkColorPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Colour" style={styles.row}>
+      {INK_COLORS.map((color) => (
+        <InkSwatch
+          key={color}
+          role="radio"
+          aria-checked={color === selectedColor}
+          accessibilityLabel={capitalizeFirstLetter(color)}
+          tool={tool}
+          color={color}
+          hasRing={color === selectedColor}
+          onPress={() => onSelect(color)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  swatch: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  ring: { flex: 1, padding: 2, borderWidth: 2, borderRadius: RADIUS.full },
+  fill: { flex: 1, borderRadius: RADIUS.full },
+});

@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+
+import { findNote, listWeekNotes } from '@/database/notes';
+import { assets } from '@/database/schema/assets';
+import { sortByPaintOrder } from '@/domain/drawing/drawingElement';
+import { buildStroke, parsePoints, PEN } from '@test/support/buildDrawingElements';
+import {
+  createNoteTestContext,
+  ECONOMICS_KEY,
+  importTestImage,
+  LAW_KEY,
+} from '@test/support/noteFixtures';
+
+import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
+import { deleteNote, restoreNote } from '../notes/deleteNote';
+import { moveNote } from '../notes/moveNote';
+import { flushOpenNote } from '../notes/openNote';
+
+const PAGE = { x: 0, y: 0, width: 720, height: 5000 };
+const POINTS = parsePoints('100,100 200,100');
+
+let context;
+let session;
+let editor;
+
+async function openDrawing() {
+  await context.openNote.open(ECONOMICS_KEY);
+  session = context.openNote.store.getState().session.drawing;
+  await session.load();
+  editor = session.store.getState().editor;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  context = await createNoteTestContext();
+  await openDrawing();
+});
+
+afterEach(() => jest.useRealTimers());
+
+const getStoredElements = (noteKey = ECONOMICS_KEY) => loadDrawingElements(context, noteKey);
+
+async function drawStroke() {
+  editor.addStroke(PEN, POINTS);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+it('stores a stroke without a delay', async () => {
+  await drawStroke();
+
+  expect(await getStoredElements()).toMatchObject([{ ink: PEN, points: POINTS }]);
+});
+
+it('lists a note that has only a stroke after it closes', async () => {
+  await drawStroke();
+
+  await context.openNote.close();
+
+  expect(await listWeekNotes(context.database, 'week-4')).toMatchObject([{ hasDrawing: true }]);
+});
+
+it('removes the note when its only stroke is undone', async () => {
+  await drawStroke();
+
+  editor.undoChange();
+  await session.save();
+
+  expect(await findNote(context.database, ECONOMICS_KEY)).toBeUndefined();
+});
+
+it('restores the drawing with a deleted note', async () => {
+  editor.addStroke(PEN, POINTS);
+
+  await restoreNote(context, await deleteNote(context, ECONOMICS_KEY));
+
+  expect(await getStoredElements()).toHaveLength(1);
+});
+
+it('puts a moved drawing below the one in the target note', async () => {
+  await saveDrawingElements(context, LAW_KEY, [buildStroke('existing', '50,20 50,500')]);
+  editor.addStroke(PEN, POINTS);
+
+  await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+  expect(await getStoredElements(LAW_KEY)).toMatchObject([
+    { id: 'existing' },
+    { points: parsePoints('100,556 200,556') },
+  ]);
+});
+
+it('stores a picture that undo restores after its asset was deleted', async () => {
+  editor.addPicture(await importTestImage(context), PAGE);
+  editor.deleteSelection();
+  await session.save();
+  await context.database.delete(assets);
+
+  editor.undoChange();
+  await session.save();
+
+  expect(await getStoredElements()).toMatchObject([{ kind: 'picture' }]);
+});
+
+describe('after a failed write', () => {
+  beforeEach(async () => {
+    context.services.sqlDriver.failures.inject('write', { failureCount: Infinity });
+    await drawStroke();
+  });
+
+  it('reports the failure', () => {
+    expect(session.store.getState().hasSaveFailed).toBe(true);
+  });
+
+  it('reports the note as unsaved after it closes', async () => {
+    await context.openNote.close();
+
+    expect(context.openNote.store.getState().unsavedNoteKey).toEqual(ECONOMICS_KEY);
+  });
+
+  it('shows the stroke when the note reopens', async () => {
+    await context.openNote.close();
+
+    await openDrawing();
+
+    expect(editor.findStaticElements(PAGE)).toHaveLength(1);
+  });
+
+  it('retries after the note closes', async () => {
+    await context.openNote.close();
+    context.services.sqlDriver.failures.clear();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await getStoredElements()).toHaveLength(1);
+  });
+
+  it('rejects the flush before an export', async () => {
+    await expect(flushOpenNote(context)).rejects.toThrow('could not be written');
+  });
+});
+
+it('stores what the editor shows after any edits and failures', async () => {
+  const commands = {
+    draw: () => editor.addStroke(PEN, POINTS),
+    select: () => editor.selectWithLasso(parsePoints('150,100'), 60),
+    move: () => editor.transformSelection({ scale: 1, translateX: 0, translateY: 20 }),
+    recolor: () => editor.recolorSelection('red'),
+    duplicate: () => editor.duplicateSelection(),
+    delete: () => editor.deleteSelection(),
+    undo: () => editor.undoChange(),
+    redo: () => editor.redoChange(),
+    fail: () => context.services.sqlDriver.failures.inject('write', { failureCount: 1 }),
+    save: () => session.save(),
+  };
+  const namesArbitrary = fc.array(fc.constantFrom(...Object.keys(commands)), {
+    minLength: 20,
+    maxLength: 40,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(namesArbitrary, async (commandNames) => {
+      context = await createNoteTestContext();
+      await openDrawing();
+
+      for (const name of commandNames) await commands[name]();
+      context.services.sqlDriver.failures.clear();
+      await session.save();
+
+      editor.clearSelection();
+      expect(sortByPaintOrder(await getStoredElements())).toEqual(editor.findStaticElements(PAGE));
+    }),
+    { numRuns: 25 },
+  );
+});

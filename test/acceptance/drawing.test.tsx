@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PointerType } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { scenarios } from '@dev/scenarios/drawing.scenarios';
+import { seedMidTerm } from '@dev/scenarios/midTerm';
+import { seedPlus } from '@dev/scenarios/plus.scenarios';
+
+import { findNonWorkletCalls } from '../support/findNonWorkletCalls';
+import { renderAppWithEditor } from '../support/renderAppWithEditor';
+
+async function renderAndPressPad(seedState) {
+  const app = await renderAppWithEditor({
+    scenario: async (context) => {
+      await seedMidTerm(context);
+      await seedState?.(context);
+    },
+  });
+  await app.openNote('Microeconomics');
+  await app.user.press(screen.getByRole('radio', { name: 'Pad' }));
+  return app;
+}
+
+async function layOutCanvas() {
+  fireEvent(await screen.findByTestId('drawingPad'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  return screen.findByRole('img', { name: /^Drawing/ }, { timeout: 60_000 });
+}
+
+function tapCanvas() {
+  const { handlers } = getByGestureTestId('drawingPan');
+  const event = {
+    pointerType: PointerType.TOUCH,
+    numberOfTouches: 1,
+    changedTouches: [{ id: 0, x: 50, y: 50 }],
+  };
+  return act(async () => {
+    handlers.onTouchesDown(event);
+    handlers.onTouchesUp(event);
+  });
+}
+
+describe('acceptance check 8: a free user opens the Pad', () => {
+  it('shows the paywall', async () => {
+    await renderAndPressPad();
+
+    expect(await screen.findByRole('button', { name: /^Get the pass/ })).toBeOnTheScreen();
+  });
+
+  it('opens the Pad after a purchase', async () => {
+    const { pressButtons } = await renderAndPressPad();
+
+    await pressButtons(/^Get the pass/);
+
+    expect(await layOutCanvas()).toHaveAccessibleName('Drawing, 0 strokes');
+  });
+
+  it('shows an existing drawing read-only', async () => {
+    await renderAndPressPad(scenarios.drawing);
+    const canvas = await layOutCanvas();
+
+    await tapCanvas();
+
+    expect(screen.getByText('View only')).toBeOnTheScreen();
+    expect(canvas).toHaveAccessibleName('Drawing, 89 strokes');
+  });
+});
+
+describe('the Pad with Plus', () => {
+  it('reports a stroke that could not be saved', async () => {
+    const { services, pressButtons } = await renderAndPressPad(seedPlus);
+    await layOutCanvas();
+    services.sqlDriver.failures.inject('write', { failureCount: 1 });
+
+    await tapCanvas();
+
+    expect(await screen.findByText('Your latest changes aren’t saved')).toBeOnTheScreen();
+    await pressButtons('Try again');
+  });
+
+  it.each(['Pen', 'Eraser', 'Lasso'])(
+    'calls only worklets on the UI thread with the %s',
+    async (name) => {
+      const { user } = await renderAndPressPad(seedPlus);
+      await layOutCanvas();
+
+      await user.press(screen.getByRole('radio', { name }));
+
+      const handlers = ['drawingPan', 'drawingPinch'].map(
+        (testId) => getByGestureTestId(testId).handlers,
+      );
+      expect(findNonWorkletCalls(handlers)).toEqual([]);
+    },
+  );
+});

@@ -1,0 +1,191 @@
+import { expect } from '@playwright/test';
+
+import {
+  dragFingers,
+  dragStylus,
+  dragThrough,
+  getDrawing,
+  getPixel,
+  openPad,
+  startDrag,
+} from '../support/drawingPage';
+import { pressButtons, selectRadio } from '../support/notePage';
+import { test } from '../support/previewTest';
+
+const LINE = '200,300 400,300';
+
+const pollRedChannel = (page, point) => expect.poll(async () => (await getPixel(page, point))[0]);
+const expectDarkPixel = (page, point) => pollRedChannel(page, point).toBeLessThan(90);
+const expectLightPixel = (page, point) => pollRedChannel(page, point).toBeGreaterThan(200);
+const expectContents = (page, contents) =>
+  expect(getDrawing(page)).toHaveAccessibleName(`Drawing, ${contents}`);
+
+async function holdUntilSnapped(page) {
+  await page.waitForFunction(() => window.preview.services.haptics.playedKinds.includes('impact'));
+}
+
+async function selectThickPen(page) {
+  await pressButtons(page, 'Colour and width');
+  await selectRadio(page, 'Thick');
+}
+
+test.describe('an empty Pad', () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('mid-term,plus');
+    await openPad(page, 'Cognition');
+    await selectThickPen(page);
+  });
+
+  test('shows a stroke while it is being drawn', async ({ page }) => {
+    await startDrag(page, LINE);
+
+    await expectDarkPixel(page, '300,300');
+    await expectContents(page, '0 strokes');
+  });
+
+  test('draws a dot for a tap', async ({ page }) => {
+    await dragThrough(page, '300,300');
+
+    await expectContents(page, '1 stroke');
+    await expectDarkPixel(page, '300,300');
+  });
+
+  test('straightens a held line', async ({ page }) => {
+    await startDrag(page, '100,300 250,325 450,325 600,304');
+    await holdUntilSnapped(page);
+    await page.mouse.up();
+
+    await expectDarkPixel(page, '350,300');
+    await expectLightPixel(page, '350,325');
+  });
+
+  test('rounds a held circle', async ({ page }) => {
+    const ellipse = Array.from({ length: 17 }, (_, index) => (index * Math.PI) / 8).map(
+      (angle) => `${360 + 165 * Math.cos(angle)},${400 + 135 * Math.sin(angle)}`,
+    );
+
+    await startDrag(page, ellipse.join(' '));
+    await holdUntilSnapped(page);
+    await page.mouse.up();
+
+    await expectDarkPixel(page, '212,400');
+    await expectDarkPixel(page, '360,252');
+  });
+
+  test('widens a stroke with stylus pressure', async ({ page }) => {
+    await dragStylus(page, '100,300 200,300 300,300 400,300 500,300', 1);
+    await dragStylus(page, '100,420 200,420 300,420 400,420 500,420', 0.05);
+
+    await expectDarkPixel(page, '300,304');
+    await expectLightPixel(page, '300,424');
+  });
+
+  test('scrolls with one finger once a stylus has drawn', async ({ page }) => {
+    await dragStylus(page, LINE, 0.5);
+    await expectDarkPixel(page, '300,300');
+
+    await dragFingers(page, '500,800', '500,600');
+
+    await expectLightPixel(page, '300,300');
+    await expectContents(page, '1 stroke');
+  });
+});
+
+test.describe('a Pad with a line', () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('mid-term,plus');
+    await openPad(page, 'Cognition');
+    await selectThickPen(page);
+    await dragThrough(page, LINE);
+    await expectDarkPixel(page, '300,300');
+  });
+
+  async function selectLine(page) {
+    await selectRadio(page, 'Lasso');
+    await dragThrough(page, '150,240 450,240 450,360 150,360');
+    await page.getByRole('toolbar', { name: 'Selection' }).waitFor();
+  }
+
+  test('reopens on the Pad when the note has no text', async ({ page }) => {
+    await pressButtons(page, 'Back', /^Cognition note.*Drawing/);
+
+    await expectDarkPixel(page, '300,300');
+  });
+
+  test('removes the line on undo', async ({ page }) => {
+    await pressButtons(page, 'Undo');
+
+    await expectLightPixel(page, '300,300');
+  });
+
+  test('erases the line', async ({ page }) => {
+    await selectRadio(page, 'Eraser');
+
+    await dragThrough(page, '250,200 250,420');
+
+    await expectLightPixel(page, '350,300');
+    await expectContents(page, '0 strokes');
+  });
+
+  test('moves a lassoed line', async ({ page }) => {
+    await selectLine(page);
+
+    await dragThrough(page, '300,300 300,600');
+
+    await expectDarkPixel(page, '300,600');
+    await expectLightPixel(page, '300,300');
+  });
+
+  test('resizes a lassoed line by its handle', async ({ page }) => {
+    await selectLine(page);
+
+    await dragThrough(page, '424,324 636,336');
+
+    await expectDarkPixel(page, '560,306');
+  });
+
+  test('recolors a lassoed line', async ({ page }) => {
+    await selectLine(page);
+
+    await pressButtons(page, 'Colour');
+    await selectRadio(page, 'Red');
+
+    await expect(async () => {
+      const [red, green] = await getPixel(page, '300,300');
+      expect(red - green).toBeGreaterThan(100);
+    }).toPass();
+  });
+
+  test('scrolls with two fingers without drawing', async ({ page }) => {
+    await dragFingers(page, '250,800 450,800', '250,600 450,600');
+
+    await expectLightPixel(page, '300,300');
+    await expectContents(page, '1 stroke');
+  });
+
+  test('zooms with a pinch', async ({ page }) => {
+    await dragFingers(page, '240,300 360,300', '60,300 540,300');
+
+    await expectDarkPixel(page, '450,300');
+  });
+
+  test('shows black ink as light in dark mode', async ({ page }) => {
+    await page.emulateMedia({ colorScheme: 'dark' });
+
+    await expectLightPixel(page, '300,300');
+  });
+});
+
+test('keeps ink dark over a reused picture in dark mode', async ({ page, openScenario }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openScenario('note-pictures,plus');
+  await openPad(page);
+  await pressButtons(page, 'Reuse picture', /Week 3/);
+  await selectThickPen(page);
+  await expectLightPixel(page, '100,620');
+
+  await dragThrough(page, '20,620 300,620');
+
+  await expectContents(page, '1 stroke, 1 picture');
+  await expectDarkPixel(page, '100,620');
+});
