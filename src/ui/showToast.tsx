@@ -8,7 +8,7 @@ import { Toast, type ToastOptions } from './Toast';
 
 const DEFAULT_TIMEOUT_MS = 4000;
 /** Applies to errors and to every toast with an action, including Undo. */
-const LONG_TIMEOUT_MS = 8000;
+export const LONG_TIMEOUT_MS = 8000;
 
 /** Returns a function that dismisses the toast. */
 export function showToast(

@@ -15,7 +15,7 @@ const PDF_SIGNATURE = '%PDF-';
 
 type SourceFile = Pick<PickedFile, 'path' | 'fileName' | 'byteCount'>;
 
-function assertAssetSize({ fileName, byteCount }: SourceFile): void {
+export function assertAssetSize({ fileName, byteCount }: Omit<SourceFile, 'path'>): void {
   if (byteCount <= MAX_ASSET_BYTE_COUNT) return;
   throw new UserFacingError(
     `byteCount must be at most ${MAX_ASSET_BYTE_COUNT}, received ${byteCount}`,
