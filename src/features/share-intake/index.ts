@@ -1,3 +1,7 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const shareIntakeFeature: FeatureDefinition = {};
+import { ShareIntakeHost } from './ShareIntakeHost';
+
+export { PendingSharesBanner } from './PendingSharesBanner';
+
+export const shareIntakeFeature: FeatureDefinition = { Host: ShareIntakeHost };

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { countDaysBetween, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
 import { formatCount } from '@/domain/text/formatText';
+import { PendingSharesBanner } from '@/features/share-intake';
 import { useTimetableSyncStatus } from '@/features/timetable-settings';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -86,6 +87,7 @@ function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement |
 export function WeekBanners({ currentWeek }: { currentWeek: Week }): ReactElement {
   return (
     <>
+      <PendingSharesBanner />
       <SyncBanner />
       <OutOfTermBanner currentWeek={currentWeek} />
     </>

@@ -1,1 +1,2 @@
+export { WeekPickerRow } from './WeekPickerRow';
 export { WeekPickerSheet } from './WeekPickerSheet';

@@ -1,0 +1,19 @@
+import * as z from 'zod/mini';
+
+import { type PendingShare, pendingShareSchema } from '@/domain/share-intake/pendingShare';
+
+import type { DeviceStateEntry } from './deviceState';
+
+/** Device state, so that a share received before set-up survives the restore of a backup. */
+export const PENDING_SHARES: DeviceStateEntry<PendingShare[]> = {
+  key: 'pendingShares',
+  schema: z.array(pendingShareSchema),
+  defaultValue: [],
+};
+
+/** Identifies a share that is stored but may still be in the system's slot, which has no ids. */
+export const UNCLEARED_SHARE_SIGNATURE: DeviceStateEntry<string | null> = {
+  key: 'unclearedShareSignature',
+  schema: z.nullable(z.string()),
+  defaultValue: null,
+};

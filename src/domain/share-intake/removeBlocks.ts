@@ -1,0 +1,25 @@
+import { createDocument } from '../document/documentContent';
+import { serializeMarkdown } from '../document/markdown/serializeMarkdown';
+import type { DocumentNode, NoteDocument } from '../document/noteDocument';
+
+/** The editor adds default attributes to the JSON, so blocks are compared as Markdown. */
+function serializeBlock(block: DocumentNode): string {
+  return serializeMarkdown(createDocument([block]), { getAssetPath: (assetId) => assetId });
+}
+
+/** Returns `body` without the last consecutive occurrence of `blocks`, or null if there is none. */
+export function removeBlocks(
+  body: NoteDocument,
+  blocks: readonly DocumentNode[],
+): NoteDocument | null {
+  const bodyTexts = body.content.map(serializeBlock);
+  const blockTexts = blocks.map(serializeBlock);
+  const startIndex = bodyTexts.findLastIndex((_, index) =>
+    blockTexts.every((text, offset) => text === bodyTexts[index + offset]),
+  );
+  if (startIndex === -1) return null;
+  return createDocument([
+    ...body.content.slice(0, startIndex),
+    ...body.content.slice(startIndex + blocks.length),
+  ]);
+}

@@ -1,0 +1,92 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import InboxIcon from 'lucide-react-native/icons/inbox';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { getModuleShortName } from '@/domain/modules/module';
+import { useAction, useSettings } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
+import { useServices } from '@/services/ServicesContext';
+import { LONG_TIMEOUT_MS, showToast } from '@/ui/showToast';
+import { useForegroundEffect } from '@/ui/useForegroundEffect';
+import {
+  type AppendedShare,
+  appendShare,
+  type ShareResult,
+} from '@/use-cases/share-intake/appendShare';
+import { moveAppendedShare } from '@/use-cases/share-intake/moveAppendedShare';
+import { processShares } from '@/use-cases/share-intake/processShares';
+
+import { ChooseModuleSheet } from './ChooseModuleSheet';
+import { MoveShareSheet } from './MoveShareSheet';
+import { usePendingShares } from './usePendingShares';
+
+export function ShareIntakeHost(): ReactElement | null {
+  const { share: shareService } = useServices();
+  const { isSetupComplete } = useSettings();
+  const { openNote } = useNoteNavigation();
+  const {
+    shares: [pendingShare],
+    isChooserOpen,
+    setIsChooserOpen,
+  } = usePendingShares();
+  const [movingShare, setMovingShare] = useState<AppendedShare | null>(null);
+
+  function showAppendedToast(appendedShare: AppendedShare): void {
+    const { module, week } = appendedShare;
+    showToast({
+      icon: InboxIcon,
+      message: `Added to ${getModuleShortName(module)}, ${week.label}`,
+      hapticKind: 'success',
+      actions: [
+        { label: 'Move', onPress: () => setMovingShare(appendedShare) },
+        { label: 'Open', onPress: () => openNote({ moduleId: module.id, weekId: week.id }) },
+      ],
+    });
+  }
+
+  function showResult({ appendedShares, rejectionMessages }: ShareResult): void {
+    appendedShares.forEach(showAppendedToast);
+    for (const message of rejectionMessages)
+      showToast({ icon: CircleAlertIcon, message }, LONG_TIMEOUT_MS);
+  }
+
+  const append = useAction(appendShare, { onSuccess: showResult });
+  const move = useAction(moveAppendedShare, { onSuccess: showAppendedToast });
+  const { run: runIntake, isPending: isIntakeRunning } = useAction(processShares, {
+    onSuccess(result) {
+      showResult(result);
+      if (!result.hasNewShare) return;
+      if (result.appendedShares.length === 0) setIsChooserOpen(true);
+      if (!isSetupComplete)
+        showToast(
+          { icon: InboxIcon, message: 'Saved. It goes into a note once you’re set up.' },
+          LONG_TIMEOUT_MS,
+        );
+    },
+  });
+
+  useForegroundEffect(runIntake);
+  useEffect(() => shareService.subscribeToShares(() => runIntake()), [shareService, runIntake]);
+  useEffect(() => {
+    if (isSetupComplete) runIntake();
+  }, [isSetupComplete, runIntake]);
+
+  if (movingShare) {
+    return (
+      <MoveShareSheet
+        source={movingShare}
+        onSelect={(destination) => move.run(movingShare, destination)}
+        onClose={() => setMovingShare(null)}
+      />
+    );
+  }
+  if (!pendingShare || !isChooserOpen || !isSetupComplete || isIntakeRunning || append.isPending)
+    return null;
+  return (
+    <ChooseModuleSheet
+      share={pendingShare}
+      onSelect={(module) => append.run(pendingShare, module)}
+      onClose={() => setIsChooserOpen(false)}
+    />
+  );
+}

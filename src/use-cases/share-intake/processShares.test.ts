@@ -1,0 +1,138 @@
+import { getDeviceState } from '@/database/deviceState';
+import { listModules } from '@/database/modules';
+import { getNoteBody } from '@/database/noteBodies';
+import { PENDING_SHARES } from '@/database/shareInbox';
+import { getPlainText } from '@/domain/document/documentText';
+import { CURRENT_WEEK_DATE, findNoteKey, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { createTestContext, restartTestContext } from '@test/support/createTestContext';
+
+import { appendShare } from './appendShare';
+import { moveAppendedShare } from './moveAppendedShare';
+import { processShares } from './processShares';
+
+const PHOTO = { kind: 'file', fileName: 'board.JPG', content: 'pixels' };
+const PDF = { kind: 'file', fileName: 'slides', mimeType: 'application/pdf', content: '%PDF-1.7' };
+const MARKDOWN_FILE = {
+  kind: 'file',
+  fileName: 'notes.md',
+  mimeType: 'application/octet-stream',
+  content: '# Title',
+};
+const buildText = (text) => ({ kind: 'text', text });
+
+let context;
+
+function shareItems(...items) {
+  context.services.share.receiveShare(items);
+  return processShares(context);
+}
+
+async function readBody(moduleCode = 'ECON201', date = CURRENT_WEEK_DATE) {
+  return getNoteBody(context.database, await findNoteKey(context, moduleCode, date));
+}
+
+const readText = async (moduleCode, date) => getPlainText(await readBody(moduleCode, date));
+const readBlockTypes = async () => (await readBody()).content.map(({ type }) => type);
+
+describe('after set-up, during an ECON201 lecture', () => {
+  beforeEach(async () => {
+    context = await createTestContext();
+    await seedTimetable(context);
+  });
+
+  it('appends every kind of item in order', async () => {
+    await shareItems(MARKDOWN_FILE, PHOTO, PHOTO, PDF, { kind: 'url', url: 'https://example.com' });
+
+    expect(await readBlockTypes()).toEqual([
+      'heading',
+      'image',
+      'image',
+      'attachment',
+      'paragraph',
+    ]);
+  });
+
+  it('appends both of two equal shares in a row', async () => {
+    await shareItems(buildText('Same'));
+    await shareItems(buildText('Same'));
+
+    expect(await readText()).toBe('Same\nSame');
+  });
+
+  it('appends once when one share is reported twice', async () => {
+    await Promise.all([shareItems(buildText('Once')), processShares(context)]);
+
+    expect(await readText()).toBe('Once');
+  });
+
+  it.each([
+    ['sqlDriver', 'write', 0],
+    ['share', 'clear', 0],
+    ['sqlDriver', 'write', 1],
+    ['fileStorage', 'write', 1],
+    ['sqlDriver', 'write', 2],
+    ['sqlDriver', 'write', 3],
+    ['fileStorage', 'delete', 0],
+  ])('appends once after a crash at %s %s number %i', async (serviceName, operation, skipCount) => {
+    context.services[serviceName].failures.inject(operation, { skipCount });
+    await Promise.allSettled([shareItems(PDF)]);
+    context = await restartTestContext(context);
+
+    await processShares(context);
+
+    expect(await readBlockTypes()).toEqual(['attachment']);
+  });
+
+  it.each([
+    [{ kind: 'file', fileName: 'talk.mp4', content: 'video' }, '“talk.mp4” wasn’t added'],
+    [buildText('a'.repeat(500 * 1024 + 1)), 'over 500 KB'],
+    [{ ...PDF, content: 'text' }, 'isn’t a PDF'],
+  ])('names the cause when rejecting item %#', async (item, expectedMessage) => {
+    const { rejectionMessages } = await shareItems(item);
+
+    expect(rejectionMessages).toEqual([expect.stringContaining(expectedMessage)]);
+  });
+
+  it('keeps the supported items of a mixed share', async () => {
+    await shareItems({ kind: 'file', fileName: 'talk.mp4', content: 'video' }, PHOTO);
+
+    expect(await readBlockTypes()).toEqual(['image']);
+  });
+
+  it('moves only the shared blocks to another module', async () => {
+    await seedNote(context, 'ECON201', CURRENT_WEEK_DATE, 'Mine');
+    const [appendedShare] = (await shareItems(buildText('Shared'))).appendedShares;
+    const [, statistics] = await listModules(context.database);
+
+    await moveAppendedShare(context, appendedShare, {
+      module: statistics,
+      week: appendedShare.week,
+    });
+
+    expect([await readText('ECON201'), await readText('STAT210')]).toEqual(['Mine', 'Shared']);
+  });
+});
+
+it('appends a share from after the last term to the week it was received in', async () => {
+  context = await createTestContext();
+  await seedTimetable(context);
+  context.services.clock.setCurrentTime(new Date(2027, 7, 4));
+  await shareItems(buildText('Summer reading'));
+  context.services.clock.setCurrentTime(new Date(2027, 8, 1));
+  const [share] = await getDeviceState(context.database, PENDING_SHARES);
+  const [economics] = await listModules(context.database);
+
+  await appendShare(context, share, economics);
+
+  expect(await readText('ECON201', '2027-08-04')).toBe('Summer reading');
+});
+
+it('holds a share until set-up ends', async () => {
+  context = await createTestContext();
+  await shareItems(buildText('Early'));
+  await seedTimetable(context);
+
+  await processShares(context);
+
+  expect(await readText()).toBe('Early');
+});

@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+
+import { getEditor, openNote, pressButtons } from '../support/notePage';
+import { test } from '../support/previewTest';
+
+test.describe('acceptance check 3: sharing text into the open note during a lecture', () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('week-no-notes');
+    await openNote(page, 'Microeconomics');
+    await getEditor(page).pressSequentially('Typed');
+    await page.evaluate(() =>
+      window.preview.services.share.receiveShare([{ kind: 'text', text: '**Shared**' }]),
+    );
+    await page.getByText('Added to ECON201, Week 4').waitFor();
+  });
+
+  test('stores it once, after the unsaved text', async ({ page }) => {
+    await pressButtons(page, 'Back');
+    await openNote(page, 'Microeconomics');
+
+    await expect(getEditor(page).locator('p')).toHaveText(['Typed', 'Shared']);
+  });
+
+  test('leaves the typed text when the share is moved', async ({ page }) => {
+    await pressButtons(page, 'Move');
+    await page.getByRole('radio', { name: 'Statistics' }).click();
+
+    await expect(getEditor(page).locator('p')).toHaveText(['Typed']);
+  });
+});

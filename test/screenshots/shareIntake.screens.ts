@@ -1,0 +1,22 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+
+const TEXT_ITEM = { kind: 'text', text: 'A price ceiling below equilibrium causes a shortage.' };
+const VIDEO_ITEM = { kind: 'file', fileName: 'Lecture.mp4', content: 'video' };
+
+function defineShareState(name, scenario, item, expectedText) {
+  async function shareItem(page) {
+    await page.evaluate(
+      (sharedItem) => window.preview.services.share.receiveShare([sharedItem]),
+      item,
+    );
+    await page.getByText(expectedText).waitFor();
+  }
+  return { name, scenario, prepare: shareItem };
+}
+
+defineScreenStates('share-intake', [
+  defineShareState('added', 'mid-term', TEXT_ITEM, 'Added to'),
+  defineShareState('choose-module', 'week-vacation', TEXT_ITEM, 'Which module?'),
+  defineShareState('unsupported', 'mid-term', VIDEO_ITEM, 'wasn’t added'),
+  defineShareState('before-setup', 'first-run', TEXT_ITEM, 'once you’re set up'),
+]);
