@@ -21,3 +21,11 @@ export function listExams(executor: QueryExecutor): Promise<Exam[]> {
     .where(and(isNull(exams.deletedAt), isNull(modules.deletedAt)))
     .orderBy(exams.startsAt);
 }
+
+export async function updateExam(
+  executor: QueryExecutor,
+  examId: string,
+  changes: Partial<typeof exams.$inferInsert>,
+): Promise<void> {
+  await executor.update(exams).set(changes).where(eq(exams.id, examId));
+}

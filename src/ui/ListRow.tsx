@@ -15,6 +15,8 @@ import { useWindowLayout } from './useWindowLayout';
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'onPress'>> {
   title: string;
   titleColor?: ColorName;
+  /** Unlimited by default. */
+  titleLineCount?: number;
   subtitle?: ReactNode;
   /** The current value, shown at the end of the row. */
   value?: string;
@@ -30,6 +32,7 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   value,
   icon,
@@ -54,9 +57,11 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.labels}>
-        <Text color={titleColor}>{title}</Text>
+        <Text color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondaryText">
             {subtitle}

@@ -12,3 +12,13 @@ defineScreenStates('settings', [
     prepare: (page) => page.getByRole('tab', { name: 'Settings' }).click(),
   },
 ]);
+
+async function openDeletedItems(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+}
+
+defineScreenStates('deleted-items', [
+  { name: 'full', scenario: 'deleted-items', prepare: openDeletedItems },
+  { name: 'empty', scenario: 'mid-term', prepare: openDeletedItems },
+]);

@@ -1,3 +1,17 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
-export const deletedItemsFeature: FeatureDefinition = {};
+import { DeletedItemsScreen } from './DeletedItemsScreen';
+import { PurgeHost } from './PurgeHost';
+
+export { useDeletedItems } from './useDeletedItems';
+
+declare module '@/ui/navigation/routes' {
+  interface RouteParams {
+    DeletedItems: undefined;
+  }
+}
+
+export const deletedItemsFeature: FeatureDefinition = {
+  browsingScreens: { DeletedItems: DeletedItemsScreen },
+  Host: PurgeHost,
+};

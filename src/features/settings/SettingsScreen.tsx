@@ -97,6 +97,7 @@ export function SettingsScreen(): ReactElement {
             icon={TrashIcon}
             tone="orange"
             title="Recently deleted"
+            value={summary.deletedItems}
             onPress={() => navigateTo('DeletedItems')}
           />
           <ListRow

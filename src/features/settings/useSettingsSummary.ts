@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns';
 
 import { useSettings } from '@/features/app-data';
+import { useDeletedItems } from '@/features/deleted-items';
 import { useTimetableSyncStatus } from '@/features/timetable-settings';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 
@@ -8,6 +9,7 @@ import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 interface SettingsSummary {
   timetable: string | undefined;
   backup: string | undefined;
+  deletedItems: string | undefined;
 }
 
 export function useSettingsSummary(): SettingsSummary {
@@ -15,10 +17,12 @@ export function useSettingsSummary(): SettingsSummary {
   const { formatTime, formatDayMonth, formatRelativeDay } = useDateFormatter();
   const { lastBackupAt } = useSettings();
   const { lastSyncedAt } = useTimetableSyncStatus();
+  const deletedItemCount = useDeletedItems()?.length;
   const formatSyncTime = (time: Date): string =>
     `Synced ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`;
 
   return {
+    deletedItems: deletedItemCount ? String(deletedItemCount) : undefined,
     timetable: lastSyncedAt ? formatSyncTime(lastSyncedAt) : undefined,
     backup: lastBackupAt === null ? undefined : formatRelativeDay(new Date(lastBackupAt), now),
   };

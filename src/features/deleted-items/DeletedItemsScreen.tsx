@@ -1,0 +1,93 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+
+import { type DeletedItem, RETENTION_DAY_COUNT } from '@/domain/deleted-items/deletedItem';
+import { formatCount } from '@/domain/text/formatText';
+import { useAction } from '@/features/app-data';
+import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListGroup } from '@/ui/ListGroup';
+import { MenuSheet } from '@/ui/MenuSheet';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { showToast } from '@/ui/showToast';
+import { TopBar } from '@/ui/TopBar';
+import { purgeDeletedItems, restoreDeletedItem } from '@/use-cases/deleted-items/deletedItems';
+
+import { DeletedItemRow } from './DeletedItemRow';
+import { useDeletedItems } from './useDeletedItems';
+
+const RETENTION_TEXT = `Anything you delete stays here for ${RETENTION_DAY_COUNT} days.`;
+
+export function DeletedItemsScreen(): ReactElement | null {
+  const items = useDeletedItems();
+  const [selectedItem, setSelectedItem] = useState<DeletedItem | null>(null);
+  const [itemsToPurge, setItemsToPurge] = useState<DeletedItem[] | null>(null);
+  const purge = useAction(purgeDeletedItems);
+  const restore = useAction(restoreDeletedItem, {
+    onSuccess: () => showToast({ icon: UndoIcon, message: 'Restored', hapticKind: 'success' }),
+  });
+  if (!items) return null;
+
+  const hasItems = items.length > 0;
+  return (
+    <ScrollScreen
+      topBar={
+        <TopBar>
+          {hasItems && (
+            <Button
+              label="Delete all"
+              variant="plain"
+              tone="danger"
+              onPress={() => setItemsToPurge(items)}
+            />
+          )}
+        </TopBar>
+      }
+    >
+      <ScreenHeader title="Recently deleted" description={hasItems ? RETENTION_TEXT : undefined} />
+      {hasItems ? (
+        <ListGroup>
+          {items.map((item) => (
+            <DeletedItemRow key={item.id} item={item} onPress={() => setSelectedItem(item)} />
+          ))}
+        </ListGroup>
+      ) : (
+        <EmptyState
+          icons={[NotebookTextIcon, TrashIcon, ImageIcon]}
+          tone="orange"
+          title="Nothing deleted"
+          message={RETENTION_TEXT}
+        />
+      )}
+      {selectedItem && (
+        <MenuSheet
+          title={selectedItem.kind === 'note' ? 'Deleted note' : selectedItem.title}
+          items={[
+            { title: 'Restore', icon: UndoIcon, onPress: () => restore.run(selectedItem) },
+            {
+              title: 'Delete for good',
+              icon: TrashIcon,
+              tone: 'danger',
+              onPress: () => setItemsToPurge([selectedItem]),
+            },
+          ]}
+          onClose={() => setSelectedItem(null)}
+        />
+      )}
+      {itemsToPurge && (
+        <ConfirmSheet
+          title={`Delete ${formatCount(itemsToPurge.length, 'item')} for good?`}
+          message="This can’t be undone."
+          confirmLabel="Delete for good"
+          onConfirm={() => purge.run(itemsToPurge)}
+          onClose={() => setItemsToPurge(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
