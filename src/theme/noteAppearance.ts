@@ -83,6 +83,7 @@ function getColorDeclarations({ colorScheme, palette }: NoteAppearance): string[
     `--color-secondary-text:${palette.secondaryText}`,
     `--color-on-accent:${palette.onAccent}`,
     // The suffixes are hexadecimal alpha values.
+    `--highlight-accent:${palette.tones.accent.color}3D`,
     `--paper-line:${palette.controlBorder}26`,
     `--paper-dot:${palette.controlBorder}66`,
     ...Object.entries(palette.tones).map(
@@ -103,7 +104,7 @@ export function getAppearanceCss(appearance: NoteAppearance): string {
     `--note-font-size:${(NOTE_FONT_SIZES[textSize] * sizeFactor * fontScale).toFixed(2)}px`,
     `--note-line-height:${NOTE_LINE_HEIGHTS[lineSpacing]}`,
     `--paper-image:${PAPER_IMAGES[appearance.backgroundPattern]}`,
-    `--heading-highlight:${appearance.isHeadingHighlightEnabled ? 'var(--color-accent-tint)' : 'transparent'}`,
+    `--heading-highlight:${appearance.isHeadingHighlightEnabled ? 'var(--highlight-accent)' : 'transparent'}`,
   ];
   const fontMarkRules = FONT_IDS.map((markFontId) => {
     const relativeSize = (FONTS[markFontId].sizeFactor / sizeFactor).toFixed(3);

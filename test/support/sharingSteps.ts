@@ -1,7 +1,7 @@
 import { pressButtons } from './pressButtons';
 
-export async function openShareSheet(page, moduleTitle = 'Microeconomics') {
-  await pressButtons(page, [`${moduleTitle} note`, /^More$/, /^Share$/]);
+export async function openShareSheet(page) {
+  await pressButtons(page, ['Microeconomics note', /^More$/, /^Share$/]);
   await page.getByText('Share note').waitFor();
 }
 

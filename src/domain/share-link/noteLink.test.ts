@@ -4,8 +4,8 @@ import { deflateSync, strToU8 } from 'fflate';
 
 import { buildIncompressibleText, buildLinkedNote } from '@test/support/buildLinkedNote';
 
-import { decodeFragment, encodeFragment } from './linkFragment';
 import { isNoteLink } from './isNoteLink';
+import { decodeFragment, encodeFragment } from './linkFragment';
 import { createNoteLink, parseNoteLink } from './noteLink';
 import { UserFacingError } from '../UserFacingError';
 

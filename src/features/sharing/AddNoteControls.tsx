@@ -10,12 +10,12 @@ import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { joinDetails } from '@/domain/text/formatText';
 import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useWindowLayout } from '@/ui/useWindowLayout';
-import { useNoteNavigation } from '@/features/note-navigation';
 import { showToast } from '@/ui/showToast';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
 
 import { DestinationSheet } from './DestinationSheet';

@@ -1,12 +1,9 @@
-import FileTextIcon from 'lucide-react-native/icons/file-text';
-import LinkIcon from 'lucide-react-native/icons/link';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
 import { useAction } from '@/features/app-data';
-import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
-import { showErrorToast } from '@/ui/showToast';
+import { showErrorToast, showToast } from '@/ui/showToast';
 import {
   type ExportScope,
   loadNoteExport,
@@ -35,7 +32,14 @@ export function ExportSheet({
 }: ExportSheetProps): ReactElement | null {
   const [noteExport, setNoteExport] = useState<NoteExport>();
   const { run: loadNotes } = useAction(loadNoteExport, {
-    onSuccess: (result) => setNoteExport(result),
+    onSuccess: (result) => {
+      if (result.notes.length > 0) {
+        setNoteExport(result);
+        return;
+      }
+      showToast({ message: 'There’s nothing to send yet', icon: PencilLineIcon });
+      onClose();
+    },
     onError: (error) => {
       showErrorToast(error);
       onClose();
@@ -46,16 +50,7 @@ export function ExportSheet({
   if (!noteExport) return null;
   return (
     <Sheet title={title} onClose={onClose}>
-      {noteExport.notes.length > 0 ? (
-        <Options noteExport={noteExport} onSent={onClose} />
-      ) : (
-        <EmptyState
-          icons={[LinkIcon, PencilLineIcon, FileTextIcon]}
-          title="Nothing to send yet"
-          message="Write a few lines first."
-          action={{ label: 'Go back', onPress: onClose }}
-        />
-      )}
+      <Options noteExport={noteExport} onSent={onClose} />
     </Sheet>
   );
 }

@@ -65,7 +65,7 @@ export function FileExportOptions({
               )
             }
             disabled={pendingFormat !== null}
-            onPress={() => sendFile(format)}
+            onPress={format === pendingFormat ? undefined : () => sendFile(format)}
           />
         ))}
       </ListGroup>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { findLinkedModule, findLinkedWeek } from '@/domain/share-link/linkDestination';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';
 import { TopBar } from '@/ui/TopBar';
-import { View } from 'react-native';
 
 import { AddNoteControls } from './AddNoteControls';
 

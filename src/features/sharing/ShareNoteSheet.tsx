@@ -5,14 +5,14 @@ import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useMemo } from 'react';
 
 import type { NoteKey } from '@/domain/notes/noteEdit';
+import { describeOmittedContent } from '@/domain/share-link/describeOmittedContent';
+import { createNoteLink } from '@/domain/share-link/noteLink';
 import { useAction } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';
 import { ModuleCaption } from '@/ui/ModuleCaption';
 import { showToast } from '@/ui/showToast';
-import { describeOmittedContent } from '@/domain/share-link/describeOmittedContent';
-import { createNoteLink } from '@/domain/share-link/noteLink';
 
 import { type ExportOptionsProps, ExportSheet } from './ExportSheet';
 import { FileExportOptions } from './FileExportOptions';
@@ -52,7 +52,12 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
         />
       )}
       {link && omittedContent && (
-        <Banner icon={ImageOffIcon} tone="ochre" title={`A link leaves out ${omittedContent}`} />
+        <Banner
+          icon={ImageOffIcon}
+          tone="ochre"
+          title="A link can’t hold everything"
+          message={`It leaves out ${omittedContent}.`}
+        />
       )}
       <FileExportOptions {...fileExport}>
         {link && (

@@ -1,8 +1,8 @@
 import type { QueryExecutor } from '@/database/Database';
 import { getNoteBody } from '@/database/noteBodies';
-import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
+import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 
 import type { AppContext } from '../AppContext';

@@ -70,25 +70,27 @@
 }
 
 .note mark {
+  --mark-color: var(--highlight-yellow);
   margin: 0 -0.06em;
   padding: 0.06em 0.12em;
   border-radius: 4px;
-  background: var(--highlight-yellow);
+  /* The height is limited because OpenDyslexic's tall box would cover the line above. */
+  background: linear-gradient(var(--mark-color) 0 0) 0 60% / 100% 1.36em no-repeat;
   color: var(--color-text);
   -webkit-box-decoration-break: clone;
   box-decoration-break: clone;
 }
 
 .note mark[data-color='green'] {
-  background: var(--highlight-green);
+  --mark-color: var(--highlight-green);
 }
 
 .note mark[data-color='blue'] {
-  background: var(--highlight-blue);
+  --mark-color: var(--highlight-blue);
 }
 
 .note mark[data-color='pink'] {
-  background: var(--highlight-pink);
+  --mark-color: var(--highlight-pink);
 }
 
 .note blockquote {
