@@ -8,7 +8,10 @@ import { modules } from './schema/modules';
 import { notes } from './schema/notes';
 
 /** Returns `undefined` if the note is unknown, empty or deleted, or its module is deleted. */
-export async function findListedNoteKey(executor: QueryExecutor, noteId: string): Promise<NoteKey | undefined> {
+export async function findListedNoteKey(
+  executor: QueryExecutor,
+  noteId: string,
+): Promise<NoteKey | undefined> {
   const [noteKey] = await executor
     .select({ moduleId: notes.moduleId, weekId: notes.weekId })
     .from(notes)

@@ -13,7 +13,9 @@ function listFireTimes({ notifications }) {
 
 function findNotification({ notifications }, expectedTitle) {
   return waitFor(() => {
-    const notification = notifications.getPendingNotifications().find(({ title }) => title === expectedTitle);
+    const notification = notifications
+      .getPendingNotifications()
+      .find(({ title }) => title === expectedTitle);
     expect(notification).toBeDefined();
     return notification;
   });
@@ -88,7 +90,9 @@ describe('pressing a notification', () => {
 
     await act(async () => services.notifications.pressNotification(id, 'done'));
 
-    expect(await screen.findByRole('checkbox', { name: 'Read chapter 6', checked: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: 'Read chapter 6', checked: true }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -118,6 +122,8 @@ describe('reminder problems', () => {
 
     await user.press(retryButton);
 
-    await waitFor(() => expect(screen.queryByText('Some reminders couldn’t be set')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText('Some reminders couldn’t be set')).not.toBeOnTheScreen(),
+    );
   });
 });

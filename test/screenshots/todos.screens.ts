@@ -60,7 +60,9 @@ defineScreenStates(
   'todo-editor',
   Object.entries({
     'add-assignment': createAddPreparation('Case note law204 26 feb noon'),
-    'add-task': createAddPreparation('Email Dr Okafor about the cognition experiment sign-up by friday'),
+    'add-task': createAddPreparation(
+      'Email Dr Okafor about the cognition experiment sign-up by friday',
+    ),
     'add-reading': createAddPreparation('Read ch 3 week 5'),
     'add-revision': createAddPreparation('Past paper 2024 stat210'),
     'add-no-name': createAddPreparation('', 'Add to-do'),

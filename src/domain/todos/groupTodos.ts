@@ -6,10 +6,10 @@ import {
 } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK, getCurrentWeek, getWeekEndDate, type Week } from '../calendar/week';
 import { groupByKey } from '../collections';
-import { foldText } from '../text/normalizeText';
 import { compareDeadlines, isOverdue } from './deadline';
 import type { TodoType } from './todo';
 import type { TodoListItem } from './todoListItem';
+import { foldText } from '../text/normalizeText';
 
 const TODO_GROUP_IDS = ['overdue', 'thisWeek', 'later'] as const;
 export type TodoGroupId = (typeof TODO_GROUP_IDS)[number];

@@ -6,7 +6,10 @@ import type { ReactElement } from 'react';
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { useAction } from '@/features/app-data';
 import { Banner } from '@/ui/Banner';
-import { reconcileNotifications, requestReminderPermission } from '@/use-cases/reminders/reconcileNotifications';
+import {
+  reconcileNotifications,
+  requestReminderPermission,
+} from '@/use-cases/reminders/reconcileNotifications';
 
 import { useDeviceState } from './useDeviceState';
 

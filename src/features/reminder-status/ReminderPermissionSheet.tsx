@@ -13,7 +13,9 @@ export function ReminderPermissionSheet(): ReactElement | null {
   const status = useDeviceState(SCHEDULING_STATUS);
   const isDismissed = useDeviceState(IS_PERMISSION_SHEET_DISMISSED) ?? true;
   const permissionAction = useAction(requestReminderPermission);
-  const dismissAction = useAction(({ database }) => setDeviceState(database, IS_PERMISSION_SHEET_DISMISSED, true));
+  const dismissAction = useAction(({ database }) =>
+    setDeviceState(database, IS_PERMISSION_SHEET_DISMISSED, true),
+  );
   if (status !== 'permissionRequired' || isDismissed) return null;
 
   return (

@@ -23,6 +23,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TopBar } from '@/ui/TopBar';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { UpcomingReminders } from './UpcomingReminders';
 
@@ -39,6 +40,7 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
 export function ReminderSettingsScreen(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const { isLargeText } = useWindowLayout();
 
   return (
     <ScrollScreen topBar={<TopBar />}>
@@ -49,6 +51,7 @@ export function ReminderSettingsScreen(): ReactElement {
           <SwitchRow
             key={kind}
             {...KIND_ROWS[kind]}
+            icon={isLargeText ? undefined : KIND_ROWS[kind].icon}
             subtitle={REMINDER_SCHEDULE_LABELS[kind]}
             isOn={isReminderKindEnabled(kind, settings)}
             onChange={(isOn) => updateSettings(getReminderKindChanges(settings, kind, isOn))}

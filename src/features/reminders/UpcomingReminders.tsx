@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { notes } from '@/database/schema/notes';
+import { MAX_PENDING_REMINDER_COUNT } from '@/domain/reminders/deriveReminders';
 import { formatCount } from '@/domain/text/formatText';
 import { useDatabaseQuery } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
@@ -12,8 +13,10 @@ import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { MAX_PENDING_REMINDER_COUNT } from '@/domain/reminders/deriveReminders';
-import { loadNotificationSchedule, REMINDER_TABLES } from '@/use-cases/reminders/loadNotificationSchedule';
+import {
+  loadNotificationSchedule,
+  REMINDER_TABLES,
+} from '@/use-cases/reminders/loadNotificationSchedule';
 
 export function UpcomingReminders(): ReactElement | null {
   const { formatDateTime } = useDateFormatter();
@@ -27,16 +30,28 @@ export function UpcomingReminders(): ReactElement | null {
 
   const reminderCount = schedule.notifications.length;
   return (
-    <Section title="Coming up" detail={reminderCount > 0 ? formatCount(reminderCount, 'reminder') : undefined}>
+    <Section
+      title="Coming up"
+      detail={reminderCount > 0 ? formatCount(reminderCount, 'reminder') : undefined}
+    >
       <ListGroup>
         {reminderCount === 0 && (
-          <ListRow icon={BellIcon} tone="slate" title="No reminders coming" subtitle="Give a to-do a date, or add an exam." />
+          <ListRow
+            icon={BellIcon}
+            tone="slate"
+            title="No reminders coming"
+            subtitle="Give a to-do a date, or add an exam."
+          />
         )}
         {schedule.notifications.map(({ id, fireAt, title, body }) => (
           <View key={id} accessible style={styles.row}>
-            <Text variant="caption" weight={600} color="accent">{formatDateTime(fireAt)}</Text>
+            <Text variant="caption" weight={600} color="accent">
+              {formatDateTime(fireAt)}
+            </Text>
             <Text numberOfLines={2}>{title}</Text>
-            <Text variant="caption" color="secondaryText">{body}</Text>
+            <Text variant="caption" color="secondaryText">
+              {body}
+            </Text>
           </View>
         ))}
       </ListGroup>

@@ -10,7 +10,11 @@ import { useDatabaseQuery, useWeeks } from '@/features/app-data';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useNow, useToday } from '@/ui/TimeProvider';
-import { loadDueTodoItems, loadExamTodoItems, TODO_LIST_TABLES } from '@/use-cases/todos/loadTodoListItems';
+import {
+  loadDueTodoItems,
+  loadExamTodoItems,
+  TODO_LIST_TABLES,
+} from '@/use-cases/todos/loadTodoListItems';
 
 import { TodoEditorSheet } from './editor/TodoEditorSheet';
 import type { TodoDefaults } from './editor/useTodoForm';
@@ -27,13 +31,24 @@ interface TodosSectionProps {
 
 function TodosSection({ title, emptyMessage, items, defaults }: TodosSectionProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
-  const addAction = { label: 'Add', accessibilityLabel: 'New to-do', onPress: () => setIsAdding(true) };
+  const addAction = {
+    label: 'Add',
+    accessibilityLabel: 'New to-do',
+    onPress: () => setIsAdding(true),
+  };
 
   return (
     <Section title={title} action={addAction}>
       <TodoList
         items={items}
-        emptyRow={<ListRow icon={CircleCheckIcon} tone="green" title={emptyMessage} titleColor="secondaryText" />}
+        emptyRow={
+          <ListRow
+            icon={CircleCheckIcon}
+            tone="green"
+            title={emptyMessage}
+            titleColor="secondaryText"
+          />
+        }
       />
       {isAdding && <TodoEditorSheet defaults={defaults} onClose={() => setIsAdding(false)} />}
     </Section>

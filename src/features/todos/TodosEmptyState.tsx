@@ -16,7 +16,12 @@ interface TodosEmptyStateProps {
   onClearFilter: () => void;
 }
 
-export function TodosEmptyState({ isFiltered, hasCompletedItems, onAdd, onClearFilter }: TodosEmptyStateProps): ReactElement {
+export function TodosEmptyState({
+  isFiltered,
+  hasCompletedItems,
+  onAdd,
+  onClearFilter,
+}: TodosEmptyStateProps): ReactElement {
   const addAction = { label: 'Add a to-do', onPress: onAdd };
 
   if (isFiltered) {

@@ -4,7 +4,11 @@ import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { EMPTY_TODO_FILTER, formatRemainingCount, type TodoGroupId } from '@/domain/todos/groupTodos';
+import {
+  EMPTY_TODO_FILTER,
+  formatRemainingCount,
+  type TodoGroupId,
+} from '@/domain/todos/groupTodos';
 import { usePlanNavigation } from '@/features/planning';
 import { ReminderBanner } from '@/features/reminder-status';
 import { IconButton } from '@/ui/IconButton';
@@ -33,7 +37,10 @@ export function TodosScreen(): ReactElement | null {
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
-  const sections = useMemo(() => groups?.map((group) => ({ ...group, ...GROUP_HEADERS[group.id] })), [groups]);
+  const sections = useMemo(
+    () => groups?.map((group) => ({ ...group, ...GROUP_HEADERS[group.id] })),
+    [groups],
+  );
   if (!sections) return null;
 
   const isFiltered = filterLabel !== '';
@@ -42,9 +49,21 @@ export function TodosScreen(): ReactElement | null {
 
   const header = (
     <>
-      <ScreenHeader title="To-dos" overline={isFiltered ? filterLabel : formatRemainingCount(sections)}>
-        <IconButton icon={ListFilterIcon} accessibilityLabel="Filter" isSelected={isFiltered} onPress={() => setOpenSheet('filter')} />
-        <IconButton icon={PlusIcon} accessibilityLabel="New to-do" onPress={() => setOpenSheet('add')} />
+      <ScreenHeader
+        title="To-dos"
+        overline={isFiltered ? filterLabel : formatRemainingCount(sections)}
+      >
+        <IconButton
+          icon={ListFilterIcon}
+          accessibilityLabel="Filter"
+          isSelected={isFiltered}
+          onPress={() => setOpenSheet('filter')}
+        />
+        <IconButton
+          icon={PlusIcon}
+          accessibilityLabel="New to-do"
+          onPress={() => setOpenSheet('add')}
+        />
       </ScreenHeader>
       <ReminderBanner />
     </>
@@ -60,8 +79,18 @@ export function TodosScreen(): ReactElement | null {
         />
       )}
       <ListGroup>
-        <ListRow icon={ListTreeIcon} title="Break it down" subtitle="Turn an assignment brief into steps" onPress={() => openBriefInput()} />
-        <ListRow icon={CheckCheckIcon} tone="green" title="Completed" onPress={() => navigateTo('CompletedTodos', filter)} />
+        <ListRow
+          icon={ListTreeIcon}
+          title="Break it down"
+          subtitle="Turn an assignment brief into steps"
+          onPress={() => openBriefInput()}
+        />
+        <ListRow
+          icon={CheckCheckIcon}
+          tone="green"
+          title="Completed"
+          onPress={() => navigateTo('CompletedTodos', filter)}
+        />
       </ListGroup>
     </>
   );
@@ -69,9 +98,14 @@ export function TodosScreen(): ReactElement | null {
   return (
     <Screen>
       <TodoSectionList sections={sections} header={header} footer={footer} />
-      {openSheet === 'filter' && <TodoFilterSheet filter={filter} onChange={setFilter} onClose={closeSheet} />}
+      {openSheet === 'filter' && (
+        <TodoFilterSheet filter={filter} onChange={setFilter} onClose={closeSheet} />
+      )}
       {openSheet === 'add' && (
-        <TodoEditorSheet defaults={{ moduleId: filter.moduleId, type: filter.type ?? 'task' }} onClose={closeSheet} />
+        <TodoEditorSheet
+          defaults={{ moduleId: filter.moduleId, type: filter.type ?? 'task' }}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

@@ -6,7 +6,10 @@ import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useAllTodoItems } from './useTodoItems';
 
 /** Returns the open and completed items that match `query`, or `undefined` while they load. */
-export function useMatchingTodos(query: string, moduleId: string | null): TodoListItem[] | undefined {
+export function useMatchingTodos(
+  query: string,
+  moduleId: string | null,
+): TodoListItem[] | undefined {
   const hasQuery = query.trim() !== '';
   const items = useAllTodoItems(hasQuery);
 

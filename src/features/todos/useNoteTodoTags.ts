@@ -24,7 +24,10 @@ export function useNoteTodoTags(noteId: string | null | undefined): TodoTag[] {
     () =>
       (todos ?? []).map((todo) => ({
         todoId: todo.id,
-        label: joinDetails([TODO_TYPE_LABELS[todo.type], formatShortDeadline(todo, now, formatter)]),
+        label: joinDetails([
+          TODO_TYPE_LABELS[todo.type],
+          formatShortDeadline(todo, now, formatter),
+        ]),
         isOverdue: todo.completedAt === null && isOverdue(todo, now),
       })),
     [todos, now, formatter],

@@ -5,9 +5,14 @@ import { usePlanNavigation } from '@/features/planning';
 import type { MenuItem } from '@/ui/MenuSheet';
 
 /** Returns "Open plan" for an item that has one, "Break it down" for other assignments, or null. */
-export function usePlanMenuItem({ id, type, planId }: Pick<TodoListItem, 'id' | 'type' | 'planId'>): MenuItem | null {
+export function usePlanMenuItem({
+  id,
+  type,
+  planId,
+}: Pick<TodoListItem, 'id' | 'type' | 'planId'>): MenuItem | null {
   const { openPlan, openBriefInput } = usePlanNavigation();
-  if (planId !== null) return { title: 'Open plan', icon: ListTreeIcon, onPress: () => openPlan(planId) };
+  if (planId !== null)
+    return { title: 'Open plan', icon: ListTreeIcon, onPress: () => openPlan(planId) };
   if (type !== 'assignment') return null;
   return { title: 'Break it down', icon: ListTreeIcon, onPress: () => openBriefInput(id) };
 }

@@ -1,6 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { EMPTY_TODO_FILTER, filterTodoItems, groupTodoItems, type TodoFilter, type TodoGroup } from '@/domain/todos/groupTodos';
+import {
+  EMPTY_TODO_FILTER,
+  filterTodoItems,
+  groupTodoItems,
+  type TodoFilter,
+  type TodoGroup,
+} from '@/domain/todos/groupTodos';
 import { useModules, useWeeks } from '@/features/app-data';
 import { useNow } from '@/ui/TimeProvider';
 
@@ -21,7 +27,8 @@ export function useTodoGroups(): FilteredTodoGroups {
   const shownAt = useShownAt();
   const [filter, setFilter] = useState(EMPTY_TODO_FILTER);
 
-  const isModuleDeleted = filter.moduleId !== null && !modules.some(({ id }) => id === filter.moduleId);
+  const isModuleDeleted =
+    filter.moduleId !== null && !modules.some(({ id }) => id === filter.moduleId);
   if (isModuleDeleted) setFilter({ ...filter, moduleId: null });
 
   const groups = useMemo(

@@ -1,7 +1,11 @@
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useDatabaseQuery } from '@/features/app-data';
 import { useToday } from '@/ui/TimeProvider';
-import { loadActiveTodoItems, loadAllTodoItems, TODO_LIST_TABLES } from '@/use-cases/todos/loadTodoListItems';
+import {
+  loadActiveTodoItems,
+  loadAllTodoItems,
+  TODO_LIST_TABLES,
+} from '@/use-cases/todos/loadTodoListItems';
 
 import { useTimeZoneOffset } from './useTimeZoneOffset';
 

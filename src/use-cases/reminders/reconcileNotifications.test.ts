@@ -3,12 +3,12 @@ import { setPurchasedEntitlements } from '@/database/entitlements';
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { updateSettings } from '@/database/settings';
 import { buildTodo } from '@test/support/buildTodo';
+import { restartTestContext } from '@test/support/createTestContext';
 import {
   createTodoTestContext,
   insertTestExam,
   LAW_NOTE_KEY,
 } from '@test/support/createTodoTestContext';
-import { restartTestContext } from '@test/support/createTestContext';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { reconcileNotifications } from './reconcileNotifications';

@@ -7,7 +7,10 @@ import { type Todo, type TodoInput, validateTodoInput } from '@/domain/todos/tod
 import type { AppContext } from '../AppContext';
 
 /** The checkbox in a note that a new to-do is made from. */
-export interface SourceCheckbox { noteId?: string | null; isCompleted?: boolean }
+export interface SourceCheckbox {
+  noteId?: string | null;
+  isCompleted?: boolean;
+}
 
 /** Returns the new to-do's id. */
 export async function addTodo(
@@ -36,7 +39,10 @@ export async function editTodo(
 }
 
 /** Keeps the deadline's time of day. */
-export function moveTodoToTomorrow({ database, services }: AppContext, { id, dueAt }: Pick<Todo, 'id' | 'dueAt'>): Promise<void> {
+export function moveTodoToTomorrow(
+  { database, services }: AppContext,
+  { id, dueAt }: Pick<Todo, 'id' | 'dueAt'>,
+): Promise<void> {
   const tomorrow = addDays(services.clock.getCurrentTime(), 1);
   return updateTodo(database, id, createDeadline(tomorrow, dueAt && getTimeOfDay(dueAt)));
 }

@@ -3,7 +3,11 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { addCalendarDays, type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  parseCalendarDate,
+} from '@/domain/calendar/calendarDate';
 import { createDeadline, getTimeOfDay } from '@/domain/todos/deadline';
 import { type Deadline, NO_DEADLINE } from '@/domain/todos/todo';
 import { Button } from '@/ui/Button';
@@ -27,12 +31,19 @@ interface DeadlineSheetProps {
   onClose: () => void;
 }
 
-export function DeadlineSheet({ deadline: { dueDate, dueAt }, onChange, onClose }: DeadlineSheetProps): ReactElement {
+export function DeadlineSheet({
+  deadline: { dueDate, dueAt },
+  onChange,
+  onClose,
+}: DeadlineSheetProps): ReactElement {
   const today = useToday();
   const displayedDate = dueDate ?? today;
   const day = parseCalendarDate(displayedDate);
   const time = dueAt && getTimeOfDay(dueAt);
-  const presetOptions = PRESETS.map(({ label, dayOffset }) => ({ label, value: addCalendarDays(today, dayOffset) }));
+  const presetOptions = PRESETS.map(({ label, dayOffset }) => ({
+    label,
+    value: addCalendarDays(today, dayOffset),
+  }));
 
   function submitDate(date: CalendarDate | null): void {
     onChange(date === null ? NO_DEADLINE : createDeadline(parseCalendarDate(date), time));
@@ -48,7 +59,13 @@ export function DeadlineSheet({ deadline: { dueDate, dueAt }, onChange, onClose 
         onSelect={submitDate}
       />
       <ListGroup>
-        <DateTimeRow icon={CalendarIcon} title="Date" mode="date" value={day} onChange={(value) => onChange(createDeadline(value, time))} />
+        <DateTimeRow
+          icon={CalendarIcon}
+          title="Date"
+          mode="date"
+          value={day}
+          onChange={(value) => onChange(createDeadline(value, time))}
+        />
         <SwitchRow
           icon={AlarmClockIcon}
           title="At a set time"
@@ -56,7 +73,13 @@ export function DeadlineSheet({ deadline: { dueDate, dueAt }, onChange, onClose 
           onChange={(isOn) => onChange(createDeadline(day, isOn ? DEFAULT_TIME : null))}
         />
         {dueAt && (
-          <DateTimeRow icon={ClockIcon} title="Time" mode="time" value={dueAt} onChange={(value) => onChange(createDeadline(day, getTimeOfDay(value)))} />
+          <DateTimeRow
+            icon={ClockIcon}
+            title="Time"
+            mode="time"
+            value={dueAt}
+            onChange={(value) => onChange(createDeadline(day, getTimeOfDay(value)))}
+          />
         )}
       </ListGroup>
       <Button label="Set date" onPress={() => submitDate(displayedDate)} />

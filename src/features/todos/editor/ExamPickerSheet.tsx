@@ -15,14 +15,27 @@ interface ExamPickerSheetProps {
   onClose: () => void;
 }
 
-export function ExamPickerSheet({ exams, selectedExamId, onSelect, onClose }: ExamPickerSheetProps): ReactElement {
+export function ExamPickerSheet({
+  exams,
+  selectedExamId,
+  onSelect,
+  onClose,
+}: ExamPickerSheetProps): ReactElement {
   const { formatDateTime } = useDateFormatter();
 
   return (
-    <Sheet title="Exam" action={{ label: 'No exam', onPress: () => onSelect(null) }} onClose={onClose}>
+    <Sheet
+      title="Exam"
+      action={{ label: 'No exam', onPress: () => onSelect(null) }}
+      onClose={onClose}
+    >
       <ListGroup>
         {exams.length === 0 && (
-          <ListRow icon={GraduationCapIcon} title="No exams coming up" subtitle="Add one in the Exams tab, then link it here." />
+          <ListRow
+            icon={GraduationCapIcon}
+            title="No exams coming up"
+            subtitle="Add one in the Exams tab, then link it here."
+          />
         )}
         {exams.map((exam) => (
           <OptionRow

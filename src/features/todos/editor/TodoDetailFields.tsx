@@ -37,9 +37,20 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
   return (
     <>
       <ListGroup>
-        <ListRow icon={CalendarIcon} title="Due" value={formatFullDeadline(input, now, formatter) ?? 'No date'} onPress={() => setOpenPicker('deadline')} />
+        <ListRow
+          icon={CalendarIcon}
+          title="Due"
+          value={formatFullDeadline(input, now, formatter) ?? 'No date'}
+          onPress={() => setOpenPicker('deadline')}
+        />
         {modules.length > 0 && (
-          <ListRow icon={BookOpenIcon} tone={module?.color ?? 'slate'} title="Module" value={module?.title ?? 'None'} onPress={() => setOpenPicker('module')} />
+          <ListRow
+            icon={BookOpenIcon}
+            tone={module?.color ?? 'slate'}
+            title="Module"
+            value={module?.title ?? 'None'}
+            onPress={() => setOpenPicker('module')}
+          />
         )}
         {input.type === 'revision' && (
           <ListRow
@@ -51,7 +62,9 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
           />
         )}
       </ListGroup>
-      {openPicker === 'deadline' && <DeadlineSheet deadline={input} onChange={form.setDeadline} onClose={closePicker} />}
+      {openPicker === 'deadline' && (
+        <DeadlineSheet deadline={input} onChange={form.setDeadline} onClose={closePicker} />
+      )}
       {openPicker === 'module' && (
         <ModulePickerSheet
           modules={modules}
@@ -62,7 +75,12 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
         />
       )}
       {openPicker === 'exam' && (
-        <ExamPickerSheet exams={form.upcomingExams} selectedExamId={input.examId} onSelect={selectExam} onClose={closePicker} />
+        <ExamPickerSheet
+          exams={form.upcomingExams}
+          selectedExamId={input.examId}
+          onSelect={selectExam}
+          onClose={closePicker}
+        />
       )}
     </>
   );

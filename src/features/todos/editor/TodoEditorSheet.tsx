@@ -21,7 +21,12 @@ interface TodoEditorSheetProps {
   onClose: () => void;
 }
 
-export function TodoEditorSheet({ todoId, defaults = {}, onSaved, onClose }: TodoEditorSheetProps): ReactElement | null {
+export function TodoEditorSheet({
+  todoId,
+  defaults = {},
+  onSaved,
+  onClose,
+}: TodoEditorSheetProps): ReactElement | null {
   const data = useDatabaseQuery({
     // The form copies the to-do once, so it must not start from an earlier opening's cached data.
     key: ['todoEditor', todoId, useId()],

@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { EMPTY_QUICK_ADD_RESULT, type QuickAddResult } from '@/domain/todos/quick-add/quickAddResult';
+import {
+  EMPTY_QUICK_ADD_RESULT,
+  type QuickAddResult,
+} from '@/domain/todos/quick-add/quickAddResult';
 import { useModules, useWeeks } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { useNow } from '@/ui/TimeProvider';

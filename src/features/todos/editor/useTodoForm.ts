@@ -38,10 +38,16 @@ export interface TodoForm {
   setExam: (exam: Exam | null) => void;
 }
 
-export function useTodoForm(todo: Todo | null, defaults: TodoDefaults, exams: readonly Exam[]): TodoForm {
+export function useTodoForm(
+  todo: Todo | null,
+  defaults: TodoDefaults,
+  exams: readonly Exam[],
+): TodoForm {
   const now = useNow();
   const modules = useModules();
-  const [initialDraft] = useState<TodoDraft>(todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' });
+  const [initialDraft] = useState<TodoDraft>(
+    todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' },
+  );
   const [draft, setDraft] = useState(initialDraft);
   const parsed = useQuickAdd(draft.text);
   const upcomingExams = exams.filter(({ startsAt }) => startsAt > now);

@@ -32,7 +32,11 @@ export function TodoList({ items, emptyRow }: TodoListProps): ReactElement {
           <TodoRow key={item.id} item={item} actions={actions} />
         ))}
         {hiddenCount > 0 && (
-          <Button variant="plain" label={`Show more (${hiddenCount})`} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+          <Button
+            variant="plain"
+            label={`Show more (${hiddenCount})`}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
         )}
       </ListGroup>
       {sheets}

@@ -35,10 +35,26 @@ export function TodoMenuSheet({ item, actions, onClose }: TodoMenuSheetProps): R
       onPress: () => actions.setCompleted(item, !isCompleted),
     },
     isTodo && { title: 'Edit', icon: PencilIcon, onPress: () => actions.openItem(item) },
-    isTodo && isDue && { title: 'Move to tomorrow', icon: CalendarClockIcon, onPress: () => moveAction.run(item) },
+    isTodo &&
+      isDue && {
+        title: 'Move to tomorrow',
+        icon: CalendarClockIcon,
+        onPress: () => moveAction.run(item),
+      },
     planMenuItem ?? false,
-    isTodo && { title: 'Delete', icon: TrashIcon, tone: 'danger', onPress: () => actions.deleteTodo(item.id) },
+    isTodo && {
+      title: 'Delete',
+      icon: TrashIcon,
+      tone: 'danger',
+      onPress: () => actions.deleteTodo(item.id),
+    },
   ];
 
-  return <MenuSheet title={item.title} items={menuItems.filter((menuItem) => menuItem !== false)} onClose={onClose} />;
+  return (
+    <MenuSheet
+      title={item.title}
+      items={menuItems.filter((menuItem) => menuItem !== false)}
+      onClose={onClose}
+    />
+  );
 }

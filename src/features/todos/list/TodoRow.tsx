@@ -25,9 +25,19 @@ export interface TodoRowActions {
 const MENU_ACTION = { name: 'menu', label: 'More options' };
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
 
-function DueIndicator({ label, moduleTone }: { label: DueLabel; moduleTone?: ToneName }): ReactElement {
+function DueIndicator({
+  label,
+  moduleTone,
+}: {
+  label: DueLabel;
+  moduleTone?: ToneName;
+}): ReactElement {
   if (label.emphasis === 'none') {
-    return <Text variant="caption" color="secondaryText">{label.text}</Text>;
+    return (
+      <Text variant="caption" color="secondaryText">
+        {label.text}
+      </Text>
+    );
   }
   return <Tag label={label.text} tone={label.emphasis === 'urgent' ? 'danger' : moduleTone} />;
 }

@@ -38,8 +38,12 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
 
   const sheets = (
     <>
-      {menuItem && <TodoMenuSheet item={menuItem} actions={actions} onClose={() => setMenuItem(null)} />}
-      {editedTodoId !== null && <TodoEditorSheet todoId={editedTodoId} onClose={() => setEditedTodoId(null)} />}
+      {menuItem && (
+        <TodoMenuSheet item={menuItem} actions={actions} onClose={() => setMenuItem(null)} />
+      )}
+      {editedTodoId !== null && (
+        <TodoEditorSheet todoId={editedTodoId} onClose={() => setEditedTodoId(null)} />
+      )}
     </>
   );
   return { actions, sheets };
