@@ -9,7 +9,8 @@ const ACCENTED_LATIN_RANGES = [
 
 /** "+" in "C++". */
 const REGEXP_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
-const WORD_SEPARATOR_SOURCE = '[^\\p{L}\\p{N}]+';
+/** Anything but a digit or a letter of an alphabet: "-" in "log-linear". */
+const WORD_SEPARATOR_SOURCE = '[^a-z0-9\\u00c0-\\u1fff]+';
 const COMBINING_MARKS_SOURCE = '[\\u0300-\\u036f]*';
 
 let accentedLettersByBase: Map<string, string[]> | undefined;
@@ -43,5 +44,5 @@ function buildTermSource(term: SearchTerm): string {
  * is captured in a group. Matching the original text keeps offsets exact, which folding would not.
  */
 export function buildMatchPattern(terms: readonly SearchTerm[]): RegExp {
-  return new RegExp(terms.map(buildTermSource).join('|'), 'giu');
+  return new RegExp(terms.map(buildTermSource).join('|'), 'gi');
 }
