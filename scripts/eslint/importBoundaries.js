@@ -38,7 +38,11 @@ const topLevelZones = [
   { target: 'src', from: ['dev', 'test', 'bench', 'scripts', 'webview', 'share-page'] },
   { target: ['webview', 'share-page'], from: ['dev', 'test', 'bench', 'scripts'] },
   { target: ['share-page', 'webview/renderer'], from: 'webview', except: ['renderer'] },
-  { target: 'webview/editor', from: 'webview', except: ['renderer', 'editor'] },
+  ...['editor', 'preview', 'brief-extractor'].map((pageName) => ({
+    target: `webview/${pageName}`,
+    from: 'webview',
+    except: ['renderer', pageName],
+  })),
 ];
 
 exports.importBoundaryConfigs = [
