@@ -164,3 +164,23 @@ test('reuses a picture from an earlier week', async ({ page, openScenario }) => 
 
   await expect(getEditor(page).locator('.picture img')).toHaveAttribute('src', /^data:image/);
 });
+
+test('opens the current class’s note with the caret at its end', async ({ page, openScenario }) => {
+  await openScenario('mid-term');
+
+  await pressButtons(page, 'Take notes');
+  await typeText(page, 'Cross elasticity');
+
+  await expect(getEditor(page)).toHaveText(/Cross elasticity$/);
+});
+
+test('zooms a picture in the viewer', async ({ page, openScenario }) => {
+  await openScenario('note-pictures');
+  await openNote(page, 'Cognition');
+  await getEditor(page).locator('.picture').click();
+
+  await pressButtons(page, 'Zoom in or out');
+
+  const image = page.getByRole('img', { name: 'Picture' }).locator('img');
+  await expect.poll(async () => (await image.boundingBox()).width).toBe(975);
+});

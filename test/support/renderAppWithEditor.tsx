@@ -5,6 +5,20 @@ import { View } from 'react-native';
 import { FakeEditorPage } from './FakeEditorPage';
 import { renderApp } from './renderApp';
 
+// The open note's stores update when a load or save ends, which no test step can wrap in act().
+jest.mock('zustand/vanilla', () => {
+  const { createStore } = jest.requireActual('zustand/vanilla');
+  const testingLibrary = jest.requireActual('@testing-library/react-native');
+  return {
+    createStore(createState) {
+      const store = createStore(createState);
+      const subscribe = (listener) =>
+        store.subscribe((...states) => void testingLibrary.act(() => listener(...states)));
+      return { ...store, subscribe };
+    },
+  };
+});
+
 /** `renderApp` with a `FakeEditorPage` in the note pane. `editor.page` is the mounted one. */
 export async function renderAppWithEditor(options) {
   const editor = {};
