@@ -1,18 +1,22 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { Exam } from '@/domain/exams/exam';
+import type { Exam, ExamInput } from '@/domain/exams/exam';
 
 import type { QueryExecutor } from './Database';
+import { moduleColumns } from './modules';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
+
+export const EXAM_TABLES = [exams, modules];
 
 /** Returns past and future exams, earliest first. */
 export function listExams(executor: QueryExecutor): Promise<Exam[]> {
   return executor
     .select({
       id: exams.id,
-      module: { id: modules.id, code: modules.code, title: modules.title, color: modules.color },
+      module: moduleColumns,
       startsAt: exams.startsAt,
+      isAllDay: exams.isAllDay,
       format: exams.format,
       location: exams.location,
     })
@@ -22,10 +26,22 @@ export function listExams(executor: QueryExecutor): Promise<Exam[]> {
     .orderBy(exams.startsAt);
 }
 
+/** Inserts the exam, or replaces and undeletes the one with `examId`. */
+export async function upsertExam(
+  executor: QueryExecutor,
+  examId: string,
+  input: ExamInput,
+): Promise<void> {
+  await executor
+    .insert(exams)
+    .values({ ...input, id: examId })
+    .onConflictDoUpdate({ target: exams.id, set: { ...input, deletedAt: null } });
+}
+
 export async function updateExam(
   executor: QueryExecutor,
   examId: string,
-  changes: Partial<typeof exams.$inferInsert>,
+  changes: Partial<Omit<typeof exams.$inferSelect, 'id'>>,
 ): Promise<void> {
   await executor.update(exams).set(changes).where(eq(exams.id, examId));
 }

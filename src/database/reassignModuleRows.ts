@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { QueryExecutor } from './Database';
 import { addModuleTerms } from './moduleTerms';
-import { exams } from './schema/exams';
+import { examModules, exams } from './schema/exams';
 import { classes, moduleMatchKeys, moduleTerms } from './schema/modules';
 import { notes } from './schema/notes';
 import { todos } from './schema/todos';
@@ -27,7 +27,7 @@ export async function reassignModuleRows(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  for (const table of [notes, todos, exams, classes, moduleMatchKeys]) {
+  for (const table of [notes, todos, exams, examModules, classes, moduleMatchKeys]) {
     await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
   }
   const sourceTerms = await transaction

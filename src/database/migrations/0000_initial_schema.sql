@@ -1,3 +1,16 @@
+CREATE TABLE `assessment_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`target_id` text,
+	`event_id` text NOT NULL,
+	`title` text NOT NULL,
+	`module` text,
+	`start` text NOT NULL,
+	`location` text,
+	`previous_booking` text
+);
+--> statement-breakpoint
 CREATE TABLE `assets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
@@ -76,14 +89,33 @@ CREATE TABLE `drawing_elements` (
 );
 --> statement-breakpoint
 CREATE INDEX `drawing_elements_note` ON `drawing_elements` (`note_id`,`sort_index`);--> statement-breakpoint
+CREATE TABLE `exam_calendars` (
+	`source_name` text NOT NULL,
+	`title` text NOT NULL,
+	PRIMARY KEY(`source_name`, `title`)
+);
+--> statement-breakpoint
+CREATE TABLE `exam_modules` (
+	`exam_id` text NOT NULL,
+	`module_id` text NOT NULL,
+	FOREIGN KEY (`exam_id`) REFERENCES `exams`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`module_id`) REFERENCES `modules`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `exam_modules_exam` ON `exam_modules` (`exam_id`);--> statement-breakpoint
 CREATE TABLE `exams` (
 	`id` text PRIMARY KEY NOT NULL,
 	`module_id` text NOT NULL,
 	`starts_at` integer NOT NULL,
+	`is_all_day` integer DEFAULT false NOT NULL,
 	`format` text NOT NULL,
 	`location` text,
+	`first_week_id` text,
+	`last_week_id` text,
 	`deleted_at` integer,
-	FOREIGN KEY (`module_id`) REFERENCES `modules`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`module_id`) REFERENCES `modules`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`first_week_id`) REFERENCES `weeks`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`last_week_id`) REFERENCES `weeks`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE INDEX `exams_starts_at` ON `exams` (`starts_at`);--> statement-breakpoint
@@ -211,6 +243,23 @@ CREATE TABLE `plans` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `plans_active_todo` ON `plans` (`todo_id`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `note_topics` (
+	`note_id` text PRIMARY KEY NOT NULL,
+	`headings` text NOT NULL,
+	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `topic_ratings` (
+	`exam_id` text NOT NULL,
+	`note_id` text NOT NULL,
+	`heading_key` text NOT NULL,
+	`confidence` text NOT NULL,
+	`revised_at` integer NOT NULL,
+	PRIMARY KEY(`exam_id`, `note_id`, `heading_key`),
+	FOREIGN KEY (`exam_id`) REFERENCES `exams`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `device_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text

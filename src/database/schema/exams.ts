@@ -1,8 +1,9 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { EXAM_FORMATS } from '@/domain/exams/exam';
 
-import { createInstantColumn } from './columns';
+import { weeks } from './calendar';
+import { createBooleanColumn, createInstantColumn } from './columns';
 import { modules } from './modules';
 
 export const exams = sqliteTable(
@@ -13,9 +14,34 @@ export const exams = sqliteTable(
       .notNull()
       .references(() => modules.id, { onDelete: 'cascade' }),
     startsAt: createInstantColumn().notNull(),
+    isAllDay: createBooleanColumn().notNull().default(false),
     format: text({ enum: EXAM_FORMATS }).notNull(),
     location: text(),
+    /** The covered weeks. See `ExamCoverage`. */
+    firstWeekId: text().references(() => weeks.id),
+    lastWeekId: text().references(() => weeks.id),
     deletedAt: createInstantColumn(),
   },
   (table) => [index('exams_starts_at').on(table.startsAt)],
+);
+
+/** The modules that an exam covers in addition to its own. */
+export const examModules = sqliteTable(
+  'exam_modules',
+  {
+    examId: text()
+      .notNull()
+      .references(() => exams.id, { onDelete: 'cascade' }),
+    moduleId: text()
+      .notNull()
+      .references(() => modules.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index('exam_modules_exam').on(table.examId)],
+);
+
+/** The device calendars that exams were imported from. Their ids are in `device_state`. */
+export const examCalendars = sqliteTable(
+  'exam_calendars',
+  { sourceName: text().notNull(), title: text().notNull() },
+  (table) => [primaryKey({ columns: [table.sourceName, table.title] })],
 );

@@ -1,4 +1,11 @@
+import { addHours, differenceInCalendarDays, endOfDay } from 'date-fns';
+
+import { toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
+import type { DateFormatter } from '../text/dateFormatter';
+import { formatCount } from '../text/formatText';
+import { formatFullDeadline } from '../todos/deadline';
+import type { Deadline } from '../todos/todo';
 
 export const EXAM_FORMATS = [
   'essay',
@@ -10,10 +17,60 @@ export const EXAM_FORMATS = [
 ] as const;
 export type ExamFormat = (typeof EXAM_FORMATS)[number];
 
-export interface Exam {
+export const EXAM_FORMAT_LABELS: Record<ExamFormat, string> = {
+  essay: 'Essay',
+  problems: 'Problems',
+  multipleChoice: 'Multiple choice',
+  practical: 'Practical',
+  oral: 'Oral',
+  other: 'Other',
+};
+
+/** An exam has no stored end time. */
+const ASSUMED_DURATION_HOURS = 3;
+
+export interface ExamTime {
+  startsAt: Date;
+  /** True when only the day is known. `startsAt` is then noon, which keeps its day in nearby zones. */
+  isAllDay: boolean;
+}
+
+export interface Exam extends ExamTime {
   id: string;
   module: Module;
-  startsAt: Date;
   format: ExamFormat;
   location: string | null;
+}
+
+/** The fields that a student edits. */
+export interface ExamInput extends Omit<Exam, 'id' | 'module'> {
+  moduleId: string;
+}
+
+export function isExamOver({ startsAt, isAllDay }: ExamTime, now: Date): boolean {
+  return now > (isAllDay ? endOfDay(startsAt) : addHours(startsAt, ASSUMED_DURATION_HOURS));
+}
+
+export function countDaysToExam({ startsAt }: ExamTime, now: Date): number {
+  return Math.max(0, differenceInCalendarDays(startsAt, now));
+}
+
+/** Returns "Today", "Tomorrow" or "12 days". */
+export function formatDaysToExam(exam: ExamTime, now: Date): string {
+  const dayCount = countDaysToExam(exam, now);
+  return ['Today', 'Tomorrow'][dayCount] ?? formatCount(dayCount, 'day');
+}
+
+/** Returns the format's name for a caption, in which "Other" would say nothing. */
+export function getFormatCaption(format: ExamFormat): string | null {
+  return format === 'other' ? null : EXAM_FORMAT_LABELS[format];
+}
+
+export function toDeadline({ startsAt, isAllDay }: ExamTime): Deadline {
+  return { dueDate: toCalendarDate(startsAt), dueAt: isAllDay ? null : startsAt };
+}
+
+/** Returns "Mon 15 Feb, 09:30", without the time if it is unknown. */
+export function formatExamTime(time: ExamTime, now: Date, formatter: DateFormatter): string {
+  return formatFullDeadline(toDeadline(time), now, formatter) ?? '';
 }

@@ -149,6 +149,7 @@ describe('mergeModules', () => {
 
     expect(rows.flat()).toEqual([
       'classes',
+      'exam_modules',
       'exams',
       'module_match_keys',
       'module_terms',

@@ -1,0 +1,32 @@
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { CONFIDENCE_LEVELS } from '@/domain/revision/topic';
+
+import { createInstantColumn } from './columns';
+import { exams } from './exams';
+import { notes } from './notes';
+
+/** Derived from each body as it is saved, so that the revision planner reads no bodies. */
+export const noteTopics = sqliteTable('note_topics', {
+  noteId: text()
+    .primaryKey()
+    .references(() => notes.id, { onDelete: 'cascade' }),
+  headings: text({ mode: 'json' }).$type<string[]>().notNull(),
+});
+
+/** The latest rating of each topic for each exam. */
+export const topicRatings = sqliteTable(
+  'topic_ratings',
+  {
+    examId: text()
+      .notNull()
+      .references(() => exams.id, { onDelete: 'cascade' }),
+    noteId: text()
+      .notNull()
+      .references(() => notes.id, { onDelete: 'cascade' }),
+    headingKey: text().notNull(),
+    confidence: text({ enum: CONFIDENCE_LEVELS }).notNull(),
+    revisedAt: createInstantColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.examId, table.noteId, table.headingKey] })],
+);

@@ -1,0 +1,109 @@
+import { parseISO, setHours } from 'date-fns';
+
+import type { ExamFormat, ExamTime } from './exam';
+import { toCalendarDate } from '../calendar/calendarDate';
+import { foldText } from '../text/normalizeText';
+import type { DeviceCalendar } from '../timetable/calendarEvent';
+import type { DetectedAssessment, ModuleIdentity } from '../timetable/detectedTimetable';
+
+export const ASSESSMENT_KINDS = ['exam', 'deadline'] as const;
+export type AssessmentKind = (typeof ASSESSMENT_KINDS)[number];
+
+/** The connected calendars. */
+export const TIMETABLE_SOURCE_ID = 'timetable';
+/** The last teaching timetable that was imported from a file. */
+export const TIMETABLE_FILE_SOURCE_ID = 'timetableFile';
+/** Shared by all exam timetable files, because a new download often has a new name. */
+export const EXAM_FILE_SOURCE_ID = 'examFile';
+
+const NOON_HOUR = 12;
+
+/** Each matches a word of an event title, such as "viva" in "LAW204 viva". */
+const FORMAT_PATTERNS: [ExamFormat, RegExp][] = [
+  ['multipleChoice', /\b(mcqs?|multiple.choice|qcm)\b/],
+  ['oral', /\b(oral|viva|speaking)\b/],
+  ['practical', /\b(practical|osces?|ospe|lab)\b/],
+  ['essay', /\bessay\b/],
+];
+
+export interface Booking {
+  /** An ISO instant, or `YYYY-MM-DD` for an all-day event. Neither changes with the time zone. */
+  start: string;
+  location: string | null;
+}
+
+/** An exam sitting or a hand-in deadline, as one source publishes it. */
+export interface Assessment extends Booking {
+  kind: AssessmentKind;
+  eventId: string;
+  title: string;
+  module: ModuleIdentity | null;
+}
+
+/** The result of reading one source once. */
+export interface AssessmentFeed {
+  sourceId: string;
+  /** Set when the source is a device calendar that the student declared to be an exam timetable. */
+  calendar?: DeviceCalendar;
+  assessments: Assessment[];
+}
+
+/** What a source last published for an assessment that the student has reviewed. */
+export interface AssessmentRecord extends Assessment {
+  id: string;
+  sourceId: string;
+  /** The exam or to-do, which may since have been deleted. Null if the student declined it. */
+  targetId: string | null;
+  /** The target's booking before a sync moved it, until the student dismisses the notice. */
+  previousBooking: Booking | null;
+}
+
+/** An exam or a to-do that is not deleted. */
+export interface AssessmentTarget extends Booking {
+  id: string;
+  kind: AssessmentKind;
+  title: string;
+  moduleId: string | null;
+}
+
+export function serializeStart({ startsAt, isAllDay }: ExamTime): string {
+  return isAllDay ? toCalendarDate(startsAt) : startsAt.toISOString();
+}
+
+export function parseStart(start: string): ExamTime {
+  const isAllDay = !start.includes('T');
+  return { isAllDay, startsAt: isAllDay ? setHours(parseISO(start), NOON_HOUR) : parseISO(start) };
+}
+
+export function toAssessments(
+  kind: AssessmentKind,
+  detected: readonly DetectedAssessment[],
+): Assessment[] {
+  return detected.map(({ eventId, title, module, location, ...time }) => ({
+    kind,
+    eventId,
+    title,
+    module,
+    start: serializeStart(time),
+    // A to-do has no location.
+    location: kind === 'exam' ? location : null,
+  }));
+}
+
+export function getCalendarSourceId({
+  sourceName,
+  title,
+}: Pick<DeviceCalendar, 'sourceName' | 'title'>): string {
+  return JSON.stringify([sourceName, title]);
+}
+
+/** Equal for assessments that name the same module, or that name none and have the same title. */
+export function getSubjectKey({ module, title }: Assessment): string {
+  return module?.matchKey ?? title;
+}
+
+/** Ignores the module's own title, so that an exam in "Oral Biology" is not an oral. */
+export function inferExamFormat({ title, module }: Assessment): ExamFormat {
+  const text = foldText(title).replace(foldText(module?.title ?? ''), '');
+  return FORMAT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other';
+}

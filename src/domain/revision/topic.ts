@@ -1,0 +1,38 @@
+import type { Week } from '../calendar/week';
+import type { Module } from '../modules/module';
+
+export const CONFIDENCE_LEVELS = ['shaky', 'ok', 'solid'] as const;
+export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
+
+export const CONFIDENCE_LABELS: Record<Confidence, string> = {
+  shaky: 'Shaky',
+  ok: 'OK',
+  solid: 'Solid',
+};
+
+export interface Rating {
+  confidence: Confidence;
+  revisedAt: Date;
+}
+
+export interface TopicKey {
+  noteId: string;
+  /** The heading without case or accents. Empty when the topic is the whole note. */
+  headingKey: string;
+}
+
+export interface Topic extends TopicKey {
+  /** Null for a note with no headings of the student's own. */
+  heading: string | null;
+  module: Module;
+  week: Week;
+  /** False for a note that holds only a drawing. */
+  hasBody: boolean;
+  /** The latest rating for one exam. */
+  rating: Rating | null;
+}
+
+/** Returns "Week 2: Sampling distributions", or "Week 2 notes". */
+export function formatTopicTitle({ week, heading }: Topic): string {
+  return heading === null ? `${week.label} notes` : `${week.label}: ${heading}`;
+}

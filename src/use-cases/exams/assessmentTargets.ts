@@ -1,0 +1,60 @@
+import { listAssessmentRecords } from '@/database/assessmentRecords';
+import type { QueryExecutor } from '@/database/Database';
+import { listExams, updateExam } from '@/database/exams';
+import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
+import { listModules } from '@/database/modules';
+import { listTodos, updateTodo } from '@/database/todos';
+import {
+  type AssessmentRecord,
+  type AssessmentTarget,
+  type Booking,
+  parseStart,
+  serializeStart,
+} from '@/domain/exams/assessment';
+import { toDeadline } from '@/domain/exams/exam';
+import type { ImportState } from '@/domain/exams/importCandidates';
+
+/** Returns every exam, every dated assignment, and any other to-do that one of `records` links to. */
+export async function listTargets(
+  executor: QueryExecutor,
+  records: readonly AssessmentRecord[],
+): Promise<AssessmentTarget[]> {
+  const examTargets = (await listExams(executor)).map((exam): AssessmentTarget => ({
+    kind: 'exam',
+    id: exam.id,
+    title: `${exam.module.title} exam`,
+    moduleId: exam.module.id,
+    start: serializeStart(exam),
+    location: exam.location,
+  }));
+  const recordedStarts = new Map(records.map(({ targetId, start }) => [targetId, start]));
+  const todoTargets = (await listTodos(executor))
+    .filter(({ id, type }) => type === 'assignment' || recordedStarts.has(id))
+    .flatMap(({ id, title, moduleId, dueAt, dueDate }): AssessmentTarget[] => {
+      const start = dueAt?.toISOString() ?? dueDate ?? recordedStarts.get(id);
+      return start ? [{ kind: 'deadline', id, title, moduleId, start, location: null }] : [];
+    });
+  return [...examTargets, ...todoTargets];
+}
+
+export function moveTarget(
+  transaction: QueryExecutor,
+  { kind, id }: AssessmentTarget,
+  { start, location }: Booking,
+): Promise<void> {
+  const time = parseStart(start);
+  return kind === 'exam'
+    ? updateExam(transaction, id, { ...time, location })
+    : updateTodo(transaction, id, toDeadline(time));
+}
+
+export async function loadImportState(executor: QueryExecutor, now: Date): Promise<ImportState> {
+  const records = await listAssessmentRecords(executor);
+  return {
+    records,
+    targets: await listTargets(executor, records),
+    modules: await listModules(executor),
+    moduleIdsByMatchKey: await getModuleIdsByMatchKey(executor),
+    now,
+  };
+}

@@ -1,0 +1,56 @@
+import { getExamCoverage } from '@/database/examCoverage';
+import { NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { listNoteTopics } from '@/database/noteTopics';
+import { terms, weeks as weeksTable } from '@/database/schema/calendar';
+import { examModules, exams } from '@/database/schema/exams';
+import { noteTopics, topicRatings } from '@/database/schema/revision';
+import { listTopicRatings } from '@/database/topicRatings';
+import { listWeeks } from '@/database/weeks';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { groupByKey } from '@/domain/collections';
+import type { Exam } from '@/domain/exams/exam';
+import { listCoveredWeeks } from '@/domain/revision/coverage';
+import type { ExamTopics } from '@/domain/revision/revisionQueue';
+import type { Topic } from '@/domain/revision/topic';
+import { foldText } from '@/domain/text/normalizeText';
+
+import type { AppContext } from '../AppContext';
+
+export const EXAM_TOPIC_TABLES = [
+  ...NOTE_SUMMARY_TABLES,
+  noteTopics,
+  topicRatings,
+  exams,
+  examModules,
+  weeksTable,
+  terms,
+];
+
+/** Returns the topics that `exam` covers, from stored headings. */
+export async function loadExamTopics(
+  { database, services }: AppContext,
+  exam: Exam,
+): Promise<ExamTopics> {
+  const coverage = await getExamCoverage(database, exam.id);
+  const today = toCalendarDate(services.clock.getCurrentTime());
+  const weeks = listCoveredWeeks(await listWeeks(database), coverage, today);
+  const notes = await listNoteTopics(database, [exam.module.id, ...coverage.extraModuleIds]);
+  const notesByWeekId = groupByKey(notes, ({ weekId }) => weekId);
+  const ratingsByNoteId = groupByKey(
+    await listTopicRatings(database, exam.id),
+    ({ noteId }) => noteId,
+  );
+
+  const topics: Topic[] = [];
+  for (const week of weeks) {
+    for (const { noteId, module, hasBody, headings } of notesByWeekId.get(week.id) ?? []) {
+      for (const heading of headings?.length ? headings : [null]) {
+        const headingKey = foldText(heading ?? '');
+        const rating =
+          ratingsByNoteId.get(noteId)?.find((row) => row.headingKey === headingKey) ?? null;
+        topics.push({ noteId, headingKey, heading, module, week, hasBody, rating });
+      }
+    }
+  }
+  return { exam, topics };
+}
