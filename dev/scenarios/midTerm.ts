@@ -13,6 +13,7 @@ import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 import { SAMPLE_NOTES } from './sampleNotes';
 import { addSampleCalendars, SAMPLE_CALENDAR, SAMPLE_CLASSES } from './sampleTimetable';
 import type { ScenarioContext } from './scenario';
+import { seedExams } from './seedExams';
 import { seedTodos } from './seedTodos';
 
 /** The Monday of Spring, Week 4. */
@@ -59,7 +60,7 @@ export async function seedNote(
   await saveNote(context, await findNoteKey(context, moduleCode, date), parseMarkdown(markdown));
 }
 
-/** A student in Spring, Week 4, with notes and to-dos. */
+/** A student in Spring, Week 4, with notes, exams and to-dos. */
 export async function seedMidTerm(context: ScenarioContext): Promise<void> {
   const { clock } = context.services;
   const now = clock.getCurrentTime();
@@ -69,5 +70,6 @@ export async function seedMidTerm(context: ScenarioContext): Promise<void> {
     await seedNote(context, moduleCode, date, markdown);
   }
   clock.setCurrentTime(now);
+  await seedExams(context);
   await seedTodos(context);
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAppContext } from '@/features/app-data';
 import { NotePane } from '@/features/note';
+import { RevisionBanner } from '@/features/revision';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { useBackHandler } from '@/ui/useBackHandler';
 import { useWindowLayout } from '@/ui/useWindowLayout';
@@ -12,6 +13,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { BrowsingNavigator } from './BrowsingNavigator';
 import { PaneContainer } from './PaneContainer';
+import { PinnedNextStep } from './PinnedNextStep';
 
 const MAX_SIDEBAR_WIDTH = 480;
 const MAX_SIDEBAR_FRACTION = 0.54;
@@ -44,10 +46,12 @@ export function MainScreen(): ReactElement {
         style={isSplitView ? sidebarStyle : styles.fullScreen}
       >
         <BrowsingNavigator />
+        {isSplitView && <PinnedNextStep />}
       </View>
       <PaneContainer isSplitView={isSplitView} isOpen={isNoteOpen} onClose={closeNote}>
         <AfterFirstFrame>
           <NotePane
+            banner={<RevisionBanner />}
             isSplitView={isSplitView}
             onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
           />

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { listModuleNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { useCurrentWeek, useDatabaseQuery, useModules } from '@/features/app-data';
+import { ModuleExamsSection } from '@/features/exams';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { ExportModuleSheet } from '@/features/sharing';
 import { ModuleTodosSection } from '@/features/todos';
@@ -82,6 +83,7 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
         <NoNotesState moduleId={moduleId} />
       )}
       <ModuleTodosSection moduleId={moduleId} />
+      <ModuleExamsSection moduleId={moduleId} />
       {isExporting && (
         <ExportModuleSheet moduleId={moduleId} onClose={() => setIsExporting(false)} />
       )}

@@ -6,7 +6,6 @@ import { RemindersHost } from './RemindersHost';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     ReminderSettings: undefined;
-    Exam: { examId: string };
   }
 }
 

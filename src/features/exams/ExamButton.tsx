@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
+
+import { type Exam, formatDaysToExam, formatExamTime, isExamOver } from '@/domain/exams/exam';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { SwipeToDelete } from '@/ui/SwipeToDelete';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { Touchable } from '@/ui/Touchable';
+
+import type { ExamActions } from './useExamActions';
+
+const EDIT_ACTION = { name: 'edit', label: 'Edit' };
+const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+
+interface ExamButtonProps {
+  exam: Exam;
+  actions: ExamActions;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A tap opens the exam, a long press opens its menu, and a swipe deletes it. */
+export function ExamButton({ exam, actions, style, children }: ExamButtonProps): ReactElement {
+  const now = useNow();
+  const { navigateTo } = useAppNavigation();
+  const labelParts = [
+    `${exam.module.title} exam`,
+    isExamOver(exam, now) ? 'Finished' : formatDaysToExam(exam, now),
+    formatExamTime(exam, now, useDateFormatter()),
+    exam.location,
+  ];
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === EDIT_ACTION.name) actions.editExam(exam);
+    if (nativeEvent.actionName === DELETE_ACTION.name) actions.deleteExam(exam.id);
+  }
+
+  return (
+    <SwipeToDelete onDelete={() => actions.deleteExam(exam.id)}>
+      <Touchable
+        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        accessibilityActions={[EDIT_ACTION, DELETE_ACTION]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => navigateTo('Exam', { examId: exam.id })}
+        onLongPress={() => actions.openMenu(exam)}
+        style={style}
+      >
+        {children}
+      </Touchable>
+    </SwipeToDelete>
+  );
+}

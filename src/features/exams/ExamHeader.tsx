@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  countDaysToExam,
+  type Exam,
+  formatExamTime,
+  getFormatCaption,
+  isExamOver,
+} from '@/domain/exams/exam';
+import { joinDetails } from '@/domain/text/formatText';
+import { SPACING } from '@/theme/layout';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+
+function Countdown({ exam }: { exam: Exam }): ReactElement {
+  const now = useNow();
+  const { isLargeText } = useWindowLayout();
+  const { color } = exam.module;
+  const dayCount = countDaysToExam(exam, now);
+  if (isExamOver(exam, now))
+    return (
+      <Text variant="section" color={color}>
+        Finished
+      </Text>
+    );
+  if (dayCount === 0)
+    return (
+      <Text variant="title" color={color}>
+        Today
+      </Text>
+    );
+  return (
+    <View style={isLargeText ? styles.inlineCountdown : styles.countdown}>
+      <Text variant="largeTitle" color={color} style={styles.dayCount}>
+        {dayCount}
+      </Text>
+      <Text variant="section" color={color}>
+        {dayCount === 1 ? 'day' : 'days'}
+      </Text>
+    </View>
+  );
+}
+
+/** The tinted top of an exam's card. `isSummary` shortens a long title or list of rooms. */
+export function ExamHeader({
+  exam,
+  isSummary = false,
+}: {
+  exam: Exam;
+  isSummary?: boolean;
+}): ReactElement {
+  const { code, title, color } = exam.module;
+  const { tint } = useTheme().palette.tones[color];
+  const { isLargeText } = useWindowLayout();
+  const timeText = formatExamTime(exam, useNow(), useDateFormatter());
+  const maxLineCount = isSummary ? 2 : undefined;
+
+  return (
+    <View style={[styles.header, !isLargeText && styles.inline, { backgroundColor: tint }]}>
+      <View style={[styles.labels, !isLargeText && styles.inlineLabels]}>
+        <Text variant="caption" weight={600} color={color}>
+          {joinDetails([code !== title && code, getFormatCaption(exam.format) ?? 'Exam'])}
+        </Text>
+        <Text role="heading" variant="title" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        <Text variant="caption" color="secondaryText" numberOfLines={maxLineCount}>
+          {joinDetails([timeText, exam.location])}
+        </Text>
+      </View>
+      <Countdown exam={exam} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: SPACING.lg, columnGap: SPACING.md },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  labels: { gap: 1 },
+  inlineLabels: { flex: 1 },
+  countdown: { alignItems: 'center' },
+  inlineCountdown: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  dayCount: { fontSize: 44, lineHeight: 48 },
+});

@@ -1,0 +1,86 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { isExamOver } from '@/domain/exams/exam';
+import { useEntitlement } from '@/features/plus';
+import { NextRevision, RevisionTopicsSection } from '@/features/revision';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { useNow } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { ExamTodosSection } from '@/features/todos';
+
+import { ExamHeader } from './ExamHeader';
+import { useExamActions } from './useExamActions';
+import { useExams } from './useExams';
+
+export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null {
+  const { examId } = route.params;
+  const now = useNow();
+  const exams = useExams();
+  const actions = useExamActions();
+  const { isPlus } = useEntitlement();
+  const { goBack, navigateTo } = useAppNavigation();
+  if (!exams) return null;
+
+  const exam = exams.find(({ id }) => id === examId);
+  if (!exam) {
+    return (
+      <ScrollScreen topBar={<TopBar />}>
+        <EmptyState
+          icons={[GraduationCapIcon, TrashIcon, CalendarIcon]}
+          title="This exam was deleted"
+          message="Deleted exams stay in Recently deleted for 30 days."
+          action={{ label: 'See all exams', onPress: () => navigateTo('Exams') }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  function deleteAndGoBack(): void {
+    goBack();
+    actions.deleteExam(examId);
+  }
+
+  const isUpcoming = !isExamOver(exam, now);
+  return (
+    <ScrollScreen
+      topBar={
+        <TopBar>
+          <IconButton icon={TrashIcon} accessibilityLabel="Delete exam" onPress={deleteAndGoBack} />
+          <IconButton
+            icon={PencilIcon}
+            accessibilityLabel="Edit exam"
+            onPress={() => actions.editExam(exam)}
+          />
+        </TopBar>
+      }
+    >
+      <Card isPadded={false}>
+        <ExamHeader exam={exam} />
+        {isUpcoming && <NextRevision exams={[exam]} />}
+      </Card>
+      <ExamTodosSection examId={examId} />
+      {isUpcoming && isPlus && <RevisionTopicsSection exam={exam} />}
+      <ListGroup>
+        <ListRow
+          icon={NotebookTextIcon}
+          tone={exam.module.color}
+          title="All notes for this module"
+          onPress={() => navigateTo('Module', { moduleId: exam.module.id })}
+        />
+      </ListGroup>
+      {actions.sheets}
+    </ScrollScreen>
+  );
+}

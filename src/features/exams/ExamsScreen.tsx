@@ -1,0 +1,111 @@
+import CalendarArrowDownIcon from 'lucide-react-native/icons/calendar-arrow-down';
+import CoffeeIcon from 'lucide-react-native/icons/coffee';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
+import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { countDaysToExam, type Exam, formatDaysToExam, isExamOver } from '@/domain/exams/exam';
+import { selectInterleavedExams } from '@/domain/revision/revisionQueue';
+import { ReminderBanner } from '@/features/reminder-status';
+import { NextRevision } from '@/features/revision';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { useNow } from '@/ui/TimeProvider';
+
+import { ExamButton } from './ExamButton';
+import { ExamHeader } from './ExamHeader';
+import { ExamRow } from './ExamRow';
+import { MoveNotices, OfferBanner } from './import/AssessmentBanners';
+import { type ExamActions, useExamActions } from './useExamActions';
+import { useExams } from './useExams';
+
+function formatOverline(nextExam: Exam | undefined, now: Date): string {
+  if (!nextExam) return 'Nothing coming up';
+  const countdown = formatDaysToExam(nextExam, now).toLowerCase();
+  return countDaysToExam(nextExam, now) > 1 ? `Next in ${countdown}` : `Next is ${countdown}`;
+}
+
+function ExamListSection({
+  title,
+  exams,
+  actions,
+}: {
+  title: string;
+  exams: Exam[];
+  actions: ExamActions;
+}): ReactElement | null {
+  if (exams.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ListGroup>
+        {exams.map((exam) => (
+          <ExamRow key={exam.id} exam={exam} actions={actions} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function ExamsScreen(): ReactElement | null {
+  const now = useNow();
+  const exams = useExams();
+  const actions = useExamActions();
+  const { navigateTo } = useAppNavigation();
+  if (!exams) return null;
+
+  const [nextExam, ...laterExams] = exams.filter((exam) => !isExamOver(exam, now));
+  const pastExams = exams.filter((exam) => isExamOver(exam, now)).reverse();
+  const openImport = (): void => navigateTo('ExamImport');
+
+  return (
+    <ScrollScreen>
+      <ScreenHeader title="Exams" overline={formatOverline(nextExam, now)}>
+        <IconButton
+          icon={CalendarArrowDownIcon}
+          accessibilityLabel="Import exam timetable"
+          onPress={openImport}
+        />
+        <IconButton icon={PlusIcon} accessibilityLabel="New exam" onPress={actions.addExam} />
+      </ScreenHeader>
+      <MoveNotices />
+      <OfferBanner />
+      {nextExam && (
+        <>
+          <ReminderBanner />
+          <Card key={nextExam.id} isPadded={false}>
+            <ExamButton exam={nextExam} actions={actions}>
+              <ExamHeader exam={nextExam} isSummary />
+            </ExamButton>
+            <NextRevision exams={selectInterleavedExams(exams, now)} />
+          </Card>
+        </>
+      )}
+      {exams.length === 0 && (
+        <EmptyState
+          icons={[CalendarArrowDownIcon, GraduationCapIcon, HourglassIcon]}
+          title="No exams yet"
+          message="Add them for a countdown, and a reminder the day before."
+          action={{ label: 'Import your exams', onPress: openImport }}
+        />
+      )}
+      {!nextExam && pastExams.length > 0 && (
+        <EmptyState
+          icons={[CoffeeIcon, PartyPopperIcon, GraduationCapIcon]}
+          tone="orange"
+          title="That’s all your exams done"
+        />
+      )}
+      <ExamListSection title="Later" exams={laterExams} actions={actions} />
+      <ExamListSection title="Past" exams={pastExams} actions={actions} />
+      {actions.sheets}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSettings } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
+import { NextStepPanel } from '@/features/planning';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+
+/** The foot of the side column. While a note is open, it stays above the keyboard. */
+export function PinnedNextStep(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { openNoteKey } = useNoteNavigation();
+  if (!useSettings().isNextStepPinned) return null;
+
+  return (
+    <KeyboardStickyView enabled={openNoteKey !== null} offset={{ opened: insets.bottom }}>
+      <NextStepPanel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]} />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  panel: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
+}));

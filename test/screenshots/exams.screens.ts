@@ -1,0 +1,83 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+import { getEditorFrame, openNote } from '../support/notePage';
+import { pressButtons } from '../support/pressButtons';
+
+const TABLET = { width: 1180, height: 820 };
+const IMPORT = 'Import exam timetable';
+const STATISTICS_EXAM = /^Statistics exam/;
+
+function createExamSteps(...buttonNames) {
+  return async (page) => {
+    await page.getByRole('tab', { name: 'Exams' }).click();
+    await pressButtons(page, buttonNames);
+  };
+}
+
+async function startRevising(page) {
+  await createExamSteps('Start revising')(page);
+  await getEditorFrame(page).getByText('Tap to check').waitFor();
+}
+
+function openEconomicsNote(page) {
+  return openNote(page, 'Microeconomics');
+}
+
+defineScreenStates('exams', [
+  { name: 'list', scenario: 'revision', prepare: createExamSteps() },
+  { name: 'empty', scenario: 'exams-empty', prepare: createExamSteps() },
+  { name: 'today', scenario: 'exams-today', prepare: createExamSteps() },
+  { name: 'past', scenario: 'exams-past', prepare: createExamSteps() },
+  { name: 'all-past', scenario: 'week-after-last-term', prepare: createExamSteps() },
+  { name: 'moved', scenario: 'exams-moved', prepare: createExamSteps() },
+  { name: 'add', scenario: 'mid-term', prepare: createExamSteps('New exam', 'Add exam') },
+  { name: 'edit', scenario: 'mid-term', prepare: createExamSteps(STATISTICS_EXAM, 'Edit exam') },
+  { name: 'detail-free', scenario: 'mid-term', prepare: createExamSteps(STATISTICS_EXAM) },
+  { name: 'detail-plus', scenario: 'revision', prepare: createExamSteps(STATISTICS_EXAM) },
+  { name: 'coming-up', scenario: 'week-vacation' },
+]);
+
+defineScreenStates('exam-import', [
+  { name: 'review', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT, 'UCL Exams') },
+  { name: 'source', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT) },
+  { name: 'failed', scenario: 'mid-term', prepare: createExamSteps(IMPORT, 'Birthdays') },
+  { name: 'offers', scenario: 'exams-offers', prepare: createExamSteps('Review and add') },
+]);
+
+defineScreenStates('revision', [
+  { name: 'self-test', scenario: 'revision', prepare: startRevising },
+  {
+    name: 'next-action',
+    scenario: 'revision',
+    prepare: async (page) => {
+      await startRevising(page);
+      await pressButtons(page, ['Finish as OK']);
+    },
+  },
+  { name: 'no-notes', scenario: 'revision-no-notes', prepare: createExamSteps(STATISTICS_EXAM) },
+  { name: 'finished', scenario: 'revision-finished', prepare: createExamSteps(STATISTICS_EXAM) },
+  {
+    name: 'coverage',
+    scenario: 'revision',
+    prepare: createExamSteps(STATISTICS_EXAM, 'What this exam covers'),
+  },
+]);
+
+defineScreenStates('tablet', [
+  { name: 'two-panes', scenario: 'mid-term', viewport: TABLET, prepare: openEconomicsNote },
+  { name: 'no-note', scenario: 'mid-term', viewport: TABLET },
+  {
+    name: 'next-step-unpinned',
+    scenario: 'plan-accepted,plus',
+    viewport: TABLET,
+    prepare: openEconomicsNote,
+  },
+  {
+    name: 'next-step-pinned',
+    scenario: 'plan-accepted,plus',
+    viewport: TABLET,
+    prepare: async (page) => {
+      await pressButtons(page, ['Pin next step']);
+      await openEconomicsNote(page);
+    },
+  },
+]);
