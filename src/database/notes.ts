@@ -10,7 +10,7 @@ import { drawingElements } from './schema/drawings';
 import { modules } from './schema/modules';
 import { notes, noteVersions, pendingNoteEdits, undoEntries } from './schema/notes';
 
-export type NoteRow = typeof notes.$inferSelect;
+type NoteRow = typeof notes.$inferSelect;
 
 /** The tables that a `NoteSummary` is read from. */
 export const NOTE_SUMMARY_TABLES = [notes, drawingElements, modules];

@@ -7,7 +7,7 @@ import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
 
-export const MAX_ASSET_BYTE_COUNT = 50 * 1024 * 1024;
+const MAX_ASSET_BYTE_COUNT = 50 * 1024 * 1024;
 
 /** PDF readers accept the signature anywhere in the first kilobyte. */
 const PDF_HEADER_BYTE_COUNT = 1024;

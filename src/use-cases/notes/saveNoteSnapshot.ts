@@ -18,7 +18,7 @@ export interface UndoEntryChange {
   node: DocumentNode | null;
 }
 
-export interface NoteSnapshot {
+interface NoteSnapshot {
   noteKey: NoteKey;
   body: NoteDocument;
   /** The latest outside edit that `body` contains, or 0. */
