@@ -11,7 +11,9 @@ export class FakeLinkingService implements LinkingService {
   private readonly listeners = new ListenerSet<string>();
 
   getInitialUrl(): string | null {
-    return this.initialUrl;
+    const url = this.initialUrl;
+    this.initialUrl = null;
+    return url;
   }
 
   subscribeToUrls(listener: (url: string) => void): () => void {

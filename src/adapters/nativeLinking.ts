@@ -1,18 +1,17 @@
-import { getLinkingURL, openURL } from 'expo-linking';
+import { openURL } from 'expo-linking';
 
 import type { LinkingService } from '@/services/LinkingService';
 
-import { isShareUrl, subscribeToIncomingUrls } from './incomingUrls';
+import { isShareUrl, subscribeToIncomingUrls, takePendingUrl } from './incomingUrls';
+
+function isLinkUrl(url: string): boolean {
+  return !isShareUrl(url);
+}
 
 export const nativeLinking: LinkingService = {
-  getInitialUrl() {
-    const url = getLinkingURL();
-    return url && !isShareUrl(url) ? url : null;
-  },
-  subscribeToUrls: (listener) =>
-    subscribeToIncomingUrls((url) => {
-      if (!isShareUrl(url)) listener(url);
-    }),
+  getInitialUrl: () => takePendingUrl(isLinkUrl),
+  subscribeToUrls: (listener) => subscribeToIncomingUrls(isLinkUrl, listener),
+
   async openUrl(url) {
     await openURL(url);
   },

@@ -5,7 +5,11 @@ import { Platform } from 'react-native';
 import { nativeLinking } from './nativeLinking';
 import { createNativeShare } from './nativeShare';
 
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getSharedPayloads: jest.fn() }));
 
 const FILE_URI = Platform.select({
@@ -16,6 +20,7 @@ const FILE_URI = Platform.select({
 beforeEach(() => {
   jest.clearAllMocks();
   Linking.getLinkingURL.mockReturnValue(null);
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
   Sharing.getSharedPayloads.mockReturnValue([]);
 });
 
@@ -88,4 +93,12 @@ describe('a file that launched the app through “Open with”', () => {
   it('is not a link', () => {
     expect(nativeLinking.getInitialUrl()).toBeNull();
   });
+});
+
+it('reads a file that starts a new activity in the running process', async () => {
+  const share = createNativeShare();
+
+  Linking.getLinkingURL.mockReturnValue(FILE_URI);
+
+  expect(await share.getSharedPayloads()).toMatchObject([{ uri: FILE_URI }]);
 });

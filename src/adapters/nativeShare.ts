@@ -1,5 +1,4 @@
 import { File } from 'expo-file-system';
-import { getLinkingURL } from 'expo-linking';
 import {
   clearSharedPayloads,
   getSharedPayloads,
@@ -12,7 +11,7 @@ import { ListenerSet } from '@/services/ListenerSet';
 import type { SharedPayload, ShareService } from '@/services/ShareService';
 
 import { resolveUri } from './filePaths';
-import { isFileUrl, isShareUrl, subscribeToIncomingUrls } from './incomingUrls';
+import { isFileUrl, isShareUrl, subscribeToIncomingUrls, takePendingUrl } from './incomingUrls';
 import { deleteIfPresent } from './nativeFileStorage';
 
 function createFilePayload(uri: string, mimeType: string | null): SharedPayload {
@@ -36,19 +35,23 @@ function convertPayload({
 
 export function createNativeShare(): ShareService {
   const listeners = new ListenerSet();
-  const launchUrl = getLinkingURL();
   /** Files from "Open with", which is registered only for Markdown and plain text. */
-  const openedFileUris = launchUrl && isFileUrl(launchUrl) ? [launchUrl] : [];
+  const openedFileUris: string[] = [];
   /** Clears what the latest `getSharedPayloads` returned, and nothing that has arrived since. */
   let clearReadPayloads: (() => void) | undefined;
 
-  subscribeToIncomingUrls((url) => {
-    if (isFileUrl(url) && !openedFileUris.includes(url)) openedFileUris.push(url);
-    if (isShareUrl(url)) listeners.emit();
+  function addOpenedFile(url: string | null): void {
+    if (url && isFileUrl(url) && !openedFileUris.includes(url)) openedFileUris.push(url);
+  }
+
+  subscribeToIncomingUrls(isShareUrl, (url) => {
+    addOpenedFile(url);
+    listeners.emit();
   });
 
   return {
     async getSharedPayloads() {
+      addOpenedFile(takePendingUrl(isShareUrl));
       const payloads = getSharedPayloads();
       const openedFileCount = openedFileUris.length;
       clearReadPayloads = () => {

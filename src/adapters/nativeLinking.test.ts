@@ -1,0 +1,43 @@
+import * as Linking from 'expo-linking';
+
+import { nativeLinking } from './nativeLinking';
+
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
+
+const NOTE_URL = 'https://notes.example.com/n#payload';
+
+beforeEach(() => {
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
+});
+
+function receiveUrl(url) {
+  Linking.getLinkingURL.mockReturnValue(url);
+  Linking.addEventListener.mock.lastCall[1]({ url });
+}
+
+it('returns the launch URL only once', () => {
+  Linking.getLinkingURL.mockReturnValue(NOTE_URL);
+
+  expect([nativeLinking.getInitialUrl(), nativeLinking.getInitialUrl()]).toEqual([NOTE_URL, null]);
+});
+
+it('does not repeat a delivered link as the launch URL', () => {
+  nativeLinking.subscribeToUrls(jest.fn());
+
+  receiveUrl(NOTE_URL);
+
+  expect(nativeLinking.getInitialUrl()).toBeNull();
+});
+
+it('delivers only the URLs that are not shares', () => {
+  const listener = jest.fn();
+  nativeLinking.subscribeToUrls(listener);
+
+  [NOTE_URL, 'uninotes://expo-sharing', 'content://provider/notes.md'].forEach(receiveUrl);
+
+  expect(listener.mock.calls).toEqual([[NOTE_URL]]);
+});
