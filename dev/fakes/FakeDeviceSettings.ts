@@ -1,9 +1,12 @@
+import type { ColorSchemePreference } from '@/domain/appearance/appearance';
 import type { DeviceSettings } from '@/services/DeviceSettings';
 
 export class FakeDeviceSettings implements DeviceSettings {
   locale = 'en-GB';
   regionCode: string | null = 'GB';
   fontScale = 1;
+  colorSchemePreference: ColorSchemePreference = 'system';
+  windowColor: string | null = null;
   appSettingsOpenCount = 0;
 
   getLocale(): string {
@@ -21,6 +24,14 @@ export class FakeDeviceSettings implements DeviceSettings {
 
   getFontScale(): number {
     return this.fontScale;
+  }
+
+  setColorScheme(preference: ColorSchemePreference): void {
+    this.colorSchemePreference = preference;
+  }
+
+  setWindowColor(color: string): void {
+    this.windowColor = color;
   }
 
   async openAppSettings(): Promise<void> {

@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking, PixelRatio } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Linking, PixelRatio } from 'react-native';
 
 import type { DeviceSettings } from '@/services/DeviceSettings';
 
@@ -8,5 +9,8 @@ export const nativeDeviceSettings: DeviceSettings = {
   getRegionCode: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   getFontScale: () => PixelRatio.getFontScale(),
+  setColorScheme: (preference) =>
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+  setWindowColor: (color) => void setBackgroundColorAsync(color),
   openAppSettings: () => Linking.openSettings(),
 };

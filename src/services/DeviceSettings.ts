@@ -1,3 +1,5 @@
+import type { ColorSchemePreference } from '@/domain/appearance/appearance';
+
 export interface DeviceSettings {
   /** A BCP 47 language tag, such as `en-GB`. */
   getLocale(): string;
@@ -7,6 +9,10 @@ export interface DeviceSettings {
   getTimeZone(): string;
   /** The system text size as a multiplier, 1 by default. */
   getFontScale(): number;
+  /** Applies to what the system draws in this app: keyboards, pickers, menus and share sheets. */
+  setColorScheme(preference: ColorSchemePreference): void;
+  /** Sets the color behind the app's views, which shows during rotation and around the keyboard. */
+  setWindowColor(color: string): void;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import type { ColorSchemePreference, FontId } from '@/domain/appearance/appearance';
@@ -40,6 +40,13 @@ export function ThemeProvider({
     () => loadedFontId && { colorScheme, palette, fontId: loadedFontId, fontScale },
     [colorScheme, palette, loadedFontId, fontScale],
   );
+
+  const { deviceSettings } = useServices();
+  useEffect(
+    () => deviceSettings.setColorScheme(colorSchemePreference),
+    [deviceSettings, colorSchemePreference],
+  );
+  useEffect(() => deviceSettings.setWindowColor(palette.background), [deviceSettings, palette]);
 
   if (!theme) return null;
   return (

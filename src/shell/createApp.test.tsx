@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { DATABASE_PATH } from '@/database/openDatabase';
+import { updateSettings } from '@/database/settings';
 import { scenarios } from '@dev/scenarios/launch.scenarios';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { createTestServices } from '@test/support/createTestContext';
@@ -19,6 +20,17 @@ it('hides the splash screen once the first screen is ready', async () => {
   const { services } = await renderApp({ scenario: seedTimetable });
 
   expect(services.appLifecycle.isSplashScreenVisible).toBe(false);
+});
+
+it('applies the student’s dark mode choice to the system’s views', async () => {
+  const { services } = await renderApp({
+    scenario: ({ database }) => updateSettings(database, { colorSchemePreference: 'dark' }),
+  });
+
+  expect(services.deviceSettings).toMatchObject({
+    colorSchemePreference: 'dark',
+    windowColor: '#0E0F13',
+  });
 });
 
 describe('a database that cannot open', () => {
