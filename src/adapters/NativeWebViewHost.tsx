@@ -65,6 +65,10 @@ export function NativeWebViewHost({
         allowsLinkPreview={false}
         dataDetectorTypes={['none']}
         hideKeyboardAccessoryView
+        // An iPad would otherwise lay the page out as a desktop site and resize its text.
+        contentMode="mobile"
+        // The library would restore the status bar style of its mount whenever a window appears.
+        autoManageStatusBarEnabled={false}
         keyboardDisplayRequiresUserAction={false}
         automaticallyAdjustContentInsets={false}
         decelerationRate={DECELERATION_RATE}

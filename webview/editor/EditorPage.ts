@@ -11,7 +11,7 @@ import { EditorInstance } from './EditorInstance';
 import { findText, moveActiveMatch } from './plugins/find';
 import { setSelfTest } from './plugins/selfTest';
 import { setTodoTags } from './plugins/todoTags';
-import { revealEditingPosition, setBottomInset } from './viewport';
+import { preventFocusZoom, revealEditingPosition, setBottomInset } from './viewport';
 import { addPressListener, createElement } from './views/elements';
 import { HeaderView } from './views/HeaderView';
 import { applyAppearance } from '../renderer/pageStyles';
@@ -49,6 +49,7 @@ export class EditorPage {
   start(): void {
     const { view } = this.editor;
     setBottomInset(view, 0);
+    preventFocusZoom();
     window.visualViewport?.addEventListener('resize', () => revealEditingPosition(view));
     window.addEventListener('error', (event) =>
       this.channel.reportError(event.error ?? event.message),

@@ -35,3 +35,10 @@ export function setBottomInset(view: EditorView, height: number): void {
   view.setProps({ scrollMargin: margin, scrollThreshold: { ...margin, left: 0, right: 0 } });
   revealEditingPosition(view);
 }
+
+/** iOS zooms in on focused text under 16 px, which would push the ends of lines off the screen. */
+export function preventFocusZoom(): void {
+  const isIos = CSS.supports('-webkit-touch-callout', 'none');
+  const viewport = document.querySelector<HTMLMetaElement>('meta[name=viewport]');
+  if (isIos && viewport) viewport.content += ', maximum-scale=1';
+}
