@@ -1,6 +1,6 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { ComponentType, ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { createApp } from '@/shell/createApp';
 
@@ -39,7 +39,8 @@ async function loadInitialState(services: FakeDeviceServices): Promise<void> {
 }
 
 export async function createPreviewApp(): Promise<ComponentType> {
-  // The bottom sheet calls this, and react-native-web lacks it.
+  // Sheets call these, and react-native-web lacks them.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
   const services = createFakeDeviceServices({ sqlite: await loadSqlite(), now: DEFAULT_TIME });

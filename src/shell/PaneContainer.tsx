@@ -44,8 +44,10 @@ export function PaneContainer({
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(MIN_DRAG_DISTANCE)
     .onUpdate(({ translationX }) => hiddenFraction.set(Math.max(0, translationX / width)))
-    .onEnd(({ translationX, velocityX }) => {
-      if (translationX + velocityX * PROJECTION_SECONDS > width / 2) scheduleOnRN(onClose);
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      // Android's own back gesture cancels this one, then sends a back press.
+      const projectedX = translationX + velocityX * PROJECTION_SECONDS;
+      if (isReleased && projectedX > width / 2) scheduleOnRN(onClose);
       else hiddenFraction.set(withTiming(0, SLIDE_TIMING));
     });
 
@@ -57,6 +59,7 @@ export function PaneContainer({
     <GestureDetector gesture={edgeSwipe}>
       <Animated.View
         aria-hidden={!isOpen && !isSplitView}
+        onAccessibilityEscape={onClose}
         style={[
           isSplitView ? styles.splitPane : [StyleSheet.absoluteFill, isOpen && styles.shadow],
           slideStyle,

@@ -12,6 +12,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toaster
       position="bottom-center"
+      // The iOS overlay is modal: VoiceOver could reach nothing else while a toast is shown.
+      fullWindowOverlay={false}
       swipeToDismissDirection="left"
       gap={8}
       offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/layout';
 
 import { Screen, type ScreenLayoutProps, screenStyles } from './Screen';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
+
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 interface ScrollScreenProps extends ScreenLayoutProps {
   /** Stays in place above the content. Usually a `TopBar`. */
@@ -17,6 +20,7 @@ export function ScrollScreen({
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { contentRef, scrollViewProps } = useFocusedInputScroll();
   const paddingBottom = SPACING.xl + (screenProps.footer ? 0 : insets.bottom);
 
   return (
@@ -25,14 +29,19 @@ export function ScrollScreen({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={[screenStyles.column, styles.content, { paddingBottom }]}
+        contentContainerStyle={styles.contentContainer}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        {...scrollViewProps}
       >
-        {children}
+        <View ref={contentRef} style={[screenStyles.column, styles.content, { paddingBottom }]}>
+          {children}
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  contentContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ import type { ButtonAction } from './Section';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export const IsInSheetContext = createContext(false);
 
@@ -42,6 +43,13 @@ function SheetPanel({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { contentRef, scrollViewProps } = useFocusedInputScroll();
+
+  // A screen reader's focus would otherwise stay on the control that the sheet has covered.
+  function moveAccessibilityFocus(snapIndex: number): void {
+    if (snapIndex === 0 && contentRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+  }
 
   return (
     <BottomSheet
@@ -55,10 +63,15 @@ function SheetPanel({
       backgroundComponent={null}
       handleComponent={SheetHandle}
       style={styles.panel}
+      onChange={moveAccessibilityFocus}
       onClose={onClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+        >
           {!isTitleHidden && (
             <View style={styles.header}>
               <Text role="heading" variant="title" style={styles.title}>
