@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { withAndroidBackupRules } from './plugins/withAndroidBackupRules';
+import { withHandledConfigChanges } from './plugins/withHandledConfigChanges';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutReplayedIntent } from './plugins/withoutReplayedIntent';
 import { withShareExtensionName } from './plugins/withShareExtensionName';
@@ -126,7 +127,8 @@ const plugins: ExpoConfig['plugins'] = [
     },
   ],
   'expo-iap',
-  'expo-localization',
+  // The text is English, so a right-to-left system language must not mirror the layout.
+  ['expo-localization', { supportsRTL: false }],
 ];
 
 const config: ExpoConfig = {
@@ -147,6 +149,7 @@ const config: ExpoConfig = {
 
 const localPlugins = [
   withAndroidBackupRules,
+  withHandledConfigChanges,
   withoutPushEntitlement,
   withoutReplayedIntent,
   withShareExtensionName,
