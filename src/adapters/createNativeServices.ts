@@ -34,11 +34,14 @@ const CLEANUP_DELAY_MS = 5000;
 /** Call once, at module scope of the entry point, so that the splash screen is still visible. */
 export function createNativeServices(): Services {
   void preventAutoHideAsync();
-  setTimeout(deleteStaleTemporaryFiles, CLEANUP_DELAY_MS);
 
   const { applicationId, sentryDsn, ...release } = releaseConfigurationSchema.parse(
     Constants.expoConfig?.extra?.release,
   );
+
+  const diagnostics = createNativeDiagnostics(sentryDsn, `${applicationId}@${release.version}`);
+  // The system may purge the cache at the same time, and an uncaught error would end the app.
+  setTimeout(() => deleteStaleTemporaryFiles().catch(diagnostics.reportError), CLEANUP_DELAY_MS);
 
   return {
     appLifecycle: nativeAppLifecycle,
@@ -52,7 +55,7 @@ export function createNativeServices(): Services {
       isDiagnosticsConfigured: sentryDsn !== undefined,
     },
     deviceSettings: nativeDeviceSettings,
-    diagnostics: createNativeDiagnostics(sentryDsn, `${applicationId}@${release.version}`),
+    diagnostics,
     filePicker: nativeFilePicker,
     fileStorage: nativeFileStorage,
     haptics: nativeHaptics,

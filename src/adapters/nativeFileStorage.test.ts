@@ -47,7 +47,7 @@ it('deletes only the temporary files of earlier launches', async () => {
   await fileStorage.writeFile(path, 'text');
   await fileStorage.writeFile('tmp/earlier-launch/stale.pdf', 'text');
 
-  deleteStaleTemporaryFiles();
+  await deleteStaleTemporaryFiles();
 
   expect(await fileStorage.listFiles('tmp')).toEqual([path]);
 });

@@ -92,7 +92,7 @@ export async function storePickedFile(
 }
 
 /** Deletes the temporary files of earlier launches. */
-export function deleteStaleTemporaryFiles(): void {
+export async function deleteStaleTemporaryFiles(): Promise<void> {
   for (const entry of listEntries(TEMPORARY_DIRECTORY)) {
     if (entry.name !== LAUNCH_ID) entry.delete();
   }
