@@ -38,7 +38,7 @@ export function createSampleDrawing(): StrokeContent[] {
   return [
     createStrokeContent(
       { tool: 'highlighter', color: 'yellow', size: 44 },
-      createCurve('66,108 280,106 490,107'),
+      createCurve('66,108 260,106 456,107'),
     ),
     ...createPenStrokes('black', 4.5, generateHandwriting('Market equilibrium', 62, 124, 2.6)),
     ...createPenStrokes('black', 4.5, AXES.map(createCurve)),

@@ -1,3 +1,5 @@
+import { getInkPaint, INK_COLORS } from '@/domain/drawing/ink';
+
 import { COLOR_THEMES } from './colorThemes';
 
 /** WCAG 2 relative luminance of `#RRGGBB`. */
@@ -33,5 +35,14 @@ describe.each(Object.entries(COLOR_THEMES))('theme %s', (_, { palettes }) => {
     );
 
     expect(failingPairs).toEqual([]);
+  });
+
+  it.each(['light', 'dark'])('has a pen contrast of at least 3:1 in %s', (colorScheme) => {
+    const failingColors = INK_COLORS.filter((color) => {
+      const paint = getInkPaint({ tool: 'pen', color }, colorScheme);
+      return getContrastRatio([paint.color, palettes[colorScheme].surface]) < 3;
+    });
+
+    expect(failingColors).toEqual([]);
   });
 });

@@ -163,6 +163,18 @@ test.describe('a Pad with a line', () => {
     await expectContents(page, '1 stroke');
   });
 
+  test('draws below the first screen after scrolling with the buttons', async ({ page }) => {
+    await selectRadio(page, 'Scroll and zoom');
+    await pressButtons(page, 'Scroll down');
+    await expectLightPixel(page, '300,300');
+    await selectRadio(page, 'Pen');
+
+    await dragThrough(page, '300,800 300,1100');
+
+    await expectContents(page, '2 strokes');
+    await expectDarkPixel(page, '300,1000');
+  });
+
   test('zooms with a pinch', async ({ page }) => {
     await dragFingers(page, '240,300 360,300', '60,300 540,300');
 

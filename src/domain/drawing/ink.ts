@@ -1,4 +1,4 @@
-import { type ColorScheme, DEFAULT_PALETTES } from '@/theme/colors';
+import type { ColorScheme } from '@/theme/colors';
 
 export type InkTool = 'pen' | 'highlighter';
 
@@ -41,13 +41,14 @@ export function getInkRadius({ tool, size }: Ink, pressure: number): number {
   return size * (0.5 + PRESSURE_THINNING[tool] * (pressure - DEFAULT_PRESSURE));
 }
 
-const PEN_TONES = {
-  blue: 'blue',
-  green: 'green',
-  yellow: 'ochre',
-  red: 'danger',
-  purple: 'purple',
-} as const;
+const PEN_COLORS: Record<InkColor, Record<ColorScheme, string>> = {
+  black: { light: '#15161C', dark: '#F2F2F6' },
+  blue: { light: '#1D5FC4', dark: '#85B6FF' },
+  green: { light: '#17724A', dark: '#6FD6A3' },
+  yellow: { light: '#C27C00', dark: '#F0C850' },
+  red: { light: '#C0283A', dark: '#FF8A96' },
+  purple: { light: '#7139C6', dark: '#C4A2FF' },
+};
 
 const HIGHLIGHTER_COLORS: Record<InkColor, string> = {
   black: '#8A8D9C',
@@ -67,6 +68,5 @@ export function getInkPaint(
   if (tool === 'highlighter') {
     return { color: HIGHLIGHTER_COLORS[color], opacity: HIGHLIGHTER_OPACITY[colorScheme] };
   }
-  const { text, tones } = DEFAULT_PALETTES[colorScheme];
-  return { color: color === 'black' ? text : tones[PEN_TONES[color]].color, opacity: 1 };
+  return { color: PEN_COLORS[color][colorScheme], opacity: 1 };
 }

@@ -42,8 +42,8 @@ export function PageCanvas({
   const tiles = useInkTiles(editor, range);
   const pictures = useStore(editor.store, (state) => state.pictures);
   const pictureUris = usePictureUris(pictures);
-  const visiblePictures = pictures.filter(
-    ({ bounds }) => range && areRectsOverlapping(bounds, getTileRangeRect(range)),
+  const visiblePictures = pictures.filter(({ bounds }) =>
+    areRectsOverlapping(bounds, getTileRangeRect(range)),
   );
 
   const { scale, visibleRect } = viewport;
@@ -63,7 +63,7 @@ export function PageCanvas({
   return (
     <Canvas style={styles.canvas}>
       <Group transform={pageTransform}>
-        {range && backgroundPattern !== 'plain' && (
+        {backgroundPattern !== 'plain' && (
           <Paper pattern={backgroundPattern} range={range} palette={palette} />
         )}
         {visiblePictures.map((picture) => (

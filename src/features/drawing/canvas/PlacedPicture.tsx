@@ -1,4 +1,4 @@
-import { Image, Rect, useImage } from '@shopify/react-native-skia';
+import { FilterMode, Image, MipmapMode, Rect, useImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import type { Picture } from '@/domain/drawing/drawingElement';
@@ -7,6 +7,8 @@ import type { Selection } from '@/use-cases/drawing/DrawingEditor';
 
 import { DragGroup } from './DragGroup';
 import type { SelectionDrag } from '../selectionDrag';
+
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface PlacedPictureProps {
   picture: Picture;
@@ -23,7 +25,7 @@ export function PlacedPicture({ picture, uri, selection, drag }: PlacedPicturePr
   const content = (
     <>
       <Rect rect={picture.bounds} color={image ? surface : controlBackground} />
-      {image && <Image image={image} rect={picture.bounds} fit="fill" />}
+      {image && <Image image={image} rect={picture.bounds} fit="fill" sampling={SAMPLING} />}
     </>
   );
   if (!selection?.elements.includes(picture)) return content;

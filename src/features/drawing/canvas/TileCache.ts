@@ -11,6 +11,7 @@ import { drawStrokes, type SkiaLibrary } from './drawStrokes';
 
 /** A frame that is already scheduled may still draw a replaced image. */
 const DISPOSAL_DELAY_MS = 2000;
+const TRANSPARENT_COLOR = Float32Array.of(0, 0, 0, 0);
 
 export interface Tile {
   key: string;
@@ -73,7 +74,7 @@ export class TileCache {
     const surface = this.getSurface();
     const canvas = surface.getCanvas();
     const resolution = TILE_PIXEL_SIZE / rect.width;
-    canvas.clear(this.library.Skia.Color('transparent'));
+    canvas.clear(TRANSPARENT_COLOR);
     if (baseImage) canvas.drawImage(baseImage, 0, 0);
     canvas.save();
     canvas.scale(resolution, resolution);

@@ -8,12 +8,10 @@ import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
 
 import { type Tile, TileCache } from './TileCache';
 
-export function useInkTiles(editor: DrawingEditor, range: TileRange | null): Tile[] {
+export function useInkTiles(editor: DrawingEditor, range: TileRange): Tile[] {
   const { colorScheme } = useTheme();
   const cache = useMemo(() => new TileCache({ Skia, ClipOp }, editor), [editor]);
   useLayoutEffect(() => cache.subscribeToEditor(), [cache]);
-  useLayoutEffect(() => {
-    if (range) cache.showRange(range, colorScheme);
-  }, [cache, range, colorScheme]);
+  useLayoutEffect(() => cache.showRange(range, colorScheme), [cache, range, colorScheme]);
   return useStore(cache.store).tiles;
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PAGE_WIDTH } from '@/domain/drawing/geometry';
@@ -9,15 +9,23 @@ import { getTileRange, getTileZoom, type TileRange } from '@/domain/drawing/tile
 import type { Viewport } from '../useViewport';
 
 /** Changes only when the viewport crosses a tile's edge or a zoom level. */
-export function useTileRange({ size, zoom, visibleRect }: Viewport): TileRange | null {
-  const [tileRange, setTileRange] = useState<TileRange | null>(null);
+export function useTileRange({ size, zoom, visibleRect }: Viewport): TileRange {
   const baseResolution = (size.width / PAGE_WIDTH) * PixelRatio.get();
+  const initialRect = {
+    x: 0,
+    y: 0,
+    width: PAGE_WIDTH,
+    height: (size.height / size.width) * PAGE_WIDTH,
+  };
+  const [tileRange, setTileRange] = useState(() => getTileRange(initialRect, baseResolution));
+  const reportedRange = useSharedValue(tileRange);
 
   useAnimatedReaction(
     () => getTileRange(visibleRect.get(), baseResolution * getTileZoom(zoom.get())),
-    (range, previousRange) => {
-      if (JSON.stringify(range) !== JSON.stringify(previousRange))
-        scheduleOnRN(setTileRange, range);
+    (range) => {
+      if (JSON.stringify(range) === JSON.stringify(reportedRange.get())) return;
+      reportedRange.set(range);
+      scheduleOnRN(setTileRange, range);
     },
   );
   return tileRange;

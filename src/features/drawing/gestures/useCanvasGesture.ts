@@ -29,6 +29,7 @@ export function useCanvasGesture(
   const toolPointer = useSharedValue<{ id: number; isStylus: boolean } | null>(null);
   const isScrolling = useSharedValue(false);
   const pressure = useSharedValue(DEFAULT_PRESSURE);
+  const touches = useSharedValue<TouchData[]>([]);
 
   function handleToolDown(isStylus: boolean): void {
     // Gesture Handler cannot tell a palm from a finger, so fingers stop drawing once a stylus is used.
@@ -87,6 +88,7 @@ export function useCanvasGesture(
     .averageTouches(true)
     .onTouchesDown(handleTouchesDown)
     .onTouchesMove((event) => {
+      touches.set(event.allTouches);
       const touch = findToolTouch(event);
       if (touch) handlers?.onMove(getPagePoint(touch));
     })
@@ -110,8 +112,11 @@ export function useCanvasGesture(
 
   const pinch = Gesture.Pinch()
     .withTestId('drawingPinch')
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      if (isScrolling.get()) zoomByFactor(scaleChange, focalX, focalY);
+    .onChange(({ scaleChange }) => {
+      // Touches are relative to the view on every platform. The pinch's focal point is not.
+      const [first, second] = touches.get();
+      if (!isScrolling.get() || !first || !second) return;
+      zoomByFactor(scaleChange, (first.x + second.x) / 2, (first.y + second.y) / 2);
     });
 
   return Gesture.Simultaneous(pan, pinch);

@@ -34,9 +34,7 @@ export function ToolOptions({ tool }: { tool: SizedTool }): ReactElement {
         />
       )}
       <View role="radiogroup" aria-label="Width" style={styles.widthRow}>
-        <Text variant="detail" weight={500} color="secondaryText" style={styles.widthLabel}>
-          Width
-        </Text>
+        <Text style={styles.widthLabel}>Width</Text>
         {TOOL_WIDTHS.map((width) => (
           <RoundOption
             key={width}
@@ -54,11 +52,13 @@ export function ToolOptions({ tool }: { tool: SizedTool }): ReactElement {
         ))}
       </View>
       {hasDetectedStylus && (
-        <SwitchRow
-          title="Draw with finger"
-          isOn={isFingerDrawingEnabled}
-          onChange={(isOn) => store.setState({ isFingerDrawingEnabled: isOn })}
-        />
+        <View style={styles.switchRow}>
+          <SwitchRow
+            title="Draw with finger"
+            isOn={isFingerDrawingEnabled}
+            onChange={(isOn) => store.setState({ isFingerDrawingEnabled: isOn })}
+          />
+        </View>
       )}
     </FloatingPanel>
   );
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   panel: { width: 282, gap: SPACING.xs, paddingVertical: SPACING.sm },
   widthRow: { flexDirection: 'row', alignItems: 'center' },
   widthLabel: { flex: 1, marginLeft: SPACING.sm },
+  switchRow: { marginHorizontal: -SPACING.sm },
   sample: { aspectRatio: 1, borderRadius: RADIUS.full },
 });
