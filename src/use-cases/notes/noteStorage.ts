@@ -2,6 +2,7 @@ import { setBodyAssets } from '@/database/assets';
 import type { QueryExecutor } from '@/database/Database';
 import { getNoteBodyById, setNoteBody } from '@/database/noteBodies';
 import { findNote, getNoteById, insertNote } from '@/database/notes';
+import { setNoteTopics } from '@/database/noteTopics';
 import { addNoteVersion } from '@/database/noteVersions';
 import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
@@ -37,6 +38,7 @@ export async function writeNoteBody(
 ): Promise<void> {
   await setNoteBody(transaction, noteId, body, now);
   await setBodyAssets(transaction, noteId, getAssetIds(body));
+  await setNoteTopics(transaction, noteId, body);
   await syncLinkedTodos(transaction, { noteId, body, now });
 }
 
