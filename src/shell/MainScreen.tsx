@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,11 +24,10 @@ export function MainScreen(): ReactElement {
   const { isSplitView } = useWindowLayout();
   const { openNote } = useAppContext();
   const isNoteOpen = useStore(openNote.store, ({ request }) => request !== null);
-  const isFocused = useIsFocused();
   const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
 
   const closeNote = (): void => void openNote.close();
-  useBackHandler(isNoteOpen && isFocused, closeNote);
+  useBackHandler(isNoteOpen, closeNote);
 
   if (isSidebarCollapsed && !isNoteOpen) setIsSidebarCollapsed(false);
   const sidebarStyle = [
