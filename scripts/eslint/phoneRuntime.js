@@ -1,3 +1,4 @@
+const { noTextOutsideText } = require('./noTextOutsideText');
 const { TEST_FILES } = require('./testFiles');
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -58,7 +59,9 @@ exports.phoneRuntimeConfigs = [
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
+    plugins: { phone: { rules: { 'no-text-outside-text': noTextOutsideText } } },
     rules: {
+      'phone/no-text-outside-text': 'error',
       'no-restricted-globals': [
         'error',
         ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),

@@ -57,7 +57,6 @@ export function NoteTopBar({
         {side === 'drawing' && session && <DrawingHistoryButtons session={session.drawing} />}
         {side === 'text' && (
           <>
-            {' '}
             <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
             <IconButton
               icon={EllipsisIcon}
