@@ -19,3 +19,14 @@ export async function updateSettings(
     .values(Object.entries(changes).map(([key, value]) => ({ key, value })))
     .onConflictDoUpdate({ target: settings.key, set: { value: sql`excluded.value` } });
 }
+
+/** Stores `launchedAtMs` as `firstLaunchAt` unless an earlier time is stored. */
+export async function recordFirstLaunch(
+  executor: QueryExecutor,
+  launchedAtMs: number,
+): Promise<void> {
+  const { firstLaunchAt } = await getSettings(executor);
+  if (launchedAtMs < (firstLaunchAt ?? Infinity)) {
+    await updateSettings(executor, { firstLaunchAt: launchedAtMs });
+  }
+}

@@ -88,3 +88,16 @@ export function findYearlyRenewal(entitlements: readonly Entitlement[]): Date | 
   const entitlement = entitlements.find(({ plan, willRenew }) => plan === 'yearly' && willRenew);
   return entitlement ? new Date(entitlement.expiresAt) : null;
 }
+
+/** Keeps the entitlement of each plan that expires last, or on a tie the one in `preferred`. */
+export function mergeEntitlements(
+  preferred: readonly Entitlement[],
+  others: readonly Entitlement[],
+): Entitlement[] {
+  const latestFirst = [...preferred, ...others].sort(
+    (left, right) => right.expiresAt - left.expiresAt,
+  );
+  return PURCHASE_PLANS.flatMap(
+    (plan) => latestFirst.find((entitlement) => entitlement.plan === plan) ?? [],
+  );
+}

@@ -1,10 +1,13 @@
 import { listPurchasedEntitlements, setPurchasedEntitlements } from '@/database/entitlements';
 import {
   createPurchasedEntitlement,
+  getPassExpiry,
+  mergeEntitlements,
   PURCHASE_PLANS,
   type PurchasePlan,
 } from '@/domain/entitlement/entitlement';
 import type { PurchaseResult } from '@/services/PurchaseService';
+import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
 import { awaitStoreResponse } from './storeRequest';
@@ -26,22 +29,48 @@ export async function listPlanOffers({ services }: AppContext): Promise<PlanOffe
 
 export type PurchaseStatus = PurchaseResult['status'] | 'refused';
 
+/**
+ * Google Play sells a pass again only once the previous one is consumed. Consuming is permanent and
+ * the device's clock can be wrong, so it waits until the student buys another.
+ */
+async function consumeExpiredPasses({
+  purchases,
+  configuration,
+  clock,
+}: DeviceServices): Promise<void> {
+  for (const purchase of await awaitStoreResponse(purchases.listPurchases())) {
+    const isExpiredPass =
+      purchase.productId === configuration.productIds.yearPass &&
+      getPassExpiry(purchase.transactionDate) <= clock.getCurrentTime();
+    if (isExpiredPass) await awaitStoreResponse(purchases.consumePurchase(purchase));
+  }
+}
+
+async function requestPurchase(
+  services: DeviceServices,
+  plan: PurchasePlan,
+): Promise<PurchaseResult> {
+  if (plan === 'yearPass') await consumeExpiredPasses(services);
+  return services.purchases.purchase(services.configuration.productIds[plan]);
+}
+
 export async function purchasePlan(
   { database, services }: AppContext,
   plan: PurchasePlan,
 ): Promise<PurchaseStatus> {
-  const { purchases, configuration, clock } = services;
-  const result = await purchases
-    .purchase(configuration.productIds[plan])
-    .catch(() => ({ status: 'refused' as const }));
+  const { purchases, clock } = services;
+  const result = await requestPurchase(services, plan).catch(() => ({
+    status: 'refused' as const,
+  }));
   if (result.status !== 'purchased') return result.status;
 
   const entitlement = createPurchasedEntitlement(plan, result.purchase, clock.getCurrentTime());
   await database.runTransaction(async (transaction) => {
-    await setPurchasedEntitlements(transaction, [
-      ...(await listPurchasedEntitlements(transaction)),
-      entitlement,
-    ]);
+    const storedEntitlements = await listPurchasedEntitlements(transaction);
+    await setPurchasedEntitlements(
+      transaction,
+      mergeEntitlements([entitlement], storedEntitlements),
+    );
   });
   // The next refresh repeats an acknowledgement that fails.
   void Promise.allSettled([purchases.finishPurchase(result.purchase)]);

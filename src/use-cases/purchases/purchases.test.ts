@@ -114,11 +114,43 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
   it('sells the pass again after it expires', async () => {
     await purchasePlan(context, 'yearPass');
     await refreshAt(new Date(2027, 8, 20));
-    await new Promise(setImmediate);
 
     await purchasePlan(context, 'yearPass');
 
     expect(await getActivePlan()).toBe('yearPass');
+  });
+
+  it('keeps a pass after the clock was wrongly past its expiry', async () => {
+    await purchasePlan(context, 'yearPass');
+    await refreshAt(new Date(2028, 1, 3));
+    await new Promise(setImmediate);
+
+    await refreshAt(new Date(2027, 1, 4));
+
+    expect(await getActivePlan()).toBe('yearPass');
+  });
+
+  it('stores a restored purchase when a refresh ends during the sign-in', async () => {
+    await purchasePlan(context, 'monthly');
+    store.refundPurchase('plus_monthly');
+    store.restore = async () => {
+      await refreshEntitlements(context);
+      return [store.addPurchase('plus_yearly')];
+    };
+
+    await restorePurchases(context);
+
+    expect(await getActivePlan()).toBe('yearly');
+  });
+
+  it('schedules the notice of a yearly plan bought after an earlier one lapsed', async () => {
+    await purchasePlan(context, 'yearly');
+    store.refundPurchase('plus_yearly');
+    context.services.clock.setCurrentTime(new Date(2028, 5, 10, 12));
+
+    await purchasePlan(context, 'yearly');
+
+    expect(await listNotificationTimes()).toEqual([new Date(2029, 5, 3, 9)]);
   });
 
   it('restores a purchase made on another device', async () => {

@@ -1,10 +1,10 @@
 import { listPurchasedEntitlements, setPurchasedEntitlements } from '@/database/entitlements';
-import { getSettings, updateSettings } from '@/database/settings';
+import { recordFirstLaunch } from '@/database/settings';
 import {
   createPurchasedEntitlement,
   type Entitlement,
   findActiveEntitlement,
-  getPassExpiry,
+  mergeEntitlements,
   PURCHASE_PLANS,
 } from '@/domain/entitlement/entitlement';
 import type { StorePurchase } from '@/services/PurchaseService';
@@ -27,16 +27,6 @@ function convertPurchases(
   );
 }
 
-function acknowledgePurchase(
-  { purchases, configuration, clock }: DeviceServices,
-  purchase: StorePurchase,
-): Promise<void> {
-  const isExpiredPass =
-    purchase.productId === configuration.productIds.yearPass &&
-    getPassExpiry(purchase.transactionDate) <= clock.getCurrentTime();
-  return isExpiredPass ? purchases.consumePurchase(purchase) : purchases.finishPurchase(purchase);
-}
-
 async function replaceEntitlements(
   { database, services }: AppContext,
   listPurchases: () => Promise<StorePurchase[]>,
@@ -46,24 +36,25 @@ async function replaceEntitlements(
   const entitlements = convertPurchases(services, purchases);
 
   await database.runTransaction(async (transaction) => {
-    const storedJson = JSON.stringify(await listPurchasedEntitlements(transaction));
+    const storedEntitlements = await listPurchasedEntitlements(transaction);
+    const storedJson = JSON.stringify(storedEntitlements);
     // A purchase that completed during the request may be missing from the response.
     const isResponseStale = storedJson !== previousJson;
-    if (!isResponseStale && storedJson !== JSON.stringify(entitlements))
-      await setPurchasedEntitlements(transaction, entitlements);
+    const nextEntitlements = isResponseStale
+      ? mergeEntitlements(storedEntitlements, entitlements)
+      : entitlements;
+    if (storedJson !== JSON.stringify(nextEntitlements))
+      await setPurchasedEntitlements(transaction, nextEntitlements);
   });
   // The next refresh repeats an acknowledgement that fails.
-  void Promise.allSettled(purchases.map((purchase) => acknowledgePurchase(services, purchase)));
+  void Promise.allSettled(purchases.map((purchase) => services.purchases.finishPurchase(purchase)));
   return entitlements;
 }
 
 /** A download on an earlier phone counts as the first launch, which decides the legacy entitlement. */
 async function applyOriginalDownloadDate({ database, services }: AppContext): Promise<void> {
   const downloadDate = await services.purchases.getOriginalDownloadDate();
-  const { firstLaunchAt } = await getSettings(database);
-  if (downloadDate && downloadDate.getTime() < (firstLaunchAt ?? Infinity)) {
-    await updateSettings(database, { firstLaunchAt: downloadDate.getTime() });
-  }
+  if (downloadDate) await recordFirstLaunch(database, downloadDate.getTime());
 }
 
 /** Stores what the store reports. If the store fails, the stored entitlements stay as they are. */
