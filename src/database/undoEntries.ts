@@ -20,17 +20,14 @@ export async function findUndoEntry(
   return entry;
 }
 
-/** Returns the entries of one note, or of every module that is not deleted, latest deletion first. */
-export function listUndoEntries(
-  executor: QueryExecutor,
-  noteId?: string,
-): Promise<(UndoEntryRow & NoteKey)[]> {
+/** Returns the latest deletion first. The entries of a deleted note or module are hidden with it. */
+export function listUndoEntries(executor: QueryExecutor): Promise<(UndoEntryRow & NoteKey)[]> {
   return executor
     .select({ ...getTableColumns(undoEntries), moduleId: notes.moduleId, weekId: notes.weekId })
     .from(undoEntries)
     .innerJoin(notes, eq(notes.id, undoEntries.noteId))
     .innerJoin(modules, eq(modules.id, notes.moduleId))
-    .where(and(isNull(modules.deletedAt), noteId ? eq(notes.id, noteId) : undefined))
+    .where(and(isNull(modules.deletedAt), isNull(notes.deletedAt)))
     .orderBy(desc(undoEntries.deletedAt));
 }
 

@@ -4,6 +4,7 @@ import { listOpenTodos } from '@/database/todos';
 import { createAssetNode } from '@/domain/notes/asset';
 import { findNoteKey, seedMidTerm } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
+import { openInEditor } from '@test/support/noteFixtures';
 
 import { importImage } from '../assets/importAsset';
 import { deleteModule } from '../modules/deleteModule';
@@ -81,4 +82,12 @@ it('does not purge an item that has been restored', async () => {
   await purgeDeletedItems(context, [item]);
 
   expect(await countWeekNotes()).toBe(3);
+});
+
+it('does not list a deleted block that purging its deleted note would remove', async () => {
+  (await openInEditor(context, noteKey)).deleteBlock(0, 'deletion');
+
+  await deleteNote(context, noteKey);
+
+  expect(await listDeletedItems(context.database)).toMatchObject([{ kind: 'note' }]);
 });
