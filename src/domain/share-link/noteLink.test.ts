@@ -7,6 +7,7 @@ import { buildIncompressibleText, buildLinkedNote } from '@test/support/buildLin
 import { isNoteLink } from './isNoteLink';
 import { decodeFragment, encodeFragment } from './linkFragment';
 import { createNoteLink, parseNoteLink } from './noteLink';
+import { noteDocumentSchema } from '../document/documentSchema';
 import { UserFacingError } from '../UserFacingError';
 
 const BASE_URL = 'https://notes.example.com';
@@ -52,6 +53,27 @@ describe('parseNoteLink', () => {
         },
       ),
       { numRuns: 1000 },
+    );
+  });
+
+  it('returns a valid note or a UserFacingError for a mutated payload with a correct checksum', () => {
+    const payload = decodeFragment(FRAGMENT);
+    const mutation = fc.tuple(
+      fc.nat(payload.length - 1),
+      fc.constantFrom(...'a1 "\\{}[]:,#$*|<\0'),
+    );
+
+    fc.assert(
+      fc.property(fc.array(mutation, { minLength: 1, maxLength: 3 }), (mutations) => {
+        const characters = Object.assign(payload.split(''), Object.fromEntries(mutations));
+        try {
+          const { body } = parseNoteLink(`${PAGE_URL}#${encodeFragment(characters.join(''))}`);
+          return noteDocumentSchema.safeParse(body).success;
+        } catch (error) {
+          return error instanceof UserFacingError;
+        }
+      }),
+      { numRuns: 500 },
     );
   });
 
