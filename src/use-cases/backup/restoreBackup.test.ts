@@ -50,6 +50,18 @@ it('preserves device state', async () => {
   expect(await getDiagnosticsPreference(target)).toBe(false);
 });
 
+it.each([
+  ['this device', 1000, 2000],
+  ['the backup', 2000, 1000],
+])('keeps the earlier first launch of %s', async (_, targetLaunchAt, sourceLaunchAt) => {
+  await updateSettings(target.database, { firstLaunchAt: targetLaunchAt });
+  await updateSettings(source.database, { firstLaunchAt: sourceLaunchAt });
+
+  await restoreSource();
+
+  expect((await getSettings(target.database)).firstLaunchAt).toBe(1000);
+});
+
 it('deletes the files of the replaced assets', async () => {
   await restoreSource();
 

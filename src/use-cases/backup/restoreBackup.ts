@@ -2,8 +2,9 @@ import { countContents, getStoredByteCount, listAssetPaths } from '@/database/ba
 import { RESTORE_ASSET_PATHS, UNDO_POINT, type UndoPoint } from '@/database/backup/backupState';
 import { subscribeToBackupTables } from '@/database/backup/backupTables';
 import { replaceAllTables } from '@/database/backup/replaceAllTables';
+import { runWithSnapshot } from '@/database/backup/snapshots';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
-import { getSettings } from '@/database/settings';
+import { getSettings, recordFirstLaunch } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
 import type { ProgressListener } from '@/services/ArchiveService';
 
@@ -13,6 +14,7 @@ import { cleanUpRestoreFiles, getUnusedUndoDirectory } from './restoreFiles';
 import { runBackupOperation, scaleProgress } from './runBackupOperation';
 import { readBackupDirectory, type StagedBackup } from './stageBackup';
 import { writeBackupDirectory } from './writeBackupDirectory';
+import { runWithShareLock } from '../share-intake/runWithShareLock';
 
 /** Copies the current data aside. Returns `null` before set-up, when there is none. */
 async function createUndoPoint(
@@ -29,7 +31,7 @@ async function createUndoPoint(
   return { directoryPath, contents, createdAtMs: services.clock.getCurrentTime().getTime() };
 }
 
-/** Returns `false` and replaces nothing if a write, such as a share, is missing from the undo point. */
+/** Returns `false` and replaces nothing if a write, such as a timetable sync, is missing from the undo point. */
 async function tryReplaceTables(
   context: AppContext,
   snapshotPath: string,
@@ -51,6 +53,18 @@ async function tryReplaceTables(
   }
 }
 
+/** The first launch decides the legacy entitlement, which a newer backup must not take away. */
+async function copyFirstLaunchToBackup(
+  { database, services }: AppContext,
+  { snapshotPath }: StagedBackup,
+): Promise<void> {
+  const { firstLaunchAt } = await getSettings(database);
+  if (firstLaunchAt === null) return;
+  await runWithSnapshot(services.sqlDriver, snapshotPath, (snapshot) =>
+    recordFirstLaunch(snapshot, firstLaunchAt),
+  );
+}
+
 /** Every step before `replaceAllTables` only adds files, so a failure leaves the current data whole. */
 async function replaceData(
   context: AppContext,
@@ -61,6 +75,7 @@ async function replaceData(
   const requiredByteCount = backup.byteCount + (await getStoredByteCount(database));
   assertFreeSpace(requiredByteCount, await services.fileStorage.getFreeByteCount());
 
+  await copyFirstLaunchToBackup(context, backup);
   const currentAssetPaths = await listAssetPaths(database);
   await setDeviceState(database, RESTORE_ASSET_PATHS, [...currentAssetPaths, ...backup.assetPaths]);
   await copyAssetsFromBackup(services.fileStorage, {
@@ -89,7 +104,7 @@ export async function restoreBackup(
     await runBackupOperation(() =>
       openNote.runWithNotesUnloaded('all', async () => {
         await openNote.close();
-        await replaceData(context, backup, onProgress);
+        await runWithShareLock(context, () => replaceData(context, backup, onProgress));
       }),
     );
   } finally {

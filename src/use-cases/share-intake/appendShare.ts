@@ -1,5 +1,6 @@
 import type { QueryExecutor } from '@/database/Database';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { findModule } from '@/database/modules';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
@@ -20,6 +21,7 @@ import { readMarkdownFile } from '../notes/readMarkdownFile';
 import { getOrCreateWeekForDate } from '../terms/ensureWeeks';
 import { getShareDirectory } from './collectShare';
 import { convertEachItem } from './convertEachItem';
+import { runWithShareLock } from './runWithShareLock';
 
 export interface AppendedShare {
   module: Module;
@@ -86,8 +88,7 @@ function deleteShareFiles({ services }: AppContext, shareId: string): Promise<vo
     .catch((error: unknown) => services.diagnostics.reportError(error));
 }
 
-/** Appends `share` to the module's note for the week in which it was received, at most once. */
-export async function appendShare(
+async function convertAndAppendShare(
   context: AppContext,
   share: PendingShare,
   module: Module,
@@ -113,6 +114,22 @@ export async function appendShare(
   });
   await deleteShareFiles(context, share.id);
   return { appendedShares, rejectionMessages };
+}
+
+/**
+ * Appends `share` to the module's note for the week in which it was received, at most once. The
+ * share stays pending if a deletion, merge or restore has removed `module`.
+ */
+export function appendShare(
+  context: AppContext,
+  share: PendingShare,
+  module: Module,
+): Promise<ShareResult> {
+  return runWithShareLock(context, async () =>
+    (await findModule(context.database, module.id))
+      ? convertAndAppendShare(context, share, module)
+      : { appendedShares: [], rejectionMessages: [] },
+  );
 }
 
 export async function discardShare(context: AppContext, shareId: string): Promise<void> {

@@ -4,11 +4,14 @@ import { getNoteBody } from '@/database/noteBodies';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import { getPlainText } from '@/domain/document/documentText';
 import { CURRENT_WEEK_DATE, findNoteKey, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { exportBackupBytes, stageBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext, restartTestContext } from '@test/support/createTestContext';
 
 import { appendShare } from './appendShare';
 import { moveAppendedShare } from './moveAppendedShare';
 import { processShares } from './processShares';
+import { restoreBackup } from '../backup/restoreBackup';
+import { deleteModule } from '../modules/deleteModule';
 
 const PHOTO = { kind: 'file', fileName: 'board.JPG', content: 'pixels' };
 const PDF = { kind: 'file', fileName: 'slides', mimeType: 'application/pdf', content: '%PDF-1.7' };
@@ -97,6 +100,28 @@ describe('after set-up, during an ECON201 lecture', () => {
     await shareItems({ kind: 'file', fileName: 'talk.mp4', content: 'video' }, PHOTO);
 
     expect(await readBlockTypes()).toEqual(['image']);
+  });
+
+  it('appends a share that arrives during a restore to the restored note', async () => {
+    const backup = await stageBackupBytes(context, await exportBackupBytes(context));
+    let intake;
+
+    await restoreBackup(context, backup, () => (intake ??= shareItems(buildText('During'))));
+    await intake;
+
+    expect(await readText()).toBe('During');
+  });
+
+  it('keeps a share pending when its chosen module has been deleted', async () => {
+    context.services.clock.setCurrentTime(new Date(2027, 1, 6, 23));
+    await shareItems(buildText('Weekend'));
+    const [share] = await getDeviceState(context.database, PENDING_SHARES);
+    const [economics] = await listModules(context.database);
+    await deleteModule(context, economics.id);
+
+    await appendShare(context, share, economics);
+
+    expect(await getDeviceState(context.database, PENDING_SHARES)).toEqual([share]);
   });
 
   it('moves only the shared blocks to another module', async () => {

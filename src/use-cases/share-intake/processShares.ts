@@ -14,7 +14,8 @@ import { createContextState } from '../createContextState';
 import { appendShare, type ShareResult } from './appendShare';
 import { collectShare } from './collectShare';
 
-const getMutex = createContextState(() => new Mutex());
+// Separate, so that the system's slot is emptied while an earlier share waits for a restore.
+const getMutexes = createContextState(() => ({ collect: new Mutex(), append: new Mutex() }));
 
 async function findShareModule(
   { database }: AppContext,
@@ -29,27 +30,26 @@ async function findShareModule(
   return moduleId === null ? undefined : findModule(database, moduleId);
 }
 
+async function appendPendingShares(context: AppContext): Promise<ShareResult[]> {
+  if (!(await getSettings(context.database)).isSetupComplete) return [];
+  const results: ShareResult[] = [];
+  for (const share of await getDeviceState(context.database, PENDING_SHARES)) {
+    const module = await findShareModule(context, new Date(share.receivedAt));
+    if (module) results.push(await appendShare(context, share, module));
+  }
+  return results;
+}
+
 /** Collects any new share, then appends each pending share whose module the timetable decides. */
-export function processShares(
+export async function processShares(
   context: AppContext,
 ): Promise<ShareResult & { hasNewShare: boolean }> {
-  return getMutex(context).runExclusive(async () => {
-    const { hasNewShare, rejectionMessages } = await collectShare(context);
-    const { isSetupComplete } = await getSettings(context.database);
-    const shares = isSetupComplete ? await getDeviceState(context.database, PENDING_SHARES) : [];
-
-    const results: ShareResult[] = [];
-    for (const share of shares) {
-      const module = await findShareModule(context, new Date(share.receivedAt));
-      if (module) results.push(await appendShare(context, share, module));
-    }
-    return {
-      hasNewShare,
-      appendedShares: results.flatMap((result) => result.appendedShares),
-      rejectionMessages: [
-        ...rejectionMessages,
-        ...results.flatMap((result) => result.rejectionMessages),
-      ],
-    };
-  });
+  const mutexes = getMutexes(context);
+  const collection = await mutexes.collect.runExclusive(() => collectShare(context));
+  const results = await mutexes.append.runExclusive(() => appendPendingShares(context));
+  return {
+    hasNewShare: collection.hasNewShare,
+    appendedShares: results.flatMap((result) => result.appendedShares),
+    rejectionMessages: [collection, ...results].flatMap((result) => result.rejectionMessages),
+  };
 }
