@@ -3,17 +3,17 @@ import { findDetailErrors, suggestDetails } from './briefForm';
 const TODAY = '2027-02-03';
 const MODULES = [{ id: 'law', code: 'LAW204', title: 'Contract Law' }];
 
-function suggestFor(pastedText, analysis = null) {
+function suggestTextDetails(pastedText, analysis = null) {
   return suggestDetails({ pastedText, attachment: null }, analysis, MODULES, TODAY);
 }
 
 describe('suggestDetails', () => {
   it.each(['Law 204 essay', 'CONTRACT LAW essay'])('finds the module in %j', (text) => {
-    expect(suggestFor(text).moduleId).toBe('law');
+    expect(suggestTextDetails(text).moduleId).toBe('law');
   });
 
   it('does not suggest a deadline that has passed', () => {
-    expect(suggestFor('', { dueDate: '2026-03-05' }).dueDate).toBeNull();
+    expect(suggestTextDetails('', { dueDate: '2026-03-05' }).dueDate).toBeNull();
   });
 });
 

@@ -29,13 +29,13 @@ export function getSourceText({ attachment, pastedText }: BriefSource): string {
 }
 
 function findNamedModule(source: BriefSource, modules: readonly Module[]): Module | undefined {
-  const normalize = (text: string): string => foldText(text).replace(/[\s_-]/g, '');
-  const header = normalize(
+  const normalizeName = (text: string): string => foldText(text).replace(/[\s_-]/g, '');
+  const header = normalizeName(
     `${source.attachment?.fileName ?? ''} ${getSourceText(source).slice(0, HEADER_LENGTH)}`,
   );
   return (
-    modules.find(({ code }) => code && header.includes(normalize(code))) ??
-    modules.find(({ title }) => title.includes(' ') && header.includes(normalize(title)))
+    modules.find(({ code }) => code && header.includes(normalizeName(code))) ??
+    modules.find(({ title }) => title.includes(' ') && header.includes(normalizeName(title)))
   );
 }
 

@@ -55,7 +55,7 @@ function reorderStep(steps: readonly PlanStep[], stepId: string, offset: number)
   return result;
 }
 
-function applyUnsorted(steps: readonly PlanStep[], edit: StepEdit): PlanStep[] {
+function applyEditWithoutSorting(steps: readonly PlanStep[], edit: StepEdit): PlanStep[] {
   const otherSteps = steps.filter(({ id }) => id !== edit.stepId);
   const updateStep = (getChanges: (step: PlanStep) => Partial<PlanStep>): PlanStep[] =>
     steps.map((step) => (step.id === edit.stepId ? { ...step, ...getChanges(step) } : step));
@@ -94,7 +94,7 @@ function applyUnsorted(steps: readonly PlanStep[], edit: StepEdit): PlanStep[] {
 
 /** Applies one edit to a proposal or a plan. The result is in order of date. */
 export function applyStepEdit(steps: readonly PlanStep[], edit: StepEdit): PlanStep[] {
-  return applyUnsorted(steps, edit).sort((first, second) =>
+  return applyEditWithoutSorting(steps, edit).sort((first, second) =>
     first.dueDate.localeCompare(second.dueDate),
   );
 }

@@ -3,29 +3,29 @@ import { toAlternation } from './vocabulary/wordLists';
 /** A student types a request before or after the brief. Only that much of each end is read. */
 const EDGE_LENGTH = 400;
 
-const GREETING = `(?:${toAlternation('hi, hey, hello, ok, okay, so, now, and, then, just, please, pls, plz')},? )*`;
-const VERB = toAlternation(
+const FILLER_WORDS = `(?:${toAlternation('hi, hey, hello, ok, okay, so, now, and, then, just, please, pls, plz')},? )*`;
+const WRITING_VERBS = toAlternation(
   'write, rewrite, draft, compose, generate, do, finish, complete, answer, solve',
 );
-const WORK =
+const WORK_NOUNS =
   toAlternation(`essay, report, paper, assignment, homework, coursework, dissertation, intro,
   introduction, conclusion, paragraph*, answer*, solution*, question*, problem*, presentation, speech,
   code, section, draft, reflection, work`);
-const ASKING =
+const REQUEST_PHRASES =
   toAlternation(`can you, could you, will you, would you, can u, i need you to, i want you to,
   i'd like you to, i’d like you to`);
 
 /** Each matches the start of a sentence. A brief says "Write an essay", never "my" or "for me". */
 const REQUEST_PATTERNS = [
   // "Write my history essay", "Draft me an introduction"
-  `${VERB} (?:my|our|me) (?:\\S+ ){0,4}?${WORK}\\b`,
+  `${WRITING_VERBS} (?:my|our|me) (?:\\S+ ){0,4}?${WORK_NOUNS}\\b`,
   // "Write this essay for me"
-  `${VERB} (?:\\S+ ){1,12}?for me\\b`,
+  `${WRITING_VERBS} (?:\\S+ ){1,12}?for me\\b`,
   // "Can you write an essay on…", "Could you do it?"
-  `${ASKING} ${GREETING}${VERB} (?:it|this|these|(?:\\S+ ){0,4}?${WORK})\\b`,
+  `${REQUEST_PHRASES} ${FILLER_WORDS}${WRITING_VERBS} (?:it|this|these|(?:\\S+ ){0,4}?${WORK_NOUNS})\\b`,
   // "Give me the answers"
-  `(?:give|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK}\\b`,
-].map((source) => new RegExp(`(?:^|[.?!:] |\\n)${GREETING}${source}`, 'i'));
+  `(?:give|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK_NOUNS}\\b`,
+].map((source) => new RegExp(`(?:^|[.?!:] |\\n)${FILLER_WORDS}${source}`, 'i'));
 
 /** True if `text` asks the app to produce the work, as opposed to describing the work. */
 export function isWritingRequest(text: string): boolean {

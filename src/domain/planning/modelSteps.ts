@@ -60,7 +60,7 @@ export function parseModelSteps(output: unknown): StepDraft[] | null {
 const LINE_LENGTH_LIMITS = [Infinity, 400, 200, 100, 50];
 
 /** Shortens every line before it drops any, so that the last part of a long brief is still sent. */
-export function fitTaskText(taskText: string, maxLength: number): string {
+export function truncateTaskText(taskText: string, maxLength: number): string {
   const lines = taskText.split('\n');
   let text = taskText;
   for (const lineLength of LINE_LENGTH_LIMITS) {

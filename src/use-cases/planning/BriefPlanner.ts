@@ -1,7 +1,7 @@
 import type { BriefAnalysis } from '@/domain/planning/analyzeBrief';
 import {
   createModelOutputJsonSchema,
-  fitTaskText,
+  truncateTaskText,
   MODEL_INSTRUCTIONS,
   parseModelSteps,
 } from '@/domain/planning/modelSteps';
@@ -44,7 +44,7 @@ export class BriefPlanner {
     if (taskText === '' || !(await this.languageModel.isAvailable())) return null;
     const response = await this.languageModel.generateJson({
       instructions: MODEL_INSTRUCTIONS,
-      prompt: fitTaskText(taskText, MAX_PROMPT_LENGTH),
+      prompt: truncateTaskText(taskText, MAX_PROMPT_LENGTH),
       schema: createModelOutputJsonSchema(),
     });
     const steps = parseModelSteps(JSON.parse(response));

@@ -20,7 +20,7 @@ beforeEach(async () => {
   context = await createTimetableContext();
 });
 
-function propose({ briefText = ESSAY_BRIEF, ...overrides } = {}) {
+function proposeTestPlan({ briefText = ESSAY_BRIEF, ...overrides } = {}) {
   const request = {
     todoId: null,
     title: 'Essay',
@@ -32,7 +32,7 @@ function propose({ briefText = ESSAY_BRIEF, ...overrides } = {}) {
 }
 
 async function createPlan(overrides) {
-  return findPlan(context.database, await acceptPlan(context, await propose(overrides)));
+  return findPlan(context.database, await acceptPlan(context, await proposeTestPlan(overrides)));
 }
 
 function setStepState(plan, index, state) {
@@ -52,7 +52,7 @@ describe('acceptPlan', () => {
   const PROJECT = { briefText: PROJECT_BRIEF, title: 'Project', dueDate: '2027-04-30' };
 
   it('stores the proposed steps', async () => {
-    const proposal = await propose();
+    const proposal = await proposeTestPlan();
 
     const plan = await findPlan(context.database, await acceptPlan(context, proposal));
 
@@ -84,7 +84,7 @@ describe('acceptPlan', () => {
   });
 
   it('adds only the selected interim deadlines', async () => {
-    const proposal = await propose(PROJECT);
+    const proposal = await proposeTestPlan(PROJECT);
     proposal.interimDeadlines[1].isSelected = false;
 
     await acceptPlan(context, proposal);

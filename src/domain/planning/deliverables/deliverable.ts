@@ -13,7 +13,7 @@ import {
   trimPunctuation,
 } from '../parsing/sentences';
 import { createPhrasePattern } from '../vocabulary/wordLists';
-import { findArtifactNoun, namesWork } from '../vocabulary/workNouns';
+import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
 
 /** Something that the brief asks for, in the brief's own words. */
 export interface Deliverable {
@@ -80,7 +80,7 @@ function findWording(node: OutlineNode, texts: readonly string[]): Wording {
   if (nameInstruction) return nameInstruction;
   // A heading such as "Game engine" says less than the instruction below it.
   const isNameSufficient =
-    node.part !== null || namesWork(name ?? '') || hasLength(node.label ?? '');
+    node.part !== null || hasWorkNoun(name ?? '') || hasLength(node.label ?? '');
   if (name !== null && isNameSufficient) return { text: name, activity: null };
 
   const instructions = texts

@@ -26,7 +26,7 @@ function isOption({ kind, text }: OutlineNode): boolean {
   );
 }
 
-function takeOptions(nodes: readonly OutlineNode[]): OutlineNode[] {
+function listLeadingOptions(nodes: readonly OutlineNode[]): OutlineNode[] {
   const style = nodes[0]?.marker?.style;
   const endIndex = nodes.findIndex((node) => !isOption(node) || node.marker?.style !== style);
   return nodes.slice(0, endIndex === -1 ? nodes.length : endIndex);
@@ -37,7 +37,7 @@ const MAX_OPTION_COUNT = 40;
 function parseChoice(node: OutlineNode, followingNodes: readonly OutlineNode[]): Choice | null {
   const match = CHOICE_PATTERN.exec(node.text);
   if (!match || STRUCTURE_LEAD_IN_PATTERN.test(listSentences(node.text).at(-1) ?? '')) return null;
-  const options = takeOptions(node.children.length > 0 ? node.children : followingNodes);
+  const options = listLeadingOptions(node.children.length > 0 ? node.children : followingNodes);
   if (options.length < 2) return null;
 
   const countText = (match[1] ?? 'one').toLowerCase();

@@ -2,13 +2,13 @@ import { findDeliverables } from './findDeliverables';
 import { buildOutline } from '../parsing/buildOutline';
 import { parseBlocks } from '../parsing/parseBlocks';
 
-const findIn = (...lines) =>
+const parseDeliverables = (...lines) =>
   findDeliverables(buildOutline(parseBlocks(['**Coursework**', ...lines].join('\n\n'))));
-const listTexts = (...lines) => findIn(...lines).map(({ text }) => text);
+const listTexts = (...lines) => parseDeliverables(...lines).map(({ text }) => text);
 
 describe('findDeliverables', () => {
   it('reads the word count and weight of a labelled part', () => {
-    const [first] = findIn('Part A: Causes (800 words, 40%)', 'Part B: Effects');
+    const [first] = parseDeliverables('Part A: Causes (800 words, 40%)', 'Part B: Effects');
 
     expect(first).toMatchObject({
       partName: 'Part A',
@@ -19,7 +19,7 @@ describe('findDeliverables', () => {
   });
 
   it('does not read a rate as a weight', () => {
-    const [first] = findIn('1. Find the yield at 5% interest.', '2. Find the price.');
+    const [first] = parseDeliverables('1. Find the yield at 5% interest.', '2. Find the price.');
 
     expect(first.marksLabel).toBeNull();
   });
@@ -37,7 +37,7 @@ describe('findDeliverables', () => {
   });
 
   it('numbers questions that Word wrote as "1."', () => {
-    const deliverables = findIn('1. What is a mole?', '1. What is a bond?');
+    const deliverables = parseDeliverables('1. What is a mole?', '1. What is a bond?');
 
     expect(deliverables.map(({ partName }) => partName)).toEqual(['Question 1', 'Question 2']);
   });

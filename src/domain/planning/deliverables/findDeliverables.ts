@@ -49,7 +49,7 @@ function isSectionTitle({ kind, part, text }: OutlineNode): boolean {
 }
 
 /** Takes each paragraph's first task before any paragraph's second, skipping repetitions. */
-function selectDistinct(
+function selectDistinctDeliverables(
   candidates: readonly Deliverable[],
   listed: readonly Deliverable[],
   maxCount: number,
@@ -86,7 +86,10 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
     (candidate) => !isListComplete || isPreparation(candidate) || findArtifactNoun(candidate.text),
   );
   const maxProseCount = isListComplete ? MAX_SUPPLEMENTARY_PROSE_COUNT : MAX_PROSE_COUNT;
-  const deliverables = [...listed, ...selectDistinct(candidates, listed, maxProseCount)];
+  const deliverables = [
+    ...listed,
+    ...selectDistinctDeliverables(candidates, listed, maxProseCount),
+  ];
 
   const withChoice = choice
     ? [

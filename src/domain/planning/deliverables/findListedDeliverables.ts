@@ -18,7 +18,7 @@ import { getWordOverlap } from '../parsing/sentences';
 import { toMidSentenceCase } from '../steps/toMidSentenceCase';
 import { getVerbActivity } from '../vocabulary/verbs';
 import { createPhrasePattern } from '../vocabulary/wordLists';
-import { namesWork } from '../vocabulary/workNouns';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 export interface ListedDeliverables {
   deliverables: Deliverable[];
@@ -105,7 +105,7 @@ function findSubtasks(node: OutlineNode): Deliverable[] {
   const isUnit =
     node.part !== null ||
     hasLengthOrMarks(node.text) ||
-    (namesWork(node.text) && !/^\w+ing /.test(node.text));
+    (hasWorkNoun(node.text) && !/^\w+ing /.test(node.text));
   return isUnit ? [] : findProseDeliverables(node.children).slice(0, MAX_PROSE_SUBTASK_COUNT);
 }
 
@@ -115,10 +115,10 @@ function selectMainGroup(
   bestGroup: ScoredGroup | undefined,
 ): ScoredGroup | undefined {
   if (parts.length === 0) return bestGroup;
-  const owners = (bestGroup?.members ?? []).filter(({ children }) =>
+  const parentNodes = (bestGroup?.members ?? []).filter(({ children }) =>
     flattenOutline(children).some((node) => node.part !== null),
   );
-  const areSubdivisions = owners.length > 1 && owners.every(({ part }) => part === null);
+  const areSubdivisions = parentNodes.length > 1 && parentNodes.every(({ part }) => part === null);
   return areSubdivisions ? bestGroup : { members: parts, leadIn: '', score: Infinity };
 }
 
@@ -139,7 +139,7 @@ function listNewMembers(
   );
   const newMembers = members.filter((member) => {
     const [name = ''] = listSentences(findName(member) ?? getContent(member));
-    const isOnlyFile = FILE_FORMAT_PATTERN.test(name) && !namesWork(name);
+    const isOnlyFile = FILE_FORMAT_PATTERN.test(name) && !hasWorkNoun(name);
     return !isOnlyFile && getWordOverlap(name, selectedText) < MIN_REPETITION_OVERLAP;
   });
   // In a list that is mostly new, a shared word is a coincidence.
@@ -171,7 +171,7 @@ export function findListedDeliverables(outline: readonly OutlineNode[]): ListedD
       const node = group.members[index];
       if (!node || isQuestion(deliverable)) return [deliverable];
       const isLarge = group.members.length <= MAX_SPLIT_GROUP_SIZE;
-      const subtasks = isLarge || !(node.part || namesWork(node.text)) ? findSubtasks(node) : [];
+      const subtasks = isLarge || !(node.part || hasWorkNoun(node.text)) ? findSubtasks(node) : [];
       const addedCount = subtasks.length - 1;
       if (addedCount < 1 || deliverableCount + addedCount > TARGET_DELIVERABLE_COUNT) {
         return [deliverable];

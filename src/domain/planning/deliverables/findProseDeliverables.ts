@@ -9,7 +9,7 @@ import {
 } from '../parsing/instructions';
 import { listWords, trimPunctuation } from '../parsing/sentences';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { namesWork } from '../vocabulary/workNouns';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 /** ", and then ", "; " or " and ". The capture group keeps separators in a split. */
 const CLAUSE_SEPARATOR_PATTERN = /([,;] (?:and )?(?:then |finally )?| and (?:then )?)/;
@@ -56,7 +56,7 @@ function parseEnumeration(sentence: string): Wording[] {
   const items = trimPunctuation(listText)
     .split(ENUMERATION_SEPARATOR_PATTERN)
     .filter((item) => !isRuleOrAdvice(item) && !/\b(?:references|sources|citations)\b/.test(item));
-  const workItems = items.filter(namesWork);
+  const workItems = items.filter(hasWorkNoun);
   const isListOfSections = items.length > 2 && workItems.length > 0;
   return (isListOfSections ? items : workItems).map((text) => ({ text, activity: null }));
 }

@@ -20,7 +20,7 @@ import {
 } from '../vocabulary/listCues';
 import { AMBIGUOUS_VERBS, getVerbActivity } from '../vocabulary/verbs';
 import { createPhrasePattern, createPrefixPattern } from '../vocabulary/wordLists';
-import { namesWork } from '../vocabulary/workNouns';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 export interface ScoredGroup {
   /** The members that are work to do. */
@@ -73,7 +73,7 @@ function scoreItem(item: OutlineNode): number {
   if (parseInstruction(firstSentence)) return 1;
   if (isRuleOrAdvice(item.label ?? firstSentence)) return -1;
   const isWork =
-    hasLengthOrMarks(item.text) || namesWork(firstSentence) || containsInstruction(item);
+    hasLengthOrMarks(item.text) || hasWorkNoun(firstSentence) || containsInstruction(item);
   return isWork ? 1 : 0;
 }
 
@@ -87,12 +87,14 @@ function isWorkHeading(node: OutlineNode, isAnnounced: boolean): boolean {
   if (AMBIGUOUS_HEADING_PATTERN.test(label)) {
     const [firstChild] = node.children;
     const body = firstChild?.text ?? trimPunctuation(node.text.slice(label.length));
-    return namesWork(label) && firstChild?.kind !== 'item' && getImperativeActivity(body) !== null;
+    return (
+      hasWorkNoun(label) && firstChild?.kind !== 'item' && getImperativeActivity(body) !== null
+    );
   }
   const hasRequirement = node.children.some(
     ({ text }) => /\b(?:must|should)\b/.test(text) && !isRuleOrAdvice(text),
   );
-  return namesWork(label) || containsInstruction(node) || hasRequirement;
+  return hasWorkNoun(label) || containsInstruction(node) || hasRequirement;
 }
 
 function selectWorkHeadings(headings: readonly OutlineNode[], isAnnounced: boolean): OutlineNode[] {
@@ -100,7 +102,7 @@ function selectWorkHeadings(headings: readonly OutlineNode[], isAnnounced: boole
   const isPaperStructure =
     headings.filter(({ text }) => PAPER_SECTION_PATTERN.test(text)).length > 1;
   const isWork = headings.map((heading) =>
-    isWorkHeading(heading, isAnnounced || (isPaperStructure && namesWork(heading.label ?? ''))),
+    isWorkHeading(heading, isAnnounced || (isPaperStructure && hasWorkNoun(heading.label ?? ''))),
   );
   // A heading between two pieces of work needs no evidence of its own.
   return headings.filter(

@@ -5,7 +5,7 @@ import type { OutlineNode } from '../parsing/buildOutline';
 import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
 import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { namesWork } from '../vocabulary/workNouns';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 const MAX_FIELD_VALUE_LENGTH = 50;
 /** "Appendix 1" starts the brief's own background material. */
@@ -68,7 +68,7 @@ function isField({ kind, text, children }: OutlineNode): boolean {
 function listsSections(heading: OutlineNode): boolean {
   const sections = heading.children.filter(
     ({ kind, label, text }) =>
-      (kind === 'item' || label !== null) && namesWork(label ?? text) && !isRuleOrAdvice(text),
+      (kind === 'item' || label !== null) && hasWorkNoun(label ?? text) && !isRuleOrAdvice(text),
   );
   return /\bformat\b/i.test(heading.text) && sections.length > 2;
 }

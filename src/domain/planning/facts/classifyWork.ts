@@ -91,12 +91,15 @@ export function classifyWork(
   const statedType = findStatedType(blocks);
   if (statedType?.workKind === 'lab' || statedType?.workKind === 'problemSet') return statedType;
 
-  const isMostly = (predicate: (deliverable: Deliverable) => boolean): boolean =>
+  const hasMajority = (predicate: (deliverable: Deliverable) => boolean): boolean =>
     deliverables.filter(predicate).length * 2 > deliverables.length;
-  if (statedType?.workKind !== 'essay' && isMostly((item) => isQuestion(item) && !item.wordCount)) {
+  if (
+    statedType?.workKind !== 'essay' &&
+    hasMajority((item) => isQuestion(item) && !item.wordCount)
+  ) {
     return { workKind: 'problemSet', workNoun: DEFAULT_WORK_NOUN };
   }
-  const isPractical = isMostly(
+  const isPractical = hasMajority(
     ({ activity, isListed }) => activity === 'build' && (isListed || !statedType),
   );
   if (isPractical && (!statedType || statedType.workKind === 'report')) {
@@ -106,6 +109,6 @@ export function classifyWork(
   const isProse =
     deliverables.length === 0 ||
     blocks.some(({ text }) => parseWordCount(text) !== null) ||
-    isMostly(({ activity }) => activity === 'write' || activity === 'question');
+    hasMajority(({ activity }) => activity === 'write' || activity === 'question');
   return { workKind: isProse ? 'essay' : 'project', workNoun: DEFAULT_WORK_NOUN };
 }

@@ -3,7 +3,8 @@ import { DATE_OPTIONS } from '@test/support/planningFixtures';
 import { findDeadlines } from './findDeadlines';
 import { parseBlocks } from '../parsing/parseBlocks';
 
-const findIn = (text, options) => findDeadlines(parseBlocks(text), { ...DATE_OPTIONS, ...options });
+const parseDeadlines = (text, options) =>
+  findDeadlines(parseBlocks(text), { ...DATE_OPTIONS, ...options });
 
 describe('findDeadlines', () => {
   it.each([
@@ -17,30 +18,30 @@ describe('findDeadlines', () => {
     'Due 5 March 2027. Late work can be submitted until 9 March 2027.',
     '## Key dates\n- Submission: 5 March 2027\n- Feedback: 26 March 2027',
   ])('reads 5 March from %j', (text) => {
-    expect(findIn(text).dueDate).toBe('2027-03-05');
+    expect(parseDeadlines(text).dueDate).toBe('2027-03-05');
   });
 
   it('reads an ambiguous numeric date in the locale’s order', () => {
-    expect(findIn('Due 05/03/2027', { isMonthFirst: true }).dueDate).toBe('2027-05-03');
+    expect(parseDeadlines('Due 05/03/2027', { isMonthFirst: true }).dueDate).toBe('2027-05-03');
   });
 
   it.each([
     ['2 December', '2022-12-02'],
     ['2 March', '2023-03-02'],
   ])('places %s in the academic year of the heading', (day, expectedDate) => {
-    expect(findIn(`# Coursework 2022/23\nDue ${day}`).dueDate).toBe(expectedDate);
+    expect(parseDeadlines(`# Coursework 2022/23\nDue ${day}`).dueDate).toBe(expectedDate);
   });
 
   it('does not read a module number as a year', () => {
-    expect(findIn('# HIST 2010\nDue 5 March').dueDate).toBe('2027-03-05');
+    expect(parseDeadlines('# HIST 2010\nDue 5 March').dueDate).toBe('2027-03-05');
   });
 
   it('ignores the dates in a scenario', () => {
-    expect(findIn('On 3 January Tom offered to buy the piano.').dueDate).toBeNull();
+    expect(parseDeadlines('On 3 January Tom offered to buy the piano.').dueDate).toBeNull();
   });
 
   it('lists earlier hand-ins by name', () => {
-    const { interimDeadlines } = findIn(
+    const { interimDeadlines } = parseDeadlines(
       'Your proposal is due on 19 February.\n\nThe report is due 5 March.',
     );
 

@@ -64,15 +64,15 @@ export const DATE_PATTERN =
 /** Returns the dates in `text` that state a day and a month. */
 export function parseDates(text: string, context: DateContext): DateMention[] {
   const maskedText = text.replace(NON_DATE_NUMBER_PATTERN, (match) => '_'.repeat(match.length));
-  const parseWith = (parser: typeof GB): ParsedResult[] =>
+  const parseExplicitDates = (parser: typeof GB): ParsedResult[] =>
     parser.parse(maskedText, parseCalendarDate(context.today)).filter(isExplicitDate);
   const results = (context.isMonthFirst ? [US, GB] : [GB, US])
-    .flatMap(parseWith)
+    .flatMap(parseExplicitDates)
     .sort((first, second) => first.index - second.index);
 
-  return [...groupByKey(results, ({ index }) => index).values()].flatMap((readings) => {
-    const [result] = readings;
-    const candidates = readings.flatMap(({ start, end }) =>
+  return [...groupByKey(results, ({ index }) => index).values()].flatMap((interpretations) => {
+    const [result] = interpretations;
+    const candidates = interpretations.flatMap(({ start, end }) =>
       listCandidateDates(end?.isCertain('day') ? end : start, context),
     );
     const isStatedYear = (date: Date): boolean => context.statedYears.includes(date.getFullYear());

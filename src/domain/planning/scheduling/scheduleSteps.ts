@@ -63,7 +63,7 @@ export function shouldIncludeHolidays(scheduleWindow: ScheduleWindow): boolean {
 }
 
 /** Lays `steps` end to end over `days`. Each is due at the end of the week that holds its midpoint. */
-function spreadSteps(
+function distributeSteps(
   steps: readonly PlanStep[],
   days: readonly WorkDay[],
   lastDate: CalendarDate,
@@ -79,29 +79,29 @@ function spreadSteps(
 }
 
 /** Spreads `steps`, then re-spreads on both sides of the earliest interim deadline that is missed. */
-function spreadAroundDeadlines(
+function distributeStepsAroundDeadlines(
   steps: readonly PlanStep[],
   days: readonly WorkDay[],
   today: CalendarDate,
   lastDate: CalendarDate,
 ): PlanStep[] {
-  const scheduledSteps = spreadSteps(steps, days, lastDate);
-  const [missed] = scheduledSteps
+  const scheduledSteps = distributeSteps(steps, days, lastDate);
+  const [missedDeadline] = scheduledSteps
     .flatMap(({ dueDate, interimDueDate }, index) => {
       if (interimDueDate === null || interimDueDate < today) return [];
       const targetDate = getTargetFinishDate(today, interimDueDate);
       return dueDate > targetDate ? { targetDate, stepCount: index + 1 } : [];
     })
     .sort((first, second) => first.targetDate.localeCompare(second.targetDate));
-  if (!missed) return scheduledSteps;
+  if (!missedDeadline) return scheduledSteps;
 
-  const { targetDate, stepCount } = missed;
+  const { targetDate, stepCount } = missedDeadline;
   const earlierDays = days.filter(({ date }) => date <= targetDate);
   // The two sides share a day, so that the later side always has one.
   const laterDays = days.slice(Math.max(0, earlierDays.length - 1));
   return [
-    ...spreadAroundDeadlines(steps.slice(0, stepCount), earlierDays, today, targetDate),
-    ...spreadAroundDeadlines(steps.slice(stepCount), laterDays, today, lastDate),
+    ...distributeStepsAroundDeadlines(steps.slice(0, stepCount), earlierDays, today, targetDate),
+    ...distributeStepsAroundDeadlines(steps.slice(stepCount), laterDays, today, lastDate),
   ];
 }
 
@@ -119,5 +119,8 @@ export function scheduleSteps(steps: readonly PlanStep[], options: ScheduleOptio
   const allDays = listDays(options);
   const teachingDays = allDays.filter(({ isTeaching }) => isTeaching);
   const days = options.includesHolidays || teachingDays.length === 0 ? allDays : teachingDays;
-  return [...finishedSteps, ...spreadAroundDeadlines(remainingSteps, days, today, targetDate)];
+  return [
+    ...finishedSteps,
+    ...distributeStepsAroundDeadlines(remainingSteps, days, today, targetDate),
+  ];
 }

@@ -5,7 +5,7 @@ import { type StepDraft, type Substep, sumMinutes } from '../plan';
 import { SUBSTEP_TEMPLATES } from './substepTemplates';
 import { shortenText } from '../steps/shortenText';
 import { type Activity, findGerundVerb, getVerbActivity } from '../vocabulary/verbs';
-import { namesWork, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
+import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 
 const FIRST_MOVE_MINUTES = 5;
 const MAX_SUBJECT_LENGTH = 40;
@@ -30,7 +30,7 @@ function classifyTitle(title: string): Activity {
     getImperativeActivity(title) ??
     getVerbActivity(findGerundVerb(firstWord) ?? firstWord) ??
     'other';
-  if (activity !== 'other' || !namesWork(title)) return activity;
+  if (activity !== 'other' || !hasWorkNoun(title)) return activity;
   return NON_PROSE_PATTERN.test(title) ? 'build' : 'write';
 }
 

@@ -17,7 +17,7 @@ export function isWholeWork(deliverable: Deliverable, workKind: WorkKind): boole
 }
 
 /** True if the brief's own steps make up the main work. */
-export function dividesWork(deliverables: readonly Deliverable[]): boolean {
+export function hasMultipleMainTasks(deliverables: readonly Deliverable[]): boolean {
   return deliverables.filter(isMainWork).length > 1;
 }
 
@@ -65,7 +65,7 @@ export function adaptDeliverables(
 ): readonly Deliverable[] {
   if (workKind === 'problemSet') return deliverables.map(nameAsQuestion);
   if (workKind === 'project') return moveProductTask(deliverables);
-  return isWrittenWork(workKind) && !dividesWork(deliverables)
+  return isWrittenWork(workKind) && !hasMultipleMainTasks(deliverables)
     ? deliverables.map(convertToPreparation)
     : deliverables;
 }

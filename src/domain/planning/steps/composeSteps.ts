@@ -2,7 +2,7 @@ import { splitIntoChunks, sumValues } from '../../collections';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { isPreparation } from '../deliverables/findDeliverables';
 import { MAX_STEP_COUNT, MAX_STEP_TITLE_LENGTH, type StepDraft, sumMinutes } from '../plan';
-import { adaptDeliverables, dividesWork, isMainWork } from './adaptDeliverables';
+import { adaptDeliverables, hasMultipleMainTasks, isMainWork } from './adaptDeliverables';
 import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
 import { estimateMinutes, roundMinutes } from './estimateMinutes';
 import { formatStepTitle } from './formatStepTitle';
@@ -83,7 +83,7 @@ export function composeSteps(
   const hasWordsLeft = allocatedWordCount < (work.wordCount ?? Infinity);
   const closing = after.filter(({ wordShare }) => hasWordsLeft || !wordShare);
 
-  const bodySteps = dividesWork(deliverables)
+  const bodySteps = hasMultipleMainTasks(deliverables)
     ? []
     : createSupportingSteps(body, work, titles).slice(0, MAX_DELIVERABLE_STEP_COUNT - steps.length);
   const freeCount = MAX_STEP_COUNT - steps.length - bodySteps.length;

@@ -29,7 +29,11 @@ function needsSourceSearch({ text }: WorkDescription, titles: readonly string[])
   return SOURCES_PATTERN.test(text) || !hasSetReading;
 }
 
-function isNeeded(step: SupportingStep, work: WorkDescription, titles: readonly string[]): boolean {
+function isStepRequired(
+  step: SupportingStep,
+  work: WorkDescription,
+  titles: readonly string[],
+): boolean {
   const { coveredBy, requiredBy, isSourceSearch, minWordCount } = step;
   if (titles.some((title) => coveredBy?.test(title))) return false;
   if (minWordCount && work.wordCount) return work.wordCount >= minWordCount;
@@ -70,6 +74,6 @@ export function createSupportingSteps(
   titles: readonly string[],
 ): StepDraft[] {
   return steps
-    .filter((step) => isNeeded(step, work, titles))
+    .filter((step) => isStepRequired(step, work, titles))
     .map((step) => createSupportingStep(step, work));
 }

@@ -6,7 +6,7 @@ import { shortenText } from './shortenText';
 import { toMidSentenceCase } from './toMidSentenceCase';
 import { findGerundVerb, GUIDANCE_VERB_PATTERN, VERB_BY_NOUN } from '../vocabulary/verbs';
 import { createPrefixPattern, DETERMINER_PATTERN } from '../vocabulary/wordLists';
-import { namesWork, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
+import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 
 const MAX_PARENT_NAME_LENGTH = 30;
 
@@ -43,7 +43,7 @@ function convertToImperative(phrase: string): string | null {
 
 function formatNounPhrase(phrase: string, workKind: WorkKind, hasWordCount: boolean): string {
   if (REQUIREMENT_PATTERN.test(phrase)) return `Check: ${phrase}`;
-  if (!namesWork(phrase)) {
+  if (!hasWorkNoun(phrase)) {
     if (!isWrittenWork(workKind))
       return `${workKind === 'presentation' ? 'Cover' : 'Work on'} ${phrase}`;
     const isSectionName = phrase.split(' ').length <= 2 && !DETERMINER_PATTERN.test(phrase);

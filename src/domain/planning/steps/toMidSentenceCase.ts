@@ -1,6 +1,6 @@
 import { isTitleCase } from '../parsing/sentences';
 import { FUNCTION_WORDS } from '../vocabulary/wordLists';
-import { namesWork } from '../vocabulary/workNouns';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 /** "Market" or "A", but not "SWOT" or "McDonald". */
 const FIRST_WORD_PATTERN = /^(?:[A-Z][a-z]+|A(?= ))\b/;
@@ -13,7 +13,7 @@ const UPPER_CASE_PATTERN = /^[^a-z]{7,}$/;
 export function toMidSentenceCase(text: string): string {
   const toLowerCase = (match: string): string => match.toLowerCase();
   if (UPPER_CASE_PATTERN.test(text)) return text.toLowerCase();
-  if (namesWork(LEADING_WORDS_PATTERN.exec(text)?.[0] ?? '')) {
+  if (hasWorkNoun(LEADING_WORDS_PATTERN.exec(text)?.[0] ?? '')) {
     return text.replace(LEADING_WORDS_PATTERN, toLowerCase);
   }
   const [firstWord = ''] = text.split(' ', 1);

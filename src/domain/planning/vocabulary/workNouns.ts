@@ -44,7 +44,7 @@ const NAME_WORD_COUNT = 6;
 const FINITE_VERB_PATTERN = createPhrasePattern('is, are, should, must, will, can, may, has, have');
 
 /** True if `text` starts with the name of an artifact or a section: "A short literature review…". */
-export function namesWork(text: string): boolean {
+export function hasWorkNoun(text: string): boolean {
   const name = text.split(' ', NAME_WORD_COUNT).join(' ');
   const hasWorkNoun = ARTIFACT_PATTERN.test(name) || COMPONENT_PATTERN.test(name);
   return hasWorkNoun && !FINITE_VERB_PATTERN.test(name);
