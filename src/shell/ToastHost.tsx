@@ -2,13 +2,21 @@ import type { ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
+import { useStore } from 'zustand';
 
-/** Clears the tab bar, the format bar and a screen's main button. */
-const BOTTOM_CLEARANCE = 68;
+import { useAppContext } from '@/features/app-data';
+
+/** Clears the tab bar and a screen's main button. */
+const SCREEN_CLEARANCE = 68;
+/** Clears the format bar and the row of tools above it. */
+const NOTE_CLEARANCE = 112;
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const isNoteOpen = useStore(useAppContext().openNote.store, ({ request }) => request !== null);
+  const clearance = isNoteOpen ? NOTE_CLEARANCE : SCREEN_CLEARANCE;
+
   return (
     <Toaster
       position="bottom-center"
@@ -16,7 +24,7 @@ export function ToastHost(): ReactElement {
       fullWindowOverlay={false}
       swipeToDismissDirection="left"
       gap={8}
-      offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+      offset={Math.max(insets.bottom, keyboardHeight) + clearance}
     />
   );
 }
