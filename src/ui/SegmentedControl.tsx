@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
@@ -8,16 +8,21 @@ import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  /** Fits the labels. Set it in a row, which Yoga would otherwise let the segments fill. */
+  isCompact?: boolean;
+}
+
 export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   options,
   selectedValue,
   onSelect,
-  style,
-}: SelectionProps<Value> & { style?: StyleProp<ViewStyle> }): ReactElement {
+  isCompact = false,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -26,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={label}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.stretchedTarget]}
             onPress={() => onSelect(value)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -53,9 +58,10 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: palette.controlBackground,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  target: { minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  stretchedTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -31,10 +30,7 @@ export function LoadedNote({
     isDocumentEmpty(state.workingCopy.body),
   );
   const isToolOpen = usePaneState(({ mode, panel }) => mode !== 'edit' || panel !== null);
-  const isScreenFocused = useIsFocused();
-  useBackHandler(isToolOpen && isScreenFocused, () =>
-    store.setState({ mode: 'edit', panel: null }),
-  );
+  useBackHandler(isToolOpen, () => store.setState({ mode: 'edit', panel: null }));
 
   if (!details) return null;
   return (

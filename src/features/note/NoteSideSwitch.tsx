@@ -50,6 +50,7 @@ export function NoteSideSwitch({ session, side, onSideChange }: NoteSideProps): 
   return (
     <ThemeContext value={{ ...theme, fontScale: Math.min(theme.fontScale, MAX_FONT_SCALE) }}>
       <SegmentedControl
+        isCompact
         accessibilityLabel="Note or Pad"
         options={OPTIONS}
         selectedValue={side}

@@ -78,6 +78,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.xs,
   },
-  side: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  trailingSide: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.sm, justifyContent: 'flex-end' },
+  side: {
+    flexBasis: 2 * MIN_TOUCH_SIZE + SPACING.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
+  trailingSide: { flexShrink: 0, justifyContent: 'flex-end' },
 });

@@ -52,7 +52,6 @@ export function HighlightPanel(): ReactElement {
 const styles = StyleSheet.create({
   swatch: {
     flexGrow: 1,
-    minWidth: 64,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
