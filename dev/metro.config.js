@@ -1,8 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;
