@@ -12,8 +12,7 @@ import {
 import { isExamOver } from './exam';
 import { groupByKey } from '../collections';
 
-/** Two files may cover two exam periods, so a sitting further away than this is another exam. */
-const MAX_FILE_MOVE_DAYS = 28;
+const MAX_EXAM_PERIOD_DAYS = 28;
 
 type MatchRule<Item> = (assessment: Assessment, item: Item) => boolean;
 
@@ -43,6 +42,10 @@ export function countDaysApart(first: Booking, second: Booking): number {
   );
 }
 
+function isSamePeriod(first: Booking, second: Booking): boolean {
+  return countDaysApart(first, second) <= MAX_EXAM_PERIOD_DAYS;
+}
+
 export function isBookingPast({ start }: Booking, now: Date): boolean {
   return isExamOver(parseStart(start), now);
 }
@@ -67,8 +70,9 @@ export function matchSourceRecords(
   now: Date,
 ): Map<Assessment, AssessmentRecord> {
   const occurrences = groupByKey(assessments, ({ eventId }) => eventId);
-  const isSingleEvent = ({ eventId }: Assessment): boolean =>
-    occurrences.get(eventId)?.length === 1;
+  // The app may not be opened between a postponement and the original date.
+  const canBePostponement: MatchRule<AssessmentRecord> = (assessment, record) =>
+    occurrences.get(assessment.eventId)?.length === 1 && isSamePeriod(assessment, record);
   // A feed that drops a past sitting and publishes the next one has moved nothing.
   const canBeMove: MatchRule<AssessmentRecord> = (assessment, record) =>
     !isBookingPast(record, now) || isBookingPast(assessment, now);
@@ -81,15 +85,14 @@ export function matchSourceRecords(
         isSameSitting(assessment, record) && assessment.title === record.title,
       (assessment, record) =>
         isSameEvent(assessment, record) &&
-        (isSingleEvent(assessment) || canBeMove(assessment, record)),
+        (canBeMove(assessment, record) || canBePostponement(assessment, record)),
       isSameSitting,
-      // Many exporters generate new ids for each download.
+      // Many exporters generate new ids for each download, and two files may cover two exam periods.
       (assessment, record) =>
         assessment.title === record.title &&
         isSameSubject(assessment, record) &&
         canBeMove(assessment, record) &&
-        (sourceId !== EXAM_FILE_SOURCE_ID ||
-          countDaysApart(assessment, record) <= MAX_FILE_MOVE_DAYS),
+        (sourceId !== EXAM_FILE_SOURCE_ID || isSamePeriod(assessment, record)),
     ],
   );
 }

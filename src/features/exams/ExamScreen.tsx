@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { isExamOver } from '@/domain/exams/exam';
 import { useEntitlement } from '@/features/plus';
 import { NextRevision, RevisionTopicsSection } from '@/features/revision';
+import { ExamTodosSection } from '@/features/todos';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -18,7 +19,6 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
-import { ExamTodosSection } from '@/features/todos';
 
 import { ExamHeader } from './ExamHeader';
 import { useExamActions } from './useExamActions';

@@ -1,0 +1,116 @@
+import { addDays, subDays } from 'date-fns';
+
+import { buildExam } from '@test/support/examFixtures';
+
+import { findNextRevisionDay, selectInterleavedExams, suggestRevision } from './revisionQueue';
+
+const NOW = new Date(2027, 1, 3, 10);
+
+function buildTopic(heading, confidence, daysAgo = 0) {
+  return { heading, rating: confidence ? { confidence, revisedAt: subDays(NOW, daysAgo) } : null };
+}
+
+function buildEntry(topics, daysLeft = 12) {
+  return { exam: buildExam({ startsAt: addDays(NOW, daysLeft) }), topics };
+}
+
+function buildUnratedEntry(headings, daysLeft) {
+  return buildEntry(
+    headings.map((heading) => buildTopic(heading)),
+    daysLeft,
+  );
+}
+
+/** Follows the suggestions until none is left, rating each topic as OK. */
+function listSuggestedHeadings(...entries) {
+  const topic = suggestRevision(entries, NOW)?.topic;
+  if (!topic) return [];
+  topic.rating = { confidence: 'ok', revisedAt: NOW };
+  return [topic.heading, ...listSuggestedHeadings(...entries)];
+}
+
+describe('suggestRevision', () => {
+  it('starts with the earliest topic', () => {
+    expect(listSuggestedHeadings(buildUnratedEntry(['first', 'second']))).toEqual([
+      'first',
+      'second',
+    ]);
+  });
+
+  it('orders topics by confidence', () => {
+    const topics = [
+      buildTopic('solid', 'solid', 6),
+      buildTopic('ok', 'ok', 6),
+      buildTopic('unrated'),
+      buildTopic('shaky', 'shaky', 6),
+    ];
+
+    expect(listSuggestedHeadings(buildEntry(topics, 4))).toEqual([
+      'shaky',
+      'unrated',
+      'ok',
+      'solid',
+    ]);
+  });
+
+  it('prefers the topic that was revised longer ago', () => {
+    const topics = [buildTopic('recent', 'ok', 7), buildTopic('old', 'ok', 20)];
+
+    expect(listSuggestedHeadings(buildEntry(topics))).toEqual(['old', 'recent']);
+  });
+
+  it('does not repeat a topic on the day of its rating', () => {
+    expect(listSuggestedHeadings(buildEntry([buildTopic('shaky', 'shaky')], 1))).toEqual([]);
+  });
+
+  it.each([
+    [2, ['solid']],
+    [30, []],
+  ])('repeats a solid topic sooner near the exam: %i days left', (daysLeft, expected) => {
+    expect(listSuggestedHeadings(buildEntry([buildTopic('solid', 'solid', 3)], daysLeft))).toEqual(
+      expected,
+    );
+  });
+
+  it('alternates between close exams', () => {
+    const headings = listSuggestedHeadings(
+      buildUnratedEntry(['a1', 'a2', 'a3'], 12),
+      buildUnratedEntry(['b1', 'b2', 'b3'], 14),
+    );
+
+    expect(headings).toEqual(['a1', 'b1', 'a2', 'b2', 'a3', 'b3']);
+  });
+
+  it('concentrates on an exam that is tomorrow', () => {
+    const headings = listSuggestedHeadings(
+      buildUnratedEntry(['a1', 'a2', 'a3'], 1),
+      buildUnratedEntry(['b1'], 12),
+    );
+
+    expect(headings).toEqual(['a1', 'a2', 'a3', 'b1']);
+  });
+});
+
+describe('findNextRevisionDay', () => {
+  it.each([
+    ['shaky', new Date(2027, 1, 4)],
+    ['ok', new Date(2027, 1, 6)],
+    ['solid', new Date(2027, 1, 9)],
+  ])('schedules a topic rated %s', (confidence, expected) => {
+    expect(findNextRevisionDay(buildEntry([buildTopic('topic', confidence)]))).toEqual(expected);
+  });
+
+  it('returns no day after the exam', () => {
+    expect(findNextRevisionDay(buildEntry([buildTopic('topic', 'shaky')], 0))).toBeUndefined();
+  });
+});
+
+describe('selectInterleavedExams', () => {
+  it('selects the exams within 14 days after the next one', () => {
+    const exams = [-1, 5, 19, 20].map((daysLeft) =>
+      buildExam({ id: daysLeft, startsAt: addDays(NOW, daysLeft) }),
+    );
+
+    expect(selectInterleavedExams(exams, NOW).map(({ id }) => id)).toEqual([5, 19]);
+  });
+});

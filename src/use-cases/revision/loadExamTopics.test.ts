@@ -1,0 +1,116 @@
+import { listExams } from '@/database/exams';
+import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
+import { formatTopicTitle } from '@/domain/revision/topic';
+import { createTimetableContext, getNoteKey } from '@test/support/timetableFixtures';
+
+import { rateTopic, saveExamCoverage } from './editRevision';
+import { loadExamTopics } from './loadExamTopics';
+import { saveExam } from '../exams/saveExam';
+import { mergeModules } from '../modules/mergeModules';
+import { deleteNote } from '../notes/deleteNote';
+import { saveNote } from '../notes/saveNote';
+
+let context;
+let examId;
+
+async function writeNote(code, date, markdown) {
+  const noteKey = await getNoteKey(context, code, date);
+  await saveNote(context, noteKey, parseMarkdown(markdown));
+  return noteKey;
+}
+
+async function listTopics() {
+  const [exam] = await listExams(context.database);
+  return (await loadExamTopics(context, exam)).topics;
+}
+
+async function listTopicTitles() {
+  return (await listTopics()).map(formatTopicTitle);
+}
+
+function setCoverage(coverage) {
+  return saveExamCoverage(context, examId, {
+    extraModuleIds: [],
+    firstWeekId: null,
+    lastWeekId: null,
+    ...coverage,
+  });
+}
+
+beforeEach(async () => {
+  context = await createTimetableContext();
+  const { moduleId } = await writeNote('ECON201', '2026-10-12', '## Demand\n\ntext');
+  examId = await saveExam(context, {
+    moduleId,
+    startsAt: new Date(2027, 0, 12, 9),
+    isAllDay: false,
+    format: 'essay',
+    location: null,
+  });
+});
+
+describe('loadExamTopics', () => {
+  it('lists the module’s headings in week order', async () => {
+    await writeNote('ECON201', '2026-10-05', '## Scarcity\n\ntext');
+    await writeNote('LAW204', '2026-10-05', '## Offer\n\ntext');
+
+    expect(await listTopicTitles()).toEqual(['Week 1: Scarcity', 'Week 2: Demand']);
+  });
+
+  it('treats a note without headings as one topic', async () => {
+    await writeNote('ECON201', '2026-10-12', 'text');
+
+    expect(await listTopicTitles()).toEqual(['Week 2 notes']);
+  });
+
+  it('omits future weeks by default', async () => {
+    await writeNote('ECON201', '2026-11-16', '## Monopoly\n\ntext');
+
+    expect(await listTopicTitles()).toEqual(['Week 2: Demand']);
+  });
+
+  it('omits a deleted note', async () => {
+    await deleteNote(context, await getNoteKey(context, 'ECON201', '2026-10-12'));
+
+    expect(await listTopicTitles()).toEqual([]);
+  });
+
+  it('limits the topics to the covered weeks', async () => {
+    const { weekId } = await writeNote('ECON201', '2026-10-19', '## Surplus\n\ntext');
+    await writeNote('ECON201', '2026-10-26', '## Tax\n\ntext');
+
+    await setCoverage({ firstWeekId: weekId, lastWeekId: weekId });
+
+    expect(await listTopicTitles()).toEqual(['Week 3: Surplus']);
+  });
+
+  it('includes another covered module', async () => {
+    const { moduleId } = await writeNote('LAW204', '2026-10-05', '## Offer\n\ntext');
+
+    await setCoverage({ extraModuleIds: [moduleId] });
+
+    expect(await listTopicTitles()).toEqual(['Week 1: Offer', 'Week 2: Demand']);
+  });
+
+  it('lists each topic once after the covered modules are merged', async () => {
+    const { moduleId: sourceId } = await writeNote('LAW204', '2026-10-05', '## Offer\n\ntext');
+    const { moduleId: targetId } = await getNoteKey(context, 'ECON201');
+    await setCoverage({ extraModuleIds: [sourceId] });
+
+    await mergeModules(context, { sourceId, targetId });
+
+    expect(await listTopicTitles()).toEqual(['Week 1: Offer', 'Week 2: Demand']);
+  });
+
+  it('keeps a rating with its heading when the note is edited', async () => {
+    const [topic] = await listTopics();
+    await rateTopic(context, examId, topic, 'shaky');
+
+    await writeNote('ECON201', '2026-10-12', '## Supply\n\ntext\n\n## DEMAND\n\nmore text');
+
+    expect((await listTopics()).map(({ rating }) => rating?.confidence)).toEqual([
+      undefined,
+      'shaky',
+    ]);
+  });
+});

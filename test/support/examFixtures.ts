@@ -1,0 +1,61 @@
+import { listExams } from '@/database/exams';
+import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/importCandidates';
+import { loadImportState } from '@/use-cases/exams/assessmentTargets';
+import { importAssessments } from '@/use-cases/exams/importAssessments';
+import { readExamCalendar } from '@/use-cases/exams/readExamTimetable';
+import { getAssessmentSync } from '@/use-cases/exams/syncAssessments';
+
+export const EXAM_CALENDAR = { id: 'exams', title: 'Exams' };
+
+export function buildExam(overrides = {}) {
+  return {
+    id: 'exam',
+    module: { id: 'statistics', code: 'STAT210', title: 'Statistics', color: 'green' },
+    startsAt: new Date(2027, 1, 15, 9, 30),
+    isAllDay: false,
+    format: 'problems',
+    location: null,
+    ...overrides,
+  };
+}
+
+function loadState({ database, services }) {
+  return loadImportState(database, services.clock.getCurrentTime());
+}
+
+/** Puts `events` in the device's exam calendar and returns its feed. */
+export async function readExamEvents(context, events) {
+  const { calendar } = context.services;
+  calendar.setCalendar(EXAM_CALENDAR, events);
+  return readExamCalendar(context, calendar.entries.get(EXAM_CALENDAR.id).calendar);
+}
+
+export async function listCandidates(context, feed) {
+  return listImportCandidates(feed, await loadState(context));
+}
+
+/** Imports `feed` with the suggested choices, each changed by `choice`. */
+export async function importFeed(context, feed, choice = {}) {
+  const candidates = await listCandidates(context, feed);
+  await importAssessments(
+    context,
+    [feed],
+    candidates.map((candidate) => ({ ...candidate, ...choice })),
+  );
+}
+
+export async function listOffers(context) {
+  return listOfferedCandidates(
+    getAssessmentSync(context).store.getState().feeds,
+    await loadState(context),
+  );
+}
+
+export async function answerOffers(context, { isSelected }) {
+  const choices = (await listOffers(context)).map((offer) => ({ ...offer, isSelected }));
+  await importAssessments(context, getAssessmentSync(context).store.getState().feeds, choices);
+}
+
+export async function listExamStarts({ database }) {
+  return (await listExams(database)).map(({ startsAt }) => startsAt);
+}
