@@ -22,9 +22,12 @@ async function renderAndPressPad(seedState) {
 }
 
 async function layOutCanvas() {
-  fireEvent(await screen.findByTestId('drawingPad'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 700 } },
-  });
+  const container = await screen.findByTestId('drawingPad');
+  await act(async () =>
+    fireEvent(container, 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    }),
+  );
   return screen.findByRole('img', { name: /^Drawing/ }, { timeout: 60_000 });
 }
 

@@ -11,7 +11,7 @@ export interface StrokeContent {
   bounds: Rect;
 }
 
-export interface PictureContent {
+interface PictureContent {
   kind: 'picture';
   assetId: string;
   bounds: Rect;

@@ -6,7 +6,7 @@ import type { AppContext } from '@/use-cases/AppContext';
 
 export type Tool = SizedTool | 'lasso' | 'pan';
 
-export interface ToolState {
+interface ToolState {
   tool: Tool;
   /** The ink tool that was selected last. */
   inkTool: InkTool;

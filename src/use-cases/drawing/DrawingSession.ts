@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { DrawingChange, DrawingElement } from '@/domain/drawing/drawingElement';
+import {
+  type DrawingChange,
+  type DrawingElement,
+  isPicture,
+} from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { DrawingEditor } from './DrawingEditor';
@@ -23,6 +27,8 @@ export class DrawingSession {
     hasLoadFailed: false,
     hasSaveFailed: false,
   }));
+  /** The assets of the pictures changed in this session, which Undo or a retried save may need. */
+  readonly changedAssetIds = new Set<string>();
   /** The latest state of each unsaved element, by id. Null is a deletion. */
   private readonly pendingWrites = new Map<string, DrawingElement | null>();
   private readonly mutex = new Mutex();
@@ -76,6 +82,9 @@ export class DrawingSession {
   private saveChange({ removed, added }: DrawingChange): void {
     for (const { id } of removed) this.pendingWrites.set(id, null);
     for (const element of added) this.pendingWrites.set(element.id, element);
+    for (const { assetId } of [...removed, ...added].filter(isPicture)) {
+      this.changedAssetIds.add(assetId);
+    }
     void this.save();
   }
 
