@@ -1,5 +1,7 @@
 import { addDays, addHours } from 'date-fns';
 
+import { addModuleTerms } from '@/database/moduleTerms';
+import { upsertTerm } from '@/database/terms';
 import type { QueryExecutor } from '@/database/Database';
 import { listModules } from '@/database/modules';
 import { addNoteVersion } from '@/database/noteVersions';
@@ -12,7 +14,7 @@ import { createDocument, createParagraph } from '@/domain/document/documentConte
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { getOrCreateNoteId, writeNoteBody } from '@/use-cases/notes/noteStorage';
-import { ensureWeeksThrough } from '@/use-cases/terms/ensureWeeks';
+import { ensureWeeksThrough, reconcileWeeks } from '@/use-cases/terms/ensureWeeks';
 
 import { CURRENT_WEEK_DATE, findNoteKey, seedTimetable } from './midTerm';
 import type { ScenarioContext } from './scenario';
@@ -27,6 +29,7 @@ const SYLLABLES = 'con pre ta mi lo ver sta in de ra tion ment al ex po li ne us
 const VOCABULARY_SIZE = 20_000;
 const PAST_WEEK_COUNT = 200;
 const NOTE_COUNT_PER_MODULE = 25;
+const PAST_TERM_COUNT = PAST_WEEK_COUNT / NOTE_COUNT_PER_MODULE;
 const VERSION_COUNT_PER_NOTE = 2;
 const CLASS_COUNT_PER_NOTE = 4;
 
@@ -76,29 +79,43 @@ async function insertPlannerRows(
   noteIndex: number,
 ): Promise<void> {
   const weekStart = parseCalendarDate(week.startDate);
-  await transaction
-    .insert(classes)
-    .values(
-      Array.from({ length: CLASS_COUNT_PER_NOTE }, (_, day) => ({
-        id: `class-${noteIndex}-${day}`,
-        moduleId,
-        startsAt: addHours(addDays(weekStart, day), 9),
-        endsAt: addHours(addDays(weekStart, day), 10),
-      })),
-    );
-  await transaction
-    .insert(todos)
-    .values(
-      Array.from({ length: 1 + (noteIndex % 2) }, (_, index) => ({
-        id: `todo-${noteIndex}-${index}`,
-        title: `Read chapter ${noteIndex}`,
-        type: 'reading' as const,
-        moduleId,
-        dueDate: week.startDate,
-        createdAt: weekStart,
-        completedAt: weekStart,
-      })),
-    );
+  await transaction.insert(classes).values(
+    Array.from({ length: CLASS_COUNT_PER_NOTE }, (_, day) => ({
+      id: `class-${noteIndex}-${day}`,
+      moduleId,
+      startsAt: addHours(addDays(weekStart, day), 9),
+      endsAt: addHours(addDays(weekStart, day), 10),
+    })),
+  );
+  await transaction.insert(todos).values(
+    Array.from({ length: 1 + (noteIndex % 2) }, (_, index) => ({
+      id: `todo-${noteIndex}-${index}`,
+      title: `Read chapter ${noteIndex}`,
+      type: 'reading' as const,
+      moduleId,
+      dueDate: week.startDate,
+      createdAt: weekStart,
+      completedAt: weekStart,
+    })),
+  );
+}
+
+/** Inserts a term for each run of weeks that a past module's notes cover. */
+async function insertPastTerms(transaction: QueryExecutor, weeks: Week[]): Promise<void> {
+  const firstWeeks = weeks
+    .slice(0, PAST_WEEK_COUNT)
+    .filter((_, index) => index % NOTE_COUNT_PER_MODULE === 0);
+  for (const [termIndex, { startDate }] of firstWeeks.entries()) {
+    await upsertTerm(transaction, {
+      id: `term-${termIndex}`,
+      name: termIndex % 2 === 0 ? 'Autumn' : 'Spring',
+      startDate,
+      weekCount: NOTE_COUNT_PER_MODULE,
+      breakStartDates: [],
+      firstWeekNumber: null,
+      editScope: 'endDate',
+    });
+  }
 }
 
 /** Seeds the current week, then `pastNoteCount` older notes with 1.5 to-dos and 4 classes for each. */
@@ -123,6 +140,8 @@ export async function seedGeneratedDataset(
       services.idGenerator,
       addCalendarDays(CURRENT_WEEK_DATE, -7 * (PAST_WEEK_COUNT + 20)),
     );
+    await insertPastTerms(transaction, weeks);
+    await reconcileWeeks(transaction, services.idGenerator);
     for (let noteIndex = 0; noteIndex < pastNoteCount; noteIndex += 1) {
       const moduleIndex = Math.floor(noteIndex / NOTE_COUNT_PER_MODULE);
       const moduleId = `module-${moduleIndex}`;
@@ -137,9 +156,12 @@ export async function seedGeneratedDataset(
           code: `OLD${100 + moduleIndex}`,
           title: `Past module ${moduleIndex}`,
           color,
-          sortIndex: 100 + moduleIndex,
+          sortIndex: moduleIndex - pastNoteCount,
         })
         .onConflictDoNothing();
+      await addModuleTerms(transaction, [
+        { moduleId, termId: `term-${moduleIndex % PAST_TERM_COUNT}` },
+      ]);
       services.clock.setCurrentTime(parseCalendarDate(week.startDate));
       await insertGeneratedNote(
         context,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
@@ -7,6 +7,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Keeps part of the previous chip in view, which shows that the row scrolls. */
+const SELECTED_CHIP_INSET = 140;
 
 export interface SelectionProps<Value> {
   accessibilityLabel: string;
@@ -28,6 +31,13 @@ export function ChipGroup<Value extends string | number | null>({
   isScrollable,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = Math.max(0, layout.x - SELECTED_CHIP_INSET);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -43,6 +53,7 @@ export function ChipGroup<Value extends string | number | null>({
             aria-checked={isSelected}
             accessibilityLabel={label}
             style={styles.target}
+            onLayout={isSelected ? scrollToChip : undefined}
             onPress={() => onSelect(value)}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -64,6 +75,7 @@ export function ChipGroup<Value extends string | number | null>({
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,6 +2,7 @@ import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import type { TextVariant } from '@/theme/typography';
 import type { Module } from '@/domain/modules/module';
 import { SPACING } from '@/theme/layout';
 
@@ -10,23 +11,35 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
 
+export const MODULE_CARD_PADDING = 14;
+
 interface ModuleCardProps {
-  module: Omit<Module, 'id'>;
+  module: Pick<Module, 'title' | 'color'>;
+  /** The line above the title, usually the module's code. */
+  overline: string;
+  titleVariant?: TextVariant;
   /** The start of the week's note, or null if there is no note. */
   preview: string | null;
   caption: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ModuleCard({ module, preview, caption, style }: ModuleCardProps): ReactElement {
+export function ModuleCard({
+  module,
+  overline,
+  titleVariant = 'headline',
+  preview,
+  caption,
+  style,
+}: ModuleCardProps): ReactElement {
   const { tint } = useTheme().palette.tones[module.color];
   return (
     <Card isPadded={false} style={style}>
       <View style={[styles.header, { backgroundColor: tint }]}>
         <Text variant="tag" color={module.color} numberOfLines={1} style={styles.code}>
-          {module.code && module.code !== module.title ? module.code : 'Module'}
+          {overline}
         </Text>
-        <Text variant="headline" numberOfLines={2}>
+        <Text variant={titleVariant} numberOfLines={2}>
           {module.title}
         </Text>
       </View>
@@ -60,11 +73,17 @@ export function ModuleCard({ module, preview, caption, style }: ModuleCardProps)
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: 10 },
+  header: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: MODULE_CARD_PADDING,
+    paddingTop: SPACING.md,
+    paddingBottom: 10,
+  },
   code: { marginRight: SPACING.xl },
   body: {
     gap: SPACING.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: MODULE_CARD_PADDING,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },

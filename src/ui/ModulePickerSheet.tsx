@@ -1,15 +1,17 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Module } from '@/domain/modules/module';
+import { getDistinctCode, type Module } from '@/domain/modules/module';
+import { groupModulesByTerm, type ListedModule } from '@/domain/schedule/listedModules';
 
 import { ListGroup } from './ListGroup';
 import { OptionRow } from './OptionRow';
+import { Section } from './Section';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'onClose'> {
   title?: string;
-  modules: readonly Module[];
+  modules: readonly ListedModule[];
   selectedModuleId?: string | null;
   onSelect: (module: Module) => void;
   /** Shown above the list. */
@@ -24,23 +26,35 @@ export function ModulePickerSheet({
   children,
   ...sheetProps
 }: ModulePickerSheetProps): ReactElement {
+  const groups = groupModulesByTerm(modules);
+
+  function renderRow(module: Module): ReactElement {
+    return (
+      <OptionRow
+        key={module.id}
+        role="radio"
+        icon={BookOpenIcon}
+        tone={module.color}
+        title={module.title}
+        subtitle={getDistinctCode(module)}
+        isChecked={module.id === selectedModuleId}
+        onPress={() => onSelect(module)}
+      />
+    );
+  }
+
   return (
     <Sheet title={title} {...sheetProps}>
       {children}
-      <ListGroup>
-        {modules.map((module) => (
-          <OptionRow
-            key={module.id}
-            role="radio"
-            icon={BookOpenIcon}
-            tone={module.color}
-            title={module.title}
-            subtitle={module.code === module.title ? null : module.code}
-            isChecked={module.id === selectedModuleId}
-            onPress={() => onSelect(module)}
-          />
-        ))}
-      </ListGroup>
+      {groups.length > 1 ? (
+        groups.map(([heading, termModules]) => (
+          <Section key={heading} title={heading} titleColor="secondaryText">
+            <ListGroup>{termModules.map(renderRow)}</ListGroup>
+          </Section>
+        ))
+      ) : (
+        <ListGroup>{modules.map(renderRow)}</ListGroup>
+      )}
     </Sheet>
   );
 }

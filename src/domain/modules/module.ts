@@ -12,3 +12,8 @@ export interface Module {
 export function getModuleShortName({ code, title }: Pick<Module, 'code' | 'title'>): string {
   return code ?? title;
 }
+
+/** Returns the code to show beside the title, or null if it would repeat the title. */
+export function getDistinctCode({ code, title }: Pick<Module, 'code' | 'title'>): string | null {
+  return code === title ? null : code;
+}

@@ -1,4 +1,6 @@
+import { parseCalendarDate } from '../calendar/calendarDate';
 import type { Week } from '../calendar/week';
+import { groupByKey } from '../collections';
 
 export interface TermSection {
   termId: string;
@@ -26,4 +28,17 @@ export function findTermSection(
   weekId: string,
 ): TermSection | undefined {
   return sections.find(({ weeks }) => weeks.some(({ id }) => id === weekId));
+}
+
+/** Appends the year to a `termName` that a later term reuses, as in a second academic year. */
+export function disambiguateTermNames(weeks: readonly Week[]): Week[] {
+  const latestTermIdsByName = new Map(weeks.map(({ termName, termId }) => [termName, termId]));
+  const weeksByTermId = groupByKey(weeks, ({ termId }) => termId);
+
+  return weeks.map((week) => {
+    if (latestTermIdsByName.get(week.termName) === week.termId) return week;
+    const [firstWeek] = weeksByTermId.get(week.termId) ?? [week];
+    const year = parseCalendarDate(firstWeek.startDate).getFullYear();
+    return { ...week, termName: `${week.termName} ${year}` };
+  });
 }

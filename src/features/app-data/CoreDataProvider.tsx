@@ -1,9 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import { listModuleTerms } from '@/database/moduleTerms';
+import type { ModuleTerm } from '@/domain/modules/moduleTerms';
+import { type ListedModule, sortModulesByTerm } from '@/domain/schedule/listedModules';
+import {
+  disambiguateTermNames,
+  findTermSection,
+  splitIntoTermSections,
+} from '@/domain/schedule/termSections';
 import { listPurchasedEntitlements } from '@/database/entitlements';
 import { listModules } from '@/database/modules';
 import { terms, weeks } from '@/database/schema/calendar';
-import { modules } from '@/database/schema/modules';
+import { modules, moduleTerms } from '@/database/schema/modules';
 import { deviceState, settings } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { listWeeks } from '@/database/weeks';
@@ -21,28 +29,48 @@ interface CoreData {
   settings: Settings;
   weeks: Week[];
   modules: Module[];
+  moduleTerms: ModuleTerm[];
   purchasedEntitlements: Entitlement[];
 }
 
 const [CoreDataContext, useCoreData] = createRequiredContext<CoreData>('CoreDataContext');
+const [ListedModulesContext, useListedModules] =
+  createRequiredContext<ListedModule[]>('ListedModulesContext');
 
 async function readCoreData({ database }: AppContext): Promise<CoreData> {
   return {
     settings: await getSettings(database),
-    weeks: await listWeeks(database),
+    weeks: disambiguateTermNames(await listWeeks(database)),
     modules: await listModules(database),
+    moduleTerms: await listModuleTerms(database),
     purchasedEntitlements: await listPurchasedEntitlements(database),
   };
+}
+
+function ListedModulesProvider({ children }: { children: ReactNode }): ReactElement {
+  const coreData = useCoreData();
+  const currentWeek = useCurrentWeek();
+  const listedModules = useMemo(() => {
+    const sections = splitIntoTermSections(coreData.weeks);
+    const currentTermId = currentWeek && findTermSection(sections, currentWeek.id)?.termId;
+    return sortModulesByTerm(coreData.modules, coreData.moduleTerms, sections, currentTermId);
+  }, [coreData.modules, coreData.moduleTerms, coreData.weeks, currentWeek]);
+  return <ListedModulesContext value={listedModules}>{children}</ListedModulesContext>;
 }
 
 /** Renders `children` once the data that nearly every screen needs is loaded. */
 export function CoreDataProvider({ children }: { children: ReactNode }): ReactElement | null {
   const coreData = useDatabaseQuery({
     key: ['coreData'],
-    tables: [settings, terms, weeks, modules, deviceState],
+    tables: [settings, terms, weeks, modules, moduleTerms, deviceState],
     read: readCoreData,
   });
-  return coreData ? <CoreDataContext value={coreData}>{children}</CoreDataContext> : null;
+  if (!coreData) return null;
+  return (
+    <CoreDataContext value={coreData}>
+      <ListedModulesProvider>{children}</ListedModulesProvider>
+    </CoreDataContext>
+  );
 }
 
 export function useSettings(): Settings {
@@ -54,9 +82,13 @@ export function useWeeks(): Week[] {
   return useCoreData().weeks;
 }
 
-/** Returns the modules that are not deleted, in the student's order. */
-export function useModules(): Module[] {
-  return useCoreData().modules;
+/** Returns the modules that are not deleted, those of the current term first. */
+export function useModules(): ListedModule[] {
+  return useListedModules();
+}
+
+export function useModuleTerms(): ModuleTerm[] {
+  return useCoreData().moduleTerms;
 }
 
 /** To gate a feature, use `useEntitlement` instead. */

@@ -3,6 +3,7 @@ export {
   CoreDataProvider,
   useCurrentWeek,
   useModules,
+  useModuleTerms,
   usePurchasedEntitlements,
   useSettings,
   useWeeks,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sumValues } from '@/domain/collections';
-import type { Module } from '@/domain/modules/module';
+import { getDistinctCode, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -17,13 +17,14 @@ export function ModuleHeader({
   notes: NoteSummary[];
 }): ReactElement {
   const { tint } = useTheme().palette.tones[module.color];
+  const code = getDistinctCode(module);
   const wordCount = sumValues(notes.map((note) => note.wordCount));
 
   return (
     <View style={[styles.header, { backgroundColor: tint }]}>
-      {module.code !== null && module.code !== module.title && (
+      {code !== null && (
         <Text variant="section" color={module.color}>
-          {module.code}
+          {code}
         </Text>
       )}
       <Text role="heading" variant="title">

@@ -8,7 +8,7 @@ import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNote
 import type { NoteSummary } from '@/domain/notes/note';
 import { splitIntoTermSections } from '@/domain/schedule/termSections';
 import { joinDetails } from '@/domain/text/formatText';
-import { useCurrentWeek, useWeeks } from '@/features/app-data';
+import { useCurrentWeek, useModuleTerms, useWeeks } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { SPACING } from '@/theme/layout';
 import { ListGroup } from '@/ui/ListGroup';
@@ -57,7 +57,7 @@ function WeekRow({ module, week, note }: WeekRowProps): ReactElement {
   );
 }
 
-/** Lists, by term, the current week and every week in which the module has a note. */
+/** Lists, by term, the module's notes, and the current week while the module is taught. */
 export function ModuleWeekList({
   module,
   notes,
@@ -66,12 +66,18 @@ export function ModuleWeekList({
   notes: NoteSummary[];
 }): ReactElement[] {
   const currentWeek = useCurrentWeek();
+  const moduleTerms = useModuleTerms().filter(({ moduleId }) => moduleId === module.id);
   const notesByWeekId = new Map(notes.map((note) => [note.weekId, note]));
+
+  function isWeekListed({ id }: Week, termId: string): boolean {
+    const isTaught = moduleTerms.some((pair) => pair.termId === termId);
+    return notesByWeekId.has(id) || (isTaught && id === currentWeek?.id);
+  }
 
   return splitIntoTermSections(useWeeks())
     .map((section) => ({
       ...section,
-      weeks: section.weeks.filter(({ id }) => notesByWeekId.has(id) || id === currentWeek?.id),
+      weeks: section.weeks.filter((week) => isWeekListed(week, section.termId)),
     }))
     .filter(({ weeks }) => weeks.length > 0)
     .map(({ termId, termName, weeks }) => (

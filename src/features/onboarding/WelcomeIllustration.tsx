@@ -13,19 +13,22 @@ const MIN_SCALE = 0.45;
 
 const EXAMPLE_CARDS: ComponentProps<typeof ModuleCard>[] = [
   {
-    module: { code: 'LAW204', title: 'Contract Law', color: 'orange' },
+    overline: 'LAW204',
+    module: { title: 'Contract Law', color: 'orange' },
     preview: 'Consideration must be sufficient but need not be adequate.',
     caption: '655 words',
     style: { left: 6, top: 22, transform: [{ rotate: '-9deg' }] },
   },
   {
-    module: { code: 'STAT210', title: 'Statistics', color: 'green' },
+    overline: 'STAT210',
+    module: { title: 'Statistics', color: 'green' },
     preview: 'A 95% interval describes the method, not one sample.',
     caption: '268 words · 2 photos',
     style: { right: 6, top: 8, transform: [{ rotate: '8deg' }] },
   },
   {
-    module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
+    overline: 'ECON201',
+    module: { title: 'Microeconomics', color: 'blue' },
     preview: 'Elasticity measures how far demand moves when the price changes.',
     caption: '412 words · 1 chart',
     style: { left: 84, top: 112, transform: [{ rotate: '-1deg' }] },
@@ -51,7 +54,7 @@ export function WelcomeIllustration(): ReactElement {
           {/* The cards are a picture, so their text ignores the system text size. */}
           <ThemeContext value={{ ...theme, fontScale: 1 }}>
             {EXAMPLE_CARDS.map(({ style, ...card }) => (
-              <View key={card.module.code} style={[styles.card, style]}>
+              <View key={card.overline} style={[styles.card, style]}>
                 <ModuleCard {...card} />
               </View>
             ))}

@@ -1,22 +1,32 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import FlaskIcon from 'lucide-react-native/icons/flask-conical';
 import ScaleIcon from 'lucide-react-native/icons/scale';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
+import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
+import { useTheme } from '@/ui/ThemeContext';
 import { useModules } from '@/features/app-data';
-import { SPACING } from '@/theme/layout';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
 import { Grid } from '@/ui/Grid';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/loadWeekOverview';
 
+import { getCardLayout } from './cardLayout';
 import { WeekModuleCard } from './WeekModuleCard';
 
 export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactElement | null {
-  const { isLargeText, isNarrow } = useWindowLayout();
+  const theme = useTheme();
+  // The initial value is exact on a phone, so its first frame needs no correction.
+  const [gridWidth, setGridWidth] = useState(useWindowDimensions().width - 2 * SCREEN_MARGIN);
   const { navigateTo } = useAppNavigation();
   const modules = useModules().filter(({ id }) => overview.moduleIds.includes(id));
+
+  function updateGridWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (layout.width > 0) setGridWidth(layout.width);
+  }
 
   if (modules.length === 0 && !overview.week.isTeaching) return null;
   if (modules.length === 0) {
@@ -32,11 +42,22 @@ export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactEleme
       />
     );
   }
+
+  const textWidth = (gridWidth - SPACING.md) / 2 - 2 * MODULE_CARD_PADDING;
+  const titles = modules.map(({ title }) => title);
+  const { columnCount, titleVariant } = getCardLayout(titles, textWidth, theme);
   return (
-    <Grid columnCount={isLargeText || isNarrow ? 1 : 2} gap={SPACING.md}>
-      {modules.map((module) => (
-        <WeekModuleCard key={module.id} module={module} overview={overview} />
-      ))}
-    </Grid>
+    <View onLayout={updateGridWidth}>
+      <Grid columnCount={columnCount} gap={SPACING.md}>
+        {modules.map((module) => (
+          <WeekModuleCard
+            key={module.id}
+            module={module}
+            overview={overview}
+            titleVariant={titleVariant}
+          />
+        ))}
+      </Grid>
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
-import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
@@ -8,39 +7,17 @@ import { countDaysBetween, parseCalendarDate } from '@/domain/calendar/calendarD
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
 import { formatCount } from '@/domain/text/formatText';
 import { PendingSharesBanner } from '@/features/share-intake';
-import { useTimetableSyncStatus } from '@/features/timetable-settings';
+import { SyncProblemBanner, useTimetableSyncStatus } from '@/features/timetable-settings';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 
 function SyncBanner(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
-  const { isAccessRevoked, isCalendarMissing, pendingChangeCount, restoreAccess } =
-    useTimetableSyncStatus();
-  const openSettings = (): void => navigateTo('TimetableSettings');
+  const { problem, pendingChangeCount } = useTimetableSyncStatus();
 
-  if (isAccessRevoked) {
-    return (
-      <Banner
-        icon={CalendarOffIcon}
-        tone="orange"
-        title="Calendar access is off"
-        message="Your notes are safe, but room and time changes won’t show up."
-        action={{ label: 'Allow access', onPress: restoreAccess }}
-      />
-    );
-  }
-  if (isCalendarMissing) {
-    return (
-      <Banner
-        icon={CalendarOffIcon}
-        tone="orange"
-        title="Your timetable calendar isn’t on this phone"
-        message="Your notes and classes are safe."
-        action={{ label: 'Choose a calendar', onPress: openSettings }}
-      />
-    );
-  }
+  // A failed read needs no action: the next return to the foreground repeats it.
+  if (problem && problem !== 'readFailed') return <SyncProblemBanner problem={problem} />;
   if (pendingChangeCount === 0) return null;
   return (
     <Banner
@@ -48,7 +25,7 @@ function SyncBanner(): ReactElement | null {
       title="There’s something new in your timetable"
       action={{
         label: `Review ${formatCount(pendingChangeCount, 'change')}`,
-        onPress: openSettings,
+        onPress: () => navigateTo('TimetableSettings'),
       }}
     />
   );

@@ -2,12 +2,13 @@ import LayersIcon from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Module } from '@/domain/modules/module';
+import type { TextVariant } from '@/theme/typography';
+import { getDistinctCode, type Module } from '@/domain/modules/module';
 import type { ModuleClass } from '@/domain/modules/moduleClass';
 import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNoteSummary';
 import { isSameNoteKey } from '@/domain/notes/note';
 import { findCurrentOrNextClass } from '@/domain/schedule/classSchedule';
-import { joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Icon } from '@/ui/Icon';
@@ -27,19 +28,24 @@ function useClassCaption(classes: ModuleClass[]): string {
   return `${classType ?? 'Class'} ${formatWeekday(startsAt)} ${formatTime(startsAt)}`;
 }
 
+interface WeekModuleCardProps {
+  module: Module;
+  overview: WeekOverview;
+  titleVariant: TextVariant;
+}
+
 export function WeekModuleCard({
   module,
   overview,
-}: {
-  module: Module;
-  overview: WeekOverview;
-}): ReactElement {
+  titleVariant,
+}: WeekModuleCardProps): ReactElement {
   const { color } = useTheme().palette.tones[module.color];
   const { navigateTo } = useAppNavigation();
   const { openNote, openNoteKey } = useNoteNavigation();
-  const classCaption = useClassCaption(
-    overview.classes.filter(({ moduleId }) => moduleId === module.id),
-  );
+  const classes = overview.classes.filter(({ moduleId }) => moduleId === module.id);
+  const classCaption = useClassCaption(classes);
+  const weekSummary =
+    classes.length > 0 ? formatCount(classes.length, 'class', 'classes') : overview.week.label;
 
   const noteKey = { moduleId: module.id, weekId: overview.week.id };
   const note = overview.notes.find(({ moduleId }) => moduleId === module.id);
@@ -59,7 +65,14 @@ export function WeekModuleCard({
         onPress={() => openNote(noteKey, { shouldFocus: !note })}
         onLongPress={openModule}
       >
-        <ModuleCard module={module} preview={preview} caption={caption} style={styles.fill} />
+        <ModuleCard
+          module={module}
+          overline={getDistinctCode(module) ?? weekSummary}
+          titleVariant={titleVariant}
+          preview={preview}
+          caption={caption}
+          style={styles.fill}
+        />
       </Touchable>
       {isSameNoteKey(noteKey, openNoteKey) && (
         <View style={[styles.openOutline, { borderColor: color }]} />

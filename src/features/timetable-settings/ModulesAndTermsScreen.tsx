@@ -1,19 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { getCalendarProfile } from '@/database/calendarProfiles';
-import { listModuleTerms } from '@/database/moduleTerms';
-import { calendarProfiles, terms } from '@/database/schema/calendar';
-import { moduleTerms } from '@/database/schema/modules';
-import { listTerms } from '@/database/terms';
 import type { Term } from '@/domain/calendar/term';
 import type { Module } from '@/domain/modules/module';
-import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useAction } from '@/features/app-data';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { showUndoToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
-import { deleteModule, restoreModule } from '@/use-cases/modules/deleteModule';
+
 import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
 
 import { TermSheet } from './editors/TermSheet';
@@ -21,19 +16,13 @@ import { TermsSection } from './editors/TermsSection';
 import { WeeksSection } from './editors/WeeksSection';
 import { ModulesSection } from './ModulesSection';
 import { StoredModuleSheet } from './StoredModuleSheet';
+import { useDeleteModule } from './useDeleteModule';
+import { useStoredCalendar } from './useStoredCalendar';
 
 export function ModulesAndTermsScreen({
   route: { params },
 }: ScreenProps<'ModulesAndTerms'>): ReactElement {
-  const calendar = useDatabaseQuery({
-    key: ['modulesAndTerms'],
-    tables: [calendarProfiles, terms, moduleTerms],
-    read: async ({ database }) => ({
-      profile: await getCalendarProfile(database),
-      terms: await listTerms(database),
-      moduleTerms: await listModuleTerms(database),
-    }),
-  });
+  const calendar = useStoredCalendar();
   const [editedModule, setEditedModule] = useState<Module | 'new' | null>(
     params?.action === 'addModule' ? 'new' : null,
   );
@@ -49,21 +38,12 @@ export function ModulesAndTermsScreen({
       showUndoToast(`${term.name} deleted`, () => saveTermAction.run(term));
     },
   });
-  const restoreModuleAction = useAction(restoreModule);
-  const deleteModuleAction = useAction(
-    (context, module: Module) => deleteModule(context, module.id),
-    {
-      onSuccess: (_, [module]) => {
-        setEditedModule(null);
-        showUndoToast(`${module.title} deleted`, () => restoreModuleAction.run(module.id));
-      },
-    },
-  );
+  const deleteModule = useDeleteModule(() => setEditedModule(null));
 
   return (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader title="Modules and terms" />
-      <ModulesSection onEdit={setEditedModule} onDelete={deleteModuleAction.run} />
+      <ModulesSection onEdit={setEditedModule} onDelete={deleteModule} />
       {calendar && (
         <>
           <TermsSection terms={calendar.terms} onEdit={setEditedTerm} />
@@ -76,9 +56,9 @@ export function ModulesAndTermsScreen({
       )}
       {calendar && editedModule && (
         <StoredModuleSheet
-          {...calendar}
+          terms={calendar.terms}
           module={editedModule}
-          onDelete={deleteModuleAction.run}
+          onDelete={deleteModule}
           onClose={() => setEditedModule(null)}
         />
       )}

@@ -2,17 +2,22 @@ import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import LibraryIcon from 'lucide-react-native/icons/library';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
-import type { Module } from '@/domain/modules/module';
+import { getDistinctCode, type Module } from '@/domain/modules/module';
+import { groupModulesByTerm } from '@/domain/schedule/listedModules';
 import { useAction, useModules } from '@/features/app-data';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
-import { moveModule } from '@/use-cases/modules/editModules';
+import { swapModules } from '@/use-cases/modules/swapModules';
+
+/** With more modules in other terms, the sections below this one would be hard to reach. */
+const MAX_EXPANDED_MODULE_COUNT = 6;
 
 interface ModulesSectionProps {
   onEdit: (module: Module | 'new') => void;
@@ -20,17 +25,19 @@ interface ModulesSectionProps {
 }
 
 export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): ReactElement {
-  const modules = useModules();
+  const [firstGroup, ...otherGroups] = groupModulesByTerm(useModules());
+  const [firstHeading, firstModules = []] = firstGroup ?? [];
+  const [isExpanded, setIsExpanded] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
-  const move = useAction(moveModule);
+  const swap = useAction(swapModules);
 
-  function renderRow(module: Module, index: number): ReactElement {
-    const { id, title, code, color } = module;
+  function renderRow(module: Module, index: number, termModules: Module[]): ReactElement {
+    const { id, title, color } = module;
     const rowProps = {
       icon: BookOpenIcon,
       tone: color,
       title,
-      subtitle: code === title ? null : code,
+      subtitle: getDistinctCode(module),
     };
     if (!isReordering) {
       return (
@@ -46,19 +53,21 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
         </SwipeToDelete>
       );
     }
+    const previousModule = termModules[index - 1];
+    const nextModule = termModules[index + 1];
     const moveButtons = (
       <>
         <IconButton
           icon={ArrowUpIcon}
           accessibilityLabel={`Move ${title} up`}
-          isDisabled={index === 0}
-          onPress={() => move.run(id, -1)}
+          isDisabled={!previousModule}
+          onPress={() => previousModule && swap.run(id, previousModule.id)}
         />
         <IconButton
           icon={ArrowDownIcon}
           accessibilityLabel={`Move ${title} down`}
-          isDisabled={index === modules.length - 1}
-          onPress={() => move.run(id, 1)}
+          isDisabled={!nextModule}
+          onPress={() => nextModule && swap.run(id, nextModule.id)}
         />
       </>
     );
@@ -69,23 +78,48 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
     ? { label: 'Done', onPress: () => setIsReordering(false) }
     : { label: 'Add', accessibilityLabel: 'Add module', onPress: () => onEdit('new') };
 
+  const otherModuleCount = otherGroups.flatMap(([, termModules]) => termModules).length;
+  const isCollapsed = !isExpanded && otherModuleCount > MAX_EXPANDED_MODULE_COUNT;
+
   return (
-    <Section title="Modules" action={action}>
-      <ListGroup>
-        {modules.map(renderRow)}
-        {modules.length === 0 && (
-          <ListRow icon={PlusIcon} title="Add your first module" onPress={() => onEdit('new')} />
-        )}
-        {modules.length > 1 && !isReordering && (
-          <ListRow
-            icon={ArrowUpDownIcon}
-            title="Reorder"
-            titleColor="accent"
-            hasChevron={false}
-            onPress={() => setIsReordering(true)}
-          />
-        )}
-      </ListGroup>
-    </Section>
+    <>
+      <Section
+        title="Modules"
+        detail={otherModuleCount > 0 ? firstHeading : undefined}
+        action={action}
+      >
+        <ListGroup>
+          {firstModules.map(renderRow)}
+          {firstModules.length === 0 && (
+            <ListRow icon={PlusIcon} title="Add your first module" onPress={() => onEdit('new')} />
+          )}
+          {firstModules.length > 1 && !isReordering && (
+            <ListRow
+              icon={ArrowUpDownIcon}
+              title="Reorder"
+              titleColor="accent"
+              hasChevron={false}
+              onPress={() => setIsReordering(true)}
+            />
+          )}
+          {isCollapsed && (
+            <ListRow
+              icon={LibraryIcon}
+              title="Show other terms’ modules"
+              titleColor="accent"
+              value={String(otherModuleCount)}
+              hasChevron={false}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </ListGroup>
+      </Section>
+      {!isCollapsed &&
+        otherGroups.map(([heading, termModules]) => (
+          <Section key={heading} title={heading} titleColor="secondaryText">
+            <ListGroup>{termModules.map(renderRow)}</ListGroup>
+          </Section>
+        ))}
+    </>
   );
 }

@@ -1,12 +1,12 @@
 import MergeIcon from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 
+import { ListRow } from '@/ui/ListRow';
 import { formatTermDates } from '@/domain/calendar/formatTerm';
 import { listRemainingTerms, type Term } from '@/domain/calendar/term';
 import type { Module } from '@/domain/modules/module';
-import type { ModuleTerm } from '@/domain/modules/moduleTerms';
 import { toggleItem } from '@/domain/toggleItem';
-import { useAction, useModules } from '@/features/app-data';
+import { useAction, useModules, useModuleTerms } from '@/features/app-data';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { OptionRow } from '@/ui/OptionRow';
@@ -18,10 +18,11 @@ import { LabeledField } from './editors/LabeledField';
 import { ModuleSheet } from './editors/ModuleSheet';
 import { MergeModuleSheet } from './MergeModuleSheet';
 
+const RECENT_TERM_COUNT = 4;
+
 interface StoredModuleSheetProps {
   module: Module | 'new';
   terms: readonly Term[];
-  moduleTerms: readonly ModuleTerm[];
   onDelete: (module: Module) => void;
   onClose: () => void;
 }
@@ -30,11 +31,11 @@ interface StoredModuleSheetProps {
 export function StoredModuleSheet({
   module,
   terms,
-  moduleTerms,
   onDelete,
   onClose,
 }: StoredModuleSheetProps): ReactElement {
   const modules = useModules();
+  const moduleTerms = useModuleTerms();
   const today = useToday();
   const formatter = useDateFormatter();
   const [initialTermIds] = useState(() =>
@@ -43,6 +44,7 @@ export function StoredModuleSheet({
       : moduleTerms.filter(({ moduleId }) => moduleId === module.id).map(({ termId }) => termId),
   );
   const [termIds, setTermIds] = useState(initialTermIds);
+  const [areAllTermsVisible, setAreAllTermsVisible] = useState(false);
   const [isMerging, setIsMerging] = useState(false);
   const sync = useAction(syncTimetable);
   const add = useAction(addModule, {
@@ -53,6 +55,12 @@ export function StoredModuleSheet({
     },
   });
   const edit = useAction(editModule, { onSuccess: onClose });
+
+  const visibleTerms = areAllTermsVisible
+    ? terms
+    : terms.filter(
+        ({ id }, index) => index >= terms.length - RECENT_TERM_COUNT || initialTermIds.includes(id),
+      );
 
   function saveModule(fields: Omit<Module, 'id'>): void {
     if (module !== 'new') edit.run(module.id, { ...fields, termIds });
@@ -70,7 +78,15 @@ export function StoredModuleSheet({
       >
         <LabeledField label="Taught in">
           <ListGroup>
-            {terms.map((term) => (
+            {visibleTerms.length < terms.length && (
+              <ListRow
+                title="Show earlier terms"
+                titleColor="accent"
+                hasChevron={false}
+                onPress={() => setAreAllTermsVisible(true)}
+              />
+            )}
+            {visibleTerms.map((term) => (
               <OptionRow
                 key={term.id}
                 role="checkbox"

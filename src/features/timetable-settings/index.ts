@@ -6,6 +6,7 @@ import { TimetableSettingsScreen } from './TimetableSettingsScreen';
 import { TimetableSyncHost } from './TimetableSyncHost';
 
 export { CalendarPicker } from './CalendarPicker';
+export { EditModuleButton } from './EditModuleButton';
 export { DraftModuleCaption } from './editors/DraftModuleCaption';
 export { ModuleSheet } from './editors/ModuleSheet';
 export { TermDatesFields } from './editors/TermDatesFields';
@@ -14,6 +15,7 @@ export { TermsSection } from './editors/TermsSection';
 export { UniversityCard } from './editors/UniversityCard';
 export { WeekNumberSheet } from './editors/WeekNumberSheet';
 export { WeeksSection } from './editors/WeeksSection';
+export { SyncProblemBanner } from './SyncProblemBanner';
 export { useTimetableSyncStatus } from './useTimetableSyncStatus';
 
 declare module '@/ui/navigation/routes' {

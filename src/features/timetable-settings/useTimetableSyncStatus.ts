@@ -1,28 +1,22 @@
 import { useStore } from 'zustand';
 
 import { countSelectedChanges } from '@/domain/setup/timetableOffer';
-import { useAction, useAppContext } from '@/features/app-data';
-import { restoreCalendarAccess } from '@/use-cases/timetable/syncTimetable';
-import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
+import { useAppContext } from '@/features/app-data';
+import { getTimetableSync, type SyncProblem } from '@/use-cases/timetable/timetableSyncState';
 
 interface TimetableSyncStatus {
-  isAccessRevoked: boolean;
-  isCalendarMissing: boolean;
+  problem: SyncProblem | null;
   /** New modules and terms that await confirmation on the `TimetableSettings` screen. */
   pendingChangeCount: number;
   /** Null before the first sync of this launch, and without a connected calendar. */
   lastSyncedAt: Date | null;
-  restoreAccess: () => void;
 }
 
 export function useTimetableSyncStatus(): TimetableSyncStatus {
   const { store } = getTimetableSync(useAppContext());
-  const problem = useStore(store, (state) => state.problem);
   return {
-    isAccessRevoked: problem === 'accessRevoked',
-    isCalendarMissing: problem === 'calendarMissing',
+    problem: useStore(store, (state) => state.problem),
     pendingChangeCount: useStore(store, ({ offer }) => (offer ? countSelectedChanges(offer) : 0)),
     lastSyncedAt: useStore(store, (state) => state.lastSyncedAt),
-    restoreAccess: useAction(restoreCalendarAccess).run,
   };
 }

@@ -11,6 +11,9 @@ import { Sheet } from '@/ui/Sheet';
 
 import { TODO_TYPE_OPTIONS } from './todoTypeOptions';
 
+/** More chips would push the buttons out of view. */
+const MAX_WRAPPED_CHIP_COUNT = 12;
+
 interface TodoFilterSheetProps {
   filter: TodoFilter;
   onChange: (filter: TodoFilter) => void;
@@ -41,6 +44,7 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
       </Section>
       <Section title="Module">
         <ChipGroup
+          isScrollable={moduleOptions.length > MAX_WRAPPED_CHIP_COUNT}
           accessibilityLabel="Module"
           options={[{ value: null, label: 'All' }, ...moduleOptions]}
           selectedValue={filter.moduleId}

@@ -3,11 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { listWeekNoteColors } from '@/database/weekNoteColors';
 import type { Week } from '@/domain/calendar/week';
-import {
-  findTermSection,
-  splitIntoTermSections,
-  type TermSection,
-} from '@/domain/schedule/termSections';
+import { findTermSection, splitIntoTermSections } from '@/domain/schedule/termSections';
 import { useCurrentWeek, useDatabaseQuery, useWeeks } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -22,15 +18,6 @@ interface WeekPickerSheetProps {
   selectedWeekId: string;
   onSelect: (week: Week) => void;
   onClose: () => void;
-}
-
-/** Adds the year once a term name repeats, as it does from the second academic year. */
-function formatTermLabel(
-  { termName, weeks }: TermSection,
-  sections: readonly TermSection[],
-): string {
-  const isRepeated = sections.filter((section) => section.termName === termName).length > 1;
-  return isRepeated ? `${termName} ${weeks[0]?.startDate.slice(0, 4)}` : termName;
 }
 
 export function WeekPickerSheet({
@@ -60,10 +47,11 @@ export function WeekPickerSheet({
       onClose={onClose}
     >
       <ChipGroup
+        isScrollable
         accessibilityLabel="Term"
         options={sections.map((section) => ({
           value: section.termId,
-          label: formatTermLabel(section, sections),
+          label: section.termName,
         }))}
         selectedValue={termId}
         onSelect={setTermId}
