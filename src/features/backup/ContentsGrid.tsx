@@ -8,6 +8,7 @@ import PenToolIcon from 'lucide-react-native/icons/pen-tool';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Grid } from '@/ui/Grid';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import { formatCount } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
@@ -29,21 +30,20 @@ export function ContentsGrid({ contents }: { contents: BackupContents }): ReactE
   const { isLargeText } = useWindowLayout();
   const items = ITEMS.filter(({ key }) => key === 'noteCount' || contents[key] > 0);
   return (
-    <View style={styles.grid}>
+    <Grid columnCount={isLargeText ? 1 : 2} gap={SPACING.md}>
       {items.map(({ key, noun, icon, tone }) => (
-        <View key={key} style={[styles.item, { width: isLargeText ? '100%' : '50%' }]}>
+        <View key={key} style={styles.item}>
           <IconTile icon={icon} tone={tone} size={32} />
           <Text variant="section" weight={500} style={styles.label}>
             {formatCount(contents[key], noun)}
           </Text>
         </View>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
 });

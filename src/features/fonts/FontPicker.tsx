@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Grid } from '@/ui/Grid';
 import { FONT_IDS, type FontId } from '@/domain/appearance/appearance';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 import { FONTS } from '@/theme/typography';
-import { createThemedStyles } from '@/ui/createThemedStyles';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
+import { RadioTile } from '@/ui/RadioTile';
 import { useLoadedFont } from '@/ui/useLoadedFont';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -21,24 +21,16 @@ function FontTile({
   selectedFontId,
   onSelect,
 }: FontPickerProps & { fontId: FontId }): ReactElement {
-  const styles = useStyles();
   const backgroundColor = useContrastingFill();
   const loadedFontId = useLoadedFont(fontId);
-  const { isLargeText } = useWindowLayout();
   const { displayName } = FONTS[fontId];
   const isSelected = fontId === selectedFontId;
 
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTile
+      isSelected={isSelected}
       accessibilityLabel={displayName}
-      style={[
-        styles.tile,
-        { backgroundColor },
-        isLargeText && styles.wideTile,
-        isSelected && styles.selectedTile,
-      ]}
+      style={[styles.tile, { backgroundColor }]}
       onPress={() => onSelect(fontId)}
     >
       <Text
@@ -50,37 +42,25 @@ function FontTile({
       >
         {displayName}
       </Text>
-    </Touchable>
+    </RadioTile>
   );
 }
 
 /** Every font, each named in its own typeface. */
 export function FontPicker(props: FontPickerProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label="Font" style={useStyles().grid}>
-      {FONT_IDS.map((fontId) => (
-        <FontTile key={fontId} fontId={fontId} {...props} />
-      ))}
+    <View role="radiogroup" aria-label="Font">
+      <Grid columnCount={isLargeText ? 1 : 2} gap={SPACING.sm}>
+        {FONT_IDS.map((fontId) => (
+          <FontTile key={fontId} fontId={fontId} {...props} />
+        ))}
+      </Grid>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: {
-    flexBasis: '40%',
-    flexGrow: 1,
-    minHeight: 46,
-    justifyContent: 'center',
-    padding: SPACING.xs,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.field,
-  },
-  wideTile: { flexBasis: '100%' },
-  selectedTile: {
-    backgroundColor: palette.tones.accent.tint,
-    borderColor: palette.tones.accent.color,
-  },
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minHeight: 46, justifyContent: 'center', padding: SPACING.xs },
   label: { textAlign: 'center' },
-}));
+});

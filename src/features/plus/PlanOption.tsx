@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/planText';
 import { joinDetails } from '@/domain/text/formatText';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/TimeProvider';
-import { Touchable } from '@/ui/Touchable';
+import { RadioTile } from '@/ui/RadioTile';
 import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
 
 interface PlanOptionProps {
@@ -25,11 +25,10 @@ export function PlanOption({
   const terms = formatPlanTerms(plan, useNow());
 
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTile
+      isSelected={isSelected}
       accessibilityLabel={joinDetails([PLAN_NAMES[plan], displayPrice, terms])}
-      style={[styles.option, isSelected && styles.selected]}
+      style={styles.option}
       onPress={onPress}
     >
       <View style={styles.titleRow}>
@@ -39,7 +38,7 @@ export function PlanOption({
       <Text variant="caption" color="secondaryText">
         {terms}
       </Text>
-    </Touchable>
+    </RadioTile>
   );
 }
 
@@ -47,11 +46,8 @@ const useStyles = createThemedStyles((palette) => ({
   option: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
-    borderRadius: RADIUS.button,
-    borderWidth: 1.5,
     borderColor: palette.border,
   },
-  selected: { borderColor: palette.tones.accent.color, backgroundColor: palette.tones.accent.tint },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

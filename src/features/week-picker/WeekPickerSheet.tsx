@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
+import { useToday } from '@/ui/TimeProvider';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { listWeekNoteColors } from '@/database/weekNoteColors';
-import type { Week } from '@/domain/calendar/week';
+import { findWeekContaining, type Week } from '@/domain/calendar/week';
 import { findTermSection, splitIntoTermSections } from '@/domain/schedule/termSections';
 import { useCurrentWeek, useDatabaseQuery, useWeeks } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
@@ -32,6 +33,7 @@ export function WeekPickerSheet({
   const [termId, setTermId] = useState(findTermSection(sections, selectedWeekId)?.termId ?? null);
 
   const weeks = sections.find((section) => section.termId === termId)?.weeks ?? [];
+  const todayWeek = findWeekContaining(weeks, useToday());
   const weekIds = weeks.map(({ id }) => id);
   const noteColors =
     useDatabaseQuery({
@@ -46,16 +48,18 @@ export function WeekPickerSheet({
       action={currentWeek && { label: 'Today', onPress: () => onSelect(currentWeek) }}
       onClose={onClose}
     >
-      <ChipGroup
-        isScrollable
-        accessibilityLabel="Term"
-        options={sections.map((section) => ({
-          value: section.termId,
-          label: section.termName,
-        }))}
-        selectedValue={termId}
-        onSelect={setTermId}
-      />
+      {sections.length > 1 && (
+        <ChipGroup
+          isScrollable
+          accessibilityLabel="Term"
+          options={sections.map((section) => ({
+            value: section.termId,
+            label: section.termName,
+          }))}
+          selectedValue={termId}
+          onSelect={setTermId}
+        />
+      )}
       <Grid columnCount={isLargeText ? 1 : 3} gap={SPACING.sm}>
         {weeks.map((week) => (
           <WeekTile
@@ -64,6 +68,7 @@ export function WeekPickerSheet({
             noteColors={noteColors
               .filter(({ weekId }) => weekId === week.id)
               .map(({ color }) => color)}
+            isCurrent={week === todayWeek}
             isSelected={week.id === selectedWeekId}
             onPress={() => onSelect(week)}
           />

@@ -11,50 +11,54 @@ import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
-import { Touchable } from '@/ui/Touchable';
+import { RadioTile } from '@/ui/RadioTile';
 
 interface WeekTileProps {
   week: Week;
   noteColors: ModuleColor[];
+  isCurrent: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function WeekTile({ week, noteColors, isSelected, onPress }: WeekTileProps): ReactElement {
+export function WeekTile({
+  week,
+  noteColors,
+  isCurrent,
+  isSelected,
+  onPress,
+}: WeekTileProps): ReactElement {
   const styles = useStyles();
   const { palette } = useTheme();
   const backgroundColor = useContrastingFill();
   const dateText = useDateFormatter().formatDayMonth(parseCalendarDate(week.startDate));
   // The label of an unnumbered break already says what it is.
   const breakText = !week.isTeaching && week.number !== null && 'No teaching';
+  const currentText = isCurrent && 'This week';
 
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioTile
+      isSelected={isSelected}
       accessibilityLabel={joinDetails([
         week.label,
         dateText,
+        currentText,
         breakText,
         formatCount(noteColors.length, 'note'),
       ])}
-      style={[
-        styles.tile,
-        week.isTeaching ? { backgroundColor } : styles.nonTeaching,
-        isSelected && styles.selected,
-      ]}
+      style={[styles.tile, week.isTeaching ? { backgroundColor } : styles.nonTeaching]}
       onPress={onPress}
     >
       <Text variant="section">{week.label}</Text>
-      <Text variant="caption" color="secondaryText">
-        {breakText || dateText}
+      <Text variant="caption" color={isCurrent ? 'accent' : 'secondaryText'}>
+        {currentText || breakText || dateText}
       </Text>
       <View style={styles.dots}>
         {noteColors.map((color, index) => (
           <View key={index} style={[styles.dot, { backgroundColor: palette.tones[color].color }]} />
         ))}
       </View>
-    </Touchable>
+    </RadioTile>
   );
 }
 
@@ -64,16 +68,8 @@ const useStyles = createThemedStyles((palette) => ({
     minHeight: 78,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.button,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
   },
   nonTeaching: { borderStyle: 'dashed', borderColor: palette.controlBorder },
-  selected: {
-    borderStyle: 'solid',
-    borderColor: palette.tones.accent.color,
-    backgroundColor: palette.tones.accent.tint,
-  },
   dots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },
 }));

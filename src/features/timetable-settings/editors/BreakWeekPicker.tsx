@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Grid } from '@/ui/Grid';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { LabeledWeek } from '@/domain/calendar/labelWeeks';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -24,7 +24,7 @@ export function BreakWeekPicker({ weeks, onToggle }: BreakWeekPickerProps): Reac
   const { isLargeText } = useWindowLayout();
 
   return (
-    <View style={styles.grid}>
+    <Grid columnCount={isLargeText ? 3 : 5} gap={6}>
       {weeks.map((week) => {
         const dateText = formatDayMonth(parseCalendarDate(week.startDate));
         return (
@@ -33,30 +33,23 @@ export function BreakWeekPicker({ weeks, onToggle }: BreakWeekPickerProps): Reac
             role="checkbox"
             aria-checked={week.isTeaching}
             accessibilityLabel={`Teaching in the week of ${dateText}`}
-            style={[styles.cell, isLargeText && styles.wideCell]}
+            style={[styles.week, week.isTeaching ? { backgroundColor } : styles.breakWeek]}
             onPress={() => onToggle(week)}
           >
-            <View style={[styles.week, week.isTeaching ? { backgroundColor } : styles.breakWeek]}>
-              <Text variant="section" color={week.isTeaching ? 'text' : 'secondaryText'}>
-                {week.isTeaching ? week.number : 'Break'}
-              </Text>
-              <Text variant="tag" weight={400} color="secondaryText" numberOfLines={1}>
-                {dateText}
-              </Text>
-            </View>
+            <Text variant="section" color={week.isTeaching ? 'text' : 'secondaryText'}>
+              {week.isTeaching ? week.number : 'Break'}
+            </Text>
+            <Text variant="tag" weight={400} color="secondaryText" numberOfLines={1}>
+              {dateText}
+            </Text>
           </Touchable>
         );
       })}
-    </View>
+    </Grid>
   );
 }
 
-const CELL_PADDING = 3;
-
 const useStyles = createThemedStyles((palette) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '20%', padding: CELL_PADDING },
-  wideCell: { width: '33.3%' },
   week: {
     alignItems: 'center',
     paddingVertical: SPACING.xs,
