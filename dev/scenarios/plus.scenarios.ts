@@ -22,6 +22,10 @@ export const scenarios: ScenarioMap = {
     context.services.purchases.connectionState = 'unreachable';
     context.services.clock.setCurrentTime(new Date(2027, 2, 8, 10, 24));
   },
+  'plus-expired': async (context) => {
+    await seedPlus(context);
+    context.services.clock.setCurrentTime(new Date(2027, 8, 6, 10, 24));
+  },
   'plus-legacy': ({ database }) =>
     updateSettings(database, { firstLaunchAt: new Date(2026, 9, 1).getTime() }),
 };

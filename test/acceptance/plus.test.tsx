@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedTimetable } from '@dev/scenarios/midTerm';
+import { scenarios } from '@dev/scenarios/plus.scenarios';
 import { renderApp } from '@test/support/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-async function renderSettingsScreen(rowName) {
-  const app = await renderApp({ scenario: seedTimetable, now: new Date(2027, 9, 10, 12) });
+async function renderSettingsScreen(rowName, now = new Date(2027, 9, 10, 12)) {
+  const app = await renderApp({ scenario: seedTimetable, now });
   await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
   await app.user.press(await findButton(rowName));
   return app;
@@ -37,7 +38,29 @@ describe('acceptance check 10: a year pass bought on 10 October', () => {
   });
 });
 
+it('says when an expired pass ended', async () => {
+  const { user } = await renderApp({
+    scenario: async (context) => {
+      await seedTimetable(context);
+      await scenarios['plus-expired'](context);
+    },
+  });
+
+  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await user.press(await findButton(/^Subscription/));
+
+  expect(await screen.findByText(/^Plus ended on 31 Aug 2027/)).toBeOnTheScreen();
+});
+
 describe('the paywall', () => {
+  it('preselects the yearly plan when the pass is about to expire', async () => {
+    const { user } = await renderSettingsScreen(/^Subscription/, new Date(2027, 7, 19));
+
+    await user.press(await findButton('See plans'));
+
+    expect(await screen.findByRole('radio', { name: /^Yearly/ })).toBeChecked();
+  });
+
   it('reports a refused purchase', async () => {
     const { user, services } = await renderSettingsScreen(/^Subscription/);
     services.purchases.purchaseStatus = 'refused';

@@ -47,7 +47,7 @@ defineScreenStates('paywall', [
 
 defineScreenStates('subscription', [
   { name: 'free', scenario: 'mid-term', prepare: openSubscription },
-  ...['yearly', 'canceled', 'offline', 'legacy'].map((name) => ({
+  ...['yearly', 'canceled', 'offline', 'expired', 'legacy'].map((name) => ({
     name,
     scenario: `mid-term,plus-${name}`,
     prepare: openSubscription,

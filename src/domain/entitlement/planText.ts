@@ -11,13 +11,25 @@ export const PLAN_NAMES: Record<Entitlement['plan'], string> = {
   legacy: 'Free for early users',
 };
 
-/** With this many weeks or fewer before it ends, the pass says how many are left. */
-const MAX_SHORT_PASS_WEEK_COUNT = 16;
+/** Below this many remaining weeks, the pass states its length and is not preselected. */
+const MIN_FULL_PASS_WEEK_COUNT = 17;
+
+function countPassDays(now: Date): number {
+  return differenceInCalendarDays(getPassExpiry(now), now);
+}
+
+function isPassShort(now: Date): boolean {
+  return countPassDays(now) < MIN_FULL_PASS_WEEK_COUNT * DAYS_PER_WEEK;
+}
+
+export function getDefaultPlan(now: Date): PurchasePlan {
+  return isPassShort(now) ? 'yearly' : 'yearPass';
+}
 
 function formatPassEnd(now: Date): string {
-  const dayCount = differenceInCalendarDays(getPassExpiry(now), now);
+  if (!isPassShort(now)) return 'Ends 31 August.';
+  const dayCount = countPassDays(now);
   const weekCount = Math.floor(dayCount / DAYS_PER_WEEK);
-  if (weekCount > MAX_SHORT_PASS_WEEK_COUNT) return 'Ends 31 August.';
   if (dayCount === 0) return 'Ends today, 31 August.';
   return `Ends 31 August, in only ${weekCount > 0 ? formatCount(weekCount, 'week') : formatCount(dayCount, 'day')}.`;
 }

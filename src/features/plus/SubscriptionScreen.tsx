@@ -1,3 +1,4 @@
+import { max } from 'date-fns';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import RotateIcon from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
 import { PLAN_NAMES } from '@/domain/entitlement/planText';
-import { useAction } from '@/features/app-data';
+import { useAction, usePurchasedEntitlements } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -26,6 +27,9 @@ import { useRestorePurchases } from './useRestorePurchases';
 function useStatusText(entitlement: Entitlement | undefined): string {
   const now = useNow();
   const { formatDayMonthYear } = useDateFormatter();
+  const expiryTimes = usePurchasedEntitlements().map(({ expiresAt }) => expiresAt);
+  if (!entitlement && expiryTimes.length > 0)
+    return `Plus ended on ${formatDayMonthYear(max(expiryTimes))}. Everything you made is still here.`;
   if (!entitlement) return 'Notes, to-dos, exams and backups are always free. Plus adds:';
 
   const expiresAt = new Date(entitlement.expiresAt);
@@ -70,6 +74,7 @@ export function SubscriptionScreen(): ReactElement {
           icon={RotateIcon}
           tone="green"
           title="Restore purchase"
+          hasChevron={false}
           disabled={restore.isPending}
           onPress={restore.run}
         />

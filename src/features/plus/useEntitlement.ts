@@ -8,7 +8,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useNow } from '@/ui/TimeProvider';
 
-import { pendingActions } from './pendingActions';
+import { getPaywallRequest } from './paywallRequest';
 
 export function useActiveEntitlement(): Entitlement | undefined {
   const purchased = usePurchasedEntitlements();
@@ -39,7 +39,7 @@ export function useEntitlement(): EntitlementGate {
       action?.();
       return;
     }
-    pendingActions.set(context, action);
+    getPaywallRequest(context).onActivated = action;
     navigateTo('Paywall');
   }
 

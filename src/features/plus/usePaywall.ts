@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { getDefaultPlan } from '@/domain/entitlement/planText';
+import { useNow } from '@/ui/TimeProvider';
 import type { PurchasePlan } from '@/domain/entitlement/entitlement';
 import { useAction, useAppContext } from '@/features/app-data';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -13,7 +15,7 @@ import {
   type PurchaseStatus,
 } from '@/use-cases/purchases/purchasePlan';
 
-import { pendingActions } from './pendingActions';
+import { getPaywallRequest } from './paywallRequest';
 import { useEntitlement } from './useEntitlement';
 
 export interface Paywall {
@@ -37,8 +39,7 @@ function useExitOnActivation(): void {
   const exitPaywall = useEffectEvent(() => {
     goBack();
     showToast({ icon: SparklesIcon, message: 'You have Plus. Thank you!', hapticKind: 'success' });
-    pendingActions.get(context)?.();
-    pendingActions.delete(context);
+    getPaywallRequest(context).onActivated?.();
   });
 
   useEffect(() => {
@@ -48,7 +49,7 @@ function useExitOnActivation(): void {
 
 export function usePaywall(): Paywall {
   const context = useAppContext();
-  const [selectedPlan, selectPlan] = useState<PurchasePlan>();
+  const [selectedPlan, selectPlan] = useState(getDefaultPlan(useNow()));
   const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus>();
   const purchase = useAction(purchasePlan, { onSuccess: (status) => setPurchaseStatus(status) });
   const {
