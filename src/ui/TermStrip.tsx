@@ -5,6 +5,8 @@ import { SPACING } from '@/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
 
+const MAX_SPACED_WEEK_COUNT = 20;
+
 interface TermStripProps {
   weeks: readonly { isTeaching: boolean }[];
   /** Earlier weeks are shaded. Pass `weeks.length` for a term that has ended. */
@@ -15,7 +17,10 @@ interface TermStripProps {
 export function TermStrip({ weeks, selectedIndex }: TermStripProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.strip}>
+    <View
+      aria-hidden
+      style={[styles.strip, weeks.length > MAX_SPACED_WEEK_COUNT && styles.denseStrip]}
+    >
       {weeks.map(({ isTeaching }, index) => (
         <View
           key={index}
@@ -32,6 +37,7 @@ export function TermStrip({ weeks, selectedIndex }: TermStripProps): ReactElemen
 
 const useStyles = createThemedStyles((palette) => ({
   strip: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  denseStrip: { gap: 2 },
   segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: palette.border },
   past: { backgroundColor: palette.tones.accent.color, opacity: 0.35 },
   nonTeaching: {

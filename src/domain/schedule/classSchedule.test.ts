@@ -1,8 +1,9 @@
-import { findCurrentOrNextClass, hasOverlap } from './classSchedule';
+import { findCurrentOrNextClass, hasOverlap, prioritizeTaughtModules } from './classSchedule';
 
 const createTime = (hour, minute = 0) => new Date(2027, 1, 3, hour, minute);
 const buildClass = (id, startHour, endHour) => ({
   id,
+  moduleId: id,
   startsAt: createTime(startHour),
   endsAt: createTime(endHour),
 });
@@ -28,7 +29,27 @@ describe('hasOverlap', () => {
     expect(hasOverlap(TUTORIAL, CLASSES)).toBe(true);
   });
 
+  it('is false for parallel sessions of one module', () => {
+    expect(hasOverlap({ ...LECTURE, id: 'second-group' }, CLASSES)).toBe(false);
+  });
+
   it('is false for a class that starts as another ends', () => {
     expect(hasOverlap(LECTURE, CLASSES)).toBe(false);
+  });
+});
+
+describe('prioritizeTaughtModules', () => {
+  function getModuleOrder(taughtModuleIds) {
+    const modules = ['a', 'b', 'c', 'd'].map((id) => ({ id }));
+    const weekClasses = taughtModuleIds.map((moduleId) => ({ moduleId }));
+    return prioritizeTaughtModules(modules, weekClasses).map(({ id }) => id);
+  }
+
+  it('puts the modules with classes first when they are at most half', () => {
+    expect(getModuleOrder(['d', 'b'])).toEqual(['b', 'd', 'a', 'c']);
+  });
+
+  it('keeps the order when most modules have classes', () => {
+    expect(getModuleOrder(['b', 'c', 'd'])).toEqual(['a', 'b', 'c', 'd']);
   });
 });

@@ -17,16 +17,33 @@ export function findCurrentOrNextClass(
   );
 }
 
+/** Ignores classes of the same module, which at the same time are sessions for different groups. */
 export function hasOverlap(
-  { id, startsAt, endsAt }: ModuleClass,
+  { moduleId, startsAt, endsAt }: ModuleClass,
   classes: readonly ModuleClass[],
 ): boolean {
   return classes.some(
     (other) =>
-      other.id !== id &&
+      other.moduleId !== moduleId &&
       areIntervalsOverlapping(
         { start: startsAt, end: endsAt },
         { start: other.startsAt, end: other.endsAt },
       ),
   );
+}
+
+/**
+ * Moves the modules that have one of `weekClasses` to the front when they are at most half. A course
+ * taught in blocks, such as medicine, has classes in only a few of a term's modules each week.
+ */
+export function prioritizeTaughtModules<Item extends { id: string }>(
+  modules: Item[],
+  weekClasses: readonly Pick<ModuleClass, 'moduleId'>[],
+): Item[] {
+  const taughtIds = new Set(weekClasses.map(({ moduleId }) => moduleId));
+  if (taughtIds.size > modules.length / 2) return modules;
+  return [
+    ...modules.filter(({ id }) => taughtIds.has(id)),
+    ...modules.filter(({ id }) => !taughtIds.has(id)),
+  ];
 }

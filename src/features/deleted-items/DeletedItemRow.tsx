@@ -47,7 +47,7 @@ export function DeletedItemRow({
         label,
         week && formatWeekTitle(week),
       ])}
-      value={formatCount(remainingDayCount, 'day')}
+      value={`${formatCount(remainingDayCount, 'day')} left`}
       onPress={onPress}
     />
   );

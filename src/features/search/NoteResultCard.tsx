@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { useDateFormatter } from '@/ui/TimeProvider';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
@@ -21,9 +23,16 @@ export function NoteResultCard({
 }): ReactElement | null {
   const styles = useStyles();
   const { openNote } = useNoteNavigation();
+  const { formatDayMonthYear } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
   if (!module || !week) return null;
+
+  // Every vacation week has the same label, so it also needs its date.
+  const weekTitle = joinDetails([
+    formatWeekTitle(week),
+    week.termId === null && formatDayMonthYear(parseCalendarDate(week.startDate)),
+  ]);
 
   function openAtMatch(): void {
     Keyboard.dismiss();
@@ -34,7 +43,7 @@ export function NoteResultCard({
     <Touchable
       accessibilityLabel={joinDetails([
         module.title,
-        formatWeekTitle(week),
+        weekTitle,
         snippet.map(({ text }) => text).join(''),
       ])}
       onPress={openAtMatch}
@@ -43,7 +52,7 @@ export function NoteResultCard({
         <View style={styles.header}>
           <Tag label={getModuleShortName(module)} tone={module.color} />
           <Text variant="caption" color="secondaryText">
-            {formatWeekTitle(week)}
+            {weekTitle}
           </Text>
         </View>
         <Text variant="section" weight={400} numberOfLines={3}>

@@ -4,6 +4,7 @@ import ScaleIcon from 'lucide-react-native/icons/scale';
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
+import { prioritizeTaughtModules } from '@/domain/schedule/classSchedule';
 import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
 import { useTheme } from '@/ui/ThemeContext';
 import { useModules } from '@/features/app-data';
@@ -49,7 +50,7 @@ export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactEleme
   return (
     <View onLayout={updateGridWidth}>
       <Grid columnCount={columnCount} gap={SPACING.md}>
-        {modules.map((module) => (
+        {prioritizeTaughtModules(modules, overview.classes).map((module) => (
           <WeekModuleCard
             key={module.id}
             module={module}

@@ -14,7 +14,7 @@ import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 
 function SyncBanner(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
-  const { problem, pendingChangeCount } = useTimetableSyncStatus();
+  const { problem, pendingChangeCount, hasPendingTerm } = useTimetableSyncStatus();
 
   // A failed read needs no action: the next return to the foreground repeats it.
   if (problem && problem !== 'readFailed') return <SyncProblemBanner problem={problem} />;
@@ -22,7 +22,7 @@ function SyncBanner(): ReactElement | null {
   return (
     <Banner
       icon={CalendarPlusIcon}
-      title="There’s something new in your timetable"
+      title={hasPendingTerm ? 'Your timetable has a new term' : 'Your timetable has changed'}
       action={{
         label: `Review ${formatCount(pendingChangeCount, 'change')}`,
         onPress: () => navigateTo('TimetableSettings'),
@@ -35,6 +35,7 @@ function SyncBanner(): ReactElement | null {
 function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement | null {
   const today = useToday();
   const { navigateTo } = useAppNavigation();
+  const { hasPendingTerm } = useTimetableSyncStatus();
   const { formatLongDate } = useDateFormatter();
 
   if (today < currentWeek.startDate) {
@@ -46,13 +47,13 @@ function OutOfTermBanner({ currentWeek }: { currentWeek: Week }): ReactElement |
       />
     );
   }
-  if (today <= getWeekEndDate(currentWeek)) return null;
+  if (today <= getWeekEndDate(currentWeek) || hasPendingTerm) return null;
   return (
     <Banner
       icon={CalendarCheckIcon}
       tone="green"
       title="Teaching has finished"
-      message="This was your last week. All your notes stay here."
+      message="All your notes stay here."
       action={{
         label: 'Add the next term',
         onPress: () => navigateTo('ModulesAndTerms', { action: 'addTerm' }),

@@ -8,6 +8,7 @@ interface TimetableSyncStatus {
   problem: SyncProblem | null;
   /** New modules and terms that await confirmation on the `TimetableSettings` screen. */
   pendingChangeCount: number;
+  hasPendingTerm: boolean;
   /** Null before the first sync of this launch, and without a connected calendar. */
   lastSyncedAt: Date | null;
 }
@@ -17,6 +18,10 @@ export function useTimetableSyncStatus(): TimetableSyncStatus {
   return {
     problem: useStore(store, (state) => state.problem),
     pendingChangeCount: useStore(store, ({ offer }) => (offer ? countSelectedChanges(offer) : 0)),
+    hasPendingTerm: useStore(
+      store,
+      ({ offer }) => offer?.terms.some((term) => term.isSelected) ?? false,
+    ),
     lastSyncedAt: useStore(store, (state) => state.lastSyncedAt),
   };
 }
