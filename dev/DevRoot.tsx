@@ -1,6 +1,8 @@
 import { type ComponentType, lazy, type ReactElement, Suspense } from 'react';
 import { Platform } from 'react-native';
 
+import { SplashPreview } from './SplashPreview';
+
 async function loadRoot(): Promise<ComponentType> {
   if (Platform.OS === 'web') {
     const { createBrowserRoot } = await import('./browser/createBrowserRoot');
@@ -16,7 +18,7 @@ const Root = lazy(async () => ({ default: await loadRoot() }));
 
 export function DevRoot(): ReactElement {
   return (
-    <Suspense>
+    <Suspense fallback={<SplashPreview />}>
       <Root />
     </Suspense>
   );

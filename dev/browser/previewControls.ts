@@ -1,6 +1,7 @@
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 
 import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
+import { SAMPLE_CALENDAR } from '../scenarios/sampleTimetable';
 import { readExternalFile } from './browserFiles';
 import { savePreviewState } from './previewState';
 import { SCENARIO_NAMES } from './scenarioRegistry';
@@ -12,8 +13,8 @@ export interface PreviewControls {
   /** `localTime` is `YYYY-MM-DDTHH:mm`. */
   setTime(localTime: string): void;
   setFontScale(fontScale: number): Promise<void>;
-  /** Adds an `.ics` file as a device calendar and returns a summary of its events. */
-  addCalendarFile(file: File): Promise<string>;
+  /** Adds an `.ics` file as a device calendar. A file with the same name replaces its calendar. */
+  addCalendarFile(file: File): Promise<void>;
   shareFiles(files: File[]): Promise<void>;
   /** Sends the app to the background and back. */
   resumeApp(): void;
@@ -46,15 +47,11 @@ export function createPreviewControls(services: FakeDeviceServices): PreviewCont
     },
     async addCalendarFile(file) {
       const { name, events } = parseIcsCalendar(await file.text());
+      // Set-up preselects the calendar with the most classes, which could be the sample.
+      if (services.calendar.permissionStatus !== 'granted')
+        services.calendar.removeCalendar(SAMPLE_CALENDAR.id);
       services.calendar.setCalendar({ id: file.name, title: name ?? file.name }, events);
       resumeApp();
-      const sortedEvents = events.toSorted(
-        (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
-      );
-      const [firstDate, lastDate] = [0, -1].map((index) =>
-        sortedEvents.at(index)?.startsAt.toDateString(),
-      );
-      return firstDate ? `${events.length} events, ${firstDate} to ${lastDate}` : 'No events';
     },
     async shareFiles(files) {
       const externalFiles = await Promise.all(files.map(readExternalFile));

@@ -1,37 +1,69 @@
-import { format } from 'date-fns';
+import { format, max, min } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 
+import { formatCount } from '@/domain/text/formatText';
+import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
+
 import type { PreviewControls } from '../browser/previewControls';
+import { ClockField, formatLocalTime } from './ClockField';
+import { FileButton } from './FileButton';
 import { PermissionField } from './PermissionField';
 
-export function CalendarControls({ controls }: { controls: PreviewControls }): ReactElement {
-  const { clock, calendar } = controls.services;
-  const [status, setStatus] = useState('');
+const DATE_FORMAT = 'd MMM yyyy';
 
-  function loadFile(file: File | undefined): void {
-    if (file) controls.addCalendarFile(file).then(setStatus, (error) => setStatus(String(error)));
+interface CalendarItemProps {
+  controls: PreviewControls;
+  calendar: DeviceCalendar;
+  events: readonly CalendarEvent[];
+}
+
+function CalendarItem({ controls, calendar, events }: CalendarItemProps): ReactElement {
+  const startTimes = events.map(({ startsAt }) => startsAt.getTime());
+
+  function removeCalendar(): void {
+    controls.services.calendar.removeCalendar(calendar.id);
+    controls.resumeApp();
+  }
+
+  return (
+    <li aria-label={calendar.title}>
+      <b>{calendar.title}</b> {formatCount(events.length, 'event')}{' '}
+      <button onClick={removeCalendar}>Remove</button>
+      {events.length > 0 && (
+        <p>
+          {format(min(startTimes), DATE_FORMAT)} – {format(max(startTimes), DATE_FORMAT)}{' '}
+          <button onClick={() => controls.setTime(formatLocalTime(min(startTimes)))}>
+            Go to start
+          </button>
+        </p>
+      )}
+    </li>
+  );
+}
+
+export function CalendarControls({ controls }: { controls: PreviewControls }): ReactElement {
+  const { calendar } = controls.services;
+  const [errorMessage, setErrorMessage] = useState('');
+
+  function addFiles(files: File[]): void {
+    setErrorMessage('');
+    Promise.all(files.map(controls.addCalendarFile)).catch((error: unknown) =>
+      setErrorMessage(String(error)),
+    );
   }
 
   return (
     <fieldset>
-      <legend>Clock and calendar</legend>
-      <label>
-        Clock
-        <input
-          type="datetime-local"
-          required
-          min="2000-01-01T00:00"
-          max="2099-12-31T23:59"
-          defaultValue={format(clock.getCurrentTime().getTime(), "yyyy-MM-dd'T'HH:mm")}
-          onChange={({ target }) => target.validity.valid && controls.setTime(target.value)}
-        />
-      </label>
-      <label>
-        Add calendar
-        <input type="file" accept=".ics" onChange={({ target }) => loadFile(target.files?.[0])} />
-      </label>
-      {status && <p role="status">{status}</p>}
+      <legend>Clock and calendars</legend>
+      <ClockField controls={controls} />
       <PermissionField label="Access" service={calendar} onChange={controls.resumeApp} />
+      <FileButton label="Add a calendar from an .ics file" accept=".ics" onSelect={addFiles} />
+      {errorMessage && <p role="alert">{errorMessage}</p>}
+      <ul>
+        {[...calendar.entries.values()].reverse().map((entry) => (
+          <CalendarItem key={entry.calendar.id} controls={controls} {...entry} />
+        ))}
+      </ul>
     </fieldset>
   );
 }

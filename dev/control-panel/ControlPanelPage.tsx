@@ -15,6 +15,7 @@ const VIEWPORTS: Record<string, { width: number; height: number }> = {
   'Tablet, portrait': { width: 820, height: 1180 },
   'Tablet, landscape': { width: 1180, height: 820 },
 };
+const SCENARIO_PROMPT = 'Replace all data with…';
 const POLL_INTERVAL_MS = 300;
 
 function getAppUrl(scenarioName: string | null): string {
@@ -40,6 +41,10 @@ export function ControlPanelPage(): ReactElement {
     return () => clearInterval(intervalId);
   }, []);
 
+  function loadScenario(name: string): void {
+    iframeRef.current?.contentWindow?.location.replace(getAppUrl(name));
+  }
+
   return (
     <main className="preview-page">
       <iframe ref={iframeRef} title="App" src={initialUrl} {...VIEWPORTS[viewportName]} />
@@ -50,11 +55,9 @@ export function ControlPanelPage(): ReactElement {
               <legend>Device</legend>
               <SelectField
                 label="Scenario"
-                options={['', ...controls.scenarioNames]}
-                value=""
-                onChange={(name) =>
-                  iframeRef.current?.contentWindow?.location.replace(getAppUrl(name))
-                }
+                options={[SCENARIO_PROMPT, ...controls.scenarioNames]}
+                value={SCENARIO_PROMPT}
+                onChange={loadScenario}
               />
               <SelectField
                 label="Screen"
@@ -69,6 +72,9 @@ export function ControlPanelPage(): ReactElement {
                 onChange={(scale) => void controls.setFontScale(scale)}
               />
               <button onClick={controls.resumeApp}>Leave the app and return</button>
+              <button onClick={() => loadScenario('first-run')}>
+                Erase everything and start again
+              </button>
             </fieldset>
             <CalendarControls controls={controls} />
             <ShareControls controls={controls} />

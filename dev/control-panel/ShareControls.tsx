@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { PreviewControls } from '../browser/previewControls';
+import { FileButton } from './FileButton';
 
 export function ShareControls({ controls }: { controls: PreviewControls }): ReactElement {
   const { share, linking } = controls.services;
@@ -25,14 +26,7 @@ export function ShareControls({ controls }: { controls: PreviewControls }): Reac
       <button disabled={!text} onClick={() => linking.receiveUrl(text)}>
         Open as a note link
       </button>
-      <label>
-        Share files
-        <input
-          type="file"
-          multiple
-          onChange={({ target }) => void controls.shareFiles([...(target.files ?? [])])}
-        />
-      </label>
+      <FileButton label="Share files" onSelect={(files) => void controls.shareFiles(files)} />
       {sentLink && (
         <a href={sentLink} target="_blank" rel="noreferrer">
           Open the last link that the app sent

@@ -21,7 +21,7 @@
 }
 .control-panel {
   flex: none;
-  width: 320px;
+  width: 360px;
   max-height: 100%;
   overflow: auto;
 }
@@ -46,11 +46,41 @@
   align-items: center;
   justify-content: space-between;
 }
-.control-panel :is(input, select) {
+.control-panel :is(input, select, textarea, button, .file-button) {
   box-sizing: border-box;
-  flex: none;
-  width: 184px;
+  padding: 6px 10px;
+  border: 0;
+  border-radius: 8px;
+  background: #f0f0f4;
+  color: inherit;
   font: inherit;
+}
+.control-panel :is(input, select) {
+  flex: none;
+  width: 224px;
+}
+.control-panel :is(button, .file-button) {
+  position: relative;
+  justify-content: center;
+  background: #e7ebff;
+  color: #3049d9;
+  cursor: pointer;
+}
+.control-panel button:disabled {
+  opacity: 0.5;
+  cursor: default;
+}
+.control-panel .file-button:has(:focus-visible) {
+  outline: 2px solid;
+}
+.control-panel .file-button input {
+  position: absolute;
+  opacity: 0;
+  pointer-events: none;
+}
+.preview-page .control-panel li button {
+  padding: 0 4px;
+  background: none;
 }
 .control-panel :is(p, li) {
   margin: 0;

@@ -3,6 +3,16 @@ import { defineScreenStates } from '../support/defineScreenStates';
 defineScreenStates('launch', [
   { name: 'database-error', scenario: 'launch-database-error' },
   { name: 'unexpected-error', scenario: 'launch-unexpected-error' },
+  {
+    name: 'splash',
+    scenario: 'first-run',
+    async prepare(page) {
+      // A request that never completes keeps the app from launching.
+      await page.route('**/vendor/*', () => {});
+      await page.reload({ waitUntil: 'domcontentloaded' });
+      await page.locator('img').waitFor({ state: 'attached' });
+    },
+  },
 ]);
 
 defineScreenStates('settings', [

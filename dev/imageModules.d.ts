@@ -1,0 +1,4 @@
+declare module '*.png' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}
