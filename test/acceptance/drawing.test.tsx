@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -23,8 +23,9 @@ async function renderAndPressPad(seedState) {
 
 async function layOutCanvas() {
   const container = await screen.findByTestId('drawingPad');
+  // The canvas suspends while it loads, which the synchronous act of fireEvent does not allow.
   await act(async () =>
-    fireEvent(container, 'layout', {
+    container.props.onLayout({
       nativeEvent: { layout: { width: 390, height: 700 } },
     }),
   );
