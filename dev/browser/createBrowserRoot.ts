@@ -2,6 +2,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import type { ComponentType } from 'react';
 
 import { ControlPanelPage } from '../control-panel/ControlPanelPage';
+import { emulateTouchDragging } from './emulateTouchDragging';
 
 const MIN_CONTROL_PANEL_WIDTH = 760;
 
@@ -10,6 +11,7 @@ export async function createBrowserRoot(): Promise<ComponentType> {
   const isPanelDisabled = new URLSearchParams(location.search).get('panel') === 'off';
   if (!isPanelDisabled && window.innerWidth >= MIN_CONTROL_PANEL_WIDTH) return ControlPanelPage;
 
+  emulateTouchDragging();
   // Skia reads CanvasKit when it is first imported.
   await LoadSkiaWeb({ locateFile: (fileName) => `/vendor/${fileName}` });
   const { createPreviewApp } = await import('./createPreviewApp');
