@@ -148,7 +148,8 @@ export async function seedGeneratedDataset(
       const week = weeks[noteIndex % PAST_WEEK_COUNT];
       if (!week) throw new Error(`No week exists for noteIndex ${noteIndex}`);
 
-      const color = MODULE_COLORS[moduleIndex % MODULE_COLORS.length] ?? 'blue';
+      const indexInTerm = Math.floor(moduleIndex / PAST_TERM_COUNT);
+      const color = MODULE_COLORS[indexInTerm % MODULE_COLORS.length] ?? 'blue';
       await transaction
         .insert(modules)
         .values({

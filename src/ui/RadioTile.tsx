@@ -25,6 +25,7 @@ export function RadioTile({
 const useStyles = createThemedStyles((palette) => ({
   tile: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.button },
   selected: {
+    borderWidth: 2,
     borderStyle: 'solid',
     borderColor: palette.tones.accent.color,
     backgroundColor: palette.tones.accent.tint,

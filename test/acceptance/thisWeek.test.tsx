@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { seedMidTerm, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { updateModule } from '@/database/modules';
+import { findNoteKey, seedMidTerm, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios } from '@dev/scenarios/thisWeek.scenarios';
 import { renderApp } from '@test/support/renderApp';
 
@@ -63,6 +64,18 @@ describe('This Week', () => {
     expect(
       await findButton('Now · until 11:00 · Microeconomics · Lecture · Main Hall 2'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the class count on the card of a module without a code', async () => {
+    await renderApp({
+      scenario: async (context) => {
+        await seedTimetable(context);
+        const { moduleId } = await findNoteKey(context, 'ECON201');
+        await updateModule(context.database, moduleId, { code: null });
+      },
+    });
+
+    expect(await findButton(/^Microeconomics note/)).toHaveTextContent(/^3 classes/);
   });
 
   it('lists a note written in a vacation', async () => {

@@ -1,14 +1,13 @@
 import MergeIcon from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 
-import { ListRow } from '@/ui/ListRow';
+import { Footnote } from '@/ui/Footnote';
 import { formatTermDates } from '@/domain/calendar/formatTerm';
 import { listRemainingTerms, type Term } from '@/domain/calendar/term';
 import type { Module } from '@/domain/modules/module';
 import { toggleItem } from '@/domain/toggleItem';
 import { useAction, useModules, useModuleTerms } from '@/features/app-data';
 import { Button } from '@/ui/Button';
-import { ListGroup } from '@/ui/ListGroup';
 import { OptionRow } from '@/ui/OptionRow';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { addModule, editModule } from '@/use-cases/modules/editModules';
@@ -16,9 +15,8 @@ import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 import { LabeledField } from './editors/LabeledField';
 import { ModuleSheet } from './editors/ModuleSheet';
+import { TermList } from './editors/TermList';
 import { MergeModuleSheet } from './MergeModuleSheet';
-
-const RECENT_TERM_COUNT = 4;
 
 interface StoredModuleSheetProps {
   module: Module | 'new';
@@ -44,7 +42,6 @@ export function StoredModuleSheet({
       : moduleTerms.filter(({ moduleId }) => moduleId === module.id).map(({ termId }) => termId),
   );
   const [termIds, setTermIds] = useState(initialTermIds);
-  const [areAllTermsVisible, setAreAllTermsVisible] = useState(false);
   const [isMerging, setIsMerging] = useState(false);
   const sync = useAction(syncTimetable);
   const add = useAction(addModule, {
@@ -55,12 +52,6 @@ export function StoredModuleSheet({
     },
   });
   const edit = useAction(editModule, { onSuccess: onClose });
-
-  const visibleTerms = areAllTermsVisible
-    ? terms
-    : terms.filter(
-        ({ id }, index) => index >= terms.length - RECENT_TERM_COUNT || initialTermIds.includes(id),
-      );
 
   function saveModule(fields: Omit<Module, 'id'>): void {
     if (module !== 'new') edit.run(module.id, { ...fields, termIds });
@@ -77,16 +68,9 @@ export function StoredModuleSheet({
         onClose={onClose}
       >
         <LabeledField label="Taught in">
-          <ListGroup>
-            {visibleTerms.length < terms.length && (
-              <ListRow
-                title="Show earlier terms"
-                titleColor="accent"
-                hasChevron={false}
-                onPress={() => setAreAllTermsVisible(true)}
-              />
-            )}
-            {visibleTerms.map((term) => (
+          <TermList
+            terms={terms}
+            renderRow={(term) => (
               <OptionRow
                 key={term.id}
                 role="checkbox"
@@ -95,9 +79,12 @@ export function StoredModuleSheet({
                 isChecked={termIds.includes(term.id)}
                 onPress={() => setTermIds(toggleItem(termIds, term.id))}
               />
-            ))}
-          </ListGroup>
+            )}
+          />
         </LabeledField>
+        {module !== 'new' && (
+          <Footnote>Finished with it? Untick a term to hide its card and keep its notes.</Footnote>
+        )}
         {module !== 'new' && modules.length > 1 && (
           <Button
             label="Merge into another module"

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { seedTimetable } from '@dev/scenarios/midTerm';
+import { setModuleTermIds } from '@/database/moduleTerms';
+import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
 import { buildTimetableEvents } from '@dev/scenarios/sampleTimetable';
 import { scenarios } from '@dev/scenarios/timetableSettings.scenarios';
 import { pressAppButtons } from '@test/support/pressAppButtons';
@@ -48,6 +49,20 @@ describe('the Timetable settings', () => {
 });
 
 describe('Modules and terms', () => {
+  it('moves a module up past one that is listed under another term', async () => {
+    const { user } = await renderSettings(/^Modules and terms/, async (context) => {
+      await seedTimetable(context);
+      const { moduleId } = await findNoteKey(context, 'STAT210');
+      await setModuleTermIds(context.database, moduleId, []);
+    });
+
+    await pressAppButtons(user, 'Reorder', 'Move Contract Law up');
+
+    expect(
+      await screen.findByRole('button', { name: 'Move Contract Law up', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps the typed name when a save fails', async () => {
     const { services, user } = await renderSettings(/^Modules and terms/);
     await pressAppButtons(user, 'Add module');

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
-  nonTeaching: { borderStyle: 'dashed', borderColor: palette.controlBorder },
+  nonTeaching: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.controlBorder },
   dots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },
 }));

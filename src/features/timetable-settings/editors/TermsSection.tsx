@@ -10,6 +10,8 @@ import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 
+import { TermList } from './TermList';
+
 interface TermsSectionProps {
   terms: readonly Term[];
   /** Shown beside the first term if it falls later in that term's first week. */
@@ -36,22 +38,26 @@ export function TermsSection({ terms, firstClassDate, onEdit }: TermsSectionProp
       title="Terms"
       action={{ label: 'Add', accessibilityLabel: 'Add term', onPress: () => onEdit('new') }}
     >
-      <ListGroup>
-        {terms.map((term) => (
-          <ListRow
-            key={term.id}
-            title={term.name}
-            subtitle={[formatTermDates(term, today, formatter), formatFirstClass(term)]
-              .filter(Boolean)
-              .join('\n')}
-            value={formatCount(term.weekCount, 'week')}
-            onPress={() => onEdit(term)}
-          />
-        ))}
-        {terms.length === 0 && (
+      {terms.length === 0 ? (
+        <ListGroup>
           <ListRow title="No terms yet" subtitle="Tick a module below, or add a term." />
-        )}
-      </ListGroup>
+        </ListGroup>
+      ) : (
+        <TermList
+          terms={terms}
+          renderRow={(term) => (
+            <ListRow
+              key={term.id}
+              title={term.name}
+              subtitle={[formatTermDates(term, today, formatter), formatFirstClass(term)]
+                .filter(Boolean)
+                .join('\n')}
+              value={formatCount(term.weekCount, 'week')}
+              onPress={() => onEdit(term)}
+            />
+          )}
+        />
+      )}
     </Section>
   );
 }
