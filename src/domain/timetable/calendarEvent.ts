@@ -24,3 +24,25 @@ export interface DeviceCalendar {
   /** `false` for an Android calendar that is hidden or not synced, which returns no events. */
   isSynced: boolean;
 }
+
+function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined): boolean {
+  return (
+    first.id === second?.id &&
+    first.title === second.title &&
+    first.notes === second.notes &&
+    first.location === second.location &&
+    first.startsAt.getTime() === second.startsAt.getTime() &&
+    first.endsAt.getTime() === second.endsAt.getTime() &&
+    first.isAllDay === second.isAllDay
+  );
+}
+
+export function areEventListsEqual(
+  first: readonly CalendarEvent[],
+  second: readonly CalendarEvent[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((event, index) => areEventsEqual(event, second[index]))
+  );
+}

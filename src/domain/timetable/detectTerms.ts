@@ -2,7 +2,7 @@ import { parseCalendarDate } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
 import type { DetectedModule, ObservedTerm } from './detectedTimetable';
 import { getShare } from './statistics';
-import { isAcademicClassType, TEST_CLASS_TYPE } from './vocabulary/classTypes';
+import { isAcademicClassType, isTeachingClass } from './vocabulary/classTypes';
 import { getMondayOfWeekIndex, getWeekIndex } from './weekIndex';
 
 interface TermClass {
@@ -26,6 +26,9 @@ const MIN_SEMESTER_WEEK_COUNT = 10;
 const MIN_NEW_TERM_WEEK_COUNT = 4;
 /** A longer span after a three-week gap is a term of its own. */
 const MAX_REMAINDER_WEEK_COUNT = 6;
+/** The share of the classes after a break whose modules were taught before it. */
+const MIN_SHORT_BREAK_CONTINUING_SHARE = 0.25;
+const MIN_LONG_BREAK_CONTINUING_SHARE = 0.8;
 /** This many classes alone in a vacation make no term. */
 const MAX_ISOLATED_CLASS_COUNT = 2;
 
@@ -53,7 +56,7 @@ function isAfterShortBreak(earlier: WeekSpan, later: WeekSpan): boolean {
   return (
     countSpanWeeks(earlier) < MIN_SEMESTER_WEEK_COUNT ||
     countSpanWeeks(later) < MIN_NEW_TERM_WEEK_COUNT ||
-    getContinuingShare(earlier, later) >= 0.25
+    getContinuingShare(earlier, later) >= MIN_SHORT_BREAK_CONTINUING_SHARE
   );
 }
 
@@ -62,7 +65,7 @@ function isAfterLongBreak(earlier: WeekSpan, later: WeekSpan): boolean {
   return (
     countGapWeeks(earlier, later) === AMBIGUOUS_GAP_WEEK_COUNT &&
     countSpanWeeks(later) <= MAX_REMAINDER_WEEK_COUNT &&
-    getContinuingShare(earlier, later) >= 0.8
+    getContinuingShare(earlier, later) >= MIN_LONG_BREAK_CONTINUING_SHARE
   );
 }
 
@@ -83,9 +86,9 @@ function mergeSpans(
   return mergedSpans;
 }
 
-/** Stage 6: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
+/** Stage 8: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
 export function detectTerms(classes: readonly TermClass[]): ObservedTerm[] {
-  const taughtClasses = classes.filter(({ classType }) => classType !== TEST_CLASS_TYPE);
+  const taughtClasses = classes.filter(isTeachingClass);
   const classesByWeek = groupByKey(taughtClasses, ({ startsAt }) => getWeekIndex(startsAt));
   const weeks: WeekSpan[] = [...classesByWeek]
     .sort(([left], [right]) => left - right)
@@ -118,7 +121,9 @@ export function detectModuleTerms(
   otherGroups: readonly ClassGroup[] = [],
 ): ObservedTerm[] {
   const terms = detectTerms(
-    modules.flatMap(({ matchKey, classes }) => classes.map((item) => ({ ...item, matchKey }))),
+    modules.flatMap(({ matchKey, classes }) =>
+      classes.map(({ startsAt, classType }) => ({ startsAt, classType, matchKey })),
+    ),
   );
   const otherClasses = otherGroups
     .flatMap(({ classes }) => classes)

@@ -9,6 +9,8 @@ import { collapseWhitespace } from '../text/normalizeText';
 import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
 import { groupModules } from './stages/groupModules';
 import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
+import { inferExams } from './stages/inferExams';
+import { learnClassTypes } from './stages/learnClassTypes';
 import { parseEvents } from './stages/parseEvents';
 import { selectCodes } from './stages/selectCodes';
 import { countWeeks, RECURRING_WEEK_COUNT } from './statistics';
@@ -27,17 +29,21 @@ function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
   const getTextId = memoizeByKey<string, number>(() => (textCount += 1));
   const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
     [startsAt.getTime(), endsAt.getTime(), getTextId(title), getTextId(notes)].join();
-  return [...groupByKey(events, getKey).values()].map((copies) => {
-    return copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) };
-  });
+  return [...groupByKey(events, getKey).values()].map((copies) =>
+    copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) },
+  );
 }
 
-function identifyEvents(events: readonly CalendarEvent[]): IdentifiedEvent[] {
+function identifyEvents(
+  events: readonly CalendarEvent[],
+  knownMatchKeys: ReadonlySet<string> = new Set(),
+): IdentifiedEvent[] {
   const sortedEvents = mergeDuplicates(events).sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
-  const classifiedEvents = classifyEvents(parseEvents(sortedEvents));
-  return identifyModules(selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')));
+  const classifiedEvents = classifyEvents(learnClassTypes(parseEvents(sortedEvents)));
+  const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
+  return inferExams(identifyModules(codedEvents, knownMatchKeys), knownMatchKeys);
 }
 
 function toAssessment(event: IdentifiedEvent): DetectedAssessment {
@@ -62,9 +68,15 @@ function toSittings(events: readonly IdentifiedEvent[]): DetectedAssessment[] {
   );
 }
 
-/** Finds the modules, terms, exams and deadlines in the `events` of one or more calendars. */
-export function detectTimetable(events: readonly CalendarEvent[]): DetectedTimetable {
-  const identifiedEvents = identifyEvents(events);
+/**
+ * Finds the modules, terms, exams and deadlines in the `events` of one or more calendars.
+ * `knownMatchKeys` are those of earlier syncs. They decide a layout that too few events show.
+ */
+export function detectTimetable(
+  events: readonly CalendarEvent[],
+  knownMatchKeys?: ReadonlySet<string>,
+): DetectedTimetable {
+  const identifiedEvents = identifyEvents(events, knownMatchKeys);
   const modules = groupModules(identifiedEvents);
   const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
   // An all-day exam event that names no module marks the exam period.

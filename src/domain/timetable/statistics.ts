@@ -1,5 +1,3 @@
-import { groupByKey } from '../collections';
-
 /** Text that occurs in this many weeks belongs to a series and not to a single occasion. */
 export const RECURRING_WEEK_COUNT = 3;
 
@@ -17,13 +15,25 @@ export function getSeriesWeekCount(feedWeekCount: number): number {
   return Math.min(RECURRING_WEEK_COUNT, Math.ceil(feedWeekCount / 2));
 }
 
+export function countValues<Value>(values: readonly Value[]): Map<Value, number> {
+  const counts = new Map<Value, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
+}
+
 /** Returns the most frequent of `values`, and the earliest of those that tie. */
 export function findMode<Value>(values: readonly Value[]): { value: Value; count: number } | null {
   let mode: { value: Value; count: number } | null = null;
-  for (const [value, { length: count }] of groupByKey(values, (item) => item)) {
+  for (const [value, count] of countValues(values)) {
     if (!mode || count > mode.count) mode = { value, count };
   }
   return mode;
+}
+
+export function addToSet<Key, Value>(sets: Map<Key, Set<Value>>, key: Key, value: Value): void {
+  const values = sets.get(key);
+  if (values) values.add(value);
+  else sets.set(key, new Set([value]));
 }
 
 /** Returns the distinct values that `pairs` gives for each key. */
@@ -31,6 +41,6 @@ export function collectSets<Key, Value>(
   pairs: Iterable<readonly [Key, Value]>,
 ): Map<Key, Set<Value>> {
   const sets = new Map<Key, Set<Value>>();
-  for (const [key, value] of pairs) sets.set(key, (sets.get(key) ?? new Set<Value>()).add(value));
+  for (const [key, value] of pairs) addToSet(sets, key, value);
   return sets;
 }

@@ -109,8 +109,8 @@ export function expandEvent(
   };
   const durationMs = Math.min(readDurationMs(lines, start, context), MAX_DURATION_MS);
   return listStartTimes(lines, start, context).map((time) => ({
-    ...sharedFields,
     startsAt: new Date(toInstant(time)),
     endsAt: new Date(getEndInstant(time, durationMs)),
+    ...sharedFields,
   }));
 }

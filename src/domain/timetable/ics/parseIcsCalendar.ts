@@ -10,6 +10,7 @@ import { DATE_LIST_PROPERTY_NAMES, readZonedTimes, toInstant } from './zonedTime
 export const MAX_ICS_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_OCCURRENCE_COUNT = 50_000;
 const MAX_HOST_COUNT = 10;
+const MAX_HOST_EVENT_COUNT = 1000;
 const MAX_ADDRESS_LENGTH = 300;
 const ADDRESS_PROPERTY_NAMES = new Set(['UID', 'URL', 'SOURCE', 'ORGANIZER']);
 /** "example.ac.uk" in "123@example.ac.uk" or "https://example.ac.uk/timetable" */
@@ -74,7 +75,7 @@ export function parseIcsCalendar(text: string): IcsCalendar {
     );
   }
   const { calendarLines, events: eventComponents, timeZones } = readIcsComponents(text);
-  assertOccurrenceCount(countListedDates(eventComponents.flat()));
+  assertOccurrenceCount(sumValues(eventComponents.map(countListedDates)));
   const resolveTimeZone = createTimeZoneResolver(timeZones);
   const context: ExpansionContext = {
     resolveTimeZone,
@@ -95,7 +96,7 @@ export function parseIcsCalendar(text: string): IcsCalendar {
     sourceHints: [
       readText(calendarLines, 'PRODID'),
       readText(calendarLines, 'X-WR-CALDESC'),
-      ...listHosts([calendarLines, ...eventComponents].flat()),
+      ...listHosts([calendarLines, ...eventComponents.slice(0, MAX_HOST_EVENT_COUNT)].flat()),
     ].filter(Boolean),
     events: events.sort((left, right) => left.startsAt.getTime() - right.startsAt.getTime()),
   };

@@ -115,10 +115,8 @@ export function formatLine({ name, parameters, value }: ContentLine): string {
 
 /** Returns the unescaped value of the first property called `name`, or an empty string. */
 export function readText(lines: readonly ContentLine[], name: string): string {
-  const value = findLine(lines, name)?.value;
-  if (!value) return '';
+  const value = findLine(lines, name)?.value.slice(0, MAX_EVENT_TEXT_LENGTH) ?? '';
+  if (!value.includes('\\')) return value.trim();
   // ical.js unescapes only the properties that it knows to hold a single text value.
-  return String(
-    ICAL.Property.fromString(`COMMENT:${value.slice(0, MAX_EVENT_TEXT_LENGTH)}`).getFirstValue(),
-  ).trim();
+  return String(ICAL.Property.fromString(`COMMENT:${value}`).getFirstValue()).trim();
 }

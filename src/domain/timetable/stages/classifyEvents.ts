@@ -1,13 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { memoizeByKey } from '../memoizeByKey';
-import { collectSets, RECURRING_WEEK_COUNT } from '../statistics';
+import { RECURRING_WEEK_COUNT } from '../statistics';
 import { listKeywordSegments, type ParsedEvent } from './parseEvents';
 import type { Segment } from '../text/parseText';
 import { TEST_CLASS_TYPE } from '../vocabulary/classTypes';
 import {
   COURSEWORK_WORDS,
   EXAM_MODIFIERS,
+  INDUCTION_WORDS,
   KIND_KEYWORDS,
   type KindKeyword,
   STANDALONE_EXAM_WORDS,
@@ -97,10 +98,24 @@ function listDescriptors(event: ParsedEvent, isRecurring: (text: string) => bool
   ];
 }
 
-function hasStandaloneExamWord({ title, typeField }: ParsedEvent): boolean {
-  return [...title.segments, ...typeField.segments].some(
-    ({ name, words }) => !name && STANDALONE_EXAM_WORDS.getValue(words),
-  );
+/** True for "Optics - Final", and for "Optics Final" or "DS Optics" if "Optics" recurs. */
+function hasStandaloneExamWord(
+  { title, typeField }: ParsedEvent,
+  isRecurring: (text: string) => boolean,
+): boolean {
+  return [...title.segments, ...typeField.segments].some(({ name, words }) => {
+    if (!name) return STANDALONE_EXAM_WORDS.getValue(words) !== null;
+    if (STANDALONE_EXAM_WORDS.matchAt(words, 0))
+      return isRecurring(name.slice(name.indexOf(' ') + 1));
+    const endsWithExamWord = STANDALONE_EXAM_WORDS.matchAt(words, words.length - 1) !== null;
+    return endsWithExamWord && isRecurring(name.slice(0, name.lastIndexOf(' ')));
+  });
+}
+
+/** An induction that may belong to a module remains a class, for `markInductions` to judge. */
+function isGeneralInduction(event: ParsedEvent, descriptors: readonly Segment[]): boolean {
+  const hasCode = event.codeField !== null || event.title.codeCandidates.length > 0;
+  return !hasCode && descriptors.some(({ words }) => INDUCTION_WORDS.hasMatch(words));
 }
 
 function isCoursework(event: ParsedEvent): boolean {
@@ -110,35 +125,53 @@ function isCoursework(event: ParsedEvent): boolean {
   );
 }
 
-/** Stage 2: separates classes from exams, deadlines, holidays and other markers. */
+/** Returns the title, segments, stems and note keywords of `event`. */
+function listTexts(event: ParsedEvent): string[] {
+  const texts = listNoteKeywords(event).map((segment) => getNoteKey(event, segment));
+  texts.push(event.source.title);
+  for (const { text, stem, classType } of [
+    ...event.title.segments,
+    ...event.moduleField.segments,
+  ]) {
+    texts.push(text);
+    if (classType !== null && stem !== '') texts.push(stem);
+  }
+  return texts;
+}
+
+/** Returns a test of whether a text occurs in more weeks than an exam and its resits can fill. */
+function createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): (text: string) => boolean {
+  const counters = new Map<string, { weekCount: number; lastWeekIndex: number }>();
+  for (const event of sortedEvents) {
+    for (const text of listTexts(event)) {
+      const counter = counters.get(text);
+      if (counter?.lastWeekIndex === event.weekIndex) continue;
+      counters.set(text, {
+        weekCount: (counter?.weekCount ?? 0) + 1,
+        lastWeekIndex: event.weekIndex,
+      });
+    }
+  }
+  return (text) => (counters.get(text)?.weekCount ?? 0) > RECURRING_WEEK_COUNT;
+}
+
+/** Stage 3: separates classes from exams, deadlines and markers. `events` are in start order. */
 export function classifyEvents(events: readonly ParsedEvent[]): ClassifiedEvent[] {
-  const weeksByText = collectSets(
-    events.filter(hasClassDuration).flatMap((event) => {
-      const { source, title, moduleField, weekIndex } = event;
-      const noteKeys = listNoteKeywords(event).map((segment) => getNoteKey(event, segment));
-      const texts = [...title.segments, ...moduleField.segments].map(({ text }) => text);
-      return [source.title, ...texts, ...noteKeys].map((text): [string, number] => [
-        text,
-        weekIndex,
-      ]);
-    }),
-  );
-  // An exam and its resits can fill `RECURRING_WEEK_COUNT` weeks.
-  const isRecurring = (text: string): boolean =>
-    (weeksByText.get(text)?.size ?? 0) > RECURRING_WEEK_COUNT;
+  const isRecurring = createRecurrenceTest(events.filter(hasClassDuration));
   const getKeyword = memoizeByKey(findKeyword);
 
   function getKind(event: ParsedEvent): EventKind {
-    const keywords = listDescriptors(event, isRecurring).flatMap(
-      (segment) => getKeyword(segment) ?? [],
-    );
+    const descriptors = listDescriptors(event, isRecurring);
+    const keywords = descriptors.map(getKeyword).filter((value) => value !== null);
     const [keyword] = keywords;
     if (keywords.includes('cancellation') || keyword === 'nonTeaching') return 'marker';
     if (keyword === 'exam' || keyword === 'deadline') return keyword;
-    if (hasStandaloneExamWord(event) && !isRecurring(event.source.title)) return 'exam';
+    if (isGeneralInduction(event, descriptors)) return 'marker';
+    if (hasStandaloneExamWord(event, isRecurring) && !isRecurring(event.source.title))
+      return 'exam';
     if (isCoursework(event)) return 'deadline';
     return isUntimed(event) ? 'untimed' : 'class';
   }
 
-  return events.map((event) => ({ ...event, kind: getKind(event) }));
+  return events.map((event) => ({ kind: getKind(event), ...event }));
 }

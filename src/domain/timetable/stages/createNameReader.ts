@@ -1,6 +1,7 @@
 import { groupByKey } from '../../collections';
 import { memoizeByKey } from '../memoizeByKey';
-import { collectSets, getShare } from '../statistics';
+import { addToSet, collectSets, findMode, getShare } from '../statistics';
+import { LIST_END_PATTERN, LIST_SEPARATOR } from '../text/joinWordLists';
 import type { ParsedText, Segment } from '../text/parseText';
 
 /** Returns the names in a text, in order. Bracketed names are listed apart. */
@@ -19,6 +20,11 @@ const NAME_PUNCTUATION_PATTERN = /^ ?[-–—,:/(（：] ?$/;
 const COMPOUND_JOINER = '/';
 /** A feature of this share of the texts belongs to the exporter's layout. */
 const LAYOUT_SHARE = 0.5;
+/** Without a name that varies, this share of the texts must have an attached class type. */
+const ATTACHED_TYPE_SHARE = 0.75;
+const LOWER_CASE_PATTERN = /^\p{Ll}{2}/u;
+/** The number of a course in a sequence: "(1)" in "高等数学(1)" */
+const PART_NUMBER_PATTERN = /^[(（][1-9一二三四上下]$/;
 /** A name that is paired with more names is a field of its own. */
 const MAX_PARTNER_COUNT = 2;
 
@@ -33,37 +39,65 @@ function findPair(segments: readonly Segment[], index: number): NamePair | null 
 }
 
 function listPairs({ segments }: ParsedText): NamePair[] {
-  return segments.flatMap((_, index) => findPair(segments, index) ?? []);
+  return segments.map((_, index) => findPair(segments, index)).filter((pair) => pair !== null);
 }
 
-/** Punctuation between two names in most texts separates fields, as in "Algebra - Sam Lee". */
-function findFieldSeparators(texts: readonly ParsedText[]): Set<string> {
-  const listFirstPairs = memoizeByKey((text: ParsedText) =>
-    [...groupByKey(listPairs(text), ({ joiner }) => joiner).values()].map(([pair]) => pair),
+/** True for "Introduction to Logic, Sets and Functions" and "Mekanik, grundkurs". */
+function isContinuation({ joiner, tail }: NamePair): boolean {
+  return (
+    joiner === LIST_SEPARATOR && (LIST_END_PATTERN.test(tail) || LOWER_CASE_PATTERN.test(tail))
   );
-  const fieldSeparators = [...groupByKey(texts.flatMap(listFirstPairs), ({ joiner }) => joiner)]
-    .filter(([, pairs]) => pairs.length > LAYOUT_SHARE * texts.length)
-    .filter(([, pairs]) =>
-      pairs.some(({ head, tail }) => head !== pairs[0].head || tail !== pairs[0].tail),
+}
+
+/**
+ * Punctuation between two names in most texts separates fields, as in "Algebra - Sam Lee". Returns
+ * how many times a text usually has each such separator.
+ */
+function countFieldSeparators(texts: readonly ParsedText[]): Map<string, number> {
+  const groupPairsByJoiner = memoizeByKey((text: ParsedText) => [
+    ...groupByKey(
+      listPairs(text).filter((pair) => !isContinuation(pair)),
+      ({ joiner }) => joiner,
+    ).values(),
+  ]);
+  const counts = new Map<string, number>();
+  for (const [joiner, groups] of groupByKey(
+    texts.flatMap(groupPairsByJoiner),
+    ([pair]) => pair.joiner,
+  )) {
+    const [[firstPair]] = groups;
+    const varies = groups.some(
+      ([{ head, tail }]) => head !== firstPair.head || tail !== firstPair.tail,
     );
-  return new Set(fieldSeparators.map(([joiner]) => joiner));
+    if (!varies || groups.length <= LAYOUT_SHARE * texts.length) continue;
+    counts.set(joiner, findMode(groups.map(({ length }) => length))?.value ?? 1);
+  }
+  return counts;
 }
 
-/** Returns the names that are complete: those that occur alone or beside many different names. */
-function listCompleteNames(texts: readonly ParsedText[]): string[] {
-  const partners = collectSets(
-    texts.flatMap(listPairs).flatMap(({ head, tail }): [string, string][] => [
-      [head, tail],
-      [tail, head],
-    ]),
-  );
-  const soleNames = texts
-    .map(({ segments }) => segments.filter(({ name }) => name))
-    .flatMap((segments) => (segments.length === 1 ? segments.map(({ stem }) => stem) : []));
-  return [
-    ...soleNames,
-    ...[...partners].flatMap(([name, { size }]) => (size > MAX_PARTNER_COUNT ? name : [])),
-  ];
+/** Returns a test of whether a name of a pair also occurs alone, or with many others in its place. */
+function createCompletenessTest(textGroups: readonly ParsedText[][]): (pair: NamePair) => boolean {
+  const completeHeads = new Set<string>();
+  const completeTails = new Set<string>();
+  for (const texts of textGroups) {
+    const tailsByHead = new Map<string, Set<string>>();
+    const headsByTail = new Map<string, Set<string>>();
+    for (const text of texts) {
+      for (const { head, tail } of listPairs(text)) {
+        addToSet(tailsByHead, head, tail);
+        addToSet(headsByTail, tail, head);
+      }
+      const [first, second] = text.segments.filter(({ name }) => name);
+      if (!first || second) continue;
+      completeHeads.add(first.stem);
+      completeTails.add(first.stem);
+    }
+    for (const [head, { size }] of tailsByHead)
+      if (size > MAX_PARTNER_COUNT) completeHeads.add(head);
+    for (const [tail, { size }] of headsByTail)
+      if (size > MAX_PARTNER_COUNT) completeTails.add(tail);
+  }
+  return ({ head, tail }) => completeHeads.has(head) || completeTails.has(tail);
 }
 
 /** Returns the stems that occur with different class types, or both with and without one. */
@@ -88,14 +122,20 @@ function hasAttachedType({ segments }: ParsedText): boolean {
 export function createNameReader(textGroups: readonly (readonly ParsedText[])[]): NameReader {
   const texts = textGroups.flat().filter(({ segments }) => segments.some(({ name }) => name));
   const distinctTextGroups = textGroups.map((group) => [...new Set(group)]);
-  const fieldSeparators = findFieldSeparators(texts);
-  const completeNames = new Set(distinctTextGroups.flatMap(listCompleteNames));
+  const fieldSeparatorCounts = countFieldSeparators(texts);
+  const hasCompleteName = createCompletenessTest(distinctTextGroups);
   const varyingStems = new Set(distinctTextGroups.flatMap(listVaryingStems));
-  const attachesTypes = getShare(texts, hasAttachedType) >= LAYOUT_SHARE;
+  const attachesTypes =
+    getShare(texts, hasAttachedType) >=
+    (varyingStems.size > 0 ? LAYOUT_SHARE : ATTACHED_TYPE_SHARE);
 
-  const isOneName = ({ head, joiner, tail }: NamePair): boolean =>
-    !fieldSeparators.has(joiner) &&
-    (joiner === COMPOUND_JOINER || !(completeNames.has(head) || completeNames.has(tail)));
+  function isOneName(pair: NamePair, text: ParsedText): boolean {
+    const usualCount = fieldSeparatorCounts.get(pair.joiner);
+    if (usualCount === undefined) return pair.joiner === COMPOUND_JOINER || !hasCompleteName(pair);
+    // A surplus separator is inside a name: "Basic Logic, Sets and Functions, Sam Lee".
+    if (!isContinuation(pair) || hasCompleteName(pair)) return false;
+    return listPairs(text).filter(({ joiner }) => joiner === pair.joiner).length > usualCount;
+  }
 
   // "Writing Seminar" keeps its last word unless types are usually attached or "Writing" recurs.
   function getName({ name, stem, classType }: Segment, text: ParsedText): string {
@@ -108,10 +148,17 @@ export function createNameReader(textGroups: readonly (readonly ParsedText[])[])
     const names: string[] = [];
     const bracketedNames: string[] = [];
     text.segments.forEach((segment, index) => {
+      if (
+        text.segments[index - 1]?.name &&
+        PART_NUMBER_PATTERN.test(`${segment.separator}${segment.text}`)
+      ) {
+        names.push(`${names.pop() ?? ''} (${segment.text})`);
+        return;
+      }
       if (!segment.name) return;
       const name = getName(segment, text);
       const pair = findPair(text.segments, index);
-      if (pair && isOneName(pair)) {
+      if (pair && isOneName(pair, text)) {
         names.push(
           `${names.pop() ?? ''}${segment.isBracketed ? ` (${name})` : pair.joiner + name}`,
         );

@@ -2,9 +2,10 @@ import { groupByKey, sumValues } from '../../collections';
 import type { DetectedClass, DetectedModule, ModuleIdentity } from '../detectedTimetable';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../statistics';
 import type { IdentifiedEvent } from './identifyModules';
-import { isAcademicClassType } from '../vocabulary/classTypes';
+import { markInductions } from './markInductions';
+import { INDUCTION_CLASS_TYPE, isAcademicClassType } from '../vocabulary/classTypes';
 import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
-import { PERSONAL_WORDS, PLACEHOLDER_WORDS } from '../vocabulary/personalEvents';
+import { hasAcademicWord, PERSONAL_WORDS, PLACEHOLDER_WORDS } from '../vocabulary/personalEvents';
 import { splitWords } from '../vocabulary/Vocabulary';
 
 interface ClassGroup {
@@ -31,10 +32,6 @@ const hasAcademicType: Trait = ({ classType, moduleField }) =>
 const hasLocation: Trait = (event) => event.location !== null;
 const hasNotes: Trait = ({ source }) => source.notes !== '';
 const TRAITS = [hasAcademicType, hasLocation, hasNotes];
-
-function hasAcademicWord(title: string): boolean {
-  return PERSONAL_WORDS.findMatches(splitWords(title)).some(({ value }) => value === 'academic');
-}
 
 function isPlaceholder({ title }: IdentifiedEvent): boolean {
   return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
@@ -80,6 +77,7 @@ function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
 }
 
 function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfile): boolean {
+  if (events.every(({ classType }) => classType === INDUCTION_CLASS_TYPE)) return false;
   const isAcademic = events.some(hasAcademicType);
   const isSeries = countWeeks(events) >= profile.minWeekCount;
   if (module.code !== null) return isSeries || isAcademic || events.length > 1;
@@ -100,11 +98,11 @@ function toClass({ classType, location: room, source }: IdentifiedEvent): Detect
   return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
 }
 
-/** Stage 5: collects each module's classes and marks the personal and doubtful groups. */
+/** Stage 7: collects each module's classes and marks the personal and doubtful groups. */
 export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
   const classes = events.filter(({ kind }) => kind === 'class');
   const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>
-    module ? { module, events: group } : [],
+    module ? { module, events: markInductions(group) } : [],
   );
   const academicGroups = new Set(groups.filter((group) => !isPersonal(group)));
   const profile = buildProfile([...academicGroups]);

@@ -2,7 +2,7 @@ import { groupByKey } from '../../collections';
 import type { ModuleIdentity } from '../detectedTimetable';
 import { memoizeByKey } from '../memoizeByKey';
 import { findMode } from '../statistics';
-import type { CodedEvent } from './selectCodes';
+import { type CodedEvent, getFirstName } from './selectCodes';
 import { selectCodeTitles } from './selectCodeTitles';
 import { selectUncodedNames } from './selectUncodedNames';
 import { toComparisonKey } from '../text/toComparisonKey';
@@ -16,14 +16,39 @@ export interface IdentifiedEvent extends CodedEvent {
 
 const MAX_TITLE_WORD_COUNT = 10;
 const MAX_SEARCHED_WORD_COUNT = 30;
+/** Splits "AB105" into its subject and its number. */
+const CODE_PARTS_PATTERN = /^(\D*)(.*)$/;
+
+/** Maps a code that joins two cross-listed subjects, "ABCD105", to the "AB105" of the same name. */
+function findJointCodes(events: readonly CodedEvent[]): Map<string | null, string | null> {
+  const codes = [...groupByKey(events, ({ code }) => code)].map(([code, [event]]) => {
+    const [, subject = '', number = ''] = CODE_PARTS_PATTERN.exec(code ?? '') ?? [];
+    return { code, subject, number, name: getFirstName(event) };
+  });
+  const jointCodes = new Map<string | null, string | null>();
+  const namedCodes = codes.filter(({ subject, name }) => subject && name && !subject.includes(' '));
+  for (const group of groupByKey(namedCodes, ({ number, name }) => `${number}\n${name}`).values()) {
+    const [shortest, ...others] = group.sort(
+      (left, right) => left.subject.length - right.subject.length,
+    );
+    for (const { code, subject } of others) {
+      const addedLength = subject.length - shortest.subject.length;
+      if (subject.startsWith(shortest.subject) && addedLength > 1)
+        jointCodes.set(code, shortest.code);
+    }
+  }
+  return jointCodes;
+}
 
 function identifyCodedModules(events: readonly CodedEvent[]): Map<CodedEvent, ModuleIdentity> {
   const getMatchKey = memoizeByKey((code: string | null) => `code:${toComparisonKey(code ?? '')}`);
-  const eventsByKey = groupByKey(events, ({ code }) => getMatchKey(code));
+  const jointCodes = findJointCodes(events);
+  const getCode = ({ code }: CodedEvent): string | null => jointCodes.get(code) ?? code;
+  const eventsByKey = groupByKey(events, (event) => getMatchKey(getCode(event)));
   const titles = selectCodeTitles(eventsByKey);
   const modulesByEvent = new Map<CodedEvent, ModuleIdentity>();
   for (const [matchKey, group] of eventsByKey) {
-    const code = findMode(group.map((event) => event.code))?.value ?? '';
+    const code = findMode(group.map(getCode))?.value ?? '';
     const module = { matchKey, code, title: titles.get(matchKey) ?? code };
     for (const event of group) modulesByEvent.set(event, module);
   }
@@ -49,19 +74,30 @@ function findMentionedModule(
   return undefined;
 }
 
-/** Stage 4: gives each event its module, by code where it has one and otherwise by name. */
-export function identifyModules(events: readonly CodedEvent[]): IdentifiedEvent[] {
+/** Stage 5: gives each event its module, by code where it has one and otherwise by name. */
+export function identifyModules(
+  events: readonly CodedEvent[],
+  knownMatchKeys: ReadonlySet<string> = new Set(),
+): IdentifiedEvent[] {
   const getKey = memoizeByKey(toComparisonKey);
-  const codedModules = identifyCodedModules(events.filter(({ code }) => code !== null));
-  const uncodedNames = selectUncodedNames(events.filter(({ code }) => code === null));
+  const getMatchKey = (title: string): string => `title:${getKey(title)}`;
+  const isKnownName = (name: string): boolean =>
+    knownMatchKeys.size > 0 && knownMatchKeys.has(getMatchKey(name));
+  // In a short feed, a name such as "POM 3" can pass for a code.
+  const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
+  const codedModules = identifyCodedModules(events.filter(hasCode));
+  const uncodedNames = selectUncodedNames(
+    events.filter((event) => !hasCode(event)),
+    isKnownName,
+  );
   const createModule = (title: string): ModuleIdentity => ({
-    matchKey: `title:${getKey(title)}`,
+    matchKey: getMatchKey(title),
     code: null,
     title,
   });
 
   const modulesByTitle = new Map(
-    [...codedModules.values()].map((module) => [getKey(module.title), module]),
+    [...new Set(codedModules.values())].map((module) => [getKey(module.title), module]),
   );
   for (const [{ kind }, { name }] of uncodedNames) {
     if (kind === 'class' && !modulesByTitle.has(getKey(name)))
@@ -78,8 +114,8 @@ export function identifyModules(events: readonly CodedEvent[]): IdentifiedEvent[
   }
 
   return events.map((event) => ({
-    ...event,
     module: codedModules.get(event) ?? findUncodedModule(event),
     fitsLayout: uncodedNames.get(event)?.fitsLayout ?? true,
+    ...event,
   }));
 }

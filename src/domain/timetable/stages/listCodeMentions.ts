@@ -1,3 +1,4 @@
+import { getShare } from '../statistics';
 import type { ClassifiedEvent } from './classifyEvents';
 import { type CodeCandidate, findCodeCandidates } from '../text/findCodeCandidates';
 
@@ -10,10 +11,12 @@ export interface CodeMention {
   event: ClassifiedEvent;
   code: string;
   position: CodePosition;
+  isAfterWord: boolean;
 }
 
 /** A shorter unconventional token at the start of a text may be a room, such as "B101". */
 const MIN_LEADING_CODE_LENGTH = 5;
+const MIN_LAYOUT_SHARE = 0.2;
 /** A labeled code of no known shape: "ALG-B", "inf_2" */
 const FREE_FORM_CODE_PATTERN = /^[\p{L}\d][\p{L}\d._-]{1,19}(?=$|[,;])/u;
 
@@ -38,20 +41,41 @@ function isRoom({ event, code, position }: CodeMention): boolean {
 }
 
 export function listCodeMentions(event: ClassifiedEvent, labeledCodes: string[]): CodeMention[] {
-  const createMention = (code: string, position: CodePosition): CodeMention => ({
+  const createMention = (
+    { code, isAfterWord }: Pick<CodeCandidate, 'code' | 'isAfterWord'>,
+    position: CodePosition,
+  ): CodeMention => ({
     event,
     code,
     position,
+    isAfterWord,
   });
   const noteCandidates = [...event.noteLines, event.categoryField, event.typeField]
     .flatMap(({ codeCandidates }) => codeCandidates.slice(0, 1))
     .filter((candidate) => candidate.isConventional || isLeadingCode(candidate));
   return [
-    ...labeledCodes.map((code) => createMention(code, 'label')),
-    ...event.moduleField.codeCandidates.map(({ code }) => createMention(code, 'label')),
+    ...labeledCodes.map((code) => createMention({ code, isAfterWord: false }, 'label')),
+    ...event.moduleField.codeCandidates.map((candidate) => createMention(candidate, 'label')),
     ...event.title.codeCandidates.map((candidate) =>
-      createMention(candidate.code, getTitlePosition(candidate)),
+      createMention(candidate, getTitlePosition(candidate)),
     ),
-    ...noteCandidates.map(({ code }) => createMention(code, 'notes')),
+    ...noteCandidates.map((candidate) => createMention(candidate, 'notes')),
   ].filter((mention) => !isRoom(mention));
+}
+
+/**
+ * Flattens the mentions of each event. Unless codes usually follow a name, one that does is part of
+ * the name if another has a field of its own: "Auditing to ISO 9001 - QM2010".
+ */
+export function removeNameSuffixes(mentionsByEvent: readonly CodeMention[][]): CodeMention[] {
+  const groups = mentionsByEvent.filter(({ length }) => length > 0);
+  const startsAfterName = ([first]: CodeMention[]): boolean => first?.isAfterWord === true;
+  if (getShare(groups, startsAfterName) >= MIN_LAYOUT_SHARE) return groups.flat();
+  const hasOwnField = ({ position, isAfterWord }: CodeMention): boolean =>
+    (position === 'title' || position === 'titleStart') && !isAfterWord;
+  return groups.flatMap((mentions) =>
+    startsAfterName(mentions) && mentions.some(hasOwnField)
+      ? mentions.filter(({ isAfterWord }) => !isAfterWord)
+      : mentions,
+  );
 }

@@ -64,7 +64,7 @@ export function listKeywordSegments(lines: readonly ParsedText[]): Segment[] {
   return lines.flatMap(({ segments }) => (segments.some(({ name }) => name) ? [] : segments));
 }
 
-function findClassType(event: Omit<ParsedEvent, 'classType'>): string | null {
+function findClassType(event: ParsedEvent): string | null {
   const segments = [
     ...event.typeField.segments,
     ...event.title.segments.filter(({ name }) => !name),
@@ -78,14 +78,16 @@ function findClassType(event: Omit<ParsedEvent, 'classType'>): string | null {
 /** Stage 1: reads the labeled fields, code candidates and segments of each event on its own. */
 export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
   // A timetable repeats a few texts many times.
-  const getLineFields = memoizeByKey(extractLineFields);
-  const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(getLineFields));
+  const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
   const getParsedText = memoizeByKey((text: string) => parseText(text));
-  const getUncodedText = memoizeByKey((text: string) => {
+  const getTextWithoutNameLikeCodes = memoizeByKey((text: string) =>
+    parseText(text, { allowsNameLikeCodes: false }),
+  );
+  function getUncodedText(text: string): ParsedText {
     const parsedText = getParsedText(text);
     const isAmbiguous = parsedText.codeCandidates.some(({ isNameLike }) => isNameLike);
-    return isAmbiguous ? parseText(text, { allowsNameLikeCodes: false }) : parsedText;
-  });
+    return isAmbiguous ? getTextWithoutNameLikeCodes(text) : parsedText;
+  }
 
   return events.map((source) => {
     const titleFields = getFields(source.title);
@@ -100,7 +102,7 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
     );
     const room = (isPlainLocation && collapseWhitespace(source.location)) || getValue('room');
     const title = removeRoom(listValues(titleFields, 'text').join(' | '), room);
-    const event = {
+    const event: ParsedEvent = {
       source,
       weekIndex: getWeekIndex(source.startsAt),
       title: getParsedText(title),
@@ -114,7 +116,9 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
         .filter((line) => line.length <= MAX_NOTE_LINE_LENGTH && line !== room)
         .map(getParsedText),
       location: room || null,
+      classType: null,
     };
-    return { ...event, classType: findClassType(event) };
+    event.classType = findClassType(event);
+    return event;
   });
 }

@@ -8,6 +8,7 @@ import {
   type CodePosition,
   listCodeMentions,
   parseCodeField,
+  removeNameSuffixes,
 } from './listCodeMentions';
 import { toComparisonKey } from '../text/toComparisonKey';
 
@@ -36,12 +37,12 @@ const MIN_NAME_COVERAGE = 0.8;
 const MIN_UNUSUAL_SHAPE_SHARE = 0.3;
 const MIN_NAME_LIKE_SHAPE_SHARE = 0.7;
 /** "CS 61A", which reads like the name "FISICA 2" */
-const NAME_LIKE_CODE_PATTERN = / \d\d?[A-Z]*$/;
+const NAME_LIKE_CODE_PATTERN = / [A-Z]?\d\d?[A-Z]*$/;
 const LETTERS_PATTERN = /\p{L}+/gu;
 const DIGITS_PATTERN = /\d+/g;
 const ROOM_NUMBER_PATTERN = /\d{3,}/g;
 
-const getFirstName: NameGuess = ({ moduleField, title }) =>
+export const getFirstName: NameGuess = ({ moduleField, title }) =>
   [...moduleField.segments, ...title.segments]
     .find(({ stem, isBracketed }) => stem && !isBracketed)
     ?.stem.toLowerCase() ?? '';
@@ -141,12 +142,12 @@ function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<Code
   return new Set((isBetter ? byNameAfterCode : byFirstName).flat());
 }
 
-/** Stage 3: chooses each event's module code by how its candidates recur in the whole timetable. */
+/** Stage 4: chooses each event's module code by how its candidates recur in the whole timetable. */
 export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
   const getLabeledCodes = memoizeByKey(parseCodeField);
   const getKey = memoizeByKey(toComparisonKey);
-  const allMentions = events.flatMap((event) =>
-    listCodeMentions(event, getLabeledCodes(event.codeField ?? '')),
+  const allMentions = removeNameSuffixes(
+    events.map((event) => listCodeMentions(event, getLabeledCodes(event.codeField ?? ''))),
   );
   const codesByEvent = new Map<ClassifiedEvent, string>();
   const acceptedKeys = new Set<string>();
@@ -178,6 +179,6 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
     const usesNameLikeCode = event.title.codeCandidates.some(
       (candidate) => candidate.isNameLike && candidate.code === code,
     );
-    return { ...event, code, title: usesNameLikeCode ? event.title : event.uncodedTitle };
+    return { code, ...event, title: usesNameLikeCode ? event.title : event.uncodedTitle };
   });
 }

@@ -1,3 +1,4 @@
+import { listPatternMatches } from './listPatternMatches';
 import { FIELD_LABELS, type FieldName } from '../vocabulary/fieldLabels';
 import { splitWords, WORD_PATTERN } from '../vocabulary/Vocabulary';
 
@@ -15,7 +16,7 @@ const MAX_LABEL_WORD_COUNT = 3;
 
 /** Returns the longest known label at the end of `text`. */
 function findLabel(text: string): { name: FieldName; index: number } | null {
-  for (const { index } of [...text.matchAll(WORD_PATTERN)].slice(-MAX_LABEL_WORD_COUNT)) {
+  for (const { index } of listPatternMatches(text, WORD_PATTERN).slice(-MAX_LABEL_WORD_COUNT)) {
     const words = splitWords(text.slice(index));
     const name = FIELD_LABELS.getValue(words);
     if (!name) continue;
@@ -32,7 +33,7 @@ export function extractFields(line: string): Field[] {
   let name: FieldName = 'text';
   let valueIndex = 0;
   let searchIndex = 0;
-  for (const colon of line.matchAll(COLON_PATTERN)) {
+  for (const colon of listPatternMatches(line, COLON_PATTERN)) {
     const label = findLabel(line.slice(searchIndex, colon.index));
     if (label) {
       fields.push({ name, value: line.slice(valueIndex, searchIndex + label.index) });
@@ -43,6 +44,9 @@ export function extractFields(line: string): Field[] {
   }
   fields.push({ name, value: line.slice(valueIndex) });
   return fields
-    .map((field) => ({ ...field, value: field.value.replace(EDGE_PUNCTUATION_PATTERN, '') }))
+    .map((field) => ({
+      name: field.name,
+      value: field.value.replace(EDGE_PUNCTUATION_PATTERN, ''),
+    }))
     .filter(({ value }) => value !== '');
 }

@@ -1,6 +1,7 @@
+import { listPatternMatches } from './listPatternMatches';
 import { foldText } from '../../text/normalizeText';
 import { CLASS_TYPES, STANDALONE_CLASS_TYPES } from '../vocabulary/classTypes';
-import { KIND_KEYWORDS, STANDALONE_EXAM_WORDS } from '../vocabulary/eventKinds';
+import { KIND_KEYWORDS, STANDALONE_EXAM_WORDS, SUBJECT_PHRASES } from '../vocabulary/eventKinds';
 import {
   CONNECTIVES,
   DELIVERY_WORDS,
@@ -27,6 +28,7 @@ interface Token {
 
 type WordRange = Pick<PhraseMatch<unknown>, 'startIndex' | 'endIndex'>;
 
+const MASKED_WORD = '_';
 const NUMBER_PATTERN = /^\d/;
 const LATIN_WORD_PATTERN = /^[a-z]+$/;
 /** A number or one Latin letter. One Chinese character can be a name. */
@@ -78,29 +80,38 @@ function sliceText(text: string, tokens: readonly Token[]): string {
 function findStemRange(words: string[], activities: WordRange[], isNameWord: boolean[]): WordRange {
   const firstNameIndex = isNameWord.indexOf(true);
   const lastNameIndex = isNameWord.lastIndexOf(true);
-  const trailingActivity = activities.find(({ startIndex, endIndex }) => {
-    // What follows "TD" or "Lecture with" is a room or a person, unlike "Advanced Lab Techniques".
-    const endsName =
-      words[startIndex]?.length === 2 || CONNECTIVES.matchAt(words, endIndex) !== null;
-    return startIndex > firstNameIndex && (startIndex > lastNameIndex || endsName);
-  });
+  // What follows "TD" or "Lecture with" is a room or a person, unlike "Advanced Lab Techniques".
+  const endsName = ({ startIndex, endIndex }: WordRange): boolean =>
+    startIndex > firstNameIndex &&
+    (words[startIndex]?.length === 2 || CONNECTIVES.matchAt(words, endIndex)?.value === 'other');
+  const trailingActivity = activities.find(
+    (activity) => activity.startIndex > lastNameIndex || endsName(activity),
+  );
   let endIndex = trailingActivity?.startIndex ?? words.length;
   while (trailingActivity && DELIVERY_WORDS.matchAt(words, endIndex - 1)) endIndex -= 1;
 
   const hasLeadingActivity = activities.some(({ startIndex }) => startIndex < firstNameIndex);
   if (!hasLeadingActivity || trailingActivity) return { startIndex: 0, endIndex };
-  return {
-    startIndex: CONNECTIVES.matchAt(words, firstNameIndex)?.endIndex ?? firstNameIndex,
-    endIndex,
-  };
+  // "Übung zu Optik" and "Übung zur Vorlesung Optik" both name "Optik".
+  const startIndex = CONNECTIVES.matchAt(words, firstNameIndex)?.endIndex ?? firstNameIndex;
+  return { startIndex: Math.max(isNameWord.indexOf(true, startIndex), startIndex), endIndex };
 }
 
-export function parsePhrase(text: string): Phrase {
-  const allTokens = [...text.matchAll(WORD_PATTERN)].map((match) => ({
+/** Returns the words of `text`. Those of the `SUBJECT_PHRASES` are masked, so that no list has them. */
+function splitTokens(text: string): Token[] {
+  const tokens = listPatternMatches(text, WORD_PATTERN).map((match) => ({
     word: foldText(match[0]),
     startIndex: match.index,
     endIndex: match.index + match[0].length,
   }));
+  const subjects = SUBJECT_PHRASES.findMatches(tokens.map(({ word }) => word));
+  return tokens.map((token, index) =>
+    isInRanges(subjects, index) ? { ...token, word: MASKED_WORD } : token,
+  );
+}
+
+export function parsePhrase(text: string): Phrase {
+  const allTokens = splitTokens(text);
   const allWords = allTokens.map(({ word }) => word);
   const tokens = removeQualifiers(allTokens, allWords);
   const words = tokens.map(({ word }) => word);

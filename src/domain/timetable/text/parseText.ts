@@ -1,6 +1,8 @@
 import { type CodeCandidate, findCodeCandidates } from './findCodeCandidates';
+import { joinWordLists } from './joinWordLists';
 import { parsePhrase, type Phrase } from './parsePhrase';
 import { collapseWhitespace } from '../../text/normalizeText';
+import { NUMBERED_QUALIFIERS } from '../vocabulary/qualifiers';
 
 /** The text between two separators. */
 export interface Segment extends Phrase {
@@ -28,8 +30,9 @@ const URL_PATTERN = /https?:\/\/\S+/g;
 /** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10/26", "2026FA" */
 const TIME_OR_DATE_PATTERN =
   /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b|\b20\d\d[a-z]{1,2}\d?\b/gi;
-/** The offering or section joined to a code: "-4-FY", "_AUT_U_1", but not "-DATA MINING". */
-const CODE_SUFFIX_PATTERN = /^(?:[-_.*](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z]))(?![\p{L}\d]))+/u;
+/** The offering or section joined to a code: "-4-FY", "_AUT_U_1", "-vl", but not "-DATA MINING". */
+const CODE_SUFFIX_PATTERN =
+  /^(?:[-_.*](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z])|[a-z]{2})(?![\p{L}\d]))+/u;
 /** The section after a code: " 001", " L2A", or " AB" with no name after it. */
 const SECTION_PATTERN = /^ (?:\d{2,4}|[A-Z]{1,2}\d[A-Z\d]{0,2}|[A-Z]{1,3}(?! ?[\p{L}&]))(?= |$)/u;
 
@@ -51,7 +54,7 @@ function removeCodes(
 
 function splitSegments(text: string): Segment[] {
   // The pattern captures, so the parts alternate between segments and separators.
-  const parts = text.split(SEPARATOR_PATTERN);
+  const parts = joinWordLists(text.split(SEPARATOR_PATTERN));
   const segments: Segment[] = [];
   let isBracketed = false;
   for (let index = 0; index < parts.length; index += 2) {
@@ -59,10 +62,17 @@ function splitSegments(text: string): Segment[] {
     const segmentText = parts[index] ?? '';
     const lastBracket = LAST_BRACKET_PATTERN.exec(separator);
     if (lastBracket) isBracketed = lastBracket[1] !== undefined;
-    const phrase = parsePhrase(segmentText);
-    if (phrase.words.length === 0) continue;
+    if (segmentText === '') continue;
+    const { words, name, stem, classType } = parsePhrase(segmentText);
+    // "Room" stands alone once "B204" has been removed as a code candidate.
+    const isCodeLabel =
+      parts[index + 1]?.startsWith(` ${CODE_PLACEHOLDER}`) && NUMBERED_QUALIFIERS.getValue(words);
+    if (words.length === 0 || isCodeLabel) continue;
     segments.push({
-      ...phrase,
+      words,
+      name,
+      stem,
+      classType,
       text: segmentText.trim(),
       separator: separator.includes(CODE_PLACEHOLDER) ? null : separator,
       isBracketed,

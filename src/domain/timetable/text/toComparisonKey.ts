@@ -1,7 +1,7 @@
 import { foldText } from '../../text/normalizeText';
 
-/** Everything but letters, digits and the signs of "C++" and "C#". */
-const INSIGNIFICANT_PATTERN = /[^\p{L}\p{M}\d+#]/gu;
+/** Everything but letters, digits, numerals such as "Ⅱ" and the signs of "C++" and "C#". */
+const INSIGNIFICANT_PATTERN = /[^\p{L}\p{M}\p{Nl}\d+#]/gu;
 
 /** Returns a key that is equal for spellings of one code or name, such as "CS 101" and "cs-101". */
 export function toComparisonKey(text: string): string {

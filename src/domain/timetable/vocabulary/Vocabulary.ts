@@ -1,7 +1,7 @@
 import { foldText } from '../../text/normalizeText';
 
 /** A run of letters or a run of digits: "TD" and "2" in "TD2". */
-export const WORD_PATTERN = /[\p{L}\p{M}]+|\d+/gu;
+export const WORD_PATTERN = /[\p{L}\p{M}\p{Nl}]+|\d+/gu;
 const ENTRY_SEPARATOR_PATTERN = /[,\n]/;
 
 /** Returns the words of `text` in lower case without accents. */

@@ -1,6 +1,7 @@
 import { Vocabulary } from './Vocabulary';
 
 export const TEST_CLASS_TYPE = 'Test';
+export const INDUCTION_CLASS_TYPE = 'Induction';
 
 /** Gyms and clubs hold classes and workshops too. */
 const GENERAL_CLASS_TYPES = [
@@ -10,10 +11,16 @@ const GENERAL_CLASS_TYPES = [
   'Revision',
   'Presentation',
   TEST_CLASS_TYPE,
+  INDUCTION_CLASS_TYPE,
 ];
 
 export function isAcademicClassType(classType: string | null): boolean {
   return classType !== null && !GENERAL_CLASS_TYPES.includes(classType);
+}
+
+/** Tests and inductions also fall outside teaching weeks, so they start and extend no term. */
+export function isTeachingClass({ classType }: { classType?: string | null }): boolean {
+  return classType !== TEST_CLASS_TYPE && classType !== INDUCTION_CLASS_TYPE;
 }
 
 /** Words that name a class type even beside a module's name, as in "Algebra Lecture". */
@@ -28,13 +35,13 @@ export const CLASS_TYPES = new Vocabulary([
   ],
   [
     'Seminar',
-    `seminar, seminars, sem, proseminar, hauptseminar, oberseminar, blockseminar, séminaire
+    `seminar, seminars, seminare, sem, proseminar, hauptseminar, oberseminar, blockseminar, séminaire
     seminario, seminarium, seminaari, seminář, szeminárium, seminari, konwersatorium, семинар, семінар`,
   ],
   [
     'Tutorial',
     `problem based learning, team based learning, small group teaching
-    tutorial, tutorials, tut, tute, supervision, recitation, tutorium, tutorat, tutoría, tutorato
+    tutorial, tutorials, tut, tute, supervision, recitation, tutorium, tutorien, tutorat, tutoría, tutorato
     td, tds, ctd, travaux dirigés, werkcollege, werkgroep, instructie, handledning, lektion, veiledning`,
   ],
   [
@@ -54,10 +61,10 @@ export const CLASS_TYPES = new Vocabulary([
   [
     'Practical',
     `practical, practicals, prac, pra, computer practical, practicum, computerpracticum
-    praktikum, tp, travaux pratiques, prácticas, clase práctica, aula prática, pràctiques
+    praktikum, praktika, tp, travaux pratiques, prácticas, clase práctica, aula prática, pràctiques
     практическое занятие, практика, пр, пз`,
   ],
-  ['Workshop', 'workshop, workshops, computer workshop, wksp, wks, wrk, wsh'],
+  ['Workshop', 'workshop, masterclass, workshops, computer workshop, wksp, wks, wrk, wsh'],
   ['Discussion', 'discussion, discussion section, dis, disc, precept'],
   [
     'Revision',

@@ -17,12 +17,12 @@ export const KIND_KEYWORDS = new Vocabulary<KindKeyword>([
     study week, study day, revision week, consolidation week, academic week, teaching week, swotvac
     non-teaching, blackout, self study, self studies, independent study, private study, christmas
     easter, thanksgiving, good friday, first day, last day, term starts, term ends, term begins
-    start of term, end of term, classes begin, classes end, induction, orientation, welcome, freshers
+    start of term, end of term, classes begin, classes end, freshers
     enrolment, enrollment, registration, graduation, open day, careers fair, career fair, grading, marking
-    vacances, férié, fériés, congé, congés, fermeture, rentrée, réunion, soutenance, soutenances
+    vacances, férié, fériés, congé, congés, fermeture, réunion, soutenance, soutenances
     banalisé, banalisée, autonomie, toussaint, noël, pâques, relâche, interruption
     *ferien, *feiertag, vorlesungsfrei*, selbststudium, *einsicht, *anmeldung, prüfungswoche
-    prüfungszeitraum, prüfungsphase, klausurphase, klausurwoche, einführungsveranstaltung, weihnacht*
+    prüfungszeitraum, prüfungsphase, klausurphase, klausurwoche, weihnacht*
     *vakantie, feestdag, zelfstudie, onderwijsvrij, lesvrij, *inzage, tentamenweek, tentamenperiode
     självstudier, *anmälan, tentamensperiod, helgdag, jullov, påsklov, ferie, juleferie, påskeferie
     helligdag, selvstudium, selvstudie, egenstudie, eksamensperiode, loma, tenttiviikko
@@ -45,10 +45,23 @@ export const KIND_KEYWORDS = new Vocabulary<KindKeyword>([
     modulprüfung, abschlussprüfung, zwischenprüfung, nachprüfung, wiederholungsprüfung, teilprüfung
     prüfungstermin, *tentamen, herkansing, herexamen, tenta, omtenta, *eksamen, *tentti, välikoe, lokapróf
     egzamin, zkouška, skúška, *vizsga, ispit, izpit, eksam, egzaminas, esame, esami, appello, prova scritta
+    convocatoria ordinaria, convocatoria extraordinaria
     exame, parcial, sınav, sınavı, vize, bütünleme, экзамен, іспит, εξέταση, thi cuối kỳ, thi giữa kỳ
     lịch thi, ujian, peperiksaan, *考试*, *考試*, *試験*, 시험, 중간고사, 기말고사, امتحان, מבחן, בחינה`,
   ],
 ]);
+
+/** Words of the events that precede teaching. They also occur in the topic of a first lecture. */
+export const INDUCTION_WORDS =
+  createWordList(`induction, orientation, welcome, o-week, safety briefing, meet your, meet the
+  rentrée, accueil, einführungsveranstaltung, vorbesprechung, *begrüßung, orientierung*, o-woche, vorkurs
+  introductiedag, introductieweek, upprop, studiestart, bienvenida, acogida, accoglienza, acolhimento`);
+
+/** Subjects whose words are otherwise class types, exam words or deadline words. */
+export const SUBJECT_PHRASES =
+  createWordList(`group theory, group project, theory and practice, theorie und praxis, teaching practice
+  social class, working class, clinical practice
+  studio practice, due process, due diligence, examen philosophicum, examen facultatum`);
 
 /** Words that name an exam only when they stand alone: "Final Year Project" is a module. */
 export const STANDALONE_EXAM_WORDS = createWordList(

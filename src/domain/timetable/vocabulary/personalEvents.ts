@@ -1,4 +1,4 @@
-import { createWordList, Vocabulary } from './Vocabulary';
+import { createWordList, splitWords, Vocabulary } from './Vocabulary';
 
 /**
  * Words of events that are no module. A `certain` word decides alone. A `possible` word also occurs
@@ -10,6 +10,7 @@ export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible' | 'academic'
     `*ology, *ologie, *ología, *nomics, *physik, *matik, *technik, *physics, *matics, *istics, *graphy, *sophy, theory, studies
     science, sciences, introduction, intro, principles, foundations, methods, analysis, history, law
     policy, politics, ethics, management, engineering, design, media, research, professional, clinical
+    algebra, calculus, chemistry, systems, structures, programming, learning, networks, accounting
     social work, soziale arbeit, travail social, trabajo social, droit, derecho, diritto`,
   ],
   [
@@ -36,6 +37,10 @@ export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible' | 'academic'
     trabajo, fútbol, entrenamiento, treino, lavoro, allenamento, работа`,
   ],
 ]);
+
+export function hasAcademicWord(text: string): boolean {
+  return PERSONAL_WORDS.findMatches(splitWords(text)).some(({ value }) => value === 'academic');
+}
 
 /** Words of a slot that the timetable holds open for no module in particular. */
 export const PLACEHOLDER_WORDS = createWordList(

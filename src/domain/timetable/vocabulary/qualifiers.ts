@@ -1,4 +1,4 @@
-import { createWordList } from './Vocabulary';
+import { createWordList, Vocabulary } from './Vocabulary';
 
 /** Followed by a number or letter, these name a group, room or period: "Group B", "Salle 12". */
 export const NUMBERED_QUALIFIERS =
@@ -26,6 +26,11 @@ export const HONORIFICS = createWordList(
 );
 
 /** Words that join a class type to what follows: "Übung zu Analysis", "Lecture with Sam Lee". */
-export const CONNECTIVES =
-  createWordList(`group, and, or, in, on, of, for, to, at, by, with, is, et, de, d, du
-  des, en, avec, und, zu, zur, zum, für, bei, mit, van, och, og, med, y, con, di, del, della, da, do, z`);
+export const CONNECTIVES = new Vocabulary<'conjunction' | 'other'>([
+  ['conjunction', 'and, or, et, und, och, og, y'],
+  [
+    'other',
+    `group, in, on, of, for, to, at, by, with, is, de, d, du, des, en, avec, zu, zur, zum, für, bei
+    mit, van, med, con, di, del, della, da, do, z`,
+  ],
+]);
