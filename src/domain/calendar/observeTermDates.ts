@@ -1,6 +1,7 @@
 import type { Day } from 'date-fns';
 
 import { toCalendarDate } from './calendarDate';
+import { shiftToCampusDays } from './shiftToCampusDays';
 import type { TermDates } from './term';
 import {
   addCalendarWeeks,
@@ -11,7 +12,7 @@ import {
 import { groupByKey } from '../collections';
 import type { DetectedClass } from '../timetable/detectedTimetable';
 import { detectModuleTerms } from '../timetable/detectTerms';
-import { TEST_CLASS_TYPE } from '../timetable/vocabulary/classTypes';
+import { isTeachingClass } from '../timetable/vocabulary/classTypes';
 
 export interface TermClass extends DetectedClass {
   /** Any key that the classes of one module share. */
@@ -31,8 +32,8 @@ function groupByModule(
 
 /** Returns the spans in which `classes` are taught, in weeks that start on `firstWeekday`. */
 export function observeTermDates(classes: readonly TermClass[], firstWeekday: Day): TermDates[] {
-  const taughtClasses = classes.filter(
-    ({ isUnselected, classType }) => !isUnselected && classType !== TEST_CLASS_TYPE,
+  const taughtClasses = shiftToCampusDays(
+    classes.filter((item) => !item.isUnselected && isTeachingClass(item)),
   );
   const otherClasses = classes.filter(({ isUnselected }) => isUnselected);
   const observedTerms = detectModuleTerms(

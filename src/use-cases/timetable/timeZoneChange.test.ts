@@ -1,3 +1,4 @@
+import { listTerms } from '@/database/terms';
 import { listWeeks } from '@/database/weeks';
 import { setTimeZone } from '@test/support/setTimeZone';
 import {
@@ -25,6 +26,17 @@ describe.each(['Europe/London', 'America/Los_Angeles', 'Pacific/Auckland'])(
       await syncEvents(context);
 
       expect(await listWeeks(context.database)).toEqual(expectedWeeks);
+    });
+
+    it('starts on the same Monday when it is set up there', async () => {
+      const events = buildSydneyEvents(12);
+      setTimeZone(timeZone);
+
+      const context = await createTimetableContext(events);
+
+      expect(await listTerms(context.database)).toMatchObject([
+        { startDate: '2027-03-01', weekCount: 12, breakStartDates: ['2027-04-12'] },
+      ]);
     });
 
     it('keeps its earlier weeks when the feed grows', async () => {
