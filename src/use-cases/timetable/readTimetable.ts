@@ -1,6 +1,7 @@
 import { addMonths, startOfISOWeek } from 'date-fns';
 
 import { listConnectedCalendars } from '@/database/connectedCalendars';
+import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import {
   type CalendarCandidate,
@@ -10,21 +11,39 @@ import {
 import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { createSetupDraft, type SetupDraft } from '@/domain/setup/setupDraft';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
-import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
+import {
+  areEventListsEqual,
+  type CalendarEvent,
+  type DeviceCalendar,
+} from '@/domain/timetable/calendarEvent';
+import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { detectTimetable } from '@/domain/timetable/detectTimetable';
 import { MAX_ICS_BYTE_COUNT, parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
+import { getTimetableSync } from './timetableSyncState';
 
 /** In each direction. It covers the whole current academic year on any day of it. */
 const READ_RANGE_MONTHS = 12;
 
+/** Most foreground syncs read the same events as the last one, and reuse its result. */
+async function getDetectedTimetable(
+  context: AppContext,
+  events: readonly CalendarEvent[],
+): Promise<DetectedTimetable> {
+  const { snapshot } = getTimetableSync(context).store.getState();
+  if (snapshot && areEventListsEqual(snapshot.events, events)) return snapshot.detected;
+  const moduleIds = await getModuleIdsByMatchKey(context.database);
+  return detectTimetable(events, new Set(moduleIds.keys()));
+}
+
 export async function readCalendarSnapshot(
-  { services }: AppContext,
+  context: AppContext,
   calendars: DeviceCalendar[],
 ): Promise<TimetableSnapshot> {
+  const { services } = context;
   const now = services.clock.getCurrentTime();
   const events = await services.calendar.listEvents(
     calendars.map(({ id }) => id),
@@ -39,12 +58,12 @@ export async function readCalendarSnapshot(
     sourceTexts: calendars.flatMap(({ title, sourceName }) => [title, sourceName]),
     isComplete: calendars.every(({ isSynced }) => isSynced),
     events,
-    detected: detectTimetable(events),
+    detected: await getDetectedTimetable(context, events),
   };
 }
 
 export async function readFileSnapshot(
-  { services }: AppContext,
+  context: AppContext,
   file: PickedFile,
 ): Promise<TimetableSnapshot> {
   if (file.byteCount > MAX_ICS_BYTE_COUNT) {
@@ -54,7 +73,7 @@ export async function readFileSnapshot(
     );
   }
   const { name, sourceHints, events } = parseIcsCalendar(
-    await services.fileStorage.readText(file.path),
+    await context.services.fileStorage.readText(file.path),
   );
   return {
     source: 'file',
@@ -62,7 +81,7 @@ export async function readFileSnapshot(
     sourceTexts: [file.fileName, name ?? '', ...sourceHints],
     isComplete: true,
     events,
-    detected: detectTimetable(events),
+    detected: await getDetectedTimetable(context, events),
   };
 }
 

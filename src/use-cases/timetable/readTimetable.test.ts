@@ -1,0 +1,35 @@
+import {
+  buildEconomicsEvents,
+  buildWeeklyEvents,
+  createTimetableContext,
+  syncEvents,
+} from '@test/support/timetableFixtures';
+
+const TOPICS = ['Cells', 'Blood', 'Nerves', 'Lungs', 'Kidneys', 'Skin', 'Bones', 'Glands'];
+
+function buildTopicEvents(moduleTitle, start) {
+  return buildWeeklyEvents(moduleTitle, start, TOPICS.length).map((event, index) => ({
+    ...event,
+    title: `${TOPICS[index]} - ${moduleTitle} - Lecture`,
+  }));
+}
+
+describe('a repeated sync', () => {
+  it('reuses the detected timetable of equal events', async () => {
+    const context = await createTimetableContext(buildEconomicsEvents());
+    const previousState = await syncEvents(context);
+
+    const state = await syncEvents(context, buildEconomicsEvents());
+
+    expect(state.snapshot.detected).toBe(previousState.snapshot.detected);
+  });
+
+  it('offers no module when a topic-first feed has only its last weeks', async () => {
+    const events = buildTopicEvents('Physiology', '2026-10-05T10:00');
+    const context = await createTimetableContext(events);
+
+    const { offer } = await syncEvents(context, events.slice(-2));
+
+    expect(offer.modules).toEqual([]);
+  });
+});
