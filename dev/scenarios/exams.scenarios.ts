@@ -44,7 +44,7 @@ function setExamCalendar({ services }: ScenarioContext, statisticsTime: string):
 /** The exam calendar has one moved exam, one unchanged, two new and one in an unknown module. */
 export async function seedExamCalendar(context: ScenarioContext): Promise<void> {
   await seedMidTerm(context);
-  setExamCalendar(context, '2027-02-16T14:00');
+  setExamCalendar(context, '2027-02-15T14:00');
 }
 
 /** The exam calendar was imported, and the Statistics exam has moved in it since. */

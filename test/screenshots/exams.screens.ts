@@ -34,6 +34,12 @@ defineScreenStates('exams', [
   { name: 'detail-free', scenario: 'mid-term', prepare: createExamSteps(STATISTICS_EXAM) },
   { name: 'detail-plus', scenario: 'revision', prepare: createExamSteps(STATISTICS_EXAM) },
   { name: 'coming-up', scenario: 'week-vacation' },
+  { name: 'after-last-term', scenario: 'exams-past' },
+  {
+    name: 'module',
+    scenario: 'revision-no-notes',
+    prepare: createExamSteps(STATISTICS_EXAM, 'All notes for this module'),
+  },
 ]);
 
 defineScreenStates('exam-import', [

@@ -5,6 +5,8 @@ import {
   type AssessmentTarget,
   type Booking,
   getSubjectKey,
+  TIMETABLE_FILE_SOURCE_ID,
+  TIMETABLE_SOURCE_ID,
 } from './assessment';
 import {
   countDaysApart,
@@ -44,6 +46,8 @@ export interface ImportCandidate extends ImportChoice {
   assessment: Assessment;
   /** `dismissed`: the student declined or deleted it earlier. */
   status: 'new' | 'moved' | 'unchanged' | 'dismissed';
+  /** Whether a sync asks the student to review it. */
+  isOffered: boolean;
   /** The time and room after the import. */
   booking: Booking;
   record: AssessmentRecord | undefined;
@@ -150,6 +154,20 @@ function createRelevanceTest(
   };
 }
 
+function shouldOffer(match: Match, feed: AssessmentFeed, state: ImportState): boolean {
+  const { assessment, record, target, moduleId } = match;
+  if (record || isBookingPast(assessment, state.now)) return false;
+  // The student entered this exam with another time.
+  if (target)
+    return target.kind === 'exam' && compareWithTarget(match).booking.start !== target.start;
+  if (moduleId !== null) return true;
+  // Any single event in an exam timetable counts as a sitting, a dental appointment included.
+  const isTeachingTimetable = [TIMETABLE_SOURCE_ID, TIMETABLE_FILE_SOURCE_ID].includes(
+    feed.sourceId,
+  );
+  return isTeachingTimetable && !state.moduleIdsByMatchKey.has(getSubjectKey(assessment));
+}
+
 /** Compares `feed` with what the student already has. */
 export function listImportCandidates(feed: AssessmentFeed, state: ImportState): ImportCandidate[] {
   const matches = matchFeed(feed, state);
@@ -159,9 +177,17 @@ export function listImportCandidates(feed: AssessmentFeed, state: ImportState): 
     const { kind, eventId, start, title } = match.assessment;
     return {
       ...match,
-      key: JSON.stringify([feed.sourceId, kind, eventId, start, title]),
+      key: JSON.stringify([
+        feed.sourceId,
+        kind,
+        eventId,
+        start,
+        title,
+        getSubjectKey(match.assessment),
+      ]),
       status,
       booking,
+      isOffered: shouldOffer(match, feed, state),
       isSelected: status === 'moved' || (status === 'new' && isRelevant(match)),
     };
   });
@@ -172,20 +198,13 @@ export function listOfferedCandidates(
   feeds: readonly AssessmentFeed[],
   state: ImportState,
 ): ImportCandidate[] {
-  const candidates = feeds.flatMap((feed) =>
-    listImportCandidates(feed, state)
-      .filter(({ assessment, status, moduleId }) => {
-        if (status !== 'new' || isBookingPast(assessment, state.now)) return false;
-        if (moduleId !== null) return true;
-        // Any single event in an exam calendar counts as a sitting, a dental appointment included.
-        return !feed.calendar && !state.moduleIdsByMatchKey.has(getSubjectKey(assessment));
-      })
-      .map((candidate) => ({ candidate, feed })),
-  );
-  const findFirstFeed = (assessment: Assessment): AssessmentFeed | undefined =>
-    candidates.find(({ candidate }) => isSameSitting(candidate.assessment, assessment))?.feed;
-  return candidates
-    .filter(({ candidate, feed }) => findFirstFeed(candidate.assessment) === feed)
-    .map(({ candidate }) => ({ ...candidate, isSelected: true }))
-    .sort((first, second) => first.booking.start.localeCompare(second.booking.start));
+  const offers: ImportCandidate[] = [];
+  for (const feed of feeds) {
+    const feedOffers = listImportCandidates(feed, state).filter(
+      ({ isOffered, assessment }) =>
+        isOffered && !offers.some((offer) => isSameSitting(offer.assessment, assessment)),
+    );
+    offers.push(...feedOffers.map((offer) => ({ ...offer, isSelected: true })));
+  }
+  return offers.sort((first, second) => first.booking.start.localeCompare(second.booking.start));
 }

@@ -4,11 +4,13 @@ import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isExamOver } from '@/domain/exams/exam';
 import { useEntitlement } from '@/features/plus';
 import { NextRevision, RevisionTopicsSection } from '@/features/revision';
 import { ExamTodosSection } from '@/features/todos';
+import { SPACING } from '@/theme/layout';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -66,7 +68,7 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
         </TopBar>
       }
     >
-      <Card isPadded={false}>
+      <Card isPadded={false} style={styles.card}>
         <ExamHeader exam={exam} />
         {isUpcoming && <NextRevision exams={[exam]} />}
       </Card>
@@ -84,3 +86,7 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm },
+});

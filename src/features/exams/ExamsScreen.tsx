@@ -30,7 +30,7 @@ import { useExams } from './useExams';
 function formatOverline(nextExam: Exam | undefined, now: Date): string {
   if (!nextExam) return 'Nothing coming up';
   const countdown = formatDaysToExam(nextExam, now).toLowerCase();
-  return countDaysToExam(nextExam, now) > 1 ? `Next in ${countdown}` : `Next is ${countdown}`;
+  return countDaysToExam(nextExam, now) > 1 ? `Next in ${countdown}` : `Next exam ${countdown}`;
 }
 
 function ExamListSection({

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   seedExamCalendar,
@@ -105,15 +105,10 @@ describe('revision planner', () => {
   it('limits the topics to the weeks that the student picks', async () => {
     const user = await renderExams(seedRevision);
 
-    await pressAppButtons(
-      user,
-      /^Statistics exam/,
-      /^What this exam covers/,
-      /^First week/,
-      /^Week 4/,
-      'Save',
-    );
+    await pressAppButtons(user, /^Statistics exam/, /^What this exam covers/, /^First week/);
+    await user.press(await screen.findByRole('radio', { name: /^Week 4/ }));
+    await pressAppButtons(user, 'Save');
 
-    await waitFor(() => expect(screen.getByText('0 of 2 topics')).toBeOnTheScreen());
+    expect(await screen.findByText('0 of 2 topics')).toBeOnTheScreen();
   });
 });

@@ -73,9 +73,11 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
                   minutesLeft > 0 ? `${minutesLeft} min left` : 'Time’s up',
                 ])}
               </Text>
-              <Text role="heading" variant="headline" numberOfLines={2}>
-                {topic.heading ?? formatTopicTitle(topic)}
-              </Text>
+              {isExpanded && (
+                <Text role="heading" variant="headline" numberOfLines={2}>
+                  {topic.heading ?? formatTopicTitle(topic)}
+                </Text>
+              )}
             </View>
             <IconButton
               variant="plain"
@@ -110,8 +112,8 @@ const useStyles = createThemedStyles((palette) => ({
   container: { maxHeight: '42%', paddingVertical: SPACING.xs },
   card: { flexShrink: 1, borderRadius: RADIUS.card, paddingVertical: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  labels: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
+  labels: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   question: { marginTop: SPACING.sm },
   ratings: {
     flexDirection: 'row',

@@ -19,6 +19,7 @@ import { importAssessments } from './importAssessments';
 import { pickExamFile } from './readExamTimetable';
 import { saveExam } from './saveExam';
 import { deleteModule } from '../modules/deleteModule';
+import { addModule } from '../modules/editModules';
 
 let context;
 
@@ -239,6 +240,15 @@ describe('a later import', () => {
     await importFile([{}], { isSelected: true });
 
     expect(await listExams(context.database)).toMatchObject([{ id }]);
+  });
+
+  it('selects an exam once the student has added its module', async () => {
+    await importFile(buildUnknownSittings(21));
+    await addModule(context, { code: 'HIST3000', title: 'Empires' });
+
+    await importFile(buildUnknownSittings(22));
+
+    expect(await listExams(context.database)).toMatchObject([{ module: { title: 'Empires' } }]);
   });
 
   it('suggests the module that the student assigned before', async () => {

@@ -77,15 +77,21 @@ async function applyCandidate(
   transaction: QueryExecutor,
   services: DeviceServices,
   sourceId: string,
-  candidate: ImportCandidate,
+  suggestion: ImportCandidate,
+  { isSelected, moduleId }: ImportChoice,
 ): Promise<void> {
-  const { assessment, status, isSelected, booking, record, target } = candidate;
-  if (target && status === 'moved') {
-    if (!isSelected) return;
-    await moveTarget(transaction, target, booking);
-  }
+  const { assessment, status, booking, record, target } = suggestion;
+  // Leaving another student's exam unselected does not decline it.
+  if (status === 'new' && !isSelected && !suggestion.isSelected && !suggestion.isOffered) return;
+  // The old record lets the next import suggest the move again.
+  if (status === 'moved' && !isSelected && record) return;
+
+  if (target && isSelected) await moveTarget(transaction, target, booking);
   const sourceRecord = record?.sourceId === sourceId ? record : undefined;
-  const addedId = !target && isSelected ? await addTarget(transaction, services, candidate) : null;
+  const addedId =
+    !target && isSelected
+      ? await addTarget(transaction, services, { ...suggestion, moduleId })
+      : null;
   await upsertAssessmentRecord(transaction, {
     ...assessment,
     id: sourceRecord?.id ?? services.idGenerator.createId(),
@@ -97,23 +103,20 @@ async function applyCandidate(
 
 /**
  * Applies the reviewed `choices` in one transaction. It compares `feeds` with the database again,
- * so repeating a call adds nothing. An unselected assessment is recorded as declined.
+ * so repeating a call adds nothing. An unselected suggestion is recorded as declined.
  */
 export function importAssessments(
   { database, services }: AppContext,
   feeds: readonly AssessmentFeed[],
   choices: readonly ImportChoice[],
 ): Promise<void> {
-  const choicesByKey = new Map(
-    choices.map(({ key, isSelected, moduleId }) => [key, { isSelected, moduleId }]),
-  );
+  const choicesByKey = new Map(choices.map((choice) => [choice.key, choice]));
   return database.runTransaction(async (transaction) => {
     for (const feed of feeds) {
       const state = await loadImportState(transaction, services.clock.getCurrentTime());
       for (const candidate of listImportCandidates(feed, state)) {
         const choice = choicesByKey.get(candidate.key);
-        if (choice)
-          await applyCandidate(transaction, services, feed.sourceId, { ...candidate, ...choice });
+        if (choice) await applyCandidate(transaction, services, feed.sourceId, candidate, choice);
       }
       if (feed.calendar) await addExamCalendar(transaction, feed.calendar);
     }

@@ -15,10 +15,12 @@ import {
   buildEconomicsEvents,
   buildLawEvents,
   createTimetableContext,
+  findModuleByCode,
   syncEvents,
 } from '@test/support/timetableFixtures';
 
 import { dismissMoveNotice, listMoveNotices } from './moveNotices';
+import { saveExam } from './saveExam';
 import { syncAssessments } from './syncAssessments';
 
 const EXAM = {
@@ -49,6 +51,11 @@ async function acceptFromTimetable(...events) {
   await answerOffers(context, { isSelected: true });
 }
 
+async function addAfternoonExam() {
+  const { id: moduleId } = await findModuleByCode(context, 'ECON201');
+  await saveExam(context, { moduleId, startsAt: new Date(2027, 0, 12, 14), format: 'essay' });
+}
+
 async function listOfferTitles() {
   return (await listOffers(context)).map(({ assessment }) => assessment.title);
 }
@@ -73,6 +80,24 @@ describe('the teaching timetable', () => {
     await syncTeachingTimetable(MOVED_EXAM);
 
     expect(await listOfferTitles()).toEqual([]);
+  });
+
+  it('offers its own time for an exam that the student entered', async () => {
+    await addAfternoonExam();
+
+    await syncTeachingTimetable(EXAM);
+
+    expect(await listOffers(context)).toMatchObject([{ status: 'moved' }]);
+  });
+
+  it('keeps the student’s time after its own is declined', async () => {
+    await addAfternoonExam();
+    await syncTeachingTimetable(EXAM);
+    await answerOffers(context, { isSelected: false });
+
+    await syncTeachingTimetable(EXAM);
+
+    expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 12, 14)]);
   });
 
   it('adds an accepted deadline as an assignment', async () => {

@@ -3,7 +3,9 @@ import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseStart } from '@/domain/exams/assessment';
 import { formatBooking } from '@/domain/exams/describeAssessments';
+import { formatExamTime } from '@/domain/exams/exam';
 import { getNewModuleName, type ImportCandidate } from '@/domain/exams/importCandidates';
 import { getModuleShortName } from '@/domain/modules/module';
 import { useModules } from '@/features/app-data';
@@ -62,9 +64,14 @@ export function CandidateRow({
         <CheckboxIndicator isChecked={isSelected} />
         <View style={styles.fill}>
           <Text numberOfLines={2}>{title}</Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {bookingText}
+          <Text variant="caption" color="secondaryText">
+            {formatExamTime(parseStart(booking.start), now, formatter)}
           </Text>
+          {booking.location !== null && (
+            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+              {booking.location}
+            </Text>
+          )}
           {target && (
             <Text variant="caption" color="orange" numberOfLines={2}>
               {previousText}

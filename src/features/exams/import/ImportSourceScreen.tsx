@@ -131,7 +131,7 @@ export function ImportSourceScreen(): ReactElement {
                 icon={FileDownIcon}
                 tone="green"
                 title="Choose an .ics file"
-                subtitle="Download it from your university’s exams page"
+                subtitle="From your university’s exams page"
                 onPress={fileAction.run}
               />
             </ListGroup>
