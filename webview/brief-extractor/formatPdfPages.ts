@@ -17,12 +17,15 @@ interface BodyStyle {
   fontSize: number;
   left: number;
   right: number;
+  /** The distance between the lines of a paragraph, as a multiple of the font size. */
+  lineSpacing: number;
 }
 
 type Paragraph = [PdfLine, ...PdfLine[]];
 
 // Multiples of the font size.
-const MAX_LINE_SPACING = 1.75;
+const DEFAULT_LINE_SPACING = 1.4;
+const MIN_PARAGRAPH_GAP = 0.3;
 const MAX_MID_SENTENCE_LINE_SPACING = 2.6;
 const CHARACTER_WIDTH = 0.6;
 const MIN_HEADING_SIZE = 1.12;
@@ -34,6 +37,24 @@ const LOWERCASE_START_PATTERN = /^\(?\p{Ll}/u;
 const HYPHENATED_END_PATTERN = /\p{Ll}-$/u;
 /** "end.", "end.”" or "(5 marks)" */
 const SENTENCE_END_PATTERN = /(?:[.:?!][)"”]?|(?:marks?|points|words)[)\]])$/;
+
+function getSpacing(previous: PdfLine, line: PdfLine): number {
+  return (line.baseline - previous.baseline) / line.fontSize;
+}
+
+/** Measures the median over lines that start in lower case, which continue their paragraph. */
+function getLineSpacing(lines: readonly PdfLine[]): number {
+  const spacings = lines
+    .flatMap((line, index) => {
+      const previous = lines[index - 1];
+      return previous && LOWERCASE_START_PATTERN.test(line.text) && !parseListMarker(line.text)
+        ? getSpacing(previous, line)
+        : [];
+    })
+    .filter((spacing) => spacing >= 1 && spacing < MAX_MID_SENTENCE_LINE_SPACING)
+    .sort((first, second) => first - second);
+  return spacings[Math.floor(spacings.length / 2)] ?? DEFAULT_LINE_SPACING;
+}
 
 function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
   const fonts = groupByKey(
@@ -51,6 +72,7 @@ function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
     fontSize: mostUsed.font.fontSize,
     left: lines.reduce((minimum, { left }) => Math.min(minimum, left), Infinity),
     right: rightEdges[Math.floor(rightEdges.length * RIGHT_MARGIN_PERCENTILE)] ?? 0,
+    lineSpacing: getLineSpacing(lines),
   };
 }
 
@@ -63,12 +85,12 @@ function isContinuation(previous: PdfLine, line: PdfLine, body: BodyStyle): bool
   if (parseListMarker(line.text) || line.text.includes(CELL_SEPARATOR)) return false;
   if (Math.abs(line.fontSize - previous.fontSize) > 1) return false;
 
-  const spacing = (line.baseline - previous.baseline) / line.fontSize;
+  const spacing = getSpacing(previous, line);
   const endsSentence = SENTENCE_END_PATTERN.test(previous.text);
   if (!endsSentence && LOWERCASE_START_PATTERN.test(line.text)) {
     return spacing < MAX_MID_SENTENCE_LINE_SPACING;
   }
-  if (spacing <= 0 || spacing > MAX_LINE_SPACING) return false;
+  if (spacing <= 0 || spacing > body.lineSpacing + MIN_PARAGRAPH_GAP) return false;
   if (endsSentence && parsePartLabel(line.text)) return false;
 
   const startsEmphasized = line.fragments.slice(0, 1).some((first) => isEmphasized(first, body));

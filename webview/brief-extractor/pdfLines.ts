@@ -65,7 +65,10 @@ function listMarginLines(lines: readonly PdfLine[]): PdfLine[] {
     .filter((_, index) => index < MARGIN_LINE_COUNT || index >= lines.length - MARGIN_LINE_COUNT);
 }
 
-/** Returns the lines of all pages without page numbers, headers and footers. */
+/**
+ * Returns the lines of all pages without page numbers, headers and footers. The first page's header
+ * is kept, because it is often the only place for a worksheet's title, year and deadline.
+ */
 export function removeRunningLines(pages: readonly PdfLine[][]): PdfLine[] {
   const marginLines = pages
     .flatMap(listMarginLines)
@@ -75,8 +78,12 @@ export function removeRunningLines(pages: readonly PdfLine[][]): PdfLine[] {
     ({ text, baseline }) => `${Math.round(baseline)} ${text.replace(/\d+/g, '')}`,
   );
   const minRepeatCount = Math.max(2, pages.length / 2);
+  const firstHeaderLines = listMarginLines(pages[0] ?? []).slice(0, MARGIN_LINE_COUNT);
+  const repeatedLines = [...groups.values()]
+    .filter((group) => group.length >= minRepeatCount)
+    .flat();
   const runningLines = new Set([
-    ...[...groups.values()].filter((group) => group.length >= minRepeatCount).flat(),
+    ...repeatedLines.filter((line) => !firstHeaderLines.includes(line)),
     ...marginLines.filter(({ text }) => PAGE_NUMBER_PATTERN.test(text)),
   ]);
   return pages.flat().filter((line) => !runningLines.has(line));

@@ -8,7 +8,7 @@ export interface TextRun {
 /** Smaller text, in points, is hidden from the reader and is not part of the brief. */
 export const MIN_VISIBLE_FONT_SIZE = 4;
 
-export function joinRuns(runs: readonly TextRun[]): string {
+function joinRuns(runs: readonly TextRun[]): string {
   return runs.map(({ text }) => text).join('');
 }
 
