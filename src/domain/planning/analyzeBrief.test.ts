@@ -14,7 +14,7 @@ describe('analyzeBrief', () => {
       'Outline your thesis and argument for the essay',
       'Draft Part A: the theory',
       'Draft Part B: the case study',
-      'Check the citations and reference list of the essay',
+      'Check the citations and references in the essay',
       'Revise the essay against the brief',
       'Proofread and submit the essay',
     ]);
@@ -120,5 +120,58 @@ describe('analyzeBrief', () => {
         ).toEqual([]);
       }),
     );
+  });
+
+  it('drafts the abstract after the other sections', () => {
+    const titles = listTitles(
+      'Your lab report must include:',
+      '- Abstract',
+      '- Method',
+      '- Results',
+    );
+
+    expect(titles.slice(1, 4)).toEqual([
+      'Draft the method',
+      'Draft the results',
+      'Draft the abstract',
+    ]);
+  });
+
+  it('puts a practical task before the writing that rests on it', () => {
+    expect(listTitles('Complete a shift at a food bank and write an essay about it.')[0]).toBe(
+      'Complete a shift at a food bank',
+    );
+  });
+
+  it('still drafts the essay when the brief lists only attachments', () => {
+    const titles = listTitles(
+      'Write an essay on tides. Attach a cover letter and a short reflection.',
+    );
+
+    expect(titles).toContain('Draft the first half of your argument on tides');
+  });
+
+  it('drafts short work in one step', () => {
+    const titles = listTitles('Write a 400-word essay on tides.');
+
+    expect(titles.filter((title) => title.startsWith('Draft'))).toEqual(['Draft the essay']);
+  });
+
+  it('raises the estimates to the workload that the brief states', () => {
+    const { steps } = analyzeLines(
+      'This should take about 8 hours.',
+      '1. Prove the lemma.',
+      '2. Find the limit.',
+    );
+
+    expect(steps.map(({ estimatedMinutes }) => estimatedMinutes)).toEqual([90, 120, 120, 90, 60]);
+  });
+
+  it('groups the subquestions of a long sheet by question', () => {
+    const questions = [1, 2, 3, 4].flatMap((number) =>
+      [...'abcde'].map((letter) => `Q${number}${letter}. Find the limit.`),
+    );
+
+    expect(listTitles(...questions)).toContain('Work through Question 2a to Question 2e');
   });
 });

@@ -1,15 +1,18 @@
+import { listPartWordCounts } from './deliverables/deliverable';
 import { findDeliverables } from './deliverables/findDeliverables';
 import { selectTaskSections } from './deliverables/selectTaskSections';
 import { classifyWork } from './facts/classifyWork';
 import { type BriefDeadlines, type DateOptions, findDeadlines } from './facts/findDeadlines';
 import { findSourceCount, findTitle, findTopic } from './facts/findSubject';
 import { findWordCount } from './facts/findWordCount';
+import { findWorkloadMinutes } from './facts/findWorkloadMinutes';
 import type { Block } from './parsing/block';
 import { buildOutline, flattenOutline } from './parsing/buildOutline';
 import { parseBlocks } from './parsing/parseBlocks';
 import type { StepDraft, WorkKind } from './plan';
 import { isWholeWork } from './steps/adaptDeliverables';
 import { composeSteps } from './steps/composeSteps';
+import { scaleToWorkload } from './steps/estimateMinutes';
 import { linkInterimDeadlines } from './steps/linkInterimDeadlines';
 
 export interface BriefAnalysis extends BriefDeadlines {
@@ -34,10 +37,7 @@ export function analyzeBrief(briefText: string, dateOptions: DateOptions): Brief
 
   const workType = classifyWork(blocks, deliverables);
   const parts = deliverables.filter((deliverable) => !isWholeWork(deliverable, workType.workKind));
-  const wordCount = findWordCount(
-    blocks,
-    parts.flatMap((part) => part.wordCount ?? []),
-  );
+  const wordCount = findWordCount(blocks, listPartWordCounts(parts));
   const topic = workType.workKind === 'problemSet' ? null : findTopic(taskBlocks);
   const deadlines = findDeadlines(blocks, dateOptions);
 
@@ -54,6 +54,9 @@ export function analyzeBrief(briefText: string, dateOptions: DateOptions): Brief
     workKind: workType.workKind,
     wordCount,
     taskText: joinBlocks(taskBlocks),
-    steps: linkInterimDeadlines(steps, deadlines.interimDeadlines),
+    steps: linkInterimDeadlines(
+      scaleToWorkload(steps, findWorkloadMinutes(blocks)),
+      deadlines.interimDeadlines,
+    ),
   };
 }

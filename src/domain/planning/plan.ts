@@ -16,7 +16,7 @@ export type WorkKind = (typeof WORK_KINDS)[number];
 export const STEP_STATES = ['todo', 'doing', 'done'] as const;
 export type StepState = (typeof STEP_STATES)[number];
 
-export const WORK_KIND_LABELS: Record<WorkKind, string> = {
+const WORK_KIND_LABELS: Record<WorkKind, string> = {
   essay: 'Essay',
   report: 'Report',
   lab: 'Lab',

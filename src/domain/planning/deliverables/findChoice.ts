@@ -1,5 +1,5 @@
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { listSentences } from '../parsing/instructions';
+import { getImperativeActivity, listSentences } from '../parsing/instructions';
 import { CHOICE_PATTERN, STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { formatSmallNumber } from '../vocabulary/wordLists';
 
@@ -20,10 +20,14 @@ const OPTION_LABEL_PATTERN = /^(?:option|topic|prompt|title|question) \w{1,2}\b/
 /** The end of an essay question that is set as a plain paragraph. */
 const ESSAY_QUESTION_END_PATTERN = /(?:\?|\bDiscuss\.?)$/;
 
+/** True for "Assess the role of the army.", but not for "Write 2,000 words" or "Justify your choice". */
+function isEssayTitle(text: string): boolean {
+  if (ESSAY_QUESTION_END_PATTERN.test(text)) return true;
+  return getImperativeActivity(text) === 'write' && !/^write|\byour?\b/i.test(text);
+}
+
 function isOption({ kind, text }: OutlineNode): boolean {
-  return (
-    kind === 'item' || OPTION_LABEL_PATTERN.test(text) || ESSAY_QUESTION_END_PATTERN.test(text)
-  );
+  return kind === 'item' || OPTION_LABEL_PATTERN.test(text) || isEssayTitle(text);
 }
 
 function listLeadingOptions(nodes: readonly OutlineNode[]): OutlineNode[] {
@@ -51,6 +55,18 @@ function parseChoice(node: OutlineNode, followingNodes: readonly OutlineNode[]):
   };
 }
 
+/** "Option A" beside "Option B" is a choice even without a lead-in. */
+function findLabeledChoice(nodes: readonly OutlineNode[]): Choice | null {
+  const options = nodes.filter(({ text }) => /^option \w\b/i.test(text));
+  const [firstOption] = options;
+  if (!firstOption || options.length < 2) return null;
+  return {
+    title: `Choose one of the ${formatSmallNumber(options.length)} options`,
+    blockIndex: firstOption.index,
+    optionNodes: new Set(flattenOutline(options)),
+  };
+}
+
 /** Finds the first choice outside any numbered part, where it would concern only that part. */
 export function findChoice(nodes: readonly OutlineNode[]): Choice | null {
   for (const [index, node] of nodes.entries()) {
@@ -59,5 +75,5 @@ export function findChoice(nodes: readonly OutlineNode[]): Choice | null {
     const choice = parseChoice(node, followingNodes) ?? findChoice(node.children);
     if (choice) return choice;
   }
-  return null;
+  return findLabeledChoice(nodes);
 }

@@ -132,20 +132,6 @@ describe('findDeliverables', () => {
     expect(texts).toEqual(['Choose one of the two questions']);
   });
 
-  it('splits a sentence with several commands', () => {
-    expect(
-      listTexts('You should describe each vase, compare their glazes, and explain the difference.'),
-    ).toEqual(['describe each vase', 'compare their glazes', 'explain the difference']);
-  });
-
-  it('splits a sentence that lists sections', () => {
-    expect(listTexts('It must include a summary, a budget and a timeline.')).toEqual([
-      'a summary',
-      'a budget',
-      'a timeline',
-    ]);
-  });
-
   it('adds something to hand in that only prose mentions', () => {
     const texts = listTexts(
       '1. Find the load.',
@@ -155,5 +141,129 @@ describe('findDeliverables', () => {
     );
 
     expect(texts.at(-1)).toBe('record a short video');
+  });
+
+  it('takes every subheading of a task section', () => {
+    expect(
+      listTexts('## Specification', '### Undo', 'One level.', '### Autosave', 'Every minute.'),
+    ).toEqual(['Undo', 'Autosave']);
+  });
+
+  it('takes labelled paragraphs whose number the lead-in states', () => {
+    expect(
+      listTexts('The survey has two phases.', '*Pilot.* Five homes.', '*Rollout.* Fifty homes.'),
+    ).toEqual(['Pilot', 'Rollout']);
+  });
+
+  it('follows the numbering of questions across headings', () => {
+    const deliverables = parseDeliverables(
+      '## Exercises',
+      '1. Find the mass.',
+      '## Problems',
+      '2. Find the speed.',
+      '3. Find the force.',
+    );
+
+    expect(deliverables.map(({ partName }) => partName)).toEqual([
+      'Question 1',
+      'Question 2',
+      'Question 3',
+    ]);
+  });
+
+  it('expands an abbreviated part label', () => {
+    expect(parseDeliverables('## M1: Pitch', '## M2: Demo')[0].partName).toBe('Milestone 1');
+  });
+
+  it('ignores a list of clicks', () => {
+    expect(
+      listTexts('1. Open the workbook.', '2. Select the second sheet.', '3. Click Run.'),
+    ).toEqual([]);
+  });
+
+  it('omits sections that take no work', () => {
+    expect(
+      listTexts('It must include:', '- Title', '- Findings', '- Discussion', '- Appendices'),
+    ).toEqual(['Findings', 'Discussion']);
+  });
+
+  it('reads an unknown verb in a list of commands as a command', () => {
+    const deliverables = parseDeliverables(
+      '- Build the rig',
+      '- Test the rig',
+      '- Swap wheels for skids',
+      '- Compare the runs',
+    );
+
+    expect(deliverables[2].activity).toBe('other');
+  });
+
+  it('keeps the description of a bare name', () => {
+    expect(
+      parseDeliverables('Sound (5 marks): music and effects.', 'Menus (5 marks): two screens.')[0]
+        .description,
+    ).toBe('music and effects');
+  });
+
+  it('finds a list whose items are separate paragraphs without bullets', () => {
+    expect(listTexts('It must contain:', 'Site plan', 'Cost table', 'Risk register')).toEqual([
+      'Site plan',
+      'Cost table',
+      'Risk register',
+    ]);
+  });
+
+  it('takes every row but the header from a table that is introduced as work', () => {
+    expect(
+      listTexts('The report has:', '| No | Content |', '| 1 | Tides |', '| 2 | Waves |'),
+    ).toEqual(['Tides', 'Waves']);
+  });
+
+  it('replaces an item that only introduces a sublist', () => {
+    expect(
+      listTexts(
+        '1. Select a river.',
+        '2. Include the following sections.',
+        'a. Source',
+        'b. Mouth',
+      ),
+    ).toEqual(['Select a river', 'Source', 'Mouth']);
+  });
+
+  it('rewrites a list in the third person as commands', () => {
+    expect(listTexts('Your report:', '1. Defines the scope', '2. Lists the risks')).toEqual([
+      'define the scope',
+      'list the risks',
+    ]);
+  });
+
+  it('splits one of two parts into its commands', () => {
+    const [first] = parseDeliverables(
+      '## Part A: Survey (900 words)',
+      'Describe the site. Rank its hazards.',
+      '## Part B: Plan',
+    );
+
+    expect(first).toMatchObject({
+      text: 'Describe the site',
+      parentName: 'Part A: Survey',
+      parentWordCount: 900,
+    });
+  });
+
+  it('adds a hand-in that has a length although no command asks for it', () => {
+    const texts = listTexts(
+      '## Task 1: Survey',
+      '## Task 2: Costs',
+      'The totals go in a two-page memo.',
+    );
+
+    expect(texts.at(-1)).toBe('a memo');
+  });
+
+  it('turns headings labelled as options into one choice', () => {
+    expect(
+      listTexts('## Option A', 'Discuss the tides.', '## Option B', 'Discuss the waves.'),
+    ).toEqual(['Choose one of the two options']);
   });
 });

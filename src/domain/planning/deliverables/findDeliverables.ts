@@ -1,25 +1,32 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
 import { findChoice } from './findChoice';
 import { findListedDeliverables } from './findListedDeliverables';
+import { findMentionedArtifacts } from './findMentionedArtifacts';
 import { findProseDeliverables } from './findProseDeliverables';
-import { scoreLeadIn } from './scoreGroup';
-import { listSiblingGroups } from './siblingGroups';
+import { isPreparation } from './findWording';
+import { isProcedureStep, scoreLeadIn } from './scoreGroup';
+import { listSiblingGroups, type SiblingGroup } from './siblingGroups';
 import { groupByKey } from '../../collections';
-import type { OutlineNode } from '../parsing/buildOutline';
+import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { isRuleOrAdvice } from '../parsing/instructions';
 import { getWordOverlap } from '../parsing/sentences';
 import { CHOICE_PATTERN } from '../vocabulary/listCues';
 import { findArtifactNoun } from '../vocabulary/workNouns';
 
 /** With this many listed deliverables, prose adds only preparation and other things to hand in. */
 const MIN_COMPLETE_LIST_SIZE = 3;
-const MAX_PROSE_COUNT = 9;
-const MAX_SUPPLEMENTARY_PROSE_COUNT = 3;
+const MAX_PROSE_COUNT = 10;
+const MAX_SUPPLEMENTARY_PROSE_COUNT = 4;
 const MIN_ESSAY_QUESTION_LENGTH = 50;
 const MIN_DUPLICATE_OVERLAP = 0.6;
 
-export function isPreparation({ activity }: Deliverable): boolean {
-  return activity === 'choose' || activity === 'read' || activity === 'collect';
-}
+/** Parts of a document that take no work of their own. */
+const TRIVIAL_SECTION_PATTERN =
+  /^(?:an? |the )?(?:title(?: and authors?| slide)?|(?:table of )?contents(?: page)?|appendices|list of (?:figures|tables).*)$/i;
+
+/** "Structure, style and referencing" carries marks like a task, but is a criterion. */
+const WRITING_CRITERION_PATTERN =
+  /^(?!presentation$)(?:(?:overall|structure|presentation|referencing|formatting|style|grammar|spelling|clarity|and|&)[, ]*)+$/i;
 
 function removeNodes(nodes: readonly OutlineNode[], removed: Set<OutlineNode>): OutlineNode[] {
   return nodes
@@ -27,11 +34,24 @@ function removeNodes(nodes: readonly OutlineNode[], removed: Set<OutlineNode>): 
     .map((node) => ({ ...node, children: removeNodes(node.children, removed) }));
 }
 
-/** Returns the nodes whose sentences may be instructions: all but lists of examples and the like. */
+/** True for a list or table of examples, outcomes, rules, clicks or sentence fragments. */
+function isNonTaskList({ members, leadIn }: SiblingGroup): boolean {
+  const [{ kind, text }] = members;
+  if (kind !== 'item') return kind === 'row' && leadIn.endsWith(':') && scoreLeadIn(leadIn) < 0;
+  const ruleCount = members.filter((member) => isRuleOrAdvice(member.text)).length;
+  return (
+    scoreLeadIn(leadIn) < 0 ||
+    ruleCount * 2 > members.length ||
+    members.some(isProcedureStep) ||
+    /^[a-z]/.test(text)
+  );
+}
+
+/** Returns the nodes whose sentences may be instructions. */
 function listProseNodes(nodes: readonly OutlineNode[], parent: OutlineNode | null): OutlineNode[] {
   const excludedNodes = new Set(
     listSiblingGroups(nodes, parent)
-      .filter(({ members, leadIn }) => members[0].kind === 'item' && scoreLeadIn(leadIn) < 0)
+      .filter(isNonTaskList)
       .flatMap(({ members }) => members),
   );
   return nodes
@@ -72,6 +92,13 @@ function selectDistinctDeliverables(
   return selected;
 }
 
+/** Beside enough instructions, questions in prose are prompts for thought and not further tasks. */
+function removePromptQuestions(candidates: readonly Deliverable[]): readonly Deliverable[] {
+  const commands = candidates.filter(({ activity }) => activity !== 'question');
+  const mainTasks = commands.filter((item) => !isPreparation(item) && !findArtifactNoun(item.text));
+  return mainTasks.length >= MIN_COMPLETE_LIST_SIZE ? commands : candidates;
+}
+
 /** Returns what the task sections ask for, in the brief's order. */
 export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverable[] {
   const choice = findChoice(taskOutline);
@@ -82,7 +109,7 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
   const proseNodes = listProseNodes(outline, null).filter(
     (node) => !usedNodes.has(node) && !isSectionTitle(node),
   );
-  const candidates = findProseDeliverables(proseNodes).filter(
+  const candidates = removePromptQuestions(findProseDeliverables(proseNodes)).filter(
     (candidate) => !isListComplete || isPreparation(candidate) || findArtifactNoun(candidate.text),
   );
   const maxProseCount = isListComplete ? MAX_SUPPLEMENTARY_PROSE_COUNT : MAX_PROSE_COUNT;
@@ -97,5 +124,10 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
         ...deliverables.filter(({ text }) => !CHOICE_PATTERN.test(text)),
       ]
     : deliverables;
-  return withChoice.sort((first, second) => first.blockIndex - second.blockIndex);
+  return [...withChoice, ...findMentionedArtifacts(flattenOutline(outline), withChoice)]
+
+    .filter(
+      ({ text }) => !TRIVIAL_SECTION_PATTERN.test(text) && !WRITING_CRITERION_PATTERN.test(text),
+    )
+    .sort((first, second) => first.blockIndex - second.blockIndex);
 }

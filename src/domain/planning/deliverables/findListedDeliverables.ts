@@ -1,22 +1,15 @@
-import {
-  createDeliverable,
-  type Deliverable,
-  findName,
-  getContent,
-  isQuestion,
-  nameAsQuestion,
-} from './deliverable';
+import { createGroupDeliverables } from './createGroupDeliverables';
+import type { Deliverable } from './deliverable';
+import { extendNumberedSeries } from './extendNumberedSeries';
+import { findGroups } from './findGroups';
 import { findLabeledParts } from './findLabeledParts';
-import { findProseDeliverables } from './findProseDeliverables';
-import { findLeadInVerb, MIN_GROUP_SCORE, type ScoredGroup, scoreGroup } from './scoreGroup';
-import { listSiblingGroups } from './siblingGroups';
-import { hasLengthOrMarks } from '../facts/sizes';
-import { flattenOutline, isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { findName, getContent } from './findWording';
+import { MIN_ADDITIONAL_GROUP_SCORE, type ScoredGroup } from './scoreGroup';
+import { splitDeliverable } from './splitDeliverable';
+import { hasLength } from '../facts/sizes';
+import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { listSentences } from '../parsing/instructions';
-import { getMarkerNumber } from '../parsing/listMarker';
 import { getWordOverlap } from '../parsing/sentences';
-import { toMidSentenceCase } from '../steps/toMidSentenceCase';
-import { getVerbActivity } from '../vocabulary/verbs';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 
@@ -28,86 +21,12 @@ export interface ListedDeliverables {
 
 /** Further lists are added, and parts are split, only while the plan stays within this size. */
 const TARGET_DELIVERABLE_COUNT = 14;
-const MAX_PROSE_SUBTASK_COUNT = 3;
 const MAX_GROUP_COUNT = 8;
-const MIN_ADDITIONAL_GROUP_SCORE = 3;
 const MIN_REPETITION_OVERLAP = 0.6;
-/** With more parts than this, each is small enough to be one step. */
-const MAX_SPLIT_GROUP_SIZE = 4;
 
+/** In a list of the document's sections, stands for the tasks of the other groups. */
+const BODY_SECTION_PATTERN = /^(?:an? |the )?(?:main )?body\b/i;
 const FILE_FORMAT_PATTERN = createPhrasePattern('pdf, docx, zip, file, files, document, link');
-
-/** Returns the outermost groups that list deliverables, best first. */
-function findGroups(nodes: readonly OutlineNode[], parent: OutlineNode | null): ScoredGroup[] {
-  const groups = listSiblingGroups(nodes, parent)
-    .filter(({ members }) => members.length > 1)
-    .map(scoreGroup)
-    .filter(({ score }) => score >= MIN_GROUP_SCORE)
-    // One item may be all that is left of a list, but one heading is not a list.
-    .filter(({ members }) => members.length > 1 || members[0]?.kind === 'item');
-  const members = new Set(groups.flatMap((group) => group.members));
-  const nestedGroups = nodes
-    .filter((node) => !members.has(node))
-    .flatMap((node) => findGroups(node.children, node));
-  return [...groups, ...nestedGroups].sort((first, second) => getRank(second) - getRank(first));
-}
-
-/** A list of two files to hand in must not outrank the list of questions. */
-function getRank({ score, members }: ScoredGroup): number {
-  return score + Math.min(members.length, 6) / 2;
-}
-
-function isQuestionList(items: readonly Deliverable[], leadIn: string): boolean {
-  const questions = items.filter(
-    ({ activity, marksLabel }) =>
-      activity === 'question' || activity === 'solve' || (activity && marksLabel),
-  );
-  return /\bquestions?\b/i.test(leadIn) || questions.length * 2 >= items.length;
-}
-
-function createItemDeliverable(node: OutlineNode, index: number): Deliverable {
-  const writtenNumber = getMarkerNumber(node.marker);
-  // Markdown and Word's automatic numbering write every item as "1.".
-  return {
-    ...createDeliverable(node),
-    itemNumber: writtenNumber === 1 ? index + 1 : writtenNumber,
-  };
-}
-
-function createGroupDeliverables(group: ScoredGroup): Deliverable[] {
-  const items = group.members.map(createItemDeliverable);
-  if (isQuestionList(items, group.leadIn)) return items.map(nameAsQuestion);
-  const verb = findLeadInVerb(group.leadIn);
-  if (verb === null) return items;
-  return items.map((item) =>
-    item.activity
-      ? item
-      : {
-          ...item,
-          text: `${verb} ${toMidSentenceCase(item.text)}`,
-          activity: getVerbActivity(verb),
-        },
-  );
-}
-
-/** Returns the parts, the task list or the instructions directly inside a heading. */
-function findSubtasks(node: OutlineNode): Deliverable[] {
-  if (node.kind === 'item') return [];
-  const parts = findLabeledParts(node.children);
-  if (parts.length > 0) return parts.map(createDeliverable);
-  const group = findGroups(node.children, node).find(
-    ({ members: [first], score }) =>
-      first &&
-      node.children.includes(first) &&
-      (isOrdered(first) || score >= MIN_ADDITIONAL_GROUP_SCORE),
-  );
-  if (group) return createGroupDeliverables(group);
-  const isUnit =
-    node.part !== null ||
-    hasLengthOrMarks(node.text) ||
-    (hasWorkNoun(node.text) && !/^\w+ing /.test(node.text));
-  return isUnit ? [] : findProseDeliverables(node.children).slice(0, MAX_PROSE_SUBTASK_COUNT);
-}
 
 /** Labelled parts are the main group, unless they only subdivide the members of `bestGroup`. */
 function selectMainGroup(
@@ -115,6 +34,13 @@ function selectMainGroup(
   bestGroup: ScoredGroup | undefined,
 ): ScoredGroup | undefined {
   if (parts.length === 0) return bestGroup;
+  // In plain text, "Plan (4 pages)" and its own "Part 1" look like siblings.
+  const sizedMembers = (bestGroup?.members ?? []).filter(
+    ({ part, text }) => !part && hasLength(text),
+  );
+  if (bestGroup?.members.some(({ part }) => part) && sizedMembers.length > parts.length * 2) {
+    return { ...bestGroup, members: bestGroup.members.filter(({ part }) => !part) };
+  }
   const parentNodes = (bestGroup?.members ?? []).filter(({ children }) =>
     flattenOutline(children).some((node) => node.part !== null),
   );
@@ -151,13 +77,22 @@ function selectGroups(outline: readonly OutlineNode[]): ScoredGroup[] {
   const mainGroup = selectMainGroup(findLabeledParts(outline), groups[0]);
   if (!mainGroup) return [];
 
-  const selectedGroups = [mainGroup];
+  const selectedGroups = [
+    { ...mainGroup, members: extendNumberedSeries(mainGroup.members, outline) },
+  ];
   for (const group of groups.filter(({ score }) => score >= MIN_ADDITIONAL_GROUP_SCORE)) {
     const selectedMembers = selectedGroups.flatMap(({ members }) => members);
     if (selectedMembers.length + group.members.length > TARGET_DELIVERABLE_COUNT) continue;
     selectedGroups.push({ ...group, members: listNewMembers(group, selectedMembers) });
   }
-  return selectedGroups;
+  const hasOtherMembers = (group: ScoredGroup): boolean =>
+    selectedGroups.some((other) => other !== group && other.members.length > 1);
+  return selectedGroups.map((group) => ({
+    ...group,
+    members: group.members.filter(
+      ({ text }) => !(BODY_SECTION_PATTERN.test(text) && hasOtherMembers(group)),
+    ),
+  }));
 }
 
 /** Finds the deliverables that the brief sets out as parts, headings, lists or tables. */
@@ -169,16 +104,13 @@ export function findListedDeliverables(outline: readonly OutlineNode[]): ListedD
   const deliverables = groups.flatMap((group) =>
     createGroupDeliverables(group).flatMap((deliverable, index) => {
       const node = group.members[index];
-      if (!node || isQuestion(deliverable)) return [deliverable];
-      const isLarge = group.members.length <= MAX_SPLIT_GROUP_SIZE;
-      const subtasks = isLarge || !(node.part || hasWorkNoun(node.text)) ? findSubtasks(node) : [];
+      const subtasks = node ? splitDeliverable(deliverable, node, group.members.length) : [];
       const addedCount = subtasks.length - 1;
       if (addedCount < 1 || deliverableCount + addedCount > TARGET_DELIVERABLE_COUNT) {
         return [deliverable];
       }
       deliverableCount += addedCount;
-      const parentName = deliverable.partName ?? findName(node);
-      return subtasks.map((subtask) => ({ ...subtask, parentName }));
+      return subtasks;
     }),
   );
   return { deliverables, usedNodes: new Set(flattenOutline(members)) };

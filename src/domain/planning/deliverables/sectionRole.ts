@@ -17,11 +17,12 @@ type SectionRole = 'rubric' | 'policy' | 'task' | 'context' | 'subject';
 
 const HEADING_VOCABULARIES = [POLICY_WORDS, TASK_WORDS, GENERIC_HEADING_WORDS, MODIFIER_WORDS];
 /** "(optional)", "(extra credit)" */
-const OPTIONAL_PATTERN = /[([](?:optional|bonus|extra credit)/i;
+const OPTIONAL_PATTERN = /[([](?:optional|bonus|extra credit|ungraded|not graded)/i;
 
 function classifyWords(allWords: readonly string[]): SectionRole {
   const words = allWords.filter((word) => TASK_WORDS.has(word) || !FUNCTION_WORDS.has(word));
   const isGeneric = words.every((word) => HEADING_VOCABULARIES.some((list) => list.has(word)));
+  if (words.join() === 'work') return 'task';
   if (!isGeneric || words.every((word) => MODIFIER_WORDS.has(word))) return 'subject';
   if (words.includes('structure')) return 'task';
   if (words.some((word) => POLICY_WORDS.has(word))) return 'policy';

@@ -55,4 +55,22 @@ describe('selectTaskSections', () => {
       listTaskTexts('## Submission', 'Use the portal.', 'You must submit:', '- A poster'),
     ).toEqual(['You must submit:', 'A poster']);
   });
+
+  it('keeps a submission sentence that names a further thing to hand in', () => {
+    expect(listTaskTexts('## Submission', 'Use the portal. Attach a short logbook.')).toEqual([
+      'Attach a short logbook.',
+    ]);
+  });
+
+  it('removes a "Presentation" section about layout', () => {
+    expect(listTaskTexts('## Presentation', 'Number every figure.')).toEqual([]);
+  });
+
+  it('keeps a "Presentation" section about a talk', () => {
+    expect(listTaskTexts('## Presentation', 'Ten minutes.')).toContain('Presentation');
+  });
+
+  it('removes a numbered policy section from plain text', () => {
+    expect(listTaskTexts('6. Marking criteria', 'Explain each choice.')).toEqual([]);
+  });
 });

@@ -1,11 +1,14 @@
+import { findProseDeliverables } from './findProseDeliverables';
 import { getSectionRole } from './sectionRole';
 import { parseMarksLabel } from '../facts/sizes';
 import { BOLD_HEADING_LEVEL, CELL_SEPARATOR } from '../parsing/block';
-import type { OutlineNode } from '../parsing/buildOutline';
+import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
+import { splitSentences } from '../parsing/sentences';
 import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
-import { hasWorkNoun } from '../vocabulary/workNouns';
+import { createPhrasePattern } from '../vocabulary/wordLists';
+import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
 
 const MAX_FIELD_VALUE_LENGTH = 50;
 /** "Appendix 1" starts the brief's own background material. */
@@ -39,14 +42,14 @@ function introducesContents(text: string): boolean {
 
 /** Inferred heading levels are unreliable, so a task can be nested in a policy section. */
 function findNestedTasks(nodes: readonly OutlineNode[]): OutlineNode[] {
+  const hasTaskParts = nodes.some((node) => node.part && containsInstruction(node));
   let isInStructureList = false;
   return nodes.flatMap((node) => {
     if (node.kind !== 'item') {
       isInStructureList = introducesContents(node.text);
     }
     const isTaskHeading =
-      node.kind === 'heading' &&
-      (node.part ? containsInstruction(node) : getSectionRole(node) === 'task');
+      node.kind === 'heading' && (node.part ? hasTaskParts : getSectionRole(node) === 'task');
     return isTaskHeading || isInStructureList
       ? selectTaskSections([node])
       : findNestedTasks(node.children);
@@ -73,6 +76,40 @@ function listsSections(heading: OutlineNode): boolean {
   return /\bformat\b/i.test(heading.text) && sections.length > 2;
 }
 
+const SUBMISSION_HEADING_PATTERN = createPhrasePattern('submi*, handing in, turning in, format');
+
+/** Returns the sentences of a "Submission" section that name a further thing to hand in. */
+function selectHandInSentences(section: OutlineNode): OutlineNode[] {
+  if (!SUBMISSION_HEADING_PATTERN.test(section.label ?? '')) return [];
+  return section.children
+    .filter(({ kind }) => kind !== 'heading')
+    .flatMap((node) =>
+      splitSentences(node.text).map((text): OutlineNode => ({
+        ...node,
+        kind: 'paragraph',
+        text,
+        label: null,
+        part: null,
+        marker: null,
+        children: [],
+      })),
+    )
+    .filter((node) => findProseDeliverables([node]).some(({ text }) => findArtifactNoun(text)));
+}
+
+const TALK_PATTERN = createPhrasePattern(
+  'minute*, min, mins, slide*, audience, talk, oral*, class, speak*, video, demo*',
+);
+
+/** "Presentation" is about the layout of the work unless its text describes a talk. */
+function isLayoutSection(node: OutlineNode): boolean {
+  return (
+    node.kind === 'heading' &&
+    /^presentation(?: requirements| guidelines| of .*| and .*)?$/i.test(node.label ?? '') &&
+    !flattenOutline(node.children).some(({ text }) => TALK_PATTERN.test(text))
+  );
+}
+
 /** Returns the outline without policy, advice and rubrics. */
 export function selectTaskSections(nodes: readonly OutlineNode[]): OutlineNode[] {
   const appendixIndex = nodes.findIndex(
@@ -81,14 +118,16 @@ export function selectTaskSections(nodes: readonly OutlineNode[]): OutlineNode[]
   const bodyNodes = appendixIndex === -1 ? nodes : nodes.slice(0, appendixIndex);
   let isInRubric = false;
   return bodyNodes.flatMap((node) => {
-    const role = getSectionRole(node);
+    const role = isLayoutSection(node) ? 'policy' : getSectionRole(node);
     const isGraded = hasGradeDescriptors(node);
     const startsRubric = node.kind === 'heading' && (role === 'rubric' || isGraded);
     isInRubric = startsRubric || (isInRubric && isCriterionHeading(node));
     if (isGraded) return [];
     if (role === 'policy' && (isField(node) || listsSections(node)))
       return selectTaskSections(node.children);
-    if (isInRubric || role === 'rubric' || role === 'policy') return findNestedTasks(node.children);
+    if (isInRubric || role === 'rubric') return findNestedTasks(node.children);
+    if (role === 'policy')
+      return [...findNestedTasks(node.children), ...selectHandInSentences(node)];
     return [{ ...node, children: selectTaskSections(node.children) }];
   });
 }

@@ -12,7 +12,8 @@ export interface SiblingGroup {
 /** Returns the text with which `heading` introduces the headings after it, if it does. */
 function findHeadingLeadIn(heading: OutlineNode): string | null {
   const lastChild = heading.children.at(-1);
-  if (lastChild) return lastChild.text.endsWith(':') ? lastChild.text : null;
+  if (lastChild)
+    return lastChild.text.endsWith(':') && lastChild.children.length === 0 ? lastChild.text : null;
   return heading.text.endsWith(':') || getSectionRole(heading) === 'task' ? heading.text : null;
 }
 

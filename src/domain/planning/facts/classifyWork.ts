@@ -1,6 +1,6 @@
 import { parseWordCount } from './sizes';
 import { groupByKey, sumValues } from '../../collections';
-import { type Deliverable, isQuestion } from '../deliverables/deliverable';
+import { type Deliverable, isShortQuestion } from '../deliverables/deliverable';
 import type { Block } from '../parsing/block';
 import { WORK_KINDS, type WorkKind } from '../plan';
 import { toAlternation } from '../vocabulary/wordLists';
@@ -28,6 +28,8 @@ const CONTEXT_LENGTH = 60;
 const TASK_PREFIX_PATTERN =
   /\b(?:(?:writ|produc|prepar|giv|deliver|submit|creat|build|develop)\w*|as|form of) (?:an?|one) (?:\S+ ){0,3}$/i;
 const OWNERSHIP_PREFIX_PATTERN = /\b(?:your|this) $/i;
+/** "a paper copy" */
+const COPY_SUFFIX_PATTERN = /^ cop(?:y|ies)\b/;
 const OBLIGATION_SUFFIX_PATTERN = /^ (?:should|must|will)\b/;
 /** What follows the main noun of a title. "Project management" does not name a project. */
 const HEAD_NOUN_SUFFIX_PATTERN = new RegExp(
@@ -44,6 +46,7 @@ function getMentionWeight({ index, text }: Block, match: RegExpExecArray): numbe
   const prefix = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
   const endIndex = match.index + match[0].length;
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+  if (COPY_SUFFIX_PATTERN.test(suffix)) return 0;
   const isTitle = index < TITLE_BLOCK_COUNT && text.length <= MAX_TITLE_LENGTH;
   if (isTitle && HEAD_NOUN_SUFFIX_PATTERN.test(suffix)) return TITLE_WEIGHT;
   if (TASK_PREFIX_PATTERN.test(prefix)) return TASK_WEIGHT;
@@ -70,7 +73,8 @@ function findStatedType(blocks: readonly Block[]): WorkType | null {
   const mentions = blocks.flatMap(listMentions).filter(({ weight }) => weight > 0);
   // A lab report is also called "the report".
   const isLab = mentions.some(
-    ({ workKind, weight }) => workKind === 'lab' && weight >= TASK_WEIGHT,
+    ({ workKind, workNoun, weight }) =>
+      workKind === 'lab' && (weight >= TASK_WEIGHT || workNoun.endsWith('report')),
   );
   const kindGroups = groupByKey(
     mentions.filter(({ workKind }) => !isLab || workKind !== 'report'),
@@ -89,14 +93,18 @@ export function classifyWork(
   deliverables: readonly Deliverable[],
 ): WorkType {
   const statedType = findStatedType(blocks);
-  if (statedType?.workKind === 'lab' || statedType?.workKind === 'problemSet') return statedType;
-
+  if (statedType?.workKind === 'problemSet') return statedType;
   const hasMajority = (predicate: (deliverable: Deliverable) => boolean): boolean =>
     deliverables.filter(predicate).length * 2 > deliverables.length;
-  if (
-    statedType?.workKind !== 'essay' &&
-    hasMajority((item) => isQuestion(item) && !item.wordCount)
-  ) {
+  if (statedType?.workKind === 'lab') {
+    // A programming lab has no write-up.
+    if (hasMajority(({ activity }) => activity === 'build'))
+      return { ...statedType, workKind: 'project' };
+    const isSessionNoun = statedType.workNoun === 'lab' || statedType.workNoun === 'experiment';
+    return isSessionNoun ? { workKind: 'lab', workNoun: 'lab write-up' } : statedType;
+  }
+
+  if (statedType?.workKind !== 'essay' && hasMajority(isShortQuestion)) {
     return { workKind: 'problemSet', workNoun: DEFAULT_WORK_NOUN };
   }
   const isPractical = hasMajority(

@@ -14,6 +14,13 @@ describe('findDeadlines', () => {
     '**Deadline**\n\nFriday 5th March, 12 noon',
     'Due in week 7 (Fri, Mar. 5)',
     'Due Friday 3/5/2027',
+    'It must reach the office on 5 March 2027.',
+    'Submit by 11:59 p.m. (ET) on March 5, 2027.',
+    'Revised version due 5 March 2027',
+    '---\ndue_date: 2027-03-05\n---\n',
+    'Due: 5 March 2027\n\nThe loan is due on 30 June 2027.',
+    '## Submission\nFirst attempt: 5 March 2027\n\nSecond attempt: 9 July 2027',
+    '## Key dates\n- Report: 5 March 2027\n- Showcase: 9 March 2027',
     'Issued: 1 Feb 2027   Due: 5 Mar 2027',
     'Due 5 March 2027. Late work can be submitted until 9 March 2027.',
     '## Key dates\n- Submission: 5 March 2027\n- Feedback: 26 March 2027',
@@ -43,6 +50,14 @@ describe('findDeadlines', () => {
   it('lists earlier hand-ins by name', () => {
     const { interimDeadlines } = parseDeadlines(
       'Your proposal is due on 19 February.\n\nThe report is due 5 March.',
+    );
+
+    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19' }]);
+  });
+
+  it('names a hand-in after its heading', () => {
+    const { interimDeadlines } = parseDeadlines(
+      '## Proposal\nDue 19 February\n## Report\nDue 5 March',
     );
 
     expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19' }]);

@@ -4,9 +4,11 @@ import { groupByKey } from '../../collections';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { type Block, CELL_SEPARATOR } from '../parsing/block';
+import { expandPartLabel } from '../parsing/partLabel';
 import { removeParentheticals, splitSentences, trimPunctuation } from '../parsing/sentences';
 import { shortenText } from '../steps/shortenText';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
+import { hasWorkNoun } from '../vocabulary/workNouns';
 
 export interface Deadline {
   title: string;
@@ -21,26 +23,44 @@ export interface BriefDeadlines {
 
 export type DateOptions = Omit<DateContext, 'statedYears'>;
 
-const HEADER_BLOCK_COUNT = 8;
+const HEADER_BLOCK_COUNT = 12;
 const MAX_SENTENCE_LENGTH = 400;
 const MAX_ENTRY_LENGTH = 120;
 /** Bounds the calls to chrono, which is slow. */
 const MAX_DATED_SENTENCE_COUNT = 60;
 const MAX_TITLE_LENGTH = 60;
 
-const DEADLINE_CUE_PATTERN = createPhrasePattern(`due, deadline*, submit*, submission*, hand in,
-  handed in, handin, turn in, upload*, no later than, key dates, important dates, milestone*, timeline,
-  closes, closing date`);
-const OTHER_DATE_CUE_PATTERN =
-  createPhrasePattern(`issue, issued, release*, set on, date set, assigned,
-  hand out, handed out, out, posted, published, updated, revised, version, feedback, return*, late,
-  extension*, resit*, resubmission, reassessment, opens, available, marks by, results, moderat*, after`);
+const DEADLINE_CUES = `due, deadline*, submit*, submission*, hand in, handed in, handin, turn in,
+  turned in, upload*, no later than, last date, delivery date, key dates, important dates, milestone*, timeline,
+  closes, closing date`;
+const DEADLINE_CUE_PATTERN = createPhrasePattern(DEADLINE_CUES);
+/** "It must reach the office by", "Final review", "5pm". Used only when no date has a deadline cue. */
+const WEAK_CUE_PATTERN = createPhrasePattern(
+  'must, hand, final, send, email, dates, present*, in class, \\d\\d?(?=%), \\d\\d? ?[ap]\\.?m, \\d\\d?:\\d\\d',
+);
+/** These name another kind of date even beside a deadline cue, as in "Feedback due". */
+const OTHER_DATE_CUE_PATTERN = createPhrasePattern(`feedback, return*, late, extension*, resit*,
+  resubmission, reassessment, second attempt, opens, marks by, moderat*, accepted after`);
+/** These name an issue date unless a deadline cue follows, as in "Revised version due". */
+const ISSUE_DATE_CUE_PATTERN = new RegExp(
+  `\\b${toAlternation(`issue, issued, release*, set on, date set, assigned, out, posted, published,
+    updated, revised, version, available, results, after`)}\\b(?!.*\\b${toAlternation(DEADLINE_CUES)}\\b)`,
+  'i',
+);
+const EVENT_PATTERN = createPhrasePattern(
+  'showcase, exam, midterm, workshop, briefing, drop in, office hours, holiday, no class',
+);
+/** "A loan of $500 is due on" belongs to a question's scenario. */
+const PAYMENT_PATTERN = /[$£€] ?\d|\b(?:loan|payment|invoice|rent|instal+ment|payable)s?\b/i;
 const INTERIM_CUE_PATTERN = createPhrasePattern('draft, proposal, outline, formative, peer review');
 /** "2027", "2026/27" or "2026-2027", but not the number of a module such as "HIST 2010". */
-const YEAR_PATTERN = /(?<!\b(?!FALL)[A-Z]{2,4} |[\w/])(20\d\d)(?: ?[/–-] ?(?:20)?(\d\d))?(?![\d/])/;
+const YEAR_PATTERN =
+  /(?<!\b(?!FALL|TERM|YEAR|AY)[A-Z]{2,4} |[\w/])(20\d\d)(?: ?[/–-] ?(?:20)?(\d\d))?(?![\d/])/;
+/** "Fall 2027" or "Semester 1, 2027", which gives the year even inside a sentence. */
+const TERM_PATTERN = /\b(?:fall|autumn|winter|spring|summer|semester|term)\b[\w ,]{0,12}20\d\d/i;
 /** Everything in a deadline's sentence except the name of what is due. */
 const DEADLINE_WORDING_PATTERN = new RegExp(
-  `\\b(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|week \\d+|${toAlternation(`is due, are due, due, date,
+  `\\b(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|week \\d+|[\\d,]+ words|${toAlternation(`is due, are due, due, date,
     deadline, deadline for, must be, should be, will be, submit, submitted, upload, uploaded, no later than,
     by, at, noon, midday, midnight, please, you must`)})\\b|^(?:your|the|an?) | (?:on|is) *$`,
   'gi',
@@ -49,7 +69,10 @@ const DEADLINE_WORDING_PATTERN = new RegExp(
 function findStatedYears(blocks: readonly Block[]): number[] {
   const headerLines = blocks
     .slice(0, HEADER_BLOCK_COUNT)
-    .filter(({ text }) => !text.endsWith('.') && text.length <= MAX_ENTRY_LENGTH);
+    .filter(
+      ({ text }) =>
+        TERM_PATTERN.test(text) || (!text.endsWith('.') && text.length <= MAX_ENTRY_LENGTH),
+    );
   const match = YEAR_PATTERN.exec(headerLines.map(({ text }) => text).join('\n'));
   if (!match) return [];
   const year = Number(match[1]);
@@ -62,7 +85,7 @@ function formatDeadlineTitle(text: string): string {
     .map((cell) => cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(/[()]/g, ''))
     .map((cell) => trimPunctuation(collapseWhitespace(cell)));
   const name = cells.find((cell) => /\p{L}{3}/u.test(cell)) ?? '';
-  return capitalizeFirstLetter(shortenText(name, MAX_TITLE_LENGTH));
+  return capitalizeFirstLetter(shortenText(expandPartLabel(name), MAX_TITLE_LENGTH));
 }
 
 interface DatedSentence {
@@ -84,9 +107,13 @@ function listDatedSentences(blocks: readonly Block[]): DatedSentence[] {
     if (kind === 'paragraph' && text.length > MAX_ENTRY_LENGTH) caption = '';
     return splitSentences(text)
       .map((sentence) => ({ sentence: sentence.slice(0, MAX_SENTENCE_LENGTH), caption }))
-      .filter(({ sentence }) => DATE_PATTERN.test(sentence))
-      .filter(({ sentence }) => DEADLINE_CUE_PATTERN.test(`${caption} ${sentence}`));
+      .filter(({ sentence }) => DATE_PATTERN.test(sentence) && !PAYMENT_PATTERN.test(sentence));
   });
+}
+
+function isOtherDate(cueText: string): boolean {
+  const isEvent = EVENT_PATTERN.test(cueText) && !/\b(?:due|deadline)\b/i.test(cueText);
+  return isEvent || OTHER_DATE_CUE_PATTERN.test(cueText) || ISSUE_DATE_CUE_PATTERN.test(cueText);
 }
 
 function parseDeadlines({ sentence, caption }: DatedSentence, context: DateContext): Deadline[] {
@@ -96,18 +123,25 @@ function parseDeadlines({ sentence, caption }: DatedSentence, context: DateConte
     const textAfter = sentence.slice(endIndex, mentions[index + 1]?.startIndex);
     const description = /\p{L}{3}/u.test(textBefore) ? textBefore : textAfter;
     const cueText = DEADLINE_CUE_PATTERN.test(sentence) ? description : `${caption} ${description}`;
-    if (OTHER_DATE_CUE_PATTERN.test(removeParentheticals(cueText))) return [];
-    return [{ date, title: formatDeadlineTitle(textBefore) || formatDeadlineTitle(textAfter) }];
+    if (isOtherDate(removeParentheticals(cueText))) return [];
+    // "Due 5 May" under the heading "Proposal" is the proposal's deadline.
+    const titleSources = [textBefore, textAfter, hasWorkNoun(caption) ? caption : ''];
+    return [{ date, title: titleSources.map(formatDeadlineTitle).find(Boolean) ?? '' }];
   });
 }
 
 /** Finds the final deadline and any earlier hand-ins, ignoring issue, feedback and late dates. */
 export function findDeadlines(blocks: readonly Block[], options: DateOptions): BriefDeadlines {
   const context = { ...options, statedYears: findStatedYears(blocks) };
-  const deadlines = listDatedSentences(blocks)
-    .slice(0, MAX_DATED_SENTENCE_COUNT)
-    .flatMap((datedSentence) => parseDeadlines(datedSentence, context))
-    .sort((first, second) => first.date.localeCompare(second.date));
+  const datedSentences = listDatedSentences(blocks);
+  const listDeadlines = (cuePattern: RegExp): Deadline[] =>
+    datedSentences
+      .filter(({ caption, sentence }) => cuePattern.test(`${caption} ${sentence}`))
+      .slice(0, MAX_DATED_SENTENCE_COUNT)
+      .flatMap((datedSentence) => parseDeadlines(datedSentence, context))
+      .sort((first, second) => first.date.localeCompare(second.date));
+  const statedDeadlines = listDeadlines(DEADLINE_CUE_PATTERN);
+  const deadlines = statedDeadlines.length > 0 ? statedDeadlines : listDeadlines(WEAK_CUE_PATTERN);
 
   const finalDeadlines = deadlines.filter(
     ({ title }) => /\bfinal\b/i.test(title) || !INTERIM_CUE_PATTERN.test(title),

@@ -16,14 +16,14 @@ const MAX_TOPIC_LENGTH = 55;
 const TITLE_LABEL_PATTERN =
   /^(?:(?:assignment|assessment|essay|coursework|project) )?(?:title|topic)(?: of \w+)?$/i;
 /** "ECON201", "HIST 1200/1201" */
-const MODULE_CODE_PATTERN = /\b[A-Z][A-Za-z]{1,4} ?\d{3,5}[A-Z]?(?:\/\d+)?\b/g;
+const MODULE_CODE_PATTERN = /\b\d?[A-Z][A-Za-z]{1,4} ?\d{3,5}[A-Z]?(?:\/\d+)?\b|\b\d{4}[A-Z]{3}\b/g;
 const ASSIGNMENT_PATTERN = createPhrasePattern('assignment, assessment, coursework, hw');
 const TITLE_SEPARATOR_PATTERN = /: | ?[–—|-] |, /;
 /** Parts of a heading that name the institution, the term or the paperwork. */
 const NON_TITLE_PATTERN =
   createPhrasePattern(`university, school, faculty, department, college, due,
-  deadline, semester, term, spring, autumn, fall, winter, summer, grade, template,
-  dr, prof*, 20\\d\\d`);
+  deadline, semester, trimester, should, must, term, spring, autumn, fall, winter, summer, grade, template,
+  dr, prof, professor, 20\\d\\d`);
 /** "essay on X" or "report that evaluates X", capturing X. */
 const TOPIC_PATTERN = new RegExp(
   `\\b${toAlternation(ARTIFACT_LIST)}(?: of (?:\\S+ ){1,4}words)?(?: [a-z]+){0,4}? (?:on|about|(?:that |which )?(?:analy[sz]|examin|discuss|evaluat|explor|assess|compar|investigat|explain)(?:ing|es|s)) (.+)`,

@@ -6,6 +6,7 @@ describe('findWordCount', () => {
     'Write a 2,000-word essay.',
     'Length: 1500–2000 words',
     '| Word limit | 2000 |',
+    'Take an extract of 3000 words. Write 2000 words on it.',
     'Aim for 2 000 (+/- 10%) words.',
     'Add an abstract of 250 words. Write 2000 words.',
   ])('reads 2000 from %j', (text) => {
@@ -25,6 +26,12 @@ describe('findWordCount', () => {
   it('ignores a count far above the sum of the parts', () => {
     expect(
       findWordCount(parseBlocks('This prepares you for a thesis of 12,000 words.'), [500, 900]),
+    ).toBeNull();
+  });
+
+  it('ignores the limit on one short answer', () => {
+    expect(
+      findWordCount(parseBlocks('Task 4: explain the result in 200 words.'), [200]),
     ).toBeNull();
   });
 });

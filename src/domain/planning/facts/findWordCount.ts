@@ -14,6 +14,9 @@ const MINOR_PARTS = toAlternation(`abstract, executive summary, introduction, co
 const MINOR_PART_BEFORE_PATTERN = new RegExp(`\\b${MINOR_PARTS}\\b[^,;)]{0,45}$`, 'i');
 /** " abstract", " each" */
 const MINOR_PART_AFTER_PATTERN = new RegExp(`^\\)? (?:for )?${MINOR_PARTS}\\b`, 'i');
+const MIN_TOTAL_WORD_COUNT = 150;
+/** A lower limit on one part is for a short answer, and says nothing about the whole work. */
+const MIN_MAIN_PART_WORD_COUNT = 500;
 /** A larger multiple of the parts' sum describes some other piece of work. */
 const MAX_TOTAL_TO_PARTS_RATIO = 2;
 
@@ -36,14 +39,20 @@ export function findWordCount(
 ): number | null {
   const partsTotal = sumValues(partWordCounts);
   const largestPart = partWordCounts.reduce((largest, count) => Math.max(largest, count), 0);
-  const canBeTotal = (mention: WordCountMention): boolean =>
-    partWordCounts.length < 2 ||
-    (mention.wordCount > largestPart &&
-      (isStatedTotal(mention) || mention.wordCount <= partsTotal * MAX_TOTAL_TO_PARTS_RATIO));
+  const canBeTotal = (mention: WordCountMention): boolean => {
+    const { wordCount } = mention;
+    if (wordCount < MIN_TOTAL_WORD_COUNT) return isStatedTotal(mention);
+    if (partWordCounts.length < 2) {
+      return wordCount !== largestPart || wordCount >= MIN_MAIN_PART_WORD_COUNT;
+    }
+    const isNearPartsTotal = wordCount <= partsTotal * MAX_TOTAL_TO_PARTS_RATIO;
+    return wordCount > largestPart && (isStatedTotal(mention) || isNearPartsTotal);
+  };
 
   const mentions = blocks
     .filter(({ text }) => /word/i.test(text))
     .flatMap(({ text }) => splitSentences(text))
+    .filter((sentence) => !/^for each\b/i.test(sentence))
     .flatMap(listWordCountMentions)
     .filter((mention) => isAboutWholeWork(mention) && canBeTotal(mention));
 

@@ -18,8 +18,16 @@ const WORD_COUNT_PATTERN = new RegExp(
   `${RANGE}\\+?(?: ?\\(?(?:±|\\+/-) ?10 ?%\\)?)?[ -]?words?\\b|(?<=\\bword[ -]?(?:count|limit|length)\\b[^\\d.]{1,30})${RANGE}(?! ?%)`,
   'gi',
 );
+/** "a passage of 300 words" and "the 600-word text" measure given material, not the student's work. */
+const MATERIAL_NOUNS =
+  '(?:passage|extract|excerpt|vocabulary|dictionary|corpus|source text|text below)';
+const MATERIAL_BEFORE_PATTERN = new RegExp(
+  `\\b${MATERIAL_NOUNS} (?:of|with|has) [a-z ]{0,16}$`,
+  'i',
+);
+const MATERIAL_AFTER_PATTERN = new RegExp(`^ ${MATERIAL_NOUNS}\\b`, 'i');
 /** "15 marks", "25points", "10 pts" */
-const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts?)(?= ?(?:[)\].,;:|]|total|$))/i;
+const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts?)(?= ?(?:[)\].,;:|/]|total|$))/i;
 /** "(40%)", "(800 words, 40%)", "worth 40%" or a cell that holds only "40%" */
 const WEIGHT_PATTERN =
   /(?:[([|–—:-] ?|(?:words|pages?|minutes)[,;] |worth )(\d{1,2}) ?%(?= ?(?:[)\],;|.]|of the (?:total )?marks?|$))/i;
@@ -36,7 +44,12 @@ export function listWordCountMentions(text: string): WordCountMention[] {
         textAfter: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
       };
     })
-    .filter(({ wordCount }) => wordCount >= MIN_WORD_COUNT);
+    .filter(
+      ({ wordCount, textBefore, textAfter }) =>
+        wordCount >= MIN_WORD_COUNT &&
+        !MATERIAL_BEFORE_PATTERN.test(textBefore) &&
+        !MATERIAL_AFTER_PATTERN.test(textAfter),
+    );
 }
 
 export function parseWordCount(text: string): number | null {

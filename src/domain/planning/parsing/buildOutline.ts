@@ -40,6 +40,11 @@ function startsNewList(item: Block, sibling: Block, blockBeforeSibling: Block): 
   return kind === 'paragraph' && text.endsWith(':') && TASK_LEAD_IN_PATTERN.test(text);
 }
 
+function isSubquestion(item: Block, block: Block, previousBlock: Block): boolean {
+  const hasOwnLeadIn = previousBlock.text.endsWith(':');
+  return item.marker?.style === 'number' && block.marker?.style === 'letter' && !hasOwnLeadIn;
+}
+
 /** Returns the index after the last block that belongs to `item`, which is at `itemIndex`. */
 function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): number {
   let nestedEndIndex = itemIndex + 1;
@@ -54,6 +59,8 @@ function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): 
     const isBody = index === itemIndex + 1 && isOnlyTitle(item);
     if (index === nestedEndIndex && (isBody || isNested(item, block))) nestedEndIndex += 1;
     else if (!isOrdered(item)) break;
+    // The last question's parts can follow a table or a formula.
+    else if (isSubquestion(item, block, previousBlock)) nestedEndIndex = index + 1;
     previousBlock = block;
   }
   return nestedEndIndex;

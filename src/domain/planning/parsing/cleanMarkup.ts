@@ -18,6 +18,10 @@ const INLINE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/<\/?(?:a|p|i|u|em|span|div|img|font|center|sup|sub|code)\b[^<>]{0,300}>|<!--|-->/gi, ''],
   // A heading attribute, "{#tasks}", or a block quote marker.
   [/\{[#.][^{}]{0,80}\}|^> ?/g, ''],
+  // A task list's check box, "- [ ] "
+  [/^(\s{0,12}[-*] )\[[ x]\] /, '$1'],
+  // An entry in a table of contents, "Tasks . . . . 3"
+  [/^[^\n]{1,80}?(?: ?\.){5}[ .]{0,200}\d{1,3}$/, ''],
   // A Markdown escape, "1\."
   [/\\([.#_$%&-])/g, '$1'],
   [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
@@ -41,7 +45,10 @@ export function listVisibleLines(text: string): string[] {
     .normalize('NFC')
     .replace(/\r\n?|[\f\v\u2028\u2029]/g, '\n')
     .trimStart()
-    .replace(FRONT_MATTER_PATTERN, (_, fields: string) => `${fields.replaceAll('\n', '\n\n')}\n\n`)
+    .replace(
+      FRONT_MATTER_PATTERN,
+      (_, fields: string) => `${fields.replaceAll('_', ' ').replaceAll('\n', '\n\n')}\n\n`,
+    )
     .replace(HIDDEN_ELEMENT_PATTERN, '')
     .replace(TEXT_FOR_MODELS_PATTERN, '')
     .split('\n');

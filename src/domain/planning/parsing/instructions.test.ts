@@ -10,6 +10,9 @@ describe('listInstructions', () => {
     'Using your notes, compare the two plays.',
     'The second section should compare the two plays.',
     'Be sure to compare the two plays.',
+    'After that you are also expected to compare the two plays.',
+    'The two plays should be compared.',
+    'Start by comparing the two plays.',
   ])('finds the command in %j', (sentence) => {
     expect(listTexts(sentence)).toEqual(['compare the two plays']);
   });
@@ -22,6 +25,7 @@ describe('listInstructions', () => {
     'You may work in pairs.',
     'After the war, prices rose.',
     'Suppose the rate doubles.',
+    'Answers must be given in metres.',
   ])('finds no command in %j', (sentence) => {
     expect(listTexts(sentence)).toEqual([]);
   });
@@ -33,6 +37,12 @@ describe('listInstructions', () => {
   it('does not end a sentence at an abbreviation', () => {
     expect(listTexts('Advise Mr. Lee on Ash v. Birch.')).toEqual([
       'Advise Mr. Lee on Ash v. Birch',
+    ]);
+  });
+
+  it('makes a quotation the object of a bare "Discuss"', () => {
+    expect(listTexts('‘All maps are political.’ Critically discuss.')).toEqual([
+      'Discuss “All maps are political”',
     ]);
   });
 });

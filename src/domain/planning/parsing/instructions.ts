@@ -1,14 +1,9 @@
 import { CELL_SEPARATOR } from './block';
 import type { OutlineNode } from './buildOutline';
+import { convertToCommand } from './convertToCommand';
 import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
 import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
-import {
-  type Activity,
-  AMBIGUOUS_VERBS,
-  getVerbActivity,
-  GUIDANCE_VERB_PATTERN,
-  NON_VERB_PATTERN,
-} from '../vocabulary/verbs';
+import { type Activity, AMBIGUOUS_VERBS, canBeVerb, getVerbActivity } from '../vocabulary/verbs';
 import {
   createPrefixPattern,
   DETERMINER_PATTERN,
@@ -28,30 +23,33 @@ export interface Instruction {
 const MAX_SENTENCE_LENGTH = 500;
 const RULE_SEARCH_LENGTH = 45;
 
-const ADVERBS =
-  toAlternation(`please, first, firstly, second, secondly, third, then, next, now, also,
-  finally, lastly, and, briefly, critically, carefully, clearly, concisely, thoroughly, independently,
-  individually, additionally, afterwards, closely, fully, hence, formally, numerically`);
-const LEADING_ADVERBS_PATTERN = new RegExp(`^(?:${ADVERBS},? )+`, 'i');
+const ADVERBS = toAlternation(
+  'please, first, second, third, then, next, now, also, and, afterward, afterwards, hence',
+);
+/** "Then, critically ", but not the verb of "Apply the model". */
+const LEADING_ADVERBS_PATTERN = new RegExp(`^(?:(?:${ADVERBS}|[a-z]{3,}(?<!p)ly),? )+`, 'i');
 
 const SUBJECTS = toAlternation(`you, students, each student, each group, each team, your group,
-  your team, groups, teams, candidates, answer, response, it, section, part, paragraph, introduction,
+  your team, groups, teams, candidates, the candidate, the student, learners, answer, response, it, section, part, paragraph, introduction,
   conclusion, analysis, discussion, ${ARTIFACT_LIST}`);
-const OBLIGATIONS =
-  toAlternation(`must, should, will, shall, need to, needs to, will need to, have to,
-  will have to, are to, are going to, are required to, is required to, are asked to, are expected to,
-  are also required to, will also need to, will be required to, will be asked to, will be expected to`);
+const MODAL_VERBS = toAlternation('must, should, will, shall');
+/** "need to", "are also expected to", "will be asked to" */
+const OBLIGATION_VERBS =
+  '(?:will (?:also |then |first )?)?(?:needs?|have|are|(?:is|are|be) (?:also |then |now )?(?:required|asked|expected|going)) to';
 /** "You are required to ", "Your first task is to ", "This part asks you to " */
 const OBLIGATION_PATTERN = new RegExp(
-  `\\b(?<!which |that )(?:${SUBJECTS} (?:also |then |now )?${OBLIGATIONS}|you[’']ll(?: need to)?|(?:task|job|goal|assignment)\\b[\\w ]{0,30} (?:is|will be) to|(?:asks?|requires?|want|like) you to) `,
+  `\\b(?<!which |(?<!after )that )(?:${SUBJECTS} (?:also |then |now |first )?(?:${OBLIGATION_VERBS}|${MODAL_VERBS})|your responsibility to|you[’']ll(?: need to)?|(?:task|job|goal|assignment)\\b[\\w ]{0,30} (?:is|will be) to|(?:asks?|requires?|expects?|invites?|want|like) you to) `,
   'i',
 );
-const INTRODUCTORY_PHRASE_PATTERN = createPrefixPattern(`using, based on, drawing on, drawing from,
-  with, in, for, from, after, once, before, given, as, on, by, at, to, referring to, according to,
-  building on, assuming, starting, working, through, within, under`);
+const INTRODUCTORY_PHRASE_PATTERN =
+  createPrefixPattern(`*ing, based on, with, along with, in, for, from,
+  after, once, before, given, as, on, by, at, to, through, throughout, within, under, while, when, where`);
 const QUESTION_START_PATTERN =
   createPrefixPattern(`what, how, why, when, where, which, who, to what,
   is, are, was, were, do, does, did, can, could, should, would, will, has, have`);
+/** "What do you know", which is a question even without its question mark. */
+const DIRECT_QUESTION_PATTERN =
+  /^(?:what|how|why) (?:do|does|did|(?:will|would|can) you|(?:is|are) the) /i;
 /** After a verb-like word, these show that it is a noun or an auxiliary: "Outline of", "Do you". */
 const NON_OBJECT_PATTERN = createPrefixPattern(
   'of, is, are, was, were, has, should, must, will, may, can, you, not, due',
@@ -59,23 +57,30 @@ const NON_OBJECT_PATTERN = createPrefixPattern(
 const OBJECT_START_PATTERN = createPrefixPattern('how, what, why, whether, if, and, up, out, it');
 const MAX_NOUN_PHRASE_WORD_COUNT = 4;
 
-/** An uninflected word before an object, as in "Reconstruct the argument". */
-const UNLISTED_VERB_PATTERN =
-  /^[a-z]{3,}(?<!ing|ed|ly|[^s]s) (?:the|an?|your|his|her|one of|out|up) [a-z]/;
-/** "Begin by annotating…", "Consider how…" */
-const INDIRECT_TASK_PATTERN =
-  /^(?:(?:begin|start|end) by|consider (?:how|why|whether)|pay attention to|focus on)\b/i;
+/** The object of an unlisted verb, as in "Reconstruct the argument". */
+const DIRECT_OBJECT_PATTERN = /^(?:the|an?|your|his|her|them|one of|out|up) [a-z]/;
+/** "an original argument" */
+const PROSE_OBJECT_PATTERN = /^(?:\S+ ){0,2}?(?:argument|case|claim|links|recommendations?)\b/i;
+/** "a recursive function", "SQL queries" */
+const CODE_OBJECT_PATTERN =
+  /^(?:\S+ ){0,3}?(?:program|code|functions?|class|quer(?:y|ies)|tests)\b/i;
+/** "Consider how…" */
+const INDIRECT_TASK_PATTERN = /^consider (?:how|why|whether)\b/i;
 
 function isNounPhrase(words: readonly string[]): boolean {
   const hasOwnVerb = words.slice(1, 3).some((word) => NON_OBJECT_PATTERN.test(word));
-  return words.length <= MAX_NOUN_PHRASE_WORD_COUNT || isTitleCase(words.join(' ')) || hasOwnVerb;
+  // After "You should" a short clause is a command, although alone it would be a heading.
+  const isShortName =
+    words.length <= MAX_NOUN_PHRASE_WORD_COUNT &&
+    (words.length < 3 || /^[A-Z]/.test(words[0] ?? ''));
+  return isShortName || isTitleCase(words.join(' ')) || hasOwnVerb;
 }
 
 function isUnlistedImperative(verb: string, object: string): boolean {
-  if (INDIRECT_TASK_PATTERN.test(`${verb} ${object}`)) return true;
-  const isOtherWord =
-    FUNCTION_WORDS.has(verb) || NON_VERB_PATTERN.test(verb) || GUIDANCE_VERB_PATTERN.test(verb);
-  return !isOtherWord && UNLISTED_VERB_PATTERN.test(`${verb} ${object}`);
+  return (
+    INDIRECT_TASK_PATTERN.test(`${verb} ${object}`) ||
+    (canBeVerb(verb) && DIRECT_OBJECT_PATTERN.test(object))
+  );
 }
 
 /** Returns the activity of the imperative verb that starts `text`, if one does. */
@@ -87,8 +92,11 @@ export function getImperativeActivity(text: string): Activity | null {
   if (object === '' || NON_OBJECT_PATTERN.test(object) || ADVICE_PATTERN.test(text)) return null;
   if (!activity) return isUnlistedImperative(verb, object) ? 'other' : null;
   // "Find the limit" is a calculation, whereas "Find three articles" is research.
-  if (verb === 'find' && /^(?:the|all|its) /.test(object)) return 'solve';
+  if (verb === 'find' && /^(?:the|all|its|their) /.test(object)) return 'solve';
+  if (verb === 'make' && PROSE_OBJECT_PATTERN.test(object)) return 'write';
+  if (verb === 'write' && CODE_OBJECT_PATTERN.test(object)) return 'build';
   if (!AMBIGUOUS_VERBS.has(verb)) return activity;
+  if (/^with\b/.test(object)) return null;
   const hasObject = DETERMINER_PATTERN.test(object) || OBJECT_START_PATTERN.test(object);
   return hasObject || !isNounPhrase(words) ? activity : null;
 }
@@ -104,17 +112,22 @@ function listMainClauses(sentence: string): string[] {
   // "Go to the gallery and sketch one bust"
   if (/^(?:go|look|think) /i.test(sentence)) clauses.push(sentence.replace(/^.*? and /, ''));
   if (obligation) clauses.push(sentence.slice(obligation.index + obligation[0].length));
-  return clauses.map((clause) => clause.replace(LEADING_ADVERBS_PATTERN, ''));
+  const mainClauses = clauses.map((clause) => clause.replace(LEADING_ADVERBS_PATTERN, ''));
+  return [...mainClauses, ...mainClauses.flatMap((clause) => convertToCommand(clause) ?? [])];
 }
 
 /** "Use the model to predict sales" is a task, whereas "Use headings" is advice. */
 const TOOL_USE_PATTERN = /^(?:use|utili[sz]e) .{1,80}? to (\w+)/i;
 
 function parseClause(clause: string): Instruction | null {
-  if (clause.endsWith('?') && QUESTION_START_PATTERN.test(clause)) {
+  if (
+    clause.endsWith('?')
+      ? QUESTION_START_PATTERN.test(clause)
+      : DIRECT_QUESTION_PATTERN.test(clause)
+  ) {
     return { text: clause, activity: 'question' };
   }
-  const text = trimPunctuation(clause);
+  const text = trimPunctuation(clause.replace(/\?$/, ''));
   const activity =
     getImperativeActivity(text) ?? getVerbActivity(TOOL_USE_PATTERN.exec(text)?.[1] ?? '');
   // "Review one of the set films from this term in APA style" is a task, although it ends with a rule.
@@ -139,9 +152,14 @@ export function parseInstruction(text: string): Instruction | null {
   return sentence.endsWith('?') ? { text: sentence, activity: 'question' } : null;
 }
 
+/** "‘Art is useless.’ Critically discuss.", capturing "Art is useless" . */
+const QUOTED_CLAIM_PATTERN =
+  /(?<!\w)[‘“"']([^|“”"]{15,300}?)\.?[’”"']\.?(?: \([^()]{1,40}\)\.?)?(?: \|)? (?:critically )?(?:discuss|evaluate|assess|(?:how far |to what extent )?do you agree)(?: this \w+)?(?=[.,?]|$| with| in )[^.?|]{0,200}[.?]?/gi;
+
 /** Returns the sentences of each cell of `text`, without their parentheticals. */
 export function listSentences(text: string): string[] {
   return text
+    .replace(QUOTED_CLAIM_PATTERN, 'Discuss “$1”.')
     .split(CELL_SEPARATOR)
     .flatMap((cell) => splitSentences(removeParentheticals(cell)))
     .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH).replace(/^[\s.:–—-]+/, ''))

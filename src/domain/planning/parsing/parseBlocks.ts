@@ -7,6 +7,8 @@ import { parsePartLabel } from './partLabel';
 import { restoreBullets, splitInlineList } from './restoreLists';
 import { removeParentheticals, trimPunctuation } from './sentences';
 import { collapseWhitespace } from '../../text/normalizeText';
+import { getSectionRole } from '../deliverables/sectionRole';
+import { hasLength } from '../facts/sizes';
 
 const MAX_LABEL_WORD_COUNT = 14;
 const MAX_PLAIN_LABEL_WORD_COUNT = 6;
@@ -55,12 +57,16 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
     label !== null && trimPunctuation(removeParentheticals(text.slice(label.length))) === '';
   if (isBold && isOnlyLabel) {
     const isSentence = text.endsWith('.') && countWords(text) > 3;
-    return isSentence ? 0 : BOLD_HEADING_LEVEL;
+    const isParenthetical = removeParentheticals(text) === '';
+    return isSentence || isParenthetical ? 0 : BOLD_HEADING_LEVEL;
   }
   if (label !== null && !isOnlyLabel) return 0;
-  const isShort = countWords(text) <= MAX_PLAIN_LABEL_WORD_COUNT;
+  const hasSizeNote = text.endsWith(')') && hasLength(text);
+  const isShort =
+    countWords(text) <= (hasSizeNote ? MAX_LABEL_WORD_COUNT : MAX_PLAIN_LABEL_WORD_COUNT);
   const isName =
-    TITLE_PATTERN.test(text) &&
+    TITLE_PATTERN.test(removeParentheticals(text)) &&
+    !text.endsWith('.') &&
     !CLAUSE_PATTERN.test(text) &&
     !DATA_PATTERN.test(text) &&
     !UNFINISHED_PATTERN.test(text);
@@ -120,6 +126,22 @@ function convertUnderlinedHeading(line: string, index: number, lines: readonly s
   return `${nextLine.startsWith('=') ? '#' : '##'} ${line}`;
 }
 
+/** In plain text, "5. Marking criteria" between paragraphs is one of the brief's own headings. */
+function convertNumberedHeading(block: Block, index: number, blocks: readonly Block[]): Block {
+  const isNumbered = (other: Block | undefined): boolean => other?.marker?.style === 'number';
+  const isIsolated =
+    isNumbered(block) && !isNumbered(blocks[index - 1]) && !isNumbered(blocks[index + 1]);
+  if (!isIsolated || block.kind !== 'item' || inferHeadingLevel(block.text, block) === 0)
+    return block;
+  const heading: Block = {
+    ...block,
+    kind: 'heading',
+    label: trimPunctuation(block.text),
+    headingLevel: BOLD_HEADING_LEVEL,
+  };
+  return getSectionRole(heading) === 'subject' ? block : heading;
+}
+
 /** A short line between items 4 and 5 is a figure's label or a table's cell, not a heading. */
 function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
   const items = blocks.filter(({ marker }) => marker?.style === 'number');
@@ -147,6 +169,7 @@ export function parseBlocks(text: string): Block[] {
   const blocks = joinWrappedLines(lines)
     .flatMap(splitInlineList)
     .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
-    .map(parseBlock);
+    .map(parseBlock)
+    .map(convertNumberedHeading);
   return addColumnUnits(removeHeadingsInsideLists(blocks));
 }

@@ -19,10 +19,23 @@ const PART_LABEL_PATTERN = new RegExp(
   `^(${PART_NOUNS})\\.? ?#?(${PART_NUMBER})\\b([\\s.:)|–—-]*)`,
   'i',
 );
+/** "M1: Proposal" or "D2 – Design", but not "D2 receptors" */
+const ABBREVIATED_LABEL_PATTERN = /^([DMT])(?=\d(?:[:.)]| [–—-]) )/;
+const NOUN_BY_INITIAL = new Map([
+  ['D', 'Deliverable'],
+  ['M', 'Milestone'],
+  ['T', 'Task'],
+]);
 /** The rest of "Part 1 is worth…" or "Part 1, 2 and 3", which only mention a part. */
 const SENTENCE_CONTINUATION_PATTERN = /^[a-z,&]/;
 
-export function parsePartLabel(text: string): PartLabel | null {
+/** Returns "Milestone 1: Proposal" for "M1: Proposal". */
+export function expandPartLabel(text: string): string {
+  return text.replace(ABBREVIATED_LABEL_PATTERN, (initial) => `${NOUN_BY_INITIAL.get(initial)} `);
+}
+
+export function parsePartLabel(line: string): PartLabel | null {
+  const text = expandPartLabel(line);
   const match = PART_LABEL_PATTERN.exec(text);
   if (!match) return null;
   const [labelText, nounText = '', numberText = '', separator = ''] = match;
@@ -31,5 +44,6 @@ export function parsePartLabel(text: string): PartLabel | null {
 
   const noun = nounText.length === 1 ? 'Question' : capitalizeFirstLetter(nounText.toLowerCase());
   const wordValue = NUMBER_WORDS.indexOf(numberText.toLowerCase());
-  return { noun, name: `${noun} ${wordValue === -1 ? numberText : wordValue}`, remainder };
+  const number = wordValue === -1 ? numberText.replace(/^0(?=\d)/, '') : wordValue;
+  return { noun, name: `${noun} ${number}`, remainder };
 }

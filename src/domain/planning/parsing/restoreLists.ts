@@ -1,35 +1,52 @@
 import { parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
+import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 
 const MIN_UNMARKED_ITEM_COUNT = 3;
 const MAX_UNMARKED_ITEM_LENGTH = 200;
 
+/** "**Structure**" or "## Structure" */
+const MARKED_HEADING_PATTERN = /^(?:#|\*\*[^*]+\*\*$)/;
+
 function isUnmarkedItem(line: string, firstItem: string): boolean {
   const isPlainLine =
-    /^[A-Z][^\t:]*$/.test(line) && !parseListMarker(line) && !parsePartLabel(line);
+    /^[A-Z\d][^\t:]*$/.test(line) && !parseListMarker(line) && !parsePartLabel(line);
   const endsLikeFirstItem = line.endsWith('.') === firstItem.endsWith('.');
   return isPlainLine && endsLikeFirstItem && line.length <= MAX_UNMARKED_ITEM_LENGTH;
 }
 
-/** Text copied from a web page has no bullets. Restores them to similar lines after a colon. */
-export function restoreBullets(lines: readonly string[]): string[] {
-  const result = [...lines];
-  lines.forEach((line, index) => {
-    if (!line.endsWith(':')) return;
-    const startIndex = lines[index + 1] === '' ? index + 2 : index + 1;
-    let endIndex = startIndex;
-    while (isUnmarkedItem(lines[endIndex] ?? '', lines[startIndex] ?? '')) endIndex += 1;
-    if (endIndex - startIndex < MIN_UNMARKED_ITEM_COUNT) return;
-    for (let itemIndex = startIndex; itemIndex < endIndex; itemIndex += 1) {
-      result[itemIndex] = `- ${lines[itemIndex]}`;
-    }
-  });
-  return result;
+function isLeadIn(line: string): boolean {
+  return (
+    line.endsWith(':') || (MARKED_HEADING_PATTERN.test(line) && TASK_LEAD_IN_PATTERN.test(line))
+  );
 }
 
-/** "to: (1) describe X, (2) explain Y" or "to: 1. Describe X. 2. Explain Y." */
-const INLINE_LIST_PATTERN = /(?: \(?1\)|: 1\.) .{3,400}? \(?2[.)] /;
-const INLINE_ITEM_BOUNDARY_PATTERN = / (?=\(?[1-9]\) )|(?<=[.:;?]) (?=[1-9]\. [A-Z])/;
+/** Returns the indexes of the similar lines that follow the line at `leadInIndex`. */
+function listUnmarkedItemIndexes(lines: readonly string[], leadInIndex: number): number[] {
+  const startIndex = lines[leadInIndex + 1] === '' ? leadInIndex + 2 : leadInIndex + 1;
+  const firstItem = lines[startIndex] ?? '';
+  // Sentences with blank lines between them are paragraphs, whereas phrases are still a list.
+  const stride = lines[startIndex + 1] === '' && !firstItem.endsWith('.') ? 2 : 1;
+  const indexes: number[] = [];
+  for (let index = startIndex; isUnmarkedItem(lines[index] ?? '', firstItem); index += stride) {
+    indexes.push(index);
+  }
+  return indexes.length < MIN_UNMARKED_ITEM_COUNT ? [] : indexes;
+}
+
+/** Text copied from a web page has no bullets. Restores them to similar lines after a lead-in. */
+export function restoreBullets(lines: readonly string[]): string[] {
+  const itemIndexes = new Set(
+    lines.flatMap((line, index) => (isLeadIn(line) ? listUnmarkedItemIndexes(lines, index) : [])),
+  );
+  return lines.map((line, index) => (itemIndexes.has(index) ? `- ${line}` : line));
+}
+
+/** "to: (1) describe X, (2) explain Y", "you (a) describe X, (b) explain Y" or "to: 1. Describe X. 2. Explain Y." */
+const INLINE_LIST_PATTERN =
+  /(?: \(?1\)|: 1\.) .{3,400}? \(?2[.)] | \(a\) .{8,400}? \(b\) | \(i\) .{8,400}? \(ii\) /;
+const INLINE_ITEM_BOUNDARY_PATTERN =
+  / (?=\(?[1-9]\) |\((?:[a-h]|i{1,3}|iv|v)\) )|(?<=[.:;?]) (?=[1-9]\. [A-Z])/;
 
 /** Puts each item of a list that is written inside a sentence on its own line. */
 export function splitInlineList(line: string): string[] {

@@ -1,13 +1,13 @@
 import { collapseWhitespace, foldText } from '../../text/normalizeText';
 import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 
-/** The space after a sentence, but not after "Mr.", "v.", "e.g." or an initial. */
+/** The space after a sentence, also in "radius R. Find the", but not after "Mr.", "v.", "e.g." or an initial. */
 const SENTENCE_BOUNDARY_PATTERN =
-  / (?<=[.?!]["”’)]? )(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs?|al|e\.g|i\.e|pp?|Fig|Eq|Ch|No|approx|max|[A-Z])\. )(?=["“‘(]?[A-Z]|(?<=\? )\d)/;
+  / (?<=[.?!]["”’)]? )(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs?|al|e\.g|i\.e|pp?|Fig|Eq|Ch|No|approx|max|[ap]\.m|Mon|Tues?|Wed|Thu|Thurs|Fri)\. )(?:(?<!\b[A-Z]\. )|(?=(?:The|What|How|[A-Z][a-z]+ (?:the|an?|that|its?)) ))(?=["“‘(]?[A-Z]|(?<=\? )\d)/;
 const WORD_PATTERN = /[a-z\u00df-\u1fff]+/g;
 /** " (about 500 words)" and " [10 marks]", but not the argument of "log(x)". */
 const PARENTHETICAL_PATTERN =
-  /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)|\[[^[\]]{0,60}\])|\(s\)/g;
+  /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)|\[(?!\D\])[^[\]]{0,60}\])|\(s\)/g;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.,:;|–—-]+|[\s.,:;|–—-]{1,8}$/g;
 const STEM_LENGTH = 6;
 

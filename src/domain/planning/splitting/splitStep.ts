@@ -2,54 +2,61 @@ import { capitalizeFirstLetter } from '../../text/formatText';
 import { getImperativeActivity } from '../parsing/instructions';
 import { listWords, removeParentheticals } from '../parsing/sentences';
 import { type StepDraft, type Substep, sumMinutes } from '../plan';
-import { SUBSTEP_TEMPLATES } from './substepTemplates';
-import { shortenText } from '../steps/shortenText';
+import { SPECIFIC_TEMPLATES } from './specificTemplates';
+import { SUBSTEP_TEMPLATES, type SubstepTemplate } from './substepTemplates';
 import { type Activity, findGerundVerb, getVerbActivity } from '../vocabulary/verbs';
 import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 
-const FIRST_MOVE_MINUTES = 5;
-const MAX_SUBJECT_LENGTH = 40;
+const FIRST_SUBSTEP_MINUTES = 5;
+const MAX_SUBJECT_LENGTH = 30;
 
-/** Titles whose first verb alone would mislead. */
-const ACTIVITY_OVERRIDES: readonly (readonly [RegExp, Activity])[] = [
-  [/^(?:revise the|tidy|write up and submit)\b/i, 'check'],
-  [/^review your notes\b/i, 'read'],
-  [/^(?:submit|upload|hand in)\b/i, 'send'],
-  [/^unpack\b/i, 'outline'],
-  [/^do exercise\b/i, 'solve'],
-  [/^(?:write (?:\S+ ){0,3}(?:program|code|function|script|tests)|analyse the data)\b/i, 'build'],
-];
-/** "Draft Part A: ", "Write about " or "Draft " */
-const ACTION_PATTERN = /^(?:[^:]{1,25}: |\S+ (?:about |on |up |out )?)/;
+/** "Answer Question 2: " */
+const PART_PREFIX_PATTERN = /^[^:]{1,25}: /;
+/** "Draft Part A: the ", "Write about " or "Draft the " */
+const ACTION_PATTERN = /^(?:[^:]{1,25}: |\S+ (?:about |on |up |out )?)(?:the |an? |my )?/;
+const QUESTION_PREFIX_PATTERN = /^(?:Answer Question|Solve Problem|Do Exercise|Work through) /i;
+const QUOTED_NAME_PATTERN = /“([^“”]+)”/;
 
 function classifyTitle(title: string): Activity {
-  const override = ACTIVITY_OVERRIDES.find(([pattern]) => pattern.test(title));
-  if (override) return override[1];
+  // An unnumbered question is one that a piece of writing answers.
+  if (title.startsWith('Answer: ')) return 'write';
   const [firstWord = ''] = listWords(title);
   const activity =
-    getImperativeActivity(title) ??
+    getImperativeActivity(title.replace(PART_PREFIX_PATTERN, '')) ??
     getVerbActivity(findGerundVerb(firstWord) ?? firstWord) ??
     'other';
+  if (QUESTION_PREFIX_PATTERN.test(title)) return activity === 'write' ? 'write' : 'solve';
   if (activity !== 'other' || !hasWorkNoun(title)) return activity;
   return NON_PROSE_PATTERN.test(title) ? 'build' : 'write';
 }
 
-function getSubject(title: string): string {
+function selectTemplate(title: string): SubstepTemplate {
+  const phrases = [title, title.replace(PART_PREFIX_PATTERN, '')];
+  const specificTemplate = SPECIFIC_TEMPLATES.find(({ titlePattern }) =>
+    phrases.some((phrase) => titlePattern.test(phrase)),
+  );
+  return specificTemplate ?? SUBSTEP_TEMPLATES[classifyTitle(title)];
+}
+
+/** Returns " for “Method”" for "Draft the method", or nothing if the subject is too long to quote. */
+function formatSubject(title: string): string {
   const [firstWord = ''] = listWords(title);
-  const text = removeParentheticals(title) || title;
-  const subject = getVerbActivity(firstWord) ? text.replace(ACTION_PATTERN, '') : text;
-  return capitalizeFirstLetter(shortenText(subject, MAX_SUBJECT_LENGTH));
+  const object = getVerbActivity(firstWord) ? title.replace(ACTION_PATTERN, '') : title;
+  const subject = QUOTED_NAME_PATTERN.exec(title)?.[1] ?? object;
+  return subject.length > MAX_SUBJECT_LENGTH ? '' : ` for “${capitalizeFirstLetter(subject)}”`;
 }
 
 /** "Make it smaller": splits any step into substeps, the first of which takes five minutes. */
-export function splitStep({
-  title,
-  estimatedMinutes,
-}: Pick<StepDraft, 'title' | 'estimatedMinutes'>): Substep[] {
-  const { firstMove, followUps } = SUBSTEP_TEMPLATES[classifyTitle(title)];
-  const firstTitle = firstMove.replace('{subject}', () => getSubject(title));
+export function splitStep(step: Pick<StepDraft, 'title' | 'estimatedMinutes'>): Substep[] {
+  const { estimatedMinutes } = step;
+  const title = removeParentheticals(step.title) || step.title;
+  const { firstTitle, followUps } = selectTemplate(title);
   const substeps = [
-    { title: firstTitle, estimatedMinutes: FIRST_MOVE_MINUTES, isCompleted: false },
+    {
+      title: firstTitle.replace('{subject}', () => formatSubject(title)),
+      estimatedMinutes: FIRST_SUBSTEP_MINUTES,
+      isCompleted: false,
+    },
   ];
 
   // Rounding each end time, not each duration, keeps the total equal to the step's estimate.
@@ -57,7 +64,8 @@ export function splitStep({
   let elapsedShare = 0;
   for (const [followUpTitle, share] of followUps) {
     elapsedShare += share;
-    const endTime = FIRST_MOVE_MINUTES + (estimatedMinutes - FIRST_MOVE_MINUTES) * elapsedShare;
+    const endTime =
+      FIRST_SUBSTEP_MINUTES + (estimatedMinutes - FIRST_SUBSTEP_MINUTES) * elapsedShare;
     const minutes = Math.round(endTime / increment) * increment - sumMinutes(substeps);
     substeps.push({ title: followUpTitle, estimatedMinutes: minutes, isCompleted: false });
   }

@@ -1,22 +1,22 @@
 import type { Activity } from '../vocabulary/verbs';
 
 export interface SubstepTemplate {
-  /** Takes about five minutes. `{subject}` is what the step is about. */
-  firstMove: string;
+  /** Takes about five minutes. `{subject}` is ` for “Method”`, or empty if the step has no short subject. */
+  firstTitle: string;
   /** Each title with its share of the remaining time. */
   followUps: readonly (readonly [string, number])[];
 }
 
 export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
   choose: {
-    firstMove: 'Write down two options that you wouldn’t mind',
+    firstTitle: 'Write down two options that you wouldn’t mind',
     followUps: [
       ['Check what material there is for each', 0.7],
       ['Pick one and note why in a sentence', 0.3],
     ],
   },
   read: {
-    firstMove: 'Open the first one and skim its start and end',
+    firstTitle: 'Open it and skim the start and the end',
     followUps: [
       ['Go through the first half, marking what you could use', 0.4],
       ['Go through the second half', 0.4],
@@ -24,7 +24,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   research: {
-    firstMove: 'Open the reading list and save one article',
+    firstTitle: 'Open the reading list and save one article',
     followUps: [
       ['List three search terms and try them in the library catalogue', 0.4],
       ['Skim the abstracts and keep the useful ones', 0.4],
@@ -32,7 +32,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   collect: {
-    firstMove: 'Write down what you need and where it will come from',
+    firstTitle: 'Write down what you need and where it will come from',
     followUps: [
       ['Sort out any access, permission or booking', 0.2],
       ['Collect it, noting where each piece came from', 0.6],
@@ -40,7 +40,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   outline: {
-    firstMove: 'Write your main idea as one rough sentence',
+    firstTitle: 'Write your main idea as one rough sentence',
     followUps: [
       ['List every point that you might include', 0.35],
       ['Keep the best points and put them in order', 0.3],
@@ -48,7 +48,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   write: {
-    firstMove: 'Type the heading “{subject}” and three rough bullet points',
+    firstTitle: 'Open your draft and type three rough bullet points{subject}',
     followUps: [
       ['Put a source or an example under each point', 0.2],
       ['Turn the first point into a rough paragraph', 0.2],
@@ -57,7 +57,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   solve: {
-    firstMove: 'Copy out what you’re given and what you’re asked for',
+    firstTitle: 'Copy out what you’re given and what you’re asked for',
     followUps: [
       ['Find the closest example in your notes', 0.25],
       ['Work through it one part at a time', 0.55],
@@ -65,7 +65,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   build: {
-    firstMove: 'Start a file called “{subject}” and list what it must include',
+    firstTitle: 'Open a blank page and list what it must include',
     followUps: [
       ['Make the simplest rough version', 0.35],
       ['Add the rest of your list, one item at a time', 0.45],
@@ -73,7 +73,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   rehearse: {
-    firstMove: 'Say your opening out loud once',
+    firstTitle: 'Say your opening out loud once',
     followUps: [
       ['Run all the way through with a timer', 0.35],
       ['Cut or reword the parts where you stumbled', 0.3],
@@ -81,7 +81,7 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   check: {
-    firstMove: 'Open the brief beside your work and tick off one requirement',
+    firstTitle: 'Open the brief beside your work and tick off one requirement',
     followUps: [
       ['Go through the rest and list what needs fixing', 0.4],
       ['Fix the biggest problems first', 0.45],
@@ -89,14 +89,14 @@ export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
     ],
   },
   send: {
-    firstMove: 'Find out exactly where it needs to go',
+    firstTitle: 'Find out exactly where it needs to go',
     followUps: [
       ['Get the message or file ready', 0.6],
       ['Send it and check that it arrived', 0.4],
     ],
   },
   other: {
-    firstMove: 'Write “{subject}” on a page and list what it involves',
+    firstTitle: 'Jot down everything that it involves',
     followUps: [
       ['Do the easiest thing on your list', 0.25],
       ['Work through the rest, one at a time', 0.6],

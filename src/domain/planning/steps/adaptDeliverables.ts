@@ -1,15 +1,17 @@
-import { type Deliverable, nameAsQuestion } from '../deliverables/deliverable';
-import { isPreparation } from '../deliverables/findDeliverables';
+import { type Deliverable, isQuestion, nameAsQuestion } from '../deliverables/deliverable';
+import { isPreparation } from '../deliverables/findWording';
 import { isWrittenWork, type WorkKind } from '../plan';
 import { toMidSentenceCase } from './toMidSentenceCase';
 import { createPhrasePattern } from '../vocabulary/wordLists';
-import { findArtifactNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
+import { findArtifactNoun, hasWorkNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
 
 /** True for "Write an essay on…", which is the whole assignment and not one of its steps. */
 export function isWholeWork(deliverable: Deliverable, workKind: WorkKind): boolean {
-  if (deliverable.isListed || !isWrittenWork(workKind)) return false;
+  const isTalk = workKind === 'presentation' && /^(?:give|deliver)\b/i.test(deliverable.text);
+  if (deliverable.isListed || !(isWrittenWork(workKind) || isTalk)) return false;
   const noun = findArtifactNoun(deliverable.text);
   if (noun === null) return false;
+  if (noun === 'report' && workKind === 'lab') return true;
   const text = deliverable.text.toLowerCase();
   return createPhrasePattern(WORK_NOUN_LISTS[workKind]).test(
     text.slice(0, text.indexOf(noun) + noun.length),
@@ -22,7 +24,24 @@ export function hasMultipleMainTasks(deliverables: readonly Deliverable[]): bool
 }
 
 export function isMainWork(deliverable: Deliverable): boolean {
-  return !isPreparation(deliverable) && deliverable.activity !== 'research';
+  return (
+    !isPreparation(deliverable) && deliverable.activity !== 'research' && !isFollowUp(deliverable)
+  );
+}
+
+const FINAL_SECTION_PATTERN =
+  /^(?:an? |the )?(?:abstract|executive summary|(?:list of )?references|reference list|bibliography|works cited|literature cited)\b/i;
+
+/** True for a section that can only be written once the rest is drafted. */
+export function isFinalSection({ text }: Deliverable): boolean {
+  return FINAL_SECTION_PATTERN.test(text);
+}
+
+/** True for a final section, or for something that is handed in beside the work: "a cover letter". */
+export function isFollowUp(deliverable: Deliverable): boolean {
+  const { isListed, activity, text } = deliverable;
+  const noun = isListed || activity !== null ? null : findArtifactNoun(text);
+  return isFinalSection(deliverable) || (noun !== null && noun !== 'proposal' && noun !== 'plan');
 }
 
 /** A lone essay question is answered by the whole work, so its own step is to understand it. */
@@ -51,11 +70,15 @@ export function isProductTask({ isListed, text }: Deliverable): boolean {
 /** A brief opens with its product, but that is built after the plans and before it is shown. */
 function moveProductTask(deliverables: readonly Deliverable[]): readonly Deliverable[] {
   const others = deliverables.filter((deliverable) => !isProductTask(deliverable));
+  const isDivided = others.some(
+    ({ activity, isListed, text }) =>
+      isListed && (activity === 'build' || (activity === null && !hasWorkNoun(text))),
+  );
+  // Its features are the steps.
+  if (isDivided) return others;
   const index = others.findIndex(({ text }) => USES_PRODUCT_PATTERN.test(text));
   if (index === -1) return deliverables;
-  const isDivided = others.some(({ activity, isListed }) => activity === 'build' && isListed);
-  const products = isDivided ? [] : deliverables.filter(isProductTask);
-  return [...others.slice(0, index), ...products, ...others.slice(index)];
+  return [...others.slice(0, index), ...deliverables.filter(isProductTask), ...others.slice(index)];
 }
 
 /** Applies the rules that depend on the kind of work. */
@@ -63,7 +86,8 @@ export function adaptDeliverables(
   deliverables: readonly Deliverable[],
   workKind: WorkKind,
 ): readonly Deliverable[] {
-  if (workKind === 'problemSet') return deliverables.map(nameAsQuestion);
+  if (workKind === 'problemSet' && !deliverables.some(isQuestion))
+    return deliverables.map(nameAsQuestion);
   if (workKind === 'project') return moveProductTask(deliverables);
   return isWrittenWork(workKind) && !hasMultipleMainTasks(deliverables)
     ? deliverables.map(convertToPreparation)

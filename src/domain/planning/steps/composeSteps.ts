@@ -1,36 +1,68 @@
-import { splitIntoChunks, sumValues } from '../../collections';
-import { type Deliverable, isQuestion } from '../deliverables/deliverable';
-import { isPreparation } from '../deliverables/findDeliverables';
-import { MAX_STEP_COUNT, MAX_STEP_TITLE_LENGTH, type StepDraft, sumMinutes } from '../plan';
-import { adaptDeliverables, hasMultipleMainTasks, isMainWork } from './adaptDeliverables';
+import { groupByKey, sumValues } from '../../collections';
+import {
+  type Deliverable,
+  isQuestion,
+  isShortQuestion,
+  listPartWordCounts,
+} from '../deliverables/deliverable';
+import { MAX_STEP_COUNT, type StepDraft } from '../plan';
+import {
+  adaptDeliverables,
+  hasMultipleMainTasks,
+  isFollowUp,
+  isMainWork,
+} from './adaptDeliverables';
 import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
-import { estimateMinutes, roundMinutes } from './estimateMinutes';
+import { estimateMinutes } from './estimateMinutes';
 import { formatStepTitle } from './formatStepTitle';
-import { shortenText } from './shortenText';
-import { SUPPORTING_STEPS } from './supportingSteps';
-import { toMidSentenceCase } from './toMidSentenceCase';
+import { mergeExcessSteps } from './mergeExcessSteps';
+import { SUPPORTING_STEPS, type SupportingStep, type SupportingSteps } from './supportingSteps';
 
-/** Leaves room for a checking step and a submitting step. */
-const MAX_DELIVERABLE_STEP_COUNT = MAX_STEP_COUNT - 2;
 /** The share of the word count between the introduction and the conclusion. */
 const BODY_WORD_SHARE = 0.8;
+/** The marks assumed for a task that states none. */
+const DEFAULT_WEIGHT = 10;
+
+function getWeight({ marksLabel }: Deliverable): number {
+  return marksLabel === null ? DEFAULT_WEIGHT : Number.parseFloat(marksLabel);
+}
+
+/** Divides each split part's words, and the work's unallocated words, among the tasks without a count. */
+function distributeWordCounts(
+  deliverables: readonly Deliverable[],
+  { workKind, wordCount }: WorkDescription,
+): Map<Deliverable, number> {
+  const unallocatedWordCount =
+    wordCount === null || workKind === 'project'
+      ? 0
+      : wordCount * BODY_WORD_SHARE - sumValues(listPartWordCounts(deliverables));
+  const groups = groupByKey(
+    deliverables.filter((item) => item.wordCount === null && isMainWork(item)),
+    ({ parentName, parentWordCount }) => (parentWordCount === null ? null : parentName),
+  );
+
+  const wordCounts = new Map<Deliverable, number>();
+  for (const group of groups.values()) {
+    const groupWordCount = group[0].parentWordCount ?? unallocatedWordCount;
+    if (groupWordCount <= 0) continue;
+    const totalWeight = Math.max(1, sumValues(group.map(getWeight)));
+    for (const item of group)
+      wordCounts.set(item, (groupWordCount * getWeight(item)) / totalWeight);
+  }
+  return wordCounts;
+}
 
 function createDeliverableSteps(
   deliverables: readonly Deliverable[],
-  { workKind, wordCount }: WorkDescription,
+  work: WorkDescription,
 ): StepDraft[] {
-  const allocatedWordCount = sumValues(deliverables.map((item) => item.wordCount ?? 0));
-  const remainingWordCount = (wordCount ?? 0) * BODY_WORD_SHARE - allocatedWordCount;
-  const getWeight = ({ marksLabel }: Deliverable): number => Number.parseFloat(marksLabel ?? '10');
-  const unsized = deliverables.filter((item) => item.wordCount === null && !isPreparation(item));
-  const wordsPerWeight = remainingWordCount / Math.max(1, sumValues(unsized.map(getWeight)));
-
+  const sharedWordCounts = distributeWordCounts(deliverables, work);
   return deliverables.map((deliverable) => ({
-    title: formatStepTitle(deliverable, workKind),
+    title: formatStepTitle(deliverable, work.workKind),
     estimatedMinutes: estimateMinutes(
       deliverable,
-      workKind,
-      wordsPerWeight > 0 ? wordsPerWeight * getWeight(deliverable) : null,
+      work.workKind,
+      sharedWordCounts.get(deliverable) ?? null,
     ),
     wordCount: deliverable.wordCount,
     marksLabel: deliverable.marksLabel,
@@ -38,32 +70,18 @@ function createDeliverableSteps(
   }));
 }
 
-/** "Question 7" in "Answer Question 7: …" */
-const QUESTION_NAME_PATTERN = /(?:Question|Problem|Exercise) [\w.]+/;
-
-function formatMergedTitle(first: StepDraft, last: StepDraft): string {
-  const [firstName, lastName] = [first, last].map(
-    ({ title }) => QUESTION_NAME_PATTERN.exec(title)?.[0],
-  );
-  if (firstName && lastName) return `Work through ${firstName} to ${lastName}`;
-  const maxLength = MAX_STEP_TITLE_LENGTH / 2 - 2;
-  return `${shortenText(first.title, maxLength)} … ${shortenText(toMidSentenceCase(last.title), maxLength)}`;
+function getSupportingSteps(
+  deliverables: readonly Deliverable[],
+  { workKind }: WorkDescription,
+): SupportingSteps {
+  const isQuestionSheet = workKind !== 'essay' && deliverables.filter(isShortQuestion).length > 2;
+  return SUPPORTING_STEPS[isQuestionSheet ? 'problemSet' : workKind];
 }
 
-/** Merges neighbours, so that a sheet of forty questions is still a plan of readable length. */
-function mergeExcessSteps(steps: readonly StepDraft[]): StepDraft[] {
-  const chunkSize = Math.max(1, Math.ceil(steps.length / MAX_DELIVERABLE_STEP_COUNT));
-  return splitIntoChunks(steps, chunkSize).flatMap((chunk) => {
-    const [first, last] = [chunk[0], chunk.at(-1)];
-    if (!first || !last || first === last) return chunk;
-    return {
-      ...first,
-      title: formatMergedTitle(first, last),
-      estimatedMinutes: roundMinutes(sumMinutes(chunk)),
-      wordCount: null,
-      marksLabel: null,
-    };
-  });
+/** Counts the leading deliverables, such as a choice of topic, that precede even the reading. */
+function countPreparations(deliverables: readonly Deliverable[]): number {
+  const index = deliverables.findIndex((item) => isMainWork(item) || item.partName !== null);
+  return index === -1 ? deliverables.length : index;
 }
 
 /** Turns deliverables into steps, between the steps that their kind of work needs. */
@@ -72,36 +90,36 @@ export function composeSteps(
   work: WorkDescription,
 ): StepDraft[] {
   const deliverables = adaptDeliverables(briefDeliverables, work.workKind);
-  const steps = mergeExcessSteps(createDeliverableSteps(deliverables, work));
+  const tasks = deliverables.filter((item) => !isFollowUp(item));
+  const followUps = deliverables.filter(isFollowUp);
+  const steps = mergeExcessSteps(createDeliverableSteps([...tasks, ...followUps], work));
   const titles = steps.map(({ title }) => title);
 
-  const isQuestionSheet =
-    deliverables.filter((item) => isQuestion(item) && !item.wordCount).length > 2 &&
-    work.workKind !== 'essay';
-  const { before, body, after } = SUPPORTING_STEPS[isQuestionSheet ? 'problemSet' : work.workKind];
-  const allocatedWordCount = sumValues(steps.map(({ wordCount }) => wordCount ?? 0));
-  const hasWordsLeft = allocatedWordCount < (work.wordCount ?? Infinity);
-  const closing = after.filter(({ wordShare }) => hasWordsLeft || !wordShare);
-
-  const bodySteps = hasMultipleMainTasks(deliverables)
-    ? []
-    : createSupportingSteps(body, work, titles).slice(0, MAX_DELIVERABLE_STEP_COUNT - steps.length);
-  const freeCount = MAX_STEP_COUNT - steps.length - bodySteps.length;
-  const afterSteps = createSupportingSteps(closing, work, titles).slice(-freeCount);
-  const beforeSteps = createSupportingSteps(before, work, titles).slice(
-    0,
-    freeCount - afterSteps.length,
+  // The groups below are created in order of priority, each within the room that is left.
+  let remainingCount = MAX_STEP_COUNT - steps.length;
+  const createSteps = (templates: readonly SupportingStep[]): StepDraft[] => {
+    const group = createSupportingSteps(templates, work, titles);
+    const retainedSteps = group.slice(Math.max(0, group.length - remainingCount));
+    remainingCount -= retainedSteps.length;
+    return retainedSteps;
+  };
+  const { before, body, outerSections, after } = getSupportingSteps(deliverables, work);
+  const allocatedWordCount = sumValues(listPartWordCounts(deliverables));
+  const afterSteps = createSteps(after);
+  const bodySteps = createSteps(hasMultipleMainTasks(deliverables) ? [] : body);
+  const outerSectionSteps = createSteps(
+    allocatedWordCount < (work.wordCount ?? Infinity) ? outerSections : [],
   );
+  const beforeSteps = createSteps(before);
 
-  const firstMainIndex = deliverables.findIndex(isMainWork);
-  const leadingCount = firstMainIndex === -1 ? steps.length : firstMainIndex;
-  const preparationCount =
-    work.workKind === 'project' || deliverables.slice(0, 1).some(isQuestion) ? 0 : leadingCount;
+  const preparationCount = countPreparations(tasks);
   return [
     ...steps.slice(0, preparationCount),
     ...beforeSteps,
-    ...steps.slice(preparationCount),
+    ...steps.slice(preparationCount, tasks.length),
     ...bodySteps,
+    ...outerSectionSteps,
+    ...steps.slice(tasks.length),
     ...afterSteps,
   ];
 }

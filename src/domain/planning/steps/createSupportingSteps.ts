@@ -1,5 +1,5 @@
 import type { WorkType } from '../facts/classifyWork';
-import { MAX_STEP_TITLE_LENGTH, type StepDraft } from '../plan';
+import { isWrittenWork, MAX_STEP_TITLE_LENGTH, type StepDraft } from '../plan';
 import { estimateDraftingMinutes, roundMinutes } from './estimateMinutes';
 import { SET_READING_PATTERN, type SupportingStep } from './supportingSteps';
 import { createPhrasePattern, formatSmallNumber } from '../vocabulary/wordLists';
@@ -15,8 +15,11 @@ export interface WorkDescription extends WorkType {
 /** The supporting steps' minutes suit work of this length. */
 const TYPICAL_WORD_COUNT = 2000;
 
+/** A brief of this length would mention sources if the work needed any. */
+const MIN_FULL_BRIEF_LENGTH = 600;
+
 const SOURCES_PATTERN = createPhrasePattern(
-  'sources, literature, bibliography, scholarly, references',
+  'sources, literature, bibliography, scholarly, references, referencing, peer reviewed, journal articles',
 );
 /** "Do not use outside sources", "no additional research" */
 const NO_SOURCES_PATTERN =
@@ -25,8 +28,8 @@ const NO_SOURCES_PATTERN =
 function needsSourceSearch({ text }: WorkDescription, titles: readonly string[]): boolean {
   if (NO_SOURCES_PATTERN.test(text)) return false;
   const hasSetReading =
-    SET_READING_PATTERN.test(text) || titles.some((title) => title.startsWith('Read'));
-  return SOURCES_PATTERN.test(text) || !hasSetReading;
+    SET_READING_PATTERN.test(text) || titles.some((title) => /^(?:Read|Watch|Listen) /.test(title));
+  return SOURCES_PATTERN.test(text) || (!hasSetReading && text.length < MIN_FULL_BRIEF_LENGTH);
 }
 
 function isStepRequired(
@@ -34,9 +37,10 @@ function isStepRequired(
   work: WorkDescription,
   titles: readonly string[],
 ): boolean {
-  const { coveredBy, requiredBy, isSourceSearch, minWordCount } = step;
+  const { coveredBy, requiredBy, isSourceSearch, minWordCount, maxWordCount } = step;
   if (titles.some((title) => coveredBy?.test(title))) return false;
   if (minWordCount && work.wordCount) return work.wordCount >= minWordCount;
+  if (maxWordCount) return (work.wordCount ?? Infinity) < maxWordCount;
   if (isSourceSearch) return needsSourceSearch(work, titles);
   return requiredBy?.test(work.text) ?? true;
 }
@@ -54,7 +58,10 @@ function formatSupportingTitle(template: string, work: WorkDescription): string 
 
 function createSupportingStep(step: SupportingStep, work: WorkDescription): StepDraft {
   const wordCount = step.wordShare && work.wordCount ? step.wordShare * work.wordCount : null;
-  const lengthFactor = Math.sqrt((work.wordCount ?? TYPICAL_WORD_COUNT) / TYPICAL_WORD_COUNT);
+  const lengthFactor =
+    isWrittenWork(work.workKind) && work.wordCount
+      ? Math.sqrt(work.wordCount / TYPICAL_WORD_COUNT)
+      : 1;
   return {
     title: formatSupportingTitle(step.template, work),
     estimatedMinutes: wordCount

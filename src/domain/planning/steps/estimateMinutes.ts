@@ -1,14 +1,19 @@
-import { isProductTask } from './adaptDeliverables';
-import type { Deliverable } from '../deliverables/deliverable';
-import type { WorkKind } from '../plan';
+import { isFinalSection, isProductTask } from './adaptDeliverables';
+import { type Deliverable, isQuestion } from '../deliverables/deliverable';
+import { type StepDraft, sumMinutes, type WorkKind } from '../plan';
+import { findArtifactNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 
 /** About 270 words an hour, with thinking and looking things up. */
 const DRAFTING_MINUTES_PER_WORD = 0.22;
 const WORDS_PER_PAGE = 250;
 const MINUTES_PER_MARK = 3;
 const PRODUCT_MINUTES = 10 * 60;
+const ARTIFACT_MINUTES = 150;
+const SHORT_SECTION_MINUTES = 45;
 const MIN_STEP_MINUTES = 15;
 export const MAX_STEP_MINUTES = 20 * 60;
+
+const OUTER_SECTION_PATTERN = /^(?:an? |the )?(?:introduction|conclusions?)$/i;
 
 const MINUTES_BY_WORK_KIND: Record<WorkKind, number> = {
   essay: 60,
@@ -43,16 +48,32 @@ export function estimateMinutes(
   workKind: WorkKind,
   sharedWordCount: number | null,
 ): number {
-  const { wordCount, pageCount, activity, marksLabel } = deliverable;
+  const { wordCount, pageCount, activity, marksLabel, text } = deliverable;
   if (workKind === 'project' && isProductTask(deliverable)) return PRODUCT_MINUTES;
   if (wordCount !== null) return estimateDraftingMinutes(wordCount);
-  if (pageCount !== null) return estimateDraftingMinutes(pageCount * WORDS_PER_PAGE);
+  if (isFinalSection(deliverable)) return SHORT_SECTION_MINUTES;
+  if (pageCount !== null && !NON_PROSE_PATTERN.test(text))
+    return estimateDraftingMinutes(pageCount * WORDS_PER_PAGE);
   const activityMinutes = MINUTES_BY_ACTIVITY.get(activity);
   if (activityMinutes && marksLabel === null) return activityMinutes;
   if (sharedWordCount !== null) return estimateDraftingMinutes(sharedWordCount);
-  if (marksLabel === null) return MINUTES_BY_WORK_KIND[workKind];
+  if (OUTER_SECTION_PATTERN.test(text)) return SHORT_SECTION_MINUTES;
+  if (marksLabel === null) {
+    return activity !== null && !isQuestion(deliverable) && findArtifactNoun(text)
+      ? ARTIFACT_MINUTES
+      : MINUTES_BY_WORK_KIND[workKind];
+  }
   const workKindFactor = Math.max(1, MINUTES_BY_WORK_KIND[workKind] / 60);
   return roundMinutes(
-    MIN_STEP_MINUTES + Number.parseFloat(marksLabel) * MINUTES_PER_MARK * workKindFactor,
+    (MIN_STEP_MINUTES + Number.parseFloat(marksLabel) * MINUTES_PER_MARK) * workKindFactor,
   );
+}
+
+/** Raises all estimates in proportion if the brief expects the work to take longer than their sum. */
+export function scaleToWorkload(steps: readonly StepDraft[], workloadMinutes: number): StepDraft[] {
+  const factor = Math.max(1, workloadMinutes / sumMinutes(steps));
+  return steps.map((step) => ({
+    ...step,
+    estimatedMinutes: roundMinutes(step.estimatedMinutes * factor),
+  }));
 }

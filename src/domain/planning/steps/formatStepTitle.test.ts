@@ -16,6 +16,8 @@ describe('formatStepTitle', () => {
     ['A critical analysis of the tariff', 'Analyse the tariff'],
     ['How the dam is funded', 'Explain how the dam is funded'],
     ['Choosing a topic', 'Choose a topic'],
+    ['A cooling curve', 'Prepare a cooling curve'],
+    ['Staff turnover', 'Draft the “Staff turnover” section'],
     ['The role of the unions', 'Write about the role of the unions'],
   ])('starts %j with a verb', (text, expectedTitle) => {
     expect(formatTitle(text)).toBe(expectedTitle);
@@ -35,5 +37,17 @@ describe('formatStepTitle', () => {
     });
 
     expect(title).toBe('Plot the trend (Part 1, Task 2)');
+  });
+
+  it('names the tutor in place of "me"', () => {
+    expect(formatTitle('Email me your topic', { activity: 'send' })).toBe(
+      'Email your tutor your topic',
+    );
+  });
+
+  it('appends the description of a name', () => {
+    expect(formatTitle('Method', { description: 'The sample and the measures' })).toBe(
+      'Draft the method: the sample and the measures',
+    );
   });
 });

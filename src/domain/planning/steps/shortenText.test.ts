@@ -20,4 +20,16 @@ describe('shortenText', () => {
   it('cuts text that has no spaces', () => {
     expect(shortenText('x'.repeat(20), 5)).toBe('xxxx…');
   });
+
+  it('does not cut inside a list', () => {
+    expect(shortenText('Describe the soils, such as clay, loam, chalk and peat', 42)).toBe(
+      'Describe the soils',
+    );
+  });
+
+  it('closes a quotation that it cuts', () => {
+    expect(shortenText('Discuss “Every map tells several lies”', 28)).toBe(
+      'Discuss “Every map tells…”',
+    );
+  });
 });

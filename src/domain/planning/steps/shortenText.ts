@@ -4,8 +4,9 @@ import { FUNCTION_WORDS, toAlternation } from '../vocabulary/wordLists';
 const CLAUSE_OPENERS =
   toAlternation(`including, such as, which, so that, in order to, using, based on,
   with reference to, when, where, while, if, but, because, as well as, especially, focusing, drawing,
-  making, showing, and then, and how, and what, and why, and explain, and discuss, and comment,
-  according to, related to, relevant to, starting, that, used`);
+  making, and then, and how, and what, and why, and explain, and discuss, and comment,
+  according to, related to, relevant to, starting, that, used, also, and also, showing, highlighting,
+  in which, rather than`);
 const PREPOSITIONS = toAlternation(
   'for, from, with, in, at, by, under, during, within, across, through',
 );
@@ -14,20 +15,32 @@ const PREPOSITIONS = toAlternation(
 const BOUNDARIES = [
   { pattern: new RegExp(`; | [–—-] |,? ${CLAUSE_OPENERS}\\b`, 'g'), bonus: 18 },
   { pattern: new RegExp(`,? ${PREPOSITIONS} `, 'g'), bonus: 6 },
-  { pattern: /, | (?:and|or|and\/or) /g, bonus: 0 },
+  { pattern: /, | (?:and|or|and\/or) (?!\d)/g, bonus: 0 },
+  { pattern: / (?:to|on|about|against|into|as) /g, bonus: -20 },
 ];
 
 /** A shorter share of the limit says too little to be worth a clean ending. */
-const MIN_LENGTH_SHARE = 0.45;
+const MIN_LENGTH_SHARE = 0.4;
 
-/** "between A", "including", "for acquiring" */
-const UNFINISHED_PHRASE_PATTERN =
-  /\bbetween (?!.* and )|\b(?:including|also|used|given|(?:for|by|of) \w+ing)$/;
+const UNFINISHED_PHRASE_PATTERNS = [
+  // "between A"
+  /\bbetween (?!.* and )/,
+  // "including", "for acquiring"
+  /\b(?:including|also|used|given|based|such|in order|able|according|relevant|related|respect|reference|well|(?:for|by|of) \w+ing)$/,
+  // A clause that has barely begun: "that helps people"
+  /\b(?:(?:how|whether|if)(?: \S+){1,3}|(?:that|which)(?: \S+){1,2})$/,
+  // A list without its last item: "the mean, variance"
+  /, (?!.*\b(?:and|or) )(?:[^\s,]+ ){0,2}[^\s,]+$/,
+];
+const OPEN_QUOTATION_PATTERN = /“[^”]*$/;
 
 function isWellFormed(text: string): boolean {
   const lastWord = text.slice(text.lastIndexOf(' ') + 1).toLowerCase();
   const hasOpenPair = (text.match(/[()"“”]/g) ?? []).length % 2 === 1;
-  return !FUNCTION_WORDS.has(lastWord) && !hasOpenPair && !UNFINISHED_PHRASE_PATTERN.test(text);
+  const isDangling = FUNCTION_WORDS.has(lastWord) && lastWord !== 'it';
+  return (
+    !isDangling && !hasOpenPair && !UNFINISHED_PHRASE_PATTERNS.some((pattern) => pattern.test(text))
+  );
 }
 
 /** Cuts `text` to `maxLength` at the end of a clause, or else at a word with an ellipsis. */
@@ -36,7 +49,10 @@ export function shortenText(text: string, maxLength: number): string {
   const searchedText = text.slice(0, maxLength + 20);
   const [best] = BOUNDARIES.flatMap(({ pattern, bonus }) =>
     [...searchedText.matchAll(pattern)]
-      .filter(({ index }) => index >= maxLength * MIN_LENGTH_SHARE && index <= maxLength)
+      .filter(
+        ({ index }) =>
+          index + Math.min(0, bonus) >= maxLength * MIN_LENGTH_SHARE && index <= maxLength,
+      )
       .map(({ index }) => ({
         clause: trimPunctuation(text.slice(0, index)),
         score: index + bonus,
@@ -46,7 +62,14 @@ export function shortenText(text: string, maxLength: number): string {
     .sort((first, second) => second.score - first.score);
   if (best) return best.clause;
 
-  const words = text.slice(0, maxLength).split(' ').slice(0, -1);
+  const closingQuoteLength = text.includes('“') ? 1 : 0;
+  const words = text
+    .slice(0, maxLength - closingQuoteLength)
+    .split(' ')
+    .slice(0, -1);
   const keptWords = words.slice(0, words.findLastIndex((word) => !FUNCTION_WORDS.has(word)) + 1);
-  return `${trimPunctuation(keptWords.join(' ')) || text.slice(0, maxLength - 1)}…`;
+  const truncatedText = trimPunctuation(keptWords.join(' ')) || text.slice(0, maxLength - 1);
+  return OPEN_QUOTATION_PATTERN.test(truncatedText) && keptWords.length > 0
+    ? `${truncatedText}…”`
+    : `${truncatedText}…`;
 }

@@ -10,6 +10,8 @@ export interface SupportingStep {
   wordShare?: number;
   /** The step is omitted from shorter work. */
   minWordCount?: number;
+  /** The step is omitted unless the work is known to be shorter than this. */
+  maxWordCount?: number;
   /** The step is omitted if a title from the brief matches. */
   coveredBy?: RegExp;
   /** The step is omitted unless the brief's text matches. */
@@ -22,8 +24,13 @@ export interface SupportingSteps {
   before: SupportingStep[];
   /** The main work, used when the brief does not divide it. */
   body: SupportingStep[];
+  /** The introduction and the conclusion, which are drafted after the main work. */
+  outerSections: SupportingStep[];
   after: SupportingStep[];
 }
+
+/** Shorter work is drafted in one step, with its introduction and conclusion. */
+const LONG_WORK_WORD_COUNT = 1000;
 
 const CITATION_PATTERN = createPhrasePattern(
   'sources, references, reference list, referencing, bibliography, literature, citation*, cite, scholarly',
@@ -33,8 +40,15 @@ export const SET_READING_PATTERN = createPhrasePattern(
   'readings, set text*, assigned reading, required reading',
 );
 /** A brief that names the opening section dictates the whole structure. */
-const OPENING_SECTION = 'introduc*, the background, executive summary, the abstract';
+const OPENING_SECTION = 'introduc*, the background, the executive summary, the abstract';
 
+const CHOOSE_TOPIC: SupportingStep = {
+  template: 'Choose your topic for {work}',
+  minutes: 30,
+  coveredBy: /^(?:choose|select|pick|narrow|decide)\b|\b(?:of your choice|your topic)\b/i,
+  requiredBy:
+    /(?<!style|format|language|software|tool) of your (?:own )?cho(?:ice|osing)|\bany topic\b|\bon one of the\b/i,
+};
 const SET_READING: SupportingStep = {
   template: 'Read and annotate the set readings {subject}',
   minutes: 90,
@@ -56,29 +70,37 @@ const INTRODUCTION: SupportingStep = {
   template: 'Draft the introduction to {work}',
   minutes: 45,
   wordShare: 0.1,
-  minWordCount: 1000,
+  minWordCount: LONG_WORK_WORD_COUNT,
   coveredBy: createPhrasePattern(OPENING_SECTION),
 };
 const CONCLUSION: SupportingStep = {
-  template: 'Draft the conclusion of {work}',
+  template: 'Draft the conclusion to {work}',
   minutes: 45,
   wordShare: 0.1,
-  minWordCount: 1000,
+  minWordCount: LONG_WORK_WORD_COUNT,
   coveredBy: createPhrasePattern(`conclu*, ${OPENING_SECTION}`),
 };
 const REFERENCES: SupportingStep = {
-  template: 'Check the citations and reference list of {work}',
+  template: 'Check the citations and references in {work}',
   minutes: 45,
-  coveredBy: createPhrasePattern('references, reference list, bibliography, works cited'),
+  coveredBy: createPhrasePattern(
+    'references, reference list, bibliography, works cited, literature cited',
+  ),
   requiredBy: CITATION_PATTERN,
 };
-const REVISE: SupportingStep = { template: 'Revise {work} against the brief', minutes: 60 };
+const REVISE: SupportingStep = {
+  template: 'Revise {work} against the brief',
+  minutes: 60,
+  coveredBy: /^revise\b/i,
+};
 const PROOFREAD: SupportingStep = { template: 'Proofread and submit {work}', minutes: 30 };
-const OUTLINE_PATTERN = /^(?:outline|plan) (?:the|your) (?:essay|report|argument)|\ban outline\b/i;
+const OUTLINE_PATTERN =
+  /^(?:outline|plan) (?:the|your) (?:essay|report|argument)|\ban outline\b|\b(?:a|your) thesis\b/i;
 
 export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
   essay: {
     before: [
+      CHOOSE_TOPIC,
       SET_READING,
       FIND_SOURCES,
       READ_SOURCES,
@@ -89,17 +111,26 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
       },
     ],
     body: [
-      { template: 'Draft the first half of your argument {subject}', minutes: 150, wordShare: 0.4 },
+      { template: 'Draft {work}', minutes: 90, wordShare: 1, maxWordCount: LONG_WORK_WORD_COUNT },
+      {
+        template: 'Draft the first half of your argument {subject}',
+        minutes: 150,
+        wordShare: 0.4,
+        minWordCount: LONG_WORK_WORD_COUNT,
+      },
       {
         template: 'Draft the second half of your argument {subject}',
         minutes: 150,
         wordShare: 0.4,
+        minWordCount: LONG_WORK_WORD_COUNT,
       },
     ],
-    after: [INTRODUCTION, CONCLUSION, REFERENCES, REVISE, PROOFREAD],
+    outerSections: [INTRODUCTION, CONCLUSION],
+    after: [REFERENCES, REVISE, PROOFREAD],
   },
   report: {
     before: [
+      CHOOSE_TOPIC,
       FIND_SOURCES,
       READ_SOURCES,
       { template: 'Outline the sections of {work}', minutes: 45, coveredBy: OUTLINE_PATTERN },
@@ -112,7 +143,8 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
         wordShare: 0.3,
       },
     ],
-    after: [INTRODUCTION, CONCLUSION, REFERENCES, REVISE, PROOFREAD],
+    outerSections: [INTRODUCTION, CONCLUSION],
+    after: [REFERENCES, REVISE, PROOFREAD],
   },
   lab: {
     before: [{ template: 'Gather your notes and data {subject}', minutes: 30 }],
@@ -124,6 +156,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
       INTRODUCTION,
       CONCLUSION,
     ],
+    outerSections: [],
     after: [
       REFERENCES,
       { template: 'Check the units, figures and tables in {work}', minutes: 30 },
@@ -136,6 +169,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
       { template: 'Solve the first half of {work}', minutes: 90 },
       { template: 'Solve the second half of {work}', minutes: 90 },
     ],
+    outerSections: [],
     after: [
       { template: 'Check your answers against the brief', minutes: 45 },
       { template: 'Write up and submit {work}', minutes: 30 },
@@ -143,6 +177,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
   },
   presentation: {
     before: [
+      CHOOSE_TOPIC,
       { ...FIND_SOURCES, minutes: 90 },
       {
         template: 'Outline your main points {subject}',
@@ -150,7 +185,8 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
         coveredBy: /^(?:outline|plan|brainstorm)\b/i,
       },
     ],
-    body: [{ template: 'Draft what you will say {subject}', minutes: 90 }],
+    body: [{ template: 'Draft your speaking notes {subject}', minutes: 90 }],
+    outerSections: [],
     after: [
       {
         template: 'Make the slides or visuals for {work}',
@@ -158,7 +194,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
         coveredBy: /^(?:make|prepare|create|design)\b.*\b(?:slide|poster|presentation)/i,
       },
       {
-        template: 'Rehearse for {work} with a timer',
+        template: 'Rehearse {work} aloud with a timer',
         minutes: 45,
         coveredBy: /^(?:rehearse|practi[sc]e)/i,
       },
@@ -172,6 +208,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
       { template: 'Build a first version of {work}', minutes: 240 },
       { template: 'Finish the remaining parts of {work}', minutes: 240 },
     ],
+    outerSections: [],
     after: [
       { template: 'Check {work} against the brief', minutes: 90 },
       { template: 'Tidy up and submit {work}', minutes: 45 },

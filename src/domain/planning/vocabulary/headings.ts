@@ -4,19 +4,20 @@ import { createPhrasePattern, createPrefixPattern, parseWordList } from './wordL
 export const RUBRIC_HEADING_PATTERN = createPhrasePattern(`rubric*, marking, grading, graded,
   assessment criteria, evaluation criteria, mark scheme, grade descriptor*, marks will, mark allocation,
   allocation of marks, mark* breakdown, grade breakdown, be assessed, be marked, be evaluated, scoring,
-  criteria for, looking for, high marks`);
+  criteria for, review criteria, success criteria, looking for, high marks`);
 
 /** A heading that contains one of these introduces policy or advice. */
 export const POLICY_HEADING_PATTERN =
   createPhrasePattern(`plagiar*, collusion, misconduct, dishonest*,
   academic integrity, academic honesty, academic practice, honor code, honour code, offence*,
-  learning outcome*, learning objective*, learning goal*, graduate attribute*, late work, late policy,
+  learning outcome*, learning objective*, learning goal*, graduate attribute*, late work, late policy, late paper*, late day*,
   lateness, penalt*, extenuating, mitigating, special consideration*, submission*, submitting,
-  how to submit, submit your, handing in, turning in, turnitin, deadline*, office hours, faq*,
+  how to submit, submit your, handin, handing in, turning in, turnitin, deadline*, office hours, faq*,
   frequently asked, generative ai, use of ai, ai use, ai tools, ai policy, use of artificial,
   table of contents, cover sheet, checklist, tips, hint*, pitfall*, common mistakes, should not, do not,
   to avoid, extra credit, bonus, optional, further reading, reading list, getting help, please read,
-  reassessment, resit*, accommodations, copyright, acknowledg*, end of, to think about, keep in mind`);
+  reassessment, resit*, accommodations, copyright, acknowledg*, end of, to think about, keep in mind, rules of, health and safety, ^[clm]l?o ?\\d, date of, date by, programme goal*, course goal*, course objective*,
+  competencies, employability, source text, alternative assignment`);
 
 /** A heading made only of these and of generic words introduces policy or advice. */
 export const POLICY_WORDS = new Set(
@@ -35,14 +36,14 @@ export const TASK_WORDS = new Set(
   parseWordList(`task, tasks, assignment, assessment, coursework, homework, brief, question, questions,
     problems, exercises, instructions, directions, requirements, required, deliverable, deliverables,
     structure, specification, description, steps, procedure, components, sections, parts, prompt, content,
-    activities, milestones, stages, do, submit, hand, turn, include, process, expectations`),
+    activities, milestones, stages, do, submit, hand, turn, include, process, expectations, outputs, produce, write, programme, functional, features`),
 );
 
 export const GENERIC_HEADING_WORDS = new Set(
   parseWordList(`general, additional, further, other, important, key, main, useful, specific, detailed,
     information, details, guidelines, guidance, guide, overview, purpose, scenario, title, topic, topics,
     type, summative, formative, individual, group, student, students, academic, suggested, recommended,
-    mechanisms, communication, getting, started, need, set, setup, item, number, one, two, three`),
+    mechanisms, communication, getting, started, need, needs, team, set, setup, item, number, possible, available, one, two, three`),
 );
 
 /** Generic beside another heading word, as in "Report structure", but not alone. */
@@ -51,9 +52,11 @@ export const MODIFIER_WORDS = new Set(
 );
 
 /** Headings that name a section of the brief itself as often as a section of the student's work. */
-export const AMBIGUOUS_HEADING_PATTERN = createPrefixPattern(`introduction, background, context,
-  summary, aim, aims, objective, objectives, goal, goals, rationale, motivation, references, appendix,
-  appendices, evaluation, data, dataset, materials, equipment, apparatus, theory, readings, sources`);
+export const AMBIGUOUS_HEADING_PATTERN =
+  createPrefixPattern(`introduction, background$, background and, background info*, background to, background reading, context,
+  aim, aims, objective, objectives, goal, goals, rationale, motivation, references, appendix,
+  appendices, materials, equipment, apparatus, readings, sources, provided, summary$, evaluation$,
+  data$, the data$, dataset$, the dataset$, data set$, data description, theory$, reading$, case study$, the case$, facts$`);
 
 /** The first words of a rubric's cell. */
 export const GRADE_DESCRIPTOR_PATTERN = createPrefixPattern(`excellent, outstanding, exemplary,

@@ -21,14 +21,14 @@ export const ARTIFACT_LIST = `report, essay, paper, presentation, video, poster,
   diary, portfolio, bibliography, abstract, summary, handout, leaflet, infographic, spreadsheet, readme,
   demonstration, demo, website, app, plan, review, commentary, letter, worksheet, records, pitch,
   write up, writeup, critique, policy brief, case note, case study, blog post, talk, statement,
-  drawings, sketches, storyboard, questionnaire, transcript`;
+  drawings, sketches, storyboard, questionnaire, transcript, glossary, dissertation, ethics application, screencast, design document, translation, checklist, op ed, prospectus`;
 
 const ARTIFACT_PATTERN = createPhrasePattern(ARTIFACT_LIST);
 
 /** Sections of a piece of work. */
 const COMPONENT_PATTERN = createPhrasePattern(`introduction, background, method, methods,
   methodology, results, findings, discussion, conclusion*, recommendation*, analysis, evaluation,
-  outline, draft, references, reference list, appendix, appendices, limitations, hypothes*, thesis,
+  outline, draft, literature cited, works cited, references, reference list, appendix, appendices, limitations, hypothes*, thesis,
   design, implementation, testing, tests, documentation, diagram*, budget, timeline, rationale,
   overview, specification, appraisal, interpretation, comparison, justification, implications, argument, counterargument*`);
 
@@ -38,7 +38,7 @@ export const NON_PROSE_PATTERN =
   script, notebook, prototype, podcast, demonstration, demo, website, app, application, spreadsheet,
   records, diagram*, infographic, pitch, talk, model, tests, testing, implementation, drawings, sketches, file*,
   bibliography, references, reference list, appendix, appendices, recording, chart*, table*, budget,
-  portfolio, board`);
+  portfolio, board, literature cited, works cited, checklist, glossary, readme, map, log, screencast`);
 
 const NAME_WORD_COUNT = 6;
 const FINITE_VERB_PATTERN = createPhrasePattern('is, are, should, must, will, can, may, has, have');
@@ -56,7 +56,14 @@ const ARTIFACT_TASK_PATTERN = new RegExp(
   'i',
 );
 
-/** Returns the thing that `instruction` tells the student to produce, such as "essay". */
-export function findArtifactNoun(instruction: string): string | null {
-  return ARTIFACT_TASK_PATTERN.exec(instruction)?.[1]?.toLowerCase() ?? null;
+/** "a short cover memo" or "a README.md file", but not "a paper copy" or "a PDF of the report". */
+const ARTIFACT_PHRASE_PATTERN = new RegExp(
+  `^(?:an?|the completed) (?:(?!of |to |with |for |in )\\S+ ){0,4}?(${toAlternation(ARTIFACT_LIST)})(?:\\.\\w+)?(?: file)?(?:$|,| (?:of|on|to|with|for|in|as|that|which|\\w+ing)\\b)`,
+  'i',
+);
+
+/** Returns the thing to produce that `text`, an instruction or a noun phrase, names: "essay". */
+export function findArtifactNoun(text: string): string | null {
+  const match = ARTIFACT_TASK_PATTERN.exec(text) ?? ARTIFACT_PHRASE_PATTERN.exec(text);
+  return match?.[1]?.toLowerCase() ?? null;
 }
