@@ -4,12 +4,7 @@ import { convertToCommand } from './convertToCommand';
 import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
 import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
 import { type Activity, AMBIGUOUS_VERBS, canBeVerb, getVerbActivity } from '../vocabulary/verbs';
-import {
-  createPrefixPattern,
-  DETERMINER_PATTERN,
-  FUNCTION_WORDS,
-  toAlternation,
-} from '../vocabulary/wordLists';
+import { createPrefixPattern, DETERMINER_PATTERN, toAlternation } from '../vocabulary/wordLists';
 import { ARTIFACT_LIST } from '../vocabulary/workNouns';
 
 /** A sentence that tells the student to do something, or asks a question. */

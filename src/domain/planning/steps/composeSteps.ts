@@ -1,10 +1,5 @@
 import { groupByKey, sumValues } from '../../collections';
-import {
-  type Deliverable,
-  isQuestion,
-  isShortQuestion,
-  listPartWordCounts,
-} from '../deliverables/deliverable';
+import { type Deliverable, isShortQuestion, listPartWordCounts } from '../deliverables/deliverable';
 import { MAX_STEP_COUNT, type StepDraft } from '../plan';
 import {
   adaptDeliverables,
