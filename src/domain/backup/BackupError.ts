@@ -1,3 +1,4 @@
+import { isDiskFullError } from '../isDiskFullError';
 import { formatByteCount } from '../text/fileText';
 import { UserFacingError } from '../UserFacingError';
 
@@ -11,9 +12,6 @@ const USER_MESSAGES = {
 
 type BackupFailureReason = keyof typeof USER_MESSAGES;
 
-/** Matches, for example, "ENOSPC (No space left on device)" and "database or disk is full". */
-const DISK_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space|disk is full/i;
-
 export class BackupError extends UserFacingError {
   constructor(
     readonly reason: BackupFailureReason,
@@ -23,13 +21,6 @@ export class BackupError extends UserFacingError {
     super(message, { userMessage: USER_MESSAGES[reason], ...options });
     this.name = 'BackupError';
   }
-}
-
-function isDiskFullError(error: unknown): boolean {
-  return (
-    DISK_FULL_PATTERN.test(String(error)) ||
-    (error instanceof Error && isDiskFullError(error.cause))
-  );
 }
 
 /** Runs `operation` and converts a storage error to a `BackupError`, by default with `defaultReason`. */

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { insertAsset } from '@/database/assets';
+import { isDiskFullError } from '@/domain/isDiskFullError';
 import type { Asset } from '@/domain/notes/asset';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
@@ -55,6 +56,8 @@ export async function importImage(context: AppContext, file: SourceFile): Promis
   const { extension, ...image } = await context.services.imageProcessor
     .normalizeImage(file.path)
     .catch((error: unknown) => {
+      // A shared picture is discarded when it is undecodable, and retried after any other error.
+      if (isDiskFullError(error)) throw error;
       throw new UserFacingError('file could not be decoded as an image', {
         userMessage: `“${fileName}” couldn’t be read as a picture, so it wasn’t added.`,
         cause: error,

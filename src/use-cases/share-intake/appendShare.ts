@@ -14,14 +14,14 @@ import type { PendingShare, SharedItem } from '@/domain/share-intake/pendingShar
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
+import { getShareDirectory } from './collectShare';
+import { convertEachItem } from './convertEachItem';
+import { runWithShareLock } from './runWithShareLock';
 import { importImage, importPdf } from '../assets/importAsset';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
 import { getOrCreateNoteId } from '../notes/noteStorage';
 import { readMarkdownFile } from '../notes/readMarkdownFile';
 import { getOrCreateWeekForDate } from '../terms/ensureWeeks';
-import { getShareDirectory } from './collectShare';
-import { convertEachItem } from './convertEachItem';
-import { runWithShareLock } from './runWithShareLock';
 
 export interface AppendedShare {
   module: Module;

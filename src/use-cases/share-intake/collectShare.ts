@@ -6,8 +6,8 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { SharedPayload } from '@/services/ShareService';
 
 import type { AppContext } from '../AppContext';
-import { assertAssetSize } from '../assets/importAsset';
 import { convertEachItem } from './convertEachItem';
+import { assertAssetSize } from '../assets/importAsset';
 
 const MAX_SIGNATURE_LENGTH = 4000;
 

@@ -4,9 +4,9 @@ import { removeBlocks } from '@/domain/share-intake/removeBlocks';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
+import type { AppendedShare } from './appendShare';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
 import { getOrCreateNoteId, writeNoteBody } from '../notes/noteStorage';
-import type { AppendedShare } from './appendShare';
 
 export type ShareDestination = Omit<AppendedShare, 'nodes'>;
 

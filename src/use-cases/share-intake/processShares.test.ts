@@ -3,6 +3,7 @@ import { listModules } from '@/database/modules';
 import { getNoteBody } from '@/database/noteBodies';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import { getPlainText } from '@/domain/document/documentText';
+import { getUserMessage } from '@/domain/UserFacingError';
 import { CURRENT_WEEK_DATE, findNoteKey, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { exportBackupBytes, stageBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext, restartTestContext } from '@test/support/createTestContext';
@@ -21,6 +22,7 @@ const MARKDOWN_FILE = {
   mimeType: 'application/octet-stream',
   content: '# Title',
 };
+const DISK_FULL_ERROR = new Error('ENOSPC (No space left on device)');
 const buildText = (text) => ({ kind: 'text', text });
 
 let context;
@@ -94,6 +96,21 @@ describe('after set-up, during an ECON201 lecture', () => {
     const { rejectionMessages } = await shareItems(item);
 
     expect(rejectionMessages).toEqual([expect.stringContaining(expectedMessage)]);
+  });
+
+  it('appends a photo once storage is no longer full', async () => {
+    context.services.fileStorage.failures.inject('write', { skipCount: 1, error: DISK_FULL_ERROR });
+    await Promise.allSettled([shareItems(PHOTO)]);
+
+    await processShares(context);
+
+    expect(await readBlockTypes()).toEqual(['image']);
+  });
+
+  it('names full storage as the cause when a photo is not added', async () => {
+    context.services.fileStorage.failures.inject('write', { skipCount: 1, error: DISK_FULL_ERROR });
+
+    expect(await shareItems(PHOTO).catch(getUserMessage)).toContain('storage is full');
   });
 
   it('keeps the supported items of a mixed share', async () => {
