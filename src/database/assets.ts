@@ -98,6 +98,7 @@ async function deleteStaleNoteAssets(executor: QueryExecutor): Promise<void> {
 export async function deleteUnreferencedAssetRows(
   transaction: QueryExecutor,
   createdBefore: Date,
+  retainedIds: string[],
 ): Promise<string[]> {
   await deleteStaleNoteAssets(transaction);
   const noteAssetIds = transaction.select({ id: noteAssets.assetId }).from(noteAssets);
@@ -113,6 +114,7 @@ export async function deleteUnreferencedAssetRows(
     .where(
       and(
         lt(assets.createdAt, createdBefore),
+        notInArray(assets.id, retainedIds),
         notInArray(assets.id, noteAssetIds),
         notInArray(assets.id, drawingAssetIds),
         notInArray(assets.id, undoEntryAssetIds),

@@ -3,6 +3,7 @@ import { deleteNoteRow } from '@/database/notes';
 import { noteVersions } from '@/database/schema/notes';
 import { createDocument } from '@/domain/document/documentContent';
 import { createAssetNode } from '@/domain/notes/asset';
+import { exportBackupBytes, stageBackupBytes } from '@test/support/backupFixtures';
 import {
   createNoteTestContext,
   EARLIER_ECONOMICS_KEY,
@@ -17,6 +18,7 @@ import {
 import { deleteUnreferencedAssets } from './deleteUnreferencedAssets';
 import { importImage, importPdf } from './importAsset';
 import { loadImageSource } from './loadImageSource';
+import { restoreBackup } from '../backup/restoreBackup';
 import { deleteNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
 import { closeOpenNote } from '../notes/openNote';
@@ -156,6 +158,41 @@ describe('deleteUnreferencedAssets', () => {
     await insertDrawingRow(context, ECONOMICS_KEY, { assetId: asset.id });
 
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
+  });
+
+  it('keeps a picture that Undo can return to the open drawing', async () => {
+    await context.openNote.open(ECONOMICS_KEY);
+    const { drawing } = context.openNote.store.getState().session;
+    await drawing.load();
+    const { editor } = drawing.store.getState();
+    editor.addPicture(asset, { x: 0, y: 0, width: 1000, height: 1000 });
+    editor.deleteSelection();
+    await drawing.save();
+
+    expect(await listFilesAfterCleanup()).toEqual([asset.path]);
+  });
+
+  it('keeps a picture in a note whose save has failed', async () => {
+    const page = await openInEditor(context, ECONOMICS_KEY);
+    page.spliceBlocks(0, 0, [createAssetNode(asset)]);
+    context.services.sqlDriver.failures.inject('write');
+    await context.openNote.store.getState().session.saveQueue.save();
+
+    const paths = await listFilesAfterCleanup();
+    await closeOpenNote(context);
+
+    expect(paths).toEqual([asset.path]);
+  });
+
+  it('keeps a picture that a running restore needs', async () => {
+    await saveWithAsset(ECONOMICS_KEY, asset);
+    const backup = await stageBackupBytes(context, await exportBackupBytes(context));
+    await deleteNoteRow(context.database, await deleteNote(context, ECONOMICS_KEY));
+    let cleanup;
+
+    await restoreBackup(context, backup, () => (cleanup ??= listFilesAfterCleanup()));
+
+    expect(await cleanup).toEqual([asset.path]);
   });
 
   it('keeps a picture that was deleted before its first save', async () => {

@@ -2,6 +2,7 @@ import { listPendingNoteEdits } from '@/database/pendingNoteEdits';
 import { pendingNoteEdits } from '@/database/schema/notes';
 import type { AppMessage, OpenNoteMessage } from '@/domain/bridge/appMessage';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -85,6 +86,11 @@ export class NoteSession {
   isIdle(): boolean {
     const isEditorOpen = this.editor !== null && !this.editor.isClosed;
     return !isEditorOpen && this.saveQueue.isIdle() && !this.drawing.hasUnsavedChanges();
+  }
+
+  listAssetIds(): string[] {
+    const { workingCopy } = this.saveQueue.store.getState();
+    return [...getAssetIds(workingCopy.body), ...this.drawing.changedAssetIds];
   }
 
   dispose(): void {

@@ -104,6 +104,11 @@ export class OpenNoteController {
     return isSameNoteKey(noteKey, this.loadingNoteKey) || this.findSession(noteKey) !== undefined;
   }
 
+  /** Returns the assets that the notes in memory need, whether or not storage refers to them. */
+  listAssetIds(): string[] {
+    return this.sessions.flatMap((session) => session.listAssetIds());
+  }
+
   /** Delivers `message` to the editor instance that sent it, which may belong to a closed note. */
   receivePageMessage(message: PageMessageBody & { editorInstanceId: string }): void {
     for (const { editor } of this.sessions) {
