@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
@@ -6,7 +6,9 @@ import type { QueryExecutor } from './Database';
 import { listDrawingElements, upsertDrawingElements } from './drawingElements';
 import { noteAssets } from './schema/assets';
 import { noteVersions, undoEntries } from './schema/notes';
+import { topicRatings } from './schema/revision';
 import { todos } from './schema/todos';
+import { upsertTopicRating } from './topicRatings';
 
 async function appendDrawing(
   transaction: QueryExecutor,
@@ -20,13 +22,29 @@ async function appendDrawing(
   await upsertDrawingElements(transaction, targetNoteId, elements);
 }
 
-/** Gives the source note's drawing, versions, undo entries, to-do links and assets to the target. */
+/** Where both notes have a rating for one heading, the later rating is kept. */
+async function mergeTopicRatings(
+  transaction: QueryExecutor,
+  sourceNoteId: string,
+  targetNoteId: string,
+): Promise<void> {
+  const ratings = await transaction
+    .select()
+    .from(topicRatings)
+    .where(inArray(topicRatings.noteId, [sourceNoteId, targetNoteId]))
+    .orderBy(topicRatings.revisedAt);
+  for (const rating of ratings)
+    await upsertTopicRating(transaction, { ...rating, noteId: targetNoteId });
+}
+
+/** Gives the target the source note's drawing, ratings, versions, undo entries, to-do links and assets. */
 export async function reassignNoteRows(
   transaction: QueryExecutor,
   sourceNoteId: string,
   targetNoteId: string,
 ): Promise<void> {
   await appendDrawing(transaction, sourceNoteId, targetNoteId);
+  await mergeTopicRatings(transaction, sourceNoteId, targetNoteId);
   for (const table of [noteVersions, undoEntries, todos]) {
     await transaction
       .update(table)

@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Todo } from '@/domain/todos/todo';
@@ -102,16 +102,30 @@ export function listNoteLinks(
     .where(eq(todos.noteId, noteId));
 }
 
-/** Has no effect on a to-do that is already linked to a note. */
+/** Returns whether the to-do is completed, or null if it is unknown or already linked to a note. */
 export async function linkTodoToNote(
   executor: QueryExecutor,
   todoId: string,
-  link: { noteId: string; isCheckedInNote: boolean },
+  noteId: string,
+): Promise<boolean | null> {
+  const [row] = await executor
+    .update(todos)
+    .set({ noteId, isCheckedInNote: isNotNull(todos.completedAt) })
+    .where(and(eq(todos.id, todoId), isNull(todos.noteId)))
+    .returning({ isCompleted: todos.isCheckedInNote });
+  return row?.isCompleted ?? null;
+}
+
+/** Moves the note's linked to-dos, except those that the student gave another module. */
+export async function moveLinkedTodos(
+  executor: QueryExecutor,
+  note: { id: string; moduleId: string },
+  targetModuleId: string,
 ): Promise<void> {
   await executor
     .update(todos)
-    .set(link)
-    .where(and(eq(todos.id, todoId), isNull(todos.noteId)));
+    .set({ moduleId: targetModuleId })
+    .where(and(eq(todos.noteId, note.id), eq(todos.moduleId, note.moduleId)));
 }
 
 export async function insertTodo(

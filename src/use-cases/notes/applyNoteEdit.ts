@@ -20,10 +20,11 @@ export async function applyNoteEdit(
 ): Promise<void> {
   const note = await getNoteById(transaction, noteId);
   const body = applyEditToBody(await getNoteBodyById(transaction, noteId), edit);
-  await writeNoteBody(transaction, noteId, body, services.clock.getCurrentTime());
+  // Before the write, which may add pending edits that must follow this one.
   if (note.deletedAt === null && openNote.hasSession(note)) {
     await insertPendingNoteEdit(transaction, noteId, edit);
   }
+  await writeNoteBody(transaction, noteId, body, services.clock.getCurrentTime());
 }
 
 /** Appends `nodes` in a transaction of its own, creating the note if necessary. */

@@ -1,5 +1,7 @@
-import { listModuleNotes, listWeekNotes } from '@/database/notes';
+import { findNote, listModuleNotes, listWeekNotes } from '@/database/notes';
 import { drawingElements } from '@/database/schema/drawings';
+import { listTopicRatings } from '@/database/topicRatings';
+import { insertTestExam } from '@test/support/createTodoTestContext';
 import {
   createNoteTestContext,
   EARLIER_ECONOMICS_KEY,
@@ -13,6 +15,7 @@ import {
 } from '@test/support/noteFixtures';
 
 import { moveNote } from './moveNote';
+import { rateTopic } from '../revision/editRevision';
 
 let context;
 
@@ -48,6 +51,21 @@ it('keeps the moved note open', async () => {
 
 describe('onto an existing note', () => {
   beforeEach(() => saveNoteText(context, LAW_KEY, 'Existing'));
+
+  it('keeps the later revision rating of a topic', async () => {
+    await insertTestExam(context, { moduleId: 'law' });
+    const { id: targetId } = await findNote(context.database, LAW_KEY);
+    const { id: sourceId } = await findNote(context.database, ECONOMICS_KEY);
+    await rateTopic(context, 'exam', { noteId: targetId, headingKey: '' }, 'shaky');
+    context.services.clock.advanceTime(1000);
+    await rateTopic(context, 'exam', { noteId: sourceId, headingKey: '' }, 'solid');
+
+    await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+
+    expect(await listTopicRatings(context.database, 'exam')).toMatchObject([
+      { noteId: targetId, confidence: 'solid' },
+    ]);
+  });
 
   it('appends the body', async () => {
     await moveNote(context, ECONOMICS_KEY, LAW_KEY);

@@ -1,4 +1,5 @@
 import { findNote } from '@/database/notes';
+import { moveLinkedTodos } from '@/database/todos';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
@@ -13,8 +14,9 @@ export function moveNote(
   return openNote.runWithNotesUnloaded([sourceKey, targetKey], async () => {
     await database.runTransaction(async (transaction) => {
       const note = await findNote(transaction, sourceKey);
-      if (note)
-        await assignNoteKey(transaction, note.id, targetKey, services.clock.getCurrentTime());
+      if (!note) return;
+      await moveLinkedTodos(transaction, note, targetKey.moduleId);
+      await assignNoteKey(transaction, note.id, targetKey, services.clock.getCurrentTime());
     });
     openNote.redirectRequest(sourceKey, targetKey);
   });

@@ -4,9 +4,10 @@ import { getNoteBodyById, setNoteBody } from '@/database/noteBodies';
 import { findNote, getNoteById, insertNote } from '@/database/notes';
 import { setNoteTopics } from '@/database/noteTopics';
 import { addNoteVersion } from '@/database/noteVersions';
+import { insertPendingNoteEdit } from '@/database/pendingNoteEdits';
 import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
-import type { NoteKey } from '@/domain/notes/noteEdit';
+import { applyEditToBody, type NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
 import { syncLinkedTodos } from '../todos/linkedTodos';
@@ -36,10 +37,11 @@ export async function writeNoteBody(
   body: NoteDocument,
   now: Date,
 ): Promise<void> {
-  await setNoteBody(transaction, noteId, body, now);
+  const corrections = await syncLinkedTodos(transaction, { noteId, body, now });
+  await setNoteBody(transaction, noteId, corrections.reduce(applyEditToBody, body), now);
   await setBodyAssets(transaction, noteId, getAssetIds(body));
   await setNoteTopics(transaction, noteId, body);
-  await syncLinkedTodos(transaction, { noteId, body, now });
+  for (const edit of corrections) await insertPendingNoteEdit(transaction, noteId, edit);
 }
 
 /** Adds the stored body to the history, dated when it was written, unless it is already the latest version. */

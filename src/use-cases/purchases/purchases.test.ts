@@ -3,9 +3,9 @@ import { getSettings } from '@/database/settings';
 import { findActiveEntitlement } from '@/domain/entitlement/entitlement';
 import { createTestContext } from '@test/support/createTestContext';
 
-import { reconcileNotifications } from '../reminders/reconcileNotifications';
 import { listPlanOffers, purchasePlan } from './purchasePlan';
 import { refreshEntitlements, restorePurchases } from './refreshEntitlements';
+import { reconcileNotifications } from '../reminders/reconcileNotifications';
 
 describe.each(['ios', 'android'])('purchases on %s', (platform) => {
   let context;

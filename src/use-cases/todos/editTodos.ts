@@ -8,7 +8,6 @@ import type { AppContext } from '../AppContext';
 
 /** The checkbox in a note that a new to-do is made from. */
 export interface SourceCheckbox {
-  noteId?: string | null;
   isCompleted?: boolean;
 }
 
@@ -23,7 +22,6 @@ export async function addTodo(
   await insertTodo(database, {
     ...validateTodoInput(input),
     id,
-    noteId: checkbox.noteId,
     createdAt: now,
     completedAt: checkbox.isCompleted ? now : null,
   });

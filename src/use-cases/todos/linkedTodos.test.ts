@@ -10,6 +10,7 @@ import {
 import { addTodo } from './editTodos';
 import { applyLinkedTodoStates } from './linkedTodos';
 import { setTodoCompleted } from './setTodoCompleted';
+import { moveNote } from '../notes/moveNote';
 import { saveNote } from '../notes/saveNote';
 
 const PARAGRAPH = { type: 'paragraph', content: [{ type: 'text', text: 'Read chapter 6' }] };
@@ -68,6 +69,25 @@ describe('a to-do linked to a checkbox', () => {
     await removeCheckbox();
 
     expect(await loadTodo()).toMatchObject({ title: 'Essay', noteId: null, completedAt: null });
+  });
+
+  it('ticks a checkbox that returns after it was completed', async () => {
+    await removeCheckbox();
+    await setTodoCompleted(context, todoId, true);
+
+    await saveCheckbox(false);
+
+    expect(await getNoteBody(context.database, LAW_NOTE_KEY)).toEqual(
+      buildBody({ todoId, checked: true }),
+    );
+  });
+
+  it('follows its note to another module', async () => {
+    await updateTodo(context.database, todoId, { moduleId: 'law' });
+
+    await moveNote(context, LAW_NOTE_KEY, STATISTICS_NOTE_KEY);
+
+    expect((await loadTodo()).moduleId).toBe('statistics');
   });
 
   it('ignores a copy of the checkbox in another note', async () => {

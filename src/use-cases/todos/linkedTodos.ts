@@ -1,17 +1,21 @@
 import type { QueryExecutor } from '@/database/Database';
 import { linkTodoToNote, listNoteLinks, updateTodo } from '@/database/todos';
 import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { NoteEdit } from '@/domain/notes/noteEdit';
 import { applyCheckboxStates, getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
 
 /**
  * Updates to-dos from the linked checkboxes in `body`. Call it in every transaction that writes a
  * note's body. Only a checkbox that changed since the previous body changes its to-do, so a body
  * that has not yet received a tick from the to-do list cannot undo that tick.
+ *
+ * Returns an edit for each newly linked checkbox that disagrees with its to-do, as when Undo brings
+ * a line back after its to-do was ticked in the list.
  */
 export async function syncLinkedTodos(
   transaction: QueryExecutor,
   { noteId, body, now }: { noteId: string; body: NoteDocument; now: Date },
-): Promise<void> {
+): Promise<NoteEdit[]> {
   const checkboxStates = getCheckboxStates(body);
   const links = await listNoteLinks(transaction, noteId);
 
@@ -21,8 +25,6 @@ export async function syncLinkedTodos(
 
     if (isChecked === null) {
       await updateTodo(transaction, id, { noteId: null, isCheckedInNote: null });
-    } else if (isCheckedInNote === null) {
-      await updateTodo(transaction, id, { isCheckedInNote: isChecked });
     } else {
       await updateTodo(transaction, id, {
         isCheckedInNote: isChecked,
@@ -32,10 +34,15 @@ export async function syncLinkedTodos(
   }
 
   const linkedTodoIds = new Set(links.map(({ id }) => id));
-  for (const [todoId, isCheckedInNote] of checkboxStates) {
+  const corrections: NoteEdit[] = [];
+  for (const [todoId, isChecked] of checkboxStates) {
     if (linkedTodoIds.has(todoId)) continue;
-    await linkTodoToNote(transaction, todoId, { noteId, isCheckedInNote });
+    const isCompleted = await linkTodoToNote(transaction, todoId, noteId);
+    if (isCompleted !== null && isCompleted !== isChecked) {
+      corrections.push({ type: 'setTodoChecked', todoId, isChecked: isCompleted });
+    }
   }
+  return corrections;
 }
 
 /**
