@@ -19,6 +19,8 @@ const nodeProject = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
   transform: { '\\.[jt]sx?$': '@swc/jest' },
   setupFiles: ['<rootDir>/test/support/configureProperties.ts'],
+  // Reading a global is slow in Jest's sandbox, and Drizzle reads these for every query fragment.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   moduleNameMapper,
 };
 

@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+
+import { editingOperations } from './model/editingOperations';
+import { flushNotes, noteOperations } from './model/noteOperations';
+import { Simulation } from './model/Simulation';
+import { systemOperations } from './model/systemOperations';
+import { timetableOperations } from './model/timetableOperations';
+import { transferOperations } from './model/transferOperations';
+import { queryRows } from '../support/backupFixtures';
+
+const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 500);
+const TIMEOUT_MS = 120_000 + 100 * OPERATION_COUNT;
+
+/** Rejects if the index differs from the note bodies. */
+const SEARCH_INDEX_CHECK = `INSERT INTO note_search (note_search, rank) VALUES ('integrity-check', 1)`;
+
+const OPERATIONS = {
+  ...editingOperations,
+  ...noteOperations,
+  ...systemOperations,
+  ...timetableOperations,
+  ...transferOperations,
+};
+
+const DEFAULT_WEIGHT = 3;
+const WEIGHTS = {
+  typeParagraph: 20,
+  openNote: 16,
+  deleteBlock: 8,
+  drawStroke: 6,
+  restoreDeletedItem: 6,
+  shareItem: 6,
+  addModule: 2,
+  advanceOneWeek: 2,
+  changeFirstWeekday: 1,
+  deleteModule: 1,
+  deleteTerm: 1,
+  editTerm: 1,
+  exportBackup: 1,
+  killApp: 1,
+  restoreBackup: 1,
+  shareDuringRestore: 1,
+  syncTimetable: 1,
+  undoRestore: 1,
+};
+
+const faultArbitrary = fc.oneof(
+  { weight: 45, arbitrary: fc.constant(null) },
+  { weight: 1, arbitrary: fc.record({ kind: fc.constant('crash'), skipCount: fc.nat(120) }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: fc.constant('failedWrite'),
+      skipCount: fc.nat(8),
+      failureCount: fc.constantFrom(1, 1, 2, 6),
+    }),
+  },
+);
+
+const stepArbitrary = fc.record({
+  name: fc.constantFrom(
+    ...Object.keys(OPERATIONS).flatMap((name) => Array(WEIGHTS[name] ?? DEFAULT_WEIGHT).fill(name)),
+  ),
+  choices: fc.array(fc.nat(999), { minLength: 4, maxLength: 4 }),
+  fault: faultArbitrary,
+});
+
+// Shrinking only removes steps, which keeps it quick.
+const stepsArbitrary = fc.array(fc.noShrink(stepArbitrary), { maxLength: 500, size: 'max' });
+
+/** Runs `steps` on a new device and returns the status of each. */
+async function runSteps(steps) {
+  jest.clearAllTimers();
+  const simulation = await Simulation.create();
+  const statuses = [];
+  for (const step of steps) statuses.push(await simulation.runStep(OPERATIONS[step.name], step));
+  simulation.device.faults.reset();
+  await simulation.runStep(flushNotes);
+  await queryRows(simulation.context, SEARCH_INDEX_CHECK);
+  return statuses;
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
+it(
+  `keeps each saved item in exactly one expected location through ${OPERATION_COUNT} operations`,
+  async () => {
+    const counts = { completed: 0, failedWrite: 0, crashed: 0, skipped: 0 };
+    const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+      for (const status of await runSteps(steps)) counts[status] += 1;
+    });
+
+    let { seed } = fc.readConfigureGlobal();
+    while (counts.completed + counts.failedWrite + counts.crashed < OPERATION_COUNT) {
+      await fc.assert(property, { seed, numRuns: 1, unbiased: true, includeErrorInReport: true });
+      seed += 1;
+    }
+
+    if (process.env.FAULT_OPERATION_COUNT) process.stdout.write(`${JSON.stringify(counts)}\n`);
+  },
+  TIMEOUT_MS,
+);

@@ -1,0 +1,126 @@
+import { listTodos } from '@/database/todos';
+import { createAssetNode } from '@/domain/notes/asset';
+import { applyEditToBody } from '@/domain/notes/noteEdit';
+import { getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
+import { importImage } from '@/use-cases/assets/importAsset';
+import { addTodo } from '@/use-cases/todos/editTodos';
+import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
+
+import { getBlockToken } from './readStorage';
+import { assertPrecondition } from './Simulation';
+import { parsePoints, PEN } from '../../support/buildDrawingElements';
+import { buildTodo } from '../../support/buildTodo';
+import { buildNode, buildParagraph } from '../../support/documentBuilders';
+
+const VISIBLE_RECT = { x: 0, y: 0, width: 1000, height: 1000 };
+
+/** A student can only type in a page that is running. */
+function getActivePage({ device }) {
+  assertPrecondition(device.session);
+  device.setPageSuspended(false);
+  return device.page;
+}
+
+function appendBlock(simulation, token, block) {
+  const page = getActivePage(simulation);
+  page.spliceBlocks(page.body.content.length, 0, [block]);
+  const { noteKey } = simulation.device.session;
+  simulation.model.editItem(token, { ...noteKey, container: 'note', entryId: null });
+}
+
+function importPicture({ context }, token) {
+  const file = context.services.fileStorage.addPickedFile({ fileName: token, content: token });
+  return importImage(context, file);
+}
+
+/** Expects storage to follow whatever the Pad shows after `edit`. */
+async function editDrawing({ device: { session }, model }, edit) {
+  await session?.drawing.load();
+  const editor = session?.drawing.store.getState().editor;
+  assertPrecondition(editor);
+  function listElementIds() {
+    editor.clearSelection();
+    const pageRect = { ...VISIBLE_RECT, height: editor.store.getState().contentHeight };
+    return editor.findStaticElements(pageRect).map(({ id }) => id);
+  }
+
+  const previousIds = listElementIds();
+  await edit(editor);
+  const nextIds = listElementIds();
+  for (const id of previousIds.filter((previousId) => !nextIds.includes(previousId))) {
+    model.editItem(id, { container: 'absent' });
+  }
+  for (const id of nextIds.filter((nextId) => !previousIds.includes(nextId))) {
+    model.editItem(id, { ...session.noteKey, container: 'note' });
+  }
+}
+
+export const editingOperations = {
+  async typeParagraph(simulation) {
+    const token = simulation.createToken();
+    appendBlock(simulation, token, buildParagraph(token));
+  },
+
+  async insertPicture(simulation) {
+    const token = simulation.createToken();
+    appendBlock(simulation, token, createAssetNode(await importPicture(simulation, token)));
+  },
+
+  async deleteBlock(simulation) {
+    const page = getActivePage(simulation);
+    const block = simulation.chooseFrom(page.body.content);
+    const token = getBlockToken(block, simulation.assetTokens);
+    assertPrecondition(token);
+    const entryId = simulation.context.services.idGenerator.createId();
+    page.deleteBlock(page.body.content.indexOf(block), entryId);
+    simulation.model.editItem(token, { container: 'undoEntry', entryId });
+    simulation.model.deletionTimes.set(entryId, simulation.now);
+    simulation.lastDeletion = { token, block, entryId, editor: simulation.device.session.editor };
+  },
+
+  async undoBlockDeletion(simulation) {
+    const page = getActivePage(simulation);
+    const { token, block, entryId, editor } = simulation.lastDeletion ?? {};
+    assertPrecondition(editor === simulation.device.session.editor);
+    assertPrecondition(simulation.model.items.get(token)?.entryId === entryId);
+    appendBlock(simulation, token, block);
+    page.sendMessage({ type: 'nodesRestored', deletionIds: [entryId] });
+  },
+
+  async addLinkedTodo(simulation) {
+    assertPrecondition(simulation.device.session);
+    const { moduleId } = simulation.device.session.noteKey;
+    const token = simulation.createToken();
+    const todoId = await addTodo(simulation.context, buildTodo({ title: token, moduleId }));
+    const taskItem = buildNode('taskItem', [buildParagraph(token)], { todoId, checked: false });
+    appendBlock(simulation, token, buildNode('taskList', [taskItem]));
+  },
+
+  async toggleCheckbox(simulation) {
+    const page = getActivePage(simulation);
+    const [todoId, isChecked] = simulation.chooseFrom([...getCheckboxStates(page.body)]);
+    const edit = { type: 'setTodoChecked', todoId, isChecked: !isChecked };
+    page.spliceBlocks(0, page.body.content.length, applyEditToBody(page.body, edit).content);
+  },
+
+  async toggleTodo(simulation) {
+    const { id, completedAt } = simulation.chooseFrom(await listTodos(simulation.context.database));
+    await setTodoCompleted(simulation.context, id, completedAt === null);
+  },
+
+  drawStroke: (simulation) =>
+    editDrawing(simulation, (editor) => editor.addStroke(PEN, parsePoints('100,100 200,100'))),
+
+  addDrawingPicture: (simulation) =>
+    editDrawing(simulation, async (editor) =>
+      editor.addPicture(await importPicture(simulation, simulation.createToken()), VISIBLE_RECT),
+    ),
+
+  deleteDrawingSelection: (simulation) =>
+    editDrawing(simulation, (editor) => {
+      editor.selectInRect(VISIBLE_RECT);
+      editor.deleteSelection();
+    }),
+
+  undoDrawingChange: (simulation) => editDrawing(simulation, (editor) => editor.undoChange()),
+};

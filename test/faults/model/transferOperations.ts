@@ -1,0 +1,119 @@
+import { UNDO_POINT } from '@/database/backup/backupState';
+import { getDeviceState } from '@/database/deviceState';
+import { PENDING_SHARES } from '@/database/shareInbox';
+import { restoreBackup, undoRestore } from '@/use-cases/backup/restoreBackup';
+import { appendShare } from '@/use-cases/share-intake/appendShare';
+import { moveAppendedShare } from '@/use-cases/share-intake/moveAppendedShare';
+import { processShares } from '@/use-cases/share-intake/processShares';
+
+import { chooseModule, chooseNoteKey } from './noteOperations';
+import { assertPrecondition } from './Simulation';
+import { exportBackupBytes, stageBackupBytes } from '../../support/backupFixtures';
+
+/** Puts text or a photo in the system's slot and returns its token. */
+async function receiveShare(simulation) {
+  const { share } = simulation.context.services;
+  // A new share would overwrite one that a fault left in the slot, so the step only retries that one.
+  const isSlotEmpty = (await share.getSharedPayloads()).length === 0;
+  if (!isSlotEmpty) await processShares(simulation.context);
+  assertPrecondition(isSlotEmpty);
+
+  const token = simulation.createToken();
+  const item = simulation.chooseFrom([
+    { kind: 'text', text: token },
+    { kind: 'file', fileName: token, mimeType: 'image/jpeg', content: token },
+  ]);
+  share.receiveShare([item]);
+  simulation.model.addShare(token);
+  return token;
+}
+
+/** Unlike `Promise.all`, waits for every promise before it rejects. */
+async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
+
+function expectRestore(simulation, promise, backupModel) {
+  simulation.replacedModels.set(simulation.now.getTime(), simulation.model.clone());
+  return simulation.expectAtomicChange(promise, (model) => model.restoreBackup(backupModel));
+}
+
+async function stageRandomBackup(simulation) {
+  const { bytes, model } = simulation.chooseFrom(simulation.backups);
+  return { model, backup: await stageBackupBytes(simulation.context, bytes) };
+}
+
+export const transferOperations = {
+  async shareItem(simulation) {
+    await receiveShare(simulation);
+    await processShares(simulation.context);
+  },
+
+  async shareWhileOpeningNote(simulation) {
+    const { context } = simulation;
+    const noteKey = await chooseNoteKey(simulation);
+    await receiveShare(simulation);
+    async function openNoteAfterQueries(queryCount) {
+      for (let index = 0; index < queryCount; index += 1) {
+        await getDeviceState(context.database, PENDING_SHARES);
+      }
+      await context.openNote.open(noteKey);
+    }
+    const queryCount = simulation.chooseFrom([4, 5, 6, 7, 8, 9, 10]);
+    await waitForAll([processShares(context), openNoteAfterQueries(queryCount)]);
+  },
+
+  async shareAndMoveItem(simulation) {
+    const { context } = simulation;
+    const module = await chooseModule(simulation);
+    const token = await receiveShare(simulation);
+    const heldShares = await getDeviceState(context.database, PENDING_SHARES);
+    const [share] = (await processShares(context)).appendedShares;
+    assertPrecondition(share && heldShares.length === 0);
+    await moveAppendedShare(context, share, { module, week: share.week });
+    simulation.model.updateItems((_, itemToken) => itemToken === token, {
+      container: 'note',
+      moduleId: module.id,
+      weekId: share.week.id,
+    });
+  },
+
+  async chooseShareModule(simulation) {
+    const { context } = simulation;
+    const share = simulation.chooseFrom(await getDeviceState(context.database, PENDING_SHARES));
+    await appendShare(context, share, await chooseModule(simulation));
+  },
+
+  async exportBackup(simulation) {
+    const bytes = await exportBackupBytes(simulation.context);
+    simulation.backups.push({ bytes, model: simulation.model.clone() });
+  },
+
+  async restoreBackup(simulation) {
+    const { backup, model } = await stageRandomBackup(simulation);
+    await expectRestore(simulation, restoreBackup(simulation.context, backup), model);
+  },
+
+  async shareDuringRestore(simulation) {
+    const { context } = simulation;
+    const { backup, model } = await stageRandomBackup(simulation);
+    await receiveShare(simulation);
+    let intake;
+    function startIntake() {
+      intake ??= Promise.allSettled([processShares(context)]);
+    }
+    try {
+      await expectRestore(simulation, restoreBackup(context, backup, startIntake), model);
+    } finally {
+      await intake;
+    }
+  },
+
+  async undoRestore(simulation) {
+    const undoPoint = await getDeviceState(simulation.context.database, UNDO_POINT);
+    assertPrecondition(undoPoint);
+    const model = simulation.replacedModels.get(undoPoint.createdAtMs);
+    await expectRestore(simulation, undoRestore(simulation.context), model);
+  },
+};
