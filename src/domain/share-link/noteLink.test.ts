@@ -1,8 +1,10 @@
-import { str as computeCrc32 } from 'crc-32';
 import fc from 'fast-check';
-import { deflateSync, strToU8 } from 'fflate';
 
-import { buildIncompressibleText, buildLinkedNote } from '@test/support/buildLinkedNote';
+import {
+  buildIncompressibleText,
+  buildLinkedNote,
+  encodeWithoutLimits,
+} from '@test/support/buildLinkedNote';
 
 import { isNoteLink } from './isNoteLink';
 import { decodeFragment, encodeFragment } from './linkFragment';
@@ -14,12 +16,6 @@ const BASE_URL = 'https://notes.example.com';
 const NOTE = buildLinkedNote('## Café 🙂\n\n- [x] $x^2$');
 const LINK = createNoteLink(NOTE, BASE_URL);
 const [PAGE_URL, FRAGMENT] = LINK.split('#');
-
-/** Follows docs/link-format.md without the size limits. */
-function encodeWithoutLimits(text) {
-  const data = Buffer.from(deflateSync(strToU8(text))).toString('base64url');
-  return `1.${data}.${(computeCrc32(data) >>> 0).toString(16).padStart(8, '0')}`;
-}
 
 describe('parseNoteLink', () => {
   it('returns the note that was sent', () => {
