@@ -13,7 +13,6 @@ import { planningFeature } from '@/features/planning';
 import { plusFeature } from '@/features/plus';
 import { privacyFeature } from '@/features/privacy';
 import { remindersFeature } from '@/features/reminders';
-import { revisionFeature } from '@/features/revision';
 import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
 import { shareIntakeFeature } from '@/features/share-intake';
@@ -37,7 +36,6 @@ const FEATURES: FeatureDefinition[] = [
   plusFeature,
   privacyFeature,
   remindersFeature,
-  revisionFeature,
   searchFeature,
   settingsFeature,
   shareIntakeFeature,

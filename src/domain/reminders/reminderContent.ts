@@ -59,7 +59,7 @@ export function getReminderContent(
       const { exam } = subject;
       return {
         title: `${exam.module.title} exam tomorrow`,
-        body: joinDetails([formatter.formatTime(exam.startsAt), exam.location]),
+        body: joinDetails([!exam.isAllDay && formatter.formatTime(exam.startsAt), exam.location]),
         target: { type: 'exam', examId: exam.id },
       };
     }

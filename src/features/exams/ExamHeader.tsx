@@ -8,6 +8,7 @@ import {
   getFormatCaption,
   isExamOver,
 } from '@/domain/exams/exam';
+import { getDistinctCode } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { Text } from '@/ui/Text';
@@ -52,7 +53,7 @@ export function ExamHeader({
   exam: Exam;
   isSummary?: boolean;
 }): ReactElement {
-  const { code, title, color } = exam.module;
+  const { title, color } = exam.module;
   const { tint } = useTheme().palette.tones[color];
   const { isLargeText } = useWindowLayout();
   const timeText = formatExamTime(exam, useNow(), useDateFormatter());
@@ -62,7 +63,7 @@ export function ExamHeader({
     <View style={[styles.header, !isLargeText && styles.inline, { backgroundColor: tint }]}>
       <View style={[styles.labels, !isLargeText && styles.inlineLabels]}>
         <Text variant="caption" weight={600} color={color}>
-          {joinDetails([code !== title && code, getFormatCaption(exam.format) ?? 'Exam'])}
+          {joinDetails([getDistinctCode(exam.module), getFormatCaption(exam.format) ?? 'Exam'])}
         </Text>
         <Text role="heading" variant="title" numberOfLines={maxLineCount}>
           {title}

@@ -9,6 +9,7 @@ import {
   getFormatCaption,
   isExamOver,
 } from '@/domain/exams/exam';
+import { getDistinctCode } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { IconTile } from '@/ui/IconTile';
@@ -34,7 +35,7 @@ export function ExamRow({ exam, actions, isStandalone = false }: ExamRowProps): 
   const { isLargeText } = useWindowLayout();
   const { module } = exam;
   const isOver = isExamOver(exam, now);
-  const hasDistinctCode = module.code !== null && module.code !== module.title;
+  const hasDistinctCode = getDistinctCode(module) !== null;
   const detail = isStandalone
     ? formatExamTime(exam, now, formatter)
     : joinDetails([

@@ -10,9 +10,11 @@ import { useCurrentWeek, useDatabaseQuery, useModules } from '@/features/app-dat
 import { ModuleExamsSection } from '@/features/exams';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { ExportModuleSheet } from '@/features/sharing';
+import { EditModuleButton } from '@/features/timetable-settings';
 import { ModuleTodosSection } from '@/features/todos';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
@@ -40,6 +42,7 @@ function NoNotesState({ moduleId }: { moduleId: string }): ReactElement {
 
 export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | null {
   const { moduleId } = route.params;
+  const { goBack } = useAppNavigation();
   const module = useModules().find(({ id }) => id === moduleId);
   const notes = useDatabaseQuery({
     key: ['moduleNotes', moduleId],
@@ -66,6 +69,7 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
     <ScrollScreen
       topBar={
         <TopBar>
+          <EditModuleButton module={module} onDeleted={goBack} />
           {hasNotes && (
             <IconButton
               icon={ShareIcon}

@@ -5,7 +5,7 @@ import { getRevisionMethod, type RevisionMethod } from '@/domain/revision/revisi
 import type { Topic } from '@/domain/revision/topic';
 import { useAppContext } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
-import { memoizeByContext } from '@/use-cases/memoizeByContext';
+import { createContextState } from '@/use-cases/createContextState';
 
 export interface RevisionSession {
   /** The opening of the note. The session ends with it. */
@@ -16,7 +16,7 @@ export interface RevisionSession {
   startedAt: Date;
 }
 
-const getSessionStore = memoizeByContext(() =>
+const getSessionStore = createContextState(() =>
   createStore<{ session: RevisionSession | null }>(() => ({ session: null })),
 );
 

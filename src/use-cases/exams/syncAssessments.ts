@@ -18,7 +18,7 @@ import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { loadImportState, moveTarget } from './assessmentTargets';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
-import { memoizeByContext } from '../memoizeByContext';
+import { createContextState } from '../createContextState';
 import { getTimetableSync } from '../timetable/timetableSyncState';
 
 interface AssessmentSyncState {
@@ -27,7 +27,7 @@ interface AssessmentSyncState {
   syncCount: number;
 }
 
-export const getAssessmentSync = memoizeByContext(() => ({
+export const getAssessmentSync = createContextState(() => ({
   store: createStore<AssessmentSyncState>(() => ({ feeds: [], syncCount: 0 })),
   mutex: new Mutex(),
 }));

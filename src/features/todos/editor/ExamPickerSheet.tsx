@@ -1,12 +1,12 @@
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 
-import type { Exam } from '@/domain/exams/exam';
+import { type Exam, formatExamTime } from '@/domain/exams/exam';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
-import { useDateFormatter } from '@/ui/TimeProvider';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 
 interface ExamPickerSheetProps {
   exams: readonly Exam[];
@@ -21,7 +21,8 @@ export function ExamPickerSheet({
   onSelect,
   onClose,
 }: ExamPickerSheetProps): ReactElement {
-  const { formatDateTime } = useDateFormatter();
+  const now = useNow();
+  const formatter = useDateFormatter();
 
   return (
     <Sheet
@@ -44,7 +45,7 @@ export function ExamPickerSheet({
             icon={GraduationCapIcon}
             tone={exam.module.color}
             title={exam.module.title}
-            subtitle={formatDateTime(exam.startsAt)}
+            subtitle={formatExamTime(exam, now, formatter)}
             isChecked={exam.id === selectedExamId}
             onPress={() => onSelect(exam)}
           />
