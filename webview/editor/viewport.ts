@@ -22,6 +22,18 @@ export function revealChart(view: EditorView): void {
   tableElement.querySelector('.chart')?.scrollIntoView({ block: 'nearest' });
 }
 
+/**
+ * Returns true if the caret needs no scrolling. It takes one measurement, whereas ProseMirror
+ * measures every ancestor on each keystroke, which only a table's sideways scrolling requires.
+ */
+function isCaretInView({ state }: EditorView, margin: { top: number; bottom: number }): boolean {
+  if (!state.selection.empty || findAncestor(state.selection, 'table')) return false;
+  const viewport = window.visualViewport;
+  const caret = window.getSelection()?.getRangeAt(0).getBoundingClientRect();
+  if (!viewport || !caret) return false;
+  return caret.top >= margin.top && caret.bottom <= viewport.height - margin.bottom;
+}
+
 /** `height` is the part of the page, in CSS pixels, that a sheet or keyboard covers. */
 export function setBottomInset(view: EditorView, height: number): void {
   const margin = {
@@ -32,7 +44,11 @@ export function setBottomInset(view: EditorView, height: number): void {
   };
   document.body.style.paddingBottom = `${height}px`;
   document.documentElement.style.scrollPaddingBlock = `${margin.top}px ${margin.bottom}px`;
-  view.setProps({ scrollMargin: margin, scrollThreshold: { ...margin, left: 0, right: 0 } });
+  view.setProps({
+    scrollMargin: margin,
+    scrollThreshold: { ...margin, left: 0, right: 0 },
+    handleScrollToSelection: () => isCaretInView(view, margin),
+  });
   revealEditingPosition(view);
 }
 

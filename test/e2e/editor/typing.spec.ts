@@ -203,3 +203,13 @@ test('leaves the system’s text assistance on', async ({ editor }) => {
   await expect(editor.note).toHaveAttribute('spellcheck', 'true');
   await expect(editor.note).toHaveAttribute('autocorrect', 'on');
 });
+
+test('keeps a line that wraps while typing above the keyboard', async ({ editor, page }) => {
+  await editor.openNote('Start');
+  await editor.sendMessage({ type: 'setBottomInset', height: 444 });
+
+  await page.keyboard.insertText(' word'.repeat(120));
+
+  const { y, height } = await editor.note.boundingBox();
+  expect(y + height).toBeLessThan(400);
+});

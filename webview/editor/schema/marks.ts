@@ -2,15 +2,20 @@ import { type InputRule, Mark, markInputRule } from '@tiptap/core';
 import { Bold } from '@tiptap/extension-bold';
 import { Italic } from '@tiptap/extension-italic';
 import { Link } from '@tiptap/extension-link';
-import type { Attrs, MarkType } from '@tiptap/pm/model';
+import type { Attrs, MarkType, Node } from '@tiptap/pm/model';
+import { Plugin } from '@tiptap/pm/state';
 
 import { FONT_IDS, HIGHLIGHT_COLORS } from '@/domain/appearance/appearance';
 import { isAllowedLink } from '@/domain/document/links';
+
+import { hasBlockChange } from '../documentQueries';
 
 /** The "javascript:" of "javascript:alert(1)". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 /** "https://a.org", "www.a.org" or "me@a.org", but not "main.py" or "the end.So". */
 const EXPLICIT_ADDRESS_PATTERN = /^(?:https?:\/\/|www\.)|@/i;
+/** The "://", "www." or "@" that every such address contains. */
+const ADDRESS_PART_PATTERN = /:\/\/|www\.|@/i;
 
 /** Matches "*term*" for the delimiter "*". Tiptap's own rules also match the "* 3 *" of "2 * 3 * 4". */
 function createDelimiterRule(type: MarkType, delimiter: string, attributes?: Attrs): InputRule {
@@ -59,8 +64,31 @@ export const Font = Mark.create({
   renderHTML: ({ mark }) => ['span', { 'data-font': mark.attrs.fontId }, 0],
 });
 
+function hasAddressOrLink(textblock: Node): boolean {
+  return (
+    ADDRESS_PART_PATTERN.test(textblock.textContent) ||
+    textblock.children.some(({ marks }) => marks.some(({ type }) => type.name === 'link'))
+  );
+}
+
+/** Automatic linking is the slowest plugin on a keystroke, and most paragraphs have no address. */
+function skipPlainTextEdits(plugin: Plugin): Plugin {
+  const { appendTransaction } = plugin.spec;
+  if (!appendTransaction) return plugin;
+  return new Plugin({
+    ...plugin.spec,
+    appendTransaction: (transactions, oldState, state) =>
+      transactions.some(hasBlockChange) || hasAddressOrLink(state.selection.$from.parent)
+        ? appendTransaction(transactions, oldState, state)
+        : null,
+  });
+}
+
 export const NoteLink = Link.extend({
   inclusive: false,
+  addProseMirrorPlugins() {
+    return this.parent?.().map(skipPlainTextEdits) ?? [];
+  },
   addAttributes: () => ({ href: { parseHTML: (element) => element.getAttribute('href') } }),
   parseHTML: () => [
     {
