@@ -63,6 +63,7 @@ export class EditorPage {
 
   private async handleMessage(message: AppMessage): Promise<void> {
     if (message.type === 'resource') return this.resources.receiveResource(message.resource);
+    if (message.type === 'preload') return this.preloadAppearance(message.appearance);
     const isForCurrentInstance = message.editorInstanceId === this.channel.editorInstanceId;
     if (message.type !== 'open' && !isForCurrentInstance) return;
 
@@ -130,6 +131,11 @@ export class EditorPage {
     this.root.hidden = true;
     this.resources.cancelRequests();
     this.channel.send({ type: 'closed' });
+  }
+
+  private preloadAppearance(appearance: NoteAppearance): void {
+    // An open note can have its own font, size and spacing.
+    if (!this.instance) this.setAppearance(appearance);
   }
 
   private setAppearance(appearance: NoteAppearance): void {

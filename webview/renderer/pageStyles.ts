@@ -21,5 +21,10 @@ export function applyAppearance(appearance: NoteAppearance): void {
 }
 
 export function installFonts(files: readonly FontFile[]): void {
+  const previousFaces = new Set(document.fonts);
   appendStyle(getFontFaceCss(files));
+  // A face is otherwise decoded at its first use, which would be while a note opens.
+  for (const face of document.fonts) {
+    if (!previousFaces.has(face)) void face.load();
+  }
 }

@@ -39,6 +39,8 @@ export interface OpenNoteMessage {
 }
 
 export type AppMessageBody =
+  /** Prepares an idle page for the next note. Accepted with any `editorInstanceId`. */
+  | { type: 'preload'; appearance: NoteAppearance }
   /** Closes the open note, if any, and shows `document` at revision 0 with no undo history. */
   | OpenNoteMessage
   /** Commits text that the keyboard is composing. Answered by `flushed`. */

@@ -24,6 +24,13 @@ it('remounts a terminated page with the typed text', async () => {
   expect(app.editor.page.text).toBe('Working memory');
 });
 
+it('preloads the app’s font in a newly loaded page', async () => {
+  await act(async () => app.editor.terminateProcess());
+
+  const preloadMessage = app.editor.page.receivedMessages.find(({ type }) => type === 'preload');
+  expect(preloadMessage.appearance.fontId).toBe('inter');
+});
+
 it('offers the system settings when camera access is denied', async () => {
   app.services.imagePicker.promptResult = 'denied';
 

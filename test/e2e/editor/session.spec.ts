@@ -217,6 +217,24 @@ test.describe('header and appearance', () => {
     ]);
   });
 
+  test('requests the font before the first note', async ({ editor }) => {
+    await editor.sendMessage({ type: 'preload', appearance: getDefaultAppearance('light') });
+
+    expect(await editor.getAllMessages()).toMatchObject([
+      { type: 'ready' },
+      { type: 'resourceRequested', request: { type: 'font', fontId: 'inter' } },
+    ]);
+  });
+
+  test('ignores a preload while a note is open', async ({ editor }) => {
+    await editor.openNote('Text');
+
+    const appearance = { ...getDefaultAppearance('light'), fontScale: 2 };
+    await editor.sendMessage({ type: 'preload', appearance });
+
+    await expect(editor.note).toHaveCSS('font-size', '17px');
+  });
+
   test('keeps fonts and libraries for the next note', async ({ editor }) => {
     await editor.openNote('$x$');
     await editor.answerResourceRequests();

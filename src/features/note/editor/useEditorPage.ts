@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { AppMessage } from '@/domain/bridge/appMessage';
 import type { PageMessage } from '@/domain/bridge/pageMessage';
 import { useAppContext } from '@/features/app-data';
-import { loadPageResource } from '@/features/note-preview';
+import { loadPageResource, useNoteAppearance } from '@/features/note-preview';
 import type { WebViewHandle, WebViewHostProps } from '@/services/WebViewHost';
 
 export interface EditorPage {
@@ -35,6 +35,11 @@ export function useEditorPage(): EditorPage {
   const context = useAppContext();
   const [{ setWebView, postMessage, requestFocus }] = useState(createPageHandle);
   const [{ mountKey, loadCount }, setStatus] = useState({ mountKey: 0, loadCount: 0 });
+
+  const appearance = useNoteAppearance();
+  useEffect(() => {
+    if (loadCount > 0) postMessage({ type: 'preload', appearance, editorInstanceId: '' });
+  }, [loadCount, postMessage, appearance]);
 
   const onMessage = useCallback(
     (json: string) => {
