@@ -4,28 +4,36 @@ import { formatChartNumber } from '@/domain/chart/formatChartNumber';
 
 import type { ChartLayout } from './libraries';
 
-export const LABEL_STYLE = { color: 'var(--color-secondary-text)', fontSize: 12 };
-
 const LINE_STYLE = { color: 'var(--color-border)' };
-const AVERAGE_CHARACTER_WIDTH = 7;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
 /** The approximate space that the other axis's labels and title occupy. */
-const AXIS_THICKNESS = 60;
-const ROTATED_LABEL = { rotate: 35, width: 72, overflow: 'truncate' } as const;
+const AXIS_THICKNESS_EM = 5;
+const TITLE_GAP_EM = 2.5;
+const ROTATED_LABEL_WIDTH_EM = 6;
 /** Labels this short, such as years, stay horizontal and are thinned out instead. */
 const MAX_SHORT_LABEL_LENGTH = 4;
+
+interface LabelStyle {
+  color: string;
+  fontSize: number;
+}
 
 type AxisStyle = Pick<
   XAXisComponentOption,
   'name' | 'nameLocation' | 'nameTextStyle' | 'nameTruncate' | 'nameGap' | 'axisLine'
 >;
 
-function getAxisStyle(title: string, length: number): AxisStyle {
+export function getLabelStyle({ fontSize }: ChartLayout): LabelStyle {
+  return { color: 'var(--color-secondary-text)', fontSize };
+}
+
+function getAxisStyle(title: string, length: number, layout: ChartLayout): AxisStyle {
   return {
     name: title,
     nameLocation: 'middle',
-    nameGap: 30,
-    nameTextStyle: { ...LABEL_STYLE, fontWeight: 600 },
-    nameTruncate: { maxWidth: length - AXIS_THICKNESS, ellipsis: '…' },
+    nameGap: TITLE_GAP_EM * layout.fontSize,
+    nameTextStyle: { ...getLabelStyle(layout), fontWeight: 600 },
+    nameTruncate: { maxWidth: length - AXIS_THICKNESS_EM * layout.fontSize, ellipsis: '…' },
     axisLine: { lineStyle: LINE_STYLE },
   };
 }
@@ -34,36 +42,49 @@ const VALUE_AXIS = {
   type: 'value',
   splitNumber: 4,
   axisTick: { show: false },
-  axisLabel: { ...LABEL_STYLE, hideOverlap: true, formatter: formatChartNumber },
   splitLine: { lineStyle: LINE_STYLE },
 } as const;
 
-export function getValueXAxis(title: string, { width }: ChartLayout): XAXisComponentOption {
-  return { ...getAxisStyle(title, width), ...VALUE_AXIS, scale: true };
+const VALUE_LABEL = { hideOverlap: true, formatter: formatChartNumber };
+
+export function getValueXAxis(title: string, layout: ChartLayout): XAXisComponentOption {
+  const axisLabel = { ...getLabelStyle(layout), ...VALUE_LABEL };
+  return { ...getAxisStyle(title, layout.width, layout), ...VALUE_AXIS, axisLabel, scale: true };
 }
 
 /** `scale` lets the axis omit zero. `minInterval` of 1 keeps its ticks whole. */
 export function getValueYAxis(
   title: string,
-  { height }: ChartLayout,
+  layout: ChartLayout,
   range: { scale?: boolean; minInterval?: number },
 ): YAXisComponentOption {
-  return { ...getAxisStyle(title, height), ...VALUE_AXIS, ...range };
+  const axisLabel = { ...getLabelStyle(layout), ...VALUE_LABEL };
+  return { ...getAxisStyle(title, layout.height, layout), ...VALUE_AXIS, axisLabel, ...range };
 }
 
 export function getCategoryXAxis(
   title: string,
   categories: string[],
-  { width }: ChartLayout,
+  layout: ChartLayout,
 ): XAXisComponentOption {
-  const bandWidth = (width - AXIS_THICKNESS) / categories.length;
-  const maxLabelLength = Math.max(bandWidth / AVERAGE_CHARACTER_WIDTH, MAX_SHORT_LABEL_LENGTH);
+  const { width, fontSize } = layout;
+  const bandWidthEm = (width / fontSize - AXIS_THICKNESS_EM) / categories.length;
+  const maxLabelLength = Math.max(bandWidthEm / AVERAGE_CHARACTER_WIDTH_EM, MAX_SHORT_LABEL_LENGTH);
   const isRotated = categories.some((category) => category.length > maxLabelLength);
   return {
-    ...getAxisStyle(title, width),
+    ...getAxisStyle(title, width, layout),
     type: 'category',
     data: categories,
     axisTick: { show: false },
-    axisLabel: { ...LABEL_STYLE, interval: 0, hideOverlap: true, ...(isRotated && ROTATED_LABEL) },
+    axisLabel: {
+      ...getLabelStyle(layout),
+      interval: 0,
+      hideOverlap: true,
+      ...(isRotated && {
+        rotate: 35,
+        width: ROTATED_LABEL_WIDTH_EM * fontSize,
+        overflow: 'truncate',
+      }),
+    },
   };
 }

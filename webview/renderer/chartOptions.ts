@@ -8,12 +8,14 @@ import type {
   ScatterChart,
 } from '@/domain/chart/buildChart';
 
-import { getCategoryXAxis, getValueXAxis, getValueYAxis, LABEL_STYLE } from './chartAxes';
+import { getCategoryXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
 import type { ChartLayout } from './libraries';
 import { getSeriesColor } from './seriesColor';
 
 const SURFACE_COLOR = 'var(--color-surface)';
 const BAR_RADIUS = 4;
+/** A pie's labels share the plot's width with it. The legend repeats them at full size. */
+const MIN_PIE_PLOT_WIDTH_EM = 20;
 
 function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
   const isHistogram = chart.type === 'histogram';
@@ -69,12 +71,13 @@ function getScatterOption(chart: ScatterChart, layout: ChartLayout): EChartsOpti
   };
 }
 
-function getPieOption(chart: PieChart): EChartsOption {
+function getPieOption(chart: PieChart, layout: ChartLayout): EChartsOption {
+  const fontSize = Math.min(layout.fontSize, layout.width / MIN_PIE_PLOT_WIDTH_EM);
   return {
     series: {
       type: 'pie',
-      radius: '76%',
-      label: LABEL_STYLE,
+      radius: Math.min(layout.height * 0.38, layout.width * 0.25),
+      label: { ...getLabelStyle(layout), fontSize },
       labelLine: { length: 8, length2: 8 },
       itemStyle: { borderColor: SURFACE_COLOR, borderWidth: 2, borderRadius: BAR_RADIUS },
       data: chart.slices.map(({ name, value }, index) => ({
@@ -120,7 +123,7 @@ function getPlotOption(chart: Chart, layout: ChartLayout): EChartsOption {
     case 'scatter':
       return getScatterOption(chart, layout);
     case 'pie':
-      return getPieOption(chart);
+      return getPieOption(chart, layout);
     case 'boxPlot':
       return getBoxPlotOption(chart, layout);
   }

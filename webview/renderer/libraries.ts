@@ -5,6 +5,7 @@ export interface ChartLayout {
   width: number;
   height: number;
   fontFamily: string;
+  fontSize: number;
 }
 
 declare global {

@@ -12,6 +12,19 @@ const MIN_PLOT_WIDTH = 240;
 const MIN_PLOT_HEIGHT = 220;
 const MAX_PLOT_HEIGHT = 280;
 const PLOT_ASPECT_RATIO = 2.2;
+const LABEL_FONT_SCALE = 0.72;
+const MIN_FONT_SIZE = 12;
+/** Larger labels would leave no room for the plot on a phone. */
+const MAX_FONT_SIZE = 22;
+/** The pixels of height that a plot gains for each pixel of font size above the minimum. */
+const HEIGHT_PER_FONT_PIXEL = 12;
+
+/** Returns the size of a chart's labels, which follows the size of the note's text. */
+export function getChartFontSize(): number {
+  const noteFontSize = Number.parseFloat(getComputedStyle(document.body).fontSize);
+  const fontSize = Math.round(noteFontSize * LABEL_FONT_SCALE);
+  return Math.min(Math.max(fontSize, MIN_FONT_SIZE), MAX_FONT_SIZE);
+}
 
 function renderLegend(chart: Chart): string {
   const entries = getLegendEntries(chart).map(({ name, detail }, index) => {
@@ -23,12 +36,15 @@ function renderLegend(chart: Chart): string {
 
 function renderPlot(chart: Chart, containerWidth: number): string {
   const width = Math.max(containerWidth, MIN_PLOT_WIDTH);
-  const height = Math.round(
+  const fontSize = getChartFontSize();
+  const baseHeight = Math.round(
     Math.min(Math.max(width / PLOT_ASPECT_RATIO, MIN_PLOT_HEIGHT), MAX_PLOT_HEIGHT),
   );
+  const height = baseHeight + (fontSize - MIN_FONT_SIZE) * HEIGHT_PER_FONT_PIXEL;
   const svg = window.renderChartSvg?.(chart, {
     width,
     height,
+    fontSize,
     fontFamily: getComputedStyle(document.body).fontFamily,
   });
   const label = escapeHtml(describeChart(chart));

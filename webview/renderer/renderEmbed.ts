@@ -8,7 +8,7 @@ import { renderMathHtml } from './renderMath';
 // These repeat page.css and charts.css, because a chart is rendered before its element exists.
 const MAX_NOTE_WIDTH = 704;
 const MIN_WIDE_NOTE_WIDTH = 600;
-const NOTE_PADDING = { narrow: 16, wide: 48 };
+const NOTE_PADDING = { narrow: 16, wide: 56 };
 const CHART_INSET = 13;
 
 /** Fits between the margins of A4 and Letter paper. */

@@ -1,3 +1,4 @@
+import { getDefaultAppearance } from '@/theme/noteAppearance';
 import { getTableRows } from '@/domain/document/documentText';
 
 import { buildNodes, expect, TABLE_MARKDOWN, test } from './editorFixture';
@@ -129,6 +130,26 @@ test.describe('charts', () => {
     await editor.typeText('Cost');
 
     await expect(editor.note.locator('svg').getByText('Cost')).toBeVisible();
+  });
+
+  test('enlarges its labels with the text size', async ({ editor }) => {
+    await editor.openNote([CHARTED_TABLE]);
+    await editor.answerResourceRequests();
+
+    const appearance = { ...getDefaultAppearance('light'), fontScale: 1.5 };
+    await editor.sendMessage({ type: 'setAppearance', appearance });
+
+    await expect(editor.note.locator('svg').getByText('Price')).toHaveCSS('font-size', '18px');
+  });
+
+  test('fits between the margins of a tablet’s pane', async ({ editor, page }) => {
+    await editor.openNote([CHARTED_TABLE]);
+    await editor.answerResourceRequests();
+
+    await page.setViewportSize({ width: 704, height: 820 });
+
+    await expect(editor.note.locator('svg')).toHaveAttribute('width', '566');
+    await expect(editor.note.locator('svg')).toHaveCSS('width', '566px');
   });
 
   test('scrolls a new chart into view', async ({ editor }) => {

@@ -8,7 +8,7 @@ import { getTableRows } from '@/domain/document/documentText';
 
 import { createButton, createElement, preventFocusChange } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
-import { renderChartHtml } from '../../renderer/renderChart';
+import { getChartFontSize, renderChartHtml } from '../../renderer/renderChart';
 import { getChartWidth } from '../../renderer/renderEmbed';
 import { serializeNode } from '../bridge/serializeNode';
 import { findAncestor } from '../documentQueries';
@@ -24,8 +24,10 @@ export class TableView implements NodeView {
   private readonly typeButton = createButton('chart-type-button', () => this.requestChartMenu());
   private readonly chartContent = createElement('div', 'chart-content');
   private readonly chart = createElement('figure', 'chart', this.typeButton, this.chartContent);
+  private readonly resizeObserver = new ResizeObserver(() => this.handleChartResize());
   private node: Node;
   private chartWidth = 0;
+  private chartFontSize = 0;
   private renderTimer: number | undefined;
 
   constructor(private readonly props: NodeViewProps) {
@@ -41,7 +43,9 @@ export class TableView implements NodeView {
     this.dom = createElement('div', 'table-block', scroller);
     this.chart.contentEditable = 'false';
     preventFocusChange(this.chart);
-    window.addEventListener('resize', this.handleResize);
+    this.resizeObserver.observe(this.chart);
+    // The button's width follows the text size.
+    this.resizeObserver.observe(this.typeButton);
     this.render();
   }
 
@@ -63,16 +67,18 @@ export class TableView implements NodeView {
 
   destroy(): void {
     window.clearTimeout(this.renderTimer);
-    window.removeEventListener('resize', this.handleResize);
+    this.resizeObserver.disconnect();
   }
 
   private get chartType(): ChartType | null {
     return this.node.attrs.chartType;
   }
 
-  private readonly handleResize = (): void => {
-    if (this.chartType && getChartWidth() !== this.chartWidth) this.render();
-  };
+  private handleChartResize(): void {
+    const isStale =
+      getChartWidth() !== this.chartWidth || getChartFontSize() !== this.chartFontSize;
+    if (isStale) this.scheduleRender();
+  }
 
   private scheduleRender(): void {
     window.clearTimeout(this.renderTimer);
@@ -92,6 +98,7 @@ export class TableView implements NodeView {
     this.typeButton.ariaLabel = `Chart type: ${CHART_TYPE_LABELS[chartType]}`;
     this.props.resources.loadLibrary('chart', () => this.render());
     this.chartWidth = getChartWidth();
+    this.chartFontSize = getChartFontSize();
     this.chartContent.innerHTML = renderChartHtml(chartType, rows, this.chartWidth);
   }
 

@@ -53,6 +53,8 @@
   flex-wrap: wrap;
   align-content: center;
   gap: 2px 14px;
+  /* At large text sizes the legend moves below the type button. */
+  min-width: min(9em, 100%);
   min-height: 30px;
 }
 

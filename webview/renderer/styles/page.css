@@ -8,7 +8,7 @@
 
 @media (min-width: 600px) {
   :root {
-    --note-padding: 48px;
+    --note-padding: 56px;
   }
 }
 
