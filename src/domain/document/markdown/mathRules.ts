@@ -23,8 +23,9 @@ const ESCAPED_BRACKETS_PATTERN = /^\\\[(?:[\d,–-][\d ,–-]*|[A-Za-z.…]{2}[A
 /** Amounts that satisfy Pandoc's rule: the "$-10$" of "5$-10$", the "$5 or A$" of "US$5 or A$ 8". */
 const AMOUNTS_PATTERN =
   /(?<=\d)\$[^$\\^_=]{0,200}\d\$|\$[\d.,]+(?: [a-z]{2,20}){1,9} [A-Z]{1,2}\$/y;
-/** The asterisks of "2*3*4", "price*tax" and "x**2". */
-const OPERATOR_PATTERN = /(?<=[A-Za-z\d)])(?:\*(?=[A-Za-z\d(])|\*\*(?=\d))/y;
+/** The asterisks of "2*3*4", "price*tax", "2*π*r", "2*.5" and "x**2". */
+const OPERATOR_PATTERN =
+  /(?<=[A-Za-zΑ-ω\d)%²³])(?:\*(?=[A-Za-zΑ-ω\d(√£€])|\*\*(?=\d))|(?<=\d)\*(?=[-−.]\d)/y;
 
 const BLOCK_DELIMITERS = new Map([
   ['$$', '$$'],

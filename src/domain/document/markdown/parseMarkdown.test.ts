@@ -142,6 +142,10 @@ describe('maths', () => {
     'df$age+df$height',
     '$$ unclosed',
     '2*3*4',
+    '2*π*r',
+    'r²*h*ρ',
+    '5%*2*.5',
+    '2*-3*4',
     '(a+b)*c*d',
     'x**2 + y**2',
   ])('keeps %j as text', (text) => {
