@@ -8,6 +8,8 @@ const CONTENT_SECURITY_POLICY = [
   "style-src 'unsafe-inline'",
   'img-src data:',
   'font-src data:',
+  // For reading the pictures in pasted HTML.
+  'connect-src data: blob:',
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');

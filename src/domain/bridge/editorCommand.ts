@@ -37,8 +37,11 @@ export type EditorCommand =
   | { type: 'toggleList'; listType: ListType }
   | { type: 'indent' }
   | { type: 'outdent' }
-  /** Inserts blocks after the selection, never replacing text. The caret goes to the first prompt. */
-  | { type: 'insertNodes'; nodes: DocumentNode[] }
+  /**
+   * Inserts blocks after the selection, never replacing text. The caret goes to the first prompt.
+   * With the `placeholder` of an `imagePasted`, they replace that placeholder instead.
+   */
+  | { type: 'insertNodes'; nodes: DocumentNode[]; placeholder?: string }
   | { type: 'insertTable' }
   | { type: 'editTable'; action: TableAction }
   | { type: 'setChartType'; chartType: ChartType | null }

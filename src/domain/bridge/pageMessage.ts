@@ -12,6 +12,14 @@ export interface ChangeMessage extends DocumentChange {
   appliedEditIds: number[];
 }
 
+export interface ImagePastedMessage {
+  type: 'imagePasted';
+  mimeType: string;
+  base64: string;
+  /** For a picture inside pasted HTML, the text that marks its position. */
+  placeholder?: string;
+}
+
 export interface NodeDeletion {
   /** Unique across editor instances. */
   deletionId: string;
@@ -52,7 +60,7 @@ export type PageMessageBody =
   /** The student ticked or unticked a checkbox. Not sent for `applyEdit`. */
   | { type: 'taskToggled'; todoId: string | null; isChecked: boolean }
   /** The app stores the picture and sends `insertNodes`. */
-  | { type: 'imagePasted'; mimeType: string; base64: string }
+  | ImagePastedMessage
   /** `message` is technical. `userMessage` is set when the student should be told. */
   | { type: 'error'; message: string; userMessage: string | null }
   | { type: 'resourceRequested'; request: EditorResourceRequest };

@@ -1,5 +1,8 @@
+import { Mutex } from 'async-mutex';
 import CameraOffIcon from 'lucide-react-native/icons/camera-off';
+import { useState } from 'react';
 
+import type { ImagePastedMessage } from '@/domain/bridge/pageMessage';
 import { useAction } from '@/features/app-data';
 import type { ImageSource } from '@/services/ImagePicker';
 import { useServices } from '@/services/ServicesContext';
@@ -16,7 +19,7 @@ import { usePane } from './PaneContext';
 
 interface FileInsertion {
   insertPictures: (source: ImageSource) => void;
-  insertPastedPicture: (picture: { mimeType: string; base64: string }) => void;
+  insertPastedPicture: (picture: ImagePastedMessage) => void;
   insertPdf: () => void;
   insertMarkdownFile: () => void;
 }
@@ -37,7 +40,11 @@ export function useFileInsertion(): FileInsertion {
   const pictureAction = useAction(insertPictures, {
     onSuccess: (status) => status === 'denied' && showCameraDeniedToast(),
   });
-  const pasteAction = useAction(insertPastedPicture);
+  // One paste can have many pictures, and each decoded photo takes tens of megabytes.
+  const [pasteMutex] = useState(() => new Mutex());
+  const pasteAction = useAction((context, target: InsertionTarget, picture: ImagePastedMessage) =>
+    pasteMutex.runExclusive(() => insertPastedPicture(context, target, picture)),
+  );
   const pdfAction = useAction(insertPdf);
   const markdownAction = useAction(insertMarkdownFile);
 

@@ -54,6 +54,14 @@ it('stores the bytes of a pasted picture', async () => {
   );
 });
 
+it('returns a pasted picture with its placeholder', async () => {
+  const picture = { mimeType: 'image/jpeg', base64: 'cGl4ZWxz', placeholder: '[Picture 2]' };
+
+  await insertPastedPicture(context, target, picture);
+
+  expect(page.commands).toMatchObject([{ type: 'insertNodes', placeholder: '[Picture 2]' }]);
+});
+
 it('sends an attached PDF under its original name', async () => {
   context.services.filePicker.queueFile({ fileName: 'Week 4.pdf', content: '%PDF-1.7' });
   await insertPdf(context, target);

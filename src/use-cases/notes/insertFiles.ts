@@ -1,5 +1,6 @@
 import { base64 } from 'rfc4648';
 
+import type { ImagePastedMessage } from '@/domain/bridge/pageMessage';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { createAssetNode } from '@/domain/notes/asset';
 import type { NoteKey } from '@/domain/notes/noteEdit';
@@ -22,9 +23,10 @@ async function insertNodes(
   context: AppContext,
   { noteKey, editor }: InsertionTarget,
   nodes: DocumentNode[],
+  placeholder?: string,
 ): Promise<void> {
   const isPageResponsive = await editor?.flush();
-  if (editor && isPageResponsive) editor.sendCommand({ type: 'insertNodes', nodes });
+  if (editor && isPageResponsive) editor.sendCommand({ type: 'insertNodes', nodes, placeholder });
   else await appendToNote(context, noteKey, nodes);
 }
 
@@ -53,7 +55,7 @@ export async function insertPictures(
 export async function insertPastedPicture(
   context: AppContext,
   target: InsertionTarget,
-  picture: { mimeType: string; base64: string },
+  picture: ImagePastedMessage,
 ): Promise<void> {
   const { fileStorage } = context.services;
   const fileName = picture.mimeType === 'image/png' ? 'Pasted picture.png' : 'Pasted picture.jpg';
@@ -61,7 +63,7 @@ export async function insertPastedPicture(
   const bytes = base64.parse(picture.base64);
   await fileStorage.writeFile(path, bytes);
   const asset = await importImage(context, { path, fileName, byteCount: bytes.length });
-  await insertNodes(context, target, [createAssetNode(asset)]);
+  await insertNodes(context, target, [createAssetNode(asset)], picture.placeholder);
 }
 
 export async function insertPdf(context: AppContext, target: InsertionTarget): Promise<void> {

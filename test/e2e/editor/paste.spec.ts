@@ -74,6 +74,14 @@ test.describe('text', () => {
     });
   }
 
+  test('keeps the asterisks of a multiplication', async ({ editor }) => {
+    await editor.openNote();
+
+    await editor.pasteContent({ text: '2*3*4' });
+
+    await expect(editor.note).toHaveText('2*3*4');
+  });
+
   test('makes a table of spreadsheet cells', async ({ editor }) => {
     await editor.openNote();
 
@@ -120,6 +128,14 @@ test.describe('HTML', () => {
       expect(await editor.getMarkdown()).toBe(formatMarkdown(expected));
     });
   }
+
+  test('keeps every line of a code block that has one element for each', async ({ editor }) => {
+    await editor.openNote();
+
+    await editor.pasteContent({ text: 'a\nb', html: '<pre><code>a</code>\n<code>b</code></pre>' });
+
+    expect(await editor.getMarkdown()).toBe('```\na\nb\n```');
+  });
 
   test('copies every kind of node between notes', async ({ editor }) => {
     const chart = { ...buildNodes(TABLE_MARKDOWN)[0], attrs: { chartType: 'pie' } };
@@ -168,7 +184,9 @@ test.describe('active content', () => {
 
     await editor.pasteContent({ text: 'Safe text', html: HTML });
 
-    expect(await editor.getMarkdown()).toBe('## Safe\n\ntext');
+    expect(await editor.getMarkdown()).toBe(
+      '## Safe\n\n[Picture](https://example.test/a.png)\n\ntext',
+    );
     expect(await page.evaluate(() => window.hasRun)).toBeUndefined();
     expect(requestedUrls).toEqual([]);
   });

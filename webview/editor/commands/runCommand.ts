@@ -8,6 +8,7 @@ import { isAllowedLink } from '@/domain/document/links';
 import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/parseText';
 
+import { replacePlaceholder } from './imagePlaceholders';
 import { createFragment, insertBlocks, moveCaretToParagraph } from './insertBlocks';
 import { runTableAction } from './tableCommands';
 import { findAncestor } from '../documentQueries';
@@ -53,8 +54,14 @@ function changeIndent(editor: Editor, direction: 'indent' | 'outdent'): void {
   else editor.commands.liftListItem(itemType);
 }
 
-function insertNodes({ schema, state, view }: Editor, nodes: DocumentNode[]): void {
-  view.dispatch(insertBlocks(closeHistory(state.tr), createFragment(schema, nodes)));
+function insertNodes(
+  { schema, state, view }: Editor,
+  nodes: DocumentNode[],
+  placeholder?: string,
+): void {
+  const blocks = createFragment(schema, nodes);
+  if (placeholder) replacePlaceholder(view, placeholder, blocks);
+  else view.dispatch(insertBlocks(closeHistory(state.tr), blocks));
 }
 
 function setAncestorAttribute(
@@ -102,7 +109,7 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
     case 'outdent':
       return changeIndent(editor, command.type);
     case 'insertNodes':
-      return insertNodes(editor, command.nodes);
+      return insertNodes(editor, command.nodes, command.placeholder);
     case 'insertTable':
       return insertNodes(editor, [createTable([EMPTY_ROW, EMPTY_ROW, EMPTY_ROW])]);
     case 'editTable':

@@ -26,6 +26,17 @@ function createSlice(blocks: Fragment): Slice {
   return new Slice(blocks, openStart, openEnd);
 }
 
+/** A cell cannot hold a picture or attachment, so those in `blocks` go below the table. */
+function insertAssetsAfterTable(view: EditorView, blocks: Fragment): void {
+  const assets: Node[] = [];
+  blocks.descendants((node) => {
+    if (hasType(node, 'image', 'attachment')) assets.push(node);
+  });
+  const table = findAncestor(view.state.selection, 'table');
+  if (!table || assets.length === 0) return;
+  view.dispatch(view.state.tr.insert(table.pos + table.node.nodeSize, assets));
+}
+
 export function insertPastedBlocks(view: EditorView, blocks: Fragment): void {
   const { state } = view;
   const transaction = closeHistory(state.tr).scrollIntoView();
@@ -34,6 +45,7 @@ export function insertPastedBlocks(view: EditorView, blocks: Fragment): void {
     const slice = createSlice(isOneTable ? blocks : flattenToParagraphs(state.schema, blocks));
     const isHandled = pasteCells(view, new ClipboardEvent('paste'), slice);
     if (!isHandled) view.dispatch(transaction.replaceSelection(slice));
+    insertAssetsAfterTable(view, blocks);
     return;
   }
 

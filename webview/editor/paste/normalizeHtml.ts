@@ -1,14 +1,15 @@
 import { MAX_HEADING_LEVEL } from '@/domain/document/nodeAttributes';
 
 import { createInertElement, renameElement, selectElements } from './htmlElements';
+import { normalizeImages, type PastedImage } from './normalizeImages';
 import { normalizeLists } from './normalizeLists';
 import { normalizeMath } from './normalizeMath';
 import { normalizeTables } from './normalizeTables';
 import { normalizeTextStyles } from './normalizeTextStyles';
 
-/** Page furniture that a selection includes, such as a chat's "Copy" buttons. */
+/** Controls and metadata that a selection includes, such as a chat's "Copy" buttons. */
 const NON_CONTENT_SELECTOR =
-  'script, style, template, noscript, iframe, svg, button, select, textarea, [hidden], br.Apple-interchange-newline';
+  'script, style, template, noscript, iframe, svg, button, select, textarea, [hidden], img[aria-roledescription="checkbox"], br.Apple-interchange-newline';
 
 function normalizeHeadings(body: HTMLElement): void {
   selectElements(body, 'h4, h5, h6').forEach((heading) => renameElement(heading, 'h3'));
@@ -22,7 +23,8 @@ function normalizeHeadings(body: HTMLElement): void {
 /** Chat apps put a title bar and syntax coloring inside `<pre>`. */
 function normalizeCodeBlocks(body: HTMLElement): void {
   for (const block of selectElements(body, 'pre')) {
-    const source = block.querySelector('code') ?? block;
+    const [firstCode, secondCode] = selectElements(block, 'code:not(code code)');
+    const source = firstCode && !secondCode ? firstCode : block;
     selectElements(source, 'br').forEach((lineBreak) => lineBreak.replaceWith('\n'));
     const code = createInertElement(block, 'code', { class: source.className });
     code.textContent = source.textContent.trimEnd();
@@ -34,7 +36,8 @@ function normalizeCodeBlocks(body: HTMLElement): void {
 function removeBlankLines(body: HTMLElement): void {
   const candidates = selectElements(body, 'p[class^="Mso"], b[id^="docs-internal-guid"] > br');
   for (const element of candidates) {
-    if (element.textContent.trim() === '' && !element.closest('td, th')) element.remove();
+    const isBlank = element.textContent.trim() === '' && !element.querySelector('img');
+    if (isBlank && !element.closest('td, th')) element.remove();
   }
 }
 
@@ -45,15 +48,20 @@ function restoreSpaces(body: HTMLElement): void {
   }
 }
 
-/** Rewrites the HTML of other apps, in place, into the markup that the schema parses. */
-export function normalizeHtml(body: HTMLElement): void {
+/**
+ * Rewrites the HTML of other apps, in place, into the markup that the schema parses. Returns the
+ * images that it replaced with placeholders.
+ */
+export function normalizeHtml(body: HTMLElement, firstPlaceholderNumber: number): PastedImage[] {
   selectElements(body, NON_CONTENT_SELECTOR).forEach((element) => element.remove());
   removeBlankLines(body);
   restoreSpaces(body);
   normalizeCodeBlocks(body);
   normalizeMath(body);
+  const images = normalizeImages(body, firstPlaceholderNumber);
   normalizeHeadings(body);
   normalizeLists(body);
   normalizeTables(body);
   normalizeTextStyles(body);
+  return images;
 }

@@ -1,20 +1,29 @@
-import { DOMParser as SchemaParser, Fragment, type Schema } from '@tiptap/pm/model';
+import { DOMParser as SchemaParser, Fragment, type Node } from '@tiptap/pm/model';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
 import { parseText } from '@/domain/document/parseText';
 
 import { normalizeHtml } from './normalizeHtml';
+import type { PastedImage } from './normalizeImages';
+import { getNextPlaceholderNumber } from '../commands/imagePlaceholders';
 import { createFragment } from '../commands/insertBlocks';
 import { hasType } from '../documentQueries';
 
 /** Word's HTML is ten times the size of its text. Past this length the plain text is used. */
 const MAX_HTML_LENGTH = 10_000_000;
+/** The value of src="data:image/png;base64,…", which has its own limit. */
+const DATA_URI_PATTERN = /data:image\/[^"'>]+/g;
 /** "https://example.com/a" and nothing else. */
 const BARE_LINK_PATTERN = /^https?:\/\/\S+$/i;
 
 export interface ClipboardContent {
   text: string;
   html: string;
+}
+
+interface ParsedClipboard {
+  blocks: Fragment;
+  images: PastedImage[];
 }
 
 export function isBareLink(text: string): boolean {
@@ -55,25 +64,32 @@ function parseInertHtml(html: string): HTMLElement {
   return body;
 }
 
-function convertHtml(schema: Schema, body: HTMLElement): Fragment {
-  normalizeHtml(body);
-  const doc = SchemaParser.fromSchema(schema).parse(body);
-  assertTextSize(doc.textContent);
-  return doc.content;
+function convertHtml(doc: Node, body: HTMLElement): ParsedClipboard {
+  const images = normalizeHtml(body, getNextPlaceholderNumber(doc));
+  const pastedDoc = SchemaParser.fromSchema(doc.type.schema).parse(body);
+  assertTextSize(pastedDoc.textContent);
+  return { blocks: pastedDoc.content, images };
 }
 
 /**
- * Returns the blocks to insert, or null for what ProseMirror pastes exactly: its own HTML, and an
- * unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
+ * Returns the content to insert in `doc`, or null for what ProseMirror pastes exactly: its own
+ * HTML, and an unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
  */
-export function parseClipboard(schema: Schema, { text, html }: ClipboardContent): Fragment | null {
-  const body = html && html.length <= MAX_HTML_LENGTH ? parseInertHtml(html) : null;
+export function parseClipboard(
+  doc: Node,
+  { text, html }: ClipboardContent,
+): ParsedClipboard | null {
+  const markupLength = html.replace(DATA_URI_PATTERN, '').length;
+  const body = html && markupLength <= MAX_HTML_LENGTH ? parseInertHtml(html) : null;
   if (body?.querySelector('[data-pm-slice]')) return null;
-  const htmlBlocks = body && convertHtml(schema, body);
-  if (htmlBlocks && !isUnformatted(htmlBlocks)) return htmlBlocks;
+  const htmlResult = body && convertHtml(doc, body);
+  if (htmlResult && (htmlResult.images.length > 0 || !isUnformatted(htmlResult.blocks))) {
+    return htmlResult;
+  }
 
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
-  const textBlocks = createFragment(schema, parseText(text).content);
-  if (!isUnformatted(textBlocks)) return textBlocks;
-  return htmlBlocks ?? (html || text.includes('\n') ? textBlocks : null);
+  const blocks = createFragment(doc.type.schema, parseText(text).content);
+  const textResult = { blocks, images: [] };
+  if (!isUnformatted(blocks)) return textResult;
+  return htmlResult ?? (html || text.includes('\n') ? textResult : null);
 }

@@ -1,5 +1,6 @@
 import { Fragment, type Node, Slice } from '@tiptap/pm/model';
 import { Plugin, Selection } from '@tiptap/pm/state';
+import { isInTable } from '@tiptap/pm/tables';
 import type { EditorView } from '@tiptap/pm/view';
 
 import { assertTextSize } from '@/domain/document/inputLimits';
@@ -11,7 +12,7 @@ import {
   parseClipboard,
   restoreEdgeSpaces,
 } from './parseClipboard';
-import { sendPastedImages } from './sendPastedImages';
+import { sendEmbeddedImages, sendImageFiles } from './sendPastedImages';
 import type { AppChannel } from '../bridge/AppChannel';
 import { hasType } from '../documentQueries';
 
@@ -22,20 +23,32 @@ function unlinkTodos(node: Node): Node {
 }
 
 /** Returns false to leave `content` to ProseMirror's own paste handling. */
-function pasteContent(view: EditorView, content: ClipboardContent): boolean {
+function pasteContent(view: EditorView, channel: AppChannel, content: ClipboardContent): boolean {
   assertTextSize(content.text);
-  const { schema, selection } = view.state;
+  const { doc, selection } = view.state;
   const isLinkingSelection = !selection.empty && isBareLink(content.text);
   if (selection.$from.parent.type.spec.code || isLinkingSelection) return false;
 
-  const blocks = parseClipboard(schema, content);
-  if (!blocks) return false;
+  const parsedClipboard = parseClipboard(doc, content);
+  if (!parsedClipboard) return false;
+  const { blocks, images } = parsedClipboard;
   // In the middle of a line, "> 5" is a comparison and "- 2" is a subtraction.
   const isPhrase =
     !content.html && !content.text.includes('\n') && selection.$from.parentOffset > 0;
   if (isPhrase && !hasType(blocks.firstChild, 'paragraph', 'blockMath')) return false;
 
   insertPastedBlocks(view, restoreEdgeSpaces(blocks, content.text));
+  sendEmbeddedImages(channel, images).catch((error: unknown) => channel.reportError(error));
+  return true;
+}
+
+/** ProseMirror would discard the blocks copied from a note that a table cell cannot hold. */
+function pasteBlocksInCell(view: EditorView, { content }: Slice): boolean {
+  const hasUnsupportedBlock = content.content.some(
+    (node) => node.isBlock && !hasType(node, 'paragraph') && !node.type.spec.tableRole,
+  );
+  if (!hasUnsupportedBlock || !isInTable(view.state)) return false;
+  insertPastedBlocks(view, content);
   return true;
 }
 
@@ -43,7 +56,7 @@ function pasteContent(view: EditorView, content: ClipboardContent): boolean {
 export function createPastePlugin(channel: AppChannel): Plugin {
   function handleContent(view: EditorView, event: Event, content: ClipboardContent): void {
     try {
-      if (view.editable && pasteContent(view, content)) event.preventDefault();
+      if (view.editable && pasteContent(view, channel, content)) event.preventDefault();
     } catch (error) {
       event.preventDefault();
       channel.reportError(error);
@@ -54,10 +67,11 @@ export function createPastePlugin(channel: AppChannel): Plugin {
     if (!data || !view.editable) return;
     const text = data.getData('text/plain');
     const images = [...data.files].filter(({ type }) => type.startsWith('image/'));
-    // Office apps add a picture of the copied text, and browsers add the address of a picture.
-    if (images.length > 0 && (text.trim() === '' || isBareLink(text))) {
+    // Office apps add a picture of the copied text. Other apps add a picture's address or name.
+    const isImageLabel = isBareLink(text) || text.trim() === images[0]?.name;
+    if (images.length > 0 && (text.trim() === '' || isImageLabel)) {
       event.preventDefault();
-      sendPastedImages(channel, images).catch((error: unknown) => channel.reportError(error));
+      sendImageFiles(channel, images).catch((error: unknown) => channel.reportError(error));
       return;
     }
     handleContent(view, event, { text, html: data.getData('text/html') });
@@ -80,6 +94,7 @@ export function createPastePlugin(channel: AppChannel): Plugin {
           if (text.trim().includes('\n')) handleContent(view, event, { text, html: '' });
         },
       },
+      handlePaste: (view, _event, slice) => pasteBlocksInCell(view, slice),
       transformPasted: ({ content, openStart, openEnd }) =>
         new Slice(Fragment.from(content.content.map(unlinkTodos)), openStart, openEnd),
     },
