@@ -8,6 +8,7 @@ import {
 import type { FontId } from '@/domain/appearance/appearance';
 import { FONTS, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
+import { Announcement } from './Announcement';
 import { type ColorName, resolveColor } from './resolveColor';
 import { useTheme } from './ThemeContext';
 import { getFontFamily } from './useLoadedFont';
@@ -45,6 +46,13 @@ export function Text({
   ...textProps
 }: TextOptions & NativeTextProps): ReactElement {
   const textStyle = useTextStyle({ variant, color, weight, fontId });
-  // `useTextStyle` has already applied the system font scale.
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+  const { role, children } = textProps;
+  return (
+    <>
+      {/* `useTextStyle` has already applied the system font scale. */}
+      <NativeText allowFontScaling={false} style={[textStyle, style]} {...textProps} />
+      {/* Unlike a browser, a phone does not speak an alert when it appears. */}
+      {role === 'alert' && typeof children === 'string' && <Announcement message={children} />}
+    </>
+  );
 }
