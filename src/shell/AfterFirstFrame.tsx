@@ -1,13 +1,36 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useIsFetching } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-/** Keeps the cost of mounting `children` out of the launch. */
-export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
-  const [isMounted, setIsMounted] = useState(false);
+/** Calls `onFrame` one frame after every database query on screen has its result. */
+function LoadedFrameObserver({ onFrame }: { onFrame: () => void }): null {
+  const isLoading = useIsFetching({ predicate: ({ meta }) => meta?.tableNames !== undefined }) > 0;
+  const handleFrame = useEffectEvent(onFrame);
 
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsMounted(true));
+    if (isLoading) return;
+    const frameId = requestAnimationFrame(() => handleFrame());
     return () => cancelAnimationFrame(frameId);
-  }, []);
+  }, [isLoading]);
 
-  return isMounted && children;
+  return null;
+}
+
+interface AfterFirstFrameProps {
+  onFirstFrame?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Mounts `children` after the first frame that has the screen's data. Earlier, their queries and
+ * their WebView would delay that frame.
+ */
+export function AfterFirstFrame({ onFirstFrame, children }: AfterFirstFrameProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(false);
+
+  function mountChildren(): void {
+    onFirstFrame?.();
+    setIsMounted(true);
+  }
+
+  return isMounted ? children : <LoadedFrameObserver onFrame={mountChildren} />;
 }

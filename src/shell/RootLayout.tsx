@@ -32,18 +32,17 @@ function NavigationRoot(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   }, [colorScheme, palette]);
 
-  function handleReady(): void {
-    setIsReady(true);
-    appLifecycle.hideSplashScreen();
-  }
-
   return (
     <AppNavigationProvider navigationRef={navigationRef}>
-      <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={handleReady}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        onReady={() => setIsReady(true)}
+      >
         <SheetProvider>
           <RootNavigator />
           {isReady && (
-            <AfterFirstFrame>
+            <AfterFirstFrame onFirstFrame={() => appLifecycle.hideSplashScreen()}>
               {FEATURE_HOSTS.map((Host, index) => (
                 <Host key={index} />
               ))}

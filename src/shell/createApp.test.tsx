@@ -16,10 +16,17 @@ async function renderWithCorruptDatabase() {
   return renderApp({ services });
 }
 
-it('hides the splash screen once the first screen is ready', async () => {
-  const { services } = await renderApp({ scenario: seedTimetable });
+it('hides the splash screen only once the first screen has its data', async () => {
+  const services = createTestServices();
+  let isWeekShown;
+  jest.spyOn(services.appLifecycle, 'hideSplashScreen').mockImplementation(() => {
+    isWeekShown = screen.queryByText('Week 4') !== null;
+    services.appLifecycle.isSplashScreenVisible = false;
+  });
 
-  expect(services.appLifecycle.isSplashScreenVisible).toBe(false);
+  await renderApp({ services, scenario: seedTimetable });
+
+  expect(isWeekShown).toBe(true);
 });
 
 it('applies the student’s dark mode choice to the system’s views', async () => {

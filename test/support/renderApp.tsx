@@ -54,7 +54,9 @@ export async function renderApp({
   if (scenario) await runScenario(services, scenario);
 
   const App = createApp({ ...services, DateTimePicker: TestDateTimePicker, WebViewHost });
+  services.appLifecycle.isSplashScreenVisible = true;
   render(<App />);
+  await waitFor(() => expect(services.appLifecycle.isSplashScreenVisible).toBe(false));
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
   // Feature hosts and the note pane mount one frame later.
   await act(() => new Promise(requestAnimationFrame));

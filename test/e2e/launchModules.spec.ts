@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/previewTest';
+
+/** A text that occurs only in each module's source. */
+const SOURCE_MARKERS = {
+  'This Week': 'function ThisWeekScreen(',
+  'editor page': 'const EDITOR_PAGE_HTML =',
+  'preview page': 'const PREVIEW_PAGE_HTML =',
+  'brief extractor page': 'const BRIEF_EXTRACTOR_PAGE_HTML =',
+  'ical.js': 'class RecurIterator',
+  'chrono-node': 'class ParsingComponents',
+  'markdown-it': 'StateInline = class',
+  Skia: 'class JsiSkPath ',
+};
+
+/** Runs in the page. Records the source of each module that Metro evaluates before This Week shows. */
+function recordEvaluatedModules() {
+  window.evaluatedSources = [];
+  let defineModule;
+
+  function defineRecordedModule(factory, ...definition) {
+    defineModule(
+      (...parameters) => {
+        if (!document.querySelector('[aria-label="Take notes"]'))
+          window.evaluatedSources.push(String(factory));
+        factory(...parameters);
+      },
+      ...definition,
+    );
+  }
+
+  Object.defineProperty(window, '__d', {
+    get: () => defineRecordedModule,
+    set(value) {
+      defineModule = value;
+    },
+  });
+}
+
+test('launch evaluates no page or large library before This Week shows', async ({
+  page,
+  openScenario,
+}) => {
+  await openScenario('mid-term');
+  await page.addInitScript(recordEvaluatedModules);
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Take notes' }).waitFor();
+
+  const source = await page.evaluate(() => window.evaluatedSources.join());
+  const evaluatedNames = Object.keys(SOURCE_MARKERS).filter((name) =>
+    source.includes(SOURCE_MARKERS[name]),
+  );
+  expect(evaluatedNames).toEqual(['This Week']);
+});
