@@ -1,4 +1,5 @@
 import { test } from './previewTest';
+import { findLayoutDifferences } from './yoga/findLayoutDifferences';
 
 const ANIMATION_TIMEOUT_MS = 500;
 
@@ -30,6 +31,12 @@ function defineCapture(
       await page.screenshot({
         path: `screenshots/${screenName}/${state.name}${suffix}-${colorScheme}.png`,
       });
+    }
+
+    // A screenshot stands for the phone only if the phone's layout engine agrees with the browser.
+    const isApp = await page.evaluate(() => 'preview' in window);
+    for (const difference of isApp ? await findLayoutDifferences(page) : []) {
+      console.warn(`${screenName} ${state.name}${suffix}: ${difference}`);
     }
   });
 }

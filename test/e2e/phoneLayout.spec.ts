@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+
+import { openPad } from '../support/drawingPage';
+import { openNote, pressButtons } from '../support/notePage';
+import { test } from '../support/previewTest';
+import { findLayoutDifferences } from '../support/yoga/findLayoutDifferences';
+
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+const SCREEN_OPENERS = {
+  'This Week with a sheet': (page) => pressButtons(page, /Go to week/),
+  'To-dos': (page) => openTab(page, 'To-dos'),
+  Exams: (page) => openTab(page, 'Exams'),
+  Settings: (page) => openTab(page, 'Settings'),
+  'A note': (page) => openNote(page, 'Microeconomics'),
+  'The Pad': openPad,
+};
+
+for (const [screenName, openScreen] of Object.entries(SCREEN_OPENERS)) {
+  test(`${screenName} has the same layout in Yoga as in the browser`, async ({
+    page,
+    openScenario,
+  }) => {
+    await openScenario('mid-term,plus');
+
+    await openScreen(page);
+
+    await expect.poll(() => findLayoutDifferences(page)).toEqual([]);
+  });
+}
