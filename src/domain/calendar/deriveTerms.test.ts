@@ -113,11 +113,11 @@ describe('deriveTerms for any university and dates', () => {
       fc.property(timetableArbitrary, ({ profile, classes }) => {
         const weeks = labelWeeks(deriveTerms(classes, profile), profile);
 
-        const strayClasses = classes.filter(
+        const isolatedClasses = classes.filter(
           ({ startsAt }) => !findWeekContaining(weeks, toCalendarDate(startsAt))?.isTeaching,
         );
 
-        expect(strayClasses).toEqual([]);
+        expect(isolatedClasses).toEqual([]);
       }),
     );
   });

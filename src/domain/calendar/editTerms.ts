@@ -138,11 +138,12 @@ export function suggestNextTerm(
   today: CalendarDate,
 ): Omit<Term, 'id'> {
   const lastTerm = terms.at(-1);
-  const firstFreeDate = lastTerm && addCalendarWeeks(lastTerm.startDate, lastTerm.weekCount);
-  const searchDate = firstFreeDate && firstFreeDate > today ? firstFreeDate : today;
+  const firstUnassignedDate = lastTerm && addCalendarWeeks(lastTerm.startDate, lastTerm.weekCount);
+  const searchDate =
+    firstUnassignedDate && firstUnassignedDate > today ? firstUnassignedDate : today;
   const nominalTerm = listNominalTerms(profile, searchDate).find(
     ({ startDate, pattern }) =>
-      startDate >= (firstFreeDate ?? '') &&
+      startDate >= (firstUnassignedDate ?? '') &&
       addCalendarWeeks(startDate, pattern.minWeekCount) > today,
   );
   const range = {

@@ -24,7 +24,7 @@ function toTermDates(teachingWeeks: readonly CalendarDate[], source: TermDates):
   return [{ startDate, weekCount, breakStartDates }];
 }
 
-/** Returns the week of `span` in which `next` starts, if the span runs on from `previous`. */
+/** Returns the week of `span` in which `next` starts, if the span continues from `previous`. */
 function findBoundary(
   span: TermDates,
   previous: NominalTerm,

@@ -15,7 +15,7 @@ function labelUniversityWeeks(universityId, start, weekCount, skippedWeeks = [])
   return labelWeeks(deriveTerms(classes, profile), profile);
 }
 
-function getNumbers(weeks) {
+function listWeekNumbers(weeks) {
   return weeks.map(({ number }) => number);
 }
 
@@ -42,7 +42,7 @@ describe('the numbering of each university', () => {
   it('keeps Oxford’s numbers when classes start in 0th week', () => {
     const weeks = labelUniversityWeeks('oxford', '2026-10-08T10:00', 9);
 
-    expect(getNumbers(weeks.filter(({ isTeaching }) => isTeaching))).toEqual([
+    expect(listWeekNumbers(weeks.filter(({ isTeaching }) => isTeaching))).toEqual([
       0, 1, 2, 3, 4, 5, 6, 7, 8,
     ]);
   });
@@ -56,7 +56,7 @@ describe('the numbering of each university', () => {
   it('numbers Bristol’s second block 13 to 24, counting week 18 but not the spring vacation', () => {
     const weeks = labelUniversityWeeks('bristol', '2027-01-18T10:00', 15, [6, 10, 11, 12]);
 
-    expect(getNumbers(weeks).join()).toBe('13,14,15,16,17,18,19,20,21,,,,22,23,24');
+    expect(listWeekNumbers(weeks).join()).toBe('13,14,15,16,17,18,19,20,21,,,,22,23,24');
   });
 
   it('starts Warwick’s spring term at week 15', () => {
@@ -90,7 +90,7 @@ describe('the numbering of each university', () => {
   it('uses ISO weeks in Sweden, including week 53', () => {
     const weeks = labelUniversityWeeks('kth', '2026-08-31T10:00', 20);
 
-    expect(getNumbers(weeks).slice(-4)).toEqual([52, 53, 1, 2]);
+    expect(listWeekNumbers(weeks).slice(-4)).toEqual([52, 53, 1, 2]);
   });
 
   it('prefixes Delft’s weeks with the quarter', () => {
@@ -111,7 +111,7 @@ describe('labelWeeks', () => {
   ])('applies numberedBreaks "%s"', (numberedBreaks, expectedNumbers) => {
     const weeks = labelWeeks([termWithBreaks], buildSystemProfile('uk-terms', { numberedBreaks }));
 
-    expect(getNumbers(weeks)).toEqual(expectedNumbers);
+    expect(listWeekNumbers(weeks)).toEqual(expectedNumbers);
   });
 
   it('continues numbers into the next term', () => {

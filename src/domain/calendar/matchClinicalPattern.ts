@@ -27,7 +27,7 @@ function findSubjectPattern(moduleTitles: readonly string[]): ClinicalPattern | 
   return matchedPatterns.find(({ id }) => id !== 'medicine') ?? matchedPatterns[0];
 }
 
-/** A term of over 15 teaching weeks is clinical if its subjects are, or if it outruns the system. */
+/** A term of over 15 teaching weeks is clinical if its subjects are, or if it exceeds the system's. */
 export function matchClinicalPattern(
   spans: readonly TermDates[],
   moduleTitles: readonly string[],
@@ -39,8 +39,8 @@ export function matchClinicalPattern(
 
   const { termPatterns } = getCalendarRules(profile);
   const maxWeekCount = Math.max(...termPatterns.map((pattern) => pattern.maxWeekCount));
-  const outrunsSystem = fitTermDates(spans, profile).some(
+  const exceedsSystemLength = fitTermDates(spans, profile).some(
     (term) => isExtended(term) && term.weekCount > maxWeekCount + NOMINAL_TOLERANCE_WEEKS,
   );
-  return outrunsSystem ? 'medicine' : null;
+  return exceedsSystemLength ? 'medicine' : null;
 }

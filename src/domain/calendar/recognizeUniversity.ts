@@ -64,7 +64,7 @@ function findByName(text: string, entries: readonly NameEntry[]): University[] {
 }
 
 /** Returns the university that the most `texts` mention, unless another ties with it. */
-function findMostMentioned(
+function findMostMentionedUniversity(
   texts: readonly string[],
   entries: readonly NameEntry[],
   minMentionCount: number,
@@ -99,8 +99,8 @@ export function recognizeUniversity({
       [id, title, location, notes.slice(0, MAX_EVENT_NOTES_LENGTH)].join('\n'),
     );
   return (
-    findMostMentioned(sourceTexts, sourceEntries, 1) ??
-    findMostMentioned(eventTexts, eventEntries, eventTexts.length * MIN_EVENT_SHARE) ??
+    findMostMentionedUniversity(sourceTexts, sourceEntries, 1) ??
+    findMostMentionedUniversity(eventTexts, eventEntries, eventTexts.length * MIN_EVENT_SHARE) ??
     null
   );
 }

@@ -1,3 +1,4 @@
+import { MODULE_COLORS } from '../appearance/appearance';
 import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
 import type { TermClass } from '../calendar/observeTermDates';
 import type { Module } from '../modules/module';
@@ -35,9 +36,11 @@ export function createDraftModules(
 
   const draftModules: DraftModule[] = [];
   for (const candidate of candidates) {
+    // A calendar can have thousands of groups, and the latest ones decide the next color.
+    const latestModules = draftModules.slice(1 - MODULE_COLORS.length);
     draftModules.push({
       ...candidate,
-      color: getNextModuleColor([...existingModules, ...draftModules]),
+      color: getNextModuleColor([...existingModules, ...latestModules]),
     });
   }
   return draftModules;

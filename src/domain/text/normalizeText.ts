@@ -1,6 +1,7 @@
 /** The accent of "é" after NFD normalization. */
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const WHITESPACE_PATTERN = /\s+/g;
+/** Whitespace other than one space, so that clean text is not copied. */
+const WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 /** Returns `text` in lower case without accents, for comparisons: "Café" becomes "cafe". */
 export function foldText(text: string): string {

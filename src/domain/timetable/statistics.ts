@@ -10,7 +10,7 @@ export function countWeeks(items: readonly { weekIndex: number }[]): number {
   return new Set(items.map(({ weekIndex }) => weekIndex)).size;
 }
 
-/** Returns the weeks that make a series in a feed of `feedWeekCount` weeks: fewer as it runs out. */
+/** Returns the weeks that make a series in a feed of `feedWeekCount` weeks: fewer in a short one. */
 export function getSeriesWeekCount(feedWeekCount: number): number {
   return Math.min(RECURRING_WEEK_COUNT, Math.ceil(feedWeekCount / 2));
 }

@@ -17,6 +17,8 @@ const DATE_TIME_PATTERN =
 /** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
 const TIME_ZONE_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
 export const DATE_LIST_PROPERTY_NAMES = ['RDATE', 'EXDATE'];
+/** "/PT1H" in "20261005T090000/PT1H" */
+const PERIOD_END_PATTERN = /\/.*/;
 const DIGIT_PATTERN = /\d/;
 
 /** Returns null if `value` is no valid DATE or DATE-TIME. Dates are in the device's zone. */
@@ -50,21 +52,21 @@ export function readZonedTimes(
   name: string,
   resolveTimeZone: TimeZoneResolver,
 ): ZonedTime[] {
-  return lines
-    .filter((line) => line.name === name)
-    .flatMap((line) => {
-      const [, quotedId, plainId] = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters) ?? [];
-      const timeZoneId = (quotedId ?? plainId)?.trim();
-      const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
-      const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? line.value.split(',') : [line.value];
-      return values
-        .filter((value) => DIGIT_PATTERN.test(value))
-        .map((value) => {
-          const time = parseZonedTime(value.split('/')[0] ?? '', timeZone, resolveTimeZone);
-          if (!time) throw createInvalidLineError(formatLine(line));
-          return time;
-        });
-    });
+  const times: ZonedTime[] = [];
+  for (const line of lines) {
+    if (line.name !== name) continue;
+    const [, quotedId, plainId] = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters) ?? [];
+    const timeZoneId = (quotedId ?? plainId)?.trim();
+    const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
+    const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? line.value.split(',') : [line.value];
+    for (const value of values) {
+      if (!DIGIT_PATTERN.test(value)) continue;
+      const time = parseZonedTime(value.replace(PERIOD_END_PATTERN, ''), timeZone, resolveTimeZone);
+      if (!time) throw createInvalidLineError(formatLine(line));
+      times.push(time);
+    }
+  }
+  return times;
 }
 
 /** As RFC 5545 requires, a repeated or skipped clock reading takes the offset before the change. */

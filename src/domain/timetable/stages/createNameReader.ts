@@ -66,16 +66,16 @@ function countFieldSeparators(texts: readonly ParsedText[]): Map<string, number>
     ([pair]) => pair.joiner,
   )) {
     const [[firstPair]] = groups;
-    const varies = groups.some(
+    const hasDistinctPairs = groups.some(
       ([{ head, tail }]) => head !== firstPair.head || tail !== firstPair.tail,
     );
-    if (!varies || groups.length <= LAYOUT_SHARE * texts.length) continue;
+    if (!hasDistinctPairs || groups.length <= LAYOUT_SHARE * texts.length) continue;
     counts.set(joiner, findMode(groups.map(({ length }) => length))?.value ?? 1);
   }
   return counts;
 }
 
-/** Returns a test of whether a name of a pair also occurs alone, or with many others in its place. */
+/** Returns a test of whether a name of a pair also occurs alone, or in many other pairs. */
 function createCompletenessTest(textGroups: readonly ParsedText[][]): (pair: NamePair) => boolean {
   const completeHeads = new Set<string>();
   const completeTails = new Set<string>();

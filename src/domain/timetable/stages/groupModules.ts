@@ -16,22 +16,22 @@ interface ClassGroup {
 /** What the groups that may be modules have in common. */
 interface TimetableProfile {
   usesCodes: boolean;
-  /** The `TRAITS` that nearly all classes have. */
-  usualTraits: Trait[];
+  /** The `FEATURE_PREDICATES` that nearly all classes have. */
+  commonFeatures: FeaturePredicate[];
   /** The number of weeks that makes a group a series. Lower if the feed is short. */
   minWeekCount: number;
 }
 
-type Trait = (event: IdentifiedEvent) => boolean;
+type FeaturePredicate = (event: IdentifiedEvent) => boolean;
 
 const DIGIT_PATTERN = /\d/;
-const USUAL_TRAIT_SHARE = 0.6;
+const COMMON_FEATURE_SHARE = 0.6;
 
-const hasAcademicType: Trait = ({ classType, moduleField }) =>
+const hasAcademicType: FeaturePredicate = ({ classType, moduleField }) =>
   moduleField.segments.length > 0 || isAcademicClassType(classType);
-const hasLocation: Trait = (event) => event.location !== null;
-const hasNotes: Trait = ({ source }) => source.notes !== '';
-const TRAITS = [hasAcademicType, hasLocation, hasNotes];
+const hasLocation: FeaturePredicate = (event) => event.location !== null;
+const hasNotes: FeaturePredicate = ({ source }) => source.notes !== '';
+const FEATURE_PREDICATES = [hasAcademicType, hasLocation, hasNotes];
 
 function isPlaceholder({ title }: IdentifiedEvent): boolean {
   return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
@@ -71,7 +71,9 @@ function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
   );
   return {
     usesCodes: getShare(events, ({ module }) => Boolean(module?.code)) >= 0.5,
-    usualTraits: TRAITS.filter((trait) => getShare(events, trait) >= USUAL_TRAIT_SHARE),
+    commonFeatures: FEATURE_PREDICATES.filter(
+      (hasFeature) => getShare(events, hasFeature) >= COMMON_FEATURE_SHARE,
+    ),
     minWeekCount,
   };
 }
@@ -87,11 +89,11 @@ function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfil
   if (isAcademic) return isSeries || events.length > 1;
   if (isSeries && events.length > 1 && hasAcademicWord(module.title)) return true;
 
-  const { usualTraits } = profile;
-  const sharedTraitCount = usualTraits.filter((trait) => events.some(trait)).length;
-  const isBlockCourse = events.length > RECURRING_WEEK_COUNT && sharedTraitCount > 0;
-  const isRepeated = (isSeries && (events.length > 1 || sharedTraitCount > 0)) || isBlockCourse;
-  return isRepeated && sharedTraitCount >= usualTraits.length / 2;
+  const { commonFeatures } = profile;
+  const sharedFeatureCount = commonFeatures.filter((hasFeature) => events.some(hasFeature)).length;
+  const isBlockCourse = events.length > RECURRING_WEEK_COUNT && sharedFeatureCount > 0;
+  const isRepeated = (isSeries && (events.length > 1 || sharedFeatureCount > 0)) || isBlockCourse;
+  return isRepeated && sharedFeatureCount >= commonFeatures.length / 2;
 }
 
 function toClass({ classType, location: room, source }: IdentifiedEvent): DetectedClass {

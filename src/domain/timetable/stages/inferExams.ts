@@ -8,6 +8,8 @@ import type { IdentifiedEvent } from './identifyModules';
 /** Fewer events than this show no pattern. */
 const MIN_SITTING_COUNT = 3;
 const MIN_SITTING_DURATION_MS = 90 * millisecondsInMinute;
+/** In a module with more unique titles, every class has its own topic. */
+const MAX_UNIQUE_TITLE_SHARE = 0.25;
 
 function canBeSitting(event: IdentifiedEvent): boolean {
   const { kind, code, classType } = event;
@@ -38,7 +40,8 @@ function findFinalSitting(events: readonly IdentifiedEvent[]): IdentifiedEvent |
   const hasUniqueTitle = ({ source }: IdentifiedEvent): boolean =>
     titleCounts.get(source.title) === 1;
   const isWeekly =
-    countWeeks(events) > RECURRING_WEEK_COUNT && getShare(events, hasUniqueTitle) < 0.25;
+    countWeeks(events) > RECURRING_WEEK_COUNT &&
+    getShare(events, hasUniqueTitle) < MAX_UNIQUE_TITLE_SHARE;
   const isInLaterWeek = events.at(-2)?.weekIndex !== last.weekIndex;
   return isWeekly && isInLaterWeek && hasUniqueTitle(last) ? last : undefined;
 }

@@ -3,7 +3,7 @@ import { memoizeByKey } from '../memoizeByKey';
 import { collectSets, getShare } from '../statistics';
 import type { ParsedEvent } from './parseEvents';
 import type { ParsedText, Segment } from '../text/parseText';
-import { KIND_KEYWORDS, STANDALONE_EXAM_WORDS } from '../vocabulary/eventKinds';
+import { COURSEWORK_WORDS, KIND_KEYWORDS, STANDALONE_EXAM_WORDS } from '../vocabulary/eventKinds';
 import { PERSONAL_WORDS } from '../vocabulary/personalEvents';
 import { splitWords } from '../vocabulary/Vocabulary';
 
@@ -32,11 +32,16 @@ function findUntypedName({ segments }: ParsedText, position: WordPosition): Segm
 function splitName(title: ParsedText, position: WordPosition): TypedName | null {
   const words = findUntypedName(title, position)?.name.split(' ') ?? [];
   const classType = (position === 'first' ? words.shift() : words.pop()) ?? '';
-  if (words.length === 0 || !CLASS_TYPE_PATTERN.test(classType)) return null;
-  const hasOtherMeaning = [PERSONAL_WORDS, KIND_KEYWORDS, STANDALONE_EXAM_WORDS].some((list) =>
-    list.hasMatch(splitWords(classType)),
+  const isPlausible = words.length > 0 && CLASS_TYPE_PATTERN.test(classType);
+  return isPlausible ? { stem: words.join(' '), classType } : null;
+}
+
+/** "Spanish Club" and "Spanish Final" are no classes of "Spanish". */
+function isUnlistedWord({ classType }: TypedName): boolean {
+  const words = splitWords(classType);
+  return ![PERSONAL_WORDS, KIND_KEYWORDS, STANDALONE_EXAM_WORDS, COURSEWORK_WORDS].some((list) =>
+    list.hasMatch(words),
   );
-  return hasOtherMeaning ? null : { stem: words.join(' '), classType };
 }
 
 /** "Algebra Huddle" beside "Algebra Lecture": the word replaces a known class type. */
@@ -81,10 +86,13 @@ function learnTypesAt(
   const titles = events.map(({ title }) => title);
   const candidates = titles.flatMap((title) => getCandidate(title) ?? []);
   if (candidates.length === 0) return events;
-  const typedNames = new Set([
-    ...filterByKnownTypes(candidates, titles, position),
-    ...filterByAlternation(candidates, events),
-  ]);
+  const typedNames = new Set(
+    [
+      ...filterByKnownTypes(candidates, titles, position),
+      ...filterByAlternation(candidates, events),
+    ].filter(isUnlistedWord),
+  );
+  if (typedNames.size === 0) return events;
   const applyType = memoizeByKey((title: ParsedText): ParsedText => {
     const typedSegment = findUntypedName(title, position);
     const segments = title.segments.map((segment) =>

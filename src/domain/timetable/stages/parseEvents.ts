@@ -61,7 +61,9 @@ function removeRoom(title: string, room: string): string {
 
 /** Returns the segments of the `lines` that hold only keywords, such as "Exercise, group 2". */
 export function listKeywordSegments(lines: readonly ParsedText[]): Segment[] {
-  return lines.flatMap(({ segments }) => (segments.some(({ name }) => name) ? [] : segments));
+  return lines
+    .filter(({ segments }) => segments.every(({ name }) => !name))
+    .flatMap(({ segments }) => segments);
 }
 
 function findClassType(event: ParsedEvent): string | null {

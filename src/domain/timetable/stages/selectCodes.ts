@@ -19,7 +19,7 @@ export interface CodedEvent extends ClassifiedEvent {
 /** All mentions of one candidate in one position. */
 type Token = [CodeMention, ...CodeMention[]];
 /** Returns a name that may be the module's, or an empty string. */
-type NameGuess = (event: ClassifiedEvent) => string;
+type NameSelector = (event: ClassifiedEvent) => string;
 
 interface Evidence {
   position: CodePosition;
@@ -42,13 +42,13 @@ const LETTERS_PATTERN = /\p{L}+/gu;
 const DIGITS_PATTERN = /\d+/g;
 const ROOM_NUMBER_PATTERN = /\d{3,}/g;
 
-export const getFirstName: NameGuess = ({ moduleField, title }) =>
+export const getFirstName: NameSelector = ({ moduleField, title }) =>
   [...moduleField.segments, ...title.segments]
     .find(({ stem, isBracketed }) => stem && !isBracketed)
     ?.stem.toLowerCase() ?? '';
 
 /** The first name may be a campus or an unknown class type, as in "Colloque: AB1234 Algebra". */
-const getNameAfterCode: NameGuess = (event) =>
+const getNameAfterCode: NameSelector = (event) =>
   event.title.segments
     .find(({ stem, separator }) => stem && separator === null)
     ?.stem.toLowerCase() ?? getFirstName(event);
@@ -95,7 +95,7 @@ function isShapeEstablished(
 }
 
 /** Returns the tokens that behave like module codes if `getName` gives the module's name. */
-function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameGuess): Token[] {
+function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameSelector): Token[] {
   const { position, events } = evidence;
   const eventsByName = groupByKey(events, getName);
   const getTokenNames = memoizeByKey((token: Token) =>
@@ -138,8 +138,8 @@ function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<Code
   const byFirstName = filterCodeTokens(tokens, evidence, getFirstName);
   if (byFirstName.length === tokens.length) return new Set(mentions);
   const byNameAfterCode = filterCodeTokens(tokens, evidence, getNameAfterCode);
-  const isBetter = byNameAfterCode.length > Math.max(byFirstName.length, 1);
-  return new Set((isBetter ? byNameAfterCode : byFirstName).flat());
+  const prefersNameAfterCode = byNameAfterCode.length > Math.max(byFirstName.length, 1);
+  return new Set((prefersNameAfterCode ? byNameAfterCode : byFirstName).flat());
 }
 
 /** Stage 4: chooses each event's module code by how its candidates recur in the whole timetable. */

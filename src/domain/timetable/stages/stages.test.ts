@@ -15,10 +15,10 @@ import { selectCodes } from './selectCodes';
 const START = new Date(2026, 9, 5, 9);
 
 const parseEvent = (fields) => parseEvents([buildCalendarEvent(fields)])[0];
-const runThroughKinds = (events) => classifyEvents(parseEvents(events));
-const runThroughCodes = (events) => selectCodes(runThroughKinds(events));
-const runThroughIdentities = (events) => identifyModules(runThroughCodes(events));
-const runThroughGroups = (events) => groupModules(runThroughIdentities(events));
+const runClassification = (events) => classifyEvents(parseEvents(events));
+const runCodeSelection = (events) => selectCodes(runClassification(events));
+const runModuleIdentification = (events) => identifyModules(runCodeSelection(events));
+const runModuleGrouping = (events) => groupModules(runModuleIdentification(events));
 
 function buildEventPerWeek(titles) {
   return titles.map((title, index) =>
@@ -86,25 +86,25 @@ describe('classifyEvents', () => {
     ['Klausureinsicht Statik', 'marker'],
     ['CANCELLED: AB1234 Lecture', 'marker'],
   ])('classifies "%s" as %s', (title, expectedKind) => {
-    expect(runThroughKinds([buildCalendarEvent(title)])[0].kind).toBe(expectedKind);
+    expect(runClassification([buildCalendarEvent(title)])[0].kind).toBe(expectedKind);
   });
 
   it('reads coursework with no duration as a deadline', () => {
     const event = buildCalendarEvent({ title: 'Problem set 2 [AB1234]', endsAt: START });
 
-    expect(runThroughKinds([event])[0].kind).toBe('deadline');
+    expect(runClassification([event])[0].kind).toBe('deadline');
   });
 
   it('reads an exam that only the notes name', () => {
     expect(
-      runThroughKinds([buildCalendarEvent({ title: 'Optique', notes: 'Examen' })])[0].kind,
+      runClassification([buildCalendarEvent({ title: 'Optique', notes: 'Examen' })])[0].kind,
     ).toBe('exam');
   });
 
   it('keeps a weekly class whose notes announce the exam', () => {
     const events = buildEventSeries({ title: 'AB1234', notes: 'Final exam: TBA' });
 
-    expect(runThroughKinds(events)[0].kind).toBe('class');
+    expect(runClassification(events)[0].kind).toBe('class');
   });
 });
 
@@ -112,25 +112,25 @@ describe('selectCodes', () => {
   it('prefers a labeled code to a token in the title', () => {
     const events = buildEventSeries({ title: 'XY9000 Algebra', notes: 'Module code: AB1234' });
 
-    expect(runThroughCodes(events)[0].code).toBe('AB1234');
+    expect(runCodeSelection(events)[0].code).toBe('AB1234');
   });
 
   it('rejects a token that accompanies many names', () => {
     const events = buildWeeklyTimetable(['PHY2026 Optics', 'PHY2026 Waves', 'PHY2026 Fields']);
 
-    expect(runThroughCodes(events)[0].code).toBeNull();
+    expect(runCodeSelection(events)[0].code).toBeNull();
   });
 
   it('rejects tokens that vary beside one name', () => {
     expect(
-      runThroughCodes(buildWeeklyTimetable(['Optics ENG204', 'Optics SCI110']))[0].code,
+      runCodeSelection(buildWeeklyTimetable(['Optics ENG204', 'Optics SCI110']))[0].code,
     ).toBeNull();
   });
 });
 
 describe('identifyModules', () => {
   it('gives spellings of a code one key', () => {
-    const events = runThroughIdentities(buildEventPerWeek(['CS 101', 'CS-101']));
+    const events = runModuleIdentification(buildEventPerWeek(['CS 101', 'CS-101']));
 
     expect(events.map(({ module }) => module.matchKey)).toEqual(['code:cs101', 'code:cs101']);
   });
@@ -140,7 +140,7 @@ describe('identifyModules', () => {
       ['Memory', 'Sleep', 'Attention', 'Language'].map((topic) => `PSY2040: ${topic}`),
     );
 
-    expect(runThroughIdentities(events)[0].module.title).toBe('PSY2040');
+    expect(runModuleIdentification(events)[0].module.title).toBe('PSY2040');
   });
 
   it('finds the module after a changing topic', () => {
@@ -150,7 +150,7 @@ describe('identifyModules', () => {
       ...['Burns', 'Rashes', 'Moles'].map((topic) => `${topic} - Skin`),
     ]);
 
-    expect(runThroughIdentities(events)[0].module.title).toBe('Heart');
+    expect(runModuleIdentification(events)[0].module.title).toBe('Heart');
   });
 });
 
@@ -158,7 +158,7 @@ describe('groupModules', () => {
   it.each(['Gym', 'Night shift', 'Film society', 'Choir practice'])(
     'marks the weekly "%s" as unlikely',
     (title) => {
-      expect(runThroughGroups(buildEventSeries(title))).toMatchObject([{ isLikelyModule: false }]);
+      expect(runModuleGrouping(buildEventSeries(title))).toMatchObject([{ isLikelyModule: false }]);
     },
   );
 
@@ -167,7 +167,7 @@ describe('groupModules', () => {
     (title) => {
       const events = [buildCalendarEvent(title), ...buildEventSeries('AB1234 Algebra')];
 
-      expect(runThroughGroups(events)).toMatchObject([
+      expect(runModuleGrouping(events)).toMatchObject([
         { code: 'AB1234' },
         { isLikelyModule: false },
       ]);
@@ -177,6 +177,6 @@ describe('groupModules', () => {
   it('accepts an uncoded lecture series among coded modules', () => {
     const events = buildWeeklyTimetable(['AB1234 Algebra', 'AB1240 Logic', 'Spanish - Lecture']);
 
-    expect(runThroughGroups(events)[2]).toMatchObject({ title: 'Spanish', isLikelyModule: true });
+    expect(runModuleGrouping(events)[2]).toMatchObject({ title: 'Spanish', isLikelyModule: true });
   });
 });
