@@ -8,10 +8,10 @@ import PenToolIcon from 'lucide-react-native/icons/pen-tool';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from '@/ui/Grid';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import { formatCount } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
+import { Grid } from '@/ui/Grid';
 import { IconTile } from '@/ui/IconTile';
 import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';

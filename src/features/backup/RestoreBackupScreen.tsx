@@ -40,7 +40,7 @@ export function RestoreBackupScreen(): ReactElement {
         <EmptyState
           icons={[FileTextIcon, ArchiveRestoreIcon, ImageIcon]}
           title="Bring your notes back"
-          message="Choose a file named “Notes backup”. You’ll see what’s in it before anything changes."
+          message="Export a backup from Settings on your old device, then choose that file here. You’ll see what’s in it before anything changes."
         />
       ) : (
         <EmptyState

@@ -17,7 +17,7 @@ declare module '@/ui/navigation/routes' {
 }
 
 export const privacyFeature: FeatureDefinition = {
-  rootScreens: {
+  browsingScreens: {
     Privacy: PrivacyScreen,
     About: AboutScreen,
     Libraries: LibrariesScreen,
