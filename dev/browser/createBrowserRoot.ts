@@ -1,8 +1,8 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import type { ComponentType } from 'react';
 
-import { ControlPanelPage } from '../control-panel/ControlPanelPage';
 import { emulateTouchDragging } from './emulateTouchDragging';
+import { ControlPanelPage } from '../control-panel/ControlPanelPage';
 
 const MIN_CONTROL_PANEL_WIDTH = 760;
 

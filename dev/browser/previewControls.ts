@@ -1,10 +1,10 @@
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 
-import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
-import { SAMPLE_CALENDAR } from '../scenarios/sampleTimetable';
 import { readExternalFile } from './browserFiles';
 import { savePreviewState } from './previewState';
 import { SCENARIO_NAMES } from './scenarioRegistry';
+import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
+import { SAMPLE_CALENDAR } from '../scenarios/sampleTimetable';
 
 /** What the control panel and the browser tests use to act as the device. */
 export interface PreviewControls {

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { formatCount } from '@/domain/text/formatText';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
 
-import type { PreviewControls } from '../browser/previewControls';
 import { ClockField, formatLocalTime } from './ClockField';
 import { FileButton } from './FileButton';
 import { PermissionField } from './PermissionField';
+import type { PreviewControls } from '../browser/previewControls';
 
 const DATE_FORMAT = 'd MMM yyyy';
 

@@ -2,12 +2,12 @@ import './controlPanel.css';
 
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
-import type { PreviewControls } from '../browser/previewControls';
 import { CalendarControls } from './CalendarControls';
 import { NotificationControls } from './NotificationControls';
 import { SelectField } from './SelectField';
 import { ShareControls } from './ShareControls';
 import { StoreControls } from './StoreControls';
+import type { PreviewControls } from '../browser/previewControls';
 
 const VIEWPORTS: Record<string, { width: number; height: number }> = {
   Phone: { width: 390, height: 844 },

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { PreviewControls } from '../browser/previewControls';
 import { FileButton } from './FileButton';
+import type { PreviewControls } from '../browser/previewControls';
 
 export function ShareControls({ controls }: { controls: PreviewControls }): ReactElement {
   const { share, linking } = controls.services;

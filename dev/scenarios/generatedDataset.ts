@@ -1,12 +1,12 @@
 import { addDays, addHours } from 'date-fns';
 
-import { addModuleTerms } from '@/database/moduleTerms';
-import { upsertTerm } from '@/database/terms';
 import type { QueryExecutor } from '@/database/Database';
 import { listModules } from '@/database/modules';
+import { addModuleTerms } from '@/database/moduleTerms';
 import { addNoteVersion } from '@/database/noteVersions';
 import { classes, modules } from '@/database/schema/modules';
 import { todos } from '@/database/schema/todos';
+import { upsertTerm } from '@/database/terms';
 import { MODULE_COLORS } from '@/domain/appearance/appearance';
 import { addCalendarDays, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';

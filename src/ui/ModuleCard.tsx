@@ -2,9 +2,9 @@ import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { TextVariant } from '@/theme/typography';
 import type { Module } from '@/domain/modules/module';
 import { SPACING } from '@/theme/layout';
+import type { TextVariant } from '@/theme/typography';
 
 import { Card } from './Card';
 import { Icon } from './Icon';

@@ -1,16 +1,9 @@
+import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
 
-/** Returns a `prepare` function that opens Settings and presses each named button in turn. */
-function pressInSettings(...buttonNames) {
-  return async (page) => {
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    for (const name of buttonNames) await page.getByRole('button', { name }).click();
-  };
-}
-
-const openBackup = pressInSettings('Back up and restore');
-const exportBackup = pressInSettings('Back up and restore', 'Export backup');
-const chooseFile = pressInSettings(
+const openBackup = createSettingsSteps('Back up and restore');
+const exportBackup = createSettingsSteps('Back up and restore', 'Export backup');
+const chooseFile = createSettingsSteps(
   'Back up and restore',
   'Restore from a backup',
   'Choose a backup file',
@@ -42,11 +35,11 @@ defineScreenStates('backup', [
   {
     name: 'undo',
     scenario: 'backup-restored',
-    prepare: pressInSettings('Back up and restore', 'Undo last restore'),
+    prepare: createSettingsSteps('Back up and restore', 'Undo last restore'),
   },
 ]);
 
-function restoreAfter(changeServices) {
+function createRestoreSteps(changeServices) {
   return async (page) => {
     await chooseFile(page);
     const button = page.getByRole('button', { name: 'Replace with this backup' });
@@ -61,35 +54,39 @@ defineScreenStates('restore', [
   {
     name: 'choose-file',
     scenario: 'mid-term',
-    prepare: pressInSettings('Back up and restore', 'Restore from a backup'),
+    prepare: createSettingsSteps('Back up and restore', 'Restore from a backup'),
   },
   { name: 'damaged-file', scenario: 'backup-truncated-file', prepare: chooseFile },
   {
     name: 'progress',
     scenario: 'backup-file',
-    prepare: restoreAfter(() => {
+    prepare: createRestoreSteps(() => {
       window.preview.services.fileStorage.writeFile = () => new Promise(() => {});
     }),
   },
   {
     name: 'failure',
     scenario: 'backup-file',
-    prepare: restoreAfter(() => {
+    prepare: createRestoreSteps(() => {
       window.preview.services.fileStorage.freeByteCount = 0;
     }),
   },
 ]);
 
 defineScreenStates('privacy', [
-  { name: 'overview', scenario: 'mid-term', prepare: pressInSettings('Privacy and diagnostics') },
+  {
+    name: 'overview',
+    scenario: 'mid-term',
+    prepare: createSettingsSteps('Privacy and diagnostics'),
+  },
 ]);
 
 defineScreenStates('about', [
-  { name: 'overview', scenario: 'mid-term', prepare: pressInSettings('About') },
+  { name: 'overview', scenario: 'mid-term', prepare: createSettingsSteps('About') },
   {
     name: 'libraries',
     scenario: 'mid-term',
-    prepare: pressInSettings('About', 'Open-source licences'),
+    prepare: createSettingsSteps('About', 'Open-source licences'),
   },
-  { name: 'license', scenario: 'mid-term', prepare: pressInSettings('About', 'Literata') },
+  { name: 'license', scenario: 'mid-term', prepare: createSettingsSteps('About', 'Literata') },
 ]);

@@ -1,16 +1,10 @@
+import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
-function createSettingsOpener(rowName) {
-  return async (page) => {
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await pressButton(page, rowName);
-  };
-}
-
-const openSubscription = createSettingsOpener('Subscription');
-const openAppearance = createSettingsOpener('Looks');
+const openSubscription = createSettingsSteps('Subscription');
+const openAppearance = createSettingsSteps('Looks');
 
 function definePaywallState(name, { store = {}, buttonName } = {}) {
   async function openPaywall(page) {
@@ -78,6 +72,6 @@ defineScreenStates('fonts', [
   {
     name: 'settings',
     scenario: 'mid-term',
-    prepare: createSettingsOpener('Font, size and spacing'),
+    prepare: createSettingsSteps('Font, size and spacing'),
   },
 ]);

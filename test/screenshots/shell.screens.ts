@@ -1,3 +1,4 @@
+import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 defineScreenStates('launch', [
@@ -19,14 +20,11 @@ defineScreenStates('settings', [
   {
     name: 'root',
     scenario: 'mid-term',
-    prepare: (page) => page.getByRole('tab', { name: 'Settings' }).click(),
+    prepare: createSettingsSteps(),
   },
 ]);
 
-async function openDeletedItems(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Recently deleted' }).click();
-}
+const openDeletedItems = createSettingsSteps('Recently deleted');
 
 defineScreenStates('deleted-items', [
   { name: 'full', scenario: 'deleted-items', prepare: openDeletedItems },

@@ -1,15 +1,8 @@
+import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
-import { pressButtons } from '../support/pressButtons';
 
 function buildState(name, buttonNames, scenario = 'mid-term') {
-  return {
-    name,
-    scenario,
-    async prepare(page) {
-      await page.getByRole('tab', { name: 'Settings' }).click();
-      await pressButtons(page, buttonNames);
-    },
-  };
+  return { name, scenario, prepare: createSettingsSteps(...buttonNames) };
 }
 
 defineScreenStates('timetable-settings', [

@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns';
 
+import { type Entitlement, getPassExpiry, type PurchasePlan } from './entitlement';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { formatCount } from '../text/formatText';
-import { type Entitlement, getPassExpiry, type PurchasePlan } from './entitlement';
 
 export const PLAN_NAMES: Record<Entitlement['plan'], string> = {
   yearPass: 'Academic-year pass',

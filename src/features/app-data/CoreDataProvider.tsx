@@ -1,15 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { listModuleTerms } from '@/database/moduleTerms';
-import type { ModuleTerm } from '@/domain/modules/moduleTerms';
-import { type ListedModule, sortModulesByTerm } from '@/domain/schedule/listedModules';
-import {
-  disambiguateTermNames,
-  findTermSection,
-  splitIntoTermSections,
-} from '@/domain/schedule/termSections';
 import { listPurchasedEntitlements } from '@/database/entitlements';
 import { listModules } from '@/database/modules';
+import { listModuleTerms } from '@/database/moduleTerms';
 import { terms, weeks } from '@/database/schema/calendar';
 import { modules, moduleTerms } from '@/database/schema/modules';
 import { deviceState, settings } from '@/database/schema/settings';
@@ -18,6 +11,13 @@ import { listWeeks } from '@/database/weeks';
 import { getCurrentWeek, type Week } from '@/domain/calendar/week';
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 import type { Module } from '@/domain/modules/module';
+import type { ModuleTerm } from '@/domain/modules/moduleTerms';
+import { type ListedModule, sortModulesByTerm } from '@/domain/schedule/listedModules';
+import {
+  disambiguateTermNames,
+  findTermSection,
+  splitIntoTermSections,
+} from '@/domain/schedule/termSections';
 import type { Settings } from '@/domain/settings/settings';
 import { createRequiredContext } from '@/services/createRequiredContext';
 import { useToday } from '@/ui/TimeProvider';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from '@/ui/Grid';
 import { FONT_IDS, type FontId } from '@/domain/appearance/appearance';
 import { SPACING } from '@/theme/layout';
 import { FONTS } from '@/theme/typography';
+import { Grid } from '@/ui/Grid';
+import { RadioTile } from '@/ui/RadioTile';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
-import { RadioTile } from '@/ui/RadioTile';
 import { useLoadedFont } from '@/ui/useLoadedFont';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 

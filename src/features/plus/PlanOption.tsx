@@ -5,9 +5,9 @@ import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/planText';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { RadioTile } from '@/ui/RadioTile';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/TimeProvider';
-import { RadioTile } from '@/ui/RadioTile';
 import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
 
 interface PlanOptionProps {

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { getDefaultPlan } from '@/domain/entitlement/planText';
-import { useNow } from '@/ui/TimeProvider';
 import type { PurchasePlan } from '@/domain/entitlement/entitlement';
+import { getDefaultPlan } from '@/domain/entitlement/planText';
 import { useAction, useAppContext } from '@/features/app-data';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
+import { useNow } from '@/ui/TimeProvider';
 import {
   listPlanOffers,
   type PlanOffer,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
-import { useDateFormatter } from '@/ui/TimeProvider';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
@@ -13,6 +12,7 @@ import { Card } from '@/ui/Card';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 

@@ -5,13 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
 import { prioritizeTaughtModules } from '@/domain/schedule/classSchedule';
-import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
-import { useTheme } from '@/ui/ThemeContext';
 import { useModules } from '@/features/app-data';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
 import { Grid } from '@/ui/Grid';
+import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useTheme } from '@/ui/ThemeContext';
 import type { WeekOverview } from '@/use-cases/loadWeekOverview';
 
 import { getCardLayout } from './cardLayout';

@@ -2,7 +2,6 @@ import LayersIcon from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TextVariant } from '@/theme/typography';
 import { getDistinctCode, type Module } from '@/domain/modules/module';
 import type { ModuleClass } from '@/domain/modules/moduleClass';
 import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNoteSummary';
@@ -11,6 +10,7 @@ import { findCurrentOrNextClass } from '@/domain/schedule/classSchedule';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import type { TextVariant } from '@/theme/typography';
 import { Icon } from '@/ui/Icon';
 import { ModuleCard } from '@/ui/ModuleCard';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';

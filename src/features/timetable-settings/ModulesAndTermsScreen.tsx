@@ -8,7 +8,6 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { showUndoToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
-
 import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
 
 import { TermSheet } from './editors/TermSheet';

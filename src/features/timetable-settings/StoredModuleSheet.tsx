@@ -1,13 +1,13 @@
 import MergeIcon from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/ui/Footnote';
 import { formatTermDates } from '@/domain/calendar/formatTerm';
 import { listRemainingTerms, type Term } from '@/domain/calendar/term';
 import type { Module } from '@/domain/modules/module';
 import { toggleItem } from '@/domain/toggleItem';
 import { useAction, useModules, useModuleTerms } from '@/features/app-data';
 import { Button } from '@/ui/Button';
+import { Footnote } from '@/ui/Footnote';
 import { OptionRow } from '@/ui/OptionRow';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { addModule, editModule } from '@/use-cases/modules/editModules';

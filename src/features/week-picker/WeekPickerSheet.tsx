@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useToday } from '@/ui/TimeProvider';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { listWeekNoteColors } from '@/database/weekNoteColors';
 import { findWeekContaining, type Week } from '@/domain/calendar/week';
@@ -10,6 +9,7 @@ import { SPACING } from '@/theme/layout';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Grid } from '@/ui/Grid';
 import { Sheet } from '@/ui/Sheet';
+import { useToday } from '@/ui/TimeProvider';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { WeekTile } from './WeekTile';

@@ -7,11 +7,11 @@ import type { Week } from '@/domain/calendar/week';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { RadioTile } from '@/ui/RadioTile';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
-import { RadioTile } from '@/ui/RadioTile';
 
 interface WeekTileProps {
   week: Week;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Grid } from '@/ui/Grid';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { LabeledWeek } from '@/domain/calendar/labelWeeks';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Grid } from '@/ui/Grid';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
