@@ -10,6 +10,7 @@ import { Text } from './Text';
 export interface ButtonAction {
   label: string;
   accessibilityLabel?: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 

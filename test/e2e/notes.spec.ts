@@ -133,10 +133,10 @@ test.describe('a written note', () => {
   });
 
   test('stays open when it moves to another module', async ({ page }) => {
-    await pressButtons(page, 'More', /^Move/, /^Module, /);
+    await pressButtons(page, 'More', /^Move/);
     await selectRadio(page, /^Cognition/);
 
-    await pressButtons(page, 'Move note');
+    await pressButtons(page, 'Move');
 
     await expect(getEditorFrame(page).locator('body')).toContainText(/Cognition.*Key ideas/s);
   });
@@ -159,6 +159,7 @@ test.describe('a written note', () => {
 test('reuses a picture from an earlier week', async ({ page, openScenario }) => {
   await openScenario('note-pictures');
   await openNote(page, 'Statistics');
+  await getEditor(page).focus();
 
   await pressButtons(page, 'Insert', 'Reuse picture', 'Picture from Statistics · Spring, Week 2');
 

@@ -24,6 +24,7 @@ test.describe('acceptance check 3: sharing text into the open note during a lect
   test('leaves the typed text when the share is moved', async ({ page }) => {
     await pressButtons(page, 'Move');
     await page.getByRole('radio', { name: 'Statistics' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Move' }).click();
 
     await expect(getEditor(page).locator('p')).toHaveText(['Typed']);
   });

@@ -98,9 +98,10 @@ defineScreenStates('note', [
   }),
   buildState('picture-missing', 'note-missing-picture', 'Cognition'),
   buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openPicture),
-  buildState('reuse-picture', 'note-pictures', 'Microeconomics', (page) =>
-    pressButtons(page, 'Insert', 'Reuse picture'),
-  ),
+  buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {
+    await getEditor(page).focus();
+    await pressButtons(page, 'Insert', 'Reuse picture');
+  }),
   buildMenuState('reuse-picture-empty', 'Insert', 'Reuse picture'),
   buildState('maths', 'mid-term', 'Statistics', (page) =>
     getEditor(page).locator('.math-block').click(),
@@ -113,7 +114,7 @@ defineScreenStates('note', [
     pressButtons(page, 'More', /^Test yourself/),
   ),
   buildWrittenState('move', async (page) => {
-    await pressButtons(page, 'More', /^Move/, /^Module, /);
+    await pressButtons(page, 'More', /^Move/);
     await selectRadio(page, /^Statistics/);
   }),
   buildWrittenState('save-failed', typeWithFailingWrites),

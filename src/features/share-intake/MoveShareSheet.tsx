@@ -1,10 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Module } from '@/domain/modules/module';
-import { useModules } from '@/features/app-data';
-import { WeekPickerRow } from '@/features/week-picker';
-import { ListGroup } from '@/ui/ListGroup';
-import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
+import { NoteDestinationSheet } from '@/features/note-destination';
 import type { ShareDestination } from '@/use-cases/share-intake/moveAppendedShare';
 
 interface MoveShareSheetProps {
@@ -14,25 +10,22 @@ interface MoveShareSheetProps {
 }
 
 export function MoveShareSheet({ source, onSelect, onClose }: MoveShareSheetProps): ReactElement {
-  const modules = useModules();
-  const [week, setWeek] = useState(source.week);
+  const [destination, setDestination] = useState(source);
+  const isUnchanged =
+    destination.module.id === source.module.id && destination.week.id === source.week.id;
 
-  function selectModule(module: Module): void {
+  function confirmMove(): void {
     onClose();
-    onSelect({ module, week });
+    onSelect(destination);
   }
 
   return (
-    <ModulePickerSheet
+    <NoteDestinationSheet
       title="Move to"
-      modules={modules}
-      selectedModuleId={source.module.id}
-      onSelect={selectModule}
+      action={{ label: 'Move', isDisabled: isUnchanged, onPress: confirmMove }}
+      destination={destination}
+      onChange={setDestination}
       onClose={onClose}
-    >
-      <ListGroup>
-        <WeekPickerRow week={week} onChange={setWeek} />
-      </ListGroup>
-    </ModulePickerSheet>
+    />
   );
 }

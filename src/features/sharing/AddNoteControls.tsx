@@ -10,15 +10,15 @@ import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { joinDetails } from '@/domain/text/formatText';
 import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { NoteDestinationSheet } from '@/features/note-destination';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { showToast } from '@/ui/showToast';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
-
-import { DestinationSheet } from './DestinationSheet';
 
 interface AddNoteControlsProps {
   note: LinkedNote;
@@ -72,12 +72,27 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
         />
       )}
       {isSheetOpen && (
-        <DestinationSheet
-          newModuleTitle={initialDestination.module ? null : note.header.module.title}
+        <NoteDestinationSheet
+          title="Add to"
+          action={{ label: 'Done', onPress: () => setIsSheetOpen(false) }}
           destination={destination}
           onChange={setDestination}
           onClose={() => setIsSheetOpen(false)}
-        />
+        >
+          {!initialDestination.module && (
+            <ListGroup>
+              <OptionRow
+                role="radio"
+                icon={BookPlusIcon}
+                tone="slate"
+                title={note.header.module.title}
+                subtitle="New module"
+                isChecked={module === null}
+                onPress={() => setDestination({ module: null, week })}
+              />
+            </ListGroup>
+          )}
+        </NoteDestinationSheet>
       )}
     </>
   );
