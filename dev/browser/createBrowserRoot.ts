@@ -2,6 +2,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import type { ComponentType } from 'react';
 
 import { emulateTouchDragging } from './emulateTouchDragging';
+import { emulateWebViewFocus } from './emulateWebViewFocus';
 import { ControlPanelPage } from '../control-panel/ControlPanelPage';
 
 const MIN_CONTROL_PANEL_WIDTH = 760;
@@ -12,6 +13,7 @@ export async function createBrowserRoot(): Promise<ComponentType> {
   if (!isPanelDisabled && window.innerWidth >= MIN_CONTROL_PANEL_WIDTH) return ControlPanelPage;
 
   emulateTouchDragging();
+  emulateWebViewFocus();
   // Skia reads CanvasKit when it is first imported.
   await LoadSkiaWeb({ locateFile: (fileName) => `/vendor/${fileName}` });
   const { createPreviewApp } = await import('./createPreviewApp');

@@ -19,7 +19,7 @@ describe('acceptance check 4: a 3-column table becomes a bar chart', () => {
       },
     });
     await openNote('Microeconomics');
-    editor.page.setSelection({ table: { chartType: null } });
+    editor.page.setSelection({ isFocused: true, table: { chartType: null } });
 
     await pressButtons('Chart');
     await user.press(screen.getByRole('radio', { name: 'Bar' }));

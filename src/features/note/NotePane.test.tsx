@@ -34,7 +34,7 @@ it('preloads the app’s font in a newly loaded page', async () => {
 it('offers the system settings when camera access is denied', async () => {
   app.services.imagePicker.promptResult = 'denied';
 
-  await app.pressButtons('Insert', 'Camera');
+  await app.pressButtons('Photo');
 
   expect(
     await screen.findByText('Allow camera access to take a photo for your note.'),

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { FindBar } from './FindBar';
 import { FormatBar } from './FormatBar';
 import { MathBar } from './MathBar';
 import { SelfTestBar } from './SelfTestBar';
 import { usePaneState } from '../PaneContext';
-import type { PaneMode } from '../paneState';
+import { isReading, type PaneMode } from '../paneState';
 
 const BARS: Record<PaneMode, ComponentType> = {
   edit: FormatBar,
@@ -22,10 +23,12 @@ const BARS: Record<PaneMode, ComponentType> = {
 export function Toolbar(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isSplitView } = useWindowLayout();
+  const isVisible = !usePaneState(isReading) || isSplitView;
   const Bar = BARS[usePaneState(({ mode }) => mode)];
   return (
-    <View style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
-      <Bar />
+    <View style={[isVisible && styles.toolbar, { paddingBottom: insets.bottom }]}>
+      {isVisible && <Bar />}
     </View>
   );
 }
