@@ -12,10 +12,14 @@ import { useStore } from 'zustand';
 import type { StrokePoint } from '@/domain/drawing/drawingElement';
 import { clampNumber, PAGE_WIDTH } from '@/domain/drawing/geometry';
 import { DEFAULT_PRESSURE, normalizePressure } from '@/domain/drawing/ink';
+import { isDeliberateScroll } from '@/domain/drawing/palmRejection';
 
 import type { ToolHandlers } from './ToolHandlers';
 import { useToolStore } from '../toolStore';
 import type { Viewport } from '../useViewport';
+
+/** `pending` touches may be a palm. They become `active` when they move far enough. */
+type ScrollState = 'inactive' | 'pending' | 'active';
 
 /** Routes each touch to `handlers` or to the viewport. With null `handlers`, every touch scrolls. */
 export function useCanvasGesture(
@@ -27,8 +31,9 @@ export function useCanvasGesture(
   const toolStore = useToolStore();
   const isFingerDrawingEnabled = useStore(toolStore, (state) => state.isFingerDrawingEnabled);
   const toolPointer = useSharedValue<{ id: number; isStylus: boolean } | null>(null);
-  const isScrolling = useSharedValue(false);
+  const scrollState = useSharedValue<ScrollState>('inactive');
   const pressure = useSharedValue(DEFAULT_PRESSURE);
+  const startTouches = useSharedValue<TouchData[]>([]);
   const touches = useSharedValue<TouchData[]>([]);
 
   function handleToolDown(isStylus: boolean): void {
@@ -63,6 +68,7 @@ export function useCanvasGesture(
     pointerType,
     numberOfTouches,
     changedTouches,
+    allTouches,
   }: GestureTouchEvent): void {
     'worklet';
     const touch = changedTouches[0];
@@ -74,8 +80,12 @@ export function useCanvasGesture(
     const isStylus = pointerType === PointerType.STYLUS;
     const isToolTouch =
       handlers !== null && (isStylus || (isFingerDrawingEnabled && numberOfTouches === 1));
-    isScrolling.set(!isToolTouch);
-    if (!isToolTouch) return;
+    if (!isToolTouch) {
+      startTouches.set(allTouches);
+      scrollState.set(handlers && !isFingerDrawingEnabled ? 'pending' : 'active');
+      return;
+    }
+    scrollState.set('inactive');
     toolPointer.set({ id: touch.id, isStylus });
     handlers.onDown(getPagePoint(touch));
     scheduleOnRN(handleToolDown, isStylus);
@@ -89,6 +99,12 @@ export function useCanvasGesture(
     .onTouchesDown(handleTouchesDown)
     .onTouchesMove((event) => {
       touches.set(event.allTouches);
+      if (
+        scrollState.get() === 'pending' &&
+        isDeliberateScroll(startTouches.get(), event.allTouches)
+      ) {
+        scrollState.set('active');
+      }
       const touch = findToolTouch(event);
       if (touch) handlers?.onMove(getPagePoint(touch));
     })
@@ -104,10 +120,11 @@ export function useCanvasGesture(
     .onBegin(({ stylusData }) => pressure.set(normalizePressure(stylusData?.pressure)))
     .onChange(({ stylusData, changeX, changeY }) => {
       pressure.set(normalizePressure(stylusData?.pressure));
-      if (isScrolling.get()) panByDelta(changeX, changeY);
+      if (scrollState.get() === 'active') panByDelta(changeX, changeY);
     })
-    .onEnd(({ velocityX, velocityY }) => {
-      if (isScrolling.get()) startMomentum(velocityX, velocityY);
+    .onEnd(({ velocityX, velocityY }, isReleased) => {
+      // The system cancels a touch that it recognizes as a palm.
+      if (isReleased && scrollState.get() === 'active') startMomentum(velocityX, velocityY);
     });
 
   const pinch = Gesture.Pinch()
@@ -115,7 +132,7 @@ export function useCanvasGesture(
     .onChange(({ scaleChange }) => {
       // Touches are relative to the view on every platform. The pinch's focal point is not.
       const [first, second] = touches.get();
-      if (!isScrolling.get() || !first || !second) return;
+      if (scrollState.get() !== 'active' || !first || !second) return;
       zoomByFactor(scaleChange, (first.x + second.x) / 2, (first.y + second.y) / 2);
     });
 
