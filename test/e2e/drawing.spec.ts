@@ -80,6 +80,33 @@ test.describe('an empty Pad', () => {
     await expectLightPixel(page, '300,424');
   });
 
+  test('adds each photo picked from the library', async ({ page }) => {
+    const png = await page.screenshot({ clip: { x: 0, y: 0, width: 40, height: 30 } });
+    await page.evaluate(
+      (bytes) => {
+        const content = new Uint8Array(bytes);
+        window.preview.services.imagePicker.queueFiles([
+          { fileName: 'first.png', content },
+          { fileName: 'second.png', content },
+        ]);
+      },
+      [...png],
+    );
+
+    await pressButtons(page, 'Reuse picture', 'Photos');
+
+    await expectContents(page, '0 strokes, 2 pictures');
+  });
+
+  test('ignores the drift of a palm once a stylus has drawn', async ({ page }) => {
+    await dragStylus(page, LINE, 0.5);
+    await expectDarkPixel(page, '300,300');
+
+    await dragFingers(page, '500,800', '500,776');
+
+    await expectDarkPixel(page, '300,300');
+  });
+
   test('scrolls with one finger once a stylus has drawn', async ({ page }) => {
     await dragStylus(page, LINE, 0.5);
     await expectDarkPixel(page, '300,300');

@@ -1,12 +1,10 @@
 import { Mutex } from 'async-mutex';
-import CameraOffIcon from 'lucide-react-native/icons/camera-off';
 import { useState } from 'react';
 
 import type { ImagePastedMessage } from '@/domain/bridge/pageMessage';
 import { useAction } from '@/features/app-data';
+import { usePickerStatusHandler } from '@/features/pictures';
 import type { ImageSource } from '@/services/ImagePicker';
-import { useServices } from '@/services/ServicesContext';
-import { showToast } from '@/ui/showToast';
 import {
   type InsertionTarget,
   insertMarkdownFile,
@@ -26,20 +24,9 @@ interface FileInsertion {
 
 export function useFileInsertion(): FileInsertion {
   const { noteKey, getEditor } = usePane();
-  const { deviceSettings } = useServices();
   const getTarget = (): InsertionTarget => ({ noteKey, editor: getEditor() });
 
-  function showCameraDeniedToast(): void {
-    showToast({
-      icon: CameraOffIcon,
-      message: 'Allow camera access to take a photo for your note.',
-      actions: [{ label: 'Settings', onPress: () => void deviceSettings.openAppSettings() }],
-    });
-  }
-
-  const pictureAction = useAction(insertPictures, {
-    onSuccess: (status) => status === 'denied' && showCameraDeniedToast(),
-  });
+  const pictureAction = useAction(insertPictures, { onSuccess: usePickerStatusHandler() });
   // One paste can have many pictures, and each decoded photo takes tens of megabytes.
   const [pasteMutex] = useState(() => new Mutex());
   const pasteAction = useAction((context, target: InsertionTarget, picture: ImagePastedMessage) =>

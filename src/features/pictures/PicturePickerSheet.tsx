@@ -1,7 +1,7 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import ImagesIcon from 'lucide-react-native/icons/images';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { listNotePictures, NOTE_PICTURE_TABLES } from '@/database/assets';
 import { groupByKey } from '@/domain/collections';
@@ -23,6 +23,8 @@ interface PicturePickerSheetProps {
   moduleId: string;
   onSelect: (asset: Asset) => void;
   onClose: () => void;
+  /** Shown above the pictures. */
+  children?: ReactNode;
 }
 
 /** "Reuse picture": the pictures in the student's notes and drawings, latest week first. */
@@ -30,6 +32,7 @@ export function PicturePickerSheet({
   moduleId,
   onSelect,
   onClose,
+  children,
 }: PicturePickerSheetProps): ReactElement | null {
   const modules = useModules();
   const allPictures = useDatabaseQuery({
@@ -51,6 +54,7 @@ export function PicturePickerSheet({
 
   return (
     <Sheet title="Reuse picture" onClose={onClose}>
+      {children}
       {moduleOptions.length > 1 && (
         <ChipGroup
           isScrollable

@@ -1,5 +1,6 @@
 export { PicturePickerSheet } from './PicturePickerSheet';
 export { PictureScreen } from './PictureScreen';
+export { usePickerStatusHandler } from './usePickerStatusHandler';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {

@@ -1,20 +1,17 @@
 import EraserIcon from 'lucide-react-native/icons/eraser';
 import HandIcon from 'lucide-react-native/icons/hand';
 import HighlighterIcon from 'lucide-react-native/icons/highlighter';
-import ImagesIcon from 'lucide-react-native/icons/images';
 import LassoIcon from 'lucide-react-native/icons/lasso';
 import PenIcon from 'lucide-react-native/icons/pen';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Asset } from '@/domain/notes/asset';
-import { PicturePickerSheet } from '@/features/pictures';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon, type IconComponent } from '@/ui/Icon';
-import { IconButton } from '@/ui/IconButton';
 
+import { AddPictureButton } from './AddPictureButton';
 import { FloatingPanel } from './FloatingPanel';
 import { InkSwatch } from './InkColorPicker';
 import { RoundOption } from './RoundOption';
@@ -41,27 +38,21 @@ interface DrawingToolbarProps {
 }
 
 export function DrawingToolbar({
-  workspace: { editor, viewport },
+  workspace,
   moduleId,
   areOptionsOpen,
   onOptionsOpenChange,
 }: DrawingToolbarProps): ReactElement {
+  const { editor, viewport } = workspace;
   const styles = useStyles();
   const isNarrow = viewport.size.width < MIN_SPACED_BAR_WIDTH;
   const store = useToolStore();
   const { tool, inkTool, colors } = useStore(store);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectTool(nextTool: Tool, shouldOpenOptions: boolean): void {
     if (isSizedTool(nextTool)) editor.clearSelection();
     store.setState({ tool: nextTool, inkTool: isInkTool(nextTool) ? nextTool : inkTool });
     onOptionsOpenChange(shouldOpenOptions && isSizedTool(nextTool));
-  }
-
-  function addPicture(asset: Asset): void {
-    setIsPickerOpen(false);
-    selectTool('lasso', false);
-    editor.addPicture(asset, viewport.visibleRect.get());
   }
 
   return (
@@ -83,11 +74,10 @@ export function DrawingToolbar({
             <Icon icon={icon} color={value === tool ? 'accent' : 'text'} />
           </RoundOption>
         ))}
-        <IconButton
-          variant="plain"
-          icon={ImagesIcon}
-          accessibilityLabel="Reuse picture"
-          onPress={() => setIsPickerOpen(true)}
+        <AddPictureButton
+          workspace={workspace}
+          moduleId={moduleId}
+          onAdd={() => selectTool('lasso', false)}
         />
         <View style={styles.divider} />
         <InkSwatch
@@ -99,13 +89,6 @@ export function DrawingToolbar({
           onPress={() => selectTool(inkTool, tool !== inkTool || !areOptionsOpen)}
         />
       </FloatingPanel>
-      {isPickerOpen && (
-        <PicturePickerSheet
-          moduleId={moduleId}
-          onSelect={addPicture}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 }
