@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -23,21 +23,18 @@ async function renderAndPressPad(seedState) {
 
 async function layOutCanvas() {
   const container = await screen.findByTestId('drawingPad');
-  // The canvas suspends while it loads, which the synchronous act of fireEvent does not allow.
-  await act(async () =>
-    container.props.onLayout({
-      nativeEvent: { layout: { width: 390, height: 700 } },
-    }),
-  );
+  fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   return screen.findByRole('img', { name: /^Drawing/ }, { timeout: 60_000 });
 }
 
 function tapCanvas() {
   const { handlers } = getByGestureTestId('drawingPan');
+  const touches = [{ id: 0, x: 50, y: 50 }];
   const event = {
     pointerType: PointerType.TOUCH,
     numberOfTouches: 1,
-    changedTouches: [{ id: 0, x: 50, y: 50 }],
+    allTouches: touches,
+    changedTouches: touches,
   };
   return act(async () => {
     handlers.onTouchesDown(event);

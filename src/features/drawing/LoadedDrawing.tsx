@@ -1,7 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import HighlighterIcon from 'lucide-react-native/icons/highlighter';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ShapesIcon from 'lucide-react-native/icons/shapes';
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,11 +21,6 @@ import { ReadOnlyBar } from './toolbar/ReadOnlyBar';
 import { SelectionMenu } from './toolbar/SelectionMenu';
 import { type Size, useViewport } from './useViewport';
 
-// The import is dynamic, so that launch does not load Skia.
-const InteractiveCanvas = lazy(async () => ({
-  default: (await import('./InteractiveCanvas')).InteractiveCanvas,
-}));
-
 /** The toolbar's height and the gap above it. */
 const TOOLBAR_CLEARANCE = 64;
 
@@ -35,6 +31,12 @@ interface LoadedDrawingProps {
 }
 
 export function LoadedDrawing({ editor, moduleId, size }: LoadedDrawingProps): ReactElement {
+  const { data: canvasModule } = useQuery({
+    queryKey: ['canvasModule'],
+    // The import is dynamic, so that launch does not load Skia.
+    queryFn: () => import('./InteractiveCanvas'),
+    throwOnError: true,
+  });
   const { isPlus } = useEntitlement();
   const contentHeight = useStore(editor.store, (state) => state.contentHeight);
   const selection = useStore(editor.store, (state) => state.selection);
@@ -58,9 +60,9 @@ export function LoadedDrawing({ editor, moduleId, size }: LoadedDrawingProps): R
 
   return (
     <>
-      <Suspense>
-        <InteractiveCanvas workspace={workspace} onToolDown={handleToolDown} />
-      </Suspense>
+      {canvasModule && (
+        <canvasModule.InteractiveCanvas workspace={workspace} onToolDown={handleToolDown} />
+      )}
       {isEmpty && isPlus && !hasUsedTool && !areOptionsOpen && (
         <View style={[styles.hint, { bottom: bottomInset }]}>
           <EmptyState
