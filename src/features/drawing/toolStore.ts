@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { InkColor, InkTool, SizedTool, ToolWidth } from '@/domain/drawing/ink';
 import { useAppContext } from '@/features/app-data';
-import type { AppContext } from '@/use-cases/AppContext';
+import { createContextState } from '@/use-cases/createContextState';
 
 export type Tool = SizedTool | 'lasso' | 'pan';
 
@@ -25,7 +25,7 @@ const INITIAL_TOOL_STATE: ToolState = {
   isFingerDrawingEnabled: true,
 };
 
-const toolStores = new WeakMap<AppContext, StoreApi<ToolState>>();
+const getToolStore = createContextState(() => createStore(() => INITIAL_TOOL_STATE));
 
 export function isInkTool(tool: Tool): tool is InkTool {
   return tool === 'pen' || tool === 'highlighter';
@@ -37,8 +37,5 @@ export function isSizedTool(tool: Tool): tool is SizedTool {
 
 /** There is one store for each app instance, so the tools carry over from one note to the next. */
 export function useToolStore(): StoreApi<ToolState> {
-  const context = useAppContext();
-  const store = toolStores.get(context) ?? createStore(() => INITIAL_TOOL_STATE);
-  toolStores.set(context, store);
-  return store;
+  return getToolStore(useAppContext());
 }

@@ -11,6 +11,7 @@ import { useModules, useWeeks } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Grid } from '@/ui/Grid';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
@@ -69,22 +70,16 @@ function PictureTile({
 
 export function PictureGrid({ pictures, onSelect }: PictureGridProps): ReactElement {
   return (
-    <View style={useStyles().grid}>
+    <Grid columnCount={3} gap={SPACING.sm}>
       {pictures.map((picture) => (
         <PictureTile key={picture.id} picture={picture} onPress={() => onSelect(picture)} />
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.md,
-    marginHorizontal: -SPACING.xs,
-  },
-  tile: { width: '33.33%', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  tile: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   thumbnail: {
     aspectRatio: 4 / 3,
     alignItems: 'center',

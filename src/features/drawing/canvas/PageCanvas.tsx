@@ -12,8 +12,8 @@ import { useTheme } from '@/ui/ThemeContext';
 
 import { DragGroup } from './DragGroup';
 import { InkTiles } from './InkTiles';
-import { Paper } from './Paper';
-import { PlacedPicture } from './PlacedPicture';
+import { PatternLayer } from './PatternLayer';
+import { PictureElement } from './PictureElement';
 import { SelectedStrokes } from './SelectedStrokes';
 import { useInkTiles } from './useInkTiles';
 import { usePictureUris } from './usePictureUris';
@@ -64,10 +64,10 @@ export function PageCanvas({
     <Canvas style={styles.canvas}>
       <Group transform={pageTransform}>
         {backgroundPattern !== 'plain' && (
-          <Paper pattern={backgroundPattern} range={range} palette={palette} />
+          <PatternLayer pattern={backgroundPattern} range={range} palette={palette} />
         )}
         {visiblePictures.map((picture) => (
-          <PlacedPicture
+          <PictureElement
             key={picture.id}
             picture={picture}
             uri={pictureUris?.get(picture.assetId)}

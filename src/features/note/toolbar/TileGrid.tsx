@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
+import { Grid } from '@/ui/Grid';
 import type { IconComponent } from '@/ui/Icon';
 import { IconTile } from '@/ui/IconTile';
 import { Text } from '@/ui/Text';
@@ -30,49 +31,48 @@ export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
   const { palette } = useTheme();
   const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.grid}>
-      {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
-        <Touchable
-          key={label}
-          role={isChecked === undefined ? 'button' : 'radio'}
-          aria-checked={isChecked}
-          accessibilityLabel={accessibilityLabel}
-          style={[styles.tile, isLargeText && styles.wideTile]}
-          onPress={() => {
-            onTilePress?.();
-            onPress();
-          }}
-        >
-          <IconTile
-            icon={icon}
-            tone={tone}
-            size={44}
-            style={isChecked && { borderWidth: 2, borderColor: palette.tones[tone].color }}
-          />
-          <Text
-            variant="tag"
-            weight={isChecked ? 600 : 500}
-            color={isChecked ? tone : 'text'}
-            style={styles.label}
+    <View style={styles.container}>
+      <Grid columnCount={isLargeText ? 2 : 5} gap={0}>
+        {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
+          <Touchable
+            key={label}
+            role={isChecked === undefined ? 'button' : 'radio'}
+            aria-checked={isChecked}
+            accessibilityLabel={accessibilityLabel}
+            style={styles.tile}
+            onPress={() => {
+              onTilePress?.();
+              onPress();
+            }}
           >
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+            <IconTile
+              icon={icon}
+              tone={tone}
+              size={44}
+              style={isChecked && { borderWidth: 2, borderColor: palette.tones[tone].color }}
+            />
+            <Text
+              variant="tag"
+              weight={isChecked ? 600 : 500}
+              color={isChecked ? tone : 'text'}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </Grid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
+  container: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: SPACING.xs,
   },
-  tile: { width: '20%', alignItems: 'center', gap: SPACING.xs, paddingVertical: 6 },
-  wideTile: { width: '50%' },
+  tile: { alignItems: 'center', gap: SPACING.xs, paddingVertical: 6 },
   label: { textAlign: 'center' },
 });

@@ -31,13 +31,13 @@ function getPatternPoints(pattern: BackgroundPattern, rect: Rect): SkPoint[] {
   ];
 }
 
-interface PaperProps {
+interface PatternLayerProps {
   pattern: Exclude<BackgroundPattern, 'plain'>;
   range: TileRange;
   palette: Palette;
 }
 
-export function Paper({ pattern, range, palette }: PaperProps): ReactElement {
+export function PatternLayer({ pattern, range, palette }: PatternLayerProps): ReactElement {
   const points = useMemo(
     () => getPatternPoints(pattern, getTileRangeRect(range)),
     [pattern, range],

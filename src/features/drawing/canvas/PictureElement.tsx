@@ -10,7 +10,7 @@ import type { SelectionDrag } from '../selectionDrag';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
-interface PlacedPictureProps {
+interface PictureElementProps {
   picture: Picture;
   /** Undefined while it loads, and if the file is missing. */
   uri: string | undefined;
@@ -18,7 +18,12 @@ interface PlacedPictureProps {
   drag: SelectionDrag;
 }
 
-export function PlacedPicture({ picture, uri, selection, drag }: PlacedPictureProps): ReactElement {
+export function PictureElement({
+  picture,
+  uri,
+  selection,
+  drag,
+}: PictureElementProps): ReactElement {
   const image = useImage(uri);
   // Ink over a picture has its light colors, so a transparent or missing picture needs a light fill.
   const { surface, controlBackground } = DEFAULT_PALETTES.light;
