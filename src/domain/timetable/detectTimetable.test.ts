@@ -40,6 +40,14 @@ describe('detectTimetable', () => {
     expect(detectTimetable([])).toEqual({ modules: [], terms: [], exams: [], deadlines: [] });
   });
 
+  it('ticks nothing in a calendar of one-off events', () => {
+    const events = ['Museum', 'Concert', 'Picnic', 'Market', 'Wedding'].map((title, month) =>
+      buildCalendarEvent({ title, location: 'Town', startsAt: new Date(2026, month, 5, 9) }),
+    );
+
+    expect(listLikelyModules(events)).toEqual([]);
+  });
+
   it('describes a class', () => {
     const events = [buildCalendarEvent({ title: 'AB1234 Algebra Vorlesung', location: 'B12' })];
 

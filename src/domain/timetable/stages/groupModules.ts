@@ -61,11 +61,7 @@ function isPersonal({ module, events }: ClassGroup): boolean {
 }
 
 function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
-  const longestWeekCount = groups.reduce(
-    (count, { events }) => Math.max(count, countWeeks(events)),
-    0,
-  );
-  const minWeekCount = getSeriesWeekCount(longestWeekCount);
+  const minWeekCount = getSeriesWeekCount(countWeeks(groups.flatMap((group) => group.events)));
   const events = groups.flatMap((group) =>
     countWeeks(group.events) >= minWeekCount ? group.events : [],
   );
