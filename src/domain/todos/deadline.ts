@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK, type Week } from '../calendar/week';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
 
-const FRIDAY_INDEX = 5;
+export const FRIDAY_INDEX = 5;
 
 export interface TimeOfDay {
   hours: number;
@@ -19,6 +19,11 @@ export function getTimeOfDay(instant: Date): TimeOfDay {
 
 export function createDeadline(day: Date, time?: TimeOfDay | null): Deadline {
   return { dueDate: toCalendarDate(day), dueAt: time ? set(startOfDay(day), time) : null };
+}
+
+/** Returns a deadline on `day` that keeps the time of day of `dueAt`. */
+export function moveDeadline({ dueAt }: Deadline, day: Date): Deadline {
+  return createDeadline(day, dueAt && getTimeOfDay(dueAt));
 }
 
 export function getWeekdayInWeek(week: Week, weekdayIndex: number): Date {

@@ -6,9 +6,11 @@ import { getWeekEndDate, type Week } from '../../calendar/week';
 export const WEEK_NUMBER_PATTERN =
   /\b(?:(?:week|wk)\s*(\d{1,2})(?![-–]\d)|(\d{1,2})(?:st|nd|rd|th)\s+week)\b/gi;
 
+const END_OF_TERM_PATTERN = /\bend of (?:the |this )?(?:term|semester)\b/i;
+
 /**
- * Finds the last week that `text` names by number and that has not ended. A number that the current
- * term has passed, as in "revise week 2", names a topic and not a week of the next term.
+ * Finds "end of term", or the last week that `text` names by number and that has not ended. A number
+ * that the current term has passed, as in "revise week 2", names a topic and not a later week.
  */
 export function findNamedWeek(
   text: string,
@@ -16,10 +18,18 @@ export function findNamedWeek(
   today: CalendarDate,
 ): { week: Week; range: TextRange } | null {
   const hasNotEnded = (week: Week): boolean => getWeekEndDate(week) >= today;
+  const currentTermId = weeks.find((week) => week.termId !== null && hasNotEnded(week))?.termId;
+
+  const endOfTermMatch = END_OF_TERM_PATTERN.exec(text);
+  const lastWeek = weeks.findLast(
+    ({ termId, number }) => termId === currentTermId && number !== null,
+  );
+  if (endOfTermMatch && lastWeek) {
+    return { week: lastWeek, range: createRange(endOfTermMatch.index, endOfTermMatch[0]) };
+  }
 
   for (const match of Array.from(text.matchAll(WEEK_NUMBER_PATTERN)).reverse()) {
     const weekNumber = Number(match[1] ?? match[2]);
-    const currentTermId = weeks.find((week) => week.termId !== null && hasNotEnded(week))?.termId;
     const week = weeks
       .filter(({ number }) => number === weekNumber)
       .find((candidate) => candidate.termId === currentTermId || hasNotEnded(candidate));

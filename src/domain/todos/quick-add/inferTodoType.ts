@@ -4,13 +4,16 @@ import type { TodoType } from '../todo';
 const TYPE_PATTERNS: [TodoType, RegExp][] = [
   [
     'task',
-    /^\W*(?:ask|book (?!review)|borrow|buy|call|e-?mail|meet|message|print|renew|return)\b/i,
+    /^\W*(?:apply|ask|book (?!review)|borrow|buy|call|e-?mail|meet|message|pay|print|renew|return|sign)\b/i,
   ],
   ['reading', /^\W*(?:(?:re-?)?read|skim)\b/i],
-  ['revision', /\b(?:revise|revision|past papers?|flash ?cards?|mock exam)\b/i],
+  [
+    'revision',
+    /\b(?:revis(?:e|ing|ion)|past papers?|flash ?cards?|memori[sz]e|mock exam|practice (?:papers?|questions)|study for)\b/i,
+  ],
   [
     'assignment',
-    /\b(?:assignment|book review|case note|coursework|dissertation|essay|hand[ -]in|homework|hw|portfolio|presentation|problem (?:set|sheet)|pset|report|submit|thesis|worksheet)\b/i,
+    /\b(?:assignment|book review|case note|coursework|dissertation|essay|formative|hand[ -]in|homework|hw|lit(?:erature)? review|portfolio|presentation|problem (?:question|set|sheet)|pset|report|skeleton argument|submit|summative|thesis|worksheet)\b/i,
   ],
   ['reading', /\b(?:read|readings?|chapters?)\b/i],
 ];

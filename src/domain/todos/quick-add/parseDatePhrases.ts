@@ -1,15 +1,12 @@
-import {
-  casual as monthFirstParser,
-  type Chrono,
-  GB as dayFirstParser,
-  type ParsedResult,
-} from 'chrono-node/en';
+import { casual, type Chrono, GB, type ParsedResult, type Parser } from 'chrono-node/en';
 import { differenceInCalendarDays, subYears } from 'date-fns';
 
 import { isDayBeforeMonth } from '../../text/dateOrder';
 import type { TimeOfDay } from '../deadline';
-import { WEEK_NUMBER_PATTERN } from './findNamedWeek';
-import { createRange, maskMatches, type TextRange } from './textRange';
+import { TIME_UNIT_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
+import { INFORMAL_PARSERS } from './informalParsers';
+import { maskNonDates } from './maskNonDates';
+import { createRange, type TextRange } from './textRange';
 
 export interface DatePhrase extends TextRange {
   /** Only its day is meaningful. For a time alone, it is today. */
@@ -19,30 +16,28 @@ export interface DatePhrase extends TextRange {
   time: TimeOfDay | null;
 }
 
-/** Text that chrono-node would read as a date, or as the year or time of an adjacent date. */
-const NON_DATE_PATTERNS = [
-  WEEK_NUMBER_PATTERN,
-  // A reference: "ch 3", "pp. 10-12", "q1/2".
-  /\b(?:ch|chap|chapters?|pp?|pages?|qs?|questions?|sections?|ex|exercises?)\.?\s*\d+(?:[-–.:/,]\d+)*\b/gi,
-  // A quantity: "2000 words".
-  /\b\d[\d,]*[\s-]*(?:words?|pages?|marks?|questions?|slides?)\b/gi,
-  // An item's number before a month-first date: "set 3" in "problem set 3 feb 26".
-  /\b(?:set|sheet|pset|lab|quiz|essay|assignment|homework|hw|part|lecture|seminar|tutorial)\s+\d+(?=\s+[a-z]{3,9}\s+\d{1,2}(?:st|nd|rd|th)?\b(?![:.]\d|\s*[ap]m))/gi,
-  // A noun: "the sun", "last friday", "monday's".
-  /\b(?:the\s+(?:sun|sat)|last\s+[a-z]+|[a-z]+['’]s)\b/gi,
-];
-
-/** A length of time, such as "for 2 hours" or "10 min", unlike the date "in 2 weeks". */
-const DURATION_PATTERN =
-  /^(?!(?:in|within|next|end|the end)\b).*(?:\b|\d)(?:s|m|h|d|w|y|(?:sec|second|min|minute|hr|hour|day|week|month|quarter|yr|year)s?)$/i;
+/** A length of time, such as "for 2 hours" or "10 min", unlike "in 2 weeks" or "Friday week". */
+const DURATION_PATTERN = new RegExp(
+  `^(?!(?:in|within|next)\\b).*(?:\\b|\\d)(?<!(?:next|this|of|of the|${WEEKDAY_SOURCE}) )${TIME_UNIT_SOURCE}$`,
+  'i',
+);
 /** A time that is unambiguous without a day: "5pm", "17:00" or "noon", but not "at 5" or "3:16". */
-const EXPLICIT_TIME_PATTERN = /\d\s*[ap]\.?m|\d\d:\d\d|noon|midday|midnight/i;
+const EXPLICIT_TIME_PATTERN = /\d\s*[ap]\.?m|\d\d:\d\d|noon|midday|midnight|eod|end of/i;
 const NOW_PATTERN = /^now$/i;
 const MIDNIGHT_PATTERN = /midnight/i;
 
 const MAX_PAST_DAY_COUNT = 30;
 const MAX_FUTURE_DAY_COUNT = 3650;
 const EARLIEST_IMPLICIT_MORNING_HOUR = 8;
+
+const DAY_FIRST_PARSER = extendParser(GB);
+const MONTH_FIRST_PARSER = extendParser(casual);
+
+function extendParser(baseParser: Chrono): Chrono {
+  const parser = baseParser.clone();
+  parser.parsers.unshift(...INFORMAL_PARSERS);
+  return parser;
+}
 
 function getDayKind({ start }: ParsedResult): DatePhrase['dayKind'] {
   if (start.isCertain('day')) return 'date';
@@ -79,7 +74,7 @@ function isDeadlinePhrase(result: ParsedResult): boolean {
 
 function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
   return parser
-    .parse(NON_DATE_PATTERNS.reduce(maskMatches, text), now, { forwardDate: true })
+    .parse(maskNonDates(text), now, { forwardDate: true })
     .filter(isDeadlinePhrase)
     .map((result) => {
       const dayKind = getDayKind(result);
@@ -95,9 +90,9 @@ function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
 /** Returns the English phrases in `text` that could be a deadline, in text order. */
 export function parseDatePhrases(text: string, now: Date, locale: string): DatePhrase[] {
   if (isDayBeforeMonth(locale)) {
-    const phrases = runParser(dayFirstParser, text, now);
+    const phrases = runParser(DAY_FIRST_PARSER, text, now);
     // The day-first parser finds no day in "Feb 26", which it takes for February 2026.
     if (phrases.some(({ dayKind }) => dayKind !== null)) return phrases;
   }
-  return runParser(monthFirstParser, text, now);
+  return runParser(MONTH_FIRST_PARSER, text, now);
 }

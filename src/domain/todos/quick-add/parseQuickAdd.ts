@@ -1,14 +1,14 @@
 import type { Module } from '../../modules/module';
 import { MAX_TODO_TITLE_LENGTH } from '../todo';
 import { type DeadlineOptions, findDeadline } from './findDeadline';
-import { findNamedModule } from './findNamedModule';
+import { findModuleByKeyword, findNamedModule } from './findNamedModule';
 import { inferTodoType } from './inferTodoType';
 import { EMPTY_QUICK_ADD_RESULT, type QuickAddResult, type QuickAddSpan } from './quickAddResult';
 import { extendRangeStart, maskRange } from './textRange';
 
 /** "due by " in "essay due by Friday". */
 const DEADLINE_PREFIX_PATTERN =
-  /(?:\b(?:due|deadline|by|before|for|on|(?<!hand[ -])in|at|of|the):?\s+){1,3}$/i;
+  /(?:\b(?:due(?: date)?|deadline|by|before|until|no later than|for|on|(?<!hand[ -])in|at|of|the):?\s+|@\s*){1,3}$/i;
 
 /** Reads a to-do's type, module and deadline from text such as "essay law204 26 feb noon". */
 export function parseQuickAdd(
@@ -17,11 +17,17 @@ export function parseQuickAdd(
 ): QuickAddResult {
   if (text.length > MAX_TODO_TITLE_LENGTH) return EMPTY_QUICK_ADD_RESULT;
 
-  const moduleMatch = findNamedModule(text, options.modules);
-  const textWithoutModule = moduleMatch ? maskRange(text, moduleMatch.span) : text;
+  const namedModule = findNamedModule(text, options.modules);
+  const textWithoutModule = namedModule ? maskRange(text, namedModule.span) : text;
   const deadlineMatch = findDeadline(textWithoutModule, options);
   const deadlineRanges = deadlineMatch?.ranges ?? [];
   const remainingText = deadlineRanges.reduce(maskRange, textWithoutModule);
+
+  const type = inferTodoType(remainingText);
+  // "Contract essay" belongs to Contract Law, but "sign housing contract" does not.
+  const isStudyType = type !== null && type !== 'task';
+  const moduleMatch =
+    namedModule ?? (isStudyType ? findModuleByKeyword(remainingText, options.modules) : null);
 
   const spans = deadlineRanges.map((range): QuickAddSpan => {
     const { startIndex, endIndex } = extendRangeStart(
@@ -34,7 +40,7 @@ export function parseQuickAdd(
   if (moduleMatch) spans.push(moduleMatch.span);
 
   return {
-    type: inferTodoType(remainingText),
+    type,
     moduleId: moduleMatch?.moduleId ?? null,
     deadline: deadlineMatch?.deadline ?? null,
     spans: spans.sort((first, second) => first.startIndex - second.startIndex),

@@ -28,7 +28,7 @@ export const EMPTY_QUICK_ADD_RESULT: QuickAddResult = {
 
 /** What "Essay (LAW204), 26 feb" leaves behind: "( )" and the trailing comma. */
 const EMPTY_BRACKETS_PATTERN = /[([]\s*[)\]]/g;
-const OUTER_SEPARATOR_PATTERN = /^[\s,.:;–—-]+|[\s,.:;–—-]+$/g;
+const OUTER_SEPARATOR_PATTERN = /^[\s,.:;–—-]+|[\s,.:;–—-]+(?=[!?]*$)/g;
 
 /** Returns `text` without the spans that are not part of the title. */
 export function removeSpans(text: string, spans: readonly QuickAddSpan[]): string {

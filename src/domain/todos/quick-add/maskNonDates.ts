@@ -1,0 +1,40 @@
+import { MONTH_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
+import { WEEK_NUMBER_PATTERN } from './findNamedWeek';
+import { maskMatches } from './textRange';
+
+const REFERENCE_LABEL_SOURCE =
+  '(?:ch|chap|chapters?|pp?|pages?|qs?|questions?|ss?|sections?|ex|exercises?|arts?|paras?|reg|regulation|directive|[ct]-)';
+const ITEM_LABEL_SOURCE =
+  '(?:set|sheet|pset|lab|quiz|essay|assignment|homework|hw|part|lecture|seminar|tutorial|article)';
+/** "26" or "26th", but not the hour of "12:00" or "5 pm". */
+const DAY_OF_MONTH_SOURCE = '\\d{1,2}(?:st|nd|rd|th)?\\b(?![:.]\\d|\\s*(?:[ap]m|noon))';
+
+const NON_DATE_PATTERNS = [
+  WEEK_NUMBER_PATTERN,
+  // A noun: "the sun", "last friday", "monday's".
+  /\b(?:the\s+(?:sun|sat)|last\s+[a-z]+|[a-z]+['’]s)\b/gi,
+  // A reference: "ch 3", "pp. 10-12", "para 4.30" or "C-1/05", but not "question 26 feb".
+  new RegExp(
+    `\\b${REFERENCE_LABEL_SOURCE}\\.?\\s*\\d+(?:[-–.:/,]\\d+)*\\b(?!\\s+${MONTH_SOURCE}\\b(?!\\s+${DAY_OF_MONTH_SOURCE}))`,
+    'gi',
+  ),
+  // A quantity: "2000 words", "1/2 of".
+  /\b\d[\d,]*[\s-]*(?:words?|pages?|marks?|questions?|slides?)\b|\b\d\/\d\s+of\b/gi,
+  // An item's number before a month-first date: "set 3" in "problem set 3 feb 26".
+  new RegExp(
+    `\\b${ITEM_LABEL_SOURCE}\\s+\\d+(?=\\s+${MONTH_SOURCE}\\s+${DAY_OF_MONTH_SOURCE})`,
+    'gi',
+  ),
+  // A number before a day's name: "12" in "lecture 12 tomorrow", but not in "at 12 tomorrow".
+  new RegExp(
+    `(?<=\\s)(?<!(?:\\b(?:at|by|${MONTH_SOURCE})|@)\\s+)\\d+(?:[-–.]\\d+)?(?=\\s+(?:by\\s+|on\\s+)?(?:today|tonight|tomorrow|tmrw?|${WEEKDAY_SOURCE})\\b)`,
+    'gi',
+  ),
+  // A name that begins like a weekday: "Sun Alliance case", "Sunday Times", "SAT practice".
+  /\b(?:(?:Sun|Mon|Sat)(?= [A-Z][a-z]+ (?:v|case)\b)|Sunday Times\b|SAT(?= (?:prep|practice|test)))/g,
+];
+
+/** Masks text that chrono-node would read as a date, or as the year or time of an adjacent date. */
+export function maskNonDates(text: string): string {
+  return NON_DATE_PATTERNS.reduce(maskMatches, text);
+}
