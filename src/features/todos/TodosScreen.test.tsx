@@ -82,6 +82,27 @@ describe('TodosScreen', () => {
     expect(await findButton('Email lab partner, PSY230, Task, Tomorrow')).toBeOnTheScreen();
   });
 
+  it('changes a date from the menu', async () => {
+    const { user, pressButton } = await renderTodos();
+    await user.longPress(await findButton(/^Read chapter 6/));
+    await pressButton('Change date');
+
+    await user.press(await screen.findByRole('radio', { name: 'In a week' }));
+
+    expect(await findButton('Read chapter 6, LAW204, Reading, 10 Feb')).toBeOnTheScreen();
+  });
+
+  it('restores the previous deadline with Undo', async () => {
+    const { user, pressButton } = await renderTodos();
+    await user.longPress(await findButton(/^Email lab partner/));
+    await pressButton('Move to tomorrow');
+    await findButton(/^Email lab partner.*Tomorrow/);
+
+    await pressButton('Undo');
+
+    expect(await findButton(/^Email lab partner.*Yesterday/)).toBeOnTheScreen();
+  });
+
   it('counts a ticked step in its assignment', async () => {
     const { user } = await renderTodos();
 

@@ -1,8 +1,5 @@
-import { addDays } from 'date-fns';
-
 import { insertTodo, updateTodo } from '@/database/todos';
-import { createDeadline, getTimeOfDay } from '@/domain/todos/deadline';
-import { type Todo, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
+import { type Deadline, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 
 import type { AppContext } from '../AppContext';
 
@@ -36,13 +33,12 @@ export async function editTodo(
   await updateTodo(database, todoId, validateTodoInput(input));
 }
 
-/** Keeps the deadline's time of day. */
-export function moveTodoToTomorrow(
-  { database, services }: AppContext,
-  { id, dueAt }: Pick<Todo, 'id' | 'dueAt'>,
+export function setTodoDeadline(
+  { database }: AppContext,
+  todoId: string,
+  { dueDate, dueAt }: Deadline,
 ): Promise<void> {
-  const tomorrow = addDays(services.clock.getCurrentTime(), 1);
-  return updateTodo(database, id, createDeadline(tomorrow, dueAt && getTimeOfDay(dueAt)));
+  return updateTodo(database, todoId, { dueDate, dueAt });
 }
 
 export function deleteTodo({ database, services }: AppContext, todoId: string): Promise<void> {

@@ -1,14 +1,14 @@
 import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import {
   addCalendarDays,
   type CalendarDate,
   parseCalendarDate,
 } from '@/domain/calendar/calendarDate';
-import { createDeadline, getTimeOfDay } from '@/domain/todos/deadline';
+import { createDeadline, getTimeOfDay, moveDeadline } from '@/domain/todos/deadline';
 import { type Deadline, NO_DEADLINE } from '@/domain/todos/todo';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -26,32 +26,40 @@ const PRESETS = [
 const DEFAULT_TIME = { hours: 12, minutes: 0 };
 
 interface DeadlineSheetProps {
-  deadline: Deadline;
-  onChange: (deadline: Deadline) => void;
+  initialDeadline: Deadline;
+  /** Called before `onClose`, also when the sheet is dismissed after an edit. */
+  onSubmit: (deadline: Deadline) => void;
   onClose: () => void;
 }
 
 export function DeadlineSheet({
-  deadline: { dueDate, dueAt },
-  onChange,
+  initialDeadline,
+  onSubmit,
   onClose,
 }: DeadlineSheetProps): ReactElement {
   const today = useToday();
+  const [editedDeadline, setEditedDeadline] = useState<Deadline | null>(null);
+  const deadline = editedDeadline ?? initialDeadline;
+  const { dueDate, dueAt } = deadline;
   const displayedDate = dueDate ?? today;
   const day = parseCalendarDate(displayedDate);
-  const time = dueAt && getTimeOfDay(dueAt);
   const presetOptions = PRESETS.map(({ label, dayOffset }) => ({
     label,
     value: addCalendarDays(today, dayOffset),
   }));
 
   function submitDate(date: CalendarDate | null): void {
-    onChange(date === null ? NO_DEADLINE : createDeadline(parseCalendarDate(date), time));
+    onSubmit(date === null ? NO_DEADLINE : moveDeadline(deadline, parseCalendarDate(date)));
+    onClose();
+  }
+
+  function dismissSheet(): void {
+    if (editedDeadline) onSubmit(editedDeadline);
     onClose();
   }
 
   return (
-    <Sheet title="Due" onClose={onClose}>
+    <Sheet title="Due" onClose={dismissSheet}>
       <ChipGroup
         accessibilityLabel="Due"
         options={[...presetOptions, { label: 'No date', value: null }]}
@@ -64,13 +72,13 @@ export function DeadlineSheet({
           title="Date"
           mode="date"
           value={day}
-          onChange={(value) => onChange(createDeadline(value, time))}
+          onChange={(value) => setEditedDeadline(moveDeadline(deadline, value))}
         />
         <SwitchRow
           icon={AlarmClockIcon}
           title="At a set time"
           isOn={dueAt !== null}
-          onChange={(isOn) => onChange(createDeadline(day, isOn ? DEFAULT_TIME : null))}
+          onChange={(isOn) => setEditedDeadline(createDeadline(day, isOn ? DEFAULT_TIME : null))}
         />
         {dueAt && (
           <DateTimeRow
@@ -78,7 +86,7 @@ export function DeadlineSheet({
             title="Time"
             mode="time"
             value={dueAt}
-            onChange={(value) => onChange(createDeadline(day, getTimeOfDay(value)))}
+            onChange={(value) => setEditedDeadline(createDeadline(day, getTimeOfDay(value)))}
           />
         )}
       </ListGroup>

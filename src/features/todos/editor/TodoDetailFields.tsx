@@ -3,7 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import { type ReactElement, useState } from 'react';
 
-import type { Exam } from '@/domain/exams/exam';
+import { type Exam, formatExamTime } from '@/domain/exams/exam';
 import { formatFullDeadline } from '@/domain/todos/deadline';
 import { useModules } from '@/features/app-data';
 import { ListGroup } from '@/ui/ListGroup';
@@ -57,13 +57,13 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
             icon={GraduationCapIcon}
             tone={exam?.module.color ?? 'slate'}
             title="Exam"
-            value={exam ? formatter.formatDateTime(exam.startsAt) : 'None'}
+            value={exam ? formatExamTime(exam, now, formatter) : 'None'}
             onPress={() => setOpenPicker('exam')}
           />
         )}
       </ListGroup>
       {openPicker === 'deadline' && (
-        <DeadlineSheet deadline={input} onChange={form.setDeadline} onClose={closePicker} />
+        <DeadlineSheet initialDeadline={input} onSubmit={form.setDeadline} onClose={closePicker} />
       )}
       {openPicker === 'module' && (
         <ModulePickerSheet

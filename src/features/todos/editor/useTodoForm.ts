@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Exam } from '@/domain/exams/exam';
+import { type Exam, isExamOver } from '@/domain/exams/exam';
 import type { Module } from '@/domain/modules/module';
 import type { QuickAddSpan } from '@/domain/todos/quick-add/quickAddResult';
 import type { Deadline, Todo, TodoInput, TodoType } from '@/domain/todos/todo';
@@ -50,7 +50,7 @@ export function useTodoForm(
   );
   const [draft, setDraft] = useState(initialDraft);
   const parsed = useQuickAdd(draft.text);
-  const upcomingExams = exams.filter(({ startsAt }) => startsAt > now);
+  const upcomingExams = exams.filter((exam) => !isExamOver(exam, now));
   const input = resolveTodoDraft(draft, parsed, { defaults, upcomingExams });
 
   return {

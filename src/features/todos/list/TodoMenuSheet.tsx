@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CheckIcon from 'lucide-react-native/icons/check';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -5,24 +7,31 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { moveDeadline } from '@/domain/todos/deadline';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
-import { useAction } from '@/features/app-data';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
-import { useToday } from '@/ui/TimeProvider';
-import { moveTodoToTomorrow } from '@/use-cases/todos/editTodos';
+import { useNow, useToday } from '@/ui/TimeProvider';
 
 import { usePlanMenuItem } from '../usePlanMenuItem';
+import { useRescheduleTodo } from '../useRescheduleTodo';
 import type { TodoRowActions } from './TodoRow';
 
 interface TodoMenuSheetProps {
   item: TodoListItem;
   actions: TodoRowActions;
+  onEditDeadline: () => void;
   onClose: () => void;
 }
 
-export function TodoMenuSheet({ item, actions, onClose }: TodoMenuSheetProps): ReactElement {
+export function TodoMenuSheet({
+  item,
+  actions,
+  onEditDeadline,
+  onClose,
+}: TodoMenuSheetProps): ReactElement {
   const today = useToday();
-  const moveAction = useAction(moveTodoToTomorrow);
+  const tomorrow = addDays(useNow(), 1);
+  const rescheduleTodo = useRescheduleTodo();
   const planMenuItem = usePlanMenuItem(item);
   const isTodo = item.kind === 'todo';
   const isCompleted = item.completedAt !== null;
@@ -39,7 +48,13 @@ export function TodoMenuSheet({ item, actions, onClose }: TodoMenuSheetProps): R
       isDue && {
         title: 'Move to tomorrow',
         icon: CalendarClockIcon,
-        onPress: () => moveAction.run(item),
+        onPress: () => rescheduleTodo(item, moveDeadline(item, tomorrow)),
+      },
+    isTodo &&
+      !isCompleted && {
+        title: item.dueDate === null ? 'Add a date' : 'Change date',
+        icon: CalendarIcon,
+        onPress: onEditDeadline,
       },
     planMenuItem ?? false,
     isTodo && {

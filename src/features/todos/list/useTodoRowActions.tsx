@@ -6,8 +6,10 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { setItemCompleted } from '@/use-cases/todos/setTodoCompleted';
 
+import { DeadlineSheet } from '../editor/DeadlineSheet';
 import { TodoEditorSheet } from '../editor/TodoEditorSheet';
 import { useDeleteTodo } from '../useDeleteTodo';
+import { useRescheduleTodo } from '../useRescheduleTodo';
 import { TodoMenuSheet } from './TodoMenuSheet';
 import type { TodoRowActions } from './TodoRow';
 
@@ -17,8 +19,10 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
   const { navigateTo } = useAppNavigation();
   const setCompleted = useAction(setItemCompleted).run;
   const deleteTodo = useDeleteTodo();
+  const rescheduleTodo = useRescheduleTodo();
   const [editedTodoId, setEditedTodoId] = useState<string | null>(null);
   const [menuItem, setMenuItem] = useState<TodoListItem | null>(null);
+  const [rescheduledItem, setRescheduledItem] = useState<TodoListItem | null>(null);
 
   const actions = useMemo<TodoRowActions>(
     () => ({
@@ -39,7 +43,19 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
   const sheets = (
     <>
       {menuItem && (
-        <TodoMenuSheet item={menuItem} actions={actions} onClose={() => setMenuItem(null)} />
+        <TodoMenuSheet
+          item={menuItem}
+          actions={actions}
+          onEditDeadline={() => setRescheduledItem(menuItem)}
+          onClose={() => setMenuItem(null)}
+        />
+      )}
+      {rescheduledItem && (
+        <DeadlineSheet
+          initialDeadline={rescheduledItem}
+          onSubmit={(deadline) => rescheduleTodo(rescheduledItem, deadline)}
+          onClose={() => setRescheduledItem(null)}
+        />
       )}
       {editedTodoId !== null && (
         <TodoEditorSheet todoId={editedTodoId} onClose={() => setEditedTodoId(null)} />
