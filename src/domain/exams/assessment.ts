@@ -1,6 +1,6 @@
-import { parseISO, setHours } from 'date-fns';
+import { parseISO } from 'date-fns';
 
-import type { ExamFormat, ExamTime } from './exam';
+import { createExamTime, type ExamFormat, type ExamTime } from './exam';
 import { toCalendarDate } from '../calendar/calendarDate';
 import { foldText } from '../text/normalizeText';
 import type { DeviceCalendar } from '../timetable/calendarEvent';
@@ -15,8 +15,6 @@ export const TIMETABLE_SOURCE_ID = 'timetable';
 export const TIMETABLE_FILE_SOURCE_ID = 'timetableFile';
 /** Shared by all exam timetable files, because a new download often has a new name. */
 export const EXAM_FILE_SOURCE_ID = 'examFile';
-
-const NOON_HOUR = 12;
 
 /** Each matches a word of an event title, such as "viva" in "LAW204 viva". */
 const FORMAT_PATTERNS: [ExamFormat, RegExp][] = [
@@ -71,8 +69,8 @@ export function serializeStart({ startsAt, isAllDay }: ExamTime): string {
 }
 
 export function parseStart(start: string): ExamTime {
-  const isAllDay = !start.includes('T');
-  return { isAllDay, startsAt: isAllDay ? setHours(parseISO(start), NOON_HOUR) : parseISO(start) };
+  const startsAt = parseISO(start);
+  return start.includes('T') ? { startsAt, isAllDay: false } : createExamTime(startsAt, null);
 }
 
 export function toAssessments(

@@ -1,10 +1,10 @@
-import { addHours, differenceInCalendarDays, endOfDay } from 'date-fns';
+import { addHours, differenceInCalendarDays, endOfDay, set, startOfDay } from 'date-fns';
 
 import { toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
-import { formatFullDeadline } from '../todos/deadline';
+import { formatFullDeadline, type TimeOfDay } from '../todos/deadline';
 import type { Deadline } from '../todos/todo';
 
 export const EXAM_FORMATS = [
@@ -28,6 +28,7 @@ export const EXAM_FORMAT_LABELS: Record<ExamFormat, string> = {
 
 /** An exam has no stored end time. */
 const ASSUMED_DURATION_HOURS = 3;
+const NOON = { hours: 12, minutes: 0 };
 
 export interface ExamTime {
   startsAt: Date;
@@ -45,6 +46,11 @@ export interface Exam extends ExamTime {
 /** The fields that a student edits. */
 export interface ExamInput extends Omit<Exam, 'id' | 'module'> {
   moduleId: string;
+}
+
+/** A null `time` gives an all-day exam. */
+export function createExamTime(day: Date, time: TimeOfDay | null): ExamTime {
+  return { startsAt: set(startOfDay(day), time ?? NOON), isAllDay: time === null };
 }
 
 export function isExamOver({ startsAt, isAllDay }: ExamTime, now: Date): boolean {

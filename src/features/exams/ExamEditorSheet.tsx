@@ -1,26 +1,33 @@
-import { addDays, set, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns';
+import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
-import { type Exam, EXAM_FORMAT_LABELS, EXAM_FORMATS, type ExamInput } from '@/domain/exams/exam';
+import {
+  createExamTime,
+  type Exam,
+  EXAM_FORMAT_LABELS,
+  EXAM_FORMATS,
+  type ExamInput,
+} from '@/domain/exams/exam';
 import { MAX_EVENT_TEXT_LENGTH } from '@/domain/timetable/calendarEvent';
 import { getTimeOfDay } from '@/domain/todos/deadline';
 import { useAction, useModules } from '@/features/app-data';
-import { ModuleSheet } from '@/features/timetable-settings';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { FormSheet } from '@/ui/FormSheet';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
+import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useNow } from '@/ui/TimeProvider';
 import { saveExam } from '@/use-cases/exams/saveExam';
-import { addModule } from '@/use-cases/modules/editModules';
+
+import { ExamModuleSheet } from './ExamModuleSheet';
 
 const DEFAULT_DAY_OFFSET = 14;
 const DEFAULT_TIME = { hours: 9, minutes: 30 };
@@ -36,39 +43,15 @@ interface ExamEditorSheetProps {
 }
 
 function createDraft({ exam, defaultModuleId }: ExamEditorSheetProps, now: Date): ExamDraft {
+  const { startsAt, isAllDay } =
+    exam ?? createExamTime(addDays(now, DEFAULT_DAY_OFFSET), DEFAULT_TIME);
   return {
     moduleId: exam?.module.id ?? defaultModuleId,
-    startsAt: exam?.startsAt ?? set(startOfDay(addDays(now, DEFAULT_DAY_OFFSET)), DEFAULT_TIME),
-    isAllDay: exam?.isAllDay ?? false,
+    startsAt,
+    isAllDay,
     format: exam?.format ?? 'essay',
     location: exam?.location ?? null,
   };
-}
-
-/** Picks one of the student's modules, or adds one. */
-function ExamModuleSheet({
-  selectedModuleId,
-  onSelect,
-  onClose,
-}: {
-  selectedModuleId?: string;
-  onSelect: (module: { id: string }) => void;
-  onClose: () => void;
-}): ReactElement {
-  const modules = useModules();
-  const [isAdding, setIsAdding] = useState(modules.length === 0);
-  const addAction = useAction(addModule, { onSuccess: onSelect });
-  if (isAdding)
-    return <ModuleSheet module="new" modules={modules} onSave={addAction.run} onClose={onClose} />;
-  return (
-    <ModulePickerSheet
-      modules={modules}
-      selectedModuleId={selectedModuleId}
-      action={{ label: 'New module', onPress: () => setIsAdding(true) }}
-      onSelect={onSelect}
-      onClose={onClose}
-    />
-  );
 }
 
 export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
@@ -80,10 +63,9 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const module = useModules().find(({ id }) => id === draft.moduleId);
   const saveAction = useAction(saveExam, { onSuccess: onClose });
+  const time = draft.isAllDay ? null : getTimeOfDay(draft.startsAt);
 
   const changeDraft = (changes: Partial<ExamDraft>): void => setDraft({ ...draft, ...changes });
-  const changeStart = (day: Date, time: Date): void =>
-    changeDraft({ startsAt: set(startOfDay(day), getTimeOfDay(time)) });
 
   function selectModule({ id }: { id: string }): void {
     changeDraft({ moduleId: id });
@@ -128,22 +110,23 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
             icon={CalendarIcon}
             title="Date"
             value={draft.startsAt}
-            onChange={(day) => changeStart(day, draft.startsAt)}
+            onChange={(day) => changeDraft(createExamTime(day, time))}
           />
-          {draft.isAllDay ? (
-            <ListRow
-              icon={ClockIcon}
-              title="Time"
-              value="Add a time"
-              onPress={() => changeDraft({ isAllDay: false })}
-            />
-          ) : (
+          <SwitchRow
+            icon={AlarmClockIcon}
+            title="At a set time"
+            isOn={!draft.isAllDay}
+            onChange={(isOn) =>
+              changeDraft(createExamTime(draft.startsAt, isOn ? DEFAULT_TIME : null))
+            }
+          />
+          {!draft.isAllDay && (
             <DateTimeRow
               mode="time"
               icon={ClockIcon}
               title="Time"
               value={draft.startsAt}
-              onChange={(time) => changeStart(draft.startsAt, time)}
+              onChange={(value) => changeDraft(createExamTime(draft.startsAt, getTimeOfDay(value)))}
             />
           )}
         </ListGroup>

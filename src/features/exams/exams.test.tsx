@@ -31,6 +31,16 @@ describe('exams', () => {
     expect(await findButton('Contract Law exam, 7 days, Wed 10 Feb, 09:30, Gym')).toBeOnTheScreen();
   });
 
+  it('removes the time of an exam', async () => {
+    const user = await renderExams(seedMidTerm);
+    await pressAppButtons(user, /^Statistics exam/, 'Edit exam');
+
+    await user.press(await screen.findByRole('switch', { name: 'At a set time' }));
+    await pressAppButtons(user, 'Save');
+
+    expect(await screen.findByText('Mon 15 Feb · Sports Hall')).toBeOnTheScreen();
+  });
+
   it('requires a module', async () => {
     const user = await renderExams(seedTimetable);
 

@@ -22,13 +22,13 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 interface CandidateRowProps {
   candidate: ImportCandidate;
   onToggle: () => void;
-  onChooseModule: () => void;
+  onOpenModulePicker: () => void;
 }
 
 export function CandidateRow({
   candidate,
   onToggle,
-  onChooseModule,
+  onOpenModulePicker,
 }: CandidateRowProps): ReactElement {
   const { assessment, status, booking, target, isSelected, moduleId } = candidate;
   const now = useNow();
@@ -83,7 +83,7 @@ export function CandidateRow({
         <Touchable
           accessibilityLabel={`Module for ${title}: ${moduleLabel}`}
           style={[styles.moduleButton, !isLargeText && styles.inlineModuleButton]}
-          onPress={onChooseModule}
+          onPress={onOpenModulePicker}
         >
           <Tag label={moduleLabel} tone={module?.color ?? 'slate'} />
           <Icon icon={ChevronDownIcon} color="secondaryText" size={16} />

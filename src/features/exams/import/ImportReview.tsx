@@ -99,7 +99,7 @@ export function ImportReview({
           <CandidateRow
             candidate={candidate}
             onToggle={() => setSelected(candidate, !candidate.isSelected)}
-            onChooseModule={() => setPickerCandidate(candidate)}
+            onOpenModulePicker={() => setPickerCandidate(candidate)}
           />
         </View>
       </View>

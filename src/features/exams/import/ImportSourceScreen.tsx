@@ -65,7 +65,7 @@ function CalendarOptions({
         <ListRow
           icon={LockIcon}
           title="Allow calendar access"
-          subtitle="We only read it, and it stays on this phone"
+          subtitle="We only read it, and it stays on this device"
           onPress={accessAction.run}
         />
       )}
