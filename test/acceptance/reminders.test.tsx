@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '@/database/settings';
+import { purchasePlan } from '@/use-cases/purchases/purchasePlan';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios, seedTodoList } from '@dev/scenarios/todos.scenarios';
 import { renderApp } from '@test/support/renderApp';
@@ -21,6 +22,14 @@ function findNotification({ notifications }, expectedTitle) {
   });
 }
 
+async function launchFromNotification(scenario, title) {
+  const { services } = await renderApp({ scenario });
+  const { id } = await findNotification(services, title);
+  screen.unmount();
+  services.notifications.pressNotification(id);
+  await renderApp({ services });
+}
+
 async function renderTodosTab(scenario) {
   const app = await renderApp({ scenario });
   await app.user.press(screen.getByRole('tab', { name: 'To-dos' }));
@@ -32,6 +41,11 @@ async function addTodo(user, text) {
   fireEvent.changeText(await screen.findByLabelText('To-do name'), text);
   await findButton(/^Due, \w+ \d/);
   await user.press(await findButton('Add to-do'));
+}
+
+async function seedYearlyPlan(context) {
+  await seedTimetable(context);
+  await purchasePlan(context, 'yearly');
 }
 
 async function seedRecallNote(context) {
@@ -74,14 +88,21 @@ describe('acceptance check 12: spaced recall', () => {
 
 describe('pressing a notification', () => {
   it('opens its to-do from a cold start', async () => {
-    const { services } = await renderApp({ scenario: seedTodoList });
-    const { id } = await findNotification(services, 'Read chapter 6');
-    screen.unmount();
-
-    services.notifications.pressNotification(id);
-    await renderApp({ services });
+    await launchFromNotification(seedTodoList, 'Read chapter 6');
 
     expect(await screen.findByLabelText('To-do name')).toHaveDisplayValue('Read chapter 6');
+  });
+
+  it('opens its exam from a cold start', async () => {
+    await launchFromNotification(seedTodoList, 'Statistics exam tomorrow');
+
+    expect(await screen.findByText('Revision to-dos')).toBeOnTheScreen();
+  });
+
+  it('opens the subscription from a cold start', async () => {
+    await launchFromNotification(seedYearlyPlan, 'Plus renews in a week');
+
+    expect(await findButton(/^Change or cancel in the store/)).toBeOnTheScreen();
   });
 
   it('completes its to-do through the Done action', async () => {

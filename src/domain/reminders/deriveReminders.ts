@@ -11,7 +11,7 @@ import {
 } from './reminder';
 import {
   getExamCountdownTimes,
-  getExamEveTime,
+  getExamReminderTime,
   getRecallTimes,
   getRenewalNoticeTime,
   getTodoReminderTimes,
@@ -59,7 +59,7 @@ function listExamReminders({ exams, openTodos }: ReminderSources): Reminder[] {
         exam,
         openTodoCount,
       }),
-      ...createReminders('exam', [getExamEveTime(exam.startsAt)], { type: 'examEve', exam }),
+      ...createReminders('exam', [getExamReminderTime(exam.startsAt)], { type: 'exam', exam }),
     ];
   });
 }

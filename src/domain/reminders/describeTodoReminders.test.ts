@@ -11,14 +11,11 @@ describe('describeTodoReminders', () => {
       '14, 7, 3 and 1 days before, and on the morning',
       { type: 'assignment', dueDate: '2027-02-26' },
     ],
-    [
-      'Each of the last 7 days before the exam',
-      { type: 'revision', examStartsAt: new Date(2027, 4, 1) },
-    ],
+    ['Daily in the week before the exam', { type: 'revision', examStartsAt: new Date(2027, 4, 1) }],
     ['On the morning it’s due', { type: 'revision', dueDate: '2027-02-26' }],
     ['Link an exam to count down to it', { type: 'revision' }],
     ['Add a date to get a reminder', { type: 'task' }],
-    ['No reminder, as its time has already passed', { type: 'task', dueDate: '2027-02-04' }],
+    ['Due too soon for a reminder', { type: 'task', dueDate: '2027-02-04' }],
     ['These reminders are switched off in Settings', { type: 'reading', dueDate: '2027-02-26' }],
   ])('returns "%s"', (expectedText, overrides) => {
     expect(describeTodoReminders(buildTodo(overrides), SETTINGS, NOW)).toBe(expectedText);

@@ -18,7 +18,7 @@ export function describeTodoReminders(
     return isRevision ? 'Link an exam to count down to it' : 'Add a date to get a reminder';
   }
   if (times.every((fireAt) => fireAt <= now)) {
-    return 'No reminder, as its time has already passed';
+    return 'Due too soon for a reminder';
   }
   // Revision with no exam reminds on the due morning, as reading does.
   const scheduleKind = isRevision && !examStartsAt ? 'reading' : todo.type;

@@ -20,10 +20,10 @@ export const REMINDER_SCHEDULE_LABELS: Record<ReminderKind, string> = {
   assignment: '14, 7, 3 and 1 days before, and on the morning',
   task: 'The morning before it’s due',
   reading: 'On the morning it’s due',
-  revision: 'Each of the last 7 days before the exam',
-  exam: 'The evening before, with the time and room',
-  recall: '1, 2 and 4 weeks after you write a note',
-  renewal: 'A week before a yearly plan renews',
+  revision: 'Daily in the week before the exam',
+  exam: 'The evening before the exam',
+  recall: '1, 2 and 4 weeks after each note',
+  renewal: 'A week before yearly renewal',
 };
 
 export type ReminderSettings = Pick<Settings, 'isRecallEnabled' | 'disabledReminderKinds'>;
@@ -38,7 +38,7 @@ export interface RecallNote {
 export type ReminderSubject =
   | { type: 'todo'; todo: Todo }
   | { type: 'examCountdown'; exam: Exam; openTodoCount: number }
-  | { type: 'examEve'; exam: Exam }
+  | { type: 'exam'; exam: Exam }
   | { type: 'recall'; note: RecallNote }
   | { type: 'renewal'; renewsAt: Date };
 

@@ -55,11 +55,12 @@ export function getReminderContent(
         target: { type: 'exam', examId: exam.id },
       };
     }
-    case 'examEve': {
+    case 'exam': {
       const { exam } = subject;
+      const timeText = exam.isAllDay ? 'Check the start time' : formatter.formatTime(exam.startsAt);
       return {
         title: `${exam.module.title} exam tomorrow`,
-        body: joinDetails([!exam.isAllDay && formatter.formatTime(exam.startsAt), exam.location]),
+        body: joinDetails([timeText, exam.location]),
         target: { type: 'exam', examId: exam.id },
       };
     }

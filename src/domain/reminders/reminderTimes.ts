@@ -4,7 +4,7 @@ import { parseCalendarDate } from '../calendar/calendarDate';
 import type { Todo, TodoType } from '../todos/todo';
 
 const MORNING_HOUR = 9;
-const EXAM_EVE_HOUR = 18;
+const EXAM_REMINDER_HOUR = 18;
 const LATEST_RECALL_HOUR = 21;
 
 const TODO_OFFSET_DAYS: Record<TodoType, number[]> = {
@@ -45,8 +45,8 @@ export function getExamCountdownTimes(startsAt: Date): Date[] {
   return EXAM_COUNTDOWN_OFFSET_DAYS.map((offsetDays) => getMorningBefore(startsAt, offsetDays));
 }
 
-export function getExamEveTime(startsAt: Date): Date {
-  return getTimeOnDay(subDays(startsAt, 1), EXAM_EVE_HOUR);
+export function getExamReminderTime(startsAt: Date): Date {
+  return getTimeOnDay(subDays(startsAt, 1), EXAM_REMINDER_HOUR);
 }
 
 export function getRecallTimes(createdAt: Date): Date[] {

@@ -1,7 +1,8 @@
 import type { ExamFormat } from '../exams/exam';
 
-const MAX_TIMED_DAYS_LEFT = 7;
-const MAX_PRACTICE_DAYS_LEFT = 21;
+// Each phase starts this many days before the exam.
+const TIMED_PHASE_DAY_COUNT = 7;
+const PRACTICE_PHASE_DAY_COUNT = 21;
 
 type RevisionPhase = 'recall' | 'practice' | 'timed';
 
@@ -59,13 +60,13 @@ const METHODS: Record<
   },
 };
 
-function getPhase(daysLeft: number): RevisionPhase {
-  if (daysLeft <= MAX_TIMED_DAYS_LEFT) return 'timed';
-  return daysLeft <= MAX_PRACTICE_DAYS_LEFT ? 'practice' : 'recall';
+function getPhase(remainingDayCount: number): RevisionPhase {
+  if (remainingDayCount <= TIMED_PHASE_DAY_COUNT) return 'timed';
+  return remainingDayCount <= PRACTICE_PHASE_DAY_COUNT ? 'practice' : 'recall';
 }
 
-export function getRevisionMethod(format: ExamFormat, daysLeft: number): RevisionMethod {
-  const phase = getPhase(daysLeft);
+export function getRevisionMethod(format: ExamFormat, remainingDayCount: number): RevisionMethod {
+  const phase = getPhase(remainingDayCount);
   const [durationMinutes, instruction] = METHODS[format][phase];
   return { phase, durationMinutes, instruction };
 }

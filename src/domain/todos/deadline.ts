@@ -66,17 +66,19 @@ export function formatShortDeadline(
   return dueAt && isNear ? `${dayText} ${formatter.formatTime(dueAt)}` : dayText;
 }
 
-/** Returns "Fri 26 Feb, 12:00", or "26 Feb 2028" in another year. */
+/** Returns "Fri 26 Feb", or "26 Feb 2028" in another year. */
+export function formatDay(day: Date, now: Date, formatter: DateFormatter): string {
+  return isSameYear(day, now) ? formatter.formatDate(day) : formatter.formatDayMonthYear(day);
+}
+
+/** Returns "Fri 26 Feb, 12:00", without the time if `dueAt` is null. */
 export function formatFullDeadline(
   { dueDate, dueAt }: Deadline,
   now: Date,
   formatter: DateFormatter,
 ): string | null {
   if (dueDate === null) return null;
-  const day = parseCalendarDate(dueDate);
-  const dayText = isSameYear(day, now)
-    ? formatter.formatDate(day)
-    : formatter.formatDayMonthYear(day);
+  const dayText = formatDay(parseCalendarDate(dueDate), now, formatter);
   return dueAt ? `${dayText}, ${formatter.formatTime(dueAt)}` : dayText;
 }
 

@@ -24,7 +24,7 @@ export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactEle
   const form = useBriefForm(todo ?? null);
   const [proposal, setProposal] = useState<PlanProposal | null>(null);
   const [acceptedPlanId, setAcceptedPlanId] = useState<string | null>(null);
-  const propose = useAction(proposePlan, { onSuccess: setProposal });
+  const proposeAction = useAction(proposePlan, { onSuccess: setProposal });
 
   // Navigation waits for the render that releases the guard below.
   const showPlan = useEffectEvent((planId: string) => {
@@ -37,7 +37,7 @@ export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactEle
 
   function requestProposal(): void {
     const request = form.submitForm();
-    if (request) propose.run(request);
+    if (request) proposeAction.run(request);
   }
 
   return (
@@ -49,7 +49,7 @@ export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactEle
           onBack={() => setProposal(null)}
         />
       ) : (
-        <BriefForm form={form} isPlanning={propose.isPending} onSubmit={requestProposal} />
+        <BriefForm form={form} isPlanning={proposeAction.isPending} onSubmit={requestProposal} />
       )}
       <UnsavedChangesGuard
         hasUnsavedChanges={!acceptedPlanId && getSourceText(form.source) !== ''}

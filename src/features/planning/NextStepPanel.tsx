@@ -26,8 +26,8 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
   const { openPlan } = usePlanNavigation();
   const { isNextStepPinned } = useSettings();
   const updateSettings = useUpdateSettings();
-  const editSteps = useAction(editPlanSteps);
-  const actions = useStepActions((edit) => editSteps.run(plan.id, edit));
+  const editAction = useAction(editPlanSteps);
+  const actions = useStepActions((edit) => editAction.run(plan.id, edit));
   const substepIndex = step.substeps.findIndex(({ isCompleted }) => !isCompleted);
   const substep = step.substeps[substepIndex];
 
@@ -65,7 +65,7 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
       {substep && (
         <SubstepRow
           substep={substep}
-          isFirstMove={substepIndex === 0}
+          isFirst={substepIndex === 0}
           onToggle={() => actions.toggleSubstep(step, substepIndex)}
         />
       )}

@@ -19,11 +19,11 @@ interface PlanMenuButtonProps {
 export function PlanMenuButton({ planId, onReschedule }: PlanMenuButtonProps): ReactElement {
   const { goBack, navigateTo } = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const restoration = useAction(restorePlan);
-  const deletion = useAction(deletePlan, {
+  const restoreAction = useAction(restorePlan);
+  const deleteAction = useAction(deletePlan, {
     onSuccess: () => {
       goBack();
-      showUndoToast('Plan deleted', () => restoration.run(planId));
+      showUndoToast('Plan deleted', () => restoreAction.run(planId));
     },
   });
 
@@ -39,7 +39,7 @@ export function PlanMenuButton({ planId, onReschedule }: PlanMenuButtonProps): R
       subtitle: 'The assignment and its reminders stay',
       icon: TrashIcon,
       tone: 'danger',
-      onPress: () => deletion.run(planId),
+      onPress: () => deleteAction.run(planId),
     },
   ];
 

@@ -32,9 +32,9 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
   const today = useToday();
   const weeks = useWeeks();
   const { isPlus, requirePlus } = useEntitlement();
-  const editSteps = useAction(editPlanSteps);
-  const reschedule = useAction(reschedulePlan);
-  const rescheduleSteps = (): void => requirePlus(() => reschedule.run(planId));
+  const editAction = useAction(editPlanSteps);
+  const rescheduleAction = useAction(reschedulePlan);
+  const rescheduleSteps = (): void => requirePlus(() => rescheduleAction.run(planId));
 
   return (
     <ScrollScreen
@@ -58,12 +58,12 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
         steps={steps}
         weeks={weeks}
         dueDate={dueDate}
-        onEdit={(edit) => editSteps.run(planId, edit)}
+        onEdit={(edit) => editAction.run(planId, edit)}
       />
       {isPlus ? (
         <HolidaySwitch
           options={{ weeks, today, dueDate, includesHolidays }}
-          onChange={(isOn) => reschedule.run(planId, { includesHolidays: isOn })}
+          onChange={(isOn) => rescheduleAction.run(planId, { includesHolidays: isOn })}
         />
       ) : (
         <Footnote>You can still tick off these steps. Changing them needs Plus.</Footnote>

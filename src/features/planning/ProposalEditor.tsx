@@ -34,7 +34,7 @@ export function ProposalEditor({
   const today = useToday();
   const [proposal, setProposal] = useState(initialProposal);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
-  const accept = useAction(acceptPlan, { onSuccess: (planId) => onAccept(planId) });
+  const acceptAction = useAction(acceptPlan, { onSuccess: (planId) => onAccept(planId) });
   const { title, analysis, dueDate, steps, weeks, includesHolidays } = proposal;
   const module = useModules().find(({ id }) => id === proposal.moduleId) ?? null;
   const scheduleOptions = { weeks, today, dueDate, includesHolidays };
@@ -61,8 +61,8 @@ export function ProposalEditor({
         <Button
           label={`Add ${formatCount(steps.length, 'step')} to my weeks`}
           isDisabled={steps.length === 0}
-          isLoading={accept.isPending}
-          onPress={() => accept.run(proposal)}
+          isLoading={acceptAction.isPending}
+          onPress={() => acceptAction.run(proposal)}
         />
       }
     >

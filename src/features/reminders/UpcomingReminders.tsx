@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { notes } from '@/database/schema/notes';
+import { groupByKey } from '@/domain/collections';
 import { MAX_PENDING_REMINDER_COUNT } from '@/domain/reminders/deriveReminders';
 import { formatCount } from '@/domain/text/formatText';
+import { formatDay } from '@/domain/todos/deadline';
 import { useDatabaseQuery } from '@/features/app-data';
+import type { ScheduledNotification } from '@/services/NotificationService';
 import { SPACING } from '@/theme/layout';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
@@ -18,10 +21,42 @@ import {
   REMINDER_TABLES,
 } from '@/use-cases/reminders/loadNotificationSchedule';
 
+interface ReminderDayProps {
+  dayLabel: string;
+  notifications: readonly ScheduledNotification[];
+}
+
+function ReminderDay({ dayLabel, notifications }: ReminderDayProps): ReactElement {
+  const { formatTime } = useDateFormatter();
+  return (
+    <View style={styles.day}>
+      <Text role="heading" variant="caption" weight={600} color="accent">
+        {dayLabel}
+      </Text>
+      {notifications.map(({ id, fireAt, title, body }) => (
+        <View key={id} accessible>
+          <View style={styles.titleRow}>
+            <Text numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {formatTime(fireAt)}
+            </Text>
+          </View>
+          <Text variant="caption" color="secondaryText">
+            {body}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function UpcomingReminders(): ReactElement | null {
-  const { formatDateTime } = useDateFormatter();
+  const now = useNow();
+  const formatter = useDateFormatter();
   const schedule = useDatabaseQuery({
-    key: ['notificationSchedule', useNow()],
+    key: ['notificationSchedule', now],
     tables: [...REMINDER_TABLES, notes],
     read: loadNotificationSchedule,
     shouldKeepPreviousData: true,
@@ -29,6 +64,9 @@ export function UpcomingReminders(): ReactElement | null {
   if (!schedule) return null;
 
   const reminderCount = schedule.notifications.length;
+  const notificationsByDay = groupByKey(schedule.notifications, ({ fireAt }) =>
+    formatDay(fireAt, now, formatter),
+  );
   return (
     <Section
       title="Coming up"
@@ -43,16 +81,8 @@ export function UpcomingReminders(): ReactElement | null {
             subtitle="Give a to-do a date, or add an exam."
           />
         )}
-        {schedule.notifications.map(({ id, fireAt, title, body }) => (
-          <View key={id} accessible style={styles.row}>
-            <Text variant="caption" weight={600} color="accent">
-              {formatDateTime(fireAt)}
-            </Text>
-            <Text numberOfLines={2}>{title}</Text>
-            <Text variant="caption" color="secondaryText">
-              {body}
-            </Text>
-          </View>
+        {[...notificationsByDay].map(([dayLabel, notifications]) => (
+          <ReminderDay key={dayLabel} dayLabel={dayLabel} notifications={notifications} />
         ))}
       </ListGroup>
       {reminderCount === MAX_PENDING_REMINDER_COUNT && (
@@ -63,5 +93,7 @@ export function UpcomingReminders(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  day: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flex: 1, minWidth: '70%' },
 });

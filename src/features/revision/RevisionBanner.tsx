@@ -59,7 +59,7 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
   const styles = useStyles();
   const { tint } = useTheme().palette.tones[topic.module.color];
   const [isExpanded, setIsExpanded] = useState(true);
-  const minutesLeft = method.durationMinutes - differenceInMinutes(useNow(), startedAt);
+  const remainingMinutes = method.durationMinutes - differenceInMinutes(useNow(), startedAt);
 
   return (
     <View style={[screenStyles.column, styles.container]}>
@@ -70,7 +70,7 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
               <Text variant="caption" weight={600} color={topic.module.color}>
                 {joinDetails([
                   PHASE_LABELS[method.phase],
-                  minutesLeft > 0 ? `${minutesLeft} min left` : 'Time’s up',
+                  remainingMinutes > 0 ? `${remainingMinutes} min left` : 'Time’s up',
                 ])}
               </Text>
               {isExpanded && (

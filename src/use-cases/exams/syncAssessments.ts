@@ -58,7 +58,7 @@ async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
 }
 
 /** Moves the exams and to-dos whose events have moved. It writes nothing if none has. */
-async function followFeed(
+async function applyFeedChanges(
   transaction: QueryExecutor,
   feed: AssessmentFeed,
   now: Date,
@@ -78,7 +78,7 @@ async function followFeed(
   }
 }
 
-/** Follows every source and publishes the feeds for offers. Call it after a timetable sync. It never rejects. */
+/** Applies every source's changes and publishes the feeds for offers. Call it after a timetable sync. It never rejects. */
 export function syncAssessments(context: AppContext): Promise<void> {
   const { database, services } = context;
   const { store, mutex } = getAssessmentSync(context);
@@ -87,7 +87,7 @@ export function syncAssessments(context: AppContext): Promise<void> {
       const feeds = await readFeeds(context);
       for (const feed of feeds) {
         await database.runTransaction((transaction) =>
-          followFeed(transaction, feed, services.clock.getCurrentTime()),
+          applyFeedChanges(transaction, feed, services.clock.getCurrentTime()),
         );
       }
       const previous = store.getState();

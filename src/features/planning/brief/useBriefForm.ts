@@ -78,7 +78,7 @@ export function useBriefForm(todo: Todo | null): BriefFormState {
     details,
     briefDueDate: suggestion.dueDate,
     sourceError: hasSubmitted ? sourceError : null,
-    // The brief may supply the details, so they are not faulted while it is missing.
+    // The brief may supply the details, so their errors are hidden while it is missing.
     detailErrors: hasSubmitted && !sourceError ? detailErrors : {},
     setSource,
     updateDetails: (changes) => setEditedDetails((previous) => ({ ...previous, ...changes })),

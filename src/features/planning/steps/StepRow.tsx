@@ -65,7 +65,7 @@ export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps)
             <SubstepRow
               key={substep.title}
               substep={substep}
-              isFirstMove={index === 0}
+              isFirst={index === 0}
               onToggle={isAccepted ? () => actions.toggleSubstep(step, index) : undefined}
             />
           ))}

@@ -11,37 +11,33 @@ import { Text } from '@/ui/Text';
 
 interface SubstepRowProps {
   substep: Substep;
-  isFirstMove: boolean;
+  isFirst: boolean;
   /** Omitted in a proposal, where nothing can be ticked yet. */
   onToggle?: () => void;
 }
 
-export function SubstepRow({ substep, isFirstMove, onToggle }: SubstepRowProps): ReactElement {
+export function SubstepRow({ substep, isFirst, onToggle }: SubstepRowProps): ReactElement {
   const styles = useStyles();
   const { title, estimatedMinutes, isCompleted } = substep;
 
   return (
-    <View style={[styles.row, isFirstMove && styles.firstMove]}>
+    <View style={[styles.row, isFirst && styles.highlighted]}>
       {onToggle ? (
         <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={onToggle} />
       ) : (
         <View style={styles.icon}>
-          <Icon
-            icon={CornerDownRightIcon}
-            color={isFirstMove ? 'accent' : 'secondaryText'}
-            size={18}
-          />
+          <Icon icon={CornerDownRightIcon} color={isFirst ? 'accent' : 'secondaryText'} size={18} />
         </View>
       )}
       <Text variant="detail" color={isCompleted ? 'secondaryText' : 'text'} style={styles.title}>
-        {isFirstMove && (
+        {isFirst && (
           <Text variant="detail" weight={600} color="accent">
             {'First move: '}
           </Text>
         )}
         {title}
         <Text variant="caption" color="secondaryText">
-          {` ·\u00a0${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
+          {`\u00a0·\u00a0${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
         </Text>
       </Text>
     </View>
@@ -50,7 +46,7 @@ export function SubstepRow({ substep, isFirstMove, onToggle }: SubstepRowProps):
 
 const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
-  firstMove: { borderRadius: RADIUS.field, backgroundColor: palette.tones.accent.tint },
+  highlighted: { borderRadius: RADIUS.field, backgroundColor: palette.tones.accent.tint },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
   title: { flex: 1, paddingVertical: SPACING.sm },
 }));
