@@ -9,8 +9,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { useSettings } from '@/features/app-data';
 import { useActiveAppearance } from '@/features/plus';
-import { COLOR_THEMES } from '@/theme/colorThemes';
 import { useServices } from '@/services/ServicesContext';
+import { COLOR_THEMES } from '@/theme/colorThemes';
 import { SheetProvider } from '@/ui/SheetProvider';
 import { useTheme } from '@/ui/ThemeContext';
 

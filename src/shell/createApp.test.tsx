@@ -50,8 +50,10 @@ describe('a database that cannot open', () => {
     });
 
     await user.press(screen.getByRole('button', { name: 'Try again' }));
+    // The editor is the last part of the launch to mount.
+    await screen.findByLabelText('Note editor', { includeHiddenElements: true });
 
-    expect(await screen.findByText('Week 4')).toBeOnTheScreen();
+    expect(screen.getByText('Week 4')).toBeOnTheScreen();
   });
 
   it('is left unchanged', async () => {

@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { appearanceFeature } from '@/features/appearance';
 import { backupFeature } from '@/features/backup';
 import { deletedItemsFeature } from '@/features/deleted-items';
 import { examsFeature } from '@/features/exams';
 import { fontsFeature } from '@/features/fonts';
 import { historyFeature } from '@/features/history';
-import { appearanceFeature } from '@/features/appearance';
 import { moduleFeature } from '@/features/module';
 import { noteFeature } from '@/features/note';
 import { onboardingFeature } from '@/features/onboarding';

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/services/ServicesContext';
 import type { HapticKind } from '@/services/HapticsService';
+import { useServices } from '@/services/ServicesContext';
 import { DEFAULT_PALETTES } from '@/theme/colors';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/theme/layout';
 
