@@ -45,21 +45,3 @@ export function editModule(
     await setModuleTermIds(transaction, moduleId, input.termIds);
   });
 }
-
-/** Moves the module one position earlier (-1) or later (1). */
-export function moveModule(
-  { database }: AppContext,
-  moduleId: string,
-  offset: -1 | 1,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const moduleIds = (await listModules(transaction)).map(({ id }) => id);
-    const index = moduleIds.indexOf(moduleId);
-    const neighborId = moduleIds[index + offset];
-    if (index === -1 || neighborId === undefined) return;
-    moduleIds[index] = neighborId;
-    moduleIds[index + offset] = moduleId;
-    for (const [sortIndex, id] of moduleIds.entries())
-      await updateModule(transaction, id, { sortIndex });
-  });
-}

@@ -5,6 +5,7 @@ import { SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
 import type { ScheduledNotification } from '@/services/NotificationService';
 
 import type { AppContext } from '../AppContext';
+import { waitForAll } from '../waitForAll';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
 interface ReconcilerState {
@@ -45,12 +46,6 @@ async function applySchedule(
   );
   state.hasScheduledSinceLaunch = true;
   return 'upToDate';
-}
-
-/** Unlike `Promise.all`, rejects only after every operation has ended, so none outlives the mutex. */
-async function waitForAll(operations: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(operations);
-  await Promise.all(operations);
 }
 
 /**

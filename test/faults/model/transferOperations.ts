@@ -5,6 +5,7 @@ import { restoreBackup, undoRestore } from '@/use-cases/backup/restoreBackup';
 import { appendShare } from '@/use-cases/share-intake/appendShare';
 import { moveAppendedShare } from '@/use-cases/share-intake/moveAppendedShare';
 import { processShares } from '@/use-cases/share-intake/processShares';
+import { waitForAll } from '@/use-cases/waitForAll';
 
 import { chooseModule, chooseNoteKey } from './noteOperations';
 import { assertPrecondition } from './Simulation';
@@ -26,12 +27,6 @@ async function receiveShare(simulation) {
   share.receiveShare([item]);
   simulation.model.addShare(token);
   return token;
-}
-
-/** Unlike `Promise.all`, waits for every promise before it rejects. */
-async function waitForAll(promises) {
-  await Promise.allSettled(promises);
-  await Promise.all(promises);
 }
 
 function expectRestore(simulation, promise, backupModel) {
