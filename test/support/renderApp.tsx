@@ -9,6 +9,7 @@ import { runScenario } from '@dev/scenarios/scenario';
 import { createTestServices } from './createTestContext';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
+const TAB_TRANSITION_DELAYS_MS = [20, 40];
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
@@ -39,6 +40,13 @@ function BlankWebViewHost({ accessibilityLabel }) {
   return <View aria-label={accessibilityLabel} />;
 }
 
+/** After it mounts, the tab navigator sets state at the end of two chained timers. */
+async function waitForTabTransition() {
+  for (const delayMs of TAB_TRANSITION_DELAYS_MS) {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+  }
+}
+
 /**
  * Runs `scenario`, then launches the whole app on fakes and waits for its first screen. To
  * relaunch, call `screen.unmount()` and pass the returned `services` back in.
@@ -60,6 +68,7 @@ export async function renderApp({
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
   // Feature hosts and the note pane mount one frame later.
   await act(() => new Promise(requestAnimationFrame));
+  await act(waitForTabTransition);
 
   return { services, user: userEvent.setup() };
 }

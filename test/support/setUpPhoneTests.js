@@ -1,6 +1,14 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
 
+// Hooks run in the order of registration, so this one precedes Testing Library's cleanup.
+afterEach(async () => {
+  const controls = require('./findInaccessibleControls').findInaccessibleControls();
+  // That cleanup yields first, which would let a navigator's timer set state outside act().
+  await require('@testing-library/react-native/pure').cleanupAsync();
+  expect(controls).toEqual([]);
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
