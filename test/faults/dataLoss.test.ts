@@ -9,6 +9,8 @@ import { transferOperations } from './model/transferOperations';
 import { queryRows } from '../support/backupFixtures';
 
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 500);
+/** A long run prints its counts, and reports a failure without the minutes that shrinking can take. */
+const IS_LONG_RUN = process.env.FAULT_OPERATION_COUNT !== undefined;
 const TIMEOUT_MS = 120_000 + 100 * OPERATION_COUNT;
 
 /** Rejects if the index differs from the note bodies. */
@@ -65,7 +67,7 @@ const stepArbitrary = fc.record({
   fault: faultArbitrary,
 });
 
-// Shrinking only removes steps, which keeps it quick.
+// Shrinking only removes steps.
 const stepsArbitrary = fc.array(fc.noShrink(stepArbitrary), { maxLength: 500, size: 'max' });
 
 /** Runs `steps` on a new device and returns the status of each. */
@@ -77,6 +79,7 @@ async function runSteps(steps) {
   simulation.device.faults.reset();
   await simulation.runStep(flushNotes);
   await queryRows(simulation.context, SEARCH_INDEX_CHECK);
+  await simulation.context.database.close();
   return statuses;
 }
 
@@ -93,11 +96,17 @@ it(
 
     let { seed } = fc.readConfigureGlobal();
     while (counts.completed + counts.failedWrite + counts.crashed < OPERATION_COUNT) {
-      await fc.assert(property, { seed, numRuns: 1, unbiased: true, includeErrorInReport: true });
+      await fc.assert(property, {
+        seed,
+        numRuns: 1,
+        unbiased: true,
+        includeErrorInReport: true,
+        endOnFailure: IS_LONG_RUN,
+      });
       seed += 1;
     }
 
-    if (process.env.FAULT_OPERATION_COUNT) process.stdout.write(`${JSON.stringify(counts)}\n`);
+    if (IS_LONG_RUN) process.stdout.write(`${JSON.stringify(counts)}\n`);
   },
   TIMEOUT_MS,
 );
