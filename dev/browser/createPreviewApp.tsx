@@ -38,10 +38,17 @@ async function loadInitialState(services: FakeDeviceServices): Promise<void> {
   history.replaceState(null, '', url);
 }
 
+/** A browser scrolls a clipped view to reveal a focused element in it. A phone does not. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowX === 'hidden')
+    target.scrollLeft = 0;
+}
+
 export async function createPreviewApp(): Promise<ComponentType> {
   // Sheets call these, and react-native-web lacks them.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
 
   const services = createFakeDeviceServices({ sqlite: await loadSqlite(), now: DEFAULT_TIME });
   services.idGenerator.prefix = Date.now().toString(16).slice(-8);

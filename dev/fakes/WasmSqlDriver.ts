@@ -27,34 +27,34 @@ export class WasmSqlDriver implements SqlDriver {
     const initialBytes = this.fileStorage.findBytes(path) ?? new Uint8Array();
     this.loadBytes(database, 'main', initialBytes);
     this.fileStorage.setFileSource(path, () => initialBytes);
-    const serialize = (): Uint8Array => this.sqlite.capi.sqlite3_js_db_export(database);
+    const serializeDatabase = (): Uint8Array => this.sqlite.capi.sqlite3_js_db_export(database);
     let isModified = false;
 
-    const execute = (sql: string, bind: SqlValue[] = []): unknown[][] => {
+    const executeSql = (sql: string, bind: SqlValue[] = []): unknown[][] => {
       if (sql !== 'ROLLBACK') this.failures.throwIfInjected('statement');
       if (sql === 'COMMIT') this.failures.throwIfInjected('write');
       const rows = database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' });
       isModified ||= sql === 'COMMIT' || database.changes(true) > 0;
       const isRead = sql.trimStart().slice(0, 6).toLowerCase() === 'select';
-      if (isModified && !isRead) this.fileStorage.setFileSource(path, serialize);
+      if (isModified && !isRead) this.fileStorage.setFileSource(path, serializeDatabase);
       return rows;
     };
 
     return {
-      executeStatement: async (sql, parameters) => execute(sql, parameters),
+      executeStatement: async (sql, parameters) => executeSql(sql, parameters),
       executeScript: async (sql) => {
-        execute(sql);
+        executeSql(sql);
       },
       writeSnapshot: async (snapshotPath) =>
         this.fileStorage.writeFile(snapshotPath, this.createSnapshot(database)),
       attachDatabase: async (attachedPath, schemaName) => {
         const bytes = this.fileStorage.getBytes(attachedPath);
-        execute(`ATTACH ':memory:' AS ?`, [schemaName]);
+        executeSql(`ATTACH ':memory:' AS ?`, [schemaName]);
         this.loadBytes(database, schemaName, bytes);
       },
       close: async () => {
         if (isModified && database.isOpen()) {
-          const bytes = serialize();
+          const bytes = serializeDatabase();
           this.fileStorage.setFileSource(path, () => bytes);
         }
         database.close();

@@ -9,7 +9,7 @@ jest.mock('@sentry/react-native', () => {
   // The SDK starts an interval on import, which would keep the test process alive.
   jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
-  const transport = () => ({
+  const createTransport = () => ({
     send: async (envelope) => {
       mockEnvelopes.push(envelope);
       return {};
@@ -19,7 +19,7 @@ jest.mock('@sentry/react-native', () => {
   return {
     __esModule: true,
     ...sdk,
-    init: jest.fn((options) => sdk.init({ ...options, transport })),
+    init: jest.fn((options) => sdk.init({ ...options, transport: createTransport })),
   };
 });
 

@@ -39,7 +39,7 @@ function NavigationRoot(): ReactElement {
         theme={navigationTheme}
         onReady={() => setIsReady(true)}
       >
-        <SheetProvider>
+        <SheetProvider renderOverlay={(isSheetOpen) => <ToastHost isSheetOpen={isSheetOpen} />}>
           <RootNavigator />
           {isReady && (
             <AfterFirstFrame onFirstFrame={() => appLifecycle.hideSplashScreen()}>
@@ -64,7 +64,6 @@ export function RootLayout(): ReactElement {
       colorSchemePreference={colorSchemePreference}
     >
       <NavigationRoot />
-      <ToastHost />
     </ThemeProvider>
   );
 }

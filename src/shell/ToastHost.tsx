@@ -11,7 +11,8 @@ const SCREEN_CLEARANCE = 68;
 /** Clears the format bar and the row of tools above it. */
 const NOTE_CLEARANCE = 112;
 
-export function ToastHost(): ReactElement {
+/** Toasts move to the top while a sheet is open, so that they cover none of its controls. */
+export function ToastHost({ isSheetOpen }: { isSheetOpen: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const isNoteOpen = useStore(useAppContext().openNote.store, ({ request }) => request !== null);
@@ -19,12 +20,12 @@ export function ToastHost(): ReactElement {
 
   return (
     <Toaster
-      position="bottom-center"
+      position={isSheetOpen ? 'top-center' : 'bottom-center'}
       // The iOS overlay is modal: VoiceOver could reach nothing else while a toast is shown.
       fullWindowOverlay={false}
       swipeToDismissDirection="left"
       gap={8}
-      offset={Math.max(insets.bottom, keyboardHeight) + clearance}
+      offset={isSheetOpen ? undefined : Math.max(insets.bottom, keyboardHeight) + clearance}
     />
   );
 }

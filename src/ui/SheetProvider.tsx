@@ -15,8 +15,14 @@ const [SheetStackContext, useSheetStack] = createRequiredContext<SheetStack>('Sh
 
 export { useSheetStack };
 
+interface SheetProviderProps {
+  /** Renders what stays above the sheets. */
+  renderOverlay: (isSheetOpen: boolean) => ReactNode;
+  children: ReactNode;
+}
+
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
-export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
+export function SheetProvider({ renderOverlay, children }: SheetProviderProps): ReactElement {
   const [sheets, setSheets] = useState(new Map<string, SheetProps>());
   const sheetStack = useMemo<SheetStack>(
     () => ({
@@ -35,6 +41,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       {[...sheets].map(([sheetId, props], index) => (
         <SheetOverlay key={sheetId} {...props} isTopmost={index === sheets.size - 1} />
       ))}
+      {renderOverlay(sheets.size > 0)}
     </SheetStackContext>
   );
 }

@@ -25,7 +25,7 @@ export function useProgressAction<Result>(
     onError: (error) => setErrorMessage(getUserMessage(error)),
   });
 
-  function run(): void {
+  function runAction(): void {
     if (action.isPending) return;
     setPercentage(0);
     setErrorMessage(null);
@@ -33,5 +33,5 @@ export function useProgressAction<Result>(
     action.run((fraction) => setPercentage(Math.floor(fraction * 100)));
   }
 
-  return { run, isPending: action.isPending, fraction: percentage / 100, errorMessage };
+  return { run: runAction, isPending: action.isPending, fraction: percentage / 100, errorMessage };
 }

@@ -5,6 +5,7 @@ import { SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
 import type { ScheduledNotification } from '@/services/NotificationService';
 
 import type { AppContext } from '../AppContext';
+import { createContextState } from '../createContextState';
 import { waitForAll } from '../waitForAll';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
@@ -14,7 +15,10 @@ interface ReconcilerState {
   hasScheduledSinceLaunch: boolean;
 }
 
-const statesByContext = new WeakMap<AppContext, ReconcilerState>();
+const getReconcilerState = createContextState<ReconcilerState>(() => ({
+  mutex: new Mutex(),
+  hasScheduledSinceLaunch: false,
+}));
 
 async function applySchedule(
   context: AppContext,
@@ -54,11 +58,7 @@ async function applySchedule(
  */
 export function reconcileNotifications(context: AppContext): Promise<void> {
   const { database, services } = context;
-  const state = statesByContext.get(context) ?? {
-    mutex: new Mutex(),
-    hasScheduledSinceLaunch: false,
-  };
-  statesByContext.set(context, state);
+  const state = getReconcilerState(context);
 
   return state.mutex.runExclusive(async () => {
     const status = await applySchedule(context, state).catch((error: unknown): SchedulingStatus => {

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
 
-import type { AppContext } from '../AppContext';
+import { createContextState } from '../createContextState';
 
 export type SyncProblem = 'accessRevoked' | 'calendarMissing' | 'readFailed';
 
@@ -24,8 +24,6 @@ interface TimetableSync {
   mutex: Mutex;
 }
 
-const syncsByContext = new WeakMap<AppContext, TimetableSync>();
-
 function createTimetableSync(): TimetableSync {
   const store = createStore<TimetableSyncState>(() => ({
     isSyncing: false,
@@ -38,8 +36,4 @@ function createTimetableSync(): TimetableSync {
 }
 
 /** Returns the in-memory sync state of this app instance. */
-export function getTimetableSync(context: AppContext): TimetableSync {
-  const timetableSync = syncsByContext.get(context) ?? createTimetableSync();
-  syncsByContext.set(context, timetableSync);
-  return timetableSync;
-}
+export const getTimetableSync = createContextState(createTimetableSync);
