@@ -11,6 +11,7 @@ import { appendToNote } from './applyNoteEdit';
 import type { EditorInstance } from './EditorInstance';
 import { readMarkdownFile } from './readMarkdownFile';
 import { importImage, importPdf } from '../assets/importAsset';
+import { pickPictures } from '../assets/pickPictures';
 
 /** The note and editor instance at the time the student asked to insert. */
 export interface InsertionTarget {
@@ -31,25 +32,14 @@ async function insertNodes(
 }
 
 /** Inserts every picture that can be imported, then rejects with the first failure, if any. */
-export async function insertPictures(
+export function insertPictures(
   context: AppContext,
   target: InsertionTarget,
   source: ImageSource,
 ): Promise<ImagePickerResult['status']> {
-  const result = await context.services.imagePicker.pickImages(source);
-  if (result.status !== 'picked') return result.status;
-
-  const errors: unknown[] = [];
-  // One at a time: each decoded photo takes tens of megabytes.
-  for (const file of result.files) {
-    try {
-      await insertNodes(context, target, [createAssetNode(await importImage(context, file))]);
-    } catch (error) {
-      errors.push(error);
-    }
-  }
-  if (errors.length > 0) throw errors[0];
-  return result.status;
+  return pickPictures(context, source, (asset) =>
+    insertNodes(context, target, [createAssetNode(asset)]),
+  );
 }
 
 export async function insertPastedPicture(
