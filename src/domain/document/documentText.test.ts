@@ -24,6 +24,12 @@ describe('summarizeDocument', () => {
     expect(summarizeMarkdown('# Cues\n# Summary').preview).toBe('Cues · Summary');
   });
 
+  it('keeps LaTeX markup out of the preview', () => {
+    expect(summarizeMarkdown('Use $F = ma$ and $\\frac{1}{2}$').preview).toBe(
+      'Use F = ma and (formula)',
+    );
+  });
+
   it('does not cut the preview inside an emoji', () => {
     expect(summarizeMarkdown(`${'a'.repeat(159)}🙂`).preview).toBe('a'.repeat(159));
   });

@@ -16,6 +16,9 @@ const TRAILING_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 /** The "." of "Prices rose." */
 const TRAILING_PUNCTUATION_PATTERN = /[.!?:;,…。]$/;
 
+/** The backslash or a brace of "\frac{1}{2}". */
+const LATEX_MARKUP_PATTERN = /[\\{]/;
+
 export interface DocumentSummary {
   preview: string;
   wordCount: number;
@@ -62,10 +65,21 @@ function joinPreviewLines(preview: string, line: string): string {
   return `${preview}${TRAILING_PUNCTUATION_PATTERN.test(preview) ? ' ' : ' · '}${line}`;
 }
 
+/** A formula without markup, such as "F = ma", is readable as it is. */
+function replaceLatexMarkup(node: DocumentNode): DocumentNode {
+  const isMath = node.type === 'inlineMath' || node.type === 'blockMath';
+  if (isMath && LATEX_MARKUP_PATTERN.test(getLatex(node)))
+    return { type: 'text', text: '(formula)' };
+  return node.content ? { ...node, content: node.content.map(replaceLatexMarkup) } : node;
+}
+
 function getLeadingText(blocks: readonly DocumentNode[]): string {
   let preview = '';
   for (const block of blocks) {
-    const lines = getPlainText(block).trim().slice(0, MAX_PREVIEW_LENGTH).split('\n');
+    const lines = getPlainText(replaceLatexMarkup(block))
+      .trim()
+      .slice(0, MAX_PREVIEW_LENGTH)
+      .split('\n');
     preview = lines.map(collapseWhitespace).filter(Boolean).reduce(joinPreviewLines, preview);
     if (preview.length >= MAX_PREVIEW_LENGTH) break;
   }
