@@ -7,14 +7,17 @@ describe('getRevisionMethod', () => {
     [21, 'practice'],
     [8, 'practice'],
     [7, 'timed'],
-    [0, 'timed'],
-  ])('with %i days left is %s', (daysLeft, expected) => {
-    expect(getRevisionMethod('essay', daysLeft).phase).toBe(expected);
+    [1, 'timed'],
+    [0, 'recall'],
+  ])('with %i days left is %s', (remainingDayCount, expected) => {
+    expect(getRevisionMethod('essay', remainingDayCount).phase).toBe(expected);
   });
 
   it('has a different instruction for each format in each phase', () => {
     const instructions = EXAM_FORMATS.flatMap((format) =>
-      [30, 14, 3].map((daysLeft) => getRevisionMethod(format, daysLeft).instruction),
+      [30, 14, 3].map(
+        (remainingDayCount) => getRevisionMethod(format, remainingDayCount).instruction,
+      ),
     );
 
     expect(new Set(instructions).size).toBe(18);

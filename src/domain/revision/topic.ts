@@ -1,4 +1,4 @@
-import type { Week } from '../calendar/week';
+import { formatWeekTitle, type Week } from '../calendar/week';
 import type { Module } from '../modules/module';
 
 export const CONFIDENCE_LEVELS = ['shaky', 'ok', 'solid'] as const;
@@ -32,7 +32,8 @@ export interface Topic extends TopicKey {
   rating: Rating | null;
 }
 
-/** Returns "Week 2: Sampling distributions", or "Week 2 notes". */
-export function formatTopicTitle({ week, heading }: Topic): string {
-  return heading === null ? `${week.label} notes` : `${week.label}: ${heading}`;
+/** Returns "Week 2: Estimators" or "Week 2 notes". It names a term other than `currentWeek`'s. */
+export function formatTopicTitle({ week, heading }: Topic, currentWeek: Week = week): string {
+  const weekName = week.termId === currentWeek.termId ? week.label : formatWeekTitle(week);
+  return heading === null ? `${weekName} notes` : `${weekName}: ${heading}`;
 }

@@ -1,4 +1,6 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 
 import { formatWeekTitle } from '@/domain/calendar/week';
@@ -56,11 +58,13 @@ export function CoverageSheet({ exam, savedCoverage, onClose }: CoverageSheetPro
         <Section title="Weeks" action={(firstWeek ?? lastWeek) && resetAction}>
           <ListGroup>
             <ListRow
+              icon={CalendarIcon}
               title={BOUND_TITLES.firstWeekId}
               value={firstWeek ? formatWeekTitle(firstWeek) : 'From the start'}
               onPress={() => setEditedBound('firstWeekId')}
             />
             <ListRow
+              icon={FlagIcon}
               title={BOUND_TITLES.lastWeekId}
               value={lastWeek ? formatWeekTitle(lastWeek) : 'Up to now'}
               onPress={() => setEditedBound('lastWeekId')}

@@ -53,6 +53,7 @@ function SuggestedTopic({
   isOtherExam: boolean;
 }): ReactElement {
   const { exam, topic, topics } = suggestion;
+  const currentWeek = useCurrentWeek();
   const startRevision = useStartRevision();
   const method = getRevisionMethod(exam.format, countDaysToExam(exam, useNow()));
   const isOtherModule = isOtherExam || topic.module.id !== exam.module.id;
@@ -72,7 +73,7 @@ function SuggestedTopic({
           ])}
         </Text>
         <Text variant="headline" numberOfLines={3}>
-          {formatTopicTitle(topic)}
+          {formatTopicTitle(topic, currentWeek)}
         </Text>
         <Text variant="section" weight={400} color="secondaryText">
           {method.instruction}

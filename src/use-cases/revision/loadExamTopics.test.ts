@@ -25,7 +25,7 @@ async function listTopics() {
 }
 
 async function listTopicTitles() {
-  return (await listTopics()).map(formatTopicTitle);
+  return (await listTopics()).map((topic) => formatTopicTitle(topic));
 }
 
 function setCoverage(coverage) {
