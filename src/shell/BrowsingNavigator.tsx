@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { BROWSING_SCREENS, TAB_SCREENS } from './features';
+import { PinnedNextStep } from './PinnedNextStep';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -40,6 +41,7 @@ export function BrowsingNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
+        {isSplitView && <PinnedNextStep />}
       </View>
     </View>
   );

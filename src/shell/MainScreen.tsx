@@ -12,7 +12,6 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { BrowsingNavigator } from './BrowsingNavigator';
 import { PaneContainer } from './PaneContainer';
-import { PinnedNextStep } from './PinnedNextStep';
 
 const MAX_SIDEBAR_WIDTH = 480;
 const MAX_SIDEBAR_FRACTION = 0.54;
@@ -44,7 +43,6 @@ export function MainScreen(): ReactElement {
         style={isSplitView ? sidebarStyle : styles.fullScreen}
       >
         <BrowsingNavigator />
-        {isSplitView && <PinnedNextStep />}
       </View>
       <PaneContainer isSplitView={isSplitView} isOpen={isNoteOpen} onClose={closeNote}>
         <AfterFirstFrame>

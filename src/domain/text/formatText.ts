@@ -8,6 +8,11 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes each space non-breaking unless it follows a separator, so "4 h 30 min" wraps as one. */
+export function preventDetailBreaks(details: string): string {
+  return details.replace(/(?<!·) /g, '\u00a0');
+}
+
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -71,12 +71,16 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
       )}
       <PlanProgressBar plan={plan} />
       <View style={styles.buttons}>
-        <Button label="Done" style={styles.button} onPress={completeStep} />
+        <Button
+          label={substep ? 'Whole step done' : 'Done'}
+          style={styles.doneButton}
+          onPress={completeStep}
+        />
         {step.substeps.length === 0 && (
           <Button
             variant="tinted"
             label="Make it smaller"
-            style={styles.button}
+            style={styles.splitButton}
             onPress={() => actions.splitStep(step)}
           />
         )}
@@ -103,5 +107,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   labels: { flex: 1, gap: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '36%' },
+  doneButton: { flexGrow: 3 },
+  splitButton: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatStepSize, type PlanStep } from '@/domain/planning/plan';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { Checkbox } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
@@ -53,7 +53,7 @@ export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps)
                   {`${statusLabel} · `}
                 </Text>
               )}
-              {size}
+              {preventDetailBreaks(size)}
             </Text>
           </View>
           <Icon icon={EllipsisIcon} color="secondaryText" size={20} />

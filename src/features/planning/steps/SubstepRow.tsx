@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatMinutes, type Substep } from '@/domain/planning/plan';
+import { preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Checkbox } from '@/ui/Checkbox';
 import { createThemedStyles } from '@/ui/createThemedStyles';
@@ -37,7 +38,7 @@ export function SubstepRow({ substep, isFirst, onToggle }: SubstepRowProps): Rea
         )}
         {title}
         <Text variant="caption" color="secondaryText">
-          {`\u00a0·\u00a0${formatMinutes(estimatedMinutes).replaceAll(' ', '\u00a0')}`}
+          {preventDetailBreaks(` · ${formatMinutes(estimatedMinutes)}`)}
         </Text>
       </Text>
     </View>
