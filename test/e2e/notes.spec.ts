@@ -98,6 +98,14 @@ test.describe('a new note', () => {
     );
   });
 
+  test('inserts a subject template after Plus is bought for it', async ({ page }) => {
+    await pressButtons(page, 'Use a template', /^Worked problem/, 'Use with Plus');
+
+    await pressButtons(page, /^Get the pass/);
+
+    await expect(getEditor(page).getByRole('heading', { name: 'Assumptions' })).toBeVisible();
+  });
+
   test('imports a Markdown file', async ({ page }) => {
     await page.evaluate(() =>
       window.preview.services.filePicker.queueFile({ fileName: 'week.md', content: '## Recall' }),

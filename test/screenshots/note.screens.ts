@@ -125,6 +125,13 @@ defineScreenStates('note', [
   { name: 'none-selected', scenario: 'mid-term', viewport: { width: 1180, height: 820 } },
 ]);
 
+defineScreenStates('templates', [
+  buildState('list', 'mid-term', 'Cognition', (page) => pressButtons(page, 'Use a template')),
+  buildState('locked-preview', 'mid-term', 'Cognition', (page) =>
+    pressButtons(page, 'Use a template', /^Design log/),
+  ),
+]);
+
 defineScreenStates('history', [
   buildState('versions', 'note-history', 'Cognition', (page) => pressButtons(page, 'History')),
   buildState('preview', 'note-history', 'Cognition', (page) =>
