@@ -11,6 +11,7 @@ import {
 } from '../support/drawingPage';
 import { pressButtons, selectRadio } from '../support/notePage';
 import { test } from '../support/previewTest';
+import { getPrintedHtml } from '../support/sharingSteps';
 
 const LINE = '200,300 400,300';
 
@@ -227,4 +228,14 @@ test('keeps ink dark over a reused picture in dark mode', async ({ page, openSce
 
   await expectContents(page, '1 stroke, 1 picture');
   await expectDarkPixel(page, '100,620');
+});
+
+test('exports a drawing from the Pad after Plus expires', async ({ page, openScenario }) => {
+  await openScenario('mid-term,plus,drawing');
+  await openPad(page);
+  await page.evaluate(() => window.preview.setTime('2027-09-06T10:00'));
+
+  await pressButtons(page, 'More', 'Share', /^PDF/);
+
+  expect(await getPrintedHtml(page)).toContain('<figure class="drawing">');
 });

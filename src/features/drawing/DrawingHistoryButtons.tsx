@@ -3,15 +3,13 @@ import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useEntitlement } from '@/features/plus';
 import { IconButton } from '@/ui/IconButton';
 import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
 import type { DrawingSession } from '@/use-cases/drawing/DrawingSession';
 
 function EditorHistoryButtons({ editor }: { editor: DrawingEditor }): ReactElement {
-  const { isPlus } = useEntitlement();
-  const canUndo = useStore(editor.store, (state) => isPlus && state.canUndo);
-  const canRedo = useStore(editor.store, (state) => isPlus && state.canRedo);
+  const canUndo = useStore(editor.store, (state) => state.canUndo);
+  const canRedo = useStore(editor.store, (state) => state.canRedo);
   return (
     <>
       <IconButton

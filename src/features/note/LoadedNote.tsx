@@ -39,7 +39,12 @@ export function LoadedNote({
         <EditorConnection key={page.loadCount} page={page} session={session} details={details} />
       )}
       {isEmpty && !isToolOpen && side === 'text' && <EmptyNoteSuggestions />}
-      <NoteSheet details={details} hasText={!isEmpty} hasDrawing={summary?.hasDrawing ?? false} />
+      <NoteSheet
+        details={details}
+        side={side}
+        hasText={!isEmpty}
+        hasDrawing={summary?.hasDrawing ?? false}
+      />
     </>
   );
 }

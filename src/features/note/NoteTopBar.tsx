@@ -2,17 +2,20 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import PanelLeftIcon from 'lucide-react-native/icons/panel-left';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppContext } from '@/features/app-data';
 import { DrawingHistoryButtons } from '@/features/drawing';
+import { useEntitlement } from '@/features/plus';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { IconButton } from '@/ui/IconButton';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
 import { type NoteSideProps, NoteSideSwitch } from './NoteSideSwitch';
 import { usePane } from './PaneContext';
+
+const MIN_THREE_BUTTON_BAR_WIDTH = 500;
 
 export interface NoteTopBarProps {
   isSplitView: boolean;
@@ -28,6 +31,10 @@ export function NoteTopBar({
   const { noteKey, hideKeyboard, openSheet } = usePane();
   const { openNote } = useAppContext();
   const { navigateTo } = useAppNavigation();
+  const { isPlus } = useEntitlement();
+  const isDrawing = isPlus && side === 'drawing';
+  const [width, setWidth] = useState(0);
+  const isMenuVisible = !isDrawing || width >= MIN_THREE_BUTTON_BAR_WIDTH;
 
   function openHistory(): void {
     hideKeyboard();
@@ -36,7 +43,7 @@ export function NoteTopBar({
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={styles.bar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.side}>
         {isSplitView ? (
           <IconButton
@@ -54,16 +61,16 @@ export function NoteTopBar({
       </View>
       <NoteSideSwitch {...sideProps} />
       <View style={[styles.side, styles.trailingSide]}>
-        {side === 'drawing' && session && <DrawingHistoryButtons session={session.drawing} />}
+        {isDrawing && session && <DrawingHistoryButtons session={session.drawing} />}
         {side === 'text' && (
-          <>
-            <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
-            <IconButton
-              icon={EllipsisIcon}
-              accessibilityLabel="More"
-              onPress={() => openSheet({ name: 'menu' })}
-            />
-          </>
+          <IconButton icon={HistoryIcon} accessibilityLabel="History" onPress={openHistory} />
+        )}
+        {isMenuVisible && (
+          <IconButton
+            icon={EllipsisIcon}
+            accessibilityLabel="More"
+            onPress={() => openSheet({ name: 'menu' })}
+          />
         )}
       </View>
     </View>

@@ -11,16 +11,23 @@ import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showUndoToast } from '@/ui/showToast';
 import { deleteNote, restoreNote } from '@/use-cases/notes/deleteNote';
 
+import type { NoteSide } from '../NoteSideSwitch';
 import { usePane } from '../PaneContext';
 import type { NoteDetails } from '../useNoteDetails';
 
 export interface NoteMenuSheetProps {
   details: NoteDetails;
+  side: NoteSide;
   hasText: boolean;
   hasDrawing: boolean;
 }
 
-export function NoteMenuSheet({ details, hasText, hasDrawing }: NoteMenuSheetProps): ReactElement {
+export function NoteMenuSheet({
+  details,
+  side,
+  hasText,
+  hasDrawing,
+}: NoteMenuSheetProps): ReactElement {
   const { noteKey, store, openSheet, closeSheet } = usePane();
   const restoreAction = useAction(restoreNote);
   const deleteAction = useAction(deleteNote, {
@@ -64,11 +71,13 @@ export function NoteMenuSheet({ details, hasText, hasDrawing }: NoteMenuSheetPro
       onPress: () => deleteAction.run(noteKey),
     },
   ];
-  const items = [
+  const hasContent = hasText || hasDrawing;
+  const textSideItems = [
     ...(hasText ? textItems : []),
     fontItem,
-    ...(hasText || hasDrawing ? contentItems : []),
+    ...(hasContent ? contentItems : []),
   ];
+  const items = side === 'drawing' && hasContent ? contentItems : textSideItems;
 
   return <MenuSheet title={details.module.title} items={items} onClose={closeSheet} />;
 }
