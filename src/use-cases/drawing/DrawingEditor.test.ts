@@ -94,3 +94,12 @@ it('grows the page below a new stroke', () => {
 
   expect(editor.store.getState().contentHeight).toBe(3072);
 });
+
+it('notifies no subscriber when an empty selection is cleared', () => {
+  const listener = jest.fn();
+  editor.store.subscribe(listener);
+
+  editor.clearSelection();
+
+  expect(listener).not.toHaveBeenCalled();
+});

@@ -112,7 +112,7 @@ export class DrawingEditor {
   }
 
   clearSelection(): void {
-    this.setSelection([]);
+    if (this.selectedElements.size > 0) this.setSelection([]);
   }
 
   transformSelection(transform: Transform): void {
