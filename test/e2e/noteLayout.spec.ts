@@ -14,8 +14,6 @@ const RESIZES = [
   ['a resize from one pane to two', HALF_SCREEN, TABLET_LANDSCAPE],
 ];
 
-const getBoldButton = (page) => page.getByRole('button', { name: 'Bold' });
-
 async function resizeWindow(page, viewport) {
   await page.setViewportSize(viewport);
   const name = viewport === HALF_SCREEN ? 'Back' : 'Show or hide sidebar';
@@ -63,7 +61,7 @@ test.describe('the format bar', () => {
   test('hides with the keyboard on a phone', async ({ page }) => {
     await pressButtons(page, 'Hide keyboard');
 
-    await expect(getBoldButton(page)).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Bold' })).toBeHidden();
   });
 
   test('stays without the keyboard on a tablet', async ({ page }) => {

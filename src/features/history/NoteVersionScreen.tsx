@@ -10,6 +10,7 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/showToast';
+import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
@@ -33,16 +34,16 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
 
   const restoreButton = (
     <Button
-      label={isCurrent ? 'This is the current version' : 'Restore this version'}
-      isDisabled={isCurrent}
+      label="Restore this version"
       isLoading={restoreAction.isPending}
       onPress={() => restoreAction.run(versionId)}
     />
   );
 
   return (
-    <Screen surface="surface" footer={restoreButton}>
+    <Screen surface="surface" footer={!isCurrent && restoreButton}>
       <TopBar>
+        {isCurrent && <Tag label="Current" />}
         {version && (
           <Text role="heading" variant="section" color="secondaryText">
             {formatDateTime(version.savedAt)}

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/document/previewMessages';
-import type { NoteTypography } from '@/domain/notes/note';
 import { useAction } from '@/features/app-data';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useServices } from '@/services/ServicesContext';
@@ -16,17 +15,12 @@ import { useNoteAppearance } from './useNoteAppearance';
 interface NotePreviewProps {
   document: NoteDocument;
   header?: NoteHeader;
-  typography?: Partial<NoteTypography>;
 }
 
 /** A read-only note that fills its parent and scrolls by itself. */
-export function NotePreview({
-  document: body,
-  header,
-  typography,
-}: NotePreviewProps): ReactElement {
+export function NotePreview({ document: body, header }: NotePreviewProps): ReactElement {
   const { WebViewHost } = useServices();
-  const appearance = useNoteAppearance(typography);
+  const appearance = useNoteAppearance();
   const webViewRef = useRef<WebViewHandle>(null);
   const [mountCount, setMountCount] = useState(0);
   const [pageLoadCount, setPageLoadCount] = useState(0);

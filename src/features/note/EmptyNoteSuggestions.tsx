@@ -2,24 +2,31 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import FileDownIcon from 'lucide-react-native/icons/file-down';
 import LayoutTemplateIcon from 'lucide-react-native/icons/layout-template';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePane } from './PaneContext';
 import { ToolChip, ToolRow } from './toolbar/ToolRow';
+import { useIsToolbarVisible } from './toolbar/useIsToolbarVisible';
 import { useFileInsertion } from './useFileInsertion';
 
 export function EmptyNoteSuggestions(): ReactElement {
   const { openSheet } = usePane();
   const { insertPictures, insertMarkdownFile } = useFileInsertion();
+  const insets = useSafeAreaInsets();
+  const isToolbarVisible = useIsToolbarVisible();
   return (
-    <ToolRow>
-      <ToolChip
-        icon={LayoutTemplateIcon}
-        label="Use a template"
-        tone="accent"
-        onPress={() => openSheet({ name: 'template' })}
-      />
-      <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertPictures('camera')} />
-      <ToolChip icon={FileDownIcon} label="Import" onPress={insertMarkdownFile} />
-    </ToolRow>
+    <View style={{ paddingBottom: isToolbarVisible ? 0 : insets.bottom }}>
+      <ToolRow>
+        <ToolChip
+          icon={LayoutTemplateIcon}
+          label="Use a template"
+          tone="accent"
+          onPress={() => openSheet({ name: 'template' })}
+        />
+        <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertPictures('camera')} />
+        <ToolChip icon={FileDownIcon} label="Import" onPress={insertMarkdownFile} />
+      </ToolRow>
+    </View>
   );
 }

@@ -33,9 +33,10 @@ export function ShareIntakeHost(): ReactElement | null {
 
   function showAppendedToast(appendedShare: AppendedShare): void {
     const { module, week } = appendedShare;
+    const nonBreakingWeekLabel = week.label.replaceAll(' ', '\u00A0');
     showToast({
       icon: InboxIcon,
-      message: `Added to ${getModuleShortName(module)}, ${week.label}`,
+      message: `Added to ${getModuleShortName(module)}, ${nonBreakingWeekLabel}`,
       hapticKind: 'success',
       actions: [
         { label: 'Move', onPress: () => setMovingShare(appendedShare) },

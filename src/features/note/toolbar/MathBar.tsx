@@ -16,6 +16,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { TextInput } from '@/ui/TextInput';
 import { Touchable } from '@/ui/Touchable';
+import { useLoadedFont } from '@/ui/useLoadedFont';
 
 import { ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../PaneContext';
@@ -31,6 +32,8 @@ export function MathBar(): ReactElement {
   const styles = useStyles();
   const { store, sendCommand, focusEditor } = usePane();
   const formula = usePaneState((state) => state.formula);
+  // Some of the app's fonts draw a subscript digit at full size.
+  const symbolFontId = useLoadedFont('inter');
   const [input, setInput] = useState<NativeTextInput | null>();
   const [selection, setSelection] = useState({
     start: formula.latex.length,
@@ -105,7 +108,7 @@ export function MathBar(): ReactElement {
             style={styles.key}
             onPress={() => insertSnippet(snippet)}
           >
-            <Text variant="headline" weight={500}>
+            <Text variant="headline" weight={500} fontId={symbolFontId}>
               {snippet.symbol}
             </Text>
           </Touchable>

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/ui/createThemedStyles';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { FindBar } from './FindBar';
 import { FormatBar } from './FormatBar';
 import { MathBar } from './MathBar';
 import { SelfTestBar } from './SelfTestBar';
+import { useIsToolbarVisible } from './useIsToolbarVisible';
 import { usePaneState } from '../PaneContext';
-import { isReading, type PaneMode } from '../paneState';
+import type { PaneMode } from '../paneState';
 
 const BARS: Record<PaneMode, ComponentType> = {
   edit: FormatBar,
@@ -20,15 +20,15 @@ const BARS: Record<PaneMode, ComponentType> = {
 };
 
 /** The controls under the note. `Screen` keeps them above the keyboard. */
-export function Toolbar(): ReactElement {
+export function Toolbar(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isSplitView } = useWindowLayout();
-  const isVisible = !usePaneState(isReading) || isSplitView;
+  const isVisible = useIsToolbarVisible();
   const Bar = BARS[usePaneState(({ mode }) => mode)];
+  if (!isVisible) return null;
   return (
-    <View style={[isVisible && styles.toolbar, { paddingBottom: insets.bottom }]}>
-      {isVisible && <Bar />}
+    <View style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
+      <Bar />
     </View>
   );
 }
