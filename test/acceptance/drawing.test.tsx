@@ -9,6 +9,10 @@ import { seedPlus } from '@dev/scenarios/plus.scenarios';
 import { findNonWorkletCalls } from '../support/findNonWorkletCalls';
 import { renderAppWithEditor } from '../support/renderAppWithEditor';
 
+// The hook updates a store in an effect, where the act() that renderAppWithEditor adds is invalid.
+// Skia paints nothing under Jest, so test/e2e/drawing.spec.ts checks the tiles.
+jest.mock('@/features/drawing/canvas/useInkTiles', () => ({ useInkTiles: () => [] }));
+
 async function renderAndPressPad(seedState) {
   const app = await renderAppWithEditor({
     scenario: async (context) => {
