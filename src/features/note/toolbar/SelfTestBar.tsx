@@ -6,6 +6,7 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { screenStyles } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { usePane, usePaneState } from '../PaneContext';
 import type { PaneState } from '../paneState';
@@ -20,15 +21,20 @@ export function SelfTestBar(): ReactElement {
   const { store } = usePane();
   const progress = usePaneState((state) => state.selfTestProgress);
   const fraction = progress?.sectionCount ? progress.revealedCount / progress.sectionCount : 0;
+  const { isLargeText } = useWindowLayout();
+  // At large sizes the caption would leave no room for the note.
+  const isCaptionVisible = !isLargeText || progress?.sectionCount === 0;
 
   return (
     <View style={[screenStyles.column, styles.bar]}>
       <View style={styles.summary}>
         <View style={styles.labels}>
           <Text variant="headline">Test yourself</Text>
-          <Text aria-live="polite" variant="caption" color="secondaryText">
-            {describeProgress(progress)}
-          </Text>
+          {isCaptionVisible && (
+            <Text aria-live="polite" variant="caption" color="secondaryText">
+              {describeProgress(progress)}
+            </Text>
+          )}
         </View>
         <Button variant="plain" label="Done" onPress={() => store.setState({ mode: 'edit' })} />
       </View>
