@@ -1,4 +1,4 @@
-import { casual, type Chrono, GB, type ParsedResult, type Parser } from 'chrono-node/en';
+import { casual, type Chrono, GB, type ParsedResult } from 'chrono-node/en';
 import { differenceInCalendarDays, subYears } from 'date-fns';
 
 import { isDayBeforeMonth } from '../../text/dateOrder';
