@@ -4,11 +4,6 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { createApp } from '@/shell/createApp';
 
-import {
-  createFakeDeviceServices,
-  type FakeDeviceServices,
-} from '../fakes/createFakeDeviceServices';
-import { DEFAULT_TIME, runScenario } from '../scenarios/scenario';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { connectBrowserApis } from './connectBrowserApis';
 import { DeviceChrome } from './DeviceChrome';
@@ -16,6 +11,11 @@ import { IframeWebViewHost } from './IframeWebViewHost';
 import { createPreviewControls } from './previewControls';
 import { restorePreviewState, savePreviewState, startPreviewAutosave } from './previewState';
 import { getScenario } from './scenarioRegistry';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from '../fakes/createFakeDeviceServices';
+import { DEFAULT_TIME, runScenario } from '../scenarios/scenario';
 
 const SQLITE_URL = '/vendor/sqlite3.mjs';
 const CLOCK_TICK_MS = 10_000;

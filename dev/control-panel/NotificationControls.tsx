@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import type { PreviewControls } from '../browser/previewControls';
 import { PermissionField } from './PermissionField';
+import type { PreviewControls } from '../browser/previewControls';
 
 export function NotificationControls({ controls }: { controls: PreviewControls }): ReactElement {
   const { notifications } = controls.services;

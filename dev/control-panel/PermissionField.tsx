@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { FakePermission } from '../fakes/FakePermission';
 import { SelectField } from './SelectField';
+import type { FakePermission } from '../fakes/FakePermission';
 
 export function PermissionField({
   label,

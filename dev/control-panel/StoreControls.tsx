@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { PreviewControls } from '../browser/previewControls';
 import { SelectField } from './SelectField';
+import type { PreviewControls } from '../browser/previewControls';
 
 export function StoreControls({ controls }: { controls: PreviewControls }): ReactElement {
   const { purchases } = controls.services;

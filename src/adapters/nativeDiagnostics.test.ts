@@ -7,8 +7,9 @@ const mockEnvelopes = [];
 
 jest.mock('@sentry/react-native', () => {
   // The SDK starts an interval on import, which would keep the test process alive.
-  jest.useFakeTimers({ advanceTimers: true });
+  jest.useFakeTimers();
   const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const createTransport = () => ({
     send: async (envelope) => {
       mockEnvelopes.push(envelope);

@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios } from '@dev/scenarios/plus.scenarios';
+import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderSettingsScreen(rowName, now = new Date(2027, 9, 10, 12)) {
   const app = await renderApp({ scenario: seedTimetable, now });

@@ -4,9 +4,8 @@ import { updateSettings } from '@/database/settings';
 import { purchasePlan } from '@/use-cases/purchases/purchasePlan';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios, seedTodoList } from '@dev/scenarios/todos.scenarios';
+import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function listFireTimes({ notifications }) {
   return notifications.getPendingNotifications().map(({ fireAt }) => fireAt);

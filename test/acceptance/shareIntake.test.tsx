@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 
 const SHARED_ITEMS = [{ kind: 'text', text: 'From the browser.' }];
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function seedUnreadShare(context) {
   await seedTimetable(context);

@@ -3,9 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { updateModule } from '@/database/modules';
 import { findNoteKey, seedMidTerm, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios } from '@dev/scenarios/thisWeek.scenarios';
+import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('acceptance check 2: opening the app on Wednesday of Week 4', () => {
   it('shows Week 4', async () => {

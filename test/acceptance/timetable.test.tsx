@@ -4,8 +4,8 @@ import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 
+import { pressAppButtons } from '../support/appButtons';
 import { openTestContext } from '../support/createTestContext';
-import { pressAppButtons } from '../support/pressAppButtons';
 import { renderApp } from '../support/renderApp';
 import { buildWeeklyEvents, TIMETABLE_CALENDAR } from '../support/timetableFixtures';
 

@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { ESSAY_BRIEF } from '@dev/scenarios/sampleBriefs';
 
 import { buildDocx, buildDocxParagraph, buildPdf } from '../support/buildBriefFiles';
-import { attachBrief, pressButton } from '../support/planningActions';
+import { attachBrief } from '../support/planningActions';
+import { pressButton } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 const LINES = ESSAY_BRIEF.split('\n');

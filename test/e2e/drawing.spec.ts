@@ -9,7 +9,8 @@ import {
   openPad,
   startDrag,
 } from '../support/drawingPage';
-import { pressButtons, selectRadio } from '../support/notePage';
+import { selectRadio } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 import { getPrintedHtml } from '../support/sharingSteps';
 
@@ -26,7 +27,7 @@ async function holdUntilSnapped(page) {
 }
 
 async function selectThickPen(page) {
-  await pressButtons(page, 'Colour and width');
+  await pressExactButtons(page, 'Colour and width');
   await selectRadio(page, 'Thick');
 }
 
@@ -94,7 +95,7 @@ test.describe('an empty Pad', () => {
       [...png],
     );
 
-    await pressButtons(page, 'Reuse picture', 'Photos');
+    await pressExactButtons(page, 'Reuse picture', 'Photos');
 
     await expectContents(page, '0 strokes, 2 pictures');
   });
@@ -135,13 +136,13 @@ test.describe('a Pad with a line', () => {
   }
 
   test('reopens on the Pad when the note has no text', async ({ page }) => {
-    await pressButtons(page, 'Back', /^Cognition note.*Drawing/);
+    await pressExactButtons(page, 'Back', /^Cognition note.*Drawing/);
 
     await expectDarkPixel(page, '300,300');
   });
 
   test('removes the line on undo', async ({ page }) => {
-    await pressButtons(page, 'Undo');
+    await pressExactButtons(page, 'Undo');
 
     await expectLightPixel(page, '300,300');
   });
@@ -175,7 +176,7 @@ test.describe('a Pad with a line', () => {
   test('recolors a lassoed line', async ({ page }) => {
     await selectLine(page);
 
-    await pressButtons(page, 'Colour');
+    await pressExactButtons(page, 'Colour');
     await selectRadio(page, 'Red');
 
     await expect(async () => {
@@ -193,7 +194,7 @@ test.describe('a Pad with a line', () => {
 
   test('draws below the first screen after scrolling with the buttons', async ({ page }) => {
     await selectRadio(page, 'Scroll and zoom');
-    await pressButtons(page, 'Scroll down');
+    await pressExactButtons(page, 'Scroll down');
     await expectLightPixel(page, '300,300');
     await selectRadio(page, 'Pen');
 
@@ -220,7 +221,7 @@ test('keeps ink dark over a reused picture in dark mode', async ({ page, openSce
   await page.emulateMedia({ colorScheme: 'dark' });
   await openScenario('note-pictures,plus');
   await openPad(page);
-  await pressButtons(page, 'Reuse picture', /Week 3/);
+  await pressExactButtons(page, 'Reuse picture', /Week 3/);
   await selectThickPen(page);
   await expectLightPixel(page, '100,620');
 
@@ -235,7 +236,7 @@ test('exports a drawing from the Pad after Plus expires', async ({ page, openSce
   await openPad(page);
   await page.evaluate(() => window.preview.setTime('2027-09-06T10:00'));
 
-  await pressButtons(page, 'More', 'Share', /^PDF/);
+  await pressExactButtons(page, 'More', 'Share', /^PDF/);
 
   expect(await getPrintedHtml(page)).toContain('<figure class="drawing">');
 });

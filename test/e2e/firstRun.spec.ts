@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { buildIcsEvent, buildIcsText } from '../support/buildIcsText';
-import { getEditor, openNote, pressButtons } from '../support/notePage';
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
@@ -33,9 +34,9 @@ async function completeSetup(page, previewUrl) {
   await page
     .getByLabel('Add a calendar')
     .setInputFiles(TIMETABLE_FILE, { timeout: LAUNCH_TIMEOUT_MS });
-  await pressButtons(page.getByRole('listitem', { name: 'medicine.ics' }), 'Go to start');
+  await pressExactButtons(page.getByRole('listitem', { name: 'medicine.ics' }), 'Go to start');
   const appFrame = page.frameLocator('iframe[title="App"]');
-  await pressButtons(appFrame, 'Connect my timetable', 'Continue', 'Looks right');
+  await pressExactButtons(appFrame, 'Connect my timetable', 'Continue', 'Looks right');
   return appFrame;
 }
 
@@ -55,9 +56,9 @@ test('a calendar added in the control panel gives a card for each module', async
 
 test('a formatted note persists across a reload', async ({ page, previewUrl }) => {
   const appFrame = await completeSetup(page, previewUrl);
-  await pressButtons(appFrame, 'Take notes');
+  await pressExactButtons(appFrame, 'Take notes');
   await getEditor(appFrame).pressSequentially('The **radial** nerve');
-  await pressButtons(appFrame, 'Back');
+  await pressExactButtons(appFrame, 'Back');
   await appFrame.getByRole('button', { name: 'The radial nerve' }).waitFor();
 
   await page.reload();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { openNote, pressButtons } from '../support/notePage';
+import { openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 test.describe('the pinned next step on a tablet', () => {
@@ -8,25 +9,25 @@ test.describe('the pinned next step on a tablet', () => {
 
   test.beforeEach(async ({ page, openScenario }) => {
     await openScenario('plan-accepted,plus');
-    await pressButtons(page, 'Pin next step');
+    await pressExactButtons(page, 'Pin next step');
     await openNote(page, 'Microeconomics');
     await page.getByRole('tab', { name: 'Exams' }).click();
   });
 
   test('completes the step with Done', async ({ page }) => {
-    await pressButtons(page, 'Done');
+    await pressExactButtons(page, 'Done');
 
     await expect(page.getByText(/^2 of \d+ done$/)).toBeVisible();
   });
 
   test('shows the first substep after Make it smaller', async ({ page }) => {
-    await pressButtons(page, 'Make it smaller');
+    await pressExactButtons(page, 'Make it smaller');
 
     await expect(page.getByText('First move:')).toBeVisible();
   });
 
   test('leaves the other tabs when unpinned', async ({ page }) => {
-    await pressButtons(page, 'Unpin next step');
+    await pressExactButtons(page, 'Unpin next step');
 
     await expect(page.getByRole('button', { name: 'Make it smaller' })).toHaveCount(0);
   });

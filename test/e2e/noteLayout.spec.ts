@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getEditor, openNote, pressButtons } from '../support/notePage';
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 const TABLET_PORTRAIT = { width: 820, height: 1180 };
@@ -59,7 +60,7 @@ test.describe('the format bar', () => {
   });
 
   test('hides with the keyboard on a phone', async ({ page }) => {
-    await pressButtons(page, 'Hide keyboard');
+    await pressExactButtons(page, 'Hide keyboard');
 
     await expect(page.getByRole('button', { name: 'Bold' })).toBeHidden();
   });
@@ -67,7 +68,7 @@ test.describe('the format bar', () => {
   test('stays without the keyboard on a tablet', async ({ page }) => {
     await resizeWindow(page, TABLET_LANDSCAPE);
 
-    await pressButtons(page, 'Hide keyboard');
+    await pressExactButtons(page, 'Hide keyboard');
 
     await expect(page.getByRole('button', { name: 'Show keyboard' })).toBeVisible();
   });

@@ -1,12 +1,7 @@
 import { expect } from '@playwright/test';
 
-import {
-  getEditor,
-  getEditorFrame,
-  openNote,
-  pressButtons,
-  selectRadio,
-} from '../support/notePage';
+import { getEditor, getEditorFrame, openNote, selectRadio } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 const getCard = (page, moduleTitle) => page.getByRole('button', { name: `${moduleTitle} note` });
@@ -23,7 +18,7 @@ test.describe('acceptance check 4: a 3-column table becomes a bar chart', () => 
     await openNote(page, 'Cognition');
     await getEditor(page).getByText('Rehearsal').click();
 
-    await pressButtons(page, 'Chart');
+    await pressExactButtons(page, 'Chart');
     await selectRadio(page, 'Bar');
 
     const chart = getEditor(page)
@@ -41,14 +36,14 @@ test.describe('acceptance check 7: restoring the first of three versions', () =>
       await openNote(page, 'Cognition');
       await getEditor(page).click();
       await typeText(page, text);
-      await pressButtons(page, 'Back');
+      await pressExactButtons(page, 'Back');
     }
     await openNote(page, 'Cognition');
 
-    await pressButtons(page, 'History', /^Version from .*Oldest/, 'Restore this version');
+    await pressExactButtons(page, 'History', /^Version from .*Oldest/, 'Restore this version');
 
     await expect(getEditor(page)).toHaveText('First');
-    await pressButtons(page, 'History');
+    await pressExactButtons(page, 'History');
     await expect(page.getByRole('button', { name: /^Version from/ })).toHaveCount(4);
   });
 });
@@ -62,10 +57,10 @@ test.describe('a new note', () => {
 
   test('keeps formatted text through going back at once and a reload', async ({ page }) => {
     await typeText(page, 'Memory is ');
-    await pressButtons(page, 'Highlight');
+    await pressExactButtons(page, 'Highlight');
     await selectRadio(page, 'Green');
     await typeText(page, 'limited');
-    await pressButtons(page, 'Back');
+    await pressExactButtons(page, 'Back');
     await expect(getCard(page, 'Cognition')).toContainText('Memory is limited');
     // The preview copies its in-memory files to IndexedDB after a short delay.
     await page.waitForTimeout(1500);
@@ -77,20 +72,20 @@ test.describe('a new note', () => {
   });
 
   test('builds a formula from the symbol keys', async ({ page }) => {
-    await pressButtons(page, 'Insert', 'Maths', 'Fraction');
+    await pressExactButtons(page, 'Insert', 'Maths', 'Fraction');
     await page.keyboard.type('1');
-    await pressButtons(page, 'Next part', 'Pi');
+    await pressExactButtons(page, 'Next part', 'Pi');
 
     await expect(page.getByRole('textbox', { name: 'LaTeX' })).toHaveValue('\\frac{1}{\\pi }');
     await expect(getEditor(page).locator('.mfrac')).toContainText('π');
   });
 
   test('links text to an address typed without a scheme', async ({ page }) => {
-    await pressButtons(page, 'Insert', 'Link');
+    await pressExactButtons(page, 'Insert', 'Link');
     await page.getByRole('textbox', { name: 'Address' }).fill('example.com/reading');
     await page.getByRole('textbox', { name: 'Text to show' }).fill('Reading');
 
-    await pressButtons(page, 'Save link');
+    await pressExactButtons(page, 'Save link');
 
     await expect(getEditor(page).getByRole('link', { name: 'Reading' })).toHaveAttribute(
       'href',
@@ -99,9 +94,9 @@ test.describe('a new note', () => {
   });
 
   test('inserts a subject template after Plus is bought for it', async ({ page }) => {
-    await pressButtons(page, 'Use a template', /^Worked problem/, 'Use with Plus');
+    await pressExactButtons(page, 'Use a template', /^Worked problem/, 'Use with Plus');
 
-    await pressButtons(page, /^Get the pass/);
+    await pressExactButtons(page, /^Get the pass/);
 
     await expect(getEditor(page).getByRole('heading', { name: 'Assumptions' })).toBeVisible();
   });
@@ -111,7 +106,7 @@ test.describe('a new note', () => {
       window.preview.services.filePicker.queueFile({ fileName: 'week.md', content: '## Recall' }),
     );
 
-    await pressButtons(page, 'Import');
+    await pressExactButtons(page, 'Import');
 
     await expect(getEditor(page).getByRole('heading', { name: 'Recall' })).toBeVisible();
   });
@@ -126,34 +121,34 @@ test.describe('a written note', () => {
   test('puts a deleted table back in its position on Undo', async ({ page }) => {
     await getEditor(page).getByText('72').click();
 
-    await pressButtons(page, 'Delete table', 'Undo');
+    await pressExactButtons(page, 'Delete table', 'Undo');
 
     await expect(getEditor(page).locator('h2 + .table-block')).toContainText('Coffee');
   });
 
   test('returns on Undo after it is deleted', async ({ page }) => {
-    await pressButtons(page, 'More', 'Delete note');
+    await pressExactButtons(page, 'More', 'Delete note');
     await expect(getCard(page, 'Microeconomics')).toContainText('Start this note');
 
-    await pressButtons(page, 'Undo');
+    await pressExactButtons(page, 'Undo');
 
     await expect(getCard(page, 'Microeconomics')).toContainText('Elasticity');
   });
 
   test('stays open when it moves to another module', async ({ page }) => {
-    await pressButtons(page, 'More', /^Move/);
+    await pressExactButtons(page, 'More', /^Move/);
     await selectRadio(page, /^Cognition/);
 
-    await pressButtons(page, 'Move');
+    await pressExactButtons(page, 'Move');
 
     await expect(getEditorFrame(page).locator('body')).toContainText(/Cognition.*Key ideas/s);
   });
 
   test('shows a tick made in the to-do list on its checkbox', async ({ page }) => {
     await getEditor(page).getByText('Read chapter 5').click();
-    await pressButtons(page, 'Make a to-do', 'Add to-do');
+    await pressExactButtons(page, 'Make a to-do', 'Add to-do');
     await getEditor(page).locator('.todo-tag').waitFor();
-    await pressButtons(page, 'Back');
+    await pressExactButtons(page, 'Back');
     await page.getByRole('tab', { name: 'To-dos' }).click();
 
     await page.getByRole('checkbox', { name: /Read chapter 5/ }).click();
@@ -169,7 +164,12 @@ test('reuses a picture from an earlier week', async ({ page, openScenario }) => 
   await openNote(page, 'Statistics');
   await getEditor(page).focus();
 
-  await pressButtons(page, 'Insert', 'Reuse picture', 'Picture from Statistics · Spring, Week 2');
+  await pressExactButtons(
+    page,
+    'Insert',
+    'Reuse picture',
+    'Picture from Statistics · Spring, Week 2',
+  );
 
   await expect(getEditor(page).locator('.picture img')).toHaveAttribute('src', /^data:image/);
 });
@@ -177,7 +177,7 @@ test('reuses a picture from an earlier week', async ({ page, openScenario }) => 
 test('opens the current class’s note with the caret at its end', async ({ page, openScenario }) => {
   await openScenario('mid-term');
 
-  await pressButtons(page, 'Take notes');
+  await pressExactButtons(page, 'Take notes');
   await typeText(page, 'Cross elasticity');
 
   await expect(getEditor(page)).toHaveText(/Cross elasticity$/);
@@ -188,7 +188,7 @@ test('zooms a picture in the viewer', async ({ page, openScenario }) => {
   await openNote(page, 'Cognition');
   await getEditor(page).locator('.picture').click();
 
-  await pressButtons(page, 'Zoom in or out');
+  await pressExactButtons(page, 'Zoom in or out');
 
   const image = page.getByRole('img', { name: 'Picture' }).locator('img');
   await expect.poll(async () => (await image.boundingBox()).width).toBe(975);

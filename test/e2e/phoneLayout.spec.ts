@@ -1,14 +1,15 @@
 import { expect } from '@playwright/test';
 
 import { openPad } from '../support/drawingPage';
-import { openNote, pressButtons } from '../support/notePage';
+import { openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 import { findLayoutDifferences } from '../support/yoga/findLayoutDifferences';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 const SCREEN_OPENERS = {
-  'This Week with a sheet': (page) => pressButtons(page, /Go to week/),
+  'This Week with a sheet': (page) => pressExactButtons(page, /Go to week/),
   'To-dos': (page) => openTab(page, 'To-dos'),
   Exams: (page) => openTab(page, 'Exams'),
   Settings: (page) => openTab(page, 'Settings'),

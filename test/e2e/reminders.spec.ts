@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getEditor, openNote, pressButtons } from '../support/notePage';
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 function listRecallNotifications(page) {
@@ -20,7 +21,7 @@ test.describe('acceptance check 12: spaced recall', () => {
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name: /^Reminders/ }).click();
     await page.getByRole('switch', { name: 'Spaced recall' }).click();
-    await pressButtons(page, 'Back');
+    await pressExactButtons(page, 'Back');
     await page.getByRole('tab', { name: 'This Week' }).click();
     await openNote(page, 'Cognition');
 

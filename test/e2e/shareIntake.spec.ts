@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getEditor, openNote, pressButtons } from '../support/notePage';
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 test.describe('acceptance check 3: sharing text into the open note during a lecture', () => {
@@ -15,14 +16,14 @@ test.describe('acceptance check 3: sharing text into the open note during a lect
   });
 
   test('stores it once, after the unsaved text', async ({ page }) => {
-    await pressButtons(page, 'Back');
+    await pressExactButtons(page, 'Back');
     await openNote(page, 'Microeconomics');
 
     await expect(getEditor(page).locator('p')).toHaveText(['Typed', 'Shared']);
   });
 
   test('leaves the typed text when the share is moved', async ({ page }) => {
-    await pressButtons(page, 'Move');
+    await pressExactButtons(page, 'Move');
     await page.getByRole('radio', { name: 'Statistics' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Move' }).click();
 

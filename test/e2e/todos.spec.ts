@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getEditor, getEditorFrame, openNote, pressButtons } from '../support/notePage';
+import { getEditor, getEditorFrame, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 test('reaches the end of 1,500 to-dos with fewer than 100 rows mounted', async ({
@@ -38,7 +39,7 @@ test('deletes a to-do with a swipe', async ({ page, openScenario }) => {
 
 test('adds a to-do with the return key', async ({ page, openScenario }) => {
   await openScenario('todos-empty');
-  await pressButtons(page, 'New to-do');
+  await pressExactButtons(page, 'New to-do');
   await page.getByLabel('To-do name').pressSequentially('read ch 3 law204 tomorrow');
   await page.getByRole('button', { name: 'Due, Thu 4 Feb' }).waitFor();
 
@@ -57,7 +58,7 @@ test('ticks the checkbox in the open note when its to-do is ticked', async ({
   await openScenario('todos-empty');
   await openNote(page, 'Cognition');
   await getEditor(page).pressSequentially('[ ] Read Baddeley');
-  await pressButtons(page, 'Make a to-do', 'Add to-do');
+  await pressExactButtons(page, 'Make a to-do', 'Add to-do');
   await getEditorFrame(page).getByText('Reading', { exact: true }).waitFor();
   await page.getByRole('tab', { name: 'To-dos' }).click();
 

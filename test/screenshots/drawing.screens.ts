@@ -1,15 +1,16 @@
 import { defineScreenStates } from '../support/defineScreenStates';
 import { CAPTION_LASSO, dragStylus, dragThrough, openPad, startDrag } from '../support/drawingPage';
-import { pressButtons, selectRadio } from '../support/notePage';
+import { selectRadio } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 
 const DRAWING_SCENARIO = 'mid-term,plus,drawing,drawing-dots';
 
 function buildState(name, scenario, preparePad) {
-  async function prepare(page) {
+  async function prepareState(page) {
     await openPad(page);
     await preparePad?.(page);
   }
-  return { name, scenario, prepare };
+  return { name, scenario, prepare: prepareState };
 }
 
 async function selectCaption(page) {
@@ -20,24 +21,28 @@ async function selectCaption(page) {
 defineScreenStates('pad', [
   buildState('drawing', DRAWING_SCENARIO),
   buildState('empty', 'mid-term,plus'),
-  buildState('tool-options', DRAWING_SCENARIO, (page) => pressButtons(page, 'Colour and width')),
+  buildState('tool-options', DRAWING_SCENARIO, (page) =>
+    pressExactButtons(page, 'Colour and width'),
+  ),
   buildState('stylus-options', DRAWING_SCENARIO, async (page) => {
     await dragStylus(page, '70,160 200,156 350,160 480,156', 0.8);
     await selectRadio(page, 'Highlighter');
-    await pressButtons(page, 'Colour and width');
+    await pressExactButtons(page, 'Colour and width');
   }),
   buildState('lasso-selection', DRAWING_SCENARIO, selectCaption),
   buildState('recolor', DRAWING_SCENARIO, async (page) => {
     await selectCaption(page);
-    await pressButtons(page, 'Colour');
+    await pressExactButtons(page, 'Colour');
   }),
   buildState('zoomed', 'mid-term,plus,drawing,drawing-grid', async (page) => {
     await selectRadio(page, 'Scroll and zoom');
-    await pressButtons(page, 'Zoom in', 'Zoom in');
+    await pressExactButtons(page, 'Zoom in', 'Zoom in');
   }),
-  buildState('reuse-picture', 'note-pictures,plus', (page) => pressButtons(page, 'Reuse picture')),
+  buildState('reuse-picture', 'note-pictures,plus', (page) =>
+    pressExactButtons(page, 'Reuse picture'),
+  ),
   buildState('annotated-picture', 'note-pictures,plus', async (page) => {
-    await pressButtons(page, 'Reuse picture', /Week 3/);
+    await pressExactButtons(page, 'Reuse picture', /Week 3/);
     await selectRadio(page, 'Pen');
     await dragThrough(page, '200,250 330,280 400,400 390,600');
     await startDrag(page, '560,250 600,330 580,450 500,560');

@@ -1,5 +1,6 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-import { getEditor, openNote, pressButtons, selectRadio } from '../support/notePage';
+import { getEditor, openNote, selectRadio } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 
 const CHART_LABELS = [
   'Bar',
@@ -15,11 +16,11 @@ const CHART_LABELS = [
 const ABOVE_KEYBOARD_VIEWPORT = { width: 390, height: 490 };
 
 function buildState(name, scenario, moduleTitle, prepareNote) {
-  async function prepare(page) {
+  async function prepareState(page) {
     await openNote(page, moduleTitle);
     await prepareNote?.(page);
   }
-  return { name, scenario, prepare };
+  return { name, scenario, prepare: prepareState };
 }
 
 const buildWrittenState = (name, prepareNote) =>
@@ -28,13 +29,13 @@ const buildWrittenState = (name, prepareNote) =>
 function buildMenuState(name, ...buttonNames) {
   return buildWrittenState(name, async (page) => {
     await getEditor(page).getByText('Elasticity').dblclick();
-    await pressButtons(page, ...buttonNames);
+    await pressExactButtons(page, ...buttonNames);
   });
 }
 
 async function selectChart(page, label) {
   await getEditor(page).locator('td').last().click();
-  await pressButtons(page, 'Chart');
+  await pressExactButtons(page, 'Chart');
   await selectRadio(page, label);
 }
 
@@ -53,7 +54,7 @@ defineScreenStates('note', [
   buildWrittenState('written'),
   buildState('empty', 'mid-term', 'Cognition'),
   buildState('template-prompts', 'mid-term', 'Cognition', (page) =>
-    pressButtons(page, 'Use a template', /^Cornell/, 'Use this template'),
+    pressExactButtons(page, 'Use a template', /^Cornell/, 'Use this template'),
   ),
   buildMenuState('insert-menu', 'Insert'),
   { ...buildMenuState('insert-menu-above-keyboard', 'Insert'), viewport: ABOVE_KEYBOARD_VIEWPORT },
@@ -62,20 +63,20 @@ defineScreenStates('note', [
   buildMenuState('highlight-menu', 'Highlight'),
   buildMenuState('link', 'Insert', 'Link', 'Save link'),
   buildMenuState('selection-font', 'Text style', 'Font'),
-  buildWrittenState('more-menu', (page) => pressButtons(page, 'More')),
+  buildWrittenState('more-menu', (page) => pressExactButtons(page, 'More')),
   buildWrittenState('font', async (page) => {
-    await pressButtons(page, 'More', 'Font, size and spacing');
+    await pressExactButtons(page, 'More', 'Font, size and spacing');
     await selectRadio(page, 'Literata');
   }),
   buildWrittenState('checkbox', (page) => getEditor(page).getByText('Read chapter 5').click()),
   buildWrittenState('linked-todo', async (page) => {
     await getEditor(page).getByText('Read chapter 5').click();
-    await pressButtons(page, 'Make a to-do', 'Add to-do');
+    await pressExactButtons(page, 'Make a to-do', 'Add to-do');
     await getEditor(page).locator('.todo-tag').waitFor();
   }),
   buildWrittenState('table', async (page) => {
     await getEditor(page).getByText('72').click();
-    await pressButtons(page, 'Row');
+    await pressExactButtons(page, 'Row');
   }),
   buildWrittenState('chart-menu', (page) =>
     getEditor(page).getByRole('button', { name: 'Chart type: Bar' }).click(),
@@ -94,48 +95,48 @@ defineScreenStates('note', [
   buildState('picture-deleted', 'note-pictures', 'Cognition', async (page) => {
     await openPicture(page);
     await page.getByRole('button', { name: 'Share picture' }).waitFor();
-    await pressButtons(page, 'Back', 'Delete picture');
+    await pressExactButtons(page, 'Back', 'Delete picture');
   }),
   buildState('picture-missing', 'note-missing-picture', 'Cognition'),
   buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openPicture),
   buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {
     await getEditor(page).focus();
-    await pressButtons(page, 'Insert', 'Reuse picture');
+    await pressExactButtons(page, 'Insert', 'Reuse picture');
   }),
   buildMenuState('reuse-picture-empty', 'Insert', 'Reuse picture'),
   buildState('maths', 'mid-term', 'Statistics', (page) =>
     getEditor(page).locator('.math-block').click(),
   ),
   buildWrittenState('find', async (page) => {
-    await pressButtons(page, 'More', 'Find in note');
+    await pressExactButtons(page, 'More', 'Find in note');
     await page.getByRole('textbox', { name: 'Find in note' }).fill('price');
   }),
   buildState('self-test', 'mid-term', 'Contract Law', (page) =>
-    pressButtons(page, 'More', /^Test yourself/),
+    pressExactButtons(page, 'More', /^Test yourself/),
   ),
   buildWrittenState('move', async (page) => {
-    await pressButtons(page, 'More', /^Move/);
+    await pressExactButtons(page, 'More', /^Move/);
     await selectRadio(page, /^Statistics/);
   }),
   buildWrittenState('save-failed', typeWithFailingWrites),
   buildWrittenState('save-failed-closed', async (page) => {
     await typeWithFailingWrites(page);
-    await pressButtons(page, 'Back');
+    await pressExactButtons(page, 'Back');
   }),
   { name: 'none-selected', scenario: 'mid-term', viewport: { width: 1180, height: 820 } },
 ]);
 
 defineScreenStates('templates', [
-  buildState('list', 'mid-term', 'Cognition', (page) => pressButtons(page, 'Use a template')),
+  buildState('list', 'mid-term', 'Cognition', (page) => pressExactButtons(page, 'Use a template')),
   buildState('locked-preview', 'mid-term', 'Cognition', (page) =>
-    pressButtons(page, 'Use a template', /^Design log/),
+    pressExactButtons(page, 'Use a template', /^Design log/),
   ),
 ]);
 
 defineScreenStates('history', [
-  buildState('versions', 'note-history', 'Cognition', (page) => pressButtons(page, 'History')),
+  buildState('versions', 'note-history', 'Cognition', (page) => pressExactButtons(page, 'History')),
   buildState('preview', 'note-history', 'Cognition', (page) =>
-    pressButtons(page, 'History', /^Version from 09:12/),
+    pressExactButtons(page, 'History', /^Version from 09:12/),
   ),
-  buildState('none', 'mid-term', 'Cognition', (page) => pressButtons(page, 'History')),
+  buildState('none', 'mid-term', 'Cognition', (page) => pressExactButtons(page, 'History')),
 ]);

@@ -2,7 +2,8 @@ import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
 
 import { buildPdf } from '../support/buildBriefFiles';
 import { defineScreenStates } from '../support/defineScreenStates';
-import { attachBrief, openBriefInput, pressButton } from '../support/planningActions';
+import { attachBrief, openBriefInput } from '../support/planningActions';
+import { pressButton } from '../support/pressButtons';
 
 const ESSAY_PAGE = ESSAY_BRIEF.split('\n');
 

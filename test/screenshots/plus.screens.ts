@@ -1,7 +1,6 @@
 import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+import { pressButton } from '../support/pressButtons';
 
 const openSubscription = createSettingsSteps('Subscription');
 const openAppearance = createSettingsSteps('Looks');

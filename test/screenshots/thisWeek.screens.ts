@@ -1,6 +1,6 @@
 import { defineScreenStates } from '../support/defineScreenStates';
+import { pressButton } from '../support/pressButtons';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const openTimetable = (page) => pressButton(page, /^Timetable/);
 const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
 

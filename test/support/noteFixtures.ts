@@ -31,7 +31,7 @@ export async function createNoteTestContext() {
   return context;
 }
 
-export function createEditorPage(context) {
+function createEditorPage(context) {
   return new FakeEditorPage((message) => context.openNote.receivePageMessage(message));
 }
 

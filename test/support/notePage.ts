@@ -8,11 +8,6 @@ export function getEditor(page) {
   return getEditorFrame(page).getByRole('textbox', { name: 'Note' });
 }
 
-/** Presses each of the app's buttons in turn. A string must match the whole name. */
-export async function pressButtons(page, ...names) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
-
 export function selectRadio(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
 }

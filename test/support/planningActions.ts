@@ -1,7 +1,4 @@
-/** Presses the topmost button whose name contains `name`. */
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { pressButton } from './pressButtons';
 
 export async function openBriefInput(page) {
   await page.getByRole('tab', { name: 'To-dos' }).click();

@@ -6,7 +6,7 @@ const attributesSchema = z.optional(
   z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
 );
 
-export const documentNodeSchema: z.ZodMiniType<DocumentNode> = z.object({
+const documentNodeSchema: z.ZodMiniType<DocumentNode> = z.object({
   type: z.enum(NODE_TYPES),
   attrs: attributesSchema,
   content: z.optional(z.array(z.lazy(() => documentNodeSchema))),

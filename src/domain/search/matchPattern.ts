@@ -1,6 +1,6 @@
 import { groupByKey } from '../collections';
-import { foldText } from '../text/normalizeText';
 import type { SearchTerm } from './searchTerms';
+import { foldText } from '../text/normalizeText';
 
 const ACCENTED_LATIN_RANGES = [
   { start: 0x00c0, length: 0x190 },

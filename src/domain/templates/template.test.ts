@@ -1,8 +1,8 @@
-import { createDocument } from '../document/documentContent';
-import { getPlainText } from '../document/documentText';
 import { STUDY_TEMPLATES } from './studyTemplates';
 import { SUBJECT_TEMPLATES } from './subjectTemplates';
 import { createTemplateNodes } from './template';
+import { createDocument } from '../document/documentContent';
+import { getPlainText } from '../document/documentText';
 
 it('has a question under every heading', () => {
   const sections = [STUDY_TEMPLATES, ...Object.values(SUBJECT_TEMPLATES)]

@@ -7,10 +7,8 @@ import {
   seedRevision,
 } from '@dev/scenarios/exams.scenarios';
 import { seedMidTerm, seedTimetable } from '@dev/scenarios/midTerm';
-import { pressAppButtons } from '@test/support/pressAppButtons';
+import { findButton, pressAppButtons } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderExams(scenario) {
   const { user } = await renderApp({ scenario });

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { scenarios } from '@dev/scenarios/onboarding.scenarios';
 import { addSampleCalendars } from '@dev/scenarios/sampleTimetable';
+import { pressAppButtons } from '@test/support/appButtons';
 import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
-import { pressAppButtons } from '@test/support/pressAppButtons';
 import { renderApp } from '@test/support/renderApp';
 
 async function renderReview(scenario = addSampleCalendars) {

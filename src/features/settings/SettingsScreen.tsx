@@ -13,7 +13,6 @@ import type { ReactElement } from 'react';
 
 import { useSettings, useUpdateSettings } from '@/features/app-data';
 import { useEntitlement } from '@/features/plus';
-import { Tag } from '@/ui/Tag';
 import { FONTS } from '@/theme/typography';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -22,6 +21,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
+import { Tag } from '@/ui/Tag';
 
 import { useSettingsSummary } from './useSettingsSummary';
 

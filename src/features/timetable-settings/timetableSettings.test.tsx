@@ -4,7 +4,7 @@ import { setModuleTermIds } from '@/database/moduleTerms';
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
 import { buildTimetableEvents } from '@dev/scenarios/sampleTimetable';
 import { scenarios } from '@dev/scenarios/timetableSettings.scenarios';
-import { pressAppButtons } from '@test/support/pressAppButtons';
+import { pressAppButtons } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 
 async function renderSettings(rowName, scenario = seedTimetable) {

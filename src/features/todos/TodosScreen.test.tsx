@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { seedTodoList } from '@dev/scenarios/todos.scenarios';
+import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderTodos(scenario = seedTodoList) {
   const { services, user } = await renderApp({ scenario });

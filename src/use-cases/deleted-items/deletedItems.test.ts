@@ -6,12 +6,12 @@ import { findNoteKey, seedMidTerm } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
 import { openInEditor } from '@test/support/noteFixtures';
 
+import { purgeDeletedItems, purgeExpiredItems, restoreDeletedItem } from './deletedItems';
 import { importImage } from '../assets/importAsset';
 import { deleteModule } from '../modules/deleteModule';
 import { appendToNote } from '../notes/applyNoteEdit';
 import { deleteNote } from '../notes/deleteNote';
 import { deleteTodo } from '../todos/editTodos';
-import { purgeDeletedItems, purgeExpiredItems, restoreDeletedItem } from './deletedItems';
 
 let context;
 let noteKey;

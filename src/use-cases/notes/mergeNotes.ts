@@ -11,7 +11,7 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import { addStoredBodyVersion, writeNoteBody } from './noteStorage';
 
 /** Appends the source note to the target and deletes the source's row. Neither may be open. */
-export async function mergeNotes(
+async function mergeNotes(
   transaction: QueryExecutor,
   { sourceNoteId, targetNoteId, now }: { sourceNoteId: string; targetNoteId: string; now: Date },
 ): Promise<void> {

@@ -4,11 +4,11 @@ import { createDocument, createParagraph } from '@/domain/document/documentConte
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
 
+import { searchNotes } from './searchNotes';
+import { suggestQueries } from './suggestQueries';
 import { deleteModule } from '../modules/deleteModule';
 import { deleteNote } from '../notes/deleteNote';
 import { saveNote } from '../notes/saveNote';
-import { searchNotes } from './searchNotes';
-import { suggestQueries } from './suggestQueries';
 
 let context;
 

@@ -1,5 +1,5 @@
-import { getDefaultAppearance } from '@/theme/noteAppearance';
 import { getTableRows } from '@/domain/document/documentText';
+import { getDefaultAppearance } from '@/theme/noteAppearance';
 
 import { buildNodes, expect, TABLE_MARKDOWN, test } from './editorFixture';
 
