@@ -22,6 +22,7 @@ export function buildOpenMessage(body: NoteDocument): OpenNoteMessage {
     header: HEADER,
     shouldFocus: false,
     findText: '',
+    headingText: '',
     isSelfTestEnabled: false,
   };
 }

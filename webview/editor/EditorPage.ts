@@ -11,7 +11,7 @@ import { EditorInstance } from './EditorInstance';
 import { findText, moveActiveMatch } from './plugins/find';
 import { setSelfTest } from './plugins/selfTest';
 import { setTodoTags } from './plugins/todoTags';
-import { preventFocusZoom, revealEditingPosition, setBottomInset } from './viewport';
+import { preventFocusZoom, revealEditingPosition, revealHeading, setBottomInset } from './viewport';
 import { addPressListener, createElement } from './views/elements';
 import { HeaderView } from './views/HeaderView';
 import { applyAppearance } from '../renderer/pageStyles';
@@ -119,6 +119,7 @@ export class EditorPage {
     this.channel.send({ type: 'opened' });
 
     if (message.isSelfTestEnabled) setSelfTest(view, true);
+    if (message.headingText) revealHeading(view, message.headingText);
     if (message.shouldFocus) this.instance.focus('end');
     if (message.findText) findText(view, message.findText);
   }

@@ -1,10 +1,16 @@
 import type { EditorView } from '@tiptap/pm/view';
 
-import { findAncestor } from './documentQueries';
+import { getPlainText } from '@/domain/document/documentText';
+import { collapseWhitespace } from '@/domain/text/normalizeText';
+
+import { serializeNode } from './bridge/serializeNode';
+import { findAncestor, findBlocks, hasType } from './documentQueries';
 import { getEditedMath } from './plugins/mathEditing';
 
 /** The space kept between the caret and the edges of the visible area, in CSS pixels. */
 const CARET_MARGIN = 28;
+/** The space kept above a revealed heading, in CSS pixels. */
+const HEADING_MARGIN = 12;
 
 /** Scrolls to the formula being edited, or else to the caret if the student is writing. */
 export function revealEditingPosition(view: EditorView): void {
@@ -20,6 +26,17 @@ export function revealChart(view: EditorView): void {
   const tableElement = table && view.nodeDOM(table.pos);
   if (!(tableElement instanceof Element)) return;
   tableElement.querySelector('.chart')?.scrollIntoView({ block: 'nearest' });
+}
+
+/** Scrolls to the first heading with `text`. The note's first block is already in view. */
+export function revealHeading(view: EditorView, text: string): void {
+  const heading = findBlocks(view.state.doc, (node) => hasType(node, 'heading')).find(
+    ({ node }) => collapseWhitespace(getPlainText(serializeNode(node))) === text,
+  );
+  if (!heading || heading.pos === 0) return;
+  const headingElement = view.nodeDOM(heading.pos);
+  if (!(headingElement instanceof Element)) return;
+  window.scrollBy(0, headingElement.getBoundingClientRect().top - HEADING_MARGIN);
 }
 
 /**

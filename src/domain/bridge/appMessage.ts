@@ -35,6 +35,8 @@ export interface OpenNoteMessage {
   shouldFocus: boolean;
   /** Highlights the matches and scrolls to the first. Empty for none. */
   findText: string;
+  /** Scrolls to the first heading with this text. Empty for none. */
+  headingText: string;
   isSelfTestEnabled: boolean;
 }
 

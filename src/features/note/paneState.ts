@@ -23,6 +23,8 @@ export interface Formula {
 export interface PaneState {
   /** Cleared once the page has the note, so that a remounted page does not open the keyboard. */
   shouldFocus: boolean;
+  /** The heading that the note opens at. Empty for the top of the note. */
+  headingText: string;
   mode: PaneMode;
   panel: PanelName | null;
   sheet: PaneSheet | null;
@@ -52,6 +54,7 @@ function getInitialMode({ isSelfTest, findText }: OpenNoteOptions): PaneMode {
 export function createPaneStore(options: OpenNoteOptions): PaneStore {
   return createStore<PaneState>(() => ({
     shouldFocus: options.shouldFocus ?? false,
+    headingText: options.headingText ?? '',
     mode: getInitialMode(options),
     panel: null,
     sheet: null,

@@ -28,13 +28,14 @@ export function useRevisionSession(): RevisionSession | null {
   return session && session.requestId === requestId ? session : null;
 }
 
-/** Returns a function that opens a topic's note as a self-test, under the method. */
+/** Returns a function that opens a topic's note at its heading as a self-test, under the method. */
 export function useStartRevision(): (exam: Exam, topic: Topic) => void {
   const context = useAppContext();
   const { openNote } = useNoteNavigation();
 
   return (exam, topic) => {
-    openNote({ moduleId: topic.module.id, weekId: topic.week.id }, { isSelfTest: topic.hasBody });
+    const noteKey = { moduleId: topic.module.id, weekId: topic.week.id };
+    openNote(noteKey, { isSelfTest: topic.hasBody, headingText: topic.heading ?? undefined });
     const { request } = context.openNote.store.getState();
     const startedAt = context.services.clock.getCurrentTime();
     const method = getRevisionMethod(exam.format, countDaysToExam(exam, startedAt));

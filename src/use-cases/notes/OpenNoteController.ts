@@ -14,6 +14,8 @@ export interface OpenNoteOptions {
   shouldFocus?: boolean;
   /** Scrolls to the first match. */
   findText?: string;
+  /** Scrolls to the first heading with this text. */
+  headingText?: string;
   isSelfTest?: boolean;
 }
 

@@ -58,6 +58,14 @@ test.describe('self-test', () => {
     await expect(editor.note.locator('p:visible')).toHaveCount(0);
   });
 
+  test('opens a long note at the given heading', async ({ editor, page }) => {
+    const filler = '## Demand\n\nSlopes down\n\n'.repeat(20);
+
+    await editor.openNote(`${filler}${MARKDOWN}`, { ...OPTIONS, headingText: 'Supply' });
+
+    await expect(page.getByRole('heading', { name: 'Supply' })).toBeInViewport();
+  });
+
   test('reveals only the tapped section', async ({ editor, page }) => {
     await editor.openNote(MARKDOWN, OPTIONS);
 

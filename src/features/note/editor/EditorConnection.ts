@@ -43,12 +43,13 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   );
 
   const attachEditor = useEffectEvent((): EditorInstance => {
-    const { shouldFocus } = store.getState();
+    const { shouldFocus, headingText } = store.getState();
     if (shouldFocus) page.requestFocus();
     return session.attachEditor(page.postMessage, {
       header,
       appearance,
       findText,
+      headingText,
       isSelfTestEnabled,
       shouldFocus,
     });
