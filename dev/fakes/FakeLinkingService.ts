@@ -7,11 +7,14 @@ export class FakeLinkingService implements LinkingService {
   readonly failures = new FailureInjector<'open'>();
   readonly openedUrls: string[] = [];
   initialUrl: string | null = null;
+  /** The `initialUrl` that the app has read. */
+  consumedInitialUrl: string | null = null;
   onOpenUrl?: (url: string) => void;
   private readonly listeners = new ListenerSet<string>();
 
   getInitialUrl(): string | null {
     const url = this.initialUrl;
+    this.consumedInitialUrl ??= url;
     this.initialUrl = null;
     return url;
   }

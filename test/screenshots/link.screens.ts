@@ -7,7 +7,7 @@ function waitForPreview(page) {
 }
 
 async function openRecipientPage(page, { sharePageUrl }) {
-  const url = await page.evaluate(() => window.preview.services.linking.initialUrl);
+  const url = await page.evaluate(() => window.preview.services.linking.consumedInitialUrl);
   await page.goto(`${sharePageUrl}/n${new URL(url).hash}`);
 }
 
