@@ -30,14 +30,16 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="section" color={titleColor} style={styles.title}>
-        {title}
-      </Text>
-      {Boolean(detail) && (
-        <Text variant="caption" weight={500} color="secondaryText">
-          {detail}
+      <View style={styles.labels}>
+        <Text role="heading" variant="section" color={titleColor} style={styles.title}>
+          {title}
         </Text>
-      )}
+        {Boolean(detail) && (
+          <Text variant="caption" weight={500} color="secondaryText">
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && <Button variant="plain" style={styles.action} {...action} />}
     </View>
   );
@@ -64,7 +66,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  title: { flex: 1 },
+  // The detail wraps below the title when both do not fit on one line.
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -SPACING.md, justifyContent: 'flex-end' },
   content: { gap: SPACING.md },
 });

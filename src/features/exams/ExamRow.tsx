@@ -10,7 +10,7 @@ import {
   isExamOver,
 } from '@/domain/exams/exam';
 import { getDistinctCode } from '@/domain/modules/module';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { IconTile } from '@/ui/IconTile';
 import { ModuleCaption } from '@/ui/ModuleCaption';
@@ -40,7 +40,7 @@ export function ExamRow({ exam, actions, isStandalone = false }: ExamRowProps): 
     ? formatExamTime(exam, now, formatter)
     : joinDetails([
         getFormatCaption(exam.format),
-        formatExamTime({ ...exam, isAllDay: true }, now, formatter),
+        preventDetailBreaks(formatExamTime({ ...exam, isAllDay: true }, now, formatter)),
       ]);
 
   return (

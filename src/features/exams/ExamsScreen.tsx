@@ -101,6 +101,7 @@ export function ExamsScreen(): ReactElement | null {
           icons={[CoffeeIcon, PartyPopperIcon, GraduationCapIcon]}
           tone="orange"
           title="That’s all your exams done"
+          message="Well done. Your notes stay here."
         />
       )}
       <ExamListSection title="Later" exams={laterExams} actions={actions} />

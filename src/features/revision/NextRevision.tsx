@@ -13,7 +13,7 @@ import {
   suggestRevision,
 } from '@/domain/revision/revisionQueue';
 import { formatTopicTitle } from '@/domain/revision/topic';
-import { formatCount, joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useCurrentWeek } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { useEntitlement } from '@/features/plus';
@@ -69,7 +69,7 @@ function SuggestedTopic({
           {joinDetails([
             isOtherModule ? `Switch to ${topic.module.title}` : 'Revise next',
             method.phase === 'timed' && PHASE_LABELS.timed,
-            `${method.durationMinutes} min`,
+            preventDetailBreaks(`${method.durationMinutes} min`),
           ])}
         </Text>
         <Text variant="headline" numberOfLines={3}>

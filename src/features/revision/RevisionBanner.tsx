@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 
 import { PHASE_LABELS } from '@/domain/revision/revisionMethod';
 import { CONFIDENCE_LABELS, CONFIDENCE_LEVELS, formatTopicTitle } from '@/domain/revision/topic';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useAction } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
@@ -19,6 +19,7 @@ import { showToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useNow } from '@/ui/TimeProvider';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { rateTopic } from '@/use-cases/revision/editRevision';
 
 import { CONFIDENCE_TONES } from './confidenceTones';
@@ -26,6 +27,7 @@ import { type RevisionSession, useRevisionSession } from './useRevisionSession';
 
 function RatingButtons({ exam, topic }: RevisionSession): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   const { closeNote } = useNoteNavigation();
   const rateAction = useAction(rateTopic, {
     onSuccess: (_, [, , confidence]) => {
@@ -46,7 +48,7 @@ function RatingButtons({ exam, topic }: RevisionSession): ReactElement {
           tone={CONFIDENCE_TONES[confidence]}
           label={CONFIDENCE_LABELS[confidence]}
           accessibilityLabel={`Finish as ${CONFIDENCE_LABELS[confidence]}`}
-          style={styles.rating}
+          style={[styles.rating, !isLargeText && styles.equalWidth]}
           onPress={() => rateAction.run(exam.id, topic, confidence)}
         />
       ))}
@@ -60,6 +62,9 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
   const { tint } = useTheme().palette.tones[topic.module.color];
   const [isExpanded, setIsExpanded] = useState(true);
   const remainingMinutes = method.durationMinutes - differenceInMinutes(useNow(), startedAt);
+  const { isLargeText } = useWindowLayout();
+  // At large sizes the instruction needs the space, and the note repeats the title.
+  const isTitleVisible = isExpanded && !isLargeText;
 
   return (
     <View style={[screenStyles.column, styles.container]}>
@@ -70,10 +75,12 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
               <Text variant="caption" weight={600} color={topic.module.color}>
                 {joinDetails([
                   PHASE_LABELS[method.phase],
-                  remainingMinutes > 0 ? `${remainingMinutes} min left` : 'Time’s up',
+                  remainingMinutes > 0
+                    ? preventDetailBreaks(`${remainingMinutes} min left`)
+                    : 'Time’s up',
                 ])}
               </Text>
-              {isExpanded && (
+              {isTitleVisible && (
                 <Text role="heading" variant="headline" numberOfLines={2}>
                   {topic.heading ?? formatTopicTitle(topic)}
                 </Text>
@@ -122,10 +129,10 @@ const useStyles = createThemedStyles((palette) => ({
     paddingVertical: 6,
   },
   rating: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 0,
+    flexGrow: 1,
+    flexShrink: 1,
     borderRadius: RADIUS.field,
     backgroundColor: palette.surface,
   },
+  equalWidth: { flexBasis: 0 },
 }));
