@@ -103,7 +103,8 @@ function getBoxPlotOption(chart: BoxPlotChart, layout: ChartLayout): EChartsOpti
   );
   return {
     xAxis: getCategoryXAxis(chart.xTitle, names, layout),
-    yAxis: getValueYAxis(chart.yTitle, layout, { scale: true }),
+    // The x-axis already names each series.
+    yAxis: getValueYAxis(names.length > 1 ? 'Value' : chart.yTitle, layout, { scale: true }),
     series: [
       { type: 'boxplot', data: boxes },
       { type: 'scatter', data: outliers, symbolSize: 7 },

@@ -32,6 +32,7 @@ export function HistoryScreen({
   const { formatRelativeDay } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
+  const header = module && week && { module, weekTitle: formatWeekTitle(week) };
   const rows = useDatabaseQuery({
     key: ['noteHistory', noteKey],
     tables: [notes, noteBodies, noteVersions],
@@ -53,16 +54,13 @@ export function HistoryScreen({
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader
         title="History"
-        overline={joinDetails([
-          module && getModuleShortName(module),
-          week && formatWeekTitle(week),
-        ])}
+        overline={joinDetails([module && getModuleShortName(module), header?.weekTitle])}
       />
       {[...rowsByDay].map(([day, dayRows]) => (
         <Section key={day} title={day}>
           <ListGroup>
             {dayRows.map((row) => (
-              <VersionRow key={row.version.id} {...row} />
+              <VersionRow key={row.version.id} header={header} {...row} />
             ))}
           </ListGroup>
         </Section>

@@ -17,7 +17,7 @@ import { TopBar } from '@/ui/TopBar';
 import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
 
 export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactElement {
-  const { versionId, isCurrent } = route.params;
+  const { versionId, isCurrent, header } = route.params;
   const { dismissRootScreens } = useAppNavigation();
   const { formatDateTime } = useDateFormatter();
   const version = useDatabaseQuery({
@@ -50,7 +50,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
           </Text>
         )}
       </TopBar>
-      {version && <NotePreview document={version.body} />}
+      {version && <NotePreview document={version.body} header={header} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteVersion } from '@/domain/notes/noteVersion';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
@@ -12,6 +13,8 @@ interface VersionRowProps {
   version: NoteVersion;
   previousVersion: NoteVersion | undefined;
   isCurrent: boolean;
+  /** Shown above the version's preview. */
+  header: NoteHeader | undefined;
 }
 
 function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {
@@ -27,7 +30,7 @@ function describeChange({ version, previousVersion, isCurrent }: VersionRowProps
 }
 
 export function VersionRow(props: VersionRowProps): ReactElement {
-  const { version, isCurrent } = props;
+  const { version, isCurrent, header } = props;
   const { navigateTo } = useAppNavigation();
   const time = useDateFormatter().formatTime(version.savedAt);
   const wordCountLabel = formatCount(version.wordCount, 'word');
@@ -40,7 +43,7 @@ export function VersionRow(props: VersionRowProps): ReactElement {
       subtitle={wordCountLabel}
       accessory={<Tag {...change} />}
       hasChevron
-      onPress={() => navigateTo('NoteVersion', { versionId: version.id, isCurrent })}
+      onPress={() => navigateTo('NoteVersion', { versionId: version.id, isCurrent, header })}
     />
   );
 }

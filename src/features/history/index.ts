@@ -1,3 +1,4 @@
+import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
@@ -7,7 +8,7 @@ import { NoteVersionScreen } from './NoteVersionScreen';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     History: NoteKey;
-    NoteVersion: { versionId: number; isCurrent: boolean };
+    NoteVersion: { versionId: number; isCurrent: boolean; header?: NoteHeader };
   }
 }
 

@@ -8,7 +8,7 @@ import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useAction, useDatabaseQuery } from '@/features/app-data';
 import { NoteDestinationSheet } from '@/features/note-destination';
 import { useNoteNavigation } from '@/features/note-navigation';
@@ -55,7 +55,7 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
           tone={module?.color ?? 'slate'}
           title={joinDetails([
             getModuleShortName(module ?? note.header.module),
-            isLargeText ? week.label : formatWeekTitle(week),
+            isLargeText ? preventDetailBreaks(week.label) : formatWeekTitle(week),
           ])}
           subtitle={!isLargeText && (isAlreadyAdded ? 'Already in your note' : explanation)}
           accessibilityHint="Changes the module or week"

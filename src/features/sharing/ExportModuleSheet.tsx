@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '@/domain/text/formatText';
-import { ModuleCaption } from '@/ui/ModuleCaption';
 
+import { ExportCaption } from './ExportCaption';
 import { type ExportOptionsProps, ExportSheet } from './ExportSheet';
 import { FileExportOptions } from './FileExportOptions';
 import { useFileExport } from './useFileExport';
@@ -11,7 +11,7 @@ function ModuleExportOptions({ noteExport, onSent }: ExportOptionsProps): ReactE
   const fileExport = useFileExport(noteExport, onSent);
   return (
     <>
-      <ModuleCaption
+      <ExportCaption
         module={noteExport.module}
         detail={formatCount(noteExport.notes.length, 'note')}
       />

@@ -11,9 +11,9 @@ import { useAction } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';
-import { ModuleCaption } from '@/ui/ModuleCaption';
 import { showToast } from '@/ui/showToast';
 
+import { ExportCaption } from './ExportCaption';
 import { type ExportOptionsProps, ExportSheet } from './ExportSheet';
 import { FileExportOptions } from './FileExportOptions';
 import { useFileExport } from './useFileExport';
@@ -41,7 +41,7 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
 
   return (
     <>
-      <ModuleCaption module={noteExport.module} detail={note?.header.weekTitle} />
+      <ExportCaption module={noteExport.module} detail={note?.header.weekTitle} />
       {!link && (
         <Banner
           icon={UnlinkIcon}

@@ -10,6 +10,8 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 
+const PREVIEW_HEADING_COUNT = 3;
+
 interface TemplateCardProps {
   template: NoteTemplate;
   tone: ToneName;
@@ -25,6 +27,7 @@ export function TemplateCard({
 }: TemplateCardProps): ReactElement {
   const styles = useStyles();
   const { tint } = useTheme().palette.tones[tone];
+  const omittedCount = template.sections.length - PREVIEW_HEADING_COUNT;
 
   return (
     <Touchable
@@ -42,9 +45,18 @@ export function TemplateCard({
           </Text>
         )}
       </View>
-      <Text variant="caption" color="secondaryText" numberOfLines={3} style={styles.headings}>
-        {joinDetails(template.sections.map(([heading]) => heading))}
-      </Text>
+      <View style={styles.headings}>
+        {template.sections.slice(0, PREVIEW_HEADING_COUNT).map(([heading]) => (
+          <Text key={heading} variant="caption" numberOfLines={2}>
+            {heading}
+          </Text>
+        ))}
+        {omittedCount > 0 && (
+          <Text variant="caption" color="secondaryText">
+            and {omittedCount} more
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -59,5 +71,5 @@ const useStyles = createThemedStyles((palette) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
   name: { flex: 1 },
-  headings: { marginHorizontal: SPACING.md, marginVertical: 10 },
+  headings: { gap: 2, marginHorizontal: SPACING.md, marginVertical: 10 },
 }));

@@ -67,6 +67,7 @@
 }
 
 .chart-legend b {
+  margin-left: 0.25em;
   color: var(--color-text);
   font-weight: 600;
 }

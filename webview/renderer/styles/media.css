@@ -78,7 +78,7 @@
 
 .math-block {
   overflow: auto hidden;
-  padding: 0.3em 0;
+  padding: 0.5em 0;
   text-align: center;
 }
 
