@@ -27,7 +27,7 @@ export function DatabaseErrorScreen({
   const advice =
     error instanceof UserFacingError
       ? error.userMessage
-      : 'Check that this phone has free space, then try again.';
+      : 'Check that this device has free space, then try again.';
 
   return (
     <FailureScreen

@@ -13,7 +13,7 @@ function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElem
     <FailureScreen
       icon={TriangleAlertIcon}
       title="Something went wrong"
-      message="Your notes are safe on this phone. Try again to pick up where you left off."
+      message="Your notes are safe on this device. Try again to pick up where you left off."
     >
       <Button label="Try again" onPress={resetErrorBoundary} />
     </FailureScreen>

@@ -11,7 +11,7 @@ export function ListSeparator(): ReactElement {
   return <View style={useStyles().separator} />;
 }
 
-/** Rows with separators. They form a card on the background, and run edge to edge in a sheet. */
+/** Rows with separators. They form a card on the background, and align with a sheet's title. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children)
@@ -29,5 +29,5 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createThemedStyles((palette) => ({
   separator: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: palette.border },
-  fullWidth: { marginHorizontal: -SPACING.lg },
+  fullWidth: { marginHorizontal: -SPACING.md },
 }));

@@ -30,7 +30,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.bar, { backgroundColor: palette.controlBackground }, style]}
+      style={[styles.bar, { backgroundColor: palette.border }, style]}
     >
       <View
         style={[

@@ -12,6 +12,8 @@ export interface ScreenLayoutProps {
   children: ReactNode;
   /** The main buttons. They stay above the home indicator and the keyboard. */
   footer?: ReactNode;
+  /** Draws a line above the footer, for content that usually scrolls behind it. */
+  hasFooterBorder?: boolean;
   surface?: SurfaceName;
 }
 
@@ -19,6 +21,7 @@ export interface ScreenLayoutProps {
 export function Screen({
   children,
   footer,
+  hasFooterBorder = false,
   surface = 'background',
 }: ScreenLayoutProps): ReactElement {
   const { palette } = useTheme();
@@ -42,6 +45,9 @@ export function Screen({
           style={[styles.fill, { paddingTop: insets.top }]}
         >
           <View style={styles.fill}>{children}</View>
+          {Boolean(footer) && hasFooterBorder && (
+            <View style={[styles.footerBorder, { backgroundColor: palette.border }]} />
+          )}
           {Boolean(footer) && (
             <View
               style={[
@@ -71,5 +77,6 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footerBorder: { height: 1 },
   footer: { paddingTop: SPACING.md, gap: SPACING.xs },
 });

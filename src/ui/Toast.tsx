@@ -50,14 +50,18 @@ export function Toast({
           <Text variant="section" weight={400} style={styles.message}>
             {message}
           </Text>
-          {actions.map((action) => (
-            <Button
-              key={action.label}
-              {...action}
-              variant="plain"
-              onPress={() => runAction(action)}
-            />
-          ))}
+          {actions.length > 0 && (
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button
+                  key={action.label}
+                  {...action}
+                  variant="plain"
+                  onPress={() => runAction(action)}
+                />
+              ))}
+            </View>
+          )}
         </View>
       </View>
     </ThemeContext>
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     boxShadow: FLOATING_SHADOW,
   },
+  actions: { flexDirection: 'row', gap: SPACING.md },
   message: { flex: 1, minWidth: 160, paddingVertical: SPACING.md },
 });

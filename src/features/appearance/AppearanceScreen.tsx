@@ -51,6 +51,7 @@ export function AppearanceScreen(): ReactElement {
   return (
     <ThemeContext value={{ ...theme, palette }}>
       <ScrollScreen
+        hasFooterBorder
         topBar={<TopBar />}
         footer={
           isPreviewing && (

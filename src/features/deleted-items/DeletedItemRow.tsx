@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { countRemainingDays, type DeletedItem } from '@/domain/deleted-items/deletedItem';
 import { getModuleShortName } from '@/domain/modules/module';
-import { formatCount, joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/features/app-data';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
@@ -46,8 +46,8 @@ export function DeletedItemRow({
         module && getModuleShortName(module),
         label,
         week && formatWeekTitle(week),
+        preventDetailBreaks(`${formatCount(remainingDayCount, 'day')} left`),
       ])}
-      value={`${formatCount(remainingDayCount, 'day')} left`}
       onPress={onPress}
     />
   );

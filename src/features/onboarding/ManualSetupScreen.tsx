@@ -64,6 +64,7 @@ export function ManualSetupScreen(): ReactElement {
 
   return (
     <ScrollScreen
+      hasFooterBorder
       topBar={<TopBar />}
       footer={
         <Button label="Start taking notes" isLoading={complete.isPending} onPress={submitForm} />

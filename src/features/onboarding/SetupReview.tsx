@@ -35,6 +35,7 @@ export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): Rea
 
   return (
     <ScrollScreen
+      hasFooterBorder
       topBar={<TopBar />}
       footer={
         <Button

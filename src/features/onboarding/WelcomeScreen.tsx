@@ -44,13 +44,13 @@ export function WelcomeScreen(): ReactElement {
         <Text role="heading" variant="largeTitle" style={styles.heading}>
           {'Your notes,\nweek by week'}
         </Text>
-        <Text variant="headline" weight={400} color="secondaryText">
+        <Text variant="headline" weight={400} color="secondaryText" style={styles.description}>
           Connect your timetable and every module gets a note for every teaching week.
         </Text>
         <View style={styles.privacy}>
           <IconTile icon={LockIcon} tone="green" />
           <Text variant="section" weight={400} style={styles.privacyText}>
-            No account. Your timetable and notes stay on this phone.
+            No account. Your timetable and notes stay on this device.
           </Text>
         </View>
       </View>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   heading: { marginTop: SPACING.md },
+  description: { maxWidth: 400 },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
   privacyText: { flex: 1 },
 });

@@ -19,7 +19,11 @@ function BriefBlock({ isHeading, markerText, text, listDepth }: DisplayBlock): R
       <View
         style={[styles.block, isHeading && styles.heading, { marginLeft: listDepth * SPACING.xl }]}
       >
-        {markerText !== null && <Text color="secondaryText">{markerText}</Text>}
+        {markerText !== null && (
+          <Text color="secondaryText" style={styles.marker}>
+            {markerText}
+          </Text>
+        )}
         <Text selectable variant={isHeading ? 'headline' : 'body'} style={styles.text}>
           {text}
         </Text>
@@ -58,5 +62,6 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactEleme
 const styles = StyleSheet.create({
   block: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.xs },
   heading: { paddingTop: SPACING.lg },
+  marker: { minWidth: SPACING.lg },
   text: { flex: 1 },
 });

@@ -56,6 +56,7 @@ export function ProposalEditor({
 
   return (
     <ScrollScreen
+      hasFooterBorder
       topBar={<TopBar onBack={requestBack} />}
       footer={
         <Button

@@ -1,6 +1,7 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
-import type { ReactElement } from 'react';
+import InfoIcon from 'lucide-react-native/icons/info';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/features/app-data';
@@ -12,7 +13,7 @@ import { Text } from '@/ui/Text';
 import type { PlanOffer, PurchaseStatus } from '@/use-cases/purchases/purchasePlan';
 
 import type { Paywall } from './usePaywall';
-import { useRestorePurchases } from './useRestorePurchases';
+import { NO_PURCHASE_MESSAGE, useRestorePurchases } from './useRestorePurchases';
 
 function formatPurchaseLabel({ plan, displayPrice }: PlanOffer): string {
   return {
@@ -44,18 +45,27 @@ function PurchaseNotice({ status }: { status: PurchaseStatus | undefined }): Rea
 export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
   const { selectedOffer, purchaseStatus, isPurchasing, startPurchase } = paywall;
   const { termsUrl, privacyPolicyUrl } = useServices().configuration;
-  const restore = useRestorePurchases();
+  // The default toast would cover the purchase button.
+  const [hasNothingToRestore, setHasNothingToRestore] = useState(false);
+  const restore = useRestorePurchases(() => setHasNothingToRestore(true));
   const { run: openUrl } = useAction(({ services }, url: string) => services.linking.openUrl(url));
 
   return (
     <View style={styles.footer}>
-      <PurchaseNotice status={purchaseStatus} />
+      {hasNothingToRestore ? (
+        <Banner icon={InfoIcon} tone="slate" title={NO_PURCHASE_MESSAGE} />
+      ) : (
+        <PurchaseNotice status={purchaseStatus} />
+      )}
       {selectedOffer && (
         <Button
           label={formatPurchaseLabel(selectedOffer)}
           isLoading={isPurchasing}
           style={styles.purchaseButton}
-          onPress={() => startPurchase(selectedOffer.plan)}
+          onPress={() => {
+            setHasNothingToRestore(false);
+            startPurchase(selectedOffer.plan);
+          }}
         />
       )}
       <View style={styles.links}>

@@ -5,13 +5,17 @@ import { type Action, useAction } from '@/features/app-data';
 import { showToast } from '@/ui/showToast';
 import { restorePurchases } from '@/use-cases/purchases/refreshEntitlements';
 
-export function useRestorePurchases(): Action<[]> {
+export const NO_PURCHASE_MESSAGE = 'Nothing to restore on this store account';
+
+function showNoPurchaseToast(): void {
+  showToast({ icon: InfoIcon, message: NO_PURCHASE_MESSAGE });
+}
+
+export function useRestorePurchases(onNoPurchase: () => void = showNoPurchaseToast): Action<[]> {
   return useAction(restorePurchases, {
-    onSuccess: (isRestored) =>
-      showToast(
-        isRestored
-          ? { icon: CircleCheckIcon, message: 'Purchase restored' }
-          : { icon: InfoIcon, message: 'Nothing to restore on this store account' },
-      ),
+    onSuccess(isRestored) {
+      if (isRestored) showToast({ icon: CircleCheckIcon, message: 'Purchase restored' });
+      else onNoPurchase();
+    },
   });
 }

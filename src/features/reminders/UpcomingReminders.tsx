@@ -93,7 +93,7 @@ export function UpcomingReminders(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  day: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { flex: 1, minWidth: '70%' },
 });

@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <ScrollScreen>
-      <ScreenHeader overline="Everything stays on this phone" title="Settings" />
+      <ScreenHeader overline="Everything stays on this device" title="Settings" />
       <Section title="Reading">
         <ListGroup>
           <ListRow

@@ -82,7 +82,7 @@ export function CalendarPicker({
         <EmptyState
           icons={[CalendarIcon, LockIcon, BookOpenIcon]}
           title="Calendar access is off"
-          message="Allow full access so we can find your modules. We only read your calendar, and it stays on this phone."
+          message="Allow full access so we can find your modules. We only read your calendar, and it stays on this device."
           action={{ label: 'Allow access', onPress: restoreAccess.run }}
         />
       );

@@ -13,6 +13,7 @@ import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { TextField } from '@/ui/TextField';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { type BriefFile, pickBriefFile } from '@/use-cases/planning/pickBriefFile';
 
 import { BriefReader } from './BriefReader';
@@ -34,6 +35,7 @@ export function BriefSourceField({
   errorMessage,
   onChange,
 }: BriefSourceFieldProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   const [fileState, setFileState] = useState<FileState>({ status: 'idle' });
   const showError = (error: Error): void => setFileState({ status: 'failed', error });
   const pickFile = useAction(pickBriefFile, {
@@ -109,11 +111,11 @@ export function BriefSourceField({
         placeholder="The question, its parts and the word count"
         value={source.pastedText}
         errorMessage={errorMessage}
-        style={styles.pastedText}
+        style={isLargeText ? styles.largePastedText : styles.pastedText}
         onChangeText={(pastedText) => onChange({ ...source, pastedText })}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ pastedText: { height: 132 } });
+const styles = StyleSheet.create({ pastedText: { height: 132 }, largePastedText: { height: 168 } });
