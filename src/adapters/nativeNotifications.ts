@@ -19,7 +19,7 @@ const DONE_ACTION_ID = 'done';
 
 const CHANNEL_NAMES: Record<NotificationChannel, string> = {
   deadlines: 'Deadlines and exams',
-  recall: 'Spaced recall',
+  recall: 'Bring notes back',
   subscription: 'Subscription',
 };
 

@@ -18,5 +18,11 @@ defineScreenStates('share-intake', [
   defineShareState('added', 'mid-term', TEXT_ITEM, 'Added to'),
   defineShareState('choose-module', 'week-vacation', TEXT_ITEM, 'Which module?'),
   defineShareState('unsupported', 'mid-term', VIDEO_ITEM, 'wasn’t added'),
+  defineShareState(
+    'too-large',
+    'mid-term',
+    { kind: 'text', text: 'a'.repeat(600_000) },
+    'over 500 KB',
+  ),
   defineShareState('before-setup', 'first-run', TEXT_ITEM, 'once you’re set up'),
 ]);

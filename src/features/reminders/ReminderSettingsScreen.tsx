@@ -33,7 +33,7 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
   reading: { title: 'Reading', icon: BookOpenIcon, tone: 'orange' },
   revision: { title: 'Revision', icon: HourglassIcon, tone: 'teal' },
   exam: { title: 'Exams', icon: GraduationCapIcon, tone: 'pink' },
-  recall: { title: 'Spaced recall', icon: BrainIcon, tone: 'purple' },
+  recall: { title: 'Bring notes back', icon: BrainIcon, tone: 'purple' },
   renewal: { title: 'Plus renewal', icon: SparklesIcon, tone: 'ochre' },
 };
 
