@@ -20,7 +20,7 @@ test.describe('acceptance check 12: spaced recall', () => {
     await openScenario('todos-empty');
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name: /^Reminders/ }).click();
-    await page.getByRole('switch', { name: 'Bring notes back' }).click();
+    await page.getByRole('switch', { name: 'Bring notes back' }).last().click();
     await pressExactButtons(page, 'Back');
     await page.getByRole('tab', { name: 'This Week' }).click();
     await openNote(page, 'Cognition');
