@@ -8,6 +8,7 @@ const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function BrowserDateTimePicker({
   mode,
   value,
+  formattedValue,
   accessibilityLabel,
   appearance,
   onChange,
@@ -24,23 +25,30 @@ export function BrowserDateTimePicker({
     if (isValid(nextValue)) onChange(nextValue);
   }
 
+  // The input is transparent because it would show the browser's date format, not the device's.
   return (
-    <input
-      type={mode}
-      aria-label={accessibilityLabel}
-      value={parts[mode]}
-      onChange={({ target }) => handleInput(target.value)}
+    <span
       style={{
-        height: 44,
+        position: 'relative',
         padding: '0 12px',
-        border: 0,
         borderRadius: 12,
         fontSize: 16,
+        lineHeight: '44px',
         color: textColor,
         colorScheme,
         backgroundColor,
         fontFamily,
       }}
-    />
+    >
+      <span aria-hidden>{formattedValue}</span>
+      <input
+        type={mode}
+        aria-label={accessibilityLabel}
+        value={parts[mode]}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) => handleInput(target.value)}
+        style={{ position: 'absolute', inset: 0, width: '100%', padding: 0, border: 0, opacity: 0 }}
+      />
+    </span>
   );
 }

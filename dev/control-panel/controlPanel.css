@@ -15,7 +15,9 @@
 .preview-page > iframe {
   flex: none;
   max-height: calc(100vh - 44px);
-  border: 6px solid #15161c;
+  margin: 6px;
+  border: 0;
+  outline: 6px solid #15161c;
   border-radius: 32px;
   background: #f5f5f8;
 }
