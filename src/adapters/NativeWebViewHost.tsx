@@ -49,6 +49,7 @@ export function NativeWebViewHost({
       {Platform.OS === 'android' && (
         <TextInput
           ref={keyboardInputRef}
+          accessibilityLabel={accessibilityLabel}
           importantForAccessibility="no-hide-descendants"
           style={styles.keyboardInput}
           onFocus={() => webViewRef.current?.requestFocus()}
