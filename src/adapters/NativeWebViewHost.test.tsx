@@ -10,7 +10,7 @@ import { NativeWebViewHost } from './NativeWebViewHost';
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
 function renderWebView(props) {
-  render(<NativeWebViewHost html="<p></p>" {...props} />);
+  render(<NativeWebViewHost accessibilityLabel="Note editor" html="<p></p>" {...props} />);
   return WebView.mock.lastCall[0];
 }
 
