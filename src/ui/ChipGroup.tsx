@@ -5,8 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { RadioPill } from './RadioPill';
 
 /** Keeps part of the previous chip in view, which shows that the row scrolls. */
 const SELECTED_CHIP_INSET = 140;
@@ -47,26 +46,16 @@ export function ChipGroup<Value extends string | number | null>({
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable
+          <RadioPill
             key={String(value)}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLabel={label}
+            label={label}
+            labelColor={isSelected ? 'onAccent' : 'text'}
+            isSelected={isSelected}
+            pillStyle={[styles.chip, isSelected && styles.selectedChip]}
             style={styles.target}
             onLayout={isSelected ? scrollToChip : undefined}
             onPress={() => onSelect(value)}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text
-                variant="detail"
-                weight={500}
-                color={isSelected ? 'onAccent' : 'text'}
-                numberOfLines={1}
-              >
-                {label}
-              </Text>
-            </View>
-          </Touchable>
+          />
         );
       })}
     </View>

@@ -5,8 +5,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 import type { SelectionProps } from './ChipGroup';
 import { createThemedStyles } from './createThemedStyles';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { RadioPill } from './RadioPill';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   /** Fits the labels. Set it in a row, which Yoga would otherwise let the segments fill. */
@@ -26,25 +25,15 @@ export function SegmentedControl<Value extends string | number>({
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable
+          <RadioPill
             key={value}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLabel={label}
+            label={label}
+            labelColor={isSelected ? 'text' : 'secondaryText'}
+            isSelected={isSelected}
+            pillStyle={[styles.segment, isSelected && styles.selectedSegment]}
             style={[styles.target, !isCompact && styles.stretchedTarget]}
             onPress={() => onSelect(value)}
-          >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text
-                variant="detail"
-                weight={500}
-                color={isSelected ? 'text' : 'secondaryText'}
-                numberOfLines={1}
-              >
-                {label}
-              </Text>
-            </View>
-          </Touchable>
+          />
         );
       })}
     </View>
