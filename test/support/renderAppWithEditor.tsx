@@ -12,9 +12,9 @@ jest.mock('zustand/vanilla', () => {
   return {
     createStore(createState) {
       const store = createStore(createState);
-      const subscribe = (listener) =>
+      const subscribeToStore = (listener) =>
         store.subscribe((...states) => void testingLibrary.act(() => listener(...states)));
-      return { ...store, subscribe };
+      return { ...store, subscribe: subscribeToStore };
     },
   };
 });

@@ -14,7 +14,7 @@ export function createTaskItemView({ node, view, getPosition, channel }: NodeVie
   const contentDOM = createElement('div');
   const dom = createElement('li', '', label, contentDOM);
 
-  function update(taskItem: Node): boolean {
+  function updateTaskItem(taskItem: Node): boolean {
     checkbox.checked = taskItem.attrs.checked;
     checkbox.ariaLabel = taskItem.child(0).textContent || 'Empty to-do';
     dom.dataset.checked = String(taskItem.attrs.checked);
@@ -37,6 +37,11 @@ export function createTaskItemView({ node, view, getPosition, channel }: NodeVie
     channel.send({ type: 'taskToggled', todoId, isChecked });
   });
 
-  update(node);
-  return { dom, contentDOM, update, stopEvent: (event) => event.composedPath().includes(label) };
+  updateTaskItem(node);
+  return {
+    dom,
+    contentDOM,
+    update: updateTaskItem,
+    stopEvent: (event) => event.composedPath().includes(label),
+  };
 }
