@@ -53,6 +53,19 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import from date-fns/<function>. Metro bundles and evaluates the whole index.',
+          allowTypeImports: true,
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   importBoundaryConfigs,

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import BatteryIcon from 'lucide-react-native/icons/battery-full';
 import SignalIcon from 'lucide-react-native/icons/signal';
 import WifiIcon from 'lucide-react-native/icons/wifi';

@@ -1,4 +1,6 @@
-import { format, max, min } from 'date-fns';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '@/domain/text/formatText';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
 
 import type { PreviewControls } from '../browser/previewControls';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { CLOUD_BACKUP_STATUS, LAST_SEEN_CLOUD_BACKUP_STATE } from '@/database/backup/backupState';
 import { setDeviceState } from '@/database/deviceState';

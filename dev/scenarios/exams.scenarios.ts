@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import { listExams } from '@/database/exams';
 import { listImportCandidates } from '@/domain/exams/importCandidates';

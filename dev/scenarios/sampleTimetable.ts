@@ -1,4 +1,6 @@
-import { addDays, addHours, setHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { setHours } from 'date-fns/setHours';
 
 import type { CalendarEvent } from '@/domain/timetable/calendarEvent';
 

@@ -1,4 +1,5 @@
-import { addDays, subHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
 
 import { listExams } from '@/database/exams';
 import { listModules } from '@/database/modules';

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { parseCalendarDate } from './calendarDate';
 import { type CalendarProfile, getCalendarRules } from './calendarProfile';

@@ -1,4 +1,5 @@
-import { isWeekend, previousFriday } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { previousFriday } from 'date-fns/previousFriday';
 
 import { type CalendarDate, parseCalendarDate } from './calendarDate';
 import { getTermEndDate, type WeekRange } from './term';

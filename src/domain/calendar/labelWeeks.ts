@@ -1,4 +1,4 @@
-import { getISOWeek } from 'date-fns';
+import { getISOWeek } from 'date-fns/getISOWeek';
 import { enGB } from 'date-fns/locale/en-GB';
 
 import { type CalendarDate, parseCalendarDate } from './calendarDate';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { daysInWeek } from 'date-fns/constants';
 
 import { getShare } from '../timetable/statistics';

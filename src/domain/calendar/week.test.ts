@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 
 import { setTimeZone } from '@test/support/setTimeZone';

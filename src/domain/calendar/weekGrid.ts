@@ -1,4 +1,5 @@
-import { type Day, startOfWeek } from 'date-fns';
+import type { Day } from 'date-fns';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 import {
   addCalendarDays,

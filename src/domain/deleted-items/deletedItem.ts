@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subDays } from 'date-fns/subDays';
 
 export const RETENTION_DAY_COUNT = 30;
 

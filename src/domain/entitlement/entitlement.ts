@@ -1,4 +1,6 @@
-import { addDays, addMonths, differenceInMonths } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { type Entitlement, getPassExpiry, type PurchasePlan } from './entitlement';
 import { DAYS_PER_WEEK } from '../calendar/week';

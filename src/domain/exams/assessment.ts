@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import { createExamTime, type ExamFormat, type ExamTime } from './exam';
 import { toCalendarDate } from '../calendar/calendarDate';

@@ -1,4 +1,8 @@
-import { addHours, differenceInCalendarDays, endOfDay, set, startOfDay } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';

@@ -1,4 +1,7 @@
-import { endOfISOWeek, max, min, startOfISOWeek } from 'date-fns';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { groupByKey } from '../collections';
 import type { CachedClass, ClassSource, ModuleClass } from './moduleClass';

@@ -1,4 +1,10 @@
-import { addDays, clamp, min, setHours, startOfDay, subDays, subHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { clamp } from 'date-fns/clamp';
+import { min } from 'date-fns/min';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
 import { parseCalendarDate } from '../calendar/calendarDate';
 import type { Todo, TodoType } from '../todos/todo';

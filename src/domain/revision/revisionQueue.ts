@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, min, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Confidence, Rating, Topic } from './topic';
 import { countDaysToExam, type Exam, isExamOver } from '../exams/exam';

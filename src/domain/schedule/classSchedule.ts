@@ -1,4 +1,4 @@
-import { areIntervalsOverlapping } from 'date-fns';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 
 import type { ModuleClass } from '../modules/moduleClass';
 

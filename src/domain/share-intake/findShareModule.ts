@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { ModuleClass } from '../modules/moduleClass';
 import { isClassInProgress } from '../schedule/classSchedule';

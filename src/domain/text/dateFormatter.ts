@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, isSameMonth, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 
 export interface DateFormatter {
   /** "14:00" */

@@ -1,4 +1,5 @@
-import { addHours, addWeeks } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
 
 import {
   buildCalendarEvent,

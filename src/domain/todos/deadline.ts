@@ -1,4 +1,9 @@
-import { addDays, differenceInCalendarDays, isSameYear, max, set, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { max } from 'date-fns/max';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Deadline } from './todo';
 import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarIcon from 'lucide-react-native/icons/calendar';

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { type ReactElement, useState } from 'react';
 
 import { toCalendarDate } from '@/domain/calendar/calendarDate';

@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import RotateIcon from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { useSettings } from '@/features/app-data';
 import { useDeletedItems } from '@/features/deleted-items';

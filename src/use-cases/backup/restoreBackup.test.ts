@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { UNDO_POINT } from '@/database/backup/backupState';
 import { getDeviceState } from '@/database/deviceState';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { listAssetPaths } from '@/database/backup/backupQueries';
 import { RESTORE_ASSET_PATHS, UNDO_POINT, type UndoPoint } from '@/database/backup/backupState';

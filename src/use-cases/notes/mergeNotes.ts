@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 
 import type { QueryExecutor } from '@/database/Database';
 import { getNoteBodyById } from '@/database/noteBodies';

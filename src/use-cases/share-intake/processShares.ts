@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 
 import { listClassesBetween } from '@/database/classes';
 import { getDeviceState } from '@/database/deviceState';

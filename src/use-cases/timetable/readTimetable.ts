@@ -1,4 +1,5 @@
-import { addMonths, startOfISOWeek } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { listConnectedCalendars } from '@/database/connectedCalendars';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';

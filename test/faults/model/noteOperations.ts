@@ -1,4 +1,5 @@
-import { addWeeks, subDays } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { subDays } from 'date-fns/subDays';
 
 import { listDeletedItems } from '@/database/deletedItems';
 import { listModules } from '@/database/modules';

@@ -1,5 +1,6 @@
 import { GB, type ParsedResult, casual as US } from 'chrono-node/en';
-import { isExists, setYear } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
+import { setYear } from 'date-fns/setYear';
 
 import {
   addCalendarDays,

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { toCalendarDate } from '../../calendar/calendarDate';
 import type { Week } from '../../calendar/week';

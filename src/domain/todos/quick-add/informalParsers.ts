@@ -1,5 +1,10 @@
 import type { Parser } from 'chrono-node/en';
-import { addDays, addMonths, addWeeks, endOfMonth, max, setDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { max } from 'date-fns/max';
+import { setDay } from 'date-fns/setDay';
 
 import { DAYS_PER_WEEK } from '../../calendar/week';
 import { FRIDAY_INDEX } from '../deadline';

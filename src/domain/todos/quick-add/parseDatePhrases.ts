@@ -1,5 +1,6 @@
 import { casual, type Chrono, GB, type ParsedResult } from 'chrono-node/en';
-import { differenceInCalendarDays, subYears } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subYears } from 'date-fns/subYears';
 
 import { isDayBeforeMonth } from '../../text/dateOrder';
 import type { TimeOfDay } from '../deadline';

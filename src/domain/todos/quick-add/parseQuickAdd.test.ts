@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
 
 import { parseQuickAdd } from './parseQuickAdd';

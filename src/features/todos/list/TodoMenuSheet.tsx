@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CheckIcon from 'lucide-react-native/icons/check';
