@@ -41,6 +41,8 @@ export function connectBrowserApis(services: FakeDeviceServices): void {
     const isPrintedHtml = fileName.endsWith('.pdf') && content[0] === '<'.charCodeAt(0);
     downloadFile(isPrintedHtml ? `${fileName}.html` : fileName, content);
   };
+  services.pdfViewer.onShowPdf = (content) =>
+    window.open(URL.createObjectURL(new Blob([content.slice()], { type: 'application/pdf' })));
   services.linking.onOpenUrl = (url) => window.open(url, '_blank', 'noopener');
   services.diagnostics.onReportError = console.warn;
 

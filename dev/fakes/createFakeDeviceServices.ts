@@ -19,6 +19,7 @@ import { FakeImageProcessor } from './FakeImageProcessor';
 import { FakeLanguageModel } from './FakeLanguageModel';
 import { FakeLinkingService } from './FakeLinkingService';
 import { FakeNotificationService } from './FakeNotificationService';
+import { FakePdfViewer } from './FakePdfViewer';
 import { FakePrinter } from './FakePrinter';
 import { FakePurchaseService } from './FakePurchaseService';
 import { FakeShareService } from './FakeShareService';
@@ -41,6 +42,7 @@ export interface FakeDeviceServices extends DeviceServices {
   languageModel: FakeLanguageModel;
   linking: FakeLinkingService;
   notifications: FakeNotificationService;
+  pdfViewer: FakePdfViewer;
   printer: FakePrinter;
   purchases: FakePurchaseService;
   share: FakeShareService;
@@ -95,6 +97,7 @@ export function createFakeDeviceServices({
     languageModel: new FakeLanguageModel(),
     linking: new FakeLinkingService(),
     notifications: new FakeNotificationService(clock),
+    pdfViewer: new FakePdfViewer(fileStorage),
     printer: new FakePrinter(fileStorage),
     purchases: new FakePurchaseService(clock, configuration),
     share: new FakeShareService(fileStorage),

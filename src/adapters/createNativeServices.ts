@@ -22,6 +22,7 @@ import { nativeImageProcessor } from './nativeImageProcessor';
 import { nativeLanguageModel } from './nativeLanguageModel';
 import { nativeLinking } from './nativeLinking';
 import { createNativeNotifications } from './nativeNotifications';
+import { nativePdfViewer } from './nativePdfViewer';
 import { nativePrinter } from './nativePrinter';
 import { createNativePurchases } from './nativePurchases';
 import { createNativeShare } from './nativeShare';
@@ -65,6 +66,7 @@ export function createNativeServices(): Services {
     languageModel: nativeLanguageModel,
     linking: nativeLinking,
     notifications: createNativeNotifications(),
+    pdfViewer: nativePdfViewer,
     printer: nativePrinter,
     purchases: createNativePurchases(release.productIds, applicationId),
     share: createNativeShare(),

@@ -16,6 +16,7 @@ import type { ImageProcessor } from './ImageProcessor';
 import type { LanguageModel } from './LanguageModel';
 import type { LinkingService } from './LinkingService';
 import type { NotificationService } from './NotificationService';
+import type { PdfViewer } from './PdfViewer';
 import type { Printer } from './Printer';
 import type { PurchaseService } from './PurchaseService';
 import type { ShareService } from './ShareService';
@@ -41,6 +42,7 @@ export interface DeviceServices {
   languageModel: LanguageModel;
   linking: LinkingService;
   notifications: NotificationService;
+  pdfViewer: PdfViewer;
   printer: Printer;
   purchases: PurchaseService;
   share: ShareService;

@@ -2,25 +2,32 @@ import { getStringAttribute } from '@/domain/document/nodeAttributes';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { useAction } from '@/features/app-data';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { sendAsset } from '@/use-cases/assets/sendAsset';
+import { openPdf, sendAsset } from '@/use-cases/assets/exportAsset';
 import { openLink } from '@/use-cases/notes/openLink';
 
 interface ContentOpener {
-  /** Shows a picture full screen, or hands a PDF to the system. */
+  /** Shows a picture or a PDF full screen. */
   openAsset: (node: DocumentNode) => void;
+  shareAsset: (node: DocumentNode) => void;
   openLink: (href: string) => void;
+}
+
+function getAssetId(node: DocumentNode): string {
+  return getStringAttribute(node, 'assetId') ?? '';
 }
 
 export function useContentOpener(): ContentOpener {
   const { navigateTo } = useAppNavigation();
-  const sendAttachment = useAction(sendAsset);
+  const openPdfAction = useAction(openPdf);
+  const sendAction = useAction(sendAsset);
 
   return {
     openAsset(node) {
-      const assetId = getStringAttribute(node, 'assetId') ?? '';
+      const assetId = getAssetId(node);
       if (node.type === 'image') navigateTo('Picture', { assetId });
-      else sendAttachment.run(assetId);
+      else openPdfAction.run(assetId);
     },
+    shareAsset: (node) => sendAction.run(getAssetId(node)),
     openLink: useAction(openLink).run,
   };
 }

@@ -17,8 +17,8 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen } from '@/ui/Screen';
 import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 import { TopBar } from '@/ui/TopBar';
+import { sendAsset } from '@/use-cases/assets/exportAsset';
 import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
-import { sendAsset } from '@/use-cases/assets/sendAsset';
 
 import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
 

@@ -8,7 +8,6 @@ import {
 
 import { insertPastedPicture, insertPdf, insertPictures } from './insertFiles';
 import { loadImageSource } from '../assets/loadImageSource';
-import { sendAsset } from '../assets/sendAsset';
 
 const PICTURE_FILE = { fileName: 'board.jpg', content: 'pixels' };
 
@@ -62,13 +61,12 @@ it('returns a pasted picture with its placeholder', async () => {
   expect(page.commands).toMatchObject([{ type: 'insertNodes', placeholder: '[Picture 2]' }]);
 });
 
-it('sends an attached PDF under its original name', async () => {
+it('inserts a PDF as an attachment with its file name', async () => {
   context.services.filePicker.queueFile({ fileName: 'Week 4.pdf', content: '%PDF-1.7' });
+
   await insertPdf(context, target);
 
-  await sendAsset(context, getInsertedNodes()[0].attrs.assetId);
-
-  expect(context.services.share.sentFiles).toMatchObject([
-    { fileName: 'Week 4.pdf', mimeType: 'application/pdf' },
+  expect(getInsertedNodes()).toMatchObject([
+    { type: 'attachment', attrs: { fileName: 'Week 4.pdf' } },
   ]);
 });

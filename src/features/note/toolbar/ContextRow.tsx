@@ -3,6 +3,7 @@ import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import RedoIcon from 'lucide-react-native/icons/redo-2';
+import ShareIcon from 'lucide-react-native/icons/share';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
@@ -19,14 +20,26 @@ import { useTodoTags } from '../useTodoTags';
 
 function AssetTools({ node }: { node: DocumentNode }): ReactElement {
   const { sendCommand } = usePane();
-  const { openAsset } = useContentOpener();
+  const { openAsset, shareAsset } = useContentOpener();
   const name = node.type === 'image' ? 'picture' : 'PDF';
   return (
     <>
-      <ToolChip icon={MaximizeIcon} label={`Open ${name}`} onPress={() => openAsset(node)} />
+      <ToolChip
+        icon={MaximizeIcon}
+        label="Open"
+        accessibilityLabel={`Open ${name}`}
+        onPress={() => openAsset(node)}
+      />
+      <ToolChip
+        icon={ShareIcon}
+        label="Share"
+        accessibilityLabel={`Share ${name}`}
+        onPress={() => shareAsset(node)}
+      />
       <ToolChip
         icon={TrashIcon}
-        label={`Delete ${name}`}
+        label="Delete"
+        accessibilityLabel={`Delete ${name}`}
         tone="danger"
         onPress={() => sendCommand({ type: 'deleteSelectedNode' })}
       />
