@@ -3,5 +3,10 @@ export const WEEKDAY_SOURCE =
   '(?:(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat)';
 export const MONTH_SOURCE =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
+/** "at 4", "14:00", "5pm" or "12 noon" */
+const TIME_SOURCE =
+  '(?:(?:at|by|@) ?\\d|\\d{1,2}(?::\\d\\d| ?[ap]m\\b)|(?:at |by |12 ?)?(?:noon|midday|midnight)\\b)';
+/** A lookahead for a time, or for nothing but punctuation and masked text up to the end. */
+export const PHRASE_END_SOURCE = `(?=\\W*$|\\W+${TIME_SOURCE}|\\s+for\\s+\\|+$)`;
 export const TIME_UNIT_SOURCE =
   '(?:[smhdwy]|(?:sec|second|min|minute|hr|hour|day|week|month|quarter|yr|year)s?)';

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { max } from 'date-fns/max';
 
-import { toCalendarDate } from '../../calendar/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../../calendar/calendarDate';
 import type { Week } from '../../calendar/week';
 import { createDeadline, getDefaultDueDay, getWeekdayInWeek, isOverdue } from '../deadline';
 import type { Deadline } from '../todo';
@@ -14,6 +15,9 @@ export interface DeadlineOptions {
   weeks: readonly Week[];
 }
 
+/** "start of " in "start of week 6" */
+const WEEK_START_PREFIX_PATTERN = /\b(?:start|beginning) of $/i;
+
 /** A date outranks a week number, which a weekday refines. */
 function findDay(
   text: string,
@@ -26,7 +30,13 @@ function findDay(
     return { date, ranges: [weekMatch.range, dayPhrase] };
   }
   if (dayPhrase) return { date: dayPhrase.date, ranges: [dayPhrase] };
-  return weekMatch && { date: getDefaultDueDay(weekMatch.week, now), ranges: [weekMatch.range] };
+  if (!weekMatch) return null;
+
+  const { week, range } = weekMatch;
+  const date = WEEK_START_PREFIX_PATTERN.test(text.slice(0, range.startIndex))
+    ? max([parseCalendarDate(week.startDate), now])
+    : getDefaultDueDay(week, now);
+  return { date, ranges: [range] };
 }
 
 /** Returns the deadline that `text` names, and the ranges that name it. The last date counts. */

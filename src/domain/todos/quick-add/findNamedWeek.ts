@@ -2,9 +2,9 @@ import { createRange, type TextRange } from './textRange';
 import type { CalendarDate } from '../../calendar/calendarDate';
 import { getWeekEndDate, type Week } from '../../calendar/week';
 
-/** "week 6", "wk6" or "6th week", but not the range "week 1-6". */
+/** "week 6", "wk. 6", "w6" or "6th week", but not the ranges "week 1-6" and "w1-w6". */
 export const WEEK_NUMBER_PATTERN =
-  /\b(?:(?:week|wk)\s*(\d{1,2})(?![-–]\d)|(\d{1,2})(?:st|nd|rd|th)\s+week)\b/gi;
+  /\b(?<!\d[-–])(?:(?:(?:week|wk\.?)\s*|w)(\d{1,2})(?![-–.]w?k?\d)|(\d{1,2})(?:st|nd|rd|th)\s+week)\b/gi;
 
 const END_OF_TERM_PATTERN = /\bend of (?:the |this )?(?:term|semester)\b/i;
 

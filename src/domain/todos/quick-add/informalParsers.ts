@@ -5,13 +5,15 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { max } from 'date-fns/max';
 import { setDay } from 'date-fns/setDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { DAYS_PER_WEEK } from '../../calendar/week';
 import { FRIDAY_INDEX } from '../deadline';
-import { MONTH_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
+import { MONTH_SOURCE, PHRASE_END_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
 
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const ORDINAL_SOURCE = '\\d{1,2}(?:st|nd|rd|th)';
 /** Every day of the month, including the 31st, occurs within this many days. */
 const DAY_OF_MONTH_SEARCH_DAYS = 62;
 
@@ -34,9 +36,14 @@ function getUpcomingMonthEnd(now: Date, monthName: string): Date {
   return endOfMonth(addMonths(now, (monthOffset + MONTH_PREFIXES.length) % MONTH_PREFIXES.length));
 }
 
-function findUpcomingDayOfMonth(now: Date, dayOfMonth: string): Date | undefined {
+/** `ordinal` is, for example, "15th". */
+function findUpcomingDayOfMonth(now: Date, ordinal: string): Date | undefined {
   const days = Array.from({ length: DAY_OF_MONTH_SEARCH_DAYS }, (_, index) => addDays(now, index));
-  return days.find((day) => day.getDate() === Number(dayOfMonth));
+  return days.find((day) => day.getDate() === Number.parseInt(ordinal, 10));
+}
+
+function findDayOfNextMonth(now: Date, ordinal: string): Date | undefined {
+  return findUpcomingDayOfMonth(startOfMonth(addMonths(now, 1)), ordinal);
 }
 
 /** `getDay` receives the text of the first capture group of `source`. */
@@ -68,11 +75,25 @@ const WEDNESDAY_PARSER: Parser = {
   },
 };
 
+/** "March the 15th" */
+const MONTH_AND_ORDINAL_PATTERN = new RegExp(
+  `\\b(${MONTH_SOURCE}) the (${ORDINAL_SOURCE})\\b`,
+  'i',
+);
+const MONTH_AND_ORDINAL_PARSER: Parser = {
+  pattern: () => MONTH_AND_ORDINAL_PATTERN,
+  extract: (_, [, monthName = '', ordinal = '']) => ({
+    month: findNameIndex(MONTH_PREFIXES, monthName) + 1,
+    day: Number.parseInt(ordinal, 10),
+  }),
+};
+
 /** Parsers for the informal times and days that chrono-node misses or reads only in part. */
 export const INFORMAL_PARSERS: Parser[] = [
   { pattern: () => /\b12\s*(?:noon|midday)\b/i, extract: () => ({ hour: 12, minute: 0 }) },
   { pattern: () => /\b(?:eod|end of (?:the )?day)\b/i, extract: () => ({ hour: 23, minute: 59 }) },
   WEDNESDAY_PARSER,
+  MONTH_AND_ORDINAL_PARSER,
   createDayParser('this (?:morning|afternoon|evening)', (now) => now),
   createDayParser('tomm?orr?ow|tomoz|tmw|2morr?ow?', (now) => addDays(now, 1)),
   createDayParser(`this week,? (?:on )?(${WEEKDAY_SOURCE})`, getUpcomingWeekday),
@@ -87,11 +108,20 @@ export const INFORMAL_PARSERS: Parser[] = [
       addWeeks(getUpcomingWeekday(now, weekdayName), 1),
     ),
   ),
+  createDayParser('next wk|in a wk', (now) => addWeeks(now, 1)),
+  createDayParser('in (\\d{1,2}) ?wks?', (now, count) => addWeeks(now, Number(count))),
   createDayParser('in a fortnight', (now) => addWeeks(now, 2)),
+  createDayParser('eom|end of (?:the |this )?month|this month', (now) => endOfMonth(now)),
+  createDayParser('end of next month', (now) => endOfMonth(addMonths(now, 1))),
+  createDayParser('next month|in a month', (now) => addMonths(now, 1)),
+  createDayParser('in (\\d{1,2}) months?', (now, count) => addMonths(now, Number(count))),
+  createDayParser(`(${ORDINAL_SOURCE}) (?:of )?next month`, findDayOfNextMonth),
   createDayParser(`end of (${MONTH_SOURCE})(?! \\d{4})`, getUpcomingMonthEnd),
   // "Friday 12th" or "by the 15th", but not "the 5th edition" or "the 15th of March".
   createDayParser(
-    `(?:${WEEKDAY_SOURCE},? (?:the )?|(?:by|on|due) (?:the )?)(\\d{1,2})(?:st|nd|rd|th)(?! (?!at |by |noon|midday|midnight)[a-z])`,
+    `(?:${WEEKDAY_SOURCE},? (?:the )?|(?:by|on|due) (?:the )?)(${ORDINAL_SOURCE})(?! (?!at |by |noon|midday|midnight)[a-z])`,
     findUpcomingDayOfMonth,
   ),
+  // "essay 15th" or "15th 5pm", but not "2nd draft" or "19th-century".
+  createDayParser(`(${ORDINAL_SOURCE})${PHRASE_END_SOURCE}`, findUpcomingDayOfMonth),
 ];

@@ -3,19 +3,26 @@ import { WEEK_NUMBER_PATTERN } from './findNamedWeek';
 import { maskMatches } from './textRange';
 
 const REFERENCE_LABEL_SOURCE =
-  '(?:ch|chap|chapters?|pp?|pages?|qs?|questions?|ss?|sections?|ex|exercises?|arts?|paras?|reg|regulation|directive|[ct]-)';
-const ITEM_LABEL_SOURCE =
-  '(?:set|sheet|pset|lab|quiz|essay|assignment|homework|hw|part|lecture|seminar|tutorial|article)';
+  '(?:ch|chap|chapters?|pp?|pages?|qs?|questions?|ss?|sections?|ex|exercises?|arts?|paras?|fig|figure|table|rule|reg|regulation|directive|[ct]-)';
+const NUMBERED_ITEM_SOURCE = '(?:part|lecture|article)';
+const ITEM_LABEL_SOURCE = `(?:${NUMBERED_ITEM_SOURCE}|set|sheet|pset|lab|quiz|essay|assignment|homework|hw|seminar|tutorial)`;
 /** "26" or "26th", but not the hour of "12:00" or "5 pm". */
 const DAY_OF_MONTH_SOURCE = '\\d{1,2}(?:st|nd|rd|th)?\\b(?![:.]\\d|\\s*(?:[ap]m|noon))';
 
 const NON_DATE_PATTERNS = [
   WEEK_NUMBER_PATTERN,
+  // An ordinal that is not a day: "Sam's 21st", "a 1st", "Henry the 8th", the edition "(3rd)".
+  /(?<=(?:['’]s|\b(?:an?|and|or|my|his|her|their|our|charles|edward|elizabeth|george|henry|james|louis|richard))\s+(?:the\s+)?)\d+(?:st|nd|rd|th)\b(?!\s+\w)|\(\d+(?:st|nd|rd|th)\)/gi,
   // A noun: "the sun", "last friday", "monday's".
   /\b(?:the\s+(?:sun|sat)|last\s+[a-z]+|[a-z]+['’]s)\b/gi,
   // A reference: "ch 3", "pp. 10-12", "para 4.30" or "C-1/05", but not "question 26 feb".
   new RegExp(
     `\\b${REFERENCE_LABEL_SOURCE}\\.?\\s*\\d+(?:[-–.:/,]\\d+)*\\b(?!\\s+${MONTH_SOURCE}\\b(?!\\s+${DAY_OF_MONTH_SOURCE}))`,
+    'gi',
+  ),
+  // An item's decimal number or a price: "lecture 21.2", "pay Sam 5.05".
+  new RegExp(
+    `(?<=\\b(?:${NUMBERED_ITEM_SOURCE}|pay \\w+)\\s+)\\d+\\.\\d+\\b(?!\\.\\d|\\s*[ap]m)`,
     'gi',
   ),
   // A quantity: "2000 words", "1/2 of".

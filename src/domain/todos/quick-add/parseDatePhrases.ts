@@ -4,6 +4,7 @@ import { subYears } from 'date-fns/subYears';
 
 import { isDayBeforeMonth } from '../../text/dateOrder';
 import type { TimeOfDay } from '../deadline';
+import { convertDottedDates } from './convertDottedDates';
 import { TIME_UNIT_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
 import { INFORMAL_PARSERS } from './informalParsers';
 import { maskNonDates } from './maskNonDates';
@@ -75,7 +76,7 @@ function isDeadlinePhrase(result: ParsedResult): boolean {
 
 function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
   return parser
-    .parse(maskNonDates(text), now, { forwardDate: true })
+    .parse(convertDottedDates(maskNonDates(text)), now, { forwardDate: true })
     .filter(isDeadlinePhrase)
     .map((result) => {
       const dayKind = getDayKind(result);

@@ -8,7 +8,7 @@ import { extendRangeStart, maskRange } from './textRange';
 
 /** "due by " in "essay due by Friday". */
 const DEADLINE_PREFIX_PATTERN =
-  /(?:\b(?:due(?: date)?|deadline|by|before|until|no later than|for|on|(?<!hand[ -])in|at|of|the):?\s+|@\s*){1,3}$/i;
+  /(?:\b(?:due(?: date)?|deadline|by|before|until|no later than|w\/c|for|on|(?<!hand[ -])in|at|(?:(?:start|beginning|end) )?of|the):?\s+|@\s*){1,3}$/i;
 
 /** Reads a to-do's type, module and deadline from text such as "essay law204 26 feb noon". */
 export function parseQuickAdd(
