@@ -11,8 +11,11 @@ import type { ScenarioContext, ScenarioMap } from './scenario';
 
 const ESSAY_TODO_ID = 'todo-essay';
 
-/** A mid-term student whose essay has a plan with its first step done. It does not grant Plus. */
-export async function seedAcceptedPlan(context: ScenarioContext): Promise<void> {
+/** A mid-term student whose essay has a plan. It does not grant Plus. */
+export async function seedAcceptedPlan(
+  context: ScenarioContext,
+  completedStepCount = 1,
+): Promise<void> {
   await seedMidTerm(context);
   const now = context.services.clock.getCurrentTime();
   const analysis = analyzeBrief(ESSAY_BRIEF, { today: toCalendarDate(now), isMonthFirst: false });
@@ -25,7 +28,7 @@ export async function seedAcceptedPlan(context: ScenarioContext): Promise<void> 
     analysis,
   });
   const planId = await acceptPlan(context, proposal);
-  for (const { id: stepId } of proposal.steps.slice(0, 1)) {
+  for (const { id: stepId } of proposal.steps.slice(0, completedStepCount)) {
     await editPlanSteps(context, planId, { type: 'setState', stepId, state: 'done', now });
   }
 }
@@ -36,6 +39,11 @@ export const scenarios: ScenarioMap = {
     await seedAcceptedPlan(context);
     context.services.clock.setCurrentTime(new Date(2027, 1, 10, 10, 24));
   },
+  'plan-deadline-passed': async (context) => {
+    await seedAcceptedPlan(context);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 25, 10, 24));
+  },
+  'plan-steps-completed': (context) => seedAcceptedPlan(context, Infinity),
   'plan-deadline-moved': async (context) => {
     await seedAcceptedPlan(context);
     await updateTodo(context.database, ESSAY_TODO_ID, { dueDate: '2027-03-10' });

@@ -40,6 +40,7 @@ export async function findPlan(executor: QueryExecutor, planId: string): Promise
       module: moduleColumns,
       dueDate: todos.dueDate,
       scheduledDueDate: plans.scheduledDueDate,
+      completedAt: todos.completedAt,
       wordCount: plans.wordCount,
       includesHolidays: plans.includesHolidays,
     })

@@ -103,5 +103,16 @@ defineScreenStates('plan', [
   }),
   { name: 'without-plus', scenario: 'plan-accepted', prepare: openPlan },
   { name: 'behind-schedule', scenario: 'plan-behind,plus', prepare: openPlan },
+  { name: 'steps-completed', scenario: 'plan-steps-completed,plus', prepare: openPlan },
+  { name: 'deadline-passed', scenario: 'plan-deadline-passed,plus', prepare: openPlan },
+  {
+    name: 'change-deadline',
+    scenario: 'plan-deadline-passed,plus',
+    prepare: async (page) => {
+      await openPlan(page);
+      await pressButton(page, 'Change the deadline');
+      await page.getByRole('radio', { name: '1 more week' }).click();
+    },
+  },
   { name: 'deadline-moved', scenario: 'plan-deadline-moved,plus', prepare: openPlan },
 ]);

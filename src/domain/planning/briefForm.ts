@@ -58,13 +58,18 @@ export interface DetailErrors {
   dueDate?: string;
 }
 
+export function findDueDateError(dueDate: CalendarDate | null, today: CalendarDate): string | null {
+  if (dueDate === null) return 'Add the date it’s due.';
+  return dueDate < today ? 'That date has passed. Choose a later one.' : null;
+}
+
 export function findDetailErrors(
   { title, dueDate }: AssignmentDetails,
   today: CalendarDate,
 ): DetailErrors {
   const errors: DetailErrors = {};
   if (title.trim() === '') errors.title = 'Give the assignment a name.';
-  if (dueDate === null) errors.dueDate = 'Add the date it’s due.';
-  else if (dueDate < today) errors.dueDate = 'That date has passed. Choose a later one.';
+  const dueDateError = findDueDateError(dueDate, today);
+  if (dueDateError !== null) errors.dueDate = dueDateError;
   return errors;
 }

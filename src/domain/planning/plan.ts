@@ -69,6 +69,8 @@ export interface Plan {
   /** The assignment's due date, or `scheduledDueDate` if the student removed it. */
   dueDate: CalendarDate;
   scheduledDueDate: CalendarDate;
+  /** When the assignment was completed, whatever the state of its steps. */
+  completedAt: Date | null;
   wordCount: number | null;
   includesHolidays: boolean;
   steps: PlanStep[];

@@ -1,3 +1,4 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -14,9 +15,14 @@ import { deletePlan, restorePlan } from '@/use-cases/planning/deletePlan';
 interface PlanMenuButtonProps {
   planId: string;
   onReschedule: () => void;
+  onChangeDeadline: () => void;
 }
 
-export function PlanMenuButton({ planId, onReschedule }: PlanMenuButtonProps): ReactElement {
+export function PlanMenuButton({
+  planId,
+  onReschedule,
+  onChangeDeadline,
+}: PlanMenuButtonProps): ReactElement {
   const { goBack, navigateTo } = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const restoreAction = useAction(restorePlan);
@@ -33,6 +39,7 @@ export function PlanMenuButton({ planId, onReschedule }: PlanMenuButtonProps): R
       icon: FileTextIcon,
       onPress: () => navigateTo('BriefText', { planId }),
     },
+    { title: 'Change the deadline', icon: CalendarIcon, onPress: onChangeDeadline },
     { title: 'Spread what’s left', icon: CalendarClockIcon, tone: 'orange', onPress: onReschedule },
     {
       title: 'Delete plan',

@@ -1,7 +1,7 @@
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findPlan } from '@/database/plans';
@@ -19,8 +19,10 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { editPlanSteps, reschedulePlan } from '@/use-cases/planning/editPlan';
+import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
 
 import { HolidaySwitch } from './HolidaySwitch';
+import { PlanDeadlineSheet } from './PlanDeadlineSheet';
 import { PlanHeader } from './PlanHeader';
 import { PlanMenuButton } from './PlanMenuButton';
 import { PlanProgressBar } from './PlanProgressBar';
@@ -34,13 +36,20 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
   const { isPlus, requirePlus } = useEntitlement();
   const editAction = useAction(editPlanSteps);
   const rescheduleAction = useAction(reschedulePlan);
+  const completeAction = useAction(setTodoCompleted);
+  const [isChangingDeadline, setIsChangingDeadline] = useState(false);
+  const changeDeadline = (): void => setIsChangingDeadline(true);
   const rescheduleSteps = (): void => requirePlus(() => rescheduleAction.run(planId));
 
   return (
     <ScrollScreen
       topBar={
         <TopBar>
-          <PlanMenuButton planId={planId} onReschedule={rescheduleSteps} />
+          <PlanMenuButton
+            planId={planId}
+            onReschedule={rescheduleSteps}
+            onChangeDeadline={changeDeadline}
+          />
         </TopBar>
       }
     >
@@ -50,7 +59,12 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
           <View style={styles.progress}>
             <PlanProgressBar plan={plan} />
           </View>
-          <ScheduleBanner status={getScheduleStatus(plan, today)} onReschedule={rescheduleSteps} />
+          <ScheduleBanner
+            status={getScheduleStatus(plan, today)}
+            onReschedule={rescheduleSteps}
+            onChangeDeadline={changeDeadline}
+            onComplete={() => completeAction.run(plan.todoId, true)}
+          />
         </>
       )}
       <StepList
@@ -67,6 +81,9 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
         />
       ) : (
         <Footnote>You can still tick off these steps. Changing them needs Plus.</Footnote>
+      )}
+      {isChangingDeadline && (
+        <PlanDeadlineSheet plan={plan} onClose={() => setIsChangingDeadline(false)} />
       )}
     </ScrollScreen>
   );

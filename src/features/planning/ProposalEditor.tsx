@@ -72,6 +72,7 @@ export function ProposalEditor({
         <ScheduleBanner
           status={getScheduleStatus({ steps, dueDate, scheduledDueDate: dueDate }, today)}
           onReschedule={() => rescheduleSteps(includesHolidays)}
+          onChangeDeadline={requestBack}
         />
       )}
       <HolidaySwitch options={scheduleOptions} onChange={rescheduleSteps} />

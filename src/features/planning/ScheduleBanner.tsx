@@ -13,9 +13,17 @@ import { useDateFormatter } from '@/ui/TimeProvider';
 interface ScheduleBannerProps {
   status: ScheduleStatus;
   onReschedule: () => void;
+  onChangeDeadline: () => void;
+  /** Omitted in a proposal, which has no assignment yet. */
+  onComplete?: () => void;
 }
 
-export function ScheduleBanner({ status, onReschedule }: ScheduleBannerProps): ReactElement {
+export function ScheduleBanner({
+  status,
+  onReschedule,
+  onChangeDeadline,
+  onComplete,
+}: ScheduleBannerProps): ReactElement {
   const { formatDate } = useDateFormatter();
   const rescheduleAction = { label: 'Spread what’s left', onPress: onReschedule };
 
@@ -65,10 +73,21 @@ export function ScheduleBanner({ status, onReschedule }: ScheduleBannerProps): R
           icon={TriangleAlertIcon}
           tone="danger"
           title="The deadline has passed"
-          message="If you have an extension, change the assignment’s date in To-dos."
+          message="If you have an extension, set the new date and carry on."
+          action={{ label: 'Change the deadline', onPress: onChangeDeadline }}
         />
       );
-    case 'finished':
-      return <Banner icon={CircleCheckIcon} tone="green" title="Every step is done" />;
+    case 'stepsCompleted':
+      return (
+        <Banner
+          icon={CircleCheckIcon}
+          tone="green"
+          title="Every step is done"
+          message="Tick off the assignment to stop its reminders."
+          action={onComplete && { label: 'I’ve handed it in', onPress: onComplete }}
+        />
+      );
+    case 'assignmentCompleted':
+      return <Banner icon={CircleCheckIcon} tone="green" title="This assignment is done" />;
   }
 }

@@ -1,9 +1,8 @@
-import { set } from 'date-fns/set';
-
 import type { QueryExecutor } from '@/database/Database';
 import { deleteAssignmentPlan, insertPlan, replaceSteps } from '@/database/plans';
 import { getTodo, insertTodo, listOpenTodos, updateTodo } from '@/database/todos';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { moveDeadline } from '@/domain/todos/deadline';
 import { type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 import type { DeviceServices } from '@/services/Services';
 
@@ -53,12 +52,7 @@ async function saveAssignment(
   const todo = todoId === null ? null : await getTodo(transaction, todoId);
   if (!todo) return ensureAssignment(transaction, services, input);
 
-  const dueAt =
-    todo.dueAt &&
-    set(parseCalendarDate(dueDate), {
-      hours: todo.dueAt.getHours(),
-      minutes: todo.dueAt.getMinutes(),
-    });
+  const { dueAt } = moveDeadline(todo, parseCalendarDate(dueDate));
   await updateTodo(transaction, todo.id, { ...input, dueAt });
   return todo.id;
 }
@@ -69,14 +63,13 @@ export function acceptPlan(
   proposal: PlanProposal,
 ): Promise<string> {
   const { analysis, briefText, dueDate, includesHolidays, moduleId } = proposal;
+  const selectedDeadlines = proposal.interimDeadlines.filter(({ isSelected }) => isSelected);
   const now = services.clock.getCurrentTime();
   const planId = services.idGenerator.createId();
 
   return database.runTransaction(async (transaction) => {
     const todoId = await saveAssignment(transaction, services, proposal);
-    for (const { title, date } of proposal.interimDeadlines.filter(
-      ({ isSelected }) => isSelected,
-    )) {
+    for (const { title, date } of selectedDeadlines) {
       await ensureAssignment(transaction, services, createAssignmentInput(title, date, moduleId));
     }
     await deleteAssignmentPlan(transaction, todoId, now);

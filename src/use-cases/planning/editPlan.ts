@@ -1,7 +1,16 @@
+import type { QueryExecutor } from '@/database/Database';
 import { findPlan, listSteps, replaceSteps, updatePlan } from '@/database/plans';
-import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { getTodo, updateTodo } from '@/database/todos';
+import {
+  type CalendarDate,
+  parseCalendarDate,
+  toCalendarDate,
+} from '@/domain/calendar/calendarDate';
 import { applyStepEdit, type StepEdit } from '@/domain/planning/editSteps';
 import { scheduleSteps, shouldIncludeHolidays } from '@/domain/planning/scheduling/scheduleSteps';
+import type { Plan } from '@/domain/planning/plan';
+import { moveDeadline } from '@/domain/todos/deadline';
+import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
 import { ensurePlanWeeks } from './ensurePlanWeeks';
@@ -17,27 +26,52 @@ export function editPlanSteps(
   });
 }
 
-/**
- * Spreads the unfinished steps from today to the assignment's current deadline. Unless `options`
- * sets it, "Work in the holidays" turns on when too few teaching weeks remain.
- */
+interface RescheduleOptions {
+  /** If omitted, "Work in the holidays" turns on when too few teaching weeks remain. */
+  includesHolidays?: boolean;
+}
+
+async function rescheduleSteps(
+  transaction: QueryExecutor,
+  { clock, idGenerator }: DeviceServices,
+  planId: string,
+  options: RescheduleOptions = {},
+): Promise<void> {
+  const plan = await findPlan(transaction, planId);
+  if (!plan) throw new Error(`No plan has planId=${planId}`);
+  const { dueDate } = plan;
+  const today = toCalendarDate(clock.getCurrentTime());
+  const weeks = await ensurePlanWeeks(transaction, idGenerator, today, dueDate);
+  const includesHolidays =
+    options.includesHolidays ??
+    (plan.includesHolidays || shouldIncludeHolidays({ weeks, today, dueDate }));
+
+  const steps = scheduleSteps(plan.steps, { weeks, today, dueDate, includesHolidays });
+  await replaceSteps(transaction, planId, steps);
+  await updatePlan(transaction, planId, { scheduledDueDate: dueDate, includesHolidays });
+}
+
+/** Spreads the unfinished steps from today to the assignment's current deadline. */
 export function reschedulePlan(
   { database, services }: AppContext,
   planId: string,
-  options: { includesHolidays?: boolean } = {},
+  options?: RescheduleOptions,
 ): Promise<void> {
-  const today = toCalendarDate(services.clock.getCurrentTime());
-  return database.runTransaction(async (transaction) => {
-    const plan = await findPlan(transaction, planId);
-    if (!plan) throw new Error(`No plan has planId=${planId}`);
-    const { dueDate } = plan;
-    const weeks = await ensurePlanWeeks(transaction, services.idGenerator, today, dueDate);
-    const includesHolidays =
-      options.includesHolidays ??
-      (plan.includesHolidays || shouldIncludeHolidays({ weeks, today, dueDate }));
+  return database.runTransaction((transaction) =>
+    rescheduleSteps(transaction, services, planId, options),
+  );
+}
 
-    const steps = scheduleSteps(plan.steps, { weeks, today, dueDate, includesHolidays });
-    await replaceSteps(transaction, planId, steps);
-    await updatePlan(transaction, planId, { scheduledDueDate: dueDate, includesHolidays });
+/** Moves the deadline of the plan's assignment to `dueDate`, keeping its time of day. */
+export function movePlanDeadline(
+  { database, services }: AppContext,
+  { id: planId, todoId }: Pick<Plan, 'id' | 'todoId'>,
+  { dueDate, shouldReschedule }: { dueDate: CalendarDate; shouldReschedule: boolean },
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const todo = await getTodo(transaction, todoId);
+    if (!todo) throw new Error(`No to-do has todoId=${todoId}`);
+    await updateTodo(transaction, todoId, moveDeadline(todo, parseCalendarDate(dueDate)));
+    if (shouldReschedule) await rescheduleSteps(transaction, services, planId);
   });
 }

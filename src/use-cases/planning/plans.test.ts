@@ -7,7 +7,7 @@ import { createTimetableContext, findModuleByCode } from '@test/support/timetabl
 
 import { acceptPlan } from './acceptPlan';
 import { deletePlan, restorePlan } from './deletePlan';
-import { editPlanSteps, reschedulePlan } from './editPlan';
+import { editPlanSteps, movePlanDeadline, reschedulePlan } from './editPlan';
 import { loadNextStep } from './loadNextStep';
 import { pickBriefFile } from './pickBriefFile';
 import { proposePlan } from './proposePlan';
@@ -171,6 +171,35 @@ describe('reschedulePlan', () => {
     await reschedulePlan(context, id);
 
     expect((await findPlan(context.database, id)).steps.at(-1).dueDate).toBe('2026-11-05');
+  });
+});
+
+describe('movePlanDeadline', () => {
+  it('keeps the time of day of the assignment', async () => {
+    const plan = await createPlan();
+    await updateTodo(context.database, plan.todoId, { dueAt: new Date(2026, 10, 18, 12) });
+
+    await movePlanDeadline(context, plan, { dueDate: '2026-11-25', shouldReschedule: true });
+
+    expect((await getTodo(context.database, plan.todoId)).dueAt).toEqual(
+      new Date(2026, 10, 25, 12),
+    );
+  });
+
+  it('spreads the steps to the new deadline', async () => {
+    const plan = await createPlan();
+
+    await movePlanDeadline(context, plan, { dueDate: '2026-11-25', shouldReschedule: true });
+
+    expect((await findPlan(context.database, plan.id)).steps.at(-1).dueDate).toBe('2026-11-23');
+  });
+
+  it('leaves the steps unchanged if shouldReschedule is false', async () => {
+    const plan = await createPlan();
+
+    await movePlanDeadline(context, plan, { dueDate: '2026-11-25', shouldReschedule: false });
+
+    expect((await findPlan(context.database, plan.id)).steps).toEqual(plan.steps);
   });
 });
 

@@ -28,7 +28,7 @@ describe('getScheduleStatus', () => {
     ['deadlineMoved', { dueDate: '2027-03-01' }, '2027-02-03'],
     ['deadlinePassed', {}, '2027-02-17'],
     ['urgent', { steps: SCHEDULE.steps.slice(1) }, '2027-02-14'],
-    ['finished', { steps: [buildStep('a', { state: 'done' })] }, '2027-02-17'],
+    ['stepsCompleted', { steps: [buildStep('a', { state: 'done' })] }, '2027-02-17'],
   ])('reports %s', (expectedKind, changes, today) => {
     expect(getScheduleStatus({ ...SCHEDULE, ...changes }, today).kind).toBe(expectedKind);
   });

@@ -4,7 +4,8 @@ import { isUrgent } from './scheduleSteps';
 import { formatSmallNumber } from '../vocabulary/wordLists';
 
 export type ScheduleStatus =
-  | { kind: 'finished' }
+  | { kind: 'assignmentCompleted' }
+  | { kind: 'stepsCompleted' }
   | { kind: 'deadlineMoved' }
   | { kind: 'deadlinePassed' }
   | { kind: 'behind'; overdueStepCount: number }
@@ -15,15 +16,17 @@ interface Schedule {
   steps: readonly PlanStep[];
   dueDate: CalendarDate;
   scheduledDueDate: CalendarDate;
+  completedAt?: Date | null;
 }
 
 export function getScheduleStatus(
-  { steps, dueDate, scheduledDueDate }: Schedule,
+  { steps, dueDate, scheduledDueDate, completedAt }: Schedule,
   today: CalendarDate,
 ): ScheduleStatus {
+  if (completedAt) return { kind: 'assignmentCompleted' };
   const remainingSteps = steps.filter(({ state }) => state !== 'done');
   const finishDate = remainingSteps.at(-1)?.dueDate;
-  if (finishDate === undefined) return { kind: 'finished' };
+  if (finishDate === undefined) return { kind: 'stepsCompleted' };
   if (dueDate < today) return { kind: 'deadlinePassed' };
   if (dueDate !== scheduledDueDate) return { kind: 'deadlineMoved' };
 
