@@ -6,6 +6,7 @@ import { toast } from 'sonner-native';
 import { createApp } from '@/shell/createApp';
 import { runScenario } from '@dev/scenarios/scenario';
 
+import { ControlAudit } from './controlAudit';
 import { createTestServices } from './createTestContext';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
@@ -63,7 +64,7 @@ export async function renderApp({
 
   const App = createApp({ ...services, DateTimePicker: TestDateTimePicker, WebViewHost });
   services.appLifecycle.isSplashScreenVisible = true;
-  render(<App />);
+  render(<App />, { wrapper: ControlAudit });
   await waitFor(() => expect(services.appLifecycle.isSplashScreenVisible).toBe(false));
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
   // Feature hosts and the note pane mount one frame later.

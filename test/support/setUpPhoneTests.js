@@ -3,10 +3,10 @@ require('@shopify/react-native-skia/jestSetup');
 
 // Hooks run in the order of registration, so this one precedes Testing Library's cleanup.
 afterEach(async () => {
-  const controls = require('./findInaccessibleControls').findInaccessibleControls();
+  const violations = require('./controlAudit').takeControlViolations();
   // That cleanup yields first, which would let a navigator's timer set state outside act().
   await require('@testing-library/react-native/pure').cleanupAsync();
-  expect(controls).toEqual([]);
+  expect(violations).toEqual([]);
 });
 
 jest.mock('react-native-keyboard-controller', () =>
