@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { editingOperations } from './model/editingOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
+import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
 import { systemOperations } from './model/systemOperations';
 import { timetableOperations } from './model/timetableOperations';
@@ -19,6 +20,7 @@ const SEARCH_INDEX_CHECK = `INSERT INTO note_search (note_search, rank) VALUES (
 const OPERATIONS = {
   ...editingOperations,
   ...noteOperations,
+  ...plannerOperations,
   ...systemOperations,
   ...timetableOperations,
   ...transferOperations,
@@ -26,16 +28,23 @@ const OPERATIONS = {
 
 const DEFAULT_WEIGHT = 3;
 const WEIGHTS = {
-  typeParagraph: 20,
   openNote: 16,
+  typeParagraph: 16,
+  restoreDeletedItem: 10,
+  typeParagraphBeforeBlock: 8,
   deleteBlock: 8,
   drawStroke: 6,
-  restoreDeletedItem: 6,
   shareItem: 6,
+  acceptPlan: 5,
   addModule: 2,
   advanceOneWeek: 2,
+  deleteExam: 2,
+  editExam: 2,
   changeFirstWeekday: 1,
+  deleteAssignment: 1,
   deleteModule: 1,
+  deletePlan: 1,
+  deleteStep: 1,
   deleteTerm: 1,
   editTerm: 1,
   exportBackup: 1,

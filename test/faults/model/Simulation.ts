@@ -114,8 +114,10 @@ export class Simulation {
     const { items, inconsistencies } = this.#storage;
     const candidates = [this.model, this.#alternativeModel].filter(Boolean);
     for (const model of candidates) model.adoptShareLocations(items, options);
-    const matchingModel = candidates.find((model) => model.listViolations(items).length === 0);
-    if (!matchingModel) throw new Error(this.model.listViolations(items).join('\n'));
+    const matchingModel = candidates.find(
+      (model) => model.listViolations(this.#storage).length === 0,
+    );
+    if (!matchingModel) throw new Error(this.model.listViolations(this.#storage).join('\n'));
     if (inconsistencies.length > 0) throw new Error(inconsistencies.join('\n'));
     this.model = matchingModel;
     this.model.markStoredItems(items);

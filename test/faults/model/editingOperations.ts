@@ -21,11 +21,21 @@ function getActivePage({ device }) {
   return device.page;
 }
 
-function appendBlock(simulation, token, block) {
+function chooseBlock(simulation) {
+  const { content } = getActivePage(simulation).body;
+  const block = simulation.chooseFrom(content);
+  const token = getBlockToken(block, simulation.assetTokens);
+  assertPrecondition(token);
+  return { block, token, index: content.indexOf(block) };
+}
+
+/** Inserts before `nextBlock`, a result of `chooseBlock`, or by default at the end. */
+function insertBlock(simulation, token, block, nextBlock) {
+  const { device, model } = simulation;
   const page = getActivePage(simulation);
-  page.spliceBlocks(page.body.content.length, 0, [block]);
-  const { noteKey } = simulation.device.session;
-  simulation.model.editItem(token, { ...noteKey, container: 'note', entryId: null });
+  page.spliceBlocks(nextBlock?.index ?? page.body.content.length, 0, [block]);
+  const sortKey = model.createSortKey(nextBlock?.token);
+  model.editItem(token, { ...device.session.noteKey, container: 'note', entryId: null, sortKey });
 }
 
 function importPicture({ context }, token) {
@@ -58,21 +68,29 @@ async function editDrawing({ device: { session }, model }, edit) {
 export const editingOperations = {
   async typeParagraph(simulation) {
     const token = simulation.createToken();
-    appendBlock(simulation, token, buildParagraph(token));
+    insertBlock(simulation, token, buildParagraph(token));
+  },
+
+  async typeParagraphBeforeBlock(simulation) {
+    const token = simulation.createToken();
+    insertBlock(simulation, token, buildParagraph(token), chooseBlock(simulation));
+  },
+
+  async moveBlockToEnd(simulation) {
+    const { block, token, index } = chooseBlock(simulation);
+    simulation.device.page.spliceBlocks(index, 1, []);
+    insertBlock(simulation, token, block);
   },
 
   async insertPicture(simulation) {
     const token = simulation.createToken();
-    appendBlock(simulation, token, createAssetNode(await importPicture(simulation, token)));
+    insertBlock(simulation, token, createAssetNode(await importPicture(simulation, token)));
   },
 
   async deleteBlock(simulation) {
-    const page = getActivePage(simulation);
-    const block = simulation.chooseFrom(page.body.content);
-    const token = getBlockToken(block, simulation.assetTokens);
-    assertPrecondition(token);
+    const { block, token, index } = chooseBlock(simulation);
     const entryId = simulation.context.services.idGenerator.createId();
-    page.deleteBlock(page.body.content.indexOf(block), entryId);
+    simulation.device.page.deleteBlock(index, entryId);
     simulation.model.editItem(token, { container: 'undoEntry', entryId });
     simulation.model.deletionTimes.set(entryId, simulation.now);
     simulation.lastDeletion = { token, block, entryId, editor: simulation.device.session.editor };
@@ -83,7 +101,7 @@ export const editingOperations = {
     const { token, block, entryId, editor } = simulation.lastDeletion ?? {};
     assertPrecondition(editor === simulation.device.session.editor);
     assertPrecondition(simulation.model.items.get(token)?.entryId === entryId);
-    appendBlock(simulation, token, block);
+    insertBlock(simulation, token, block);
     page.sendMessage({ type: 'nodesRestored', deletionIds: [entryId] });
   },
 
@@ -93,7 +111,7 @@ export const editingOperations = {
     const token = simulation.createToken();
     const todoId = await addTodo(simulation.context, buildTodo({ title: token, moduleId }));
     const taskItem = buildNode('taskItem', [buildParagraph(token)], { todoId, checked: false });
-    appendBlock(simulation, token, buildNode('taskList', [taskItem]));
+    insertBlock(simulation, token, buildNode('taskList', [taskItem]));
   },
 
   async toggleCheckbox(simulation) {

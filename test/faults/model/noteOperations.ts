@@ -107,14 +107,14 @@ export const noteOperations = {
     assertPrecondition(sourceId !== targetId);
     await simulation.expectAtomicChange(
       mergeModules(simulation.context, { sourceId, targetId }),
-      (model) => model.updateItems(({ moduleId }) => moduleId === sourceId, { moduleId: targetId }),
+      (model) => model.mergeModules(sourceId, targetId),
     );
   },
 
   async restoreDeletedItem(simulation) {
     const item = await chooseDeletedItem(simulation);
     await simulation.expectAtomicChange(restoreDeletedItem(simulation.context, item), (model) =>
-      model.restoreDeletedItem(item.id),
+      model.restoreDeletedItem(item.id, simulation.now),
     );
   },
 

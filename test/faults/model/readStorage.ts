@@ -12,6 +12,11 @@ const QUERIES = {
   undoEntries: 'SELECT note_id, id, node FROM undo_entries',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
   shares: `SELECT value FROM device_state WHERE key = 'pendingShares'`,
+  exams: 'SELECT id, deleted_at, module_id, starts_at, location FROM exams',
+  assignments: `SELECT id, deleted_at, module_id, title, due_date FROM todos WHERE type = 'assignment'`,
+  plans: `SELECT id, deleted_at, todo_id, brief_text,
+            (SELECT json_group_object(title, state) FROM plan_steps WHERE plan_id = plans.id)
+          FROM plans`,
 };
 
 function readTables(database) {
@@ -45,7 +50,25 @@ function listInconsistencies(tables, notes, assetTokens) {
   ];
 }
 
-/** Returns every location of each token, and the inconsistencies between tables. */
+function getPlannerRecords({ exams, assignments, plans }) {
+  const records = new Map();
+  function addRecord(id, deletedAt, fields) {
+    records.set(id, { ...fields, isDeleted: deletedAt !== null });
+  }
+
+  for (const [id, deletedAt, moduleId, startsAt, location] of exams)
+    addRecord(id, deletedAt, { moduleId, startsAt: new Date(startsAt), location });
+  for (const [id, deletedAt, moduleId, title, dueDate] of assignments)
+    addRecord(id, deletedAt, { moduleId, title, dueDate });
+  for (const [id, deletedAt, todoId, briefText, stepsJson] of plans)
+    addRecord(id, deletedAt, { todoId, briefText, stepStates: JSON.parse(stepsJson) });
+  return records;
+}
+
+/**
+ * Returns every location of each token, the order of each note's blocks, the planner's records and
+ * the inconsistencies between tables.
+ */
 export async function readStorage({ database, services }) {
   const tables = await readTables(database);
   const assetTokens = new Map();
@@ -60,11 +83,16 @@ export async function readStorage({ database, services }) {
   }
 
   const notes = new Map();
+  const blockLists = [];
   for (const [id, moduleId, weekId, deletedAt, hasBody, bodyJson] of tables.notes) {
     const location = { container: 'note', moduleId, weekId, deletedNoteId: deletedAt && id };
     const body = JSON.parse(bodyJson);
     notes.set(id, { location, body, hasBody: hasBody === 1 });
-    for (const block of body?.content ?? []) addItem(getBlockToken(block, assetTokens), location);
+    const tokens = (body?.content ?? []).flatMap(
+      (block) => getBlockToken(block, assetTokens) ?? [],
+    );
+    tokens.forEach((token, index) => addItem(token, { ...location, sortKey: index + 1 }));
+    blockLists.push(tokens);
   }
   for (const [noteId, id] of tables.elements) addItem(id, notes.get(noteId).location);
   for (const [noteId, entryId, nodeJson] of tables.undoEntries) {
@@ -82,5 +110,11 @@ export async function readStorage({ database, services }) {
     if (!items.has(text ?? fileName)) addItem(text ?? fileName, { container: 'shareSlot' });
   }
 
-  return { items, assetTokens, inconsistencies: listInconsistencies(tables, notes, assetTokens) };
+  return {
+    items,
+    blockLists,
+    assetTokens,
+    records: getPlannerRecords(tables),
+    inconsistencies: listInconsistencies(tables, notes, assetTokens),
+  };
 }

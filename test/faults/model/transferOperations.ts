@@ -67,7 +67,7 @@ export const transferOperations = {
     const [share] = (await processShares(context)).appendedShares;
     assertPrecondition(share && heldShares.length === 0);
     await moveAppendedShare(context, share, { module, week: share.week });
-    simulation.model.updateItems((_, itemToken) => itemToken === token, {
+    simulation.model.appendItems((_, itemToken) => itemToken === token, {
       container: 'note',
       moduleId: module.id,
       weekId: share.week.id,

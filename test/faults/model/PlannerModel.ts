@@ -1,0 +1,62 @@
+import { isDeepStrictEqual } from 'node:util';
+
+/**
+ * The expected fields of every exam, assignment and plan, by id. A plan has the `todoId` of its
+ * assignment, and `stepStates` by the title of each step. A record is replaced, never mutated.
+ */
+export class PlannerModel {
+  #records;
+
+  constructor(records = []) {
+    this.#records = new Map(records);
+  }
+
+  clone() {
+    return new PlannerModel(this.#records);
+  }
+
+  updateRecord(id, changes) {
+    this.#records.set(id, { ...this.#records.get(id), ...changes });
+  }
+
+  /** A `state` of null deletes the step. */
+  setStepState(planId, title, state) {
+    const stepStates = { ...this.#records.get(planId).stepStates, [title]: state };
+    if (state === null) delete stepStates[title];
+    this.updateRecord(planId, { stepStates });
+  }
+
+  /** Returns the other plans of the assignment, if `id` is a plan. */
+  listSiblingPlanIds(id) {
+    const todoId = this.#records.get(id)?.todoId;
+    return todoId ? this.#listChildIds(todoId).filter((planId) => planId !== id) : [];
+  }
+
+  mergeModules(sourceId, targetId) {
+    for (const id of this.#listChildIds(sourceId)) this.updateRecord(id, { moduleId: targetId });
+  }
+
+  /** Also purges a module's exams and assignments, and an assignment's plans. */
+  purgeRecord(id) {
+    this.#records.delete(id);
+    for (const childId of this.#listChildIds(id)) this.purgeRecord(childId);
+  }
+
+  listViolations(storedRecords, deletionTimes) {
+    const ids = new Set([...this.#records.keys(), ...storedRecords.keys()]);
+    return [...ids].flatMap((id) => {
+      const record = this.#records.get(id);
+      const expected = record && { ...record, isDeleted: deletionTimes.has(id) };
+      const actual = storedRecords.get(id);
+      return isDeepStrictEqual(actual, expected)
+        ? []
+        : `${id}: expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`;
+    });
+  }
+
+  #listChildIds(parentId) {
+    return [...this.#records]
+      .filter(([, { moduleId, todoId }]) => [moduleId, todoId].includes(parentId))
+      .map(([id]) => id);
+  }
+}
