@@ -5,7 +5,7 @@ import * as z from 'zod/mini';
 
 import { FONTS } from '@/theme/typography';
 
-import { writeGeneratedModule } from './pageBundling';
+import { escapeNonAscii, writeGeneratedModule } from './pageBundling';
 
 /** Matches the tools that Expo and React Native depend on but do not ship, such as "@expo/cli". */
 const BUILD_TOOL_PATTERN =
@@ -81,4 +81,4 @@ const fonts = Object.values(FONTS).map(({ displayName }) => {
   return { name: displayName, licenseId: 'OFL-1.1', text: readLicenseText(filePath) };
 });
 
-writeGeneratedModule('licenses', { LICENSES_JSON: JSON.stringify({ fonts, libraries }) });
+writeGeneratedModule('licenses', { LICENSES_JSON: escapeNonAscii(JSON.stringify({ fonts, libraries })) });
