@@ -30,6 +30,8 @@ export function connectBrowserApis(services: FakeDeviceServices): void {
     void navigator.clipboard.writeText(text).catch(console.warn);
 
   services.configuration.sharePageBaseUrl = `http://${location.hostname}:${SHARE_PAGE_PORT}`;
+  services.deviceSettings.onSetWindowColor = (color) =>
+    document.body.style.setProperty('--window-color', color);
   services.fileStorage.loadBundledAsset = loadBundledAsset;
   services.filePicker.chooseFile = async () => (await chooseFiles())[0] ?? null;
   services.imagePicker.chooseFiles = () => chooseFiles({ accept: 'image/*', multiple: true });

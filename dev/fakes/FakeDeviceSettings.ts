@@ -8,6 +8,7 @@ export class FakeDeviceSettings implements DeviceSettings {
   colorSchemePreference: ColorSchemePreference = 'system';
   windowColor: string | null = null;
   appSettingsOpenCount = 0;
+  onSetWindowColor?: (color: string) => void;
 
   getLocale(): string {
     return this.locale;
@@ -32,6 +33,7 @@ export class FakeDeviceSettings implements DeviceSettings {
 
   setWindowColor(color: string): void {
     this.windowColor = color;
+    this.onSetWindowColor?.(color);
   }
 
   async openAppSettings(): Promise<void> {

@@ -16,6 +16,22 @@
       #root {
         display: flex;
       }
+      .status-bar {
+        position: fixed;
+        inset: 0 28px auto 44px;
+        display: flex;
+        align-items: center;
+        gap: 6px;
+        font: 15px inter600;
+        color: white;
+        mix-blend-mode: difference;
+        pointer-events: none;
+      }
+      /* A sheet's backdrop is mid-grey, and so is its inverse. */
+      body:has([role='dialog']) .status-bar {
+        color: rgb(from var(--window-color) calc(255 - r) calc(255 - g) calc(255 - b));
+        mix-blend-mode: normal;
+      }
       /* Focusing a field in a sheet that is still sliding in must not scroll its containers. */
       [role='dialog'],
       [role='dialog'] > div > div {
