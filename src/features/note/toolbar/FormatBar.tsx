@@ -23,6 +23,7 @@ import { TextPanel } from './TextPanel';
 import { CommandButton, ListButton, PanelButton, TextStyleButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
 import { useIsFormatBarNarrow } from './useIsFormatBarNarrow';
+import { useIsKeyboardDismissed } from './useIsKeyboardDismissed';
 import { usePane, usePaneState } from '../PaneContext';
 import type { PanelName } from '../paneState';
 
@@ -40,6 +41,8 @@ export function FormatBar(): ReactElement {
   const { hideKeyboard, focusEditor, closePanel } = usePane();
   const { isFocused, canUndo, highlightColor } = usePaneState(({ selection }) => selection);
   const panel = usePaneState((state) => state.panel);
+  const isKeyboardDismissed = useIsKeyboardDismissed();
+  const isKeyboardOpen = isFocused && !isKeyboardDismissed;
   const isNarrow = useIsFormatBarNarrow();
 
   function stopEditing(): void {
@@ -80,9 +83,9 @@ export function FormatBar(): ReactElement {
         />
         <IconButton
           variant="plain"
-          icon={isFocused ? KeyboardOffIcon : KeyboardIcon}
-          accessibilityLabel={isFocused ? 'Hide keyboard' : 'Show keyboard'}
-          onPress={isFocused ? stopEditing : focusEditor}
+          icon={isKeyboardOpen ? KeyboardOffIcon : KeyboardIcon}
+          accessibilityLabel={isKeyboardOpen ? 'Hide keyboard' : 'Show keyboard'}
+          onPress={isKeyboardOpen ? stopEditing : focusEditor}
         />
       </ToolRow>
     </>
