@@ -1,3 +1,4 @@
+import type { PickedFile } from '@/services/FilePicker';
 import type { ImagePicker, ImagePickerResult, ImageSource } from '@/services/ImagePicker';
 
 import type { ExternalFile, FakeFileStorage } from './FakeFileStorage';
@@ -7,6 +8,8 @@ import { FakePermission } from './FakePermission';
 export class FakeImagePicker extends FakePermission implements ImagePicker {
   /** Called when no file is queued. An empty list is a cancellation. */
   chooseFiles: (source: ImageSource) => Promise<ExternalFile[]> = async () => [];
+  /** What was picked after the system ended the app. */
+  undeliveredFiles: ExternalFile[] = [];
   private readonly queuedSelections: ExternalFile[][] = [];
 
   constructor(private readonly fileStorage: FakeFileStorage) {
@@ -20,6 +23,10 @@ export class FakeImagePicker extends FakePermission implements ImagePicker {
     const files = this.queuedSelections.shift() ?? (await this.chooseFiles(source));
     if (files.length === 0) return { status: 'canceled' };
     return { status: 'picked', files: files.map((file) => this.fileStorage.addPickedFile(file)) };
+  }
+
+  async takeUndeliveredImages(): Promise<PickedFile[]> {
+    return this.undeliveredFiles.splice(0).map((file) => this.fileStorage.addPickedFile(file));
   }
 
   /** Makes `files` the result of the next `pickImages`. */

@@ -11,7 +11,7 @@ export interface StrokeContent {
   bounds: Rect;
 }
 
-interface PictureContent {
+export interface PictureContent {
   kind: 'picture';
   assetId: string;
   bounds: Rect;

@@ -1,8 +1,8 @@
 import { buildStroke } from '@test/support/buildDrawingElements';
 
 import {
+  createPictureContent,
   getMoveTransform,
-  getPictureBounds,
   getResizeTransform,
   transformElement,
   transformRect,
@@ -46,7 +46,9 @@ it('scales the ink with the stroke', () => {
 });
 
 it('centers a tall picture in the visible area', () => {
-  expect(getPictureBounds(0.5, { x: 0, y: 2000, width: 720, height: 1000 })).toEqual({
+  const visibleRect = { x: 0, y: 2000, width: 720, height: 1000 };
+
+  expect(createPictureContent({ width: 50, height: 100 }, visibleRect).bounds).toEqual({
     x: 210,
     y: 2200,
     width: 300,

@@ -3,9 +3,11 @@ import {
   type DrawingElement,
   getCombinedBounds,
   isPicture,
+  type PictureContent,
   type StrokePoint,
 } from './drawingElement';
 import { clampNumber, PAGE_WIDTH, type Rect } from './geometry';
+import { type Asset, getAspectRatio } from '../notes/asset';
 
 /** Scales about the page's origin, then translates. */
 export interface Transform {
@@ -83,17 +85,15 @@ export function offsetAppendedElements(
   }));
 }
 
-/** Returns the bounds of a new picture, centered in `visibleRect`. */
-export function getPictureBounds(aspectRatio: number, visibleRect: Rect): Rect {
+/** Returns a picture of `asset`, centered in `visibleRect`. */
+export function createPictureContent(asset: Asset, visibleRect: Rect): PictureContent {
+  const aspectRatio = getAspectRatio(asset);
   const width = Math.min(
     visibleRect.width * PICTURE_WIDTH_FRACTION,
     visibleRect.height * PICTURE_HEIGHT_FRACTION * aspectRatio,
   );
   const height = width / aspectRatio;
-  return {
-    x: visibleRect.x + (visibleRect.width - width) / 2,
-    y: visibleRect.y + (visibleRect.height - height) / 2,
-    width,
-    height,
-  };
+  const x = visibleRect.x + (visibleRect.width - width) / 2;
+  const y = visibleRect.y + (visibleRect.height - height) / 2;
+  return { kind: 'picture', assetId: asset.id, bounds: { x, y, width, height } };
 }

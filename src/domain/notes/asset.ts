@@ -13,6 +13,10 @@ export interface Asset {
   createdAt: Date;
 }
 
+export function getAspectRatio({ width, height }: Asset): number {
+  return width && height ? width / height : 1;
+}
+
 /** Returns the block that shows `asset` in a note. */
 export function createAssetNode(asset: Asset): DocumentNode {
   const { id: assetId, width, height, fileName, byteCount } = asset;

@@ -1,6 +1,9 @@
 import type { NoteKey } from './noteEdit';
 import type { FontId, LineSpacing, TextSize } from '../appearance/appearance';
 
+export const NOTE_SIDES = ['text', 'drawing'] as const;
+export type NoteSide = (typeof NOTE_SIDES)[number];
+
 /** What a list shows of a note. */
 export interface NoteSummary extends NoteKey {
   id: string;

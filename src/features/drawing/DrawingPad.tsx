@@ -25,7 +25,7 @@ export function DrawingPad({ session }: { session: DrawingSession }): ReactEleme
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {editor && size.width > 0 && (
-        <LoadedDrawing editor={editor} moduleId={session.noteKey.moduleId} size={size} />
+        <LoadedDrawing editor={editor} noteKey={session.noteKey} size={size} />
       )}
       {hasLoadFailed && (
         <EmptyState

@@ -8,6 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import type { NoteKey } from '@/domain/notes/noteEdit';
 import { useEntitlement } from '@/features/plus';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
@@ -26,11 +27,11 @@ const TOOLBAR_CLEARANCE = 64;
 
 interface LoadedDrawingProps {
   editor: DrawingEditor;
-  moduleId: string;
+  noteKey: NoteKey;
   size: Size;
 }
 
-export function LoadedDrawing({ editor, moduleId, size }: LoadedDrawingProps): ReactElement {
+export function LoadedDrawing({ editor, noteKey, size }: LoadedDrawingProps): ReactElement {
   const { data: canvasModule } = useQuery({
     queryKey: ['canvasModule'],
     // The import is dynamic, so that launch does not load Skia.
@@ -43,7 +44,7 @@ export function LoadedDrawing({ editor, moduleId, size }: LoadedDrawingProps): R
   const isEmpty = useStore(editor.store, (state) => state.elementCount === 0);
   const viewport = useViewport(size, contentHeight);
   const drag = useSharedValue<DragState>(null);
-  const workspace = { editor, viewport, selection, drag, isEditable: isPlus };
+  const workspace = { noteKey, editor, viewport, selection, drag, isEditable: isPlus };
 
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [hasUsedTool, setHasUsedTool] = useState(false);
@@ -85,7 +86,6 @@ export function LoadedDrawing({ editor, moduleId, size }: LoadedDrawingProps): R
         {isPlus ? (
           <DrawingToolbar
             workspace={workspace}
-            moduleId={moduleId}
             areOptionsOpen={areOptionsOpen}
             onOptionsOpenChange={setAreOptionsOpen}
           />

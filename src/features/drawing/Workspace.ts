@@ -1,3 +1,4 @@
+import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { DrawingEditor, Selection } from '@/use-cases/drawing/DrawingEditor';
 
 import type { SelectionDrag } from './selectionDrag';
@@ -5,6 +6,7 @@ import type { Viewport } from './useViewport';
 
 /** What the canvas and its controls share. */
 export interface Workspace {
+  noteKey: NoteKey;
   editor: DrawingEditor;
   viewport: Viewport;
   selection: Selection | null;

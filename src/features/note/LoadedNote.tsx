@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { isDocumentEmpty } from '@/domain/document/documentContent';
+import type { NoteSide } from '@/domain/notes/note';
 import { useBackHandler } from '@/ui/useBackHandler';
 import type { NoteSession } from '@/use-cases/notes/NoteSession';
 
 import { EditorConnection } from './editor/EditorConnection';
 import type { EditorPage } from './editor/useEditorPage';
 import { EmptyNoteSuggestions } from './EmptyNoteSuggestions';
-import type { NoteSide } from './NoteSideSwitch';
 import { usePane, usePaneState } from './PaneContext';
 import { NoteSheet } from './sheets/NoteSheet';
 import { useNoteDetails, useNoteSummary } from './useNoteDetails';

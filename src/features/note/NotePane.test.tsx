@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
+import { INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { renderAppWithEditor } from '@test/support/renderAppWithEditor';
 
 const SAVE_FAILURE_TITLE = 'Your latest changes aren’t saved';
 const UNSAVED_NOTE_MESSAGE = 'A note isn’t saved yet. Keep the app open.';
+const KEYBOARD_EVENT = { endCoordinates: { height: 300, screenY: 544 } };
 
 let app;
 
@@ -39,6 +42,37 @@ it('offers the system settings when camera access is denied', async () => {
   expect(
     await screen.findByText('Allow camera access to take a photo for your note.'),
   ).toBeOnTheScreen();
+});
+
+it('reopens the note with a photo that was taken after the system ended the app', async () => {
+  const { services } = app;
+  await app.pressButtons('Photo');
+  screen.unmount();
+  services.imagePicker.undeliveredFiles = [{ fileName: 'board.jpg', content: 'pixels' }];
+
+  const { editor } = await renderAppWithEditor({ services });
+
+  await waitFor(() =>
+    expect(editor.page.receivedMessages.find(({ type }) => type === 'open')).toMatchObject({
+      header: { moduleTitle: 'Cognition' },
+      document: { content: [{ type: 'image' }] },
+    }),
+  );
+});
+
+it.each([
+  ['Show keyboard', ['keyboardDidHide']],
+  ['Hide keyboard', ['keyboardDidHide', 'keyboardDidShow']],
+])('offers "%s" for a focused page after %j', async (expectedLabel, eventNames) => {
+  app.editor.page.sendMessage({
+    type: 'selectionChanged',
+    selection: { ...INITIAL_SELECTION_STATE, isFocused: true },
+  });
+  await screen.findByRole('button', { name: 'Hide keyboard' });
+
+  for (const eventName of eventNames) act(() => DeviceEventEmitter.emit(eventName, KEYBOARD_EVENT));
+
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 describe('a failed save', () => {

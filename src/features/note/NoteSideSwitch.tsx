@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { isDocumentEmpty } from '@/domain/document/documentContent';
+import type { NoteSide } from '@/domain/notes/note';
 import { useEntitlement } from '@/features/plus';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { ThemeContext, useTheme } from '@/ui/ThemeContext';
@@ -8,8 +9,6 @@ import type { NoteSession } from '@/use-cases/notes/NoteSession';
 
 import { usePane } from './PaneContext';
 import { useNoteSummary } from './useNoteDetails';
-
-export type NoteSide = 'text' | 'drawing';
 
 const OPTIONS = [
   { value: 'text', label: 'Note' },

@@ -1,6 +1,9 @@
-import { PictureScreen } from '@/features/pictures';
+import { PictureRecoveryHost, PictureScreen } from '@/features/pictures';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 export { NotePane } from './NotePane';
 
-export const noteFeature: FeatureDefinition = { rootScreens: { Picture: PictureScreen } };
+export const noteFeature: FeatureDefinition = {
+  rootScreens: { Picture: PictureScreen },
+  Host: PictureRecoveryHost,
+};

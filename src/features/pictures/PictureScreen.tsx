@@ -7,6 +7,7 @@ import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import { type ReactElement, useRef } from 'react';
 
 import { assets } from '@/database/schema/assets';
+import { getAspectRatio } from '@/domain/notes/asset';
 import { useAction, useDatabaseQuery } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { DEFAULT_PALETTES } from '@/theme/colors';
@@ -55,7 +56,7 @@ function PictureViewer({ assetId }: { assetId: string }): ReactElement {
         <ZoomableImage
           ref={imageRef}
           uri={fileStorage.getUri(asset.path)}
-          aspectRatio={(asset.width ?? 1) / (asset.height ?? 1)}
+          aspectRatio={getAspectRatio(asset)}
         />
       )}
       {asset === null && (

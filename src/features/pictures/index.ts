@@ -1,4 +1,5 @@
 export { PicturePickerSheet } from './PicturePickerSheet';
+export { PictureRecoveryHost } from './PictureRecoveryHost';
 export { PictureScreen } from './PictureScreen';
 export { usePickerStatusHandler } from './usePickerStatusHandler';
 

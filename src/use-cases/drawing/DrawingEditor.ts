@@ -17,8 +17,8 @@ import type { Point, Rect, Segment } from '@/domain/drawing/geometry';
 import { findLassoedElements, findTouchedStrokes } from '@/domain/drawing/hitTests';
 import type { Ink, InkColor } from '@/domain/drawing/ink';
 import {
+  createPictureContent,
   getMoveTransform,
-  getPictureBounds,
   type Transform,
   transformElement,
 } from '@/domain/drawing/transforms';
@@ -81,9 +81,8 @@ export class DrawingEditor {
     this.addElements([createStrokeContent(ink, points)]);
   }
 
-  addPicture({ id, width, height }: Asset, visibleRect: Rect): void {
-    const bounds = getPictureBounds(width && height ? width / height : 1, visibleRect);
-    this.setSelection(this.addElements([{ kind: 'picture', assetId: id, bounds }]));
+  addPicture(asset: Asset, visibleRect: Rect): void {
+    this.setSelection(this.addElements([createPictureContent(asset, visibleRect)]));
   }
 
   /** Hides the touched strokes until `commitErase` deletes them all as one undo step. */

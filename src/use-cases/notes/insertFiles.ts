@@ -37,7 +37,7 @@ export function insertPictures(
   target: InsertionTarget,
   source: ImageSource,
 ): Promise<ImagePickerResult['status']> {
-  return pickPictures(context, source, (asset) =>
+  return pickPictures(context, source, { noteKey: target.noteKey, side: 'text' }, (asset) =>
     insertNodes(context, target, [createAssetNode(asset)]),
   );
 }

@@ -23,13 +23,11 @@ const SOURCE_OPTIONS = [
 
 interface AddPictureButtonProps {
   workspace: Workspace;
-  moduleId: string;
   onAdd: () => void;
 }
 
 export function AddPictureButton({
-  workspace: { editor, viewport },
-  moduleId,
+  workspace: { noteKey, editor, viewport },
   onAdd,
 }: AddPictureButtonProps): ReactElement {
   const { isLargeText } = useWindowLayout();
@@ -50,7 +48,7 @@ export function AddPictureButton({
 
   function addNewPictures(source: ImageSource): void {
     setIsSheetOpen(false);
-    pickAction.run(source, addPicture);
+    pickAction.run(source, { noteKey, side: 'drawing' }, addPicture);
   }
 
   return (
@@ -63,7 +61,7 @@ export function AddPictureButton({
       />
       {isSheetOpen && (
         <PicturePickerSheet
-          moduleId={moduleId}
+          moduleId={noteKey.moduleId}
           onSelect={addExistingPicture}
           onClose={() => setIsSheetOpen(false)}
         >

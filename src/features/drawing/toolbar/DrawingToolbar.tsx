@@ -32,14 +32,12 @@ const TOOL_OPTIONS: { value: Tool; label: string; icon: IconComponent }[] = [
 
 interface DrawingToolbarProps {
   workspace: Workspace;
-  moduleId: string;
   areOptionsOpen: boolean;
   onOptionsOpenChange: (areOpen: boolean) => void;
 }
 
 export function DrawingToolbar({
   workspace,
-  moduleId,
   areOptionsOpen,
   onOptionsOpenChange,
 }: DrawingToolbarProps): ReactElement {
@@ -74,11 +72,7 @@ export function DrawingToolbar({
             <Icon icon={icon} color={value === tool ? 'accent' : 'text'} />
           </RoundOption>
         ))}
-        <AddPictureButton
-          workspace={workspace}
-          moduleId={moduleId}
-          onAdd={() => selectTool('lasso', false)}
-        />
+        <AddPictureButton workspace={workspace} onAdd={() => selectTool('lasso', false)} />
         <View style={styles.divider} />
         <InkSwatch
           hasRing

@@ -6,12 +6,12 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
+import type { NoteSide } from '@/domain/notes/note';
 import { useAction } from '@/features/app-data';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showUndoToast } from '@/ui/showToast';
 import { deleteNote, restoreNote } from '@/use-cases/notes/deleteNote';
 
-import type { NoteSide } from '../NoteSideSwitch';
 import { usePane } from '../PaneContext';
 import type { NoteDetails } from '../useNoteDetails';
 

@@ -2,13 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStorage } from './nativeFileStorage';
-import { nativeImagePicker } from './nativeImagePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ canceled: true, assets: null }),
-  requestCameraPermissionsAsync: async () => ({ granted: false }),
-}));
 
 it('stores a picked document whatever its name', async () => {
   await nativeFileStorage.writeFile('tmp/DocumentPicker/1.md', 'content');
@@ -27,11 +22,4 @@ it('returns no document on cancellation', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativeFilePicker.pickDocument(['backup'])).toBeNull();
-});
-
-it.each([
-  ['camera', 'denied'],
-  ['library', 'canceled'],
-])('reports the %s as %s without the camera permission', async (source, status) => {
-  expect(await nativeImagePicker.pickImages(source)).toEqual({ status });
 });

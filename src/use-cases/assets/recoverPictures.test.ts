@@ -1,0 +1,53 @@
+import { getNoteBody } from '@/database/noteBodies';
+import { buildStroke } from '@test/support/buildDrawingElements';
+import { restartTestContext } from '@test/support/createTestContext';
+import {
+  createNoteTestContext,
+  EARLIER_ECONOMICS_KEY,
+  LAW_KEY,
+  saveNoteText,
+} from '@test/support/noteFixtures';
+
+import { pickPictures } from './pickPictures';
+import { recoverPictures } from './recoverPictures';
+import { loadDrawingElements, saveDrawingElements } from '../drawing/drawingStorage';
+
+const PHOTO_FILE = { fileName: 'board.jpg', content: 'pixels' };
+
+let context;
+
+beforeEach(async () => {
+  context = await createNoteTestContext();
+});
+
+async function restartWithCameraOpen(destination, files) {
+  await pickPictures(context, 'camera', destination, () => {});
+  context.services.imagePicker.undeliveredFiles = files;
+  context = await restartTestContext(context);
+}
+
+it('appends the photo to the note that it was taken for', async () => {
+  await saveNoteText(context, EARLIER_ECONOMICS_KEY, 'Demand');
+  await restartWithCameraOpen({ noteKey: EARLIER_ECONOMICS_KEY, side: 'text' }, [PHOTO_FILE]);
+
+  await recoverPictures(context);
+
+  const { content } = await getNoteBody(context.database, EARLIER_ECONOMICS_KEY);
+  expect(content).toMatchObject([{ type: 'paragraph' }, { type: 'image' }]);
+});
+
+it('adds a photo that was taken for a drawing below its strokes', async () => {
+  await saveDrawingElements(context, LAW_KEY, [buildStroke('stroke', '0,0 100,900')]);
+  await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'drawing' }, [PHOTO_FILE]);
+
+  await recoverPictures(context);
+
+  const elements = await loadDrawingElements(context, LAW_KEY);
+  expect(elements.find(({ kind }) => kind === 'picture').bounds.y).toBeGreaterThan(900);
+});
+
+it('returns null if no photo was taken', async () => {
+  await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'text' }, []);
+
+  expect(await recoverPictures(context)).toBeNull();
+});
