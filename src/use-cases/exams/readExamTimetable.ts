@@ -9,7 +9,7 @@ import { detectExamTimetable } from '@/domain/timetable/detectTimetable';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
-import { readCalendarSnapshot, readFileSnapshot } from '../timetable/readTimetable';
+import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_SITTING_COUNT = 5000;
 
@@ -31,7 +31,7 @@ export async function readCalendarFeed(
   context: AppContext,
   calendar: DeviceCalendar,
 ): Promise<AssessmentFeed> {
-  const { events } = await readCalendarSnapshot(context, [calendar]);
+  const events = await readCalendarEvents(context, [calendar]);
   return {
     sourceId: getCalendarSourceId(calendar),
     calendar,
@@ -51,7 +51,7 @@ export async function readExamCalendar(
 export async function pickExamFile(context: AppContext): Promise<AssessmentFeed | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
-  const { events } = await readFileSnapshot(context, file);
+  const { events } = await readIcsFile(context, file);
   const assessments = toAssessments('exam', detectExamTimetable(events));
   return validateFeed({ sourceId: EXAM_FILE_SOURCE_ID, assessments }, file.fileName);
 }

@@ -19,7 +19,11 @@ import {
 } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { detectTimetable } from '@/domain/timetable/detectTimetable';
-import { MAX_ICS_BYTE_COUNT, parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
+import {
+  type IcsCalendar,
+  MAX_ICS_BYTE_COUNT,
+  parseIcsCalendar,
+} from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
@@ -40,19 +44,25 @@ async function getDetectedTimetable(
   return detectTimetable(events, new Set(moduleIds.keys()));
 }
 
-export async function readCalendarSnapshot(
-  context: AppContext,
-  calendars: DeviceCalendar[],
-): Promise<TimetableSnapshot> {
-  const { services } = context;
+export function readCalendarEvents(
+  { services }: AppContext,
+  calendars: readonly DeviceCalendar[],
+): Promise<CalendarEvent[]> {
   const now = services.clock.getCurrentTime();
-  const events = await services.calendar.listEvents(
+  return services.calendar.listEvents(
     calendars.map(({ id }) => id),
     {
       start: startOfISOWeek(addMonths(now, -READ_RANGE_MONTHS)),
       end: startOfISOWeek(addMonths(now, READ_RANGE_MONTHS)),
     },
   );
+}
+
+export async function readCalendarSnapshot(
+  context: AppContext,
+  calendars: DeviceCalendar[],
+): Promise<TimetableSnapshot> {
+  const events = await readCalendarEvents(context, calendars);
   return {
     source: 'calendar',
     calendars,
@@ -63,19 +73,24 @@ export async function readCalendarSnapshot(
   };
 }
 
-export async function readFileSnapshot(
-  context: AppContext,
+export async function readIcsFile(
+  { services }: AppContext,
   file: PickedFile,
-): Promise<TimetableSnapshot> {
+): Promise<IcsCalendar> {
   if (file.byteCount > MAX_ICS_BYTE_COUNT) {
     throw new UserFacingError(
       `file.byteCount must be at most ${MAX_ICS_BYTE_COUNT}, received ${file.byteCount}`,
       { userMessage: 'That file is over 20 MB. Export just your timetable and try again.' },
     );
   }
-  const { name, sourceHints, events } = parseIcsCalendar(
-    await context.services.fileStorage.readText(file.path),
-  );
+  return parseIcsCalendar(await services.fileStorage.readText(file.path));
+}
+
+export async function readFileSnapshot(
+  context: AppContext,
+  file: PickedFile,
+): Promise<TimetableSnapshot> {
+  const { name, sourceHints, events } = await readIcsFile(context, file);
   return {
     source: 'file',
     calendars: [],

@@ -64,6 +64,12 @@ function removeExceptions(
   );
 }
 
+function mergeTimes(ruleTimes: ZonedTime[], addedTimes: ZonedTime[]): ZonedTime[] {
+  const times = ruleTimes.concat(addedTimes);
+  if (times.length === 1) return times;
+  return [...new Map(times.map((time) => [toInstant(time), time])).values()];
+}
+
 function listStartTimes(
   lines: readonly ContentLine[],
   start: ZonedTime,
@@ -73,12 +79,9 @@ function listStartTimes(
   const rule = findLine(lines, 'RRULE')?.value;
   const ruleTimes = rule ? context.expandRecurrence(rule, start) : [start];
   const addedTimes = readZonedTimes(lines, 'RDATE', context.resolveTimeZone);
-  const timesByInstant = new Map(
-    [...ruleTimes, ...addedTimes].map((time) => [toInstant(time), time]),
-  );
   const replacedInstants = context.replacedInstants.get(readText(lines, 'UID'));
   const exceptions = readZonedTimes(lines, 'EXDATE', context.resolveTimeZone);
-  return removeExceptions([...timesByInstant.values()], exceptions, start).filter(
+  return removeExceptions(mergeTimes(ruleTimes, addedTimes), exceptions, start).filter(
     (time) => !replacedInstants?.has(toInstant(time)),
   );
 }

@@ -1,5 +1,3 @@
-import ICAL from 'ical.js';
-
 import { UserFacingError } from '../../UserFacingError';
 import { MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
 import { createLimitError } from './icsErrors';
@@ -35,6 +33,8 @@ const MAX_LINE_COUNT = 1_000_000;
 const TEXT_PROPERTY_NAMES = new Set(['SUMMARY', 'DESCRIPTION', 'LOCATION']);
 /** The start of a file that was generated from an indented template. */
 const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
+/** "\n", "\,", "\;" or "\\" */
+const TEXT_ESCAPE_PATTERN = /\\[n,;\\]/gi;
 
 function unfoldLines(text: string): string[] {
   const isIndented = INDENTED_EVENT_PATTERN.test(text);
@@ -55,13 +55,15 @@ function unfoldLines(text: string): string[] {
 function parseContentLines(text: string): ContentLine[] {
   const contentLines: ContentLine[] = [];
   for (const line of unfoldLines(text)) {
-    const [, name = '', parameters = '', value = ''] = CONTENT_LINE_PATTERN.exec(line) ?? [];
+    const match = CONTENT_LINE_PATTERN.exec(line);
+    const name = match?.[1] ?? '';
     const previousLine = contentLines.at(-1);
     const isAfterText = previousLine !== undefined && TEXT_PROPERTY_NAMES.has(previousLine.name);
     if (isAfterText && !PROPERTY_NAME_PATTERNS.some((pattern) => pattern.test(name))) {
       previousLine.value += `\\n${line}`;
-    } else if (name !== '') {
-      contentLines.push({ name: name.toUpperCase(), parameters, value: value.trim() });
+    } else if (match) {
+      const value = match[3]?.trim() ?? '';
+      contentLines.push({ name: name.toUpperCase(), parameters: match[2] ?? '', value });
     }
   }
   return contentLines;
@@ -113,10 +115,13 @@ export function formatLine({ name, parameters, value }: ContentLine): string {
   return `${name}${parameters}:${value}`;
 }
 
+function unescapeCharacter(escapeSequence: string): string {
+  const character = escapeSequence.charAt(1);
+  return character.toLowerCase() === 'n' ? '\n' : character;
+}
+
 /** Returns the unescaped value of the first property called `name`, or an empty string. */
 export function readText(lines: readonly ContentLine[], name: string): string {
   const value = findLine(lines, name)?.value.slice(0, MAX_EVENT_TEXT_LENGTH) ?? '';
-  if (!value.includes('\\')) return value.trim();
-  // ical.js unescapes only the properties that it knows to hold a single text value.
-  return String(ICAL.Property.fromString(`COMMENT:${value}`).getFirstValue()).trim();
+  return value.replace(TEXT_ESCAPE_PATTERN, unescapeCharacter).trim();
 }

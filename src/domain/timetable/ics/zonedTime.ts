@@ -29,13 +29,16 @@ export function parseZonedTime(
 ): ZonedTime | null {
   const match = DATE_TIME_PATTERN.exec(value.trim());
   if (!match) return null;
-  const [year = 0, month = 0, day = 0, hour = 0, minute = 0, second = 0] = match
-    .slice(1, 7)
-    .map((digits) => Number(digits ?? 0));
-  const isExistingDay = new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+  const year = Number(match[1]);
+  const monthIndex = Number(match[2]) - 1;
+  const day = Number(match[3]);
+  const hour = Number(match[4] ?? 0);
+  const minute = Number(match[5] ?? 0);
+  const second = Number(match[6] ?? 0);
+  const isExistingDay = new Date(Date.UTC(year, monthIndex, day)).getUTCMonth() === monthIndex;
   if (!isExistingDay || hour > 24) return null;
 
-  const wallTime = Date.UTC(year, month - 1, day, hour, minute, second);
+  const wallTime = Date.UTC(year, monthIndex, day, hour, minute, second);
   if (match[4] === undefined) return { wallTime, timeZone: DEVICE_ZONE, isDate: true };
   const suffix = match[7];
   if (!suffix) return { wallTime, timeZone: defaultZone, isDate: false };
@@ -55,8 +58,8 @@ export function readZonedTimes(
   const times: ZonedTime[] = [];
   for (const line of lines) {
     if (line.name !== name) continue;
-    const [, quotedId, plainId] = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters) ?? [];
-    const timeZoneId = (quotedId ?? plainId)?.trim();
+    const match = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters);
+    const timeZoneId = (match?.[1] ?? match?.[2])?.trim();
     const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
     const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? line.value.split(',') : [line.value];
     for (const value of values) {

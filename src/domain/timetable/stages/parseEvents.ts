@@ -2,6 +2,7 @@ import { collapseWhitespace } from '../../text/normalizeText';
 import { type CalendarEvent, MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
 import { memoizeByKey } from '../memoizeByKey';
 import { extractFields, type Field } from '../text/extractFields';
+import { parsePhrase } from '../text/parsePhrase';
 import { type ParsedText, parseText, type Segment } from '../text/parseText';
 import type { FieldName } from '../vocabulary/fieldLabels';
 import { getWeekIndex } from '../weekIndex';
@@ -81,9 +82,10 @@ function findClassType(event: ParsedEvent): string | null {
 export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
   // A timetable repeats a few texts many times.
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
-  const getParsedText = memoizeByKey((text: string) => parseText(text));
+  const getPhrase = memoizeByKey(parsePhrase);
+  const getParsedText = memoizeByKey((text: string) => parseText(text, { getPhrase }));
   const getTextWithoutNameLikeCodes = memoizeByKey((text: string) =>
-    parseText(text, { allowsNameLikeCodes: false }),
+    parseText(text, { allowsNameLikeCodes: false, getPhrase }),
   );
   function getUncodedText(text: string): ParsedText {
     const parsedText = getParsedText(text);

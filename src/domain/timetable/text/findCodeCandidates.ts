@@ -66,8 +66,7 @@ const IDENTIFIER_JOINER_PATTERN = /^-[A-Z\d]{1,3}-$/;
 const AFTER_WORD_PATTERN = /\p{L} $/u;
 const BEFORE_LOWER_CASE_PATTERN = /^ \p{Ll}/u;
 
-function startsWithKeyword(text: string): boolean {
-  const words = splitWords(text);
+function startsWithKeyword(words: readonly string[]): boolean {
   return [CLASS_TYPES, KIND_KEYWORDS, DELIVERY_WORDS, COURSEWORK_WORDS].some((list) =>
     list.matchAt(words, 0),
   );
@@ -91,7 +90,7 @@ function isNumberedKeyword({ code }: CodeCandidate): boolean {
   const words = splitWords(code);
   const isAbbreviated = words[0]?.length === 1;
   return (
-    !isAbbreviated && (NUMBERED_QUALIFIERS.matchAt(words, 0) !== null || startsWithKeyword(code))
+    !isAbbreviated && (NUMBERED_QUALIFIERS.matchAt(words, 0) !== null || startsWithKeyword(words))
   );
 }
 
@@ -122,7 +121,7 @@ function includeSubjectPrefix(candidate: CodeCandidate, text: string): CodeCandi
   const isSubjectPrefix =
     candidate.code.includes(' ') &&
     SUBJECT_PREFIX_PATTERN.test(prefix) &&
-    !startsWithKeyword(prefix);
+    !startsWithKeyword(splitWords(prefix));
   return isSubjectPrefix
     ? { ...candidate, code: prefix + candidate.code, index: 0, isAfterWord: false }
     : candidate;

@@ -52,7 +52,7 @@ function removeCodes(
   return { remainder, suffixes: suffixes.filter(Boolean) };
 }
 
-function splitSegments(text: string): Segment[] {
+function splitSegments(text: string, getPhrase: (text: string) => Phrase): Segment[] {
   // The pattern captures, so the parts alternate between segments and separators.
   const parts = joinWordLists(text.split(SEPARATOR_PATTERN));
   const segments: Segment[] = [];
@@ -63,7 +63,7 @@ function splitSegments(text: string): Segment[] {
     const lastBracket = LAST_BRACKET_PATTERN.exec(separator);
     if (lastBracket) isBracketed = lastBracket[1] !== undefined;
     if (segmentText === '') continue;
-    const { words, name, stem, classType } = parsePhrase(segmentText);
+    const { words, name, stem, classType } = getPhrase(segmentText);
     // "Room" stands alone once "B204" has been removed as a code candidate.
     const isCodeLabel =
       parts[index + 1]?.startsWith(` ${CODE_PLACEHOLDER}`) && NUMBERED_QUALIFIERS.getValue(words);
@@ -82,8 +82,14 @@ function splitSegments(text: string): Segment[] {
   return segments;
 }
 
-/** Splits one line of an event into the tokens that may be codes and the segments around them. */
-export function parseText(line: string, { allowsNameLikeCodes = true } = {}): ParsedText {
+/**
+ * Splits one line of an event into the tokens that may be codes and the segments around them. A
+ * caller with many lines passes a memoized `getPhrase`, because distinct lines share segments.
+ */
+export function parseText(
+  line: string,
+  { allowsNameLikeCodes = true, getPhrase = parsePhrase } = {},
+): ParsedText {
   const text = collapseWhitespace(line.replace(URL_PATTERN, ''));
   const codeCandidates = findCodeCandidates(text).filter(
     ({ isNameLike }) => allowsNameLikeCodes || !isNameLike,
@@ -92,10 +98,10 @@ export function parseText(line: string, { allowsNameLikeCodes = true } = {}): Pa
   const plainText = remainder.replace(TIME_OR_DATE_PATTERN, '|').replaceAll('_', ' ');
   // A suffix names no module, but it may give the class type: "COMP1001_LEC".
   const suffixSegments = suffixes
-    .flatMap(splitSegments)
+    .flatMap((suffix) => splitSegments(suffix, getPhrase))
     .map((segment) => ({ ...segment, name: '', stem: '' }));
   return {
     codeCandidates,
-    segments: [...splitSegments(collapseWhitespace(plainText)), ...suffixSegments],
+    segments: [...splitSegments(collapseWhitespace(plainText), getPhrase), ...suffixSegments],
   };
 }

@@ -16,10 +16,27 @@ export interface PhraseMatch<Value> {
   endIndex: number;
 }
 
+interface PhraseEntry<Value> {
+  words: string[];
+  value: Value;
+}
+
 interface PhraseIndex<Value> {
   /** By first word, longest first. */
-  phrases: Map<string, { words: string[]; value: Value }[]>;
+  phrases: Map<string, PhraseEntry<Value>[]>;
   compounds: { pattern: RegExp; value: Value }[];
+}
+
+function matchPhrase<Value>(
+  phrases: readonly PhraseEntry<Value>[],
+  words: readonly string[],
+  startIndex: number,
+): PhraseMatch<Value> | null {
+  const phrase = phrases.find((entry) =>
+    entry.words.every((word, offset) => word === words[startIndex + offset]),
+  );
+  if (!phrase) return null;
+  return { value: phrase.value, startIndex, endIndex: startIndex + phrase.words.length };
 }
 
 /**
@@ -40,11 +57,9 @@ export class Vocabulary<Value> {
     const firstWord = words[startIndex];
     if (firstWord === undefined) return null;
     this.index ??= this.buildIndex();
-    const phrase = this.index.phrases
-      .get(firstWord)
-      ?.find((entry) => entry.words.every((word, offset) => word === words[startIndex + offset]));
-    if (phrase)
-      return { value: phrase.value, startIndex, endIndex: startIndex + phrase.words.length };
+    const phrases = this.index.phrases.get(firstWord);
+    const phraseMatch = phrases ? matchPhrase(phrases, words, startIndex) : null;
+    if (phraseMatch || this.index.compounds.length === 0) return phraseMatch;
     const compound = this.index.compounds.find(({ pattern }) => pattern.test(firstWord));
     return compound ? { value: compound.value, startIndex, endIndex: startIndex + 1 } : null;
   }
