@@ -47,8 +47,8 @@ export function CalendarsSection({
     );
   }
 
-  const syncedText = lastSyncedAt
-    ? `${formatRelativeDay(lastSyncedAt, now)}, ${formatTime(lastSyncedAt)}`
+  const statusText = lastSyncedAt
+    ? `Last checked: ${formatRelativeDay(lastSyncedAt, now)}, ${formatTime(lastSyncedAt)}`
     : undefined;
 
   return (
@@ -74,7 +74,7 @@ export function CalendarsSection({
           icon={RefreshCwIcon}
           title="Sync now"
           titleColor="accent"
-          value={isSyncing ? 'Syncing…' : syncedText}
+          subtitle={isSyncing ? 'Checking…' : statusText}
           hasChevron={false}
           disabled={isSyncing}
           onPress={sync.run}

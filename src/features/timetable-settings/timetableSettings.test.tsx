@@ -23,6 +23,15 @@ describe('the Timetable settings', () => {
     expect(await screen.findByRole('button', { name: 'Ethics, PHIL220' })).toBeOnTheScreen();
   });
 
+  it('say when the timetable was last checked', async () => {
+    const { services, user } = await renderSettings(/^Timetable/);
+    await act(async () => services.clock.setCurrentTime(new Date(2027, 1, 3, 11, 5)));
+
+    await pressAppButtons(user, /^Sync now/);
+
+    expect(await screen.findByText('Last checked: Today, 11:05')).toBeOnTheScreen();
+  });
+
   it('report access that was revoked in the background', async () => {
     const { services } = await renderSettings(/^Timetable/);
 
