@@ -29,9 +29,13 @@ export function listClassesBetween(
     .orderBy(classes.startsAt);
 }
 
-/** Returns every class in time order, including those of deleted modules. */
-export function listCachedClasses(executor: QueryExecutor): Promise<CachedClass[]> {
-  return executor.select().from(classes).orderBy(classes.startsAt);
+/** Returns every class from `start` onwards in time order, including those of deleted modules. */
+export function listCachedClasses(executor: QueryExecutor, start?: Date): Promise<CachedClass[]> {
+  return executor
+    .select()
+    .from(classes)
+    .where(start && gte(classes.startsAt, start))
+    .orderBy(classes.startsAt);
 }
 
 export function insertClasses(

@@ -1,10 +1,12 @@
+import { min, startOfISOWeek } from 'date-fns';
+
 import { getCalendarProfile } from '@/database/calendarProfiles';
 import { deleteClasses, insertClasses, listCachedClasses } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatchKeys';
 import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
-import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import { deriveTerms } from '@/domain/calendar/deriveTerms';
 import type { TermClass } from '@/domain/calendar/observeTermDates';
 import { refreshTerms } from '@/domain/calendar/refreshTerms';
@@ -53,6 +55,21 @@ function listUnmatchedClasses(
 }
 
 /**
+ * A sync changes no class before the week of the feed's first class or of `now`. Returns the start
+ * of that week's term, because a term's dates are derived from all of its classes.
+ */
+function getSyncStart(
+  detectedModules: readonly DetectedModule[],
+  terms: readonly Term[],
+  now: Date,
+): Date {
+  const firstClassTimes = detectedModules.flatMap(({ classes }) => classes[0]?.startsAt ?? []);
+  const weekStart = startOfISOWeek(min([now, ...firstClassTimes]));
+  const termStarts = terms.map(({ startDate }) => parseCalendarDate(startDate));
+  return termStarts.findLast((termStart) => termStart <= weekStart) ?? weekStart;
+}
+
+/**
  * Applies what needs no confirmation: the classes of known modules and the later weeks of known
  * terms. Returns the rest as an offer. It writes nothing if nothing changed.
  */
@@ -66,10 +83,9 @@ export async function applySnapshot(
   const today = toCalendarDate(now);
   const modules = await listModules(transaction);
   const moduleIds = await resolveMatchKeys(transaction, detected.modules, modules);
-  const previous = {
-    terms: await listTerms(transaction),
-    classes: await listCachedClasses(transaction),
-  };
+  const storedTerms = await listTerms(transaction);
+  const syncStart = getSyncStart(detected.modules, storedTerms, now);
+  const previous = { terms: storedTerms, classes: await listCachedClasses(transaction, syncStart) };
 
   const incomingClasses = detected.modules.flatMap(({ matchKey, classes }) => {
     const moduleId = moduleIds.get(matchKey);
@@ -90,7 +106,7 @@ export async function applySnapshot(
   const unmatchedClasses = listUnmatchedClasses(detected.modules, moduleIds);
   const deriveClassTerms = (moduleClasses: readonly ModuleClass[]): Term[] =>
     deriveTerms([...toTermClasses(moduleClasses, modules), ...unmatchedClasses], profile);
-  let { terms } = previous;
+  let terms = storedTerms;
   if (addedClasses.length > 0 || removedIds.size > 0) {
     const derived = {
       previous: deriveClassTerms(previous.classes),

@@ -97,6 +97,29 @@ describe('a sync of known modules', () => {
     ]);
   });
 
+  it('extends the term from a feed that has dropped its first weeks', async () => {
+    await syncEvents(context, buildEconomicsEvents(12, { skippedWeeks: [1, 2, 3, 6] }));
+
+    expect(await listTerms(context.database)).toMatchObject([
+      { startDate: '2026-10-05', weekCount: 12, breakStartDates: ['2026-11-09'] },
+    ]);
+  });
+
+  it('reads no class of a term that precedes the feed', async () => {
+    const { offer } = await syncEvents(context, [...autumnEvents, ...springEvents]);
+    await confirmTimetableOffer(context, offer);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 3));
+    const executeStatement = await context.database.runExclusive(async (connection) =>
+      jest.spyOn(connection, 'executeStatement'),
+    );
+
+    await syncEvents(context, springEvents);
+
+    const { calls, results } = executeStatement.mock;
+    const queryIndex = calls.findIndex(([sql]) => sql.includes('from "classes"'));
+    expect(await results[queryIndex].value).toHaveLength(10);
+  });
+
   it('keeps the student’s name for a module', async () => {
     const module = await findModuleByCode(context, 'ECON201');
     await editModule(context, module.id, { ...module, code: 'Micro', termIds: [] });
