@@ -1,6 +1,6 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { ComponentType, ReactElement } from 'react';
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { createApp } from '@/shell/createApp';
 
@@ -61,6 +61,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
   const App = createApp({
     ...services,
     DateTimePicker: BrowserDateTimePicker,
+    StylusSurface: View,
     WebViewHost: IframeWebViewHost,
   });
   return function PreviewApp(): ReactElement {

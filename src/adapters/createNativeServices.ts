@@ -27,6 +27,7 @@ import { nativePrinter } from './nativePrinter';
 import { createNativePurchases } from './nativePurchases';
 import { createNativeShare } from './nativeShare';
 import { nativeSqlDriver } from './nativeSqlDriver';
+import { NativeStylusSurface } from './NativeStylusSurface';
 import { NativeWebViewHost } from './NativeWebViewHost';
 
 /** Deletion is synchronous, so it waits until the launch has finished. */
@@ -72,6 +73,7 @@ export function createNativeServices(): Services {
     share: createNativeShare(),
     sqlDriver: nativeSqlDriver,
     DateTimePicker: NativeDateTimePicker,
+    StylusSurface: NativeStylusSurface,
     WebViewHost: NativeWebViewHost,
   };
 }

@@ -21,6 +21,7 @@ import type { Printer } from './Printer';
 import type { PurchaseService } from './PurchaseService';
 import type { ShareService } from './ShareService';
 import type { SqlDriver } from './SqlDriver';
+import type { StylusSurface } from './StylusSurface';
 import type { WebViewHost } from './WebViewHost';
 
 /** The services that need no React. Use cases receive these. */
@@ -51,5 +52,6 @@ export interface DeviceServices {
 
 export interface Services extends DeviceServices {
   DateTimePicker: DateTimePicker;
+  StylusSurface: StylusSurface;
   WebViewHost: WebViewHost;
 }

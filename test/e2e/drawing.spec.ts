@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import {
+  dragBesidePalm,
   dragFingers,
   dragStylus,
   dragThrough,
@@ -107,6 +108,16 @@ test.describe('an empty Pad', () => {
     await dragFingers(page, '500,800', '500,776');
 
     await expectDarkPixel(page, '300,300');
+  });
+
+  test('draws only the stylus when it is reported as a finger beside a palm', async ({ page }) => {
+    await dragStylus(page, LINE, 0.5);
+    await expectDarkPixel(page, '300,300');
+
+    await dragBesidePalm(page, '500,800 600,700', '200,500 250,500 300,500 350,500 400,500');
+
+    await expectContents(page, '2 strokes');
+    await expectDarkPixel(page, '300,500');
   });
 
   test('scrolls with one finger once a stylus has drawn', async ({ page }) => {

@@ -193,3 +193,14 @@ test('zooms a picture in the viewer', async ({ page, openScenario }) => {
   const image = page.getByRole('img', { name: 'Picture' }).locator('img');
   await expect.poll(async () => (await image.boundingBox()).width).toBe(975);
 });
+
+test('opens a tapped PDF in the system viewer', async ({ page, openScenario }) => {
+  await openScenario('note-pictures');
+  await openNote(page, 'Cognition');
+
+  await getEditor(page).getByText('Lecture 4 slides.pdf').click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.preview.services.pdfViewer.shownFileNames))
+    .toEqual(['Lecture 4 slides.pdf']);
+});

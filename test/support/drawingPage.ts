@@ -7,6 +7,8 @@ import { openNote, selectRadio } from './notePage';
 /** Encloses the caption of the `drawing` scenario. */
 export const CAPTION_LASSO = '70,890 560,890 560,1000 70,1000 70,900';
 
+const PALM_REST_DURATION_MS = 300;
+
 export function getDrawing(page) {
   return page.getByRole('img', { name: /^Drawing/ });
 }
@@ -53,6 +55,24 @@ export async function dragFingers(page, startPointsText, endPointsText) {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Rests a touch on each palm point in turn, then moves one more through the stroke's points. */
+export async function dragBesidePalm(page, palmPointsText, strokePointsText) {
+  const session = await page.context().newCDPSession(page);
+  const palmTouches = [];
+  const sendEvent = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const point of await getScreenPoints(page, palmPointsText)) {
+    palmTouches.push({ ...point, id: palmTouches.length });
+    await sendEvent('touchStart', palmTouches);
+    await page.waitForTimeout(PALM_REST_DURATION_MS);
+  }
+  for (const [index, point] of (await getScreenPoints(page, strokePointsText)).entries()) {
+    const strokeTouch = { ...point, id: palmTouches.length };
+    await sendEvent(index === 0 ? 'touchStart' : 'touchMove', [...palmTouches, strokeTouch]);
+  }
+  await sendEvent('touchEnd', []);
 }
 
 export async function dragStylus(page, pointsText, force) {

@@ -62,7 +62,12 @@ export async function renderApp({
   Dimensions.set({ window: { ...window, scale: 3, fontScale: 1 } });
   if (scenario) await runScenario(services, scenario);
 
-  const App = createApp({ ...services, DateTimePicker: TestDateTimePicker, WebViewHost });
+  const App = createApp({
+    ...services,
+    DateTimePicker: TestDateTimePicker,
+    StylusSurface: View,
+    WebViewHost,
+  });
   services.appLifecycle.isSplashScreenVisible = true;
   render(<App />, { wrapper: ControlAudit });
   await waitFor(() => expect(services.appLifecycle.isSplashScreenVisible).toBe(false));

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { TOOL_SIZES } from '@/domain/drawing/ink';
+import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/ui/ThemeContext';
 
 import { PageCanvas } from './canvas/PageCanvas';
@@ -23,6 +24,7 @@ interface InteractiveCanvasProps {
 
 export function InteractiveCanvas({ workspace, onToolDown }: InteractiveCanvasProps): ReactElement {
   const { editor, viewport, selection, drag, isEditable } = workspace;
+  const { StylusSurface } = useServices();
   const { palette } = useTheme();
   const { tool, inkTool, colors, widths } = useStore(useToolStore());
   const ink = { tool: inkTool, color: colors[inkTool], size: TOOL_SIZES[inkTool][widths[inkTool]] };
@@ -47,7 +49,7 @@ export function InteractiveCanvas({ workspace, onToolDown }: InteractiveCanvasPr
   const overlayProps = { viewport, palette };
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <StylusSurface collapsable={false} style={StyleSheet.absoluteFill}>
         <PageCanvas
           workspace={workspace}
           preview={{ ink, path: previewPath }}
@@ -67,7 +69,7 @@ export function InteractiveCanvas({ workspace, onToolDown }: InteractiveCanvasPr
           )}
         </PageCanvas>
         <CanvasDescription workspace={workspace} />
-      </View>
+      </StylusSurface>
     </GestureDetector>
   );
 }

@@ -12,7 +12,13 @@ import { useStore } from 'zustand';
 import type { StrokePoint } from '@/domain/drawing/drawingElement';
 import { clampNumber, PAGE_WIDTH } from '@/domain/drawing/geometry';
 import { DEFAULT_PRESSURE, normalizePressure } from '@/domain/drawing/ink';
-import { isDeliberateScroll } from '@/domain/drawing/palmRejection';
+import {
+  classifyTouch,
+  isDeliberateMove,
+  isDeliberateScroll,
+  isRestingPointer,
+  type PointerKind,
+} from '@/domain/drawing/palmRejection';
 
 import type { ToolHandlers } from './ToolHandlers';
 import { useToolStore } from '../toolStore';
@@ -20,6 +26,13 @@ import type { Viewport } from '../useViewport';
 
 /** `pending` touches may be a palm. They become `active` when they move far enough. */
 type ScrollState = 'inactive' | 'pending' | 'active';
+
+/** The touch that is using the tool. */
+interface ToolPointer {
+  kind: PointerKind;
+  startTouch: TouchData;
+  startTimeMs: number;
+}
 
 /** Routes each touch to `handlers` or to the viewport. With null `handlers`, every touch scrolls. */
 export function useCanvasGesture(
@@ -30,10 +43,11 @@ export function useCanvasGesture(
   const { scale, visibleRect, panByDelta, zoomByFactor, startMomentum, stopMomentum } = viewport;
   const toolStore = useToolStore();
   const isFingerDrawingEnabled = useStore(toolStore, (state) => state.isFingerDrawingEnabled);
-  const toolPointer = useSharedValue<{ id: number; isStylus: boolean } | null>(null);
+  const toolPointer = useSharedValue<ToolPointer | null>(null);
   const scrollState = useSharedValue<ScrollState>('inactive');
   const pressure = useSharedValue(DEFAULT_PRESSURE);
   const startTouches = useSharedValue<TouchData[]>([]);
+  const firstTouchTimeMs = useSharedValue(0);
   const touches = useSharedValue<TouchData[]>([]);
 
   function handleToolDown(isStylus: boolean): void {
@@ -49,13 +63,13 @@ export function useCanvasGesture(
     return [
       clampNumber(visibleRect.get().x + x / scale.get(), 0, PAGE_WIDTH),
       Math.max(0, visibleRect.get().y + y / scale.get()),
-      toolPointer.get()?.isStylus ? pressure.get() : DEFAULT_PRESSURE,
+      toolPointer.get()?.kind === 'finger' ? DEFAULT_PRESSURE : pressure.get(),
     ];
   }
 
   function findToolTouch({ changedTouches }: GestureTouchEvent): TouchData | undefined {
     'worklet';
-    return changedTouches.find(({ id }) => id === toolPointer.get()?.id);
+    return changedTouches.find(({ id }) => id === toolPointer.get()?.startTouch.id);
   }
 
   function cancelTool(): void {
@@ -72,23 +86,57 @@ export function useCanvasGesture(
   }: GestureTouchEvent): void {
     'worklet';
     const touch = changedTouches[0];
-    const isPalm = numberOfTouches > 1 && toolPointer.get()?.isStylus;
+    const isPalm = numberOfTouches > 1 && toolPointer.get()?.kind === 'stylus';
     if (!touch || isPalm) return;
     stopMomentum();
     cancelTool();
 
-    const isStylus = pointerType === PointerType.STYLUS;
-    const isToolTouch =
-      handlers !== null && (isStylus || (isFingerDrawingEnabled && numberOfTouches === 1));
-    if (!isToolTouch) {
+    const nowMs = performance.now();
+    if (numberOfTouches === changedTouches.length) firstTouchTimeMs.set(nowMs);
+    const kind = classifyTouch({
+      isReportedAsStylus: pointerType === PointerType.STYLUS,
+      isFingerDrawingEnabled,
+      touchCount: numberOfTouches,
+      restDurationMs: scrollState.get() === 'active' ? 0 : nowMs - firstTouchTimeMs.get(),
+    });
+    if (!handlers || !kind) {
       startTouches.set(allTouches);
       scrollState.set(handlers && !isFingerDrawingEnabled ? 'pending' : 'active');
       return;
     }
     scrollState.set('inactive');
-    toolPointer.set({ id: touch.id, isStylus });
+    toolPointer.set({ kind, startTouch: touch, startTimeMs: nowMs });
     handlers.onDown(getPagePoint(touch));
-    scheduleOnRN(handleToolDown, isStylus);
+    scheduleOnRN(handleToolDown, kind === 'stylus');
+  }
+
+  function handleTouchesMove(event: GestureTouchEvent): void {
+    'worklet';
+    touches.set(event.allTouches);
+    if (scrollState.get() === 'pending' && isDeliberateScroll(startTouches.get(), touches.get())) {
+      scrollState.set('active');
+    }
+
+    const pointer = toolPointer.get();
+    const touch = findToolTouch(event);
+    if (!pointer || !touch) return;
+    if (pointer.kind === 'unconfirmed' && isDeliberateMove(pointer.startTouch, touch)) {
+      toolPointer.set({ ...pointer, kind: 'stylus' });
+    }
+    handlers?.onMove(getPagePoint(touch));
+  }
+
+  function handleTouchesUp(event: GestureTouchEvent): void {
+    'worklet';
+    const pointer = toolPointer.get();
+    const touch = findToolTouch(event);
+    if (!pointer || !touch) return;
+    if (isRestingPointer(pointer.kind, performance.now() - pointer.startTimeMs)) {
+      handlers?.onCancel();
+    } else {
+      handlers?.onUp(getPagePoint(touch));
+    }
+    toolPointer.set(null);
   }
 
   // Tools read touch events, which keep pointers apart. The pan's own events average all pointers.
@@ -97,23 +145,8 @@ export function useCanvasGesture(
     .minDistance(1)
     .averageTouches(true)
     .onTouchesDown(handleTouchesDown)
-    .onTouchesMove((event) => {
-      touches.set(event.allTouches);
-      if (
-        scrollState.get() === 'pending' &&
-        isDeliberateScroll(startTouches.get(), event.allTouches)
-      ) {
-        scrollState.set('active');
-      }
-      const touch = findToolTouch(event);
-      if (touch) handlers?.onMove(getPagePoint(touch));
-    })
-    .onTouchesUp((event) => {
-      const touch = findToolTouch(event);
-      if (!touch) return;
-      handlers?.onUp(getPagePoint(touch));
-      toolPointer.set(null);
-    })
+    .onTouchesMove(handleTouchesMove)
+    .onTouchesUp(handleTouchesUp)
     .onTouchesCancelled((event) => {
       if (findToolTouch(event)) cancelTool();
     })
