@@ -12,6 +12,7 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import { useEntitlement } from '@/features/plus';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
+import { ToastClearance } from '@/ui/ToastClearance';
 import { useBackHandler } from '@/ui/useBackHandler';
 import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
 
@@ -82,7 +83,7 @@ export function LoadedDrawing({ editor, noteKey, size }: LoadedDrawingProps): Re
           bottomInset={bottomInset}
         />
       )}
-      <View style={[styles.controls, { bottom: toolbarBottom }]}>
+      <ToastClearance style={[styles.controls, { paddingBottom: toolbarBottom }]}>
         {isPlus ? (
           <DrawingToolbar
             workspace={workspace}
@@ -92,7 +93,7 @@ export function LoadedDrawing({ editor, noteKey, size }: LoadedDrawingProps): Re
         ) : (
           <ReadOnlyBar viewport={viewport} />
         )}
-      </View>
+      </ToastClearance>
     </>
   );
 }
@@ -109,6 +110,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
+    bottom: 0,
     alignItems: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

@@ -2,8 +2,9 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import FileDownIcon from 'lucide-react-native/icons/file-down';
 import LayoutTemplateIcon from 'lucide-react-native/icons/layout-template';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastClearance } from '@/ui/ToastClearance';
 
 import { usePane } from './PaneContext';
 import { ToolChip, ToolRow } from './toolbar/ToolRow';
@@ -16,7 +17,7 @@ export function EmptyNoteSuggestions(): ReactElement {
   const insets = useSafeAreaInsets();
   const isToolbarVisible = useIsToolbarVisible();
   return (
-    <View style={{ paddingBottom: isToolbarVisible ? 0 : insets.bottom }}>
+    <ToastClearance style={{ paddingBottom: isToolbarVisible ? 0 : insets.bottom }}>
       <ToolRow>
         <ToolChip
           icon={LayoutTemplateIcon}
@@ -27,6 +28,6 @@ export function EmptyNoteSuggestions(): ReactElement {
         <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertPictures('camera')} />
         <ToolChip icon={FileDownIcon} label="Import" onPress={insertMarkdownFile} />
       </ToolRow>
-    </View>
+    </ToastClearance>
   );
 }

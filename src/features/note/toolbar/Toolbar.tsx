@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { ToastClearance } from '@/ui/ToastClearance';
 
 import { FindBar } from './FindBar';
 import { FormatBar } from './FormatBar';
@@ -27,9 +27,9 @@ export function Toolbar(): ReactElement | null {
   const Bar = BARS[usePaneState(({ mode }) => mode)];
   if (!isVisible) return null;
   return (
-    <View style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
+    <ToastClearance style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
       <Bar />
-    </View>
+    </ToastClearance>
   );
 }
 
