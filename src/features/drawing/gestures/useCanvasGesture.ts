@@ -34,6 +34,12 @@ interface ToolPointer {
   startTimeMs: number;
 }
 
+/** Gesture Handler's touch events have no timestamp. */
+function getEventTimeMs(): number {
+  'worklet';
+  return performance.now();
+}
+
 /** Routes each touch to `handlers` or to the viewport. With null `handlers`, every touch scrolls. */
 export function useCanvasGesture(
   viewport: Viewport,
@@ -91,7 +97,7 @@ export function useCanvasGesture(
     stopMomentum();
     cancelTool();
 
-    const nowMs = performance.now();
+    const nowMs = getEventTimeMs();
     if (numberOfTouches === changedTouches.length) firstTouchTimeMs.set(nowMs);
     const kind = classifyTouch({
       isReportedAsStylus: pointerType === PointerType.STYLUS,
@@ -131,7 +137,7 @@ export function useCanvasGesture(
     const pointer = toolPointer.get();
     const touch = findToolTouch(event);
     if (!pointer || !touch) return;
-    if (isRestingPointer(pointer.kind, performance.now() - pointer.startTimeMs)) {
+    if (isRestingPointer(pointer.kind, getEventTimeMs() - pointer.startTimeMs)) {
       handlers?.onCancel();
     } else {
       handlers?.onUp(getPagePoint(touch));
