@@ -40,6 +40,12 @@ it('ignores an empty column', () => {
   expect(buildChartFromLines('bar', ['A|B|', 'x|1|']).yTitle).toBe('B');
 });
 
+it.each(CHART_TYPES)('ignores a column of words between numbers in a %s chart', (type) => {
+  const chart = buildChartFromLines(type, ['Dose|Class|Hours', '5|Type 2|6', '20|Selective|4']);
+
+  expect(chart).toEqual(buildChartFromLines(type, ['Dose|Hours', '5|6', '20|4']));
+});
+
 it('positions uneven x values of a line numerically', () => {
   expect(buildChartFromLines('line', ['t|v', '0|1', '1|2', '30|3']).positions).toEqual([0, 1, 30]);
 });
@@ -71,6 +77,12 @@ it('makes a box for each numeric column', () => {
   ]);
 });
 
+it('makes no box for a column of row numbers', () => {
+  const { series } = buildChartFromLines('boxPlot', ['Trial|Time', '1|42', '2|48', '3|55']);
+
+  expect(series).toMatchObject([{ name: 'Time', median: 48 }]);
+});
+
 it('describes a chart for a screen reader', () => {
   expect(describeChart(buildChartFromLines('bar', SALES))).toBe(
     'Bar chart of Coffee, Tea by Price. Coffee: £2, 90; £3, no value. Tea: £2, 70; £3, 62.',
@@ -89,6 +101,7 @@ describe('a table that cannot be charted', () => {
   it.each([
     ['bar', ['A|B'], 'The “B” column has no numbers yet.'],
     ['bar', ['A', '1'], 'This chart needs another column of numbers. Add one on the right.'],
+    ['line', ['A|B|C', 'x|120/80|1'], 'The “B” column needs numbers, but it has “120/80”.'],
     ['scatter', ['A|B', 'x|1'], 'The “A” column needs numbers, but it has “x”.'],
     ['pie', ['A|B', 'x|-1'], 'The “B” column has a negative number, which a pie chart can’t show.'],
     ['pie', ['A|', 'x|0'], 'The “Column 2” column needs a number above zero.'],

@@ -3,6 +3,7 @@ import {
   createColumnError,
   getColumns,
   omitLabelColumn,
+  omitTextColumns,
   parseValueColumns,
   type Series,
 } from './chartColumns';
@@ -120,12 +121,16 @@ function formatBinLabels(edges: readonly number[]): string[] {
   return labels.slice(1).map((upperLabel, index) => `${labels[index]}${separator}${upperLabel}`);
 }
 
-function buildHistogram(columns: readonly Column[]): Chart {
+/** Returns each column as a sample, except a first column of names, row numbers or years. */
+function parseSamples(columns: readonly Column[]): Series[] {
   const intervals = getIntervals(parseCompleteColumn(columns[0]?.cells));
-  // Row numbers and years label the rows.
   const hasCounterColumn =
     columns.length > 1 && intervals.length > 1 && intervals.every((interval) => interval === 1);
-  const samples = parseValueColumns(hasCounterColumn ? columns.slice(1) : omitLabelColumn(columns));
+  return parseValueColumns(hasCounterColumn ? columns.slice(1) : omitLabelColumn(columns));
+}
+
+function buildHistogram(columns: readonly Column[]): Chart {
+  const samples = parseSamples(columns);
   const edges = getBinEdges(samples.flatMap(omitGaps));
   return {
     type: 'histogram',
@@ -141,7 +146,7 @@ function buildHistogram(columns: readonly Column[]): Chart {
 }
 
 function buildBoxPlot(columns: readonly Column[]): Chart {
-  const samples = parseValueColumns(omitLabelColumn(columns));
+  const samples = parseSamples(columns);
   const series = samples.map((sample) => ({
     name: sample.name,
     ...getBoxSummary(omitGaps(sample)),
@@ -154,7 +159,7 @@ function buildBoxPlot(columns: readonly Column[]): Chart {
  * table cannot be charted.
  */
 export function buildChart(type: ChartType, rows: readonly string[][]): Chart {
-  const columns = getColumns(rows);
+  const columns = omitTextColumns(getColumns(rows));
   switch (type) {
     case 'scatter':
       return buildScatterChart(columns);

@@ -5,6 +5,8 @@ import { UserFacingError } from '../UserFacingError';
 const MAX_QUOTED_CELL_LENGTH = 30;
 /** "Total" or "Grand total:". Such a row would be half of a pie chart. */
 const TOTAL_LABEL_PATTERN = /^(?:grand )?totals?:?$/i;
+/** "120/80" or "1:30", which are meant as values although they are not numbers. */
+const LEADING_DIGIT_PATTERN = /^\d/;
 
 export interface Column {
   heading: string;
@@ -72,4 +74,14 @@ export function omitLabelColumn(columns: readonly Column[]): readonly Column[] {
   const cells = columns[0]?.cells.filter((cell) => !isMissingValue(cell)) ?? [];
   const isLabelColumn = cells.filter(isNumericCell).length < cells.length / 2;
   return isLabelColumn && columns.length > 1 ? columns.slice(1) : columns;
+}
+
+function hasValues({ cells }: Column): boolean {
+  return cells.some((cell) => isNumericCell(cell) || LEADING_DIGIT_PATTERN.test(cell));
+}
+
+/** Omits each column after the first that has only words, unless nothing would be left to chart. */
+export function omitTextColumns(columns: readonly Column[]): readonly Column[] {
+  const keptColumns = columns.filter((column, index) => index === 0 || hasValues(column));
+  return keptColumns.length > 1 ? keptColumns : columns;
 }
