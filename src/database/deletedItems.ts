@@ -1,7 +1,8 @@
 import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
 
 import type { DeletedItem } from '@/domain/deleted-items/deletedItem';
-import { describeDeletedNodes } from '@/domain/notes/describeDeletedNodes';
+import type { DocumentNode } from '@/domain/document/noteDocument';
+import { getDeletedNodeTitle } from '@/domain/notes/describeDeletedNodes';
 import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
 
 import type { QueryExecutor } from './Database';
@@ -29,6 +30,7 @@ interface DeletedRow {
   id: string;
   moduleId?: string | null;
   weekId?: string;
+  node?: DocumentNode;
   deletedAt: Date | null;
 }
 
@@ -38,8 +40,8 @@ function convertRows<Row extends DeletedRow>(
   getTitle: (row: Row) => string,
 ): DeletedItem[] {
   return rows.flatMap((row) => {
-    const { id, moduleId = null, weekId = null, deletedAt } = row;
-    return deletedAt ? { kind, id, title: getTitle(row), moduleId, weekId, deletedAt } : [];
+    const { id, moduleId = null, weekId = null, node, deletedAt } = row;
+    return deletedAt ? { kind, id, title: getTitle(row), node, moduleId, weekId, deletedAt } : [];
   });
 }
 
@@ -75,7 +77,7 @@ export async function listDeletedItems(executor: QueryExecutor): Promise<Deleted
     ...convertRows('module', moduleRows, ({ title }) => title),
     ...convertRows('note', await listDeletedNotes(executor), formatNotePreview),
     ...convertRows('node', await listUndoEntries(executor), ({ node }) =>
-      describeDeletedNodes([node]),
+      getDeletedNodeTitle(node),
     ),
     ...convertRows('todo', todoRows, ({ title }) => title),
     ...convertRows('exam', examRows, ({ moduleTitle }) => moduleTitle),

@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subDays } from 'date-fns/subDays';
 
+import type { DocumentNode } from '../document/noteDocument';
+
 export const RETENTION_DAY_COUNT = 30;
 
 export interface DeletedItem {
@@ -9,6 +11,8 @@ export interface DeletedItem {
   kind: 'module' | 'note' | 'node' | 'todo' | 'exam' | 'plan';
   id: string;
   title: string;
+  /** Set only for the kind `node`. */
+  node?: DocumentNode;
   moduleId: string | null;
   weekId: string | null;
   deletedAt: Date;

@@ -1,4 +1,4 @@
-import { getFontId, getStringAttribute } from './nodeAttributes';
+import { getAssetId, getFontId, getStringAttribute } from './nodeAttributes';
 import type { DocumentNode, NoteDocument } from './noteDocument';
 import type { FontId } from '../appearance/appearance';
 
@@ -56,7 +56,7 @@ export function findNodes(
 export function getAssetIds(root: DocumentNode): string[] {
   const assetIds = new Set<string>();
   visitNodes(root, (node) => {
-    const assetId = getStringAttribute(node, 'assetId');
+    const assetId = getAssetId(node);
     if (assetId) assetIds.add(assetId);
   });
   return [...assetIds];

@@ -29,6 +29,10 @@ export function getHeadingLevel(heading: DocumentNode): number {
   return Math.min(Math.max(getNumberAttribute(heading, 'level') ?? 1, 1), MAX_HEADING_LEVEL);
 }
 
+export function getAssetId(asset: DocumentNode): string {
+  return getStringAttribute(asset, 'assetId') ?? '';
+}
+
 export function getLatex(math: DocumentNode): string {
   return getStringAttribute(math, 'latex') ?? '';
 }

@@ -1,4 +1,5 @@
-import { describeDeletedNodes } from './describeDeletedNodes';
+import { describeDeletedNodes, getDeletedNodeTitle } from './describeDeletedNodes';
+import { createTable } from '../document/parseText';
 
 it.each([
   [['table'], 'Table'],
@@ -6,4 +7,13 @@ it.each([
   [['image', 'attachment', 'table'], '3 items'],
 ])('describes %j as "%s"', (types, expectedDescription) => {
   expect(describeDeletedNodes(types.map((type) => ({ type })))).toBe(expectedDescription);
+});
+
+it.each([
+  ['Drug, Dose', createTable([['Drug', '', 'Dose']])],
+  ['Table', createTable([['', '']])],
+  ['Slides.pdf', { type: 'attachment', attrs: { fileName: 'Slides.pdf' } }],
+  ['Picture', { type: 'image' }],
+])('titles a deleted node "%s"', (expectedTitle, node) => {
+  expect(getDeletedNodeTitle(node)).toBe(expectedTitle);
 });

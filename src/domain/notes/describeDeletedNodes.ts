@@ -1,3 +1,4 @@
+import { getPlainText, getTableRows } from '../document/documentText';
 import type { DocumentNode, NodeType } from '../document/noteDocument';
 import { capitalizeFirstLetter, formatCount } from '../text/formatText';
 
@@ -12,4 +13,11 @@ export function describeDeletedNodes(nodes: readonly DocumentNode[]): string {
   const [firstName, ...otherNames] = new Set(nodes.map(({ type }) => NODE_NAMES[type]));
   const name = firstName && otherNames.length === 0 ? firstName : 'item';
   return nodes.length === 1 ? capitalizeFirstLetter(name) : formatCount(nodes.length, name);
+}
+
+/** Returns a table's headings, a PDF's file name or a picture's description, or else its type. */
+export function getDeletedNodeTitle(node: DocumentNode): string {
+  const text =
+    node.type === 'table' ? getTableRows(node)[0]?.filter(Boolean).join(', ') : getPlainText(node);
+  return text || describeDeletedNodes([node]);
 }

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { type DeletedItem, RETENTION_DAY_COUNT } from '@/domain/deleted-items/deletedItem';
 import { formatCount } from '@/domain/text/formatText';
 import { useAction } from '@/features/app-data';
+import { useNoteNavigation } from '@/features/note-navigation';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { EmptyState } from '@/ui/EmptyState';
@@ -27,9 +28,16 @@ export function DeletedItemsScreen(): ReactElement | null {
   const items = useDeletedItems();
   const [selectedItem, setSelectedItem] = useState<DeletedItem | null>(null);
   const [itemsToPurge, setItemsToPurge] = useState<DeletedItem[] | null>(null);
-  const purge = useAction(purgeDeletedItems);
-  const restore = useAction(restoreDeletedItem, {
-    onSuccess: () => showToast({ icon: UndoIcon, message: 'Restored', hapticKind: 'success' }),
+  const { openNote } = useNoteNavigation();
+  const purgeAction = useAction(purgeDeletedItems);
+  const restoreAction = useAction(restoreDeletedItem, {
+    onSuccess: (_result, [{ moduleId, weekId }]) => {
+      const actions =
+        moduleId && weekId
+          ? [{ label: 'Open', onPress: () => openNote({ moduleId, weekId }) }]
+          : [];
+      showToast({ icon: UndoIcon, message: 'Restored', hapticKind: 'success', actions });
+    },
   });
   if (!items) return null;
 
@@ -68,7 +76,7 @@ export function DeletedItemsScreen(): ReactElement | null {
         <MenuSheet
           title={selectedItem.kind === 'note' ? 'Deleted note' : selectedItem.title}
           items={[
-            { title: 'Restore', icon: UndoIcon, onPress: () => restore.run(selectedItem) },
+            { title: 'Restore', icon: UndoIcon, onPress: () => restoreAction.run(selectedItem) },
             {
               title: 'Delete for good',
               icon: TrashIcon,
@@ -84,7 +92,7 @@ export function DeletedItemsScreen(): ReactElement | null {
           title={`Delete ${formatCount(itemsToPurge.length, 'item')} for good?`}
           message="This can’t be undone."
           confirmLabel="Delete for good"
-          onConfirm={() => purge.run(itemsToPurge)}
+          onConfirm={() => purgeAction.run(itemsToPurge)}
           onClose={() => setItemsToPurge(null)}
         />
       )}

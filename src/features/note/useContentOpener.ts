@@ -1,4 +1,4 @@
-import { getStringAttribute } from '@/domain/document/nodeAttributes';
+import { getAssetId } from '@/domain/document/nodeAttributes';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { useAction } from '@/features/app-data';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -10,10 +10,6 @@ interface ContentOpener {
   openAsset: (node: DocumentNode) => void;
   shareAsset: (node: DocumentNode) => void;
   openLink: (href: string) => void;
-}
-
-function getAssetId(node: DocumentNode): string {
-  return getStringAttribute(node, 'assetId') ?? '';
 }
 
 export function useContentOpener(): ContentOpener {

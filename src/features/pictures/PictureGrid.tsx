@@ -1,20 +1,17 @@
-import { Image } from 'expo-image';
-import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { NotePicture } from '@/database/assets';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import type { Asset } from '@/domain/notes/asset';
 import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/features/app-data';
-import { useServices } from '@/services/ServicesContext';
-import { RADIUS, SPACING } from '@/theme/layout';
-import { createThemedStyles } from '@/ui/createThemedStyles';
+import { SPACING } from '@/theme/layout';
 import { Grid } from '@/ui/Grid';
-import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { Thumbnail } from './Thumbnail';
 
 interface PictureGridProps {
   pictures: NotePicture[];
@@ -28,8 +25,6 @@ function PictureTile({
   picture: NotePicture;
   onPress: () => void;
 }): ReactElement {
-  const styles = useStyles();
-  const { fileStorage } = useServices();
   const week = useWeeks().find(({ id }) => id === picture.weekId);
   const module = useModules().find(({ id }) => id === picture.moduleId);
   const [isMissing, setIsMissing] = useState(false);
@@ -42,19 +37,7 @@ function PictureTile({
       style={styles.tile}
       onPress={onPress}
     >
-      <View style={styles.thumbnail}>
-        {isMissing ? (
-          <Icon icon={ImageOffIcon} color="secondaryText" />
-        ) : (
-          <Image
-            source={fileStorage.getUri(picture.path)}
-            alt=""
-            cachePolicy="memory"
-            style={StyleSheet.absoluteFill}
-            onError={() => setIsMissing(true)}
-          />
-        )}
-      </View>
+      <Thumbnail path={isMissing ? null : picture.path} onError={() => setIsMissing(true)} />
       <Text
         variant="tag"
         weight={500}
@@ -78,17 +61,7 @@ export function PictureGrid({ pictures, onSelect }: PictureGridProps): ReactElem
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   tile: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  thumbnail: {
-    aspectRatio: 4 / 3,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: RADIUS.field,
-    backgroundColor: palette.controlBackground,
-  },
   caption: { paddingHorizontal: 2 },
-}));
+});

@@ -6,9 +6,8 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import { type ReactElement, useRef } from 'react';
 
-import { assets } from '@/database/schema/assets';
 import { getAspectRatio } from '@/domain/notes/asset';
-import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useAction } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { DEFAULT_PALETTES } from '@/theme/colors';
 import { EmptyState } from '@/ui/EmptyState';
@@ -19,8 +18,8 @@ import { Screen } from '@/ui/Screen';
 import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 import { TopBar } from '@/ui/TopBar';
 import { sendAsset } from '@/use-cases/assets/exportAsset';
-import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
 
+import { useAssetWithFile } from './useAssetWithFile';
 import { ZoomableImage, type ZoomableImageHandle } from './ZoomableImage';
 
 function PictureViewer({ assetId }: { assetId: string }): ReactElement {
@@ -28,11 +27,7 @@ function PictureViewer({ assetId }: { assetId: string }): ReactElement {
   const { goBack } = useAppNavigation();
   const imageRef = useRef<ZoomableImageHandle>(null);
   const sendAction = useAction(sendAsset);
-  const asset = useDatabaseQuery({
-    key: ['assetWithFile', assetId],
-    tables: [assets],
-    read: (context) => findAssetWithFile(context, assetId),
-  });
+  const asset = useAssetWithFile(assetId);
 
   return (
     <Screen>

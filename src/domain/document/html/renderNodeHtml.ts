@@ -5,6 +5,7 @@ import { getNumericColumnsAttribute } from '../../chart/numericColumns';
 import { formatByteCount } from '../../text/fileText';
 import { getPlainText, getTableRows } from '../documentText';
 import {
+  getAssetId,
   getBooleanAttribute,
   getChartType,
   getHeadingLevel,
@@ -53,7 +54,7 @@ function renderTable(table: DocumentNode, content: string, resources: HtmlResour
 }
 
 function renderImage(image: DocumentNode, resources: HtmlResources): string {
-  const assetId = getStringAttribute(image, 'assetId') ?? '';
+  const assetId = getAssetId(image);
   const source = resources.getImageSource(assetId);
   if (source === null) return '<figure class="picture is-missing">This picture is missing</figure>';
 

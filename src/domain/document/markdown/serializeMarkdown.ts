@@ -8,6 +8,7 @@ import {
 import { serializeInline } from './serializeInline';
 import { getPlainText } from '../documentText';
 import {
+  getAssetId,
   getBooleanAttribute,
   getChartType,
   getHeadingLevel,
@@ -61,7 +62,7 @@ function serializeBlockMath(latex: string): string {
 }
 
 function serializeAsset(node: DocumentNode, { getAssetPath }: MarkdownOptions): string {
-  const path = getAssetPath?.(getStringAttribute(node, 'assetId') ?? '');
+  const path = getAssetPath?.(getAssetId(node));
   if (!path) return '';
   const link = `[${escapeText(getPlainText(node), { isLinkLabel: true })}](${formatDestination(path)})`;
   return node.type === 'image' ? `!${link}` : link;
