@@ -10,8 +10,11 @@ export type PaneMode = 'edit' | 'find' | 'math' | 'selfTest';
 /** A menu attached to the format bar. The keyboard stays open under it. */
 export type PanelName = 'insert' | 'text' | 'highlight' | 'chart' | 'row' | 'column';
 
+export type FontScope = 'selection' | 'note';
+
 export type PaneSheet =
-  | { name: 'menu' | 'link' | 'font' | 'move' | 'share' | 'template' | 'reusePicture' }
+  | { name: 'menu' | 'link' | 'move' | 'share' | 'template' | 'reusePicture' }
+  | { name: 'font'; initialScope: FontScope }
   | { name: 'todo'; todoId: string | null };
 
 export interface Formula {

@@ -8,18 +8,24 @@ import { Sheet } from '@/ui/Sheet';
 import { setNoteTypography } from '@/use-cases/notes/saveNote';
 
 import { usePane, usePaneState } from '../PaneContext';
+import type { FontScope } from '../paneState';
 
-const SCOPE_OPTIONS = [
+const SCOPE_OPTIONS: { value: FontScope; label: string }[] = [
   { value: 'selection', label: 'Selected text' },
   { value: 'note', label: 'Whole note' },
 ];
 
-export function FontSheet({ typography }: { typography: NoteTypography }): ReactElement {
+interface FontSheetProps {
+  typography: NoteTypography;
+  initialScope: FontScope;
+}
+
+export function FontSheet({ typography, initialScope }: FontSheetProps): ReactElement {
   const { noteKey, sendCommand, closeSheet } = usePane();
   const selection = usePaneState((state) => state.selection);
   const settings = useSettings();
   const updateAction = useAction(setNoteTypography);
-  const [scope, setScope] = useState(selection.hasSelectedText ? 'selection' : 'note');
+  const [scope, setScope] = useState(selection.hasSelectedText ? initialScope : 'note');
 
   const isNoteScope = scope === 'note';
   const noteFontId = typography.fontId ?? settings.fontId;

@@ -53,7 +53,7 @@ export function NoteMenuSheet({
     title: 'Font, size and spacing',
     icon: TypeIcon,
     tone: 'purple',
-    onPress: () => openSheet({ name: 'font' }),
+    onPress: () => openSheet({ name: 'font', initialScope: 'note' }),
   };
   const contentItems: MenuItem[] = [
     { title: 'Share', icon: ShareIcon, tone: 'teal', onPress: () => openSheet({ name: 'share' }) },

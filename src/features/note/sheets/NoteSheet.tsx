@@ -34,7 +34,7 @@ export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
     case 'link':
       return <LinkSheet />;
     case 'font':
-      return <FontSheet typography={props.details.typography} />;
+      return <FontSheet typography={props.details.typography} initialScope={sheet.initialScope} />;
     case 'move':
       return <MoveNoteSheet details={props.details} />;
     case 'todo':

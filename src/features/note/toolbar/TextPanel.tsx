@@ -76,7 +76,7 @@ export function TextPanel(): ReactElement {
           variant="plain"
           icon={TypeIcon}
           accessibilityLabel="Font"
-          onPress={() => openSheet({ name: 'font' })}
+          onPress={() => openSheet({ name: 'font', initialScope: 'selection' })}
         />
       </ToolRow>
     </>
