@@ -71,6 +71,14 @@ test.describe('a new note', () => {
     await expect(getEditor(page).locator('mark[data-color="green"]')).toHaveText('limited');
   });
 
+  test('nests a list item with one tap', async ({ page }) => {
+    await typeText(page, '- Memory\nEpisodic');
+
+    await pressExactButtons(page, 'Indent');
+
+    await expect(getEditor(page).locator('li li')).toHaveText('Episodic');
+  });
+
   test('builds a formula from the symbol keys', async ({ page }) => {
     await pressExactButtons(page, 'Insert', 'Maths', 'Fraction');
     await page.keyboard.type('1');
@@ -124,6 +132,22 @@ test.describe('a written note', () => {
     await pressExactButtons(page, 'Delete table', 'Undo');
 
     await expect(getEditor(page).locator('h2 + .table-block')).toContainText('Coffee');
+  });
+
+  test('keeps Next cell in view on a small phone', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await getEditor(page).getByText('72').click();
+
+    await expect(page.getByRole('button', { name: 'Next cell' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('sets the whole note’s font from its menu while text is selected', async ({ page }) => {
+    await getEditor(page).getByText('Elasticity').dblclick();
+
+    await pressExactButtons(page, 'More', 'Font, size and spacing');
+
+    await expect(page.getByRole('radio', { name: 'Whole note' })).toBeChecked();
   });
 
   test('returns on Undo after it is deleted', async ({ page }) => {

@@ -1,5 +1,8 @@
+import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import ListIndentDecreaseIcon from 'lucide-react-native/icons/list-indent-decrease';
+import ListIndentIncreaseIcon from 'lucide-react-native/icons/list-indent-increase';
 import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import RedoIcon from 'lucide-react-native/icons/redo-2';
@@ -7,12 +10,15 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { SelectionState } from '@/domain/bridge/editorCommand';
 import type { DocumentNode } from '@/domain/document/noteDocument';
+import { SPACING } from '@/theme/layout';
 
 import { TableTools } from './TableTools';
-import { ToolChip, ToolRow, TrailingTools } from './ToolRow';
+import { CommandButton } from './ToolButtons';
+import { ToolChip, ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../PaneContext';
 import { isTablePanel } from '../paneState';
 import { useContentOpener } from '../useContentOpener';
@@ -77,34 +83,61 @@ function TodoChip({ checkboxTodoId }: { checkboxTodoId: string | null }): ReactE
   );
 }
 
-function getSelectionTools({
-  selectedNode,
-  link,
-  table,
-  taskItem,
-}: SelectionState): ReactElement | null {
+function ListTools({ taskItem }: Pick<SelectionState, 'taskItem'>): ReactElement {
+  const { sendCommand } = usePane();
+  return (
+    <>
+      {taskItem && <TodoChip checkboxTodoId={taskItem.todoId} />}
+      <ToolChip
+        icon={ListIndentIncreaseIcon}
+        label="Indent"
+        onPress={() => sendCommand({ type: 'indent' })}
+      />
+      <ToolChip
+        icon={ListIndentDecreaseIcon}
+        label="Outdent"
+        onPress={() => sendCommand({ type: 'outdent' })}
+      />
+    </>
+  );
+}
+
+function getSelectionTools(selection: SelectionState): ReactElement | null {
+  const { selectedNode, link, table, listType, taskItem } = selection;
   if (selectedNode) return <AssetTools node={selectedNode} />;
   if (link) return <LinkTools href={link.href} />;
   if (table) return <TableTools />;
-  return taskItem && <TodoChip checkboxTodoId={taskItem.todoId} />;
+  return listType && <ListTools taskItem={taskItem} />;
 }
 
-/** The tools for whatever the caret is in, and Redo once there is something to redo. */
+/** The tools for whatever the caret is in. Redo and Next cell stay in view when the rest scroll. */
 export function ContextRow(): ReactElement | null {
-  const { sendCommand } = usePane();
   const selection = usePaneState((state) => state.selection);
   const isReplacedByPanel = usePaneState(({ panel }) => panel !== null && !isTablePanel(panel));
   const tools = getSelectionTools(selection);
 
   if (isReplacedByPanel || (!tools && !selection.canRedo)) return null;
   return (
-    <ToolRow>
-      {tools}
+    <View style={styles.row}>
+      <View style={styles.scrollingTools}>
+        <ToolRow>{tools}</ToolRow>
+      </View>
       {selection.canRedo && (
-        <TrailingTools>
-          <ToolChip icon={RedoIcon} label="Redo" onPress={() => sendCommand({ type: 'redo' })} />
-        </TrailingTools>
+        <CommandButton icon={RedoIcon} label="Redo" command={{ type: 'redo' }} />
       )}
-    </ToolRow>
+      {selection.table && (
+        <CommandButton
+          icon={ArrowRightToLineIcon}
+          label="Next cell"
+          color="accent"
+          command={{ type: 'editTable', action: 'goToNextCell' }}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  scrollingTools: { flex: 1 },
+});

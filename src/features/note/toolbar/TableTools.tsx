@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import type { TableAction } from '@/domain/bridge/editorCommand';
 
 import { CommandButton } from './ToolButtons';
-import { ToolChip, type ToolChipProps, ToolRow, TrailingTools } from './ToolRow';
+import { ToolChip, type ToolChipProps, ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../PaneContext';
 
 function TableActionChip({
@@ -66,6 +66,13 @@ export function TableTools(): ReactElement {
 
   return (
     <>
+      {/* It is at the opposite end from Next cell, which is tapped many times without looking. */}
+      <CommandButton
+        icon={TrashIcon}
+        label="Delete table"
+        color="danger"
+        command={{ type: 'editTable', action: 'deleteTable' }}
+      />
       <ToolChip
         icon={ChartColumnIcon}
         label="Chart"
@@ -84,19 +91,6 @@ export function TableTools(): ReactElement {
         isExpanded={panel === 'column'}
         onPress={() => togglePanel('column')}
       />
-      <TrailingTools>
-        <CommandButton
-          icon={TrashIcon}
-          label="Delete table"
-          color="danger"
-          command={{ type: 'editTable', action: 'deleteTable' }}
-        />
-        <CommandButton
-          icon={ArrowRightToLineIcon}
-          label="Next cell"
-          command={{ type: 'editTable', action: 'goToNextCell' }}
-        />
-      </TrailingTools>
     </>
   );
 }

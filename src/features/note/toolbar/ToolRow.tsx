@@ -33,11 +33,6 @@ export function ToolRow({ isJustified, children }: ToolRowProps): ReactElement {
   );
 }
 
-/** Aligns `children` with the end of a `ToolRow`. */
-export function TrailingTools({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.trailingTools}>{children}</View>;
-}
-
 export interface ToolChipProps {
   label: string;
   accessibilityLabel?: string;
@@ -86,12 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   packed: { gap: CHIP_GAP, paddingHorizontal: SPACING.md },
-  trailingTools: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    marginRight: -SPACING.xs,
-  },
   target: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
