@@ -10,7 +10,7 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(),
 }));
-jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getSharedPayloads: jest.fn() }));
+jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getResolvedSharedPayloadsAsync: jest.fn(), getSharedPayloads: jest.fn() }));
 
 const FILE_URI = Platform.select({
   ios: 'file:///group/Week%204.md',
@@ -37,6 +37,28 @@ it('reads a shared Markdown file as a file', async () => {
   const payloads = await createNativeShare().getSharedPayloads();
 
   expect(payloads).toMatchObject([{ kind: 'file', uri: FILE_URI, fileName: 'Week 4.md' }]);
+});
+
+it('reads the name of a shared PDF', async () => {
+  const value = Platform.select({
+    ios: 'file:///group/Slides.pdf',
+    android: 'content://media/external/downloads/1042',
+  });
+  const payload = { shareType: 'file', value, mimeType: 'application/pdf' };
+  Sharing.getSharedPayloads.mockReturnValue([payload]);
+  Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([
+    { ...payload, originalName: 'Slides.pdf' },
+  ]);
+
+  expect(await createNativeShare().getSharedPayloads()).toMatchObject([{ fileName: 'Slides.pdf' }]);
+});
+
+it('does not resolve a shared link', async () => {
+  Sharing.getSharedPayloads.mockReturnValue([{ shareType: 'url', value: 'https://example.com' }]);
+
+  await createNativeShare().getSharedPayloads();
+
+  expect(Sharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
 });
 
 it('keeps shared text that spells a file URL as text', async () => {

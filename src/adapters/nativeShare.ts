@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import {
   clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
   getSharedPayloads,
   shareAsync,
   type SharePayload,
@@ -14,23 +15,33 @@ import { resolveUri } from './filePaths';
 import { isFileUrl, isShareUrl, subscribeToIncomingUrls, takePendingUrl } from './incomingUrls';
 import { deleteIfPresent } from './nativeFileStorage';
 
-function createFilePayload(uri: string, mimeType: string | null): SharedPayload {
+function createFilePayload(uri: string, mimeType: string, name?: string | null): SharedPayload {
   const file = new File(uri);
-  return { kind: 'file', uri, fileName: file.name, mimeType, byteCount: file.size || null };
+  return { kind: 'file', uri, fileName: name ?? file.name, mimeType, byteCount: file.size || null };
 }
 
-function convertPayload({
-  shareType,
-  value,
-  mimeType = 'text/plain',
-}: SharePayload): SharedPayload {
+/**
+ * Returns the names of Android's shared documents by URI, which often ends in an id. Resolving a
+ * shared link would fetch it, but an intent that holds a document holds no link.
+ */
+async function readDocumentNames(payloads: SharePayload[]): Promise<Map<string, string | null>> {
+  const hasDocument = payloads.some(({ shareType }) => shareType === 'file');
+  if (Platform.OS !== 'android' || !hasDocument) return new Map();
+  const resolvedPayloads = await getResolvedSharedPayloadsAsync();
+  return new Map(resolvedPayloads.map(({ value, originalName }) => [value, originalName]));
+}
+
+function convertPayload(
+  { shareType, value, mimeType = 'text/plain' }: SharePayload,
+  documentNames: Map<string, string | null>,
+): SharedPayload {
   // Android also labels text without a scheme, such as "example.com", as a URL.
   if (shareType === 'url') {
     return value.includes('://') ? { kind: 'url', url: value } : { kind: 'text', text: value };
   }
   // Android labels a text file, such as Markdown, as text, with its URI as the value.
   if (shareType === 'text' && !value.startsWith('content://')) return { kind: 'text', text: value };
-  return createFilePayload(value, mimeType);
+  return createFilePayload(value, mimeType, documentNames.get(value));
 }
 
 export function createNativeShare(): ShareService {
@@ -63,8 +74,9 @@ export function createNativeShare(): ShareService {
             deleteIfPresent(new File(uri));
         }
       };
+      const documentNames = await readDocumentNames(payloads);
       return [
-        ...payloads.map(convertPayload),
+        ...payloads.map((payload) => convertPayload(payload, documentNames)),
         ...openedFileUris.map((uri) => createFilePayload(uri, 'text/markdown')),
       ];
     },
