@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 
+import { Announcement } from './Announcement';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import type { ButtonAction } from './Section';
@@ -36,6 +37,8 @@ export function Banner({
         {Boolean(message) && <Text variant="detail">{message}</Text>}
         {action && <Button variant="plain" tone={tone} style={styles.action} {...action} />}
       </View>
+      {/* iOS has no live regions, and Android's speak only a change. */}
+      {tone === 'danger' && <Announcement message={title} />}
     </View>
   );
 }
