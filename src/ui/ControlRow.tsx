@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 6,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would squeeze the title instead of wrapping the row.
+  title: { flexGrow: 1 },
 });

@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would squeeze the title instead of wrapping the row.
+  title: { flexGrow: 1 },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   description: { marginVertical: SPACING.xs },
 });

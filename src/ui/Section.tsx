@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would squeeze the title instead of wrapping the row.
+  title: { flexGrow: 1 },
   action: { marginVertical: -SPACING.md, justifyContent: 'flex-end' },
   content: { gap: SPACING.md },
 });

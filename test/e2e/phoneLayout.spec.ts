@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { createSettingsSteps } from '../support/createSettingsSteps';
 import { openPad } from '../support/drawingPage';
 import { openNote } from '../support/notePage';
 import { pressExactButtons } from '../support/pressButtons';
@@ -29,3 +30,15 @@ for (const [screenName, openScreen] of Object.entries(SCREEN_OPENERS)) {
     await expect.poll(() => findLayoutDifferences(page)).toEqual([]);
   });
 }
+
+test('a section header wraps at large text in Yoga as in the browser', async ({
+  page,
+  openScenario,
+}) => {
+  await openScenario('large-text,mid-term');
+
+  await createSettingsSteps('Back up and restore')(page);
+  await page.getByText('Never exported').waitFor();
+
+  await expect.poll(() => findLayoutDifferences(page)).toEqual([]);
+});
