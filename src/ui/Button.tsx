@@ -9,6 +9,7 @@ import { resolveColor } from './resolveColor';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 interface ButtonProps {
   label: string;
@@ -35,6 +36,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { palette } = useTheme();
+  const { isLargeText } = useWindowLayout();
   const { color, tint } = palette.tones[tone];
   const backgroundColor = { filled: color, tinted: tint, plain: 'transparent' }[variant];
   const contentColor = variant === 'filled' ? 'onAccent' : tone;
@@ -49,7 +51,7 @@ export function Button({
       style={[styles.button, !isPlain && styles.solid, { backgroundColor }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={resolveColor(palette, contentColor)} />}
-      {icon && !isLoading && <Icon icon={icon} color={contentColor} size={20} />}
+      {icon && !isLoading && !isLargeText && <Icon icon={icon} color={contentColor} size={20} />}
       <Text variant={isPlain ? 'section' : 'headline'} color={contentColor} style={styles.label}>
         {label}
       </Text>
