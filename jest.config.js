@@ -69,5 +69,6 @@ function createPhoneProject(platform) {
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, and the system can take longer to free a larger one.
+  workerIdleMemoryLimit: '700MB',
 };

@@ -2,6 +2,7 @@
 exports.extendEnvironment = (BaseEnvironment) =>
   class extends BaseEnvironment {
     defaultTimeZone = process.env.TZ;
+    timers = [];
 
     async setup() {
       await super.setup();
@@ -11,10 +12,21 @@ exports.extendEnvironment = (BaseEnvironment) =>
         // sqlite-wasm checks values with instanceof, so both sides need the same constructors.
         Uint8Array,
         ArrayBuffer,
+        setTimeout: (...parameters) => {
+          const timer = setTimeout(...parameters);
+          this.timers.push(timer);
+          return timer;
+        },
         setProcessTimeZone: (timeZone) => {
           process.env.TZ = timeZone;
         },
       });
+    }
+
+    /** Node's environment, unlike jsdom's, leaves a file's timers running, which delays the exit. */
+    async teardown() {
+      this.timers.splice(0).forEach(clearTimeout);
+      await super.teardown();
     }
 
     handleTestEvent(event) {

@@ -4,10 +4,19 @@ require('@shopify/react-native-skia/jestSetup');
 // Hooks run in the order of registration, so this one precedes Testing Library's cleanup.
 afterEach(async () => {
   const violations = require('./controlAudit').takeControlViolations();
-  // That cleanup yields first, which would let a navigator's timer set state outside act().
+  // That cleanup yields first, which would let a timer set state outside act().
   await require('@testing-library/react-native/pure').cleanupAsync();
   expect(violations).toEqual([]);
 });
+
+// The preset finishes a native animation on a timer, after which the tab navigator sets state on
+// another. No test step can wrap that in act(), so an animation ends at once, unfinished.
+require('react-native').NativeModules.NativeAnimatedModule.startAnimatingNode = (
+  _animationId,
+  _nodeTag,
+  _config,
+  onEnd,
+) => onEnd({ finished: false });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
