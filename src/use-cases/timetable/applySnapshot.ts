@@ -1,4 +1,5 @@
-import { min, startOfISOWeek } from 'date-fns';
+import { min } from 'date-fns/min';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { getCalendarProfile } from '@/database/calendarProfiles';
 import { deleteClasses, insertClasses, listCachedClasses } from '@/database/classes';
