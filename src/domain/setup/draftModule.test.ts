@@ -1,6 +1,41 @@
 import { buildEconomicsEvents, buildLawEvents } from '@test/support/timetableFixtures';
 
-import { formatClassFrequency } from './draftModule';
+import { createDraftModules, formatClassFrequency } from './draftModule';
+
+function buildGroups(length, { title, isLikelyModule, weekCount }) {
+  const classes = buildEconomicsEvents(weekCount);
+  return Array.from({ length }, (_, index) => ({
+    matchKey: `${title} ${index}`,
+    code: null,
+    title,
+    isLikelyModule,
+    classes,
+  }));
+}
+
+describe('createDraftModules', () => {
+  it.each([
+    [40, 40],
+    [0, 41],
+  ])('selects %d of %d modules', (selectedCount, moduleCount) => {
+    const groups = buildGroups(moduleCount, { title: 'Law', isLikelyModule: true, weekCount: 3 });
+
+    const modules = createDraftModules(groups, '2026-10-05');
+
+    expect(modules.filter(({ isSelected }) => isSelected)).toHaveLength(selectedCount);
+  });
+
+  it('lists a series in place of the one-off events beyond 150', () => {
+    const groups = [
+      ...buildGroups(500, { title: 'Errand', isLikelyModule: false, weekCount: 1 }),
+      ...buildGroups(1, { title: 'Mooting', isLikelyModule: false, weekCount: 5 }),
+    ];
+
+    const modules = createDraftModules(groups, '2026-10-05');
+
+    expect(modules.slice(149)).toMatchObject([{ title: 'Mooting' }]);
+  });
+});
 
 describe('formatClassFrequency', () => {
   it('gives the weekly count of a weekly module', () => {

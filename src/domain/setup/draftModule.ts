@@ -1,4 +1,3 @@
-import { MODULE_COLORS } from '../appearance/appearance';
 import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
 import type { TermClass } from '../calendar/observeTermDates';
 import type { Module } from '../modules/module';
@@ -8,6 +7,10 @@ import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetab
 import { getWeekIndex } from '../timetable/weekIndex';
 
 const MIN_WEEKLY_WEEK_COUNT = 3;
+/** A timetable with more modules is a whole department's, from which the student picks a few. */
+const MAX_SUGGESTED_COUNT = 40;
+/** A personal calendar has thousands of one-off events, and each would be a row to review. */
+const MAX_UNSUGGESTED_COUNT = 150;
 
 /** A module that awaits the student's confirmation. Its id is provisional. */
 export interface DraftModule extends Module {
@@ -19,6 +22,17 @@ export interface DraftModule extends Module {
   classes: DetectedClass[];
 }
 
+/** Returns the `MAX_UNSUGGESTED_COUNT` groups that most resemble modules, in their given order. */
+function limitUnsuggested(groups: readonly DetectedModule[]): DetectedModule[] {
+  const rankedGroups = [...groups].sort(
+    (first, second) =>
+      Number(second.isLikelyModule) - Number(first.isLikelyModule) ||
+      second.classes.length - first.classes.length,
+  );
+  const listedGroups = new Set(rankedGroups.slice(0, MAX_UNSUGGESTED_COUNT));
+  return groups.filter((group) => listedGroups.has(group));
+}
+
 /** Selects the likely modules that have a class on or after `sinceDate`, and lists them first. */
 export function createDraftModules(
   detectedModules: readonly DetectedModule[],
@@ -26,21 +40,27 @@ export function createDraftModules(
   existingModules: readonly Module[] = [],
 ): DraftModule[] {
   const since = parseCalendarDate(sinceDate);
-  const candidates = detectedModules
-    .map(({ isLikelyModule, ...module }) => {
-      const isSuggested =
-        isLikelyModule && module.classes.some(({ startsAt }) => startsAt >= since);
-      return { ...module, id: module.matchKey, isSuggested, isSelected: isSuggested };
-    })
-    .sort((first, second) => Number(second.isSelected) - Number(first.isSelected));
+  const currentModules = detectedModules.filter(
+    ({ isLikelyModule, classes }) =>
+      isLikelyModule && classes.some(({ startsAt }) => startsAt >= since),
+  );
+  const suggested = new Set(currentModules.length <= MAX_SUGGESTED_COUNT ? currentModules : []);
+  const unsuggested = limitUnsuggested(detectedModules.filter((module) => !suggested.has(module)));
 
   const draftModules: DraftModule[] = [];
-  for (const candidate of candidates) {
-    // A calendar can have thousands of groups, and the latest ones decide the next color.
-    const latestModules = draftModules.slice(1 - MODULE_COLORS.length);
+  for (const module of [...suggested, ...unsuggested]) {
+    const { matchKey, code, title, classes } = module;
+    const isSuggested = suggested.has(module);
+    const color = getNextModuleColor([...existingModules, ...draftModules]);
     draftModules.push({
-      ...candidate,
-      color: getNextModuleColor([...existingModules, ...latestModules]),
+      id: matchKey,
+      matchKey,
+      code,
+      title,
+      classes,
+      color,
+      isSuggested,
+      isSelected: isSuggested,
     });
   }
   return draftModules;

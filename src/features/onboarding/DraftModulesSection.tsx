@@ -1,4 +1,5 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,9 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 
+/** With more unticked rows, the section below this one would be hard to reach. */
+const MAX_EXPANDED_OTHER_COUNT = 6;
+
 interface DraftModulesSectionProps {
   modules: readonly DraftModule[];
   onSave: (module: DraftModule) => void;
@@ -19,6 +23,13 @@ interface DraftModulesSectionProps {
 export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProps): ReactElement {
   const { idGenerator } = useServices();
   const [editedModule, setEditedModule] = useState<DraftModule | 'new' | null>(null);
+  const [isExpanded, setIsExpanded] = useState(() => {
+    const otherCount = modules.filter(({ isSuggested }) => !isSuggested).length;
+    return otherCount <= MAX_EXPANDED_OTHER_COUNT || otherCount === modules.length;
+  });
+  const visibleModules = modules.filter(
+    ({ isSuggested, isSelected }) => isExpanded || isSuggested || isSelected,
+  );
 
   function saveFields(module: DraftModule | 'new', fields: Omit<Module, 'id'>): void {
     if (module === 'new') onSave(createTypedModule({ ...fields, id: idGenerator.createId() }));
@@ -36,7 +47,7 @@ export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProp
       }}
     >
       <ListGroup>
-        {modules.map((module) => (
+        {visibleModules.map((module) => (
           <View key={module.id} style={styles.row}>
             <ListRow
               icon={BookOpenIcon}
@@ -55,6 +66,16 @@ export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProp
             />
           </View>
         ))}
+        {!isExpanded && (
+          <ListRow
+            icon={CalendarSearchIcon}
+            title="Show other events"
+            titleColor="accent"
+            value={String(modules.length - visibleModules.length)}
+            hasChevron={false}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ListGroup>
       {editedModule && (
         <ModuleSheet

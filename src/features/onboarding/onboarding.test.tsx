@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { scenarios as medicineScenarios } from '@dev/scenarios/medicine.scenarios';
 import { scenarios } from '@dev/scenarios/onboarding.scenarios';
 import { addSampleCalendars } from '@dev/scenarios/sampleTimetable';
 import { pressAppButtons } from '@test/support/appButtons';
@@ -22,6 +23,14 @@ describe('the review screen', () => {
 
     await screen.findByRole('button', { name: /^Statistics note/ });
     expect(screen.queryByText('Cognition')).toBeNull();
+  });
+
+  it('lists many one-off events on request', async () => {
+    const user = await renderReview(medicineScenarios['medicine-first-run']);
+
+    await pressAppButtons(user, 'Show other events, 7');
+
+    expect(screen.getByRole('checkbox', { name: 'Winter ball' })).not.toBeChecked();
   });
 
   it('applies the week labels of a chosen university', async () => {
