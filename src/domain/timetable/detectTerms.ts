@@ -86,7 +86,7 @@ function mergeSpans(
   return mergedSpans;
 }
 
-/** Stage 8: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
+/** Stage 9: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
 export function detectTerms(classes: readonly TermClass[]): ObservedTerm[] {
   const taughtClasses = classes.filter(isTeachingClass);
   const classesByWeek = groupByKey(taughtClasses, ({ startsAt }) => getWeekIndex(startsAt));

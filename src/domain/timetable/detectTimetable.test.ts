@@ -36,6 +36,31 @@ describe('detectTimetable', () => {
     );
   });
 
+  it('keeps the match key of a known module that gains a code', () => {
+    const { modules } = detectTimetable(
+      buildEventSeries('AB1234 Algebra'),
+      new Set(['title:algebra']),
+    );
+
+    expect(modules).toMatchObject([{ matchKey: 'title:algebra', code: 'AB1234' }]);
+  });
+
+  it.each([
+    [
+      'after a labelled group',
+      'AB1234 Algebra Group: 1 - Lecture',
+      'AB1234 Algebra Group: 1 - Exam',
+    ],
+    ['beside an emoji', '📐 Algebra', '❗ Algebra FINAL'],
+  ])('reads an exam word %s', (_, classTitle, title) => {
+    const events = [
+      ...buildEventSeries(classTitle),
+      buildCalendarEvent({ title, startsAt: EXAM_TIME }),
+    ];
+
+    expect(detectTimetable(events).exams).toMatchObject([{ startsAt: EXAM_TIME }]);
+  });
+
   it('returns nothing for an empty calendar', () => {
     expect(detectTimetable([])).toEqual({ modules: [], terms: [], exams: [], deadlines: [] });
   });

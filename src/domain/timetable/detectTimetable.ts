@@ -5,7 +5,7 @@ import type { CalendarEvent } from './calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from './detectedTimetable';
 import { detectModuleTerms } from './detectTerms';
 import { memoizeByKey } from './memoizeByKey';
-import { collapseWhitespace } from '../text/normalizeText';
+import { assignLetterCodes } from './stages/assignLetterCodes';
 import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
 import { groupModules } from './stages/groupModules';
 import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
@@ -13,14 +13,11 @@ import { inferExams } from './stages/inferExams';
 import { learnClassTypes } from './stages/learnClassTypes';
 import { parseEvents } from './stages/parseEvents';
 import { selectCodes } from './stages/selectCodes';
+import { joinLocations, toAssessment, toSittings } from './stages/toSittings';
 import { countWeeks, RECURRING_WEEK_COUNT } from './statistics';
 
 /** The day on which the clocks go back. */
 const LONGEST_DAY_MS = 25 * millisecondsInHour;
-
-function joinLocations(events: readonly { location: string | null }[]): string {
-  return [...new Set(events.map((event) => event.location))].filter(Boolean).join(', ');
-}
 
 /** Merges the copies of an event that two calendars hold. */
 function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
@@ -43,29 +40,8 @@ function identifyEvents(
   );
   const classifiedEvents = classifyEvents(learnClassTypes(parseEvents(sortedEvents)));
   const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
-  return inferExams(identifyModules(codedEvents, knownMatchKeys), knownMatchKeys);
-}
-
-function toAssessment(event: IdentifiedEvent): DetectedAssessment {
-  const { id, title, startsAt, endsAt, isAllDay } = event.source;
-  return {
-    eventId: id,
-    title: collapseWhitespace(title),
-    module: event.module,
-    location: event.location,
-    startsAt,
-    endsAt,
-    isAllDay,
-  };
-}
-
-/** A large exam has one booking for each room. */
-function toSittings(events: readonly IdentifiedEvent[]): DetectedAssessment[] {
-  const getKey = ({ source, module }: IdentifiedEvent): string =>
-    `${source.startsAt.getTime()}\n${source.title}\n${module?.matchKey}`;
-  return [...groupByKey(events, getKey).values()].map((bookings) =>
-    toAssessment({ ...bookings[0], location: joinLocations(bookings) || null }),
-  );
+  const identifiedEvents = assignLetterCodes(identifyModules(codedEvents, knownMatchKeys));
+  return inferExams(identifiedEvents, knownMatchKeys);
 }
 
 /**

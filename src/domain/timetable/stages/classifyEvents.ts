@@ -35,7 +35,7 @@ export function isUntimed(event: ParsedEvent): boolean {
   return event.source.isAllDay || getDurationMs(event) > MAX_CLASS_DURATION_MS;
 }
 
-function hasClassDuration(event: ParsedEvent): boolean {
+export function hasClassDuration(event: ParsedEvent): boolean {
   return !isUntimed(event) && getDurationMs(event) >= MIN_CLASS_DURATION_MS;
 }
 
@@ -129,12 +129,9 @@ function isCoursework(event: ParsedEvent): boolean {
 function listTexts(event: ParsedEvent): string[] {
   const texts = listNoteKeywords(event).map((segment) => getNoteKey(event, segment));
   texts.push(event.source.title);
-  for (const { text, stem, classType } of [
-    ...event.title.segments,
-    ...event.moduleField.segments,
-  ]) {
+  for (const { text, stem } of [...event.title.segments, ...event.moduleField.segments]) {
     texts.push(text);
-    if (classType !== null && stem !== '') texts.push(stem);
+    if (stem !== '' && stem !== text) texts.push(stem);
   }
   return texts;
 }

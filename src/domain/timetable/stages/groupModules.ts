@@ -96,7 +96,7 @@ function toClass({ classType, location: room, source }: IdentifiedEvent): Detect
   return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
 }
 
-/** Stage 7: collects each module's classes and marks the personal and doubtful groups. */
+/** Stage 8: collects each module's classes and marks the personal and doubtful groups. */
 export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
   const classes = events.filter(({ kind }) => kind === 'class');
   const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>

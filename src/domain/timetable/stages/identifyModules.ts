@@ -19,6 +19,10 @@ const MAX_SEARCHED_WORD_COUNT = 30;
 /** Splits "AB105" into its subject and its number. */
 const CODE_PARTS_PATTERN = /^(\D*)(.*)$/;
 
+function getTitleMatchKey(title: string): string {
+  return `title:${toComparisonKey(title)}`;
+}
+
 /** Maps a code that joins two cross-listed subjects, "ABCD105", to the "AB105" of the same name. */
 function findJointCodes(events: readonly CodedEvent[]): Map<string | null, string | null> {
   const codes = [...groupByKey(events, ({ code }) => code)].map(([code, [event]]) => {
@@ -40,16 +44,31 @@ function findJointCodes(events: readonly CodedEvent[]): Map<string | null, strin
   return jointCodes;
 }
 
-function identifyCodedModules(events: readonly CodedEvent[]): Map<CodedEvent, ModuleIdentity> {
+/** A module that an earlier sync knew only by its title keeps that key when it gains a code. */
+function selectMatchKey(
+  codeKey: string,
+  title: string,
+  knownMatchKeys: ReadonlySet<string>,
+): string {
+  if (knownMatchKeys.size === 0 || knownMatchKeys.has(codeKey)) return codeKey;
+  const titleKey = getTitleMatchKey(title);
+  return knownMatchKeys.has(titleKey) ? titleKey : codeKey;
+}
+
+function identifyCodedModules(
+  events: readonly CodedEvent[],
+  knownMatchKeys: ReadonlySet<string>,
+): Map<CodedEvent, ModuleIdentity> {
   const getMatchKey = memoizeByKey((code: string | null) => `code:${toComparisonKey(code ?? '')}`);
   const jointCodes = findJointCodes(events);
   const getCode = ({ code }: CodedEvent): string | null => jointCodes.get(code) ?? code;
   const eventsByKey = groupByKey(events, (event) => getMatchKey(getCode(event)));
   const titles = selectCodeTitles(eventsByKey);
   const modulesByEvent = new Map<CodedEvent, ModuleIdentity>();
-  for (const [matchKey, group] of eventsByKey) {
+  for (const [codeKey, group] of eventsByKey) {
     const code = findMode(group.map(getCode))?.value ?? '';
-    const module = { matchKey, code, title: titles.get(matchKey) ?? code };
+    const title = titles.get(codeKey) ?? code;
+    const module = { matchKey: selectMatchKey(codeKey, title, knownMatchKeys), code, title };
     for (const event of group) modulesByEvent.set(event, module);
   }
   return modulesByEvent;
@@ -80,12 +99,12 @@ export function identifyModules(
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): IdentifiedEvent[] {
   const getKey = memoizeByKey(toComparisonKey);
-  const getMatchKey = (title: string): string => `title:${getKey(title)}`;
+  const getMatchKey = memoizeByKey(getTitleMatchKey);
   const isKnownName = (name: string): boolean =>
     knownMatchKeys.size > 0 && knownMatchKeys.has(getMatchKey(name));
   // In a short feed, a name such as "POM 3" can pass for a code.
   const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
-  const codedModules = identifyCodedModules(events.filter(hasCode));
+  const codedModules = identifyCodedModules(events.filter(hasCode), knownMatchKeys);
   const uncodedNames = selectUncodedNames(
     events.filter((event) => !hasCode(event)),
     isKnownName,

@@ -4,6 +4,8 @@ import { groupByKey } from '../../collections';
 import { countValues, countWeeks, getShare, RECURRING_WEEK_COUNT } from '../statistics';
 import { getDurationMs } from './classifyEvents';
 import type { IdentifiedEvent } from './identifyModules';
+import { CLASS_TYPES } from '../vocabulary/classTypes';
+import { splitWords } from '../vocabulary/Vocabulary';
 
 /** Fewer events than this show no pattern. */
 const MIN_SITTING_COUNT = 3;
@@ -12,11 +14,12 @@ const MIN_SITTING_DURATION_MS = 90 * millisecondsInMinute;
 const MAX_UNIQUE_TITLE_SHARE = 0.25;
 
 function canBeSitting(event: IdentifiedEvent): boolean {
-  const { kind, code, classType } = event;
+  const { kind, code, classType, module } = event;
   return (
     kind === 'class' &&
     code !== null &&
-    classType === null &&
+    // Every event of "Software Tools Lab" has a class type.
+    (classType === null || CLASS_TYPES.hasMatch(splitWords(module?.title ?? ''))) &&
     getDurationMs(event) >= MIN_SITTING_DURATION_MS
   );
 }
@@ -67,7 +70,7 @@ function listFinalSittings(events: readonly IdentifiedEvent[]): IdentifiedEvent[
     .flatMap(([, group]) => group.map(({ sitting }) => sitting));
 }
 
-/** Stage 6: marks the exams that have no known exam word, by their position among the `events`. */
+/** Stage 7: marks the exams that have no known exam word, by their position among the `events`. */
 export function inferExams(
   events: IdentifiedEvent[],
   knownMatchKeys: ReadonlySet<string>,

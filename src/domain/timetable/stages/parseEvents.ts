@@ -92,6 +92,12 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
     const isAmbiguous = parsedText.codeCandidates.some(({ isNameLike }) => isNameLike);
     return isAmbiguous ? getTextWithoutNameLikeCodes(text) : parsedText;
   }
+  // A label in a title does not extend to a keyword after a dash: "Group: 1 - Exam".
+  function listTitleTexts({ name, value }: Field): string[] {
+    if (name === 'text') return [value];
+    const laterParts = value.split(' - ').slice(1);
+    return laterParts.filter((part) => getPhrase(part).name === '');
+  }
 
   return events.map((source) => {
     const titleFields = getFields(source.title);
@@ -105,7 +111,7 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
       ({ name }) => name !== 'type' && name !== 'module',
     );
     const room = (isPlainLocation && collapseWhitespace(source.location)) || getValue('room');
-    const title = removeRoom(listValues(titleFields, 'text').join(' | '), room);
+    const title = removeRoom(titleFields.flatMap(listTitleTexts).join(' | '), room);
     const event: ParsedEvent = {
       source,
       weekIndex: getWeekIndex(source.startsAt),

@@ -128,9 +128,18 @@ function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameS
   const isCodeLike = (token: Token): boolean =>
     !token.every(hasRoomNumber) && (accompaniesName(token) || hasOtherRoom(token));
 
-  return [...groupByKey(tokens, ([{ code }]) => getShape(code))].flatMap(([shape, group]) =>
-    getShare(group, isCodeLike) > 0.5 && isShapeEstablished(shape, group, evidence) ? group : [],
+  const shapedTokens = [...groupByKey(tokens, ([{ code }]) => getShape(code))].flatMap(
+    ([shape, group]) =>
+      getShare(group, isCodeLike) > 0.5 && isShapeEstablished(shape, group, evidence) ? group : [],
   );
+
+  // Where most events have a code in this position, the series that remain may have another shape.
+  const codedEvents = new Set(shapedTokens.flat().map(({ event }) => event));
+  if (codedEvents.size <= events.length / 2) return shapedTokens;
+  const isRemainingSeries = (token: Token): boolean =>
+    !token.some(({ event }) => codedEvents.has(event)) &&
+    countWeeks(token.map(({ event }) => event)) >= seriesWeekCount;
+  return [...shapedTokens, ...tokens.filter(isRemainingSeries).filter(isCodeLike)];
 }
 
 function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<CodeMention> {

@@ -27,6 +27,8 @@ const OTHER_SHAPES = [
   String.raw`(?:\d{1,4}|(?:\d\d?[A-Z]|[A-Z]{1,4})(?=\.))(?:[-.:][A-Z]?\d{2,6}){1,3}[A-Z]{0,2}`,
   // "CS3AI", "BSALGOR1KU", "MSLANG1A"
   String.raw`[A-Z]{2,8}\d[A-Z]{2,5}|[A-Z]{6,8}\d[A-Z]`,
+  // "X_400999", "E_ABC1_MICRO"
+  String.raw`[A-Z]_(?:\d{4,6}|[A-Z]{2,4}\d_[A-Z]{2,8})`,
   // "C2.2", "R1.01"
   String.raw`[A-Z]{1,3}\d(?:\.[A-Z\d]{1,2}){1,2}`,
   // "4TIN918U", "2IL50", "EDAA45", "H01A0B", "IP-18AN1E", "013107"
@@ -35,8 +37,8 @@ const OTHER_SHAPES = [
 const NAME_LIKE_SHAPES = [
   // "CS 61A", "DATA C8"
   String.raw`[A-Z]{2,7}(?:-| [CNRW]?)\d\d?[A-Z]{0,2}(?![.:]\d)`,
-  // "BI-LIN", "KMA/LA1", "Math 101" and "cs101", at the start of the text or of a bracket
-  String.raw`(?<=^|[[(])(?:[A-Z]{2,3}-[A-Z]{2,4}\d?|[A-Z]{3}/[A-Z]{2,4}\d?(?![- ]\d)|[A-Za-z]{2,7} ?\d{3,5}[A-Za-z]?(?![.:]\d|(?<=\d{4})-\d\d))`,
+  // "BI-LIN", "KMA/LA1", "3F1", "Math 101" and "cs101", at the start of the text or of a bracket
+  String.raw`(?<=^|[[(])(?:[A-Z]{2,3}-[A-Z]{2,4}\d?|[A-Z]{3}/[A-Z]{2,4}\d?(?![- ]\d)|\d[A-Z]\d|[A-Za-z]{2,7} ?\d{3,5}[A-Za-z]?(?![.:]\d|(?<=\d{4})-\d\d))`,
 ];
 const CODE_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\d])(?:(${CONVENTIONAL_SHAPE})|${OTHER_SHAPES.join('|')}|(${NAME_LIKE_SHAPES.join('|')}))(?![\p{L}\d])`,

@@ -35,7 +35,8 @@ const LATIN_WORD_PATTERN = /^[a-z]+$/;
 const SIMPLE_IDENTIFIER_PATTERN = /^(\d+|[a-z])$/;
 /** The signs that belong to the word before them: "C++", "C#", "Why War?" */
 const WORD_SUFFIX_PATTERN = /^[+#?!]+/;
-
+/** A name that ends with its honorific: "LEE SAM DR" */
+const STAFF_NAME_PATTERN = /^(\S+ ){1,3}(dr|prof)\.?$/i;
 /** The initial of a class type: "V Statik", "Statik Ü" */
 const TYPE_INITIAL_PATTERN = /^[VÜUSPTLW] | [VÜUSPTLW]$/;
 
@@ -113,7 +114,7 @@ function splitTokens(text: string): Token[] {
 export function parsePhrase(text: string): Phrase {
   const allTokens = splitTokens(text);
   const allWords = allTokens.map(({ word }) => word);
-  const tokens = removeQualifiers(allTokens, allWords);
+  const tokens = STAFF_NAME_PATTERN.test(text) ? [] : removeQualifiers(allTokens, allWords);
   const words = tokens.map(({ word }) => word);
 
   const classTypes = CLASS_TYPES.findMatches(words);

@@ -30,6 +30,8 @@ const URL_PATTERN = /https?:\/\/\S+/g;
 /** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10/26", "2026FA" */
 const TIME_OR_DATE_PATTERN =
   /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b|\b20\d\d[a-z]{1,2}\d?\b/gi;
+/** The faculty joined to a code: "SC/" in "SC/MATH 1300" */
+const CODE_PREFIX_PATTERN = /^[A-Z]{2}\/$/;
 /** The offering or section joined to a code: "-4-FY", "_AUT_U_1", "-vl", but not "-DATA MINING". */
 const CODE_SUFFIX_PATTERN =
   /^(?:[-_.*](?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,6}(?! [A-Z])|[a-z]{2})(?![\p{L}\d]))+/u;
@@ -41,7 +43,7 @@ function removeCodes(
   text: string,
   candidates: CodeCandidate[],
 ): { remainder: string; suffixes: string[] } {
-  let remainder = text.slice(0, candidates[0]?.index);
+  let remainder = text.slice(0, candidates[0]?.index).replace(CODE_PREFIX_PATTERN, '');
   const suffixes = candidates.map(({ code, index }, candidateIndex) => {
     const followingText = text.slice(index + code.length, candidates[candidateIndex + 1]?.index);
     const suffix =

@@ -71,7 +71,7 @@ export const CLASS_TYPES = new Vocabulary([
     'revision, revision class, revision lecture, review session, repetitorium, vragenuur',
   ],
   ['Drop-in', 'drop-in, office hours, office hour, help session, q&a, sprechstunde, fragestunde'],
-  ['Class', 'class, classes, lesson, tanóra, undervisning, unterricht'],
+  ['Class', 'class, classes, lesson, tanóra, undervisning, unterricht, ilv'],
   [
     TEST_CLASS_TYPE,
     `class test, classtest, in-class test, quiz, contrôle continu, testat, dugga
@@ -100,6 +100,6 @@ export const STANDALONE_CLASS_TYPES = new Vocabulary([
   ['Fieldwork', 'fieldwork, field trip, field work, excursion, exkursion'],
   ['Placement', 'placement, clinical, clinic, rotation, ward round'],
   ['Presentation', 'presentation, presentations, redovisning, screening, demonstration'],
-  ['Class', 'teaching, course, kurs, clase, aula, lek, lektorat, les, ks, kv, ilv, opetus'],
+  ['Class', 'teaching, course, kurs, clase, aula, lek, lektorat, les, ks, kv, opetus'],
   [TEST_CLASS_TYPE, 'test, tests, tst, assessment, cc, contrôle, interrogation, évaluation, toets'],
 ]);

@@ -84,6 +84,17 @@ export const EXAM_MODIFIERS = new Vocabulary<'nonTeaching' | 'preparation'>([
   ],
 ]);
 
+export const CHECK_IN_WORDS = createWordList(
+  'check-in, checkin, sign-in, registration, arrival, briefing',
+);
+
+/** Words of a sitting for students who failed or missed the first one. */
+export const RESIT_WORDS =
+  createWordList(`resit, resits, re-sit, retake, retakes, re-exam, re-examination, makeup, make-up
+  remediation, deferred, supplementary, rattrapage, seconde chance, nachklausur, nachprüfung, wiederholungs*
+  herkansing, herexamen, hertentamen, omtenta*, reeksamen, kontinuasjonseksamen, uusinta*
+  extraordinaria, poprawkowy, bütünleme`);
+
 /** An event with one of these words and no duration is a deadline, as learning platforms write it. */
 export const COURSEWORK_WORDS =
   createWordList(`assignment, essay, coursework, homework, hw, problem set
