@@ -5,6 +5,8 @@ import { toCalendarDate } from '../calendar/calendarDate';
 import { foldText } from '../text/normalizeText';
 import type { DeviceCalendar } from '../timetable/calendarEvent';
 import type { DetectedAssessment, ModuleIdentity } from '../timetable/detectedTimetable';
+import { RESIT_WORDS } from '../timetable/vocabulary/eventKinds';
+import { splitWords } from '../timetable/vocabulary/Vocabulary';
 
 export const ASSESSMENT_KINDS = ['exam', 'deadline'] as const;
 export type AssessmentKind = (typeof ASSESSMENT_KINDS)[number];
@@ -100,8 +102,18 @@ export function getSubjectKey({ module, title }: Assessment): string {
   return module?.matchKey ?? title;
 }
 
-/** Ignores the module's own title, so that an exam in "Oral Biology" is not an oral. */
-export function inferExamFormat({ title, module }: Assessment): ExamFormat {
-  const text = foldText(title).replace(foldText(module?.title ?? ''), '');
+/** Omits the module's own title, so that an exam in "Oral Biology" is not an oral. */
+function getDescriptiveText({ title, module }: Assessment): string {
+  return foldText(title).replace(foldText(module?.title ?? ''), '');
+}
+
+export function inferExamFormat(assessment: Assessment): ExamFormat {
+  const text = getDescriptiveText(assessment);
   return FORMAT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other';
+}
+
+export function isResit(assessment: Assessment): boolean {
+  return (
+    assessment.kind === 'exam' && RESIT_WORDS.hasMatch(splitWords(getDescriptiveText(assessment)))
+  );
 }

@@ -5,6 +5,7 @@ import {
   type AssessmentTarget,
   type Booking,
   getSubjectKey,
+  isResit,
   TIMETABLE_FILE_SOURCE_ID,
   TIMETABLE_SOURCE_ID,
 } from './assessment';
@@ -133,6 +134,22 @@ function compareWithTarget({
   return { status: isSameBooking(booking, target) ? 'unchanged' : 'moved', booking };
 }
 
+/**
+ * Returns a test for a resit that is listed while its module still has an ordinary exam to come,
+ * and therefore for the whole class. Any other resit may be the student's own.
+ */
+function createProvisionalResitTest(
+  { assessments }: AssessmentFeed,
+  now: Date,
+): (assessment: Assessment) => boolean {
+  const upcomingExams = assessments.filter(
+    (assessment) =>
+      assessment.kind === 'exam' && !isResit(assessment) && !isBookingPast(assessment, now),
+  );
+  const subjectKeys = new Set(upcomingExams.map(getSubjectKey));
+  return (assessment) => isResit(assessment) && subjectKeys.has(getSubjectKey(assessment));
+}
+
 /** Returns a test for whether a new assessment is likely to be one that the student will sit. */
 function createRelevanceTest(
   matches: readonly Match[],
@@ -172,6 +189,7 @@ function shouldOffer(match: Match, feed: AssessmentFeed, state: ImportState): bo
 export function listImportCandidates(feed: AssessmentFeed, state: ImportState): ImportCandidate[] {
   const matches = matchFeed(feed, state);
   const isRelevant = createRelevanceTest(matches, state);
+  const isProvisionalResit = createProvisionalResitTest(feed, state.now);
   return matches.map((match) => {
     const { status, booking } = compareWithTarget(match);
     const { kind, eventId, start, title } = match.assessment;
@@ -188,7 +206,9 @@ export function listImportCandidates(feed: AssessmentFeed, state: ImportState): 
       status,
       booking,
       isOffered: shouldOffer(match, feed, state),
-      isSelected: status === 'moved' || (status === 'new' && isRelevant(match)),
+      isSelected:
+        status === 'moved' ||
+        (status === 'new' && isRelevant(match) && !isProvisionalResit(match.assessment)),
     };
   });
 }
@@ -204,7 +224,11 @@ export function listOfferedCandidates(
       ({ isOffered, assessment }) =>
         isOffered && !offers.some((offer) => isSameSitting(offer.assessment, assessment)),
     );
-    offers.push(...feedOffers.map((offer) => ({ ...offer, isSelected: true })));
+    const isProvisionalResit = createProvisionalResitTest(feed, state.now);
+    for (const offer of feedOffers) {
+      const isSelected = offer.status !== 'new' || !isProvisionalResit(offer.assessment);
+      offers.push({ ...offer, isSelected });
+    }
   }
   return offers.sort((first, second) => first.booking.start.localeCompare(second.booking.start));
 }

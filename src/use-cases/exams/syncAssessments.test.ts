@@ -29,6 +29,7 @@ const EXAM = {
   startsAt: new Date(2027, 0, 12, 9, 30),
 };
 const MOVED_EXAM = { ...EXAM, startsAt: new Date(2027, 0, 14, 14) };
+const RESIT = { title: 'ECON201 Resit', startsAt: new Date(2027, 3, 14, 14) };
 const DEADLINE = { title: 'LAW204 Essay deadline', startsAt: new Date(2026, 10, 20, 12) };
 
 let context;
@@ -65,6 +66,18 @@ describe('the teaching timetable', () => {
     await syncTeachingTimetable(EXAM, DEADLINE);
 
     expect(await listOfferTitles()).toEqual(['LAW204 Essay deadline', 'ECON201 Exam']);
+  });
+
+  it('offers a resit unselected before the first sitting', async () => {
+    await syncTeachingTimetable(EXAM, RESIT);
+
+    expect(await listOffers(context)).toMatchObject([{ isSelected: true }, { isSelected: false }]);
+  });
+
+  it('selects a resit that is the module’s only upcoming exam', async () => {
+    await syncTeachingTimetable({ ...EXAM, startsAt: new Date(2026, 9, 20, 9) }, RESIT);
+
+    expect(await listOffers(context)).toMatchObject([{ isSelected: true }]);
   });
 
   it('does not offer a past exam', async () => {

@@ -21,12 +21,14 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 
 interface CandidateRowProps {
   candidate: ImportCandidate;
+  isEventTitleShown: boolean;
   onToggle: () => void;
   onOpenModulePicker: () => void;
 }
 
 export function CandidateRow({
   candidate,
+  isEventTitleShown,
   onToggle,
   onOpenModulePicker,
 }: CandidateRowProps): ReactElement {
@@ -57,13 +59,21 @@ export function CandidateRow({
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        accessibilityLabel={[title, bookingText, previousText].filter(Boolean).join(', ')}
+        accessibilityLabel={[
+          title,
+          isEventTitleShown && assessment.title,
+          bookingText,
+          previousText,
+        ]
+          .filter(Boolean)
+          .join(', ')}
         style={[styles.toggle, !isLargeText && styles.fill]}
         onPress={onToggle}
       >
         <CheckboxIndicator isChecked={isSelected} />
         <View style={styles.fill}>
           <Text numberOfLines={2}>{title}</Text>
+          {isEventTitleShown && <Text variant="caption">{assessment.title}</Text>}
           <Text variant="caption" color="secondaryText">
             {formatExamTime(parseStart(booking.start), now, formatter)}
           </Text>

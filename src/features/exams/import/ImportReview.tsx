@@ -9,13 +9,14 @@ import type { ImportCandidate } from '@/domain/exams/importCandidates';
 import { useAction, useModules } from '@/features/app-data';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { ListSeparator } from '@/ui/ListGroup';
 import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { SectionHeader } from '@/ui/Section';
+import { Section, SectionHeader } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
@@ -74,7 +75,8 @@ export function ImportReview({
 }: ImportReviewProps): ReactElement {
   const styles = useStyles();
   const modules = useModules();
-  const { applyEdits, setSelected, assignModule } = useImportChoices();
+  const { applyEdits, setSelected, assignModule, groupNames, groupName, setGroupName } =
+    useImportChoices(candidates);
   const [pickerCandidate, setPickerCandidate] = useState<ImportCandidate | null>(null);
   // Sections follow the unedited candidates, so that a row stays in position while it is edited.
   const entries = listReviewEntries(candidates).map((entry) => ({
@@ -87,7 +89,12 @@ export function ImportReview({
     setPickerCandidate(null);
   }
 
-  function renderEntry({ candidate, sectionTitle, isLastInSection }: ReviewEntry): ReactElement {
+  function renderEntry({
+    candidate,
+    sectionTitle,
+    isLastInSection,
+    isOneOfSeveral,
+  }: ReviewEntry): ReactElement {
     const isFirst = sectionTitle !== null;
     return (
       <View style={[screenStyles.column, isFirst && styles.sectionStart]}>
@@ -98,6 +105,7 @@ export function ImportReview({
           {!isFirst && <ListSeparator />}
           <CandidateRow
             candidate={candidate}
+            isEventTitleShown={isOneOfSeveral}
             onToggle={() => setSelected(candidate, !candidate.isSelected)}
             onOpenModulePicker={() => setPickerCandidate(candidate)}
           />
@@ -124,6 +132,19 @@ export function ImportReview({
               overline={`${formatAssessmentCounts(candidates) || 'Nothing new'} found`}
               description={description}
             />
+            {groupNames.length > 1 && (
+              <Section title="Which group are you in?">
+                <ChipGroup
+                  accessibilityLabel="Your group"
+                  options={[...groupNames, null].map((value) => ({
+                    value,
+                    label: value ? `Group ${value}` : 'Not sure',
+                  }))}
+                  selectedValue={groupName}
+                  onSelect={setGroupName}
+                />
+              </Section>
+            )}
           </View>
         }
       />
