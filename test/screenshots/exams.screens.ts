@@ -46,6 +46,7 @@ defineScreenStates('exam-import', [
   { name: 'review', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT, 'UCL Exams') },
   { name: 'source', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT) },
   { name: 'failed', scenario: 'mid-term', prepare: createExamSteps(IMPORT, 'Birthdays') },
+  { name: 'groups', scenario: 'medicine', prepare: createExamSteps('Review and add') },
   { name: 'offers', scenario: 'exams-offers', prepare: createExamSteps('Review and add') },
 ]);
 
