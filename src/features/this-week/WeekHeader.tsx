@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
   titleRow: { flexWrap: 'wrap', marginBottom: SPACING.sm },
   title: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink`, Yoga gives the title a basis of 0 and the row never wraps.
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
