@@ -228,3 +228,12 @@ test('opens a tapped PDF in the system viewer', async ({ page, openScenario }) =
     .poll(() => page.evaluate(() => window.preview.services.pdfViewer.shownFileNames))
     .toEqual(['Lecture 4 slides.pdf']);
 });
+
+test('opens the note of a restored table from the confirmation', async ({ page, openScenario }) => {
+  await openScenario('deleted-items');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await pressExactButtons(page, /^Recently deleted/, /^Price, Revenue/, 'Restore', 'Open');
+
+  await expect(getEditor(page).locator('table').last()).toContainText('Revenue');
+});

@@ -78,6 +78,10 @@ defineScreenStates('note', [
     await getEditor(page).getByText('72').click();
     await pressExactButtons(page, 'Row');
   }),
+  {
+    ...buildWrittenState('table-small', (page) => getEditor(page).getByText('72').click()),
+    viewport: { width: 320, height: 568 },
+  },
   buildWrittenState('chart-menu', (page) =>
     getEditor(page).getByRole('button', { name: 'Chart type: Bar' }).click(),
   ),
@@ -97,6 +101,9 @@ defineScreenStates('note', [
     await page.getByRole('button', { name: 'Share picture' }).waitFor();
     await pressExactButtons(page, 'Back', 'Delete picture');
   }),
+  buildState('pdf-selected', 'note-pictures', 'Cognition', (page) =>
+    getEditor(page).locator('.attachment').click(),
+  ),
   buildState('picture-missing', 'note-missing-picture', 'Cognition'),
   buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openPicture),
   buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {

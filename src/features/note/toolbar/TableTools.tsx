@@ -2,9 +2,6 @@ import ArrowDownToLineIcon from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeftToLineIcon from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUpToLineIcon from 'lucide-react-native/icons/arrow-up-to-line';
-import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
-import ColumnsIcon from 'lucide-react-native/icons/columns-3';
-import RowsIcon from 'lucide-react-native/icons/rows-3';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
@@ -73,20 +70,9 @@ export function TableTools(): ReactElement {
         color="danger"
         command={{ type: 'editTable', action: 'deleteTable' }}
       />
+      <ToolChip label="Chart" isExpanded={panel === 'chart'} onPress={toggleChartPanel} />
+      <ToolChip label="Row" isExpanded={panel === 'row'} onPress={() => togglePanel('row')} />
       <ToolChip
-        icon={ChartColumnIcon}
-        label="Chart"
-        isExpanded={panel === 'chart'}
-        onPress={toggleChartPanel}
-      />
-      <ToolChip
-        icon={RowsIcon}
-        label="Row"
-        isExpanded={panel === 'row'}
-        onPress={() => togglePanel('row')}
-      />
-      <ToolChip
-        icon={ColumnsIcon}
         label="Column"
         isExpanded={panel === 'column'}
         onPress={() => togglePanel('column')}

@@ -36,7 +36,7 @@ export function ToolRow({ isJustified, children }: ToolRowProps): ReactElement {
 export interface ToolChipProps {
   label: string;
   accessibilityLabel?: string;
-  icon: IconComponent;
+  icon?: IconComponent;
   tone?: ToneName;
   /** Set only for a chip that opens a panel. */
   isExpanded?: boolean;
@@ -63,7 +63,7 @@ export function ToolChip({
       <View
         style={[styles.chip, { backgroundColor: tone ? palette.tones[tone].tint : neutralFill }]}
       >
-        <Icon icon={icon} color={tone} size={17} />
+        {icon && <Icon icon={icon} color={tone} size={17} />}
         <Text variant="detail" weight={500} color={tone}>
           {label}
         </Text>
