@@ -26,6 +26,7 @@ function NavigationRoot(): ReactElement {
   const { colorScheme, palette } = useTheme();
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
+  const [isRootScreenOpen, setIsRootScreenOpen] = useState(false);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -38,8 +39,13 @@ function NavigationRoot(): ReactElement {
         ref={navigationRef}
         theme={navigationTheme}
         onReady={() => setIsReady(true)}
+        onStateChange={(state) => setIsRootScreenOpen(state !== undefined && state.index > 0)}
       >
-        <SheetProvider renderOverlay={(isSheetOpen) => <ToastHost isSheetOpen={isSheetOpen} />}>
+        <SheetProvider
+          renderOverlay={(isSheetOpen) => (
+            <ToastHost isSheetOpen={isSheetOpen} isRootScreenOpen={isRootScreenOpen} />
+          )}
+        >
           <RootNavigator />
           {isReady && (
             <AfterFirstFrame onFirstFrame={() => appLifecycle.hideSplashScreen()}>

@@ -5,20 +5,37 @@ import { Toaster } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { useAppContext, useSettings } from '@/features/app-data';
+import { SPACING } from '@/theme/layout';
+import { useToastClearance } from '@/ui/ToastClearance';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 /** Clears the tab bar and a screen's main button. */
 const SCREEN_CLEARANCE = 68;
-/** Clears the format bar and the row of tools above it. */
-const NOTE_CLEARANCE = 112;
+
+interface ToastHostProps {
+  isSheetOpen: boolean;
+  /** A root screen covers the tabs and the note pane. */
+  isRootScreenOpen: boolean;
+}
+
+/** Returns the height, above the safe area, of the controls at the bottom of the window. */
+function useBottomClearance(isRootScreenOpen: boolean): number {
+  const insets = useSafeAreaInsets();
+  const { isSplitView } = useWindowLayout();
+  const isNoteOpen = useStore(useAppContext().openNote.store, ({ request }) => request !== null);
+  const noteClearance = Math.max(0, useToastClearance() - insets.bottom) + SPACING.sm;
+
+  if (!isNoteOpen || isRootScreenOpen) return SCREEN_CLEARANCE;
+  return isSplitView ? Math.max(SCREEN_CLEARANCE, noteClearance) : noteClearance;
+}
 
 /** Toasts move to the top in onboarding and over a sheet, whose controls fill the bottom. */
-export function ToastHost({ isSheetOpen }: { isSheetOpen: boolean }): ReactElement {
+export function ToastHost({ isSheetOpen, isRootScreenOpen }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const isNoteOpen = useStore(useAppContext().openNote.store, ({ request }) => request !== null);
+  const clearance = useBottomClearance(isRootScreenOpen);
   const { isSetupComplete } = useSettings();
   const isAtTop = isSheetOpen || !isSetupComplete;
-  const clearance = isNoteOpen ? NOTE_CLEARANCE : SCREEN_CLEARANCE;
 
   return (
     <Toaster

@@ -1,0 +1,42 @@
+import { expect } from '@playwright/test';
+
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
+import { test } from '../support/previewTest';
+
+/** The top of the home indicator's inset in the 844 pt viewport. */
+const SAFE_AREA_BOTTOM = 810;
+/** The gap under the toast, plus its padding. */
+const TOAST_TEXT_MARGIN = 12;
+
+/** Shows a toast, and returns a function that reads the bottom edge of its text. */
+async function showToast(page) {
+  await page.evaluate(() =>
+    window.preview.services.share.receiveShare([{ kind: 'file', fileName: 'a.mp4', content: '' }]),
+  );
+  return async () => {
+    const { y, height } = await page.getByText('wasn’t added').boundingBox();
+    return y + height;
+  };
+}
+
+test.beforeEach(async ({ page, openScenario }) => {
+  await openScenario('mid-term');
+  await openNote(page, 'Microeconomics');
+});
+
+test('a toast sits at the bottom of a note that is being read', async ({ page }) => {
+  const readTextBottom = await showToast(page);
+
+  await expect.poll(readTextBottom).toBe(SAFE_AREA_BOTTOM - TOAST_TEXT_MARGIN);
+});
+
+test('a toast stays above the format bar while a panel is open', async ({ page }) => {
+  await getEditor(page).getByText('Key ideas').click();
+  await pressExactButtons(page, 'Insert');
+
+  const readTextBottom = await showToast(page);
+
+  const { y: buttonTop } = await page.getByRole('button', { name: 'Insert' }).boundingBox();
+  await expect.poll(readTextBottom).toBeLessThan(buttonTop);
+});
