@@ -4,6 +4,7 @@ import LinkIcon from 'lucide-react-native/icons/link';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useMemo } from 'react';
 
+import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { describeOmittedContent } from '@/domain/share-link/describeOmittedContent';
 import { createNoteLink } from '@/domain/share-link/noteLink';
@@ -21,9 +22,11 @@ import { useFileExport } from './useFileExport';
 function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElement {
   const { configuration, share, clipboard } = useServices();
   const [note] = noteExport.notes;
+  // The link to a note of only pictures or a drawing would open empty.
+  const hasText = useMemo(() => note && serializeMarkdown(note.body) !== '', [note]);
   const link = useMemo(
-    () => note && createNoteLink(note, configuration.sharePageBaseUrl),
-    [note, configuration],
+    () => note && hasText && createNoteLink(note, configuration.sharePageBaseUrl),
+    [note, hasText, configuration],
   );
   const omittedContent = note && describeOmittedContent(note.body, note.drawingElements.length > 0);
 
@@ -42,7 +45,7 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
   return (
     <>
       <ExportCaption module={noteExport.module} detail={note?.header.weekTitle} />
-      {!link && (
+      {hasText && !link && (
         <Banner
           icon={UnlinkIcon}
           tone="orange"
