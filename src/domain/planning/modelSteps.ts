@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { collapseWhitespace } from '../text/normalizeText';
-import { parseMarksLabel, parseWordCount } from './facts/sizes';
-import { getImperativeActivity } from './parsing/instructions';
-import { listWords, removeParentheticals, splitSentences } from './parsing/sentences';
+import { parseMarksLabel, parseWordCount } from './text/sizes';
+import { getImperativeActivity } from './text/instructions';
+import { listWords, removeParentheticals, splitSentences } from './text/sentences';
 import { MAX_STEP_COUNT, MAX_STEP_TITLE_LENGTH, type StepDraft } from './plan';
 import { MAX_STEP_MINUTES, roundMinutes } from './steps/estimateMinutes';
 import { getVerbActivity } from './vocabulary/verbs';

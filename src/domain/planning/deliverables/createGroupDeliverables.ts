@@ -2,8 +2,8 @@ import { createDeliverable, type Deliverable, nameAsQuestion } from './deliverab
 import { findLeadInVerb, type ScoredGroup } from './scoreGroup';
 import type { OutlineNode } from '../parsing/buildOutline';
 import { getMarkerNumber } from '../parsing/listMarker';
-import { isTitleCase, listWords } from '../parsing/sentences';
-import { toMidSentenceCase } from '../steps/toMidSentenceCase';
+import { isTitleCase, listWords } from '../text/sentences';
+import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { canBeVerb, findInflectedVerb, getVerbActivity } from '../vocabulary/verbs';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 

@@ -1,7 +1,7 @@
 import { findDescription, findName, findWording, getContent, type Wording } from './findWording';
-import { parseMarksLabel, parsePageCount, parseWordCount } from '../facts/sizes';
+import { parseMarksLabel, parsePageCount, parseWordCount } from '../text/sizes';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { getWordOverlap, removeParentheticals } from '../parsing/sentences';
+import { getWordOverlap, removeParentheticals } from '../text/sentences';
 
 /** Something that the brief asks for, in the brief's own words. */
 export interface Deliverable extends Wording {

@@ -1,5 +1,4 @@
-import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { containsInstruction } from '../parsing/instructions';
+import { containsInstruction, flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { getMarkerNumber } from '../parsing/listMarker';
 
 function isConsecutive(item: OutlineNode | undefined, nextItem: OutlineNode | undefined): boolean {

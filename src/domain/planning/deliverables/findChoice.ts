@@ -1,5 +1,5 @@
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { getImperativeActivity, listSentences } from '../parsing/instructions';
+import { getImperativeActivity, listSentences } from '../text/instructions';
 import { CHOICE_PATTERN, STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { formatSmallNumber } from '../vocabulary/wordLists';
 

@@ -8,8 +8,8 @@ import { isProcedureStep, scoreLeadIn } from './scoreGroup';
 import { listSiblingGroups, type SiblingGroup } from './siblingGroups';
 import { groupByKey } from '../../collections';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { isRuleOrAdvice } from '../parsing/instructions';
-import { getWordOverlap } from '../parsing/sentences';
+import { isRuleOrAdvice } from '../text/instructions';
+import { getWordOverlap } from '../text/sentences';
 import { CHOICE_PATTERN } from '../vocabulary/listCues';
 import { findArtifactNoun } from '../vocabulary/workNouns';
 

@@ -1,4 +1,4 @@
-import { getSectionRole } from './sectionRole';
+import { getSectionRole } from '../parsing/sectionRole';
 import { groupByKey } from '../../collections';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 

@@ -6,10 +6,10 @@ import { findLabeledParts } from './findLabeledParts';
 import { findName, getContent } from './findWording';
 import { MIN_ADDITIONAL_GROUP_SCORE, type ScoredGroup } from './scoreGroup';
 import { splitDeliverable } from './splitDeliverable';
-import { hasLength } from '../facts/sizes';
+import { hasLength } from '../text/sizes';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { listSentences } from '../parsing/instructions';
-import { getWordOverlap } from '../parsing/sentences';
+import { listSentences } from '../text/instructions';
+import { getWordOverlap } from '../text/sentences';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 

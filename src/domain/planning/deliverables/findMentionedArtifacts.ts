@@ -1,7 +1,7 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
-import { parsePageCount } from '../facts/sizes';
+import { parsePageCount } from '../text/sizes';
 import type { OutlineNode } from '../parsing/buildOutline';
-import { splitSentences } from '../parsing/sentences';
+import { splitSentences } from '../text/sentences';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 
 const MAJOR_ARTIFACTS = toAlternation(

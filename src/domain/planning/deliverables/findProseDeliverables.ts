@@ -1,9 +1,9 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
 import { isSpecific, type Wording } from './findWording';
 import type { OutlineNode } from '../parsing/buildOutline';
-import { isRuleOrAdvice, listSentences, parseInstruction } from '../parsing/instructions';
-import { trimPunctuation } from '../parsing/sentences';
-import { splitInstruction } from '../parsing/splitInstruction';
+import { isRuleOrAdvice, listSentences, parseInstruction } from '../text/instructions';
+import { trimPunctuation } from '../text/sentences';
+import { splitInstruction } from '../text/splitInstruction';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
 

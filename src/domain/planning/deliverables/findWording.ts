@@ -1,6 +1,5 @@
-import { DATE_PATTERN } from '../facts/parseDates';
-import { hasLength } from '../facts/sizes';
-import { CELL_SEPARATOR } from '../parsing/block';
+import { DATE_PATTERN } from '../text/parseDates';
+import { hasLength } from '../text/sizes';
 import type { OutlineNode } from '../parsing/buildOutline';
 import {
   type Instruction,
@@ -8,9 +7,9 @@ import {
   listInstructions,
   listSentences,
   parseInstruction,
-} from '../parsing/instructions';
+} from '../text/instructions';
 import { parseListMarker } from '../parsing/listMarker';
-import { listWords, removeParentheticals, trimPunctuation } from '../parsing/sentences';
+import { CELL_SEPARATOR, listWords, removeParentheticals, trimPunctuation } from '../text/sentences';
 import { convertGerundPhrase } from '../vocabulary/verbs';
 import {
   createPhrasePattern,

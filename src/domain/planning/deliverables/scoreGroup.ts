@@ -1,17 +1,12 @@
-import { getSectionRole } from './sectionRole';
+import { getSectionRole } from '../parsing/sectionRole';
 import { isDocumentTitle, selectWorkHeadings } from './selectWorkHeadings';
 import type { SiblingGroup } from './siblingGroups';
 import { sumValues } from '../../collections';
-import { hasLengthOrMarks } from '../facts/sizes';
+import { hasLengthOrMarks } from '../text/sizes';
 import { PLAIN_HEADING_LEVEL } from '../parsing/block';
-import { isOrdered, type OutlineNode } from '../parsing/buildOutline';
-import {
-  isRuleOrAdvice,
-  containsInstruction,
-  listSentences,
-  parseInstruction,
-} from '../parsing/instructions';
-import { listWords } from '../parsing/sentences';
+import { containsInstruction, isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { isRuleOrAdvice, listSentences, parseInstruction } from '../text/instructions';
+import { listWords } from '../text/sentences';
 import {
   NON_TASK_LEAD_IN_PATTERN,
   RULE_PATTERN,

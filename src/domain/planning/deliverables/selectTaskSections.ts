@@ -1,10 +1,10 @@
 import { findProseDeliverables } from './findProseDeliverables';
-import { getSectionRole } from './sectionRole';
-import { parseMarksLabel } from '../facts/sizes';
-import { BOLD_HEADING_LEVEL, CELL_SEPARATOR } from '../parsing/block';
-import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { containsInstruction, isRuleOrAdvice } from '../parsing/instructions';
-import { splitSentences } from '../parsing/sentences';
+import { getSectionRole } from '../parsing/sectionRole';
+import { parseMarksLabel } from '../text/sizes';
+import { BOLD_HEADING_LEVEL } from '../parsing/block';
+import { containsInstruction, flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { isRuleOrAdvice } from '../text/instructions';
+import { CELL_SEPARATOR, splitSentences } from '../text/sentences';
 import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { createPhrasePattern } from '../vocabulary/wordLists';

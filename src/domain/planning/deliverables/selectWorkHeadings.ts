@@ -1,12 +1,8 @@
-import { hasLengthOrMarks } from '../facts/sizes';
+import { hasLengthOrMarks } from '../text/sizes';
 import { BOLD_HEADING_LEVEL } from '../parsing/block';
-import type { OutlineNode } from '../parsing/buildOutline';
-import {
-  containsInstruction,
-  getImperativeActivity,
-  isRuleOrAdvice,
-} from '../parsing/instructions';
-import { removeParentheticals, trimPunctuation } from '../parsing/sentences';
+import { containsInstruction, type OutlineNode } from '../parsing/buildOutline';
+import { getImperativeActivity, isRuleOrAdvice } from '../text/instructions';
+import { removeParentheticals, trimPunctuation } from '../text/sentences';
 import { AMBIGUOUS_HEADING_PATTERN } from '../vocabulary/headings';
 import { convertGerundPhrase } from '../vocabulary/verbs';
 import { createPhrasePattern, createPrefixPattern } from '../vocabulary/wordLists';

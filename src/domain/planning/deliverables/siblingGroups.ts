@@ -1,4 +1,4 @@
-import { getSectionRole } from './sectionRole';
+import { getSectionRole } from '../parsing/sectionRole';
 import type { OutlineNode } from '../parsing/buildOutline';
 
 /** Nodes of one form under one parent: a list, a table, headings or labelled paragraphs. */

@@ -5,7 +5,7 @@ import { findLabeledParts } from './findLabeledParts';
 import { findProseDeliverables } from './findProseDeliverables';
 import { findName } from './findWording';
 import { isProcedureStep, MIN_ADDITIONAL_GROUP_SCORE, scoreLeadIn } from './scoreGroup';
-import { hasLengthOrMarks } from '../facts/sizes';
+import { hasLengthOrMarks } from '../text/sizes';
 import { isOrdered, type OutlineNode } from '../parsing/buildOutline';
 import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
 

@@ -1,4 +1,4 @@
-import { parseWordCount } from './sizes';
+import { parseWordCount } from '../text/sizes';
 import { groupByKey, sumValues } from '../../collections';
 import { type Deliverable, isShortQuestion } from '../deliverables/deliverable';
 import type { Block } from '../parsing/block';

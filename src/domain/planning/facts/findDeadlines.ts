@@ -1,12 +1,12 @@
-import { DATE_PATTERN, type DateContext, parseDates } from './parseDates';
+import { DATE_PATTERN, type DateContext, parseDates } from '../text/parseDates';
 import type { CalendarDate } from '../../calendar/calendarDate';
 import { groupByKey } from '../../collections';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { collapseWhitespace } from '../../text/normalizeText';
-import { type Block, CELL_SEPARATOR } from '../parsing/block';
+import type { Block } from '../parsing/block';
 import { expandPartLabel } from '../parsing/partLabel';
-import { removeParentheticals, splitSentences, trimPunctuation } from '../parsing/sentences';
-import { shortenText } from '../steps/shortenText';
+import { CELL_SEPARATOR, removeParentheticals, splitSentences, trimPunctuation } from '../text/sentences';
+import { shortenText } from '../text/shortenText';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 

@@ -1,9 +1,9 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
-import { getSectionRole } from '../deliverables/sectionRole';
+import { getSectionRole } from '../parsing/sectionRole';
 import type { Block } from '../parsing/block';
-import { listInstructions } from '../parsing/instructions';
-import { removeParentheticals, trimPunctuation } from '../parsing/sentences';
-import { shortenText } from '../steps/shortenText';
+import { listInstructions } from '../text/instructions';
+import { removeParentheticals, trimPunctuation } from '../text/sentences';
+import { shortenText } from '../text/shortenText';
 import { createPhrasePattern, NUMBER_WORDS, toAlternation } from '../vocabulary/wordLists';
 import { ARTIFACT_LIST } from '../vocabulary/workNouns';
 

@@ -1,7 +1,7 @@
-import { listWordCountMentions, type WordCountMention } from './sizes';
+import { listWordCountMentions, type WordCountMention } from '../text/sizes';
 import { groupByKey, sumValues } from '../../collections';
 import type { Block } from '../parsing/block';
-import { splitSentences } from '../parsing/sentences';
+import { splitSentences } from '../text/sentences';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 
 const TOTAL_CUE_PATTERN = createPhrasePattern(

@@ -1,6 +1,6 @@
 import { sumValues } from '../../collections';
 import type { Block } from '../parsing/block';
-import { splitSentences } from '../parsing/sentences';
+import { splitSentences } from '../text/sentences';
 
 /** "should take about 30 hours" or "expected to spend 10-12 hours", but not "6 hours a week". */
 const WORKLOAD_PATTERN =

@@ -1,4 +1,5 @@
-import { type Block, CELL_SEPARATOR } from './block';
+import type { Block } from './block';
+import { CELL_SEPARATOR } from '../text/sentences';
 
 /** "Marks available", "Word count", "Weighting" */
 const UNIT_PATTERNS: readonly (readonly [RegExp, string])[] = [

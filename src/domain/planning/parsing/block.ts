@@ -16,7 +16,6 @@ export interface Block {
   headingLevel: number;
 }
 
-export const CELL_SEPARATOR = ' | ';
 /** Levels 1 to 6 are Markdown's. These two are inferred from a line's weight and length. */
 export const BOLD_HEADING_LEVEL = 7;
 export const PLAIN_HEADING_LEVEL = 8;

@@ -1,5 +1,6 @@
 import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
-import { listWords, removeParentheticals } from './sentences';
+import { listInstructions } from '../text/instructions';
+import { listWords, removeParentheticals } from '../text/sentences';
 import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 
 export interface OutlineNode extends Block {
@@ -123,4 +124,8 @@ export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
 /** Returns `nodes` and their descendants in document order. */
 export function flattenOutline(nodes: readonly OutlineNode[]): OutlineNode[] {
   return nodes.flatMap((node) => [node, ...flattenOutline(node.children)]);
+}
+
+export function containsInstruction(node: OutlineNode): boolean {
+  return listInstructions(node.text).length > 0 || node.children.some(containsInstruction);
 }

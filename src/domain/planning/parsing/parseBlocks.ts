@@ -1,14 +1,14 @@
 import { addColumnUnits } from './addColumnUnits';
-import { type Block, BOLD_HEADING_LEVEL, CELL_SEPARATOR, PLAIN_HEADING_LEVEL } from './block';
+import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
 import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
 import { restoreBullets, splitInlineList } from './restoreLists';
-import { removeParentheticals, trimPunctuation } from './sentences';
+import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
 import { collapseWhitespace } from '../../text/normalizeText';
-import { getSectionRole } from '../deliverables/sectionRole';
-import { hasLength } from '../facts/sizes';
+import { getSectionRole } from './sectionRole';
+import { hasLength } from '../text/sizes';
 
 const MAX_LABEL_WORD_COUNT = 14;
 const MAX_PLAIN_LABEL_WORD_COUNT = 6;

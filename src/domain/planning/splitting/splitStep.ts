@@ -1,6 +1,6 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
-import { getImperativeActivity } from '../parsing/instructions';
-import { listWords, removeParentheticals } from '../parsing/sentences';
+import { getImperativeActivity } from '../text/instructions';
+import { listWords, removeParentheticals } from '../text/sentences';
 import { type StepDraft, type Substep, sumMinutes } from '../plan';
 import { SPECIFIC_TEMPLATES } from './specificTemplates';
 import { SUBSTEP_TEMPLATES, type SubstepTemplate } from './substepTemplates';

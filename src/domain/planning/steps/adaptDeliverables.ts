@@ -1,7 +1,7 @@
 import { type Deliverable, isQuestion, nameAsQuestion } from '../deliverables/deliverable';
 import { isPreparation } from '../deliverables/findWording';
 import { isWrittenWork, type WorkKind } from '../plan';
-import { toMidSentenceCase } from './toMidSentenceCase';
+import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { findArtifactNoun, hasWorkNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
 

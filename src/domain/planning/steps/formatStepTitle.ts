@@ -1,10 +1,10 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { MAX_PARENT_NAME_LENGTH } from '../deliverables/findWording';
-import { trimPunctuation } from '../parsing/sentences';
+import { trimPunctuation } from '../text/sentences';
 import { isWrittenWork, MAX_STEP_TITLE_LENGTH, type WorkKind } from '../plan';
-import { shortenText } from './shortenText';
-import { toMidSentenceCase } from './toMidSentenceCase';
+import { shortenText } from '../text/shortenText';
+import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { convertGerundPhrase, GUIDANCE_VERB_PATTERN, VERB_BY_NOUN } from '../vocabulary/verbs';
 import { createPrefixPattern, DETERMINER_PATTERN } from '../vocabulary/wordLists';
 import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';

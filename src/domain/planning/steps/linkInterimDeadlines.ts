@@ -1,5 +1,5 @@
 import type { Deadline } from '../facts/findDeadlines';
-import { getWordOverlap } from '../parsing/sentences';
+import { getWordOverlap } from '../text/sentences';
 import type { StepDraft } from '../plan';
 
 /** Gives each interim deadline to the first step that names everything the deadline is for. */

@@ -1,8 +1,8 @@
 import { groupByKey, splitIntoChunks } from '../../collections';
 import { MAX_STEP_COUNT, MAX_STEP_TITLE_LENGTH, type StepDraft, sumMinutes } from '../plan';
 import { roundMinutes } from './estimateMinutes';
-import { shortenText } from './shortenText';
-import { toMidSentenceCase } from './toMidSentenceCase';
+import { shortenText } from '../text/shortenText';
+import { toMidSentenceCase } from '../text/toMidSentenceCase';
 
 /** Leaves room for a checking step and a submitting step. */
 const MAX_DELIVERABLE_STEP_COUNT = MAX_STEP_COUNT - 2;

@@ -1,7 +1,7 @@
-import { hasLength } from '../facts/sizes';
-import type { Block } from '../parsing/block';
-import { getImperativeActivity } from '../parsing/instructions';
-import { listWords, removeParentheticals } from '../parsing/sentences';
+import { hasLength } from '../text/sizes';
+import type { Block } from './block';
+import { getImperativeActivity } from '../text/instructions';
+import { listWords, removeParentheticals } from '../text/sentences';
 import {
   GENERIC_HEADING_WORDS,
   MODIFIER_WORDS,

@@ -1,7 +1,5 @@
-import { CELL_SEPARATOR } from './block';
-import type { OutlineNode } from './buildOutline';
 import { convertToCommand } from './convertToCommand';
-import { isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
+import { CELL_SEPARATOR, isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
 import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
 import { type Activity, AMBIGUOUS_VERBS, canBeVerb, getVerbActivity } from '../vocabulary/verbs';
 import { createPrefixPattern, DETERMINER_PATTERN, toAlternation } from '../vocabulary/wordLists';
@@ -163,8 +161,4 @@ export function listSentences(text: string): string[] {
 
 export function listInstructions(text: string): Instruction[] {
   return listSentences(text).flatMap((sentence) => parseInstruction(sentence) ?? []);
-}
-
-export function containsInstruction(node: OutlineNode): boolean {
-  return listInstructions(node.text).length > 0 || node.children.some(containsInstruction);
 }

@@ -1,4 +1,4 @@
-import { isTitleCase } from '../parsing/sentences';
+import { isTitleCase } from './sentences';
 import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 

@@ -1,4 +1,4 @@
-import { trimPunctuation } from '../parsing/sentences';
+import { trimPunctuation } from './sentences';
 import { FUNCTION_WORDS, toAlternation } from '../vocabulary/wordLists';
 
 const CLAUSE_OPENERS =

@@ -1,4 +1,4 @@
-import { toMidSentenceCase } from '../steps/toMidSentenceCase';
+import { toMidSentenceCase } from './toMidSentenceCase';
 import { findInflectedVerb, findParticipleVerb } from '../vocabulary/verbs';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 

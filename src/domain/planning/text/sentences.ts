@@ -1,6 +1,9 @@
 import { collapseWhitespace, foldText } from '../../text/normalizeText';
 import { FUNCTION_WORDS } from '../vocabulary/wordLists';
 
+/** Joins the cells of a table row in its text. */
+export const CELL_SEPARATOR = ' | ';
+
 /** The space after a sentence, also in "radius R. Find the", but not after "Mr.", "v.", "e.g." or an initial. */
 const SENTENCE_BOUNDARY_PATTERN =
   / (?<=[.?!]["”’)]? )(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs?|al|e\.g|i\.e|pp?|Fig|Eq|Ch|No|approx|max|[ap]\.m|Mon|Tues?|Wed|Thu|Thurs|Fri)\. )(?:(?<!\b[A-Z]\. )|(?=(?:The|What|How|[A-Z][a-z]+ (?:the|an?|that|its?)) ))(?=["“‘(]?[A-Z]|(?<=\? )\d)/;
