@@ -8,6 +8,10 @@ export function analyzeLines(...lines) {
   return analyzeBrief(lines.join('\n\n'), DATE_OPTIONS);
 }
 
+export function listStepTitles(...lines) {
+  return analyzeLines(...lines).steps.map(({ title }) => title);
+}
+
 export function buildStep(id, overrides = {}) {
   const draft = {
     title: `Draft ${id}`,

@@ -2,6 +2,7 @@ import { createDeliverable, type Deliverable, nameAsQuestion } from './deliverab
 import { findLeadInVerb, type ScoredGroup } from './scoreGroup';
 import type { OutlineNode } from '../parsing/buildOutline';
 import { getMarkerNumber } from '../parsing/listMarker';
+import { convertSecondVerb } from '../text/convertToCommand';
 import { isTitleCase, listWords } from '../text/sentences';
 import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { canBeVerb, findInflectedVerb, getVerbActivity } from '../vocabulary/verbs';
@@ -9,9 +10,10 @@ import { hasWorkNoun } from '../vocabulary/workNouns';
 
 /** "Answer these questions", but not "if you have questions". */
 const QUESTION_LEAD_IN_PATTERN = /(?<!have |any )\bquestions?\b/i;
-/** "justifies" in "Sets a budget and justifies the total" */
-const SECOND_VERB_PATTERN = /(?<= and )\w+s(?= (?:the|an?|its?|how) )/;
-const MIN_COMMAND_SHARE = 0.7;
+const MIN_COMMAND_SHARE = 0.6;
+
+/** "Identifies the risks", capturing the verb and its object, but not "Records of visits". */
+const THIRD_PERSON_PATTERN = /^(\w+s) (?!of )(.+)/;
 
 function canBeImperative(text: string): boolean {
   const [firstWord = '', ...otherWords] = listWords(text);
@@ -58,12 +60,9 @@ function inferImperatives(items: readonly Deliverable[]): Deliverable[] {
 /** Rewrites "Identifies the risks" as a command if every item has that form. */
 function convertThirdPersonList(items: Deliverable[]): Deliverable[] {
   const commands = items.flatMap((item) => {
-    const [, word = '', object = ''] = /^(\w+s) (?!of )(.+)/.exec(item.text) ?? [];
+    const [, word = '', object = ''] = THIRD_PERSON_PATTERN.exec(item.text) ?? [];
     const verb = findInflectedVerb(word.toLowerCase());
-    const text = `${verb} ${object}`.replace(
-      SECOND_VERB_PATTERN,
-      (match) => findInflectedVerb(match) ?? match,
-    );
+    const text = `${verb} ${convertSecondVerb(object)}`;
     return verb ? { ...item, text, activity: getVerbActivity(verb) } : [];
   });
   return commands.length === items.length ? commands : items;

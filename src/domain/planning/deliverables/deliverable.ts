@@ -1,7 +1,14 @@
-import { findDescription, findName, findWording, getContent, type Wording } from './findWording';
-import { parseMarksLabel, parsePageCount, parseWordCount } from '../text/sizes';
+import {
+  findDescription,
+  findFullName,
+  findName,
+  findWording,
+  getContent,
+  type Wording,
+} from './findWording';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { getWordOverlap, removeParentheticals } from '../text/sentences';
+import { parseMarksLabel, parsePageCount, parseWordCount } from '../text/sizes';
 
 /** Something that the brief asks for, in the brief's own words. */
 export interface Deliverable extends Wording {
@@ -18,6 +25,8 @@ export interface Deliverable extends Wording {
   parentWordCount: number | null;
   pageCount: number | null;
   marksLabel: string | null;
+  /** Its marks or percentage, or an equal share of its parent's. */
+  markCount: number | null;
   /** False when it comes from a sentence of prose. */
   isListed: boolean;
   blockIndex: number;
@@ -27,29 +36,33 @@ export interface Deliverable extends Wording {
 const MAX_SEARCHED_BLOCK_COUNT = 30;
 const MAX_DISTINCT_NAME_OVERLAP = 0.5;
 
+/** "200 words each" is not the length of the part. */
+const PER_ITEM_PATTERN = /\beach\b/i;
+
 export function createDeliverable(node: OutlineNode): Deliverable {
   const texts = flattenOutline([node]).slice(0, MAX_SEARCHED_BLOCK_COUNT).map(getContent);
   const wording = findWording(node, texts);
   const name = findName(node);
+  const hasDistinctName =
+    name !== null && getWordOverlap(name, wording.text) <= MAX_DISTINCT_NAME_OVERLAP;
   const nestedWordCounts = texts
-    .filter((text) => !/\beach\b/i.test(text))
+    .filter((text) => !PER_ITEM_PATTERN.test(text))
     .flatMap((text) => parseWordCount(text) ?? []);
   const [onlyWordCount = null] = nestedWordCounts.length === 1 ? nestedWordCounts : [];
   // "[10 marks]" on a line of its own.
   const sizeNotes = texts.filter((text) => removeParentheticals(text) === '');
+  const marksLabel = parseMarksLabel(node.text) ?? parseMarksLabel(sizeNotes.at(-1) ?? '');
   return {
     ...wording,
-    partName: node.part?.name ?? null,
+    partName: node.part && (hasDistinctName ? findFullName(node) : node.part.name),
     itemLabel: null,
-    parentName:
-      name !== null && getWordOverlap(name, wording.text) <= MAX_DISTINCT_NAME_OVERLAP
-        ? name
-        : null,
+    parentName: hasDistinctName && node.part === null ? name : null,
     description: wording.activity === null && name !== null ? findDescription(name, texts) : null,
     wordCount: parseWordCount(node.text) ?? onlyWordCount,
     parentWordCount: null,
     pageCount: parsePageCount(node.text),
-    marksLabel: parseMarksLabel(node.text) ?? parseMarksLabel(sizeNotes.at(-1) ?? ''),
+    marksLabel,
+    markCount: marksLabel === null ? null : Number.parseFloat(marksLabel),
     isListed: true,
     blockIndex: node.index,
   };
@@ -66,6 +79,7 @@ export function createProseDeliverable(wording: Wording, blockIndex: number): De
     parentWordCount: null,
     pageCount: parsePageCount(wording.text),
     marksLabel: null,
+    markCount: null,
     isListed: false,
     blockIndex,
   };
@@ -90,6 +104,11 @@ const MIN_ESSAY_WORD_COUNT = 500;
 
 export function isShortQuestion(deliverable: Deliverable): boolean {
   return isQuestion(deliverable) && (deliverable.wordCount ?? 0) < MIN_ESSAY_WORD_COUNT;
+}
+
+/** True for a calculation or a thing to make, which cannot be a section of an essay. */
+export function isSeparatePiece({ activity }: Deliverable): boolean {
+  return activity === 'build' || activity === 'solve' || activity === 'prepare';
 }
 
 /** Returns the word count of each part that has one. A part that was split is listed once. */

@@ -7,7 +7,6 @@ import { formatSmallNumber } from '../vocabulary/wordLists';
 export interface Choice {
   /** "Choose one of the three questions" */
   title: string;
-  blockIndex: number;
   /** The alternatives and their descendants. */
   optionNodes: Set<OutlineNode>;
 }
@@ -20,10 +19,15 @@ const OPTION_LABEL_PATTERN = /^(?:option|topic|prompt|title|question) \w{1,2}\b/
 /** The end of an essay question that is set as a plain paragraph. */
 const ESSAY_QUESTION_END_PATTERN = /(?:\?|\bDiscuss\.?)$/;
 
+/** "Write 2,000 words", "Justify your choice" */
+const SHARED_INSTRUCTION_PATTERN = /^write|\byour?\b/i;
+/** "Option A" */
+const OPTION_HEADING_PATTERN = /^option \w\b/i;
+
 /** True for "Assess the role of the army.", but not for "Write 2,000 words" or "Justify your choice". */
 function isEssayTitle(text: string): boolean {
   if (ESSAY_QUESTION_END_PATTERN.test(text)) return true;
-  return getImperativeActivity(text) === 'write' && !/^write|\byour?\b/i.test(text);
+  return getImperativeActivity(text) === 'write' && !SHARED_INSTRUCTION_PATTERN.test(text);
 }
 
 function isOption({ kind, text }: OutlineNode): boolean {
@@ -50,19 +54,16 @@ function parseChoice(node: OutlineNode, followingNodes: readonly OutlineNode[]):
     OPTION_NOUN_PATTERN.exec(`${node.text.slice(match.index)} ${node.text}`)?.[1] ?? defaultNoun;
   return {
     title: `Choose ${countText} of the ${formatSmallNumber(options.length)} ${noun.toLowerCase()}s`,
-    blockIndex: node.index,
     optionNodes: new Set(flattenOutline(options)),
   };
 }
 
 /** "Option A" beside "Option B" is a choice even without a lead-in. */
 function findLabeledChoice(nodes: readonly OutlineNode[]): Choice | null {
-  const options = nodes.filter(({ text }) => /^option \w\b/i.test(text));
-  const [firstOption] = options;
-  if (!firstOption || options.length < 2) return null;
+  const options = nodes.filter(({ text }) => OPTION_HEADING_PATTERN.test(text));
+  if (options.length < 2) return null;
   return {
     title: `Choose one of the ${formatSmallNumber(options.length)} options`,
-    blockIndex: firstOption.index,
     optionNodes: new Set(flattenOutline(options)),
   };
 }

@@ -1,20 +1,21 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
 import { findChoice } from './findChoice';
+import type { GroupOptions } from './findGroups';
 import { findListedDeliverables } from './findListedDeliverables';
 import { findMentionedArtifacts } from './findMentionedArtifacts';
 import { findProseDeliverables } from './findProseDeliverables';
 import { isPreparation } from './findWording';
-import { isProcedureStep, scoreLeadIn } from './scoreGroup';
+import { isNonTaskList } from './scoreGroup';
 import { listSiblingGroups, type SiblingGroup } from './siblingGroups';
 import { groupByKey } from '../../collections';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
-import { isRuleOrAdvice } from '../text/instructions';
 import { getWordOverlap } from '../text/sentences';
 import { CHOICE_PATTERN } from '../vocabulary/listCues';
 import { findArtifactNoun } from '../vocabulary/workNouns';
 
 /** With this many listed deliverables, prose adds only preparation and other things to hand in. */
 const MIN_COMPLETE_LIST_SIZE = 3;
+const MIN_MAIN_TASK_COUNT = 2;
 const MAX_PROSE_COUNT = 10;
 const MAX_SUPPLEMENTARY_PROSE_COUNT = 4;
 const MIN_ESSAY_QUESTION_LENGTH = 50;
@@ -22,11 +23,16 @@ const MIN_DUPLICATE_OVERLAP = 0.6;
 
 /** Parts of a document that take no work of their own. */
 const TRIVIAL_SECTION_PATTERN =
-  /^(?:an? |the )?(?:title(?: and authors?| slide)?|(?:table of )?contents(?: page)?|appendices|list of (?:figures|tables).*)$/i;
+  /^(?:an? |the )?(?:title(?: and authors?| slide)?|(?:table of )?contents(?: page)?|appendices|(?:final )?submission|list of (?:figures|tables).*)$/i;
 
 /** "Structure, style and referencing" carries marks like a task, but is a criterion. */
 const WRITING_CRITERION_PATTERN =
   /^(?!presentation$)(?:(?:overall|structure|presentation|referencing|formatting|style|grammar|spelling|clarity|and|&)[, ]*)+$/i;
+
+/** "the mean age", which continues its lead-in. */
+const FRAGMENT_PATTERN = /^[a-z]/;
+/** "Can I change my topic?" */
+const FIRST_PERSON_PATTERN = /\b(?:I|my)\b/;
 
 function removeNodes(nodes: readonly OutlineNode[], removed: Set<OutlineNode>): OutlineNode[] {
   return nodes
@@ -34,24 +40,15 @@ function removeNodes(nodes: readonly OutlineNode[], removed: Set<OutlineNode>): 
     .map((node) => ({ ...node, children: removeNodes(node.children, removed) }));
 }
 
-/** True for a list or table of examples, outcomes, rules, clicks or sentence fragments. */
-function isNonTaskList({ members, leadIn }: SiblingGroup): boolean {
-  const [{ kind, text }] = members;
-  if (kind !== 'item') return kind === 'row' && leadIn.endsWith(':') && scoreLeadIn(leadIn) < 0;
-  const ruleCount = members.filter((member) => isRuleOrAdvice(member.text)).length;
-  return (
-    scoreLeadIn(leadIn) < 0 ||
-    ruleCount * 2 > members.length ||
-    members.some(isProcedureStep) ||
-    /^[a-z]/.test(text)
-  );
+function isFragmentList({ members: [{ kind, text }] }: SiblingGroup): boolean {
+  return kind === 'item' && FRAGMENT_PATTERN.test(text);
 }
 
 /** Returns the nodes whose sentences may be instructions. */
 function listProseNodes(nodes: readonly OutlineNode[], parent: OutlineNode | null): OutlineNode[] {
   const excludedNodes = new Set(
     listSiblingGroups(nodes, parent)
-      .filter(isNonTaskList)
+      .filter((group) => isNonTaskList(group) || isFragmentList(group))
       .flatMap(({ members }) => members),
   );
   return nodes
@@ -64,7 +61,7 @@ function isSectionTitle({ kind, part, text }: OutlineNode): boolean {
   return (
     kind === 'heading' &&
     !part &&
-    (text.length < MIN_ESSAY_QUESTION_LENGTH || /\b(?:I|my)\b/.test(text))
+    (text.length < MIN_ESSAY_QUESTION_LENGTH || FIRST_PERSON_PATTERN.test(text))
   );
 }
 
@@ -99,12 +96,12 @@ function removePromptQuestions(candidates: readonly Deliverable[]): readonly Del
   return mainTasks.length >= MIN_COMPLETE_LIST_SIZE ? commands : candidates;
 }
 
-/** Returns what the task sections ask for, in the brief's order. */
-export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverable[] {
-  const choice = findChoice(taskOutline);
-  const outline = choice ? removeNodes(taskOutline, choice.optionNodes) : taskOutline;
-  const { deliverables: listed, usedNodes } = findListedDeliverables(outline);
-
+/** Returns the listed deliverables, and what the prose adds to them. */
+function collectDeliverables(
+  outline: readonly OutlineNode[],
+  options: GroupOptions,
+): Deliverable[] {
+  const { deliverables: listed, usedNodes } = findListedDeliverables(outline, options);
   const isListComplete = listed.length >= MIN_COMPLETE_LIST_SIZE;
   const proseNodes = listProseNodes(outline, null).filter(
     (node) => !usedNodes.has(node) && !isSectionTitle(node),
@@ -113,19 +110,29 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
     (candidate) => !isListComplete || isPreparation(candidate) || findArtifactNoun(candidate.text),
   );
   const maxProseCount = isListComplete ? MAX_SUPPLEMENTARY_PROSE_COUNT : MAX_PROSE_COUNT;
-  const deliverables = [
-    ...listed,
-    ...selectDistinctDeliverables(candidates, listed, maxProseCount),
-  ];
+  return [...listed, ...selectDistinctDeliverables(candidates, listed, maxProseCount)];
+}
+
+/** Returns what the task sections ask for, in the brief's order. */
+export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverable[] {
+  const choice = findChoice(taskOutline);
+  const outline = choice ? removeNodes(taskOutline, choice.optionNodes) : taskOutline;
+  const clearDeliverables = collectDeliverables(outline, { isLenient: false });
+  // An unrecognized list is more likely to be the task than the brief is to set none.
+  const isTaskFound =
+    choice !== null ||
+    clearDeliverables.filter((item) => !isPreparation(item)).length >= MIN_MAIN_TASK_COUNT;
+  const deliverables = isTaskFound
+    ? clearDeliverables
+    : collectDeliverables(outline, { isLenient: true });
 
   const withChoice = choice
     ? [
-        createProseDeliverable({ text: choice.title, activity: 'choose' }, choice.blockIndex),
+        createProseDeliverable({ text: choice.title, activity: 'choose' }, 0),
         ...deliverables.filter(({ text }) => !CHOICE_PATTERN.test(text)),
       ]
     : deliverables;
   return [...withChoice, ...findMentionedArtifacts(flattenOutline(outline), withChoice)]
-
     .filter(
       ({ text }) => !TRIVIAL_SECTION_PATTERN.test(text) && !WRITING_CRITERION_PATTERN.test(text),
     )

@@ -1,26 +1,47 @@
-import { MIN_GROUP_SCORE, type ScoredGroup, scoreGroup } from './scoreGroup';
-import { listSiblingGroups } from './siblingGroups';
+import { isNonTaskList, MIN_GROUP_SCORE, type ScoredGroup, scoreGroup } from './scoreGroup';
+import { listSiblingGroups, type SiblingGroup } from './siblingGroups';
 import type { OutlineNode } from '../parsing/buildOutline';
+
+export interface GroupOptions {
+  /** Also accepts a list for which there is no evidence either way. */
+  isLenient: boolean;
+}
+
+const MAX_RANKED_MEMBER_COUNT = 6;
+/** A source or a fact: "Smith (2019)", "Rent: £900", "The tenant left in May." */
+const GIVEN_MATERIAL_PATTERN = /\d{3}|[£$€]|https?:|\.$/;
+
+/** True for a list of phrases that shows no sign of being anything but the task. */
+function canListTasks(group: SiblingGroup): boolean {
+  return (
+    !isNonTaskList(group) &&
+    group.members.every(({ kind, text }) => kind === 'item' && !GIVEN_MATERIAL_PATTERN.test(text))
+  );
+}
+
+/** A list of two files to hand in must not outrank the list of questions. */
+function getRank({ score, members }: ScoredGroup): number {
+  return score + Math.min(members.length, MAX_RANKED_MEMBER_COUNT) / 2;
+}
 
 /** Returns the outermost groups that list deliverables, best first. */
 export function findGroups(
   nodes: readonly OutlineNode[],
   parent: OutlineNode | null,
+  { isLenient }: GroupOptions = { isLenient: false },
 ): ScoredGroup[] {
   const groups = listSiblingGroups(nodes, parent)
     .filter(({ members }) => members.length > 1)
-    .map(scoreGroup)
-    .filter(({ score }) => score >= MIN_GROUP_SCORE)
+    .flatMap((group) => {
+      const scoredGroup = scoreGroup(group);
+      const isAccepted = scoredGroup.score >= MIN_GROUP_SCORE || (isLenient && canListTasks(group));
+      return isAccepted ? scoredGroup : [];
+    })
     // One item may be all that is left of a list, but one heading is not a list.
     .filter(({ members }) => members.length > 1 || members[0]?.kind === 'item');
   const members = new Set(groups.flatMap((group) => group.members));
   const nestedGroups = nodes
     .filter((node) => !members.has(node))
-    .flatMap((node) => findGroups(node.children, node));
+    .flatMap((node) => findGroups(node.children, node, { isLenient }));
   return [...groups, ...nestedGroups].sort((first, second) => getRank(second) - getRank(first));
-}
-
-/** A list of two files to hand in must not outrank the list of questions. */
-function getRank({ score, members }: ScoredGroup): number {
-  return score + Math.min(members.length, 6) / 2;
 }

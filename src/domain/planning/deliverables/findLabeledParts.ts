@@ -1,6 +1,6 @@
-import { getSectionRole } from '../parsing/sectionRole';
 import { groupByKey } from '../../collections';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { getSectionRole } from '../parsing/sectionRole';
 
 function listOutermostParts(nodes: readonly OutlineNode[]): OutlineNode[] {
   // Beside "Section 2: Task description", every "Section" is one of the brief's own.

@@ -1,15 +1,15 @@
 import { createGroupDeliverables } from './createGroupDeliverables';
 import type { Deliverable } from './deliverable';
 import { extendNumberedSeries } from './extendNumberedSeries';
-import { findGroups } from './findGroups';
+import { findGroups, type GroupOptions } from './findGroups';
 import { findLabeledParts } from './findLabeledParts';
 import { findName, getContent } from './findWording';
 import { MIN_ADDITIONAL_GROUP_SCORE, type ScoredGroup } from './scoreGroup';
 import { splitDeliverable } from './splitDeliverable';
-import { hasLength } from '../text/sizes';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { listSentences } from '../text/instructions';
 import { getWordOverlap } from '../text/sentences';
+import { hasLength } from '../text/sizes';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 
@@ -21,11 +21,15 @@ export interface ListedDeliverables {
 
 /** Further lists are added, and parts are split, only while the plan stays within this size. */
 const TARGET_DELIVERABLE_COUNT = 14;
+/** With more parts than this, each is small enough to be one step. */
+const MAX_SPLIT_GROUP_SIZE = 6;
 const MAX_GROUP_COUNT = 8;
 const MIN_REPETITION_OVERLAP = 0.6;
 
 /** In a list of the document's sections, stands for the tasks of the other groups. */
 const BODY_SECTION_PATTERN = /^(?:an? |the )?(?:main )?body\b/i;
+/** Beside a list of tasks, a procedure is what happened in the class. */
+const PROCEDURE_HEADING_PATTERN = createPhrasePattern('procedure$');
 const FILE_FORMAT_PATTERN = createPhrasePattern('pdf, docx, zip, file, files, document, link');
 
 /** Labelled parts are the main group, unless they only subdivide the members of `bestGroup`. */
@@ -57,7 +61,7 @@ function listNewMembers(
   // A second table, or a list of "the parts", summarizes or weights the main group.
   const isSummary =
     group.members[0]?.kind === 'row' || (partNoun && group.leadIn.includes(`${partNoun}s`));
-  if (isSummary) return [];
+  if (isSummary || PROCEDURE_HEADING_PATTERN.test(group.leadIn)) return [];
   const selectedNodes = new Set(flattenOutline(selectedMembers));
   const selectedText = [...selectedNodes].map(({ text }) => text).join(' ');
   const members = group.members.filter(
@@ -72,8 +76,8 @@ function listNewMembers(
   return newMembers.length * 2 > members.length ? members : newMembers;
 }
 
-function selectGroups(outline: readonly OutlineNode[]): ScoredGroup[] {
-  const groups = findGroups(outline, null).slice(0, MAX_GROUP_COUNT);
+function selectGroups(outline: readonly OutlineNode[], options: GroupOptions): ScoredGroup[] {
+  const groups = findGroups(outline, null, options).slice(0, MAX_GROUP_COUNT);
   const mainGroup = selectMainGroup(findLabeledParts(outline), groups[0]);
   if (!mainGroup) return [];
 
@@ -96,15 +100,19 @@ function selectGroups(outline: readonly OutlineNode[]): ScoredGroup[] {
 }
 
 /** Finds the deliverables that the brief sets out as parts, headings, lists or tables. */
-export function findListedDeliverables(outline: readonly OutlineNode[]): ListedDeliverables {
-  const groups = selectGroups(outline);
+export function findListedDeliverables(
+  outline: readonly OutlineNode[],
+  options: GroupOptions,
+): ListedDeliverables {
+  const groups = selectGroups(outline, options);
   const members = groups.flatMap((group) => group.members);
   let deliverableCount = members.length;
 
   const deliverables = groups.flatMap((group) =>
     createGroupDeliverables(group).flatMap((deliverable, index) => {
       const node = group.members[index];
-      const subtasks = node ? splitDeliverable(deliverable, node, group.members.length) : [];
+      const canSplit = node && group.members.length <= MAX_SPLIT_GROUP_SIZE;
+      const subtasks = canSplit ? splitDeliverable(deliverable, node) : [];
       const addedCount = subtasks.length - 1;
       if (addedCount < 1 || deliverableCount + addedCount > TARGET_DELIVERABLE_COUNT) {
         return [deliverable];

@@ -1,7 +1,7 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
-import { parsePageCount } from '../text/sizes';
 import type { OutlineNode } from '../parsing/buildOutline';
 import { splitSentences } from '../text/sentences';
+import { parsePageCount, parseWordCount } from '../text/sizes';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 
 const MAJOR_ARTIFACTS = toAlternation(
@@ -38,17 +38,15 @@ export function findMentionedArtifacts(
     .toLowerCase();
   const artifactByNoun = new Map<string, Deliverable>();
   for (const node of nodes) {
-    const sentences = splitSentences(node.text).filter(
-      (sentence) => !OPTIONAL_PATTERN.test(sentence),
-    );
-    for (const match of sentences.flatMap((sentence) => [
-      ...sentence.matchAll(SIZED_ARTIFACT_PATTERN),
-    ])) {
+    const matches = splitSentences(node.text)
+      .filter((sentence) => !OPTIONAL_PATTERN.test(sentence))
+      .flatMap((sentence) => [...sentence.matchAll(SIZED_ARTIFACT_PATTERN)]);
+    for (const match of matches) {
       const noun = (match[1] ?? match[2] ?? '').toLowerCase();
       if (coveredText.includes(noun) || artifactByNoun.has(noun)) continue;
       artifactByNoun.set(noun, {
         ...createProseDeliverable({ text: `a ${noun}`, activity: null }, node.index),
-
+        wordCount: parseWordCount(match[0]),
         pageCount: parsePageCount(match[0]),
       });
     }

@@ -19,6 +19,27 @@ describe('findProseDeliverables', () => {
     ]);
   });
 
+  it('keeps the commas inside one item of a list', () => {
+    const texts = listTexts(
+      'It must include a summary, a budget, a sales, pricing and staffing plan, a map, and a timeline.',
+    );
+
+    expect(texts[2]).toBe('a sales, pricing and staffing plan');
+  });
+
+  it.each([
+    ['"Could you please draft the defence? It is urgent."', 'draft the defence'],
+    ['It should reconstruct Hume’s argument.', 'reconstruct Hume’s argument'],
+    ['Begin by reading it aloud and annotating its form.', 'read it aloud and annotate its form'],
+    ['You will hand in a datasheet.', 'a datasheet'],
+    ['This should be followed by an analysis of costs.', 'an analysis of costs'],
+    ['Test for outliers.', 'Test for outliers'],
+    ['Since wages are skewed, plot their logarithm.', 'plot their logarithm'],
+    ['Read R (Smith) v Jones in full.', 'Read R (Smith) v Jones in full'],
+  ])('reads %j as %j', (sentence, expectedText) => {
+    expect(listTexts(sentence)).toEqual([expectedText]);
+  });
+
   it('ignores a command that names no subject', () => {
     expect(listTexts('Read the whole document first. You must do three things.')).toEqual([]);
   });

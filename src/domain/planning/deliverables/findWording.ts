@@ -1,6 +1,5 @@
-import { DATE_PATTERN } from '../text/parseDates';
-import { hasLength } from '../text/sizes';
 import type { OutlineNode } from '../parsing/buildOutline';
+import { parseListMarker } from '../parsing/listMarker';
 import {
   type Instruction,
   isRuleOrAdvice,
@@ -8,8 +7,15 @@ import {
   listSentences,
   parseInstruction,
 } from '../text/instructions';
-import { parseListMarker } from '../parsing/listMarker';
-import { CELL_SEPARATOR, listWords, removeParentheticals, trimPunctuation } from '../text/sentences';
+import { DATE_PATTERN } from '../text/parseDates';
+import {
+  CELL_SEPARATOR,
+  getWordOverlap,
+  listWords,
+  removeParentheticals,
+  trimPunctuation,
+} from '../text/sentences';
+import { hasLength } from '../text/sizes';
 import { convertGerundPhrase } from '../vocabulary/verbs';
 import {
   createPhrasePattern,
@@ -36,7 +42,8 @@ const MAX_SUMMARIZED_INSTRUCTION_COUNT = 2;
 /** Instructions that point to the task instead of stating it. */
 const REFERRING_INSTRUCTION_PATTERN = createPhrasePattern(`fill in, your answer*, your reasoning,
   following questions, following tasks, following steps, following points, questions below,
-  do the following, address the following, answer the following, complete the following`);
+  do the following, address the following, answer the following, complete the following,
+  ^\\w+ the following \\w+$`);
 /** An object made only of these says nothing: "Do three things", "Read the whole document". */
 const GENERIC_OBJECT_WORDS = new Set([
   ...FUNCTION_WORDS,
@@ -50,6 +57,8 @@ const SCENARIO_START_PATTERN = /^(?:let|suppose|assume|consider|given|imagine)\b
 const NON_DESCRIPTION_PATTERN = createPhrasePattern(
   'is, are, should, must, will, can, may, has, have, it, we, you, words, page*, paragraph*, marks, points, ^with, ^that, ^which',
 );
+/** "10 marks" or "500 words" */
+const SIZE_CELL_PATTERN = /^[\d,]+ \w+$/;
 /** Stages of any project, which say less than the instruction below them. */
 const STAGE_NAME_PATTERN = /^(?:design|implementation|testing)$/i;
 
@@ -60,6 +69,15 @@ const LEADING_DEADLINE_PATTERN =
   /^(?:(?:[A-Z][a-z]+,? ){1,2}\d\d?(?:[–-]\d\d?)?|\d\d?(?:st|nd|rd|th)? [A-Z][a-z]+)[\w, ]{0,8}(?::| [|–—-]) /;
 /** "(Rank and nullity)" after a part label, but not "(10 marks)". */
 const PARENTHESIZED_NAME_PATTERN = /^\((\p{Lu}[^()\d]{3,40})\)/u;
+
+/** ": " in "Method: two surveys" */
+const NAME_SEPARATOR_PATTERN = /: | [–—-] /;
+/** "Market analysis", with no punctuation. */
+const SHORT_TITLE_PATTERN = /^[\w ]{1,40}$/;
+/** ": | " in "Determine: | the work done" */
+const BROKEN_SENTENCE_PATTERN = /(?<!following): \| (?=[a-z])/g;
+/** "Required:" */
+const TASK_MARKER_PATTERN = /^required\b/i;
 
 /** Returns what `node` says, without its part label or deadline. */
 export function getContent({ text, part }: OutlineNode): string {
@@ -86,7 +104,7 @@ function findLeadingName(content: string): string | null {
   const parenthesizedName = PARENTHESIZED_NAME_PATTERN.exec(content)?.[1];
   if (parenthesizedName) return parenthesizedName;
   const [firstSentence = ''] = listSentences(content);
-  const [name = ''] = firstSentence.split(/: | [–—-] /, 1);
+  const [name = ''] = firstSentence.split(NAME_SEPARATOR_PATTERN, 1);
   const words = listWords(name);
   const maxWordCount = /[.?]$/.test(name) ? MAX_PUNCTUATED_NAME_WORD_COUNT : MAX_NAME_WORD_COUNT;
   // "Suppose f" and "Write notes on" are the starts of sentences.
@@ -97,7 +115,7 @@ function findLeadingName(content: string): string | null {
 /** Returns the short name that starts `node`, such as "Market analysis", if it has one. */
 export function findName(node: OutlineNode): string | null {
   const content = getContent(node);
-  const isTitle = node.children.length > 0 && /^[\w ]{1,40}$/.test(node.text);
+  const isTitle = node.children.length > 0 && SHORT_TITLE_PATTERN.test(node.text);
   const label = removeParentheticals(node.label ?? (isTitle ? node.text : ''));
   const isLabelRemoved = node.part !== null || !removeParentheticals(content).startsWith(label);
   if (isLabelRemoved) return findLeadingName(content);
@@ -106,28 +124,42 @@ export function findName(node: OutlineNode): string | null {
   return /\p{L}{2}/u.test(name) ? name : null;
 }
 
+/** Returns "Part A: Causes", or as much of that as exists and fits. */
+export function findFullName(node: OutlineNode): string | null {
+  const name = findName(node);
+  if (node.part === null) return name;
+  const fullName = `${node.part.name}: ${name}`;
+  return name !== null && fullName.length <= MAX_PARENT_NAME_LENGTH ? fullName : node.part.name;
+}
+
 /** Joins `texts` as cells, except that "Determine:" and "the work done" become one sentence. */
 function joinTexts(texts: readonly string[]): string {
-  return texts.join(CELL_SEPARATOR).replace(/(?<!following): \| (?=[a-z])/g, ' ');
+  return texts.join(CELL_SEPARATOR).replace(BROKEN_SENTENCE_PATTERN, ' ');
 }
 
 function removeName(name: string, texts: readonly string[]): string[] {
   return texts.map((text) => (text.startsWith(name) ? text.slice(name.length) : text));
 }
 
-/** Returns the noun phrase that is all that `texts` say about `name`, if there is one. */
+/** Returns what `texts` ask of `name`: their first command, or a noun phrase that is all they say. */
 export function findDescription(name: string, texts: readonly string[]): string | null {
-  const [sentence, ...otherSentences] = removeName(name, texts)
+  const bodyTexts = removeName(name, texts);
+  const instructions = bodyTexts.flatMap(listInstructions);
+  if (instructions.length > MAX_SUMMARIZED_INSTRUCTION_COUNT) return null;
+  const command = instructions.find((item) => isSpecific(item) && item.activity !== 'question');
+  // "Give a demonstration" adds nothing to "Demonstration".
+  if (command) return getWordOverlap(name, command.text) === 0 ? command.text : null;
+
+  const [sentence, ...otherSentences] = bodyTexts
     .flatMap(listSentences)
-    .map(trimPunctuation);
-  if (
-    !sentence ||
-    otherSentences.length > 0 ||
-    parseInstruction(sentence) ||
-    DATE_PATTERN.test(sentence)
-  )
-    return null;
-  return NON_DESCRIPTION_PATTERN.test(sentence) || isRuleOrAdvice(sentence) ? null : sentence;
+    .map(trimPunctuation)
+    .filter((text) => !SIZE_CELL_PATTERN.test(text));
+  if (!sentence || otherSentences.length > 0 || instructions.length > 0) return null;
+  const isOtherText =
+    DATE_PATTERN.test(sentence) ||
+    NON_DESCRIPTION_PATTERN.test(sentence) ||
+    isRuleOrAdvice(sentence);
+  return isOtherText ? null : sentence;
 }
 
 function selectInstruction(
@@ -150,7 +182,7 @@ export function findWording(node: OutlineNode, texts: readonly string[]): Wordin
   // An accounting or law question gives its scenario first, and its task after "Required".
   const taskIndex = Math.max(
     0,
-    bodyTexts.findIndex((text) => /^required\b/i.test(text)),
+    bodyTexts.findIndex((text) => TASK_MARKER_PATTERN.test(text)),
   );
   const instructions = listInstructions(joinTexts(bodyTexts.slice(taskIndex))).filter(isSpecific);
   const instruction = selectInstruction(node, instructions);
@@ -160,7 +192,6 @@ export function findWording(node: OutlineNode, texts: readonly string[]): Wordin
   }
 
   const isNameSufficient =
-    node.part !== null ||
     hasLength(node.label ?? '') ||
     (hasWorkNoun(name) && !STAGE_NAME_PATTERN.test(name)) ||
     name.length > MAX_PARENT_NAME_LENGTH ||

@@ -1,12 +1,12 @@
-import { getSectionRole } from '../parsing/sectionRole';
 import { isDocumentTitle, selectWorkHeadings } from './selectWorkHeadings';
 import type { SiblingGroup } from './siblingGroups';
 import { sumValues } from '../../collections';
-import { hasLengthOrMarks } from '../text/sizes';
 import { PLAIN_HEADING_LEVEL } from '../parsing/block';
 import { containsInstruction, isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { getSectionRole } from '../parsing/sectionRole';
 import { isRuleOrAdvice, listSentences, parseInstruction } from '../text/instructions';
 import { listWords } from '../text/sentences';
+import { hasLengthOrMarks } from '../text/sizes';
 import {
   NON_TASK_LEAD_IN_PATTERN,
   RULE_PATTERN,
@@ -43,12 +43,22 @@ const TASK_SECTION_SCORE = 1;
 const ORDERED_SCORE = 0.5;
 /** For a list in which most items have a length or marks. */
 const SIZED_SCORE = 1;
+const MIN_WORK_ROW_COUNT = 3;
 
+/** "Weeks 5-7 | Firmware" */
+const SCHEDULE_ENTRY_PATTERN = /^weeks? \d/i;
 const LEAD_IN_PATTERNS = [STRUCTURE_LEAD_IN_PATTERN, TASK_LEAD_IN_PATTERN, WORK_LEAD_IN_PATTERN];
+
+/** "describe:" or "describe the following:", capturing the verb. */
+const LEAD_IN_VERB_PATTERN = /(\w+)(?: the following)?:$/;
+/** "Examples are given below." */
+const LIST_REFERENCE_PATTERN = /\b(?:following|below|here are|optional)\b/i;
+/** "Total | 100" */
+const TOTAL_ROW_PATTERN = /^total\b/i;
 
 /** Returns the verb of a lead-in such as "In your own words, describe:". */
 export function findLeadInVerb(leadIn: string): string | null {
-  const verb = /(\w+)(?: the following)?:$/.exec(leadIn.slice(-40))?.[1]?.toLowerCase() ?? '';
+  const verb = LEAD_IN_VERB_PATTERN.exec(leadIn.slice(-40))?.[1]?.toLowerCase() ?? '';
   const activity = getVerbActivity(verb);
   return activity && activity !== 'other' && !AMBIGUOUS_VERBS.has(verb) ? verb : null;
 }
@@ -57,8 +67,7 @@ export function scoreLeadIn(leadIn: string): number {
   const sentence = listSentences(leadIn).at(-1) ?? '';
   if (NON_TASK_LEAD_IN_PATTERN.test(sentence) || /\boptional\b/i.test(leadIn)) {
     // A complete sentence may have nothing to do with the list after it.
-    const isIntroduction =
-      !sentence.endsWith('.') || /\b(?:following|below|here are|optional)\b/i.test(leadIn);
+    const isIntroduction = !sentence.endsWith('.') || LIST_REFERENCE_PATTERN.test(leadIn);
     return isIntroduction ? NON_TASK_LEAD_IN_SCORE : NON_TASK_SENTENCE_SCORE;
   }
   const hasCue = LEAD_IN_PATTERNS.some((pattern) => pattern.test(sentence));
@@ -74,6 +83,14 @@ export function isProcedureStep({ text }: OutlineNode): boolean {
   );
 }
 
+/** True for a list or table of examples, outcomes, rules or clicks. */
+export function isNonTaskList({ members, leadIn }: SiblingGroup): boolean {
+  const [{ kind }] = members;
+  if (kind !== 'item') return kind === 'row' && leadIn.endsWith(':') && scoreLeadIn(leadIn) < 0;
+  const ruleCount = members.filter((member) => isRuleOrAdvice(member.text)).length;
+  return scoreLeadIn(leadIn) < 0 || ruleCount * 2 > members.length || members.some(isProcedureStep);
+}
+
 /** Returns 1 for a list item or row that is work to do, -1 for a rule, and 0 if it is unclear. */
 function scoreItem(item: OutlineNode): number {
   const [firstSentence = ''] = listSentences(item.text);
@@ -82,6 +99,7 @@ function scoreItem(item: OutlineNode): number {
   if (isRuleOrAdvice(item.label ?? firstSentence)) return -1;
   const isWork =
     hasLengthOrMarks(item.text) ||
+    SCHEDULE_ENTRY_PATTERN.test(item.text) ||
     hasWorkNoun(firstSentence) ||
     findInflectedVerb(listWords(firstSentence)[0] ?? '') !== null ||
     containsInstruction(item);
@@ -111,7 +129,7 @@ export function scoreGroup(group: SiblingGroup): ScoredGroup {
   const candidates = members.filter(
     (member) =>
       getSectionRole(member) === 'subject' ||
-      (member.kind !== 'heading' && isAnnounced && !/^total\b/i.test(member.text)),
+      (member.kind !== 'heading' && isAnnounced && !TOTAL_ROW_PATTERN.test(member.text)),
   );
 
   if (first.kind === 'heading' || first.kind === 'paragraph') {
@@ -123,9 +141,10 @@ export function scoreGroup(group: SiblingGroup): ScoredGroup {
   }
 
   const itemScores = candidates.map(scoreItem);
+  const isWorkTable = leadInScore > 0 || sumValues(itemScores) >= MIN_WORK_ROW_COUNT;
   const items = candidates.filter((item, index) => {
     // A header row scores 0, as does any row of data.
-    const needsEvidence = item.kind === 'row' && (item === first || leadInScore <= 0);
+    const needsEvidence = item.kind === 'row' && (item === first || !isWorkTable);
     return (itemScores[index] ?? 0) >= (needsEvidence ? 1 : 0);
   });
   const sizedItemCount = items.filter(({ text }) => hasLengthOrMarks(text)).length;

@@ -1,10 +1,10 @@
 import { findProseDeliverables } from './findProseDeliverables';
-import { getSectionRole } from '../parsing/sectionRole';
-import { parseMarksLabel } from '../text/sizes';
 import { BOLD_HEADING_LEVEL } from '../parsing/block';
 import { containsInstruction, flattenOutline, type OutlineNode } from '../parsing/buildOutline';
+import { getSectionRole } from '../parsing/sectionRole';
 import { isRuleOrAdvice } from '../text/instructions';
 import { CELL_SEPARATOR, splitSentences } from '../text/sentences';
+import { parseMarksLabel } from '../text/sizes';
 import { GRADE_DESCRIPTOR_PATTERN } from '../vocabulary/headings';
 import { STRUCTURE_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 import { createPhrasePattern } from '../vocabulary/wordLists';
@@ -15,6 +15,9 @@ const MAX_FIELD_VALUE_LENGTH = 50;
 const APPENDIX_PATTERN = /^(?:Appendix|APPENDIX) [1AI]\b/;
 const MIN_DESCRIPTOR_COUNT = 2;
 const MIN_DESCRIPTOR_SHARE = 0.2;
+
+/** "Presentation", "Presentation of your work" */
+const PRESENTATION_HEADING_PATTERN = /^presentation(?: requirements| guidelines| of .*| and .*)?$/i;
 
 /** Recognizes a rubric's row, or its criterion in a PDF, when no heading announces the rubric. */
 function hasGradeDescriptors(node: OutlineNode): boolean {
@@ -105,7 +108,7 @@ const TALK_PATTERN = createPhrasePattern(
 function isLayoutSection(node: OutlineNode): boolean {
   return (
     node.kind === 'heading' &&
-    /^presentation(?: requirements| guidelines| of .*| and .*)?$/i.test(node.label ?? '') &&
+    PRESENTATION_HEADING_PATTERN.test(node.label ?? '') &&
     !flattenOutline(node.children).some(({ text }) => TALK_PATTERN.test(text))
   );
 }

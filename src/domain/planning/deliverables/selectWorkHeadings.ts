@@ -1,8 +1,8 @@
-import { hasLengthOrMarks } from '../text/sizes';
 import { BOLD_HEADING_LEVEL } from '../parsing/block';
 import { containsInstruction, type OutlineNode } from '../parsing/buildOutline';
 import { getImperativeActivity, isRuleOrAdvice } from '../text/instructions';
 import { removeParentheticals, trimPunctuation } from '../text/sentences';
+import { hasLengthOrMarks } from '../text/sizes';
 import { AMBIGUOUS_HEADING_PATTERN } from '../vocabulary/headings';
 import { convertGerundPhrase } from '../vocabulary/verbs';
 import { createPhrasePattern, createPrefixPattern } from '../vocabulary/wordLists';
@@ -16,7 +16,7 @@ interface HeadingContext {
 }
 
 const MIN_SERIES_LENGTH = 3;
-const MIN_WORK_SHARE = 0.6;
+const MIN_WORK_SHARE = 0.4;
 /** Room for " (about 1,000 words, 40%)" after a label. */
 const MAX_SIZE_NOTE_LENGTH = 30;
 
@@ -97,11 +97,10 @@ export function selectWorkHeadings(
     return hasWorkEvidence(heading) && (!isSizedSeries || isNamed || hasSize(heading));
   });
 
-  // Numbered headings and run-in labels form one series, which is work if most of it is.
+  // Numbered headings and run-in labels form one series, which is work if part of it is.
   const isSeries = headings.every(({ kind, marker }) => kind === 'paragraph' || marker !== null);
   const workCount = isWork.filter(Boolean).length;
-  const isWorkSeries =
-    isSeries && workCount >= Math.max(MIN_SERIES_LENGTH, headings.length * MIN_WORK_SHARE);
+  const isWorkSeries = isSeries && workCount >= Math.max(2, headings.length * MIN_WORK_SHARE);
   // A heading between two pieces of work needs no evidence of its own.
   const [firstIndex, lastIndex] = [isWork.indexOf(true), isWork.lastIndexOf(true)];
   return headings.filter((heading, index) => {

@@ -1,5 +1,5 @@
-import { getSectionRole } from '../parsing/sectionRole';
 import type { OutlineNode } from '../parsing/buildOutline';
+import { getSectionRole } from '../parsing/sectionRole';
 
 /** Nodes of one form under one parent: a list, a table, headings or labelled paragraphs. */
 export interface SiblingGroup {

@@ -3,20 +3,14 @@ import { createDeliverable, type Deliverable, isQuestion } from './deliverable';
 import { findGroups } from './findGroups';
 import { findLabeledParts } from './findLabeledParts';
 import { findProseDeliverables } from './findProseDeliverables';
-import { findName } from './findWording';
+import { findFullName, findName } from './findWording';
 import { isProcedureStep, MIN_ADDITIONAL_GROUP_SCORE, scoreLeadIn } from './scoreGroup';
-import { hasLengthOrMarks } from '../text/sizes';
 import { isOrdered, type OutlineNode } from '../parsing/buildOutline';
-import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
+import { findArtifactNoun } from '../vocabulary/workNouns';
 
-/** With more parts than this, each is small enough to be one step. */
-const MAX_SPLIT_GROUP_SIZE = 4;
-/** One of this few parts is too large for one step, even if only its sentences divide it. */
-const MAX_PROSE_SPLIT_GROUP_SIZE = 3;
 const MAX_PROSE_SUBTASK_COUNT = 5;
 /** The commands in a longer section are mostly advice. */
 const MAX_PROSE_BLOCK_COUNT = 4;
-const MAX_PART_NAME_LENGTH = 24;
 
 function findTaskList(node: OutlineNode): Deliverable[] {
   const group = findGroups(node.children, node).find(
@@ -37,9 +31,7 @@ function findProseSubtasks(node: OutlineNode): Deliverable[] {
   return commands.length > MAX_PROSE_SUBTASK_COUNT ? [] : commands;
 }
 
-function findSubtasks(node: OutlineNode, groupSize: number): Deliverable[] {
-  const isNamedPart = node.part !== null || hasWorkNoun(node.text);
-  if (isNamedPart && groupSize > MAX_SPLIT_GROUP_SIZE) return [];
+function findSubtasks(node: OutlineNode): Deliverable[] {
   // An item is one step, unless it only introduces its sublist: "Include the following sections".
   if (node.kind === 'item') {
     const isSentence = findName(node) === null || node.text.endsWith(' that:');
@@ -49,31 +41,22 @@ function findSubtasks(node: OutlineNode, groupSize: number): Deliverable[] {
   if (parts.length > 0) return parts.map(createDeliverable);
   if (node.children.some(isProcedureStep)) return [];
   const listedTasks = findTaskList(node);
-  if (listedTasks.length > 0) return listedTasks;
-
-  const maxGroupSize =
-    isNamedPart || hasLengthOrMarks(node.text) ? MAX_PROSE_SPLIT_GROUP_SIZE : MAX_SPLIT_GROUP_SIZE;
-  return groupSize <= maxGroupSize ? findProseSubtasks(node) : [];
+  return listedTasks.length > 0 ? listedTasks : findProseSubtasks(node);
 }
 
-/** Returns "Part A: Causes", or as much of that as exists and fits. */
-function formatParentName({ partName, text }: Deliverable, node: OutlineNode): string | null {
-  const name = findName(node);
-  if (partName === null) return name ?? findArtifactNoun(text);
-  const fullName = `${partName}: ${name}`;
-  return name !== null && fullName.length <= MAX_PART_NAME_LENGTH ? fullName : partName;
-}
-
-/** Returns the tasks inside `deliverable`, which comes from `node`, one of `groupSize` siblings. */
-export function splitDeliverable(
-  deliverable: Deliverable,
-  node: OutlineNode,
-  groupSize: number,
-): Deliverable[] {
+/** Returns the tasks inside `deliverable`, which comes from `node`. */
+export function splitDeliverable(deliverable: Deliverable, node: OutlineNode): Deliverable[] {
   if (isQuestion(deliverable)) return [];
-  const parentName = formatParentName(deliverable, node);
-  const subtasks = findSubtasks(node, groupSize);
+  const parentName = findFullName(node) ?? findArtifactNoun(deliverable.text);
+  const subtasks = findSubtasks(node);
   const hasOwnCounts = subtasks.some(({ wordCount }) => wordCount !== null);
   const parentWordCount = hasOwnCounts ? null : deliverable.wordCount;
-  return subtasks.map((subtask) => ({ ...subtask, parentName, parentWordCount, isListed: true }));
+  const sharedMarkCount = deliverable.markCount && deliverable.markCount / subtasks.length;
+  return subtasks.map((subtask) => ({
+    ...subtask,
+    parentName,
+    parentWordCount,
+    markCount: subtask.markCount ?? sharedMarkCount,
+    isListed: true,
+  }));
 }

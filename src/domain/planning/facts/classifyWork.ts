@@ -1,10 +1,10 @@
-import { parseWordCount } from '../text/sizes';
 import { groupByKey, sumValues } from '../../collections';
-import { type Deliverable, isShortQuestion } from '../deliverables/deliverable';
+import { type Deliverable, isSeparatePiece, isShortQuestion } from '../deliverables/deliverable';
 import type { Block } from '../parsing/block';
 import { WORK_KINDS, type WorkKind } from '../plan';
+import { parseWordCount } from '../text/sizes';
 import { toAlternation } from '../vocabulary/wordLists';
-import { WORK_NOUN_LISTS } from '../vocabulary/workNouns';
+import { findArtifactNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
 
 export interface WorkType {
   workKind: WorkKind;
@@ -16,7 +16,7 @@ interface NounMention extends WorkType {
   weight: number;
 }
 
-const DEFAULT_WORK_NOUN = 'assignment';
+export const DEFAULT_WORK_NOUN = 'assignment';
 const TITLE_BLOCK_COUNT = 4;
 const MAX_TITLE_LENGTH = 100;
 const TITLE_WEIGHT = 8;
@@ -27,6 +27,8 @@ const CONTEXT_LENGTH = 60;
 /** "write a 2,000-word " */
 const TASK_PREFIX_PATTERN =
   /\b(?:(?:writ|produc|prepar|giv|deliver|submit|creat|build|develop)\w*|as|form of) (?:an?|one) (?:\S+ ){0,3}$/i;
+/** " of up to 3,000 words" */
+const LENGTH_SUFFIX_PATTERN = /^ of (?:\S+ ){1,4}words\b/;
 const OWNERSHIP_PREFIX_PATTERN = /\b(?:your|this) $/i;
 /** "a paper copy" */
 const COPY_SUFFIX_PATTERN = /^ cop(?:y|ies)\b/;
@@ -47,9 +49,10 @@ function getMentionWeight({ index, text }: Block, match: RegExpExecArray): numbe
   const endIndex = match.index + match[0].length;
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
   if (COPY_SUFFIX_PATTERN.test(suffix)) return 0;
-  const isTitle = index < TITLE_BLOCK_COUNT && text.length <= MAX_TITLE_LENGTH;
+  const isTitle =
+    index < TITLE_BLOCK_COUNT && text.length <= MAX_TITLE_LENGTH && !text.endsWith('.');
   if (isTitle && HEAD_NOUN_SUFFIX_PATTERN.test(suffix)) return TITLE_WEIGHT;
-  if (TASK_PREFIX_PATTERN.test(prefix)) return TASK_WEIGHT;
+  if (TASK_PREFIX_PATTERN.test(prefix) || LENGTH_SUFFIX_PATTERN.test(suffix)) return TASK_WEIGHT;
   const isOwned = OWNERSHIP_PREFIX_PATTERN.test(prefix) || OBLIGATION_SUFFIX_PATTERN.test(suffix);
   return isOwned ? OWNERSHIP_WEIGHT : 0;
 }
@@ -69,7 +72,7 @@ function getTotalWeight(mentions: readonly NounMention[]): number {
 }
 
 /** Returns the best evidenced of the names that the brief gives the work. */
-function findStatedType(blocks: readonly Block[]): WorkType | null {
+function findStrongestMention(blocks: readonly Block[]): NounMention | null {
   const mentions = blocks.flatMap(listMentions).filter(({ weight }) => weight > 0);
   // A lab report is also called "the report".
   const isLab = mentions.some(
@@ -84,7 +87,21 @@ function findStatedType(blocks: readonly Block[]): WorkType | null {
     (first, second) => getTotalWeight(second) - getTotalWeight(first),
   );
   const [strongest] = [...kindMentions].sort((first, second) => second.weight - first.weight);
-  return strongest ? { workKind: strongest.workKind, workNoun: strongest.workNoun } : null;
+  return strongest ?? null;
+}
+
+/** Returns what the brief calls the whole work. One of several things to hand in is not that. */
+function findStatedType(
+  blocks: readonly Block[],
+  deliverables: readonly Deliverable[],
+): WorkType | null {
+  const mention = findStrongestMention(blocks);
+  if (!mention) return null;
+  const { workKind, workNoun, weight } = mention;
+  const ownIndex = deliverables.findIndex(({ text }) => findArtifactNoun(text) === workNoun);
+  const earlierPieces = deliverables.slice(0, Math.max(0, ownIndex)).filter(isSeparatePiece);
+  const isOnePiece = weight < TITLE_WEIGHT && earlierPieces.length > 1;
+  return isOnePiece ? { workKind: 'project', workNoun: DEFAULT_WORK_NOUN } : { workKind, workNoun };
 }
 
 /** Decides the kind of work from what the brief calls it and what most of it consists of. */
@@ -92,7 +109,7 @@ export function classifyWork(
   blocks: readonly Block[],
   deliverables: readonly Deliverable[],
 ): WorkType {
-  const statedType = findStatedType(blocks);
+  const statedType = findStatedType(blocks, deliverables);
   if (statedType?.workKind === 'problemSet') return statedType;
   const hasMajority = (predicate: (deliverable: Deliverable) => boolean): boolean =>
     deliverables.filter(predicate).length * 2 > deliverables.length;
@@ -100,7 +117,7 @@ export function classifyWork(
     // A programming lab has no write-up.
     if (hasMajority(({ activity }) => activity === 'build'))
       return { ...statedType, workKind: 'project' };
-    const isSessionNoun = statedType.workNoun === 'lab' || statedType.workNoun === 'experiment';
+    const isSessionNoun = ['lab', 'laboratory', 'experiment'].includes(statedType.workNoun);
     return isSessionNoun ? { workKind: 'lab', workNoun: 'lab write-up' } : statedType;
   }
 
@@ -118,5 +135,6 @@ export function classifyWork(
     deliverables.length === 0 ||
     blocks.some(({ text }) => parseWordCount(text) !== null) ||
     hasMajority(({ activity }) => activity === 'write' || activity === 'question');
-  return { workKind: isProse ? 'essay' : 'project', workNoun: DEFAULT_WORK_NOUN };
+  const isEssay = isProse && deliverables.filter(isSeparatePiece).length < 2;
+  return { workKind: isEssay ? 'essay' : 'project', workNoun: DEFAULT_WORK_NOUN };
 }

@@ -1,11 +1,17 @@
-import { DATE_PATTERN, type DateContext, parseDates } from '../text/parseDates';
 import type { CalendarDate } from '../../calendar/calendarDate';
 import { groupByKey } from '../../collections';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { collapseWhitespace } from '../../text/normalizeText';
 import type { Block } from '../parsing/block';
 import { expandPartLabel } from '../parsing/partLabel';
-import { CELL_SEPARATOR, removeParentheticals, splitSentences, trimPunctuation } from '../text/sentences';
+import { DATE_PATTERN, type DateContext, parseDates } from '../text/parseDates';
+import {
+  CELL_SEPARATOR,
+  containsWord,
+  removeParentheticals,
+  splitSentences,
+  trimPunctuation,
+} from '../text/sentences';
 import { shortenText } from '../text/shortenText';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
@@ -84,7 +90,7 @@ function formatDeadlineTitle(text: string): string {
     .split(CELL_SEPARATOR.trim())
     .map((cell) => cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(/[()]/g, ''))
     .map((cell) => trimPunctuation(collapseWhitespace(cell)));
-  const name = cells.find((cell) => /\p{L}{3}/u.test(cell)) ?? '';
+  const name = cells.find((cell) => containsWord(cell)) ?? '';
   return capitalizeFirstLetter(shortenText(expandPartLabel(name), MAX_TITLE_LENGTH));
 }
 
@@ -121,7 +127,7 @@ function parseDeadlines({ sentence, caption }: DatedSentence, context: DateConte
   return mentions.flatMap(({ date, startIndex, endIndex }, index) => {
     const textBefore = sentence.slice(mentions[index - 1]?.endIndex ?? 0, startIndex);
     const textAfter = sentence.slice(endIndex, mentions[index + 1]?.startIndex);
-    const description = /\p{L}{3}/u.test(textBefore) ? textBefore : textAfter;
+    const description = containsWord(textBefore) ? textBefore : textAfter;
     const cueText = DEADLINE_CUE_PATTERN.test(sentence) ? description : `${caption} ${description}`;
     if (isOtherDate(removeParentheticals(cueText))) return [];
     // "Due 5 May" under the heading "Proposal" is the proposal's deadline.

@@ -1,8 +1,8 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
-import { getSectionRole } from '../parsing/sectionRole';
 import type { Block } from '../parsing/block';
+import { getSectionRole } from '../parsing/sectionRole';
 import { listInstructions } from '../text/instructions';
-import { removeParentheticals, trimPunctuation } from '../text/sentences';
+import { containsWord, removeParentheticals, trimPunctuation } from '../text/sentences';
 import { shortenText } from '../text/shortenText';
 import { createPhrasePattern, NUMBER_WORDS, toAlternation } from '../vocabulary/wordLists';
 import { ARTIFACT_LIST } from '../vocabulary/workNouns';
@@ -23,7 +23,7 @@ const TITLE_SEPARATOR_PATTERN = /: | ?[–—|-] |, /;
 const NON_TITLE_PATTERN =
   createPhrasePattern(`university, school, faculty, department, college, due,
   deadline, semester, trimester, should, must, term, spring, autumn, fall, winter, summer, grade, template,
-  dr, prof, professor, 20\\d\\d`);
+  dr, prof, professor, words, 20\\d\\d`);
 /** "essay on X" or "report that evaluates X", capturing X. */
 const TOPIC_PATTERN = new RegExp(
   `\\b${toAlternation(ARTIFACT_LIST)}(?: of (?:\\S+ ){1,4}words)?(?: [a-z]+){0,4}? (?:on|about|(?:that |which )?(?:analy[sz]|examin|discuss|evaluat|explor|assess|compar|investigat|explain)(?:ing|es|s)) (.+)`,
@@ -46,7 +46,7 @@ function findTitleSegment(block: Block, text: string, workNoun: string): string 
     .map((segment) =>
       trimPunctuation(segment).replace(/^["“]|["”]$| (?:guidelines|instructions)$/gi, ''),
     )
-    .filter((segment) => /\p{L}{3}/u.test(segment) && !NON_TITLE_PATTERN.test(segment));
+    .filter((segment) => containsWord(segment) && !NON_TITLE_PATTERN.test(segment));
   return (
     segments.findLast((label) => getSectionRole({ ...block, label }) === 'subject') ??
     segments.find((segment) => segment.toLowerCase().startsWith(workNoun) && /\d$/.test(segment))
@@ -68,7 +68,7 @@ export function findTitle(
 
   const headings = blocks
     .slice(0, HEADER_BLOCK_COUNT)
-    .filter(({ kind, text, part }) => kind !== 'item' && !part && !/[.?]$/.test(text))
+    .filter(({ kind, text, part }) => kind !== 'item' && !part && !/[.?:]$/.test(text))
     .filter(
       (block) => block.text.length < MAX_TITLE_LENGTH * 2 && getSectionRole(block) !== 'policy',
     );

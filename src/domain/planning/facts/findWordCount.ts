@@ -1,7 +1,7 @@
-import { listWordCountMentions, type WordCountMention } from '../text/sizes';
 import { groupByKey, sumValues } from '../../collections';
 import type { Block } from '../parsing/block';
 import { splitSentences } from '../text/sentences';
+import { listWordCountMentions, type WordCountMention } from '../text/sizes';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 
 const TOTAL_CUE_PATTERN = createPhrasePattern(
@@ -19,6 +19,9 @@ const MIN_TOTAL_WORD_COUNT = 150;
 const MIN_MAIN_PART_WORD_COUNT = 500;
 /** A larger multiple of the parts' sum describes some other piece of work. */
 const MAX_TOTAL_TO_PARTS_RATIO = 2;
+
+/** "For each source, write 150 words" */
+const PER_ITEM_PATTERN = /^for each\b/i;
 
 function isStatedTotal({ textBefore, textAfter }: WordCountMention): boolean {
   return TOTAL_CUE_PATTERN.test(`${textBefore} ${textAfter.slice(0, 15)}`);
@@ -52,7 +55,7 @@ export function findWordCount(
   const mentions = blocks
     .filter(({ text }) => /word/i.test(text))
     .flatMap(({ text }) => splitSentences(text))
-    .filter((sentence) => !/^for each\b/i.test(sentence))
+    .filter((sentence) => !PER_ITEM_PATTERN.test(sentence))
     .flatMap(listWordCountMentions)
     .filter((mention) => isAboutWholeWork(mention) && canBeTotal(mention));
 

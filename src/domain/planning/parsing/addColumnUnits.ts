@@ -20,7 +20,9 @@ export function addColumnUnits(blocks: readonly Block[]): Block[] {
   return blocks.map((block, index) => {
     if (block.kind !== 'row') return block;
     const cells = block.text.split(CELL_SEPARATOR);
-    if (blocks[index - 1]?.kind !== 'row') units = cells.map(findUnit);
+    // One table can directly follow another, which has a different number of columns.
+    const isHeader = blocks[index - 1]?.kind !== 'row' || cells.length > units.length;
+    if (isHeader) units = cells.map(findUnit);
     const text = cells
       .map((cell, column) => (NUMBER_CELL_PATTERN.test(cell) ? cell + (units[column] ?? '') : cell))
       .join(CELL_SEPARATOR);

@@ -96,6 +96,15 @@ function getRank({ headingLevel, part, marker, text }: Block): number {
   return isMinorPart ? headingLevel + 0.5 : headingLevel;
 }
 
+/** "Submit a report", "With your code, turn in a log" or "You must also sign the form" */
+const CLOSING_PATTERN =
+  /^(?:[^.]*, )?(?:submit|upload|hand in|turn in|write up)\b|^[^.]* must also /i;
+
+/** After the last part, "Submit a report…" is about the whole work, although no heading says so. */
+function isClosingParagraph({ kind, text }: Block): boolean {
+  return kind === 'paragraph' && CLOSING_PATTERN.test(text);
+}
+
 /** Nests blocks under their headings and list items. */
 export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
   const roots: OutlineNode[] = [];
@@ -104,20 +113,28 @@ export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
   const appendNode = (node: OutlineNode): void => {
     (openHeadings.at(-1)?.children ?? roots).push(node);
   };
+  const flushBodyBlocks = (): void => {
+    nestItems(bodyBlocks).forEach(appendNode);
+    bodyBlocks = [];
+  };
+  const lastPartIndex = blocks.findLast(({ part }) => part !== null)?.index ?? Infinity;
 
   for (const block of blocks) {
+    if (block.index > lastPartIndex && isClosingParagraph(block)) {
+      flushBodyBlocks();
+      openHeadings = openHeadings.filter(({ part }) => part === null);
+    }
     if (block.kind !== 'heading') {
       bodyBlocks.push(block);
       continue;
     }
-    nestItems(bodyBlocks).forEach(appendNode);
-    bodyBlocks = [];
+    flushBodyBlocks();
     const heading: OutlineNode = { ...block, children: [] };
     openHeadings = openHeadings.filter((openHeading) => getRank(openHeading) < getRank(block));
     appendNode(heading);
     openHeadings.push(heading);
   }
-  nestItems(bodyBlocks).forEach(appendNode);
+  flushBodyBlocks();
   return roots;
 }
 

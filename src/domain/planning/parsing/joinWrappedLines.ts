@@ -8,7 +8,7 @@ const MIN_WRAPPED_LENGTH = 60;
 const MAX_WRAPPED_LENGTH = 130;
 
 /** A heading, a table row, a rule, or a label such as "**Due" or "Word limit:". */
-const BLOCK_START_PATTERN = /^(?:#|\||[-=_]{3}|\*\*[A-Z]|[A-Z][\w ]{1,24}:)|\t/;
+const BLOCK_START_PATTERN = /^(?:#|\||[-=_]{3}|\*\*[A-Z]|[A-Z][\w ]{1,24}:)|\t| {4}/;
 /** A heading, a table row, a rule or a line that is all bold. */
 const COMPLETE_BLOCK_PATTERN = /^\s*(?:#|\||[-=_]{3}|\*\*[^*]+\*\*$)/;
 const SENTENCE_END_PATTERN = /[.:?!)\]]["”*]{0,2}$/;

@@ -7,10 +7,10 @@ export interface ListMarker {
 }
 
 const MARKER_PATTERNS: readonly (readonly [ListStyle, RegExp])[] = [
-  // "- ", "•", and the private-use characters of Word's symbol fonts.
-  ['bullet', /^(?:[-*+–—o§]\s+|[•◦▪▫■□●○‣⁃∙·➢➤►✓✔☐❖\uf000-\uf0ff]\s*)/],
-  // "2.1 Method"
-  ['decimal', /^\d{1,2}\.\d{1,2}\.?\s+(?=[A-Z*])/],
+  // "- ", "•", a symbol such as "☐" or an emoji, and the private-use characters of Word's symbol fonts.
+  ['bullet', /^(?:[-*+–—o§]\s+|[•‣⁃∙·→\p{So}\uf000-\uf0ff]\ufe0f?\s*)/u],
+  // "2.1 Method", "C1 Design the slab"
+  ['decimal', /^(?:\d{1,2}\.\d{1,2}\.?\s+(?=[A-Z*])|[A-CE-H]\d\.?\s+(?=[A-Z][a-z]))/],
   // "1. ", "1) ", "(1) ", "1- ", "1.Explain"
   ['number', /^\(?\d{1,2}(?:(?:\.\)|[.)]|\s?[-–](?!\s*\d))\s+|[.)](?=[A-Z(]))/],
   // "ii. ", "(iv) "

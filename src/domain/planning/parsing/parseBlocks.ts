@@ -4,10 +4,10 @@ import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
-import { restoreBullets, splitInlineList } from './restoreLists';
-import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
-import { collapseWhitespace } from '../../text/normalizeText';
+import { restoreBullets, restoreNumberMarkers, splitInlineList } from './restoreLists';
 import { getSectionRole } from './sectionRole';
+import { collapseWhitespace } from '../../text/normalizeText';
+import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
 import { hasLength } from '../text/sizes';
 
 const MAX_LABEL_WORD_COUNT = 14;
@@ -20,8 +20,10 @@ const HEADING_UNDERLINE_PATTERN = /^(?:={3,}|-{3,})$/;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 /** "**Method:** describe…" or "*Method*." */
 const EMPHASIZED_LABEL_PATTERN = /^\*{1,3}([^*]{2,160})\*/;
-/** "Method (500 words): describe…" or "Method – describe…" */
-const PLAIN_LABEL_PATTERN = /^([^:.?!]{2,80}?)(?:(?<! ):(?: |$)| [–—-] )/;
+/** "Method (approx. 500 words): describe…" or "Method – describe…" */
+const PLAIN_LABEL_PATTERN = /^([^:.?!]{2,80}?(?: \([^():]{1,40}\))?)(?:(?<! ):(?: |$)| [–—-] )/;
+/** "Conclusion (250 words)." */
+const SIZED_LABEL_PATTERN = /^((?:\w+ ){1,3}\([^()]{1,30} words\))\.$/;
 /** Starts with a capital and does not end as a sentence does. */
 const TITLE_PATTERN = /^\p{Lu}[^=]*[^.,;?!=]$/u;
 /** Words that make a short line a sentence or a lead-in, not a name. */
@@ -44,7 +46,7 @@ function findLabel(content: string, text: string): string | null {
   if (emphasizedLabel && isName && countWords(emphasizedLabel) <= MAX_LABEL_WORD_COUNT) {
     return trimPunctuation(emphasizedLabel);
   }
-  const plainLabel = PLAIN_LABEL_PATTERN.exec(text)?.[1];
+  const plainLabel = (PLAIN_LABEL_PATTERN.exec(text) ?? SIZED_LABEL_PATTERN.exec(text))?.[1];
   if (!plainLabel || CLAUSE_PATTERN.test(plainLabel)) return null;
   return countWords(plainLabel) <= MAX_PLAIN_LABEL_WORD_COUNT ? plainLabel : null;
 }
@@ -73,10 +75,12 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
   return isShort && isName ? PLAIN_HEADING_LEVEL : 0;
 }
 
-/** A table is written with pipes in Markdown, and with tabs when pasted. */
+const COLUMN_GAP_PATTERN = /\t|(?<=\S) {4,}/;
+
+/** A table is written with pipes in Markdown, and with tabs or spaces when pasted. */
 function splitCells(content: string): string[] {
   return content
-    .split(content.startsWith('|') ? '|' : '\t')
+    .split(content.startsWith('|') ? '|' : COLUMN_GAP_PATTERN)
     .map((cell) => collapseWhitespace(removeEmphasis(cell)))
     .filter((cell) => cell !== '');
 }
@@ -126,20 +130,31 @@ function convertUnderlinedHeading(line: string, index: number, lines: readonly s
   return `${nextLine.startsWith('=') ? '#' : '##'} ${line}`;
 }
 
-/** In plain text, "5. Marking criteria" between paragraphs is one of the brief's own headings. */
-function convertNumberedHeading(block: Block, index: number, blocks: readonly Block[]): Block {
-  const isNumbered = (other: Block | undefined): boolean => other?.marker?.style === 'number';
-  const isIsolated =
-    isNumbered(block) && !isNumbered(blocks[index - 1]) && !isNumbered(blocks[index + 1]);
-  if (!isIsolated || block.kind !== 'item' || inferHeadingLevel(block.text, block) === 0)
-    return block;
-  const heading: Block = {
+/** True for "3. Results" or "3.1 Method" above text of its own, but not for an entry of a list. */
+function isNumberedTitle(block: Block, index: number, blocks: readonly Block[]): boolean {
+  const style = block.marker?.style;
+  const isInList = [blocks[index - 1], blocks[index + 1]].some(
+    (neighbor) => neighbor?.marker?.style === style,
+  );
+  return (
+    block.kind === 'item' &&
+    (style === 'number' || style === 'decimal') &&
+    !isInList &&
+    inferHeadingLevel(block.text, block) !== 0
+  );
+}
+
+/** Beside a title such as "5. Marking criteria", the numbered titles of plain text are headings. */
+function convertNumberedHeadings(blocks: readonly Block[]): readonly Block[] {
+  const headings = blocks.filter(isNumberedTitle).map((block): Block => ({
     ...block,
     kind: 'heading',
     label: trimPunctuation(block.text),
     headingLevel: BOLD_HEADING_LEVEL,
-  };
-  return getSectionRole(heading) === 'subject' ? block : heading;
+  }));
+  if (headings.every((heading) => getSectionRole(heading) === 'subject')) return blocks;
+  const headingByIndex = new Map(headings.map((heading) => [heading.index, heading]));
+  return blocks.map((block) => headingByIndex.get(block.index) ?? block);
 }
 
 /** A short line between items 4 and 5 is a figure's label or a table's cell, not a heading. */
@@ -165,11 +180,10 @@ function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
 
 /** Parses Markdown, extracted text or pasted plain text. */
 export function parseBlocks(text: string): Block[] {
-  const lines = restoreBullets(listVisibleLines(text).map(convertUnderlinedHeading));
-  const blocks = joinWrappedLines(lines)
+  const lines = listVisibleLines(text).map(convertUnderlinedHeading);
+  const blocks = joinWrappedLines(restoreBullets(restoreNumberMarkers(lines)))
     .flatMap(splitInlineList)
     .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
-    .map(parseBlock)
-    .map(convertNumberedHeading);
-  return addColumnUnits(removeHeadingsInsideLists(blocks));
+    .map(parseBlock);
+  return addColumnUnits(removeHeadingsInsideLists(convertNumberedHeadings(blocks)));
 }

@@ -11,7 +11,8 @@ export interface PartLabel {
 }
 
 const PART_NOUNS = toAlternation(`part, section, stage, phase, milestone, component, element, task,
-  question, problem, exercise, step, activity, deliverable, experiment, checkpoint, paragraph, paragraphs, slide, slides, q`);
+  question, problem, exercise, step, activity, deliverable, item, piece, output, experiment,
+  checkpoint, paragraph, paragraphs, slide, slides, q`);
 const PART_NUMBER =
   '\\d{1,2}(?:[.–-]\\d{1,2}|[a-h])?|(?<= )(?:[a-h]|[ivx]{1,4}|one|two|three|four|five|six)';
 /** "Part A:", "Q3.", "Task #2 –", "Exercise 1.2" */

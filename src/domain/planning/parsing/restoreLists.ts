@@ -1,5 +1,6 @@
 import { parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
+import { DATE_PATTERN } from '../text/parseDates';
 import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 
 const MIN_UNMARKED_ITEM_COUNT = 3;
@@ -8,9 +9,12 @@ const MAX_UNMARKED_ITEM_LENGTH = 200;
 /** "**Structure**" or "## Structure" */
 const MARKED_HEADING_PATTERN = /^(?:#|\*\*[^*]+\*\*$)/;
 
+/** "Site plan", but not a table row or "Due: 5 May". */
+const PLAIN_LINE_PATTERN = /^[A-Z\d][^\t:]*$/;
+
 function isUnmarkedItem(line: string, firstItem: string): boolean {
   const isPlainLine =
-    /^[A-Z\d][^\t:]*$/.test(line) && !parseListMarker(line) && !parsePartLabel(line);
+    PLAIN_LINE_PATTERN.test(line) && !parseListMarker(line) && !parsePartLabel(line);
   const endsLikeFirstItem = line.endsWith('.') === firstItem.endsWith('.');
   return isPlainLine && endsLikeFirstItem && line.length <= MAX_UNMARKED_ITEM_LENGTH;
 }
@@ -40,6 +44,21 @@ export function restoreBullets(lines: readonly string[]): string[] {
     lines.flatMap((line, index) => (isLeadIn(line) ? listUnmarkedItemIndexes(lines, index) : [])),
   );
   return lines.map((line, index) => (itemIndexes.has(index) ? `- ${line}` : line));
+}
+
+/** "2 Market size", capturing the number. */
+const BARE_NUMBER_PATTERN = /^(\d{1,2})(?= [A-Z])/;
+
+/** Adds a full stop to the numbers of adjacent lines that count up: "1 Scope", "2 Costs". */
+export function restoreNumberMarkers(lines: readonly string[]): string[] {
+  const numbers = lines.map((line) =>
+    DATE_PATTERN.test(line) ? Number.NaN : Number(BARE_NUMBER_PATTERN.exec(line)?.[1]),
+  );
+  return lines.map((line, index) => {
+    const number = numbers[index] ?? Number.NaN;
+    const isInSeries = numbers[index - 1] === number - 1 || numbers[index + 1] === number + 1;
+    return isInSeries ? line.replace(BARE_NUMBER_PATTERN, '$1.') : line;
+  });
 }
 
 /** "to: (1) describe X, (2) explain Y", "you (a) describe X, (b) explain Y" or "to: 1. Describe X. 2. Explain Y." */

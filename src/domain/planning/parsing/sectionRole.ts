@@ -1,7 +1,7 @@
-import { hasLength } from '../text/sizes';
 import type { Block } from './block';
 import { getImperativeActivity } from '../text/instructions';
 import { listWords, removeParentheticals } from '../text/sentences';
+import { hasLength } from '../text/sizes';
 import {
   GENERIC_HEADING_WORDS,
   MODIFIER_WORDS,
@@ -18,6 +18,7 @@ type SectionRole = 'rubric' | 'policy' | 'task' | 'context' | 'subject';
 const HEADING_VOCABULARIES = [POLICY_WORDS, TASK_WORDS, GENERIC_HEADING_WORDS, MODIFIER_WORDS];
 /** "(optional)", "(extra credit)" */
 const OPTIONAL_PATTERN = /[([](?:optional|bonus|extra credit|ungraded|not graded)/i;
+const CONJUNCTION_PATTERN = /,? (?:and|&) |, /i;
 
 function classifyWords(allWords: readonly string[]): SectionRole {
   const words = allWords.filter((word) => TASK_WORDS.has(word) || !FUNCTION_WORDS.has(word));
@@ -32,9 +33,9 @@ function classifyWords(allWords: readonly string[]): SectionRole {
 }
 
 /** Classifies a block by its label. A block without one is a `subject`. */
-export function getSectionRole({ label, part }: Block): SectionRole {
+export function getSectionRole({ label, part, text }: Block): SectionRole {
+  if (OPTIONAL_PATTERN.test(label ?? '') || text.search(OPTIONAL_PATTERN) === 0) return 'policy';
   if (label === null) return 'subject';
-  if (OPTIONAL_PATTERN.test(label)) return 'policy';
   // Briefs number their own sections with these two nouns.
   if (part && part.noun !== 'Section' && part.noun !== 'Part') return 'subject';
 
@@ -42,5 +43,10 @@ export function getSectionRole({ label, part }: Block): SectionRole {
   if (getImperativeActivity(name)) return 'subject';
   if (RUBRIC_HEADING_PATTERN.test(name)) return 'rubric';
   if (POLICY_HEADING_PATTERN.test(name) && !hasLength(label)) return 'policy';
-  return classifyWords(listWords(name));
+  // "Deliverables and weighting" holds the task, although "Weighting" alone would not.
+  const subjectRoles = name
+    .split(CONJUNCTION_PATTERN)
+    .map((text) => classifyWords(listWords(text)));
+  const role = classifyWords(listWords(name));
+  return role === 'policy' && subjectRoles.includes('task') ? 'task' : role;
 }

@@ -1,9 +1,9 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
-import { getImperativeActivity } from '../text/instructions';
-import { listWords, removeParentheticals } from '../text/sentences';
 import { type StepDraft, type Substep, sumMinutes } from '../plan';
 import { SPECIFIC_TEMPLATES } from './specificTemplates';
 import { SUBSTEP_TEMPLATES, type SubstepTemplate } from './substepTemplates';
+import { getImperativeActivity } from '../text/instructions';
+import { listWords, removeParentheticals } from '../text/sentences';
 import { type Activity, findGerundVerb, getVerbActivity } from '../vocabulary/verbs';
 import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 

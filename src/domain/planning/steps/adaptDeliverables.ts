@@ -5,9 +5,12 @@ import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { findArtifactNoun, hasWorkNoun, WORK_NOUN_LISTS } from '../vocabulary/workNouns';
 
+/** "Give a ten-minute talk" */
+const TALK_VERB_PATTERN = /^(?:give|deliver)\b/i;
+
 /** True for "Write an essay on…", which is the whole assignment and not one of its steps. */
 export function isWholeWork(deliverable: Deliverable, workKind: WorkKind): boolean {
-  const isTalk = workKind === 'presentation' && /^(?:give|deliver)\b/i.test(deliverable.text);
+  const isTalk = workKind === 'presentation' && TALK_VERB_PATTERN.test(deliverable.text);
   if (deliverable.isListed || !(isWrittenWork(workKind) || isTalk)) return false;
   const noun = findArtifactNoun(deliverable.text);
   if (noun === null) return false;
@@ -24,9 +27,9 @@ export function hasMultipleMainTasks(deliverables: readonly Deliverable[]): bool
 }
 
 export function isMainWork(deliverable: Deliverable): boolean {
-  return (
-    !isPreparation(deliverable) && deliverable.activity !== 'research' && !isFollowUp(deliverable)
-  );
+  const { activity, isListed } = deliverable;
+  const precedesDrafting = activity === 'research' || (activity === 'outline' && !isListed);
+  return !isPreparation(deliverable) && !precedesDrafting && !isFollowUp(deliverable);
 }
 
 const FINAL_SECTION_PATTERN =
@@ -59,6 +62,11 @@ function convertToPreparation(deliverable: Deliverable): Deliverable {
   };
 }
 
+/** The practical tasks that would only prepare an essay are the main work of a project. */
+function convertToMainWork(deliverable: Deliverable): Deliverable {
+  return deliverable.activity === 'prepare' ? { ...deliverable, activity: 'other' } : deliverable;
+}
+
 const PRODUCT_PATTERN = createPhrasePattern(WORK_NOUN_LISTS.project);
 const USES_PRODUCT_PATTERN = createPhrasePattern('demo*, evaluat*, test*, reflect*');
 
@@ -88,7 +96,7 @@ export function adaptDeliverables(
 ): readonly Deliverable[] {
   if (workKind === 'problemSet' && !deliverables.some(isQuestion))
     return deliverables.map(nameAsQuestion);
-  if (workKind === 'project') return moveProductTask(deliverables);
+  if (workKind === 'project') return moveProductTask(deliverables.map(convertToMainWork));
   return isWrittenWork(workKind) && !hasMultipleMainTasks(deliverables)
     ? deliverables.map(convertToPreparation)
     : deliverables;

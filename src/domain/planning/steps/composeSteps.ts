@@ -1,5 +1,6 @@
 import { groupByKey, sumValues } from '../../collections';
 import { type Deliverable, isShortQuestion, listPartWordCounts } from '../deliverables/deliverable';
+import { DEFAULT_WORK_NOUN } from '../facts/classifyWork';
 import { MAX_STEP_COUNT, type StepDraft } from '../plan';
 import {
   adaptDeliverables,
@@ -17,9 +18,10 @@ import { SUPPORTING_STEPS, type SupportingStep, type SupportingSteps } from './s
 const BODY_WORD_SHARE = 0.8;
 /** The marks assumed for a task that states none. */
 const DEFAULT_WEIGHT = 10;
+const FULL_MARK_COUNT = 100;
 
-function getWeight({ marksLabel }: Deliverable): number {
-  return marksLabel === null ? DEFAULT_WEIGHT : Number.parseFloat(marksLabel);
+function getWeight({ markCount }: Deliverable): number {
+  return markCount ?? DEFAULT_WEIGHT;
 }
 
 /** Divides each split part's words, and the work's unallocated words, among the tasks without a count. */
@@ -28,7 +30,7 @@ function distributeWordCounts(
   { workKind, wordCount }: WorkDescription,
 ): Map<Deliverable, number> {
   const unallocatedWordCount =
-    wordCount === null || workKind === 'project'
+    wordCount === null || workKind === 'project' || !hasMultipleMainTasks(deliverables)
       ? 0
       : wordCount * BODY_WORD_SHARE - sumValues(listPartWordCounts(deliverables));
   const groups = groupByKey(
@@ -67,10 +69,24 @@ function createDeliverableSteps(
 
 function getSupportingSteps(
   deliverables: readonly Deliverable[],
-  { workKind }: WorkDescription,
+  { workKind, workNoun }: WorkDescription,
 ): SupportingSteps {
+  // Several tasks that the brief never calls an essay have sections, but no thesis.
+  const isUnnamedProse = workKind === 'essay' && workNoun === DEFAULT_WORK_NOUN;
+  if (isUnnamedProse && hasMultipleMainTasks(deliverables)) return SUPPORTING_STEPS.report;
   const isQuestionSheet = workKind !== 'essay' && deliverables.filter(isShortQuestion).length > 2;
   return SUPPORTING_STEPS[isQuestionSheet ? 'problemSet' : workKind];
+}
+
+/** True if the brief's parts hold all the words or the marks, which leaves none for an introduction. */
+function isFullyAllocated(
+  deliverables: readonly Deliverable[],
+  { wordCount }: WorkDescription,
+): boolean {
+  return (
+    sumValues(deliverables.map(({ markCount }) => markCount ?? 0)) >= FULL_MARK_COUNT ||
+    sumValues(listPartWordCounts(deliverables)) >= (wordCount ?? Infinity)
+  );
 }
 
 /** Counts the leading deliverables, such as a choice of topic, that precede even the reading. */
@@ -99,12 +115,9 @@ export function composeSteps(
     return retainedSteps;
   };
   const { before, body, outerSections, after } = getSupportingSteps(deliverables, work);
-  const allocatedWordCount = sumValues(listPartWordCounts(deliverables));
   const afterSteps = createSteps(after);
   const bodySteps = createSteps(hasMultipleMainTasks(deliverables) ? [] : body);
-  const outerSectionSteps = createSteps(
-    allocatedWordCount < (work.wordCount ?? Infinity) ? outerSections : [],
-  );
+  const outerSectionSteps = createSteps(isFullyAllocated(deliverables, work) ? [] : outerSections);
   const beforeSteps = createSteps(before);
 
   const preparationCount = countPreparations(tasks);

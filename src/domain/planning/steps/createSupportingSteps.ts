@@ -25,10 +25,14 @@ const SOURCES_PATTERN = createPhrasePattern(
 const NO_SOURCES_PATTERN =
   /\b(?:no|not|n[’']t)\b[\w ]{0,30}\b(?:outside|external|secondary|additional) (?:sources|research|reading)/i;
 
+/** "Read chapter 3", "Watch the film" */
+const SET_MATERIAL_TITLE_PATTERN = /^(?:Read|Watch|Listen) /;
+
 function needsSourceSearch({ text }: WorkDescription, titles: readonly string[]): boolean {
   if (NO_SOURCES_PATTERN.test(text)) return false;
   const hasSetReading =
-    SET_READING_PATTERN.test(text) || titles.some((title) => /^(?:Read|Watch|Listen) /.test(title));
+    SET_READING_PATTERN.test(text) ||
+    titles.some((title) => SET_MATERIAL_TITLE_PATTERN.test(title));
   return SOURCES_PATTERN.test(text) || (!hasSetReading && text.length < MIN_FULL_BRIEF_LENGTH);
 }
 
@@ -42,7 +46,7 @@ function isStepRequired(
   if (minWordCount && work.wordCount) return work.wordCount >= minWordCount;
   if (maxWordCount) return (work.wordCount ?? Infinity) < maxWordCount;
   if (isSourceSearch) return needsSourceSearch(work, titles);
-  return requiredBy?.test(work.text) ?? true;
+  return requiredBy?.test(work.text.replace(NO_SOURCES_PATTERN, '')) ?? true;
 }
 
 function formatSupportingTitle(template: string, work: WorkDescription): string {

@@ -48,7 +48,7 @@ export function estimateMinutes(
   workKind: WorkKind,
   sharedWordCount: number | null,
 ): number {
-  const { wordCount, pageCount, activity, marksLabel, text } = deliverable;
+  const { wordCount, pageCount, activity, marksLabel, markCount, text } = deliverable;
   if (workKind === 'project' && isProductTask(deliverable)) return PRODUCT_MINUTES;
   if (wordCount !== null) return estimateDraftingMinutes(wordCount);
   if (isFinalSection(deliverable)) return SHORT_SECTION_MINUTES;
@@ -58,15 +58,13 @@ export function estimateMinutes(
   if (activityMinutes && marksLabel === null) return activityMinutes;
   if (sharedWordCount !== null) return estimateDraftingMinutes(sharedWordCount);
   if (OUTER_SECTION_PATTERN.test(text)) return SHORT_SECTION_MINUTES;
-  if (marksLabel === null) {
+  if (markCount === null) {
     return activity !== null && !isQuestion(deliverable) && findArtifactNoun(text)
       ? ARTIFACT_MINUTES
       : MINUTES_BY_WORK_KIND[workKind];
   }
   const workKindFactor = Math.max(1, MINUTES_BY_WORK_KIND[workKind] / 60);
-  return roundMinutes(
-    (MIN_STEP_MINUTES + Number.parseFloat(marksLabel) * MINUTES_PER_MARK) * workKindFactor,
-  );
+  return roundMinutes((MIN_STEP_MINUTES + markCount * MINUTES_PER_MARK) * workKindFactor);
 }
 
 /** Raises all estimates in proportion if the brief expects the work to take longer than their sum. */

@@ -1,12 +1,17 @@
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { MAX_PARENT_NAME_LENGTH } from '../deliverables/findWording';
-import { trimPunctuation } from '../text/sentences';
 import { isWrittenWork, MAX_STEP_TITLE_LENGTH, type WorkKind } from '../plan';
+import { DATE_PATTERN } from '../text/parseDates';
+import { trimPunctuation } from '../text/sentences';
 import { shortenText } from '../text/shortenText';
 import { toMidSentenceCase } from '../text/toMidSentenceCase';
 import { convertGerundPhrase, GUIDANCE_VERB_PATTERN, VERB_BY_NOUN } from '../vocabulary/verbs';
-import { createPrefixPattern, DETERMINER_PATTERN } from '../vocabulary/wordLists';
+import {
+  createPhrasePattern,
+  createPrefixPattern,
+  DETERMINER_PATTERN,
+} from '../vocabulary/wordLists';
 import { hasWorkNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 
 const MAX_SECTION_NAME_WORD_COUNT = 4;
@@ -29,6 +34,10 @@ const NOMINALIZATION_PATTERN =
 const IDENTIFIER_PATTERN = /^\w+[_(.]/;
 /** These name work only as the last word: "Site map", but not "Map projections". */
 const PRODUCT_NOUN_PATTERN = /\b(?:map|log|model|section)$/i;
+/** " on " in "a report on the video" */
+const MODIFIER_START_PATTERN = / (?:on|for|with|that|in) /;
+const PROJECT_STAGE_PATTERN = createPhrasePattern('testing$, implementation$');
+const VERSION_PATTERN = createPhrasePattern('draft, final');
 const INDIRECT_QUESTION_PATTERN = createPrefixPattern('how, what, why, which, whether, who, where');
 /** "Your topic must be approved" */
 const REQUIREMENT_PATTERN = /^(?:\S+ ){1,5}(?:must|should|is required|needs)\b/;
@@ -39,6 +48,8 @@ const OMITTED_TEXT_PATTERNS = [
   /[ -]*https?:\S+/g,
   // "… – 10 marks", "…: 40%", "…the treaty. 20"
   /(?:[ ,:–—-]{1,3}\d+ ?(?:marks|points|pts)|(?::| [–—-]) \d+ ?%|(?<=[a-z]{4}[.?]) \d\d?)$/i,
+  // "… by 19/03/2027", "… by Friday 5 May"
+  new RegExp(`,? (?:by|before|no later than) [\\w ,:]{0,25}?(?:${DATE_PATTERN.source}).*`, 'i'),
   // "…; and"
   /[,;]? (?:and|or)$/,
   // "… shown below", "… for the following cases"
@@ -48,6 +59,15 @@ const OMITTED_TEXT_PATTERNS = [
 ];
 /** The brief's author in "Email me" or "Show us". */
 const AUTHOR_PRONOUN_PATTERN = /(?<=^\w+ | (?:to|with) )(?:me|us)\b/;
+
+/** "use two sources", capturing the verb and its object, but not "use of sources". */
+const VERB_AND_OBJECT_PATTERN = /^(\w+) (?!of )(.+)/;
+/** "two sources", but not the end of "use cases" or "Focus Group". */
+const OBJECT_PATTERN = /^(?!cases?\b)[a-z]/;
+/** "a calibration curve", "three sketches" */
+const INDEFINITE_PATTERN = /^(?:an?|at least|one|two|three|four|five) /;
+/** "P" in "Plot", but not in "PID". */
+const SENTENCE_CAPITAL_PATTERN = /^[A-Z](?=[a-z ])/;
 
 function normalizeWording(text: string): string {
   const trimmedText = OMITTED_TEXT_PATTERNS.reduce(
@@ -59,8 +79,8 @@ function normalizeWording(text: string): string {
 
 /** Returns `phrase` as a command if it already implies its verb, as "choosing a topic" does. */
 function convertToImperative(phrase: string): string | null {
-  const [, firstWord = '', remainder = ''] = /^(\w+) (?!of )(.+)/.exec(phrase) ?? [];
-  if (GUIDANCE_VERB_PATTERN.test(firstWord) && /^(?!cases?\b)[a-z]/.test(remainder)) return phrase;
+  const [, firstWord = '', remainder = ''] = VERB_AND_OBJECT_PATTERN.exec(phrase) ?? [];
+  if (GUIDANCE_VERB_PATTERN.test(firstWord) && OBJECT_PATTERN.test(remainder)) return phrase;
 
   if (phrase.endsWith('?')) return `answer: ${phrase}`;
   if (INDIRECT_QUESTION_PATTERN.test(phrase)) return `explain ${phrase}`;
@@ -70,19 +90,23 @@ function convertToImperative(phrase: string): string | null {
   return verb ? `${verb} ${object}` : convertGerundPhrase(phrase);
 }
 
+function selectVerb(phrase: string, hasWordCount: boolean): string {
+  const [head = ''] = phrase.split(MODIFIER_START_PATTERN, 1);
+  if (PROJECT_STAGE_PATTERN.test(head) && !hasWordCount) return 'Do';
+  if (NON_PROSE_PATTERN.test(head) && !hasWordCount) return 'Prepare';
+  return VERSION_PATTERN.test(head) ? 'Write' : 'Draft';
+}
+
 function formatNounPhrase(text: string, workKind: WorkKind, hasWordCount: boolean): string {
   const phrase = toMidSentenceCase(text);
   if (REQUIREMENT_PATTERN.test(phrase)) return `Check: ${phrase}`;
   const hasDeterminer =
     (DETERMINER_PATTERN.test(phrase) && !/^\w+-/.test(phrase)) || /^\d+ /.test(phrase);
-  const [head = ''] = phrase.split(/ (?:on|for|with|that|in) /, 1);
   if (hasWorkNoun(phrase) || PRODUCT_NOUN_PATTERN.test(phrase)) {
-    const proseVerb = /\b(?:draft|final)\b/.test(head) ? 'Write' : 'Draft';
-    const verb = NON_PROSE_PATTERN.test(head) && !hasWordCount ? 'Prepare' : proseVerb;
-    return `${verb} ${hasDeterminer ? '' : 'the '}${phrase}`;
+    return `${selectVerb(phrase, hasWordCount)} ${hasDeterminer ? '' : 'the '}${phrase}`;
   }
   // "A calibration curve" is a thing to make, whereas "the role of the unions" is a topic.
-  if (/^(?:an?|at least|one|two|three|four|five) /.test(phrase)) return `Prepare ${phrase}`;
+  if (INDEFINITE_PATTERN.test(phrase)) return `Prepare ${phrase}`;
   const isSectionName = phrase.split(' ').length <= MAX_SECTION_NAME_WORD_COUNT && !hasDeterminer;
   if (workKind === 'presentation') {
     return isSectionName
@@ -129,7 +153,7 @@ function formatAction(deliverable: Deliverable, workKind: WorkKind): string {
     const phrase =
       activity === null || activity === 'question'
         ? toMidSentenceCase(text)
-        : text.replace(/^[A-Z](?=[a-z ])/, (letter) => letter.toLowerCase());
+        : text.replace(SENTENCE_CAPITAL_PATTERN, (letter) => letter.toLowerCase());
     return text === '' ? action : `${action}: ${phrase}`;
   }
   if (activity === 'question') return `Answer: ${toMidSentenceCase(text)}`;

@@ -1,6 +1,6 @@
 import type { Deadline } from '../facts/findDeadlines';
-import { getWordOverlap } from '../text/sentences';
 import type { StepDraft } from '../plan';
+import { getWordOverlap } from '../text/sentences';
 
 /** Gives each interim deadline to the first step that names everything the deadline is for. */
 export function linkInterimDeadlines(

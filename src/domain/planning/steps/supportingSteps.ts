@@ -147,7 +147,13 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
     after: [REFERENCES, REVISE, PROOFREAD],
   },
   lab: {
-    before: [{ template: 'Gather your notes and data {subject}', minutes: 30 }],
+    before: [
+      {
+        template: 'Gather your notes and data {subject}',
+        minutes: 30,
+        coveredBy: /^(?:collect|gather|measure|run)\b/i,
+      },
+    ],
     body: [
       { template: 'Analyse the data and make the figures for {work}', minutes: 120 },
       { template: 'Draft the methods of {work}', minutes: 60, wordShare: 0.2 },
@@ -202,8 +208,9 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
     ],
   },
   project: {
-    before: [{ template: 'List what {work} needs and set up your files', minutes: 60 }],
+    before: [],
     body: [
+      { template: 'List what {work} needs and set up your files', minutes: 60 },
       { template: 'Design your approach to {work}', minutes: 120 },
       { template: 'Build a first version of {work}', minutes: 240 },
       { template: 'Finish the remaining parts of {work}', minutes: 240 },

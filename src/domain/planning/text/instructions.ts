@@ -1,5 +1,11 @@
 import { convertToCommand } from './convertToCommand';
-import { CELL_SEPARATOR, isTitleCase, removeParentheticals, splitSentences, trimPunctuation } from './sentences';
+import {
+  CELL_SEPARATOR,
+  isTitleCase,
+  removeParentheticals,
+  splitSentences,
+  trimPunctuation,
+} from './sentences';
 import { ADVICE_PATTERN, RULE_PATTERN } from '../vocabulary/listCues';
 import { type Activity, AMBIGUOUS_VERBS, canBeVerb, getVerbActivity } from '../vocabulary/verbs';
 import { createPrefixPattern, DETERMINER_PATTERN, toAlternation } from '../vocabulary/wordLists';
@@ -22,7 +28,7 @@ const ADVERBS = toAlternation(
 /** "Then, critically ", but not the verb of "Apply the model". */
 const LEADING_ADVERBS_PATTERN = new RegExp(`^(?:(?:${ADVERBS}|[a-z]{3,}(?<!p)ly),? )+`, 'i');
 
-const SUBJECTS = toAlternation(`you, students, each student, each group, each team, your group,
+const SUBJECTS = toAlternation(`you, students, each *, your group,
   your team, groups, teams, candidates, the candidate, the student, learners, answer, response, it, section, part, paragraph, introduction,
   conclusion, analysis, discussion, ${ARTIFACT_LIST}`);
 const MODAL_VERBS = toAlternation('must, should, will, shall');
@@ -36,7 +42,8 @@ const OBLIGATION_PATTERN = new RegExp(
 );
 const INTRODUCTORY_PHRASE_PATTERN =
   createPrefixPattern(`*ing, based on, with, along with, in, for, from,
-  after, once, before, given, as, on, by, at, to, through, throughout, within, under, while, when, where`);
+  after, once, since, because, although, before,
+  given, as, on, by, at, to, through, throughout, within, under, while, when, where`);
 const QUESTION_START_PATTERN =
   createPrefixPattern(`what, how, why, when, where, which, who, to what,
   is, are, was, were, do, does, did, can, could, should, would, will, has, have`);
@@ -47,18 +54,26 @@ const DIRECT_QUESTION_PATTERN =
 const NON_OBJECT_PATTERN = createPrefixPattern(
   'of, is, are, was, were, has, should, must, will, may, can, you, not, due',
 );
-const OBJECT_START_PATTERN = createPrefixPattern('how, what, why, whether, if, and, up, out, it');
+const OBJECT_START_PATTERN = createPrefixPattern(
+  'how, what, why, whether, if, and, up, out, it, for, on',
+);
 const MAX_NOUN_PHRASE_WORD_COUNT = 4;
 
 /** The object of an unlisted verb, as in "Reconstruct the argument". */
-const DIRECT_OBJECT_PATTERN = /^(?:the|an?|your|his|her|them|one of|out|up) [a-z]/;
-/** "an original argument" */
-const PROSE_OBJECT_PATTERN = /^(?:\S+ ){0,2}?(?:argument|case|claim|links|recommendations?)\b/i;
-/** "a recursive function", "SQL queries" */
-const CODE_OBJECT_PATTERN =
-  /^(?:\S+ ){0,3}?(?:program|code|functions?|class|quer(?:y|ies)|tests)\b/i;
-/** "Consider how…" */
-const INDIRECT_TASK_PATTERN = /^consider (?:how|why|whether)\b/i;
+const DIRECT_OBJECT_PATTERN = /^(?:the|an?|your|his|her|\w+['’]s|them|one of|out|up) [a-z]/;
+/** Commands whose object changes the activity of their verb. */
+const ACTIVITY_OVERRIDES: readonly (readonly [RegExp, Activity])[] = [
+  // "Find the limit", whereas "Find three articles" is research.
+  [/^find (?:the|all|its|their) /i, 'solve'],
+  // "Make an original argument"
+  [/^make (?:\S+ ){0,2}?(?:argument|case|claim|links|recommendations?)\b/i, 'write'],
+  // "Write a recursive function"
+  [/^write (?:\S+ ){0,3}?(?:program|code|functions?|class|quer(?:y|ies)|tests)\b/i, 'build'],
+  // "Develop a clear thesis"
+  [/^(?:develop|construct|build) (?:\S+ ){0,2}?thesis\b/i, 'outline'],
+];
+/** "Consider how…", "Think of a…" */
+const INDIRECT_TASK_PATTERN = /^(?:consider (?:how|why|whether)|think of an?)\b/i;
 
 function isNounPhrase(words: readonly string[]): boolean {
   const hasOwnVerb = words.slice(1, 3).some((word) => NON_OBJECT_PATTERN.test(word));
@@ -84,15 +99,16 @@ export function getImperativeActivity(text: string): Activity | null {
   const object = words.slice(1).join(' ');
   if (object === '' || NON_OBJECT_PATTERN.test(object) || ADVICE_PATTERN.test(text)) return null;
   if (!activity) return isUnlistedImperative(verb, object) ? 'other' : null;
-  // "Find the limit" is a calculation, whereas "Find three articles" is research.
-  if (verb === 'find' && /^(?:the|all|its|their) /.test(object)) return 'solve';
-  if (verb === 'make' && PROSE_OBJECT_PATTERN.test(object)) return 'write';
-  if (verb === 'write' && CODE_OBJECT_PATTERN.test(object)) return 'build';
+  const override = ACTIVITY_OVERRIDES.find(([pattern]) => pattern.test(text));
+  if (override) return override[1];
   if (!AMBIGUOUS_VERBS.has(verb)) return activity;
   if (/^with\b/.test(object)) return null;
   const hasObject = DETERMINER_PATTERN.test(object) || OBJECT_START_PATTERN.test(object);
   return hasObject || !isNounPhrase(words) ? activity : null;
 }
+
+/** The task of "Go to the gallery and sketch one bust" is its second command. */
+const MINOR_COMMAND_PATTERN = /^(?:go|look|think|swap|pair|join|get|open|sit) .*? and /i;
 
 /** Returns each ending of `sentence` at which its main clause could start. */
 function listMainClauses(sentence: string): string[] {
@@ -102,9 +118,9 @@ function listMainClauses(sentence: string): string[] {
   for (const separator of sentence.slice(0, obligation?.index).matchAll(separatorPattern)) {
     clauses.push(sentence.slice(separator.index + separator[0].length));
   }
-  // "Go to the gallery and sketch one bust"
-  if (/^(?:go|look|think) /i.test(sentence)) clauses.push(sentence.replace(/^.*? and /, ''));
   if (obligation) clauses.push(sentence.slice(obligation.index + obligation[0].length));
+  if (MINOR_COMMAND_PATTERN.test(sentence))
+    clauses.push(sentence.replace(MINOR_COMMAND_PATTERN, ''));
   const mainClauses = clauses.map((clause) => clause.replace(LEADING_ADVERBS_PATTERN, ''));
   return [...mainClauses, ...mainClauses.flatMap((clause) => convertToCommand(clause) ?? [])];
 }
@@ -131,12 +147,12 @@ export function isRuleOrAdvice(sentence: string): boolean {
   return ADVICE_PATTERN.test(sentence) || RULE_PATTERN.test(sentence);
 }
 
-/** "Be sure to discuss X" is a task if "discuss X" is one. */
-const REMINDER_PATTERN =
-  /^(?:please )?(?:(?:be|make) sure (?:to|(?:that )?you)|remember to) (?!check|proofread|read)/i;
+/** "Be sure to discuss X" and "Could you please discuss X?" are tasks if "discuss X" is one. */
+const REQUEST_PREFIX_PATTERN =
+  /^(?:please )?(?:(?:be|make) sure (?:to|(?:that )?you)|remember to|(?:can|could) you please) (?!check|proofread|read)/i;
 
 export function parseInstruction(text: string): Instruction | null {
-  const sentence = text.replace(REMINDER_PATTERN, '');
+  const sentence = text.replace(REQUEST_PREFIX_PATTERN, '');
   if (ADVICE_PATTERN.test(sentence)) return null;
   for (const clause of listMainClauses(sentence)) {
     const instruction = parseClause(clause);
@@ -149,13 +165,26 @@ export function parseInstruction(text: string): Instruction | null {
 const QUOTED_CLAIM_PATTERN =
   /(?<!\w)[‘“"']([^|“”"]{15,300}?)\.?[’”"']\.?(?: \([^()]{1,40}\)\.?)?(?: \|)? (?:critically )?(?:discuss|evaluate|assess|(?:how far |to what extent )?do you agree)(?: this \w+)?(?=[.,?]|$| with| in )[^.?|]{0,200}[.?]?/gi;
 
+const STRAY_PUNCTUATION_PATTERN = /^[\s.:–—-]+/;
+const QUOTE_PATTERN = /["“”]/g;
+
+/** A quotation of several sentences leaves one mark on its first and its last. */
+function removeUnpairedQuote(sentence: string): string {
+  return sentence.match(QUOTE_PATTERN)?.length === 1
+    ? sentence.replace(QUOTE_PATTERN, '')
+    : sentence;
+}
+
 /** Returns the sentences of each cell of `text`, without their parentheticals. */
 export function listSentences(text: string): string[] {
   return text
     .replace(QUOTED_CLAIM_PATTERN, 'Discuss “$1”.')
     .split(CELL_SEPARATOR)
     .flatMap((cell) => splitSentences(removeParentheticals(cell)))
-    .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH).replace(/^[\s.:–—-]+/, ''))
+    .map((sentence) =>
+      sentence.slice(0, MAX_SENTENCE_LENGTH).replace(STRAY_PUNCTUATION_PATTERN, ''),
+    )
+    .map(removeUnpairedQuote)
     .filter((sentence) => /\p{L}{2}/u.test(sentence));
 }
 

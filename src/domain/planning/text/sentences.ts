@@ -8,9 +8,9 @@ export const CELL_SEPARATOR = ' | ';
 const SENTENCE_BOUNDARY_PATTERN =
   / (?<=[.?!]["”’)]? )(?<!\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs?|al|e\.g|i\.e|pp?|Fig|Eq|Ch|No|approx|max|[ap]\.m|Mon|Tues?|Wed|Thu|Thurs|Fri)\. )(?:(?<!\b[A-Z]\. )|(?=(?:The|What|How|[A-Z][a-z]+ (?:the|an?|that|its?)) ))(?=["“‘(]?[A-Z]|(?<=\? )\d)/;
 const WORD_PATTERN = /[a-z\u00df-\u1fff]+/g;
-/** " (about 500 words)" and " [10 marks]", but not the argument of "log(x)". */
+/** " (about 500 words)" and " [10 marks]", but not those of "log(x)" or "R (Smith) v Jones". */
 const PARENTHETICAL_PATTERN =
-  /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)|\[(?!\D\])[^[\]]{0,60}\])|\(s\)/g;
+  /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)(?! v\b)|\[(?!\D\])[^[\]]{0,60}\])|\(s\)/g;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.,:;|–—-]+|[\s.,:;|–—-]{1,8}$/g;
 const STEM_LENGTH = 6;
 
@@ -21,6 +21,11 @@ export function splitSentences(text: string): string[] {
 /** Returns the words of `text` in lower case, without numbers or punctuation. */
 export function listWords(text: string): string[] {
   return foldText(text).match(WORD_PATTERN) ?? [];
+}
+
+/** False for what remains of a date or a label: "5", "at", "(b)". */
+export function containsWord(text: string): boolean {
+  return /\p{L}{3}/u.test(text);
 }
 
 export function trimPunctuation(text: string): string {

@@ -11,6 +11,9 @@ const INFLECTED_CLAUSE_PATTERN =
   /(?:,? (?:that|which|and)|,|(?<=report|essay|paper|memo|words)) (?:\w+ly )?(\w+(?:ing|s)) (?=(?:the|an?|its|their|your|how|why|what|whether|one|two|three) )/g;
 const MIN_CLAUSE_WORD_COUNT = 3;
 
+/** "evaluate it", which needs the clause before it. */
+const DEPENDENT_CLAUSE_PATTERN = /^\w+ (?:it|its|them|why)\b/;
+
 /** Rewrites "Write a report examining X and comparing Y" as "Write a report; examine X; compare Y". */
 function convertContentsToCommands(text: string): string {
   const clauses = [...text.matchAll(INFLECTED_CLAUSE_PATTERN)].filter(([, word = '']) =>
@@ -38,8 +41,7 @@ export function splitInstruction(instruction: Instruction): Instruction[] {
     const areComplete = [current.text, clause].every(
       (text) => listWords(text).length >= MIN_CLAUSE_WORD_COUNT,
     );
-    // "and evaluate it" needs the clause before it.
-    if (activity && areComplete && !/^\w+ (?:it|its|them|why)\b/.test(clause)) {
+    if (activity && areComplete && !DEPENDENT_CLAUSE_PATTERN.test(clause)) {
       current = { text: clause, activity };
       instructions.push(current);
     } else {

@@ -6,8 +6,8 @@ import { hasWorkNoun } from '../vocabulary/workNouns';
 const FIRST_WORD_PATTERN = /^(?:[A-Z][a-z]+|A(?= ))\b/;
 /** "Results and Discussion" in "Results and Discussion of Experiment B". */
 const LEADING_WORDS_PATTERN = /^(?:(?:[A-Z][a-z]+|A|and)\b[ ,-]*)+/;
-/** "MARKET ANALYSIS", but not a short acronym. */
-const UPPER_CASE_PATTERN = /^[^a-z]{7,}$/;
+/** "METHOD" or "MARKET ANALYSIS", but not the acronyms of "REST API". */
+const UPPER_CASE_PATTERN = /^(?=.*[A-Z]{5})[^a-z]{6,}$/;
 
 /** Lowers the start of `text` so that it can follow a verb. A title that may hold names is kept. */
 export function toMidSentenceCase(text: string): string {

@@ -1,9 +1,9 @@
 import { createPhrasePattern, createPrefixPattern, parseWordList } from './wordLists';
 
 /** A heading that contains one of these introduces marking criteria. */
-export const RUBRIC_HEADING_PATTERN = createPhrasePattern(`rubric*, marking, grading, graded,
+export const RUBRIC_HEADING_PATTERN = createPhrasePattern(`rubric*, marking, ^grading, graded,
   assessment criteria, evaluation criteria, mark scheme, grade descriptor*, marks will, mark allocation,
-  allocation of marks, mark* breakdown, grade breakdown, be assessed, be marked, be evaluated, scoring,
+  allocation of marks, mark* breakdown, grade breakdown, be assessed, be marked, be evaluated, ^scoring,
   criteria for, review criteria, success criteria, looking for, high marks`);
 
 /** A heading that contains one of these introduces policy or advice. */
@@ -12,9 +12,11 @@ export const POLICY_HEADING_PATTERN =
   academic integrity, academic honesty, academic practice, honor code, honour code, offence*,
   learning outcome*, learning objective*, learning goal*, graduate attribute*, late work, late policy, late paper*, late day*,
   lateness, penalt*, extenuating, mitigating, special consideration*, submission*, submitting,
-  how to submit, submit your, handin, handing in, turning in, turnitin, deadline*, office hours, faq*,
+  how to submit, how to hand in, how to turn in,
+  submit your, handin, handing in, turning in, turnitin, deadline*, office hours, faq*,
   frequently asked, generative ai, use of ai, ai use, ai tools, ai policy, use of artificial,
-  table of contents, cover sheet, checklist, tips, hint*, pitfall*, common mistakes, should not, do not,
+  table of contents, cover sheet, checklist, tips, some advice, advice on writing,
+  hint*, pitfall*, common mistakes, should not, do not,
   to avoid, extra credit, bonus, optional, further reading, reading list, getting help, please read,
   reassessment, resit*, accommodations, copyright, acknowledg*, end of, to think about, keep in mind, rules of, health and safety, ^[clm]l?o ?\\d, date of, date by, programme goal*, course goal*, course objective*,
   competencies, employability, source text, alternative assignment`);
@@ -24,7 +26,7 @@ export const POLICY_WORDS = new Set(
   parseWordList(`feedback, format, formatting, style, referencing, citation, citations, policy,
     policies, rules, regulations, resources, support, help, advice, note, notes, nb, contact, contacts,
     date, dates, due, time, length, word, count, limit, weight, weighting, contribution, value, mark,
-    marks, grade, grades, points, criteria, late, extension, extensions, module, course, unit, tutor,
+    marks, grade, grades, grading, scoring, points, criteria, late, extension, extensions, module, course, unit, tutor,
     tutors, lecturer, instructor, leader, convenor, coordinator, name, year, semester, term, contents,
     outcome, outcomes, example, examples, collaboration, teamwork, declaration, reminder, reminders,
     warning, tip, total, skills, prerequisites, ai, licence, license, issue, issued, return,

@@ -11,9 +11,9 @@ export const STRUCTURE_LEAD_IN_PATTERN = new RegExp(
 /** "the following three questions", "the tasks below", "you are required to:" */
 export const TASK_LEAD_IN_PATTERN = new RegExp(
   `\\b${toAlternation(`tasks, question, (?<!have |any )questions, problems, exercises, steps, points, sections, headings,
-    components, elements, parts, items, deliverables, aspects, stages, phases, contents of, outline of, chapters, functions, layout, features, things, prompts, structure, areas,
+    components, elements, parts, items, deliverables, aspects, stages, phases, milestones, contents of, outline of, chapters, functions, layout, features, things, prompts, structure, areas,
     do the following, complete the following, address the following, include the following,
-    answer the following, submit the following, needs the following, consists of`)}\\b|\\b(?:to|should|must|will|produce|submit|hand in|turn in|consider|reflect on|comment on):?$`,
+    answer the following, submit the following, needs the following, consists of`)}\\b|\\b(?:to|should|must|will|produce|submit|hand in|turn in|consider|on|about):?$`,
   'i',
 );
 
@@ -29,7 +29,7 @@ export const NON_TASK_LEAD_IN_PATTERN = createPhrasePattern(`for example, exampl
   able to, outcomes, objectives, goals, aims, should not, must not, avoid, optional, criteria, assessed on, graded on,
   marked on, evaluated on, judged, awarded, deducted, tips, advice, resources, useful, helpful, assume,
   assumptions, rules, keep in mind, bear in mind, ideas include, possible topics, suggested topics,
-  will learn, help you, following files, options, setup, installation`);
+  will learn, help you, following files, options, setup, installation, getting started`);
 
 /** "Answer ONE of the following", "choose either", "select two questions from" */
 export const CHOICE_PATTERN =
@@ -48,7 +48,7 @@ export const RULE_PATTERN = createPhrasePattern(`font*, spacing, spaced, inch ma
 export const ADVICE_PATTERN =
   createPrefixPattern(`do not, don't, don’t, never, avoid, no(?= ), remember,
   note, be, make sure, ensure, keep, try, feel free, you may, you can, you might, start early, always,
-  submit, your submission, upload, hand in, turn in, save, commit, push, knit, zip, see, refer, follow, cite, maximum,
+  submit, your submission, upload, hand in, turn in, save, commit, push, knit, zip, see, refer, follow, cite, draw on, maximum,
   write clearly, write in, work in, work with, work on your own, answer all, answer both, answer each, answer with, answer in, take care, take a look, take note, take into,
  take time, take your time, proofread, a good, a strong, the best, attempt all,
   complete all, good luck, have fun, contact, ask, late, optional, bonus, extra credit, hint`);

@@ -23,7 +23,7 @@ export type Activity =
 const VERB_LISTS: readonly (readonly [Activity, string])[] = [
   ['choose', 'choose, select, pick, decide, agree, settle, narrow'],
   ['read', 'read, reread, watch, listen, study, skim, annotate, revise, familiarise'],
-  ['research', 'find, research, search, locate, investigate, explore'],
+  ['research', 'find, research, search, locate, investigate, explore, engage'],
   [
     'collect',
     `collect, gather, acquire, obtain, download, interview, observe, survey, visit, attend, measure,
@@ -37,7 +37,7 @@ const VERB_LISTS: readonly (readonly [Activity, string])[] = [
     identify, interpret, introduce, conclude, recommend, propose, suggest, advise, review, report,
     comment, list, present, provide, give, offer, respond, address, cover, synthesise, translate,
     illustrate, highlight, relate, connect, diagnose, specify, detail, document, characterise,
-    situate, articulate, tell, profile, prioritise, rank, paraphrase, distinguish, trace, link, criticise, elaborate, enumerate, reply, establish`,
+    situate, articulate, tell, say, profile, prioritise, rank, paraphrase, distinguish, trace, link, criticise, elaborate, enumerate, reply, establish`,
   ],
   [
     'solve',
@@ -69,6 +69,9 @@ const ACTIVITY_BY_VERB = new Map(
 
 /** The ending of "summarize" and "analyze". */
 const AMERICAN_ENDING_PATTERN = /([iy])ze$/;
+
+/** Verbs whose gerund is not an adjective, as in "Finding sources". */
+const BARE_OBJECT_VERB_PATTERN = /^(?:find|choose|collect)$/;
 
 export function getVerbActivity(word: string): Activity | null {
   const verb = word.toLowerCase().replace(/^re-/, '').replace(AMERICAN_ENDING_PATTERN, '$1se');
@@ -111,7 +114,7 @@ export function findParticipleVerb(word: string): string | null {
 export function convertGerundPhrase(phrase: string): string | null {
   const [, gerund = '', object = ''] = /^(\w+) (.+)/.exec(phrase) ?? [];
   const verb = findGerundVerb(gerund);
-  const isObject = DETERMINER_PATTERN.test(object) || /^(?:find|choose|collect)$/.test(verb ?? '');
+  const isObject = DETERMINER_PATTERN.test(object) || BARE_OBJECT_VERB_PATTERN.test(verb ?? '');
   return verb && isObject ? `${verb} ${object}` : null;
 }
 

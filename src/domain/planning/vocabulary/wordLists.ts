@@ -25,13 +25,14 @@ export const NUMBER_WORDS = parseWordList(
   'zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve',
 );
 
-export const DETERMINER_PATTERN = createPrefixPattern(`a, an, the, your, its, their, this, these,
-  that, those, each, every, all, any, some, both, at least, one, two, three, four, five, six`);
+export const DETERMINER_LIST = `a, an, the, your, its, their, this, these,
+  that, those, each, every, all, any, some, both, at least, one, two, three, four, five, six`;
+export const DETERMINER_PATTERN = createPrefixPattern(DETERMINER_LIST);
 
 export const FUNCTION_WORDS = new Set(
   parseWordList(`a, an, the, and, or, but, of, to, in, on, at, by, for, from, with, into, about, as,
     is, are, was, were, be, been, it, its, this, that, these, those, you, your, their, our, we, i,
-    my, if, which, what, how, why, when, where, who, will, would, should, must, can, may, do, does,
+    my, if, which, what, how, why, when, where, who, will, ll, would, should, must, can, may, do, does,
     has, have, each, any, all, some, than, then, so, not, between, using, whether`),
 );
 

@@ -8,7 +8,7 @@ export const WORK_NOUN_LISTS: Record<WorkKind, string> = {
     prospectus, annotated bibliography, close reading, op ed, blog post, reflective account`,
   report: `report, business plan, marketing plan, care plan, lesson plan, case study, proposal,
     research proposal, policy brief, briefing note, memo, memorandum, case analysis`,
-  lab: 'lab, lab report, laboratory report, practical report, experiment, protocol, lab write up',
+  lab: 'lab, laboratory, lab report, laboratory report, practical report, experiment, protocol, lab write up',
   problemSet: `problem set, problem sheet, homework, worksheet, exercise sheet, example sheet,
     tutorial sheet, question sheet, pset`,
   presentation: 'presentation, talk, poster, pitch, speech, podcast, debate',
@@ -20,7 +20,7 @@ export const ARTIFACT_LIST = `report, essay, paper, presentation, video, poster,
   code, program, script, notebook, prototype, podcast, memo, proposal, reflection, journal, logbook,
   diary, portfolio, bibliography, abstract, summary, handout, leaflet, infographic, spreadsheet, readme,
   demonstration, demo, website, app, plan, review, commentary, letter, worksheet, records, pitch,
-  write up, writeup, critique, policy brief, case note, case study, blog post, talk, statement,
+  write up, writeup, critique, policy brief, case note, note, evaluation form, assessment form, case study, blog post, talk, statement,
   drawings, sketches, storyboard, questionnaire, transcript, glossary, dissertation, ethics application, screencast, design document, translation, checklist, op ed, prospectus`;
 
 const ARTIFACT_PATTERN = createPhrasePattern(ARTIFACT_LIST);
@@ -52,7 +52,7 @@ export function hasWorkNoun(text: string): boolean {
 
 /** "Write a 2,000-word critical essay", capturing "essay". */
 const ARTIFACT_TASK_PATTERN = new RegExp(
-  `^(?:write|produce|prepare|create|record|give|deliver|make|compose|draft|develop|build|complete)(?: up| and \\w+)? (?:an?|one|your) (?:\\S+ ){0,5}?(${toAlternation(ARTIFACT_LIST)})\\b`,
+  `^(?:write|produce|prepare|create|record|give|deliver|make|compose|draft|develop|build|complete|provide|add)(?: up| and \\w+)? (?:an?|one|your) (?:\\S+ ){0,5}?(${toAlternation(ARTIFACT_LIST)})\\b`,
   'i',
 );
 
