@@ -7,8 +7,8 @@ import { BriefPlanner } from './BriefPlanner';
 const ANALYSIS = analyzeLines(ESSAY_BRIEF);
 const MODEL_TITLES = ['Choose a market', 'Draft the theory (800 words)', 'Submit the essay'];
 
-const createResponse = (titles) =>
-  JSON.stringify({ steps: titles.map((title) => ({ title, minutes: 50 })) });
+const createResponse = (titles, minutes = 50) =>
+  JSON.stringify({ steps: titles.map((title) => ({ title, minutes })) });
 
 function createPlanner(generateResponse) {
   const model = Object.assign(new FakeLanguageModel(), { generateResponse });
@@ -36,6 +36,25 @@ describe('BriefPlanner', () => {
     await planner.planSteps(ANALYSIS);
 
     expect(model.requests[0].prompt).not.toContain('font');
+  });
+
+  it('gives each object type in the schema its own name', async () => {
+    const { model, planner } = createPlanner(async () => createResponse(MODEL_TITLES));
+
+    await planner.planSteps(ANALYSIS);
+
+    expect(model.requests[0].schema).toMatchObject({
+      title: 'Plan',
+      properties: { steps: { items: { title: 'Step' } } },
+    });
+  });
+
+  it('raises an estimate of 0 minutes to the minimum', async () => {
+    const { planner } = createPlanner(async () => createResponse(MODEL_TITLES, 0));
+
+    const steps = await planner.planSteps(ANALYSIS);
+
+    expect(steps[0]).toMatchObject({ title: 'Choose a market', estimatedMinutes: 15 });
   });
 
   it('fits a long brief into the model’s context', async () => {
