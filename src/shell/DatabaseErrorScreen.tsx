@@ -1,12 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import FolderLockIcon from 'lucide-react-native/icons/folder-lock';
 import type { ReactElement } from 'react';
 
-import { getUserMessage, UserFacingError } from '@/domain/UserFacingError';
+import { UserFacingError } from '@/domain/UserFacingError';
 import { useServices } from '@/services/ServicesContext';
-import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { exportDatabaseFiles } from '@/use-cases/backup/exportDatabaseFiles';
 
 import { FailureScreen } from './FailureScreen';
@@ -19,11 +15,9 @@ interface DatabaseErrorScreenProps {
 
 export function DatabaseErrorScreen({
   error,
-  isRetrying,
-  onRetry,
+  ...retryProps
 }: DatabaseErrorScreenProps): ReactElement {
   const services = useServices();
-  const fileExport = useMutation({ mutationFn: () => exportDatabaseFiles(services) });
   const advice =
     error instanceof UserFacingError
       ? error.userMessage
@@ -31,25 +25,12 @@ export function DatabaseErrorScreen({
 
   return (
     <FailureScreen
+      {...retryProps}
       icon={FolderLockIcon}
       title="Your notes won’t open"
       message={`Nothing has been deleted. ${advice}`}
-    >
-      {fileExport.isError && (
-        <Banner
-          icon={CircleAlertIcon}
-          tone="danger"
-          title="The file couldn’t be exported"
-          message={getUserMessage(fileExport.error)}
-        />
-      )}
-      <Button label="Try again" isLoading={isRetrying} onPress={onRetry} />
-      <Button
-        label="Export the notes file"
-        variant="plain"
-        isLoading={fileExport.isPending}
-        onPress={fileExport.mutate}
-      />
-    </FailureScreen>
+      exportLabel="Export the notes file"
+      exportFile={() => exportDatabaseFiles(services)}
+    />
   );
 }

@@ -3,20 +3,23 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { type FallbackProps, ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
 
+import { useAppContext } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
-import { Button } from '@/ui/Button';
+import { createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
 
 import { FailureScreen } from './FailureScreen';
 
 function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const context = useAppContext();
   return (
     <FailureScreen
       icon={TriangleAlertIcon}
       title="Something went wrong"
       message="Your notes are safe on this device. Try again to pick up where you left off."
-    >
-      <Button label="Try again" onPress={resetErrorBoundary} />
-    </FailureScreen>
+      onRetry={resetErrorBoundary}
+      exportLabel="Export backup"
+      exportFile={async () => sendBackupFile(context, await createBackupFile(context))}
+    />
   );
 }
 

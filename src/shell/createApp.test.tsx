@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { DATABASE_PATH } from '@/database/openDatabase';
@@ -77,11 +77,23 @@ describe('a database that cannot open', () => {
   });
 });
 
-it('shows the error screen when a screen throws', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+describe('a screen that throws', () => {
+  beforeEach(() => void jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => console.error.mockRestore());
 
-  await renderApp({ scenario: scenarios['launch-unexpected-error'] });
+  it('is replaced by the error screen', async () => {
+    await renderApp({ scenario: scenarios['launch-unexpected-error'] });
 
-  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-  consoleError.mockRestore();
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('still lets the student export a backup', async () => {
+    const { services, user } = await renderApp({ scenario: scenarios['launch-unexpected-error'] });
+
+    await user.press(await screen.findByRole('button', { name: 'Export backup' }));
+
+    await waitFor(() =>
+      expect(services.share.sentFiles).toMatchObject([{ fileName: 'Notes backup 2027-02-03.zip' }]),
+    );
+  });
 });
