@@ -32,7 +32,7 @@ test('the share sheet says what a link leaves out', async ({ page, openScenario 
 
   await openShareSheet(page);
 
-  await expect(page.getByText('It leaves out 1 picture and 1 attachment')).toBeVisible();
+  await expect(page.getByText('It leaves out 1 picture and 1 PDF')).toBeVisible();
 });
 
 test('a note that is too long for a link is sent as a PDF', async ({ page, openScenario }) => {

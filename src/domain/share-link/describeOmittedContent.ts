@@ -1,6 +1,6 @@
 import { findNodes } from '../document/documentContent';
 import type { NoteDocument } from '../document/noteDocument';
-import { formatCount } from '../text/formatText';
+import { formatCount, formatList } from '../text/formatText';
 
 /** Returns what a link cannot carry, as in "2 pictures and your Pad", or null if it is complete. */
 export function describeOmittedContent(body: NoteDocument, hasDrawing: boolean): string | null {
@@ -8,9 +8,8 @@ export function describeOmittedContent(body: NoteDocument, hasDrawing: boolean):
   const attachmentCount = findNodes(body, ({ type }) => type === 'attachment').length;
   const parts = [
     imageCount > 0 && formatCount(imageCount, 'picture'),
-    attachmentCount > 0 && formatCount(attachmentCount, 'attachment'),
+    attachmentCount > 0 && formatCount(attachmentCount, 'PDF'),
     hasDrawing && 'your Pad',
   ].filter((part) => part !== false);
-  const lastPart = parts.pop() ?? null;
-  return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
+  return parts.length > 0 ? formatList(parts) : null;
 }

@@ -13,6 +13,11 @@ export function preventDetailBreaks(details: string): string {
   return details.replace(/(?<!·) /g, '\u00a0');
 }
 
+/** Returns, for example, "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,7 +1,7 @@
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { IncompleteStatus } from '@/domain/backup/cloudBackup';
 import { formatByteCount } from '@/domain/text/fileText';
-import { formatCount } from '@/domain/text/formatText';
+import { formatCount, formatList } from '@/domain/text/formatText';
 
 /** Returns, for example, "12 notes and 1 to-do". */
 export function summarizeContents({ noteCount, todoCount }: BackupContents): string {
@@ -21,6 +21,6 @@ export function describeCloudBackupProblem(status: IncompleteStatus): {
     .map(([noun, count]) => formatCount(count, noun));
   return {
     title: `${formatByteCount(byteCount)} doesn’t fit in Google backup`,
-    message: `Android allows 25 MB for each app, which leaves out ${counts.join(' and ')}. All your text is included.`,
+    message: `Android allows 25 MB for each app, which leaves out ${formatList(counts)}. All your text is included.`,
   };
 }
