@@ -74,4 +74,23 @@ exports.importBoundaryConfigs = [
       ],
     },
   },
+  {
+    files: ['src/{features,shell}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^react-native(-gesture-handler)?$',
+              importNamePattern: '^(Pressable|Touchable\\w+|\\w*Button|Switch|TextInput)$',
+              allowTypeImports: true,
+              message: 'Use a control from src/ui, whose type requires a label.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 ];
