@@ -22,10 +22,17 @@
         display: flex;
         align-items: center;
         gap: 6px;
-        font: 15px inter600;
+        font:
+          15px inter600,
+          sans-serif;
         color: white;
         mix-blend-mode: difference;
         pointer-events: none;
+      }
+      @media (width > 500px) {
+        .status-bar {
+          left: 22px;
+        }
       }
       /* A sheet's backdrop is mid-grey, and so is its inverse. */
       body:has([role='dialog']) .status-bar {

@@ -12,6 +12,7 @@ import { screenStyles } from './Screen';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { ThemeContext, useTheme } from './ThemeContext';
+import { useWindowLayout } from './useWindowLayout';
 
 export interface ToastOptions {
   message: string;
@@ -29,6 +30,7 @@ export function Toast({
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const theme = useTheme();
+  const { isLargeText } = useWindowLayout();
   const { haptics } = useServices();
   const backgroundColor = theme.colorScheme === 'light' ? theme.palette.text : theme.palette.border;
 
@@ -46,12 +48,12 @@ export function Toast({
     <ThemeContext value={{ ...theme, colorScheme: 'dark', palette: DEFAULT_PALETTES.dark }}>
       <View style={screenStyles.column}>
         <View style={[styles.toast, { backgroundColor }]}>
-          <Icon icon={icon} size={18} />
+          {!isLargeText && <Icon icon={icon} size={18} />}
           <Text variant="section" weight={400} style={styles.message}>
             {message}
           </Text>
           {actions.length > 0 && (
-            <View style={styles.actions}>
+            <View style={[styles.actions, isLargeText && styles.largeActions]}>
               {actions.map((action) => (
                 <Button
                   key={action.label}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   actions: { flexDirection: 'row', gap: SPACING.md },
+  largeActions: { gap: SPACING.xxl },
   message: { flex: 1, minWidth: 160, paddingVertical: SPACING.md },
 });
