@@ -28,12 +28,7 @@ export function createNativePurchases(
     async listProducts() {
       await ensureConnected();
       const products = await fetchProducts({ skus: Object.values(productIds), type: 'all' });
-      return (products ?? []).map(({ id, displayPrice, price, currency }) => ({
-        productId: id,
-        displayPrice,
-        price: price ?? null,
-        currencyCode: currency,
-      }));
+      return (products ?? []).map(({ id, displayPrice }) => ({ productId: id, displayPrice }));
     },
     async purchase(productId) {
       await ensureConnected();

@@ -13,7 +13,7 @@ const PURCHASED_ENTITLEMENTS: DeviceStateEntry<Entitlement[]> = {
   defaultValue: [],
 };
 
-/** Returns what the store last reported. */
+/** Returns what the store last reported, and the plans that have ended. */
 export function listPurchasedEntitlements(executor: QueryExecutor): Promise<Entitlement[]> {
   return getDeviceState(executor, PURCHASED_ENTITLEMENTS);
 }

@@ -2,9 +2,6 @@ export interface StoreProduct {
   productId: string;
   /** Formatted by the store, such as "£2.99". */
   displayPrice: string;
-  /** In units of `currencyCode`, such as 2.99. */
-  price: number | null;
-  currencyCode: string;
 }
 
 /** A paid purchase. Pending, refunded and suspended purchases are never reported. */

@@ -86,6 +86,16 @@ export function findActiveEntitlement(
     )[0];
 }
 
+/** Returns the entitlements whose period has ended, marked so that they get no offline grace. */
+export function listEndedEntitlements(
+  entitlements: readonly Entitlement[],
+  now: Date,
+): Entitlement[] {
+  return entitlements
+    .filter(({ expiresAt }) => expiresAt <= now.getTime())
+    .map((entitlement) => ({ ...entitlement, willRenew: false }));
+}
+
 export function findYearlyRenewal(entitlements: readonly Entitlement[]): Date | null {
   const entitlement = entitlements.find(({ plan, willRenew }) => plan === 'yearly' && willRenew);
   return entitlement ? new Date(entitlement.expiresAt) : null;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
 import { PLAN_NAMES } from '@/domain/entitlement/planText';
-import { useAction, usePurchasedEntitlements } from '@/features/app-data';
+import { useAction } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -21,13 +21,13 @@ import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 
 import { PlusBenefits } from './PlusBenefits';
-import { useActiveEntitlement, useEntitlement } from './useEntitlement';
+import { useActiveEntitlement, useAllEntitlements, useEntitlement } from './useEntitlement';
 import { useRestorePurchases } from './useRestorePurchases';
 
 function useStatusText(entitlement: Entitlement | undefined): string {
   const now = useNow();
   const { formatDayMonthYear } = useDateFormatter();
-  const expiryTimes = usePurchasedEntitlements().map(({ expiresAt }) => expiresAt);
+  const expiryTimes = useAllEntitlements().map(({ expiresAt }) => expiresAt);
   if (!entitlement && expiryTimes.length > 0)
     return `Plus ended on ${formatDayMonthYear(max(expiryTimes))}. Everything you made is still here.`;
   if (!entitlement) return 'Notes, to-dos, exams and backups are always free. Plus adds:';

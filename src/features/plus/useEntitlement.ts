@@ -10,13 +10,18 @@ import { useNow } from '@/ui/TimeProvider';
 
 import { getPaywallRequest } from './paywallRequest';
 
-export function useActiveEntitlement(): Entitlement | undefined {
+/** Returns the current and the ended entitlements. */
+export function useAllEntitlements(): Entitlement[] {
   const purchased = usePurchasedEntitlements();
   const legacy = getLegacyEntitlement(
     useSettings().firstLaunchAt,
     useServices().configuration.paidTierLaunchDate,
   );
-  return findActiveEntitlement(legacy ? [...purchased, legacy] : purchased, useNow());
+  return legacy ? [...purchased, legacy] : purchased;
+}
+
+export function useActiveEntitlement(): Entitlement | undefined {
+  return findActiveEntitlement(useAllEntitlements(), useNow());
 }
 
 interface EntitlementGate {

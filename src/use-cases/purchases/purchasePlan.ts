@@ -49,9 +49,14 @@ async function consumeExpiredPasses({
 async function requestPurchase(
   services: DeviceServices,
   plan: PurchasePlan,
-): Promise<PurchaseResult> {
-  if (plan === 'yearPass') await consumeExpiredPasses(services);
-  return services.purchases.purchase(services.configuration.productIds[plan]);
+): Promise<PurchaseResult | { status: 'refused' }> {
+  try {
+    if (plan === 'yearPass') await consumeExpiredPasses(services);
+    return await services.purchases.purchase(services.configuration.productIds[plan]);
+  } catch (error) {
+    services.diagnostics.reportError(error);
+    return { status: 'refused' };
+  }
 }
 
 export async function purchasePlan(
@@ -59,9 +64,7 @@ export async function purchasePlan(
   plan: PurchasePlan,
 ): Promise<PurchaseStatus> {
   const { purchases, clock } = services;
-  const result = await requestPurchase(services, plan).catch(() => ({
-    status: 'refused' as const,
-  }));
+  const result = await requestPurchase(services, plan);
   if (result.status !== 'purchased') return result.status;
 
   const entitlement = createPurchasedEntitlement(plan, result.purchase, clock.getCurrentTime());

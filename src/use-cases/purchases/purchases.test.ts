@@ -88,6 +88,17 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     expect(await getActivePlan()).toBeUndefined();
   });
 
+  it('keeps the end date of a subscription that the store no longer lists', async () => {
+    await purchasePlan(context, 'monthly');
+    store.cancelRenewal();
+
+    await refreshAt(new Date(2027, 2, 4));
+
+    expect(await listPurchasedEntitlements(context.database)).toEqual([
+      { plan: 'monthly', expiresAt: new Date(2027, 2, 3, 10, 24).getTime(), willRenew: false },
+    ]);
+  });
+
   it('keeps a subscription across its renewal date while the store is unreachable', async () => {
     await purchasePlan(context, 'monthly');
     store.connectionState = 'unreachable';

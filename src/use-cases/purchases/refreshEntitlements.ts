@@ -4,6 +4,7 @@ import {
   createPurchasedEntitlement,
   type Entitlement,
   findActiveEntitlement,
+  listEndedEntitlements,
   mergeEntitlements,
   PURCHASE_PLANS,
 } from '@/domain/entitlement/entitlement';
@@ -40,9 +41,14 @@ async function replaceEntitlements(
     const storedJson = JSON.stringify(storedEntitlements);
     // A purchase that completed during the request may be missing from the response.
     const isResponseStale = storedJson !== previousJson;
+    // The stores omit an ended subscription, whose date the Subscription screen still shows.
+    const endedEntitlements = listEndedEntitlements(
+      storedEntitlements,
+      services.clock.getCurrentTime(),
+    );
     const nextEntitlements = isResponseStale
       ? mergeEntitlements(storedEntitlements, entitlements)
-      : entitlements;
+      : mergeEntitlements(entitlements, endedEntitlements);
     if (storedJson !== JSON.stringify(nextEntitlements))
       await setPurchasedEntitlements(transaction, nextEntitlements);
   });
