@@ -1,14 +1,9 @@
 import { groupByKey, sumValues } from '@/domain/collections';
 import { parseListMarker } from '@/domain/planning/parsing/listMarker';
 import { parsePartLabel } from '@/domain/planning/parsing/partLabel';
+import { CELL_SEPARATOR } from '@/domain/planning/text/sentences';
 
-import {
-  CELL_SEPARATOR,
-  groupIntoLines,
-  type PdfFragment,
-  type PdfLine,
-  removeRunningLines,
-} from './pdfLines';
+import { groupIntoLines, type PdfFragment, type PdfLine, removeRunningLines } from './pdfLines';
 import { formatRuns, type TextRun } from './textRuns';
 
 /** The font and margins of the document's ordinary text. */

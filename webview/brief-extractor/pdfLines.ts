@@ -1,4 +1,5 @@
 import { groupByKey } from '@/domain/collections';
+import { CELL_SEPARATOR } from '@/domain/planning/text/sentences';
 
 /** A piece of text in one font. Positions are in points from the page's top left corner. */
 export interface PdfFragment {
@@ -19,8 +20,6 @@ export interface PdfLine {
   right: number;
   baseline: number;
 }
-
-export const CELL_SEPARATOR = ' | ';
 
 // Distances as multiples of the font size.
 const MAX_BASELINE_SHIFT = 0.6;

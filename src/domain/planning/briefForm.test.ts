@@ -12,6 +12,10 @@ describe('suggestDetails', () => {
     expect(suggestTextDetails(text).moduleId).toBe('law');
   });
 
+  it('does not take a longer code for the module', () => {
+    expect(suggestTextDetails('LAW2045 essay').moduleId).toBeNull();
+  });
+
   it('does not suggest a deadline that has passed', () => {
     expect(suggestTextDetails('', { dueDate: '2026-03-05' }).dueDate).toBeNull();
   });

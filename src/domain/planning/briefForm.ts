@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
-import { foldText } from '../text/normalizeText';
+import { findNamedModule } from '../todos/quick-add/findNamedModule';
 import type { UserFacingError } from '../UserFacingError';
 import type { BriefAnalysis } from './analyzeBrief';
 import { findPastedBriefError } from './pastedBriefErrors';
@@ -28,15 +28,13 @@ export function getSourceText({ attachment, pastedText }: BriefSource): string {
   return attachment?.text ?? pastedText;
 }
 
-function findNamedModule(source: BriefSource, modules: readonly Module[]): Module | undefined {
-  const normalizeName = (text: string): string => foldText(text).replace(/[\s_-]/g, '');
-  const header = normalizeName(
-    `${source.attachment?.fileName ?? ''} ${getSourceText(source).slice(0, HEADER_LENGTH)}`,
+function findModuleId(source: BriefSource, modules: readonly Module[]): string | null {
+  const header = `${source.attachment?.fileName ?? ''} ${getSourceText(source).slice(0, HEADER_LENGTH)}`;
+  // A one-word title, such as "Statistics", is also an ordinary word of other modules' briefs.
+  const candidates = modules.map((module) =>
+    module.title.includes(' ') ? module : { ...module, title: '' },
   );
-  return (
-    modules.find(({ code }) => code && header.includes(normalizeName(code))) ??
-    modules.find(({ title }) => title.includes(' ') && header.includes(normalizeName(title)))
-  );
+  return findNamedModule(header, candidates)?.moduleId ?? null;
 }
 
 /** Returns the details that the brief itself gives. A deadline in the past is last year's. */
@@ -48,7 +46,7 @@ export function suggestDetails(
 ): AssignmentDetails {
   return {
     title: analysis?.title ?? '',
-    moduleId: findNamedModule(source, modules)?.id ?? null,
+    moduleId: findModuleId(source, modules),
     dueDate: analysis?.dueDate && analysis.dueDate >= today ? analysis.dueDate : null,
   };
 }
