@@ -16,7 +16,7 @@ export function listPlanStepItems(executor: QueryExecutor): Promise<PlanStepList
     .select({
       id: planSteps.id,
       planId: planSteps.planId,
-      todoId: plans.todoId,
+      assignmentTitle: todos.title,
       moduleId: todos.moduleId,
       title: planSteps.title,
       dueDate: planSteps.dueDate,

@@ -15,7 +15,8 @@ async function submitBrief(page, text) {
 
 async function openPlan(page) {
   await page.getByRole('tab', { name: 'To-dos' }).click();
-  await pressButton(page, 'Find six sources');
+  await pressButton(page, 'Market failure essay');
+  await pressButton(page, 'Open plan');
   await page.getByRole('button', { name: 'Plan options' }).waitFor();
 }
 

@@ -86,7 +86,7 @@ export interface PlanProgress {
 export interface PlanStepListItem {
   id: string;
   planId: string;
-  todoId: string;
+  assignmentTitle: string;
   moduleId: string | null;
   title: string;
   dueDate: CalendarDate;

@@ -18,7 +18,7 @@ const WEEKS = ['2027-01-25', '2027-02-01', '2027-02-08'].map((startDate) => ({
 }));
 
 function getGroupId(overrides, now = WEDNESDAY) {
-  return groupTodoItems([buildTodoListItem(overrides)], { now, shownAt: now, weeks: WEEKS })[0].id;
+  return groupTodoItems([buildTodoListItem(overrides)], { now, shownAt: now, weeks: WEEKS })[0]?.id;
 }
 
 describe('groupTodoItems', () => {
@@ -38,6 +38,14 @@ describe('groupTodoItems', () => {
 
   it('puts a Monday deadline in thisWeek on Sunday night', () => {
     expect(getGroupId({ dueDate: '2027-02-08' }, new Date(2027, 1, 7, 22))).toBe('thisWeek');
+  });
+
+  it('puts revision for a past exam in overdue', () => {
+    expect(getGroupId({ examStartsAt: new Date(2027, 1, 2, 9) })).toBe('overdue');
+  });
+
+  it('omits a plan step that is due after this week', () => {
+    expect(getGroupId({ kind: 'step', dueDate: '2027-02-08' })).toBeUndefined();
   });
 
   it('keeps a just-completed item in its group', () => {

@@ -96,6 +96,10 @@ export function sortTodoItems(items: readonly TodoListItem[], shownAt: Date): To
   );
 }
 
+function hasExamPassed({ examStartsAt }: TodoListItem, now: Date): boolean {
+  return examStartsAt !== null && toCalendarDate(examStartsAt) < toCalendarDate(now);
+}
+
 /** Returns the non-empty groups. Items completed before `shownAt` are at the end of `thisWeek`. */
 export function groupTodoItems(
   items: readonly TodoListItem[],
@@ -103,9 +107,11 @@ export function groupTodoItems(
 ): TodoGroup[] {
   const thisWeekEndDate = getThisWeekEndDate(weeks, toCalendarDate(now));
 
-  function getGroupId(item: TodoListItem): TodoGroupId {
+  function getGroupId(item: TodoListItem): TodoGroupId | null {
     if (wasCompletedBefore(item, shownAt)) return 'thisWeek';
-    if (item.dueDate === null || item.dueDate > thisWeekEndDate) return 'later';
+    if (item.dueDate === null) return hasExamPassed(item, now) ? 'overdue' : 'later';
+    // A plan's later steps would hide the deadlines. Its assignment's row represents them.
+    if (item.dueDate > thisWeekEndDate) return item.kind === 'step' ? null : 'later';
     return isOverdue(item, now) ? 'overdue' : 'thisWeek';
   }
 

@@ -57,7 +57,11 @@ export function buildTodoListItems(sources: {
     ...step,
     kind: 'step',
     type: 'assignment',
-    description: formatStepPosition(step),
+    // With no module beside it, only the assignment's title identifies the plan.
+    description: joinDetails([
+      step.moduleId === null && step.assignmentTitle,
+      formatStepPosition(step),
+    ]),
     module: modulesById.get(step.moduleId) ?? null,
     dueAt: null,
     examStartsAt: null,

@@ -4,17 +4,14 @@ import { View } from 'react-native';
 import { scenarios, seedAcceptedPlan } from '@dev/scenarios/planning.scenarios';
 import { seedPlus } from '@dev/scenarios/plus.scenarios';
 import { ESSAY_BRIEF } from '@dev/scenarios/sampleBriefs';
+import { pressAppButtons } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 import { renderBriefInput } from '@test/support/renderBriefInput';
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 async function submitBrief(text) {
   const { user } = await renderBriefInput();
   fireEvent.changeText(screen.getByLabelText('Or paste its text'), text);
-  await pressButton(user, 'Plan my steps');
+  await pressAppButtons(user, 'Plan my steps');
   return user;
 }
 
@@ -25,7 +22,7 @@ function ControllableWebViewHost({ accessibilityLabel, onMessage }) {
 async function attachFile() {
   const { user, services } = await renderBriefInput({ WebViewHost: ControllableWebViewHost });
   services.filePicker.queueFile({ fileName: 'brief.pdf', content: '%PDF-' });
-  await pressButton(user, /^Attach the brief/);
+  await pressAppButtons(user, /^Attach the brief/);
   const page = await screen.findByTestId('Brief reader', { includeHiddenElements: true });
   return { user, page };
 }
@@ -37,7 +34,7 @@ async function openPlan(...seedFunctions) {
     },
   });
   await user.press(screen.getByRole('tab', { name: /^To-dos/ }));
-  await pressButton(user, /^Find six sources/);
+  await pressAppButtons(user, /^Market failure essay/, 'Open plan');
   await screen.findByText(/ of 9 done$/);
   return user;
 }
@@ -58,7 +55,7 @@ describe('Break it down', () => {
   it('unmounts the extractor on Cancel', async () => {
     const { user } = await attachFile();
 
-    await pressButton(user, 'Cancel');
+    await pressAppButtons(user, 'Cancel');
 
     expect(screen.queryByTestId('Brief reader', { includeHiddenElements: true })).toBeNull();
   });
@@ -74,9 +71,9 @@ describe('Break it down', () => {
   it('adds the student’s own step to a proposal', async () => {
     const user = await submitBrief(ESSAY_BRIEF);
 
-    await pressButton(user, 'Add a step');
+    await pressAppButtons(user, 'Add a step');
     fireEvent.changeText(await screen.findByLabelText('Step'), 'Ask the tutor');
-    await pressButton(user, 'Save');
+    await pressAppButtons(user, 'Save');
 
     expect(await screen.findByText('Add 10 steps to my weeks')).toBeOnTheScreen();
   });
@@ -94,8 +91,7 @@ describe('an accepted plan', () => {
   it('shows the paywall for Make it smaller without Plus', async () => {
     const user = await openPlan(seedAcceptedPlan);
 
-    await pressButton(user, /^Find six sources/);
-    await pressButton(user, /^Make it smaller/);
+    await pressAppButtons(user, /^Find six sources/, /^Make it smaller/);
 
     expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
   });
@@ -103,7 +99,7 @@ describe('an accepted plan', () => {
   it('is back on schedule after spreading what is left', async () => {
     const user = await openPlan(scenarios['plan-behind'], seedPlus);
 
-    await pressButton(user, 'Spread what’s left');
+    await pressAppButtons(user, 'Spread what’s left');
 
     expect(await screen.findByText(/two days early/)).toBeOnTheScreen();
   });
@@ -111,9 +107,9 @@ describe('an accepted plan', () => {
   it('finishes two days before an extended deadline', async () => {
     const user = await openPlan(scenarios['plan-deadline-passed'], seedPlus);
 
-    await pressButton(user, 'Change the deadline');
+    await pressAppButtons(user, 'Change the deadline');
     await user.press(await screen.findByRole('radio', { name: '1 more week' }));
-    await pressButton(user, 'Set deadline');
+    await pressAppButtons(user, 'Set deadline');
 
     expect(await screen.findByText('Finishes Mon 1 Mar, two days early')).toBeOnTheScreen();
   });
@@ -121,7 +117,7 @@ describe('an accepted plan', () => {
   it('refuses a new deadline in the past', async () => {
     const user = await openPlan(scenarios['plan-deadline-passed']);
 
-    await pressButton(user, 'Change the deadline');
+    await pressAppButtons(user, 'Change the deadline');
     fireEvent(await screen.findByLabelText('New deadline'), 'change', new Date(2027, 1, 20));
 
     expect(screen.getByRole('button', { name: 'Set deadline' })).toBeDisabled();
@@ -130,7 +126,7 @@ describe('an accepted plan', () => {
   it('completes its assignment once every step is done', async () => {
     const user = await openPlan(scenarios['plan-steps-completed']);
 
-    await pressButton(user, 'I’ve handed it in');
+    await pressAppButtons(user, 'I’ve handed it in');
 
     expect(await screen.findByText('This assignment is done')).toBeOnTheScreen();
   });
@@ -138,9 +134,7 @@ describe('an accepted plan', () => {
   it('returns to To-dos after Undo', async () => {
     const user = await openPlan(seedAcceptedPlan);
 
-    await pressButton(user, 'Plan options');
-    await pressButton(user, /^Delete plan/);
-    await pressButton(user, 'Undo');
+    await pressAppButtons(user, 'Plan options', /^Delete plan/, 'Undo');
 
     expect(await screen.findByText('Find six sources for the essay')).toBeOnTheScreen();
   });

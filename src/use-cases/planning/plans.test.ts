@@ -13,6 +13,7 @@ import { pickBriefFile } from './pickBriefFile';
 import { proposePlan } from './proposePlan';
 import { deleteModule } from '../modules/deleteModule';
 import { addTodo, deleteTodo } from '../todos/editTodos';
+import { loadActiveTodoItems } from '../todos/loadTodoListItems';
 
 // Today is Wednesday 28 October 2026, and the term ends on 13 December.
 let context;
@@ -112,6 +113,16 @@ describe('plan steps in lists', () => {
     const items = await listPlanStepItems(context.database);
 
     expect(items[1]).toMatchObject({ workKind: 'essay', stepNumber: 2, stepCount: 9 });
+  });
+
+  it('names the assignment of a step that has no module', async () => {
+    await createPlan({ title: 'Tariffs' });
+
+    const items = await loadActiveTodoItems(context);
+
+    expect(items.find(({ kind }) => kind === 'step').description).toBe(
+      'Tariffs · Essay step 1 of 9',
+    );
   });
 
   it('counts finished steps for the assignment', async () => {
