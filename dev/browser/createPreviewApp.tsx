@@ -48,6 +48,8 @@ export async function createPreviewApp(): Promise<ComponentType> {
   // Sheets call these, and react-native-web lacks them.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // react-native-web always reports a screen reader.
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
 
   const services = createFakeDeviceServices({ sqlite: await loadSqlite(), now: DEFAULT_TIME });

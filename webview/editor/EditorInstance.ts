@@ -22,6 +22,7 @@ import {
 import { runCommand } from './commands/runCommand';
 import { finishMath } from './plugins/mathEditing';
 import { revealChart, revealEditingPosition } from './viewport';
+import { BlockVirtualizer } from './virtualization/BlockVirtualizer';
 
 /** The commands after which the student is not about to type. */
 const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
@@ -55,6 +56,7 @@ function replaceState({ schema, state, view }: Editor, body: NoteDocument): void
 /** One opening of one note in the page's editor. */
 export class EditorInstance {
   private readonly changeTracker: ChangeTracker;
+  private readonly virtualizer: BlockVirtualizer;
   private sentSelectionJson = JSON.stringify(INITIAL_SELECTION_STATE);
   private isClosed = false;
 
@@ -65,6 +67,7 @@ export class EditorInstance {
   ) {
     replaceState(editor, body);
     this.changeTracker = new ChangeTracker(body, editor.state.doc);
+    this.virtualizer = new BlockVirtualizer(editor);
     editor.on('transaction', this.sendUpdates);
   }
 
@@ -74,6 +77,12 @@ export class EditorInstance {
     this.editor.off('transaction', this.sendUpdates);
     this.editor.view.dom.blur();
     replaceState(this.editor, createEmptyDocument());
+    this.virtualizer.destroy();
+  }
+
+  /** A screen reader cannot reach the blocks that the virtualizer hides. */
+  setScreenReader(isEnabled: boolean): void {
+    this.virtualizer.setEnabled(!isEnabled);
   }
 
   sendDocument(): void {

@@ -99,6 +99,8 @@ export class EditorPage {
         return setTodoTags(view, message.tags);
       case 'setSelfTest':
         return setSelfTest(view, message.isEnabled);
+      case 'setScreenReader':
+        return instance.setScreenReader(message.isEnabled);
       case 'find':
         return findText(view, message.text);
       case 'findNext':

@@ -10,7 +10,6 @@ import { createInputHandlersPlugin } from './plugins/inputHandlers';
 import { INPUT_RULES } from './plugins/inputRules';
 import { createMathEditingPlugin } from './plugins/mathEditing';
 import { createPromptsPlugin } from './plugins/prompts';
-import { createSelectedBlocksPlugin } from './plugins/selectedBlocks';
 import { createSelfTestPlugin } from './plugins/selfTest';
 import { createTodoTagsPlugin } from './plugins/todoTags';
 import { SCHEMA_EXTENSIONS } from './schema/schemaExtensions';
@@ -36,7 +35,6 @@ export function createEditor(
       createDeletedNodesPlugin(channel),
       createMathEditingPlugin(channel),
       createPromptsPlugin(),
-      createSelectedBlocksPlugin(),
       createTodoTagsPlugin(channel),
       createFindPlugin(channel),
       createSelfTestPlugin(channel),

@@ -43,19 +43,6 @@ button,
   outline: none;
 }
 
-/*
- * Skips the layout and paint of blocks outside the viewport. The condition excludes iOS, where the
- * caret's behavior in skipped blocks is untested. Scrolling to a search match needs exact heights.
- */
-@supports not (-webkit-touch-callout: none) {
-  .note:not(.is-searching) > :not(.is-near-selection, .ProseMirror-widget) {
-    content-visibility: auto;
-    contain-intrinsic-block-size: auto 6em;
-    /* Containment would otherwise clip a checkbox's touch target. */
-    overflow-clip-margin: 16px;
-  }
-}
-
 body {
   position: relative;
 }

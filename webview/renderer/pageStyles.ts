@@ -11,13 +11,15 @@ export function appendStyle(css: string): HTMLStyleElement {
   return document.head.appendChild(style);
 }
 
-let appearanceStyle: HTMLStyleElement | undefined;
+/** Creates or replaces the stylesheet with `id`. */
+export function setStylesheet(id: string, css: string): void {
+  const style = document.getElementById(id) ?? Object.assign(appendStyle(css), { id });
+  // Replacing a stylesheet restyles the whole page, even if the text is equal.
+  if (style.textContent !== css) style.textContent = css;
+}
 
 export function applyAppearance(appearance: NoteAppearance): void {
-  const css = getAppearanceCss(appearance);
-  appearanceStyle ??= appendStyle(css);
-  // Replacing a stylesheet restyles the whole page, even if the text is equal.
-  if (appearanceStyle.textContent !== css) appearanceStyle.textContent = css;
+  setStylesheet('appearance', getAppearanceCss(appearance));
 }
 
 export function installFonts(files: readonly FontFile[]): void {

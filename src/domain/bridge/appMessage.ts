@@ -64,6 +64,8 @@ export type AppMessageBody =
   | { type: 'setTodoTags'; tags: TodoTag[] }
   /** "Test yourself": the note is read-only, and each heading's section is hidden until tapped. */
   | { type: 'setSelfTest'; isEnabled: boolean }
+  /** While a screen reader is running, the page keeps the whole note rendered. */
+  | { type: 'setScreenReader'; isEnabled: boolean }
   /** Ignores case and accents. Empty `text` ends the search. Answered by `findResult`. */
   | { type: 'find'; text: string }
   | { type: 'findNext' }

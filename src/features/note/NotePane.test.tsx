@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { renderAppWithEditor } from '@test/support/renderAppWithEditor';
@@ -93,5 +93,18 @@ describe('a failed save', () => {
     app.services.sqlDriver.failures.clear();
 
     await waitFor(() => expect(screen.queryByText(UNSAVED_NOTE_MESSAGE)).not.toBeOnTheScreen());
+  });
+});
+
+it('tells the page when a screen reader starts', async () => {
+  const [, listener] = AccessibilityInfo.addEventListener.mock.calls.findLast(
+    ([eventName]) => eventName === 'screenReaderChanged',
+  );
+
+  await act(async () => listener(true));
+
+  expect(app.editor.page.receivedMessages.at(-1)).toMatchObject({
+    type: 'setScreenReader',
+    isEnabled: true,
   });
 });

@@ -33,6 +33,10 @@ function getFindState(state: EditorState): FindState {
   return findKey.getState(state) ?? INITIAL_STATE;
 }
 
+export function isFindActive(state: EditorState): boolean {
+  return getFindState(state).request.text !== '';
+}
+
 function createDecoration({ from, to, isNode }: FindMatch, isActive: boolean): Decoration {
   const attributes = { class: isActive ? 'find-match is-active' : 'find-match' };
   return isNode ? Decoration.node(from, to, attributes) : Decoration.inline(from, to, attributes);
@@ -68,10 +72,7 @@ export function createFindPlugin(channel: AppChannel): Plugin {
           : createFindState(doc, previous.request);
       },
     },
-    props: {
-      decorations: (state) => getFindState(state).decorations,
-      attributes: (state) => ({ class: getFindState(state).request.text ? 'is-searching' : '' }),
-    },
+    props: { decorations: (state) => getFindState(state).decorations },
     view: () => ({
       update: ({ state }, previousState) => {
         const { request, matchCount, activeIndex } = getFindState(state);

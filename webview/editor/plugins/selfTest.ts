@@ -19,6 +19,10 @@ interface Section {
 /** The state is the indexes of the revealed sections, or null outside a self-test. */
 const selfTestKey = new PluginKey<number[] | null>('selfTest');
 
+export function isSelfTestActive(state: EditorState): boolean {
+  return Boolean(selfTestKey.getState(state));
+}
+
 function hasAnswer({ blocks }: Section): boolean {
   return blocks.some(({ node }) =>
     node.isLeaf
@@ -97,7 +101,7 @@ export function createSelfTestPlugin(channel: AppChannel): Plugin {
     },
     props: {
       decorations: getDecorations,
-      editable: (state) => !selfTestKey.getState(state),
+      editable: (state) => !isSelfTestActive(state),
     },
     view: () => ({
       update: ({ state }, previousState) => {

@@ -7,6 +7,7 @@ import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
 import type { NoteSession } from '@/use-cases/notes/NoteSession';
 
 import type { EditorPage } from './useEditorPage';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useNoteHeader } from './useNoteHeader';
 import { usePageEventHandler } from './usePageEventHandler';
 import { usePane, usePaneState } from '../PaneContext';
@@ -31,6 +32,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   const todoTags = useTodoTags();
   const findText = usePaneState((state) => (state.mode === 'find' ? state.findText : ''));
   const isSelfTestEnabled = usePaneState(({ mode }) => mode === 'selfTest');
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const handlePageEvent = useEffectEvent(usePageEventHandler());
 
   // On mount these precede `open`, so the page ignores them and takes the values from `open`.
@@ -71,6 +73,10 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   useEffect(
     () => sendMessage({ type: 'setTodoTags', tags: todoTags }),
     [sendMessage, todoTags, session],
+  );
+  useEffect(
+    () => sendMessage({ type: 'setScreenReader', isEnabled: isScreenReaderEnabled }),
+    [sendMessage, isScreenReaderEnabled, session],
   );
 
   return null;

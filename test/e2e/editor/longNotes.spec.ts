@@ -1,0 +1,172 @@
+import * as fc from 'fast-check';
+
+import { ATTACHMENT_NODE, expect, IMAGE_NODE, TABLE_MARKDOWN, test } from './editorFixture';
+
+const PARAGRAPHS = Array.from({ length: 300 }, (_, index) => `Paragraph ${index}.`);
+const EVERY_BLOCK_TYPE = [
+  `## Heading\n\n${'Text that wraps. '.repeat(9)}\n\n- One\n  - Two\n\n> Quote\n\n1. First\n\n---`,
+  TABLE_MARKDOWN,
+  IMAGE_NODE,
+  '- [ ] Read\n\n```\ncode\n```\n\n$$\n\\frac{a}{b}\n$$',
+  ATTACHMENT_NODE,
+  'Summary',
+];
+const MIXED_CONTENT = Array(8).fill(EVERY_BLOCK_TYPE).flat();
+
+function waitForFrames(page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+async function scrollPage(page, top) {
+  await page.evaluate((y) => window.scrollTo(0, y), top);
+  await waitForFrames(page);
+}
+
+/** Opens `content` with the caret in the middle of the note. */
+async function openInMiddle(editor, content) {
+  await editor.openNote(content, { shouldFocus: false });
+  await editor.note.evaluate((note) => {
+    const paragraphs = note.querySelectorAll(':scope > p');
+    const paragraph = paragraphs[paragraphs.length / 2];
+    note.focus();
+    getSelection().collapse(paragraph, 1);
+    document.dispatchEvent(new Event('selectionchange'));
+    paragraph.scrollIntoView({ block: 'center' });
+  });
+  await expect(editor.note.locator('> :nth-child(3)')).toBeHidden();
+}
+
+/** Returns the index and position of each block in the viewport, for each screenful of the note. */
+async function readViewports({ page, note }) {
+  const viewports = [];
+  for (let top = await page.evaluate(() => document.body.scrollHeight); top > 0; top -= 700) {
+    await scrollPage(page, top);
+    const blocks = await note.evaluate(({ children }) =>
+      [...children].flatMap((block, index) => {
+        const { y, bottom } = block.getBoundingClientRect();
+        const isShown = block.checkVisibility({ visibilityProperty: true });
+        return isShown && bottom > 0 && y < innerHeight ? [{ index, y }] : [];
+      }),
+    );
+    viewports.push(blocks);
+  }
+  return viewports;
+}
+
+test('renders the whole of a note that is only read', async ({ editor, page }) => {
+  await editor.openNote(PARAGRAPHS, { shouldFocus: false });
+
+  await scrollPage(page, 3000);
+
+  await expect(editor.note.locator('p:visible')).toHaveCount(300);
+});
+
+test('shows every block where it is without virtualization', async ({ editor, page }) => {
+  await editor.openNote(MIXED_CONTENT, { shouldFocus: false });
+  await editor.answerResourceRequests();
+  await page.evaluate(() => document.fonts.ready);
+  const expectedViewports = await readViewports(editor);
+
+  await editor.sendMessage({ type: 'focus', position: 'selection' });
+  await expect(editor.note.locator('> :nth-child(3)')).toBeHidden();
+
+  expect(await readViewports(editor)).toEqual(expectedViewports);
+});
+
+test('types the same text as without virtualization', async ({ editor, page }) => {
+  const keys = ['a', 'Enter', 'Backspace', 'Delete', 'ArrowUp', 'Shift+ArrowDown', 'Control+End'];
+  const action = fc.oneof(fc.constantFrom(...keys), fc.constantFrom(...keys), fc.nat(8000));
+  const actions = fc.sample(action, { seed: 20270109, numRuns: 90, unbiased: true });
+  async function runActions({ isScreenReaderEnabled }) {
+    await openInMiddle(editor, [IMAGE_NODE, ...MIXED_CONTENT, IMAGE_NODE]);
+    await editor.sendMessage({ type: 'setScreenReader', isEnabled: isScreenReaderEnabled });
+    for (const keyOrScrollTop of actions) {
+      if (typeof keyOrScrollTop === 'string') await editor.pressKey(keyOrScrollTop);
+      else await scrollPage(page, keyOrScrollTop);
+      await waitForFrames(page);
+    }
+    return editor.getMarkdown();
+  }
+  const expectedMarkdown = await runActions({ isScreenReaderEnabled: true });
+
+  expect(await runActions({ isScreenReaderEnabled: false })).toBe(expectedMarkdown);
+});
+
+test.describe('while writing in the middle of a long note', () => {
+  test.beforeEach(({ editor }) => openInMiddle(editor, PARAGRAPHS));
+
+  test('renders every block for a screen reader', async ({ editor }) => {
+    await editor.sendMessage({ type: 'setScreenReader', isEnabled: true });
+
+    await expect(editor.note.locator('p:visible')).toHaveCount(300);
+  });
+
+  test('renders every block in a revealed self-test', async ({ editor, page }) => {
+    await editor.sendMessage({ type: 'setSelfTest', isEnabled: true });
+
+    await page.getByRole('button', { name: 'Tap to check' }).click();
+
+    await expect(editor.note.locator('p:visible')).toHaveCount(300);
+  });
+
+  test('renders every block of the next note', async ({ editor }) => {
+    await editor.openNote(PARAGRAPHS, { shouldFocus: false });
+
+    await expect(editor.note.locator('p:visible')).toHaveCount(300);
+  });
+
+  test('scrolls to a match in a hidden block', async ({ editor, page }) => {
+    await editor.sendMessage({ type: 'find', text: 'Paragraph 20.' });
+
+    await expect(page.getByText('Paragraph 20.')).toBeInViewport();
+  });
+
+  test('returns to the caret on typing after a scroll', async ({ editor, page }) => {
+    await scrollPage(page, 0);
+
+    await editor.typeText(' More');
+
+    await expect(page.getByText('Paragraph 150. More')).toBeInViewport();
+  });
+
+  test('continues a composition after a scroll', async ({ editor, page }) => {
+    await editor.composeText('ela');
+    await scrollPage(page, 0);
+
+    await page.keyboard.insertText('elastic');
+
+    expect(await editor.getMarkdown()).toContain('Paragraph 150.elastic\n');
+  });
+
+  test('keeps every line that the browser inserts before the editor reads the change', async ({
+    editor,
+    page,
+  }) => {
+    const lines = Array.from({ length: 120 }, (_, index) => `Line ${index}`);
+
+    await page.evaluate(
+      (text) => document.execCommand('insertText', false, text),
+      `\n${lines.join('\n')}`,
+    );
+
+    const markdownLines = (await editor.getMarkdown()).split(/\s*\n/);
+    expect(markdownLines).toEqual(PARAGRAPHS.toSpliced(151, 0, ...lines));
+  });
+
+  test('gives the system’s Select All the whole text', async ({ page }) => {
+    await page.evaluate(() => document.execCommand('selectAll'));
+
+    await expect
+      .poll(() => page.evaluate(() => getSelection().toString()))
+      .toBe(PARAGRAPHS.join('\n\n'));
+  });
+
+  test('keeps the caret in view after a rotation', async ({ page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+
+    await expect(page.getByText('Paragraph 150.')).toBeInViewport();
+  });
+});

@@ -1,0 +1,126 @@
+import type { Editor, EditorEvents } from '@tiptap/core';
+import type { Node } from '@tiptap/pm/model';
+import type { EditorState } from '@tiptap/pm/state';
+
+import {
+  type BlockRange,
+  buildHiddenRangesCss,
+  containsIndex,
+  findHiddenRanges,
+  type HiddenRange,
+  type VerticalBounds,
+} from './hiddenRanges';
+import { setStylesheet } from '../../renderer/pageStyles';
+import { isFindActive } from '../plugins/find';
+import { isSelfTestActive } from '../plugins/selfTest';
+
+/** At least this many CSS pixels stay rendered above and below the viewport. */
+const OVERSCAN = 600;
+/** A stylesheet hides the blocks, because ProseMirror reverts changes to its own elements. */
+const STYLESHEET_ID = 'hidden-blocks';
+
+/** Includes a block on each side, for the arrow keys and Backspace. */
+function getSelectedRange({ selection }: EditorState): BlockRange {
+  return { startIndex: selection.$from.index(0) - 1, endIndex: selection.$to.index(0) + 2 };
+}
+
+/** The browser's Select All starts and ends at the first and last text that is rendered. */
+function getEdgeRanges({ doc }: EditorState): BlockRange[] {
+  const canHoldCaret = (block: Node): boolean => !block.isAtom;
+  return [
+    { startIndex: 0, endIndex: doc.children.findIndex(canHoldCaret) + 1 },
+    { startIndex: doc.children.findLastIndex(canHoldCaret), endIndex: doc.childCount },
+  ];
+}
+
+function hasSameBlockIndexes(previous: EditorState, next: EditorState): boolean {
+  return (
+    previous.doc.childCount === next.doc.childCount &&
+    previous.selection.$from.index(0) === next.selection.$from.index(0) &&
+    previous.selection.$to.index(0) === next.selection.$to.index(0)
+  );
+}
+
+/** The bounds move in steps, so that most scroll events leave the stylesheet unchanged. */
+function getRenderedBounds(viewportTop: number): VerticalBounds {
+  const stepTop = Math.floor(viewportTop / OVERSCAN) * OVERSCAN;
+  return { top: stepTop - OVERSCAN, bottom: stepTop + window.innerHeight + 2 * OVERSCAN };
+}
+
+/**
+ * On each keystroke the browser does layout, paint and input method work for every rendered block.
+ * This replaces the blocks far from the viewport with spacers of their measured height, so nothing
+ * moves. Blocks are measured only while the editor has focus: a note that is only read stays whole.
+ */
+export class BlockVirtualizer {
+  /** Each includes the margin above the block. An edited block is a new node, so it has none. */
+  private readonly blockHeights = new WeakMap<Node, number>();
+  private renderedBounds = getRenderedBounds(0);
+  private hiddenRanges: HiddenRange[] = [];
+  private isEnabled = true;
+  private frameId = 0;
+
+  constructor(private readonly editor: Editor) {
+    editor.on('beforeTransaction', this.handleTransaction);
+    window.addEventListener('scroll', this.scheduleUpdate);
+    window.addEventListener('resize', this.scheduleUpdate);
+  }
+
+  destroy(): void {
+    this.editor.off('beforeTransaction', this.handleTransaction);
+    window.removeEventListener('scroll', this.scheduleUpdate);
+    window.removeEventListener('resize', this.scheduleUpdate);
+    cancelAnimationFrame(this.frameId);
+    this.setEnabled(false);
+  }
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    this.hideBlocks(this.editor.state);
+  }
+
+  /** Runs before the view updates, because the browser cannot put the caret in a hidden block. */
+  private readonly handleTransaction = (event: EditorEvents['beforeTransaction']): void => {
+    const { editor, transaction, nextState } = event;
+    if (transaction.docChanged && hasSameBlockIndexes(editor.state, nextState)) return;
+    this.hideBlocks(nextState);
+    this.scheduleUpdate();
+  };
+
+  private readonly scheduleUpdate = (): void => {
+    cancelAnimationFrame(this.frameId);
+    this.frameId = requestAnimationFrame(() => {
+      const { view } = this.editor;
+      const noteTop = view.dom.getBoundingClientRect().top;
+      this.renderedBounds = getRenderedBounds(-noteTop);
+      if (view.hasFocus()) this.measureBlocks(noteTop);
+      this.hideBlocks(view.state);
+    });
+  };
+
+  private measureBlocks(noteTop: number): void {
+    const { dom, state } = this.editor.view;
+    const elements = dom.querySelectorAll(':scope > :not(.ProseMirror-widget)');
+    let previousBottom = noteTop;
+    state.doc.children.forEach((block, index) => {
+      const hiddenRange = this.hiddenRanges.find((range) => containsIndex(range, index));
+      if (hiddenRange?.startIndex === index) previousBottom += hiddenRange.height;
+      const element = elements[index];
+      if (hiddenRange || !element) return;
+      const { bottom } = element.getBoundingClientRect();
+      this.blockHeights.set(block, bottom - previousBottom);
+      previousBottom = bottom;
+    });
+  }
+
+  private hideBlocks(state: EditorState): void {
+    // Find scrolls to a match anywhere in the note, and a self-test adds top-level elements.
+    const canHide = this.isEnabled && !isFindActive(state) && !isSelfTestActive(state);
+    const heights = canHide ? state.doc.children.map((block) => this.blockHeights.get(block)) : [];
+    const selectedRange = getSelectedRange(state);
+    const pinnedRanges = [selectedRange, ...getEdgeRanges(state)];
+    this.hiddenRanges = findHiddenRanges(heights, this.renderedBounds, pinnedRanges);
+    const css = buildHiddenRangesCss(this.hiddenRanges, selectedRange, state.doc.childCount);
+    setStylesheet(STYLESHEET_ID, css);
+  }
+}
