@@ -1,6 +1,6 @@
 import type { Database as WasmDatabase, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
-import type { SqlConnection, SqlDriver, SqlValue } from '@/services/SqlDriver';
+import type { SqlConnection, SqlDriver, SqlStatement, SqlValue } from '@/services/SqlDriver';
 
 import { FailureInjector } from './FailureInjector';
 import type { FakeFileStorage } from './FakeFileStorage';
@@ -41,6 +41,7 @@ export class WasmSqlDriver implements SqlDriver {
     };
 
     return {
+      prepareStatement: async (sql) => this.prepareStatement(database, sql),
       executeStatement: async (sql, parameters) => executeSql(sql, parameters),
       executeScript: async (sql) => {
         executeSql(sql);
@@ -58,6 +59,23 @@ export class WasmSqlDriver implements SqlDriver {
           this.fileStorage.setFileSource(path, () => bytes);
         }
         database.close();
+      },
+    };
+  }
+
+  private prepareStatement(database: WasmDatabase, sql: string): SqlStatement {
+    const statement = database.prepare(sql);
+    return {
+      execute: async (parameters = []) => {
+        this.failures.throwIfInjected('statement');
+        if (parameters.length > 0) statement.bind(parameters);
+        const rows: unknown[][] = [];
+        while (statement.step()) rows.push(statement.get([]));
+        statement.reset();
+        return rows;
+      },
+      finalize: async () => {
+        statement.finalize();
       },
     };
   }

@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlDriver, SqlValue } from '@/services/SqlDriver';
+import type { SqlDriver, SqlStatement, SqlValue } from '@/services/SqlDriver';
 
 import { prepareDestination, resolveAbsolutePath } from './filePaths';
 
@@ -11,17 +11,27 @@ function openFile(path: string): Promise<SQLiteDatabase> {
   return openDatabaseAsync(file.name, options, file.parentDirectory.uri);
 }
 
+async function prepareStatement(database: SQLiteDatabase, sql: string): Promise<SqlStatement> {
+  const statement = await database.prepareAsync(sql);
+  return {
+    async execute(parameters = []) {
+      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+}
+
 async function executeStatement(
   database: SQLiteDatabase,
   sql: string,
-  parameters: SqlValue[] = [],
+  parameters?: SqlValue[],
 ): Promise<unknown[][]> {
-  const statement = await database.prepareAsync(sql);
+  const statement = await prepareStatement(database, sql);
   try {
-    const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
-    return await result.getAllAsync();
+    return await statement.execute(parameters);
   } finally {
-    await statement.finalizeAsync();
+    await statement.finalize();
   }
 }
 
@@ -29,6 +39,7 @@ export const nativeSqlDriver: SqlDriver = {
   async openConnection(path) {
     const database = await openFile(path);
     return {
+      prepareStatement: (sql) => prepareStatement(database, sql),
       executeStatement: (sql, parameters) => executeStatement(database, sql, parameters),
       executeScript: (sql) => database.execAsync(sql),
       async writeSnapshot(snapshotPath) {

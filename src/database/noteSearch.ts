@@ -42,6 +42,7 @@ export async function findMatchingNotes(
     ...buildLiteralConditions(terms),
   );
 
+  // Without the cast, SQLite compiles the statement again each time `limit` is bound.
   const rows = await executor.values<[string, string, string]>(sql`
     select notes.module_id, notes.week_id, note_bodies.plain_text
     from ${source}
@@ -49,7 +50,7 @@ export async function findMatchingNotes(
     cross join modules on modules.id = notes.module_id
     where ${condition}
     order by ${matchExpression ? sql`note_search.rank` : sql`notes.updated_at desc`}
-    limit ${limit}`);
+    limit cast(${limit} as integer)`);
   return rows.map(([noteModuleId, weekId, plainText]) => ({
     moduleId: noteModuleId,
     weekId,

@@ -7,6 +7,7 @@ import { createChangeTracker } from './changeTracker';
 import type { Database, QueryExecutor } from './Database';
 import { applyMigrations, assertSupportedVersion } from './migrate';
 import { runSqlTransaction } from './runSqlTransaction';
+import { StatementCache } from './StatementCache';
 
 /** Relative to the document directory. */
 export const DATABASE_PATH = 'database/notes.db';
@@ -25,6 +26,7 @@ function createQueryExecutor(executeStatement: SqlConnection['executeStatement']
 
 async function createDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex();
+  const readStatements = new StatementCache(connection);
   const changeTracker = await createChangeTracker(connection);
 
   function runExclusive<Result>(
@@ -53,10 +55,10 @@ async function createDatabase(connection: SqlConnection): Promise<Database> {
     connection.executeStatement(sql, parameters),
   );
   const executor = createQueryExecutor((sql, parameters) => {
-    const executeStatement = (): Promise<unknown[][]> =>
-      connection.executeStatement(sql, parameters);
     const isRead = sql.trimStart().slice(0, 6).toLowerCase() === 'select';
-    return isRead ? mutex.runExclusive(executeStatement) : runWrite(executeStatement);
+    return isRead
+      ? mutex.runExclusive(() => readStatements.executeStatement(sql, parameters))
+      : runWrite(() => connection.executeStatement(sql, parameters));
   });
 
   const methods: Omit<Database, keyof QueryExecutor> = {
@@ -64,7 +66,11 @@ async function createDatabase(connection: SqlConnection): Promise<Database> {
     runExclusive,
     subscribeToChanges: changeTracker.subscribeToChanges,
     subscribeToTables: changeTracker.subscribeToTables,
-    close: () => mutex.runExclusive(() => connection.close()),
+    close: () =>
+      mutex.runExclusive(async () => {
+        await readStatements.evictAllStatements();
+        await connection.close();
+      }),
   };
   return Object.assign(executor, methods);
 }

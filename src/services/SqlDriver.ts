@@ -1,6 +1,14 @@
 export type SqlValue = string | number | null | Uint8Array;
 
+export interface SqlStatement {
+  /** Runs the statement to completion and returns its rows as positional values. */
+  execute(parameters?: SqlValue[]): Promise<unknown[][]>;
+  finalize(): Promise<void>;
+}
+
 export interface SqlConnection {
+  /** Compiles one SELECT for repeated use. Finalize it before closing the connection. */
+  prepareStatement(sql: string): Promise<SqlStatement>;
   /** Runs one statement and returns its rows as positional values. */
   executeStatement(sql: string, parameters?: SqlValue[]): Promise<unknown[][]>;
   /** Runs several statements that have no parameters. */
