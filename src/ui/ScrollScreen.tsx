@@ -9,6 +9,33 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 100;
 
+interface ScrollBodyProps {
+  children: ReactNode;
+  /** A footer already keeps clear of the home indicator. */
+  hasFooter?: boolean;
+}
+
+/** The scrolling column that fills a `Screen`. */
+export function ScrollBody({ children, hasFooter = false }: ScrollBodyProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { contentRef, scrollViewProps } = useFocusedInputScroll();
+  const paddingBottom = SPACING.xl + (hasFooter ? 0 : insets.bottom);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.contentContainer}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      {...scrollViewProps}
+    >
+      <View ref={contentRef} style={[screenStyles.column, styles.content, { paddingBottom }]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 interface ScrollScreenProps extends ScreenLayoutProps {
   /** Stays in place above the content. Usually a `TopBar`. */
   topBar?: ReactNode;
@@ -19,24 +46,10 @@ export function ScrollScreen({
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { contentRef, scrollViewProps } = useFocusedInputScroll();
-  const paddingBottom = SPACING.xl + (screenProps.footer ? 0 : insets.bottom);
-
   return (
     <Screen {...screenProps}>
       {topBar}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.contentContainer}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        {...scrollViewProps}
-      >
-        <View ref={contentRef} style={[screenStyles.column, styles.content, { paddingBottom }]}>
-          {children}
-        </View>
-      </ScrollView>
+      <ScrollBody hasFooter={Boolean(screenProps.footer)}>{children}</ScrollBody>
     </Screen>
   );
 }

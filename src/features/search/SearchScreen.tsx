@@ -4,21 +4,18 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getModuleShortName } from '@/domain/modules/module';
-import { useModules } from '@/features/app-data';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { screenStyles } from '@/ui/Screen';
-import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Screen, screenStyles } from '@/ui/Screen';
+import { ScrollBody } from '@/ui/ScrollScreen';
 import { SearchField } from '@/ui/SearchField';
 
+import { ModuleFilter } from './ModuleFilter';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactElement {
-  const modules = useModules();
   const { goBack } = useAppNavigation();
   const [text, setText] = useState('');
   const [moduleId, setModuleId] = useState<string | null>(null);
@@ -37,27 +34,21 @@ export function SearchScreen(): ReactElement {
         />
         <Button label="Cancel" variant="plain" onPress={goBack} />
       </View>
-      <ChipGroup
-        isScrollable
-        accessibilityLabel="Module"
-        options={[
-          { value: null, label: 'All' },
-          ...modules.map((module) => ({ value: module.id, label: getModuleShortName(module) })),
-        ]}
-        selectedValue={moduleId}
-        onSelect={setModuleId}
-      />
+      <ModuleFilter moduleId={moduleId} onChange={setModuleId} />
     </View>
   );
 
   return (
-    <ScrollScreen topBar={searchBar}>
+    <Screen>
+      {searchBar}
       {query === '' ? (
-        <EmptyState
-          icons={[NotebookTextIcon, SearchIcon, ListChecksIcon]}
-          title="Search every week"
-          message="The first few letters of a word are enough."
-        />
+        <ScrollBody>
+          <EmptyState
+            icons={[NotebookTextIcon, SearchIcon, ListChecksIcon]}
+            title="Search every week"
+            message="The first few letters of a word are enough."
+          />
+        </ScrollBody>
       ) : (
         <SearchResults
           query={query}
@@ -66,7 +57,7 @@ export function SearchScreen(): ReactElement {
           onChangeModule={setModuleId}
         />
       )}
-    </ScrollScreen>
+    </Screen>
   );
 }
 
