@@ -81,4 +81,6 @@ const fonts = Object.values(FONTS).map(({ displayName }) => {
   return { name: displayName, licenseId: 'OFL-1.1', text: readLicenseText(filePath) };
 });
 
-writeGeneratedModule('licenses', { LICENSES_JSON: escapeNonAscii(JSON.stringify({ fonts, libraries })) });
+writeGeneratedModule('licenses', {
+  LICENSES_JSON: escapeNonAscii(JSON.stringify({ fonts, libraries })),
+});

@@ -10,7 +10,11 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(),
 }));
-jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getResolvedSharedPayloadsAsync: jest.fn(), getSharedPayloads: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  clearSharedPayloads: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+}));
 
 const FILE_URI = Platform.select({
   ios: 'file:///group/Week%204.md',
