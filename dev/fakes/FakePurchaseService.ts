@@ -31,13 +31,11 @@ export class FakePurchaseService implements PurchaseService {
   async listProducts(): Promise<StoreProduct[]> {
     await this.connect();
     const { monthly, yearly, yearPass } = this.configuration.productIds;
-    const prices = { [monthly]: 2.99, [yearly]: 19.99, [yearPass]: 17.99 };
-    return Object.entries(prices).map(([productId, price]) => ({
-      productId,
-      price,
-      displayPrice: `£${price}`,
-      currencyCode: 'GBP',
-    }));
+    return [
+      { productId: monthly, displayPrice: '£2.99' },
+      { productId: yearly, displayPrice: '£19.99' },
+      { productId: yearPass, displayPrice: '£17.99' },
+    ];
   }
 
   async purchase(productId: string): Promise<PurchaseResult> {
