@@ -4,11 +4,11 @@ import type { Module } from '../modules/module';
 import { getNextModuleColor } from '../modules/moduleInput';
 import { formatCount } from '../text/formatText';
 import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
+import { findMode } from '../timetable/statistics';
 import { getWeekIndex } from '../timetable/weekIndex';
 
 const MIN_WEEKLY_WEEK_COUNT = 3;
-/** A timetable with more modules is a whole department's, from which the student picks a few. */
-const MAX_SUGGESTED_COUNT = 40;
+const MAX_WEEKLY_MODULE_COUNT = 25;
 /** A personal calendar has thousands of one-off events, and each would be a row to review. */
 const MAX_UNSUGGESTED_COUNT = 150;
 
@@ -22,6 +22,10 @@ export interface DraftModule extends Module {
   classes: DetectedClass[];
 }
 
+function collectWeekIndexes(classes: readonly DetectedClass[]): Set<number> {
+  return new Set(classes.map(({ startsAt }) => getWeekIndex(startsAt)));
+}
+
 /** Returns the `MAX_UNSUGGESTED_COUNT` groups that most resemble modules, in their given order. */
 function limitUnsuggested(groups: readonly DetectedModule[]): DetectedModule[] {
   const rankedGroups = [...groups].sort(
@@ -33,25 +37,40 @@ function limitUnsuggested(groups: readonly DetectedModule[]): DetectedModule[] {
   return groups.filter((group) => listedGroups.has(group));
 }
 
-/** Selects the likely modules that have a class on or after `sinceDate`, and lists them first. */
+/** A whole department's timetable has more modules in one week than a student can take. */
+function isDepartmentTimetable(modules: readonly DetectedModule[]): boolean {
+  const weekIndexes = modules
+    .filter(({ isLikelyModule }) => isLikelyModule)
+    .flatMap(({ classes }) => [...collectWeekIndexes(classes)]);
+  return (findMode(weekIndexes)?.count ?? 0) > MAX_WEEKLY_MODULE_COUNT;
+}
+
+/**
+ * Returns the `detectedModules` that are not in `known`. Selects the likely ones that have a class
+ * on or after `sinceDate`, and lists them first.
+ */
 export function createDraftModules(
   detectedModules: readonly DetectedModule[],
   sinceDate: CalendarDate,
-  existingModules: readonly Module[] = [],
+  known: { modules: readonly Module[]; matchKeys: ReadonlySet<string> } = {
+    modules: [],
+    matchKeys: new Set(),
+  },
 ): DraftModule[] {
   const since = parseCalendarDate(sinceDate);
-  const currentModules = detectedModules.filter(
+  const newModules = detectedModules.filter(({ matchKey }) => !known.matchKeys.has(matchKey));
+  const currentModules = newModules.filter(
     ({ isLikelyModule, classes }) =>
       isLikelyModule && classes.some(({ startsAt }) => startsAt >= since),
   );
-  const suggested = new Set(currentModules.length <= MAX_SUGGESTED_COUNT ? currentModules : []);
-  const unsuggested = limitUnsuggested(detectedModules.filter((module) => !suggested.has(module)));
+  const suggested = new Set(isDepartmentTimetable(detectedModules) ? [] : currentModules);
+  const unsuggested = limitUnsuggested(newModules.filter((module) => !suggested.has(module)));
 
   const draftModules: DraftModule[] = [];
   for (const module of [...suggested, ...unsuggested]) {
     const { matchKey, code, title, classes } = module;
     const isSuggested = suggested.has(module);
-    const color = getNextModuleColor([...existingModules, ...draftModules]);
+    const color = getNextModuleColor([...known.modules, ...draftModules]);
     draftModules.push({
       id: matchKey,
       matchKey,
@@ -78,7 +97,7 @@ export function listDraftClasses(modules: readonly DraftModule[]): TermClass[] {
 
 /** Returns "3 classes a week" if most weeks with classes are consecutive, otherwise the total. */
 export function formatClassFrequency(classes: readonly DetectedClass[]): string {
-  const weekIndexes = new Set(classes.map(({ startsAt }) => getWeekIndex(startsAt)));
+  const weekIndexes = collectWeekIndexes(classes);
   const consecutiveCount = [...weekIndexes].filter((index) => weekIndexes.has(index - 1)).length;
   const isWeekly =
     weekIndexes.size >= MIN_WEEKLY_WEEK_COUNT && consecutiveCount > weekIndexes.size / 2;

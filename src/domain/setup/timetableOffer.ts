@@ -6,7 +6,6 @@ import { deriveTerms } from '../calendar/deriveTerms';
 import type { TermClass } from '../calendar/observeTermDates';
 import { findOverlappingTerm, getTermEndDate, type Term } from '../calendar/term';
 import type { Module } from '../modules/module';
-import type { DetectedModule } from '../timetable/detectedTimetable';
 
 /** The new modules and terms of a snapshot, which need the student's confirmation. */
 export interface TimetableOffer {
@@ -17,7 +16,7 @@ export interface TimetableOffer {
 
 interface OfferInput {
   snapshot: TimetableSnapshot;
-  unknownModules: DetectedModule[];
+  knownMatchKeys: ReadonlySet<string>;
   existingModules: Module[];
   existingClasses: TermClass[];
   terms: Term[];
@@ -29,7 +28,10 @@ interface OfferInput {
 export function createTimetableOffer(input: OfferInput): TimetableOffer {
   const { terms, today } = input;
   const sinceDate = terms[0] && terms[0].startDate < today ? terms[0].startDate : today;
-  const modules = createDraftModules(input.unknownModules, sinceDate, input.existingModules);
+  const modules = createDraftModules(input.snapshot.detected.modules, sinceDate, {
+    modules: input.existingModules,
+    matchKeys: input.knownMatchKeys,
+  });
   const knownTerms = [...terms, ...input.dismissedTerms];
   const newTerms = deriveTerms(
     [...input.existingClasses, ...listDraftClasses(modules)],

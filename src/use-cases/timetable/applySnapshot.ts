@@ -119,7 +119,7 @@ export async function applySnapshot(
 
   return createTimetableOffer({
     snapshot,
-    unknownModules: detected.modules.filter(({ matchKey }) => !moduleIds.has(matchKey)),
+    knownMatchKeys: new Set(moduleIds.keys()),
     existingModules: modules,
     existingClasses: toTermClasses(classes, modules),
     terms,
