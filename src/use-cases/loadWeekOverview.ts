@@ -17,7 +17,7 @@ export interface WeekOverview {
   week: Week;
   notes: NoteSummary[];
   classes: ModuleClass[];
-  /** The modules that get a card: those taught in the week, and any with a note or class in it. */
+  /** The modules that get a card: those taught in the week, and any with a note in it. */
   moduleIds: string[];
 }
 
@@ -28,14 +28,16 @@ export async function loadWeekOverview(
   const weekStart = parseCalendarDate(week.startDate);
   const notes = await listWeekNotes(database, week.id);
   const weekClasses = await listClassesBetween(database, weekStart, addWeeks(weekStart, 1));
-  const termModuleIds =
-    week.isTeaching && week.termId !== null ? await listTermModuleIds(database, week.termId) : [];
-  const activeModuleIds = [...notes, ...weekClasses].map(({ moduleId }) => moduleId);
+  // A module that the student took out of a term has no card, even if its classes remain.
+  const taughtModuleIds =
+    week.isTeaching && week.termId !== null
+      ? await listTermModuleIds(database, week.termId)
+      : weekClasses.map(({ moduleId }) => moduleId);
 
   return {
     week,
     notes,
     classes: weekClasses,
-    moduleIds: [...new Set([...termModuleIds, ...activeModuleIds])],
+    moduleIds: [...new Set([...taughtModuleIds, ...notes.map(({ moduleId }) => moduleId)])],
   };
 }

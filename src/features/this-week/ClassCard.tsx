@@ -22,11 +22,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/loadWeekOverview';
 
 /** The class that is on now or next in the current week. */
-export function ClassCard({
-  overview: { week, classes },
-}: {
-  overview: WeekOverview;
-}): ReactElement | null {
+export function ClassCard({ overview }: { overview: WeekOverview }): ReactElement | null {
   const styles = useStyles();
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
@@ -34,6 +30,8 @@ export function ClassCard({
   const { navigateTo } = useAppNavigation();
   const { openNote } = useNoteNavigation();
   const now = useNow();
+  const { week, moduleIds } = overview;
+  const classes = overview.classes.filter(({ moduleId }) => moduleIds.includes(moduleId));
   const moduleClass = findCurrentOrNextClass(classes, now);
   const module = useModules().find(({ id }) => id === moduleClass?.moduleId);
 

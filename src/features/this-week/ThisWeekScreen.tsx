@@ -43,13 +43,13 @@ export function ThisWeekScreen(): ReactElement | null {
         {isCurrentWeek && <MoveNotices />}
         {isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isCurrentWeek && <ClassCard overview={overview} />}
+        {isCurrentWeek && <OfferBanner />}
         {!week.isTeaching && <NoTeachingState week={week} />}
         {!week.isTeaching && !isAfterLastTerm && <UpcomingExamsSection week={week} />}
         <ModuleGrid overview={overview} />
         {isSplitView && !isNextStepPinned && <NextStepPanel />}
-        {isCurrentWeek && <OfferBanner />}
         <DueTodosSection week={week} />
-        {week.isTeaching && (
+        {(week.isTeaching || classes.length > 0) && (
           <ListGroup>
             <ListRow
               icon={CalendarClockIcon}

@@ -20,10 +20,10 @@ import { Touchable } from '@/ui/Touchable';
 import type { WeekOverview } from '@/use-cases/loadWeekOverview';
 
 /** Returns, for example, "Lecture Thu 14:00": the next of `classes`, or the last if all have ended. */
-function useClassCaption(classes: ModuleClass[]): string {
+function useClassCaption(classes: ModuleClass[]): string | null {
   const { formatWeekday, formatTime } = useDateFormatter();
   const moduleClass = findCurrentOrNextClass(classes, useNow()) ?? classes.at(-1);
-  if (!moduleClass) return 'Nothing written yet';
+  if (!moduleClass) return null;
   const { classType, startsAt } = moduleClass;
   return `${classType ?? 'Class'} ${formatWeekday(startsAt)} ${formatTime(startsAt)}`;
 }
@@ -43,7 +43,9 @@ export function WeekModuleCard({
   const { navigateTo } = useAppNavigation();
   const { openNote, openNoteKey } = useNoteNavigation();
   const classes = overview.classes.filter(({ moduleId }) => moduleId === module.id);
-  const classCaption = useClassCaption(classes);
+  // A week with no classes at all may have no timetable.
+  const emptyCaption = overview.classes.length > 0 ? 'No classes this week' : 'Nothing written yet';
+  const classCaption = useClassCaption(classes) ?? emptyCaption;
   const weekSummary =
     classes.length > 0 ? formatCount(classes.length, 'class', 'classes') : overview.week.label;
 
