@@ -19,12 +19,14 @@ import { TextField } from '@/ui/TextField';
 import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
 
 const INITIAL_MODULE_TEXTS = ['', ''];
 
 export function ManualSetupScreen(): ReactElement {
   const today = useToday();
+  const { isLargeText } = useWindowLayout();
   const { deviceSettings } = useServices();
   const [profile, setProfile] = useState(() =>
     createCalendarProfile({
@@ -44,6 +46,7 @@ export function ManualSetupScreen(): ReactElement {
         name: getDefaultTermName(editedTerm, profile),
       }
     : { ...suggestNextTerm([], profile, today), id: 'first-term' };
+  const exampleText = isLargeText ? 'e.g. Statistics' : 'e.g. ECON201 Microeconomics';
   const termErrors = validateTerm(term, [], today);
 
   /** Keeps one blank field at the end, for the next module. */
@@ -77,7 +80,7 @@ export function ManualSetupScreen(): ReactElement {
           <TextField
             key={index}
             label={`Module ${index + 1}`}
-            placeholder={index === 0 ? 'e.g. ECON201 Microeconomics' : 'Add another'}
+            placeholder={index === 0 ? exampleText : 'Add another'}
             value={text}
             errorMessage={moduleErrors[index]}
             autoCapitalize="words"

@@ -114,7 +114,7 @@ export function CalendarPicker({
   );
 
   return (
-    <ScrollScreen topBar={<TopBar />} footer={footer}>
+    <ScrollScreen hasFooterBorder={candidates.length > 0} topBar={<TopBar />} footer={footer}>
       {renderContent()}
     </ScrollScreen>
   );

@@ -46,7 +46,10 @@ export function WeekTile({
         breakText,
         formatCount(noteColors.length, 'note'),
       ])}
-      style={[styles.tile, week.isTeaching ? { backgroundColor } : styles.nonTeaching]}
+      style={[
+        styles.tile,
+        week.isTeaching ? { backgroundColor } : !isSelected && styles.nonTeaching,
+      ]}
       onPress={onPress}
     >
       <Text variant="section">{week.label}</Text>
@@ -69,7 +72,14 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
-  nonTeaching: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.controlBorder },
+  // The padding makes up for the thinner border, so that the text lines up with its neighbours.
+  nonTeaching: {
+    paddingHorizontal: 11,
+    paddingVertical: SPACING.sm + 1,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.controlBorder,
+  },
   dots: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },
 }));

@@ -21,6 +21,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 
 interface CandidateRowProps {
   candidate: ImportCandidate;
+  /** Shows an exam's own title in full, in place of its module's. */
   isEventTitleShown: boolean;
   onToggle: () => void;
   onOpenModulePicker: () => void;
@@ -39,7 +40,10 @@ export function CandidateRow({
   const module = useModules().find(({ id }) => id === moduleId);
 
   const isExam = assessment.kind === 'exam';
-  const title = isExam ? (module ?? getNewModuleName(assessment)).title : assessment.title;
+  const title =
+    isExam && !isEventTitleShown
+      ? (module ?? getNewModuleName(assessment)).title
+      : assessment.title;
   const bookingText = formatBooking(booking, now, formatter);
   if (status === 'unchanged') {
     return (
@@ -59,21 +63,13 @@ export function CandidateRow({
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        accessibilityLabel={[
-          title,
-          isEventTitleShown && assessment.title,
-          bookingText,
-          previousText,
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityLabel={[title, bookingText, previousText].filter(Boolean).join(', ')}
         style={[styles.toggle, !isLargeText && styles.fill]}
         onPress={onToggle}
       >
         <CheckboxIndicator isChecked={isSelected} />
         <View style={styles.fill}>
-          <Text numberOfLines={2}>{title}</Text>
-          {isEventTitleShown && <Text variant="caption">{assessment.title}</Text>}
+          <Text numberOfLines={isEventTitleShown ? undefined : 2}>{title}</Text>
           <Text variant="caption" color="secondaryText">
             {formatExamTime(parseStart(booking.start), now, formatter)}
           </Text>

@@ -116,6 +116,7 @@ export function ImportReview({
 
   return (
     <Screen
+      hasFooterBorder
       footer={<ImportButton feeds={feeds} candidates={entries.map(({ candidate }) => candidate)} />}
     >
       <TopBar />
@@ -126,7 +127,7 @@ export function ImportReview({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={screenStyles.column}>
+          <View style={[screenStyles.column, styles.header]}>
             <ScreenHeader
               title={title}
               overline={`${formatAssessmentCounts(candidates) || 'Nothing new'} found`}
@@ -138,7 +139,7 @@ export function ImportReview({
                   accessibilityLabel="Your group"
                   options={[...groupNames, null].map((value) => ({
                     value,
-                    label: value ? `Group ${value}` : 'Not sure',
+                    label: value ?? 'Not sure',
                   }))}
                   selectedValue={groupName}
                   onSelect={setGroupName}
@@ -170,6 +171,7 @@ export function ImportReview({
 
 const useStyles = createThemedStyles((palette) => ({
   content: { paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md },
   sectionStart: { paddingTop: SPACING.sm },
   cell: { backgroundColor: palette.surface },
   firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },

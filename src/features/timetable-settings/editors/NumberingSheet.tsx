@@ -111,7 +111,7 @@ function ChipField<Value extends string | number | null>(
 ): ReactElement {
   return (
     <LabeledField label={props.accessibilityLabel}>
-      <ChipGroup {...props} isScrollable />
+      <ChipGroup {...props} />
     </LabeledField>
   );
 }
