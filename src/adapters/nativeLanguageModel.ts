@@ -1,17 +1,24 @@
+import type { AppleFoundationModels } from '@react-native-ai/apple';
 import { Platform } from 'react-native';
 
 import type { LanguageModel } from '@/services/LanguageModel';
 
-// Importing @react-native-ai/apple throws on Android, so it is loaded on demand.
+/** Importing the library throws on Android. Metro omits it there because the branch is dead. */
+async function loadAppleModel(): Promise<typeof AppleFoundationModels | null> {
+  return Platform.OS === 'ios'
+    ? (await import('@react-native-ai/apple')).AppleFoundationModels
+    : null;
+}
+
 export const nativeLanguageModel: LanguageModel = {
   async isAvailable() {
-    if (Platform.OS !== 'ios') return false;
-    const { AppleFoundationModels } = await import('@react-native-ai/apple');
-    return AppleFoundationModels.isAvailable();
+    const model = await loadAppleModel();
+    return model?.isAvailable() ?? false;
   },
   async generateJson({ instructions, prompt, schema }) {
-    const { AppleFoundationModels } = await import('@react-native-ai/apple');
-    const parts = await AppleFoundationModels.generateText(
+    const model = await loadAppleModel();
+    if (!model) throw new Error(`No language model exists on Platform.OS=${Platform.OS}`);
+    const parts = await model.generateText(
       [
         { role: 'system', content: instructions },
         { role: 'user', content: prompt },
