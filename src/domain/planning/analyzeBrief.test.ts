@@ -26,6 +26,10 @@ describe('analyzeBrief', () => {
     });
   });
 
+  it('omits a control character from the title', () => {
+    expect(analyzeLines('# Tariffs\0').title).toBe('Tariffs');
+  });
+
   it('estimates a part from its word count', () => {
     expect(analyzeLines(ESSAY_BRIEF).steps[4]).toMatchObject({
       wordCount: 800,

@@ -26,8 +26,8 @@ const INLINE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\\([.#_$%&-])/g, '$1'],
   [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
   [/&amp;/g, '&'],
-  // Soft hyphens and zero-width characters.
-  [/[\u00ad\u200b\ufeff]/g, ''],
+  // Soft hyphens, zero-width characters, and control characters other than a tab.
+  [/[\u00ad\u200b\ufeff]|(?!\t)\p{Cc}/gu, ''],
 ];
 
 function removeCodeBlocks(lines: readonly string[]): string[] {
