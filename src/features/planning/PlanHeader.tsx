@@ -35,6 +35,6 @@ export function PlanHeader({ title, module, wordCount, dueDate }: PlanHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  header: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -83,7 +83,7 @@ export function ScheduleBanner({
           icon={CircleCheckIcon}
           tone="green"
           title="Every step is done"
-          message="Tick off the assignment to stop its reminders."
+          message="Reminders carry on until it’s handed in."
           action={onComplete && { label: 'I’ve handed it in', onPress: onComplete }}
         />
       );

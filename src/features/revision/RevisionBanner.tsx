@@ -63,8 +63,8 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(true);
   const remainingMinutes = method.durationMinutes - differenceInMinutes(useNow(), startedAt);
   const { isLargeText } = useWindowLayout();
-  // At large sizes the instruction needs the space, and the note repeats the title.
-  const isTitleVisible = isExpanded && !isLargeText;
+  // At large sizes the instruction needs the space of the title and the rating prompt.
+  const areLabelsVisible = isExpanded && !isLargeText;
 
   return (
     <View style={[screenStyles.column, styles.container]}>
@@ -80,7 +80,7 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
                     : 'Time’s up',
                 ])}
               </Text>
-              {isTitleVisible && (
+              {areLabelsVisible && (
                 <Text role="heading" variant="headline" numberOfLines={2}>
                   {topic.heading ?? formatTopicTitle(topic)}
                 </Text>
@@ -94,13 +94,11 @@ function MethodCard({ session }: { session: RevisionSession }): ReactElement {
               onPress={() => setIsExpanded(!isExpanded)}
             />
           </View>
-          {isExpanded && (
-            <>
-              <Text variant="detail">{method.instruction}</Text>
-              <Text variant="caption" weight={600} color="secondaryText" style={styles.question}>
-                Finished? Say how it went
-              </Text>
-            </>
+          {isExpanded && <Text variant="detail">{method.instruction}</Text>}
+          {areLabelsVisible && (
+            <Text variant="caption" weight={600} color="secondaryText" style={styles.question}>
+              Finished? Say how it went
+            </Text>
           )}
         </ScrollView>
         {isExpanded && <RatingButtons {...session} />}

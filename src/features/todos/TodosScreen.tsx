@@ -10,6 +10,7 @@ import {
   type TodoGroupId,
 } from '@/domain/todos/groupTodos';
 import { usePlanNavigation } from '@/features/planning';
+import { useEntitlement } from '@/features/plus';
 import { ReminderBanner } from '@/features/reminder-status';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
@@ -17,6 +18,7 @@ import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Tag } from '@/ui/Tag';
 
 import { TodoEditorSheet } from './editor/TodoEditorSheet';
 import { type TodoSection, TodoSectionList } from './list/TodoSectionList';
@@ -34,6 +36,7 @@ const GROUP_HEADERS: Record<TodoGroupId, Pick<TodoSection, 'title' | 'titleColor
 export function TodosScreen(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
   const { openBriefInput } = usePlanNavigation();
+  const { isPlus } = useEntitlement();
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
@@ -83,6 +86,7 @@ export function TodosScreen(): ReactElement | null {
           icon={ListTreeIcon}
           title="Break it down"
           subtitle="Turn an assignment brief into steps"
+          accessory={isPlus ? undefined : <Tag label="Plus" />}
           onPress={() => openBriefInput()}
         />
         <ListRow

@@ -25,6 +25,7 @@ export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): React
 
   return (
     <ScrollScreen
+      hasFooterBorder
       topBar={<TopBar />}
       footer={<Button label="Plan my steps" isLoading={isPlanning} onPress={onSubmit} />}
     >

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatMinutes, type Substep } from '@/domain/planning/plan';
-import { preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Checkbox } from '@/ui/Checkbox';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 interface SubstepRowProps {
   substep: Substep;
@@ -38,7 +39,7 @@ export function SubstepRow({ substep, isFirst, onToggle }: SubstepRowProps): Rea
         )}
         {title}
         <Text variant="caption" color="secondaryText">
-          {preventDetailBreaks(` · ${formatMinutes(estimatedMinutes)}`)}
+          {` · ${formatMinutes(estimatedMinutes)}`.replaceAll(' ', NO_BREAK_SPACE)}
         </Text>
       </Text>
     </View>
