@@ -7,8 +7,8 @@ import {
   toCalendarDate,
 } from '@/domain/calendar/calendarDate';
 import { applyStepEdit, type StepEdit } from '@/domain/planning/editSteps';
-import { scheduleSteps, shouldIncludeHolidays } from '@/domain/planning/scheduling/scheduleSteps';
 import type { Plan } from '@/domain/planning/plan';
+import { scheduleSteps, shouldIncludeHolidays } from '@/domain/planning/scheduling/scheduleSteps';
 import { moveDeadline } from '@/domain/todos/deadline';
 import type { DeviceServices } from '@/services/Services';
 
