@@ -7,6 +7,7 @@ import { withAndroidBackupRules } from './plugins/withAndroidBackupRules';
 import { withHandledConfigChanges } from './plugins/withHandledConfigChanges';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutReplayedIntent } from './plugins/withoutReplayedIntent';
+import { withSharedTextFiles } from './plugins/withSharedTextFiles';
 import { withShareExtensionName } from './plugins/withShareExtensionName';
 import { releaseConfiguration } from './release.config';
 
@@ -152,6 +153,7 @@ const localPlugins = [
   withHandledConfigChanges,
   withoutPushEntitlement,
   withoutReplayedIntent,
+  withSharedTextFiles,
   withShareExtensionName,
 ];
 
