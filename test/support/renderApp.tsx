@@ -12,7 +12,12 @@ import { createTestServices } from './createTestContext';
 const PHONE_WINDOW = { width: 390, height: 844 };
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Query results and animation frames set state between a test's steps, outside its act() calls.
 notifyManager.setNotifyFunction((notify) => act(notify));
+const requestFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => act(() => void callback(time)));
 
 afterEach(() => act(() => void toast.dismiss()));
 
