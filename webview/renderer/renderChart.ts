@@ -31,7 +31,9 @@ function renderLegend(chart: Chart): string {
     const swatch = `<span class="chart-swatch" style="background:${getSeriesColor(index)}"></span>`;
     return `<span>${swatch}${escapeHtml(name)}${detail ? ` <b>${escapeHtml(detail)}</b>` : ''}</span>`;
   });
-  return `<div class="chart-legend" aria-hidden="true">${entries.join('')}</div>`;
+  // Other charts have the headings on their axes.
+  const title = chart.type === 'pie' ? `<strong>${escapeHtml(chart.title)}</strong>` : '';
+  return `<div class="chart-legend" aria-hidden="true">${title}${entries.join('')}</div>`;
 }
 
 function renderPlot(chart: Chart, containerWidth: number): string {

@@ -17,7 +17,6 @@ export type TableAction =
   | 'addColumnBefore'
   | 'addColumnAfter'
   | 'deleteColumn'
-  | 'goToPreviousCell'
   /** Adds a row when the selection is in the last cell. */
   | 'goToNextCell'
   | 'deleteTable';

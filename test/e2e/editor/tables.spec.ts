@@ -41,6 +41,24 @@ test.describe('tables', () => {
     });
   }
 
+  const EXPECTED_TYPED_ROWS = {
+    addRowBefore: ['Price|Coffee', '|x', '£2|90', '£3|72'],
+    addRowAfter: ['Price|Coffee', '£2|90', '|x', '£3|72'],
+    addColumnBefore: ['Price||Coffee', '£2|x|90', '£3||72'],
+    addColumnAfter: ['Price|Coffee|', '£2|90|x', '£3|72|'],
+  };
+  for (const [action, expected] of Object.entries(EXPECTED_TYPED_ROWS)) {
+    test(`puts the caret in the new cell after ${action}`, async ({ editor }) => {
+      await editor.openNote(TABLE_MARKDOWN);
+      await editor.moveCaretAfter('90');
+
+      await editor.runCommand({ type: 'editTable', action });
+      await editor.typeText('x');
+
+      expect(await getRowTexts(editor)).toEqual(expected);
+    });
+  }
+
   test('makes the new first row the headings', async ({ editor }) => {
     await editor.openNote(TABLE_MARKDOWN);
     await editor.moveCaretAfter('Price');
@@ -168,6 +186,24 @@ test.describe('charts', () => {
     await page.getByRole('button', { name: 'Chart type: Bar' }).click();
 
     expect(await editor.getMessages('chartMenuRequested')).toEqual([{ chartType: 'bar' }]);
+  });
+
+  test('stays in view when its menu shortens the page', async ({ editor, page }) => {
+    await editor.openNote([CHARTED_TABLE], { shouldFocus: false });
+    await page.clock.install({ time: 0 });
+    await page.clock.pauseAt(60_000);
+
+    await page.getByRole('button', { name: 'Chart type: Bar' }).click();
+    await page.setViewportSize({ width: 390, height: 400 });
+    await page.clock.resume();
+
+    await expect(editor.note.locator('.chart')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('titles a pie with the column headings', async ({ editor }) => {
+    await editor.openNote([{ ...TABLE, attrs: { chartType: 'pie' } }]);
+
+    await expect(editor.note.getByText('Coffee by Price')).toBeVisible();
   });
 
   test('changes the type of the chart whose button was tapped', async ({ editor, page }) => {

@@ -1,5 +1,5 @@
 import type { Editor } from '@tiptap/core';
-import { Selection } from '@tiptap/pm/state';
+import { Selection, type Transaction } from '@tiptap/pm/state';
 import {
   addRow,
   isInTable,
@@ -14,9 +14,33 @@ import type { TableAction } from '@/domain/bridge/editorCommand';
 
 import { moveCaretToParagraph } from './insertBlocks';
 
+type CellDirection = [axis: 'horiz' | 'vert', step: 1 | -1];
+
+const NEW_CELL_DIRECTIONS: Partial<Record<TableAction, CellDirection>> = {
+  addRowBefore: ['vert', -1],
+  addRowAfter: ['vert', 1],
+  addColumnBefore: ['horiz', -1],
+  addColumnAfter: ['horiz', 1],
+};
+
+/** Puts the caret at the end of the cell beside the one at `cellPosition`, if there is one. */
+function moveCaretToAdjacentCell(
+  transaction: Transaction,
+  cellPosition: number,
+  direction: CellDirection,
+): Transaction {
+  const $cell = nextCell(transaction.doc.resolve(cellPosition), ...direction);
+  if (!$cell?.nodeAfter) return transaction;
+  const $cellEnd = transaction.doc.resolve($cell.pos + $cell.nodeAfter.nodeSize);
+  return transaction.setSelection(Selection.near($cellEnd, -1));
+}
+
 export function runTableAction(editor: Editor, action: TableAction): void {
   if (!isInTable(editor.state)) return;
   const isApplied = editor.commands[action]();
+  const direction = NEW_CELL_DIRECTIONS[action];
+  const { state, dispatch } = editor.view;
+  if (direction) dispatch(moveCaretToAdjacentCell(state.tr, selectionCell(state).pos, direction));
   if (isApplied) return;
 
   if (action === 'goToNextCell') editor.chain().addRowAfter().goToNextCell().run();
@@ -45,11 +69,6 @@ export function goToCellBelow({ state, dispatch }: EditorView): boolean {
   }
 
   if (isLastRow) addRow(transaction, rect, bottom);
-  const $cellBelow = nextCell(transaction.doc.resolve(selectionCell(state).pos), 'vert', 1);
-  if ($cellBelow?.nodeAfter) {
-    const $cellEnd = transaction.doc.resolve($cellBelow.pos + $cellBelow.nodeAfter.nodeSize);
-    transaction.setSelection(Selection.near($cellEnd, -1));
-  }
-  dispatch(transaction);
+  dispatch(moveCaretToAdjacentCell(transaction, selectionCell(state).pos, ['vert', 1]));
   return true;
 }

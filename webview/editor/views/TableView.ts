@@ -15,6 +15,8 @@ import { findAncestor } from '../documentQueries';
 
 /** Drawing a chart takes longer than a keystroke may, so it waits for a pause in typing. */
 const RENDER_DELAY_MS = 150;
+/** By then the chart menu has opened and shortened the page. */
+const MENU_OPENING_DELAY_MS = 400;
 
 /** A table that scrolls sideways, with its live chart below. */
 export class TableView implements NodeView {
@@ -114,5 +116,6 @@ export class TableView implements NodeView {
     if (!this.props.view.editable || !this.chartType) return;
     this.selectTable();
     this.props.channel.send({ type: 'chartMenuRequested', chartType: this.chartType });
+    window.setTimeout(() => this.chart.scrollIntoView({ block: 'nearest' }), MENU_OPENING_DELAY_MS);
   }
 }

@@ -58,6 +58,12 @@
   min-height: 30px;
 }
 
+.chart-legend strong {
+  width: 100%;
+  color: var(--color-text);
+  font-weight: 600;
+}
+
 .chart-swatch {
   display: inline-block;
   width: 0.7em;
