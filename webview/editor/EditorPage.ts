@@ -11,7 +11,7 @@ import { EditorInstance } from './EditorInstance';
 import { findText, moveActiveMatch } from './plugins/find';
 import { setSelfTest } from './plugins/selfTest';
 import { setTodoTags } from './plugins/todoTags';
-import { preventFocusZoom, revealEditingPosition, revealHeading, setBottomInset } from './viewport';
+import { preventFocusZoom, revealEditingPosition, revealHeading, setCaretMargin } from './viewport';
 import { addPressListener, createElement } from './views/elements';
 import { HeaderView } from './views/HeaderView';
 import { applyAppearance } from '../renderer/pageStyles';
@@ -25,6 +25,9 @@ const COMPOSITION_ENDING_TYPES = new Set<AppMessage['type']>([
   'focus',
   'setSelfTest',
 ]);
+
+/** Long enough for the browser to paint a frame. */
+const FIRST_PAINT_DELAY_MS = 50;
 
 /** Builds the page once, and shows one note after another in it as the app's messages direct. */
 export class EditorPage {
@@ -48,7 +51,7 @@ export class EditorPage {
 
   start(): void {
     const { view } = this.editor;
-    setBottomInset(view, 0);
+    setCaretMargin(view);
     preventFocusZoom();
     window.visualViewport?.addEventListener('resize', () => revealEditingPosition(view));
     window.addEventListener('error', (event) =>
@@ -86,15 +89,13 @@ export class EditorPage {
       case 'command':
         return instance.runCommand(message.command);
       case 'focus':
-        return instance.focus(message.position);
+        return instance.focus('selection');
       case 'blur':
         return view.dom.blur();
       case 'setHeader':
         return this.header.update(message.header);
       case 'setAppearance':
         return this.setAppearance(message.appearance);
-      case 'setBottomInset':
-        return setBottomInset(view, message.height);
       case 'setTodoTags':
         return setTodoTags(view, message.tags);
       case 'setSelfTest':
@@ -124,6 +125,14 @@ export class EditorPage {
     if (message.headingText) revealHeading(view, message.headingText);
     if (message.shouldFocus) this.instance.focus('end');
     if (message.findText) findText(view, message.findText);
+    const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;
+    if (opensAtTop) this.deferLaterBlocks();
+  }
+
+  /** Shows the top of the note before the browser lays out the rest. */
+  private deferLaterBlocks(): void {
+    this.root.classList.add('is-opening');
+    setTimeout(() => this.root.classList.remove('is-opening'), FIRST_PAINT_DELAY_MS);
   }
 
   private closeNote(): void {
@@ -132,6 +141,7 @@ export class EditorPage {
     this.instance.close();
     this.instance = null;
     this.root.hidden = true;
+    this.root.classList.remove('is-opening');
     this.resources.cancelRequests();
     this.channel.send({ type: 'closed' });
   }

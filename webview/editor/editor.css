@@ -43,6 +43,10 @@ button,
   outline: none;
 }
 
+.is-opening .note:not(:focus) > :nth-child(n + 25) {
+  display: none !important;
+}
+
 body {
   position: relative;
 }

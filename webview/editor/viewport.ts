@@ -43,30 +43,21 @@ export function revealHeading(view: EditorView, text: string): void {
  * Returns true if the caret needs no scrolling. It takes one measurement, whereas ProseMirror
  * measures every ancestor on each keystroke, which only a table's sideways scrolling requires.
  */
-function isCaretInView({ state }: EditorView, margin: { top: number; bottom: number }): boolean {
+function isCaretInView({ state }: EditorView): boolean {
   if (!state.selection.empty || findAncestor(state.selection, 'table')) return false;
   const viewport = window.visualViewport;
   const caret = window.getSelection()?.getRangeAt(0).getBoundingClientRect();
   if (!viewport || !caret) return false;
-  return caret.top >= margin.top && caret.bottom <= viewport.height - margin.bottom;
+  return caret.top >= CARET_MARGIN && caret.bottom <= viewport.height - CARET_MARGIN;
 }
 
-/** `height` is the part of the page, in CSS pixels, that a sheet or keyboard covers. */
-export function setBottomInset(view: EditorView, height: number): void {
-  const margin = {
-    top: CARET_MARGIN,
-    right: CARET_MARGIN,
-    bottom: CARET_MARGIN + height,
-    left: CARET_MARGIN,
-  };
-  document.body.style.paddingBottom = `${height}px`;
-  document.documentElement.style.scrollPaddingBlock = `${margin.top}px ${margin.bottom}px`;
+export function setCaretMargin(view: EditorView): void {
+  document.documentElement.style.scrollPaddingBlock = `${CARET_MARGIN}px`;
   view.setProps({
-    scrollMargin: margin,
-    scrollThreshold: { ...margin, left: 0, right: 0 },
-    handleScrollToSelection: () => isCaretInView(view, margin),
+    scrollMargin: CARET_MARGIN,
+    scrollThreshold: { top: CARET_MARGIN, right: 0, bottom: CARET_MARGIN, left: 0 },
+    handleScrollToSelection: isCaretInView,
   });
-  revealEditingPosition(view);
 }
 
 /** iOS zooms in on focused text under 16 px, which would push the ends of lines off the screen. */

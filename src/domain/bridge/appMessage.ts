@@ -54,13 +54,12 @@ export type AppMessageBody =
   /** Applied once per `editId`, outside undo history. Acknowledged in `change.appliedEditIds`. */
   | { type: 'applyEdit'; editId: number; edit: NoteEdit }
   | { type: 'command'; command: EditorCommand }
-  | { type: 'focus'; position: 'selection' | 'end' }
+  /** Opens the keyboard at the selection. */
+  | { type: 'focus' }
   /** Hides the keyboard. The selection is kept for later commands. */
   | { type: 'blur' }
   | { type: 'setHeader'; header: NoteHeader }
   | { type: 'setAppearance'; appearance: NoteAppearance }
-  /** The height, in points, of any sheet or keyboard that covers the bottom of the page. */
-  | { type: 'setBottomInset'; height: number }
   | { type: 'setTodoTags'; tags: TodoTag[] }
   /** "Test yourself": the note is read-only, and each heading's section is hidden until tapped. */
   | { type: 'setSelfTest'; isEnabled: boolean }

@@ -59,7 +59,7 @@ export function createPane(
     sendCommand: (command) => getEditor()?.sendCommand(command),
     focusEditor() {
       requestPageFocus();
-      getEditor()?.sendMessage({ type: 'focus', position: 'selection' });
+      getEditor()?.sendMessage({ type: 'focus' });
     },
     togglePanel: (panel) =>
       store.setState((state) => ({ panel: state.panel === panel ? null : panel })),

@@ -70,7 +70,7 @@ test('shows every block where it is without virtualization', async ({ editor, pa
   await page.evaluate(() => document.fonts.ready);
   const expectedViewports = await readViewports(editor);
 
-  await editor.sendMessage({ type: 'focus', position: 'selection' });
+  await editor.sendMessage({ type: 'focus' });
   await expect(editor.note.locator('> :nth-child(3)')).toBeHidden();
 
   expect(await readViewports(editor)).toEqual(expectedViewports);
@@ -139,6 +139,28 @@ test.describe('while writing in the middle of a long note', () => {
     await page.keyboard.insertText('elastic');
 
     expect(await editor.getMarkdown()).toContain('Paragraph 150.elastic\n');
+  });
+
+  test('hides no more of the earlier text during a composition', async ({ editor, page }) => {
+    await editor.composeText('ela');
+    await waitForFrames(page);
+
+    await expect(page.getByText('Paragraph 130.')).toBeVisible();
+  });
+
+  test('hides the blocks outside the viewport after a keystroke', async ({ editor, page }) => {
+    await editor.typeText('a');
+
+    await expect(page.getByText('Paragraph 130.')).toBeHidden();
+  });
+
+  test('renders more blocks when a touch may start a scroll', async ({ editor, page }) => {
+    await editor.typeText('a');
+    await waitForFrames(page);
+
+    await editor.note.dispatchEvent('pointerdown');
+
+    await expect(page.getByText('Paragraph 130.')).toBeVisible();
   });
 
   test('keeps every line that the browser inserts before the editor reads the change', async ({

@@ -14,8 +14,9 @@ import { setStylesheet } from '../../renderer/pageStyles';
 import { isFindActive } from '../plugins/find';
 import { isSelfTestActive } from '../plugins/selfTest';
 
-/** At least this many CSS pixels stay rendered above and below the viewport. */
-const OVERSCAN = 600;
+/** The least distance, in CSS pixels, that stays rendered above and below the viewport. */
+const SCROLLING_OVERSCAN = 800;
+const TYPING_OVERSCAN = 50;
 /** A stylesheet hides the blocks, because ProseMirror reverts changes to its own elements. */
 const STYLESHEET_ID = 'hidden-blocks';
 
@@ -42,9 +43,9 @@ function hasSameBlockIndexes(previous: EditorState, next: EditorState): boolean 
 }
 
 /** The bounds move in steps, so that most scroll events leave the stylesheet unchanged. */
-function getRenderedBounds(viewportTop: number): VerticalBounds {
-  const stepTop = Math.floor(viewportTop / OVERSCAN) * OVERSCAN;
-  return { top: stepTop - OVERSCAN, bottom: stepTop + window.innerHeight + 2 * OVERSCAN };
+function getRenderedBounds(viewportTop: number, overscan: number): VerticalBounds {
+  const stepTop = Math.floor(viewportTop / overscan) * overscan;
+  return { top: stepTop - overscan, bottom: stepTop + window.innerHeight + 2 * overscan };
 }
 
 /**
@@ -55,21 +56,25 @@ function getRenderedBounds(viewportTop: number): VerticalBounds {
 export class BlockVirtualizer {
   /** Each includes the margin above the block. An edited block is a new node, so it has none. */
   private readonly blockHeights = new WeakMap<Node, number>();
-  private renderedBounds = getRenderedBounds(0);
+  private readonly abortController = new AbortController();
+  private overscan = SCROLLING_OVERSCAN;
+  private renderedBounds: VerticalBounds = { top: 0, bottom: Infinity };
   private hiddenRanges: HiddenRange[] = [];
   private isEnabled = true;
   private frameId = 0;
 
   constructor(private readonly editor: Editor) {
     editor.on('beforeTransaction', this.handleTransaction);
-    window.addEventListener('scroll', this.scheduleUpdate);
-    window.addEventListener('resize', this.scheduleUpdate);
+    const options = { passive: true, signal: this.abortController.signal };
+    window.addEventListener('scroll', this.scheduleUpdate, options);
+    window.addEventListener('resize', this.scheduleUpdate, options);
+    window.addEventListener('pointerdown', () => this.setOverscan(SCROLLING_OVERSCAN), options);
+    window.addEventListener('wheel', () => this.setOverscan(SCROLLING_OVERSCAN), options);
   }
 
   destroy(): void {
     this.editor.off('beforeTransaction', this.handleTransaction);
-    window.removeEventListener('scroll', this.scheduleUpdate);
-    window.removeEventListener('resize', this.scheduleUpdate);
+    this.abortController.abort();
     cancelAnimationFrame(this.frameId);
     this.setEnabled(false);
   }
@@ -82,17 +87,27 @@ export class BlockVirtualizer {
   /** Runs before the view updates, because the browser cannot put the caret in a hidden block. */
   private readonly handleTransaction = (event: EditorEvents['beforeTransaction']): void => {
     const { editor, transaction, nextState } = event;
+    if (transaction.docChanged) this.setOverscan(TYPING_OVERSCAN);
     if (transaction.docChanged && hasSameBlockIndexes(editor.state, nextState)) return;
     this.hideBlocks(nextState);
     this.scheduleUpdate();
   };
+
+  private setOverscan(overscan: number): void {
+    if (overscan === this.overscan) return;
+    this.overscan = overscan;
+    this.scheduleUpdate();
+  }
 
   private readonly scheduleUpdate = (): void => {
     cancelAnimationFrame(this.frameId);
     this.frameId = requestAnimationFrame(() => {
       const { view } = this.editor;
       const noteTop = view.dom.getBoundingClientRect().top;
-      this.renderedBounds = getRenderedBounds(-noteTop);
+      const bounds = getRenderedBounds(-noteTop, this.overscan);
+      // Hiding earlier text would change the offsets of the word that the keyboard is composing.
+      if (view.composing) bounds.top = Math.min(bounds.top, this.renderedBounds.top);
+      this.renderedBounds = bounds;
       if (view.hasFocus()) this.measureBlocks(noteTop);
       this.hideBlocks(view.state);
     });
