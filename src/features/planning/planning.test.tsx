@@ -52,6 +52,12 @@ describe('Break it down', () => {
     expect(screen.getByText('Add the date it’s due.')).toBeOnTheScreen();
   });
 
+  it('says beside its button why nothing was planned', async () => {
+    await submitBrief('Write an essay on tariffs.');
+
+    expect(screen.getByText('Check the due date first.')).toBeOnTheScreen();
+  });
+
   it('unmounts the extractor on Cancel', async () => {
     const { user } = await attachFile();
 

@@ -1,11 +1,13 @@
 import PenOffIcon from 'lucide-react-native/icons/pen-off';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { WritingRequestError } from '@/domain/planning/pastedBriefErrors';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 
 import { AssignmentFields } from './AssignmentFields';
@@ -19,16 +21,24 @@ interface BriefFormProps {
 }
 
 export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): ReactElement {
-  const { source, sourceError, setSource } = form;
+  const { source, sourceError, detailErrors, setSource } = form;
   const isRefused = sourceError instanceof WritingRequestError;
   const errorMessage = sourceError?.userMessage;
 
+  // On a small screen the invalid field and its own message are out of view.
+  const footer = (
+    <>
+      {Object.keys(detailErrors).length > 0 && (
+        <Text variant="caption" color="danger" style={styles.error}>
+          {detailErrors.title ? 'The assignment needs a name.' : 'Check the due date first.'}
+        </Text>
+      )}
+      <Button label="Plan my steps" isLoading={isPlanning} onPress={onSubmit} />
+    </>
+  );
+
   return (
-    <ScrollScreen
-      hasFooterBorder
-      topBar={<TopBar />}
-      footer={<Button label="Plan my steps" isLoading={isPlanning} onPress={onSubmit} />}
-    >
+    <ScrollScreen hasFooterBorder topBar={<TopBar />} footer={footer}>
       <ScreenHeader
         title="Break it down"
         description="Turn a brief into small steps across your weeks. It’s all done on this device."
@@ -50,3 +60,5 @@ export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): React
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ error: { textAlign: 'center' } });
