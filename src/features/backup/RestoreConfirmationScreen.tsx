@@ -53,6 +53,7 @@ export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }):
   return (
     <ScrollScreen
       topBar={<TopBar />}
+      hasFooterBorder
       footer={<Button label={buttonLabel} onPress={restoreAction.run} />}
     >
       <ScreenHeader
