@@ -6,6 +6,7 @@ import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 
 import type { Database } from '../Database';
 import { assertSupportedVersion } from '../migrate';
+import { compactSearchIndex } from '../noteSearch';
 import { openDatabase } from '../openDatabase';
 import { drawingElements } from '../schema/drawings';
 import { noteVersions } from '../schema/notes';
@@ -25,8 +26,9 @@ export async function runWithSnapshot<Result>(
   }
 }
 
-export function writeSnapshot(database: Database, path: string): Promise<void> {
-  return database.runExclusive((connection) => connection.writeSnapshot(path));
+export async function writeSnapshot(database: Database, path: string): Promise<void> {
+  await compactSearchIndex(database);
+  await database.runExclusive((connection) => connection.writeSnapshot(path));
 }
 
 export async function eraseDeviceState(snapshot: Database): Promise<void> {

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import { listDeletedItems } from '@/database/deletedItems';
 import { setDeviceState } from '@/database/deviceState';
 import { modules } from '@/database/schema/modules';
 import { getSettings } from '@/database/settings';
@@ -8,6 +9,8 @@ import { ECONOMICS_KEY, LAW_KEY, openInEditor, saveNoteText } from '@test/suppor
 
 import { createBackupFile } from './exportBackup';
 import { exportDatabaseFiles } from './exportDatabaseFiles';
+import { purgeDeletedItems } from '../deleted-items/deletedItems';
+import { deleteNote } from '../notes/deleteNote';
 
 const MARKDOWN_PATH = 'notes/01 Microeconomics/2027-02-01 Week 4.md';
 
@@ -57,6 +60,17 @@ it('includes text that autosave has not yet stored', async () => {
   const entries = await exportEntries(context);
 
   expect(strFromU8(entries[MARKDOWN_PATH])).toContain('and supply');
+});
+
+it('leaves no word of a permanently deleted note in the file', async () => {
+  const context = await createPopulatedContext();
+  await saveNoteText(context, LAW_KEY, 'xylophone');
+  await deleteNote(context, LAW_KEY);
+  await purgeDeletedItems(context, await listDeletedItems(context.database));
+
+  const entries = await exportEntries(context);
+
+  expect(strFromU8(entries['notes.db'], true).includes('xylophone')).toBe(false);
 });
 
 it('leaves no trace of device state in the file', async () => {
