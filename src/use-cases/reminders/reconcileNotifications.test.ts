@@ -48,6 +48,18 @@ describe('reconcileNotifications', () => {
     ]);
   });
 
+  it('skips a reminder whose time passes during the run', async () => {
+    await addTodo(context, ASSIGNMENT);
+    notifications.listPendingNotifications = async () => {
+      context.services.clock.setCurrentTime(new Date(2027, 1, 13));
+      return [];
+    };
+
+    await reconcileNotifications(context);
+
+    expect(await getStatus()).toBe('upToDate');
+  });
+
   it('gives the time and room on the day before an exam', async () => {
     await insertTestExam(context);
 

@@ -24,7 +24,7 @@ async function applySchedule(
   context: AppContext,
   state: ReconcilerState,
 ): Promise<SchedulingStatus> {
-  const { notifications: service } = context.services;
+  const { notifications: service, clock } = context.services;
   const { notifications, recentlyDueIds } = await loadNotificationSchedule(context);
   const pendingNotifications = await service.listPendingNotifications();
 
@@ -44,7 +44,11 @@ async function applySchedule(
     pendingNotifications.some(
       (pending) => pending.id === id && pending.title === title && pending.body === body,
     );
-  const missingNotifications = notifications.filter((notification) => !isPending(notification));
+  // The app may have been suspended since the schedule was loaded, and iOS rejects a past time.
+  const now = clock.getCurrentTime();
+  const missingNotifications = notifications.filter(
+    (notification) => notification.fireAt > now && !isPending(notification),
+  );
   await waitForAll(
     missingNotifications.map((notification) => service.scheduleNotification(notification)),
   );
