@@ -1,7 +1,6 @@
 import { File } from 'expo-file-system';
 import {
   clearSharedPayloads,
-  getResolvedSharedPayloadsAsync,
   getSharedPayloads,
   shareAsync,
   type SharePayload,
@@ -15,33 +14,26 @@ import { resolveUri } from './filePaths';
 import { isFileUrl, isShareUrl, subscribeToIncomingUrls, takePendingUrl } from './incomingUrls';
 import { deleteIfPresent } from './nativeFileStorage';
 
-function createFilePayload(uri: string, mimeType: string, name?: string | null): SharedPayload {
+function createFilePayload(uri: string, mimeType: string | null): SharedPayload {
   const file = new File(uri);
-  return { kind: 'file', uri, fileName: name ?? file.name, mimeType, byteCount: file.size || null };
+  // `name` is the end of the URI, which many Android providers make an id.
+  const isUnnamedPdf = mimeType === 'application/pdf' && !file.name.toLowerCase().endsWith('.pdf');
+  const fileName = isUnnamedPdf ? 'Shared document.pdf' : file.name;
+  return { kind: 'file', uri, fileName, mimeType, byteCount: file.size || null };
 }
 
-/**
- * Returns the names of Android's shared documents by URI, which often ends in an id. Resolving a
- * shared link would fetch it, but an intent that holds a document holds no link.
- */
-async function readDocumentNames(payloads: SharePayload[]): Promise<Map<string, string | null>> {
-  const hasDocument = payloads.some(({ shareType }) => shareType === 'file');
-  if (Platform.OS !== 'android' || !hasDocument) return new Map();
-  const resolvedPayloads = await getResolvedSharedPayloadsAsync();
-  return new Map(resolvedPayloads.map(({ value, originalName }) => [value, originalName]));
-}
-
-function convertPayload(
-  { shareType, value, mimeType = 'text/plain' }: SharePayload,
-  documentNames: Map<string, string | null>,
-): SharedPayload {
+function convertPayload({
+  shareType,
+  value,
+  mimeType = 'text/plain',
+}: SharePayload): SharedPayload {
   // Android also labels text without a scheme, such as "example.com", as a URL.
   if (shareType === 'url') {
     return value.includes('://') ? { kind: 'url', url: value } : { kind: 'text', text: value };
   }
   // Android labels a text file, such as Markdown, as text, with its URI as the value.
   if (shareType === 'text' && !value.startsWith('content://')) return { kind: 'text', text: value };
-  return createFilePayload(value, mimeType, documentNames.get(value));
+  return createFilePayload(value, mimeType);
 }
 
 export function createNativeShare(): ShareService {
@@ -74,9 +66,8 @@ export function createNativeShare(): ShareService {
             deleteIfPresent(new File(uri));
         }
       };
-      const documentNames = await readDocumentNames(payloads);
       return [
-        ...payloads.map((payload) => convertPayload(payload, documentNames)),
+        ...payloads.map(convertPayload),
         ...openedFileUris.map((uri) => createFilePayload(uri, 'text/markdown')),
       ];
     },
