@@ -130,6 +130,18 @@ describe('known match keys', () => {
     expect(listMatchKeys(events, ['title:optics'])).toEqual(['title:optics']);
   });
 
+  it('prevent a last class with an exam word in its name from becoming an exam', () => {
+    const events = [buildCalendarEvent('Clinical Examination')];
+
+    expect(detectTimetable(events, new Set(['title:clinicalexamination'])).exams).toEqual([]);
+  });
+
+  it.each(['Optics final exam', 'Optics - Exam'])('do not hide the exam "%s"', (title) => {
+    const { exams } = detectTimetable([buildCalendarEvent(title)], new Set(['title:optics']));
+
+    expect(exams).toMatchObject([{ title }]);
+  });
+
   it('do not absorb a new module whose name contains a known one', () => {
     const events = buildEventSeries({
       title: 'Optics: Lasers - Lecture',

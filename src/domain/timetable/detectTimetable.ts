@@ -38,7 +38,10 @@ function identifyEvents(
   const sortedEvents = mergeDuplicates(events).sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
-  const classifiedEvents = classifyEvents(learnClassTypes(parseEvents(sortedEvents)));
+  const classifiedEvents = classifyEvents(
+    learnClassTypes(parseEvents(sortedEvents)),
+    knownMatchKeys,
+  );
   const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
   const identifiedEvents = assignLetterCodes(identifyModules(codedEvents, knownMatchKeys));
   return inferExams(identifiedEvents, knownMatchKeys);

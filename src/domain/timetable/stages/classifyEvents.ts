@@ -4,6 +4,7 @@ import { memoizeByKey } from '../memoizeByKey';
 import { RECURRING_WEEK_COUNT } from '../statistics';
 import { listKeywordSegments, type ParsedEvent } from './parseEvents';
 import type { Segment } from '../text/parseText';
+import { getTitleMatchKey } from '../text/toComparisonKey';
 import { TEST_CLASS_TYPE } from '../vocabulary/classTypes';
 import {
   COURSEWORK_WORDS,
@@ -79,7 +80,11 @@ function getNoteKey({ source }: ParsedEvent, { text }: Segment): string {
 }
 
 /** Returns the segments whose keywords count. Those in a module's name or a topic do not. */
-function listDescriptors(event: ParsedEvent, isRecurring: (text: string) => boolean): Segment[] {
+function listDescriptors(
+  event: ParsedEvent,
+  isRecurring: (text: string) => boolean,
+  isKnownName: (text: string) => boolean,
+): Segment[] {
   const nameSegments = [...event.title.segments, ...event.moduleField.segments];
   const isDeclaredClass = [...nameSegments, ...event.typeField.segments].some(
     ({ name, classType }) => !name && classType !== null && classType !== TEST_CLASS_TYPE,
@@ -87,7 +92,7 @@ function listDescriptors(event: ParsedEvent, isRecurring: (text: string) => bool
   const isName = ({ name, text, words }: Segment): boolean =>
     name !== '' &&
     hasClassDuration(event) &&
-    (isDeclaredClass || isRecurring(text)) &&
+    (isDeclaredClass || isRecurring(text) || isKnownName(text)) &&
     KIND_KEYWORDS.getValue(words) === null;
   return [
     ...nameSegments.filter((segment) => !isName(segment)),
@@ -153,12 +158,16 @@ function createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): (text: stri
 }
 
 /** Stage 3: separates classes from exams, deadlines and markers. `events` are in start order. */
-export function classifyEvents(events: readonly ParsedEvent[]): ClassifiedEvent[] {
+export function classifyEvents(
+  events: readonly ParsedEvent[],
+  knownMatchKeys: ReadonlySet<string> = new Set(),
+): ClassifiedEvent[] {
   const isRecurring = createRecurrenceTest(events.filter(hasClassDuration));
+  const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
   const getKeyword = memoizeByKey(findKeyword);
 
   function getKind(event: ParsedEvent): EventKind {
-    const descriptors = listDescriptors(event, isRecurring);
+    const descriptors = listDescriptors(event, isRecurring, isKnownName);
     const keywords = descriptors.map(getKeyword).filter((value) => value !== null);
     const [keyword] = keywords;
     if (keywords.includes('cancellation') || keyword === 'nonTeaching') return 'marker';

@@ -5,7 +5,7 @@ import { findMode } from '../statistics';
 import { type CodedEvent, getFirstName } from './selectCodes';
 import { selectCodeTitles } from './selectCodeTitles';
 import { selectUncodedNames } from './selectUncodedNames';
-import { toComparisonKey } from '../text/toComparisonKey';
+import { getTitleMatchKey, toComparisonKey } from '../text/toComparisonKey';
 import { splitWords } from '../vocabulary/Vocabulary';
 
 export interface IdentifiedEvent extends CodedEvent {
@@ -18,10 +18,6 @@ const MAX_TITLE_WORD_COUNT = 10;
 const MAX_SEARCHED_WORD_COUNT = 30;
 /** Splits "AB105" into its subject and its number. */
 const CODE_PARTS_PATTERN = /^(\D*)(.*)$/;
-
-function getTitleMatchKey(title: string): string {
-  return `title:${toComparisonKey(title)}`;
-}
 
 /** Maps a code that joins two cross-listed subjects, "ABCD105", to the "AB105" of the same name. */
 function findJointCodes(events: readonly CodedEvent[]): Map<string | null, string | null> {

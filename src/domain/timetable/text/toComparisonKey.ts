@@ -7,3 +7,7 @@ const INSIGNIFICANT_PATTERN = /[^\p{L}\p{M}\p{Nl}\d+#]/gu;
 export function toComparisonKey(text: string): string {
   return foldText(text).replace(INSIGNIFICANT_PATTERN, '');
 }
+
+export function getTitleMatchKey(title: string): string {
+  return `title:${toComparisonKey(title)}`;
+}
