@@ -32,7 +32,7 @@ async function selectThickPen(page) {
   await selectRadio(page, 'Thick');
 }
 
-test.describe('an empty Pad', () => {
+test.describe('an empty drawing', () => {
   test.beforeEach(async ({ page, openScenario }) => {
     await openScenario('mid-term,plus');
     await openPad(page, 'Cognition');
@@ -131,7 +131,7 @@ test.describe('an empty Pad', () => {
   });
 });
 
-test.describe('a Pad with a line', () => {
+test.describe('a drawing with a line', () => {
   test.beforeEach(async ({ page, openScenario }) => {
     await openScenario('mid-term,plus');
     await openPad(page, 'Cognition');

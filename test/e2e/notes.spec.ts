@@ -126,7 +126,7 @@ test.describe('a written note', () => {
     await openNote(page, 'Microeconomics');
   });
 
-  test('puts a deleted table back in its position on Undo', async ({ page }) => {
+  test('restores a deleted table to its position on Undo', async ({ page }) => {
     await getEditor(page).getByText('72').click();
 
     await pressExactButtons(page, 'Delete table', 'Undo');
@@ -150,7 +150,7 @@ test.describe('a written note', () => {
     await expect(page.getByRole('radio', { name: 'Whole note' })).toBeChecked();
   });
 
-  test('returns on Undo after it is deleted', async ({ page }) => {
+  test('is restored by Undo after deletion', async ({ page }) => {
     await pressExactButtons(page, 'More', 'Delete note');
     await expect(getCard(page, 'Microeconomics')).toContainText('Start this note');
 
@@ -168,7 +168,7 @@ test.describe('a written note', () => {
     await expect(getEditorFrame(page).locator('body')).toContainText(/Cognition.*Key ideas/s);
   });
 
-  test('shows a tick made in the to-do list on its checkbox', async ({ page }) => {
+  test('checks the checkbox of a to-do completed in the list', async ({ page }) => {
     await getEditor(page).getByText('Read chapter 5').click();
     await pressExactButtons(page, 'Make a to-do', 'Add to-do');
     await getEditor(page).locator('.todo-tag').waitFor();

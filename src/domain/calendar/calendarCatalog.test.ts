@@ -16,8 +16,14 @@ describe('getCalendarCatalog', () => {
     );
   });
 
-  it('has 111 universities with distinct ids', () => {
-    expect(new Set(universities.map(({ id }) => id)).size).toBe(111);
+  it('has 111 universities', () => {
+    expect(universities).toHaveLength(111);
+  });
+
+  it('gives each university a distinct id', () => {
+    const ids = universities.map(({ id }) => id);
+
+    expect([...new Set(ids)]).toEqual(ids);
   });
 
   it('has three clinical patterns', () => {

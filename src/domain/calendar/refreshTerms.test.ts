@@ -27,7 +27,7 @@ describe('refreshTerms', () => {
     expect(applySync([autumn], [buildTerm('2026-10-26', 2)])).toEqual([autumn]);
   });
 
-  it('adopts only the breaks that lie ahead', () => {
+  it('adopts only future breaks', () => {
     const derivedTerm = { ...autumn, breakStartDates: ['2026-10-12', '2026-11-09'] };
 
     expect(applySync([autumn], [derivedTerm])[0].breakStartDates).toEqual(['2026-11-09']);

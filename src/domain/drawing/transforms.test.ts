@@ -19,8 +19,12 @@ it('stops a move at the top left corner', () => {
   expect(moveBounds(-999, -999)).toMatchObject({ x: 0, y: 0 });
 });
 
-it('stops a move at the right edge but not at the bottom', () => {
-  expect(moveBounds(9000, 9000)).toMatchObject({ x: 520, y: 9100 });
+it('stops a move at the right edge', () => {
+  expect(moveBounds(9000, 9000).x).toBe(520);
+});
+
+it('does not limit a downward move', () => {
+  expect(moveBounds(9000, 9000).y).toBe(9100);
 });
 
 it('resizes from the top left corner', () => {

@@ -15,7 +15,7 @@ async function renderReview(scenario = addSampleCalendars) {
 }
 
 describe('the review screen', () => {
-  it('leaves out an unticked module', async () => {
+  it('omits an unchecked module', async () => {
     const user = await renderReview();
 
     await user.press(screen.getByRole('checkbox', { name: 'Cognition' }));
@@ -73,7 +73,7 @@ describe('set-up without calendar access', () => {
     expect(await screen.findByRole('checkbox', { name: /^UCL Timetable/ })).toBeChecked();
   });
 
-  it('works from an .ics file', async () => {
+  it('creates the modules of an .ics file', async () => {
     const { services, user } = await renderApp({ scenario: scenarios['onboarding-denied'] });
     const event = buildIcsEvent(
       'SUMMARY:MATH101 Algebra Lecture',
@@ -88,7 +88,7 @@ describe('set-up without calendar access', () => {
     expect(await screen.findByRole('button', { name: /^Algebra note/ })).toBeOnTheScreen();
   });
 
-  it('works by hand', async () => {
+  it('numbers the weeks from a manually entered start date', async () => {
     const { user } = await renderApp();
     await pressAppButtons(user, 'Set up by hand');
 

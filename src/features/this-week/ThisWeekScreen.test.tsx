@@ -18,7 +18,7 @@ async function renderWeek(editTimetable) {
   await findButton(/^Statistics note/);
 }
 
-it('hides a module that has classes but was taken out of the term', async () => {
+it('hides a module that has classes but was removed from the term', async () => {
   await renderWeek(async (context) => {
     const { moduleId } = await findNoteKey(context, 'ECON201');
     await setModuleTermIds(context.database, moduleId, []);

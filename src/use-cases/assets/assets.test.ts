@@ -80,7 +80,7 @@ describe('importing', () => {
   it('leaves no file when the row cannot be written', async () => {
     context.services.sqlDriver.failures.inject('write');
 
-    await expect(importTestImage(context)).rejects.toThrow();
+    await expect(importTestImage(context)).rejects.toThrow('Failed query');
 
     expect(await listAssetFiles()).toEqual([]);
   });

@@ -46,6 +46,8 @@ it('undoes one eraser gesture in one step', () => {
 });
 
 it('records no undo step for an erase that touches nothing', () => {
+  editor.eraseAlongSegment(parsePoints('500,500 600,500'), 5);
+
   editor.commitErase();
 
   expect(editor.store.getState().canUndo).toBe(false);
@@ -78,15 +80,21 @@ it('keeps the latest 200 undo steps', () => {
   expect(editor.store.getState().elementCount).toBe(3);
 });
 
-it('selects an offset copy after duplicating', () => {
-  editor.selectInRect(UPPER_AREA);
+describe('duplicateSelection', () => {
+  beforeEach(() => {
+    editor.selectInRect(UPPER_AREA);
+    editor.duplicateSelection();
+  });
 
-  editor.duplicateSelection();
+  it('deselects the original', () => {
+    expect(getStaticIds()).toEqual(['upper', 'lower']);
+  });
 
-  expect(getStaticIds()).toEqual(['upper', 'lower']);
-  expect(editor.store.getState().selection.elements).toMatchObject([
-    { points: parsePoints('132,132 232,132') },
-  ]);
+  it('selects an offset copy', () => {
+    expect(editor.store.getState().selection.elements).toMatchObject([
+      { points: parsePoints('132,132 232,132') },
+    ]);
+  });
 });
 
 it('grows the page below a new stroke', () => {

@@ -96,13 +96,13 @@ describe('a first import', () => {
     expect(await listExams(context.database)).toMatchObject([{ module: { code: 'ECON201' } }]);
   });
 
-  it('leaves out an earlier exam period', async () => {
+  it('omits an earlier exam period', async () => {
     await importFile([{}, { uid: 'b', start: '20260512T093000' }]);
 
     expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 12, 9, 30)]);
   });
 
-  it('leaves out a personal event', async () => {
+  it('omits a personal event', async () => {
     await importFile([{}, { uid: 'b', title: 'Dentist', start: '20270113T150000' }]);
 
     expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 12, 9, 30)]);

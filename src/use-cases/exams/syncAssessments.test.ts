@@ -161,7 +161,7 @@ describe('an imported exam calendar', () => {
     expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 14, 14)]);
   });
 
-  it('is still followed after a rename', async () => {
+  it('is still synced after a rename', async () => {
     await syncExamCalendar([MOVED_EXAM], { ...EXAM_CALENDAR, title: 'Finals' });
 
     expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 14, 14)]);
@@ -197,7 +197,7 @@ describe('an imported exam calendar', () => {
     expect(await listExams(context.database)).toMatchObject([{ location: 'Great Hall, seat 41' }]);
   });
 
-  it('keeps an exam whose event has gone', async () => {
+  it('keeps an exam whose event was removed', async () => {
     await syncExamCalendar([]);
 
     expect(await listExamStarts(context)).toEqual([new Date(2027, 0, 12, 9, 30)]);

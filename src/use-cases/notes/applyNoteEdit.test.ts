@@ -155,7 +155,7 @@ describe('a checkbox linked to a to-do', () => {
     page = await openInEditor(context, ECONOMICS_KEY);
   });
 
-  it('completes the to-do when ticked', async () => {
+  it('completes the to-do when checked', async () => {
     page.spliceBlocks(0, 1, [buildTaskList(true)]);
 
     await flushOpenNote(context);
@@ -163,7 +163,7 @@ describe('a checkbox linked to a to-do', () => {
     expect((await getTodoRow()).completedAt).toEqual(new Date(2027, 1, 3, 10, 24));
   });
 
-  it('keeps an outside tick through a save of the unticked copy', async () => {
+  it('stays checked after an external edit when the stale copy is saved', async () => {
     const { noteId } = await getTodoRow();
     page.typeParagraph('Typed');
     page.suspend();
@@ -191,7 +191,7 @@ describe('a checkbox linked to a to-do', () => {
     expect(await getTodoRow()).toMatchObject({ noteId: null, deletedAt: null });
   });
 
-  it('leaves the to-do completed when an unticked version is restored', async () => {
+  it('leaves the to-do completed when an unchecked version is restored', async () => {
     const [version] = await listNoteVersions(context.database, ECONOMICS_KEY);
     page.spliceBlocks(0, 1, [buildTaskList(true)]);
 

@@ -29,7 +29,7 @@ describe('a deleted note', () => {
     noteId = await deleteNote(context, ECONOMICS_KEY);
   });
 
-  it('leaves its week', async () => {
+  it('is omitted from the notes of its week', async () => {
     expect(await listWeekNotes(context.database, 'week-4')).toEqual([]);
   });
 
@@ -87,10 +87,18 @@ describe('a deleted table', () => {
     expect(await listUndoEntries(context.database)).toEqual([]);
   });
 
-  it('is restored once, at the end of its note', async () => {
+  it('is restored at the end of its note', async () => {
     await closeOpenNote(context);
 
     await restoreUndoEntry(context, 'deletion');
+
+    expect(await getBlockTypes()).toEqual(['paragraph', 'table']);
+  });
+
+  it('is not duplicated by a second restore', async () => {
+    await closeOpenNote(context);
+    await restoreUndoEntry(context, 'deletion');
+
     await restoreUndoEntry(context, 'deletion');
 
     expect(await getBlockTypes()).toEqual(['paragraph', 'table']);

@@ -87,11 +87,11 @@ describe('completeSetup', () => {
     expect(await listModuleCodes(context)).toEqual(['MATH101']);
   });
 
-  it('stores nothing when a write fails', async () => {
+  it('stores nothing when a statement fails partway', async () => {
     const draft = await createFileDraft(context);
     context.services.sqlDriver.failures.inject('statement', { skipCount: 20, failureCount: 1 });
 
-    await expect(completeSetup(context, draft)).rejects.toThrow();
+    await expect(completeSetup(context, draft)).rejects.toThrow('Failed query');
 
     expect(await listTerms(context.database)).toEqual([]);
   });

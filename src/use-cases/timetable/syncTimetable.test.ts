@@ -120,7 +120,7 @@ describe('a sync of known modules', () => {
     expect(await results[queryIndex].value).toHaveLength(10);
   });
 
-  it('keeps the student’s name for a module', async () => {
+  it('keeps the student’s code for a module', async () => {
     const module = await findModuleByCode(context, 'ECON201');
     await editModule(context, module.id, { ...module, code: 'Micro', termIds: [] });
 
@@ -129,7 +129,7 @@ describe('a sync of known modules', () => {
     expect(await listModuleCodes(context)).toEqual(['Micro', 'LAW204']);
   });
 
-  it('keeps a module out of a term that the student took it from', async () => {
+  it('keeps a module out of a term that the student removed it from', async () => {
     const module = await findModuleByCode(context, 'ECON201');
     const [term] = await listTerms(context.database);
     await editModule(context, module.id, { ...module, termIds: [] });
@@ -194,7 +194,7 @@ describe('a sync with new modules and terms', () => {
     expect((await syncEvents(context)).offer).toMatchObject({ modules: [], terms: [] });
   });
 
-  it('suggests a module that set-up left unticked once it has current classes', async () => {
+  it('suggests a module that set-up left unselected once it has current classes', async () => {
     const ethicsEvents = buildWeeklyEvents('PHIL220 Ethics Lecture', '2026-01-13T09:00', 10);
     const retakeEvents = buildWeeklyEvents('PHIL220 Ethics Lecture', '2027-01-12T09:00', 10);
     const retakeContext = await createTimetableContext([...ethicsEvents, ...autumnEvents]);

@@ -11,13 +11,13 @@ async function renderOffers() {
   return user;
 }
 
-it('ticks every group’s sitting until the student picks a group', async () => {
+it('checks every group’s sitting until a group is selected', async () => {
   await renderOffers();
 
   expect(screen.getAllByRole('checkbox', { name: /Group/, checked: true })).toHaveLength(3);
 });
 
-it('ticks only the sitting of the picked group', async () => {
+it('checks only the sitting of the selected group', async () => {
   const user = await renderOffers();
 
   await user.press(screen.getByRole('radio', { name: 'B' }));
