@@ -69,7 +69,7 @@ export const SearchResults = memo(function SearchResults({
   const listRef = useRef<FlashListRef<NoteSearchResult>>(null);
   const { results, suggestions, hasMoreResults, loadMoreResults } = useNoteSearch(query, moduleId);
   const todos = useMatchingTodos(query, moduleId) ?? [];
-  useEffect(() => listRef.current?.scrollToTop(), [query, moduleId]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, moduleId]);
   if (!results) return null;
 
   if (results.length === 0 && todos.length === 0) {
