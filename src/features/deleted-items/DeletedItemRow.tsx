@@ -9,15 +9,14 @@ import TableIcon from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
 import { formatWeekTitle } from '@/domain/calendar/week';
-import { countRemainingDays, type DeletedItem } from '@/domain/deleted-items/deletedItem';
+import type { DeletedItem } from '@/domain/deleted-items/deletedItem';
 import { getAssetId } from '@/domain/document/nodeAttributes';
 import { getModuleShortName } from '@/domain/modules/module';
-import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
+import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/features/app-data';
 import { Thumbnail, useAssetWithFile } from '@/features/pictures';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
-import { useNow } from '@/ui/TimeProvider';
 
 const KIND_DISPLAYS: Record<DeletedItem['kind'], { icon: IconComponent; label?: string }> = {
   module: { icon: BookOpenIcon, label: 'Module, with its notes' },
@@ -49,7 +48,6 @@ export function DeletedItemRow({
 }): ReactElement {
   const module = useModules().find(({ id }) => id === item.moduleId);
   const week = useWeeks().find(({ id }) => id === item.weekId);
-  const remainingDayCount = countRemainingDays(item.deletedAt, useNow());
 
   return (
     <ListRow
@@ -61,7 +59,6 @@ export function DeletedItemRow({
         module && getModuleShortName(module),
         KIND_DISPLAYS[item.kind].label,
         week && formatWeekTitle(week),
-        preventDetailBreaks(`${formatCount(remainingDayCount, 'day')} left`),
       ])}
       accessory={item.node?.type === 'image' && <DeletedPicture assetId={getAssetId(item.node)} />}
       onPress={onPress}

@@ -4,7 +4,12 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
-import { type DeletedItem, RETENTION_DAY_COUNT } from '@/domain/deleted-items/deletedItem';
+import { groupByKey } from '@/domain/collections';
+import {
+  countRemainingDays,
+  type DeletedItem,
+  RETENTION_DAY_COUNT,
+} from '@/domain/deleted-items/deletedItem';
 import { formatCount } from '@/domain/text/formatText';
 import { useAction } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
@@ -15,7 +20,9 @@ import { ListGroup } from '@/ui/ListGroup';
 import { MenuSheet } from '@/ui/MenuSheet';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
+import { useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { purgeDeletedItems, restoreDeletedItem } from '@/use-cases/deleted-items/deletedItems';
 
@@ -25,6 +32,7 @@ import { useDeletedItems } from './useDeletedItems';
 const RETENTION_TEXT = `Anything you delete stays here for ${RETENTION_DAY_COUNT} days.`;
 
 export function DeletedItemsScreen(): ReactElement | null {
+  const now = useNow();
   const items = useDeletedItems();
   const [selectedItem, setSelectedItem] = useState<DeletedItem | null>(null);
   const [itemsToPurge, setItemsToPurge] = useState<DeletedItem[] | null>(null);
@@ -42,6 +50,7 @@ export function DeletedItemsScreen(): ReactElement | null {
   if (!items) return null;
 
   const hasItems = items.length > 0;
+  const itemsByDayCount = groupByKey(items, ({ deletedAt }) => countRemainingDays(deletedAt, now));
   return (
     <ScrollScreen
       topBar={
@@ -59,11 +68,15 @@ export function DeletedItemsScreen(): ReactElement | null {
     >
       <ScreenHeader title="Recently deleted" description={hasItems ? RETENTION_TEXT : undefined} />
       {hasItems ? (
-        <ListGroup>
-          {items.map((item) => (
-            <DeletedItemRow key={item.id} item={item} onPress={() => setSelectedItem(item)} />
-          ))}
-        </ListGroup>
+        [...itemsByDayCount].map(([dayCount, sectionItems]) => (
+          <Section key={dayCount} title={`${formatCount(dayCount, 'day')} left`}>
+            <ListGroup>
+              {sectionItems.map((item) => (
+                <DeletedItemRow key={item.id} item={item} onPress={() => setSelectedItem(item)} />
+              ))}
+            </ListGroup>
+          </Section>
+        ))
       ) : (
         <EmptyState
           icons={[NotebookTextIcon, TrashIcon, ImageIcon]}

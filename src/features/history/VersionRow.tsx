@@ -24,8 +24,9 @@ function describeChange({ version, previousVersion, isCurrent }: VersionRowProps
   if (isCurrent) return { label: 'Current', tone: 'accent' };
   if (!previousVersion) return { label: 'Oldest', tone: 'slate' };
   const addedWordCount = version.wordCount - previousVersion.wordCount;
-  if (addedWordCount > 0) return { label: `${addedWordCount} added`, tone: 'green' };
-  if (addedWordCount < 0) return { label: `${-addedWordCount} removed`, tone: 'danger' };
+  const difference = formatCount(Math.abs(addedWordCount), 'word');
+  if (addedWordCount > 0) return { label: `+${difference}`, tone: 'green' };
+  if (addedWordCount < 0) return { label: `−${difference}`, tone: 'danger' };
   return { label: 'Edited', tone: 'slate' };
 }
 

@@ -11,7 +11,6 @@ import { getUserMessage } from '@/domain/UserFacingError';
 import { useAppContext } from '@/features/app-data';
 import type { PickedFile } from '@/services/FilePicker';
 import { EmptyState } from '@/ui/EmptyState';
-import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -23,6 +22,7 @@ import {
   readFileSnapshot,
 } from '@/use-cases/timetable/readTimetable';
 
+import { ReadingState } from './ReadingState';
 import { SetupAlternatives } from './SetupAlternatives';
 import { SetupReview } from './SetupReview';
 
@@ -52,7 +52,7 @@ export function SetupReviewScreen({
   if (isPending) {
     return (
       <ScrollScreen topBar={<TopBar />}>
-        <LoadingState label="Reading your timetable…" />
+        <ReadingState />
       </ScrollScreen>
     );
   }

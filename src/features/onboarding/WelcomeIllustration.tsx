@@ -55,7 +55,10 @@ export function WelcomeIllustration(): ReactElement {
           <ThemeContext value={{ ...theme, fontScale: 1 }}>
             {EXAMPLE_CARDS.map(({ style, ...card }) => (
               <View key={card.overline} style={[styles.card, style]}>
-                <ModuleCard {...card} />
+                <ModuleCard
+                  {...card}
+                  style={{ borderWidth: 1, borderColor: theme.palette.border }}
+                />
               </View>
             ))}
           </ThemeContext>
@@ -68,5 +71,5 @@ export function WelcomeIllustration(): ReactElement {
 
 const styles = StyleSheet.create({
   viewport: { alignItems: 'center', justifyContent: 'center' },
-  card: { position: 'absolute', width: 176, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
+  card: { position: 'absolute', width: 178, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
 });

@@ -23,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
     onSuccess: () => navigateTo('SetupCalendars'),
   });
 
-  const footer = (
+  const buttons = (
     <>
       <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
       <View style={isShortWindow && styles.buttonRow}>
@@ -38,7 +38,7 @@ export function WelcomeScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen footer={!isLargeText && buttons}>
       <View style={styles.content}>
         {!isLargeText && <WelcomeIllustration />}
         <Text role="heading" variant="largeTitle" style={styles.heading}>
@@ -48,12 +48,13 @@ export function WelcomeScreen(): ReactElement {
           Connect your timetable and every module gets a note for every teaching week.
         </Text>
         <View style={styles.privacy}>
-          <IconTile icon={LockIcon} tone="green" />
+          {!isLargeText && <IconTile icon={LockIcon} tone="green" />}
           <Text variant="section" weight={400} style={styles.privacyText}>
             No account. Your timetable and notes stay on this device.
           </Text>
         </View>
       </View>
+      {isLargeText && <View>{buttons}</View>}
     </ScrollScreen>
   );
 }

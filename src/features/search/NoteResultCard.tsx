@@ -14,6 +14,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 
 export function NoteResultCard({
@@ -22,6 +23,7 @@ export function NoteResultCard({
   result: NoteSearchResult;
 }): ReactElement | null {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   const { openNote } = useNoteNavigation();
   const { formatDayMonthYear } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
@@ -55,7 +57,7 @@ export function NoteResultCard({
             {weekTitle}
           </Text>
         </View>
-        <Text variant="section" weight={400} numberOfLines={3}>
+        <Text variant="section" weight={400} numberOfLines={isLargeText ? 6 : 3}>
           {snippet.map(({ text, isMatch }, index) => (
             <Text
               key={index}

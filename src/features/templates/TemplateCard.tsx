@@ -1,3 +1,4 @@
+import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,11 +7,12 @@ import { joinDetails } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 
-const PREVIEW_HEADING_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 interface TemplateCardProps {
   template: NoteTemplate;
@@ -27,7 +29,10 @@ export function TemplateCard({
 }: TemplateCardProps): ReactElement {
   const styles = useStyles();
   const { tint } = useTheme().palette.tones[tone];
-  const omittedCount = template.sections.length - PREVIEW_HEADING_COUNT;
+  const { sections } = template;
+  const visibleSections =
+    sections.length > MAX_LINE_COUNT ? sections.slice(0, MAX_LINE_COUNT - 1) : sections;
+  const omittedCount = sections.length - visibleSections.length;
 
   return (
     <Touchable
@@ -39,14 +44,10 @@ export function TemplateCard({
         <Text variant="section" style={styles.name}>
           {template.name}
         </Text>
-        {isLocked && (
-          <Text variant="tag" color={tone}>
-            Plus
-          </Text>
-        )}
+        {isLocked && <Icon icon={LockIcon} color={tone} size={14} />}
       </View>
       <View style={styles.headings}>
-        {template.sections.slice(0, PREVIEW_HEADING_COUNT).map(([heading]) => (
+        {visibleSections.map(([heading]) => (
           <Text key={heading} variant="caption" numberOfLines={2}>
             {heading}
           </Text>

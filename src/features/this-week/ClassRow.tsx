@@ -35,36 +35,50 @@ export function ClassRow({
   if (!module) return null;
 
   const detail = joinDetails([classType ?? 'Class', location]);
+  const timeRange = `${formatTime(startsAt)} to ${formatTime(endsAt)}`;
+  const tags = (isOverlapping || isInProgress) && (
+    <View style={styles.tags}>
+      {isOverlapping && <Tag label="Clash" tone="danger" />}
+      {isInProgress && <Tag label="Now" tone={module.color} />}
+    </View>
+  );
   return (
     <Touchable
       accessibilityLabel={joinDetails([
         module.title,
-        `${formatTime(startsAt)} to ${formatTime(endsAt)}`,
+        timeRange,
         detail,
         isInProgress && 'Now',
         isOverlapping && 'Clash',
       ])}
       accessibilityHint="Opens the note"
-      style={[styles.row, isLargeText && styles.stackedRow]}
+      style={styles.row}
       onPress={() => openNote({ moduleId, weekId }, { shouldFocus: isInProgress })}
     >
-      <View style={styles.times}>
-        <Text variant="section">{formatTime(startsAt)}</Text>
-        <Text variant="caption" color="secondaryText">
-          {formatTime(endsAt)}
-        </Text>
-      </View>
+      {!isLargeText && (
+        <View style={styles.times}>
+          <Text variant="section">{formatTime(startsAt)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {formatTime(endsAt)}
+          </Text>
+        </View>
+      )}
       <View style={[styles.colorBar, { backgroundColor: palette.tones[module.color].color }]} />
-      <View style={!isLargeText && styles.labels}>
+      <View style={styles.labels}>
+        {isLargeText && (
+          <Text variant="caption" weight={600} color={module.color}>
+            {timeRange}
+          </Text>
+        )}
         <Text weight={600} numberOfLines={2}>
           {module.title}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText">
           {detail}
         </Text>
+        {isLargeText && tags}
       </View>
-      {isOverlapping && <Tag label="Clash" tone="danger" />}
-      {isInProgress && <Tag label="Now" tone={module.color} />}
+      {!isLargeText && tags}
     </Touchable>
   );
 }
@@ -77,8 +91,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.sm },
   times: { minWidth: 46 },
-  colorBar: { minWidth: 4, minHeight: 4, alignSelf: 'stretch', borderRadius: RADIUS.full },
+  colorBar: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.full },
   labels: { flex: 1 },
+  tags: { alignItems: 'flex-start', gap: SPACING.xs },
 });

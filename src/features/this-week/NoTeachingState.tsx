@@ -23,7 +23,7 @@ function useNextTeachingMessage(week: Week): string | undefined {
   const dateText = formatLongDate(parseCalendarDate(nextWeek.startDate));
   return nextWeek.termId === week.termId
     ? `Classes start again on ${dateText}.`
-    : `${nextWeek.termName} starts on ${dateText}.`;
+    : `Next term starts on ${dateText}.`;
 }
 
 export function NoTeachingState({ week }: { week: Week }): ReactElement {

@@ -11,6 +11,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
 import { useToday } from '@/ui/TimeProvider';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -34,6 +35,7 @@ export function ThisWeekScreen(): ReactElement | null {
   const { week, classes } = overview;
   const isCurrentWeek = week.id === currentWeek.id;
   const isAfterLastTerm = isCurrentWeek && today > getWeekEndDate(week);
+  const moduleGrid = <ModuleGrid overview={overview} />;
 
   return (
     <WeekSwipeArea selection={selection}>
@@ -46,7 +48,11 @@ export function ThisWeekScreen(): ReactElement | null {
         {isCurrentWeek && <OfferBanner />}
         {!week.isTeaching && <NoTeachingState week={week} />}
         {!week.isTeaching && !isAfterLastTerm && <UpcomingExamsSection week={week} />}
-        <ModuleGrid overview={overview} />
+        {isAfterLastTerm && week.isTeaching ? (
+          <Section title="Last week of term">{moduleGrid}</Section>
+        ) : (
+          moduleGrid
+        )}
         {isSplitView && !isNextStepPinned && <NextStepPanel />}
         <DueTodosSection week={week} />
         {(week.isTeaching || classes.length > 0) && (
@@ -54,7 +60,9 @@ export function ThisWeekScreen(): ReactElement | null {
             <ListRow
               icon={CalendarClockIcon}
               title="Timetable"
-              value={formatCount(classes.length, 'class', 'classes')}
+              value={
+                classes.length > 0 ? formatCount(classes.length, 'class', 'classes') : 'No classes'
+              }
               onPress={() => navigateTo('Timetable', { weekId: week.id })}
             />
           </ListGroup>

@@ -59,7 +59,7 @@ export function TimetableScreen({ route }: ScreenProps<'Timetable'>): ReactEleme
         <EmptyState
           icons={[ClockIcon, CalendarDaysIcon, MapPinIcon]}
           title="No classes this week"
-          message="Classes and rooms come from your timetable."
+          message="Expecting some? Check your calendars."
           action={{ label: 'Timetable settings', onPress: () => navigateTo('TimetableSettings') }}
         />
       )}

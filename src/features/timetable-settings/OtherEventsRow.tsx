@@ -2,6 +2,7 @@ import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
+import { Footnote } from '@/ui/Footnote';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 
@@ -24,6 +25,7 @@ export function OtherEventsRow({ offer }: { offer: TimetableOffer }): ReactEleme
       />
       {isSheetOpen && (
         <Sheet title="Other events" onClose={closeSheet}>
+          <Footnote>These didn’t look like modules. Tick any that are.</Footnote>
           <OfferForm offer={offer} onConfirmed={closeSheet} />
         </Sheet>
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { getCalendarCatalog } from '@/domain/calendar/calendarCatalog';
 import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
@@ -66,6 +66,7 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
       onClose={onClose}
     >
       <ChipField
+        isScrollable
         accessibilityLabel="Weeks start on"
         options={WEEKDAY_OPTIONS}
         selectedValue={numbering.firstWeekday}
@@ -88,7 +89,7 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
           <ListGroup>
             <SwitchRow
               title="Keep counting across terms"
-              subtitle="Numbers restart each academic year"
+              subtitle="Until the academic year ends"
               isOn={numbering.isContinuous}
               onChange={(isContinuous) => changeNumbering({ isContinuous })}
             />
@@ -107,7 +108,7 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
 }
 
 function ChipField<Value extends string | number | null>(
-  props: SelectionProps<Value>,
+  props: ComponentProps<typeof ChipGroup<Value>>,
 ): ReactElement {
   return (
     <LabeledField label={props.accessibilityLabel}>

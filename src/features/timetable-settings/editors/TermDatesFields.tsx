@@ -78,7 +78,7 @@ export function TermDatesFields({
         />
         {labelStyle !== 'iso' && (
           <StepperRow
-            title="Count from"
+            title="First week number"
             value={weeks.find(({ number }) => number !== null)?.number ?? 1}
             {...WEEK_NUMBER_RANGE}
             onChange={(firstWeekNumber) => onChange({ ...term, firstWeekNumber })}
