@@ -20,6 +20,26 @@ const RECALL_TABLE = `## Words recalled
 | 10 | 15 | 8 |
 | 20 | 14 | 6 |`;
 
+const STRATEGY_TABLE = `## How the class revises
+
+| Strategy | Students |
+| --- | --- |
+| Rereading | 42 |
+| Flashcards | 27 |
+| Past papers | 19 |
+| Mind maps | 12 |`;
+
+const SCORE_TABLE = `## Recall scores
+
+| Participant | Score |
+| --- | --- |
+| A | 42 |
+| B | 51 |
+| C | 55 |
+| D | 58 |
+| E | 63 |
+| F | 69 |`;
+
 const THEORIST_TABLE = `## Models of memory
 
 | Model | Authors |
@@ -86,6 +106,8 @@ async function seedNoteWithAssets(context: ScenarioContext): Promise<Asset> {
 
 export const scenarios: ScenarioMap = {
   'note-table': createCognitionScenario(RECALL_TABLE),
+  'note-category-table': createCognitionScenario(STRATEGY_TABLE),
+  'note-sample-table': createCognitionScenario(SCORE_TABLE),
   'note-text-table': createCognitionScenario(THEORIST_TABLE),
   'note-pictures': async (context) => {
     await seedNoteWithAssets(context);

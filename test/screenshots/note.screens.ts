@@ -93,6 +93,12 @@ defineScreenStates('note', [
       (page) => selectChart(page, label),
     ),
   ),
+  buildState('chart-pie-categories', 'note-category-table', 'Cognition', (page) =>
+    selectChart(page, 'Pie'),
+  ),
+  buildState('chart-histogram-sample', 'note-sample-table', 'Cognition', (page) =>
+    selectChart(page, 'Histogram'),
+  ),
   buildState('chart-refused', 'note-text-table', 'Cognition', (page) => selectChart(page, 'Bar')),
   buildState('picture', 'note-pictures', 'Cognition'),
   buildState('picture-viewer', 'note-pictures', 'Cognition', openPicture),
@@ -130,7 +136,6 @@ defineScreenStates('note', [
     await typeWithFailingWrites(page);
     await pressExactButtons(page, 'Back');
   }),
-  { name: 'none-selected', scenario: 'mid-term', viewport: { width: 1180, height: 820 } },
 ]);
 
 defineScreenStates('templates', [

@@ -57,6 +57,15 @@ defineScreenStates('onboarding-review', [
   buildState('which-week', [...TO_REVIEW, 'Set this week’s number'], 'onboarding-mid-term-feed'),
   buildSearchState('university-search', 'london'),
   buildSearchState('university-not-listed', 'Bologna'),
+  {
+    name: 'term-patterns',
+    scenario: 'first-run',
+    async prepare(page) {
+      await pressButtons(page, [...TO_REVIEW, 'Change university']);
+      await page.getByRole('radio', { name: 'Term pattern' }).click();
+      await page.getByText('Your university').scrollIntoViewIfNeeded();
+    },
+  },
   buildState('edit-term', [...TO_REVIEW, 'Autumn']),
   buildState('edit-module', [...TO_REVIEW, 'Edit Statistics']),
 ]);

@@ -7,6 +7,7 @@ async function enterQuery(page, query) {
 
 defineScreenStates('search', [
   { name: 'results', scenario: 'mid-term', prepare: (page) => enterQuery(page, 'elastic') },
+  { name: 'todo-results', scenario: 'mid-term', prepare: (page) => enterQuery(page, 'chapter') },
   { name: 'before-typing', scenario: 'mid-term', prepare: (page) => enterQuery(page, '') },
   { name: 'no-results', scenario: 'mid-term', prepare: (page) => enterQuery(page, 'elastisity') },
 ]);

@@ -31,10 +31,26 @@ defineScreenStates('this-week', [
 defineScreenStates('timetable', [
   { name: 'week', scenario: 'mid-term', prepare: openTimetable },
   { name: 'overlapping', scenario: 'timetable-overlapping', prepare: openTimetable },
+  {
+    name: 'overlapping-large-text',
+    scenario: 'large-text,timetable-overlapping',
+    async prepare(page) {
+      await openTimetable(page);
+      await page.getByText('Clash').first().scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'none', scenario: 'week-no-modules', prepare: openTimetable },
 ]);
 
 defineScreenStates('module', [
   { name: 'notes', scenario: 'mid-term', prepare: openModule },
+  {
+    name: 'todos-and-exams',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await openModule(page);
+      await page.getByText('Microeconomics exam').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'no-notes', scenario: 'week-no-notes', prepare: openModule },
 ]);
