@@ -4,6 +4,8 @@ const SNIPPET_LENGTH = 140;
 /** The last character of "in" before "elastic" in "inelastic". */
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 const WHITESPACE_PATTERN = /\s/;
+/** Everything from the full stop of a line such as "Demand falls." */
+const AFTER_PARAGRAPH_PATTERN = /([.?!])\n[^]*/;
 
 export interface SnippetPart {
   text: string;
@@ -39,6 +41,7 @@ export function createSnippet(text: string, matchPattern: RegExp): SnippetPart[]
   const matchStart = findNextMatch(text, matchPattern, 0)?.start ?? 0;
   const excerpt = text
     .slice(matchStart, matchStart + SNIPPET_LENGTH)
+    .replace(AFTER_PARAGRAPH_PATTERN, '$1')
     .split('\n')
     .filter(Boolean)
     .join(' · ');

@@ -77,6 +77,12 @@ describe('searchNotes', () => {
     expect(await getSnippets('tax')).toEqual(['[tax] on [tax]', '[tax] and other things']);
   });
 
+  it('continues a snippet to the first line that ends a sentence', async () => {
+    await writeNote('Tax\nIt shifts supply.\nPrice Coffee');
+
+    expect(await getSnippets('tax')).toEqual(['[Tax] · It shifts supply.']);
+  });
+
   it('filters by moduleId', async () => {
     await writeNote('tax incidence', 'ECON201');
     const { moduleId } = await writeNote('tax law', 'LAW204');
