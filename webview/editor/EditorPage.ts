@@ -14,6 +14,7 @@ import { setTodoTags } from './plugins/todoTags';
 import { preventFocusZoom, revealEditingPosition, revealHeading, setCaretMargin } from './viewport';
 import { addPressListener, createElement } from './views/elements';
 import { HeaderView } from './views/HeaderView';
+import { renderAllBlocks } from './virtualization/BlockVirtualizer';
 import { applyAppearance } from '../renderer/pageStyles';
 
 /** The messages that need the composed text, or that change the text or selection under it. */
@@ -28,6 +29,22 @@ const COMPOSITION_ENDING_TYPES = new Set<AppMessage['type']>([
 
 /** Long enough for the browser to paint a frame. */
 const FIRST_PAINT_DELAY_MS = 50;
+
+/** Returns true if `message` can add or resize blocks far from the selection. */
+function canChangeDistantBlocks(message: AppMessage): boolean {
+  switch (message.type) {
+    case 'applyEdit':
+    case 'setAppearance':
+    case 'setSelfTest':
+      return true;
+    case 'resource':
+      return message.resource.type !== 'image';
+    case 'command':
+      return message.command.type === 'restoreNode' || message.command.type === 'insertNodes';
+    default:
+      return false;
+  }
+}
 
 /** Builds the page once, and shows one note after another in it as the app's messages direct. */
 export class EditorPage {
@@ -65,6 +82,7 @@ export class EditorPage {
   }
 
   private async handleMessage(message: AppMessage): Promise<void> {
+    if (canChangeDistantBlocks(message)) renderAllBlocks(this.editor.view);
     if (message.type === 'resource') return this.resources.receiveResource(message.resource);
     if (message.type === 'preload') return this.preloadAppearance(message.appearance);
     const isForCurrentInstance = message.editorInstanceId === this.channel.editorInstanceId;
@@ -126,7 +144,8 @@ export class EditorPage {
     if (message.shouldFocus) this.instance.focus('end');
     if (message.findText) findText(view, message.findText);
     const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;
-    if (opensAtTop) this.deferLaterBlocks();
+    // A self-test hides most of the first blocks, so they would not fill the viewport.
+    if (opensAtTop && !message.isSelfTestEnabled) this.deferLaterBlocks();
   }
 
   /** Shows the top of the note before the browser lays out the rest. */

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { ATTACHMENT_NODE, expect, IMAGE_NODE, TABLE_MARKDOWN, test } from './editorFixture';
+import { openInMiddle, PARAGRAPHS, scrollPage, waitForFrames } from './longNoteHelpers';
 
-const PARAGRAPHS = Array.from({ length: 300 }, (_, index) => `Paragraph ${index}.`);
 const EVERY_BLOCK_TYPE = [
   `## Heading\n\n${'Text that wraps. '.repeat(9)}\n\n- One\n  - Two\n\n> Quote\n\n1. First\n\n---`,
   TABLE_MARKDOWN,
@@ -12,32 +12,6 @@ const EVERY_BLOCK_TYPE = [
   'Summary',
 ];
 const MIXED_CONTENT = Array(8).fill(EVERY_BLOCK_TYPE).flat();
-
-function waitForFrames(page) {
-  return page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
-  });
-}
-
-async function scrollPage(page, top) {
-  await page.evaluate((y) => window.scrollTo(0, y), top);
-  await waitForFrames(page);
-}
-
-/** Opens `content` with the caret in the middle of the note. */
-async function openInMiddle(editor, content) {
-  await editor.openNote(content, { shouldFocus: false });
-  await editor.note.evaluate((note) => {
-    const paragraphs = note.querySelectorAll(':scope > p');
-    const paragraph = paragraphs[paragraphs.length / 2];
-    note.focus();
-    getSelection().collapse(paragraph, 1);
-    document.dispatchEvent(new Event('selectionchange'));
-    paragraph.scrollIntoView({ block: 'center' });
-  });
-  await expect(editor.note.locator('> :nth-child(3)')).toBeHidden();
-}
 
 /** Returns the index and position of each block in the viewport, for each screenful of the note. */
 async function readViewports({ page, note }) {

@@ -1,5 +1,5 @@
 import { keydownHandler } from '@tiptap/pm/keymap';
-import { NodeSelection, Plugin, Selection } from '@tiptap/pm/state';
+import { type Command, NodeSelection, Plugin, Selection } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 
 import { isAllowedLink } from '@/domain/document/links';
@@ -7,6 +7,7 @@ import { isAllowedLink } from '@/domain/document/links';
 import type { AppChannel } from '../bridge/AppChannel';
 import { moveCaretToParagraph } from '../commands/insertBlocks';
 import { goToCellBelow } from '../commands/tableCommands';
+import { renderAllBlocks } from '../virtualization/BlockVirtualizer';
 
 function getLinkHref({ target }: MouseEvent): string | null {
   return target instanceof Element ? (target.closest('a')?.getAttribute('href') ?? null) : null;
@@ -36,6 +37,12 @@ function anchorInitialCaret(view: EditorView): void {
   window.getSelection()?.collapse(node, offset);
 }
 
+/** The browser then moves the caret by a page, which it can do only through rendered blocks. */
+const preparePageMove: Command = (_state, _dispatch, view) => {
+  if (view) renderAllBlocks(view);
+  return false;
+};
+
 /** Handles the keys and taps whose behavior differs from Tiptap's. */
 export function createInputHandlersPlugin(channel: AppChannel): Plugin {
   function sendShortcut(action: 'editLink' | 'find'): boolean {
@@ -49,6 +56,10 @@ export function createInputHandlersPlugin(channel: AppChannel): Plugin {
         Enter: (_state, _dispatch, view) => view !== undefined && goToCellBelow(view),
         'Mod-k': () => sendShortcut('editLink'),
         'Mod-f': () => sendShortcut('find'),
+        PageUp: preparePageMove,
+        PageDown: preparePageMove,
+        'Shift-PageUp': preparePageMove,
+        'Shift-PageDown': preparePageMove,
         // Tab indents in lists and tables, so a keyboard user needs another way to leave.
         Escape: (_state, _dispatch, view) => {
           view?.dom.blur();

@@ -7,6 +7,7 @@ import type { TodoTag } from '@/domain/bridge/appMessage';
 import type { AppChannel } from '../bridge/AppChannel';
 import { findBlocks, hasBlockChange } from '../documentQueries';
 import { createButton } from '../views/elements';
+import { renderAllBlocks } from '../virtualization/BlockVirtualizer';
 
 interface TodoTagsState {
   tags: TodoTag[];
@@ -60,5 +61,8 @@ export function createTodoTagsPlugin(channel: AppChannel): Plugin {
 }
 
 export function setTodoTags(view: EditorView, tags: TodoTag[]): void {
+  // The app sends the tags every minute, because a label depends on the time.
+  if (JSON.stringify(tags) === JSON.stringify(todoTagsKey.getState(view.state)?.tags)) return;
+  renderAllBlocks(view);
   view.dispatch(view.state.tr.setMeta(todoTagsKey, tags));
 }

@@ -1,6 +1,7 @@
 import type { Editor, EditorEvents } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import type { EditorState } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
 
 import {
   type BlockRange,
@@ -12,13 +13,23 @@ import {
 } from './hiddenRanges';
 import { setStylesheet } from '../../renderer/pageStyles';
 import { isFindActive } from '../plugins/find';
+import { getEditedMath } from '../plugins/mathEditing';
 import { isSelfTestActive } from '../plugins/selfTest';
 
 /** The least distance, in CSS pixels, that stays rendered above and below the viewport. */
 const SCROLLING_OVERSCAN = 800;
 const TYPING_OVERSCAN = 50;
+const WHOLE_NOTE_BOUNDS: VerticalBounds = { top: 0, bottom: Infinity };
 /** A stylesheet hides the blocks, because ProseMirror reverts changes to its own elements. */
 const STYLESHEET_ID = 'hidden-blocks';
+/** Long enough for a font to decode and for the charts to be redrawn at a new size. */
+const REMEASURE_DELAY_MS = 500;
+const RENDER_ALL_META_KEY = 'renderAllBlocks';
+
+/** Renders the whole note until it is measured again. Call it before a hidden block can resize. */
+export function renderAllBlocks(view: EditorView): void {
+  view.dispatch(view.state.tr.setMeta(RENDER_ALL_META_KEY, true));
+}
 
 /** Includes a block on each side, for the arrow keys and Backspace. */
 function getSelectedRange({ selection }: EditorState): BlockRange {
@@ -32,6 +43,14 @@ function getEdgeRanges({ doc }: EditorState): BlockRange[] {
     { startIndex: 0, endIndex: doc.children.findIndex(canHoldCaret) + 1 },
     { startIndex: doc.children.findLastIndex(canHoldCaret), endIndex: doc.childCount },
   ];
+}
+
+/** The formula being edited is the sheet's preview, and the selection can be far from it. */
+function getEditedMathRanges(state: EditorState): BlockRange[] {
+  const math = getEditedMath(state);
+  if (!math) return [];
+  const startIndex = state.doc.resolve(math.pos).index(0);
+  return [{ startIndex, endIndex: startIndex + 1 }];
 }
 
 function hasSameBlockIndexes(previous: EditorState, next: EditorState): boolean {
@@ -51,31 +70,38 @@ function getRenderedBounds(viewportTop: number, overscan: number): VerticalBound
 /**
  * On each keystroke the browser does layout, paint and input method work for every rendered block.
  * This replaces the blocks far from the viewport with spacers of their measured height, so nothing
- * moves. Blocks are measured only while the editor has focus: a note that is only read stays whole.
+ * moves. Measuring starts when the editor has focus: a note that is only read stays whole.
  */
 export class BlockVirtualizer {
   /** Each includes the margin above the block. An edited block is a new node, so it has none. */
-  private readonly blockHeights = new WeakMap<Node, number>();
+  private blockHeights: WeakMap<Node, number> | null = null;
   private readonly abortController = new AbortController();
+  private readonly resizeObserver = new ResizeObserver(() => this.handleNoteResize());
   private overscan = SCROLLING_OVERSCAN;
-  private renderedBounds: VerticalBounds = { top: 0, bottom: Infinity };
+  private renderedBounds: VerticalBounds = WHOLE_NOTE_BOUNDS;
   private hiddenRanges: HiddenRange[] = [];
   private isEnabled = true;
+  private windowWidth = window.innerWidth;
+  private noteHeight = 0;
   private frameId = 0;
+  private remeasureTimerId: number | undefined;
 
   constructor(private readonly editor: Editor) {
     editor.on('beforeTransaction', this.handleTransaction);
     const options = { passive: true, signal: this.abortController.signal };
     window.addEventListener('scroll', this.scheduleUpdate, options);
-    window.addEventListener('resize', this.scheduleUpdate, options);
+    window.addEventListener('resize', () => this.handleWindowResize(), options);
     window.addEventListener('pointerdown', () => this.setOverscan(SCROLLING_OVERSCAN), options);
     window.addEventListener('wheel', () => this.setOverscan(SCROLLING_OVERSCAN), options);
+    this.resizeObserver.observe(editor.view.dom);
   }
 
   destroy(): void {
     this.editor.off('beforeTransaction', this.handleTransaction);
     this.abortController.abort();
+    this.resizeObserver.disconnect();
     cancelAnimationFrame(this.frameId);
+    window.clearTimeout(this.remeasureTimerId);
     this.setEnabled(false);
   }
 
@@ -89,9 +115,33 @@ export class BlockVirtualizer {
     const { editor, transaction, nextState } = event;
     if (transaction.docChanged) this.setOverscan(TYPING_OVERSCAN);
     if (transaction.docChanged && hasSameBlockIndexes(editor.state, nextState)) return;
+    if (transaction.getMeta(RENDER_ALL_META_KEY)) this.discardHeights();
     this.hideBlocks(nextState);
     this.scheduleUpdate();
   };
+
+  private handleWindowResize(): void {
+    if (window.innerWidth !== this.windowWidth) renderAllBlocks(this.editor.view);
+    this.windowWidth = window.innerWidth;
+    this.scheduleUpdate();
+  }
+
+  /** A block that shrinks pulls the spacer below it into the viewport, with no scroll event. */
+  private handleNoteResize(): void {
+    const { offsetHeight } = this.editor.view.dom;
+    if (offsetHeight < this.noteHeight) this.scheduleUpdate();
+    this.noteHeight = offsetHeight;
+  }
+
+  private discardHeights(): void {
+    this.blockHeights = null;
+    this.renderedBounds = WHOLE_NOTE_BOUNDS;
+    window.clearTimeout(this.remeasureTimerId);
+    this.remeasureTimerId = window.setTimeout(() => {
+      this.remeasureTimerId = undefined;
+      this.scheduleUpdate();
+    }, REMEASURE_DELAY_MS);
+  }
 
   private setOverscan(overscan: number): void {
     if (overscan === this.overscan) return;
@@ -101,19 +151,28 @@ export class BlockVirtualizer {
 
   private readonly scheduleUpdate = (): void => {
     cancelAnimationFrame(this.frameId);
-    this.frameId = requestAnimationFrame(() => {
-      const { view } = this.editor;
-      const noteTop = view.dom.getBoundingClientRect().top;
-      const bounds = getRenderedBounds(-noteTop, this.overscan);
-      // Hiding earlier text would change the offsets of the word that the keyboard is composing.
-      if (view.composing) bounds.top = Math.min(bounds.top, this.renderedBounds.top);
-      this.renderedBounds = bounds;
-      if (view.hasFocus()) this.measureBlocks(noteTop);
-      this.hideBlocks(view.state);
-    });
+    this.frameId = requestAnimationFrame(() => this.updateBlocks());
   };
 
-  private measureBlocks(noteTop: number): void {
+  private updateBlocks(): void {
+    const { view } = this.editor;
+    if (view.hasFocus() && this.remeasureTimerId === undefined) this.blockHeights ??= new WeakMap();
+    const { blockHeights } = this;
+    if (!blockHeights) return;
+
+    const noteTop = view.dom.getBoundingClientRect().top;
+    const bounds = getRenderedBounds(-noteTop, this.overscan);
+    // Hiding earlier text would change the offsets of the word that the keyboard is composing.
+    if (view.composing) bounds.top = Math.min(bounds.top, this.renderedBounds.top);
+    this.renderedBounds = bounds;
+    this.measureBlocks(blockHeights, noteTop);
+    // Undo can replace a hidden block, which then cannot be measured.
+    if (view.state.doc.children.every((block) => blockHeights.has(block)))
+      this.hideBlocks(view.state);
+    else renderAllBlocks(view);
+  }
+
+  private measureBlocks(blockHeights: WeakMap<Node, number>, noteTop: number): void {
     const { dom, state } = this.editor.view;
     const elements = dom.querySelectorAll(':scope > :not(.ProseMirror-widget)');
     let previousBottom = noteTop;
@@ -123,7 +182,7 @@ export class BlockVirtualizer {
       const element = elements[index];
       if (hiddenRange || !element) return;
       const { bottom } = element.getBoundingClientRect();
-      this.blockHeights.set(block, bottom - previousBottom);
+      blockHeights.set(block, bottom - previousBottom);
       previousBottom = bottom;
     });
   }
@@ -131,9 +190,9 @@ export class BlockVirtualizer {
   private hideBlocks(state: EditorState): void {
     // Find scrolls to a match anywhere in the note, and a self-test adds top-level elements.
     const canHide = this.isEnabled && !isFindActive(state) && !isSelfTestActive(state);
-    const heights = canHide ? state.doc.children.map((block) => this.blockHeights.get(block)) : [];
+    const heights = canHide ? state.doc.children.map((block) => this.blockHeights?.get(block)) : [];
     const selectedRange = getSelectedRange(state);
-    const pinnedRanges = [selectedRange, ...getEdgeRanges(state)];
+    const pinnedRanges = [selectedRange, ...getEdgeRanges(state), ...getEditedMathRanges(state)];
     this.hiddenRanges = findHiddenRanges(heights, this.renderedBounds, pinnedRanges);
     const css = buildHiddenRangesCss(this.hiddenRanges, selectedRange, state.doc.childCount);
     setStylesheet(STYLESHEET_ID, css);
