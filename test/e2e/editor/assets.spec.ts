@@ -24,6 +24,14 @@ async function deletePicture(editor) {
 }
 
 test.describe('pictures and attachments', () => {
+  test('leaves no blank line where a picture was deleted', async ({ editor }) => {
+    await editor.openNote(['Before', IMAGE_NODE, '## After']);
+
+    await deletePicture(editor);
+
+    expect(await editor.getBlocks()).toMatchObject([{ type: 'paragraph' }, { type: 'heading' }]);
+  });
+
   test('shows the picture that the app sends', async ({ editor }) => {
     await editor.openNote([IMAGE_NODE]);
 

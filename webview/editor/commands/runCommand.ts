@@ -1,7 +1,7 @@
 import type { Editor } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
 import type { Attrs } from '@tiptap/pm/model';
-import { NodeSelection } from '@tiptap/pm/state';
+import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
 import { isAllowedLink } from '@/domain/document/links';
@@ -77,7 +77,11 @@ function setAncestorAttribute(
 function deleteSelectedNode({ state, view }: Editor): void {
   if (!(state.selection instanceof NodeSelection)) return;
   const { from, to } = state.selection;
-  view.dispatch(moveCaretToParagraph(closeHistory(state.tr).delete(from, to), from));
+  const transaction = closeHistory(state.tr).delete(from, to);
+  // By default the next picture would become selected.
+  const $from = transaction.doc.resolve(from);
+  const caret = Selection.findFrom($from, 1, true) ?? Selection.findFrom($from, -1, true);
+  view.dispatch(caret ? transaction.setSelection(caret) : moveCaretToParagraph(transaction, from));
 }
 
 export function runCommand(editor: Editor, command: EditorCommand): void {
