@@ -96,6 +96,11 @@ main {
 
 /* Selection */
 
+/* Behind a sheet, the default is dark text on grey, even in dark mode. */
+.note:not(:focus)::selection {
+  background: var(--highlight-accent);
+}
+
 .note .picture,
 .note .picture + :not(h1, h2, h3) {
   margin-top: var(--figure-gap);

@@ -20,8 +20,10 @@ const MIN_PIE_PLOT_WIDTH_EM = 20;
 function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
   const isHistogram = chart.type === 'histogram';
   const isStacked = chart.type === 'stackedBar';
+  // With several series, only a gap shows which bars share a bin.
+  const binGap = chart.series.length > 1 ? '24%' : 2;
   const spacing = isHistogram
-    ? { barGap: '0%', barCategoryGap: 2 }
+    ? { barGap: '0%', barCategoryGap: binGap }
     : { barGap: '14%', barCategoryGap: '34%', barMaxWidth: 44 };
   const outline = isStacked ? { borderColor: SURFACE_COLOR, borderWidth: 1 } : {};
   return {
@@ -53,7 +55,7 @@ function getLineOption(chart: CategoryChart, layout: ChartLayout): EChartsOption
       showAllSymbol: true,
       itemStyle: { color: getSeriesColor(index) },
       lineStyle: { width: 2.5 },
-      areaStyle: chart.type === 'area' ? { opacity: 0.2 } : undefined,
+      areaStyle: chart.type === 'area' ? { opacity: 0.14 } : undefined,
     })),
   };
 }

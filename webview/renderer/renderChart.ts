@@ -29,7 +29,7 @@ export function getChartFontSize(): number {
 function renderLegend(chart: Chart): string {
   const entries = getLegendEntries(chart).map(({ name, detail }, index) => {
     const swatch = `<span class="chart-swatch" style="background:${getSeriesColor(index)}"></span>`;
-    return `<span>${swatch}${escapeHtml(name)}${detail ? ` <b>${escapeHtml(detail)}</b>` : ''}</span>`;
+    return `<span>${swatch}${escapeHtml(name)}${detail ? `: <b>${escapeHtml(detail)}</b>` : ''}</span>`;
   });
   // Other charts have the headings on their axes.
   const title = chart.type === 'pie' ? `<strong>${escapeHtml(chart.title)}</strong>` : '';

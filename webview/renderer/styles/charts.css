@@ -73,7 +73,6 @@
 }
 
 .chart-legend b {
-  margin-left: 0.25em;
   color: var(--color-text);
   font-weight: 600;
 }
