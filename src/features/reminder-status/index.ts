@@ -1,2 +1,3 @@
 export { ReminderBanner } from './ReminderBanner';
 export { ReminderPermissionSheet } from './ReminderPermissionSheet';
+export { useReminderStatusLabel } from './useReminderStatusLabel';

@@ -73,6 +73,7 @@ export function SettingsScreen(): ReactElement {
             icon={BellIcon}
             tone="danger"
             title="Reminders"
+            value={summary.reminders}
             onPress={() => navigateTo('ReminderSettings')}
           />
           <SwitchRow

@@ -2,12 +2,14 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { useSettings } from '@/features/app-data';
 import { useDeletedItems } from '@/features/deleted-items';
+import { useReminderStatusLabel } from '@/features/reminder-status';
 import { useTimetableSyncStatus } from '@/features/timetable-settings';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 
 /** The value shown at the end of each row. */
 interface SettingsSummary {
   timetable: string | undefined;
+  reminders: string | undefined;
   backup: string | undefined;
   deletedItems: string | undefined;
 }
@@ -17,6 +19,7 @@ export function useSettingsSummary(): SettingsSummary {
   const { formatTime, formatDayMonth, formatRelativeDay } = useDateFormatter();
   const { lastBackupAt } = useSettings();
   const { lastSyncedAt } = useTimetableSyncStatus();
+  const reminderStatusLabel = useReminderStatusLabel();
   const deletedItemCount = useDeletedItems()?.length;
   const formatSyncTime = (time: Date): string =>
     `Synced ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`;
@@ -24,6 +27,7 @@ export function useSettingsSummary(): SettingsSummary {
   return {
     deletedItems: deletedItemCount ? String(deletedItemCount) : undefined,
     timetable: lastSyncedAt ? formatSyncTime(lastSyncedAt) : undefined,
+    reminders: reminderStatusLabel,
     backup: lastBackupAt === null ? undefined : formatRelativeDay(new Date(lastBackupAt), now),
   };
 }
