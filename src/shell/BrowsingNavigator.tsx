@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/ui/useWindowLayout';
@@ -12,17 +12,24 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+interface BrowsingNavigatorProps {
+  activeTabName: string;
+  onTabFocus: (tabName: string) => void;
+}
+
 /** The tabs and the screens pushed over them, with the side rail in a split view. */
-export function BrowsingNavigator(): ReactElement {
+export function BrowsingNavigator({
+  activeTabName,
+  onTabFocus,
+}: BrowsingNavigatorProps): ReactElement {
   const { isSplitView } = useWindowLayout();
-  const [activeTabName, setActiveTabName] = useState('ThisWeek');
 
   const renderTabs = (): ReactElement => (
     <Tab.Navigator
       initialRouteName="ThisWeek"
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
-      screenListeners={({ route }) => ({ focus: () => setActiveTabName(route.name) })}
+      screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
       tabBar={() => !isSplitView && <TabBar position="bottom" activeTabName={activeTabName} />}
     >
       {TAB_SCREENS.map(([name, component]) => (

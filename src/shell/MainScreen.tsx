@@ -24,14 +24,18 @@ export function MainScreen(): ReactElement {
   const { openNote } = useAppContext();
   const isNoteOpen = useStore(openNote.store, ({ request }) => request !== null);
   const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
+  const [activeTabName, setActiveTabName] = useState('ThisWeek');
 
   const closeNote = (): void => void openNote.close();
   useBackHandler(isNoteOpen, closeNote);
 
   if (isSidebarCollapsed && !isNoteOpen) setIsSidebarCollapsed(false);
+  // Only This Week has modules to choose from, so the other tabs push an empty pane off screen.
+  const isPaneVisible = isNoteOpen || (isSplitView && activeTabName === 'ThisWeek');
+  const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width * MAX_SIDEBAR_FRACTION);
   const sidebarStyle = [
     styles.sidebar,
-    { width: Math.min(MAX_SIDEBAR_WIDTH, width * MAX_SIDEBAR_FRACTION) },
+    { width: isPaneVisible ? sidebarWidth : width },
     isSidebarCollapsed && styles.hidden,
   ];
 
@@ -42,9 +46,14 @@ export function MainScreen(): ReactElement {
         aria-hidden={isNoteOpen && !isSplitView}
         style={isSplitView ? sidebarStyle : styles.fullScreen}
       >
-        <BrowsingNavigator />
+        <BrowsingNavigator activeTabName={activeTabName} onTabFocus={setActiveTabName} />
       </View>
-      <PaneContainer isSplitView={isSplitView} isOpen={isNoteOpen} onClose={closeNote}>
+      <PaneContainer
+        isSplitView={isSplitView}
+        isVisible={isPaneVisible}
+        minSplitWidth={width - sidebarWidth}
+        onClose={closeNote}
+      >
         <AfterFirstFrame>
           <NotePane
             banner={<RevisionBanner />}

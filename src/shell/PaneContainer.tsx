@@ -19,7 +19,9 @@ const SLIDE_TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easin
 
 interface PaneContainerProps {
   isSplitView: boolean;
-  isOpen: boolean;
+  isVisible: boolean;
+  /** Keeps the editor at its usual size while it is off screen in a split view. */
+  minSplitWidth: number;
   onClose: () => void;
   children: ReactNode;
 }
@@ -27,20 +29,21 @@ interface PaneContainerProps {
 /** Sits beside the navigator in a split view. Otherwise slides over it and closes on an edge swipe. */
 export function PaneContainer({
   isSplitView,
-  isOpen,
+  isVisible,
+  minSplitWidth,
   onClose,
   children,
 }: PaneContainerProps): ReactElement {
   const { width } = useWindowDimensions();
-  const hiddenFraction = useSharedValue(isOpen ? 0 : 1);
+  const hiddenFraction = useSharedValue(isVisible ? 0 : 1);
 
   useEffect(
-    () => hiddenFraction.set(withTiming(isOpen ? 0 : 1, SLIDE_TIMING)),
-    [isOpen, hiddenFraction],
+    () => hiddenFraction.set(withTiming(isVisible ? 0 : 1, SLIDE_TIMING)),
+    [isVisible, hiddenFraction],
   );
 
   const edgeSwipe = Gesture.Pan()
-    .enabled(isOpen && !isSplitView)
+    .enabled(isVisible && !isSplitView)
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(MIN_DRAG_DISTANCE)
     .onUpdate(({ translationX }) => hiddenFraction.set(Math.max(0, translationX / width)))
@@ -58,10 +61,12 @@ export function PaneContainer({
   return (
     <GestureDetector gesture={edgeSwipe}>
       <Animated.View
-        aria-hidden={!isOpen && !isSplitView}
+        aria-hidden={!isVisible}
         onAccessibilityEscape={onClose}
         style={[
-          isSplitView ? styles.splitPane : [StyleSheet.absoluteFill, isOpen && styles.shadow],
+          isSplitView
+            ? [styles.splitPane, { minWidth: minSplitWidth }]
+            : [StyleSheet.absoluteFill, isVisible && styles.shadow],
           slideStyle,
         ]}
       >

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSettings } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { NextStepPanel } from '@/features/planning';
-import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { screenStyles } from '@/ui/Screen';
 
 /** The foot of the side column. While a note is open, it stays above the keyboard. */
 export function PinnedNextStep(): ReactElement | null {
@@ -17,14 +18,15 @@ export function PinnedNextStep(): ReactElement | null {
 
   return (
     <KeyboardStickyView enabled={openNoteKey !== null} offset={{ opened: insets.bottom }}>
-      <NextStepPanel style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]} />
+      <NextStepPanel
+        style={[screenStyles.column, styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
+      />
     </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   panel: {
-    paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.xs,
     borderTopWidth: 1,
     borderColor: palette.border,
