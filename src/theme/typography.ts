@@ -14,6 +14,7 @@ export interface TextMetrics {
 
 export const TEXT_VARIANTS = {
   largeTitle: { fontSize: 34, lineHeight: 40, weight: 700, letterSpacing: -1, maxScale: 1.2 },
+  mediumTitle: { fontSize: 26, lineHeight: 32, weight: 700, letterSpacing: -0.6, maxScale: 1.35 },
   title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4, maxScale: 1.55 },
   headline: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.2, maxScale: 2 },
   body: { fontSize: 16, lineHeight: 22, weight: 400, letterSpacing: 0, maxScale: 2 },

@@ -59,7 +59,11 @@ export function ListRow({
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.labels}>
-        <Text color={titleColor} numberOfLines={titleLineCount}>
+        <Text
+          color={titleColor}
+          weight={titleColor === 'accent' ? 600 : 400}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import type { SelectionProps } from './ChipGroup';
 import { createThemedStyles } from './createThemedStyles';
 import { RadioPill } from './RadioPill';
+import { useTheme } from './ThemeContext';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   /** Fits the labels. Set it in a row, which Yoga would otherwise let the segments fill. */
@@ -20,6 +21,8 @@ export function SegmentedControl<Value extends string | number>({
   isCompact = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { colorScheme } = useTheme();
+  const selectedStyle = colorScheme === 'dark' ? styles.darkSelection : styles.lightSelection;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map(({ value, label }) => {
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             label={label}
             labelColor={isSelected ? 'text' : 'secondaryText'}
             isSelected={isSelected}
-            pillStyle={[styles.segment, isSelected && styles.selectedSegment]}
+            pillStyle={[styles.segment, isSelected && selectedStyle]}
             style={[styles.target, !isCompact && styles.stretchedTarget]}
             onPress={() => onSelect(value)}
           />
@@ -56,5 +59,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.full,
   },
-  selectedSegment: { backgroundColor: palette.surface },
+  lightSelection: { backgroundColor: palette.surface },
+  // In a dark palette `surface` is darker than the track.
+  darkSelection: { backgroundColor: 'rgba(255, 255, 255, 0.14)' },
 }));

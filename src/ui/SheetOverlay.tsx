@@ -149,7 +149,8 @@ const useStyles = createThemedStyles((palette) => ({
     marginVertical: SPACING.sm,
     alignSelf: 'center',
     borderRadius: RADIUS.full,
-    backgroundColor: palette.border,
+    backgroundColor: palette.controlBorder,
+    opacity: 0.5,
   },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   header: {

@@ -27,7 +27,7 @@ export function PlanHeader({ title, module, wordCount, dueDate }: PlanHeaderProp
           {capitalizeFirstLetter(details)}
         </Text>
       </View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="mediumTitle">
         {title}
       </Text>
     </View>
