@@ -24,5 +24,5 @@ defineScreenStates('share-intake', [
     { kind: 'text', text: 'a'.repeat(600_000) },
     'over 500 KB',
   ),
-  defineShareState('before-setup', 'first-run', TEXT_ITEM, 'once you’re set up'),
+  defineShareState('before-setup', 'first-run', TEXT_ITEM, 'after set-up'),
 ]);

@@ -16,6 +16,7 @@ describe('describeTodoReminders', () => {
     ['Link an exam to count down to it', { type: 'revision' }],
     ['Add a date to get a reminder', { type: 'task' }],
     ['Due too soon for a reminder', { type: 'task', dueDate: '2027-02-04' }],
+    ['Choose a new date to get a reminder', { type: 'task', dueDate: '2027-02-02' }],
     ['These reminders are switched off in Settings', { type: 'reading', dueDate: '2027-02-26' }],
   ])('returns "%s"', (expectedText, overrides) => {
     expect(describeTodoReminders(buildTodo(overrides), SETTINGS, NOW)).toBe(expectedText);

@@ -1,5 +1,6 @@
 import { isReminderKindEnabled, REMINDER_SCHEDULE_LABELS, type ReminderSettings } from './reminder';
 import { getExamCountdownTimes, getTodoReminderTimes } from './reminderTimes';
+import { isOverdue } from '../todos/deadline';
 import type { Todo } from '../todos/todo';
 
 /** Tells the student, before saving, when a to-do will remind them or why it will not. */
@@ -18,7 +19,9 @@ export function describeTodoReminders(
     return isRevision ? 'Link an exam to count down to it' : 'Add a date to get a reminder';
   }
   if (times.every((fireAt) => fireAt <= now)) {
-    return 'Due too soon for a reminder';
+    return isOverdue(todo, now)
+      ? 'Choose a new date to get a reminder'
+      : 'Due too soon for a reminder';
   }
   // Revision with no exam reminds on the due morning, as reading does.
   const scheduleKind = isRevision && !examStartsAt ? 'reading' : todo.type;

@@ -39,7 +39,7 @@ export function RestoreBackupScreen(): ReactElement {
       {errorMessage === null ? (
         <EmptyState
           icons={[FileTextIcon, ArchiveRestoreIcon, ImageIcon]}
-          title="Bring your notes back"
+          title="Restore your notes"
           message="Export a backup from Settings on your old device, then choose that file here. You’ll see what’s in it before anything changes."
         />
       ) : (

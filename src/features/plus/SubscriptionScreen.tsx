@@ -29,7 +29,7 @@ function useStatusText(entitlement: Entitlement | undefined): string {
   const { formatDayMonthYear } = useDateFormatter();
   const expiryTimes = useAllEntitlements().map(({ expiresAt }) => expiresAt);
   if (!entitlement && expiryTimes.length > 0)
-    return `Plus ended on ${formatDayMonthYear(max(expiryTimes))}. Everything you made is still here.`;
+    return `Plus ended on ${formatDayMonthYear(max(expiryTimes))}. Everything you made is still here. Plus adds:`;
   if (!entitlement) return 'Notes, to-dos, exams and backups are always free. Plus adds:';
 
   const expiresAt = new Date(entitlement.expiresAt);

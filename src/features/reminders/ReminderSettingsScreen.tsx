@@ -1,9 +1,9 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import BrainIcon from 'lucide-react-native/icons/brain';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
@@ -23,7 +23,6 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TopBar } from '@/ui/TopBar';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { UpcomingReminders } from './UpcomingReminders';
 
@@ -33,14 +32,13 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
   reading: { title: 'Reading', icon: BookOpenIcon, tone: 'orange' },
   revision: { title: 'Revision', icon: HourglassIcon, tone: 'teal' },
   exam: { title: 'Exams', icon: GraduationCapIcon, tone: 'pink' },
-  recall: { title: 'Bring notes back', icon: BrainIcon, tone: 'purple' },
+  recall: { title: 'Bring notes back', icon: RepeatIcon, tone: 'accent' },
   renewal: { title: 'Plus renewal', icon: SparklesIcon, tone: 'ochre' },
 };
 
 export function ReminderSettingsScreen(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const { isLargeText } = useWindowLayout();
 
   return (
     <ScrollScreen topBar={<TopBar />}>
@@ -51,7 +49,6 @@ export function ReminderSettingsScreen(): ReactElement {
           <SwitchRow
             key={kind}
             {...KIND_ROWS[kind]}
-            icon={isLargeText ? undefined : KIND_ROWS[kind].icon}
             subtitle={REMINDER_SCHEDULE_LABELS[kind]}
             isOn={isReminderKindEnabled(kind, settings)}
             onChange={(isOn) => updateSettings(getReminderKindChanges(settings, kind, isOn))}

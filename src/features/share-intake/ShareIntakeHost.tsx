@@ -60,7 +60,7 @@ export function ShareIntakeHost(): ReactElement | null {
       if (result.appendedShares.length === 0) setIsChooserOpen(true);
       if (!isSetupComplete)
         showToast(
-          { icon: InboxIcon, message: 'Saved. It goes into a note once you’re set up.' },
+          { icon: InboxIcon, message: 'Saved. It goes into a note after set-up.' },
           LONG_TIMEOUT_MS,
         );
     },

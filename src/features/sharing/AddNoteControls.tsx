@@ -2,20 +2,23 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import BookPlusIcon from 'lucide-react-native/icons/book-plus';
 import CheckIcon from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { formatWeekTitle } from '@/domain/calendar/week';
-import { getModuleShortName } from '@/domain/modules/module';
+import { getDistinctCode, getModuleShortName } from '@/domain/modules/module';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
-import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useAction, useDatabaseQuery, useModules } from '@/features/app-data';
 import { NoteDestinationSheet } from '@/features/note-destination';
 import { useNoteNavigation } from '@/features/note-navigation';
+import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { OptionRow } from '@/ui/OptionRow';
+import { SectionHeader } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
@@ -28,6 +31,7 @@ interface AddNoteControlsProps {
 export function AddNoteControls({ note, initialDestination }: AddNoteControlsProps): ReactElement {
   const { openNote } = useNoteNavigation();
   const { isLargeText } = useWindowLayout();
+  const hasModules = useModules().length > 0;
   const [destination, setDestination] = useState(initialDestination);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { module, week } = destination;
@@ -80,20 +84,29 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
           onClose={() => setIsSheetOpen(false)}
         >
           {!initialDestination.module && (
-            <ListGroup>
-              <OptionRow
-                role="radio"
-                icon={BookPlusIcon}
-                tone="slate"
-                title={note.header.module.title}
-                subtitle="New module"
-                isChecked={module === null}
-                onPress={() => setDestination({ module: null, week })}
-              />
-            </ListGroup>
+            <View style={styles.newModuleOption}>
+              <SectionHeader title="A new module" />
+              <ListGroup>
+                <OptionRow
+                  role="radio"
+                  icon={BookPlusIcon}
+                  tone="slate"
+                  title={note.header.module.title}
+                  subtitle={getDistinctCode(note.header.module)}
+                  isChecked={module === null}
+                  onPress={() => setDestination({ module: null, week })}
+                />
+              </ListGroup>
+              {hasModules && <SectionHeader title="Or one of yours" />}
+            </View>
           )}
         </NoteDestinationSheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the sheet's gap, so that the last header sits directly above the module list.
+  newModuleOption: { marginBottom: -SPACING.md },
+});

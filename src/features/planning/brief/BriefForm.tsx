@@ -41,7 +41,7 @@ export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): React
     <ScrollScreen hasFooterBorder topBar={<TopBar />} footer={footer}>
       <ScreenHeader
         title="Break it down"
-        description="Turn a brief into small steps across your weeks. It’s all done on this device."
+        description="Turn a brief into small steps across your weeks. The brief stays on this device."
       />
       {isRefused && (
         <Banner
