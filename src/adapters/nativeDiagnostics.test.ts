@@ -60,6 +60,12 @@ it('sends only the fields that the privacy screen names', async () => {
   ]);
 });
 
+it('tells Sentry not to record the IP address', async () => {
+  const event = await sendReport(new TypeError('failed'));
+
+  expect(event.sdk.settings).toEqual({ infer_ip: 'never' });
+});
+
 it.each([
   ['a message', new Error('Failed query, params: secret')],
   ['a message that resembles stack frames', new Error('params:\n    at secret (secret.md:1:2)')],

@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getSettings } from '@/database/settings';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios } from '@dev/scenarios/plus.scenarios';
 import { findButton } from '@test/support/appButtons';
+import { openTestContext } from '@test/support/createTestContext';
 import { renderApp } from '@test/support/renderApp';
 
 async function renderSettingsScreen(rowName, now = new Date(2027, 9, 10, 12)) {
@@ -70,12 +72,13 @@ describe('the paywall', () => {
   });
 
   it('completes the action that opened it after a purchase', async () => {
-    const { user } = await renderSettingsScreen('Looks');
+    const { user, services } = await renderSettingsScreen('Looks');
     await user.press(await screen.findByRole('radio', { name: 'Forest' }));
     await user.press(await findButton('Keep this look with Plus'));
 
     await user.press(await findButton('Get the pass for £17.99'));
 
-    expect(await screen.findByRole('radio', { name: 'Forest', checked: true })).toBeOnTheScreen();
+    const { database } = await openTestContext(services);
+    await waitFor(async () => expect((await getSettings(database)).colorThemeId).toBe('forest'));
   });
 });

@@ -1,6 +1,10 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { test } from '../support/previewTest';
+
+const BUNDLE_DIRECTORY = 'dev/dist/_expo/static/js/web';
 
 /** A text that occurs only in each module's source. */
 const SOURCE_MARKERS = {
@@ -53,4 +57,13 @@ test('launch evaluates no page or large library before This Week shows', async (
     source.includes(SOURCE_MARKERS[name]),
   );
   expect(evaluatedNames).toEqual(['This Week']);
+});
+
+// An outdated marker would make the test above pass for its module.
+test('every source marker occurs in the bundles', () => {
+  const source = readdirSync(BUNDLE_DIRECTORY)
+    .map((fileName) => readFileSync(`${BUNDLE_DIRECTORY}/${fileName}`, 'utf8'))
+    .join();
+
+  expect(Object.values(SOURCE_MARKERS).filter((marker) => !source.includes(marker))).toEqual([]);
 });

@@ -5,12 +5,12 @@ import { applyStepEdit } from './editSteps';
 const STEPS = [buildStep('a'), buildStep('b'), buildStep('c', { dueDate: '2027-02-14' })];
 const INPUT = { title: 'Ask the tutor', estimatedMinutes: 15, dueDate: '2027-02-07' };
 
-const describeResult = (edit) =>
+const listEditedSteps = (edit) =>
   applyStepEdit(STEPS, edit).map(({ id, dueDate }) => `${id} ${dueDate.slice(8)}`);
 
 describe('applyStepEdit', () => {
   it('adds a step at the end of its week', () => {
-    expect(describeResult({ type: 'add', stepId: 'd', input: INPUT })).toEqual([
+    expect(listEditedSteps({ type: 'add', stepId: 'd', input: INPUT })).toEqual([
       'a 07',
       'b 07',
       'd 07',
@@ -21,7 +21,7 @@ describe('applyStepEdit', () => {
   it('moves a step to another week', () => {
     const input = { ...INPUT, dueDate: '2027-02-21' };
 
-    expect(describeResult({ type: 'update', stepId: 'a', input })).toEqual([
+    expect(listEditedSteps({ type: 'update', stepId: 'a', input })).toEqual([
       'b 07',
       'c 14',
       'a 21',
@@ -29,7 +29,7 @@ describe('applyStepEdit', () => {
   });
 
   it('swaps neighbours within a week', () => {
-    expect(describeResult({ type: 'reorder', stepId: 'b', offset: -1 })).toEqual([
+    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: -1 })).toEqual([
       'b 07',
       'a 07',
       'c 14',
@@ -37,7 +37,7 @@ describe('applyStepEdit', () => {
   });
 
   it('moves the last step of a week down into the next', () => {
-    expect(describeResult({ type: 'reorder', stepId: 'b', offset: 1 })).toEqual([
+    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: 1 })).toEqual([
       'a 07',
       'b 14',
       'c 14',

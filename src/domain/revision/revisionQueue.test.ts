@@ -7,18 +7,21 @@ import { findNextRevisionDay, selectInterleavedExams, suggestRevision } from './
 
 const NOW = new Date(2027, 1, 3, 10);
 
-function buildTopic(heading, confidence, daysAgo = 0) {
-  return { heading, rating: confidence ? { confidence, revisedAt: subDays(NOW, daysAgo) } : null };
+function buildTopic(heading, confidence, elapsedDayCount = 0) {
+  return {
+    heading,
+    rating: confidence ? { confidence, revisedAt: subDays(NOW, elapsedDayCount) } : null,
+  };
 }
 
-function buildEntry(topics, daysLeft = 12) {
-  return { exam: buildExam({ startsAt: addDays(NOW, daysLeft) }), topics };
+function buildEntry(topics, remainingDayCount = 12) {
+  return { exam: buildExam({ startsAt: addDays(NOW, remainingDayCount) }), topics };
 }
 
-function buildUnratedEntry(headings, daysLeft) {
+function buildUnratedEntry(headings, remainingDayCount) {
   return buildEntry(
     headings.map((heading) => buildTopic(heading)),
-    daysLeft,
+    remainingDayCount,
   );
 }
 
@@ -67,10 +70,10 @@ describe('suggestRevision', () => {
   it.each([
     [2, ['solid']],
     [30, []],
-  ])('repeats a solid topic sooner near the exam: %i days left', (daysLeft, expected) => {
-    expect(listSuggestedHeadings(buildEntry([buildTopic('solid', 'solid', 3)], daysLeft))).toEqual(
-      expected,
-    );
+  ])('repeats a solid topic sooner near the exam: %i days left', (remainingDayCount, expected) => {
+    expect(
+      listSuggestedHeadings(buildEntry([buildTopic('solid', 'solid', 3)], remainingDayCount)),
+    ).toEqual(expected);
   });
 
   it('alternates between close exams', () => {
@@ -108,8 +111,8 @@ describe('findNextRevisionDay', () => {
 
 describe('selectInterleavedExams', () => {
   it('selects the exams within 14 days after the next one', () => {
-    const exams = [-1, 5, 19, 20].map((daysLeft) =>
-      buildExam({ id: daysLeft, startsAt: addDays(NOW, daysLeft) }),
+    const exams = [-1, 5, 19, 20].map((remainingDayCount) =>
+      buildExam({ id: remainingDayCount, startsAt: addDays(NOW, remainingDayCount) }),
     );
 
     expect(selectInterleavedExams(exams, NOW).map(({ id }) => id)).toEqual([5, 19]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { scenarios, seedAcceptedPlan } from '@dev/scenarios/planning.scenarios';
@@ -139,8 +139,10 @@ describe('an accepted plan', () => {
 
   it('returns to To-dos after Undo', async () => {
     const user = await openPlan(seedAcceptedPlan);
+    await pressAppButtons(user, 'Plan options', /^Delete plan/);
+    await waitFor(() => expect(screen.queryByText(/^Find six sources/)).not.toBeOnTheScreen());
 
-    await pressAppButtons(user, 'Plan options', /^Delete plan/, 'Undo');
+    await pressAppButtons(user, 'Undo');
 
     expect(await screen.findByText('Find six sources for the essay')).toBeOnTheScreen();
   });

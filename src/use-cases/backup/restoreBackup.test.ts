@@ -131,7 +131,7 @@ describe('with unsaved text in the open note', () => {
 });
 
 describe('undoRestore', () => {
-  it('brings back the replaced data after a restart', async () => {
+  it('restores the replaced data after a restart', async () => {
     const expectedData = await dumpData(target);
     await restoreSource();
     const restartedContext = await restartTestContext(target);
@@ -151,7 +151,7 @@ describe('undoRestore', () => {
     expect(await getStoredText(target, ECONOMICS_KEY)).toBe('Written after the restore');
   });
 
-  it('brings back a write that arrived during the restore', async () => {
+  it('restores a write that arrived during the restore', async () => {
     const backup = await stageBackupBytes(target, await exportBackupBytes(source));
     let write;
     await restoreBackup(target, backup, (fraction) => {

@@ -7,6 +7,7 @@ import {
   dumpData,
   editBackupDatabase,
   exportBackupBytes,
+  queryRows,
   restoreBackupBytes,
   stageBackupBytes,
 } from '@test/support/backupFixtures';
@@ -138,6 +139,8 @@ describe('with random bytes overwritten', () => {
           if (status === 'rejected') {
             expect(reason).toBeInstanceOf(UserFacingError);
             expect(await dumpData(context)).toEqual(expectedData);
+          } else {
+            expect(await queryRows(context, 'PRAGMA integrity_check')).toEqual([['ok']]);
           }
           await context.database.close();
         }),

@@ -215,7 +215,7 @@ describe('movePlanDeadline', () => {
 });
 
 describe('restorePlan', () => {
-  it('brings back a deleted plan unchanged', async () => {
+  it('restores a deleted plan unchanged', async () => {
     const plan = await createPlan();
     await deletePlan(context, plan.id);
 

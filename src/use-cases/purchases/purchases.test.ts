@@ -79,7 +79,7 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     expect(await getActivePlan()).toBe('monthly');
   });
 
-  it('ends a cancelled subscription with its period', async () => {
+  it('ends a canceled subscription with its period', async () => {
     await purchasePlan(context, 'monthly');
     store.cancelRenewal();
 
@@ -178,7 +178,7 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     expect(await listNotificationTimes()).toEqual([new Date(2028, 0, 27, 9)]);
   });
 
-  it('schedules no notice for a cancelled yearly plan', async () => {
+  it('schedules no notice for a canceled yearly plan', async () => {
     await purchasePlan(context, 'yearly');
     store.cancelRenewal();
 

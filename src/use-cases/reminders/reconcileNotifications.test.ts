@@ -34,7 +34,7 @@ beforeEach(async () => {
 const getStatus = () => getDeviceState(context.database, SCHEDULING_STATUS);
 
 describe('reconcileNotifications', () => {
-  it('words each reminder for the day on which it fires', async () => {
+  it('formats each reminder for the day on which it fires', async () => {
     await addTodo(context, ASSIGNMENT);
 
     await reconcileNotifications(context);

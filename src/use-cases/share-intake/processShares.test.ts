@@ -81,6 +81,8 @@ describe('after set-up, during an ECON201 lecture', () => {
   ])('appends once after a crash at %s %s number %i', async (serviceName, operation, skipCount) => {
     context.services[serviceName].failures.inject(operation, { skipCount });
     await Promise.allSettled([shareItems(PDF)]);
+    // A `skipCount` beyond the last call would inject no crash.
+    expect(context.services[serviceName].failures.isPending(operation)).toBe(false);
     context = await restartTestContext(context);
 
     await processShares(context);

@@ -47,10 +47,15 @@ describe('exportMarkdown', () => {
     return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
   }
 
-  it('writes a note that has only text as one file', async () => {
+  it('names the file after the module and week', async () => {
     const { path } = await exportMarkdown(context, await loadNoteExport(context, ECONOMICS_KEY));
 
     expect(path).toMatch(/\/ECON201 Week 4\.md$/);
+  });
+
+  it('writes a note that has only text as one file', async () => {
+    const { path } = await exportMarkdown(context, await loadNoteExport(context, ECONOMICS_KEY));
+
     expect(await context.services.fileStorage.readText(path)).toBe(
       '# Microeconomics · Week 4\n\nDemand\n',
     );
