@@ -33,6 +33,9 @@ export function UpcomingExamsSection({ week }: { week: Week }): ReactElement | n
         {upcomingExams.map((exam) => (
           <ExamRow key={exam.id} exam={exam} actions={actions} isStandalone />
         ))}
+        {upcomingExams.length === 0 && (
+          <ListRow icon={GraduationCapIcon} title="No exams ahead" titleColor="secondaryText" />
+        )}
         <ListRow title="See all exams" titleColor="accent" onPress={() => navigateTo('Exams')} />
       </ListGroup>
       {actions.sheets}
