@@ -7,6 +7,7 @@ import type {
   PieChart,
   ScatterChart,
 } from '@/domain/chart/buildChart';
+import { getLegendEntries } from '@/domain/chart/describeChart';
 
 import { getCategoryXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
 import type { ChartLayout } from './libraries';
@@ -75,6 +76,7 @@ function getScatterOption(chart: ScatterChart, layout: ChartLayout): EChartsOpti
 
 function getPieOption(chart: PieChart, layout: ChartLayout): EChartsOption {
   const fontSize = Math.min(layout.fontSize, layout.width / MIN_PIE_PLOT_WIDTH_EM);
+  const legendEntries = getLegendEntries(chart);
   return {
     series: {
       type: 'pie',
@@ -82,8 +84,9 @@ function getPieOption(chart: PieChart, layout: ChartLayout): EChartsOption {
       label: { ...getLabelStyle(layout), fontSize },
       labelLine: { length: 8, length2: 8 },
       itemStyle: { borderColor: SURFACE_COLOR, borderWidth: 2, borderRadius: BAR_RADIUS },
-      data: chart.slices.map(({ name, value }, index) => ({
-        name,
+      data: chart.slices.map(({ value }, index) => ({
+        // A name would be truncated beside the pie on a phone.
+        name: legendEntries[index]?.detail,
         value,
         itemStyle: { color: getSeriesColor(index) },
       })),
