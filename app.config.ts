@@ -101,6 +101,15 @@ const sharingOptions = {
 
 const plugins: ExpoConfig['plugins'] = [
   [
+    'expo-build-properties',
+    {
+      // An app built with the iOS 27 SDK exits at launch unless it adopts the scene life cycle.
+      ios: { enableSceneSupport: true },
+      // Below API 29 the camera requires WRITE_EXTERNAL_STORAGE, which is blocked.
+      android: { minSdkVersion: 29 },
+    },
+  ],
+  [
     'expo-calendar',
     {
       calendarPermission:
