@@ -22,7 +22,7 @@ export function StoreControls({ controls }: { controls: PreviewControls }): Reac
       />
       <SelectField
         label="Next result"
-        options={['purchased', 'pending', 'canceled', 'refused']}
+        options={['purchased', 'pending', 'canceled', 'refused', 'unanswered']}
         value={purchases.purchaseStatus}
         onChange={(purchaseStatus) => Object.assign(purchases, { purchaseStatus })}
       />

@@ -14,7 +14,8 @@ import type {
 export class FakePurchaseService implements PurchaseService {
   /** `unreachable` rejects each call. With `unresponsive`, no call settles. */
   connectionState: 'connected' | 'unreachable' | 'unresponsive' = 'connected';
-  purchaseStatus: PurchaseResult['status'] | 'refused' = 'purchased';
+  /** With `unanswered`, `purchase` never settles, and `approvePendingPurchase` completes it. */
+  purchaseStatus: PurchaseResult['status'] | 'refused' | 'unanswered' = 'purchased';
   originalDownloadDate: Date | null = null;
   /** The store account's records. `expiresAt` is set for every subscription, on either platform. */
   ownedPurchases: StorePurchase[] = [];
@@ -44,8 +45,9 @@ export class FakePurchaseService implements PurchaseService {
     const status = this.purchaseStatus;
     if (status === 'refused') throw new Error(`The store refused productId ${productId}`);
     if (status === 'purchased') return { status, purchase: this.addPurchase(productId) };
-    if (status === 'pending') this.pendingProductId = productId;
-    return { status };
+    if (status === 'canceled') return { status };
+    this.pendingProductId = productId;
+    return status === 'pending' ? { status } : new Promise(() => undefined);
   }
 
   async listPurchases(): Promise<StorePurchase[]> {

@@ -24,3 +24,10 @@ export function setPurchasedEntitlements(
 ): Promise<void> {
   return setDeviceState(executor, PURCHASED_ENTITLEMENTS, entitlements);
 }
+
+/** The store's answer, or `null` before it has given one. Google Play's answer has no date. */
+export const ORIGINAL_DOWNLOAD: DeviceStateEntry<{ downloadedAt: number | null } | null> = {
+  key: 'originalDownload',
+  schema: z.nullable(z.object({ downloadedAt: z.nullable(z.number()) })),
+  defaultValue: null,
+};

@@ -5,7 +5,7 @@ import { pressButton } from '../support/pressButtons';
 const openSubscription = createSettingsSteps('Subscription');
 const openAppearance = createSettingsSteps('Looks');
 
-function definePaywallState(name, { store = {}, buttonName } = {}) {
+function definePaywallState(name, { store = {}, buttonName, beforePress, afterPress } = {}) {
   async function openPaywall(page) {
     await page.evaluate(
       (values) => void Object.assign(window.preview.services.purchases, values),
@@ -13,7 +13,9 @@ function definePaywallState(name, { store = {}, buttonName } = {}) {
     );
     await openSubscription(page);
     await pressButton(page, 'See plans');
+    await beforePress?.(page);
     if (buttonName) await pressButton(page, buttonName);
+    await afterPress?.(page);
   }
   return { name, scenario: 'mid-term', prepare: openPaywall };
 }
@@ -33,6 +35,17 @@ defineScreenStates('paywall', [
   definePaywallState('not-completed', {
     store: { purchaseStatus: 'refused' },
     buttonName: 'Get the pass',
+  }),
+  definePaywallState('timed-out', {
+    store: { purchaseStatus: 'unanswered' },
+    buttonName: 'Get the pass',
+    beforePress: (page) => page.clock.install(),
+    afterPress: (page) => page.clock.fastForward(30_000),
+  }),
+  definePaywallState('not-stored', {
+    buttonName: 'Get the pass',
+    beforePress: (page) =>
+      page.evaluate(() => window.preview.services.sqlDriver.failures.inject('write')),
   }),
   definePaywallState('purchased', { buttonName: 'Get the pass' }),
   definePaywallState('nothing-to-restore', { buttonName: 'Restore purchase' }),

@@ -1,7 +1,7 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import InfoIcon from 'lucide-react-native/icons/info';
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/features/app-data';
@@ -10,9 +10,9 @@ import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import type { PlanOffer, PurchaseStatus } from '@/use-cases/purchases/purchasePlan';
+import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
 
-import type { Paywall } from './usePaywall';
+import type { Paywall, PurchaseState } from './usePaywall';
 import { NO_PURCHASE_MESSAGE, useRestorePurchases } from './useRestorePurchases';
 
 function formatPurchaseLabel({ plan, displayPrice }: PlanOffer): string {
@@ -23,18 +23,40 @@ function formatPurchaseLabel({ plan, displayPrice }: PlanOffer): string {
   }[plan];
 }
 
-function PurchaseNotice({ status }: { status: PurchaseStatus | undefined }): ReactElement {
-  if (status === 'pending')
-    return (
-      <Banner
-        icon={HourglassIcon}
-        tone="ochre"
-        title="Waiting for approval"
-        message="Plus switches on as soon as the store confirms."
-      />
-    );
-  if (status === 'refused' || status === 'canceled')
-    return <Banner icon={CircleAlertIcon} tone="danger" title="Purchase not completed" />;
+type BannerProps = ComponentProps<typeof Banner>;
+
+const NOT_COMPLETED_BANNER: BannerProps = {
+  icon: CircleAlertIcon,
+  tone: 'danger',
+  title: 'Purchase not completed',
+};
+
+const BANNERS_BY_STATE: Partial<Record<PurchaseState, BannerProps>> = {
+  canceled: NOT_COMPLETED_BANNER,
+  refused: NOT_COMPLETED_BANNER,
+  pending: {
+    icon: HourglassIcon,
+    tone: 'ochre',
+    title: 'Waiting for approval',
+    message: 'Plus switches on as soon as the store confirms.',
+  },
+  timedOut: {
+    icon: HourglassIcon,
+    tone: 'ochre',
+    title: 'The store hasn’t answered yet',
+    message: 'If you’ve paid, Plus switches on as soon as it confirms.',
+  },
+  notStored: {
+    icon: CircleAlertIcon,
+    tone: 'orange',
+    title: 'Your payment went through',
+    message: 'Plus couldn’t be saved on this device. You won’t be charged again.',
+  },
+};
+
+function PurchaseNotice({ state }: { state: PurchaseState }): ReactElement {
+  const banner = BANNERS_BY_STATE[state];
+  if (banner) return <Banner {...banner} />;
   return (
     <Text variant="caption" color="secondaryText" style={styles.centeredText}>
       Everything that’s free stays free.
@@ -43,7 +65,7 @@ function PurchaseNotice({ status }: { status: PurchaseStatus | undefined }): Rea
 }
 
 export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
-  const { selectedOffer, purchaseStatus, isPurchasing, startPurchase } = paywall;
+  const { selectedOffer, purchaseState, startPurchase } = paywall;
   const { termsUrl, privacyPolicyUrl } = useServices().configuration;
   // The default toast would cover the purchase button.
   const [hasNothingToRestore, setHasNothingToRestore] = useState(false);
@@ -55,12 +77,20 @@ export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
       {hasNothingToRestore ? (
         <Banner icon={InfoIcon} tone="slate" title={NO_PURCHASE_MESSAGE} />
       ) : (
-        <PurchaseNotice status={purchaseStatus} />
+        <PurchaseNotice state={purchaseState} />
       )}
-      {selectedOffer && (
+      {purchaseState === 'notStored' && (
+        <Button
+          label="Switch on Plus"
+          isLoading={restore.isPending}
+          style={styles.purchaseButton}
+          onPress={restore.run}
+        />
+      )}
+      {purchaseState !== 'notStored' && selectedOffer && (
         <Button
           label={formatPurchaseLabel(selectedOffer)}
-          isLoading={isPurchasing}
+          isLoading={purchaseState === 'purchasing'}
           style={styles.purchaseButton}
           onPress={() => {
             setHasNothingToRestore(false);

@@ -18,15 +18,18 @@ import {
 import { getPaywallRequest } from './paywallRequest';
 import { useEntitlement } from './useEntitlement';
 
+const PURCHASE_TIMEOUT_MS = 30_000;
+
+export type PurchaseState = PurchaseStatus | 'idle' | 'purchasing' | 'timedOut';
+
 export interface Paywall {
   offers: PlanOffer[];
   isLoading: boolean;
   reloadOffers: () => void;
   selectedOffer: PlanOffer | undefined;
   selectPlan: (plan: PurchasePlan) => void;
-  /** The result of the last attempt. */
-  purchaseStatus: PurchaseStatus | undefined;
-  isPurchasing: boolean;
+  /** The state of the last attempt. */
+  purchaseState: PurchaseState;
   startPurchase: (plan: PurchasePlan) => void;
 }
 
@@ -47,11 +50,29 @@ function useExitOnActivation(): void {
   }, [isPlus]);
 }
 
+function usePurchase(): Pick<Paywall, 'purchaseState' | 'startPurchase'> {
+  const [purchaseState, setPurchaseState] = useState<PurchaseState>('idle');
+  const purchase = useAction(purchasePlan, { onSuccess: (status) => setPurchaseState(status) });
+
+  // The request outlives the timeout, because the student may still be in the store's payment sheet.
+  useEffect(() => {
+    if (purchaseState !== 'purchasing') return;
+    const timeoutId = setTimeout(() => setPurchaseState('timedOut'), PURCHASE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [purchaseState]);
+
+  function startPurchase(plan: PurchasePlan): void {
+    setPurchaseState('purchasing');
+    purchase.run(plan);
+  }
+
+  return { purchaseState, startPurchase };
+}
+
 export function usePaywall(): Paywall {
   const context = useAppContext();
   const [selectedPlan, selectPlan] = useState(getDefaultPlan(useNow()));
-  const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus>();
-  const purchase = useAction(purchasePlan, { onSuccess: (status) => setPurchaseStatus(status) });
+  const { purchaseState, startPurchase } = usePurchase();
   const {
     data: offers = [],
     isFetching,
@@ -65,8 +86,7 @@ export function usePaywall(): Paywall {
     reloadOffers: () => void refetch(),
     selectedOffer: offers.find(({ plan }) => plan === selectedPlan) ?? offers[0],
     selectPlan,
-    purchaseStatus: purchase.isPending ? undefined : purchaseStatus,
-    isPurchasing: purchase.isPending,
-    startPurchase: purchase.run,
+    purchaseState,
+    startPurchase,
   };
 }

@@ -27,7 +27,8 @@ export async function listPlanOffers({ services }: AppContext): Promise<PlanOffe
   });
 }
 
-export type PurchaseStatus = PurchaseResult['status'] | 'refused';
+/** With `notStored`, the store has charged and the entitlement could not be written. */
+export type PurchaseStatus = PurchaseResult['status'] | 'refused' | 'notStored';
 
 /**
  * Google Play sells a pass again only once the previous one is consumed. Consuming is permanent and
@@ -68,13 +69,18 @@ export async function purchasePlan(
   if (result.status !== 'purchased') return result.status;
 
   const entitlement = createPurchasedEntitlement(plan, result.purchase, clock.getCurrentTime());
-  await database.runTransaction(async (transaction) => {
-    const storedEntitlements = await listPurchasedEntitlements(transaction);
-    await setPurchasedEntitlements(
-      transaction,
-      mergeEntitlements([entitlement], storedEntitlements),
-    );
-  });
+  try {
+    await database.runTransaction(async (transaction) => {
+      const storedEntitlements = await listPurchasedEntitlements(transaction);
+      await setPurchasedEntitlements(
+        transaction,
+        mergeEntitlements([entitlement], storedEntitlements),
+      );
+    });
+  } catch (error) {
+    services.diagnostics.reportError(error);
+    return 'notStored';
+  }
   // The next refresh repeats an acknowledgement that fails.
   void Promise.allSettled([purchases.finishPurchase(result.purchase)]);
   return 'purchased';

@@ -1,7 +1,7 @@
 import { listPurchasedEntitlements } from '@/database/entitlements';
 import { getSettings } from '@/database/settings';
 import { findActiveEntitlement } from '@/domain/entitlement/entitlement';
-import { createTestContext } from '@test/support/createTestContext';
+import { createTestContext, restartTestContext } from '@test/support/createTestContext';
 
 import { listPlanOffers, purchasePlan } from './purchasePlan';
 import { refreshEntitlements, restorePurchases } from './refreshEntitlements';
@@ -50,6 +50,21 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     await new Promise(setImmediate);
 
     expect(store.finishedTransactionIds.size).toBe(1);
+  });
+
+  it('reports a paid purchase that could not be stored', async () => {
+    context.services.sqlDriver.failures.inject('write');
+
+    expect(await purchasePlan(context, 'monthly')).toBe('notStored');
+  });
+
+  it('stores a paid purchase at the refresh after a failed write', async () => {
+    context.services.sqlDriver.failures.inject('write');
+    await purchasePlan(context, 'monthly');
+
+    await refreshEntitlements(context);
+
+    expect(await getActivePlan()).toBe('monthly');
   });
 
   it('activates a pending purchase once it is approved', async () => {
@@ -198,11 +213,45 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
   });
 });
 
-it('records an earlier App Store download as the first launch', async () => {
-  const context = await createTestContext();
-  context.services.purchases.originalDownloadDate = new Date(1_700_000_000_000);
+describe('the original download date', () => {
+  let context;
+  let getDownloadDate;
 
-  await refreshEntitlements(context);
+  beforeEach(async () => {
+    context = await createTestContext();
+    context.services.purchases.originalDownloadDate = new Date(1_700_000_000_000);
+    getDownloadDate = jest.spyOn(context.services.purchases, 'getOriginalDownloadDate');
+  });
 
-  expect((await getSettings(context.database)).firstLaunchAt).toBe(1_700_000_000_000);
+  it('is recorded as the first launch', async () => {
+    await refreshEntitlements(context);
+
+    expect((await getSettings(context.database)).firstLaunchAt).toBe(1_700_000_000_000);
+  });
+
+  it('is requested once in a launch whose sign-in is canceled', async () => {
+    getDownloadDate.mockRejectedValue(new Error('The sign-in was canceled'));
+    await Promise.all([refreshEntitlements(context), refreshEntitlements(context)]);
+
+    await refreshEntitlements(context);
+
+    expect(getDownloadDate).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested again at the launch after a failure', async () => {
+    getDownloadDate.mockRejectedValue(new Error('The store is unreachable'));
+    await refreshEntitlements(context);
+
+    await refreshEntitlements(await restartTestContext(context));
+
+    expect(getDownloadDate).toHaveBeenCalledTimes(2);
+  });
+
+  it('is not requested after a stored answer', async () => {
+    await refreshEntitlements(context);
+
+    await refreshEntitlements(await restartTestContext(context));
+
+    expect(getDownloadDate).toHaveBeenCalledTimes(1);
+  });
 });

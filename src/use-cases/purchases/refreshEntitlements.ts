@@ -1,4 +1,9 @@
-import { listPurchasedEntitlements, setPurchasedEntitlements } from '@/database/entitlements';
+import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import {
+  listPurchasedEntitlements,
+  ORIGINAL_DOWNLOAD,
+  setPurchasedEntitlements,
+} from '@/database/entitlements';
 import { recordFirstLaunch } from '@/database/settings';
 import {
   createPurchasedEntitlement,
@@ -12,6 +17,7 @@ import type { StorePurchase } from '@/services/PurchaseService';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
+import { createContextState } from '../createContextState';
 import { awaitStoreResponse } from './storeRequest';
 
 /** Restoring can wait for the student to sign in. */
@@ -57,10 +63,30 @@ async function replaceEntitlements(
   return entitlements;
 }
 
-/** A download on an earlier phone counts as the first launch, which decides the legacy entitlement. */
-async function applyOriginalDownloadDate({ database, services }: AppContext): Promise<void> {
+const getLaunchState = createContextState(() => ({ hasRequestedDownloadDate: false }));
+
+/**
+ * The request can show a sign-in prompt, and closing that prompt starts another refresh. It is
+ * therefore made at most once in a launch, and never after the store has answered.
+ */
+async function requestOriginalDownloadDate(context: AppContext): Promise<void> {
+  const { database, services } = context;
+  const launchState = getLaunchState(context);
+  if (launchState.hasRequestedDownloadDate) return;
+  launchState.hasRequestedDownloadDate = true;
+  if (await getDeviceState(database, ORIGINAL_DOWNLOAD)) return;
+
   const downloadDate = await services.purchases.getOriginalDownloadDate();
-  if (downloadDate) await recordFirstLaunch(database, downloadDate.getTime());
+  await setDeviceState(database, ORIGINAL_DOWNLOAD, {
+    downloadedAt: downloadDate?.getTime() ?? null,
+  });
+}
+
+/** A download on an earlier phone counts as the first launch, which decides the legacy entitlement. */
+async function applyOriginalDownloadDate(context: AppContext): Promise<void> {
+  await requestOriginalDownloadDate(context);
+  const download = await getDeviceState(context.database, ORIGINAL_DOWNLOAD);
+  if (download?.downloadedAt) await recordFirstLaunch(context.database, download.downloadedAt);
 }
 
 /** Stores what the store reports. If the store fails, the stored entitlements stay as they are. */
