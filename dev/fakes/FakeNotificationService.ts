@@ -13,10 +13,11 @@ import { FakePermission } from './FakePermission';
 const MAX_PENDING_COUNT = 64;
 
 export class FakeNotificationService extends FakePermission implements NotificationService {
-  readonly failures = new FailureInjector<'schedule' | 'cancel' | 'list'>();
+  readonly failures = new FailureInjector<'schedule' | 'cancel' | 'list' | 'dismiss'>();
   /** The number of notifications lost to the system limit. */
   droppedCount = 0;
-  private notifications: ScheduledNotification[] = [];
+  private pendingNotifications: ScheduledNotification[] = [];
+  private readonly deliveredNotifications = new Map<string, ScheduledNotification>();
   private undeliveredResponse: NotificationResponse | null = null;
   private readonly responseListeners = new ListenerSet<NotificationResponse>();
 
@@ -40,13 +41,23 @@ export class FakeNotificationService extends FakePermission implements Notificat
       .filter(({ id }) => id !== notification.id)
       .concat(notification)
       .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
-    this.notifications = candidates.slice(0, MAX_PENDING_COUNT);
-    this.droppedCount += candidates.length - this.notifications.length;
+    this.pendingNotifications = candidates.slice(0, MAX_PENDING_COUNT);
+    this.droppedCount += candidates.length - this.pendingNotifications.length;
   }
 
   async cancelNotification(id: string): Promise<void> {
     this.failures.throwIfInjected('cancel');
-    this.removeNotification(id);
+    this.removePendingNotification(id);
+  }
+
+  async listDeliveredNotifications(): Promise<ScheduledNotification[]> {
+    return this.getDeliveredNotifications();
+  }
+
+  async dismissNotification(id: string): Promise<void> {
+    this.failures.throwIfInjected('dismiss');
+    this.deliverDueNotifications();
+    this.deliveredNotifications.delete(id);
   }
 
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
@@ -56,23 +67,46 @@ export class FakeNotificationService extends FakePermission implements Notificat
     return this.responseListeners.subscribe(listener);
   }
 
-  /** Returns the notifications whose `fireAt` is after the clock's time, earliest first. */
+  /** Returns the notifications that have not fired, earliest first. */
   getPendingNotifications(): ScheduledNotification[] {
-    const now = this.clock.getCurrentTime();
-    return this.notifications.filter(({ fireAt }) => fireAt > now);
+    this.deliverDueNotifications();
+    return this.pendingNotifications;
   }
 
-  /** Fires the notification and presses it. Without a listener, this is a cold start. */
+  getDeliveredNotifications(): ScheduledNotification[] {
+    this.deliverDueNotifications();
+    return [...this.deliveredNotifications.values()];
+  }
+
+  /** Presses the notification, firing it first if it is pending. Without a listener, this is a cold start. */
   pressNotification(id: string, action: NotificationResponse['action'] = 'open'): void {
-    const notification = this.notifications.find((candidate) => candidate.id === id);
+    const notification =
+      this.deliveredNotifications.get(id) ??
+      this.pendingNotifications.find((candidate) => candidate.id === id);
     if (!notification) throw new Error(`No notification has id ${id}`);
-    this.removeNotification(id);
-    const response = { action, data: notification.data };
+    this.removePendingNotification(id);
+    this.deliveredNotifications.delete(id);
+    this.emitResponse({ action, data: notification.data });
+  }
+
+  /** Reports a press without requiring that its notification still exists. */
+  emitResponse(response: NotificationResponse): void {
     if (this.responseListeners.isEmpty) this.undeliveredResponse = response;
     this.responseListeners.emit(response);
   }
 
-  private removeNotification(id: string): void {
-    this.notifications = this.notifications.filter((notification) => notification.id !== id);
+  private deliverDueNotifications(): void {
+    const now = this.clock.getCurrentTime();
+    for (const notification of this.pendingNotifications) {
+      if (notification.fireAt <= now)
+        this.deliveredNotifications.set(notification.id, notification);
+    }
+    this.pendingNotifications = this.pendingNotifications.filter(({ fireAt }) => fireAt > now);
+  }
+
+  private removePendingNotification(id: string): void {
+    this.pendingNotifications = this.getPendingNotifications().filter(
+      (notification) => notification.id !== id,
+    );
   }
 }

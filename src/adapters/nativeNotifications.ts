@@ -81,6 +81,14 @@ function convertRequest({
   };
 }
 
+async function listDeliveredNotifications(): Promise<ScheduledNotification[]> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  // Android also lists the summary that it adds to a group, which has no payload.
+  return notifications
+    .filter(({ request }) => payloadSchema.safeParse(request.content.data).success)
+    .map(({ request }) => convertRequest(request));
+}
+
 function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
   let previousKey: string | undefined;
 
@@ -130,6 +138,8 @@ export function createNativeNotifications(): NotificationService {
       await Notifications.scheduleNotificationAsync(buildRequest(notification));
     },
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    listDeliveredNotifications,
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
     subscribeToResponses,
   };
 }

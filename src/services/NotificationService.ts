@@ -30,7 +30,11 @@ export interface NotificationService {
    * iOS keeps at most 64 pending notifications and drops the others without an error.
    */
   scheduleNotification(notification: ScheduledNotification): Promise<void>;
+  /** Has no effect on a delivered notification. */
   cancelNotification(id: string): Promise<void>;
+  /** Returns the notifications that have fired and that the system still shows. */
+  listDeliveredNotifications(): Promise<ScheduledNotification[]>;
+  dismissNotification(id: string): Promise<void>;
   /**
    * Calls `listener` once for each response, including one that launched the app or arrived while
    * there was no listener. Returns a function that unsubscribes.

@@ -114,6 +114,15 @@ describe('pressing a notification', () => {
       await screen.findByRole('checkbox', { name: 'Read chapter 6', checked: true }),
     ).toBeOnTheScreen();
   });
+
+  it('answers Done on a deleted to-do by saying that it is deleted', async () => {
+    const { services } = await renderTodosTab(seedTimetable);
+    const data = { type: 'todo', todoId: 'deleted' };
+
+    await act(async () => services.notifications.emitResponse({ action: 'done', data }));
+
+    expect(await screen.findByText('That to-do has been deleted')).toBeOnTheScreen();
+  });
 });
 
 describe('reminder problems', () => {

@@ -1,4 +1,5 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { type ReminderTarget, reminderTargetSchema } from '@/domain/reminders/reminder';
@@ -10,20 +11,25 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
 import { openNoteById } from '@/use-cases/notes/openNoteById';
 import { startReminderSync } from '@/use-cases/reminders/startReminderSync';
-import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
+import { completeTodoIfPresent, setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
 
 function useCompleteTodo(): (todoId: string) => void {
   const reopenAction = useAction(setTodoCompleted);
-  const completeAction = useAction(setTodoCompleted, {
-    onSuccess: (_, [todoId]) =>
+  const completeAction = useAction(completeTodoIfPresent, {
+    onSuccess(isCompleted, [todoId]) {
+      if (!isCompleted) {
+        showToast({ message: 'That to-do has been deleted', icon: TrashIcon });
+        return;
+      }
       showToast({
         message: 'Marked as done',
         icon: CircleCheckIcon,
         hapticKind: 'success',
         actions: [{ label: 'Undo', onPress: () => reopenAction.run(todoId, false) }],
-      }),
+      });
+    },
   });
-  return (todoId) => completeAction.run(todoId, true);
+  return completeAction.run;
 }
 
 /** Keeps notifications reconciled, asks for permission and handles taps on notifications. */

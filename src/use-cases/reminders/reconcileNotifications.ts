@@ -7,6 +7,7 @@ import type { ScheduledNotification } from '@/services/NotificationService';
 import type { AppContext } from '../AppContext';
 import { createContextState } from '../createContextState';
 import { waitForAll } from '../waitForAll';
+import { dismissObsoleteNotifications } from './dismissObsoleteNotifications';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
 interface ReconcilerState {
@@ -72,6 +73,9 @@ export function reconcileNotifications(context: AppContext): Promise<void> {
     if (status !== (await getDeviceState(database, SCHEDULING_STATUS))) {
       await setDeviceState(database, SCHEDULING_STATUS, status);
     }
+    await dismissObsoleteNotifications(context).catch((error: unknown) =>
+      services.diagnostics.reportError(error),
+    );
   });
 }
 

@@ -26,6 +26,12 @@ export function setTodoCompleted(
   });
 }
 
+/** Completes the to-do. Resolves to false if it has been deleted. */
+export async function completeTodoIfPresent(context: AppContext, todoId: string): Promise<boolean> {
+  await setTodoCompleted(context, todoId, true);
+  return (await getTodo(context.database, todoId)) !== null;
+}
+
 export function setItemCompleted(
   context: AppContext,
   { kind, id }: TodoListItem,
