@@ -29,7 +29,8 @@ export class FakeArchiveService implements ArchiveService {
     const entries = Object.entries(unzipSync(this.fileStorage.getBytes(archivePath)));
     for (const [index, [name, bytes]] of entries.entries()) {
       if (name.split('/').includes('..')) throw new Error(`Entry ${name} is outside directoryPath`);
-      if (!name.endsWith('/')) await this.fileStorage.writeFile(`${directoryPath}/${name}`, bytes);
+      if (!name.endsWith('/'))
+        this.fileStorage.writeExtractedFile(`${directoryPath}/${name}`, bytes);
       onProgress?.((index + 1) / entries.length);
     }
   }

@@ -14,6 +14,9 @@ export interface ExternalFile {
   mimeType?: string;
 }
 
+/** Matches what Android rejects in a file URI, such as "[" in "slides[1].pdf". */
+const INVALID_PATH_PATTERN = /[[\]^|]/;
+
 function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? strToU8(content) : content;
 }
@@ -78,6 +81,12 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async writeFile(path: string, content: string | Uint8Array): Promise<void> {
+    if (INVALID_PATH_PATTERN.test(path)) throw new Error(`Illegal character in path ${path}`);
+    this.writeExtractedFile(path, content);
+  }
+
+  /** Writes as the archive library does, which accepts any name. */
+  writeExtractedFile(path: string, content: string | Uint8Array): void {
     this.failures.throwIfInjected('write');
     const bytes = encodeContent(content);
     if (bytes.length > this.freeByteCount) throw new Error(`No space left on device for ${path}`);

@@ -2,11 +2,15 @@ import { File, Paths } from 'expo-file-system';
 
 import { TEMPORARY_DIRECTORY } from '@/services/FileStorage';
 
+/** Matches what `Paths.join` leaves unencoded and Android rejects in a URI, such as "[". */
+const UNENCODED_CHARACTER_PATTERN = /[[\]^|]/g;
+
 /** Returns the percent-encoded `file://` URI of a `FileStorage` path. */
 export function resolveUri(path: string): string {
   const segments = path.split('/');
   if (segments.includes('..')) throw new Error(`path must not contain "..", received ${path}`);
-  return Paths.join(segments[0] === TEMPORARY_DIRECTORY ? Paths.cache : Paths.document, path);
+  const uri = Paths.join(segments[0] === TEMPORARY_DIRECTORY ? Paths.cache : Paths.document, path);
+  return uri.replace(UNENCODED_CHARACTER_PATTERN, encodeURIComponent);
 }
 
 /** Returns the decoded absolute path, for libraries that do not accept URIs. */

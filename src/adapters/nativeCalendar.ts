@@ -16,6 +16,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { CalendarService } from '@/services/CalendarService';
 
+import { convertDigitsToAscii } from './convertDigitsToAscii';
 import { convertPermission } from './convertPermission';
 
 // expo-calendar's helpers also require WRITE_CALENDAR on Android, which this app blocks.
@@ -38,9 +39,14 @@ function convertUtcMidnight(instant: Date): Date {
   return new Date(instant.getUTCFullYear(), instant.getUTCMonth(), instant.getUTCDate());
 }
 
+/** Android formats the timestamp with the digits of the device's locale. */
+function parseTimestamp(timestamp: string | Date): Date {
+  return typeof timestamp === 'string' ? new Date(convertDigitsToAscii(timestamp)) : timestamp;
+}
+
 function getEventRange(event: ExpoCalendarEvent): Pick<CalendarEvent, 'startsAt' | 'endsAt'> {
-  const startsAt = new Date(event.startDate);
-  const endsAt = new Date(event.endDate ?? event.startDate);
+  const startsAt = parseTimestamp(event.startDate);
+  const endsAt = parseTimestamp(event.endDate ?? event.startDate);
   if (!event.allDay) return { startsAt, endsAt };
   if (Platform.OS === 'android') {
     return { startsAt: convertUtcMidnight(startsAt), endsAt: convertUtcMidnight(endsAt) };

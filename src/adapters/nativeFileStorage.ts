@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/services/FilePicker';
 import { type FileStorage, TEMPORARY_DIRECTORY } from '@/services/FileStorage';
@@ -48,7 +49,8 @@ export const nativeFileStorage: FileStorage = {
     const file = getFile(path);
     return file.exists ? file.size : null;
   },
-  getFreeByteCount: async () => Paths.availableDiskSpace,
+  // On iOS `availableDiskSpace` excludes purgeable space, which the system frees on demand.
+  getFreeByteCount: async () => (Platform.OS === 'ios' ? Infinity : Paths.availableDiskSpace),
   listFiles: async (directoryPath) => listFilePaths(directoryPath),
   // File.text() rejects invalid UTF-8 on iOS and keeps the byte order mark on Android.
   readText: async (path) => new TextDecoder().decode(await getFile(path).bytes()),

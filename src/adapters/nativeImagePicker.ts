@@ -1,4 +1,3 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
@@ -6,32 +5,20 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/services/FilePicker';
 import type { ImagePicker } from '@/services/ImagePicker';
 
-import { deleteIfPresent, storePickedFile } from './nativeFileStorage';
+import { storePickedFile } from './nativeFileStorage';
 
 const MAX_SELECTION_COUNT = 20;
 
-/** The cache directory in which expo-image-picker has Android's camera app write its photo. */
-const CAMERA_DIRECTORY_NAME = 'ImagePicker';
-
-type PickedAsset = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'mimeType'>;
-
-function storeAssets(assets: readonly PickedAsset[]): Promise<PickedFile[]> {
+function storeAssets(assets: readonly ImagePickerAsset[]): Promise<PickedFile[]> {
   return Promise.all(
     assets.map(({ uri, fileName, mimeType }) =>
       storePickedFile(uri, fileName ?? 'Photo.jpg', mimeType),
     ),
   );
-}
-
-/** The file is created before the camera opens, and stays empty if the student cancels. */
-function listCameraFiles(directory: Directory): PickedAsset[] {
-  if (!directory.exists) return [];
-  return directory.list().filter((entry) => entry instanceof File && entry.size > 0);
 }
 
 export const nativeImagePicker: ImagePicker = {
@@ -54,16 +41,7 @@ export const nativeImagePicker: ImagePicker = {
   },
 
   async takeUndeliveredImages() {
-    // On iOS the pickers end with the app.
-    if (Platform.OS !== 'android') return [];
-
-    // The library saves its state in onDestroy, so it has a result only if the activity was
-    // destroyed. A killed process gets no such call, but the camera still writes its file.
     const result = await getPendingResultAsync();
-    const pendingAssets = result && 'assets' in result ? result.assets : null;
-    const cameraDirectory = new Directory(Paths.cache, CAMERA_DIRECTORY_NAME);
-    const files = await storeAssets(pendingAssets ?? listCameraFiles(cameraDirectory));
-    deleteIfPresent(cameraDirectory);
-    return files;
+    return result && 'assets' in result ? storeAssets(result.assets ?? []) : [];
   },
 };

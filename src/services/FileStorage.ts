@@ -4,6 +4,7 @@ export const TEMPORARY_DIRECTORY = 'tmp';
 /**
  * Each `path` is relative to the document directory and is not percent-encoded. A write creates
  * missing parent directories and replaces an existing file. Reading a missing file rejects.
+ * Pass each name that is written through `sanitizeFileName`. Any name can be read.
  */
 export interface FileStorage {
   /** Returns an unused path that ends in `fileName`. Temporary files are deleted at the next launch. */
@@ -12,6 +13,7 @@ export interface FileStorage {
   getUri(path: string): string;
   /** Returns the size in bytes, or `null` if no file exists at `path`. */
   getFileSize(path: string): Promise<number | null>;
+  /** Returns `Infinity` on iOS, where only a failed write shows that the disk is full. */
   getFreeByteCount(): Promise<number>;
   /** Returns the paths of all files below `directoryPath`, or none if it does not exist. */
   listFiles(directoryPath: string): Promise<string[]>;

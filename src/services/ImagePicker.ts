@@ -11,6 +11,6 @@ export type ImagePickerResult =
 export interface ImagePicker {
   /** The library allows several pictures. Pass each file to `ImageProcessor` before storing it. */
   pickImages(source: ImageSource): Promise<ImagePickerResult>;
-  /** Returns, once, what was picked after Android ended the app behind the picker. Call it at launch. */
+  /** Returns, once, what was picked after Android destroyed the app's activity. Call it at launch. */
   takeUndeliveredImages(): Promise<PickedFile[]>;
 }

@@ -13,6 +13,7 @@ it.each([
 it.each([
   ['Law: Tort / Contract?', 'Law Tort Contract'],
   ['../../database', 'database'],
+  ['Law [Online]', 'Law Online'],
   ['..', 'Untitled'],
   ['Économie 经济', 'Économie 经济'],
   ['📚'.repeat(60), '📚'.repeat(50)],

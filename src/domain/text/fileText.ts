@@ -3,8 +3,11 @@ const BYTE_UNITS = ['KB', 'MB', 'GB'];
 /** At four bytes per character, this leaves room within the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 50;
 
-/** Matches whitespace and what Windows, macOS or Android forbids in a name, such as ": " or "/". */
-const UNSAFE_CHARACTERS_PATTERN = /[\\/:*?"<>|\s\p{Cc}\p{Cs}]+/gu;
+/**
+ * Matches whitespace, what a file system forbids in a name, such as ": " or "/", and what Android
+ * rejects in a file URI: "[", "]" and "^".
+ */
+const UNSAFE_CHARACTERS_PATTERN = /[\\/:*?"<>|[\]^\s\p{Cc}\p{Cs}]+/gu;
 
 /** Matches leading and trailing dots and spaces, as in ".. Law.". */
 const UNSAFE_ENDS_PATTERN = /^[. ]+|[. ]+$/g;
