@@ -4,7 +4,6 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 
 import { findAsset } from '@/database/assets';
-import { listDeletedItems } from '@/database/deletedItems';
 import { getDeviceState } from '@/database/deviceState';
 import { listDrawingElements } from '@/database/drawingElements';
 import { listPurchasedEntitlements } from '@/database/entitlements';
@@ -15,6 +14,7 @@ import { getSettings } from '@/database/settings';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import { getAssetIds } from '@/domain/document/documentContent';
 import { parseNoteLink } from '@/domain/share-link/noteLink';
+import { listDeletedItems } from '@/use-cases/deleted-items/deletedItems';
 import { launchApp } from '@/use-cases/launchApp';
 import { searchNotes } from '@/use-cases/search/searchNotes';
 import { findNoteKey } from '@dev/scenarios/midTerm';
@@ -123,9 +123,9 @@ describe.each([
   });
 
   it('lists its deleted items', async () => {
-    const items = await listDeletedItems(context.database);
+    const items = await listDeletedItems(context);
 
-    expect(items.map(({ kind }) => kind).sort()).toEqual(['exam', 'node', 'note']);
+    expect(items.map(({ kind }) => kind.name).sort()).toEqual(['exam', 'node', 'note']);
   });
 
   it('keeps its settings', async () => {

@@ -18,7 +18,7 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { QueryExecutor } from './Database';
 import { assets, noteAssets } from './schema/assets';
 import { weeks } from './schema/calendar';
-import { drawingElements } from './schema/drawings';
+import { deletedSelections, drawingElements } from './schema/drawings';
 import { modules } from './schema/modules';
 import { notes, noteVersions, undoEntries } from './schema/notes';
 
@@ -109,6 +109,8 @@ export async function deleteUnreferencedAssetRows(
   const undoEntryAssetIds = sql`(
     select attribute.atom from ${undoEntries}, json_tree(${undoEntries.node}) as attribute
     where attribute.key = 'assetId' and attribute.type = 'text')`;
+  const selectionAssetIds = sql`(
+    select asset_id.value from ${deletedSelections}, json_each(${deletedSelections.assetIds}) as asset_id)`;
   const deletedAssets = await transaction
     .delete(assets)
     .where(
@@ -118,6 +120,7 @@ export async function deleteUnreferencedAssetRows(
         notInArray(assets.id, noteAssetIds),
         notInArray(assets.id, drawingAssetIds),
         notInArray(assets.id, undoEntryAssetIds),
+        notInArray(assets.id, selectionAssetIds),
       ),
     )
     .returning({ path: assets.path });

@@ -1,100 +1,84 @@
-import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { DeletedItem } from '@/domain/deleted-items/deletedItem';
-import type { DocumentNode } from '@/domain/document/noteDocument';
-import { getDeletedNodeTitle } from '@/domain/notes/describeDeletedNodes';
-import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
+import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
+import type { RetainedItem } from '@/domain/deleted-items/retention';
 
 import type { QueryExecutor } from './Database';
-import { listDeletedNotes } from './notes';
-import { listDeletedPlans } from './plans';
+import { terms } from './schema/calendar';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
-import { notes, undoEntries } from './schema/notes';
-import { plans } from './schema/plans';
+import { deletedPlanSteps, plans } from './schema/plans';
 import { todos } from './schema/todos';
-import { listUndoEntries } from './undoEntries';
 
-const TABLES_BY_KIND = {
-  node: undoEntries,
-  note: notes,
-  plan: plans,
-  todo: todos,
-  exam: exams,
-  module: modules,
+/** Each row whose `deletedAt` is set is one deleted item. */
+export type DeletedItemTable = SQLiteTable & {
+  id: AnySQLiteColumn<{ data: string; notNull: true }>;
+  deletedAt: AnySQLiteColumn<{ data: Date }>;
 };
 
-export const DELETED_ITEM_TABLES = Object.values(TABLES_BY_KIND);
-
-interface DeletedRow {
-  id: string;
-  moduleId?: string | null;
-  weekId?: string;
-  node?: DocumentNode;
-  deletedAt: Date | null;
+export async function listDeletedRows(
+  executor: QueryExecutor,
+  table: DeletedItemTable,
+): Promise<RetainedItem[]> {
+  const rows = await executor
+    .select({ id: table.id, deletedAt: table.deletedAt })
+    .from(table)
+    .where(isNotNull(table.deletedAt));
+  return rows.flatMap(({ id, deletedAt }) => (deletedAt ? { id, deletedAt } : []));
 }
 
-function convertRows<Row extends DeletedRow>(
-  kind: DeletedItem['kind'],
-  rows: Row[],
-  getTitle: (row: Row) => string,
-): DeletedItem[] {
-  return rows.flatMap((row) => {
-    const { id, moduleId = null, weekId = null, node, deletedAt } = row;
-    return deletedAt ? { kind, id, title: getTitle(row), node, moduleId, weekId, deletedAt } : [];
-  });
-}
-
-/** Returns the latest deletion first. The items of a deleted module are hidden with it. */
-export async function listDeletedItems(executor: QueryExecutor): Promise<DeletedItem[]> {
-  const moduleRows = await executor.select().from(modules).where(isNotNull(modules.deletedAt));
-  const todoRows = await executor
-    .select({
-      id: todos.id,
-      title: todos.title,
-      moduleId: todos.moduleId,
-      deletedAt: todos.deletedAt,
-    })
-    .from(todos)
-    .leftJoin(modules, eq(modules.id, todos.moduleId))
-    .where(and(isNotNull(todos.deletedAt), isNull(modules.deletedAt)));
-  const examRows = await executor
-    .select({
-      id: exams.id,
-      moduleTitle: modules.title,
-      moduleId: exams.moduleId,
-      deletedAt: exams.deletedAt,
-    })
-    .from(exams)
-    .innerJoin(modules, eq(modules.id, exams.moduleId))
-    .where(and(isNotNull(exams.deletedAt), isNull(modules.deletedAt)));
-  const planRows = (await listDeletedPlans(executor)).map((plan) => ({
-    ...plan,
-    moduleId: plan.module?.id,
-  }));
-
-  return [
-    ...convertRows('module', moduleRows, ({ title }) => title),
-    ...convertRows('note', await listDeletedNotes(executor), formatNotePreview),
-    ...convertRows('node', await listUndoEntries(executor), ({ node }) =>
-      getDeletedNodeTitle(node),
-    ),
-    ...convertRows('todo', todoRows, ({ title }) => title),
-    ...convertRows('exam', examRows, ({ moduleTitle }) => moduleTitle),
-    ...convertRows('plan', planRows, ({ title }) => title),
-  ].sort((left, right) => right.deletedAt.getTime() - left.deletedAt.getTime());
-}
-
-/** Does nothing if the item has been restored. */
-export async function purgeItem(executor: QueryExecutor, { kind, id }: DeletedItem): Promise<void> {
-  const table = TABLES_BY_KIND[kind];
+/** Does nothing if the row has been restored. */
+export async function purgeDeletedRow(
+  executor: QueryExecutor,
+  table: DeletedItemTable,
+  id: string,
+): Promise<void> {
   await executor.delete(table).where(and(eq(table.id, id), isNotNull(table.deletedAt)));
 }
 
-export async function purgeItemsDeletedBefore(
-  executor: QueryExecutor,
-  cutoff: Date,
-): Promise<void> {
-  for (const table of DELETED_ITEM_TABLES)
-    await executor.delete(table).where(lt(table.deletedAt, cutoff));
+export function listDeletedModules(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: modules.id, title: modules.title })
+    .from(modules)
+    .where(isNotNull(modules.deletedAt));
+}
+
+export function listDeletedTerms(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: terms.id, title: terms.name })
+    .from(terms)
+    .where(isNotNull(terms.deletedAt));
+}
+
+export function listDeletedTodos(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: todos.id, title: todos.title, moduleId: todos.moduleId })
+    .from(todos)
+    .where(isNotNull(todos.deletedAt));
+}
+
+export function listDeletedExams(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: exams.id, title: modules.title, moduleId: exams.moduleId })
+    .from(exams)
+    .innerJoin(modules, eq(modules.id, exams.moduleId))
+    .where(isNotNull(exams.deletedAt));
+}
+
+export function listDeletedPlans(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: plans.id, title: todos.title, moduleId: todos.moduleId })
+    .from(plans)
+    .innerJoin(todos, eq(todos.id, plans.todoId))
+    .where(and(isNotNull(plans.deletedAt), isNull(todos.deletedAt)));
+}
+
+export function listDeletedSteps(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  return executor
+    .select({ id: deletedPlanSteps.id, title: deletedPlanSteps.title, moduleId: todos.moduleId })
+    .from(deletedPlanSteps)
+    .innerJoin(plans, eq(plans.id, deletedPlanSteps.planId))
+    .innerJoin(todos, eq(todos.id, plans.todoId))
+    .where(and(isNull(plans.deletedAt), isNull(todos.deletedAt)));
 }

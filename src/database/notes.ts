@@ -6,7 +6,7 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { QueryExecutor } from './Database';
 import { weeks } from './schema/calendar';
-import { drawingElements } from './schema/drawings';
+import { deletedSelections, drawingElements } from './schema/drawings';
 import { modules } from './schema/modules';
 import { notes, noteVersions, pendingNoteEdits, undoEntries } from './schema/notes';
 
@@ -125,7 +125,7 @@ export async function removeNoteIfEmpty(executor: QueryExecutor, noteId: string)
         eq(notes.id, noteId),
         not(hasContent),
         ...[notes.fontId, notes.textSize, notes.lineSpacing].map(isNull),
-        ...[noteVersions, undoEntries, pendingNoteEdits].map((table) =>
+        ...[noteVersions, undoEntries, deletedSelections, pendingNoteEdits].map((table) =>
           not(buildIsReferencedBy(table.noteId)),
         ),
       ),

@@ -1,6 +1,5 @@
-import { and, asc, desc, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNull } from 'drizzle-orm';
 
-import type { Module } from '@/domain/modules/module';
 import type { Plan, PlanStep } from '@/domain/planning/plan';
 
 import type { QueryExecutor } from './Database';
@@ -10,14 +9,6 @@ import { plans, planSteps } from './schema/plans';
 import { todos } from './schema/todos';
 
 type PlanRow = typeof plans.$inferInsert;
-
-export interface DeletedPlan {
-  id: string;
-  /** The assignment's title. */
-  title: string;
-  module: Module | null;
-  deletedAt: Date;
-}
 
 const hasLiveAssignment = and(isNull(todos.deletedAt), isNull(modules.deletedAt));
 
@@ -70,18 +61,6 @@ export async function findPlanTodoId(
     .from(plans)
     .where(eq(plans.id, planId));
   return row?.todoId ?? null;
-}
-
-/** Returns the plans that can be restored, most recently deleted first. */
-export async function listDeletedPlans(executor: QueryExecutor): Promise<DeletedPlan[]> {
-  const rows = await executor
-    .select({ id: plans.id, title: todos.title, module: moduleColumns, deletedAt: plans.deletedAt })
-    .from(plans)
-    .innerJoin(todos, eq(todos.id, plans.todoId))
-    .leftJoin(modules, eq(modules.id, todos.moduleId))
-    .where(and(isNotNull(plans.deletedAt), hasLiveAssignment))
-    .orderBy(desc(plans.deletedAt));
-  return rows.flatMap(({ deletedAt, ...row }) => (deletedAt ? { ...row, deletedAt } : []));
 }
 
 export async function insertPlan(executor: QueryExecutor, row: PlanRow): Promise<void> {

@@ -5,6 +5,7 @@ import { offsetAppendedElements } from '@/domain/drawing/transforms';
 import type { QueryExecutor } from './Database';
 import { listDrawingElements, upsertDrawingElements } from './drawingElements';
 import { noteAssets } from './schema/assets';
+import { deletedSelections } from './schema/drawings';
 import { noteVersions, undoEntries } from './schema/notes';
 import { topicRatings } from './schema/revision';
 import { todos } from './schema/todos';
@@ -45,7 +46,7 @@ export async function reassignNoteRows(
 ): Promise<void> {
   await appendDrawing(transaction, sourceNoteId, targetNoteId);
   await mergeTopicRatings(transaction, sourceNoteId, targetNoteId);
-  for (const table of [noteVersions, undoEntries, todos]) {
+  for (const table of [noteVersions, undoEntries, deletedSelections, todos]) {
     await transaction
       .update(table)
       .set({ noteId: targetNoteId })

@@ -1,11 +1,15 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
 import type { Term } from '@/domain/calendar/term';
 
 import type { QueryExecutor } from './Database';
 import { terms } from './schema/calendar';
 
-const { isDismissed: isDismissedColumn, ...termColumns } = getTableColumns(terms);
+const {
+  isDismissed: isDismissedColumn,
+  deletedAt: deletedAtColumn,
+  ...termColumns
+} = getTableColumns(terms);
 
 /** Returns the student's terms in date order, or with `isDismissed` those deleted or declined. */
 export function listTerms(executor: QueryExecutor, { isDismissed = false } = {}): Promise<Term[]> {
@@ -21,9 +25,28 @@ export async function upsertTerm(
   term: Term,
   { isDismissed = false } = {},
 ): Promise<void> {
-  const { id, ...fields } = { ...term, isDismissed };
+  const { id, ...fields } = { ...term, isDismissed, deletedAt: null };
   await executor
     .insert(terms)
     .values({ id, ...fields })
     .onConflictDoUpdate({ target: terms.id, set: fields });
+}
+
+export async function markTermDeleted(
+  executor: QueryExecutor,
+  termId: string,
+  deletedAt: Date,
+): Promise<void> {
+  await executor.update(terms).set({ isDismissed: true, deletedAt }).where(eq(terms.id, termId));
+}
+
+export async function findDeletedTerm(
+  executor: QueryExecutor,
+  termId: string,
+): Promise<Term | undefined> {
+  const [term] = await executor
+    .select(termColumns)
+    .from(terms)
+    .where(and(eq(terms.id, termId), isNotNull(deletedAtColumn)));
+  return term;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
 import { plannerOperations } from './model/plannerOperations';
@@ -18,6 +19,7 @@ const TIMEOUT_MS = 120_000 + 100 * OPERATION_COUNT;
 const SEARCH_INDEX_CHECK = `INSERT INTO note_search (note_search, rank) VALUES ('integrity-check', 1)`;
 
 const OPERATIONS = {
+  ...deletedItemOperations,
   ...editingOperations,
   ...noteOperations,
   ...plannerOperations,
@@ -40,6 +42,7 @@ const WEIGHTS = {
   advanceOneWeek: 2,
   deleteExam: 2,
   editExam: 2,
+  changeClockAndCorrect: 1,
   changeFirstWeekday: 1,
   deleteAssignment: 1,
   deleteModule: 1,
@@ -87,6 +90,7 @@ async function runSteps(steps) {
   for (const step of steps) statuses.push(await simulation.runStep(OPERATIONS[step.name], step));
   simulation.device.faults.reset();
   await simulation.runStep(flushNotes);
+  await simulation.runStep(expectAllItemsToExpire);
   await queryRows(simulation.context, SEARCH_INDEX_CHECK);
   await simulation.context.database.close();
   return statuses;

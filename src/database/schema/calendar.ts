@@ -26,6 +26,8 @@ export const terms = sqliteTable('terms', {
   editScope: text({ enum: TERM_EDIT_SCOPES }).notNull().default('none'),
   /** A term that the student deleted or declined keeps its row, so that no sync offers it again. */
   isDismissed: createBooleanColumn().notNull().default(false),
+  /** Set while a dismissed term is in Recently deleted. Once it is purged, a sync can offer it. */
+  deletedAt: createInstantColumn(),
 });
 
 /** Contiguous, and never deleted: a note's week always exists and can be browsed to. */

@@ -1,8 +1,9 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ElementContent } from '@/domain/drawing/drawingElement';
+import type { DrawingElement, ElementContent } from '@/domain/drawing/drawingElement';
 
 import { assets } from './assets';
+import { createInstantColumn } from './columns';
 import { notes } from './notes';
 
 /** One row per stroke or placed picture. */
@@ -19,3 +20,15 @@ export const drawingElements = sqliteTable(
   },
   (table) => [index('drawing_elements_note').on(table.noteId, table.sortIndex)],
 );
+
+/** One row per deleted lasso selection. */
+export const deletedSelections = sqliteTable('deleted_selections', {
+  id: text().primaryKey(),
+  noteId: text()
+    .notNull()
+    .references(() => notes.id, { onDelete: 'cascade' }),
+  deletedAt: createInstantColumn().notNull(),
+  assetIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  // Last, so that reading the other columns does not traverse its overflow pages.
+  elements: text({ mode: 'json' }).$type<readonly DrawingElement[]>().notNull(),
+});

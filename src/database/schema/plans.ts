@@ -31,24 +31,30 @@ export const plans = sqliteTable(
   ],
 );
 
-export const planSteps = sqliteTable(
-  'plan_steps',
-  {
-    id: text().primaryKey(),
-    planId: text()
-      .notNull()
-      .references(() => plans.id, { onDelete: 'cascade' }),
-    /** Zero-based and without gaps within a plan. */
-    sortIndex: integer().notNull(),
-    title: text().notNull(),
-    estimatedMinutes: integer().notNull(),
-    wordCount: integer(),
-    marksLabel: text(),
-    interimDueDate: text(),
-    dueDate: text().notNull(),
-    state: text({ enum: STEP_STATES }).notNull(),
-    completedAt: createInstantColumn(),
-    substeps: text({ mode: 'json' }).$type<Substep[]>().notNull(),
-  },
-  (table) => [index('plan_steps_plan').on(table.planId, table.sortIndex)],
-);
+const stepColumns = {
+  id: text().primaryKey(),
+  planId: text()
+    .notNull()
+    .references(() => plans.id, { onDelete: 'cascade' }),
+  /** Zero-based and without gaps within a plan. */
+  sortIndex: integer().notNull(),
+  title: text().notNull(),
+  estimatedMinutes: integer().notNull(),
+  wordCount: integer(),
+  marksLabel: text(),
+  interimDueDate: text(),
+  dueDate: text().notNull(),
+  state: text({ enum: STEP_STATES }).notNull(),
+  completedAt: createInstantColumn(),
+  substeps: text({ mode: 'json' }).$type<Substep[]>().notNull(),
+};
+
+export const planSteps = sqliteTable('plan_steps', stepColumns, (table) => [
+  index('plan_steps_plan').on(table.planId, table.sortIndex),
+]);
+
+/** `sortIndex` is the index that the step had when it was deleted. */
+export const deletedPlanSteps = sqliteTable('deleted_plan_steps', {
+  ...stepColumns,
+  deletedAt: createInstantColumn().notNull(),
+});

@@ -62,6 +62,16 @@ describe('evaluateRetention', () => {
       { before: [400, 0], deletedOn: 0, after: [31, 32, 33] },
       'purgeable',
     ],
+    [
+      'restarts an item when the clock had always been a year behind',
+      { before: [-365], deletedOn: -365, after: [-364, 0, 1, 2] },
+      28,
+    ],
+    [
+      'does not keep an item for a year after a jump of a year',
+      { deletedOn: 0, after: [365, 1, 32, 33, 34] },
+      'purgeable',
+    ],
     ['shows at most 30 days for an item deleted in the future', { deletedOn: 365, after: [0] }, 30],
   ])('%s', (_title, readings, expected) => {
     expect(simulateReadings(readings)).toBe(expected);

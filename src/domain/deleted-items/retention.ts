@@ -8,6 +8,8 @@ export const RETENTION_DAY_COUNT = 30;
 
 /** An item must be seen expired on this many dates, so that one wrong clock reading purges nothing. */
 const MIN_EXPIRED_DATE_COUNT = 3;
+/** An item that reaches this age without having been seen expired suggests a clock change. */
+const MAX_PLAUSIBLE_AGE_DAYS = 180;
 const MAX_ROLLBACK_COUNT = 10;
 
 const retentionRecordSchema = z.object({
@@ -44,19 +46,27 @@ function getExpiryTime(startsAtMs: number): Date {
   return addDays(startsAtMs, RETENTION_DAY_COUNT);
 }
 
-function createRecord(deletedAtMs: number, readingsMs: number[]): RetentionRecord {
+function createRecord(startsAtMs: number, readingsMs: number[]): RetentionRecord {
   return {
-    startsAtMs: deletedAtMs,
-    conflictingReadingsMs: readingsMs.filter((readingMs) => readingMs > deletedAtMs),
+    startsAtMs,
+    conflictingReadingsMs: readingsMs.filter((readingMs) => readingMs > startsAtMs),
     expiredDates: [],
   };
 }
 
-function updateRecord(record: RetentionRecord, now: Date): RetentionRecord {
-  const nowMs = now.getTime();
-  // Passing a conflicting reading may be a clock correction. The item's age is then unknown.
-  if (record.conflictingReadingsMs.some((readingMs) => readingMs <= nowMs))
-    return createRecord(nowMs, record.conflictingReadingsMs);
+/** True if the clock may have been changed since the period began, so the item's age is unknown. */
+function isAgeUnknown(record: RetentionRecord, deletedAt: Date, now: Date): boolean {
+  const { startsAtMs, conflictingReadingsMs, expiredDates } = record;
+  const hasPassedConflict = conflictingReadingsMs.some((readingMs) => readingMs <= now.getTime());
+  const isAgeImplausible =
+    expiredDates.length === 0 && now > addDays(startsAtMs, MAX_PLAUSIBLE_AGE_DAYS);
+  const isRestartInFuture = deletedAt <= now && now.getTime() < startsAtMs;
+  return hasPassedConflict || isAgeImplausible || isRestartInFuture;
+}
+
+function updateRecord(record: RetentionRecord, deletedAt: Date, now: Date): RetentionRecord {
+  if (isAgeUnknown(record, deletedAt, now))
+    return createRecord(now.getTime(), [...record.conflictingReadingsMs, record.startsAtMs]);
   if (now <= getExpiryTime(record.startsAtMs)) return { ...record, expiredDates: [] };
   return { ...record, expiredDates: [...new Set([...record.expiredDates, toCalendarDate(now)])] };
 }
@@ -79,10 +89,8 @@ export function evaluateRetention<Item extends RetainedItem>(
     const deletedAtMs = item.deletedAt.getTime();
     // An item that is restored and deleted again starts a new record.
     const key = `${item.id}@${deletedAtMs}`;
-    const record = updateRecord(
-      ledger.records[key] ?? createRecord(deletedAtMs, ledger.readingsMs),
-      now,
-    );
+    const previousRecord = ledger.records[key] ?? createRecord(deletedAtMs, ledger.readingsMs);
+    const record = updateRecord(previousRecord, item.deletedAt, now);
     records[key] = record;
     if (record.expiredDates.length === 0)
       result.unexpiredItems.push({ ...item, expiresAt: getExpiryTime(record.startsAtMs) });

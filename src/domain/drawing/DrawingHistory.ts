@@ -25,7 +25,7 @@ export class DrawingHistory {
     const change = this.undoStack.pop();
     if (!change) return null;
     this.redoStack.push(change);
-    return { removed: change.added, added: change.removed };
+    return { ...change, removed: change.added, added: change.removed };
   }
 
   takeRedoChange(): DrawingChange | null {

@@ -32,6 +32,8 @@ export type DrawingElement = Stroke | Picture;
 export interface DrawingChange {
   removed: readonly DrawingElement[];
   added: readonly DrawingElement[];
+  /** Set when the change deletes a lasso selection or reverts that deletion. */
+  deletionId?: string;
 }
 
 export function createStrokeContent(ink: Ink, exactPoints: readonly StrokePoint[]): StrokeContent {

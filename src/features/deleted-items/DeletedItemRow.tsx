@@ -1,7 +1,9 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import ImageIcon from 'lucide-react-native/icons/image';
+import LassoIcon from 'lucide-react-native/icons/lasso';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import PaperclipIcon from 'lucide-react-native/icons/paperclip';
@@ -9,34 +11,36 @@ import TableIcon from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
 import { formatWeekTitle } from '@/domain/calendar/week';
-import type { DeletedItem } from '@/domain/deleted-items/deletedItem';
+import type { DeletedItemIconName } from '@/domain/deleted-items/deletedItem';
 import { getAssetId } from '@/domain/document/nodeAttributes';
 import { getModuleShortName } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/features/app-data';
-import { Thumbnail, useAssetWithFile } from '@/features/pictures';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import type { DeletedItem } from '@/use-cases/deleted-items/deletedItems';
 
-const KIND_DISPLAYS: Record<DeletedItem['kind'], { icon: IconComponent; label?: string }> = {
-  module: { icon: BookOpenIcon, label: 'Module, with its notes' },
-  note: { icon: NotebookTextIcon },
-  node: { icon: PaperclipIcon },
-  todo: { icon: CircleCheckIcon, label: 'To-do' },
-  exam: { icon: GraduationCapIcon, label: 'Exam' },
-  plan: { icon: ListTreeIcon, label: 'Plan' },
+import { ImageThumbnail, SelectionThumbnail } from './DeletedItemThumbnails';
+
+const ICONS: Record<DeletedItemIconName, IconComponent> = {
+  attachment: PaperclipIcon,
+  calendar: CalendarIcon,
+  drawing: LassoIcon,
+  exam: GraduationCapIcon,
+  module: BookOpenIcon,
+  note: NotebookTextIcon,
+  plan: ListTreeIcon,
+  todo: CircleCheckIcon,
 };
-
-const THUMBNAIL_WIDTH = 56;
 
 function getIcon({ kind, node }: DeletedItem): IconComponent {
   if (node?.type === 'table') return TableIcon;
-  return node?.type === 'image' ? ImageIcon : KIND_DISPLAYS[kind].icon;
+  return node?.type === 'image' ? ImageIcon : ICONS[kind.iconName];
 }
 
-function DeletedPicture({ assetId }: { assetId: string }): ReactElement | null {
-  const asset = useAssetWithFile(assetId);
-  return asset ? <Thumbnail path={asset.path} width={THUMBNAIL_WIDTH} /> : null;
+function renderThumbnail({ id, kind, node }: DeletedItem): ReactElement | null {
+  if (kind.name === 'selection') return <SelectionThumbnail deletionId={id} />;
+  return node?.type === 'image' ? <ImageThumbnail assetId={getAssetId(node)} /> : null;
 }
 
 export function DeletedItemRow({
@@ -57,10 +61,10 @@ export function DeletedItemRow({
       titleLineCount={2}
       subtitle={joinDetails([
         module && getModuleShortName(module),
-        KIND_DISPLAYS[item.kind].label,
+        item.kind.label,
         week && formatWeekTitle(week),
       ])}
-      accessory={item.node?.type === 'image' && <DeletedPicture assetId={getAssetId(item.node)} />}
+      accessory={renderThumbnail(item)}
       onPress={onPress}
     />
   );

@@ -5,31 +5,41 @@ import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
 import { groupByKey } from '@/domain/collections';
-import {
-  countRemainingDays,
-  type DeletedItem,
-  RETENTION_DAY_COUNT,
-} from '@/domain/deleted-items/deletedItem';
+import { countRemainingDays, RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { formatCount } from '@/domain/text/formatText';
 import { useAction } from '@/features/app-data';
 import { useNoteNavigation } from '@/features/note-navigation';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { EmptyState } from '@/ui/EmptyState';
-import { ListGroup } from '@/ui/ListGroup';
 import { MenuSheet } from '@/ui/MenuSheet';
+import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { ScrollScreen } from '@/ui/ScrollScreen';
-import { Section } from '@/ui/Section';
+import { ScrollBody } from '@/ui/ScrollScreen';
+import { type ListSection, SectionedList } from '@/ui/SectionedList';
 import { showToast } from '@/ui/showToast';
 import { useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
-import { purgeDeletedItems, restoreDeletedItem } from '@/use-cases/deleted-items/deletedItems';
+import {
+  type DeletedItem,
+  purgeDeletedItems,
+  restoreDeletedItem,
+} from '@/use-cases/deleted-items/deletedItems';
 
 import { DeletedItemRow } from './DeletedItemRow';
 import { useDeletedItems } from './useDeletedItems';
 
+const TITLE = 'Recently deleted';
 const RETENTION_TEXT = `Anything you delete stays here for ${RETENTION_DAY_COUNT} days.`;
+
+function groupByRemainingDays(items: DeletedItem[], now: Date): ListSection<DeletedItem>[] {
+  const itemsByDayCount = groupByKey(items, ({ expiresAt }) => countRemainingDays(expiresAt, now));
+  return Array.from(itemsByDayCount, ([dayCount, sectionItems]) => ({
+    id: String(dayCount),
+    title: `${formatCount(dayCount, 'day')} left`,
+    items: sectionItems,
+  }));
+}
 
 export function DeletedItemsScreen(): ReactElement | null {
   const now = useNow();
@@ -50,44 +60,41 @@ export function DeletedItemsScreen(): ReactElement | null {
   if (!items) return null;
 
   const hasItems = items.length > 0;
-  const itemsByDayCount = groupByKey(items, ({ deletedAt }) => countRemainingDays(deletedAt, now));
+  const emptyState = (
+    <EmptyState
+      icons={[NotebookTextIcon, TrashIcon, ImageIcon]}
+      tone="orange"
+      title="Nothing deleted"
+      message={RETENTION_TEXT}
+    />
+  );
   return (
-    <ScrollScreen
-      topBar={
-        <TopBar>
-          {hasItems && (
-            <Button
-              label="Delete all"
-              variant="plain"
-              tone="danger"
-              onPress={() => setItemsToPurge(items)}
-            />
-          )}
-        </TopBar>
-      }
-    >
-      <ScreenHeader title="Recently deleted" description={hasItems ? RETENTION_TEXT : undefined} />
+    <Screen>
+      <TopBar>
+        {hasItems && (
+          <Button
+            label="Delete all"
+            variant="plain"
+            tone="danger"
+            onPress={() => setItemsToPurge(items)}
+          />
+        )}
+      </TopBar>
       {hasItems ? (
-        [...itemsByDayCount].map(([dayCount, sectionItems]) => (
-          <Section key={dayCount} title={`${formatCount(dayCount, 'day')} left`}>
-            <ListGroup>
-              {sectionItems.map((item) => (
-                <DeletedItemRow key={item.id} item={item} onPress={() => setSelectedItem(item)} />
-              ))}
-            </ListGroup>
-          </Section>
-        ))
-      ) : (
-        <EmptyState
-          icons={[NotebookTextIcon, TrashIcon, ImageIcon]}
-          tone="orange"
-          title="Nothing deleted"
-          message={RETENTION_TEXT}
+        <SectionedList
+          sections={groupByRemainingDays(items, now)}
+          header={<ScreenHeader title={TITLE} description={RETENTION_TEXT} />}
+          renderRow={(item) => <DeletedItemRow item={item} onPress={() => setSelectedItem(item)} />}
         />
+      ) : (
+        <ScrollBody>
+          <ScreenHeader title={TITLE} />
+          {emptyState}
+        </ScrollBody>
       )}
       {selectedItem && (
         <MenuSheet
-          title={selectedItem.kind === 'note' ? 'Deleted note' : selectedItem.title}
+          title={selectedItem.kind.name === 'note' ? 'Deleted note' : selectedItem.title}
           items={[
             { title: 'Restore', icon: UndoIcon, onPress: () => restoreAction.run(selectedItem) },
             {
@@ -109,6 +116,6 @@ export function DeletedItemsScreen(): ReactElement | null {
           onClose={() => setItemsToPurge(null)}
         />
       )}
-    </ScrollScreen>
+    </Screen>
   );
 }

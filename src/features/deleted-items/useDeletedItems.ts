@@ -1,11 +1,13 @@
-import { DELETED_ITEM_TABLES, listDeletedItems } from '@/database/deletedItems';
-import type { DeletedItem } from '@/domain/deleted-items/deletedItem';
+import { deviceState } from '@/database/schema/settings';
 import { useDatabaseQuery } from '@/features/app-data';
+import { DELETED_ITEM_KINDS } from '@/use-cases/deleted-items/deletedItemKinds';
+import { type DeletedItem, listDeletedItems } from '@/use-cases/deleted-items/deletedItems';
 
 export function useDeletedItems(): DeletedItem[] | undefined {
   return useDatabaseQuery({
     key: ['deletedItems'],
-    tables: DELETED_ITEM_TABLES,
-    read: ({ database }) => listDeletedItems(database),
+    // Each foreground records the clock in `deviceState`, which re-evaluates expiry.
+    tables: [deviceState, ...DELETED_ITEM_KINDS.map(({ table }) => table)],
+    read: listDeletedItems,
   });
 }

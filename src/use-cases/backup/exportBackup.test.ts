@@ -1,6 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-import { listDeletedItems } from '@/database/deletedItems';
 import { setDeviceState } from '@/database/deviceState';
 import { modules } from '@/database/schema/modules';
 import { getSettings } from '@/database/settings';
@@ -9,7 +8,7 @@ import { ECONOMICS_KEY, LAW_KEY, openInEditor, saveNoteText } from '@test/suppor
 
 import { createBackupFile } from './exportBackup';
 import { exportDatabaseFiles } from './exportDatabaseFiles';
-import { purgeDeletedItems } from '../deleted-items/deletedItems';
+import { listDeletedItems, purgeDeletedItems } from '../deleted-items/deletedItems';
 import { deleteNote } from '../notes/deleteNote';
 
 const MARKDOWN_PATH = 'notes/01 Microeconomics/2027-02-01 Week 4.md';
@@ -66,7 +65,7 @@ it('leaves no word of a permanently deleted note in the file', async () => {
   const context = await createPopulatedContext();
   await saveNoteText(context, LAW_KEY, 'xylophone');
   await deleteNote(context, LAW_KEY);
-  await purgeDeletedItems(context, await listDeletedItems(context.database));
+  await purgeDeletedItems(context, await listDeletedItems(context));
 
   const entries = await exportEntries(context);
 

@@ -1,4 +1,3 @@
-import { listDeletedItems } from '@/database/deletedItems';
 import { listWeekNotes } from '@/database/notes';
 import { listOpenTodos } from '@/database/todos';
 import { createAssetNode } from '@/domain/notes/asset';
@@ -6,7 +5,12 @@ import { findNoteKey, seedMidTerm } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
 import { openInEditor } from '@test/support/noteFixtures';
 
-import { purgeDeletedItems, purgeExpiredItems, restoreDeletedItem } from './deletedItems';
+import {
+  listDeletedItems,
+  purgeDeletedItems,
+  purgeExpiredItems,
+  restoreDeletedItem,
+} from './deletedItems';
 import { importImage } from '../assets/importAsset';
 import { deleteModule } from '../modules/deleteModule';
 import { appendToNote } from '../notes/applyNoteEdit';
@@ -36,28 +40,43 @@ it('lists the latest deletion first', async () => {
 
   await deleteTodo(context, todo.id);
 
-  expect((await listDeletedItems(context.database)).map(({ kind }) => kind)).toEqual([
-    'todo',
-    'note',
-  ]);
+  expect((await listDeletedItems(context)).map(({ kind }) => kind.name)).toEqual(['todo', 'note']);
 });
 
 it('restores a module with its notes on the thirtieth day', async () => {
   await deleteModule(context, noteKey.moduleId);
   await purgeAt(new Date(2027, 2, 5, 10, 24));
-  const [item] = await listDeletedItems(context.database);
+  const [item] = await listDeletedItems(context);
 
   await restoreDeletedItem(context, item);
 
   expect(await countWeekNotes()).toBe(3);
 });
 
-it('purges an item after thirty days', async () => {
+it('stops listing an item after thirty days', async () => {
   await deleteModule(context, noteKey.moduleId);
 
   await purgeAt(new Date(2027, 2, 5, 10, 25));
 
-  expect(await listDeletedItems(context.database)).toEqual([]);
+  expect(await listDeletedItems(context)).toEqual([]);
+});
+
+it('lists an item again after the clock was 35 days ahead', async () => {
+  await deleteNote(context, noteKey);
+
+  await purgeAt(new Date(2027, 2, 10));
+  await purgeAt(new Date(2027, 1, 3, 11));
+
+  expect(await listDeletedItems(context)).toHaveLength(1);
+});
+
+it('gives thirty days to an item deleted while the clock was a year behind', async () => {
+  await purgeAt(new Date(2026, 1, 3));
+  await deleteNote(context, noteKey);
+
+  for (const day of [3, 4, 5]) await purgeAt(new Date(2027, 1, day));
+
+  expect(await listDeletedItems(context)).toMatchObject([{ expiresAt: new Date(2027, 2, 5) }]);
 });
 
 it('deletes the picture files of a purged note', async () => {
@@ -69,14 +88,14 @@ it('deletes the picture files of a purged note', async () => {
   await appendToNote(context, noteKey, [createAssetNode(asset)]);
   await deleteNote(context, noteKey);
 
-  await purgeAt(new Date(2027, 3, 1));
+  for (const day of [1, 2, 3]) await purgeAt(new Date(2027, 3, day));
 
   expect(await fileStorage.listFiles('assets')).toEqual([]);
 });
 
 it('does not purge an item that has been restored', async () => {
   await deleteNote(context, noteKey);
-  const [item] = await listDeletedItems(context.database);
+  const [item] = await listDeletedItems(context);
   await restoreDeletedItem(context, item);
 
   await purgeDeletedItems(context, [item]);
@@ -89,5 +108,5 @@ it('does not list a deleted block that purging its deleted note would remove', a
 
   await deleteNote(context, noteKey);
 
-  expect(await listDeletedItems(context.database)).toMatchObject([{ kind: 'note' }]);
+  expect(await listDeletedItems(context)).toMatchObject([{ kind: { name: 'note' } }]);
 });

@@ -1,29 +1,63 @@
-import { purgeItem, purgeItemsDeletedBefore } from '@/database/deletedItems';
-import { type DeletedItem, getRetentionCutoff } from '@/domain/deleted-items/deletedItem';
+import type { QueryExecutor } from '@/database/Database';
+import { listDeletedModules, listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
+import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
+import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
+import type { RetainedItem } from '@/domain/deleted-items/retention';
 
 import type { AppContext } from '../AppContext';
+import { DELETED_ITEM_KINDS, type DeletedItemKind } from './deletedItemKinds';
 import { deleteUnreferencedAssets } from '../assets/deleteUnreferencedAssets';
-import { restoreExam } from '../exams/deleteExam';
-import { restoreModule } from '../modules/deleteModule';
-import { restoreNote } from '../notes/deleteNote';
-import { restoreUndoEntry } from '../notes/restoreUndoEntry';
-import { restorePlan } from '../planning/deletePlan';
-import { restoreTodo } from '../todos/editTodos';
 
-const RESTORE_FUNCTIONS: Record<
-  DeletedItem['kind'],
-  (context: AppContext, id: string) => Promise<void>
-> = {
-  module: restoreModule,
-  note: restoreNote,
-  node: restoreUndoEntry,
-  todo: restoreTodo,
-  exam: restoreExam,
-  plan: restorePlan,
-};
+interface DeletedRow extends RetainedItem {
+  kind: DeletedItemKind;
+}
 
-export function restoreDeletedItem(context: AppContext, { kind, id }: DeletedItem): Promise<void> {
-  return RESTORE_FUNCTIONS[kind](context, id);
+export interface DeletedItem extends DeletedRow, DeletedItemSummary {
+  expiresAt: Date;
+}
+
+async function listAllDeletedRows(executor: QueryExecutor): Promise<DeletedRow[]> {
+  const rows: DeletedRow[] = [];
+  for (const kind of DELETED_ITEM_KINDS) {
+    for (const row of await listDeletedRows(executor, kind.table)) rows.push({ ...row, kind });
+  }
+  return rows;
+}
+
+/** The items of a deleted module are hidden with it. */
+async function getSummariesById(executor: QueryExecutor): Promise<Map<string, DeletedItemSummary>> {
+  const deletedModuleIds = new Set((await listDeletedModules(executor)).map(({ id }) => id));
+  const summariesById = new Map<string, DeletedItemSummary>();
+  for (const kind of DELETED_ITEM_KINDS) {
+    for (const summary of await kind.listSummaries(executor)) {
+      const isHidden = summary.moduleId && deletedModuleIds.has(summary.moduleId);
+      if (!isHidden) summariesById.set(summary.id, summary);
+    }
+  }
+  return summariesById;
+}
+
+/** Returns the items that can be restored, the last to expire first. */
+export async function listDeletedItems({ database, services }: AppContext): Promise<DeletedItem[]> {
+  const rows = await filterUnexpiredItems(database, {
+    scope: 'deletedItems',
+    items: await listAllDeletedRows(database),
+    now: services.clock.getCurrentTime(),
+  });
+  const summariesById = await getSummariesById(database);
+  return rows
+    .flatMap((row) => {
+      const summary = summariesById.get(row.id);
+      return summary ? { ...summary, ...row } : [];
+    })
+    .sort((first, second) => second.expiresAt.getTime() - first.expiresAt.getTime());
+}
+
+export async function restoreDeletedItem(
+  context: AppContext,
+  { kind, id }: DeletedItem,
+): Promise<void> {
+  await kind.restoreItem(context, id);
 }
 
 export async function purgeDeletedItems(
@@ -31,15 +65,19 @@ export async function purgeDeletedItems(
   items: readonly DeletedItem[],
 ): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
-    for (const item of items) await purgeItem(transaction, item);
+    for (const { kind, id } of items) await purgeDeletedRow(transaction, kind.table, id);
   });
   await deleteUnreferencedAssets(context);
 }
 
 export async function purgeExpiredItems(context: AppContext): Promise<void> {
-  const cutoff = getRetentionCutoff(context.services.clock.getCurrentTime());
-  await context.database.runTransaction((transaction) =>
-    purgeItemsDeletedBefore(transaction, cutoff),
-  );
+  await context.database.runTransaction(async (transaction) => {
+    const purgeableRows = await recordRetentionCheck(transaction, {
+      scope: 'deletedItems',
+      items: await listAllDeletedRows(transaction),
+      now: context.services.clock.getCurrentTime(),
+    });
+    for (const { kind, id } of purgeableRows) await purgeDeletedRow(transaction, kind.table, id);
+  });
   await deleteUnreferencedAssets(context);
 }

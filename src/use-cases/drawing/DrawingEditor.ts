@@ -52,6 +52,8 @@ export class DrawingEditor {
   private selectedElements = new Set<DrawingElement>();
   /** The strokes that the current eraser gesture has touched. */
   private readonly erasedStrokes = new Set<DrawingElement>();
+  /** The elements of each deleted selection, by deletion id. Empty once the deletion is undone. */
+  private readonly deletedSelections = new Map<string, readonly DrawingElement[]>();
   private selectionCount = 0;
 
   constructor(
@@ -132,8 +134,17 @@ export class DrawingEditor {
     this.setSelection(this.addElements(copies));
   }
 
-  deleteSelection(): void {
-    this.commitChange({ removed: [...this.selectedElements], added: [] });
+  /** Returns the id of the deletion. */
+  deleteSelection(): string {
+    const deletionId = this.idGenerator.createId();
+    this.commitChange({ removed: [...this.selectedElements], added: [], deletionId });
+    return deletionId;
+  }
+
+  /** Reverts one deletion and keeps every later change. */
+  restoreSelection(deletionId: string): void {
+    const added = this.deletedSelections.get(deletionId) ?? [];
+    this.commitChange({ removed: [], added, deletionId });
   }
 
   undoChange(): void {
@@ -172,6 +183,7 @@ export class DrawingEditor {
 
   private applyChange(change: DrawingChange, nextSelection: readonly DrawingElement[] = []): void {
     this.drawing.applyChange(change);
+    if (change.deletionId) this.deletedSelections.set(change.deletionId, change.removed);
     this.onChange(change);
     this.store.setState(this.getSummary());
     this.setSelection(nextSelection);

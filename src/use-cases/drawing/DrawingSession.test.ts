@@ -12,6 +12,8 @@ import {
 } from '@test/support/noteFixtures';
 
 import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
+import { restoreSelection, undoSelectionDeletion } from './restoreSelection';
+import { listDeletedItems, purgeExpiredItems } from '../deleted-items/deletedItems';
 import { deleteNote, restoreNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
 import { flushOpenNote } from '../notes/openNote';
@@ -98,6 +100,74 @@ it('stores a picture that undo restores after its asset was deleted', async () =
   await session.save();
 
   expect(await getStoredElements()).toMatchObject([{ kind: 'picture' }]);
+});
+
+describe('a deleted selection', () => {
+  let deletionId;
+
+  beforeEach(async () => {
+    editor.addStroke(PEN, POINTS);
+    editor.selectInRect(PAGE);
+    deletionId = editor.deleteSelection();
+    await session.save();
+  });
+
+  it('is listed after its otherwise empty note closes', async () => {
+    await context.openNote.close();
+
+    expect(await listDeletedItems(context)).toMatchObject([ECONOMICS_KEY]);
+  });
+
+  it('leaves the list on undo', async () => {
+    editor.undoChange();
+    await session.save();
+
+    expect(await listDeletedItems(context)).toEqual([]);
+  });
+
+  it('is listed again on redo', async () => {
+    editor.undoChange();
+    editor.redoChange();
+    await session.save();
+
+    expect(await listDeletedItems(context)).toMatchObject([{ id: deletionId }]);
+  });
+
+  it('is undone without reverting a later stroke', async () => {
+    await drawStroke();
+
+    await undoSelectionDeletion(context, editor, deletionId);
+
+    expect(editor.findStaticElements(PAGE)).toHaveLength(2);
+  });
+
+  it('is undone at its position after the note closes', async () => {
+    await context.openNote.close();
+
+    await undoSelectionDeletion(context, editor, deletionId);
+
+    expect(await getStoredElements()).toMatchObject([{ points: POINTS }]);
+  });
+
+  it('is restored below a stroke that has taken its area', async () => {
+    await drawStroke();
+
+    await restoreSelection(context, deletionId);
+
+    const [stroke, restoredStroke] = await getStoredElements();
+    expect(restoredStroke.bounds.y).toBeGreaterThan(stroke.bounds.y + stroke.bounds.height);
+  });
+
+  it('keeps the file of its image', async () => {
+    editor.addPicture(await importTestImage(context), PAGE);
+    editor.deleteSelection();
+    await context.openNote.close();
+    context.services.clock.advanceTime(48 * 60 * 60 * 1000);
+
+    await purgeExpiredItems(context);
+
+    expect(await context.services.fileStorage.listFiles('assets')).toHaveLength(1);
+  });
 });
 
 describe('after a failed write', () => {

@@ -9,7 +9,7 @@ import {
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { DrawingEditor } from './DrawingEditor';
-import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
+import { loadDrawingElements, saveDrawingElements, type SelectionDeletion } from './drawingStorage';
 import { AutosaveTimer } from '../notes/AutosaveTimer';
 import type { StorageContext } from '../notes/noteStorage';
 
@@ -31,6 +31,7 @@ export class DrawingSession {
   readonly changedAssetIds = new Set<string>();
   /** The latest state of each unsaved element, by id. Null is a deletion. */
   private readonly pendingWrites = new Map<string, DrawingElement | null>();
+  private readonly pendingDeletions: SelectionDeletion[] = [];
   private readonly mutex = new Mutex();
   private readonly timer = new AutosaveTimer(() => void this.save());
 
@@ -76,10 +77,11 @@ export class DrawingSession {
   }
 
   hasUnsavedChanges(): boolean {
-    return this.pendingWrites.size > 0;
+    return this.pendingWrites.size > 0 || this.pendingDeletions.length > 0;
   }
 
-  private saveChange({ removed, added }: DrawingChange): void {
+  private saveChange({ removed, added, deletionId }: DrawingChange): void {
+    if (deletionId) this.pendingDeletions.push({ id: deletionId, elements: removed });
     for (const { id } of removed) this.pendingWrites.set(id, null);
     for (const element of added) this.pendingWrites.set(element.id, element);
     for (const { assetId } of [...removed, ...added].filter(isPicture)) {
@@ -92,7 +94,9 @@ export class DrawingSession {
     const writes = [...this.pendingWrites];
     const elements = writes.flatMap(([, element]) => element ?? []);
     const deletedIds = writes.filter(([, element]) => element === null).map(([id]) => id);
-    await saveDrawingElements(this.context, this.noteKey, elements, deletedIds);
+    const deletions = [...this.pendingDeletions];
+    await saveDrawingElements(this.context, this.noteKey, elements, deletedIds, deletions);
+    this.pendingDeletions.splice(0, deletions.length);
     for (const [id, element] of writes) {
       // An element that changed again during the write stays pending.
       if (this.pendingWrites.get(id) === element) this.pendingWrites.delete(id);

@@ -1,3 +1,4 @@
+import { insertDeletedSelection, removeDeletedSelection } from '@/database/deletedSelections';
 import {
   deleteDrawingElements,
   listDrawingElements,
@@ -8,6 +9,12 @@ import type { DrawingElement } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { getOrCreateNoteId, type StorageContext } from '../notes/noteStorage';
+
+export interface SelectionDeletion {
+  id: string;
+  /** Empty when the deletion is undone. */
+  elements: readonly DrawingElement[];
+}
 
 export async function loadDrawingElements(
   { database }: StorageContext,
@@ -23,12 +30,19 @@ export function saveDrawingElements(
   noteKey: NoteKey,
   elements: readonly DrawingElement[],
   deletedIds: readonly string[] = [],
+  selectionDeletions: readonly SelectionDeletion[] = [],
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);
+    const now = context.services.clock.getCurrentTime();
+    for (const deletion of selectionDeletions) {
+      await removeDeletedSelection(transaction, deletion.id);
+      if (deletion.elements.length > 0)
+        await insertDeletedSelection(transaction, { ...deletion, noteId, deletedAt: now });
+    }
     await deleteDrawingElements(transaction, deletedIds);
     await upsertDrawingElements(transaction, noteId, elements);
-    await updateNote(transaction, noteId, { updatedAt: context.services.clock.getCurrentTime() });
+    await updateNote(transaction, noteId, { updatedAt: now });
     if (elements.length === 0) await removeNoteIfEmpty(transaction, noteId);
   });
 }

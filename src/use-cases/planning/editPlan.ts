@@ -1,4 +1,5 @@
 import type { QueryExecutor } from '@/database/Database';
+import { findDeletedStep, insertDeletedStep, removeDeletedStep } from '@/database/deletedPlanSteps';
 import { findPlan, listSteps, replaceSteps, updatePlan } from '@/database/plans';
 import { getTodo, updateTodo } from '@/database/todos';
 import {
@@ -16,14 +17,24 @@ import type { AppContext } from '../AppContext';
 import { ensurePlanWeeks } from './ensurePlanWeeks';
 
 export function editPlanSteps(
-  { database }: AppContext,
+  { database, services }: AppContext,
   planId: string,
   edit: StepEdit,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const steps = await listSteps(transaction, planId);
+    const now = services.clock.getCurrentTime();
+    if (edit.type === 'delete') await insertDeletedStep(transaction, edit.stepId, now);
+    if (edit.type === 'restore') await removeDeletedStep(transaction, edit.stepId);
     await replaceSteps(transaction, planId, applyStepEdit(steps, edit));
   });
+}
+
+export async function restorePlanStep(context: AppContext, stepId: string): Promise<void> {
+  const deletedStep = await findDeletedStep(context.database, stepId);
+  if (!deletedStep) return;
+  const { planId, step, sortIndex } = deletedStep;
+  await editPlanSteps(context, planId, { type: 'restore', stepId, step, index: sortIndex });
 }
 
 interface RescheduleOptions {

@@ -1,4 +1,5 @@
-import { findPlan, listDeletedPlans } from '@/database/plans';
+import { listDeletedPlans } from '@/database/deletedItems';
+import { findPlan } from '@/database/plans';
 import { getPlanProgressByTodoId, listPlanStepItems } from '@/database/planSteps';
 import { getTodo, listOpenTodos, updateTodo } from '@/database/todos';
 import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';

@@ -12,8 +12,9 @@ import {
   syncEvents,
 } from '@test/support/timetableFixtures';
 
-import { deleteTerm, saveCalendarProfile, saveTerm } from './editTerms';
+import { deleteTerm, restoreTerm, saveCalendarProfile, saveTerm } from './editTerms';
 import { ensureWeeksThrough, getOrCreateWeekForDate } from './ensureWeeks';
+import { listDeletedItems, purgeDeletedItems } from '../deleted-items/deletedItems';
 
 const twoTermEvents = [
   ...buildEconomicsEvents(),
@@ -70,6 +71,45 @@ describe('deleteTerm', () => {
     await deleteTerm(context, spring.id);
 
     expect((await syncEvents(context)).offer.terms).toEqual([]);
+  });
+});
+
+describe('a deleted term', () => {
+  let context;
+  let spring;
+  let expectedWeeks;
+
+  beforeEach(async () => {
+    context = await createTimetableContext(twoTermEvents);
+    [, spring] = await listTerms(context.database);
+    expectedWeeks = await listWeeks(context.database);
+    await deleteTerm(context, spring.id);
+  });
+
+  it('is listed by name', async () => {
+    expect(await listDeletedItems(context)).toMatchObject([{ title: spring.name }]);
+  });
+
+  it('is restored with its weeks', async () => {
+    await restoreTerm(context, spring.id);
+
+    expect(await listWeeks(context.database)).toEqual(expectedWeeks);
+  });
+
+  it('is not restored over another term', async () => {
+    await saveTerm(context, { ...spring, id: 'replacement', name: 'Lent' });
+
+    await expect(restoreTerm(context, spring.id)).rejects.toMatchObject({
+      userMessage: 'Lent now has some of these weeks. Change its dates first.',
+    });
+  });
+
+  it('is offered by a sync once it is purged', async () => {
+    await purgeDeletedItems(context, await listDeletedItems(context));
+
+    expect((await syncEvents(context)).offer.terms).toMatchObject([
+      { startDate: spring.startDate },
+    ]);
   });
 });
 

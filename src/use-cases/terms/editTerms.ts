@@ -3,7 +3,7 @@ import { listCachedClasses } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { listModules, listTermModuleIds } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
-import { listTerms, upsertTerm } from '@/database/terms';
+import { findDeletedTerm, listTerms, markTermDeleted } from '@/database/terms';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { type CalendarProfile, haveSameTermRules } from '@/domain/calendar/calendarProfile';
 import { deriveTerms } from '@/domain/calendar/deriveTerms';
@@ -61,9 +61,22 @@ export function deleteTerm({ database, services }: AppContext, termId: string): 
         userMessage: 'You need at least one term. Change its dates instead.',
       });
     }
-    await upsertTerm(transaction, term, { isDismissed: true });
+    await markTermDeleted(transaction, termId, services.clock.getCurrentTime());
     await reconcileWeeks(transaction, services.idGenerator);
   });
+}
+
+/** Rejects with a `UserFacingError` if another term has taken the term's weeks. */
+export async function restoreTerm(context: AppContext, termId: string): Promise<void> {
+  const term = await findDeletedTerm(context.database, termId);
+  if (!term) return;
+  const overlappingTerm = findOverlappingTerm(await listTerms(context.database), term);
+  if (overlappingTerm) {
+    throw new UserFacingError(`termId ${termId} overlaps term ${overlappingTerm.id}`, {
+      userMessage: `${overlappingTerm.name} now has some of these weeks. Change its dates first.`,
+    });
+  }
+  await saveTerm(context, term);
 }
 
 /** Changes the university, system, clinical pattern or numbering, and relabels the weeks. */

@@ -82,6 +82,7 @@ export class ContentModel {
 
   restoreDeletedItem(id, now) {
     this.deletionTimes.delete(id);
+    this.planner.restoreRecord(id);
     this.deleteSiblingPlans(id, now);
     this.appendItems((item) => item.deletedNoteId === id, { deletedNoteId: null });
     this.appendItems((item) => item.entryId === id, {

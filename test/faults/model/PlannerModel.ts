@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 /**
  * The expected fields of every exam, assignment and plan, by id. A plan has the `todoId` of its
- * assignment, and `stepStates` by the title of each step. A record is replaced, never mutated.
+ * assignment, and `stepStates` by the title of each step. A step or term has a record only while it
+ * is deleted. A record is replaced, never mutated.
  */
 export class PlannerModel {
   #records;
@@ -24,6 +25,12 @@ export class PlannerModel {
     const stepStates = { ...this.#records.get(planId).stepStates, [title]: state };
     if (state === null) delete stepStates[title];
     this.updateRecord(planId, { stepStates });
+  }
+
+  restoreRecord(id) {
+    const { planId, title, state, termName } = this.#records.get(id) ?? {};
+    if (planId) this.setStepState(planId, title, state);
+    if (planId || termName) this.#records.delete(id);
   }
 
   /** Returns the other plans of the assignment, if `id` is a plan. */
@@ -56,7 +63,7 @@ export class PlannerModel {
 
   #listChildIds(parentId) {
     return [...this.#records]
-      .filter(([, { moduleId, todoId }]) => [moduleId, todoId].includes(parentId))
+      .filter(([, { moduleId, todoId, planId }]) => [moduleId, todoId, planId].includes(parentId))
       .map(([id]) => id);
   }
 }

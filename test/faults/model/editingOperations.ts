@@ -43,8 +43,8 @@ function importPicture({ context }, token) {
   return importImage(context, file);
 }
 
-/** Expects storage to follow whatever the Pad shows after `edit`. */
-async function editDrawing({ device: { session }, model }, edit) {
+/** Expects storage to follow whatever the Pad shows after `edit`. A deletion returns its id. */
+async function editDrawing({ device: { session }, model, now }, edit) {
   await session?.drawing.load();
   const editor = session?.drawing.store.getState().editor;
   assertPrecondition(editor);
@@ -55,13 +55,14 @@ async function editDrawing({ device: { session }, model }, edit) {
   }
 
   const previousIds = listElementIds();
-  await edit(editor);
+  const entryId = await edit(editor);
+  if (entryId) model.deletionTimes.set(entryId, now);
   const nextIds = listElementIds();
   for (const id of previousIds.filter((previousId) => !nextIds.includes(previousId))) {
-    model.editItem(id, { container: 'absent' });
+    model.editItem(id, { container: entryId ? 'undoEntry' : 'absent', entryId });
   }
   for (const id of nextIds.filter((nextId) => !previousIds.includes(nextId))) {
-    model.editItem(id, { ...session.noteKey, container: 'note' });
+    model.editItem(id, { ...session.noteKey, container: 'note', entryId: null });
   }
 }
 

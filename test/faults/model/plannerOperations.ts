@@ -114,8 +114,10 @@ export const plannerOperations = {
   },
 
   async deleteStep(simulation) {
-    const { id: stepId, planId, title } = await chooseStep(simulation);
+    const { id: stepId, planId, title, state } = await chooseStep(simulation);
     await editPlanSteps(simulation.context, planId, { type: 'delete', stepId });
     simulation.model.planner.setStepState(planId, title, null);
+    simulation.model.planner.updateRecord(stepId, { planId, title, state });
+    simulation.model.deletionTimes.set(stepId, simulation.now);
   },
 };

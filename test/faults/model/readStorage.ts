@@ -10,6 +10,10 @@ const QUERIES = {
           FROM notes LEFT JOIN note_bodies ON note_id = notes.id`,
   elements: `SELECT note_id, id, data ->> 'assetId' FROM drawing_elements`,
   undoEntries: 'SELECT note_id, id, node FROM undo_entries',
+  deletedElements: `SELECT note_id, value ->> 'id', value ->> 'assetId', deleted_selections.id
+                    FROM deleted_selections, json_each(elements)`,
+  deletedSteps: 'SELECT id, deleted_at, plan_id, title, state FROM deleted_plan_steps',
+  deletedTerms: 'SELECT id, deleted_at, name FROM terms WHERE deleted_at IS NOT NULL',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
   shares: `SELECT value FROM device_state WHERE key = 'pendingShares'`,
   exams: 'SELECT id, deleted_at, module_id, starts_at, location FROM exams',
@@ -29,6 +33,17 @@ function readTables(database) {
   });
 }
 
+export function readDeletedIds({ database }) {
+  return database.runExclusive(async (connection) => {
+    const tableNames = await connection.executeStatement(
+      `SELECT tables.name FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
+       WHERE tables.type = 'table' AND columns.name = 'deleted_at'`,
+    );
+    const queries = tableNames.map(([name]) => `SELECT id FROM ${name} WHERE deleted_at NOT NULL`);
+    return new Set((await connection.executeStatement(queries.join(' UNION '))).flat());
+  });
+}
+
 /** A picture's token is the content of its file. An empty paragraph has none. */
 export function getBlockToken(block, assetTokens) {
   const assetId = block.attrs?.assetId;
@@ -38,7 +53,9 @@ export function getBlockToken(block, assetTokens) {
 
 function listInconsistencies(tables, notes, assetTokens) {
   const unlistedNotes = [...notes].filter(([, { hasBody, body }]) => hasBody !== (body !== null));
-  const brokenPictures = tables.elements.filter(([, , id]) => id !== null && !assetTokens.has(id));
+  const brokenPictures = [...tables.elements, ...tables.deletedElements].filter(
+    ([, , id]) => id !== null && !assetTokens.has(id),
+  );
   const conflictingTodos = tables.linkedTodos.filter(([noteId, id, completedAt]) => {
     const { body } = notes.get(noteId);
     return !body || getCheckboxStates(body).get(id) !== (completedAt !== null);
@@ -50,7 +67,7 @@ function listInconsistencies(tables, notes, assetTokens) {
   ];
 }
 
-function getPlannerRecords({ exams, assignments, plans }) {
+function getPlannerRecords({ exams, assignments, plans, deletedSteps, deletedTerms }) {
   const records = new Map();
   function addRecord(id, deletedAt, fields) {
     records.set(id, { ...fields, isDeleted: deletedAt !== null });
@@ -62,6 +79,9 @@ function getPlannerRecords({ exams, assignments, plans }) {
     addRecord(id, deletedAt, { moduleId, title, dueDate });
   for (const [id, deletedAt, todoId, briefText, stepsJson] of plans)
     addRecord(id, deletedAt, { todoId, briefText, stepStates: JSON.parse(stepsJson) });
+  for (const [id, deletedAt, planId, title, state] of deletedSteps)
+    addRecord(id, deletedAt, { planId, title, state });
+  for (const [id, deletedAt, termName] of deletedTerms) addRecord(id, deletedAt, { termName });
   return records;
 }
 
@@ -95,6 +115,8 @@ export async function readStorage({ database, services }) {
     blockLists.push(tokens);
   }
   for (const [noteId, id] of tables.elements) addItem(id, notes.get(noteId).location);
+  for (const [noteId, id, , entryId] of tables.deletedElements)
+    addItem(id, { ...notes.get(noteId).location, container: 'undoEntry', entryId });
   for (const [noteId, entryId, nodeJson] of tables.undoEntries) {
     const location = { ...notes.get(noteId).location, container: 'undoEntry', entryId };
     addItem(getBlockToken(JSON.parse(nodeJson), assetTokens), location);

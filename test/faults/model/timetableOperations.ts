@@ -8,6 +8,7 @@ import { assertPrecondition } from './Simulation';
 import {
   buildEconomicsEvents,
   buildLawEvents,
+  buildTerm,
   buildWeeklyEvents,
   syncEvents,
 } from '../../support/timetableFixtures';
@@ -19,7 +20,7 @@ const FEEDS = [
   [...buildLawEvents(), ...buildWeeklyEvents('STAT210 Statistics Lecture', '2027-01-18T10:00', 8)],
 ];
 
-/** The app refuses overlapping terms and the deletion of the only term. */
+/** The app refuses overlapping terms. */
 function ignoreRefusal(error) {
   if (!(error instanceof UserFacingError)) throw error;
 }
@@ -28,12 +29,18 @@ async function chooseTerm(simulation) {
   return simulation.chooseFrom(await listTerms(simulation.context.database));
 }
 
-/** None of these may move or remove an item, so none updates the model. */
+/** None of these may move or remove the content of a note. */
 export const timetableOperations = {
   async syncTimetable(simulation) {
     const { offer } = await syncEvents(simulation.context, simulation.chooseFrom(FEEDS));
     assertPrecondition(offer);
     await confirmTimetableOffer(simulation.context, offer);
+  },
+
+  async addTerm(simulation) {
+    const startDate = simulation.chooseFrom(['2027-01-18', '2027-04-19', '2027-09-27']);
+    const term = buildTerm(startDate, 8, { id: simulation.createToken() });
+    await saveTerm(simulation.context, term).catch(ignoreRefusal);
   },
 
   async editTerm(simulation) {
@@ -45,7 +52,12 @@ export const timetableOperations = {
   },
 
   async deleteTerm(simulation) {
-    await deleteTerm(simulation.context, (await chooseTerm(simulation)).id).catch(ignoreRefusal);
+    const terms = await listTerms(simulation.context.database);
+    assertPrecondition(terms.length > 1);
+    const { id, name } = simulation.chooseFrom(terms);
+    await deleteTerm(simulation.context, id);
+    simulation.model.planner.updateRecord(id, { termName: name });
+    simulation.model.deletionTimes.set(id, simulation.now);
   },
 
   async changeFirstWeekday(simulation) {

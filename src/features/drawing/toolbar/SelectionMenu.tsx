@@ -4,14 +4,17 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { isStroke } from '@/domain/drawing/drawingElement';
 import { clampNumber } from '@/domain/drawing/geometry';
+import { useAction } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import type { ButtonAction } from '@/ui/Section';
+import { showUndoToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useBackHandler } from '@/ui/useBackHandler';
 import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+import { undoSelectionDeletion } from '@/use-cases/drawing/restoreSelection';
 
 import { FloatingPanel } from './FloatingPanel';
 import { InkColorPicker } from './InkColorPicker';
@@ -47,6 +50,7 @@ export function SelectionMenu({
   const { haptics } = useServices();
   const [isChoosingColor, setIsChoosingColor] = useState(false);
   const [{ width, height }, setMenuSize] = useState({ width: 0, height: 0 });
+  const undoAction = useAction(undoSelectionDeletion);
   useBackHandler(true, () => editor.clearSelection());
 
   const frame = useSelectionFrame(viewport, selection, drag);
@@ -68,7 +72,8 @@ export function SelectionMenu({
 
   function deleteSelection(): void {
     haptics.playFeedback('impact');
-    editor.deleteSelection();
+    const deletionId = editor.deleteSelection();
+    showUndoToast('Selection deleted', () => undoAction.run(editor, deletionId));
   }
 
   const topStroke = selection.elements.filter(isStroke).at(-1);

@@ -1,0 +1,44 @@
+import { findDeletedSelection, removeDeletedSelection } from '@/database/deletedSelections';
+import { listDrawingElements, upsertDrawingElements } from '@/database/drawingElements';
+import { getNoteById, updateNote } from '@/database/notes';
+import { getCombinedBounds } from '@/domain/drawing/drawingElement';
+import { areRectsOverlapping } from '@/domain/drawing/geometry';
+import { offsetAppendedElements } from '@/domain/drawing/transforms';
+
+import type { AppContext } from '../AppContext';
+import type { DrawingEditor } from './DrawingEditor';
+import { flushOpenNote } from '../notes/openNote';
+
+/** Puts a deleted lasso selection back where it was, or below the drawing if that area is in use. */
+export async function restoreSelection(context: AppContext, deletionId: string): Promise<void> {
+  const { database, services, openNote } = context;
+  await flushOpenNote(context);
+  const selection = await findDeletedSelection(database, deletionId);
+  if (!selection) return;
+  const { noteId, elements } = selection;
+  const area = getCombinedBounds(elements);
+
+  await openNote.runWithNotesUnloaded([await getNoteById(database, noteId)], () =>
+    database.runTransaction(async (transaction) => {
+      const existingElements = await listDrawingElements(transaction, noteId);
+      const isAreaUsed = existingElements.some(({ bounds }) => areRectsOverlapping(bounds, area));
+      const restoredElements = isAreaUsed
+        ? offsetAppendedElements(elements, existingElements)
+        : elements;
+      await upsertDrawingElements(transaction, noteId, restoredElements);
+      await removeDeletedSelection(transaction, deletionId);
+      await updateNote(transaction, noteId, { updatedAt: services.clock.getCurrentTime() });
+    }),
+  );
+}
+
+/** Reverts the deletion in `editor`, or in storage if `editor` has closed. */
+export async function undoSelectionDeletion(
+  context: AppContext,
+  editor: DrawingEditor,
+  deletionId: string,
+): Promise<void> {
+  const { session } = context.openNote.store.getState();
+  if (session?.drawing.store.getState().editor === editor) editor.restoreSelection(deletionId);
+  else await restoreSelection(context, deletionId);
+}
