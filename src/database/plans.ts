@@ -52,6 +52,17 @@ export async function getBriefText(executor: QueryExecutor, planId: string): Pro
   return row?.text ?? '';
 }
 
+export async function findAssignmentPlan(
+  executor: QueryExecutor,
+  todoId: string,
+): Promise<{ id: string; briefText: string } | undefined> {
+  const [row] = await executor
+    .select({ id: plans.id, briefText: plans.briefText })
+    .from(plans)
+    .where(and(eq(plans.todoId, todoId), isNull(plans.deletedAt)));
+  return row;
+}
+
 export async function findPlanTodoId(
   executor: QueryExecutor,
   planId: string,

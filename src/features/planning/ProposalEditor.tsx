@@ -4,14 +4,13 @@ import { applyStepEdit, type StepEdit } from '@/domain/planning/editSteps';
 import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
 import { scheduleSteps } from '@/domain/planning/scheduling/scheduleSteps';
 import { formatCount } from '@/domain/text/formatText';
-import { useAction, useModules } from '@/features/app-data';
+import { useModules } from '@/features/app-data';
 import { Button } from '@/ui/Button';
 import { DiscardChangesSheet } from '@/ui/DiscardChangesSheet';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { useBackHandler } from '@/ui/useBackHandler';
-import { acceptPlan } from '@/use-cases/planning/acceptPlan';
 import type { PlanProposal } from '@/use-cases/planning/proposePlan';
 
 import { HolidaySwitch } from './HolidaySwitch';
@@ -19,6 +18,7 @@ import { InterimDeadlineList } from './InterimDeadlineList';
 import { PlanHeader } from './PlanHeader';
 import { ScheduleBanner } from './ScheduleBanner';
 import { StepList } from './steps/StepList';
+import { useAcceptPlan } from './useAcceptPlan';
 
 interface ProposalEditorProps {
   initialProposal: PlanProposal;
@@ -34,7 +34,7 @@ export function ProposalEditor({
   const today = useToday();
   const [proposal, setProposal] = useState(initialProposal);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
-  const acceptAction = useAction(acceptPlan, { onSuccess: (planId) => onAccept(planId) });
+  const acceptAction = useAcceptPlan(onAccept);
   const { title, analysis, dueDate, steps, weeks, includesHolidays } = proposal;
   const module = useModules().find(({ id }) => id === proposal.moduleId) ?? null;
   const scheduleOptions = { weeks, today, dueDate, includesHolidays };

@@ -58,6 +58,22 @@ describe('Break it down', () => {
     expect(screen.getByText('Check the due date first.')).toBeOnTheScreen();
   });
 
+  it('offers Undo when a brief replaces its earlier plan', async () => {
+    const { user } = await renderBriefInput({
+      scenario: async (context) => {
+        await seedAcceptedPlan(context);
+        await seedPlus(context);
+      },
+    });
+    fireEvent.changeText(screen.getByLabelText('Or paste its text'), ESSAY_BRIEF);
+    await pressAppButtons(user, 'Plan my steps', /^Add \d+ steps/);
+    await screen.findByText('0 of 9 done');
+
+    await pressAppButtons(user, 'Undo');
+
+    expect(await screen.findByText('1 of 9 done')).toBeOnTheScreen();
+  });
+
   it('unmounts the extractor on Cancel', async () => {
     const { user } = await attachFile();
 

@@ -1,9 +1,9 @@
 import type { QueryExecutor } from '@/database/Database';
-import { deleteAssignmentPlan, insertPlan, replaceSteps } from '@/database/plans';
+import { deleteAssignmentPlan, findAssignmentPlan, insertPlan, replaceSteps } from '@/database/plans';
 import { getTodo, insertTodo, listOpenTodos, updateTodo } from '@/database/todos';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { moveDeadline } from '@/domain/todos/deadline';
-import { type TodoInput, validateTodoInput } from '@/domain/todos/todo';
+import { type Todo, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
@@ -24,20 +24,42 @@ function createAssignmentInput(
   });
 }
 
-/** Returns the id of the open assignment that equals `input`, adding it if there is none. */
-async function ensureAssignment(
-  transaction: QueryExecutor,
-  { clock, idGenerator }: DeviceServices,
-  input: TodoInput,
-): Promise<string> {
-  const existingTodo = (await listOpenTodos(transaction)).find(
+async function listEqualAssignments(executor: QueryExecutor, input: TodoInput): Promise<Todo[]> {
+  return (await listOpenTodos(executor)).filter(
     ({ type, title, dueDate, moduleId }) =>
       type === input.type &&
       title === input.title &&
       dueDate === input.dueDate &&
       moduleId === input.moduleId,
   );
-  if (existingTodo) return existingTodo.id;
+}
+
+/**
+ * Returns the stored assignment that `proposal` is for. An equal assignment that has a plan for a
+ * different brief is other coursework.
+ */
+async function findAssignment(
+  executor: QueryExecutor,
+  { todoId, title, dueDate, moduleId, briefText }: PlanProposal,
+): Promise<Todo | undefined> {
+  const selectedTodo = todoId === null ? null : await getTodo(executor, todoId);
+  if (selectedTodo) return selectedTodo;
+
+  const input = createAssignmentInput(title, dueDate, moduleId);
+  let unplannedTodo: Todo | undefined;
+  for (const todo of await listEqualAssignments(executor, input)) {
+    const plan = await findAssignmentPlan(executor, todo.id);
+    if (plan?.briefText === briefText) return todo;
+    if (!plan) unplannedTodo ??= todo;
+  }
+  return unplannedTodo;
+}
+
+async function addAssignment(
+  transaction: QueryExecutor,
+  { clock, idGenerator }: DeviceServices,
+  input: TodoInput,
+): Promise<string> {
   const id = idGenerator.createId();
   await insertTodo(transaction, { ...input, id, createdAt: clock.getCurrentTime() });
   return id;
@@ -46,15 +68,25 @@ async function ensureAssignment(
 async function saveAssignment(
   transaction: QueryExecutor,
   services: DeviceServices,
-  { todoId, title, dueDate, moduleId }: PlanProposal,
+  proposal: PlanProposal,
 ): Promise<string> {
+  const { title, dueDate, moduleId } = proposal;
   const input = createAssignmentInput(title, dueDate, moduleId);
-  const todo = todoId === null ? null : await getTodo(transaction, todoId);
-  if (!todo) return ensureAssignment(transaction, services, input);
+  const todo = await findAssignment(transaction, proposal);
+  if (!todo) return addAssignment(transaction, services, input);
 
   const { dueAt } = moveDeadline(todo, parseCalendarDate(dueDate));
   await updateTodo(transaction, todo.id, { ...input, dueAt });
   return todo.id;
+}
+
+/** Returns the id of the plan that accepting `proposal` would move to Recently deleted. */
+export async function findReplacedPlanId(
+  { database }: AppContext,
+  proposal: PlanProposal,
+): Promise<string | undefined> {
+  const todo = await findAssignment(database, proposal);
+  return todo && (await findAssignmentPlan(database, todo.id))?.id;
 }
 
 /** Stores the plan with its assignment and the selected interim deadlines. Returns the plan's id. */
@@ -70,7 +102,9 @@ export function acceptPlan(
   return database.runTransaction(async (transaction) => {
     const todoId = await saveAssignment(transaction, services, proposal);
     for (const { title, date } of selectedDeadlines) {
-      await ensureAssignment(transaction, services, createAssignmentInput(title, date, moduleId));
+      const input = createAssignmentInput(title, date, moduleId);
+      const equalAssignments = await listEqualAssignments(transaction, input);
+      if (equalAssignments.length === 0) await addAssignment(transaction, services, input);
     }
     await deleteAssignmentPlan(transaction, todoId, now);
     await insertPlan(transaction, {

@@ -6,7 +6,7 @@ import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
 import { analyzeLines } from '@test/support/planningFixtures';
 import { createTimetableContext, findModuleByCode } from '@test/support/timetableFixtures';
 
-import { acceptPlan } from './acceptPlan';
+import { acceptPlan, findReplacedPlanId } from './acceptPlan';
 import { deletePlan, restorePlan } from './deletePlan';
 import { editPlanSteps, movePlanDeadline, reschedulePlan } from './editPlan';
 import { loadNextStep } from './loadNextStep';
@@ -100,6 +100,31 @@ describe('acceptPlan', () => {
     await createPlan(PROJECT);
 
     expect(await listTodoTitles()).toEqual(['Poster', 'Project', 'Proposal']);
+  });
+
+  it('keeps the plan of a different brief with the same title', async () => {
+    const firstPlan = await createPlan({ title: 'Report' });
+
+    await createPlan({ title: 'Report', briefText: PROJECT_BRIEF });
+
+    expect(await findPlan(context.database, firstPlan.id)).toEqual(firstPlan);
+  });
+
+  it('uses an equal assignment that has no plan', async () => {
+    const todoId = await addTodo(context, {
+      title: 'Essay',
+      type: 'assignment',
+      dueDate: '2026-11-18',
+      dueAt: null,
+    });
+
+    expect((await createPlan()).todoId).toBe(todoId);
+  });
+
+  it('identifies the plan that the same brief would replace', async () => {
+    const firstPlan = await createPlan();
+
+    expect(await findReplacedPlanId(context, await proposeTestPlan())).toBe(firstPlan.id);
   });
 
   it('works in the holidays when few teaching weeks remain', async () => {

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { listExams } from '@/database/exams';
+import { findPlan } from '@/database/plans';
 import { listPlanStepItems } from '@/database/planSteps';
 import { listTodos } from '@/database/todos';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
@@ -40,6 +41,23 @@ async function saveRandomExam(simulation, examId) {
   simulation.model.planner.updateRecord(await saveExam(simulation.context, input, examId), fields);
 }
 
+async function acceptNewBrief(simulation, request) {
+  const { dueDate } = request;
+  const briefText = simulation.createToken();
+  const stepTitles = [simulation.createToken(), simulation.createToken()];
+  const planId = await acceptPlan(simulation.context, {
+    ...request,
+    briefText,
+    steps: stepTitles.map((token) => buildStep(token, { title: token, dueDate })),
+    analysis: { workKind: 'essay', wordCount: null },
+    includesHolidays: false,
+    interimDeadlines: [],
+  });
+  const stepStates = Object.fromEntries(stepTitles.map((token) => [token, 'todo']));
+  simulation.model.planner.updateRecord(planId, { briefText, stepStates });
+  return planId;
+}
+
 /** Each of these is one transaction, so one that rejects must change nothing. */
 export const plannerOperations = {
   addExam: (simulation) => saveRandomExam(simulation),
@@ -70,23 +88,22 @@ export const plannerOperations = {
 
   async acceptPlan(simulation) {
     const { id: todoId, title, moduleId, dueDate } = await chooseAssignment(simulation);
-    const briefText = simulation.createToken();
-    const stepTitles = [simulation.createToken(), simulation.createToken()];
-    const planId = await acceptPlan(simulation.context, {
-      todoId,
-      title,
-      moduleId,
-      dueDate,
-      briefText,
-      steps: stepTitles.map((token) => buildStep(token, { title: token, dueDate })),
-      analysis: { workKind: 'essay', wordCount: null },
-      includesHolidays: false,
-      interimDeadlines: [],
-    });
-    const stepStates = Object.fromEntries(stepTitles.map((token) => [token, 'todo']));
-    simulation.model.planner.updateRecord(planId, { todoId, briefText, stepStates });
+    const planId = await acceptNewBrief(simulation, { todoId, title, moduleId, dueDate });
+    simulation.model.planner.updateRecord(planId, { todoId });
     simulation.model.deleteSiblingPlans(planId, simulation.now);
   },
+
+  /** Another brief with the title, module and date of a planned assignment replaces no plan. */
+  acceptPlanWithSameTitle: (simulation) =>
+    simulation.device.faults.runWithoutFaults(async () => {
+      const { database } = simulation.context;
+      const plan = await findPlan(database, (await chooseStep(simulation)).planId);
+      const fields = { title: plan.title, moduleId: plan.module.id, dueDate: plan.dueDate };
+      const planId = await acceptNewBrief(simulation, { ...fields, todoId: null });
+      const { todoId } = await findPlan(database, planId);
+      simulation.model.planner.updateRecord(todoId, fields);
+      simulation.model.planner.updateRecord(planId, { todoId });
+    }),
 
   async deletePlan(simulation) {
     const { planId } = await chooseStep(simulation);
