@@ -78,6 +78,27 @@ it.each([
   expect(JSON.stringify(mockEnvelopes)).not.toContain('secret');
 });
 
+it('sends an error from before the preference was read', async () => {
+  const diagnostics = createNativeDiagnostics(DSN, 'app@1.0.0');
+  diagnostics.reportError(new RangeError('early'));
+
+  diagnostics.setEnabled(true);
+  await waitForDelivery();
+
+  expect(mockEnvelopes).toHaveLength(1);
+});
+
+it('does not send an early error of an opted-out student after a later opt-in', async () => {
+  const diagnostics = createNativeDiagnostics(DSN, 'app@1.0.0');
+  diagnostics.reportError(new RangeError('early'));
+  diagnostics.setEnabled(false);
+
+  diagnostics.setEnabled(true);
+  await waitForDelivery();
+
+  expect(mockEnvelopes).toEqual([]);
+});
+
 it('drops an unhandled error after an opt-out', async () => {
   const diagnostics = createNativeDiagnostics(DSN, 'app@1.0.0');
   diagnostics.setEnabled(true);

@@ -38,7 +38,9 @@ export function createNativeDiagnostics(
   dsn: string | undefined,
   release: string,
 ): DiagnosticsService {
-  let isEnabled = false;
+  /** Undefined until the preference has been read. */
+  let isEnabled: boolean | undefined;
+  const pendingErrors: unknown[] = [];
   let reporterPromise: Promise<ErrorReporter> | undefined;
 
   // The SDK is not even loaded until reporting is enabled.
@@ -63,13 +65,17 @@ export function createNativeDiagnostics(
     return Sentry.captureException;
   }
 
+  function reportError(error: unknown): void {
+    if (isEnabled === undefined) pendingErrors.push(error);
+    if (isEnabled) void reporterPromise?.then((captureException) => captureException(error));
+  }
+
   return {
     setEnabled(value) {
       isEnabled = value;
       if (isEnabled && dsn) reporterPromise ??= initializeSentry();
+      pendingErrors.splice(0).forEach(reportError);
     },
-    reportError(error) {
-      if (isEnabled) void reporterPromise?.then((captureException) => captureException(error));
-    },
+    reportError,
   };
 }

@@ -1,5 +1,5 @@
 export interface DiagnosticsService {
-  /** Reporting is disabled until this is called with `true`, after reading the opt-out. */
+  /** Errors reported before the first call wait in memory: `true` sends them and `false` drops them. */
   setEnabled(isEnabled: boolean): void;
   /** Reports the type and stack frames of `error`, never its message. It never throws. */
   reportError(error: unknown): void;

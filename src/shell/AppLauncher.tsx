@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppContextProvider, CoreDataProvider } from '@/features/app-data';
 import { useServices } from '@/services/ServicesContext';
-import { launchApp } from '@/use-cases/launchApp';
+import { launchWithDiagnostics } from '@/use-cases/diagnostics/launchWithDiagnostics';
 
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -14,7 +14,7 @@ export function AppLauncher(): ReactElement | null {
   const services = useServices();
   const launch = useQuery({
     queryKey: ['launch'],
-    queryFn: () => launchApp(services),
+    queryFn: () => launchWithDiagnostics(services),
     gcTime: Infinity,
     structuralSharing: false,
   });

@@ -87,6 +87,14 @@ describe('a screen that throws', () => {
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   });
 
+  it('is reported although no frame was shown', async () => {
+    const { services } = await renderApp({ scenario: scenarios['launch-unexpected-error'] });
+
+    await screen.findByText('Something went wrong');
+
+    expect(String(services.diagnostics.sentErrors[0].cause)).toContain('no such table: classes');
+  });
+
   it('still lets the student export a backup', async () => {
     const { services, user } = await renderApp({ scenario: scenarios['launch-unexpected-error'] });
 

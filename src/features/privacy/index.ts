@@ -1,7 +1,6 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { AboutScreen } from './AboutScreen';
-import { DiagnosticsHost } from './DiagnosticsHost';
 import { LibrariesScreen } from './LibrariesScreen';
 import { LicenseScreen } from './LicenseScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -23,5 +22,4 @@ export const privacyFeature: FeatureDefinition = {
     Libraries: LibrariesScreen,
     License: LicenseScreen,
   },
-  Host: DiagnosticsHost,
 };

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { type DeviceStateEntry, getDeviceState, setDeviceState } from '@/database/deviceState';
 
 import type { AppContext } from '../AppContext';
+import { setDiagnosticsMarker } from './diagnosticsMarker';
 
 const IS_DIAGNOSTICS_ENABLED: DeviceStateEntry<boolean> = {
   key: 'isDiagnosticsEnabled',
@@ -16,7 +17,9 @@ export function getDiagnosticsPreference({ database }: AppContext): Promise<bool
 
 /** Enables reporting unless the student has opted out. Call it at launch. */
 export async function applyDiagnosticsPreference(context: AppContext): Promise<void> {
-  context.services.diagnostics.setEnabled(await getDiagnosticsPreference(context));
+  const isEnabled = await getDiagnosticsPreference(context);
+  context.services.diagnostics.setEnabled(isEnabled);
+  await setDiagnosticsMarker(context.services.fileStorage, isEnabled);
 }
 
 export async function setDiagnosticsPreference(
@@ -24,5 +27,5 @@ export async function setDiagnosticsPreference(
   isEnabled: boolean,
 ): Promise<void> {
   await setDeviceState(context.database, IS_DIAGNOSTICS_ENABLED, isEnabled);
-  context.services.diagnostics.setEnabled(isEnabled);
+  await applyDiagnosticsPreference(context);
 }

@@ -1,0 +1,22 @@
+import type { DeviceServices } from '@/services/Services';
+
+import type { AppContext } from '../AppContext';
+import { launchApp } from '../launchApp';
+import { hasDiagnosticsMarker } from './diagnosticsMarker';
+import { applyDiagnosticsPreference } from './diagnosticsPreference';
+
+/** Launches the app and starts error reporting before the first screen, also if the launch fails. */
+export async function launchWithDiagnostics(services: DeviceServices): Promise<AppContext> {
+  const { diagnostics, fileStorage } = services;
+  const reportError = (error: unknown): void => diagnostics.reportError(error);
+  try {
+    const context = await launchApp(services);
+    await applyDiagnosticsPreference(context).catch(reportError);
+    return context;
+  } catch (error) {
+    reportError(error);
+    const hasMarker = await hasDiagnosticsMarker(fileStorage).catch(reportError);
+    if (hasMarker) diagnostics.setEnabled(true);
+    throw error;
+  }
+}
