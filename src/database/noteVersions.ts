@@ -1,4 +1,4 @@
-import { and, desc, eq, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import { getAssetIds, isDocumentEmpty } from '@/domain/document/documentContent';
@@ -14,6 +14,8 @@ import { notes, noteVersions } from './schema/notes';
 
 /** The fastest level: compression runs on the JavaScript thread. */
 const COMPRESSION_LEVEL = 1;
+/** A merged history can exceed `MAX_VERSION_COUNT`. It shrinks by one with each new version. */
+const MAX_PRUNED_VERSION_COUNT = 2;
 
 /** Returns the note's versions, latest first. */
 export function listNoteVersions(
@@ -40,17 +42,17 @@ export async function findNoteVersion(
   return { ...version, body };
 }
 
-async function findLatestVersionJson(
+async function findLatestVersion(
   executor: QueryExecutor,
   noteId: string,
-): Promise<string | undefined> {
+): Promise<{ id: number; bodyJson: string } | undefined> {
   const [version] = await executor
-    .select({ compressedBody: noteVersions.compressedBody })
+    .select({ id: noteVersions.id, compressedBody: noteVersions.compressedBody })
     .from(noteVersions)
     .where(eq(noteVersions.noteId, noteId))
     .orderBy(desc(noteVersions.id))
     .limit(1);
-  return version && strFromU8(inflateSync(version.compressedBody));
+  return version && { id: version.id, bodyJson: strFromU8(inflateSync(version.compressedBody)) };
 }
 
 /** Returns whether the note's latest version equals its stored body. */
@@ -61,19 +63,19 @@ export async function isLatestVersionCurrent(
   const note = await findNote(executor, noteKey);
   if (!note) return false;
   const bodyJson = JSON.stringify(await getNoteBodyById(executor, note.id));
-  return (await findLatestVersionJson(executor, note.id)) === bodyJson;
+  return (await findLatestVersion(executor, note.id))?.bodyJson === bodyJson;
 }
 
-/** Adds `body` to the history unless it is empty or equals the latest version, and prunes the oldest. */
-export async function addNoteVersion(
+/** Adds `body` to the history unless it is empty or equals the latest version. Returns whether it did. */
+export async function insertNoteVersion(
   transaction: QueryExecutor,
   noteId: string,
   body: NoteDocument,
   savedAt: Date,
-): Promise<void> {
-  if (isDocumentEmpty(body)) return;
+): Promise<boolean> {
+  if (isDocumentEmpty(body)) return false;
   const bodyJson = JSON.stringify(body);
-  if ((await findLatestVersionJson(transaction, noteId)) === bodyJson) return;
+  if ((await findLatestVersion(transaction, noteId))?.bodyJson === bodyJson) return false;
 
   const { preview, wordCount } = summarizeDocument(body);
   await transaction.insert(noteVersions).values({
@@ -84,18 +86,38 @@ export async function addNoteVersion(
     assetIds: getAssetIds(body),
     compressedBody: deflateSync(strToU8(bodyJson), { level: COMPRESSION_LEVEL }),
   });
-  await pruneNoteVersions(transaction, noteId);
+  return true;
 }
 
-export async function pruneNoteVersions(transaction: QueryExecutor, noteId: string): Promise<void> {
-  const isOfNote = eq(noteVersions.noteId, noteId);
-  const retainedIds = transaction
+async function pruneNoteVersions(transaction: QueryExecutor, noteId: string): Promise<void> {
+  const versions = await transaction
     .select({ id: noteVersions.id })
     .from(noteVersions)
-    .where(isOfNote)
-    .orderBy(desc(noteVersions.id))
-    .limit(MAX_VERSION_COUNT);
+    .where(eq(noteVersions.noteId, noteId))
+    .orderBy(desc(noteVersions.id));
+  const excessIds = versions.slice(MAX_VERSION_COUNT).map(({ id }) => id);
   await transaction
     .delete(noteVersions)
-    .where(and(isOfNote, notInArray(noteVersions.id, retainedIds)));
+    .where(inArray(noteVersions.id, excessIds.slice(-MAX_PRUNED_VERSION_COUNT)));
+}
+
+/** Like `insertNoteVersion`, but a new version replaces the oldest in a full history. */
+export async function addNoteVersion(
+  transaction: QueryExecutor,
+  noteId: string,
+  body: NoteDocument,
+  savedAt: Date,
+): Promise<void> {
+  const isInserted = await insertNoteVersion(transaction, noteId, body, savedAt);
+  if (isInserted) await pruneNoteVersions(transaction, noteId);
+}
+
+export async function deleteLatestVersionIfEqual(
+  transaction: QueryExecutor,
+  noteId: string,
+  body: NoteDocument,
+): Promise<void> {
+  const version = await findLatestVersion(transaction, noteId);
+  if (version?.bodyJson !== JSON.stringify(body)) return;
+  await transaction.delete(noteVersions).where(eq(noteVersions.id, version.id));
 }

@@ -1,6 +1,7 @@
 import FolderLockIcon from 'lucide-react-native/icons/folder-lock';
 import type { ReactElement } from 'react';
 
+import { describeErrorCause } from '@/domain/describeErrorCause';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { useServices } from '@/services/ServicesContext';
 import { exportDatabaseFiles } from '@/use-cases/backup/exportDatabaseFiles';
@@ -18,17 +19,17 @@ export function DatabaseErrorScreen({
   ...retryProps
 }: DatabaseErrorScreenProps): ReactElement {
   const services = useServices();
-  const advice =
+  const explanation =
     error instanceof UserFacingError
       ? error.userMessage
-      : 'Check that this device has free space, then try again.';
+      : describeErrorCause(error);
 
   return (
     <FailureScreen
       {...retryProps}
       icon={FolderLockIcon}
       title="Your notes won’t open"
-      message={`Nothing has been deleted. ${advice}`}
+      message={`Nothing has been deleted. ${explanation}`}
       exportLabel="Export the notes file"
       exportFile={() => exportDatabaseFiles(services)}
     />

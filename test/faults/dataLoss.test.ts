@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
+import { historyOperations } from './model/historyOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
 import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
@@ -21,6 +22,7 @@ const SEARCH_INDEX_CHECK = `INSERT INTO note_search (note_search, rank) VALUES (
 const OPERATIONS = {
   ...deletedItemOperations,
   ...editingOperations,
+  ...historyOperations,
   ...noteOperations,
   ...plannerOperations,
   ...systemOperations,

@@ -55,6 +55,10 @@ export function getPlainText(node: DocumentNode): string {
   }
 }
 
+export function splitWords(text: string): string[] {
+  return text.match(WORD_PATTERN) ?? [];
+}
+
 /** Returns the text of each cell of `table`, by row. */
 export function getTableRows(table: DocumentNode): string[][] {
   return (table.content ?? []).map(getChildTexts);
@@ -95,7 +99,7 @@ export function summarizeDocument(body: NoteDocument): DocumentSummary {
   const figures = findNodes(body, ({ type }) => type === 'image' || type === 'table');
   return {
     preview: getLeadingText(body.content.filter(isProseBlock)) || getLeadingText(body.content),
-    wordCount: getPlainText(body).match(WORD_PATTERN)?.length ?? 0,
+    wordCount: splitWords(getPlainText(body)).length,
     imageCount: figures.filter(({ type }) => type === 'image').length,
     chartCount: figures.filter((figure) => getChartType(figure) !== null).length,
   };

@@ -3,25 +3,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { describeErrorCause } from '@/domain/describeErrorCause';
 import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { screenStyles } from '@/ui/Screen';
 import type { NoteSession } from '@/use-cases/notes/NoteSession';
 
 export function SaveFailureBanner({ session }: { session: NoteSession }): ReactElement | null {
-  const hasTextFailed = useStore(
-    session.saveQueue.store,
-    ({ saveStatus }) => saveStatus === 'failed',
-  );
-  const hasDrawingFailed = useStore(session.drawing.store, ({ hasSaveFailed }) => hasSaveFailed);
-  if (!hasTextFailed && !hasDrawingFailed) return null;
+  const textError = useStore(session.saveQueue.store, ({ saveError }) => saveError);
+  const drawingError = useStore(session.drawing.store, ({ saveError }) => saveError);
+  const error = textError ?? drawingError;
+  if (error === null) return null;
   return (
     <View style={[screenStyles.column, styles.container]}>
       <Banner
         icon={TriangleAlertIcon}
         tone="danger"
         title="Your latest changes aren’t saved"
-        message="Storage may be full. Your work is safe while the app stays open, and it will keep trying."
+        message={`${describeErrorCause(error)} Your work is safe while the app stays open, and it will keep trying.`}
         action={{ label: 'Try again', onPress: () => void session.flush() }}
       />
     </View>

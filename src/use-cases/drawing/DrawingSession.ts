@@ -17,7 +17,8 @@ interface DrawingSessionState {
   /** Null until `load` succeeds, so that opening a note's text reads no stroke. */
   editor: DrawingEditor | null;
   hasLoadFailed: boolean;
-  hasSaveFailed: boolean;
+  /** The error of the latest save, or null if it succeeded. */
+  saveError: unknown;
 }
 
 /** Loads one note's drawing and writes each change at once, retrying until storage has all of it. */
@@ -25,7 +26,7 @@ export class DrawingSession {
   readonly store = createStore<DrawingSessionState>(() => ({
     editor: null,
     hasLoadFailed: false,
-    hasSaveFailed: false,
+    saveError: null,
   }));
   /** The assets of the pictures changed in this session, which Undo or a retried save may need. */
   readonly changedAssetIds = new Set<string>();
@@ -59,17 +60,17 @@ export class DrawingSession {
     });
   }
 
-  /** Never rejects: a failure sets `hasSaveFailed` and schedules a retry. */
+  /** Never rejects: a failure sets `saveError` and schedules a retry. */
   save(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       this.timer.cancel();
       if (!this.hasUnsavedChanges()) return;
       try {
         await this.flushPendingWrites();
-        this.store.setState({ hasSaveFailed: false });
+        this.store.setState({ saveError: null });
       } catch (error) {
         this.context.services.diagnostics.reportError(error);
-        this.store.setState({ hasSaveFailed: true });
+        this.store.setState({ saveError: error });
         this.timer.scheduleRetry();
       }
       this.onSaveEnd();

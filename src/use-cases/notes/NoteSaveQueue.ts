@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
-import { isMostTextRemoved, VERSION_INTERVAL_MS } from '@/domain/notes/noteVersion';
+import { isDeletionOnly, isUnversionedParagraphRemoved, VERSION_INTERVAL_MS } from '@/domain/notes/noteVersion';
 
 import { AutosaveTimer } from './AutosaveTimer';
 import type { StorageContext } from './noteStorage';
@@ -13,12 +14,18 @@ export type SaveStatus = 'saved' | 'saving' | 'failed';
 interface SaveState {
   workingCopy: WorkingCopy;
   saveStatus: SaveStatus;
+  /** The error of the latest save, or null if it succeeded. */
+  saveError: unknown;
 }
 
 /** Holds one note's working copy and writes it, one save at a time, until storage has all of it. */
 export class NoteSaveQueue {
   readonly store;
   private savedCopy: WorkingCopy;
+  /** The saved body before the current run of deletions, since a held Backspace spans several saves. */
+  private bodyBeforeDeletions: NoteDocument;
+  /** The body of the latest version. The first save makes that true of the initial value. */
+  private versionedBody: NoteDocument;
   private undoEntryChanges: UndoEntryChange[] = [];
   private hasSaved = false;
   /** Stays set through failed saves, so that the retry adds the version. */
@@ -35,7 +42,9 @@ export class NoteSaveQueue {
     private readonly onSaveEnd: () => void,
   ) {
     this.savedCopy = storedCopy;
-    this.store = createStore<SaveState>(() => ({ workingCopy: storedCopy, saveStatus: 'saved' }));
+    this.bodyBeforeDeletions = storedCopy.body;
+    this.versionedBody = storedCopy.body;
+    this.store = createStore<SaveState>(() => ({ workingCopy: storedCopy, saveStatus: 'saved', saveError: null }));
   }
 
   updateWorkingCopy(workingCopy: WorkingCopy): void {
@@ -56,23 +65,23 @@ export class NoteSaveQueue {
       if (!this.hasUnsavedChanges() && !this.isVersionRequested) return;
       try {
         await this.writeWorkingCopy();
-        this.store.setState({ saveStatus: this.hasUnsavedChanges() ? 'saving' : 'saved' });
+        this.store.setState({ saveStatus: this.hasUnsavedChanges() ? 'saving' : 'saved', saveError: null });
       } catch (error) {
         this.context.services.diagnostics.reportError(error);
-        this.store.setState({ saveStatus: 'failed' });
+        this.store.setState({ saveStatus: 'failed', saveError: error });
         this.timer.scheduleRetry();
       }
     });
     this.onSaveEnd();
   }
 
-  hasFailed(): boolean {
-    return this.store.getState().saveStatus === 'failed';
-  }
-
   /** Returns whether every edit is both stored and in a version. */
   isIdle(): boolean {
     return !this.hasUnsavedChanges() && this.unversionedSince === null;
+  }
+
+  private hasFailed(): boolean {
+    return this.store.getState().saveStatus === 'failed';
   }
 
   private hasUnsavedChanges(): boolean {
@@ -83,20 +92,32 @@ export class NoteSaveQueue {
     const { workingCopy } = this.store.getState();
     const { noteKey, undoEntryChanges } = this;
     const now = this.context.services.clock.getCurrentTime();
-    const unversionedSince = this.unversionedSince ?? now;
+    const isParagraphRemoved = isUnversionedParagraphRemoved({
+      previousBody: this.bodyBeforeDeletions,
+      nextBody: workingCopy.body,
+      versionedBody: this.versionedBody,
+    });
+    const unversionedSince = isParagraphRemoved ? now : (this.unversionedSince ?? now);
+    // The absolute value, so that setting the clock back does not suspend versions.
+    const unversionedDurationMs = Math.abs(now.getTime() - unversionedSince.getTime());
     const shouldVersionNewBody =
-      this.isVersionRequested || now.getTime() - unversionedSince.getTime() >= VERSION_INTERVAL_MS;
+      this.isVersionRequested || unversionedDurationMs >= VERSION_INTERVAL_MS;
 
     await saveNoteSnapshot(this.context, {
       ...workingCopy,
       noteKey,
       undoEntryChanges,
       // The stored body has no version if a share changed it or the process ended with it open.
-      shouldVersionStoredBody:
-        !this.hasSaved || isMostTextRemoved(this.savedCopy.body, workingCopy.body),
+      shouldVersionStoredBody: !this.hasSaved,
+      earlierVersionBody: isParagraphRemoved ? this.bodyBeforeDeletions : null,
       shouldVersionNewBody,
     });
 
+    if (isParagraphRemoved) this.versionedBody = this.bodyBeforeDeletions;
+    if (shouldVersionNewBody) this.versionedBody = workingCopy.body;
+    if (shouldVersionNewBody || !isDeletionOnly(this.savedCopy.body, workingCopy.body)) {
+      this.bodyBeforeDeletions = workingCopy.body;
+    }
     this.hasSaved = true;
     this.isVersionRequested = false;
     this.savedCopy = workingCopy;

@@ -2,6 +2,7 @@ import { listPendingNoteEdits } from '@/database/pendingNoteEdits';
 import { pendingNoteEdits } from '@/database/schema/notes';
 import type { AppMessage, OpenNoteMessage } from '@/domain/bridge/appMessage';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import { describeErrorCause } from '@/domain/describeErrorCause';
 import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -72,13 +73,15 @@ export class NoteSession {
   }
 
   hasSaveFailed(): boolean {
-    return this.saveQueue.hasFailed() || this.drawing.store.getState().hasSaveFailed;
+    return this.getSaveError() !== null;
   }
 
   assertSaveSucceeded(): void {
-    if (!this.hasSaveFailed()) return;
+    const cause = this.getSaveError();
+    if (cause === null) return;
     throw new UserFacingError('The text or the drawing of the note could not be written', {
-      userMessage: 'Your latest changes aren’t saved yet. Free up some storage, then try again.',
+      userMessage: `Your latest changes aren’t saved yet. ${describeErrorCause(cause)}`,
+      cause,
     });
   }
 
@@ -95,6 +98,10 @@ export class NoteSession {
 
   dispose(): void {
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+  }
+
+  private getSaveError(): unknown {
+    return this.saveQueue.store.getState().saveError ?? this.drawing.store.getState().saveError;
   }
 
   private sendPendingEdits(): void {

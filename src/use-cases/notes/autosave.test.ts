@@ -237,6 +237,20 @@ describe('a failed write', () => {
   });
 });
 
+it.each([
+  ['database or disk is full', 'This device’s storage is full, so free some up.'],
+  ['FOREIGN KEY constraint failed', 'The app ran into an unexpected problem.'],
+])('names the cause of a save that fails with "%s"', async (message, expectedCause) => {
+  const error = new Error(message);
+  context.services.sqlDriver.failures.inject('write', { error, failureCount: Infinity });
+
+  page.typeParagraph('Elasticity');
+
+  await expect(flushOpenNote(context)).rejects.toMatchObject({
+    userMessage: `Your latest changes aren’t saved yet. ${expectedCause}`,
+  });
+});
+
 describe('a failed read', () => {
   it('offers no empty note that could overwrite the stored one', async () => {
     await saveNoteText(context, LAW_KEY, 'Offer');

@@ -3,12 +3,12 @@ import { min } from 'date-fns/min';
 import type { QueryExecutor } from '@/database/Database';
 import { getNoteBodyById } from '@/database/noteBodies';
 import { deleteNoteRow, findNote, getNoteById, updateNote } from '@/database/notes';
-import { addNoteVersion, pruneNoteVersions } from '@/database/noteVersions';
+import { deleteLatestVersionIfEqual, insertNoteVersion } from '@/database/noteVersions';
 import { reassignNoteRows } from '@/database/reassignNoteRows';
 import { appendNodes, isDocumentEmpty } from '@/domain/document/documentContent';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
-import { addStoredBodyVersion, writeNoteBody } from './noteStorage';
+import { writeNoteBody } from './noteStorage';
 
 /** Appends the source note to the target and deletes the source's row. Neither may be open. */
 async function mergeNotes(
@@ -23,13 +23,15 @@ async function mergeNotes(
     ? targetBody
     : appendNodes(targetBody, sourceBody.content);
 
-  await addStoredBodyVersion(transaction, sourceNoteId);
-  await addStoredBodyVersion(transaction, targetNoteId);
+  // Both bodies become the latest versions below, so that later edits prune them last.
+  await deleteLatestVersionIfEqual(transaction, sourceNoteId, sourceBody);
+  await deleteLatestVersionIfEqual(transaction, targetNoteId, targetBody);
   await reassignNoteRows(transaction, sourceNoteId, targetNoteId);
   await deleteNoteRow(transaction, sourceNoteId);
   await writeNoteBody(transaction, targetNoteId, body, now);
-  await addNoteVersion(transaction, targetNoteId, body, now);
-  await pruneNoteVersions(transaction, targetNoteId);
+  for (const versionBody of [sourceBody, targetBody, body]) {
+    await insertNoteVersion(transaction, targetNoteId, versionBody, now);
+  }
   await updateNote(transaction, targetNoteId, {
     createdAt: min([source.createdAt, target.createdAt]),
     fontId: target.fontId ?? source.fontId,

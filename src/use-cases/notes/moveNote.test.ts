@@ -89,6 +89,40 @@ describe('onto an existing note', () => {
     ]);
   });
 
+  describe('with a full history', () => {
+    beforeEach(async () => {
+      await saveNoteText(context, LAW_KEY, 'Existing, revised');
+      for (let number = 1; number <= 50; number += 1) {
+        await saveNoteText(context, ECONOMICS_KEY, `Draft ${number}`);
+      }
+      await moveNote(context, ECONOMICS_KEY, LAW_KEY);
+    });
+
+    it('keeps the oldest version of each note', async () => {
+      const texts = await getVersionTexts(context, LAW_KEY);
+
+      expect(texts.slice(-2)).toEqual(['Draft 1', 'Existing']);
+    });
+
+    describe('after ten more versions', () => {
+      beforeEach(async () => {
+        for (let number = 1; number <= 10; number += 1) {
+          await saveNoteText(context, LAW_KEY, `Edit ${number}`);
+        }
+      });
+
+      it('still has both bodies from before the move', async () => {
+        const texts = await getVersionTexts(context, LAW_KEY);
+
+        expect(texts.slice(11, 13)).toEqual(['Existing, revised', 'Draft 50']);
+      });
+
+      it('has 50 versions again', async () => {
+        expect(await getVersionTexts(context, LAW_KEY)).toHaveLength(50);
+      });
+    });
+  });
+
   it('sorts the moved drawing after the existing one', async () => {
     await insertDrawingRow(context, ECONOMICS_KEY, { id: 'moved' });
     await insertDrawingRow(context, LAW_KEY, { id: 'existing' });

@@ -1,5 +1,6 @@
 import { listWeekNotes } from '@/database/notes';
 import { listNoteVersions } from '@/database/noteVersions';
+import { createParagraph } from '@/domain/document/documentContent';
 import { restartTestContext } from '@test/support/createTestContext';
 import {
   createNoteTestContext,
@@ -58,6 +59,7 @@ it('adds no version on close when the edits cancel out', async () => {
 it.each([
   [299_999, []],
   [300_000, ['Later']],
+  [-86_400_000, ['Later']],
 ])('after %d ms of editing has the versions %j', async (durationMs, expectedTexts) => {
   const page = await openWithSavedText('Earlier');
   context.services.clock.advanceTime(durationMs);
@@ -88,6 +90,81 @@ it('adds no version before a small correction', async () => {
   await flushOpenNote(context);
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([]);
+});
+
+describe('three saved paragraphs', () => {
+  const PARAGRAPHS = ['Supply slopes upwards', LONG_TEXT, 'Surplus'];
+  const SAVED_TEXT = PARAGRAPHS.join('\n');
+  let page;
+
+  beforeEach(async () => {
+    page = await openInEditor(context, ECONOMICS_KEY);
+    await saveSplice(0, 1, PARAGRAPHS);
+  });
+
+  async function saveSplice(startIndex, deleteCount, texts) {
+    page.spliceBlocks(startIndex, deleteCount, texts.map(createParagraph));
+    await flushOpenNote(context);
+  }
+
+  it.each([
+    ['deleted', 0, 1, []],
+    ['cleared', 0, 1, ['']],
+    ['overwritten', 0, 1, ['A contract needs an offer']],
+    ['a single word that is deleted', 2, 1, []],
+  ])('get a version when one is %s', async (_description, startIndex, deleteCount, texts) => {
+    await saveSplice(startIndex, deleteCount, texts);
+
+    expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([SAVED_TEXT]);
+  });
+
+  it.each([
+    ['extended', 0, 1, ['Supply slopes upwards in the short run']],
+    ['split', 0, 1, ['Supply', 'slopes upwards']],
+    ['joined to the next', 1, 2, [`${LONG_TEXT}Surplus`]],
+    ['moved', 0, 2, [LONG_TEXT, 'Supply slopes upwards']],
+    ['a single word that is retyped', 2, 1, ['Tax']],
+  ])('get no version when one is %s', async (_description, startIndex, deleteCount, texts) => {
+    await saveSplice(startIndex, deleteCount, texts);
+
+    expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([]);
+  });
+
+  it('get one complete version when a deletion spans many saves', async () => {
+    for (let length = 55; length >= 0; length -= 5) {
+      await saveSplice(1, 1, [LONG_TEXT.slice(0, length)]);
+    }
+
+    expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([SAVED_TEXT]);
+  });
+
+  it('get no second version for a paragraph that the latest one holds', async () => {
+    await saveSplice(0, 1, []);
+    await saveSplice(2, 0, ['A new paragraph']);
+
+    await saveSplice(0, 1, []);
+
+    expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([SAVED_TEXT]);
+  });
+
+  it('get their version when the save of a deletion is retried', async () => {
+    context.services.sqlDriver.failures.inject('write');
+    page.spliceBlocks(0, 1, []);
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([SAVED_TEXT]);
+  });
+});
+
+it('adds a version before an edit that deletes 20 words of a long paragraph', async () => {
+  const words = Array.from({ length: 100 }, (_, index) => `word${index}`);
+  const page = await openWithSavedText(words.join(' '));
+  page.replaceText(words.slice(20).join(' '));
+
+  await flushOpenNote(context);
+
+  expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([words.join(' ')]);
 });
 
 it('adds the missed version of a note that was open when the process ended', async () => {

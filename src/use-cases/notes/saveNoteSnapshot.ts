@@ -25,12 +25,14 @@ interface NoteSnapshot {
   lastAppliedEditId: number;
   undoEntryChanges: UndoEntryChange[];
   shouldVersionStoredBody: boolean;
+  /** An earlier body to add to the history, because `body` removes some of its text. */
+  earlierVersionBody: NoteDocument | null;
   shouldVersionNewBody: boolean;
 }
 
 /** Writes the editor's copy of a note in one transaction, with the outside edits that it lacks. */
 export function saveNoteSnapshot(context: StorageContext, snapshot: NoteSnapshot): Promise<void> {
-  const { noteKey, lastAppliedEditId } = snapshot;
+  const { noteKey, lastAppliedEditId, earlierVersionBody } = snapshot;
   const now = context.services.clock.getCurrentTime();
 
   return context.database.runTransaction(async (transaction) => {
@@ -40,6 +42,7 @@ export function saveNoteSnapshot(context: StorageContext, snapshot: NoteSnapshot
     const body = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, snapshot.body);
 
     if (snapshot.shouldVersionStoredBody) await addStoredBodyVersion(transaction, noteId);
+    if (earlierVersionBody) await addNoteVersion(transaction, noteId, earlierVersionBody, now);
     await writeNoteBody(transaction, noteId, body, now);
     if (snapshot.shouldVersionNewBody) await addNoteVersion(transaction, noteId, body, now);
 
@@ -64,6 +67,7 @@ export function replaceNoteBody(
     lastAppliedEditId: Number.MAX_SAFE_INTEGER,
     undoEntryChanges: [],
     shouldVersionStoredBody: true,
+    earlierVersionBody: null,
     shouldVersionNewBody: true,
   });
 }

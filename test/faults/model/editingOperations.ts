@@ -15,7 +15,7 @@ import { buildNode, buildParagraph } from '../../support/documentBuilders';
 const VISIBLE_RECT = { x: 0, y: 0, width: 1000, height: 1000 };
 
 /** A student can only type in a page that is running. */
-function getActivePage({ device }) {
+export function getActivePage({ device }) {
   assertPrecondition(device.session);
   device.setPageSuspended(false);
   return device.page;
