@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import { getAssetIds, isDocumentEmpty } from '@/domain/document/documentContent';

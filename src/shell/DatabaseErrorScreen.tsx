@@ -20,9 +20,7 @@ export function DatabaseErrorScreen({
 }: DatabaseErrorScreenProps): ReactElement {
   const services = useServices();
   const explanation =
-    error instanceof UserFacingError
-      ? error.userMessage
-      : describeErrorCause(error);
+    error instanceof UserFacingError ? error.userMessage : describeErrorCause(error);
 
   return (
     <FailureScreen

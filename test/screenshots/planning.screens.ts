@@ -66,6 +66,15 @@ defineScreenStates('brief', [
 
 defineScreenStates('proposal', [
   { name: 'steps', scenario, prepare: (page) => submitBrief(page, ESSAY_BRIEF) },
+  {
+    name: 'replaced-plan',
+    scenario: 'plan-accepted,plus',
+    prepare: async (page) => {
+      await submitBrief(page, ESSAY_BRIEF);
+      await pressButton(page, 'Add 9 steps to my weeks');
+      await page.getByText('Earlier plan replaced').waitFor();
+    },
+  },
   { name: 'interim-deadlines', scenario, prepare: (page) => submitBrief(page, PROJECT_BRIEF) },
   {
     name: 'under-three-days',

@@ -37,19 +37,19 @@ interface FileExportOptionsProps extends FileExport {
 export function FileExportOptions({
   sendFile,
   pendingFormat,
-  hasFailed,
+  errorMessage,
   embedJob,
   children,
 }: FileExportOptionsProps): ReactElement {
   const { palette } = useTheme();
   return (
     <>
-      {hasFailed && (
+      {errorMessage !== null && (
         <Banner
           icon={CircleAlertIcon}
           tone="danger"
           title="The file wasn’t sent"
-          message="Your notes are safe. Check that there’s free space on this device, then try again."
+          message={errorMessage}
         />
       )}
       <ListGroup>

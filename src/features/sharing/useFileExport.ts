@@ -4,6 +4,7 @@ import { createDocument } from '@/domain/document/documentContent';
 import { getRequiredLibraries } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import type { RenderedEmbeds } from '@/domain/document/previewMessages';
+import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/features/app-data';
 import { loadFontFiles, loadLibraryScript } from '@/features/note-preview';
 import { NOTE_CSS } from '@/generated/previewPage';
@@ -19,7 +20,7 @@ type ExportFormat = 'pdf' | 'markdown';
 export interface FileExport {
   sendFile: (format: ExportFormat) => void;
   pendingFormat: ExportFormat | null;
-  hasFailed: boolean;
+  errorMessage: string | null;
   /** While this is set, the caller mounts an `EmbedRenderer` for it. */
   embedJob: EmbedJob | null;
 }
@@ -27,7 +28,7 @@ export interface FileExport {
 /** Writes `noteExport` to a file and opens the system share sheet, unless the caller has unmounted. */
 export function useFileExport(noteExport: NoteExport, onSent: () => void): FileExport {
   const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [embedJob, setEmbedJob] = useState<EmbedJob | null>(null);
   const isMountedRef = useRef(false);
 
@@ -57,15 +58,15 @@ export function useFileExport(noteExport: NoteExport, onSent: () => void): FileE
 
   const { run: sendFile } = useAction(
     async (context, format: ExportFormat) => {
-      setHasFailed(false);
+      setErrorMessage(null);
       setPendingFormat(format);
       const file = await writeFile(context, format).finally(() => setPendingFormat(null));
       if (!isMountedRef.current) return;
       await context.services.share.sendFile(file.path, file.mimeType);
       onSent();
     },
-    { onError: () => setHasFailed(true) },
+    { onError: (error) => setErrorMessage(getUserMessage(error)) },
   );
 
-  return { sendFile, pendingFormat, hasFailed, embedJob };
+  return { sendFile, pendingFormat, errorMessage, embedJob };
 }

@@ -3,7 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
-import { isDeletionOnly, isUnversionedParagraphRemoved, VERSION_INTERVAL_MS } from '@/domain/notes/noteVersion';
+import {
+  isDeletionOnly,
+  isUnversionedParagraphRemoved,
+  VERSION_INTERVAL_MS,
+} from '@/domain/notes/noteVersion';
 
 import { AutosaveTimer } from './AutosaveTimer';
 import type { StorageContext } from './noteStorage';
@@ -44,7 +48,11 @@ export class NoteSaveQueue {
     this.savedCopy = storedCopy;
     this.bodyBeforeDeletions = storedCopy.body;
     this.versionedBody = storedCopy.body;
-    this.store = createStore<SaveState>(() => ({ workingCopy: storedCopy, saveStatus: 'saved', saveError: null }));
+    this.store = createStore<SaveState>(() => ({
+      workingCopy: storedCopy,
+      saveStatus: 'saved',
+      saveError: null,
+    }));
   }
 
   updateWorkingCopy(workingCopy: WorkingCopy): void {
@@ -65,7 +73,10 @@ export class NoteSaveQueue {
       if (!this.hasUnsavedChanges() && !this.isVersionRequested) return;
       try {
         await this.writeWorkingCopy();
-        this.store.setState({ saveStatus: this.hasUnsavedChanges() ? 'saving' : 'saved', saveError: null });
+        this.store.setState({
+          saveStatus: this.hasUnsavedChanges() ? 'saving' : 'saved',
+          saveError: null,
+        });
       } catch (error) {
         this.context.services.diagnostics.reportError(error);
         this.store.setState({ saveStatus: 'failed', saveError: error });

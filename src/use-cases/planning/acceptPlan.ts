@@ -1,5 +1,10 @@
 import type { QueryExecutor } from '@/database/Database';
-import { deleteAssignmentPlan, findAssignmentPlan, insertPlan, replaceSteps } from '@/database/plans';
+import {
+  deleteAssignmentPlan,
+  findAssignmentPlan,
+  insertPlan,
+  replaceSteps,
+} from '@/database/plans';
 import { getTodo, insertTodo, listOpenTodos, updateTodo } from '@/database/todos';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { moveDeadline } from '@/domain/todos/deadline';

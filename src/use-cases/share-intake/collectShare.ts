@@ -1,5 +1,6 @@
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { PENDING_SHARES, UNCLEARED_SHARE_SIGNATURE } from '@/database/shareInbox';
+import { describeErrorCause } from '@/domain/describeErrorCause';
 import { assertTextSize } from '@/domain/document/inputLimits';
 import { getSharedFileKind, type SharedItem } from '@/domain/share-intake/pendingShare';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -36,7 +37,7 @@ async function storePayload(
   assertAssetSize({ fileName, byteCount: payload.byteCount ?? 0 });
   await services.fileStorage.importFile(uri, path).catch((cause: unknown) => {
     throw new UserFacingError('importFile failed', {
-      userMessage: `“${fileName}” couldn’t be copied. Check your free space and share it again.`,
+      userMessage: `“${fileName}” couldn’t be copied. ${describeErrorCause(cause)} Share it again.`,
       cause,
     });
   });
