@@ -3,12 +3,14 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { SHARING_PRIVACY_MANIFEST } from './plugins/shareExtension';
 import { withAndroidBackupRules } from './plugins/withAndroidBackupRules';
 import { withHandledConfigChanges } from './plugins/withHandledConfigChanges';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { withoutReplayedIntent } from './plugins/withoutReplayedIntent';
 import { withSharedTextFiles } from './plugins/withSharedTextFiles';
 import { withShareExtensionName } from './plugins/withShareExtensionName';
+import { withShareExtensionPrivacyManifest } from './plugins/withShareExtensionPrivacyManifest';
 import { releaseConfiguration } from './release.config';
 
 const { applicationId, scheme, sharePageBaseUrl, version } = releaseConfiguration;
@@ -24,9 +26,14 @@ const ios: ExpoConfig['ios'] = {
   bundleIdentifier: applicationId,
   appleTeamId: process.env.APPLE_TEAM_ID,
   supportsTablet: true,
-  associatedDomains: [`applinks:${linkHost}`],
+  // With this entitlement, even a simulator build requires a signing certificate.
+  associatedDomains: process.env.SHARE_PAGE_BASE_URL ? [`applinks:${linkHost}`] : undefined,
+  // `pod install` adds the reasons of the libraries that ship a manifest.
+  privacyManifests: SHARING_PRIVACY_MANIFEST,
   config: { usesNonExemptEncryption: false },
   infoPlist: {
+    // Required by Save Image in the share sheet.
+    NSPhotoLibraryAddUsageDescription: 'Save a picture from your notes to Photos.',
     // "Open with" hands the app a copy of a Markdown file.
     LSSupportsOpeningDocumentsInPlace: false,
     CFBundleDocumentTypes: [
@@ -114,7 +121,9 @@ const plugins: ExpoConfig['plugins'] = [
     {
       calendarPermission:
         'Your timetable sets up your modules and weeks. It’s read on this device and never changed.',
-      remindersPermission: false,
+      // Never requested. App Store Connect requires the string because expo-calendar links the API.
+      remindersPermission:
+        'Your reminders are never read or changed. Everything works without this access.',
     },
   ],
   [
@@ -164,6 +173,7 @@ const localPlugins = [
   withoutReplayedIntent,
   withSharedTextFiles,
   withShareExtensionName,
+  withShareExtensionPrivacyManifest,
 ];
 
 export default localPlugins.reduce((result, applyPlugin) => applyPlugin(result), config);

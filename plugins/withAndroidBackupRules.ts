@@ -12,8 +12,8 @@ import { CLOUD_BACKUP_PATH } from '../src/domain/backup/cloudBackupPath';
 
 const CLOUD_RULE = `<include domain="file" path="${CLOUD_BACKUP_PATH}" />`;
 
-/** For Android 11 and earlier. `requireFlags` is understood from Android 9. */
-const FULL_BACKUP_CONTENT_API_28 = `<full-backup-content>
+/** For Android 10 and 11. */
+const FULL_BACKUP_CONTENT = `<full-backup-content>
   ${CLOUD_RULE}
   <include domain="file" path="." requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>`;
@@ -25,8 +25,7 @@ const DATA_EXTRACTION_RULES = `<data-extraction-rules>
 </data-extraction-rules>`;
 
 const RESOURCES = {
-  'xml/full_backup_content.xml': `<full-backup-content>${CLOUD_RULE}</full-backup-content>`,
-  'xml-v28/full_backup_content.xml': FULL_BACKUP_CONTENT_API_28,
+  'xml/full_backup_content.xml': FULL_BACKUP_CONTENT,
   'xml/data_extraction_rules.xml': DATA_EXTRACTION_RULES,
 };
 

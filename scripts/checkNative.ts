@@ -1,5 +1,5 @@
 // Checks what can be checked of the native builds without the platform tools.
 import { checkBundles } from './native/checkBundles';
-import { checkPermissions } from './native/checkPermissions';
+import { checkNativeProjects } from './native/checkNativeProjects';
 
-void checkPermissions().then(checkBundles);
+void checkNativeProjects().then(checkBundles);
