@@ -88,5 +88,27 @@ export const HTML_SAMPLES = [
     html: '<table><tr><th><h3>A</h3></th><th>B</th></tr><tr><td><ul><li>one</li></ul></td><td>two</td></tr></table>',
     expected: '|A|B|\n|-|-|\n|one|two|',
   },
+  {
+    name: 'list numbers that are not consecutive',
+    html: `<ol><li>A</li><li value="4">B</li><li>C</li></ol><ol reversed><li>D</li><li>E</li></ol>
+      ${renderWordItem(1, '7.', 'F')}${renderWordItem(1, '9.', 'G')}`,
+    expected: '1. A\n4. B\n5. C\n2. D\n1. E\n7. F\n9. G',
+  },
+  {
+    name: 'list markers that a note cannot display',
+    html: `<ol type="I" start="4"><li>A</li></ol><table><tr><td><ol start="3"><li>B</li></ol></td><td>C</td></tr></table>
+      ${renderWordItem(1, '(b)', 'D')}${renderWordItem(1, '2.1', 'E')}`,
+    expected: '- IV. A\n\n|3. B|C|\n|-|-|\n\n- (b) D\n- 2.1 E',
+  },
+  {
+    name: 'footnotes',
+    html: '<p>Loss.<sup><a href="#fn2">2</a></sup></p><section class="footnotes"><ol><li id="fn2" value="2">Ibid.</li></ol></section>',
+    expected: 'Loss.²\n\n2. Ibid.',
+  },
+  {
+    name: 'MathML with no LaTeX source',
+    html: '<p><math><mfrac><mn>1</mn><msup><mn>10</mn><mn>3</mn></msup></mfrac></math></p>',
+    expected: '(1/10³)',
+  },
   { name: 'one spreadsheet cell', html: '<table><tr><td>42</td></tr></table>', expected: '42' },
 ];

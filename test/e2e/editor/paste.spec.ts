@@ -62,6 +62,7 @@ test.describe('text', () => {
     [{ text: ' often', html: '<span style="color:red"> often</span>' }, 'Prices often rise'],
     [{ text: ' often', html: ' <b>often</b>' }, 'Prices **often** rise'],
     [{ text: ' - 5' }, 'Prices - 5 rise'],
+    [{ text: ' of CO<sub>2</sub>' }, 'Prices of CO₂ rise'],
   ];
   for (const [content, expected] of PHRASES) {
     test(`pastes ${JSON.stringify(content)} inside a sentence`, async ({ editor }) => {

@@ -6,11 +6,18 @@ import type { EditorView } from '@tiptap/pm/view';
 import { moveCaretToParagraph } from '../commands/insertBlocks';
 import { findAncestor, hasType } from '../documentQueries';
 
-/** A table cell holds only paragraphs. */
+/** A table cell holds only paragraphs, so the numbers of list items become text. */
 function flattenToParagraphs(schema: Schema, blocks: Fragment): Fragment {
   const paragraphs: Node[] = [];
-  blocks.descendants((node) => {
-    if (node.isTextblock) paragraphs.push(schema.node('paragraph', null, node.content));
+  let marker = Fragment.empty;
+  blocks.descendants((node, _position, parent, index) => {
+    if (hasType(parent, 'orderedList')) {
+      marker = Fragment.from(schema.text(`${Number(parent?.attrs.start) + index}. `));
+    }
+    if (node.isTextblock) {
+      paragraphs.push(schema.node('paragraph', null, marker.append(node.content)));
+      marker = Fragment.empty;
+    }
     if (hasType(node, 'blockMath')) {
       paragraphs.push(schema.node('paragraph', null, schema.node('inlineMath', node.attrs)));
     }

@@ -24,7 +24,10 @@ function normalizeHeadings(body: HTMLElement): void {
 function normalizeCodeBlocks(body: HTMLElement): void {
   for (const block of selectElements(body, 'pre')) {
     const [firstCode, secondCode] = selectElements(block, 'code:not(code code)');
-    const source = firstCode && !secondCode ? firstCode : block;
+    const hasOwnText = [...block.childNodes].some(
+      (node) => node instanceof Text && node.data.trim() !== '',
+    );
+    const source = firstCode && !secondCode && !hasOwnText ? firstCode : block;
     selectElements(source, 'br').forEach((lineBreak) => lineBreak.replaceWith('\n'));
     const code = createInertElement(block, 'code', { class: source.className });
     code.textContent = source.textContent.trimEnd();

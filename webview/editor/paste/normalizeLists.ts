@@ -1,11 +1,14 @@
 import { assertNestingDepth } from '@/domain/document/inputLimits';
 
 import { createInertElement, findTextNodes, selectElements } from './htmlElements';
+import { prependMarker, resolveItemNumbers } from './listNumbers';
 
 /** The "2" of "mso-list:l0 level2 lfo1". */
 const WORD_LEVEL_PATTERN = /level(\d+)/;
-/** "1.", "a)" or "iv.", but not Word's "o" bullet. */
-const NUMBER_MARKER_PATTERN = /^\(?\w+[.)]/;
+/** "1.", "2)" or "(3)" */
+const NUMBER_MARKER_PATTERN = /^\(?(\d+)[.)]?$/;
+/** "a)", "iv.", "2.1" or "Article 5", but not Word's "o" bullet. */
+const TEXT_MARKER_PATTERN = /\w\S/;
 /** "[ ] ", "[x] ", "☐ " or "☑ " at the start of an item. The group is set for a ticked box. */
 const TEXT_CHECKBOX_PATTERN = /^\s*(?:\[ \]|☐|(\[x\]|[☑☒]))\s+/i;
 
@@ -17,15 +20,16 @@ function convertWordLists(body: HTMLElement): void {
     if (!level) continue;
     const marker = paragraph.querySelector('[style*="mso-list"][style*="Ignore"]');
     const markerText = marker?.textContent.trim() ?? '';
-    const tagName = NUMBER_MARKER_PATTERN.test(markerText) ? 'ol' : 'ul';
+    const value = NUMBER_MARKER_PATTERN.exec(markerText)?.[1];
+    const tagName = value ? 'ol' : 'ul';
     marker?.remove();
+    if (!value && TEXT_MARKER_PATTERN.test(markerText)) prependMarker(paragraph, markerText);
 
     const isContinuation = paragraph.previousElementSibling === openLists[0];
     openLists = isContinuation ? openLists.slice(0, level) : [];
     if (openLists[level - 1]?.matches(tagName) === false) openLists.pop();
     if (openLists.length < level) {
-      const start = String(Number.parseInt(markerText, 10) || 1);
-      const list = createInertElement(paragraph, tagName, { start });
+      const list = createInertElement(paragraph, tagName);
       const parentItem = openLists.at(-1)?.lastElementChild;
       if (parentItem) parentItem.append(list);
       else paragraph.before(list);
@@ -34,7 +38,7 @@ function convertWordLists(body: HTMLElement): void {
       while (openLists.length < level) openLists.push(list);
     }
 
-    const item = createInertElement(paragraph, 'li');
+    const item = createInertElement(paragraph, 'li', value ? { value } : {});
     item.append(paragraph);
     openLists.at(-1)?.append(item);
   }
@@ -75,28 +79,40 @@ function convertTaskItem(item: HTMLElement): void {
   item.append(content);
 }
 
-/** A list holds checkboxes or plain items, so a mixed list becomes one list for each run. */
-function splitTaskLists(list: HTMLElement): void {
-  const isTaskItem = (item: Element): boolean => item.matches('[data-type="taskItem"]');
-  const items = [...list.children];
-  if (!items.some(isTaskItem)) return;
+function isTaskItem(item: Element): boolean {
+  return item.matches('[data-type="taskItem"]');
+}
 
+function continuesRun(list: Element, previousItem: Element, item: Element): boolean {
+  if (isTaskItem(previousItem) !== isTaskItem(item)) return false;
+  if (isTaskItem(item) || list.matches('ul')) return true;
+  return Number(item.getAttribute('value')) === Number(previousItem.getAttribute('value')) + 1;
+}
+
+/** A note's list has one kind of item and consecutive numbers. Each such run becomes a list. */
+function splitList(list: HTMLElement): void {
   let currentList: HTMLElement | undefined;
-  for (const item of items) {
-    if (!currentList || currentList.hasAttribute('data-type') !== isTaskItem(item)) {
-      currentList = isTaskItem(item)
-        ? createInertElement(list, 'ul', { 'data-type': 'taskList' })
-        : createInertElement(list, list.tagName);
-      list.before(currentList);
+  let previousItem: Element | undefined;
+  for (const child of [...list.childNodes]) {
+    if (child instanceof HTMLLIElement) {
+      if (!previousItem || !continuesRun(list, previousItem, child)) {
+        currentList = isTaskItem(child)
+          ? createInertElement(list, 'ul', { 'data-type': 'taskList' })
+          : createInertElement(list, list.tagName, { start: String(child.value) });
+        list.before(currentList);
+      }
+      previousItem = child;
     }
-    currentList.append(item);
+    if (currentList) currentList.append(child);
+    else list.before(child);
   }
-  list.replaceWith(...list.childNodes);
+  list.remove();
 }
 
 export function normalizeLists(body: HTMLElement): void {
   convertWordLists(body);
   moveNestedLists(body);
   selectElements(body, 'li').forEach(convertTaskItem);
-  selectElements(body, 'ul, ol').forEach(splitTaskLists);
+  body.querySelectorAll('ol').forEach(resolveItemNumbers);
+  selectElements(body, 'ul, ol').forEach(splitList);
 }

@@ -1,6 +1,7 @@
 import { findNodes } from '@/domain/document/documentContent';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import { getLatex } from '@/domain/document/nodeAttributes';
+import { formatScriptText } from '@/domain/document/scriptText';
 
 import { createInertElement, findTextNodes, selectElements } from './htmlElements';
 
@@ -28,6 +29,22 @@ function convertRenderedMath(element: HTMLElement): void {
   element.replaceWith(createMathElement(element, latex, isBlock));
 }
 
+/** Wraps an operand of more than one symbol in brackets. */
+function formatOperand(operand: Element): string {
+  const text = operand.textContent.trim();
+  return operand.childElementCount > 1 ? `(${text})` : text;
+}
+
+/** MathML with no LaTeX source becomes text, in which 1/2 must not read as 12. */
+function flattenMathLayout(element: Element): void {
+  const [first = '', second = '', third = ''] = [...element.children].map(formatOperand);
+  if (element.matches('mfrac')) element.textContent = `(${first}/${second})`;
+  else if (element.matches('msqrt')) element.textContent = `√(${element.textContent.trim()})`;
+  else if (element.matches('msup')) element.textContent = first + formatScriptText(second, 'sup');
+  else
+    element.textContent = first + formatScriptText(second, 'sub') + formatScriptText(third, 'sup');
+}
+
 function convertDelimitedMath(textNode: Text): void {
   // The pattern has one group, so the parts at odd indexes are the candidates.
   const parts = textNode.data.split(FORMULA_CANDIDATE_PATTERN);
@@ -48,6 +65,8 @@ function convertDelimitedMath(textNode: Text): void {
 /** Recovers the LaTeX of rendered formulas, and of formulas that the source app left as text. */
 export function normalizeMath(body: HTMLElement): void {
   selectElements(body, RENDERED_MATH_SELECTOR).forEach(convertRenderedMath);
+  // In reverse document order, each operand is flattened before its parent.
+  selectElements(body, 'mfrac, msqrt, msup, msub, msubsup').reverse().forEach(flattenMathLayout);
   findTextNodes(body).forEach(convertDelimitedMath);
 
   // The parser would keep the emptied paragraph around a block formula.

@@ -1,4 +1,5 @@
 import type { HighlightColor } from '@/domain/appearance/appearance';
+import { formatScriptText, type ScriptTag } from '@/domain/document/scriptText';
 
 import { createInertElement, selectElements } from './htmlElements';
 
@@ -16,13 +17,10 @@ const NAMED_HIGHLIGHTS = new Map<string, HighlightColor>([
   ['fuchsia', 'pink'],
 ]);
 
-const BASELINE_CHARACTERS = '0123456789+-−()';
-const SCRIPT_STYLES = [
-  { tagName: 'sup', verticalAlign: 'super', characters: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁽⁾', prefix: '^' },
-  { tagName: 'sub', verticalAlign: 'sub', characters: '₀₁₂₃₄₅₆₇₈₉₊₋₋₍₎', prefix: '_' },
+const SCRIPT_STYLES: { tagName: ScriptTag; verticalAlign: string }[] = [
+  { tagName: 'sup', verticalAlign: 'super' },
+  { tagName: 'sub', verticalAlign: 'sub' },
 ];
-/** Raised text that reads the same on the baseline: the "th" of "4th", "[12]", or no letter at all. */
-const UNAMBIGUOUS_SCRIPT_PATTERN = /^(?:st|nd|rd|th|\[.*\]|[^\p{L}\d]*)$/u;
 
 function matchHighlightColor(cssColor: string): HighlightColor | undefined {
   const [red = 0, green = 0, blue = 0] = RGB_PATTERN.exec(cssColor)?.slice(1).map(Number) ?? [];
@@ -43,22 +41,14 @@ function convertHighlight(element: HTMLElement): void {
   mark.append(element);
 }
 
-/** A note has no superscript or subscript mark, and dropping it would turn 10³ into 103. */
 function convertScriptText(element: HTMLElement): void {
   const style = SCRIPT_STYLES.find(
     ({ tagName, verticalAlign }) =>
-      element.matches(tagName) || element.style.verticalAlign === verticalAlign,
+      element.localName === tagName || element.style.verticalAlign === verticalAlign,
   );
   if (!style) return;
-  const text = element.textContent.trim();
-  if (UNAMBIGUOUS_SCRIPT_PATTERN.test(text)) return;
-
-  const characters = [...text].map(
-    (character) => style.characters[BASELINE_CHARACTERS.indexOf(character)],
-  );
-  const prefixedText = text.length === 1 ? style.prefix + text : `${style.prefix}(${text})`;
-  const convertedText = characters.every(Boolean) ? characters.join('') : prefixedText;
-  element.textContent = element.textContent.replace(text, () => convertedText);
+  const text = formatScriptText(element.textContent, style.tagName);
+  if (text !== element.textContent) element.textContent = text;
 }
 
 export function normalizeTextStyles(body: HTMLElement): void {

@@ -15,6 +15,8 @@ const MAX_HTML_LENGTH = 10_000_000;
 const DATA_URI_PATTERN = /data:image\/[^"'>]+/g;
 /** "https://example.com/a" and nothing else. */
 const BARE_LINK_PATTERN = /^https?:\/\/\S+$/i;
+/** What the Markdown reader turns into unformatted text: "</sub>", "[[a]]", "[^1]:", indentation. */
+const TEXT_NOTATION_PATTERN = /<\/su[bp]>|\[\[|^\[\^|\n(?:\t| {2})/m;
 
 export interface ClipboardContent {
   text: string;
@@ -90,6 +92,6 @@ export function parseClipboard(
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
   const blocks = createFragment(doc.type.schema, parseText(text).content);
   const textResult = { blocks, images: [] };
-  if (!isUnformatted(blocks)) return textResult;
+  if (!isUnformatted(blocks) || TEXT_NOTATION_PATTERN.test(text)) return textResult;
   return htmlResult ?? (html || text.includes('\n') ? textResult : null);
 }

@@ -4,6 +4,7 @@ import { Table, TableCell, TableHeader, TableRow } from '@tiptap/extension-table
 import { StarterKit } from '@tiptap/starter-kit';
 
 import { CHART_TYPES } from '@/domain/chart/chartType';
+import { getListMarkerStyle } from '@/domain/document/html/listMarkerStyle';
 
 import { Attachment, Image } from './assetNodes';
 import { Font, Highlight, NoteBold, NoteItalic, NoteLink } from './marks';
@@ -31,6 +32,10 @@ const NumberedList = OrderedList.extend({
       parseHTML: (element) => (element instanceof HTMLOListElement ? element.start : 1),
     },
   }),
+  renderHTML: ({ node }) => {
+    const start = Number(node.attrs.start);
+    return ['ol', { start, style: getListMarkerStyle(start, node.childCount) }, 0];
+  },
 });
 
 const ChartTable = Table.extend({

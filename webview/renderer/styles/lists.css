@@ -1,5 +1,10 @@
-.note :is(ul, ol) {
+.note ul {
   padding-left: 1.8em;
+}
+
+/* The padding of a bullet list fits two digits. */
+.note ol {
+  padding-left: calc(1.8em + max(var(--marker-digit-count, 1) - 2, 0) * 1.1ch);
 }
 
 .note li::marker {
@@ -8,6 +13,7 @@
 }
 
 .note li + li,
+.note ol + ol,
 .note li :is(ul, ol) {
   margin-top: 0.25em;
 }

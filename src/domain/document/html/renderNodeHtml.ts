@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 
+import { getListMarkerStyle } from './listMarkerStyle';
 import { renderTextHtml } from './renderTextHtml';
 import { getNumericColumnsAttribute } from '../../chart/numericColumns';
 import { formatByteCount } from '../../text/fileText';
@@ -35,6 +36,12 @@ function renderEmptyParagraph(paragraph: DocumentNode): string {
   return prompt
     ? `<p class="is-empty" data-prompt="${escapeHtml(prompt)}"><br></p>`
     : '<p><br></p>';
+}
+
+function renderOrderedList(list: DocumentNode, content: string): string {
+  const start = getNumberAttribute(list, 'start') ?? 1;
+  const style = getListMarkerStyle(start, list.content?.length ?? 0);
+  return `<ol start="${start}" style="${style}">${content}</ol>`;
 }
 
 function renderTaskItem(item: DocumentNode, content: string): string {
@@ -93,7 +100,7 @@ export function renderNodeHtml(node: DocumentNode, resources: HtmlResources): st
     case 'codeBlock':
       return `<pre><code>${content}</code></pre>`;
     case 'orderedList':
-      return `<ol start="${getNumberAttribute(node, 'start') ?? 1}">${content}</ol>`;
+      return renderOrderedList(node, content);
     case 'taskList':
       return `<ul data-type="taskList">${content}</ul>`;
     case 'taskItem':

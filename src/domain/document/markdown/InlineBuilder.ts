@@ -1,8 +1,11 @@
 import { type DocumentMark, type DocumentNode, MARK_TYPES, type MarkType } from '../noteDocument';
+import { formatScriptText, type ScriptTag } from '../scriptText';
 
 /** Collects inline nodes, applying the open marks and merging adjacent text with equal marks. */
 export class InlineBuilder {
   readonly nodes: DocumentNode[] = [];
+  /** The `<sub>` or `<sup>` that encloses the text being added. */
+  scriptTag: ScriptTag | null = null;
   /** Marks of one type can nest, as in `**a **b** c**`. The innermost applies. */
   private readonly openMarks = new Map<MarkType, DocumentMark[]>();
   private activeMarks: DocumentMark[] = [];
@@ -21,8 +24,9 @@ export class InlineBuilder {
     return closedMark !== undefined;
   }
 
-  addText(text: string, marks: DocumentMark[] = this.activeMarks): void {
-    if (!text) return;
+  addText(source: string, marks: DocumentMark[] = this.activeMarks): void {
+    if (!source) return;
+    const text = this.scriptTag ? formatScriptText(source, this.scriptTag) : source;
     const previousNode = this.nodes.at(-1);
     const hasEqualMarks = JSON.stringify(previousNode?.marks ?? []) === JSON.stringify(marks);
     if (previousNode?.type === 'text' && hasEqualMarks) previousNode.text += text;

@@ -1,6 +1,7 @@
 import type { Token } from 'markdown-it';
 
 import { convertInlineTokens } from './convertInlineTokens';
+import { isLanguageName } from './escapeMarkdown';
 import { CHART_TYPES } from '../../chart/chartType';
 import { createParagraph } from '../documentContent';
 import { assertNestingDepth } from '../inputLimits';
@@ -33,15 +34,23 @@ function convertTextBlock({ children }: TokenTree, block: DocumentNode): Documen
   return content.length > 0 ? { ...block, content } : block;
 }
 
-function convertCode({ content, info }: Token): DocumentNode {
-  const text = content.endsWith('\n') ? content.slice(0, -1) : content;
-  const [language] = info.trim().split(' ');
+function createCodeNode(text: string, language: string): DocumentNode {
   if (language === 'math') return { type: 'blockMath', attrs: { latex: text } };
   return {
     type: 'codeBlock',
     ...(language ? { attrs: { language } } : {}),
     ...(text ? { content: [{ type: 'text', text }] } : {}),
   };
+}
+
+/** An info string with more than a language, such as "python main.py", becomes a caption. */
+function convertCode({ content, info }: Token): DocumentNode[] {
+  const text = content.endsWith('\n') ? content.slice(0, -1) : content;
+  const caption = info.trim();
+  const [firstWord = ''] = caption.split(' ');
+  const language = isLanguageName(firstWord) ? firstWord : '';
+  const node = createCodeNode(text, language);
+  return caption === language ? [node] : [createParagraph(caption), node];
 }
 
 function convertTable({ children }: TokenTree, nextToken: Token | undefined): DocumentNode {
@@ -69,22 +78,42 @@ function convertListItem({ token, children }: TokenTree, depth: number): Documen
     : { type: 'listItem', content };
 }
 
-function createList(listToken: Token, firstItem: DocumentNode, itemIndex: number): DocumentNode {
+function createList(firstItem: DocumentNode, start: number | undefined): DocumentNode {
   const content = [firstItem];
   if (firstItem.type === 'taskItem') return { type: 'taskList', content };
-  if (listToken.tag === 'ul') return { type: 'bulletList', content };
-  const start = Number(listToken.attrGet('start') ?? 1) + itemIndex;
+  if (start === undefined) return { type: 'bulletList', content };
   return { type: 'orderedList', attrs: { start }, content };
 }
 
-/** Markdown can mix checkboxes and other items in a list. Each run of one kind becomes a list. */
-function convertList({ token, children }: TokenTree, depth: number): DocumentNode[] {
+/** Returns the numbers as written, except that a list with "1." on every item counts up. */
+function getItemNumbers({ token, children }: TokenTree): number[] {
+  if (token.tag === 'ul') return [];
+  const numbers = children.map((item) => Number(item.token.info));
+  return numbers.every((number) => number === 1) ? numbers.map((_, index) => index + 1) : numbers;
+}
+
+/** A checkbox replaces its item's marker, so `number` becomes text. */
+function prependNumber(taskItem: DocumentNode, number: number): void {
+  const paragraph = taskItem.content?.[0];
+  if (!paragraph) return;
+  paragraph.content = [{ type: 'text', text: `${number}. ` }, ...(paragraph.content ?? [])];
+}
+
+/** A note's list has one kind of item and consecutive numbers. Each such run becomes a list. */
+function convertList(list: TokenTree, depth: number): DocumentNode[] {
+  const numbers = getItemNumbers(list);
+  const countsFromOne = numbers.every((number, index) => number === index + 1);
   const lists: DocumentNode[] = [];
-  children.forEach((child, itemIndex) => {
+  list.children.forEach((child, index) => {
     const item = convertListItem(child, depth);
+    const number = numbers[index];
+    const isTask = item.type === 'taskItem';
+    if (isTask && number !== undefined && !countsFromOne) prependNumber(item, number);
+
+    const isConsecutive = isTask || number === undefined || numbers[index - 1] === number - 1;
     const currentItems = lists.at(-1)?.content;
-    if (currentItems?.[0]?.type === item.type) currentItems.push(item);
-    else lists.push(createList(token, item, itemIndex));
+    if (isConsecutive && currentItems?.[0]?.type === item.type) currentItems.push(item);
+    else lists.push(createList(item, number));
   });
   return lists;
 }

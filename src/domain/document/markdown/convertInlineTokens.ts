@@ -2,20 +2,55 @@ import type { Token } from 'markdown-it';
 
 import { InlineBuilder } from './InlineBuilder';
 import { parseInlineTag } from './inlineHtml';
+import { formatImageLabel } from './linkDestinations';
 import { getPlainText } from '../documentText';
 import { isAllowedLink } from '../links';
-import type { DocumentMark, DocumentNode, MarkType } from '../noteDocument';
+import type { DocumentMark, DocumentNode } from '../noteDocument';
 
-const MARK_TYPES_BY_TOKEN_TAG = new Map<string, MarkType>([
-  ['strong', 'bold'],
-  ['em', 'italic'],
-  ['s', 'strike'],
-  ['a', 'link'],
+const MARKS_BY_TOKEN_TAG = new Map<string, DocumentMark>([
+  ['strong', { type: 'bold' }],
+  ['em', { type: 'italic' }],
+  ['s', { type: 'strike' }],
+  ['mark', { type: 'highlight', attrs: { color: 'yellow' } }],
 ]);
+
+interface OpenLink {
+  token: Token;
+  mark: DocumentMark | null;
+  /** The index of the first node that can hold the label, which may merge into the node before it. */
+  startIndex: number;
+}
 
 function createLinkMark(token: Token, attributeName: string): DocumentMark | null {
   const href = String(token.attrGet(attributeName) ?? '');
   return isAllowedLink(href) ? { type: 'link', attrs: { href } } : null;
+}
+
+/** A reference link's title stays in its definition. */
+function addTitle(builder: InlineBuilder, token: Token): void {
+  const title = token.attrGet('title');
+  if (title && !token.meta?.label) builder.addText(` (${title})`);
+}
+
+function openLink(builder: InlineBuilder, token: Token): OpenLink {
+  const mark = createLinkMark(token, 'href');
+  if (mark) builder.openMark(mark);
+  return { token, mark, startIndex: Math.max(builder.nodes.length - 1, 0) };
+}
+
+/** Adds the destination as text if no mark holds it, as for a local file or a label that is code. */
+function closeLink(builder: InlineBuilder, { token, mark, startIndex }: OpenLink): void {
+  builder.closeMark('link');
+  const href = String(token.attrGet('href'));
+  const isLinked = builder.nodes
+    .slice(startIndex)
+    .some(({ marks }) => marks?.some(({ attrs }) => attrs?.href === href));
+  if (href && !href.startsWith('#') && !isLinked) {
+    builder.addText(' (');
+    builder.addText(href, mark ? [mark] : undefined);
+    builder.addText(')');
+  }
+  addTitle(builder, token);
 }
 
 /** A note loads nothing from the network, so a remote image becomes a link to it. */
@@ -26,11 +61,16 @@ function addImage(builder: InlineBuilder, token: Token): void {
   });
   const link = createLinkMark(token, 'src');
   if (link) builder.addText(alt || 'Picture', [link]);
-  else builder.addText(alt ? `[Picture: ${alt}]` : '[Picture]');
+  else builder.addText(formatImageLabel(alt));
+  addTitle(builder, token);
 }
 
-function addHtml(builder: InlineBuilder, html: string): void {
-  const tag = parseInlineTag(html);
+function addHtml(
+  builder: InlineBuilder,
+  html: string,
+  occursLater: (html: string) => boolean,
+): void {
+  const tag = parseInlineTag(html, occursLater);
   switch (tag?.type) {
     case 'openMark':
       builder.openMark(tag.mark);
@@ -38,23 +78,21 @@ function addHtml(builder: InlineBuilder, html: string): void {
     case 'closeMark':
       if (!builder.closeMark(tag.markType)) builder.addText(html);
       break;
+    case 'openScript':
+      builder.scriptTag = tag.scriptTag;
+      break;
+    case 'closeScript':
+      if (builder.scriptTag) builder.scriptTag = null;
+      else builder.addText(html);
+      break;
     case 'lineBreak':
       builder.nodes.push({ type: 'hardBreak' });
       break;
-    case 'comment':
+    case 'emptyComment':
       break;
     default:
       builder.addText(html);
   }
-}
-
-function addMarkBoundary(builder: InlineBuilder, token: Token, markType: MarkType): void {
-  if (token.nesting < 0) {
-    builder.closeMark(markType);
-    return;
-  }
-  const mark = markType === 'link' ? createLinkMark(token, 'href') : { type: markType };
-  if (mark) builder.openMark(mark);
 }
 
 function addLeaf(builder: InlineBuilder, token: Token): void {
@@ -72,9 +110,6 @@ function addLeaf(builder: InlineBuilder, token: Token): void {
     case 'image':
       addImage(builder, token);
       break;
-    case 'html_inline':
-      addHtml(builder, token.content);
-      break;
     default:
       builder.addText(token.content);
   }
@@ -82,10 +117,21 @@ function addLeaf(builder: InlineBuilder, token: Token): void {
 
 export function convertInlineTokens(tokens: readonly Token[]): DocumentNode[] {
   const builder = new InlineBuilder();
-  for (const token of tokens) {
-    const markType = MARK_TYPES_BY_TOKEN_TAG.get(token.tag);
-    if (markType) addMarkBoundary(builder, token, markType);
-    else addLeaf(builder, token);
-  }
+  const lastHtmlIndexes = new Map<string, number>();
+  tokens.forEach(({ type, content }, index) => {
+    if (type === 'html_inline') lastHtmlIndexes.set(content.toLowerCase(), index);
+  });
+
+  let link: OpenLink | undefined;
+  tokens.forEach((token, index) => {
+    const mark = MARKS_BY_TOKEN_TAG.get(token.tag);
+    if (mark && token.nesting > 0) builder.openMark(mark);
+    else if (mark) builder.closeMark(mark.type);
+    else if (token.type === 'link_open') link = openLink(builder, token);
+    else if (token.type === 'link_close' && link) closeLink(builder, link);
+    else if (token.type === 'html_inline') {
+      addHtml(builder, token.content, (html) => (lastHtmlIndexes.get(html) ?? 0) > index);
+    } else addLeaf(builder, token);
+  });
   return builder.nodes;
 }

@@ -1,5 +1,6 @@
-/** Characters that start inline syntax. "_" is safe in "row_count", and "&" in "Q & A". */
-const INLINE_SYNTAX_PATTERN = /[\\`*~$[<]|(?<![A-Za-z\d])_|_(?![A-Za-z\d])|&(?=#?\w+;)|:(?=\/\/)/g;
+/** Characters that start inline syntax. "_" is safe in "row_count", "&" in "Q & A", and " == ". */
+const INLINE_SYNTAX_PATTERN =
+  /[\\`*~$[<]|(?<![A-Za-z\d])_|_(?![A-Za-z\d])|&(?=#?\w+;)|:(?=\/\/)|(?<! )=(?==)|=(?==(?! ))/g;
 /** A bullet, heading, quote, underline or table marker, or the "." of "1. ". */
 const BLOCK_SYNTAX_PATTERN = /^[-+#>=|:]|(?<=^\d{1,9})[.)](?=\s|$)/;
 /** Indentation, or a bullet that `normalizeMarkdown` reads. A backslash cannot escape these. */
@@ -8,6 +9,8 @@ const BACKTICK_RUN_PATTERN = /`+/g;
 /** The brackets of "https://example.com/Mercury_(planet)", and the "&" of an entity. */
 const DESTINATION_SYNTAX_PATTERN = /[\\()<>]|&(?=#?\w+;)/g;
 const WHITESPACE_PATTERN = /\s/g;
+/** "c++" or "objective-c" */
+const LANGUAGE_PATTERN = /^[\w+#.-]+$/;
 
 const CLOSING_BRACKET_ENTITY = '&#93;';
 
@@ -32,6 +35,10 @@ export function escapeLineStart(line: string): string {
 export function getBacktickFence(code: string, minLength: number): string {
   const runs: string[] = code.match(BACKTICK_RUN_PATTERN) ?? [];
   return '`'.repeat(runs.reduce((length, run) => Math.max(length, run.length + 1), minLength));
+}
+
+export function isLanguageName(text: string): boolean {
+  return LANGUAGE_PATTERN.test(text);
 }
 
 export function formatDestination(url: string): string {

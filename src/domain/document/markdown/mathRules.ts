@@ -1,5 +1,8 @@
 import type { StateBlock, StateInline } from 'markdown-it';
 
+import { matchAt } from './inlineRules';
+import { getLineText } from './sourceLines';
+
 /**
  * Each pattern captures the LaTeX. The length bounds keep parsing linear when delimiters are
  * unmatched.
@@ -23,19 +26,17 @@ const ESCAPED_BRACKETS_PATTERN = /^\\\[(?:[\d,–-][\d ,–-]*|[A-Za-z.…]{2}[A
 /** Amounts that satisfy Pandoc's rule: the "$-10$" of "5$-10$", the "$5 or A$" of "US$5 or A$ 8". */
 const AMOUNTS_PATTERN =
   /(?<=\d)\$[^$\\^_=]{0,200}\d\$|\$[\d.,]+(?: [a-z]{2,20}){1,9} [A-Z]{1,2}\$/y;
-/** The asterisks of "2*3*4", "price*tax", "2*π*r", "2*.5" and "x**2". */
-const OPERATOR_PATTERN =
-  /(?<=[A-Za-zΑ-ω\d)%²³])(?:\*(?=[A-Za-zΑ-ω\d(√£€])|\*\*(?=\d))|(?<=\d)\*(?=[-−.]\d)/y;
+/** The quote and list markers of "> 1. text". */
+const CONTAINER_PREFIX_PATTERN = /^[\s>*+\d.)-]*/;
+/** "$$" or "\[" alone, or "$$" before LaTeX. After any other first line, a blank line ends the search. */
+const CERTAIN_OPENER_PATTERN = /^(?:\$\$|\\\[)$|^\$\$.*[\\^_=]/;
+/** A heading, code fence or formula, which shows that the formula before it was never closed. */
+const BLOCK_START_PATTERN = /^(?:#{1,6} |```|\$\$)/;
 
 const BLOCK_DELIMITERS = new Map([
   ['$$', '$$'],
   ['\\[', '\\]'],
 ]);
-
-function matchAt(pattern: RegExp, { src, pos }: StateInline): RegExpExecArray | null {
-  pattern.lastIndex = pos;
-  return pattern.exec(src);
-}
 
 /** A markdown-it inline rule for maths inside a paragraph. */
 export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boolean {
@@ -45,7 +46,7 @@ export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boole
 
   for (const pattern of INLINE_MATH_PATTERNS) {
     const [source, latex] = matchAt(pattern, state) ?? [];
-    if (!source || !latex?.trim() || state.pos + source.length > state.posMax) continue;
+    if (!source || !latex?.trim()) continue;
     if (ESCAPED_BRACKETS_PATTERN.test(source)) return false;
     if (!isSilent) state.push('math_inline', 'math', 0).content = latex.trim();
     state.pos += source.length;
@@ -54,34 +55,21 @@ export function tokenizeInlineMath(state: StateInline, isSilent: boolean): boole
   return false;
 }
 
-/** A markdown-it inline rule that keeps arithmetic as text. CommonMark would read it as emphasis. */
-export function tokenizeOperator(state: StateInline, isSilent: boolean): boolean {
-  const [operator] = matchAt(OPERATOR_PATTERN, state) ?? [];
-  if (!operator) return false;
-  if (!isSilent) state.pending += operator;
-  state.pos += operator.length;
-  return true;
-}
-
-function getLineText(state: StateBlock, lineIndex: number): string {
-  return state.src
-    .slice(state.bMarks[lineIndex], state.eMarks[lineIndex])
-    .slice(state.tShift[lineIndex])
-    .trimEnd();
-}
-
 /** Returns the index of the line that ends with the closing delimiter, or null. */
 function findClosingLine(state: StateBlock, startLine: number, endLine: number): number | null {
-  const opener = getLineText(state, startLine).slice(0, 2);
+  const firstLine = getLineText(state, startLine);
+  const opener = firstLine.slice(0, 2);
   const closer = BLOCK_DELIMITERS.get(opener);
   if (!closer) return null;
 
+  const allowsBlankLines = CERTAIN_OPENER_PATTERN.test(firstLine);
   for (let lineIndex = startLine; lineIndex < endLine; lineIndex += 1) {
-    if (state.isEmpty(lineIndex)) return null;
+    if (state.isEmpty(lineIndex) && !allowsBlankLines) return null;
     const text = getLineText(state, lineIndex).slice(lineIndex === startLine ? opener.length : 0);
     const closerIndex = text.indexOf(closer);
     if (closerIndex >= 0) return closerIndex === text.length - closer.length ? lineIndex : null;
-    if (text.startsWith(opener)) return null;
+    const content = text.replace(CONTAINER_PREFIX_PATTERN, '');
+    if (content.startsWith(opener) || BLOCK_START_PATTERN.test(content)) return null;
   }
   return null;
 }

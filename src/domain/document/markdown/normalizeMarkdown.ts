@@ -13,10 +13,6 @@ const TYPOGRAPHIC_BULLET_PATTERN = /^(\s*)(?:[•◦▪●○‣]\s|(?=[☐☑�
 const LINE_PREFIX_PATTERN = /^\s*(?:[-*+>]|#+|\d+[.)])\s+/;
 /** "1. item" */
 const ORDERED_ITEM_PATTERN = /^\d+[.)] /;
-/** "$P(A|B)$", "\(|x|\)" or "`a || b`" */
-const MATH_OR_CODE_PATTERN =
-  /\$[^\s$](?:[^$]{0,200}[^\s$])?\$(?!\d)|\\\(.{1,200}?\\\)|`[^`]{1,200}`/g;
-const UNESCAPED_PIPE_PATTERN = /(?<!\\)\|/g;
 const NO_BREAK_SPACE = '\u00a0';
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -47,21 +43,6 @@ function normalizeMarker(line: string): string {
     .replace(LINE_PREFIX_PATTERN, (prefix) => prefix.replaceAll(NO_BREAK_SPACE, ' '));
 }
 
-/** A table row with more pipes than its heading row would lose its last cells. */
-function escapeSurplusPipes(lines: readonly string[]): string[] {
-  let headingPipeCount = 0;
-  return lines.map((line) => {
-    const pipeCount = line.trimStart().startsWith('|')
-      ? line.split(UNESCAPED_PIPE_PATTERN).length - 1
-      : 0;
-    if (pipeCount === 0 || headingPipeCount === 0) headingPipeCount = pipeCount;
-    if (pipeCount <= headingPipeCount) return line;
-    return line.replace(MATH_OR_CODE_PATTERN, (span) =>
-      span.replace(UNESCAPED_PIPE_PATTERN, '\\|'),
-    );
-  });
-}
-
 /** Chat apps indent by two spaces under "1. ", where CommonMark requires three. */
 function indentOrderedItemContent(lines: readonly string[]): string[] {
   let markerWidth = 0;
@@ -90,7 +71,7 @@ export function normalizeMarkdown(text: string): string {
   );
   return sections
     .flatMap(({ fence, lines }) =>
-      fence ? lines : indentOrderedItemContent(escapeSurplusPipes(lines.map(normalizeMarker))),
+      fence ? lines : indentOrderedItemContent(lines.map(normalizeMarker)),
     )
     .join('\n');
 }

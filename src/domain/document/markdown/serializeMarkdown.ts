@@ -4,6 +4,7 @@ import {
   escapeText,
   formatDestination,
   getBacktickFence,
+  isLanguageName,
 } from './escapeMarkdown';
 import { serializeInline } from './serializeInline';
 import { getPlainText } from '../documentText';
@@ -27,8 +28,6 @@ interface MarkdownOptions {
 const INTERRUPTING_LIST_PATTERN = /^(?:[-*]|1[.)]) \S/;
 /** The "#" of "Item #", which would close a heading. */
 const CLOSING_HASH_PATTERN = /(?<=^|[\s#])#$/;
-/** "c++" or "objective-c" */
-const LANGUAGE_PATTERN = /^[\w+#.-]+$/;
 
 function serializeLines(block: DocumentNode): string[] {
   const lines = serializeInline(block.content ?? []).split('\n');
@@ -53,7 +52,7 @@ function serializeHeading(heading: DocumentNode): string {
 
 function serializeFence(code: string, language: string): string {
   const fence = getBacktickFence(code, 3);
-  return `${fence}${LANGUAGE_PATTERN.test(language) ? language : ''}\n${code}\n${fence}`;
+  return `${fence}${isLanguageName(language) ? language : ''}\n${code}\n${fence}`;
 }
 
 function serializeBlockMath(latex: string): string {

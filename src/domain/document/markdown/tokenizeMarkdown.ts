@@ -1,7 +1,22 @@
 import createMarkdownIt, { type MarkdownIt, type StateBlock, type Token } from 'markdown-it';
+import markPlugin from 'markdown-it-mark';
 
 import { extractCheckboxes } from './checkboxRule';
-import { tokenizeBlockMath, tokenizeInlineMath, tokenizeOperator } from './mathRules';
+import { isLinkDestination } from './linkDestinations';
+import { tokenizeBlockMath, tokenizeInlineMath } from './mathRules';
+import { labelCallouts, tokenizeWikiLink } from './noteAppRules';
+import {
+  detectMarkup,
+  restoreFirstIndentation,
+  tokenizeBackslashes,
+  tokenizeDunder,
+  tokenizeEquality,
+  tokenizeIndentation,
+  tokenizeMultiplication,
+  tokenizeUnfencedCode,
+} from './plainTextRules';
+import { collectFootnoteLabels, restoreDefinitions, tokenizeFootnoteLabel } from './referenceRules';
+import { restoreSurplusCells } from './tableRowRule';
 import { MAX_NESTING_DEPTH } from '../inputLimits';
 
 /** "<!-- chart: bar -->" */
@@ -21,9 +36,34 @@ function tokenizeChartComment(
   if (!chartType) return false;
   if (isSilent) return true;
 
+  // With no table to apply to, the comment stays text.
+  if (state.tokens.at(-1)?.type !== 'table_close') return false;
   state.push('chart', '', 0).info = chartType;
   state.line = startLine + 1;
   return true;
+}
+
+function addRules({ block, core, inline }: MarkdownIt): void {
+  block.ruler.before('table', 'math_block', tokenizeBlockMath, INTERRUPTIBLE_BLOCKS);
+  block.ruler.before('table', 'chart', tokenizeChartComment, INTERRUPTIBLE_BLOCKS);
+  block.ruler.before('lheading', 'unfenced_code', tokenizeUnfencedCode, { alt: ['paragraph'] });
+
+  core.ruler.before('inline', 'markup', detectMarkup);
+  core.ruler.before('inline', 'footnote_labels', collectFootnoteLabels);
+  core.ruler.before('inline', 'surplus_cells', restoreSurplusCells);
+  core.ruler.before('inline', 'first_indentation', restoreFirstIndentation);
+  core.ruler.before('inline', 'checkbox', extractCheckboxes);
+  core.ruler.before('inline', 'callout', labelCallouts);
+  core.ruler.after('inline', 'definitions', restoreDefinitions);
+
+  inline.ruler.before('newline', 'indentation', tokenizeIndentation);
+  inline.ruler.before('escape', 'math_inline', tokenizeInlineMath);
+  inline.ruler.before('escape', 'backslashes', tokenizeBackslashes);
+  inline.ruler.before('mark', 'equality', tokenizeEquality);
+  inline.ruler.before('emphasis', 'multiplication', tokenizeMultiplication);
+  inline.ruler.before('emphasis', 'dunder', tokenizeDunder);
+  inline.ruler.before('link', 'footnote_label', tokenizeFootnoteLabel);
+  inline.ruler.before('link', 'wiki_link', tokenizeWikiLink);
 }
 
 function createTokenizer(): MarkdownIt {
@@ -31,19 +71,15 @@ function createTokenizer(): MarkdownIt {
   // so this value lets the converter see, and refuse, the first level past our own limit.
   const maxNesting = 2 * (MAX_NESTING_DEPTH + 2);
   const tokenizer = createMarkdownIt({ html: true, linkify: true, maxNesting });
-  tokenizer.disable('html_block');
+  tokenizer.disable(['html_block', 'strip_references']);
   // Only bare http and https URLs become links: "notes.md" and "main.py" are also domain names.
   tokenizer.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
   ['//', 'ftp:', 'mailto:'].forEach((prefix) => tokenizer.linkify.add(prefix, null));
   // A note stores each URL as written, without percent-encoding or Punycode.
   tokenizer.normalizeLink = (url) => url;
   tokenizer.normalizeLinkText = (url) => url;
-  tokenizer.inline.ruler.before('escape', 'math_inline', tokenizeInlineMath);
-  tokenizer.inline.ruler.before('emphasis', 'operator', tokenizeOperator);
-  tokenizer.block.ruler.before('table', 'math_block', tokenizeBlockMath, INTERRUPTIBLE_BLOCKS);
-  tokenizer.block.ruler.before('table', 'chart', tokenizeChartComment, INTERRUPTIBLE_BLOCKS);
-  tokenizer.core.ruler.before('inline', 'checkbox', extractCheckboxes);
-  return tokenizer;
+  tokenizer.validateLink = isLinkDestination;
+  return tokenizer.use(markPlugin).use(addRules);
 }
 
 let cachedTokenizer: MarkdownIt | undefined;
