@@ -55,7 +55,7 @@ export function parseNoteLink(url: string): LinkedNote {
     return {
       header: { module, weekTitle: payload.weekTitle },
       weekStartDate: payload.weekStartDate,
-      body: parseMarkdown(payload.markdown),
+      body: parseMarkdown(payload.markdown, { isSerialized: true }),
     };
   } catch (error) {
     throw createLinkError('damaged', error);

@@ -2,9 +2,16 @@
   padding-left: 1.8em;
 }
 
-/* The padding of a bullet list fits two digits. */
+/* On screen, a second digit extends into the page margin, so short lists stay aligned. */
 .note ol {
   padding-left: calc(1.8em + max(var(--marker-digit-count, 1) - 2, 0) * 1.1ch);
+}
+
+/* A printed page clips at its margin. */
+@media print {
+  .note ol {
+    padding-left: calc(1.8em + (var(--marker-digit-count, 1) - 1) * 1.1ch);
+  }
 }
 
 .note li::marker {

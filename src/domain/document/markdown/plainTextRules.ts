@@ -8,6 +8,7 @@ import { getLineText } from './sourceLines';
 /** The asterisks of "2*3*4", "price*tax", "2*π*r", "2*.5" and "x**2". */
 const MULTIPLICATION_PATTERN =
   /(?<=[A-Za-zΑ-ω\d)%²³])(?:\*(?=[A-Za-zΑ-ω\d(√£€])|\*\*(?=\d))|(?<=\d)\*(?=[-−.]\d)/y;
+const EQUALS_RUN_PATTERN = /={2,}/y;
 /** The equals signs of "a==b", "a === b", "==>" and "<==". */
 const EQUALITY_PATTERN = /={3,}|==(?=>)|(?<=<)==|(?<=[\w)\]])==(?=[A-Za-z\d(]|"\w|'\w+'|-\d)/y;
 
@@ -33,7 +34,9 @@ const LIST_ITEM_PATTERN = /^(?:[-*+]|\d+[.)]) /;
 
 export const tokenizeMultiplication = createTextRule(MULTIPLICATION_PATTERN);
 
-export const tokenizeEquality = createTextRule(EQUALITY_PATTERN);
+export const tokenizeEquality = createTextRule(EQUALS_RUN_PATTERN, ([source], state) =>
+  state.env.isSerialized || matchAt(EQUALITY_PATTERN, state) ? source : null,
+);
 
 export const tokenizeBackslashes = createTextRule(BACKSLASH_RUN_PATTERN, ([source]) =>
   UNESCAPED_BACKSLASH_PATTERN.test(source) ? source : null,

@@ -136,6 +136,10 @@ it('highlights text between equals signs', () => {
   ]);
 });
 
+it('keeps the unescaped equals signs of a serialized note', () => {
+  expect(getPlainText(parseMarkdown('==a==', { isSerialized: true }))).toBe('==a==');
+});
+
 it('reads double underscores as bold in a text with other markup', () => {
   expect(parseBlock('# __key__ __init__').content).toEqual([
     buildText('key', 'bold'),

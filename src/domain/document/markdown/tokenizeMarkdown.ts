@@ -89,8 +89,13 @@ function getTokenizer(): MarkdownIt {
   return cachedTokenizer;
 }
 
-export function tokenizeMarkdown(markdown: string): Token[] {
-  return getTokenizer().parse(markdown, {});
+export interface ParseOptions {
+  /** True for the output of `serializeMarkdown`, in which "==" is never a highlight. */
+  isSerialized?: boolean;
+}
+
+export function tokenizeMarkdown(markdown: string, options: ParseOptions): Token[] {
+  return getTokenizer().parse(markdown, { ...options });
 }
 
 export function tokenizeInlineMarkdown(markdown: string): Token[] {
