@@ -138,7 +138,7 @@ export const editingOperations = {
   deleteDrawingSelection: (simulation) =>
     editDrawing(simulation, (editor) => {
       editor.selectInRect(VISIBLE_RECT);
-      editor.deleteSelection();
+      return editor.deleteSelection();
     }),
 
   undoDrawingChange: (simulation) => editDrawing(simulation, (editor) => editor.undoChange()),
