@@ -2,6 +2,7 @@ import { Editor, Extension } from '@tiptap/core';
 
 import type { AppChannel } from './bridge/AppChannel';
 import type { ResourceLoader } from './bridge/ResourceLoader';
+import { toggleCodeBlock, toggleInlineCode } from './commands/codeCommands';
 import { createPastePlugin } from './paste/pastePlugin';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
 import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
@@ -27,6 +28,10 @@ export function createEditor(
     name: 'noteBehavior',
     priority: NOTE_BEHAVIOR_PRIORITY,
     addInputRules: () => INPUT_RULES,
+    addKeyboardShortcuts: () => ({
+      'Mod-e': ({ editor }) => toggleInlineCode(editor),
+      'Mod-Alt-c': ({ editor }) => toggleCodeBlock(editor),
+    }),
     addProseMirrorPlugins: () => [
       createNodeViewsPlugin(channel, resources),
       createInputHandlersPlugin(channel),

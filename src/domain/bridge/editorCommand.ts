@@ -28,7 +28,7 @@ export type EditorCommand =
   | { type: 'toggleTextStyle'; textStyle: TextStyle }
   | { type: 'setHighlight'; color: HighlightColor | null }
   | { type: 'setFont'; fontId: FontId | null }
-  /** Links the selection, or the link around the caret. `text` replaces the linked text. */
+  /** Links the selection, or the link around the caret. `text` replaces only plain text. */
   | { type: 'setLink'; href: string; text?: string }
   | { type: 'removeLink' }
   | { type: 'setBlockType'; blockType: BlockType }

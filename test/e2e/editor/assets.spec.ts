@@ -74,6 +74,21 @@ test.describe('pictures and attachments', () => {
     expect(await editor.getBlocks()).toEqual(buildNodes(IMAGE_NODE, 'After'));
   });
 
+  for (const [name, enterInput] of [
+    ['a paste', (editor) => editor.pasteContent({ text: 'After' })],
+    ['a composition', (editor) => editor.composeText('After')],
+    ['a line break', (editor) => editor.pressKey('Shift+Enter')],
+  ]) {
+    test(`inserts ${name} after a selected picture`, async ({ editor }) => {
+      await editor.openNote([IMAGE_NODE]);
+      await editor.pressKey('ArrowLeft');
+
+      await enterInput(editor);
+
+      await expect.poll(() => editor.getBlocks()).toMatchObject([IMAGE_NODE, { content: [{}] }]);
+    });
+  }
+
   test('sends a pasted picture to the app', async ({ editor }) => {
     await editor.openNote();
 

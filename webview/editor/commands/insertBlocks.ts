@@ -48,6 +48,24 @@ export function isUnansweredPrompt(node: Node): boolean {
   return Boolean(node.attrs.prompt) && node.childCount === 0;
 }
 
+/** Moves the caret to the empty paragraph that starts at `position`, adding one if there is none. */
+export function moveCaretToEmptyParagraph(transaction: Transaction, position: number): Transaction {
+  const { doc } = transaction;
+  const nextNode = doc.nodeAt(position);
+  if (!nextNode || !isEmptyParagraph(nextNode)) {
+    transaction.insert(position, doc.type.schema.node('paragraph'));
+  }
+  return transaction.setSelection(Selection.near(transaction.doc.resolve(position)));
+}
+
+/** Collapses the selection to a caret after it, so that an insertion replaces nothing. */
+export function moveCaretAfterSelection(transaction: Transaction): Transaction {
+  const { $to } = transaction.selection;
+  return $to.parent.isTextblock || $to.parent.type.spec.tableRole
+    ? transaction.setSelection(Selection.near($to, -1))
+    : moveCaretToEmptyParagraph(transaction, $to.pos);
+}
+
 /** Returns the empty line that has the caret, or else the position after the selected block. */
 function getInsertionRange({ $to }: Selection): { from: number; to: number } {
   if ($to.depth === 0) return { from: $to.pos, to: $to.pos };

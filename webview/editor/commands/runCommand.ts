@@ -4,12 +4,13 @@ import type { Attrs } from '@tiptap/pm/model';
 import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
-import { isAllowedLink } from '@/domain/document/links';
 import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/parseText';
 
+import { setCodeBlock, toggleInlineCode } from './codeCommands';
 import { replacePlaceholder } from './imagePlaceholders';
 import { createFragment, insertBlocks, moveCaretToParagraph } from './insertBlocks';
+import { setLink } from './setLink';
 import { runTableAction } from './tableCommands';
 import { findAncestor } from '../documentQueries';
 import { restoreNode } from '../plugins/deletedNodes';
@@ -24,22 +25,9 @@ function setMark(editor: Editor, type: MarkType, attributes: Attrs | null): void
   else editor.commands.unsetMark(type);
 }
 
-function setLink(editor: Editor, href: string, text: string | undefined): void {
-  if (!isAllowedLink(href)) return;
-  editor.commands.extendMarkRange('link');
-  const { doc, schema, selection, tr: transaction } = editor.state;
-  const selectedText = doc.textBetween(selection.from, selection.to);
-  const linkText = text || selectedText || href;
-  if (linkText !== selectedText) transaction.insertText(linkText);
-  const endPosition = transaction.selection.to;
-  editor.view.dispatch(
-    transaction.addMark(selection.from, endPosition, schema.mark('link', { href })),
-  );
-  editor.commands.setTextSelection(endPosition);
-}
-
 function setBlockType(editor: Editor, blockType: BlockType): void {
-  if (blockType === 'paragraph' || blockType === 'codeBlock') editor.commands.setNode(blockType);
+  if (blockType === 'codeBlock') setCodeBlock(editor);
+  else if (blockType === 'paragraph') editor.commands.setParagraph();
   else editor.commands.setHeading({ level: HEADING_LEVELS[blockType] });
 }
 
@@ -91,7 +79,8 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
       editor.commands[command.type]();
       return;
     case 'toggleTextStyle':
-      editor.commands.toggleMark(command.textStyle);
+      if (command.textStyle === 'code') toggleInlineCode(editor);
+      else editor.commands.toggleMark(command.textStyle);
       return;
     case 'setHighlight':
       return setMark(editor, 'highlight', command.color && { color: command.color });

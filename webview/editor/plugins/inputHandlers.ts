@@ -5,7 +5,7 @@ import type { EditorView } from '@tiptap/pm/view';
 import { isAllowedLink } from '@/domain/document/links';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { moveCaretToParagraph } from '../commands/insertBlocks';
+import { moveCaretAfterSelection } from '../commands/insertBlocks';
 import { goToCellBelow } from '../commands/tableCommands';
 import { renderAllBlocks } from '../virtualization/BlockVirtualizer';
 
@@ -18,13 +18,22 @@ function shouldOpenLink(view: EditorView, { ctrlKey, metaKey }: MouseEvent): boo
   return !view.editable || !view.hasFocus() || ctrlKey || metaKey;
 }
 
-/** By default, a letter typed while a picture is selected would replace the picture. */
-function insertTextAfterSelectedBlock({ state, dispatch }: EditorView, text: string): boolean {
-  const { selection } = state;
-  if (!(selection instanceof NodeSelection) || !selection.node.isBlock) return false;
-  dispatch(moveCaretToParagraph(state.tr, selection.to).insertText(text).scrollIntoView());
+/** By default, input would replace a selected picture, attachment or formula. */
+function deselectNode({ state, dispatch, editable }: EditorView): boolean {
+  if (editable && state.selection instanceof NodeSelection) {
+    dispatch(moveCaretAfterSelection(state.tr));
+  }
+  return false;
+}
+
+function insertTextAfterSelectedNode({ state, dispatch }: EditorView, text: string): boolean {
+  if (!(state.selection instanceof NodeSelection)) return false;
+  dispatch(moveCaretAfterSelection(state.tr).insertText(text).scrollIntoView());
   return true;
 }
+
+const prepareLineBreak: Command = (_state, _dispatch, view) =>
+  view !== undefined && deselectNode(view);
 
 /**
  * Chromium anchors the caret of a newly focused editor to the editor, not to its first paragraph.
@@ -54,6 +63,8 @@ export function createInputHandlersPlugin(channel: AppChannel): Plugin {
     props: {
       handleKeyDown: keydownHandler({
         Enter: (_state, _dispatch, view) => view !== undefined && goToCellBelow(view),
+        'Shift-Enter': prepareLineBreak,
+        'Mod-Enter': prepareLineBreak,
         'Mod-k': () => sendShortcut('editLink'),
         'Mod-f': () => sendShortcut('find'),
         PageUp: preparePageMove,
@@ -66,8 +77,10 @@ export function createInputHandlersPlugin(channel: AppChannel): Plugin {
           return true;
         },
       }),
-      handleTextInput: (view, _from, _to, text) => insertTextAfterSelectedBlock(view, text),
+      handleTextInput: (view, _from, _to, text) => insertTextAfterSelectedNode(view, text),
       handleDOMEvents: {
+        compositionstart: deselectNode,
+        paste: deselectNode,
         focus: anchorInitialCaret,
         mousedown: (view, event) => {
           if (getLinkHref(event) !== null && shouldOpenLink(view, event)) event.preventDefault();

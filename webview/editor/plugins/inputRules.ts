@@ -1,6 +1,7 @@
 import { InputRule } from '@tiptap/core';
 
 import { replaceWithMath, requestMathEdit } from './mathEditing';
+import { convertToCodeBlocks } from '../commands/codeCommands';
 import { moveCaretToParagraph } from '../commands/insertBlocks';
 import { hasType } from '../documentQueries';
 
@@ -17,6 +18,8 @@ const INLINE_MATH_PATTERNS = [
 const BLOCK_MATH_PATTERN = /^(?:\$\$([^$]+)\$\$|\\\[(.+)\\\])$/;
 /** "$$" at the start of a line, then a space or Enter. */
 const EMPTY_BLOCK_MATH_PATTERN = /^\$\$\s$/;
+/** "```" or "~~~python" at the start of a line, then a space or Enter. */
+const CODE_FENCE_PATTERN = /^(?:```|~~~)([a-z]+)?\s$/;
 /** The "[ ] " or "[x] " of "- [ ] ". */
 const CHECKBOX_PATTERN = /^\[([ xX]?)\] $/;
 
@@ -48,6 +51,17 @@ const emptyBlockMathRule = new InputRule({
   },
 });
 
+/** Runs before Tiptap's rule for the same pattern, which drops the line's formulas. */
+const codeFenceRule = new InputRule({
+  find: CODE_FENCE_PATTERN,
+  handler: ({ state: { schema, selection, tr: transaction }, range, match: [, language] }) => {
+    const { $from } = selection;
+    const { type } = schema.node('codeBlock');
+    if (!$from.node(-1).canReplaceWith($from.index(-1), $from.indexAfter(-1), type)) return;
+    convertToCodeBlocks(transaction.delete(range.from, range.to), language);
+  },
+});
+
 /** "- " has already become a bullet by the time the student types the brackets. */
 const bulletCheckboxRule = new InputRule({
   find: CHECKBOX_PATTERN,
@@ -66,5 +80,6 @@ export const INPUT_RULES = [
   blockMathRule,
   emptyBlockMathRule,
   ...inlineMathRules,
+  codeFenceRule,
   bulletCheckboxRule,
 ];

@@ -13,7 +13,7 @@ import {
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { moveCaretToParagraph } from '../commands/insertBlocks';
+import { moveCaretAfterSelection, moveCaretToParagraph } from '../commands/insertBlocks';
 import { hasType } from '../documentQueries';
 
 /** The state is the position of the formula that the app's sheet is editing. */
@@ -66,11 +66,12 @@ export function replaceWithMath(
 }
 
 export function insertMath({ state, dispatch }: EditorView, isBlock: boolean): void {
-  const { $from, $to, from, to } = state.selection;
-  const isTextSelected = $from.parent.isTextblock && $from.sameParent($to);
-  const range = isTextSelected ? { from, to } : { from: to, to };
-  const latex = state.doc.textBetween(range.from, range.to, ' ', (node) => node.attrs.latex ?? ' ');
+  const { $from, $to } = state.selection;
   const transaction = closeHistory(state.tr);
+  const isTextSelected = $from.parent.isTextblock && $from.sameParent($to);
+  if (!isTextSelected) moveCaretAfterSelection(transaction);
+  const { doc, selection: range } = transaction;
+  const latex = doc.textBetween(range.from, range.to, ' ', (node) => node.attrs.latex ?? ' ');
   dispatch(requestMathEdit(transaction, replaceWithMath(transaction, range, { latex, isBlock })));
 }
 

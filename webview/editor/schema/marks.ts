@@ -1,4 +1,4 @@
-import { type InputRule, Mark, markInputRule } from '@tiptap/core';
+import { InputRule, Mark, markInputRule } from '@tiptap/core';
 import { Bold } from '@tiptap/extension-bold';
 import { Italic } from '@tiptap/extension-italic';
 import { Link } from '@tiptap/extension-link';
@@ -84,8 +84,19 @@ function skipPlainTextEdits(plugin: Plugin): Plugin {
   });
 }
 
+/** A link stores no title, so '[text](address "title")' stays as typed. */
+function skipTitledLinks({ find, handler }: InputRule): InputRule {
+  return new InputRule({
+    find,
+    handler: (props) => (props.match.data?.title ? null : handler(props)),
+  });
+}
+
 export const NoteLink = Link.extend({
   inclusive: false,
+  addInputRules() {
+    return this.parent?.().map(skipTitledLinks) ?? [];
+  },
   addProseMirrorPlugins() {
     return this.parent?.().map(skipPlainTextEdits) ?? [];
   },
