@@ -4,9 +4,9 @@ import { type LinkedNote, parseNoteLink } from '@/domain/share-link/noteLink';
 import { joinDetails } from '@/domain/text/formatText';
 import { getUserMessage } from '@/domain/UserFacingError';
 
+import { renderPrintedEmbedHtml } from '../webview/renderer/printEmbed';
 import {
   getChartWidth,
-  PRINT_CHART_WIDTH,
   renderEmbedHtml,
   subscribeToChartWidth,
 } from '../webview/renderer/renderEmbed';
@@ -20,10 +20,13 @@ function getElement(id: string): HTMLElement {
   return element;
 }
 
-function renderNote(note: LinkedNote, chartWidth = getChartWidth()): void {
+function renderNote(note: LinkedNote, { isPrint }: { isPrint: boolean }): void {
+  const chartWidth = getChartWidth();
   getElement('note').innerHTML = renderNoteHtml(note, {
-    getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
+    getEmbedHtml: (node) =>
+      isPrint ? renderPrintedEmbedHtml(node) : renderEmbedHtml(node, chartWidth),
     getImageSource: () => null,
+    isPrint,
   });
 }
 
@@ -35,12 +38,12 @@ function loadLibrary(name: LibraryName, onLoad: () => void): void {
 }
 
 function showNote(note: LinkedNote): void {
-  const renderForScreen = (): void => renderNote(note);
+  const renderForScreen = (): void => renderNote(note, { isPrint: false });
   renderForScreen();
   // The text is readable at once. Charts and maths follow when their library has loaded.
   getRequiredLibraries(note.body).forEach((name) => loadLibrary(name, renderForScreen));
   subscribeToChartWidth(renderForScreen);
-  window.addEventListener('beforeprint', () => renderNote(note, PRINT_CHART_WIDTH));
+  window.addEventListener('beforeprint', () => renderNote(note, { isPrint: true }));
   window.addEventListener('afterprint', renderForScreen);
 
   document.title = joinDetails([note.header.module.title, note.header.weekTitle]);

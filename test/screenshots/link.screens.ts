@@ -65,6 +65,18 @@ defineScreenStates('share', [
     },
   },
   {
+    name: 'pdf-too-large',
+    scenario: 'link-with-pictures',
+    async prepare(page) {
+      await openShareSheet(page);
+      await page.evaluate(() => {
+        window.preview.services.imageProcessor.createDataUrl = async () => 'A'.repeat(14_000_000);
+      });
+      await pressButtons(page, [/^PDF/]);
+      await page.getByText('too large for one PDF').waitFor();
+    },
+  },
+  {
     name: 'module',
     scenario: 'mid-term',
     prepare: (page) => pressButtons(page, ['All weeks of Microeconomics', 'Export module']),

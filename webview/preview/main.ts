@@ -3,6 +3,7 @@ import type { EditorResource, EditorResourceRequest } from '@/domain/bridge/edit
 import { getMarkFontIds } from '@/domain/document/documentContent';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getRequiredLibraries } from '@/domain/document/libraries';
+import type { DocumentNode } from '@/domain/document/noteDocument';
 import type {
   PreviewAppMessage,
   PreviewContent,
@@ -11,10 +12,10 @@ import type {
 
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';
+import { renderPrintedEmbedHtml } from '../renderer/printEmbed';
 import {
   getChartWidth,
   getNoteWidth,
-  PRINT_CHART_WIDTH,
   renderEmbedHtml,
   subscribeToChartWidth,
 } from '../renderer/renderEmbed';
@@ -74,6 +75,12 @@ function installResource(resource: EditorResource): void {
   renderTimeoutId = window.setTimeout(renderContent, RENDER_DELAY_MS);
 }
 
+async function renderEmbeds(nodes: readonly DocumentNode[]): Promise<void> {
+  await Promise.all([...document.fonts].map((face) => face.load()));
+  const fragments = nodes.map(renderPrintedEmbedHtml);
+  postMessage({ type: 'embedsRendered', embeds: { fragments, css: window.mathCss ?? '' } });
+}
+
 function handleMessage(message: PreviewAppMessage): void {
   switch (message.type) {
     case 'show':
@@ -83,12 +90,12 @@ function handleMessage(message: PreviewAppMessage): void {
     case 'resource':
       installResource(message.resource);
       break;
-    case 'renderEmbeds': {
+    case 'renderEmbeds':
       message.libraryScripts.forEach(installLibrary);
-      const fragments = message.nodes.map((node) => renderEmbedHtml(node, PRINT_CHART_WIDTH));
-      postMessage({ type: 'embedsRendered', embeds: { fragments, css: window.mathCss ?? '' } });
+      renderEmbeds(message.nodes).catch((error: unknown) =>
+        postMessage({ type: 'error', message: String(error) }),
+      );
       break;
-    }
   }
 }
 

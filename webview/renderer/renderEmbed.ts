@@ -11,9 +11,6 @@ const MIN_WIDE_NOTE_WIDTH = 600;
 const NOTE_PADDING = { narrow: 16, wide: 56 };
 const CHART_INSET = 13;
 
-/** Fits between the margins of A4 and Letter paper. */
-export const PRINT_CHART_WIDTH = 620;
-
 export function getNoteWidth(): number {
   // The window of a WebView that is not laid out yet has a width of 0.
   return Math.min(document.documentElement.clientWidth || MAX_NOTE_WIDTH, MAX_NOTE_WIDTH);

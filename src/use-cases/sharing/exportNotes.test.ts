@@ -99,6 +99,37 @@ describe('exportPdf', () => {
     expect((await printNotes(MODULE_SCOPE)).html).toMatch(/Week 3.*Supply.*Week 4.*Demand/);
   });
 
+  it('heads a note with the dates of its week', async () => {
+    expect((await printNotes(ECONOMICS_KEY)).html).toContain('Week 4 · 1–7 Feb 2027');
+  });
+
+  describe('with large pictures', () => {
+    /** Each picture encodes to one byte a pixel. */
+    async function saveNoteWithImages(imageCount) {
+      const image = createAssetNode(await importTestImage(context));
+      await saveNote(context, ECONOMICS_KEY, buildDocument(...Array(imageCount).fill(image)));
+      context.services.imageProcessor.createDataUrl = async (_path, maxDimension) =>
+        `data:image/png;base64,${'A'.repeat(maxDimension ** 2)}`;
+    }
+
+    it('scales pictures down to keep the HTML under 14 MB', async () => {
+      await saveNoteWithImages(20);
+
+      const { html } = await printNotes(ECONOMICS_KEY);
+
+      expect(html.match(/src="data:image/g)).toHaveLength(20);
+      expect(Buffer.byteLength(html)).toBeLessThan(14_000_000);
+    });
+
+    it('refuses pictures that do not fit at a legible size', async () => {
+      await saveNoteWithImages(100);
+
+      await expect(printNotes(ECONOMICS_KEY)).rejects.toMatchObject({
+        userMessage: expect.stringContaining('too large for one PDF'),
+      });
+    });
+  });
+
   it('prints the drawing after the text', async () => {
     await saveDrawingElements(context, ECONOMICS_KEY, [buildStroke('stroke')]);
 

@@ -18,33 +18,16 @@ import {
 
 import type { AppContext } from '../AppContext';
 import type { ExportedFile } from './exportMarkdown';
-import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
-import { loadImageSource } from '../assets/loadImageSource';
+import { type ExportedNote, type NoteExport } from './loadNoteExport';
+import { loadPdfImages } from './loadPdfImages';
 
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
-
-const MAX_IMAGE_WIDTH = 1400;
-/** Every picture is in one HTML string. Beyond this count they shrink, to bound its length. */
-const MAX_FULL_WIDTH_IMAGE_COUNT = 30;
 
 /** The parts of a PDF that need a WebView or the app's bundle. */
 export interface PdfResources {
   noteCss: string;
   loadFontFiles: (fontId: FontId) => Promise<FontFile[]>;
   renderEmbeds: (nodes: DocumentNode[]) => Promise<RenderedEmbeds>;
-}
-
-async function loadImageSources(
-  context: AppContext,
-  assetIds: readonly string[],
-): Promise<Map<string, string | null>> {
-  const scale = Math.min(1, Math.sqrt(MAX_FULL_WIDTH_IMAGE_COUNT / assetIds.length));
-  const imageSources = new Map<string, string | null>();
-  // One at a time, because each decoded photo needs about 20 MB.
-  for (const assetId of assetIds) {
-    imageSources.set(assetId, await loadImageSource(context, assetId, MAX_IMAGE_WIDTH * scale));
-  }
-  return imageSources;
 }
 
 /** A PDF has the student's fonts, size and spacing, but always the default light colors. */
@@ -69,37 +52,52 @@ function renderArticleHtml(note: ExportedNote, resources: HtmlResources): string
   return `<article data-font="${note.fontId ?? ''}">${renderNoteHtml(note, resources)}${drawing}</article>`;
 }
 
-/** Writes a PDF in which each note starts on a new page. The HTML that it prints has no script. */
-export async function exportPdf(
+async function renderPdfHtml(
   context: AppContext,
   { fileName, notes }: NoteExport,
   resources: PdfResources,
-): Promise<ExportedFile> {
+): Promise<string> {
   const allContent = createDocument(notes.flatMap(({ body }) => body.content));
   const embedNodes = findNodes(allContent, (node) => getNodeLibrary(node) !== null);
   const embeds = embedNodes.length > 0 ? await resources.renderEmbeds(embedNodes) : undefined;
   const embedFragments = new Map(embedNodes.map((node, index) => [node, embeds?.fragments[index]]));
-  const imageSources = await loadImageSources(context, getExportedAssetIds(notes));
-
-  const articles = notes.map((note) =>
-    renderArticleHtml(note, {
-      getEmbedHtml: (node) => embedFragments.get(node) ?? '',
-      getImageSource: (assetId) => imageSources.get(assetId),
-    }),
-  );
+  const getEmbedHtml = (node: DocumentNode): string => embedFragments.get(node) ?? '';
   const css = [
     embeds?.css,
     resources.noteCss,
     await loadAppearanceCss(context, notes, resources),
   ].join('');
   const head = `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`;
-  const html = `<!doctype html><html lang="en-GB"><head>${head}</head><body>${articles.join('')}</body></html>`;
 
+  function renderHtml(getImageSource: HtmlResources['getImageSource']): string {
+    const articles = notes.map((note) =>
+      renderArticleHtml(note, { getEmbedHtml, getImageSource, isPrint: true }),
+    );
+    return `<!doctype html><html lang="en-GB"><head>${head}</head><body>${articles.join('')}</body></html>`;
+  }
+
+  // A first pass with empty images shows how many bytes remain for them.
+  const assetIds: string[] = [];
+  const markup = renderHtml((assetId) => {
+    assetIds.push(assetId);
+    return 'data:,';
+  });
+  const sources = await loadPdfImages(context, assetIds, new TextEncoder().encode(markup).length);
+  return renderHtml((assetId) => sources.get(assetId));
+}
+
+/** Writes a PDF in which each note starts on a new page. The HTML that it prints has no script. */
+export async function exportPdf(
+  context: AppContext,
+  noteExport: NoteExport,
+  resources: PdfResources,
+): Promise<ExportedFile> {
+  const html = await renderPdfHtml(context, noteExport, resources);
   const { deviceSettings, fileStorage, printer } = context.services;
   const paperSize = LETTER_REGION_CODES.includes(deviceSettings.getRegionCode() ?? '')
     ? 'letter'
     : 'a4';
-  const path = fileStorage.createTemporaryPath(`${fileName}.pdf`);
+  const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.pdf`);
   await printer.writePdf(html, path, paperSize);
   return { path, mimeType: 'application/pdf' };
 }

@@ -29,13 +29,68 @@
     break-inside: avoid;
   }
 
-  /* Paper does not scroll, so wide tables wrap and tall pictures shrink. */
-  .note :is(th, td),
-  .note :is(th, td) > p {
-    width: auto;
-    min-width: 0;
-    max-width: none;
+  /* Paper does not scroll, so wide content wraps and then scales to the width of its container. */
+  .printed-table,
+  .math-block,
+  .note :is(p, h1, h2, h3):not(table *):has(.katex) {
+    container-type: inline-size;
+  }
+
+  .printed-table + .printed-table {
+    margin-top: var(--figure-gap);
+  }
+
+  /* WebKit ignores break-after, so a short table moves to the next page whole. */
+  .printed-table:not(:has(tr:nth-child(10))) {
+    break-inside: avoid;
+  }
+
+  .printed-table thead {
+    break-inside: avoid;
+    break-after: avoid;
+  }
+
+  .note .printed-table table {
+    font-size: min(0.88em, 98cqw / var(--table-width));
+  }
+
+  .note .printed-table :is(th, td) {
+    min-width: var(--column-width);
+    padding: 0.5em 0.6em;
+    border: 1px solid var(--color-border);
     overflow-wrap: anywhere;
+  }
+
+  .note .printed-table p {
+    width: auto;
+    max-width: none;
+  }
+
+  .math-block {
+    overflow: visible;
+  }
+
+  .note .katex {
+    --line-width: 97cqw;
+    font-size: min(1.12em, var(--line-width) / var(--min-width, 1));
+  }
+
+  .note .printed-table .katex {
+    --line-width: calc(var(--column-width) - 1.2em);
+  }
+
+  .note .katex-display > .katex {
+    white-space: normal;
+  }
+
+  /* An equation number would otherwise cover the end of a full line. */
+  .note .katex-display > .katex > .katex-html > .katex-tag {
+    position: static;
+    float: right;
+  }
+
+  .attachment-name {
+    white-space: normal;
   }
 
   .picture img {

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import { getListMarkerStyle } from './listMarkerStyle';
+import { getMinTableWidth, type PrintedTable, splitTableForPrint } from './printedTables';
 import { renderTextHtml } from './renderTextHtml';
 import { getNumericColumnsAttribute } from '../../chart/numericColumns';
 import { formatByteCount } from '../../text/fileText';
@@ -20,6 +21,8 @@ export interface HtmlResources {
   getEmbedHtml: (node: DocumentNode) => string;
   /** Returns a `data:` URL, null if the file is missing, or undefined while it loads. */
   getImageSource: (assetId: string) => string | null | undefined;
+  /** Lays tables out for paper, where they cannot scroll. */
+  isPrint?: boolean;
 }
 
 const CONTAINER_TAGS = {
@@ -30,6 +33,10 @@ const CONTAINER_TAGS = {
   tableHeader: 'th',
   tableCell: 'td',
 };
+
+function renderChildren({ content = [] }: DocumentNode, resources: HtmlResources): string {
+  return content.map((child) => renderNodeHtml(child, resources)).join('');
+}
 
 function renderEmptyParagraph(paragraph: DocumentNode): string {
   const prompt = getStringAttribute(paragraph, 'prompt');
@@ -50,14 +57,37 @@ function renderTaskItem(item: DocumentNode, content: string): string {
   return `<li data-checked="${isChecked}"><label>${checkbox}</label><div>${content}</div></li>`;
 }
 
-function renderTable(table: DocumentNode, content: string, resources: HtmlResources): string {
+function renderScrollingGrid(table: DocumentNode, resources: HtmlResources): string {
   const numericColumns = getNumericColumnsAttribute(getTableRows(table));
-  const grid = `<table data-numeric-columns="${numericColumns}"><tbody>${content}</tbody></table>`;
+  const body = `<tbody>${renderChildren(table, resources)}</tbody>`;
+  // tabindex lets a keyboard scroll a wide table.
+  return `<div class="table-scroll" tabindex="0"><table data-numeric-columns="${numericColumns}">${body}</table></div>`;
+}
+
+function renderPrintedGrid(table: PrintedTable, resources: HtmlResources): string {
+  const [headerRow = '', ...bodyRows] = table.rows.map((cells, rowIndex) => {
+    const tag = rowIndex === 0 ? 'th' : 'td';
+    const cellsHtml = cells.map(
+      (cell, index) =>
+        `<${tag} style="--column-width:${table.minWidths[index]}em">${renderChildren(cell, resources)}</${tag}>`,
+    );
+    return `<tr>${cellsHtml.join('')}</tr>`;
+  });
+  const numericColumns = getNumericColumnsAttribute(
+    table.rows.map((cells) => cells.map(getPlainText)),
+  );
+  const attributes = `data-numeric-columns="${numericColumns}" style="--table-width:${getMinTableWidth(table)}"`;
+  return `<div class="printed-table"><table ${attributes}><thead>${headerRow}</thead><tbody>${bodyRows.join('')}</tbody></table></div>`;
+}
+
+function renderTable(table: DocumentNode, resources: HtmlResources): string {
+  const grids = resources.isPrint
+    ? splitTableForPrint(table).map((part) => renderPrintedGrid(part, resources))
+    : [renderScrollingGrid(table, resources)];
   const chart = getChartType(table)
     ? `<figure class="chart"><div class="chart-content">${resources.getEmbedHtml(table)}</div></figure>`
     : '';
-  // tabindex lets a keyboard scroll a wide table.
-  return `<div class="table-block"><div class="table-scroll" tabindex="0">${grid}</div>${chart}</div>`;
+  return `<div class="table-block">${grids.join('')}${chart}</div>`;
 }
 
 function renderImage(image: DocumentNode, resources: HtmlResources): string {
@@ -83,7 +113,8 @@ function renderAttachment(attachment: DocumentNode): string {
 
 /** Returns the markup that webview/renderer/note.css styles. All of the note's text is escaped. */
 export function renderNodeHtml(node: DocumentNode, resources: HtmlResources): string {
-  const content = (node.content ?? []).map((child) => renderNodeHtml(child, resources)).join('');
+  if (node.type === 'table') return renderTable(node, resources);
+  const content = renderChildren(node, resources);
   switch (node.type) {
     case 'doc':
       return `<div class="note">${content}</div>`;
@@ -105,8 +136,6 @@ export function renderNodeHtml(node: DocumentNode, resources: HtmlResources): st
       return `<ul data-type="taskList">${content}</ul>`;
     case 'taskItem':
       return renderTaskItem(node, content);
-    case 'table':
-      return renderTable(node, content, resources);
     case 'image':
       return renderImage(node, resources);
     case 'attachment':
