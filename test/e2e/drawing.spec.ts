@@ -158,6 +158,17 @@ test.describe('a drawing with a line', () => {
     await expectLightPixel(page, '300,300');
   });
 
+  test('restores a deleted selection from its toast', async ({ page }) => {
+    await selectLine(page);
+    await pressExactButtons(page, 'Delete');
+    await page.getByText('Selection deleted').waitFor();
+    await expectLightPixel(page, '300,300');
+
+    await page.getByRole('button', { name: 'Undo' }).filter({ hasText: 'Undo' }).click();
+
+    await expectDarkPixel(page, '300,300');
+  });
+
   test('erases the line', async ({ page }) => {
     await selectRadio(page, 'Eraser');
 

@@ -37,6 +37,7 @@ const WEIGHTS = {
   restoreDeletedItem: 10,
   typeParagraphBeforeBlock: 8,
   deleteBlock: 8,
+  deleteDrawingSelection: 6,
   drawStroke: 6,
   shareItem: 6,
   acceptPlan: 5,

@@ -34,6 +34,10 @@ defineScreenStates('pad', [
     await selectCaption(page);
     await pressExactButtons(page, 'Colour');
   }),
+  buildState('selection-deleted', DRAWING_SCENARIO, async (page) => {
+    await selectCaption(page);
+    await pressExactButtons(page, 'Delete');
+  }),
   buildState('zoomed', 'mid-term,plus,drawing,drawing-grid', async (page) => {
     await selectRadio(page, 'Scroll and zoom');
     await pressExactButtons(page, 'Zoom in', 'Zoom in');

@@ -11,7 +11,7 @@ import { moduleColumns } from '../modules';
 import { isListedNote } from '../notes';
 import { assets } from '../schema/assets';
 import { terms, weeks } from '../schema/calendar';
-import { drawingElements } from '../schema/drawings';
+import { deletedSelections, drawingElements } from '../schema/drawings';
 import { exams } from '../schema/exams';
 import { modules } from '../schema/modules';
 import { noteBodies, notes } from '../schema/notes';
@@ -89,14 +89,15 @@ export function listExportedNotes(
     .limit(limit);
 }
 
-/** Returns each drawing's stored size, by the id of its note. */
+/** Returns each drawing's stored size with its deleted selections, by the id of its note. */
 export function listDrawingSizes(
   executor: QueryExecutor,
 ): Promise<{ id: string; byteCount: number; changedAt: Date }[]> {
-  const byteCount = sql<number>`total(octet_length(${drawingElements.data}))`;
+  const byteCount = sql<number>`
+    (select total(octet_length(${drawingElements.data})) from ${drawingElements} where ${eq(drawingElements.noteId, notes.id)}) +
+    (select total(octet_length(${deletedSelections.elements})) from ${deletedSelections} where ${eq(deletedSelections.noteId, notes.id)})`;
   return executor
     .select({ id: notes.id, byteCount, changedAt: notes.updatedAt })
-    .from(drawingElements)
-    .innerJoin(notes, eq(notes.id, drawingElements.noteId))
-    .groupBy(notes.id);
+    .from(notes)
+    .where(gt(byteCount, 0));
 }

@@ -8,7 +8,7 @@ import type { Database } from '../Database';
 import { assertSupportedVersion } from '../migrate';
 import { compactSearchIndex } from '../noteSearch';
 import { openDatabase } from '../openDatabase';
-import { drawingElements } from '../schema/drawings';
+import { deletedSelections, drawingElements } from '../schema/drawings';
 import { noteVersions } from '../schema/notes';
 import { deviceState } from '../schema/settings';
 
@@ -44,7 +44,8 @@ export async function deleteAllVersions(snapshot: Database): Promise<void> {
 }
 
 export async function deleteDrawings(snapshot: Database, noteIds: string[]): Promise<void> {
-  await snapshot.delete(drawingElements).where(inArray(drawingElements.noteId, noteIds));
+  for (const table of [drawingElements, deletedSelections])
+    await snapshot.delete(table).where(inArray(table.noteId, noteIds));
 }
 
 async function assertValidFile(connection: SqlConnection): Promise<void> {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { listDrawingSizes } from '@/database/backup/backupQueries';
 import { findNote, listWeekNotes } from '@/database/notes';
 import { assets } from '@/database/schema/assets';
 import { sortByPaintOrder } from '@/domain/drawing/drawingElement';
@@ -9,6 +10,7 @@ import {
   ECONOMICS_KEY,
   importTestImage,
   LAW_KEY,
+  saveNoteText,
 } from '@test/support/noteFixtures';
 
 import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
@@ -156,6 +158,13 @@ describe('a deleted selection', () => {
 
     const [stroke, restoredStroke] = await getStoredElements();
     expect(restoredStroke.bounds.y).toBeGreaterThan(stroke.bounds.y + stroke.bounds.height);
+  });
+
+  it('counts as drawing data, which a size-limited backup can omit', async () => {
+    await saveNoteText(context, LAW_KEY, 'No drawing');
+    const { id } = await findNote(context.database, ECONOMICS_KEY);
+
+    expect(await listDrawingSizes(context.database)).toMatchObject([{ id }]);
   });
 
   it('keeps the file of its image', async () => {
