@@ -1,16 +1,11 @@
-import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+
+import { datePickerModule } from '@test/support/nativeModules';
 
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
-it('reports the date chosen in the system picker', () => {
+it('reports the date chosen in the system picker', async () => {
   const onChange = jest.fn();
   render(
     <NativeDateTimePicker
@@ -21,10 +16,14 @@ it('reports the date chosen in the system picker', () => {
       onChange={onChange}
     />,
   );
-  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button', { name: 'Due' }));
-  const picker = Platform.select({ ios: SystemPicker, android: DateTimePickerAndroid.open });
+  const timestamp = new Date(2027, 1, 26).getTime();
 
-  picker.mock.lastCall[0].onValueChange({}, new Date(2027, 1, 26));
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByLabelText('Due'), 'change', { nativeEvent: { timestamp } });
+  } else {
+    datePickerModule.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
+    fireEvent.press(screen.getByRole('button', { name: 'Due' }));
+  }
 
-  expect(onChange).toHaveBeenCalledWith(new Date(2027, 1, 26));
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(new Date(2027, 1, 26)));
 });

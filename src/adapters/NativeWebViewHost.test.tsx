@@ -1,25 +1,26 @@
 import { runInNewContext } from 'node:vm';
 
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
+
+import { webViewModule } from '@test/support/nativeModules';
 
 import { NativeWebViewHost } from './NativeWebViewHost';
 
-jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
-
 function renderWebView(props) {
   render(<NativeWebViewHost accessibilityLabel="Note editor" html="<p></p>" {...props} />);
-  return WebView.mock.lastCall[0];
+  return screen.getByLabelText('Note editor');
 }
 
 it('delivers a message to the page’s window as unchanged text', () => {
   const ref = createRef();
   const window = { dispatchEvent: jest.fn() };
-  renderWebView({ ref }).ref.current = {
-    injectJavaScript: (script) => runInNewContext(script, { window, MessageEvent }),
-  };
+  jest
+    .spyOn(Commands, 'injectJavaScript')
+    .mockImplementation((_view, script) => runInNewContext(script, { window, MessageEvent }));
+  renderWebView({ ref });
 
   ref.current.postMessage('"})); \\ \n </script> 😀');
 
@@ -31,17 +32,21 @@ it.each([
   ['https://example.com/', false],
   ['file:///data/notes.db', false],
 ])('answers a navigation to %s with %s', (url, expected) => {
-  expect(renderWebView().onShouldStartLoadWithRequest({ url })).toBe(expected);
+  fireEvent(renderWebView(), 'shouldStartLoadWithRequest', {
+    nativeEvent: { url, lockIdentifier: 1 },
+  });
+
+  expect(webViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(expected, 1);
 });
 
 it('reports the end of the page’s process', () => {
   const onProcessTerminated = jest.fn();
-  const props = renderWebView({ onProcessTerminated });
+  const eventName = Platform.select({
+    ios: 'contentProcessDidTerminate',
+    android: 'renderProcessGone',
+  });
 
-  Platform.select({
-    ios: props.onContentProcessDidTerminate,
-    android: props.onRenderProcessGone,
-  })();
+  fireEvent(renderWebView({ onProcessTerminated }), eventName, { nativeEvent: {} });
 
   expect(onProcessTerminated).toHaveBeenCalledTimes(1);
 });

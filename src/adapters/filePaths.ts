@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { TEMPORARY_DIRECTORY } from '@/services/FileStorage';
 
@@ -20,7 +20,8 @@ export function resolveAbsolutePath(path: string): string {
 
 /** Creates the parent directories of `path` and returns its file, which may not exist yet. */
 export function prepareDestination(path: string): File {
-  const file = new File(resolveUri(path));
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  // `File.parentDirectory` would undo the encoding of `resolveUri`.
+  const directoryPath = path.split('/').slice(0, -1).join('/');
+  new Directory(resolveUri(directoryPath)).create({ intermediates: true, idempotent: true });
+  return new File(resolveUri(path));
 }

@@ -1,18 +1,12 @@
-import { zip } from 'react-native-zip-archive';
+import { archiveModule } from '@test/support/nativeModules';
 
 import { nativeArchive } from './nativeArchive';
 import { nativeFileStorage } from './nativeFileStorage';
 
-jest.mock('react-native-zip-archive', () => ({
-  BEST_SPEED: 1,
-  subscribe: () => ({ remove: jest.fn() }),
-  zip: jest.fn(),
-}));
-
 it('passes the library decoded absolute paths', async () => {
   await nativeArchive.createArchive('tmp/backup', 'tmp/Notes backup.zip');
 
-  expect(zip).toHaveBeenLastCalledWith(
+  expect(archiveModule.zipFolder).toHaveBeenLastCalledWith(
     '/mock/cache/tmp/backup',
     '/mock/cache/tmp/Notes backup.zip',
     1,

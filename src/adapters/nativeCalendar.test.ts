@@ -1,17 +1,9 @@
-import * as Calendar from 'expo-calendar';
 import { PermissionsAndroid, Platform } from 'react-native';
 
+import { calendarModule } from '@test/support/nativeModules';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { nativeCalendar } from './nativeCalendar';
-
-jest.mock('expo-calendar', () => ({
-  CalendarType: { SUBSCRIBED: 'subscribed' },
-  EntityTypes: { EVENT: 'event' },
-  getCalendars: jest.fn(async () => [{ id: 'timetable', title: 'Timetable' }]),
-  listEvents: jest.fn(),
-  requestCalendarPermissions: jest.fn(),
-}));
 
 const RANGE = { start: new Date(2027, 0, 1), end: new Date(2028, 0, 1) };
 const LECTURE = {
@@ -24,8 +16,12 @@ const LECTURE = {
   endDate: '2027-02-03T11:00:00.000Z',
 };
 
+beforeEach(() => {
+  calendarModule.getCalendars.mockResolvedValue([{ id: 'timetable', title: 'Timetable' }]);
+});
+
 function readEvent(fields, calendarId = 'timetable') {
-  Calendar.listEvents.mockResolvedValue([{ ...LECTURE, ...fields }]);
+  calendarModule.listEvents.mockResolvedValue([{ ...LECTURE, ...fields }]);
   return nativeCalendar.listEvents([calendarId], RANGE);
 }
 
@@ -41,6 +37,20 @@ it('converts an event whose text fields are null', async () => {
       endsAt: new Date(2027, 1, 3, 11),
     },
   ]);
+});
+
+it.each([
+  ['Arabic', '٢٠٢٧-٠٢-٠٣T٠٩:٤٥:٠٠.٠٠٠Z'],
+  ['Persian', '۲۰۲۷-۰۲-۰۳T۰۹:۴۵:۰۰.۰۰۰Z'],
+  ['Bengali', '২০২৭-০২-০৩T০৯:৪৫:০০.০০০Z'],
+  ['Devanagari', '२०२७-०२-०३T०९:४५:००.०००Z'],
+  ['Burmese', '၂၀၂၇-၀၂-၀၃T၀၉:၄၅:၀၀.၀၀၀Z'],
+])('reads timestamps in %s digits', async (_script, timestamp) => {
+  const expectedTime = new Date(2027, 1, 3, 9, 45);
+
+  const events = await readEvent({ startDate: timestamp, endDate: timestamp });
+
+  expect(events).toMatchObject([{ startsAt: expectedTime, endsAt: expectedTime }]);
 });
 
 it('omits a canceled event', async () => {
@@ -66,13 +76,15 @@ it('reads no other calendar when the requested one was removed', async () => {
 });
 
 it('marks a hidden calendar as not synced', async () => {
-  Calendar.getCalendars.mockResolvedValueOnce([{ id: '1', isSynced: true, isVisible: false }]);
+  calendarModule.getCalendars.mockResolvedValueOnce([
+    { id: '1', isSynced: true, isVisible: false },
+  ]);
 
   expect(await nativeCalendar.listCalendars()).toMatchObject([{ isSynced: false }]);
 });
 
 it('is granted access without the write permission', async () => {
-  Calendar.requestCalendarPermissions.mockResolvedValue({ granted: Platform.OS === 'ios' });
+  calendarModule.requestCalendarPermissions.mockResolvedValue({ granted: Platform.OS === 'ios' });
   jest
     .spyOn(PermissionsAndroid, 'request')
     .mockResolvedValue(Platform.select({ android: 'granted' }));

@@ -2,8 +2,6 @@ import { AppState } from 'react-native';
 
 import { nativeClock } from './nativeClock';
 
-jest.mock('expo-splash-screen', () => ({}));
-
 let listener;
 let unsubscribe;
 

@@ -1,14 +1,12 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { documentPickerModule } from '@test/support/nativeModules';
 
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStorage } from './nativeFileStorage';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
 it('stores a picked document whatever its name', async () => {
   await nativeFileStorage.writeFile('tmp/DocumentPicker/1.md', 'content');
   const uri = nativeFileStorage.getUri('tmp/DocumentPicker/1.md');
-  getDocumentAsync.mockResolvedValue({
+  documentPickerModule.getDocumentAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri, name: '../Week 1/2.md' }],
   });
@@ -19,7 +17,7 @@ it('stores a picked document whatever its name', async () => {
 });
 
 it('returns no document on cancellation', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  documentPickerModule.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativeFilePicker.pickDocument(['backup'])).toBeNull();
 });

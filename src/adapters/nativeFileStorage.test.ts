@@ -1,9 +1,10 @@
 // expo-file-system ships an in-memory implementation of its native module for Jest.
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import '@test/support/nativeModules';
 
 import { deleteStaleTemporaryFiles, nativeFileStorage as fileStorage } from './nativeFileStorage';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 it('lists nested files by their decoded paths', async () => {
   await fileStorage.writeFile('export/Law 101/100% #1?.md', 'text');
@@ -55,5 +56,29 @@ it('deletes only the temporary files of earlier launches', async () => {
 it('rejects a path that leaves its directory', async () => {
   await expect(fileStorage.deleteFile('assets/../database/notes.db')).rejects.toThrow(
     'path must not contain',
+  );
+});
+
+describe('a path with punctuation', () => {
+  const PATH = 'tmp/ !"#$%&\'()*+,:;<=>?@[]^`{|}~é/slides[1].pdf';
+  /** Matches what `java.net.URI` accepts, such as "file:///slides%5B1%5D.pdf". */
+  const VALID_URI_PATTERN = /^([\w!$&'()*+,./:;=@~-]|%[\dA-F]{2})+$/;
+
+  it('has a URI that Android accepts', () => {
+    expect(fileStorage.getUri(PATH)).toMatch(VALID_URI_PATTERN);
+  });
+
+  it('has its directory created by a URI that Android accepts', async () => {
+    const createDirectory = jest.spyOn(Directory.prototype, 'create');
+
+    await fileStorage.writeFile(PATH, 'text');
+
+    expect(createDirectory.mock.contexts[0].uri).toMatch(VALID_URI_PATTERN);
+  });
+});
+
+it('reports free space only where the figure is complete', async () => {
+  expect(await fileStorage.getFreeByteCount()).toBe(
+    Platform.select({ ios: Infinity, android: 500_000_000 }),
   );
 });

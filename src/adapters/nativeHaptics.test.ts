@@ -1,19 +1,14 @@
-import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import { nativeHaptics } from './nativeHaptics';
+import { hapticsModule } from '@test/support/nativeModules';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(),
-  performAndroidHapticsAsync: jest.fn(),
-}));
+import { nativeHaptics } from './nativeHaptics';
 
 it('plays the platform’s own effect', () => {
   nativeHaptics.playFeedback('success');
 
   expect({
-    ios: Haptics.notificationAsync.mock.lastCall,
-    android: Haptics.performAndroidHapticsAsync.mock.lastCall,
+    ios: hapticsModule.notificationAsync.mock.lastCall,
+    android: hapticsModule.performHapticsAsync.mock.lastCall,
   }).toEqual(Platform.select({ ios: { ios: ['success'] }, android: { android: ['virtual-key'] } }));
 });

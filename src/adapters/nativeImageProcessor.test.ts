@@ -1,12 +1,7 @@
-import { ImageManipulator } from 'expo-image-manipulator';
+import { imageManipulatorModule } from '@test/support/nativeModules';
 
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImageProcessor } from './nativeImageProcessor';
-
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-}));
 
 const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xe1];
 const PNG_HEADER = [0x89, 0x50, 0x4e, 0x47];
@@ -24,7 +19,7 @@ async function normalizeImage(header, sourceSize) {
     }),
     release: jest.fn(),
   });
-  ImageManipulator.manipulate.mockReturnValue(createContext(sourceSize));
+  imageManipulatorModule.manipulate.mockReturnValue(createContext(sourceSize));
   return nativeImageProcessor.normalizeImage('tmp/source');
 }
 

@@ -1,16 +1,23 @@
 import { Platform } from 'react-native';
 
-import { nativeLanguageModel } from './nativeLanguageModel';
+import { languageModelModule } from '@test/support/nativeModules';
 
-jest.mock('@react-native-ai/apple', () => {
-  if (jest.requireActual('react-native').Platform.OS === 'android') {
-    throw new Error('NativeAppleLLM could not be found');
-  }
-  return { AppleFoundationModels: { isAvailable: () => true } };
-});
+import { nativeLanguageModel } from './nativeLanguageModel';
 
 it('loads the library only on iOS', async () => {
   expect(await nativeLanguageModel.isAvailable()).toBe(
     Platform.select({ ios: true, android: false }),
+  );
+});
+
+it('generates text only on iOS', async () => {
+  languageModelModule.generateText.mockResolvedValue([{ type: 'text', text: '{}' }]);
+
+  const [result] = await Promise.allSettled([
+    nativeLanguageModel.generateJson({ instructions: 'Plan', prompt: 'Brief', schema: {} }),
+  ]);
+
+  expect(result).toMatchObject(
+    Platform.select({ ios: { value: '{}' }, android: { status: 'rejected' } }),
   );
 });

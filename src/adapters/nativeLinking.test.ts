@@ -1,26 +1,18 @@
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
+
+import { linkingModule } from '@test/support/nativeModules';
 
 import { nativeLinking } from './nativeLinking';
 
-jest.mock('expo-linking', () => ({
-  addEventListener: jest.fn(),
-  clearInitialURL: jest.fn(),
-  getLinkingURL: jest.fn(),
-}));
-
 const NOTE_URL = 'https://notes.example.com/n#payload';
 
-beforeEach(() => {
-  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
-});
-
 function receiveUrl(url) {
-  Linking.getLinkingURL.mockReturnValue(url);
+  linkingModule.getLinkingURL.mockReturnValue(url);
   Linking.addEventListener.mock.lastCall[1]({ url });
 }
 
 it('returns the launch URL only once', () => {
-  Linking.getLinkingURL.mockReturnValue(NOTE_URL);
+  linkingModule.getLinkingURL.mockReturnValue(NOTE_URL);
 
   expect([nativeLinking.getInitialUrl(), nativeLinking.getInitialUrl()]).toEqual([NOTE_URL, null]);
 });

@@ -1,22 +1,10 @@
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+
+import { notificationModules } from '@test/support/nativeModules';
 
 import { createNativeNotifications } from './nativeNotifications';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationCategoryAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+const { channels, emitter, permissions, presenter, scheduler } = notificationModules;
 
 const NOTIFICATION = {
   id: 'essay-7',
@@ -30,21 +18,29 @@ const NOTIFICATION = {
 
 beforeEach(() => jest.clearAllMocks());
 
+/** Returns the request as the native module reports it afterwards. */
 async function scheduleRequest() {
   await createNativeNotifications().scheduleNotification(NOTIFICATION);
-  return Notifications.scheduleNotificationAsync.mock.lastCall[0];
+  const [identifier, { data, ...content }, trigger] =
+    scheduler.scheduleNotificationAsync.mock.lastCall;
+  const payload = Platform.select({ ios: { data }, android: { dataString: JSON.stringify(data) } });
+  return { identifier, content: { ...content, ...payload }, trigger };
 }
 
 it('schedules with a date trigger on the notification’s channel', async () => {
   const { trigger } = await scheduleRequest();
 
-  expect(trigger).toEqual({ type: 'date', date: new Date(2027, 1, 19, 9), channelId: 'deadlines' });
+  expect(trigger).toEqual({
+    type: 'date',
+    timestamp: new Date(2027, 1, 19, 9).getTime(),
+    channelId: 'deadlines',
+  });
 });
 
 it('creates channels only on Android', async () => {
   await scheduleRequest();
 
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+  expect(channels.setNotificationChannelAsync).toHaveBeenCalledTimes(
     Platform.select({ ios: 0, android: 3 }),
   );
 });
@@ -54,7 +50,7 @@ it('lists a pending notification as it was scheduled', async () => {
     ios: { type: 'timeInterval', seconds: 1_377_360 },
     android: { type: 'date', value: NOTIFICATION.fireAt.getTime() },
   });
-  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+  scheduler.getAllScheduledNotificationsAsync.mockResolvedValue([
     { ...(await scheduleRequest()), trigger },
   ]);
 
@@ -63,7 +59,7 @@ it('lists a pending notification as it was scheduled', async () => {
 
 it('reports a permission that was never requested as undetermined', async () => {
   const status = Platform.select({ ios: 'undetermined', android: 'denied' });
-  Notifications.getPermissionsAsync.mockResolvedValue({
+  permissions.getPermissionsAsync.mockResolvedValue({
     status,
     granted: false,
     canAskAgain: true,
@@ -77,11 +73,26 @@ it('delivers a cold-start response once', async () => {
     actionIdentifier: 'done',
     notification: { date: 1, request: await scheduleRequest() },
   };
-  Notifications.getLastNotificationResponse.mockReturnValue(response);
+  emitter.getLastNotificationResponse.mockReturnValue(response);
   const listener = jest.fn();
 
   createNativeNotifications().subscribeToResponses(listener);
-  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response);
+  emitter.emit('onDidReceiveNotificationResponse', response);
 
   expect(listener.mock.calls).toEqual([[{ action: 'done', data: { todoId: 'essay' } }]]);
+});
+
+it('lists delivered notifications without the system’s group summary', async () => {
+  presenter.getPresentedNotificationsAsync.mockResolvedValue([
+    { date: 1, request: { identifier: 'summary', content: { data: {} } } },
+    { date: 1, request: await scheduleRequest() },
+  ]);
+
+  expect(await createNativeNotifications().listDeliveredNotifications()).toEqual([NOTIFICATION]);
+});
+
+it('dismisses a delivered notification', async () => {
+  await createNativeNotifications().dismissNotification('essay-7');
+
+  expect(presenter.dismissNotificationAsync.mock.calls).toEqual([['essay-7']]);
 });

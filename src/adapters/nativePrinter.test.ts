@@ -1,13 +1,13 @@
-import { printToFileAsync } from 'expo-print';
+import { printModule } from '@test/support/nativeModules';
 
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativePrinter } from './nativePrinter';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-
 beforeEach(async () => {
   await nativeFileStorage.writeFile('tmp/print/output.pdf', '%PDF');
-  printToFileAsync.mockResolvedValue({ uri: nativeFileStorage.getUri('tmp/print/output.pdf') });
+  printModule.printToFileAsync.mockResolvedValue({
+    uri: nativeFileStorage.getUri('tmp/print/output.pdf'),
+  });
 });
 
 it('moves the printed file to the requested path', async () => {
@@ -22,5 +22,5 @@ it.each([
 ])('prints on %s paper', async (paperSize, expectedSize) => {
   await nativePrinter.writePdf('<p></p>', 'tmp/export/note.pdf', paperSize);
 
-  expect(printToFileAsync.mock.lastCall[0]).toMatchObject(expectedSize);
+  expect(printModule.printToFileAsync.mock.lastCall[0]).toMatchObject(expectedSize);
 });

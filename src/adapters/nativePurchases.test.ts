@@ -1,28 +1,14 @@
-import * as Store from 'expo-iap';
 import { Platform } from 'react-native';
+
+import { storeModule } from '@test/support/nativeModules';
 
 import { createNativePurchases } from './nativePurchases';
 
-jest.mock('expo-iap', () => ({
-  ErrorCode: {
-    UserCancelled: 'user-cancelled',
-    DeferredPayment: 'deferred-payment',
-    Pending: 'pending',
-  },
-  fetchProducts: jest.fn(),
-  finishTransaction: jest.fn(),
-  getActiveSubscriptions: jest.fn(),
-  getAppTransactionIOS: jest.fn(),
-  getAvailablePurchases: jest.fn(),
-  getPendingTransactionsIOS: jest.fn(),
-  initConnection: jest.fn(async () => true),
-  purchaseErrorListener: jest.fn(() => ({ remove: jest.fn() })),
-  purchaseUpdatedListener: jest.fn(() => ({ remove: jest.fn() })),
-  requestPurchase: jest.fn(),
-}));
-
 const PURCHASE = {
   id: 'transaction',
+  transactionId: 'transaction',
+  store: Platform.select({ ios: 'apple', android: 'google' }),
+  quantity: 1,
   productId: 'yearly',
   purchaseState: 'purchased',
   purchaseToken: 'token',
@@ -34,10 +20,17 @@ let purchases;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Store.fetchProducts.mockResolvedValue([{ subscriptionOffers: [{ offerTokenAndroid: 'offer' }] }]);
-  Store.getActiveSubscriptions.mockResolvedValue([]);
-  Store.getAvailablePurchases.mockResolvedValue([]);
-  Store.getPendingTransactionsIOS.mockResolvedValue([]);
+  storeModule.fetchProducts.mockResolvedValue([
+    {
+      id: 'yearly',
+      platform: Platform.OS,
+      displayPrice: '£19.99',
+      subscriptionOffers: [{ offerTokenAndroid: 'offer' }],
+    },
+  ]);
+  storeModule.getActiveSubscriptions.mockResolvedValue([]);
+  storeModule.getAvailableItems.mockResolvedValue([]);
+  storeModule.getPendingTransactionsIOS.mockResolvedValue([]);
   purchases = createNativePurchases(
     { monthly: 'monthly', yearly: 'yearly', yearPass: 'pass' },
     'app',
@@ -45,14 +38,14 @@ beforeEach(() => {
 });
 
 function respondWithPurchase(purchase) {
-  Store.requestPurchase.mockImplementation(async () =>
-    Store.purchaseUpdatedListener.mock.lastCall[0](purchase),
+  storeModule.requestPurchase.mockImplementation(async () =>
+    storeModule.emit('purchase-updated', purchase),
   );
 }
 
 function respondWithError(code) {
-  Store.requestPurchase.mockImplementation(async () => {
-    Store.purchaseErrorListener.mock.lastCall[0]({ code });
+  storeModule.requestPurchase.mockImplementation(async () => {
+    storeModule.emit('purchase-error', { code });
     if (Platform.OS === 'ios') throw Object.assign(new Error(code), { code });
   });
 }
@@ -70,9 +63,20 @@ describe('purchase', () => {
     });
   });
 
+  it('resolves a repeated transaction, whose event the library drops on iOS', async () => {
+    const purchase = { ...PURCHASE, id: 'repeated' };
+    storeModule.requestPurchase.mockImplementation(async () => {
+      storeModule.emit('purchase-updated', purchase);
+      return purchase;
+    });
+    await purchases.purchase('yearly');
+
+    expect(await purchases.purchase('yearly')).toMatchObject({ status: 'purchased' });
+  });
+
   it('replaces the other subscription where the store does not', async () => {
-    Store.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, productId: 'monthly' }]);
-    respondWithPurchase(PURCHASE);
+    storeModule.getAvailableItems.mockResolvedValue([{ ...PURCHASE, productId: 'monthly' }]);
+    respondWithPurchase({ ...PURCHASE, id: 'replacement' });
 
     await purchases.purchase('yearly');
 
@@ -81,8 +85,8 @@ describe('purchase', () => {
       purchaseToken: 'token',
       subscriptionProductReplacementParams: { oldProductId: 'monthly' },
     };
-    expect(Store.requestPurchase.mock.lastCall[0].request).toMatchObject(
-      Platform.select({ ios: { apple: { sku: 'yearly' } }, android: { google } }),
+    expect(storeModule.requestPurchase.mock.lastCall[0]).toMatchObject(
+      Platform.select({ ios: { request: { apple: { sku: 'yearly' } } }, android: google }),
     );
   });
 
@@ -109,10 +113,10 @@ describe('purchase', () => {
 describe('listPurchases', () => {
   it('lists a subscription in its grace period', async () => {
     const renewalInfoIOS = { willAutoRenew: true, gracePeriodExpirationDate: 9000 };
-    Store.getActiveSubscriptions.mockResolvedValue([
+    storeModule.getActiveSubscriptions.mockResolvedValue([
       { ...PURCHASE, expirationDateIOS: 5000, renewalInfoIOS },
     ]);
-    Store.getAvailablePurchases.mockResolvedValue([PURCHASE]);
+    storeModule.getAvailableItems.mockResolvedValue([PURCHASE]);
 
     expect(await purchases.listPurchases()).toMatchObject([
       { productId: 'yearly', expiresAt: Platform.select({ ios: new Date(9000), android: null }) },
@@ -124,13 +128,13 @@ describe('listPurchases', () => {
       ios: { productId: 'pass', revocationDateIOS: 2000 },
       android: { isSuspendedAndroid: true },
     });
-    Store.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, ...fields }]);
+    storeModule.getAvailableItems.mockResolvedValue([{ ...PURCHASE, ...fields }]);
 
     expect(await purchases.listPurchases()).toEqual([]);
   });
 
   it('connects again after a failed connection', async () => {
-    Store.initConnection.mockRejectedValueOnce(new Error('offline'));
+    storeModule.initConnection.mockRejectedValueOnce(new Error('offline'));
     await Promise.allSettled([purchases.listPurchases()]);
 
     await expect(purchases.listPurchases()).resolves.toEqual([]);
@@ -140,17 +144,43 @@ describe('listPurchases', () => {
 it('finishes the pass without consuming it', async () => {
   const purchase = { ...PURCHASE, productId: 'pass' };
   Platform.select({
-    ios: Store.getPendingTransactionsIOS,
-    android: Store.getAvailablePurchases,
+    ios: storeModule.getPendingTransactionsIOS,
+    android: storeModule.getAvailableItems,
   }).mockResolvedValue([purchase]);
 
   await purchases.finishPurchase({ productId: 'pass' });
 
-  expect(Store.finishTransaction.mock.calls).toEqual([[{ purchase, isConsumable: false }]]);
+  const finish = Platform.select({
+    ios: storeModule.finishTransaction,
+    android: storeModule.acknowledgePurchaseAndroid,
+  });
+  expect(finish.mock.calls).toEqual([
+    Platform.select({ ios: [purchase, false], android: ['token'] }),
+  ]);
 });
 
-it('ignores the sandbox’s original download date', async () => {
-  Store.getAppTransactionIOS.mockResolvedValue({ environment: 'Sandbox', originalPurchaseDate: 1 });
+it('lists products with the store’s prices', async () => {
+  expect(await purchases.listProducts()).toEqual([{ productId: 'yearly', displayPrice: '£19.99' }]);
+});
 
-  expect(await purchases.getOriginalDownloadDate()).toBeNull();
+describe('getOriginalDownloadDate', () => {
+  afterEach(() => {
+    globalThis.__DEV__ = true;
+  });
+
+  it('makes no request in a development build', async () => {
+    await purchases.getOriginalDownloadDate();
+
+    expect(storeModule.getAppTransactionIOS).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['Production', Platform.select({ ios: new Date(1000), android: null })],
+    ['Sandbox', null],
+  ])('converts the %s answer to %p', async (environment, expected) => {
+    globalThis.__DEV__ = false;
+    storeModule.getAppTransactionIOS.mockResolvedValue({ environment, originalPurchaseDate: 1000 });
+
+    expect(await purchases.getOriginalDownloadDate()).toEqual(expected);
+  });
 });

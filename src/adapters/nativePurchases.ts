@@ -62,7 +62,8 @@ export function createNativePurchases(
       return () => subscription.remove();
     },
     async getOriginalDownloadDate() {
-      if (Platform.OS !== 'ios') return null;
+      // A development build has no receipt, so StoreKit would ask for a sign-in.
+      if (Platform.OS !== 'ios' || __DEV__) return null;
       await ensureConnected();
       const transaction = await getAppTransactionIOS();
       // The sandbox always reports a date in 2013.

@@ -1,16 +1,9 @@
-import * as Linking from 'expo-linking';
-import * as Sharing from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+
+import { linkingModule, sharingModule } from '@test/support/nativeModules';
 
 import { nativeLinking } from './nativeLinking';
 import { createNativeShare } from './nativeShare';
-
-jest.mock('expo-linking', () => ({
-  addEventListener: jest.fn(),
-  clearInitialURL: jest.fn(),
-  getLinkingURL: jest.fn(),
-}));
-jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getSharedPayloads: jest.fn() }));
 
 const FILE_URI = Platform.select({
   ios: 'file:///group/Week%204.md',
@@ -19,18 +12,19 @@ const FILE_URI = Platform.select({
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Linking.getLinkingURL.mockReturnValue(null);
-  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
-  Sharing.getSharedPayloads.mockReturnValue([]);
+  linkingModule.getLinkingURL.mockReturnValue(null);
+  sharingModule.getSharedPayloads.mockReturnValue([]);
 });
 
 function shareText(value) {
-  Sharing.getSharedPayloads.mockReturnValue([{ shareType: 'text', value, mimeType: 'text/plain' }]);
+  sharingModule.getSharedPayloads.mockReturnValue([
+    { shareType: 'text', value, mimeType: 'text/plain' },
+  ]);
 }
 
 it('reads a shared Markdown file as a file', async () => {
   const shareType = Platform.select({ ios: 'file', android: 'text' });
-  Sharing.getSharedPayloads.mockReturnValue([
+  sharingModule.getSharedPayloads.mockReturnValue([
     { shareType, value: FILE_URI, mimeType: 'text/markdown' },
   ]);
 
@@ -43,7 +37,7 @@ it.each([
   ['content://provider/Slides.PDF', 'Slides.PDF'],
   ['content://media/external/downloads/1042', 'Shared document.pdf'],
 ])('names the PDF at %s "%s"', async (value, expectedName) => {
-  Sharing.getSharedPayloads.mockReturnValue([
+  sharingModule.getSharedPayloads.mockReturnValue([
     { shareType: 'file', value, mimeType: 'application/pdf' },
   ]);
 
@@ -69,7 +63,7 @@ it.each([
 
   await share.clearSharedPayloads();
 
-  expect(Sharing.clearSharedPayloads).toHaveBeenCalledTimes(expectedClearCount);
+  expect(sharingModule.clearSharedPayloads).toHaveBeenCalledTimes(expectedClearCount);
 });
 
 it('notifies its listeners of a share into the running app', () => {
@@ -83,7 +77,7 @@ it('notifies its listeners of a share into the running app', () => {
 
 describe('a file that launched the app through “Open with”', () => {
   beforeEach(() => {
-    Linking.getLinkingURL.mockReturnValue(FILE_URI);
+    linkingModule.getLinkingURL.mockReturnValue(FILE_URI);
   });
 
   it('is a shared payload', async () => {
@@ -109,7 +103,7 @@ describe('a file that launched the app through “Open with”', () => {
 it('reads a file that starts a new activity in the running process', async () => {
   const share = createNativeShare();
 
-  Linking.getLinkingURL.mockReturnValue(FILE_URI);
+  linkingModule.getLinkingURL.mockReturnValue(FILE_URI);
 
   expect(await share.getSharedPayloads()).toMatchObject([{ uri: FILE_URI }]);
 });

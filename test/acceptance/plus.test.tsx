@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getSettings } from '@/database/settings';
 import { seedTimetable } from '@dev/scenarios/midTerm';
@@ -69,6 +69,30 @@ describe('the paywall', () => {
     await purchasePass(user);
 
     expect(await screen.findByText('Purchase not completed')).toBeOnTheScreen();
+  });
+
+  it('switches on a paid purchase whose write failed', async () => {
+    const { user, services } = await renderSettingsScreen(/^Subscription/);
+    services.sqlDriver.failures.inject('write');
+    await purchasePass(user);
+
+    await user.press(await findButton('Switch on Plus'));
+
+    expect(await screen.findByText(/^Ends on 31 Aug 2028/)).toBeOnTheScreen();
+  });
+
+  it('stops waiting for an unanswered purchase after 30 seconds', async () => {
+    const { user, services } = await renderSettingsScreen(/^Subscription/);
+    services.purchases.purchaseStatus = 'unanswered';
+    await user.press(await findButton('See plans'));
+    const purchaseButton = await findButton('Get the pass for £17.99');
+
+    jest.useFakeTimers();
+    fireEvent.press(purchaseButton);
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    jest.useRealTimers();
+
+    expect(screen.getByText('The store hasn’t answered yet')).toBeOnTheScreen();
   });
 
   it('completes the action that opened it after a purchase', async () => {

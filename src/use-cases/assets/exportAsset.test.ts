@@ -29,6 +29,17 @@ describe('openPdf', () => {
     expect(context.services.pdfViewer.shownFileNames).toEqual(['Week 4.pdf']);
   });
 
+  it('shows a file whose stored name has brackets', async () => {
+    const file = context.services.fileStorage.addPickedFile({
+      fileName: 'slides[1].pdf',
+      content: '%PDF-1.7',
+    });
+
+    await openPdf(context, (await importPdf(context, file)).id);
+
+    expect(context.services.pdfViewer.shownFileNames).toEqual(['slides 1.pdf']);
+  });
+
   it.each([
     [0, true],
     [1, false],
