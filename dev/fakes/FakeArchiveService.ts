@@ -1,8 +1,33 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { unzipSync, zipSync } from 'fflate';
 
 import type { ArchiveService, ProgressListener } from '@/services/ArchiveService';
 
 import type { FakeFileStorage } from './FakeFileStorage';
+
+const END_RECORD_SIGNATURE = 0x06054b50;
+const END_RECORD_BYTE_COUNT = 22;
+const ENTRY_HEADER_BYTE_COUNT = 46;
+
+/** Returns the CRC-32 values in the central directory, which fflate neither checks nor exposes. */
+function readChecksums(archive: Uint8Array): Set<number> {
+  const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength);
+  const readUint16 = (offset: number): number => view.getUint16(offset, true);
+  let endOffset = archive.length - END_RECORD_BYTE_COUNT;
+  while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) endOffset -= 1;
+
+  const checksums = new Set<number>();
+  const entryCount = readUint16(endOffset + 10);
+  let entryOffset = view.getUint32(endOffset + 16, true);
+  for (let index = 0; index < entryCount; index += 1) {
+    checksums.add(view.getInt32(entryOffset + 16, true));
+    const nameLength = readUint16(entryOffset + 28);
+    const extraFieldLength = readUint16(entryOffset + 30);
+    const commentLength = readUint16(entryOffset + 32);
+    entryOffset += ENTRY_HEADER_BYTE_COUNT + nameLength + extraFieldLength + commentLength;
+  }
+  return checksums;
+}
 
 /** Reads and writes real ZIP files, in memory. */
 export class FakeArchiveService implements ArchiveService {
@@ -26,9 +51,12 @@ export class FakeArchiveService implements ArchiveService {
     directoryPath: string,
     onProgress?: ProgressListener,
   ): Promise<void> {
-    const entries = Object.entries(unzipSync(this.fileStorage.getBytes(archivePath)));
+    const archive = this.fileStorage.getBytes(archivePath);
+    const entries = Object.entries(unzipSync(archive));
+    const checksums = readChecksums(archive);
     for (const [index, [name, bytes]] of entries.entries()) {
       if (name.split('/').includes('..')) throw new Error(`Entry ${name} is outside directoryPath`);
+      if (!checksums.has(computeCrc32(bytes))) throw new Error(`Entry ${name} fails its CRC-32`);
       if (!name.endsWith('/'))
         this.fileStorage.writeExtractedFile(`${directoryPath}/${name}`, bytes);
       onProgress?.((index + 1) / entries.length);

@@ -16,6 +16,8 @@ export class FakeShareService implements ShareService {
   readonly failures = new FailureInjector<'send' | 'clear'>();
   readonly sentFiles: SentFile[] = [];
   readonly sentTexts: string[] = [];
+  /** While true, the student cancels each sheet: nothing is sent, and the call still resolves. */
+  isSheetCancelled = false;
   onSendFile?: (file: SentFile) => void;
   onSendText?: (text: string) => void;
   private payloads: SharedPayload[] = [];
@@ -46,12 +48,14 @@ export class FakeShareService implements ShareService {
     this.failures.throwIfInjected('send');
     const fileName = path.slice(path.lastIndexOf('/') + 1);
     const file = { fileName, mimeType, content: this.fileStorage.getBytes(path) };
+    if (this.isSheetCancelled) return;
     this.sentFiles.push(file);
     this.onSendFile?.(file);
   }
 
   async sendText(text: string): Promise<void> {
     this.failures.throwIfInjected('send');
+    if (this.isSheetCancelled) return;
     this.sentTexts.push(text);
     this.onSendText?.(text);
   }

@@ -9,6 +9,7 @@ export interface ArchiveService {
     archivePath: string,
     onProgress?: ProgressListener,
   ): Promise<void>;
+  /** Rejects if an entry fails its checksum. Earlier entries may have been written. */
   extractArchive(
     archivePath: string,
     directoryPath: string,

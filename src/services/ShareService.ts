@@ -25,7 +25,10 @@ export interface ShareService {
    * one share. Returns a function that unsubscribes.
    */
   subscribeToShares(listener: () => void): () => void;
-  /** Opens the system share sheet. Cancellation is not reported. */
+  /**
+   * Opens the system share sheet and resolves when it closes. On both platforms expo-sharing
+   * resolves alike after a cancellation, a save and a failure in the receiving app.
+   */
   sendFile(path: string, mimeType: string): Promise<void>;
   /** Opens the system share sheet with text or a link. Cancellation is not reported. */
   sendText(text: string): Promise<void>;

@@ -47,6 +47,7 @@ async function exportThroughSettings() {
   await user.press(screen.getByRole('tab', { name: 'Settings' }));
   await user.press(await screen.findByRole('button', { name: /^Back up and restore/ }));
   await user.press(await screen.findByRole('button', { name: 'Export backup' }));
+  await user.press(await screen.findByRole('button', { name: 'Yes, it’s saved' }));
   await screen.findByText('Exported 3 Feb 2027');
   screen.unmount();
   return {

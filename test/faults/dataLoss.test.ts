@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { backupOperations } from './model/backupOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
 import { historyOperations } from './model/historyOperations';
@@ -20,6 +21,7 @@ const TIMEOUT_MS = 120_000 + 100 * OPERATION_COUNT;
 const SEARCH_INDEX_CHECK = `INSERT INTO note_search (note_search, rank) VALUES ('integrity-check', 1)`;
 
 const OPERATIONS = {
+  ...backupOperations,
   ...deletedItemOperations,
   ...editingOperations,
   ...historyOperations,
@@ -56,9 +58,13 @@ const WEIGHTS = {
   exportBackup: 1,
   killApp: 1,
   restoreBackup: 1,
+  restoreCloudBackup: 1,
+  restoreDamagedBackup: 1,
+  restoreTwiceAndRevert: 1,
+  revertAfterClockJump: 1,
+  revertToRestorePoint: 1,
   shareDuringRestore: 1,
   syncTimetable: 1,
-  undoRestore: 1,
 };
 
 const faultArbitrary = fc.oneof(

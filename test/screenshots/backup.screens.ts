@@ -21,7 +21,12 @@ defineScreenStates('backup', [
       await exportBackup(page);
     },
   },
-  { name: 'success', scenario: 'mid-term', prepare: exportBackup },
+  { name: 'confirm-save', scenario: 'mid-term', prepare: exportBackup },
+  {
+    name: 'success',
+    scenario: 'mid-term',
+    prepare: createSettingsSteps('Back up and restore', 'Export backup', 'Yes, it’s saved'),
+  },
   { name: 'failure', scenario: 'backup-disk-full', prepare: exportBackup },
   {
     name: 'android-partial',
@@ -31,11 +36,48 @@ defineScreenStates('backup', [
       await page.getByRole('button', { name: 'Export everything' }).scrollIntoViewIfNeeded();
     },
   },
-  { name: 'after-restore', scenario: 'backup-restored', prepare: openBackup },
+]);
+
+const openRestorePoint = createSettingsSteps('Back up and restore', 'Kept until 3 Mar');
+
+defineScreenStates('backup-restore-points', [
   {
-    name: 'undo',
+    name: 'list',
     scenario: 'backup-restored',
-    prepare: createSettingsSteps('Back up and restore', 'Undo last restore'),
+    prepare: async (page) => {
+      await openBackup(page);
+      await page.getByText(/^Each restore keeps/).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'revert', scenario: 'backup-restored', prepare: openRestorePoint },
+  {
+    name: 'delete',
+    scenario: 'backup-restored',
+    prepare: async (page) => {
+      await openRestorePoint(page);
+      await page.getByRole('button', { name: 'Delete it now' }).click();
+    },
+  },
+]);
+
+defineScreenStates('backup-cloud-unreadable', [
+  {
+    name: 'launch',
+    scenario: 'backup-cloud-unreadable',
+    prepare: (page) => page.getByRole('button', { name: 'Try again' }).waitFor(),
+  },
+  {
+    name: 'retry-failed',
+    scenario: 'backup-cloud-unreadable',
+    prepare: (page) => page.getByRole('button', { name: 'Try again' }).click(),
+  },
+]);
+
+defineScreenStates('backup-cloud-partial', [
+  {
+    name: 'launch',
+    scenario: 'backup-cloud-partial',
+    prepare: (page) => page.getByRole('button', { name: 'Restore a full backup' }).waitFor(),
   },
 ]);
 
@@ -56,6 +98,7 @@ defineScreenStates('restore', [
     scenario: 'mid-term',
     prepare: createSettingsSteps('Back up and restore', 'Restore from a backup'),
   },
+  { name: 'damaged-assets', scenario: 'backup-damaged-assets', prepare: chooseFile },
   { name: 'damaged-file', scenario: 'backup-truncated-file', prepare: chooseFile },
   {
     name: 'progress',
@@ -66,7 +109,7 @@ defineScreenStates('restore', [
   },
   {
     name: 'failure',
-    scenario: 'backup-file',
+    scenario: 'backup-restored',
     prepare: createRestoreSteps(() => {
       window.preview.services.fileStorage.freeByteCount = 0;
     }),

@@ -1,10 +1,16 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import { updateSettings } from '@/database/settings';
+import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import { createAssetNode } from '@/domain/notes/asset';
-import { createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
-import { restoreBackup } from '@/use-cases/backup/restoreBackup';
+import {
+  createBackupFile,
+  recordBackupSaved,
+  sendBackupFile,
+} from '@/use-cases/backup/exportBackup';
+import { restoreBackup, revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
+import { listRestorePoints } from '@/use-cases/backup/restorePoints';
 import { stageBackup } from '@/use-cases/backup/stageBackup';
 import { saveNote } from '@/use-cases/notes/saveNote';
 
@@ -21,7 +27,9 @@ export async function createPopulatedContext(text = 'Demand slopes down') {
 }
 
 export async function exportBackupBytes(context) {
-  await sendBackupFile(context, await createBackupFile(context));
+  const file = await createBackupFile(context);
+  await sendBackupFile(context, file);
+  await recordBackupSaved(context, file);
   return context.services.share.sentFiles.at(-1).content;
 }
 
@@ -34,6 +42,24 @@ export function stageBackupBytes({ services }, content) {
 
 export async function restoreBackupBytes(context, content) {
   await restoreBackup(context, await stageBackupBytes(context, content));
+}
+
+export async function revertLatestRestore(context) {
+  const [restorePoint] = await listRestorePoints(context);
+  await revertToRestorePoint(context, restorePoint);
+}
+
+/** Returns the services of an Android device that has received `cloudFile` and has never launched. */
+export async function createCloudRestoreServices(cloudFile) {
+  const services = createTestServices({ platform: 'android' });
+  await services.fileStorage.writeFile(CLOUD_BACKUP_PATH, cloudFile);
+  return services;
+}
+
+/** Returns a valid ZIP in which the entry at `path` lacks its last byte. */
+export function truncateBackupEntry(archiveBytes, path) {
+  const entries = unzipSync(archiveBytes);
+  return zipSync({ ...entries, [path]: entries[path].slice(0, -1) }, { level: 0 });
 }
 
 /** Returns the backup after running `sql` on its database. */

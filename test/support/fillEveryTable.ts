@@ -5,6 +5,7 @@ import { listAllTableNames, queryRows } from './backupFixtures';
 /** The columns whose content the backup code interprets. */
 const COLUMN_BUILDERS = {
   'assets.path': (rowNumber) => `assets/${rowNumber}.jpg`,
+  'assets.byte_count': (rowNumber) => `pixels ${rowNumber}`.length,
   'note_bodies.body': (_rowNumber, sample) =>
     JSON.stringify(createDocument([createParagraph(sample.text)])),
 };

@@ -1,6 +1,7 @@
-import { and, count, eq, gt, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { BackupContents } from '@/domain/backup/backupFormat';
+import { countByKind } from '@/domain/backup/omissions';
 import type { Week } from '@/domain/calendar/week';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { Module } from '@/domain/modules/module';
@@ -9,12 +10,13 @@ import type { Asset } from '@/domain/notes/asset';
 import type { QueryExecutor } from '../Database';
 import { moduleColumns } from '../modules';
 import { isListedNote } from '../notes';
-import { assets } from '../schema/assets';
+import { assets, noteAssets } from '../schema/assets';
 import { terms, weeks } from '../schema/calendar';
 import { deletedSelections, drawingElements } from '../schema/drawings';
 import { exams } from '../schema/exams';
 import { modules } from '../schema/modules';
 import { noteBodies, notes } from '../schema/notes';
+import { plans } from '../schema/plans';
 import { todos } from '../schema/todos';
 
 export interface ExportedNote {
@@ -37,16 +39,53 @@ async function countLiveRows(
   return row?.rowCount ?? 0;
 }
 
-export async function countContents(executor: QueryExecutor): Promise<BackupContents> {
+/** Returns the assets in the body or the drawing of a note that is not deleted. */
+export function listVisibleAssets(executor: QueryExecutor): Promise<Asset[]> {
+  const liveNoteIds = executor
+    .select({ id: notes.id })
+    .from(notes)
+    .innerJoin(modules, eq(modules.id, notes.moduleId))
+    .where(and(isNull(notes.deletedAt), isNull(modules.deletedAt)));
+  const bodyAssetIds = executor
+    .select({ id: noteAssets.assetId })
+    .from(noteAssets)
+    .where(and(eq(noteAssets.isInBody, true), inArray(noteAssets.noteId, liveNoteIds)));
+  const drawingAssetIds = executor
+    .select({ id: drawingElements.assetId })
+    .from(drawingElements)
+    .where(inArray(drawingElements.noteId, liveNoteIds));
+  return executor
+    .select()
+    .from(assets)
+    .where(or(inArray(assets.id, bodyAssetIds), inArray(assets.id, drawingAssetIds)));
+}
+
+export function countListedNotes(executor: QueryExecutor): Promise<number> {
+  return countLiveRows(executor, notes, isListedNote);
+}
+
+/** `missingAssetIds` are the assets without an intact file, which are not counted. */
+export async function countContents(
+  executor: QueryExecutor,
+  missingAssetIds: ReadonlySet<string> = new Set(),
+): Promise<BackupContents> {
   const drawnNoteIds = executor.select({ id: drawingElements.noteId }).from(drawingElements);
+  const plannedTodoIds = executor
+    .select({ id: plans.todoId })
+    .from(plans)
+    .where(isNull(plans.deletedAt));
+  const { imageCount, pdfCount } = countByKind(
+    (await listVisibleAssets(executor)).filter(({ id }) => !missingAssetIds.has(id)),
+  );
   return {
     moduleCount: await executor.$count(modules, isNull(modules.deletedAt)),
-    noteCount: await countLiveRows(executor, notes, isListedNote),
+    noteCount: await countListedNotes(executor),
     drawingCount: await countLiveRows(executor, notes, inArray(notes.id, drawnNoteIds)),
-    imageCount: await executor.$count(assets, eq(assets.kind, 'image')),
-    pdfCount: await executor.$count(assets, eq(assets.kind, 'pdf')),
+    imageCount,
+    pdfCount,
     todoCount: await countLiveRows(executor, todos),
     examCount: await countLiveRows(executor, exams),
+    planCount: await countLiveRows(executor, todos, inArray(todos.id, plannedTodoIds)),
   };
 }
 

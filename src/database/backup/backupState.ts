@@ -2,22 +2,29 @@ import * as z from 'zod/mini';
 
 import { backupContentsSchema } from '@/domain/backup/backupFormat';
 import { type CloudBackupStatus, cloudBackupStatusSchema } from '@/domain/backup/cloudBackup';
+import { type Omissions, omissionsSchema } from '@/domain/backup/omissions';
 
 import type { DeviceStateEntry } from '../deviceState';
 
-const undoPointSchema = z.object({
+const restorePointSchema = z.object({
   directoryPath: z.string(),
   createdAtMs: z.number(),
   contents: backupContentsSchema,
+  /** Absent from a restore point made by 1.0.0. */
+  byteCount: z.optional(z.number()),
 });
 
-/** The data that the latest restore replaced, as an unpacked backup. */
-export type UndoPoint = z.infer<typeof undoPointSchema>;
+/** The data that a restore replaced, as an unpacked backup. */
+export type RestorePoint = z.infer<typeof restorePointSchema>;
 
-export const UNDO_POINT: DeviceStateEntry<UndoPoint | null> = {
+/** Newest first. Version 1.0.0 stored a single restore point under this key. */
+export const RESTORE_POINTS: DeviceStateEntry<RestorePoint[]> = {
   key: 'restoreUndoPoint',
-  schema: z.nullable(undoPointSchema),
-  defaultValue: null,
+  schema: z.pipe(
+    z.transform((value): unknown => [value].flat()),
+    z.array(restorePointSchema),
+  ),
+  defaultValue: [],
 };
 
 /** The asset files that a restore adds or replaces. Afterwards, those without a row are deleted. */
@@ -44,4 +51,17 @@ export const LAST_SEEN_CLOUD_BACKUP_STATE: DeviceStateEntry<string> = {
   key: 'lastSeenCloudBackupState',
   schema: z.string(),
   defaultValue: 'pending',
+};
+
+/** What the cloud backup that the first launch restored had left out. The next restore clears it. */
+export const CLOUD_RESTORE_OMISSIONS: DeviceStateEntry<Omissions | null> = {
+  key: 'cloudRestoreOmissions',
+  schema: z.nullable(omissionsSchema),
+  defaultValue: null,
+};
+
+export const IS_CLOUD_RESTORE_ACKNOWLEDGED: DeviceStateEntry<boolean> = {
+  key: 'isCloudRestoreAcknowledged',
+  schema: z.boolean(),
+  defaultValue: false,
 };

@@ -1,8 +1,16 @@
 import type { SqlConnection } from '@/services/SqlDriver';
 
 import { runSqlTransaction } from '../runSqlTransaction';
-import { UNDO_POINT, type UndoPoint } from './backupState';
 import { listBackupTableNames } from './backupTables';
+
+export interface TableReplacement {
+  /** A validated and migrated database. */
+  snapshotPath: string;
+  /** The assets whose files are at another path than the snapshot's rows name. */
+  relocatedAssets: { id: string; path: string }[];
+  /** The `device_state` values to write, by key. */
+  deviceStateValues: Record<string, unknown>;
+}
 
 async function replaceTable(connection: SqlConnection, tableName: string): Promise<void> {
   const rows = await connection.executeStatement(`SELECT name FROM pragma_table_info(?, 'main')`, [
@@ -14,14 +22,22 @@ async function replaceTable(connection: SqlConnection, tableName: string): Promi
     INSERT INTO main.${tableName} (${columns}) SELECT ${columns} FROM snapshot.${tableName};`);
 }
 
+export async function updateAssetPaths(
+  connection: SqlConnection,
+  assets: TableReplacement['relocatedAssets'],
+): Promise<void> {
+  for (const { id, path } of assets) {
+    await connection.executeStatement('UPDATE main.assets SET path = ? WHERE id = ?', [path, id]);
+  }
+}
+
 /**
- * Replaces every table except `device_state` with its rows in the validated database at
- * `snapshotPath`, and records `undoPoint`, in one transaction. Triggers update the search index.
+ * Replaces every table except `device_state` with the snapshot's, in one transaction. Triggers
+ * update the search index.
  */
 export async function replaceAllTables(
   connection: SqlConnection,
-  snapshotPath: string,
-  undoPoint: UndoPoint | null,
+  { snapshotPath, relocatedAssets, deviceStateValues }: TableReplacement,
 ): Promise<void> {
   try {
     // Cascades would delete rows of the tables that have already been replaced.
@@ -31,10 +47,13 @@ export async function replaceAllTables(
       for (const tableName of await listBackupTableNames(connection)) {
         await replaceTable(connection, tableName);
       }
-      await connection.executeStatement(
-        'REPLACE INTO main.device_state (key, value) VALUES (?, ?)',
-        [UNDO_POINT.key, JSON.stringify(undoPoint)],
-      );
+      await updateAssetPaths(connection, relocatedAssets);
+      for (const [key, value] of Object.entries(deviceStateValues)) {
+        await connection.executeStatement(
+          'REPLACE INTO main.device_state (key, value) VALUES (?, ?)',
+          [key, JSON.stringify(value)],
+        );
+      }
     });
   } finally {
     // DETACH rejects if ATTACH did, and that rejection must not replace the first one.

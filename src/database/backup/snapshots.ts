@@ -1,10 +1,11 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, ne } from 'drizzle-orm';
 
 import { BackupError } from '@/domain/backup/BackupError';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 
 import type { Database } from '../Database';
+import { IS_DIAGNOSTICS_ENABLED } from '../diagnosticsState';
 import { assertSupportedVersion } from '../migrate';
 import { compactSearchIndex } from '../noteSearch';
 import { openDatabase } from '../openDatabase';
@@ -36,7 +37,7 @@ export async function eraseDeviceState(snapshot: Database): Promise<void> {
   await snapshot.runExclusive((connection) =>
     connection.executeScript('PRAGMA secure_delete = ON'),
   );
-  await snapshot.delete(deviceState);
+  await snapshot.delete(deviceState).where(ne(deviceState.key, IS_DIAGNOSTICS_ENABLED.key));
 }
 
 export async function deleteAllVersions(snapshot: Database): Promise<void> {

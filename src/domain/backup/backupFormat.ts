@@ -12,7 +12,16 @@ const FORMAT_VERSION = 1;
 const ASSET_PATH_PATTERN = /^assets\/[\w-]+\.\w+$/;
 
 const headerSchema = z.object({ application: z.literal(APPLICATION_NAME), formatVersion: z.int() });
-const manifestSchema = z.object({ createdAt: z.iso.datetime({ offset: true }) });
+const manifestSchema = z.object({
+  createdAt: z.iso.datetime({ offset: true }),
+  omittedDrawingCount: z.catch(z.int(), 0),
+});
+
+interface Manifest {
+  createdAt: Date;
+  /** An omitted drawing leaves no row, whereas an omitted asset does. */
+  omittedDrawingCount: number;
+}
 
 /** What a student would recognize in a set of data. Deleted items are not counted. */
 export const backupContentsSchema = z.object({
@@ -23,17 +32,19 @@ export const backupContentsSchema = z.object({
   pdfCount: z.number(),
   todoCount: z.number(),
   examCount: z.number(),
+  // A restore point from 1.0.0 has only the counts above.
+  planCount: z.catch(z.number(), 0),
 });
 
 export type BackupContents = z.infer<typeof backupContentsSchema>;
 
-export function serializeManifest(createdAt: Date, appVersion: string): string {
+export function serializeManifest(manifest: Manifest, appVersion: string): string {
   const header = { application: APPLICATION_NAME, formatVersion: FORMAT_VERSION };
-  return JSON.stringify({ ...header, appVersion, createdAt }, null, 2);
+  return JSON.stringify({ ...header, appVersion, ...manifest }, null, 2);
 }
 
 /** Validates the parsed content of `manifest.json`. */
-export function parseManifest(json: unknown): { createdAt: Date } {
+export function parseManifest(json: unknown): Manifest {
   const header = headerSchema.safeParse(json).data;
   if (!header) throw new BackupError('notBackup', `application must be ${APPLICATION_NAME}`);
   if (header.formatVersion > FORMAT_VERSION) {
@@ -44,7 +55,7 @@ export function parseManifest(json: unknown): { createdAt: Date } {
   }
   const manifest = manifestSchema.safeParse(json).data;
   if (!manifest) throw new BackupError('damaged', 'createdAt must be an ISO 8601 instant');
-  return { createdAt: new Date(manifest.createdAt) };
+  return { ...manifest, createdAt: new Date(manifest.createdAt) };
 }
 
 /** A restore writes to `path`, so it must not name any other file of the app. */

@@ -1,13 +1,14 @@
 import * as z from 'zod/mini';
 
 import { sumValues } from '../collections';
+import { countByKind, type OmissionKind, omissionsSchema } from './omissions';
 
 /** Android stops backing up an app above 25 MB. */
 export const MAX_CLOUD_BACKUP_BYTE_COUNT = 24 * 1024 * 1024;
 
 /** A part of the cloud backup that can be left out. */
 export interface OptionalItem {
-  kind: 'drawing' | 'image' | 'pdf';
+  kind: OmissionKind;
   /** The note's id for a drawing, otherwise the asset's id. */
   id: string;
   /** An estimate of its size in the archive. */
@@ -15,17 +16,14 @@ export interface OptionalItem {
   changedAt: Date;
 }
 
-const omissionsSchema = z.object({
-  drawingCount: z.number(),
-  imageCount: z.number(),
-  pdfCount: z.number(),
-  byteCount: z.number(),
-});
-
 export const cloudBackupStatusSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('pending') }),
   z.object({ state: z.literal('complete'), updatedAtMs: z.number() }),
-  z.object({ state: z.literal('partial'), updatedAtMs: z.number(), omissions: omissionsSchema }),
+  z.object({
+    state: z.literal('partial'),
+    updatedAtMs: z.number(),
+    omissions: z.extend(omissionsSchema, { byteCount: z.number() }),
+  }),
   /** The previous file, if any, is kept. */
   z.object({ state: z.literal('failed'), userMessage: z.string() }),
 ]);
@@ -61,13 +59,6 @@ export function createCloudBackupStatus(
   const updatedAtMs = now.getTime();
   if (omittedItems.length === 0) return { state: 'complete', updatedAtMs };
 
-  const countKind = (kind: OptionalItem['kind']): number =>
-    omittedItems.filter((item) => item.kind === kind).length;
-  const omissions = {
-    drawingCount: countKind('drawing'),
-    imageCount: countKind('image'),
-    pdfCount: countKind('pdf'),
-    byteCount: sumByteCounts(omittedItems),
-  };
+  const omissions = { ...countByKind(omittedItems), byteCount: sumByteCounts(omittedItems) };
   return { state: 'partial', updatedAtMs, omissions };
 }

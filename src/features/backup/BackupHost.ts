@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { CloudBackupScheduler } from '@/use-cases/backup/CloudBackupScheduler';
+import { getLaunchCloudRestoreProblem } from '@/use-cases/backup/cloudRestoreProblem';
 import { cleanUpRestoreFiles } from '@/use-cases/backup/restoreFiles';
 import { takeCloudBackupWarning } from '@/use-cases/backup/takeCloudBackupWarning';
 
@@ -16,11 +17,19 @@ export function BackupHost(): null {
   const { navigateTo } = useAppNavigation();
 
   useEffect(() => {
-    void cleanUpRestoreFiles(context);
     const scheduler = new CloudBackupScheduler(context);
     scheduler.start();
     return () => scheduler.stop();
   }, [context]);
+
+  useForegroundEffect(useAction(cleanUpRestoreFiles).run);
+
+  const { run: checkCloudRestore } = useAction(getLaunchCloudRestoreProblem, {
+    onSuccess: (problem) => {
+      if (problem) navigateTo('CloudRestoreProblem', { problem });
+    },
+  });
+  useEffect(() => checkCloudRestore(), [checkCloudRestore]);
 
   const warningCheck = useAction(takeCloudBackupWarning, {
     onSuccess: (status) => {

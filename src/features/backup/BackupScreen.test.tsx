@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { exportBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext } from '@test/support/createTestContext';
@@ -17,10 +18,14 @@ async function pressInBackupScreen(user, ...buttonNames) {
   }
 }
 
-async function chooseBackupFile(byteCount) {
+async function createBackupBytes() {
   const source = await createTestContext();
   await seedOneNote(source, 'From the backup');
-  const content = (await exportBackupBytes(source)).slice(0, byteCount);
+  return exportBackupBytes(source);
+}
+
+async function chooseBackupFile(byteCount) {
+  const content = (await createBackupBytes()).slice(0, byteCount);
   const { services, user } = await renderApp({
     scenario: (context) => seedOneNote(context, 'Written here'),
   });
@@ -41,8 +46,8 @@ it('undoes a restore', async () => {
   const user = await chooseBackupFile();
   await user.press(await screen.findByRole('button', { name: 'Replace with this backup' }));
 
-  await pressInBackupScreen(user, /^Undo last restore/, 'Undo restore');
-  await screen.findByText('Restore undone');
+  await pressInBackupScreen(user, /Kept until/, 'Go back to this');
+  await screen.findByText('Earlier data restored');
   await user.press(await screen.findByRole('button', { name: 'Back' }));
   await user.press(await screen.findByRole('tab', { name: 'This Week' }));
 
@@ -53,4 +58,17 @@ it('names the cause when a file is refused', async () => {
   await chooseBackupFile(1000);
 
   expect(await screen.findByText(/^This backup is incomplete or damaged/)).toBeOnTheScreen();
+});
+
+it('restores an unreadable cloud backup on a retry at launch', async () => {
+  const content = await createBackupBytes();
+  const { user } = await renderApp({
+    scenario: ({ services }) =>
+      services.fileStorage.writeFile(UNREADABLE_CLOUD_BACKUP_PATH, content),
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  await user.press(await screen.findByRole('button', { name: 'Restore this backup' }));
+
+  expect(await screen.findByText('From the backup')).toBeOnTheScreen();
 });

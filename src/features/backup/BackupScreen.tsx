@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { formatByteCount } from '@/domain/text/fileText';
 import { useAction, useSettings } from '@/features/app-data';
 import { Banner } from '@/ui/Banner';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Footnote } from '@/ui/Footnote';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -11,12 +12,19 @@ import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
-import { type BackupFile, createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
-import { undoRestore } from '@/use-cases/backup/restoreBackup';
+import {
+  type BackupFile,
+  createBackupFile,
+  recordBackupSaved,
+  sendBackupFile,
+} from '@/use-cases/backup/exportBackup';
+import { revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
+import type { ListedRestorePoint } from '@/use-cases/backup/restorePoints';
 
 import { CloudBackupSection } from './CloudBackupSection';
 import { ExportCard } from './ExportCard';
 import { FailureBanner } from './FailureBanner';
+import { RestorePointsSection } from './RestorePointsSection';
 import { RestoreProgressScreen } from './RestoreProgressScreen';
 import { RestoreSection } from './RestoreSection';
 import { useProgressAction } from './useProgressAction';
@@ -25,17 +33,22 @@ export function BackupScreen(): ReactElement {
   const { lastBackupAt } = useSettings();
   const { formatDayMonthYear } = useDateFormatter();
   const [file, setFile] = useState<BackupFile | null>(null);
-  const sendAction = useAction(sendBackupFile);
+  const [isConfirmingSave, setIsConfirmingSave] = useState(false);
+  const recordAction = useAction(recordBackupSaved);
+  const sendAction = useAction(sendBackupFile, { onSuccess: () => setIsConfirmingSave(true) });
   const exportAction = useProgressAction(createBackupFile, (createdFile) => {
     setFile(createdFile);
     sendAction.run(createdFile);
   });
-  const undoAction = useProgressAction(undoRestore, () =>
-    showToast({ message: 'Restore undone', icon: CircleCheckIcon, hapticKind: 'success' }),
+  const revertAction = useProgressAction(
+    (context, onProgress, restorePoint: ListedRestorePoint) =>
+      revertToRestorePoint(context, restorePoint, onProgress),
+    () =>
+      showToast({ message: 'Earlier data restored', icon: CircleCheckIcon, hapticKind: 'success' }),
   );
 
-  if (undoAction.isPending) {
-    return <RestoreProgressScreen title="Undoing the restore…" fraction={undoAction.fraction} />;
+  if (revertAction.isPending) {
+    return <RestoreProgressScreen title="Going back…" fraction={revertAction.fraction} />;
   }
 
   const isFileCurrent = !exportAction.isPending && exportAction.errorMessage === null;
@@ -49,7 +62,7 @@ export function BackupScreen(): ReactElement {
         title="Backup"
         description="Your notes live only on this device. Keep a copy somewhere else."
       />
-      <FailureBanner title="The restore wasn’t undone" action={undoAction} />
+      <FailureBanner title="The earlier data wasn’t restored" action={revertAction} />
       <FailureBanner title="The backup wasn’t made" action={exportAction} />
       {file && isFileCurrent && (
         <Banner
@@ -67,8 +80,20 @@ export function BackupScreen(): ReactElement {
           it.
         </Footnote>
       </Section>
-      <RestoreSection onUndo={undoAction.run} />
+      <RestoreSection />
+      <RestorePointsSection onRevert={revertAction.run} />
       <CloudBackupSection onExport={exportAction.run} />
+      {file && isConfirmingSave && (
+        <ConfirmSheet
+          title="Did you save the backup?"
+          message="The app can’t see where it went. It counts as exported once you’ve saved or sent it."
+          confirmLabel="Yes, it’s saved"
+          cancelLabel="Not yet"
+          tone="accent"
+          onConfirm={() => recordAction.run(file)}
+          onClose={() => setIsConfirmingSave(false)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -3,6 +3,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import ImageIcon from 'lucide-react-native/icons/image';
+import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import PaperclipIcon from 'lucide-react-native/icons/paperclip';
 import PenToolIcon from 'lucide-react-native/icons/pen-tool';
 import type { ReactElement } from 'react';
@@ -24,18 +25,23 @@ const ITEMS = [
   { key: 'pdfCount', noun: 'PDF', icon: PaperclipIcon, tone: 'slate' },
   { key: 'todoCount', noun: 'to-do', icon: CircleCheckIcon, tone: 'green' },
   { key: 'examCount', noun: 'exam', icon: GraduationCapIcon, tone: 'purple' },
+  { key: 'planCount', noun: 'plan', icon: ListChecksIcon, tone: 'accent' },
 ] as const;
 
-export function ContentsGrid({ contents }: { contents: BackupContents }): ReactElement {
+export function ContentsGrid({ contents }: { contents: Partial<BackupContents> }): ReactElement {
   const { isLargeText } = useWindowLayout();
-  const items = ITEMS.filter(({ key }) => key === 'noteCount' || contents[key] > 0);
+  const items = ITEMS.flatMap((item) => {
+    const count = contents[item.key];
+    const isShown = count !== undefined && (count > 0 || item.key === 'noteCount');
+    return isShown ? { ...item, count } : [];
+  });
   return (
     <Grid columnCount={isLargeText ? 1 : 2} gap={SPACING.md}>
-      {items.map(({ key, noun, icon, tone }) => (
+      {items.map(({ key, count, noun, icon, tone }) => (
         <View key={key} style={styles.item}>
           <IconTile icon={icon} tone={tone} size={32} />
           <Text variant="section" weight={500} style={styles.label}>
-            {formatCount(contents[key], noun)}
+            {formatCount(count, noun)}
           </Text>
         </View>
       ))}

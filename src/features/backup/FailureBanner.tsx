@@ -10,7 +10,7 @@ export function FailureBanner({
   action,
 }: {
   title: string;
-  action: ProgressAction;
+  action: Pick<ProgressAction, 'errorMessage'>;
 }): ReactElement | null {
   if (action.errorMessage === null) return null;
   const message = `${action.errorMessage} Your notes haven’t changed.`;

@@ -2,31 +2,25 @@ import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FileXIcon from 'lucide-react-native/icons/file-x';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
 import { pickBackup } from '@/use-cases/backup/pickBackup';
-import { discardStagedBackup, type StagedBackup } from '@/use-cases/backup/stageBackup';
+import { restoreBackup } from '@/use-cases/backup/restoreBackup';
 
 import { RestoreConfirmationScreen } from './RestoreConfirmationScreen';
+import { RestorePointsSection } from './RestorePointsSection';
 import { RestoreProgressScreen } from './RestoreProgressScreen';
-import { useProgressAction } from './useProgressAction';
+import { useStagedBackup } from './useStagedBackup';
 
 export function RestoreBackupScreen(): ReactElement {
-  const services = useServices();
-  const [backup, setBackup] = useState<StagedBackup | null>(null);
-  const { run, isPending, fraction, errorMessage } = useProgressAction(pickBackup, setBackup);
+  const { backup, run, isPending, fraction, errorMessage, failureReason } =
+    useStagedBackup(pickBackup);
 
-  useEffect(() => {
-    if (!backup) return undefined;
-    return () => void discardStagedBackup(services, backup);
-  }, [services, backup]);
-
-  if (backup) return <RestoreConfirmationScreen backup={backup} />;
+  if (backup) return <RestoreConfirmationScreen backup={backup} restoreBackup={restoreBackup} />;
   if (isPending && fraction > 0)
     return <RestoreProgressScreen title="Checking your backup…" fraction={fraction} />;
 
@@ -50,6 +44,7 @@ export function RestoreBackupScreen(): ReactElement {
           message={`${errorMessage} Nothing on this device has changed.`}
         />
       )}
+      {failureReason === 'diskFull' && <RestorePointsSection />}
     </ScrollScreen>
   );
 }

@@ -1,8 +1,12 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { hasOmissions } from '@/domain/backup/omissions';
+import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { useSettings } from '@/features/app-data';
+import type { ProgressListener } from '@/services/ArchiveService';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -13,17 +17,30 @@ import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
-import { restoreBackup } from '@/use-cases/backup/restoreBackup';
-import { UNDO_RETENTION_DAYS } from '@/use-cases/backup/restoreFiles';
+import type { AppContext } from '@/use-cases/AppContext';
 import type { StagedBackup } from '@/use-cases/backup/stageBackup';
 
+import { summarizeOmissions } from './backupText';
 import { ContentsGrid } from './ContentsGrid';
 import { FailureBanner } from './FailureBanner';
+import { RestorePointsSection } from './RestorePointsSection';
 import { RestoreProgressScreen } from './RestoreProgressScreen';
 import { useCurrentContents } from './useCurrentContents';
 import { useProgressAction } from './useProgressAction';
 
-export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }): ReactElement {
+interface RestoreConfirmationScreenProps {
+  backup: StagedBackup;
+  restoreBackup: (
+    context: AppContext,
+    backup: StagedBackup,
+    onProgress: ProgressListener,
+  ) => Promise<void>;
+}
+
+export function RestoreConfirmationScreen({
+  backup,
+  restoreBackup,
+}: RestoreConfirmationScreenProps): ReactElement {
   const { navigateTo } = useAppNavigation();
   const { isSetupComplete } = useSettings();
   const { formatDayMonthYear, formatTime } = useDateFormatter();
@@ -61,10 +78,19 @@ export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }):
         description={`Made on ${formatDayMonthYear(backup.createdAt)} at ${formatTime(backup.createdAt)}.`}
       />
       <FailureBanner title="The backup wasn’t restored" action={restoreAction} />
+      {restoreAction.failureReason === 'diskFull' && <RestorePointsSection />}
       <Section title="In the backup">
         <Card>
           <ContentsGrid contents={backup.contents} />
         </Card>
+        {hasOmissions(backup.omissions) && (
+          <Banner
+            icon={ImageOffIcon}
+            tone="orange"
+            title={`Missing or damaged: ${summarizeOmissions(backup.omissions)}`}
+            message="The rest can be restored. If this device has the same picture or PDF, that copy is used."
+          />
+        )}
       </Section>
       {isSetupComplete && currentContents && (
         <Section title="On this device now">
@@ -75,7 +101,7 @@ export function RestoreConfirmationScreen({ backup }: { backup: StagedBackup }):
             icon={TriangleAlertIcon}
             tone="orange"
             title="The backup replaces all of this"
-            message={`You can undo it in Settings for ${UNDO_RETENTION_DAYS} days, or until your next restore.`}
+            message={`It’s kept for ${RETENTION_DAY_COUNT} days, so you can go back to it in Settings.`}
           />
         </Section>
       )}

@@ -1,11 +1,20 @@
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { IncompleteStatus } from '@/domain/backup/cloudBackup';
+import type { Omissions } from '@/domain/backup/omissions';
 import { formatByteCount } from '@/domain/text/fileText';
 import { formatCount, formatList } from '@/domain/text/formatText';
 
 /** Returns, for example, "12 notes and 1 to-do". */
 export function summarizeContents({ noteCount, todoCount }: BackupContents): string {
   return `${formatCount(noteCount, 'note')} and ${formatCount(todoCount, 'to-do')}`;
+}
+
+/** Returns, for example, "2 drawings and 1 PDF". */
+export function summarizeOmissions({ drawingCount, imageCount, pdfCount }: Omissions): string {
+  const counts = Object.entries({ drawing: drawingCount, picture: imageCount, PDF: pdfCount })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  return formatList(counts);
 }
 
 export function describeCloudBackupProblem(status: IncompleteStatus): {
@@ -15,12 +24,8 @@ export function describeCloudBackupProblem(status: IncompleteStatus): {
   if (status.state === 'failed') {
     return { title: 'Google backup is out of date', message: status.userMessage };
   }
-  const { drawingCount, imageCount, pdfCount, byteCount } = status.omissions;
-  const counts = Object.entries({ drawing: drawingCount, picture: imageCount, PDF: pdfCount })
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
   return {
-    title: `${formatByteCount(byteCount)} doesn’t fit in Google backup`,
-    message: `Android allows 25 MB for each app, which leaves out ${formatList(counts)}. All your text is included.`,
+    title: `${formatByteCount(status.omissions.byteCount)} doesn’t fit in Google backup`,
+    message: `Android allows 25 MB for each app, which leaves out ${summarizeOmissions(status.omissions)}. All your text is included.`,
   };
 }

@@ -1,15 +1,16 @@
-import { countContents } from '@/database/backup/backupQueries';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
-import { assets } from '@/database/schema/assets';
+import { assets, noteAssets } from '@/database/schema/assets';
 import { exams } from '@/database/schema/exams';
+import { plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import { useDatabaseQuery } from '@/features/app-data';
+import { countCurrentContents } from '@/use-cases/backup/assetFiles';
 
 export function useCurrentContents(): BackupContents | undefined {
   return useDatabaseQuery({
     key: ['backupContents'],
-    tables: [...NOTE_SUMMARY_TABLES, assets, todos, exams],
-    read: ({ database }) => countContents(database),
+    tables: [...NOTE_SUMMARY_TABLES, assets, noteAssets, todos, exams, plans],
+    read: countCurrentContents,
   });
 }

@@ -1,10 +1,12 @@
 import { IS_CLOUD_BACKUP_STALE } from '@/database/backup/backupState';
 import { subscribeToBackupTables } from '@/database/backup/backupTables';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { deviceState } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 
 import type { AppContext } from '../AppContext';
 import { refreshCloudBackup } from './refreshCloudBackup';
+import { getDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
 import { flushOpenNote } from '../notes/openNote';
 
 const FOREGROUND_INTERVAL_MINUTES = 10;
@@ -17,6 +19,7 @@ export class CloudBackupScheduler {
   private queue = Promise.resolve();
   private unsubscribeFunctions: (() => void)[] = [];
   private isStale = false;
+  private isDiagnosticsEnabled = true;
   private hasChangedThisMinute = false;
   private minutesSinceRefresh = FOREGROUND_INTERVAL_MINUTES;
 
@@ -43,8 +46,12 @@ export class CloudBackupScheduler {
   private async subscribe(): Promise<void> {
     const { database, services } = this.context;
     this.isStale = await getDeviceState(database, IS_CLOUD_BACKUP_STALE);
+    this.isDiagnosticsEnabled = await getDiagnosticsPreference(this.context);
     this.unsubscribeFunctions = [
       await subscribeToBackupTables(database, () => this.handleChange()),
+      database.subscribeToTables([deviceState], () =>
+        this.enqueue(() => this.detectDiagnosticsChange()),
+      ),
       services.clock.subscribeToMinuteChange(() => this.handleMinuteChange()),
       services.appLifecycle.subscribeToStateChange((state) => {
         if (state === 'background') this.enqueue(() => this.refreshIfStale());
@@ -57,6 +64,13 @@ export class CloudBackupScheduler {
     if (this.isStale) return;
     this.isStale = true;
     this.enqueue(() => this.storeStaleness());
+  }
+
+  /** The diagnostics preference is the only device state in the file. */
+  private async detectDiagnosticsChange(): Promise<void> {
+    const isEnabled = await getDiagnosticsPreference(this.context);
+    if (isEnabled !== this.isDiagnosticsEnabled) this.handleChange();
+    this.isDiagnosticsEnabled = isEnabled;
   }
 
   private handleMinuteChange(): void {

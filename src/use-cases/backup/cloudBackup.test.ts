@@ -3,19 +3,26 @@ import { createHash } from 'node:crypto';
 import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
 import { getDeviceState } from '@/database/deviceState';
 import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
-import { createPopulatedContext, dumpData, editBackupDatabase } from '@test/support/backupFixtures';
 import {
-  createTestServices,
-  openTestContext,
-  restartTestContext,
-} from '@test/support/createTestContext';
+  createCloudRestoreServices,
+  createPopulatedContext,
+  dumpData,
+  editBackupDatabase,
+} from '@test/support/backupFixtures';
+import { openTestContext, restartTestContext } from '@test/support/createTestContext';
 import { getStoredText, insertDrawingRow, LAW_KEY, saveNoteText } from '@test/support/noteFixtures';
 
 import { CloudBackupScheduler } from './CloudBackupScheduler';
+import { getCloudRestoreProblem } from './cloudRestoreProblem';
+import { exportDatabaseFiles } from './exportDatabaseFiles';
 import { refreshCloudBackup } from './refreshCloudBackup';
 import { restoreCloudBackup } from './restoreCloudBackup';
 import { takeCloudBackupWarning } from './takeCloudBackupWarning';
 import { importImage } from '../assets/importAsset';
+import {
+  getDiagnosticsPreference,
+  setDiagnosticsPreference,
+} from '../diagnostics/diagnosticsPreference';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -40,10 +47,8 @@ function getCloudFile() {
   return context.services.fileStorage.findBytes(CLOUD_BACKUP_PATH);
 }
 
-async function createNewDevice(cloudFile = getCloudFile()) {
-  const services = createTestServices({ platform: 'android' });
-  await services.fileStorage.writeFile(CLOUD_BACKUP_PATH, cloudFile);
-  return services;
+function createNewDevice(cloudFile = getCloudFile()) {
+  return createCloudRestoreServices(cloudFile);
 }
 
 async function launchApp(services) {
@@ -161,6 +166,18 @@ describe('restoreCloudBackup', () => {
     await expect(launchApp(services)).rejects.toMatchObject({ reason: 'newerFormat' });
   });
 
+  it('exports the cloud backup file when the launch stopped before restoring it', async () => {
+    const services = await createNewDevice();
+
+    await exportDatabaseFiles(services);
+
+    expect(services.share.sentFiles[0].content).toBe(getCloudFile());
+  });
+
+  it('reports no problem after a complete restore', async () => {
+    expect(await getCloudRestoreProblem(await launchApp(await createNewDevice()))).toBeNull();
+  });
+
   it('launches without data when the file is damaged', async () => {
     const services = await createNewDevice(getCloudFile().slice(0, 500));
 
@@ -211,6 +228,16 @@ describe('CloudBackupScheduler', () => {
     await moveToBackground();
 
     expect(await getStoredText(await launchApp(await createNewDevice()), LAW_KEY)).toBe('Offer');
+  });
+
+  it('backs up a diagnostics opt-out', async () => {
+    await startScheduler();
+    await moveToBackground();
+    await setDiagnosticsPreference(context, false);
+
+    await moveToBackground();
+
+    expect(await getDiagnosticsPreference(await launchApp(await createNewDevice()))).toBe(false);
   });
 
   it('refreshes after an idle minute in the foreground', async () => {

@@ -6,7 +6,7 @@ import { getSettings } from '@/database/settings';
 import { createPopulatedContext, exportBackupBytes } from '@test/support/backupFixtures';
 import { ECONOMICS_KEY, LAW_KEY, openInEditor, saveNoteText } from '@test/support/noteFixtures';
 
-import { createBackupFile } from './exportBackup';
+import { createBackupFile, sendBackupFile } from './exportBackup';
 import { exportDatabaseFiles } from './exportDatabaseFiles';
 import { listDeletedItems, purgeDeletedItems } from '../deleted-items/deletedItems';
 import { deleteNote } from '../notes/deleteNote';
@@ -119,6 +119,15 @@ it('does not record a backup that could not be sent', async () => {
   context.services.share.failures.inject('send');
 
   await Promise.allSettled([exportBackupBytes(context)]);
+
+  expect((await getSettings(context.database)).lastBackupAt).toBeNull();
+});
+
+it('does not record a backup whose share sheet was cancelled', async () => {
+  const context = await createPopulatedContext();
+  context.services.share.isSheetCancelled = true;
+
+  await sendBackupFile(context, await createBackupFile(context));
 
   expect((await getSettings(context.database)).lastBackupAt).toBeNull();
 });

@@ -70,11 +70,11 @@ export function createBackupFile(
   });
 }
 
-/** Opens the share sheet with `file` and records the time of the backup. */
-export async function sendBackupFile(
-  { database, services }: AppContext,
-  file: BackupFile,
-): Promise<void> {
-  await services.share.sendFile(file.path, 'application/zip');
-  await updateSettings(database, { lastBackupAt: file.createdAt.getTime() });
+export function sendBackupFile({ services }: AppContext, file: BackupFile): Promise<void> {
+  return services.share.sendFile(file.path, 'application/zip');
+}
+
+/** The share sheet does not report cancellation, so call this when the student confirms the save. */
+export function recordBackupSaved({ database }: AppContext, file: BackupFile): Promise<void> {
+  return updateSettings(database, { lastBackupAt: file.createdAt.getTime() });
 }

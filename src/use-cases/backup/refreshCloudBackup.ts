@@ -45,19 +45,20 @@ function writeReducedArchive(
   archivePath: string,
 ): Promise<number> {
   const omittedIds = new Set(omittedItems.map(({ id }) => id));
+  const drawingIds = omittedItems.filter(({ kind }) => kind === 'drawing').map(({ id }) => id);
   return runInTemporaryDirectory(services, async (workingPath) => {
     const snapshotPath = `${workingPath}/${SNAPSHOT_FILE_NAME}`;
     const directoryPath = `${workingPath}/unpacked`;
     await writeSnapshot(database, snapshotPath);
     await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {
       await deleteAllVersions(snapshot);
-      await deleteDrawings(
-        snapshot,
-        omittedItems.filter(({ kind }) => kind === 'drawing').map(({ id }) => id),
-      );
+      await deleteDrawings(snapshot, drawingIds);
       const assets = (await listAllAssets(snapshot)).filter(({ id }) => !omittedIds.has(id));
       const assetPaths = assets.map(({ path }) => path);
-      await writeBackupDirectory({ database: snapshot, services }, directoryPath, { assetPaths });
+      await writeBackupDirectory({ database: snapshot, services }, directoryPath, {
+        assetPaths,
+        omittedDrawingCount: drawingIds.length,
+      });
     });
     await services.archive.createArchive(directoryPath, archivePath);
     return (await services.fileStorage.getFileSize(archivePath)) ?? 0;

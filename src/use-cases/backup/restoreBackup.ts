@@ -1,40 +1,42 @@
-import { countContents, getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
-import { RESTORE_ASSET_PATHS, UNDO_POINT, type UndoPoint } from '@/database/backup/backupState';
+import { getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
+import {
+  CLOUD_RESTORE_OMISSIONS,
+  RESTORE_ASSET_PATHS,
+  RESTORE_POINTS,
+  type RestorePoint,
+} from '@/database/backup/backupState';
 import { subscribeToBackupTables } from '@/database/backup/backupTables';
-import { replaceAllTables } from '@/database/backup/replaceAllTables';
+import { replaceAllTables, type TableReplacement } from '@/database/backup/replaceAllTables';
 import { runWithSnapshot } from '@/database/backup/snapshots';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
 import { getSettings, recordFirstLaunch } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
 import type { ProgressListener } from '@/services/ArchiveService';
 
 import type { AppContext } from '../AppContext';
-import { copyAssetsFromBackup } from './copyAssets';
-import { cleanUpRestoreFiles, getUnusedUndoDirectory } from './restoreFiles';
+import { copyFilesAtomically, planAssetRestore } from './assetFiles';
+import { cleanUpRestoreFiles } from './restoreFiles';
+import { writeRestorePoint } from './restorePoints';
 import { runBackupOperation, scaleProgress } from './runBackupOperation';
 import { readBackupDirectory, type StagedBackup } from './stageBackup';
-import { writeBackupDirectory } from './writeBackupDirectory';
+import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
 import { runWithShareLock } from '../share-intake/runWithShareLock';
 
-/** Copies the current data aside. Returns `null` before set-up, when there is none. */
-async function createUndoPoint(
+/** Returns the stored restore points after one for the current data. Before set-up there is no data. */
+async function prependRestorePoint(
   context: AppContext,
   onProgress: ProgressListener,
-): Promise<UndoPoint | null> {
-  const { database, services } = context;
-  if (!(await getSettings(database)).isSetupComplete) return null;
-
-  const directoryPath = getUnusedUndoDirectory(await getDeviceState(database, UNDO_POINT));
-  const contents = await countContents(database);
-  await services.fileStorage.deleteDirectory(directoryPath);
-  await writeBackupDirectory(context, directoryPath, { onProgress });
-  return { directoryPath, contents, createdAtMs: services.clock.getCurrentTime().getTime() };
+): Promise<RestorePoint[]> {
+  const restorePoints = await getDeviceState(context.database, RESTORE_POINTS);
+  if (!(await getSettings(context.database)).isSetupComplete) return restorePoints;
+  return [await writeRestorePoint(context, onProgress), ...restorePoints];
 }
 
-/** Returns `false` and replaces nothing if a write, such as a timetable sync, is missing from the undo point. */
+/** Returns `false` and replaces nothing if a write, such as a timetable sync, is missing from the restore point. */
 async function tryReplaceTables(
   context: AppContext,
-  snapshotPath: string,
+  replacement: TableReplacement,
   onProgress: ProgressListener,
 ): Promise<boolean> {
   let hasChanged = false;
@@ -42,10 +44,13 @@ async function tryReplaceTables(
     hasChanged = true;
   });
   try {
-    const undoPoint = await createUndoPoint(context, onProgress);
+    const deviceStateValues = {
+      ...replacement.deviceStateValues,
+      [RESTORE_POINTS.key]: await prependRestorePoint(context, onProgress),
+    };
     return await context.database.runExclusive(async (connection) => {
       if (hasChanged) return false;
-      await replaceAllTables(connection, snapshotPath, undoPoint);
+      await replaceAllTables(connection, { ...replacement, deviceStateValues });
       return true;
     });
   } finally {
@@ -76,24 +81,31 @@ async function replaceData(
   assertFreeSpace(requiredByteCount, await services.fileStorage.getFreeByteCount());
 
   await copyFirstLaunchToBackup(context, backup);
-  const currentAssetPaths = await listAssetPaths(database);
-  await setDeviceState(database, RESTORE_ASSET_PATHS, [...currentAssetPaths, ...backup.assetPaths]);
-  await copyAssetsFromBackup(services.fileStorage, {
-    ...backup,
-    onProgress: scaleProgress(onProgress, 0, 0.4),
-  });
+  const { copies, relocatedAssets } = await planAssetRestore(services, backup);
+  await setDeviceState(database, RESTORE_ASSET_PATHS, [
+    ...(await getDeviceState(database, RESTORE_ASSET_PATHS)),
+    ...(await listAssetPaths(database)),
+    ...copies.map(({ destinationPath }) => destinationPath),
+  ]);
+  await copyFilesAtomically(services, copies, scaleProgress(onProgress, 0, 0.4));
+
+  const deviceStateValues = {
+    [CLOUD_RESTORE_OMISSIONS.key]: null,
+    ...(!backup.isDiagnosticsEnabled && { [IS_DIAGNOSTICS_ENABLED.key]: false }),
+  };
+  const replacement = { snapshotPath: backup.snapshotPath, relocatedAssets, deviceStateValues };
   let isReplaced = false;
   while (!isReplaced) {
-    isReplaced = await tryReplaceTables(
-      context,
-      backup.snapshotPath,
-      scaleProgress(onProgress, 0.4, 0.8),
-    );
+    isReplaced = await tryReplaceTables(context, replacement, scaleProgress(onProgress, 0.4, 0.8));
   }
+  // The data has been replaced, so a failure from here on must not reject.
+  await applyDiagnosticsPreference(context).catch((error: unknown) =>
+    services.diagnostics.reportError(error),
+  );
   onProgress?.(1);
 }
 
-/** Replaces the current data with `backup`, and keeps the replaced data for `undoRestore`. */
+/** Replaces the current data with `backup`, and keeps the replaced data as a restore point. */
 export async function restoreBackup(
   context: AppContext,
   backup: StagedBackup,
@@ -112,15 +124,14 @@ export async function restoreBackup(
   }
 }
 
-/** Restores the data that the latest restore replaced. Calling it again reverses that. */
-export async function undoRestore(
+/** A restore like any other: it keeps the data that it replaces, and `restorePoint` remains. */
+export async function revertToRestorePoint(
   context: AppContext,
+  restorePoint: RestorePoint,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const backup = await runBackupOperation(async () => {
-    const undoPoint = await getDeviceState(context.database, UNDO_POINT);
-    if (!undoPoint) throw new Error('No undo point exists');
-    return readBackupDirectory(context.services, undoPoint.directoryPath);
-  });
+  const backup = await runBackupOperation(() =>
+    readBackupDirectory(context.services, restorePoint.directoryPath),
+  );
   await restoreBackup(context, backup, onProgress);
 }

@@ -3,11 +3,11 @@ import {
   dumpData,
   exportBackupBytes,
   restoreBackupBytes,
+  revertLatestRestore,
 } from '@test/support/backupFixtures';
 import { restartTestContext } from '@test/support/createTestContext';
 import { ECONOMICS_KEY, getStoredText } from '@test/support/noteFixtures';
 
-import { undoRestore } from './restoreBackup';
 import { cleanUpRestoreFiles } from './restoreFiles';
 
 /**
@@ -35,7 +35,6 @@ beforeEach(() => expect.hasAssertions());
 describe.each([
   ['fileStorage', 'read'],
   ['fileStorage', 'write'],
-  ['fileStorage', 'delete'],
   ['sqlDriver', 'open'],
   ['sqlDriver', 'write'],
 ])('when a %s %s fails at any step', (serviceName, operation) => {
@@ -52,6 +51,16 @@ describe.each([
       expect(await getStoredText(context, ECONOMICS_KEY)).toContain('From the backup');
     }
   });
+});
+
+it('completes although every file deletion fails', async () => {
+  const backupBytes = await exportBackupBytes(await createPopulatedContext('From the backup'));
+  const context = await createPopulatedContext('On this device');
+  context.services.fileStorage.failures.inject('delete', { failureCount: Infinity });
+
+  await restoreBackupBytes(context, backupBytes);
+
+  expect(await getStoredText(context, ECONOMICS_KEY)).toContain('From the backup');
 });
 
 it.each([
@@ -80,10 +89,10 @@ describe('when the process ends at any SQL statement', () => {
     }
   });
 
-  it('keeps the original data, in place or as the undo point', async () => {
+  it('keeps the original data, in place or as a restore point', async () => {
     for (const { context, originalData } of relaunches) {
       const isCommitted = (await getStoredText(context, ECONOMICS_KEY)).includes('From the backup');
-      if (isCommitted) await undoRestore(context);
+      if (isCommitted) await revertLatestRestore(context);
 
       expect(await dumpData(context)).toEqual(originalData);
     }

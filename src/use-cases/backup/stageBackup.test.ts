@@ -12,6 +12,9 @@ import {
   stageBackupBytes,
 } from '@test/support/backupFixtures';
 import { createTestContext } from '@test/support/createTestContext';
+import { ECONOMICS_KEY } from '@test/support/noteFixtures';
+
+import { deleteNote } from '../notes/deleteNote';
 
 let backupBytes;
 
@@ -24,6 +27,13 @@ function replaceEntry(name, content) {
   return zipSync({ ...unzipSync(backupBytes), [name]: bytes }, { level: 0 });
 }
 
+/** Changes one byte of the picture inside the archive, so only its checksum reveals the damage. */
+function corruptStoredImage() {
+  const bytes = zipSync(unzipSync(backupBytes), { level: 0 });
+  bytes[Buffer.from(bytes).indexOf('pixels')] += 1;
+  return bytes;
+}
+
 it('reports what the backup holds', async () => {
   const backup = await stageBackupBytes(await createTestContext(), backupBytes);
 
@@ -31,6 +41,38 @@ it('reports what the backup holds', async () => {
     createdAt: new Date(2027, 1, 3, 10, 24),
     contents: { moduleCount: 2, noteCount: 1, drawingCount: 0, imageCount: 1, todoCount: 0 },
   });
+});
+
+it('does not count a picture whose note is deleted', async () => {
+  const context = await createPopulatedContext();
+  await deleteNote(context, ECONOMICS_KEY);
+
+  const backup = await stageBackupBytes(context, await exportBackupBytes(context));
+
+  expect(backup).toMatchObject({ contents: { imageCount: 0 }, omissions: { imageCount: 0 } });
+});
+
+it('counts a picture without a file as omitted', async () => {
+  const bytes = zipSync(
+    unzipSync(backupBytes, { filter: ({ name }) => !name.startsWith('assets/') }),
+  );
+
+  const backup = await stageBackupBytes(await createTestContext(), bytes);
+
+  expect(backup).toMatchObject({ contents: { imageCount: 0 }, omissions: { imageCount: 1 } });
+});
+
+it('counts plans', async () => {
+  const bytes = await editBackupDatabase(
+    backupBytes,
+    `INSERT INTO todos (id, type, title, created_at) VALUES ('todo', 'assignment', 'Essay', 0);
+     INSERT INTO plans (id, todo_id, work_kind, scheduled_due_date, includes_holidays, created_at, brief_text)
+     VALUES ('plan', 'todo', 'essay', '2027-03-01', 0, 0, '')`,
+  );
+
+  const backup = await stageBackupBytes(await createTestContext(), bytes);
+
+  expect(backup.contents.planCount).toBe(1);
 });
 
 it('reads a backup that was unzipped and zipped again on a Mac', async () => {
@@ -48,6 +90,7 @@ const NEWER_MANIFEST = '{"application":"university-notes-planner","formatVersion
 
 it.each([
   ['a truncated file', 'damaged', () => backupBytes.slice(0, -100)],
+  ['a failed checksum', 'damaged', corruptStoredImage],
   ['an empty file', 'damaged', () => new Uint8Array()],
   ['a PDF', 'notBackup', () => strToU8('%PDF-1.7')],
   ['a ZIP without a manifest', 'notBackup', () => zipSync({ 'essay.txt': strToU8('text') })],

@@ -1,5 +1,13 @@
-import { countContents, getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
+import {
+  countContents,
+  getStoredByteCount,
+  listAllAssets,
+  listVisibleAssets,
+} from '@/database/backup/backupQueries';
 import { runWithSnapshot, validateSnapshot } from '@/database/backup/snapshots';
+import type { QueryExecutor } from '@/database/Database';
+import { getDeviceState } from '@/database/deviceState';
+import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
 import { assertFreeSpace, BackupError, classifyFailures } from '@/domain/backup/BackupError';
 import {
   assertAssetPath,
@@ -8,9 +16,13 @@ import {
   parseManifest,
   SNAPSHOT_FILE_NAME,
 } from '@/domain/backup/backupFormat';
+import { countByKind, type Omissions } from '@/domain/backup/omissions';
+import type { Asset } from '@/domain/notes/asset';
 import type { ProgressListener } from '@/services/ArchiveService';
+import type { FileStorage } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 
+import { findMissingAssetIds } from './assetFiles';
 import { deleteTemporaryDirectory, runBackupOperation, scaleProgress } from './runBackupOperation';
 
 /** The first two bytes of a ZIP file: "PK". */
@@ -20,11 +32,14 @@ const ZIP_SIGNATURE = [0x50, 0x4b];
 export interface StagedBackup {
   directoryPath: string;
   snapshotPath: string;
-  assetPaths: string[];
+  /** The assets whose file has the size that their row states. No other file is restored. */
+  intactAssets: Asset[];
   /** The size of the database and the assets. */
   byteCount: number;
   createdAt: Date;
   contents: BackupContents;
+  omissions: Omissions;
+  isDiagnosticsEnabled: boolean;
 }
 
 async function readUnpackedSize(
@@ -58,26 +73,42 @@ async function findBackupRoot(
   return manifestPath.slice(0, -suffix.length);
 }
 
+async function inspectSnapshot(
+  fileStorage: FileStorage,
+  snapshot: QueryExecutor,
+  directoryPath: string,
+): Promise<Omit<StagedBackup, 'directoryPath' | 'snapshotPath' | 'createdAt'>> {
+  const assets = await listAllAssets(snapshot);
+  for (const { path } of assets) assertAssetPath(path);
+  const missingIds = await findMissingAssetIds(fileStorage, assets, `${directoryPath}/`);
+  const visibleAssets = await listVisibleAssets(snapshot);
+  return {
+    intactAssets: assets.filter(({ id }) => !missingIds.has(id)),
+    omissions: countByKind(visibleAssets.filter(({ id }) => missingIds.has(id))),
+    byteCount: await getStoredByteCount(snapshot),
+    contents: await countContents(snapshot, missingIds),
+    isDiagnosticsEnabled: await getDeviceState(snapshot, IS_DIAGNOSTICS_ENABLED),
+  };
+}
+
 /** Validates and migrates the unpacked backup at `directoryPath`. */
 export async function readBackupDirectory(
   { fileStorage, sqlDriver }: DeviceServices,
   directoryPath: string,
 ): Promise<StagedBackup> {
   const manifest = await fileStorage.readText(`${directoryPath}/${MANIFEST_FILE_NAME}`);
-  const { createdAt } = await classifyFailures('notBackup', async () =>
+  const { createdAt, omittedDrawingCount } = await classifyFailures('notBackup', async () =>
     parseManifest(JSON.parse(manifest)),
   );
 
   return classifyFailures('damaged', async () => {
     const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
     await validateSnapshot(sqlDriver, snapshotPath);
-    const summary = await runWithSnapshot(sqlDriver, snapshotPath, async (snapshot) => ({
-      assetPaths: await listAssetPaths(snapshot),
-      byteCount: await getStoredByteCount(snapshot),
-      contents: await countContents(snapshot),
-    }));
-    summary.assetPaths.forEach(assertAssetPath);
-    return { directoryPath, snapshotPath, createdAt, ...summary };
+    const summary = await runWithSnapshot(sqlDriver, snapshotPath, (snapshot) =>
+      inspectSnapshot(fileStorage, snapshot, directoryPath),
+    );
+    const omissions = { ...summary.omissions, drawingCount: omittedDrawingCount };
+    return { ...summary, directoryPath, snapshotPath, createdAt, omissions };
   });
 }
 

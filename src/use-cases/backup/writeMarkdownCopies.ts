@@ -1,6 +1,6 @@
 import { findAsset } from '@/database/assets';
 import {
-  countContents,
+  countListedNotes,
   type ExportedNote,
   listExportedNotes,
 } from '@/database/backup/backupQueries';
@@ -41,7 +41,7 @@ export async function writeMarkdownCopies(
   onProgress: ProgressListener,
 ): Promise<void> {
   const moduleIds = (await listModules(snapshot)).map(({ id }) => id);
-  const { noteCount } = await countContents(snapshot);
+  const noteCount = await countListedNotes(snapshot);
   let writtenCount = 0;
   let lastRowId = 0;
   let notes: ExportedNote[];

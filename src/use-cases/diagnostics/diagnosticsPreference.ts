@@ -1,15 +1,8 @@
-import * as z from 'zod/mini';
-
-import { type DeviceStateEntry, getDeviceState, setDeviceState } from '@/database/deviceState';
+import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
 
 import type { AppContext } from '../AppContext';
 import { setDiagnosticsMarker } from './diagnosticsMarker';
-
-const IS_DIAGNOSTICS_ENABLED: DeviceStateEntry<boolean> = {
-  key: 'isDiagnosticsEnabled',
-  schema: z.boolean(),
-  defaultValue: true,
-};
 
 export function getDiagnosticsPreference({ database }: AppContext): Promise<boolean> {
   return getDeviceState(database, IS_DIAGNOSTICS_ENABLED);

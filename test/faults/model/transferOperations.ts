@@ -1,15 +1,14 @@
-import { UNDO_POINT } from '@/database/backup/backupState';
 import { getDeviceState } from '@/database/deviceState';
 import { PENDING_SHARES } from '@/database/shareInbox';
-import { restoreBackup, undoRestore } from '@/use-cases/backup/restoreBackup';
+import { restoreBackup } from '@/use-cases/backup/restoreBackup';
 import { appendShare } from '@/use-cases/share-intake/appendShare';
 import { moveAppendedShare } from '@/use-cases/share-intake/moveAppendedShare';
 import { processShares } from '@/use-cases/share-intake/processShares';
 import { waitForAll } from '@/use-cases/waitForAll';
 
+import { expectRestore, stageRandomBackup } from './backupOperations';
 import { chooseModule, chooseNoteKey } from './noteOperations';
 import { assertPrecondition } from './Simulation';
-import { exportBackupBytes, stageBackupBytes } from '../../support/backupFixtures';
 
 /** Puts text or a photo in the system's slot and returns its token. */
 async function receiveShare(simulation) {
@@ -27,16 +26,6 @@ async function receiveShare(simulation) {
   share.receiveShare([item]);
   simulation.model.addShare(token);
   return token;
-}
-
-function expectRestore(simulation, promise, backupModel) {
-  simulation.replacedModels.set(simulation.now.getTime(), simulation.model.clone());
-  return simulation.expectAtomicChange(promise, (model) => model.restoreBackup(backupModel));
-}
-
-async function stageRandomBackup(simulation) {
-  const { bytes, model } = simulation.chooseFrom(simulation.backups);
-  return { model, backup: await stageBackupBytes(simulation.context, bytes) };
 }
 
 export const transferOperations = {
@@ -80,16 +69,6 @@ export const transferOperations = {
     await appendShare(context, share, await chooseModule(simulation));
   },
 
-  async exportBackup(simulation) {
-    const bytes = await exportBackupBytes(simulation.context);
-    simulation.backups.push({ bytes, model: simulation.model.clone() });
-  },
-
-  async restoreBackup(simulation) {
-    const { backup, model } = await stageRandomBackup(simulation);
-    await expectRestore(simulation, restoreBackup(simulation.context, backup), model);
-  },
-
   async shareDuringRestore(simulation) {
     const { context } = simulation;
     const { backup, model } = await stageRandomBackup(simulation);
@@ -99,16 +78,9 @@ export const transferOperations = {
       intake ??= Promise.allSettled([processShares(context)]);
     }
     try {
-      await expectRestore(simulation, restoreBackup(context, backup, startIntake), model);
+      await expectRestore(simulation, () => restoreBackup(context, backup, startIntake), model);
     } finally {
       await intake;
     }
-  },
-
-  async undoRestore(simulation) {
-    const undoPoint = await getDeviceState(simulation.context.database, UNDO_POINT);
-    assertPrecondition(undoPoint);
-    const model = simulation.replacedModels.get(undoPoint.createdAtMs);
-    await expectRestore(simulation, undoRestore(simulation.context), model);
   },
 };
