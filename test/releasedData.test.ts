@@ -15,7 +15,7 @@ import { PENDING_SHARES } from '@/database/shareInbox';
 import { getAssetIds } from '@/domain/document/documentContent';
 import { parseNoteLink } from '@/domain/share-link/noteLink';
 import { listDeletedItems } from '@/use-cases/deleted-items/deletedItems';
-import { launchApp } from '@/use-cases/launchApp';
+import { launchApp } from '@/use-cases/launch/launchApp';
 import { searchNotes } from '@/use-cases/search/searchNotes';
 import { findNoteKey } from '@dev/scenarios/midTerm';
 

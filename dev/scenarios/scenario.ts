@@ -1,5 +1,5 @@
 import type { AppContext } from '@/use-cases/AppContext';
-import { launchApp } from '@/use-cases/launchApp';
+import { launchApp } from '@/use-cases/launch/launchApp';
 
 import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
 

@@ -5,6 +5,8 @@ const { TEST_FILES } = require('./testFiles');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
+const LAYERS_BELOW_HOOKS = ['ui', 'use-cases', 'database', 'services', 'generated'];
+
 /** The directories of `src/` that each directory may import, in addition to `domain` and `theme`. */
 const ALLOWED_LAYERS = {
   'src/domain': [],
@@ -14,8 +16,10 @@ const ALLOWED_LAYERS = {
   'src/adapters': ['adapters', 'services'],
   'src/ui': ['ui', 'services'],
   'src/use-cases': ['use-cases', 'database', 'services'],
-  'src/features': ['features', 'use-cases', 'database', 'ui', 'services', 'generated'],
-  'src/shell': ['shell', 'features', 'use-cases', 'database', 'ui', 'services', 'generated'],
+  'src/hooks': ['hooks', ...LAYERS_BELOW_HOOKS],
+  'src/components': ['components', 'hooks', ...LAYERS_BELOW_HOOKS],
+  'src/features': ['features', 'components', 'hooks', ...LAYERS_BELOW_HOOKS],
+  'src/shell': ['shell', 'features', 'components', 'hooks', ...LAYERS_BELOW_HOOKS],
   webview: [],
   'share-page': [],
 };
@@ -75,7 +79,7 @@ exports.importBoundaryConfigs = [
     },
   },
   {
-    files: ['src/{features,shell}/**/*.{ts,tsx}'],
+    files: ['src/{hooks,components,features,shell}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [

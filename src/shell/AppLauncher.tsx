@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { AppContextProvider, CoreDataProvider } from '@/features/app-data';
+import { AppContextProvider } from '@/hooks/AppContextProvider';
+import { CoreDataProvider } from '@/hooks/CoreDataProvider';
 import { useServices } from '@/services/ServicesContext';
 import { launchWithDiagnostics } from '@/use-cases/diagnostics/launchWithDiagnostics';
 

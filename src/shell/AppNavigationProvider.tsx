@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { useAppContext } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { type AppNavigation, AppNavigationContext } from '@/ui/navigation/AppNavigation';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 

@@ -3,7 +3,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { type FallbackProps, ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
 
-import { useAppContext } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { useServices } from '@/services/ServicesContext';
 import { createBackupFile, sendBackupFile } from '@/use-cases/backup/exportBackup';
 

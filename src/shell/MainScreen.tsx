@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppContext } from '@/features/app-data';
 import { NotePane } from '@/features/note';
 import { RevisionBanner } from '@/features/revision';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { useBackHandler } from '@/ui/useBackHandler';
 import { useWindowLayout } from '@/ui/useWindowLayout';

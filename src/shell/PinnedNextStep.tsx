@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSettings } from '@/features/app-data';
-import { useNoteNavigation } from '@/features/note-navigation';
 import { NextStepPanel } from '@/features/planning';
+import { useSettings } from '@/hooks/CoreDataProvider';
+import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { screenStyles } from '@/ui/Screen';

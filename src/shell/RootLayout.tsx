@@ -7,8 +7,8 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useSettings } from '@/features/app-data';
-import { useActiveAppearance } from '@/features/plus';
+import { useSettings } from '@/hooks/CoreDataProvider';
+import { useActiveAppearance } from '@/hooks/useActiveAppearance';
 import { useServices } from '@/services/ServicesContext';
 import { COLOR_THEMES } from '@/theme/colorThemes';
 import { SheetProvider } from '@/ui/SheetProvider';

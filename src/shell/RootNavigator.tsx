@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { useSettings } from '@/features/app-data';
 import { WelcomeScreen } from '@/features/onboarding';
+import { useSettings } from '@/hooks/CoreDataProvider';
 
 import { ROOT_SCREENS } from './features';
 import { MainScreen } from './MainScreen';

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useStore } from 'zustand';
 
-import { useAppContext, useSettings } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
+import { useSettings } from '@/hooks/CoreDataProvider';
 import { SPACING } from '@/theme/layout';
 import { useToastClearance } from '@/ui/ToastClearance';
 import { useWindowLayout } from '@/ui/useWindowLayout';

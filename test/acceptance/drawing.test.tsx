@@ -11,7 +11,7 @@ import { renderAppWithEditor } from '../support/renderAppWithEditor';
 
 // The hook updates a store in an effect, where the act() that renderAppWithEditor adds is invalid.
 // Skia paints nothing under Jest, so test/e2e/drawing.spec.ts checks the tiles.
-jest.mock('@/features/drawing/canvas/useInkTiles', () => ({ useInkTiles: () => [] }));
+jest.mock('@/features/drawing/components/canvas/useInkTiles', () => ({ useInkTiles: () => [] }));
 
 async function renderAndPressPad(seedState) {
   const app = await renderAppWithEditor({

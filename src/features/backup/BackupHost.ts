@@ -1,7 +1,8 @@
 import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
 import { useEffect } from 'react';
 
-import { useAction, useAppContext } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
+import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
@@ -10,7 +11,7 @@ import { getLaunchCloudRestoreProblem } from '@/use-cases/backup/cloudRestorePro
 import { cleanUpRestoreFiles } from '@/use-cases/backup/restoreFiles';
 import { takeCloudBackupWarning } from '@/use-cases/backup/takeCloudBackupWarning';
 
-import { describeCloudBackupProblem } from './backupText';
+import { describeCloudBackupProblem } from './components/backupText';
 
 export function BackupHost(): null {
   const context = useAppContext();

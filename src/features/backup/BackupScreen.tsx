@@ -2,7 +2,8 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
 import { formatByteCount } from '@/domain/text/fileText';
-import { useAction, useSettings } from '@/features/app-data';
+import { useSettings } from '@/hooks/CoreDataProvider';
+import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Footnote } from '@/ui/Footnote';
@@ -21,13 +22,13 @@ import {
 import { revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
 import type { ListedRestorePoint } from '@/use-cases/backup/restorePoints';
 
-import { CloudBackupSection } from './CloudBackupSection';
-import { ExportCard } from './ExportCard';
-import { FailureBanner } from './FailureBanner';
-import { RestorePointsSection } from './RestorePointsSection';
-import { RestoreProgressScreen } from './RestoreProgressScreen';
-import { RestoreSection } from './RestoreSection';
-import { useProgressAction } from './useProgressAction';
+import { CloudBackupSection } from './components/CloudBackupSection';
+import { ExportCard } from './components/ExportCard';
+import { FailureBanner } from './components/FailureBanner';
+import { RestorePointsSection } from './components/RestorePointsSection';
+import { RestoreProgressScreen } from './components/RestoreProgressScreen';
+import { RestoreSection } from './components/RestoreSection';
+import { useProgressAction } from './hooks/useProgressAction';
 
 export function BackupScreen(): ReactElement {
   const { lastBackupAt } = useSettings();

@@ -2,7 +2,7 @@ import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useEffect } from 'react';
 
 import type { Omissions } from '@/domain/backup/omissions';
-import { useAction } from '@/features/app-data';
+import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -13,7 +13,7 @@ import { Section } from '@/ui/Section';
 import { TopBar } from '@/ui/TopBar';
 import { acknowledgeCloudRestore } from '@/use-cases/backup/cloudRestoreProblem';
 
-import { ContentsGrid } from './ContentsGrid';
+import { ContentsGrid } from './components/ContentsGrid';
 
 export function PartialCloudRestoreScreen({ omissions }: { omissions: Omissions }): ReactElement {
   const { goBack, navigateTo } = useAppNavigation();

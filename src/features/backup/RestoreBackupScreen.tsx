@@ -11,10 +11,10 @@ import { TopBar } from '@/ui/TopBar';
 import { pickBackup } from '@/use-cases/backup/pickBackup';
 import { restoreBackup } from '@/use-cases/backup/restoreBackup';
 
-import { RestoreConfirmationScreen } from './RestoreConfirmationScreen';
-import { RestorePointsSection } from './RestorePointsSection';
-import { RestoreProgressScreen } from './RestoreProgressScreen';
-import { useStagedBackup } from './useStagedBackup';
+import { RestoreConfirmationScreen } from './components/RestoreConfirmationScreen';
+import { RestorePointsSection } from './components/RestorePointsSection';
+import { RestoreProgressScreen } from './components/RestoreProgressScreen';
+import { useStagedBackup } from './hooks/useStagedBackup';
 
 export function RestoreBackupScreen(): ReactElement {
   const { backup, run, isPending, fraction, errorMessage, failureReason } =

@@ -3,7 +3,7 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
-import { useAction } from '@/features/app-data';
+import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
@@ -19,9 +19,9 @@ import {
   stageUnreadableCloudBackup,
 } from '@/use-cases/backup/cloudRestoreProblem';
 
-import { FailureBanner } from './FailureBanner';
-import { RestoreConfirmationScreen } from './RestoreConfirmationScreen';
-import { useStagedBackup } from './useStagedBackup';
+import { FailureBanner } from './components/FailureBanner';
+import { RestoreConfirmationScreen } from './components/RestoreConfirmationScreen';
+import { useStagedBackup } from './hooks/useStagedBackup';
 
 export function UnreadableCloudBackupScreen(): ReactElement {
   const { goBack, navigateTo } = useAppNavigation();

@@ -20,5 +20,5 @@ export const backupFeature: FeatureDefinition = {
     CloudRestoreProblem: CloudRestoreProblemScreen,
     RestoreBackup: RestoreBackupScreen,
   },
-  Host: BackupHost,
+  hosts: [BackupHost],
 };

@@ -8,8 +8,8 @@ import { useStore } from 'zustand';
 import { EmptyState } from '@/ui/EmptyState';
 import type { DrawingSession } from '@/use-cases/drawing/DrawingSession';
 
-import { LoadedDrawing } from './LoadedDrawing';
-import type { Size } from './useViewport';
+import { LoadedDrawing } from './components/LoadedDrawing';
+import type { Size } from './hooks/useViewport';
 
 /** The drawing side of a note. It fills its parent. */
 export function DrawingPad({ session }: { session: DrawingSession }): ReactElement {

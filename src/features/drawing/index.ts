@@ -1,2 +1,2 @@
-export { DrawingHistoryButtons } from './DrawingHistoryButtons';
+export { DrawingHistoryButtons } from './components/DrawingHistoryButtons';
 export { DrawingPad } from './DrawingPad';

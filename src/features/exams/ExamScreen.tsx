@@ -6,10 +6,13 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useExamActions } from '@/components/exams/useExamActions';
+import { ExamTodosSection } from '@/components/todo-list/TodoSections';
 import { isExamOver } from '@/domain/exams/exam';
-import { useEntitlement } from '@/features/plus';
-import { NextRevision, RevisionTopicsSection } from '@/features/revision';
-import { ExamTodosSection } from '@/features/todos';
+import { NextRevision } from '@/features/revision';
+import { RevisionTopicsSection } from '@/features/revision';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useExams } from '@/hooks/useExams';
 import { SPACING } from '@/theme/layout';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -22,9 +25,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 
-import { ExamHeader } from './ExamHeader';
-import { useExamActions } from './useExamActions';
-import { useExams } from './useExams';
+import { ExamHeader } from './components/ExamHeader';
 
 export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null {
   const { examId } = route.params;

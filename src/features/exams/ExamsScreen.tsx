@@ -6,10 +6,15 @@ import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { MoveNotices, OfferBanner } from '@/components/exams/AssessmentBanners';
+import { ExamButton } from '@/components/exams/ExamButton';
+import { ExamRow } from '@/components/exams/ExamRow';
+import { type ExamActions, useExamActions } from '@/components/exams/useExamActions';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { countDaysToExam, type Exam, formatDaysToExam, isExamOver } from '@/domain/exams/exam';
 import { selectInterleavedExams } from '@/domain/revision/revisionQueue';
-import { ReminderBanner } from '@/features/reminder-status';
 import { NextRevision } from '@/features/revision';
+import { useExams } from '@/hooks/useExams';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -20,12 +25,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
 import { useNow } from '@/ui/TimeProvider';
 
-import { ExamButton } from './ExamButton';
-import { ExamHeader } from './ExamHeader';
-import { ExamRow } from './ExamRow';
-import { MoveNotices, OfferBanner } from './import/AssessmentBanners';
-import { type ExamActions, useExamActions } from './useExamActions';
-import { useExams } from './useExams';
+import { ExamHeader } from './components/ExamHeader';
 
 function formatOverline(nextExam: Exam | undefined, now: Date): string {
   if (!nextExam) return 'Nothing coming up';

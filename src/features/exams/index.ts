@@ -1,14 +1,11 @@
 import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
+import { AssessmentSyncHost } from './AssessmentSyncHost';
 import { ExamScreen } from './ExamScreen';
 import { ExamsScreen } from './ExamsScreen';
-import { AssessmentSyncHost } from './import/AssessmentSyncHost';
-import { ImportSourceScreen } from './import/ImportSourceScreen';
-import { AssessmentOffersScreen, ImportReviewScreen } from './import/ReviewScreens';
-
-export { ModuleExamsSection, UpcomingExamsSection } from './ExamSections';
-export { MoveNotices, OfferBanner } from './import/AssessmentBanners';
+import { ImportSourceScreen } from './ImportSourceScreen';
+import { ImportReviewScreen, AssessmentOffersScreen } from './ReviewScreens';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
@@ -27,5 +24,5 @@ export const examsFeature: FeatureDefinition = {
     ExamImportReview: ImportReviewScreen,
     AssessmentOffers: AssessmentOffersScreen,
   },
-  Host: AssessmentSyncHost,
+  hosts: [AssessmentSyncHost],
 };

@@ -8,20 +8,20 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppContext } from '@/features/app-data';
 import { DrawingPad } from '@/features/drawing';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 
-import { EditorWebView } from './editor/EditorWebView';
-import { useEditorPage } from './editor/useEditorPage';
-import { LoadedNote } from './LoadedNote';
-import { NoteTopBar, type NoteTopBarProps } from './NoteTopBar';
-import { createPane, type Pane, PaneContext } from './PaneContext';
-import { SaveFailureBanner } from './SaveFailureBanner';
-import { Toolbar } from './toolbar/Toolbar';
-import { useUnsavedNoteToast } from './useUnsavedNoteToast';
+import { EditorWebView } from './components/EditorWebView';
+import { LoadedNote } from './components/LoadedNote';
+import { NoteTopBar, type NoteTopBarProps } from './components/NoteTopBar';
+import { SaveFailureBanner } from './components/SaveFailureBanner';
+import { Toolbar } from './components/toolbar/Toolbar';
+import { createPane, type Pane, PaneContext } from './hooks/PaneContext';
+import { useEditorPage } from './hooks/useEditorPage';
+import { useUnsavedNoteToast } from './hooks/useUnsavedNoteToast';
 
 interface NotePaneProps extends NoteTopBarProps {
   /** Shown between the top bar and the note. */

@@ -1,14 +1,15 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
 
+import { TermDatesFields } from '@/components/terms/TermDatesFields';
+import { UniversityCard } from '@/components/terms/UniversityCard';
 import { createCalendarProfile } from '@/domain/calendar/calendarProfile';
 import { getDefaultTermName } from '@/domain/calendar/deriveTerms';
 import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/calendar/editTerms';
 import { matchCalendarSystem } from '@/domain/calendar/matchCalendarSystem';
 import { alignTerm, type Term } from '@/domain/calendar/term';
 import { createManualDraft, validateModuleTexts } from '@/domain/setup/manualSetup';
-import { useAction } from '@/features/app-data';
-import { TermDatesFields, UniversityCard } from '@/features/timetable-settings';
+import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';

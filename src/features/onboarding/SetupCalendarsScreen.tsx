@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CalendarPicker } from '@/features/timetable-settings';
+import { CalendarPicker } from '@/components/calendars/CalendarPicker';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
-import { SetupAlternatives } from './SetupAlternatives';
+import { SetupAlternatives } from './components/SetupAlternatives';
 
 export function SetupCalendarsScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();

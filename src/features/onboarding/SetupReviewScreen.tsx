@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { getUserMessage } from '@/domain/UserFacingError';
-import { useAppContext } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import type { PickedFile } from '@/services/FilePicker';
 import { EmptyState } from '@/ui/EmptyState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -22,9 +22,9 @@ import {
   readFileSnapshot,
 } from '@/use-cases/timetable/readTimetable';
 
-import { ReadingState } from './ReadingState';
-import { SetupAlternatives } from './SetupAlternatives';
-import { SetupReview } from './SetupReview';
+import { ReadingState } from './components/ReadingState';
+import { SetupAlternatives } from './components/SetupAlternatives';
+import { SetupReview } from './components/SetupReview';
 
 export type SetupSource = { calendars: DeviceCalendar[] } | { file: PickedFile };
 

@@ -2,7 +2,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAction } from '@/features/app-data';
+import { useAction } from '@/hooks/useAction';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { IconTile } from '@/ui/IconTile';
@@ -11,7 +11,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-import { WelcomeIllustration } from './WelcomeIllustration';
+import { WelcomeIllustration } from './components/WelcomeIllustration';
 
 const MIN_STACKED_BUTTONS_HEIGHT = 700;
 

@@ -2,15 +2,16 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { getTodo, TODO_TABLES } from '@/database/todos';
 import { getSourceText } from '@/domain/planning/briefForm';
-import { useAction, useDatabaseQuery } from '@/features/app-data';
+import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 import { type PlanProposal, proposePlan } from '@/use-cases/planning/proposePlan';
 
-import { BriefForm } from './brief/BriefForm';
-import { useBriefForm } from './brief/useBriefForm';
-import { ProposalEditor } from './ProposalEditor';
+import { BriefForm } from './components/brief/BriefForm';
+import { ProposalEditor } from './components/ProposalEditor';
+import { useBriefForm } from './hooks/useBriefForm';
 
 /** "Break it down": the form, then the proposal. Accepting replaces this screen with the plan. */
 export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactElement {

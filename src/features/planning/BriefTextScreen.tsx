@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBriefText } from '@/database/plans';
 import { type DisplayBlock, listDisplayBlocks } from '@/domain/planning/parsing/listDisplayBlocks';
-import { useDatabaseQuery } from '@/features/app-data';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen, screenStyles } from '@/ui/Screen';

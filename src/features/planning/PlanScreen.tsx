@@ -8,8 +8,10 @@ import { findPlan } from '@/database/plans';
 import { PLAN_TABLES } from '@/database/planSteps';
 import type { Plan } from '@/domain/planning/plan';
 import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
-import { useAction, useDatabaseQuery, useWeeks } from '@/features/app-data';
-import { useEntitlement } from '@/features/plus';
+import { useWeeks } from '@/hooks/CoreDataProvider';
+import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useEntitlement } from '@/hooks/useEntitlement';
 import { SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
 import { Footnote } from '@/ui/Footnote';
@@ -21,13 +23,13 @@ import { TopBar } from '@/ui/TopBar';
 import { editPlanSteps, reschedulePlan } from '@/use-cases/planning/editPlan';
 import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
 
-import { HolidaySwitch } from './HolidaySwitch';
-import { PlanDeadlineSheet } from './PlanDeadlineSheet';
-import { PlanHeader } from './PlanHeader';
-import { PlanMenuButton } from './PlanMenuButton';
-import { PlanProgressBar } from './PlanProgressBar';
-import { ScheduleBanner } from './ScheduleBanner';
-import { StepList } from './steps/StepList';
+import { HolidaySwitch } from './components/HolidaySwitch';
+import { PlanDeadlineSheet } from './components/PlanDeadlineSheet';
+import { PlanHeader } from './components/PlanHeader';
+import { PlanMenuButton } from './components/PlanMenuButton';
+import { PlanProgressBar } from './components/PlanProgressBar';
+import { ScheduleBanner } from './components/ScheduleBanner';
+import { StepList } from './components/steps/StepList';
 
 function PlanDetails({ plan }: { plan: Plan }): ReactElement {
   const { id: planId, steps, dueDate, includesHolidays } = plan;

@@ -4,14 +4,13 @@ import { BriefInputScreen } from './BriefInputScreen';
 import { BriefTextScreen } from './BriefTextScreen';
 import { PlanScreen } from './PlanScreen';
 
-export { NextStepPanel } from './NextStepPanel';
-export { usePlanNavigation } from './usePlanNavigation';
+export { NextStepPanel } from './components/NextStepPanel';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
-    BriefInput: { todoId?: string };
     BriefText: { planId: string };
     Plan: { planId: string };
+    BriefInput: { todoId?: string };
   }
 }
 

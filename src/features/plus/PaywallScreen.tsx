@@ -13,10 +13,10 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
-import { PaywallFooter } from './PaywallFooter';
-import { PlanOption } from './PlanOption';
-import { PlusBenefits } from './PlusBenefits';
-import { type Paywall, usePaywall } from './usePaywall';
+import { PaywallFooter } from './components/PaywallFooter';
+import { PlanOption } from './components/PlanOption';
+import { PlusBenefits } from './components/PlusBenefits';
+import { type Paywall, usePaywall } from './hooks/usePaywall';
 
 function PlanList({ paywall }: { paywall: Paywall }): ReactElement {
   const { offers, isLoading, reloadOffers, selectedOffer, selectPlan } = paywall;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAppContext } from '@/features/app-data';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { refreshEntitlements } from '@/use-cases/purchases/refreshEntitlements';
 

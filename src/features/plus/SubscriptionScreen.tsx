@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
 import { PLAN_NAMES } from '@/domain/entitlement/planText';
-import { useAction } from '@/features/app-data';
+import { useAction } from '@/hooks/useAction';
+import { useActiveEntitlement, useAllEntitlements, useEntitlement } from '@/hooks/useEntitlement';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -20,9 +21,8 @@ import { Text } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 
-import { PlusBenefits } from './PlusBenefits';
-import { useActiveEntitlement, useAllEntitlements, useEntitlement } from './useEntitlement';
-import { useRestorePurchases } from './useRestorePurchases';
+import { PlusBenefits } from './components/PlusBenefits';
+import { useRestorePurchases } from './hooks/useRestorePurchases';
 
 function useStatusText(entitlement: Entitlement | undefined): string {
   const now = useNow();

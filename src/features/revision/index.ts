@@ -1,3 +1,3 @@
-export { NextRevision } from './NextRevision';
-export { RevisionBanner } from './RevisionBanner';
-export { RevisionTopicsSection } from './RevisionTopicsSection';
+export { NextRevision } from './components/NextRevision';
+export { RevisionBanner } from './components/RevisionBanner';
+export { RevisionTopicsSection } from './components/RevisionTopicsSection';

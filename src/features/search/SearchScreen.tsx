@@ -12,8 +12,8 @@ import { Screen, screenStyles } from '@/ui/Screen';
 import { ScrollBody } from '@/ui/ScrollScreen';
 import { SearchField } from '@/ui/SearchField';
 
-import { ModuleFilter } from './ModuleFilter';
-import { SearchResults } from './SearchResults';
+import { ModuleFilter } from './components/ModuleFilter';
+import { SearchResults } from './components/SearchResults';
 
 export function SearchScreen(): ReactElement {
   const { goBack } = useAppNavigation();

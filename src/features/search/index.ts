@@ -8,4 +8,6 @@ declare module '@/ui/navigation/routes' {
   }
 }
 
-export const searchFeature: FeatureDefinition = { browsingScreens: { Search: SearchScreen } };
+export const searchFeature: FeatureDefinition = {
+  browsingScreens: { Search: SearchScreen },
+};

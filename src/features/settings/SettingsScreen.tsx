@@ -11,8 +11,9 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
-import { useSettings, useUpdateSettings } from '@/features/app-data';
-import { useEntitlement } from '@/features/plus';
+import { useSettings } from '@/hooks/CoreDataProvider';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { FONTS } from '@/theme/typography';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -23,7 +24,7 @@ import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Tag } from '@/ui/Tag';
 
-import { useSettingsSummary } from './useSettingsSummary';
+import { useSettingsSummary } from './hooks/useSettingsSummary';
 
 export function SettingsScreen(): ReactElement {
   const { fontId, isRecallEnabled } = useSettings();

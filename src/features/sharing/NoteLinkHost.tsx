@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { isNoteLink } from '@/domain/share-link/isNoteLink';
-import { useSettings } from '@/features/app-data';
+import { useSettings } from '@/hooks/CoreDataProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 

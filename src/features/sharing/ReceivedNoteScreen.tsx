@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
 
-import { ReceivedNote } from './ReceivedNote';
+import { ReceivedNote } from './components/ReceivedNote';
 
 function tryParseNoteLink(url: string): { note: LinkedNote } | { errorMessage: string } {
   try {

@@ -2,9 +2,11 @@ import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { NoteLinkHost } from './NoteLinkHost';
 import { ReceivedNoteScreen } from './ReceivedNoteScreen';
+import { ShareIntakeHost } from './ShareIntakeHost';
 
-export { ExportModuleSheet } from './ExportModuleSheet';
-export { ShareNoteSheet } from './ShareNoteSheet';
+export { ExportModuleSheet } from './components/ExportModuleSheet';
+export { PendingSharesBanner } from './components/PendingSharesBanner';
+export { ShareNoteSheet } from './components/ShareNoteSheet';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
@@ -14,5 +16,5 @@ declare module '@/ui/navigation/routes' {
 
 export const sharingFeature: FeatureDefinition = {
   rootScreens: { ReceivedNote: ReceivedNoteScreen },
-  Host: NoteLinkHost,
+  hosts: [ShareIntakeHost, NoteLinkHost],
 };

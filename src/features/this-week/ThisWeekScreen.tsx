@@ -1,12 +1,15 @@
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 
+import { MoveNotices, OfferBanner } from '@/components/exams/AssessmentBanners';
+import { UpcomingExamsSection } from '@/components/exams/ExamSections';
+import { DueTodosSection } from '@/components/todo-list/TodoSections';
+import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
 import { getWeekEndDate } from '@/domain/calendar/week';
 import { formatCount } from '@/domain/text/formatText';
-import { useSettings } from '@/features/app-data';
-import { MoveNotices, OfferBanner, UpcomingExamsSection } from '@/features/exams';
 import { NextStepPanel } from '@/features/planning';
-import { DueTodosSection } from '@/features/todos';
+import { useSettings } from '@/hooks/CoreDataProvider';
+import { useWeekSelection } from '@/hooks/useWeekSelection';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -15,13 +18,11 @@ import { Section } from '@/ui/Section';
 import { useToday } from '@/ui/TimeProvider';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-import { ClassCard } from './ClassCard';
-import { ModuleGrid } from './ModuleGrid';
-import { NoTeachingState } from './NoTeachingState';
-import { useWeekSelection } from './useWeekSelection';
-import { WeekBanners } from './WeekBanners';
-import { WeekHeader } from './WeekHeader';
-import { WeekSwipeArea } from './WeekSwipeArea';
+import { ClassCard } from './components/ClassCard';
+import { ModuleGrid } from './components/ModuleGrid';
+import { NoTeachingState } from './components/NoTeachingState';
+import { WeekBanners } from './components/WeekBanners';
+import { WeekHeader } from './components/WeekHeader';
 
 export function ThisWeekScreen(): ReactElement | null {
   const selection = useWeekSelection();

@@ -3,8 +3,10 @@ import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useMemo } from 'react';
 
+import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { filterTodoItems, groupByCompletionDate } from '@/domain/todos/groupTodos';
+import { useAllTodoItems } from '@/hooks/useTodoItems';
 import { EmptyState } from '@/ui/EmptyState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -13,9 +15,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 
-import { TodoSectionList } from './list/TodoSectionList';
-import { useFilterLabel } from './useFilterLabel';
-import { useAllTodoItems } from './useTodoItems';
+import { useFilterLabel } from './hooks/useFilterLabel';
 
 export function CompletedTodosScreen({ route }: ScreenProps<'CompletedTodos'>): ReactElement {
   const filter = route.params;

@@ -4,14 +4,16 @@ import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
+import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
+import { type TodoSection, TodoSectionList } from '@/components/todo-list/TodoSectionList';
 import {
   EMPTY_TODO_FILTER,
   formatRemainingCount,
   type TodoGroupId,
 } from '@/domain/todos/groupTodos';
-import { usePlanNavigation } from '@/features/planning';
-import { useEntitlement } from '@/features/plus';
-import { ReminderBanner } from '@/features/reminder-status';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { usePlanNavigation } from '@/hooks/usePlanNavigation';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -20,12 +22,10 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Tag } from '@/ui/Tag';
 
-import { TodoEditorSheet } from './editor/TodoEditorSheet';
-import { type TodoSection, TodoSectionList } from './list/TodoSectionList';
-import { TodoFilterSheet } from './TodoFilterSheet';
-import { TodosEmptyState } from './TodosEmptyState';
-import { useFilterLabel } from './useFilterLabel';
-import { useTodoGroups } from './useTodoGroups';
+import { TodoFilterSheet } from './components/TodoFilterSheet';
+import { TodosEmptyState } from './components/TodosEmptyState';
+import { useFilterLabel } from './hooks/useFilterLabel';
+import { useTodoGroups } from './hooks/useTodoGroups';
 
 const GROUP_HEADERS: Record<TodoGroupId, Pick<TodoSection, 'title' | 'titleColor'>> = {
   overdue: { title: 'Overdue', titleColor: 'danger' },

@@ -2,6 +2,7 @@ import type { TodoFilter } from '@/domain/todos/groupTodos';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { CompletedTodosScreen } from './CompletedTodosScreen';
+import { RemindersHost } from './RemindersHost';
 import { TodosScreen } from './TodosScreen';
 
 declare module '@/ui/navigation/routes' {
@@ -10,13 +11,8 @@ declare module '@/ui/navigation/routes' {
   }
 }
 
-export { TodoEditorSheet } from './editor/TodoEditorSheet';
-export { TodoList } from './list/TodoList';
-export { DueTodosSection, ExamTodosSection, ModuleTodosSection } from './TodoSections';
-export { useMatchingTodos } from './useMatchingTodos';
-export { useNoteTodoTags } from './useNoteTodoTags';
-
 export const todosFeature: FeatureDefinition = {
   tabScreens: { Todos: TodosScreen },
   browsingScreens: { CompletedTodos: CompletedTodosScreen },
+  hosts: [RemindersHost],
 };

@@ -12,5 +12,5 @@ export interface FeatureDefinition {
   /** Pushed over the tabs and the note pane. They are also reachable during onboarding. */
   rootScreens?: ScreenMap;
   /** Mounted once, after the first frame: launch and foreground jobs, listeners and their sheets. */
-  Host?: ComponentType;
+  hosts?: ComponentType[];
 }

@@ -16,7 +16,7 @@ import {
   stageUnreadableCloudBackup,
 } from './cloudRestoreProblem';
 import { refreshCloudBackup } from './refreshCloudBackup';
-import { launchApp } from '../launchApp';
+import { launchApp } from '../launch/launchApp';
 
 let context;
 

@@ -1,5 +1,5 @@
 import { cleanUpRestoreFiles } from '@/use-cases/backup/restoreFiles';
-import { launchApp } from '@/use-cases/launchApp';
+import { launchApp } from '@/use-cases/launch/launchApp';
 import { FakeAppLifecycle } from '@dev/fakes/FakeAppLifecycle';
 
 import { FaultInjector } from './FaultInjector';

@@ -12,7 +12,7 @@ import { refreshCloudBackup } from '@/use-cases/backup/refreshCloudBackup';
 import { restoreBackup, revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
 import { cleanUpRestoreFiles } from '@/use-cases/backup/restoreFiles';
 import { listRestorePoints } from '@/use-cases/backup/restorePoints';
-import { launchApp } from '@/use-cases/launchApp';
+import { launchApp } from '@/use-cases/launch/launchApp';
 
 import { ContentModel } from './ContentModel';
 import { flushNotes } from './noteOperations';

@@ -1,0 +1,158 @@
+import { addDays } from 'date-fns/addDays';
+import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import { type ReactElement, useState } from 'react';
+
+import {
+  createExamTime,
+  type Exam,
+  EXAM_FORMAT_LABELS,
+  EXAM_FORMATS,
+  type ExamInput,
+} from '@/domain/exams/exam';
+import { MAX_EVENT_TEXT_LENGTH } from '@/domain/timetable/calendarEvent';
+import { getTimeOfDay } from '@/domain/todos/deadline';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { useAction } from '@/hooks/useAction';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { DateTimeRow } from '@/ui/DateTimeRow';
+import { FormSheet } from '@/ui/FormSheet';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { useNow } from '@/ui/TimeProvider';
+import { saveExam } from '@/use-cases/exams/saveExam';
+
+import { ExamModuleSheet } from './ExamModuleSheet';
+
+const DEFAULT_DAY_OFFSET = 14;
+const DEFAULT_TIME = { hours: 9, minutes: 30 };
+const FORMAT_OPTIONS = EXAM_FORMATS.map((value) => ({ value, label: EXAM_FORMAT_LABELS[value] }));
+
+type ExamDraft = Omit<ExamInput, 'moduleId'> & { moduleId?: string };
+
+interface ExamEditorSheetProps {
+  /** Omitted for a new exam. */
+  exam?: Exam;
+  defaultModuleId?: string;
+  onClose: () => void;
+}
+
+function createDraft({ exam, defaultModuleId }: ExamEditorSheetProps, now: Date): ExamDraft {
+  const { startsAt, isAllDay } =
+    exam ?? createExamTime(addDays(now, DEFAULT_DAY_OFFSET), DEFAULT_TIME);
+  return {
+    moduleId: exam?.module.id ?? defaultModuleId,
+    startsAt,
+    isAllDay,
+    format: exam?.format ?? 'essay',
+    location: exam?.location ?? null,
+  };
+}
+
+export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
+  const { exam, onClose } = props;
+  const now = useNow();
+  const [initialDraft] = useState(() => createDraft(props, now));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isPickingModule, setIsPickingModule] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const module = useModules().find(({ id }) => id === draft.moduleId);
+  const saveAction = useAction(saveExam, { onSuccess: onClose });
+  const time = draft.isAllDay ? null : getTimeOfDay(draft.startsAt);
+
+  const changeDraft = (changes: Partial<ExamDraft>): void => setDraft({ ...draft, ...changes });
+
+  function selectModule({ id }: { id: string }): void {
+    changeDraft({ moduleId: id });
+    setIsPickingModule(false);
+  }
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if (module) saveAction.run({ ...draft, moduleId: module.id }, exam?.id);
+  }
+
+  const moduleError = hasSubmitted && !module && (
+    <Text role="alert" variant="caption" color="danger">
+      Choose this exam’s module.
+    </Text>
+  );
+
+  return (
+    <>
+      <FormSheet
+        title={exam ? 'Edit exam' : 'New exam'}
+        hasUnsavedChanges={draft !== initialDraft}
+        onClose={onClose}
+      >
+        <ChipGroup
+          accessibilityLabel="Format"
+          options={FORMAT_OPTIONS}
+          selectedValue={draft.format}
+          onSelect={(format) => changeDraft({ format })}
+        />
+        <ListGroup>
+          <ListRow
+            icon={BookOpenIcon}
+            tone={module?.color}
+            title="Module"
+            subtitle={moduleError}
+            value={module?.title ?? 'Choose'}
+            onPress={() => setIsPickingModule(true)}
+          />
+          <DateTimeRow
+            mode="date"
+            icon={CalendarIcon}
+            title="Date"
+            value={draft.startsAt}
+            onChange={(day) => changeDraft(createExamTime(day, time))}
+          />
+          <SwitchRow
+            icon={AlarmClockIcon}
+            title="At a set time"
+            isOn={!draft.isAllDay}
+            onChange={(isOn) =>
+              changeDraft(createExamTime(draft.startsAt, isOn ? DEFAULT_TIME : null))
+            }
+          />
+          {!draft.isAllDay && (
+            <DateTimeRow
+              mode="time"
+              icon={ClockIcon}
+              title="Time"
+              value={draft.startsAt}
+              onChange={(value) => changeDraft(createExamTime(draft.startsAt, getTimeOfDay(value)))}
+            />
+          )}
+        </ListGroup>
+        <TextField
+          label="Location (optional)"
+          placeholder="Room and seat"
+          value={draft.location ?? ''}
+          maxLength={MAX_EVENT_TEXT_LENGTH}
+          autoCapitalize="words"
+          returnKeyType="done"
+          onChangeText={(location) => changeDraft({ location })}
+        />
+        <Button
+          label={exam ? 'Save' : 'Add exam'}
+          isLoading={saveAction.isPending}
+          onPress={submitForm}
+        />
+      </FormSheet>
+      {isPickingModule && (
+        <ExamModuleSheet
+          selectedModuleId={draft.moduleId}
+          onSelect={selectModule}
+          onClose={() => setIsPickingModule(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { NotePicture } from '@/database/assets';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import type { Asset } from '@/domain/notes/asset';
+import { joinDetails } from '@/domain/text/formatText';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { SPACING } from '@/theme/layout';
+import { Grid } from '@/ui/Grid';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { Thumbnail } from './Thumbnail';
+
+interface PictureGridProps {
+  pictures: NotePicture[];
+  onSelect: (asset: Asset) => void;
+}
+
+function PictureTile({
+  picture,
+  onPress,
+}: {
+  picture: NotePicture;
+  onPress: () => void;
+}): ReactElement {
+  const week = useWeeks().find(({ id }) => id === picture.weekId);
+  const module = useModules().find(({ id }) => id === picture.moduleId);
+  const [isMissing, setIsMissing] = useState(false);
+  const weekTitle = week && formatWeekTitle(week);
+
+  return (
+    <Touchable
+      accessibilityLabel={`Picture from ${joinDetails([module?.title, weekTitle])}`}
+      disabled={isMissing}
+      style={styles.tile}
+      onPress={onPress}
+    >
+      <Thumbnail path={isMissing ? null : picture.path} onError={() => setIsMissing(true)} />
+      <Text
+        variant="tag"
+        weight={500}
+        color="secondaryText"
+        numberOfLines={2}
+        style={styles.caption}
+      >
+        {weekTitle}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PictureGrid({ pictures, onSelect }: PictureGridProps): ReactElement {
+  return (
+    <Grid columnCount={3} gap={SPACING.sm}>
+      {pictures.map((picture) => (
+        <PictureTile key={picture.id} picture={picture} onPress={() => onSelect(picture)} />
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  caption: { paddingHorizontal: 2 },
+});

@@ -1,0 +1,87 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import CameraIcon from 'lucide-react-native/icons/camera';
+import ImagesIcon from 'lucide-react-native/icons/images';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { listNotePictures, NOTE_PICTURE_TABLES } from '@/database/assets';
+import { groupByKey } from '@/domain/collections';
+import { getModuleShortName } from '@/domain/modules/module';
+import type { Asset } from '@/domain/notes/asset';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { EmptyState } from '@/ui/EmptyState';
+import { Sheet } from '@/ui/Sheet';
+
+import { PictureGrid } from './PictureGrid';
+
+/** A sheet does not recycle its rows, so thumbnails are decoded a page at a time. */
+const PAGE_SIZE = 30;
+
+interface PicturePickerSheetProps {
+  /** The module whose pictures are shown first, if it has any. */
+  moduleId: string;
+  onSelect: (asset: Asset) => void;
+  onClose: () => void;
+  /** Shown above the pictures. */
+  children?: ReactNode;
+}
+
+/** "Reuse picture": the pictures in the student's notes and drawings, latest week first. */
+export function PicturePickerSheet({
+  moduleId,
+  onSelect,
+  onClose,
+  children,
+}: PicturePickerSheetProps): ReactElement | null {
+  const modules = useModules();
+  const allPictures = useDatabaseQuery({
+    key: ['notePictures'],
+    tables: NOTE_PICTURE_TABLES,
+    read: ({ database }) => listNotePictures(database),
+  });
+  const [selectedModuleId, setSelectedModuleId] = useState<string | null>(moduleId);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (!allPictures) return null;
+
+  const picturesByModuleId = groupByKey(allPictures, (picture): string | null => picture.moduleId);
+  const modulePictures = picturesByModuleId.get(selectedModuleId);
+  const usagesByAssetId = groupByKey(modulePictures ?? allPictures, ({ id }) => id);
+  const pictures = [...usagesByAssetId.values()].map(([latestUsage]) => latestUsage);
+  const moduleOptions = modules
+    .filter(({ id }) => picturesByModuleId.has(id))
+    .map((module) => ({ value: module.id, label: getModuleShortName(module) }));
+
+  return (
+    <Sheet title="Reuse picture" onClose={onClose}>
+      {children}
+      {moduleOptions.length > 1 && (
+        <ChipGroup
+          isScrollable
+          accessibilityLabel="Module"
+          options={[{ value: null, label: 'All' }, ...moduleOptions]}
+          selectedValue={modulePictures ? selectedModuleId : null}
+          onSelect={setSelectedModuleId}
+        />
+      )}
+      {pictures.length === 0 ? (
+        <EmptyState
+          icons={[CameraIcon, ImagesIcon, CalendarIcon]}
+          title="No pictures yet"
+          message="Pictures you add to any note appear here, ready for later weeks."
+          action={{ label: 'Back to note', onPress: onClose }}
+        />
+      ) : (
+        <PictureGrid pictures={pictures.slice(0, visibleCount)} onSelect={onSelect} />
+      )}
+      {pictures.length > visibleCount && (
+        <Button
+          variant="tinted"
+          label="Show earlier pictures"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,117 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+
+import { getCalendarCatalog } from '@/domain/calendar/calendarCatalog';
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import type { WeekNumbering } from '@/domain/calendar/weekNumbering';
+import { Button } from '@/ui/Button';
+import { ChipGroup, type SelectionProps } from '@/ui/ChipGroup';
+import { FormSheet } from '@/ui/FormSheet';
+import { LabeledField } from '@/ui/LabeledField';
+import { ListGroup } from '@/ui/ListGroup';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+type Options<Field extends keyof WeekNumbering> = SelectionProps<WeekNumbering[Field]>['options'];
+
+const WEEKDAY_OPTIONS: Options<'firstWeekday'> = [
+  { value: 0, label: 'Sun' },
+  { value: 1, label: 'Mon' },
+  { value: 2, label: 'Tue' },
+  { value: 3, label: 'Wed' },
+  { value: 4, label: 'Thu' },
+  { value: 5, label: 'Fri' },
+  { value: 6, label: 'Sat' },
+];
+
+const LABEL_STYLE_OPTIONS: Options<'labelStyle'> = [
+  { value: 'cardinal', label: 'Week 3' },
+  { value: 'ordinal', label: '3rd week' },
+  { value: 'termAndWeek', label: 'Week 1.3' },
+  { value: 'iso', label: 'Week of the year' },
+];
+
+const BREAK_OPTIONS: Options<'numberedBreaks'> = [
+  { value: 'none', label: 'None' },
+  { value: 'singleWeek', label: 'One-week breaks' },
+  { value: 'all', label: 'All' },
+];
+
+interface NumberingSheetProps {
+  profile: CalendarProfile;
+  onSave: (profile: CalendarProfile) => void;
+  onClose: () => void;
+}
+
+export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps): ReactElement {
+  const [editedProfile, setEditedProfile] = useState(profile);
+  const { numbering } = editedProfile;
+  const clinicalOptions = getCalendarCatalog().clinicalPatterns.map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+
+  function changeNumbering(changes: Partial<WeekNumbering>): void {
+    setEditedProfile({ ...editedProfile, numbering: { ...numbering, ...changes } });
+  }
+
+  function saveProfile(): void {
+    onSave(editedProfile);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title="Week numbering"
+      hasUnsavedChanges={editedProfile !== profile}
+      onClose={onClose}
+    >
+      <ChipField
+        isScrollable
+        accessibilityLabel="Weeks start on"
+        options={WEEKDAY_OPTIONS}
+        selectedValue={numbering.firstWeekday}
+        onSelect={(firstWeekday) => changeNumbering({ firstWeekday })}
+      />
+      <ChipField
+        accessibilityLabel="Weeks are called"
+        options={LABEL_STYLE_OPTIONS}
+        selectedValue={numbering.labelStyle}
+        onSelect={(labelStyle) => changeNumbering({ labelStyle })}
+      />
+      {numbering.labelStyle !== 'iso' && (
+        <>
+          <ChipField
+            accessibilityLabel="Breaks that take a number"
+            options={BREAK_OPTIONS}
+            selectedValue={numbering.numberedBreaks}
+            onSelect={(numberedBreaks) => changeNumbering({ numberedBreaks })}
+          />
+          <ListGroup>
+            <SwitchRow
+              title="Keep counting across terms"
+              subtitle="Until the academic year ends"
+              isOn={numbering.isContinuous}
+              onChange={(isContinuous) => changeNumbering({ isContinuous })}
+            />
+          </ListGroup>
+        </>
+      )}
+      <ChipField
+        accessibilityLabel="Longer clinical terms"
+        options={[{ value: null, label: 'Off' }, ...clinicalOptions]}
+        selectedValue={editedProfile.clinicalPatternId}
+        onSelect={(clinicalPatternId) => setEditedProfile({ ...editedProfile, clinicalPatternId })}
+      />
+      <Button label="Save" onPress={saveProfile} />
+    </FormSheet>
+  );
+}
+
+function ChipField<Value extends string | number | null>(
+  props: ComponentProps<typeof ChipGroup<Value>>,
+): ReactElement {
+  return (
+    <LabeledField label={props.accessibilityLabel}>
+      <ChipGroup {...props} />
+    </LabeledField>
+  );
+}

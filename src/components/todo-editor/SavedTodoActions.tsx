@@ -1,0 +1,87 @@
+import CheckIcon from 'lucide-react-native/icons/check';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Todo } from '@/domain/todos/todo';
+import { useAction } from '@/hooks/useAction';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { Icon } from '@/ui/Icon';
+import type { MenuItem } from '@/ui/MenuSheet';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { openNoteById } from '@/use-cases/notes/openNoteById';
+import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
+
+import { useDeleteTodo } from './useDeleteTodo';
+import { usePlanMenuItem } from './usePlanMenuItem';
+
+interface SavedTodoActionsProps {
+  todo: Todo;
+  planId: string | null;
+  /** Saves any edits and closes the editor, then calls `runAction`. */
+  onSave: (runAction: () => void) => void;
+  onClose: () => void;
+}
+
+export function SavedTodoActions({
+  todo,
+  planId,
+  onSave,
+  onClose,
+}: SavedTodoActionsProps): ReactElement {
+  const { id, type, noteId } = todo;
+  const completeAction = useAction(setTodoCompleted);
+  const openNoteAction = useAction(openNoteById);
+  const deleteTodo = useDeleteTodo();
+  const planMenuItem = usePlanMenuItem({ id, type, planId });
+  const isCompleted = todo.completedAt !== null;
+
+  function closeAndDelete(): void {
+    onClose();
+    deleteTodo(id);
+  }
+
+  const actions: (MenuItem | false)[] = [
+    {
+      title: isCompleted ? 'Not done' : 'Mark done',
+      icon: isCompleted ? UndoIcon : CheckIcon,
+      onPress: () => onSave(() => completeAction.run(id, !isCompleted)),
+    },
+    planMenuItem !== null && { ...planMenuItem, onPress: () => onSave(planMenuItem.onPress) },
+    noteId !== null && {
+      title: 'Open note',
+      icon: FileTextIcon,
+      onPress: () => onSave(() => openNoteAction.run(noteId)),
+    },
+    { title: 'Delete', icon: TrashIcon, tone: 'danger', onPress: closeAndDelete },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {actions
+        .filter((action) => action !== false)
+        .map(({ title, icon, tone = 'accent', onPress }) => (
+          <Touchable key={title} accessibilityLabel={title} style={styles.action} onPress={onPress}>
+            <Icon icon={icon} color={tone} size={20} />
+            <Text variant="tag" color={tone}>
+              {title}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACING.sm },
+  action: {
+    minWidth: 64,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});

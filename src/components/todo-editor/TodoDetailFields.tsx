@@ -1,0 +1,87 @@
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import { type ReactElement, useState } from 'react';
+
+import { type Exam, formatExamTime } from '@/domain/exams/exam';
+import { formatFullDeadline } from '@/domain/todos/deadline';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+
+import { DeadlineSheet } from './DeadlineSheet';
+import { ExamPickerSheet } from './ExamPickerSheet';
+import type { TodoForm } from './useTodoForm';
+
+/** The rows for the deadline, module and exam, with the pickers that they open. */
+export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
+  const { input, module, exam } = form;
+  const now = useNow();
+  const formatter = useDateFormatter();
+  const modules = useModules();
+  const [openPicker, setOpenPicker] = useState<'deadline' | 'module' | 'exam' | null>(null);
+  const closePicker = (): void => setOpenPicker(null);
+
+  function selectModule(moduleId: string | null): void {
+    form.setModuleId(moduleId);
+    closePicker();
+  }
+
+  function selectExam(selectedExam: Exam | null): void {
+    form.setExam(selectedExam);
+    closePicker();
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={CalendarIcon}
+          title="Due"
+          value={formatFullDeadline(input, now, formatter) ?? 'No date'}
+          onPress={() => setOpenPicker('deadline')}
+        />
+        {modules.length > 0 && (
+          <ListRow
+            icon={BookOpenIcon}
+            tone={module?.color ?? 'slate'}
+            title="Module"
+            value={module?.title ?? 'None'}
+            onPress={() => setOpenPicker('module')}
+          />
+        )}
+        {input.type === 'revision' && (
+          <ListRow
+            icon={GraduationCapIcon}
+            tone={exam?.module.color ?? 'slate'}
+            title="Exam"
+            value={exam ? formatExamTime(exam, now, formatter) : 'None'}
+            onPress={() => setOpenPicker('exam')}
+          />
+        )}
+      </ListGroup>
+      {openPicker === 'deadline' && (
+        <DeadlineSheet initialDeadline={input} onSubmit={form.setDeadline} onClose={closePicker} />
+      )}
+      {openPicker === 'module' && (
+        <ModulePickerSheet
+          modules={modules}
+          selectedModuleId={input.moduleId}
+          action={{ label: 'No module', onPress: () => selectModule(null) }}
+          onSelect={({ id }) => selectModule(id)}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'exam' && (
+        <ExamPickerSheet
+          exams={form.upcomingExams}
+          selectedExamId={input.examId}
+          onSelect={selectExam}
+          onClose={closePicker}
+        />
+      )}
+    </>
+  );
+}

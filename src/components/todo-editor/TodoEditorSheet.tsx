@@ -1,0 +1,58 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useEffectEvent, useId } from 'react';
+
+import { listExams } from '@/database/exams';
+import { getPlanProgressByTodoId } from '@/database/planSteps';
+import { getTodo } from '@/database/todos';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { showToast } from '@/ui/showToast';
+import { TODO_LIST_TABLES } from '@/use-cases/todos/loadTodoListItems';
+
+import { TodoFormSheet } from './TodoFormSheet';
+import type { TodoDefaults } from './useTodoForm';
+
+interface TodoEditorSheetProps {
+  /** The to-do to edit. Without it, the sheet adds one. */
+  todoId?: string;
+  defaults?: TodoDefaults;
+  /** Called before `onClose`. */
+  onSaved?: (todoId: string) => void;
+  onClose: () => void;
+}
+
+export function TodoEditorSheet({
+  todoId,
+  defaults = {},
+  onSaved,
+  onClose,
+}: TodoEditorSheetProps): ReactElement | null {
+  const data = useDatabaseQuery({
+    // The form copies the to-do once, so it must not start from an earlier opening's cached data.
+    key: ['todoEditor', todoId, useId()],
+    tables: TODO_LIST_TABLES,
+    read: async ({ database }) => {
+      const todo = todoId === undefined ? null : await getTodo(database, todoId);
+      const progress = todo && (await getPlanProgressByTodoId(database)).get(todo.id);
+      return { todo, planId: progress?.planId ?? null, exams: await listExams(database) };
+    },
+  });
+  const isTodoDeleted = todoId !== undefined && data?.todo === null;
+
+  const closeDeletedTodo = useEffectEvent(() => {
+    showToast({ message: 'That to-do has been deleted', icon: TrashIcon });
+    onClose();
+  });
+  useEffect(() => {
+    if (isTodoDeleted) closeDeletedTodo();
+  }, [isTodoDeleted]);
+
+  function handleSaved(savedTodoId: string): void {
+    // A new row can be off screen, or outside the list that it was added from.
+    if (todoId === undefined) showToast({ message: 'To-do added', icon: CircleCheckIcon });
+    onSaved?.(savedTodoId);
+  }
+
+  if (!data || isTodoDeleted) return null;
+  return <TodoFormSheet {...data} defaults={defaults} onSaved={handleSaved} onClose={onClose} />;
+}

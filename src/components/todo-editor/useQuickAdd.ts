@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import {
+  EMPTY_QUICK_ADD_RESULT,
+  type QuickAddResult,
+} from '@/domain/todos/quick-add/quickAddResult';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useNow } from '@/ui/TimeProvider';
+
+/** Parses `text`. The parser loads on first use, so that chrono-node adds nothing to launch time. */
+export function useQuickAdd(text: string): QuickAddResult {
+  const locale = useServices().deviceSettings.getLocale();
+  const now = useNow();
+  const modules = useModules();
+  const weeks = useWeeks();
+  const { data: parser } = useQuery({
+    queryKey: ['quickAddParser'],
+    queryFn: () => import('@/domain/todos/quick-add/parseQuickAdd'),
+    structuralSharing: false,
+    throwOnError: true,
+  });
+
+  return useMemo(
+    () => parser?.parseQuickAdd(text, { now, locale, modules, weeks }) ?? EMPTY_QUICK_ADD_RESULT,
+    [parser, text, now, locale, modules, weeks],
+  );
+}

@@ -1,0 +1,115 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
+import { type ReactElement, useState } from 'react';
+
+import { listExams } from '@/database/exams';
+import type { Week } from '@/domain/calendar/week';
+import { createDeadline, getDefaultDueDay } from '@/domain/todos/deadline';
+import { filterTodoItems, getDueRange } from '@/domain/todos/groupTodos';
+import type { TodoListItem } from '@/domain/todos/todoListItem';
+import { useWeeks } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useTimeZoneOffset } from '@/hooks/useTimeZoneOffset';
+import { useActiveTodoItems } from '@/hooks/useTodoItems';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { useNow, useToday } from '@/ui/TimeProvider';
+import {
+  loadDueTodoItems,
+  loadExamTodoItems,
+  TODO_LIST_TABLES,
+} from '@/use-cases/todos/loadTodoListItems';
+
+import { TodoList } from './TodoList';
+import { TodoEditorSheet } from '../todo-editor/TodoEditorSheet';
+import type { TodoDefaults } from '../todo-editor/useTodoForm';
+
+interface TodosSectionProps {
+  title: string;
+  emptyMessage: string;
+  items: readonly TodoListItem[];
+  defaults: TodoDefaults;
+}
+
+function TodosSection({ title, emptyMessage, items, defaults }: TodosSectionProps): ReactElement {
+  const [isAdding, setIsAdding] = useState(false);
+  const addAction = {
+    label: 'Add',
+    accessibilityLabel: 'New to-do',
+    onPress: () => setIsAdding(true),
+  };
+
+  return (
+    <Section title={title} action={addAction}>
+      <TodoList
+        items={items}
+        emptyRow={
+          <ListRow
+            icon={CircleCheckIcon}
+            tone="green"
+            title={emptyMessage}
+            titleColor="secondaryText"
+          />
+        }
+      />
+      {isAdding && <TodoEditorSheet defaults={defaults} onClose={() => setIsAdding(false)} />}
+    </Section>
+  );
+}
+
+export function DueTodosSection({ week }: { week: Week }): ReactElement | null {
+  const now = useNow();
+  const range = getDueRange(week, useWeeks(), useToday());
+  const items = useDatabaseQuery({
+    key: ['dueTodoItems', range, useTimeZoneOffset()],
+    tables: TODO_LIST_TABLES,
+    read: (context) => loadDueTodoItems(context, range),
+    // The range changes at midnight. Unmounting then would close an editor with unsaved text.
+    shouldKeepPreviousData: true,
+  });
+  if (!items) return null;
+
+  return (
+    <TodosSection
+      title="Due this week"
+      emptyMessage="Nothing due"
+      items={items}
+      defaults={createDeadline(getDefaultDueDay(week, now))}
+    />
+  );
+}
+
+export function ModuleTodosSection({ moduleId }: { moduleId: string }): ReactElement | null {
+  const items = useActiveTodoItems();
+  if (!items) return null;
+
+  return (
+    <TodosSection
+      title="To-dos"
+      emptyMessage="Nothing to do"
+      items={filterTodoItems(items, { moduleId, type: null })}
+      defaults={{ moduleId }}
+    />
+  );
+}
+
+export function ExamTodosSection({ examId }: { examId: string }): ReactElement | null {
+  const data = useDatabaseQuery({
+    key: ['examTodoItems', examId, useTimeZoneOffset()],
+    tables: TODO_LIST_TABLES,
+    read: async (context) => ({
+      items: await loadExamTodoItems(context, examId),
+      exam: (await listExams(context.database)).find(({ id }) => id === examId),
+    }),
+    shouldKeepPreviousData: true,
+  });
+  if (!data?.exam) return null;
+
+  return (
+    <TodosSection
+      title="Revision to-dos"
+      emptyMessage="No revision added yet"
+      items={data.items}
+      defaults={{ type: 'revision', examId, moduleId: data.exam.module.id }}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { Canvas, Group, Path, type SkPath } from '@shopify/react-native-skia';
+import type { ReactElement, ReactNode } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { areRectsOverlapping } from '@/domain/drawing/geometry';
+import { getInkPaint, type Ink } from '@/domain/drawing/ink';
+import { getTileRangeRect } from '@/domain/drawing/tiles';
+import { useActiveAppearance } from '@/hooks/useActiveAppearance';
+import { useTheme } from '@/ui/ThemeContext';
+
+import { DragGroup } from './DragGroup';
+import { InkTiles } from './InkTiles';
+import { PatternLayer } from './PatternLayer';
+import { PictureElement } from './PictureElement';
+import { SelectedStrokes } from './SelectedStrokes';
+import { useInkTiles } from './useInkTiles';
+import { usePictureUris } from './usePictureUris';
+import { useTileRange } from './useTileRange';
+import type { Workspace } from '../../hooks/Workspace';
+
+interface PageCanvasProps {
+  workspace: Workspace;
+  /** The stroke that is being drawn. */
+  preview: { ink: Ink; path: SharedValue<SkPath> };
+  onTilesRender: () => void;
+  /** Skia elements in screen points, drawn above the page. */
+  children: ReactNode;
+}
+
+/** Skia's elements have their own React root and no app context, so everything reaches them as props. */
+export function PageCanvas({
+  workspace: { editor, viewport, selection, drag },
+  preview,
+  onTilesRender,
+  children,
+}: PageCanvasProps): ReactElement {
+  const { palette, colorScheme } = useTheme();
+  const { backgroundPattern } = useActiveAppearance();
+  const range = useTileRange(viewport);
+  const tiles = useInkTiles(editor, range);
+  const pictures = useStore(editor.store, (state) => state.pictures);
+  const pictureUris = usePictureUris(pictures);
+  const visiblePictures = pictures.filter(({ bounds }) =>
+    areRectsOverlapping(bounds, getTileRangeRect(range)),
+  );
+
+  const { scale, visibleRect } = viewport;
+  const pixelRatio = PixelRatio.get();
+  const pageTransform = useDerivedValue(() => {
+    // A whole-pixel offset keeps the tiles sharp.
+    const getTranslation = (offset: number): number =>
+      -Math.round(offset * scale.get() * pixelRatio) / pixelRatio;
+    const { x, y } = visibleRect.get();
+    return [
+      { translateX: getTranslation(x) },
+      { translateY: getTranslation(y) },
+      { scale: scale.get() },
+    ];
+  });
+
+  return (
+    <Canvas style={styles.canvas}>
+      <Group transform={pageTransform}>
+        {backgroundPattern !== 'plain' && (
+          <PatternLayer pattern={backgroundPattern} range={range} palette={palette} />
+        )}
+        {visiblePictures.map((picture) => (
+          <PictureElement
+            key={picture.id}
+            picture={picture}
+            uri={pictureUris?.get(picture.assetId)}
+            selection={selection}
+            drag={drag}
+          />
+        ))}
+        <InkTiles tiles={tiles} onRender={onTilesRender} />
+        {selection && (
+          <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
+            <SelectedStrokes selection={selection} pictures={pictures} colorScheme={colorScheme} />
+          </DragGroup>
+        )}
+        <Path path={preview.path} {...getInkPaint(preview.ink, colorScheme)} />
+        {colorScheme === 'dark' &&
+          preview.ink.tool === 'pen' &&
+          visiblePictures.map(({ id, bounds }) => (
+            <Path
+              key={id}
+              clip={bounds}
+              path={preview.path}
+              {...getInkPaint(preview.ink, 'light')}
+            />
+          ))}
+      </Group>
+      {children}
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});

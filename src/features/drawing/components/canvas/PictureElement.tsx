@@ -1,0 +1,42 @@
+import { FilterMode, Image, MipmapMode, Rect, useImage } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+
+import type { Picture } from '@/domain/drawing/drawingElement';
+import { DEFAULT_PALETTES } from '@/theme/colors';
+import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+
+import { DragGroup } from './DragGroup';
+import type { SelectionDrag } from '../../hooks/selectionDrag';
+
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+interface PictureElementProps {
+  picture: Picture;
+  /** Undefined while it loads, and if the file is missing. */
+  uri: string | undefined;
+  selection: Selection | null;
+  drag: SelectionDrag;
+}
+
+export function PictureElement({
+  picture,
+  uri,
+  selection,
+  drag,
+}: PictureElementProps): ReactElement {
+  const image = useImage(uri);
+  // Ink over a picture has its light colors, so a transparent or missing picture needs a light fill.
+  const { surface, controlBackground } = DEFAULT_PALETTES.light;
+  const content = (
+    <>
+      <Rect rect={picture.bounds} color={image ? surface : controlBackground} />
+      {image && <Image image={image} rect={picture.bounds} fit="fill" sampling={SAMPLING} />}
+    </>
+  );
+  if (!selection?.elements.includes(picture)) return content;
+  return (
+    <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
+      {content}
+    </DragGroup>
+  );
+}

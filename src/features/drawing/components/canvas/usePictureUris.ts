@@ -1,0 +1,22 @@
+import { assets } from '@/database/schema/assets';
+import type { Picture } from '@/domain/drawing/drawingElement';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
+
+/** Returns the URI of each picture whose file exists, by asset id. */
+export function usePictureUris(pictures: readonly Picture[]): Map<string, string> | undefined {
+  const assetIds = pictures.map(({ assetId }) => assetId);
+  return useDatabaseQuery({
+    key: ['drawingPictureUris', assetIds],
+    tables: [assets],
+    shouldKeepPreviousData: true,
+    read: async (context) => {
+      const uris = new Map<string, string>();
+      for (const assetId of new Set(assetIds)) {
+        const asset = await findAssetWithFile(context, assetId);
+        if (asset) uris.set(assetId, context.services.fileStorage.getUri(asset.path));
+      }
+      return uris;
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import { importedAssessments } from '@/database/schema/calendar';
+import { useAppContext } from '@/hooks/AppContextProvider';
+import { syncAssessments } from '@/use-cases/exams/syncAssessments';
+import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
+
+/** Syncs exams and deadlines after each timetable sync and each import of a timetable file. */
+export function AssessmentSyncHost(): null {
+  const context = useAppContext();
+  useEffect(
+    () =>
+      getTimetableSync(context).store.subscribe((state, previousState) => {
+        if (previousState.isSyncing && !state.isSyncing) void syncAssessments(context);
+      }),
+    [context],
+  );
+  useEffect(
+    () =>
+      context.database.subscribeToTables(
+        [importedAssessments],
+        () => void syncAssessments(context),
+      ),
+    [context],
+  );
+  return null;
+}

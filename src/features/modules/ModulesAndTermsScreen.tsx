@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+
+import { TermSheet } from '@/components/terms/TermSheet';
+import { TermsSection } from '@/components/terms/TermsSection';
+import { WeeksSection } from '@/components/terms/WeeksSection';
+import type { Term } from '@/domain/calendar/term';
+import type { Module } from '@/domain/modules/module';
+import { useAction } from '@/hooks/useAction';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { showUndoToast } from '@/ui/showToast';
+import { TopBar } from '@/ui/TopBar';
+import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
+
+import { ModulesSection } from './components/ModulesSection';
+import { StoredModuleSheet } from './components/StoredModuleSheet';
+import { useDeleteModule } from './hooks/useDeleteModule';
+import { useStoredCalendar } from './hooks/useStoredCalendar';
+
+export function ModulesAndTermsScreen({
+  route: { params },
+}: ScreenProps<'ModulesAndTerms'>): ReactElement {
+  const calendar = useStoredCalendar();
+  const [editedModule, setEditedModule] = useState<Module | 'new' | null>(
+    params?.action === 'addModule' ? 'new' : null,
+  );
+  const [editedTerm, setEditedTerm] = useState<Term | 'new' | null>(
+    params?.action === 'addTerm' ? 'new' : null,
+  );
+
+  const saveProfileAction = useAction(saveCalendarProfile);
+  const saveTermAction = useAction(saveTerm, { onSuccess: () => setEditedTerm(null) });
+  const deleteTermAction = useAction((context, term: Term) => deleteTerm(context, term.id), {
+    onSuccess: (_, [term]) => {
+      setEditedTerm(null);
+      showUndoToast(`${term.name} deleted`, () => saveTermAction.run(term));
+    },
+  });
+  const deleteModule = useDeleteModule(() => setEditedModule(null));
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader title="Modules and terms" />
+      <ModulesSection onEdit={setEditedModule} onDelete={deleteModule} />
+      {calendar && (
+        <>
+          <TermsSection terms={calendar.terms} onEdit={setEditedTerm} />
+          <WeeksSection
+            {...calendar}
+            onSaveTerm={saveTermAction.run}
+            onSaveProfile={saveProfileAction.run}
+          />
+        </>
+      )}
+      {calendar && editedModule && (
+        <StoredModuleSheet
+          terms={calendar.terms}
+          module={editedModule}
+          onDelete={deleteModule}
+          onClose={() => setEditedModule(null)}
+        />
+      )}
+      {calendar && editedTerm && (
+        <TermSheet
+          {...calendar}
+          term={editedTerm}
+          onSave={saveTermAction.run}
+          onDelete={deleteTermAction.run}
+          onClose={() => setEditedTerm(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+
+import type { Module } from '@/domain/modules/module';
+import { IconButton } from '@/ui/IconButton';
+
+import { StoredModuleSheet } from './StoredModuleSheet';
+import { useDeleteModule } from '../hooks/useDeleteModule';
+import { useStoredCalendar } from '../hooks/useStoredCalendar';
+
+interface EditModuleButtonProps {
+  module: Module;
+  onDeleted: () => void;
+}
+
+export function EditModuleButton({ module, onDeleted }: EditModuleButtonProps): ReactElement {
+  const calendar = useStoredCalendar();
+  const deleteModule = useDeleteModule(onDeleted);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon={PencilIcon}
+        accessibilityLabel="Edit module"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {calendar && isSheetOpen && (
+        <StoredModuleSheet
+          module={module}
+          terms={calendar.terms}
+          onDelete={deleteModule}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

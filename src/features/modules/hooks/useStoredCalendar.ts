@@ -1,0 +1,17 @@
+import { getCalendarProfile } from '@/database/calendarProfiles';
+import { calendarProfiles, terms } from '@/database/schema/calendar';
+import { listTerms } from '@/database/terms';
+import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
+import type { Term } from '@/domain/calendar/term';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+export function useStoredCalendar(): { profile: CalendarProfile; terms: Term[] } | undefined {
+  return useDatabaseQuery({
+    key: ['storedCalendar'],
+    tables: [calendarProfiles, terms],
+    read: async ({ database }) => ({
+      profile: await getCalendarProfile(database),
+      terms: await listTerms(database),
+    }),
+  });
+}

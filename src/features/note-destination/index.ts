@@ -1,1 +1,0 @@
-export { NoteDestinationSheet } from './NoteDestinationSheet';

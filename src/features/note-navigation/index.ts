@@ -1,1 +1,0 @@
-export { useNoteNavigation } from './useNoteNavigation';

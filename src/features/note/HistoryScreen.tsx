@@ -1,0 +1,85 @@
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { isLatestVersionCurrent, listNoteVersions } from '@/database/noteVersions';
+import { noteBodies, notes, noteVersions } from '@/database/schema/notes';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { groupByKey } from '@/domain/collections';
+import { getModuleShortName } from '@/domain/modules/module';
+import { MAX_VERSION_COUNT } from '@/domain/notes/noteVersion';
+import { joinDetails } from '@/domain/text/formatText';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { EmptyState } from '@/ui/EmptyState';
+import { Footnote } from '@/ui/Footnote';
+import { ListGroup } from '@/ui/ListGroup';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+
+import { VersionRow } from './components/VersionRow';
+
+export function HistoryScreen({
+  route: { params: noteKey },
+}: ScreenProps<'History'>): ReactElement {
+  const { goBack } = useAppNavigation();
+  const now = useNow();
+  const { formatRelativeDay } = useDateFormatter();
+  const module = useModules().find(({ id }) => id === noteKey.moduleId);
+  const week = useWeeks().find(({ id }) => id === noteKey.weekId);
+  const header = module && week && { module, weekTitle: formatWeekTitle(week) };
+  const rows = useDatabaseQuery({
+    key: ['noteHistory', noteKey],
+    tables: [notes, noteBodies, noteVersions],
+    read: async ({ database }) => {
+      const versions = await listNoteVersions(database, noteKey);
+      const isLatestCurrent = await isLatestVersionCurrent(database, noteKey);
+      return versions.map((version, index) => ({
+        version,
+        previousVersion: versions[index + 1],
+        isCurrent: index === 0 && isLatestCurrent,
+      }));
+    },
+  });
+  const rowsByDay = groupByKey(rows ?? [], ({ version }) =>
+    formatRelativeDay(version.savedAt, now),
+  );
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader
+        title="History"
+        overline={joinDetails([module && getModuleShortName(module), header?.weekTitle])}
+      />
+      {[...rowsByDay].map(([day, dayRows]) => (
+        <Section key={day} title={day}>
+          <ListGroup>
+            {dayRows.map((row) => (
+              <VersionRow key={row.version.id} header={header} {...row} />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+      {rowsByDay.size > 0 && (
+        <Footnote>
+          The latest {MAX_VERSION_COUNT} versions are kept. Restoring one keeps your current text
+          here too.
+        </Footnote>
+      )}
+      {rows?.length === 0 && (
+        <EmptyState
+          icons={[FileTextIcon, HistoryIcon, UndoIcon]}
+          title="No versions yet"
+          message="One is kept each time you leave this note, and every five minutes while you write."
+          action={{ label: 'Back to note', onPress: goBack }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

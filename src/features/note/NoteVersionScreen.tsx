@@ -1,0 +1,57 @@
+import HistoryIcon from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+
+import { NotePreview } from '@/components/notes/NotePreview';
+import { findNoteVersion } from '@/database/noteVersions';
+import { noteVersions } from '@/database/schema/notes';
+import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { Button } from '@/ui/Button';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/showToast';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { TopBar } from '@/ui/TopBar';
+import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
+
+export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactElement {
+  const { versionId, isCurrent, header } = route.params;
+  const { dismissRootScreens } = useAppNavigation();
+  const { formatDateTime } = useDateFormatter();
+  const version = useDatabaseQuery({
+    key: ['noteVersion', versionId],
+    tables: [noteVersions],
+    read: ({ database }) => findNoteVersion(database, versionId),
+  });
+  const restoreAction = useAction(restoreNoteVersion, {
+    onSuccess: () => {
+      dismissRootScreens();
+      showToast({ icon: HistoryIcon, message: 'Version restored', hapticKind: 'success' });
+    },
+  });
+
+  const restoreButton = (
+    <Button
+      label="Restore this version"
+      isLoading={restoreAction.isPending}
+      onPress={() => restoreAction.run(versionId)}
+    />
+  );
+
+  return (
+    <Screen surface="surface" footer={!isCurrent && restoreButton}>
+      <TopBar>
+        {isCurrent && <Tag label="Current" />}
+        {version && (
+          <Text role="heading" variant="section" color="secondaryText">
+            {formatDateTime(version.savedAt)}
+          </Text>
+        )}
+      </TopBar>
+      {version && <NotePreview document={version.body} header={header} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import FileDownIcon from 'lucide-react-native/icons/file-down';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImagesIcon from 'lucide-react-native/icons/images';
+import LayoutTemplateIcon from 'lucide-react-native/icons/layout-template';
+import LinkIcon from 'lucide-react-native/icons/link';
+import MinusIcon from 'lucide-react-native/icons/minus';
+import PaperclipIcon from 'lucide-react-native/icons/paperclip';
+import SigmaIcon from 'lucide-react-native/icons/sigma';
+import TableIcon from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+
+import { type Tile, TileGrid } from './TileGrid';
+import { usePane } from '../../hooks/PaneContext';
+import { useFileInsertion } from '../../hooks/useFileInsertion';
+
+export function InsertPanel(): ReactElement {
+  const { sendCommand, openSheet, closePanel } = usePane();
+  const { insertPictures, insertPdf, insertMarkdownFile } = useFileInsertion();
+
+  const tiles: Tile[] = [
+    { label: 'Camera', icon: CameraIcon, tone: 'blue', onPress: () => insertPictures('camera') },
+    { label: 'Photos', icon: ImageIcon, tone: 'blue', onPress: () => insertPictures('library') },
+    {
+      label: 'Reuse',
+      accessibilityLabel: 'Reuse picture',
+      icon: ImagesIcon,
+      tone: 'blue',
+      onPress: () => openSheet({ name: 'reusePicture' }),
+    },
+    { label: 'PDF', icon: PaperclipIcon, tone: 'orange', onPress: insertPdf },
+    { label: 'Markdown', icon: FileDownIcon, tone: 'orange', onPress: insertMarkdownFile },
+    {
+      label: 'Template',
+      icon: LayoutTemplateIcon,
+      tone: 'purple',
+      onPress: () => openSheet({ name: 'template' }),
+    },
+    {
+      label: 'Table',
+      icon: TableIcon,
+      tone: 'green',
+      onPress: () => sendCommand({ type: 'insertTable' }),
+    },
+    {
+      label: 'Maths',
+      icon: SigmaIcon,
+      tone: 'green',
+      onPress: () => sendCommand({ type: 'insertMath', isBlock: false }),
+    },
+    { label: 'Link', icon: LinkIcon, tone: 'slate', onPress: () => openSheet({ name: 'link' }) },
+    {
+      label: 'Divider',
+      icon: MinusIcon,
+      tone: 'slate',
+      onPress: () => sendCommand({ type: 'insertNodes', nodes: [{ type: 'horizontalRule' }] }),
+    },
+  ];
+
+  return <TileGrid tiles={tiles} onTilePress={closePanel} />;
+}

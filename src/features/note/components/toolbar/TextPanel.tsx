@@ -1,0 +1,88 @@
+import CodeIcon from 'lucide-react-native/icons/code';
+import ItalicIcon from 'lucide-react-native/icons/italic';
+import ListIcon from 'lucide-react-native/icons/list';
+import ListIndentDecreaseIcon from 'lucide-react-native/icons/list-indent-decrease';
+import ListIndentIncreaseIcon from 'lucide-react-native/icons/list-indent-increase';
+import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
+import StrikethroughIcon from 'lucide-react-native/icons/strikethrough';
+import TextQuoteIcon from 'lucide-react-native/icons/text-quote';
+import TypeIcon from 'lucide-react-native/icons/type';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BlockType } from '@/domain/bridge/editorCommand';
+import { SCREEN_MARGIN } from '@/theme/layout';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { IconButton } from '@/ui/IconButton';
+
+import { CommandButton, ListButton, TextStyleButton } from './ToolButtons';
+import { ToolRow } from './ToolRow';
+import { usePane, usePaneState } from '../../hooks/PaneContext';
+import { useIsFormatBarNarrow } from '../../hooks/useIsFormatBarNarrow';
+
+const BLOCK_OPTIONS: { value: BlockType; label: string }[] = [
+  { value: 'heading1', label: 'Title' },
+  { value: 'heading2', label: 'Heading' },
+  { value: 'heading3', label: 'Subhead' },
+  { value: 'paragraph', label: 'Body' },
+  { value: 'codeBlock', label: 'Code' },
+];
+
+export function TextPanel(): ReactElement {
+  const { sendCommand, openSheet } = usePane();
+  const { blockType, isInQuote, listType } = usePaneState(({ selection }) => selection);
+  const isFormatBarNarrow = useIsFormatBarNarrow();
+
+  return (
+    <>
+      <View style={styles.blockTypes}>
+        <ChipGroup
+          isScrollable
+          accessibilityLabel="Paragraph style"
+          options={BLOCK_OPTIONS}
+          selectedValue={blockType}
+          onSelect={(selectedType) =>
+            sendCommand({ type: 'setBlockType', blockType: selectedType })
+          }
+        />
+      </View>
+      <ToolRow isJustified>
+        {isFormatBarNarrow && (
+          <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />
+        )}
+        <ListButton icon={ListIcon} label="Bulleted list" listType="bulletList" />
+        <ListButton icon={ListOrderedIcon} label="Numbered list" listType="orderedList" />
+        <CommandButton
+          icon={ListIndentDecreaseIcon}
+          label="Outdent"
+          command={{ type: 'outdent' }}
+          isDisabled={!listType}
+        />
+        <CommandButton
+          icon={ListIndentIncreaseIcon}
+          label="Indent"
+          command={{ type: 'indent' }}
+          isDisabled={!listType}
+        />
+        <CommandButton
+          icon={TextQuoteIcon}
+          label="Quote"
+          command={{ type: 'toggleQuote' }}
+          isSelected={isInQuote}
+        />
+        <TextStyleButton icon={StrikethroughIcon} label="Strikethrough" textStyle="strike" />
+        <TextStyleButton icon={CodeIcon} label="Inline code" textStyle="code" />
+        <IconButton
+          variant="plain"
+          icon={TypeIcon}
+          accessibilityLabel="Font"
+          onPress={() => openSheet({ name: 'font', initialScope: 'selection' })}
+        />
+      </ToolRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  blockTypes: { paddingHorizontal: SCREEN_MARGIN },
+});

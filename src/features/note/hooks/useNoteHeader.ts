@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { NoteHeader } from '@/domain/bridge/appMessage';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { isDocumentEmpty } from '@/domain/document/documentContent';
+import type { SaveStatus } from '@/use-cases/notes/NoteSaveQueue';
+import type { NoteSession } from '@/use-cases/notes/NoteSession';
+
+import type { NoteDetails } from './useNoteDetails';
+
+const STATUS_LABELS: Record<SaveStatus, string> = {
+  saved: 'Saved',
+  saving: 'Saving…',
+  failed: 'Not saved',
+};
+
+export function useNoteHeader(
+  { saveQueue }: NoteSession,
+  { module, week }: NoteDetails,
+): NoteHeader {
+  const saveStatus = useStore(saveQueue.store, (state) => state.saveStatus);
+  const isEmpty = useStore(saveQueue.store, (state) => isDocumentEmpty(state.workingCopy.body));
+
+  return useMemo(
+    () => ({
+      moduleCode: module.code,
+      moduleTitle: module.title,
+      moduleColor: module.color,
+      weekLabel: formatWeekTitle(week),
+      statusLabel: isEmpty ? '' : STATUS_LABELS[saveStatus],
+      isStatusError: saveStatus === 'failed',
+    }),
+    [module, week, isEmpty, saveStatus],
+  );
+}

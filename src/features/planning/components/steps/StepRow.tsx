@@ -1,0 +1,92 @@
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatStepSize, type PlanStep } from '@/domain/planning/plan';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { Checkbox } from '@/ui/Checkbox';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { useToday } from '@/ui/TimeProvider';
+import { Touchable } from '@/ui/Touchable';
+
+import { SubstepRow } from './SubstepRow';
+import type { StepActions } from '../../hooks/useStepActions';
+
+interface StepRowProps {
+  step: PlanStep;
+  isAccepted: boolean;
+  actions: StepActions;
+  onOpenMenu: () => void;
+}
+
+export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps): ReactElement {
+  const today = useToday();
+  const isDone = step.state === 'done';
+  const isOverdue = !isDone && step.dueDate < today;
+  const statusLabel = joinDetails([isOverdue && 'Overdue', step.state === 'doing' && 'Doing']);
+  const size = formatStepSize(step);
+
+  return (
+    <View>
+      <View style={[styles.row, isAccepted && styles.rowWithCheckbox]}>
+        {isAccepted && (
+          <Checkbox
+            accessibilityLabel={step.title}
+            isChecked={isDone}
+            onChange={(isChecked) => actions.setState(step, isChecked ? 'done' : 'todo')}
+          />
+        )}
+        <Touchable
+          accessibilityLabel={`${step.title}, ${joinDetails([statusLabel, size])}`}
+          accessibilityHint="Shows options for this step"
+          style={styles.button}
+          onPress={onOpenMenu}
+          onLongPress={onOpenMenu}
+        >
+          <View style={styles.labels}>
+            <Text color={isDone ? 'secondaryText' : 'text'}>{step.title}</Text>
+            <Text variant="caption" color="secondaryText">
+              {statusLabel !== '' && (
+                <Text variant="caption" weight={600} color={isOverdue ? 'danger' : 'accent'}>
+                  {`${statusLabel} · `}
+                </Text>
+              )}
+              {preventDetailBreaks(size)}
+            </Text>
+          </View>
+          <Icon icon={EllipsisIcon} color="secondaryText" size={20} />
+        </Touchable>
+      </View>
+      {!isDone && step.substeps.length > 0 && (
+        <View style={[styles.substeps, isAccepted && styles.substepsUnderCheckbox]}>
+          {step.substeps.map((substep, index) => (
+            <SubstepRow
+              key={substep.title}
+              substep={substep}
+              isFirst={index === 0}
+              onToggle={isAccepted ? () => actions.toggleSubstep(step, index) : undefined}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
+  rowWithCheckbox: { paddingLeft: SPACING.xs },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 9,
+    paddingRight: SPACING.lg,
+  },
+  labels: { flex: 1 },
+  substeps: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  substepsUnderCheckbox: { paddingLeft: MIN_TOUCH_SIZE - SPACING.xs },
+});

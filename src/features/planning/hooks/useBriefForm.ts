@@ -1,0 +1,87 @@
+import { useMemo, useState } from 'react';
+
+import type { CalendarDate } from '@/domain/calendar/calendarDate';
+import { analyzeBrief } from '@/domain/planning/analyzeBrief';
+import {
+  type AssignmentDetails,
+  type BriefSource,
+  type DetailErrors,
+  findDetailErrors,
+  findSourceError,
+  getSourceText,
+  suggestDetails,
+} from '@/domain/planning/briefForm';
+import { isDayBeforeMonth } from '@/domain/text/dateOrder';
+import type { Todo } from '@/domain/todos/todo';
+import type { UserFacingError } from '@/domain/UserFacingError';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useToday } from '@/ui/TimeProvider';
+import type { PlanRequest } from '@/use-cases/planning/proposePlan';
+
+export interface BriefFormState {
+  source: BriefSource;
+  details: AssignmentDetails;
+  /** The deadline that the brief states. */
+  briefDueDate: CalendarDate | null;
+  /** Both are empty until the first submission. */
+  sourceError: UserFacingError | null;
+  detailErrors: DetailErrors;
+  setSource: (source: BriefSource) => void;
+  updateDetails: (changes: Partial<AssignmentDetails>) => void;
+  /** Returns the request, or shows the errors and returns null. */
+  submitForm: () => PlanRequest | null;
+}
+
+/** Each detail comes from the student's edit, or else from `todo`, or else from the brief. */
+export function useBriefForm(todo: Todo | null): BriefFormState {
+  const { deviceSettings } = useServices();
+  const modules = useModules();
+  const today = useToday();
+  const [source, setSource] = useState<BriefSource>({ pastedText: '', attachment: null });
+  const [editedDetails, setEditedDetails] = useState<Partial<AssignmentDetails>>({});
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const { sourceError, analysis } = useMemo(() => {
+    const error = findSourceError(source);
+    const dateOptions = { today, isMonthFirst: !isDayBeforeMonth(deviceSettings.getLocale()) };
+    return {
+      sourceError: error,
+      analysis: error ? null : analyzeBrief(getSourceText(source), dateOptions),
+    };
+  }, [deviceSettings, source, today]);
+
+  const suggestion = suggestDetails(source, analysis, modules, today);
+  const details = {
+    title: todo?.title ?? suggestion.title,
+    moduleId: todo?.moduleId ?? suggestion.moduleId,
+    dueDate: todo?.dueDate ?? suggestion.dueDate,
+    ...editedDetails,
+  };
+  const detailErrors = findDetailErrors(details, today);
+
+  function submitForm(): PlanRequest | null {
+    setHasSubmitted(true);
+    const { dueDate } = details;
+    if (!analysis || dueDate === null || Object.keys(detailErrors).length > 0) return null;
+    return {
+      ...details,
+      dueDate,
+      todoId: todo?.id ?? null,
+      briefText: getSourceText(source),
+      analysis,
+    };
+  }
+
+  return {
+    source,
+    details,
+    briefDueDate: suggestion.dueDate,
+    sourceError: hasSubmitted ? sourceError : null,
+    // The brief may supply the details, so their errors are hidden while it is missing.
+    detailErrors: hasSubmitted && !sourceError ? detailErrors : {},
+    setSource,
+    updateDetails: (changes) => setEditedDetails((previous) => ({ ...previous, ...changes })),
+    submitForm,
+  };
+}

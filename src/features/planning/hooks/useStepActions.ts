@@ -1,0 +1,38 @@
+import type { StepEdit } from '@/domain/planning/editSteps';
+import type { PlanStep, StepState } from '@/domain/planning/plan';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useServices } from '@/services/ServicesContext';
+import { showUndoToast } from '@/ui/showToast';
+
+export interface StepActions {
+  setState: (step: PlanStep, state: StepState) => void;
+  toggleSubstep: (step: PlanStep, substepIndex: number) => void;
+  splitStep: (step: PlanStep) => void;
+  removeSubsteps: (step: PlanStep) => void;
+  reorderStep: (step: PlanStep, offset: -1 | 1) => void;
+  deleteStep: (step: PlanStep, index: number) => void;
+}
+
+/** Recording progress is free. Changing the steps needs Plus. */
+export function useStepActions(onEdit: (edit: StepEdit) => void): StepActions {
+  const { clock } = useServices();
+  const { requirePlus } = useEntitlement();
+  const editWithPlus = (edit: StepEdit): void => requirePlus(() => onEdit(edit));
+
+  return {
+    setState: ({ id }, state) =>
+      onEdit({ type: 'setState', stepId: id, state, now: clock.getCurrentTime() }),
+    toggleSubstep: ({ id }, substepIndex) =>
+      onEdit({ type: 'toggleSubstep', stepId: id, substepIndex }),
+    splitStep: ({ id }) => editWithPlus({ type: 'split', stepId: id }),
+    removeSubsteps: ({ id }) => editWithPlus({ type: 'removeSubsteps', stepId: id }),
+    reorderStep: ({ id }, offset) => editWithPlus({ type: 'reorder', stepId: id, offset }),
+    deleteStep: (step, index) =>
+      requirePlus(() => {
+        onEdit({ type: 'delete', stepId: step.id });
+        showUndoToast('Step deleted', () =>
+          onEdit({ type: 'restore', stepId: step.id, step, index }),
+        );
+      }),
+  };
+}

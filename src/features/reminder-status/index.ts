@@ -1,3 +1,0 @@
-export { ReminderBanner } from './ReminderBanner';
-export { ReminderPermissionSheet } from './ReminderPermissionSheet';
-export { useReminderStatusLabel } from './useReminderStatusLabel';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { formatWeekTitle } from '@/domain/calendar/week';
+import type { Exam } from '@/domain/exams/exam';
+import { getModuleShortName } from '@/domain/modules/module';
+import { CONFIDENCE_LABELS, formatTopicTitle, type Topic } from '@/domain/revision/topic';
+import { joinDetails } from '@/domain/text/formatText';
+import { ListRow } from '@/ui/ListRow';
+import { Tag } from '@/ui/Tag';
+import { useDateFormatter } from '@/ui/TimeProvider';
+
+import { CONFIDENCE_TONES } from './confidenceTones';
+import { useStartRevision } from '../hooks/useRevisionSession';
+
+export function TopicRow({ exam, topic }: { exam: Exam; topic: Topic }): ReactElement {
+  const { formatDayMonth } = useDateFormatter();
+  const startRevision = useStartRevision();
+  const { module, week, rating } = topic;
+  const title = topic.heading ?? formatTopicTitle(topic);
+  const subtitle = joinDetails([
+    module.id !== exam.module.id && getModuleShortName(module),
+    formatWeekTitle(week),
+    rating && `revised ${formatDayMonth(rating.revisedAt)}`,
+  ]);
+  const confidenceLabel = rating ? CONFIDENCE_LABELS[rating.confidence] : 'Not revised';
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={[title, subtitle, confidenceLabel].join(', ')}
+      accessibilityHint="Starts revising this topic"
+      accessory={
+        rating && <Tag label={confidenceLabel} tone={CONFIDENCE_TONES[rating.confidence]} />
+      }
+      onPress={() => startRevision(exam, topic)}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { getModuleShortName } from '@/domain/modules/module';
+import { joinDetails } from '@/domain/text/formatText';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { useNoteNavigation } from '@/hooks/useNoteNavigation';
+import { SPACING } from '@/theme/layout';
+import { Card } from '@/ui/Card';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
+import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
+
+export function NoteResultCard({
+  result: { snippet, ...noteKey },
+}: {
+  result: NoteSearchResult;
+}): ReactElement | null {
+  const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
+  const { openNote } = useNoteNavigation();
+  const { formatDayMonthYear } = useDateFormatter();
+  const module = useModules().find(({ id }) => id === noteKey.moduleId);
+  const week = useWeeks().find(({ id }) => id === noteKey.weekId);
+  if (!module || !week) return null;
+
+  // Every vacation week has the same label, so it also needs its date.
+  const weekTitle = joinDetails([
+    formatWeekTitle(week),
+    week.termId === null && formatDayMonthYear(parseCalendarDate(week.startDate)),
+  ]);
+
+  function openAtMatch(): void {
+    Keyboard.dismiss();
+    openNote(noteKey, { findText: snippet.find(({ isMatch }) => isMatch)?.text });
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails([
+        module.title,
+        weekTitle,
+        snippet.map(({ text }) => text).join(''),
+      ])}
+      onPress={openAtMatch}
+    >
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Tag label={getModuleShortName(module)} tone={module.color} />
+          <Text variant="caption" color="secondaryText">
+            {weekTitle}
+          </Text>
+        </View>
+        <Text variant="section" weight={400} numberOfLines={isLargeText ? 6 : 3}>
+          {snippet.map(({ text, isMatch }, index) => (
+            <Text
+              key={index}
+              variant="section"
+              weight={isMatch ? 600 : 400}
+              style={isMatch && styles.match}
+            >
+              {text}
+            </Text>
+          ))}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  card: { gap: SPACING.sm, paddingVertical: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  match: { backgroundColor: palette.highlights.yellow },
+}));

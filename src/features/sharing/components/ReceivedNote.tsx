@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { NotePreview } from '@/components/notes/NotePreview';
+import { formatWeekTitle } from '@/domain/calendar/week';
+import { findLinkedModule, findLinkedWeek } from '@/domain/share-link/linkDestination';
+import type { LinkedNote } from '@/domain/share-link/noteLink';
+import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { Button } from '@/ui/Button';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { Screen } from '@/ui/Screen';
+import { Tag } from '@/ui/Tag';
+import { TopBar } from '@/ui/TopBar';
+
+import { AddNoteControls } from './AddNoteControls';
+
+/** Previews `note` under the recipient's own module and week. Nothing is stored until they add it. */
+export function ReceivedNote({ note }: { note: LinkedNote }): ReactElement {
+  const styles = useStyles();
+  const { goBack } = useAppNavigation();
+  const linkedModule = findLinkedModule(note, useModules());
+  const linkedWeek = findLinkedWeek(note, useWeeks());
+  const currentWeek = useCurrentWeek();
+  const week = linkedWeek ?? currentWeek;
+  const header = {
+    module: linkedModule ?? note.header.module,
+    weekTitle: linkedWeek ? formatWeekTitle(linkedWeek) : note.header.weekTitle,
+  };
+
+  const footer = week ? (
+    <AddNoteControls note={note} initialDestination={{ module: linkedModule ?? null, week }} />
+  ) : (
+    <Button label="Set up to keep this note" onPress={goBack} />
+  );
+
+  return (
+    <Screen surface="surface" footer={footer}>
+      <TopBar>
+        <Tag label="Shared with you" />
+      </TopBar>
+      <View style={styles.preview}>
+        <NotePreview document={note.body} header={header} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  preview: { flex: 1, borderBottomWidth: 1, borderColor: palette.border },
+}));

@@ -1,0 +1,31 @@
+import { createStore, useStore } from 'zustand';
+
+import { getDeviceState } from '@/database/deviceState';
+import { deviceState } from '@/database/schema/settings';
+import { PENDING_SHARES } from '@/database/shareInbox';
+import type { PendingShare } from '@/domain/share-intake/pendingShare';
+import { useAppContext } from '@/hooks/AppContextProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { createContextState } from '@/use-cases/createContextState';
+
+const getChooserStore = createContextState(() => createStore(() => ({ isOpen: false })));
+
+interface PendingShares {
+  shares: PendingShare[];
+  isChooserOpen: boolean;
+  setIsChooserOpen: (isOpen: boolean) => void;
+}
+
+export function usePendingShares(): PendingShares {
+  const store = getChooserStore(useAppContext());
+  const shares = useDatabaseQuery({
+    key: ['pendingShares'],
+    tables: [deviceState],
+    read: ({ database }) => getDeviceState(database, PENDING_SHARES),
+  });
+  return {
+    shares: shares ?? [],
+    isChooserOpen: useStore(store).isOpen,
+    setIsChooserOpen: (isOpen) => store.setState({ isOpen }),
+  };
+}

@@ -1,1 +1,0 @@
-export { TemplatePickerSheet } from './TemplatePickerSheet';

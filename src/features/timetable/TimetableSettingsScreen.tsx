@@ -1,0 +1,100 @@
+import CheckIcon from 'lucide-react-native/icons/check';
+import FileUpIcon from 'lucide-react-native/icons/file-up';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { SyncProblemBanner } from '@/components/calendars/SyncProblemBanner';
+import { UniversityCard } from '@/components/terms/UniversityCard';
+import { getCalendarProfile } from '@/database/calendarProfiles';
+import { listConnectedCalendars } from '@/database/connectedCalendars';
+import { calendarProfiles, connectedCalendars } from '@/database/schema/calendar';
+import { countSelectedChanges, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import { useAppContext } from '@/hooks/AppContextProvider';
+import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { Section } from '@/ui/Section';
+import { showToast } from '@/ui/showToast';
+import { TopBar } from '@/ui/TopBar';
+import type { AppContext } from '@/use-cases/AppContext';
+import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
+import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
+import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
+
+import { CalendarsSection } from './components/CalendarsSection';
+import { OfferForm } from './components/OfferForm';
+import { OtherEventsRow } from './components/OtherEventsRow';
+
+async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
+  const file = await context.services.filePicker.pickDocument(['calendar']);
+  return file && importTimetableFile(context, file);
+}
+
+export function TimetableSettingsScreen(): ReactElement {
+  const { problem, offer } = useStore(getTimetableSync(useAppContext()).store);
+  const settings = useDatabaseQuery({
+    key: ['timetableSettings'],
+    tables: [calendarProfiles, connectedCalendars],
+    read: async ({ database }) => ({
+      profile: await getCalendarProfile(database),
+      calendars: await listConnectedCalendars(database),
+    }),
+  });
+  const [fileOffer, setFileOffer] = useState<TimetableOffer | null>(null);
+  const saveProfile = useAction(saveCalendarProfile);
+  const importFile = useAction(pickAndImportFile, {
+    onSuccess: (importedOffer) => {
+      if (!importedOffer) return;
+      const isEmpty = importedOffer.modules.length + importedOffer.terms.length === 0;
+      if (isEmpty) showToast({ message: 'Timetable updated', icon: CheckIcon });
+      setFileOffer(isEmpty ? null : importedOffer);
+    },
+  });
+  const hasChanges = offer !== null && countSelectedChanges(offer) > 0;
+  const otherModules = offer?.modules.filter(({ isSuggested }) => !isSuggested) ?? [];
+
+  return (
+    <ScrollScreen topBar={<TopBar />}>
+      <ScreenHeader title="Timetable" />
+      {problem && <SyncProblemBanner problem={problem} />}
+      {fileOffer && (
+        <Section title="New in that file">
+          <OfferForm offer={fileOffer} onConfirmed={() => setFileOffer(null)} />
+        </Section>
+      )}
+      {hasChanges && (
+        <Section title="New in your timetable">
+          <OfferForm
+            offer={{ ...offer, modules: offer.modules.filter(({ isSuggested }) => isSuggested) }}
+          />
+        </Section>
+      )}
+      {settings && (
+        <>
+          <CalendarsSection calendars={settings.calendars} />
+          <Section title="University">
+            <UniversityCard profile={settings.profile} onChange={saveProfile.run} />
+          </Section>
+          <Section title="Something missing?">
+            <ListGroup>
+              <ListRow
+                icon={FileUpIcon}
+                tone="orange"
+                title="Import an .ics file"
+                subtitle={importFile.isPending ? 'Importing…' : 'Add a term or update classes'}
+                disabled={importFile.isPending}
+                onPress={importFile.run}
+              />
+              {offer && otherModules.length > 0 && (
+                <OtherEventsRow offer={{ ...offer, modules: otherModules, terms: [] }} />
+              )}
+            </ListGroup>
+          </Section>
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { TODO_TYPE_OPTIONS } from '@/components/todo-editor/todoTypeOptions';
+import { getModuleShortName } from '@/domain/modules/module';
+import type { TodoFilter } from '@/domain/todos/groupTodos';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+
+/** More chips would push the buttons out of view. */
+const MAX_WRAPPED_CHIP_COUNT = 12;
+
+interface TodoFilterSheetProps {
+  filter: TodoFilter;
+  onChange: (filter: TodoFilter) => void;
+  onClose: () => void;
+}
+
+export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetProps): ReactElement {
+  const { navigateTo } = useAppNavigation();
+  const moduleOptions = useModules().map((module) => ({
+    value: module.id,
+    label: getModuleShortName(module),
+  }));
+
+  function showCompleted(): void {
+    onClose();
+    navigateTo('CompletedTodos', filter);
+  }
+
+  return (
+    <Sheet title="Filter" onClose={onClose}>
+      <Section title="Type">
+        <ChipGroup
+          accessibilityLabel="Type"
+          options={[{ value: null, label: 'All' }, ...TODO_TYPE_OPTIONS]}
+          selectedValue={filter.type}
+          onSelect={(type) => onChange({ ...filter, type })}
+        />
+      </Section>
+      <Section title="Module">
+        <ChipGroup
+          isScrollable={moduleOptions.length > MAX_WRAPPED_CHIP_COUNT}
+          accessibilityLabel="Module"
+          options={[{ value: null, label: 'All' }, ...moduleOptions]}
+          selectedValue={filter.moduleId}
+          onSelect={(moduleId) => onChange({ ...filter, moduleId })}
+        />
+      </Section>
+      <Button label="Show to-dos" onPress={onClose} />
+      <Button label="Show completed" variant="plain" onPress={showCompleted} />
+    </Sheet>
+  );
+}

@@ -1,2 +1,0 @@
-export { WeekPickerRow } from './WeekPickerRow';
-export { WeekPickerSheet } from './WeekPickerSheet';

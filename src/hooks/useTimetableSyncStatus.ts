@@ -1,0 +1,28 @@
+import { useStore } from 'zustand';
+
+import { countSelectedChanges } from '@/domain/setup/timetableOffer';
+import { getTimetableSync, type SyncProblem } from '@/use-cases/timetable/timetableSyncState';
+
+import { useAppContext } from './AppContextProvider';
+
+interface TimetableSyncStatus {
+  problem: SyncProblem | null;
+  /** New modules and terms that await confirmation on the `TimetableSettings` screen. */
+  pendingChangeCount: number;
+  hasPendingTerm: boolean;
+  /** Null before the first sync of this launch, and without a connected calendar. */
+  lastSyncedAt: Date | null;
+}
+
+export function useTimetableSyncStatus(): TimetableSyncStatus {
+  const { store } = getTimetableSync(useAppContext());
+  return {
+    problem: useStore(store, (state) => state.problem),
+    pendingChangeCount: useStore(store, ({ offer }) => (offer ? countSelectedChanges(offer) : 0)),
+    hasPendingTerm: useStore(
+      store,
+      ({ offer }) => offer?.terms.some((term) => term.isSelected) ?? false,
+    ),
+    lastSyncedAt: useStore(store, (state) => state.lastSyncedAt),
+  };
+}

@@ -1,0 +1,18 @@
+import { openDatabase } from '@/database/openDatabase';
+import { getSettings, updateSettings } from '@/database/settings';
+import type { DeviceServices } from '@/services/Services';
+
+import { type AppContext, createAppContext } from '../AppContext';
+import { restoreCloudBackup } from '../backup/restoreCloudBackup';
+
+/** Does the work that must finish before the first screen. It never recreates a database. */
+export async function launchApp(services: DeviceServices): Promise<AppContext> {
+  await restoreCloudBackup(services);
+  const database = await openDatabase(services.sqlDriver);
+
+  const { firstLaunchAt } = await getSettings(database);
+  if (firstLaunchAt === null) {
+    await updateSettings(database, { firstLaunchAt: services.clock.getCurrentTime().getTime() });
+  }
+  return createAppContext(database, services);
+}
