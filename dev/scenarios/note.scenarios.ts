@@ -63,7 +63,7 @@ const HISTORY_ADDITIONS: [localTime: string, markdown: string][] = [
   ],
 ];
 
-async function seedPicture(
+async function seedImage(
   context: ScenarioContext,
   moduleCode: string,
   date: CalendarDate,
@@ -91,7 +91,7 @@ function createCognitionScenario(markdown: string): Scenario {
 
 async function seedNoteWithAssets(context: ScenarioContext): Promise<Asset> {
   await createCognitionScenario('## Forgetting\n\nMost of it happens in the first day.')(context);
-  const picture = await seedPicture(context, 'PSY230', CURRENT_WEEK_DATE, 'Forgetting curve', [
+  const image = await seedImage(context, 'PSY230', CURRENT_WEEK_DATE, 'Forgetting curve', [
     FALLING_CURVE,
   ]);
   const file = context.services.fileStorage.addPickedFile({
@@ -101,7 +101,7 @@ async function seedNoteWithAssets(context: ScenarioContext): Promise<Asset> {
   await appendToNote(context, await findNoteKey(context, 'PSY230'), [
     createAssetNode(await importPdf(context, file)),
   ]);
-  return picture;
+  return image;
 }
 
 export const scenarios: ScenarioMap = {
@@ -111,20 +111,17 @@ export const scenarios: ScenarioMap = {
   'note-text-table': createCognitionScenario(THEORIST_TABLE),
   'note-pictures': async (context) => {
     await seedNoteWithAssets(context);
-    await seedPicture(context, 'ECON201', '2027-01-11', 'Production frontier', [
+    await seedImage(context, 'ECON201', '2027-01-11', 'Production frontier', [
       'M190 250Q860 260 930 670',
     ]);
-    await seedPicture(context, 'ECON201', '2027-01-18', 'Demand', [FALLING_CURVE]);
-    await seedPicture(context, 'ECON201', '2027-01-18', 'Supply', [RISING_CURVE]);
-    await seedPicture(context, 'ECON201', '2027-01-25', 'Equilibrium', [
-      FALLING_CURVE,
-      RISING_CURVE,
-    ]);
-    await seedPicture(context, 'STAT210', '2027-01-18', 'Sample means', [BELL_CURVE]);
+    await seedImage(context, 'ECON201', '2027-01-18', 'Demand', [FALLING_CURVE]);
+    await seedImage(context, 'ECON201', '2027-01-18', 'Supply', [RISING_CURVE]);
+    await seedImage(context, 'ECON201', '2027-01-25', 'Equilibrium', [FALLING_CURVE, RISING_CURVE]);
+    await seedImage(context, 'STAT210', '2027-01-18', 'Sample means', [BELL_CURVE]);
   },
   'note-missing-picture': async (context) => {
-    const picture = await seedNoteWithAssets(context);
-    await context.services.fileStorage.deleteFile(picture.path);
+    const image = await seedNoteWithAssets(context);
+    await context.services.fileStorage.deleteFile(image.path);
   },
   'note-history': async (context) => {
     const { clock } = context.services;

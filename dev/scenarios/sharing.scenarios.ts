@@ -48,11 +48,11 @@ async function seedNoteWithAssets(context: ScenarioContext): Promise<void> {
   const { fileStorage } = context.services;
   await seedMidTerm(context);
   await seedNote(context, 'ECON201', CURRENT_WEEK_DATE, SEMINAR_MARKDOWN);
-  const picture = await drawWhiteboard('Revenue', [REVENUE_CURVE]);
+  const image = await drawWhiteboard('Revenue', [REVENUE_CURVE]);
   const assets = [
     await importImage(
       context,
-      fileStorage.addPickedFile({ fileName: 'Revenue.png', content: picture }),
+      fileStorage.addPickedFile({ fileName: 'Revenue.png', content: image }),
     ),
     await importPdf(
       context,

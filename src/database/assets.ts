@@ -23,9 +23,9 @@ import { modules } from './schema/modules';
 import { notes, noteVersions, undoEntries } from './schema/notes';
 
 /** A picture, with a note whose body or drawing shows it. */
-export type NotePicture = Asset & NoteKey;
+export type NoteImage = Asset & NoteKey;
 
-export const NOTE_PICTURE_TABLES = [noteAssets, drawingElements, notes, modules];
+export const NOTE_IMAGE_TABLES = [noteAssets, drawingElements, notes, modules];
 
 export async function insertAsset(executor: QueryExecutor, asset: Asset): Promise<void> {
   await executor.insert(assets).values(asset);
@@ -40,7 +40,7 @@ export async function findAsset(
 }
 
 /** Returns one item per picture and note, latest week first. */
-export function listNotePictures(executor: QueryExecutor): Promise<NotePicture[]> {
+export function listNoteImages(executor: QueryExecutor): Promise<NoteImage[]> {
   const usages = executor
     .select({ noteId: noteAssets.noteId, assetId: noteAssets.assetId })
     .from(noteAssets)

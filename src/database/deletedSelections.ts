@@ -1,6 +1,6 @@
 import { eq, isNull } from 'drizzle-orm';
 
-import { isPicture } from '@/domain/drawing/drawingElement';
+import { isImage } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { QueryExecutor } from './Database';
@@ -13,7 +13,7 @@ export async function insertDeletedSelection(
   executor: QueryExecutor,
   selection: Omit<DeletedSelectionRow, 'assetIds'>,
 ): Promise<void> {
-  const assetIds = selection.elements.filter(isPicture).map(({ assetId }) => assetId);
+  const assetIds = selection.elements.filter(isImage).map(({ assetId }) => assetId);
   await executor.insert(deletedSelections).values({ ...selection, assetIds });
 }
 

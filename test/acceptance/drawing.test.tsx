@@ -13,7 +13,7 @@ import { renderAppWithEditor } from '../support/renderAppWithEditor';
 // Skia paints nothing under Jest, so test/e2e/drawing.spec.ts checks the tiles.
 jest.mock('@/features/drawing/components/canvas/useInkTiles', () => ({ useInkTiles: () => [] }));
 
-async function renderAndPressPad(seedState) {
+async function renderAndOpenDrawing(seedState) {
   const app = await renderAppWithEditor({
     scenario: async (context) => {
       await seedMidTerm(context);
@@ -48,13 +48,13 @@ function tapCanvas() {
 
 describe('acceptance check 8: a free user opens the Pad', () => {
   it('shows the paywall', async () => {
-    await renderAndPressPad();
+    await renderAndOpenDrawing();
 
     expect(await screen.findByRole('button', { name: /^Get the pass/ })).toBeOnTheScreen();
   });
 
   it('opens the Pad after a purchase', async () => {
-    const { pressButtons } = await renderAndPressPad();
+    const { pressButtons } = await renderAndOpenDrawing();
 
     await pressButtons(/^Get the pass/);
 
@@ -62,7 +62,7 @@ describe('acceptance check 8: a free user opens the Pad', () => {
   });
 
   it('shows an existing drawing read-only', async () => {
-    await renderAndPressPad(scenarios.drawing);
+    await renderAndOpenDrawing(scenarios.drawing);
     const canvas = await layOutCanvas();
 
     await tapCanvas();
@@ -74,7 +74,7 @@ describe('acceptance check 8: a free user opens the Pad', () => {
 
 describe('the Pad with Plus', () => {
   it('reports an unsaved stroke until a retry succeeds', async () => {
-    const { services, pressButtons } = await renderAndPressPad(seedPlus);
+    const { services, pressButtons } = await renderAndOpenDrawing(seedPlus);
     await layOutCanvas();
     services.sqlDriver.failures.inject('write', { failureCount: 1 });
     await tapCanvas();
@@ -88,7 +88,7 @@ describe('the Pad with Plus', () => {
   it.each(['Pen', 'Eraser', 'Lasso'])(
     'calls only worklets on the UI thread with the %s',
     async (name) => {
-      const { user } = await renderAndPressPad(seedPlus);
+      const { user } = await renderAndOpenDrawing(seedPlus);
       await layOutCanvas();
 
       await user.press(screen.getByRole('radio', { name }));

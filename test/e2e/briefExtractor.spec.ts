@@ -97,11 +97,11 @@ test('reads a Word file', async ({ page }) => {
 });
 
 test('reads a file that arrives in several chunks', async ({ page }) => {
-  const picture = [new Uint8Array(2_000_000), { level: 0 }];
+  const image = [new Uint8Array(2_000_000), { level: 0 }];
 
   const { text } = await extractFile(
     page,
-    buildDocx(DOCX_BLOCKS, { 'word/media/site.png': picture }),
+    buildDocx(DOCX_BLOCKS, { 'word/media/site.png': image }),
   );
 
   expect(text).toContain('Soil survey');

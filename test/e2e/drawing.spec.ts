@@ -7,7 +7,7 @@ import {
   dragThrough,
   getDrawing,
   getPixel,
-  openPad,
+  openDrawing,
   startDrag,
 } from '../support/drawingPage';
 import { selectRadio } from '../support/notePage';
@@ -35,7 +35,7 @@ async function selectThickPen(page) {
 test.describe('an empty drawing', () => {
   test.beforeEach(async ({ page, openScenario }) => {
     await openScenario('mid-term,plus');
-    await openPad(page, 'Cognition');
+    await openDrawing(page, 'Cognition');
     await selectThickPen(page);
   });
 
@@ -134,7 +134,7 @@ test.describe('an empty drawing', () => {
 test.describe('a drawing with a line', () => {
   test.beforeEach(async ({ page, openScenario }) => {
     await openScenario('mid-term,plus');
-    await openPad(page, 'Cognition');
+    await openDrawing(page, 'Cognition');
     await selectThickPen(page);
     await dragThrough(page, LINE);
     await expectDarkPixel(page, '300,300');
@@ -242,7 +242,7 @@ test.describe('a drawing with a line', () => {
 test('keeps ink dark over a reused picture in dark mode', async ({ page, openScenario }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await openScenario('note-pictures,plus');
-  await openPad(page);
+  await openDrawing(page);
   await pressExactButtons(page, 'Reuse picture', /Week 3/);
   await selectThickPen(page);
   await expectLightPixel(page, '100,620');
@@ -255,7 +255,7 @@ test('keeps ink dark over a reused picture in dark mode', async ({ page, openSce
 
 test('exports a drawing from the Pad after Plus expires', async ({ page, openScenario }) => {
   await openScenario('mid-term,plus,drawing');
-  await openPad(page);
+  await openDrawing(page);
   await page.evaluate(() => window.preview.setTime('2027-09-06T10:00'));
 
   await pressExactButtons(page, 'More', 'Share', /^PDF/);

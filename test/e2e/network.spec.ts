@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { ESSAY_BRIEF } from '@dev/scenarios/sampleBriefs';
 
 import { buildPdf } from '../support/buildBriefFiles';
-import { dragThrough, openPad } from '../support/drawingPage';
+import { dragThrough, openDrawing } from '../support/drawingPage';
 import { getEditor, openNote } from '../support/notePage';
 import { attachBrief } from '../support/planningActions';
 import { pressButtons } from '../support/pressButtons';
@@ -47,7 +47,7 @@ async function writeNote(page, imageUrl) {
 }
 
 async function drawStroke(page) {
-  await openPad(page);
+  await openDrawing(page);
   await dragThrough(page, '200,300 600,400');
   await pressButtons(page, [/^Back$/]);
 }

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createSettingsSteps } from '../support/createSettingsSteps';
-import { openPad } from '../support/drawingPage';
+import { openDrawing } from '../support/drawingPage';
 import { openNote } from '../support/notePage';
 import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
@@ -15,7 +15,7 @@ const SCREEN_OPENERS = {
   Exams: (page) => openTab(page, 'Exams'),
   Settings: (page) => openTab(page, 'Settings'),
   'A note': (page) => openNote(page, 'Microeconomics'),
-  'The Pad': openPad,
+  'The Pad': openDrawing,
 };
 
 for (const [screenName, openScreen] of Object.entries(SCREEN_OPENERS)) {

@@ -1,14 +1,20 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-import { CAPTION_LASSO, dragStylus, dragThrough, openPad, startDrag } from '../support/drawingPage';
+import {
+  CAPTION_LASSO,
+  dragStylus,
+  dragThrough,
+  openDrawing,
+  startDrag,
+} from '../support/drawingPage';
 import { selectRadio } from '../support/notePage';
 import { pressExactButtons } from '../support/pressButtons';
 
 const DRAWING_SCENARIO = 'mid-term,plus,drawing,drawing-dots';
 
-function buildState(name, scenario, preparePad) {
+function buildState(name, scenario, prepareDrawing) {
   async function prepareState(page) {
-    await openPad(page);
-    await preparePad?.(page);
+    await openDrawing(page);
+    await prepareDrawing?.(page);
   }
   return { name, scenario, prepare: prepareState };
 }

@@ -48,7 +48,7 @@ async function typeWithFailingWrites(page) {
   await page.getByText('Your latest changes aren’t saved').waitFor();
 }
 
-const openPicture = (page) => getEditor(page).locator('.picture').click();
+const openImage = (page) => getEditor(page).locator('.picture').click();
 
 defineScreenStates('note', [
   buildWrittenState('written'),
@@ -101,9 +101,9 @@ defineScreenStates('note', [
   ),
   buildState('chart-refused', 'note-text-table', 'Cognition', (page) => selectChart(page, 'Bar')),
   buildState('picture', 'note-pictures', 'Cognition'),
-  buildState('picture-viewer', 'note-pictures', 'Cognition', openPicture),
+  buildState('picture-viewer', 'note-pictures', 'Cognition', openImage),
   buildState('picture-deleted', 'note-pictures', 'Cognition', async (page) => {
-    await openPicture(page);
+    await openImage(page);
     await page.getByRole('button', { name: 'Share picture' }).waitFor();
     await pressExactButtons(page, 'Back', 'Delete picture');
   }),
@@ -111,7 +111,7 @@ defineScreenStates('note', [
     getEditor(page).locator('.attachment').click(),
   ),
   buildState('picture-missing', 'note-missing-picture', 'Cognition'),
-  buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openPicture),
+  buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openImage),
   buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {
     await getEditor(page).focus();
     await pressExactButtons(page, 'Insert', 'Reuse picture');

@@ -16,6 +16,6 @@ export function buildStroke(id, pointsText, ink) {
   return { ...buildStrokeContent(pointsText, ink), id, sortIndex: 0 };
 }
 
-export function buildPicture(id, bounds = { x: 100, y: 100, width: 300, height: 200 }) {
+export function buildImage(id, bounds = { x: 100, y: 100, width: 300, height: 200 }) {
   return { kind: 'picture', id, sortIndex: 0, assetId: 'asset', bounds };
 }

@@ -13,7 +13,7 @@ export function getDrawing(page) {
   return page.getByRole('img', { name: /^Drawing/ });
 }
 
-export async function openPad(page, moduleTitle = 'Microeconomics') {
+export async function openDrawing(page, moduleTitle = 'Microeconomics') {
   await openNote(page, moduleTitle);
   await selectRadio(page, 'Pad');
   await getDrawing(page).hover();

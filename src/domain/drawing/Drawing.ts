@@ -1,8 +1,8 @@
 import {
   type DrawingChange,
   type DrawingElement,
-  isPicture,
-  type Picture,
+  isImage,
+  type PlacedImage,
   sortByPaintOrder,
 } from './drawingElement';
 import { areRectsOverlapping, type Rect } from './geometry';
@@ -22,7 +22,7 @@ export class Drawing {
   /** The bottom of the lowest row ever used. It never decreases, so erasing cannot scroll the page. */
   contentHeight = 0;
   /** In paint order. The array is replaced only when a picture changes. */
-  pictures: Picture[] = [];
+  images: PlacedImage[] = [];
   private readonly rows = new Map<number, Set<DrawingElement>>();
 
   constructor(elements: readonly DrawingElement[]) {
@@ -53,12 +53,12 @@ export class Drawing {
     }
     this.elementCount += 1;
     this.nextSortIndex = Math.max(this.nextSortIndex, element.sortIndex + 1);
-    if (isPicture(element)) this.pictures = sortByPaintOrder([...this.pictures, element]);
+    if (isImage(element)) this.images = sortByPaintOrder([...this.images, element]);
   }
 
   private removeElement(element: DrawingElement): void {
     for (const rowIndex of getRowIndexes(element.bounds)) this.rows.get(rowIndex)?.delete(element);
     this.elementCount -= 1;
-    if (isPicture(element)) this.pictures = this.pictures.filter((picture) => picture !== element);
+    if (isImage(element)) this.images = this.images.filter((image) => image !== element);
   }
 }

@@ -11,7 +11,7 @@ export interface StrokeContent {
   bounds: Rect;
 }
 
-export interface PictureContent {
+export interface ImageContent {
   kind: 'picture';
   assetId: string;
   bounds: Rect;
@@ -22,11 +22,11 @@ interface ElementIdentity {
   sortIndex: number;
 }
 
-export type ElementContent = StrokeContent | PictureContent;
+export type ElementContent = StrokeContent | ImageContent;
 export type Stroke = StrokeContent & ElementIdentity;
-export type Picture = PictureContent & ElementIdentity;
+export type PlacedImage = ImageContent & ElementIdentity;
 /** Immutable: an edit replaces the element with a new object that has the same id. */
-export type DrawingElement = Stroke | Picture;
+export type DrawingElement = Stroke | PlacedImage;
 
 /** An edited element is in both lists. */
 export interface DrawingChange {
@@ -50,7 +50,7 @@ export function isStroke(element: DrawingElement): element is Stroke {
   return element.kind === 'stroke';
 }
 
-export function isPicture(element: DrawingElement): element is Picture {
+export function isImage(element: DrawingElement): element is PlacedImage {
   return element.kind === 'picture';
 }
 

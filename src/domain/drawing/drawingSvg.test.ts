@@ -1,10 +1,10 @@
-import { buildPicture, buildStroke, HIGHLIGHTER } from '@test/support/buildDrawingElements';
+import { buildImage, buildStroke, HIGHLIGHTER } from '@test/support/buildDrawingElements';
 
 import { renderDrawingPages, renderDrawingSvg } from './drawingSvg';
 
 function getViewBoxes(verticalSpans) {
   const elements = verticalSpans.map(([y, height]) =>
-    buildPicture('picture', { x: 0, y, width: 100, height }),
+    buildImage('picture', { x: 0, y, width: 100, height }),
   );
   return renderDrawingPages(elements, () => null).map((svg) => svg.match(/viewBox="(.*?)"/)[1]);
 }
@@ -13,14 +13,14 @@ it('paints pictures, then highlighter, then pen', () => {
   const elements = [
     buildStroke('pen'),
     buildStroke('highlighter', '0,0 9,9', HIGHLIGHTER),
-    buildPicture('picture'),
+    buildImage('picture'),
   ];
 
   expect(renderDrawingSvg(elements, () => 'data:')).toMatch(/<image.*#FFD400.*#15161C/);
 });
 
 it('shows a missing picture as a box', () => {
-  expect(renderDrawingSvg([buildPicture('picture')], () => null)).toContain(
+  expect(renderDrawingSvg([buildImage('picture')], () => null)).toContain(
     '<rect x="100" y="100" width="300" height="200"',
   );
 });

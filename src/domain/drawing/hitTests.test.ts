@@ -1,10 +1,10 @@
-import { buildPicture, buildStroke, parsePoints } from '@test/support/buildDrawingElements';
+import { buildImage, buildStroke, parsePoints } from '@test/support/buildDrawingElements';
 
 import { Drawing } from './Drawing';
 import { findLassoedElements, findTouchedStrokes } from './hitTests';
 
 const drawing = new Drawing([
-  buildPicture('picture', { x: 100, y: 100, width: 300, height: 200 }),
+  buildImage('picture', { x: 100, y: 100, width: 300, height: 200 }),
   buildStroke('annotation', '230,200 270,200'),
   buildStroke('diagonal', '100,400 500,800'),
   buildStroke('dot', '600,100'),

@@ -1,5 +1,5 @@
 import type { Drawing } from './Drawing';
-import { type DrawingElement, isPicture, isStroke, type Stroke } from './drawingElement';
+import { type DrawingElement, isImage, isStroke, type Stroke } from './drawingElement';
 import {
   getBoundingRect,
   getDistanceToSegment,
@@ -13,7 +13,7 @@ import {
 /** A lasso selects an element when it encloses more than this fraction of it. */
 const MIN_ENCLOSED_FRACTION = 0.5;
 const STROKE_SAMPLE_DISTANCE = 8;
-const PICTURE_SAMPLE_FRACTIONS = [0.1, 0.5, 0.9];
+const IMAGE_SAMPLE_FRACTIONS = [0.1, 0.5, 0.9];
 
 /** The sign tells which side of the segment's line `point` is on. */
 function getCrossProduct([start, end]: Segment, point: Point): number {
@@ -68,10 +68,10 @@ function sampleSegment([[startX, startY], [endX, endY]]: Segment): Point[] {
 }
 
 function sampleElement(element: DrawingElement): Point[] {
-  if (!isPicture(element)) return getSegments(element.points).flatMap(sampleSegment);
+  if (!isImage(element)) return getSegments(element.points).flatMap(sampleSegment);
   const { x, y, width, height } = element.bounds;
-  return PICTURE_SAMPLE_FRACTIONS.flatMap((yFraction) =>
-    PICTURE_SAMPLE_FRACTIONS.map((xFraction): Point => [
+  return IMAGE_SAMPLE_FRACTIONS.flatMap((yFraction) =>
+    IMAGE_SAMPLE_FRACTIONS.map((xFraction): Point => [
       x + width * xFraction,
       y + height * yFraction,
     ]),
@@ -91,8 +91,8 @@ export function findLassoedElements(
   if (!start) return [];
   const bounds = getBoundingRect(lasso);
   if (Math.max(bounds.width, bounds.height) <= tapRadius) {
-    const pictures = drawing.pictures.filter((picture) => isPointInRect(start, picture.bounds));
-    return [...pictures, ...findTouchedStrokes(drawing, [start, start], tapRadius)].slice(-1);
+    const images = drawing.images.filter((image) => isPointInRect(start, image.bounds));
+    return [...images, ...findTouchedStrokes(drawing, [start, start], tapRadius)].slice(-1);
   }
 
   const edges = getSegments([...lasso, start]);

@@ -1,7 +1,7 @@
 import { buildStroke } from '@test/support/buildDrawingElements';
 
 import {
-  createPictureContent,
+  createImageContent,
   getMoveTransform,
   getResizeTransform,
   transformElement,
@@ -52,7 +52,7 @@ it('scales the ink with the stroke', () => {
 it('centers a tall picture in the visible area', () => {
   const visibleRect = { x: 0, y: 2000, width: 720, height: 1000 };
 
-  expect(createPictureContent({ width: 50, height: 100 }, visibleRect).bounds).toEqual({
+  expect(createImageContent({ width: 50, height: 100 }, visibleRect).bounds).toEqual({
     x: 210,
     y: 2200,
     width: 300,

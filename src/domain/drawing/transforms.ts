@@ -2,8 +2,8 @@ import {
   createStrokeContent,
   type DrawingElement,
   getCombinedBounds,
-  isPicture,
-  type PictureContent,
+  isImage,
+  type ImageContent,
   type StrokePoint,
 } from './drawingElement';
 import { clampNumber, PAGE_WIDTH, type Rect } from './geometry';
@@ -21,8 +21,8 @@ export const IDENTITY_TRANSFORM: Transform = { scale: 1, translateX: 0, translat
 const MIN_RESIZED_LENGTH = 24;
 const APPENDED_DRAWING_GAP = 48;
 /** The largest fractions of the visible area that a new picture covers. */
-const PICTURE_WIDTH_FRACTION = 0.84;
-const PICTURE_HEIGHT_FRACTION = 0.6;
+const IMAGE_WIDTH_FRACTION = 0.84;
+const IMAGE_HEIGHT_FRACTION = 0.6;
 
 export function transformRect(rect: Rect, { scale, translateX, translateY }: Transform): Rect {
   'worklet';
@@ -58,7 +58,7 @@ export function getResizeTransform(bounds: Rect, deltaX: number, deltaY: number)
 }
 
 export function transformElement(element: DrawingElement, transform: Transform): DrawingElement {
-  if (isPicture(element)) return { ...element, bounds: transformRect(element.bounds, transform) };
+  if (isImage(element)) return { ...element, bounds: transformRect(element.bounds, transform) };
   const { scale, translateX, translateY } = transform;
   const points = element.points.map(([x, y, pressure]): StrokePoint => [
     x * scale + translateX,
@@ -86,11 +86,11 @@ export function offsetAppendedElements(
 }
 
 /** Returns a picture of `asset`, centered in `visibleRect`. */
-export function createPictureContent(asset: Asset, visibleRect: Rect): PictureContent {
+export function createImageContent(asset: Asset, visibleRect: Rect): ImageContent {
   const aspectRatio = getAspectRatio(asset);
   const width = Math.min(
-    visibleRect.width * PICTURE_WIDTH_FRACTION,
-    visibleRect.height * PICTURE_HEIGHT_FRACTION * aspectRatio,
+    visibleRect.width * IMAGE_WIDTH_FRACTION,
+    visibleRect.height * IMAGE_HEIGHT_FRACTION * aspectRatio,
   );
   const height = width / aspectRatio;
   const x = visibleRect.x + (visibleRect.width - width) / 2;

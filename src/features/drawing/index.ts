@@ -1,2 +1,2 @@
 export { DrawingHistoryButtons } from './components/DrawingHistoryButtons';
-export { DrawingPad } from './DrawingPad';
+export { DrawingView } from './DrawingView';

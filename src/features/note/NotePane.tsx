@@ -8,7 +8,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DrawingPad } from '@/features/drawing';
+import { DrawingView } from '@/features/drawing';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { EmptyState } from '@/ui/EmptyState';
@@ -68,7 +68,7 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
       <View style={styles.content}>
         <EditorWebView page={page} isHidden={!pane || hasLoadFailed || side === 'drawing'} />
         {side === 'drawing' && (
-          <View style={styles.cover}>{session && <DrawingPad session={session.drawing} />}</View>
+          <View style={styles.cover}>{session && <DrawingView session={session.drawing} />}</View>
         )}
         {!pane && (
           <View style={styles.cover}>

@@ -3,9 +3,9 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { HistoryScreen } from './HistoryScreen';
+import { ImageRecoveryHost } from './ImageRecoveryHost';
+import { ImageScreen } from './ImageScreen';
 import { NoteVersionScreen } from './NoteVersionScreen';
-import { PictureRecoveryHost } from './PictureRecoveryHost';
-import { PictureScreen } from './PictureScreen';
 
 export { NotePane } from './NotePane';
 
@@ -13,11 +13,11 @@ declare module '@/ui/navigation/routes' {
   interface RouteParams {
     History: NoteKey;
     NoteVersion: { versionId: number; isCurrent: boolean; header?: NoteHeader };
-    Picture: { assetId: string };
+    Image: { assetId: string };
   }
 }
 
 export const noteFeature: FeatureDefinition = {
-  rootScreens: { History: HistoryScreen, NoteVersion: NoteVersionScreen, Picture: PictureScreen },
-  hosts: [PictureRecoveryHost],
+  rootScreens: { History: HistoryScreen, NoteVersion: NoteVersionScreen, Image: ImageScreen },
+  hosts: [ImageRecoveryHost],
 };

@@ -1,4 +1,4 @@
-import { listNotePictures } from '@/database/assets';
+import { listNoteImages } from '@/database/assets';
 import { deleteNoteRow } from '@/database/notes';
 import { noteVersions } from '@/database/schema/notes';
 import { createDocument } from '@/domain/document/documentContent';
@@ -98,7 +98,7 @@ describe('listNotePictures', () => {
     await saveWithAsset(ECONOMICS_KEY, await importTestImage(context, 'later.jpg'));
     await saveWithAsset(EARLIER_ECONOMICS_KEY, await importTestImage(context, 'earlier.jpg'));
 
-    expect(await listNotePictures(context.database)).toMatchObject([
+    expect(await listNoteImages(context.database)).toMatchObject([
       { fileName: 'later.jpg', weekId: 'week-4' },
       { fileName: 'earlier.jpg', weekId: 'week-3' },
     ]);
@@ -108,7 +108,7 @@ describe('listNotePictures', () => {
     await saveWithAsset(ECONOMICS_KEY, await importTestImage(context));
     await saveNoteText(context, ECONOMICS_KEY, 'No picture');
 
-    expect(await listNotePictures(context.database)).toEqual([]);
+    expect(await listNoteImages(context.database)).toEqual([]);
   });
 });
 
@@ -165,7 +165,7 @@ describe('deleteUnreferencedAssets', () => {
     const { drawing } = context.openNote.store.getState().session;
     await drawing.load();
     const { editor } = drawing.store.getState();
-    editor.addPicture(asset, { x: 0, y: 0, width: 1000, height: 1000 });
+    editor.addImage(asset, { x: 0, y: 0, width: 1000, height: 1000 });
     editor.deleteSelection();
     await drawing.save();
 

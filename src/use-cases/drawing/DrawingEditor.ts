@@ -7,9 +7,9 @@ import {
   type DrawingElement,
   type ElementContent,
   getCombinedBounds,
-  isPicture,
+  isImage,
   isStroke,
-  type Picture,
+  type PlacedImage,
   type StrokePoint,
 } from '@/domain/drawing/drawingElement';
 import { DrawingHistory } from '@/domain/drawing/DrawingHistory';
@@ -17,7 +17,7 @@ import type { Point, Rect, Segment } from '@/domain/drawing/geometry';
 import { findLassoedElements, findTouchedStrokes } from '@/domain/drawing/hitTests';
 import type { Ink, InkColor } from '@/domain/drawing/ink';
 import {
-  createPictureContent,
+  createImageContent,
   getMoveTransform,
   type Transform,
   transformElement,
@@ -38,7 +38,7 @@ export interface Selection {
 interface DrawingSummary {
   elementCount: number;
   contentHeight: number;
-  pictures: Picture[];
+  images: PlacedImage[];
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -71,7 +71,7 @@ export class DrawingEditor {
       this.selectedElements.has(stroke) || this.erasedStrokes.has(stroke);
     return this.drawing
       .findElements(rect)
-      .filter((element) => isPicture(element) || !isHidden(element));
+      .filter((element) => isImage(element) || !isHidden(element));
   }
 
   /** Calls `listener` with the elements that may have entered or left `findStaticElements`. */
@@ -83,8 +83,8 @@ export class DrawingEditor {
     this.addElements([createStrokeContent(ink, points)]);
   }
 
-  addPicture(asset: Asset, visibleRect: Rect): void {
-    this.setSelection(this.addElements([createPictureContent(asset, visibleRect)]));
+  addImage(asset: Asset, visibleRect: Rect): void {
+    this.setSelection(this.addElements([createImageContent(asset, visibleRect)]));
   }
 
   /** Hides the touched strokes until `commitErase` deletes them all as one undo step. */
@@ -213,11 +213,11 @@ export class DrawingEditor {
   }
 
   private getSummary(): DrawingSummary {
-    const { elementCount, contentHeight, pictures } = this.drawing;
+    const { elementCount, contentHeight, images } = this.drawing;
     return {
       elementCount,
       contentHeight,
-      pictures,
+      images,
       canUndo: this.history.canUndo(),
       canRedo: this.history.canRedo(),
     };

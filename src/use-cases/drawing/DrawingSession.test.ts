@@ -93,7 +93,7 @@ it('puts a moved drawing below the one in the target note', async () => {
 });
 
 it('stores a picture that undo restores after its asset was deleted', async () => {
-  editor.addPicture(await importTestImage(context), PAGE);
+  editor.addImage(await importTestImage(context), PAGE);
   editor.deleteSelection();
   await session.save();
   await context.database.delete(assets);
@@ -168,7 +168,7 @@ describe('a deleted selection', () => {
   });
 
   it('keeps the file of its image', async () => {
-    editor.addPicture(await importTestImage(context), PAGE);
+    editor.addImage(await importTestImage(context), PAGE);
     editor.deleteSelection();
     await context.openNote.close();
     context.services.clock.advanceTime(48 * 60 * 60 * 1000);

@@ -1,11 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import {
-  type DrawingChange,
-  type DrawingElement,
-  isPicture,
-} from '@/domain/drawing/drawingElement';
+import { type DrawingChange, type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { DrawingEditor } from './DrawingEditor';
@@ -85,7 +81,7 @@ export class DrawingSession {
     if (deletionId) this.pendingDeletions.push({ id: deletionId, elements: removed });
     for (const { id } of removed) this.pendingWrites.set(id, null);
     for (const element of added) this.pendingWrites.set(element.id, element);
-    for (const { assetId } of [...removed, ...added].filter(isPicture)) {
+    for (const { assetId } of [...removed, ...added].filter(isImage)) {
       this.changedAssetIds.add(assetId);
     }
     void this.save();

@@ -6,10 +6,10 @@ import {
   openInEditor,
 } from '@test/support/noteFixtures';
 
-import { insertPastedPicture, insertPdf, insertPictures } from './insertFiles';
+import { insertPastedImage, insertPdf, insertImages } from './insertFiles';
 import { loadImageSource } from '../assets/loadImageSource';
 
-const PICTURE_FILE = { fileName: 'board.jpg', content: 'pixels' };
+const IMAGE_FILE = { fileName: 'board.jpg', content: 'pixels' };
 
 let context;
 let page;
@@ -24,9 +24,9 @@ beforeEach(async () => {
 const getInsertedNodes = () => page.commands.flatMap(({ nodes }) => nodes);
 
 it('inserts the readable pictures of a selection that has a damaged one', async () => {
-  context.services.imagePicker.queueFiles([{ fileName: 'damaged.jpg', content: '' }, PICTURE_FILE]);
+  context.services.imagePicker.queueFiles([{ fileName: 'damaged.jpg', content: '' }, IMAGE_FILE]);
 
-  await expect(insertPictures(context, target, 'library')).rejects.toThrow('could not be decoded');
+  await expect(insertImages(context, target, 'library')).rejects.toThrow('could not be decoded');
 
   expect(getInsertedNodes()).toMatchObject([{ type: 'image' }]);
 });
@@ -35,10 +35,10 @@ it.each([
   ['the WebView process ended', () => context.openNote.closeEditorInstances()],
   ['another note was opened', () => openInEditor(context, LAW_KEY, page)],
 ])('appends a photo to its note when %s meanwhile', async (_description, interruptEditor) => {
-  context.services.imagePicker.queueFiles([PICTURE_FILE]);
+  context.services.imagePicker.queueFiles([IMAGE_FILE]);
   await interruptEditor();
 
-  await insertPictures(context, target, 'camera');
+  await insertImages(context, target, 'camera');
 
   expect((await getNoteBody(context.database, ECONOMICS_KEY)).content).toMatchObject([
     { type: 'image' },
@@ -46,7 +46,7 @@ it.each([
 });
 
 it('stores the bytes of a pasted picture', async () => {
-  await insertPastedPicture(context, target, { mimeType: 'image/jpeg', base64: 'cGl4ZWxz' });
+  await insertPastedImage(context, target, { mimeType: 'image/jpeg', base64: 'cGl4ZWxz' });
 
   expect(await loadImageSource(context, getInsertedNodes()[0].attrs.assetId)).toBe(
     'data:image/jpeg;base64,cGl4ZWxz',
@@ -54,9 +54,9 @@ it('stores the bytes of a pasted picture', async () => {
 });
 
 it('returns a pasted picture with its placeholder', async () => {
-  const picture = { mimeType: 'image/jpeg', base64: 'cGl4ZWxz', placeholder: '[Picture 2]' };
+  const image = { mimeType: 'image/jpeg', base64: 'cGl4ZWxz', placeholder: '[Picture 2]' };
 
-  await insertPastedPicture(context, target, picture);
+  await insertPastedImage(context, target, image);
 
   expect(page.commands).toMatchObject([{ type: 'insertNodes', placeholder: '[Picture 2]' }]);
 });

@@ -11,7 +11,7 @@ import { appendToNote } from './applyNoteEdit';
 import type { EditorInstance } from './EditorInstance';
 import { readMarkdownFile } from './readMarkdownFile';
 import { importImage, importPdf } from '../assets/importAsset';
-import { pickPictures } from '../assets/pickPictures';
+import { pickAndImportImages } from '../assets/pickImages';
 
 /** The note and editor instance at the time the student asked to insert. */
 export interface InsertionTarget {
@@ -32,28 +32,28 @@ async function insertNodes(
 }
 
 /** Inserts every picture that can be imported, then rejects with the first failure, if any. */
-export function insertPictures(
+export function insertImages(
   context: AppContext,
   target: InsertionTarget,
   source: ImageSource,
 ): Promise<ImagePickerResult['status']> {
-  return pickPictures(context, source, { noteKey: target.noteKey, side: 'text' }, (asset) =>
+  return pickAndImportImages(context, source, { noteKey: target.noteKey, side: 'text' }, (asset) =>
     insertNodes(context, target, [createAssetNode(asset)]),
   );
 }
 
-export async function insertPastedPicture(
+export async function insertPastedImage(
   context: AppContext,
   target: InsertionTarget,
-  picture: ImagePastedMessage,
+  image: ImagePastedMessage,
 ): Promise<void> {
   const { fileStorage } = context.services;
-  const fileName = picture.mimeType === 'image/png' ? 'Pasted picture.png' : 'Pasted picture.jpg';
+  const fileName = image.mimeType === 'image/png' ? 'Pasted picture.png' : 'Pasted picture.jpg';
   const path = fileStorage.createTemporaryPath(fileName);
-  const bytes = base64.parse(picture.base64);
+  const bytes = base64.parse(image.base64);
   await fileStorage.writeFile(path, bytes);
   const asset = await importImage(context, { path, fileName, byteCount: bytes.length });
-  await insertNodes(context, target, [createAssetNode(asset)], picture.placeholder);
+  await insertNodes(context, target, [createAssetNode(asset)], image.placeholder);
 }
 
 export async function insertPdf(context: AppContext, target: InsertionTarget): Promise<void> {

@@ -1,7 +1,7 @@
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import { isPicture } from '@/domain/drawing/drawingElement';
+import { isImage } from '@/domain/drawing/drawingElement';
 import { renderDrawingSvg } from '@/domain/drawing/drawingSvg';
 import { sanitizeFileName } from '@/domain/text/fileText';
 import { joinDetails } from '@/domain/text/formatText';
@@ -36,7 +36,7 @@ async function loadDrawingSvg(
   { drawingElements }: ExportedNote,
 ): Promise<string> {
   const imageSources = new Map<string, string | null>();
-  for (const { assetId } of drawingElements.filter(isPicture)) {
+  for (const { assetId } of drawingElements.filter(isImage)) {
     imageSources.set(assetId, await loadImageSource(context, assetId));
   }
   return renderDrawingSvg(drawingElements, (assetId) => imageSources.get(assetId));

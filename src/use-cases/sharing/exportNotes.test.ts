@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { createAssetNode } from '@/domain/notes/asset';
-import { buildPicture, buildStroke } from '@test/support/buildDrawingElements';
+import { buildImage, buildStroke } from '@test/support/buildDrawingElements';
 import { buildDocument, buildMath } from '@test/support/documentBuilders';
 import {
   createNoteTestContext,
@@ -140,7 +140,7 @@ describe('exportPdf', () => {
 
   it('inlines a picture that only the drawing uses', async () => {
     const { id: assetId } = await importTestImage(context);
-    await saveDrawingElements(context, ECONOMICS_KEY, [{ ...buildPicture('picture'), assetId }]);
+    await saveDrawingElements(context, ECONOMICS_KEY, [{ ...buildImage('picture'), assetId }]);
 
     expect((await printNotes(ECONOMICS_KEY)).html).toContain('href="data:image/');
   });

@@ -6,7 +6,7 @@ import { listWeeks } from '@/database/weeks';
 import type { FontId } from '@/domain/appearance/appearance';
 import { formatWeekTitle, type Week } from '@/domain/calendar/week';
 import { getAssetIds } from '@/domain/document/documentContent';
-import { type DrawingElement, isPicture } from '@/domain/drawing/drawingElement';
+import { type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
 import { getModuleShortName, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
@@ -39,7 +39,7 @@ export interface ExportScope {
 export function getExportedAssetIds(notes: readonly ExportedNote[]): string[] {
   const assetIds = notes.flatMap(({ body, drawingElements }) => [
     ...getAssetIds(body),
-    ...drawingElements.filter(isPicture).map(({ assetId }) => assetId),
+    ...drawingElements.filter(isImage).map(({ assetId }) => assetId),
   ]);
   return [...new Set(assetIds)];
 }

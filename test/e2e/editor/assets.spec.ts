@@ -17,7 +17,7 @@ async function answerImageRequest(editor) {
   await editor.answerResourceRequests();
 }
 
-async function deletePicture(editor) {
+async function deleteImage(editor) {
   await editor.note.getByRole('button', { name: 'Picture' }).click();
   await editor.runCommand({ type: 'deleteSelectedNode' });
   return (await editor.waitForMessage('nodesDeleted')).deletions[0];
@@ -27,7 +27,7 @@ test.describe('pictures and attachments', () => {
   test('leaves no blank line where a picture was deleted', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, '## After']);
 
-    await deletePicture(editor);
+    await deleteImage(editor);
 
     expect(await editor.getBlocks()).toMatchObject([{ type: 'paragraph' }, { type: 'heading' }]);
   });
@@ -153,7 +153,7 @@ test.describe('deleted nodes', () => {
 
   test('restores a picture to its position after more typing', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, 'After']);
-    const deletion = await deletePicture(editor);
+    const deletion = await deleteImage(editor);
     await editor.moveCaretAfter('Before');
     await editor.typeText(' that');
 
@@ -164,7 +164,7 @@ test.describe('deleted nodes', () => {
 
   test('reports a picture that Undo brings back', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, 'After']);
-    const { deletionId } = await deletePicture(editor);
+    const { deletionId } = await deleteImage(editor);
 
     await editor.runCommand({ type: 'undo' });
 

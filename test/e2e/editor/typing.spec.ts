@@ -152,9 +152,9 @@ test.describe('caret', () => {
 
   test('starts a paragraph after a tap between two pictures', async ({ editor, page }) => {
     await editor.openNote([IMAGE_NODE, IMAGE_NODE], { shouldFocus: false });
-    const secondPicture = await page.getByRole('button', { name: 'Picture' }).last().boundingBox();
+    const secondImage = await page.getByRole('button', { name: 'Picture' }).last().boundingBox();
 
-    await page.mouse.click(100, secondPicture.y - 6);
+    await page.mouse.click(100, secondImage.y - 6);
     await editor.typeText('Caption');
 
     expect(await editor.getBlocks()).toEqual(buildNodes(IMAGE_NODE, 'Caption', IMAGE_NODE));

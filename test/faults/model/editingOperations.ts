@@ -38,7 +38,7 @@ function insertBlock(simulation, token, block, nextBlock) {
   model.editItem(token, { ...device.session.noteKey, container: 'note', entryId: null, sortKey });
 }
 
-function importPicture({ context }, token) {
+function importTokenImage({ context }, token) {
   const file = context.services.fileStorage.addPickedFile({ fileName: token, content: token });
   return importImage(context, file);
 }
@@ -83,9 +83,9 @@ export const editingOperations = {
     insertBlock(simulation, token, block);
   },
 
-  async insertPicture(simulation) {
+  async insertImage(simulation) {
     const token = simulation.createToken();
-    insertBlock(simulation, token, createAssetNode(await importPicture(simulation, token)));
+    insertBlock(simulation, token, createAssetNode(await importTokenImage(simulation, token)));
   },
 
   async deleteBlock(simulation) {
@@ -130,9 +130,9 @@ export const editingOperations = {
   drawStroke: (simulation) =>
     editDrawing(simulation, (editor) => editor.addStroke(PEN, parsePoints('100,100 200,100'))),
 
-  addDrawingPicture: (simulation) =>
+  addDrawingImage: (simulation) =>
     editDrawing(simulation, async (editor) =>
-      editor.addPicture(await importPicture(simulation, simulation.createToken()), VISIBLE_RECT),
+      editor.addImage(await importTokenImage(simulation, simulation.createToken()), VISIBLE_RECT),
     ),
 
   deleteDrawingSelection: (simulation) =>

@@ -53,7 +53,7 @@ export function getBlockToken(block, assetTokens) {
 
 function listInconsistencies(tables, notes, assetTokens) {
   const unlistedNotes = [...notes].filter(([, { hasBody, body }]) => hasBody !== (body !== null));
-  const brokenPictures = [...tables.elements, ...tables.deletedElements].filter(
+  const brokenImages = [...tables.elements, ...tables.deletedElements].filter(
     ([, , id]) => id !== null && !assetTokens.has(id),
   );
   const conflictingTodos = tables.linkedTodos.filter(([noteId, id, completedAt]) => {
@@ -62,7 +62,7 @@ function listInconsistencies(tables, notes, assetTokens) {
   });
   return [
     ...unlistedNotes.map(([id]) => `note ${id}: has_body disagrees with note_bodies`),
-    ...brokenPictures.map(([, id]) => `drawing element ${id}: its asset is missing`),
+    ...brokenImages.map(([, id]) => `drawing element ${id}: its asset is missing`),
     ...conflictingTodos.map(([, id]) => `todo ${id}: completed_at disagrees with its checkbox`),
   ];
 }

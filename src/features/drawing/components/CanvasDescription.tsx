@@ -21,11 +21,11 @@ const SELECTION_STEPS = [
 /** Describes the canvas to a screen reader, and offers the lasso's gestures as actions. */
 export function CanvasDescription({ workspace }: { workspace: Workspace }): ReactElement {
   const { editor, viewport, selection, isEditable } = workspace;
-  const { elementCount, pictures } = useStore(editor.store);
+  const { elementCount, images } = useStore(editor.store);
   const toolStore = useToolStore();
 
-  const counts = [formatCount(elementCount - pictures.length, 'stroke')];
-  if (pictures.length > 0) counts.push(formatCount(pictures.length, 'picture'));
+  const counts = [formatCount(elementCount - images.length, 'stroke')];
+  if (images.length > 0) counts.push(formatCount(images.length, 'picture'));
 
   const actions = new Map<string, () => void>();
   if (selection) {

@@ -13,7 +13,7 @@ import { useIsToolbarVisible } from '../hooks/useIsToolbarVisible';
 
 export function EmptyNoteSuggestions(): ReactElement {
   const { openSheet } = usePane();
-  const { insertPictures, insertMarkdownFile } = useFileInsertion();
+  const { insertImages, insertMarkdownFile } = useFileInsertion();
   const insets = useSafeAreaInsets();
   const isToolbarVisible = useIsToolbarVisible();
   return (
@@ -25,7 +25,7 @@ export function EmptyNoteSuggestions(): ReactElement {
           tone="accent"
           onPress={() => openSheet({ name: 'template' })}
         />
-        <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertPictures('camera')} />
+        <ToolChip icon={CameraIcon} label="Photo" onPress={() => insertImages('camera')} />
         <ToolChip icon={FileDownIcon} label="Import" onPress={insertMarkdownFile} />
       </ToolRow>
     </ToastClearance>

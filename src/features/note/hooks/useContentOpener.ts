@@ -20,7 +20,7 @@ export function useContentOpener(): ContentOpener {
   return {
     openAsset(node) {
       const assetId = getAssetId(node);
-      if (node.type === 'image') navigateTo('Picture', { assetId });
+      if (node.type === 'image') navigateTo('Image', { assetId });
       else openPdfAction.run(assetId);
     },
     shareAsset: (node) => sendAction.run(getAssetId(node)),

@@ -8,16 +8,16 @@ import type { ImageSource } from '@/services/ImagePicker';
 import {
   type InsertionTarget,
   insertMarkdownFile,
-  insertPastedPicture,
+  insertPastedImage,
   insertPdf,
-  insertPictures,
+  insertImages,
 } from '@/use-cases/notes/insertFiles';
 
 import { usePane } from './PaneContext';
 
 interface FileInsertion {
-  insertPictures: (source: ImageSource) => void;
-  insertPastedPicture: (picture: ImagePastedMessage) => void;
+  insertImages: (source: ImageSource) => void;
+  insertPastedImage: (image: ImagePastedMessage) => void;
   insertPdf: () => void;
   insertMarkdownFile: () => void;
 }
@@ -26,18 +26,18 @@ export function useFileInsertion(): FileInsertion {
   const { noteKey, getEditor } = usePane();
   const getTarget = (): InsertionTarget => ({ noteKey, editor: getEditor() });
 
-  const pictureAction = useAction(insertPictures, { onSuccess: usePickerStatusHandler() });
+  const imageAction = useAction(insertImages, { onSuccess: usePickerStatusHandler() });
   // One paste can have many pictures, and each decoded photo takes tens of megabytes.
   const [pasteMutex] = useState(() => new Mutex());
-  const pasteAction = useAction((context, target: InsertionTarget, picture: ImagePastedMessage) =>
-    pasteMutex.runExclusive(() => insertPastedPicture(context, target, picture)),
+  const pasteAction = useAction((context, target: InsertionTarget, image: ImagePastedMessage) =>
+    pasteMutex.runExclusive(() => insertPastedImage(context, target, image)),
   );
   const pdfAction = useAction(insertPdf);
   const markdownAction = useAction(insertMarkdownFile);
 
   return {
-    insertPictures: (source) => pictureAction.run(getTarget(), source),
-    insertPastedPicture: (picture) => pasteAction.run(getTarget(), picture),
+    insertImages: (source) => imageAction.run(getTarget(), source),
+    insertPastedImage: (image) => pasteAction.run(getTarget(), image),
     insertPdf: () => pdfAction.run(getTarget()),
     insertMarkdownFile: () => markdownAction.run(getTarget()),
   };

@@ -16,7 +16,7 @@ export function usePageEventHandler(): (message: PageMessageBody, editor: Editor
   const { navigateTo } = useAppNavigation();
   const { moduleId } = usePane().noteKey;
   const { openAsset, openLink } = useContentOpener();
-  const { insertPastedPicture } = useFileInsertion();
+  const { insertPastedImage } = useFileInsertion();
   const { showDeletionToast, dismissDeletionToast } = useDeletionToast();
 
   return (message, editor) => {
@@ -32,7 +32,7 @@ export function usePageEventHandler(): (message: PageMessageBody, editor: Editor
       case 'moduleTitlePressed':
         return navigateTo('Module', { moduleId });
       case 'imagePasted':
-        return insertPastedPicture(message);
+        return insertPastedImage(message);
       case 'taskToggled':
         return haptics.playFeedback(message.isChecked ? 'success' : 'selection');
       case 'error': {

@@ -11,12 +11,12 @@ import { useActiveAppearance } from '@/hooks/useActiveAppearance';
 import { useTheme } from '@/ui/ThemeContext';
 
 import { DragGroup } from './DragGroup';
+import { ImageElement } from './ImageElement';
 import { InkTiles } from './InkTiles';
 import { PatternLayer } from './PatternLayer';
-import { PictureElement } from './PictureElement';
 import { SelectedStrokes } from './SelectedStrokes';
+import { useImageUris } from './useImageUris';
 import { useInkTiles } from './useInkTiles';
-import { usePictureUris } from './usePictureUris';
 import { useTileRange } from './useTileRange';
 import type { Workspace } from '../../hooks/Workspace';
 
@@ -40,9 +40,9 @@ export function PageCanvas({
   const { backgroundPattern } = useActiveAppearance();
   const range = useTileRange(viewport);
   const tiles = useInkTiles(editor, range);
-  const pictures = useStore(editor.store, (state) => state.pictures);
-  const pictureUris = usePictureUris(pictures);
-  const visiblePictures = pictures.filter(({ bounds }) =>
+  const images = useStore(editor.store, (state) => state.images);
+  const imageUris = useImageUris(images);
+  const visibleImages = images.filter(({ bounds }) =>
     areRectsOverlapping(bounds, getTileRangeRect(range)),
   );
 
@@ -66,11 +66,11 @@ export function PageCanvas({
         {backgroundPattern !== 'plain' && (
           <PatternLayer pattern={backgroundPattern} range={range} palette={palette} />
         )}
-        {visiblePictures.map((picture) => (
-          <PictureElement
-            key={picture.id}
-            picture={picture}
-            uri={pictureUris?.get(picture.assetId)}
+        {visibleImages.map((image) => (
+          <ImageElement
+            key={image.id}
+            element={image}
+            uri={imageUris?.get(image.assetId)}
             selection={selection}
             drag={drag}
           />
@@ -78,13 +78,13 @@ export function PageCanvas({
         <InkTiles tiles={tiles} onRender={onTilesRender} />
         {selection && (
           <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
-            <SelectedStrokes selection={selection} pictures={pictures} colorScheme={colorScheme} />
+            <SelectedStrokes selection={selection} images={images} colorScheme={colorScheme} />
           </DragGroup>
         )}
         <Path path={preview.path} {...getInkPaint(preview.ink, colorScheme)} />
         {colorScheme === 'dark' &&
           preview.ink.tool === 'pen' &&
-          visiblePictures.map(({ id, bounds }) => (
+          visibleImages.map(({ id, bounds }) => (
             <Path
               key={id}
               clip={bounds}

@@ -6,7 +6,7 @@ import {
 } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 
-import { isStroke, type Picture } from '@/domain/drawing/drawingElement';
+import { isStroke, type PlacedImage } from '@/domain/drawing/drawingElement';
 import type { ColorScheme } from '@/theme/colors';
 import type { Selection } from '@/use-cases/drawing/DrawingEditor';
 
@@ -14,22 +14,22 @@ import { drawStrokes } from './drawStrokes';
 
 interface SelectedStrokesProps {
   selection: Selection;
-  pictures: Picture[];
+  images: PlacedImage[];
   colorScheme: ColorScheme;
 }
 
 /** Selected strokes leave the tiles and are drawn as vectors, so that the UI thread can drag them. */
 export function SelectedStrokes({
   selection,
-  pictures,
+  images,
   colorScheme,
 }: SelectedStrokesProps): ReactElement {
   const recording = useMemo(() => {
     const strokes = selection.elements.filter(isStroke);
     return createPicture(
-      (canvas) => drawStrokes({ Skia, ClipOp }, canvas, strokes, pictures, colorScheme),
+      (canvas) => drawStrokes({ Skia, ClipOp }, canvas, strokes, images, colorScheme),
       selection.bounds,
     );
-  }, [selection, pictures, colorScheme]);
+  }, [selection, images, colorScheme]);
   return <RecordedPicture picture={recording} />;
 }

@@ -1,7 +1,7 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
 
-import { type DrawingElement, isPicture, isStroke } from '@/domain/drawing/drawingElement';
+import { type DrawingElement, isImage, isStroke } from '@/domain/drawing/drawingElement';
 import { areRectsOverlapping, type Rect } from '@/domain/drawing/geometry';
 import { listTileRects, TILE_PIXEL_SIZE, type TileRange } from '@/domain/drawing/tiles';
 import type { ColorScheme } from '@/theme/colors';
@@ -79,7 +79,7 @@ export class TileCache {
     canvas.save();
     canvas.scale(resolution, resolution);
     canvas.translate(-rect.x, -rect.y);
-    drawStrokes(this.library, canvas, strokes, elements.filter(isPicture), colorScheme);
+    drawStrokes(this.library, canvas, strokes, elements.filter(isImage), colorScheme);
     canvas.restore();
     return { ...tile, elements, image: surface.makeImageSnapshot() };
   }

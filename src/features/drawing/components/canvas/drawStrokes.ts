@@ -1,6 +1,6 @@
 import type { ClipOp, SkCanvas, Skia } from '@shopify/react-native-skia';
 
-import type { Picture, Stroke } from '@/domain/drawing/drawingElement';
+import type { PlacedImage, Stroke } from '@/domain/drawing/drawingElement';
 import { getInkPaint } from '@/domain/drawing/ink';
 import { getStrokePathData } from '@/domain/drawing/strokeOutline';
 import type { ColorScheme } from '@/theme/colors';
@@ -44,24 +44,24 @@ export function drawStrokes(
   library: SkiaLibrary,
   canvas: SkCanvas,
   strokes: readonly Stroke[],
-  pictures: readonly Picture[],
+  images: readonly PlacedImage[],
   colorScheme: ColorScheme,
 ): void {
-  if (colorScheme === 'light' || pictures.length === 0) {
+  if (colorScheme === 'light' || images.length === 0) {
     fillStrokes(library, canvas, strokes, colorScheme);
     return;
   }
 
   const builder = library.Skia.PathBuilder.Make();
-  for (const { bounds } of pictures) builder.addRect(bounds);
-  const picturePath = builder.detach();
+  for (const { bounds } of images) builder.addRect(bounds);
+  const imagePath = builder.detach();
   const regions = [
     [library.ClipOp.Difference, 'dark'],
     [library.ClipOp.Intersect, 'light'],
   ] as const;
   for (const [clipOperation, regionScheme] of regions) {
     canvas.save();
-    canvas.clipPath(picturePath, clipOperation, false);
+    canvas.clipPath(imagePath, clipOperation, false);
     fillStrokes(library, canvas, strokes, regionScheme);
     canvas.restore();
   }

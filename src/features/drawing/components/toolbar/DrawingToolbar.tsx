@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon, type IconComponent } from '@/ui/Icon';
 
-import { AddPictureButton } from './AddPictureButton';
+import { AddImageButton } from './AddImageButton';
 import { FloatingPanel } from './FloatingPanel';
 import { InkSwatch } from './InkColorPicker';
 import { RoundOption } from './RoundOption';
@@ -72,7 +72,7 @@ export function DrawingToolbar({
             <Icon icon={icon} color={value === tool ? 'accent' : 'text'} />
           </RoundOption>
         ))}
-        <AddPictureButton workspace={workspace} onAdd={() => selectTool('lasso', false)} />
+        <AddImageButton workspace={workspace} onAdd={() => selectTool('lasso', false)} />
         <View style={styles.divider} />
         <InkSwatch
           hasRing

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PicturePickerSheet } from '@/components/images/PicturePickerSheet';
+import { ImagePickerSheet } from '@/components/images/ImagePickerSheet';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { createAssetNode } from '@/domain/notes/asset';
 import { ShareNoteSheet } from '@/features/sharing';
@@ -45,7 +45,7 @@ export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
       return <ShareNoteSheet noteKey={noteKey} onClose={closeSheet} />;
     case 'reusePicture':
       return (
-        <PicturePickerSheet
+        <ImagePickerSheet
           moduleId={noteKey.moduleId}
           onSelect={(asset) => insertNodes([createAssetNode(asset)])}
           onClose={closeSheet}

@@ -16,11 +16,11 @@ import { useFileInsertion } from '../../hooks/useFileInsertion';
 
 export function InsertPanel(): ReactElement {
   const { sendCommand, openSheet, closePanel } = usePane();
-  const { insertPictures, insertPdf, insertMarkdownFile } = useFileInsertion();
+  const { insertImages, insertPdf, insertMarkdownFile } = useFileInsertion();
 
   const tiles: Tile[] = [
-    { label: 'Camera', icon: CameraIcon, tone: 'blue', onPress: () => insertPictures('camera') },
-    { label: 'Photos', icon: ImageIcon, tone: 'blue', onPress: () => insertPictures('library') },
+    { label: 'Camera', icon: CameraIcon, tone: 'blue', onPress: () => insertImages('camera') },
+    { label: 'Photos', icon: ImageIcon, tone: 'blue', onPress: () => insertImages('library') },
     {
       label: 'Reuse',
       accessibilityLabel: 'Reuse picture',

@@ -1,11 +1,11 @@
 import { assets } from '@/database/schema/assets';
-import type { Picture } from '@/domain/drawing/drawingElement';
+import type { PlacedImage } from '@/domain/drawing/drawingElement';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
 
 /** Returns the URI of each picture whose file exists, by asset id. */
-export function usePictureUris(pictures: readonly Picture[]): Map<string, string> | undefined {
-  const assetIds = pictures.map(({ assetId }) => assetId);
+export function useImageUris(images: readonly PlacedImage[]): Map<string, string> | undefined {
+  const assetIds = images.map(({ assetId }) => assetId);
   return useDatabaseQuery({
     key: ['drawingPictureUris', assetIds],
     tables: [assets],

@@ -22,7 +22,7 @@ import { sendAsset } from '@/use-cases/assets/exportAsset';
 
 import { ZoomableImage, type ZoomableImageHandle } from './components/ZoomableImage';
 
-function PictureViewer({ assetId }: { assetId: string }): ReactElement {
+function ImageViewer({ assetId }: { assetId: string }): ReactElement {
   const { fileStorage } = useServices();
   const { goBack } = useAppNavigation();
   const imageRef = useRef<ZoomableImageHandle>(null);
@@ -67,12 +67,12 @@ function PictureViewer({ assetId }: { assetId: string }): ReactElement {
 }
 
 /** The viewer is dark in both colour schemes. */
-export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
+export function ImageScreen({ route }: ScreenProps<'Image'>): ReactElement {
   const theme = useTheme();
   return (
     <ThemeContext value={{ ...theme, colorScheme: 'dark', palette: DEFAULT_PALETTES.dark }}>
       <StatusBar style="light" />
-      <PictureViewer assetId={route.params.assetId} />
+      <ImageViewer assetId={route.params.assetId} />
     </ThemeContext>
   );
 }

@@ -4,13 +4,13 @@ import type { DeviceStateEntry } from '@/database/deviceState';
 import { NOTE_SIDES, type NoteSide } from '@/domain/notes/note';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
-export interface PictureDestination {
+export interface ImageDestination {
   noteKey: NoteKey;
   side: NoteSide;
 }
 
 /** What the latest picker was opened for. It is stored because the picker can outlive the process. */
-export const LATEST_PICTURE_DESTINATION: DeviceStateEntry<PictureDestination | null> = {
+export const LATEST_IMAGE_DESTINATION: DeviceStateEntry<ImageDestination | null> = {
   key: 'latestPictureDestination',
   schema: z.object({
     noteKey: z.object({ moduleId: z.string(), weekId: z.string() }),

@@ -4,17 +4,17 @@ import { useEffect } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { showToast } from '@/ui/showToast';
-import { type PictureRecovery, recoverPictures } from '@/use-cases/assets/recoverPictures';
+import { type ImageRecovery, recoverImages } from '@/use-cases/assets/recoverImages';
 
-function describeRecovery({ pictureCount, side }: PictureRecovery): string {
-  const subject = pictureCount === 1 ? 'Your photo is' : 'Your photos are';
+function describeRecovery({ imageCount, side }: ImageRecovery): string {
+  const subject = imageCount === 1 ? 'Your photo is' : 'Your photos are';
   return `${subject} at the end of ${side === 'drawing' ? 'the Pad' : 'this note'}`;
 }
 
 /** Reopens the note that the student was adding a picture to when the system ended the app. */
-export function PictureRecoveryHost(): null {
+export function ImageRecoveryHost(): null {
   const { openNote } = useNoteNavigation();
-  const { run: runRecovery } = useAction(recoverPictures, {
+  const { run: runRecovery } = useAction(recoverImages, {
     onSuccess: (recovery) => {
       if (!recovery) return;
       openNote(recovery.noteKey);

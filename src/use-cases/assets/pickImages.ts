@@ -4,13 +4,13 @@ import type { PickedFile } from '@/services/FilePicker';
 import type { ImagePickerResult, ImageSource } from '@/services/ImagePicker';
 
 import type { AppContext } from '../AppContext';
+import { LATEST_IMAGE_DESTINATION, type ImageDestination } from './imageDestination';
 import { importImage } from './importAsset';
-import { LATEST_PICTURE_DESTINATION, type PictureDestination } from './pictureDestination';
 
 type ImportHandler = (asset: Asset, index: number) => Promise<void> | void;
 
 /** Calls `onImport` for every picture that can be imported, then rejects with the first failure, if any. */
-export async function importPictures(
+export async function importImages(
   context: AppContext,
   files: readonly PickedFile[],
   onImport: ImportHandler,
@@ -28,14 +28,14 @@ export async function importPictures(
 }
 
 /** Picks and imports pictures. If the app ends meanwhile, `recoverPictures` adds them to `destination`. */
-export async function pickPictures(
+export async function pickAndImportImages(
   context: AppContext,
   source: ImageSource,
-  destination: PictureDestination,
+  destination: ImageDestination,
   onImport: ImportHandler,
 ): Promise<ImagePickerResult['status']> {
-  await setDeviceState(context.database, LATEST_PICTURE_DESTINATION, destination);
+  await setDeviceState(context.database, LATEST_IMAGE_DESTINATION, destination);
   const result = await context.services.imagePicker.pickImages(source);
-  if (result.status === 'picked') await importPictures(context, result.files, onImport);
+  if (result.status === 'picked') await importImages(context, result.files, onImport);
   return result.status;
 }

@@ -8,11 +8,11 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { pickPictures } from './pickPictures';
-import { recoverPictures } from './recoverPictures';
+import { pickAndImportImages } from './pickImages';
+import { recoverImages } from './recoverImages';
 import { loadDrawingElements, saveDrawingElements } from '../drawing/drawingStorage';
 
-const PHOTO_FILE = { fileName: 'board.jpg', content: 'pixels' };
+const IMAGE_FILE = { fileName: 'board.jpg', content: 'pixels' };
 
 let context;
 
@@ -21,16 +21,16 @@ beforeEach(async () => {
 });
 
 async function restartWithCameraOpen(destination, files) {
-  await pickPictures(context, 'camera', destination, () => {});
+  await pickAndImportImages(context, 'camera', destination, () => {});
   context.services.imagePicker.undeliveredFiles = files;
   context = await restartTestContext(context);
 }
 
 it('appends the photo to the note that it was taken for', async () => {
   await saveNoteText(context, EARLIER_ECONOMICS_KEY, 'Demand');
-  await restartWithCameraOpen({ noteKey: EARLIER_ECONOMICS_KEY, side: 'text' }, [PHOTO_FILE]);
+  await restartWithCameraOpen({ noteKey: EARLIER_ECONOMICS_KEY, side: 'text' }, [IMAGE_FILE]);
 
-  await recoverPictures(context);
+  await recoverImages(context);
 
   const { content } = await getNoteBody(context.database, EARLIER_ECONOMICS_KEY);
   expect(content).toMatchObject([{ type: 'paragraph' }, { type: 'image' }]);
@@ -38,9 +38,9 @@ it('appends the photo to the note that it was taken for', async () => {
 
 it('adds a photo that was taken for a drawing below its strokes', async () => {
   await saveDrawingElements(context, LAW_KEY, [buildStroke('stroke', '0,0 100,900')]);
-  await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'drawing' }, [PHOTO_FILE]);
+  await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'drawing' }, [IMAGE_FILE]);
 
-  await recoverPictures(context);
+  await recoverImages(context);
 
   const elements = await loadDrawingElements(context, LAW_KEY);
   expect(elements.find(({ kind }) => kind === 'picture').bounds.y).toBeGreaterThan(900);
@@ -49,5 +49,5 @@ it('adds a photo that was taken for a drawing below its strokes', async () => {
 it('returns null if no photo was taken', async () => {
   await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'text' }, []);
 
-  expect(await recoverPictures(context)).toBeNull();
+  expect(await recoverImages(context)).toBeNull();
 });

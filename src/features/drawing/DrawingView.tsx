@@ -12,7 +12,7 @@ import { LoadedDrawing } from './components/LoadedDrawing';
 import type { Size } from './hooks/useViewport';
 
 /** The drawing side of a note. It fills its parent. */
-export function DrawingPad({ session }: { session: DrawingSession }): ReactElement {
+export function DrawingView({ session }: { session: DrawingSession }): ReactElement {
   const editor = useStore(session.store, (state) => state.editor);
   const hasLoadFailed = useStore(session.store, (state) => state.hasLoadFailed);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });

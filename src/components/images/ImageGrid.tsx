@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { NotePicture } from '@/database/assets';
+import type { NoteImage } from '@/database/assets';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import type { Asset } from '@/domain/notes/asset';
 import { joinDetails } from '@/domain/text/formatText';
@@ -13,20 +13,14 @@ import { Touchable } from '@/ui/Touchable';
 
 import { Thumbnail } from './Thumbnail';
 
-interface PictureGridProps {
-  pictures: NotePicture[];
+interface ImageGridProps {
+  images: NoteImage[];
   onSelect: (asset: Asset) => void;
 }
 
-function PictureTile({
-  picture,
-  onPress,
-}: {
-  picture: NotePicture;
-  onPress: () => void;
-}): ReactElement {
-  const week = useWeeks().find(({ id }) => id === picture.weekId);
-  const module = useModules().find(({ id }) => id === picture.moduleId);
+function ImageTile({ image, onPress }: { image: NoteImage; onPress: () => void }): ReactElement {
+  const week = useWeeks().find(({ id }) => id === image.weekId);
+  const module = useModules().find(({ id }) => id === image.moduleId);
   const [isMissing, setIsMissing] = useState(false);
   const weekTitle = week && formatWeekTitle(week);
 
@@ -37,7 +31,7 @@ function PictureTile({
       style={styles.tile}
       onPress={onPress}
     >
-      <Thumbnail path={isMissing ? null : picture.path} onError={() => setIsMissing(true)} />
+      <Thumbnail path={isMissing ? null : image.path} onError={() => setIsMissing(true)} />
       <Text
         variant="tag"
         weight={500}
@@ -51,11 +45,11 @@ function PictureTile({
   );
 }
 
-export function PictureGrid({ pictures, onSelect }: PictureGridProps): ReactElement {
+export function ImageGrid({ images, onSelect }: ImageGridProps): ReactElement {
   return (
     <Grid columnCount={3} gap={SPACING.sm}>
-      {pictures.map((picture) => (
-        <PictureTile key={picture.id} picture={picture} onPress={() => onSelect(picture)} />
+      {images.map((image) => (
+        <ImageTile key={image.id} image={image} onPress={() => onSelect(image)} />
       ))}
     </Grid>
   );

@@ -1,5 +1,5 @@
 import { PAGE_WIDTH } from '@/domain/drawing/geometry';
-import { createPictureContent, offsetAppendedElements } from '@/domain/drawing/transforms';
+import { createImageContent, offsetAppendedElements } from '@/domain/drawing/transforms';
 import type { Asset } from '@/domain/notes/asset';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
@@ -9,15 +9,15 @@ import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
 const TOP_OF_PAGE = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_WIDTH };
 
 /** Adds the picture below everything else in the drawing, whether or not the note is open. */
-export function appendPictureToDrawing(
+export function appendImageToDrawing(
   context: AppContext,
   noteKey: NoteKey,
   asset: Asset,
 ): Promise<void> {
   const id = context.services.idGenerator.createId();
-  const picture = { ...createPictureContent(asset, TOP_OF_PAGE), id, sortIndex: 0 };
+  const image = { ...createImageContent(asset, TOP_OF_PAGE), id, sortIndex: 0 };
   return context.openNote.runWithNotesUnloaded([noteKey], async () => {
     const elements = await loadDrawingElements(context, noteKey);
-    await saveDrawingElements(context, noteKey, offsetAppendedElements([picture], elements));
+    await saveDrawingElements(context, noteKey, offsetAppendedElements([image], elements));
   });
 }

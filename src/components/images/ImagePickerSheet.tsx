@@ -3,7 +3,7 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { listNotePictures, NOTE_PICTURE_TABLES } from '@/database/assets';
+import { listNoteImages, NOTE_IMAGE_TABLES } from '@/database/assets';
 import { groupByKey } from '@/domain/collections';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { Asset } from '@/domain/notes/asset';
@@ -14,12 +14,12 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
 
-import { PictureGrid } from './PictureGrid';
+import { ImageGrid } from './ImageGrid';
 
 /** A sheet does not recycle its rows, so thumbnails are decoded a page at a time. */
 const PAGE_SIZE = 30;
 
-interface PicturePickerSheetProps {
+interface ImagePickerSheetProps {
   /** The module whose pictures are shown first, if it has any. */
   moduleId: string;
   onSelect: (asset: Asset) => void;
@@ -29,28 +29,28 @@ interface PicturePickerSheetProps {
 }
 
 /** "Reuse picture": the pictures in the student's notes and drawings, latest week first. */
-export function PicturePickerSheet({
+export function ImagePickerSheet({
   moduleId,
   onSelect,
   onClose,
   children,
-}: PicturePickerSheetProps): ReactElement | null {
+}: ImagePickerSheetProps): ReactElement | null {
   const modules = useModules();
-  const allPictures = useDatabaseQuery({
+  const allImages = useDatabaseQuery({
     key: ['notePictures'],
-    tables: NOTE_PICTURE_TABLES,
-    read: ({ database }) => listNotePictures(database),
+    tables: NOTE_IMAGE_TABLES,
+    read: ({ database }) => listNoteImages(database),
   });
   const [selectedModuleId, setSelectedModuleId] = useState<string | null>(moduleId);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (!allPictures) return null;
+  if (!allImages) return null;
 
-  const picturesByModuleId = groupByKey(allPictures, (picture): string | null => picture.moduleId);
-  const modulePictures = picturesByModuleId.get(selectedModuleId);
-  const usagesByAssetId = groupByKey(modulePictures ?? allPictures, ({ id }) => id);
-  const pictures = [...usagesByAssetId.values()].map(([latestUsage]) => latestUsage);
+  const imagesByModuleId = groupByKey(allImages, (image): string | null => image.moduleId);
+  const moduleImages = imagesByModuleId.get(selectedModuleId);
+  const usagesByAssetId = groupByKey(moduleImages ?? allImages, ({ id }) => id);
+  const images = [...usagesByAssetId.values()].map(([latestUsage]) => latestUsage);
   const moduleOptions = modules
-    .filter(({ id }) => picturesByModuleId.has(id))
+    .filter(({ id }) => imagesByModuleId.has(id))
     .map((module) => ({ value: module.id, label: getModuleShortName(module) }));
 
   return (
@@ -61,11 +61,11 @@ export function PicturePickerSheet({
           isScrollable
           accessibilityLabel="Module"
           options={[{ value: null, label: 'All' }, ...moduleOptions]}
-          selectedValue={modulePictures ? selectedModuleId : null}
+          selectedValue={moduleImages ? selectedModuleId : null}
           onSelect={setSelectedModuleId}
         />
       )}
-      {pictures.length === 0 ? (
+      {images.length === 0 ? (
         <EmptyState
           icons={[CameraIcon, ImagesIcon, CalendarIcon]}
           title="No pictures yet"
@@ -73,9 +73,9 @@ export function PicturePickerSheet({
           action={{ label: 'Back to note', onPress: onClose }}
         />
       ) : (
-        <PictureGrid pictures={pictures.slice(0, visibleCount)} onSelect={onSelect} />
+        <ImageGrid images={images.slice(0, visibleCount)} onSelect={onSelect} />
       )}
-      {pictures.length > visibleCount && (
+      {images.length > visibleCount && (
         <Button
           variant="tinted"
           label="Show earlier pictures"

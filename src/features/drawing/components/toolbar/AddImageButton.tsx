@@ -3,7 +3,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 
-import { PicturePickerSheet } from '@/components/images/PicturePickerSheet';
+import { ImagePickerSheet } from '@/components/images/ImagePickerSheet';
 import type { Asset } from '@/domain/notes/asset';
 import { useAction } from '@/hooks/useAction';
 import { usePickerStatusHandler } from '@/hooks/usePickerStatusHandler';
@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { Grid } from '@/ui/Grid';
 import { IconButton } from '@/ui/IconButton';
 import { useWindowLayout } from '@/ui/useWindowLayout';
-import { pickPictures } from '@/use-cases/assets/pickPictures';
+import { pickAndImportImages } from '@/use-cases/assets/pickImages';
 
 import type { Workspace } from '../../hooks/Workspace';
 
@@ -22,34 +22,34 @@ const SOURCE_OPTIONS = [
   { source: 'library', label: 'Photos', icon: ImageIcon },
 ] as const;
 
-interface AddPictureButtonProps {
+interface AddImageButtonProps {
   workspace: Workspace;
   onAdd: () => void;
 }
 
-export function AddPictureButton({
+export function AddImageButton({
   workspace: { noteKey, editor, viewport },
   onAdd,
-}: AddPictureButtonProps): ReactElement {
+}: AddImageButtonProps): ReactElement {
   const { isLargeText } = useWindowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pickAction = useAction(pickPictures, { onSuccess: usePickerStatusHandler() });
+  const pickAction = useAction(pickAndImportImages, { onSuccess: usePickerStatusHandler() });
 
   /** Adds `asset` at `screenOffset` viewport heights below the visible part of the page. */
-  function addPicture(asset: Asset, screenOffset: number): void {
+  function addImage(asset: Asset, screenOffset: number): void {
     const rect = viewport.visibleRect.get();
-    editor.addPicture(asset, { ...rect, y: rect.y + screenOffset * rect.height });
+    editor.addImage(asset, { ...rect, y: rect.y + screenOffset * rect.height });
     onAdd();
   }
 
-  function addExistingPicture(asset: Asset): void {
+  function addExistingImage(asset: Asset): void {
     setIsSheetOpen(false);
-    addPicture(asset, 0);
+    addImage(asset, 0);
   }
 
-  function addNewPictures(source: ImageSource): void {
+  function addNewImages(source: ImageSource): void {
     setIsSheetOpen(false);
-    pickAction.run(source, { noteKey, side: 'drawing' }, addPicture);
+    pickAction.run(source, { noteKey, side: 'drawing' }, addImage);
   }
 
   return (
@@ -61,9 +61,9 @@ export function AddPictureButton({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <PicturePickerSheet
+        <ImagePickerSheet
           moduleId={noteKey.moduleId}
-          onSelect={addExistingPicture}
+          onSelect={addExistingImage}
           onClose={() => setIsSheetOpen(false)}
         >
           <Grid columnCount={isLargeText ? 1 : 2} gap={SPACING.sm}>
@@ -72,11 +72,11 @@ export function AddPictureButton({
                 key={source}
                 variant="tinted"
                 {...buttonProps}
-                onPress={() => addNewPictures(source)}
+                onPress={() => addNewImages(source)}
               />
             ))}
           </Grid>
-        </PicturePickerSheet>
+        </ImagePickerSheet>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { FilterMode, Image, MipmapMode, Rect, useImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import type { Picture } from '@/domain/drawing/drawingElement';
+import type { PlacedImage } from '@/domain/drawing/drawingElement';
 import { DEFAULT_PALETTES } from '@/theme/colors';
 import type { Selection } from '@/use-cases/drawing/DrawingEditor';
 
@@ -10,30 +10,25 @@ import type { SelectionDrag } from '../../hooks/selectionDrag';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
-interface PictureElementProps {
-  picture: Picture;
+interface ImageElementProps {
+  element: PlacedImage;
   /** Undefined while it loads, and if the file is missing. */
   uri: string | undefined;
   selection: Selection | null;
   drag: SelectionDrag;
 }
 
-export function PictureElement({
-  picture,
-  uri,
-  selection,
-  drag,
-}: PictureElementProps): ReactElement {
+export function ImageElement({ element, uri, selection, drag }: ImageElementProps): ReactElement {
   const image = useImage(uri);
   // Ink over a picture has its light colors, so a transparent or missing picture needs a light fill.
   const { surface, controlBackground } = DEFAULT_PALETTES.light;
   const content = (
     <>
-      <Rect rect={picture.bounds} color={image ? surface : controlBackground} />
-      {image && <Image image={image} rect={picture.bounds} fit="fill" sampling={SAMPLING} />}
+      <Rect rect={element.bounds} color={image ? surface : controlBackground} />
+      {image && <Image image={image} rect={element.bounds} fit="fill" sampling={SAMPLING} />}
     </>
   );
-  if (!selection?.elements.includes(picture)) return content;
+  if (!selection?.elements.includes(element)) return content;
   return (
     <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
       {content}
