@@ -7,8 +7,7 @@ import { nativeHaptics } from './nativeHaptics';
 it('plays the platform’s own effect', () => {
   nativeHaptics.playFeedback('success');
 
-  expect({
-    ios: hapticsModule.notificationAsync.mock.lastCall,
-    android: hapticsModule.performHapticsAsync.mock.lastCall,
-  }).toEqual(Platform.select({ ios: { ios: ['success'] }, android: { android: ['virtual-key'] } }));
+  const { notificationAsync, performHapticsAsync } = hapticsModule;
+  expect(notificationAsync.mock.lastCall).toEqual(Platform.select({ ios: ['success'] }));
+  expect(performHapticsAsync.mock.lastCall).toEqual(Platform.select({ android: ['virtual-key'] }));
 });

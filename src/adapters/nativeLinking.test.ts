@@ -14,7 +14,8 @@ function receiveUrl(url) {
 it('returns the launch URL only once', () => {
   linkingModule.getLinkingURL.mockReturnValue(NOTE_URL);
 
-  expect([nativeLinking.getInitialUrl(), nativeLinking.getInitialUrl()]).toEqual([NOTE_URL, null]);
+  expect(nativeLinking.getInitialUrl()).toBe(NOTE_URL);
+  expect(nativeLinking.getInitialUrl()).toBeNull();
 });
 
 it('does not repeat a delivered link as the launch URL', () => {

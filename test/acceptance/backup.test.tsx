@@ -70,10 +70,8 @@ describe('acceptance check 11: a backup survives a reinstall', () => {
     const context = await openTestContext(services);
     const data = await dumpData(context);
     expect(data).toEqual(expectedData);
-    expect([
-      data.tables.notes.length,
-      (await countContents(context.database)).drawingCount,
-      data.files.length,
-    ]).toEqual([20, 20, 40]);
+    expect(data.tables.notes).toHaveLength(20);
+    expect((await countContents(context.database)).drawingCount).toBe(20);
+    expect(data.files).toHaveLength(40);
   });
 });

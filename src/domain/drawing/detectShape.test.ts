@@ -120,10 +120,12 @@ it('levels a line that is nearly horizontal', () => {
   expect(detectShape(createCurve('0,10 200,16'), 1)).toMatchObject({ end: [200, 10] });
 });
 
-it('measures the minimum length on screen', () => {
-  const points = createCurve('0,0 30,0');
+it('detects no line below the minimum length', () => {
+  expect(detectShape(createCurve('0,0 30,0'), 1)).toBeNull();
+});
 
-  expect([detectShape(points, 1)?.kind, detectShape(points, 2)?.kind]).toEqual([undefined, 'line']);
+it('detects a short line that zoom enlarges past the minimum length', () => {
+  expect(detectShape(createCurve('0,0 30,0'), 2)?.kind).toBe('line');
 });
 
 it('resizes a snapped circle to the pointer', () => {

@@ -25,7 +25,8 @@ it.each(['50,50', '50,50 50,50', '50,50 50,50 50,50', '50,50 50.2,50'])(
   (pointsText) => {
     const { width, height } = getOutlineBounds(PEN, parsePoints(pointsText));
 
-    expect([Math.round(width), Math.round(height)]).toEqual([5, 5]);
+    expect(Math.round(width)).toBe(5);
+    expect(Math.round(height)).toBe(5);
   },
 );
 

@@ -127,7 +127,8 @@ describe('deriveReminders', () => {
   it('keeps the nearest 60', () => {
     const fireTimes = listFireTimes({ openTodos: buildReadings(200).reverse() });
 
-    expect([fireTimes.length, fireTimes.at(-1)]).toEqual([60, '05-30 09:00']);
+    expect(fireTimes).toHaveLength(60);
+    expect(fireTimes.at(-1)).toBe('05-30 09:00');
   });
 
   it('gives recall only the capacity that later reminders leave', () => {

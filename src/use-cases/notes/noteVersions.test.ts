@@ -183,7 +183,9 @@ it('keeps the latest 50 versions', async () => {
 
   const texts = await getVersionTexts(context, ECONOMICS_KEY);
 
-  expect([texts.length, texts.at(0), texts.at(-1)]).toEqual([50, 'Draft 52', 'Draft 3']);
+  expect(texts).toHaveLength(50);
+  expect(texts.at(0)).toBe('Draft 52');
+  expect(texts.at(-1)).toBe('Draft 3');
 });
 
 describe('an emptied note', () => {

@@ -153,7 +153,8 @@ describe('after set-up, during an ECON201 lecture', () => {
       week: appendedShare.week,
     });
 
-    expect([await readText('ECON201'), await readText('STAT210')]).toEqual(['Mine', 'Shared']);
+    expect(await readText('ECON201')).toBe('Mine');
+    expect(await readText('STAT210')).toBe('Shared');
   });
 });
 
