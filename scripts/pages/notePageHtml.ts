@@ -8,7 +8,7 @@ const CONTENT_SECURITY_POLICY = [
   "style-src 'unsafe-inline'",
   'img-src data:',
   'font-src data:',
-  // For reading the pictures in pasted HTML.
+  // For reading the images in pasted HTML.
   'connect-src data: blob:',
   "base-uri 'none'",
   "form-action 'none'",

@@ -22,7 +22,7 @@ describe('takeUndeliveredImages', () => {
     return Promise.all(files.map(({ path }) => nativeFileStorage.readText(path)));
   }
 
-  it('returns the photo of a destroyed Android activity', async () => {
+  it('returns the image of a destroyed Android activity', async () => {
     await nativeFileStorage.writeFile('tmp/capture.jpeg', 'photo');
     const uri = nativeFileStorage.getUri('tmp/capture.jpeg');
 

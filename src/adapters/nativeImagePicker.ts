@@ -27,7 +27,7 @@ export const nativeImagePicker: ImagePicker = {
       return { status: 'denied' };
     }
 
-    // The system's photo picker runs outside the app and needs no permission.
+    // The system's image picker runs outside the app and needs no permission.
     const result = await (source === 'camera'
       ? launchCameraAsync({ mediaTypes: ['images'] })
       : launchImageLibraryAsync({

@@ -42,7 +42,7 @@ async function encodeImage(
     }
     return await image.saveAsync({ format, compress: JPEG_QUALITY });
   } finally {
-    // A decoded photo holds tens of megabytes until it is released.
+    // A decoded image holds tens of megabytes until it is released.
     image?.release();
     context.release();
   }

@@ -22,7 +22,7 @@ import { deletedSelections, drawingElements } from './schema/drawings';
 import { modules } from './schema/modules';
 import { notes, noteVersions, undoEntries } from './schema/notes';
 
-/** A picture, with a note whose body or drawing shows it. */
+/** An image, with a note whose body or drawing shows it. */
 export type NoteImage = Asset & NoteKey;
 
 export const NOTE_IMAGE_TABLES = [noteAssets, drawingElements, notes, modules];
@@ -39,7 +39,7 @@ export async function findAsset(
   return asset;
 }
 
-/** Returns one item per picture and note, latest week first. */
+/** Returns one item per image and note, latest week first. */
 export function listNoteImages(executor: QueryExecutor): Promise<NoteImage[]> {
   const usages = executor
     .select({ noteId: noteAssets.noteId, assetId: noteAssets.assetId })

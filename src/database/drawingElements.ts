@@ -20,7 +20,7 @@ export async function listDrawingElements(
   return rows.map(({ id, sortIndex, data }) => ({ ...data, id, sortIndex }));
 }
 
-/** Undo can restore a picture after its asset was deleted. A null reference keeps the row valid. */
+/** Undo can restore an image after its asset was deleted. A null reference keeps the row valid. */
 function buildAssetReference(assetId: string): SQL {
   return sql`(select ${assets.id} from ${assets} where ${eq(assets.id, assetId)})`;
 }

@@ -9,7 +9,7 @@ export type ImagePickerResult =
   | { status: 'denied' };
 
 export interface ImagePicker {
-  /** The library allows several pictures. Pass each file to `ImageProcessor` before storing it. */
+  /** The library allows several images. Pass each file to `ImageProcessor` before storing it. */
   pickImages(source: ImageSource): Promise<ImagePickerResult>;
   /** Returns, once, what was picked after Android destroyed the app's activity. Call it at launch. */
   takeUndeliveredImages(): Promise<PickedFile[]>;

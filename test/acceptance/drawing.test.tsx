@@ -46,14 +46,14 @@ function tapCanvas() {
   });
 }
 
-describe('acceptance check 8: a free user opens the Pad', () => {
+describe('acceptance check 8: a free user opens a drawing', () => {
   it('shows the paywall', async () => {
     await renderAndOpenDrawing();
 
     expect(await screen.findByRole('button', { name: /^Get the pass/ })).toBeOnTheScreen();
   });
 
-  it('opens the Pad after a purchase', async () => {
+  it('opens the drawing after a purchase', async () => {
     const { pressButtons } = await renderAndOpenDrawing();
 
     await pressButtons(/^Get the pass/);
@@ -72,7 +72,7 @@ describe('acceptance check 8: a free user opens the Pad', () => {
   });
 });
 
-describe('the Pad with Plus', () => {
+describe('drawing with Plus', () => {
   it('reports an unsaved stroke until a retry succeeds', async () => {
     const { services, pressButtons } = await renderAndOpenDrawing(seedPlus);
     await layOutCanvas();

@@ -83,7 +83,7 @@ test.describe('an empty drawing', () => {
     await expectLightPixel(page, '300,424');
   });
 
-  test('adds each photo picked from the library', async ({ page }) => {
+  test('adds each image picked from the library', async ({ page }) => {
     const png = await page.screenshot({ clip: { x: 0, y: 0, width: 40, height: 30 } });
     await page.evaluate(
       (bytes) => {
@@ -146,7 +146,7 @@ test.describe('a drawing with a line', () => {
     await page.getByRole('toolbar', { name: 'Selection' }).waitFor();
   }
 
-  test('reopens on the Pad when the note has no text', async ({ page }) => {
+  test('reopens on the drawing when the note has no text', async ({ page }) => {
     await pressExactButtons(page, 'Back', /^Cognition note.*Drawing/);
 
     await expectDarkPixel(page, '300,300');
@@ -239,7 +239,7 @@ test.describe('a drawing with a line', () => {
   });
 });
 
-test('keeps ink dark over a reused picture in dark mode', async ({ page, openScenario }) => {
+test('keeps ink dark over a reused image in dark mode', async ({ page, openScenario }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await openScenario('note-pictures,plus');
   await openDrawing(page);
@@ -253,7 +253,7 @@ test('keeps ink dark over a reused picture in dark mode', async ({ page, openSce
   await expectDarkPixel(page, '100,620');
 });
 
-test('exports a drawing from the Pad after Plus expires', async ({ page, openScenario }) => {
+test('exports the open drawing after Plus expires', async ({ page, openScenario }) => {
   await openScenario('mid-term,plus,drawing');
   await openDrawing(page);
   await page.evaluate(() => window.preview.setTime('2027-09-06T10:00'));

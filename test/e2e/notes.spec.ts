@@ -183,7 +183,7 @@ test.describe('a written note', () => {
   });
 });
 
-test('reuses a picture from an earlier week', async ({ page, openScenario }) => {
+test('reuses an image from an earlier week', async ({ page, openScenario }) => {
   await openScenario('note-pictures');
   await openNote(page, 'Statistics');
   await getEditor(page).focus();
@@ -207,7 +207,7 @@ test('opens the current class’s note with the caret at its end', async ({ page
   await expect(getEditor(page)).toHaveText(/Cross elasticity$/);
 });
 
-test('zooms a picture in the viewer', async ({ page, openScenario }) => {
+test('zooms an image in the viewer', async ({ page, openScenario }) => {
   await openScenario('note-pictures');
   await openNote(page, 'Cognition');
   await getEditor(page).locator('.picture').click();

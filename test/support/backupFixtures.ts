@@ -17,7 +17,7 @@ import { saveNote } from '@/use-cases/notes/saveNote';
 import { createTestServices } from './createTestContext';
 import { createNoteTestContext, ECONOMICS_KEY, importTestImage } from './noteFixtures';
 
-/** Returns a set-up context whose note at `ECONOMICS_KEY` holds `text` and a picture. */
+/** Returns a set-up context whose note at `ECONOMICS_KEY` holds `text` and an image. */
 export async function createPopulatedContext(text = 'Demand slopes down') {
   const context = await createNoteTestContext();
   await updateSettings(context.database, { isSetupComplete: true });

@@ -1,4 +1,4 @@
-// Playwright helpers for the Pad. Points are in page units, with the page at its initial position.
+// Playwright helpers for the drawing. Points are in page units, with the page at its initial position.
 import { PAGE_WIDTH } from '@/domain/drawing/geometry';
 
 import { parsePoints } from './buildDrawingElements';

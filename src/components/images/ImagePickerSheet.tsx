@@ -20,15 +20,15 @@ import { ImageGrid } from './ImageGrid';
 const PAGE_SIZE = 30;
 
 interface ImagePickerSheetProps {
-  /** The module whose pictures are shown first, if it has any. */
+  /** The module whose images are shown first, if it has any. */
   moduleId: string;
   onSelect: (asset: Asset) => void;
   onClose: () => void;
-  /** Shown above the pictures. */
+  /** Shown above the images. */
   children?: ReactNode;
 }
 
-/** "Reuse picture": the pictures in the student's notes and drawings, latest week first. */
+/** "Reuse picture": the images in the student's notes and drawings, latest week first. */
 export function ImagePickerSheet({
   moduleId,
   onSelect,

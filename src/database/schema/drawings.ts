@@ -6,7 +6,7 @@ import { assets } from './assets';
 import { createInstantColumn } from './columns';
 import { notes } from './notes';
 
-/** One row per stroke or placed picture. */
+/** One row per stroke or placed image. */
 export const drawingElements = sqliteTable(
   'drawing_elements',
   {

@@ -82,7 +82,7 @@ export const pendingNoteEdits = sqliteTable('pending_note_edits', {
   edit: text({ mode: 'json' }).$type<NoteEdit>().notNull(),
 });
 
-/** Tables, pictures and attachments deleted from a note. */
+/** Tables, images and attachments deleted from a note. */
 export const undoEntries = sqliteTable('undo_entries', {
   id: text().primaryKey(),
   noteId: text()

@@ -72,7 +72,7 @@ export interface SelectionState {
   table: { chartType: ChartType | null } | null;
   /** The innermost checkbox. `text` is cut to 200 characters. */
   taskItem: { text: string; isChecked: boolean; todoId: string | null } | null;
-  /** The selected picture or attachment. */
+  /** The selected image or attachment. */
   selectedNode: DocumentNode | null;
   canUndo: boolean;
   canRedo: boolean;

@@ -13,5 +13,5 @@ export type EditorResourceRequest =
 export type EditorResource =
   | { type: 'library'; name: LibraryName; script: string }
   | { type: 'font'; fontId: FontId; files: FontFile[] }
-  /** `dataUri` is null when the picture's file is missing. */
+  /** `dataUri` is null when the image's file is missing. */
   | { type: 'image'; assetId: string; dataUri: string | null };

@@ -16,7 +16,7 @@ export interface ImagePastedMessage {
   type: 'imagePasted';
   mimeType: string;
   base64: string;
-  /** For a picture inside pasted HTML, the text that marks its position. */
+  /** For an image inside pasted HTML, the text that marks its position. */
   placeholder?: string;
 }
 
@@ -38,7 +38,7 @@ export type PageMessageBody =
   | { type: 'closed' }
   /** Sent only when `selection` differs from the previous one, at first `INITIAL_SELECTION_STATE`. */
   | { type: 'selectionChanged'; selection: SelectionState }
-  /** Tables, pictures or attachments left the note, by any means. Sent before their `change`. */
+  /** Tables, images or attachments left the note, by any means. Sent before their `change`. */
   | { type: 'nodesDeleted'; deletions: NodeDeletion[] }
   /** Nodes of `nodesDeleted` are back, through `restoreNode`, undo or paste. */
   | { type: 'nodesRestored'; deletionIds: string[] }
@@ -52,14 +52,14 @@ export type PageMessageBody =
   /** A hardware-keyboard shortcut for something native: Mod-K or Mod-F. */
   | { type: 'shortcutPressed'; action: 'editLink' | 'find' }
   | { type: 'moduleTitlePressed' }
-  /** A picture or attachment was tapped. It is now `SelectionState.selectedNode`. */
+  /** An image or attachment was tapped. It is now `SelectionState.selectedNode`. */
   | { type: 'assetPressed'; node: DocumentNode }
   /** `href` is an http, https or mailto address. */
   | { type: 'linkPressed'; href: string }
   | { type: 'todoTagPressed'; todoId: string }
   /** The student ticked or unticked a checkbox. Not sent for `applyEdit`. */
   | { type: 'taskToggled'; todoId: string | null; isChecked: boolean }
-  /** The app stores the picture and sends `insertNodes`. */
+  /** The app stores the image and sends `insertNodes`. */
   | ImagePastedMessage
   /** `message` is technical. `userMessage` is set when the student should be told. */
   | { type: 'error'; message: string; userMessage: string | null }

@@ -10,6 +10,6 @@ export interface DeletedItemSummary {
   moduleId?: string | null;
   /** Set for a note or a part of one. */
   weekId?: string;
-  /** Set for a table, picture or attachment. */
+  /** Set for a table, image or attachment. */
   node?: DocumentNode;
 }

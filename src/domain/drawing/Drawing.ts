@@ -21,7 +21,7 @@ export class Drawing {
   nextSortIndex = 0;
   /** The bottom of the lowest row ever used. It never decreases, so erasing cannot scroll the page. */
   contentHeight = 0;
-  /** In paint order. The array is replaced only when a picture changes. */
+  /** In paint order. The array is replaced only when an image changes. */
   images: PlacedImage[] = [];
   private readonly rows = new Map<number, Set<DrawingElement>>();
 

@@ -60,7 +60,7 @@ function getLayerIndex(element: DrawingElement): number {
   return LAYER_INDEXES[isStroke(element) ? element.ink.tool : 'picture'];
 }
 
-/** Sorts pictures below highlighter, and highlighter below pen, so that nothing hides writing. */
+/** Sorts images below highlighter, and highlighter below pen, so that nothing hides writing. */
 export function sortByPaintOrder<Element extends DrawingElement>(
   elements: Iterable<Element>,
 ): Element[] {

@@ -9,7 +9,7 @@ function getViewBoxes(verticalSpans) {
   return renderDrawingPages(elements, () => null).map((svg) => svg.match(/viewBox="(.*?)"/)[1]);
 }
 
-it('paints pictures, then highlighter, then pen', () => {
+it('paints images, then highlighter, then pen', () => {
   const elements = [
     buildStroke('pen'),
     buildStroke('highlighter', '0,0 9,9', HIGHLIGHTER),
@@ -19,7 +19,7 @@ it('paints pictures, then highlighter, then pen', () => {
   expect(renderDrawingSvg(elements, () => 'data:')).toMatch(/<image.*#FFD400.*#15161C/);
 });
 
-it('shows a missing picture as a box', () => {
+it('shows a missing image as a box', () => {
   expect(renderDrawingSvg([buildImage('picture')], () => null)).toContain(
     '<rect x="100" y="100" width="300" height="200"',
   );

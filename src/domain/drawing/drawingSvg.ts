@@ -12,7 +12,7 @@ import { areRectsOverlapping, PAGE_WIDTH, type Rect, roundCoordinate } from './g
 import { getInkPaint } from './ink';
 import { getStrokePathData } from './strokeOutline';
 
-/** Returns a picture's URL, or nothing if its file is missing. */
+/** Returns an image's URL, or nothing if its file is missing. */
 type ImageSourceLookup = (assetId: string) => string | null | undefined;
 
 const MARGIN = 16;

@@ -49,7 +49,7 @@ it('scales the ink with the stroke', () => {
   expect(stroke).toMatchObject({ ink: { size: 10 }, points: [[25, 40, 0.5]] });
 });
 
-it('centers a tall picture in the visible area', () => {
+it('centers a tall image in the visible area', () => {
   const visibleRect = { x: 0, y: 2000, width: 720, height: 1000 };
 
   expect(createImageContent({ width: 50, height: 100 }, visibleRect).bounds).toEqual({

@@ -20,7 +20,7 @@ export const IDENTITY_TRANSFORM: Transform = { scale: 1, translateX: 0, translat
 
 const MIN_RESIZED_LENGTH = 24;
 const APPENDED_DRAWING_GAP = 48;
-/** The largest fractions of the visible area that a new picture covers. */
+/** The largest fractions of the visible area that a new image covers. */
 const IMAGE_WIDTH_FRACTION = 0.84;
 const IMAGE_HEIGHT_FRACTION = 0.6;
 
@@ -85,7 +85,7 @@ export function offsetAppendedElements(
   }));
 }
 
-/** Returns a picture of `asset`, centered in `visibleRect`. */
+/** Returns an image of `asset`, centered in `visibleRect`. */
 export function createImageContent(asset: Asset, visibleRect: Rect): ImageContent {
   const aspectRatio = getAspectRatio(asset);
   const width = Math.min(

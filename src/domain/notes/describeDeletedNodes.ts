@@ -15,7 +15,7 @@ export function describeDeletedNodes(nodes: readonly DocumentNode[]): string {
   return nodes.length === 1 ? capitalizeFirstLetter(name) : formatCount(nodes.length, name);
 }
 
-/** Returns a table's headings, a PDF's file name or a picture's description, or else its type. */
+/** Returns a table's headings, a PDF's file name or an image's description, or else its type. */
 export function getDeletedNodeTitle(node: DocumentNode): string {
   const text =
     node.type === 'table' ? getTableRows(node)[0]?.filter(Boolean).join(', ') : getPlainText(node);

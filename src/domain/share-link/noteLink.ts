@@ -24,7 +24,7 @@ const payloadSchema = z.object({
   markdown: z.string(),
 });
 
-/** Returns null if the note is too long for a link. Pictures and attachments are omitted. */
+/** Returns null if the note is too long for a link. Images and attachments are omitted. */
 export function createNoteLink(
   { header, weekStartDate, body }: LinkedNote,
   sharePageBaseUrl: string,

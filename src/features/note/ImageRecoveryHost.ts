@@ -11,7 +11,7 @@ function describeRecovery({ imageCount, side }: ImageRecovery): string {
   return `${subject} at the end of ${side === 'drawing' ? 'the Pad' : 'this note'}`;
 }
 
-/** Reopens the note that the student was adding a picture to when the system ended the app. */
+/** Reopens the note that the student was adding an image to when the system ended the app. */
 export function ImageRecoveryHost(): null {
   const { openNote } = useNoteNavigation();
   const { run: runRecovery } = useAction(recoverImages, {

@@ -43,7 +43,7 @@ it('offers the system settings when camera access is denied', async () => {
   ).toBeOnTheScreen();
 });
 
-it('reopens the note with a photo that was taken after the system ended the app', async () => {
+it('reopens the note with an image that was taken after the system ended the app', async () => {
   const { services } = app;
   await app.pressButtons('Photo');
   screen.unmount();

@@ -40,7 +40,7 @@ const saveWithAsset = (noteKey, asset) =>
   saveNote(context, noteKey, createDocument([createAssetNode(asset)]));
 
 describe('importing', () => {
-  it('stores a picture at 2,560 px on its long side', async () => {
+  it('stores an image at 2,560 px on its long side', async () => {
     expect(await importTestImage(context)).toMatchObject({
       kind: 'image',
       width: 2560,
@@ -65,7 +65,7 @@ describe('importing', () => {
     });
   });
 
-  it('refuses a picture that cannot be decoded', async () => {
+  it('refuses an image that cannot be decoded', async () => {
     await expect(importImage(context, pickFile('board.jpg', ''))).rejects.toMatchObject({
       userMessage: '“board.jpg” couldn’t be read as a picture, so it wasn’t added.',
     });
@@ -86,14 +86,14 @@ describe('importing', () => {
   });
 });
 
-it('loads no source for a picture whose file is missing', async () => {
+it('loads no source for an image whose file is missing', async () => {
   const asset = await importTestImage(context);
   await context.services.fileStorage.deleteFile(asset.path);
 
   expect(await loadImageSource(context, asset.id)).toBeNull();
 });
 
-describe('listNotePictures', () => {
+describe('listNoteImages', () => {
   it('lists the latest week first', async () => {
     await saveWithAsset(ECONOMICS_KEY, await importTestImage(context, 'later.jpg'));
     await saveWithAsset(EARLIER_ECONOMICS_KEY, await importTestImage(context, 'earlier.jpg'));
@@ -104,7 +104,7 @@ describe('listNotePictures', () => {
     ]);
   });
 
-  it('omits a picture that was removed from its note', async () => {
+  it('omits an image that was removed from its note', async () => {
     await saveWithAsset(ECONOMICS_KEY, await importTestImage(context));
     await saveNoteText(context, ECONOMICS_KEY, 'No picture');
 
@@ -125,20 +125,20 @@ describe('deleteUnreferencedAssets', () => {
     return listAssetFiles();
   }
 
-  it('keeps a picture that was just imported', async () => {
+  it('keeps an image that was just imported', async () => {
     await deleteUnreferencedAssets(context);
 
     expect(await listAssetFiles()).toEqual([asset.path]);
   });
 
-  it('keeps a picture that only a version shows', async () => {
+  it('keeps an image that only a version shows', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     await saveNoteText(context, ECONOMICS_KEY, 'No picture');
 
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a picture in the history of a merged note', async () => {
+  it('keeps an image in the history of a merged note', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     await saveNoteText(context, ECONOMICS_KEY, 'No picture');
     await saveNoteText(context, LAW_KEY, 'Offer');
@@ -147,20 +147,20 @@ describe('deleteUnreferencedAssets', () => {
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a picture in a deleted note', async () => {
+  it('keeps an image in a deleted note', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     await deleteNote(context, ECONOMICS_KEY);
 
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a picture in a drawing', async () => {
+  it('keeps an image in a drawing', async () => {
     await insertDrawingRow(context, ECONOMICS_KEY, { assetId: asset.id });
 
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a picture that Undo can return to the open drawing', async () => {
+  it('keeps an image that Undo can return to the open drawing', async () => {
     await context.openNote.open(ECONOMICS_KEY);
     const { drawing } = context.openNote.store.getState().session;
     await drawing.load();
@@ -172,7 +172,7 @@ describe('deleteUnreferencedAssets', () => {
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a picture in a note whose save has failed', async () => {
+  it('keeps an image in a note whose save has failed', async () => {
     const page = await openInEditor(context, ECONOMICS_KEY);
     page.spliceBlocks(0, 0, [createAssetNode(asset)]);
     context.services.sqlDriver.failures.inject('write');
@@ -184,7 +184,7 @@ describe('deleteUnreferencedAssets', () => {
     expect(paths).toEqual([asset.path]);
   });
 
-  it('keeps a picture that a running restore needs', async () => {
+  it('keeps an image that a running restore needs', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     const backup = await stageBackupBytes(context, await exportBackupBytes(context));
     await deleteNoteRow(context.database, await deleteNote(context, ECONOMICS_KEY));
@@ -195,7 +195,7 @@ describe('deleteUnreferencedAssets', () => {
     expect(await cleanup).toEqual([asset.path]);
   });
 
-  it('keeps a picture that was deleted before its first save', async () => {
+  it('keeps an image that was deleted before its first save', async () => {
     const page = await openInEditor(context, ECONOMICS_KEY);
     page.spliceBlocks(0, 0, [createAssetNode(asset)]);
     page.deleteBlock(0, 'deletion');
@@ -204,7 +204,7 @@ describe('deleteUnreferencedAssets', () => {
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('keeps a reused picture when its first note is purged', async () => {
+  it('keeps a reused image when its first note is purged', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     await saveWithAsset(LAW_KEY, asset);
     await deleteNoteRow(context.database, await deleteNote(context, ECONOMICS_KEY));
@@ -212,7 +212,7 @@ describe('deleteUnreferencedAssets', () => {
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });
 
-  it('deletes a picture once the last version that shows it is pruned', async () => {
+  it('deletes an image once the last version that shows it is pruned', async () => {
     await saveWithAsset(ECONOMICS_KEY, asset);
     await saveNoteText(context, ECONOMICS_KEY, 'No picture');
     await context.database.delete(noteVersions);

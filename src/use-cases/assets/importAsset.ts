@@ -49,14 +49,14 @@ async function storeAsset(
   return asset;
 }
 
-/** Stores a reduced copy of the picture, without its location metadata. */
+/** Stores a reduced copy of the image, without its location metadata. */
 export async function importImage(context: AppContext, file: SourceFile): Promise<Asset> {
   assertAssetSize(file);
   const { fileName } = file;
   const { extension, ...image } = await context.services.imageProcessor
     .normalizeImage(file.path)
     .catch((error: unknown) => {
-      // A shared picture is discarded when it is undecodable, and retried after any other error.
+      // A shared image is discarded when it is undecodable, and retried after any other error.
       if (isDiskFullError(error)) throw error;
       throw new UserFacingError('file could not be decoded as an image', {
         userMessage: `“${fileName}” couldn’t be read as a picture, so it wasn’t added.`,

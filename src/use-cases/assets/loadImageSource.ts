@@ -15,7 +15,7 @@ export async function findAssetWithFile(
   return asset && (await services.fileStorage.getFileSize(asset.path)) !== null ? asset : null;
 }
 
-/** Returns a `data:` URL at most `maxWidth` pixels wide, or null if the picture is missing or damaged. */
+/** Returns a `data:` URL at most `maxWidth` pixels wide, or null if the image is missing or damaged. */
 export async function loadImageSource(
   context: AppContext,
   assetId: string,

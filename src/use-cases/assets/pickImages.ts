@@ -9,14 +9,14 @@ import { importImage } from './importAsset';
 
 type ImportHandler = (asset: Asset, index: number) => Promise<void> | void;
 
-/** Calls `onImport` for every picture that can be imported, then rejects with the first failure, if any. */
+/** Calls `onImport` for every image that can be imported, then rejects with the first failure, if any. */
 export async function importImages(
   context: AppContext,
   files: readonly PickedFile[],
   onImport: ImportHandler,
 ): Promise<void> {
   const errors: unknown[] = [];
-  // One at a time: each decoded photo takes tens of megabytes.
+  // One at a time: each decoded image takes tens of megabytes.
   for (const [index, file] of files.entries()) {
     try {
       await onImport(await importImage(context, file), index);
@@ -27,7 +27,7 @@ export async function importImages(
   if (errors.length > 0) throw errors[0];
 }
 
-/** Picks and imports pictures. If the app ends meanwhile, `recoverPictures` adds them to `destination`. */
+/** Picks and imports images. If the app ends meanwhile, `recoverImages` adds them to `destination`. */
 export async function pickAndImportImages(
   context: AppContext,
   source: ImageSource,

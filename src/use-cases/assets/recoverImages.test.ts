@@ -26,7 +26,7 @@ async function restartWithCameraOpen(destination, files) {
   context = await restartTestContext(context);
 }
 
-it('appends the photo to the note that it was taken for', async () => {
+it('appends the image to the note that it was taken for', async () => {
   await saveNoteText(context, EARLIER_ECONOMICS_KEY, 'Demand');
   await restartWithCameraOpen({ noteKey: EARLIER_ECONOMICS_KEY, side: 'text' }, [IMAGE_FILE]);
 
@@ -36,7 +36,7 @@ it('appends the photo to the note that it was taken for', async () => {
   expect(content).toMatchObject([{ type: 'paragraph' }, { type: 'image' }]);
 });
 
-it('adds a photo that was taken for a drawing below its strokes', async () => {
+it('adds an image that was taken for a drawing below its strokes', async () => {
   await saveDrawingElements(context, LAW_KEY, [buildStroke('stroke', '0,0 100,900')]);
   await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'drawing' }, [IMAGE_FILE]);
 
@@ -46,7 +46,7 @@ it('adds a photo that was taken for a drawing below its strokes', async () => {
   expect(elements.find(({ kind }) => kind === 'picture').bounds.y).toBeGreaterThan(900);
 });
 
-it('returns null if no photo was taken', async () => {
+it('returns null if no image was taken', async () => {
   await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'text' }, []);
 
   expect(await recoverImages(context)).toBeNull();

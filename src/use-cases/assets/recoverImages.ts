@@ -11,7 +11,7 @@ export interface ImageRecovery extends ImageDestination {
   imageCount: number;
 }
 
-/** Adds the pictures of a picker that outlived the app to their note. Returns null if there are none. */
+/** Adds the images of a picker that outlived the app to their note. Returns null if there are none. */
 export async function recoverImages(context: AppContext): Promise<ImageRecovery | null> {
   const destination = await getDeviceState(context.database, LATEST_IMAGE_DESTINATION);
   const files = await context.services.imagePicker.takeUndeliveredImages();

@@ -33,7 +33,7 @@ beforeEach(async () => {
   context.services.configuration.platform = 'android';
 });
 
-/** Imports an incompressible picture that is newer than everything before it. */
+/** Imports an incompressible image that is newer than everything before it. */
 function importNewestImage(byteCount) {
   context.services.clock.advanceTime(1000);
   const content = new Uint8Array(createHash('shake128', { outputLength: byteCount }).digest());
@@ -57,7 +57,7 @@ async function launchApp(services) {
 }
 
 describe('refreshCloudBackup', () => {
-  it('omits the oldest picture to stay under 24 MB', async () => {
+  it('omits the oldest image to stay under 24 MB', async () => {
     const oldestImage = await importNewestImage(8 * MEGABYTE);
     await importNewestImage(8 * MEGABYTE);
     await importNewestImage(8 * MEGABYTE);
@@ -71,7 +71,7 @@ describe('refreshCloudBackup', () => {
     );
   });
 
-  it('omits only an oversized picture, not the older ones', async () => {
+  it('omits only an oversized image, not the older ones', async () => {
     await importNewestImage(100_000);
     await importNewestImage(500_000);
 

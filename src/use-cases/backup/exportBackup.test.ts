@@ -28,7 +28,7 @@ it('writes the documented entries', async () => {
   ]);
 });
 
-it('links a Markdown copy to its pictures in the archive', async () => {
+it('links a Markdown copy to its images in the archive', async () => {
   const entries = await exportEntries(await createPopulatedContext());
 
   const [assetPath] = Object.keys(entries);

@@ -27,7 +27,7 @@ function replaceEntry(name, content) {
   return zipSync({ ...unzipSync(backupBytes), [name]: bytes }, { level: 0 });
 }
 
-/** Changes one byte of the picture inside the archive, so only its checksum reveals the damage. */
+/** Changes one byte of the image inside the archive, so only its checksum reveals the damage. */
 function corruptStoredImage() {
   const bytes = zipSync(unzipSync(backupBytes), { level: 0 });
   bytes[Buffer.from(bytes).indexOf('pixels')] += 1;
@@ -43,7 +43,7 @@ it('reports what the backup holds', async () => {
   });
 });
 
-it('does not count a picture whose note is deleted', async () => {
+it('does not count an image whose note is deleted', async () => {
   const context = await createPopulatedContext();
   await deleteNote(context, ECONOMICS_KEY);
 
@@ -52,7 +52,7 @@ it('does not count a picture whose note is deleted', async () => {
   expect(backup).toMatchObject({ contents: { imageCount: 0 }, omissions: { imageCount: 0 } });
 });
 
-it('counts a picture without a file as omitted', async () => {
+it('counts an image without a file as omitted', async () => {
   const bytes = zipSync(
     unzipSync(backupBytes, { filter: ({ name }) => !name.startsWith('assets/') }),
   );

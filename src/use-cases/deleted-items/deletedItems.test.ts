@@ -79,7 +79,7 @@ it('gives thirty days to an item deleted while the clock was a year behind', asy
   expect(await listDeletedItems(context)).toMatchObject([{ expiresAt: new Date(2027, 2, 5) }]);
 });
 
-it('deletes the picture files of a purged note', async () => {
+it('deletes the image files of a purged note', async () => {
   const { fileStorage } = context.services;
   const asset = await importImage(
     context,

@@ -92,7 +92,7 @@ it('puts a moved drawing below the one in the target note', async () => {
   ]);
 });
 
-it('stores a picture that undo restores after its asset was deleted', async () => {
+it('stores an image that undo restores after its asset was deleted', async () => {
   editor.addImage(await importTestImage(context), PAGE);
   editor.deleteSelection();
   await session.save();

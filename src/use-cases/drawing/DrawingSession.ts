@@ -24,7 +24,7 @@ export class DrawingSession {
     hasLoadFailed: false,
     saveError: null,
   }));
-  /** The assets of the pictures changed in this session, which Undo or a retried save may need. */
+  /** The assets of the images changed in this session, which Undo or a retried save may need. */
   readonly changedAssetIds = new Set<string>();
   /** The latest state of each unsaved element, by id. Null is a deletion. */
   private readonly pendingWrites = new Map<string, DrawingElement | null>();

@@ -8,7 +8,7 @@ import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
 
 const TOP_OF_PAGE = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_WIDTH };
 
-/** Adds the picture below everything else in the drawing, whether or not the note is open. */
+/** Adds the image below everything else in the drawing, whether or not the note is open. */
 export function appendImageToDrawing(
   context: AppContext,
   noteKey: NoteKey,

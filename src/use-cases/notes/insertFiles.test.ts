@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 const getInsertedNodes = () => page.commands.flatMap(({ nodes }) => nodes);
 
-it('inserts the readable pictures of a selection that has a damaged one', async () => {
+it('inserts the readable images of a selection that has a damaged one', async () => {
   context.services.imagePicker.queueFiles([{ fileName: 'damaged.jpg', content: '' }, IMAGE_FILE]);
 
   await expect(insertImages(context, target, 'library')).rejects.toThrow('could not be decoded');
@@ -34,7 +34,7 @@ it('inserts the readable pictures of a selection that has a damaged one', async 
 it.each([
   ['the WebView process ended', () => context.openNote.closeEditorInstances()],
   ['another note was opened', () => openInEditor(context, LAW_KEY, page)],
-])('appends a photo to its note when %s meanwhile', async (_description, interruptEditor) => {
+])('appends an image to its note when %s meanwhile', async (_description, interruptEditor) => {
   context.services.imagePicker.queueFiles([IMAGE_FILE]);
   await interruptEditor();
 
@@ -45,7 +45,7 @@ it.each([
   ]);
 });
 
-it('stores the bytes of a pasted picture', async () => {
+it('stores the bytes of a pasted image', async () => {
   await insertPastedImage(context, target, { mimeType: 'image/jpeg', base64: 'cGl4ZWxz' });
 
   expect(await loadImageSource(context, getInsertedNodes()[0].attrs.assetId)).toBe(
@@ -53,7 +53,7 @@ it('stores the bytes of a pasted picture', async () => {
   );
 });
 
-it('returns a pasted picture with its placeholder', async () => {
+it('returns a pasted image with its placeholder', async () => {
   const image = { mimeType: 'image/jpeg', base64: 'cGl4ZWxz', placeholder: '[Picture 2]' };
 
   await insertPastedImage(context, target, image);

@@ -31,7 +31,7 @@ async function insertNodes(
   else await appendToNote(context, noteKey, nodes);
 }
 
-/** Inserts every picture that can be imported, then rejects with the first failure, if any. */
+/** Inserts every image that can be imported, then rejects with the first failure, if any. */
 export function insertImages(
   context: AppContext,
   target: InsertionTarget,

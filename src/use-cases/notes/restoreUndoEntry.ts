@@ -8,7 +8,7 @@ import type { EditorInstance } from './EditorInstance';
 import { getOrCreateNoteId } from './noteStorage';
 import { flushOpenNote } from './openNote';
 
-/** Appends a deleted table, picture or attachment to the note of its module and week, once. */
+/** Appends a deleted table, image or attachment to the note of its module and week, once. */
 export async function restoreUndoEntry(context: AppContext, entryId: string): Promise<void> {
   await flushOpenNote(context);
   await context.database.runTransaction(async (transaction) => {

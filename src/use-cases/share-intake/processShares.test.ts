@@ -100,7 +100,7 @@ describe('after set-up, during an ECON201 lecture', () => {
     expect(rejectionMessages).toEqual([expect.stringContaining(expectedMessage)]);
   });
 
-  it('appends a photo once storage is no longer full', async () => {
+  it('appends an image once storage is no longer full', async () => {
     context.services.fileStorage.failures.inject('write', { skipCount: 1, error: DISK_FULL_ERROR });
     await Promise.allSettled([shareItems(IMAGE)]);
 
@@ -109,7 +109,7 @@ describe('after set-up, during an ECON201 lecture', () => {
     expect(await readBlockTypes()).toEqual(['image']);
   });
 
-  it('names full storage as the cause when a photo is not added', async () => {
+  it('names full storage as the cause when an image is not added', async () => {
     context.services.fileStorage.failures.inject('write', { skipCount: 1, error: DISK_FULL_ERROR });
 
     expect(await shareItems(IMAGE).catch(getUserMessage)).toContain('storage is full');

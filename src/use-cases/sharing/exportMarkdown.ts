@@ -30,7 +30,7 @@ function hasDrawing({ drawingElements }: ExportedNote): boolean {
   return drawingElements.length > 0;
 }
 
-/** Embeds the pictures, because an SVG that is shown as an image cannot load other files. */
+/** Embeds the images, because an SVG that is shown as an image cannot load other files. */
 async function loadDrawingSvg(
   context: AppContext,
   { drawingElements }: ExportedNote,

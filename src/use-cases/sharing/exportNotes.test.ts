@@ -61,7 +61,7 @@ describe('exportMarkdown', () => {
     );
   });
 
-  it('archives a picture at the path that the note links to', async () => {
+  it('archives an image at the path that the note links to', async () => {
     const image = await saveNoteWithImage();
 
     expect(await exportArchive(ECONOMICS_KEY)).toEqual({
@@ -103,8 +103,8 @@ describe('exportPdf', () => {
     expect((await printNotes(ECONOMICS_KEY)).html).toContain('Week 4 · 1–7 Feb 2027');
   });
 
-  describe('with large pictures', () => {
-    /** Each picture encodes to one byte a pixel. */
+  describe('with large images', () => {
+    /** Each image encodes to one byte a pixel. */
     async function saveNoteWithImages(imageCount) {
       const image = createAssetNode(await importTestImage(context));
       await saveNote(context, ECONOMICS_KEY, buildDocument(...Array(imageCount).fill(image)));
@@ -112,7 +112,7 @@ describe('exportPdf', () => {
         `data:image/png;base64,${'A'.repeat(maxDimension ** 2)}`;
     }
 
-    it('scales pictures down to keep the HTML under 14 MB', async () => {
+    it('scales images down to keep the HTML under 14 MB', async () => {
       await saveNoteWithImages(20);
 
       const { html } = await printNotes(ECONOMICS_KEY);
@@ -121,7 +121,7 @@ describe('exportPdf', () => {
       expect(Buffer.byteLength(html)).toBeLessThan(14_000_000);
     });
 
-    it('refuses pictures that do not fit at a legible size', async () => {
+    it('refuses images that do not fit at a legible size', async () => {
       await saveNoteWithImages(100);
 
       await expect(printNotes(ECONOMICS_KEY)).rejects.toMatchObject({
@@ -138,20 +138,20 @@ describe('exportPdf', () => {
     );
   });
 
-  it('inlines a picture that only the drawing uses', async () => {
+  it('inlines an image that only the drawing uses', async () => {
     const { id: assetId } = await importTestImage(context);
     await saveDrawingElements(context, ECONOMICS_KEY, [{ ...buildImage('picture'), assetId }]);
 
     expect((await printNotes(ECONOMICS_KEY)).html).toContain('href="data:image/');
   });
 
-  it('inlines a picture', async () => {
+  it('inlines an image', async () => {
     await saveNoteWithImage();
 
     expect((await printNotes(ECONOMICS_KEY)).html).toContain('src="data:image/');
   });
 
-  it('marks a picture whose file is missing', async () => {
+  it('marks an image whose file is missing', async () => {
     await context.services.fileStorage.deleteFile((await saveNoteWithImage()).path);
 
     expect((await printNotes(ECONOMICS_KEY)).html).toContain('This picture is missing');

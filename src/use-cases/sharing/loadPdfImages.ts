@@ -7,7 +7,7 @@ import { loadImageSource } from '../assets/loadImageSource';
 const MAX_HTML_BYTE_COUNT = 14_000_000;
 
 const MAX_IMAGE_WIDTH = 1400;
-/** Below this width, the writing on a photographed slide is not legible. */
+/** Below this width, the writing on an image of a slide is not legible. */
 const MIN_IMAGE_WIDTH = 400;
 /** An image's size is only roughly proportional to its area, so each retry aims lower. */
 const SCALE_MARGIN = 0.9;
@@ -49,7 +49,7 @@ export async function loadPdfImages(
   let remainingCount = assetIds.length;
   let byteCount = markupByteCount;
   assertHtmlSize(byteCount);
-  // One at a time, because each decoded photo needs about 20 MB.
+  // One at a time, because each decoded image needs about 20 MB.
   for (const assetId of new Set(assetIds)) {
     const maxByteCount = (MAX_HTML_BYTE_COUNT - 1 - byteCount) / remainingCount;
     const source = await loadScaledSource(context, assetId, maxByteCount);

@@ -23,8 +23,8 @@ async function deleteImage(editor) {
   return (await editor.waitForMessage('nodesDeleted')).deletions[0];
 }
 
-test.describe('pictures and attachments', () => {
-  test('leaves no blank line where a picture was deleted', async ({ editor }) => {
+test.describe('images and attachments', () => {
+  test('leaves no blank line where an image was deleted', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, '## After']);
 
     await deleteImage(editor);
@@ -32,7 +32,7 @@ test.describe('pictures and attachments', () => {
     expect(await editor.getBlocks()).toMatchObject([{ type: 'paragraph' }, { type: 'heading' }]);
   });
 
-  test('shows the picture that the app sends', async ({ editor }) => {
+  test('shows the image that the app sends', async ({ editor }) => {
     await editor.openNote([IMAGE_NODE]);
 
     await answerImageRequest(editor);
@@ -40,7 +40,7 @@ test.describe('pictures and attachments', () => {
     await expect(editor.note.locator('img')).toHaveJSProperty('naturalWidth', 800);
   });
 
-  test('says when a picture is missing', async ({ editor }) => {
+  test('says when an image is missing', async ({ editor }) => {
     await editor.openNote([{ type: 'image', attrs: { assetId: 'deleted' } }]);
 
     await answerImageRequest(editor);
@@ -56,7 +56,7 @@ test.describe('pictures and attachments', () => {
     expect(await editor.getMessages('assetPressed')).toEqual([{ node: ATTACHMENT_NODE }]);
   });
 
-  test('continues below an inserted picture', async ({ editor }) => {
+  test('continues below an inserted image', async ({ editor }) => {
     await editor.openNote('Before');
 
     await editor.runCommand({ type: 'insertNodes', nodes: [IMAGE_NODE] });
@@ -65,7 +65,7 @@ test.describe('pictures and attachments', () => {
     expect(await editor.getBlocks()).toEqual(buildNodes('Before', IMAGE_NODE, 'After'));
   });
 
-  test('keeps a selected picture when the student types', async ({ editor }) => {
+  test('keeps a selected image when the student types', async ({ editor }) => {
     await editor.openNote([IMAGE_NODE]);
     await editor.pressKey('ArrowLeft');
 
@@ -79,7 +79,7 @@ test.describe('pictures and attachments', () => {
     ['a composition', (editor) => editor.composeText('After')],
     ['a line break', (editor) => editor.pressKey('Shift+Enter')],
   ]) {
-    test(`inserts ${name} after a selected picture`, async ({ editor }) => {
+    test(`inserts ${name} after a selected image`, async ({ editor }) => {
       await editor.openNote([IMAGE_NODE]);
       await editor.pressKey('ArrowLeft');
 
@@ -89,7 +89,7 @@ test.describe('pictures and attachments', () => {
     });
   }
 
-  test('sends a pasted picture to the app', async ({ editor }) => {
+  test('sends a pasted image to the app', async ({ editor }) => {
     await editor.openNote();
 
     await editor.pasteContent({ imageByteCount: 3 });
@@ -100,7 +100,7 @@ test.describe('pictures and attachments', () => {
     });
   });
 
-  test('refuses a pasted picture over 50 MB', async ({ editor }) => {
+  test('refuses a pasted image over 50 MB', async ({ editor }) => {
     await editor.openNote();
 
     await editor.pasteContent({ imageByteCount: 50 * MEGABYTE + 1 });
@@ -131,7 +131,7 @@ test.describe('deleted nodes', () => {
     expect(deletions.map(({ node }) => node)).toEqual([TABLE, IMAGE_NODE, ATTACHMENT_NODE]);
   });
 
-  test('reports a picture deleted with Backspace', async ({ editor }) => {
+  test('reports an image deleted with Backspace', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE]);
 
     await editor.pressKey('Backspace');
@@ -142,7 +142,7 @@ test.describe('deleted nodes', () => {
     ]);
   });
 
-  test('reports nothing when a picture is wrapped in a quote', async ({ editor }) => {
+  test('reports nothing when an image is wrapped in a quote', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, 'After']);
     await editor.pressKey('ControlOrMeta+a');
 
@@ -151,7 +151,7 @@ test.describe('deleted nodes', () => {
     expect(await editor.getMessages('nodesDeleted')).toEqual([]);
   });
 
-  test('restores a picture to its position after more typing', async ({ editor }) => {
+  test('restores an image to its position after more typing', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, 'After']);
     const deletion = await deleteImage(editor);
     await editor.moveCaretAfter('Before');
@@ -162,7 +162,7 @@ test.describe('deleted nodes', () => {
     expect(await editor.getBlocks()).toEqual(buildNodes('Before that', IMAGE_NODE, 'After'));
   });
 
-  test('reports a picture that Undo brings back', async ({ editor }) => {
+  test('reports an image that Undo brings back', async ({ editor }) => {
     await editor.openNote(['Before', IMAGE_NODE, 'After']);
     const { deletionId } = await deleteImage(editor);
 

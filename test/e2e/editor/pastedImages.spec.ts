@@ -136,7 +136,7 @@ for (const source of ['file:///clip_image001.png', 'data:image/png;base64,?']) {
   });
 }
 
-test('keeps a note’s picture that is pasted in a table', async ({ editor }) => {
+test('keeps a note’s image that is pasted in a table', async ({ editor }) => {
   await editor.openNote([IMAGE_NODE]);
   await editor.note.getByRole('button', { name: 'Picture' }).click();
   const clipboardContent = await editor.dispatchClipboardEvent('copy');

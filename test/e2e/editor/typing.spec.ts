@@ -150,7 +150,7 @@ test.describe('caret', () => {
     });
   }
 
-  test('starts a paragraph after a tap between two pictures', async ({ editor, page }) => {
+  test('starts a paragraph after a tap between two images', async ({ editor, page }) => {
     await editor.openNote([IMAGE_NODE, IMAGE_NODE], { shouldFocus: false });
     const secondImage = await page.getByRole('button', { name: 'Picture' }).last().boundingBox();
 

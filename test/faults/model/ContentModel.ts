@@ -12,7 +12,7 @@ function formatLocation({ container, moduleId, weekId, deletedNoteId }) {
 }
 
 /**
- * The expected location of every item: a block, picture, stroke or share with a unique token.
+ * The expected location of every item: a block, image, stroke or share with a unique token.
  * Its `container` is `note`, `undoEntry`, `shareSlot`, `shareInbox` or `absent`, and its `sortKey`
  * orders the blocks of a note. Until a change is known to be saved, storage may instead match one
  * of the item's `previousContainers` and `previousSortKeys`.

@@ -78,7 +78,7 @@ export const backupOperations = {
 
   restoreBackup: restoreRandomBackup,
 
-  /** Truncates a picture that the device also has, so the result must equal the intact backup. */
+  /** Truncates an image that the device also has, so the result must equal the intact backup. */
   async restoreDamagedBackup(simulation) {
     const { context } = simulation;
     const { bytes, model } = simulation.chooseFrom(simulation.backups);

@@ -43,7 +43,7 @@ function importTokenImage({ context }, token) {
   return importImage(context, file);
 }
 
-/** Expects storage to follow whatever the Pad shows after `edit`. A deletion returns its id. */
+/** Expects storage to follow whatever the drawing shows after `edit`. A deletion returns its id. */
 async function editDrawing({ device: { session }, model, now }, edit) {
   await session?.drawing.load();
   const editor = session?.drawing.store.getState().editor;

@@ -44,7 +44,7 @@ export function readDeletedIds({ database }) {
   });
 }
 
-/** A picture's token is the content of its file. An empty paragraph has none. */
+/** An image's token is the content of its file. An empty paragraph has none. */
 export function getBlockToken(block, assetTokens) {
   const assetId = block.attrs?.assetId;
   if (assetId) return assetTokens.get(assetId) ?? `missing asset ${assetId}`;

@@ -10,7 +10,7 @@ import { expectRestore, stageRandomBackup } from './backupOperations';
 import { chooseModule, chooseNoteKey } from './noteOperations';
 import { assertPrecondition } from './Simulation';
 
-/** Puts text or a photo in the system's slot and returns its token. */
+/** Puts text or an image in the system's slot and returns its token. */
 async function receiveShare(simulation) {
   const { share } = simulation.context.services;
   // A new share would overwrite one that a fault left in the slot, so the step only retries that one.

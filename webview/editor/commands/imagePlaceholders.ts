@@ -1,5 +1,5 @@
-// A picture in pasted HTML is ordinary text until the app has stored it. If storing fails, the text
-// still shows where the picture was.
+// An image in pasted HTML is ordinary text until the app has stored it. If storing fails, the text
+// still shows where the image was.
 import { type Fragment, type Node, Slice } from '@tiptap/pm/model';
 import type { EditorView } from '@tiptap/pm/view';
 
@@ -28,7 +28,7 @@ export function replacePlaceholder(view: EditorView, placeholder: string, blocks
 
   const $from = doc.resolve(match.from);
   if (hasType($from.node(-1), 'tableCell', 'tableHeader')) {
-    // A cell holds only text, so it keeps the placeholder and the picture follows the table.
+    // A cell holds only text, so it keeps the placeholder and the image follows the table.
     let position = $from.after(-3);
     while (hasType(doc.nodeAt(position), 'image')) position += 1;
     transaction.insert(position, blocks);

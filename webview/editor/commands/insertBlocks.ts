@@ -19,7 +19,7 @@ function endsWithProse(node: Node | null): boolean {
   return node.isTextblock || endsWithProse(node.lastChild);
 }
 
-/** Returns a caret at the end of `doc` that is never inside a table or on a picture. */
+/** Returns a caret at the end of `doc` that is never inside a table or on an image. */
 export function getEndSelection(doc: Node): Selection {
   return endsWithProse(doc) ? Selection.atEnd(doc) : new GapCursor(doc.resolve(doc.content.size));
 }

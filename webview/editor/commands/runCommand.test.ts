@@ -164,7 +164,7 @@ describe('content preservation', () => {
     return TextSelection.between($anchor, $head);
   }
 
-  /** Includes each formula's source, picture's description and attachment's name. */
+  /** Includes each formula's source, image's description and attachment's name. */
   function getCharacters(editor) {
     return getPlainText(editor.getJSON()).replace(/\s/g, '');
   }

@@ -66,7 +66,7 @@ function deleteSelectedNode({ state, view }: Editor): void {
   if (!(state.selection instanceof NodeSelection)) return;
   const { from, to } = state.selection;
   const transaction = closeHistory(state.tr).delete(from, to);
-  // By default the next picture would become selected.
+  // By default the next image would become selected.
   const $from = transaction.doc.resolve(from);
   const caret = Selection.findFrom($from, 1, true) ?? Selection.findFrom($from, -1, true);
   view.dispatch(caret ? transaction.setSelection(caret) : moveCaretToParagraph(transaction, from));

@@ -33,7 +33,7 @@ function createSlice(blocks: Fragment): Slice {
   return new Slice(blocks, openStart, openEnd);
 }
 
-/** A cell cannot hold a picture or attachment, so those in `blocks` go below the table. */
+/** A cell cannot hold an image or attachment, so those in `blocks` go below the table. */
 function insertAssetsAfterTable(view: EditorView, blocks: Fragment): void {
   const assets: Node[] = [];
   blocks.descendants((node) => {

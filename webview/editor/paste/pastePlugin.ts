@@ -67,7 +67,7 @@ export function createPastePlugin(channel: AppChannel): Plugin {
     if (!data || !view.editable) return;
     const text = data.getData('text/plain');
     const images = [...data.files].filter(({ type }) => type.startsWith('image/'));
-    // Office apps add a picture of the copied text. Other apps add a picture's address or name.
+    // Office apps add an image of the copied text. Other apps add an image's address or name.
     const isImageLabel = isBareLink(text) || text.trim() === images[0]?.name;
     if (images.length > 0 && (text.trim() === '' || isImageLabel)) {
       event.preventDefault();

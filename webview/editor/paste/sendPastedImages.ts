@@ -5,7 +5,7 @@ import type { AppChannel } from '../bridge/AppChannel';
 
 const MAX_IMAGE_BYTE_COUNT = 50 * 1024 * 1024;
 const MAX_EMBEDDED_IMAGE_COUNT = 30;
-/** "data:image/png;base64,…", or the "blob:…" that iOS gives each picture of a paste. */
+/** "data:image/png;base64,…", or the "blob:…" that iOS gives each image of a paste. */
 const READABLE_SOURCE_PATTERN = /^(?:data:image\/(?!svg)|blob:)/i;
 
 function readBase64(blob: Blob): Promise<string> {

@@ -8,7 +8,7 @@ import { serializeNode } from '../bridge/serializeNode';
 export interface FindMatch {
   from: number;
   to: number;
-  /** The match is a whole formula, picture or attachment. */
+  /** The match is a whole formula, image or attachment. */
   isNode: boolean;
 }
 

@@ -18,7 +18,7 @@ function shouldOpenLink(view: EditorView, { ctrlKey, metaKey }: MouseEvent): boo
   return !view.editable || !view.hasFocus() || ctrlKey || metaKey;
 }
 
-/** By default, input would replace a selected picture, attachment or formula. */
+/** By default, input would replace a selected image, attachment or formula. */
 function deselectNode({ state, dispatch, editable }: EditorView): boolean {
   if (editable && state.selection instanceof NodeSelection) {
     dispatch(moveCaretAfterSelection(state.tr));

@@ -24,7 +24,7 @@ function addAssetPressListener(dom: HTMLElement, props: NodeViewProps): void {
   });
 }
 
-/** Reserves the picture's space at once, and requests its file when it nears the viewport. */
+/** Reserves the image's space at once, and requests its file when it nears the viewport. */
 export function createImageView(props: NodeViewProps): NodeView {
   const { assetId, alt, width, height } = props.node.attrs;
   const image = createElement('img');

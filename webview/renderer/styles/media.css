@@ -4,7 +4,7 @@
   height: auto;
   margin: 0 auto;
   border-radius: 12px;
-  /* A photo of a white slide needs an edge. */
+  /* An image of a white slide needs an edge. */
   outline: 1px solid var(--color-border);
   outline-offset: -1px;
   background: var(--color-panel);

@@ -43,7 +43,7 @@ it('omits a link with a forbidden scheme', () => {
   expect(renderBlock(buildLink('javascript:f()'))).toBe('<div class="note"><p>a</p></div>');
 });
 
-it('says that a picture is missing', () => {
+it('says that an image is missing', () => {
   const html = renderBlock(buildNode('image', [], { assetId: 'a' }), {
     getImageSource: () => null,
   });

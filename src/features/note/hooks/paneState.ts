@@ -44,7 +44,7 @@ export function isTablePanel(panel: PanelName | null): boolean {
   return panel === 'chart' || panel === 'row' || panel === 'column';
 }
 
-/** Returns true if the note has no caret, no selected picture or attachment and no open tool. */
+/** Returns true if the note has no caret, no selected image or attachment and no open tool. */
 export function isReading({ mode, panel, selection }: PaneState): boolean {
   return mode === 'edit' && panel === null && !selection.isFocused && !selection.selectedNode;
 }

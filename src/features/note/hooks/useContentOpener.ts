@@ -6,7 +6,7 @@ import { openPdf, sendAsset } from '@/use-cases/assets/exportAsset';
 import { openLink } from '@/use-cases/notes/openLink';
 
 interface ContentOpener {
-  /** Shows a picture or a PDF full screen. */
+  /** Shows an image or a PDF full screen. */
   openAsset: (node: DocumentNode) => void;
   shareAsset: (node: DocumentNode) => void;
   openLink: (href: string) => void;

@@ -12,7 +12,7 @@ interface DeletionToast {
   dismissDeletionToast: (deletionId: string) => void;
 }
 
-/** Offers Undo for deleted tables, pictures and attachments. */
+/** Offers Undo for deleted tables, images and attachments. */
 export function useDeletionToast(): DeletionToast {
   const undo = useAction(undoNodeDeletions);
   const [dismissByDeletionId] = useState(() => new Map<string, () => void>());

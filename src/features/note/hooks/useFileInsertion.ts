@@ -27,7 +27,7 @@ export function useFileInsertion(): FileInsertion {
   const getTarget = (): InsertionTarget => ({ noteKey, editor: getEditor() });
 
   const imageAction = useAction(insertImages, { onSuccess: usePickerStatusHandler() });
-  // One paste can have many pictures, and each decoded photo takes tens of megabytes.
+  // One paste can have many images, and each decoded image takes tens of megabytes.
   const [pasteMutex] = useState(() => new Mutex());
   const pasteAction = useAction((context, target: InsertionTarget, image: ImagePastedMessage) =>
     pasteMutex.runExclusive(() => insertPastedImage(context, target, image)),

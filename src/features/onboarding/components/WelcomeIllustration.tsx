@@ -51,7 +51,7 @@ export function WelcomeIllustration(): ReactElement {
     <View aria-hidden style={{ gap: SPACING.xxl * scale }}>
       <View style={[styles.viewport, { height: CANVAS_SIZE.height * scale }]}>
         <View style={[CANVAS_SIZE, { transform: [{ scale }] }]}>
-          {/* The cards are a picture, so their text ignores the system text size. */}
+          {/* The cards are an image, so their text ignores the system text size. */}
           <ThemeContext value={{ ...theme, fontScale: 1 }}>
             {EXAMPLE_CARDS.map(({ style, ...card }) => (
               <View key={card.overline} style={[styles.card, style]}>

@@ -22,7 +22,7 @@ import { useFileExport } from './useFileExport';
 function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElement {
   const { configuration, share, clipboard } = useServices();
   const [note] = noteExport.notes;
-  // The link to a note of only pictures or a drawing would open empty.
+  // The link to a note of only images or a drawing would open empty.
   const hasText = useMemo(() => note && serializeMarkdown(note.body) !== '', [note]);
   const link = useMemo(
     () => note && hasText && createNoteLink(note, configuration.sharePageBaseUrl),

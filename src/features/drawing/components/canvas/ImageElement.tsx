@@ -20,7 +20,7 @@ interface ImageElementProps {
 
 export function ImageElement({ element, uri, selection, drag }: ImageElementProps): ReactElement {
   const image = useImage(uri);
-  // Ink over a picture has its light colors, so a transparent or missing picture needs a light fill.
+  // Ink over an image has its light colors, so a transparent or missing image needs a light fill.
   const { surface, controlBackground } = DEFAULT_PALETTES.light;
   const content = (
     <>

@@ -39,7 +39,7 @@ function fillStrokes(
   paint.dispose();
 }
 
-/** A picture does not change in dark mode, so the ink over `pictures` keeps its light colors. */
+/** An image does not change in dark mode, so the ink over `images` keeps its light colors. */
 export function drawStrokes(
   library: SkiaLibrary,
   canvas: SkCanvas,

@@ -3,7 +3,7 @@ import type { PlacedImage } from '@/domain/drawing/drawingElement';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
 
-/** Returns the URI of each picture whose file exists, by asset id. */
+/** Returns the URI of each image whose file exists, by asset id. */
 export function useImageUris(images: readonly PlacedImage[]): Map<string, string> | undefined {
   const assetIds = images.map(({ assetId }) => assetId);
   return useDatabaseQuery({
