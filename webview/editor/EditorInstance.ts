@@ -13,13 +13,14 @@ import type { AppChannel } from './bridge/AppChannel';
 import { ChangeTracker } from './bridge/ChangeTracker';
 import { getSelectionState } from './bridge/getSelectionState';
 import { createEditTransaction } from './commands/createEditTransaction';
+import { runCommand } from './commands/runCommand';
 import {
   getEndSelection,
   isUnansweredPrompt,
   moveCaretToEnd,
   moveCaretToParagraph,
-} from './commands/insertBlocks';
-import { runCommand } from './commands/runCommand';
+} from './document/insertBlocks';
+import { getPluginPinnedRanges } from './plugins/getPluginPinnedRanges';
 import { finishMath } from './plugins/mathEditing';
 import { revealChart, revealEditingPosition } from './viewport';
 import { BlockVirtualizer } from './virtualization/BlockVirtualizer';
@@ -67,7 +68,7 @@ export class EditorInstance {
   ) {
     replaceState(editor, body);
     this.changeTracker = new ChangeTracker(body, editor.state.doc);
-    this.virtualizer = new BlockVirtualizer(editor);
+    this.virtualizer = new BlockVirtualizer(editor, getPluginPinnedRanges);
     editor.on('transaction', this.sendUpdates);
   }
 

@@ -5,16 +5,16 @@ import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import { AppChannel } from './bridge/AppChannel';
 import { ResourceLoader } from './bridge/ResourceLoader';
-import { commitComposition } from './commitComposition';
 import { createEditor } from './createEditor';
+import { addPressListener, createElement } from './dom/elements';
 import { EditorInstance } from './EditorInstance';
+import { commitComposition } from './input/commitComposition';
 import { findText, moveActiveMatch } from './plugins/find';
 import { setSelfTest } from './plugins/selfTest';
 import { setTodoTags } from './plugins/todoTags';
 import { preventFocusZoom, revealEditingPosition, revealHeading, setCaretMargin } from './viewport';
-import { addPressListener, createElement } from './views/elements';
 import { HeaderView } from './views/HeaderView';
-import { renderAllBlocks } from './virtualization/BlockVirtualizer';
+import { renderAllBlocks } from './virtualization/renderAllBlocks';
 import { applyAppearance } from '../renderer/pageStyles';
 
 /** The messages that need the composed text, or that change the text or selection under it. */

@@ -3,8 +3,8 @@ import type { EditorView } from '@tiptap/pm/view';
 import { getPlainText } from '@/domain/document/documentText';
 import { collapseWhitespace } from '@/domain/text/normalizeText';
 
-import { serializeNode } from './bridge/serializeNode';
-import { findAncestor, findBlocks, hasType } from './documentQueries';
+import { findAncestor, findBlocks, hasType } from './document/documentQueries';
+import { serializeNode } from './document/serializeNode';
 import { getEditedMath } from './plugins/mathEditing';
 
 /** The space kept between the caret and the edges of the visible area, in CSS pixels. */

@@ -5,7 +5,7 @@ import type { ChangeMessage, PageMessageBody } from '@/domain/bridge/pageMessage
 import type { DocumentNode, NoteDocument } from '@/domain/document/noteDocument';
 
 import { diffDocuments } from './diffDocuments';
-import { serializeDocument } from './serializeNode';
+import { serializeDocument } from '../document/serializeNode';
 
 /** Returns false if ProseMirror merged adjacent text nodes of `source`, which shifts indexes. */
 function hasSameIndexes(source: DocumentNode, node: Node): boolean {

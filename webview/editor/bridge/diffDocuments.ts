@@ -2,7 +2,7 @@ import type { Node } from '@tiptap/pm/model';
 
 import type { DocumentChange } from '@/domain/bridge/documentChange';
 
-import { serializeNode } from './serializeNode';
+import { serializeNode } from '../document/serializeNode';
 
 /** `current.slice(startIndex, endIndex)` replaces `deleteCount` items at `startIndex`. */
 interface Splice {

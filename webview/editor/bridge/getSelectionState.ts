@@ -13,8 +13,8 @@ import {
 import { getPlainText } from '@/domain/document/documentText';
 import type { MarkType } from '@/domain/document/noteDocument';
 
-import { serializeNode } from './serializeNode';
-import { findAncestor, hasType } from '../documentQueries';
+import { findAncestor, hasType } from '../document/documentQueries';
+import { serializeNode } from '../document/serializeNode';
 
 const MAX_TASK_TEXT_LENGTH = 200;
 const HEADING_TYPES = ['heading1', 'heading2', 'heading3'] as const;

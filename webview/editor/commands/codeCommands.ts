@@ -3,7 +3,7 @@ import type { Editor } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { NodeSelection, TextSelection, type Transaction } from '@tiptap/pm/state';
 
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
 
 /** Returns the address of the link that ends with `node`, unless the text of `node` shows it. */
 function getHiddenAddress(node: Node, nextNode: Node | null | undefined): string | null {

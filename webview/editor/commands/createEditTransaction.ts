@@ -5,9 +5,9 @@ import { createDocument, isDocumentEmpty } from '@/domain/document/documentConte
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
 
-import { createFragment, getEndSelection } from './insertBlocks';
-import { serializeNode } from '../bridge/serializeNode';
-import { findBlocks } from '../documentQueries';
+import { findBlocks } from '../document/documentQueries';
+import { createFragment, getEndSelection } from '../document/insertBlocks';
+import { serializeNode } from '../document/serializeNode';
 
 /** Returns the position before the blank blocks at the end of `doc`. */
 function getContentEnd(doc: Node): number {

@@ -3,9 +3,9 @@
 import { type Fragment, type Node, Slice } from '@tiptap/pm/model';
 import type { EditorView } from '@tiptap/pm/view';
 
-import { moveCaretToParagraph } from './insertBlocks';
-import { hasType } from '../documentQueries';
-import { findMatches } from '../plugins/findMatches';
+import { hasType } from '../document/documentQueries';
+import { findMatches } from '../document/findMatches';
+import { moveCaretToParagraph } from '../document/insertBlocks';
 
 /** "[Picture 2]" */
 const PLACEHOLDER_PATTERN = /\[Picture (\d{1,9})\]/g;

@@ -9,7 +9,7 @@ import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import { buildDocument, buildParagraph, buildText } from '@test/support/documentBuilders';
 
 import { runCommand } from './runCommand';
-import { INPUT_RULES } from '../plugins/inputRules';
+import { INPUT_RULES } from '../input/inputRules';
 import { SCHEMA_EXTENSIONS } from '../schema/schemaExtensions';
 
 const HREF = 'https://example.com';

@@ -9,10 +9,10 @@ import { createTable } from '@/domain/document/parseText';
 
 import { setCodeBlock, toggleInlineCode } from './codeCommands';
 import { replacePlaceholder } from './imagePlaceholders';
-import { createFragment, insertBlocks, moveCaretToParagraph } from './insertBlocks';
 import { setLink } from './setLink';
 import { runTableAction } from './tableCommands';
-import { findAncestor } from '../documentQueries';
+import { findAncestor } from '../document/documentQueries';
+import { createFragment, insertBlocks, moveCaretToParagraph } from '../document/insertBlocks';
 import { restoreNode } from '../plugins/deletedNodes';
 import { finishMath, insertMath, updateMath } from '../plugins/mathEditing';
 

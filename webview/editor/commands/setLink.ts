@@ -4,7 +4,7 @@ import { type Selection, TextSelection, type Transaction } from '@tiptap/pm/stat
 
 import { isAllowedLink } from '@/domain/document/links';
 
-import { moveCaretAfterSelection, moveCaretToEmptyParagraph } from './insertBlocks';
+import { moveCaretAfterSelection, moveCaretToEmptyParagraph } from '../document/insertBlocks';
 
 /** Returns true if `selection` is within one line of prose and has nothing but text. */
 function isPlainTextSelection({ $from, $to }: Selection): boolean {

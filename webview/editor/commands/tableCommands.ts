@@ -12,7 +12,7 @@ import type { EditorView } from '@tiptap/pm/view';
 
 import type { TableAction } from '@/domain/bridge/editorCommand';
 
-import { moveCaretToParagraph } from './insertBlocks';
+import { moveCaretToParagraph } from '../document/insertBlocks';
 
 type CellDirection = [axis: 'horiz' | 'vert', step: 1 | -1];
 

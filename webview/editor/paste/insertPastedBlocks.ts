@@ -3,8 +3,8 @@ import { Fragment, type Node, type Schema, Slice } from '@tiptap/pm/model';
 import { handlePaste as pasteCells, isInTable } from '@tiptap/pm/tables';
 import type { EditorView } from '@tiptap/pm/view';
 
-import { moveCaretToParagraph } from '../commands/insertBlocks';
-import { findAncestor, hasType } from '../documentQueries';
+import { findAncestor, hasType } from '../document/documentQueries';
+import { moveCaretToParagraph } from '../document/insertBlocks';
 
 /** A table cell holds only paragraphs, so the numbers of list items become text. */
 function flattenToParagraphs(schema: Schema, blocks: Fragment): Fragment {

@@ -6,8 +6,8 @@ import { parseText } from '@/domain/document/parseText';
 import { normalizeHtml } from './normalizeHtml';
 import type { PastedImage } from './normalizeImages';
 import { getNextPlaceholderNumber } from '../commands/imagePlaceholders';
-import { createFragment } from '../commands/insertBlocks';
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
+import { createFragment } from '../document/insertBlocks';
 
 /** Word's HTML is ten times the size of its text. Past this length the plain text is used. */
 const MAX_HTML_LENGTH = 10_000_000;

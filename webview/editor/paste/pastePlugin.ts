@@ -14,7 +14,7 @@ import {
 } from './parseClipboard';
 import { sendEmbeddedImages, sendImageFiles } from './sendPastedImages';
 import type { AppChannel } from '../bridge/AppChannel';
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
 
 /** ProseMirror's clipboard HTML carries the attributes of the nodes around the copied text. */
 function unlinkTodos(node: Node): Node {

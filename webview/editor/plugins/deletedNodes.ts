@@ -7,9 +7,9 @@ import type { EditorView } from '@tiptap/pm/view';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { serializeNode } from '../bridge/serializeNode';
-import { createFragment } from '../commands/insertBlocks';
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
+import { createFragment } from '../document/insertBlocks';
+import { serializeNode } from '../document/serializeNode';
 
 interface Deletion {
   deletionId: string;

@@ -1,6 +1,6 @@
 import { type EditorState, Plugin, Selection, type Transaction } from '@tiptap/pm/state';
 
-import { findBlocks, hasBlockChange, hasType } from '../documentQueries';
+import { findBlocks, hasBlockChange, hasType } from '../document/documentQueries';
 
 /** Charts and Markdown read a table's first row, and no other, as its headings. */
 function fixHeaderRows(transaction: Transaction): void {

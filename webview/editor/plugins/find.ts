@@ -2,8 +2,8 @@ import type { Node } from '@tiptap/pm/model';
 import { type EditorState, Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
-import { type FindMatch, findMatches } from './findMatches';
 import type { AppChannel } from '../bridge/AppChannel';
+import { type FindMatch, findMatches } from '../document/findMatches';
 
 /** One letter can match 50,000 times in a long note, so only the nearby matches are highlighted. */
 const MAX_HIGHLIGHT_DISTANCE = 300;

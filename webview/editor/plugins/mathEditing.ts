@@ -13,8 +13,8 @@ import {
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { moveCaretAfterSelection, moveCaretToParagraph } from '../commands/insertBlocks';
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
+import { moveCaretAfterSelection, moveCaretToParagraph } from '../document/insertBlocks';
 
 /** The state is the position of the formula that the app's sheet is editing. */
 const mathEditingKey = new PluginKey<MathEditingState>('mathEditing');

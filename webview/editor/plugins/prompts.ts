@@ -2,8 +2,8 @@ import type { Node } from '@tiptap/pm/model';
 import { Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 
-import { isEmptyParagraph, isUnansweredPrompt } from '../commands/insertBlocks';
-import { findBlocks, hasBlockChange } from '../documentQueries';
+import { findBlocks, hasBlockChange } from '../document/documentQueries';
+import { isEmptyParagraph, isUnansweredPrompt } from '../document/insertBlocks';
 
 const EMPTY_NOTE_PROMPT = 'Start writing…';
 

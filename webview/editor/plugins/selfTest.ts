@@ -4,8 +4,8 @@ import { type EditorState, Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { hasType } from '../documentQueries';
-import { createButton, createElement } from '../views/elements';
+import { hasType } from '../document/documentQueries';
+import { createButton, createElement } from '../dom/elements';
 
 const DEFAULT_CUE = 'What do you remember?';
 

@@ -5,9 +5,9 @@ import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 import type { TodoTag } from '@/domain/bridge/appMessage';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { findBlocks, hasBlockChange } from '../documentQueries';
-import { createButton } from '../views/elements';
-import { renderAllBlocks } from '../virtualization/BlockVirtualizer';
+import { findBlocks, hasBlockChange } from '../document/documentQueries';
+import { createButton } from '../dom/elements';
+import { renderAllBlocks } from '../virtualization/renderAllBlocks';
 
 interface TodoTagsState {
   tags: TodoTag[];

@@ -8,7 +8,7 @@ import { Plugin } from '@tiptap/pm/state';
 import { FONT_IDS, HIGHLIGHT_COLORS } from '@/domain/appearance/appearance';
 import { isAllowedLink } from '@/domain/document/links';
 
-import { hasBlockChange } from '../documentQueries';
+import { hasBlockChange } from '../document/documentQueries';
 
 /** The "javascript:" of "javascript:alert(1)". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;

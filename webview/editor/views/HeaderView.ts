@@ -1,6 +1,6 @@
 import type { NoteHeader } from '@/domain/bridge/appMessage';
 
-import { createButton, createElement } from './elements';
+import { createButton, createElement } from '../dom/elements';
 
 export class HeaderView {
   readonly dom: HTMLElement;

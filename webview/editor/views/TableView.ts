@@ -6,12 +6,12 @@ import { CHART_TYPE_LABELS, type ChartType } from '@/domain/chart/chartType';
 import { getNumericColumnsAttribute } from '@/domain/chart/numericColumns';
 import { getTableRows } from '@/domain/document/documentText';
 
-import { createButton, createElement, preventFocusChange } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
 import { getChartFontSize, renderChartHtml } from '../../renderer/renderChart';
 import { getChartWidth } from '../../renderer/renderEmbed';
-import { serializeNode } from '../bridge/serializeNode';
-import { findAncestor } from '../documentQueries';
+import { findAncestor } from '../document/documentQueries';
+import { serializeNode } from '../document/serializeNode';
+import { createButton, createElement, preventFocusChange } from '../dom/elements';
 
 /** Drawing a chart takes longer than a keystroke may, so it waits for a pause in typing. */
 const RENDER_DELAY_MS = 150;

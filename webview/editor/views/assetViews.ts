@@ -3,9 +3,9 @@ import type { NodeView } from '@tiptap/pm/view';
 
 import { formatByteCount } from '@/domain/text/fileText';
 
-import { addPressListener, createElement } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
-import { serializeNode } from '../bridge/serializeNode';
+import { serializeNode } from '../document/serializeNode';
+import { addPressListener, createElement } from '../dom/elements';
 
 const MISSING_IMAGE_TEXT = 'This picture is missing';
 

@@ -1,8 +1,8 @@
 import type { NodeView } from '@tiptap/pm/view';
 
-import { addPressListener, createElement } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
 import { renderMathHtml } from '../../renderer/renderMath';
+import { addPressListener, createElement } from '../dom/elements';
 import { requestMathEdit } from '../plugins/mathEditing';
 
 export function createMathView({ node, view, getPosition, resources }: NodeViewProps): NodeView {

@@ -2,13 +2,13 @@ import { Plugin } from '@tiptap/pm/state';
 import type { MarkViewConstructor, NodeView, NodeViewConstructor } from '@tiptap/pm/view';
 
 import { createAttachmentView, createImageView } from './assetViews';
-import { createElement } from './elements';
 import { createMathView } from './mathView';
 import type { NodeViewProps } from './NodeViewProps';
 import { TableView } from './TableView';
 import { createTaskItemView } from './taskItemView';
 import type { AppChannel } from '../bridge/AppChannel';
 import type { ResourceLoader } from '../bridge/ResourceLoader';
+import { createElement } from '../dom/elements';
 
 /** Draws the interactive nodes with the markup that ../../renderer/note.css styles. */
 export function createNodeViewsPlugin(channel: AppChannel, resources: ResourceLoader): Plugin {

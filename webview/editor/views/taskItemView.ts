@@ -2,8 +2,8 @@ import { closeHistory } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
 
-import { createElement, preventFocusChange } from './elements';
 import type { NodeViewProps } from './NodeViewProps';
+import { createElement, preventFocusChange } from '../dom/elements';
 
 /** Unlike Tiptap's own view, ticking the checkbox does not open the keyboard. */
 export function createTaskItemView({ node, view, getPosition, channel }: NodeViewProps): NodeView {

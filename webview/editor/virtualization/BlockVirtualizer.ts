@@ -1,20 +1,18 @@
 import type { Editor, EditorEvents } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import type { EditorState } from '@tiptap/pm/state';
-import type { EditorView } from '@tiptap/pm/view';
 
 import {
   type BlockRange,
   buildHiddenRangesCss,
-  containsIndex,
   findHiddenRanges,
   type HiddenRange,
   type VerticalBounds,
 } from './hiddenRanges';
+import { measureBlocks } from './measureBlocks';
+import { getEdgeRanges, getSelectedRange } from './pinnedRanges';
+import { isRenderAllTransaction, renderAllBlocks } from './renderAllBlocks';
 import { setStylesheet } from '../../renderer/pageStyles';
-import { isFindActive } from '../plugins/find';
-import { getEditedMath } from '../plugins/mathEditing';
-import { isSelfTestActive } from '../plugins/selfTest';
 
 /** The least distance, in CSS pixels, that stays rendered above and below the viewport. */
 const SCROLLING_OVERSCAN = 800;
@@ -24,34 +22,6 @@ const WHOLE_NOTE_BOUNDS: VerticalBounds = { top: 0, bottom: Infinity };
 const STYLESHEET_ID = 'hidden-blocks';
 /** Long enough for a font to decode and for the charts to be redrawn at a new size. */
 const REMEASURE_DELAY_MS = 500;
-const RENDER_ALL_META_KEY = 'renderAllBlocks';
-
-/** Renders the whole note until it is measured again. Call it before a hidden block can resize. */
-export function renderAllBlocks(view: EditorView): void {
-  view.dispatch(view.state.tr.setMeta(RENDER_ALL_META_KEY, true));
-}
-
-/** Includes a block on each side, for the arrow keys and Backspace. */
-function getSelectedRange({ selection }: EditorState): BlockRange {
-  return { startIndex: selection.$from.index(0) - 1, endIndex: selection.$to.index(0) + 2 };
-}
-
-/** The browser's Select All starts and ends at the first and last text that is rendered. */
-function getEdgeRanges({ doc }: EditorState): BlockRange[] {
-  const canHoldCaret = (block: Node): boolean => !block.isAtom;
-  return [
-    { startIndex: 0, endIndex: doc.children.findIndex(canHoldCaret) + 1 },
-    { startIndex: doc.children.findLastIndex(canHoldCaret), endIndex: doc.childCount },
-  ];
-}
-
-/** The formula being edited is the sheet's preview, and the selection can be far from it. */
-function getEditedMathRanges(state: EditorState): BlockRange[] {
-  const math = getEditedMath(state);
-  if (!math) return [];
-  const startIndex = state.doc.resolve(math.pos).index(0);
-  return [{ startIndex, endIndex: startIndex + 1 }];
-}
 
 function hasSameBlockIndexes(previous: EditorState, next: EditorState): boolean {
   return (
@@ -86,7 +56,10 @@ export class BlockVirtualizer {
   private frameId = 0;
   private remeasureTimerId: number | undefined;
 
-  constructor(private readonly editor: Editor) {
+  constructor(
+    private readonly editor: Editor,
+    private readonly getPluginPinnedRanges: (state: EditorState) => BlockRange[],
+  ) {
     editor.on('beforeTransaction', this.handleTransaction);
     const options = { passive: true, signal: this.abortController.signal };
     window.addEventListener('scroll', this.scheduleUpdate, options);
@@ -115,7 +88,7 @@ export class BlockVirtualizer {
     const { editor, transaction, nextState } = event;
     if (transaction.docChanged) this.setOverscan(TYPING_OVERSCAN);
     if (transaction.docChanged && hasSameBlockIndexes(editor.state, nextState)) return;
-    if (transaction.getMeta(RENDER_ALL_META_KEY)) this.discardHeights();
+    if (isRenderAllTransaction(transaction)) this.discardHeights();
     this.hideBlocks(nextState);
     this.scheduleUpdate();
   };
@@ -165,34 +138,23 @@ export class BlockVirtualizer {
     // Hiding earlier text would change the offsets of the word that the keyboard is composing.
     if (view.composing) bounds.top = Math.min(bounds.top, this.renderedBounds.top);
     this.renderedBounds = bounds;
-    this.measureBlocks(blockHeights, noteTop);
+    measureBlocks(view, this.hiddenRanges, blockHeights);
     // Undo can replace a hidden block, which then cannot be measured.
     if (view.state.doc.children.every((block) => blockHeights.has(block)))
       this.hideBlocks(view.state);
     else renderAllBlocks(view);
   }
 
-  private measureBlocks(blockHeights: WeakMap<Node, number>, noteTop: number): void {
-    const { dom, state } = this.editor.view;
-    const elements = dom.querySelectorAll(':scope > :not(.ProseMirror-widget)');
-    let previousBottom = noteTop;
-    state.doc.children.forEach((block, index) => {
-      const hiddenRange = this.hiddenRanges.find((range) => containsIndex(range, index));
-      if (hiddenRange?.startIndex === index) previousBottom += hiddenRange.height;
-      const element = elements[index];
-      if (hiddenRange || !element) return;
-      const { bottom } = element.getBoundingClientRect();
-      blockHeights.set(block, bottom - previousBottom);
-      previousBottom = bottom;
-    });
-  }
-
   private hideBlocks(state: EditorState): void {
-    // Find scrolls to a match anywhere in the note, and a self-test adds top-level elements.
-    const canHide = this.isEnabled && !isFindActive(state) && !isSelfTestActive(state);
-    const heights = canHide ? state.doc.children.map((block) => this.blockHeights?.get(block)) : [];
+    const heights = this.isEnabled
+      ? state.doc.children.map((block) => this.blockHeights?.get(block))
+      : [];
     const selectedRange = getSelectedRange(state);
-    const pinnedRanges = [selectedRange, ...getEdgeRanges(state), ...getEditedMathRanges(state)];
+    const pinnedRanges = [
+      selectedRange,
+      ...getEdgeRanges(state),
+      ...this.getPluginPinnedRanges(state),
+    ];
     this.hiddenRanges = findHiddenRanges(heights, this.renderedBounds, pinnedRanges);
     const css = buildHiddenRangesCss(this.hiddenRanges, selectedRange, state.doc.childCount);
     setStylesheet(STYLESHEET_ID, css);

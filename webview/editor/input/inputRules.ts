@@ -1,9 +1,9 @@
 import { InputRule } from '@tiptap/core';
 
-import { replaceWithMath, requestMathEdit } from './mathEditing';
 import { convertToCodeBlocks } from '../commands/codeCommands';
-import { moveCaretToParagraph } from '../commands/insertBlocks';
-import { hasType } from '../documentQueries';
+import { hasType } from '../document/documentQueries';
+import { moveCaretToParagraph } from '../document/insertBlocks';
+import { replaceWithMath, requestMathEdit } from '../plugins/mathEditing';
 
 /** Each pattern captures the LaTeX, and optionally a character typed after the formula. */
 const INLINE_MATH_PATTERNS = [

@@ -3,7 +3,7 @@ import type { Node } from '@tiptap/pm/model';
 import { getPlainText } from '@/domain/document/documentText';
 import { foldText } from '@/domain/text/normalizeText';
 
-import { serializeNode } from '../bridge/serializeNode';
+import { serializeNode } from './serializeNode';
 
 export interface FindMatch {
   from: number;

@@ -4,7 +4,7 @@ import { Selection, TextSelection, type Transaction } from '@tiptap/pm/state';
 
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
-import { findBlocks, hasType } from '../documentQueries';
+import { findBlocks, hasType } from './documentQueries';
 
 /** Throws a `RangeError` if `nodes` do not satisfy `schema`. */
 export function createFragment(schema: Schema, nodes: readonly DocumentNode[]): Fragment {

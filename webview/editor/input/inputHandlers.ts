@@ -5,9 +5,9 @@ import type { EditorView } from '@tiptap/pm/view';
 import { isAllowedLink } from '@/domain/document/links';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { moveCaretAfterSelection } from '../commands/insertBlocks';
 import { goToCellBelow } from '../commands/tableCommands';
-import { renderAllBlocks } from '../virtualization/BlockVirtualizer';
+import { moveCaretAfterSelection } from '../document/insertBlocks';
+import { renderAllBlocks } from '../virtualization/renderAllBlocks';
 
 function getLinkHref({ target }: MouseEvent): string | null {
   return target instanceof Element ? (target.closest('a')?.getAttribute('href') ?? null) : null;
