@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, useColorScheme, View } from 'react-native';
 
-import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { COLOR_THEMES } from '@/theme/colorThemes';
 
 import splashIcon from '../assets/images/splash-icon.png';

@@ -2,8 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { recognizeUniversity } from '@/domain/calendar/recognizeUniversity';
-import { detectTimetable } from '@/domain/timetable/detectTimetable';
+import { recognizeUniversity } from '@/domain/terms/recognizeUniversity';
+import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 

@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
+import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { analyzeBrief } from '@/domain/planning/analyzeBrief';
-import { findPastedBriefError } from '@/domain/planning/pastedBriefErrors';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 const USAGE = 'Usage: npm run plan:brief -- <file.pdf|docx|md|txt> [--month-first]';

@@ -1,5 +1,5 @@
-import type { ColorSchemePreference } from '@/domain/appearance/appearance';
 import type { DeviceSettings } from '@/services/DeviceSettings';
+import type { ColorSchemePreference } from '@/theme/appearance';
 
 export class FakeDeviceSettings implements DeviceSettings {
   locale = 'en-GB';

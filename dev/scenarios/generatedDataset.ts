@@ -8,12 +8,12 @@ import { addNoteVersion } from '@/database/noteVersions';
 import { classes, modules } from '@/database/schema/modules';
 import { todos } from '@/database/schema/todos';
 import { upsertTerm } from '@/database/terms';
-import { MODULE_COLORS } from '@/domain/appearance/appearance';
 import { addCalendarDays, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
+import { MODULE_COLORS } from '@/theme/appearance';
 import { getOrCreateNoteId, writeNoteBody } from '@/use-cases/notes/noteStorage';
 import { ensureWeeksThrough, reconcileWeeks } from '@/use-cases/terms/ensureWeeks';
 

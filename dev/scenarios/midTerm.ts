@@ -1,10 +1,10 @@
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';
-import { MODULE_COLORS } from '@/domain/appearance/appearance';
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import { findWeekContaining } from '@/domain/calendar/week';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
+import { MODULE_COLORS } from '@/theme/appearance';
 import type { AppContext } from '@/use-cases/AppContext';
 import { saveNote } from '@/use-cases/notes/saveNote';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';

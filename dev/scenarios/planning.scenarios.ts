@@ -1,6 +1,6 @@
 import { updateTodo } from '@/database/todos';
+import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { analyzeBrief } from '@/domain/planning/analyzeBrief';
 import { acceptPlan } from '@/use-cases/planning/acceptPlan';
 import { editPlanSteps } from '@/use-cases/planning/editPlan';
 import { proposePlan } from '@/use-cases/planning/proposePlan';

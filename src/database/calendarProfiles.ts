@@ -1,4 +1,4 @@
-import { type CalendarProfile, DEFAULT_CALENDAR_PROFILE } from '@/domain/calendar/calendarProfile';
+import { type CalendarProfile, DEFAULT_CALENDAR_PROFILE } from '@/domain/terms/calendarProfile';
 
 import type { QueryExecutor } from './Database';
 import { calendarProfiles } from './schema/calendar';

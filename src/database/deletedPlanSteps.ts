@@ -1,6 +1,6 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 
-import type { PlanStep } from '@/domain/planning/plan';
+import type { PlanStep } from '@/domain/plans/plan';
 
 import type { QueryExecutor } from './Database';
 import { deletedPlanSteps, planSteps } from './schema/plans';

@@ -1,6 +1,6 @@
 import { and, asc, count, eq, isNull, sql } from 'drizzle-orm';
 
-import type { PlanProgress, PlanStepListItem, StepState } from '@/domain/planning/plan';
+import type { PlanProgress, PlanStepListItem, StepState } from '@/domain/plans/plan';
 
 import type { QueryExecutor } from './Database';
 import { modules } from './schema/modules';

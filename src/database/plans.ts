@@ -1,6 +1,6 @@
 import { and, asc, eq, getTableColumns, isNull } from 'drizzle-orm';
 
-import type { Plan, PlanStep } from '@/domain/planning/plan';
+import type { Plan, PlanStep } from '@/domain/plans/plan';
 
 import type { QueryExecutor } from './Database';
 import { moduleColumns } from './modules';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { type Settings, settingsSchema } from '@/domain/settings/settings';
+import { type Settings, settingsSchema } from '@/domain/settings';
 
 import type { QueryExecutor } from './Database';
 import { settings } from './schema/settings';

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
-import type { Term } from '@/domain/calendar/term';
+import type { Term } from '@/domain/terms/term';
 
 import type { QueryExecutor } from './Database';
 import { terms } from './schema/calendar';

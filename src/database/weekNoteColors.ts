@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
-import type { ModuleColor } from '@/domain/appearance/appearance';
+import type { ModuleColor } from '@/theme/appearance';
 
 import type { QueryExecutor } from './Database';
 import { isListedNote } from './notes';

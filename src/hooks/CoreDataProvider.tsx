@@ -18,7 +18,7 @@ import {
   findTermSection,
   splitIntoTermSections,
 } from '@/domain/schedule/termSections';
-import type { Settings } from '@/domain/settings/settings';
+import type { Settings } from '@/domain/settings';
 import { createRequiredContext } from '@/services/createRequiredContext';
 import { useToday } from '@/ui/TimeProvider';
 import type { AppContext } from '@/use-cases/AppContext';

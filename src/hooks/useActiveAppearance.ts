@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import { useSettings } from './CoreDataProvider';
 import { useActiveEntitlement } from './useEntitlement';

@@ -1,5 +1,5 @@
 import { updateSettings } from '@/database/settings';
-import type { Settings } from '@/domain/settings/settings';
+import type { Settings } from '@/domain/settings';
 
 import { useAction } from './useAction';
 

@@ -1,4 +1,4 @@
-import type { ColorSchemePreference } from '@/domain/appearance/appearance';
+import type { ColorSchemePreference } from '@/theme/appearance';
 
 export interface DeviceSettings {
   /** A BCP 47 language tag, such as `en-GB`. */

@@ -2,9 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import type { ColorSchemePreference, FontId } from '@/domain/appearance/appearance';
-import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { useServices } from '@/services/ServicesContext';
+import type { ColorSchemePreference, FontId } from '@/theme/appearance';
 import { type ColorScheme, DEFAULT_PALETTES, type Palette } from '@/theme/colors';
 import { ThemeContext } from '@/ui/ThemeContext';
 import { useLoadedFont } from '@/ui/useLoadedFont';

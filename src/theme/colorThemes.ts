@@ -1,5 +1,4 @@
-import type { ColorThemeId } from '@/domain/appearance/appearance';
-
+import type { ColorThemeId } from './appearance';
 import { type ColorScheme, DEFAULT_PALETTES, type Palette } from './colors';
 
 interface ThemeColors extends Pick<

@@ -1,4 +1,4 @@
-import type { HighlightColor, ModuleColor } from '@/domain/appearance/appearance';
+import type { HighlightColor, ModuleColor } from './appearance';
 
 export type ColorScheme = 'light' | 'dark';
 

@@ -4,8 +4,7 @@ import {
   type FontId,
   type LineSpacing,
   type TextSize,
-} from '@/domain/appearance/appearance';
-
+} from './appearance';
 import { type ColorScheme, DEFAULT_PALETTES, type Palette } from './colors';
 import { FONTS, NOTE_FONT_SIZES, NOTE_LINE_HEIGHTS } from './typography';
 

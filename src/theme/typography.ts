@@ -1,4 +1,4 @@
-import type { FontId, LineSpacing, TextSize } from '@/domain/appearance/appearance';
+import type { FontId, LineSpacing, TextSize } from './appearance';
 
 export const FONT_WEIGHTS = [400, 500, 600, 700] as const;
 export type FontWeight = (typeof FONT_WEIGHTS)[number];

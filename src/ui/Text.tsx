@@ -5,7 +5,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import type { FontId } from '@/domain/appearance/appearance';
+import type { FontId } from '@/theme/appearance';
 import { FONTS, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 import { Announcement } from './Announcement';

@@ -1,5 +1,5 @@
-import type { FontId } from '@/domain/appearance/appearance';
 import { createRequiredContext } from '@/services/createRequiredContext';
+import type { FontId } from '@/theme/appearance';
 import type { ColorScheme, Palette } from '@/theme/colors';
 
 export interface Theme {

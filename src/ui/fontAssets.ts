@@ -31,7 +31,7 @@ import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 
-import type { FontId } from '@/domain/appearance/appearance';
+import type { FontId } from '@/theme/appearance';
 import type { FontWeight } from '@/theme/typography';
 
 import OpenDyslexicBold from '../../assets/fonts/OpenDyslexic-Bold.otf';

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 
-import type { FontId } from '@/domain/appearance/appearance';
+import type { FontId } from '@/theme/appearance';
 import { FONT_WEIGHTS, type FontWeight } from '@/theme/typography';
 
 import { FONT_ASSETS } from './fontAssets';

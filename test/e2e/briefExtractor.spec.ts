@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
-import { createExtractorRequests } from '@/domain/planning/extractorMessages';
+import { createExtractorRequests } from '@/domain/brief-analysis/extractorMessages';
 import { BRIEF_EXTRACTOR_PAGE_HTML } from '@/generated/briefExtractorPage';
 import {
   buildDocx,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { FONT_IDS, HIGHLIGHT_COLORS } from '@/domain/appearance/appearance';
 import { CHART_TYPES } from '@/domain/chart/chartType';
+import { FONT_IDS, HIGHLIGHT_COLORS } from '@/theme/appearance';
 
 import { buildDocument, buildMath, buildNode, buildText } from './documentBuilders';
 

@@ -1,6 +1,6 @@
+import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
-import { analyzeBrief } from '@/domain/planning/analyzeBrief';
-import { createPlanStep } from '@/domain/planning/editSteps';
+import { createPlanStep } from '@/domain/plans/editSteps';
 
 export const DATE_OPTIONS = { today: '2027-02-03', isMonthFirst: false };
 

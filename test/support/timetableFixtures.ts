@@ -2,9 +2,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';
-import { findUniversity } from '@/domain/calendar/calendarCatalog';
-import { createCalendarProfile } from '@/domain/calendar/calendarProfile';
 import { findWeekContaining } from '@/domain/calendar/week';
+import { findUniversity } from '@/domain/terms/calendarCatalog';
+import { createCalendarProfile } from '@/domain/terms/calendarProfile';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
 import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';

@@ -3,7 +3,7 @@ import {
   type ExtractionProgress,
   MAX_BRIEF_FILE_BYTES,
   MAX_EXTRACTED_TEXT_LENGTH,
-} from '@/domain/planning/briefFile';
+} from '@/domain/brief-analysis/briefFile';
 
 import { detectFileFormat } from './detectFileFormat';
 import { extractDocxText } from './extractDocxText';

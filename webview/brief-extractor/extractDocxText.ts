@@ -1,8 +1,8 @@
 import { type UnzipFileInfo, unzipSync } from 'fflate';
 import mammoth from 'mammoth';
 
+import { BriefExtractionError } from '@/domain/brief-analysis/briefFile';
 import { sumValues } from '@/domain/collections';
-import { BriefExtractionError } from '@/domain/planning/briefFile';
 
 import { type DocxElement, formatDocxElements } from './formatDocxElements';
 

@@ -11,7 +11,7 @@ import {
   BriefExtractionError,
   type ExtractionProgress,
   MAX_BRIEF_PAGE_COUNT,
-} from '@/domain/planning/briefFile';
+} from '@/domain/brief-analysis/briefFile';
 
 import { formatPdfPages } from './formatPdfPages';
 import type { PdfFragment } from './pdfLines';

@@ -1,4 +1,4 @@
-import { parseListMarker } from '@/domain/planning/parsing/listMarker';
+import { parseListMarker } from '@/domain/brief-analysis/parsing/listMarker';
 
 import { formatRuns, MIN_VISIBLE_FONT_SIZE, type TextRun } from './textRuns';
 

@@ -1,7 +1,7 @@
+import { parseListMarker } from '@/domain/brief-analysis/parsing/listMarker';
+import { parsePartLabel } from '@/domain/brief-analysis/parsing/partLabel';
+import { CELL_SEPARATOR } from '@/domain/brief-analysis/text/sentences';
 import { groupByKey, sumValues } from '@/domain/collections';
-import { parseListMarker } from '@/domain/planning/parsing/listMarker';
-import { parsePartLabel } from '@/domain/planning/parsing/partLabel';
-import { CELL_SEPARATOR } from '@/domain/planning/text/sentences';
 
 import { groupIntoLines, type PdfFragment, type PdfLine, removeRunningLines } from './pdfLines';
 import { formatRuns, type TextRun } from './textRuns';

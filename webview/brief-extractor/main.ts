@@ -1,7 +1,10 @@
 import { base64 } from 'rfc4648';
 
-import { BriefExtractionError } from '@/domain/planning/briefFile';
-import { type ExtractorEvent, extractorRequestSchema } from '@/domain/planning/extractorMessages';
+import { BriefExtractionError } from '@/domain/brief-analysis/briefFile';
+import {
+  type ExtractorEvent,
+  extractorRequestSchema,
+} from '@/domain/brief-analysis/extractorMessages';
 
 import { extractBriefText } from './extractBriefText';
 

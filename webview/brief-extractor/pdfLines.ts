@@ -1,5 +1,5 @@
+import { CELL_SEPARATOR } from '@/domain/brief-analysis/text/sentences';
 import { groupByKey } from '@/domain/collections';
-import { CELL_SEPARATOR } from '@/domain/planning/text/sentences';
 
 /** A piece of text in one font. Positions are in points from the page's top left corner. */
 export interface PdfFragment {

@@ -1,14 +1,14 @@
 // The read-only note page. It also renders the charts and maths of a PDF.
 import type { EditorResource, EditorResourceRequest } from '@/domain/bridge/editorResource';
-import { getMarkFontIds } from '@/domain/document/documentContent';
-import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
-import { getRequiredLibraries } from '@/domain/document/libraries';
-import type { DocumentNode } from '@/domain/document/noteDocument';
 import type {
   PreviewAppMessage,
   PreviewContent,
   PreviewPageMessage,
-} from '@/domain/document/previewMessages';
+} from '@/domain/bridge/previewMessages';
+import { getMarkFontIds } from '@/domain/document/documentContent';
+import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
+import { getRequiredLibraries } from '@/domain/document/libraries';
+import type { DocumentNode } from '@/domain/document/noteDocument';
 
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';

@@ -2,8 +2,8 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MODULE_COLORS, type ModuleColor } from '@/domain/appearance/appearance';
 import { capitalizeFirstLetter } from '@/domain/text/formatText';
+import { MODULE_COLORS, type ModuleColor } from '@/theme/appearance';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 import { Icon } from '@/ui/Icon';
 import { useTheme } from '@/ui/ThemeContext';

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
+import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/bridge/previewMessages';
 import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteDocument } from '@/domain/document/noteDocument';
-import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/document/previewMessages';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useAction } from '@/hooks/useAction';
 import { useNoteAppearance } from '@/hooks/useNoteAppearance';

@@ -1,5 +1,5 @@
-import type { FontId } from '@/domain/appearance/appearance';
 import type { FileStorage } from '@/services/FileStorage';
+import type { FontId } from '@/theme/appearance';
 import type { FontFile } from '@/theme/noteAppearance';
 import { FONT_ASSETS } from '@/ui/fontAssets';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
-import type { LabeledWeek } from '@/domain/calendar/labelWeeks';
+import type { LabeledWeek } from '@/domain/terms/labelWeeks';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Grid } from '@/ui/Grid';

@@ -1,8 +1,8 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { getCalendarCatalog } from '@/domain/calendar/calendarCatalog';
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import type { WeekNumbering } from '@/domain/calendar/weekNumbering';
+import { getCalendarCatalog } from '@/domain/terms/calendarCatalog';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import type { WeekNumbering } from '@/domain/terms/weekNumbering';
 import { Button } from '@/ui/Button';
 import { ChipGroup, type SelectionProps } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';

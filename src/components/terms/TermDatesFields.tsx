@@ -2,15 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import {
-  MAX_TERM_WEEK_COUNT,
-  type TermErrors,
-  WEEK_NUMBER_RANGE,
-} from '@/domain/calendar/editTerms';
-import { type LabeledWeek, labelWeeks } from '@/domain/calendar/labelWeeks';
-import type { Term } from '@/domain/calendar/term';
 import { getWeekStartDate } from '@/domain/calendar/weekGrid';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import { MAX_TERM_WEEK_COUNT, type TermErrors, WEEK_NUMBER_RANGE } from '@/domain/terms/editTerms';
+import { type LabeledWeek, labelWeeks } from '@/domain/terms/labelWeeks';
+import type { Term } from '@/domain/terms/term';
 import { SPACING } from '@/theme/layout';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { Footnote } from '@/ui/Footnote';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { countDaysBetween } from '@/domain/calendar/calendarDate';
-import type { Term } from '@/domain/calendar/term';
+import type { Term } from '@/domain/terms/term';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useToday } from '@/ui/TimeProvider';

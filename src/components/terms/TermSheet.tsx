@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import { areTermsEqual, suggestNextTerm, validateTerm } from '@/domain/calendar/editTerms';
-import type { Term } from '@/domain/calendar/term';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import { areTermsEqual, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
+import type { Term } from '@/domain/terms/term';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { FormSheet } from '@/ui/FormSheet';

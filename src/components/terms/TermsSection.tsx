@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
-import { formatTermDates } from '@/domain/calendar/formatTerm';
-import type { Term } from '@/domain/calendar/term';
 import { getWeekEndDate } from '@/domain/calendar/week';
+import { formatTermDates } from '@/domain/terms/formatTerm';
+import type { Term } from '@/domain/terms/term';
 import { formatCount } from '@/domain/text/formatText';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';

@@ -6,12 +6,12 @@ import {
   findClinicalPattern,
   findUniversity,
   getCalendarSystem,
-} from '@/domain/calendar/calendarCatalog';
+} from '@/domain/terms/calendarCatalog';
 import {
   type CalendarProfile,
   createCalendarProfile,
   type SystemSelection,
-} from '@/domain/calendar/calendarProfile';
+} from '@/domain/terms/calendarProfile';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { ListGroup } from '@/ui/ListGroup';

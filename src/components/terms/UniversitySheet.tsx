@@ -4,9 +4,9 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getCalendarSystem, getRegionName } from '@/domain/calendar/calendarCatalog';
-import type { SystemSelection } from '@/domain/calendar/calendarProfile';
-import { listSystemsByRegion, searchUniversities } from '@/domain/calendar/searchCatalog';
+import { getCalendarSystem, getRegionName } from '@/domain/terms/calendarCatalog';
+import type { SystemSelection } from '@/domain/terms/calendarProfile';
+import { listSystemsByRegion, searchUniversities } from '@/domain/terms/searchCatalog';
 import { useServices } from '@/services/ServicesContext';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';

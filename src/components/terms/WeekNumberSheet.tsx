@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import { assignWeekNumber, WEEK_NUMBER_RANGE } from '@/domain/calendar/editTerms';
-import { labelWeeks } from '@/domain/calendar/labelWeeks';
-import type { Term } from '@/domain/calendar/term';
 import { findWeekContaining } from '@/domain/calendar/week';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import { assignWeekNumber, WEEK_NUMBER_RANGE } from '@/domain/terms/editTerms';
+import { labelWeeks } from '@/domain/terms/labelWeeks';
+import type { Term } from '@/domain/terms/term';
 import { Button } from '@/ui/Button';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';

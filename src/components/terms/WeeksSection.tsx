@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import { canRenumberWeek } from '@/domain/calendar/editTerms';
-import { labelWeeks } from '@/domain/calendar/labelWeeks';
-import type { Term } from '@/domain/calendar/term';
 import { findWeekContaining } from '@/domain/calendar/week';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import { canRenumberWeek } from '@/domain/terms/editTerms';
+import { labelWeeks } from '@/domain/terms/labelWeeks';
+import type { Term } from '@/domain/terms/term';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';

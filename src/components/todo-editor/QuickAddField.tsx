@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { QuickAddSpan } from '@/domain/todos/quick-add/quickAddResult';
-import { splitByRanges } from '@/domain/todos/quick-add/textRange';
+import type { QuickAddSpan } from '@/domain/quick-add/quickAddResult';
+import { splitByRanges } from '@/domain/quick-add/textRange';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { Text, useTextStyle } from '@/ui/Text';

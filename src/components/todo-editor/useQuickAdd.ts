@@ -1,10 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import {
-  EMPTY_QUICK_ADD_RESULT,
-  type QuickAddResult,
-} from '@/domain/todos/quick-add/quickAddResult';
+import { EMPTY_QUICK_ADD_RESULT, type QuickAddResult } from '@/domain/quick-add/quickAddResult';
 import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useServices } from '@/services/ServicesContext';
 import { useNow } from '@/ui/TimeProvider';
@@ -17,7 +14,7 @@ export function useQuickAdd(text: string): QuickAddResult {
   const weeks = useWeeks();
   const { data: parser } = useQuery({
     queryKey: ['quickAddParser'],
-    queryFn: () => import('@/domain/todos/quick-add/parseQuickAdd'),
+    queryFn: () => import('@/domain/quick-add/parseQuickAdd'),
     structuralSharing: false,
     throwOnError: true,
   });

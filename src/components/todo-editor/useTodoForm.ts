@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { type Exam, isExamOver } from '@/domain/exams/exam';
 import type { Module } from '@/domain/modules/module';
-import type { QuickAddSpan } from '@/domain/todos/quick-add/quickAddResult';
-import type { Deadline, Todo, TodoInput, TodoType } from '@/domain/todos/todo';
+import type { QuickAddSpan } from '@/domain/quick-add/quickAddResult';
 import {
   createDraftFromTodo,
   getActiveSpans,
@@ -12,7 +11,8 @@ import {
   setDraftExam,
   setDraftModule,
   type TodoDraft,
-} from '@/domain/todos/todoDraft';
+} from '@/domain/quick-add/todoDraft';
+import type { Deadline, Todo, TodoInput, TodoType } from '@/domain/todos/todo';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useNow } from '@/ui/TimeProvider';
 import type { SourceCheckbox } from '@/use-cases/todos/editTodos';

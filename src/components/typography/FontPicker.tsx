@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FONT_IDS, type FontId } from '@/domain/appearance/appearance';
+import { FONT_IDS, type FontId } from '@/theme/appearance';
 import { SPACING } from '@/theme/layout';
 import { FONTS } from '@/theme/typography';
 import { Grid } from '@/ui/Grid';

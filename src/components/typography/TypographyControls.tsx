@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { LineSpacing, TextSize } from '@/domain/appearance/appearance';
-import type { Settings } from '@/domain/settings/settings';
+import type { Settings } from '@/domain/settings';
+import type { LineSpacing, TextSize } from '@/theme/appearance';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ModuleColor } from '@/domain/appearance/appearance';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
+import type { ModuleColor } from '@/theme/appearance';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { RadioTile } from '@/ui/RadioTile';

@@ -1,9 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
-import type { ClinicalPattern } from '@/domain/calendar/calendarSystem';
-import { TERM_EDIT_SCOPES } from '@/domain/calendar/term';
-import type { WeekNumbering } from '@/domain/calendar/weekNumbering';
+import type { ClinicalPattern } from '@/domain/terms/calendarSystem';
+import { TERM_EDIT_SCOPES } from '@/domain/terms/term';
+import type { WeekNumbering } from '@/domain/terms/weekNumbering';
 import type { ModuleIdentity } from '@/domain/timetable/detectedTimetable';
 
 import { createBooleanColumn, createInstantColumn } from './columns';

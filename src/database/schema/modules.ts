@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { MODULE_COLORS } from '@/domain/appearance/appearance';
 import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
+import { MODULE_COLORS } from '@/theme/appearance';
 
 import { terms } from './calendar';
 import { createInstantColumn } from './columns';

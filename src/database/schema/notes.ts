@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { FONT_IDS, LINE_SPACINGS, TEXT_SIZES } from '@/domain/appearance/appearance';
 import type { DocumentNode, NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
+import { FONT_IDS, LINE_SPACINGS, TEXT_SIZES } from '@/theme/appearance';
 
 import { weeks } from './calendar';
 import { createBooleanColumn, createBytesColumn, createInstantColumn } from './columns';

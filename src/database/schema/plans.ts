@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { STEP_STATES, type Substep, WORK_KINDS } from '@/domain/planning/plan';
+import { STEP_STATES, type Substep, WORK_KINDS } from '@/domain/plans/plan';
 
 import { createBooleanColumn, createInstantColumn } from './columns';
 import { todos } from './todos';

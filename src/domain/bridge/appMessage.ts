@@ -1,8 +1,8 @@
+import type { ModuleColor } from '@/theme/appearance';
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import type { EditorCommand } from './editorCommand';
 import type { EditorResource } from './editorResource';
-import type { ModuleColor } from '../appearance/appearance';
 import type { NoteDocument } from '../document/noteDocument';
 import type { NoteEdit } from '../notes/noteEdit';
 

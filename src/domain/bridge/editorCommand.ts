@@ -1,4 +1,5 @@
-import type { FontId, HighlightColor } from '../appearance/appearance';
+import type { FontId, HighlightColor } from '@/theme/appearance';
+
 import type { ChartType } from '../chart/chartType';
 import type { DocumentNode } from '../document/noteDocument';
 

@@ -1,6 +1,6 @@
+import type { FontId } from '@/theme/appearance';
 import type { FontFile } from '@/theme/noteAppearance';
 
-import type { FontId } from '../appearance/appearance';
 import type { LibraryName } from '../document/libraries';
 
 /** The page requests a resource when it first needs it. It keeps libraries and fonts across notes. */

@@ -6,9 +6,9 @@ import { setTimeZone } from '@test/support/setTimeZone';
 import { buildSystemProfile, buildTerm } from '@test/support/timetableFixtures';
 
 import { countDaysBetween, parseCalendarDate, toCalendarDate } from './calendarDate';
-import { labelWeeks } from './labelWeeks';
 import { findWeekContaining, formatWeekTitle, getCurrentWeek } from './week';
 import { alignWeekStartDate, getWeekStartDate } from './weekGrid';
+import { labelWeeks } from '../terms/labelWeeks';
 
 const weekdayArbitrary = fc.integer({ min: 0, max: 6 });
 

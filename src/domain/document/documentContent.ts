@@ -1,6 +1,7 @@
+import type { FontId } from '@/theme/appearance';
+
 import { getAssetId, getFontId, getStringAttribute } from './nodeAttributes';
 import type { DocumentNode, NoteDocument } from './noteDocument';
-import type { FontId } from '../appearance/appearance';
 
 export function createParagraph(text = ''): DocumentNode {
   return text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' };

@@ -1,10 +1,6 @@
+import { FONT_IDS, type FontId, HIGHLIGHT_COLORS, type HighlightColor } from '@/theme/appearance';
+
 import type { DocumentMark, DocumentNode } from './noteDocument';
-import {
-  FONT_IDS,
-  type FontId,
-  HIGHLIGHT_COLORS,
-  type HighlightColor,
-} from '../appearance/appearance';
 import { CHART_TYPES, type ChartType } from '../chart/chartType';
 
 export const MAX_HEADING_LEVEL = 3;

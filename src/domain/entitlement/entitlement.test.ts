@@ -4,7 +4,7 @@ import {
   getLegacyEntitlement,
   getPassExpiry,
 } from './entitlement';
-import { formatPlanTerms } from './planText';
+import { formatPlanTerms } from './productText';
 
 it.each([
   [new Date(2026, 9, 10), 2027],

@@ -1,7 +1,7 @@
 import { type Assessment, getSubjectKey } from './assessment';
 import { groupByKey } from '../collections';
+import { listGroupNames } from '../timetable/detection/text/listGroupNames';
 import { addToSet } from '../timetable/statistics';
-import { listGroupNames } from '../timetable/text/listGroupNames';
 
 /**
  * Returns, by group name, the sittings that a student in that group does not attend. Modules name

@@ -1,4 +1,4 @@
-import type { ModuleColor } from '../appearance/appearance';
+import type { ModuleColor } from '@/theme/appearance';
 
 export interface Module {
   id: string;

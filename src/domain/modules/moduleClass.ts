@@ -1,5 +1,5 @@
 import type { Module } from './module';
-import type { TermClass } from '../calendar/observeTermDates';
+import type { TermClass } from '../terms/observeTermDates';
 
 /** One timetabled session of a module. */
 export interface ModuleClass {

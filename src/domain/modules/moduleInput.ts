@@ -1,4 +1,5 @@
-import { MODULE_COLORS, type ModuleColor } from '../appearance/appearance';
+import { MODULE_COLORS, type ModuleColor } from '@/theme/appearance';
+
 import { collapseWhitespace, foldText } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 import type { Module } from './module';

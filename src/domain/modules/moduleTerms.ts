@@ -1,7 +1,7 @@
 import type { ModuleClass } from './moduleClass';
 import { parseCalendarDate } from '../calendar/calendarDate';
-import type { Term } from '../calendar/term';
 import { addCalendarWeeks } from '../calendar/weekGrid';
+import type { Term } from '../terms/term';
 
 export interface ModuleTerm {
   moduleId: string;

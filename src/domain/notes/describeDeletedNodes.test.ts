@@ -1,5 +1,5 @@
 import { describeDeletedNodes, getDeletedNodeTitle } from './describeDeletedNodes';
-import { createTable } from '../document/parseText';
+import { createTable } from '../document/paste/parsePastedText';
 
 it.each([
   [['table'], 'Table'],

@@ -1,5 +1,6 @@
+import type { FontId, LineSpacing, TextSize } from '@/theme/appearance';
+
 import type { NoteKey } from './noteEdit';
-import type { FontId, LineSpacing, TextSize } from '../appearance/appearance';
 
 export const NOTE_SIDES = ['text', 'drawing'] as const;
 export type NoteSide = (typeof NOTE_SIDES)[number];

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Exam } from '../exams/exam';
-import type { Settings } from '../settings/settings';
+import type { Settings } from '../settings';
 import type { Todo } from '../todos/todo';
 
 export const REMINDER_KINDS = [

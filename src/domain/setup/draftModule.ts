@@ -1,7 +1,7 @@
 import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
-import type { TermClass } from '../calendar/observeTermDates';
 import type { Module } from '../modules/module';
 import { getNextModuleColor } from '../modules/moduleInput';
+import type { TermClass } from '../terms/observeTermDates';
 import { formatCount } from '../text/formatText';
 import type { DetectedClass, DetectedModule } from '../timetable/detectedTimetable';
 import { findMode } from '../timetable/statistics';

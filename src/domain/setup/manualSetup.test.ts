@@ -1,5 +1,5 @@
 import { createManualDraft, validateModuleTexts } from './manualSetup';
-import { DEFAULT_CALENDAR_PROFILE } from '../calendar/calendarProfile';
+import { DEFAULT_CALENDAR_PROFILE } from '../terms/calendarProfile';
 
 describe('createManualDraft', () => {
   it.each([

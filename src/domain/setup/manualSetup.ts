@@ -1,8 +1,8 @@
 import { createTypedModule, type DraftModule } from './draftModule';
 import type { SetupDraft } from './setupDraft';
-import type { CalendarProfile } from '../calendar/calendarProfile';
-import type { Term } from '../calendar/term';
 import { getNextModuleColor, type ModuleName, validateModuleName } from '../modules/moduleInput';
+import type { CalendarProfile } from '../terms/calendarProfile';
+import type { Term } from '../terms/term';
 import { collapseWhitespace } from '../text/normalizeText';
 
 /** "ECON201: " in "ECON201: Microeconomics", or "MATH 231", but not "Europe 1945" */

@@ -5,7 +5,7 @@ import {
 } from '@test/support/timetableFixtures';
 
 import { createSetupDraft, isCurrentWeekUncertain, rederiveDraftTerms } from './setupDraft';
-import { detectTimetable } from '../timetable/detectTimetable';
+import { detectTimetable } from '../timetable/detection/detectTimetable';
 
 const TODAY = '2026-10-28';
 

@@ -1,24 +1,24 @@
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
 import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { type CalendarProfile, createCalendarProfile } from '../calendar/calendarProfile';
-import { countMissingWeeks, deriveTerms } from '../calendar/deriveTerms';
-import { canRenumberWeek } from '../calendar/editTerms';
-import { labelWeeks } from '../calendar/labelWeeks';
-import { matchCalendarSystem } from '../calendar/matchCalendarSystem';
-import { matchClinicalPattern } from '../calendar/matchClinicalPattern';
-import { getAcademicYear } from '../calendar/nominalTerms';
-import { observeTermDates, type TermClass } from '../calendar/observeTermDates';
-import { recognizeUniversity } from '../calendar/recognizeUniversity';
+import { findWeekContaining } from '../calendar/week';
+import { type CalendarProfile, createCalendarProfile } from '../terms/calendarProfile';
+import { countMissingWeeks, deriveTerms } from '../terms/deriveTerms';
+import { canRenumberWeek } from '../terms/editTerms';
+import { labelWeeks } from '../terms/labelWeeks';
+import { matchCalendarSystem } from '../terms/matchCalendarSystem';
+import { matchClinicalPattern } from '../terms/matchClinicalPattern';
+import { getAcademicYear } from '../terms/nominalTerms';
+import { observeTermDates, type TermClass } from '../terms/observeTermDates';
+import { recognizeUniversity } from '../terms/recognizeUniversity';
 import {
   alignTerm,
   findOverlappingTerm,
   listRemainingTerms,
   sortTerms,
   type Term,
-} from '../calendar/term';
-import { findWeekContaining } from '../calendar/week';
-import { DEFAULT_WEEK_NUMBERING } from '../calendar/weekNumbering';
+} from '../terms/term';
+import { DEFAULT_WEEK_NUMBERING } from '../terms/weekNumbering';
 
 /** What the student reviews before set-up writes anything. Its ids are provisional. */
 export interface SetupDraft {

@@ -1,11 +1,11 @@
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
 import type { TimetableSnapshot } from './timetableSnapshot';
 import type { CalendarDate } from '../calendar/calendarDate';
-import type { CalendarProfile } from '../calendar/calendarProfile';
-import { deriveTerms } from '../calendar/deriveTerms';
-import type { TermClass } from '../calendar/observeTermDates';
-import { findOverlappingTerm, getTermEndDate, type Term } from '../calendar/term';
 import type { Module } from '../modules/module';
+import type { CalendarProfile } from '../terms/calendarProfile';
+import { deriveTerms } from '../terms/deriveTerms';
+import type { TermClass } from '../terms/observeTermDates';
+import { findOverlappingTerm, getTermEndDate, type Term } from '../terms/term';
 
 /** The new modules and terms of a snapshot, which need the student's confirmation. */
 export interface TimetableOffer {

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
+import { MODULE_COLORS } from '@/theme/appearance';
+
 import { createLinkError } from './linkErrors';
 import { decodeFragment, encodeFragment } from './linkFragment';
-import { MODULE_COLORS } from '../appearance/appearance';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { NoteHeader } from '../document/html/renderNoteHtml';
 import { parseMarkdown } from '../document/markdown/parseMarkdown';

@@ -21,3 +21,11 @@ export function formatList(items: readonly string[]): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export const NUMBER_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** Returns "six" for 6 and "20" for 20. */
+export function formatSmallNumber(value: number): string {
+  return NUMBER_WORDS[value] ?? String(value);
+}

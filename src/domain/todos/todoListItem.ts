@@ -7,7 +7,7 @@ import {
   formatStepPosition,
   type PlanProgress,
   type PlanStepListItem,
-} from '../planning/plan';
+} from '../plans/plan';
 import type { DateFormatter } from '../text/dateFormatter';
 import { joinDetails } from '../text/formatText';
 

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import { TermDatesFields } from '@/components/terms/TermDatesFields';
 import { UniversityCard } from '@/components/terms/UniversityCard';
-import { createCalendarProfile } from '@/domain/calendar/calendarProfile';
-import { getDefaultTermName } from '@/domain/calendar/deriveTerms';
-import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/calendar/editTerms';
-import { matchCalendarSystem } from '@/domain/calendar/matchCalendarSystem';
-import { alignTerm, type Term } from '@/domain/calendar/term';
 import { createManualDraft, validateModuleTexts } from '@/domain/setup/manualSetup';
+import { createCalendarProfile } from '@/domain/terms/calendarProfile';
+import { getDefaultTermName } from '@/domain/terms/deriveTerms';
+import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
+import { matchCalendarSystem } from '@/domain/terms/matchCalendarSystem';
+import { alignTerm, type Term } from '@/domain/terms/term';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { getTodo, TODO_TABLES } from '@/database/todos';
-import { getSourceText } from '@/domain/planning/briefForm';
+import { getSourceText } from '@/domain/brief-analysis/briefForm';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBriefText } from '@/database/plans';
-import { type DisplayBlock, listDisplayBlocks } from '@/domain/planning/parsing/listDisplayBlocks';
+import {
+  type DisplayBlock,
+  listDisplayBlocks,
+} from '@/domain/brief-analysis/parsing/listDisplayBlocks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { findPlan } from '@/database/plans';
 import { PLAN_TABLES } from '@/database/planSteps';
-import type { Plan } from '@/domain/planning/plan';
-import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
+import type { Plan } from '@/domain/plans/plan';
+import { getScheduleStatus } from '@/domain/plans/scheduleStatus';
 import { useWeeks } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

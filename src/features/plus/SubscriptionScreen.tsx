@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
-import { PLAN_NAMES } from '@/domain/entitlement/planText';
+import { PLAN_NAMES } from '@/domain/entitlement/productText';
 import { useAction } from '@/hooks/useAction';
 import { useActiveEntitlement, useAllEntitlements, useEntitlement } from '@/hooks/useEntitlement';
 import { SPACING } from '@/theme/layout';

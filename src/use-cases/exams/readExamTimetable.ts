@@ -5,7 +5,7 @@ import {
   toAssessments,
 } from '@/domain/exams/assessment';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
-import { detectExamTimetable } from '@/domain/timetable/detectTimetable';
+import { detectExamTimetable } from '@/domain/timetable/detection/detectTimetable';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';

@@ -2,10 +2,10 @@ import type { QueryExecutor } from '@/database/Database';
 import { insertModule, listModules, updateModule } from '@/database/modules';
 import { setModuleTermIds } from '@/database/moduleTerms';
 import { listTerms } from '@/database/terms';
-import type { ModuleColor } from '@/domain/appearance/appearance';
 import type { Module } from '@/domain/modules/module';
 import { getNextModuleColor, type ModuleName, parseModuleName } from '@/domain/modules/moduleInput';
 import type { IdGenerator } from '@/services/IdGenerator';
+import type { ModuleColor } from '@/theme/appearance';
 
 import type { AppContext } from '../AppContext';
 

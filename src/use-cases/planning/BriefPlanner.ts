@@ -1,12 +1,12 @@
-import type { BriefAnalysis } from '@/domain/planning/analyzeBrief';
+import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
 import {
   createModelOutputJsonSchema,
   truncateTaskText,
   MODEL_INSTRUCTIONS,
   parseModelSteps,
-} from '@/domain/planning/modelSteps';
-import type { StepDraft } from '@/domain/planning/plan';
-import { linkInterimDeadlines } from '@/domain/planning/steps/linkInterimDeadlines';
+} from '@/domain/brief-analysis/modelSteps';
+import { linkInterimDeadlines } from '@/domain/brief-analysis/steps/linkInterimDeadlines';
+import type { StepDraft } from '@/domain/plans/plan';
 import type { DiagnosticsService } from '@/services/DiagnosticsService';
 import { LANGUAGE_MODEL_CONTEXT_TOKEN_COUNT, type LanguageModel } from '@/services/LanguageModel';
 

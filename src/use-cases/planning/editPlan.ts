@@ -7,9 +7,9 @@ import {
   parseCalendarDate,
   toCalendarDate,
 } from '@/domain/calendar/calendarDate';
-import { applyStepEdit, type StepEdit } from '@/domain/planning/editSteps';
-import type { Plan } from '@/domain/planning/plan';
-import { scheduleSteps, shouldIncludeHolidays } from '@/domain/planning/scheduling/scheduleSteps';
+import { applyStepEdit, type StepEdit } from '@/domain/plans/editSteps';
+import type { Plan } from '@/domain/plans/plan';
+import { scheduleSteps, shouldIncludeHolidays } from '@/domain/plans/scheduleSteps';
 import { moveDeadline } from '@/domain/todos/deadline';
 import type { DeviceServices } from '@/services/Services';
 

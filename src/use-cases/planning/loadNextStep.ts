@@ -1,6 +1,6 @@
 import { findPlan } from '@/database/plans';
 import { listPlanStepItems } from '@/database/planSteps';
-import type { Plan, PlanStep } from '@/domain/planning/plan';
+import type { Plan, PlanStep } from '@/domain/plans/plan';
 
 import type { AppContext } from '../AppContext';
 

@@ -1,4 +1,4 @@
-import { BriefExtractionError, MAX_BRIEF_FILE_BYTES } from '@/domain/planning/briefFile';
+import { BriefExtractionError, MAX_BRIEF_FILE_BYTES } from '@/domain/brief-analysis/briefFile';
 
 import type { AppContext } from '../AppContext';
 

@@ -1,10 +1,10 @@
+import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
+import type { Deadline } from '@/domain/brief-analysis/facts/findDeadlines';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
-import type { BriefAnalysis } from '@/domain/planning/analyzeBrief';
-import { createPlanStep } from '@/domain/planning/editSteps';
-import type { Deadline } from '@/domain/planning/facts/findDeadlines';
-import type { PlanStep } from '@/domain/planning/plan';
-import { scheduleSteps, shouldIncludeHolidays } from '@/domain/planning/scheduling/scheduleSteps';
+import { createPlanStep } from '@/domain/plans/editSteps';
+import type { PlanStep } from '@/domain/plans/plan';
+import { scheduleSteps, shouldIncludeHolidays } from '@/domain/plans/scheduleSteps';
 
 import type { AppContext } from '../AppContext';
 import { BriefPlanner } from './BriefPlanner';

@@ -1,14 +1,14 @@
 import escapeHtml from 'escape-html';
 
 import { getSettings } from '@/database/settings';
-import type { FontId } from '@/domain/appearance/appearance';
+import type { RenderedEmbeds } from '@/domain/bridge/previewMessages';
 import { createDocument, findNodes, getMarkFontIds } from '@/domain/document/documentContent';
 import type { HtmlResources } from '@/domain/document/html/renderNodeHtml';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getNodeLibrary } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import type { RenderedEmbeds } from '@/domain/document/previewMessages';
 import { renderDrawingPages } from '@/domain/drawing/drawingSvg';
+import type { FontId } from '@/theme/appearance';
 import {
   type FontFile,
   getAppearanceCss,

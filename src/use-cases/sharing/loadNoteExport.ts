@@ -3,7 +3,6 @@ import { findModule } from '@/database/modules';
 import { getNoteBodyById } from '@/database/noteBodies';
 import { getNoteTypography, listModuleNotes } from '@/database/notes';
 import { listWeeks } from '@/database/weeks';
-import type { FontId } from '@/domain/appearance/appearance';
 import { formatWeekTitle, type Week } from '@/domain/calendar/week';
 import { getAssetIds } from '@/domain/document/documentContent';
 import { type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
@@ -11,6 +10,7 @@ import { getModuleShortName, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { sanitizeFileName } from '@/domain/text/fileText';
+import type { FontId } from '@/theme/appearance';
 
 import type { AppContext } from '../AppContext';
 import { flushOpenNote } from '../notes/openNote';

@@ -5,12 +5,12 @@ import { listModules, listTermModuleIds } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
 import { findDeletedTerm, listTerms, markTermDeleted } from '@/database/terms';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { type CalendarProfile, haveSameTermRules } from '@/domain/calendar/calendarProfile';
-import { deriveTerms } from '@/domain/calendar/deriveTerms';
-import { applyTermEdit } from '@/domain/calendar/editTerms';
-import { replaceUneditedTerms } from '@/domain/calendar/refreshTerms';
-import { alignTerm, findOverlappingTerm, sortTerms, type Term } from '@/domain/calendar/term';
 import { toTermClasses } from '@/domain/modules/moduleClass';
+import { type CalendarProfile, haveSameTermRules } from '@/domain/terms/calendarProfile';
+import { deriveTerms } from '@/domain/terms/deriveTerms';
+import { applyTermEdit } from '@/domain/terms/editTerms';
+import { replaceUneditedTerms } from '@/domain/terms/refreshTerms';
+import { alignTerm, findOverlappingTerm, sortTerms, type Term } from '@/domain/terms/term';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';

@@ -3,10 +3,10 @@ import type { QueryExecutor } from '@/database/Database';
 import { listTerms } from '@/database/terms';
 import { listWeeks, upsertWeeks } from '@/database/weeks';
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
-import { MAX_WEEK_DISTANCE } from '@/domain/calendar/editTerms';
-import { type LabeledWeek, labelWeeks } from '@/domain/calendar/labelWeeks';
 import { findWeekContaining, type Week } from '@/domain/calendar/week';
 import { alignWeekStartDate, countWeeksBetween } from '@/domain/calendar/weekGrid';
+import { MAX_WEEK_DISTANCE } from '@/domain/terms/editTerms';
+import { type LabeledWeek, labelWeeks } from '@/domain/terms/labelWeeks';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { IdGenerator } from '@/services/IdGenerator';
 

@@ -1,10 +1,10 @@
 import type { QueryExecutor } from '@/database/Database';
 import { addModuleTerms } from '@/database/moduleTerms';
 import { upsertTerm } from '@/database/terms';
-import { areTermsEqual } from '@/domain/calendar/editTerms';
-import type { Term } from '@/domain/calendar/term';
 import type { ModuleClass } from '@/domain/modules/moduleClass';
 import { deriveModuleTerms, subtractModuleTerms } from '@/domain/modules/moduleTerms';
+import { areTermsEqual } from '@/domain/terms/editTerms';
+import type { Term } from '@/domain/terms/term';
 import type { IdGenerator } from '@/services/IdGenerator';
 
 import { reconcileWeeks } from './ensureWeeks';

@@ -8,16 +8,16 @@ import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatc
 import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
-import { deriveTerms } from '@/domain/calendar/deriveTerms';
-import type { TermClass } from '@/domain/calendar/observeTermDates';
-import { refreshTerms } from '@/domain/calendar/refreshTerms';
-import type { Term } from '@/domain/calendar/term';
 import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
 import { type ModuleClass, toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
 import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
+import { deriveTerms } from '@/domain/terms/deriveTerms';
+import type { TermClass } from '@/domain/terms/observeTermDates';
+import { refreshTerms } from '@/domain/terms/refreshTerms';
+import type { Term } from '@/domain/terms/term';
 import type { DetectedModule } from '@/domain/timetable/detectedTimetable';
 import type { DeviceServices } from '@/services/Services';
 

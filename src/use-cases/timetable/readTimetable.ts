@@ -18,7 +18,7 @@ import {
   type DeviceCalendar,
 } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
-import { detectTimetable } from '@/domain/timetable/detectTimetable';
+import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
 import {
   type IcsCalendar,
   MAX_ICS_BYTE_COUNT,

@@ -5,9 +5,9 @@ import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatc
 import { insertModule } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
 import { listTerms, upsertTerm } from '@/database/terms';
-import { alignTerm, findOverlappingTerm } from '@/domain/calendar/term';
 import { deriveModuleTerms } from '@/domain/modules/moduleTerms';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
+import { alignTerm, findOverlappingTerm } from '@/domain/terms/term';
 import type { IdGenerator } from '@/services/IdGenerator';
 
 import { reconcileWeeks } from '../terms/ensureWeeks';

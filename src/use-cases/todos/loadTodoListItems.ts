@@ -4,7 +4,7 @@ import type { QueryExecutor } from '@/database/Database';
 import { listModules } from '@/database/modules';
 import { getPlanProgressByTodoId, listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
 import { listOpenTodos, listTodos, listTodosDueBetween, TODO_TABLES } from '@/database/todos';
-import type { PlanStepListItem } from '@/domain/planning/plan';
+import type { PlanStepListItem } from '@/domain/plans/plan';
 import type { DueRange } from '@/domain/todos/groupTodos';
 import type { Todo } from '@/domain/todos/todo';
 import { buildTodoListItems, type TodoListItem } from '@/domain/todos/todoListItem';

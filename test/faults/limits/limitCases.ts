@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { analyzeBrief } from '@/domain/planning/analyzeBrief';
-import { findPastedBriefError } from '@/domain/planning/pastedBriefErrors';
+import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
+import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
 import { decodeFragment } from '@/domain/share-link/linkFragment';
 import { createNoteLink, parseNoteLink } from '@/domain/share-link/noteLink';
 import { UserFacingError } from '@/domain/UserFacingError';

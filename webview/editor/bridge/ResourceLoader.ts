@@ -1,6 +1,6 @@
-import type { FontId } from '@/domain/appearance/appearance';
 import type { EditorResource, EditorResourceRequest } from '@/domain/bridge/editorResource';
 import type { LibraryName } from '@/domain/document/libraries';
+import type { FontId } from '@/theme/appearance';
 
 import type { AppChannel } from './AppChannel';
 import { installLibrary, isLibraryInstalled } from '../../renderer/libraries';

@@ -5,7 +5,7 @@ import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
 import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
-import { createTable } from '@/domain/document/parseText';
+import { createTable } from '@/domain/document/paste/parsePastedText';
 
 import { setCodeBlock, toggleInlineCode } from './codeCommands';
 import { replacePlaceholder } from './imagePlaceholders';

@@ -1,5 +1,5 @@
-import type { HighlightColor } from '@/domain/appearance/appearance';
 import { formatScriptText, type ScriptTag } from '@/domain/document/scriptText';
+import type { HighlightColor } from '@/theme/appearance';
 
 import { createInertElement, selectElements } from './htmlElements';
 

@@ -1,7 +1,7 @@
 import { DOMParser as SchemaParser, Fragment, type Node } from '@tiptap/pm/model';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
-import { parseText } from '@/domain/document/parseText';
+import { parseText } from '@/domain/document/paste/parsePastedText';
 
 import { normalizeHtml } from './normalizeHtml';
 import type { PastedImage } from './normalizeImages';

@@ -5,8 +5,8 @@ import { Link } from '@tiptap/extension-link';
 import type { Attrs, MarkType, Node } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 
-import { FONT_IDS, HIGHLIGHT_COLORS } from '@/domain/appearance/appearance';
 import { isAllowedLink } from '@/domain/document/links';
+import { FONT_IDS, HIGHLIGHT_COLORS } from '@/theme/appearance';
 
 import { hasBlockChange } from '../document/documentQueries';
 

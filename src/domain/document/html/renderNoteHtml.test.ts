@@ -6,7 +6,7 @@ import {
 } from '@test/support/documentBuilders';
 
 import { renderNoteHtml } from './renderNoteHtml';
-import { parseText } from '../parseText';
+import { parseText } from '../paste/parsePastedText';
 
 const MARKUP = '"><script>';
 const RESOURCES = { getEmbedHtml: () => '', getImageSource: () => 'data:image/png;base64,AA' };

@@ -1,4 +1,5 @@
-import { FONT_IDS, HIGHLIGHT_COLORS } from '../../appearance/appearance';
+import { FONT_IDS, HIGHLIGHT_COLORS } from '@/theme/appearance';
+
 import type { DocumentMark, MarkType } from '../noteDocument';
 import type { ScriptTag } from '../scriptText';
 

@@ -6,7 +6,7 @@ import { parseMarkdown } from './parseMarkdown';
 import { serializeMarkdown } from './serializeMarkdown';
 import { findNodes } from '../documentContent';
 import { getPlainText, getTableRows } from '../documentText';
-import { parseText } from '../parseText';
+import { parseText } from '../paste/parsePastedText';
 
 function parseBlock(markdown) {
   return parseMarkdown(markdown).content[0];

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { ModuleSheet } from '@/components/modules/ModuleSheet';
 import { TermList } from '@/components/terms/TermList';
-import { formatTermDates } from '@/domain/calendar/formatTerm';
-import { listRemainingTerms, type Term } from '@/domain/calendar/term';
 import type { Module } from '@/domain/modules/module';
+import { formatTermDates } from '@/domain/terms/formatTerm';
+import { listRemainingTerms, type Term } from '@/domain/terms/term';
 import { toggleItem } from '@/domain/toggleItem';
 import { useModules, useModuleTerms } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';

@@ -1,8 +1,8 @@
 import { getCalendarProfile } from '@/database/calendarProfiles';
 import { calendarProfiles, terms } from '@/database/schema/calendar';
 import { listTerms } from '@/database/terms';
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import type { Term } from '@/domain/calendar/term';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import type { Term } from '@/domain/terms/term';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function useStoredCalendar(): { profile: CalendarProfile; terms: Term[] } | undefined {

@@ -2,8 +2,8 @@ import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useState } from 'react';
 
 import { WeekNumberSheet } from '@/components/terms/WeekNumberSheet';
-import type { Term } from '@/domain/calendar/term';
 import { isCurrentWeekUncertain, type SetupDraft } from '@/domain/setup/setupDraft';
+import type { Term } from '@/domain/terms/term';
 import { Banner } from '@/ui/Banner';
 import { useToday } from '@/ui/TimeProvider';
 

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 
-import type { CalendarProfile } from '@/domain/calendar/calendarProfile';
-import { applyTermEdit } from '@/domain/calendar/editTerms';
-import type { Term } from '@/domain/calendar/term';
 import type { DraftModule } from '@/domain/setup/draftModule';
 import {
   dismissDraftTerm,
@@ -10,6 +7,9 @@ import {
   restoreDraftTerm,
   type SetupDraft,
 } from '@/domain/setup/setupDraft';
+import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import { applyTermEdit } from '@/domain/terms/editTerms';
+import type { Term } from '@/domain/terms/term';
 import { showUndoToast } from '@/ui/showToast';
 import { useToday } from '@/ui/TimeProvider';
 

@@ -1,7 +1,7 @@
 import SunIcon from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
-import { getTeachingShare, type ScheduleOptions } from '@/domain/planning/scheduling/scheduleSteps';
+import { getTeachingShare, type ScheduleOptions } from '@/domain/plans/scheduleSteps';
 import { ListGroup } from '@/ui/ListGroup';
 import { SwitchRow } from '@/ui/SwitchRow';
 

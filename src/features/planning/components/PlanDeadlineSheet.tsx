@@ -1,9 +1,9 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 
+import { findDueDateError } from '@/domain/brief-analysis/briefForm';
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
-import { findDueDateError } from '@/domain/planning/briefForm';
-import type { Plan } from '@/domain/planning/plan';
+import type { Plan } from '@/domain/plans/plan';
 import { useAction } from '@/hooks/useAction';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { Button } from '@/ui/Button';

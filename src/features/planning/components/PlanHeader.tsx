@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getModuleShortName } from '@/domain/modules/module';
-import type { Plan } from '@/domain/planning/plan';
+import type { Plan } from '@/domain/plans/plan';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { Tag } from '@/ui/Tag';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Plan } from '@/domain/planning/plan';
+import type { Plan } from '@/domain/plans/plan';
 import { SPACING } from '@/theme/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { applyStepEdit, type StepEdit } from '@/domain/planning/editSteps';
-import { getScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
-import { scheduleSteps } from '@/domain/planning/scheduling/scheduleSteps';
+import { applyStepEdit, type StepEdit } from '@/domain/plans/editSteps';
+import { getScheduleStatus } from '@/domain/plans/scheduleStatus';
+import { scheduleSteps } from '@/domain/plans/scheduleSteps';
 import { formatCount } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { Button } from '@/ui/Button';

@@ -5,7 +5,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
-import { formatSpareDays, type ScheduleStatus } from '@/domain/planning/scheduling/scheduleStatus';
+import { formatSpareDays, type ScheduleStatus } from '@/domain/plans/scheduleStatus';
 import { formatCount } from '@/domain/text/formatText';
 import { Banner } from '@/ui/Banner';
 import { useDateFormatter } from '@/ui/TimeProvider';

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { CalendarDate } from '@/domain/calendar/calendarDate';
-import { analyzeBrief } from '@/domain/planning/analyzeBrief';
+import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import {
   type AssignmentDetails,
   type BriefSource,
@@ -10,7 +9,8 @@ import {
   findSourceError,
   getSourceText,
   suggestDetails,
-} from '@/domain/planning/briefForm';
+} from '@/domain/brief-analysis/briefForm';
+import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import { isDayBeforeMonth } from '@/domain/text/dateOrder';
 import type { Todo } from '@/domain/todos/todo';
 import type { UserFacingError } from '@/domain/UserFacingError';

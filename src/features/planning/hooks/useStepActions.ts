@@ -1,5 +1,6 @@
-import type { StepEdit } from '@/domain/planning/editSteps';
-import type { PlanStep, StepState } from '@/domain/planning/plan';
+import type { StepEdit } from '@/domain/plans/editSteps';
+import type { PlanStep, StepState } from '@/domain/plans/plan';
+import { splitStep } from '@/domain/step-splitting/splitStep';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useServices } from '@/services/ServicesContext';
 import { showUndoToast } from '@/ui/showToast';
@@ -24,8 +25,9 @@ export function useStepActions(onEdit: (edit: StepEdit) => void): StepActions {
       onEdit({ type: 'setState', stepId: id, state, now: clock.getCurrentTime() }),
     toggleSubstep: ({ id }, substepIndex) =>
       onEdit({ type: 'toggleSubstep', stepId: id, substepIndex }),
-    splitStep: ({ id }) => editWithPlus({ type: 'split', stepId: id }),
-    removeSubsteps: ({ id }) => editWithPlus({ type: 'removeSubsteps', stepId: id }),
+    splitStep: (step) =>
+      editWithPlus({ type: 'setSubsteps', stepId: step.id, substeps: splitStep(step) }),
+    removeSubsteps: ({ id }) => editWithPlus({ type: 'setSubsteps', stepId: id, substeps: [] }),
     reorderStep: ({ id }, offset) => editWithPlus({ type: 'reorder', stepId: id, offset }),
     deleteStep: (step, index) =>
       requirePlus(() => {

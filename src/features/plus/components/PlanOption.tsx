@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/planText';
+import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/productText';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';

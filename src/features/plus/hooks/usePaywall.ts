@@ -3,7 +3,7 @@ import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PurchasePlan } from '@/domain/entitlement/entitlement';
-import { getDefaultPlan } from '@/domain/entitlement/planText';
+import { getDefaultPlan } from '@/domain/entitlement/productText';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { getPaywallRequest } from '@/hooks/paywallRequest';
 import { useAction } from '@/hooks/useAction';

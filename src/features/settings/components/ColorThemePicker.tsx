@@ -2,7 +2,7 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLOR_THEME_IDS, type ColorThemeId } from '@/domain/appearance/appearance';
+import { COLOR_THEME_IDS, type ColorThemeId } from '@/theme/appearance';
 import { COLOR_THEMES } from '@/theme/colorThemes';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { Card } from '@/ui/Card';

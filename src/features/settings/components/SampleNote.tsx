@@ -2,9 +2,9 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import type { BackgroundPattern } from '@/domain/appearance/appearance';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import type { PlusAppearance } from '@/hooks/useActiveAppearance';
+import type { BackgroundPattern } from '@/theme/appearance';
 import { SPACING } from '@/theme/layout';
 import { FONTS, NOTE_FONT_SIZES, NOTE_LINE_HEIGHTS } from '@/theme/typography';
 import { Card } from '@/ui/Card';

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DocumentNode } from '@/domain/document/noteDocument';
 import {
   encodePreviewMessage,
   type PreviewPageMessage,
   type RenderedEmbeds,
-} from '@/domain/document/previewMessages';
+} from '@/domain/bridge/previewMessages';
+import type { DocumentNode } from '@/domain/document/noteDocument';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useServices } from '@/services/ServicesContext';
 import type { WebViewHandle } from '@/services/WebViewHost';

@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 
 import { loadFontFiles } from '@/components/notes/loadFontFiles';
 import { loadLibraryScript } from '@/components/notes/loadLibraryScript';
+import type { RenderedEmbeds } from '@/domain/bridge/previewMessages';
 import { createDocument } from '@/domain/document/documentContent';
 import { getRequiredLibraries } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import type { RenderedEmbeds } from '@/domain/document/previewMessages';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { NOTE_CSS } from '@/generated/previewPage';
 import { useAction } from '@/hooks/useAction';

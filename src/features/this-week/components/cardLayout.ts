@@ -1,4 +1,4 @@
-import type { FontId } from '@/domain/appearance/appearance';
+import type { FontId } from '@/theme/appearance';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 /** From the largest to the smallest. */

@@ -4,8 +4,8 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 
 import { DraftModuleCaption } from '@/components/modules/DraftModuleCaption';
-import { formatTermDates } from '@/domain/calendar/formatTerm';
 import { countSelectedChanges, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import { formatTermDates } from '@/domain/terms/formatTerm';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { toggleItem } from '@/domain/toggleItem';
 import { useAction } from '@/hooks/useAction';

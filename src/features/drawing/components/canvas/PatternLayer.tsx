@@ -1,9 +1,9 @@
 import { Points, type SkPoint } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 
-import type { BackgroundPattern } from '@/domain/appearance/appearance';
 import type { Rect } from '@/domain/drawing/geometry';
 import { getTileRangeRect, type TileRange } from '@/domain/drawing/tiles';
+import type { BackgroundPattern } from '@/theme/appearance';
 import type { Palette } from '@/theme/colors';
 
 const CELL_SIZE = 36;

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { MODULE_COLORS } from '@/domain/appearance/appearance';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { STUDY_TEMPLATES } from '@/domain/templates/studyTemplates';
 import { SUBJECT_TEMPLATES } from '@/domain/templates/subjectTemplates';
 import { createTemplateNodes, type NoteTemplate } from '@/domain/templates/template';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { MODULE_COLORS } from '@/theme/appearance';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HIGHLIGHT_COLORS, type HighlightColor } from '@/domain/appearance/appearance';
 import { capitalizeFirstLetter } from '@/domain/text/formatText';
+import { HIGHLIGHT_COLORS, type HighlightColor } from '@/theme/appearance';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';

@@ -2,7 +2,7 @@ import PenOffIcon from 'lucide-react-native/icons/pen-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { WritingRequestError } from '@/domain/planning/pastedBriefErrors';
+import { WritingRequestError } from '@/domain/brief-analysis/pastedBriefErrors';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';

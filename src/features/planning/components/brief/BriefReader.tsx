@@ -2,8 +2,11 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BriefExtractionError, type ExtractionProgress } from '@/domain/planning/briefFile';
-import { createExtractorRequests, extractorEventSchema } from '@/domain/planning/extractorMessages';
+import { BriefExtractionError, type ExtractionProgress } from '@/domain/brief-analysis/briefFile';
+import {
+  createExtractorRequests,
+  extractorEventSchema,
+} from '@/domain/brief-analysis/extractorMessages';
 import { BRIEF_EXTRACTOR_PAGE_HTML } from '@/generated/briefExtractorPage';
 import { useServices } from '@/services/ServicesContext';
 import type { WebViewHandle } from '@/services/WebViewHost';

@@ -5,7 +5,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BriefSource } from '@/domain/planning/briefForm';
+import type { BriefSource } from '@/domain/brief-analysis/briefForm';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';

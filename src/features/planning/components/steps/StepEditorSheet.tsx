@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { findWeekContaining } from '@/domain/calendar/week';
-import { findStepTitleError, type StepInput } from '@/domain/planning/editSteps';
-import { formatMinutes } from '@/domain/planning/plan';
-import type { WeekOption } from '@/domain/planning/scheduling/planWeeks';
+import { findStepTitleError, type StepInput } from '@/domain/plans/editSteps';
+import { formatMinutes } from '@/domain/plans/plan';
+import type { WeekOption } from '@/domain/plans/planWeeks';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
 import { Section } from '@/ui/Section';

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
-import type { StepEdit } from '@/domain/planning/editSteps';
-import { formatMinutes, type PlanStep, sumMinutes } from '@/domain/planning/plan';
-import { groupStepsByWeek, listWeekOptions } from '@/domain/planning/scheduling/planWeeks';
+import type { StepEdit } from '@/domain/plans/editSteps';
+import { formatMinutes, type PlanStep, sumMinutes } from '@/domain/plans/plan';
+import { groupStepsByWeek, listWeekOptions } from '@/domain/plans/planWeeks';
 import { joinDetails } from '@/domain/text/formatText';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useServices } from '@/services/ServicesContext';

@@ -7,7 +7,7 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import type { PlanStep } from '@/domain/planning/plan';
+import type { PlanStep } from '@/domain/plans/plan';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
 import type { StepActions } from '../../hooks/useStepActions';

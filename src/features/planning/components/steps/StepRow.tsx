@@ -2,7 +2,7 @@ import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatStepSize, type PlanStep } from '@/domain/planning/plan';
+import { formatStepSize, type PlanStep } from '@/domain/plans/plan';
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { Checkbox } from '@/ui/Checkbox';

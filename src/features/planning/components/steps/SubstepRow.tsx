@@ -2,7 +2,7 @@ import CornerDownRightIcon from 'lucide-react-native/icons/corner-down-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatMinutes, type Substep } from '@/domain/planning/plan';
+import { formatMinutes, type Substep } from '@/domain/plans/plan';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Checkbox } from '@/ui/Checkbox';
 import { createThemedStyles } from '@/ui/createThemedStyles';

@@ -1,0 +1,37 @@
+import type { NoteAppearance } from '@/theme/noteAppearance';
+
+import type { EditorResource, EditorResourceRequest } from './editorResource';
+import type { NoteHeader } from '../document/html/renderNoteHtml';
+import type { DocumentNode, NoteDocument } from '../document/noteDocument';
+
+export interface PreviewContent {
+  header?: NoteHeader;
+  body: NoteDocument;
+  appearance: NoteAppearance;
+}
+
+/** A message from the app to the preview page, sent as JSON. */
+export type PreviewAppMessage =
+  | { type: 'show'; content: PreviewContent }
+  | { type: 'resource'; resource: EditorResource }
+  /** Renders charts and maths for a PDF. */
+  | { type: 'renderEmbeds'; nodes: DocumentNode[]; libraryScripts: string[] };
+
+export interface RenderedEmbeds {
+  /** The HTML of each requested node, in order. */
+  fragments: string[];
+  /** The styles that `fragments` need in addition to the note's stylesheet. */
+  css: string;
+}
+
+/** A message from the preview page to the app, sent as JSON. */
+export type PreviewPageMessage =
+  | { type: 'ready' }
+  | { type: 'resourceRequested'; request: EditorResourceRequest }
+  | { type: 'linkPressed'; href: string }
+  | { type: 'embedsRendered'; embeds: RenderedEmbeds }
+  | { type: 'error'; message: string };
+
+export function encodePreviewMessage(message: PreviewAppMessage): string {
+  return JSON.stringify(message);
+}

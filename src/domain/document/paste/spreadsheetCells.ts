@@ -1,0 +1,63 @@
+import { collapseWhitespace } from '../../text/normalizeText';
+
+/** A cell and its terminator. Spreadsheets quote a cell that contains a line break: `"a\nb"\t`. */
+const CELL_PATTERN = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\r\n]*))(\t|\r\n?|\n|$)/g;
+/** The "•" or "1." that word processors put before a tab in a copied list. */
+const LIST_MARKER_PATTERN = /^(?:[-*+•◦▪·]|\d+[.)])$/;
+const MAX_TITLE_COUNT = 5;
+
+interface SpreadsheetCells {
+  /** The single-cell rows above the headings. */
+  titles: string[];
+  rows: string[][];
+}
+
+function splitRows(text: string): string[][] {
+  const rows: string[][] = [];
+  let cells: string[] = [];
+  for (const [, quotedText, bareText = '', terminator] of text.matchAll(CELL_PATTERN)) {
+    cells.push(collapseWhitespace(quotedText?.replaceAll('""', '"') ?? bareText));
+    if (terminator === '\t') continue;
+    if (cells.some(Boolean)) rows.push(cells);
+    cells = [];
+  }
+  return rows;
+}
+
+/** Returns false for a line of tab-indented text and for a list item. */
+function hasSeveralValues(cells: readonly string[]): boolean {
+  const [firstValue = '', secondValue] = cells.filter(Boolean);
+  return secondValue !== undefined && !LIST_MARKER_PATTERN.test(firstValue);
+}
+
+function isGrid([headings = [], ...bodyRows]: readonly string[][]): boolean {
+  return (
+    bodyRows.length > 0 &&
+    // A row is shorter than the first when its trailing tabs were trimmed.
+    bodyRows.every((cells) => cells.length <= headings.length) &&
+    bodyRows.filter(hasSeveralValues).length >= bodyRows.length / 2
+  );
+}
+
+function countUsedColumns(cells: readonly string[]): number {
+  return cells.findLastIndex(Boolean) + 1;
+}
+
+/** Returns the cells of tab-separated `text`, or null unless it is a grid of at least 2 by 2. */
+export function parseSpreadsheetCells(text: string): SpreadsheetCells | null {
+  if (!text.includes('\t') || text.includes('```')) return null;
+  const allRows = splitRows(text);
+  const titleCount = allRows.findIndex((cells) => countUsedColumns(cells) > 1);
+  const rows = allRows.slice(titleCount);
+  if (titleCount < 0 || titleCount > MAX_TITLE_COUNT || !isGrid(rows)) return null;
+
+  const columnCount = rows.reduce((count, cells) => Math.max(count, countUsedColumns(cells)), 0);
+  // Filling many short rows under one very wide row would take quadratic memory.
+  if (rows.length * columnCount > 2 * text.length) return null;
+  return {
+    titles: allRows.slice(0, titleCount).map(([title = '']) => title),
+    rows: rows.map((cells) =>
+      Array.from({ length: columnCount }, (_, index) => cells[index] ?? ''),
+    ),
+  };
+}

@@ -1,0 +1,43 @@
+import type { PlanStep } from './plan';
+import { isUrgent } from './scheduleSteps';
+import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import { formatSmallNumber } from '../text/formatText';
+
+export type ScheduleStatus =
+  | { kind: 'assignmentCompleted' }
+  | { kind: 'stepsCompleted' }
+  | { kind: 'deadlineMoved' }
+  | { kind: 'deadlinePassed' }
+  | { kind: 'behind'; overdueStepCount: number }
+  | { kind: 'urgent' }
+  | { kind: 'scheduled'; finishDate: CalendarDate; spareDayCount: number };
+
+interface Schedule {
+  steps: readonly PlanStep[];
+  dueDate: CalendarDate;
+  scheduledDueDate: CalendarDate;
+  completedAt?: Date | null;
+}
+
+export function getScheduleStatus(
+  { steps, dueDate, scheduledDueDate, completedAt }: Schedule,
+  today: CalendarDate,
+): ScheduleStatus {
+  if (completedAt) return { kind: 'assignmentCompleted' };
+  const remainingSteps = steps.filter(({ state }) => state !== 'done');
+  const finishDate = remainingSteps.at(-1)?.dueDate;
+  if (finishDate === undefined) return { kind: 'stepsCompleted' };
+  if (dueDate < today) return { kind: 'deadlinePassed' };
+  if (dueDate !== scheduledDueDate) return { kind: 'deadlineMoved' };
+
+  const overdueStepCount = remainingSteps.filter((step) => step.dueDate < today).length;
+  if (overdueStepCount > 0) return { kind: 'behind', overdueStepCount };
+  if (isUrgent(today, dueDate)) return { kind: 'urgent' };
+  return { kind: 'scheduled', finishDate, spareDayCount: countDaysBetween(finishDate, dueDate) };
+}
+
+/** Returns, for example, "two days early". */
+export function formatSpareDays(spareDayCount: number): string {
+  if (spareDayCount <= 0) return 'the day it’s due';
+  return spareDayCount === 1 ? 'a day early' : `${formatSmallNumber(spareDayCount)} days early`;
+}

@@ -1,0 +1,126 @@
+import { addCalendarDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import { findWeekContaining, getWeekEndDate, type Week } from '../calendar/week';
+import { groupByKey } from '../collections';
+import { type PlanStep, sumMinutes } from './plan';
+
+type ScheduleWeek = Pick<Week, 'startDate' | 'isTeaching'>;
+
+export interface ScheduleWindow {
+  /** Sorted by `startDate`. */
+  weeks: readonly ScheduleWeek[];
+  today: CalendarDate;
+  dueDate: CalendarDate;
+}
+
+export interface ScheduleOptions extends ScheduleWindow {
+  includesHolidays: boolean;
+}
+
+interface WorkDay {
+  date: CalendarDate;
+  weekEndDate: CalendarDate;
+  isTeaching: boolean;
+}
+
+const FINISH_MARGIN_DAY_COUNT = 2;
+const MIN_PLANNING_DAY_COUNT = 3;
+
+export function isUrgent(today: CalendarDate, dueDate: CalendarDate): boolean {
+  return countDaysBetween(today, dueDate) < MIN_PLANNING_DAY_COUNT;
+}
+
+/** Returns the day two days before `dueDate`, or `today` if that has passed. */
+export function getTargetFinishDate(today: CalendarDate, dueDate: CalendarDate): CalendarDate {
+  return isUrgent(today, dueDate) ? today : addCalendarDays(dueDate, -FINISH_MARGIN_DAY_COUNT);
+}
+
+/** Returns the days from `today` to the target. A day outside every week counts as a holiday. */
+function listDays({ weeks, today, dueDate }: ScheduleWindow): WorkDay[] {
+  const targetDate = getTargetFinishDate(today, dueDate);
+  const days: WorkDay[] = [];
+  let date = today;
+  while (date <= targetDate) {
+    const week = findWeekContaining(weeks, date) ?? { startDate: date, isTeaching: false };
+    const weekEndDate = getWeekEndDate(week);
+    for (; date <= weekEndDate && date <= targetDate; date = addCalendarDays(date, 1)) {
+      days.push({ date, weekEndDate, isTeaching: week.isTeaching });
+    }
+  }
+  return days;
+}
+
+/** Returns the share, from 0 to 1, of the remaining weeks that are teaching weeks. */
+export function getTeachingShare(scheduleWindow: ScheduleWindow): number {
+  const daysByWeek = [
+    ...groupByKey(listDays(scheduleWindow), ({ weekEndDate }) => weekEndDate).values(),
+  ];
+  return daysByWeek.filter(([firstDay]) => firstDay.isTeaching).length / daysByWeek.length;
+}
+
+/** The initial state of "Work in the holidays". */
+export function shouldIncludeHolidays(scheduleWindow: ScheduleWindow): boolean {
+  return getTeachingShare(scheduleWindow) < 0.5;
+}
+
+/** Lays `steps` end to end over `days`. Each is due at the end of the week that holds its midpoint. */
+function distributeSteps(
+  steps: readonly PlanStep[],
+  days: readonly WorkDay[],
+  lastDate: CalendarDate,
+): PlanStep[] {
+  const totalMinutes = sumMinutes(steps);
+  let elapsedMinutes = 0;
+  return steps.map((step) => {
+    const midpoint = (elapsedMinutes + step.estimatedMinutes / 2) / totalMinutes;
+    elapsedMinutes += step.estimatedMinutes;
+    const weekEndDate = days[Math.floor(midpoint * days.length)]?.weekEndDate ?? lastDate;
+    return { ...step, dueDate: weekEndDate < lastDate ? weekEndDate : lastDate };
+  });
+}
+
+/** Spreads `steps`, then re-spreads on both sides of the earliest interim deadline that is missed. */
+function distributeStepsAroundDeadlines(
+  steps: readonly PlanStep[],
+  days: readonly WorkDay[],
+  today: CalendarDate,
+  lastDate: CalendarDate,
+): PlanStep[] {
+  const scheduledSteps = distributeSteps(steps, days, lastDate);
+  const [missedDeadline] = scheduledSteps
+    .flatMap(({ dueDate, interimDueDate }, index) => {
+      if (interimDueDate === null || interimDueDate < today) return [];
+      const targetDate = getTargetFinishDate(today, interimDueDate);
+      return dueDate > targetDate ? { targetDate, stepCount: index + 1 } : [];
+    })
+    .sort((first, second) => first.targetDate.localeCompare(second.targetDate));
+  if (!missedDeadline) return scheduledSteps;
+
+  const { targetDate, stepCount } = missedDeadline;
+  const earlierDays = days.filter(({ date }) => date <= targetDate);
+  // The two sides share a day, so that the later side always has one.
+  const laterDays = days.slice(Math.max(0, earlierDays.length - 1));
+  return [
+    ...distributeStepsAroundDeadlines(steps.slice(0, stepCount), earlierDays, today, targetDate),
+    ...distributeStepsAroundDeadlines(steps.slice(stepCount), laterDays, today, lastDate),
+  ];
+}
+
+/**
+ * Spreads the unfinished steps evenly by effort, to finish two days early. Finished steps move to
+ * the front, so that dates never decrease along the plan.
+ */
+export function scheduleSteps(steps: readonly PlanStep[], options: ScheduleOptions): PlanStep[] {
+  const { today, dueDate } = options;
+  const finishedSteps = steps
+    .filter(({ state }) => state === 'done')
+    .map((step) => (step.dueDate > today ? { ...step, dueDate: today } : step));
+  const remainingSteps = steps.filter(({ state }) => state !== 'done');
+  const targetDate = getTargetFinishDate(today, dueDate);
+  const allDays = listDays(options);
+  const teachingDays = allDays.filter(({ isTeaching }) => isTeaching);
+  const days = options.includesHolidays || teachingDays.length === 0 ? allDays : teachingDays;
+  return [
+    ...finishedSteps,
+    ...distributeStepsAroundDeadlines(remainingSteps, days, today, targetDate),
+  ];
+}

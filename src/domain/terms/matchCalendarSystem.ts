@@ -1,0 +1,46 @@
+import { sumValues } from '../collections';
+import { getCalendarCatalog } from './calendarCatalog';
+import { createCalendarProfile, DEFAULT_CALENDAR_PROFILE } from './calendarProfile';
+import type { CalendarSystem } from './calendarSystem';
+import { fitTermDates } from './fitTermDates';
+import { findNominalTerm } from './nominalTerms';
+import type { TermDates } from './term';
+import { countWeeksBetween } from '../calendar/weekGrid';
+
+/** Costs are in weeks of difference from the system's nominal dates. */
+const UNMATCHED_TERM_COST = 12;
+const GENERAL_SYSTEM_COST = 4;
+
+function isCandidate(system: CalendarSystem, regionCode: string | null): boolean {
+  if (system.isInstitutionSpecific) return false;
+  if (system.regionCode !== null) return system.regionCode === regionCode;
+  return system.candidateRegionCodes?.some((code) => code === regionCode) ?? true;
+}
+
+function getShapeCost(system: CalendarSystem, spans: readonly TermDates[]): number {
+  const profile = createCalendarProfile({ systemId: system.id, universityId: null });
+  const termCosts = fitTermDates(spans, profile).map((term) => {
+    const nominalTerm = findNominalTerm(profile, term);
+    if (!nominalTerm) return UNMATCHED_TERM_COST;
+    const { minWeekCount, maxWeekCount } = nominalTerm.pattern;
+    const startOffset = countWeeksBetween(nominalTerm.startDate, term.startDate);
+    const endOffset = startOffset + term.weekCount;
+    return Math.abs(startOffset) + Math.max(0, minWeekCount - endOffset, endOffset - maxWeekCount);
+  });
+  return sumValues(termCosts) / Math.max(1, termCosts.length);
+}
+
+/** Returns the id of the regional system closest to `spans`, or of a general one if none is close. */
+export function matchCalendarSystem(
+  spans: readonly TermDates[],
+  regionCode: string | null,
+): string {
+  const [bestMatch] = getCalendarCatalog()
+    .systems.filter((system) => isCandidate(system, regionCode))
+    .map((system) => ({
+      systemId: system.id,
+      cost: getShapeCost(system, spans) + (system.regionCode === null ? GENERAL_SYSTEM_COST : 0),
+    }))
+    .sort((first, second) => first.cost - second.cost);
+  return (bestMatch ?? DEFAULT_CALENDAR_PROFILE).systemId;
+}

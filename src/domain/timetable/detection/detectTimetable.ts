@@ -1,0 +1,104 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { groupByKey } from '../../collections';
+import type { CalendarEvent } from '../calendarEvent';
+import type { DetectedAssessment, DetectedTimetable } from '../detectedTimetable';
+import { detectModuleTerms } from '../detectTerms';
+import { memoizeByKey } from '../memoizeByKey';
+import { countWeeks, RECURRING_WEEK_COUNT } from '../statistics';
+import { assignLetterCodes } from './stages/assignLetterCodes';
+import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
+import { groupModules } from './stages/groupModules';
+import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
+import { inferExams } from './stages/inferExams';
+import { learnClassTypes } from './stages/learnClassTypes';
+import { parseEvents } from './stages/parseEvents';
+import { selectCodes } from './stages/selectCodes';
+import { joinLocations, toAssessment, toSittings } from './stages/toSittings';
+
+/** The day on which the clocks go back. */
+const LONGEST_DAY_MS = 25 * millisecondsInHour;
+
+/** Merges the copies of an event that two calendars hold. */
+function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
+  // Keys hold numbers, so that a series does not copy its notes once per occurrence.
+  let textCount = 0;
+  const getTextId = memoizeByKey<string, number>(() => (textCount += 1));
+  const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
+    [startsAt.getTime(), endsAt.getTime(), getTextId(title), getTextId(notes)].join();
+  return [...groupByKey(events, getKey).values()].map((copies) =>
+    copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) },
+  );
+}
+
+function identifyEvents(
+  events: readonly CalendarEvent[],
+  knownMatchKeys: ReadonlySet<string> = new Set(),
+): IdentifiedEvent[] {
+  const sortedEvents = mergeDuplicates(events).sort(
+    (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
+  );
+  const classifiedEvents = classifyEvents(
+    learnClassTypes(parseEvents(sortedEvents)),
+    knownMatchKeys,
+  );
+  const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
+  const identifiedEvents = assignLetterCodes(identifyModules(codedEvents, knownMatchKeys));
+  return inferExams(identifiedEvents, knownMatchKeys);
+}
+
+/**
+ * Finds the modules, terms, exams and deadlines in the `events` of one or more calendars.
+ * `knownMatchKeys` are those of earlier syncs. They decide a layout that too few events show.
+ */
+export function detectTimetable(
+  events: readonly CalendarEvent[],
+  knownMatchKeys?: ReadonlySet<string>,
+): DetectedTimetable {
+  const identifiedEvents = identifyEvents(events, knownMatchKeys);
+  const modules = groupModules(identifiedEvents);
+  const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
+  // An all-day exam event that names no module marks the exam period.
+  const isSitting = (event: IdentifiedEvent): boolean =>
+    !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
+  return {
+    modules,
+    terms: detectModuleTerms(
+      modules.filter(({ isLikelyModule }) => isLikelyModule),
+      modules.filter(({ isLikelyModule }) => !isLikelyModule),
+    ),
+    exams: toSittings(
+      identifiedEvents.filter((event) => event.kind === 'exam' && isSitting(event)),
+    ),
+    deadlines: identifiedEvents.filter(({ kind }) => kind === 'deadline').map(toAssessment),
+  };
+}
+
+/**
+ * Returns the sittings in `events`, which the student has declared to be an exam timetable. A
+ * sitting needs no exam word, but holidays, deadlines and weekly classes are still left out.
+ */
+export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedAssessment[] {
+  const identifiedEvents = identifyEvents(events).filter(({ kind }) => kind !== 'deadline');
+  const classes = identifiedEvents.filter(({ kind }) => kind === 'class');
+  const weeklyClasses = new Set(
+    [...groupByKey(classes, ({ module }) => module).values()]
+      .filter((group) => countWeeks(group) > RECURRING_WEEK_COUNT)
+      .flat(),
+  );
+  // The other one-off events of a teaching timetable are talks and meetings.
+  const requiresExamWord = groupModules([...weeklyClasses]).some(
+    ({ isLikelyModule }) => isLikelyModule,
+  );
+  const candidates = identifiedEvents.filter((event) =>
+    requiresExamWord ? event.kind === 'exam' : !weeklyClasses.has(event),
+  );
+
+  const hasTimedSittings = !candidates.every(isUntimed);
+  const isSitting = (event: IdentifiedEvent): boolean => {
+    if (!isUntimed(event) || event.code !== null) return true;
+    const isOneModuleOnOneDay = event.module !== null && getDurationMs(event) <= LONGEST_DAY_MS;
+    return isOneModuleOnOneDay && !requiresExamWord && (event.kind === 'exam' || !hasTimedSittings);
+  };
+  return toSittings(candidates.filter(isSitting));
+}

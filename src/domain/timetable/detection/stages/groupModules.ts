@@ -1,0 +1,120 @@
+import type { IdentifiedEvent } from './identifyModules';
+import { markInductions } from './markInductions';
+import { groupByKey, sumValues } from '../../../collections';
+import type { DetectedClass, DetectedModule, ModuleIdentity } from '../../detectedTimetable';
+import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
+import { INDUCTION_CLASS_TYPE, isAcademicClassType } from '../../vocabulary/classTypes';
+import { KIND_KEYWORDS } from '../../vocabulary/eventKinds';
+import {
+  hasAcademicWord,
+  PERSONAL_WORDS,
+  PLACEHOLDER_WORDS,
+} from '../../vocabulary/personalEvents';
+import { splitWords } from '../../vocabulary/Vocabulary';
+
+interface ClassGroup {
+  module: ModuleIdentity;
+  events: IdentifiedEvent[];
+}
+
+/** What the groups that may be modules have in common. */
+interface TimetableProfile {
+  usesCodes: boolean;
+  /** The `FEATURE_PREDICATES` that nearly all classes have. */
+  commonFeatures: FeaturePredicate[];
+  /** The number of weeks that makes a group a series. Lower if the feed is short. */
+  minWeekCount: number;
+}
+
+type FeaturePredicate = (event: IdentifiedEvent) => boolean;
+
+const DIGIT_PATTERN = /\d/;
+const COMMON_FEATURE_SHARE = 0.6;
+
+const hasAcademicType: FeaturePredicate = ({ classType, moduleField }) =>
+  moduleField.segments.length > 0 || isAcademicClassType(classType);
+const hasLocation: FeaturePredicate = (event) => event.location !== null;
+const hasNotes: FeaturePredicate = ({ source }) => source.notes !== '';
+const FEATURE_PREDICATES = [hasAcademicType, hasLocation, hasNotes];
+
+function isPlaceholder({ title }: IdentifiedEvent): boolean {
+  return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
+}
+
+function isPersonal({ module, events }: ClassGroup): boolean {
+  if (
+    module.code !== null &&
+    countWeeks(events) >= RECURRING_WEEK_COUNT &&
+    events.some(hasLocation)
+  )
+    return false;
+  const words = splitWords(module.title);
+  const matches = PERSONAL_WORDS.findMatches(words);
+  const isAcademic = events.some(hasAcademicType);
+  if (matches.some(({ value }) => value === 'certain'))
+    return !(isAcademic && module.code !== null);
+  if (isAcademic || (module.code !== null && events.length > 2)) return false;
+  if (hasAcademicWord(module.title)) return false;
+  if (KIND_KEYWORDS.findMatches(words).some(({ value }) => value === 'nonTeaching')) return true;
+
+  const personalWordCount = sumValues(
+    matches.map(({ startIndex, endIndex }) => endIndex - startIndex),
+  );
+  const hasNumberedRoom = events.some((event) => DIGIT_PATTERN.test(event.location ?? ''));
+  return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
+}
+
+function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
+  const minWeekCount = getSeriesWeekCount(countWeeks(groups.flatMap((group) => group.events)));
+  const events = groups.flatMap((group) =>
+    countWeeks(group.events) >= minWeekCount ? group.events : [],
+  );
+  return {
+    usesCodes: getShare(events, ({ module }) => Boolean(module?.code)) >= 0.5,
+    commonFeatures: FEATURE_PREDICATES.filter(
+      (hasFeature) => getShare(events, hasFeature) >= COMMON_FEATURE_SHARE,
+    ),
+    minWeekCount,
+  };
+}
+
+function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfile): boolean {
+  if (events.every(({ classType }) => classType === INDUCTION_CLASS_TYPE)) return false;
+  const isAcademic = events.some(hasAcademicType);
+  const isSeries = countWeeks(events) >= profile.minWeekCount;
+  if (module.code !== null) return isSeries || isAcademic || events.length > 1;
+  if (getShare(events, ({ fitsLayout }) => fitsLayout) < 0.5 || events.every(isPlaceholder))
+    return false;
+  if (profile.usesCodes) return isSeries && isAcademic;
+  if (isAcademic) return isSeries || events.length > 1;
+  if (isSeries && events.length > 1 && hasAcademicWord(module.title)) return true;
+
+  const { commonFeatures } = profile;
+  const sharedFeatureCount = commonFeatures.filter((hasFeature) => events.some(hasFeature)).length;
+  const isBlockCourse = events.length > RECURRING_WEEK_COUNT && sharedFeatureCount > 0;
+  const isRepeated = (isSeries && (events.length > 1 || sharedFeatureCount > 0)) || isBlockCourse;
+  return isRepeated && sharedFeatureCount >= commonFeatures.length / 2;
+}
+
+function toClass({ classType, location: room, source }: IdentifiedEvent): DetectedClass {
+  return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
+}
+
+/** Stage 8: collects each module's classes and marks the personal and doubtful groups. */
+export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
+  const classes = events.filter(({ kind }) => kind === 'class');
+  const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>
+    module ? { module, events: markInductions(group) } : [],
+  );
+  const academicGroups = new Set(groups.filter((group) => !isPersonal(group)));
+  const profile = buildProfile([...academicGroups]);
+  const modules = groups.map((group) => ({
+    ...group.module,
+    isLikelyModule: academicGroups.has(group) && isLikelyModule(group, profile),
+    classes: group.events.map(toClass),
+  }));
+  return [
+    ...modules.filter((module) => module.isLikelyModule),
+    ...modules.filter((module) => !module.isLikelyModule),
+  ];
+}
