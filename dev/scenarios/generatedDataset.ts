@@ -14,7 +14,7 @@ import { createDocument, createParagraph } from '@/domain/document/documentConte
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MODULE_COLORS } from '@/theme/appearance';
-import { getOrCreateNoteId, writeNoteBody } from '@/use-cases/notes/noteStorage';
+import { getOrCreateNoteId, writeNoteBody } from '@/use-cases/note-storage/noteStorage';
 import { ensureWeeksThrough, reconcileWeeks } from '@/use-cases/terms/ensureWeeks';
 
 import { CURRENT_WEEK_DATE, findNoteKey, seedTimetable } from './midTerm';

@@ -8,7 +8,7 @@ import type { InkColor } from '@/domain/drawing/ink';
 import { getShapePoints } from '@/domain/drawing/shape';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { AppContext } from '@/use-cases/AppContext';
-import { saveDrawingElements } from '@/use-cases/drawing/drawingStorage';
+import { saveDrawingElements } from '@/use-cases/note-storage/drawingStorage';
 
 import { createCurve, generateHandwriting } from './handwriting';
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import type { OpenNoteOptions } from '@/use-cases/notes/OpenNoteController';
+import type { OpenNoteOptions } from '@/use-cases/note-sessions/NoteSessionController';
 
 import { useAppContext } from './AppContextProvider';
 
@@ -15,19 +15,19 @@ interface NoteNavigation {
 }
 
 export function useNoteNavigation(): NoteNavigation {
-  const { openNote: controller } = useAppContext();
+  const { noteSessions } = useAppContext();
   const { dismissRootScreens } = useAppNavigation();
-  const openNoteKey = useStore(controller.store, ({ request }) => request?.noteKey ?? null);
+  const openNoteKey = useStore(noteSessions.store, ({ request }) => request?.noteKey ?? null);
 
   const actions = useMemo<Omit<NoteNavigation, 'openNoteKey'>>(
     () => ({
       openNote(noteKey, options) {
         dismissRootScreens();
-        void controller.open(noteKey, options);
+        void noteSessions.open(noteKey, options);
       },
-      closeNote: () => void controller.close(),
+      closeNote: () => void noteSessions.close(),
     }),
-    [controller, dismissRootScreens],
+    [noteSessions, dismissRootScreens],
   );
 
   return { openNoteKey, ...actions };

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { countSelectedChanges } from '@/domain/setup/timetableOffer';
-import { getTimetableSync, type SyncProblem } from '@/use-cases/timetable/timetableSyncState';
+import { getTimetableSync, type SyncProblem } from '@/use-cases/syncState';
 
 import { useAppContext } from './AppContextProvider';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AppContextProvider } from '@/hooks/AppContextProvider';
 import { CoreDataProvider } from '@/hooks/CoreDataProvider';
 import { useServices } from '@/services/ServicesContext';
-import { launchWithDiagnostics } from '@/use-cases/diagnostics/launchWithDiagnostics';
+import { launchWithDiagnostics } from '@/use-cases/launch/launchWithDiagnostics';
 
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 import { ErrorBoundary } from './ErrorBoundary';

@@ -47,15 +47,15 @@ export function AppNavigationProvider({
   navigationRef: Navigator;
   children: ReactNode;
 }): ReactElement {
-  const { openNote } = useAppContext();
+  const { noteSessions } = useAppContext();
   const { isSplitView } = useWindowLayout();
 
   const navigation = useMemo(
     () =>
       createAppNavigation(navigationRef, () => {
-        if (!isSplitView) void openNote.close();
+        if (!isSplitView) void noteSessions.close();
       }),
-    [navigationRef, isSplitView, openNote],
+    [navigationRef, isSplitView, noteSessions],
   );
 
   return <AppNavigationContext value={navigation}>{children}</AppNavigationContext>;

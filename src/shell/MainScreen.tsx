@@ -21,12 +21,12 @@ export function MainScreen(): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const { isSplitView } = useWindowLayout();
-  const { openNote } = useAppContext();
-  const isNoteOpen = useStore(openNote.store, ({ request }) => request !== null);
+  const { noteSessions } = useAppContext();
+  const isNoteOpen = useStore(noteSessions.store, ({ request }) => request !== null);
   const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
   const [activeTabName, setActiveTabName] = useState('ThisWeek');
 
-  const closeNote = (): void => void openNote.close();
+  const closeNote = (): void => void noteSessions.close();
   useBackHandler(isNoteOpen, closeNote);
 
   if (isSidebarCollapsed && !isNoteOpen) setIsSidebarCollapsed(false);

@@ -23,7 +23,10 @@ interface ToastHostProps {
 function useBottomClearance(isRootScreenOpen: boolean): number {
   const insets = useSafeAreaInsets();
   const { isSplitView } = useWindowLayout();
-  const isNoteOpen = useStore(useAppContext().openNote.store, ({ request }) => request !== null);
+  const isNoteOpen = useStore(
+    useAppContext().noteSessions.store,
+    ({ request }) => request !== null,
+  );
   const noteClearance = Math.max(0, useToastClearance() - insets.bottom) + SPACING.sm;
 
   if (!isNoteOpen || isRootScreenOpen) return SCREEN_CLEARANCE;

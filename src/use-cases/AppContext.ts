@@ -1,15 +1,15 @@
 import type { Database } from '@/database/Database';
 import type { DeviceServices } from '@/services/Services';
 
-import { OpenNoteController } from './notes/OpenNoteController';
+import { NoteSessionController } from './note-sessions/NoteSessionController';
 
 /** The first parameter of every use case. There is one for the lifetime of the app. */
 export interface AppContext {
   database: Database;
   services: DeviceServices;
-  openNote: OpenNoteController;
+  noteSessions: NoteSessionController;
 }
 
 export function createAppContext(database: Database, services: DeviceServices): AppContext {
-  return { database, services, openNote: new OpenNoteController({ database, services }) };
+  return { database, services, noteSessions: new NoteSessionController({ database, services }) };
 }

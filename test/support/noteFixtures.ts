@@ -6,7 +6,7 @@ import { modules } from '@/database/schema/modules';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import { getPlainText } from '@/domain/document/documentText';
 import { importImage } from '@/use-cases/assets/importAsset';
-import { getOrCreateNoteId } from '@/use-cases/notes/noteStorage';
+import { getOrCreateNoteId } from '@/use-cases/note-storage/noteStorage';
 import { saveNote } from '@/use-cases/notes/saveNote';
 
 import { buildStrokeContent } from './buildDrawingElements';
@@ -32,16 +32,16 @@ export async function createNoteTestContext() {
 }
 
 function createEditorPage(context) {
-  return new FakeEditorPage((message) => context.openNote.receivePageMessage(message));
+  return new FakeEditorPage((message) => context.noteSessions.receivePageMessage(message));
 }
 
 export function attachEditorPage(context, page = createEditorPage(context)) {
-  context.openNote.store.getState().session.attachEditor(page.postMessage, {});
+  context.noteSessions.store.getState().session.attachEditor(page.postMessage, {});
   return page;
 }
 
 export async function openInEditor(context, noteKey, page) {
-  await context.openNote.open(noteKey);
+  await context.noteSessions.open(noteKey);
   return attachEditorPage(context, page);
 }
 

@@ -5,10 +5,10 @@ import { listWeeks } from '@/database/weeks';
 import { findWeekContaining } from '@/domain/calendar/week';
 import { findUniversity } from '@/domain/terms/calendarCatalog';
 import { createCalendarProfile } from '@/domain/terms/calendarProfile';
+import { getTimetableSync } from '@/use-cases/syncState';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
 import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
-import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
 import { buildEventSeries } from './buildCalendarEvents';
 import { createTestContext } from './createTestContext';

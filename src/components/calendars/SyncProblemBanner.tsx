@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { SyncProblem } from '@/use-cases/syncState';
 import { restoreCalendarAccess, syncTimetable } from '@/use-cases/timetable/syncTimetable';
-import type { SyncProblem } from '@/use-cases/timetable/timetableSyncState';
 
 export function SyncProblemBanner({ problem }: { problem: SyncProblem }): ReactElement {
   const { navigateTo } = useAppNavigation();

@@ -36,5 +36,5 @@ export function createManualDraft(
     const color = getNextModuleColor(modules);
     modules.push(createTypedModule({ ...name, color, id: String(modules.length) }));
   }
-  return { snapshot: null, profile, terms, dismissedTerms: [], modules };
+  return { sourceTimetable: null, profile, terms, dismissedTerms: [], modules };
 }

@@ -1,5 +1,5 @@
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
-import type { TimetableSnapshot } from './timetableSnapshot';
+import type { SourceTimetable } from './sourceTimetable';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { findWeekContaining } from '../calendar/week';
 import { type CalendarProfile, createCalendarProfile } from '../terms/calendarProfile';
@@ -23,7 +23,7 @@ import { DEFAULT_WEEK_NUMBERING } from '../terms/weekNumbering';
 /** What the student reviews before set-up writes anything. Its ids are provisional. */
 export interface SetupDraft {
   /** Null in a manual set-up. */
-  snapshot: TimetableSnapshot | null;
+  sourceTimetable: SourceTimetable | null;
   profile: CalendarProfile;
   terms: Term[];
   dismissedTerms: Term[];
@@ -44,16 +44,18 @@ function deriveCurrentTerms(
 }
 
 export function createSetupDraft(
-  snapshot: TimetableSnapshot,
+  sourceTimetable: SourceTimetable,
   { today, regionCode }: { today: CalendarDate; regionCode: string | null },
 ): SetupDraft {
-  const likelyModules = snapshot.detected.modules.filter(({ isLikelyModule }) => isLikelyModule);
+  const likelyModules = sourceTimetable.detected.modules.filter(
+    ({ isLikelyModule }) => isLikelyModule,
+  );
   const classes = likelyModules.flatMap((module) =>
     module.classes.map((detectedClass) => ({ ...detectedClass, matchKey: module.matchKey })),
   );
   const spans = observeTermDates(classes, DEFAULT_WEEK_NUMBERING.firstWeekday);
 
-  const university = recognizeUniversity({ ...snapshot, regionCode });
+  const university = recognizeUniversity({ ...sourceTimetable, regionCode });
   const standardProfile = createCalendarProfile({
     systemId: university?.systemId ?? matchCalendarSystem(spans, regionCode),
     universityId: university?.id ?? null,
@@ -65,8 +67,14 @@ export function createSetupDraft(
   };
 
   const [firstTerm] = deriveCurrentTerms(classes, profile, today);
-  const modules = createDraftModules(snapshot.detected.modules, firstTerm?.startDate ?? today);
-  return rederiveDraftTerms({ snapshot, profile, modules, terms: [], dismissedTerms: [] }, today);
+  const modules = createDraftModules(
+    sourceTimetable.detected.modules,
+    firstTerm?.startDate ?? today,
+  );
+  return rederiveDraftTerms(
+    { sourceTimetable, profile, modules, terms: [], dismissedTerms: [] },
+    today,
+  );
 }
 
 /** Derives the terms after a change of selection or profile, keeping those that the student edited. */

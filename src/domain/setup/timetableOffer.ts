@@ -1,5 +1,5 @@
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
-import type { TimetableSnapshot } from './timetableSnapshot';
+import type { SourceTimetable } from './sourceTimetable';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
 import type { CalendarProfile } from '../terms/calendarProfile';
@@ -9,13 +9,13 @@ import { findOverlappingTerm, getTermEndDate, type Term } from '../terms/term';
 
 /** The new modules and terms of a snapshot, which need the student's confirmation. */
 export interface TimetableOffer {
-  snapshot: TimetableSnapshot;
+  sourceTimetable: SourceTimetable;
   modules: DraftModule[];
   terms: (Term & { isSelected: boolean })[];
 }
 
 interface OfferInput {
-  snapshot: TimetableSnapshot;
+  sourceTimetable: SourceTimetable;
   knownMatchKeys: ReadonlySet<string>;
   existingModules: Module[];
   existingClasses: TermClass[];
@@ -28,7 +28,7 @@ interface OfferInput {
 export function createTimetableOffer(input: OfferInput): TimetableOffer {
   const { terms, today } = input;
   const sinceDate = terms[0] && terms[0].startDate < today ? terms[0].startDate : today;
-  const modules = createDraftModules(input.snapshot.detected.modules, sinceDate, {
+  const modules = createDraftModules(input.sourceTimetable.detected.modules, sinceDate, {
     modules: input.existingModules,
     matchKeys: input.knownMatchKeys,
   });
@@ -39,7 +39,7 @@ export function createTimetableOffer(input: OfferInput): TimetableOffer {
   )
     .filter((term) => getTermEndDate(term) >= sinceDate && !findOverlappingTerm(knownTerms, term))
     .map((term) => ({ ...term, isSelected: true }));
-  return { snapshot: input.snapshot, modules, terms: newTerms };
+  return { sourceTimetable: input.sourceTimetable, modules, terms: newTerms };
 }
 
 /** Doubtful groups of events start unselected, so a new personal event is not a change. */

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/ui/EmptyState';
-import type { DrawingSession } from '@/use-cases/drawing/DrawingSession';
+import type { DrawingSession } from '@/use-cases/note-sessions/DrawingSession';
 
 import { LoadedDrawing } from './components/LoadedDrawing';
 import type { Size } from './hooks/useViewport';

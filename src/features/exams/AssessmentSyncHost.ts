@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { importedAssessments } from '@/database/schema/calendar';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { syncAssessments } from '@/use-cases/exams/syncAssessments';
-import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
+import { getTimetableSync } from '@/use-cases/syncState';
 
 /** Syncs exams and deadlines after each timetable sync and each import of a timetable file. */
 export function AssessmentSyncHost(): null {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { showToast } from '@/ui/showToast';
-import { type ImageRecovery, recoverImages } from '@/use-cases/assets/recoverImages';
+import { type ImageRecovery, recoverImages } from '@/use-cases/notes/recoverImages';
 
 function describeRecovery({ imageCount, side }: ImageRecovery): string {
   const subject = imageCount === 1 ? 'Your photo is' : 'Your photos are';

@@ -31,10 +31,10 @@ interface NotePaneProps extends NoteTopBarProps {
 /** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
 export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElement {
   const styles = useStyles();
-  const { openNote } = useAppContext();
-  const request = useStore(openNote.store, (state) => state.request);
-  const session = useStore(openNote.store, (state) => state.session);
-  const hasLoadFailed = useStore(openNote.store, (state) => state.hasLoadFailed);
+  const { noteSessions } = useAppContext();
+  const request = useStore(noteSessions.store, (state) => state.request);
+  const session = useStore(noteSessions.store, (state) => state.session);
+  const hasLoadFailed = useStore(noteSessions.store, (state) => state.hasLoadFailed);
   const page = useEditorPage();
   useUnsavedNoteToast();
 
@@ -43,8 +43,8 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
   if (request && request !== lastRequest) setLastRequest(request);
   const shownRequest = request ?? (topBarProps.isSplitView ? null : lastRequest);
   const pane = useMemo(
-    () => shownRequest && createPane(openNote, shownRequest, page.requestFocus),
-    [openNote, shownRequest, page.requestFocus],
+    () => shownRequest && createPane(noteSessions, shownRequest, page.requestFocus),
+    [noteSessions, shownRequest, page.requestFocus],
   );
 
   // Each opening has a new pane, so it starts on the text side.
@@ -88,7 +88,7 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
               message="Nothing in it has changed."
               action={{
                 label: 'Try again',
-                onPress: () => void openNote.open(request.noteKey, request),
+                onPress: () => void noteSessions.open(request.noteKey, request),
               }}
             />
           </View>

@@ -18,8 +18,8 @@ import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
 import {
   createDraftFromCalendars,
-  createDraftFromSnapshot,
-  readFileSnapshot,
+  createDraftFromTimetable,
+  readFileTimetable,
 } from '@/use-cases/timetable/readTimetable';
 
 import { ReadingState } from './components/ReadingState';
@@ -30,7 +30,7 @@ export type SetupSource = { calendars: DeviceCalendar[] } | { file: PickedFile }
 
 async function readDraft(context: AppContext, source: SetupSource): Promise<SetupDraft> {
   if ('calendars' in source) return createDraftFromCalendars(context, source.calendars);
-  return createDraftFromSnapshot(context, await readFileSnapshot(context, source.file));
+  return createDraftFromTimetable(context, await readFileTimetable(context, source.file));
 }
 
 export function SetupReviewScreen({

@@ -20,9 +20,9 @@ import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
+import { getTimetableSync } from '@/use-cases/syncState';
 import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
 import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
-import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
 import { CalendarsSection } from './components/CalendarsSection';
 import { OfferForm } from './components/OfferForm';

@@ -15,10 +15,10 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { deleteUnreferencedAssets } from './deleteUnreferencedAssets';
 import { importImage, importPdf } from './importAsset';
 import { loadImageSource } from './loadImageSource';
 import { restoreBackup } from '../backup/restoreBackup';
+import { deleteUnreferencedAssets } from '../deleted-items/deleteUnreferencedAssets';
 import { deleteNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
 import { closeOpenNote } from '../notes/openNote';
@@ -161,8 +161,8 @@ describe('deleteUnreferencedAssets', () => {
   });
 
   it('keeps an image that Undo can return to the open drawing', async () => {
-    await context.openNote.open(ECONOMICS_KEY);
-    const { drawing } = context.openNote.store.getState().session;
+    await context.noteSessions.open(ECONOMICS_KEY);
+    const { drawing } = context.noteSessions.store.getState().session;
     await drawing.load();
     const { editor } = drawing.store.getState();
     editor.addImage(asset, { x: 0, y: 0, width: 1000, height: 1000 });
@@ -176,7 +176,7 @@ describe('deleteUnreferencedAssets', () => {
     const page = await openInEditor(context, ECONOMICS_KEY);
     page.spliceBlocks(0, 0, [createAssetNode(asset)]);
     context.services.sqlDriver.failures.inject('write');
-    await context.openNote.store.getState().session.saveQueue.save();
+    await context.noteSessions.store.getState().session.saveQueue.save();
 
     const paths = await listFilesAfterCleanup();
     await closeOpenNote(context);

@@ -129,7 +129,7 @@ describe('with unsaved text in the open note', () => {
   });
 
   it('does not write that text into the restored data', async () => {
-    await target.openNote.flush();
+    await target.noteSessions.flush();
 
     expect(await dumpData(target)).toEqual(await dumpData(source));
   });

@@ -111,11 +111,11 @@ export async function restoreBackup(
   backup: StagedBackup,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const { openNote } = context;
+  const { noteSessions } = context;
   try {
     await runBackupOperation(() =>
-      openNote.runWithNotesUnloaded('all', async () => {
-        await openNote.close();
+      noteSessions.runWithNotesUnloaded('all', async () => {
+        await noteSessions.close();
         await runWithShareLock(context, () => replaceData(context, backup, onProgress));
       }),
     );

@@ -6,7 +6,7 @@ import type { RetainedItem } from '@/domain/deleted-items/retention';
 
 import type { AppContext } from '../AppContext';
 import { DELETED_ITEM_KINDS, type DeletedItemKind } from './deletedItemKinds';
-import { deleteUnreferencedAssets } from '../assets/deleteUnreferencedAssets';
+import { deleteUnreferencedAssets } from './deleteUnreferencedAssets';
 
 interface DeletedRow extends RetainedItem {
   kind: DeletedItemKind;

@@ -4,7 +4,7 @@ import type { Asset } from '@/domain/notes/asset';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
-import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
+import { loadDrawingElements, saveDrawingElements } from '../note-storage/drawingStorage';
 
 const TOP_OF_PAGE = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_WIDTH };
 
@@ -16,7 +16,7 @@ export function appendImageToDrawing(
 ): Promise<void> {
   const id = context.services.idGenerator.createId();
   const image = { ...createImageContent(asset, TOP_OF_PAGE), id, sortIndex: 0 };
-  return context.openNote.runWithNotesUnloaded([noteKey], async () => {
+  return context.noteSessions.runWithNotesUnloaded([noteKey], async () => {
     const elements = await loadDrawingElements(context, noteKey);
     await saveDrawingElements(context, noteKey, offsetAppendedElements([image], elements));
   });

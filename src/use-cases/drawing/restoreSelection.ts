@@ -6,19 +6,19 @@ import { areRectsOverlapping } from '@/domain/drawing/geometry';
 import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
 import type { AppContext } from '../AppContext';
-import type { DrawingEditor } from './DrawingEditor';
+import type { DrawingEditor } from '../note-sessions/DrawingEditor';
 import { flushOpenNote } from '../notes/openNote';
 
 /** Puts a deleted lasso selection back where it was, or below the drawing if that area is in use. */
 export async function restoreSelection(context: AppContext, deletionId: string): Promise<void> {
-  const { database, services, openNote } = context;
+  const { database, services, noteSessions } = context;
   await flushOpenNote(context);
   const selection = await findDeletedSelection(database, deletionId);
   if (!selection) return;
   const { noteId, elements } = selection;
   const area = getCombinedBounds(elements);
 
-  await openNote.runWithNotesUnloaded([await getNoteById(database, noteId)], () =>
+  await noteSessions.runWithNotesUnloaded([await getNoteById(database, noteId)], () =>
     database.runTransaction(async (transaction) => {
       const existingElements = await listDrawingElements(transaction, noteId);
       const isAreaUsed = existingElements.some(({ bounds }) => areRectsOverlapping(bounds, area));
@@ -38,7 +38,7 @@ export async function undoSelectionDeletion(
   editor: DrawingEditor,
   deletionId: string,
 ): Promise<void> {
-  const { session } = context.openNote.store.getState();
+  const { session } = context.noteSessions.store.getState();
   if (session?.drawing.store.getState().editor === editor) editor.restoreSelection(deletionId);
   else await restoreSelection(context, deletionId);
 }

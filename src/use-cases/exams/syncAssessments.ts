@@ -19,7 +19,7 @@ import { loadImportState, moveTarget } from './assessmentTargets';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
 import { createContextState } from '../createContextState';
-import { getTimetableSync } from '../timetable/timetableSyncState';
+import { getTimetableSync } from '../syncState';
 
 interface AssessmentSyncState {
   /** The sources that held an exam or a deadline at the last sync. */
@@ -43,9 +43,9 @@ function createTimetableFeed(
 }
 
 async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
-  const { snapshot } = getTimetableSync(context).store.getState();
+  const { sourceTimetable } = getTimetableSync(context).store.getState();
   const feeds = [
-    createTimetableFeed(TIMETABLE_SOURCE_ID, snapshot?.detected),
+    createTimetableFeed(TIMETABLE_SOURCE_ID, sourceTimetable?.detected),
     createTimetableFeed(TIMETABLE_FILE_SOURCE_ID, await getImportedAssessments(context.database)),
   ];
   for (const examCalendar of await listExamCalendars(context.database)) {

@@ -4,13 +4,13 @@ import type { AppContext } from '../AppContext';
 
 /** Hides the module with its notes, to-dos, exams and classes, and closes its open note. */
 export function deleteModule(
-  { database, services, openNote }: AppContext,
+  { database, services, noteSessions }: AppContext,
   moduleId: string,
 ): Promise<void> {
-  return openNote.runWithNotesUnloaded('all', async () => {
+  return noteSessions.runWithNotesUnloaded('all', async () => {
     await updateModule(database, moduleId, { deletedAt: services.clock.getCurrentTime() });
-    const openKey = openNote.store.getState().request?.noteKey;
-    if (openKey?.moduleId === moduleId) openNote.redirectRequest(openKey, null);
+    const openKey = noteSessions.store.getState().request?.noteKey;
+    if (openKey?.moduleId === moduleId) noteSessions.redirectRequest(openKey, null);
   });
 }
 

@@ -2,14 +2,14 @@ import { deleteModuleRow, findModule } from '@/database/modules';
 import { listModuleNoteRows, reassignModuleRows } from '@/database/reassignModuleRows';
 
 import type { AppContext } from '../AppContext';
-import { assignNoteKey } from '../notes/mergeNotes';
+import { assignNoteKey } from '../note-storage/mergeNotes';
 
 /** Moves everything in the source module to the target. Notes of the same week are appended. */
 export function mergeModules(
-  { database, services, openNote }: AppContext,
+  { database, services, noteSessions }: AppContext,
   { sourceId, targetId }: { sourceId: string; targetId: string },
 ): Promise<void> {
-  return openNote.runWithNotesUnloaded('all', async () => {
+  return noteSessions.runWithNotesUnloaded('all', async () => {
     await database.runTransaction(async (transaction) => {
       if (sourceId === targetId || !(await findModule(transaction, targetId))) {
         throw new Error(`targetId must name another existing module, received ${targetId}`);
@@ -21,8 +21,8 @@ export function mergeModules(
       await reassignModuleRows(transaction, sourceId, targetId);
       await deleteModuleRow(transaction, sourceId);
     });
-    const openKey = openNote.store.getState().request?.noteKey;
+    const openKey = noteSessions.store.getState().request?.noteKey;
     if (openKey?.moduleId === sourceId)
-      openNote.redirectRequest(openKey, { ...openKey, moduleId: targetId });
+      noteSessions.redirectRequest(openKey, { ...openKey, moduleId: targetId });
   });
 }

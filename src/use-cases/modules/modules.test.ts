@@ -48,11 +48,11 @@ describe('swapModules', () => {
 
 describe('deleteModule', () => {
   it('closes the module’s open note', async () => {
-    await context.openNote.open(lawKey);
+    await context.noteSessions.open(lawKey);
 
     await deleteModule(context, lawKey.moduleId);
 
-    expect(context.openNote.store.getState().request).toBeNull();
+    expect(context.noteSessions.store.getState().request).toBeNull();
   });
 
   it('keeps the module’s position for a restore', async () => {

@@ -17,10 +17,10 @@ import {
 
 import { appendToNote, applyNoteEdit } from './applyNoteEdit';
 import { moveNote } from './moveNote';
-import { getOrCreateNoteId } from './noteStorage';
 import { flushOpenNote } from './openNote';
 import { restoreNoteVersion } from './restoreNoteVersion';
 import { saveNote } from './saveNote';
+import { getOrCreateNoteId } from '../note-storage/noteStorage';
 
 let context;
 
@@ -104,7 +104,7 @@ describe('appending to the open note', () => {
   it('reaches the page that replaces a terminated one', async () => {
     page.suspend();
     await appendText('Shared');
-    context.openNote.closeEditorInstances();
+    context.noteSessions.closeEditorInstances();
 
     const remountedPage = attachEditorPage(context);
     await jest.advanceTimersByTimeAsync(0);

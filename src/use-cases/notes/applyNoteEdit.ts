@@ -6,14 +6,14 @@ import type { DocumentNode } from '@/domain/document/noteDocument';
 import { applyEditToBody, type NoteEdit, type NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
-import { getOrCreateNoteId, writeNoteBody } from './noteStorage';
+import { getOrCreateNoteId, writeNoteBody } from '../note-storage/noteStorage';
 
 /**
  * Applies an outside edit inside the caller's transaction, whether or not the note is open.
  * The stored body gets the edit at once, so a crash after the commit needs no recovery.
  */
 export async function applyNoteEdit(
-  { services, openNote }: AppContext,
+  { services, noteSessions }: AppContext,
   transaction: QueryExecutor,
   noteId: string,
   edit: NoteEdit,
@@ -21,7 +21,7 @@ export async function applyNoteEdit(
   const note = await getNoteById(transaction, noteId);
   const body = applyEditToBody(await getNoteBodyById(transaction, noteId), edit);
   // Before the write, which may add pending edits that must follow this one.
-  if (note.deletedAt === null && openNote.hasSession(note)) {
+  if (note.deletedAt === null && noteSessions.hasSession(note)) {
     await insertPendingNoteEdit(transaction, noteId, edit);
   }
   await writeNoteBody(transaction, noteId, body, services.clock.getCurrentTime());

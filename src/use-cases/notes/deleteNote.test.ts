@@ -34,7 +34,7 @@ describe('a deleted note', () => {
   });
 
   it('is closed', () => {
-    expect(context.openNote.store.getState().request).toBeNull();
+    expect(context.noteSessions.store.getState().request).toBeNull();
   });
 
   it('is listed with its deletion time', async () => {

@@ -18,7 +18,7 @@ let target;
 beforeEach(async () => {
   context = await createNoteTestContext();
   page = await openInEditor(context, ECONOMICS_KEY);
-  target = { noteKey: ECONOMICS_KEY, editor: context.openNote.store.getState().session.editor };
+  target = { noteKey: ECONOMICS_KEY, editor: context.noteSessions.store.getState().session.editor };
 });
 
 const getInsertedNodes = () => page.commands.flatMap(({ nodes }) => nodes);
@@ -32,7 +32,7 @@ it('inserts the readable images of a selection that has a damaged one', async ()
 });
 
 it.each([
-  ['the WebView process ended', () => context.openNote.closeEditorInstances()],
+  ['the WebView process ended', () => context.noteSessions.closeEditorInstances()],
   ['another note was opened', () => openInEditor(context, LAW_KEY, page)],
 ])('appends an image to its note when %s meanwhile', async (_description, interruptEditor) => {
   context.services.imagePicker.queueFiles([IMAGE_FILE]);

@@ -8,10 +8,10 @@ import type { ImagePickerResult, ImageSource } from '@/services/ImagePicker';
 
 import type { AppContext } from '../AppContext';
 import { appendToNote } from './applyNoteEdit';
-import type { EditorInstance } from './EditorInstance';
 import { readMarkdownFile } from './readMarkdownFile';
 import { importImage, importPdf } from '../assets/importAsset';
 import { pickAndImportImages } from '../assets/pickImages';
+import type { EditorInstance } from '../note-sessions/EditorInstance';
 
 /** The note and editor instance at the time the student asked to insert. */
 export interface InsertionTarget {

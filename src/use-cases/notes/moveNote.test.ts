@@ -46,7 +46,7 @@ it('keeps the moved note open', async () => {
 
   await moveNote(context, ECONOMICS_KEY, LAW_KEY);
 
-  expect(context.openNote.store.getState().session.noteKey).toEqual(LAW_KEY);
+  expect(context.noteSessions.store.getState().session.noteKey).toEqual(LAW_KEY);
 });
 
 describe('onto an existing note', () => {

@@ -3,21 +3,21 @@ import { moveLinkedTodos } from '@/database/todos';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
-import { assignNoteKey } from './mergeNotes';
+import { assignNoteKey } from '../note-storage/mergeNotes';
 
 /** Moves a note, appending it to any note at `targetKey`. If it is open, the pane follows it. */
 export function moveNote(
-  { database, services, openNote }: AppContext,
+  { database, services, noteSessions }: AppContext,
   sourceKey: NoteKey,
   targetKey: NoteKey,
 ): Promise<void> {
-  return openNote.runWithNotesUnloaded([sourceKey, targetKey], async () => {
+  return noteSessions.runWithNotesUnloaded([sourceKey, targetKey], async () => {
     await database.runTransaction(async (transaction) => {
       const note = await findNote(transaction, sourceKey);
       if (!note) return;
       await moveLinkedTodos(transaction, note, targetKey.moduleId);
       await assignNoteKey(transaction, note.id, targetKey, services.clock.getCurrentTime());
     });
-    openNote.redirectRequest(sourceKey, targetKey);
+    noteSessions.redirectRequest(sourceKey, targetKey);
   });
 }

@@ -41,7 +41,7 @@ it('adds no version for an autosave', async () => {
 it('adds a version on close', async () => {
   await openWithSavedText('Draft');
 
-  await context.openNote.close();
+  await context.noteSessions.close();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual(['Draft']);
 });
@@ -51,7 +51,7 @@ it('adds no version on close when the edits cancel out', async () => {
   const page = await openWithSavedText('Drafts');
   page.replaceText('Draft');
 
-  await context.openNote.close();
+  await context.noteSessions.close();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual(['Draft']);
 });
@@ -192,7 +192,7 @@ describe('an emptied note', () => {
   beforeEach(async () => {
     await saveNoteText(context, ECONOMICS_KEY, 'Draft');
     await openWithSavedText('');
-    await context.openNote.close();
+    await context.noteSessions.close();
   });
 
   it('keeps its history', async () => {

@@ -2,11 +2,11 @@ import { findListedNoteKey } from '@/database/findListedNoteKey';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
-import type { OpenNoteOptions } from './OpenNoteController';
+import type { OpenNoteOptions } from '../note-sessions/NoteSessionController';
 
 /** Opens a note that a to-do or a notification refers to. Either can outlive the note. */
 export async function openNoteById(
-  { database, openNote }: AppContext,
+  { database, noteSessions }: AppContext,
   noteId: string,
   options?: OpenNoteOptions,
 ): Promise<void> {
@@ -16,5 +16,5 @@ export async function openNoteById(
       userMessage: 'That note has been deleted.',
     });
   }
-  await openNote.open(noteKey, options);
+  await noteSessions.open(noteKey, options);
 }

@@ -2,16 +2,16 @@ import { getNoteById } from '@/database/notes';
 import { findNoteVersion } from '@/database/noteVersions';
 
 import type { AppContext } from '../AppContext';
-import { replaceNoteBody } from './saveNoteSnapshot';
-import { applyLinkedTodoStates } from '../todos/linkedTodos';
+import { applyLinkedTodoStates } from '../note-storage/linkedTodos';
+import { replaceNoteBody } from '../note-storage/saveWorkingCopy';
 
 /** Makes the version's body current, as a new version. Linked to-dos keep their present state. */
 export async function restoreNoteVersion(context: AppContext, versionId: number): Promise<void> {
-  const { database, openNote } = context;
+  const { database, noteSessions } = context;
   const version = await findNoteVersion(database, versionId);
   if (!version) throw new Error(`versionId ${versionId} matches no version`);
   const note = await getNoteById(database, version.noteId);
-  await openNote.runWithNotesUnloaded([note], async () => {
+  await noteSessions.runWithNotesUnloaded([note], async () => {
     await replaceNoteBody(
       context,
       note,

@@ -4,9 +4,9 @@ import type { NodeDeletion } from '@/domain/bridge/pageMessage';
 
 import type { AppContext } from '../AppContext';
 import { applyNoteEdit } from './applyNoteEdit';
-import type { EditorInstance } from './EditorInstance';
-import { getOrCreateNoteId } from './noteStorage';
 import { flushOpenNote } from './openNote';
+import type { EditorInstance } from '../note-sessions/EditorInstance';
+import { getOrCreateNoteId } from '../note-storage/noteStorage';
 
 /** Appends a deleted table, image or attachment to the note of its module and week, once. */
 export async function restoreUndoEntry(context: AppContext, entryId: string): Promise<void> {

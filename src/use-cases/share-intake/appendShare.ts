@@ -18,8 +18,8 @@ import { getShareDirectory } from './collectShare';
 import { convertEachItem } from './convertEachItem';
 import { runWithShareLock } from './runWithShareLock';
 import { importImage, importPdf } from '../assets/importAsset';
+import { getOrCreateNoteId } from '../note-storage/noteStorage';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
-import { getOrCreateNoteId } from '../notes/noteStorage';
 import { readMarkdownFile } from '../notes/readMarkdownFile';
 import { getOrCreateWeekForDate } from '../terms/ensureWeeks';
 

@@ -5,8 +5,8 @@ import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 import type { AppendedShare } from './appendShare';
+import { getOrCreateNoteId, writeNoteBody } from '../note-storage/noteStorage';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
-import { getOrCreateNoteId, writeNoteBody } from '../notes/noteStorage';
 
 export type ShareDestination = Omit<AppendedShare, 'nodes'>;
 
@@ -15,11 +15,11 @@ export function moveAppendedShare(
   { module, week, nodes }: AppendedShare,
   destination: ShareDestination,
 ): Promise<AppendedShare> {
-  const { database, services, openNote } = context;
+  const { database, services, noteSessions } = context;
   const sourceKey = { moduleId: module.id, weekId: week.id };
   const targetKey = { moduleId: destination.module.id, weekId: destination.week.id };
 
-  return openNote.runWithNotesUnloaded([sourceKey], () =>
+  return noteSessions.runWithNotesUnloaded([sourceKey], () =>
     database.runTransaction(async (transaction) => {
       const remainingBody = removeBlocks(await getNoteBody(transaction, sourceKey), nodes);
       if (!remainingBody) {

@@ -7,8 +7,8 @@ import type { LinkedNote } from '@/domain/share-link/noteLink';
 
 import type { AppContext } from '../AppContext';
 import { createModule } from '../modules/editModules';
+import { getOrCreateNoteId } from '../note-storage/noteStorage';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
-import { getOrCreateNoteId } from '../notes/noteStorage';
 
 /** Returns true if the note already has every block of `linkedNote`, as its sender's note does. */
 export async function hasLinkedNote(

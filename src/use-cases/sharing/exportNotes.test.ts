@@ -14,7 +14,7 @@ import {
 import { exportMarkdown } from './exportMarkdown';
 import { exportPdf } from './exportPdf';
 import { loadNoteExport } from './loadNoteExport';
-import { saveDrawingElements } from '../drawing/drawingStorage';
+import { saveDrawingElements } from '../note-storage/drawingStorage';
 import { saveNote } from '../notes/saveNote';
 
 const MODULE_SCOPE = { moduleId: 'economics' };

@@ -13,7 +13,7 @@ import {
 } from '@test/support/timetableFixtures';
 
 import { completeSetup } from './completeSetup';
-import { createDraftFromSnapshot, getCalendarChoices, readFileSnapshot } from './readTimetable';
+import { createDraftFromTimetable, getCalendarChoices, readFileTimetable } from './readTimetable';
 import { confirmTimetableOffer, importTimetableFile } from './syncTimetable';
 
 const LECTURES = { title: 'MATH101 Algebra Lecture', date: '20261005', count: 10, room: 'Room 2' };
@@ -34,9 +34,9 @@ function pickIcsFile({ services }, seriesList) {
 }
 
 async function createFileDraft(context, seriesList = [LECTURES]) {
-  return createDraftFromSnapshot(
+  return createDraftFromTimetable(
     context,
-    await readFileSnapshot(context, pickIcsFile(context, seriesList)),
+    await readFileTimetable(context, pickIcsFile(context, seriesList)),
   );
 }
 
@@ -66,13 +66,13 @@ describe('readFileSnapshot', () => {
   it('reads a file at the size limit', async () => {
     const file = { ...pickIcsFile(context, [LECTURES]), byteCount: MAX_ICS_BYTE_COUNT };
 
-    expect((await readFileSnapshot(context, file)).events).toHaveLength(10);
+    expect((await readFileTimetable(context, file)).events).toHaveLength(10);
   });
 
   it('refuses a file past the size limit', async () => {
     const file = { ...pickIcsFile(context, [LECTURES]), byteCount: MAX_ICS_BYTE_COUNT + 1 };
 
-    await expect(readFileSnapshot(context, file)).rejects.toMatchObject({
+    await expect(readFileTimetable(context, file)).rejects.toMatchObject({
       userMessage: expect.stringContaining('20 MB'),
     });
   });

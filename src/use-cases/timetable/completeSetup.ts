@@ -6,7 +6,7 @@ import type { SetupDraft } from '@/domain/setup/setupDraft';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
-import { applySnapshot } from './applySnapshot';
+import { applySourceTimetable } from './applySourceTimetable';
 import { storeSelection } from './storeSelection';
 
 /** Stores `draft` in one transaction. It does nothing once set-up is complete. */
@@ -21,7 +21,7 @@ export function completeSetup(
         userMessage: 'Tick a module or add a term first.',
       });
     }
-    const { snapshot } = draft;
+    const { sourceTimetable } = draft;
     await setCalendarProfile(transaction, draft.profile);
     await storeSelection(transaction, services.idGenerator, {
       modules: draft.modules,
@@ -30,11 +30,12 @@ export function completeSetup(
         ...draft.dismissedTerms.map((term) => ({ ...term, isSelected: false })),
       ],
     });
-    if (snapshot) {
-      await applySnapshot(transaction, services, snapshot);
-      await setConnectedCalendars(transaction, services.idGenerator, snapshot.calendars);
+    if (sourceTimetable) {
+      await applySourceTimetable(transaction, services, sourceTimetable);
+      await setConnectedCalendars(transaction, services.idGenerator, sourceTimetable.calendars);
     }
-    if (snapshot?.source === 'file') await setImportedAssessments(transaction, snapshot.detected);
+    if (sourceTimetable?.source === 'file')
+      await setImportedAssessments(transaction, sourceTimetable.detected);
     await updateSettings(transaction, { isSetupComplete: true });
   });
 }

@@ -21,7 +21,7 @@ describe('a repeated sync', () => {
 
     const state = await syncEvents(context, buildEconomicsEvents());
 
-    expect(state.snapshot.detected).toBe(previousState.snapshot.detected);
+    expect(state.sourceTimetable.detected).toBe(previousState.sourceTimetable.detected);
   });
 
   it('offers no module when a topic-first feed has only its last weeks', async () => {

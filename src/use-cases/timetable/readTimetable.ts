@@ -11,7 +11,7 @@ import {
 } from '@/domain/setup/calendarCandidates';
 import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { createSetupDraft, type SetupDraft } from '@/domain/setup/setupDraft';
-import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
+import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
 import {
   areEventListsEqual,
   type CalendarEvent,
@@ -28,7 +28,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
-import { getTimetableSync } from './timetableSyncState';
+import { getTimetableSync } from '../syncState';
 
 /** In each direction. It covers the whole current academic year on any day of it. */
 const READ_RANGE_MONTHS = 12;
@@ -38,8 +38,9 @@ async function getDetectedTimetable(
   context: AppContext,
   events: readonly CalendarEvent[],
 ): Promise<DetectedTimetable> {
-  const { snapshot } = getTimetableSync(context).store.getState();
-  if (snapshot && areEventListsEqual(snapshot.events, events)) return snapshot.detected;
+  const { sourceTimetable } = getTimetableSync(context).store.getState();
+  if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
+    return sourceTimetable.detected;
   const moduleIds = await getModuleIdsByMatchKey(context.database);
   return detectTimetable(events, new Set(moduleIds.keys()));
 }
@@ -58,10 +59,10 @@ export function readCalendarEvents(
   );
 }
 
-export async function readCalendarSnapshot(
+export async function readCalendarTimetable(
   context: AppContext,
   calendars: DeviceCalendar[],
-): Promise<TimetableSnapshot> {
+): Promise<SourceTimetable> {
   const events = await readCalendarEvents(context, calendars);
   return {
     source: 'calendar',
@@ -86,10 +87,10 @@ export async function readIcsFile(
   return parseIcsCalendar(await services.fileStorage.readText(file.path));
 }
 
-export async function readFileSnapshot(
+export async function readFileTimetable(
   context: AppContext,
   file: PickedFile,
-): Promise<TimetableSnapshot> {
+): Promise<SourceTimetable> {
   const { name, sourceHints, events } = await readIcsFile(context, file);
   return {
     source: 'file',
@@ -115,7 +116,7 @@ export async function getCalendarChoices(context: AppContext): Promise<CalendarC
   const calendars = hasAccess ? await services.calendar.listCalendars() : [];
   const scoredCalendars: CalendarCandidate[] = [];
   for (const calendar of calendars) {
-    const { detected } = await readCalendarSnapshot(context, [calendar]);
+    const { detected } = await readCalendarTimetable(context, [calendar]);
     scoredCalendars.push(scoreCalendar(calendar, detected.modules));
   }
   const candidates = rankCalendars(scoredCalendars);
@@ -127,11 +128,11 @@ export async function getCalendarChoices(context: AppContext): Promise<CalendarC
   return { hasAccess, candidates, defaultIds: connectedIds.length > 0 ? connectedIds : likelyIds };
 }
 
-export function createDraftFromSnapshot(
+export function createDraftFromTimetable(
   { services }: AppContext,
-  snapshot: TimetableSnapshot,
+  sourceTimetable: SourceTimetable,
 ): SetupDraft {
-  return createSetupDraft(snapshot, {
+  return createSetupDraft(sourceTimetable, {
     today: toCalendarDate(services.clock.getCurrentTime()),
     regionCode: services.deviceSettings.getRegionCode(),
   });
@@ -141,5 +142,5 @@ export async function createDraftFromCalendars(
   context: AppContext,
   calendars: DeviceCalendar[],
 ): Promise<SetupDraft> {
-  return createDraftFromSnapshot(context, await readCalendarSnapshot(context, calendars));
+  return createDraftFromTimetable(context, await readCalendarTimetable(context, calendars));
 }

@@ -286,7 +286,7 @@ describe('the calendar connection', () => {
   it('follows a renamed calendar', async () => {
     context.services.calendar.setCalendar({ ...TIMETABLE_CALENDAR, title: 'Uni' }, autumnEvents);
 
-    expect((await syncEvents(context)).snapshot.calendars).toMatchObject([{ title: 'Uni' }]);
+    expect((await syncEvents(context)).sourceTimetable.calendars).toMatchObject([{ title: 'Uni' }]);
   });
 
   it('matches the calendar by name and source after a restore', async () => {
@@ -294,6 +294,6 @@ describe('the calendar connection', () => {
     context.services.calendar.setCalendar({ ...TIMETABLE_CALENDAR, title: 'Football' }, []);
     context.services.calendar.setCalendar({ ...TIMETABLE_CALENDAR, id: 'new-id' }, autumnEvents);
 
-    expect((await syncEvents(context)).snapshot.calendars).toMatchObject([{ id: 'new-id' }]);
+    expect((await syncEvents(context)).sourceTimetable.calendars).toMatchObject([{ id: 'new-id' }]);
   });
 });

@@ -7,10 +7,10 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
-import { applySnapshot } from './applySnapshot';
-import { readCalendarSnapshot, readFileSnapshot } from './readTimetable';
+import { applySourceTimetable } from './applySourceTimetable';
+import { readCalendarTimetable, readFileTimetable } from './readTimetable';
 import { storeSelection } from './storeSelection';
-import { getTimetableSync, type TimetableSyncState } from './timetableSyncState';
+import { getTimetableSync, type TimetableSyncState } from '../syncState';
 
 async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
   const { database, services } = context;
@@ -26,12 +26,12 @@ async function syncConnectedCalendars(context: AppContext): Promise<Partial<Time
   if (calendars.length === 0) return { problem: 'calendarMissing' };
 
   const isComplete = calendars.length === connectedCalendars.length;
-  const snapshot = { ...(await readCalendarSnapshot(context, calendars)), isComplete };
+  const sourceTimetable = { ...(await readCalendarTimetable(context, calendars)), isComplete };
   const offer = await database.runTransaction((transaction) =>
-    applySnapshot(transaction, services, snapshot),
+    applySourceTimetable(transaction, services, sourceTimetable),
   );
   const problem = isComplete ? null : 'calendarMissing';
-  return { problem, snapshot, offer, lastSyncedAt: services.clock.getCurrentTime() };
+  return { problem, sourceTimetable, offer, lastSyncedAt: services.clock.getCurrentTime() };
 }
 
 /** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
@@ -71,15 +71,15 @@ export async function importTimetableFile(
   context: AppContext,
   file: PickedFile,
 ): Promise<TimetableOffer> {
-  const snapshot = await readFileSnapshot(context, file);
-  if (snapshot.detected.modules.length === 0) {
-    throw new UserFacingError(`file has ${snapshot.events.length} events and no classes`, {
+  const sourceTimetable = await readFileTimetable(context, file);
+  if (sourceTimetable.detected.modules.length === 0) {
+    throw new UserFacingError(`file has ${sourceTimetable.events.length} events and no classes`, {
       userMessage: 'There are no classes in that file. Nothing has changed.',
     });
   }
   return context.database.runTransaction(async (transaction) => {
-    await setImportedAssessments(transaction, snapshot.detected);
-    return applySnapshot(transaction, context.services, snapshot);
+    await setImportedAssessments(transaction, sourceTimetable.detected);
+    return applySourceTimetable(transaction, context.services, sourceTimetable);
   });
 }
 
@@ -88,11 +88,12 @@ export function confirmTimetableOffer(context: AppContext, offer: TimetableOffer
   const { database, services } = context;
   const { store, mutex } = getTimetableSync(context);
   return mutex.runExclusive(async () => {
-    const isFromCalendar = offer.snapshot.source === 'calendar';
-    const snapshot = (isFromCalendar && store.getState().snapshot) || offer.snapshot;
+    const isFromCalendar = offer.sourceTimetable.source === 'calendar';
+    const sourceTimetable =
+      (isFromCalendar && store.getState().sourceTimetable) || offer.sourceTimetable;
     const remainingOffer = await database.runTransaction(async (transaction) => {
       await storeSelection(transaction, services.idGenerator, offer);
-      return applySnapshot(transaction, services, snapshot);
+      return applySourceTimetable(transaction, services, sourceTimetable);
     });
     if (isFromCalendar) store.setState({ offer: remainingOffer });
   });

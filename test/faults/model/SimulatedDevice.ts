@@ -45,7 +45,7 @@ export class SimulatedDevice {
   }
 
   get session() {
-    return this.context.openNote.store.getState().session;
+    return this.context.noteSessions.store.getState().session;
   }
 
   /** Discards everything in memory without saving, then launches the app on the same files. */
@@ -58,7 +58,7 @@ export class SimulatedDevice {
     this.context = await launchApp({ ...services, appLifecycle: new FakeAppLifecycle() });
     await cleanUpRestoreFiles(this.context);
     this.mountPage();
-    this.context.openNote.store.subscribe(({ session }, { session: previousSession }) => {
+    this.context.noteSessions.store.subscribe(({ session }, { session: previousSession }) => {
       if (session === previousSession) return;
       previousSession?.editor.sendMessage({ type: 'close' });
       session?.attachEditor(this.page.postMessage, {});
@@ -66,11 +66,11 @@ export class SimulatedDevice {
   }
 
   mountPage() {
-    const { openNote } = this.context;
-    openNote.closeEditorInstances();
+    const { noteSessions } = this.context;
+    noteSessions.closeEditorInstances();
     this.isPageSuspended = false;
     this.page = new FakeEditorPage((message) =>
-      setTimeout(() => openNote.receivePageMessage(message), BRIDGE_LATENCY_MS),
+      setTimeout(() => noteSessions.receivePageMessage(message), BRIDGE_LATENCY_MS),
     );
     this.session?.attachEditor(this.page.postMessage, {});
   }

@@ -44,10 +44,10 @@ async function getVersionId({ database }, noteKey, body) {
 
 export const noteOperations = {
   async openNote(simulation) {
-    await simulation.context.openNote.open(await chooseNoteKey(simulation));
+    await simulation.context.noteSessions.open(await chooseNoteKey(simulation));
   },
 
-  closeNote: ({ context }) => context.openNote.close(),
+  closeNote: ({ context }) => context.noteSessions.close(),
 
   async moveNote(simulation) {
     const sourceKey = simulation.device.session?.noteKey ?? (await chooseNoteKey(simulation));

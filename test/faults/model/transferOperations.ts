@@ -42,7 +42,7 @@ export const transferOperations = {
       for (let index = 0; index < queryCount; index += 1) {
         await getDeviceState(context.database, PENDING_SHARES);
       }
-      await context.openNote.open(noteKey);
+      await context.noteSessions.open(noteKey);
     }
     const queryCount = simulation.chooseFrom([4, 5, 6, 7, 8, 9, 10]);
     await waitForAll([processShares(context), openNoteAfterQueries(queryCount)]);

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/ui/IconButton';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
-import type { DrawingSession } from '@/use-cases/drawing/DrawingSession';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
+import type { DrawingSession } from '@/use-cases/note-sessions/DrawingSession';
 
 function EditorHistoryButtons({ editor }: { editor: DrawingEditor }): ReactElement {
   const canUndo = useStore(editor.store, (state) => state.canUndo);

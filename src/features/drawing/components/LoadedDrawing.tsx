@@ -14,7 +14,7 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
 import { ToastClearance } from '@/ui/ToastClearance';
 import { useBackHandler } from '@/ui/useBackHandler';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { ScrollIndicator } from './ScrollIndicator';
 import type { DragState } from '../hooks/selectionDrag';

@@ -1,5 +1,5 @@
 import type { NoteKey } from '@/domain/notes/noteEdit';
-import type { DrawingEditor, Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor, Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import type { SelectionDrag } from './selectionDrag';
 import type { Viewport } from './useViewport';

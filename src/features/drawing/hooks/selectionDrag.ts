@@ -2,7 +2,7 @@ import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-nati
 
 import { getScreenPoint, inflateRect, type Rect } from '@/domain/drawing/geometry';
 import { IDENTITY_TRANSFORM, type Transform, transformRect } from '@/domain/drawing/transforms';
-import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import type { Viewport } from './useViewport';
 

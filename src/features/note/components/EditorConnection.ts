@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 
 import { useNoteAppearance } from '@/hooks/useNoteAppearance';
 import { ANIMATION_DURATION_MS } from '@/theme/layout';
-import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
-import type { NoteSession } from '@/use-cases/notes/NoteSession';
+import type { EditorInstance } from '@/use-cases/note-sessions/EditorInstance';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { usePane, usePaneState } from '../hooks/PaneContext';
 import { reducePageMessage } from '../hooks/paneState';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
 import type { NoteSide } from '@/domain/notes/note';
 import { useBackHandler } from '@/ui/useBackHandler';
-import type { NoteSession } from '@/use-cases/notes/NoteSession';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { EditorConnection } from './EditorConnection';
 import { EmptyNoteSuggestions } from './EmptyNoteSuggestions';

@@ -5,7 +5,7 @@ import type { NoteSide } from '@/domain/notes/note';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { ThemeContext, useTheme } from '@/ui/ThemeContext';
-import type { NoteSession } from '@/use-cases/notes/NoteSession';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { usePane } from '../hooks/PaneContext';
 import { useNoteSummary } from '../hooks/useNoteDetails';

@@ -29,7 +29,7 @@ export function NoteTopBar({
 }: NoteTopBarProps & NoteSideProps): ReactElement {
   const { session, side } = sideProps;
   const { noteKey, hideKeyboard, openSheet } = usePane();
-  const { openNote } = useAppContext();
+  const { noteSessions } = useAppContext();
   const { navigateTo } = useAppNavigation();
   const { isPlus } = useEntitlement();
   const isDrawing = isPlus && side === 'drawing';
@@ -38,7 +38,7 @@ export function NoteTopBar({
 
   function openHistory(): void {
     hideKeyboard();
-    void openNote.store.getState().session?.flush({ shouldAddVersion: true });
+    void noteSessions.store.getState().session?.flush({ shouldAddVersion: true });
     navigateTo('History', noteKey);
   }
 
@@ -55,7 +55,7 @@ export function NoteTopBar({
           <IconButton
             icon={ChevronLeftIcon}
             accessibilityLabel="Back"
-            onPress={() => void openNote.close()}
+            onPress={() => void noteSessions.close()}
           />
         )}
       </View>

@@ -7,7 +7,7 @@ import { describeErrorCause } from '@/domain/describeErrorCause';
 import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { screenStyles } from '@/ui/Screen';
-import type { NoteSession } from '@/use-cases/notes/NoteSession';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 export function SaveFailureBanner({ session }: { session: NoteSession }): ReactElement | null {
   const textError = useStore(session.saveQueue.store, ({ saveError }) => saveError);

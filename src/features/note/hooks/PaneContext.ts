@@ -5,8 +5,11 @@ import type { AppMessageBody } from '@/domain/bridge/appMessage';
 import type { EditorCommand } from '@/domain/bridge/editorCommand';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { createRequiredContext } from '@/services/createRequiredContext';
-import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
-import type { OpenNoteController, OpenNoteRequest } from '@/use-cases/notes/OpenNoteController';
+import type { EditorInstance } from '@/use-cases/note-sessions/EditorInstance';
+import type {
+  NoteSessionController,
+  OpenNoteRequest,
+} from '@/use-cases/note-sessions/NoteSessionController';
 
 import {
   createPaneStore,
@@ -33,7 +36,7 @@ export interface Pane {
 }
 
 export function createPane(
-  controller: OpenNoteController,
+  controller: NoteSessionController,
   request: OpenNoteRequest,
   requestPageFocus: () => void,
 ): Pane {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { INITIAL_SELECTION_STATE, type SelectionState } from '@/domain/bridge/editorCommand';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
-import type { OpenNoteOptions } from '@/use-cases/notes/OpenNoteController';
+import type { OpenNoteOptions } from '@/use-cases/note-sessions/NoteSessionController';
 
 /** Decides which bar sits above the keyboard. */
 export type PaneMode = 'edit' | 'find' | 'math' | 'selfTest';

@@ -4,7 +4,7 @@ import type { NodeDeletion } from '@/domain/bridge/pageMessage';
 import { describeDeletedNodes } from '@/domain/notes/describeDeletedNodes';
 import { useAction } from '@/hooks/useAction';
 import { showUndoToast } from '@/ui/showToast';
-import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
+import type { EditorInstance } from '@/use-cases/note-sessions/EditorInstance';
 import { undoNodeDeletions } from '@/use-cases/notes/restoreUndoEntry';
 
 interface DeletionToast {

@@ -46,7 +46,7 @@ export function useEditorPage(): EditorPage {
     (json: string) => {
       const message: PageMessage = JSON.parse(json);
       if (message.type === 'ready') {
-        context.openNote.closeEditorInstances();
+        context.noteSessions.closeEditorInstances();
         setStatus((status) => ({ ...status, loadCount: status.loadCount + 1 }));
       } else if (message.type === 'resourceRequested') {
         const { editorInstanceId } = message;
@@ -54,14 +54,14 @@ export function useEditorPage(): EditorPage {
           .then((resource) => postMessage({ type: 'resource', resource, editorInstanceId }))
           .catch((error: unknown) => context.services.diagnostics.reportError(error));
       } else {
-        context.openNote.receivePageMessage(message);
+        context.noteSessions.receivePageMessage(message);
       }
     },
     [context, postMessage],
   );
 
   function onProcessTerminated(): void {
-    context.openNote.closeEditorInstances();
+    context.noteSessions.closeEditorInstances();
     setStatus({ mountKey: mountKey + 1, loadCount: 0 });
   }
 

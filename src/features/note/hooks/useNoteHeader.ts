@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import type { NoteHeader } from '@/domain/bridge/appMessage';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
-import type { SaveStatus } from '@/use-cases/notes/NoteSaveQueue';
-import type { NoteSession } from '@/use-cases/notes/NoteSession';
+import type { SaveStatus } from '@/use-cases/note-sessions/NoteSaveQueue';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import type { NoteDetails } from './useNoteDetails';
 

@@ -3,7 +3,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showErrorToast } from '@/ui/showToast';
-import type { EditorInstance } from '@/use-cases/notes/EditorInstance';
+import type { EditorInstance } from '@/use-cases/note-sessions/EditorInstance';
 
 import { usePane } from './PaneContext';
 import { useContentOpener } from './useContentOpener';

@@ -8,7 +8,10 @@ import { showToast } from '@/ui/showToast';
 
 /** Shows a toast for as long as a closed note has changes that could not be saved. */
 export function useUnsavedNoteToast(): void {
-  const unsavedNoteKey = useStore(useAppContext().openNote.store, (state) => state.unsavedNoteKey);
+  const unsavedNoteKey = useStore(
+    useAppContext().noteSessions.store,
+    (state) => state.unsavedNoteKey,
+  );
   const { openNote } = useNoteNavigation();
 
   useEffect(() => {

@@ -24,7 +24,7 @@ const getSessionStore = createContextState(() =>
 export function useRevisionSession(): RevisionSession | null {
   const context = useAppContext();
   const { session } = useStore(getSessionStore(context));
-  const requestId = useStore(context.openNote.store, ({ request }) => request?.id);
+  const requestId = useStore(context.noteSessions.store, ({ request }) => request?.id);
   return session && session.requestId === requestId ? session : null;
 }
 
@@ -36,7 +36,7 @@ export function useStartRevision(): (exam: Exam, topic: Topic) => void {
   return (exam, topic) => {
     const noteKey = { moduleId: topic.module.id, weekId: topic.week.id };
     openNote(noteKey, { isSelfTest: topic.hasBody, headingText: topic.heading ?? undefined });
-    const { request } = context.openNote.store.getState();
+    const { request } = context.noteSessions.store.getState();
     const startedAt = context.services.clock.getCurrentTime();
     const method = getRevisionMethod(exam.format, countDaysToExam(exam, startedAt));
     getSessionStore(context).setState({

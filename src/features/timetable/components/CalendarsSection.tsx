@@ -14,8 +14,8 @@ import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { getTimetableSync } from '@/use-cases/syncState';
 import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
-import { getTimetableSync } from '@/use-cases/timetable/timetableSyncState';
 
 export function CalendarsSection({
   calendars,

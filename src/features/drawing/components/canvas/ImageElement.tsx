@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { PlacedImage } from '@/domain/drawing/drawingElement';
 import { DEFAULT_PALETTES } from '@/theme/colors';
-import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { DragGroup } from './DragGroup';
 import type { SelectionDrag } from '../../hooks/selectionDrag';

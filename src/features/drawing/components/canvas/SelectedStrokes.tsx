@@ -8,7 +8,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { isStroke, type PlacedImage } from '@/domain/drawing/drawingElement';
 import type { ColorScheme } from '@/theme/colors';
-import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { drawStrokes } from './drawStrokes';
 

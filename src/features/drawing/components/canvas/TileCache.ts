@@ -5,7 +5,7 @@ import { type DrawingElement, isImage, isStroke } from '@/domain/drawing/drawing
 import { areRectsOverlapping, type Rect } from '@/domain/drawing/geometry';
 import { listTileRects, TILE_PIXEL_SIZE, type TileRange } from '@/domain/drawing/tiles';
 import type { ColorScheme } from '@/theme/colors';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { drawStrokes, type SkiaLibrary } from './drawStrokes';
 

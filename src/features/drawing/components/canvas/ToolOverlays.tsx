@@ -5,7 +5,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { getScreenPoint, type Point } from '@/domain/drawing/geometry';
 import type { Palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
-import type { Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { type SelectionDrag, useSelectionFrame } from '../../hooks/selectionDrag';
 import type { Viewport } from '../../hooks/useViewport';

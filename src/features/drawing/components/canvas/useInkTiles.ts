@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { TileRange } from '@/domain/drawing/tiles';
 import { useTheme } from '@/ui/ThemeContext';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { type Tile, TileCache } from './TileCache';
 

@@ -13,8 +13,8 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useBackHandler } from '@/ui/useBackHandler';
-import type { Selection } from '@/use-cases/drawing/DrawingEditor';
 import { undoSelectionDeletion } from '@/use-cases/drawing/restoreSelection';
+import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { FloatingPanel } from './FloatingPanel';
 import { InkColorPicker } from './InkColorPicker';

@@ -3,7 +3,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point, Segment } from '@/domain/drawing/geometry';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import type { ToolHandlers } from './ToolHandlers';
 

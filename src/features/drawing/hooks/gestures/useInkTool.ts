@@ -10,7 +10,7 @@ import type { Ink } from '@/domain/drawing/ink';
 import { adjustShape, getShapePoints, type Shape } from '@/domain/drawing/shape';
 import { smoothPoint } from '@/domain/drawing/strokeOutline';
 import { useServices } from '@/services/ServicesContext';
-import type { DrawingEditor } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { addInkSegment } from './inkPreviewPath';
 import type { ToolHandlers } from './ToolHandlers';

@@ -10,7 +10,7 @@ import {
 } from '@/domain/drawing/geometry';
 import { getMoveTransform, getResizeTransform, type Transform } from '@/domain/drawing/transforms';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import type { DrawingEditor, Selection } from '@/use-cases/drawing/DrawingEditor';
+import type { DrawingEditor, Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
 import type { ToolHandlers } from './ToolHandlers';
 import { getDragTransform, SELECTION_PADDING, type SelectionDrag } from '../selectionDrag';

@@ -1,8 +1,8 @@
 import { FakeDiagnosticsService } from '@dev/fakes/FakeDiagnosticsService';
 import { createTestServices } from '@test/support/createTestContext';
 
-import { setDiagnosticsPreference } from './diagnosticsPreference';
 import { launchWithDiagnostics } from './launchWithDiagnostics';
+import { setDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
 
 const OPEN_ERROR = new Error('disk I/O error');
 

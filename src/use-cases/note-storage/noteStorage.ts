@@ -10,7 +10,7 @@ import type { NoteDocument } from '@/domain/document/noteDocument';
 import { applyEditToBody, type NoteKey } from '@/domain/notes/noteEdit';
 
 import type { AppContext } from '../AppContext';
-import { syncLinkedTodos } from '../todos/linkedTodos';
+import { syncLinkedTodos } from './linkedTodos';
 
 /** The part of the context that the open note itself depends on. */
 export type StorageContext = Pick<AppContext, 'database' | 'services'>;

@@ -2,10 +2,10 @@ import { getDeviceState } from '@/database/deviceState';
 import { createAssetNode } from '@/domain/notes/asset';
 
 import type { AppContext } from '../AppContext';
-import { LATEST_IMAGE_DESTINATION, type ImageDestination } from './imageDestination';
-import { importImages } from './pickImages';
+import { appendToNote } from './applyNoteEdit';
+import { LATEST_IMAGE_DESTINATION, type ImageDestination } from '../assets/imageDestination';
+import { importImages } from '../assets/pickImages';
 import { appendImageToDrawing } from '../drawing/appendImageToDrawing';
-import { appendToNote } from '../notes/applyNoteEdit';
 
 export interface ImageRecovery extends ImageDestination {
   imageCount: number;

@@ -9,14 +9,14 @@ import { runBackupOperation } from '../backup/runBackupOperation';
 export function deleteUnreferencedAssets({
   database,
   services,
-  openNote,
+  noteSessions,
 }: AppContext): Promise<void> {
   // A new asset has no reference until the note that shows it is saved.
   const createdBefore = subDays(services.clock.getCurrentTime(), 1);
   // A running restore keeps an existing file instead of copying it, and adds its reference last.
   return runBackupOperation(() =>
     database.runTransaction(async (transaction) => {
-      const retainedIds = openNote.listAssetIds();
+      const retainedIds = noteSessions.listAssetIds();
       // A failed file deletion rolls the rows back, so the next run retries it.
       for (const path of await deleteUnreferencedAssetRows(
         transaction,

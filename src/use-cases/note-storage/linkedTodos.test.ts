@@ -7,11 +7,11 @@ import {
   STATISTICS_NOTE_KEY,
 } from '@test/support/createTodoTestContext';
 
-import { addTodo } from './editTodos';
 import { applyLinkedTodoStates } from './linkedTodos';
-import { setTodoCompleted } from './setTodoCompleted';
 import { moveNote } from '../notes/moveNote';
 import { saveNote } from '../notes/saveNote';
+import { addTodo } from '../todos/editTodos';
+import { setTodoCompleted } from '../todos/setTodoCompleted';
 
 const PARAGRAPH = { type: 'paragraph', content: [{ type: 'text', text: 'Read chapter 6' }] };
 

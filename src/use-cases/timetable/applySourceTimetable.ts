@@ -12,8 +12,8 @@ import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
 import { type ModuleClass, toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
+import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
 import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
-import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
 import { deriveTerms } from '@/domain/terms/deriveTerms';
 import type { TermClass } from '@/domain/terms/observeTermDates';
 import { refreshTerms } from '@/domain/terms/refreshTerms';
@@ -74,12 +74,12 @@ function getSyncStart(
  * Applies what needs no confirmation: the classes of known modules and the later weeks of known
  * terms. Returns the rest as an offer. It writes nothing if nothing changed.
  */
-export async function applySnapshot(
+export async function applySourceTimetable(
   transaction: QueryExecutor,
   { clock, idGenerator }: DeviceServices,
-  snapshot: TimetableSnapshot,
+  sourceTimetable: SourceTimetable,
 ): Promise<TimetableOffer> {
-  const { source, isComplete, detected } = snapshot;
+  const { source, isComplete, detected } = sourceTimetable;
   const now = clock.getCurrentTime();
   const today = toCalendarDate(now);
   const modules = await listModules(transaction);
@@ -118,7 +118,7 @@ export async function applySnapshot(
   }
 
   return createTimetableOffer({
-    snapshot,
+    sourceTimetable,
     knownMatchKeys: new Set(moduleIds.keys()),
     existingModules: modules,
     existingClasses: toTermClasses(classes, modules),

@@ -7,7 +7,7 @@ import { isSameNoteKey } from '@/domain/notes/note';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { NoteSession } from './NoteSession';
-import type { StorageContext } from './noteStorage';
+import type { StorageContext } from '../note-storage/noteStorage';
 
 export interface OpenNoteOptions {
   /** Opens the keyboard with the caret at the end. */
@@ -39,7 +39,7 @@ interface OpenNoteState {
  * Owns the open note's session, and the sessions of closed notes until they are idle. A note has at
  * most one session, so reopening it continues from its unsaved text.
  */
-export class OpenNoteController {
+export class NoteSessionController {
   readonly store = createStore<OpenNoteState>(() => ({
     request: null,
     session: null,

@@ -1,9 +1,9 @@
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
-import { hasDiagnosticsMarker } from './diagnosticsMarker';
-import { applyDiagnosticsPreference } from './diagnosticsPreference';
-import { launchApp } from '../launch/launchApp';
+import { launchApp } from './launchApp';
+import { hasDiagnosticsMarker } from '../diagnostics/diagnosticsMarker';
+import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
 
 /** Launches the app and starts error reporting before the first screen, also if the launch fails. */
 export async function launchWithDiagnostics(services: DeviceServices): Promise<AppContext> {

@@ -8,7 +8,7 @@ import { findNote, removeNoteIfEmpty, updateNote } from '@/database/notes';
 import type { DrawingElement } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
-import { getOrCreateNoteId, type StorageContext } from '../notes/noteStorage';
+import { getOrCreateNoteId, type StorageContext } from './noteStorage';
 
 export interface SelectionDeletion {
   id: string;

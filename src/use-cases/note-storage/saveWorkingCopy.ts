@@ -18,7 +18,7 @@ export interface UndoEntryChange {
   node: DocumentNode | null;
 }
 
-interface NoteSnapshot {
+interface SaveRequest {
   noteKey: NoteKey;
   body: NoteDocument;
   /** The latest outside edit that `body` contains, or 0. */
@@ -31,22 +31,22 @@ interface NoteSnapshot {
 }
 
 /** Writes the editor's copy of a note in one transaction, with the outside edits that it lacks. */
-export function saveNoteSnapshot(context: StorageContext, snapshot: NoteSnapshot): Promise<void> {
-  const { noteKey, lastAppliedEditId, earlierVersionBody } = snapshot;
+export function saveWorkingCopy(context: StorageContext, request: SaveRequest): Promise<void> {
+  const { noteKey, lastAppliedEditId, earlierVersionBody } = request;
   const now = context.services.clock.getCurrentTime();
 
   return context.database.runTransaction(async (transaction) => {
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);
     await deletePendingNoteEdits(transaction, noteId, lastAppliedEditId);
     const pendingEdits = await listPendingNoteEdits(transaction, noteKey);
-    const body = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, snapshot.body);
+    const body = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, request.body);
 
-    if (snapshot.shouldVersionStoredBody) await addStoredBodyVersion(transaction, noteId);
+    if (request.shouldVersionStoredBody) await addStoredBodyVersion(transaction, noteId);
     if (earlierVersionBody) await addNoteVersion(transaction, noteId, earlierVersionBody, now);
     await writeNoteBody(transaction, noteId, body, now);
-    if (snapshot.shouldVersionNewBody) await addNoteVersion(transaction, noteId, body, now);
+    if (request.shouldVersionNewBody) await addNoteVersion(transaction, noteId, body, now);
 
-    for (const { entryId, node } of snapshot.undoEntryChanges) {
+    for (const { entryId, node } of request.undoEntryChanges) {
       await deleteUndoEntries(transaction, [entryId]);
       if (node) await insertUndoEntry(transaction, { id: entryId, noteId, node, deletedAt: now });
     }
@@ -60,7 +60,7 @@ export function replaceNoteBody(
   noteKey: NoteKey,
   body: NoteDocument,
 ): Promise<void> {
-  return saveNoteSnapshot(context, {
+  return saveWorkingCopy(context, {
     noteKey,
     body,
     // `body` supersedes every earlier outside edit.

@@ -10,7 +10,7 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { closeOpenNote, flushOpenNote } from './openNote';
+import { closeOpenNote, flushOpenNote } from '../notes/openNote';
 
 let context;
 let page;
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-const getOpenNoteState = () => context.openNote.store.getState();
+const getOpenNoteState = () => context.noteSessions.store.getState();
 const getSaveStatus = () => getOpenNoteState().session.saveQueue.store.getState().saveStatus;
 const failWrites = () =>
   context.services.sqlDriver.failures.inject('write', { failureCount: Infinity });
@@ -88,7 +88,7 @@ describe('going back at once', () => {
     page.typeParagraph('Elasticity');
     page.suspend();
 
-    context.openNote.close();
+    context.noteSessions.close();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Elasticity');
@@ -97,7 +97,7 @@ describe('going back at once', () => {
   it('saves a change that arrives long after the close', async () => {
     page.suspend();
     page.typeParagraph('In transit');
-    context.openNote.close();
+    context.noteSessions.close();
     await jest.advanceTimersByTimeAsync(60_000);
 
     page.resume();
@@ -109,7 +109,7 @@ describe('going back at once', () => {
   it('reopens the note with a change that was in transit', async () => {
     page.suspend();
     page.typeParagraph('In transit');
-    context.openNote.close();
+    context.noteSessions.close();
     const reopening = openInEditor(context, ECONOMICS_KEY, page);
     await jest.advanceTimersByTimeAsync(100);
 
@@ -124,7 +124,7 @@ describe('switching note', () => {
   beforeEach(async () => {
     page.suspend();
     page.typeParagraph('Late economics');
-    context.openNote.open(LAW_KEY);
+    context.noteSessions.open(LAW_KEY);
     await jest.advanceTimersByTimeAsync(0);
     attachEditorPage(context, page);
     page.resume();
@@ -141,7 +141,7 @@ describe('switching note', () => {
   });
 
   it('releases the previous note from memory', () => {
-    expect(context.openNote.hasSession(ECONOMICS_KEY)).toBe(false);
+    expect(context.noteSessions.hasSession(ECONOMICS_KEY)).toBe(false);
   });
 });
 
@@ -172,7 +172,7 @@ describe('a terminated WebView process', () => {
   it('reopens the page with the unsaved text', () => {
     page.typeParagraph('Unsaved');
 
-    context.openNote.closeEditorInstances();
+    context.noteSessions.closeEditorInstances();
 
     expect(attachEditorPage(context).text).toBe('Unsaved');
   });
@@ -209,7 +209,7 @@ describe('a failed write', () => {
   });
 
   it('is reported after the note is closed', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
 
     expect(getOpenNoteState().unsavedNoteKey).toEqual(ECONOMICS_KEY);
   });
@@ -256,7 +256,7 @@ describe('a failed read', () => {
     await saveNoteText(context, LAW_KEY, 'Offer');
     context.services.sqlDriver.failures.inject('statement');
 
-    await context.openNote.open(LAW_KEY);
+    await context.noteSessions.open(LAW_KEY);
 
     expect(getOpenNoteState()).toMatchObject({ session: null, hasLoadFailed: true });
   });

@@ -4,10 +4,14 @@ import { createStore } from 'zustand/vanilla';
 import { type DrawingChange, type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
+import { AutosaveTimer } from './AutosaveTimer';
 import { DrawingEditor } from './DrawingEditor';
-import { loadDrawingElements, saveDrawingElements, type SelectionDeletion } from './drawingStorage';
-import { AutosaveTimer } from '../notes/AutosaveTimer';
-import type { StorageContext } from '../notes/noteStorage';
+import {
+  loadDrawingElements,
+  saveDrawingElements,
+  type SelectionDeletion,
+} from '../note-storage/drawingStorage';
+import type { StorageContext } from '../note-storage/noteStorage';
 
 interface DrawingSessionState {
   /** Null until `load` succeeds, so that opening a note's text reads no stroke. */

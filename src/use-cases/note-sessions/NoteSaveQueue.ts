@@ -10,8 +10,8 @@ import {
 } from '@/domain/notes/noteVersion';
 
 import { AutosaveTimer } from './AutosaveTimer';
-import type { StorageContext } from './noteStorage';
-import { saveNoteSnapshot, type UndoEntryChange } from './saveNoteSnapshot';
+import type { StorageContext } from '../note-storage/noteStorage';
+import { saveWorkingCopy, type UndoEntryChange } from '../note-storage/saveWorkingCopy';
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
@@ -114,7 +114,7 @@ export class NoteSaveQueue {
     const shouldVersionNewBody =
       this.isVersionRequested || unversionedDurationMs >= VERSION_INTERVAL_MS;
 
-    await saveNoteSnapshot(this.context, {
+    await saveWorkingCopy(this.context, {
       ...workingCopy,
       noteKey,
       undoEntryChanges,

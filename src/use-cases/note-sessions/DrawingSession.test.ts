@@ -13,9 +13,9 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { loadDrawingElements, saveDrawingElements } from './drawingStorage';
-import { restoreSelection, undoSelectionDeletion } from './restoreSelection';
 import { listDeletedItems, purgeExpiredItems } from '../deleted-items/deletedItems';
+import { restoreSelection, undoSelectionDeletion } from '../drawing/restoreSelection';
+import { loadDrawingElements, saveDrawingElements } from '../note-storage/drawingStorage';
 import { deleteNote, restoreNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
 import { flushOpenNote } from '../notes/openNote';
@@ -28,8 +28,8 @@ let session;
 let editor;
 
 async function openDrawing() {
-  await context.openNote.open(ECONOMICS_KEY);
-  session = context.openNote.store.getState().session.drawing;
+  await context.noteSessions.open(ECONOMICS_KEY);
+  session = context.noteSessions.store.getState().session.drawing;
   await session.load();
   editor = session.store.getState().editor;
 }
@@ -58,7 +58,7 @@ it('stores a stroke without a delay', async () => {
 it('lists a note that has only a stroke after it closes', async () => {
   await drawStroke();
 
-  await context.openNote.close();
+  await context.noteSessions.close();
 
   expect(await listWeekNotes(context.database, 'week-4')).toMatchObject([{ hasDrawing: true }]);
 });
@@ -115,7 +115,7 @@ describe('a deleted selection', () => {
   });
 
   it('is listed after its otherwise empty note closes', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
 
     expect(await listDeletedItems(context)).toMatchObject([ECONOMICS_KEY]);
   });
@@ -144,7 +144,7 @@ describe('a deleted selection', () => {
   });
 
   it('is undone at its position after the note closes', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
 
     await undoSelectionDeletion(context, editor, deletionId);
 
@@ -170,7 +170,7 @@ describe('a deleted selection', () => {
   it('keeps the file of its image', async () => {
     editor.addImage(await importTestImage(context), PAGE);
     editor.deleteSelection();
-    await context.openNote.close();
+    await context.noteSessions.close();
     context.services.clock.advanceTime(48 * 60 * 60 * 1000);
 
     await purgeExpiredItems(context);
@@ -190,13 +190,13 @@ describe('after a failed write', () => {
   });
 
   it('reports the note as unsaved after it closes', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
 
-    expect(context.openNote.store.getState().unsavedNoteKey).toEqual(ECONOMICS_KEY);
+    expect(context.noteSessions.store.getState().unsavedNoteKey).toEqual(ECONOMICS_KEY);
   });
 
   it('shows the stroke when the note reopens', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
 
     await openDrawing();
 
@@ -204,7 +204,7 @@ describe('after a failed write', () => {
   });
 
   it('retries after the note closes', async () => {
-    await context.openNote.close();
+    await context.noteSessions.close();
     context.services.sqlDriver.failures.clear();
 
     await jest.advanceTimersByTimeAsync(5000);

@@ -8,9 +8,9 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { pickAndImportImages } from './pickImages';
 import { recoverImages } from './recoverImages';
-import { loadDrawingElements, saveDrawingElements } from '../drawing/drawingStorage';
+import { pickAndImportImages } from '../assets/pickImages';
+import { loadDrawingElements, saveDrawingElements } from '../note-storage/drawingStorage';
 
 const IMAGE_FILE = { fileName: 'board.jpg', content: 'pixels' };
 

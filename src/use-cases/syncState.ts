@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
-import type { TimetableSnapshot } from '@/domain/setup/timetableSnapshot';
 
-import { createContextState } from '../createContextState';
+import { createContextState } from './createContextState';
 
 export type SyncProblem = 'accessRevoked' | 'calendarMissing' | 'readFailed';
 
@@ -14,7 +14,7 @@ export interface TimetableSyncState {
   /** Null until the first sync of this launch. It is not stored, so that an idle sync writes nothing. */
   lastSyncedAt: Date | null;
   /** The connected calendars' events and detection result, replaced by each successful sync. */
-  snapshot: TimetableSnapshot | null;
+  sourceTimetable: SourceTimetable | null;
   offer: TimetableOffer | null;
 }
 
@@ -29,7 +29,7 @@ function createTimetableSync(): TimetableSync {
     isSyncing: false,
     problem: null,
     lastSyncedAt: null,
-    snapshot: null,
+    sourceTimetable: null,
     offer: null,
   }));
   return { store, mutex: new Mutex() };

@@ -7,10 +7,10 @@ import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
 import { UserFacingError } from '@/domain/UserFacingError';
 
+import { DrawingSession } from './DrawingSession';
 import { EditorInstance } from './EditorInstance';
 import { NoteSaveQueue } from './NoteSaveQueue';
-import type { StorageContext } from './noteStorage';
-import { DrawingSession } from '../drawing/DrawingSession';
+import type { StorageContext } from '../note-storage/noteStorage';
 
 /** A note held in memory. It outlives its editor instances, so a terminated page loses nothing. */
 export class NoteSession {

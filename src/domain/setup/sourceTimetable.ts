@@ -3,7 +3,7 @@ import type { CalendarEvent, DeviceCalendar } from '../timetable/calendarEvent';
 import type { DetectedTimetable } from '../timetable/detectedTimetable';
 
 /** The result of reading device calendars or an `.ics` file once. */
-export interface TimetableSnapshot {
+export interface SourceTimetable {
   source: ClassSource;
   /** Empty for a file. */
   calendars: DeviceCalendar[];
