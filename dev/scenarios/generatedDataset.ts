@@ -21,12 +21,6 @@ import { CURRENT_WEEK_DATE, findNoteKey, seedTimetable } from './midTerm';
 import type { ScenarioContext } from './scenario';
 import { seedTodos } from './seedTodos';
 
-/** Each appears in one note in a hundred, and no two in the same note. */
-export const RARE_WORDS =
-  'zeugma hubris quasar osmosis bailment syllogism isotope fresco ganglion yeoman'.split(' ');
-/** Each starts words in every note. */
-export const COMMON_PREFIXES = 'con pre ta mi lo ver sta in de ra'.split(' ');
-
 const SYLLABLES = 'con pre ta mi lo ver sta in de ra tion ment al ex po li ne us'.split(' ');
 const VOCABULARY_SIZE = 20_000;
 const PAST_WEEK_COUNT = 200;
@@ -49,7 +43,6 @@ function generateBody(noteIndex: number): NoteDocument {
   const paragraphs = Array.from({ length: 20 }, () =>
     Array.from({ length: 50 }, generateWord).join(' '),
   );
-  if (noteIndex % 10 === 0) paragraphs[10] += ` ${RARE_WORDS[(noteIndex % 100) / 10]}`;
   return createDocument(paragraphs.map((text) => createParagraph(text)));
 }
 
