@@ -22,7 +22,7 @@ export function buildIncompressibleText(byteCount) {
   return createHash('shake256', { outputLength: byteCount }).digest('hex');
 }
 
-/** Follows docs/link-format.md without the size limits. */
+/** Follows docs/formats.md without the size limits. */
 export function encodeWithoutLimits(text) {
   const data = Buffer.from(deflateSync(strToU8(text))).toString('base64url');
   return `1.${data}.${(computeCrc32(data) >>> 0).toString(16).padStart(8, '0')}`;
