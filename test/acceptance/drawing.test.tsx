@@ -26,7 +26,7 @@ async function renderAndOpenDrawing(seedState) {
 }
 
 async function layOutCanvas() {
-  const container = await screen.findByTestId('drawingPad');
+  const container = await screen.findByTestId('drawingView');
   fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   return screen.findByRole('img', { name: /^Drawing/ }, { timeout: 60_000 });
 }

@@ -37,7 +37,7 @@ export function ImagePickerSheet({
 }: ImagePickerSheetProps): ReactElement | null {
   const modules = useModules();
   const allImages = useDatabaseQuery({
-    key: ['notePictures'],
+    key: ['noteImages'],
     tables: NOTE_IMAGE_TABLES,
     read: ({ database }) => listNoteImages(database),
   });

@@ -20,7 +20,7 @@ export function DrawingView({ session }: { session: DrawingSession }): ReactElem
 
   return (
     <View
-      testID="drawingPad"
+      testID="drawingView"
       style={styles.container}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >

@@ -13,7 +13,7 @@ export type PanelName = 'insert' | 'text' | 'highlight' | 'chart' | 'row' | 'col
 export type FontScope = 'selection' | 'note';
 
 export type PaneSheet =
-  | { name: 'menu' | 'link' | 'move' | 'share' | 'template' | 'reusePicture' }
+  | { name: 'menu' | 'link' | 'move' | 'share' | 'template' | 'reuseImage' }
   | { name: 'font'; initialScope: FontScope }
   | { name: 'todo'; todoId: string | null };
 

@@ -7,7 +7,7 @@ import { findAssetWithFile } from '@/use-cases/assets/loadImageSource';
 export function useImageUris(images: readonly PlacedImage[]): Map<string, string> | undefined {
   const assetIds = images.map(({ assetId }) => assetId);
   return useDatabaseQuery({
-    key: ['drawingPictureUris', assetIds],
+    key: ['drawingImageUris', assetIds],
     tables: [assets],
     shouldKeepPreviousData: true,
     read: async (context) => {

@@ -43,7 +43,7 @@ export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
       return <TemplatePickerSheet onSelect={insertTemplate} onClose={closeSheet} />;
     case 'share':
       return <ShareNoteSheet noteKey={noteKey} onClose={closeSheet} />;
-    case 'reusePicture':
+    case 'reuseImage':
       return (
         <ImagePickerSheet
           moduleId={noteKey.moduleId}

@@ -26,7 +26,7 @@ export function InsertPanel(): ReactElement {
       accessibilityLabel: 'Reuse picture',
       icon: ImagesIcon,
       tone: 'blue',
-      onPress: () => openSheet({ name: 'reusePicture' }),
+      onPress: () => openSheet({ name: 'reuseImage' }),
     },
     { label: 'PDF', icon: PaperclipIcon, tone: 'orange', onPress: insertPdf },
     { label: 'Markdown', icon: FileDownIcon, tone: 'orange', onPress: insertMarkdownFile },
