@@ -142,7 +142,7 @@ describe('device state from 1.0.0', () => {
   it('keeps the purchase', async () => {
     const { database } = await openReleasedDatabase();
 
-    expect(await listPurchasedEntitlements(database)).toMatchObject([{ plan: 'yearPass' }]);
+    expect(await listPurchasedEntitlements(database)).toMatchObject([{ product: 'yearPass' }]);
   });
 
   it('keeps a share that is waiting for a module', async () => {

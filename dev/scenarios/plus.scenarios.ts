@@ -1,24 +1,24 @@
 import { updateSettings } from '@/database/settings';
-import { purchasePlan } from '@/use-cases/purchases/purchasePlan';
+import { purchaseProduct } from '@/use-cases/purchases/purchaseProduct';
 
 import type { ScenarioContext, ScenarioMap } from './scenario';
 
 export async function seedPlus(context: ScenarioContext): Promise<void> {
-  await purchasePlan(context, 'yearPass');
+  await purchaseProduct(context, 'yearPass');
 }
 
 /** Each adds to another scenario, as in `?scenario=mid-term,plus`. */
 export const scenarios: ScenarioMap = {
   plus: seedPlus,
   'plus-yearly': async (context) => {
-    await purchasePlan(context, 'yearly');
+    await purchaseProduct(context, 'yearly');
   },
   'plus-canceled': async (context) => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     context.services.purchases.cancelRenewal();
   },
   'plus-offline': async (context) => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     context.services.purchases.connectionState = 'unreachable';
     context.services.clock.setCurrentTime(new Date(2027, 2, 8, 10, 24));
   },

@@ -13,7 +13,7 @@ import type { AppConfiguration } from '@/services/AppConfiguration';
 import type { PurchaseService } from '@/services/PurchaseService';
 
 import { cacheUntilRejected } from './cacheUntilRejected';
-import { purchaseProduct } from './purchaseProduct';
+import { requestStorePurchase } from './requestStorePurchase';
 import { listPaidPurchases, listStorePurchases, listUnfinishedPurchases } from './storePurchases';
 
 export function createNativePurchases(
@@ -32,7 +32,7 @@ export function createNativePurchases(
     },
     async purchase(productId) {
       await ensureConnected();
-      return purchaseProduct(productId, productIds);
+      return requestStorePurchase(productId, productIds);
     },
     async listPurchases() {
       await ensureConnected();

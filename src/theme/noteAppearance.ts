@@ -73,7 +73,7 @@ function getColorDeclarations({ colorScheme, palette }: NoteAppearance): string[
     `color-scheme:${colorScheme}`,
     `--color-background:${palette.background}`,
     `--color-surface:${palette.surface}`,
-    // The dark background is darker than the surface, which would look like a hole in the page.
+    // The dark background is darker than the surface, so panels use the control color.
     `--color-panel:${colorScheme === 'dark' ? palette.controlBackground : palette.background}`,
     `--color-control:${palette.controlBackground}`,
     `--color-border:${palette.border}`,

@@ -54,7 +54,7 @@ it('says when an expired pass ended', async () => {
 });
 
 describe('the paywall', () => {
-  it('preselects the yearly plan when the pass is about to expire', async () => {
+  it('preselects the yearly subscription when the pass is about to expire', async () => {
     const { user } = await renderSettingsScreen(/^Subscription/, new Date(2027, 7, 19));
 
     await user.press(await findButton('See plans'));

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '@/database/settings';
-import { purchasePlan } from '@/use-cases/purchases/purchasePlan';
+import { purchaseProduct } from '@/use-cases/purchases/purchaseProduct';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios, seedTodoList } from '@dev/scenarios/todos.scenarios';
 import { findButton } from '@test/support/appButtons';
@@ -42,9 +42,9 @@ async function addTodo(user, text) {
   await user.press(await findButton('Add to-do'));
 }
 
-async function seedYearlyPlan(context) {
+async function seedYearlySubscription(context) {
   await seedTimetable(context);
-  await purchasePlan(context, 'yearly');
+  await purchaseProduct(context, 'yearly');
 }
 
 async function seedRecallNote(context) {
@@ -99,7 +99,7 @@ describe('pressing a notification', () => {
   });
 
   it('opens the subscription from a cold start', async () => {
-    await launchFromNotification(seedYearlyPlan, 'Plus renews in a week');
+    await launchFromNotification(seedYearlySubscription, 'Plus renews in a week');
 
     expect(await findButton(/^Change or cancel in the store/)).toBeOnTheScreen();
   });

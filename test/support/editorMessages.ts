@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import type { NoteHeader, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { EditorHeader, OpenNoteMessage } from '@/domain/bridge/appMessage';
 import type { EditorResource } from '@/domain/bridge/editorResource';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { type FontFile, getDefaultAppearance } from '@/theme/noteAppearance';
 
-export const HEADER: NoteHeader = {
+export const HEADER: EditorHeader = {
   moduleCode: 'ECON201',
   moduleTitle: 'Microeconomics',
   moduleColor: 'blue',

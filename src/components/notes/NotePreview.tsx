@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
 import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/bridge/previewMessages';
-import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
+import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useAction } from '@/hooks/useAction';
@@ -14,7 +14,7 @@ import { loadPageResource } from './loadPageResource';
 
 interface NotePreviewProps {
   document: NoteDocument;
-  header?: NoteHeader;
+  header?: RenderedNoteHeader;
 }
 
 /** A read-only note that fills its parent and scrolls by itself. */

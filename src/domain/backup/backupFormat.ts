@@ -23,7 +23,7 @@ interface Manifest {
   omittedDrawingCount: number;
 }
 
-/** What a student would recognize in a set of data. Deleted items are not counted. */
+/** Counts of the user-visible items in a data set. Deleted items are not counted. */
 export const backupContentsSchema = z.object({
   moduleCount: z.number(),
   noteCount: z.number(),

@@ -7,7 +7,7 @@ import type { NoteDocument } from '../document/noteDocument';
 import type { NoteEdit } from '../notes/noteEdit';
 
 /** Shown above the text, and scrolls away with it. */
-export interface NoteHeader {
+export interface EditorHeader {
   moduleCode: string | null;
   moduleTitle: string;
   moduleColor: ModuleColor;
@@ -30,7 +30,7 @@ export interface OpenNoteMessage {
   type: 'open';
   document: NoteDocument;
   appearance: NoteAppearance;
-  header: NoteHeader;
+  header: EditorHeader;
   /** Focuses the editor with the caret at the end. */
   shouldFocus: boolean;
   /** Highlights the matches and scrolls to the first. Empty for none. */
@@ -58,7 +58,7 @@ export type AppMessageBody =
   | { type: 'focus' }
   /** Hides the keyboard. The selection is kept for later commands. */
   | { type: 'blur' }
-  | { type: 'setHeader'; header: NoteHeader }
+  | { type: 'setHeader'; header: EditorHeader }
   | { type: 'setAppearance'; appearance: NoteAppearance }
   | { type: 'setTodoTags'; tags: TodoTag[] }
   /** "Test yourself": the note is read-only, and each heading's section is hidden until tapped. */

@@ -1,11 +1,11 @@
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import type { EditorResource, EditorResourceRequest } from './editorResource';
-import type { NoteHeader } from '../document/html/renderNoteHtml';
+import type { RenderedNoteHeader } from '../document/html/renderNoteHtml';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
 export interface PreviewContent {
-  header?: NoteHeader;
+  header?: RenderedNoteHeader;
   body: NoteDocument;
   appearance: NoteAppearance;
 }

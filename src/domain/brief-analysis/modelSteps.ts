@@ -33,7 +33,7 @@ export function createModelOutputJsonSchema(): Record<string, unknown> {
   return { ...z.toJSONSchema(modelOutputSchema) };
 }
 
-/** One short command cannot hold drafted work. */
+/** Accepts one short imperative sentence, so that model output cannot contain drafted coursework. */
 function isStepTitle(title: string): boolean {
   const [verb = ''] = listWords(title);
   const isCommand =

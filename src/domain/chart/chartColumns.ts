@@ -76,12 +76,12 @@ export function omitLabelColumn(columns: readonly Column[]): readonly Column[] {
   return isLabelColumn && columns.length > 1 ? columns.slice(1) : columns;
 }
 
-function hasValues({ cells }: Column): boolean {
+function hasNumericContent({ cells }: Column): boolean {
   return cells.some((cell) => isNumericCell(cell) || LEADING_DIGIT_PATTERN.test(cell));
 }
 
 /** Omits each column after the first that has only words, unless nothing would be left to chart. */
 export function omitTextColumns(columns: readonly Column[]): readonly Column[] {
-  const keptColumns = columns.filter((column, index) => index === 0 || hasValues(column));
+  const keptColumns = columns.filter((column, index) => index === 0 || hasNumericContent(column));
   return keptColumns.length > 1 ? keptColumns : columns;
 }

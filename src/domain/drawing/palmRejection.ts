@@ -42,19 +42,19 @@ export function isRestingPointer(kind: PointerKind, durationMs: number): boolean
   return kind === 'unconfirmed' && durationMs > MAX_SMALL_MARK_DURATION_MS;
 }
 
-export function isDeliberateMove(start: TouchPosition, touch: TouchPosition): boolean {
+export function exceedsPalmDrift(start: TouchPosition, touch: TouchPosition): boolean {
   'worklet';
   return getDistance([start.x, start.y], [touch.x, touch.y]) >= MAX_DRIFT_DISTANCE;
 }
 
 /** Returns true once every touch has left its position in `startTouches`. */
-export function isDeliberateScroll(
+export function haveAllTouchesMoved(
   startTouches: readonly TouchPosition[],
   touches: readonly TouchPosition[],
 ): boolean {
   'worklet';
   return touches.every((touch) => {
     const start = startTouches.find(({ id }) => id === touch.id);
-    return start !== undefined && isDeliberateMove(start, touch);
+    return start !== undefined && exceedsPalmDrift(start, touch);
   });
 }

@@ -4,7 +4,7 @@ import {
   getLegacyEntitlement,
   getPassExpiry,
 } from './entitlement';
-import { formatPlanTerms } from './productText';
+import { formatProductTerms } from './productText';
 
 it.each([
   [new Date(2026, 9, 10), 2027],
@@ -18,10 +18,10 @@ it.each([
 it.each([
   ['monthly', new Date(2027, 2, 31, 12)],
   ['yearly', new Date(2028, 0, 31, 12)],
-])('estimates the renewal of a %s plan that has no expiry', (plan, expectedExpiry) => {
+])('estimates the renewal of a %s subscription that has no expiry', (product, expectedExpiry) => {
   const purchase = { transactionDate: new Date(2026, 0, 31, 12), expiresAt: null, willRenew: true };
 
-  const { expiresAt } = createPurchasedEntitlement(plan, purchase, new Date(2027, 2, 1));
+  const { expiresAt } = createPurchasedEntitlement(product, purchase, new Date(2027, 2, 1));
 
   expect(new Date(expiresAt)).toEqual(expectedExpiry);
 });
@@ -34,7 +34,11 @@ describe('findActiveEntitlement', () => {
   ])(
     'with an expiry of 1 February and willRenew=%s, at %s is active: %s',
     (willRenew, now, expectedResult) => {
-      const entitlement = { plan: 'monthly', expiresAt: new Date(2027, 1, 1).getTime(), willRenew };
+      const entitlement = {
+        product: 'monthly',
+        expiresAt: new Date(2027, 1, 1).getTime(),
+        willRenew,
+      };
 
       expect(findActiveEntitlement([entitlement], now) !== undefined).toBe(expectedResult);
     },
@@ -58,5 +62,5 @@ it.each([
   [new Date(2027, 6, 20), 'Ends 31 August, in only 6 weeks. Never renews.'],
   [new Date(2027, 7, 28), 'Ends 31 August, in only 3 days. Never renews.'],
 ])('describes the pass at %s', (now, expectedText) => {
-  expect(formatPlanTerms('yearPass', now)).toBe(expectedText);
+  expect(formatProductTerms('yearPass', now)).toBe(expectedText);
 });

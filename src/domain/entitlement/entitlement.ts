@@ -4,17 +4,17 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 
-export const PURCHASE_PLANS = ['yearPass', 'yearly', 'monthly'] as const;
-export type PurchasePlan = (typeof PURCHASE_PLANS)[number];
+export const PLUS_PRODUCTS = ['yearPass', 'yearly', 'monthly'] as const;
+export type PlusProduct = (typeof PLUS_PRODUCTS)[number];
 
 export interface Entitlement {
-  plan: PurchasePlan | 'legacy';
+  product: PlusProduct | 'legacy';
   /** Epoch milliseconds. */
   expiresAt: number;
   willRenew: boolean;
 }
 
-/** How long a renewing plan stays valid past its renewal date while the store cannot be reached. */
+/** How long a renewing subscription stays valid past its renewal date while the store cannot be reached. */
 const OFFLINE_GRACE_DAY_COUNT = 14;
 const AUGUST_INDEX = 7;
 const PERIOD_MONTH_COUNTS = { monthly: 1, yearly: 12 };
@@ -45,14 +45,15 @@ interface PurchaseRecord {
 }
 
 export function createPurchasedEntitlement(
-  plan: PurchasePlan,
+  product: PlusProduct,
   { transactionDate, expiresAt, willRenew }: PurchaseRecord,
   now: Date,
 ): Entitlement {
-  if (plan === 'yearPass')
-    return { plan, expiresAt: getPassExpiry(transactionDate).getTime(), willRenew: false };
-  const periodEnd = expiresAt ?? estimateRenewal(transactionDate, PERIOD_MONTH_COUNTS[plan], now);
-  return { plan, expiresAt: periodEnd.getTime(), willRenew };
+  if (product === 'yearPass')
+    return { product, expiresAt: getPassExpiry(transactionDate).getTime(), willRenew: false };
+  const periodEnd =
+    expiresAt ?? estimateRenewal(transactionDate, PERIOD_MONTH_COUNTS[product], now);
+  return { product, expiresAt: periodEnd.getTime(), willRenew };
 }
 
 /** Returns the free entitlement of a student who had the app before Plus existed, or null. */
@@ -63,7 +64,7 @@ export function getLegacyEntitlement(
   if (firstLaunchAt === null || toCalendarDate(new Date(firstLaunchAt)) >= paidTierLaunchDate)
     return null;
   return {
-    plan: 'legacy',
+    product: 'legacy',
     expiresAt: new Date(2027, 11, 31, 23, 59, 59, 999).getTime(),
     willRenew: false,
   };
@@ -97,11 +98,13 @@ export function listEndedEntitlements(
 }
 
 export function findYearlyRenewal(entitlements: readonly Entitlement[]): Date | null {
-  const entitlement = entitlements.find(({ plan, willRenew }) => plan === 'yearly' && willRenew);
+  const entitlement = entitlements.find(
+    ({ product, willRenew }) => product === 'yearly' && willRenew,
+  );
   return entitlement ? new Date(entitlement.expiresAt) : null;
 }
 
-/** Keeps the entitlement of each plan that expires last, or on a tie the one in `preferred`. */
+/** Keeps the entitlement of each product that expires last, or on a tie the one in `preferred`. */
 export function mergeEntitlements(
   preferred: readonly Entitlement[],
   others: readonly Entitlement[],
@@ -109,7 +112,7 @@ export function mergeEntitlements(
   const latestFirst = [...preferred, ...others].sort(
     (left, right) => right.expiresAt - left.expiresAt,
   );
-  return PURCHASE_PLANS.flatMap(
-    (plan) => latestFirst.find((entitlement) => entitlement.plan === plan) ?? [],
+  return PLUS_PRODUCTS.flatMap(
+    (product) => latestFirst.find((entitlement) => entitlement.product === product) ?? [],
   );
 }

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { type Entitlement, getPassExpiry, type PurchasePlan } from './entitlement';
+import { type Entitlement, getPassExpiry, type PlusProduct } from './entitlement';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { formatCount } from '../text/formatText';
 
-export const PLAN_NAMES: Record<Entitlement['plan'], string> = {
+export const PRODUCT_NAMES: Record<Entitlement['product'], string> = {
   yearPass: 'Academic-year pass',
   yearly: 'Yearly',
   monthly: 'Monthly',
@@ -18,24 +18,24 @@ function countPassDays(now: Date): number {
   return differenceInCalendarDays(getPassExpiry(now), now);
 }
 
-function isPassShort(now: Date): boolean {
+function isPassNearExpiry(now: Date): boolean {
   return countPassDays(now) < MIN_FULL_PASS_WEEK_COUNT * DAYS_PER_WEEK;
 }
 
-export function getDefaultPlan(now: Date): PurchasePlan {
-  return isPassShort(now) ? 'yearly' : 'yearPass';
+export function getDefaultProduct(now: Date): PlusProduct {
+  return isPassNearExpiry(now) ? 'yearly' : 'yearPass';
 }
 
 function formatPassEnd(now: Date): string {
-  if (!isPassShort(now)) return 'Ends 31 August.';
+  if (!isPassNearExpiry(now)) return 'Ends 31 August.';
   const dayCount = countPassDays(now);
   const weekCount = Math.floor(dayCount / DAYS_PER_WEEK);
   if (dayCount === 0) return 'Ends today, 31 August.';
   return `Ends 31 August, in only ${weekCount > 0 ? formatCount(weekCount, 'week') : formatCount(dayCount, 'day')}.`;
 }
 
-export function formatPlanTerms(plan: PurchasePlan, now: Date): string {
-  switch (plan) {
+export function formatProductTerms(product: PlusProduct, now: Date): string {
+  switch (product) {
     case 'yearPass':
       return `${formatPassEnd(now)} Never renews.`;
     case 'yearly':

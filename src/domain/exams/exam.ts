@@ -71,7 +71,7 @@ export function formatDaysToExam(exam: ExamTime, now: Date): string {
   return ['Today', 'Tomorrow'][dayCount] ?? formatCount(dayCount, 'day');
 }
 
-/** Returns the format's name for a caption, in which "Other" would say nothing. */
+/** Returns the format's name for a caption, or null for `other`. */
 export function getFormatCaption(format: ExamFormat): string | null {
   return format === 'other' ? null : EXAM_FORMAT_LABELS[format];
 }

@@ -171,7 +171,7 @@ function createRelevanceTest(
   };
 }
 
-function shouldOffer(match: Match, feed: AssessmentFeed, state: ImportState): boolean {
+function shouldOfferForReview(match: Match, feed: AssessmentFeed, state: ImportState): boolean {
   const { assessment, record, target, moduleId } = match;
   if (record || isBookingPast(assessment, state.now)) return false;
   // The student entered this exam with another time.
@@ -205,7 +205,7 @@ export function listImportCandidates(feed: AssessmentFeed, state: ImportState): 
       ]),
       status,
       booking,
-      isOffered: shouldOffer(match, feed, state),
+      isOffered: shouldOfferForReview(match, feed, state),
       isSelected:
         status === 'moved' ||
         (status === 'new' && isRelevant(match) && !isProvisionalResit(match.assessment)),

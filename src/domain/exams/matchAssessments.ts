@@ -16,7 +16,7 @@ const MAX_EXAM_PERIOD_DAYS = 28;
 
 type MatchRule<Item> = (assessment: Assessment, item: Item) => boolean;
 
-/** Pairs each assessment with at most one item. Each rule sees what the earlier rules left unpaired. */
+/** Pairs each assessment with at most one item. Each rule receives the items still unpaired. */
 export function pairAssessments<Item>(
   assessments: readonly Assessment[],
   items: readonly Item[],
@@ -42,7 +42,7 @@ export function countDaysApart(first: Booking, second: Booking): number {
   );
 }
 
-function isSamePeriod(first: Booking, second: Booking): boolean {
+function isSameExamPeriod(first: Booking, second: Booking): boolean {
   return countDaysApart(first, second) <= MAX_EXAM_PERIOD_DAYS;
 }
 
@@ -72,8 +72,8 @@ export function matchSourceRecords(
   const occurrences = groupByKey(assessments, ({ eventId }) => eventId);
   // The app may not be opened between a postponement and the original date.
   const canBePostponement: MatchRule<AssessmentRecord> = (assessment, record) =>
-    occurrences.get(assessment.eventId)?.length === 1 && isSamePeriod(assessment, record);
-  // A feed that drops a past sitting and publishes the next one has moved nothing.
+    occurrences.get(assessment.eventId)?.length === 1 && isSameExamPeriod(assessment, record);
+  // A removed past sitting and a newly published one are not matched as a move.
   const canBeMove: MatchRule<AssessmentRecord> = (assessment, record) =>
     !isBookingPast(record, now) || isBookingPast(assessment, now);
 
@@ -92,7 +92,7 @@ export function matchSourceRecords(
         assessment.title === record.title &&
         isSameSubject(assessment, record) &&
         canBeMove(assessment, record) &&
-        (sourceId !== EXAM_FILE_SOURCE_ID || isSamePeriod(assessment, record)),
+        (sourceId !== EXAM_FILE_SOURCE_ID || isSameExamPeriod(assessment, record)),
     ],
   );
 }

@@ -10,7 +10,7 @@ export type IncomingClass = Omit<ModuleClass, 'id'>;
 
 interface DiffOptions {
   source: ClassSource;
-  /** `false` if a connected calendar was unavailable, so that an absent module proves nothing. */
+  /** `false` if a connected calendar was unavailable, so an absent module does not imply a removal. */
   isComplete: boolean;
   now: Date;
 }
@@ -30,7 +30,7 @@ function getContentKey(moduleClass: IncomingClass): string {
   return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}`;
 }
 
-/** A feed states the whole future, but the past only from the first class that a series still has. */
+/** A feed is authoritative for all future classes, and for past ones from each series' first class. */
 function createFeedScope(incoming: readonly IncomingClass[], options: DiffOptions): ClassPredicate {
   const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
   const slotKeys = new Set(incoming.map(getSlotKey));
@@ -54,7 +54,7 @@ function createFeedScope(incoming: readonly IncomingClass[], options: DiffOption
   };
 }
 
-/** A file states only its own modules and weeks: students import one per semester or per module. */
+/** A file covers only its own modules and weeks: students import one per semester or per module. */
 function createFileScope(incoming: readonly IncomingClass[]): ClassPredicate {
   const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
   const startTimes = incoming.map(({ startsAt }) => startsAt);

@@ -1,5 +1,5 @@
 import type { PlanStep } from './plan';
-import { isUrgent } from './scheduleSteps';
+import { isDueWithinMinPlanningDays } from './scheduleSteps';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
 import { formatSmallNumber } from '../text/formatText';
 
@@ -32,7 +32,7 @@ export function getScheduleStatus(
 
   const overdueStepCount = remainingSteps.filter((step) => step.dueDate < today).length;
   if (overdueStepCount > 0) return { kind: 'behind', overdueStepCount };
-  if (isUrgent(today, dueDate)) return { kind: 'urgent' };
+  if (isDueWithinMinPlanningDays(today, dueDate)) return { kind: 'urgent' };
   return { kind: 'scheduled', finishDate, spareDayCount: countDaysBetween(finishDate, dueDate) };
 }
 

@@ -25,13 +25,15 @@ interface WorkDay {
 const FINISH_MARGIN_DAY_COUNT = 2;
 const MIN_PLANNING_DAY_COUNT = 3;
 
-export function isUrgent(today: CalendarDate, dueDate: CalendarDate): boolean {
+export function isDueWithinMinPlanningDays(today: CalendarDate, dueDate: CalendarDate): boolean {
   return countDaysBetween(today, dueDate) < MIN_PLANNING_DAY_COUNT;
 }
 
 /** Returns the day two days before `dueDate`, or `today` if that has passed. */
 export function getTargetFinishDate(today: CalendarDate, dueDate: CalendarDate): CalendarDate {
-  return isUrgent(today, dueDate) ? today : addCalendarDays(dueDate, -FINISH_MARGIN_DAY_COUNT);
+  return isDueWithinMinPlanningDays(today, dueDate)
+    ? today
+    : addCalendarDays(dueDate, -FINISH_MARGIN_DAY_COUNT);
 }
 
 /** Returns the days from `today` to the target. A day outside every week counts as a holiday. */
@@ -62,7 +64,7 @@ export function shouldIncludeHolidays(scheduleWindow: ScheduleWindow): boolean {
   return getTeachingShare(scheduleWindow) < 0.5;
 }
 
-/** Lays `steps` end to end over `days`. Each is due at the end of the week that holds its midpoint. */
+/** Distributes `steps` consecutively over `days`. Each is due at the end of the week that holds its midpoint. */
 function distributeSteps(
   steps: readonly PlanStep[],
   days: readonly WorkDay[],

@@ -26,7 +26,7 @@ export const EMPTY_QUICK_ADD_RESULT: QuickAddResult = {
   spans: [],
 };
 
-/** What "Essay (LAW204), 26 feb" leaves behind: "( )" and the trailing comma. */
+/** The punctuation left after span removal in "Essay (LAW204), 26 feb": "( )" and the trailing comma. */
 const EMPTY_BRACKETS_PATTERN = /[([]\s*[)\]]/g;
 const OUTER_SEPARATOR_PATTERN = /^[\s,.:;–—-]+|[\s,.:;–—-]+(?=[!?]*$)/g;
 

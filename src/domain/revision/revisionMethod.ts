@@ -61,7 +61,7 @@ const METHODS: Record<
 };
 
 function getPhase(remainingDayCount: number): RevisionPhase {
-  // The hours before an exam are too few for a timed paper.
+  // The day of an exam leaves too little time for a timed paper.
   if (remainingDayCount === 0) return 'recall';
   if (remainingDayCount <= TIMED_PHASE_DAY_COUNT) return 'timed';
   return remainingDayCount <= PRACTICE_PHASE_DAY_COUNT ? 'practice' : 'recall';

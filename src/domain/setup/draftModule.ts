@@ -16,7 +16,7 @@ const MAX_UNSUGGESTED_COUNT = 150;
 export interface DraftModule extends Module {
   /** Null for a module that the student typed. */
   matchKey: string | null;
-  /** Whether it started selected. Only then does leaving it unselected decline it for good. */
+  /** Whether it started selected. Only then is leaving it unselected stored as a dismissal. */
   isSuggested: boolean;
   isSelected: boolean;
   classes: DetectedClass[];

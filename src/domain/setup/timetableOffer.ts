@@ -42,7 +42,7 @@ export function createTimetableOffer(input: OfferInput): TimetableOffer {
   return { sourceTimetable: input.sourceTimetable, modules, terms: newTerms };
 }
 
-/** Doubtful groups of events start unselected, so a new personal event is not a change. */
+/** Low-confidence groups of events start unselected, so a new personal event is not a change. */
 export function countSelectedChanges({ modules, terms }: TimetableOffer): number {
   return [...modules, ...terms].filter(({ isSelected }) => isSelected).length;
 }

@@ -2,7 +2,7 @@ import { findNodes } from '../document/documentContent';
 import type { NoteDocument } from '../document/noteDocument';
 import { formatCount, formatList } from '../text/formatText';
 
-/** Returns what a link cannot carry, as in "2 pictures and your Pad", or null if it is complete. */
+/** Describes the content that a link omits, as in "2 pictures and your Pad", or null if it is complete. */
 export function describeOmittedContent(body: NoteDocument, hasDrawing: boolean): string | null {
   const imageCount = findNodes(body, ({ type }) => type === 'image').length;
   const attachmentCount = findNodes(body, ({ type }) => type === 'attachment').length;

@@ -5,13 +5,13 @@ import { MODULE_COLORS } from '@/theme/appearance';
 import { createLinkError } from './linkErrors';
 import { decodeFragment, encodeFragment } from './linkFragment';
 import type { CalendarDate } from '../calendar/calendarDate';
-import type { NoteHeader } from '../document/html/renderNoteHtml';
+import type { RenderedNoteHeader } from '../document/html/renderNoteHtml';
 import { parseMarkdown } from '../document/markdown/parseMarkdown';
 import { serializeMarkdown } from '../document/markdown/serializeMarkdown';
 import type { NoteDocument } from '../document/noteDocument';
 
 export interface LinkedNote {
-  header: NoteHeader;
+  header: RenderedNoteHeader;
   weekStartDate: CalendarDate;
   body: NoteDocument;
 }

@@ -14,7 +14,7 @@ function createProductPattern(nounList: string): RegExp {
   return new RegExp(`^(?:${PRODUCTION_VERBS} (?:\\S+ ){0,3}?)?${toAlternation(nounList)}\\b`, 'i');
 }
 
-/** Templates for steps whose verb alone says too little. The first match is used. */
+/** Templates for steps whose verb does not determine the substeps. The first match is used. */
 export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
   {
     titlePattern: /^(?:(?:\w+ ){1,2}and )?(?:submit|upload|hand in)\b/i,

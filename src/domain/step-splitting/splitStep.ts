@@ -18,7 +18,7 @@ const QUESTION_PREFIX_PATTERN = /^(?:Answer Question|Solve Problem|Do Exercise|W
 const QUOTED_NAME_PATTERN = /“([^“”]+)”/;
 
 function classifyTitle(title: string): Activity {
-  // An unnumbered question is one that a piece of writing answers.
+  // An unnumbered question is treated as a writing task.
   if (title.startsWith('Answer: ')) return 'write';
   const [firstWord = ''] = listWords(title);
   const activity =

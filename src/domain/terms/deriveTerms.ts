@@ -20,7 +20,7 @@ export function getDefaultTermName(range: WeekRange, profile: CalendarProfile): 
 export function countMissingWeeks(dates: WeekRange, profile: CalendarProfile): number {
   const nominalTerm = findNominalTerm(profile, dates);
   if (!nominalTerm) return 0;
-  // Without fixed dates, a full-length term that starts late is simply a late term.
+  // Without fixed dates, a full-length term that starts late has no missing weeks.
   const isIncomplete =
     getCalendarRules(profile).hasFixedDates || dates.weekCount < nominalTerm.pattern.minWeekCount;
   return isIncomplete ? Math.max(0, countWeeksBetween(nominalTerm.startDate, dates.startDate)) : 0;

@@ -11,7 +11,7 @@ import { countWeeksBetween } from '../calendar/weekGrid';
 const UNMATCHED_TERM_COST = 12;
 const GENERAL_SYSTEM_COST = 4;
 
-function isCandidate(system: CalendarSystem, regionCode: string | null): boolean {
+function isSystemAvailableInRegion(system: CalendarSystem, regionCode: string | null): boolean {
   if (system.isInstitutionSpecific) return false;
   if (system.regionCode !== null) return system.regionCode === regionCode;
   return system.candidateRegionCodes?.some((code) => code === regionCode) ?? true;
@@ -36,7 +36,7 @@ export function matchCalendarSystem(
   regionCode: string | null,
 ): string {
   const [bestMatch] = getCalendarCatalog()
-    .systems.filter((system) => isCandidate(system, regionCode))
+    .systems.filter((system) => isSystemAvailableInRegion(system, regionCode))
     .map((system) => ({
       systemId: system.id,
       cost: getShapeCost(system, spans) + (system.regionCode === null ? GENERAL_SYSTEM_COST : 0),

@@ -9,7 +9,7 @@ const MAX_STANDARD_TEACHING_WEEK_COUNT = 15;
 /** One "Medical Law" module does not make a course clinical. */
 const MIN_CLINICAL_TITLE_SHARE = 0.4;
 
-function isExtended({ weekCount, breakStartDates }: TermDates): boolean {
+function exceedsStandardTermLength({ weekCount, breakStartDates }: TermDates): boolean {
   return weekCount - breakStartDates.length > MAX_STANDARD_TEACHING_WEEK_COUNT;
 }
 
@@ -22,7 +22,7 @@ function findSubjectPattern(moduleTitles: readonly string[]): ClinicalPattern | 
     )
     .filter((patterns) => patterns.length > 0);
   if (patternsByTitle.length < moduleTitles.length * MIN_CLINICAL_TITLE_SHARE) return undefined;
-  // Dental and veterinary courses also teach anatomy and surgery, so their own words decide.
+  // Dental and veterinary courses also teach anatomy and surgery, so their own keywords take precedence.
   const matchedPatterns = patternsByTitle.flat();
   return matchedPatterns.find(({ id }) => id !== 'medicine') ?? matchedPatterns[0];
 }
@@ -33,14 +33,15 @@ export function matchClinicalPattern(
   moduleTitles: readonly string[],
   profile: CalendarProfile,
 ): CalendarProfile['clinicalPatternId'] {
-  if (!spans.some(isExtended)) return null;
+  if (!spans.some(exceedsStandardTermLength)) return null;
   const subjectPattern = findSubjectPattern(moduleTitles);
   if (subjectPattern) return subjectPattern.id;
 
   const { termPatterns } = getCalendarRules(profile);
   const maxWeekCount = Math.max(...termPatterns.map((pattern) => pattern.maxWeekCount));
   const exceedsSystemLength = fitTermDates(spans, profile).some(
-    (term) => isExtended(term) && term.weekCount > maxWeekCount + NOMINAL_TOLERANCE_WEEKS,
+    (term) =>
+      exceedsStandardTermLength(term) && term.weekCount > maxWeekCount + NOMINAL_TOLERANCE_WEEKS,
   );
   return exceedsSystemLength ? 'medicine' : null;
 }

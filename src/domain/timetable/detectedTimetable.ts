@@ -17,7 +17,7 @@ export interface DetectedClass {
 }
 
 export interface DetectedModule extends ModuleIdentity {
-  /** `false` for a doubtful or personal group of events, which is offered unticked. */
+  /** `false` for a low-confidence or personal group of events, which is offered unticked. */
   isLikelyModule: boolean;
   /** In start order, never empty. */
   classes: DetectedClass[];

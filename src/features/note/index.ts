@@ -1,4 +1,4 @@
-import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
+import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
@@ -12,7 +12,7 @@ export { NotePane } from './NotePane';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     History: NoteKey;
-    NoteVersion: { versionId: number; isCurrent: boolean; header?: NoteHeader };
+    NoteVersion: { versionId: number; isCurrent: boolean; header?: RenderedNoteHeader };
     Image: { assetId: string };
   }
 }

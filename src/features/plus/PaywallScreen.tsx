@@ -14,12 +14,12 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
 import { PaywallFooter } from './components/PaywallFooter';
-import { PlanOption } from './components/PlanOption';
 import { PlusBenefits } from './components/PlusBenefits';
+import { ProductOption } from './components/ProductOption';
 import { type Paywall, usePaywall } from './hooks/usePaywall';
 
-function PlanList({ paywall }: { paywall: Paywall }): ReactElement {
-  const { offers, isLoading, reloadOffers, selectedOffer, selectPlan } = paywall;
+function ProductList({ paywall }: { paywall: Paywall }): ReactElement {
+  const { offers, isLoading, reloadOffers, selectedOffer, selectProduct } = paywall;
 
   if (isLoading) return <LoadingState label="Getting prices…" />;
   if (offers.length === 0) {
@@ -34,13 +34,13 @@ function PlanList({ paywall }: { paywall: Paywall }): ReactElement {
     );
   }
   return (
-    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+    <View role="radiogroup" aria-label="Plan" style={styles.products}>
       {offers.map((offer) => (
-        <PlanOption
-          key={offer.plan}
+        <ProductOption
+          key={offer.product}
           offer={offer}
           isSelected={offer === selectedOffer}
-          onPress={() => selectPlan(offer.plan)}
+          onPress={() => selectProduct(offer.product)}
         />
       ))}
     </View>
@@ -66,7 +66,7 @@ export function PaywallScreen(): ReactElement {
         </Text>
         <PlusBenefits />
       </View>
-      <PlanList paywall={paywall} />
+      <ProductList paywall={paywall} />
       <PaywallFooter paywall={paywall} />
     </ScrollScreen>
   );
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   tag: { marginLeft: SPACING.xs },
   introduction: { gap: SPACING.lg, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
-  plans: { gap: SPACING.sm },
+  products: { gap: SPACING.sm },
 });

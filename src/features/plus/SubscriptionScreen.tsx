@@ -4,8 +4,8 @@ import RotateIcon from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Entitlement, PurchasePlan } from '@/domain/entitlement/entitlement';
-import { PLAN_NAMES } from '@/domain/entitlement/productText';
+import type { Entitlement, PlusProduct } from '@/domain/entitlement/entitlement';
+import { PRODUCT_NAMES } from '@/domain/entitlement/productText';
 import { useAction } from '@/hooks/useAction';
 import { useActiveEntitlement, useAllEntitlements, useEntitlement } from '@/hooks/useEntitlement';
 import { SPACING } from '@/theme/layout';
@@ -45,29 +45,29 @@ export function SubscriptionScreen(): ReactElement {
   const statusText = useStatusText(entitlement);
   const { requirePlus } = useEntitlement();
   const restore = useRestorePurchases();
-  const { run: openStore } = useAction(({ services }, plan: PurchasePlan) =>
-    services.purchases.openSubscriptionManagement(services.configuration.productIds[plan]),
+  const { run: openStore } = useAction(({ services }, product: PlusProduct) =>
+    services.purchases.openSubscriptionManagement(services.configuration.productIds[product]),
   );
-  const plan = entitlement?.plan;
+  const product = entitlement?.product;
 
   return (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader title="Subscription" />
       <Card style={styles.card}>
         <View style={styles.status}>
-          {plan && <Tag label="Plus" />}
-          <Text variant="title">{plan ? PLAN_NAMES[plan] : 'Free'}</Text>
+          {product && <Tag label="Plus" />}
+          <Text variant="title">{product ? PRODUCT_NAMES[product] : 'Free'}</Text>
           <Text color="secondaryText">{statusText}</Text>
         </View>
         <PlusBenefits />
-        {!plan && <Button label="See plans" onPress={requirePlus} />}
+        {!product && <Button label="See plans" onPress={requirePlus} />}
       </Card>
       <ListGroup>
-        {(plan === 'monthly' || plan === 'yearly') && (
+        {(product === 'monthly' || product === 'yearly') && (
           <ListRow
             icon={ExternalLinkIcon}
             title="Change or cancel in the store"
-            onPress={() => openStore(plan)}
+            onPress={() => openStore(product)}
           />
         )}
         <ListRow

@@ -59,7 +59,7 @@ export async function copyAssetsToBackup(
  * Chooses an unused destination for each file that the device lacks. An asset's content never
  * changes, so a file that has the asset's path and size needs no copy.
  */
-export async function planAssetRestore(
+export async function resolveAssetCopies(
   { fileStorage, idGenerator }: DeviceServices,
   backup: { directoryPath: string; intactAssets: Asset[] },
 ): Promise<AssetRestorePlan> {

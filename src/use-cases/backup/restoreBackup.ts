@@ -15,7 +15,7 @@ import { assertFreeSpace } from '@/domain/backup/BackupError';
 import type { ProgressListener } from '@/services/ArchiveService';
 
 import type { AppContext } from '../AppContext';
-import { copyFilesAtomically, planAssetRestore } from './assetFiles';
+import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
 import { cleanUpRestoreFiles } from './restoreFiles';
 import { writeRestorePoint } from './restorePoints';
 import { runBackupOperation, scaleProgress } from './runBackupOperation';
@@ -81,7 +81,7 @@ async function replaceData(
   assertFreeSpace(requiredByteCount, await services.fileStorage.getFreeByteCount());
 
   await copyFirstLaunchToBackup(context, backup);
-  const { copies, relocatedAssets } = await planAssetRestore(services, backup);
+  const { copies, relocatedAssets } = await resolveAssetCopies(services, backup);
   await setDeviceState(database, RESTORE_ASSET_PATHS, [
     ...(await getDeviceState(database, RESTORE_ASSET_PATHS)),
     ...(await listAssetPaths(database)),

@@ -8,13 +8,13 @@ import { CLOUD_BACKUP_PATH, UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup
 import { hasOmissions } from '@/domain/backup/omissions';
 import type { DeviceServices } from '@/services/Services';
 
-import { copyFilesAtomically, planAssetRestore } from './assetFiles';
+import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
 import { discardStagedBackup, stageBackup } from './stageBackup';
 
 async function installBackup(services: DeviceServices): Promise<void> {
   const backup = await stageBackup(services, CLOUD_BACKUP_PATH);
   try {
-    const { copies, relocatedAssets } = await planAssetRestore(services, backup);
+    const { copies, relocatedAssets } = await resolveAssetCopies(services, backup);
     await copyFilesAtomically(services, copies);
     await runWithSnapshot(services.sqlDriver, backup.snapshotPath, async (snapshot) => {
       await snapshot.runExclusive((connection) => updateAssetPaths(connection, relocatedAssets));

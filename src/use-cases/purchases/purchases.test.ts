@@ -3,7 +3,7 @@ import { getSettings } from '@/database/settings';
 import { findActiveEntitlement } from '@/domain/entitlement/entitlement';
 import { createTestContext, restartTestContext } from '@test/support/createTestContext';
 
-import { listPlanOffers, purchasePlan } from './purchasePlan';
+import { listProductOffers, purchaseProduct } from './purchaseProduct';
 import { refreshEntitlements, restorePurchases } from './refreshEntitlements';
 import { reconcileNotifications } from '../reminders/reconcileNotifications';
 
@@ -18,9 +18,9 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
 
   afterEach(() => jest.useRealTimers());
 
-  async function getActivePlan() {
+  async function getActiveProduct() {
     const entitlements = await listPurchasedEntitlements(context.database);
-    return findActiveEntitlement(entitlements, context.services.clock.getCurrentTime())?.plan;
+    return findActiveEntitlement(entitlements, context.services.clock.getCurrentTime())?.product;
   }
 
   async function refreshAt(time) {
@@ -39,14 +39,14 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     async (status) => {
       store.purchaseStatus = status;
 
-      await purchasePlan(context, 'monthly');
+      await purchaseProduct(context, 'monthly');
 
       expect(await listPurchasedEntitlements(context.database)).toEqual([]);
     },
   );
 
   it('acknowledges a stored purchase', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     await new Promise(setImmediate);
 
     expect(store.finishedTransactionIds.size).toBe(1);
@@ -55,72 +55,72 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
   it('reports a paid purchase that could not be stored', async () => {
     context.services.sqlDriver.failures.inject('write');
 
-    expect(await purchasePlan(context, 'monthly')).toBe('notStored');
+    expect(await purchaseProduct(context, 'monthly')).toBe('notStored');
   });
 
   it('stores a paid purchase at the refresh after a failed write', async () => {
     context.services.sqlDriver.failures.inject('write');
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
 
     await refreshEntitlements(context);
 
-    expect(await getActivePlan()).toBe('monthly');
+    expect(await getActiveProduct()).toBe('monthly');
   });
 
   it('activates a pending purchase once it is approved', async () => {
     store.purchaseStatus = 'pending';
-    await purchasePlan(context, 'yearly');
+    await purchaseProduct(context, 'yearly');
     store.approvePendingPurchase();
 
     await refreshEntitlements(context);
 
-    expect(await getActivePlan()).toBe('yearly');
+    expect(await getActiveProduct()).toBe('yearly');
   });
 
   it('removes a refunded purchase', async () => {
-    await purchasePlan(context, 'yearPass');
+    await purchaseProduct(context, 'yearPass');
     store.refundPurchase('plus_year_pass');
 
     await refreshEntitlements(context);
 
-    expect(await getActivePlan()).toBeUndefined();
+    expect(await getActiveProduct()).toBeUndefined();
   });
 
   it('extends a subscription that the store renewed', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
 
     await refreshAt(new Date(2027, 5, 1));
 
-    expect(await getActivePlan()).toBe('monthly');
+    expect(await getActiveProduct()).toBe('monthly');
   });
 
   it('ends a canceled subscription with its period', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     store.cancelRenewal();
 
     await refreshAt(new Date(2027, 2, 4));
 
-    expect(await getActivePlan()).toBeUndefined();
+    expect(await getActiveProduct()).toBeUndefined();
   });
 
   it('keeps the end date of a subscription that the store no longer lists', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     store.cancelRenewal();
 
     await refreshAt(new Date(2027, 2, 4));
 
     expect(await listPurchasedEntitlements(context.database)).toEqual([
-      { plan: 'monthly', expiresAt: new Date(2027, 2, 3, 10, 24).getTime(), willRenew: false },
+      { product: 'monthly', expiresAt: new Date(2027, 2, 3, 10, 24).getTime(), willRenew: false },
     ]);
   });
 
   it('keeps a subscription across its renewal date while the store is unreachable', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     store.connectionState = 'unreachable';
 
     await refreshAt(new Date(2027, 2, 10));
 
-    expect(await getActivePlan()).toBe('monthly');
+    expect(await getActiveProduct()).toBe('monthly');
   });
 
   it('ignores a slow response that predates a purchase', async () => {
@@ -128,36 +128,36 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
       .fn()
       .mockResolvedValue([])
       .mockImplementationOnce(async () => {
-        await purchasePlan(context, 'monthly');
+        await purchaseProduct(context, 'monthly');
         return [];
       });
 
     await refreshEntitlements(context);
 
-    expect(await getActivePlan()).toBe('monthly');
+    expect(await getActiveProduct()).toBe('monthly');
   });
 
   it('sells the pass again after it expires', async () => {
-    await purchasePlan(context, 'yearPass');
+    await purchaseProduct(context, 'yearPass');
     await refreshAt(new Date(2027, 8, 20));
 
-    await purchasePlan(context, 'yearPass');
+    await purchaseProduct(context, 'yearPass');
 
-    expect(await getActivePlan()).toBe('yearPass');
+    expect(await getActiveProduct()).toBe('yearPass');
   });
 
   it('keeps a pass after the clock was wrongly past its expiry', async () => {
-    await purchasePlan(context, 'yearPass');
+    await purchaseProduct(context, 'yearPass');
     await refreshAt(new Date(2028, 1, 3));
     await new Promise(setImmediate);
 
     await refreshAt(new Date(2027, 1, 4));
 
-    expect(await getActivePlan()).toBe('yearPass');
+    expect(await getActiveProduct()).toBe('yearPass');
   });
 
   it('stores a restored purchase when a refresh ends during the sign-in', async () => {
-    await purchasePlan(context, 'monthly');
+    await purchaseProduct(context, 'monthly');
     store.refundPurchase('plus_monthly');
     store.restore = async () => {
       await refreshEntitlements(context);
@@ -166,15 +166,15 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
 
     await restorePurchases(context);
 
-    expect(await getActivePlan()).toBe('yearly');
+    expect(await getActiveProduct()).toBe('yearly');
   });
 
-  it('schedules the notice of a yearly plan bought after an earlier one lapsed', async () => {
-    await purchasePlan(context, 'yearly');
+  it('schedules the notice of a yearly subscription bought after an earlier one lapsed', async () => {
+    await purchaseProduct(context, 'yearly');
     store.refundPurchase('plus_yearly');
     context.services.clock.setCurrentTime(new Date(2028, 5, 10, 12));
 
-    await purchasePlan(context, 'yearly');
+    await purchaseProduct(context, 'yearly');
 
     expect(await listNotificationTimes()).toEqual([new Date(2029, 5, 3, 9)]);
   });
@@ -184,17 +184,17 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
 
     await restorePurchases(context);
 
-    expect(await getActivePlan()).toBe('yearly');
+    expect(await getActiveProduct()).toBe('yearly');
   });
 
   it('schedules a notice seven days before a yearly renewal', async () => {
-    await purchasePlan(context, 'yearly');
+    await purchaseProduct(context, 'yearly');
 
     expect(await listNotificationTimes()).toEqual([new Date(2028, 0, 27, 9)]);
   });
 
-  it('schedules no notice for a canceled yearly plan', async () => {
-    await purchasePlan(context, 'yearly');
+  it('schedules no notice for a canceled yearly subscription', async () => {
+    await purchaseProduct(context, 'yearly');
     store.cancelRenewal();
 
     await refreshEntitlements(context);
@@ -206,7 +206,7 @@ describe.each(['ios', 'android'])('purchases on %s', (platform) => {
     jest.useFakeTimers();
     store.connectionState = 'unresponsive';
 
-    const offers = listPlanOffers(context);
+    const offers = listProductOffers(context);
     jest.advanceTimersByTime(15_000);
 
     await expect(offers).rejects.toThrow('The store request failed');

@@ -11,7 +11,7 @@ import {
   findActiveEntitlement,
   listEndedEntitlements,
   mergeEntitlements,
-  PURCHASE_PLANS,
+  PLUS_PRODUCTS,
 } from '@/domain/entitlement/entitlement';
 import type { StorePurchase } from '@/services/PurchaseService';
 import type { DeviceServices } from '@/services/Services';
@@ -27,10 +27,10 @@ function convertPurchases(
   { configuration, clock }: DeviceServices,
   purchases: StorePurchase[],
 ): Entitlement[] {
-  return PURCHASE_PLANS.flatMap((plan) =>
+  return PLUS_PRODUCTS.flatMap((product) =>
     purchases
-      .filter(({ productId }) => productId === configuration.productIds[plan])
-      .map((purchase) => createPurchasedEntitlement(plan, purchase, clock.getCurrentTime())),
+      .filter(({ productId }) => productId === configuration.productIds[product])
+      .map((purchase) => createPurchasedEntitlement(product, purchase, clock.getCurrentTime())),
   );
 }
 

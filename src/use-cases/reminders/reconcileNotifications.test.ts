@@ -217,7 +217,7 @@ describe('startReminderSync', () => {
     const expiresAt = new Date(2028, 1, 3, 10, 24).getTime();
 
     await setPurchasedEntitlements(context.database, [
-      { plan: 'yearly', expiresAt, willRenew: true },
+      { product: 'yearly', expiresAt, willRenew: true },
     ]);
     await sync.waitUntilIdle();
 

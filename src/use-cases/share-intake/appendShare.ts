@@ -7,7 +7,7 @@ import type { Week } from '@/domain/calendar/week';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
 import { isAllowedLink } from '@/domain/document/links';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import { parseText } from '@/domain/document/paste/parsePastedText';
+import { parsePastedText } from '@/domain/document/paste/parsePastedText';
 import type { Module } from '@/domain/modules/module';
 import { createAssetNode } from '@/domain/notes/asset';
 import type { PendingShare, SharedItem } from '@/domain/share-intake/pendingShare';
@@ -35,7 +35,7 @@ export interface ShareResult {
 }
 
 function convertText(text: string): DocumentNode[] {
-  const body = parseText(text);
+  const body = parsePastedText(text);
   if (isDocumentEmpty(body))
     throw new UserFacingError('text has no content', { userMessage: 'There was no text to add.' });
   return body.content;

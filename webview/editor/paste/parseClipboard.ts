@@ -1,7 +1,7 @@
 import { DOMParser as SchemaParser, Fragment, type Node } from '@tiptap/pm/model';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
-import { parseText } from '@/domain/document/paste/parsePastedText';
+import { parsePastedText } from '@/domain/document/paste/parsePastedText';
 
 import { normalizeHtml } from './normalizeHtml';
 import type { PastedImage } from './normalizeImages';
@@ -90,7 +90,7 @@ export function parseClipboard(
   }
 
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
-  const blocks = createFragment(doc.type.schema, parseText(text).content);
+  const blocks = createFragment(doc.type.schema, parsePastedText(text).content);
   const textResult = { blocks, images: [] };
   if (!isUnformatted(blocks) || TEXT_NOTATION_PATTERN.test(text)) return textResult;
   return htmlResult ?? (html || text.includes('\n') ? textResult : null);

@@ -1,4 +1,4 @@
-import type { NoteHeader } from '@/domain/bridge/appMessage';
+import type { EditorHeader } from '@/domain/bridge/appMessage';
 
 import { createButton, createElement } from '../dom/elements';
 
@@ -20,7 +20,7 @@ export class HeaderView {
     );
   }
 
-  update(header: NoteHeader): void {
+  update(header: EditorHeader): void {
     this.moduleTag.hidden = !header.moduleCode;
     this.moduleTag.textContent = header.moduleCode;
     this.moduleTag.style.color = `var(--color-${header.moduleColor})`;

@@ -10,7 +10,7 @@ import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { getWordOverlap, removeParentheticals } from '../text/sentences';
 import { parseMarksLabel, parsePageCount, parseWordCount } from '../text/sizes';
 
-/** Something that the brief asks for, in the brief's own words. */
+/** A task or artifact that the brief requires, with its original wording. */
 export interface Deliverable extends Wording {
   /** "Question 2" */
   partName: string | null;
@@ -107,7 +107,7 @@ export function isShortQuestion(deliverable: Deliverable): boolean {
 }
 
 /** True for a calculation or a thing to make, which cannot be a section of an essay. */
-export function isSeparatePiece({ activity }: Deliverable): boolean {
+export function hasNonWritingActivity({ activity }: Deliverable): boolean {
   return activity === 'build' || activity === 'solve' || activity === 'prepare';
 }
 

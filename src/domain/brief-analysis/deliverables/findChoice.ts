@@ -30,13 +30,13 @@ function isEssayTitle(text: string): boolean {
   return getImperativeActivity(text) === 'write' && !SHARED_INSTRUCTION_PATTERN.test(text);
 }
 
-function isOption({ kind, text }: OutlineNode): boolean {
+function isChoiceOption({ kind, text }: OutlineNode): boolean {
   return kind === 'item' || OPTION_LABEL_PATTERN.test(text) || isEssayTitle(text);
 }
 
 function listLeadingOptions(nodes: readonly OutlineNode[]): OutlineNode[] {
   const style = nodes[0]?.marker?.style;
-  const endIndex = nodes.findIndex((node) => !isOption(node) || node.marker?.style !== style);
+  const endIndex = nodes.findIndex((node) => !isChoiceOption(node) || node.marker?.style !== style);
   return nodes.slice(0, endIndex === -1 ? nodes.length : endIndex);
 }
 

@@ -21,7 +21,7 @@ const MAX_SUPPLEMENTARY_PROSE_COUNT = 4;
 const MIN_ESSAY_QUESTION_LENGTH = 50;
 const MIN_DUPLICATE_OVERLAP = 0.6;
 
-/** Parts of a document that take no work of their own. */
+/** Document parts that get no step of their own. */
 const TRIVIAL_SECTION_PATTERN =
   /^(?:an? |the )?(?:title(?: and authors?| slide)?|(?:table of )?contents(?: page)?|appendices|(?:final )?submission|list of (?:figures|tables).*)$/i;
 
@@ -89,8 +89,8 @@ function selectDistinctDeliverables(
   return selected;
 }
 
-/** Beside enough instructions, questions in prose are prompts for thought and not further tasks. */
-function removePromptQuestions(candidates: readonly Deliverable[]): readonly Deliverable[] {
+/** Questions count as tasks only when the prose has too few imperative instructions. */
+function removeNonTaskQuestions(candidates: readonly Deliverable[]): readonly Deliverable[] {
   const commands = candidates.filter(({ activity }) => activity !== 'question');
   const mainTasks = commands.filter((item) => !isPreparation(item) && !findArtifactNoun(item.text));
   return mainTasks.length >= MIN_COMPLETE_LIST_SIZE ? commands : candidates;
@@ -106,7 +106,7 @@ function collectDeliverables(
   const proseNodes = listProseNodes(outline, null).filter(
     (node) => !usedNodes.has(node) && !isSectionTitle(node),
   );
-  const candidates = removePromptQuestions(findProseDeliverables(proseNodes)).filter(
+  const candidates = removeNonTaskQuestions(findProseDeliverables(proseNodes)).filter(
     (candidate) => !isListComplete || isPreparation(candidate) || findArtifactNoun(candidate.text),
   );
   const maxProseCount = isListComplete ? MAX_SUPPLEMENTARY_PROSE_COUNT : MAX_PROSE_COUNT;
@@ -118,7 +118,7 @@ export function findDeliverables(taskOutline: readonly OutlineNode[]): Deliverab
   const choice = findChoice(taskOutline);
   const outline = choice ? removeNodes(taskOutline, choice.optionNodes) : taskOutline;
   const clearDeliverables = collectDeliverables(outline, { isLenient: false });
-  // An unrecognized list is more likely to be the task than the brief is to set none.
+  // Fallback when no task was found: accept a list that has no task cue.
   const isTaskFound =
     choice !== null ||
     clearDeliverables.filter((item) => !isPreparation(item)).length >= MIN_MAIN_TASK_COUNT;

@@ -3,7 +3,7 @@ import { listSiblingGroups, type SiblingGroup } from './siblingGroups';
 import type { OutlineNode } from '../parsing/buildOutline';
 
 export interface GroupOptions {
-  /** Also accepts a list for which there is no evidence either way. */
+  /** Also accepts a list with neither positive nor negative cues. */
   isLenient: boolean;
 }
 
@@ -11,8 +11,8 @@ const MAX_RANKED_MEMBER_COUNT = 6;
 /** A source or a fact: "Smith (2019)", "Rent: £900", "The tenant left in May." */
 const GIVEN_MATERIAL_PATTERN = /\d{3}|[£$€]|https?:|\.$/;
 
-/** True for a list of phrases that shows no sign of being anything but the task. */
-function canListTasks(group: SiblingGroup): boolean {
+/** True for a list of phrases that has no non-task cue. */
+function isTaskListCandidate(group: SiblingGroup): boolean {
   return (
     !isNonTaskList(group) &&
     group.members.every(({ kind, text }) => kind === 'item' && !GIVEN_MATERIAL_PATTERN.test(text))
@@ -34,10 +34,11 @@ export function findGroups(
     .filter(({ members }) => members.length > 1)
     .flatMap((group) => {
       const scoredGroup = scoreGroup(group);
-      const isAccepted = scoredGroup.score >= MIN_GROUP_SCORE || (isLenient && canListTasks(group));
+      const isAccepted =
+        scoredGroup.score >= MIN_GROUP_SCORE || (isLenient && isTaskListCandidate(group));
       return isAccepted ? scoredGroup : [];
     })
-    // One item may be all that is left of a list, but one heading is not a list.
+    // A group with one member is valid for list items but not for headings.
     .filter(({ members }) => members.length > 1 || members[0]?.kind === 'item');
   const members = new Set(groups.flatMap((group) => group.members));
   const nestedGroups = nodes

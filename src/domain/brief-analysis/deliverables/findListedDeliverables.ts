@@ -9,7 +9,7 @@ import { splitDeliverable } from './splitDeliverable';
 import { flattenOutline, type OutlineNode } from '../parsing/buildOutline';
 import { listSentences } from '../text/instructions';
 import { getWordOverlap } from '../text/sentences';
-import { hasLength } from '../text/sizes';
+import { hasStatedLength } from '../text/sizes';
 import { createPhrasePattern } from '../vocabulary/wordLists';
 import { hasWorkNoun } from '../vocabulary/workNouns';
 
@@ -28,7 +28,7 @@ const MIN_REPETITION_OVERLAP = 0.6;
 
 /** In a list of the document's sections, stands for the tasks of the other groups. */
 const BODY_SECTION_PATTERN = /^(?:an? |the )?(?:main )?body\b/i;
-/** Beside a list of tasks, a procedure is what happened in the class. */
+/** If a task list exists, a procedure describes completed class work and is excluded. */
 const PROCEDURE_HEADING_PATTERN = createPhrasePattern('procedure$');
 const FILE_FORMAT_PATTERN = createPhrasePattern('pdf, docx, zip, file, files, document, link');
 
@@ -40,7 +40,7 @@ function selectMainGroup(
   if (parts.length === 0) return bestGroup;
   // In plain text, "Plan (4 pages)" and its own "Part 1" look like siblings.
   const sizedMembers = (bestGroup?.members ?? []).filter(
-    ({ part, text }) => !part && hasLength(text),
+    ({ part, text }) => !part && hasStatedLength(text),
   );
   if (bestGroup?.members.some(({ part }) => part) && sizedMembers.length > parts.length * 2) {
     return { ...bestGroup, members: bestGroup.members.filter(({ part }) => !part) };
@@ -72,7 +72,7 @@ function listNewMembers(
     const isOnlyFile = FILE_FORMAT_PATTERN.test(name) && !hasWorkNoun(name);
     return !isOnlyFile && getWordOverlap(name, selectedText) < MIN_REPETITION_OVERLAP;
   });
-  // In a list that is mostly new, a shared word is a coincidence.
+  // Word overlap does not indicate a duplicate when most items of the list are new.
   return newMembers.length * 2 > members.length ? members : newMembers;
 }
 

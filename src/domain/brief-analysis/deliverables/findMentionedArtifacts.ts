@@ -19,14 +19,14 @@ const OPTIONAL_PATTERN = createPhrasePattern(
 
 /**
  * Finds the things to hand in that `nodes` give a length or a weight but `deliverables` never name.
- * It is the last resort for sentences that no other rule can parse.
+ * It is the fallback for sentences that no other rule parses.
  */
 export function findMentionedArtifacts(
   nodes: readonly OutlineNode[],
   deliverables: readonly Deliverable[],
 ): Deliverable[] {
   const usedIndexes = new Set(deliverables.map(({ blockIndex }) => blockIndex));
-  // A lead-in names what the list below it divides.
+  // A lead-in names the artifact whose parts are the following list items.
   const coveredNodes = nodes.filter(
     ({ kind, index, text }) => text.endsWith(':') || (kind === 'heading' && usedIndexes.has(index)),
   );

@@ -1,5 +1,5 @@
 import { createProseDeliverable, type Deliverable } from './deliverable';
-import { isSpecific, type Wording } from './findWording';
+import { hasSpecificObject, type Wording } from './findWording';
 import type { OutlineNode } from '../parsing/buildOutline';
 import { isRuleOrAdvice, listSentences, parseInstruction } from '../text/instructions';
 import { trimPunctuation } from '../text/sentences';
@@ -75,7 +75,7 @@ function parseEnumeration(sentence: string): Wording[] {
 }
 
 /** True for "a datasheet", but not for "your essay" or "a PDF copy", which name nothing new. */
-function isNewHandIn(text: string): boolean {
+function isAdditionalArtifact(text: string): boolean {
   return (
     findArtifactNoun(text) !== null ||
     (text.search(INDEFINITE_PHRASE_PATTERN) === 0 &&
@@ -87,7 +87,7 @@ function isNewHandIn(text: string): boolean {
 /** Returns the things to hand in that `sentence` introduces. */
 function listHandIns(sentence: string): string[] {
   const objectText = HAND_IN_PATTERN.exec(sentence)?.[1];
-  if (objectText !== undefined) return splitEnumeration(objectText).filter(isNewHandIn);
+  if (objectText !== undefined) return splitEnumeration(objectText).filter(isAdditionalArtifact);
   // "a poster and a report" needs no verb of handing in, unless they are suggestions.
   const phrase = INDEFINITE_PHRASE_PATTERN.exec(sentence)?.[0] ?? '';
   const artifacts = splitEnumeration(phrase).filter(findArtifactNoun);
@@ -111,7 +111,7 @@ function parseSentence(sentence: string): Wording[] {
       : listHandIns(sentence).map((text) => parseInstruction(text) ?? { text, activity: null });
   }
   const tasks = splitInstruction(instruction).filter(
-    (clause) => isSpecific(clause) && !LEAD_IN_END_PATTERN.test(clause.text),
+    (clause) => hasSpecificObject(clause) && !LEAD_IN_END_PATTERN.test(clause.text),
   );
   return PREREQUISITE_PATTERN.test(sentence) ? tasks.map(markAsPreparation) : tasks;
 }

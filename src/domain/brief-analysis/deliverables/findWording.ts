@@ -16,7 +16,7 @@ import {
   removeParentheticals,
   trimPunctuation,
 } from '../text/sentences';
-import { hasLength } from '../text/sizes';
+import { hasStatedLength } from '../text/sizes';
 import { convertGerundPhrase } from '../vocabulary/verbs';
 import { createPhrasePattern, FUNCTION_WORDS, parseWordList } from '../vocabulary/wordLists';
 import { findArtifactNoun, hasWorkNoun } from '../vocabulary/workNouns';
@@ -30,17 +30,17 @@ export interface Wording {
 const MAX_NAME_WORD_COUNT = 12;
 /** With a full stop after it, a longer text is a sentence. */
 const MAX_PUNCTUATED_NAME_WORD_COUNT = 4;
-/** A longer name leaves no room in a title for the instruction below it. */
+/** A longer name and its instruction would exceed the title length limit. */
 export const MAX_PARENT_NAME_LENGTH = 30;
-/** The first of more instructions than this would misrepresent its section. */
+/** Above this instruction count, the first instruction is not used as the section's summary. */
 const MAX_SUMMARIZED_INSTRUCTION_COUNT = 2;
 
-/** Instructions that point to the task instead of stating it. */
+/** Matches instructions that only cross-reference the task. */
 const REFERRING_INSTRUCTION_PATTERN = createPhrasePattern(`fill in, your answer*, your reasoning,
   following questions, following tasks, following steps, following points, questions below,
   do the following, address the following, answer the following, complete the following,
   ^\\w+ the following \\w+$`);
-/** An object made only of these says nothing: "Do three things", "Read the whole document". */
+/** An object that has only these words is generic: "Do three things", "Read the whole document". */
 const GENERIC_OBJECT_WORDS = new Set([
   ...FUNCTION_WORDS,
   ...NUMBER_WORDS,
@@ -55,7 +55,7 @@ const NON_DESCRIPTION_PATTERN = createPhrasePattern(
 );
 /** "10 marks" or "500 words" */
 const SIZE_CELL_PATTERN = /^[\d,]+ \w+$/;
-/** Stages of any project, which say less than the instruction below them. */
+/** Generic project stage names. The instruction below one takes precedence. */
 const STAGE_NAME_PATTERN = /^(?:design|implementation|testing)$/i;
 
 /** " due Friday 5 May" or "(due Mar. 5" */
@@ -82,7 +82,7 @@ export function getContent({ text, part }: OutlineNode): string {
     .replace(TRAILING_DEADLINE_PATTERN, '');
 }
 
-export function isSpecific({ text }: Instruction): boolean {
+export function hasSpecificObject({ text }: Instruction): boolean {
   const [, ...objectWords] = listWords(text);
   return (
     objectWords.some((word) => !GENERIC_OBJECT_WORDS.has(word)) &&
@@ -142,7 +142,9 @@ export function findDescription(name: string, texts: readonly string[]): string 
   const bodyTexts = removeName(name, texts);
   const instructions = bodyTexts.flatMap(listInstructions);
   if (instructions.length > MAX_SUMMARIZED_INSTRUCTION_COUNT) return null;
-  const command = instructions.find((item) => isSpecific(item) && item.activity !== 'question');
+  const command = instructions.find(
+    (item) => hasSpecificObject(item) && item.activity !== 'question',
+  );
   // "Give a demonstration" adds nothing to "Demonstration".
   if (command) return getWordOverlap(name, command.text) === 0 ? command.text : null;
 
@@ -180,7 +182,9 @@ export function findWording(node: OutlineNode, texts: readonly string[]): Wordin
     0,
     bodyTexts.findIndex((text) => TASK_MARKER_PATTERN.test(text)),
   );
-  const instructions = listInstructions(joinTexts(bodyTexts.slice(taskIndex))).filter(isSpecific);
+  const instructions = listInstructions(joinTexts(bodyTexts.slice(taskIndex))).filter(
+    hasSpecificObject,
+  );
   const instruction = selectInstruction(node, instructions);
   if (name === null) {
     const [firstSentence = ''] = texts.flatMap(listSentences);
@@ -188,7 +192,7 @@ export function findWording(node: OutlineNode, texts: readonly string[]): Wordin
   }
 
   const isNameSufficient =
-    hasLength(node.label ?? '') ||
+    hasStatedLength(node.label ?? '') ||
     (hasWorkNoun(name) && !STAGE_NAME_PATTERN.test(name)) ||
     name.length > MAX_PARENT_NAME_LENGTH ||
     instructions.length > MAX_SUMMARIZED_INSTRUCTION_COUNT;

@@ -3,7 +3,7 @@ import type { SiblingGroup } from './siblingGroups';
 import { sumValues } from '../../collections';
 import { formatSmallNumber } from '../../text/formatText';
 import { PLAIN_HEADING_LEVEL } from '../parsing/block';
-import { containsInstruction, isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { containsInstruction, hasOrderedMarker, type OutlineNode } from '../parsing/buildOutline';
 import { getSectionRole } from '../parsing/sectionRole';
 import { isRuleOrAdvice, listSentences, parseInstruction } from '../text/instructions';
 import { listWords } from '../text/sentences';
@@ -24,7 +24,7 @@ import {
 import { hasWorkNoun } from '../vocabulary/workNouns';
 
 export interface ScoredGroup {
-  /** The members that are work to do. */
+  /** The members that are classified as tasks. */
   members: OutlineNode[];
   leadIn: string;
   score: number;
@@ -66,7 +66,7 @@ export function findLeadInVerb(leadIn: string): string | null {
 export function scoreLeadIn(leadIn: string): number {
   const sentence = listSentences(leadIn).at(-1) ?? '';
   if (NON_TASK_LEAD_IN_PATTERN.test(sentence) || /\boptional\b/i.test(leadIn)) {
-    // A complete sentence may have nothing to do with the list after it.
+    // A lead-in that is a complete sentence is weak evidence about the following list.
     const isIntroduction = !sentence.endsWith('.') || LIST_REFERENCE_PATTERN.test(leadIn);
     return isIntroduction ? NON_TASK_LEAD_IN_SCORE : NON_TASK_SENTENCE_SCORE;
   }
@@ -76,14 +76,14 @@ export function scoreLeadIn(leadIn: string): number {
     : 0;
 }
 
-/** True for a click or a bench action, which takes a moment: "Press Run." */
+/** True for a single software or laboratory action: "Press Run." */
 export function isProcedureStep({ text }: OutlineNode): boolean {
   return (
     PROCEDURE_VERB_PATTERN.test(text) && text.endsWith('.') && listSentences(text).length === 1
   );
 }
 
-/** True for a list or table of examples, outcomes, rules or clicks. */
+/** True for a list or table of examples, outcomes, rules or procedure steps. */
 export function isNonTaskList({ members, leadIn }: SiblingGroup): boolean {
   const [{ kind }] = members;
   if (kind !== 'item') return kind === 'row' && leadIn.endsWith(':') && scoreLeadIn(leadIn) < 0;
@@ -107,7 +107,7 @@ function scoreItem(item: OutlineNode): number {
 }
 
 /** True for "The audit has four phases." before four members. */
-function isCountStated({ leadIn, members }: SiblingGroup): boolean {
+function isMemberCountInLeadIn({ leadIn, members }: SiblingGroup): boolean {
   return listWords(leadIn).includes(formatSmallNumber(members.length));
 }
 
@@ -123,19 +123,20 @@ export function scoreGroup(group: SiblingGroup): ScoredGroup {
   const leadInScore = scoreLeadIn(leadIn);
   const contextScore =
     (parent && getSectionRole(parent) === 'task' ? TASK_SECTION_SCORE : 0) +
-    (isOrdered(first) ? ORDERED_SCORE : 0);
-  const isAnnounced = leadInScore > 0 && (!leadIn.endsWith('.') || isCountStated(group));
-  // "Description" is the brief's own heading, unless the brief announces it as a part of the work.
+    (hasOrderedMarker(first) ? ORDERED_SCORE : 0);
+  const isIntroducedByLeadIn =
+    leadInScore > 0 && (!leadIn.endsWith('.') || isMemberCountInLeadIn(group));
+  // "Description" is the brief's own heading, unless a lead-in introduces it as a part of the work.
   const candidates = members.filter(
     (member) =>
       getSectionRole(member) === 'subject' ||
-      (member.kind !== 'heading' && isAnnounced && !TOTAL_ROW_PATTERN.test(member.text)),
+      (member.kind !== 'heading' && isIntroducedByLeadIn && !TOTAL_ROW_PATTERN.test(member.text)),
   );
 
   if (first.kind === 'heading' || first.kind === 'paragraph') {
     const isTaskSeries =
       first.kind === 'heading' && first.headingLevel < PLAIN_HEADING_LEVEL && isTaskSection(parent);
-    const headings = selectWorkHeadings(candidates, { isAnnounced, isTaskSeries });
+    const headings = selectWorkHeadings(candidates, { isIntroducedByLeadIn, isTaskSeries });
     const score = MEMBER_WEIGHT + contextScore + Math.max(0, leadInScore);
     return { members: headings, leadIn, score };
   }

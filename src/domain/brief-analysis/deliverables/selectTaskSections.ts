@@ -19,7 +19,7 @@ const MIN_DESCRIPTOR_SHARE = 0.2;
 /** "Presentation", "Presentation of your work" */
 const PRESENTATION_HEADING_PATTERN = /^presentation(?: requirements| guidelines| of .*| and .*)?$/i;
 
-/** Recognizes a rubric's row, or its criterion in a PDF, when no heading announces the rubric. */
+/** Recognizes a rubric's row, or its criterion in a PDF, when the rubric has no heading. */
 function hasGradeDescriptors(node: OutlineNode): boolean {
   const cells = [...node.text.split(CELL_SEPARATOR), ...node.children.map(({ text }) => text)];
   const descriptorCount = cells.filter((cell) => GRADE_DESCRIPTOR_PATTERN.test(cell)).length;
@@ -36,7 +36,7 @@ function isCriterionHeading(node: OutlineNode): boolean {
 /** "You must submit:", "Hand in the following two items:" */
 const HAND_IN_LEAD_IN_PATTERN = /\b(?:submit|hand in|turn in)(?: the following[\w ]{0,20})?:$/i;
 
-function introducesContents(text: string): boolean {
+function isContentsLeadIn(text: string): boolean {
   return (
     HAND_IN_LEAD_IN_PATTERN.test(text) ||
     (text.endsWith(':') && STRUCTURE_LEAD_IN_PATTERN.test(text))
@@ -49,7 +49,7 @@ function findNestedTasks(nodes: readonly OutlineNode[]): OutlineNode[] {
   let isInStructureList = false;
   return nodes.flatMap((node) => {
     if (node.kind !== 'item') {
-      isInStructureList = introducesContents(node.text);
+      isInStructureList = isContentsLeadIn(node.text);
     }
     const isTaskHeading =
       node.kind === 'heading' && (node.part ? hasTaskParts : getSectionRole(node) === 'task');
@@ -60,7 +60,7 @@ function findNestedTasks(nodes: readonly OutlineNode[]): OutlineNode[] {
 }
 
 /** "Due: 5 May", or "Deadline" above "5 May", is a heading, but later text is not about the date. */
-function isField({ kind, text, children }: OutlineNode): boolean {
+function isLabelValueHeading({ kind, text, children }: OutlineNode): boolean {
   const value = text.split(': ')[1] ?? children[0]?.text ?? '';
   return (
     kind === 'heading' &&
@@ -71,7 +71,7 @@ function isField({ kind, text, children }: OutlineNode): boolean {
 }
 
 /** A "Format" section usually holds rules, but sometimes names the sections of the work. */
-function listsSections(heading: OutlineNode): boolean {
+function isFormatHeadingWithWorkSections(heading: OutlineNode): boolean {
   const sections = heading.children.filter(
     ({ kind, label, text }) =>
       (kind === 'item' || label !== null) && hasWorkNoun(label ?? text) && !isRuleOrAdvice(text),
@@ -126,7 +126,7 @@ export function selectTaskSections(nodes: readonly OutlineNode[]): OutlineNode[]
     const startsRubric = node.kind === 'heading' && (role === 'rubric' || isGraded);
     isInRubric = startsRubric || (isInRubric && isCriterionHeading(node));
     if (isGraded) return [];
-    if (role === 'policy' && (isField(node) || listsSections(node)))
+    if (role === 'policy' && (isLabelValueHeading(node) || isFormatHeadingWithWorkSections(node)))
       return selectTaskSections(node.children);
     if (isInRubric || role === 'rubric') return findNestedTasks(node.children);
     if (role === 'policy')

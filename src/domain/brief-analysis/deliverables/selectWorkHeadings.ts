@@ -10,14 +10,14 @@ import { hasWorkNoun } from '../vocabulary/workNouns';
 
 interface HeadingContext {
   /** A lead-in introduces the headings as parts of the work. */
-  isAnnounced: boolean;
+  isIntroducedByLeadIn: boolean;
   /** They are the subheadings of a section such as "Tasks". */
   isTaskSeries: boolean;
 }
 
 const MIN_SERIES_LENGTH = 3;
 const MIN_WORK_SHARE = 0.4;
-/** Room for " (about 1,000 words, 40%)" after a label. */
+/** The characters read after a label, enough for " (about 1,000 words, 40%)". */
 const MAX_SIZE_NOTE_LENGTH = 30;
 
 /** Words of a document's own title or letterhead. */
@@ -39,17 +39,17 @@ export function isDocumentTitle(node: OutlineNode): boolean {
 }
 
 /** False for the brief's title, a rule or a lead-in. */
-function canNameWork(node: OutlineNode): boolean {
+function isDeliverableHeadingCandidate(node: OutlineNode): boolean {
   const label = getLabelText(node);
   return !isDocumentTitle(node) && !isRuleOrAdvice(label) && !SENTENCE_LABEL_PATTERN.test(label);
 }
 
-function hasSize({ label, text }: OutlineNode): boolean {
+function hasLengthOrMarksInLabel({ label, text }: OutlineNode): boolean {
   return hasLengthOrMarks(text.slice(0, (label?.length ?? 0) + MAX_SIZE_NOTE_LENGTH));
 }
 
 function hasWorkEvidence(node: OutlineNode): boolean {
-  if (hasSize(node)) return true;
+  if (hasLengthOrMarksInLabel(node)) return true;
   const label = getLabelText(node);
   // The second line is usually a subtitle.
   if (
@@ -80,21 +80,23 @@ function hasWorkEvidence(node: OutlineNode): boolean {
  */
 export function selectWorkHeadings(
   siblings: readonly OutlineNode[],
-  { isAnnounced, isTaskSeries }: HeadingContext,
+  { isIntroducedByLeadIn, isTaskSeries }: HeadingContext,
 ): OutlineNode[] {
-  const headings = siblings.filter(canNameWork);
-  if (isAnnounced) return headings;
+  const headings = siblings.filter(isDeliverableHeadingCandidate);
+  if (isIntroducedByLeadIn) return headings;
 
   // Beside "Method" and "Results", "Introduction" is a section of the student's work too.
   const isPaperStructure =
     headings.filter(({ text }) => PAPER_SECTION_PATTERN.test(text)).length > 1;
   // Where the parts have lengths or marks, an instruction alone is not enough.
-  const isSizedSeries = headings.filter(hasSize).length >= MIN_SERIES_LENGTH;
+  const isSizedSeries = headings.filter(hasLengthOrMarksInLabel).length >= MIN_SERIES_LENGTH;
   const isWork = headings.map((heading) => {
     const isNamed = hasWorkNoun(getLabelText(heading));
     if (isPaperStructure && isNamed) return true;
     if (isTaskSeries && !AMBIGUOUS_HEADING_PATTERN.test(getLabelText(heading))) return true;
-    return hasWorkEvidence(heading) && (!isSizedSeries || isNamed || hasSize(heading));
+    return (
+      hasWorkEvidence(heading) && (!isSizedSeries || isNamed || hasLengthOrMarksInLabel(heading))
+    );
   });
 
   // Numbered headings and run-in labels form one series, which is work if part of it is.

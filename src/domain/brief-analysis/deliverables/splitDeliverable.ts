@@ -5,7 +5,7 @@ import { findLabeledParts } from './findLabeledParts';
 import { findProseDeliverables } from './findProseDeliverables';
 import { findFullName, findName } from './findWording';
 import { isProcedureStep, MIN_ADDITIONAL_GROUP_SCORE, scoreLeadIn } from './scoreGroup';
-import { isOrdered, type OutlineNode } from '../parsing/buildOutline';
+import { hasOrderedMarker, type OutlineNode } from '../parsing/buildOutline';
 import { findArtifactNoun } from '../vocabulary/workNouns';
 
 const MAX_PROSE_SUBTASK_COUNT = 5;
@@ -17,7 +17,7 @@ function findTaskList(node: OutlineNode): Deliverable[] {
     ({ members: [first], leadIn, score }) =>
       first &&
       node.children.includes(first) &&
-      (isOrdered(first) || scoreLeadIn(leadIn) > 0 || score >= MIN_ADDITIONAL_GROUP_SCORE),
+      (hasOrderedMarker(first) || scoreLeadIn(leadIn) > 0 || score >= MIN_ADDITIONAL_GROUP_SCORE),
   );
   return group ? createGroupDeliverables(group) : [];
 }

@@ -1,6 +1,10 @@
 import { groupByKey, sumValues } from '../../collections';
 import { WORK_KINDS, type WorkKind } from '../../plans/plan';
-import { type Deliverable, isSeparatePiece, isShortQuestion } from '../deliverables/deliverable';
+import {
+  type Deliverable,
+  hasNonWritingActivity,
+  isShortQuestion,
+} from '../deliverables/deliverable';
 import type { Block } from '../parsing/block';
 import { parseWordCount } from '../text/sizes';
 import { toAlternation } from '../vocabulary/wordLists';
@@ -99,7 +103,7 @@ function findStatedType(
   if (!mention) return null;
   const { workKind, workNoun, weight } = mention;
   const ownIndex = deliverables.findIndex(({ text }) => findArtifactNoun(text) === workNoun);
-  const earlierPieces = deliverables.slice(0, Math.max(0, ownIndex)).filter(isSeparatePiece);
+  const earlierPieces = deliverables.slice(0, Math.max(0, ownIndex)).filter(hasNonWritingActivity);
   const isOnePiece = weight < TITLE_WEIGHT && earlierPieces.length > 1;
   return isOnePiece ? { workKind: 'project', workNoun: DEFAULT_WORK_NOUN } : { workKind, workNoun };
 }
@@ -135,6 +139,6 @@ export function classifyWork(
     deliverables.length === 0 ||
     blocks.some(({ text }) => parseWordCount(text) !== null) ||
     hasMajority(({ activity }) => activity === 'write' || activity === 'question');
-  const isEssay = isProse && deliverables.filter(isSeparatePiece).length < 2;
+  const isEssay = isProse && deliverables.filter(hasNonWritingActivity).length < 2;
   return { workKind: isEssay ? 'essay' : 'project', workNoun: DEFAULT_WORK_NOUN };
 }

@@ -109,7 +109,7 @@ function listDatedSentences(blocks: readonly Block[]): DatedSentence[] {
       else if (isTableHeader && DEADLINE_CUE_PATTERN.test(text)) caption = 'due';
       return [];
     }
-    // A paragraph of prose is not an entry under its heading.
+    // A prose paragraph does not inherit its heading as a caption.
     if (kind === 'paragraph' && text.length > MAX_ENTRY_LENGTH) caption = '';
     return splitSentences(text)
       .map((sentence) => ({ sentence: sentence.slice(0, MAX_SENTENCE_LENGTH), caption }))
@@ -117,7 +117,7 @@ function listDatedSentences(blocks: readonly Block[]): DatedSentence[] {
   });
 }
 
-function isOtherDate(cueText: string): boolean {
+function hasNonDeadlineCue(cueText: string): boolean {
   const isEvent = EVENT_PATTERN.test(cueText) && !/\b(?:due|deadline)\b/i.test(cueText);
   return isEvent || OTHER_DATE_CUE_PATTERN.test(cueText) || ISSUE_DATE_CUE_PATTERN.test(cueText);
 }
@@ -129,7 +129,7 @@ function parseDeadlines({ sentence, caption }: DatedSentence, context: DateConte
     const textAfter = sentence.slice(endIndex, mentions[index + 1]?.startIndex);
     const description = containsWord(textBefore) ? textBefore : textAfter;
     const cueText = DEADLINE_CUE_PATTERN.test(sentence) ? description : `${caption} ${description}`;
-    if (isOtherDate(removeParentheticals(cueText))) return [];
+    if (hasNonDeadlineCue(removeParentheticals(cueText))) return [];
     // "Due 5 May" under the heading "Proposal" is the proposal's deadline.
     const titleSources = [textBefore, textAfter, hasWorkNoun(caption) ? caption : ''];
     return [{ date, title: titleSources.map(formatDeadlineTitle).find(Boolean) ?? '' }];

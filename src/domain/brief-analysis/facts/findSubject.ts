@@ -19,7 +19,7 @@ const TITLE_LABEL_PATTERN =
 const MODULE_CODE_PATTERN = /\b\d?[A-Z][A-Za-z]{1,4} ?\d{3,5}[A-Z]?(?:\/\d+)?\b|\b\d{4}[A-Z]{3}\b/g;
 const ASSIGNMENT_PATTERN = createPhrasePattern('assignment, assessment, coursework, hw');
 const TITLE_SEPARATOR_PATTERN = /: | ?[–—|-] |, /;
-/** Parts of a heading that name the institution, the term or the paperwork. */
+/** Heading segments that name the institution, the term or the document type. */
 const NON_TITLE_PATTERN =
   createPhrasePattern(`university, school, faculty, department, college, due,
   deadline, semester, trimester, should, must, term, spring, autumn, fall, winter, summer, grade, template,
@@ -29,7 +29,7 @@ const TOPIC_PATTERN = new RegExp(
   `\\b${toAlternation(ARTIFACT_LIST)}(?: of (?:\\S+ ){1,4}words)?(?: [a-z]+){0,4}? (?:on|about|(?:that |which )?(?:analy[sz]|examin|discuss|evaluat|explor|assess|compar|investigat|explain)(?:ing|es|s)) (.+)`,
   'i',
 );
-/** A topic that points elsewhere instead of naming a subject. */
+/** Matches a topic that is a cross-reference and not a subject. */
 const INDIRECT_TOPIC_PATTERN =
   createPhrasePattern(`following*, below, above, this, these, your, you, it,
   one of, same, with reference, canvas, moodle, blackboard`);

@@ -15,7 +15,7 @@ const MINOR_PART_BEFORE_PATTERN = new RegExp(`\\b${MINOR_PARTS}\\b[^,;)]{0,45}$`
 /** " abstract", " each" */
 const MINOR_PART_AFTER_PATTERN = new RegExp(`^\\)? (?:for )?${MINOR_PARTS}\\b`, 'i');
 const MIN_TOTAL_WORD_COUNT = 150;
-/** A lower limit on one part is for a short answer, and says nothing about the whole work. */
+/** A part's word count below this belongs to a short answer and does not imply a total. */
 const MIN_MAIN_PART_WORD_COUNT = 500;
 /** A larger multiple of the parts' sum describes some other piece of work. */
 const MAX_TOTAL_TO_PARTS_RATIO = 2;
@@ -27,7 +27,7 @@ function isStatedTotal({ textBefore, textAfter }: WordCountMention): boolean {
   return TOTAL_CUE_PATTERN.test(`${textBefore} ${textAfter.slice(0, 15)}`);
 }
 
-function isAboutWholeWork({ textBefore, textAfter }: WordCountMention): boolean {
+function isWholeWorkWordCount({ textBefore, textAfter }: WordCountMention): boolean {
   return !(
     MINOR_PART_BEFORE_PATTERN.test(textBefore) ||
     MINOR_PART_AFTER_PATTERN.test(textAfter) ||
@@ -57,7 +57,7 @@ export function findWordCount(
     .flatMap(({ text }) => splitSentences(text))
     .filter((sentence) => !PER_ITEM_PATTERN.test(sentence))
     .flatMap(listWordCountMentions)
-    .filter((mention) => isAboutWholeWork(mention) && canBeTotal(mention));
+    .filter((mention) => isWholeWorkWordCount(mention) && canBeTotal(mention));
 
   const statedTotal = mentions.find(isStatedTotal);
   if (statedTotal) return statedTotal.wordCount;

@@ -14,7 +14,7 @@ const INDENT_TOLERANCE = 1;
 const MAX_ITEM_TITLE_WORD_COUNT = 4;
 const MAJOR_PART_NOUNS = new Set(['Part', 'Section', 'Stage', 'Phase', 'Milestone', 'Component']);
 
-export function isOrdered({ marker }: Block): boolean {
+export function hasOrderedMarker({ marker }: Block): boolean {
   return marker !== null && marker.style !== 'bullet';
 }
 
@@ -27,7 +27,7 @@ function isSibling(item: Block, block: Block): boolean {
 function isNested(item: Block, block: Block): boolean {
   if (block.indent > item.indent + INDENT_TOLERANCE) return true;
   const isAligned = block.indent >= item.indent - INDENT_TOLERANCE;
-  return block.kind === 'item' && isAligned && isOrdered(item) && !isSibling(item, block);
+  return block.kind === 'item' && isAligned && hasOrderedMarker(item) && !isSibling(item, block);
 }
 
 /** "1.", "(a)" or "i)" */
@@ -57,9 +57,9 @@ function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): 
     if (isSibling(item, block)) {
       return startsNewList(item, block, previousBlock) ? nestedEndIndex : index;
     }
-    const isBody = index === itemIndex + 1 && isOnlyTitle(item);
+    const isBody = index === itemIndex + 1 && isTitleOnlyItem(item);
     if (index === nestedEndIndex && (isBody || isNested(item, block))) nestedEndIndex += 1;
-    else if (!isOrdered(item)) break;
+    else if (!hasOrderedMarker(item)) break;
     // The last question's parts can follow a table or a formula.
     else if (isSubquestion(item, block, previousBlock)) nestedEndIndex = index + 1;
     previousBlock = block;
@@ -68,9 +68,11 @@ function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): 
 }
 
 /** True for "3. (10 marks)" and "3. **Method**", whose content is the next block. */
-function isOnlyTitle(item: Block): boolean {
+function isTitleOnlyItem(item: Block): boolean {
   const maxWordCount = item.label === null ? 0 : MAX_ITEM_TITLE_WORD_COUNT;
-  return isOrdered(item) && listWords(removeParentheticals(item.text)).length <= maxWordCount;
+  return (
+    hasOrderedMarker(item) && listWords(removeParentheticals(item.text)).length <= maxWordCount
+  );
 }
 
 function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {

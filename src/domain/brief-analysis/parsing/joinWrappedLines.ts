@@ -16,7 +16,7 @@ const LOWERCASE_START_PATTERN = /^[(*"“]{0,2}[a-z]/;
 /** "Page 2 of 6" */
 const PAGE_NUMBER_PATTERN = /^\s*page \d+(?: of \d+)?$/i;
 
-function isContinuation(previousLine: string, line: string): boolean {
+function isWrappedLine(previousLine: string, line: string): boolean {
   const text = line.trimStart();
   if (previousLine === '' || text === '' || COMPLETE_BLOCK_PATTERN.test(previousLine)) return false;
   if (parseListMarker(text) || BLOCK_START_PATTERN.test(text)) return false;
@@ -43,7 +43,7 @@ export function joinWrappedLines(lines: readonly string[]): string[] {
   let previousLine = '';
   for (const line of lines) {
     if (PAGE_NUMBER_PATTERN.test(line)) continue;
-    if (isContinuation(previousLine, line)) blocks.at(-1)?.push(line.trimStart());
+    if (isWrappedLine(previousLine, line)) blocks.at(-1)?.push(line.trimStart());
     else if (line !== '') blocks.push([line]);
     previousLine = line;
   }

@@ -8,7 +8,7 @@ import { restoreBullets, restoreNumberMarkers, splitInlineList } from './restore
 import { getSectionRole } from './sectionRole';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
-import { hasLength } from '../text/sizes';
+import { hasStatedLength } from '../text/sizes';
 
 const MAX_LABEL_WORD_COUNT = 14;
 const MAX_PLAIN_LABEL_WORD_COUNT = 6;
@@ -63,7 +63,7 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
     return isSentence || isParenthetical ? 0 : BOLD_HEADING_LEVEL;
   }
   if (label !== null && !isOnlyLabel) return 0;
-  const hasSizeNote = text.endsWith(')') && hasLength(text);
+  const hasSizeNote = text.endsWith(')') && hasStatedLength(text);
   const isShort =
     countWords(text) <= (hasSizeNote ? MAX_LABEL_WORD_COUNT : MAX_PLAIN_LABEL_WORD_COUNT);
   const isName =

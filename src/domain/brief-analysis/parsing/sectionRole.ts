@@ -1,7 +1,7 @@
 import type { Block } from './block';
 import { getImperativeActivity } from '../text/instructions';
 import { listWords, removeParentheticals } from '../text/sentences';
-import { hasLength } from '../text/sizes';
+import { hasStatedLength } from '../text/sizes';
 import {
   GENERIC_HEADING_WORDS,
   MODIFIER_WORDS,
@@ -42,7 +42,7 @@ export function getSectionRole({ label, part, text }: Block): SectionRole {
   const [name = ''] = removeParentheticals(part ? part.remainder : label).split(/[:.] /, 1);
   if (getImperativeActivity(name)) return 'subject';
   if (RUBRIC_HEADING_PATTERN.test(name)) return 'rubric';
-  if (POLICY_HEADING_PATTERN.test(name) && !hasLength(label)) return 'policy';
+  if (POLICY_HEADING_PATTERN.test(name) && !hasStatedLength(label)) return 'policy';
   // "Deliverables and weighting" holds the task, although "Weighting" alone would not.
   const subjectRoles = name
     .split(CONJUNCTION_PATTERN)

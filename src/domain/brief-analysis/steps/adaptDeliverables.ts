@@ -29,7 +29,7 @@ export function hasMultipleMainTasks(deliverables: readonly Deliverable[]): bool
 export function isMainWork(deliverable: Deliverable): boolean {
   const { activity, isListed } = deliverable;
   const precedesDrafting = activity === 'research' || (activity === 'outline' && !isListed);
-  return !isPreparation(deliverable) && !precedesDrafting && !isFollowUp(deliverable);
+  return !isPreparation(deliverable) && !precedesDrafting && !isScheduledAfterMainWork(deliverable);
 }
 
 const FINAL_SECTION_PATTERN =
@@ -41,7 +41,7 @@ export function isFinalSection({ text }: Deliverable): boolean {
 }
 
 /** True for a final section, or for something that is handed in beside the work: "a cover letter". */
-export function isFollowUp(deliverable: Deliverable): boolean {
+export function isScheduledAfterMainWork(deliverable: Deliverable): boolean {
   const { isListed, activity, text } = deliverable;
   const noun = isListed || activity !== null ? null : findArtifactNoun(text);
   return isFinalSection(deliverable) || (noun !== null && noun !== 'proposal' && noun !== 'plan');
@@ -67,26 +67,30 @@ function convertToMainWork(deliverable: Deliverable): Deliverable {
   return deliverable.activity === 'prepare' ? { ...deliverable, activity: 'other' } : deliverable;
 }
 
-const PRODUCT_PATTERN = createPhrasePattern(WORK_NOUN_LISTS.project);
-const USES_PRODUCT_PATTERN = createPhrasePattern('demo*, evaluat*, test*, reflect*');
+const MAIN_ARTIFACT_PATTERN = createPhrasePattern(WORK_NOUN_LISTS.project);
+const USES_MAIN_ARTIFACT_PATTERN = createPhrasePattern('demo*, evaluat*, test*, reflect*');
 
 /** True for a sentence such as "Build a prototype…", which is most of a project's work. */
-export function isProductTask({ isListed, text }: Deliverable): boolean {
-  return !isListed && PRODUCT_PATTERN.test(findArtifactNoun(text) ?? '');
+export function isMainArtifactTask({ isListed, text }: Deliverable): boolean {
+  return !isListed && MAIN_ARTIFACT_PATTERN.test(findArtifactNoun(text) ?? '');
 }
 
-/** A brief opens with its product, but that is built after the plans and before it is shown. */
-function moveProductTask(deliverables: readonly Deliverable[]): readonly Deliverable[] {
-  const others = deliverables.filter((deliverable) => !isProductTask(deliverable));
+/** Moves the main artifact's task after the planning tasks and before the presentation tasks. */
+function moveMainArtifactTask(deliverables: readonly Deliverable[]): readonly Deliverable[] {
+  const others = deliverables.filter((deliverable) => !isMainArtifactTask(deliverable));
   const isDivided = others.some(
     ({ activity, isListed, text }) =>
       isListed && (activity === 'build' || (activity === null && !hasWorkNoun(text))),
   );
   // Its features are the steps.
   if (isDivided) return others;
-  const index = others.findIndex(({ text }) => USES_PRODUCT_PATTERN.test(text));
+  const index = others.findIndex(({ text }) => USES_MAIN_ARTIFACT_PATTERN.test(text));
   if (index === -1) return deliverables;
-  return [...others.slice(0, index), ...deliverables.filter(isProductTask), ...others.slice(index)];
+  return [
+    ...others.slice(0, index),
+    ...deliverables.filter(isMainArtifactTask),
+    ...others.slice(index),
+  ];
 }
 
 /** Applies the rules that depend on the kind of work. */
@@ -96,7 +100,7 @@ export function adaptDeliverables(
 ): readonly Deliverable[] {
   if (workKind === 'problemSet' && !deliverables.some(isQuestion))
     return deliverables.map(nameAsQuestion);
-  if (workKind === 'project') return moveProductTask(deliverables.map(convertToMainWork));
+  if (workKind === 'project') return moveMainArtifactTask(deliverables.map(convertToMainWork));
   return isWrittenWork(workKind) && !hasMultipleMainTasks(deliverables)
     ? deliverables.map(convertToPreparation)
     : deliverables;

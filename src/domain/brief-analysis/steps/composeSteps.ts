@@ -1,7 +1,7 @@
 import {
   adaptDeliverables,
   hasMultipleMainTasks,
-  isFollowUp,
+  isScheduledAfterMainWork,
   isMainWork,
 } from './adaptDeliverables';
 import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
@@ -101,8 +101,8 @@ export function composeSteps(
   work: WorkDescription,
 ): StepDraft[] {
   const deliverables = adaptDeliverables(briefDeliverables, work.workKind);
-  const tasks = deliverables.filter((item) => !isFollowUp(item));
-  const followUps = deliverables.filter(isFollowUp);
+  const tasks = deliverables.filter((item) => !isScheduledAfterMainWork(item));
+  const followUps = deliverables.filter(isScheduledAfterMainWork);
   const steps = mergeExcessSteps(createDeliverableSteps([...tasks, ...followUps], work));
   const titles = steps.map(({ title }) => title);
 

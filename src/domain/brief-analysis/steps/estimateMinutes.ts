@@ -1,4 +1,4 @@
-import { isFinalSection, isProductTask } from './adaptDeliverables';
+import { isFinalSection, isMainArtifactTask } from './adaptDeliverables';
 import { type StepDraft, sumMinutes, type WorkKind } from '../../plans/plan';
 import { type Deliverable, isQuestion } from '../deliverables/deliverable';
 import { findArtifactNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
@@ -7,7 +7,7 @@ import { findArtifactNoun, NON_PROSE_PATTERN } from '../vocabulary/workNouns';
 const DRAFTING_MINUTES_PER_WORD = 0.22;
 const WORDS_PER_PAGE = 250;
 const MINUTES_PER_MARK = 3;
-const PRODUCT_MINUTES = 10 * 60;
+const MAIN_ARTIFACT_MINUTES = 10 * 60;
 const ARTIFACT_MINUTES = 150;
 const SHORT_SECTION_MINUTES = 45;
 const MIN_STEP_MINUTES = 15;
@@ -49,7 +49,7 @@ export function estimateMinutes(
   sharedWordCount: number | null,
 ): number {
   const { wordCount, pageCount, activity, marksLabel, markCount, text } = deliverable;
-  if (workKind === 'project' && isProductTask(deliverable)) return PRODUCT_MINUTES;
+  if (workKind === 'project' && isMainArtifactTask(deliverable)) return MAIN_ARTIFACT_MINUTES;
   if (wordCount !== null) return estimateDraftingMinutes(wordCount);
   if (isFinalSection(deliverable)) return SHORT_SECTION_MINUTES;
   if (pageCount !== null && !NON_PROSE_PATTERN.test(text))

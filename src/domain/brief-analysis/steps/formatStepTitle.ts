@@ -33,7 +33,7 @@ const NOMINALIZATION_PATTERN =
 /** "load_data", "main()" or "board.py" */
 const IDENTIFIER_PATTERN = /^\w+[_(.]/;
 /** These name work only as the last word: "Site map", but not "Map projections". */
-const PRODUCT_NOUN_PATTERN = /\b(?:map|log|model|section)$/i;
+const OUTPUT_NOUN_PATTERN = /\b(?:map|log|model|section)$/i;
 /** " on " in "a report on the video" */
 const MODIFIER_START_PATTERN = / (?:on|for|with|that|in) /;
 const PROJECT_STAGE_PATTERN = createPhrasePattern('testing$, implementation$');
@@ -102,7 +102,7 @@ function formatNounPhrase(text: string, workKind: WorkKind, hasWordCount: boolea
   if (REQUIREMENT_PATTERN.test(phrase)) return `Check: ${phrase}`;
   const hasDeterminer =
     (DETERMINER_PATTERN.test(phrase) && !/^\w+-/.test(phrase)) || /^\d+ /.test(phrase);
-  if (hasWorkNoun(phrase) || PRODUCT_NOUN_PATTERN.test(phrase)) {
+  if (hasWorkNoun(phrase) || OUTPUT_NOUN_PATTERN.test(phrase)) {
     return `${selectVerb(phrase, hasWordCount)} ${hasDeterminer ? '' : 'the '}${phrase}`;
   }
   // "A calibration curve" is a thing to make, whereas "the role of the unions" is a topic.

@@ -84,7 +84,7 @@ function isNounPhrase(words: readonly string[]): boolean {
   return isShortName || isTitleCase(words.join(' ')) || hasOwnVerb;
 }
 
-function isUnlistedImperative(verb: string, object: string): boolean {
+function isImperativeWithUnknownVerb(verb: string, object: string): boolean {
   return (
     INDIRECT_TASK_PATTERN.test(`${verb} ${object}`) ||
     (canBeVerb(verb) && DIRECT_OBJECT_PATTERN.test(object))
@@ -98,7 +98,7 @@ export function getImperativeActivity(text: string): Activity | null {
   const activity = getVerbActivity(verb);
   const object = words.slice(1).join(' ');
   if (object === '' || NON_OBJECT_PATTERN.test(object) || ADVICE_PATTERN.test(text)) return null;
-  if (!activity) return isUnlistedImperative(verb, object) ? 'other' : null;
+  if (!activity) return isImperativeWithUnknownVerb(verb, object) ? 'other' : null;
   const override = ACTIVITY_OVERRIDES.find(([pattern]) => pattern.test(text));
   if (override) return override[1];
   if (!AMBIGUOUS_VERBS.has(verb)) return activity;

@@ -14,7 +14,7 @@ type ParsedComponents = ParsedResult['start'];
 
 export interface DateContext {
   today: CalendarDate;
-  /** How to read 03/04 when no weekday settles it. */
+  /** The order of day and month in 03/04 when no weekday disambiguates it. */
   isMonthFirst: boolean;
   /** The years in the brief's heading: one, or the two of an academic year. */
   statedYears: number[];
@@ -58,7 +58,7 @@ function isExplicitDate({ start, text }: ParsedResult): boolean {
   return start.isCertain('day') && start.isCertain('month') && DATE_PATTERN.test(text);
 }
 
-/** A month name beside a digit, or a numeric date. It spares most text from chrono. */
+/** A month name beside a digit, or a numeric date. Text with no match is not passed to chrono. */
 export const DATE_PATTERN =
   /\d(?:st|nd|rd|th)?(?: of)?[ ,-]{0,2}(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?!k)|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? \d|\b\d\d?\/\d\d?\b|\d[.-]\d\d?[.-]\d\d/i;
 

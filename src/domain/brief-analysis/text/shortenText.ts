@@ -19,7 +19,7 @@ const BOUNDARIES = [
   { pattern: / (?:to|on|about|against|into|as) /g, bonus: -20 },
 ];
 
-/** A shorter share of the limit says too little to be worth a clean ending. */
+/** The minimum fraction of the length limit that a cut at a clause boundary must keep. */
 const MIN_LENGTH_SHARE = 0.4;
 
 const UNFINISHED_PHRASE_PATTERNS = [
@@ -27,14 +27,14 @@ const UNFINISHED_PHRASE_PATTERNS = [
   /\bbetween (?!.* and )/,
   // "including", "for acquiring"
   /\b(?:including|also|used|given|based|such|in order|able|according|relevant|related|respect|reference|well|(?:for|by|of) \w+ing)$/,
-  // A clause that has barely begun: "that helps people"
+  // A clause truncated after its first words: "that helps people"
   /\b(?:(?:how|whether|if)(?: \S+){1,3}|(?:that|which)(?: \S+){1,2})$/,
   // A list without its last item: "the mean, variance"
   /, (?!.*\b(?:and|or) )(?:[^\s,]+ ){0,2}[^\s,]+$/,
 ];
 const OPEN_QUOTATION_PATTERN = /“[^”]*$/;
 
-function isWellFormed(text: string): boolean {
+function isCompletePhrase(text: string): boolean {
   const lastWord = text.slice(text.lastIndexOf(' ') + 1).toLowerCase();
   const hasOpenPair = (text.match(/[()"“”]/g) ?? []).length % 2 === 1;
   const isDangling = FUNCTION_WORDS.has(lastWord) && lastWord !== 'it';
@@ -58,7 +58,7 @@ export function shortenText(text: string, maxLength: number): string {
         score: index + bonus,
       })),
   )
-    .filter(({ clause }) => isWellFormed(clause))
+    .filter(({ clause }) => isCompletePhrase(clause))
     .sort((first, second) => second.score - first.score);
   if (best) return best.clause;
 

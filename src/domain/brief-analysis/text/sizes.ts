@@ -67,12 +67,12 @@ export function parseMarksLabel(text: string): string | null {
 /** "(max 4 pages)", "(1–2 paragraphs)", "(5 minutes)" */
 const LENGTH_PATTERN = /\([^()]{0,30}\d[ -](?:page|paragraph|slide|minute)/i;
 
-export function hasLength(text: string): boolean {
+export function hasStatedLength(text: string): boolean {
   return parseWordCount(text) !== null || LENGTH_PATTERN.test(text);
 }
 
 export function hasLengthOrMarks(text: string): boolean {
-  return hasLength(text) || parseMarksLabel(text) !== null;
+  return hasStatedLength(text) || parseMarksLabel(text) !== null;
 }
 
 /** The last number of "4 pages", "1-2 pages" or "4-page". */

@@ -9,7 +9,7 @@ const LEADING_WORDS_PATTERN = /^(?:(?:[A-Z][a-z]+|A|and)\b[ ,-]*)+/;
 /** "METHOD" or "MARKET ANALYSIS", but not the acronyms of "REST API". */
 const UPPER_CASE_PATTERN = /^(?=.*[A-Z]{5})[^a-z]{6,}$/;
 
-/** Lowers the start of `text` so that it can follow a verb. A title that may hold names is kept. */
+/** Lowercases the start of `text` so that it can follow a verb. A title that may hold names is kept. */
 export function toMidSentenceCase(text: string): string {
   const toLowerCase = (match: string): string => match.toLowerCase();
   if (UPPER_CASE_PATTERN.test(text)) return text.toLowerCase();

@@ -145,7 +145,7 @@ export const VERB_BY_NOUN = new Map([
   ['summary', 'Summarise'],
 ]);
 
-/** Imperatives that set a scene or a manner of working instead of a task. */
+/** Imperatives that introduce a scenario or a method and not a task. */
 export const GUIDANCE_VERB_PATTERN = createPrefixPattern(`use, include, consider, imagine, suppose,
   assume, let, have, think, put, get, go, look, support, focus, attach, recall, notice, leave, spend,
   bring, stay, limit, number, name, title, open, click, type, copy, paste, start, begin, end`);

@@ -1,4 +1,4 @@
-// Paper does not scroll and a PDF's HTML runs no script, so column widths are estimated from text.
+// A printed page cannot scroll or run scripts, so column widths are estimated from text.
 import { getLatex } from '../nodeAttributes';
 import type { DocumentNode } from '../noteDocument';
 

@@ -6,7 +6,7 @@ import {
 } from '@test/support/documentBuilders';
 
 import { renderNoteHtml } from './renderNoteHtml';
-import { parseText } from '../paste/parsePastedText';
+import { parsePastedText } from '../paste/parsePastedText';
 
 const MARKUP = '"><script>';
 const RESOURCES = { getEmbedHtml: () => '', getImageSource: () => 'data:image/png;base64,AA' };
@@ -52,7 +52,7 @@ it('says that an image is missing', () => {
 });
 
 it('marks the numeric columns after the first', () => {
-  const [table] = parseText('Year\tName\tMark\n2026\tAda\t71%').content;
+  const [table] = parsePastedText('Year\tName\tMark\n2026\tAda\t71%').content;
 
   expect(renderBlock(table)).toContain('data-numeric-columns="3"');
 });

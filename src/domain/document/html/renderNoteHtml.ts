@@ -9,14 +9,14 @@ import { joinDetails } from '../../text/formatText';
 import type { NoteDocument } from '../noteDocument';
 
 /** What a page shows above a note's body. */
-export interface NoteHeader {
+export interface RenderedNoteHeader {
   module: Pick<Module, 'code' | 'title' | 'color'>;
   /** "Spring, Week 4" */
   weekTitle: string;
 }
 
 interface RenderedNote {
-  header?: NoteHeader;
+  header?: RenderedNoteHeader;
   /** Set for a note that leaves the app, where a title such as "Break" identifies no week. */
   weekStartDate?: CalendarDate;
   body: NoteDocument;
@@ -30,7 +30,7 @@ function formatWeekDates(startDate: CalendarDate): string {
 }
 
 function renderHeaderHtml(
-  { module: { code, title, color }, weekTitle }: NoteHeader,
+  { module: { code, title, color }, weekTitle }: RenderedNoteHeader,
   weekStartDate: CalendarDate | undefined,
 ): string {
   const tagStyle = escapeHtml(`color:var(--color-${color});background:var(--color-${color}-tint)`);

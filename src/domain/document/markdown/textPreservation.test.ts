@@ -6,7 +6,7 @@ import { parseMarkdown } from './parseMarkdown';
 import { serializeMarkdown } from './serializeMarkdown';
 import { findNodes } from '../documentContent';
 import { getPlainText, getTableRows } from '../documentText';
-import { parseText } from '../paste/parsePastedText';
+import { parsePastedText } from '../paste/parsePastedText';
 
 function parseBlock(markdown) {
   return parseMarkdown(markdown).content[0];
@@ -19,8 +19,8 @@ function getListNumbers(body) {
 }
 
 describe.each([
-  ['reading', parseText],
-  ['reading an export', (text) => parseMarkdown(serializeMarkdown(parseText(text)))],
+  ['reading', parsePastedText],
+  ['reading an export', (text) => parseMarkdown(serializeMarkdown(parsePastedText(text)))],
 ])('%s', (_name, convertText) => {
   it.each([
     '[Deadline]: Friday',

@@ -1,8 +1,8 @@
 import { getTableRows } from '../documentText';
-import { parseText } from './parsePastedText';
+import { parsePastedText } from './parsePastedText';
 
 function parseRows(text) {
-  return getTableRows(parseText(text).content[0]);
+  return getTableRows(parsePastedText(text).content[0]);
 }
 
 it.each([
@@ -39,17 +39,17 @@ it.each([
   'one\tline',
   'a\tb\nprose\nmore prose',
 ])('makes no table from %j', (text) => {
-  expect(parseText(text).content[0].type).not.toBe('table');
+  expect(parsePastedText(text).content[0].type).not.toBe('table');
 });
 
 it('makes no table from short rows under one very wide row', () => {
   const text = `${'a\t'.repeat(5000)}\n${'b\tc\n'.repeat(5000)}`;
 
-  expect(parseText(text).content[0].type).toBe('paragraph');
+  expect(parsePastedText(text).content[0].type).toBe('paragraph');
 });
 
 it('puts a title row above the table', () => {
-  const blocks = parseText('Sales\t\n\t\nPrice\tCups\n£2\t90').content;
+  const blocks = parsePastedText('Sales\t\n\t\nPrice\tCups\n£2\t90').content;
 
   expect(blocks.map(({ type }) => type)).toEqual(['paragraph', 'table']);
 });

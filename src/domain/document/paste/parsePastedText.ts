@@ -19,7 +19,7 @@ export function createTable(rows: readonly string[][]): DocumentNode {
 }
 
 /** Converts pasted or shared text. Spreadsheet cells become a table; other text is Markdown. */
-export function parseText(text: string): NoteDocument {
+export function parsePastedText(text: string): NoteDocument {
   assertTextSize(text);
   const cells = parseSpreadsheetCells(text);
   if (!cells) return parseMarkdown(text);

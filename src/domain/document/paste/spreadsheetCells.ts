@@ -25,7 +25,7 @@ function splitRows(text: string): string[][] {
 }
 
 /** Returns false for a line of tab-indented text and for a list item. */
-function hasSeveralValues(cells: readonly string[]): boolean {
+function hasMultipleCellValues(cells: readonly string[]): boolean {
   const [firstValue = '', secondValue] = cells.filter(Boolean);
   return secondValue !== undefined && !LIST_MARKER_PATTERN.test(firstValue);
 }
@@ -35,7 +35,7 @@ function isGrid([headings = [], ...bodyRows]: readonly string[][]): boolean {
     bodyRows.length > 0 &&
     // A row is shorter than the first when its trailing tabs were trimmed.
     bodyRows.every((cells) => cells.length <= headings.length) &&
-    bodyRows.filter(hasSeveralValues).length >= bodyRows.length / 2
+    bodyRows.filter(hasMultipleCellValues).length >= bodyRows.length / 2
   );
 }
 

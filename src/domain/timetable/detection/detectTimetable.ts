@@ -49,7 +49,7 @@ function identifyEvents(
 
 /**
  * Finds the modules, terms, exams and deadlines in the `events` of one or more calendars.
- * `knownMatchKeys` are those of earlier syncs. They decide a layout that too few events show.
+ * `knownMatchKeys` are those of earlier syncs. They disambiguate the layout when there are too few events.
  */
 export function detectTimetable(
   events: readonly CalendarEvent[],

@@ -45,7 +45,7 @@ function matchPhrase<Value>(
  */
 export class Vocabulary<Value> {
   private readonly lists: readonly (readonly [Value, string])[];
-  /** Built on first use, so that launch does not pay for it. */
+  /** Built lazily to reduce launch time. */
   private index: PhraseIndex<Value> | undefined;
 
   constructor(lists: readonly (readonly [Value, string])[]) {

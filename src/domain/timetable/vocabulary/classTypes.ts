@@ -3,7 +3,7 @@ import { Vocabulary } from './Vocabulary';
 export const TEST_CLASS_TYPE = 'Test';
 export const INDUCTION_CLASS_TYPE = 'Induction';
 
-/** Gyms and clubs hold classes and workshops too. */
+/** Class types that also occur in non-academic events. */
 const GENERAL_CLASS_TYPES = [
   'Class',
   'Workshop',

@@ -42,7 +42,7 @@ export function hasAcademicWord(text: string): boolean {
   return PERSONAL_WORDS.findMatches(splitWords(text)).some(({ value }) => value === 'academic');
 }
 
-/** Words of a slot that the timetable holds open for no module in particular. */
+/** Words of a reserved slot that belongs to no module. */
 export const PLACEHOLDER_WORDS = createWordList(
   'to be advised, to be confirmed, to be announced, placeholder, reserved, platzhalter, à définir',
 );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { NoteHeader } from '@/domain/document/html/renderNoteHtml';
+import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteVersion } from '@/domain/notes/noteVersion';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
@@ -14,7 +14,7 @@ interface VersionRowProps {
   previousVersion: NoteVersion | undefined;
   isCurrent: boolean;
   /** Shown above the version's preview. */
-  header: NoteHeader | undefined;
+  header: RenderedNoteHeader | undefined;
 }
 
 function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { NoteHeader } from '@/domain/bridge/appMessage';
+import type { EditorHeader } from '@/domain/bridge/appMessage';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
 import type { SaveStatus } from '@/use-cases/note-sessions/NoteSaveQueue';
@@ -18,7 +18,7 @@ const STATUS_LABELS: Record<SaveStatus, string> = {
 export function useNoteHeader(
   { saveQueue }: NoteSession,
   { module, week }: NoteDetails,
-): NoteHeader {
+): EditorHeader {
   const saveStatus = useStore(saveQueue.store, (state) => state.saveStatus);
   const isEmpty = useStore(saveQueue.store, (state) => isDocumentEmpty(state.workingCopy.body));
 

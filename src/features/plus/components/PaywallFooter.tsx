@@ -10,17 +10,17 @@ import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
+import type { ProductOffer } from '@/use-cases/purchases/purchaseProduct';
 
 import type { Paywall, PurchaseState } from '../hooks/usePaywall';
 import { NO_PURCHASE_MESSAGE, useRestorePurchases } from '../hooks/useRestorePurchases';
 
-function formatPurchaseLabel({ plan, displayPrice }: PlanOffer): string {
+function formatPurchaseLabel({ product, displayPrice }: ProductOffer): string {
   return {
     yearPass: `Get the pass for ${displayPrice}`,
     yearly: `Subscribe for ${displayPrice} a year`,
     monthly: `Subscribe for ${displayPrice} a month`,
-  }[plan];
+  }[product];
 }
 
 type BannerProps = ComponentProps<typeof Banner>;
@@ -94,7 +94,7 @@ export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
           style={styles.purchaseButton}
           onPress={() => {
             setHasNothingToRestore(false);
-            startPurchase(selectedOffer.plan);
+            startPurchase(selectedOffer.product);
           }}
         />
       )}

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { PurchasePlan } from '@/domain/entitlement/entitlement';
-import { getDefaultPlan } from '@/domain/entitlement/productText';
+import type { PlusProduct } from '@/domain/entitlement/entitlement';
+import { getDefaultProduct } from '@/domain/entitlement/productText';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { getPaywallRequest } from '@/hooks/paywallRequest';
 import { useAction } from '@/hooks/useAction';
@@ -12,25 +12,25 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
 import { useNow } from '@/ui/TimeProvider';
 import {
-  listPlanOffers,
-  type PlanOffer,
-  purchasePlan,
+  listProductOffers,
+  type ProductOffer,
+  purchaseProduct,
   type PurchaseStatus,
-} from '@/use-cases/purchases/purchasePlan';
+} from '@/use-cases/purchases/purchaseProduct';
 
 const PURCHASE_TIMEOUT_MS = 30_000;
 
 export type PurchaseState = PurchaseStatus | 'idle' | 'purchasing' | 'timedOut';
 
 export interface Paywall {
-  offers: PlanOffer[];
+  offers: ProductOffer[];
   isLoading: boolean;
   reloadOffers: () => void;
-  selectedOffer: PlanOffer | undefined;
-  selectPlan: (plan: PurchasePlan) => void;
+  selectedOffer: ProductOffer | undefined;
+  selectProduct: (product: PlusProduct) => void;
   /** The state of the last attempt. */
   purchaseState: PurchaseState;
-  startPurchase: (plan: PurchasePlan) => void;
+  startPurchase: (product: PlusProduct) => void;
 }
 
 /** Leaves for the feature that opened the paywall, whether Plus is bought, restored or approved. */
@@ -52,7 +52,7 @@ function useExitOnActivation(): void {
 
 function usePurchase(): Pick<Paywall, 'purchaseState' | 'startPurchase'> {
   const [purchaseState, setPurchaseState] = useState<PurchaseState>('idle');
-  const purchase = useAction(purchasePlan, { onSuccess: (status) => setPurchaseState(status) });
+  const purchase = useAction(purchaseProduct, { onSuccess: (status) => setPurchaseState(status) });
 
   // The request outlives the timeout, because the student may still be in the store's payment sheet.
   useEffect(() => {
@@ -61,9 +61,9 @@ function usePurchase(): Pick<Paywall, 'purchaseState' | 'startPurchase'> {
     return () => clearTimeout(timeoutId);
   }, [purchaseState]);
 
-  function startPurchase(plan: PurchasePlan): void {
+  function startPurchase(product: PlusProduct): void {
     setPurchaseState('purchasing');
-    purchase.run(plan);
+    purchase.run(product);
   }
 
   return { purchaseState, startPurchase };
@@ -71,21 +71,25 @@ function usePurchase(): Pick<Paywall, 'purchaseState' | 'startPurchase'> {
 
 export function usePaywall(): Paywall {
   const context = useAppContext();
-  const [selectedPlan, selectPlan] = useState(getDefaultPlan(useNow()));
+  const [selectedProduct, selectProduct] = useState(getDefaultProduct(useNow()));
   const { purchaseState, startPurchase } = usePurchase();
   const {
     data: offers = [],
     isFetching,
     refetch,
-  } = useQuery({ queryKey: ['planOffers'], queryFn: () => listPlanOffers(context), gcTime: 0 });
+  } = useQuery({
+    queryKey: ['productOffers'],
+    queryFn: () => listProductOffers(context),
+    gcTime: 0,
+  });
   useExitOnActivation();
 
   return {
     offers,
     isLoading: isFetching,
     reloadOffers: () => void refetch(),
-    selectedOffer: offers.find(({ plan }) => plan === selectedPlan) ?? offers[0],
-    selectPlan,
+    selectedOffer: offers.find(({ product }) => product === selectedProduct) ?? offers[0],
+    selectProduct,
     purchaseState,
     startPurchase,
   };

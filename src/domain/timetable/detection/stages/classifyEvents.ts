@@ -117,7 +117,7 @@ function hasStandaloneExamWord(
   });
 }
 
-/** An induction that may belong to a module remains a class, for `markInductions` to judge. */
+/** An induction that may belong to a module remains a class, and `markInductions` classifies it. */
 function isGeneralInduction(event: ParsedEvent, descriptors: readonly Segment[]): boolean {
   const hasCode = event.codeField !== null || event.title.codeCandidates.length > 0;
   return !hasCode && descriptors.some(({ words }) => INDUCTION_WORDS.hasMatch(words));

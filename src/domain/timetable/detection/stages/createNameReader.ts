@@ -43,7 +43,7 @@ function listPairs({ segments }: ParsedText): NamePair[] {
 }
 
 /** True for "Introduction to Logic, Sets and Functions" and "Mekanik, grundkurs". */
-function isContinuation({ joiner, tail }: NamePair): boolean {
+function isNameContinuation({ joiner, tail }: NamePair): boolean {
   return (
     joiner === LIST_SEPARATOR && (LIST_END_PATTERN.test(tail) || LOWER_CASE_PATTERN.test(tail))
   );
@@ -56,7 +56,7 @@ function isContinuation({ joiner, tail }: NamePair): boolean {
 function countFieldSeparators(texts: readonly ParsedText[]): Map<string, number> {
   const groupPairsByJoiner = memoizeByKey((text: ParsedText) => [
     ...groupByKey(
-      listPairs(text).filter((pair) => !isContinuation(pair)),
+      listPairs(text).filter((pair) => !isNameContinuation(pair)),
       ({ joiner }) => joiner,
     ).values(),
   ]);
@@ -110,7 +110,7 @@ function listVaryingStems(texts: readonly ParsedText[]): string[] {
   return [...namesByStem].flatMap(([stem, { size }]) => (size > 1 ? stem : []));
 }
 
-function hasAttachedType({ segments }: ParsedText): boolean {
+function hasAttachedClassType({ segments }: ParsedText): boolean {
   const typedSegments = segments.filter(({ classType }) => classType !== null);
   return typedSegments.length > 0 && typedSegments.every(({ name }) => name);
 }
@@ -126,20 +126,20 @@ export function createNameReader(textGroups: readonly (readonly ParsedText[])[])
   const hasCompleteName = createCompletenessTest(distinctTextGroups);
   const varyingStems = new Set(distinctTextGroups.flatMap(listVaryingStems));
   const attachesTypes =
-    getShare(texts, hasAttachedType) >=
+    getShare(texts, hasAttachedClassType) >=
     (varyingStems.size > 0 ? LAYOUT_SHARE : ATTACHED_TYPE_SHARE);
 
-  function isOneName(pair: NamePair, text: ParsedText): boolean {
+  function isSingleModuleName(pair: NamePair, text: ParsedText): boolean {
     const usualCount = fieldSeparatorCounts.get(pair.joiner);
     if (usualCount === undefined) return pair.joiner === COMPOUND_JOINER || !hasCompleteName(pair);
     // A surplus separator is inside a name: "Basic Logic, Sets and Functions, Sam Lee".
-    if (!isContinuation(pair) || hasCompleteName(pair)) return false;
+    if (!isNameContinuation(pair) || hasCompleteName(pair)) return false;
     return listPairs(text).filter(({ joiner }) => joiner === pair.joiner).length > usualCount;
   }
 
   // "Writing Seminar" keeps its last word unless types are usually attached or "Writing" recurs.
   function getName({ name, stem, classType }: Segment, text: ParsedText): string {
-    const isTypeAttached = classType !== null && attachesTypes && hasAttachedType(text);
+    const isTypeAttached = classType !== null && attachesTypes && hasAttachedClassType(text);
     const usesStem = stem !== name && (isTypeAttached || varyingStems.has(stem.toLowerCase()));
     return usesStem ? stem.charAt(0).toUpperCase() + stem.slice(1) : name;
   }
@@ -158,7 +158,7 @@ export function createNameReader(textGroups: readonly (readonly ParsedText[])[])
       if (!segment.name) return;
       const name = getName(segment, text);
       const pair = findPair(text.segments, index);
-      if (pair && isOneName(pair, text)) {
+      if (pair && isSingleModuleName(pair, text)) {
         names.push(
           `${names.pop() ?? ''}${segment.isBracketed ? ` (${name})` : pair.joiner + name}`,
         );

@@ -41,7 +41,7 @@ function isPlaceholder({ title }: IdentifiedEvent): boolean {
   return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
 }
 
-function isPersonal({ module, events }: ClassGroup): boolean {
+function isPersonalEventGroup({ module, events }: ClassGroup): boolean {
   if (
     module.code !== null &&
     countWeeks(events) >= RECURRING_WEEK_COUNT &&
@@ -100,13 +100,13 @@ function toClass({ classType, location: room, source }: IdentifiedEvent): Detect
   return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
 }
 
-/** Stage 8: collects each module's classes and marks the personal and doubtful groups. */
+/** Stage 8: collects each module's classes and marks the personal and low-confidence groups. */
 export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
   const classes = events.filter(({ kind }) => kind === 'class');
   const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>
     module ? { module, events: markInductions(group) } : [],
   );
-  const academicGroups = new Set(groups.filter((group) => !isPersonal(group)));
+  const academicGroups = new Set(groups.filter((group) => !isPersonalEventGroup(group)));
   const profile = buildProfile([...academicGroups]);
   const modules = groups.map((group) => ({
     ...group.module,

@@ -98,7 +98,7 @@ export function identifyModules(
   const getMatchKey = memoizeByKey(getTitleMatchKey);
   const isKnownName = (name: string): boolean =>
     knownMatchKeys.size > 0 && knownMatchKeys.has(getMatchKey(name));
-  // In a short feed, a name such as "POM 3" can pass for a code.
+  // In a short feed, a name such as "POM 3" can be misread as a code.
   const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
   const codedModules = identifyCodedModules(events.filter(hasCode), knownMatchKeys);
   const uncodedNames = selectUncodedNames(

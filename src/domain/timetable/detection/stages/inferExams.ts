@@ -7,13 +7,13 @@ import { countValues, countWeeks, getShare, RECURRING_WEEK_COUNT } from '../../s
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import { splitWords } from '../../vocabulary/Vocabulary';
 
-/** Fewer events than this show no pattern. */
+/** The minimum event count from which a pattern is inferred. */
 const MIN_SITTING_COUNT = 3;
 const MIN_SITTING_DURATION_MS = 90 * millisecondsInMinute;
 /** In a module with more unique titles, every class has its own topic. */
 const MAX_UNIQUE_TITLE_SHARE = 0.25;
 
-function canBeSitting(event: IdentifiedEvent): boolean {
+function isSittingCandidate(event: IdentifiedEvent): boolean {
   const { kind, code, classType, module } = event;
   return (
     kind === 'class' &&
@@ -28,7 +28,7 @@ function canBeSitting(event: IdentifiedEvent): boolean {
 function isListOfSittings(events: readonly IdentifiedEvent[]): boolean {
   const [first] = events;
   const last = events.at(-1);
-  if (!first || !last || !events.every(canBeSitting)) return false;
+  if (!first || !last || !events.every(isSittingCandidate)) return false;
   return (
     new Set(events.map(({ module }) => module)).size === events.length &&
     last.source.startsAt.getTime() - first.source.startsAt.getTime() > millisecondsInWeek
@@ -38,7 +38,8 @@ function isListOfSittings(events: readonly IdentifiedEvent[]): boolean {
 /** Returns the last of one module's `events` if it has a new title and follows the weekly classes. */
 function findFinalSitting(events: readonly IdentifiedEvent[]): IdentifiedEvent | undefined {
   const last = events.at(-1);
-  if (!last || !canBeSitting(last) || events.some(({ kind }) => kind === 'exam')) return undefined;
+  if (!last || !isSittingCandidate(last) || events.some(({ kind }) => kind === 'exam'))
+    return undefined;
   const titleCounts = countValues(events.map(({ source }) => source.title));
   const hasUniqueTitle = ({ source }: IdentifiedEvent): boolean =>
     titleCounts.get(source.title) === 1;

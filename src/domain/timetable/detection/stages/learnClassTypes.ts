@@ -41,7 +41,7 @@ function splitName(title: ParsedText, position: WordPosition): TypedName | null 
 }
 
 /** "Spanish Club" and "Spanish Final" are no classes of "Spanish". */
-function isUnlistedWord({ classType }: TypedName): boolean {
+function isClassTypeOutsideVocabulary({ classType }: TypedName): boolean {
   const words = splitWords(classType);
   return ![PERSONAL_WORDS, KIND_KEYWORDS, STANDALONE_EXAM_WORDS, COURSEWORK_WORDS].some((list) =>
     list.hasMatch(words),
@@ -94,7 +94,7 @@ function learnTypesAt(
     [
       ...filterByKnownTypes(candidates, titles, position),
       ...filterByAlternation(candidates, events),
-    ].filter(isUnlistedWord),
+    ].filter(isClassTypeOutsideVocabulary),
   );
   if (typedNames.size === 0) return events;
   const applyType = memoizeByKey((title: ParsedText): ParsedText => {

@@ -35,7 +35,7 @@ function getTitlePosition(candidate: CodeCandidate): CodePosition {
 }
 
 /** A location may quote the code, as in "AB1234 online", so a title's only leading code is kept. */
-function isRoom({ event, code, position }: CodeMention): boolean {
+function isRoomCode({ event, code, position }: CodeMention): boolean {
   const isOnlyLeadingCode = position === 'titleStart' && event.title.codeCandidates.length === 1;
   return position !== 'label' && !isOnlyLeadingCode && Boolean(event.location?.includes(code));
 }
@@ -60,7 +60,7 @@ export function listCodeMentions(event: ClassifiedEvent, labeledCodes: string[])
       createMention(candidate, getTitlePosition(candidate)),
     ),
     ...noteCandidates.map((candidate) => createMention(candidate, 'notes')),
-  ].filter((mention) => !isRoom(mention));
+  ].filter((mention) => !isRoomCode(mention));
 }
 
 /**

@@ -4,7 +4,7 @@ import { memoizeByKey } from '../../memoizeByKey';
 import type { FieldName } from '../../vocabulary/fieldLabels';
 import { getWeekIndex } from '../../weekIndex';
 import { extractFields, type Field } from '../text/extractFields';
-import { type ParsedText, parseText, type Segment } from '../text/parseEventText';
+import { type ParsedText, parseEventText, type Segment } from '../text/parseEventText';
 import { parsePhrase } from '../text/parsePhrase';
 
 export interface ParsedEvent {
@@ -83,9 +83,9 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
   // A timetable repeats a few texts many times.
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
   const getPhrase = memoizeByKey(parsePhrase);
-  const getParsedText = memoizeByKey((text: string) => parseText(text, { getPhrase }));
+  const getParsedText = memoizeByKey((text: string) => parseEventText(text, { getPhrase }));
   const getTextWithoutNameLikeCodes = memoizeByKey((text: string) =>
-    parseText(text, { allowsNameLikeCodes: false, getPhrase }),
+    parseEventText(text, { allowsNameLikeCodes: false, getPhrase }),
   );
   function getUncodedText(text: string): ParsedText {
     const parsedText = getParsedText(text);

@@ -67,7 +67,7 @@ function hasRoomNumber({ event, code }: CodeMention): boolean {
   return code.match(ROOM_NUMBER_PATTERN)?.some((number) => roomNumbers.includes(number)) ?? false;
 }
 
-function isOrdinaryCode({ event, position }: CodeMention): boolean {
+function isLabeledOrSoleConventionalCode({ event, position }: CodeMention): boolean {
   const [first, second] = event.title.codeCandidates;
   return position === 'label' || (first?.isConventional === true && !second);
 }
@@ -112,13 +112,15 @@ function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameS
   const maxNameCount = Math.max(MAX_NAME_COUNT, isTrusted ? nameCount / 2 : 0);
   const tokens = allTokens.filter((token) => {
     // In a short feed, the names beside an ordinary code are more often topics than modules.
-    const minWeekCount = isOrdinaryCode(token[0]) ? RECURRING_WEEK_COUNT : seriesWeekCount;
+    const minWeekCount = isLabeledOrSoleConventionalCode(token[0])
+      ? RECURRING_WEEK_COUNT
+      : seriesWeekCount;
     return countRecurringNames(getTokenNames(token), minWeekCount) <= maxNameCount;
   });
   if (isTrusted) return tokens;
 
-  // A code accompanies its name everywhere. A room, a section or a booking number does not.
-  const accompaniesName = (token: Token): boolean =>
+  // A code occurs in nearly every event with its name. A room, a section or a booking number does not.
+  const occursWithNameConsistently = (token: Token): boolean =>
     [...getTokenNames(token)].some(
       ([name, { length }]) =>
         name === '' || length >= MIN_NAME_COVERAGE * (eventsByName.get(name)?.length ?? 0),
@@ -126,7 +128,7 @@ function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameS
   const hasOtherRoom = (token: Token): boolean =>
     position === 'title' && token.some(({ event }) => event.location !== null);
   const isCodeLike = (token: Token): boolean =>
-    !token.every(hasRoomNumber) && (accompaniesName(token) || hasOtherRoom(token));
+    !token.every(hasRoomNumber) && (occursWithNameConsistently(token) || hasOtherRoom(token));
 
   const shapedTokens = [...groupByKey(tokens, ([{ code }]) => getShape(code))].flatMap(
     ([shape, group]) =>

@@ -27,7 +27,7 @@ function getSlotKey({ module }: IdentifiedEvent, instant: Date): string {
   return `${instant.getTime()}\n${module?.matchKey}`;
 }
 
-function canBeCheckIn(event: IdentifiedEvent): boolean {
+function isCheckInCandidate(event: IdentifiedEvent): boolean {
   return (
     !hasClassDuration(event) &&
     event.title.segments.some(({ words }) => CHECK_IN_WORDS.hasMatch(words))
@@ -38,11 +38,11 @@ function canBeCheckIn(event: IdentifiedEvent): boolean {
 function removeCheckIns(events: readonly IdentifiedEvent[]): IdentifiedEvent[] {
   const startKeys = new Set(
     events
-      .filter((event) => !canBeCheckIn(event))
+      .filter((event) => !isCheckInCandidate(event))
       .map((event) => getSlotKey(event, event.source.startsAt)),
   );
   return events.filter(
-    (event) => !canBeCheckIn(event) || !startKeys.has(getSlotKey(event, event.source.endsAt)),
+    (event) => !isCheckInCandidate(event) || !startKeys.has(getSlotKey(event, event.source.endsAt)),
   );
 }
 

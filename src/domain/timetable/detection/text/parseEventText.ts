@@ -19,7 +19,7 @@ export interface ParsedText {
   segments: Segment[];
 }
 
-/** Stands in for a code while the text is split. */
+/** Replaces a code while the text is split. */
 const CODE_PLACEHOLDER = '¦';
 /** A run of brackets, list punctuation and spaced dashes: " - ", ", ", ") [" */
 const SEPARATOR_PATTERN = /((?: ?[()[\]{}<>|;,:/@•·¦（）【】，：]| [-–—]+(?= ))+ ?)/;
@@ -88,7 +88,7 @@ function splitSegments(text: string, getPhrase: (text: string) => Phrase): Segme
  * Splits one line of an event into the tokens that may be codes and the segments around them. A
  * caller with many lines passes a memoized `getPhrase`, because distinct lines share segments.
  */
-export function parseText(
+export function parseEventText(
   line: string,
   { allowsNameLikeCodes = true, getPhrase = parsePhrase } = {},
 ): ParsedText {

@@ -14,8 +14,8 @@ import { clampNumber, PAGE_WIDTH } from '@/domain/drawing/geometry';
 import { DEFAULT_PRESSURE, normalizePressure } from '@/domain/drawing/ink';
 import {
   classifyTouch,
-  isDeliberateMove,
-  isDeliberateScroll,
+  exceedsPalmDrift,
+  haveAllTouchesMoved,
   isRestingPointer,
   type PointerKind,
 } from '@/domain/drawing/palmRejection';
@@ -119,14 +119,14 @@ export function useCanvasGesture(
   function handleTouchesMove(event: GestureTouchEvent): void {
     'worklet';
     touches.set(event.allTouches);
-    if (scrollState.get() === 'pending' && isDeliberateScroll(startTouches.get(), touches.get())) {
+    if (scrollState.get() === 'pending' && haveAllTouchesMoved(startTouches.get(), touches.get())) {
       scrollState.set('active');
     }
 
     const pointer = toolPointer.get();
     const touch = findToolTouch(event);
     if (!pointer || !touch) return;
-    if (pointer.kind === 'unconfirmed' && isDeliberateMove(pointer.startTouch, touch)) {
+    if (pointer.kind === 'unconfirmed' && exceedsPalmDrift(pointer.startTouch, touch)) {
       toolPointer.set({ ...pointer, kind: 'stylus' });
     }
     handlers?.onMove(getPagePoint(touch));

@@ -33,15 +33,15 @@ async function buildPlaySubscription(
 ): Promise<RequestSubscriptionAndroidProps> {
   const offerToken = await fetchOfferToken(sku);
   const request = { skus: [sku], subscriptionOffers: [{ sku, offerToken }] };
-  const [otherPlan] = await listPaidPurchases([sku === monthly ? yearly : monthly]);
-  if (!otherPlan) return request;
+  const [otherSubscription] = await listPaidPurchases([sku === monthly ? yearly : monthly]);
+  if (!otherSubscription) return request;
 
-  // Google Play bills both plans unless the request replaces the other one.
+  // Google Play bills both subscriptions unless the request replaces the other one.
   return {
     ...request,
-    purchaseToken: otherPlan.purchaseToken,
+    purchaseToken: otherSubscription.purchaseToken,
     subscriptionProductReplacementParams: {
-      oldProductId: otherPlan.productId,
+      oldProductId: otherSubscription.productId,
       replacementMode: 'with-time-proration',
     },
   };
@@ -80,7 +80,7 @@ function waitForPurchase(
   });
 }
 
-export async function purchaseProduct(
+export async function requestStorePurchase(
   productId: string,
   productIds: ProductIds,
 ): Promise<PurchaseResult> {

@@ -3,8 +3,8 @@ import {
   createPurchasedEntitlement,
   getPassExpiry,
   mergeEntitlements,
-  PURCHASE_PLANS,
-  type PurchasePlan,
+  PLUS_PRODUCTS,
+  type PlusProduct,
 } from '@/domain/entitlement/entitlement';
 import type { PurchaseResult } from '@/services/PurchaseService';
 import type { DeviceServices } from '@/services/Services';
@@ -12,18 +12,18 @@ import type { DeviceServices } from '@/services/Services';
 import type { AppContext } from '../AppContext';
 import { awaitStoreResponse } from './storeRequest';
 
-export interface PlanOffer {
-  plan: PurchasePlan;
+export interface ProductOffer {
+  product: PlusProduct;
   displayPrice: string;
 }
 
-export async function listPlanOffers({ services }: AppContext): Promise<PlanOffer[]> {
-  const products = await awaitStoreResponse(services.purchases.listProducts());
-  return PURCHASE_PLANS.flatMap((plan) => {
-    const product = products.find(
-      ({ productId }) => productId === services.configuration.productIds[plan],
+export async function listProductOffers({ services }: AppContext): Promise<ProductOffer[]> {
+  const storeProducts = await awaitStoreResponse(services.purchases.listProducts());
+  return PLUS_PRODUCTS.flatMap((product) => {
+    const storeProduct = storeProducts.find(
+      ({ productId }) => productId === services.configuration.productIds[product],
     );
-    return product ? { plan, displayPrice: product.displayPrice } : [];
+    return storeProduct ? { product, displayPrice: storeProduct.displayPrice } : [];
   });
 }
 
@@ -49,26 +49,26 @@ async function consumeExpiredPasses({
 
 async function requestPurchase(
   services: DeviceServices,
-  plan: PurchasePlan,
+  product: PlusProduct,
 ): Promise<PurchaseResult | { status: 'refused' }> {
   try {
-    if (plan === 'yearPass') await consumeExpiredPasses(services);
-    return await services.purchases.purchase(services.configuration.productIds[plan]);
+    if (product === 'yearPass') await consumeExpiredPasses(services);
+    return await services.purchases.purchase(services.configuration.productIds[product]);
   } catch (error) {
     services.diagnostics.reportError(error);
     return { status: 'refused' };
   }
 }
 
-export async function purchasePlan(
+export async function purchaseProduct(
   { database, services }: AppContext,
-  plan: PurchasePlan,
+  product: PlusProduct,
 ): Promise<PurchaseStatus> {
   const { purchases, clock } = services;
-  const result = await requestPurchase(services, plan);
+  const result = await requestPurchase(services, product);
   if (result.status !== 'purchased') return result.status;
 
-  const entitlement = createPurchasedEntitlement(plan, result.purchase, clock.getCurrentTime());
+  const entitlement = createPurchasedEntitlement(product, result.purchase, clock.getCurrentTime());
   try {
     await database.runTransaction(async (transaction) => {
       const storedEntitlements = await listPurchasedEntitlements(transaction);

@@ -1,38 +1,38 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatPlanTerms, PLAN_NAMES } from '@/domain/entitlement/productText';
+import { formatProductTerms, PRODUCT_NAMES } from '@/domain/entitlement/productText';
 import { joinDetails } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { RadioTile } from '@/ui/RadioTile';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/TimeProvider';
-import type { PlanOffer } from '@/use-cases/purchases/purchasePlan';
+import type { ProductOffer } from '@/use-cases/purchases/purchaseProduct';
 
-interface PlanOptionProps {
-  offer: PlanOffer;
+interface ProductOptionProps {
+  offer: ProductOffer;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function PlanOption({
-  offer: { plan, displayPrice },
+export function ProductOption({
+  offer: { product, displayPrice },
   isSelected,
   onPress,
-}: PlanOptionProps): ReactElement {
+}: ProductOptionProps): ReactElement {
   const styles = useStyles();
-  const terms = formatPlanTerms(plan, useNow());
+  const terms = formatProductTerms(product, useNow());
 
   return (
     <RadioTile
       isSelected={isSelected}
-      accessibilityLabel={joinDetails([PLAN_NAMES[plan], displayPrice, terms])}
+      accessibilityLabel={joinDetails([PRODUCT_NAMES[product], displayPrice, terms])}
       style={styles.option}
       onPress={onPress}
     >
       <View style={styles.titleRow}>
-        <Text variant="headline">{PLAN_NAMES[plan]}</Text>
+        <Text variant="headline">{PRODUCT_NAMES[product]}</Text>
         <Text variant="headline">{displayPrice}</Text>
       </View>
       <Text variant="caption" color="secondaryText">
