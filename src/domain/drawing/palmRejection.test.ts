@@ -1,6 +1,6 @@
 import { classifyTouch, haveAllTouchesMoved, isRestingPointer } from './palmRejection';
 
-describe('isDeliberateScroll', () => {
+describe('haveAllTouchesMoved', () => {
   const buildTouches = (...yPositions) => yPositions.map((y, id) => ({ id, x: 0, y }));
 
   it('rejects a touch that has drifted 15 points', () => {
