@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import type { AppConfiguration } from '@/services/AppConfiguration';
 import type { PickedFile } from '@/services/FilePicker';
 import { type FileStorage, TEMPORARY_DIRECTORY } from '@/services/FileStorage';
 import type { IdGenerator } from '@/services/IdGenerator';
@@ -16,6 +17,17 @@ export interface ExternalFile {
 
 /** Matches what Android rejects in a file URI, such as "[" in "slides[1].pdf". */
 const INVALID_PATH_PATTERN = /[[\]^|]/;
+
+const DISK_FULL_MESSAGES = {
+  android: {
+    write: 'ENOSPC (No space left on device)',
+    extract: 'ENOSPC (No space left on device)',
+  },
+  ios: {
+    write: 'The file couldn’t be saved because there isn’t enough space.',
+    extract: 'failed to write extracted file',
+  },
+};
 
 function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? strToU8(content) : content;
@@ -37,7 +49,10 @@ export class FakeFileStorage implements FileStorage {
   private readonly externalFiles = new Map<string, Uint8Array>();
   private readonly changeListeners = new ListenerSet();
 
-  constructor(private readonly idGenerator: IdGenerator) {}
+  constructor(
+    private readonly idGenerator: IdGenerator,
+    private readonly configuration: AppConfiguration,
+  ) {}
 
   createTemporaryPath(fileName: string): string {
     return `${TEMPORARY_DIRECTORY}/${this.idGenerator.createId()}/${fileName}`;
@@ -53,7 +68,7 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async getFreeByteCount(): Promise<number> {
-    return this.freeByteCount;
+    return this.configuration.platform === 'ios' ? Infinity : this.freeByteCount;
   }
 
   async listFiles(directoryPath: string): Promise<string[]> {
@@ -82,15 +97,12 @@ export class FakeFileStorage implements FileStorage {
 
   async writeFile(path: string, content: string | Uint8Array): Promise<void> {
     if (INVALID_PATH_PATTERN.test(path)) throw new Error(`Illegal character in path ${path}`);
-    this.writeExtractedFile(path, content);
+    this.storeContent(path, content, DISK_FULL_MESSAGES[this.configuration.platform].write);
   }
 
   /** Writes as the archive library does, which accepts any name. */
   writeExtractedFile(path: string, content: string | Uint8Array): void {
-    this.failures.throwIfInjected('write');
-    const bytes = encodeContent(content);
-    if (bytes.length > this.freeByteCount) throw new Error(`No space left on device for ${path}`);
-    this.setFileSource(path, () => bytes);
+    this.storeContent(path, content, DISK_FULL_MESSAGES[this.configuration.platform].extract);
   }
 
   async importFile(sourceUri: string, destinationPath: string): Promise<void> {
@@ -167,6 +179,13 @@ export class FakeFileStorage implements FileStorage {
   /** Calls `listener` after each file change and database commit. Returns a function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void {
     return this.changeListeners.subscribe(listener);
+  }
+
+  private storeContent(path: string, content: string | Uint8Array, diskFullMessage: string): void {
+    this.failures.throwIfInjected('write');
+    const bytes = encodeContent(content);
+    if (bytes.length > this.freeByteCount) throw new Error(diskFullMessage);
+    this.setFileSource(path, () => bytes);
   }
 
   private deletePaths(paths: string[]): void {

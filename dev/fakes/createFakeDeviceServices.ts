@@ -77,7 +77,7 @@ export function createFakeDeviceServices({
   const clock = new FakeClock(now);
   const configuration = buildConfiguration(platform);
   const idGenerator = new FakeIdGenerator();
-  const fileStorage = new FakeFileStorage(idGenerator);
+  const fileStorage = new FakeFileStorage(idGenerator, configuration);
 
   return {
     appLifecycle: new FakeAppLifecycle(),

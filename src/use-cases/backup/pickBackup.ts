@@ -1,3 +1,4 @@
+import { classifyFailures } from '@/domain/backup/BackupError';
 import type { ProgressListener } from '@/services/ArchiveService';
 
 import type { AppContext } from '../AppContext';
@@ -8,7 +9,9 @@ export async function pickBackup(
   { services }: AppContext,
   onProgress: ProgressListener,
 ): Promise<StagedBackup | null> {
-  const file = await services.filePicker.pickDocument(['backup']);
+  const file = await classifyFailures('interrupted', () =>
+    services.filePicker.pickDocument(['backup']),
+  );
   if (!file) return null;
   try {
     return await stageBackup(services, file.path, onProgress);

@@ -138,14 +138,18 @@ describe('after one restore', () => {
     expect(await listRestorePointFiles()).toEqual([]);
   });
 
-  it('evicts no restore point when the next restore lacks space', async () => {
-    const backup = await stageBackupBytes(context, backupBytes);
-    context.services.fileStorage.freeByteCount = backup.byteCount;
+  it.each(['android', 'ios'])(
+    'evicts no restore point when the next restore lacks space on %s',
+    async (platform) => {
+      const backup = await stageBackupBytes(context, backupBytes);
+      context.services.configuration.platform = platform;
+      context.services.fileStorage.freeByteCount = platform === 'ios' ? 0 : backup.byteCount;
 
-    await expect(restoreBackup(context, backup)).rejects.toMatchObject({ reason: 'diskFull' });
+      await expect(restoreBackup(context, backup)).rejects.toMatchObject({ reason: 'diskFull' });
 
-    expect(await listRestorePointFiles()).toHaveLength(3);
-  });
+      expect(await listRestorePointFiles()).toHaveLength(3);
+    },
+  );
 
   it('deletes only the chosen restore point', async () => {
     const expectedPoints = await listRestorePoints(context);

@@ -14,6 +14,7 @@ import {
 import { createTestContext } from '@test/support/createTestContext';
 import { ECONOMICS_KEY } from '@test/support/noteFixtures';
 
+import { pickBackup } from './pickBackup';
 import { deleteNote } from '../notes/deleteNote';
 
 let backupBytes;
@@ -126,7 +127,7 @@ it.each([
 
 describe('free space', () => {
   async function stageWithSpareBytes(spareByteCount) {
-    const context = await createTestContext();
+    const context = await createTestContext({ platform: 'android' });
     const sizes = Object.values(unzipSync(backupBytes)).map((bytes) => bytes.length);
     context.services.fileStorage.freeByteCount = sizes.reduce(
       (sum, size) => sum + size,
@@ -134,6 +135,22 @@ describe('free space', () => {
     );
     return stageBackupBytes(context, backupBytes);
   }
+
+  it('is named as the cause when extraction fills the disk on iOS', async () => {
+    const context = await createTestContext({ platform: 'ios' });
+    context.services.fileStorage.freeByteCount = 1000;
+
+    await expect(stageBackupBytes(context, backupBytes)).rejects.toMatchObject({
+      reason: 'diskFull',
+    });
+  });
+
+  it('is named as the cause when the picker cannot copy the file', async () => {
+    const context = await createTestContext();
+    context.services.filePicker.chooseFile = () => Promise.reject(new Error('ENOSPC'));
+
+    await expect(pickBackup(context, jest.fn())).rejects.toMatchObject({ reason: 'diskFull' });
+  });
 
   it('accepts a backup whose unpacked size equals it', async () => {
     await expect(stageWithSpareBytes(0)).resolves.toMatchObject({ contents: { noteCount: 1 } });

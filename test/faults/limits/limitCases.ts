@@ -113,6 +113,8 @@ async function restoreSizedBackup(context, unpackedByteCount) {
   const entries = unzipSync(await exportBackupBytes(context));
   const byteCount = Object.values(entries).reduce((sum, bytes) => sum + bytes.length, 0);
   const bytes = zipSync({ ...entries, padding: new Uint8Array(unpackedByteCount - byteCount) });
+  // Only Android reports its free space.
+  context.services.configuration.platform = 'android';
   context.services.fileStorage.freeByteCount = 50 * MB;
   await restoreBackupBytes(context, bytes);
 }
