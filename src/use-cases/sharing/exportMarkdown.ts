@@ -1,4 +1,5 @@
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
+import { formatWeekDates } from '@/domain/document/html/renderNoteHtml';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { isImage } from '@/domain/drawing/drawingElement';
@@ -47,7 +48,11 @@ function getDrawingPath({ weekStartDate }: ExportedNote): string {
 }
 
 function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, string>): string {
-  const title = joinDetails([note.header.module.title, note.header.weekTitle]);
+  const title = joinDetails([
+    note.header.module.title,
+    note.header.weekTitle,
+    formatWeekDates(note.weekStartDate),
+  ]);
   const heading: DocumentNode = { ...createParagraph(title), type: 'heading', attrs: { level: 1 } };
   const markdown = serializeMarkdown(createDocument([heading, ...note.body.content]), {
     getAssetPath: (assetId) => assetPaths.get(assetId),

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import { weeks } from '@/database/schema/calendar';
 import { createAssetNode } from '@/domain/notes/asset';
 import { buildImage, buildStroke } from '@test/support/buildDrawingElements';
 import { buildDocument, buildMath } from '@test/support/documentBuilders';
@@ -53,11 +54,19 @@ describe('exportMarkdown', () => {
     expect(path).toMatch(/\/ECON201 Week 4\.md$/);
   });
 
+  it('dates the file name of a vacation note', async () => {
+    await context.database.update(weeks).set({ isTeaching: false, label: 'Break' });
+
+    const { path } = await exportMarkdown(context, await loadNoteExport(context, ECONOMICS_KEY));
+
+    expect(path).toMatch(/\/ECON201 Break 2027-02-01\.md$/);
+  });
+
   it('writes a note that has only text as one file', async () => {
     const { path } = await exportMarkdown(context, await loadNoteExport(context, ECONOMICS_KEY));
 
     expect(await context.services.fileStorage.readText(path)).toBe(
-      '# Microeconomics · Week 4\n\nDemand\n',
+      '# Microeconomics · Week 4 · 1–7 Feb 2027\n\nDemand\n',
     );
   });
 
@@ -65,7 +74,7 @@ describe('exportMarkdown', () => {
     const image = await saveNoteWithImage();
 
     expect(await exportArchive(ECONOMICS_KEY)).toEqual({
-      '2027-02-01 Week 4.md': `# Microeconomics · Week 4\n\n![](${image.path})\n`,
+      '2027-02-01 Week 4.md': `# Microeconomics · Week 4 · 1–7 Feb 2027\n\n![](${image.path})\n`,
       [image.path]: 'pixels',
     });
   });

@@ -59,6 +59,11 @@ async function loadExportedNote(
   };
 }
 
+/** Weeks without teaching share titles such as "Break", so their start date is appended. */
+function formatUniqueWeekTitle(week: Week): string {
+  return week.isTeaching ? formatWeekTitle(week) : `${formatWeekTitle(week)} ${week.startDate}`;
+}
+
 export async function loadNoteExport(
   context: AppContext,
   { moduleId, weekId }: ExportScope,
@@ -76,6 +81,6 @@ export async function loadNoteExport(
       return week ? loadExportedNote(context, summary, module, week) : [];
     }),
   );
-  const suffix = weekId && weeks[0] ? formatWeekTitle(weeks[0]) : 'notes';
+  const suffix = weekId && weeks[0] ? formatUniqueWeekTitle(weeks[0]) : 'notes';
   return { module, notes, fileName: sanitizeFileName(`${getModuleShortName(module)} ${suffix}`) };
 }

@@ -23,7 +23,7 @@ interface RenderedNote {
 }
 
 /** Returns, for example, "29 Mar – 4 Apr 2027". The reader's locale is unknown. */
-function formatWeekDates(startDate: CalendarDate): string {
+export function formatWeekDates(startDate: CalendarDate): string {
   const endDate = parseCalendarDate(getWeekEndDate({ startDate }));
   const range = createDateFormatter('en-GB').formatDateRange(parseCalendarDate(startDate), endDate);
   return `${range} ${endDate.getFullYear()}`;
