@@ -102,13 +102,12 @@ function prependNumber(taskItem: DocumentNode, number: number): void {
 /** A note's list has one kind of item and consecutive numbers. Each such run becomes a list. */
 function convertList(list: TokenTree, depth: number): DocumentNode[] {
   const numbers = getItemNumbers(list);
-  const countsFromOne = numbers.every((number, index) => number === index + 1);
   const lists: DocumentNode[] = [];
   list.children.forEach((child, index) => {
     const item = convertListItem(child, depth);
     const number = numbers[index];
     const isTask = item.type === 'taskItem';
-    if (isTask && number !== undefined && !countsFromOne) prependNumber(item, number);
+    if (isTask && number !== undefined) prependNumber(item, number);
 
     const isConsecutive = isTask || number === undefined || numbers[index - 1] === number - 1;
     const currentItems = lists.at(-1)?.content;

@@ -32,7 +32,7 @@ describe('blocks', () => {
     ]);
   });
 
-  it.each(['- [ ] Read\n- [x] Write', '1. [ ] Read\n2. [X] Write', '☐ Read\n☑ Write'])(
+  it.each(['- [ ] Read\n- [x] Write', '* [ ] Read\n* [X] Write', '☐ Read\n☑ Write'])(
     'reads the checkboxes in %j',
     (markdown) => {
       expect(parseBlocks(markdown)).toEqual([
@@ -40,6 +40,15 @@ describe('blocks', () => {
       ]);
     },
   );
+
+  it('keeps the numbers of a numbered checklist as text', () => {
+    const [{ content }] = parseBlocks('1. [ ] Read\n2. [X] Write');
+
+    expect(content.map((item) => [getPlainText(item), item.attrs.checked])).toEqual([
+      ['1. Read', false],
+      ['2. Write', true],
+    ]);
+  });
 
   it('splits a list that mixes checkboxes with bullets', () => {
     expect(parseBlocks('- a\n- [ ] b').map(({ type }) => type)).toEqual(['bulletList', 'taskList']);
