@@ -49,12 +49,15 @@ export function DeletedItemsScreen(): ReactElement | null {
   const { openNote } = useNoteNavigation();
   const purgeAction = useAction(purgeDeletedItems);
   const restoreAction = useAction(restoreDeletedItem, {
-    onSuccess: (_result, [{ moduleId, weekId }]) => {
+    onSuccess: ({ hasReplacedItem }, [{ moduleId, weekId }]) => {
       const actions =
         moduleId && weekId
           ? [{ label: 'Open', onPress: () => openNote({ moduleId, weekId }) }]
           : [];
-      showToast({ icon: UndoIcon, message: 'Restored', hapticKind: 'success', actions });
+      const message = hasReplacedItem
+        ? 'Restored. The one it replaced is now in this list.'
+        : 'Restored';
+      showToast({ icon: UndoIcon, message, hapticKind: 'success', actions });
     },
   });
   if (!items) return null;

@@ -53,11 +53,16 @@ export async function listDeletedItems({ database, services }: AppContext): Prom
     .sort((first, second) => second.expiresAt.getTime() - first.expiresAt.getTime());
 }
 
+/** `hasReplacedItem` is true if another item was deleted in exchange, such as a newer plan. */
 export async function restoreDeletedItem(
   context: AppContext,
   { kind, id }: DeletedItem,
-): Promise<void> {
+): Promise<{ hasReplacedItem: boolean }> {
+  const previousRows = await listDeletedRows(context.database, kind.table);
+  const previousIds = new Set(previousRows.map((row) => row.id));
   await kind.restoreItem(context, id);
+  const rows = await listDeletedRows(context.database, kind.table);
+  return { hasReplacedItem: rows.some((row) => !previousIds.has(row.id)) };
 }
 
 export async function purgeDeletedItems(

@@ -12,6 +12,7 @@ import { editPlanSteps, movePlanDeadline, reschedulePlan } from './editPlan';
 import { loadNextStep } from './loadNextStep';
 import { pickBriefFile } from './pickBriefFile';
 import { proposePlan } from './proposePlan';
+import { listDeletedItems, restoreDeletedItem } from '../deleted-items/deletedItems';
 import { deleteModule } from '../modules/deleteModule';
 import { addTodo, deleteTodo } from '../todos/editTodos';
 import { loadActiveTodoItems } from '../todos/loadTodoListItems';
@@ -257,6 +258,20 @@ describe('restorePlan', () => {
     await restorePlan(context, olderPlan.id);
 
     expect(await listDeletedPlans(context.database)).toMatchObject([{ id: newerPlan.id }]);
+  });
+
+  it('reports to Recently deleted that a newer plan was replaced', async () => {
+    await createPlan({ todoId: (await createPlan()).todoId });
+    const [item] = await listDeletedItems(context);
+
+    expect(await restoreDeletedItem(context, item)).toEqual({ hasReplacedItem: true });
+  });
+
+  it('reports no replacement when the assignment has no plan', async () => {
+    await deletePlan(context, (await createPlan()).id);
+    const [item] = await listDeletedItems(context);
+
+    expect(await restoreDeletedItem(context, item)).toEqual({ hasReplacedItem: false });
   });
 });
 
