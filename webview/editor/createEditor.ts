@@ -9,6 +9,7 @@ import { createPastePlugin } from './paste/pastePlugin';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
 import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
 import { createFindPlugin } from './plugins/find';
+import { createListStartsPlugin } from './plugins/listStarts';
 import { createMathEditingPlugin } from './plugins/mathEditing';
 import { createPromptsPlugin } from './plugins/prompts';
 import { createSelfTestPlugin } from './plugins/selfTest';
@@ -37,6 +38,7 @@ export function createEditor(
       createInputHandlersPlugin(channel),
       createPastePlugin(channel),
       createDocumentInvariantsPlugin(),
+      createListStartsPlugin(),
       createDeletedNodesPlugin(channel),
       createMathEditingPlugin(channel),
       createPromptsPlugin(),
