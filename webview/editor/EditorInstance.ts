@@ -23,7 +23,7 @@ import {
 import { getPluginPinnedRanges } from './plugins/getPluginPinnedRanges';
 import { finishMath } from './plugins/mathEditing';
 import { revealChart, revealEditingPosition } from './viewport';
-import { BlockVirtualizer } from './virtualization/BlockVirtualizer';
+import { VirtualizationController } from './virtualization/VirtualizationController';
 
 /** The commands after which the student is not about to type. */
 const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
@@ -57,7 +57,7 @@ function replaceState({ schema, state, view }: Editor, body: NoteDocument): void
 /** One opening of one note in the page's editor. */
 export class EditorInstance {
   private readonly changeTracker: ChangeTracker;
-  private readonly virtualizer: BlockVirtualizer;
+  private readonly virtualization: VirtualizationController;
   private sentSelectionJson = JSON.stringify(INITIAL_SELECTION_STATE);
   private isClosed = false;
 
@@ -68,7 +68,7 @@ export class EditorInstance {
   ) {
     replaceState(editor, body);
     this.changeTracker = new ChangeTracker(body, editor.state.doc);
-    this.virtualizer = new BlockVirtualizer(editor, getPluginPinnedRanges);
+    this.virtualization = new VirtualizationController(editor, getPluginPinnedRanges);
     editor.on('transaction', this.sendUpdates);
   }
 
@@ -78,12 +78,11 @@ export class EditorInstance {
     this.editor.off('transaction', this.sendUpdates);
     this.editor.view.dom.blur();
     replaceState(this.editor, createEmptyDocument());
-    this.virtualizer.destroy();
+    this.virtualization.destroy();
   }
 
-  /** A screen reader cannot reach the blocks that the virtualizer hides. */
   setScreenReader(isEnabled: boolean): void {
-    this.virtualizer.setEnabled(!isEnabled);
+    this.virtualization.setScreenReader(isEnabled);
   }
 
   sendDocument(): void {

@@ -1,6 +1,9 @@
 import { expect } from './editorFixture';
 
-export const PARAGRAPHS = Array.from({ length: 300 }, (_, index) => `Paragraph ${index}.`);
+/** Makes any note long enough to be virtualized. */
+export const LONG_PARAGRAPH = 'Lorem ipsum. '.repeat(2500).trim();
+export const SHORT_PARAGRAPHS = Array.from({ length: 299 }, (_, index) => `Paragraph ${index}.`);
+export const PARAGRAPHS = [...SHORT_PARAGRAPHS, LONG_PARAGRAPH];
 
 export function waitForFrames(page) {
   return page.evaluate(async () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { ATTACHMENT_NODE, expect, IMAGE_NODE, TABLE_MARKDOWN, test } from './editorFixture';
-import { openInMiddle, PARAGRAPHS, scrollPage, waitForFrames } from './longNoteHelpers';
+import { LONG_PARAGRAPH, openInMiddle, PARAGRAPHS, scrollPage, SHORT_PARAGRAPHS, waitForFrames } from './longNoteHelpers';
 
 const EVERY_BLOCK_TYPE = [
   `## Heading\n\n${'Text that wraps. '.repeat(9)}\n\n- One\n  - Two\n\n> Quote\n\n1. First\n\n---`,
@@ -11,7 +11,7 @@ const EVERY_BLOCK_TYPE = [
   ATTACHMENT_NODE,
   'Summary',
 ];
-const MIXED_CONTENT = Array(8).fill(EVERY_BLOCK_TYPE).flat();
+const MIXED_CONTENT = [...Array(8).fill(EVERY_BLOCK_TYPE).flat(), LONG_PARAGRAPH];
 
 /** Returns the index and position of each block in the viewport, for each screenful of the note. */
 async function readViewports({ page, note }) {
@@ -36,6 +36,33 @@ test('renders the whole of a note that is only read', async ({ editor, page }) =
   await scrollPage(page, 3000);
 
   await expect(editor.note.locator('p:visible')).toHaveCount(300);
+});
+
+test('renders the whole of a short note while writing', async ({ editor, page }) => {
+  await editor.openNote(SHORT_PARAGRAPHS);
+
+  await editor.typeText('a');
+  await waitForFrames(page);
+
+  await expect(editor.note.locator('p:visible')).toHaveCount(SHORT_PARAGRAPHS.length);
+});
+
+test('hides distant blocks once a note grows past 5,000 words', async ({ editor, page }) => {
+  await editor.openNote(SHORT_PARAGRAPHS);
+
+  await page.keyboard.insertText(LONG_PARAGRAPH);
+
+  await expect(page.getByText('Paragraph 2.')).toBeHidden();
+});
+
+test('renders every block once a note shrinks below 5,000 words', async ({ editor, page }) => {
+  await openInMiddle(editor, PARAGRAPHS);
+  await editor.selectText(LONG_PARAGRAPH);
+
+  await editor.typeText('a');
+  await waitForFrames(page);
+
+  await expect(editor.note.locator('p:visible')).toHaveCount(PARAGRAPHS.length);
 });
 
 test('shows every block where it is without virtualization', async ({ editor, page }) => {

@@ -3,14 +3,13 @@ import type { Node } from '@tiptap/pm/model';
 import type { EditorState } from '@tiptap/pm/state';
 
 import {
-  type BlockRange,
   buildHiddenRangesCss,
   findHiddenRanges,
   type HiddenRange,
   type VerticalBounds,
 } from './hiddenRanges';
 import { measureBlocks } from './measureBlocks';
-import { getEdgeRanges, getSelectedRange } from './pinnedRanges';
+import { getEdgeRanges, getSelectedRange, type PinnedRangesGetter } from './pinnedRanges';
 import { isRenderAllTransaction, renderAllBlocks } from './renderAllBlocks';
 import { setStylesheet } from '../../renderer/pageStyles';
 
@@ -50,7 +49,6 @@ export class BlockVirtualizer {
   private overscan = SCROLLING_OVERSCAN;
   private renderedBounds: VerticalBounds = WHOLE_NOTE_BOUNDS;
   private hiddenRanges: HiddenRange[] = [];
-  private isEnabled = true;
   private windowWidth = window.innerWidth;
   private noteHeight = 0;
   private frameId = 0;
@@ -58,7 +56,7 @@ export class BlockVirtualizer {
 
   constructor(
     private readonly editor: Editor,
-    private readonly getPluginPinnedRanges: (state: EditorState) => BlockRange[],
+    private readonly getPluginPinnedRanges: PinnedRangesGetter,
   ) {
     editor.on('beforeTransaction', this.handleTransaction);
     const options = { passive: true, signal: this.abortController.signal };
@@ -67,6 +65,7 @@ export class BlockVirtualizer {
     window.addEventListener('pointerdown', () => this.setOverscan(SCROLLING_OVERSCAN), options);
     window.addEventListener('wheel', () => this.setOverscan(SCROLLING_OVERSCAN), options);
     this.resizeObserver.observe(editor.view.dom);
+    this.scheduleUpdate();
   }
 
   destroy(): void {
@@ -75,12 +74,7 @@ export class BlockVirtualizer {
     this.resizeObserver.disconnect();
     cancelAnimationFrame(this.frameId);
     window.clearTimeout(this.remeasureTimerId);
-    this.setEnabled(false);
-  }
-
-  setEnabled(isEnabled: boolean): void {
-    this.isEnabled = isEnabled;
-    this.hideBlocks(this.editor.state);
+    setStylesheet(STYLESHEET_ID, '');
   }
 
   /** Runs before the view updates, because the browser cannot put the caret in a hidden block. */
@@ -146,9 +140,7 @@ export class BlockVirtualizer {
   }
 
   private hideBlocks(state: EditorState): void {
-    const heights = this.isEnabled
-      ? state.doc.children.map((block) => this.blockHeights?.get(block))
-      : [];
+    const heights = state.doc.children.map((block) => this.blockHeights?.get(block));
     const selectedRange = getSelectedRange(state);
     const pinnedRanges = [
       selectedRange,

@@ -3,6 +3,9 @@ import type { EditorState } from '@tiptap/pm/state';
 
 import type { BlockRange } from './hiddenRanges';
 
+/** Returns the blocks that stay rendered at any distance from the viewport. */
+export type PinnedRangesGetter = (state: EditorState) => BlockRange[];
+
 /** Includes a block on each side, for the arrow keys and Backspace. */
 export function getSelectedRange({ selection }: EditorState): BlockRange {
   return { startIndex: selection.$from.index(0) - 1, endIndex: selection.$to.index(0) + 2 };

@@ -1,0 +1,46 @@
+import type { Editor } from '@tiptap/core';
+
+import { BlockVirtualizer } from './BlockVirtualizer';
+import type { PinnedRangesGetter } from './pinnedRanges';
+
+/** In ProseMirror positions, which are roughly characters: about 5,000 words. */
+const MIN_VIRTUALIZED_DOCUMENT_SIZE = 30_000;
+
+/** Runs a `BlockVirtualizer` only while the note is long and no screen reader is enabled. */
+export class VirtualizationController {
+  private virtualizer: BlockVirtualizer | null = null;
+  private isScreenReaderEnabled = false;
+
+  constructor(
+    private readonly editor: Editor,
+    private readonly getPluginPinnedRanges: PinnedRangesGetter,
+  ) {
+    editor.on('transaction', this.updateVirtualizer);
+    this.updateVirtualizer();
+  }
+
+  destroy(): void {
+    this.editor.off('transaction', this.updateVirtualizer);
+    this.destroyVirtualizer();
+  }
+
+  /** A screen reader cannot reach hidden blocks. */
+  setScreenReader(isEnabled: boolean): void {
+    this.isScreenReaderEnabled = isEnabled;
+    this.updateVirtualizer();
+  }
+
+  private readonly updateVirtualizer = (): void => {
+    const isLongNote = this.editor.state.doc.content.size >= MIN_VIRTUALIZED_DOCUMENT_SIZE;
+    if (isLongNote && !this.isScreenReaderEnabled) {
+      this.virtualizer ??= new BlockVirtualizer(this.editor, this.getPluginPinnedRanges);
+    } else {
+      this.destroyVirtualizer();
+    }
+  };
+
+  private destroyVirtualizer(): void {
+    this.virtualizer?.destroy();
+    this.virtualizer = null;
+  }
+}
