@@ -4,7 +4,7 @@ import ICAL from 'ical.js';
 import type { CalendarEvent } from '../calendarEvent';
 import type { RecurrenceExpander } from './expandRecurrence';
 import { createInvalidLineError } from './icsErrors';
-import { type ContentLine, findLine, formatLine, readText } from './readIcsComponents';
+import { readText } from './icsComponents';
 import type { TimeZoneResolver } from './timeZones';
 import { readZonedTimes, toInstant, type ZonedTime } from './zonedTime';
 
@@ -21,18 +21,18 @@ const MAX_DURATION_MS = 10 * 366 * millisecondsInDay;
 const CANCELLED_STATUS_PATTERN = /^CANCELL?ED$/i;
 
 function readDurationMs(
-  lines: readonly ContentLine[],
+  event: ICAL.Component,
   start: ZonedTime,
   context: ExpansionContext,
 ): number {
-  const [end] = readZonedTimes(lines, 'DTEND', context.resolveTimeZone);
+  const [end] = readZonedTimes(event, 'dtend', context.resolveTimeZone);
   if (end) return start.isDate ? end.wallTime - start.wallTime : toInstant(end) - toInstant(start);
-  const line = findLine(lines, 'DURATION');
-  if (!line?.value) return 0;
+  const duration = readText(event, 'duration');
+  if (!duration) return 0;
   try {
-    return ICAL.Duration.fromString(line.value.toUpperCase()).toSeconds() * millisecondsInSecond;
+    return ICAL.Duration.fromString(duration.toUpperCase()).toSeconds() * millisecondsInSecond;
   } catch (error) {
-    throw createInvalidLineError(formatLine(line), error);
+    throw createInvalidLineError(`DURATION:${duration}`, error);
   }
 }
 
@@ -71,47 +71,47 @@ function mergeTimes(ruleTimes: ZonedTime[], addedTimes: ZonedTime[]): ZonedTime[
 }
 
 function listStartTimes(
-  lines: readonly ContentLine[],
+  event: ICAL.Component,
   start: ZonedTime,
   context: ExpansionContext,
 ): ZonedTime[] {
-  if (findLine(lines, 'RECURRENCE-ID')?.value) return [start];
-  const rule = findLine(lines, 'RRULE')?.value;
+  if (readText(event, 'recurrence-id')) return [start];
+  const rule = readText(event, 'rrule');
   const ruleTimes = rule ? context.expandRecurrence(rule, start) : [start];
-  const addedTimes = readZonedTimes(lines, 'RDATE', context.resolveTimeZone);
-  const replacedInstants = context.replacedInstants.get(readText(lines, 'UID'));
-  const exceptions = readZonedTimes(lines, 'EXDATE', context.resolveTimeZone);
+  const addedTimes = readZonedTimes(event, 'rdate', context.resolveTimeZone);
+  const replacedInstants = context.replacedInstants.get(readText(event, 'uid'));
+  const exceptions = readZonedTimes(event, 'exdate', context.resolveTimeZone);
   return removeExceptions(mergeTimes(ruleTimes, addedTimes), exceptions, start).filter(
     (time) => !replacedInstants?.has(toInstant(time)),
   );
 }
 
 /** `CalendarEvent` has no categories, yet some exporters give the type or module only there. */
-function readNotes(lines: readonly ContentLine[]): string {
-  const description = readText(lines, 'DESCRIPTION');
-  const categories = readText(lines, 'CATEGORIES');
+function readNotes(event: ICAL.Component): string {
+  const description = readText(event, 'description');
+  const categories = readText(event, 'categories');
   return categories ? `${description}\nCategories: ${categories}`.trimStart() : description;
 }
 
 /** Returns the occurrences of one VEVENT: none if it is cancelled, unscheduled or out of range. */
 export function expandEvent(
-  lines: readonly ContentLine[],
+  event: ICAL.Component,
   context: ExpansionContext,
 ): CalendarEvent[] {
-  if (CANCELLED_STATUS_PATTERN.test(readText(lines, 'STATUS'))) return [];
-  const [start] = readZonedTimes(lines, 'DTSTART', context.resolveTimeZone);
+  if (CANCELLED_STATUS_PATTERN.test(readText(event, 'status'))) return [];
+  const [start] = readZonedTimes(event, 'dtstart', context.resolveTimeZone);
   if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];
 
-  const title = readText(lines, 'SUMMARY');
+  const title = readText(event, 'summary');
   const sharedFields = {
-    id: readText(lines, 'UID') || `${start.wallTime}:${title}`,
+    id: readText(event, 'uid') || `${start.wallTime}:${title}`,
     title,
-    notes: readNotes(lines),
-    location: readText(lines, 'LOCATION'),
+    notes: readNotes(event),
+    location: readText(event, 'location'),
     isAllDay: start.isDate,
   };
-  const durationMs = Math.min(readDurationMs(lines, start, context), MAX_DURATION_MS);
-  return listStartTimes(lines, start, context).map((time) => ({
+  const durationMs = Math.min(readDurationMs(event, start, context), MAX_DURATION_MS);
+  return listStartTimes(event, start, context).map((time) => ({
     startsAt: new Date(toInstant(time)),
     endsAt: new Date(getEndInstant(time, durationMs)),
     ...sharedFields,

@@ -74,6 +74,10 @@ describe('parseIcsCalendar', () => {
     ['a time without a leading zero', 'T090000', 'T90000'],
     ['an ISO 8601 time', '20261005T090000', '2026-10-05T09:00'],
     ['an alarm', 'SUMMARY', 'BEGIN:VALARM\r\nDESCRIPTION:Soon\r\nEND:VALARM\r\nSUMMARY'],
+    ['a parameter without a value', 'LOCATION', 'LOCATION;ALTREP'],
+    ['an event without an END line', 'END:VEVENT', ''],
+    ['a repeated END line', 'END:VEVENT', 'END:VEVENT\r\nEND:VEVENT'],
+    ['a BEGIN line of no component', 'LOCATION', 'Begin: 9am\r\nLOCATION'],
     ['no closing line', 'END:VCALENDAR', ''],
   ])('reads a file with %s like a clean one', (_, original, replacement) => {
     expect(parseIcsCalendar(CLEAN_TEXT.replaceAll(original, replacement))).toEqual(

@@ -1,9 +1,11 @@
+import type ICAL from 'ical.js';
+
 import { sumValues } from '../../collections';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
 import { createLimitError } from './icsErrors';
-import { type ContentLine, readIcsComponents, readText } from './readIcsComponents';
+import { parseRootComponent, readText, readValue } from './icsComponents';
 import { createTimeZoneResolver, type TimeZoneResolver } from './timeZones';
 import { DATE_LIST_PROPERTY_NAMES, readZonedTimes, toInstant } from './zonedTime';
 
@@ -12,7 +14,7 @@ const MAX_OCCURRENCE_COUNT = 50_000;
 const MAX_HOST_COUNT = 10;
 const MAX_HOST_EVENT_COUNT = 1000;
 const MAX_ADDRESS_LENGTH = 300;
-const ADDRESS_PROPERTY_NAMES = new Set(['UID', 'URL', 'SOURCE', 'ORGANIZER']);
+const ADDRESS_PROPERTY_NAMES = new Set(['uid', 'url', 'source', 'organizer']);
 /** "example.ac.uk" in "123@example.ac.uk" or "https://example.ac.uk/timetable" */
 const HOST_PATTERN = /(?:@|\/\/)((?:[a-z\d-]+\.)+[a-z]{2,})/i;
 
@@ -24,12 +26,12 @@ export interface IcsCalendar {
   events: CalendarEvent[];
 }
 
-function listHosts(lines: readonly ContentLine[]): string[] {
-  const hosts = lines
+function listHosts(components: readonly ICAL.Component[]): string[] {
+  const hosts = components.flatMap((component) => component.getAllProperties())
     .filter(({ name }) => ADDRESS_PROPERTY_NAMES.has(name))
     .flatMap(
-      ({ value }) =>
-        HOST_PATTERN.exec(value.slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ?? [],
+      (property) =>
+        HOST_PATTERN.exec(readValue(property).slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ?? [],
     );
   return [...new Set(hosts)].slice(0, MAX_HOST_COUNT);
 }
@@ -43,20 +45,20 @@ function assertOccurrenceCount(count: number): void {
 }
 
 /** Counts the RDATE and EXDATE values without parsing them. One line can hold millions. */
-function countListedDates(lines: readonly ContentLine[]): number {
-  const listLines = lines.filter(({ name }) => DATE_LIST_PROPERTY_NAMES.includes(name));
-  return sumValues(listLines.map(({ value }) => value.split(',', MAX_OCCURRENCE_COUNT + 1).length));
+function countListedDates(event: ICAL.Component): number {
+  const lists = DATE_LIST_PROPERTY_NAMES.flatMap((name) => event.getAllProperties(name));
+  return sumValues(lists.map((list) => readValue(list).split(',', MAX_OCCURRENCE_COUNT + 1).length));
 }
 
 function indexReplacedInstants(
-  events: readonly ContentLine[][],
+  events: readonly ICAL.Component[],
   resolveTimeZone: TimeZoneResolver,
 ): Map<string, Set<number>> {
   const instantsByUid = new Map<string, Set<number>>();
-  for (const lines of events) {
-    const [replacedTime] = readZonedTimes(lines, 'RECURRENCE-ID', resolveTimeZone);
+  for (const event of events) {
+    const [replacedTime] = readZonedTimes(event, 'recurrence-id', resolveTimeZone);
     if (!replacedTime) continue;
-    const uid = readText(lines, 'UID');
+    const uid = readText(event, 'uid');
     const instants = instantsByUid.get(uid) ?? new Set();
     instantsByUid.set(uid, instants.add(toInstant(replacedTime)));
   }
@@ -74,9 +76,10 @@ export function parseIcsCalendar(text: string): IcsCalendar {
       'is larger than 20 MB',
     );
   }
-  const { calendarLines, events: eventComponents, timeZones } = readIcsComponents(text);
+  const calendar = parseRootComponent(text);
+  const eventComponents = calendar.getAllSubcomponents('vevent');
   assertOccurrenceCount(sumValues(eventComponents.map(countListedDates)));
-  const resolveTimeZone = createTimeZoneResolver(timeZones);
+  const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
   const context: ExpansionContext = {
     resolveTimeZone,
     expandRecurrence: createRecurrenceExpander(resolveTimeZone),
@@ -84,19 +87,19 @@ export function parseIcsCalendar(text: string): IcsCalendar {
   };
 
   let occurrenceCount = 0;
-  const events = eventComponents.flatMap((lines) => {
-    const occurrences = expandEvent(lines, context);
+  const events = eventComponents.flatMap((event) => {
+    const occurrences = expandEvent(event, context);
     occurrenceCount += occurrences.length;
     assertOccurrenceCount(occurrenceCount);
     return occurrences;
   });
 
   return {
-    name: readText(calendarLines, 'X-WR-CALNAME') || readText(calendarLines, 'NAME') || null,
+    name: readText(calendar, 'x-wr-calname') || readText(calendar, 'name') || null,
     sourceHints: [
-      readText(calendarLines, 'PRODID'),
-      readText(calendarLines, 'X-WR-CALDESC'),
-      ...listHosts([calendarLines, ...eventComponents.slice(0, MAX_HOST_EVENT_COUNT)].flat()),
+      readText(calendar, 'prodid'),
+      readText(calendar, 'x-wr-caldesc'),
+      ...listHosts([calendar, ...eventComponents.slice(0, MAX_HOST_EVENT_COUNT)]),
     ].filter(Boolean),
     events: events.sort((left, right) => left.startsAt.getTime() - right.startsAt.getTime()),
   };

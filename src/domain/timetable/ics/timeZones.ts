@@ -4,7 +4,7 @@ import { findIana } from 'windows-iana';
 
 import { memoizeByKey } from '../memoizeByKey';
 import { createInvalidLineError, createLimitError } from './icsErrors';
-import { type ContentLine, formatLine, readText } from './readIcsComponents';
+import { formatLine, readText, readValue } from './icsComponents';
 
 /** Returns the offset from UTC at an instant. Both are in milliseconds. */
 export type TimeZone = (instant: number) => number;
@@ -63,11 +63,12 @@ export function toFloatingTime(wallTime: number): ICAL.Time {
   return time;
 }
 
-function createDefinedZone(timeZoneId: string, lines: readonly ContentLine[]): TimeZone {
+function createDefinedZone(timeZoneId: string, component: ICAL.Component): TimeZone {
   let definition: ICAL.Timezone | undefined;
   function getWallTimeOffset(wallTime: number): number {
     try {
-      definition ??= new ICAL.Timezone(ICAL.Component.fromString(lines.map(formatLine).join('\n')));
+      // `component` holds text values. Parsing it on its own gives them their types.
+      definition ??= new ICAL.Timezone(ICAL.Component.fromString(component.toString()));
       return definition.utcOffset(toFloatingTime(wallTime)) * millisecondsInSecond;
     } catch (error) {
       throw createInvalidLineError(`TZID:${timeZoneId}`, error);
@@ -90,16 +91,17 @@ function cacheOffsetsByDay(timeZone: TimeZone): TimeZone {
  * Resolves a TZID as a Windows or IANA name, else by its VTIMEZONE in `definitions`, else as the
  * device's zone. Names come first because exporters embed outdated and partial definitions.
  */
-export function createTimeZoneResolver(definitions: readonly ContentLine[][]): TimeZoneResolver {
-  const definitionsById = new Map(definitions.map((lines) => [readText(lines, 'TZID'), lines]));
+export function createTimeZoneResolver(definitions: readonly ICAL.Component[]): TimeZoneResolver {
+  const definitionsById = new Map(definitions.map((component) => [readText(component, 'tzid'), component]));
   let ruleCount = 0;
   let timeZoneCount = 0;
 
   function findDefinedZone(timeZoneId: string): TimeZone | null {
-    const lines = definitionsById.get(timeZoneId);
-    if (!lines) return null;
-    for (const rule of lines.filter(({ name }) => name === 'RRULE')) {
-      const parts = rule.value.split(';').filter(Boolean);
+    const component = definitionsById.get(timeZoneId);
+    if (!component) return null;
+    const observances = component.getAllSubcomponents();
+    for (const rule of observances.flatMap((observance) => observance.getAllProperties('rrule'))) {
+      const parts = readValue(rule).split(';').filter(Boolean);
       if (!parts.every((part) => TRANSITION_RULE_PART_PATTERN.test(part))) {
         throw createInvalidLineError(formatLine(rule));
       }
@@ -111,7 +113,7 @@ export function createTimeZoneResolver(definitions: readonly ContentLine[][]): T
         `defines more than ${MAX_TRANSITION_RULE_COUNT} clock changes`,
       );
     }
-    return createDefinedZone(timeZoneId, lines);
+    return createDefinedZone(timeZoneId, component);
   }
 
   return memoizeByKey((timeZoneId: string) => {

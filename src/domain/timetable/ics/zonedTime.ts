@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import type ICAL from 'ical.js';
 
 import { createInvalidLineError } from './icsErrors';
-import { type ContentLine, formatLine } from './readIcsComponents';
+import { formatLine, readValue } from './icsComponents';
 import { DEVICE_ZONE, type TimeZone, type TimeZoneResolver, UTC_ZONE } from './timeZones';
 
 export interface ZonedTime {
@@ -14,9 +15,7 @@ export interface ZonedTime {
 /** "20261005", "20261005T090000Z", and the irregular "2026-10-05T09:00" and "20261005T90000" */
 const DATE_TIME_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?([0-5]\d)(?::?([0-5]\d|60)(?:\.\d+)?)?|T)?(Z{0,2}|[+-]\d\d:?\d\d)$/i;
-/** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
-const TIME_ZONE_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
-export const DATE_LIST_PROPERTY_NAMES = ['RDATE', 'EXDATE'];
+export const DATE_LIST_PROPERTY_NAMES = ['rdate', 'exdate'];
 /** "/PT1H" in "20261005T090000/PT1H" */
 const PERIOD_END_PATTERN = /\/.*/;
 const DIGIT_PATTERN = /\d/;
@@ -51,21 +50,20 @@ export function parseZonedTime(
  * an unscheduled course, is omitted. A PERIOD is read as its start.
  */
 export function readZonedTimes(
-  lines: readonly ContentLine[],
+  event: ICAL.Component,
   name: string,
   resolveTimeZone: TimeZoneResolver,
 ): ZonedTime[] {
   const times: ZonedTime[] = [];
-  for (const line of lines) {
-    if (line.name !== name) continue;
-    const match = TIME_ZONE_PARAMETER_PATTERN.exec(line.parameters);
-    const timeZoneId = (match?.[1] ?? match?.[2])?.trim();
+  for (const property of event.getAllProperties(name)) {
+    const timeZoneId = property.getFirstParameter('tzid');
     const timeZone = timeZoneId ? resolveTimeZone(timeZoneId) : DEVICE_ZONE;
-    const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? line.value.split(',') : [line.value];
+    const text = readValue(property);
+    const values = DATE_LIST_PROPERTY_NAMES.includes(name) ? text.split(',') : [text];
     for (const value of values) {
       if (!DIGIT_PATTERN.test(value)) continue;
       const time = parseZonedTime(value.replace(PERIOD_END_PATTERN, ''), timeZone, resolveTimeZone);
-      if (!time) throw createInvalidLineError(formatLine(line));
+      if (!time) throw createInvalidLineError(formatLine(property));
       times.push(time);
     }
   }

@@ -1,0 +1,99 @@
+import { UserFacingError } from '../../UserFacingError';
+import { createLimitError } from './icsErrors';
+
+/** CR LF, LF, CR, and the CR CR LF that results from writing CR LF in Windows text mode. */
+const LINE_END_PATTERN = /\r{0,3}\n|\r/;
+/** `DTSTART;TZID="(UTC+01:00) Paris":20261005T090000` */
+const CONTENT_LINE_PATTERN =
+  /^([A-Za-z][\w-]*) ?(;(?:"[^"]{0,500}"|[+-]\d\d:(?=\d\d\D)|[^":]){0,1000})?:([^]*)$/;
+/** A property name in upper case, or a common one in any case. "Room" is neither. */
+const PROPERTY_NAME_PATTERNS = [
+  /^[A-Z][A-Z\d_-]+$/,
+  /^(x-.*|begin|end|uid|dt\w+|summary|description|duration|rrule|(ex|r)date|recurrence-id)$/i,
+  /^(location|status|categories|sequence|transp|created|last-modified|url|class)$/,
+];
+const MAX_LINE_COUNT = 1_000_000;
+const TEXT_PROPERTY_PATTERN = /^(SUMMARY|DESCRIPTION|LOCATION)$/i;
+/** The start of a file that was generated from an indented template. */
+const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
+/** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
+const TIME_ZONE_PARAMETER_PATTERN = /;TZID=("[^"]*"|[^;]*)/i;
+const CALENDAR_START_PATTERN = /^BEGIN:(VCALENDAR|VEVENT)$/i;
+const DELIMITER_PATTERN = /^(BEGIN|END)[;:](.*)/;
+const COMPONENT_NAMES = new Set(['VCALENDAR', 'VEVENT', 'VTIMEZONE']);
+const SUBCOMPONENT_NAMES = new Set(['VALARM', 'STANDARD', 'DAYLIGHT']);
+
+function unfoldLines(text: string): string[] {
+  const isIndented = INDENTED_EVENT_PATTERN.test(text);
+  const lines: string[] = [];
+  const foldedLines = text.trim().split(LINE_END_PATTERN, MAX_LINE_COUNT + 1);
+  if (foldedLines.length > MAX_LINE_COUNT) {
+    throw createLimitError(`Line count exceeds ${MAX_LINE_COUNT}`, 'has more than a million lines');
+  }
+  for (const line of foldedLines) {
+    const isContinuation = !isIndented && (line.startsWith(' ') || line.startsWith('\t'));
+    if (isContinuation) lines.push(`${lines.pop() ?? ''}${line.slice(1)}`);
+    else if (line !== '') lines.push(line.trimStart());
+  }
+  return lines;
+}
+
+/** Keeps only TZID, the one parameter that is read, and quotes it because it may hold a colon. */
+function repairParameters(parameters: string): string {
+  const timeZoneId = TIME_ZONE_PARAMETER_PATTERN.exec(parameters)?.[1]?.replaceAll('"', '').trim();
+  return timeZoneId ? `;TZID="${timeZoneId}"` : '';
+}
+
+/** Exporters write line breaks in text unescaped, so a line that is no property continues one. */
+function repairContentLines(lines: readonly string[]): string[] {
+  const repairedLines: string[] = [];
+  let isAfterText = false;
+  for (const line of lines) {
+    const match = CONTENT_LINE_PATTERN.exec(line);
+    const name = match?.[1] ?? '';
+    if (isAfterText && !PROPERTY_NAME_PATTERNS.some((pattern) => pattern.test(name))) {
+      // A folded line that starts with an escaped line break.
+      repairedLines.push(` \\n${line}`);
+    } else if (match) {
+      const parameters = repairParameters(match[2] ?? '');
+      repairedLines.push(`${name.toUpperCase()}${parameters}:${match[3]?.trim() ?? ''}`);
+      isAfterText = TEXT_PROPERTY_PATTERN.test(name);
+    }
+  }
+  return repairedLines;
+}
+
+/** Gives each BEGIN one END, and removes the delimiters of VCALENDAR and of unknown components. */
+function balanceDelimiters(lines: readonly string[]): string[] {
+  const balancedLines: string[] = [];
+  const openNames: string[] = [];
+  for (const line of lines) {
+    const match = DELIMITER_PATTERN.exec(line);
+    if (!match) balancedLines.push(line);
+    const name = match?.[2]?.toUpperCase() ?? '';
+    if (!COMPONENT_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)) continue;
+    if (SUBCOMPONENT_NAMES.has(openNames.at(-1) ?? '')) balancedLines.push(`END:${openNames.pop()}`);
+    if (COMPONENT_NAMES.has(name) && openNames.length > 0) balancedLines.push(`END:${openNames.pop()}`);
+    if (match?.[1] === 'BEGIN' && name !== 'VCALENDAR') {
+      openNames.push(name);
+      balancedLines.push(line);
+    }
+  }
+  if (openNames.length > 0) {
+    throw new UserFacingError('text ends inside a component', {
+      userMessage: 'This calendar file is cut short. Download it again and retry.',
+    });
+  }
+  return balancedLines;
+}
+
+/** Returns the lines within VCALENDAR, repaired: `ICAL.parse` throws on any irregular line. */
+export function repairIcsLines(text: string): string[] {
+  const lines = repairContentLines(unfoldLines(text));
+  if (!lines.some((line) => CALENDAR_START_PATTERN.test(line))) {
+    throw new UserFacingError('text has no BEGIN:VCALENDAR line', {
+      userMessage: 'This isn’t a calendar file. Choose the .ics file from your timetable’s export.',
+    });
+  }
+  return balanceDelimiters(lines);
+}
