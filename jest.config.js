@@ -17,7 +17,9 @@ const nodeProject = {
   resolver: '<rootDir>/test/support/nodeResolver.js',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
-  transform: { '\\.[jt]sx?$': '@swc/jest' },
+  transform: { '\\.m?[jt]sx?$': '@swc/jest' },
+  // d3-array exports only an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!d3-array/)'],
   setupFiles: ['<rootDir>/test/support/configureProperties.ts'],
   // Reading a global is slow in Jest's sandbox, and Drizzle reads these for every query fragment.
   sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
@@ -35,6 +37,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@sentry',
   '@shopify',
+  'd3-array',
   'lucide-react-native',
   'sonner-native',
 ];

@@ -1,3 +1,5 @@
+import { bin, quantile, sort, thresholdSturges } from 'd3-array';
+
 const ROUND_MULTIPLIERS = [1, 2, 5];
 const WHISKER_IQR_FACTOR = 1.5;
 
@@ -15,35 +17,28 @@ function roundDecimal(value: number): number {
   return Number(value.toPrecision(14));
 }
 
-function sortAscending(values: readonly number[]): number[] {
-  return [...values].sort((left, right) => left - right);
-}
-
 /** Interpolates linearly between ranks, as a spreadsheet's QUARTILE.INC does. */
-function getQuantile(sortedValues: readonly number[], probability: number): number {
-  const rank = (sortedValues.length - 1) * probability;
-  const lower = sortedValues[Math.floor(rank)];
-  const upper = sortedValues[Math.ceil(rank)];
-  if (lower === undefined || upper === undefined) throw new Error('sortedValues must not be empty');
-  return lower + (upper - lower) * (rank - Math.floor(rank));
+function getQuantile(values: readonly number[], probability: number): number {
+  const value = quantile(values, probability);
+  if (value === undefined) throw new Error('values must not be empty');
+  return value;
 }
 
 /** Whiskers end at the last values within 1.5 interquartile ranges of the box. */
 export function getBoxSummary(values: readonly number[]): BoxSummary {
-  const sortedValues = sortAscending(values);
-  const lowerQuartile = getQuantile(sortedValues, 0.25);
-  const upperQuartile = getQuantile(sortedValues, 0.75);
+  const lowerQuartile = getQuantile(values, 0.25);
+  const upperQuartile = getQuantile(values, 0.75);
   const maxDistance = roundDecimal(WHISKER_IQR_FACTOR * (upperQuartile - lowerQuartile));
   const isOutlier = (value: number): boolean =>
     roundDecimal(Math.max(lowerQuartile - value, value - upperQuartile)) > maxDistance;
-  const inliers = sortedValues.filter((value) => !isOutlier(value));
+  const inliers = values.filter((value) => !isOutlier(value));
   return {
     lowerWhisker: Math.min(getQuantile(inliers, 0), lowerQuartile),
     lowerQuartile,
-    median: getQuantile(sortedValues, 0.5),
+    median: getQuantile(values, 0.5),
     upperQuartile,
     upperWhisker: Math.max(getQuantile(inliers, 1), upperQuartile),
-    outliers: sortedValues.filter(isOutlier),
+    outliers: sort(values.filter(isOutlier)),
   };
 }
 
@@ -56,10 +51,9 @@ function getRoundWidth(minWidth: number): number {
 
 /** Returns the edges of equal bins that cover `values`: Sturges' rule, widened to round numbers. */
 export function getBinEdges(values: readonly number[]): number[] {
-  const sortedValues = sortAscending(values);
-  const min = getQuantile(sortedValues, 0);
-  const max = getQuantile(sortedValues, 1);
-  const targetBinCount = Math.ceil(Math.log2(values.length)) + 1;
+  const min = getQuantile(values, 0);
+  const max = getQuantile(values, 1);
+  const targetBinCount = thresholdSturges(values);
   const width = max > min ? getRoundWidth((max - min) / targetBinCount) : 1;
   const firstIndex = Math.floor(roundDecimal(min / width));
   const binCount = Math.max(Math.ceil(roundDecimal(max / width)) - firstIndex, 1);
@@ -70,9 +64,6 @@ export function getBinEdges(values: readonly number[]): number[] {
 
 /** A bin includes its lower edge. The last bin also includes its upper edge. */
 export function countValuesByBin(values: readonly number[], edges: readonly number[]): number[] {
-  const innerEdges = edges.slice(1, -1);
-  const binIndexes = values.map((value) => innerEdges.filter((edge) => edge <= value).length);
-  return edges
-    .slice(1)
-    .map((_, index) => binIndexes.filter((binIndex) => binIndex === index).length);
+  const splitIntoBins = bin().domain([-Infinity, Infinity]).thresholds(edges.slice(1, -1));
+  return splitIntoBins(values).map(({ length }) => length);
 }

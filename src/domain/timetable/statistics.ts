@@ -1,3 +1,5 @@
+import { greatest, rollup } from 'd3-array';
+
 /** Text that occurs in this many weeks belongs to a series and not to a single occasion. */
 export const RECURRING_WEEK_COUNT = 3;
 
@@ -16,18 +18,13 @@ export function getSeriesWeekCount(feedWeekCount: number): number {
 }
 
 export function countValues<Value>(values: readonly Value[]): Map<Value, number> {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return counts;
+  return rollup(values, ({ length }) => length, (value) => value);
 }
 
 /** Returns the most frequent of `values`, and the earliest of those that tie. */
 export function findMode<Value>(values: readonly Value[]): { value: Value; count: number } | null {
-  let mode: { value: Value; count: number } | null = null;
-  for (const [value, count] of countValues(values)) {
-    if (!mode || count > mode.count) mode = { value, count };
-  }
-  return mode;
+  const entry = greatest(countValues(values), ([, count]) => count);
+  return entry ? { value: entry[0], count: entry[1] } : null;
 }
 
 export function addToSet<Key, Value>(sets: Map<Key, Set<Value>>, key: Key, value: Value): void {
