@@ -13,10 +13,6 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Splits `items` into consecutive arrays of at most `chunkSize` items. */
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   const chunks: Item[][] = [];

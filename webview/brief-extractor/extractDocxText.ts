@@ -1,8 +1,8 @@
+import { sum } from 'd3-array';
 import { type UnzipFileInfo, unzipSync } from 'fflate';
 import mammoth from 'mammoth';
 
 import { BriefExtractionError } from '@/domain/brief-analysis/briefFile';
-import { sumValues } from '@/domain/collections';
 
 import { type DocxElement, formatDocxElements } from './formatDocxElements';
 
@@ -25,7 +25,7 @@ function validateArchive(bytes: Uint8Array): void {
     ({ name }) => name.startsWith('word/') && name.endsWith('.xml'),
   );
   if (xmlEntries.length === 0) throw new BriefExtractionError('unsupported');
-  if (sumValues(xmlEntries.map(({ originalSize }) => originalSize)) > MAX_XML_BYTES) {
+  if (sum(xmlEntries.map(({ originalSize }) => originalSize)) > MAX_XML_BYTES) {
     throw new BriefExtractionError('tooManyPages');
   }
 }

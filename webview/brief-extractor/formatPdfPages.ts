@@ -1,7 +1,9 @@
+import { sum } from 'd3-array';
+
 import { parseListMarker } from '@/domain/brief-analysis/parsing/listMarker';
 import { parsePartLabel } from '@/domain/brief-analysis/parsing/partLabel';
 import { CELL_SEPARATOR } from '@/domain/brief-analysis/text/sentences';
-import { groupByKey, sumValues } from '@/domain/collections';
+import { groupByKey } from '@/domain/collections';
 
 import { groupIntoLines, type PdfFragment, type PdfLine, removeRunningLines } from './pdfLines';
 import { formatRuns, type TextRun } from './textRuns';
@@ -57,7 +59,7 @@ function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
     ({ fontName, fontSize }) => `${fontName} ${Math.round(fontSize)}`,
   );
   const [mostUsed] = [...fonts.values()]
-    .map((group) => ({ font: group[0], length: sumValues(group.map(({ text }) => text.length)) }))
+    .map((group) => ({ font: group[0], length: sum(group.map(({ text }) => text.length)) }))
     .sort((first, second) => second.length - first.length);
   if (!mostUsed) return null;
 

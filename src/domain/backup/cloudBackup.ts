@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import * as z from 'zod/mini';
 
-import { sumValues } from '../collections';
 import { countByKind, type OmissionKind, omissionsSchema } from './omissions';
 
 /** Android stops backing up an app above 25 MB. */
@@ -32,7 +32,7 @@ export type CloudBackupStatus = z.infer<typeof cloudBackupStatusSchema>;
 export type IncompleteStatus = Extract<CloudBackupStatus, { state: 'partial' | 'failed' }>;
 
 export function sumByteCounts(items: readonly { byteCount: number }[]): number {
-  return sumValues(items.map(({ byteCount }) => byteCount));
+  return sum(items.map(({ byteCount }) => byteCount));
 }
 
 /** Fills `budgetByteCount` newest first and returns the rest. A large item does not displace older ones. */

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import {
   type Column,
   createColumnError,
@@ -11,7 +13,6 @@ import type { ChartType } from './chartType';
 import { formatChartNumber } from './formatChartNumber';
 import { parseNumberColumn } from './parseNumbers';
 import { type BoxSummary, countValuesByBin, getBinEdges, getBoxSummary } from './statistics';
-import { sumValues } from '../collections';
 
 interface AxisTitles {
   xTitle: string;
@@ -105,7 +106,7 @@ function buildPieChart(columns: readonly Column[]): Chart {
   if (values.some((value) => value < 0)) {
     throw createColumnError(series.name, 'has a negative number, which a pie chart can’t show.');
   }
-  const total = sumValues(values);
+  const total = sum(values);
   if (total === 0) throw createColumnError(series.name, 'needs a number above zero.');
 
   const slices = series.values.flatMap((value, rowIndex) => {

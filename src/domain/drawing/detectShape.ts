@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import {
   getAngle,
   getBoundingRect,
@@ -7,7 +9,6 @@ import {
   type Point,
 } from './geometry';
 import { createLine, type Shape } from './shape';
-import { sumValues } from '../collections';
 
 // These lengths are in screen points, because the size of a hand's movement does not depend on zoom.
 const MIN_SAMPLE_DISTANCE = 6;
@@ -35,7 +36,7 @@ function decimatePoints(points: readonly Point[], minDistance: number): Point[] 
 }
 
 function getPathLength(points: readonly Point[]): number {
-  return sumValues(getSegments(points).map(([start, end]) => getDistance(start, end)));
+  return sum(getSegments(points).map(([start, end]) => getDistance(start, end)));
 }
 
 /** Returns the net angle, in radians, that `points` travel around `center`. */
@@ -44,7 +45,7 @@ function getSweepAngle(points: readonly Point[], center: Point): number {
     const angle = getAngle(center, end) - getAngle(center, start);
     return Math.atan2(Math.sin(angle), Math.cos(angle));
   });
-  return Math.abs(sumValues(angles));
+  return Math.abs(sum(angles));
 }
 
 function detectLine(points: readonly Point[], minLength: number): Shape | null {
@@ -65,8 +66,8 @@ function detectCircle(points: readonly Point[], minRadius: number): Shape | null
   const { x, y, width, height } = getBoundingRect(points);
   const center: Point = [x + width / 2, y + height / 2];
   const distances = points.map((point) => getDistance(center, point));
-  const radius = sumValues(distances) / points.length;
-  const variance = sumValues(distances.map((distance) => (distance - radius) ** 2)) / points.length;
+  const radius = sum(distances) / points.length;
+  const variance = sum(distances.map((distance) => (distance - radius) ** 2)) / points.length;
   const sweepAngle = getSweepAngle(points, center);
   const turnCount = sweepAngle / (2 * Math.PI);
   const isCircle =

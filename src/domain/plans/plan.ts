@@ -1,5 +1,6 @@
+import { sum } from 'd3-array';
+
 import type { CalendarDate } from '../calendar/calendarDate';
-import { sumValues } from '../collections';
 import type { Module } from '../modules/module';
 import { formatCount, joinDetails } from '../text/formatText';
 
@@ -122,5 +123,5 @@ export function formatStepSize({ wordCount, marksLabel, estimatedMinutes }: Step
 }
 
 export function sumMinutes(steps: readonly Pick<StepDraft, 'estimatedMinutes'>[]): number {
-  return sumValues(steps.map(({ estimatedMinutes }) => estimatedMinutes));
+  return sum(steps.map(({ estimatedMinutes }) => estimatedMinutes));
 }

@@ -1,4 +1,5 @@
-import { sumValues } from '../collections';
+import { sum } from 'd3-array';
+
 import { foldText } from '../text/normalizeText';
 import type { DeviceCalendar } from '../timetable/calendarEvent';
 import type { DetectedModule } from '../timetable/detectedTimetable';
@@ -26,12 +27,12 @@ export function scoreCalendar(
   const hasTimetableName = TIMETABLE_NAME_PATTERN.test(
     foldText(`${calendar.title} ${calendar.sourceName}`),
   );
-  const score = sumValues([
+  const score = sum([
     ...modules.map(({ code, classes }) => classes.length * (code ? CODED_CLASS_SCORE : 1)),
     hasTimetableName ? TIMETABLE_NAME_SCORE : 0,
     calendar.isSubscribed && modules.length > 0 ? SUBSCRIPTION_SCORE : 0,
   ]);
-  const classCount = sumValues(modules.map(({ classes }) => classes.length));
+  const classCount = sum(modules.map(({ classes }) => classes.length));
   return { calendar, moduleCount: modules.length, classCount, score };
 }
 

@@ -1,4 +1,5 @@
-import { sumValues } from '../collections';
+import { sum } from 'd3-array';
+
 import { getCalendarCatalog } from './calendarCatalog';
 import { createCalendarProfile, DEFAULT_CALENDAR_PROFILE } from './calendarProfile';
 import type { CalendarSystem } from './calendarSystem';
@@ -27,7 +28,7 @@ function getShapeCost(system: CalendarSystem, spans: readonly TermDates[]): numb
     const endOffset = startOffset + term.weekCount;
     return Math.abs(startOffset) + Math.max(0, minWeekCount - endOffset, endOffset - maxWeekCount);
   });
-  return sumValues(termCosts) / Math.max(1, termCosts.length);
+  return sum(termCosts) / Math.max(1, termCosts.length);
 }
 
 /** Returns the id of the regional system closest to `spans`, or of a general one if none is close. */

@@ -18,7 +18,11 @@ export function getSeriesWeekCount(feedWeekCount: number): number {
 }
 
 export function countValues<Value>(values: readonly Value[]): Map<Value, number> {
-  return rollup(values, ({ length }) => length, (value) => value);
+  return rollup(
+    values,
+    ({ length }) => length,
+    (value) => value,
+  );
 }
 
 /** Returns the most frequent of `values`, and the earliest of those that tie. */

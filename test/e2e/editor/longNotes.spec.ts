@@ -1,7 +1,14 @@
 import * as fc from 'fast-check';
 
 import { ATTACHMENT_NODE, expect, IMAGE_NODE, TABLE_MARKDOWN, test } from './editorFixture';
-import { LONG_PARAGRAPH, openInMiddle, PARAGRAPHS, scrollPage, SHORT_PARAGRAPHS, waitForFrames } from './longNoteHelpers';
+import {
+  LONG_PARAGRAPH,
+  openInMiddle,
+  PARAGRAPHS,
+  scrollPage,
+  SHORT_PARAGRAPHS,
+  waitForFrames,
+} from './longNoteHelpers';
 
 const EVERY_BLOCK_TYPE = [
   `## Heading\n\n${'Text that wraps. '.repeat(9)}\n\n- One\n  - Two\n\n> Quote\n\n1. First\n\n---`,

@@ -1,6 +1,7 @@
+import { sum } from 'd3-array';
+
 import { isDocumentTitle, selectWorkHeadings } from './selectWorkHeadings';
 import type { SiblingGroup } from './siblingGroups';
-import { sumValues } from '../../collections';
 import { formatSmallNumber } from '../../text/formatText';
 import { PLAIN_HEADING_LEVEL } from '../parsing/block';
 import { containsInstruction, hasOrderedMarker, type OutlineNode } from '../parsing/buildOutline';
@@ -142,7 +143,7 @@ export function scoreGroup(group: SiblingGroup): ScoredGroup {
   }
 
   const itemScores = candidates.map(scoreItem);
-  const isWorkTable = leadInScore > 0 || sumValues(itemScores) >= MIN_WORK_ROW_COUNT;
+  const isWorkTable = leadInScore > 0 || sum(itemScores) >= MIN_WORK_ROW_COUNT;
   const items = candidates.filter((item, index) => {
     // A header row scores 0, as does any row of data.
     const needsEvidence = item.kind === 'row' && (item === first || !isWorkTable);
@@ -150,6 +151,6 @@ export function scoreGroup(group: SiblingGroup): ScoredGroup {
   });
   const sizedItemCount = items.filter(({ text }) => hasLengthOrMarks(text)).length;
   const sizeScore = sizedItemCount > 2 && sizedItemCount * 2 > members.length ? SIZED_SCORE : 0;
-  const memberScore = (MEMBER_WEIGHT * sumValues(itemScores)) / members.length;
+  const memberScore = (MEMBER_WEIGHT * sum(itemScores)) / members.length;
   return { members: items, leadIn, score: memberScore + sizeScore + contextScore + leadInScore };
 }

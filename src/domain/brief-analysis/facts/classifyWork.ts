@@ -1,4 +1,6 @@
-import { groupByKey, sumValues } from '../../collections';
+import { sum } from 'd3-array';
+
+import { groupByKey } from '../../collections';
 import { WORK_KINDS, type WorkKind } from '../../plans/plan';
 import {
   type Deliverable,
@@ -72,7 +74,7 @@ function listMentions(block: Block): NounMention[] {
 }
 
 function getTotalWeight(mentions: readonly NounMention[]): number {
-  return sumValues(mentions.map(({ weight }) => weight));
+  return sum(mentions.map(({ weight }) => weight));
 }
 
 /** Returns the best evidenced of the names that the brief gives the work. */

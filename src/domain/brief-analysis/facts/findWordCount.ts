@@ -1,4 +1,6 @@
-import { groupByKey, sumValues } from '../../collections';
+import { sum } from 'd3-array';
+
+import { groupByKey } from '../../collections';
 import type { Block } from '../parsing/block';
 import { splitSentences } from '../text/sentences';
 import { listWordCountMentions, type WordCountMention } from '../text/sizes';
@@ -40,7 +42,7 @@ export function findWordCount(
   blocks: readonly Block[],
   partWordCounts: readonly number[],
 ): number | null {
-  const partsTotal = sumValues(partWordCounts);
+  const partsTotal = sum(partWordCounts);
   const largestPart = partWordCounts.reduce((largest, count) => Math.max(largest, count), 0);
   const canBeTotal = (mention: WordCountMention): boolean => {
     const { wordCount } = mention;

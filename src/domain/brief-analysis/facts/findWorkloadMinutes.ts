@@ -1,4 +1,5 @@
-import { sumValues } from '../../collections';
+import { sum } from 'd3-array';
+
 import type { Block } from '../parsing/block';
 import { splitSentences } from '../text/sentences';
 
@@ -19,7 +20,6 @@ export function findWorkloadMinutes(blocks: readonly Block[]): number {
         : [];
     });
   return (
-    mentions.find(({ isPart }) => !isPart)?.minutes ??
-    sumValues(mentions.map(({ minutes }) => minutes))
+    mentions.find(({ isPart }) => !isPart)?.minutes ?? sum(mentions.map(({ minutes }) => minutes))
   );
 }

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import {
   adaptDeliverables,
   hasMultipleMainTasks,
@@ -9,7 +11,7 @@ import { estimateMinutes } from './estimateMinutes';
 import { formatStepTitle } from './formatStepTitle';
 import { mergeExcessSteps } from './mergeExcessSteps';
 import { SUPPORTING_STEPS, type SupportingStep, type SupportingSteps } from './supportingSteps';
-import { groupByKey, sumValues } from '../../collections';
+import { groupByKey } from '../../collections';
 import { MAX_STEP_COUNT, type StepDraft } from '../../plans/plan';
 import { type Deliverable, isShortQuestion, listPartWordCounts } from '../deliverables/deliverable';
 import { DEFAULT_WORK_NOUN } from '../facts/classifyWork';
@@ -32,7 +34,7 @@ function distributeWordCounts(
   const unallocatedWordCount =
     wordCount === null || workKind === 'project' || !hasMultipleMainTasks(deliverables)
       ? 0
-      : wordCount * BODY_WORD_SHARE - sumValues(listPartWordCounts(deliverables));
+      : wordCount * BODY_WORD_SHARE - sum(listPartWordCounts(deliverables));
   const groups = groupByKey(
     deliverables.filter((item) => item.wordCount === null && isMainWork(item)),
     ({ parentName, parentWordCount }) => (parentWordCount === null ? null : parentName),
@@ -42,7 +44,7 @@ function distributeWordCounts(
   for (const group of groups.values()) {
     const groupWordCount = group[0].parentWordCount ?? unallocatedWordCount;
     if (groupWordCount <= 0) continue;
-    const totalWeight = Math.max(1, sumValues(group.map(getWeight)));
+    const totalWeight = Math.max(1, sum(group.map(getWeight)));
     for (const item of group)
       wordCounts.set(item, (groupWordCount * getWeight(item)) / totalWeight);
   }
@@ -84,8 +86,8 @@ function isFullyAllocated(
   { wordCount }: WorkDescription,
 ): boolean {
   return (
-    sumValues(deliverables.map(({ markCount }) => markCount ?? 0)) >= FULL_MARK_COUNT ||
-    sumValues(listPartWordCounts(deliverables)) >= (wordCount ?? Infinity)
+    sum(deliverables.map(({ markCount }) => markCount ?? 0)) >= FULL_MARK_COUNT ||
+    sum(listPartWordCounts(deliverables)) >= (wordCount ?? Infinity)
   );
 }
 

@@ -3,8 +3,8 @@ import ICAL from 'ical.js';
 
 import type { CalendarEvent } from '../calendarEvent';
 import type { RecurrenceExpander } from './expandRecurrence';
-import { createInvalidLineError } from './icsErrors';
 import { readText } from './icsComponents';
+import { createInvalidLineError } from './icsErrors';
 import type { TimeZoneResolver } from './timeZones';
 import { readZonedTimes, toInstant, type ZonedTime } from './zonedTime';
 
@@ -94,10 +94,7 @@ function readNotes(event: ICAL.Component): string {
 }
 
 /** Returns the occurrences of one VEVENT: none if it is cancelled, unscheduled or out of range. */
-export function expandEvent(
-  event: ICAL.Component,
-  context: ExpansionContext,
-): CalendarEvent[] {
+export function expandEvent(event: ICAL.Component, context: ExpansionContext): CalendarEvent[] {
   if (CANCELLED_STATUS_PATTERN.test(readText(event, 'status'))) return [];
   const [start] = readZonedTimes(event, 'dtstart', context.resolveTimeZone);
   if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];

@@ -1,11 +1,11 @@
+import { sum } from 'd3-array';
 import type ICAL from 'ical.js';
 
-import { sumValues } from '../../collections';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
-import { createLimitError } from './icsErrors';
 import { parseRootComponent, readText, readValue } from './icsComponents';
+import { createLimitError } from './icsErrors';
 import { createTimeZoneResolver, type TimeZoneResolver } from './timeZones';
 import { DATE_LIST_PROPERTY_NAMES, readZonedTimes, toInstant } from './zonedTime';
 
@@ -27,11 +27,13 @@ export interface IcsCalendar {
 }
 
 function listHosts(components: readonly ICAL.Component[]): string[] {
-  const hosts = components.flatMap((component) => component.getAllProperties())
+  const hosts = components
+    .flatMap((component) => component.getAllProperties())
     .filter(({ name }) => ADDRESS_PROPERTY_NAMES.has(name))
     .flatMap(
       (property) =>
-        HOST_PATTERN.exec(readValue(property).slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ?? [],
+        HOST_PATTERN.exec(readValue(property).slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ??
+        [],
     );
   return [...new Set(hosts)].slice(0, MAX_HOST_COUNT);
 }
@@ -47,7 +49,7 @@ function assertOccurrenceCount(count: number): void {
 /** Counts the RDATE and EXDATE values without parsing them. One line can hold millions. */
 function countListedDates(event: ICAL.Component): number {
   const lists = DATE_LIST_PROPERTY_NAMES.flatMap((name) => event.getAllProperties(name));
-  return sumValues(lists.map((list) => readValue(list).split(',', MAX_OCCURRENCE_COUNT + 1).length));
+  return sum(lists.map((list) => readValue(list).split(',', MAX_OCCURRENCE_COUNT + 1).length));
 }
 
 function indexReplacedInstants(
@@ -78,7 +80,7 @@ export function parseIcsCalendar(text: string): IcsCalendar {
   }
   const calendar = parseRootComponent(text);
   const eventComponents = calendar.getAllSubcomponents('vevent');
-  assertOccurrenceCount(sumValues(eventComponents.map(countListedDates)));
+  assertOccurrenceCount(sum(eventComponents.map(countListedDates)));
   const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
   const context: ExpansionContext = {
     resolveTimeZone,

@@ -1,5 +1,5 @@
-import { UserFacingError } from '../../UserFacingError';
 import { createLimitError } from './icsErrors';
+import { UserFacingError } from '../../UserFacingError';
 
 /** CR LF, LF, CR, and the CR CR LF that results from writing CR LF in Windows text mode. */
 const LINE_END_PATTERN = /\r{0,3}\n|\r/;
@@ -72,8 +72,10 @@ function balanceDelimiters(lines: readonly string[]): string[] {
     if (!match) balancedLines.push(line);
     const name = match?.[2]?.toUpperCase() ?? '';
     if (!COMPONENT_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)) continue;
-    if (SUBCOMPONENT_NAMES.has(openNames.at(-1) ?? '')) balancedLines.push(`END:${openNames.pop()}`);
-    if (COMPONENT_NAMES.has(name) && openNames.length > 0) balancedLines.push(`END:${openNames.pop()}`);
+    if (SUBCOMPONENT_NAMES.has(openNames.at(-1) ?? ''))
+      balancedLines.push(`END:${openNames.pop()}`);
+    if (COMPONENT_NAMES.has(name) && openNames.length > 0)
+      balancedLines.push(`END:${openNames.pop()}`);
     if (match?.[1] === 'BEGIN' && name !== 'VCALENDAR') {
       openNames.push(name);
       balancedLines.push(line);

@@ -3,8 +3,8 @@ import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
 import { memoizeByKey } from '../memoizeByKey';
-import { createInvalidLineError, createLimitError } from './icsErrors';
 import { formatLine, readText, readValue } from './icsComponents';
+import { createInvalidLineError, createLimitError } from './icsErrors';
 
 /** Returns the offset from UTC at an instant. Both are in milliseconds. */
 export type TimeZone = (instant: number) => number;
@@ -92,7 +92,9 @@ function cacheOffsetsByDay(timeZone: TimeZone): TimeZone {
  * device's zone. Names come first because exporters embed outdated and partial definitions.
  */
 export function createTimeZoneResolver(definitions: readonly ICAL.Component[]): TimeZoneResolver {
-  const definitionsById = new Map(definitions.map((component) => [readText(component, 'tzid'), component]));
+  const definitionsById = new Map(
+    definitions.map((component) => [readText(component, 'tzid'), component]),
+  );
   let ruleCount = 0;
   let timeZoneCount = 0;
 

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type ICAL from 'ical.js';
 
-import { createInvalidLineError } from './icsErrors';
 import { formatLine, readValue } from './icsComponents';
+import { createInvalidLineError } from './icsErrors';
 import { DEVICE_ZONE, type TimeZone, type TimeZoneResolver, UTC_ZONE } from './timeZones';
 
 export interface ZonedTime {

@@ -1,7 +1,7 @@
+import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sumValues } from '@/domain/collections';
 import { getDistinctCode, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
@@ -18,7 +18,7 @@ export function ModuleHeader({
 }): ReactElement {
   const { tint } = useTheme().palette.tones[module.color];
   const code = getDistinctCode(module);
-  const wordCount = sumValues(notes.map((note) => note.wordCount));
+  const wordCount = sum(notes.map((note) => note.wordCount));
 
   return (
     <View style={[styles.header, { backgroundColor: tint }]}>

@@ -1,6 +1,8 @@
+import { sum } from 'd3-array';
+
 import type { IdentifiedEvent } from './identifyModules';
 import { markInductions } from './markInductions';
-import { groupByKey, sumValues } from '../../../collections';
+import { groupByKey } from '../../../collections';
 import type { DetectedClass, DetectedModule, ModuleIdentity } from '../../detectedTimetable';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { INDUCTION_CLASS_TYPE, isAcademicClassType } from '../../vocabulary/classTypes';
@@ -57,9 +59,7 @@ function isPersonalEventGroup({ module, events }: ClassGroup): boolean {
   if (hasAcademicWord(module.title)) return false;
   if (KIND_KEYWORDS.findMatches(words).some(({ value }) => value === 'nonTeaching')) return true;
 
-  const personalWordCount = sumValues(
-    matches.map(({ startIndex, endIndex }) => endIndex - startIndex),
-  );
+  const personalWordCount = sum(matches.map(({ startIndex, endIndex }) => endIndex - startIndex));
   const hasNumberedRoom = events.some((event) => DIGIT_PATTERN.test(event.location ?? ''));
   return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
 }
