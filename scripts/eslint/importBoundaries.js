@@ -38,6 +38,23 @@ const featureZones = featureNames.map((featureName) => ({
   message: 'Import another feature through its index.ts.',
 }));
 
+const featureLayerZones = featureNames.flatMap((featureName) => {
+  const from = `src/features/${featureName}`;
+  const message = 'Within a feature, imports go from the root to components/ to hooks/.';
+  return [
+    { target: `${from}/components`, from, except: ['components', 'hooks'], message },
+    { target: `${from}/hooks`, from, except: ['hooks'], message },
+  ];
+});
+
+const themeZone = { target: 'src/theme', from: 'src/domain' };
+
+const schemaZone = {
+  target: ['src/shell', 'src/features', 'src/components', 'src/hooks'],
+  from: 'src/database/schema',
+  message: 'Declare the tables beside the read, with defineQuery.',
+};
+
 const topLevelZones = [
   { target: 'src', from: ['dev', 'test', 'bench', 'scripts', 'webview', 'share-page'] },
   { target: ['webview', 'share-page'], from: ['dev', 'test', 'bench', 'scripts'] },
@@ -57,7 +74,17 @@ exports.importBoundaryConfigs = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: ROOT_DIRECTORY, zones: [...layerZones, ...featureZones, ...topLevelZones] },
+        {
+          basePath: ROOT_DIRECTORY,
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            ...featureLayerZones,
+            themeZone,
+            schemaZone,
+            ...topLevelZones,
+          ],
+        },
       ],
     },
   },

@@ -16,6 +16,7 @@ import type { Asset } from '@/domain/notes/asset';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { assets, noteAssets } from './schema/assets';
 import { weeks } from './schema/calendar';
 import { deletedSelections, drawingElements } from './schema/drawings';
@@ -24,8 +25,6 @@ import { notes, noteVersions, undoEntries } from './schema/notes';
 
 /** An image, with a note whose body or drawing shows it. */
 export type NoteImage = Asset & NoteKey;
-
-export const NOTE_IMAGE_TABLES = [noteAssets, drawingElements, notes, modules];
 
 export async function insertAsset(executor: QueryExecutor, asset: Asset): Promise<void> {
   await executor.insert(assets).values(asset);
@@ -126,3 +125,8 @@ export async function deleteUnreferencedAssetRows(
     .returning({ path: assets.path });
   return deletedAssets.map(({ path }) => path);
 }
+
+export const noteImagesQuery = defineQuery(
+  [assets, noteAssets, drawingElements, notes, modules, weeks],
+  ({ database }) => listNoteImages(database),
+);

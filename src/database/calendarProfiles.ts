@@ -1,7 +1,9 @@
 import { type CalendarProfile, DEFAULT_CALENDAR_PROFILE } from '@/domain/terms/calendarProfile';
 
 import type { QueryExecutor } from './Database';
-import { calendarProfiles } from './schema/calendar';
+import { defineQuery } from './defineQuery';
+import { calendarProfiles, terms } from './schema/calendar';
+import { listTerms } from './terms';
 
 export async function getCalendarProfile(executor: QueryExecutor): Promise<CalendarProfile> {
   const [profile] = await executor.select().from(calendarProfiles);
@@ -15,3 +17,8 @@ export async function setCalendarProfile(
   await transaction.delete(calendarProfiles);
   await transaction.insert(calendarProfiles).values(profile);
 }
+
+export const storedCalendarQuery = defineQuery([calendarProfiles, terms], async ({ database }) => ({
+  profile: await getCalendarProfile(database),
+  terms: await listTerms(database),
+}));

@@ -4,9 +4,12 @@ import type { ConnectedCalendar } from '@/domain/setup/connectedCalendar';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { IdGenerator } from '@/services/IdGenerator';
 
-import type { QueryExecutor } from './Database';
+import { getCalendarProfile } from './calendarProfiles';
+import type { QueryExecutor, Database } from './Database';
+import { defineQuery } from './defineQuery';
 import { type DeviceStateEntry, getDeviceState, setDeviceState } from './deviceState';
-import { connectedCalendars } from './schema/calendar';
+import { connectedCalendars, calendarProfiles } from './schema/calendar';
+import { deviceState } from './schema/settings';
 
 /** The device's calendar id for each row of `connected_calendars`. */
 const DEVICE_CALENDAR_IDS: DeviceStateEntry<Record<string, string>> = {
@@ -40,3 +43,18 @@ export async function setConnectedCalendars(
   }
   await setDeviceState(transaction, DEVICE_CALENDAR_IDS, deviceCalendarIds);
 }
+
+export function subscribeToConnectedCalendars(
+  database: Database,
+  listener: () => void,
+): () => void {
+  return database.subscribeToTables([connectedCalendars], listener);
+}
+
+export const timetableSettingsQuery = defineQuery(
+  [calendarProfiles, connectedCalendars, deviceState],
+  async ({ database }) => ({
+    profile: await getCalendarProfile(database),
+    calendars: await listConnectedCalendars(database),
+  }),
+);

@@ -4,6 +4,7 @@ import { isImage } from '@/domain/drawing/drawingElement';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { deletedSelections } from './schema/drawings';
 import { notes } from './schema/notes';
 
@@ -45,3 +46,8 @@ export async function removeDeletedSelection(
 ): Promise<void> {
   await executor.delete(deletedSelections).where(eq(deletedSelections.id, deletionId));
 }
+
+export const deletedSelectionQuery = defineQuery(
+  [deletedSelections],
+  ({ database }, deletionId: string) => findDeletedSelection(database, deletionId),
+);

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { ExamCoverage } from '@/domain/revision/coverage';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { updateExam } from './exams';
 import { examModules, exams } from './schema/exams';
 
@@ -34,3 +35,7 @@ export async function setExamCoverage(
     await transaction.insert(examModules).values({ examId, moduleId });
   }
 }
+
+export const examCoverageQuery = defineQuery([exams, examModules], ({ database }, examId: string) =>
+  getExamCoverage(database, examId),
+);

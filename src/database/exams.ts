@@ -3,11 +3,10 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Exam, ExamInput } from '@/domain/exams/exam';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { moduleColumns } from './modules';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
-
-export const EXAM_TABLES = [exams, modules];
 
 /** Returns past and future exams, earliest first. */
 export function listExams(executor: QueryExecutor): Promise<Exam[]> {
@@ -45,3 +44,5 @@ export async function updateExam(
 ): Promise<void> {
   await executor.update(exams).set(changes).where(eq(exams.id, examId));
 }
+
+export const examsQuery = defineQuery([exams, modules], ({ database }) => listExams(database));

@@ -3,6 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { DetectedAssessment, DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { importedAssessments } from './schema/calendar';
 import { writeInChunks } from './writeInChunks';
 
@@ -28,3 +29,7 @@ export async function setImportedAssessments(
   await transaction.delete(importedAssessments);
   await writeInChunks(rows, (chunk) => transaction.insert(importedAssessments).values(chunk));
 }
+
+export const importedAssessmentsQuery = defineQuery([importedAssessments], ({ database }) =>
+  getImportedAssessments(database),
+);

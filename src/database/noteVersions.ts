@@ -8,9 +8,10 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { getNoteBodyById } from './noteBodies';
 import { buildMatchesNoteKey, findNote } from './notes';
-import { notes, noteVersions } from './schema/notes';
+import { notes, noteVersions, noteBodies } from './schema/notes';
 
 /** The fastest level: compression runs on the JavaScript thread. */
 const COMPRESSION_LEVEL = 1;
@@ -121,3 +122,20 @@ export async function deleteLatestVersionIfEqual(
   if (version?.bodyJson !== JSON.stringify(body)) return;
   await transaction.delete(noteVersions).where(eq(noteVersions.id, version.id));
 }
+
+export const noteHistoryQuery = defineQuery(
+  [notes, noteBodies, noteVersions],
+  async ({ database }, noteKey: NoteKey) => {
+    const versions = await listNoteVersions(database, noteKey);
+    const isLatestCurrent = await isLatestVersionCurrent(database, noteKey);
+    return versions.map((version, index) => ({
+      version,
+      previousVersion: versions[index + 1],
+      isCurrent: index === 0 && isLatestCurrent,
+    }));
+  },
+);
+
+export const noteVersionQuery = defineQuery([noteVersions], ({ database }, versionId: number) =>
+  findNoteVersion(database, versionId),
+);

@@ -5,6 +5,7 @@ import { INHERITED_TYPOGRAPHY, type NoteSummary, type NoteTypography } from '@/d
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { weeks } from './schema/calendar';
 import { deletedSelections, drawingElements } from './schema/drawings';
 import { modules } from './schema/modules';
@@ -13,7 +14,7 @@ import { notes, noteVersions, pendingNoteEdits, undoEntries } from './schema/not
 type NoteRow = typeof notes.$inferSelect;
 
 /** The tables that a `NoteSummary` is read from. */
-export const NOTE_SUMMARY_TABLES = [notes, drawingElements, modules];
+export const NOTE_SUMMARY_TABLES = [notes, drawingElements, modules, weeks];
 
 function buildIsReferencedBy(noteIdColumn: SQLiteColumn): SQL {
   return sql`exists (select 1 from ${noteIdColumn.table} where ${noteIdColumn} = ${notes.id})`;
@@ -131,3 +132,17 @@ export async function removeNoteIfEmpty(executor: QueryExecutor, noteId: string)
       ),
     );
 }
+
+export const moduleNotesQuery = defineQuery(NOTE_SUMMARY_TABLES, ({ database }, moduleId: string) =>
+  listModuleNotes(database, moduleId),
+);
+
+export const noteTypographyQuery = defineQuery([notes], ({ database }, noteKey: NoteKey) =>
+  getNoteTypography(database, noteKey),
+);
+
+export const noteSummaryQuery = defineQuery(
+  NOTE_SUMMARY_TABLES,
+  async ({ database }, { weekId, moduleId }: NoteKey) =>
+    (await listWeekNotes(database, weekId)).find((note) => note.moduleId === moduleId),
+);

@@ -1,9 +1,12 @@
 import { and, asc, eq, getTableColumns, isNull } from 'drizzle-orm';
 
+import { listDisplayBlocks } from '@/domain/brief-analysis/parsing/listDisplayBlocks';
 import type { Plan, PlanStep } from '@/domain/plans/plan';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { moduleColumns } from './modules';
+import { PLAN_TABLES } from './planSteps';
 import { modules } from './schema/modules';
 import { plans, planSteps } from './schema/plans';
 import { todos } from './schema/todos';
@@ -109,3 +112,11 @@ export async function replaceSteps(
     .insert(planSteps)
     .values(steps.map((step, sortIndex) => ({ ...step, planId, sortIndex })));
 }
+
+export const briefBlocksQuery = defineQuery([plans], async ({ database }, planId: string) =>
+  listDisplayBlocks(await getBriefText(database, planId)),
+);
+
+export const planQuery = defineQuery(PLAN_TABLES, ({ database }, planId: string) =>
+  findPlan(database, planId),
+);

@@ -4,6 +4,7 @@ import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/domain/cal
 import type { Todo } from '@/domain/todos/todo';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
 import { todos } from './schema/todos';
@@ -142,3 +143,14 @@ export async function updateTodo(
 ): Promise<void> {
   await executor.update(todos).set(changes).where(eq(todos.id, todoId));
 }
+
+export const noteTodosQuery = defineQuery(
+  TODO_TABLES,
+  async ({ database }, noteId: string | null | undefined) =>
+    noteId ? listTodos(database, { noteId }) : [],
+);
+
+export const todoQuery = defineQuery(
+  TODO_TABLES,
+  async ({ database }, todoId: string | undefined) => (todoId ? getTodo(database, todoId) : null),
+);

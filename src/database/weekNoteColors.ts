@@ -3,7 +3,8 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { ModuleColor } from '@/theme/appearance';
 
 import type { QueryExecutor } from './Database';
-import { isListedNote } from './notes';
+import { defineQuery } from './defineQuery';
+import { isListedNote, NOTE_SUMMARY_TABLES } from './notes';
 import { modules } from './schema/modules';
 import { notes } from './schema/notes';
 
@@ -19,3 +20,8 @@ export function listWeekNoteColors(
     .where(and(inArray(notes.weekId, weekIds), isListedNote, isNull(modules.deletedAt)))
     .orderBy(modules.sortIndex);
 }
+
+export const weekNoteColorsQuery = defineQuery(
+  NOTE_SUMMARY_TABLES,
+  ({ database }, weekIds: string[]) => listWeekNoteColors(database, weekIds),
+);

@@ -1,7 +1,8 @@
 import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
+import { useNow, useToday } from '@/ui/TimeProvider';
 import type { AppContext } from '@/use-cases/AppContext';
 
 declare module '@tanstack/react-query' {
@@ -14,19 +15,13 @@ const [Context, useAppContext] = createRequiredContext<AppContext>('AppContext')
 
 export { useAppContext };
 
-async function invalidateTables(
-  queryClient: QueryClient,
-  changedTableNames: string[],
-): Promise<void> {
-  const filters: QueryFilters = {
-    predicate: ({ meta }) => changedTableNames.some((name) => meta?.tableNames.includes(name)),
-  };
+async function refreshQueries(queryClient: QueryClient, filters?: QueryFilters): Promise<void> {
   // Invalidation alone would reuse a first read that started before the write.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
 
-/** Provides `context`, and refreshes each `useDatabaseQuery` after a write to one of its tables. */
+/** Provides `context`, and refreshes each `useDatabaseQuery` when its data becomes stale. */
 export function AppContextProvider({
   context,
   children,
@@ -38,11 +33,21 @@ export function AppContextProvider({
 
   useLayoutEffect(
     () =>
-      context.database.subscribeToChanges(
-        (tableNames) => void invalidateTables(queryClient, tableNames),
-      ),
+      context.database.subscribeToChanges((tableNames) => {
+        void refreshQueries(queryClient, {
+          predicate: ({ meta }) => tableNames.some((name) => meta?.tableNames.includes(name)),
+        });
+      }),
     [context, queryClient],
   );
+
+  // Any read may depend on today's date, and the day of an instant depends on the time zone.
+  const dateKey = `${useToday()} ${useNow().getTimezoneOffset()}`;
+  const previousDateKey = useRef(dateKey);
+  useEffect(() => {
+    if (dateKey !== previousDateKey.current) void refreshQueries(queryClient);
+    previousDateKey.current = dateKey;
+  }, [dateKey, queryClient]);
 
   return <Context value={context}>{children}</Context>;
 }

@@ -1,51 +1,20 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { listPurchasedEntitlements } from '@/database/entitlements';
-import { listModules } from '@/database/modules';
-import { listModuleTerms } from '@/database/moduleTerms';
-import { terms, weeks } from '@/database/schema/calendar';
-import { modules, moduleTerms } from '@/database/schema/modules';
-import { deviceState, settings } from '@/database/schema/settings';
-import { getSettings } from '@/database/settings';
-import { listWeeks } from '@/database/weeks';
+import { type CoreData, coreDataQuery } from '@/database/coreDataQuery';
 import { getCurrentWeek, type Week } from '@/domain/calendar/week';
 import type { Entitlement } from '@/domain/entitlement/entitlement';
-import type { Module } from '@/domain/modules/module';
 import type { ModuleTerm } from '@/domain/modules/moduleTerms';
 import { type ListedModule, sortModulesByTerm } from '@/domain/schedule/listedModules';
-import {
-  disambiguateTermNames,
-  findTermSection,
-  splitIntoTermSections,
-} from '@/domain/schedule/termSections';
+import { findTermSection, splitIntoTermSections } from '@/domain/schedule/termSections';
 import type { Settings } from '@/domain/settings';
 import { createRequiredContext } from '@/services/createRequiredContext';
 import { useToday } from '@/ui/TimeProvider';
-import type { AppContext } from '@/use-cases/AppContext';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
-
-interface CoreData {
-  settings: Settings;
-  weeks: Week[];
-  modules: Module[];
-  moduleTerms: ModuleTerm[];
-  purchasedEntitlements: Entitlement[];
-}
 
 const [CoreDataContext, useCoreData] = createRequiredContext<CoreData>('CoreDataContext');
 const [ListedModulesContext, useListedModules] =
   createRequiredContext<ListedModule[]>('ListedModulesContext');
-
-async function readCoreData({ database }: AppContext): Promise<CoreData> {
-  return {
-    settings: await getSettings(database),
-    weeks: disambiguateTermNames(await listWeeks(database)),
-    modules: await listModules(database),
-    moduleTerms: await listModuleTerms(database),
-    purchasedEntitlements: await listPurchasedEntitlements(database),
-  };
-}
 
 function ListedModulesProvider({ children }: { children: ReactNode }): ReactElement {
   const coreData = useCoreData();
@@ -60,11 +29,7 @@ function ListedModulesProvider({ children }: { children: ReactNode }): ReactElem
 
 /** Renders `children` once the data that nearly every screen needs is loaded. */
 export function CoreDataProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const coreData = useDatabaseQuery({
-    key: ['coreData'],
-    tables: [settings, terms, weeks, modules, moduleTerms, deviceState],
-    read: readCoreData,
-  });
+  const coreData = useDatabaseQuery(coreDataQuery);
   if (!coreData) return null;
   return (
     <CoreDataContext value={coreData}>

@@ -1,12 +1,10 @@
-import { type DeviceStateEntry, getDeviceState } from '@/database/deviceState';
-import { deviceState } from '@/database/schema/settings';
+import { useMemo } from 'react';
+
+import { type DeviceStateEntry, deviceStateQuery, parseDeviceState } from '@/database/deviceState';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useDeviceState<Value>(entry: DeviceStateEntry<Value>): Value | undefined {
-  return useDatabaseQuery({
-    key: ['deviceState', entry.key],
-    tables: [deviceState],
-    read: ({ database }) => getDeviceState(database, entry),
-  });
+  const data = useDatabaseQuery(deviceStateQuery, entry.key);
+  return useMemo(() => data && parseDeviceState(entry, data.storedValue), [entry, data]);
 }

@@ -3,11 +3,7 @@ import { useState } from 'react';
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import { useToday } from '@/ui/TimeProvider';
-import {
-  loadWeekOverview,
-  WEEK_OVERVIEW_TABLES,
-  type WeekOverview,
-} from '@/use-cases/timetable/loadWeekOverview';
+import { type WeekOverview, weekOverviewQuery } from '@/use-cases/timetable/loadWeekOverview';
 
 import { useCurrentWeek, useWeeks } from './CoreDataProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -33,12 +29,7 @@ export function useWeekSelection(initialWeekId?: string): WeekSelection | undefi
 
   const selectedWeekId = selection.selectedOn === today ? selection.weekId : undefined;
   const week = weeks.find(({ id }) => id === selectedWeekId) ?? currentWeek;
-  const overview = useDatabaseQuery({
-    key: ['weekOverview', week],
-    tables: WEEK_OVERVIEW_TABLES,
-    read: async (context) => week && loadWeekOverview(context, week),
-    shouldKeepPreviousData: true,
-  });
+  const overview = useDatabaseQuery(weekOverviewQuery, week, { shouldKeepPreviousData: true });
 
   if (!week || !currentWeek || !overview) return undefined;
   const weekIndex = weeks.indexOf(week);

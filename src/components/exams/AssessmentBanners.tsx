@@ -2,7 +2,6 @@ import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
-import { ASSESSMENT_TABLES } from '@/database/assessmentRecords';
 import { formatAssessmentCounts, formatBooking } from '@/domain/exams/describeAssessments';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -10,16 +9,14 @@ import { useOffers } from '@/hooks/useOffers';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { dismissMoveNotice, listMoveNotices } from '@/use-cases/exams/moveNotices';
+import { dismissMoveNotice, moveNoticesQuery } from '@/use-cases/exams/moveNotices';
 
 /** One banner for each exam or deadline that a sync has moved, until it is dismissed. */
 export function MoveNotices(): ReactElement[] {
   const now = useNow();
   const formatter = useDateFormatter();
   const dismissAction = useAction(dismissMoveNotice);
-  const notices =
-    useDatabaseQuery({ key: ['moveNotices'], tables: ASSESSMENT_TABLES, read: listMoveNotices }) ??
-    [];
+  const notices = useDatabaseQuery(moveNoticesQuery) ?? [];
 
   return notices.map(({ recordId, target, previousBooking }) => (
     <Banner

@@ -1,10 +1,11 @@
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 
+import { examsQuery } from '@/database/exams';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import { isExamOver } from '@/domain/exams/exam';
-import { useExams } from '@/hooks/useExams';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -19,7 +20,7 @@ const MAX_UPCOMING_EXAM_COUNT = 3;
 /** The next exams from `week` on, with a link to the Exams tab. */
 export function UpcomingExamsSection({ week }: { week: Week }): ReactElement | null {
   const now = useNow();
-  const exams = useExams();
+  const exams = useDatabaseQuery(examsQuery);
   const actions = useExamActions();
   const { navigateTo } = useAppNavigation();
   if (!exams) return null;
@@ -44,7 +45,7 @@ export function UpcomingExamsSection({ week }: { week: Week }): ReactElement | n
 }
 
 export function ModuleExamsSection({ moduleId }: { moduleId: string }): ReactElement | null {
-  const exams = useExams()?.filter(({ module }) => module.id === moduleId);
+  const exams = useDatabaseQuery(examsQuery)?.filter(({ module }) => module.id === moduleId);
   const actions = useExamActions();
   if (!exams) return null;
 

@@ -3,7 +3,7 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { listNoteImages, NOTE_IMAGE_TABLES } from '@/database/assets';
+import { noteImagesQuery } from '@/database/assets';
 import { groupByKey } from '@/domain/collections';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { Asset } from '@/domain/notes/asset';
@@ -36,11 +36,7 @@ export function ImagePickerSheet({
   children,
 }: ImagePickerSheetProps): ReactElement | null {
   const modules = useModules();
-  const allImages = useDatabaseQuery({
-    key: ['noteImages'],
-    tables: NOTE_IMAGE_TABLES,
-    read: ({ database }) => listNoteImages(database),
-  });
+  const allImages = useDatabaseQuery(noteImagesQuery);
   const [selectedModuleId, setSelectedModuleId] = useState<string | null>(moduleId);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (!allImages) return null;

@@ -1,13 +1,10 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useEffectEvent, useId } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { listExams } from '@/database/exams';
-import { getPlanProgressByTodoId } from '@/database/planSteps';
-import { getTodo } from '@/database/todos';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { showToast } from '@/ui/showToast';
-import { TODO_LIST_TABLES } from '@/use-cases/todos/loadTodoListItems';
+import { todoEditorQuery } from '@/use-cases/todos/todoEditorQuery';
 
 import { TodoFormSheet } from './TodoFormSheet';
 import type { TodoDefaults } from './useTodoForm';
@@ -27,16 +24,7 @@ export function TodoEditorSheet({
   onSaved,
   onClose,
 }: TodoEditorSheetProps): ReactElement | null {
-  const data = useDatabaseQuery({
-    // The form copies the to-do once, so it must not start from an earlier opening's cached data.
-    key: ['todoEditor', todoId, useId()],
-    tables: TODO_LIST_TABLES,
-    read: async ({ database }) => {
-      const todo = todoId === undefined ? null : await getTodo(database, todoId);
-      const progress = todo && (await getPlanProgressByTodoId(database)).get(todo.id);
-      return { todo, planId: progress?.planId ?? null, exams: await listExams(database) };
-    },
-  });
+  const data = useDatabaseQuery(todoEditorQuery, todoId, { shouldBypassCache: true });
   const isTodoDeleted = todoId !== undefined && data?.todo === null;
 
   const closeDeletedTodo = useEffectEvent(() => {

@@ -1,23 +1,17 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
 import { type ReactElement, useState } from 'react';
 
-import { listExams } from '@/database/exams';
 import type { Week } from '@/domain/calendar/week';
 import { createDeadline, getDefaultDueDay } from '@/domain/todos/deadline';
 import { filterTodoItems, getDueRange } from '@/domain/todos/groupTodos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useTimeZoneOffset } from '@/hooks/useTimeZoneOffset';
 import { useActiveTodoItems } from '@/hooks/useTodoItems';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useNow, useToday } from '@/ui/TimeProvider';
-import {
-  loadDueTodoItems,
-  loadExamTodoItems,
-  TODO_LIST_TABLES,
-} from '@/use-cases/todos/loadTodoListItems';
+import { dueTodoItemsQuery, examTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 import { TodoList } from './TodoList';
 import { TodoEditorSheet } from '../todo-editor/TodoEditorSheet';
@@ -59,10 +53,7 @@ function TodosSection({ title, emptyMessage, items, defaults }: TodosSectionProp
 export function DueTodosSection({ week }: { week: Week }): ReactElement | null {
   const now = useNow();
   const range = getDueRange(week, useWeeks(), useToday());
-  const items = useDatabaseQuery({
-    key: ['dueTodoItems', range, useTimeZoneOffset()],
-    tables: TODO_LIST_TABLES,
-    read: (context) => loadDueTodoItems(context, range),
+  const items = useDatabaseQuery(dueTodoItemsQuery, range, {
     // The range changes at midnight. Unmounting then would close an editor with unsaved text.
     shouldKeepPreviousData: true,
   });
@@ -93,15 +84,7 @@ export function ModuleTodosSection({ moduleId }: { moduleId: string }): ReactEle
 }
 
 export function ExamTodosSection({ examId }: { examId: string }): ReactElement | null {
-  const data = useDatabaseQuery({
-    key: ['examTodoItems', examId, useTimeZoneOffset()],
-    tables: TODO_LIST_TABLES,
-    read: async (context) => ({
-      items: await loadExamTodoItems(context, examId),
-      exam: (await listExams(context.database)).find(({ id }) => id === examId),
-    }),
-    shouldKeepPreviousData: true,
-  });
+  const data = useDatabaseQuery(examTodoItemsQuery, examId, { shouldKeepPreviousData: true });
   if (!data?.exam) return null;
 
   return (

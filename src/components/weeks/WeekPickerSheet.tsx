@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { NOTE_SUMMARY_TABLES } from '@/database/notes';
-import { listWeekNoteColors } from '@/database/weekNoteColors';
+import { weekNoteColorsQuery } from '@/database/weekNoteColors';
 import { findWeekContaining, type Week } from '@/domain/calendar/week';
 import { findTermSection, splitIntoTermSections } from '@/domain/schedule/termSections';
 import { useCurrentWeek, useWeeks } from '@/hooks/CoreDataProvider';
@@ -36,12 +35,7 @@ export function WeekPickerSheet({
   const weeks = sections.find((section) => section.termId === termId)?.weeks ?? [];
   const todayWeek = findWeekContaining(weeks, useToday());
   const weekIds = weeks.map(({ id }) => id);
-  const noteColors =
-    useDatabaseQuery({
-      key: ['weekNoteColors', weekIds],
-      tables: NOTE_SUMMARY_TABLES,
-      read: ({ database }) => listWeekNoteColors(database, weekIds),
-    }) ?? [];
+  const noteColors = useDatabaseQuery(weekNoteColorsQuery, weekIds) ?? [];
 
   return (
     <Sheet

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { importedAssessments } from '@/database/schema/calendar';
+import { importedAssessmentsQuery } from '@/database/importedAssessments';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { syncAssessments } from '@/use-cases/exams/syncAssessments';
 import { getTimetableSync } from '@/use-cases/syncState';
@@ -18,7 +18,7 @@ export function AssessmentSyncHost(): null {
   useEffect(
     () =>
       context.database.subscribeToTables(
-        [importedAssessments],
+        importedAssessmentsQuery.tables,
         () => void syncAssessments(context),
       ),
     [context],

@@ -8,11 +8,11 @@ import { StyleSheet } from 'react-native';
 
 import { useExamActions } from '@/components/exams/useExamActions';
 import { ExamTodosSection } from '@/components/todo-list/TodoSections';
+import { examsQuery } from '@/database/exams';
 import { isExamOver } from '@/domain/exams/exam';
-import { NextRevision } from '@/features/revision';
-import { RevisionTopicsSection } from '@/features/revision';
+import { NextRevision, RevisionTopicsSection } from '@/features/revision';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { useExams } from '@/hooks/useExams';
 import { SPACING } from '@/theme/layout';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -30,7 +30,7 @@ import { ExamHeader } from './components/ExamHeader';
 export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null {
   const { examId } = route.params;
   const now = useNow();
-  const exams = useExams();
+  const exams = useDatabaseQuery(examsQuery);
   const actions = useExamActions();
   const { isPlus } = useEntitlement();
   const { goBack, navigateTo } = useAppNavigation();

@@ -11,10 +11,11 @@ import { ExamButton } from '@/components/exams/ExamButton';
 import { ExamRow } from '@/components/exams/ExamRow';
 import { type ExamActions, useExamActions } from '@/components/exams/useExamActions';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
+import { examsQuery } from '@/database/exams';
 import { countDaysToExam, type Exam, formatDaysToExam, isExamOver } from '@/domain/exams/exam';
 import { selectInterleavedExams } from '@/domain/revision/revisionQueue';
 import { NextRevision } from '@/features/revision';
-import { useExams } from '@/hooks/useExams';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -56,7 +57,7 @@ function ExamListSection({
 
 export function ExamsScreen(): ReactElement | null {
   const now = useNow();
-  const exams = useExams();
+  const exams = useDatabaseQuery(examsQuery);
   const actions = useExamActions();
   const { navigateTo } = useAppNavigation();
   if (!exams) return null;

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ASSESSMENT_TABLES } from '@/database/assessmentRecords';
-import { listImportCandidates } from '@/domain/exams/importCandidates';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOffers } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { loadImportState } from '@/use-cases/exams/assessmentTargets';
+import { importCandidatesQuery } from '@/use-cases/exams/assessmentTargets';
 
 import { ImportReview } from './components/ImportReview';
 
@@ -13,12 +11,7 @@ export function ImportReviewScreen({
   route,
 }: ScreenProps<'ExamImportReview'>): ReactElement | null {
   const { feed } = route.params;
-  const candidates = useDatabaseQuery({
-    key: ['importCandidates', feed],
-    tables: ASSESSMENT_TABLES,
-    read: async ({ database, services }) =>
-      listImportCandidates(feed, await loadImportState(database, services.clock.getCurrentTime())),
-  });
+  const candidates = useDatabaseQuery(importCandidatesQuery, feed);
   if (!candidates) return null;
   return (
     <ImportReview

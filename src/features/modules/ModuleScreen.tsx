@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ModuleExamsSection } from '@/components/exams/ExamSections';
 import { ModuleTodosSection } from '@/components/todo-list/TodoSections';
-import { listModuleNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { moduleNotesQuery } from '@/database/notes';
 import { ExportModuleSheet } from '@/features/sharing';
 import { useCurrentWeek, useModules } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -45,11 +45,7 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
   const { moduleId } = route.params;
   const { goBack } = useAppNavigation();
   const module = useModules().find(({ id }) => id === moduleId);
-  const notes = useDatabaseQuery({
-    key: ['moduleNotes', moduleId],
-    tables: NOTE_SUMMARY_TABLES,
-    read: ({ database }) => listModuleNotes(database, moduleId),
-  });
+  const notes = useDatabaseQuery(moduleNotesQuery, moduleId);
   const [isExporting, setIsExporting] = useState(false);
 
   if (!module) {

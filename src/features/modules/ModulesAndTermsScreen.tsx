@@ -3,9 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { TermSheet } from '@/components/terms/TermSheet';
 import { TermsSection } from '@/components/terms/TermsSection';
 import { WeeksSection } from '@/components/terms/WeeksSection';
+import { storedCalendarQuery } from '@/database/calendarProfiles';
 import type { Module } from '@/domain/modules/module';
 import type { Term } from '@/domain/terms/term';
 import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -16,12 +18,11 @@ import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/edi
 import { ModulesSection } from './components/ModulesSection';
 import { StoredModuleSheet } from './components/StoredModuleSheet';
 import { useDeleteModule } from './hooks/useDeleteModule';
-import { useStoredCalendar } from './hooks/useStoredCalendar';
 
 export function ModulesAndTermsScreen({
   route: { params },
 }: ScreenProps<'ModulesAndTerms'>): ReactElement {
-  const calendar = useStoredCalendar();
+  const calendar = useDatabaseQuery(storedCalendarQuery);
   const [editedModule, setEditedModule] = useState<Module | 'new' | null>(
     params?.action === 'addModule' ? 'new' : null,
   );

@@ -3,8 +3,7 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { isLatestVersionCurrent, listNoteVersions } from '@/database/noteVersions';
-import { noteBodies, notes, noteVersions } from '@/database/schema/notes';
+import { noteHistoryQuery } from '@/database/noteVersions';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { groupByKey } from '@/domain/collections';
 import { getModuleShortName } from '@/domain/modules/module';
@@ -34,19 +33,7 @@ export function HistoryScreen({
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
   const header = module && week && { module, weekTitle: formatWeekTitle(week) };
-  const rows = useDatabaseQuery({
-    key: ['noteHistory', noteKey],
-    tables: [notes, noteBodies, noteVersions],
-    read: async ({ database }) => {
-      const versions = await listNoteVersions(database, noteKey);
-      const isLatestCurrent = await isLatestVersionCurrent(database, noteKey);
-      return versions.map((version, index) => ({
-        version,
-        previousVersion: versions[index + 1],
-        isCurrent: index === 0 && isLatestCurrent,
-      }));
-    },
-  });
+  const rows = useDatabaseQuery(noteHistoryQuery, noteKey);
   const rowsByDay = groupByKey(rows ?? [], ({ version }) =>
     formatRelativeDay(version.savedAt, now),
   );

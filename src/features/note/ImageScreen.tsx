@@ -8,7 +8,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { getAspectRatio } from '@/domain/notes/asset';
 import { useAction } from '@/hooks/useAction';
-import { useAssetWithFile } from '@/hooks/useAssetWithFile';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/services/ServicesContext';
 import { DEFAULT_PALETTES } from '@/theme/colors';
 import { EmptyState } from '@/ui/EmptyState';
@@ -19,6 +19,7 @@ import { Screen } from '@/ui/Screen';
 import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 import { TopBar } from '@/ui/TopBar';
 import { sendAsset } from '@/use-cases/assets/exportAsset';
+import { assetWithFileQuery } from '@/use-cases/assets/loadImageSource';
 
 import { ZoomableImage, type ZoomableImageHandle } from './components/ZoomableImage';
 
@@ -27,7 +28,7 @@ function ImageViewer({ assetId }: { assetId: string }): ReactElement {
   const { goBack } = useAppNavigation();
   const imageRef = useRef<ZoomableImageHandle>(null);
   const sendAction = useAction(sendAsset);
-  const asset = useAssetWithFile(assetId);
+  const asset = useDatabaseQuery(assetWithFileQuery, assetId);
 
   return (
     <Screen>

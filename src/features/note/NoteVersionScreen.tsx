@@ -2,8 +2,7 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 
 import { NotePreview } from '@/components/notes/NotePreview';
-import { findNoteVersion } from '@/database/noteVersions';
-import { noteVersions } from '@/database/schema/notes';
+import { noteVersionQuery } from '@/database/noteVersions';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { Button } from '@/ui/Button';
@@ -21,11 +20,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
   const { versionId, isCurrent, header } = route.params;
   const { dismissRootScreens } = useAppNavigation();
   const { formatDateTime } = useDateFormatter();
-  const version = useDatabaseQuery({
-    key: ['noteVersion', versionId],
-    tables: [noteVersions],
-    read: ({ database }) => findNoteVersion(database, versionId),
-  });
+  const version = useDatabaseQuery(noteVersionQuery, versionId);
   const restoreAction = useAction(restoreNoteVersion, {
     onSuccess: () => {
       dismissRootScreens();

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { getTodo, TODO_TABLES } from '@/database/todos';
+import { todoQuery } from '@/database/todos';
 import { getSourceText } from '@/domain/brief-analysis/briefForm';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -17,11 +17,7 @@ import { useBriefForm } from './hooks/useBriefForm';
 export function BriefInputScreen({ route }: ScreenProps<'BriefInput'>): ReactElement {
   const { todoId } = route.params;
   const { goBack, navigateTo } = useAppNavigation();
-  const todo = useDatabaseQuery({
-    key: ['briefAssignment', todoId],
-    tables: TODO_TABLES,
-    read: async ({ database }) => (todoId ? getTodo(database, todoId) : null),
-  });
+  const todo = useDatabaseQuery(todoQuery, todoId);
   const form = useBriefForm(todo ?? null);
   const [proposal, setProposal] = useState<PlanProposal | null>(null);
   const [acceptedPlanId, setAcceptedPlanId] = useState<string | null>(null);

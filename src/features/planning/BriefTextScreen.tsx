@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getBriefText } from '@/database/plans';
-import {
-  type DisplayBlock,
-  listDisplayBlocks,
-} from '@/domain/brief-analysis/parsing/listDisplayBlocks';
+import { briefBlocksQuery } from '@/database/plans';
+import type { DisplayBlock } from '@/domain/brief-analysis/parsing/listDisplayBlocks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -39,11 +36,7 @@ function BriefBlock({ isHeading, markerText, text, listDepth }: DisplayBlock): R
 export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactElement {
   const { planId } = route.params;
   const insets = useSafeAreaInsets();
-  const blocks = useDatabaseQuery({
-    key: ['briefText', planId],
-    tables: [],
-    read: async ({ database }) => listDisplayBlocks(await getBriefText(database, planId)),
-  });
+  const blocks = useDatabaseQuery(briefBlocksQuery, planId);
 
   return (
     <Screen surface="surface">

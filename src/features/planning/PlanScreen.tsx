@@ -4,8 +4,7 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findPlan } from '@/database/plans';
-import { PLAN_TABLES } from '@/database/planSteps';
+import { planQuery } from '@/database/plans';
 import type { Plan } from '@/domain/plans/plan';
 import { getScheduleStatus } from '@/domain/plans/scheduleStatus';
 import { useWeeks } from '@/hooks/CoreDataProvider';
@@ -94,11 +93,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
 export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   const { planId } = route.params;
   const { goBack } = useAppNavigation();
-  const plan = useDatabaseQuery({
-    key: ['plan', planId],
-    tables: PLAN_TABLES,
-    read: ({ database }) => findPlan(database, planId),
-  });
+  const plan = useDatabaseQuery(planQuery, planId);
   if (plan) return <PlanDetails plan={plan} />;
 
   return (

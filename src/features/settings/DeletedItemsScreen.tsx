@@ -8,6 +8,7 @@ import { groupByKey } from '@/domain/collections';
 import { countRemainingDays, RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { formatCount } from '@/domain/text/formatText';
 import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
@@ -24,10 +25,10 @@ import {
   type DeletedItem,
   purgeDeletedItems,
   restoreDeletedItem,
+  deletedItemsQuery,
 } from '@/use-cases/deleted-items/deletedItems';
 
 import { DeletedItemRow } from './components/DeletedItemRow';
-import { useDeletedItems } from './hooks/useDeletedItems';
 
 const TITLE = 'Recently deleted';
 const RETENTION_TEXT = `Anything you delete stays here for ${RETENTION_DAY_COUNT} days.`;
@@ -43,7 +44,7 @@ function groupByRemainingDays(items: DeletedItem[], now: Date): ListSection<Dele
 
 export function DeletedItemsScreen(): ReactElement | null {
   const now = useNow();
-  const items = useDeletedItems();
+  const items = useDatabaseQuery(deletedItemsQuery);
   const [selectedItem, setSelectedItem] = useState<DeletedItem | null>(null);
   const [itemsToPurge, setItemsToPurge] = useState<DeletedItem[] | null>(null);
   const { openNote } = useNoteNavigation();

@@ -6,7 +6,6 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { deviceState } from '@/database/schema/settings';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/services/ServicesContext';
@@ -19,8 +18,8 @@ import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TopBar } from '@/ui/TopBar';
 import {
-  getDiagnosticsPreference,
   setDiagnosticsPreference,
+  diagnosticsPreferenceQuery,
 } from '@/use-cases/diagnostics/diagnosticsPreference';
 
 import { ExternalLinkRow } from './components/ExternalLinkRow';
@@ -32,11 +31,7 @@ const PLATFORM_NAMES = {
 
 function DiagnosticsSection(): ReactElement {
   const { platform, isDiagnosticsConfigured } = useServices().configuration;
-  const isEnabled = useDatabaseQuery({
-    key: ['diagnosticsPreference'],
-    tables: [deviceState],
-    read: getDiagnosticsPreference,
-  });
+  const isEnabled = useDatabaseQuery(diagnosticsPreferenceQuery);
   const { run } = useAction(setDiagnosticsPreference);
 
   return (

@@ -5,9 +5,7 @@ import { useStore } from 'zustand';
 
 import { SyncProblemBanner } from '@/components/calendars/SyncProblemBanner';
 import { UniversityCard } from '@/components/terms/UniversityCard';
-import { getCalendarProfile } from '@/database/calendarProfiles';
-import { listConnectedCalendars } from '@/database/connectedCalendars';
-import { calendarProfiles, connectedCalendars } from '@/database/schema/calendar';
+import { timetableSettingsQuery } from '@/database/connectedCalendars';
 import { countSelectedChanges, type TimetableOffer } from '@/domain/setup/timetableOffer';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
@@ -35,14 +33,7 @@ async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | 
 
 export function TimetableSettingsScreen(): ReactElement {
   const { problem, offer } = useStore(getTimetableSync(useAppContext()).store);
-  const settings = useDatabaseQuery({
-    key: ['timetableSettings'],
-    tables: [calendarProfiles, connectedCalendars],
-    read: async ({ database }) => ({
-      profile: await getCalendarProfile(database),
-      calendars: await listConnectedCalendars(database),
-    }),
-  });
+  const settings = useDatabaseQuery(timetableSettingsQuery);
   const [fileOffer, setFileOffer] = useState<TimetableOffer | null>(null);
   const saveProfile = useAction(saveCalendarProfile);
   const importFile = useAction(pickAndImportFile, {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { connectedCalendars } from '@/database/schema/calendar';
+import { subscribeToConnectedCalendars } from '@/database/connectedCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
@@ -10,8 +10,7 @@ export function TimetableSyncHost(): null {
   const context = useAppContext();
   useForegroundEffect(() => void syncTimetable(context));
   useEffect(
-    () =>
-      context.database.subscribeToTables([connectedCalendars], () => void syncTimetable(context)),
+    () => subscribeToConnectedCalendars(context.database, () => void syncTimetable(context)),
     [context],
   );
   return null;

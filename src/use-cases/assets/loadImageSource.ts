@@ -1,4 +1,6 @@
 import { findAsset } from '@/database/assets';
+import { defineQuery } from '@/database/defineQuery';
+import { assets } from '@/database/schema/assets';
 import type { Asset } from '@/domain/notes/asset';
 
 import type { AppContext } from '../AppContext';
@@ -31,3 +33,17 @@ export async function loadImageSource(
     return null;
   }
 }
+
+export const assetWithFileQuery = defineQuery([assets], findAssetWithFile);
+
+export const imageUrisQuery = defineQuery(
+  [assets],
+  async (context: AppContext, assetIds: string[]) => {
+    const uris = new Map<string, string>();
+    for (const assetId of new Set(assetIds)) {
+      const asset = await findAssetWithFile(context, assetId);
+      if (asset) uris.set(assetId, context.services.fileStorage.getUri(asset.path));
+    }
+    return uris;
+  },
+);

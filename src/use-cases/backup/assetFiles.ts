@@ -1,4 +1,10 @@
 import { countContents, listAllAssets } from '@/database/backup/backupQueries';
+import { defineQuery } from '@/database/defineQuery';
+import { NOTE_SUMMARY_TABLES } from '@/database/notes';
+import { assets, noteAssets } from '@/database/schema/assets';
+import { exams } from '@/database/schema/exams';
+import { plans } from '@/database/schema/plans';
+import { todos } from '@/database/schema/todos';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { Asset } from '@/domain/notes/asset';
 import type { ProgressListener } from '@/services/ArchiveService';
@@ -93,3 +99,8 @@ export function copyFilesAtomically(
     }
   });
 }
+
+export const currentContentsQuery = defineQuery(
+  [...NOTE_SUMMARY_TABLES, assets, noteAssets, todos, exams, plans],
+  countCurrentContents,
+);

@@ -2,7 +2,9 @@ import {
   CLOUD_RESTORE_OMISSIONS,
   IS_CLOUD_RESTORE_ACKNOWLEDGED,
 } from '@/database/backup/backupState';
+import { defineQuery } from '@/database/defineQuery';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
+import { deviceState } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import type { Omissions } from '@/domain/backup/omissions';
@@ -71,3 +73,5 @@ export async function restoreRecoveredCloudBackup(
     diagnostics.reportError(error);
   }
 }
+
+export const cloudRestoreProblemQuery = defineQuery([deviceState], getCloudRestoreProblem);

@@ -1,8 +1,10 @@
 import { getStoredByteCount } from '@/database/backup/backupQueries';
 import { RESTORE_POINTS, type RestorePoint } from '@/database/backup/backupState';
 import type { QueryExecutor } from '@/database/Database';
+import { defineQuery } from '@/database/defineQuery';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
+import { deviceState } from '@/database/schema/settings';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
 import type { ProgressListener } from '@/services/ArchiveService';
 
@@ -84,3 +86,5 @@ export async function purgeExpiredRestorePoints(context: AppContext): Promise<vo
 export function deleteRestorePoint(context: AppContext, restorePoint: RestorePoint): Promise<void> {
   return runBackupOperation(() => purgeRestorePoints(context, [restorePoint]));
 }
+
+export const restorePointsQuery = defineQuery([deviceState], listRestorePoints);

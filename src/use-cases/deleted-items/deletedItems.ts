@@ -1,6 +1,9 @@
 import type { QueryExecutor } from '@/database/Database';
+import { defineQuery } from '@/database/defineQuery';
 import { listDeletedModules, listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
+import { drawingElements } from '@/database/schema/drawings';
+import { deviceState } from '@/database/schema/settings';
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
 
@@ -86,3 +89,9 @@ export async function purgeExpiredItems(context: AppContext): Promise<void> {
   });
   await deleteUnreferencedAssets(context);
 }
+
+// Each foreground records the clock in `deviceState`, which re-evaluates expiry.
+export const deletedItemsQuery = defineQuery(
+  [deviceState, drawingElements, ...DELETED_ITEM_KINDS.map(({ table }) => table)],
+  listDeletedItems,
+);

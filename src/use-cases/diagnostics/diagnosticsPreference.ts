@@ -1,5 +1,7 @@
+import { defineQuery } from '@/database/defineQuery';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
+import { deviceState } from '@/database/schema/settings';
 
 import type { AppContext } from '../AppContext';
 import { setDiagnosticsMarker } from './diagnosticsMarker';
@@ -22,3 +24,5 @@ export async function setDiagnosticsPreference(
   await setDeviceState(context.database, IS_DIAGNOSTICS_ENABLED, isEnabled);
   await applyDiagnosticsPreference(context);
 }
+
+export const diagnosticsPreferenceQuery = defineQuery([deviceState], getDiagnosticsPreference);

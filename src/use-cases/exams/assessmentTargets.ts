@@ -1,5 +1,6 @@
-import { listAssessmentRecords } from '@/database/assessmentRecords';
+import { listAssessmentRecords, ASSESSMENT_TABLES } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
+import { defineQuery } from '@/database/defineQuery';
 import { listExams, updateExam } from '@/database/exams';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { listModules } from '@/database/modules';
@@ -10,9 +11,16 @@ import {
   type Booking,
   parseStart,
   serializeStart,
+  type AssessmentFeed,
 } from '@/domain/exams/assessment';
 import { toDeadline } from '@/domain/exams/exam';
-import type { ImportState } from '@/domain/exams/importCandidates';
+import {
+  type ImportState,
+  listImportCandidates,
+  listOfferedCandidates,
+} from '@/domain/exams/importCandidates';
+
+import type { AppContext } from '../AppContext';
 
 /** Returns every exam, every dated assignment, and any other to-do that one of `records` links to. */
 export async function listTargets(
@@ -58,3 +66,18 @@ export async function loadImportState(executor: QueryExecutor, now: Date): Promi
     now,
   };
 }
+
+export const importCandidatesQuery = defineQuery(
+  ASSESSMENT_TABLES,
+  async ({ database, services }: AppContext, feed: AssessmentFeed) =>
+    listImportCandidates(feed, await loadImportState(database, services.clock.getCurrentTime())),
+);
+
+export const offeredCandidatesQuery = defineQuery(
+  ASSESSMENT_TABLES,
+  async ({ database, services }: AppContext, feeds: AssessmentFeed[]) => {
+    if (feeds.length === 0) return [];
+    const now = services.clock.getCurrentTime();
+    return listOfferedCandidates(feeds, await loadImportState(database, now));
+  },
+);

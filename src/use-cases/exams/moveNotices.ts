@@ -1,4 +1,9 @@
-import { clearPreviousBooking, listMovedRecords } from '@/database/assessmentRecords';
+import {
+  clearPreviousBooking,
+  listMovedRecords,
+  ASSESSMENT_TABLES,
+} from '@/database/assessmentRecords';
+import { defineQuery } from '@/database/defineQuery';
 import type { AssessmentTarget, Booking } from '@/domain/exams/assessment';
 import { isSameBooking } from '@/domain/exams/matchAssessments';
 
@@ -27,3 +32,5 @@ export async function listMoveNotices({ database }: AppContext): Promise<MoveNot
 export function dismissMoveNotice({ database }: AppContext, recordId: string): Promise<void> {
   return clearPreviousBooking(database, recordId);
 }
+
+export const moveNoticesQuery = defineQuery(ASSESSMENT_TABLES, listMoveNotices);

@@ -24,11 +24,10 @@ import { getTimetableSync } from '../syncState';
 interface AssessmentSyncState {
   /** The sources that held an exam or a deadline at the last sync. */
   feeds: AssessmentFeed[];
-  syncCount: number;
 }
 
 export const getAssessmentSync = createContextState(() => ({
-  store: createStore<AssessmentSyncState>(() => ({ feeds: [], syncCount: 0 })),
+  store: createStore<AssessmentSyncState>(() => ({ feeds: [] })),
   mutex: new Mutex(),
 }));
 
@@ -91,8 +90,7 @@ export function syncAssessments(context: AppContext): Promise<void> {
         );
       }
       const previous = store.getState();
-      if (feeds.length > 0 || previous.feeds.length > 0)
-        store.setState({ feeds, syncCount: previous.syncCount + 1 });
+      if (feeds.length > 0 || previous.feeds.length > 0) store.setState({ feeds });
     } catch (error) {
       services.diagnostics.reportError(error);
     }

@@ -1,5 +1,6 @@
+import { defineQuery } from '@/database/defineQuery';
 import { findPlan } from '@/database/plans';
-import { listPlanStepItems } from '@/database/planSteps';
+import { listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
 import type { Plan, PlanStep } from '@/domain/plans/plan';
 
 import type { AppContext } from '../AppContext';
@@ -18,3 +19,5 @@ export async function loadNextStep({ database }: AppContext): Promise<NextStep |
   const step = plan?.steps.find(({ id }) => id === item?.id);
   return plan && step ? { plan, step } : null;
 }
+
+export const nextStepQuery = defineQuery(PLAN_TABLES, loadNextStep);

@@ -1,8 +1,11 @@
+import { defineQuery } from '@/database/defineQuery';
 import { listPurchasedEntitlements } from '@/database/entitlements';
 import { listExams } from '@/database/exams';
 import { listModules } from '@/database/modules';
 import { listRecallNotes } from '@/database/reminders';
 import { weeks } from '@/database/schema/calendar';
+import { drawingElements } from '@/database/schema/drawings';
+import { notes as notesTable } from '@/database/schema/notes';
 import { deviceState, settings as settingsTable } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { listOpenTodos, TODO_TABLES } from '@/database/todos';
@@ -14,9 +17,6 @@ import { createDateFormatter } from '@/domain/text/dateFormatter';
 import type { NotificationChannel, ScheduledNotification } from '@/services/NotificationService';
 
 import type { AppContext } from '../AppContext';
-
-/** The tables that reminders derive from, apart from `notes`. */
-export const REMINDER_TABLES = [...TODO_TABLES, weeks, settingsTable, deviceState];
 
 const CHANNELS_BY_KIND: Record<ReminderKind, NotificationChannel> = {
   assignment: 'deadlines',
@@ -37,11 +37,10 @@ interface NotificationSchedule {
   recentlyDueIds: string[];
 }
 
-export async function loadNotificationSchedule({
-  database,
-  services,
-}: AppContext): Promise<NotificationSchedule> {
-  const now = services.clock.getCurrentTime();
+export async function loadNotificationSchedule(
+  { database, services }: AppContext,
+  now = services.clock.getCurrentTime(),
+): Promise<NotificationSchedule> {
   const [openTodos, exams, notes, modules, settings, entitlements] = await Promise.all([
     listOpenTodos(database),
     listExams(database),
@@ -76,3 +75,8 @@ export async function loadNotificationSchedule({
     recentlyDueIds: schedule.recentlyDueReminders.map((reminder) => buildNotification(reminder).id),
   };
 }
+
+export const notificationScheduleQuery = defineQuery(
+  [...TODO_TABLES, notesTable, drawingElements, weeks, settingsTable, deviceState],
+  loadNotificationSchedule,
+);

@@ -1,9 +1,14 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
 import { listRecallNotes } from '@/database/reminders';
+import { drawingElements } from '@/database/schema/drawings';
 import { notes } from '@/database/schema/notes';
 
 import type { AppContext } from '../AppContext';
-import { REMINDER_TABLES } from './loadNotificationSchedule';
+import { notificationScheduleQuery } from './loadNotificationSchedule';
 import { reconcileNotifications } from './reconcileNotifications';
+
+const AUTOSAVED_TABLES: SQLiteTable[] = [notes, drawingElements];
 
 interface ReminderSync {
   /** Resolves when every change so far has been reconciled. */
@@ -20,7 +25,7 @@ export function startReminderSync(context: AppContext): ReminderSync {
   let recallNotesSnapshot = '';
   let timeZone = services.deviceSettings.getTimeZone();
 
-  // Autosave writes to `notes` every 2 s. Unless it adds or removes a note, it costs one query.
+  // Autosave writes every 2 s. Unless it adds or removes a note, it costs one query.
   async function reconcileIfStale(): Promise<void> {
     const wasScheduleStale = isScheduleStale;
     isRunQueued = false;
@@ -49,9 +54,12 @@ export function startReminderSync(context: AppContext): ReminderSync {
     queueRun();
   }
 
+  const scheduleTables = notificationScheduleQuery.tables.filter(
+    (table) => !AUTOSAVED_TABLES.includes(table),
+  );
   const unsubscribeFunctions = [
-    database.subscribeToTables(REMINDER_TABLES, invalidateSchedule),
-    database.subscribeToTables([notes], queueRun),
+    database.subscribeToTables(scheduleTables, invalidateSchedule),
+    database.subscribeToTables(AUTOSAVED_TABLES, queueRun),
     services.appLifecycle.subscribeToStateChange((state) => {
       if (state === 'foreground') invalidateSchedule();
     }),

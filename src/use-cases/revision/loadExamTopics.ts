@@ -1,7 +1,8 @@
+import { defineQuery } from '@/database/defineQuery';
 import { getExamCoverage } from '@/database/examCoverage';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { listNoteTopics } from '@/database/noteTopics';
-import { terms, weeks as weeksTable } from '@/database/schema/calendar';
+import { terms } from '@/database/schema/calendar';
 import { examModules, exams } from '@/database/schema/exams';
 import { noteTopics, topicRatings } from '@/database/schema/revision';
 import { listTopicRatings } from '@/database/topicRatings';
@@ -16,13 +17,12 @@ import { foldText } from '@/domain/text/normalizeText';
 
 import type { AppContext } from '../AppContext';
 
-export const EXAM_TOPIC_TABLES = [
+const EXAM_TOPIC_TABLES = [
   ...NOTE_SUMMARY_TABLES,
   noteTopics,
   topicRatings,
   exams,
   examModules,
-  weeksTable,
   terms,
 ];
 
@@ -54,3 +54,9 @@ export async function loadExamTopics(
   }
   return { exam, topics };
 }
+
+export const examTopicsQuery = defineQuery(
+  EXAM_TOPIC_TABLES,
+  (context: AppContext, selectedExams: readonly Exam[]) =>
+    Promise.all(selectedExams.map((exam) => loadExamTopics(context, exam))),
+);

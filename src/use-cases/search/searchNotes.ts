@@ -1,4 +1,7 @@
+import { defineQuery } from '@/database/defineQuery';
 import { findMatchingNotes } from '@/database/noteSearch';
+import { modules } from '@/database/schema/modules';
+import { notes, noteBodies } from '@/database/schema/notes';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { buildMatchPattern } from '@/domain/search/matchPattern';
 import { parseSearchTerms } from '@/domain/search/searchTerms';
@@ -32,3 +35,5 @@ export async function searchNotes(
     snippet: createSnippet(plainText, matchPattern),
   }));
 }
+
+export const noteSearchQuery = defineQuery([notes, noteBodies, modules], searchNotes);

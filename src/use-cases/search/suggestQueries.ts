@@ -1,9 +1,10 @@
+import { defineQuery } from '@/database/defineQuery';
 import { listIndexedWords } from '@/database/noteSearch';
 import { findCloseSpellings } from '@/domain/search/spelling';
 import { collapseWhitespace, foldText } from '@/domain/text/normalizeText';
 
 import type { AppContext } from '../AppContext';
-import { searchNotes, type SearchRequest } from './searchNotes';
+import { searchNotes, type SearchRequest, noteSearchQuery } from './searchNotes';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_WORD_COUNT = 4;
@@ -30,3 +31,5 @@ export async function suggestQueries(
   }
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }
+
+export const searchSuggestionsQuery = defineQuery(noteSearchQuery.tables, suggestQueries);

@@ -1,5 +1,7 @@
 import type { QueryExecutor } from '@/database/Database';
+import { defineQuery } from '@/database/defineQuery';
 import { getNoteBody } from '@/database/noteBodies';
+import { notes, noteBodies, pendingNoteEdits } from '@/database/schema/notes';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
@@ -43,3 +45,9 @@ export function addLinkedNote(
     return noteKey;
   });
 }
+
+export const hasLinkedNoteQuery = defineQuery(
+  [notes, noteBodies, pendingNoteEdits],
+  async ({ database }, { noteKey, note }: { noteKey: NoteKey | null; note: LinkedNote }) =>
+    noteKey !== null && hasLinkedNote(database, noteKey, note),
+);

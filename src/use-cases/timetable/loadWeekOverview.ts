@@ -1,6 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 
 import { listClassesBetween } from '@/database/classes';
+import { defineQuery } from '@/database/defineQuery';
 import { listTermModuleIds } from '@/database/modules';
 import { listWeekNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { classes, moduleTerms } from '@/database/schema/modules';
@@ -10,8 +11,6 @@ import type { ModuleClass } from '@/domain/modules/moduleClass';
 import type { NoteSummary } from '@/domain/notes/note';
 
 import type { AppContext } from '../AppContext';
-
-export const WEEK_OVERVIEW_TABLES = [...NOTE_SUMMARY_TABLES, classes, moduleTerms];
 
 export interface WeekOverview {
   week: Week;
@@ -41,3 +40,8 @@ export async function loadWeekOverview(
     moduleIds: [...new Set([...taughtModuleIds, ...notes.map(({ moduleId }) => moduleId)])],
   };
 }
+
+export const weekOverviewQuery = defineQuery(
+  [...NOTE_SUMMARY_TABLES, classes, moduleTerms],
+  async (context: AppContext, week: Week | undefined) => week && loadWeekOverview(context, week),
+);

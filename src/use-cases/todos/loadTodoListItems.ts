@@ -1,6 +1,8 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { QueryExecutor } from '@/database/Database';
+import { defineQuery } from '@/database/defineQuery';
+import { listExams } from '@/database/exams';
 import { listModules } from '@/database/modules';
 import { getPlanProgressByTodoId, listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
 import { listOpenTodos, listTodos, listTodosDueBetween, TODO_TABLES } from '@/database/todos';
@@ -11,8 +13,7 @@ import { buildTodoListItems, type TodoListItem } from '@/domain/todos/todoListIt
 
 import type { AppContext } from '../AppContext';
 
-/** The tables that every function in this file reads. */
-export const TODO_LIST_TABLES = [...TODO_TABLES, ...PLAN_TABLES];
+const TODO_LIST_TABLES = [...TODO_TABLES, ...PLAN_TABLES];
 
 async function buildItems(
   executor: QueryExecutor,
@@ -70,3 +71,17 @@ export async function loadDueTodoItems(
     ({ dueDate }) => dueDate >= startDate && dueDate <= endDate,
   );
 }
+
+export const activeTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadActiveTodoItems);
+
+export const allTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadAllTodoItems);
+
+export const dueTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadDueTodoItems);
+
+export const examTodoItemsQuery = defineQuery(
+  TODO_LIST_TABLES,
+  async (context: AppContext, examId: string) => ({
+    items: await loadExamTodoItems(context, examId),
+    exam: (await listExams(context.database)).find(({ id }) => id === examId),
+  }),
+);

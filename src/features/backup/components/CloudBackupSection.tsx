@@ -3,9 +3,7 @@ import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 
 import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
-import { getDeviceState } from '@/database/deviceState';
-import { deviceState } from '@/database/schema/settings';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { ListGroup } from '@/ui/ListGroup';
@@ -29,11 +27,7 @@ const PLATFORM_ROWS = {
 export function CloudBackupSection({ onExport }: { onExport: () => void }): ReactElement {
   const { platform } = useServices().configuration;
   const { formatDateTime } = useDateFormatter();
-  const status = useDatabaseQuery({
-    key: ['cloudBackupStatus'],
-    tables: [deviceState],
-    read: ({ database }) => getDeviceState(database, CLOUD_BACKUP_STATUS),
-  });
+  const status = useDeviceState(CLOUD_BACKUP_STATUS);
   const detail =
     status && 'updatedAtMs' in status ? formatDateTime(new Date(status.updatedAtMs)) : undefined;
 

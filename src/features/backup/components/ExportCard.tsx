@@ -2,18 +2,19 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { currentContentsQuery } from '@/use-cases/backup/assetFiles';
 
 import { ContentsGrid } from './ContentsGrid';
-import { useCurrentContents } from '../hooks/useCurrentContents';
 import type { ProgressAction } from '../hooks/useProgressAction';
 
 export function ExportCard({ action }: { action: ProgressAction }): ReactElement {
-  const contents = useCurrentContents();
+  const contents = useDatabaseQuery(currentContentsQuery);
   return (
     <Card style={styles.card}>
       {contents && <ContentsGrid contents={contents} />}

@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { hasOmissions } from '@/domain/backup/omissions';
 import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { useSettings } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ProgressListener } from '@/services/ArchiveService';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -18,6 +19,7 @@ import { showToast } from '@/ui/showToast';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
+import { currentContentsQuery } from '@/use-cases/backup/assetFiles';
 import type { StagedBackup } from '@/use-cases/backup/stageBackup';
 
 import { summarizeOmissions } from './backupText';
@@ -25,7 +27,6 @@ import { ContentsGrid } from './ContentsGrid';
 import { FailureBanner } from './FailureBanner';
 import { RestorePointsSection } from './RestorePointsSection';
 import { RestoreProgressScreen } from './RestoreProgressScreen';
-import { useCurrentContents } from '../hooks/useCurrentContents';
 import { useProgressAction } from '../hooks/useProgressAction';
 
 interface RestoreConfirmationScreenProps {
@@ -44,7 +45,7 @@ export function RestoreConfirmationScreen({
   const { navigateTo } = useAppNavigation();
   const { isSetupComplete } = useSettings();
   const { formatDayMonthYear, formatTime } = useDateFormatter();
-  const currentContents = useCurrentContents();
+  const currentContents = useDatabaseQuery(currentContentsQuery);
   const [isRestored, setIsRestored] = useState(false);
   const restoreAction = useProgressAction(
     (context, onProgress) => restoreBackup(context, backup, onProgress),

@@ -1,8 +1,6 @@
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
-import { deviceState } from '@/database/schema/settings';
-import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { formatByteCount } from '@/domain/text/fileText';
 import { joinDetails } from '@/domain/text/formatText';
@@ -12,11 +10,11 @@ import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { useDateFormatter } from '@/ui/TimeProvider';
 import {
   deleteRestorePoint,
   type ListedRestorePoint,
-  listRestorePoints,
+  restorePointsQuery,
 } from '@/use-cases/backup/restorePoints';
 
 import { summarizeContents } from './backupText';
@@ -31,12 +29,7 @@ export function RestorePointsSection({ onRevert }: RestorePointsSectionProps): R
   const { formatDateTime, formatDayMonth } = useDateFormatter();
   const [selectedPoint, setSelectedPoint] = useState<ListedRestorePoint | null>(null);
   const deleteAction = useAction(deleteRestorePoint);
-  const restorePoints = useDatabaseQuery({
-    key: ['restorePoints', toCalendarDate(useNow())],
-    tables: [deviceState],
-    read: listRestorePoints,
-    shouldKeepPreviousData: true,
-  });
+  const restorePoints = useDatabaseQuery(restorePointsQuery);
   if (!restorePoints?.length) return null;
 
   function describeRestorePoint({ contents, expiresAt, byteCount }: ListedRestorePoint): string {

@@ -2,23 +2,18 @@ import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
 import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 
-import { deviceState } from '@/database/schema/settings';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
-import { getCloudRestoreProblem } from '@/use-cases/backup/cloudRestoreProblem';
+import { cloudRestoreProblemQuery } from '@/use-cases/backup/cloudRestoreProblem';
 
 import { summarizeOmissions } from './backupText';
 
 export function RestoreSection(): ReactElement {
   const { navigateTo } = useAppNavigation();
-  const problem = useDatabaseQuery({
-    key: ['cloudRestoreProblem'],
-    tables: [deviceState],
-    read: getCloudRestoreProblem,
-  });
+  const problem = useDatabaseQuery(cloudRestoreProblemQuery);
 
   return (
     <Section title="Restore">

@@ -1,12 +1,13 @@
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
+import { storedCalendarQuery } from '@/database/calendarProfiles';
 import type { Module } from '@/domain/modules/module';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { IconButton } from '@/ui/IconButton';
 
 import { StoredModuleSheet } from './StoredModuleSheet';
 import { useDeleteModule } from '../hooks/useDeleteModule';
-import { useStoredCalendar } from '../hooks/useStoredCalendar';
 
 interface EditModuleButtonProps {
   module: Module;
@@ -14,7 +15,7 @@ interface EditModuleButtonProps {
 }
 
 export function EditModuleButton({ module, onDeleted }: EditModuleButtonProps): ReactElement {
-  const calendar = useStoredCalendar();
+  const calendar = useDatabaseQuery(storedCalendarQuery);
   const deleteModule = useDeleteModule(onDeleted);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -1,5 +1,4 @@
-import { getNoteTypography, listWeekNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
-import { notes } from '@/database/schema/notes';
+import { noteTypographyQuery, noteSummaryQuery } from '@/database/notes';
 import type { Week } from '@/domain/calendar/week';
 import type { Module } from '@/domain/modules/module';
 import type { NoteSummary, NoteTypography } from '@/domain/notes/note';
@@ -17,20 +16,11 @@ export interface NoteDetails {
 export function useNoteDetails(noteKey: NoteKey): NoteDetails | undefined {
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
-  const typography = useDatabaseQuery({
-    key: ['noteTypography', noteKey],
-    tables: [notes],
-    read: ({ database }) => getNoteTypography(database, noteKey),
-  });
+  const typography = useDatabaseQuery(noteTypographyQuery, noteKey);
   return module && week && typography && { module, week, typography };
 }
 
 /** Returns `undefined` while loading, and if the note has neither a body nor a drawing. */
 export function useNoteSummary({ moduleId, weekId }: NoteKey): NoteSummary | undefined {
-  return useDatabaseQuery({
-    key: ['noteSummary', weekId, moduleId],
-    tables: NOTE_SUMMARY_TABLES,
-    read: async ({ database }) =>
-      (await listWeekNotes(database, weekId)).find((note) => note.moduleId === moduleId),
-  });
+  return useDatabaseQuery(noteSummaryQuery, { weekId, moduleId });
 }

@@ -1,23 +1,18 @@
 import { useMemo } from 'react';
 
-import { listTodos, TODO_TABLES } from '@/database/todos';
+import { noteTodosQuery } from '@/database/todos';
 import type { TodoTag } from '@/domain/bridge/appMessage';
 import { joinDetails } from '@/domain/text/formatText';
 import { formatShortDeadline, isOverdue } from '@/domain/todos/deadline';
 import { TODO_TYPE_LABELS } from '@/domain/todos/todo';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useTimeZoneOffset } from '@/hooks/useTimeZoneOffset';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 
 /** Returns the tags of a note's linked checkboxes. A note that is not stored yet has no `noteId`. */
 export function useNoteTodoTags(noteId: string | null | undefined): TodoTag[] {
   const now = useNow();
   const formatter = useDateFormatter();
-  const todos = useDatabaseQuery({
-    key: ['noteTodos', noteId, useTimeZoneOffset()],
-    tables: TODO_TABLES,
-    read: async ({ database }) => (noteId ? listTodos(database, { noteId }) : []),
-  });
+  const todos = useDatabaseQuery(noteTodosQuery, noteId);
 
   return useMemo(
     () =>

@@ -3,7 +3,6 @@ import PinIcon from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PLAN_TABLES } from '@/database/planSteps';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -19,7 +18,7 @@ import { showToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { editPlanSteps } from '@/use-cases/planning/editPlan';
-import { loadNextStep, type NextStep } from '@/use-cases/planning/loadNextStep';
+import { type NextStep, nextStepQuery } from '@/use-cases/planning/loadNextStep';
 
 import { PlanProgressBar } from './PlanProgressBar';
 import { SubstepRow } from './steps/SubstepRow';
@@ -94,7 +93,7 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
 
 /** The next planned step. Renders nothing, `style` included, when no step is left. */
 export function NextStepPanel({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
-  const nextStep = useDatabaseQuery({ key: ['nextStep'], tables: PLAN_TABLES, read: loadNextStep });
+  const nextStep = useDatabaseQuery(nextStepQuery);
   if (!nextStep) return null;
 
   return (

@@ -1,8 +1,7 @@
 import CalendarRangeIcon from 'lucide-react-native/icons/calendar-range';
 import { type ReactElement, useState } from 'react';
 
-import { getExamCoverage } from '@/database/examCoverage';
-import { examModules, exams } from '@/database/schema/exams';
+import { examCoverageQuery } from '@/database/examCoverage';
 import type { Exam } from '@/domain/exams/exam';
 import { getModuleShortName } from '@/domain/modules/module';
 import { formatCoveredWeeks } from '@/domain/revision/coverage';
@@ -24,11 +23,7 @@ export function RevisionTopicsSection({ exam }: { exam: Exam }): ReactElement | 
   const weeks = useWeeks();
   const modules = useModules();
   const topics = useExamTopics([exam])?.[0]?.topics;
-  const coverage = useDatabaseQuery({
-    key: ['examCoverage', exam.id],
-    tables: [exams, examModules],
-    read: ({ database }) => getExamCoverage(database, exam.id),
-  });
+  const coverage = useDatabaseQuery(examCoverageQuery, exam.id);
   const [isEditing, setIsEditing] = useState(false);
   const [visibleCount, setVisibleCount] = useState(TOPIC_PAGE_SIZE);
   if (!topics || !coverage) return null;

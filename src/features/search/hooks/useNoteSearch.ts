@@ -1,16 +1,13 @@
 import { useState } from 'react';
 
-import { modules } from '@/database/schema/modules';
-import { noteBodies, notes } from '@/database/schema/notes';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import {
   type NoteSearchResult,
   RESULT_PAGE_SIZE,
-  searchNotes,
+  noteSearchQuery,
 } from '@/use-cases/search/searchNotes';
-import { suggestQueries } from '@/use-cases/search/suggestQueries';
+import { searchSuggestionsQuery } from '@/use-cases/search/suggestQueries';
 
-const SEARCH_TABLES = [notes, noteBodies, modules];
 /** Close spellings are offered up to this many results. */
 const MAX_RESULT_COUNT_FOR_SUGGESTIONS = 2;
 
@@ -25,19 +22,17 @@ export function useNoteSearch(query: string, moduleId: string | null): NoteSearc
   const [paging, setPaging] = useState({ query, limit: RESULT_PAGE_SIZE });
   const limit = paging.query === query ? paging.limit : RESULT_PAGE_SIZE;
 
-  const results = useDatabaseQuery({
-    key: ['noteSearch', query, moduleId, limit],
-    tables: SEARCH_TABLES,
-    read: (context) => searchNotes(context, { query, moduleId, limit }),
-    shouldKeepPreviousData: true,
-  });
+  const results = useDatabaseQuery(
+    noteSearchQuery,
+    { query, moduleId, limit },
+    { shouldKeepPreviousData: true },
+  );
   const hasFewResults = results !== undefined && results.length <= MAX_RESULT_COUNT_FOR_SUGGESTIONS;
-  const suggestions = useDatabaseQuery({
-    key: ['searchSuggestions', query, moduleId],
-    tables: SEARCH_TABLES,
-    read: (context) => suggestQueries(context, { query, moduleId }),
-    isEnabled: hasFewResults,
-  });
+  const suggestions = useDatabaseQuery(
+    searchSuggestionsQuery,
+    { query, moduleId },
+    { isEnabled: hasFewResults },
+  );
 
   return {
     results,

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
 import { Thumbnail } from '@/components/images/Thumbnail';
-import { findDeletedSelection } from '@/database/deletedSelections';
-import { deletedSelections } from '@/database/schema/drawings';
+import { deletedSelectionQuery } from '@/database/deletedSelections';
 import { getCombinedBounds, isStroke, sortByPaintOrder } from '@/domain/drawing/drawingElement';
 import { getInkPaint } from '@/domain/drawing/ink';
 import { getStrokePathData } from '@/domain/drawing/strokeOutline';
-import { useAssetWithFile } from '@/hooks/useAssetWithFile';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useTheme } from '@/ui/ThemeContext';
+import { assetWithFileQuery } from '@/use-cases/assets/loadImageSource';
 
 const THUMBNAIL_WIDTH = 56;
 const THUMBNAIL_HEIGHT = 42;
@@ -17,18 +16,14 @@ const THUMBNAIL_HEIGHT = 42;
 const MAX_STROKE_COUNT = 100;
 
 export function ImageThumbnail({ assetId }: { assetId: string }): ReactElement | null {
-  const asset = useAssetWithFile(assetId);
+  const asset = useDatabaseQuery(assetWithFileQuery, assetId);
   return asset ? <Thumbnail path={asset.path} width={THUMBNAIL_WIDTH} /> : null;
 }
 
 /** Shows the selection's first image, or its strokes if it has no image. */
 export function SelectionThumbnail({ deletionId }: { deletionId: string }): ReactElement | null {
   const { colorScheme } = useTheme();
-  const selection = useDatabaseQuery({
-    key: ['deletedSelection', deletionId],
-    tables: [deletedSelections],
-    read: ({ database }) => findDeletedSelection(database, deletionId),
-  });
+  const selection = useDatabaseQuery(deletedSelectionQuery, deletionId);
   if (!selection) return null;
   const [assetId] = selection.assetIds;
   if (assetId) return <ImageThumbnail assetId={assetId} />;

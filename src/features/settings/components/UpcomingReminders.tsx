@@ -2,7 +2,6 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { notes } from '@/database/schema/notes';
 import { groupByKey } from '@/domain/collections';
 import { MAX_PENDING_REMINDER_COUNT } from '@/domain/reminders/deriveReminders';
 import { formatCount } from '@/domain/text/formatText';
@@ -16,10 +15,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import {
-  loadNotificationSchedule,
-  REMINDER_TABLES,
-} from '@/use-cases/reminders/loadNotificationSchedule';
+import { notificationScheduleQuery } from '@/use-cases/reminders/loadNotificationSchedule';
 
 interface ReminderDayProps {
   dayLabel: string;
@@ -55,10 +51,7 @@ function ReminderDay({ dayLabel, notifications }: ReminderDayProps): ReactElemen
 export function UpcomingReminders(): ReactElement | null {
   const now = useNow();
   const formatter = useDateFormatter();
-  const schedule = useDatabaseQuery({
-    key: ['notificationSchedule', now],
-    tables: [...REMINDER_TABLES, notes],
-    read: loadNotificationSchedule,
+  const schedule = useDatabaseQuery(notificationScheduleQuery, now, {
     shouldKeepPreviousData: true,
   });
   if (!schedule) return null;

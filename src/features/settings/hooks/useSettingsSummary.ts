@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { useSettings } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useTimetableSyncStatus } from '@/hooks/useTimetableSyncStatus';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { deletedItemsQuery } from '@/use-cases/deleted-items/deletedItems';
 
-import { useDeletedItems } from './useDeletedItems';
 import { useReminderStatusLabel } from './useReminderStatusLabel';
 
 /** The value shown at the end of each row. */
@@ -21,7 +22,7 @@ export function useSettingsSummary(): SettingsSummary {
   const { lastBackupAt } = useSettings();
   const { lastSyncedAt } = useTimetableSyncStatus();
   const reminderStatusLabel = useReminderStatusLabel();
-  const deletedItemCount = useDeletedItems()?.length;
+  const deletedItemCount = useDatabaseQuery(deletedItemsQuery)?.length;
   const formatSyncTime = (time: Date): string =>
     `Synced ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`;
 

@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteDestinationSheet } from '@/components/notes/NoteDestinationSheet';
-import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getDistinctCode, getModuleShortName } from '@/domain/modules/module';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
@@ -23,7 +22,7 @@ import { OptionRow } from '@/ui/OptionRow';
 import { SectionHeader } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useWindowLayout } from '@/ui/useWindowLayout';
-import { addLinkedNote, hasLinkedNote } from '@/use-cases/sharing/addLinkedNote';
+import { addLinkedNote, hasLinkedNoteQuery } from '@/use-cases/sharing/addLinkedNote';
 
 interface AddNoteControlsProps {
   note: LinkedNote;
@@ -40,11 +39,7 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
   const noteKey = module && { moduleId: module.id, weekId: week.id };
   const explanation = module ? 'Goes after what you’ve written' : 'You don’t have this module yet';
 
-  const isAlreadyAdded = useDatabaseQuery({
-    key: ['hasLinkedNote', noteKey, note],
-    tables: NOTE_SUMMARY_TABLES,
-    read: async ({ database }) => noteKey !== null && hasLinkedNote(database, noteKey, note),
-  });
+  const isAlreadyAdded = useDatabaseQuery(hasLinkedNoteQuery, { noteKey, note });
 
   const addNote = useAction(addLinkedNote, {
     onSuccess: (addedNoteKey) => {

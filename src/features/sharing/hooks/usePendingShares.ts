@@ -1,11 +1,9 @@
 import { createStore, useStore } from 'zustand';
 
-import { getDeviceState } from '@/database/deviceState';
-import { deviceState } from '@/database/schema/settings';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import type { PendingShare } from '@/domain/share-intake/pendingShare';
 import { useAppContext } from '@/hooks/AppContextProvider';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { createContextState } from '@/use-cases/createContextState';
 
 const getChooserStore = createContextState(() => createStore(() => ({ isOpen: false })));
@@ -18,11 +16,7 @@ interface PendingShares {
 
 export function usePendingShares(): PendingShares {
   const store = getChooserStore(useAppContext());
-  const shares = useDatabaseQuery({
-    key: ['pendingShares'],
-    tables: [deviceState],
-    read: ({ database }) => getDeviceState(database, PENDING_SHARES),
-  });
+  const shares = useDeviceState(PENDING_SHARES);
   return {
     shares: shares ?? [],
     isChooserOpen: useStore(store).isOpen,

@@ -1,0 +1,128 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { getTableName } from 'drizzle-orm';
+
+import { defineQuery } from '@/database/defineQuery';
+import { listExams } from '@/database/exams';
+import { exams } from '@/database/schema/exams';
+import { notes } from '@/database/schema/notes';
+import { plans } from '@/database/schema/plans';
+import { StatementCache } from '@/database/StatementCache';
+import { listWeeks } from '@/database/weeks';
+import { seedAcceptedPlan } from '@dev/scenarios/planning.scenarios';
+import { buildLinkedNote } from '@test/support/buildLinkedNote';
+import { createTestContext } from '@test/support/createTestContext';
+
+const SOURCE_DIRECTORY = path.resolve(__dirname, '../src');
+const FEED = { sourceId: 'exams', assessments: [] };
+const DATE_RANGE = { startDate: '2027-02-01', endDate: '2027-02-07' };
+
+/** One argument for each branch of a read. A query that takes an argument fails without an entry. */
+const ARGUMENT_BUILDERS = {
+  assetWithFileQuery: () => ['asset'],
+  briefBlocksQuery: ({ plan }) => [plan.id],
+  deletedSelectionQuery: () => ['deletion'],
+  deviceStateQuery: () => ['key'],
+  dueTodoItemsQuery: () => [DATE_RANGE, { ...DATE_RANGE, includesEarlier: true }],
+  examCoverageQuery: ({ exam }) => [exam.id],
+  examTodoItemsQuery: ({ exam }) => [exam.id],
+  examTopicsQuery: ({ exam }) => [[exam]],
+  hasLinkedNoteQuery: ({ note }) => [{ noteKey: note, note: buildLinkedNote() }],
+  imageUrisQuery: () => [['asset']],
+  importCandidatesQuery: () => [FEED],
+  moduleNotesQuery: ({ note }) => [note.moduleId],
+  noteHistoryQuery: ({ note }) => [note],
+  noteSearchQuery: () => ['demand', 'C++'].map((query) => ({ query, moduleId: null })),
+  noteSummaryQuery: ({ note }) => [note],
+  noteTodosQuery: ({ note }) => [note.id],
+  noteTypographyQuery: ({ note }) => [note],
+  noteVersionQuery: () => [1],
+  offeredCandidatesQuery: () => [[FEED]],
+  planQuery: ({ plan }) => [plan.id],
+  searchSuggestionsQuery: () => [{ query: 'demend', moduleId: null }],
+  todoEditorQuery: ({ plan }) => [plan.todoId],
+  todoQuery: ({ plan }) => [plan.todoId],
+  weekNoteColorsQuery: ({ week }) => [[week.id]],
+  weekOverviewQuery: ({ week }) => [week],
+};
+
+/** Matches `planQuery = defineQuery` and captures `planQuery`. */
+const DECLARATION_PATTERN = /(\w+)\s*=\s*defineQuery\b/g;
+
+function findDeclaredQueries() {
+  return readdirSync(SOURCE_DIRECTORY, { recursive: true })
+    .filter((fileName) => ['.ts', '.tsx'].includes(path.extname(fileName)))
+    .map((fileName) => path.join(SOURCE_DIRECTORY, fileName))
+    .flatMap((filePath) =>
+      [...readFileSync(filePath, 'utf8').matchAll(DECLARATION_PATTERN)].map(([, name]) => ({
+        name,
+        query: jest.requireActual(filePath)[name],
+      })),
+    );
+}
+
+let context;
+let connection;
+let sampleRows;
+
+beforeAll(async () => {
+  context = await createTestContext();
+  await seedAcceptedPlan(context);
+  const { database } = context;
+  connection = await database.runExclusive(async (openConnection) => openConnection);
+  const [exam] = await listExams(database);
+  const [note] = await database.select().from(notes);
+  const [plan] = await database.select().from(plans);
+  const week = (await listWeeks(database)).find(({ id }) => id === note.weekId);
+  sampleRows = { exam, note, plan, week };
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function buildArguments(name, query) {
+  if (name in ARGUMENT_BUILDERS) return ARGUMENT_BUILDERS[name](sampleRows);
+  if (query.read.length > 1) throw new Error(`Add ${name} to ARGUMENT_BUILDERS`);
+  return [undefined];
+}
+
+/** Returns the tables that SQLite's bytecode for `sql` opens, directly or through an index. */
+async function listOpenedTables(sql) {
+  const instructions = await connection.executeStatement(`EXPLAIN ${sql}`);
+  const rootPages = instructions
+    .filter(([, opcode, , , schemaIndex]) => opcode === 'OpenRead' && schemaIndex === 0)
+    .map(([, , , rootPage]) => rootPage);
+  const rows = await connection.executeStatement(
+    `SELECT tbl_name FROM sqlite_schema WHERE rootpage IN (${rootPages.join()})`,
+  );
+  return rows.flat();
+}
+
+async function listUndeclaredTables(query, queryArguments) {
+  const spies = [StatementCache.prototype, connection].map((executor) =>
+    jest.spyOn(executor, 'executeStatement'),
+  );
+  for (const argument of queryArguments) await query.read(context, argument);
+  const statements = spies.flatMap((spy) => spy.mock.calls.map(([sql]) => sql));
+  if (statements.length === 0) throw new Error('query.read ran no SQL for queryArguments');
+
+  const openedNames = (await Promise.all(statements.map(listOpenedTables))).flat();
+  const declaredNames = query.tables.map(getTableName);
+  return [...new Set(openedNames)].filter((name) => !declaredNames.includes(name));
+}
+
+it.each(findDeclaredQueries())('$name reads only declared tables', async ({ name, query }) => {
+  expect(await listUndeclaredTables(query, buildArguments(name, query))).toEqual([]);
+});
+
+it('detects an undeclared table in a join', async () => {
+  const query = defineQuery([exams], ({ database }) => listExams(database));
+
+  expect(await listUndeclaredTables(query, [undefined])).toEqual(['modules']);
+});
+
+it('detects an undeclared table in a transaction', async () => {
+  const query = defineQuery([exams], ({ database }) => database.runTransaction(listExams));
+
+  expect(await listUndeclaredTables(query, [undefined])).toEqual(['modules']);
+});
