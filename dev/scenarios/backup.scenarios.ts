@@ -14,8 +14,8 @@ import { importPdf } from '@/use-cases/assets/importAsset';
 import { createBackupFile } from '@/use-cases/backup/exportBackup';
 import { restoreBackup } from '@/use-cases/backup/restoreBackup';
 import { stageBackup } from '@/use-cases/backup/stageBackup';
-import { saveNote } from '@/use-cases/notes/saveNote';
 
+import { editNote } from './editNote';
 import { findNoteKey, seedMidTerm, seedNote } from './midTerm';
 import { DEFAULT_TIME, type Scenario, type ScenarioContext, type ScenarioMap } from './scenario';
 
@@ -67,7 +67,7 @@ export const scenarios: ScenarioMap = {
     const file = fileStorage.addPickedFile({ fileName: 'Slides.pdf', content: '%PDF-1.7' });
     const asset = await importPdf(context, file);
     const noteKey = await findNoteKey(context, 'ECON201');
-    await saveNote(context, noteKey, createDocument([createAssetNode(asset)]));
+    await editNote(context, noteKey, createDocument([createAssetNode(asset)]));
     await fileStorage.writeFile(asset.path, '%PDF');
     const content = fileStorage.getBytes((await createBackupFile(context)).path);
     filePicker.queueFile({ fileName: 'Notes backup.zip', content });

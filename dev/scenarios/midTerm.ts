@@ -6,10 +6,10 @@ import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MODULE_COLORS } from '@/theme/appearance';
 import type { AppContext } from '@/use-cases/AppContext';
-import { saveNote } from '@/use-cases/notes/saveNote';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
 import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 
+import { editNote } from './editNote';
 import { SAMPLE_NOTES } from './sampleNotes';
 import { addSampleCalendars, SAMPLE_CALENDAR, SAMPLE_CLASSES } from './sampleTimetable';
 import type { ScenarioContext } from './scenario';
@@ -57,7 +57,7 @@ export async function seedNote(
   date: CalendarDate,
   markdown: string,
 ): Promise<void> {
-  await saveNote(context, await findNoteKey(context, moduleCode, date), parseMarkdown(markdown));
+  await editNote(context, await findNoteKey(context, moduleCode, date), parseMarkdown(markdown));
 }
 
 /** A student in Spring, Week 4, with notes, exams and to-dos. */

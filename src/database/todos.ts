@@ -139,9 +139,22 @@ export async function insertTodo(
 export async function updateTodo(
   executor: QueryExecutor,
   todoId: string,
-  changes: Partial<Omit<TodoRow, 'id'>>,
+  changes: Partial<Omit<TodoRow, 'id' | 'completedAt'>>,
 ): Promise<void> {
   await executor.update(todos).set(changes).where(eq(todos.id, todoId));
+}
+
+/** The only update of `completedAt`. A to-do that is already completed keeps its completion time. */
+export async function updateTodoCompletion(
+  executor: QueryExecutor,
+  todoId: string,
+  isCompleted: boolean,
+  now: Date,
+): Promise<void> {
+  await executor
+    .update(todos)
+    .set({ completedAt: isCompleted ? now : null })
+    .where(and(eq(todos.id, todoId), isCompleted ? isNull(todos.completedAt) : undefined));
 }
 
 export const noteTodosQuery = defineQuery(

@@ -1,4 +1,6 @@
-import { createContextState } from '@/use-cases/createContextState';
+import { createStoreContext } from './createStoreContext';
 
 /** Holds the action to run after a purchase, because a route parameter cannot be a function. */
-export const getPaywallRequest = createContextState<{ onActivated?: () => void }>(() => ({}));
+export const [PaywallRequestProvider, usePaywallRequestStore] = createStoreContext<{
+  onActivated?: () => void;
+}>('PaywallRequest', {});

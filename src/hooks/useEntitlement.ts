@@ -7,9 +7,8 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useNow } from '@/ui/TimeProvider';
 
-import { useAppContext } from './AppContextProvider';
 import { usePurchasedEntitlements, useSettings } from './CoreDataProvider';
-import { getPaywallRequest } from './paywallRequest';
+import { usePaywallRequestStore } from './paywallRequest';
 
 /** Returns the current and the ended entitlements. */
 export function useAllEntitlements(): Entitlement[] {
@@ -36,7 +35,7 @@ interface EntitlementGate {
 
 /** Gates every paid feature. */
 export function useEntitlement(): EntitlementGate {
-  const context = useAppContext();
+  const paywallRequestStore = usePaywallRequestStore();
   const { navigateTo } = useAppNavigation();
   const isPlus = useActiveEntitlement() !== undefined;
 
@@ -45,7 +44,7 @@ export function useEntitlement(): EntitlementGate {
       action?.();
       return;
     }
-    getPaywallRequest(context).onActivated = action;
+    paywallRequestStore.setState({ onActivated: action });
     navigateTo('Paywall');
   }
 

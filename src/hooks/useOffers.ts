@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { ImportCandidate } from '@/domain/exams/importCandidates';
 import { offeredCandidatesQuery } from '@/use-cases/exams/assessmentTargets';
-import { getAssessmentSync } from '@/use-cases/exams/syncAssessments';
 
 import { useAppContext } from './AppContextProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -13,7 +12,7 @@ export function useOffers(): {
   feeds: AssessmentFeed[];
   candidates: ImportCandidate[] | undefined;
 } {
-  const { feeds } = useStore(getAssessmentSync(useAppContext()).store);
+  const { feeds } = useStore(useAppContext().assessmentSync.store);
   const candidates = useDatabaseQuery(offeredCandidatesQuery, feeds, {
     shouldKeepPreviousData: true,
   });

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { countSelectedChanges } from '@/domain/setup/timetableOffer';
-import { getTimetableSync, type SyncProblem } from '@/use-cases/syncState';
+import { type SyncProblem } from '@/use-cases/syncState';
 
 import { useAppContext } from './AppContextProvider';
 
@@ -15,7 +15,7 @@ interface TimetableSyncStatus {
 }
 
 export function useTimetableSyncStatus(): TimetableSyncStatus {
-  const { store } = getTimetableSync(useAppContext());
+  const { store } = useAppContext().timetableSync;
   return {
     problem: useStore(store, (state) => state.problem),
     pendingChangeCount: useStore(store, ({ offer }) => (offer ? countSelectedChanges(offer) : 0)),

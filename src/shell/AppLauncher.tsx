@@ -9,6 +9,7 @@ import { launchWithDiagnostics } from '@/use-cases/launch/launchWithDiagnostics'
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootLayout } from './RootLayout';
+import { UiStateProviders } from './UiStateProviders';
 
 /** Opens the database behind the splash screen, then shows the app or the reason it cannot start. */
 export function AppLauncher(): ReactElement | null {
@@ -25,7 +26,9 @@ export function AppLauncher(): ReactElement | null {
       <AppContextProvider context={launch.data}>
         <ErrorBoundary>
           <CoreDataProvider>
-            <RootLayout />
+            <UiStateProviders>
+              <RootLayout />
+            </UiStateProviders>
           </CoreDataProvider>
         </ErrorBoundary>
       </AppContextProvider>

@@ -1,15 +1,49 @@
+import { Mutex } from 'async-mutex';
+
 import type { Database } from '@/database/Database';
 import type { DeviceServices } from '@/services/Services';
 
 import { NoteSessionController } from './note-sessions/NoteSessionController';
+import {
+  type AssessmentSyncState,
+  createAssessmentSync,
+  createTimetableSync,
+  type Sync,
+  type TimetableSyncState,
+} from './syncState';
 
 /** The first parameter of every use case. There is one for the lifetime of the app. */
 export interface AppContext {
   database: Database;
   services: DeviceServices;
   noteSessions: NoteSessionController;
+  timetableSync: Sync<TimetableSyncState>;
+  assessmentSync: Sync<AssessmentSyncState>;
+  reminderSync: {
+    mutex: Mutex;
+    /** A force stop on Android cancels alarms but leaves them listed, so a launch sets each one again. */
+    hasScheduledSinceLaunch: boolean;
+  };
+  entitlementSync: { hasRequestedDownloadDate: boolean };
+  shareIntake: {
+    /** Separate from the others, so that the system's slot is emptied while an earlier share waits. */
+    collectMutex: Mutex;
+    /** Held for one pass over the pending shares. */
+    queueMutex: Mutex;
+    /** A restore holds it too, so that a share received meanwhile goes into the restored notes. */
+    appendMutex: Mutex;
+  };
 }
 
 export function createAppContext(database: Database, services: DeviceServices): AppContext {
-  return { database, services, noteSessions: new NoteSessionController({ database, services }) };
+  return {
+    database,
+    services,
+    noteSessions: new NoteSessionController({ database, services }),
+    timetableSync: createTimetableSync(),
+    assessmentSync: createAssessmentSync(),
+    reminderSync: { mutex: new Mutex(), hasScheduledSinceLaunch: false },
+    entitlementSync: { hasRequestedDownloadDate: false },
+    shareIntake: { collectMutex: new Mutex(), queueMutex: new Mutex(), appendMutex: new Mutex() },
+  };
 }

@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
-
-import { createContextState } from './createContextState';
 
 export type SyncProblem = 'accessRevoked' | 'calendarMissing' | 'readFailed';
 
@@ -18,13 +17,18 @@ export interface TimetableSyncState {
   offer: TimetableOffer | null;
 }
 
-interface TimetableSync {
-  store: StoreApi<TimetableSyncState>;
-  /** Serializes syncs and confirmations, so that an older result never replaces a newer one. */
+export interface AssessmentSyncState {
+  /** The sources that held an exam or a deadline at the last sync. */
+  feeds: AssessmentFeed[];
+}
+
+export interface Sync<State> {
+  store: StoreApi<State>;
+  /** Serializes the operations that update `store`, so that an older result never replaces a newer one. */
   mutex: Mutex;
 }
 
-function createTimetableSync(): TimetableSync {
+export function createTimetableSync(): Sync<TimetableSyncState> {
   const store = createStore<TimetableSyncState>(() => ({
     isSyncing: false,
     problem: null,
@@ -35,5 +39,7 @@ function createTimetableSync(): TimetableSync {
   return { store, mutex: new Mutex() };
 }
 
-/** Returns the in-memory sync state of this app instance. */
-export const getTimetableSync = createContextState(createTimetableSync);
+export function createAssessmentSync(): Sync<AssessmentSyncState> {
+  const store = createStore<AssessmentSyncState>(() => ({ feeds: [] }));
+  return { store, mutex: new Mutex() };
+}

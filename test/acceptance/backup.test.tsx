@@ -6,7 +6,7 @@ import { listWeeks } from '@/database/weeks';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
 import { createAssetNode } from '@/domain/notes/asset';
 import { importPdf } from '@/use-cases/assets/importAsset';
-import { saveNote } from '@/use-cases/notes/saveNote';
+import { editNote } from '@dev/scenarios/editNote';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { createSampleDrawing, seedDrawing } from '@dev/scenarios/sampleDrawing';
 
@@ -25,7 +25,7 @@ async function seedTwentyNotes(context) {
         content: `%PDF-${week.id}`,
       });
       const assets = [await importTestImage(context), await importPdf(context, pdfFile)];
-      await saveNote(
+      await editNote(
         context,
         noteKey,
         createDocument([createParagraph(module.title), ...assets.map(createAssetNode)]),

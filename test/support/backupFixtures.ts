@@ -12,7 +12,7 @@ import {
 import { restoreBackup, revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
 import { listRestorePoints } from '@/use-cases/backup/restorePoints';
 import { stageBackup } from '@/use-cases/backup/stageBackup';
-import { saveNote } from '@/use-cases/notes/saveNote';
+import { editNote } from '@dev/scenarios/editNote';
 
 import { createTestServices } from './createTestContext';
 import { createNoteTestContext, ECONOMICS_KEY, importTestImage } from './noteFixtures';
@@ -22,7 +22,7 @@ export async function createPopulatedContext(text = 'Demand slopes down') {
   const context = await createNoteTestContext();
   await updateSettings(context.database, { isSetupComplete: true });
   const imageNode = createAssetNode(await importTestImage(context));
-  await saveNote(context, ECONOMICS_KEY, createDocument([createParagraph(text), imageNode]));
+  await editNote(context, ECONOMICS_KEY, createDocument([createParagraph(text), imageNode]));
   return context;
 }
 

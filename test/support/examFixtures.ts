@@ -3,7 +3,6 @@ import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/impo
 import { loadImportState } from '@/use-cases/exams/assessmentTargets';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
 import { readExamCalendar } from '@/use-cases/exams/readExamTimetable';
-import { getAssessmentSync } from '@/use-cases/exams/syncAssessments';
 
 export const EXAM_CALENDAR = { id: 'exams', title: 'Exams' };
 
@@ -46,14 +45,14 @@ export async function importFeed(context, feed, choice = {}) {
 
 export async function listOffers(context) {
   return listOfferedCandidates(
-    getAssessmentSync(context).store.getState().feeds,
+    context.assessmentSync.store.getState().feeds,
     await loadState(context),
   );
 }
 
 export async function answerOffers(context, { isSelected }) {
   const choices = (await listOffers(context)).map((offer) => ({ ...offer, isSelected }));
-  await importAssessments(context, getAssessmentSync(context).store.getState().feeds, choices);
+  await importAssessments(context, context.assessmentSync.store.getState().feeds, choices);
 }
 
 export async function listExamStarts({ database }) {

@@ -7,7 +7,7 @@ import { createDocument, createParagraph } from '@/domain/document/documentConte
 import { getPlainText } from '@/domain/document/documentText';
 import { importImage } from '@/use-cases/assets/importAsset';
 import { getOrCreateNoteId } from '@/use-cases/note-storage/noteStorage';
-import { saveNote } from '@/use-cases/notes/saveNote';
+import { editNote } from '@dev/scenarios/editNote';
 
 import { buildStrokeContent } from './buildDrawingElements';
 import { createTestContext } from './createTestContext';
@@ -46,7 +46,7 @@ export async function openInEditor(context, noteKey, page) {
 }
 
 export function saveNoteText(context, noteKey, text) {
-  return saveNote(context, noteKey, createDocument([createParagraph(text)]));
+  return editNote(context, noteKey, createDocument([createParagraph(text)]));
 }
 
 export async function getStoredText(context, noteKey) {

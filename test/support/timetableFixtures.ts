@@ -5,7 +5,6 @@ import { listWeeks } from '@/database/weeks';
 import { findWeekContaining } from '@/domain/calendar/week';
 import { findUniversity } from '@/domain/terms/calendarCatalog';
 import { createCalendarProfile } from '@/domain/terms/calendarProfile';
-import { getTimetableSync } from '@/use-cases/syncState';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
 import { createDraftFromCalendars } from '@/use-cases/timetable/readTimetable';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
@@ -79,7 +78,7 @@ export async function createTimetableContext(
 export async function syncEvents(context, events) {
   if (events) context.services.calendar.setCalendar(TIMETABLE_CALENDAR, events);
   await syncTimetable(context);
-  return getTimetableSync(context).store.getState();
+  return context.timetableSync.store.getState();
 }
 
 export async function findModuleByCode({ database }, code) {

@@ -1,2 +1,3 @@
 export { DrawingHistoryButtons } from './components/DrawingHistoryButtons';
 export { DrawingView } from './DrawingView';
+export { DrawingToolProvider } from './hooks/toolStore';

@@ -3,14 +3,13 @@ import { useEffect } from 'react';
 import { importedAssessmentsQuery } from '@/database/importedAssessments';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { syncAssessments } from '@/use-cases/exams/syncAssessments';
-import { getTimetableSync } from '@/use-cases/syncState';
 
 /** Syncs exams and deadlines after each timetable sync and each import of a timetable file. */
 export function AssessmentSyncHost(): null {
   const context = useAppContext();
   useEffect(
     () =>
-      getTimetableSync(context).store.subscribe((state, previousState) => {
+      context.timetableSync.store.subscribe((state, previousState) => {
         if (previousState.isSyncing && !state.isSyncing) void syncAssessments(context);
       }),
     [context],

@@ -1,3 +1,4 @@
 export { NextRevision } from './components/NextRevision';
 export { RevisionBanner } from './components/RevisionBanner';
 export { RevisionTopicsSection } from './components/RevisionTopicsSection';
+export { RevisionSessionProvider } from './hooks/useRevisionSession';

@@ -7,6 +7,7 @@ import { ShareIntakeHost } from './ShareIntakeHost';
 export { ExportModuleSheet } from './components/ExportModuleSheet';
 export { PendingSharesBanner } from './components/PendingSharesBanner';
 export { ShareNoteSheet } from './components/ShareNoteSheet';
+export { ShareChooserProvider } from './hooks/usePendingShares';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {

@@ -18,7 +18,6 @@ import { Section } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
-import { getTimetableSync } from '@/use-cases/syncState';
 import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
 import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
 
@@ -32,7 +31,7 @@ async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | 
 }
 
 export function TimetableSettingsScreen(): ReactElement {
-  const { problem, offer } = useStore(getTimetableSync(useAppContext()).store);
+  const { problem, offer } = useStore(useAppContext().timetableSync.store);
   const settings = useDatabaseQuery(timetableSettingsQuery);
   const [fileOffer, setFileOffer] = useState<TimetableOffer | null>(null);
   const saveProfile = useAction(saveCalendarProfile);

@@ -3,6 +3,7 @@ import { deleteNoteRow } from '@/database/notes';
 import { noteVersions } from '@/database/schema/notes';
 import { createDocument } from '@/domain/document/documentContent';
 import { createAssetNode } from '@/domain/notes/asset';
+import { editNote } from '@dev/scenarios/editNote';
 import { exportBackupBytes, stageBackupBytes } from '@test/support/backupFixtures';
 import {
   createNoteTestContext,
@@ -21,8 +22,6 @@ import { restoreBackup } from '../backup/restoreBackup';
 import { deleteUnreferencedAssets } from '../deleted-items/deleteUnreferencedAssets';
 import { deleteNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
-import { closeOpenNote } from '../notes/openNote';
-import { saveNote } from '../notes/saveNote';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 const FIFTY_MEGABYTES = 52_428_800;
@@ -37,7 +36,7 @@ const pickFile = (fileName, content) =>
   context.services.fileStorage.addPickedFile({ fileName, content });
 const listAssetFiles = () => context.services.fileStorage.listFiles('assets');
 const saveWithAsset = (noteKey, asset) =>
-  saveNote(context, noteKey, createDocument([createAssetNode(asset)]));
+  editNote(context, noteKey, createDocument([createAssetNode(asset)]));
 
 describe('importing', () => {
   it('stores an image at 2,560 px on its long side', async () => {
@@ -179,7 +178,7 @@ describe('deleteUnreferencedAssets', () => {
     await context.noteSessions.store.getState().session.saveQueue.save();
 
     const paths = await listFilesAfterCleanup();
-    await closeOpenNote(context);
+    await context.noteSessions.close();
 
     expect(paths).toEqual([asset.path]);
   });
@@ -199,7 +198,7 @@ describe('deleteUnreferencedAssets', () => {
     const page = await openInEditor(context, ECONOMICS_KEY);
     page.spliceBlocks(0, 0, [createAssetNode(asset)]);
     page.deleteBlock(0, 'deletion');
-    await closeOpenNote(context);
+    await context.noteSessions.close();
 
     expect(await listFilesAfterCleanup()).toEqual([asset.path]);
   });

@@ -7,7 +7,6 @@ import { getSettings } from '@/database/settings';
 import type { AppContext } from '../AppContext';
 import { refreshCloudBackup } from './refreshCloudBackup';
 import { getDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
-import { flushOpenNote } from '../notes/openNote';
 
 const FOREGROUND_INTERVAL_MINUTES = 10;
 
@@ -82,7 +81,7 @@ export class CloudBackupScheduler {
   }
 
   private async refreshIfStale(): Promise<void> {
-    await flushOpenNote(this.context);
+    await this.context.noteSessions.flush();
     if (!this.isStale || !(await getSettings(this.context.database)).isSetupComplete) return;
 
     // Cleared first, so that a change during the refresh sets it again.

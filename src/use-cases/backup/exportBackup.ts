@@ -10,7 +10,6 @@ import type { AppContext } from '../AppContext';
 import { runBackupOperation, runInTemporaryDirectory, scaleProgress } from './runBackupOperation';
 import { writeBackupDirectory } from './writeBackupDirectory';
 import { writeMarkdownCopies } from './writeMarkdownCopies';
-import { flushOpenNote } from '../notes/openNote';
 
 export interface BackupFile {
   /** A temporary file. */
@@ -50,7 +49,7 @@ export function createBackupFile(
 ): Promise<BackupFile> {
   const { clock, fileStorage } = context.services;
   return runBackupOperation(async () => {
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
     // The unpacked backup and its archive exist at the same time.
     assertFreeSpace(
       2 * (await getStoredByteCount(context.database)),

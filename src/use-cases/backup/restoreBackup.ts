@@ -21,7 +21,6 @@ import { writeRestorePoint } from './restorePoints';
 import { runBackupOperation, scaleProgress } from './runBackupOperation';
 import { readBackupDirectory, type StagedBackup } from './stageBackup';
 import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
-import { runWithShareLock } from '../share-intake/runWithShareLock';
 
 /** Returns the stored restore points after one for the current data. Before set-up there is no data. */
 async function prependRestorePoint(
@@ -116,7 +115,9 @@ export async function restoreBackup(
     await runBackupOperation(() =>
       noteSessions.runWithNotesUnloaded('all', async () => {
         await noteSessions.close();
-        await runWithShareLock(context, () => replaceData(context, backup, onProgress));
+        await context.shareIntake.appendMutex.runExclusive(() =>
+          replaceData(context, backup, onProgress),
+        );
       }),
     );
   } finally {

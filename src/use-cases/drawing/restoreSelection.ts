@@ -7,12 +7,11 @@ import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
 import type { AppContext } from '../AppContext';
 import type { DrawingEditor } from '../note-sessions/DrawingEditor';
-import { flushOpenNote } from '../notes/openNote';
 
 /** Puts a deleted lasso selection back where it was, or below the drawing if that area is in use. */
 export async function restoreSelection(context: AppContext, deletionId: string): Promise<void> {
   const { database, services, noteSessions } = context;
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
   const selection = await findDeletedSelection(database, deletionId);
   if (!selection) return;
   const { noteId, elements } = selection;

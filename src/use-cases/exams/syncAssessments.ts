@@ -1,6 +1,3 @@
-import { Mutex } from 'async-mutex';
-import { createStore } from 'zustand/vanilla';
-
 import { upsertAssessmentRecord } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
 import { listExamCalendars } from '@/database/examCalendars';
@@ -18,18 +15,6 @@ import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { loadImportState, moveTarget } from './assessmentTargets';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
-import { createContextState } from '../createContextState';
-import { getTimetableSync } from '../syncState';
-
-interface AssessmentSyncState {
-  /** The sources that held an exam or a deadline at the last sync. */
-  feeds: AssessmentFeed[];
-}
-
-export const getAssessmentSync = createContextState(() => ({
-  store: createStore<AssessmentSyncState>(() => ({ feeds: [] })),
-  mutex: new Mutex(),
-}));
 
 function createTimetableFeed(
   sourceId: string,
@@ -42,7 +27,7 @@ function createTimetableFeed(
 }
 
 async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
-  const { sourceTimetable } = getTimetableSync(context).store.getState();
+  const { sourceTimetable } = context.timetableSync.store.getState();
   const feeds = [
     createTimetableFeed(TIMETABLE_SOURCE_ID, sourceTimetable?.detected),
     createTimetableFeed(TIMETABLE_FILE_SOURCE_ID, await getImportedAssessments(context.database)),
@@ -80,7 +65,7 @@ async function applyFeedChanges(
 /** Applies every source's changes and publishes the feeds for offers. Call it after a timetable sync. It never rejects. */
 export function syncAssessments(context: AppContext): Promise<void> {
   const { database, services } = context;
-  const { store, mutex } = getAssessmentSync(context);
+  const { store, mutex } = context.assessmentSync;
   return mutex.runExclusive(async () => {
     try {
       const feeds = await readFeeds(context);

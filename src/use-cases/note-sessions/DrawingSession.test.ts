@@ -18,7 +18,6 @@ import { restoreSelection, undoSelectionDeletion } from '../drawing/restoreSelec
 import { loadDrawingElements, saveDrawingElements } from '../note-storage/drawingStorage';
 import { deleteNote, restoreNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
-import { flushOpenNote } from '../notes/openNote';
 
 const PAGE = { x: 0, y: 0, width: 720, height: 5000 };
 const POINTS = parsePoints('100,100 200,100');
@@ -213,7 +212,7 @@ describe('after a failed write', () => {
   });
 
   it('rejects the flush before an export', async () => {
-    await expect(flushOpenNote(context)).rejects.toThrow('could not be written');
+    await expect(context.noteSessions.flush()).rejects.toThrow('could not be written');
   });
 });
 

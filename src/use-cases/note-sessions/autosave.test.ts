@@ -10,8 +10,6 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { closeOpenNote, flushOpenNote } from '../notes/openNote';
-
 let context;
 let page;
 
@@ -57,7 +55,7 @@ describe('autosave timing', () => {
   it('updates the summary that lists read', async () => {
     page.typeParagraph('Demand slopes down');
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await listWeekNotes(context.database, 'week-4')).toMatchObject([
       { moduleId: 'economics', preview: 'Demand slopes down', wordCount: 3, hasDrawing: false },
@@ -67,7 +65,7 @@ describe('autosave timing', () => {
 
 describe('an empty note', () => {
   it('is not stored when it is only opened', async () => {
-    await closeOpenNote(context);
+    await context.noteSessions.close();
 
     expect(await context.database.$count(notes)).toBe(0);
   });
@@ -77,7 +75,7 @@ describe('an empty note', () => {
     await jest.advanceTimersByTimeAsync(500);
     page.replaceText('');
 
-    await closeOpenNote(context);
+    await context.noteSessions.close();
 
     expect(await context.database.$count(notes)).toBe(0);
   });
@@ -232,8 +230,10 @@ describe('a failed write', () => {
     expect(page.text).toBe('Elasticity');
   });
 
-  it('makes closeOpenNote reject', async () => {
-    await expect(closeOpenNote(context)).rejects.toThrow('could not be written');
+  it('makes runWithNotesUnloaded reject', async () => {
+    const operation = context.noteSessions.runWithNotesUnloaded('all', jest.fn());
+
+    await expect(operation).rejects.toThrow('could not be written');
   });
 });
 
@@ -246,7 +246,7 @@ it.each([
 
   page.typeParagraph('Elasticity');
 
-  await expect(flushOpenNote(context)).rejects.toMatchObject({
+  await expect(context.noteSessions.flush()).rejects.toMatchObject({
     userMessage: `Your latest changes aren’t saved yet. ${expectedCause}`,
   });
 });

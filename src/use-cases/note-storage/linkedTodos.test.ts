@@ -1,5 +1,6 @@
 import { getNoteBody } from '@/database/noteBodies';
 import { getTodo, updateTodo } from '@/database/todos';
+import { editNote } from '@dev/scenarios/editNote';
 import { buildTodo } from '@test/support/buildTodo';
 import {
   createTodoTestContext,
@@ -9,7 +10,6 @@ import {
 
 import { applyLinkedTodoStates } from './linkedTodos';
 import { moveNote } from '../notes/moveNote';
-import { saveNote } from '../notes/saveNote';
 import { addTodo } from '../todos/editTodos';
 import { setTodoCompleted } from '../todos/setTodoCompleted';
 
@@ -25,9 +25,9 @@ describe('a to-do linked to a checkbox', () => {
   let todoId;
   const loadTodo = () => getTodo(context.database, todoId);
   const saveCheckbox = (checked, noteKey = LAW_NOTE_KEY) =>
-    saveNote(context, noteKey, buildBody({ todoId, checked }));
+    editNote(context, noteKey, buildBody({ todoId, checked }));
   const removeCheckbox = () =>
-    saveNote(context, LAW_NOTE_KEY, { type: 'doc', content: [PARAGRAPH] });
+    editNote(context, LAW_NOTE_KEY, { type: 'doc', content: [PARAGRAPH] });
 
   beforeEach(async () => {
     context = await createTodoTestContext();

@@ -1,5 +1,5 @@
 import type { QueryExecutor } from '@/database/Database';
-import { linkTodoToNote, listNoteLinks, updateTodo } from '@/database/todos';
+import { linkTodoToNote, listNoteLinks, updateTodo, updateTodoCompletion } from '@/database/todos';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
 import { applyCheckboxStates, getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
@@ -19,17 +19,15 @@ export async function syncLinkedTodos(
   const checkboxStates = getCheckboxStates(body);
   const links = await listNoteLinks(transaction, noteId);
 
-  for (const { id, isCheckedInNote, completedAt } of links) {
+  for (const { id, isCheckedInNote } of links) {
     const isChecked = checkboxStates.get(id) ?? null;
     if (isChecked === isCheckedInNote) continue;
 
     if (isChecked === null) {
       await updateTodo(transaction, id, { noteId: null, isCheckedInNote: null });
     } else {
-      await updateTodo(transaction, id, {
-        isCheckedInNote: isChecked,
-        completedAt: isChecked ? (completedAt ?? now) : null,
-      });
+      await updateTodo(transaction, id, { isCheckedInNote: isChecked });
+      await updateTodoCompletion(transaction, id, isChecked, now);
     }
   }
 

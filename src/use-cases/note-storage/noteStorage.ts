@@ -1,5 +1,5 @@
 import { setBodyAssets } from '@/database/assets';
-import type { QueryExecutor } from '@/database/Database';
+import type { Database, QueryExecutor } from '@/database/Database';
 import { getNoteBodyById, setNoteBody } from '@/database/noteBodies';
 import { findNote, getNoteById, insertNote } from '@/database/notes';
 import { setNoteTopics } from '@/database/noteTopics';
@@ -8,12 +8,15 @@ import { insertPendingNoteEdit } from '@/database/pendingNoteEdits';
 import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { applyEditToBody, type NoteKey } from '@/domain/notes/noteEdit';
+import type { DeviceServices } from '@/services/Services';
 
-import type { AppContext } from '../AppContext';
 import { syncLinkedTodos } from './linkedTodos';
 
-/** The part of the context that the open note itself depends on. */
-export type StorageContext = Pick<AppContext, 'database' | 'services'>;
+/** The part of `AppContext` that note sessions depend on. */
+export interface StorageContext {
+  database: Database;
+  services: DeviceServices;
+}
 
 /** A created note stays out of every list until it has a body or a drawing. */
 export async function getOrCreateNoteId(

@@ -4,6 +4,7 @@ import { listNoteVersions } from '@/database/noteVersions';
 import { pendingNoteEdits } from '@/database/schema/notes';
 import { todos } from '@/database/schema/todos';
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
+import { editNote } from '@dev/scenarios/editNote';
 import { restartTestContext } from '@test/support/createTestContext';
 import {
   attachEditorPage,
@@ -17,9 +18,7 @@ import {
 
 import { appendToNote, applyNoteEdit } from './applyNoteEdit';
 import { moveNote } from './moveNote';
-import { flushOpenNote } from './openNote';
 import { restoreNoteVersion } from './restoreNoteVersion';
-import { saveNote } from './saveNote';
 import { getOrCreateNoteId } from '../note-storage/noteStorage';
 
 let context;
@@ -55,7 +54,7 @@ describe('appending to a closed note', () => {
     const [page] = await Promise.all([openInEditor(context, ECONOMICS_KEY), appendText('Shared')]);
     page.typeParagraph('Typed');
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Shared\nTyped');
   });
@@ -79,7 +78,7 @@ describe('appending to the open note', () => {
     await appendText('First');
     await appendText('Second');
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Typed\nFirst\nSecond');
   });
@@ -87,7 +86,7 @@ describe('appending to the open note', () => {
   it('deletes the pending row in the save that contains the edit', async () => {
     await appendText('Shared');
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await context.database.$count(pendingNoteEdits)).toBe(0);
   });
@@ -113,7 +112,7 @@ describe('appending to the open note', () => {
   });
 
   it('is applied once after a crash', async () => {
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
     page.suspend();
     await appendText('Shared');
     context = await restartTestContext(context);
@@ -121,7 +120,7 @@ describe('appending to the open note', () => {
     const relaunchedPage = await openInEditor(context, ECONOMICS_KEY);
     await jest.advanceTimersByTimeAsync(0);
     relaunchedPage.typeParagraph('Later');
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await getStoredText(context, ECONOMICS_KEY)).toBe('Typed\nShared\nLater');
   });
@@ -130,7 +129,7 @@ describe('appending to the open note', () => {
     context.services.sqlDriver.failures.inject('write');
 
     await expect(appendText('Shared')).rejects.toThrow('Injected failure');
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(page.text).toBe('Typed');
   });
@@ -151,14 +150,14 @@ describe('a checkbox linked to a to-do', () => {
     await context.database
       .insert(todos)
       .values({ id: 'todo', title: 'Read', type: 'reading', noteId, createdAt: new Date(0) });
-    await saveNote(context, ECONOMICS_KEY, createDocument([buildTaskList(false)]));
+    await editNote(context, ECONOMICS_KEY, createDocument([buildTaskList(false)]));
     page = await openInEditor(context, ECONOMICS_KEY);
   });
 
   it('completes the to-do when checked', async () => {
     page.spliceBlocks(0, 1, [buildTaskList(true)]);
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect((await getTodoRow()).completedAt).toEqual(new Date(2027, 1, 3, 10, 24));
   });
@@ -186,7 +185,7 @@ describe('a checkbox linked to a to-do', () => {
   it('only unlinks the to-do when its line is removed', async () => {
     page.replaceText('No checkbox');
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await getTodoRow()).toMatchObject({ noteId: null, deletedAt: null });
   });

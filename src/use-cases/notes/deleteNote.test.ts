@@ -2,6 +2,7 @@ import { getNoteBody } from '@/database/noteBodies';
 import { listDeletedNotes, listWeekNotes } from '@/database/notes';
 import { listUndoEntries } from '@/database/undoEntries';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
+import { editNote } from '@dev/scenarios/editNote';
 import {
   createNoteTestContext,
   ECONOMICS_KEY,
@@ -10,9 +11,7 @@ import {
 } from '@test/support/noteFixtures';
 
 import { deleteNote, restoreNote } from './deleteNote';
-import { closeOpenNote, flushOpenNote } from './openNote';
 import { restoreUndoEntry } from './restoreUndoEntry';
-import { saveNote } from './saveNote';
 
 let context;
 
@@ -65,13 +64,13 @@ describe('a deleted table', () => {
   let page;
 
   beforeEach(async () => {
-    await saveNote(context, ECONOMICS_KEY, parseMarkdown('| Price |\n|---|\n| 2 |\n\nText'));
+    await editNote(context, ECONOMICS_KEY, parseMarkdown('| Price |\n|---|\n| 2 |\n\nText'));
     page = await openInEditor(context, ECONOMICS_KEY);
     page.deleteBlock(0, 'deletion');
   });
 
   it('becomes an undo entry', async () => {
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await listUndoEntries(context.database)).toMatchObject([
       { ...ECONOMICS_KEY, node: { type: 'table' } },
@@ -79,16 +78,16 @@ describe('a deleted table', () => {
   });
 
   it('loses its undo entry when the editor restores it', async () => {
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
     page.sendMessage({ type: 'nodesRestored', deletionIds: ['deletion'] });
 
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
 
     expect(await listUndoEntries(context.database)).toEqual([]);
   });
 
   it('is restored at the end of its note', async () => {
-    await closeOpenNote(context);
+    await context.noteSessions.close();
 
     await restoreUndoEntry(context, 'deletion');
 
@@ -96,7 +95,7 @@ describe('a deleted table', () => {
   });
 
   it('is not duplicated by a second restore', async () => {
-    await closeOpenNote(context);
+    await context.noteSessions.close();
     await restoreUndoEntry(context, 'deletion');
 
     await restoreUndoEntry(context, 'deletion');

@@ -11,7 +11,6 @@ import {
   saveNoteText,
 } from '@test/support/noteFixtures';
 
-import { flushOpenNote } from './openNote';
 import { restoreNoteVersion } from './restoreNoteVersion';
 
 const LONG_TEXT = 'Elasticity measures how far demand moves when price changes';
@@ -28,7 +27,7 @@ afterEach(() => jest.useRealTimers());
 async function openWithSavedText(text) {
   const page = await openInEditor(context, ECONOMICS_KEY);
   page.replaceText(text);
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
   return page;
 }
 
@@ -65,7 +64,7 @@ it.each([
   context.services.clock.advanceTime(durationMs);
   page.replaceText('Later');
 
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual(expectedTexts);
 });
@@ -78,7 +77,7 @@ it.each([
   const page = await openWithSavedText(LONG_TEXT);
   page.replaceText(nextText);
 
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([LONG_TEXT]);
 });
@@ -87,7 +86,7 @@ it('adds no version before a small correction', async () => {
   const page = await openWithSavedText(LONG_TEXT);
   page.replaceText(LONG_TEXT.replace('demand', 'supply'));
 
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([]);
 });
@@ -104,7 +103,7 @@ describe('three saved paragraphs', () => {
 
   async function saveSplice(startIndex, deleteCount, texts) {
     page.spliceBlocks(startIndex, deleteCount, texts.map(createParagraph));
-    await flushOpenNote(context);
+    await context.noteSessions.flush();
   }
 
   it.each([
@@ -162,7 +161,7 @@ it('adds a version before an edit that deletes 20 words of a long paragraph', as
   const page = await openWithSavedText(words.join(' '));
   page.replaceText(words.slice(20).join(' '));
 
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
 
   expect(await getVersionTexts(context, ECONOMICS_KEY)).toEqual([words.join(' ')]);
 });

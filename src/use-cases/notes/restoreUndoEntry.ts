@@ -4,13 +4,12 @@ import type { NodeDeletion } from '@/domain/bridge/pageMessage';
 
 import type { AppContext } from '../AppContext';
 import { applyNoteEdit } from './applyNoteEdit';
-import { flushOpenNote } from './openNote';
 import type { EditorInstance } from '../note-sessions/EditorInstance';
 import { getOrCreateNoteId } from '../note-storage/noteStorage';
 
 /** Appends a deleted table, image or attachment to the note of its module and week, once. */
 export async function restoreUndoEntry(context: AppContext, entryId: string): Promise<void> {
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
   await context.database.runTransaction(async (transaction) => {
     const entry = await findUndoEntry(transaction, entryId);
     if (!entry) return;

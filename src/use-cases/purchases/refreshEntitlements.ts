@@ -17,7 +17,6 @@ import type { StorePurchase } from '@/services/PurchaseService';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
-import { createContextState } from '../createContextState';
 import { awaitStoreResponse } from './storeRequest';
 
 /** Restoring can wait for the student to sign in. */
@@ -63,17 +62,14 @@ async function replaceEntitlements(
   return entitlements;
 }
 
-const getLaunchState = createContextState(() => ({ hasRequestedDownloadDate: false }));
-
 /**
  * The request can show a sign-in prompt, and closing that prompt starts another refresh. It is
  * therefore made at most once in a launch, and never after the store has answered.
  */
 async function requestOriginalDownloadDate(context: AppContext): Promise<void> {
-  const { database, services } = context;
-  const launchState = getLaunchState(context);
-  if (launchState.hasRequestedDownloadDate) return;
-  launchState.hasRequestedDownloadDate = true;
+  const { database, services, entitlementSync } = context;
+  if (entitlementSync.hasRequestedDownloadDate) return;
+  entitlementSync.hasRequestedDownloadDate = true;
   if (await getDeviceState(database, ORIGINAL_DOWNLOAD)) return;
 
   const downloadDate = await services.purchases.getOriginalDownloadDate();

@@ -1,30 +1,13 @@
-import { Mutex } from 'async-mutex';
-
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
 import type { ScheduledNotification } from '@/services/NotificationService';
 
 import type { AppContext } from '../AppContext';
-import { createContextState } from '../createContextState';
 import { waitForAll } from '../waitForAll';
 import { dismissObsoleteNotifications } from './dismissObsoleteNotifications';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
-interface ReconcilerState {
-  mutex: Mutex;
-  /** A force stop on Android cancels alarms but leaves them listed, so a launch sets each one again. */
-  hasScheduledSinceLaunch: boolean;
-}
-
-const getReconcilerState = createContextState<ReconcilerState>(() => ({
-  mutex: new Mutex(),
-  hasScheduledSinceLaunch: false,
-}));
-
-async function applySchedule(
-  context: AppContext,
-  state: ReconcilerState,
-): Promise<SchedulingStatus> {
+async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
   const { notifications: service, clock } = context.services;
   const { notifications, recentlyDueIds } = await loadNotificationSchedule(context);
   const pendingNotifications = await service.listPendingNotifications();
@@ -41,7 +24,7 @@ async function applySchedule(
 
   // An id determines every field except the text.
   const isPending = ({ id, title, body }: ScheduledNotification): boolean =>
-    state.hasScheduledSinceLaunch &&
+    context.reminderSync.hasScheduledSinceLaunch &&
     pendingNotifications.some(
       (pending) => pending.id === id && pending.title === title && pending.body === body,
     );
@@ -53,7 +36,7 @@ async function applySchedule(
   await waitForAll(
     missingNotifications.map((notification) => service.scheduleNotification(notification)),
   );
-  state.hasScheduledSinceLaunch = true;
+  context.reminderSync.hasScheduledSinceLaunch = true;
   return 'upToDate';
 }
 
@@ -63,10 +46,9 @@ async function applySchedule(
  */
 export function reconcileNotifications(context: AppContext): Promise<void> {
   const { database, services } = context;
-  const state = getReconcilerState(context);
 
-  return state.mutex.runExclusive(async () => {
-    const status = await applySchedule(context, state).catch((error: unknown): SchedulingStatus => {
+  return context.reminderSync.mutex.runExclusive(async () => {
+    const status = await applySchedule(context).catch((error: unknown): SchedulingStatus => {
       services.diagnostics.reportError(error);
       return 'failed';
     });

@@ -22,7 +22,7 @@ export function startReminderSync(context: AppContext): ReminderSync {
   let lastRun = Promise.resolve();
   let isRunQueued = false;
   let isScheduleStale = false;
-  let recallNotesSnapshot = '';
+  let recallNotesJson = '';
   let timeZone = services.deviceSettings.getTimeZone();
 
   // Autosave writes every 2 s. Unless it adds or removes a note, it costs one query.
@@ -31,10 +31,10 @@ export function startReminderSync(context: AppContext): ReminderSync {
     isRunQueued = false;
     isScheduleStale = false;
 
-    const previousSnapshot = recallNotesSnapshot;
+    const previousJson = recallNotesJson;
     const recallNotes = await listRecallNotes(database, services.clock.getCurrentTime());
-    recallNotesSnapshot = JSON.stringify(recallNotes);
-    if (wasScheduleStale || recallNotesSnapshot !== previousSnapshot) {
+    recallNotesJson = JSON.stringify(recallNotes);
+    if (wasScheduleStale || recallNotesJson !== previousJson) {
       await reconcileNotifications(context);
     }
   }

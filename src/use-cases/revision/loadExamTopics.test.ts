@@ -1,6 +1,7 @@
 import { listExams } from '@/database/exams';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import { formatTopicTitle } from '@/domain/revision/topic';
+import { editNote } from '@dev/scenarios/editNote';
 import { createTimetableContext, getNoteKey } from '@test/support/timetableFixtures';
 
 import { rateTopic, saveExamCoverage } from './editRevision';
@@ -8,14 +9,13 @@ import { loadExamTopics } from './loadExamTopics';
 import { saveExam } from '../exams/saveExam';
 import { mergeModules } from '../modules/mergeModules';
 import { deleteNote } from '../notes/deleteNote';
-import { saveNote } from '../notes/saveNote';
 
 let context;
 let examId;
 
 async function writeNote(code, date, markdown) {
   const noteKey = await getNoteKey(context, code, date);
-  await saveNote(context, noteKey, parseMarkdown(markdown));
+  await editNote(context, noteKey, parseMarkdown(markdown));
   return noteKey;
 }
 

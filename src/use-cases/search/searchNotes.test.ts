@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
+import { editNote } from '@dev/scenarios/editNote';
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
 
@@ -8,7 +9,6 @@ import { searchNotes } from './searchNotes';
 import { suggestQueries } from './suggestQueries';
 import { deleteModule } from '../modules/deleteModule';
 import { deleteNote } from '../notes/deleteNote';
-import { saveNote } from '../notes/saveNote';
 
 let context;
 
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 async function writeNote(text, moduleCode = 'ECON201') {
   const noteKey = await findNoteKey(context, moduleCode);
-  await saveNote(context, noteKey, createDocument([createParagraph(text)]));
+  await editNote(context, noteKey, createDocument([createParagraph(text)]));
   return noteKey;
 }
 

@@ -16,7 +16,6 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { AppContext } from '../AppContext';
 import { getShareDirectory } from './collectShare';
 import { convertEachItem } from './convertEachItem';
-import { runWithShareLock } from './runWithShareLock';
 import { importImage, importPdf } from '../assets/importAsset';
 import { getOrCreateNoteId } from '../note-storage/noteStorage';
 import { applyNoteEdit } from '../notes/applyNoteEdit';
@@ -125,7 +124,7 @@ export function appendShare(
   share: PendingShare,
   module: Module,
 ): Promise<ShareResult> {
-  return runWithShareLock(context, async () =>
+  return context.shareIntake.appendMutex.runExclusive(async () =>
     (await findModule(context.database, module.id))
       ? convertAndAppendShare(context, share, module)
       : { appendedShares: [], rejectionMessages: [] },

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 
@@ -11,12 +10,8 @@ import type { Module } from '@/domain/modules/module';
 import { findShareModuleId } from '@/domain/share-intake/findShareModule';
 
 import type { AppContext } from '../AppContext';
-import { createContextState } from '../createContextState';
 import { appendShare, type ShareResult } from './appendShare';
 import { collectShare } from './collectShare';
-
-// Separate, so that the system's slot is emptied while an earlier share waits for a restore.
-const getMutexes = createContextState(() => ({ collect: new Mutex(), append: new Mutex() }));
 
 async function findShareModule(
   { database }: AppContext,
@@ -45,9 +40,9 @@ async function appendPendingShares(context: AppContext): Promise<ShareResult[]> 
 export async function processShares(
   context: AppContext,
 ): Promise<ShareResult & { hasNewShare: boolean }> {
-  const mutexes = getMutexes(context);
-  const collection = await mutexes.collect.runExclusive(() => collectShare(context));
-  const results = await mutexes.append.runExclusive(() => appendPendingShares(context));
+  const { collectMutex, queueMutex } = context.shareIntake;
+  const collection = await collectMutex.runExclusive(() => collectShare(context));
+  const results = await queueMutex.runExclusive(() => appendPendingShares(context));
   return {
     hasNewShare: collection.hasNewShare,
     appendedShares: results.flatMap((result) => result.appendedShares),

@@ -2,6 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { weeks } from '@/database/schema/calendar';
 import { createAssetNode } from '@/domain/notes/asset';
+import { editNote } from '@dev/scenarios/editNote';
 import { buildImage, buildStroke } from '@test/support/buildDrawingElements';
 import { buildDocument, buildMath } from '@test/support/documentBuilders';
 import {
@@ -16,7 +17,6 @@ import { exportMarkdown } from './exportMarkdown';
 import { exportPdf } from './exportPdf';
 import { loadNoteExport } from './loadNoteExport';
 import { saveDrawingElements } from '../note-storage/drawingStorage';
-import { saveNote } from '../notes/saveNote';
 
 const MODULE_SCOPE = { moduleId: 'economics' };
 const PDF_RESOURCES = {
@@ -37,7 +37,7 @@ beforeEach(async () => {
 
 async function saveNoteWithImage() {
   const image = await importTestImage(context);
-  await saveNote(context, ECONOMICS_KEY, buildDocument(createAssetNode(image)));
+  await editNote(context, ECONOMICS_KEY, buildDocument(createAssetNode(image)));
   return image;
 }
 
@@ -116,7 +116,7 @@ describe('exportPdf', () => {
     /** Each image encodes to one byte a pixel. */
     async function saveNoteWithImages(imageCount) {
       const image = createAssetNode(await importTestImage(context));
-      await saveNote(context, ECONOMICS_KEY, buildDocument(...Array(imageCount).fill(image)));
+      await editNote(context, ECONOMICS_KEY, buildDocument(...Array(imageCount).fill(image)));
       context.services.imageProcessor.createDataUrl = async (_path, maxDimension) =>
         `data:image/png;base64,${'A'.repeat(maxDimension ** 2)}`;
     }
@@ -167,7 +167,7 @@ describe('exportPdf', () => {
   });
 
   it('inserts each rendered formula in order', async () => {
-    await saveNote(
+    await editNote(
       context,
       ECONOMICS_KEY,
       buildDocument(buildMath('a', 'blockMath'), buildMath('b', 'blockMath')),

@@ -13,7 +13,6 @@ import { sanitizeFileName } from '@/domain/text/fileText';
 import type { FontId } from '@/theme/appearance';
 
 import type { AppContext } from '../AppContext';
-import { flushOpenNote } from '../notes/openNote';
 
 export interface ExportedNote extends LinkedNote {
   /** Null inherits the app's font. */
@@ -69,7 +68,7 @@ export async function loadNoteExport(
   { moduleId, weekId }: ExportScope,
 ): Promise<NoteExport> {
   const { database } = context;
-  await flushOpenNote(context);
+  await context.noteSessions.flush();
   const module = await findModule(database, moduleId);
   if (!module) throw new Error(`moduleId ${moduleId} matches no module`);
 

@@ -28,7 +28,6 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
-import { getTimetableSync } from '../syncState';
 
 /** In each direction. It covers the whole current academic year on any day of it. */
 const READ_RANGE_MONTHS = 12;
@@ -38,7 +37,7 @@ async function getDetectedTimetable(
   context: AppContext,
   events: readonly CalendarEvent[],
 ): Promise<DetectedTimetable> {
-  const { sourceTimetable } = getTimetableSync(context).store.getState();
+  const { sourceTimetable } = context.timetableSync.store.getState();
   if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
     return sourceTimetable.detected;
   const moduleIds = await getModuleIdsByMatchKey(context.database);

@@ -10,12 +10,12 @@ import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
 import { readCalendarTimetable, readFileTimetable } from './readTimetable';
 import { storeSelection } from './storeSelection';
-import { getTimetableSync, type TimetableSyncState } from '../syncState';
+import { type TimetableSyncState } from '../syncState';
 
 async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
   const { database, services } = context;
   const connectedCalendars = await listConnectedCalendars(database);
-  if (connectedCalendars.length === 0) return getTimetableSync(context).store.getInitialState();
+  if (connectedCalendars.length === 0) return context.timetableSync.store.getInitialState();
   if ((await services.calendar.getPermissionStatus()) !== 'granted')
     return { problem: 'accessRevoked' };
 
@@ -36,7 +36,7 @@ async function syncConnectedCalendars(context: AppContext): Promise<Partial<Time
 
 /** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
 export function syncTimetable(context: AppContext): Promise<void> {
-  const { store, mutex } = getTimetableSync(context);
+  const { store, mutex } = context.timetableSync;
   return mutex.runExclusive(async () => {
     store.setState({ isSyncing: true });
     try {
@@ -86,7 +86,7 @@ export async function importTimetableFile(
 /** Adds the selected modules and terms of `offer`. Unselected suggestions are never offered again. */
 export function confirmTimetableOffer(context: AppContext, offer: TimetableOffer): Promise<void> {
   const { database, services } = context;
-  const { store, mutex } = getTimetableSync(context);
+  const { store, mutex } = context.timetableSync;
   return mutex.runExclusive(async () => {
     const isFromCalendar = offer.sourceTimetable.source === 'calendar';
     const sourceTimetable =

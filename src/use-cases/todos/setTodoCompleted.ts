@@ -1,5 +1,5 @@
 import { updateStepState } from '@/database/planSteps';
-import { getTodo, updateTodo } from '@/database/todos';
+import { getTodo, updateTodoCompletion } from '@/database/todos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 
 import type { AppContext } from '../AppContext';
@@ -15,8 +15,8 @@ export function setTodoCompleted(
     const todo = await getTodo(transaction, todoId);
     if (!todo || (todo.completedAt !== null) === isCompleted) return;
 
-    const completedAt = isCompleted ? context.services.clock.getCurrentTime() : null;
-    await updateTodo(transaction, todoId, { completedAt });
+    const now = context.services.clock.getCurrentTime();
+    await updateTodoCompletion(transaction, todoId, isCompleted, now);
     if (todo.noteId === null) return;
     await applyNoteEdit(context, transaction, todo.noteId, {
       type: 'setTodoChecked',

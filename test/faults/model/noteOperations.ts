@@ -10,7 +10,6 @@ import { addModule } from '@/use-cases/modules/editModules';
 import { mergeModules } from '@/use-cases/modules/mergeModules';
 import { deleteNote } from '@/use-cases/notes/deleteNote';
 import { moveNote } from '@/use-cases/notes/moveNote';
-import { flushOpenNote } from '@/use-cases/notes/openNote';
 import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
 
 import { assertPrecondition, START_TIME } from './Simulation';
@@ -31,7 +30,7 @@ export async function chooseNoteKey(simulation) {
 }
 
 export function flushNotes(simulation) {
-  return simulation.expectAllSaved(() => flushOpenNote(simulation.context));
+  return simulation.expectAllSaved(() => simulation.context.noteSessions.flush());
 }
 
 async function getVersionId({ database }, noteKey, body) {

@@ -1,8 +1,5 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { InkColor, InkTool, SizedTool, ToolWidth } from '@/domain/drawing/ink';
-import { useAppContext } from '@/hooks/AppContextProvider';
-import { createContextState } from '@/use-cases/createContextState';
+import { createStoreContext } from '@/hooks/createStoreContext';
 
 export type Tool = SizedTool | 'lasso' | 'pan';
 
@@ -25,7 +22,11 @@ const INITIAL_TOOL_STATE: ToolState = {
   isFingerDrawingEnabled: true,
 };
 
-const getToolStore = createContextState(() => createStore(() => INITIAL_TOOL_STATE));
+/** There is one provider for the app, so the tools carry over from one note to the next. */
+export const [DrawingToolProvider, useToolStore] = createStoreContext(
+  'DrawingTool',
+  INITIAL_TOOL_STATE,
+);
 
 export function isInkTool(tool: Tool): tool is InkTool {
   return tool === 'pen' || tool === 'highlighter';
@@ -33,9 +34,4 @@ export function isInkTool(tool: Tool): tool is InkTool {
 
 export function isSizedTool(tool: Tool): tool is SizedTool {
   return isInkTool(tool) || tool === 'eraser';
-}
-
-/** There is one store for each app instance, so the tools carry over from one note to the next. */
-export function useToolStore(): StoreApi<ToolState> {
-  return getToolStore(useAppContext());
 }

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { PlusProduct } from '@/domain/entitlement/entitlement';
 import { getDefaultProduct } from '@/domain/entitlement/productText';
 import { useAppContext } from '@/hooks/AppContextProvider';
-import { getPaywallRequest } from '@/hooks/paywallRequest';
+import { usePaywallRequestStore } from '@/hooks/paywallRequest';
 import { useAction } from '@/hooks/useAction';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -35,14 +35,14 @@ export interface Paywall {
 
 /** Leaves for the feature that opened the paywall, whether Plus is bought, restored or approved. */
 function useExitOnActivation(): void {
-  const context = useAppContext();
+  const paywallRequestStore = usePaywallRequestStore();
   const { isPlus } = useEntitlement();
   const { goBack } = useAppNavigation();
 
   const exitPaywall = useEffectEvent(() => {
     goBack();
     showToast({ icon: SparklesIcon, message: 'You have Plus. Thank you!', hapticKind: 'success' });
-    getPaywallRequest(context).onActivated?.();
+    paywallRequestStore.getState().onActivated?.();
   });
 
   useEffect(() => {

@@ -1,12 +1,15 @@
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { PENDING_SHARES } from '@/database/shareInbox';
 import type { PendingShare } from '@/domain/share-intake/pendingShare';
-import { useAppContext } from '@/hooks/AppContextProvider';
+import { createStoreContext } from '@/hooks/createStoreContext';
 import { useDeviceState } from '@/hooks/useDeviceState';
-import { createContextState } from '@/use-cases/createContextState';
 
-const getChooserStore = createContextState(() => createStore(() => ({ isOpen: false })));
+const [ShareChooserProvider, useChooserStore] = createStoreContext('ShareChooser', {
+  isOpen: false,
+});
+
+export { ShareChooserProvider };
 
 interface PendingShares {
   shares: PendingShare[];
@@ -15,7 +18,7 @@ interface PendingShares {
 }
 
 export function usePendingShares(): PendingShares {
-  const store = getChooserStore(useAppContext());
+  const store = useChooserStore();
   const shares = useDeviceState(PENDING_SHARES);
   return {
     shares: shares ?? [],

@@ -14,7 +14,6 @@ import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { getTimetableSync } from '@/use-cases/syncState';
 import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 export function CalendarsSection({
@@ -25,7 +24,7 @@ export function CalendarsSection({
   const { navigateTo } = useAppNavigation();
   const { formatTime, formatRelativeDay } = useDateFormatter();
   const now = useNow();
-  const { isSyncing, lastSyncedAt } = useStore(getTimetableSync(useAppContext()).store);
+  const { isSyncing, lastSyncedAt } = useStore(useAppContext().timetableSync.store);
   const sync = useAction(syncTimetable);
   const connect = useAction(connectCalendars);
   const chooseCalendars = useAction(({ services }) => services.calendar.requestPermission(), {

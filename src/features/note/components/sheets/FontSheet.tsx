@@ -7,7 +7,7 @@ import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Sheet } from '@/ui/Sheet';
-import { setNoteTypography } from '@/use-cases/notes/saveNote';
+import { setNoteTypography } from '@/use-cases/notes/setNoteTypography';
 
 import { usePane, usePaneState } from '../../hooks/PaneContext';
 import type { FontScope } from '../../hooks/paneState';

@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { DrawingToolProvider } from '@/features/drawing';
+import { RevisionSessionProvider } from '@/features/revision';
+import { ShareChooserProvider } from '@/features/sharing';
+import { PaywallRequestProvider } from '@/hooks/paywallRequest';
+
+/** Holds the UI state that outlives a screen and is not stored. */
+export function UiStateProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <PaywallRequestProvider>
+      <DrawingToolProvider>
+        <RevisionSessionProvider>
+          <ShareChooserProvider>{children}</ShareChooserProvider>
+        </RevisionSessionProvider>
+      </DrawingToolProvider>
+    </PaywallRequestProvider>
+  );
+}
