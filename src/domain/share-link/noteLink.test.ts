@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { assertEditorAccepts } from '@test/support/assertEditorAccepts';
+
 import {
   buildIncompressibleText,
   buildLinkedNote,
@@ -9,7 +11,6 @@ import {
 import { isNoteLink } from './isNoteLink';
 import { decodeFragment, encodeFragment } from './linkFragment';
 import { createNoteLink, parseNoteLink } from './noteLink';
-import { noteDocumentSchema } from '../document/documentSchema';
 import { UserFacingError } from '../UserFacingError';
 
 const BASE_URL = 'https://notes.example.com';
@@ -64,7 +65,8 @@ describe('parseNoteLink', () => {
         const characters = Object.assign(payload.split(''), Object.fromEntries(mutations));
         try {
           const { body } = parseNoteLink(`${PAGE_URL}#${encodeFragment(characters.join(''))}`);
-          return noteDocumentSchema.safeParse(body).success;
+          assertEditorAccepts(body);
+return true;
         } catch (error) {
           return error instanceof UserFacingError;
         }

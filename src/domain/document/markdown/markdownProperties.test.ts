@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
+import { assertEditorAccepts } from '@test/support/assertEditorAccepts';
+
 import { documentArbitrary, MARKDOWN_FRAGMENTS } from '@test/support/documentArbitrary';
 
 import { parseMarkdown } from './parseMarkdown';
 import { serializeMarkdown } from './serializeMarkdown';
-import { noteDocumentSchema } from '../documentSchema';
 
 const LECTURE_MARKDOWN = readFileSync('test/fixtures/markdown/lecture.txt', 'utf8');
 
@@ -34,7 +35,7 @@ it('returns a valid document for a mutated file', () => {
     fc.property(fc.array(mutation, { maxLength: 30 }), (mutations) => {
       const body = parseMarkdown(mutations.reduce(applyMutation, LECTURE_MARKDOWN));
 
-      expect(noteDocumentSchema.safeParse(body).success).toBe(true);
+      expect(() => assertEditorAccepts(body)).not.toThrow();
     }),
   );
 });
