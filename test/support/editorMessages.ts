@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { EditorHeader, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { EditorHeader, OpenDocumentMessage } from '@/domain/bridge/appMessage';
 import type { EditorResource } from '@/domain/bridge/editorResource';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { type FontFile, getDefaultAppearance } from '@/theme/noteAppearance';
@@ -14,7 +14,7 @@ export const HEADER: EditorHeader = {
   isStatusError: false,
 };
 
-export function buildOpenMessage(body: NoteDocument): OpenNoteMessage {
+export function buildOpenMessage(body: NoteDocument): OpenDocumentMessage {
   return {
     type: 'open',
     document: body,

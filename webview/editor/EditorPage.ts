@@ -1,6 +1,6 @@
 import type { Editor } from '@tiptap/core';
 
-import type { AppMessage, AppMessageBody, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { AppMessage, AppMessageBody, OpenDocumentMessage } from '@/domain/bridge/appMessage';
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import { AppChannel } from './bridge/AppChannel';
@@ -89,7 +89,7 @@ export class EditorPage {
     if (message.type !== 'open' && !isForCurrentInstance) return;
 
     if (COMPOSITION_ENDING_TYPES.has(message.type)) await commitComposition(this.editor.view);
-    if (message.type === 'open') this.openNote(message.editorInstanceId, message);
+    if (message.type === 'open') this.openDocument(message.editorInstanceId, message);
     else if (this.instance) this.handleInstanceMessage(this.instance, message);
   }
 
@@ -129,7 +129,7 @@ export class EditorPage {
     }
   }
 
-  private openNote(editorInstanceId: string, message: OpenNoteMessage): void {
+  private openDocument(editorInstanceId: string, message: OpenDocumentMessage): void {
     const { view } = this.editor;
     this.closeNote();
     this.channel.editorInstanceId = editorInstanceId;

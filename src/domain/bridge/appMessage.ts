@@ -26,7 +26,7 @@ export interface TodoTag {
   isOverdue: boolean;
 }
 
-export interface OpenNoteMessage {
+export interface OpenDocumentMessage {
   type: 'open';
   document: NoteDocument;
   appearance: NoteAppearance;
@@ -44,7 +44,7 @@ export type AppMessageBody =
   /** Prepares an idle page for the next note. Accepted with any `editorInstanceId`. */
   | { type: 'preload'; appearance: NoteAppearance }
   /** Closes the open note, if any, and shows `document` at revision 0 with no undo history. */
-  | OpenNoteMessage
+  | OpenDocumentMessage
   /** Commits text that the keyboard is composing. Answered by `flushed`. */
   | { type: 'flush' }
   /** Flushes and empties the page. Answered by `closed`. */

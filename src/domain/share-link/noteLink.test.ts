@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { assertEditorAccepts } from '@test/support/assertEditorAccepts';
-
 import {
   buildIncompressibleText,
   buildLinkedNote,
@@ -66,7 +65,7 @@ describe('parseNoteLink', () => {
         try {
           const { body } = parseNoteLink(`${PAGE_URL}#${encodeFragment(characters.join(''))}`);
           assertEditorAccepts(body);
-return true;
+          return true;
         } catch (error) {
           return error instanceof UserFacingError;
         }

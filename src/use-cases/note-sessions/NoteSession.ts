@@ -1,6 +1,6 @@
 import { listPendingNoteEdits } from '@/database/pendingNoteEdits';
 import { pendingNoteEdits } from '@/database/schema/notes';
-import type { AppMessage, OpenNoteMessage } from '@/domain/bridge/appMessage';
+import type { AppMessage, OpenDocumentMessage } from '@/domain/bridge/appMessage';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
 import { describeErrorCause } from '@/domain/describeErrorCause';
 import { getAssetIds } from '@/domain/document/documentContent';
@@ -40,7 +40,7 @@ export class NoteSession {
   /** Shows the working copy in the editor page, as a new editor instance. */
   attachEditor(
     postMessage: (message: AppMessage) => void,
-    presentation: Omit<OpenNoteMessage, 'type' | 'document'>,
+    presentation: Omit<OpenDocumentMessage, 'type' | 'document'>,
   ): EditorInstance {
     const { workingCopy } = this.saveQueue.store.getState();
     const editor = new EditorInstance({

@@ -25,7 +25,7 @@ async function deleteImage(editor) {
 
 test.describe('images and attachments', () => {
   test('leaves no blank line where an image was deleted', async ({ editor }) => {
-    await editor.openNote(['Before', IMAGE_NODE, '## After']);
+    await editor.openDocument(['Before', IMAGE_NODE, '## After']);
 
     await deleteImage(editor);
 
@@ -33,7 +33,7 @@ test.describe('images and attachments', () => {
   });
 
   test('shows the image that the app sends', async ({ editor }) => {
-    await editor.openNote([IMAGE_NODE]);
+    await editor.openDocument([IMAGE_NODE]);
 
     await answerImageRequest(editor);
 
@@ -41,7 +41,7 @@ test.describe('images and attachments', () => {
   });
 
   test('says when an image is missing', async ({ editor }) => {
-    await editor.openNote([{ type: 'image', attrs: { assetId: 'deleted' } }]);
+    await editor.openDocument([{ type: 'image', attrs: { assetId: 'deleted' } }]);
 
     await answerImageRequest(editor);
 
@@ -49,7 +49,7 @@ test.describe('images and attachments', () => {
   });
 
   test('reports a tap on an attachment', async ({ editor, page }) => {
-    await editor.openNote([ATTACHMENT_NODE]);
+    await editor.openDocument([ATTACHMENT_NODE]);
 
     await page.getByRole('button', { name: 'Slides.pdf' }).click();
 
@@ -57,7 +57,7 @@ test.describe('images and attachments', () => {
   });
 
   test('continues below an inserted image', async ({ editor }) => {
-    await editor.openNote('Before');
+    await editor.openDocument('Before');
 
     await editor.runCommand({ type: 'insertNodes', nodes: [IMAGE_NODE] });
     await editor.typeText('After');
@@ -66,7 +66,7 @@ test.describe('images and attachments', () => {
   });
 
   test('keeps a selected image when the student types', async ({ editor }) => {
-    await editor.openNote([IMAGE_NODE]);
+    await editor.openDocument([IMAGE_NODE]);
     await editor.pressKey('ArrowLeft');
 
     await editor.typeText('After');
@@ -80,7 +80,7 @@ test.describe('images and attachments', () => {
     ['a line break', (editor) => editor.pressKey('Shift+Enter')],
   ]) {
     test(`inserts ${name} after a selected image`, async ({ editor }) => {
-      await editor.openNote([IMAGE_NODE]);
+      await editor.openDocument([IMAGE_NODE]);
       await editor.pressKey('ArrowLeft');
 
       await enterInput(editor);
@@ -90,7 +90,7 @@ test.describe('images and attachments', () => {
   }
 
   test('sends a pasted image to the app', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ imageByteCount: 3 });
 
@@ -101,7 +101,7 @@ test.describe('images and attachments', () => {
   });
 
   test('refuses a pasted image over 50 MB', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ imageByteCount: 50 * MEGABYTE + 1 });
 
@@ -111,7 +111,7 @@ test.describe('images and attachments', () => {
 
 test.describe('deleted nodes', () => {
   test('reports a table deleted from the menu', async ({ editor }) => {
-    await editor.openNote([TABLE]);
+    await editor.openDocument([TABLE]);
     await editor.moveCaretAfter('90');
 
     await editor.runCommand({ type: 'editTable', action: 'deleteTable' });
@@ -122,7 +122,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('reports every node in a selection that is typed over', async ({ editor }) => {
-    await editor.openNote(['Before', TABLE, IMAGE_NODE, ATTACHMENT_NODE, 'After']);
+    await editor.openDocument(['Before', TABLE, IMAGE_NODE, ATTACHMENT_NODE, 'After']);
     await editor.pressKey('ControlOrMeta+a');
 
     await editor.typeText('x');
@@ -132,7 +132,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('reports an image deleted with Backspace', async ({ editor }) => {
-    await editor.openNote(['Before', IMAGE_NODE]);
+    await editor.openDocument(['Before', IMAGE_NODE]);
 
     await editor.pressKey('Backspace');
     await editor.pressKey('Backspace');
@@ -143,7 +143,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('reports nothing when an image is wrapped in a quote', async ({ editor }) => {
-    await editor.openNote(['Before', IMAGE_NODE, 'After']);
+    await editor.openDocument(['Before', IMAGE_NODE, 'After']);
     await editor.pressKey('ControlOrMeta+a');
 
     await editor.runCommand({ type: 'toggleQuote' });
@@ -152,7 +152,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('restores an image to its position after more typing', async ({ editor }) => {
-    await editor.openNote(['Before', IMAGE_NODE, 'After']);
+    await editor.openDocument(['Before', IMAGE_NODE, 'After']);
     const deletion = await deleteImage(editor);
     await editor.moveCaretAfter('Before');
     await editor.typeText(' that');
@@ -163,7 +163,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('reports an image that Undo brings back', async ({ editor }) => {
-    await editor.openNote(['Before', IMAGE_NODE, 'After']);
+    await editor.openDocument(['Before', IMAGE_NODE, 'After']);
     const { deletionId } = await deleteImage(editor);
 
     await editor.runCommand({ type: 'undo' });
@@ -172,7 +172,7 @@ test.describe('deleted nodes', () => {
   });
 
   test('restores a node from an earlier opening at the end', async ({ editor }) => {
-    await editor.openNote('Text');
+    await editor.openDocument('Text');
 
     await editor.runCommand({ type: 'restoreNode', deletionId: 'earlier:1', node: TABLE });
 

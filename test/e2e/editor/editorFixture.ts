@@ -75,7 +75,7 @@ class EditorDriver {
   }
 
   /** `content` is Markdown, or an array for `buildNodes`. The caret is at the end by default. */
-  async openNote(content = '', overrides = {}) {
+  async openDocument(content = '', overrides = {}) {
     this.instanceCount += 1;
     this.initialBody = { type: 'doc', content: buildNodes(...[content].flat()) };
     await this.sendMessage({

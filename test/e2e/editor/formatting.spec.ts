@@ -16,7 +16,7 @@ test.describe('commands', () => {
   ];
   for (const [command, expected] of CASES) {
     test(`applies ${JSON.stringify(command)}`, async ({ editor }) => {
-      await editor.openNote('Price rises');
+      await editor.openDocument('Price rises');
       await editor.selectText('rises');
 
       await editor.runCommand(command);
@@ -26,7 +26,7 @@ test.describe('commands', () => {
   }
 
   test('replaces one highlight color with another', async ({ editor }) => {
-    await editor.openNote('Price');
+    await editor.openDocument('Price');
     await editor.selectText('Price');
     await editor.runCommand({ type: 'setHighlight', color: 'yellow' });
 
@@ -37,7 +37,7 @@ test.describe('commands', () => {
   });
 
   test('formats the selection that was made before a sheet opened', async ({ editor }) => {
-    await editor.openNote('Price rises');
+    await editor.openDocument('Price rises');
     await editor.selectText('rises');
     await editor.sendMessage({ type: 'blur' });
 
@@ -47,7 +47,7 @@ test.describe('commands', () => {
   });
 
   test('requests the font of a selection', async ({ editor }) => {
-    await editor.openNote('Price');
+    await editor.openDocument('Price');
     await editor.selectText('Price');
 
     await editor.runCommand({ type: 'setFont', fontId: 'lora' });
@@ -57,7 +57,7 @@ test.describe('commands', () => {
   });
 
   test('indents a list item', async ({ editor }) => {
-    await editor.openNote('- One\n- Two');
+    await editor.openDocument('- One\n- Two');
 
     await editor.runCommand({ type: 'indent' });
 
@@ -67,7 +67,7 @@ test.describe('commands', () => {
 
 test.describe('selection state', () => {
   test('describes the formatting at the caret', async ({ editor }) => {
-    await editor.openNote('> - **Price** rises');
+    await editor.openDocument('> - **Price** rises');
 
     await editor.moveCaretAfter('Pri');
 
@@ -81,7 +81,7 @@ test.describe('selection state', () => {
   });
 
   test('is not sent again while the student types', async ({ editor }) => {
-    await editor.openNote('Price');
+    await editor.openDocument('Price');
     await editor.typeText('s');
     const earlierMessages = await editor.getMessages('selectionChanged');
 
@@ -93,7 +93,7 @@ test.describe('selection state', () => {
 
 test.describe('links', () => {
   test('asks the app to open a link tapped while reading', async ({ editor, page }) => {
-    await editor.openNote(LINK_MARKDOWN, { shouldFocus: false });
+    await editor.openDocument(LINK_MARKDOWN, { shouldFocus: false });
 
     await page.getByText('the paper').click();
 
@@ -101,7 +101,7 @@ test.describe('links', () => {
   });
 
   test('selects a link tapped while writing', async ({ editor, page }) => {
-    await editor.openNote(LINK_MARKDOWN);
+    await editor.openDocument(LINK_MARKDOWN);
 
     await page.getByText('the paper').click();
 
@@ -111,7 +111,7 @@ test.describe('links', () => {
   });
 
   test('replaces the link around the caret', async ({ editor }) => {
-    await editor.openNote(LINK_MARKDOWN);
+    await editor.openDocument(LINK_MARKDOWN);
     await editor.moveCaretAfter('the');
 
     await editor.runCommand({ type: 'setLink', href: 'https://example.com/b', text: 'slides' });
@@ -120,7 +120,7 @@ test.describe('links', () => {
   });
 
   test('removes the link around the caret', async ({ editor }) => {
-    await editor.openNote(LINK_MARKDOWN);
+    await editor.openDocument(LINK_MARKDOWN);
     await editor.moveCaretAfter('the');
 
     await editor.runCommand({ type: 'removeLink' });
@@ -144,7 +144,7 @@ test.describe('hardware keyboard', () => {
   ];
   for (const [keys, expected] of CASES) {
     test(`Mod+${keys} gives ${expected}`, async ({ editor }) => {
-      await editor.openNote('Price');
+      await editor.openDocument('Price');
       await editor.selectText('Price');
 
       await editor.pressKey(`ControlOrMeta+${keys}`);
@@ -155,7 +155,7 @@ test.describe('hardware keyboard', () => {
 
   for (const [key, action] of Object.entries({ k: 'editLink', f: 'find' })) {
     test(`Mod+${key} asks the app for ${action}`, async ({ editor }) => {
-      await editor.openNote('Price');
+      await editor.openDocument('Price');
 
       await editor.pressKey(`ControlOrMeta+${key}`);
 

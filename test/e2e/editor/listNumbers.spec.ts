@@ -23,7 +23,7 @@ for (const [name, markdown, commands, expected] of [
   ],
 ]) {
   test(name, async ({ editor }) => {
-    await editor.openNote(markdown);
+    await editor.openDocument(markdown);
     await editor.moveCaretAfter('Surplus');
 
     for (const command of commands) await editor.runCommand(command);

@@ -19,7 +19,7 @@ export async function scrollPage(page, top) {
 
 /** Opens `content` with the caret in the middle of the note. */
 export async function openInMiddle(editor, content) {
-  await editor.openNote(content, { shouldFocus: false });
+  await editor.openDocument(content, { shouldFocus: false });
   await editor.note.evaluate((note) => {
     const paragraphs = note.querySelectorAll(':scope > p');
     const paragraph = paragraphs[Math.floor(paragraphs.length / 2)];

@@ -38,7 +38,7 @@ async function readViewports({ page, note }) {
 }
 
 test('renders the whole of a note that is only read', async ({ editor, page }) => {
-  await editor.openNote(PARAGRAPHS, { shouldFocus: false });
+  await editor.openDocument(PARAGRAPHS, { shouldFocus: false });
 
   await scrollPage(page, 3000);
 
@@ -46,7 +46,7 @@ test('renders the whole of a note that is only read', async ({ editor, page }) =
 });
 
 test('renders the whole of a short note while writing', async ({ editor, page }) => {
-  await editor.openNote(SHORT_PARAGRAPHS);
+  await editor.openDocument(SHORT_PARAGRAPHS);
 
   await editor.typeText('a');
   await waitForFrames(page);
@@ -55,7 +55,7 @@ test('renders the whole of a short note while writing', async ({ editor, page })
 });
 
 test('hides distant blocks once a note grows past 5,000 words', async ({ editor, page }) => {
-  await editor.openNote(SHORT_PARAGRAPHS);
+  await editor.openDocument(SHORT_PARAGRAPHS);
 
   await page.keyboard.insertText(LONG_PARAGRAPH);
 
@@ -73,7 +73,7 @@ test('renders every block once a note shrinks below 5,000 words', async ({ edito
 });
 
 test('shows every block where it is without virtualization', async ({ editor, page }) => {
-  await editor.openNote(MIXED_CONTENT, { shouldFocus: false });
+  await editor.openDocument(MIXED_CONTENT, { shouldFocus: false });
   await editor.answerResourceRequests();
   await page.evaluate(() => document.fonts.ready);
   const expectedViewports = await readViewports(editor);
@@ -121,7 +121,7 @@ test.describe('while writing in the middle of a long note', () => {
   });
 
   test('renders every block of the next note', async ({ editor }) => {
-    await editor.openNote(PARAGRAPHS, { shouldFocus: false });
+    await editor.openDocument(PARAGRAPHS, { shouldFocus: false });
 
     await expect(editor.note.locator('p:visible')).toHaveCount(300);
   });

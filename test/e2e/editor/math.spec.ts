@@ -1,7 +1,7 @@
 import { buildNodes, expect, test } from './editorFixture';
 
 test('typesets a formula once the library arrives', async ({ editor }) => {
-  await editor.openNote('Area $r^2$');
+  await editor.openDocument('Area $r^2$');
 
   await editor.answerResourceRequests();
 
@@ -9,7 +9,7 @@ test('typesets a formula once the library arrives', async ({ editor }) => {
 });
 
 test('asks the app to edit a tapped formula', async ({ editor, page }) => {
-  await editor.openNote('Area $r^2$');
+  await editor.openDocument('Area $r^2$');
 
   await page.getByText('r^2').click();
 
@@ -17,7 +17,7 @@ test('asks the app to edit a tapped formula', async ({ editor, page }) => {
 });
 
 test('asks the app to edit a selected formula on Enter', async ({ editor }) => {
-  await editor.openNote('Area $r^2$');
+  await editor.openDocument('Area $r^2$');
   await editor.pressKey('ArrowLeft');
 
   await editor.pressKey('Enter');
@@ -26,7 +26,7 @@ test('asks the app to edit a selected formula on Enter', async ({ editor }) => {
 });
 
 test('previews each update in the note', async ({ editor, page }) => {
-  await editor.openNote('Area $r^2$');
+  await editor.openDocument('Area $r^2$');
   await page.getByText('r^2').click();
 
   await editor.runCommand({ type: 'updateMath', latex: 'r^3', isBlock: false });
@@ -35,7 +35,7 @@ test('previews each update in the note', async ({ editor, page }) => {
 });
 
 test('makes a formula of the selected text', async ({ editor }) => {
-  await editor.openNote('Area r^2 here');
+  await editor.openDocument('Area r^2 here');
   await editor.selectText('r^2');
 
   await editor.runCommand({ type: 'insertMath', isBlock: false });
@@ -44,7 +44,7 @@ test('makes a formula of the selected text', async ({ editor }) => {
 });
 
 test('continues typing after a finished formula', async ({ editor }) => {
-  await editor.openNote('Before');
+  await editor.openDocument('Before');
   await editor.runCommand({ type: 'insertMath', isBlock: true });
   await editor.runCommand({ type: 'updateMath', latex: 'x', isBlock: true });
 
@@ -55,7 +55,7 @@ test('continues typing after a finished formula', async ({ editor }) => {
 });
 
 test('removes a formula that is left empty', async ({ editor }) => {
-  await editor.openNote('Area');
+  await editor.openDocument('Area');
   await editor.runCommand({ type: 'insertMath', isBlock: false });
 
   await editor.runCommand({ type: 'finishMath' });
@@ -64,7 +64,7 @@ test('removes a formula that is left empty', async ({ editor }) => {
 });
 
 test('removes an empty formula when the note closes', async ({ editor }) => {
-  await editor.openNote('Area');
+  await editor.openDocument('Area');
   await editor.runCommand({ type: 'insertMath', isBlock: false });
 
   await editor.sendMessage({ type: 'close' });
@@ -79,7 +79,7 @@ const CONVERSIONS = [
 ];
 for (const { source, isBlock, expected } of CONVERSIONS) {
   test(`keeps editing ${source} after isBlock becomes ${isBlock}`, async ({ editor }) => {
-    await editor.openNote(source, { shouldFocus: false });
+    await editor.openDocument(source, { shouldFocus: false });
     await editor.note.getByText('q', { exact: true }).click();
 
     await editor.runCommand({ type: 'updateMath', latex: 'q', isBlock });

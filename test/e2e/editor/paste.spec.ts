@@ -23,7 +23,7 @@ const RICH_MARKDOWN = [
 
 test.describe('text', () => {
   test('keeps the structure of Markdown', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: RICH_MARKDOWN });
 
@@ -31,7 +31,7 @@ test.describe('text', () => {
   });
 
   test('reads Markdown that is wrapped in unformatted HTML', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({
       text: '## Title\n- One',
@@ -42,7 +42,7 @@ test.describe('text', () => {
   });
 
   test('reads Markdown from a keyboard’s clipboard key', async ({ editor, page }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await page.keyboard.insertText('## Title\n- One');
 
@@ -50,7 +50,7 @@ test.describe('text', () => {
   });
 
   test('keeps the first heading when pasting after text', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
 
     await editor.pasteContent({ text: '## Title\n\nBody' });
 
@@ -66,7 +66,7 @@ test.describe('text', () => {
   ];
   for (const [content, expected] of PHRASES) {
     test(`pastes ${JSON.stringify(content)} inside a sentence`, async ({ editor }) => {
-      await editor.openNote('Prices rise');
+      await editor.openDocument('Prices rise');
       await editor.moveCaretAfter('Prices');
 
       await editor.pasteContent(content);
@@ -76,7 +76,7 @@ test.describe('text', () => {
   }
 
   test('keeps the asterisks of a multiplication', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: '2*3*4' });
 
@@ -84,7 +84,7 @@ test.describe('text', () => {
   });
 
   test('makes a table of spreadsheet cells', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: 'Price\tCoffee\r\n£2\t90\r\n£3\t72\r\n', imageByteCount: 3 });
     await editor.typeText('After');
@@ -93,7 +93,7 @@ test.describe('text', () => {
   });
 
   test('pastes literally in a code block', async ({ editor }) => {
-    await editor.openNote('```\nx\n```');
+    await editor.openDocument('```\nx\n```');
     await editor.selectText('x');
 
     await editor.pasteContent({ text: '# comment\n**kwargs' });
@@ -102,7 +102,7 @@ test.describe('text', () => {
   });
 
   test('links a pasted address', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: 'https://example.com/a_b' });
 
@@ -110,7 +110,7 @@ test.describe('text', () => {
   });
 
   test('links the selection to a pasted address', async ({ editor }) => {
-    await editor.openNote('Slides');
+    await editor.openDocument('Slides');
     await editor.selectText('Slides');
 
     await editor.pasteContent({ text: 'https://example.com/a' });
@@ -122,7 +122,7 @@ test.describe('text', () => {
 test.describe('HTML', () => {
   for (const { name, html, expected } of HTML_SAMPLES) {
     test(`converts ${name}`, async ({ editor }) => {
-      await editor.openNote();
+      await editor.openDocument();
 
       await editor.pasteContent({ text: 'plain text', html });
 
@@ -131,7 +131,7 @@ test.describe('HTML', () => {
   }
 
   test('keeps every line of a code block that has one element for each', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: 'a\nb', html: '<pre><code>a</code>\n<code>b</code></pre>' });
 
@@ -152,10 +152,10 @@ test.describe('HTML', () => {
       ATTACHMENT_NODE,
       styledText,
     );
-    await editor.openNote(blocks);
+    await editor.openDocument(blocks);
     await editor.pressKey('ControlOrMeta+a');
     const clipboardContent = await editor.dispatchClipboardEvent('copy');
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent(clipboardContent);
 
@@ -181,7 +181,7 @@ test.describe('active content', () => {
 
   test('pastes only the inert text', async ({ editor, page }) => {
     const requestedUrls = await interceptRequests(page);
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: 'Safe text', html: HTML });
 
@@ -194,7 +194,7 @@ test.describe('active content', () => {
 
   test('blocks network requests by policy', async ({ editor, page }) => {
     await interceptRequests(page);
-    await editor.openNote();
+    await editor.openDocument();
 
     const response = page.evaluate(() => fetch('https://example.test/'));
 
@@ -207,7 +207,7 @@ test.describe('limits', () => {
   const createNestedQuotes = (depth) => `${'<blockquote>'.repeat(depth)}deep`;
 
   test('accepts 500 KB of text', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: TEXT_OF_500_KB });
 
@@ -215,7 +215,7 @@ test.describe('limits', () => {
   });
 
   test('accepts 50 levels of nesting', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.pasteContent({ text: 'deep', html: createNestedQuotes(50) });
 
@@ -232,7 +232,7 @@ test.describe('limits', () => {
   };
   for (const [reason, content] of Object.entries(REFUSALS)) {
     test(`refuses content that is ${reason}`, async ({ editor }) => {
-      await editor.openNote('Mine');
+      await editor.openDocument('Mine');
 
       await editor.pasteContent(content);
 

@@ -15,7 +15,7 @@ async function storeImage(editor) {
 
 test.describe('an embedded image', () => {
   test('is sent to the app', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await pasteHtml(editor, IMAGE_BETWEEN_PARAGRAPHS);
 
@@ -27,7 +27,7 @@ test.describe('an embedded image', () => {
   });
 
   test('is read from a blob URL', async ({ editor, page }) => {
-    await editor.openNote();
+    await editor.openDocument();
     const url = await page.evaluate(() => URL.createObjectURL(new Blob(['pixels'])));
 
     await pasteHtml(editor, `<img src="${url}">`);
@@ -36,7 +36,7 @@ test.describe('an embedded image', () => {
   });
 
   test('does not count towards the HTML length limit', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await pasteHtml(editor, `<h2>Title</h2><img src="data:image/svg+xml,${'A'.repeat(1e7)}">`);
 
@@ -54,7 +54,7 @@ test.describe('an embedded image', () => {
   };
   for (const [position, [html, expectedParts]] of Object.entries(POSITIONS)) {
     test(`is added ${position}`, async ({ editor }) => {
-      await editor.openNote();
+      await editor.openDocument();
       await pasteHtml(editor, html);
 
       await storeImage(editor);
@@ -64,7 +64,7 @@ test.describe('an embedded image', () => {
   }
 
   test('leaves the caret below it at the end of a paste', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
     await pasteHtml(editor, `<p>Before</p><p>${EMBEDDED_IMAGE}</p>`);
     await storeImage(editor);
 
@@ -74,7 +74,7 @@ test.describe('an embedded image', () => {
   });
 
   test('does not replace the placeholder of an earlier paste', async ({ editor }) => {
-    await editor.openNote('[Picture 1]');
+    await editor.openDocument('[Picture 1]');
 
     await pasteHtml(editor, EMBEDDED_IMAGE);
 
@@ -82,7 +82,7 @@ test.describe('an embedded image', () => {
   });
 
   test('is not added once the paste is undone', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
     await pasteHtml(editor, IMAGE_BETWEEN_PARAGRAPHS);
     await editor.runCommand({ type: 'undo' });
 
@@ -92,7 +92,7 @@ test.describe('an embedded image', () => {
   });
 
   test('is not sent after the 30th of a paste', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await pasteHtml(editor, EMBEDDED_IMAGE.repeat(31));
 
@@ -115,7 +115,7 @@ const TEXT_REPLACEMENTS = {
 };
 for (const [name, [html, expected]] of Object.entries(TEXT_REPLACEMENTS)) {
   test(`converts ${name} to ${expected}`, async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await pasteHtml(editor, html);
 
@@ -125,7 +125,7 @@ for (const [name, [html, expected]] of Object.entries(TEXT_REPLACEMENTS)) {
 
 for (const source of ['file:///clip_image001.png', 'data:image/png;base64,?']) {
   test(`tells the student that ${source} is unreadable`, async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await pasteHtml(editor, `<img src="${source}">`);
 
@@ -137,10 +137,10 @@ for (const source of ['file:///clip_image001.png', 'data:image/png;base64,?']) {
 }
 
 test('keeps a note’s image that is pasted in a table', async ({ editor }) => {
-  await editor.openNote([IMAGE_NODE]);
+  await editor.openDocument([IMAGE_NODE]);
   await editor.note.getByRole('button', { name: 'Picture' }).click();
   const clipboardContent = await editor.dispatchClipboardEvent('copy');
-  await editor.openNote([TABLE_MARKDOWN, 'After']);
+  await editor.openDocument([TABLE_MARKDOWN, 'After']);
   await editor.moveCaretAfter('90');
 
   await editor.pasteContent(clipboardContent);

@@ -45,7 +45,7 @@ test('keeps both copies equal through random keys and commands', async ({ editor
   });
 
   for (const actions of runs) {
-    await editor.openNote(CONTENT);
+    await editor.openDocument(CONTENT);
     for (const keyOrCommand of actions) {
       if (typeof keyOrCommand === 'string') await editor.pressKey(keyOrCommand);
       else await editor.runCommand(keyOrCommand);
@@ -61,7 +61,7 @@ test('keeps the note’s text when damaged HTML is pasted', async ({ editor }) =
 
   for (const [{ html }, position, deleteCount] of mutations) {
     const index = position % html.length;
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
 
     await editor.pasteContent({ html: html.slice(0, index) + html.slice(index + deleteCount) });
 

@@ -13,7 +13,7 @@ import {
 
 test.describe('find', () => {
   test('highlights matches in any case or accent', async ({ editor }) => {
-    await editor.openNote('Café, CAFE or coffee');
+    await editor.openDocument('Café, CAFE or coffee');
 
     await editor.sendMessage({ type: 'find', text: 'cafe' });
 
@@ -21,7 +21,7 @@ test.describe('find', () => {
   });
 
   test('wraps from the first match to the last', async ({ editor }) => {
-    await editor.openNote('tax tax tax', { findText: 'tax' });
+    await editor.openDocument('tax tax tax', { findText: 'tax' });
 
     await editor.sendMessage({ type: 'findPrevious' });
 
@@ -29,7 +29,7 @@ test.describe('find', () => {
   });
 
   test('counts a match that the student types', async ({ editor }) => {
-    await editor.openNote('tax', { findText: 'tax' });
+    await editor.openDocument('tax', { findText: 'tax' });
 
     await editor.typeText(' tax');
 
@@ -39,7 +39,7 @@ test.describe('find', () => {
   test('opens a long note at the match', async ({ editor, page }) => {
     const filler = `${'Some filler text. '.repeat(20)}\n\n`.repeat(200);
 
-    await editor.openNote(`${filler}Monopsony\n\n${filler}`, {
+    await editor.openDocument(`${filler}Monopsony\n\n${filler}`, {
       findText: 'monopsony',
       shouldFocus: false,
     });
@@ -53,7 +53,7 @@ test.describe('self-test', () => {
   const OPTIONS = { isSelfTestEnabled: true, shouldFocus: false };
 
   test('hides the text under each heading', async ({ editor }) => {
-    await editor.openNote(MARKDOWN, OPTIONS);
+    await editor.openDocument(MARKDOWN, OPTIONS);
 
     await expect(editor.note.locator('p:visible')).toHaveCount(0);
   });
@@ -61,13 +61,13 @@ test.describe('self-test', () => {
   test('opens a long note at the given heading', async ({ editor, page }) => {
     const filler = '## Demand\n\nSlopes down\n\n'.repeat(20);
 
-    await editor.openNote(`${filler}${MARKDOWN}`, { ...OPTIONS, headingText: 'Supply' });
+    await editor.openDocument(`${filler}${MARKDOWN}`, { ...OPTIONS, headingText: 'Supply' });
 
     await expect(page.getByRole('heading', { name: 'Supply' })).toBeInViewport();
   });
 
   test('reveals only the tapped section', async ({ editor, page }) => {
-    await editor.openNote(MARKDOWN, OPTIONS);
+    await editor.openDocument(MARKDOWN, OPTIONS);
 
     await page.getByRole('button', { name: 'Tap to check Supply' }).click();
 
@@ -75,7 +75,7 @@ test.describe('self-test', () => {
   });
 
   test('reports progress over the sections that have text', async ({ editor, page }) => {
-    await editor.openNote(MARKDOWN, OPTIONS);
+    await editor.openDocument(MARKDOWN, OPTIONS);
 
     await page.getByRole('button', { name: 'Tap to check Demand' }).click();
 
@@ -86,13 +86,13 @@ test.describe('self-test', () => {
   });
 
   test('hides a note that has no headings', async ({ editor, page }) => {
-    await editor.openNote('Slopes down', OPTIONS);
+    await editor.openDocument('Slopes down', OPTIONS);
 
     await expect(page.getByText('Slopes down')).toBeHidden();
   });
 
   test('ignores typing', async ({ editor, page }) => {
-    await editor.openNote(MARKDOWN, OPTIONS);
+    await editor.openDocument(MARKDOWN, OPTIONS);
     await page.getByRole('heading', { name: 'Demand' }).click();
 
     await editor.typeText('x');
@@ -101,7 +101,7 @@ test.describe('self-test', () => {
   });
 
   test('shows the whole note when it ends', async ({ editor }) => {
-    await editor.openNote(MARKDOWN, OPTIONS);
+    await editor.openDocument(MARKDOWN, OPTIONS);
 
     await editor.sendMessage({ type: 'setSelfTest', isEnabled: false });
 
@@ -127,7 +127,7 @@ test.describe('accessibility', () => {
 
   for (const [mode, options] of Object.entries(MODES)) {
     test(`has no axe violation in ${mode} mode`, async ({ editor, page }) => {
-      await editor.openNote(CONTENT, options);
+      await editor.openDocument(CONTENT, options);
       await editor.answerResourceRequests();
 
       const { violations } = await new AxeBuilder({ page }).analyze();

@@ -15,7 +15,7 @@ test.describe('opening and closing', () => {
   });
 
   test('sends no change for a note that is only read', async ({ editor, page }) => {
-    await editor.openNote(TABLE_MARKDOWN, { shouldFocus: false });
+    await editor.openDocument(TABLE_MARKDOWN, { shouldFocus: false });
 
     await page.getByText('Coffee').click();
 
@@ -23,7 +23,7 @@ test.describe('opening and closing', () => {
   });
 
   test('sends only the typed character', async ({ editor }) => {
-    await editor.openNote('First\n\nSecond');
+    await editor.openDocument('First\n\nSecond');
 
     await editor.typeText('s');
 
@@ -40,7 +40,7 @@ test.describe('opening and closing', () => {
   });
 
   test('sends the whole document on request', async ({ editor }) => {
-    await editor.openNote('Demand');
+    await editor.openDocument('Demand');
     await editor.typeText('s');
 
     await editor.sendMessage({ type: 'requestDocument' });
@@ -59,9 +59,9 @@ test.describe('opening and closing', () => {
   });
 
   test('does not undo into the previous note', async ({ editor }) => {
-    await editor.openNote('First');
+    await editor.openDocument('First');
     await editor.pressKey('Backspace');
-    await editor.openNote('Second');
+    await editor.openDocument('Second');
 
     await editor.runCommand({ type: 'undo' });
 
@@ -69,8 +69,8 @@ test.describe('opening and closing', () => {
   });
 
   test('ignores a message for the previous note', async ({ editor }) => {
-    await editor.openNote('First');
-    await editor.openNote('Second');
+    await editor.openDocument('First');
+    await editor.openDocument('Second');
 
     await editor.sendMessage({ ...APPEND_MESSAGE, editorInstanceId: 'instance-1' });
 
@@ -80,7 +80,7 @@ test.describe('opening and closing', () => {
 
 test.describe('composition', () => {
   test('delivers composed text before closing', async ({ editor }) => {
-    await editor.openNote('Elastic');
+    await editor.openDocument('Elastic');
     await editor.composeText('ity');
 
     await editor.sendMessage({ type: 'close' });
@@ -90,7 +90,7 @@ test.describe('composition', () => {
   });
 
   test('continues typing after a flush', async ({ editor }) => {
-    await editor.openNote('Elastic');
+    await editor.openDocument('Elastic');
     await editor.composeText('ity');
 
     await editor.sendMessage({ type: 'flush' });
@@ -101,17 +101,17 @@ test.describe('composition', () => {
   });
 
   test('keeps composed text out of the next note', async ({ editor }) => {
-    await editor.openNote('Elastic');
+    await editor.openDocument('Elastic');
     await editor.composeText('ity');
 
-    await editor.openNote('Contract');
+    await editor.openDocument('Contract');
     await editor.typeText('s');
 
     expect(await editor.getMarkdown()).toBe('Contracts');
   });
 
   test('commits composed text before a command', async ({ editor }) => {
-    await editor.openNote('Elastic');
+    await editor.openDocument('Elastic');
     await editor.composeText('ity');
 
     await editor.runCommand({ type: 'setBlockType', blockType: 'heading2' });
@@ -120,7 +120,7 @@ test.describe('composition', () => {
   });
 
   test('does not report a loss of focus while committing', async ({ editor }) => {
-    await editor.openNote('Elastic');
+    await editor.openDocument('Elastic');
     await editor.composeText('ity');
 
     await editor.sendMessage({ type: 'flush' });
@@ -131,7 +131,7 @@ test.describe('composition', () => {
   });
 
   test('keeps composing through an outside edit', async ({ editor, page }) => {
-    await editor.openNote('Tokyo:');
+    await editor.openDocument('Tokyo:');
     await editor.composeText('とう');
 
     await editor.sendMessage(APPEND_MESSAGE);
@@ -143,7 +143,7 @@ test.describe('composition', () => {
 
 test.describe('outside edits', () => {
   test('acknowledges an edit in the change that contains it', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
 
     await editor.sendMessage(APPEND_MESSAGE);
 
@@ -153,7 +153,7 @@ test.describe('outside edits', () => {
   });
 
   test('acknowledges an edit that has no effect', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
     const edit = { type: 'setTodoChecked', todoId: 'unlinked', isChecked: true };
 
     await editor.sendMessage({ type: 'applyEdit', editId: 8, edit });
@@ -164,7 +164,7 @@ test.describe('outside edits', () => {
   });
 
   test('applies a repeated edit once', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
 
     await editor.sendMessage(APPEND_MESSAGE);
     await editor.sendMessage(APPEND_MESSAGE);
@@ -173,7 +173,7 @@ test.describe('outside edits', () => {
   });
 
   test('keeps an edit when the student undoes their typing', async ({ editor }) => {
-    await editor.openNote('Mine');
+    await editor.openDocument('Mine');
     await editor.typeText('s');
     await editor.sendMessage(APPEND_MESSAGE);
 
@@ -185,7 +185,7 @@ test.describe('outside edits', () => {
 
 test.describe('header and appearance', () => {
   test('updates the header', async ({ editor, page }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.sendMessage({ type: 'setHeader', header: { ...HEADER, statusLabel: 'Saving…' } });
 
@@ -193,7 +193,7 @@ test.describe('header and appearance', () => {
   });
 
   test('reports a tap on the module title', async ({ editor, page }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await page.getByRole('button', { name: 'Microeconomics' }).click();
 
@@ -201,7 +201,7 @@ test.describe('header and appearance', () => {
   });
 
   test('applies a new text size', async ({ editor }) => {
-    await editor.openNote('Text');
+    await editor.openDocument('Text');
     const appearance = { ...getDefaultAppearance('light'), textSize: 'extraLarge' };
 
     await editor.sendMessage({ type: 'setAppearance', appearance });
@@ -210,7 +210,7 @@ test.describe('header and appearance', () => {
   });
 
   test('requests only the font for a plain note', async ({ editor }) => {
-    await editor.openNote('Text');
+    await editor.openDocument('Text');
 
     expect(await editor.getMessages('resourceRequested')).toEqual([
       { request: { type: 'font', fontId: 'inter' } },
@@ -227,7 +227,7 @@ test.describe('header and appearance', () => {
   });
 
   test('ignores a preload while a note is open', async ({ editor }) => {
-    await editor.openNote('Text');
+    await editor.openDocument('Text');
 
     const appearance = { ...getDefaultAppearance('light'), fontScale: 2 };
     await editor.sendMessage({ type: 'preload', appearance });
@@ -236,10 +236,10 @@ test.describe('header and appearance', () => {
   });
 
   test('keeps fonts and libraries for the next note', async ({ editor }) => {
-    await editor.openNote('$x$');
+    await editor.openDocument('$x$');
     await editor.answerResourceRequests();
 
-    await editor.openNote('$y$');
+    await editor.openDocument('$y$');
 
     expect(await editor.getMessages('resourceRequested')).toEqual([]);
   });

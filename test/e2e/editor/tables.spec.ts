@@ -13,7 +13,7 @@ async function getRowTexts(editor) {
 
 test.describe('tables', () => {
   test('puts the caret in the first cell of a new table', async ({ editor }) => {
-    await editor.openNote('Results');
+    await editor.openDocument('Results');
 
     await editor.runCommand({ type: 'insertTable' });
     await editor.typeText('Year');
@@ -32,7 +32,7 @@ test.describe('tables', () => {
   };
   for (const [action, expected] of Object.entries(EXPECTED_ROWS)) {
     test(`applies ${action} in the last cell`, async ({ editor }) => {
-      await editor.openNote(TABLE_MARKDOWN);
+      await editor.openDocument(TABLE_MARKDOWN);
       await editor.moveCaretAfter('72');
 
       await editor.runCommand({ type: 'editTable', action });
@@ -49,7 +49,7 @@ test.describe('tables', () => {
   };
   for (const [action, expected] of Object.entries(EXPECTED_TYPED_ROWS)) {
     test(`puts the caret in the new cell after ${action}`, async ({ editor }) => {
-      await editor.openNote(TABLE_MARKDOWN);
+      await editor.openDocument(TABLE_MARKDOWN);
       await editor.moveCaretAfter('90');
 
       await editor.runCommand({ type: 'editTable', action });
@@ -60,7 +60,7 @@ test.describe('tables', () => {
   }
 
   test('makes the new first row the headings', async ({ editor }) => {
-    await editor.openNote(TABLE_MARKDOWN);
+    await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('Price');
 
     await editor.runCommand({ type: 'editTable', action: 'deleteRow' });
@@ -69,7 +69,7 @@ test.describe('tables', () => {
   });
 
   test('moves to the cell below on Enter', async ({ editor }) => {
-    await editor.openNote(TABLE_MARKDOWN);
+    await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('90');
 
     await editor.typeText('\n0\n48');
@@ -78,7 +78,7 @@ test.describe('tables', () => {
   });
 
   test('leaves the table on Enter in an empty last row', async ({ editor }) => {
-    await editor.openNote(TABLE_MARKDOWN);
+    await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('72');
 
     await editor.typeText('\n\nAfter');
@@ -88,7 +88,7 @@ test.describe('tables', () => {
 
   for (const key of ['ArrowRight', 'ArrowDown']) {
     test(`enters a table with ${key}`, async ({ editor }) => {
-      await editor.openNote(['Before', TABLE]);
+      await editor.openDocument(['Before', TABLE]);
       await editor.moveCaretAfter('Before');
 
       await editor.pressKey(key);
@@ -98,7 +98,7 @@ test.describe('tables', () => {
   }
 
   test('scrolls a wide table without widening the page', async ({ editor, page }) => {
-    await editor.openNote(`${'|Heading'.repeat(9)}|Last|\n${'|-'.repeat(10)}|`);
+    await editor.openDocument(`${'|Heading'.repeat(9)}|Last|\n${'|-'.repeat(10)}|`);
 
     await page.getByText('Last').scrollIntoViewIfNeeded();
 
@@ -107,7 +107,7 @@ test.describe('tables', () => {
   });
 
   test('fills cells from a pasted spreadsheet range', async ({ editor }) => {
-    await editor.openNote(TABLE_MARKDOWN);
+    await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('£3');
 
     await editor.pasteContent({ text: '£4\t48\n£5\t26' });
@@ -116,7 +116,7 @@ test.describe('tables', () => {
   });
 
   test('keeps a pasted list inside its cell', async ({ editor }) => {
-    await editor.openNote(TABLE_MARKDOWN);
+    await editor.openDocument(TABLE_MARKDOWN);
     await editor.selectText('90');
 
     await editor.pasteContent({ text: '- one\n- two' });
@@ -127,7 +127,7 @@ test.describe('tables', () => {
 
 test.describe('acceptance check 4: a table becomes a bar chart', () => {
   test('titles the axes with the column headings', async ({ editor }) => {
-    await editor.openNote('|Price|Coffee|Tea|\n|-|-|-|\n|£2|90|70|\n|£3|72|62|');
+    await editor.openDocument('|Price|Coffee|Tea|\n|-|-|-|\n|£2|90|70|\n|£3|72|62|');
     await editor.moveCaretAfter('90');
 
     await editor.runCommand({ type: 'setChartType', chartType: 'bar' });
@@ -141,7 +141,7 @@ test.describe('acceptance check 4: a table becomes a bar chart', () => {
 
 test.describe('charts', () => {
   test('follows an edit of its table', async ({ editor }) => {
-    await editor.openNote([CHARTED_TABLE]);
+    await editor.openDocument([CHARTED_TABLE]);
     await editor.answerResourceRequests();
     await editor.selectText('Price');
 
@@ -151,7 +151,7 @@ test.describe('charts', () => {
   });
 
   test('enlarges its labels with the text size', async ({ editor }) => {
-    await editor.openNote([CHARTED_TABLE]);
+    await editor.openDocument([CHARTED_TABLE]);
     await editor.answerResourceRequests();
 
     const appearance = { ...getDefaultAppearance('light'), fontScale: 1.5 };
@@ -161,7 +161,7 @@ test.describe('charts', () => {
   });
 
   test('fits between the margins of a tablet’s pane', async ({ editor, page }) => {
-    await editor.openNote([CHARTED_TABLE]);
+    await editor.openDocument([CHARTED_TABLE]);
     await editor.answerResourceRequests();
 
     await page.setViewportSize({ width: 704, height: 820 });
@@ -171,7 +171,7 @@ test.describe('charts', () => {
   });
 
   test('scrolls a new chart into view', async ({ editor }) => {
-    await editor.openNote(`${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(30)}`);
+    await editor.openDocument(`${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(30)}`);
     await editor.moveCaretAfter('90');
     await editor.typeText('0');
 
@@ -181,7 +181,7 @@ test.describe('charts', () => {
   });
 
   test('asks the app for the chart menu', async ({ editor, page }) => {
-    await editor.openNote([CHARTED_TABLE], { shouldFocus: false });
+    await editor.openDocument([CHARTED_TABLE], { shouldFocus: false });
 
     await page.getByRole('button', { name: 'Chart type: Bar' }).click();
 
@@ -189,7 +189,7 @@ test.describe('charts', () => {
   });
 
   test('stays in view when its menu shortens the page', async ({ editor, page }) => {
-    await editor.openNote([CHARTED_TABLE], { shouldFocus: false });
+    await editor.openDocument([CHARTED_TABLE], { shouldFocus: false });
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(60_000);
 
@@ -201,13 +201,13 @@ test.describe('charts', () => {
   });
 
   test('titles a pie with the column headings', async ({ editor }) => {
-    await editor.openNote([{ ...TABLE, attrs: { chartType: 'pie' } }]);
+    await editor.openDocument([{ ...TABLE, attrs: { chartType: 'pie' } }]);
 
     await expect(editor.note.getByText('Coffee by Price')).toBeVisible();
   });
 
   test('changes the type of the chart whose button was tapped', async ({ editor, page }) => {
-    await editor.openNote([CHARTED_TABLE, CHARTED_TABLE], { shouldFocus: false });
+    await editor.openDocument([CHARTED_TABLE, CHARTED_TABLE], { shouldFocus: false });
     const typeButtons = page.getByRole('button', { name: 'Chart type' });
     await typeButtons.first().click();
 

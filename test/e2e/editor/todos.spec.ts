@@ -17,7 +17,7 @@ async function getTodoIds(editor) {
 }
 
 test('describes the checkbox at the caret', async ({ editor }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
 
   const { taskItem } = await editor.getSelection();
 
@@ -25,7 +25,7 @@ test('describes the checkbox at the caret', async ({ editor }) => {
 });
 
 test('links the checkbox at the caret', async ({ editor }) => {
-  await editor.openNote('- [ ] One\n- [ ] Two');
+  await editor.openDocument('- [ ] One\n- [ ] Two');
 
   await editor.runCommand({ type: 'linkTodo', todoId: 'todo-2' });
 
@@ -33,7 +33,7 @@ test('links the checkbox at the caret', async ({ editor }) => {
 });
 
 test('reports a ticked checkbox', async ({ editor, page }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
 
   await page.getByRole('checkbox', { name: 'Read Smith' }).check();
 
@@ -41,7 +41,7 @@ test('reports a ticked checkbox', async ({ editor, page }) => {
 });
 
 test('ticks a checkbox without opening the keyboard', async ({ editor, page }) => {
-  await editor.openNote([LINKED_LIST], { shouldFocus: false });
+  await editor.openDocument([LINKED_LIST], { shouldFocus: false });
 
   await page.getByRole('checkbox').check();
 
@@ -49,7 +49,7 @@ test('ticks a checkbox without opening the keyboard', async ({ editor, page }) =
 });
 
 test('keeps the caret after a tap beside a checkbox', async ({ editor, page }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   const checkbox = await page.getByRole('checkbox').boundingBox();
 
   await page.mouse.click(checkbox.x - 8, checkbox.y + 8);
@@ -59,7 +59,7 @@ test('keeps the caret after a tap beside a checkbox', async ({ editor, page }) =
 });
 
 test('ticks a checkbox whose to-do was completed elsewhere', async ({ editor, page }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   const edit = { type: 'setTodoChecked', todoId: 'todo-1', isChecked: true };
 
   await editor.sendMessage({ type: 'applyEdit', editId: 1, edit });
@@ -68,7 +68,7 @@ test('ticks a checkbox whose to-do was completed elsewhere', async ({ editor, pa
 });
 
 test('reports a tap on a tag', async ({ editor, page }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   await editor.sendMessage(TAGS_MESSAGE);
 
   await page.getByRole('button', { name: 'Reading · Fri' }).click();
@@ -77,7 +77,7 @@ test('reports a tap on a tag', async ({ editor, page }) => {
 });
 
 test('keeps the tag after text typed at the end of its line', async ({ editor }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   await editor.sendMessage(TAGS_MESSAGE);
 
   await editor.typeText(' ch. 5 ');
@@ -86,7 +86,7 @@ test('keeps the tag after text typed at the end of its line', async ({ editor })
 });
 
 test('makes the second half of a split checkbox plain', async ({ editor }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   await editor.moveCaretAfter('Read');
 
   await editor.pressKey('Enter');
@@ -95,10 +95,10 @@ test('makes the second half of a split checkbox plain', async ({ editor }) => {
 });
 
 test('pastes a linked checkbox as a plain one', async ({ editor }) => {
-  await editor.openNote([LINKED_LIST]);
+  await editor.openDocument([LINKED_LIST]);
   await editor.selectText('Read Smith');
   const clipboardContent = await editor.dispatchClipboardEvent('copy');
-  await editor.openNote();
+  await editor.openDocument();
 
   await editor.pasteContent(clipboardContent);
 

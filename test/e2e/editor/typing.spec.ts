@@ -33,7 +33,7 @@ test.describe('Markdown shortcuts', () => {
   ];
   for (const markdown of SHORTCUTS) {
     test(`typing ${markdown} equals importing it`, async ({ editor }) => {
-      await editor.openNote();
+      await editor.openDocument();
 
       await editor.typeText(markdown);
 
@@ -42,7 +42,7 @@ test.describe('Markdown shortcuts', () => {
   }
 
   test('highlights text between double equals signs', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.typeText('==key term== plain');
 
@@ -50,7 +50,7 @@ test.describe('Markdown shortcuts', () => {
   });
 
   test('continues below a typed block formula', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.typeText('$$x^2$$Next');
 
@@ -58,7 +58,7 @@ test.describe('Markdown shortcuts', () => {
   });
 
   test('links a typed address', async ({ editor }) => {
-    await editor.openNote();
+    await editor.openDocument();
 
     await editor.typeText('www.example.com ');
 
@@ -68,7 +68,7 @@ test.describe('Markdown shortcuts', () => {
 
 test.describe('template prompts', () => {
   test('shows the prompt of an empty paragraph', async ({ editor }) => {
-    await editor.openNote(['## Questions', PROMPT]);
+    await editor.openDocument(['## Questions', PROMPT]);
 
     await expect(editor.note.locator('.is-empty')).toHaveAttribute(
       'data-prompt',
@@ -77,7 +77,7 @@ test.describe('template prompts', () => {
   });
 
   test('hides an answered prompt', async ({ editor }) => {
-    await editor.openNote(['## Questions', PROMPT]);
+    await editor.openDocument(['## Questions', PROMPT]);
 
     await editor.typeText('A');
 
@@ -85,7 +85,7 @@ test.describe('template prompts', () => {
   });
 
   test('shows the prompt again when its answer is deleted', async ({ editor }) => {
-    await editor.openNote(['## Questions', PROMPT]);
+    await editor.openDocument(['## Questions', PROMPT]);
     await editor.typeText('A');
 
     await editor.pressKey('Backspace');
@@ -95,7 +95,7 @@ test.describe('template prompts', () => {
 
   for (const precedingText of ['one', 'one two']) {
     test(`does not copy the prompt on Enter after "${precedingText}"`, async ({ editor }) => {
-      await editor.openNote([PROMPT]);
+      await editor.openDocument([PROMPT]);
       await editor.typeText('one two');
       await editor.moveCaretAfter(precedingText);
 
@@ -107,7 +107,7 @@ test.describe('template prompts', () => {
   }
 
   test('keeps selected text when a template is inserted', async ({ editor }) => {
-    await editor.openNote('My words');
+    await editor.openDocument('My words');
     await editor.selectText('My');
 
     await editor.runCommand({ type: 'insertNodes', nodes: buildNodes('## Questions', PROMPT) });
@@ -116,7 +116,7 @@ test.describe('template prompts', () => {
   });
 
   test('puts the caret in the first prompt of a template', async ({ editor }) => {
-    await editor.openNote('', { shouldFocus: false });
+    await editor.openDocument('', { shouldFocus: false });
     const nodes = buildNodes('## Cues', PROMPT, '## Summary', PROMPT);
 
     await editor.runCommand({ type: 'insertNodes', nodes });
@@ -128,7 +128,7 @@ test.describe('template prompts', () => {
 
 test.describe('caret', () => {
   test('continues the last paragraph after a tap below it', async ({ editor, page }) => {
-    await editor.openNote('Demand', { shouldFocus: false });
+    await editor.openDocument('Demand', { shouldFocus: false });
 
     await page.mouse.click(40, 700);
     await editor.typeText(' falls');
@@ -141,7 +141,7 @@ test.describe('caret', () => {
       editor,
       page,
     }) => {
-      await editor.openNote([lastBlock], { shouldFocus: false });
+      await editor.openDocument([lastBlock], { shouldFocus: false });
 
       await page.mouse.click(40, 700);
       await editor.typeText('After');
@@ -151,7 +151,7 @@ test.describe('caret', () => {
   }
 
   test('starts a paragraph after a tap between two images', async ({ editor, page }) => {
-    await editor.openNote([IMAGE_NODE, IMAGE_NODE], { shouldFocus: false });
+    await editor.openDocument([IMAGE_NODE, IMAGE_NODE], { shouldFocus: false });
     const secondImage = await page.getByRole('button', { name: 'Picture' }).last().boundingBox();
 
     await page.mouse.click(100, secondImage.y - 6);
@@ -161,7 +161,7 @@ test.describe('caret', () => {
   });
 
   test('keeps the order of letters typed within a frame of Enter', async ({ editor }) => {
-    await editor.openNote('One');
+    await editor.openDocument('One');
 
     await editor.note.evaluate((note) => {
       note.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter' }));
@@ -172,7 +172,7 @@ test.describe('caret', () => {
   });
 
   test('stays in view when the viewport shrinks', async ({ editor, page }) => {
-    await editor.openNote(LONG_MARKDOWN);
+    await editor.openDocument(LONG_MARKDOWN);
 
     await page.setViewportSize({ width: 390, height: 400 });
 
@@ -180,23 +180,23 @@ test.describe('caret', () => {
   });
 
   test('opens the next note at its top', async ({ editor, page }) => {
-    await editor.openNote(LONG_MARKDOWN);
+    await editor.openDocument(LONG_MARKDOWN);
 
-    await editor.openNote(LONG_MARKDOWN, { shouldFocus: false });
+    await editor.openDocument(LONG_MARKDOWN, { shouldFocus: false });
 
     await expect(page.getByText('Spring, Week 4')).toBeInViewport();
   });
 });
 
 test('leaves the system’s text assistance on', async ({ editor }) => {
-  await editor.openNote();
+  await editor.openDocument();
 
   await expect(editor.note).toHaveAttribute('spellcheck', 'true');
   await expect(editor.note).toHaveAttribute('autocorrect', 'on');
 });
 
 test('keeps a line that wraps while typing above the keyboard', async ({ editor, page }) => {
-  await editor.openNote('Start');
+  await editor.openDocument('Start');
   await page.setViewportSize({ width: 390, height: 400 });
 
   await page.keyboard.insertText(' word'.repeat(120));

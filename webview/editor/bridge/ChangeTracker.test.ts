@@ -63,7 +63,7 @@ function applyAction(state, { commandName, position, selectionLength }) {
   return nextState;
 }
 
-function openNote(body) {
+function openDocument(body) {
   const state = EditorState.create({ doc: schema.nodeFromJSON(body), plugins: [history()] });
   return { state, tracker: new ChangeTracker(body, state.doc) };
 }
@@ -80,7 +80,7 @@ describe('ChangeTracker', () => {
         documentArbitrary,
         fc.array(actionArbitrary, { minLength: 15 }),
         (body, actions) => {
-          let { state, tracker } = openNote(body);
+          let { state, tracker } = openDocument(body);
           let appCopy = body;
 
           for (const action of actions) {
@@ -96,7 +96,7 @@ describe('ChangeTracker', () => {
   });
 
   it('sends one character for a keystroke in a long paragraph', () => {
-    const { state, tracker } = openNote(buildDocument(buildParagraph('word '.repeat(5000))));
+    const { state, tracker } = openDocument(buildDocument(buildParagraph('word '.repeat(5000))));
 
     const change = tracker.takeChange(state.tr.insertText('x', 101).doc);
 
@@ -105,7 +105,7 @@ describe('ChangeTracker', () => {
 
   it('updates a copy whose text is split into adjacent nodes', () => {
     const body = buildDocument(buildParagraph(buildText('ab'), buildText('cd')));
-    const { state, tracker } = openNote(body);
+    const { state, tracker } = openDocument(body);
 
     const appCopy = applyDocumentChange(body, tracker.takeChange(state.tr.insertText('x', 4).doc));
 
@@ -113,7 +113,7 @@ describe('ChangeTracker', () => {
   });
 
   it('has no change for an unchanged document', () => {
-    const { state, tracker } = openNote(buildDocument(buildParagraph('text')));
+    const { state, tracker } = openDocument(buildDocument(buildParagraph('text')));
 
     expect(tracker.takeChange(state.doc)).toBeNull();
   });
@@ -126,7 +126,7 @@ describe('createEditTransaction', () => {
         const body = buildDocument(...source.content, ...Array(blankCount).fill(buildParagraph()));
         const edit = { type: 'appendNodes', nodes: shared.content };
 
-        const { doc } = createEditTransaction(openNote(body).state, edit);
+        const { doc } = createEditTransaction(openDocument(body).state, edit);
 
         expect(doc.toJSON()).toEqual(normalizeBody(applyEditToBody(body, edit)));
       }),

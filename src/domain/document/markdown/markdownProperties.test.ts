@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { assertEditorAccepts } from '@test/support/assertEditorAccepts';
-
 import { documentArbitrary, MARKDOWN_FRAGMENTS } from '@test/support/documentArbitrary';
 
 import { parseMarkdown } from './parseMarkdown';
