@@ -53,6 +53,7 @@ const DECLARATION_PATTERN = /(\w+)\s*=\s*defineQuery\b/g;
 function findDeclaredQueries() {
   return readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => ['.ts', '.tsx'].includes(path.extname(fileName)))
+    .filter((fileName) => !fileName.includes('.test.'))
     .map((fileName) => path.join(SOURCE_DIRECTORY, fileName))
     .flatMap((filePath) =>
       [...readFileSync(filePath, 'utf8').matchAll(DECLARATION_PATTERN)].map(([, name]) => ({

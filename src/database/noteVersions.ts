@@ -57,10 +57,7 @@ async function findLatestVersion(
 }
 
 /** Returns whether the note's latest version equals its stored body. */
-export async function isLatestVersionCurrent(
-  executor: QueryExecutor,
-  noteKey: NoteKey,
-): Promise<boolean> {
+async function isLatestVersionCurrent(executor: QueryExecutor, noteKey: NoteKey): Promise<boolean> {
   const note = await findNote(executor, noteKey);
   if (!note) return false;
   const bodyJson = JSON.stringify(await getNoteBodyById(executor, note.id));

@@ -47,7 +47,7 @@ export async function findPlan(executor: QueryExecutor, planId: string): Promise
   return { ...row, dueDate: row.dueDate ?? row.scheduledDueDate, steps };
 }
 
-export async function getBriefText(executor: QueryExecutor, planId: string): Promise<string> {
+async function getBriefText(executor: QueryExecutor, planId: string): Promise<string> {
   const [row] = await executor
     .select({ text: plans.briefText })
     .from(plans)

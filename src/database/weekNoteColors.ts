@@ -9,7 +9,7 @@ import { modules } from './schema/modules';
 import { notes } from './schema/notes';
 
 /** Returns the module colour of each note in `weekIds`, in module order. */
-export function listWeekNoteColors(
+function listWeekNoteColors(
   executor: QueryExecutor,
   weekIds: string[],
 ): Promise<{ weekId: string; color: ModuleColor }[]> {

@@ -7,11 +7,14 @@ import { filterTodoItems, getDueRange } from '@/domain/todos/groupTodos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useActiveTodoItems } from '@/hooks/useTodoItems';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useNow, useToday } from '@/ui/TimeProvider';
-import { dueTodoItemsQuery, examTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
+import {
+  dueTodoItemsQuery,
+  examTodoItemsQuery,
+  activeTodoItemsQuery,
+} from '@/use-cases/todos/loadTodoListItems';
 
 import { TodoList } from './TodoList';
 import { TodoEditorSheet } from '../todo-editor/TodoEditorSheet';
@@ -70,7 +73,7 @@ export function DueTodosSection({ week }: { week: Week }): ReactElement | null {
 }
 
 export function ModuleTodosSection({ moduleId }: { moduleId: string }): ReactElement | null {
-  const items = useActiveTodoItems();
+  const items = useDatabaseQuery(activeTodoItemsQuery);
   if (!items) return null;
 
   return (

@@ -6,7 +6,7 @@ import { type ReactElement, useMemo } from 'react';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { filterTodoItems, groupByCompletionDate } from '@/domain/todos/groupTodos';
-import { useAllTodoItems } from '@/hooks/useTodoItems';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { EmptyState } from '@/ui/EmptyState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -14,6 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
+import { allTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 import { useFilterLabel } from './hooks/useFilterLabel';
 
@@ -22,7 +23,7 @@ export function CompletedTodosScreen({ route }: ScreenProps<'CompletedTodos'>): 
   const { goBack } = useAppNavigation();
   const { formatRelativeDay } = useDateFormatter();
   const today = useToday();
-  const items = useAllTodoItems();
+  const items = useDatabaseQuery(allTodoItemsQuery);
   const filterLabel = useFilterLabel(filter);
 
   const sections = useMemo(() => {

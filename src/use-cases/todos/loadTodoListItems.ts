@@ -46,17 +46,6 @@ export async function loadActiveTodoItems({
   );
 }
 
-export async function loadAllTodoItems({ database }: AppContext): Promise<TodoListItem[]> {
-  return buildItems(database, await listTodos(database), () => true);
-}
-
-export async function loadExamTodoItems(
-  { database }: AppContext,
-  examId: string,
-): Promise<TodoListItem[]> {
-  return buildItems(database, await listTodos(database, { examId }), () => false);
-}
-
 export async function loadDueTodoItems(
   context: AppContext,
   { startDate, endDate, includesEarlier }: DueRange,
@@ -74,14 +63,16 @@ export async function loadDueTodoItems(
 
 export const activeTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadActiveTodoItems);
 
-export const allTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadAllTodoItems);
+export const allTodoItemsQuery = defineQuery(TODO_LIST_TABLES, async ({ database }) =>
+  buildItems(database, await listTodos(database), () => true),
+);
 
 export const dueTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadDueTodoItems);
 
 export const examTodoItemsQuery = defineQuery(
   TODO_LIST_TABLES,
-  async (context: AppContext, examId: string) => ({
-    items: await loadExamTodoItems(context, examId),
-    exam: (await listExams(context.database)).find(({ id }) => id === examId),
+  async ({ database }, examId: string) => ({
+    items: await buildItems(database, await listTodos(database, { examId }), () => false),
+    exam: (await listExams(database)).find(({ id }) => id === examId),
   }),
 );

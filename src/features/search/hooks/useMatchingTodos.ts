@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { filterTodoItems, searchTodoItems } from '@/domain/todos/groupTodos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
-import { useAllTodoItems } from '@/hooks/useTodoItems';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { allTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 /** Returns the open and completed items that match `query`, or `undefined` while they load. */
 export function useMatchingTodos(
@@ -10,7 +11,7 @@ export function useMatchingTodos(
   moduleId: string | null,
 ): TodoListItem[] | undefined {
   const hasQuery = query.trim() !== '';
-  const items = useAllTodoItems(hasQuery);
+  const items = useDatabaseQuery(allTodoItemsQuery, undefined, { isEnabled: hasQuery });
 
   return useMemo(() => {
     if (!hasQuery) return [];

@@ -8,9 +8,10 @@ import {
   type TodoGroup,
 } from '@/domain/todos/groupTodos';
 import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useShownAt } from '@/hooks/useShownAt';
-import { useActiveTodoItems } from '@/hooks/useTodoItems';
 import { useNow } from '@/ui/TimeProvider';
+import { activeTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 interface FilteredTodoGroups {
   groups: TodoGroup[] | undefined;
@@ -19,7 +20,7 @@ interface FilteredTodoGroups {
 }
 
 export function useTodoGroups(): FilteredTodoGroups {
-  const items = useActiveTodoItems();
+  const items = useDatabaseQuery(activeTodoItemsQuery);
   const modules = useModules();
   const weeks = useWeeks();
   const now = useNow();
