@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { median, quantile, sum } from 'd3-array';
 
 import { parseListMarker } from '@/domain/brief-analysis/parsing/listMarker';
 import { parsePartLabel } from '@/domain/brief-analysis/parsing/partLabel';
@@ -48,9 +48,8 @@ function getLineSpacing(lines: readonly PdfLine[]): number {
         ? getSpacing(previous, line)
         : [];
     })
-    .filter((spacing) => spacing >= 1 && spacing < MAX_MID_SENTENCE_LINE_SPACING)
-    .sort((first, second) => first - second);
-  return spacings[Math.floor(spacings.length / 2)] ?? DEFAULT_LINE_SPACING;
+    .filter((spacing) => spacing >= 1 && spacing < MAX_MID_SENTENCE_LINE_SPACING);
+  return median(spacings) ?? DEFAULT_LINE_SPACING;
 }
 
 function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
@@ -63,12 +62,12 @@ function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
     .sort((first, second) => second.length - first.length);
   if (!mostUsed) return null;
 
-  const rightEdges = lines.map(({ right }) => right).sort((first, second) => first - second);
+  const rightEdges = lines.map(({ right }) => right);
   return {
     fontName: mostUsed.font.fontName,
     fontSize: mostUsed.font.fontSize,
     left: lines.reduce((minimum, { left }) => Math.min(minimum, left), Infinity),
-    right: rightEdges[Math.floor(rightEdges.length * RIGHT_MARGIN_PERCENTILE)] ?? 0,
+    right: quantile(rightEdges, RIGHT_MARGIN_PERCENTILE) ?? 0,
     lineSpacing: getLineSpacing(lines),
   };
 }
