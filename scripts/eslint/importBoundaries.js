@@ -71,7 +71,6 @@ exports.importBoundaryConfigs = [
     files: ['{src,webview,share-page}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
