@@ -30,6 +30,7 @@ export function connectBrowserApis(services: FakeDeviceServices): void {
     void navigator.clipboard.writeText(text).catch(console.warn);
 
   services.configuration.sharePageBaseUrl = `http://${location.hostname}:${SHARE_PAGE_PORT}`;
+  services.deviceSettings.doubleTapTimeoutMs = 300;
   services.deviceSettings.onSetWindowColor = (color) =>
     document.body.style.setProperty('--window-color', color);
   services.fileStorage.loadBundledAsset = loadBundledAsset;

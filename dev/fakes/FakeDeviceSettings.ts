@@ -5,6 +5,8 @@ export class FakeDeviceSettings implements DeviceSettings {
   locale = 'en-GB';
   regionCode: string | null = 'GB';
   fontScale = 1;
+  /** 0 by default, because a test presses buttons faster than a double tap. */
+  doubleTapTimeoutMs = 0;
   colorSchemePreference: ColorSchemePreference = 'system';
   windowColor: string | null = null;
   appSettingsOpenCount = 0;
@@ -25,6 +27,10 @@ export class FakeDeviceSettings implements DeviceSettings {
 
   getFontScale(): number {
     return this.fontScale;
+  }
+
+  getDoubleTapTimeoutMs(): number {
+    return this.doubleTapTimeoutMs;
   }
 
   setColorScheme(preference: ColorSchemePreference): void {

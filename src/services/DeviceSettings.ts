@@ -9,6 +9,8 @@ export interface DeviceSettings {
   getTimeZone(): string;
   /** The system text size as a multiplier, 1 by default. */
   getFontScale(): number;
+  /** The longest interval between the two taps of a double tap. */
+  getDoubleTapTimeoutMs(): number;
   /** Applies to what the system draws in this app: keyboards, pickers, menus and share sheets. */
   setColorScheme(preference: ColorSchemePreference): void;
   /** Sets the color behind the app's views, which shows during rotation and around the keyboard. */

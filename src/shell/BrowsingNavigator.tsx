@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastClearance } from '@/ui/ToastClearance';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { BROWSING_SCREENS, TAB_SCREENS } from './features';
@@ -30,7 +31,13 @@ export function BrowsingNavigator({
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
-      tabBar={() => !isSplitView && <TabBar position="bottom" activeTabName={activeTabName} />}
+      tabBar={() =>
+        !isSplitView && (
+          <ToastClearance>
+            <TabBar position="bottom" activeTabName={activeTabName} />
+          </ToastClearance>
+        )
+      }
     >
       {TAB_SCREENS.map(([name, component]) => (
         <Tab.Screen key={name} name={name} component={component} />

@@ -6,6 +6,7 @@ import { NotePane } from '@/features/note';
 import { RevisionBanner } from '@/features/revision';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { NoteToastPane } from '@/ui/ToastClearance';
 import { useBackHandler } from '@/ui/useBackHandler';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -55,11 +56,13 @@ export function MainScreen(): ReactElement {
         onClose={closeNote}
       >
         <AfterFirstFrame>
-          <NotePane
-            banner={<RevisionBanner />}
-            isSplitView={isSplitView}
-            onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
-          />
+          <NoteToastPane>
+            <NotePane
+              banner={<RevisionBanner />}
+              isSplitView={isSplitView}
+              onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
+            />
+          </NoteToastPane>
         </AfterFirstFrame>
       </PaneContainer>
     </View>

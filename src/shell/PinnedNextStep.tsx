@@ -8,6 +8,7 @@ import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { screenStyles } from '@/ui/Screen';
+import { ToastClearance } from '@/ui/ToastClearance';
 
 /** The foot of the side column. While a note is open, it stays above the keyboard. */
 export function PinnedNextStep(): ReactElement | null {
@@ -18,9 +19,11 @@ export function PinnedNextStep(): ReactElement | null {
 
   return (
     <KeyboardStickyView enabled={openNoteKey !== null} offset={{ opened: insets.bottom }}>
-      <NextStepPanel
-        style={[screenStyles.column, styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
-      />
+      <ToastClearance>
+        <NextStepPanel
+          style={[screenStyles.column, styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
+        />
+      </ToastClearance>
     </KeyboardStickyView>
   );
 }

@@ -10,6 +10,7 @@ import { Icon, type IconComponent } from './Icon';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
+import { useWindowLayout } from './useWindowLayout';
 
 interface BannerProps {
   icon: IconComponent;
@@ -26,16 +27,37 @@ export function Banner({
   message,
   action,
 }: BannerProps): ReactElement {
-  const { tint } = useTheme().palette.tones[tone];
+  const { palette } = useTheme();
+  const { isLargeText, isNarrow } = useWindowLayout();
+  const isStacked = isLargeText || isNarrow;
+  // The other tones are module colours, whose tint would make the banner look like a module card.
+  const isTinted = tone === 'accent' || tone === 'danger';
+  const backgroundColor = isTinted ? palette.tones[tone].tint : palette.controlBackground;
+  const button = action && (
+    <Button
+      variant="plain"
+      tone={isTinted ? tone : 'accent'}
+      style={isStacked ? styles.stackedAction : styles.inlineAction}
+      {...action}
+    />
+  );
+
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
-      <Icon icon={icon} color={tone} size={20} />
+    <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      {!isLargeText && <Icon icon={icon} color={tone} size={20} />}
       <View style={styles.content}>
-        <Text variant="section" color={tone}>
-          {title}
-        </Text>
-        {Boolean(message) && <Text variant="detail">{message}</Text>}
-        {action && <Button variant="plain" tone={tone} style={styles.action} {...action} />}
+        <View style={styles.titleRow}>
+          <Text variant="section" weight={500} style={styles.title}>
+            {title}
+          </Text>
+          {!isStacked && button}
+        </View>
+        {Boolean(message) && (
+          <Text variant="caption" color="secondaryText">
+            {message}
+          </Text>
+        )}
+        {isStacked && button}
       </View>
       {/* iOS has no live regions, and Android's speak only a change. */}
       {tone === 'danger' && <Announcement message={title} />}
@@ -48,11 +70,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: 14,
     borderRadius: RADIUS.button,
   },
   content: { flex: 1, gap: 2 },
-  action: {
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  title: { flex: 1 },
+  inlineAction: { maxWidth: '50%', marginVertical: -SPACING.md, justifyContent: 'flex-end' },
+  stackedAction: {
     alignSelf: 'flex-start',
     justifyContent: 'flex-start',
     marginTop: -SPACING.xs,

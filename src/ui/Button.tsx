@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
+import { GuardedTouchable } from './GuardedTouchable';
 import { Icon, type IconComponent } from './Icon';
 import { resolveColor } from './resolveColor';
 import { Text } from './Text';
@@ -21,6 +22,8 @@ interface ButtonProps {
   icon?: IconComponent;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Ignores the second tap of a double tap. Set it on a button that saves or shows the next item. */
+  isGuarded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +36,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isGuarded = false,
   style,
 }: ButtonProps): ReactElement {
   const { palette } = useTheme();
@@ -41,9 +45,10 @@ export function Button({
   const backgroundColor = { filled: color, tinted: tint, plain: 'transparent' }[variant];
   const contentColor = variant === 'filled' ? 'onAccent' : tone;
   const isPlain = variant === 'plain';
+  const Control = isGuarded ? GuardedTouchable : Touchable;
 
   return (
-    <Touchable
+    <Control
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
@@ -55,7 +60,7 @@ export function Button({
       <Text variant={isPlain ? 'section' : 'headline'} color={contentColor} style={styles.label}>
         {label}
       </Text>
-    </Touchable>
+    </Control>
   );
 }
 

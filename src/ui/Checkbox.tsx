@@ -1,33 +1,64 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
+import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { createThemedStyles } from './createThemedStyles';
+import { GuardedTouchable } from './GuardedTouchable';
 import { Icon } from './Icon';
+import { useTextStyle } from './Text';
+import { useTheme } from './ThemeContext';
 import { Touchable } from './Touchable';
 
-export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
-  const styles = useStyles();
+const BOX_SIZE = 22;
+const MAX_BOX_SCALE = 1.5;
+/** With this vertical padding, the first line of the label beside a `Checkbox` aligns with its box. */
+export const CHECKBOX_LABEL_PADDING = (MIN_TOUCH_SIZE - BOX_SIZE) / 2;
+
+interface CheckboxIndicatorProps {
+  isChecked: boolean;
+  /** Usually the module's colour. */
+  tone?: ToneName;
+}
+
+export function CheckboxIndicator({ isChecked, tone }: CheckboxIndicatorProps): ReactElement {
+  const { palette, fontScale } = useTheme();
+  const size = Math.round(BOX_SIZE * Math.min(Math.max(fontScale, 1), MAX_BOX_SCALE));
+  const { color } = palette.tones[tone ?? 'accent'];
   return (
-    <View style={[styles.box, isChecked && styles.checkedBox]}>
-      {isChecked && <Icon icon={CheckIcon} color="onAccent" size={15} strokeWidth={3} />}
+    <View
+      style={[
+        styles.box,
+        { width: size, height: size, borderRadius: size * 0.32 },
+        { borderColor: isChecked || tone ? color : palette.controlBorder },
+        isChecked && { backgroundColor: color },
+      ]}
+    >
+      {isChecked && <Icon icon={CheckIcon} color="onAccent" size={size * 0.68} strokeWidth={3} />}
     </View>
   );
 }
 
-interface CheckboxProps {
+interface CheckboxProps extends CheckboxIndicatorProps {
   accessibilityLabel: string;
-  isChecked: boolean;
+  /** Ignores the second tap of a double tap. Set it where the next item replaces a checked one. */
+  isGuarded?: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-/** A 22 pt box in a 44 pt touch target. */
-export function Checkbox({ accessibilityLabel, isChecked, onChange }: CheckboxProps): ReactElement {
-  const styles = useStyles();
+/** Sits at the top of its row, beside a label that has `CHECKBOX_LABEL_PADDING`. */
+export function Checkbox({
+  accessibilityLabel,
+  isChecked,
+  tone,
+  isGuarded,
+  onChange,
+}: CheckboxProps): ReactElement {
+  const { lineHeight } = useTextStyle({ variant: 'body' });
   const { haptics } = useServices();
+  const Control = isGuarded ? GuardedTouchable : Touchable;
 
   function toggleValue(): void {
     haptics.playFeedback(isChecked ? 'selection' : 'success');
@@ -35,33 +66,22 @@ export function Checkbox({ accessibilityLabel, isChecked, onChange }: CheckboxPr
   }
 
   return (
-    <Touchable
+    <Control
       role="checkbox"
       aria-checked={isChecked}
       accessibilityLabel={accessibilityLabel}
       style={styles.target}
       onPress={toggleValue}
     >
-      <CheckboxIndicator isChecked={isChecked} />
-    </Touchable>
+      <View style={[styles.firstLine, { minHeight: lineHeight }]}>
+        <CheckboxIndicator isChecked={isChecked} tone={tone} />
+      </View>
+    </Control>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  box: {
-    width: 22,
-    height: 22,
-    borderRadius: 7,
-    borderWidth: 1.5,
-    borderColor: palette.controlBorder,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  checkedBox: { borderWidth: 0, backgroundColor: palette.tones.accent.color },
-}));
+const styles = StyleSheet.create({
+  target: { alignSelf: 'flex-start', padding: CHECKBOX_LABEL_PADDING },
+  firstLine: { justifyContent: 'center' },
+  box: { borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
+});

@@ -33,16 +33,19 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      primaryAction={{ label: confirmLabel, tone, onPress: confirmAction }}
+      onClose={onClose}
+    >
       <Text color="secondaryText" style={styles.message}>
         {message}
       </Text>
-      <Button label={confirmLabel} tone={tone} onPress={confirmAction} />
       <Button label={cancelLabel} variant="plain" onPress={onClose} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.xs, marginBottom: SPACING.sm },
+  message: { paddingHorizontal: SPACING.xs },
 });

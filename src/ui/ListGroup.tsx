@@ -11,7 +11,7 @@ export function ListSeparator(): ReactElement {
   return <View style={useStyles().separator} />;
 }
 
-/** Rows with separators. They form a card on the background, and align with a sheet's title. */
+/** Rows with separators. They form a card on the background, and fill the width of a card. */
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children)

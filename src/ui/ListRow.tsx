@@ -22,6 +22,8 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   value?: string;
   icon?: IconComponent;
   tone?: ToneName;
+  /** `plain` draws `icon` in the title's colour, with no tile. */
+  iconVariant?: 'tile' | 'plain';
   /** Shown at the end of the row, such as a tag or a switch. */
   accessory?: ReactNode;
   /** Defaults to true for a pressable row with no accessory. */
@@ -37,6 +39,7 @@ export function ListRow({
   value,
   icon,
   tone,
+  iconVariant = 'tile',
   accessory,
   onPress,
   hasChevron = Boolean(onPress) && !accessory,
@@ -57,7 +60,10 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && iconVariant === 'tile' && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && iconVariant === 'plain' && (
+        <Icon icon={icon} color={titleColor} size={20} strokeWidth={1.8} />
+      )}
       <View style={styles.labels}>
         <Text
           color={titleColor}

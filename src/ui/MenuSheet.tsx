@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ToneName } from '@/theme/colors';
-
 import type { IconComponent } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -11,8 +9,8 @@ export interface MenuItem {
   title: string;
   subtitle?: string;
   icon: IconComponent;
-  /** `danger` also colours the title. */
-  tone?: ToneName;
+  /** Only a destructive item has a colour. */
+  tone?: 'danger';
   accessory?: ReactNode;
   /** Called after the sheet's `onClose`, so it can open another sheet. */
   onPress: () => void;
@@ -37,7 +35,8 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
           <ListRow
             key={item.title}
             {...item}
-            titleColor={item.tone === 'danger' ? 'danger' : undefined}
+            iconVariant="plain"
+            titleColor={item.tone}
             hasChevron={false}
             onPress={() => selectItem(item)}
           />

@@ -9,7 +9,7 @@ import { OptionRow } from './OptionRow';
 import { Section } from './Section';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'onClose'> {
+interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'primaryAction' | 'onClose'> {
   title?: string;
   modules: readonly ListedModule[];
   selectedModuleId?: string | null;

@@ -1,15 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
+import { CompactHeader, HeaderProvider } from './CompactHeader';
 import { SurfaceContext, type SurfaceName } from './SurfaceContext';
 import { useTheme } from './ThemeContext';
+import { ToastClearance } from './ToastClearance';
+import { useLayoutHeight } from './useLayoutHeight';
+
+/** The height of the screen's footer with its safe area, or null if the screen has none. */
+export const FooterHeightContext = createContext<number | null>(null);
 
 export interface ScreenLayoutProps {
   children: ReactNode;
+  /** The title shown after scrolling. Defaults to the title of the screen's `ScreenHeader`. */
+  compactTitle?: string;
   /** The main buttons. They stay above the home indicator and the keyboard. */
   footer?: ReactNode;
   /** Draws a line above the footer, for content that usually scrolls behind it. */
@@ -20,12 +28,14 @@ export interface ScreenLayoutProps {
 /** A screen that does not scroll by itself. It keeps clear of the status bar and the keyboard. */
 export function Screen({
   children,
+  compactTitle,
   footer,
   hasFooterBorder = false,
   surface = 'background',
 }: ScreenLayoutProps): ReactElement {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
+  const [footerHeight, onFooterLayout] = useLayoutHeight();
 
   return (
     <SurfaceContext value={surface}>
@@ -44,20 +54,30 @@ export function Screen({
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.fill, { paddingTop: insets.top }]}
         >
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            <HeaderProvider compactTitle={compactTitle}>
+              <FooterHeightContext value={footer ? footerHeight : null}>
+                {children}
+              </FooterHeightContext>
+              <CompactHeader surface={surface} />
+            </HeaderProvider>
+          </View>
           {Boolean(footer) && hasFooterBorder && (
             <View style={[styles.footerBorder, { backgroundColor: palette.border }]} />
           )}
           {Boolean(footer) && (
-            <View
-              style={[
-                screenStyles.column,
-                styles.footer,
-                { paddingBottom: insets.bottom + SPACING.sm },
-              ]}
-            >
-              {footer}
-            </View>
+            <ToastClearance>
+              <View
+                onLayout={onFooterLayout}
+                style={[
+                  screenStyles.column,
+                  styles.footer,
+                  { paddingBottom: insets.bottom + SPACING.sm },
+                ]}
+              >
+                {footer}
+              </View>
+            </ToastClearance>
           )}
         </KeyboardAvoidingView>
       </View>

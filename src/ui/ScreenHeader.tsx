@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/layout';
 
+import { useLargeTitle } from './CompactHeader';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -21,6 +22,7 @@ export function ScreenHeader({
   description,
   children,
 }: ScreenHeaderProps): ReactElement {
+  useLargeTitle(title);
   return (
     <View style={styles.header}>
       {Boolean(overline) && (

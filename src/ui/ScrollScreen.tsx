@@ -1,38 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/layout';
 
-import { Screen, type ScreenLayoutProps, screenStyles } from './Screen';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
-
-const SCROLL_EVENT_INTERVAL_MS = 100;
-
-interface ScrollBodyProps {
-  children: ReactNode;
-  /** A footer already keeps clear of the home indicator. */
-  hasFooter?: boolean;
-}
+import { useHeaderScrollProps } from './CompactHeader';
+import { Screen, type ScreenLayoutProps, screenStyles, FooterHeightContext } from './Screen';
+import { useKeyboardAwareScrollProps } from './useKeyboardAwareScrollProps';
 
 /** The scrolling column that fills a `Screen`. */
-export function ScrollBody({ children, hasFooter = false }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { contentRef, scrollViewProps } = useFocusedInputScroll();
-  const paddingBottom = SPACING.xl + (hasFooter ? 0 : insets.bottom);
+  const footerHeight = use(FooterHeightContext);
+  const keyboardProps = useKeyboardAwareScrollProps(footerHeight ?? 0);
+  const headerProps = useHeaderScrollProps();
+  // A footer already keeps clear of the home indicator.
+  const paddingBottom = SPACING.xl + (footerHeight === null ? insets.bottom : 0);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+    <KeyboardAwareScrollView
       contentContainerStyle={styles.contentContainer}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      {...scrollViewProps}
+      {...keyboardProps}
+      {...headerProps}
     >
-      <View ref={contentRef} style={[screenStyles.column, styles.content, { paddingBottom }]}>
-        {children}
-      </View>
-    </ScrollView>
+      <View style={[screenStyles.column, styles.content, { paddingBottom }]}>{children}</View>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -49,7 +42,7 @@ export function ScrollScreen({
   return (
     <Screen {...screenProps}>
       {topBar}
-      <ScrollBody hasFooter={Boolean(screenProps.footer)}>{children}</ScrollBody>
+      <ScrollBody>{children}</ScrollBody>
     </Screen>
   );
 }

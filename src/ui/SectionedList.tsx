@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from './createThemedStyles';
 import { ListSeparator } from './ListGroup';
 import { screenStyles } from './Screen';
+import { ScreenList } from './ScreenList';
 import { SectionHeader } from './Section';
 
 export interface ListSection<Item> {
@@ -83,7 +83,7 @@ export function SectionedList<Item extends { id: string }>({
   const entries = useMemo(() => flattenSections(sections), [sections]);
 
   return (
-    <FlashList
+    <ScreenList
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

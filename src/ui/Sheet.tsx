@@ -1,14 +1,15 @@
 import { useId, useLayoutEffect } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import type { SheetProps } from './SheetOverlay';
+import type { SheetProps } from './SheetProps';
 import { useSheetStack } from './SheetProvider';
 
 export type { SheetProps };
 
 /**
- * A bottom sheet that is open while it is mounted. It renders in `SheetProvider`, so its children
- * see only the app-wide contexts.
+ * A sheet that is open while it is mounted. One that mounts while another is open is pushed inside
+ * it, and its Back button calls `onClose`. It renders in `SheetProvider`, so its children see only
+ * the app-wide contexts.
  */
 export function Sheet(props: SheetProps): null {
   const sheetId = useId();

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
 
-import { SheetOverlay, type SheetProps } from './SheetOverlay';
+import { SheetOverlay } from './SheetOverlay';
+import type { SheetProps } from './SheetProps';
 
 interface SheetStack {
   /** Adds the sheet on top of the others, or updates its props. */
@@ -32,15 +33,17 @@ export function SheetProvider({ renderOverlay, children }: SheetProviderProps): 
     }),
     [],
   );
+  const [firstSheetId] = sheets.keys();
+  const topmostSheet = [...sheets.values()].at(-1);
 
   return (
     <SheetStackContext value={sheetStack}>
       <View collapsable={false} aria-hidden={sheets.size > 0} style={styles.content}>
         {children}
       </View>
-      {[...sheets].map(([sheetId, props], index) => (
-        <SheetOverlay key={sheetId} {...props} isTopmost={index === sheets.size - 1} />
-      ))}
+      {topmostSheet && (
+        <SheetOverlay key={firstSheetId} sheets={sheets} topmostSheet={topmostSheet} />
+      )}
       {renderOverlay(sheets.size > 0)}
     </SheetStackContext>
   );

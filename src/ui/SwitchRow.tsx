@@ -24,7 +24,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
         { backgroundColor: isOn ? palette.tones.accent.color : palette.controlBorder },
       ]}
     >
-      <Animated.View style={[styles.thumb, { backgroundColor: palette.onAccent }, thumbStyle]} />
+      <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
 }
@@ -59,5 +59,11 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 
 const styles = StyleSheet.create({
   track: { width: 51, height: 31, padding: 2, borderRadius: RADIUS.full },
-  thumb: { width: 27, height: 27, borderRadius: RADIUS.full },
+  thumb: {
+    width: 27,
+    height: 27,
+    borderRadius: RADIUS.full,
+    backgroundColor: '#FFFFFF',
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.3)',
+  },
 });

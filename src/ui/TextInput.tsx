@@ -7,7 +7,7 @@ import {
 
 import type { TextVariant } from '@/theme/typography';
 
-import { IsInSheetContext } from './SheetOverlay';
+import { IsInBottomSheetContext } from './SheetContainers';
 import { useTextStyle } from './Text';
 import { useTheme } from './ThemeContext';
 
@@ -31,7 +31,7 @@ export function TextInput({
 }: TextInputProps): ReactElement {
   const { palette, colorScheme } = useTheme();
   const { lineHeight, ...textStyle } = useTextStyle({ variant });
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
+  const Input = use(IsInBottomSheetContext) ? BottomSheetTextInput : NativeTextInput;
 
   // A sheet receives new props one render late. A controlled input would revert the typed
   // character in between and move the caret, so the text is mirrored in local state.

@@ -1,22 +1,85 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useSyncExternalStore,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-const totalHeightStore = createStore(() => 0);
+import { useLayoutHeight } from './useLayoutHeight';
 
-/** Returns the total height of the mounted `ToastClearance` views. */
-export function useToastClearance(): number {
-  return useStore(totalHeightStore);
+type PaneName = 'screen' | 'note';
+
+interface PaneLayout {
+  /** Undefined for a pane that fills the window. */
+  width?: number;
+  /** The total height of the pane's visible `ToastClearance` views. */
+  clearance: number;
 }
 
-/** A view at the bottom of the note pane that toasts stay above. The lowest includes the safe area. */
+const paneStores = {
+  screen: createStore<PaneLayout>(() => ({ clearance: 0 })),
+  note: createStore<PaneLayout>(() => ({ clearance: 0 })),
+};
+const PaneNameContext = createContext<PaneName>('screen');
+
+export function useToastPaneLayout(paneName: PaneName): PaneLayout {
+  return useStore(paneStores[paneName]);
+}
+
+/** Wraps the note pane, which shows the toasts while a note is open. */
+export function NoteToastPane({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View
+      style={styles.pane}
+      onLayout={({ nativeEvent }) => paneStores.note.setState({ width: nativeEvent.layout.width })}
+    >
+      <PaneNameContext value="note">{children}</PaneNameContext>
+    </View>
+  );
+}
+
+function addClearance(paneName: PaneName, height: number): void {
+  if (height === 0) return;
+  paneStores[paneName].setState(({ clearance }) => ({ clearance: clearance + height }));
+}
+
+/** Unlike `useIsFocused`, this works on the failure screens, which are outside the navigator. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribeToFocus = useCallback(
+    (listener: () => void) => {
+      navigation?.addListener('focus', listener);
+      navigation?.addListener('blur', listener);
+      return () => {
+        navigation?.removeListener('focus', listener);
+        navigation?.removeListener('blur', listener);
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+}
+
+/** Controls at the bottom of a pane, which toasts stay above. The lowest includes the safe area. */
 export function ToastClearance(props: Omit<ViewProps, 'onLayout'>): ReactElement {
-  const [height, setHeight] = useState(0);
+  const paneName = use(PaneNameContext);
+  const [height, onLayout] = useLayoutHeight();
+  const visibleHeight = useIsScreenFocused() ? height : 0;
 
   useEffect(() => {
-    totalHeightStore.setState((totalHeight) => totalHeight + height);
-    return () => totalHeightStore.setState((totalHeight) => totalHeight - height);
-  }, [height]);
+    addClearance(paneName, visibleHeight);
+    return () => addClearance(paneName, -visibleHeight);
+  }, [paneName, visibleHeight]);
 
-  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
+  return <View {...props} onLayout={onLayout} />;
 }
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+});

@@ -2,8 +2,9 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/layout';
+import { SPACING, MIN_TOUCH_SIZE } from '@/theme/layout';
 
+import { TopBarBorder, TopBarTitle } from './CompactHeader';
 import { IconButton } from './IconButton';
 import { useAppNavigation } from './navigation/AppNavigation';
 import { screenStyles } from './Screen';
@@ -18,14 +19,25 @@ export function TopBar({
 }): ReactElement {
   const { goBack } = useAppNavigation();
   return (
-    <View style={[screenStyles.column, styles.bar]}>
-      <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />
-      <View style={styles.actions}>{children}</View>
+    <View>
+      <View style={[screenStyles.column, styles.bar]}>
+        <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />
+        <TopBarTitle />
+        <View style={styles.actions}>{children}</View>
+      </View>
+      <TopBarBorder />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: SPACING.xs },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
+  // As wide as the back button, which centres the title.
+  actions: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

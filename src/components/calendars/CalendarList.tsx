@@ -35,6 +35,7 @@ export function CalendarList({
   onChange,
 }: CalendarListProps): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const closeHelp = (): void => setIsHelpOpen(false);
   const likelyCandidates = candidates.filter(({ classCount }) => classCount > 0);
   const otherCandidates = candidates.filter(({ classCount }) => classCount === 0);
 
@@ -79,8 +80,8 @@ export function CalendarList({
       {isHelpOpen && (
         <Sheet
           title="Add it to your calendar"
-          action={{ label: 'Done', onPress: () => setIsHelpOpen(false) }}
-          onClose={() => setIsHelpOpen(false)}
+          action={{ label: 'Done', onPress: closeHelp }}
+          onClose={closeHelp}
         >
           <SubscriptionSteps />
         </Sheet>

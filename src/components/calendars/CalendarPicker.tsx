@@ -77,7 +77,7 @@ export function CalendarPicker({
         />
       );
     }
-    if (!choices) return <LoadingState label="Looking for your timetable…" />;
+    if (!choices) return <LoadingState hasHeader label="Looking for your timetable…" />;
     if (!choices.hasAccess) {
       return (
         <EmptyState

@@ -1,8 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
-import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import ClockIcon from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -16,7 +12,6 @@ import { MAX_EVENT_TEXT_LENGTH } from '@/domain/timetable/calendarEvent';
 import { getTimeOfDay } from '@/domain/todos/deadline';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
-import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { FormSheet } from '@/ui/FormSheet';
@@ -24,7 +19,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
+import { TextInputRow } from '@/ui/TextInputRow';
 import { useNow } from '@/ui/TimeProvider';
 import { saveExam } from '@/use-cases/exams/saveExam';
 
@@ -88,6 +83,11 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
     <>
       <FormSheet
         title={exam ? 'Edit exam' : 'New exam'}
+        primaryAction={{
+          label: exam ? 'Save' : 'Add exam',
+          isLoading: saveAction.isPending,
+          onPress: submitForm,
+        }}
         hasUnsavedChanges={draft !== initialDraft}
         onClose={onClose}
       >
@@ -99,8 +99,6 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
         />
         <ListGroup>
           <ListRow
-            icon={BookOpenIcon}
-            tone={module?.color}
             title="Module"
             subtitle={moduleError}
             value={module?.title ?? 'Choose'}
@@ -108,13 +106,11 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
           />
           <DateTimeRow
             mode="date"
-            icon={CalendarIcon}
             title="Date"
             value={draft.startsAt}
             onChange={(day) => changeDraft(createExamTime(day, time))}
           />
           <SwitchRow
-            icon={AlarmClockIcon}
             title="At a set time"
             isOn={!draft.isAllDay}
             onChange={(isOn) =>
@@ -124,27 +120,21 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
           {!draft.isAllDay && (
             <DateTimeRow
               mode="time"
-              icon={ClockIcon}
               title="Time"
               value={draft.startsAt}
               onChange={(value) => changeDraft(createExamTime(draft.startsAt, getTimeOfDay(value)))}
             />
           )}
+          <TextInputRow
+            title="Location"
+            accessibilityLabel="Location (optional)"
+            placeholder="Room and seat"
+            value={draft.location ?? ''}
+            maxLength={MAX_EVENT_TEXT_LENGTH}
+            autoCapitalize="words"
+            onChangeText={(location) => changeDraft({ location })}
+          />
         </ListGroup>
-        <TextField
-          label="Location (optional)"
-          placeholder="Room and seat"
-          value={draft.location ?? ''}
-          maxLength={MAX_EVENT_TEXT_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="done"
-          onChangeText={(location) => changeDraft({ location })}
-        />
-        <Button
-          label={exam ? 'Save' : 'Add exam'}
-          isLoading={saveAction.isPending}
-          onPress={submitForm}
-        />
       </FormSheet>
       {isPickingModule && (
         <ExamModuleSheet

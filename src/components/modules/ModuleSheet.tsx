@@ -60,7 +60,7 @@ export function ModuleSheet({
   return (
     <FormSheet
       title={module === 'new' ? 'New module' : 'Edit module'}
-      action={{ label: 'Save', onPress: submitForm }}
+      primaryAction={{ label: 'Save', onPress: submitForm }}
       hasUnsavedChanges={fields !== initialFields || hasExtraChanges}
       onClose={onClose}
     >

@@ -12,7 +12,7 @@ import { WeekPickerRow } from '../weeks/WeekPickerRow';
 
 interface NoteDestinationSheetProps<Destination> extends Pick<
   SheetProps,
-  'title' | 'action' | 'onClose'
+  'title' | 'primaryAction' | 'onClose'
 > {
   description?: string;
   destination: Destination;

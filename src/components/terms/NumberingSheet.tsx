@@ -1,25 +1,24 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getCalendarCatalog } from '@/domain/terms/calendarCatalog';
 import type { CalendarProfile } from '@/domain/terms/calendarProfile';
 import type { WeekNumbering } from '@/domain/terms/weekNumbering';
-import { Button } from '@/ui/Button';
-import { ChipGroup, type SelectionProps } from '@/ui/ChipGroup';
+import { type SelectionProps } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
-import { LabeledField } from '@/ui/LabeledField';
 import { ListGroup } from '@/ui/ListGroup';
+import { PickerRow } from '@/ui/PickerRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 
 type Options<Field extends keyof WeekNumbering> = SelectionProps<WeekNumbering[Field]>['options'];
 
 const WEEKDAY_OPTIONS: Options<'firstWeekday'> = [
-  { value: 0, label: 'Sun' },
-  { value: 1, label: 'Mon' },
-  { value: 2, label: 'Tue' },
-  { value: 3, label: 'Wed' },
-  { value: 4, label: 'Thu' },
-  { value: 5, label: 'Fri' },
-  { value: 6, label: 'Sat' },
+  { value: 0, label: 'Sunday' },
+  { value: 1, label: 'Monday' },
+  { value: 2, label: 'Tuesday' },
+  { value: 3, label: 'Wednesday' },
+  { value: 4, label: 'Thursday' },
+  { value: 5, label: 'Friday' },
+  { value: 6, label: 'Saturday' },
 ];
 
 const LABEL_STYLE_OPTIONS: Options<'labelStyle'> = [
@@ -44,6 +43,7 @@ interface NumberingSheetProps {
 export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps): ReactElement {
   const [editedProfile, setEditedProfile] = useState(profile);
   const { numbering } = editedProfile;
+  const isNumberedByTerm = numbering.labelStyle !== 'iso';
   const clinicalOptions = getCalendarCatalog().clinicalPatterns.map(({ id, name }) => ({
     value: id,
     label: name,
@@ -61,57 +61,50 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
   return (
     <FormSheet
       title="Week numbering"
+      primaryAction={{ label: 'Save', onPress: saveProfile }}
       hasUnsavedChanges={editedProfile !== profile}
       onClose={onClose}
     >
-      <ChipField
-        isScrollable
-        accessibilityLabel="Weeks start on"
-        options={WEEKDAY_OPTIONS}
-        selectedValue={numbering.firstWeekday}
-        onSelect={(firstWeekday) => changeNumbering({ firstWeekday })}
-      />
-      <ChipField
-        accessibilityLabel="Weeks are called"
-        options={LABEL_STYLE_OPTIONS}
-        selectedValue={numbering.labelStyle}
-        onSelect={(labelStyle) => changeNumbering({ labelStyle })}
-      />
-      {numbering.labelStyle !== 'iso' && (
-        <>
-          <ChipField
-            accessibilityLabel="Breaks that take a number"
+      <ListGroup>
+        <PickerRow
+          title="Weeks start on"
+          options={WEEKDAY_OPTIONS}
+          selectedValue={numbering.firstWeekday}
+          onSelect={(firstWeekday) => changeNumbering({ firstWeekday })}
+        />
+        <PickerRow
+          title="Weeks are called"
+          options={LABEL_STYLE_OPTIONS}
+          selectedValue={numbering.labelStyle}
+          onSelect={(labelStyle) => changeNumbering({ labelStyle })}
+        />
+        {isNumberedByTerm && (
+          <PickerRow
+            title="Breaks that take a number"
             options={BREAK_OPTIONS}
             selectedValue={numbering.numberedBreaks}
             onSelect={(numberedBreaks) => changeNumbering({ numberedBreaks })}
           />
-          <ListGroup>
-            <SwitchRow
-              title="Keep counting across terms"
-              subtitle="Until the academic year ends"
-              isOn={numbering.isContinuous}
-              onChange={(isContinuous) => changeNumbering({ isContinuous })}
-            />
-          </ListGroup>
-        </>
-      )}
-      <ChipField
-        accessibilityLabel="Longer clinical terms"
-        options={[{ value: null, label: 'Off' }, ...clinicalOptions]}
-        selectedValue={editedProfile.clinicalPatternId}
-        onSelect={(clinicalPatternId) => setEditedProfile({ ...editedProfile, clinicalPatternId })}
-      />
-      <Button label="Save" onPress={saveProfile} />
+        )}
+      </ListGroup>
+      <ListGroup>
+        {isNumberedByTerm && (
+          <SwitchRow
+            title="Keep counting across terms"
+            subtitle="Until the academic year ends"
+            isOn={numbering.isContinuous}
+            onChange={(isContinuous) => changeNumbering({ isContinuous })}
+          />
+        )}
+        <PickerRow
+          title="Longer clinical terms"
+          options={[{ value: null, label: 'Off' }, ...clinicalOptions]}
+          selectedValue={editedProfile.clinicalPatternId}
+          onSelect={(clinicalPatternId) =>
+            setEditedProfile({ ...editedProfile, clinicalPatternId })
+          }
+        />
+      </ListGroup>
     </FormSheet>
-  );
-}
-
-function ChipField<Value extends string | number | null>(
-  props: ComponentProps<typeof ChipGroup<Value>>,
-): ReactElement {
-  return (
-    <LabeledField label={props.accessibilityLabel}>
-      <ChipGroup {...props} />
-    </LabeledField>
   );
 }

@@ -46,7 +46,7 @@ export function TermSheet({
   return (
     <FormSheet
       title={term === 'new' ? 'New term' : 'Edit term'}
-      action={{ label: 'Save', onPress: submitForm }}
+      primaryAction={{ label: 'Save', onPress: submitForm }}
       hasUnsavedChanges={!areTermsEqual(editedTerm, initialTerm)}
       onClose={onClose}
     >

@@ -5,7 +5,6 @@ import type { CalendarProfile } from '@/domain/terms/calendarProfile';
 import { assignWeekNumber, WEEK_NUMBER_RANGE } from '@/domain/terms/editTerms';
 import { labelWeeks } from '@/domain/terms/labelWeeks';
 import type { Term } from '@/domain/terms/term';
-import { Button } from '@/ui/Button';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { Sheet } from '@/ui/Sheet';
@@ -37,7 +36,11 @@ export function WeekNumberSheet({
   }
 
   return (
-    <Sheet title="Which week is it?" onClose={onClose}>
+    <Sheet
+      title="Which week is it?"
+      primaryAction={{ label: 'Save', onPress: saveWeekNumber }}
+      onClose={onClose}
+    >
       <ListGroup>
         <StepperRow
           title="This is week"
@@ -47,7 +50,6 @@ export function WeekNumberSheet({
         />
       </ListGroup>
       <Footnote>The rest of this term is numbered to match.</Footnote>
-      <Button label="Save" onPress={saveWeekNumber} />
     </Sheet>
   );
 }

@@ -1,6 +1,3 @@
-import AlarmClockIcon from 'lucide-react-native/icons/alarm-clock';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import ClockIcon from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -10,7 +7,6 @@ import {
 } from '@/domain/calendar/calendarDate';
 import { createDeadline, getTimeOfDay, moveDeadline } from '@/domain/todos/deadline';
 import { type Deadline, NO_DEADLINE } from '@/domain/todos/todo';
-import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { ListGroup } from '@/ui/ListGroup';
@@ -59,7 +55,11 @@ export function DeadlineSheet({
   }
 
   return (
-    <Sheet title="Due" onClose={dismissSheet}>
+    <Sheet
+      title="Due"
+      primaryAction={{ label: 'Set date', onPress: () => submitDate(displayedDate) }}
+      onClose={dismissSheet}
+    >
       <ChipGroup
         accessibilityLabel="Due"
         options={[...presetOptions, { label: 'No date', value: null }]}
@@ -68,21 +68,18 @@ export function DeadlineSheet({
       />
       <ListGroup>
         <DateTimeRow
-          icon={CalendarIcon}
           title="Date"
           mode="date"
           value={day}
           onChange={(value) => setEditedDeadline(moveDeadline(deadline, value))}
         />
         <SwitchRow
-          icon={AlarmClockIcon}
           title="At a set time"
           isOn={dueAt !== null}
           onChange={(isOn) => setEditedDeadline(createDeadline(day, isOn ? DEFAULT_TIME : null))}
         />
         {dueAt && (
           <DateTimeRow
-            icon={ClockIcon}
             title="Time"
             mode="time"
             value={dueAt}
@@ -90,7 +87,6 @@ export function DeadlineSheet({
           />
         )}
       </ListGroup>
-      <Button label="Set date" onPress={() => submitDate(displayedDate)} />
     </Sheet>
   );
 }

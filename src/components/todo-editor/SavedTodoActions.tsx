@@ -63,10 +63,10 @@ export function SavedTodoActions({
     <View style={styles.row}>
       {actions
         .filter((action) => action !== false)
-        .map(({ title, icon, tone = 'accent', onPress }) => (
+        .map(({ title, icon, tone, onPress }) => (
           <Touchable key={title} accessibilityLabel={title} style={styles.action} onPress={onPress}>
-            <Icon icon={icon} color={tone} size={20} />
-            <Text variant="tag" color={tone}>
+            <Icon icon={icon} color={tone ?? 'accent'} size={20} />
+            <Text variant="tag" color={tone ?? 'accent'}>
               {title}
             </Text>
           </Touchable>

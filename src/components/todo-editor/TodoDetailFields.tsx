@@ -1,6 +1,3 @@
-import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import { type ReactElement, useState } from 'react';
 
 import { type Exam, formatExamTime } from '@/domain/exams/exam';
@@ -38,15 +35,12 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
     <>
       <ListGroup>
         <ListRow
-          icon={CalendarIcon}
           title="Due"
           value={formatFullDeadline(input, now, formatter) ?? 'No date'}
           onPress={() => setOpenPicker('deadline')}
         />
         {modules.length > 0 && (
           <ListRow
-            icon={BookOpenIcon}
-            tone={module?.color ?? 'slate'}
             title="Module"
             value={module?.title ?? 'None'}
             onPress={() => setOpenPicker('module')}
@@ -54,8 +48,6 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
         )}
         {input.type === 'revision' && (
           <ListRow
-            icon={GraduationCapIcon}
-            tone={exam?.module.color ?? 'slate'}
             title="Exam"
             value={exam ? formatExamTime(exam, now, formatter) : 'None'}
             onPress={() => setOpenPicker('exam')}

@@ -9,7 +9,6 @@ import { getUserMessage } from '@/domain/UserFacingError';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { SPACING } from '@/theme/layout';
-import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
 import { Icon } from '@/ui/Icon';
@@ -86,6 +85,7 @@ export function TodoFormSheet({
     <FormSheet
       title={todo ? 'Edit to-do' : 'New to-do'}
       isTitleHidden
+      primaryAction={{ label: todo ? 'Save' : 'Add to-do', onPress: submitForm }}
       hasUnsavedChanges={form.hasChanges}
       onClose={onClose}
     >
@@ -98,17 +98,14 @@ export function TodoFormSheet({
         onChangeText={changeText}
         onSubmit={submitForm}
       />
-      <View>
-        <ChipGroup
-          accessibilityLabel="Type"
-          options={TODO_TYPE_OPTIONS}
-          selectedValue={form.input.type}
-          onSelect={form.setType}
-        />
-        <TodoDetailFields form={form} />
-        {!todo?.completedAt && <ReminderHint form={form} />}
-      </View>
-      <Button label={todo ? 'Save' : 'Add to-do'} onPress={submitForm} />
+      <ChipGroup
+        accessibilityLabel="Type"
+        options={TODO_TYPE_OPTIONS}
+        selectedValue={form.input.type}
+        onSelect={form.setType}
+      />
+      <TodoDetailFields form={form} />
+      {!todo?.completedAt && <ReminderHint form={form} />}
       {todo && (
         <SavedTodoActions
           todo={{ ...todo, type: form.input.type }}
@@ -127,7 +124,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
-    paddingTop: 2,
   },
   hintText: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { isOverdue } from '@/domain/todos/deadline';
 import { type DueLabel, getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
-import { Checkbox } from '@/ui/Checkbox';
+import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { ModuleCaption } from '@/ui/ModuleCaption';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { Tag } from '@/ui/Tag';
@@ -72,6 +72,7 @@ export const TodoRow = memo(function TodoRow({
       <Checkbox
         accessibilityLabel={item.title}
         isChecked={isCompleted}
+        tone={item.module?.color}
         onChange={(isChecked) => actions.setCompleted(item, isChecked)}
       />
       <Touchable
@@ -99,7 +100,7 @@ export const TodoRow = memo(function TodoRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 5 },
-  content: { flex: 1, paddingVertical: 9, paddingRight: SPACING.lg },
+  content: { flex: 1, paddingVertical: CHECKBOX_LABEL_PADDING, paddingRight: SPACING.lg },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   inlineLabels: { flex: 1 },
   stacked: { alignItems: 'flex-start', gap: SPACING.xs },

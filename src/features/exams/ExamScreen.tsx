@@ -58,6 +58,7 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
   const isUpcoming = !isExamOver(exam, now);
   return (
     <ScrollScreen
+      compactTitle={exam.module.title}
       topBar={
         <TopBar>
           <IconButton icon={TrashIcon} accessibilityLabel="Delete exam" onPress={deleteAndGoBack} />

@@ -64,6 +64,7 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
   const hasNotes = notes.length > 0;
   return (
     <ScrollScreen
+      compactTitle={module.title}
       topBar={
         <TopBar>
           <EditModuleButton module={module} onDeleted={goBack} />

@@ -11,6 +11,7 @@ import { getUserMessage } from '@/domain/UserFacingError';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import type { PickedFile } from '@/services/FilePicker';
 import { EmptyState } from '@/ui/EmptyState';
+import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -22,7 +23,6 @@ import {
   readFileTimetable,
 } from '@/use-cases/timetable/readTimetable';
 
-import { ReadingState } from './components/ReadingState';
 import { SetupAlternatives } from './components/SetupAlternatives';
 import { SetupReview } from './components/SetupReview';
 
@@ -52,7 +52,7 @@ export function SetupReviewScreen({
   if (isPending) {
     return (
       <ScrollScreen topBar={<TopBar />}>
-        <ReadingState />
+        <LoadingState hasHeader label="Reading your timetable…" rowCount={5} />
       </ScrollScreen>
     );
   }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,7 @@ import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScreenList } from '@/ui/ScreenList';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 
@@ -41,7 +41,7 @@ export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactEleme
   return (
     <Screen surface="surface">
       <TopBar />
-      <FlashList
+      <ScreenList
         data={blocks}
         ListHeaderComponent={
           <View style={screenStyles.column}>

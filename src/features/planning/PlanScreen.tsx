@@ -44,6 +44,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
 
   return (
     <ScrollScreen
+      compactTitle={plan.title}
       topBar={
         <TopBar>
           <PlanMenuButton

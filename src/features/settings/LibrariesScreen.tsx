@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { SPACING } from '@/theme/layout';
 import { ListSeparator } from '@/ui/ListGroup';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScreenList } from '@/ui/ScreenList';
 import { TopBar } from '@/ui/TopBar';
 
 import { LicenseRow } from './components/LicenseRow';
@@ -20,7 +20,7 @@ export function LibrariesScreen(): ReactElement {
     <Screen surface="surface">
       <TopBar />
       <View style={[screenStyles.column, styles.list]}>
-        <FlashList
+        <ScreenList
           data={licenses?.libraries}
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => <LicenseRow license={item} />}

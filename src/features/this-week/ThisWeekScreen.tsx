@@ -40,7 +40,7 @@ export function ThisWeekScreen(): ReactElement | null {
 
   return (
     <WeekSwipeArea selection={selection}>
-      <ScrollScreen>
+      <ScrollScreen compactTitle={week.label}>
         <WeekHeader selection={selection} />
         {isCurrentWeek && <WeekBanners currentWeek={week} />}
         {isCurrentWeek && <MoveNotices />}

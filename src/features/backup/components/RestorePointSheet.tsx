@@ -51,14 +51,17 @@ export function RestorePointSheet({
   }
 
   return (
-    <Sheet title="Go back to this data?" onClose={onClose}>
+    <Sheet
+      title="Go back to this data?"
+      primaryAction={{ label: 'Go back to this', onPress: confirmRevert }}
+      onClose={onClose}
+    >
       <Text color="secondaryText" style={styles.message}>
         {`Everything goes back to how it was on ${createdAtText}, just before a restore. What’s here now is kept for ${RETENTION_DAY_COUNT} days too.`}
       </Text>
       <Card>
         <ContentsGrid contents={contents} />
       </Card>
-      <Button label="Go back to this" onPress={confirmRevert} />
       <Button
         label="Delete it now"
         variant="plain"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckIcon from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ScreenList } from '@/ui/ScreenList';
 import { Section, SectionHeader } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
@@ -121,7 +121,7 @@ export function ImportReview({
       footer={<ImportButton feeds={feeds} candidates={entries.map(({ candidate }) => candidate)} />}
     >
       <TopBar />
-      <FlashList
+      <ScreenList
         data={entries}
         keyExtractor={({ candidate }) => candidate.key}
         renderItem={({ item }) => renderEntry(item)}

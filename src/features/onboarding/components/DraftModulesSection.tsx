@@ -60,11 +60,14 @@ export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProp
               style={styles.details}
               onPress={() => setEditedModule(module)}
             />
-            <Checkbox
-              accessibilityLabel={module.title}
-              isChecked={module.isSelected}
-              onChange={(isSelected) => onSave({ ...module, isSelected })}
-            />
+            <View>
+              <Checkbox
+                tone={module.color}
+                accessibilityLabel={module.title}
+                isChecked={module.isSelected}
+                onChange={(isSelected) => onSave({ ...module, isSelected })}
+              />
+            </View>
           </View>
         ))}
         {!isExpanded && (

@@ -66,6 +66,7 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
       </View>
       {substep && (
         <SubstepRow
+          isGuarded
           substep={substep}
           isFirst={substepIndex === 0}
           onToggle={() => actions.toggleSubstep(step, substepIndex)}
@@ -74,6 +75,7 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
       <PlanProgressBar plan={plan} />
       <View style={styles.buttons}>
         <Button
+          isGuarded
           label={substep ? 'Whole step done' : 'Done'}
           style={styles.doneButton}
           onPress={completeStep}

@@ -1,4 +1,3 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 
 import { findDueDateError } from '@/domain/brief-analysis/briefForm';
@@ -6,7 +5,6 @@ import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/domain/cal
 import type { Plan } from '@/domain/plans/plan';
 import { useAction } from '@/hooks/useAction';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { Footnote } from '@/ui/Footnote';
@@ -40,7 +38,16 @@ export function PlanDeadlineSheet({ plan, onClose }: PlanDeadlineSheetProps): Re
   })).filter(({ value }) => value >= today);
 
   return (
-    <Sheet title="Change the deadline" onClose={onClose}>
+    <Sheet
+      title="Change the deadline"
+      primaryAction={{
+        label: 'Set deadline',
+        isDisabled: errorMessage !== null || dueDate === plan.dueDate,
+        isLoading: moveAction.isPending,
+        onPress: () => moveAction.run(plan, { dueDate, shouldReschedule: isPlus }),
+      }}
+      onClose={onClose}
+    >
       {extensionOptions.length > 0 && (
         <ChipGroup
           accessibilityLabel="Extension"
@@ -52,7 +59,6 @@ export function PlanDeadlineSheet({ plan, onClose }: PlanDeadlineSheetProps): Re
       <ListGroup>
         <DateTimeRow
           mode="date"
-          icon={CalendarIcon}
           title="New deadline"
           value={parseCalendarDate(dueDate)}
           onChange={(date) => setDueDate(toCalendarDate(date))}
@@ -69,12 +75,6 @@ export function PlanDeadlineSheet({ plan, onClose }: PlanDeadlineSheetProps): Re
           {errorMessage}
         </Text>
       )}
-      <Button
-        label="Set deadline"
-        isDisabled={errorMessage !== null || dueDate === plan.dueDate}
-        isLoading={moveAction.isPending}
-        onPress={() => moveAction.run(plan, { dueDate, shouldReschedule: isPlus })}
-      />
     </Sheet>
   );
 }

@@ -40,7 +40,7 @@ export function PlanMenuButton({
       onPress: () => navigateTo('BriefText', { planId }),
     },
     { title: 'Change the deadline', icon: CalendarIcon, onPress: onChangeDeadline },
-    { title: 'Spread what’s left', icon: CalendarClockIcon, tone: 'orange', onPress: onReschedule },
+    { title: 'Spread what’s left', icon: CalendarClockIcon, onPress: onReschedule },
     {
       title: 'Delete plan',
       subtitle: 'The assignment and its reminders stay',

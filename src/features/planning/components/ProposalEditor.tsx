@@ -56,6 +56,7 @@ export function ProposalEditor({
 
   return (
     <ScrollScreen
+      compactTitle={title}
       hasFooterBorder
       topBar={<TopBar onBack={requestBack} />}
       footer={

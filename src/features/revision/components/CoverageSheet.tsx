@@ -1,6 +1,4 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import FlagIcon from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 
 import { WeekPickerSheet } from '@/components/weeks/WeekPickerSheet';
@@ -52,20 +50,18 @@ export function CoverageSheet({ exam, savedCoverage, onClose }: CoverageSheetPro
     <>
       <FormSheet
         title="What it covers"
-        action={{ label: 'Save', onPress: submitForm }}
+        primaryAction={{ label: 'Save', onPress: submitForm }}
         hasUnsavedChanges={coverage !== savedCoverage}
         onClose={onClose}
       >
         <Section title="Weeks" action={(firstWeek ?? lastWeek) && resetAction}>
           <ListGroup>
             <ListRow
-              icon={CalendarIcon}
               title={BOUND_TITLES.firstWeekId}
               value={firstWeek ? formatWeekTitle(firstWeek) : 'From the start'}
               onPress={() => setEditedBound('firstWeekId')}
             />
             <ListRow
-              icon={FlagIcon}
               title={BOUND_TITLES.lastWeekId}
               value={lastWeek ? formatWeekTitle(lastWeek) : 'Up to now'}
               onPress={() => setEditedBound('lastWeekId')}

@@ -44,6 +44,7 @@ function RatingButtons({ exam, topic }: RevisionSession): ReactElement {
       {CONFIDENCE_LEVELS.map((confidence) => (
         <Button
           key={confidence}
+          isGuarded
           variant="plain"
           tone={CONFIDENCE_TONES[confidence]}
           label={CONFIDENCE_LABELS[confidence]}

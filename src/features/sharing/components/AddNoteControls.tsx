@@ -75,7 +75,7 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
       {isSheetOpen && (
         <NoteDestinationSheet
           title="Add to"
-          action={{ label: 'Done', onPress: () => setIsSheetOpen(false) }}
+          primaryAction={{ label: 'Done', onPress: () => setIsSheetOpen(false) }}
           destination={destination}
           onChange={setDestination}
           onClose={() => setIsSheetOpen(false)}

@@ -22,7 +22,7 @@ export function MoveShareSheet({ source, onSelect, onClose }: MoveShareSheetProp
   return (
     <NoteDestinationSheet
       title="Move to"
-      action={{ label: 'Move', isDisabled: isUnchanged, onPress: confirmMove }}
+      primaryAction={{ label: 'Move', isDisabled: isUnchanged, onPress: confirmMove }}
       destination={destination}
       onChange={setDestination}
       onClose={onClose}

@@ -80,6 +80,7 @@ export function OfferForm({ offer, onConfirmed }: OfferFormProps): ReactElement 
         <Footnote>We won’t ask again about anything you untick.</Footnote>
       )}
       <Button
+        isGuarded
         label={hasSelection ? 'Add to my weeks' : 'Leave these out'}
         variant={hasSelection ? 'filled' : 'tinted'}
         isLoading={confirm.isPending}

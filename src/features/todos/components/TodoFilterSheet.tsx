@@ -32,7 +32,11 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
   }
 
   return (
-    <Sheet title="Filter" onClose={onClose}>
+    <Sheet
+      title="Filter"
+      primaryAction={{ label: 'Show to-dos', onPress: onClose }}
+      onClose={onClose}
+    >
       <Section title="Type">
         <ChipGroup
           accessibilityLabel="Type"
@@ -50,7 +54,6 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
           onSelect={(moduleId) => onChange({ ...filter, moduleId })}
         />
       </Section>
-      <Button label="Show to-dos" onPress={onClose} />
       <Button label="Show completed" variant="plain" onPress={showCompleted} />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { parseLinkAddress } from '@/domain/notes/linkAddress';
-import { Button } from '@/ui/Button';
 import { FormSheet } from '@/ui/FormSheet';
 import { TextField } from '@/ui/TextField';
 
@@ -28,6 +27,7 @@ export function LinkSheet(): ReactElement {
   return (
     <FormSheet
       title={link ? 'Edit link' : 'Add link'}
+      primaryAction={{ label: 'Save link', onPress: saveLink }}
       hasUnsavedChanges={isTextChanged || address !== initialLink.href}
       onClose={closeSheet}
     >
@@ -56,7 +56,6 @@ export function LinkSheet(): ReactElement {
           onSubmitEditing={saveLink}
         />
       )}
-      <Button label="Save link" onPress={saveLink} />
     </FormSheet>
   );
 }

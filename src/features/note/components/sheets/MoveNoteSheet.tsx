@@ -39,7 +39,7 @@ export function MoveNoteSheet({ details }: { details: NoteDetails }): ReactEleme
           ? 'There’s already a note there. This one will be added to the end of it.'
           : 'Its drawing, pictures and history move with it.'
       }
-      action={{
+      primaryAction={{
         label: isMerge ? 'Combine' : 'Move',
         isDisabled: isUnchanged,
         onPress: confirmMove,

@@ -38,30 +38,26 @@ export function NoteMenuSheet({
     {
       title: 'Find in note',
       icon: TextSearchIcon,
-      tone: 'blue',
       onPress: () => store.setState({ mode: 'find' }),
     },
     {
       title: 'Test yourself',
       subtitle: 'Hide the text under each heading',
       icon: BrainIcon,
-      tone: 'green',
       onPress: () => store.setState({ mode: 'selfTest' }),
     },
   ];
   const fontItem: MenuItem = {
     title: 'Font, size and spacing',
     icon: TypeIcon,
-    tone: 'purple',
     onPress: () => openSheet({ name: 'font', initialScope: 'note' }),
   };
   const contentItems: MenuItem[] = [
-    { title: 'Share', icon: ShareIcon, tone: 'teal', onPress: () => openSheet({ name: 'share' }) },
+    { title: 'Share', icon: ShareIcon, onPress: () => openSheet({ name: 'share' }) },
     {
       title: 'Move',
       subtitle: 'To another week or module',
       icon: FolderInputIcon,
-      tone: 'orange',
       onPress: () => openSheet({ name: 'move' }),
     },
     {

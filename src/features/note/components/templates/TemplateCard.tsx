@@ -65,8 +65,7 @@ export function TemplateCard({
 const useStyles = createThemedStyles((palette) => ({
   card: {
     flexGrow: 1,
-    borderWidth: 1,
-    borderColor: palette.border,
+    backgroundColor: palette.surface,
     borderRadius: RADIUS.button,
     overflow: 'hidden',
   },

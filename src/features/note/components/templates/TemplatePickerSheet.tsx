@@ -8,7 +8,6 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { MODULE_COLORS } from '@/theme/appearance';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
-import { Button } from '@/ui/Button';
 import { Grid } from '@/ui/Grid';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
@@ -67,14 +66,13 @@ export function TemplatePickerSheet({ onSelect, onClose }: TemplatePickerSheetPr
       {previewedTemplate && (
         <Sheet
           title={previewedTemplate.name}
-          action={{ label: 'All templates', onPress: closePreview }}
+          primaryAction={{
+            label: isLocked(previewedTemplate) ? 'Use with Plus' : 'Use this template',
+            onPress: () => applyTemplate(previewedTemplate),
+          }}
           onClose={closePreview}
         >
           <TemplatePreview template={previewedTemplate} />
-          <Button
-            label={isLocked(previewedTemplate) ? 'Use with Plus' : 'Use this template'}
-            onPress={() => applyTemplate(previewedTemplate)}
-          />
         </Sheet>
       )}
     </>

@@ -26,8 +26,7 @@ const useStyles = createThemedStyles((palette) => ({
   page: {
     gap: SPACING.lg,
     padding: SPACING.lg,
-    borderWidth: 1,
-    borderColor: palette.border,
+    backgroundColor: palette.surface,
     borderRadius: RADIUS.card,
   },
 }));

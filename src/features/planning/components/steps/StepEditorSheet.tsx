@@ -53,7 +53,7 @@ export function StepEditorSheet({
     <FormSheet
       title={title}
       hasUnsavedChanges={Object.keys(changes).length > 0}
-      action={{ label: 'Save', onPress: saveInput }}
+      primaryAction={{ label: 'Save', onPress: saveInput }}
       onClose={onClose}
     >
       <TextField

@@ -43,20 +43,17 @@ export function StepMenuSheet({
     isAccepted && {
       title: isDoing ? 'Mark as to do' : 'Mark as doing',
       icon: isDoing ? PauseIcon : PlayIcon,
-      tone: 'green',
       onPress: () => actions.setState(step, isDoing ? 'todo' : 'doing'),
     },
-    { title: 'Edit or change week', icon: PencilIcon, tone: 'slate', onPress: onOpenEditor },
+    { title: 'Edit or change week', icon: PencilIcon, onPress: onOpenEditor },
     index > 0 && {
       title: 'Move up',
       icon: ArrowUpIcon,
-      tone: 'slate',
       onPress: () => actions.reorderStep(step, -1),
     },
     index < steps.length - 1 && {
       title: 'Move down',
       icon: ArrowDownIcon,
-      tone: 'slate',
       onPress: () => actions.reorderStep(step, 1),
     },
     {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatStepSize, type PlanStep } from '@/domain/plans/plan';
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
-import { Checkbox } from '@/ui/Checkbox';
+import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useToday } from '@/ui/TimeProvider';
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: 9,
+    paddingVertical: CHECKBOX_LABEL_PADDING,
     paddingRight: SPACING.lg,
   },
   labels: { flex: 1 },

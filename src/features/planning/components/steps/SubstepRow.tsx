@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatMinutes, type Substep } from '@/domain/plans/plan';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
-import { Checkbox } from '@/ui/Checkbox';
+import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -14,18 +14,30 @@ const NO_BREAK_SPACE = '\u00a0';
 interface SubstepRowProps {
   substep: Substep;
   isFirst: boolean;
+  /** Set where the next substep replaces this one once it is completed. */
+  isGuarded?: boolean;
   /** Omitted in a proposal, where nothing can be ticked yet. */
   onToggle?: () => void;
 }
 
-export function SubstepRow({ substep, isFirst, onToggle }: SubstepRowProps): ReactElement {
+export function SubstepRow({
+  substep,
+  isFirst,
+  isGuarded,
+  onToggle,
+}: SubstepRowProps): ReactElement {
   const styles = useStyles();
   const { title, estimatedMinutes, isCompleted } = substep;
 
   return (
     <View style={[styles.row, isFirst && styles.highlighted]}>
       {onToggle ? (
-        <Checkbox accessibilityLabel={title} isChecked={isCompleted} onChange={onToggle} />
+        <Checkbox
+          accessibilityLabel={title}
+          isChecked={isCompleted}
+          isGuarded={isGuarded}
+          onChange={onToggle}
+        />
       ) : (
         <View style={styles.icon}>
           <Icon icon={CornerDownRightIcon} color={isFirst ? 'accent' : 'secondaryText'} size={18} />
@@ -50,5 +62,5 @@ const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   highlighted: { borderRadius: RADIUS.field, backgroundColor: palette.tones.accent.tint },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, paddingVertical: CHECKBOX_LABEL_PADDING },
 }));

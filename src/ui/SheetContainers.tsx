@@ -1,0 +1,137 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  ANIMATION_DURATION_MS,
+  FLOATING_SHADOW,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SPACING,
+} from '@/theme/layout';
+
+import { createThemedStyles } from './createThemedStyles';
+
+const HANDLE_HEIGHT = 21;
+const SHEET_TOP_MARGIN = SPACING.sm;
+const DIALOG_WIDTH = 520;
+const DIALOG_MARGIN = SPACING.xl;
+
+/** False on a screen and in a dialog. */
+export const IsInBottomSheetContext = createContext(false);
+
+/** Returns the page height above which the content scrolls while the keyboard is closed. */
+export function useMaxPageHeight(isInBottomSheet: boolean): number {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  if (isInBottomSheet) return height - top - SHEET_TOP_MARGIN - HANDLE_HEIGHT;
+  return height - top - bottom - 2 * DIALOG_MARGIN;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+interface BottomSheetContainerProps {
+  /** The height that the topmost page needs. The sheet limits it to the window. */
+  pageHeight: number;
+  canSwipeToClose: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function BottomSheetContainer({
+  pageHeight,
+  canSwipeToClose,
+  onClose,
+  children,
+}: BottomSheetContainerProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [HANDLE_HEIGHT + pageHeight], [pageHeight]);
+  return (
+    <View style={styles.column}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + SHEET_TOP_MARGIN}
+        // Dynamic sizing measures one scroll view, and each page has its own.
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
+        enablePanDownToClose={canSwipeToClose}
+        keyboardBlurBehavior="restore"
+        animationConfigs={{ duration: ANIMATION_DURATION_MS }}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={styles.sheet}
+        onClose={onClose}
+      >
+        <IsInBottomSheetContext value>{children}</IsInBottomSheetContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** Centres `children` in the part of the window that the keyboard leaves. */
+export function DialogContainer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.dialogArea}>
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+        style={[
+          styles.dialog,
+          { marginTop: top + DIALOG_MARGIN, marginBottom: bottom + DIALOG_MARGIN },
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    backgroundColor: palette.background,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    // In a dark palette the backdrop alone does not show the sheet's edge.
+    boxShadow: `0 0 0 1px ${palette.border}`,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleBar: {
+    width: 36,
+    height: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: palette.controlBorder,
+    opacity: 0.5,
+  },
+  dialogArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: DIALOG_WIDTH,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.background,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));
