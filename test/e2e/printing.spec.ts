@@ -36,6 +36,7 @@ for (const [name, markdown] of [
     'wide fractions in a list',
     `- One${FRACTIONS.map((latex) => `\n  - Mean $${latex}$`).join('')}`,
   ],
+  ['a list with four-digit markers', NUMBERS.map((year) => `${year}. Case`).join('\n')],
   ['a fraction too wide to scale', `$$\\frac{${SUM}}{n}$$`],
   [
     'wide fractions in cells',
