@@ -99,6 +99,16 @@ defineScreenStates('restore', [
     prepare: createSettingsSteps('Back up and restore', 'Restore from a backup'),
   },
   { name: 'damaged-assets', scenario: 'backup-damaged-assets', prepare: chooseFile },
+  {
+    name: 'disk-full',
+    scenario: 'backup-restored',
+    prepare: async (page) => {
+      await page.evaluate(() => {
+        window.preview.services.fileStorage.freeByteCount = 0;
+      });
+      await chooseFile(page);
+    },
+  },
   { name: 'damaged-file', scenario: 'backup-truncated-file', prepare: chooseFile },
   {
     name: 'progress',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
+import { scenarios } from '@dev/scenarios/backup.scenarios';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { exportBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext } from '@test/support/createTestContext';
@@ -58,6 +59,16 @@ it('names the cause when a file is refused', async () => {
   await chooseBackupFile(1000);
 
   expect(await screen.findByText(/^This backup is incomplete or damaged/)).toBeOnTheScreen();
+});
+
+it('offers earlier data for removal when unpacking fills the disk', async () => {
+  const { services, user } = await renderApp({ scenario: scenarios['backup-restored'] });
+  services.fileStorage.freeByteCount = 0;
+
+  await pressInBackupScreen(user, 'Restore from a backup', 'Choose a backup file');
+
+  expect(await screen.findByText('No room to restore it')).toBeOnTheScreen();
+  expect(await screen.findByText(/To make room, tap any/)).toBeOnTheScreen();
 });
 
 it('restores an unreadable cloud backup on a retry at launch', async () => {

@@ -24,7 +24,9 @@ export function RestoreBackupScreen(): ReactElement {
   if (isPending && fraction > 0)
     return <RestoreProgressScreen title="Checking your backup…" fraction={fraction} />;
 
-  const buttonLabel = errorMessage === null ? 'Choose a backup file' : 'Choose another file';
+  const isDiskFull = failureReason === 'diskFull';
+  const buttonLabel =
+    errorMessage === null || isDiskFull ? 'Choose a backup file' : 'Choose another file';
   return (
     <ScrollScreen
       topBar={<TopBar />}
@@ -40,11 +42,11 @@ export function RestoreBackupScreen(): ReactElement {
         <EmptyState
           icons={[FileTextIcon, FileXIcon, ImageIcon]}
           tone="danger"
-          title="Can’t restore that file"
+          title={isDiskFull ? 'No room to restore it' : 'Can’t restore that file'}
           message={`${errorMessage} Nothing on this device has changed.`}
         />
       )}
-      {failureReason === 'diskFull' && <RestorePointsSection />}
+      {isDiskFull && <RestorePointsSection />}
     </ScrollScreen>
   );
 }
