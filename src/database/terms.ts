@@ -8,6 +8,7 @@ import { terms } from './schema/calendar';
 const {
   isDismissed: isDismissedColumn,
   deletedAt: deletedAtColumn,
+  declinedChangeKeys: declinedChangeKeysColumn,
   ...termColumns
 } = getTableColumns(terms);
 
@@ -49,4 +50,12 @@ export async function findDeletedTerm(
     .from(terms)
     .where(and(eq(terms.id, termId), isNotNull(deletedAtColumn)));
   return term;
+}
+
+/** Returns the keys of the declined changes by term id. */
+export async function getDeclinedChangeKeys(
+  executor: QueryExecutor,
+): Promise<Map<string, string[]>> {
+  const rows = await executor.select({ id: terms.id, keys: declinedChangeKeysColumn }).from(terms);
+  return new Map(rows.map(({ id, keys }) => [id, keys]));
 }

@@ -23,6 +23,9 @@ export const terms = sqliteTable('terms', {
   weekCount: integer().notNull(),
   breakStartDates: text({ mode: 'json' }).$type<CalendarDate[]>().notNull().default([]),
   firstWeekNumber: integer(),
+  breakName: text(),
+  /** The `TermChange.key` of each difference from the timetable that the student has kept. */
+  declinedChangeKeys: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   editScope: text({ enum: TERM_EDIT_SCOPES }).notNull().default('none'),
   /** A term that the student deleted or declined keeps its row, so that no sync offers it again. */
   isDismissed: createBooleanColumn().notNull().default(false),

@@ -4,7 +4,7 @@ import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
 import { MODULE_COLORS } from '@/theme/appearance';
 
 import { terms } from './calendar';
-import { createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn } from './columns';
 
 export const modules = sqliteTable('modules', {
   id: text().primaryKey(),
@@ -35,6 +35,35 @@ export const moduleTerms = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.termId, table.moduleId] })],
 );
+
+/** A module that the timetable has added to a term or dropped from it, until the student accepts. */
+export const moduleTermOffers = sqliteTable(
+  'module_term_offers',
+  {
+    moduleId: text()
+      .notNull()
+      .references(() => modules.id, { onDelete: 'cascade' }),
+    termId: text()
+      .notNull()
+      .references(() => terms.id, { onDelete: 'cascade' }),
+    kind: text({ enum: ['add', 'remove'] }).notNull(),
+    isDeclined: createBooleanColumn().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.termId, table.moduleId, table.kind] })],
+);
+
+/** The groups of events in imported files that are not stored modules. A file cannot be read again. */
+export const importedModules = sqliteTable('imported_modules', {
+  matchKey: text().primaryKey(),
+  code: text(),
+  title: text().notNull(),
+  isLikelyModule: createBooleanColumn().notNull(),
+  classes: text({ mode: 'json' })
+    .$type<
+      { classType: string | null; location: string | null; startsAt: number; endsAt: number }[]
+    >()
+    .notNull(),
+});
 
 export const classes = sqliteTable(
   'classes',

@@ -32,6 +32,8 @@ export interface Term extends TermDates {
   name: string;
   /** Overrides the number that the calendar's numbering gives the term's first week. */
   firstWeekNumber: number | null;
+  /** Overrides the calendar system's name for a one-week break. */
+  breakName?: string | null;
   editScope: (typeof TERM_EDIT_SCOPES)[number];
 }
 
