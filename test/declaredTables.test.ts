@@ -22,6 +22,7 @@ const DATE_RANGE = { startDate: '2027-02-01', endDate: '2027-02-07' };
 const ARGUMENT_BUILDERS = {
   assetWithFileQuery: () => ['asset'],
   briefBlocksQuery: ({ plan }) => [plan.id],
+  calendarLinksQuery: () => ['timetable'],
   deletedSelectionQuery: () => ['deletion'],
   deviceStateQuery: () => ['key'],
   dueTodoItemsQuery: () => [DATE_RANGE, { ...DATE_RANGE, includesEarlier: true }],

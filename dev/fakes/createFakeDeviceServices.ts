@@ -10,6 +10,7 @@ import { FakeClipboardService } from './FakeClipboardService';
 import { FakeClock } from './FakeClock';
 import { FakeDeviceSettings } from './FakeDeviceSettings';
 import { FakeDiagnosticsService } from './FakeDiagnosticsService';
+import { FakeDownloadService } from './FakeDownloadService';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileStorage } from './FakeFileStorage';
 import { FakeHapticsService } from './FakeHapticsService';
@@ -33,6 +34,7 @@ export interface FakeDeviceServices extends DeviceServices {
   clock: FakeClock;
   deviceSettings: FakeDeviceSettings;
   diagnostics: FakeDiagnosticsService;
+  downloads: FakeDownloadService;
   filePicker: FakeFilePicker;
   fileStorage: FakeFileStorage;
   haptics: FakeHapticsService;
@@ -88,6 +90,7 @@ export function createFakeDeviceServices({
     configuration,
     deviceSettings: new FakeDeviceSettings(),
     diagnostics: new FakeDiagnosticsService(),
+    downloads: new FakeDownloadService(),
     filePicker: new FakeFilePicker(fileStorage),
     fileStorage,
     haptics: new FakeHapticsService(),

@@ -1,3 +1,4 @@
+import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -14,6 +15,7 @@ import { nativeClock } from './nativeClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { createNativeDiagnostics } from './nativeDiagnostics';
+import { createNativeDownloads } from './nativeDownloads';
 import { nativeFilePicker } from './nativeFilePicker';
 import { deleteStaleTemporaryFiles, nativeFileStorage } from './nativeFileStorage';
 import { nativeHaptics } from './nativeHaptics';
@@ -58,6 +60,7 @@ export function createNativeServices(): Services {
     },
     deviceSettings: nativeDeviceSettings,
     diagnostics,
+    downloads: createNativeDownloads(fetch),
     filePicker: nativeFilePicker,
     fileStorage: nativeFileStorage,
     haptics: nativeHaptics,

@@ -7,6 +7,7 @@ import type { Clock } from './Clock';
 import type { DateTimePicker } from './DateTimePicker';
 import type { DeviceSettings } from './DeviceSettings';
 import type { DiagnosticsService } from './DiagnosticsService';
+import type { DownloadService } from './DownloadService';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { HapticsService } from './HapticsService';
@@ -34,6 +35,7 @@ export interface DeviceServices {
   configuration: AppConfiguration;
   deviceSettings: DeviceSettings;
   diagnostics: DiagnosticsService;
+  downloads: DownloadService;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   haptics: HapticsService;

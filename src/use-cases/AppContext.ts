@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/database/Database';
+import type { IcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import type { DeviceServices } from '@/services/Services';
 
 import { NoteSessionController } from './note-sessions/NoteSessionController';
@@ -19,6 +20,12 @@ export interface AppContext {
   noteSessions: NoteSessionController;
   timetableSync: Sync<TimetableSyncState>;
   assessmentSync: Sync<AssessmentSyncState>;
+  calendarLinkSync: {
+    /** Held during a refresh, so that two never download the same link. */
+    mutex: Mutex;
+    /** By link id. */
+    parsedCopies: Map<string, { icsText: string; utcOffset: number; calendar: IcsCalendar }>;
+  };
   reminderSync: {
     mutex: Mutex;
     /** A force stop on Android cancels alarms but leaves them listed, so a launch sets each one again. */
@@ -42,6 +49,7 @@ export function createAppContext(database: Database, services: DeviceServices): 
     noteSessions: new NoteSessionController({ database, services }),
     timetableSync: createTimetableSync(),
     assessmentSync: createAssessmentSync(),
+    calendarLinkSync: { mutex: new Mutex(), parsedCopies: new Map() },
     reminderSync: { mutex: new Mutex(), hasScheduledSinceLaunch: false },
     entitlementSync: { hasRequestedDownloadDate: false },
     shareIntake: { collectMutex: new Mutex(), queueMutex: new Mutex(), appendMutex: new Mutex() },

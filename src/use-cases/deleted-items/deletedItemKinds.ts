@@ -1,3 +1,4 @@
+import { listDeletedCalendarLinks } from '@/database/calendarLinks';
 import type { QueryExecutor } from '@/database/Database';
 import {
   type DeletedItemTable,
@@ -11,6 +12,7 @@ import {
 import { listDeletedSelections } from '@/database/deletedSelections';
 import { listDeletedNotes } from '@/database/notes';
 import { terms } from '@/database/schema/calendar';
+import { calendarLinks } from '@/database/schema/calendarLinks';
 import { deletedSelections } from '@/database/schema/drawings';
 import { exams } from '@/database/schema/exams';
 import { modules } from '@/database/schema/modules';
@@ -23,6 +25,7 @@ import { getDeletedNodeTitle } from '@/domain/notes/describeDeletedNodes';
 import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
 
 import type { AppContext } from '../AppContext';
+import { restoreCalendarLink } from '../calendar-links/editCalendarLinks';
 import { restoreSelection } from '../drawing/restoreSelection';
 import { restoreExam } from '../exams/deleteExam';
 import { restoreModule } from '../modules/deleteModule';
@@ -62,6 +65,14 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     table: terms,
     listSummaries: listDeletedTerms,
     restoreItem: restoreTerm,
+  },
+  {
+    name: 'calendarLink',
+    label: 'Calendar link',
+    iconName: 'calendar',
+    table: calendarLinks,
+    listSummaries: listDeletedCalendarLinks,
+    restoreItem: restoreCalendarLink,
   },
   {
     name: 'note',

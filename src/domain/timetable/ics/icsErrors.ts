@@ -10,9 +10,11 @@ export function createInvalidLineError(line: string, cause?: unknown): UserFacin
   });
 }
 
+export class IcsLimitError extends UserFacingError {}
+
 /** `userReason` completes the sentence "This calendar file …". */
-export function createLimitError(message: string, userReason: string): UserFacingError {
-  return new UserFacingError(message, {
+export function createLimitError(message: string, userReason: string): IcsLimitError {
+  return new IcsLimitError(message, {
     userMessage: `This calendar file ${userReason}. Export just your timetable and try again.`,
   });
 }

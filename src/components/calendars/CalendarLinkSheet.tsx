@@ -1,0 +1,128 @@
+import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
+import UnlinkIcon from 'lucide-react-native/icons/unlink';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+
+import type { DownloadedLink, LinkPurpose } from '@/domain/calendar-links/calendarLink';
+import { CalendarLinkError, LINK_FAILURE_TEXTS } from '@/domain/calendar-links/linkFailure';
+import { getUserMessage } from '@/domain/UserFacingError';
+import { useAction } from '@/hooks/useAction';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Footnote } from '@/ui/Footnote';
+import { FormSheet } from '@/ui/FormSheet';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import type { AppContext } from '@/use-cases/AppContext';
+import { downloadCalendarLink } from '@/use-cases/calendar-links/downloadCalendarLink';
+
+const PURPOSE_TEXTS: Record<LinkPurpose, { title: string; instruction: string }> = {
+  timetable: {
+    title: 'Timetable link',
+    instruction: 'On your university’s timetable site, copy the “Subscribe” or “iCal” link.',
+  },
+  deadlines: {
+    title: 'Deadlines link',
+    instruction: 'In your course site’s calendar, copy the “Calendar feed” or “Export” link.',
+  },
+};
+
+interface CalendarLinkSheetProps {
+  purpose: LinkPurpose;
+  /** Receives a valid download. The sheet shows a rejection, and otherwise closes. */
+  onSubmit: (context: AppContext, link: DownloadedLink) => unknown;
+  onClose: () => void;
+  /** Shown at the end of the sheet. */
+  children?: ReactNode;
+}
+
+function describeError(error: Error): { title: string; advice: string } {
+  if (error instanceof CalendarLinkError) return LINK_FAILURE_TEXTS[error.failure];
+  return { title: 'Couldn’t add the link', advice: getUserMessage(error) };
+}
+
+export function CalendarLinkSheet({
+  purpose,
+  onSubmit,
+  onClose,
+  children,
+}: CalendarLinkSheetProps): ReactElement {
+  const [text, setText] = useState('');
+  const [error, setError] = useState<Error | null>(null);
+  // Closing the sheet cancels the submission of a download that is in progress.
+  const isOpenRef = useRef(false);
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
+
+  const submit = useAction(
+    async (context, pastedText: string) => {
+      setError(null);
+      const link = await downloadCalendarLink(context, pastedText);
+      if (!isOpenRef.current) return;
+      await onSubmit(context, link);
+      onClose();
+    },
+    { onError: setError },
+  );
+  const paste = useAction(({ services }) => services.clipboard.readText(), {
+    onSuccess(pastedText) {
+      setText(pastedText.trim());
+      submit.run(pastedText);
+    },
+  });
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setError(null);
+  }
+
+  const { title, instruction } = PURPOSE_TEXTS[purpose];
+  const problem = error && describeError(error);
+  const hasText = text.trim() !== '';
+
+  return (
+    <FormSheet title={title} hasUnsavedChanges={hasText && !error} onClose={onClose}>
+      <Text variant="detail" color="secondaryText">
+        {instruction}
+      </Text>
+      <TextField
+        label="Calendar link"
+        placeholder="webcal://… or https://…"
+        value={text}
+        editable={!submit.isPending}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="go"
+        onChangeText={changeText}
+        onSubmitEditing={() => submit.run(text)}
+      />
+      {problem && (
+        <Banner icon={UnlinkIcon} tone="danger" title={problem.title} message={problem.advice} />
+      )}
+      {hasText && (
+        <Button
+          label={submit.isPending ? 'Downloading…' : 'Add link'}
+          isLoading={submit.isPending}
+          onPress={() => submit.run(text)}
+        />
+      )}
+      {!submit.isPending && (
+        <Button
+          label={hasText ? 'Paste another' : 'Paste'}
+          variant={hasText ? 'tinted' : 'filled'}
+          icon={ClipboardPasteIcon}
+          onPress={paste.run}
+        />
+      )}
+      <Footnote>
+        Your device downloads the calendar straight from this link and keeps a copy for offline use.
+      </Footnote>
+      {children}
+    </FormSheet>
+  );
+}
