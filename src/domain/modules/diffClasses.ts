@@ -3,6 +3,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+import { getCalendarReadRange } from '../calendar/getCalendarReadRange';
 import { groupByKey } from '../collections';
 import type { CachedClass, ClassSource, ModuleClass } from './moduleClass';
 
@@ -30,7 +31,7 @@ function getContentKey(moduleClass: IncomingClass): string {
   return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}`;
 }
 
-/** A feed is authoritative for all future classes, and for past ones from each series' first class. */
+/** A feed is authoritative for future classes, and for past ones from each series' first class. */
 function createFeedScope(incoming: readonly IncomingClass[], options: DiffOptions): ClassPredicate {
   const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
   const slotKeys = new Set(incoming.map(getSlotKey));
@@ -40,8 +41,11 @@ function createFeedScope(incoming: readonly IncomingClass[], options: DiffOption
       min(series.map(({ startsAt }) => startsAt)),
     ]),
   );
+  const readRangeEnd = getCalendarReadRange(options.now).end;
   return (cachedClass) => {
     if (slotKeys.has(getSlotKey(cachedClass))) return true;
+    // A clock that is set back leaves cached classes beyond the range that was read.
+    if (cachedClass.startsAt >= readRangeEnd) return false;
     const seriesStart = seriesStarts.get(getSeriesKey(cachedClass));
     if (cachedClass.startsAt < options.now) {
       return seriesStart !== undefined && cachedClass.startsAt >= seriesStart;

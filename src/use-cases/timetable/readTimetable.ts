@@ -1,9 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-
 import { listConnectedCalendars } from '@/database/connectedCalendars';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { getCalendarReadRange } from '@/domain/calendar/getCalendarReadRange';
 import {
   type CalendarCandidate,
   rankCalendars,
@@ -29,9 +27,6 @@ import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
 
-/** In each direction. It covers the whole current academic year on any day of it. */
-const READ_RANGE_MONTHS = 12;
-
 /** Most foreground syncs read the same events as the last one, and reuse its result. */
 async function getDetectedTimetable(
   context: AppContext,
@@ -51,10 +46,7 @@ export function readCalendarEvents(
   const now = services.clock.getCurrentTime();
   return services.calendar.listEvents(
     calendars.map(({ id }) => id),
-    {
-      start: startOfISOWeek(addMonths(now, -READ_RANGE_MONTHS)),
-      end: startOfISOWeek(addMonths(now, READ_RANGE_MONTHS)),
-    },
+    getCalendarReadRange(now),
   );
 }
 
