@@ -18,7 +18,7 @@ async function readBriefText(inputPath: string): Promise<string> {
     if (error) throw error;
     return text;
   }
-  const { extractBriefText } = await import('../webview/brief-extractor/extractBriefText');
+  const { extractBriefText } = await import('../webview/document-reader/brief/extractBriefText');
   return extractBriefText(bytes);
 }
 

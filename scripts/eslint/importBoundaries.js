@@ -59,7 +59,7 @@ const topLevelZones = [
   { target: 'src', from: ['dev', 'test', 'bench', 'scripts', 'webview', 'share-page'] },
   { target: ['webview', 'share-page'], from: ['dev', 'test', 'bench', 'scripts'] },
   { target: ['share-page', 'webview/renderer'], from: 'webview', except: ['renderer'] },
-  ...['editor', 'preview', 'brief-extractor'].map((pageName) => ({
+  ...['editor', 'preview', 'document-reader'].map((pageName) => ({
     target: `webview/${pageName}`,
     from: 'webview',
     except: ['renderer', pageName],

@@ -84,7 +84,8 @@ async function planBriefFile(context, content) {
   fileStorage.readBase64 = async () => Buffer.from(content.buffer).toString('base64');
   filePicker.queueFile({ fileName: 'brief', content });
   await pickBriefFile(context);
-  const { extractBriefText } = await import('../../../webview/brief-extractor/extractBriefText');
+  const { extractBriefText } =
+    await import('../../../webview/document-reader/brief/extractBriefText');
   planBrief(await extractBriefText(content));
 }
 
