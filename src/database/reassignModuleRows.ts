@@ -5,7 +5,7 @@ import { addModuleTerms } from './moduleTerms';
 import { examModules, exams } from './schema/exams';
 import { classes, moduleMatchKeys, moduleTerms } from './schema/modules';
 import { notes } from './schema/notes';
-import { todos } from './schema/todos';
+import { todos, todoSeries } from './schema/todos';
 
 /** Includes empty notes, which may hold history. */
 export function listModuleNoteRows(
@@ -27,7 +27,7 @@ export async function reassignModuleRows(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  for (const table of [notes, todos, exams, examModules, classes, moduleMatchKeys]) {
+  for (const table of [notes, todos, todoSeries, exams, examModules, classes, moduleMatchKeys]) {
     await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
   }
   const sourceTerms = await transaction

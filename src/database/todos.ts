@@ -7,12 +7,14 @@ import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
-import { todos } from './schema/todos';
+import { todoOccurrences, todos } from './schema/todos';
 
 type TodoRow = typeof todos.$inferSelect;
 
 /** The tables that a query for `Todo` values reads. */
-export const TODO_TABLES = [todos, modules, exams];
+export const TODO_TABLES = [todos, todoOccurrences, modules, exams];
+
+const isNotCancelled = or(isNull(todoOccurrences.todoId), eq(todoOccurrences.isCancelled, false));
 
 async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<Todo[]> {
   const rows = await executor
@@ -20,6 +22,9 @@ async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<To
       id: todos.id,
       title: todos.title,
       type: todos.type,
+      details: todos.details,
+      url: todos.url,
+      seriesId: todoOccurrences.seriesId,
       dueDate: todos.dueDate,
       dueAt: todos.dueAt,
       moduleId: todos.moduleId,
@@ -29,9 +34,10 @@ async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<To
       completedAt: todos.completedAt,
     })
     .from(todos)
+    .leftJoin(todoOccurrences, eq(todoOccurrences.todoId, todos.id))
     .leftJoin(modules, eq(modules.id, todos.moduleId))
     .leftJoin(exams, and(eq(exams.id, todos.examId), isNull(exams.deletedAt)))
-    .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), condition))
+    .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), isNotCancelled, condition))
     .orderBy(todos.createdAt);
   // The stored day of a timed deadline belongs to the time zone in which it was saved.
   return rows.map((row) => (row.dueAt ? { ...row, dueDate: toCalendarDate(row.dueAt) } : row));

@@ -1,5 +1,7 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { TimeOfDay } from '@/domain/todos/deadline';
+import type { RepeatRule } from '@/domain/todos/repeatRule';
 import { TODO_TYPES } from '@/domain/todos/todo';
 
 import { createBooleanColumn, createInstantColumn } from './columns';
@@ -13,6 +15,9 @@ export const todos = sqliteTable(
     id: text().primaryKey(),
     title: text().notNull(),
     type: text({ enum: TODO_TYPES }).notNull(),
+    details: text().notNull().default(''),
+    /** The page of an imported to-do on its learning platform. */
+    url: text(),
     dueDate: text(),
     /** Set when the to-do has a due time. */
     dueAt: createInstantColumn(),
@@ -31,4 +36,39 @@ export const todos = sqliteTable(
     index('todos_due_date').on(table.dueDate),
     index('todos_note').on(table.noteId),
   ],
+);
+
+/** A repeating to-do: its rule, and the values that a new occurrence starts with. */
+export const todoSeries = sqliteTable('todo_series', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  type: text({ enum: TODO_TYPES }).notNull(),
+  details: text().notNull(),
+  moduleId: text().references(() => modules.id, { onDelete: 'cascade' }),
+  examId: text().references(() => exams.id, { onDelete: 'set null' }),
+  /** Null once the student has stopped the repetition. */
+  repeatRule: text({ mode: 'json' }).$type<RepeatRule>(),
+  /** The rule applies from this day to the end of its term. */
+  startDate: text().notNull(),
+  dueTime: text({ mode: 'json' }).$type<TimeOfDay>(),
+});
+
+/** Makes a row of `todos` an occurrence of a series. */
+export const todoOccurrences = sqliteTable(
+  'todo_occurrences',
+  {
+    /** Not a foreign key: the row outlives a purged to-do, so that the series never adds it again. */
+    todoId: text().primaryKey(),
+    seriesId: text()
+      .notNull()
+      .references(() => todoSeries.id, { onDelete: 'cascade' }),
+    /** The deadline that the rule gave. The to-do's own differs if the student rescheduled it. */
+    scheduledDate: text().notNull(),
+    scheduledAt: createInstantColumn(),
+    /** Hides the to-do while the rule gives it no deadline, as when its class is cancelled. */
+    isCancelled: createBooleanColumn().notNull().default(false),
+    /** On each occurrence deleted as "this and later ones", the `todoId` of the first. */
+    deletedWithId: text(),
+  },
+  (table) => [index('todo_occurrences_series').on(table.seriesId)],
 );

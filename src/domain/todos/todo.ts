@@ -33,6 +33,11 @@ export interface TodoInput extends Deadline {
 
 export interface Todo extends TodoInput {
   id: string;
+  details: string;
+  /** The page of an imported to-do on its learning platform. */
+  url: string | null;
+  /** Set on each occurrence of a repeating to-do. */
+  seriesId: string | null;
   /** The note that holds this to-do as a checkbox. */
   noteId: string | null;
   /** The start of the linked exam, or null if there is none or it is deleted. */
