@@ -3,7 +3,7 @@ import { bundleEntryPoint, writeGeneratedModule } from './pageBundling';
 /** The page can run its own script and nothing else, so a brief cannot make a network request. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; script-src 'unsafe-inline'";
 
-const script = bundleEntryPoint('webview/document-reader/main.ts', {
+const script = bundleEntryPoint('webview/document-reader/brief/main.ts', {
   // pdf.js reads import.meta only in Node.
   logOverride: { 'empty-import-meta': 'silent' },
 });
