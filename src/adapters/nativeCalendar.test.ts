@@ -53,10 +53,10 @@ it.each([
   expect(events).toMatchObject([{ startsAt: expectedTime, endsAt: expectedTime }]);
 });
 
-it('omits a canceled event', async () => {
+it('marks a canceled event', async () => {
   expect(
     await readEvent({ status: Platform.select({ ios: 'cancelled', android: 'canceled' }) }),
-  ).toEqual([]);
+  ).toMatchObject([{ isCancelled: true }]);
 });
 
 it('spans an all-day event from local midnight to local midnight', async () => {

@@ -64,6 +64,8 @@ function convertEvent(event: ExpoCalendarEvent): CalendarEvent {
     notes: event.notes ?? '',
     location: event.location ?? '',
     isAllDay: event.allDay,
+    url: event.url ?? undefined,
+    isCancelled: CANCELED_STATUSES.includes(event.status) || undefined,
     ...getEventRange(event),
   };
 }
@@ -94,6 +96,6 @@ export const nativeCalendar: CalendarService = {
     if (existingIds.length === 0) return [];
 
     const events = await listEvents(existingIds, start, end);
-    return events.filter(({ status }) => !CANCELED_STATUSES.includes(status)).map(convertEvent);
+    return events.map(convertEvent);
   },
 };

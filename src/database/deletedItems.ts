@@ -3,6 +3,7 @@ import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
+import { formatExamListTitle } from '@/domain/exams/exam';
 
 import type { QueryExecutor } from './Database';
 import { terms } from './schema/calendar';
@@ -58,12 +59,22 @@ export function listDeletedTodos(executor: QueryExecutor): Promise<DeletedItemSu
     .where(isNotNull(todos.deletedAt));
 }
 
-export function listDeletedExams(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
-  return executor
-    .select({ id: exams.id, title: modules.title, moduleId: exams.moduleId })
+export async function listDeletedExams(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  const rows = await executor
+    .select({
+      id: exams.id,
+      name: exams.name,
+      module: { title: modules.title },
+      moduleId: exams.moduleId,
+    })
     .from(exams)
     .innerJoin(modules, eq(modules.id, exams.moduleId))
     .where(isNotNull(exams.deletedAt));
+  return rows.map((row) => ({
+    id: row.id,
+    title: formatExamListTitle(row),
+    moduleId: row.moduleId,
+  }));
 }
 
 export function listDeletedPlans(executor: QueryExecutor): Promise<DeletedItemSummary[]> {

@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { QueryExecutor } from './Database';
 import { addModuleTerms } from './moduleTerms';
+import { platformCourses } from './schema/assessments';
 import { examModules, exams } from './schema/exams';
 import { classes, moduleMatchKeys, moduleTerms } from './schema/modules';
 import { notes } from './schema/notes';
@@ -27,7 +28,16 @@ export async function reassignModuleRows(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  for (const table of [notes, todos, todoSeries, exams, examModules, classes, moduleMatchKeys]) {
+  for (const table of [
+    notes,
+    todos,
+    todoSeries,
+    exams,
+    examModules,
+    classes,
+    moduleMatchKeys,
+    platformCourses,
+  ]) {
     await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
   }
   const sourceTerms = await transaction

@@ -10,6 +10,8 @@ export function buildExam(overrides = {}) {
   return {
     id: 'exam',
     module: { id: 'statistics', code: 'STAT210', title: 'Statistics', color: 'green' },
+    name: null,
+    isCancelled: false,
     startsAt: new Date(2027, 1, 15, 9, 30),
     isAllDay: false,
     format: 'problems',

@@ -1,7 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
 
-import { type Exam, formatDaysToExam, formatExamTime, isExamOver } from '@/domain/exams/exam';
+import {
+  type Exam,
+  formatDaysToExam,
+  formatExamTime,
+  formatExamTitle,
+  isExamOver,
+} from '@/domain/exams/exam';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
@@ -24,7 +30,7 @@ export function ExamButton({ exam, actions, style, children }: ExamButtonProps):
   const now = useNow();
   const { navigateTo } = useAppNavigation();
   const labelParts = [
-    `${exam.module.title} exam`,
+    formatExamTitle(exam),
     isExamOver(exam, now) ? 'Finished' : formatDaysToExam(exam, now),
     formatExamTime(exam, now, useDateFormatter()),
     exam.location,

@@ -7,6 +7,7 @@ import {
   EXAM_FORMAT_LABELS,
   EXAM_FORMATS,
   type ExamInput,
+  MAX_EXAM_NAME_LENGTH,
 } from '@/domain/exams/exam';
 import { MAX_EVENT_TEXT_LENGTH } from '@/domain/timetable/calendarEvent';
 import { getTimeOfDay } from '@/domain/todos/deadline';
@@ -45,6 +46,7 @@ function createDraft({ exam, defaultModuleId }: ExamEditorSheetProps, now: Date)
     moduleId: exam?.module.id ?? defaultModuleId,
     startsAt,
     isAllDay,
+    name: exam?.name ?? null,
     format: exam?.format ?? 'essay',
     location: exam?.location ?? null,
   };
@@ -103,6 +105,14 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
             subtitle={moduleError}
             value={module?.title ?? 'Choose'}
             onPress={() => setIsPickingModule(true)}
+          />
+          <TextInputRow
+            title="Name"
+            accessibilityLabel="Name (optional)"
+            placeholder="Paper 2, Midterm…"
+            value={draft.name ?? ''}
+            maxLength={MAX_EXAM_NAME_LENGTH}
+            onChangeText={(name) => changeDraft({ name })}
           />
           <DateTimeRow
             mode="date"

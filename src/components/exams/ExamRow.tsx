@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   type Exam,
   formatDaysToExam,
+  formatExamListTitle,
   formatExamTime,
+  formatExamTitle,
   getFormatCaption,
   isExamOver,
 } from '@/domain/exams/exam';
@@ -52,7 +54,7 @@ export function ExamRow({ exam, actions, isStandalone = false }: ExamRowProps): 
       {isStandalone && !isLargeText && <IconTile icon={GraduationCapIcon} tone={module.color} />}
       <View style={!isLargeText && styles.labels}>
         <Text variant="headline" color={isOver ? 'secondaryText' : 'text'} numberOfLines={2}>
-          {isStandalone ? `${module.title} exam` : module.title}
+          {isStandalone ? formatExamTitle(exam) : formatExamListTitle(exam)}
         </Text>
         <ModuleCaption module={hasDistinctCode && !isStandalone ? module : null} detail={detail} />
       </View>

@@ -2,7 +2,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
-import type { Exam } from '@/domain/exams/exam';
+import { type Exam, formatExamTitle } from '@/domain/exams/exam';
 import { useAction } from '@/hooks/useAction';
 import { MenuSheet } from '@/ui/MenuSheet';
 import { showUndoToast } from '@/ui/showToast';
@@ -35,7 +35,7 @@ export function useExamActions(): ExamActions {
     <>
       {menuExam && (
         <MenuSheet
-          title={`${menuExam.module.title} exam`}
+          title={formatExamTitle(menuExam)}
           items={[
             { title: 'Edit exam', icon: PencilIcon, onPress: () => editExam(menuExam) },
             {

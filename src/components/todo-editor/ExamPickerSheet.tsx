@@ -1,7 +1,7 @@
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 
-import { type Exam, formatExamTime } from '@/domain/exams/exam';
+import { type Exam, formatExamListTitle, formatExamTime } from '@/domain/exams/exam';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { OptionRow } from '@/ui/OptionRow';
@@ -44,7 +44,7 @@ export function ExamPickerSheet({
             role="radio"
             icon={GraduationCapIcon}
             tone={exam.module.color}
-            title={exam.module.title}
+            title={formatExamListTitle(exam)}
             subtitle={formatExamTime(exam, now, formatter)}
             isChecked={exam.id === selectedExamId}
             onPress={() => onSelect(exam)}

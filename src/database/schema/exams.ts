@@ -17,6 +17,8 @@ export const exams = sqliteTable(
     isAllDay: createBooleanColumn().notNull().default(false),
     format: text({ enum: EXAM_FORMATS }).notNull(),
     location: text(),
+    name: text(),
+    isCancelled: createBooleanColumn().notNull().default(false),
     /** The covered weeks. See `ExamCoverage`. */
     firstWeekId: text().references(() => weeks.id),
     lastWeekId: text().references(() => weeks.id),

@@ -27,6 +27,10 @@ export const todos = sqliteTable(
     noteId: text().references(() => notes.id, { onDelete: 'set null' }),
     /** The checkbox's state in the last saved body. Null until a saved body contains it. */
     isCheckedInNote: createBooleanColumn(),
+    /** The learning platform that it was imported from, such as "Canvas". */
+    platformName: text(),
+    /** Set while its source lists it as cancelled. */
+    isCancelled: createBooleanColumn().notNull().default(false),
     createdAt: createInstantColumn().notNull(),
     completedAt: createInstantColumn(),
     deletedAt: createInstantColumn(),

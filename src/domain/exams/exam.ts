@@ -43,13 +43,34 @@ export interface ExamTime {
 export interface Exam extends ExamTime {
   id: string;
   module: Module;
+  /** Distinguishes the exams of one module: "Paper 2". */
+  name: string | null;
+  isCancelled: boolean;
   format: ExamFormat;
   location: string | null;
 }
 
 /** The fields that a student edits. */
-export interface ExamInput extends Omit<Exam, 'id' | 'module'> {
+export interface ExamInput extends Omit<Exam, 'id' | 'module' | 'name' | 'isCancelled'> {
   moduleId: string;
+  name?: string | null;
+}
+
+export const MAX_EXAM_NAME_LENGTH = 60;
+
+interface NamedExam {
+  module: Pick<Module, 'title'>;
+  name: string | null;
+}
+
+/** Returns "Statistics: Paper 2", or "Statistics exam" if `name` is null. */
+export function formatExamTitle({ module, name }: NamedExam): string {
+  return name ? `${module.title}: ${name}` : `${module.title} exam`;
+}
+
+/** For a list of exams only: returns "Statistics: Paper 2", or "Statistics" if `name` is null. */
+export function formatExamListTitle(exam: NamedExam): string {
+  return exam.name ? formatExamTitle(exam) : exam.module.title;
 }
 
 /** A null `time` gives an all-day exam. */

@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Reminder, ReminderTarget } from './reminder';
 import { parseCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
+import { formatExamListTitle, formatExamTitle } from '../exams/exam';
 import { getModuleShortName, type Module } from '../modules/module';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
@@ -49,7 +50,7 @@ export function getReminderContent(
       return {
         title: formatExamCountdown(exam.startsAt, fireAt),
         body: joinDetails([
-          exam.module.title,
+          formatExamListTitle(exam),
           `${formatCount(openTodoCount, 'revision to-do')} left`,
         ]),
         target: { type: 'exam', examId: exam.id },
@@ -59,7 +60,7 @@ export function getReminderContent(
       const { exam } = subject;
       const timeText = exam.isAllDay ? 'Check the start time' : formatter.formatTime(exam.startsAt);
       return {
-        title: `${exam.module.title} exam tomorrow`,
+        title: `${formatExamTitle(exam)} tomorrow`,
         body: joinDetails([timeText, exam.location]),
         target: { type: 'exam', examId: exam.id },
       };

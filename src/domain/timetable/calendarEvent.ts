@@ -1,7 +1,7 @@
 /** Only this many characters of an event's title, notes or location are read. */
 export const MAX_EVENT_TEXT_LENGTH = 2000;
 
-/** One occurrence from a device calendar or an `.ics` file. Cancelled occurrences are omitted. */
+/** One occurrence from a device calendar or an `.ics` file. */
 export interface CalendarEvent {
   /** Shared by all occurrences of a recurring event. */
   id: string;
@@ -13,6 +13,8 @@ export interface CalendarEvent {
   /** Exclusive. For an all-day event, local midnight after its last day. */
   endsAt: Date;
   isAllDay: boolean;
+  url?: string;
+  isCancelled?: boolean;
 }
 
 export interface DeviceCalendar {
@@ -33,6 +35,7 @@ function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined)
     first.location === second.location &&
     first.startsAt.getTime() === second.startsAt.getTime() &&
     first.endsAt.getTime() === second.endsAt.getTime() &&
+    first.isCancelled === second.isCancelled &&
     first.isAllDay === second.isAllDay
   );
 }

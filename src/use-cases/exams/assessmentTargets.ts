@@ -13,7 +13,7 @@ import {
   serializeStart,
   type AssessmentFeed,
 } from '@/domain/exams/assessment';
-import { toDeadline } from '@/domain/exams/exam';
+import { formatExamTitle, toDeadline } from '@/domain/exams/exam';
 import {
   type ImportState,
   listImportCandidates,
@@ -30,7 +30,7 @@ export async function listTargets(
   const examTargets = (await listExams(executor)).map((exam): AssessmentTarget => ({
     kind: 'exam',
     id: exam.id,
-    title: `${exam.module.title} exam`,
+    title: formatExamTitle(exam),
     moduleId: exam.module.id,
     start: serializeStart(exam),
     location: exam.location,

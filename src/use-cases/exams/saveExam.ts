@@ -1,4 +1,4 @@
-import { upsertExam } from '@/database/exams';
+import { moveExamTodos, upsertExam } from '@/database/exams';
 import type { ExamInput } from '@/domain/exams/exam';
 import { collapseWhitespace } from '@/domain/text/normalizeText';
 
@@ -11,6 +11,10 @@ export async function saveExam(
   examId: string = services.idGenerator.createId(),
 ): Promise<string> {
   const location = collapseWhitespace(input.location ?? '') || null;
-  await upsertExam(database, examId, { ...input, location });
+  const name = collapseWhitespace(input.name ?? '') || null;
+  await database.runTransaction(async (transaction) => {
+    await moveExamTodos(transaction, examId, input.moduleId);
+    await upsertExam(transaction, examId, { ...input, name, location });
+  });
   return examId;
 }

@@ -35,7 +35,7 @@ function identifyEvents(
   events: readonly CalendarEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): IdentifiedEvent[] {
-  const sortedEvents = mergeDuplicates(events).sort(
+  const sortedEvents = mergeDuplicates(events.filter(({ isCancelled }) => !isCancelled)).sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
   const classifiedEvents = classifyEvents(

@@ -93,9 +93,8 @@ function readNotes(event: ICAL.Component): string {
   return categories ? `${description}\nCategories: ${categories}`.trimStart() : description;
 }
 
-/** Returns the occurrences of one VEVENT: none if it is cancelled, unscheduled or out of range. */
+/** Returns the occurrences of one VEVENT: none if it is unscheduled or out of range. */
 export function expandEvent(event: ICAL.Component, context: ExpansionContext): CalendarEvent[] {
-  if (CANCELLED_STATUS_PATTERN.test(readText(event, 'status'))) return [];
   const [start] = readZonedTimes(event, 'dtstart', context.resolveTimeZone);
   if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];
 
@@ -106,6 +105,8 @@ export function expandEvent(event: ICAL.Component, context: ExpansionContext): C
     notes: readNotes(event),
     location: readText(event, 'location'),
     isAllDay: start.isDate,
+    url: readText(event, 'url') || undefined,
+    isCancelled: CANCELLED_STATUS_PATTERN.test(readText(event, 'status')) || undefined,
   };
   const durationMs = Math.min(readDurationMs(event, start, context), MAX_DURATION_MS);
   return listStartTimes(event, start, context).map((time) => ({

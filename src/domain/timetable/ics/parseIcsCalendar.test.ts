@@ -115,8 +115,10 @@ describe('parseIcsCalendar', () => {
     expect(event.notes).toHaveLength(2000);
   });
 
-  it('omits a cancelled event', () => {
-    expect(parseEvents('DTSTART:20261005T090000', 'STATUS:CANCELLED')).toEqual([]);
+  it('marks a cancelled event', () => {
+    expect(parseEvents('DTSTART:20261005T090000', 'STATUS:CANCELLED')).toMatchObject([
+      { isCancelled: true },
+    ]);
   });
 
   it('omits an unscheduled event', () => {
