@@ -1,21 +1,26 @@
+import { min } from 'date-fns/min';
 import { useStore } from 'zustand';
 
+import { calendarLinksQuery } from '@/database/calendarLinks';
 import { countSelectedChanges } from '@/domain/setup/timetableOffer';
 import { type SyncProblem } from '@/use-cases/syncState';
 
 import { useAppContext } from './AppContextProvider';
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 interface TimetableSyncStatus {
   problem: SyncProblem | null;
   /** New modules and terms that await confirmation on the `TimetableSettings` screen. */
   pendingChangeCount: number;
   hasPendingTerm: boolean;
-  /** Null before the first sync of this launch, and without a connected calendar. */
+  /** When the least recent source was read. Null before the first sync, and without a source. */
   lastSyncedAt: Date | null;
 }
 
 export function useTimetableSyncStatus(): TimetableSyncStatus {
   const { store } = useAppContext().timetableSync;
+  const syncedAt = useStore(store, (state) => state.lastSyncedAt);
+  const links = useDatabaseQuery(calendarLinksQuery, 'timetable') ?? [];
   return {
     problem: useStore(store, (state) => state.problem),
     pendingChangeCount: useStore(store, ({ offer }) => (offer ? countSelectedChanges(offer) : 0)),
@@ -23,6 +28,6 @@ export function useTimetableSyncStatus(): TimetableSyncStatus {
       store,
       ({ offer }) => offer?.terms.some((term) => term.isSelected) ?? false,
     ),
-    lastSyncedAt: useStore(store, (state) => state.lastSyncedAt),
+    lastSyncedAt: syncedAt && min([syncedAt, ...links.map(({ status }) => status.succeededAt)]),
   };
 }

@@ -12,13 +12,12 @@ import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showUndoToast } from '@/ui/showToast';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import {
-  addCalendarLink,
   deleteCalendarLink,
   restoreCalendarLink,
 } from '@/use-cases/calendar-links/editCalendarLinks';
 import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
 
-import { CalendarLinkSheet } from './CalendarLinkSheet';
+import { ReplaceLinkSheet } from './ReplaceLinkSheet';
 
 function useStatusProps({ host, status }: CalendarLink): Partial<ListRowProps> {
   const { formatTime, formatRelativeDay } = useDateFormatter();
@@ -68,13 +67,7 @@ export function CalendarLinkRow({ link }: { link: CalendarLink }): ReactElement 
         <MenuSheet title={title} items={menuItems} onClose={() => setOpenSheet(null)} />
       )}
       {openSheet === 'replace' && (
-        <CalendarLinkSheet
-          purpose={purpose}
-          onSubmit={(context, newLink) =>
-            addCalendarLink(context, newLink, { purpose, replacedId: id })
-          }
-          onClose={() => setOpenSheet(null)}
-        />
+        <ReplaceLinkSheet link={link} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

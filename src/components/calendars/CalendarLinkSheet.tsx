@@ -1,4 +1,3 @@
-import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 
@@ -7,7 +6,6 @@ import { CalendarLinkError, LINK_FAILURE_TEXTS } from '@/domain/calendar-links/l
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { Footnote } from '@/ui/Footnote';
 import { FormSheet } from '@/ui/FormSheet';
 import { Text } from '@/ui/Text';
@@ -82,9 +80,21 @@ export function CalendarLinkSheet({
   const { title, instruction } = PURPOSE_TEXTS[purpose];
   const problem = error && describeError(error);
   const hasText = text.trim() !== '';
+  const pasteAction = { label: 'Paste', onPress: paste.run };
+  const submitAction = {
+    label: submit.isPending ? 'Downloading…' : 'Add link',
+    isLoading: submit.isPending,
+    onPress: () => submit.run(text),
+  };
 
   return (
-    <FormSheet title={title} hasUnsavedChanges={hasText && !error} onClose={onClose}>
+    <FormSheet
+      title={title}
+      action={hasText && !submit.isPending ? pasteAction : undefined}
+      primaryAction={hasText ? submitAction : pasteAction}
+      hasUnsavedChanges={hasText && !error}
+      onClose={onClose}
+    >
       <Text variant="detail" color="secondaryText">
         {instruction}
       </Text>
@@ -103,21 +113,6 @@ export function CalendarLinkSheet({
       />
       {problem && (
         <Banner icon={UnlinkIcon} tone="danger" title={problem.title} message={problem.advice} />
-      )}
-      {hasText && (
-        <Button
-          label={submit.isPending ? 'Downloading…' : 'Add link'}
-          isLoading={submit.isPending}
-          onPress={() => submit.run(text)}
-        />
-      )}
-      {!submit.isPending && (
-        <Button
-          label={hasText ? 'Paste another' : 'Paste'}
-          variant={hasText ? 'tinted' : 'filled'}
-          icon={ClipboardPasteIcon}
-          onPress={paste.run}
-        />
       )}
       <Footnote>
         Your device downloads the calendar straight from this link and keeps a copy for offline use.

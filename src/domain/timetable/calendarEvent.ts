@@ -49,3 +49,13 @@ export function areEventListsEqual(
     first.every((event, index) => areEventsEqual(event, second[index]))
   );
 }
+
+function getOccurrenceKey({ title, startsAt, endsAt }: CalendarEvent): string {
+  return `${title}\n${startsAt.getTime()}\n${endsAt.getTime()}`;
+}
+
+/** Appends the events of `second` that `first` lacks. One feed can be both a calendar and a link. */
+export function mergeEventLists(first: CalendarEvent[], second: CalendarEvent[]): CalendarEvent[] {
+  const firstKeys = new Set(first.map(getOccurrenceKey));
+  return [...first, ...second.filter((event) => !firstKeys.has(getOccurrenceKey(event)))];
+}

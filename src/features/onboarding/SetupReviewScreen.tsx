@@ -5,6 +5,7 @@ import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
+import type { LinkCopy } from '@/domain/calendar-links/calendarLink';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { getUserMessage } from '@/domain/UserFacingError';
@@ -21,15 +22,19 @@ import {
   createDraftFromCalendars,
   createDraftFromTimetable,
   readFileTimetable,
+  readLinkTimetable,
 } from '@/use-cases/timetable/readTimetable';
 
 import { SetupAlternatives } from './components/SetupAlternatives';
 import { SetupReview } from './components/SetupReview';
 
-export type SetupSource = { calendars: DeviceCalendar[] } | { file: PickedFile };
+export type SetupSource =
+  { calendars: DeviceCalendar[] } | { file: PickedFile } | { linkCopy: LinkCopy };
 
 async function readDraft(context: AppContext, source: SetupSource): Promise<SetupDraft> {
   if ('calendars' in source) return createDraftFromCalendars(context, source.calendars);
+  if ('linkCopy' in source)
+    return createDraftFromTimetable(context, await readLinkTimetable(context, source.linkCopy));
   return createDraftFromTimetable(context, await readFileTimetable(context, source.file));
 }
 
@@ -69,7 +74,7 @@ export function SetupReviewScreen({
             ? getUserMessage(error)
             : `Nothing in ${sourceName} looks like a class. Your timetable may not be published yet.`
         }
-        action={{ label: 'Back to calendars', onPress: goBack }}
+        action={{ label: 'calendars' in source ? 'Back to calendars' : 'Go back', onPress: goBack }}
       />
     </ScrollScreen>
   );

@@ -1,6 +1,6 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { SPACING } from '@/theme/layout';
@@ -11,14 +11,12 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
+import { PasteLinkButton } from './components/PasteLinkButton';
 import { WelcomeIllustration } from './components/WelcomeIllustration';
-
-const MIN_STACKED_BUTTONS_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const { isLargeText } = useWindowLayout();
-  const isShortWindow = useWindowDimensions().height < MIN_STACKED_BUTTONS_HEIGHT;
   const connect = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('SetupCalendars'),
   });
@@ -26,7 +24,8 @@ export function WelcomeScreen(): ReactElement {
   const buttons = (
     <>
       <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
-      <View style={isShortWindow && styles.buttonRow}>
+      <PasteLinkButton variant="tinted" />
+      <View style={styles.buttonRow}>
         <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
         <Button
           label="Restore a backup"

@@ -3,6 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CloudIcon from 'lucide-react-native/icons/cloud';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
+import LinkIcon from 'lucide-react-native/icons/link';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
@@ -86,6 +87,12 @@ export function PrivacyScreen(): ReactElement {
             subtitle="Exports, backups and links. Anyone with a note’s link can read that note."
             icon={ShareIcon}
             tone="orange"
+          />
+          <ListRow
+            title="Calendar links you add"
+            subtitle="The app asks the link’s site for your calendar and sends nothing else. Your backups include the link."
+            icon={LinkIcon}
+            tone="green"
           />
           <ListRow
             title="Your device’s backup"

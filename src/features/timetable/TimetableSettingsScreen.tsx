@@ -3,6 +3,7 @@ import FileUpIcon from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { SyncProblemBanner } from '@/components/calendars/SyncProblemBanner';
 import { UniversityCard } from '@/components/terms/UniversityCard';
 import { timetableSettingsQuery } from '@/database/connectedCalendars';
@@ -49,6 +50,7 @@ export function TimetableSettingsScreen(): ReactElement {
   return (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader title="Timetable" />
+      <FailingLinkBanner purpose="timetable" />
       {problem && <SyncProblemBanner problem={problem} />}
       {fileOffer && (
         <Section title="New in that file">

@@ -1,16 +1,27 @@
 import { useEffect } from 'react';
 
+import { subscribeToCalendarLinks } from '@/database/calendarLinks';
 import { subscribeToConnectedCalendars } from '@/database/connectedCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
+import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
-/** Syncs at launch, on each return to the foreground, and when the connected calendars change. */
+/** Syncs at launch, on each return to the foreground, and when a calendar or link changes. */
 export function TimetableSyncHost(): null {
   const context = useAppContext();
   useForegroundEffect(() => void syncTimetable(context));
   useEffect(
     () => subscribeToConnectedCalendars(context.database, () => void syncTimetable(context)),
+    [context],
+  );
+  useForegroundEffect(() => {
+    refreshCalendarLinks(context, 'timetable').catch((error: unknown) =>
+      context.services.diagnostics.reportError(error),
+    );
+  });
+  useEffect(
+    () => subscribeToCalendarLinks(context.database, () => void syncTimetable(context)),
     [context],
   );
   return null;

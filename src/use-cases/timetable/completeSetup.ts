@@ -8,6 +8,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
 import { storeSelection } from './storeSelection';
+import { storeCalendarLink } from '../calendar-links/editCalendarLinks';
 
 /** Stores `draft` in one transaction. It does nothing once set-up is complete. */
 export function completeSetup(
@@ -33,6 +34,10 @@ export function completeSetup(
     if (sourceTimetable) {
       await applySourceTimetable(transaction, services, sourceTimetable);
       await setConnectedCalendars(transaction, services.idGenerator, sourceTimetable.calendars);
+    }
+    if (sourceTimetable?.newLink) {
+      const link = { ...sourceTimetable.newLink, purpose: 'timetable' as const };
+      await storeCalendarLink(transaction, services, link);
     }
     if (sourceTimetable?.source === 'file')
       await setImportedAssessments(transaction, sourceTimetable.detected);

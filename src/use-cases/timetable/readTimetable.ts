@@ -2,6 +2,8 @@ import { listConnectedCalendars } from '@/database/connectedCalendars';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getCalendarReadRange } from '@/domain/calendar/getCalendarReadRange';
+import type { LinkCopy } from '@/domain/calendar-links/calendarLink';
+import { getLinkHost } from '@/domain/calendar-links/linkUrl';
 import {
   type CalendarCandidate,
   rankCalendars,
@@ -14,6 +16,7 @@ import {
   areEventListsEqual,
   type CalendarEvent,
   type DeviceCalendar,
+  mergeEventLists,
 } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
@@ -53,15 +56,35 @@ export function readCalendarEvents(
 export async function readCalendarTimetable(
   context: AppContext,
   calendars: DeviceCalendar[],
+  linkedCalendars: readonly IcsCalendar[] = [],
 ): Promise<SourceTimetable> {
-  const events = await readCalendarEvents(context, calendars);
+  // A student with only links has not granted calendar access.
+  const deviceEvents = calendars.length > 0 ? await readCalendarEvents(context, calendars) : [];
+  const linkEventLists = linkedCalendars.map((calendar) => calendar.events);
+  const events = linkEventLists.reduce(mergeEventLists, deviceEvents);
   return {
     source: 'calendar',
     calendars,
     sourceTexts: calendars.flatMap(({ title, sourceName }) => [title, sourceName]),
-    isComplete: calendars.every(({ isSynced }) => isSynced),
+    // Some servers answer an expired link with an empty calendar.
+    isComplete:
+      calendars.every(({ isSynced }) => isSynced) &&
+      linkEventLists.every(({ length }) => length > 0),
     events,
     detected: await getDetectedTimetable(context, events),
+  };
+}
+
+/** Reads a link that is not stored yet. */
+export async function readLinkTimetable(
+  context: AppContext,
+  linkCopy: LinkCopy,
+): Promise<SourceTimetable> {
+  const calendar = parseIcsCalendar(linkCopy.icsText);
+  return {
+    ...(await readCalendarTimetable(context, [], [calendar])),
+    sourceTexts: [getLinkHost(linkCopy.url), calendar.name ?? '', ...calendar.sourceHints],
+    newLink: { ...linkCopy, calendar },
   };
 }
 

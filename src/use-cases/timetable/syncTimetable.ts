@@ -1,6 +1,5 @@
-import { listConnectedCalendars, setConnectedCalendars } from '@/database/connectedCalendars';
+import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { setImportedAssessments } from '@/database/importedAssessments';
-import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -8,29 +7,20 @@ import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
-import { readCalendarTimetable, readFileTimetable } from './readTimetable';
+import { readConnectedTimetable } from './readConnectedTimetable';
+import { readFileTimetable } from './readTimetable';
 import { storeSelection } from './storeSelection';
 import { type TimetableSyncState } from '../syncState';
 
 async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
   const { database, services } = context;
-  const connectedCalendars = await listConnectedCalendars(database);
-  if (connectedCalendars.length === 0) return context.timetableSync.store.getInitialState();
-  if ((await services.calendar.getPermissionStatus()) !== 'granted')
-    return { problem: 'accessRevoked' };
+  const { sourceTimetable, problem } = await readConnectedTimetable(context);
+  if (!sourceTimetable)
+    return problem ? { problem } : context.timetableSync.store.getInitialState();
 
-  const deviceCalendars = await services.calendar.listCalendars();
-  const calendars = connectedCalendars
-    .flatMap((connected) => findDeviceCalendar(deviceCalendars, connected) ?? [])
-    .filter(({ isSynced }) => isSynced);
-  if (calendars.length === 0) return { problem: 'calendarMissing' };
-
-  const isComplete = calendars.length === connectedCalendars.length;
-  const sourceTimetable = { ...(await readCalendarTimetable(context, calendars)), isComplete };
   const offer = await database.runTransaction((transaction) =>
     applySourceTimetable(transaction, services, sourceTimetable),
   );
-  const problem = isComplete ? null : 'calendarMissing';
   return { problem, sourceTimetable, offer, lastSyncedAt: services.clock.getCurrentTime() };
 }
 

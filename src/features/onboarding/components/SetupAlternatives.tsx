@@ -6,7 +6,9 @@ import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
-/** The two ways to set up without a device calendar. */
+import { PasteLinkButton } from './PasteLinkButton';
+
+/** The ways to set up without a device calendar. */
 export function SetupAlternatives(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const pickFile = useAction(({ services }) => services.filePicker.pickDocument(['calendar']), {
@@ -15,6 +17,7 @@ export function SetupAlternatives(): ReactElement {
 
   return (
     <View style={styles.row}>
+      <PasteLinkButton variant="plain" />
       <Button
         label="Import an .ics file"
         variant="plain"

@@ -3,6 +3,7 @@ import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 
+import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { SyncProblemBanner } from '@/components/calendars/SyncProblemBanner';
 import { countDaysBetween, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
@@ -68,6 +69,8 @@ export function WeekBanners({ currentWeek }: { currentWeek: Week }): ReactElemen
     <>
       <PendingSharesBanner />
       <SyncBanner />
+      <FailingLinkBanner purpose="timetable" />
+      <FailingLinkBanner purpose="deadlines" />
       <OutOfTermBanner currentWeek={currentWeek} />
     </>
   );

@@ -5,16 +5,50 @@ import UnplugIcon from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { CalendarLinkRow } from '@/components/calendars/CalendarLinkRow';
+import { calendarLinksQuery } from '@/database/calendarLinks';
 import type { ConnectedCalendar } from '@/domain/setup/connectedCalendar';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useTimetableSyncStatus } from '@/hooks/useTimetableSyncStatus';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
 import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
+
+import { AddLinkRow } from './AddLinkRow';
+
+function SyncNowRow(): ReactElement {
+  const { formatTime, formatRelativeDay } = useDateFormatter();
+  const now = useNow();
+  const { lastSyncedAt } = useTimetableSyncStatus();
+  const { isSyncing } = useStore(useAppContext().timetableSync.store);
+  const sync = useAction(async (context) => {
+    await refreshCalendarLinks(context, 'timetable', { isForced: true });
+    await syncTimetable(context);
+  });
+  const isChecking = isSyncing || sync.isPending;
+  const statusText = lastSyncedAt
+    ? `Last checked: ${formatRelativeDay(lastSyncedAt, now)}, ${formatTime(lastSyncedAt)}`
+    : undefined;
+
+  return (
+    <ListRow
+      icon={RefreshCwIcon}
+      title="Sync now"
+      titleColor="accent"
+      subtitle={isChecking ? 'Checking…' : statusText}
+      hasChevron={false}
+      disabled={isChecking}
+      onPress={sync.run}
+    />
+  );
+}
 
 export function CalendarsSection({
   calendars,
@@ -22,44 +56,21 @@ export function CalendarsSection({
   calendars: readonly ConnectedCalendar[];
 }): ReactElement {
   const { navigateTo } = useAppNavigation();
-  const { formatTime, formatRelativeDay } = useDateFormatter();
-  const now = useNow();
-  const { isSyncing, lastSyncedAt } = useStore(useAppContext().timetableSync.store);
-  const sync = useAction(syncTimetable);
+  const links = useDatabaseQuery(calendarLinksQuery, 'timetable') ?? [];
   const connect = useAction(connectCalendars);
   const chooseCalendars = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('ChooseCalendars'),
   });
-
-  if (calendars.length === 0) {
-    return (
-      <Section title="Calendars">
-        <ListGroup>
-          <ListRow
-            icon={CalendarPlusIcon}
-            tone="green"
-            title="Connect a calendar"
-            subtitle="Keeps class times and rooms up to date"
-            onPress={chooseCalendars.run}
-          />
-        </ListGroup>
-      </Section>
-    );
-  }
-
-  const statusText = lastSyncedAt
-    ? `Last checked: ${formatRelativeDay(lastSyncedAt, now)}, ${formatTime(lastSyncedAt)}`
-    : undefined;
+  const hasCalendars = calendars.length > 0;
+  const hasSources = hasCalendars || links.length > 0;
+  const changeAction = {
+    label: 'Change',
+    accessibilityLabel: 'Change calendars',
+    onPress: chooseCalendars.run,
+  };
 
   return (
-    <Section
-      title="Calendars"
-      action={{
-        label: 'Change',
-        accessibilityLabel: 'Change calendars',
-        onPress: chooseCalendars.run,
-      }}
-    >
+    <Section title="Calendars" action={hasCalendars ? changeAction : undefined}>
       <ListGroup>
         {calendars.map(({ title, sourceName }, index) => (
           <ListRow
@@ -70,27 +81,35 @@ export function CalendarsSection({
             subtitle={sourceName}
           />
         ))}
-        <ListRow
-          icon={RefreshCwIcon}
-          title="Sync now"
-          titleColor="accent"
-          subtitle={isSyncing ? 'Checking…' : statusText}
-          hasChevron={false}
-          disabled={isSyncing}
-          onPress={sync.run}
-        />
-        <ListRow
-          icon={UnplugIcon}
-          tone="slate"
-          title="Stop syncing"
-          subtitle="Your classes and notes stay"
-          hasChevron={false}
-          onPress={() => connect.run([])}
-        />
+        {links.map((link) => (
+          <CalendarLinkRow key={link.id} link={link} />
+        ))}
+        {hasSources && <SyncNowRow />}
+        {!hasCalendars && (
+          <ListRow
+            icon={CalendarPlusIcon}
+            title="Connect a calendar"
+            subtitle="Keeps class times and rooms up to date"
+            onPress={chooseCalendars.run}
+          />
+        )}
+        <AddLinkRow />
+        {hasCalendars && (
+          <ListRow
+            icon={UnplugIcon}
+            tone="slate"
+            title={links.length > 0 ? 'Stop syncing device calendars' : 'Stop syncing'}
+            subtitle="Your classes and notes stay"
+            hasChevron={false}
+            onPress={() => connect.run([])}
+          />
+        )}
       </ListGroup>
-      <Footnote>
-        Times and rooms update whenever you open the app. New modules and terms wait here for you.
-      </Footnote>
+      {hasSources && (
+        <Footnote>
+          Times and rooms update whenever you open the app. New modules and terms wait here for you.
+        </Footnote>
+      )}
     </Section>
   );
 }
