@@ -1,32 +1,52 @@
 import { and, eq, gte, inArray, isNull, lt } from 'drizzle-orm';
 
 import type { CachedClass, ModuleClass } from '@/domain/modules/moduleClass';
+import { isCancelled, mergeClasses, type TimetableClass } from '@/domain/schedule/classSeries';
 
+import { listSeriesClassesBetween } from './classSeries';
 import type { QueryExecutor } from './Database';
-import { classes, modules } from './schema/modules';
+import { weeks } from './schema/calendar';
+import { classes, classSeries, modules } from './schema/modules';
 import { writeInChunks } from './writeInChunks';
+
+/** The tables that `listClassesBetween` reads. */
+export const CLASS_TABLES = [classes, classSeries, modules, weeks];
 
 const classColumns = {
   id: classes.id,
   moduleId: classes.moduleId,
+  title: classes.title,
   classType: classes.classType,
   location: classes.location,
   startsAt: classes.startsAt,
   endsAt: classes.endsAt,
 };
 
-/** Returns the classes with `start <= startsAt < end`, in time order, without those of deleted modules. */
-export function listClassesBetween(
+/** Returns the result of `listClassesBetween` with the cancelled classes too. */
+export async function listTimetableClasses(
+  executor: QueryExecutor,
+  start: Date,
+  end: Date,
+): Promise<TimetableClass[]> {
+  const feedClasses = await executor
+    .select(classColumns)
+    .from(classes)
+    .innerJoin(modules, eq(modules.id, classes.moduleId))
+    .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)));
+  return mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end));
+}
+
+/**
+ * Returns the classes with `start <= startsAt < end` in time order, whether read from a feed or
+ * entered by hand. It omits cancelled classes and those of deleted modules.
+ */
+export async function listClassesBetween(
   executor: QueryExecutor,
   start: Date,
   end: Date,
 ): Promise<ModuleClass[]> {
-  return executor
-    .select(classColumns)
-    .from(classes)
-    .innerJoin(modules, eq(modules.id, classes.moduleId))
-    .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)))
-    .orderBy(classes.startsAt);
+  const timetableClasses = await listTimetableClasses(executor, start, end);
+  return timetableClasses.filter((timetableClass) => !isCancelled(timetableClass));
 }
 
 /** Returns every class from `start` onwards in time order, including those of deleted modules. */

@@ -1,6 +1,8 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
+import type { DatedClass, SeriesSegment } from '@/domain/schedule/classSeries';
 import { MODULE_COLORS } from '@/theme/appearance';
 
 import { terms } from './calendar';
@@ -65,6 +67,7 @@ export const importedModules = sqliteTable('imported_modules', {
     .notNull(),
 });
 
+/** The classes read from calendars and files. */
 export const classes = sqliteTable(
   'classes',
   {
@@ -72,6 +75,8 @@ export const classes = sqliteTable(
     moduleId: text()
       .notNull()
       .references(() => modules.id, { onDelete: 'cascade' }),
+    /** The event's own title. */
+    title: text(),
     /** As displayed: "Lecture", "Lab". */
     classType: text(),
     location: text(),
@@ -81,3 +86,18 @@ export const classes = sqliteTable(
   },
   (table) => [index('classes_starts_at').on(table.startsAt)],
 );
+
+/** The classes entered by hand. */
+export const classSeries = sqliteTable('class_series', {
+  id: text().primaryKey(),
+  moduleId: text()
+    .notNull()
+    .references(() => modules.id, { onDelete: 'cascade' }),
+  termId: text().references(() => terms.id, { onDelete: 'cascade' }),
+  segments: text({ mode: 'json' }).$type<SeriesSegment[]>().notNull(),
+  movedClasses: text({ mode: 'json' }).$type<Record<CalendarDate, DatedClass>>().notNull(),
+  cancelledDates: text({ mode: 'json' }).$type<CalendarDate[]>().notNull(),
+  /** For the deleted later classes of a series, the series that restoring them rejoins. */
+  splitFromId: text(),
+  deletedAt: createInstantColumn(),
+});

@@ -27,8 +27,8 @@ function getSlotKey({ moduleId, startsAt }: IncomingClass): string {
 }
 
 function getContentKey(moduleClass: IncomingClass): string {
-  const { endsAt, classType, location } = moduleClass;
-  return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}`;
+  const { endsAt, classType, location, title } = moduleClass;
+  return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}\n${title}`;
 }
 
 /** A feed is authoritative for future classes, and for past ones from each series' first class. */

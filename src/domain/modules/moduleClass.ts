@@ -5,6 +5,8 @@ import type { TermClass } from '../terms/observeTermDates';
 export interface ModuleClass {
   id: string;
   moduleId: string;
+  /** The event's own title. Null for a class entered by hand. */
+  title: string | null;
   /** As displayed: "Lecture", "Lab". */
   classType: string | null;
   location: string | null;

@@ -9,6 +9,8 @@ export interface ModuleIdentity {
 }
 
 export interface DetectedClass {
+  /** The event's own title. */
+  title: string | null;
   /** As displayed: "Lecture", "Lab". */
   classType: string | null;
   location: string | null;

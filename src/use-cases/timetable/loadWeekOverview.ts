@@ -1,21 +1,22 @@
 import { addWeeks } from 'date-fns/addWeeks';
 
-import { listClassesBetween } from '@/database/classes';
+import { CLASS_TABLES, listTimetableClasses } from '@/database/classes';
 import { defineQuery } from '@/database/defineQuery';
 import { listTermModuleIds } from '@/database/modules';
 import { listWeekNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
-import { classes, moduleTerms } from '@/database/schema/modules';
+import { moduleTerms } from '@/database/schema/modules';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
-import type { ModuleClass } from '@/domain/modules/moduleClass';
 import type { NoteSummary } from '@/domain/notes/note';
+import { isCancelled, type TimetableClass } from '@/domain/schedule/classSeries';
 
 import type { AppContext } from '../AppContext';
 
 export interface WeekOverview {
   week: Week;
   notes: NoteSummary[];
-  classes: ModuleClass[];
+  classes: TimetableClass[];
+  cancelledClasses: TimetableClass[];
   /** The modules that get a card: those taught in the week, and any with a note in it. */
   moduleIds: string[];
 }
@@ -26,7 +27,8 @@ export async function loadWeekOverview(
 ): Promise<WeekOverview> {
   const weekStart = parseCalendarDate(week.startDate);
   const notes = await listWeekNotes(database, week.id);
-  const weekClasses = await listClassesBetween(database, weekStart, addWeeks(weekStart, 1));
+  const allClasses = await listTimetableClasses(database, weekStart, addWeeks(weekStart, 1));
+  const weekClasses = allClasses.filter((timetableClass) => !isCancelled(timetableClass));
   // A module that the student took out of a term has no card, even if its classes remain.
   const taughtModuleIds =
     week.isTeaching && week.termId !== null
@@ -37,11 +39,12 @@ export async function loadWeekOverview(
     week,
     notes,
     classes: weekClasses,
+    cancelledClasses: allClasses.filter(isCancelled),
     moduleIds: [...new Set([...taughtModuleIds, ...notes.map(({ moduleId }) => moduleId)])],
   };
 }
 
 export const weekOverviewQuery = defineQuery(
-  [...NOTE_SUMMARY_TABLES, classes, moduleTerms],
+  [...NOTE_SUMMARY_TABLES, ...CLASS_TABLES, moduleTerms],
   async (context: AppContext, week: Week | undefined) => week && loadWeekOverview(context, week),
 );

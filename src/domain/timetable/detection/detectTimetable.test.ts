@@ -90,6 +90,7 @@ describe('detectTimetable', () => {
 
     expect(detectTimetable(events).modules[0].classes).toEqual([
       {
+        title: 'AB1234 Algebra Vorlesung',
         classType: 'Lecture',
         location: 'B12',
         startsAt: new Date(2026, 9, 5, 9),

@@ -97,7 +97,8 @@ function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfil
 }
 
 function toClass({ classType, location: room, source }: IdentifiedEvent): DetectedClass {
-  return { classType, location: room, startsAt: source.startsAt, endsAt: source.endsAt };
+  const { title, startsAt, endsAt } = source;
+  return { title, classType, location: room, startsAt, endsAt };
 }
 
 /** Stage 8: collects each module's classes and marks the personal and low-confidence groups. */
