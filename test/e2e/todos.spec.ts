@@ -44,6 +44,21 @@ test.describe('swiping a to-do to the left', () => {
   });
 });
 
+test('does not save a to-do on the second tap of a double tap on Set date', async ({
+  page,
+  openScenario,
+}) => {
+  await openScenario('todos-empty');
+  await pressExactButtons(page, 'New to-do');
+  await page.getByLabel('To-do name').fill('Buy a lab coat');
+  await pressExactButtons(page, /^Due/);
+
+  await page.getByRole('button', { name: 'Set date' }).dblclick();
+
+  await pressExactButtons(page, 'Add to-do');
+  await expect(page.getByRole('checkbox', { name: 'Buy a lab coat' })).toHaveCount(1);
+});
+
 test('adds a to-do with the return key', async ({ page, openScenario }) => {
   await openScenario('todos-empty');
   await pressExactButtons(page, 'New to-do');

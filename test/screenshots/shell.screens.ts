@@ -30,3 +30,16 @@ defineScreenStates('deleted-items', [
   { name: 'full', scenario: 'deleted-items', prepare: openDeletedItems },
   { name: 'empty', scenario: 'mid-term', prepare: openDeletedItems },
 ]);
+
+defineScreenStates('compact-header', [
+  {
+    name: 'list',
+    scenario: 'todos',
+    viewport: { width: 320, height: 568 },
+    prepare: async (page) => {
+      await page.getByRole('tab', { name: 'To-dos' }).click();
+      await page.getByRole('heading', { name: 'To-dos' }).hover();
+      await page.mouse.wheel(0, 200);
+    },
+  },
+]);

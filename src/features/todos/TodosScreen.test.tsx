@@ -39,6 +39,17 @@ describe('TodosScreen', () => {
     expect(await findButton('Read chapter 6, LAW204, Reading, Sat')).toBeOnTheScreen();
   });
 
+  it('keeps typed text after going back from a picker', async () => {
+    const { pressButton } = await renderTodos(seedTimetable);
+    await pressButton('New to-do');
+    await enterName('Buy a lab coat');
+    await pressButton(/^Module/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('To-do name')).toHaveDisplayValue('Buy a lab coat');
+  });
+
   it('asks before discarding typed text', async () => {
     const { pressButton } = await renderTodos(seedTimetable);
     await pressButton('New to-do');

@@ -1,4 +1,3 @@
-import MergeIcon from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 
 import { ModuleSheet } from '@/components/modules/ModuleSheet';
@@ -89,8 +88,7 @@ export function StoredModuleSheet({
         {module !== 'new' && modules.length > 1 && (
           <Button
             label="Merge into another module"
-            variant="tinted"
-            icon={MergeIcon}
+            variant="plain"
             onPress={() => setIsMerging(true)}
           />
         )}
