@@ -5,7 +5,7 @@ import { createTestServices } from '@test/support/createTestContext';
 import { applyMigrations } from './migrate';
 import MIGRATIONS from './migrations/bundle.json';
 
-const FIRST_MIGRATION = 'CREATE TABLE items (name TEXT); INSERT INTO items VALUES (1);';
+const FIRST_MIGRATION = { sql: 'CREATE TABLE items (name TEXT); INSERT INTO items VALUES (1);' };
 
 function openConnection() {
   return createTestServices().sqlDriver.openConnection('test.db');
@@ -15,7 +15,7 @@ it('applies only the migrations after user_version', async () => {
   const connection = await openConnection();
   await applyMigrations(connection, [FIRST_MIGRATION]);
 
-  await applyMigrations(connection, [FIRST_MIGRATION, 'INSERT INTO items VALUES (2)']);
+  await applyMigrations(connection, [FIRST_MIGRATION, { sql: 'INSERT INTO items VALUES (2)' }]);
 
   expect(await connection.executeStatement('SELECT name FROM items')).toEqual([['1'], ['2']]);
 });
@@ -24,8 +24,33 @@ it('rolls back the whole of a migration that fails', async () => {
   const connection = await openConnection();
 
   await expect(
-    applyMigrations(connection, [FIRST_MIGRATION, 'DELETE FROM items; INVALID SQL']),
+    applyMigrations(connection, [FIRST_MIGRATION, { sql: 'DELETE FROM items; INVALID SQL' }]),
   ).rejects.toThrow('syntax error');
+
+  expect(
+    await connection.executeStatement('SELECT name, user_version FROM items, pragma_user_version'),
+  ).toEqual([['1', 1]]);
+});
+
+it('runs migrateData between its SQL and the next migration', async () => {
+  const connection = await openConnection();
+  const migrateData = () => connection.executeScript('UPDATE items SET name = 2');
+
+  await applyMigrations(connection, [
+    { ...FIRST_MIGRATION, migrateData },
+    { sql: 'ALTER TABLE items RENAME name TO title' },
+  ]);
+
+  expect(await connection.executeStatement('SELECT title FROM items')).toEqual([['2']]);
+});
+
+it('rolls back the SQL of a migration whose migrateData rejects', async () => {
+  const connection = await openConnection();
+  const migrateData = () => Promise.reject(new Error('disk full'));
+
+  await expect(
+    applyMigrations(connection, [FIRST_MIGRATION, { sql: 'DELETE FROM items', migrateData }]),
+  ).rejects.toThrow('disk full');
 
   expect(
     await connection.executeStatement('SELECT name, user_version FROM items, pragma_user_version'),

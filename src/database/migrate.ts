@@ -1,8 +1,21 @@
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { SqlConnection } from '@/services/SqlDriver';
 
-import MIGRATIONS from './migrations/bundle.json';
+import { DATA_MIGRATIONS, type DataMigration } from './dataMigrations';
+import SQL_SCRIPTS from './migrations/bundle.json';
+import journal from './migrations/meta/_journal.json';
 import { runSqlTransaction } from './runSqlTransaction';
+
+interface Migration {
+  sql: string;
+  migrateData?: DataMigration;
+}
+
+const MIGRATION_NAMES = journal.entries.map(({ tag }) => tag.slice('0000_'.length));
+const MIGRATIONS = SQL_SCRIPTS.map<Migration>((sql, index) => ({
+  sql,
+  migrateData: DATA_MIGRATIONS[MIGRATION_NAMES[index] ?? ''],
+}));
 
 /** `user_version` holds the number of migrations applied. */
 async function readSchemaVersion(connection: SqlConnection): Promise<number> {
@@ -26,13 +39,14 @@ export async function assertSupportedVersion(connection: SqlConnection): Promise
 /** Applies each pending migration, together with its `user_version`, in one transaction. */
 export async function applyMigrations(
   connection: SqlConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const schemaVersion = await readSchemaVersion(connection);
-  for (const [index, migration] of migrations.entries()) {
+  for (const [index, { sql, migrateData }] of migrations.entries()) {
     if (index < schemaVersion) continue;
     await runSqlTransaction(connection, async () => {
-      await connection.executeScript(migration);
+      await connection.executeScript(sql);
+      await migrateData?.(connection);
       await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
     });
   }

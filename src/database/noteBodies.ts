@@ -4,6 +4,7 @@ import { createEmptyDocument, isDocumentEmpty } from '@/domain/document/document
 import { getPlainText, summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
+import { buildIndexText } from '@/domain/search/searchText';
 
 import type { QueryExecutor } from './Database';
 import { buildMatchesNoteKey, updateNote } from './notes';
@@ -57,11 +58,16 @@ export async function setNoteBody(
     await transaction.delete(noteBodies).where(eq(noteBodies.noteId, noteId));
     return;
   }
+  const plainText = getPlainText(body);
   await transaction
     .insert(noteBodies)
-    .values({ noteId, body, plainText: getPlainText(body) })
+    .values({ noteId, body, plainText, indexText: buildIndexText(plainText) })
     .onConflictDoUpdate({
       target: noteBodies.noteId,
-      set: { body: sql`excluded.body`, plainText: sql`excluded.plain_text` },
+      set: {
+        body: sql`excluded.body`,
+        plainText: sql`excluded.plain_text`,
+        indexText: sql`excluded.index_text`,
+      },
     });
 }

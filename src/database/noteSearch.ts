@@ -2,6 +2,7 @@ import { and, type SQL, sql } from 'drizzle-orm';
 
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { SearchTerm } from '@/domain/search/searchTerms';
+import type { IndexedText } from '@/domain/search/snippet';
 import type { IndexedWord } from '@/domain/search/spelling';
 
 import type { QueryExecutor } from './Database';
@@ -23,7 +24,7 @@ function buildMatchExpression(terms: readonly SearchTerm[]): string {
 
 function buildLiteralConditions(terms: readonly SearchTerm[]): SQL[] {
   return terms.flatMap((term) =>
-    term.type === 'literal' ? sql`instr(lower(note_bodies.plain_text), lower(${term.text}))` : [],
+    term.type === 'literal' ? sql`instr(note_bodies.index_text, ${term.text})` : [],
   );
 }
 
@@ -31,7 +32,7 @@ function buildLiteralConditions(terms: readonly SearchTerm[]): SQL[] {
 export async function findMatchingNotes(
   executor: QueryExecutor,
   { terms, moduleId, limit }: NoteSearchOptions,
-): Promise<(NoteKey & { plainText: string })[]> {
+): Promise<(NoteKey & IndexedText)[]> {
   const matchExpression = buildMatchExpression(terms);
   const source = matchExpression
     ? sql`note_search(${matchExpression}) cross join note_bodies on note_bodies.id = note_search.rowid`
@@ -43,18 +44,19 @@ export async function findMatchingNotes(
   );
 
   // Without the cast, SQLite compiles the statement again each time `limit` is bound.
-  const rows = await executor.values<[string, string, string]>(sql`
-    select notes.module_id, notes.week_id, note_bodies.plain_text
+  const rows = await executor.values<[string, string, string, string]>(sql`
+    select notes.module_id, notes.week_id, note_bodies.plain_text, note_bodies.index_text
     from ${source}
     cross join notes on notes.id = note_bodies.note_id
     cross join modules on modules.id = notes.module_id
     where ${condition}
     order by ${matchExpression ? sql`note_search.rank` : sql`notes.updated_at desc`}
     limit cast(${limit} as integer)`);
-  return rows.map(([noteModuleId, weekId, plainText]) => ({
+  return rows.map(([noteModuleId, weekId, plainText, indexText]) => ({
     moduleId: noteModuleId,
     weekId,
     plainText,
+    indexText,
   }));
 }
 

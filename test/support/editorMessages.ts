@@ -22,6 +22,7 @@ export function buildOpenMessage(body: NoteDocument): OpenDocumentMessage {
     header: HEADER,
     shouldFocus: false,
     findText: '',
+    findOffset: 0,
     headingText: '',
     isSelfTestEnabled: false,
   };

@@ -121,7 +121,7 @@ export class EditorPage {
       case 'setScreenReader':
         return instance.setScreenReader(message.isEnabled);
       case 'find':
-        return findText(view, message.text);
+        return findText(view, message.text, message.offset);
       case 'findNext':
         return moveActiveMatch(view, 1);
       case 'findPrevious':
@@ -142,7 +142,7 @@ export class EditorPage {
     if (message.isSelfTestEnabled) setSelfTest(view, true);
     if (message.headingText) revealHeading(view, message.headingText);
     if (message.shouldFocus) this.instance.focus('end');
-    if (message.findText) findText(view, message.findText);
+    if (message.findText) findText(view, message.findText, message.findOffset);
     const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;
     // A self-test hides most of the first blocks, so they would not fill the viewport.
     if (opensAtTop && !message.isSelfTestEnabled) this.deferLaterBlocks();

@@ -51,6 +51,8 @@ export const noteBodies = sqliteTable('note_bodies', {
     .references(() => notes.id, { onDelete: 'cascade' }),
   plainText: text().notNull(),
   body: text({ mode: 'json' }).$type<NoteDocument>().notNull(),
+  /** `buildIndexText(plainText)`, which the full-text index reads. */
+  indexText: text().notNull().default(''),
 });
 
 export const noteVersions = sqliteTable(

@@ -33,8 +33,10 @@ export interface OpenDocumentMessage {
   header: EditorHeader;
   /** Focuses the editor with the caret at the end. */
   shouldFocus: boolean;
-  /** Highlights the matches and scrolls to the first. Empty for none. */
+  /** Highlights the matches and scrolls to the first from `findOffset`. Empty for none. */
   findText: string;
+  /** An index of the note's plain text. */
+  findOffset: number;
   /** Scrolls to the first heading with this text. Empty for none. */
   headingText: string;
   isSelfTestEnabled: boolean;
@@ -65,8 +67,8 @@ export type AppMessageBody =
   | { type: 'setSelfTest'; isEnabled: boolean }
   /** While a screen reader is running, the page keeps the whole note rendered. */
   | { type: 'setScreenReader'; isEnabled: boolean }
-  /** Ignores case and accents. Empty `text` ends the search. Answered by `findResult`. */
-  | { type: 'find'; text: string }
+  /** As `findText` and `findOffset`. Empty `text` ends the search. Answered by `findResult`. */
+  | { type: 'find'; text: string; offset: number }
   | { type: 'findNext' }
   | { type: 'findPrevious' }
   /** Answers `resourceRequested`. Accepted with any `editorInstanceId`. */

@@ -1,48 +1,62 @@
-import { groupByKey } from '../collections';
-import type { SearchTerm } from './searchTerms';
-import { foldText } from '../text/normalizeText';
-
-const ACCENTED_LATIN_RANGES = [
-  { start: 0x00c0, length: 0x190 },
-  { start: 0x1e00, length: 0x100 },
-];
+import { isWordStart, type SearchTerm } from './searchTerms';
+import { normalizeSearchText, type TextRange } from './searchText';
 
 /** "+" in "C++". */
 const REGEXP_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
-/** Anything but a digit or a letter of an alphabet: "-" in "log-linear". */
-const WORD_SEPARATOR_SOURCE = '[^a-z0-9\\u00c0-\\u1fff]+';
-const COMBINING_MARKS_SOURCE = '[\\u0300-\\u036f]*';
+/** Spaces or punctuation: "-" in "log-linear". */
+const WORD_SEPARATOR_SOURCE = '[^a-z0-9\\u00f8-\\u1fff\\u3040-\\u9fff]+';
+const TERM_SEPARATOR_SOURCE = '[ ,-]*';
 
-let accentedLettersByBase: Map<string, string[]> | undefined;
-
-function getAccentedLetters(baseLetter: string): string[] | undefined {
-  accentedLettersByBase ??= groupByKey(
-    ACCENTED_LATIN_RANGES.flatMap(({ start, length }) =>
-      Array.from({ length }, (_, offset) => String.fromCharCode(start + offset)),
-    ),
-    foldText,
-  );
-  return accentedLettersByBase.get(baseLetter);
-}
-
-function buildLetterSource(letter: string): string {
-  const baseLetter = foldText(letter);
-  const accentedLetters = getAccentedLetters(baseLetter);
-  return accentedLetters
-    ? `[${baseLetter}${accentedLetters.join('')}]${COMBINING_MARKS_SOURCE}`
-    : letter;
+/** Patterns for normalized text. Each captures a `words` term that has to start a word. */
+export interface MatchPattern {
+  eachTerm: RegExp[];
+  anyTerm: RegExp;
+  /** Every term, adjacent and in order. */
+  phrase: RegExp;
 }
 
 function buildTermSource(term: SearchTerm): string {
-  if (term.type === 'literal') return term.text.replace(REGEXP_SYNTAX_PATTERN, '\\$&');
-  const wordSources = term.words.map((word) => [...word].map(buildLetterSource).join(''));
-  return `(${wordSources.join(WORD_SEPARATOR_SOURCE)})`;
+  return term.type === 'literal'
+    ? term.text.replace(REGEXP_SYNTAX_PATTERN, '\\$&')
+    : term.words.join(WORD_SEPARATOR_SOURCE);
 }
 
-/**
- * Returns a pattern that matches any of `terms` in any case and with any accents. A `words` term
- * is captured in a group. Matching the original text keeps offsets exact, which folding would not.
- */
-export function buildMatchPattern(terms: readonly SearchTerm[]): RegExp {
-  return new RegExp(terms.map(buildTermSource).join('|'), 'gi');
+function buildLeadingTermSource(term: SearchTerm): string {
+  return term.type === 'words' ? `(${buildTermSource(term)})` : buildTermSource(term);
+}
+
+/** `terms` must not be empty. */
+export function buildMatchPattern(terms: readonly SearchTerm[]): MatchPattern {
+  const sources = terms.map(buildLeadingTermSource);
+  const phraseSources = [sources[0], ...terms.slice(1).map(buildTermSource)];
+  const longestFirstSources = [...sources].sort((left, right) => right.length - left.length);
+  return {
+    eachTerm: sources.map((source) => new RegExp(source, 'g')),
+    anyTerm: new RegExp(longestFirstSources.join('|'), 'g'),
+    phrase: new RegExp(phraseSources.join(TERM_SEPARATOR_SOURCE), 'g'),
+  };
+}
+
+/** Skips a `words` term inside another word, which the index does not match either. */
+export function findMatchRanges(
+  normalizedText: string,
+  pattern: RegExp,
+  maxCount = Infinity,
+): TextRange[] {
+  const ranges: TextRange[] = [];
+  pattern.lastIndex = 0;
+  while (ranges.length < maxCount) {
+    const match = pattern.exec(normalizedText);
+    if (!match) break;
+    const isWordsTerm = match.slice(1).some(Boolean);
+    if (isWordsTerm && !isWordStart(normalizedText, match.index))
+      pattern.lastIndex = match.index + 1;
+    else ranges.push({ start: match.index, end: pattern.lastIndex });
+  }
+  return ranges;
+}
+
+export function matchesEveryTerm(text: string, { eachTerm }: MatchPattern): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return eachTerm.every((pattern) => findMatchRanges(normalizedText, pattern, 1).length > 0);
 }

@@ -1,18 +1,19 @@
-/** A run of letters or digits, as the full-text index tokenizes it: "café", "201". */
+import { buildIndexText, UNSEGMENTED_RANGES } from './searchText';
+
+/** A run of letters or digits, as the full-text index tokenizes it: "cafe", "201". */
 const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
 
-/**
- * A character that the index cannot find: a symbol, as in "C++", "A*" or "£5", or a letter of a
- * script that is written without spaces (Thai, Japanese, Chinese).
- */
-const UNINDEXED_CHARACTER_PATTERN = /[\p{S}#%&*@\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/u;
+/** What the index omits although it changes the meaning: "C++", "A*", "£5", the point of "3.14". */
+const SYMBOL_PATTERN = /[\p{S}#%&*@]|\d[.:/]\d/u;
+const UNSEGMENTED_CHARACTER_PATTERN = new RegExp(`[${UNSEGMENTED_RANGES}]`);
 
-/** The punctuation around “C++”, or (C++). */
-const SURROUNDING_PUNCTUATION_PATTERN = /^["'“‘(]+|["'”’),.?]+$/g;
+/** The punctuation around "C++", or (C++). */
+const SURROUNDING_PUNCTUATION_PATTERN = /^["'(]+|["'),.?]+$/g;
 
 const MAX_TERM_COUNT = 12;
 const MAX_QUERY_LENGTH = 200;
 
+/** Its text is normalized. */
 export type SearchTerm =
   /** Consecutive words, of which the last is a prefix: "log-lin" finds "log-linear". */
   | { type: 'words'; words: string[] }
@@ -21,12 +22,25 @@ export type SearchTerm =
 
 function parseSearchTerm(text: string): SearchTerm {
   const words = text.match(WORD_PATTERN);
-  if (words && !UNINDEXED_CHARACTER_PATTERN.test(text)) return { type: 'words', words };
-  return { type: 'literal', text: text.replace(SURROUNDING_PUNCTUATION_PATTERN, '') || text };
+  const isLiteral = !words || SYMBOL_PATTERN.test(text) || UNSEGMENTED_CHARACTER_PATTERN.test(text);
+  return isLiteral ? { type: 'literal', text } : { type: 'words', words };
 }
 
 /** Splits `query` at whitespace. No character is an operator, and a note must match every term. */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  const texts = query.slice(0, MAX_QUERY_LENGTH).normalize('NFC').split(/\s+/).filter(Boolean);
-  return texts.slice(0, MAX_TERM_COUNT).map(parseSearchTerm);
+  const texts = buildIndexText(query.slice(0, MAX_QUERY_LENGTH)).split(/\s+/).filter(Boolean);
+  const trimmedTexts = texts
+    .map((text) => text.replace(SURROUNDING_PUNCTUATION_PATTERN, ''))
+    .filter(Boolean);
+  const termTexts = trimmedTexts.length > 0 ? trimmedTexts : texts;
+  return termTexts.slice(0, MAX_TERM_COUNT).map(parseSearchTerm);
+}
+
+/** Returns true if the index starts a word at `index` of `normalizedText`. */
+export function isWordStart(normalizedText: string, index: number): boolean {
+  const previousCharacter = normalizedText.charAt(index - 1);
+  return (
+    previousCharacter.search(WORD_PATTERN) < 0 ||
+    UNSEGMENTED_CHARACTER_PATTERN.test(previousCharacter)
+  );
 }

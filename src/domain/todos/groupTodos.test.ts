@@ -135,6 +135,17 @@ describe('groupByCompletionDate', () => {
 
 describe('searchTodoItems', () => {
   it.each([
+    ['C++', 'Learn C++', 'Read chapter C'],
+    ['3.14', 'Exercise 3.14', 'Read chapter 3, 14 pages'],
+    ['CO2', 'Plot CO₂ levels', 'Plot CO levels'],
+    ['ion', 'Sodium ions', 'Introduction'],
+  ])('for %j returns %j but not %j', (query, expectedTitle, otherTitle) => {
+    const items = [expectedTitle, otherTitle].map((title) => buildTodoListItem({ title }));
+
+    expect(searchTodoItems(items, query)).toMatchObject([{ title: expectedTitle }]);
+  });
+
+  it.each([
     ['MOLIERE', 1],
     ["play moliere's", 1],
     ['moliere essay', 0],

@@ -9,7 +9,8 @@ import { groupByKey } from '../collections';
 import { compareDeadlines, isOverdue } from './deadline';
 import type { TodoType } from './todo';
 import type { TodoListItem } from './todoListItem';
-import { foldText } from '../text/normalizeText';
+import { buildMatchPattern, matchesEveryTerm } from '../search/matchPattern';
+import { parseSearchTerms } from '../search/searchTerms';
 
 const TODO_GROUP_IDS = ['overdue', 'thisWeek', 'later'] as const;
 export type TodoGroupId = (typeof TODO_GROUP_IDS)[number];
@@ -37,8 +38,6 @@ export interface DueRange {
 /** Monday's deadline must already show on Friday, Saturday and Sunday. */
 const LOOKAHEAD_DAY_COUNT = 3;
 const MONDAY_INDEX = 1;
-/** "boyle" and "s" in "boyle’s", so that either apostrophe matches. */
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** Returns the last day that counts as "this week". `weeks` only supplies the first weekday. */
 export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
@@ -70,15 +69,13 @@ export function filterTodoItems(
   );
 }
 
-/** Returns the items whose title contains every word of `query`, in any case or accent. */
+/** Returns the items whose title matches `query` as the text of a note would. */
 export function searchTodoItems(items: readonly TodoListItem[], query: string): TodoListItem[] {
-  const words = foldText(query).match(WORD_PATTERN);
-  if (!words) return [];
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) return [];
 
-  return items.filter(({ title }) => {
-    const foldedTitle = foldText(title);
-    return words.every((word) => foldedTitle.includes(word));
-  });
+  const matchPattern = buildMatchPattern(terms);
+  return items.filter(({ title }) => matchesEveryTerm(title, matchPattern));
 }
 
 function wasCompletedBefore({ completedAt }: TodoListItem, instant: Date): boolean {

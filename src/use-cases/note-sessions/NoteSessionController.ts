@@ -12,8 +12,9 @@ import type { StorageContext } from '../note-storage/noteStorage';
 export interface OpenNoteOptions {
   /** Opens the keyboard with the caret at the end. */
   shouldFocus?: boolean;
-  /** Scrolls to the first match. */
+  /** Scrolls to its first match from `findOffset`, an index of the note's plain text. */
   findText?: string;
+  findOffset?: number;
   /** Scrolls to the first heading with this text. */
   headingText?: string;
   isSelfTest?: boolean;

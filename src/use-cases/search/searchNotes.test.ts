@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createDocument, createParagraph } from '@/domain/document/documentContent';
+import { normalizeSearchText } from '@/domain/search/searchText';
 import { editNote } from '@dev/scenarios/editNote';
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
 import { createTestContext } from '@test/support/createTestContext';
@@ -48,6 +49,25 @@ describe('searchNotes', () => {
     ['-', 'x - y', 'x [-] y'],
     ['NOT AND', 'NOT and AND gates', '[NOT] [and] [AND] gates'],
     ['経済', 'ミクロ経済学', 'ミクロ[経済]学'],
+    ['CO2', 'Rising CO₂ levels', 'Rising [CO₂] levels'],
+    ['CO₂', 'Rising CO2 levels', 'Rising [CO2] levels'],
+    ['firm', 'A ﬁrm sets prices', 'A [ﬁrm] sets prices'],
+    ['f', 'A ﬁrm', 'A [ﬁ]rm'],
+    ['monopoly', 'A mono\u00adpoly price', 'A [mono\u00adpoly] price'],
+    ['memory', '🧠memory', '🧠[memory]'],
+    ['🧠', '🧠memory', '[🧠]memory'],
+    ['DNA', '細胞のDNAを複製', '細胞の[DNA]を複製'],
+    ['"DNAを"', '細胞のＤＮＡを複製', '細胞の[ＤＮＡ][を]複製'],
+    ['경제', '미시경제학은', '미시[경제]학은'],
+    ['كتب', 'كَتَبَ', '[كَتَبَ]'],
+    ['שלום', 'שָׁלוֹם', '[שָׁלוֹם]'],
+    ['किताब', 'एक किताब', 'एक [किताब]'],
+    ['strasse', 'Die Straße', 'Die [Straße]'],
+    ['lodz', 'In Łódź', 'In [Łódź]'],
+    ['ΛΟΓΟΣ', 'Ο λόγος', 'Ο [λόγος]'],
+    ['δ+', 'Charge Δ+', 'Charge [Δ+]'],
+    ['500', 'Costs ₽500', 'Costs ₽[500]'],
+    ['marginal cost', 'Fixed cost.\nThe marginal cost', 'The [marginal] [cost]'],
   ])('highlights %j in %j', async (query, text, expectedSnippet) => {
     await writeNote(text);
 
@@ -58,6 +78,12 @@ describe('searchNotes', () => {
     await writeNote('Consumers in C');
 
     expect(await getSnippets('C++')).toEqual([]);
+  });
+
+  it('does not treat 3.14 as two numbers', async () => {
+    await writeNote('Chapter 3, 14 pages');
+
+    expect(await getSnippets('3.14')).toEqual([]);
   });
 
   it('starts the snippet of a late match at a word boundary', async () => {
@@ -111,8 +137,8 @@ describe('searchNotes', () => {
 
   it('finds a note by its own text, whatever characters it has', async () => {
     const textArbitrary = fc
-      .string({ minLength: 1, maxLength: 20 })
-      .filter((text) => text.trim() !== '');
+      .oneof(fc.string({ maxLength: 20 }), fc.string({ unit: 'grapheme', maxLength: 8 }))
+      .filter((text) => normalizeSearchText(text).trim() !== '');
 
     await fc.assert(
       fc.asyncProperty(textArbitrary, async (text) => {

@@ -5,7 +5,7 @@ import { notes, noteBodies } from '@/database/schema/notes';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { buildMatchPattern } from '@/domain/search/matchPattern';
 import { parseSearchTerms } from '@/domain/search/searchTerms';
-import { createSnippet, type SnippetPart } from '@/domain/search/snippet';
+import { getSearchMatch, type SearchMatch } from '@/domain/search/snippet';
 
 import type { AppContext } from '../AppContext';
 
@@ -17,9 +17,7 @@ export interface SearchRequest {
   limit?: number;
 }
 
-export interface NoteSearchResult extends NoteKey {
-  snippet: SnippetPart[];
-}
+export type NoteSearchResult = NoteKey & SearchMatch;
 
 export async function searchNotes(
   { database }: AppContext,
@@ -30,9 +28,9 @@ export async function searchNotes(
 
   const matchPattern = buildMatchPattern(terms);
   const notes = await findMatchingNotes(database, { terms, moduleId, limit });
-  return notes.map(({ plainText, ...noteKey }) => ({
+  return notes.map(({ plainText, indexText, ...noteKey }) => ({
     ...noteKey,
-    snippet: createSnippet(plainText, matchPattern),
+    ...getSearchMatch({ plainText, indexText }, matchPattern),
   }));
 }
 

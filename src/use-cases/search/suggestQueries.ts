@@ -1,7 +1,7 @@
 import { defineQuery } from '@/database/defineQuery';
 import { listIndexedWords } from '@/database/noteSearch';
+import { normalizeSearchText } from '@/domain/search/searchText';
 import { findCloseSpellings } from '@/domain/search/spelling';
-import { collapseWhitespace, foldText } from '@/domain/text/normalizeText';
 
 import type { AppContext } from '../AppContext';
 import { searchNotes, type SearchRequest, noteSearchQuery } from './searchNotes';
@@ -14,7 +14,7 @@ export async function suggestQueries(
   context: AppContext,
   { query, moduleId }: SearchRequest,
 ): Promise<string[]> {
-  const words = foldText(collapseWhitespace(query)).split(' ').filter(Boolean);
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   if (words.length > MAX_WORD_COUNT) return [];
 
   const suggestions: string[] = [];
@@ -26,7 +26,7 @@ export async function suggestQueries(
         .map((otherWord, otherIndex) => (otherIndex === index ? spelling : otherWord))
         .join(' ');
       const results = await searchNotes(context, { query: suggestion, moduleId, limit: 1 });
-      if (results.length > 0) suggestions.push(suggestion);
+      if (results.length > 0) suggestions.push(suggestion.normalize('NFC'));
     }
   }
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);

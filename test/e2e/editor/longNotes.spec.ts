@@ -127,7 +127,7 @@ test.describe('while writing in the middle of a long note', () => {
   });
 
   test('scrolls to a match in a hidden block', async ({ editor, page }) => {
-    await editor.sendMessage({ type: 'find', text: 'Paragraph 20.' });
+    await editor.sendMessage({ type: 'find', text: 'Paragraph 20.', offset: 0 });
 
     await expect(page.getByText('Paragraph 20.')).toBeInViewport();
   });

@@ -15,7 +15,7 @@ test.describe('find', () => {
   test('highlights matches in any case or accent', async ({ editor }) => {
     await editor.openDocument('Café, CAFE or coffee');
 
-    await editor.sendMessage({ type: 'find', text: 'cafe' });
+    await editor.sendMessage({ type: 'find', text: 'cafe', offset: 0 });
 
     await expect(editor.note.locator('.find-match')).toHaveText(['Café', 'CAFE']);
   });

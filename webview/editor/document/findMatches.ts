@@ -1,7 +1,9 @@
+// Find reads the same plain text as Search, so it finds every match that a search result shows.
 import type { Node } from '@tiptap/pm/model';
+import { bisector } from 'd3-array';
 
 import { getPlainText } from '@/domain/document/documentText';
-import { foldText } from '@/domain/text/normalizeText';
+import { normalizeSearchText, type TextRange, toSourceRanges } from '@/domain/search/searchText';
 
 import { serializeNode } from './serializeNode';
 
@@ -10,63 +12,91 @@ export interface FindMatch {
   to: number;
   /** The match is a whole formula, image or attachment. */
   isNode: boolean;
+  /** The index at which the match ends in the plain text of the note. */
+  endOffset: number;
 }
 
-/** Occupies the position of an inline formula or line break, and matches no query. */
-const OBJECT_REPLACEMENT_CHARACTER = '\ufffc';
-
-/** iOS types ’ for an apostrophe, and lower-casing Σ gives ς only at the end of a word. */
-function foldForSearch(text: string): string {
-  return foldText(text).replaceAll('’', "'").replaceAll('ς', 'σ').replaceAll('\u00a0', ' ');
+/** A node without children, with its range in the plain text of its top-level block. */
+interface Leaf extends TextRange {
+  position: number;
+  isText: boolean;
 }
 
-/** Maps each index of the folded `text`, and its end, to an index of `text`. */
-function mapFoldedIndexes(text: string): number[] {
-  const sourceIndexes: number[] = [];
-  let sourceIndex = 0;
-  for (const character of text) {
-    const isAscii = character < '\u0080';
-    const foldedLength = isAscii ? 1 : foldForSearch(character).length;
-    for (let count = 0; count < foldedLength; count += 1) sourceIndexes.push(sourceIndex);
-    sourceIndex += character.length;
+const leafBisector = bisector((leaf: Leaf) => leaf.end);
+const blockTextCache = new WeakMap<Node, string>();
+
+function getBlockText(block: Node): string {
+  const text = blockTextCache.get(block) ?? getPlainText(serializeNode(block));
+  blockTextCache.set(block, text);
+  return text;
+}
+
+function findOccurrences(text: string, query: string): TextRange[] {
+  const normalizedText = normalizeSearchText(text);
+  const ranges: TextRange[] = [];
+  let start = normalizedText.indexOf(query);
+  while (start >= 0) {
+    ranges.push({ start, end: start + query.length });
+    start = normalizedText.indexOf(query, start + query.length);
   }
-  sourceIndexes.push(sourceIndex);
-  return sourceIndexes;
+  return toSourceRanges(text, ranges);
 }
 
-function findInTextblock(block: Node, contentStart: number, query: string): FindMatch[] {
-  const text = block.textBetween(0, block.content.size, '', OBJECT_REPLACEMENT_CHARACTER);
-  const foldedText = foldForSearch(text);
-  let index = foldedText.indexOf(query);
-  if (index < 0) return [];
-
-  const sourceIndexes = mapFoldedIndexes(text);
-  const getPosition = (foldedIndex: number): number =>
-    contentStart + (sourceIndexes[foldedIndex] ?? text.length);
-  const matches: FindMatch[] = [];
-  while (index >= 0) {
-    matches.push({
-      from: getPosition(index),
-      to: getPosition(index + query.length),
-      isNode: false,
-    });
-    index = foldedText.indexOf(query, index + query.length);
+function listLeaves(block: Node, blockPosition: number): Leaf[] {
+  const leaves: Leaf[] = [];
+  function addLeaf(node: Node, position: number): void {
+    if (!node.isLeaf) return;
+    const text = node.text ?? getPlainText(serializeNode(node));
+    const start = getBlockText(block).indexOf(text, leaves.at(-1)?.end);
+    leaves.push({ start, end: start + text.length, position, isText: node.isText });
   }
-  return matches;
+  addLeaf(block, blockPosition);
+  block.descendants((node, offset) => addLeaf(node, blockPosition + 1 + offset));
+  return leaves;
 }
 
-/** Returns the occurrences of `text` in document order, ignoring case and accents. */
+function findInBlock(
+  block: Node,
+  position: number,
+  textOffset: number,
+  query: string,
+): FindMatch[] {
+  const ranges = findOccurrences(getBlockText(block), query);
+  if (ranges.length === 0) return [];
+
+  const leaves = listLeaves(block, position);
+  const matches = ranges.flatMap(({ start, end }) => {
+    const firstLeaf = leaves[leafBisector.right(leaves, start)];
+    const lastLeaf = leaves[leafBisector.left(leaves, end)];
+    if (!firstLeaf || !lastLeaf) return [];
+    return {
+      from: firstLeaf.position + (firstLeaf.isText ? start - firstLeaf.start : 0),
+      to: lastLeaf.position + (lastLeaf.isText ? end - lastLeaf.start : 1),
+      isNode: firstLeaf === lastLeaf && !firstLeaf.isText,
+      endOffset: textOffset + end,
+    };
+  });
+  // Several occurrences in one formula are one match.
+  return matches.filter(({ from }, index) => from !== matches[index + 1]?.from);
+}
+
+/** Returns the occurrences of `text` in document order, comparing normalized text. */
 export function findMatches(doc: Node, text: string): FindMatch[] {
-  const query = foldForSearch(text).trim();
+  const query = normalizeSearchText(text).trim();
   if (!query) return [];
 
-  const matchesByNode: FindMatch[][] = [];
-  doc.descendants((node, position) => {
-    if (node.isTextblock) matchesByNode.push(findInTextblock(node, position + 1, query));
-    if (!node.isLeaf || node.isText) return;
-    if (foldForSearch(getPlainText(serializeNode(node))).includes(query)) {
-      matchesByNode.push([{ from: position, to: position + 1, isNode: true }]);
-    }
+  const matchesByBlock: FindMatch[][] = [];
+  let textOffset = 0;
+  doc.forEach((block, position) => {
+    const { length } = getBlockText(block);
+    if (length === 0) return;
+    matchesByBlock.push(findInBlock(block, position, textOffset, query));
+    textOffset += length + '\n'.length;
   });
-  return matchesByNode.flat().sort((left, right) => left.from - right.from);
+  return matchesByBlock.flat();
+}
+
+/** Returns the index of the first of `matches` at or after `textOffset` of the plain text, or -1. */
+export function findMatchIndex(matches: readonly FindMatch[], textOffset: number): number {
+  return matches.findIndex(({ endOffset }) => endOffset > textOffset);
 }

@@ -3,7 +3,7 @@ import { type EditorState, Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
-import { type FindMatch, findMatches } from '../document/findMatches';
+import { type FindMatch, findMatches, findMatchIndex } from '../document/findMatches';
 
 /** One letter can match 50,000 times in a long note, so only the nearby matches are highlighted. */
 const MAX_HIGHLIGHT_DISTANCE = 300;
@@ -89,8 +89,11 @@ function showMatch(view: EditorView, request: FindRequest): void {
   view.dom.querySelector('.find-match.is-active')?.scrollIntoView({ block: 'center' });
 }
 
-export function findText(view: EditorView, text: string): void {
-  showMatch(view, { text, activeIndex: 0 });
+/** Shows the first match of `text` from `textOffset`, an index of the note's plain text. */
+export function findText(view: EditorView, text: string, textOffset: number): void {
+  const activeIndex =
+    textOffset > 0 ? findMatchIndex(findMatches(view.state.doc, text), textOffset) : 0;
+  showMatch(view, { text, activeIndex });
 }
 
 /** Moves to the next or previous match, wrapping around at the ends. */

@@ -31,6 +31,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   const appearance = useNoteAppearance(details.typography);
   const todoTags = useTodoTags();
   const findText = usePaneState((state) => (state.mode === 'find' ? state.findText : ''));
+  const findOffset = usePaneState((state) => state.findOffset);
   const isSelfTestEnabled = usePaneState(({ mode }) => mode === 'selfTest');
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const handlePageEvent = useEffectEvent(usePageEventHandler());
@@ -38,7 +39,10 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   // On mount these precede `open`, so the page ignores them and takes the values from `open`.
   useEffect(() => sendMessage({ type: 'setHeader', header }), [sendMessage, header]);
   useEffect(() => sendMessage({ type: 'setAppearance', appearance }), [sendMessage, appearance]);
-  useEffect(() => sendMessage({ type: 'find', text: findText }), [sendMessage, findText]);
+  useEffect(
+    () => sendMessage({ type: 'find', text: findText, offset: findOffset }),
+    [sendMessage, findText, findOffset],
+  );
   useEffect(
     () => sendMessage({ type: 'setSelfTest', isEnabled: isSelfTestEnabled }),
     [sendMessage, isSelfTestEnabled],
@@ -51,6 +55,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
       header,
       appearance,
       findText,
+      findOffset,
       headingText,
       isSelfTestEnabled,
       shouldFocus,

@@ -34,6 +34,8 @@ export interface PaneState {
   selection: SelectionState;
   formula: Formula;
   findText: string;
+  /** The index of the note's plain text from which Find starts. */
+  findOffset: number;
   findResult: { matchCount: number; activeIndex: number };
   selfTestProgress: { revealedCount: number; sectionCount: number } | null;
 }
@@ -64,6 +66,7 @@ export function createPaneStore(options: OpenNoteOptions): PaneStore {
     selection: INITIAL_SELECTION_STATE,
     formula: { latex: '', isBlock: false },
     findText: options.findText ?? '',
+    findOffset: options.findOffset ?? 0,
     findResult: { matchCount: 0, activeIndex: 0 },
     selfTestProgress: null,
   }));

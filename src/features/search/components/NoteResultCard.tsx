@@ -18,7 +18,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 
 export function NoteResultCard({
-  result: { snippet, ...noteKey },
+  result: { snippet, matchText, matchOffset, ...noteKey },
 }: {
   result: NoteSearchResult;
 }): ReactElement | null {
@@ -38,7 +38,7 @@ export function NoteResultCard({
 
   function openAtMatch(): void {
     Keyboard.dismiss();
-    openNote(noteKey, { findText: snippet.find(({ isMatch }) => isMatch)?.text });
+    openNote(noteKey, { findText: matchText, findOffset: matchOffset });
   }
 
   return (

@@ -26,7 +26,7 @@ export function FindBar(): ReactElement {
         autoFocus={findText === ''}
         submitBehavior="submit"
         value={findText}
-        onChangeText={(text) => store.setState({ findText: text })}
+        onChangeText={(text) => store.setState({ findText: text, findOffset: 0 })}
         onSubmitEditing={() => sendMessage({ type: 'findNext' })}
       />
       <View style={styles.controls}>
