@@ -1,9 +1,10 @@
 import { type CalendarProfile, DEFAULT_CALENDAR_PROFILE } from '@/domain/terms/calendarProfile';
+import type { StoredCalendar } from '@/domain/terms/compareTerms';
 
 import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { calendarProfiles, terms } from './schema/calendar';
-import { listTerms } from './terms';
+import { getDeclinedChangeKeys, listTerms } from './terms';
 
 export async function getCalendarProfile(executor: QueryExecutor): Promise<CalendarProfile> {
   const [profile] = await executor.select().from(calendarProfiles);
@@ -18,7 +19,14 @@ export async function setCalendarProfile(
   await transaction.insert(calendarProfiles).values(profile);
 }
 
-export const storedCalendarQuery = defineQuery([calendarProfiles, terms], async ({ database }) => ({
-  profile: await getCalendarProfile(database),
-  terms: await listTerms(database),
-}));
+export async function getStoredCalendar(executor: QueryExecutor): Promise<StoredCalendar> {
+  return {
+    profile: await getCalendarProfile(executor),
+    terms: await listTerms(executor),
+    declinedChangeKeys: await getDeclinedChangeKeys(executor),
+  };
+}
+
+export const storedCalendarQuery = defineQuery([calendarProfiles, terms], ({ database }) =>
+  getStoredCalendar(database),
+);

@@ -1,16 +1,19 @@
 import { and, eq, gte, inArray, isNull, lt } from 'drizzle-orm';
 
 import type { CachedClass, ModuleClass } from '@/domain/modules/moduleClass';
+import { filterTaughtClasses } from '@/domain/modules/moduleTerms';
 import { isCancelled, mergeClasses, type TimetableClass } from '@/domain/schedule/classSeries';
 
 import { listSeriesClassesBetween } from './classSeries';
 import type { QueryExecutor } from './Database';
-import { weeks } from './schema/calendar';
-import { classes, classSeries, modules } from './schema/modules';
+import { listModuleTerms } from './moduleTerms';
+import { terms, weeks } from './schema/calendar';
+import { classes, classSeries, modules, moduleTerms } from './schema/modules';
+import { listTerms } from './terms';
 import { writeInChunks } from './writeInChunks';
 
 /** The tables that `listClassesBetween` reads. */
-export const CLASS_TABLES = [classes, classSeries, modules, weeks];
+export const CLASS_TABLES = [classes, classSeries, modules, moduleTerms, terms, weeks];
 
 const classColumns = {
   id: classes.id,
@@ -33,12 +36,17 @@ export async function listTimetableClasses(
     .from(classes)
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)));
-  return mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end));
+  return filterTaughtClasses(
+    mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end)),
+    await listTerms(executor),
+    await listModuleTerms(executor),
+  );
 }
 
 /**
  * Returns the classes with `start <= startsAt < end` in time order, whether read from a feed or
- * entered by hand. It omits cancelled classes and those of deleted modules.
+ * entered by hand. It omits cancelled classes, and those of a module that is deleted or is not
+ * taught in their term.
  */
 export async function listClassesBetween(
   executor: QueryExecutor,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { ModuleTerm } from '@/domain/modules/moduleTerms';
 
@@ -29,4 +29,13 @@ export async function setModuleTermIds(
     transaction,
     termIds.map((termId) => ({ moduleId, termId })),
   );
+}
+
+export async function deleteModuleTerm(
+  executor: QueryExecutor,
+  { moduleId, termId }: ModuleTerm,
+): Promise<void> {
+  await executor
+    .delete(moduleTerms)
+    .where(and(eq(moduleTerms.moduleId, moduleId), eq(moduleTerms.termId, termId)));
 }

@@ -1,6 +1,8 @@
 import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
+import { groupByKey } from '@/domain/collections';
 import type { Term } from '@/domain/terms/term';
+import type { TermChange } from '@/domain/terms/termChanges';
 
 import type { QueryExecutor } from './Database';
 import { terms } from './schema/calendar';
@@ -58,4 +60,18 @@ export async function getDeclinedChangeKeys(
 ): Promise<Map<string, string[]>> {
   const rows = await executor.select({ id: terms.id, keys: declinedChangeKeysColumn }).from(terms);
   return new Map(rows.map(({ id, keys }) => [id, keys]));
+}
+
+export async function declineTermChanges(
+  transaction: QueryExecutor,
+  changes: readonly TermChange[],
+): Promise<void> {
+  const storedKeys = await getDeclinedChangeKeys(transaction);
+  for (const [termId, termChanges] of groupByKey(changes, (change) => change.termId)) {
+    const keys = new Set([...(storedKeys.get(termId) ?? []), ...termChanges.map(({ key }) => key)]);
+    await transaction
+      .update(terms)
+      .set({ declinedChangeKeys: [...keys] })
+      .where(eq(terms.id, termId));
+  }
 }

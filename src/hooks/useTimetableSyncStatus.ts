@@ -10,7 +10,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 
 interface TimetableSyncStatus {
   problem: SyncProblem | null;
-  /** New modules and terms that await confirmation on the `TimetableSettings` screen. */
+  /** The changes that await confirmation on the `TimetableChanges` screen. */
   pendingChangeCount: number;
   hasPendingTerm: boolean;
   /** When the least recent source was read. Null before the first sync, and without a source. */

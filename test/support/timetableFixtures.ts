@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { listModules } from '@/database/modules';
 import { listWeeks } from '@/database/weeks';
 import { findWeekContaining } from '@/domain/calendar/week';
+import { applySelection, listChanges } from '@/domain/setup/timetableOffer';
 import { findUniversity } from '@/domain/terms/calendarCatalog';
 import { createCalendarProfile } from '@/domain/terms/calendarProfile';
 import { completeSetup } from '@/use-cases/timetable/completeSetup';
@@ -79,6 +80,11 @@ export async function syncEvents(context, events) {
   if (events) context.services.calendar.setCalendar(TIMETABLE_CALENDAR, events);
   await syncTimetable(context);
   return context.timetableSync.store.getState();
+}
+
+export function selectAllChanges(changes, isSelected) {
+  const entries = listChanges(changes).map(({ id }) => [id, isSelected]);
+  return applySelection(changes, Object.fromEntries(entries));
 }
 
 export async function findModuleByCode({ database }, code) {

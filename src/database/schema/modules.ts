@@ -3,6 +3,7 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
 import type { DatedClass, SeriesSegment } from '@/domain/schedule/classSeries';
+import type { DetectedClass } from '@/domain/timetable/detectedTimetable';
 import { MODULE_COLORS } from '@/theme/appearance';
 
 import { terms } from './calendar';
@@ -21,7 +22,7 @@ export const modules = sqliteTable('modules', {
 /** Maps each group of timetable events to its module. A merged module has several keys. */
 export const moduleMatchKeys = sqliteTable('module_match_keys', {
   matchKey: text().primaryKey(),
-  /** Null for a declined or purged module, which no sync offers again. */
+  /** Null for a declined or purged module, which the review lists as left out. */
   moduleId: text().references(() => modules.id, { onDelete: 'set null' }),
 });
 
@@ -61,9 +62,7 @@ export const importedModules = sqliteTable('imported_modules', {
   title: text().notNull(),
   isLikelyModule: createBooleanColumn().notNull(),
   classes: text({ mode: 'json' })
-    .$type<
-      { classType: string | null; location: string | null; startsAt: number; endsAt: number }[]
-    >()
+    .$type<(Omit<DetectedClass, 'startsAt' | 'endsAt'> & { startsAt: number; endsAt: number })[]>()
     .notNull(),
 });
 

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
@@ -31,14 +32,25 @@ function getContentKey(moduleClass: IncomingClass): string {
   return `${getSlotKey(moduleClass)}\n${endsAt.getTime()}\n${classType}\n${location}\n${title}`;
 }
 
-/** A feed is authoritative for future classes, and for past ones from each series' first class. */
-function createFeedScope(incoming: readonly IncomingClass[], options: DiffOptions): ClassPredicate {
+/**
+ * A feed is authoritative for every class that has not ended. Many feeds omit past events, so an
+ * ended class counts only if its series still starts earlier, or at a new time in the same week.
+ */
+function createFeedScope(
+  cached: readonly CachedClass[],
+  incoming: readonly IncomingClass[],
+  options: DiffOptions,
+): ClassPredicate {
   const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
   const slotKeys = new Set(incoming.map(getSlotKey));
+  const cachedSlotKeys = new Set(cached.map(getSlotKey));
+  const sortedClasses = sort(incoming, ({ startsAt }) => startsAt.getTime());
   const seriesStarts = new Map(
-    [...groupByKey(incoming, getSeriesKey)].map(([seriesKey, series]) => [
+    [...groupByKey(sortedClasses, getSeriesKey)].map(([seriesKey, [firstClass]]) => [
       seriesKey,
-      min(series.map(({ startsAt }) => startsAt)),
+      cachedSlotKeys.has(getSlotKey(firstClass))
+        ? firstClass.startsAt
+        : startOfISOWeek(firstClass.startsAt),
     ]),
   );
   const readRangeEnd = getCalendarReadRange(options.now).end;
@@ -47,7 +59,7 @@ function createFeedScope(incoming: readonly IncomingClass[], options: DiffOption
     // A clock that is set back leaves cached classes beyond the range that was read.
     if (cachedClass.startsAt >= readRangeEnd) return false;
     const seriesStart = seriesStarts.get(getSeriesKey(cachedClass));
-    if (cachedClass.startsAt < options.now) {
+    if (cachedClass.endsAt <= options.now) {
       return seriesStart !== undefined && cachedClass.startsAt >= seriesStart;
     }
     if (seriesStart) return true;
@@ -76,7 +88,9 @@ export function diffClasses(
 ): { addedClasses: IncomingClass[]; removedIds: string[] } {
   if (incoming.length === 0) return { addedClasses: [], removedIds: [] };
   const isInScope =
-    options.source === 'file' ? createFileScope(incoming) : createFeedScope(incoming, options);
+    options.source === 'file'
+      ? createFileScope(incoming)
+      : createFeedScope(cached, incoming, options);
   const unmatchedClasses = new Map(
     incoming.map((moduleClass) => [getContentKey(moduleClass), moduleClass]),
   );

@@ -1,7 +1,5 @@
 import type { ModuleClass } from './moduleClass';
-import { parseCalendarDate } from '../calendar/calendarDate';
-import { addCalendarWeeks } from '../calendar/weekGrid';
-import type { Term } from '../terms/term';
+import { filterTermClasses, type Term } from '../terms/term';
 
 export interface ModuleTerm {
   moduleId: string;
@@ -14,11 +12,7 @@ export function deriveModuleTerms(
   terms: readonly Term[],
 ): ModuleTerm[] {
   return terms.flatMap((term) => {
-    const start = parseCalendarDate(term.startDate);
-    const end = parseCalendarDate(addCalendarWeeks(term.startDate, term.weekCount));
-    const moduleIds = classes
-      .filter(({ startsAt }) => start <= startsAt && startsAt < end)
-      .map(({ moduleId }) => moduleId);
+    const moduleIds = filterTermClasses(classes, term).map(({ moduleId }) => moduleId);
     return [...new Set(moduleIds)].map((moduleId) => ({ moduleId, termId: term.id }));
   });
 }
@@ -33,4 +27,23 @@ export function subtractModuleTerms(
         ({ moduleId, termId }) => moduleId === pair.moduleId && termId === pair.termId,
       ),
   );
+}
+
+/** Omits each class that falls in a term in which its module is not taught. */
+export function filterTaughtClasses<Item extends Pick<ModuleClass, 'moduleId' | 'startsAt'>>(
+  classes: readonly Item[],
+  terms: readonly Term[],
+  moduleTerms: readonly ModuleTerm[],
+): Item[] {
+  const hiddenClasses = new Set(
+    terms.flatMap((term) =>
+      filterTermClasses(classes, term).filter(
+        (item) =>
+          !moduleTerms.some(
+            ({ moduleId, termId }) => moduleId === item.moduleId && termId === term.id,
+          ),
+      ),
+    ),
+  );
+  return classes.filter((item) => !hiddenClasses.has(item));
 }

@@ -1,10 +1,18 @@
 import { format } from 'date-fns/format';
 
+import { addSparseBreaks } from './addSparseBreaks';
 import { type CalendarProfile, getCalendarRules } from './calendarProfile';
 import { fitTermDates, NOMINAL_TOLERANCE_WEEKS } from './fitTermDates';
 import { findNominalTerm } from './nominalTerms';
 import { observeTermDates, type TermClass } from './observeTermDates';
-import { countSharedWeeks, prependWeeks, type Term, type TermDates, type WeekRange } from './term';
+import {
+  countSharedWeeks,
+  filterTermClasses,
+  prependWeeks,
+  type Term,
+  type TermDates,
+  type WeekRange,
+} from './term';
 import { parseCalendarDate } from '../calendar/calendarDate';
 import { addCalendarWeeks, countWeeksBetween } from '../calendar/weekGrid';
 
@@ -48,7 +56,10 @@ function getEarlyWeekNumber(dates: TermDates, profile: CalendarProfile): number 
 /** Returns the sorted terms in which `classes` are taught. Their ids are provisional. */
 export function deriveTerms(classes: readonly TermClass[], profile: CalendarProfile): Term[] {
   const spans = observeTermDates(classes, profile.numbering.firstWeekday);
-  return fitTermDates(spans, profile).map((observed, index, allObserved) => {
+  const observedTerms = fitTermDates(spans, profile).map((dates) =>
+    addSparseBreaks(dates, filterTermClasses(classes, dates), profile),
+  );
+  return observedTerms.map((observed, index, allObserved) => {
     const restored = profile.universityId ? restoreMissingWeeks(observed, profile) : observed;
     const previous = allObserved[index - 1];
     const dates = previous && countSharedWeeks(previous, restored) > 0 ? observed : restored;

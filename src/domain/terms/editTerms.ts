@@ -69,6 +69,7 @@ export function areTermsEqual(first: Term, second: Term): boolean {
     first.startDate === second.startDate &&
     first.weekCount === second.weekCount &&
     first.firstWeekNumber === second.firstWeekNumber &&
+    (first.breakName ?? null) === (second.breakName ?? null) &&
     first.breakStartDates.join() === second.breakStartDates.join()
   );
 }

@@ -1,6 +1,7 @@
+import { greatest } from 'd3-array';
 import type { Day } from 'date-fns';
 
-import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
+import { addCalendarDays, type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import {
   addCalendarWeeks,
@@ -11,7 +12,7 @@ import {
 
 /**
  * What the student has changed in a term. A sync may still add weeks after a `details` edit (name,
- * start, breaks or numbers), and changes nothing after an `endDate` edit.
+ * start, breaks or numbers), and only offers changes after an `endDate` edit.
  */
 export const TERM_EDIT_SCOPES = ['none', 'details', 'endDate'] as const;
 
@@ -42,6 +43,10 @@ export function getTermEndDate({ startDate, weekCount }: WeekRange): CalendarDat
   return addCalendarDays(startDate, weekCount * DAYS_PER_WEEK - 1);
 }
 
+export function isDateInTerm(term: WeekRange, date: CalendarDate): boolean {
+  return term.startDate <= date && date <= getTermEndDate(term);
+}
+
 export function countSharedWeeks(first: WeekRange, second: WeekRange): number {
   const offset = countWeeksBetween(first.startDate, second.startDate);
   return Math.max(0, Math.min(first.weekCount, offset + second.weekCount) - Math.max(0, offset));
@@ -52,6 +57,21 @@ export function findOverlappingTerm<Range extends WeekRange>(
   range: WeekRange,
 ): Range | undefined {
   return terms.find((term) => countSharedWeeks(term, range) > 0);
+}
+
+/** Returns the term that shares the most weeks with `range`, if any shares one. */
+export function findClosestTerm(terms: readonly Term[], range: WeekRange): Term | undefined {
+  const overlappingTerms = terms.filter((term) => countSharedWeeks(term, range) > 0);
+  return greatest(overlappingTerms, (term) => countSharedWeeks(term, range));
+}
+
+export function filterTermClasses<Item extends { startsAt: Date }>(
+  classes: readonly Item[],
+  term: WeekRange,
+): Item[] {
+  const start = parseCalendarDate(term.startDate).getTime();
+  const end = parseCalendarDate(addCalendarWeeks(term.startDate, term.weekCount)).getTime();
+  return classes.filter(({ startsAt }) => start <= startsAt.getTime() && startsAt.getTime() < end);
 }
 
 export function sortTerms(terms: readonly Term[]): Term[] {

@@ -1,6 +1,6 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import FileUpIcon from 'lucide-react-native/icons/file-up';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
@@ -23,8 +24,7 @@ import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
 import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
 
 import { CalendarsSection } from './components/CalendarsSection';
-import { OfferForm } from './components/OfferForm';
-import { OtherEventsRow } from './components/OtherEventsRow';
+import { ReviewLinks } from './components/ReviewLinks';
 
 async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
@@ -32,38 +32,25 @@ async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | 
 }
 
 export function TimetableSettingsScreen(): ReactElement {
-  const { problem, offer } = useStore(useAppContext().timetableSync.store);
+  const { problem } = useStore(useAppContext().timetableSync.store);
   const settings = useDatabaseQuery(timetableSettingsQuery);
-  const [fileOffer, setFileOffer] = useState<TimetableOffer | null>(null);
+  const { navigateTo } = useAppNavigation();
   const saveProfile = useAction(saveCalendarProfile);
   const importFile = useAction(pickAndImportFile, {
     onSuccess: (importedOffer) => {
       if (!importedOffer) return;
-      const isEmpty = importedOffer.modules.length + importedOffer.terms.length === 0;
-      if (isEmpty) showToast({ message: 'Timetable updated', icon: CheckIcon });
-      setFileOffer(isEmpty ? null : importedOffer);
+      if (countSelectedChanges(importedOffer) > 0)
+        navigateTo('TimetableChanges', { list: 'pending' });
+      else showToast({ message: 'Timetable updated', icon: CheckIcon });
     },
   });
-  const hasChanges = offer !== null && countSelectedChanges(offer) > 0;
-  const otherModules = offer?.modules.filter(({ isSuggested }) => !isSuggested) ?? [];
 
   return (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader title="Timetable" />
       <FailingLinkBanner purpose="timetable" />
       {problem && <SyncProblemBanner problem={problem} />}
-      {fileOffer && (
-        <Section title="New in that file">
-          <OfferForm offer={fileOffer} onConfirmed={() => setFileOffer(null)} />
-        </Section>
-      )}
-      {hasChanges && (
-        <Section title="New in your timetable">
-          <OfferForm
-            offer={{ ...offer, modules: offer.modules.filter(({ isSuggested }) => isSuggested) }}
-          />
-        </Section>
-      )}
+      <ReviewLinks />
       {settings && (
         <>
           <CalendarsSection calendars={settings.calendars} />
@@ -80,9 +67,6 @@ export function TimetableSettingsScreen(): ReactElement {
                 disabled={importFile.isPending}
                 onPress={importFile.run}
               />
-              {offer && otherModules.length > 0 && (
-                <OtherEventsRow offer={{ ...offer, modules: otherModules, terms: [] }} />
-              )}
             </ListGroup>
           </Section>
         </>

@@ -5,6 +5,7 @@ import { subscribeToConnectedCalendars } from '@/database/connectedCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
+import { startOfferRefresh } from '@/use-cases/timetable/loadTimetableOffer';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 /** Syncs at launch, on each return to the foreground, and when a calendar or link changes. */
@@ -24,5 +25,6 @@ export function TimetableSyncHost(): null {
     () => subscribeToCalendarLinks(context.database, () => void syncTimetable(context)),
     [context],
   );
+  useEffect(() => startOfferRefresh(context), [context]);
   return null;
 }

@@ -1,6 +1,8 @@
+import type { ReviewList } from '@/domain/setup/timetableOffer';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { ChooseCalendarsScreen } from './ChooseCalendarsScreen';
+import { TimetableChangesScreen } from './TimetableChangesScreen';
 import { TimetableScreen } from './TimetableScreen';
 import { TimetableSettingsScreen } from './TimetableSettingsScreen';
 import { TimetableSyncHost } from './TimetableSyncHost';
@@ -8,6 +10,7 @@ import { TimetableSyncHost } from './TimetableSyncHost';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     Timetable: { weekId: string };
+    TimetableChanges: { list: ReviewList };
     TimetableSettings: undefined;
     ChooseCalendars: undefined;
   }
@@ -16,6 +19,7 @@ declare module '@/ui/navigation/routes' {
 export const timetableFeature: FeatureDefinition = {
   browsingScreens: {
     Timetable: TimetableScreen,
+    TimetableChanges: TimetableChangesScreen,
     TimetableSettings: TimetableSettingsScreen,
     ChooseCalendars: ChooseCalendarsScreen,
   },

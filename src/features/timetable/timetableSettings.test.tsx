@@ -18,7 +18,9 @@ describe('the Timetable settings', () => {
   it('add a module that the launch sync found', async () => {
     const { user } = await renderSettings(/^Timetable/, scenarios['sync-changes']);
 
-    await pressAppButtons(user, 'Add to my weeks', 'Back', /^Modules and terms/);
+    await pressAppButtons(user, /^Changes to review, \d/, /^Apply/);
+    await screen.findByText('Timetable updated');
+    await pressAppButtons(user, 'Back', /^Modules and terms/);
 
     expect(await screen.findByRole('button', { name: 'Ethics, PHIL220' })).toBeOnTheScreen();
   });
@@ -51,7 +53,7 @@ describe('the Timetable settings', () => {
 
     await pressAppButtons(user, 'Change calendars');
     await user.press(await screen.findByRole('checkbox', { name: /^Languages/ }));
-    await pressAppButtons(user, 'Save');
+    await pressAppButtons(user, 'Save', /^Changes to review, \d/);
 
     expect(await screen.findByRole('checkbox', { name: 'Spanish' })).toBeChecked();
   });

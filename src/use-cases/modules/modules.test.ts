@@ -147,6 +147,7 @@ describe('mergeModules', () => {
       'exam_modules',
       'exams',
       'module_match_keys',
+      'module_term_offers',
       'module_terms',
       'notes',
       'todos',

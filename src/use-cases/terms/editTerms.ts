@@ -3,13 +3,14 @@ import { listCachedClasses } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { listModules, listTermModuleIds } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
-import { findDeletedTerm, listTerms, markTermDeleted } from '@/database/terms';
+import { declineTermChanges, findDeletedTerm, listTerms, markTermDeleted } from '@/database/terms';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { toTermClasses } from '@/domain/modules/moduleClass';
 import { type CalendarProfile, haveSameTermRules } from '@/domain/terms/calendarProfile';
+import { compareTerms } from '@/domain/terms/compareTerms';
 import { deriveTerms } from '@/domain/terms/deriveTerms';
 import { applyTermEdit } from '@/domain/terms/editTerms';
-import { replaceUneditedTerms } from '@/domain/terms/refreshTerms';
+import { replaceUneditedTerms } from '@/domain/terms/replaceUneditedTerms';
 import { alignTerm, findOverlappingTerm, sortTerms, type Term } from '@/domain/terms/term';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -35,18 +36,33 @@ async function carryOverModules(
 /** Adds or edits `term`. Saving a deleted term restores it with its modules. */
 export function saveTerm({ database, services }: AppContext, term: Term): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const { numbering } = await getCalendarProfile(transaction);
+    const profile = await getCalendarProfile(transaction);
     const terms = await listTerms(transaction);
     const classes = await listCachedClasses(transaction);
     const today = toCalendarDate(services.clock.getCurrentTime());
+    const editedTerms = applyTermEdit(
+      terms,
+      alignTerm(term, profile.numbering.firstWeekday),
+      today,
+    );
     await writeTerms(transaction, services.idGenerator, {
       previous: { terms, classes },
-      next: {
-        terms: applyTermEdit(terms, alignTerm(term, numbering.firstWeekday), today),
-        classes,
-      },
+      next: { terms: editedTerms, classes },
     });
-    if (!terms.some(({ id }) => id === term.id)) await carryOverModules(transaction, terms, term);
+    if (!terms.some(({ id }) => id === term.id)) return carryOverModules(transaction, terms, term);
+
+    // The review must not ask the student to undo the edit that they have just made.
+    const derivedTerms = deriveTerms(
+      toTermClasses(classes, await listModules(transaction)),
+      profile,
+    );
+    const previousKeys = compareTerms(terms, derivedTerms, today).map(({ key }) => key);
+    await declineTermChanges(
+      transaction,
+      compareTerms(editedTerms, derivedTerms, today).filter(
+        ({ key }) => !previousKeys.includes(key),
+      ),
+    );
   });
 }
 

@@ -14,16 +14,27 @@ interface Schedule {
   classes: readonly ModuleClass[];
 }
 
+/** Stores the terms that differ from `previousTerms`, with their weeks. */
+export async function writeTermRows(
+  transaction: QueryExecutor,
+  idGenerator: IdGenerator,
+  previousTerms: readonly Term[],
+  nextTerms: readonly Term[],
+): Promise<void> {
+  for (const term of nextTerms) {
+    const previousTerm = previousTerms.find(({ id }) => id === term.id);
+    if (!previousTerm || !areTermsEqual(previousTerm, term)) await upsertTerm(transaction, term);
+  }
+  await reconcileWeeks(transaction, idGenerator);
+}
+
 /** Stores the terms that changed between two schedules, with their weeks and new modules. */
 export async function writeTerms(
   transaction: QueryExecutor,
   idGenerator: IdGenerator,
   { previous, next }: { previous: Schedule; next: Schedule },
 ): Promise<void> {
-  for (const term of next.terms) {
-    const previousTerm = previous.terms.find(({ id }) => id === term.id);
-    if (!previousTerm || !areTermsEqual(previousTerm, term)) await upsertTerm(transaction, term);
-  }
+  await writeTermRows(transaction, idGenerator, previous.terms, next.terms);
   // Only pairs that are new are added, so a module that the student took out of a term stays out.
   await addModuleTerms(
     transaction,
@@ -32,5 +43,4 @@ export async function writeTerms(
       deriveModuleTerms(previous.classes, previous.terms),
     ),
   );
-  await reconcileWeeks(transaction, idGenerator);
 }

@@ -1,27 +1,37 @@
 import { min } from 'date-fns/min';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import { getCalendarProfile } from '@/database/calendarProfiles';
+import { getStoredCalendar } from '@/database/calendarProfiles';
 import { deleteClasses, insertClasses, listCachedClasses } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
+import { deleteImportedModules, insertImportedModules } from '@/database/importedModules';
 import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatchKeys';
 import { listModules } from '@/database/modules';
-import { listTerms } from '@/database/terms';
+import {
+  addModuleTermOffers,
+  deleteModuleTermOffer,
+  listModuleTermOffers,
+} from '@/database/moduleTermOffers';
+import { listModuleTerms } from '@/database/moduleTerms';
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
-import { type ModuleClass, toTermClasses } from '@/domain/modules/moduleClass';
+import { toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
+import {
+  createModuleTermOffers,
+  isOfferOutdated,
+  type SyncResult,
+} from '@/domain/modules/moduleTermOffers';
 import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
-import { createTimetableOffer, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import { applyAutomaticChanges } from '@/domain/terms/compareTerms';
 import { deriveTerms } from '@/domain/terms/deriveTerms';
 import type { TermClass } from '@/domain/terms/observeTermDates';
-import { refreshTerms } from '@/domain/terms/refreshTerms';
 import type { Term } from '@/domain/terms/term';
 import type { DetectedModule } from '@/domain/timetable/detectedTimetable';
 import type { DeviceServices } from '@/services/Services';
 
-import { writeTerms } from '../terms/writeTerms';
+import { writeTermRows } from '../terms/writeTerms';
 
 /** Returns the module id by match key, after linking modules that the student typed to their events. */
 async function resolveMatchKeys(
@@ -70,29 +80,35 @@ function getSyncStart(
   return termStarts.findLast((termStart) => termStart <= weekStart) ?? weekStart;
 }
 
+async function updateModuleTermOffers(transaction: QueryExecutor, sync: SyncResult): Promise<void> {
+  for (const offer of await listModuleTermOffers(transaction)) {
+    if (isOfferOutdated(offer, sync)) await deleteModuleTermOffer(transaction, offer);
+  }
+  await addModuleTermOffers(transaction, createModuleTermOffers(sync));
+}
+
 /**
  * Applies what needs no confirmation: the classes of known modules and the later weeks of known
- * terms. Returns the rest as an offer. It writes nothing if nothing changed.
+ * terms. `loadTimetableOffer` lists the rest. It writes nothing for a feed that has not changed.
  */
 export async function applySourceTimetable(
   transaction: QueryExecutor,
   { clock, idGenerator }: DeviceServices,
   sourceTimetable: SourceTimetable,
-): Promise<TimetableOffer> {
+): Promise<void> {
   const { source, isComplete, detected } = sourceTimetable;
   const now = clock.getCurrentTime();
-  const today = toCalendarDate(now);
   const modules = await listModules(transaction);
   const moduleIds = await resolveMatchKeys(transaction, detected.modules, modules);
-  const storedTerms = await listTerms(transaction);
-  const syncStart = getSyncStart(detected.modules, storedTerms, now);
-  const previous = { terms: storedTerms, classes: await listCachedClasses(transaction, syncStart) };
+  const calendar = await getStoredCalendar(transaction);
+  const syncStart = getSyncStart(detected.modules, calendar.terms, now);
+  const previousClasses = await listCachedClasses(transaction, syncStart);
 
   const incomingClasses = detected.modules.flatMap(({ matchKey, classes }) => {
     const moduleId = moduleIds.get(matchKey);
     return moduleId ? classes.map((detectedClass) => ({ ...detectedClass, moduleId })) : [];
   });
-  const diff = diffClasses(previous.classes, incomingClasses, { source, isComplete, now });
+  const diff = diffClasses(previousClasses, incomingClasses, { source, isComplete, now });
   const addedClasses = diff.addedClasses.map((added) => ({
     ...added,
     id: idGenerator.createId(),
@@ -102,29 +118,39 @@ export async function applySourceTimetable(
   await insertClasses(transaction, addedClasses);
 
   const removedIds = new Set(diff.removedIds);
-  const classes = [...previous.classes.filter(({ id }) => !removedIds.has(id)), ...addedClasses];
-  const profile = await getCalendarProfile(transaction);
-  const unmatchedClasses = listUnmatchedClasses(detected.modules, moduleIds);
-  const deriveClassTerms = (moduleClasses: readonly ModuleClass[]): Term[] =>
-    deriveTerms([...toTermClasses(moduleClasses, modules), ...unmatchedClasses], profile);
-  let terms = storedTerms;
+  const nextClasses = [...previousClasses.filter(({ id }) => !removedIds.has(id)), ...addedClasses];
+  let { terms } = calendar;
   if (addedClasses.length > 0 || removedIds.size > 0) {
-    const derived = {
-      previous: deriveClassTerms(previous.classes),
-      next: deriveClassTerms(classes),
-    };
-    terms = refreshTerms(terms, derived, today);
-    await writeTerms(transaction, idGenerator, { previous, next: { terms, classes } });
+    const derivedTerms = deriveTerms(
+      [
+        ...toTermClasses(nextClasses, modules),
+        ...listUnmatchedClasses(detected.modules, moduleIds),
+      ],
+      calendar.profile,
+    );
+    terms = applyAutomaticChanges(calendar, derivedTerms, toCalendarDate(now));
+    await writeTermRows(transaction, idGenerator, calendar.terms, terms);
   }
 
-  return createTimetableOffer({
-    sourceTimetable,
-    knownMatchKeys: new Set(moduleIds.keys()),
-    existingModules: modules,
-    existingClasses: toTermClasses(classes, modules),
+  await updateModuleTermOffers(transaction, {
+    source,
+    now,
+    previousTerms: calendar.terms,
     terms,
-    dismissedTerms: await listTerms(transaction, { isDismissed: true }),
-    profile,
-    today,
+    moduleTerms: await listModuleTerms(transaction),
+    linkedModuleIds: new Set(moduleIds.values()),
+    previousClasses,
+    nextClasses,
+    incomingClasses,
+    sourceClasses: detected.modules.flatMap((module) =>
+      module.isLikelyModule ? module.classes : [],
+    ),
   });
+  if (source === 'file') {
+    await deleteImportedModules(transaction, detected.modules);
+    await insertImportedModules(
+      transaction,
+      detected.modules.filter(({ matchKey }) => !moduleIds.get(matchKey)),
+    );
+  }
 }

@@ -1,4 +1,4 @@
-import { listCachedClasses } from '@/database/classes';
+import { listCachedClasses, listClassesBetween } from '@/database/classes';
 import { getImportedAssessments } from '@/database/importedAssessments';
 import { listTerms } from '@/database/terms';
 import { MAX_ICS_BYTE_COUNT } from '@/domain/timetable/ics/parseIcsCalendar';
@@ -9,6 +9,7 @@ import {
   buildWeeklyEvents,
   createTimetableContext,
   listModuleCodes,
+  selectAllChanges,
   syncEvents,
 } from '@test/support/timetableFixtures';
 
@@ -17,6 +18,7 @@ import { createDraftFromTimetable, getCalendarChoices, readFileTimetable } from 
 import { confirmTimetableOffer, importTimetableFile } from './syncTimetable';
 
 const LECTURES = { title: 'MATH101 Algebra Lecture', date: '20261005', count: 10, room: 'Room 2' };
+const SEMINARS = { title: 'PHIL220 Ethics Seminar', date: '20261006', count: 10, room: 'Room 3' };
 
 function pickIcsFile({ services }, seriesList) {
   const events = seriesList.map(({ title, date, count, room }) =>
@@ -96,6 +98,29 @@ describe('completeSetup', () => {
     expect(await listTerms(context.database)).toEqual([]);
   });
 
+  it('lets a module that was unselected in a file be added later with its classes', async () => {
+    const draft = await createFileDraft(context, [LECTURES, SEMINARS]);
+    const [algebra, ethics] = draft.modules;
+    await completeSetup(context, {
+      ...draft,
+      modules: [algebra, { ...ethics, isSelected: false }],
+    });
+    const { offer } = await syncEvents(context);
+
+    await confirmTimetableOffer(context, selectAllChanges(offer.declined, true));
+
+    expect(await listCachedClasses(context.database)).toHaveLength(20);
+  });
+
+  it('does not offer to undo an edit to a term of the draft', async () => {
+    const draft = await createFileDraft(context);
+    const term = { ...draft.terms[0], weekCount: 8, editScope: 'endDate' };
+
+    await completeSetup(context, { ...draft, terms: [term] });
+
+    expect((await syncEvents(context)).offer.termChanges).toEqual([]);
+  });
+
   it('keeps the exams of an imported file', async () => {
     const exam = { title: 'MATH101 Algebra Exam', date: '20270112', count: 1, room: 'Sports Hall' };
 
@@ -123,6 +148,25 @@ describe('importTimetableFile', () => {
     await importTimetableFile(context, pickIcsFile(context, [{ ...LECTURES, date: '20270111' }]));
 
     expect(await listCachedClasses(context.database)).toHaveLength(20);
+  });
+
+  it('hides the classes of a module that the file no longer has, once accepted', async () => {
+    await completeSetup(context, await createFileDraft(context, [LECTURES, SEMINARS]));
+    const offer = await importTimetableFile(context, pickIcsFile(context, [LECTURES]));
+
+    await confirmTimetableOffer(context, offer);
+
+    expect(
+      await listClassesBetween(context.database, new Date(2026, 10, 2), new Date(2026, 10, 9)),
+    ).toMatchObject([{ classType: 'Lecture' }]);
+  });
+
+  it('drops no module for a file that holds only a new one', async () => {
+    await completeSetup(context, await createFileDraft(context));
+
+    const offer = await importTimetableFile(context, pickIcsFile(context, [SEMINARS]));
+
+    expect(offer.moduleTerms).toEqual([]);
   });
 
   it('adds classes that survive a calendar sync', async () => {

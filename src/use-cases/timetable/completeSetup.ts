@@ -2,11 +2,14 @@ import { setCalendarProfile } from '@/database/calendarProfiles';
 import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { setImportedAssessments } from '@/database/importedAssessments';
 import { getSettings, updateSettings } from '@/database/settings';
+import { declineTermChanges } from '@/database/terms';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
+import { NO_CHANGES } from '@/domain/setup/timetableOffer';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
+import { loadTimetableOffer } from './loadTimetableOffer';
 import { storeSelection } from './storeSelection';
 import { storeCalendarLink } from '../calendar-links/editCalendarLinks';
 
@@ -25,6 +28,7 @@ export function completeSetup(
     const { sourceTimetable } = draft;
     await setCalendarProfile(transaction, draft.profile);
     await storeSelection(transaction, services.idGenerator, {
+      ...NO_CHANGES,
       modules: draft.modules,
       terms: [
         ...draft.terms.map((term) => ({ ...term, isSelected: true })),
@@ -34,6 +38,10 @@ export function completeSetup(
     if (sourceTimetable) {
       await applySourceTimetable(transaction, services, sourceTimetable);
       await setConnectedCalendars(transaction, services.idGenerator, sourceTimetable.calendars);
+      // The student has just confirmed these terms, with any difference from the timetable.
+      const now = services.clock.getCurrentTime();
+      const offer = await loadTimetableOffer(transaction, now, sourceTimetable.detected.modules);
+      await declineTermChanges(transaction, offer.termChanges);
     }
     if (sourceTimetable?.newLink) {
       const link = { ...sourceTimetable.newLink, purpose: 'timetable' as const };

@@ -4,7 +4,6 @@ import { CLASS_TABLES, listTimetableClasses } from '@/database/classes';
 import { defineQuery } from '@/database/defineQuery';
 import { listTermModuleIds } from '@/database/modules';
 import { listWeekNotes, NOTE_SUMMARY_TABLES } from '@/database/notes';
-import { moduleTerms } from '@/database/schema/modules';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import type { NoteSummary } from '@/domain/notes/note';
@@ -29,7 +28,6 @@ export async function loadWeekOverview(
   const notes = await listWeekNotes(database, week.id);
   const allClasses = await listTimetableClasses(database, weekStart, addWeeks(weekStart, 1));
   const weekClasses = allClasses.filter((timetableClass) => !isCancelled(timetableClass));
-  // A module that the student took out of a term has no card, even if its classes remain.
   const taughtModuleIds =
     week.isTeaching && week.termId !== null
       ? await listTermModuleIds(database, week.termId)
@@ -45,6 +43,6 @@ export async function loadWeekOverview(
 }
 
 export const weekOverviewQuery = defineQuery(
-  [...NOTE_SUMMARY_TABLES, ...CLASS_TABLES, moduleTerms],
+  [...NOTE_SUMMARY_TABLES, ...CLASS_TABLES],
   async (context: AppContext, week: Week | undefined) => week && loadWeekOverview(context, week),
 );

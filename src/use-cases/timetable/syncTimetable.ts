@@ -1,12 +1,13 @@
 import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { setImportedAssessments } from '@/database/importedAssessments';
-import type { TimetableOffer } from '@/domain/setup/timetableOffer';
+import type { TimetableChanges, TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
+import { refreshTimetableOffer } from './loadTimetableOffer';
 import { readConnectedTimetable } from './readConnectedTimetable';
 import { readFileTimetable } from './readTimetable';
 import { storeSelection } from './storeSelection';
@@ -16,12 +17,12 @@ async function syncConnectedCalendars(context: AppContext): Promise<Partial<Time
   const { database, services } = context;
   const { sourceTimetable, problem } = await readConnectedTimetable(context);
   if (!sourceTimetable)
-    return problem ? { problem } : context.timetableSync.store.getInitialState();
+    return problem ? { problem } : { problem, sourceTimetable: null, lastSyncedAt: null };
 
-  const offer = await database.runTransaction((transaction) =>
+  await database.runTransaction((transaction) =>
     applySourceTimetable(transaction, services, sourceTimetable),
   );
-  return { problem, sourceTimetable, offer, lastSyncedAt: services.clock.getCurrentTime() };
+  return { problem, sourceTimetable, lastSyncedAt: services.clock.getCurrentTime() };
 }
 
 /** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
@@ -30,7 +31,9 @@ export function syncTimetable(context: AppContext): Promise<void> {
   return mutex.runExclusive(async () => {
     store.setState({ isSyncing: true });
     try {
-      store.setState({ ...(await syncConnectedCalendars(context)), isSyncing: false });
+      store.setState(await syncConnectedCalendars(context));
+      await refreshTimetableOffer(context);
+      store.setState({ isSyncing: false });
     } catch (error) {
       context.services.diagnostics.reportError(error);
       store.setState({ problem: 'readFailed', isSyncing: false });
@@ -56,7 +59,7 @@ export async function restoreCalendarAccess(context: AppContext): Promise<void> 
   else if (previousStatus === 'denied') await deviceSettings.openAppSettings();
 }
 
-/** Updates the classes of known modules from an `.ics` file, and returns its new modules and terms. */
+/** Updates the classes of known modules from an `.ics` file, and returns the resulting offer. */
 export async function importTimetableFile(
   context: AppContext,
   file: PickedFile,
@@ -67,24 +70,28 @@ export async function importTimetableFile(
       userMessage: 'There are no classes in that file. Nothing has changed.',
     });
   }
-  return context.database.runTransaction(async (transaction) => {
-    await setImportedAssessments(transaction, sourceTimetable.detected);
-    return applySourceTimetable(transaction, context.services, sourceTimetable);
+  return context.timetableSync.mutex.runExclusive(async () => {
+    await context.database.runTransaction(async (transaction) => {
+      await setImportedAssessments(transaction, sourceTimetable.detected);
+      await applySourceTimetable(transaction, context.services, sourceTimetable);
+    });
+    return refreshTimetableOffer(context);
   });
 }
 
-/** Adds the selected modules and terms of `offer`. Unselected suggestions are never offered again. */
-export function confirmTimetableOffer(context: AppContext, offer: TimetableOffer): Promise<void> {
+/** Applies the selected `changes`. The others move to the offer's `declined`. */
+export function confirmTimetableOffer(
+  context: AppContext,
+  changes: TimetableChanges,
+): Promise<void> {
   const { database, services } = context;
   const { store, mutex } = context.timetableSync;
   return mutex.runExclusive(async () => {
-    const isFromCalendar = offer.sourceTimetable.source === 'calendar';
-    const sourceTimetable =
-      (isFromCalendar && store.getState().sourceTimetable) || offer.sourceTimetable;
-    const remainingOffer = await database.runTransaction(async (transaction) => {
-      await storeSelection(transaction, services.idGenerator, offer);
-      return applySourceTimetable(transaction, services, sourceTimetable);
+    const { sourceTimetable } = store.getState();
+    await database.runTransaction(async (transaction) => {
+      await storeSelection(transaction, services.idGenerator, changes);
+      if (sourceTimetable) await applySourceTimetable(transaction, services, sourceTimetable);
     });
-    if (isFromCalendar) store.setState({ offer: remainingOffer });
+    await refreshTimetableOffer(context);
   });
 }

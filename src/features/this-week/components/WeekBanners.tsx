@@ -26,8 +26,9 @@ function SyncBanner(): ReactElement | null {
       icon={CalendarPlusIcon}
       title={hasPendingTerm ? 'Your timetable has a new term' : 'Your timetable has changed'}
       action={{
-        label: `Review ${formatCount(pendingChangeCount, 'change')}`,
-        onPress: () => navigateTo('TimetableSettings'),
+        label: 'Review',
+        accessibilityLabel: `Review ${formatCount(pendingChangeCount, 'change')}`,
+        onPress: () => navigateTo('TimetableChanges', { list: 'pending' }),
       }}
     />
   );
