@@ -4,7 +4,7 @@ import type { QueryExecutor } from './Database';
 import { addModuleTerms } from './moduleTerms';
 import { platformCourses } from './schema/assessments';
 import { examModules, exams } from './schema/exams';
-import { classes, moduleMatchKeys, moduleTerms } from './schema/modules';
+import { classes, classSeries, moduleMatchKeys, moduleTerms } from './schema/modules';
 import { notes } from './schema/notes';
 import { todos, todoSeries } from './schema/todos';
 
@@ -34,7 +34,7 @@ export async function reassignModuleRows(
     todoSeries,
     exams,
     examModules,
-    classes,
+    classes, classSeries,
     moduleMatchKeys,
     platformCourses,
   ]) {

@@ -31,7 +31,7 @@ export const EXAM_FORMAT_LABELS: Record<ExamFormat, string> = {
 };
 
 /** An exam has no stored end time. */
-const ASSUMED_DURATION_HOURS = 3;
+export const ASSUMED_DURATION_HOURS = 3;
 const NOON = { hours: 12, minutes: 0 };
 
 export interface ExamTime {

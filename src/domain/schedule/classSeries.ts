@@ -43,7 +43,7 @@ export interface ClassSeries {
   moduleId: string;
   /** Null for a class that occurs once. */
   termId: string | null;
-  /** In date order, without overlaps. Each edit of "this and later classes" adds one. */
+  /** They never overlap. Each edit of "this and later classes" adds one. */
   segments: SeriesSegment[];
   /** By the date on which the pattern scheduled the class. */
   movedClasses: Record<CalendarDate, DatedClass>;

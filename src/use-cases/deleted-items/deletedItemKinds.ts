@@ -1,4 +1,5 @@
 import { listDeletedCalendarLinks } from '@/database/calendarLinks';
+import { listDeletedClassSeries } from '@/database/classSeries';
 import type { QueryExecutor } from '@/database/Database';
 import {
   type DeletedItemTable,
@@ -15,7 +16,7 @@ import { terms } from '@/database/schema/calendar';
 import { calendarLinks } from '@/database/schema/calendarLinks';
 import { deletedSelections } from '@/database/schema/drawings';
 import { exams } from '@/database/schema/exams';
-import { modules } from '@/database/schema/modules';
+import { classSeries, modules } from '@/database/schema/modules';
 import { notes, undoEntries } from '@/database/schema/notes';
 import { deletedPlanSteps, plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
@@ -26,6 +27,7 @@ import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
 
 import type { AppContext } from '../AppContext';
 import { restoreCalendarLink } from '../calendar-links/editCalendarLinks';
+import { restoreClasses } from '../classes/deleteClasses';
 import { restoreSelection } from '../drawing/restoreSelection';
 import { restoreExam } from '../exams/deleteExam';
 import { restoreModule } from '../modules/deleteModule';
@@ -73,6 +75,14 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     table: calendarLinks,
     listSummaries: listDeletedCalendarLinks,
     restoreItem: restoreCalendarLink,
+  },
+  {
+    name: 'classSeries',
+    label: 'Classes',
+    iconName: 'calendar',
+    table: classSeries,
+    listSummaries: listDeletedClassSeries,
+    restoreItem: restoreClasses,
   },
   {
     name: 'note',

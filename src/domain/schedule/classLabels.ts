@@ -1,0 +1,48 @@
+import type { ClassRecurrence, SeriesOccurrence } from './classSeries';
+import type { Module } from '../modules/module';
+import type { ModuleClass } from '../modules/moduleClass';
+import { joinDetails } from '../text/formatText';
+import { CLASS_TYPES } from '../timetable/vocabulary/classTypes';
+import { splitWords } from '../timetable/vocabulary/Vocabulary';
+
+export const RECURRENCE_LABELS: Record<ClassRecurrence['kind'], string> = {
+  everyWeek: 'Every teaching week',
+  oddWeeks: 'Odd weeks',
+  evenWeeks: 'Even weeks',
+  selectedWeeks: 'Chosen weeks',
+  once: 'Once',
+};
+
+export const OCCURRENCE_STATUS_LABELS: Record<SeriesOccurrence['status'], string | null> = {
+  scheduled: null,
+  moved: 'Moved',
+  cancelled: 'Cancelled',
+};
+
+/** " - " in "Acid-base balance - Renal", or ": " in "Lecture 3: Elasticity" */
+const TITLE_SEPARATOR_PATTERN = /\s+[-–—|:]+\s+|:\s+/;
+/** "a" or "01" in "Lab A01" */
+const GROUP_LABEL_PATTERN = /^(?:\d+|[a-z]{1,2})$/;
+
+/** Returns the parts of a class's own title that say more than its module, type and room. */
+export function getClassTopic(
+  { title, classType, location }: ModuleClass,
+  module: Pick<Module, 'code' | 'title'>,
+): string | null {
+  if (title === null) return null;
+  const knownWords = new Set(splitWords([module.code, module.title, classType, location].join(' ')));
+  const isInformative = (word: string): boolean =>
+    !knownWords.has(word) && !GROUP_LABEL_PATTERN.test(word) && !CLASS_TYPES.hasMatch([word]);
+  const topicParts = title
+    .split(TITLE_SEPARATOR_PATTERN)
+    .filter((part) => splitWords(part).some(isInformative));
+  return joinDetails(topicParts) || null;
+}
+
+/** Returns, for example, "Statistics lab". */
+export function formatClassName(
+  { classType }: Pick<ModuleClass, 'classType'>,
+  { title }: Pick<Module, 'title'>,
+): string {
+  return classType === null ? title : `${title} ${classType.toLowerCase()}`;
+}

@@ -1,0 +1,133 @@
+import { addHours } from 'date-fns/addHours';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import {
+  getMinuteOfDay,
+  getWeekday,
+  listWeekDates,
+  MINUTES_PER_HOUR,
+  type TimetableClass,
+} from './classSeries';
+import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
+import type { Week } from '../calendar/week';
+import { groupByKey } from '../collections';
+import { ASSUMED_DURATION_HOURS, type Exam } from '../exams/exam';
+
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+/** A shorter block has no room for one line of text. */
+const MIN_BLOCK_MINUTES = 15;
+const DEFAULT_START_HOUR = 9;
+const MIN_HOUR_COUNT = 9;
+const WEEKEND_WEEKDAYS = [6, 0];
+
+export type TimetableEvent =
+  | { kind: 'class'; item: TimetableClass }
+  | { kind: 'exam'; item: Exam };
+
+interface TimedEvent {
+  event: TimetableEvent;
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface GridBlock extends TimedEvent {
+  /** Events that overlap share the day's width in `laneCount` lanes. */
+  laneIndex: number;
+  laneCount: number;
+}
+
+export interface TimetableDay<Deadline> {
+  date: CalendarDate;
+  /** In start order. */
+  blocks: GridBlock[];
+  allDayExams: Exam[];
+  deadlines: Deadline[];
+}
+
+export interface HourRange {
+  startHour: number;
+  endHour: number;
+}
+
+/** An event that continues past midnight ends with its first day. */
+function toTimedEvent(event: TimetableEvent): TimedEvent {
+  const { startsAt } = event.item;
+  const endsAt =
+    event.kind === 'class' ? event.item.endsAt : addHours(startsAt, ASSUMED_DURATION_HOURS);
+  const startMinute = Math.min(getMinuteOfDay(startsAt), MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
+  const endMinute = isSameDay(startsAt, endsAt) ? getMinuteOfDay(endsAt) : MINUTES_PER_DAY;
+  return { event, startMinute, endMinute: Math.max(endMinute, startMinute + MIN_BLOCK_MINUTES) };
+}
+
+/** Groups `timedEvents`, which are in start order, into runs that are connected by overlaps. */
+function groupOverlappingEvents(timedEvents: readonly TimedEvent[]): TimedEvent[][] {
+  const groups: TimedEvent[][] = [];
+  for (const timedEvent of timedEvents) {
+    const group = groups.at(-1);
+    if (group?.some(({ endMinute }) => endMinute > timedEvent.startMinute)) group.push(timedEvent);
+    else groups.push([timedEvent]);
+  }
+  return groups;
+}
+
+function assignLanes(group: readonly TimedEvent[]): GridBlock[] {
+  const laneEndMinutes: number[] = [];
+  const blocks = group.map((timedEvent) => {
+    const freeIndex = laneEndMinutes.findIndex((endMinute) => endMinute <= timedEvent.startMinute);
+    const laneIndex = freeIndex === -1 ? laneEndMinutes.length : freeIndex;
+    laneEndMinutes[laneIndex] = timedEvent.endMinute;
+    return { ...timedEvent, laneIndex };
+  });
+  return blocks.map((block) => ({ ...block, laneCount: laneEndMinutes.length }));
+}
+
+function layOutBlocks(events: readonly TimetableEvent[]): GridBlock[] {
+  const timedEvents = events
+    .map(toTimedEvent)
+    .sort((first, second) => first.startMinute - second.startMinute);
+  return groupOverlappingEvents(timedEvents).flatMap(assignLanes);
+}
+
+export function isDayEmpty({ blocks, allDayExams, deadlines }: TimetableDay<unknown>): boolean {
+  return blocks.length + allDayExams.length + deadlines.length === 0;
+}
+
+/** Returns Monday to Friday of `week`, and each weekend day that is not empty. */
+export function buildTimetableDays<Deadline extends { dueDate: CalendarDate | null }>(
+  week: Pick<Week, 'startDate'>,
+  contents: {
+    classes: readonly TimetableClass[];
+    exams: readonly Exam[];
+    deadlines: readonly Deadline[];
+  },
+): TimetableDay<Deadline>[] {
+  const classesByDate = groupByKey(contents.classes, ({ startsAt }) => toCalendarDate(startsAt));
+  const examsByDate = groupByKey(contents.exams, ({ startsAt }) => toCalendarDate(startsAt));
+  const days = listWeekDates(week).map((date) => {
+    const classes = classesByDate.get(date) ?? [];
+    const exams = examsByDate.get(date) ?? [];
+    const timedExams = exams.filter(({ isAllDay }) => !isAllDay);
+    return {
+      date,
+      blocks: layOutBlocks([
+        ...classes.map((item): TimetableEvent => ({ kind: 'class', item })),
+        ...timedExams.map((item): TimetableEvent => ({ kind: 'exam', item })),
+      ]),
+      allDayExams: exams.filter(({ isAllDay }) => isAllDay),
+      deadlines: contents.deadlines.filter(({ dueDate }) => dueDate === date),
+    };
+  });
+  return days.filter((day) => !isDayEmpty(day) || !WEEKEND_WEEKDAYS.includes(getWeekday(day.date)));
+}
+
+/** Returns whole hours that cover `blocks`. A short range grows towards the working day. */
+export function getHourRange(blocks: readonly GridBlock[]): HourRange {
+  const firstHour = Math.floor(
+    Math.min(MINUTES_PER_DAY, ...blocks.map(({ startMinute }) => startMinute)) / MINUTES_PER_HOUR,
+  );
+  const lastHour = Math.ceil(
+    Math.max(0, ...blocks.map(({ endMinute }) => endMinute)) / MINUTES_PER_HOUR,
+  );
+  const startHour = Math.min(firstHour, Math.max(DEFAULT_START_HOUR, lastHour - MIN_HOUR_COUNT));
+  return { startHour, endHour: Math.max(lastHour, startHour + MIN_HOUR_COUNT) };
+}
