@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useNoteAppearance } from '@/hooks/useNoteAppearance';
 import { ANIMATION_DURATION_MS } from '@/theme/layout';
 import type { EditorInstance } from '@/use-cases/note-sessions/EditorInstance';
@@ -9,7 +10,6 @@ import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 import { usePane, usePaneState } from '../hooks/PaneContext';
 import { reducePageMessage } from '../hooks/paneState';
 import type { EditorPage } from '../hooks/useEditorPage';
-import { useIsScreenReaderEnabled } from '../hooks/useIsScreenReaderEnabled';
 import type { NoteDetails } from '../hooks/useNoteDetails';
 import { useNoteHeader } from '../hooks/useNoteHeader';
 import { usePageEventHandler } from '../hooks/usePageEventHandler';
