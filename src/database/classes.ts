@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, min, notInArray } from 'drizzle-orm';
 
 import type { CachedClass, ModuleClass } from '@/domain/modules/moduleClass';
 import { filterTaughtClasses } from '@/domain/modules/moduleTerms';
@@ -77,4 +77,18 @@ export function deleteClasses(executor: QueryExecutor, classIds: readonly string
   return writeInChunks(classIds, (chunk) =>
     executor.delete(classes).where(inArray(classes.id, chunk)),
   );
+}
+
+/** Keeps one of each set of the module's classes that have the same times, type and room. */
+export async function deleteDuplicateClasses(
+  executor: QueryExecutor,
+  moduleId: string,
+): Promise<void> {
+  const isInModule = eq(classes.moduleId, moduleId);
+  const keptIds = executor
+    .select({ id: min(classes.id) })
+    .from(classes)
+    .where(isInModule)
+    .groupBy(classes.startsAt, classes.endsAt, classes.classType, classes.location);
+  await executor.delete(classes).where(and(isInModule, notInArray(classes.id, keptIds)));
 }

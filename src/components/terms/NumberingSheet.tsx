@@ -2,12 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import { getCalendarCatalog } from '@/domain/terms/calendarCatalog';
 import type { CalendarProfile } from '@/domain/terms/calendarProfile';
+import type { Term } from '@/domain/terms/term';
 import type { WeekNumbering } from '@/domain/terms/weekNumbering';
 import { type SelectionProps } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
 import { ListGroup } from '@/ui/ListGroup';
 import { PickerRow } from '@/ui/PickerRow';
 import { SwitchRow } from '@/ui/SwitchRow';
+
+import { NumberingExample } from './NumberingExample';
 
 type Options<Field extends keyof WeekNumbering> = SelectionProps<WeekNumbering[Field]>['options'];
 
@@ -30,17 +33,23 @@ const LABEL_STYLE_OPTIONS: Options<'labelStyle'> = [
 
 const BREAK_OPTIONS: Options<'numberedBreaks'> = [
   { value: 'none', label: 'None' },
-  { value: 'singleWeek', label: 'One-week breaks' },
+  { value: 'singleWeek', label: 'One-week only' },
   { value: 'all', label: 'All' },
 ];
 
 interface NumberingSheetProps {
+  terms: readonly Term[];
   profile: CalendarProfile;
   onSave: (profile: CalendarProfile) => void;
   onClose: () => void;
 }
 
-export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps): ReactElement {
+export function NumberingSheet({
+  terms,
+  profile,
+  onSave,
+  onClose,
+}: NumberingSheetProps): ReactElement {
   const [editedProfile, setEditedProfile] = useState(profile);
   const { numbering } = editedProfile;
   const isNumberedByTerm = numbering.labelStyle !== 'iso';
@@ -65,6 +74,7 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
       hasUnsavedChanges={editedProfile !== profile}
       onClose={onClose}
     >
+      <NumberingExample terms={terms} profile={editedProfile} />
       <ListGroup>
         <PickerRow
           title="Weeks start on"
@@ -80,7 +90,7 @@ export function NumberingSheet({ profile, onSave, onClose }: NumberingSheetProps
         />
         {isNumberedByTerm && (
           <PickerRow
-            title="Breaks that take a number"
+            title="Numbered breaks"
             options={BREAK_OPTIONS}
             selectedValue={numbering.numberedBreaks}
             onSelect={(numberedBreaks) => changeNumbering({ numberedBreaks })}

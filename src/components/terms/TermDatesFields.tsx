@@ -1,16 +1,24 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekStartDate } from '@/domain/calendar/weekGrid';
 import type { CalendarProfile } from '@/domain/terms/calendarProfile';
-import { MAX_TERM_WEEK_COUNT, type TermErrors, WEEK_NUMBER_RANGE } from '@/domain/terms/editTerms';
-import { type LabeledWeek, labelWeeks } from '@/domain/terms/labelWeeks';
+import {
+  listBreakNames,
+  MAX_TERM_WEEK_COUNT,
+  moveTermStart,
+  type TermErrors,
+  toggleBreakWeek,
+  WEEK_NUMBER_RANGE,
+} from '@/domain/terms/editTerms';
+import { getBreakName, isSingleWeekBreak, labelWeeks } from '@/domain/terms/labelWeeks';
 import type { Term } from '@/domain/terms/term';
 import { SPACING } from '@/theme/layout';
 import { DateTimeRow } from '@/ui/DateTimeRow';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
+import { PickerRow } from '@/ui/PickerRow';
 import { StepperRow } from '@/ui/StepperRow';
 import { Text } from '@/ui/Text';
 
@@ -23,6 +31,8 @@ interface TermDatesFieldsProps {
   profile: CalendarProfile;
   errors: TermErrors;
   onChange: (term: Term) => void;
+  /** Shown below the dates. */
+  children?: ReactNode;
 }
 
 /** Edits a term's start, length, first week number and breaks. */
@@ -32,6 +42,7 @@ export function TermDatesFields({
   profile,
   errors,
   onChange,
+  children,
 }: TermDatesFieldsProps): ReactElement {
   const { firstWeekday, labelStyle } = profile.numbering;
   // The picker keeps showing the picked day, although the term starts with that day's week.
@@ -40,20 +51,13 @@ export function TermDatesFields({
   const weeks = labelWeeks([...earlierTerms, term], profile).filter(
     ({ termId }) => termId === term.id,
   );
+  const singleBreakDate = term.breakStartDates.find((date) => isSingleWeekBreak(term, date));
   const errorMessage = errors.startDate ?? errors.weekCount;
 
   function changeStartDate(value: Date): void {
     const date = toCalendarDate(value);
     setPickedDate(date);
-    onChange({ ...term, startDate: getWeekStartDate(date, firstWeekday) });
-  }
-
-  function toggleBreak({ startDate, isTeaching }: LabeledWeek): void {
-    const otherDates = term.breakStartDates.filter((date) => date !== startDate);
-    onChange({
-      ...term,
-      breakStartDates: isTeaching ? [...otherDates, startDate].sort() : otherDates,
-    });
+    onChange(moveTermStart(term, getWeekStartDate(date, firstWeekday)));
   }
 
   return (
@@ -86,8 +90,22 @@ export function TermDatesFields({
           {errorMessage}
         </Text>
       )}
+      {children}
       <Footnote>Tap a week to mark a reading week or break.</Footnote>
-      <BreakWeekPicker weeks={weeks} onToggle={toggleBreak} />
+      <BreakWeekPicker
+        weeks={weeks}
+        onToggle={({ startDate }) => onChange(toggleBreakWeek(term, startDate, profile))}
+      />
+      {singleBreakDate !== undefined && (
+        <ListGroup>
+          <PickerRow
+            title="A week off is called"
+            options={listBreakNames(profile).map((name) => ({ value: name, label: name }))}
+            selectedValue={getBreakName(term, singleBreakDate, profile)}
+            onSelect={(breakName) => onChange({ ...term, breakName })}
+          />
+        </ListGroup>
+      )}
     </>
   );
 }

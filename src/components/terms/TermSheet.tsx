@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { CalendarProfile } from '@/domain/terms/calendarProfile';
 import { areTermsEqual, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
+import type { TermClass } from '@/domain/terms/observeTermDates';
 import type { Term } from '@/domain/terms/term';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
@@ -9,12 +10,14 @@ import { FormSheet } from '@/ui/FormSheet';
 import { TextField } from '@/ui/TextField';
 import { useToday } from '@/ui/TimeProvider';
 
+import { OutsideClassesBanner } from './OutsideClassesBanner';
 import { TermDatesFields } from './TermDatesFields';
 
 interface TermSheetProps {
   /** `'new'` starts from the system's next term. */
   term: Term | 'new';
   terms: readonly Term[];
+  classes: readonly TermClass[];
   profile: CalendarProfile;
   onSave: (term: Term) => void;
   onDelete: (term: Term) => void;
@@ -24,6 +27,7 @@ interface TermSheetProps {
 export function TermSheet({
   term,
   terms,
+  classes,
   profile,
   onSave,
   onDelete,
@@ -37,6 +41,7 @@ export function TermSheet({
       : term,
   );
   const [editedTerm, setEditedTerm] = useState(initialTerm);
+  const otherTerms = terms.filter(({ id }) => id !== editedTerm.id);
   const errors = validateTerm(editedTerm, terms, today);
 
   function submitForm(): void {
@@ -60,13 +65,19 @@ export function TermSheet({
       />
       <TermDatesFields
         term={editedTerm}
-        earlierTerms={terms.filter(
-          ({ id, startDate }) => id !== editedTerm.id && startDate < editedTerm.startDate,
-        )}
+        earlierTerms={otherTerms.filter(({ startDate }) => startDate < editedTerm.startDate)}
         profile={profile}
         errors={errors}
         onChange={setEditedTerm}
-      />
+      >
+        <OutsideClassesBanner
+          term={editedTerm}
+          otherTerms={otherTerms}
+          classes={classes}
+          profile={profile}
+          onChange={setEditedTerm}
+        />
+      </TermDatesFields>
       {term !== 'new' && terms.length > 1 && (
         <Button label="Delete term" variant="plain" tone="danger" onPress={() => onDelete(term)} />
       )}

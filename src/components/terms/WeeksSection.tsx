@@ -55,7 +55,12 @@ export function WeeksSection({
         />
       )}
       {openSheet === 'numbering' && (
-        <NumberingSheet profile={profile} onSave={onSaveProfile} onClose={closeSheet} />
+        <NumberingSheet
+          terms={terms}
+          profile={profile}
+          onSave={onSaveProfile}
+          onClose={closeSheet}
+        />
       )}
     </Section>
   );

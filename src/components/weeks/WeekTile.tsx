@@ -33,7 +33,7 @@ export function WeekTile({
   const backgroundColor = useContrastingFill();
   const dateText = useDateFormatter().formatDayMonth(parseCalendarDate(week.startDate));
   // The label of an unnumbered break already says what it is.
-  const breakText = !week.isTeaching && week.number !== null && 'No teaching';
+  const breakText = !week.isTeaching && week.number !== null && (week.breakName ?? 'No teaching');
   const currentText = isCurrent && 'This week';
 
   return (

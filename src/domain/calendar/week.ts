@@ -14,6 +14,10 @@ export interface Week {
   number: number | null;
   /** As students say it: "Week 4", "0th week", "Reading week". */
   label: string;
+  /** Set by `annotateWeeks` on a named break whose label is its number: "Reading week". */
+  breakName?: string;
+  /** Set by `annotateWeeks` on a week without teaching. */
+  hasExtraClasses?: boolean;
 }
 
 /** Returns the last day of `week`. */
@@ -32,14 +36,17 @@ export function findWeekContaining<Item extends Pick<Week, 'startDate'>>(
 
 /**
  * Returns the week that the app opens on: the week that contains `today`, clamped to the range from
- * the first term's first week to the last term's last week. `weeks` must be sorted and contiguous.
+ * the first term's first week to the last term's last week unless it has classes. `weeks` must be
+ * sorted and contiguous.
  */
 export function getCurrentWeek(weeks: readonly Week[], today: CalendarDate): Week | undefined {
+  const todayWeek = findWeekContaining(weeks, today);
+  if (todayWeek?.hasExtraClasses) return todayWeek;
   const firstTermWeek = weeks.find(({ termId }) => termId !== null);
   const lastTermWeek = weeks.findLast(({ termId }) => termId !== null);
   if (firstTermWeek && today < firstTermWeek.startDate) return firstTermWeek;
   if (lastTermWeek && today >= lastTermWeek.startDate) return lastTermWeek;
-  return findWeekContaining(weeks, today);
+  return todayWeek;
 }
 
 /** Returns, for example, "Spring, Week 4", or the label alone in a vacation. */

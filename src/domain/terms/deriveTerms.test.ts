@@ -88,6 +88,25 @@ describe('deriveTerms', () => {
   });
 });
 
+describe('a week with one class, in a term that has five a week', () => {
+  it.each([
+    ['is the recess at its usual time', 7, '2026-09-21T10:00', ['2026-09-21']],
+    ['is a break at an unusual time', 10, '2026-10-13T16:00', ['2026-10-12']],
+    ['is otherwise a teaching week', 10, '2026-10-12T10:00', []],
+  ])('%s', (_, weekNumber, start, expectedBreaks) => {
+    const classes = [10, 11, 12, 13, 14].flatMap((day) =>
+      buildWeeklyEvents('Lecture', `2026-08-${day}T10:00`, 14, { skippedWeeks: [weekNumber] }),
+    );
+
+    const [term] = deriveTerms(
+      [...classes, ...buildWeeklyEvents('Lecture', start, 1)],
+      buildUniversityProfile('nus'),
+    );
+
+    expect(term.breakStartDates).toEqual(expectedBreaks);
+  });
+});
+
 describe('deriveTerms for any university and dates', () => {
   const timetableArbitrary = fc
     .record({

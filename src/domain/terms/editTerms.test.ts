@@ -1,6 +1,12 @@
 import { buildSystemProfile, buildTerm } from '@test/support/timetableFixtures';
 
-import { applyTermEdit, assignWeekNumber, suggestNextTerm, validateTerm } from './editTerms';
+import {
+  applyTermEdit,
+  assignWeekNumber,
+  moveTermStart,
+  suggestNextTerm,
+  validateTerm,
+} from './editTerms';
 
 const TODAY = '2026-10-28';
 const autumn = buildTerm('2026-10-05', 10);
@@ -63,6 +69,20 @@ describe('applyTermEdit', () => {
     const editedTerm = { ...autumn, weekCount: 4, breakStartDates: ['2026-11-09', '2026-10-12'] };
 
     expect(applyTermEdit([autumn], editedTerm, TODAY)[0].breakStartDates).toEqual(['2026-10-12']);
+  });
+});
+
+describe('moveTermStart', () => {
+  it('keeps an end that follows the timetable', () => {
+    expect(moveTermStart(autumn, '2026-09-28').weekCount).toBe(11);
+  });
+
+  it('keeps the length of a term made by hand', () => {
+    expect(moveTermStart({ ...autumn, editScope: 'endDate' }, '2026-09-28').weekCount).toBe(10);
+  });
+
+  it('keeps the length when the start passes the end', () => {
+    expect(moveTermStart(autumn, '2027-01-11').weekCount).toBe(10);
   });
 });
 

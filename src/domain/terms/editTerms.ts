@@ -1,7 +1,8 @@
 import { collapseWhitespace } from '../text/normalizeText';
+import { toggleItem } from '../toggleItem';
 import { UserFacingError } from '../UserFacingError';
 import { findClinicalPattern } from './calendarCatalog';
-import type { CalendarProfile } from './calendarProfile';
+import { type CalendarProfile, DEFAULT_BREAK_NAME, getCalendarRules } from './calendarProfile';
 import { countMissingWeeks, getDefaultTermName } from './deriveTerms';
 import { NOMINAL_TOLERANCE_WEEKS } from './fitTermDates';
 import { type LabeledWeek, labelWeeks } from './labelWeeks';
@@ -22,6 +23,7 @@ export const WEEK_NUMBER_RANGE = { minimum: -2, maximum: 53 };
 /** About ten years. Every week in between gets a row. */
 export const MAX_WEEK_DISTANCE = 522;
 const DEFAULT_TERM_WEEK_COUNT = 12;
+const READING_WEEK_NAME = 'Reading week';
 
 export type TermErrors = Partial<Record<'name' | 'startDate' | 'weekCount', string>>;
 
@@ -97,6 +99,30 @@ export function applyTermEdit(
     ...terms.filter((other) => other !== previous),
     { ...term, editScope: getEditScope(previous, term) },
   ]);
+}
+
+/** A term whose end follows the timetable keeps that end. Any other keeps its length. */
+export function moveTermStart(term: Term, startDate: CalendarDate): Term {
+  const resizedTerm = prependWeeks(term, countWeeksBetween(startDate, term.startDate));
+  const canKeepEnd = resizedTerm.weekCount >= 1 && resizedTerm.weekCount <= MAX_TERM_WEEK_COUNT;
+  return term.editScope !== 'endDate' && canKeepEnd ? resizedTerm : { ...term, startDate };
+}
+
+/** Returns the names that a one-week break can have. The first is the default for a new one. */
+export function listBreakNames(profile: CalendarProfile): string[] {
+  const { breakName } = getCalendarRules(profile);
+  const systemNames = breakName === DEFAULT_BREAK_NAME ? [] : [breakName];
+  return [...new Set([...systemNames, READING_WEEK_NAME, DEFAULT_BREAK_NAME])];
+}
+
+export function toggleBreakWeek(
+  term: Term,
+  startDate: CalendarDate,
+  profile: CalendarProfile,
+): Term {
+  const breakStartDates = toggleItem(term.breakStartDates, startDate).sort();
+  if (term.breakStartDates.length > 0) return { ...term, breakStartDates };
+  return { ...term, breakStartDates, breakName: listBreakNames(profile)[0] };
 }
 
 export function canRenumberWeek(week: LabeledWeek, profile: CalendarProfile): boolean {

@@ -29,15 +29,24 @@ function formatWeekNumber(number: number, profile: CalendarProfile, term?: Term)
   return nominalTerm ? `Week ${nominalTerm.patternIndex + 1}.${number}` : `Week ${number}`;
 }
 
-function isSingleWeekBreak(term: Term, startDate: CalendarDate): boolean {
+export function isSingleWeekBreak(term: Term, startDate: CalendarDate): boolean {
   return [-1, 1].every(
     (offset) => !term.breakStartDates.includes(addCalendarWeeks(startDate, offset)),
   );
 }
 
+/** Returns the name of the break week of `term` that starts on `startDate`. */
+export function getBreakName(
+  term: Term,
+  startDate: CalendarDate,
+  profile: CalendarProfile,
+): string {
+  if (!isSingleWeekBreak(term, startDate)) return DEFAULT_BREAK_NAME;
+  return term.breakName ?? getCalendarRules(profile).breakName;
+}
+
 function labelTermWeeks(term: Term, firstNumber: number, profile: CalendarProfile): LabeledWeek[] {
   const { labelStyle, numberedBreaks } = profile.numbering;
-  const { breakName } = getCalendarRules(profile);
   let nextNumber = firstNumber;
   return listWeekStartDates(term.startDate, term.weekCount).map((startDate) => {
     const isTeaching = !term.breakStartDates.includes(startDate);
@@ -49,7 +58,7 @@ function labelTermWeeks(term: Term, firstNumber: number, profile: CalendarProfil
       (numberedBreaks === 'singleWeek' && isShortBreak);
     const week = { termId: term.id, startDate, isTeaching };
     if (!isNumbered) {
-      return { ...week, number: null, label: isShortBreak ? breakName : DEFAULT_BREAK_NAME };
+      return { ...week, number: null, label: getBreakName(term, startDate, profile) };
     }
     const number = labelStyle === 'iso' ? getIsoWeekNumber(startDate) : nextNumber++;
     return { ...week, number, label: formatWeekNumber(number, profile, term) };

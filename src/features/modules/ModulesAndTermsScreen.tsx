@@ -14,6 +14,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { showUndoToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
 import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
+import { termClassesQuery } from '@/use-cases/terms/termClassesQuery';
 
 import { ModulesSection } from './components/ModulesSection';
 import { StoredModuleSheet } from './components/StoredModuleSheet';
@@ -23,6 +24,7 @@ export function ModulesAndTermsScreen({
   route: { params },
 }: ScreenProps<'ModulesAndTerms'>): ReactElement {
   const calendar = useDatabaseQuery(storedCalendarQuery);
+  const classes = useDatabaseQuery(termClassesQuery);
   const [editedModule, setEditedModule] = useState<Module | 'new' | null>(
     params?.action === 'addModule' ? 'new' : null,
   );
@@ -59,12 +61,14 @@ export function ModulesAndTermsScreen({
           terms={calendar.terms}
           module={editedModule}
           onDelete={deleteModule}
+          onMerged={() => setEditedModule(null)}
           onClose={() => setEditedModule(null)}
         />
       )}
-      {calendar && editedTerm && (
+      {calendar && classes && editedTerm && (
         <TermSheet
           {...calendar}
+          classes={classes}
           term={editedTerm}
           onSave={saveTermAction.run}
           onDelete={deleteTermAction.run}

@@ -47,7 +47,7 @@ export function ThisWeekScreen(): ReactElement | null {
         {isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isCurrentWeek && <ClassCard overview={overview} />}
         {isCurrentWeek && <OfferBanner />}
-        {!week.isTeaching && <NoTeachingState week={week} />}
+        {!week.isTeaching && classes.length === 0 && <NoTeachingState week={week} />}
         {!week.isTeaching && !isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isAfterLastTerm && week.isTeaching ? (
           <Section title="Last week of term">{moduleGrid}</Section>

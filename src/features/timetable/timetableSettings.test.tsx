@@ -97,6 +97,21 @@ describe('Modules and terms', () => {
     expect(screen.queryByText('Statistics')).toBeNull();
   });
 
+  it('shows the target after a merge from a module’s own screen', async () => {
+    const { user } = await renderApp({ scenario: seedTimetable });
+    await pressAppButtons(
+      user,
+      'All weeks of Statistics',
+      'Edit module',
+      'Merge into another module',
+    );
+
+    await user.press(await screen.findByRole('radio', { name: /^Microeconomics/ }));
+    await pressAppButtons(user, 'Merge');
+
+    expect(await screen.findByRole('heading', { name: 'Microeconomics' })).toBeOnTheScreen();
+  });
+
   it('adds the system’s next term without typing', async () => {
     const { user } = await renderSettings(/^Modules and terms/);
 

@@ -64,6 +64,30 @@ describe('deleteModule', () => {
   });
 });
 
+describe('restoring a module that was added again', () => {
+  beforeEach(async () => {
+    await saveNoteText(context, lawKey, 'Offer');
+    await deleteModule(context, lawKey.moduleId);
+    await addModule(context, { code: 'law 204', title: 'Contract' });
+    await syncEvents(context);
+    await saveNoteText(context, await getNoteKey(context, 'law 204'), 'Acceptance');
+
+    await restoreModule(context, lawKey.moduleId);
+  });
+
+  it('leaves one module', async () => {
+    expect(await listModuleCodes(context)).toEqual(['ECON201', 'LAW204']);
+  });
+
+  it('keeps the notes of both', async () => {
+    expect(await getStoredText(context, lawKey)).toBe('Offer\nAcceptance');
+  });
+
+  it('stores each class once', async () => {
+    expect(await listCachedClasses(context.database)).toHaveLength(20);
+  });
+});
+
 describe('mergeModules', () => {
   it('appends a note of the same week', async () => {
     await saveNoteText(context, economicsKey, 'Elasticity');

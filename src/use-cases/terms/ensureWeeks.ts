@@ -1,10 +1,17 @@
+import { addWeeks } from 'date-fns/addWeeks';
+
 import { getCalendarProfile } from '@/database/calendarProfiles';
+import { listClassesBetween } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { listTerms } from '@/database/terms';
 import { listWeeks, upsertWeeks } from '@/database/weeks';
-import type { CalendarDate } from '@/domain/calendar/calendarDate';
+import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { findWeekContaining, type Week } from '@/domain/calendar/week';
-import { alignWeekStartDate, countWeeksBetween } from '@/domain/calendar/weekGrid';
+import {
+  alignWeekStartDate,
+  countWeeksBetween,
+  getWeekStartDate,
+} from '@/domain/calendar/weekGrid';
 import { MAX_WEEK_DISTANCE } from '@/domain/terms/editTerms';
 import { type LabeledWeek, labelWeeks } from '@/domain/terms/labelWeeks';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -75,4 +82,17 @@ export async function getOrCreateWeekForDate(
   const week = findWeekContaining(await ensureWeeksThrough(transaction, idGenerator, date), date);
   if (!week) throw new Error(`date must be a valid calendar date, received "${date}"`);
   return week;
+}
+
+/** Creates the week of `today` if it lies outside every term and has classes, so that the app opens on it. */
+export async function ensureClassWeek(
+  transaction: QueryExecutor,
+  idGenerator: IdGenerator,
+  today: CalendarDate,
+): Promise<void> {
+  if (findWeekContaining(await listWeeks(transaction), today)) return;
+  const { numbering } = await getCalendarProfile(transaction);
+  const weekStart = parseCalendarDate(getWeekStartDate(today, numbering.firstWeekday));
+  const classes = await listClassesBetween(transaction, weekStart, addWeeks(weekStart, 1));
+  if (classes.length > 0) await reconcileWeeks(transaction, idGenerator, [today]);
 }

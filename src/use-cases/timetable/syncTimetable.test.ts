@@ -74,6 +74,27 @@ describe('a sync of known modules', () => {
     expect(await listNextMondayClasses(context)).toEqual([]);
   });
 
+  it('removes a dropped class that would now be in progress', async () => {
+    context.services.clock.setCurrentTime(new Date(2026, 10, 2, 10, 30));
+
+    await syncEvents(context, buildEconomicsEvents().slice(5));
+
+    expect(await listNextMondayClasses(context)).toEqual([]);
+  });
+
+  it('moves a class when the first sync follows its old time', async () => {
+    context.services.clock.setCurrentTime(new Date(2026, 10, 2, 12));
+
+    await syncEvents(
+      context,
+      buildWeeklyEvents('ECON201 Microeconomics Lecture', '2026-11-02T15:00', 6),
+    );
+
+    expect(await listNextMondayClasses(context)).toMatchObject([
+      { startsAt: new Date(2026, 10, 2, 15) },
+    ]);
+  });
+
   it('keeps the past classes that a feed drops', async () => {
     await syncEvents(
       context,

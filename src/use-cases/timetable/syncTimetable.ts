@@ -1,5 +1,6 @@
 import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { setImportedAssessments } from '@/database/importedAssessments';
+import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { TimetableChanges, TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -12,6 +13,7 @@ import { readConnectedTimetable } from './readConnectedTimetable';
 import { readFileTimetable } from './readTimetable';
 import { storeSelection } from './storeSelection';
 import { type TimetableSyncState } from '../syncState';
+import { ensureClassWeek } from '../terms/ensureWeeks';
 
 async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
   const { database, services } = context;
@@ -25,6 +27,15 @@ async function syncConnectedCalendars(context: AppContext): Promise<Partial<Time
   return { problem, sourceTimetable, lastSyncedAt: services.clock.getCurrentTime() };
 }
 
+/** Updates what depends on the stored classes: the current week and the offer. */
+async function finishSync(context: AppContext): Promise<TimetableOffer> {
+  const { clock, idGenerator } = context.services;
+  await context.database.runTransaction((transaction) =>
+    ensureClassWeek(transaction, idGenerator, toCalendarDate(clock.getCurrentTime())),
+  );
+  return refreshTimetableOffer(context);
+}
+
 /** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
 export function syncTimetable(context: AppContext): Promise<void> {
   const { store, mutex } = context.timetableSync;
@@ -32,7 +43,7 @@ export function syncTimetable(context: AppContext): Promise<void> {
     store.setState({ isSyncing: true });
     try {
       store.setState(await syncConnectedCalendars(context));
-      await refreshTimetableOffer(context);
+      await finishSync(context);
       store.setState({ isSyncing: false });
     } catch (error) {
       context.services.diagnostics.reportError(error);
@@ -75,7 +86,7 @@ export async function importTimetableFile(
       await setImportedAssessments(transaction, sourceTimetable.detected);
       await applySourceTimetable(transaction, context.services, sourceTimetable);
     });
-    return refreshTimetableOffer(context);
+    return finishSync(context);
   });
 }
 
@@ -92,6 +103,6 @@ export function confirmTimetableOffer(
       await storeSelection(transaction, services.idGenerator, changes);
       if (sourceTimetable) await applySourceTimetable(transaction, services, sourceTimetable);
     });
-    await refreshTimetableOffer(context);
+    await finishSync(context);
   });
 }

@@ -5,6 +5,7 @@ import { storedCalendarQuery } from '@/database/calendarProfiles';
 import type { Module } from '@/domain/modules/module';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { IconButton } from '@/ui/IconButton';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
 import { StoredModuleSheet } from './StoredModuleSheet';
 import { useDeleteModule } from '../hooks/useDeleteModule';
@@ -18,6 +19,12 @@ export function EditModuleButton({ module, onDeleted }: EditModuleButtonProps): 
   const calendar = useDatabaseQuery(storedCalendarQuery);
   const deleteModule = useDeleteModule(onDeleted);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { navigateTo } = useAppNavigation();
+
+  function showMergedModule(moduleId: string): void {
+    setIsSheetOpen(false);
+    navigateTo('Module', { moduleId });
+  }
 
   return (
     <>
@@ -31,6 +38,7 @@ export function EditModuleButton({ module, onDeleted }: EditModuleButtonProps): 
           module={module}
           terms={calendar.terms}
           onDelete={deleteModule}
+          onMerged={showMergedModule}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -11,7 +11,7 @@ import { mergeModules } from '@/use-cases/modules/mergeModules';
 
 interface MergeModuleSheetProps {
   source: Module;
-  onMerged: () => void;
+  onMerged: (targetId: string) => void;
   onClose: () => void;
 }
 
@@ -23,8 +23,8 @@ export function MergeModuleSheet({
   const otherModules = useModules().filter(({ id }) => id !== source.id);
   const [target, setTarget] = useState<Module | null>(null);
   const merge = useAction(mergeModules, {
-    onSuccess: () => {
-      onMerged();
+    onSuccess: (_, [{ targetId }]) => {
+      onMerged(targetId);
       showToast({ message: 'Modules merged', icon: MergeIcon });
     },
   });

@@ -22,6 +22,7 @@ interface StoredModuleSheetProps {
   module: Module | 'new';
   terms: readonly Term[];
   onDelete: (module: Module) => void;
+  onMerged: (targetId: string) => void;
   onClose: () => void;
 }
 
@@ -30,6 +31,7 @@ export function StoredModuleSheet({
   module,
   terms,
   onDelete,
+  onMerged,
   onClose,
 }: StoredModuleSheetProps): ReactElement {
   const modules = useModules();
@@ -102,7 +104,7 @@ export function StoredModuleSheet({
         )}
       </ModuleSheet>
       {isMerging && module !== 'new' && (
-        <MergeModuleSheet source={module} onMerged={onClose} onClose={() => setIsMerging(false)} />
+        <MergeModuleSheet source={module} onMerged={onMerged} onClose={() => setIsMerging(false)} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { TermsSection } from '@/components/terms/TermsSection';
 import { UniversityCard } from '@/components/terms/UniversityCard';
 import { WeeksSection } from '@/components/terms/WeeksSection';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { listDraftClasses } from '@/domain/setup/draftModule';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import type { Term } from '@/domain/terms/term';
 import { formatCount } from '@/domain/text/formatText';
@@ -69,6 +70,7 @@ export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): Rea
       />
       {editedTerm && (
         <TermSheet
+          classes={listDraftClasses(modules)}
           term={editedTerm}
           terms={terms}
           profile={profile}

@@ -56,7 +56,7 @@ export function WeekHeader({ selection }: { selection: WeekSelection }): ReactEl
     <View style={styles.header}>
       <View style={styles.row}>
         <Text variant="section" weight={500} color="secondaryText" style={styles.overline}>
-          {joinDetails([week.termName, dateRange])}
+          {joinDetails([week.termName, week.breakName, dateRange])}
         </Text>
         {week.id !== currentWeek.id && (
           <Button

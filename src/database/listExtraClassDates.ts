@@ -1,0 +1,45 @@
+import { and, eq, getTableColumns, gte, isNull, lt, or } from 'drizzle-orm';
+
+import {
+  type CalendarDate,
+  parseCalendarDate,
+  toCalendarDate,
+} from '@/domain/calendar/calendarDate';
+import type { Week } from '@/domain/calendar/week';
+import { expandSeries, isCancelled } from '@/domain/schedule/classSeries';
+import { listBreakRanges } from '@/domain/terms/annotateWeeks';
+
+import type { QueryExecutor } from './Database';
+import { classes, classSeries, modules } from './schema/modules';
+
+/**
+ * Returns the dates of the timetable's classes in the `weeks` without teaching, and of every moved or
+ * single class entered by hand. It runs at launch, so it reads no weekly class of a teaching week.
+ */
+export async function listExtraClassDates(
+  executor: QueryExecutor,
+  weeks: readonly Week[],
+): Promise<CalendarDate[]> {
+  const rangeConditions = listBreakRanges(weeks).map(({ startDate, endDate }) =>
+    and(
+      gte(classes.startsAt, parseCalendarDate(startDate)),
+      lt(classes.startsAt, parseCalendarDate(endDate)),
+    ),
+  );
+  if (rangeConditions.length === 0) return [];
+
+  const feedClasses = await executor
+    .select({ startsAt: classes.startsAt })
+    .from(classes)
+    .innerJoin(modules, eq(modules.id, classes.moduleId))
+    .where(and(or(...rangeConditions), isNull(modules.deletedAt)));
+  const allSeries = await executor
+    .select(getTableColumns(classSeries))
+    .from(classSeries)
+    .innerJoin(modules, eq(modules.id, classSeries.moduleId))
+    .where(and(isNull(classSeries.deletedAt), isNull(modules.deletedAt)));
+  const seriesClasses = allSeries
+    .flatMap((series) => expandSeries(series, []))
+    .filter((seriesClass) => !isCancelled(seriesClass));
+  return [...feedClasses, ...seriesClasses].map(({ startsAt }) => toCalendarDate(startsAt));
+}
