@@ -1,7 +1,7 @@
 import { and, eq, gte, isNull } from 'drizzle-orm';
 import * as z from 'zod/mini';
 
-import type { RecallNote } from '@/domain/reminders/reminder';
+import type { RecallNote, ScheduledTimes } from '@/domain/reminders/reminder';
 import { getEarliestRecallCreationTime } from '@/domain/reminders/reminderTimes';
 
 import type { QueryExecutor } from './Database';
@@ -24,6 +24,12 @@ export const SCHEDULING_STATUS: DeviceStateEntry<SchedulingStatus> = {
   key: 'reminderSchedulingStatus',
   schema: schedulingStatusSchema,
   defaultValue: 'upToDate',
+};
+
+export const SCHEDULED_TIMES: DeviceStateEntry<ScheduledTimes> = {
+  key: 'scheduledReminderTimes',
+  schema: z.record(z.string(), z.number()),
+  defaultValue: {},
 };
 
 export const IS_PERMISSION_SHEET_DISMISSED: DeviceStateEntry<boolean> = {

@@ -94,6 +94,18 @@ export async function listTodosDueBetween(
   );
 }
 
+/** Returns the open and completed occurrences of every series, omitting those long before `today`. */
+export function listCurrentOccurrences(
+  executor: QueryExecutor,
+  today: CalendarDate,
+): Promise<Todo[]> {
+  const earliestDate = addCalendarDays(today, -MAX_TIME_ZONE_SHIFT_DAYS);
+  return selectTodos(
+    executor,
+    and(isNotNull(todoOccurrences.seriesId), gte(todos.dueDate, earliestDate)),
+  );
+}
+
 /** Includes deleted to-dos, so that one restored later still agrees with its checkbox. */
 export function listNoteLinks(
   executor: QueryExecutor,

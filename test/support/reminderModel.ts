@@ -13,32 +13,57 @@ function getLocalTime(day, dayOffset, hour, minute = 0) {
   ).getTime();
 }
 
-function listTodoReminders({ id, type, title, dueDate, dueAt }) {
-  const dueDay = dueAt ?? new Date(`${dueDate}T12:00`);
-  return OFFSET_DAYS[type].map((offsetDays) => {
-    const isEarlyDeadline = offsetDays === 0 && dueAt?.getHours() < 10;
-    const time = isEarlyDeadline ? dueAt - HOUR_MS : getLocalTime(dueDay, -offsetDays, 9);
-    return { kind: type, targetId: id, time, title };
-  });
+const getDueDay = ({ dueDate, dueAt }) => dueAt ?? new Date(`${dueDate}T12:00`);
+const getDueMorning = (day, dueAt) =>
+  dueAt?.getHours() < 10 ? dueAt - HOUR_MS : getLocalTime(day, 0, 9);
+
+/** `times` and `fallbacks` hold `[name, time]` pairs. */
+function buildTodoSequence(todo, allTodos) {
+  const { id, type, title, dueDate, dueAt, seriesId } = todo;
+  const dueDay = getDueDay(todo);
+  const earlierDayEnds = allTodos
+    .filter((other) => seriesId && other.seriesId === seriesId && other.dueDate)
+    .map((other) => getLocalTime(getDueDay(other), 1, 0))
+    .filter((dayEnd) => dayEnd <= getLocalTime(dueDay, 0, 0));
+  const morning = [0, getDueMorning(dueDay, dueAt)];
+  const times = OFFSET_DAYS[type]
+    .map((offset) => (offset === 0 ? morning : [offset, getLocalTime(dueDay, -offset, 9)]))
+    .filter(([offset, time]) => offset === 0 || time >= Math.max(...earlierDayEnds));
+  const lateTimes = dueAt
+    ? [['lastHour', dueAt - HOUR_MS]]
+    : [18, 23].map((hour) => [`hour${hour}`, getLocalTime(dueDay, 0, hour)]);
+  const date = dueAt?.getTime() ?? dueDate;
+  return { kind: type, targetId: id, title, date, times, fallbacks: [morning, ...lateTimes] };
 }
 
-function listExamReminders({ id, startsAt }, hasRevision) {
-  const countdown = (hasRevision ? [7, 6, 5, 4, 3, 2, 1] : []).map((offsetDays) => ({
-    kind: 'revision',
-    targetId: id,
-    time: getLocalTime(startsAt, -offsetDays, 9),
-  }));
-  return [...countdown, { kind: 'exam', targetId: id, time: getLocalTime(startsAt, -1, 18) }];
+function buildExamSequences({ id, startsAt }, hasRevision) {
+  const subject = { targetId: id, date: startsAt.getTime() };
+  const countdown = [7, 6, 5, 4, 3, 2, 1].map((offset) => [
+    offset,
+    getLocalTime(startsAt, -offset, 9),
+  ]);
+  return [
+    { ...subject, kind: 'revision', times: hasRevision ? countdown : [] },
+    {
+      ...subject,
+      kind: 'exam',
+      times: [[1, getLocalTime(startsAt, -1, 18)]],
+      fallbacks: [
+        [0, getDueMorning(startsAt, startsAt)],
+        ['lastHour', startsAt - HOUR_MS],
+      ],
+    },
+  ];
 }
 
-function listRecallReminders({ id, createdAt }) {
+function buildRecallSequence({ id, createdAt }) {
   const minuteOfDay = createdAt.getHours() * 60 + createdAt.getMinutes();
   const clampedMinute = Math.min(Math.max(minuteOfDay, 9 * 60), 21 * 60);
-  return [7, 14, 28].map((offsetDays) => ({
-    kind: 'recall',
-    targetId: id,
-    time: getLocalTime(createdAt, offsetDays, 0, clampedMinute),
-  }));
+  const times = [7, 14, 28].map((offset) => [
+    offset,
+    getLocalTime(createdAt, offset, 0, clampedMinute),
+  ]);
+  return { kind: 'recall', targetId: id, date: createdAt.getTime(), times };
 }
 
 export function createReminderModel() {
@@ -48,32 +73,54 @@ export function createReminderModel() {
     notes: [],
     deletedModuleIds: new Set(),
     disabledKinds: new Set(['recall']),
+    pendingReminders: [],
+    deliveredKeys: new Set(),
   };
 }
 
-/** Returns every future reminder of `model` in order of priority, without the limit. */
-export function listModelReminders(model, now) {
+function listSequences(model) {
   const isVisible = ({ isDeleted, moduleId }) =>
     !isDeleted && !model.deletedModuleIds.has(moduleId);
-  const exams = model.exams.filter(isVisible);
-  const todos = model.todos.filter((todo) => isVisible(todo) && !todo.isCompleted);
-  const isRevisionFor = (todo, exam) => todo.type === 'revision' && todo.examId === exam.id;
+  const todos = model.todos.filter(isVisible);
+  const openTodos = todos.filter(({ isCompleted }) => !isCompleted);
+  const hasRevision = ({ id }) =>
+    openTodos.some(({ type, examId }) => type === 'revision' && examId === id);
 
   return [
-    ...todos
-      .filter((todo) => todo.dueDate && !exams.some((exam) => isRevisionFor(todo, exam)))
-      .flatMap(listTodoReminders),
-    ...exams.flatMap((exam) =>
-      listExamReminders(
-        exam,
-        todos.some((todo) => isRevisionFor(todo, exam)),
-      ),
-    ),
-    ...model.notes.filter(isVisible).flatMap(listRecallReminders),
-  ]
-    .filter(({ kind, time }) => time > now && !model.disabledKinds.has(kind))
-    .sort(
-      (first, second) =>
-        (first.kind === 'recall') - (second.kind === 'recall') || first.time - second.time,
-    );
+    ...openTodos.filter(({ dueDate }) => dueDate).map((todo) => buildTodoSequence(todo, todos)),
+    ...model.exams.filter(isVisible).flatMap((exam) => buildExamSequences(exam, hasRevision(exam))),
+    ...model.notes.filter(isVisible).map(buildRecallSequence),
+  ].filter(({ kind }) => !model.disabledKinds.has(kind));
+}
+
+function listFutureReminders(model, { times, fallbacks = [], ...subject }, now) {
+  const selectFuture = (namedTimes) =>
+    namedTimes.flatMap(([name, time]) => {
+      const key = [subject.kind, subject.targetId, subject.date, name].join();
+      if (model.deliveredKeys.has(key)) return [];
+      if (time > now) return { ...subject, key, time };
+      const missed = model.pendingReminders.find((reminder) => reminder.key === key);
+      return missed ? { ...missed, time: Math.min(missed.time, now.getTime() + HOUR_MS / 4) } : [];
+    });
+  const reminders = selectFuture(times);
+  return reminders.length > 0 ? reminders : selectFuture(fallbacks).slice(0, 1);
+}
+
+/** Advances `model` to `now`. Returns every future reminder, and the time of each notification. */
+export function reconcileModel(model, now) {
+  for (const { key, time } of model.pendingReminders) {
+    if (time <= now) model.deliveredKeys.add(key);
+  }
+  const reminders = listSequences(model)
+    .flatMap((sequence) => listFutureReminders(model, sequence, now))
+    .sort((first, second) => first.time - second.time);
+  const times = reminders.map(({ time }) => time);
+  const notificationTimes = times
+    .filter(
+      (time, index) =>
+        times.lastIndexOf(time) - times.indexOf(time) < 2 || times.indexOf(time) === index,
+    )
+    .slice(0, 60);
+  model.pendingReminders = reminders.filter(({ time }) => notificationTimes.includes(time));
+  return { reminders, notificationTimes };
 }

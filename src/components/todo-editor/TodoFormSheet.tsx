@@ -13,7 +13,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useNow } from '@/ui/TimeProvider';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import type { AppContext } from '@/use-cases/AppContext';
 import { addTodo, editTodo } from '@/use-cases/todos/editTodos';
 
@@ -34,12 +34,12 @@ interface TodoFormSheetProps {
 }
 
 function ReminderHint({ form: { input, exam } }: { form: TodoForm }): ReactElement {
-  const todo = { ...input, examStartsAt: exam?.startsAt ?? null };
+  const todo = { ...input, examStartsAt: exam?.startsAt ?? null, isRepeating: false };
   return (
     <View style={styles.hint}>
       <Icon icon={BellIcon} color="secondaryText" size={16} />
       <Text variant="caption" color="secondaryText" style={styles.hintText}>
-        {describeTodoReminders(todo, useSettings(), useNow())}
+        {describeTodoReminders(todo, useSettings(), useNow(), useDateFormatter())}
       </Text>
     </View>
   );

@@ -1,23 +1,37 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
+import fc from 'fast-check';
 
 import { buildTodo } from '@test/support/buildTodo';
 
 import { deriveReminders } from './deriveReminders';
-import { addCalendarDays } from '../calendar/calendarDate';
+import { addCalendarDays, toCalendarDate } from '../calendar/calendarDate';
+import { isOverdue } from '../todos/deadline';
+import { TODO_TYPES } from '../todos/todo';
 
 const NOW = new Date(2027, 1, 3, 10, 24);
 const EXAM = { id: 'exam', startsAt: new Date(2027, 1, 15, 9, 30) };
 const SETTINGS = { isRecallEnabled: true, disabledReminderKinds: [] };
 
-function deriveSchedule(sources) {
+function deriveSchedule(sources, now = NOW) {
   return deriveReminders(
-    { openTodos: [], exams: [], notes: [], settings: SETTINGS, ...sources },
-    NOW,
+    {
+      openTodos: [],
+      exams: [],
+      notes: [],
+      occurrences: [],
+      scheduledTimes: {},
+      settings: SETTINGS,
+      ...sources,
+    },
+    now,
   );
 }
 
 function listFireTimes(sources) {
-  return deriveSchedule(sources).reminders.map(({ fireAt }) => lightFormat(fireAt, 'MM-dd HH:mm'));
+  return deriveSchedule(sources)
+    .groups.flat()
+    .map(({ fireAt }) => lightFormat(fireAt, 'MM-dd HH:mm'));
 }
 
 function listTodoFireTimes(overrides) {
@@ -70,6 +84,70 @@ describe('to-do reminders', () => {
     ]);
   });
 
+  it.each([
+    ['tomorrow at 15:00', '2027-02-04', new Date(2027, 1, 4, 15), '02-04 09:00'],
+    ['today at 15:00', '2027-02-03', new Date(2027, 1, 3, 15), '02-03 14:00'],
+    ['today', '2027-02-03', null, '02-03 18:00'],
+  ])('gives a task due %s a fallback reminder', (_, dueDate, dueAt, expectedTime) => {
+    expect(listTodoFireTimes({ dueDate, dueAt })).toEqual([expectedTime]);
+  });
+
+  it.each([
+    ['future', new Date(2027, 4, 20)],
+    ['past', new Date(2027, 0, 8)],
+  ])('reminds of revision for a %s exam on its own date', (_, examStartsAt) => {
+    const fireTimes = listTodoFireTimes({ type: 'revision', dueDate: '2027-02-05', examStartsAt });
+
+    expect(fireTimes).toEqual(['02-05 09:00']);
+  });
+
+  it.each([
+    ['assignment', '2027-02-12', ['02-16 09:00', '02-18 09:00', '02-19 09:00']],
+    ['task', '2027-02-18', ['02-19 09:00']],
+  ])('reminds of a repeating %s only after the previous one on %s', (type, dueDate, expected) => {
+    const todo = buildTodo({ type, seriesId: 'series', dueDate: '2027-02-19' });
+    const occurrences = [todo, { ...todo, id: 'previous', dueDate, completedAt: NOW }];
+
+    expect(listFireTimes({ openTodos: [todo], occurrences })).toEqual(expected);
+  });
+
+  it('reminds in time of every open to-do that is due over an hour from now', () => {
+    const todoArbitrary = fc.record({
+      type: fc.constantFrom(...TODO_TYPES),
+      seriesId: fc.constantFrom(null, 'series'),
+      examStartsAt: fc.constantFrom(null, new Date(2027, 0, 8), new Date(2027, 4, 20)),
+      minuteOffset: fc.oneof(
+        fc.integer({ min: 61, max: 3000 }),
+        fc.integer({ min: 61, max: 90_000 }),
+      ),
+      hasTime: fc.boolean(),
+    });
+
+    fc.assert(
+      fc.property(
+        fc.array(todoArbitrary, { maxLength: 12 }),
+        fc.nat(500_000),
+        (values, elapsedMinutes) => {
+          const now = addMinutes(NOW, elapsedMinutes);
+          const openTodos = values.map(({ minuteOffset, hasTime, ...fields }, index) => {
+            const instant = addMinutes(now, minuteOffset);
+            const deadline = { dueDate: toCalendarDate(instant), dueAt: hasTime ? instant : null };
+            return buildTodo({ id: `todo-${index}`, ...fields, ...deadline });
+          });
+          const occurrences = openTodos.filter(({ seriesId }) => seriesId);
+
+          const reminders = deriveSchedule({ openTodos, occurrences }, now).groups.flat();
+
+          const remindedTodos = reminders
+            .filter(({ subject, fireAt }) => !isOverdue(subject.todo, fireAt))
+            .map(({ subject }) => subject.todo);
+          expect(new Set(remindedTodos)).toEqual(new Set(openTodos));
+        },
+      ),
+      { numRuns: 300 },
+    );
+  });
+
   it('has none without a date', () => {
     expect(listTodoFireTimes({ type: 'assignment' })).toEqual([]);
   });
@@ -80,15 +158,21 @@ describe('exam reminders', () => {
     expect(listFireTimes({ exams: [EXAM] })).toEqual(['02-14 18:00']);
   });
 
+  it('reminds of an exam today an hour before it starts', () => {
+    const exam = { ...EXAM, startsAt: new Date(2027, 1, 3, 14) };
+
+    expect(listFireTimes({ exams: [exam] })).toEqual(['02-03 13:00']);
+  });
+
   it('counts down once however many revision to-dos are linked', () => {
     const todo = buildTodo({ type: 'revision', examId: 'exam', examStartsAt: EXAM.startsAt });
 
-    const { reminders } = deriveSchedule({
+    const { groups } = deriveSchedule({
       exams: [EXAM],
       openTodos: [todo, { ...todo, id: '2' }],
     });
 
-    const countdown = reminders.filter(({ kind }) => kind === 'revision');
+    const countdown = groups.flat().filter(({ kind }) => kind === 'revision');
     expect(countdown.map(({ fireAt }) => fireAt.getDate())).toEqual([8, 9, 10, 11, 12, 13, 14]);
   });
 });
@@ -131,23 +215,40 @@ describe('deriveReminders', () => {
     expect(fireTimes.at(-1)).toBe('05-30 09:00');
   });
 
-  it('gives recall only the capacity that later reminders leave', () => {
-    const { reminders } = deriveSchedule({
-      openTodos: buildReadings(58),
-      renewsAt: new Date(2027, 9, 10),
+  it('keeps recall that is nearer than the deadlines', () => {
+    const { groups } = deriveSchedule({
+      openTodos: buildReadings(80),
       notes: [{ createdAt: NOW }],
     });
 
-    const kinds = reminders.map(({ kind }) => kind).filter((kind) => kind !== 'reading');
-    expect(kinds).toEqual(['recall', 'renewal']);
+    expect(groups.flat().filter(({ kind }) => kind === 'recall')).toHaveLength(3);
+  });
+
+  it('limits recall to 30', () => {
+    const notes = Array.from({ length: 25 }, (_, index) => ({ createdAt: addMinutes(NOW, index) }));
+
+    expect(listFireTimes({ notes })).toHaveLength(30);
   });
 
   it.each([
-    [60, false],
-    [61, true],
-  ])('with %i deadline reminders sets hasOmittedDeadlines to %s', (count, expected) => {
-    const sources = { openTodos: buildReadings(count), notes: [{ createdAt: NOW }] };
+    [2, [1, 1]],
+    [3, [3]],
+    [130, [130]],
+  ])('delivers %i simultaneous reminders in groups of %j', (count, expectedSizes) => {
+    const openTodos = buildReadings(count).map((todo) => ({ ...todo, dueDate: '2027-02-10' }));
 
-    expect(deriveSchedule(sources).hasOmittedDeadlines).toBe(expected);
+    expect(deriveSchedule({ openTodos }).groups.map(({ length }) => length)).toEqual(expectedSizes);
   });
+
+  it.each([
+    [57, false],
+    [58, true],
+  ])(
+    'with 3 recall and %i deadline reminders sets hasOmittedDeadlines to %s',
+    (count, expected) => {
+      const sources = { openTodos: buildReadings(count), notes: [{ createdAt: NOW }] };
+
+      expect(deriveSchedule(sources).hasOmittedDeadlines).toBe(expected);
+    },
+  );
 });

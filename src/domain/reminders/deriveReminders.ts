@@ -1,112 +1,79 @@
 import { subHours } from 'date-fns/subHours';
 
 import { groupByKey } from '../collections';
-import {
-  isReminderKindEnabled,
-  type RecallNote,
-  type Reminder,
-  type ReminderKind,
-  type ReminderSettings,
-  type ReminderSubject,
-} from './reminder';
-import {
-  getExamCountdownTimes,
-  getExamReminderTime,
-  getRecallTimes,
-  getRenewalNoticeTime,
-  getTodoReminderTimes,
-} from './reminderTimes';
-import type { Exam } from '../exams/exam';
-import type { Todo } from '../todos/todo';
+import { listReminders, type ReminderSources } from './listReminders';
+import type { Reminder, ReminderGroup, ReminderKind, ScheduledTimes } from './reminder';
 
 /** iOS keeps at most 64 pending notifications per app. */
-export const MAX_PENDING_REMINDER_COUNT = 60;
+export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+/** The kinds that are not deadlines, each limited so that deadlines always have capacity. */
+const MAX_COUNT_BY_KIND: Partial<Record<ReminderKind, number>> = { recall: 30 };
+const MAX_SEPARATE_REMINDER_COUNT = 2;
 /** Android's inexact alarms can be this late. */
 const MAX_DELIVERY_DELAY_HOURS = 1;
-
-export interface ReminderSources {
-  openTodos: readonly Todo[];
-  exams: readonly Exam[];
-  notes: readonly RecallNote[];
-  settings: ReminderSettings;
-  /** The next renewal of a yearly subscription. */
-  renewsAt?: Date | null;
-}
+/** A time zone change moves a reminder by less than this. */
+const DELIVERY_RECORD_HOURS = 48;
 
 export interface ReminderSchedule {
-  /** In ascending order of `fireAt`. */
-  reminders: Reminder[];
-  /** `true` when the limit left out a reminder other than recall. */
+  /** One for each notification, in ascending order of `fireAt`. */
+  groups: ReminderGroup[];
+  /** `true` when the limit left out the reminder of a deadline. */
   hasOmittedDeadlines: boolean;
   /** Reminders that are due but that the system may not have delivered yet. */
   recentlyDueReminders: Reminder[];
+  /** The next value of `ReminderSources.scheduledTimes`. */
+  scheduledTimes: ScheduledTimes;
 }
 
-function createReminders(kind: ReminderKind, times: Date[], subject: ReminderSubject): Reminder[] {
-  return times.map((fireAt) => ({ kind, fireAt, subject }));
-}
-
-function listExamReminders({ exams, openTodos }: ReminderSources): Reminder[] {
-  const revisionTodos = openTodos.filter(({ type }) => type === 'revision');
-  const revisionTodosByExamId = groupByKey(revisionTodos, ({ examId }) => examId);
-
-  return exams.flatMap((exam) => {
-    const openTodoCount = revisionTodosByExamId.get(exam.id)?.length ?? 0;
-    const countdownTimes = openTodoCount > 0 ? getExamCountdownTimes(exam.startsAt) : [];
-    return [
-      ...createReminders('revision', countdownTimes, {
-        type: 'examCountdown',
-        exam,
-        openTodoCount,
-      }),
-      ...createReminders('exam', [getExamReminderTime(exam.startsAt)], { type: 'exam', exam }),
-    ];
+function applyKindLimits(sortedReminders: readonly Reminder[]): Reminder[] {
+  const countsByKind = new Map<ReminderKind, number>();
+  return sortedReminders.filter(({ kind }) => {
+    const count = (countsByKind.get(kind) ?? 0) + 1;
+    countsByKind.set(kind, count);
+    return count <= (MAX_COUNT_BY_KIND[kind] ?? Infinity);
   });
 }
 
-/** Returns the past and future reminders of every enabled kind, in no particular order. */
-function listEnabledReminders(sources: ReminderSources): Reminder[] {
-  const { openTodos, notes, renewsAt, settings } = sources;
-  const todoReminders = openTodos.flatMap((todo) =>
-    createReminders(todo.type, getTodoReminderTimes(todo), { type: 'todo', todo }),
+function groupSimultaneousReminders(reminders: readonly Reminder[]): ReminderGroup[] {
+  return [...groupByKey(reminders, ({ fireAt }) => fireAt.getTime()).values()].flatMap((group) =>
+    group.length > MAX_SEPARATE_REMINDER_COUNT
+      ? [group]
+      : group.map((reminder): ReminderGroup => [reminder]),
   );
-  const recallReminders = notes.flatMap((note) =>
-    createReminders('recall', getRecallTimes(note.createdAt), { type: 'recall', note }),
-  );
-  const renewalReminders = renewsAt
-    ? createReminders('renewal', [getRenewalNoticeTime(renewsAt)], { type: 'renewal', renewsAt })
-    : [];
-
-  return [
-    ...renewalReminders,
-    ...listExamReminders(sources),
-    ...todoReminders,
-    ...recallReminders,
-  ].filter(({ kind }) => isReminderKindEnabled(kind, settings));
 }
 
-function compareFireTimes(first: Reminder, second: Reminder): number {
-  return first.fireAt.getTime() - second.fireAt.getTime();
+function updateScheduledTimes(
+  previousTimes: ScheduledTimes,
+  pendingReminders: readonly Reminder[],
+  now: Date,
+): ScheduledTimes {
+  const earliestTimeMs = subHours(now, DELIVERY_RECORD_HOURS).getTime();
+  const deliveredEntries = Object.entries(previousTimes).filter(
+    ([, timeMs]) => timeMs >= earliestTimeMs && timeMs <= now.getTime(),
+  );
+  const pendingEntries = pendingReminders.map(
+    ({ key, fireAt }) => [key, fireAt.getTime()] as const,
+  );
+  return Object.fromEntries([...deliveredEntries, ...pendingEntries]);
 }
 
-/**
- * Returns the reminders that should be pending at `now`: the nearest ones up to the limit. Recall
- * takes only the capacity that the other kinds leave.
- */
+/** Returns the reminders that should be pending at `now`: the nearest ones up to the limits. */
 export function deriveReminders(sources: ReminderSources, now: Date): ReminderSchedule {
-  const enabledReminders = listEnabledReminders(sources);
+  const reminders = listReminders(sources, now);
+  const upcomingReminders = reminders
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
+  const upcomingGroups = groupSimultaneousReminders(applyKindLimits(upcomingReminders));
+  const groups = upcomingGroups.slice(0, MAX_PENDING_NOTIFICATION_COUNT);
+  const omittedReminders = upcomingGroups.slice(MAX_PENDING_NOTIFICATION_COUNT).flat();
   const earliestUndeliveredAt = subHours(now, MAX_DELIVERY_DELAY_HOURS);
-  const upcoming = enabledReminders.filter(({ fireAt }) => fireAt > now).sort(compareFireTimes);
-  const deadlineReminders = upcoming.filter(({ kind }) => kind !== 'recall');
-  const recallReminders = upcoming.filter(({ kind }) => kind === 'recall');
 
   return {
-    reminders: [...deadlineReminders, ...recallReminders]
-      .slice(0, MAX_PENDING_REMINDER_COUNT)
-      .sort(compareFireTimes),
-    hasOmittedDeadlines: deadlineReminders.length > MAX_PENDING_REMINDER_COUNT,
-    recentlyDueReminders: enabledReminders.filter(
+    groups,
+    hasOmittedDeadlines: omittedReminders.some(({ kind }) => !(kind in MAX_COUNT_BY_KIND)),
+    recentlyDueReminders: reminders.filter(
       ({ fireAt }) => fireAt >= earliestUndeliveredAt && fireAt <= now,
     ),
+    scheduledTimes: updateScheduledTimes(sources.scheduledTimes, groups.flat(), now),
   };
 }

@@ -43,14 +43,24 @@ export type ReminderSubject =
   | { type: 'renewal'; renewsAt: Date };
 
 export interface Reminder {
+  /** Identifies the reminder in every time zone. */
+  key: string;
   kind: ReminderKind;
   fireAt: Date;
   subject: ReminderSubject;
 }
 
+/** The reminders that one notification delivers. They have the same `fireAt`. */
+export type ReminderGroup = [Reminder, ...Reminder[]];
+
+/** The epoch milliseconds of each pending or recently delivered reminder, by `Reminder.key`. */
+export type ScheduledTimes = Record<string, number>;
+
 /** What a notification opens. It is stored by the system, so it is validated when it returns. */
 export const reminderTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('todo'), todoId: z.string() }),
+  // `todoIds` is comma-separated, because a notification's data holds only strings.
+  z.object({ type: z.literal('todoList'), todoIds: z.string() }),
   z.object({ type: z.literal('exam'), examId: z.string() }),
   z.object({ type: z.literal('note'), noteId: z.string() }),
   z.object({ type: z.literal('subscription') }),

@@ -1,6 +1,6 @@
 import { buildExam } from '@test/support/examFixtures';
 
-import { getReminderContent } from './reminderContent';
+import { getNotificationContent } from './reminderContent';
 import { createDateFormatter } from '../text/dateFormatter';
 
 function getExamReminderBody(examOverrides) {
@@ -9,10 +9,10 @@ function getExamReminderBody(examOverrides) {
     fireAt: new Date(2027, 1, 14, 18),
     subject: { type: 'exam', exam: buildExam(examOverrides) },
   };
-  return getReminderContent(reminder, [], createDateFormatter('en-GB')).body;
+  return getNotificationContent([reminder], [], createDateFormatter('en-GB')).body;
 }
 
-describe('getReminderContent for an exam', () => {
+describe('getNotificationContent for an exam', () => {
   it('includes the time before the location', () => {
     expect(getExamReminderBody({ location: 'Sports Hall' })).toBe('09:30 · Sports Hall');
   });

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Reminder, ReminderTarget } from './reminder';
+import type { Reminder, ReminderGroup, ReminderTarget } from './reminder';
 import { parseCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { formatExamListTitle, formatExamTitle } from '../exams/exam';
@@ -9,6 +9,8 @@ import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
 import { formatExamCountdown, formatFullDeadline } from '../todos/deadline';
 import type { Todo } from '../todos/todo';
+
+const MAX_LISTED_REMINDER_COUNT = 5;
 
 export interface ReminderContent {
   title: string;
@@ -19,15 +21,16 @@ export interface ReminderContent {
 /** Returns "Due tomorrow at 12:00" or "Due in 7 days, Fri 26 Feb", as read at `fireAt`. */
 function formatDueText(todo: Todo, fireAt: Date, formatter: DateFormatter): string | null {
   if (todo.dueDate === null) return null;
-  const dayCount = differenceInCalendarDays(parseCalendarDate(todo.dueDate), fireAt);
+  const dueDay = parseCalendarDate(todo.dueDate);
+  const dayCount = differenceInCalendarDays(dueDay, fireAt);
   if (dayCount > 1)
     return `Due in ${dayCount} days, ${formatFullDeadline(todo, fireAt, formatter)}`;
 
-  const dayText = dayCount === 0 ? 'Due today' : 'Due tomorrow';
+  const dayText = `Due ${formatter.formatRelativeDay(dueDay, fireAt).toLowerCase()}`;
   return todo.dueAt ? `${dayText} at ${formatter.formatTime(todo.dueAt)}` : dayText;
 }
 
-export function getReminderContent(
+function getReminderContent(
   { subject, fireAt }: Reminder,
   modules: readonly Module[],
   formatter: DateFormatter,
@@ -58,9 +61,10 @@ export function getReminderContent(
     }
     case 'exam': {
       const { exam } = subject;
+      const dayText = formatter.formatRelativeDay(exam.startsAt, fireAt).toLowerCase();
       const timeText = exam.isAllDay ? 'Check the start time' : formatter.formatTime(exam.startsAt);
       return {
-        title: `${formatExamTitle(exam)} tomorrow`,
+        title: `${formatExamTitle(exam)} ${dayText}`,
         body: joinDetails([timeText, exam.location]),
         target: { type: 'exam', examId: exam.id },
       };
@@ -83,4 +87,27 @@ export function getReminderContent(
         target: { type: 'subscription' },
       };
   }
+}
+
+/** A shared notification has a line for each reminder. It opens To-dos if any is about a to-do. */
+export function getNotificationContent(
+  group: ReminderGroup,
+  modules: readonly Module[],
+  formatter: DateFormatter,
+): ReminderContent {
+  const firstContent = getReminderContent(group[0], modules, formatter);
+  if (group.length === 1) return firstContent;
+
+  const lines = group.slice(0, MAX_LISTED_REMINDER_COUNT).map((reminder) => {
+    const { title, body } = getReminderContent(reminder, modules, formatter);
+    return joinDetails([title, body]);
+  });
+  if (group.length > lines.length) lines.push(`and ${group.length - lines.length} more`);
+  const todoIds = group.flatMap(({ subject }) => (subject.type === 'todo' ? subject.todo.id : []));
+  return {
+    title: `${group.length} ${todoIds.length === group.length ? 'to-dos coming up' : 'reminders'}`,
+    body: lines.join('\n'),
+    target:
+      todoIds.length > 0 ? { type: 'todoList', todoIds: todoIds.join() } : firstContent.target,
+  };
 }

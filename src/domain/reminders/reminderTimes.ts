@@ -6,11 +6,13 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
-import { parseCalendarDate } from '../calendar/calendarDate';
+import { type CalendarDate, countDaysBetween, parseCalendarDate } from '../calendar/calendarDate';
+import type { Exam } from '../exams/exam';
 import type { Todo, TodoType } from '../todos/todo';
 
 const MORNING_HOUR = 9;
-const EXAM_REMINDER_HOUR = 18;
+const EVENING_HOUR = 18;
+const LAST_HOUR = 23;
 const LATEST_RECALL_HOUR = 21;
 
 const TODO_OFFSET_DAYS: Record<TodoType, number[]> = {
@@ -23,6 +25,13 @@ const EXAM_COUNTDOWN_OFFSET_DAYS = [7, 6, 5, 4, 3, 2, 1];
 const RECALL_OFFSET_DAYS = [7, 14, 28];
 const RENEWAL_OFFSET_DAYS = 7;
 
+/** Both lists are in ascending order. */
+export interface ReminderTimes {
+  times: Date[];
+  /** Once all of `times` have passed, the next of these applies. */
+  fallbackTimes?: Date[];
+}
+
 function getTimeOnDay(day: Date, hour: number): Date {
   return setHours(startOfDay(day), hour);
 }
@@ -31,28 +40,44 @@ function getMorningBefore(day: Date, offsetDays: number): Date {
   return getTimeOnDay(subDays(day, offsetDays), MORNING_HOUR);
 }
 
-/** Revision for an exam has no reminder of its own: the exam's countdown covers it. */
-export function getTodoReminderTimes({
-  type,
-  dueDate,
-  dueAt,
-  examStartsAt,
-}: Pick<Todo, 'type' | 'dueDate' | 'dueAt' | 'examStartsAt'>): Date[] {
-  if (dueDate === null || (type === 'revision' && examStartsAt !== null)) return [];
+/** 09:00, or one hour before `dueAt` if that is earlier. */
+function getReminderMorning(dueDay: Date, dueAt: Date | null, offsetDays: number): Date {
+  const morning = getMorningBefore(dueDay, offsetDays);
+  return dueAt ? min([morning, subHours(dueAt, 1)]) : morning;
+}
+
+/** `previousDueDate` is that of the previous occurrence. The days up to it have no reminder. */
+export function getTodoReminderTimes(
+  { type, dueDate, dueAt }: Pick<Todo, 'type' | 'dueDate' | 'dueAt'>,
+  previousDueDate: CalendarDate | null = null,
+): ReminderTimes {
+  if (dueDate === null) return { times: [] };
 
   const dueDay = parseCalendarDate(dueDate);
-  return TODO_OFFSET_DAYS[type].map((offsetDays) => {
-    const morning = getMorningBefore(dueDay, offsetDays);
-    return dueAt ? min([morning, subHours(dueAt, 1)]) : morning;
-  });
+  const intervalDays = previousDueDate ? countDaysBetween(previousDueDate, dueDate) : Infinity;
+  const offsets = TODO_OFFSET_DAYS[type].filter((offsetDays) => offsetDays < intervalDays);
+  const lateTimes = dueAt
+    ? [subHours(dueAt, 1)]
+    : [getTimeOnDay(dueDay, EVENING_HOUR), getTimeOnDay(dueDay, LAST_HOUR)];
+  return {
+    times: offsets.map((offsetDays) => getReminderMorning(dueDay, dueAt, offsetDays)),
+    fallbackTimes: offsets.includes(0)
+      ? lateTimes
+      : [getReminderMorning(dueDay, dueAt, 0), ...lateTimes],
+  };
 }
 
 export function getExamCountdownTimes(startsAt: Date): Date[] {
   return EXAM_COUNTDOWN_OFFSET_DAYS.map((offsetDays) => getMorningBefore(startsAt, offsetDays));
 }
 
-export function getExamReminderTime(startsAt: Date): Date {
-  return getTimeOnDay(subDays(startsAt, 1), EXAM_REMINDER_HOUR);
+export function getExamReminderTimes({ startsAt, isAllDay }: Exam): ReminderTimes {
+  return {
+    times: [getTimeOnDay(subDays(startsAt, 1), EVENING_HOUR)],
+    fallbackTimes: isAllDay
+      ? [getMorningBefore(startsAt, 0)]
+      : [getReminderMorning(startsAt, startsAt, 0), subHours(startsAt, 1)],
+  };
 }
 
 export function getRecallTimes(createdAt: Date): Date[] {

@@ -9,14 +9,12 @@ import type { ReactElement } from 'react';
 
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import {
-  getReminderKindChanges,
   isReminderKindEnabled,
   REMINDER_KINDS,
   REMINDER_SCHEDULE_LABELS,
   type ReminderKind,
 } from '@/domain/reminders/reminder';
 import { useSettings } from '@/hooks/CoreDataProvider';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import type { ToneName } from '@/theme/colors';
 import type { IconComponent } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
@@ -26,6 +24,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 import { TopBar } from '@/ui/TopBar';
 
 import { UpcomingReminders } from './components/UpcomingReminders';
+import { useReminderSwitch } from './hooks/useReminderSwitch';
 
 const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone: ToneName }> = {
   assignment: { title: 'Assignments', icon: FileTextIcon, tone: 'blue' },
@@ -39,7 +38,7 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
 
 export function ReminderSettingsScreen(): ReactElement {
   const settings = useSettings();
-  const updateSettings = useUpdateSettings();
+  const setKindEnabled = useReminderSwitch();
 
   return (
     <ScrollScreen topBar={<TopBar />}>
@@ -52,7 +51,7 @@ export function ReminderSettingsScreen(): ReactElement {
             {...KIND_ROWS[kind]}
             subtitle={REMINDER_SCHEDULE_LABELS[kind]}
             isOn={isReminderKindEnabled(kind, settings)}
-            onChange={(isOn) => updateSettings(getReminderKindChanges(settings, kind, isOn))}
+            onChange={(isOn) => setKindEnabled(kind, isOn)}
           />
         ))}
       </ListGroup>

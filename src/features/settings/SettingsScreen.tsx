@@ -13,7 +13,6 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { FONTS } from '@/theme/typography';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -24,11 +23,12 @@ import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Tag } from '@/ui/Tag';
 
+import { useReminderSwitch } from './hooks/useReminderSwitch';
 import { useSettingsSummary } from './hooks/useSettingsSummary';
 
 export function SettingsScreen(): ReactElement {
   const { fontId, isRecallEnabled } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const setKindEnabled = useReminderSwitch();
   const { isPlus } = useEntitlement();
   const summary = useSettingsSummary();
   const { navigateTo } = useAppNavigation();
@@ -82,7 +82,7 @@ export function SettingsScreen(): ReactElement {
             title="Bring notes back"
             subtitle="After 1, 2 and 4 weeks"
             isOn={isRecallEnabled}
-            onChange={(isOn) => updateSettings({ isRecallEnabled: isOn })}
+            onChange={(isOn) => setKindEnabled('recall', isOn)}
           />
         </ListGroup>
       </Section>

@@ -47,6 +47,8 @@ export function RemindersHost(): ReactElement {
     switch (target.type) {
       case 'todo':
         return setOpenTodoIds((todoIds) => [...new Set([...todoIds, target.todoId])]);
+      case 'todoList':
+        return navigateTo('Todos');
       case 'exam':
         return navigateTo('Exam', { examId: target.examId });
       case 'note':

@@ -14,10 +14,12 @@ export async function dismissObsoleteNotifications({
   const deliveredNotifications = await services.notifications.listDeliveredNotifications();
   if (deliveredNotifications.length === 0) return;
   const [openTodos, exams] = await Promise.all([listOpenTodos(database), listExams(database)]);
+  const isOpen = (todoId: string): boolean => openTodos.some(({ id }) => id === todoId);
 
   function isObsolete({ data }: ScheduledNotification): boolean {
     const target = reminderTargetSchema.safeParse(data).data;
-    if (target?.type === 'todo') return !openTodos.some(({ id }) => id === target.todoId);
+    if (target?.type === 'todo') return !isOpen(target.todoId);
+    if (target?.type === 'todoList') return !target.todoIds.split(',').some(isOpen);
     if (target?.type === 'exam') return !exams.some(({ id }) => id === target.examId);
     return false;
   }

@@ -2,6 +2,7 @@ import { getDeviceState } from '@/database/deviceState';
 import { setPurchasedEntitlements } from '@/database/entitlements';
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { updateSettings } from '@/database/settings';
+import { addCalendarDays } from '@/domain/calendar/calendarDate';
 import { buildTodo } from '@test/support/buildTodo';
 import { restartTestContext } from '@test/support/createTestContext';
 import {
@@ -83,12 +84,28 @@ describe('reconcileNotifications', () => {
   });
 
   it('asks the student to open the app in the last reminder when deadlines remain', async () => {
-    for (let index = 0; index < 13; index += 1) await addTodo(context, ASSIGNMENT);
+    for (let index = 0; index < 61; index += 1) {
+      await addTodo(context, buildTodo({ dueDate: addCalendarDays('2027-03-01', index) }));
+    }
 
     await reconcileNotifications(context);
 
     const pendingNotifications = notifications.getPendingNotifications();
     expect(pendingNotifications.findIndex(({ body }) => body.includes('Open the app'))).toBe(59);
+  });
+
+  it('lists the nearest deadline first in a shared notification', async () => {
+    await addTodo(context, ASSIGNMENT);
+    await addTodo(context, buildTodo({ title: 'Quiz', dueDate: '2027-02-13' }));
+    await addTodo(context, buildTodo({ title: 'Ch 3', type: 'reading', dueDate: '2027-02-12' }));
+
+    await reconcileNotifications(context);
+
+    expect(notifications.getPendingNotifications()[0]).toMatchObject({
+      title: '3 to-dos coming up',
+      body: 'Ch 3 · Due today\nQuiz · Due tomorrow\nEssay · LAW204 · Due in 14 days, Fri 26 Feb, 12:00',
+      hasDoneAction: false,
+    });
   });
 
   it('schedules nothing when nothing changed', async () => {

@@ -1,5 +1,5 @@
-import { getDeviceState, setDeviceState } from '@/database/deviceState';
-import { SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
+import { type DeviceStateEntry, getDeviceState, setDeviceState } from '@/database/deviceState';
+import { SCHEDULED_TIMES, SCHEDULING_STATUS, type SchedulingStatus } from '@/database/reminders';
 import type { ScheduledNotification } from '@/services/NotificationService';
 
 import type { AppContext } from '../AppContext';
@@ -7,27 +7,47 @@ import { waitForAll } from '../waitForAll';
 import { dismissObsoleteNotifications } from './dismissObsoleteNotifications';
 import { loadNotificationSchedule } from './loadNotificationSchedule';
 
+/** Each write starts another reconciliation, so an unconditional one would never stop. */
+async function storeIfChanged<Value>(
+  { database }: AppContext,
+  entry: DeviceStateEntry<Value>,
+  value: Value,
+): Promise<void> {
+  const storedValue = await getDeviceState(database, entry);
+  if (JSON.stringify(value) !== JSON.stringify(storedValue)) {
+    await setDeviceState(database, entry, value);
+  }
+}
+
+function isSameNotification(first: ScheduledNotification, second: ScheduledNotification): boolean {
+  return (
+    first.id === second.id &&
+    first.title === second.title &&
+    first.body === second.body &&
+    Object.entries(first.data).every(([key, value]) => second.data[key] === value)
+  );
+}
+
 async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
   const { notifications: service, clock } = context.services;
-  const { notifications, recentlyDueIds } = await loadNotificationSchedule(context);
+  const { notifications, recentlyDueIds, scheduledTimes, needsPermission } =
+    await loadNotificationSchedule(context);
   const pendingNotifications = await service.listPendingNotifications();
 
   // Cancelling comes first, so that the count never exceeds the system limit.
   const expectedIds = new Set([...notifications.map(({ id }) => id), ...recentlyDueIds]);
   const obsoleteNotifications = pendingNotifications.filter(({ id }) => !expectedIds.has(id));
   await waitForAll(obsoleteNotifications.map(({ id }) => service.cancelNotification(id)));
-  if (notifications.length === 0) return 'upToDate';
+  await storeIfChanged(context, SCHEDULED_TIMES, scheduledTimes);
+  if (!needsPermission) return 'upToDate';
 
   const permissionStatus = await service.getPermissionStatus();
   if (permissionStatus === 'undetermined') return 'permissionRequired';
   if (permissionStatus === 'denied') return 'permissionDenied';
 
-  // An id determines every field except the text.
-  const isPending = ({ id, title, body }: ScheduledNotification): boolean =>
+  const isPending = (notification: ScheduledNotification): boolean =>
     context.reminderSync.hasScheduledSinceLaunch &&
-    pendingNotifications.some(
-      (pending) => pending.id === id && pending.title === title && pending.body === body,
-    );
+    pendingNotifications.some((pending) => isSameNotification(notification, pending));
   // The app may have been suspended since the schedule was loaded, and iOS rejects a past time.
   const now = clock.getCurrentTime();
   const missingNotifications = notifications.filter(
@@ -45,16 +65,14 @@ async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
  * `SCHEDULING_STATUS`. Calls run one at a time, and only differences reach the system.
  */
 export function reconcileNotifications(context: AppContext): Promise<void> {
-  const { database, services } = context;
+  const { services } = context;
 
   return context.reminderSync.mutex.runExclusive(async () => {
     const status = await applySchedule(context).catch((error: unknown): SchedulingStatus => {
       services.diagnostics.reportError(error);
       return 'failed';
     });
-    if (status !== (await getDeviceState(database, SCHEDULING_STATUS))) {
-      await setDeviceState(database, SCHEDULING_STATUS, status);
-    }
+    await storeIfChanged(context, SCHEDULING_STATUS, status);
     await dismissObsoleteNotifications(context).catch((error: unknown) =>
       services.diagnostics.reportError(error),
     );

@@ -10,7 +10,7 @@ import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getReminderKindChanges, REMINDER_KINDS } from '@/domain/reminders/reminder';
 import { TODO_TYPES } from '@/domain/todos/todo';
 import { createTodoTestContext, insertTestExam } from '@test/support/createTodoTestContext';
-import { createReminderModel, listModelReminders } from '@test/support/reminderModel';
+import { createReminderModel, reconcileModel } from '@test/support/reminderModel';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { startReminderSync } from './startReminderSync';
@@ -114,13 +114,18 @@ const OPERATIONS = {
     );
   },
   toggleRecall: (context, model) => OPERATIONS.toggleKind(context, model, { kind: 'recall' }),
-  changeTimeZone({ services }, model, { timeZone }) {
+  async changeTimeZone(context, model, { timeZone, verifyModel }) {
+    await verifyModel();
     setTimeZone(timeZone);
-    services.appLifecycle.setState('foreground');
-  },
-  advanceClock(context, model, { index }) {
-    context.services.clock.setCurrentTime(getInstant(context, { halfHourOffset: index * 3 }));
     context.services.appLifecycle.setState('foreground');
+    await OPERATIONS.advanceClock(context, model, { index: 0, verifyModel });
+  },
+  // What has been delivered depends on what was pending, so the app is idle on both sides.
+  async advanceClock(context, model, { index, verifyModel }) {
+    await verifyModel();
+    context.services.clock.setCurrentTime(getInstant(context, { halfHourOffset: 1 + index * 3 }));
+    context.services.appLifecycle.setState('foreground');
+    await verifyModel();
   },
 };
 
@@ -145,21 +150,20 @@ const operationArbitrary = fc.record({
 
 function expectPendingToMatchModel(context, model) {
   const { notifications, diagnostics } = context.services;
-  const reminders = listModelReminders(model, getNow(context));
+  const { reminders, notificationTimes } = reconcileModel(model, getNow(context));
   const reminderKeys = new Set(
     reminders.map(({ targetId, time, title }) => [targetId, time, title].join()),
   );
-  const expectedTimes = reminders
-    .slice(0, 60)
-    .map(({ time }) => time)
-    .sort();
   const pendingNotifications = notifications.getPendingNotifications();
-  const pendingKeys = pendingNotifications.map(({ data, fireAt, title }) =>
-    [data.todoId ?? data.examId ?? data.noteId, fireAt.getTime(), data.todoId && title].join(),
+  const getTitle = (todoId) => model.todos.find(({ id }) => id === todoId).title;
+  const pendingKeys = pendingNotifications.flatMap(({ data, fireAt, title }) =>
+    data.todoIds
+      ? data.todoIds.split(',').map((todoId) => [todoId, fireAt.getTime(), getTitle(todoId)].join())
+      : [data.todoId ?? data.examId ?? data.noteId, fireAt.getTime(), data.todoId && title].join(),
   );
 
   // Reminders with equal times can tie for the last slot, so times and identities are checked apart.
-  expect(pendingNotifications.map(({ fireAt }) => fireAt.getTime())).toEqual(expectedTimes);
+  expect(pendingNotifications.map(({ fireAt }) => fireAt.getTime())).toEqual(notificationTimes);
   expect(pendingKeys).toEqual([...new Set(pendingKeys)].filter((key) => reminderKeys.has(key)));
   expect(notifications.droppedCount).toBe(0);
   expect(diagnostics.reportedErrors).toEqual([]);
@@ -202,15 +206,17 @@ describe('pending notifications', () => {
         fc.asyncProperty(operationsArbitrary, async (operations) => {
           const { context, model } = await createInitialState(assignmentCount);
           const sync = startReminderSync(context);
-
-          for (const operation of operations) {
-            await OPERATIONS[operation.name](context, model, operation);
-            if (!operation.shouldWait && operation !== operations.at(-1)) continue;
+          async function verifyModel() {
             await sync.waitUntilIdle();
             expectPendingToMatchModel(context, model);
           }
 
-          await sync.waitUntilIdle();
+          for (const operation of operations) {
+            await OPERATIONS[operation.name](context, model, { ...operation, verifyModel });
+            if (operation.shouldWait) await verifyModel();
+          }
+
+          await verifyModel();
           await context.database.close();
         }),
         { numRuns },

@@ -70,7 +70,14 @@ export function startReminderSync(context: AppContext): ReminderSync {
   invalidateSchedule();
 
   return {
-    waitUntilIdle: () => lastRun,
+    async waitUntilIdle() {
+      // A run that stores its result queues another.
+      let awaitedRun;
+      while (awaitedRun !== lastRun) {
+        awaitedRun = lastRun;
+        await awaitedRun;
+      }
+    },
     stop: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -1,14 +1,15 @@
 import BellIcon from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { groupByKey } from '@/domain/collections';
-import { MAX_PENDING_REMINDER_COUNT } from '@/domain/reminders/deriveReminders';
-import { formatCount } from '@/domain/text/formatText';
+import { MAX_PENDING_NOTIFICATION_COUNT } from '@/domain/reminders/deriveReminders';
+import { formatCount, formatList, joinDetails } from '@/domain/text/formatText';
 import { formatDay } from '@/domain/todos/deadline';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScheduledNotification } from '@/services/NotificationService';
 import { SPACING } from '@/theme/layout';
+import { DisclosureRow } from '@/ui/DisclosureRow';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -17,33 +18,49 @@ import { Text } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { notificationScheduleQuery } from '@/use-cases/reminders/loadNotificationSchedule';
 
+const MAX_SUMMARY_TITLE_COUNT = 2;
+
 interface ReminderDayProps {
   dayLabel: string;
   notifications: readonly ScheduledNotification[];
 }
 
-function ReminderDay({ dayLabel, notifications }: ReminderDayProps): ReactElement {
+function ReminderDetails({ notification }: { notification: ScheduledNotification }): ReactElement {
   const { formatTime } = useDateFormatter();
   return (
-    <View style={styles.day}>
-      <Text role="heading" variant="caption" weight={600} color="accent">
-        {dayLabel}
+    <View accessible style={styles.details}>
+      <Text variant="caption" weight={600}>
+        {joinDetails([formatTime(notification.fireAt), notification.title])}
       </Text>
-      {notifications.map(({ id, fireAt, title, body }) => (
-        <View key={id} accessible>
-          <View style={styles.titleRow}>
-            <Text numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="caption" color="secondaryText">
-              {formatTime(fireAt)}
-            </Text>
-          </View>
-          <Text variant="caption" color="secondaryText">
-            {body}
-          </Text>
-        </View>
-      ))}
+      <Text variant="caption" color="secondaryText">
+        {notification.body}
+      </Text>
+    </View>
+  );
+}
+
+/** Returns, for example, "Essay, Quiz and 3 more". */
+function summarizeTitles(notifications: readonly ScheduledNotification[]): string {
+  const titles = notifications.slice(0, MAX_SUMMARY_TITLE_COUNT).map(({ title }) => title);
+  const remainingCount = notifications.length - titles.length;
+  return formatList(remainingCount > 0 ? [...titles, `${remainingCount} more`] : titles);
+}
+
+function ReminderDay({ dayLabel, notifications }: ReminderDayProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <DisclosureRow
+        title={dayLabel}
+        summary={summarizeTitles(notifications)}
+        value={String(notifications.length)}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        notifications.map((notification) => (
+          <ReminderDetails key={notification.id} notification={notification} />
+        ))}
     </View>
   );
 }
@@ -78,7 +95,7 @@ export function UpcomingReminders(): ReactElement | null {
           <ReminderDay key={dayLabel} dayLabel={dayLabel} notifications={notifications} />
         ))}
       </ListGroup>
-      {reminderCount === MAX_PENDING_REMINDER_COUNT && (
+      {reminderCount === MAX_PENDING_NOTIFICATION_COUNT && (
         <Footnote>Later reminders are added each time you open the app.</Footnote>
       )}
     </Section>
@@ -86,7 +103,5 @@ export function UpcomingReminders(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  title: { flex: 1, minWidth: '70%' },
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -1,0 +1,145 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+
+import { groupByKey } from '../collections';
+import {
+  isReminderKindEnabled,
+  type RecallNote,
+  type Reminder,
+  type ReminderSettings,
+  type ScheduledTimes,
+} from './reminder';
+import {
+  getExamCountdownTimes,
+  getExamReminderTimes,
+  getRecallTimes,
+  getRenewalNoticeTime,
+  getTodoReminderTimes,
+  type ReminderTimes,
+} from './reminderTimes';
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { Exam } from '../exams/exam';
+import { compareDeadlines } from '../todos/deadline';
+import type { Todo } from '../todos/todo';
+
+const CATCH_UP_DELAY_MINUTES = 15;
+
+export interface ReminderSources {
+  openTodos: readonly Todo[];
+  /** The open and completed occurrences of every series that are due today or later. */
+  occurrences: readonly Todo[];
+  exams: readonly Exam[];
+  notes: readonly RecallNote[];
+  settings: ReminderSettings;
+  scheduledTimes: ScheduledTimes;
+  /** The next renewal of a yearly subscription. */
+  renewsAt?: Date | null;
+}
+
+/** The reminders of one kind about one subject. */
+interface ReminderSequence extends ReminderTimes, Pick<Reminder, 'kind' | 'subject'> {
+  /** Changes with the subject's date, but not with the time zone. */
+  subjectKey: string;
+}
+
+function listTodoSequences({ openTodos, occurrences }: ReminderSources): ReminderSequence[] {
+  const sortedOccurrences = [...occurrences].sort(compareDeadlines);
+  const occurrencesBySeriesId = groupByKey(sortedOccurrences, ({ seriesId }) => seriesId);
+
+  function findPreviousDueDate(todo: Todo): CalendarDate | null {
+    const previousOccurrence = occurrencesBySeriesId
+      .get(todo.seriesId)
+      ?.findLast(({ dueDate }) => dueDate && todo.dueDate && dueDate < todo.dueDate);
+    return previousOccurrence?.dueDate ?? null;
+  }
+
+  return [...openTodos].sort(compareDeadlines).map((todo) => ({
+    kind: todo.type,
+    subject: { type: 'todo', todo },
+    subjectKey: `${todo.id}:${todo.dueAt?.getTime() ?? todo.dueDate}`,
+    ...getTodoReminderTimes(todo, findPreviousDueDate(todo)),
+  }));
+}
+
+function listExamSequences({ exams, openTodos }: ReminderSources): ReminderSequence[] {
+  const revisionTodos = openTodos.filter(({ type }) => type === 'revision');
+  const revisionTodosByExamId = groupByKey(revisionTodos, ({ examId }) => examId);
+
+  return exams.flatMap((exam): ReminderSequence[] => {
+    const openTodoCount = revisionTodosByExamId.get(exam.id)?.length ?? 0;
+    const subjectKey = `${exam.id}:${exam.startsAt.getTime()}`;
+    return [
+      {
+        kind: 'revision',
+        subject: { type: 'examCountdown', exam, openTodoCount },
+        subjectKey,
+        times: openTodoCount > 0 ? getExamCountdownTimes(exam.startsAt) : [],
+      },
+      { kind: 'exam', subject: { type: 'exam', exam }, subjectKey, ...getExamReminderTimes(exam) },
+    ];
+  });
+}
+
+function listRecallSequences({ notes }: ReminderSources): ReminderSequence[] {
+  return notes.map((note) => ({
+    kind: 'recall',
+    subject: { type: 'recall', note },
+    subjectKey: `${note.id}:${note.createdAt.getTime()}`,
+    times: getRecallTimes(note.createdAt),
+  }));
+}
+
+function listRenewalSequences({ renewsAt }: ReminderSources): ReminderSequence[] {
+  if (!renewsAt) return [];
+  return [
+    {
+      kind: 'renewal',
+      subject: { type: 'renewal', renewsAt },
+      subjectKey: String(renewsAt.getTime()),
+      times: [getRenewalNoticeTime(renewsAt)],
+    },
+  ];
+}
+
+/**
+ * `localTime` differs from `scheduledTimeMs` only after a time zone change. A delivered reminder
+ * then stays in the past, and an undelivered one whose local time has passed fires soon.
+ */
+function resolveFireTime(localTime: Date, scheduledTimeMs: number | undefined, now: Date): Date {
+  if (scheduledTimeMs === undefined) return localTime;
+  if (scheduledTimeMs <= now.getTime()) return new Date(scheduledTimeMs);
+  if (localTime > now) return localTime;
+  return min([scheduledTimeMs, addMinutes(now, CATCH_UP_DELAY_MINUTES)]);
+}
+
+function expandSequence(
+  { kind, subject, subjectKey, times, fallbackTimes = [] }: ReminderSequence,
+  scheduledTimes: ScheduledTimes,
+  now: Date,
+): Reminder[] {
+  function createReminders(localTimes: Date[], role: 'regular' | 'fallback'): Reminder[] {
+    return localTimes.map((localTime, index) => {
+      // Counted from the last, because a sequence can omit its earliest times.
+      const key = [kind, subjectKey, role, localTimes.length - index].join(':');
+      return { key, kind, subject, fireAt: resolveFireTime(localTime, scheduledTimes[key], now) };
+    });
+  }
+
+  const reminders = createReminders(times, 'regular');
+  for (const fallback of createReminders(fallbackTimes, 'fallback')) {
+    if (reminders.every(({ fireAt }) => fireAt <= now)) reminders.push(fallback);
+  }
+  return reminders;
+}
+
+/** Returns the past and future reminders of every enabled kind, the most important kind first. */
+export function listReminders(sources: ReminderSources, now: Date): Reminder[] {
+  return [
+    ...listRenewalSequences(sources),
+    ...listExamSequences(sources),
+    ...listTodoSequences(sources),
+    ...listRecallSequences(sources),
+  ]
+    .filter(({ kind }) => isReminderKindEnabled(kind, sources.settings))
+    .flatMap((sequence) => expandSequence(sequence, sources.scheduledTimes, now));
+}
