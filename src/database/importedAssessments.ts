@@ -1,5 +1,6 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 
+import type { TimetableEntry } from '@/domain/timetable/corrections/timetableEntry';
 import type { DetectedAssessment, DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
 import type { QueryExecutor } from './Database';
@@ -28,6 +29,26 @@ export async function setImportedAssessments(
   ];
   await transaction.delete(importedAssessments);
   await writeInChunks(rows, (chunk) => transaction.insert(importedAssessments).values(chunk));
+}
+
+/** Stores each of `entries` under its role, in place of the exam or deadline that it was. */
+export async function replaceImportedAssessments(
+  transaction: QueryExecutor,
+  entries: readonly TimetableEntry[],
+): Promise<void> {
+  for (const entry of entries) {
+    await transaction
+      .delete(importedAssessments)
+      .where(
+        and(
+          eq(importedAssessments.eventId, entry.eventId),
+          eq(importedAssessments.title, entry.title),
+          eq(importedAssessments.startsAt, entry.startsAt),
+        ),
+      );
+    if (entry.role === 'exam' || entry.role === 'deadline')
+      await transaction.insert(importedAssessments).values({ ...entry, kind: entry.role });
+  }
 }
 
 export const importedAssessmentsQuery = defineQuery([importedAssessments], ({ database }) =>

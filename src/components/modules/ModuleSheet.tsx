@@ -5,6 +5,7 @@ import {
   getNextModuleColor,
   isSameModuleName,
   type ModuleErrors,
+  type ModuleName,
   parseModuleName,
   validateModuleName,
 } from '@/domain/modules/moduleInput';
@@ -16,6 +17,8 @@ import { ModuleColorPicker } from './ModuleColorPicker';
 
 interface ModuleSheetProps {
   module: Module | 'new';
+  /** The initial name of a new module. */
+  suggestedName?: ModuleName;
   /** The student's modules, whose names and colors are taken. */
   modules: readonly Module[];
   /** Whether `children` hold unsaved changes. */
@@ -27,6 +30,7 @@ interface ModuleSheetProps {
 
 export function ModuleSheet({
   module,
+  suggestedName,
   modules,
   hasExtraChanges = false,
   onSave,
@@ -35,7 +39,11 @@ export function ModuleSheet({
 }: ModuleSheetProps): ReactElement {
   const [initialFields] = useState(() =>
     module === 'new'
-      ? { title: '', code: '', color: getNextModuleColor(modules) }
+      ? {
+          title: suggestedName?.title ?? '',
+          code: suggestedName?.code ?? '',
+          color: getNextModuleColor(modules),
+        }
       : { title: module.title, code: module.code ?? '', color: module.color },
   );
   const [fields, setFields] = useState(initialFields);

@@ -17,6 +17,7 @@ interface DiffOptions {
   now: Date;
 }
 
+type ClassSlot = Pick<ModuleClass, 'moduleId' | 'startsAt'>;
 type ClassPredicate = (cachedClass: CachedClass) => boolean;
 
 function getSeriesKey({ moduleId, classType }: IncomingClass): string {
@@ -71,7 +72,7 @@ function createFeedScope(
 }
 
 /** A file covers only its own modules and weeks: students import one per semester or per module. */
-function createFileScope(incoming: readonly IncomingClass[]): ClassPredicate {
+export function createFileScope(incoming: readonly ClassSlot[]): (slot: ClassSlot) => boolean {
   const moduleIds = new Set(incoming.map(({ moduleId }) => moduleId));
   const startTimes = incoming.map(({ startsAt }) => startsAt);
   const start = startOfISOWeek(min(startTimes));

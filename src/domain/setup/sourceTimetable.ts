@@ -1,10 +1,19 @@
 import type { DownloadedLink } from '../calendar-links/calendarLink';
 import type { ClassSource } from '../modules/moduleClass';
 import type { CalendarEvent, DeviceCalendar } from '../timetable/calendarEvent';
+import { applyCorrections } from '../timetable/corrections/applyCorrections';
+import type { EventCorrections } from '../timetable/corrections/eventGroups';
 import type { DetectedTimetable } from '../timetable/detectedTimetable';
 
+export interface CorrectedTimetable {
+  uncorrected: DetectedTimetable;
+  corrections: EventCorrections;
+  /** `uncorrected` with `corrections` applied. Sync and exam import read only this. */
+  detected: DetectedTimetable;
+}
+
 /** The result of reading device calendars and links, or an `.ics` file, once. */
-export interface SourceTimetable {
+export interface SourceTimetable extends CorrectedTimetable {
   source: ClassSource;
   /** Empty for a file. */
   calendars: DeviceCalendar[];
@@ -15,5 +24,11 @@ export interface SourceTimetable {
   /** `false` if a connected calendar was missing or not synced. */
   isComplete: boolean;
   events: CalendarEvent[];
-  detected: DetectedTimetable;
+}
+
+export function correctTimetable(
+  uncorrected: DetectedTimetable,
+  corrections: EventCorrections,
+): CorrectedTimetable {
+  return { uncorrected, corrections, detected: applyCorrections(uncorrected, corrections) };
 }

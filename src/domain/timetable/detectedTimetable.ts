@@ -53,4 +53,6 @@ export interface DetectedTimetable {
   terms: ObservedTerm[];
   exams: DetectedAssessment[];
   deadlines: DetectedAssessment[];
+  /** Holidays, notices and other events that the app has no use for. */
+  ignoredEvents: DetectedAssessment[];
 }

@@ -47,7 +47,11 @@ async function getOrCreateModuleId(
 async function addTarget(
   transaction: QueryExecutor,
   services: DeviceServices,
-  { assessment, moduleId, record }: ImportCandidate,
+  {
+    assessment,
+    moduleId,
+    record,
+  }: Pick<ImportCandidate, 'assessment' | 'moduleId'> & Partial<ImportCandidate>,
 ): Promise<string> {
   const time = parseStart(assessment.start);
   if (assessment.kind === 'deadline') {
@@ -71,6 +75,22 @@ async function addTarget(
     location: assessment.location,
   });
   return examId;
+}
+
+/** Adds an assessment that needs no review, and records it so that it follows its source. */
+export async function addAssessment(
+  transaction: QueryExecutor,
+  services: DeviceServices,
+  sourceId: string,
+  candidate: Pick<ImportCandidate, 'assessment' | 'moduleId'>,
+): Promise<void> {
+  await upsertAssessmentRecord(transaction, {
+    ...candidate.assessment,
+    id: services.idGenerator.createId(),
+    sourceId,
+    targetId: await addTarget(transaction, services, candidate),
+    previousBooking: null,
+  });
 }
 
 async function applyCandidate(

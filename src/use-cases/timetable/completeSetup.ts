@@ -1,6 +1,6 @@
 import { setCalendarProfile } from '@/database/calendarProfiles';
 import { setConnectedCalendars } from '@/database/connectedCalendars';
-import { setImportedAssessments } from '@/database/importedAssessments';
+import { setEventCorrection } from '@/database/eventCorrections';
 import { getSettings, updateSettings } from '@/database/settings';
 import { declineTermChanges } from '@/database/terms';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
@@ -10,6 +10,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
 import { loadTimetableOffer } from './loadTimetableOffer';
+import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
 import { storeCalendarLink } from '../calendar-links/editCalendarLinks';
 
@@ -36,6 +37,8 @@ export function completeSetup(
       ],
     });
     if (sourceTimetable) {
+      for (const [groupKey, correction] of sourceTimetable.corrections)
+        await setEventCorrection(transaction, groupKey, correction);
       await applySourceTimetable(transaction, services, sourceTimetable);
       await setConnectedCalendars(transaction, services.idGenerator, sourceTimetable.calendars);
       // The student has just confirmed these terms, with any difference from the timetable.
@@ -47,8 +50,7 @@ export function completeSetup(
       const link = { ...sourceTimetable.newLink, purpose: 'timetable' as const };
       await storeCalendarLink(transaction, services, link);
     }
-    if (sourceTimetable?.source === 'file')
-      await setImportedAssessments(transaction, sourceTimetable.detected);
+    if (sourceTimetable?.source === 'file') await storeFileEvents(transaction, sourceTimetable);
     await updateSettings(transaction, { isSetupComplete: true });
   });
 }

@@ -1,4 +1,5 @@
 import { listConnectedCalendars } from '@/database/connectedCalendars';
+import { getEventCorrections } from '@/database/eventCorrections';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getCalendarReadRange } from '@/domain/calendar/getCalendarReadRange';
@@ -11,14 +12,17 @@ import {
 } from '@/domain/setup/calendarCandidates';
 import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import { createSetupDraft, type SetupDraft } from '@/domain/setup/setupDraft';
-import type { SourceTimetable } from '@/domain/setup/sourceTimetable';
+import {
+  type CorrectedTimetable,
+  correctTimetable,
+  type SourceTimetable,
+} from '@/domain/setup/sourceTimetable';
 import {
   areEventListsEqual,
   type CalendarEvent,
   type DeviceCalendar,
   mergeEventLists,
 } from '@/domain/timetable/calendarEvent';
-import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
 import {
   type IcsCalendar,
@@ -31,15 +35,16 @@ import type { PickedFile } from '@/services/FilePicker';
 import type { AppContext } from '../AppContext';
 
 /** Most foreground syncs read the same events as the last one, and reuse its result. */
-async function getDetectedTimetable(
+async function getCorrectedTimetable(
   context: AppContext,
   events: readonly CalendarEvent[],
-): Promise<DetectedTimetable> {
+): Promise<CorrectedTimetable> {
+  const corrections = await getEventCorrections(context.database);
   const { sourceTimetable } = context.timetableSync.store.getState();
   if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
-    return sourceTimetable.detected;
+    return correctTimetable(sourceTimetable.uncorrected, corrections);
   const moduleIds = await getModuleIdsByMatchKey(context.database);
-  return detectTimetable(events, new Set(moduleIds.keys()));
+  return correctTimetable(detectTimetable(events, new Set(moduleIds.keys())), corrections);
 }
 
 export function readCalendarEvents(
@@ -71,7 +76,7 @@ export async function readCalendarTimetable(
       calendars.every(({ isSynced }) => isSynced) &&
       linkEventLists.every(({ length }) => length > 0),
     events,
-    detected: await getDetectedTimetable(context, events),
+    ...(await getCorrectedTimetable(context, events)),
   };
 }
 
@@ -112,7 +117,7 @@ export async function readFileTimetable(
     sourceTexts: [file.fileName, name ?? '', ...sourceHints],
     isComplete: true,
     events,
-    detected: await getDetectedTimetable(context, events),
+    ...(await getCorrectedTimetable(context, events)),
   };
 }
 

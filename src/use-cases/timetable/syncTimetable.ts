@@ -1,5 +1,4 @@
 import { setConnectedCalendars } from '@/database/connectedCalendars';
-import { setImportedAssessments } from '@/database/importedAssessments';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { TimetableChanges, TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
@@ -11,6 +10,7 @@ import { applySourceTimetable } from './applySourceTimetable';
 import { refreshTimetableOffer } from './loadTimetableOffer';
 import { readConnectedTimetable } from './readConnectedTimetable';
 import { readFileTimetable } from './readTimetable';
+import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
 import { type TimetableSyncState } from '../syncState';
 import { ensureClassWeek } from '../terms/ensureWeeks';
@@ -83,7 +83,7 @@ export async function importTimetableFile(
   }
   return context.timetableSync.mutex.runExclusive(async () => {
     await context.database.runTransaction(async (transaction) => {
-      await setImportedAssessments(transaction, sourceTimetable.detected);
+      await storeFileEvents(transaction, sourceTimetable);
       await applySourceTimetable(transaction, context.services, sourceTimetable);
     });
     return finishSync(context);

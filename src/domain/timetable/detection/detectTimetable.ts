@@ -7,7 +7,13 @@ import { detectModuleTerms } from '../detectTerms';
 import { memoizeByKey } from '../memoizeByKey';
 import { countWeeks, RECURRING_WEEK_COUNT } from '../statistics';
 import { assignLetterCodes } from './stages/assignLetterCodes';
-import { classifyEvents, getDurationMs, isUntimed } from './stages/classifyEvents';
+import {
+  type ClassifiedEvent,
+  classifyEvents,
+  getDurationMs,
+  isUntimed,
+} from './stages/classifyEvents';
+import { createPersonalAssessmentTest } from './stages/createPersonalAssessmentTest';
 import { groupModules } from './stages/groupModules';
 import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
 import { inferExams } from './stages/inferExams';
@@ -34,7 +40,7 @@ function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
 function identifyEvents(
   events: readonly CalendarEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
-): IdentifiedEvent[] {
+): { identifiedEvents: IdentifiedEvent[]; markers: ClassifiedEvent[] } {
   const sortedEvents = mergeDuplicates(events.filter(({ isCancelled }) => !isCancelled)).sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
@@ -44,7 +50,10 @@ function identifyEvents(
   );
   const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
   const identifiedEvents = assignLetterCodes(identifyModules(codedEvents, knownMatchKeys));
-  return inferExams(identifiedEvents, knownMatchKeys);
+  return {
+    identifiedEvents: inferExams(identifiedEvents, knownMatchKeys),
+    markers: classifiedEvents.filter(({ kind }) => kind === 'marker'),
+  };
 }
 
 /**
@@ -55,22 +64,30 @@ export function detectTimetable(
   events: readonly CalendarEvent[],
   knownMatchKeys?: ReadonlySet<string>,
 ): DetectedTimetable {
-  const identifiedEvents = identifyEvents(events, knownMatchKeys);
+  const { identifiedEvents, markers } = identifyEvents(events, knownMatchKeys);
   const modules = groupModules(identifiedEvents);
   const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
   // An all-day exam event that names no module marks the exam period.
   const isSitting = (event: IdentifiedEvent): boolean =>
     !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
+  const isPersonal = createPersonalAssessmentTest(identifiedEvents, modules);
+  const eventsByRole = groupByKey(identifiedEvents, (event) => {
+    if (event.kind === 'class') return event.module ? 'class' : 'ignored';
+    if (event.kind === 'untimed' || isPersonal(event)) return 'ignored';
+    return event.kind === 'exam' && !isSitting(event) ? 'ignored' : event.kind;
+  });
   return {
     modules,
     terms: detectModuleTerms(
       modules.filter(({ isLikelyModule }) => isLikelyModule),
       modules.filter(({ isLikelyModule }) => !isLikelyModule),
     ),
-    exams: toSittings(
-      identifiedEvents.filter((event) => event.kind === 'exam' && isSitting(event)),
-    ),
-    deadlines: identifiedEvents.filter(({ kind }) => kind === 'deadline').map(toAssessment),
+    exams: toSittings(eventsByRole.get('exam') ?? []),
+    deadlines: (eventsByRole.get('deadline') ?? []).map(toAssessment),
+    ignoredEvents: [
+      ...(eventsByRole.get('ignored') ?? []),
+      ...markers.map(({ source, location }) => ({ source, location, module: null })),
+    ].map(toAssessment),
   };
 }
 
@@ -79,7 +96,9 @@ export function detectTimetable(
  * sitting needs no exam word, but holidays, deadlines and weekly classes are still left out.
  */
 export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedAssessment[] {
-  const identifiedEvents = identifyEvents(events).filter(({ kind }) => kind !== 'deadline');
+  const identifiedEvents = identifyEvents(events).identifiedEvents.filter(
+    ({ kind }) => kind !== 'deadline',
+  );
   const classes = identifiedEvents.filter(({ kind }) => kind === 'class');
   const weeklyClasses = new Set(
     [...groupByKey(classes, ({ module }) => module).values()]

@@ -46,3 +46,11 @@ export function hasAcademicWord(text: string): boolean {
 export const PLACEHOLDER_WORDS = createWordList(
   'to be advised, to be confirmed, to be announced, placeholder, reserved, platzhalter, à définir',
 );
+
+/** Words of what is due or examined outside university: "Phone bill due", "Eye exam". */
+export const HOUSEHOLD_WORDS = createWordList(
+  `bill, bills, invoice, payment, repayment, instalment, installment, fee, fees, deposit, mortgage, loan
+  subscription, membership, renewal, insurance, tax, credit card, direct debit, library book, library books
+  mot, car, bins, parcel, delivery, period, baby, vaccination, prescription, eye, dental, driving, vet
+  miete, rechnung, loyer, facture, huur, hyra, husleie, alquiler, factura, affitto, bolletta`,
+);

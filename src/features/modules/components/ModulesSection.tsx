@@ -6,6 +6,7 @@ import LibraryIcon from 'lucide-react-native/icons/library';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
+import { TimetableEventsRow } from '@/components/modules/TimetableEventsRow';
 import { getDistinctCode, type Module } from '@/domain/modules/module';
 import { groupModulesByTerm } from '@/domain/schedule/listedModules';
 import { useModules } from '@/hooks/CoreDataProvider';
@@ -16,6 +17,8 @@ import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { swapModules } from '@/use-cases/modules/swapModules';
+
+import { useEventGroupEditor } from '../hooks/useEventGroupEditor';
 
 /** With more modules in other terms, the sections below this one would be hard to reach. */
 const MAX_EXPANDED_MODULE_COUNT = 6;
@@ -30,6 +33,7 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
   const [firstHeading, firstModules = []] = firstGroup ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
+  const eventGroupEditor = useEventGroupEditor();
   const swap = useAction(swapModules);
 
   function renderRow(module: Module, index: number, termModules: Module[]): ReactElement {
@@ -114,6 +118,7 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
             />
           )}
         </ListGroup>
+        <TimetableEventsRow editor={eventGroupEditor} />
       </Section>
       {!isCollapsed &&
         otherGroups.map(([heading, termModules]) => (

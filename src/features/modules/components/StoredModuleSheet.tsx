@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { ModuleEventList } from '@/components/modules/EventGroupList';
 import { ModuleSheet } from '@/components/modules/ModuleSheet';
 import { TermList } from '@/components/terms/TermList';
 import type { Module } from '@/domain/modules/module';
@@ -17,6 +18,7 @@ import { addModule, editModule } from '@/use-cases/modules/editModules';
 import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 import { MergeModuleSheet } from './MergeModuleSheet';
+import { useEventGroupEditor } from '../hooks/useEventGroupEditor';
 
 interface StoredModuleSheetProps {
   module: Module | 'new';
@@ -36,6 +38,7 @@ export function StoredModuleSheet({
 }: StoredModuleSheetProps): ReactElement {
   const modules = useModules();
   const moduleTerms = useModuleTerms();
+  const eventGroupEditor = useEventGroupEditor();
   const today = useToday();
   const formatter = useDateFormatter();
   const [initialTermIds] = useState(() =>
@@ -69,6 +72,7 @@ export function StoredModuleSheet({
         onSave={saveModule}
         onClose={onClose}
       >
+        {module !== 'new' && <ModuleEventList moduleId={module.id} editor={eventGroupEditor} />}
         <LabeledField label="Taught in">
           <TermList
             terms={terms}

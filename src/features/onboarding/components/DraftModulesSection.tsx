@@ -4,7 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftModuleCaption } from '@/components/modules/DraftModuleCaption';
+import { type EventGroupEditor, ModuleEventList } from '@/components/modules/EventGroupList';
 import { ModuleSheet } from '@/components/modules/ModuleSheet';
+import { TimetableEventsRow } from '@/components/modules/TimetableEventsRow';
 import type { Module } from '@/domain/modules/module';
 import { createTypedModule, type DraftModule } from '@/domain/setup/draftModule';
 import { useServices } from '@/services/ServicesContext';
@@ -18,10 +20,15 @@ const MAX_EXPANDED_OTHER_COUNT = 6;
 
 interface DraftModulesSectionProps {
   modules: readonly DraftModule[];
+  eventGroupEditor: EventGroupEditor;
   onSave: (module: DraftModule) => void;
 }
 
-export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProps): ReactElement {
+export function DraftModulesSection({
+  modules,
+  eventGroupEditor,
+  onSave,
+}: DraftModulesSectionProps): ReactElement {
   const { idGenerator } = useServices();
   const [editedModule, setEditedModule] = useState<DraftModule | 'new' | null>(null);
   const [isExpanded, setIsExpanded] = useState(() => {
@@ -81,13 +88,18 @@ export function DraftModulesSection({ modules, onSave }: DraftModulesSectionProp
           />
         )}
       </ListGroup>
+      <TimetableEventsRow editor={eventGroupEditor} />
       {editedModule && (
         <ModuleSheet
           module={editedModule}
           modules={modules.filter(({ isSelected }) => isSelected)}
           onSave={(fields) => saveFields(editedModule, fields)}
           onClose={() => setEditedModule(null)}
-        />
+        >
+          {editedModule !== 'new' && (
+            <ModuleEventList moduleId={editedModule.id} editor={eventGroupEditor} />
+          )}
+        </ModuleSheet>
       )}
     </Section>
   );

@@ -23,7 +23,8 @@ import { WeekQuestionBanner } from './WeekQuestionBanner';
 import { useSetupDraft } from '../hooks/useSetupDraft';
 
 export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): ReactElement {
-  const { draft, saveProfile, saveTerm, deleteTerm, saveModule } = useSetupDraft(initialDraft);
+  const { draft, saveProfile, saveTerm, deleteTerm, saveModule, eventGroupEditor } =
+    useSetupDraft(initialDraft);
   const { profile, terms, modules } = draft;
   const [editedTerm, setEditedTerm] = useState<Term | 'new' | null>(null);
   const complete = useAction(completeSetup);
@@ -61,7 +62,11 @@ export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): Rea
         firstClassDate={hasClasses ? toCalendarDate(min(classTimes)) : undefined}
         onEdit={setEditedTerm}
       />
-      <DraftModulesSection modules={modules} onSave={saveModule} />
+      <DraftModulesSection
+        modules={modules}
+        eventGroupEditor={eventGroupEditor}
+        onSave={saveModule}
+      />
       <WeeksSection
         terms={terms}
         profile={profile}

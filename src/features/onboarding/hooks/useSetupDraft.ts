@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import type { EventGroupEditor } from '@/components/modules/EventGroupList';
+import { correctDraft, listDraftEventGroups } from '@/domain/setup/correctDraft';
 import type { DraftModule } from '@/domain/setup/draftModule';
 import {
   dismissDraftTerm,
@@ -19,11 +21,13 @@ interface SetupDraftEditor {
   saveTerm: (term: Term) => void;
   deleteTerm: (term: Term) => void;
   saveModule: (module: DraftModule) => void;
+  eventGroupEditor: EventGroupEditor;
 }
 
 export function useSetupDraft(initialDraft: SetupDraft): SetupDraftEditor {
   const today = useToday();
   const [draft, setDraft] = useState(initialDraft);
+  const groups = useMemo(() => listDraftEventGroups(draft), [draft]);
 
   return {
     draft,
@@ -40,6 +44,14 @@ export function useSetupDraft(initialDraft: SetupDraft): SetupDraftEditor {
         ? draft.modules.map((other) => (other.id === module.id ? module : other))
         : [...draft.modules, module];
       setDraft(rederiveDraftTerms({ ...draft, modules }, today));
+    },
+    eventGroupEditor: {
+      groups,
+      modules: draft.modules
+        .filter(({ isSelected }) => isSelected)
+        .map((module) => ({ ...module, termName: null })),
+      correctGroup: (groupKey, choice) =>
+        setDraft(rederiveDraftTerms(correctDraft(draft, groupKey, choice), today)),
     },
   };
 }

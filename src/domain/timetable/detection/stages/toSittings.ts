@@ -10,7 +10,9 @@ export function joinLocations(events: readonly { location: string | null }[]): s
   return [...new Set(events.map((event) => event.location))].filter(Boolean).join(', ');
 }
 
-export function toAssessment(event: IdentifiedEvent): DetectedAssessment {
+export function toAssessment(
+  event: Pick<IdentifiedEvent, 'source' | 'module' | 'location'>,
+): DetectedAssessment {
   const { id, title, startsAt, endsAt, isAllDay } = event.source;
   return {
     eventId: id,
