@@ -13,6 +13,8 @@ export interface Rect {
   height: number;
 }
 
+export type Size = Pick<Rect, 'width' | 'height'>;
+
 export function clampNumber(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
@@ -61,6 +63,15 @@ export function areRectsOverlapping(first: Rect, second: Rect): boolean {
     first.y < second.y + second.height &&
     second.y < first.y + first.height
   );
+}
+
+/** The rectangles must overlap. */
+export function getIntersection(first: Rect, second: Rect): Rect {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return { x, y, width: right - x, height: bottom - y };
 }
 
 /** `points` must not be empty. */
