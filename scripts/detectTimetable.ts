@@ -2,6 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { format } from 'date-fns/format';
+
 import { recognizeUniversity } from '@/domain/terms/recognizeUniversity';
 import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
@@ -22,7 +24,7 @@ function printTimetable(): void {
     process.env.TZ = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
   const calendar = parseIcsCalendar(readFileSync(inputPath, 'utf8'));
-  const { modules, terms, exams } = detectTimetable(calendar.events);
+  const { modules, terms, exams, deadlines, platformDeadlines } = detectTimetable(calendar.events);
   const university = recognizeUniversity({
     sourceTexts: [calendar.name ?? '', ...calendar.sourceHints],
     events: calendar.events,
@@ -35,6 +37,15 @@ function printTimetable(): void {
       .map(({ code, title }) => ({ code, title })),
     terms,
     exams: exams.map(({ module, startsAt }) => ({ moduleCode: module?.code ?? null, startsAt })),
+    deadlines: [...deadlines, ...platformDeadlines].map(
+      ({ eventId, title, module, startsAt, isAllDay }) => ({
+        eventId,
+        title,
+        course: module?.code ?? module?.title ?? null,
+        dueDate: format(startsAt, 'yyyy-MM-dd'),
+        dueTime: isAllDay ? null : format(startsAt, 'HH:mm'),
+      }),
+    ),
   };
   console.log(JSON.stringify(result, null, 2));
 }

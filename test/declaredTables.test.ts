@@ -15,7 +15,7 @@ import { buildLinkedNote } from '@test/support/buildLinkedNote';
 import { createTestContext } from '@test/support/createTestContext';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../src');
-const FEED = { sourceId: 'exams', assessments: [] };
+const FEED = { sourceId: 'exams', assessments: [], cancellations: [] };
 const DATE_RANGE = { startDate: '2027-02-01', endDate: '2027-02-07' };
 
 /** One argument for each branch of a read. A query that takes an argument fails without an entry. */
@@ -31,7 +31,7 @@ const ARGUMENT_BUILDERS = {
   examTopicsQuery: ({ exam }) => [[exam]],
   hasLinkedNoteQuery: ({ note }) => [{ noteKey: note, note: buildLinkedNote() }],
   imageUrisQuery: () => [['asset']],
-  importCandidatesQuery: () => [FEED],
+  importReviewQuery: () => [[FEED]],
   moduleNotesQuery: ({ note }) => [note.moduleId],
   noteHistoryQuery: ({ note }) => [note],
   noteSearchQuery: () => ['demand', 'C++'].map((query) => ({ query, moduleId: null })),

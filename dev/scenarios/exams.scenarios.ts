@@ -31,9 +31,13 @@ function buildEvent(title: string, localTime: string, location = ''): CalendarEv
   };
 }
 
-function setExamCalendar({ services }: ScenarioContext, statisticsTime: string): void {
+function setExamCalendar(
+  { services }: ScenarioContext,
+  statisticsTime: string,
+  changes: Partial<CalendarEvent> = {},
+): void {
   services.calendar.setCalendar(EXAM_CALENDAR, [
-    buildEvent('STAT210 Statistics Exam', statisticsTime, 'Sports Hall'),
+    { ...buildEvent('STAT210 Statistics Exam', statisticsTime, 'Sports Hall'), ...changes },
     buildEvent('LAW204 Contract Law Exam', '2027-05-18T09:30', 'Great Hall'),
     buildEvent('STAT210 Statistics Final Exam', '2027-05-24T09:30', 'Sports Hall'),
     buildEvent('PSY230 Cognition Practical Exam', '2027-05-25T14:00', 'Lab 2'),
@@ -47,8 +51,7 @@ export async function seedExamCalendar(context: ScenarioContext): Promise<void> 
   setExamCalendar(context, '2027-02-15T14:00');
 }
 
-/** The exam calendar was imported, and the Statistics exam has moved in it since. */
-export async function seedMovedExam(context: ScenarioContext): Promise<void> {
+async function seedImportedExams(context: ScenarioContext): Promise<void> {
   const { database, services } = context;
   await seedMidTerm(context);
   setExamCalendar(context, '2027-02-15T09:30');
@@ -58,7 +61,18 @@ export async function seedMovedExam(context: ScenarioContext): Promise<void> {
     const state = await loadImportState(database, services.clock.getCurrentTime());
     await importAssessments(context, [feed], listImportCandidates(feed, state));
   }
+}
+
+/** The exam calendar was imported, and the Statistics exam has moved in it since. */
+export async function seedMovedExam(context: ScenarioContext): Promise<void> {
+  await seedImportedExams(context);
   setExamCalendar(context, '2027-02-16T14:00');
+}
+
+/** The exam calendar lists the Statistics exam a day after the date that the student entered. */
+export async function seedPossibleReplacement(context: ScenarioContext): Promise<void> {
+  await seedMidTerm(context);
+  setExamCalendar(context, '2027-02-16T09:30');
 }
 
 /** The teaching timetable holds an exam and a deadline. */
@@ -99,6 +113,11 @@ export const scenarios: ScenarioMap = {
   },
   'exams-calendar': seedExamCalendar,
   'exams-moved': seedMovedExam,
+  'exams-cancelled': async (context) => {
+    await seedImportedExams(context);
+    setExamCalendar(context, '2027-02-15T09:30', { isCancelled: true });
+  },
+  'exams-replacement': seedPossibleReplacement,
   'exams-offers': seedOffers,
   revision: (context) => seedRevision(context),
   'revision-finished': (context) =>

@@ -68,3 +68,7 @@ export async function updateExam(
 }
 
 export const examsQuery = defineQuery([exams, modules], ({ database }) => listExams(database));
+
+export const allExamsQuery = defineQuery([exams, modules], ({ database }) =>
+  listAllExams(database),
+);

@@ -8,7 +8,7 @@ import { defineQuery } from './defineQuery';
 import { importedAssessments } from './schema/calendar';
 import { writeInChunks } from './writeInChunks';
 
-type Assessments = Pick<DetectedTimetable, 'exams' | 'deadlines'>;
+type Assessments = Pick<DetectedTimetable, 'exams' | 'deadlines' | 'cancellations'>;
 type AssessmentRow = typeof importedAssessments.$inferInsert;
 
 const { kind: kindColumn, ...assessmentColumns } = getTableColumns(importedAssessments);
@@ -16,16 +16,24 @@ const { kind: kindColumn, ...assessmentColumns } = getTableColumns(importedAsses
 export async function getImportedAssessments(executor: QueryExecutor): Promise<Assessments> {
   const listByKind = (kind: AssessmentRow['kind']): Promise<DetectedAssessment[]> =>
     executor.select(assessmentColumns).from(importedAssessments).where(eq(kindColumn, kind));
-  return { exams: await listByKind('exam'), deadlines: await listByKind('deadline') };
+  return {
+    exams: await listByKind('exam'),
+    deadlines: await listByKind('deadline'),
+    cancellations: await listByKind('cancellation'),
+  };
 }
 
 export async function setImportedAssessments(
   transaction: QueryExecutor,
-  { exams, deadlines }: Assessments,
+  { exams, deadlines, platformDeadlines, cancellations }: DetectedTimetable,
 ): Promise<void> {
   const rows = [
     ...exams.map((exam): AssessmentRow => ({ ...exam, kind: 'exam' })),
-    ...deadlines.map((deadline): AssessmentRow => ({ ...deadline, kind: 'deadline' })),
+    ...[...deadlines, ...platformDeadlines].map((deadline): AssessmentRow => ({
+      ...deadline,
+      kind: 'deadline',
+    })),
+    ...cancellations.map((event): AssessmentRow => ({ ...event, kind: 'cancellation' })),
   ];
   await transaction.delete(importedAssessments);
   await writeInChunks(rows, (chunk) => transaction.insert(importedAssessments).values(chunk));

@@ -36,7 +36,10 @@ async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<To
     .from(todos)
     .leftJoin(todoOccurrences, eq(todoOccurrences.todoId, todos.id))
     .leftJoin(modules, eq(modules.id, todos.moduleId))
-    .leftJoin(exams, and(eq(exams.id, todos.examId), isNull(exams.deletedAt)))
+    .leftJoin(
+      exams,
+      and(eq(exams.id, todos.examId), isNull(exams.deletedAt), eq(exams.isCancelled, false)),
+    )
     .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), isNotCancelled, condition))
     .orderBy(todos.createdAt);
   // The stored day of a timed deadline belongs to the time zone in which it was saved.
@@ -152,6 +155,21 @@ export async function insertTodo(
   row: typeof todos.$inferInsert,
 ): Promise<void> {
   await executor.insert(todos).values(row);
+}
+
+/** A deleted to-do with `row.id` keeps its other fields. */
+export async function insertOrRestoreTodo(
+  executor: QueryExecutor,
+  row: typeof todos.$inferInsert,
+): Promise<void> {
+  const { dueDate, dueAt, moduleId } = row;
+  await executor
+    .insert(todos)
+    .values(row)
+    .onConflictDoUpdate({
+      target: todos.id,
+      set: { dueDate, dueAt, moduleId, isCancelled: false, deletedAt: null },
+    });
 }
 
 export async function updateTodo(

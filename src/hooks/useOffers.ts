@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { AssessmentFeed } from '@/domain/exams/assessment';
@@ -8,11 +9,15 @@ import { useAppContext } from './AppContextProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /** Returns the exams and deadlines that the last sync found and the student has not reviewed. */
-export function useOffers(): {
+export function useOffers(sourceKind: 'timetables' | 'platforms'): {
   feeds: AssessmentFeed[];
   candidates: ImportCandidate[] | undefined;
 } {
-  const { feeds } = useStore(useAppContext().assessmentSync.store);
+  const { feeds: allFeeds } = useStore(useAppContext().assessmentSync.store);
+  const feeds = useMemo(
+    () => allFeeds.filter(({ platform }) => (platform ? 'platforms' : 'timetables') === sourceKind),
+    [allFeeds, sourceKind],
+  );
   const candidates = useDatabaseQuery(offeredCandidatesQuery, feeds, {
     shouldKeepPreviousData: true,
   });

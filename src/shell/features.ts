@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { backupFeature } from '@/features/backup';
+import { deadlinesFeature } from '@/features/deadlines';
 import { examsFeature } from '@/features/exams';
 import { modulesFeature } from '@/features/modules';
 import { noteFeature } from '@/features/note';
@@ -17,6 +18,7 @@ import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 const FEATURES: FeatureDefinition[] = [
   backupFeature,
+  deadlinesFeature,
   examsFeature,
   modulesFeature,
   noteFeature,

@@ -20,6 +20,8 @@ export interface TimetableSyncState {
 export interface AssessmentSyncState {
   /** The sources that held an exam or a deadline at the last sync. */
   feeds: AssessmentFeed[];
+  /** True from the end of set-up until the student opens the suggestion or leaves the app. */
+  isPlatformSuggested: boolean;
 }
 
 export interface Sync<State> {
@@ -40,6 +42,6 @@ export function createTimetableSync(): Sync<TimetableSyncState> {
 }
 
 export function createAssessmentSync(): Sync<AssessmentSyncState> {
-  const store = createStore<AssessmentSyncState>(() => ({ feeds: [] }));
+  const store = createStore<AssessmentSyncState>(() => ({ feeds: [], isPlatformSuggested: false }));
   return { store, mutex: new Mutex() };
 }

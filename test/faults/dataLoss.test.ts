@@ -4,6 +4,7 @@ import { backupOperations } from './model/backupOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
 import { historyOperations } from './model/historyOperations';
+import { importOperations } from './model/importOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
 import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
@@ -25,6 +26,7 @@ const OPERATIONS = {
   ...deletedItemOperations,
   ...editingOperations,
   ...historyOperations,
+  ...importOperations,
   ...noteOperations,
   ...plannerOperations,
   ...systemOperations,

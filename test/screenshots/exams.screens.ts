@@ -29,6 +29,12 @@ defineScreenStates('exams', [
   { name: 'past', scenario: 'exams-past', prepare: createExamSteps() },
   { name: 'all-past', scenario: 'week-after-last-term', prepare: createExamSteps() },
   { name: 'moved', scenario: 'exams-moved', prepare: createExamSteps() },
+  { name: 'cancelled', scenario: 'exams-cancelled', prepare: createExamSteps() },
+  {
+    name: 'detail-cancelled',
+    scenario: 'exams-cancelled',
+    prepare: createExamSteps(/^Statistics exam, Cancelled/),
+  },
   { name: 'add', scenario: 'mid-term', prepare: createExamSteps('New exam', 'Add exam') },
   { name: 'edit', scenario: 'mid-term', prepare: createExamSteps(STATISTICS_EXAM, 'Edit exam') },
   { name: 'detail-free', scenario: 'mid-term', prepare: createExamSteps(STATISTICS_EXAM) },
@@ -44,6 +50,11 @@ defineScreenStates('exams', [
 
 defineScreenStates('exam-import', [
   { name: 'review', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT, 'UCL Exams') },
+  {
+    name: 'replacement',
+    scenario: 'exams-replacement',
+    prepare: createExamSteps(IMPORT, 'UCL Exams'),
+  },
   { name: 'source', scenario: 'exams-calendar', prepare: createExamSteps(IMPORT) },
   { name: 'failed', scenario: 'mid-term', prepare: createExamSteps(IMPORT, 'Birthdays') },
   { name: 'groups', scenario: 'medicine', prepare: createExamSteps('Review and add') },

@@ -2,7 +2,9 @@ import { listExams } from '@/database/exams';
 import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/importCandidates';
 import { loadImportState } from '@/use-cases/exams/assessmentTargets';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
-import { readExamCalendar } from '@/use-cases/exams/readExamTimetable';
+import { pickExamFile, readExamCalendar } from '@/use-cases/exams/readExamTimetable';
+
+import { buildIcsEvent, buildIcsText } from './buildIcsText';
 
 export const EXAM_CALENDAR = { id: 'exams', title: 'Exams' };
 
@@ -59,4 +61,22 @@ export async function answerOffers(context, { isSelected }) {
 
 export async function listExamStarts({ database }) {
   return (await listExams(database)).map(({ startsAt }) => startsAt);
+}
+
+/** Each of `sittings` overrides an ECON201 exam on 12 January 2027 at 09:30. */
+export function readExamFile(context, sittings = [{}]) {
+  const events = sittings.map(({ uid = 'a', title = 'ECON201 Exam', start = '20270112T093000' }) =>
+    buildIcsEvent(
+      `UID:${uid}`,
+      `SUMMARY:${title}`,
+      `DTSTART:${start}`,
+      'DURATION:PT2H',
+      'LOCATION:Great Hall',
+    ),
+  );
+  context.services.filePicker.queueFile({
+    fileName: 'exams.ics',
+    content: buildIcsText(...events),
+  });
+  return pickExamFile(context);
 }

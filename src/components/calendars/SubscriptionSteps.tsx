@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { SPACING } from '@/theme/layout';
-import { ListGroup } from '@/ui/ListGroup';
-import { Text } from '@/ui/Text';
+import { NumberedSteps } from './NumberedSteps';
 
 const COPY_LINK_STEP = 'On your university’s timetable site, copy the “Subscribe” or “iCal” link.';
 
@@ -21,31 +19,5 @@ const ANDROID_STEPS = [
 
 /** Explains how to get a timetable into the device's calendar. */
 export function SubscriptionSteps(): ReactElement {
-  const steps = Platform.OS === 'android' ? ANDROID_STEPS : IOS_STEPS;
-  return (
-    <ListGroup>
-      {steps.map((step, index) => (
-        <View key={step} style={styles.step}>
-          <Text variant="headline" color="accent" style={styles.number}>
-            {index + 1}
-          </Text>
-          <Text variant="detail" style={styles.text}>
-            {step}
-          </Text>
-        </View>
-      ))}
-    </ListGroup>
-  );
+  return <NumberedSteps steps={Platform.OS === 'android' ? ANDROID_STEPS : IOS_STEPS} />;
 }
-
-const styles = StyleSheet.create({
-  step: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  number: { minWidth: 20, textAlign: 'center' },
-  text: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import {
   formatDaysToExam,
   formatExamTime,
   formatExamTitle,
-  isExamOver,
+  getExamEndLabel,
 } from '@/domain/exams/exam';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
@@ -31,7 +31,7 @@ export function ExamButton({ exam, actions, style, children }: ExamButtonProps):
   const { navigateTo } = useAppNavigation();
   const labelParts = [
     formatExamTitle(exam),
-    isExamOver(exam, now) ? 'Finished' : formatDaysToExam(exam, now),
+    getExamEndLabel(exam, now) ?? formatDaysToExam(exam, now),
     formatExamTime(exam, now, useDateFormatter()),
     exam.location,
   ];

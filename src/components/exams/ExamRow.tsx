@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  countDaysToExam,
   type Exam,
   formatDaysToExam,
   formatExamListTitle,
@@ -36,14 +37,16 @@ export function ExamRow({ exam, actions, isStandalone = false }: ExamRowProps): 
   const formatter = useDateFormatter();
   const { isLargeText } = useWindowLayout();
   const { module } = exam;
-  const isOver = isExamOver(exam, now);
+  const isOver = exam.isCancelled || isExamOver(exam, now);
+  const isToday = !isOver && countDaysToExam(exam, now) === 0;
   const hasDistinctCode = getDistinctCode(module) !== null;
-  const detail = isStandalone
-    ? formatExamTime(exam, now, formatter)
-    : joinDetails([
-        getFormatCaption(exam.format),
-        preventDetailBreaks(formatExamTime({ ...exam, isAllDay: true }, now, formatter)),
-      ]);
+  const detail =
+    isStandalone || isToday
+      ? joinDetails([formatExamTime(exam, now, formatter), isToday && exam.location])
+      : joinDetails([
+          getFormatCaption(exam.format),
+          preventDetailBreaks(formatExamTime({ ...exam, isAllDay: true }, now, formatter)),
+        ]);
 
   return (
     <ExamButton
@@ -58,6 +61,7 @@ export function ExamRow({ exam, actions, isStandalone = false }: ExamRowProps): 
         </Text>
         <ModuleCaption module={hasDistinctCode && !isStandalone ? module : null} detail={detail} />
       </View>
+      {exam.isCancelled && <Tag label="Cancelled" tone="slate" />}
       {!isOver && <Tag label={formatDaysToExam(exam, now)} tone={module.color} />}
     </ExamButton>
   );

@@ -53,7 +53,7 @@ export const connectedCalendars = sqliteTable('connected_calendars', {
 
 /** The exams and deadlines in the last imported `.ics` timetable, which cannot be read again. */
 export const importedAssessments = sqliteTable('imported_assessments', {
-  kind: text({ enum: ['exam', 'deadline'] }).notNull(),
+  kind: text({ enum: ['exam', 'deadline', 'cancellation'] }).notNull(),
   eventId: text().notNull(),
   title: text().notNull(),
   module: text({ mode: 'json' }).$type<ModuleIdentity>(),

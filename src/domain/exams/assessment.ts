@@ -1,12 +1,19 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { findExamName } from './compareTitles';
 import { createExamTime, type ExamFormat, type ExamTime } from './exam';
 import { toCalendarDate } from '../calendar/calendarDate';
+import type { ModuleName } from '../modules/moduleInput';
 import { foldText } from '../text/normalizeText';
 import type { DeviceCalendar } from '../timetable/calendarEvent';
-import type { DetectedAssessment, ModuleIdentity } from '../timetable/detectedTimetable';
+import type {
+  DetectedAssessment,
+  LearningPlatform,
+  ModuleIdentity,
+} from '../timetable/detectedTimetable';
 import { RESIT_WORDS } from '../timetable/vocabulary/eventKinds';
 import { splitWords } from '../timetable/vocabulary/Vocabulary';
+import type { TodoType } from '../todos/todo';
 
 export const ASSESSMENT_KINDS = ['exam', 'deadline'] as const;
 export type AssessmentKind = (typeof ASSESSMENT_KINDS)[number];
@@ -17,6 +24,8 @@ export const TIMETABLE_SOURCE_ID = 'timetable';
 export const TIMETABLE_FILE_SOURCE_ID = 'timetableFile';
 /** Shared by all exam timetable files, because a new download often has a new name. */
 export const EXAM_FILE_SOURCE_ID = 'examFile';
+
+const MAX_NEW_MODULE_TITLE_LENGTH = 120;
 
 /** Each matches a word of an event title, such as "viva" in "LAW204 viva". */
 const FORMAT_PATTERNS: [ExamFormat, RegExp][] = [
@@ -38,14 +47,20 @@ export interface Assessment extends Booking {
   eventId: string;
   title: string;
   module: ModuleIdentity | null;
+  /** A learning platform's page and description. A record holds neither. */
+  url?: string | null;
+  details?: string;
 }
 
 /** The result of reading one source once. */
 export interface AssessmentFeed {
   sourceId: string;
-  /** Set when the source is a device calendar that the student declared to be an exam timetable. */
+  /** Set when the source is a device calendar that the student chose for exams or deadlines. */
   calendar?: DeviceCalendar;
+  platform?: LearningPlatform;
   assessments: Assessment[];
+  /** The source's cancelled events of any kind. Only `eventId`, `title` and `start` are meaningful. */
+  cancellations: Assessment[];
 }
 
 /** What a source last published for an assessment that the student has reviewed. */
@@ -56,6 +71,9 @@ export interface AssessmentRecord extends Assessment {
   targetId: string | null;
   /** The target's booking before a sync moved it, until the student dismisses the notice. */
   previousBooking: Booking | null;
+  isCancelled: boolean;
+  /** What else a sync did to the target, until the student dismisses the notice. */
+  notice: 'added' | 'cancelled' | null;
 }
 
 /** An exam or a to-do that is not deleted. */
@@ -64,6 +82,10 @@ export interface AssessmentTarget extends Booking {
   kind: AssessmentKind;
   title: string;
   moduleId: string | null;
+  isCancelled: boolean;
+  isCompleted: boolean;
+  /** Null for an exam. */
+  todoType: TodoType | null;
 }
 
 export function serializeStart({ startsAt, isAllDay }: ExamTime): string {
@@ -110,6 +132,18 @@ function getDescriptiveText({ title, module }: Assessment): string {
 export function inferExamFormat(assessment: Assessment): ExamFormat {
   const text = getDescriptiveText(assessment);
   return FORMAT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other';
+}
+
+/** Ignores `moduleTitle`, so that an exam in "Final Year Project" is not named "Final". */
+export function inferExamName({ title }: Assessment, moduleTitle: string): string | null {
+  return findExamName(foldText(title).replace(foldText(moduleTitle), ''));
+}
+
+export function getNewModuleName({ module, title }: Assessment): ModuleName {
+  return {
+    code: module?.code ?? null,
+    title: (module?.title ?? title).slice(0, MAX_NEW_MODULE_TITLE_LENGTH) || 'Exam',
+  };
 }
 
 export function isResit(assessment: Assessment): boolean {

@@ -1,7 +1,17 @@
-import { type Assessment, type Booking, parseStart } from './assessment';
-import { formatExamTime } from './exam';
+import {
+  type Assessment,
+  type AssessmentTarget,
+  type Booking,
+  getNewModuleName,
+  inferExamName,
+  parseStart,
+} from './assessment';
+import { formatExamListTitle, formatExamTime } from './exam';
+import { getPlatformName } from './platformCourses';
+import type { ModuleName } from '../modules/moduleInput';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
+import { listGroupNames } from '../timetable/detection/text/listGroupNames';
 
 /** Returns "Mon 15 Feb, 09:30 · Sports Hall". */
 export function formatBooking(
@@ -10,6 +20,19 @@ export function formatBooking(
   formatter: DateFormatter,
 ): string {
   return joinDetails([formatExamTime(parseStart(start), now, formatter), location]);
+}
+
+/** Returns "Statistics: Paper 2 · Group B". An exam's own title can list every invigilator and cohort. */
+export function formatAssessmentTitle(
+  assessment: Assessment,
+  module: ModuleName = getNewModuleName(assessment),
+): string {
+  if (assessment.kind === 'deadline') return assessment.title;
+  const groupNames = listGroupNames(assessment.title);
+  return joinDetails([
+    formatExamListTitle({ module, name: inferExamName(assessment, module.title) }),
+    groupNames.length > 0 && `Group ${groupNames.join(', ')}`,
+  ]);
 }
 
 /** Returns "2 exams" or "2 exams and 1 deadline". */
@@ -22,4 +45,34 @@ export function formatAssessmentCounts(items: readonly { assessment: Assessment 
   ]
     .filter(Boolean)
     .join(' and ');
+}
+
+export interface ChangeNotice {
+  recordId: string;
+  sourceId: string;
+  change: 'added' | 'moved' | 'cancelled';
+  target: AssessmentTarget;
+  /** Set for a move. */
+  previousBooking: Booking | null;
+}
+
+/** Returns "Statistics exam has moved" or "3 new deadlines from Canvas". `notices` share one `change`. */
+export function formatNoticeTitle(notices: readonly [ChangeNotice, ...ChangeNotice[]]): string {
+  const [{ change, sourceId, target }] = notices;
+  const { length } = notices;
+  if (change === 'added')
+    return `${formatCount(length, 'new deadline')} from ${getPlatformName(sourceId)}`;
+  const subject = length === 1 ? `${target.title} has` : `${formatCount(length, target.kind)} have`;
+  return `${subject} ${change === 'moved' ? 'moved' : 'been cancelled'}`;
+}
+
+export function formatNoticeTimes(
+  { change, target, previousBooking }: ChangeNotice,
+  now: Date,
+  formatter: DateFormatter,
+): string {
+  const bookingText = formatBooking(target, now, formatter);
+  if (previousBooking)
+    return `Now ${bookingText}\nWas ${formatBooking(previousBooking, now, formatter)}`;
+  return change === 'cancelled' ? `Was ${bookingText}` : bookingText;
 }

@@ -92,6 +92,12 @@ export function formatDaysToExam(exam: ExamTime, now: Date): string {
   return ['Today', 'Tomorrow'][dayCount] ?? formatCount(dayCount, 'day');
 }
 
+/** Returns "Cancelled", "Finished", or null for an exam that is still to come. */
+export function getExamEndLabel(exam: Exam, now: Date): string | null {
+  if (exam.isCancelled) return 'Cancelled';
+  return isExamOver(exam, now) ? 'Finished' : null;
+}
+
 /** Returns the format's name for a caption, or null for `other`. */
 export function getFormatCaption(format: ExamFormat): string | null {
   return format === 'other' ? null : EXAM_FORMAT_LABELS[format];

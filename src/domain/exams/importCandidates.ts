@@ -1,134 +1,48 @@
 import {
   type Assessment,
   type AssessmentFeed,
-  type AssessmentRecord,
-  type AssessmentTarget,
   type Booking,
   getSubjectKey,
   isResit,
   TIMETABLE_FILE_SOURCE_ID,
   TIMETABLE_SOURCE_ID,
 } from './assessment';
-import {
-  countDaysApart,
-  isBookingPast,
-  isSameBooking,
-  isSameEvent,
-  isSameSitting,
-  matchSourceRecords,
-  mergeBooking,
-  pairAssessments,
-} from './matchAssessments';
-import type { Module } from '../modules/module';
-import { isSameModuleName, type ModuleName } from '../modules/moduleInput';
+import { isBookingPast, isSameBooking, isSameSitting, mergeBooking } from './matchAssessments';
+import { type FeedMatch, type ImportState, matchFeed } from './matchFeed';
+import { getSimilarityKey, inferDeadlineType } from './platformCourses';
+import type { TodoType } from '../todos/todo';
 
 /** A feed with more unknown modules than this is a whole faculty's timetable. */
 const MAX_SUGGESTED_NEW_MODULE_COUNT = 20;
-const MAX_NEW_MODULE_TITLE_LENGTH = 120;
-
-export interface ImportState {
-  records: readonly AssessmentRecord[];
-  targets: readonly AssessmentTarget[];
-  modules: readonly Module[];
-  moduleIdsByMatchKey: ReadonlyMap<string, string | null>;
-  now: Date;
-}
 
 /** What the student decides about one candidate. */
 export interface ImportChoice {
-  key: string;
+  id: string;
   isSelected: boolean;
   /** Null creates a module for an exam, and leaves a deadline without one. */
   moduleId: string | null;
+  /** Ignored for an exam. */
+  todoType: TodoType;
+  /** Whether it replaces its `possibleTarget`. Null until the student answers. */
+  isReplacement: boolean | null;
 }
 
 /** A row of the review list, with the suggested choice. */
-export interface ImportCandidate extends ImportChoice {
-  assessment: Assessment;
+export interface ImportCandidate extends ImportChoice, FeedMatch {
+  sourceId: string;
   /** `dismissed`: the student declined or deleted it earlier. */
   status: 'new' | 'moved' | 'unchanged' | 'dismissed';
   /** Whether a sync asks the student to review it. */
   isOffered: boolean;
   /** The time and room after the import. */
   booking: Booking;
-  record: AssessmentRecord | undefined;
-  target: AssessmentTarget | undefined;
-}
-
-type Match = Pick<ImportCandidate, 'assessment' | 'record' | 'target' | 'moduleId'>;
-
-export function getNewModuleName({ module, title }: Assessment): ModuleName {
-  return {
-    code: module?.code ?? null,
-    title: (module?.title ?? title).slice(0, MAX_NEW_MODULE_TITLE_LENGTH) || 'Exam',
-  };
-}
-
-/** Prefers the module that the student assigned before, then the timetable's key, then the name. */
-function findModuleId(
-  assessment: Assessment,
-  { records, targets, modules, moduleIdsByMatchKey }: ImportState,
-): string | null {
-  const subjectKey = getSubjectKey(assessment);
-  const targetIds = records
-    .filter((record) => getSubjectKey(record) === subjectKey)
-    .map(({ targetId }) => targetId);
-  const knownId =
-    targets.find(({ id }) => targetIds.includes(id))?.moduleId ??
-    moduleIdsByMatchKey.get(subjectKey);
-  const name = getNewModuleName(assessment);
-  const module =
-    modules.find(({ id }) => id === knownId) ??
-    modules.find((other) => isSameModuleName(other, name));
-  return module?.id ?? null;
-}
-
-function matchFeed(feed: AssessmentFeed, state: ImportState): Match[] {
-  const { records, targets, now } = state;
-  const sourceRecords = matchSourceRecords(feed, records, now);
-  const otherRecords = pairAssessments(
-    feed.assessments.filter((assessment) => !sourceRecords.has(assessment)),
-    records.filter(({ sourceId }) => sourceId !== feed.sourceId),
-    [isSameSitting, isSameEvent],
-  );
-  const matches = feed.assessments.map((assessment): Match => {
-    const record = sourceRecords.get(assessment) ?? otherRecords.get(assessment);
-    const target = record && targets.find(({ id }) => id === record.targetId);
-    return {
-      assessment,
-      record,
-      target,
-      moduleId: target?.moduleId ?? findModuleId(assessment, state),
-    };
-  });
-
-  // The student may have entered the same exam or deadline manually.
-  const moduleIds = new Map(matches.map(({ assessment, moduleId }) => [assessment, moduleId]));
-  const isSameModule = (assessment: Assessment, target: AssessmentTarget): boolean =>
-    assessment.kind === target.kind && moduleIds.get(assessment) === target.moduleId;
-  const linkedTargets = new Set(matches.map(({ target }) => target));
-  const manualTargets = pairAssessments(
-    matches
-      .filter(({ target, moduleId }) => !target && moduleId !== null)
-      .map(({ assessment }) => assessment),
-    targets.filter((target) => !linkedTargets.has(target)),
-    [
-      (assessment, target) => isSameModule(assessment, target) && assessment.start === target.start,
-      (assessment, target) =>
-        isSameModule(assessment, target) && countDaysApart(assessment, target) === 0,
-    ],
-  );
-  return matches.map((match) => ({
-    ...match,
-    target: match.target ?? manualTargets.get(match.assessment),
-  }));
 }
 
 function compareWithTarget({
   assessment,
   record,
   target,
-}: Match): Pick<ImportCandidate, 'status' | 'booking'> {
+}: FeedMatch): Pick<ImportCandidate, 'status' | 'booking'> {
   if (!target) return { status: record ? 'dismissed' : 'new', booking: assessment };
   const booking = mergeBooking({ published: assessment, base: record ?? target, current: target });
   return { status: isSameBooking(booking, target) ? 'unchanged' : 'moved', booking };
@@ -152,9 +66,9 @@ function createProvisionalResitTest(
 
 /** Returns a test for whether a new assessment is likely to be one that the student will sit. */
 function createRelevanceTest(
-  matches: readonly Match[],
+  matches: readonly FeedMatch[],
   { moduleIdsByMatchKey, now }: ImportState,
-): (match: Match) => boolean {
+): (match: FeedMatch) => boolean {
   const unknownMatches = matches.filter(({ moduleId }) => moduleId === null);
   const unknownModuleCount = new Set(
     unknownMatches.map(({ assessment }) => getSubjectKey(assessment)),
@@ -171,9 +85,40 @@ function createRelevanceTest(
   };
 }
 
-function shouldOfferForReview(match: Match, feed: AssessmentFeed, state: ImportState): boolean {
+/** True if the student accepted the course, and has not deleted its module since. */
+export function isCourseFollowed({ course }: FeedMatch, { modules }: ImportState): boolean {
+  if (!course?.isAccepted) return false;
+  return course.moduleId === null || modules.some(({ id }) => id === course.moduleId);
+}
+
+/** Returns a function that gives a deadline the type of the latest one like it, or else its title's. */
+function createTypeSelector(
+  { platform }: AssessmentFeed,
+  matches: readonly FeedMatch[],
+): (match: FeedMatch) => TodoType {
+  const typesByKey = new Map(
+    matches.flatMap(({ assessment, target }) =>
+      target?.todoType ? [[getSimilarityKey(assessment), target.todoType] as const] : [],
+    ),
+  );
+  // A timetable lists only major hand-ins, whereas a platform lists every small exercise.
+  const defaultType = platform ? 'task' : 'assignment';
+  return ({ assessment, target }) => {
+    if (assessment.kind === 'exam') return defaultType;
+    return (
+      target?.todoType ??
+      typesByKey.get(getSimilarityKey(assessment)) ??
+      inferDeadlineType(assessment.title) ??
+      defaultType
+    );
+  };
+}
+
+function shouldOfferForReview(match: FeedMatch, feed: AssessmentFeed, state: ImportState): boolean {
   const { assessment, record, target, moduleId } = match;
   if (record || isBookingPast(assessment, state.now)) return false;
+  if (feed.platform)
+    return !match.course || (isCourseFollowed(match, state) && match.possibleTarget !== undefined);
   // The student entered this exam with another time.
   if (target)
     return target.kind === 'exam' && compareWithTarget(match).booking.start !== target.start;
@@ -190,27 +135,45 @@ export function listImportCandidates(feed: AssessmentFeed, state: ImportState): 
   const matches = matchFeed(feed, state);
   const isRelevant = createRelevanceTest(matches, state);
   const isProvisionalResit = createProvisionalResitTest(feed, state.now);
+  const selectType = createTypeSelector(feed, matches);
+  const isSuggested = (match: FeedMatch): boolean =>
+    feed.platform
+      ? !isBookingPast(match.assessment, state.now)
+      : isRelevant(match) && !isProvisionalResit(match.assessment);
+  const copyCounts = new Map<string, number>();
   return matches.map((match) => {
     const { status, booking } = compareWithTarget(match);
     const { kind, eventId, start, title } = match.assessment;
+    const identity = JSON.stringify([
+      feed.sourceId,
+      kind,
+      eventId,
+      start,
+      title,
+      getSubjectKey(match.assessment),
+    ]);
+    const copyIndex = copyCounts.get(identity) ?? 0;
+    copyCounts.set(identity, copyIndex + 1);
     return {
       ...match,
-      key: JSON.stringify([
-        feed.sourceId,
-        kind,
-        eventId,
-        start,
-        title,
-        getSubjectKey(match.assessment),
-      ]),
+      id: `${identity}${copyIndex}`,
+      sourceId: feed.sourceId,
       status,
       booking,
+      todoType: selectType(match),
+      isReplacement: null,
       isOffered: shouldOfferForReview(match, feed, state),
-      isSelected:
-        status === 'moved' ||
-        (status === 'new' && isRelevant(match) && !isProvisionalResit(match.assessment)),
+      isSelected: status === 'moved' || (status === 'new' && isSuggested(match)),
     };
   });
+}
+
+export function isUnanswered({
+  possibleTarget,
+  isSelected,
+  isReplacement,
+}: ImportCandidate): boolean {
+  return possibleTarget !== undefined && isSelected && isReplacement === null;
 }
 
 /** Returns the upcoming assessments that the student has neither added nor declined, earliest first. */

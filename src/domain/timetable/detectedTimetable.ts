@@ -46,6 +46,17 @@ export interface DetectedAssessment {
   isAllDay: boolean;
 }
 
+export type LearningPlatform = 'canvas' | 'moodle' | 'blackboard' | 'brightspace' | 'other';
+
+/** Its `title` has none of the platform's wording, and its `module` is the platform's course. */
+export interface PlatformDeadline extends DetectedAssessment {
+  platform: LearningPlatform;
+  /** Unlike `eventId`, it stays the same after an extension. */
+  itemId: string;
+  url: string | null;
+  details: string;
+}
+
 export interface DetectedTimetable {
   /** Likely modules first, each part in order of first class. */
   modules: DetectedModule[];
@@ -55,4 +66,7 @@ export interface DetectedTimetable {
   deadlines: DetectedAssessment[];
   /** Holidays, notices and other events that the app has no use for. */
   ignoredEvents: DetectedAssessment[];
+  platformDeadlines: PlatformDeadline[];
+  /** Cancelled events of any kind, without their modules. */
+  cancellations: DetectedAssessment[];
 }

@@ -1,4 +1,5 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -8,12 +9,14 @@ import { StyleSheet } from 'react-native';
 
 import { useExamActions } from '@/components/exams/useExamActions';
 import { ExamTodosSection } from '@/components/todo-list/TodoSections';
-import { examsQuery } from '@/database/exams';
-import { isExamOver } from '@/domain/exams/exam';
+import { allExamsQuery } from '@/database/exams';
+import { formatExamListTitle, isExamOver } from '@/domain/exams/exam';
 import { NextRevision, RevisionTopicsSection } from '@/features/revision';
+import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { SPACING } from '@/theme/layout';
+import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -24,13 +27,15 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
+import { reinstateExam } from '@/use-cases/exams/saveExam';
 
 import { ExamHeader } from './components/ExamHeader';
 
 export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null {
   const { examId } = route.params;
   const now = useNow();
-  const exams = useDatabaseQuery(examsQuery);
+  const exams = useDatabaseQuery(allExamsQuery);
+  const reinstateAction = useAction(reinstateExam);
   const actions = useExamActions();
   const { isPlus } = useEntitlement();
   const { goBack, navigateTo } = useAppNavigation();
@@ -55,10 +60,10 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
     actions.deleteExam(examId);
   }
 
-  const isUpcoming = !isExamOver(exam, now);
+  const isUpcoming = !exam.isCancelled && !isExamOver(exam, now);
   return (
     <ScrollScreen
-      compactTitle={exam.module.title}
+      compactTitle={formatExamListTitle(exam)}
       topBar={
         <TopBar>
           <IconButton icon={TrashIcon} accessibilityLabel="Delete exam" onPress={deleteAndGoBack} />
@@ -74,6 +79,15 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
         <ExamHeader exam={exam} />
         {isUpcoming && <NextRevision exams={[exam]} />}
       </Card>
+      {exam.isCancelled && (
+        <Banner
+          icon={CalendarXIcon}
+          tone="orange"
+          title="Cancelled in your timetable"
+          message="Its countdown and reminders have stopped."
+          action={{ label: 'It’s still on', onPress: () => reinstateAction.run(examId) }}
+        />
+      )}
       <ExamTodosSection examId={examId} />
       {isUpcoming && isPlus && <RevisionTopicsSection exam={exam} />}
       <ListGroup>

@@ -6,12 +6,13 @@ import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { MoveNotices, OfferBanner } from '@/components/exams/AssessmentBanners';
+import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
+import { OfferBanner } from '@/components/deadlines/OfferBanners';
 import { ExamButton } from '@/components/exams/ExamButton';
 import { ExamRow } from '@/components/exams/ExamRow';
 import { type ExamActions, useExamActions } from '@/components/exams/useExamActions';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
-import { examsQuery } from '@/database/exams';
+import { allExamsQuery } from '@/database/exams';
 import { countDaysToExam, type Exam, formatDaysToExam, isExamOver } from '@/domain/exams/exam';
 import { selectInterleavedExams } from '@/domain/revision/revisionQueue';
 import { NextRevision } from '@/features/revision';
@@ -57,11 +58,13 @@ function ExamListSection({
 
 export function ExamsScreen(): ReactElement | null {
   const now = useNow();
-  const exams = useDatabaseQuery(examsQuery);
+  const allExams = useDatabaseQuery(allExamsQuery);
   const actions = useExamActions();
   const { navigateTo } = useAppNavigation();
-  if (!exams) return null;
+  if (!allExams) return null;
 
+  const exams = allExams.filter(({ isCancelled }) => !isCancelled);
+  const cancelledExams = allExams.filter(({ isCancelled }) => isCancelled);
   const [nextExam, ...laterExams] = exams.filter((exam) => !isExamOver(exam, now));
   const pastExams = exams.filter((exam) => isExamOver(exam, now)).reverse();
   const openImport = (): void => navigateTo('ExamImport');
@@ -76,7 +79,7 @@ export function ExamsScreen(): ReactElement | null {
         />
         <IconButton icon={PlusIcon} accessibilityLabel="New exam" onPress={actions.addExam} />
       </ScreenHeader>
-      <MoveNotices />
+      <ChangeNotices kind="exam" />
       <OfferBanner />
       {nextExam && (
         <>
@@ -89,7 +92,7 @@ export function ExamsScreen(): ReactElement | null {
           </Card>
         </>
       )}
-      {exams.length === 0 && (
+      {allExams.length === 0 && (
         <EmptyState
           icons={[CalendarArrowDownIcon, GraduationCapIcon, HourglassIcon]}
           title="No exams yet"
@@ -106,6 +109,7 @@ export function ExamsScreen(): ReactElement | null {
         />
       )}
       <ExamListSection title="Later" exams={laterExams} actions={actions} />
+      <ExamListSection title="Cancelled" exams={cancelledExams} actions={actions} />
       <ExamListSection title="Past" exams={pastExams} actions={actions} />
       {actions.sheets}
     </ScrollScreen>

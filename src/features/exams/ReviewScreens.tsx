@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOffers } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { importCandidatesQuery } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery } from '@/use-cases/exams/assessmentTargets';
 
 import { ImportReview } from './components/ImportReview';
 
@@ -11,20 +11,20 @@ export function ImportReviewScreen({
   route,
 }: ScreenProps<'ExamImportReview'>): ReactElement | null {
   const { feed } = route.params;
-  const candidates = useDatabaseQuery(importCandidatesQuery, feed);
-  if (!candidates) return null;
+  const review = useDatabaseQuery(importReviewQuery, [feed]);
+  if (!review) return null;
   return (
     <ImportReview
       title="Check your exams"
       description="Tick the ones you’re sitting."
       feeds={[feed]}
-      candidates={candidates}
+      {...review}
     />
   );
 }
 
 export function AssessmentOffersScreen(): ReactElement | null {
-  const { feeds, candidates } = useOffers();
+  const { feeds, candidates } = useOffers('timetables');
   if (!candidates) return null;
   return (
     <ImportReview

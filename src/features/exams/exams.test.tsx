@@ -4,6 +4,7 @@ import {
   seedExamCalendar,
   seedMovedExam,
   seedOffers,
+  seedPossibleReplacement,
   seedRevision,
 } from '@dev/scenarios/exams.scenarios';
 import { seedMidTerm, seedTimetable } from '@dev/scenarios/midTerm';
@@ -69,12 +70,23 @@ describe('exams', () => {
     ).toBeOnTheScreen();
   });
 
+  it('moves an exam that the student says is replaced', async () => {
+    const user = await renderExams(seedPossibleReplacement);
+    await pressAppButtons(user, 'Import exam timetable', /^UCL Exams/);
+    await screen.findByText('Does this replace Statistics exam on 15 Feb?');
+
+    await user.press(screen.getByRole('radio', { name: 'Yes, move it' }));
+    await pressAppButtons(user, 'Import 4 exams');
+
+    expect(await screen.findByText('Next in 13 days')).toBeOnTheScreen();
+  });
+
   it('adds an exam that the teaching timetable offers', async () => {
     const user = await renderExams(seedOffers);
 
     await pressAppButtons(user, 'Review and add', 'Import 1 exam and 1 deadline');
 
-    expect(await findButton(/^Microeconomics exam, 26 days/)).toBeOnTheScreen();
+    expect(await findButton(/^Microeconomics: Midterm, 26 days/)).toBeOnTheScreen();
   });
 
   it('says on This Week that an exam has moved', async () => {

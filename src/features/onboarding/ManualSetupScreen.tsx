@@ -9,7 +9,6 @@ import { getDefaultTermName } from '@/domain/terms/deriveTerms';
 import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
 import { matchCalendarSystem } from '@/domain/terms/matchCalendarSystem';
 import { alignTerm, type Term } from '@/domain/terms/term';
-import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';
@@ -21,7 +20,8 @@ import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 import { useWindowLayout } from '@/ui/useWindowLayout';
-import { completeSetup } from '@/use-cases/timetable/completeSetup';
+
+import { useCompleteSetup } from './hooks/useCompleteSetup';
 
 const INITIAL_MODULE_TEXTS = ['', ''];
 
@@ -39,7 +39,7 @@ export function ManualSetupScreen(): ReactElement {
   const [editedTerm, setEditedTerm] = useState<Term | null>(null);
   const [moduleTexts, setModuleTexts] = useState(INITIAL_MODULE_TEXTS);
   const [moduleErrors, setModuleErrors] = useState<(string | undefined)[]>([]);
-  const complete = useAction(completeSetup);
+  const complete = useCompleteSetup();
 
   const term = editedTerm
     ? {

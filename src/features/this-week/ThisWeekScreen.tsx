@@ -1,7 +1,8 @@
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 
-import { MoveNotices, OfferBanner } from '@/components/exams/AssessmentBanners';
+import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
+import { OfferBanner, PlatformBanner } from '@/components/deadlines/OfferBanners';
 import { UpcomingExamsSection } from '@/components/exams/ExamSections';
 import { DueTodosSection } from '@/components/todo-list/TodoSections';
 import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
@@ -43,10 +44,11 @@ export function ThisWeekScreen(): ReactElement | null {
       <ScrollScreen compactTitle={week.label}>
         <WeekHeader selection={selection} />
         {isCurrentWeek && <WeekBanners currentWeek={week} />}
-        {isCurrentWeek && <MoveNotices />}
+        {isCurrentWeek && <ChangeNotices />}
         {isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isCurrentWeek && <ClassCard overview={overview} />}
         {isCurrentWeek && <OfferBanner />}
+        {isCurrentWeek && <PlatformBanner />}
         {!week.isTeaching && classes.length === 0 && <NoTeachingState week={week} />}
         {!week.isTeaching && !isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isAfterLastTerm && week.isTeaching ? (

@@ -1,9 +1,13 @@
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
+import InboxIcon from 'lucide-react-native/icons/inbox';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
+import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
+import { PlatformBanner } from '@/components/deadlines/OfferBanners';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { type TodoSection, TodoSectionList } from '@/components/todo-list/TodoSectionList';
@@ -68,6 +72,9 @@ export function TodosScreen(): ReactElement | null {
           onPress={() => setOpenSheet('add')}
         />
       </ScreenHeader>
+      <ChangeNotices kind="deadline" />
+      <PlatformBanner />
+      <FailingLinkBanner purpose="deadlines" />
       <ReminderBanner />
     </>
   );
@@ -82,6 +89,13 @@ export function TodosScreen(): ReactElement | null {
         />
       )}
       <ListGroup>
+        <ListRow
+          icon={InboxIcon}
+          tone="orange"
+          title="Course site"
+          subtitle="Deadlines from Canvas, Moodle and more"
+          onPress={() => navigateTo('DeadlineSources')}
+        />
         <ListRow
           icon={ListTreeIcon}
           title="Break it down"

@@ -15,7 +15,7 @@ import { listRoleEvents } from '@/domain/timetable/corrections/timetableEntry';
 import type { DeviceServices } from '@/services/Services';
 
 import type { SourceEventGroup } from './loadEventGroups';
-import { addAssessment } from '../exams/importAssessments';
+import { addAssessment } from '../exams/writeTarget';
 
 const SOURCE_IDS = { calendar: TIMETABLE_SOURCE_ID, file: TIMETABLE_FILE_SOURCE_ID };
 

@@ -1,11 +1,16 @@
-import { listAssessmentRecords, ASSESSMENT_TABLES } from '@/database/assessmentRecords';
+import {
+  listAssessmentRecords,
+  listPlatformCourses,
+  ASSESSMENT_TABLES,
+} from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
-import { listExams, updateExam } from '@/database/exams';
+import { listAllExams, updateExam } from '@/database/exams';
 import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
 import { listModules } from '@/database/modules';
 import { listTodos, updateTodo } from '@/database/todos';
 import {
+  type Assessment,
   type AssessmentRecord,
   type AssessmentTarget,
   type Booking,
@@ -14,33 +19,53 @@ import {
   type AssessmentFeed,
 } from '@/domain/exams/assessment';
 import { formatExamTitle, toDeadline } from '@/domain/exams/exam';
-import {
-  type ImportState,
-  listImportCandidates,
-  listOfferedCandidates,
-} from '@/domain/exams/importCandidates';
+import { findCancellations } from '@/domain/exams/findCancellations';
+import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/importCandidates';
+import type { ImportState } from '@/domain/exams/matchFeed';
+import { MAX_TODO_TITLE_LENGTH } from '@/domain/todos/todo';
 
 import type { AppContext } from '../AppContext';
 
-/** Returns every exam, every dated assignment, and any other to-do that one of `records` links to. */
+/** Returns every exam, every dated to-do except revision, and any other that one of `records` links to. */
 export async function listTargets(
   executor: QueryExecutor,
   records: readonly AssessmentRecord[],
 ): Promise<AssessmentTarget[]> {
-  const examTargets = (await listExams(executor)).map((exam): AssessmentTarget => ({
+  const examTargets = (await listAllExams(executor)).map((exam): AssessmentTarget => ({
     kind: 'exam',
     id: exam.id,
     title: formatExamTitle(exam),
     moduleId: exam.module.id,
     start: serializeStart(exam),
     location: exam.location,
+    isCancelled: exam.isCancelled,
+    isCompleted: false,
+    todoType: null,
   }));
-  const recordedStarts = new Map(records.map(({ targetId, start }) => [targetId, start]));
+  const recordsByTargetId = new Map(records.map((record) => [record.targetId, record]));
   const todoTargets = (await listTodos(executor))
-    .filter(({ id, type }) => type === 'assignment' || recordedStarts.has(id))
-    .flatMap(({ id, title, moduleId, dueAt, dueDate }): AssessmentTarget[] => {
-      const start = dueAt?.toISOString() ?? dueDate ?? recordedStarts.get(id);
-      return start ? [{ kind: 'deadline', id, title, moduleId, start, location: null }] : [];
+    .filter(({ id, type }) => type !== 'revision' || recordsByTargetId.has(id))
+    .flatMap(({ id, title, moduleId, dueAt, dueDate, type, completedAt }): AssessmentTarget[] => {
+      const record = recordsByTargetId.get(id);
+      const start = dueAt?.toISOString() ?? dueDate ?? record?.start;
+      const status = {
+        isCancelled: record?.isCancelled ?? false,
+        isCompleted: completedAt !== null,
+      };
+      return start
+        ? [
+            {
+              kind: 'deadline',
+              id,
+              title,
+              moduleId,
+              start,
+              location: null,
+              todoType: type,
+              ...status,
+            },
+          ]
+        : [];
     });
   return [...examTargets, ...todoTargets];
 }
@@ -56,21 +81,41 @@ export function moveTarget(
     : updateTodo(transaction, id, toDeadline(time));
 }
 
+export function setTargetCancelled(
+  transaction: QueryExecutor,
+  { kind, id }: AssessmentTarget,
+  isCancelled: boolean,
+): Promise<void> {
+  return (kind === 'exam' ? updateExam : updateTodo)(transaction, id, { isCancelled });
+}
+
+export function getTodoTitle({ title }: Assessment): string {
+  return title.slice(0, MAX_TODO_TITLE_LENGTH) || 'Hand-in';
+}
+
 export async function loadImportState(executor: QueryExecutor, now: Date): Promise<ImportState> {
   const records = await listAssessmentRecords(executor);
   return {
     records,
     targets: await listTargets(executor, records),
+    courses: await listPlatformCourses(executor),
     modules: await listModules(executor),
     moduleIdsByMatchKey: await getModuleIdsByMatchKey(executor),
     now,
   };
 }
 
-export const importCandidatesQuery = defineQuery(
+export const importReviewQuery = defineQuery(
   ASSESSMENT_TABLES,
-  async ({ database, services }: AppContext, feed: AssessmentFeed) =>
-    listImportCandidates(feed, await loadImportState(database, services.clock.getCurrentTime())),
+  async ({ database, services }: AppContext, feeds: AssessmentFeed[]) => {
+    const state = await loadImportState(database, services.clock.getCurrentTime());
+    return {
+      candidates: feeds.flatMap((feed) => listImportCandidates(feed, state)),
+      cancelledTargets: feeds
+        .flatMap((feed) => findCancellations(feed, state))
+        .flatMap(({ target, isPostponement }) => (isPostponement ? [] : target)),
+    };
+  },
 );
 
 export const offeredCandidatesQuery = defineQuery(

@@ -1,12 +1,12 @@
 import { listExams } from '@/database/exams';
 import { exams } from '@/database/schema/exams';
 import { buildCalendarEvent } from '@test/support/buildCalendarEvents';
-import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
 import {
   importFeed,
   listCandidates,
   listExamStarts,
   readExamEvents,
+  readExamFile,
 } from '@test/support/examFixtures';
 import {
   createTimetableContext,
@@ -27,26 +27,8 @@ beforeEach(async () => {
   context = await createTimetableContext();
 });
 
-/** Each of `sittings` overrides an ECON201 exam on 12 January 2027 at 09:30. */
-function readFile(sittings = [{}]) {
-  const events = sittings.map(({ uid = 'a', title = 'ECON201 Exam', start = '20270112T093000' }) =>
-    buildIcsEvent(
-      `UID:${uid}`,
-      `SUMMARY:${title}`,
-      `DTSTART:${start}`,
-      'DURATION:PT2H',
-      'LOCATION:Great Hall',
-    ),
-  );
-  context.services.filePicker.queueFile({
-    fileName: 'exams.ics',
-    content: buildIcsText(...events),
-  });
-  return pickExamFile(context);
-}
-
 async function importFile(sittings, choice) {
-  await importFeed(context, await readFile(sittings), choice);
+  await importFeed(context, await readExamFile(context, sittings), choice);
 }
 
 async function importAndDeleteExam() {
@@ -141,7 +123,7 @@ describe('a first import', () => {
   });
 
   it('adds one exam when the same choices are submitted twice', async () => {
-    const feed = await readFile();
+    const feed = await readExamFile(context);
     const choices = await listCandidates(context, feed);
 
     await Promise.all([
@@ -255,7 +237,9 @@ describe('a later import', () => {
     const { id: moduleId } = await findModuleByCode(context, 'LAW204');
     await importFile([{ title: 'LW9204 Exam' }], { moduleId });
 
-    const feed = await readFile([{ uid: 'b', title: 'LW9204 Exam', start: '20270518T093000' }]);
+    const feed = await readExamFile(context, [
+      { uid: 'b', title: 'LW9204 Exam', start: '20270518T093000' },
+    ]);
 
     expect(await listCandidates(context, feed)).toMatchObject([{ status: 'new', moduleId }]);
   });
@@ -267,16 +251,20 @@ describe('pickExamFile', () => {
   });
 
   it('names a file that has no exams', async () => {
-    await expect(readFile([{ title: 'Essay deadline' }])).rejects.toMatchObject({
+    await expect(readExamFile(context, [{ title: 'Essay deadline' }])).rejects.toMatchObject({
       userMessage: 'There are no exams in “exams.ics”. Try another calendar or file.',
     });
   });
 
   it('accepts 5,000 sittings', async () => {
-    expect((await readFile(buildUnknownSittings(5000))).assessments).toHaveLength(5000);
+    expect((await readExamFile(context, buildUnknownSittings(5000))).assessments).toHaveLength(
+      5000,
+    );
   });
 
   it('rejects 5,001 sittings', async () => {
-    await expect(readFile(buildUnknownSittings(5001))).rejects.toThrow('received 5001');
+    await expect(readExamFile(context, buildUnknownSittings(5001))).rejects.toThrow(
+      'received 5001',
+    );
   });
 });

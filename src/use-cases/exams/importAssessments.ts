@@ -1,144 +1,126 @@
-import { upsertAssessmentRecord } from '@/database/assessmentRecords';
+import { addAssessmentCalendar } from '@/database/assessmentCalendars';
+import { upsertAssessmentRecord, upsertPlatformCourse } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
-import { addExamCalendar } from '@/database/examCalendars';
-import { upsertExam } from '@/database/exams';
-import { listModules } from '@/database/modules';
-import { listTerms } from '@/database/terms';
-import { insertTodo } from '@/database/todos';
-import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { updateTodo } from '@/database/todos';
+import { type AssessmentFeed } from '@/domain/exams/assessment';
 import {
-  type Assessment,
-  type AssessmentFeed,
-  inferExamFormat,
-  parseStart,
-} from '@/domain/exams/assessment';
-import { toDeadline } from '@/domain/exams/exam';
-import {
-  getNewModuleName,
+  isCourseFollowed,
   type ImportCandidate,
   type ImportChoice,
   listImportCandidates,
 } from '@/domain/exams/importCandidates';
-import { isSameModuleName } from '@/domain/modules/moduleInput';
-import { MAX_TODO_TITLE_LENGTH } from '@/domain/todos/todo';
+import { isBookingPast } from '@/domain/exams/matchAssessments';
+import type { ImportState } from '@/domain/exams/matchFeed';
+import { getCourseKey, type PlatformCourse } from '@/domain/exams/platformCourses';
 import type { DeviceServices } from '@/services/Services';
 
-import { loadImportState, moveTarget } from './assessmentTargets';
+import { applyCancellations } from './applyFeedChanges';
+import { loadImportState } from './assessmentTargets';
 import type { AppContext } from '../AppContext';
-import { createModule } from '../modules/editModules';
-
-/** A new module joins the last term that starts before its exam. */
-async function getOrCreateModuleId(
-  transaction: QueryExecutor,
-  { idGenerator }: DeviceServices,
-  assessment: Assessment,
-): Promise<string> {
-  const name = getNewModuleName(assessment);
-  const module = (await listModules(transaction)).find((other) => isSameModuleName(other, name));
-  if (module) return module.id;
-
-  const examDate = toCalendarDate(parseStart(assessment.start).startsAt);
-  const term = (await listTerms(transaction)).findLast(({ startDate }) => startDate <= examDate);
-  return (await createModule(transaction, idGenerator, { ...name, termIds: term ? [term.id] : [] }))
-    .id;
-}
-
-/** Adds an exam or an assignment, and returns its id. */
-async function addTarget(
-  transaction: QueryExecutor,
-  services: DeviceServices,
-  {
-    assessment,
-    moduleId,
-    record,
-  }: Pick<ImportCandidate, 'assessment' | 'moduleId'> & Partial<ImportCandidate>,
-): Promise<string> {
-  const time = parseStart(assessment.start);
-  if (assessment.kind === 'deadline') {
-    const id = services.idGenerator.createId();
-    await insertTodo(transaction, {
-      ...toDeadline(time),
-      id,
-      title: assessment.title.slice(0, MAX_TODO_TITLE_LENGTH) || 'Hand-in',
-      type: 'assignment',
-      moduleId,
-      createdAt: services.clock.getCurrentTime(),
-    });
-    return id;
-  }
-  // Reusing a deleted exam's id restores it, so that Recently deleted holds no second copy.
-  const examId = record?.targetId ?? services.idGenerator.createId();
-  await upsertExam(transaction, examId, {
-    ...time,
-    moduleId: moduleId ?? (await getOrCreateModuleId(transaction, services, assessment)),
-    format: inferExamFormat(assessment),
-    location: assessment.location,
-  });
-  return examId;
-}
-
-/** Adds an assessment that needs no review, and records it so that it follows its source. */
-export async function addAssessment(
-  transaction: QueryExecutor,
-  services: DeviceServices,
-  sourceId: string,
-  candidate: Pick<ImportCandidate, 'assessment' | 'moduleId'>,
-): Promise<void> {
-  await upsertAssessmentRecord(transaction, {
-    ...candidate.assessment,
-    id: services.idGenerator.createId(),
-    sourceId,
-    targetId: await addTarget(transaction, services, candidate),
-    previousBooking: null,
-  });
-}
+import { createRecord, writeTarget } from './writeTarget';
 
 async function applyCandidate(
   transaction: QueryExecutor,
   services: DeviceServices,
-  sourceId: string,
-  suggestion: ImportCandidate,
-  { isSelected, moduleId }: ImportChoice,
+  candidate: ImportCandidate,
+  state: ImportState,
 ): Promise<void> {
-  const { assessment, status, booking, record, target } = suggestion;
-  // Leaving another student's exam unselected does not decline it.
-  if (status === 'new' && !isSelected && !suggestion.isSelected && !suggestion.isOffered) return;
-  // The old record lets the next import suggest the move again.
-  if (status === 'moved' && !isSelected && record) return;
-
-  if (target && isSelected) await moveTarget(transaction, target, booking);
-  const sourceRecord = record?.sourceId === sourceId ? record : undefined;
-  const addedId =
-    !target && isSelected
-      ? await addTarget(transaction, services, { ...suggestion, moduleId })
-      : null;
+  const { assessment, record, sourceId } = candidate;
+  const targetId = await writeTarget(transaction, services, candidate);
+  const sourceRecord = state.records.find(
+    (other) =>
+      other.sourceId === sourceId &&
+      (other === record || (targetId !== null && other.targetId === targetId)),
+  );
   await upsertAssessmentRecord(transaction, {
+    ...createRecord(services, candidate, targetId),
+    ...sourceRecord,
     ...assessment,
-    id: sourceRecord?.id ?? services.idGenerator.createId(),
-    sourceId,
-    targetId: addedId ?? target?.id ?? record?.targetId ?? null,
-    previousBooking: sourceRecord?.previousBooking ?? null,
+    targetId,
+    isCancelled: false,
   });
 }
 
+function shouldRecordChoice(suggestion: ImportCandidate, { isSelected }: ImportChoice): boolean {
+  if (isSelected) return true;
+  // Leaving another student's exam unselected does not decline it.
+  if (suggestion.status === 'new') return suggestion.isSelected || suggestion.isOffered;
+  // The old record lets the next import suggest the move again.
+  return suggestion.status !== 'moved' || !suggestion.record;
+}
+
+/** Stores `course`, and moves the to-dos that are still in its previous module. */
+async function saveCourse(
+  transaction: QueryExecutor,
+  course: PlatformCourse,
+  candidates: readonly ImportCandidate[],
+): Promise<void> {
+  await upsertPlatformCourse(transaction, course);
+  if (course.moduleId === null) return;
+  for (const { assessment, target, course: previous } of candidates) {
+    const isInCourse = assessment.module !== null && getCourseKey(assessment) === course.courseKey;
+    if (
+      target &&
+      isInCourse &&
+      target.moduleId === previous?.moduleId &&
+      target.moduleId !== course.moduleId
+    ) {
+      await updateTodo(transaction, target.id, { moduleId: course.moduleId });
+    }
+  }
+}
+
 /**
- * Applies the reviewed `choices` in one transaction. It compares `feeds` with the database again,
- * so repeating a call adds nothing. An unselected suggestion is recorded as declined.
+ * Applies the reviewed `choices` and `courses` in one transaction. It compares `feeds` with the
+ * database again, so repeating a call adds nothing. An unselected suggestion is recorded as declined.
  */
 export function importAssessments(
   { database, services }: AppContext,
   feeds: readonly AssessmentFeed[],
   choices: readonly ImportChoice[],
+  courses: readonly PlatformCourse[] = [],
 ): Promise<void> {
-  const choicesByKey = new Map(choices.map((choice) => [choice.key, choice]));
+  const choicesById = new Map(choices.map((choice) => [choice.id, choice]));
   return database.runTransaction(async (transaction) => {
     for (const feed of feeds) {
       const state = await loadImportState(transaction, services.clock.getCurrentTime());
-      for (const candidate of listImportCandidates(feed, state)) {
-        const choice = choicesByKey.get(candidate.key);
-        if (choice) await applyCandidate(transaction, services, feed.sourceId, candidate, choice);
+      await applyCancellations(transaction, services.idGenerator, feed, state);
+      const candidates = listImportCandidates(feed, state);
+      for (const candidate of candidates) {
+        const choice = choicesById.get(candidate.id);
+        if (!choice || !shouldRecordChoice(candidate, choice)) continue;
+        const { isSelected, moduleId, todoType, isReplacement } = choice;
+        await applyCandidate(
+          transaction,
+          services,
+          { ...candidate, isSelected, moduleId, todoType, isReplacement },
+          state,
+        );
       }
-      if (feed.calendar) await addExamCalendar(transaction, feed.calendar);
+      for (const course of courses.filter(({ sourceId }) => sourceId === feed.sourceId)) {
+        await saveCourse(transaction, course, candidates);
+      }
+      if (feed.calendar) await addAssessmentCalendar(transaction, 'exam', feed.calendar);
     }
   });
+}
+
+/** Adds the new deadlines of accepted courses, except those that may replace a to-do. */
+export async function addNewDeadlines(
+  transaction: QueryExecutor,
+  services: DeviceServices,
+  feed: AssessmentFeed,
+  state: ImportState,
+): Promise<void> {
+  for (const candidate of listImportCandidates(feed, state)) {
+    const { assessment, record, possibleTarget, status } = candidate;
+    if (record?.sourceId === feed.sourceId || possibleTarget) continue;
+    if (!isCourseFollowed(candidate, state) || isBookingPast(assessment, state.now)) continue;
+    const isNew = status === 'new';
+    const targetId = await writeTarget(transaction, services, { ...candidate, isSelected: isNew });
+    await upsertAssessmentRecord(transaction, {
+      ...createRecord(services, candidate, targetId),
+      notice: isNew ? 'added' : null,
+    });
+  }
 }

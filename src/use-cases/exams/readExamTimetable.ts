@@ -4,8 +4,9 @@ import {
   getCalendarSourceId,
   toAssessments,
 } from '@/domain/exams/assessment';
-import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
+import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { detectExamTimetable } from '@/domain/timetable/detection/detectTimetable';
+import { listCancellations } from '@/domain/timetable/detection/listCancellations';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
@@ -13,9 +14,18 @@ import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_SITTING_COUNT = 5000;
 
+function createExamFeed(sourceId: string, events: readonly CalendarEvent[]): AssessmentFeed {
+  return {
+    sourceId,
+    assessments: toAssessments('exam', detectExamTimetable(events)),
+    cancellations: toAssessments('exam', listCancellations(events)),
+  };
+}
+
 function validateFeed(feed: AssessmentFeed, sourceName: string): AssessmentFeed {
   const sittingCount = feed.assessments.length;
-  if (sittingCount > 0 && sittingCount <= MAX_SITTING_COUNT) return feed;
+  if (sittingCount + feed.cancellations.length > 0 && sittingCount <= MAX_SITTING_COUNT)
+    return feed;
   throw new UserFacingError(
     `sittingCount must be between 1 and ${MAX_SITTING_COUNT}, received ${sittingCount}`,
     {
@@ -32,11 +42,7 @@ export async function readCalendarFeed(
   calendar: DeviceCalendar,
 ): Promise<AssessmentFeed> {
   const events = await readCalendarEvents(context, [calendar]);
-  return {
-    sourceId: getCalendarSourceId(calendar),
-    calendar,
-    assessments: toAssessments('exam', detectExamTimetable(events)),
-  };
+  return { ...createExamFeed(getCalendarSourceId(calendar), events), calendar };
 }
 
 /** Rejects with a `UserFacingError` if `calendar` has no exams. */
@@ -52,8 +58,7 @@ export async function pickExamFile(context: AppContext): Promise<AssessmentFeed 
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
   const { events } = await readIcsFile(context, file);
-  const assessments = toAssessments('exam', detectExamTimetable(events));
-  return validateFeed({ sourceId: EXAM_FILE_SOURCE_ID, assessments }, file.fileName);
+  return validateFeed(createExamFeed(EXAM_FILE_SOURCE_ID, events), file.fileName);
 }
 
 /** Resolves to null without calendar access. */

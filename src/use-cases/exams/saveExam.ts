@@ -1,4 +1,4 @@
-import { moveExamTodos, upsertExam } from '@/database/exams';
+import { moveExamTodos, updateExam, upsertExam } from '@/database/exams';
 import type { ExamInput } from '@/domain/exams/exam';
 import { collapseWhitespace } from '@/domain/text/normalizeText';
 
@@ -17,4 +17,9 @@ export async function saveExam(
     await upsertExam(transaction, examId, { ...input, name, location });
   });
   return examId;
+}
+
+/** Overrules a cancellation. Later syncs do not cancel the exam again. */
+export function reinstateExam({ database }: AppContext, examId: string): Promise<void> {
+  return updateExam(database, examId, { isCancelled: false });
 }

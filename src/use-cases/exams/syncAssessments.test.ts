@@ -19,7 +19,7 @@ import {
   syncEvents,
 } from '@test/support/timetableFixtures';
 
-import { dismissMoveNotice, listMoveNotices } from './moveNotices';
+import { dismissChangeNotices, listChangeNotices } from './changeNotices';
 import { saveExam } from './saveExam';
 import { syncAssessments } from './syncAssessments';
 
@@ -170,7 +170,7 @@ describe('an imported exam calendar', () => {
   it('reports a change of room', async () => {
     await syncExamCalendar([{ ...EXAM, location: 'Gym' }]);
 
-    expect(await listMoveNotices(context)).toMatchObject([
+    expect(await listChangeNotices(context)).toMatchObject([
       {
         target: { title: 'Microeconomics exam', location: 'Gym' },
         previousBooking: { location: 'Great Hall' },
@@ -180,12 +180,11 @@ describe('an imported exam calendar', () => {
 
   it('does not repeat a dismissed notice', async () => {
     await syncExamCalendar([MOVED_EXAM]);
-    const [{ recordId }] = await listMoveNotices(context);
-    await dismissMoveNotice(context, recordId);
+    await dismissChangeNotices(context, await listChangeNotices(context));
 
     await syncExamCalendar([MOVED_EXAM]);
 
-    expect(await listMoveNotices(context)).toEqual([]);
+    expect(await listChangeNotices(context)).toEqual([]);
   });
 
   it('keeps the student’s location when only the time moves', async () => {

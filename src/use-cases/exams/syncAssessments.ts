@@ -1,83 +1,98 @@
-import { upsertAssessmentRecord } from '@/database/assessmentRecords';
-import type { QueryExecutor } from '@/database/Database';
-import { listExamCalendars } from '@/database/examCalendars';
+import { listAssessmentCalendars } from '@/database/assessmentCalendars';
 import { getImportedAssessments } from '@/database/importedAssessments';
 import {
   type AssessmentFeed,
+  type AssessmentKind,
   TIMETABLE_FILE_SOURCE_ID,
   TIMETABLE_SOURCE_ID,
   toAssessments,
 } from '@/domain/exams/assessment';
-import { isSameBooking, matchSourceRecords, mergeBooking } from '@/domain/exams/matchAssessments';
+import { createPlatformFeeds } from '@/domain/exams/platformCourses';
 import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
+import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
-import { loadImportState, moveTarget } from './assessmentTargets';
+import { applyCancellations, applyFeedChanges } from './applyFeedChanges';
+import { loadImportState } from './assessmentTargets';
+import { detectPlatformSource } from './connectPlatform';
+import { addNewDeadlines } from './importAssessments';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
+import { readLinkedCalendars } from '../calendar-links/readLinkedCalendars';
+import { readCalendarEvents } from '../timetable/readTimetable';
 
 function createTimetableFeed(
   sourceId: string,
-  { exams = [], deadlines = [] }: Partial<DetectedTimetable> = {},
+  { exams = [], deadlines = [], cancellations = [] }: Partial<DetectedTimetable> = {},
 ): AssessmentFeed {
   return {
     sourceId,
     assessments: [...toAssessments('exam', exams), ...toAssessments('deadline', deadlines)],
+    cancellations: toAssessments('exam', cancellations),
   };
 }
 
-async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
-  const { sourceTimetable } = context.timetableSync.store.getState();
-  const feeds = [
-    createTimetableFeed(TIMETABLE_SOURCE_ID, sourceTimetable?.detected),
-    createTimetableFeed(TIMETABLE_FILE_SOURCE_ID, await getImportedAssessments(context.database)),
-  ];
-  for (const examCalendar of await listExamCalendars(context.database)) {
-    const calendar = findDeviceCalendar((await listDeviceCalendars(context)) ?? [], examCalendar);
-    // The stored title keeps the source id of a renamed calendar.
-    if (calendar)
-      feeds.push(await readCalendarFeed(context, { ...calendar, title: examCalendar.title }));
-  }
-  return feeds.filter(({ assessments }) => assessments.length > 0);
+/** Each calendar has its stored title, which keeps the source id of one that was renamed. */
+async function listReadableCalendars(
+  context: AppContext,
+  kind: AssessmentKind,
+): Promise<DeviceCalendar[]> {
+  const storedCalendars = await listAssessmentCalendars(context.database, kind);
+  if (storedCalendars.length === 0) return [];
+  const deviceCalendars = (await listDeviceCalendars(context)) ?? [];
+  return storedCalendars.flatMap((stored) => {
+    const calendar = findDeviceCalendar(deviceCalendars, stored);
+    return calendar ? { ...calendar, title: stored.title } : [];
+  });
 }
 
-/** Moves the exams and to-dos whose events have moved. It writes nothing if none has. */
-async function applyFeedChanges(
-  transaction: QueryExecutor,
-  feed: AssessmentFeed,
-  now: Date,
-): Promise<void> {
-  const { records, targets } = await loadImportState(transaction, now);
-  for (const [assessment, record] of matchSourceRecords(feed, records, now)) {
-    if (isSameBooking(assessment, record)) continue;
-    let { previousBooking } = record;
-    const target = targets.find(({ id }) => id === record.targetId);
-    const booking =
-      target && mergeBooking({ published: assessment, base: record, current: target });
-    if (booking && !isSameBooking(booking, target)) {
-      await moveTarget(transaction, target, booking);
-      previousBooking ??= { start: target.start, location: target.location };
-    }
-    await upsertAssessmentRecord(transaction, { ...record, ...assessment, previousBooking });
+async function readPlatformFeeds(
+  context: AppContext,
+  timetable?: DetectedTimetable,
+): Promise<AssessmentFeed[]> {
+  const links = await readLinkedCalendars(context, 'deadlines');
+  const sources = links.map(({ calendar }) => detectPlatformSource(calendar.events));
+  for (const calendar of await listReadableCalendars(context, 'deadline')) {
+    sources.push(detectPlatformSource(await readCalendarEvents(context, [calendar])));
   }
+  return createPlatformFeeds(timetable ? [...sources, timetable] : sources);
+}
+
+async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
+  const timetable = context.timetableSync.store.getState().sourceTimetable?.detected;
+  const feeds = [
+    createTimetableFeed(TIMETABLE_SOURCE_ID, timetable),
+    createTimetableFeed(TIMETABLE_FILE_SOURCE_ID, await getImportedAssessments(context.database)),
+    ...(await readPlatformFeeds(context, timetable)),
+  ];
+  for (const calendar of await listReadableCalendars(context, 'exam')) {
+    feeds.push(await readCalendarFeed(context, calendar));
+  }
+  return feeds.filter(
+    ({ assessments, cancellations }) => assessments.length + cancellations.length > 0,
+  );
+}
+
+export function syncFeed({ database, services }: AppContext, feed: AssessmentFeed): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const state = await loadImportState(transaction, services.clock.getCurrentTime());
+    await applyFeedChanges(transaction, feed, state);
+    await applyCancellations(transaction, services.idGenerator, feed, state);
+    if (feed.platform) await addNewDeadlines(transaction, services, feed, state);
+  });
 }
 
 /** Applies every source's changes and publishes the feeds for offers. Call it after a timetable sync. It never rejects. */
 export function syncAssessments(context: AppContext): Promise<void> {
-  const { database, services } = context;
   const { store, mutex } = context.assessmentSync;
   return mutex.runExclusive(async () => {
     try {
       const feeds = await readFeeds(context);
-      for (const feed of feeds) {
-        await database.runTransaction((transaction) =>
-          applyFeedChanges(transaction, feed, services.clock.getCurrentTime()),
-        );
-      }
+      for (const feed of feeds) await syncFeed(context, feed);
       const previous = store.getState();
       if (feeds.length > 0 || previous.feeds.length > 0) store.setState({ feeds });
     } catch (error) {
-      services.diagnostics.reportError(error);
+      context.services.diagnostics.reportError(error);
     }
   });
 }

@@ -74,7 +74,15 @@ describe('detectTimetable', () => {
   });
 
   it('returns nothing for an empty calendar', () => {
-    expect(detectTimetable([])).toEqual({ modules: [], terms: [], exams: [], deadlines: [] });
+    expect(detectTimetable([])).toEqual({
+      modules: [],
+      terms: [],
+      exams: [],
+      deadlines: [],
+      ignoredEvents: [],
+      platformDeadlines: [],
+      cancellations: [],
+    });
   });
 
   it('finds no likely module in a calendar of one-off events', () => {

@@ -5,6 +5,8 @@ import type { CalendarEvent } from '../calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from '../detectedTimetable';
 import { detectModuleTerms } from '../detectTerms';
 import { memoizeByKey } from '../memoizeByKey';
+import { listCancellations } from './listCancellations';
+import { separatePlatformEvents } from '../platforms/separatePlatformEvents';
 import { countWeeks, RECURRING_WEEK_COUNT } from '../statistics';
 import { assignLetterCodes } from './stages/assignLetterCodes';
 import {
@@ -64,7 +66,8 @@ export function detectTimetable(
   events: readonly CalendarEvent[],
   knownMatchKeys?: ReadonlySet<string>,
 ): DetectedTimetable {
-  const { identifiedEvents, markers } = identifyEvents(events, knownMatchKeys);
+  const { timetableEvents, platformDeadlines } = separatePlatformEvents(events);
+  const { identifiedEvents, markers } = identifyEvents(timetableEvents, knownMatchKeys);
   const modules = groupModules(identifiedEvents);
   const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
   // An all-day exam event that names no module marks the exam period.
@@ -88,6 +91,8 @@ export function detectTimetable(
       ...(eventsByRole.get('ignored') ?? []),
       ...markers.map(({ source, location }) => ({ source, location, module: null })),
     ].map(toAssessment),
+    platformDeadlines,
+    cancellations: listCancellations(events),
   };
 }
 

@@ -18,6 +18,8 @@ const TEXT_PROPERTY_PATTERN = /^(SUMMARY|DESCRIPTION|LOCATION)$/i;
 const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
 /** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
 const TIME_ZONE_PARAMETER_PATTERN = /;TZID=("[^"]*"|[^;]*)/i;
+/** `DTSTART;VALUE=DATE:20261005T000000`, as Canvas once wrote a date. The capture is the date. */
+const DATE_WITH_MIDNIGHT_PATTERN = /^DT[^:]{1,80};VALUE=DATE:(\d{8})T000000Z?$/;
 const CALENDAR_START_PATTERN = /^BEGIN:(VCALENDAR|VEVENT)$/i;
 const DELIMITER_PATTERN = /^(BEGIN|END)[;:](.*)/;
 const COMPONENT_NAMES = new Set(['VCALENDAR', 'VEVENT', 'VTIMEZONE']);
@@ -56,7 +58,8 @@ function repairContentLines(lines: readonly string[]): string[] {
       repairedLines.push(` \\n${line}`);
     } else if (match) {
       const parameters = repairParameters(match[2] ?? '');
-      repairedLines.push(`${name.toUpperCase()}${parameters}:${match[3]?.trim() ?? ''}`);
+      const value = DATE_WITH_MIDNIGHT_PATTERN.exec(line)?.[1] ?? match[3]?.trim() ?? '';
+      repairedLines.push(`${name.toUpperCase()}${parameters}:${value}`);
       isAfterText = TEXT_PROPERTY_PATTERN.test(name);
     }
   }

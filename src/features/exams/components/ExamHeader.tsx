@@ -6,7 +6,8 @@ import {
   type Exam,
   formatExamTime,
   getFormatCaption,
-  isExamOver,
+  getExamEndLabel,
+  formatExamListTitle,
 } from '@/domain/exams/exam';
 import { getDistinctCode } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
@@ -21,16 +22,11 @@ function Countdown({ exam }: { exam: Exam }): ReactElement {
   const { isLargeText } = useWindowLayout();
   const { color } = exam.module;
   const dayCount = countDaysToExam(exam, now);
-  if (isExamOver(exam, now))
+  const endLabel = getExamEndLabel(exam, now);
+  if (endLabel)
     return (
       <Text variant="section" color={color}>
-        Finished
-      </Text>
-    );
-  if (dayCount === 0)
-    return (
-      <Text variant="title" color={color}>
-        Today
+        {endLabel}
       </Text>
     );
   return (
@@ -45,6 +41,25 @@ function Countdown({ exam }: { exam: Exam }): ReactElement {
   );
 }
 
+function TodayDetails({ exam }: { exam: Exam }): ReactElement {
+  const { formatTime } = useDateFormatter();
+  return (
+    <>
+      <Text variant="largeTitle" color={exam.module.color}>
+        {exam.isAllDay ? 'Today' : `Today, ${formatTime(exam.startsAt)}`}
+      </Text>
+      {exam.location !== null && <Text variant="title">{exam.location}</Text>}
+      <Text role="heading" variant="detail" color="secondaryText">
+        {joinDetails([
+          formatExamListTitle(exam),
+          getDistinctCode(exam.module),
+          getFormatCaption(exam.format),
+        ])}
+      </Text>
+    </>
+  );
+}
+
 /** The tinted top of an exam's card. `isSummary` shortens a long title or list of rooms. */
 export function ExamHeader({
   exam,
@@ -53,12 +68,20 @@ export function ExamHeader({
   exam: Exam;
   isSummary?: boolean;
 }): ReactElement {
-  const { title, color } = exam.module;
+  const { color } = exam.module;
   const { tint } = useTheme().palette.tones[color];
   const { isLargeText } = useWindowLayout();
-  const timeText = formatExamTime(exam, useNow(), useDateFormatter());
+  const now = useNow();
+  const timeText = formatExamTime(exam, now, useDateFormatter());
   const maxLineCount = isSummary ? 2 : undefined;
 
+  if (countDaysToExam(exam, now) === 0 && !getExamEndLabel(exam, now)) {
+    return (
+      <View style={[styles.header, styles.labels, { backgroundColor: tint }]}>
+        <TodayDetails exam={exam} />
+      </View>
+    );
+  }
   return (
     <View style={[styles.header, !isLargeText && styles.inline, { backgroundColor: tint }]}>
       <View style={[styles.labels, !isLargeText && styles.inlineLabels]}>
@@ -66,7 +89,7 @@ export function ExamHeader({
           {joinDetails([getDistinctCode(exam.module), getFormatCaption(exam.format) ?? 'Exam'])}
         </Text>
         <Text role="heading" variant="title" numberOfLines={maxLineCount}>
-          {title}
+          {formatExamListTitle(exam)}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={maxLineCount}>
           {joinDetails([timeText, exam.location])}

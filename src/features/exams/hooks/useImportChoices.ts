@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import { getSubjectKey } from '@/domain/exams/assessment';
 import { indexExcludedSittings } from '@/domain/exams/groupSittings';
-import type { ImportCandidate } from '@/domain/exams/importCandidates';
+import type { ImportCandidate, ImportChoice } from '@/domain/exams/importCandidates';
+import { useCandidateEdits } from '@/hooks/useCandidateEdits';
 
 interface ImportChoices {
   /** Returns `candidate` with the student's changes. */
   applyEdits: (candidate: ImportCandidate) => ImportCandidate;
-  setSelected: (candidate: ImportCandidate, isSelected: boolean) => void;
+  editCandidate: (candidate: ImportCandidate, changes: Partial<ImportChoice>) => void;
   /** Applies to every new candidate that names the same module. */
   assignModule: (candidate: ImportCandidate, moduleId: string | null) => void;
   /** The groups that sit an exam separately. */
@@ -19,8 +20,7 @@ interface ImportChoices {
 }
 
 export function useImportChoices(candidates: readonly ImportCandidate[]): ImportChoices {
-  const [selectionsByKey, setSelectionsByKey] = useState(new Map<string, boolean>());
-  const [moduleIdsBySubject, setModuleIdsBySubject] = useState(new Map<string, string | null>());
+  const { applyEdits, editCandidates } = useCandidateEdits();
   const [groupName, setGroupName] = useState<string | null>(null);
   const excludedSittings = indexExcludedSittings(
     candidates
@@ -36,25 +36,21 @@ export function useImportChoices(candidates: readonly ImportCandidate[]): Import
     return isSelected && !isExcluded;
   }
 
-  function applyEdits(candidate: ImportCandidate): ImportCandidate {
-    const assignedId = moduleIdsBySubject.get(getSubjectKey(candidate.assessment));
-    return {
-      ...candidate,
-      isSelected: selectionsByKey.get(candidate.key) ?? isSuggested(candidate),
-      moduleId: assignedId === undefined || candidate.target ? candidate.moduleId : assignedId,
-    };
-  }
-
-  function setSelected({ key }: ImportCandidate, isSelected: boolean): void {
-    setSelectionsByKey((previous) => new Map(previous).set(key, isSelected));
-  }
-
   function assignModule(candidate: ImportCandidate, moduleId: string | null): void {
-    setModuleIdsBySubject((previous) =>
-      new Map(previous).set(getSubjectKey(candidate.assessment), moduleId),
+    const subjectKey = getSubjectKey(candidate.assessment);
+    const siblings = candidates.filter(
+      ({ assessment, target }) => !target && getSubjectKey(assessment) === subjectKey,
     );
-    setSelected(candidate, true);
+    editCandidates(siblings, { moduleId });
+    editCandidates([candidate], { isSelected: true });
   }
 
-  return { applyEdits, setSelected, assignModule, groupNames, groupName, setGroupName };
+  return {
+    applyEdits: (candidate) => applyEdits({ ...candidate, isSelected: isSuggested(candidate) }),
+    editCandidate: (candidate, changes) => editCandidates([candidate], changes),
+    assignModule,
+    groupNames,
+    groupName,
+    setGroupName,
+  };
 }

@@ -10,16 +10,15 @@ import { listDraftClasses } from '@/domain/setup/draftModule';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import type { Term } from '@/domain/terms/term';
 import { formatCount } from '@/domain/text/formatText';
-import { useAction } from '@/hooks/useAction';
 import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
-import { completeSetup } from '@/use-cases/timetable/completeSetup';
 
 import { DraftModulesSection } from './DraftModulesSection';
 import { WeekQuestionBanner } from './WeekQuestionBanner';
+import { useCompleteSetup } from '../hooks/useCompleteSetup';
 import { useSetupDraft } from '../hooks/useSetupDraft';
 
 export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): ReactElement {
@@ -27,7 +26,7 @@ export function SetupReview({ initialDraft }: { initialDraft: SetupDraft }): Rea
     useSetupDraft(initialDraft);
   const { profile, terms, modules } = draft;
   const [editedTerm, setEditedTerm] = useState<Term | 'new' | null>(null);
-  const complete = useAction(completeSetup);
+  const complete = useCompleteSetup();
   const classTimes = modules
     .filter(({ isSelected }) => isSelected)
     .flatMap(({ classes }) => classes.map(({ startsAt }) => startsAt));

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { ScreenProps } from '@/ui/navigation/routes';
+import { importReviewQuery } from '@/use-cases/exams/assessmentTargets';
+
+import { DeadlineReview } from './components/DeadlineReview';
+
+export function DeadlineReviewScreen({
+  route,
+}: ScreenProps<'DeadlineReview'>): ReactElement | null {
+  const { feeds, isLimitedToOffers } = route.params;
+  const review = useDatabaseQuery(importReviewQuery, feeds);
+  if (!review) return null;
+  const candidates = review.candidates.filter(
+    ({ isOffered, course }) => !isLimitedToOffers || isOffered || !course,
+  );
+  return <DeadlineReview feeds={feeds} candidates={candidates} />;
+}

@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+
+import { ModuleSheet } from '@/components/modules/ModuleSheet';
+import { useModules } from '@/hooks/CoreDataProvider';
+import { useAction } from '@/hooks/useAction';
+import { Button } from '@/ui/Button';
+import { ListRow } from '@/ui/ListRow';
+import { ModulePickerSheet } from '@/ui/ModulePickerSheet';
+import { addModule } from '@/use-cases/modules/editModules';
+
+interface ModuleChoiceRowProps {
+  moduleId: string | null;
+  /** Words the row as a question. */
+  isUnknown?: boolean;
+  onSelect: (moduleId: string | null) => void;
+}
+
+/** Picks one of the student's modules, a new one, or none. */
+export function ModuleChoiceRow({
+  moduleId,
+  isUnknown = false,
+  onSelect,
+}: ModuleChoiceRowProps): ReactElement {
+  const modules = useModules();
+  const [openSheet, setOpenSheet] = useState<'picker' | 'newModule' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openPicker = (): void => setOpenSheet('picker');
+
+  function selectModule(module: { id: string } | null): void {
+    onSelect(module?.id ?? null);
+    closeSheet();
+  }
+
+  const addAction = useAction(addModule, { onSuccess: selectModule });
+
+  return (
+    <>
+      {isUnknown ? (
+        <ListRow
+          title="Which module is this?"
+          titleColor="accent"
+          value="Choose"
+          onPress={openPicker}
+        />
+      ) : (
+        <ListRow
+          title="Module"
+          value={modules.find(({ id }) => id === moduleId)?.title ?? 'None'}
+          onPress={openPicker}
+        />
+      )}
+      {openSheet === 'picker' && (
+        <ModulePickerSheet
+          modules={modules}
+          selectedModuleId={moduleId}
+          action={{ label: 'No module', onPress: () => selectModule(null) }}
+          onSelect={selectModule}
+          onClose={closeSheet}
+        >
+          <Button label="New module" variant="tinted" onPress={() => setOpenSheet('newModule')} />
+        </ModulePickerSheet>
+      )}
+      {openSheet === 'newModule' && (
+        <ModuleSheet module="new" modules={modules} onSave={addAction.run} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

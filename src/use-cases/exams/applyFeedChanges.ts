@@ -1,0 +1,105 @@
+import { upsertAssessmentRecord } from '@/database/assessmentRecords';
+import type { QueryExecutor } from '@/database/Database';
+import { updateTodo } from '@/database/todos';
+import type {
+  Assessment,
+  AssessmentFeed,
+  AssessmentRecord,
+  AssessmentTarget,
+} from '@/domain/exams/assessment';
+import { findCancellations } from '@/domain/exams/findCancellations';
+import { isSameBooking, matchSourceRecords, mergeBooking } from '@/domain/exams/matchAssessments';
+import type { ImportState } from '@/domain/exams/matchFeed';
+import type { IdGenerator } from '@/services/IdGenerator';
+
+import { getTodoTitle, moveTarget, setTargetCancelled } from './assessmentTargets';
+
+/** Applies a new title, unless the student has changed it, and the end of a cancellation. */
+export async function applyPublishedDetails(
+  transaction: QueryExecutor,
+  assessment: Assessment,
+  record: AssessmentRecord,
+  target: AssessmentTarget,
+): Promise<void> {
+  if (record.isCancelled) await setTargetCancelled(transaction, target, false);
+  if (
+    target.kind === 'deadline' &&
+    target.title === record.title &&
+    assessment.title !== record.title
+  ) {
+    await updateTodo(transaction, target.id, { title: getTodoTitle(assessment) });
+  }
+}
+
+async function applyChange(
+  transaction: QueryExecutor,
+  assessment: Assessment,
+  record: AssessmentRecord,
+  target: AssessmentTarget | undefined,
+): Promise<void> {
+  let { previousBooking } = record;
+  if (target) {
+    await applyPublishedDetails(transaction, assessment, record, target);
+    const booking = mergeBooking({ published: assessment, base: record, current: target });
+    if (!isSameBooking(booking, target)) {
+      await moveTarget(transaction, target, booking);
+      previousBooking ??= { start: target.start, location: target.location };
+    }
+  }
+  await upsertAssessmentRecord(transaction, {
+    ...record,
+    ...assessment,
+    previousBooking,
+    isCancelled: false,
+  });
+}
+
+/** Updates the exams and to-dos whose events have changed. It writes nothing if none has. */
+export async function applyFeedChanges(
+  transaction: QueryExecutor,
+  feed: AssessmentFeed,
+  { records, targets, now }: ImportState,
+): Promise<void> {
+  for (const [assessment, record] of matchSourceRecords(feed, records, now)) {
+    if (
+      isSameBooking(assessment, record) &&
+      assessment.title === record.title &&
+      !record.isCancelled
+    )
+      continue;
+    await applyChange(
+      transaction,
+      assessment,
+      record,
+      targets.find(({ id }) => id === record.targetId),
+    );
+  }
+}
+
+export async function applyCancellations(
+  transaction: QueryExecutor,
+  idGenerator: IdGenerator,
+  feed: AssessmentFeed,
+  state: ImportState,
+): Promise<void> {
+  for (const { event, record, target, isPostponement } of findCancellations(feed, state)) {
+    if (record && isPostponement) {
+      await applyChange(
+        transaction,
+        { ...record, title: event.title, start: event.start },
+        record,
+        target,
+      );
+      continue;
+    }
+    await setTargetCancelled(transaction, target, true);
+    await upsertAssessmentRecord(transaction, {
+      ...(record ?? { ...event, id: idGenerator.createId() }),
+      sourceId: feed.sourceId,
+      targetId: target.id,
+      previousBooking: null,
+      isCancelled: true,
+      notice: target.isCancelled ? null : 'cancelled',
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import { addAssessmentCalendar, deleteDeadlineCalendar } from '@/database/assessmentCalendars';
+import type { DownloadedLink } from '@/domain/calendar-links/calendarLink';
+import type { AssessmentFeed } from '@/domain/exams/assessment';
+import { createPlatformFeeds, type PlatformSource } from '@/domain/exams/platformCourses';
+import type { ConnectedCalendar } from '@/domain/setup/connectedCalendar';
+import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
+import { listCancellations } from '@/domain/timetable/detection/listCancellations';
+import { detectPlatformDeadlines } from '@/domain/timetable/platforms/separatePlatformEvents';
+import { UserFacingError } from '@/domain/UserFacingError';
+
+import type { AppContext } from '../AppContext';
+import { addCalendarLink } from '../calendar-links/editCalendarLinks';
+import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
+
+const MAX_DEADLINE_COUNT = 5000;
+
+export function detectPlatformSource(events: readonly CalendarEvent[]): PlatformSource {
+  return {
+    platformDeadlines: detectPlatformDeadlines(events),
+    cancellations: listCancellations(events),
+  };
+}
+
+function detectFeeds(events: readonly CalendarEvent[]): AssessmentFeed[] {
+  const source = detectPlatformSource(events);
+  const deadlineCount = source.platformDeadlines.length;
+  if (deadlineCount <= MAX_DEADLINE_COUNT) return createPlatformFeeds([source]);
+  throw new UserFacingError(
+    `deadlineCount must be at most ${MAX_DEADLINE_COUNT}, received ${deadlineCount}`,
+    {
+      userMessage:
+        'That calendar has over 5,000 deadlines. Export just your own courses and try again.',
+    },
+  );
+}
+
+function detectRequiredFeeds(
+  events: readonly CalendarEvent[],
+  sourceName: string,
+): AssessmentFeed[] {
+  const feeds = detectFeeds(events);
+  if (feeds.length > 0) return feeds;
+  throw new UserFacingError(`source has ${events.length} events and no deadlines`, {
+    userMessage: `There are no deadlines in “${sourceName}”. Try another calendar or file.`,
+  });
+}
+
+/** Stores `link` even if it has no deadlines, which is usual before a term starts. */
+export async function connectDeadlineLink(
+  context: AppContext,
+  link: DownloadedLink,
+): Promise<AssessmentFeed[]> {
+  const feeds = detectFeeds(link.calendar.events);
+  await addCalendarLink(context, link, { purpose: 'deadlines' });
+  return feeds;
+}
+
+/** Rejects with a `UserFacingError` if `calendar` has no deadlines. */
+export async function connectDeadlineCalendar(
+  context: AppContext,
+  calendar: DeviceCalendar,
+): Promise<AssessmentFeed[]> {
+  const feeds = detectRequiredFeeds(await readCalendarEvents(context, [calendar]), calendar.title);
+  await context.database.runTransaction((transaction) =>
+    addAssessmentCalendar(transaction, 'deadline', calendar),
+  );
+  return feeds;
+}
+
+/** The to-dos that came from `calendar` stay. */
+export function disconnectDeadlineCalendar(
+  { database }: AppContext,
+  calendar: ConnectedCalendar,
+): Promise<void> {
+  return deleteDeadlineCalendar(database, calendar);
+}
+
+/** Resolves to null if the student cancels. Rejects with a `UserFacingError` if the file has no deadlines. */
+export async function pickDeadlineFile(context: AppContext): Promise<AssessmentFeed[] | null> {
+  const file = await context.services.filePicker.pickDocument(['calendar']);
+  return file && detectRequiredFeeds((await readIcsFile(context, file)).events, file.fileName);
+}

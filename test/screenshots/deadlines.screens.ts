@@ -1,0 +1,47 @@
+import { defineScreenStates } from '../support/defineScreenStates';
+import { pressButtons } from '../support/pressButtons';
+
+const SOURCES = /^Course site/;
+const REVIEW = [SOURCES, 'Paste the link', /^Paste$/];
+
+function createSteps(...buttonNames) {
+  return async (page) => {
+    await page.getByRole('tab', { name: 'To-dos' }).click();
+    await pressButtons(page, buttonNames);
+  };
+}
+
+defineScreenStates('deadline-sources', [
+  ...['Canvas', 'Moodle', 'Blackboard', 'Brightspace'].map((name) => ({
+    name: name.toLowerCase(),
+    scenario: 'mid-term',
+    prepare: async (page) => {
+      await createSteps(SOURCES)(page);
+      await page.getByRole('radio', { name }).click();
+    },
+  })),
+  { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(SOURCES) },
+  {
+    name: 'failed',
+    scenario: 'mid-term',
+    prepare: createSteps(SOURCES, 'Use a calendar on this device', 'Birthdays'),
+  },
+]);
+
+defineScreenStates('deadline-review', [
+  { name: 'courses', scenario: 'deadlines-link', prepare: createSteps(...REVIEW) },
+  {
+    name: 'unknown-course',
+    scenario: 'deadlines-link',
+    prepare: createSteps(...REVIEW, 'Which module is this?'),
+  },
+  { name: 'type', scenario: 'deadlines-link', prepare: createSteps(...REVIEW, 'Type for Quiz 3') },
+  { name: 'replacement', scenario: 'deadlines-replacement', prepare: createSteps(...REVIEW) },
+]);
+
+defineScreenStates('deadline-changes', [
+  { name: 'new', scenario: 'deadlines-new', prepare: createSteps() },
+  { name: 'new-list', scenario: 'deadlines-new', prepare: createSteps(/^Review: /) },
+  { name: 'moved', scenario: 'deadlines-moved', prepare: createSteps() },
+  { name: 'cancelled', scenario: 'deadlines-cancelled', prepare: createSteps() },
+]);
