@@ -20,7 +20,7 @@ const ACCENT_COLOR = '#3049D9';
 const MAX_SHARED_FILE_COUNT = 20;
 const MARKDOWN_TYPE_IDENTIFIER = 'net.daringfireball.markdown';
 const TEXT_MIME_TYPES = ['text/plain', 'text/markdown', 'text/x-markdown'];
-const SHARED_MIME_TYPES = [...TEXT_MIME_TYPES, 'image/*', 'application/pdf'];
+const SHARED_MIME_TYPES = [...TEXT_MIME_TYPES, 'text/calendar', 'image/*', 'application/pdf'];
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: applicationId,

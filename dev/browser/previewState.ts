@@ -5,6 +5,7 @@ import type { PermissionStatus } from '@/services/PermissionStatus';
 import type { StorePurchase } from '@/services/PurchaseService';
 
 import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
+import type { FakeResponse } from '../fakes/FakeDownloadService';
 
 const STORAGE_KEY = 'previewState';
 const SAVE_DELAY_MS = 30;
@@ -15,6 +16,7 @@ interface PreviewState {
   currentTime: Date;
   fontScale: number;
   calendars: { calendar: DeviceCalendar; events: readonly CalendarEvent[] }[];
+  linkResponses?: Map<string, FakeResponse>;
   calendarPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
   purchases: StorePurchase[];
@@ -26,6 +28,7 @@ export async function savePreviewState(services: FakeDeviceServices): Promise<vo
     currentTime: services.clock.getCurrentTime(),
     fontScale: services.deviceSettings.fontScale,
     calendars: [...services.calendar.entries.values()],
+    linkResponses: services.downloads.responses,
     calendarPermission: services.calendar.permissionStatus,
     notificationPermission: services.notifications.permissionStatus,
     purchases: services.purchases.ownedPurchases,
@@ -43,6 +46,7 @@ export async function restorePreviewState(services: FakeDeviceServices): Promise
   services.deviceSettings.fontScale = state.fontScale;
   for (const { calendar, events } of state.calendars)
     services.calendar.setCalendar(calendar, events);
+  state.linkResponses?.forEach((response, url) => services.downloads.responses.set(url, response));
   services.calendar.permissionStatus = state.calendarPermission;
   services.notifications.permissionStatus = state.notificationPermission;
   services.purchases.ownedPurchases = state.purchases;

@@ -3,6 +3,7 @@ import './controlPanel.css';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { CalendarControls } from './CalendarControls';
+import { CalendarLinkControls } from './CalendarLinkControls';
 import { NotificationControls } from './NotificationControls';
 import { SelectField } from './SelectField';
 import { ShareControls } from './ShareControls';
@@ -77,6 +78,7 @@ export function ControlPanelPage(): ReactElement {
               </button>
             </fieldset>
             <CalendarControls controls={controls} />
+            <CalendarLinkControls controls={controls} />
             <ShareControls controls={controls} />
             <NotificationControls controls={controls} />
             <StoreControls controls={controls} />

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { type PendingShare, pendingShareSchema } from '@/domain/share-intake/pendingShare';
+import { type SharedCalendar, sharedCalendarSchema } from '@/domain/share-intake/sharedCalendar';
 
 import type { DeviceStateEntry } from './deviceState';
 
@@ -16,4 +17,10 @@ export const UNCLEARED_SHARE_SIGNATURE: DeviceStateEntry<string | null> = {
   key: 'unclearedShareSignature',
   schema: z.nullable(z.string()),
   defaultValue: null,
+};
+
+export const SHARED_CALENDARS: DeviceStateEntry<SharedCalendar[]> = {
+  key: 'sharedCalendars',
+  schema: z.array(sharedCalendarSchema),
+  defaultValue: [],
 };

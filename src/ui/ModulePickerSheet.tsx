@@ -12,6 +12,8 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'primaryAction' | 'onClose'> {
   title?: string;
   modules: readonly ListedModule[];
+  /** Listed first, under their own heading. */
+  suggestedModules?: readonly Module[];
   selectedModuleId?: string | null;
   onSelect: (module: Module) => void;
   /** Shown above the list. */
@@ -21,12 +23,15 @@ interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'primaryAct
 export function ModulePickerSheet({
   title = 'Module',
   modules,
+  suggestedModules = [],
   selectedModuleId,
   onSelect,
   children,
   ...sheetProps
 }: ModulePickerSheetProps): ReactElement {
-  const groups = groupModulesByTerm(modules);
+  const otherModules = modules.filter((module) => !suggestedModules.includes(module));
+  const groups: [string, readonly Module[]][] = groupModulesByTerm(otherModules);
+  if (suggestedModules.length > 0) groups.unshift(['Suggested', suggestedModules]);
 
   function renderRow(module: Module): ReactElement {
     return (

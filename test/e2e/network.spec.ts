@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { ESSAY_BRIEF } from '@dev/scenarios/sampleBriefs';
+import { SAMPLE_LINK_URL } from '@dev/scenarios/sampleLink';
 
 import { buildPdf } from '../support/buildBriefFiles';
 import { dragThrough, openDrawing } from '../support/drawingPage';
@@ -25,6 +26,10 @@ async function recordForeignRequests(context, previewUrl) {
   });
   await context.routeWebSocket(/./, (socket) => urls.push(socket.url()));
   return urls;
+}
+
+function listDownloadedUrls(page) {
+  return page.evaluate(() => window.preview.services.downloads.requests.map(({ url }) => url));
 }
 
 async function writeNote(page, imageUrl) {
@@ -105,10 +110,26 @@ test('a whole session requests only the preview’s own files', async ({
     exportBackup,
   ]) {
     await test.step(runFlow.name, () => runFlow(page));
+    expect(await listDownloadedUrls(page)).toEqual([]);
     await page.reload();
   }
 
   expect(foreignUrls).toEqual([]);
+});
+
+test('set-up from a calendar link requests only that link, once', async ({
+  page,
+  context,
+  openScenario,
+  previewUrl,
+}) => {
+  const foreignUrls = await recordForeignRequests(context, previewUrl);
+  await openScenario('calendar-link-first-run');
+
+  await pressButtons(page, ['Paste a link', /^Paste$/, 'Looks right']);
+  await openNote(page, 'Microeconomics');
+
+  expect([...foreignUrls, ...(await listDownloadedUrls(page))]).toEqual([SAMPLE_LINK_URL]);
 });
 
 test('a request for any other file is recorded', async ({

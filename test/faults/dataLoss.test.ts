@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { backupOperations } from './model/backupOperations';
+import { calendarLinkOperations } from './model/calendarLinkOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
 import { historyOperations } from './model/historyOperations';
@@ -31,6 +32,7 @@ const OPERATIONS = {
   ...plannerOperations,
   ...systemOperations,
   ...timetableOperations,
+  ...calendarLinkOperations,
   ...transferOperations,
 };
 

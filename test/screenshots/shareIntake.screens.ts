@@ -1,6 +1,7 @@
 import { defineScreenStates } from '../support/defineScreenStates';
 
 const TEXT_ITEM = { kind: 'text', text: 'A price ceiling below equilibrium causes a shortage.' };
+const SLIDES_ITEM = { kind: 'file', fileName: 'law204_week5.pdf', content: '%PDF-1.7' };
 const VIDEO_ITEM = { kind: 'file', fileName: 'Lecture.mp4', content: 'video' };
 
 function defineShareState(name, scenario, item, expectedText) {
@@ -17,6 +18,7 @@ function defineShareState(name, scenario, item, expectedText) {
 defineScreenStates('share-intake', [
   defineShareState('added', 'mid-term', TEXT_ITEM, 'Added to'),
   defineShareState('choose-module', 'week-vacation', TEXT_ITEM, 'Which module?'),
+  defineShareState('suggested-module', 'week-vacation', SLIDES_ITEM, 'Suggested'),
   defineShareState('unsupported', 'mid-term', VIDEO_ITEM, 'wasn’t added'),
   defineShareState(
     'too-large',

@@ -12,6 +12,8 @@ exports.extendEnvironment = (BaseEnvironment) =>
         // sqlite-wasm checks values with instanceof, so both sides need the same constructors.
         Uint8Array,
         ArrayBuffer,
+        // The phone presets replace `fetch` with one that needs native code.
+        nodeFetch: fetch,
         setTimeout: (...parameters) => {
           const timer = setTimeout(...parameters);
           this.timers.push(timer);

@@ -26,10 +26,12 @@ const PURPOSE_TEXTS: Record<LinkPurpose, { title: string; instruction: string }>
 
 interface CalendarLinkSheetProps {
   purpose: LinkPurpose;
+  /** A link from another app, which fills the field. */
+  sharedUrl?: string;
   /** Receives a valid download. The sheet shows a rejection, and otherwise closes. */
   onSubmit: (context: AppContext, link: DownloadedLink) => unknown;
   onClose: () => void;
-  /** Shown at the end of the sheet. */
+  /** Shown above the field. */
   children?: ReactNode;
 }
 
@@ -40,11 +42,12 @@ function describeError(error: Error): { title: string; advice: string } {
 
 export function CalendarLinkSheet({
   purpose,
+  sharedUrl,
   onSubmit,
   onClose,
   children,
 }: CalendarLinkSheetProps): ReactElement {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(sharedUrl ?? '');
   const [error, setError] = useState<Error | null>(null);
   // Closing the sheet cancels the submission of a download that is in progress.
   const isOpenRef = useRef(false);
@@ -96,11 +99,12 @@ export function CalendarLinkSheet({
       onClose={onClose}
     >
       <Text variant="detail" color="secondaryText">
-        {instruction}
+        {sharedUrl ? 'Add the calendar that you shared?' : instruction}
       </Text>
+      {children}
       <TextField
         label="Calendar link"
-        placeholder="webcal://… or https://…"
+        placeholder="https://…"
         value={text}
         editable={!submit.isPending}
         inputMode="url"
@@ -117,7 +121,6 @@ export function CalendarLinkSheet({
       <Footnote>
         Your device downloads the calendar straight from this link and keeps a copy for offline use.
       </Footnote>
-      {children}
     </FormSheet>
   );
 }

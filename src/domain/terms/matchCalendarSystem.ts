@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 
 import { getCalendarCatalog } from './calendarCatalog';
 import { createCalendarProfile, DEFAULT_CALENDAR_PROFILE } from './calendarProfile';
@@ -29,6 +29,20 @@ function getShapeCost(system: CalendarSystem, spans: readonly TermDates[]): numb
     return Math.abs(startOffset) + Math.max(0, minWeekCount - endOffset, endOffset - maxWeekCount);
   });
   return sum(termCosts) / Math.max(1, termCosts.length);
+}
+
+/** A general system has no universities, but one that lists its regions is the usual one there. */
+function getPrevalence(system: CalendarSystem): number {
+  if (system.candidateRegionCodes) return 1;
+  return getCalendarCatalog().universities.filter(({ systemId }) => systemId === system.id).length;
+}
+
+/** Returns the id of the system that most of the region's universities use. */
+export function getUsualCalendarSystem(regionCode: string | null): string {
+  const systems = getCalendarCatalog().systems.filter((system) =>
+    isSystemAvailableInRegion(system, regionCode),
+  );
+  return greatest(systems, getPrevalence)?.id ?? DEFAULT_CALENDAR_PROFILE.systemId;
 }
 
 /** Returns the id of the regional system closest to `spans`, or of a general one if none is close. */

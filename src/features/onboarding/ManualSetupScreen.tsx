@@ -7,7 +7,7 @@ import { createManualDraft, validateModuleTexts } from '@/domain/setup/manualSet
 import { createCalendarProfile } from '@/domain/terms/calendarProfile';
 import { getDefaultTermName } from '@/domain/terms/deriveTerms';
 import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
-import { matchCalendarSystem } from '@/domain/terms/matchCalendarSystem';
+import { getUsualCalendarSystem } from '@/domain/terms/matchCalendarSystem';
 import { alignTerm, type Term } from '@/domain/terms/term';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
@@ -31,7 +31,7 @@ export function ManualSetupScreen(): ReactElement {
   const { deviceSettings } = useServices();
   const [profile, setProfile] = useState(() =>
     createCalendarProfile({
-      systemId: matchCalendarSystem([], deviceSettings.getRegionCode()),
+      systemId: getUsualCalendarSystem(deviceSettings.getRegionCode()),
       universityId: null,
     }),
   );

@@ -1,6 +1,6 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { SPACING } from '@/theme/layout';
@@ -14,17 +14,22 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import { PasteLinkButton } from './components/PasteLinkButton';
 import { WelcomeIllustration } from './components/WelcomeIllustration';
 
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 620;
+
 export function WelcomeScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const { isLargeText } = useWindowLayout();
+  const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const connect = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('SetupCalendars'),
   });
 
   const buttons = (
     <>
-      <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
-      <PasteLinkButton variant="tinted" />
+      <View style={styles.sourceButtons}>
+        <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
+        <PasteLinkButton variant="tinted" />
+      </View>
       <View style={styles.buttonRow}>
         <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
         <Button
@@ -39,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <ScrollScreen footer={!isLargeText && buttons}>
       <View style={styles.content}>
-        {!isLargeText && <WelcomeIllustration />}
+        {!isLargeText && !isShortWindow && <WelcomeIllustration />}
         <Text role="heading" variant="largeTitle" style={styles.heading}>
           {'Your notes,\nweek by week'}
         </Text>
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.lg,
   },
+  sourceButtons: { gap: SPACING.sm },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   heading: { marginTop: SPACING.md },
   description: { maxWidth: 400 },

@@ -1,4 +1,3 @@
-import CheckIcon from 'lucide-react-native/icons/check';
 import FileUpIcon from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -7,17 +6,15 @@ import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { SyncProblemBanner } from '@/components/calendars/SyncProblemBanner';
 import { UniversityCard } from '@/components/terms/UniversityCard';
 import { timetableSettingsQuery } from '@/database/connectedCalendars';
-import { countSelectedChanges, type TimetableOffer } from '@/domain/setup/timetableOffer';
+import type { TimetableOffer } from '@/domain/setup/timetableOffer';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
-import { showToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
 import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
@@ -25,6 +22,7 @@ import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
 
 import { CalendarsSection } from './components/CalendarsSection';
 import { ReviewLinks } from './components/ReviewLinks';
+import { useImportResultHandler } from './hooks/useImportResultHandler';
 
 async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
@@ -34,15 +32,10 @@ async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | 
 export function TimetableSettingsScreen(): ReactElement {
   const { problem } = useStore(useAppContext().timetableSync.store);
   const settings = useDatabaseQuery(timetableSettingsQuery);
-  const { navigateTo } = useAppNavigation();
+  const showImportResult = useImportResultHandler();
   const saveProfile = useAction(saveCalendarProfile);
   const importFile = useAction(pickAndImportFile, {
-    onSuccess: (importedOffer) => {
-      if (!importedOffer) return;
-      if (countSelectedChanges(importedOffer) > 0)
-        navigateTo('TimetableChanges', { list: 'pending' });
-      else showToast({ message: 'Timetable updated', icon: CheckIcon });
-    },
+    onSuccess: (offer) => offer && showImportResult(offer),
   });
 
   return (

@@ -2,6 +2,7 @@ import type { ReviewList } from '@/domain/setup/timetableOffer';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { ChooseCalendarsScreen } from './ChooseCalendarsScreen';
+import { SharedCalendarHost } from './SharedCalendarHost';
 import { TimetableChangesScreen } from './TimetableChangesScreen';
 import { TimetableScreen } from './TimetableScreen';
 import { TimetableSettingsScreen } from './TimetableSettingsScreen';
@@ -23,5 +24,5 @@ export const timetableFeature: FeatureDefinition = {
     TimetableSettings: TimetableSettingsScreen,
     ChooseCalendars: ChooseCalendarsScreen,
   },
-  hosts: [TimetableSyncHost],
+  hosts: [TimetableSyncHost, SharedCalendarHost],
 };

@@ -1,8 +1,13 @@
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
-import { PENDING_SHARES, UNCLEARED_SHARE_SIGNATURE } from '@/database/shareInbox';
+import { PENDING_SHARES, SHARED_CALENDARS, UNCLEARED_SHARE_SIGNATURE } from '@/database/shareInbox';
 import { describeErrorCause } from '@/domain/describeErrorCause';
 import { assertTextSize } from '@/domain/document/inputLimits';
 import { getSharedFileKind, type SharedItem } from '@/domain/share-intake/pendingShare';
+import {
+  isCalendarFile,
+  isWebcalLink,
+  type SharedCalendar,
+} from '@/domain/share-intake/sharedCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { SharedPayload } from '@/services/ShareService';
 
@@ -16,32 +21,60 @@ export function getShareDirectory(shareId: string): string {
   return `shares/${shareId}`;
 }
 
-async function storePayload(
-  { services }: AppContext,
-  payload: SharedPayload,
-  path: string,
-): Promise<SharedItem> {
-  if (payload.kind !== 'file') {
-    const text = payload.kind === 'url' ? payload.url : payload.text;
-    assertTextSize(text);
-    return { kind: payload.kind, text };
-  }
+type FilePayload = Extract<SharedPayload, { kind: 'file' }>;
 
-  const { uri, fileName, mimeType } = payload;
-  const kind = getSharedFileKind(fileName, mimeType);
-  if (!kind) {
-    throw new UserFacingError(`mimeType ${mimeType} is unsupported`, {
-      userMessage: `“${fileName}” wasn’t added. Notes take text, links, photos, PDFs and Markdown.`,
-    });
-  }
-  assertAssetSize({ fileName, byteCount: payload.byteCount ?? 0 });
+function getPayloadText(payload: Exclude<SharedPayload, FilePayload>): string {
+  return payload.kind === 'url' ? payload.url : payload.text;
+}
+
+/** Copies the file to `path` and returns its size in bytes. */
+async function importSharedFile(
+  { services }: AppContext,
+  { uri, fileName, byteCount }: FilePayload,
+  path: string,
+): Promise<number> {
+  assertAssetSize({ fileName, byteCount: byteCount ?? 0 });
   await services.fileStorage.importFile(uri, path).catch((cause: unknown) => {
     throw new UserFacingError('importFile failed', {
       userMessage: `“${fileName}” couldn’t be copied. ${describeErrorCause(cause)} Share it again.`,
       cause,
     });
   });
-  return { kind, path, fileName, byteCount: (await services.fileStorage.getFileSize(path)) ?? 0 };
+  return (await services.fileStorage.getFileSize(path)) ?? 0;
+}
+
+async function storePayload(
+  context: AppContext,
+  payload: SharedPayload,
+  path: string,
+): Promise<SharedItem> {
+  if (payload.kind !== 'file') {
+    const text = getPayloadText(payload);
+    assertTextSize(text);
+    return { kind: payload.kind, text };
+  }
+
+  const { fileName, mimeType } = payload;
+  const kind = getSharedFileKind(fileName, mimeType);
+  if (!kind) {
+    throw new UserFacingError(`mimeType ${mimeType} is unsupported`, {
+      userMessage: `“${fileName}” wasn’t added. Notes take text, links, photos, PDFs and Markdown.`,
+    });
+  }
+  return { kind, path, fileName, byteCount: await importSharedFile(context, payload, path) };
+}
+
+function isCalendarPayload(payload: SharedPayload): boolean {
+  if (payload.kind === 'file') return isCalendarFile(payload.fileName, payload.mimeType);
+  return isWebcalLink(getPayloadText(payload));
+}
+
+async function storeCalendar(context: AppContext, payload: SharedPayload): Promise<SharedCalendar> {
+  const id = context.services.idGenerator.createId();
+  if (payload.kind !== 'file') return { id, url: getPayloadText(payload).trim() };
+  const path = `${getShareDirectory(id)}/calendar.ics`;
+  const byteCount = await importSharedFile(context, payload, path);
+  return { id, path, fileName: payload.fileName, byteCount };
 }
 
 interface CollectionResult {
@@ -56,20 +89,31 @@ async function storeShare(
 ): Promise<CollectionResult> {
   const { database, services } = context;
   const id = services.idGenerator.createId();
-  const { values: items, rejectionMessages } = await convertEachItem(payloads, (payload, index) =>
+  const notePayloads = payloads.filter((payload) => !isCalendarPayload(payload));
+  const items = await convertEachItem(notePayloads, (payload, index) =>
     storePayload(context, payload, `${getShareDirectory(id)}/${index}`),
   );
-  if (items.length === 0) return { hasNewShare: false, rejectionMessages };
+  const calendars = await convertEachItem(payloads.filter(isCalendarPayload), (payload) =>
+    storeCalendar(context, payload),
+  );
+  const receivedAt = services.clock.getCurrentTime().getTime();
+  const shares = items.values.length > 0 ? [{ id, receivedAt, items: items.values }] : [];
 
   await database.runTransaction(async (transaction) => {
-    const share = { id, receivedAt: services.clock.getCurrentTime().getTime(), items };
     await setDeviceState(transaction, PENDING_SHARES, [
       ...(await getDeviceState(transaction, PENDING_SHARES)),
-      share,
+      ...shares,
+    ]);
+    await setDeviceState(transaction, SHARED_CALENDARS, [
+      ...(await getDeviceState(transaction, SHARED_CALENDARS)),
+      ...calendars.values,
     ]);
     await setDeviceState(transaction, UNCLEARED_SHARE_SIGNATURE, signature);
   });
-  return { hasNewShare: true, rejectionMessages };
+  return {
+    hasNewShare: shares.length > 0,
+    rejectionMessages: [...items.rejectionMessages, ...calendars.rejectionMessages],
+  };
 }
 
 /** Moves the system's share into the pending shares. After a crash at any step, it is stored once. */

@@ -1,5 +1,6 @@
 import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import type { DownloadedLink } from '@/domain/calendar-links/calendarLink';
 import type { TimetableChanges, TimetableOffer } from '@/domain/setup/timetableOffer';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -12,6 +13,7 @@ import { readConnectedTimetable } from './readConnectedTimetable';
 import { readFileTimetable } from './readTimetable';
 import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
+import { addCalendarLink } from '../calendar-links/editCalendarLinks';
 import { type TimetableSyncState } from '../syncState';
 import { ensureClassWeek } from '../terms/ensureWeeks';
 
@@ -60,6 +62,16 @@ export function connectCalendars(
   return database.runTransaction((transaction) =>
     setConnectedCalendars(transaction, services.idGenerator, calendars),
   );
+}
+
+/** Stores `link`, syncs, and returns the resulting offer. */
+export async function addTimetableLink(
+  context: AppContext,
+  link: DownloadedLink,
+): Promise<TimetableOffer | null> {
+  await addCalendarLink(context, link, { purpose: 'timetable' });
+  await syncTimetable(context);
+  return context.timetableSync.store.getState().offer;
 }
 
 /** Prompts for access, or opens the system settings once the system no longer prompts. */

@@ -8,6 +8,7 @@ import {
   restoreDeletedItem,
 } from '@/use-cases/deleted-items/deletedItems';
 
+import { calendarLinkOperations } from './calendarLinkOperations';
 import { editingOperations } from './editingOperations';
 import { flushNotes, noteOperations } from './noteOperations';
 import { plannerOperations } from './plannerOperations';
@@ -16,6 +17,7 @@ import { assertPrecondition } from './Simulation';
 import { timetableOperations } from './timetableOperations';
 
 const DELETE_OPERATIONS = Object.entries({
+  ...calendarLinkOperations,
   ...editingOperations,
   ...noteOperations,
   ...plannerOperations,

@@ -6,6 +6,7 @@ import { getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
 // Plain SQL, so that a fault in one of the app's queries cannot hide a fault in its writes.
 const QUERIES = {
   assets: 'SELECT id, path FROM assets',
+  links: 'SELECT id, deleted_at, url, ics_text FROM calendar_links',
   notes: `SELECT notes.id, module_id, week_id, deleted_at, has_body, body
           FROM notes LEFT JOIN note_bodies ON note_id = notes.id`,
   elements: `SELECT note_id, id, data ->> 'assetId' FROM drawing_elements`,
@@ -67,12 +68,13 @@ function listInconsistencies(tables, notes, assetTokens) {
   ];
 }
 
-function getPlannerRecords({ exams, assignments, plans, deletedSteps, deletedTerms }) {
+function getPlannerRecords({ links, exams, assignments, plans, deletedSteps, deletedTerms }) {
   const records = new Map();
   function addRecord(id, deletedAt, fields) {
     records.set(id, { ...fields, isDeleted: deletedAt !== null });
   }
 
+  for (const [id, deletedAt, url, icsText] of links) addRecord(id, deletedAt, { url, icsText });
   for (const [id, deletedAt, moduleId, startsAt, location] of exams)
     addRecord(id, deletedAt, { moduleId, startsAt: new Date(startsAt), location });
   for (const [id, deletedAt, moduleId, title, dueDate] of assignments)

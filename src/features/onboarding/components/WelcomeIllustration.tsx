@@ -8,7 +8,7 @@ import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 
 const CANVAS_SIZE = { width: 340, height: 260 };
 /** The illustration shrinks on a short screen, so that the heading stays in view. */
-const MIN_TEXT_AND_BUTTONS_HEIGHT = 480;
+const MIN_TEXT_AND_BUTTONS_HEIGHT = 520;
 const MIN_SCALE = 0.45;
 
 const EXAMPLE_CARDS: ComponentProps<typeof ModuleCard>[] = [

@@ -2,6 +2,7 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import { type ReactElement, useState } from 'react';
 
 import type { Module } from '@/domain/modules/module';
+import { listMentionedModules } from '@/domain/share-intake/listMentionedModules';
 import { formatSharePreview, type PendingShare } from '@/domain/share-intake/pendingShare';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
@@ -41,6 +42,7 @@ export function ChooseModuleSheet({
         title="Which module?"
         action={{ label: 'Later', onPress: onClose }}
         modules={modules}
+        suggestedModules={listMentionedModules(modules, share)}
         onSelect={onSelect}
         onClose={onClose}
       >

@@ -1,20 +1,14 @@
-import CheckIcon from 'lucide-react-native/icons/check';
 import LinkIcon from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
 
 import { CalendarLinkSheet } from '@/components/calendars/CalendarLinkSheet';
-import type { DownloadedLink } from '@/domain/calendar-links/calendarLink';
 import { ListRow } from '@/ui/ListRow';
-import { showToast } from '@/ui/showToast';
-import type { AppContext } from '@/use-cases/AppContext';
-import { addCalendarLink } from '@/use-cases/calendar-links/editCalendarLinks';
+import { addTimetableLink } from '@/use-cases/timetable/syncTimetable';
 
-async function addTimetableLink(context: AppContext, link: DownloadedLink): Promise<void> {
-  await addCalendarLink(context, link, { purpose: 'timetable' });
-  showToast({ message: 'Link added', icon: CheckIcon });
-}
+import { useImportResultHandler } from '../hooks/useImportResultHandler';
 
 export function AddLinkRow(): ReactElement {
+  const showImportResult = useImportResultHandler('Link added');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -27,7 +21,7 @@ export function AddLinkRow(): ReactElement {
       {isSheetOpen && (
         <CalendarLinkSheet
           purpose="timetable"
-          onSubmit={addTimetableLink}
+          onSubmit={(context, link) => addTimetableLink(context, link).then(showImportResult)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
