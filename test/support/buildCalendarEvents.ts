@@ -35,3 +35,10 @@ export function buildEventSeries(fields: EventFields, weekCount = 8): CalendarEv
 export function buildWeeklyTimetable(series: readonly EventFields[]): CalendarEvent[] {
   return series.flatMap((fields) => buildEventSeries(fields));
 }
+
+/** Returns a one-hour event on each of `dayCount` days from 5 October 2026. */
+export function buildDailyEvents(title: string, dayCount: number): CalendarEvent[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    buildCalendarEvent({ title, startsAt: new Date(2026, 9, 5 + index, 8) }),
+  );
+}

@@ -21,6 +21,7 @@ import { type IdentifiedEvent, identifyModules } from './stages/identifyModules'
 import { inferExams } from './stages/inferExams';
 import { learnClassTypes } from './stages/learnClassTypes';
 import { parseEvents } from './stages/parseEvents';
+import { removeConstantExamWord } from './stages/removeConstantExamWord';
 import { selectCodes } from './stages/selectCodes';
 import { joinLocations, toAssessment, toSittings } from './stages/toSittings';
 
@@ -47,7 +48,7 @@ function identifyEvents(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
   const classifiedEvents = classifyEvents(
-    learnClassTypes(parseEvents(sortedEvents)),
+    learnClassTypes(parseEvents(removeConstantExamWord(sortedEvents))),
     knownMatchKeys,
   );
   const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));

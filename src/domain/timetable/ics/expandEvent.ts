@@ -5,6 +5,7 @@ import type { CalendarEvent } from '../calendarEvent';
 import type { RecurrenceExpander } from './expandRecurrence';
 import { readText } from './icsComponents';
 import { createInvalidLineError } from './icsErrors';
+import { findRangeOverride, type RangeOverride, shiftTime } from './rangeOverrides';
 import type { TimeZoneResolver } from './timeZones';
 import { readZonedTimes, toInstant, type ZonedTime } from './zonedTime';
 
@@ -13,6 +14,7 @@ export interface ExpansionContext {
   expandRecurrence: RecurrenceExpander;
   /** By UID, the instants of the occurrences that an event with a RECURRENCE-ID replaces. */
   replacedInstants: ReadonlyMap<string, ReadonlySet<number>>;
+  rangeOverrides: ReadonlyMap<string, readonly RangeOverride[]>;
 }
 
 const MIN_WALL_TIME = Date.UTC(1971, 0, 1);
@@ -93,11 +95,11 @@ function readNotes(event: ICAL.Component): string {
   return categories ? `${description}\nCategories: ${categories}`.trimStart() : description;
 }
 
-/** Returns the occurrences of one VEVENT: none if it is unscheduled or out of range. */
-export function expandEvent(event: ICAL.Component, context: ExpansionContext): CalendarEvent[] {
-  const [start] = readZonedTimes(event, 'dtstart', context.resolveTimeZone);
-  if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];
-
+function createOccurrenceBuilder(
+  event: ICAL.Component,
+  start: ZonedTime,
+  context: ExpansionContext,
+): (time: ZonedTime) => CalendarEvent {
   const title = readText(event, 'summary');
   const sharedFields = {
     id: readText(event, 'uid') || `${start.wallTime}:${title}`,
@@ -109,9 +111,26 @@ export function expandEvent(event: ICAL.Component, context: ExpansionContext): C
     isCancelled: CANCELLED_STATUS_PATTERN.test(readText(event, 'status')) || undefined,
   };
   const durationMs = Math.min(readDurationMs(event, start, context), MAX_DURATION_MS);
-  return listStartTimes(event, start, context).map((time) => ({
+  return (time) => ({
     startsAt: new Date(toInstant(time)),
     endsAt: new Date(getEndInstant(time, durationMs)),
     ...sharedFields,
-  }));
+  });
+}
+
+/** Returns the occurrences of one VEVENT: none if it is unscheduled or out of range. */
+export function expandEvent(event: ICAL.Component, context: ExpansionContext): CalendarEvent[] {
+  const [start] = readZonedTimes(event, 'dtstart', context.resolveTimeZone);
+  if (!start || start.wallTime < MIN_WALL_TIME || start.wallTime >= MAX_WALL_TIME) return [];
+
+  const buildOccurrence = createOccurrenceBuilder(event, start, context);
+  const overrides = readText(event, 'recurrence-id')
+    ? undefined
+    : context.rangeOverrides.get(readText(event, 'uid'));
+  return listStartTimes(event, start, context).map((time) => {
+    const override = overrides && findRangeOverride(overrides, time);
+    if (!override) return buildOccurrence(time);
+    const buildMovedOccurrence = createOccurrenceBuilder(override.event, override.start, context);
+    return buildMovedOccurrence(shiftTime(time, override));
+  });
 }

@@ -6,6 +6,8 @@ import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
 import { parseRootComponent, readText, readValue } from './icsComponents';
 import { createLimitError } from './icsErrors';
+import { indexRangeOverrides } from './rangeOverrides';
+import { removeSupersededEvents } from './removeSupersededEvents';
 import { createTimeZoneResolver, type TimeZoneResolver } from './timeZones';
 import { DATE_LIST_PROPERTY_NAMES, readZonedTimes, toInstant } from './zonedTime';
 
@@ -79,13 +81,17 @@ export function parseIcsCalendar(text: string): IcsCalendar {
     );
   }
   const calendar = parseRootComponent(text);
-  const eventComponents = calendar.getAllSubcomponents('vevent');
-  assertOccurrenceCount(sum(eventComponents.map(countListedDates)));
   const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
+  const eventComponents = removeSupersededEvents(
+    calendar.getAllSubcomponents('vevent'),
+    resolveTimeZone,
+  );
+  assertOccurrenceCount(sum(eventComponents.map(countListedDates)));
   const context: ExpansionContext = {
     resolveTimeZone,
     expandRecurrence: createRecurrenceExpander(resolveTimeZone),
     replacedInstants: indexReplacedInstants(eventComponents, resolveTimeZone),
+    rangeOverrides: indexRangeOverrides(eventComponents, resolveTimeZone),
   };
 
   let occurrenceCount = 0;

@@ -20,6 +20,8 @@ const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
 const TIME_ZONE_PARAMETER_PATTERN = /;TZID=("[^"]*"|[^;]*)/i;
 /** `DTSTART;VALUE=DATE:20261005T000000`, as Canvas once wrote a date. The capture is the date. */
 const DATE_WITH_MIDNIGHT_PATTERN = /^DT[^:]{1,80};VALUE=DATE:(\d{8})T000000Z?$/;
+/** `;RANGE=THISANDFUTURE` */
+const RANGE_PARAMETER_PATTERN = /;RANGE="?THISANDFUTURE/i;
 const CALENDAR_START_PATTERN = /^BEGIN:(VCALENDAR|VEVENT)$/i;
 const DELIMITER_PATTERN = /^(BEGIN|END)[;:](.*)/;
 const COMPONENT_NAMES = new Set(['VCALENDAR', 'VEVENT', 'VTIMEZONE']);
@@ -40,10 +42,11 @@ function unfoldLines(text: string): string[] {
   return lines;
 }
 
-/** Keeps only TZID, the one parameter that is read, and quotes it because it may hold a colon. */
+/** Keeps only RANGE and TZID, the parameters that are read. It quotes TZID because it may hold a colon. */
 function repairParameters(parameters: string): string {
   const timeZoneId = TIME_ZONE_PARAMETER_PATTERN.exec(parameters)?.[1]?.replaceAll('"', '').trim();
-  return timeZoneId ? `;TZID="${timeZoneId}"` : '';
+  const range = RANGE_PARAMETER_PATTERN.test(parameters) ? ';RANGE=THISANDFUTURE' : '';
+  return timeZoneId ? `${range};TZID="${timeZoneId}"` : range;
 }
 
 /** Exporters write line breaks in text unescaped, so a line that is no property continues one. */

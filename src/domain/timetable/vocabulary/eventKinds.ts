@@ -84,6 +84,11 @@ export const EXAM_MODIFIERS = new Vocabulary<'nonTeaching' | 'preparation'>([
   ],
 ]);
 
+/** The `EXAM_MODIFIERS` that also end the names of subjects: "Judicial Review", "Study Skills". */
+export const SUBJECT_ENDINGS = createWordList(
+  'review, practice, skills, technique, period, inspection, consultation, feedback, preparation',
+);
+
 export const CHECK_IN_WORDS = createWordList(
   'check-in, checkin, sign-in, registration, arrival, briefing',
 );

@@ -32,6 +32,7 @@ export const PERSONAL_WORDS = new Vocabulary<'certain' | 'possible' | 'academic'
     football, soccer, rugby, netball, hockey, tennis, badminton, basketball, volleyball, cricket, rowing
     boxing, karate, judo, dance, salsa, fitness, choir, band, orchestra, piano, guitar, chess, society
     social, party, church, mosque, prayer, therapy, doctor, call, flight, train, study, library, cleaning
+    cinema, movies, gig, karaoke, tablets, pills, meds, medication, vitamins, meditate, physio, nap
     bins, walk, sleep, night, morning, evening, team, lesson, class, travail, foot, piscine, pause, arbeit
     fußball, schwimmen, chor, werk, werken, sporten, voetbal, jobb, träning, trening, työ, praca
     trabajo, fútbol, entrenamiento, treino, lavoro, allenamento, работа`,

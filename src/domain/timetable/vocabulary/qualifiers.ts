@@ -19,7 +19,9 @@ export const DELIVERY_WORDS =
   style, module, section, session, sessions, activity, event, day, small group, all, none, other, null, tba
   tbc, tbd, final, written, oral, am, pm, présentiel, distanciel, à distance, en ligne, intégré, écrit
   séance, standardgruppe, präsenz, schriftlich, schriftliche, mündlich, mündliche, schriftelijk
-  skriftlig, muntlig, obligatorisk, distans, presencial, scritto, orale`);
+  skriftlig, muntlig, obligatorisk, distans, presencial, scritto, orale
+  changed, moved, updated, amended, room change, time change, new room, new time, modifié, geändert
+  raumänderung, gewijzigd, ändrad`);
 
 export const HONORIFICS = createWordList(
   'dr, prof, professor, mr, mrs, mme, mlle, herr, frau, dott, dra, mgr, doc, univ.-prof',

@@ -11,9 +11,10 @@ import {
   KIND_KEYWORDS,
   type KindKeyword,
   STANDALONE_EXAM_WORDS,
+  SUBJECT_ENDINGS,
 } from '../../vocabulary/eventKinds';
 import { CONNECTIVES } from '../../vocabulary/qualifiers';
-import type { PhraseMatch } from '../../vocabulary/Vocabulary';
+import { type PhraseMatch, splitWords } from '../../vocabulary/Vocabulary';
 import type { Segment } from '../text/parseEventText';
 import { getTitleMatchKey } from '../text/toComparisonKey';
 
@@ -24,6 +25,9 @@ export interface ClassifiedEvent extends ParsedEvent {
   kind: EventKind;
 }
 
+type WordsPredicate = (words: string[]) => boolean;
+
+const MAX_IDENTIFIER_LENGTH = 2;
 const MIN_CLASS_DURATION_MS = 20 * millisecondsInMinute;
 const MAX_CLASS_DURATION_MS = 14 * millisecondsInHour;
 
@@ -40,14 +44,24 @@ export function hasClassDuration(event: ParsedEvent): boolean {
   return !isUntimed(event) && getDurationMs(event) >= MIN_CLASS_DURATION_MS;
 }
 
-/** True in "Exam review" and "Registration for exams", but not in "Legal Practice Exam". */
+/** True for the "2", "B" and "paper" of "Exam paper 2B". */
+function isExamDetail(word: string): boolean {
+  return word.length <= MAX_IDENTIFIER_LENGTH || COURSEWORK_WORDS.hasMatch([word]);
+}
+
+/** True in "Exam 2 review" and "Registration for exams", but not in "Exam Judicial Review". */
 function modifiesExamWord(
   modifier: PhraseMatch<unknown>,
   exam: PhraseMatch<unknown>,
   words: string[],
+  isModuleName: WordsPredicate,
 ): boolean {
   if (modifier.startIndex >= exam.endIndex) {
-    return modifier.startIndex === exam.endIndex || modifier.endIndex === words.length;
+    const subjectWords = words.slice(exam.endIndex, modifier.startIndex);
+    if (subjectWords.length === 0) return !isModuleName(words.slice(exam.endIndex));
+    if (modifier.endIndex < words.length) return false;
+    const canEndSubject = SUBJECT_ENDINGS.matchAt(words, modifier.startIndex) !== null;
+    return !canEndSubject || subjectWords.every(isExamDetail) || isModuleName(subjectWords);
   }
   const wordsBetween = words.slice(modifier.endIndex, exam.startIndex);
   return wordsBetween.length === 0
@@ -55,13 +69,15 @@ function modifiesExamWord(
     : CONNECTIVES.matchAt(wordsBetween, 0) !== null;
 }
 
-function findKeyword({ words }: Segment): KindKeyword | null {
+function findKeyword({ words }: Segment, isModuleName: WordsPredicate): KindKeyword | null {
   const matches = KIND_KEYWORDS.findMatches(words);
   if (matches.some(({ value }) => value === 'cancellation')) return 'cancellation';
   const exams = matches.filter(({ value }) => value === 'exam');
   if (exams.length === 0) return matches[0]?.value ?? null;
   const modifier = [...EXAM_MODIFIERS.findMatches(words), ...matches].find(
-    (match) => match.value !== 'exam' && exams.some((exam) => modifiesExamWord(match, exam, words)),
+    (match) =>
+      match.value !== 'exam' &&
+      exams.some((exam) => modifiesExamWord(match, exam, words, isModuleName)),
   );
   if (!modifier) return 'exam';
   return modifier.value === 'preparation' ? null : modifier.value;
@@ -157,6 +173,23 @@ function createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): (text: stri
   return (text) => (counters.get(text)?.weekCount ?? 0) > RECURRING_WEEK_COUNT;
 }
 
+/** Returns a test of whether words are the name in the title of a series among `events`. */
+function createModuleNameTest(
+  events: readonly ParsedEvent[],
+  isRecurring: (text: string) => boolean,
+): WordsPredicate {
+  const segments = [...new Set(events.map(({ title }) => title))].flatMap(
+    (title) => title.segments,
+  );
+  // The stem of a weekly "Exam practice" is no module.
+  const names = new Set(
+    segments
+      .filter(({ stem, words }) => isRecurring(stem) && !KIND_KEYWORDS.hasMatch(words))
+      .map(({ stem }) => splitWords(stem).join(' ')),
+  );
+  return (words) => names.has(words.join(' '));
+}
+
 /** Stage 3: separates classes from exams, deadlines and markers. `events` are in start order. */
 export function classifyEvents(
   events: readonly ParsedEvent[],
@@ -164,7 +197,8 @@ export function classifyEvents(
 ): ClassifiedEvent[] {
   const isRecurring = createRecurrenceTest(events.filter(hasClassDuration));
   const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
-  const getKeyword = memoizeByKey(findKeyword);
+  const isModuleName = createModuleNameTest(events, isRecurring);
+  const getKeyword = memoizeByKey((segment: Segment) => findKeyword(segment, isModuleName));
 
   function getKind(event: ParsedEvent): EventKind {
     const descriptors = listDescriptors(event, isRecurring, isKnownName);

@@ -1,5 +1,7 @@
 import { sum } from 'd3-array';
+import { daysInWeek } from 'date-fns/constants';
 
+import { hasClassDuration } from './classifyEvents';
 import type { IdentifiedEvent } from './identifyModules';
 import { markInductions } from './markInductions';
 import { groupByKey } from '../../../collections';
@@ -32,6 +34,10 @@ type FeaturePredicate = (event: IdentifiedEvent) => boolean;
 
 const DIGIT_PATTERN = /\d/;
 const COMMON_FEATURE_SHARE = 0.6;
+const FIRST_TEACHING_HOUR = 7;
+const LAST_TEACHING_HOUR = 18;
+/** No module is taught for this many weeks without a vacation. */
+const MAX_UNBROKEN_WEEK_COUNT = 30;
 
 const hasAcademicType: FeaturePredicate = ({ classType, moduleField }) =>
   moduleField.segments.length > 0 || isAcademicClassType(classType);
@@ -41,6 +47,21 @@ const FEATURE_PREDICATES = [hasAcademicType, hasLocation, hasNotes];
 
 function isPlaceholder({ title }: IdentifiedEvent): boolean {
   return title.segments.some(({ words }) => PLACEHOLDER_WORDS.hasMatch(words));
+}
+
+function isInTeachingHours({ source: { startsAt } }: IdentifiedEvent): boolean {
+  return startsAt.getHours() >= FIRST_TEACHING_HOUR && startsAt.getHours() <= LAST_TEACHING_HOUR;
+}
+
+/** True if `events`, in start order, are too short, too frequent or too unbroken to be classes. */
+function isRoutine(events: readonly IdentifiedEvent[]): boolean {
+  const weekdays = new Set(events.map(({ source }) => source.startsAt.getDay()));
+  const weekIndexes = [...new Set(events.map(({ weekIndex }) => weekIndex))];
+  const ignoresVacations = weekIndexes.some(
+    (weekIndex, index) =>
+      weekIndexes[index + MAX_UNBROKEN_WEEK_COUNT] === weekIndex + MAX_UNBROKEN_WEEK_COUNT,
+  );
+  return weekdays.size === daysInWeek || ignoresVacations || !events.some(hasClassDuration);
 }
 
 function isPersonalEventGroup({ module, events }: ClassGroup): boolean {
@@ -56,11 +77,14 @@ function isPersonalEventGroup({ module, events }: ClassGroup): boolean {
   if (matches.some(({ value }) => value === 'certain'))
     return !(isAcademic && module.code !== null);
   if (isAcademic || (module.code !== null && events.length > 2)) return false;
+  const hasNumberedRoom = events.some((event) => DIGIT_PATTERN.test(event.location ?? ''));
+  if (!hasNumberedRoom && isRoutine(events)) return true;
   if (hasAcademicWord(module.title)) return false;
+  if (![isInTeachingHours, hasLocation, hasNotes].some((isMatch) => events.some(isMatch)))
+    return true;
   if (KIND_KEYWORDS.findMatches(words).some(({ value }) => value === 'nonTeaching')) return true;
 
   const personalWordCount = sum(matches.map(({ startIndex, endIndex }) => endIndex - startIndex));
-  const hasNumberedRoom = events.some((event) => DIGIT_PATTERN.test(event.location ?? ''));
   return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
 }
 

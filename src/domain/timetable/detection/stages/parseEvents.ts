@@ -1,6 +1,8 @@
 import { collapseWhitespace } from '../../../text/normalizeText';
 import { type CalendarEvent, MAX_EVENT_TEXT_LENGTH } from '../../calendarEvent';
 import { memoizeByKey } from '../../memoizeByKey';
+import { getShare } from '../../statistics';
+import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import type { FieldName } from '../../vocabulary/fieldLabels';
 import { getWeekIndex } from '../../weekIndex';
 import { extractFields, type Field } from '../text/extractFields';
@@ -24,6 +26,8 @@ export interface ParsedEvent {
   classType: string | null;
 }
 
+const MIN_LAYOUT_TITLE_COUNT = 3;
+const MIN_LAYOUT_SHARE = 0.6;
 const MAX_LINE_LENGTH = 800;
 const MAX_NOTE_LINE_COUNT = 5;
 /** A longer line of the notes is prose. */
@@ -78,11 +82,10 @@ function findClassType(event: ParsedEvent): string | null {
   return segments.find(({ classType }) => classType)?.classType ?? null;
 }
 
-/** Stage 1: reads the labeled fields, code candidates and segments of each event on its own. */
-export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
+function parseEachEvent(events: readonly CalendarEvent[], typeEndsName: boolean): ParsedEvent[] {
   // A timetable repeats a few texts many times.
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
-  const getPhrase = memoizeByKey(parsePhrase);
+  const getPhrase = memoizeByKey((text: string) => parsePhrase(text, typeEndsName));
   const getParsedText = memoizeByKey((text: string) => parseEventText(text, { getPhrase }));
   const getTextWithoutNameLikeCodes = memoizeByKey((text: string) =>
     parseEventText(text, { allowsNameLikeCodes: false, getPhrase }),
@@ -131,4 +134,22 @@ export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
     event.classType = findClassType(event);
     return event;
   });
+}
+
+/** True for "Optics_Lab_Sam Lee", but also for "Advanced Lab Techniques". */
+function hasTypeInsideName({ segments }: ParsedText): boolean {
+  return (
+    segments.every(({ classType }) => classType === null) &&
+    segments.some(({ name, words }) => name !== '' && CLASS_TYPES.hasMatch(words))
+  );
+}
+
+/** Stage 1: reads the labeled fields, code candidates and segments of each event. */
+export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
+  const parsedEvents = parseEachEvent(events, false);
+  const titles = [...new Set(parsedEvents.map(({ title }) => title))];
+  const typeEndsName =
+    titles.length >= MIN_LAYOUT_TITLE_COUNT &&
+    getShare(titles, hasTypeInsideName) > MIN_LAYOUT_SHARE;
+  return typeEndsName ? parseEachEvent(events, true) : parsedEvents;
 }

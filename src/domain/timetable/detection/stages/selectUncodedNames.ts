@@ -1,4 +1,5 @@
 import { createNameReader } from './createNameReader';
+import { mergeNameVariants } from './mergeNameVariants';
 import {
   type NamePredicate,
   preferEstablishedNames,
@@ -6,10 +7,12 @@ import {
 } from './preferEstablishedNames';
 import type { CodedEvent } from './selectCodes';
 import { listNamedNoteLines, removeAssessmentWords } from './selectCodeTitles';
+import { separateSubtitledModules } from './separateSubtitledModules';
 import { groupByKey } from '../../../collections';
 import { collapseWhitespace } from '../../../text/normalizeText';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
+import { hasAcademicWord } from '../../vocabulary/personalEvents';
 import { splitWords } from '../../vocabulary/Vocabulary';
 import { findSharedSuffix, removeSuffix } from '../text/findSharedSuffix';
 
@@ -21,6 +24,9 @@ interface NameRow {
 const LAST_INDEX = -1;
 const MAX_PROGRAMME_COUNT = 2;
 const MAX_CLASS_TYPE_COUNT = 3;
+const MIN_STAFF_COUNT = 3;
+/** "Sam Lee", "LEE Sam" or "S. Lee" */
+const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}.'’-]*( \p{Lu}[\p{L}.'’-]*){1,2}$/u;
 
 function groupByName(rows: readonly NameRow[], index: number): NameRow[][] {
   return [...groupByKey(rows, ({ names }) => names.at(index)).values()];
@@ -58,6 +64,21 @@ function startsWithSharedName(rows: readonly NameRow[]): boolean {
   return isProgramme || isClassType;
 }
 
+/** "Sam Lee - Linear Algebra": every first name reads as a person, and several second ones as subjects. */
+function startsWithStaff(rows: readonly NameRow[]): boolean {
+  const seriesWeekCount = getSeriesWeekCount(countWeeks(rows));
+  const listSeriesNames = (index: number): string[] =>
+    groupByName(rows, index)
+      .filter((group) => countWeeks(group) >= seriesWeekCount)
+      .flatMap(([row]) => row?.names[index] ?? []);
+  const firstNames = listSeriesNames(0);
+  return (
+    firstNames.length >= MIN_STAFF_COUNT &&
+    firstNames.every((name) => PERSON_NAME_PATTERN.test(name) && !hasAcademicWord(name)) &&
+    listSeriesNames(1).filter(hasAcademicWord).length > 1
+  );
+}
+
 /** Returns which of a title's names is the module. It is the first unless the others show not. */
 function findNameIndex(allRows: readonly NameRow[], isKnownName: NamePredicate): number {
   const rows = allRows.filter(({ names }) => names.length > 1);
@@ -65,7 +86,7 @@ function findNameIndex(allRows: readonly NameRow[], isKnownName: NamePredicate):
   const endsWithKnownName = ({ names }: NameRow): boolean =>
     names.findIndex(isKnownName) === names.length - 1;
   if (getShare(rows, endsWithKnownName) > 0.5 || startsWithTopic(rows)) return LAST_INDEX;
-  return startsWithSharedName(rows) ? 1 : 0;
+  return startsWithSharedName(rows) || startsWithStaff(rows) ? 1 : 0;
 }
 
 /** Returns a name for a title that reads as keywords and identifiers only, such as "MA1 Lecture". */
@@ -129,10 +150,10 @@ export function selectUncodedNames(
   }
 
   const selections = events.flatMap((event) => selectName(event) ?? []).filter(({ name }) => name);
-  return new Map(
-    preferEstablishedNames(selections, isKnownName).map((selection) => [
-      selection.event,
-      selection,
-    ]),
-  );
+  const refinedSelections = [
+    separateSubtitledModules,
+    preferEstablishedNames,
+    mergeNameVariants,
+  ].reduce((current, refine) => refine(current, isKnownName), selections);
+  return new Map(refinedSelections.map((selection) => [selection.event, selection]));
 }

@@ -30,6 +30,8 @@ const URL_PATTERN = /https?:\/\/\S+/g;
 /** "10:30 AM", "9am", "14h30", "5.10.2026", "5/10/26", "2026FA" */
 const TIME_OR_DATE_PATTERN =
   /\b\d\d?(?:[:.]\d\d)? ?[ap]\.?m\b\.?|\b\d\d?[:h]\d\d\b|\b\d\d?\.\d\d?\.(?:\d{4})?|\b\d\d?\/\d\d?\/\d{2,4}\b|\b20\d\d[a-z]{1,2}\d?\b/gi;
+/** The position of a class in its series: " #3", " 3/12", " 3 of 12" */
+const COUNTER_PATTERN = / #\d+| \d\d?(?:\/| of )\d\d?$/g;
 /** The faculty joined to a code: "SC/" in "SC/MATH 1300" */
 const CODE_PREFIX_PATTERN = /^[A-Z]{2}\/$/;
 /** The offering or section joined to a code: "-4-FY", "_AUT_U_1", "-vl", but not "-DATA MINING". */
@@ -97,7 +99,10 @@ export function parseEventText(
     ({ isNameLike }) => allowsNameLikeCodes || !isNameLike,
   );
   const { remainder, suffixes } = removeCodes(text, codeCandidates);
-  const plainText = remainder.replace(TIME_OR_DATE_PATTERN, '|').replaceAll('_', ' ');
+  const plainText = remainder
+    .replace(TIME_OR_DATE_PATTERN, '|')
+    .replace(COUNTER_PATTERN, '|')
+    .replaceAll('_', ' ');
   // A suffix names no module, but it may give the class type: "COMP1001_LEC".
   const suffixSegments = suffixes
     .flatMap((suffix) => splitSegments(suffix, getPhrase))

@@ -78,13 +78,20 @@ function sliceText(text: string, tokens: readonly Token[]): string {
 }
 
 /** Returns the words that remain without the `activities` before and after the name. */
-function findStemRange(words: string[], activities: WordRange[], isNameWord: boolean[]): WordRange {
+function findStemRange(
+  words: string[],
+  activities: WordRange[],
+  isNameWord: boolean[],
+  typeEndsName: boolean,
+): WordRange {
   const firstNameIndex = isNameWord.indexOf(true);
   const lastNameIndex = isNameWord.lastIndexOf(true);
   // What follows "TD" or "Lecture with" is a room or a person, unlike "Advanced Lab Techniques".
   const endsName = ({ startIndex, endIndex }: WordRange): boolean =>
     startIndex > firstNameIndex &&
-    (words[startIndex]?.length === 2 || CONNECTIVES.matchAt(words, endIndex)?.value === 'other');
+    (typeEndsName ||
+      words[startIndex]?.length === 2 ||
+      CONNECTIVES.matchAt(words, endIndex)?.value === 'other');
   const trailingActivity = activities.find(
     (activity) => activity.startIndex > lastNameIndex || endsName(activity),
   );
@@ -111,7 +118,8 @@ function splitTokens(text: string): Token[] {
   );
 }
 
-export function parsePhrase(text: string): Phrase {
+/** With `typeEndsName`, what follows a class type is no part of the stem: "Optics Lab Sam Lee". */
+export function parsePhrase(text: string, typeEndsName = false): Phrase {
   const allTokens = splitTokens(text);
   const allWords = allTokens.map(({ word }) => word);
   const tokens = STAFF_NAME_PATTERN.test(text) ? [] : removeQualifiers(allTokens, allWords);
@@ -146,7 +154,7 @@ export function parsePhrase(text: string): Phrase {
     return { words: allWords, name: '', stem: '', classType };
   }
 
-  const stemRange = findStemRange(words, activities, isNameWord);
+  const stemRange = findStemRange(words, activities, isNameWord, typeEndsName);
   const name = sliceText(text, tokens);
   const stem = sliceText(text, tokens.slice(stemRange.startIndex, stemRange.endIndex));
   return {
