@@ -54,6 +54,7 @@ defineScreenStates('onboarding-review', [
   buildState('review', TO_REVIEW),
   buildState('mid-term-feed', TO_REVIEW, 'onboarding-mid-term-feed'),
   buildState('other-events', TO_REVIEW, 'medicine-first-run'),
+  buildState('module-events', [...TO_REVIEW, 'Edit Statistics']),
   buildState('which-week', [...TO_REVIEW, 'Set this week’s number'], 'onboarding-mid-term-feed'),
   buildSearchState('university-search', 'london'),
   buildSearchState('university-not-listed', 'Bologna'),

@@ -47,3 +47,9 @@ defineScreenStates('modules-and-terms', [
   buildState('classes-outside-term', ['Modules and terms', /^Spring/, 'Decrease Weeks']),
   buildState('numbering', ['Modules and terms', 'Week numbering']),
 ]);
+
+defineScreenStates('event-corrections', [
+  buildState('corrected-group', ['Modules and terms', 'Something missing or wrong?', 'STAT210 Statistics Class Test'], 'timetable-corrected'),
+  buildState('all-events', ['Modules and terms', 'Something missing or wrong?'], 'timetable-corrected'),
+  buildState('event-group', ['Modules and terms', 'Statistics', 'STAT210 Statistics Lecture']),
+]);

@@ -8,9 +8,9 @@ import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
 import { createTestContext } from '@test/support/createTestContext';
 import { findModuleByCode, TIMETABLE_CALENDAR } from '@test/support/timetableFixtures';
 
+import { completeCorrectedSetup } from './completeCorrectedSetup';
 import { correctEventGroup } from './correctEventGroup';
 import { listEventGroups, loadCorrectionState } from './loadEventGroups';
-import { syncAssessments } from '../exams/syncAssessments';
 import { mergeModules } from '../modules/mergeModules';
 import { completeSetup } from '../timetable/completeSetup';
 import {
@@ -205,17 +205,13 @@ describe.each(SOURCES)('a correction during set-up from $source', ({ createDraft
     expect(await countClassesByModule()).toEqual({ Algebra: 10, Ethics: 11, Computing: 8 });
   });
 
-  it('publishes a class as an exam', async () => {
+  it('adds a class as an exam', async () => {
     const draft = await createDraft();
     const choice = { role: 'exam', module: draft.modules[1] };
-    await completeSetup(context, correctDraftGroup(draft, ETHICS_TEST, choice));
 
-    await syncTimetable(context);
-    await syncAssessments(context);
+    await completeCorrectedSetup(context, correctDraftGroup(draft, ETHICS_TEST, choice));
 
-    expect(context.assessmentSync.store.getState().feeds).toMatchObject([
-      { assessments: [{ kind: 'exam', title: ETHICS_TEST }] },
-    ]);
+    expect(await listExams(context.database)).toMatchObject([{ module: { title: 'Ethics' } }]);
   });
 
   it('unselects the new module of a split that is reverted', async () => {

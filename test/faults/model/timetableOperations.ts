@@ -1,6 +1,9 @@
 import { getCalendarProfile } from '@/database/calendarProfiles';
+import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { UserFacingError } from '@/domain/UserFacingError';
+import { correctEventGroup } from '@/use-cases/event-corrections/correctEventGroup';
+import { listEventGroups, loadCorrectionState } from '@/use-cases/event-corrections/loadEventGroups';
 import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
 import { confirmTimetableOffer } from '@/use-cases/timetable/syncTimetable';
 
@@ -35,6 +38,15 @@ export const timetableOperations = {
     const { offer } = await syncEvents(simulation.context, simulation.chooseFrom(FEEDS));
     assertPrecondition(offer);
     await confirmTimetableOffer(simulation.context, offer);
+  },
+
+  async correctEventGroup(simulation) {
+    const { database, timetableSync } = simulation.context;
+    const feed = timetableSync.store.getState().sourceTimetable?.uncorrected;
+    const { key } = simulation.chooseFrom(listEventGroups(await loadCorrectionState(database), feed));
+    const module = simulation.chooseFrom(await listModules(database));
+    const role = simulation.chooseFrom(['class', 'ignored']);
+    await correctEventGroup(simulation.context, key, { role, module });
   },
 
   async addTerm(simulation) {

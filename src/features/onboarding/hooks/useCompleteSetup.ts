@@ -1,12 +1,12 @@
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { type Action, useAction } from '@/hooks/useAction';
-import { completeSetup } from '@/use-cases/timetable/completeSetup';
+import { completeCorrectedSetup } from '@/use-cases/event-corrections/completeCorrectedSetup';
 
 /** Stores the set-up. This Week then suggests connecting a learning platform. */
 export function useCompleteSetup(): Action<[SetupDraft]> {
   const { store } = useAppContext().assessmentSync;
-  return useAction(completeSetup, {
+  return useAction(completeCorrectedSetup, {
     onSuccess: () => store.setState({ isPlatformSuggested: true }),
   });
 }
