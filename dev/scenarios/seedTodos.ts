@@ -119,3 +119,31 @@ export function seedManyTodos(
     }
   });
 }
+
+const REMAINING_TERM_DAY_COUNT = 60;
+
+/** Adds `todoCount` deadlines from a learning platform, spread over the rest of the term. */
+export function seedImportedTodos(
+  { database, services }: AppContext,
+  todoCount: number,
+): Promise<void> {
+  const now = services.clock.getCurrentTime();
+
+  return database.runTransaction(async (transaction) => {
+    const modules = await listModules(transaction);
+    for (let index = 0; index < todoCount; index += 1) {
+      const isAssignment = index % 3 === 0;
+      const day = addDays(now, 3 + Math.floor((index * REMAINING_TERM_DAY_COUNT) / todoCount));
+      await insertTodo(transaction, {
+        id: services.idGenerator.createId(),
+        title: `${isAssignment ? 'Worksheet' : 'Quiz'} ${1 + Math.floor(index / modules.length)}`,
+        type: isAssignment ? 'assignment' : 'task',
+        ...createDeadline(day, { hours: 23, minutes: 59 }),
+        moduleId: modules[index % modules.length]?.id,
+        url: `https://canvas.example.edu/assignments/${index}`,
+        platformName: 'Canvas',
+        createdAt: now,
+      });
+    }
+  });
+}

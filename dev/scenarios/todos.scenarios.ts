@@ -2,10 +2,14 @@ import { exams } from '@/database/schema/exams';
 import { plans, planSteps } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
 import { updateSettings } from '@/database/settings';
+import { updateTodo } from '@/database/todos';
+import { createDeadline } from '@/domain/todos/deadline';
+import { NO_DEADLINE } from '@/domain/todos/todo';
+import { addTodo } from '@/use-cases/todos/editTodos';
 
 import { findNoteKey, seedMidTerm, seedTimetable } from './midTerm';
 import type { ScenarioContext, ScenarioMap } from './scenario';
-import { seedManyTodos, seedTodos } from './seedTodos';
+import { seedImportedTodos, seedManyTodos, seedTodos } from './seedTodos';
 
 const ESSAY_STEPS = [
   { title: 'Choose one of the three questions', dueDate: '2027-01-31' },
@@ -53,8 +57,40 @@ export async function seedTodoList(context: ScenarioContext): Promise<void> {
   await seedEssayPlan(context);
 }
 
+async function seedSeries(context: ScenarioContext): Promise<void> {
+  await addTodo(context, {
+    title: 'Problem sheet',
+    type: 'assignment',
+    moduleId: (await findNoteKey(context, 'STAT210')).moduleId,
+    examId: null,
+    ...createDeadline(context.services.clock.getCurrentTime(), { hours: 23, minutes: 59 }),
+    repeatRule: { kind: 'weekly', intervalWeekCount: 1, weekdayIndexes: [5] },
+  });
+  await addTodo(context, {
+    title: 'Seminar reading',
+    type: 'reading',
+    moduleId: (await findNoteKey(context, 'LAW204')).moduleId,
+    examId: null,
+    ...NO_DEADLINE,
+    repeatRule: { kind: 'beforeClass', classType: 'Seminar' },
+  });
+}
+
 export const scenarios: ScenarioMap = {
   todos: seedTodoList,
+  'todos-repeating': async (context) => {
+    await seedTodoList(context);
+    await seedSeries(context);
+    await updateTodo(context.database, 'todo-essay', {
+      details: '2,000 words, Harvard style. Start from https://library.example.edu/econ201',
+      url: 'https://canvas.example.edu/courses/201/assignments/7',
+      platformName: 'Canvas',
+    });
+  },
+  'todos-120-imported': async (context) => {
+    await seedTimetable(context);
+    await seedImportedTodos(context, 120);
+  },
   'todos-empty': seedTimetable,
   'todos-all-done': async (context) => {
     await seedTimetable(context);

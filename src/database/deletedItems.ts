@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
@@ -10,7 +10,7 @@ import { terms } from './schema/calendar';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
 import { deletedPlanSteps, plans } from './schema/plans';
-import { todos } from './schema/todos';
+import { todoOccurrences, todos } from './schema/todos';
 
 /** Each row whose `deletedAt` is set is one deleted item. */
 export type DeletedItemTable = SQLiteTable & {
@@ -52,11 +52,17 @@ export function listDeletedTerms(executor: QueryExecutor): Promise<DeletedItemSu
     .where(isNotNull(terms.deletedAt));
 }
 
-export function listDeletedTodos(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
-  return executor
-    .select({ id: todos.id, title: todos.title, moduleId: todos.moduleId })
+/** The occurrences that were deleted as "this and later ones" are listed as their first. */
+export async function listDeletedTodos(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  const { deletedWithId } = todoOccurrences;
+  const rows = await executor
+    .select({ id: todos.id, title: todos.title, moduleId: todos.moduleId, firstId: deletedWithId })
     .from(todos)
-    .where(isNotNull(todos.deletedAt));
+    .leftJoin(todoOccurrences, eq(todoOccurrences.todoId, todos.id))
+    .where(and(isNotNull(todos.deletedAt), or(isNull(deletedWithId), eq(deletedWithId, todos.id))));
+  return rows.map(({ firstId, ...row }) =>
+    firstId ? { ...row, title: `${row.title} and later ones` } : row,
+  );
 }
 
 export async function listDeletedExams(executor: QueryExecutor): Promise<DeletedItemSummary[]> {

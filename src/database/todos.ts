@@ -7,14 +7,14 @@ import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
-import { todoOccurrences, todos } from './schema/todos';
+import { todoOccurrences, todos, todoSeries } from './schema/todos';
 
 type TodoRow = typeof todos.$inferSelect;
 
 /** The tables that a query for `Todo` values reads. */
-export const TODO_TABLES = [todos, todoOccurrences, modules, exams];
+export const TODO_TABLES = [todos, todoOccurrences, todoSeries, modules, exams];
 
-const isNotCancelled = or(isNull(todoOccurrences.todoId), eq(todoOccurrences.isCancelled, false));
+const isScheduled = or(isNull(todoOccurrences.todoId), eq(todoOccurrences.isCancelled, false));
 
 async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<Todo[]> {
   const rows = await executor
@@ -24,7 +24,10 @@ async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<To
       type: todos.type,
       details: todos.details,
       url: todos.url,
+      platformName: todos.platformName,
+      isCancelled: todos.isCancelled,
       seriesId: todoOccurrences.seriesId,
+      repeatRule: todoSeries.repeatRule,
       dueDate: todos.dueDate,
       dueAt: todos.dueAt,
       moduleId: todos.moduleId,
@@ -35,12 +38,13 @@ async function selectTodos(executor: QueryExecutor, condition?: SQL): Promise<To
     })
     .from(todos)
     .leftJoin(todoOccurrences, eq(todoOccurrences.todoId, todos.id))
+    .leftJoin(todoSeries, eq(todoSeries.id, todoOccurrences.seriesId))
     .leftJoin(modules, eq(modules.id, todos.moduleId))
     .leftJoin(
       exams,
       and(eq(exams.id, todos.examId), isNull(exams.deletedAt), eq(exams.isCancelled, false)),
     )
-    .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), isNotCancelled, condition))
+    .where(and(isNull(todos.deletedAt), isNull(modules.deletedAt), isScheduled, condition))
     .orderBy(todos.createdAt);
   // The stored day of a timed deadline belongs to the time zone in which it was saved.
   return rows.map((row) => (row.dueAt ? { ...row, dueDate: toCalendarDate(row.dueAt) } : row));

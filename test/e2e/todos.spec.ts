@@ -4,19 +4,22 @@ import { getEditor, getEditorFrame, openNote } from '../support/notePage';
 import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
-test('reaches the end of 1,500 to-dos with fewer than 100 rows mounted', async ({
+test('reaches the last week of 1,500 to-dos with fewer than 100 rows mounted', async ({
   page,
   openScenario,
 }) => {
   await openScenario('todos-1500');
   await page.getByRole('tab', { name: 'To-dos' }).click();
   await page.getByRole('checkbox', { name: 'Worksheet 3', exact: true }).hover();
+  const lastWeekRow = page.getByRole('button', { name: /^29 Nov/ });
 
   await expect(async () => {
     await page.mouse.wheel(0, 30_000);
-    await expect(page.getByText('Worksheet 1500')).toBeInViewport({ timeout: 300 });
+    await expect(lastWeekRow).toBeInViewport({ timeout: 300 });
   }).toPass();
+  await lastWeekRow.click();
 
+  await expect(page.getByText('Worksheet 1491')).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
 });
 
@@ -68,7 +71,7 @@ test('adds a to-do with the return key', async ({ page, openScenario }) => {
   await page.keyboard.press('Enter');
 
   await expect(
-    page.getByRole('button', { name: 'Read ch 3, LAW204, Reading, Tomorrow' }),
+    page.getByRole('button', { name: 'Read ch 3, Contract Law · Reading, Tomorrow' }),
   ).toBeVisible();
 });
 

@@ -11,6 +11,7 @@ import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
 import { systemOperations } from './model/systemOperations';
 import { timetableOperations } from './model/timetableOperations';
+import { todoSeriesOperations } from './model/todoSeriesOperations';
 import { transferOperations } from './model/transferOperations';
 import { queryRows } from '../support/backupFixtures';
 
@@ -33,6 +34,7 @@ const OPERATIONS = {
   ...systemOperations,
   ...timetableOperations,
   ...calendarLinkOperations,
+  ...todoSeriesOperations,
   ...transferOperations,
 };
 

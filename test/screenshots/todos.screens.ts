@@ -31,6 +31,9 @@ async function showUpcomingReminders(page) {
 
 defineScreenStates('todos', [
   { name: 'groups', scenario: 'todos', prepare: openTodos },
+  { name: 'repeating', scenario: 'todos-repeating', prepare: openTodos },
+  { name: '120-imported', scenario: 'todos-120-imported', prepare: openTodos },
+  { name: 'week-expanded', scenario: 'todos-120-imported', prepare: createPreparation(/^Week 5,/) },
   { name: 'empty', scenario: 'todos-empty', prepare: openTodos },
   { name: 'all-done', scenario: 'todos-all-done', prepare: openTodos },
   { name: 'completed', scenario: 'todos', prepare: createPreparation('Completed') },
@@ -75,6 +78,30 @@ defineScreenStates(
     'edit-revision': createPreparation('Past paper 2025'),
   }).map(([name, prepare]) => ({ name, scenario: 'todos', prepare })),
 );
+
+defineScreenStates(
+  'todo-repeat',
+  Object.entries({
+    options: createPreparation(/^Problem sheet.*Fri/, /^Repeat,/),
+    'add-weekly': createAddPreparation('Lab report psy230 every friday 11:59pm'),
+    'add-before-class': createAddPreparation('Read cases before every Contract Law seminar'),
+    'next-class': createAddPreparation('Read cases law204', /^Due/),
+    'delete-which': createPreparation(/^Problem sheet.*Fri/, 'Delete'),
+    'change-which': async (page) => {
+      await createPreparation(/^Problem sheet.*Fri/)(page);
+      await page.getByLabel('Details').fill('Odd questions only');
+      await clickButton(page, 'Save');
+    },
+  }).map(([name, prepare]) => ({ name, scenario: 'todos-repeating', prepare })),
+);
+
+defineScreenStates('todo-details', [
+  {
+    name: 'links',
+    scenario: 'todos-repeating',
+    prepare: createPreparation(/^Market failure essay/),
+  },
+]);
 
 defineScreenStates('reminders', [
   { name: 'settings', scenario: 'todos', prepare: openReminderSettings },

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { addCalendarDays, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import {
-  addCalendarDays,
-  type CalendarDate,
-  parseCalendarDate,
-} from '@/domain/calendar/calendarDate';
-import { createDeadline, getTimeOfDay, moveDeadline } from '@/domain/todos/deadline';
+  createClassDeadline,
+  createDeadline,
+  getTimeOfDay,
+  isSameDeadline,
+  moveDeadline,
+} from '@/domain/todos/deadline';
 import { type Deadline, NO_DEADLINE } from '@/domain/todos/todo';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateTimeRow } from '@/ui/DateTimeRow';
@@ -14,7 +16,9 @@ import { Sheet } from '@/ui/Sheet';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useToday } from '@/ui/TimeProvider';
 
-const PRESETS = [
+import { useUpcomingClasses } from './useUpcomingClasses';
+
+const DAY_PRESETS = [
   { label: 'Today', dayOffset: 0 },
   { label: 'Tomorrow', dayOffset: 1 },
   { label: 'In a week', dayOffset: 7 },
@@ -23,6 +27,8 @@ const DEFAULT_TIME = { hours: 12, minutes: 0 };
 
 interface DeadlineSheetProps {
   initialDeadline: Deadline;
+  /** The module whose next class is offered. */
+  moduleId: string | null;
   /** Called before `onClose`, also when the sheet is dismissed after an edit. */
   onSubmit: (deadline: Deadline) => void;
   onClose: () => void;
@@ -30,6 +36,7 @@ interface DeadlineSheetProps {
 
 export function DeadlineSheet({
   initialDeadline,
+  moduleId,
   onSubmit,
   onClose,
 }: DeadlineSheetProps): ReactElement {
@@ -37,15 +44,19 @@ export function DeadlineSheet({
   const [editedDeadline, setEditedDeadline] = useState<Deadline | null>(null);
   const deadline = editedDeadline ?? initialDeadline;
   const { dueDate, dueAt } = deadline;
-  const displayedDate = dueDate ?? today;
-  const day = parseCalendarDate(displayedDate);
-  const presetOptions = PRESETS.map(({ label, dayOffset }) => ({
-    label,
-    value: addCalendarDays(today, dayOffset),
-  }));
+  const day = parseCalendarDate(dueDate ?? today);
+  const nextClass = useUpcomingClasses().find((moduleClass) => moduleClass.moduleId === moduleId);
+  const presets = [
+    ...DAY_PRESETS.map(({ label, dayOffset }) => ({
+      label,
+      deadline: moveDeadline(deadline, parseCalendarDate(addCalendarDays(today, dayOffset))),
+    })),
+    ...(nextClass ? [{ label: 'Next class', deadline: createClassDeadline(nextClass) }] : []),
+    { label: 'No date', deadline: NO_DEADLINE },
+  ];
 
-  function submitDate(date: CalendarDate | null): void {
-    onSubmit(date === null ? NO_DEADLINE : moveDeadline(deadline, parseCalendarDate(date)));
+  function submitDeadline(submittedDeadline: Deadline): void {
+    onSubmit(submittedDeadline);
     onClose();
   }
 
@@ -57,14 +68,17 @@ export function DeadlineSheet({
   return (
     <Sheet
       title="Due"
-      primaryAction={{ label: 'Set date', onPress: () => submitDate(displayedDate) }}
+      primaryAction={{
+        label: 'Set date',
+        onPress: () => submitDeadline(moveDeadline(deadline, day)),
+      }}
       onClose={dismissSheet}
     >
       <ChipGroup
         accessibilityLabel="Due"
-        options={[...presetOptions, { label: 'No date', value: null }]}
-        selectedValue={dueDate}
-        onSelect={submitDate}
+        options={presets.map(({ label }, index) => ({ label, value: index }))}
+        selectedValue={presets.findLastIndex((preset) => isSameDeadline(preset.deadline, deadline))}
+        onSelect={(index) => submitDeadline(presets[index]?.deadline ?? deadline)}
       />
       <ListGroup>
         <DateTimeRow

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import type { QuickAddSpan } from '@/domain/quick-add/quickAddResult';
 import { splitByRanges } from '@/domain/quick-add/textRange';
-import type { ToneName } from '@/theme/colors';
+import type { Tone, ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { Text, useTextStyle } from '@/ui/Text';
 import { TextInput } from '@/ui/TextInput';
@@ -21,6 +21,8 @@ interface QuickAddFieldProps {
 
 const PLACEHOLDER = 'Try “Essay Friday noon”';
 const TEXT_OPTIONS = { variant: 'title', weight: 500 } as const;
+/** Nested text cannot have padding, so a highlight is drawn twice, shifted to each side. */
+const HIGHLIGHT_OFFSETS = [-2, 2];
 
 /** The highlighted text sets the field's height. An input with transparent text lies over it. */
 export function QuickAddField({
@@ -35,24 +37,40 @@ export function QuickAddField({
   const { tones } = useTheme().palette;
   const textStyle = useTextStyle(TEXT_OPTIONS);
 
-  const segments = splitByRanges(text, spans).map(({ text: segmentText, range }) => {
-    if (!range) return segmentText;
-    const tone = range.field === 'module' ? moduleTone : 'accent';
-    return (
-      <Text
-        key={range.startIndex}
-        {...TEXT_OPTIONS}
-        color={tone}
-        style={[styles.span, { backgroundColor: tones[tone].tint }]}
-      >
-        {segmentText}
-      </Text>
-    );
-  });
+  const segments = splitByRanges(text, spans);
+
+  function renderSegments(getStyle: (tone: Tone) => TextStyle): ReactNode {
+    return segments.map(({ text: segmentText, range }) => {
+      if (!range) return segmentText;
+      const tone = tones[range.field === 'module' ? moduleTone : 'accent'];
+      return (
+        <Text key={range.startIndex} {...TEXT_OPTIONS} style={getStyle(tone)}>
+          {segmentText}
+        </Text>
+      );
+    });
+  }
+
+  const highlights = HIGHLIGHT_OFFSETS.map((translateX) => (
+    <Text
+      key={translateX}
+      aria-hidden
+      {...TEXT_OPTIONS}
+      textBreakStrategy="simple"
+      style={[styles.text, styles.layer, styles.transparent, { transform: [{ translateX }] }]}
+    >
+      {renderSegments(({ tint }) => ({
+        ...styles.transparent,
+        backgroundColor: tint,
+        borderRadius: 6,
+      }))}
+    </Text>
+  ));
 
   return (
     <View style={styles.field}>
       <View>
+        {spans.length > 0 && highlights}
         <Text
           aria-hidden
           {...TEXT_OPTIONS}
@@ -60,7 +78,7 @@ export function QuickAddField({
           textBreakStrategy="simple"
           style={styles.text}
         >
-          {text === '' ? PLACEHOLDER : segments}
+          {text === '' ? PLACEHOLDER : renderSegments(({ color }) => ({ color }))}
         </Text>
         <TextInput
           accessibilityLabel="To-do name"
@@ -74,7 +92,7 @@ export function QuickAddField({
           blurOnSubmit
           returnKeyType="done"
           textBreakStrategy="simple"
-          style={[textStyle, styles.text, styles.input]}
+          style={[textStyle, styles.text, styles.layer, styles.transparent]}
         />
       </View>
       {errorMessage !== null && (
@@ -89,7 +107,7 @@ export function QuickAddField({
 const styles = StyleSheet.create({
   field: { marginBottom: -SPACING.sm, paddingHorizontal: SPACING.xs },
   text: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
-  span: { borderRadius: 6 },
+  layer: { position: 'absolute', inset: 0 },
   // Android treats `transparent`, whose value is 0, as an unset color.
-  input: { position: 'absolute', inset: 0, color: 'rgba(255, 255, 255, 0)' },
+  transparent: { color: 'rgba(255, 255, 255, 0)' },
 });

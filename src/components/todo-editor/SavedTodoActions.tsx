@@ -2,7 +2,7 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Todo } from '@/domain/todos/todo';
@@ -15,6 +15,7 @@ import { Touchable } from '@/ui/Touchable';
 import { openNoteById } from '@/use-cases/notes/openNoteById';
 import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
 
+import { type SeriesScope, SeriesScopeSheet } from './SeriesScopeSheet';
 import { useDeleteTodo } from './useDeleteTodo';
 import { usePlanMenuItem } from './usePlanMenuItem';
 
@@ -37,11 +38,12 @@ export function SavedTodoActions({
   const openNoteAction = useAction(openNoteById);
   const deleteTodo = useDeleteTodo();
   const planMenuItem = usePlanMenuItem({ id, type, planId });
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
   const isCompleted = todo.completedAt !== null;
 
-  function closeAndDelete(): void {
+  function closeAndDelete(scope: SeriesScope): void {
     onClose();
-    deleteTodo(id);
+    deleteTodo(id, scope);
   }
 
   const actions: (MenuItem | false)[] = [
@@ -56,7 +58,12 @@ export function SavedTodoActions({
       icon: FileTextIcon,
       onPress: () => onSave(() => openNoteAction.run(noteId)),
     },
-    { title: 'Delete', icon: TrashIcon, tone: 'danger', onPress: closeAndDelete },
+    {
+      title: 'Delete',
+      icon: TrashIcon,
+      tone: 'danger',
+      onPress: () => (todo.repeatRule ? setIsChoosingScope(true) : closeAndDelete('one')),
+    },
   ];
 
   return (
@@ -71,6 +78,13 @@ export function SavedTodoActions({
             </Text>
           </Touchable>
         ))}
+      {isChoosingScope && (
+        <SeriesScopeSheet
+          operation="delete"
+          onSelect={closeAndDelete}
+          onClose={() => setIsChoosingScope(false)}
+        />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { type Exam, formatExamTime } from '@/domain/exams/exam';
 import { formatFullDeadline } from '@/domain/todos/deadline';
+import { formatRepeatRule } from '@/domain/todos/repeatRule';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -10,15 +11,18 @@ import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 
 import { DeadlineSheet } from './DeadlineSheet';
 import { ExamPickerSheet } from './ExamPickerSheet';
+import { RepeatSheet } from './RepeatSheet';
 import type { TodoForm } from './useTodoForm';
 
-/** The rows for the deadline, module and exam, with the pickers that they open. */
+/** The rows for the deadline, repeat rule, module and exam, with the pickers that they open. */
 export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
   const { input, module, exam } = form;
   const now = useNow();
   const formatter = useDateFormatter();
   const modules = useModules();
-  const [openPicker, setOpenPicker] = useState<'deadline' | 'module' | 'exam' | null>(null);
+  const [openPicker, setOpenPicker] = useState<'deadline' | 'repeat' | 'module' | 'exam' | null>(
+    null,
+  );
   const closePicker = (): void => setOpenPicker(null);
 
   function selectModule(moduleId: string | null): void {
@@ -36,8 +40,13 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
       <ListGroup>
         <ListRow
           title="Due"
-          value={formatFullDeadline(input, now, formatter) ?? 'No date'}
+          value={formatFullDeadline(form.deadline, now, formatter) ?? 'No date'}
           onPress={() => setOpenPicker('deadline')}
+        />
+        <ListRow
+          title="Repeat"
+          value={formatRepeatRule(input.repeatRule ?? null)}
+          onPress={() => setOpenPicker('repeat')}
         />
         {modules.length > 0 && (
           <ListRow
@@ -55,8 +64,14 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
         )}
       </ListGroup>
       {openPicker === 'deadline' && (
-        <DeadlineSheet initialDeadline={input} onSubmit={form.setDeadline} onClose={closePicker} />
+        <DeadlineSheet
+          initialDeadline={form.deadline}
+          moduleId={input.moduleId}
+          onSubmit={form.setDeadline}
+          onClose={closePicker}
+        />
       )}
+      {openPicker === 'repeat' && <RepeatSheet form={form} onClose={closePicker} />}
       {openPicker === 'module' && (
         <ModulePickerSheet
           modules={modules}

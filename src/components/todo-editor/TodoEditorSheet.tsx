@@ -42,5 +42,5 @@ export function TodoEditorSheet({
   }
 
   if (!data || isTodoDeleted) return null;
-  return <TodoFormSheet {...data} defaults={defaults} onSaved={handleSaved} onClose={onClose} />;
+  return <TodoFormSheet data={data} defaults={defaults} onSaved={handleSaved} onClose={onClose} />;
 }

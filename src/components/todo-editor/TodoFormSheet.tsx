@@ -1,70 +1,54 @@
-import BellIcon from 'lucide-react-native/icons/bell';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { Exam } from '@/domain/exams/exam';
-import { describeTodoReminders } from '@/domain/reminders/describeTodoReminders';
-import type { Todo } from '@/domain/todos/todo';
+import { isSameRule } from '@/domain/todos/repeatRule';
 import { getUserMessage } from '@/domain/UserFacingError';
-import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
-import { SPACING } from '@/theme/layout';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FormSheet } from '@/ui/FormSheet';
-import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { TextField } from '@/ui/TextField';
 import type { AppContext } from '@/use-cases/AppContext';
+import { editTodoAndLater } from '@/use-cases/todos/editSeries';
 import { addTodo, editTodo } from '@/use-cases/todos/editTodos';
+import type { TodoEditorData } from '@/use-cases/todos/todoEditorQuery';
 
 import { QuickAddField } from './QuickAddField';
 import { SavedTodoActions } from './SavedTodoActions';
+import { type SeriesScope, SeriesScopeSheet } from './SeriesScopeSheet';
 import { TodoDetailFields } from './TodoDetailFields';
+import { TodoHints } from './TodoHints';
+import { TodoLinks } from './TodoLinks';
 import { TODO_TYPE_OPTIONS } from './todoTypeOptions';
-import { type TodoDefaults, type TodoForm, useTodoForm } from './useTodoForm';
+import { type TodoDefaults, useTodoForm } from './useTodoForm';
 
 interface TodoFormSheetProps {
-  /** Null for a new to-do. */
-  todo: Todo | null;
-  planId: string | null;
-  exams: readonly Exam[];
+  data: TodoEditorData;
   defaults: TodoDefaults;
   onSaved?: (todoId: string) => void;
   onClose: () => void;
 }
 
-function ReminderHint({ form: { input, exam } }: { form: TodoForm }): ReactElement {
-  const todo = { ...input, examStartsAt: exam?.startsAt ?? null, isRepeating: false };
-  return (
-    <View style={styles.hint}>
-      <Icon icon={BellIcon} color="secondaryText" size={16} />
-      <Text variant="caption" color="secondaryText" style={styles.hintText}>
-        {describeTodoReminders(todo, useSettings(), useNow(), useDateFormatter())}
-      </Text>
-    </View>
-  );
-}
-
 export function TodoFormSheet({
-  todo,
-  planId,
-  exams,
+  data,
   defaults,
   onSaved,
   onClose,
 }: TodoFormSheetProps): ReactElement {
-  const form = useTodoForm(todo, defaults, exams);
+  const { todo, planId } = data;
+  const form = useTodoForm(data, defaults);
+  const { details = '', repeatRule = null } = form.input;
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [scopeRequest, setScopeRequest] = useState<{ runNextAction?: () => void } | null>(null);
 
-  async function saveForm(context: AppContext): Promise<string> {
+  async function saveForm(context: AppContext, scope: SeriesScope): Promise<string> {
     if (!todo) return addTodo(context, form.input, defaults);
-    if (form.hasChanges) await editTodo(context, todo.id, form.input);
+    if (scope === 'later') await editTodoAndLater(context, todo.id, form.input);
+    else if (form.hasChanges) await editTodo(context, todo.id, form.input);
     return todo.id;
   }
 
   const submitAction = useAction(
-    async (context, runNextAction?: () => void) => {
-      const todoId = await saveForm(context);
+    async (context, scope: SeriesScope, runNextAction?: () => void) => {
+      const todoId = await saveForm(context, scope);
       onSaved?.(todoId);
       onClose();
       runNextAction?.();
@@ -72,8 +56,16 @@ export function TodoFormSheet({
     { onError: (error) => setErrorMessage(getUserMessage(error)) },
   );
 
-  function submitForm(): void {
-    if (!submitAction.isPending) submitAction.run();
+  /** A new rule always applies to the later occurrences too. Any other change asks. */
+  function submitForm(runNextAction?: () => void): void {
+    if (submitAction.isPending) return;
+    if (todo?.seriesId && !isSameRule(repeatRule, todo.repeatRule)) {
+      submitAction.run('later', runNextAction);
+    } else if (todo?.repeatRule && form.hasChanges) {
+      setScopeRequest({ runNextAction });
+    } else {
+      submitAction.run('one', runNextAction);
+    }
   }
 
   function changeText(text: string): void {
@@ -82,48 +74,55 @@ export function TodoFormSheet({
   }
 
   return (
-    <FormSheet
-      title={todo ? 'Edit to-do' : 'New to-do'}
-      isTitleHidden
-      primaryAction={{ label: todo ? 'Save' : 'Add to-do', onPress: submitForm }}
-      hasUnsavedChanges={form.hasChanges}
-      onClose={onClose}
-    >
-      <QuickAddField
-        text={form.text}
-        spans={form.spans}
-        moduleTone={form.module?.color}
-        errorMessage={errorMessage}
-        shouldFocus={!todo}
-        onChangeText={changeText}
-        onSubmit={submitForm}
-      />
-      <ChipGroup
-        accessibilityLabel="Type"
-        options={TODO_TYPE_OPTIONS}
-        selectedValue={form.input.type}
-        onSelect={form.setType}
-      />
-      <TodoDetailFields form={form} />
-      {!todo?.completedAt && <ReminderHint form={form} />}
-      {todo && (
-        <SavedTodoActions
-          todo={{ ...todo, type: form.input.type }}
-          planId={planId}
-          onSave={submitAction.run}
-          onClose={onClose}
+    <>
+      <FormSheet
+        title={todo ? 'Edit to-do' : 'New to-do'}
+        isTitleHidden
+        primaryAction={{ label: todo ? 'Save' : 'Add to-do', onPress: () => submitForm() }}
+        hasUnsavedChanges={form.hasChanges}
+        onClose={onClose}
+      >
+        <QuickAddField
+          text={form.text}
+          spans={form.spans}
+          moduleTone={form.module?.color}
+          errorMessage={errorMessage}
+          shouldFocus={!todo}
+          onChangeText={changeText}
+          onSubmit={() => submitForm()}
+        />
+        <ChipGroup
+          accessibilityLabel="Type"
+          options={TODO_TYPE_OPTIONS}
+          selectedValue={form.input.type}
+          onSelect={form.setType}
+        />
+        <TodoDetailFields form={form} />
+        {!todo?.completedAt && <TodoHints form={form} todo={todo} />}
+        <TextField
+          label="Details"
+          placeholder="Notes and links"
+          multiline
+          value={details}
+          onChangeText={form.setDetails}
+        />
+        <TodoLinks todo={todo} details={details} />
+        {todo && (
+          <SavedTodoActions
+            todo={{ ...todo, type: form.input.type }}
+            planId={planId}
+            onSave={submitForm}
+            onClose={onClose}
+          />
+        )}
+      </FormSheet>
+      {scopeRequest && (
+        <SeriesScopeSheet
+          operation="edit"
+          onSelect={(scope) => submitAction.run(scope, scopeRequest.runNextAction)}
+          onClose={() => setScopeRequest(null)}
         />
       )}
-    </FormSheet>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
-  hintText: { flex: 1 },
-});

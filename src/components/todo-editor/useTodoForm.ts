@@ -10,14 +10,23 @@ import {
   setDraftDeadline,
   setDraftExam,
   setDraftModule,
+  setDraftRepeatRule,
   type TodoDraft,
 } from '@/domain/quick-add/todoDraft';
-import type { Deadline, Todo, TodoInput, TodoType } from '@/domain/todos/todo';
-import { useModules } from '@/hooks/CoreDataProvider';
-import { useNow } from '@/ui/TimeProvider';
+import { isOverdue } from '@/domain/todos/deadline';
+import {
+  createSchedule,
+  getEditedSchedule,
+  listSeriesDeadlines,
+} from '@/domain/todos/seriesSchedule';
+import type { DatedDeadline, Deadline, RepeatRule, TodoInput, TodoType } from '@/domain/todos/todo';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { useNow, useToday } from '@/ui/TimeProvider';
 import type { SourceCheckbox } from '@/use-cases/todos/editTodos';
+import type { TodoEditorData } from '@/use-cases/todos/todoEditorQuery';
 
 import { useQuickAdd } from './useQuickAdd';
+import { useUpcomingClasses } from './useUpcomingClasses';
 
 /** The initial values of a new to-do. Typed text overrides them. */
 export type TodoDefaults = Partial<TodoInput> & SourceCheckbox;
@@ -27,41 +36,67 @@ export interface TodoForm {
   spans: QuickAddSpan[];
   /** What saving would store. */
   input: TodoInput;
+  /** The deadlines of the series that saving would start or change, or null if there is none. */
+  seriesDeadlines: DatedDeadline[] | null;
+  /** The first of `seriesDeadlines`, or else that of `input`. */
+  deadline: Deadline;
   module: Module | undefined;
   exam: Exam | undefined;
   upcomingExams: Exam[];
   hasChanges: boolean;
   setText: (text: string) => void;
+  setDetails: (details: string) => void;
+  setRepeatRule: (repeatRule: RepeatRule | null) => void;
   setType: (type: TodoType) => void;
   setDeadline: (deadline: Deadline) => void;
   setModuleId: (moduleId: string | null) => void;
   setExam: (exam: Exam | null) => void;
 }
 
-export function useTodoForm(
-  todo: Todo | null,
-  defaults: TodoDefaults,
-  exams: readonly Exam[],
-): TodoForm {
+function useSeriesDeadlines(
+  { todo, position }: TodoEditorData,
+  input: TodoInput,
+): DatedDeadline[] | null {
   const now = useNow();
+  const today = useToday();
+  const weeks = useWeeks();
+  const classes = useUpcomingClasses();
+  const schedule =
+    todo && position
+      ? getEditedSchedule({ ...todo, ...position }, input, { weeks, today })
+      : createSchedule(input, today);
+  if (!schedule?.repeatRule) return null;
+  return listSeriesDeadlines(schedule, { weeks, classes }).filter(
+    (deadline) => !isOverdue(deadline, now),
+  );
+}
+
+export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoForm {
+  const now = useNow();
+  const { todo, exams } = data;
   const modules = useModules();
   const [initialDraft] = useState<TodoDraft>(
     todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' },
   );
   const [draft, setDraft] = useState(initialDraft);
-  const parsed = useQuickAdd(draft.text);
+  const parsed = useQuickAdd(draft, defaults.moduleId);
   const upcomingExams = exams.filter((exam) => !isExamOver(exam, now));
   const input = resolveTodoDraft(draft, parsed, { defaults, upcomingExams });
+  const seriesDeadlines = useSeriesDeadlines(data, input);
 
   return {
     text: draft.text,
     spans: getActiveSpans(draft, parsed),
     input,
+    seriesDeadlines,
+    deadline: seriesDeadlines?.[0] ?? input,
     module: modules.find(({ id }) => id === input.moduleId),
     exam: exams.find(({ id }) => id === input.examId),
     upcomingExams,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     setText: (text) => setDraft((previousDraft) => ({ ...previousDraft, text })),
+    setDetails: (details) => setDraft((previousDraft) => ({ ...previousDraft, details })),
+    setRepeatRule: (repeatRule) => setDraft(setDraftRepeatRule(draft, parsed, repeatRule)),
     setType: (type) => setDraft({ ...draft, type }),
     setDeadline: (deadline) => setDraft(setDraftDeadline(draft, parsed, deadline)),
     setModuleId: (moduleId) => setDraft(setDraftModule(draft, parsed, moduleId)),

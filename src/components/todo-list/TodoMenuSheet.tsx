@@ -3,6 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CheckIcon from 'lucide-react-native/icons/check';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -58,10 +59,16 @@ export function TodoMenuSheet({
       },
     planMenuItem ?? false,
     isTodo && {
-      title: 'Delete',
+      title: item.repeatRule ? 'Delete this one' : 'Delete',
       icon: TrashIcon,
       tone: 'danger',
       onPress: () => actions.deleteTodo(item.id),
+    },
+    item.repeatRule !== null && {
+      title: 'Delete this and all later ones',
+      icon: RepeatIcon,
+      tone: 'danger',
+      onPress: () => actions.deleteTodo(item.id, 'later'),
     },
   ];
 

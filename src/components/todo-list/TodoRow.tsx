@@ -1,45 +1,49 @@
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { getModuleShortName } from '@/domain/modules/module';
-import { isOverdue } from '@/domain/todos/deadline';
-import { type DueLabel, getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
-import type { ToneName } from '@/theme/colors';
+import { getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
 import { SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
-import { ModuleCaption } from '@/ui/ModuleCaption';
+import { Icon } from '@/ui/Icon';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
-import { Tag } from '@/ui/Tag';
-import { Text } from '@/ui/Text';
+import { Text, useTextStyle } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
+
+import type { SeriesScope } from '../todo-editor/SeriesScopeSheet';
 
 export interface TodoRowActions {
   setCompleted: (item: TodoListItem, isCompleted: boolean) => void;
   openItem: (item: TodoListItem) => void;
   openMenu: (item: TodoListItem) => void;
-  deleteTodo: (todoId: string) => void;
+  deleteTodo: (todoId: string, scope?: SeriesScope) => void;
 }
 
 const MENU_ACTION = { name: 'menu', label: 'More options' };
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
 
-function DueIndicator({
-  label,
-  moduleTone,
-}: {
-  label: DueLabel;
-  moduleTone?: ToneName;
-}): ReactElement {
-  if (label.emphasis === 'none') {
-    return (
-      <Text variant="caption" color="secondaryText">
-        {label.text}
+const DUE_TEXT_OPTIONS = {
+  overdue: { color: 'danger', weight: 600 },
+  soon: { color: 'text', weight: 600 },
+  none: { color: 'secondaryText' },
+} as const;
+
+function Caption({ text, isRepeating }: { text: string; isRepeating: boolean }): ReactElement {
+  const { lineHeight } = useTextStyle({ variant: 'caption' });
+  return (
+    <View style={styles.caption}>
+      {isRepeating && (
+        <View style={[styles.captionIcon, { height: lineHeight }]}>
+          <Icon icon={RepeatIcon} color="secondaryText" size={13} />
+        </View>
+      )}
+      <Text variant="caption" color="secondaryText" style={styles.inlineLabels}>
+        {text}
       </Text>
-    );
-  }
-  return <Tag label={label.text} tone={label.emphasis === 'urgent' ? 'danger' : moduleTone} />;
+    </View>
+  );
 }
 
 export const TodoRow = memo(function TodoRow({
@@ -56,9 +60,9 @@ export const TodoRow = memo(function TodoRow({
   const isDeletable = item.kind === 'todo';
   const labelParts = [
     item.title,
-    item.module && getModuleShortName(item.module),
     caption,
-    !isCompleted && isOverdue(item, now) && 'Overdue',
+    item.repeatRule && 'Repeats',
+    dueLabel?.emphasis === 'overdue' && 'Overdue',
     dueLabel?.text,
   ];
 
@@ -87,9 +91,13 @@ export const TodoRow = memo(function TodoRow({
           <Text color={isCompleted ? 'secondaryText' : 'text'} numberOfLines={3}>
             {item.title}
           </Text>
-          <ModuleCaption module={item.module} detail={caption} />
+          <Caption text={caption} isRepeating={item.repeatRule !== null} />
         </View>
-        {dueLabel && <DueIndicator label={dueLabel} moduleTone={item.module?.color} />}
+        {dueLabel && (
+          <Text variant="caption" {...DUE_TEXT_OPTIONS[dueLabel.emphasis]}>
+            {dueLabel.text}
+          </Text>
+        )}
       </Touchable>
     </View>
   );
@@ -102,6 +110,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 5 },
   content: { flex: 1, paddingVertical: CHECKBOX_LABEL_PADDING, paddingRight: SPACING.lg },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { flexDirection: 'row', gap: SPACING.xs },
+  captionIcon: { justifyContent: 'center' },
   inlineLabels: { flex: 1 },
   stacked: { alignItems: 'flex-start', gap: SPACING.xs },
   stackedLabels: { alignSelf: 'stretch' },

@@ -3,7 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import type { Week } from '@/domain/calendar/week';
 import { createDeadline, getDefaultDueDay } from '@/domain/todos/deadline';
-import { filterTodoItems, getDueRange } from '@/domain/todos/groupTodos';
+import {
+  filterTodoItems,
+  getDueRange,
+  getThisWeekEndDate,
+  omitLaterOccurrences,
+} from '@/domain/todos/groupTodos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -74,13 +79,17 @@ export function DueTodosSection({ week }: { week: Week }): ReactElement | null {
 
 export function ModuleTodosSection({ moduleId }: { moduleId: string }): ReactElement | null {
   const items = useDatabaseQuery(activeTodoItemsQuery);
+  const thisWeekEndDate = getThisWeekEndDate(useWeeks(), useToday());
   if (!items) return null;
 
   return (
     <TodosSection
       title="To-dos"
       emptyMessage="Nothing to do"
-      items={filterTodoItems(items, { moduleId, type: null })}
+      items={omitLaterOccurrences(
+        filterTodoItems(items, { moduleId, type: null }),
+        thisWeekEndDate,
+      )}
       defaults={{ moduleId }}
     />
   );

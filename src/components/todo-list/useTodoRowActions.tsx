@@ -53,6 +53,7 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
       {rescheduledItem && (
         <DeadlineSheet
           initialDeadline={rescheduledItem}
+          moduleId={rescheduledItem.module?.id ?? null}
           onSubmit={(deadline) => rescheduleTodo(rescheduledItem, deadline)}
           onClose={() => setRescheduledItem(null)}
         />

@@ -1,8 +1,7 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { TimeOfDay } from '@/domain/todos/deadline';
-import type { RepeatRule } from '@/domain/todos/repeatRule';
-import { TODO_TYPES } from '@/domain/todos/todo';
+import { type RepeatRule, TODO_TYPES } from '@/domain/todos/todo';
 
 import { createBooleanColumn, createInstantColumn } from './columns';
 import { exams } from './exams';

@@ -1,5 +1,5 @@
 import type { QuickAddSpan } from './quickAddResult';
-import { createRange, extendRangeStart, type TextRange } from './textRange';
+import { createRange, extendRangeStart, maskMatches, type TextRange } from './textRange';
 import type { Module } from '../modules/module';
 import { foldText } from '../text/normalizeText';
 
@@ -7,10 +7,12 @@ import { foldText } from '../text/normalizeText';
 const TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+/gu;
 /** "for " in "essay for law204", or "#" in "#law204". */
 const CODE_PREFIX_PATTERN = /(?:\bfor\s+|[#@])$/i;
-const KEYWORD_PATTERN = /^\p{L}{4,}$/u;
+const KEYWORD_PATTERN = /^\p{L}{3,}$/u;
+/** A short word that is part of a topic: "Boyle’s law", "law of demand", "art 10". */
+const TOPIC_WORD_PATTERN = /(?<=\w['’]s\s+)[a-z]{3}s?\b|\b[a-z]{3}s?(?=\s+(?:of\b|\d)|\d)/gi;
 /** Words of module titles that a to-do also uses in their general sense. */
 const GENERIC_WORDS = new Set(
-  `academic advanced analysis case data design essay final from group intro introduction into
+  `academic advanced analysis and case data design essay final for from group intro introduction into its lab new set the
    literature method paper practical practice presentation problem project question reading report
    research review seminar skill study theory topic tutorial with work writing year`.split(/\s+/),
 );
@@ -77,7 +79,7 @@ export function findModuleByKeyword(text: string, modules: readonly Module[]): M
     keywords: tokenizeText(`${code ?? ''} ${title}`).map(toKeyword),
   }));
 
-  for (const token of tokenizeText(text)) {
+  for (const token of tokenizeText(maskMatches(text, TOPIC_WORD_PATTERN))) {
     const keyword = toKeyword(token);
     if (keyword === null) continue;
     const [match, otherMatch] = candidates.filter(({ keywords }) => keywords.includes(keyword));

@@ -1,10 +1,15 @@
+import { DURATION_UNIT_SOURCE, MEASURE_UNIT_SOURCE } from './datePatterns';
 import { createRange, type TextRange } from './textRange';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { getWeekEndDate, type Week } from '../calendar/week';
 
-/** "week 6", "wk. 6", "w6" or "6th week", but not the ranges "week 1-6" and "w1-w6". */
-export const WEEK_NUMBER_PATTERN =
-  /\b(?<!\d[-–])(?:(?:(?:week|wk\.?)\s*|w)(\d{1,2})(?![-–.]w?k?\d)|(\d{1,2})(?:st|nd|rd|th)\s+week)\b/gi;
+/** "week 6", "wk. 6" or "w6", but not "week 1-6", "next week 6 sources" or "friday week 10 mins". */
+const CARDINAL_WEEK_SOURCE = `(?<!\\b(?:next|this|in a|end of the) )(?:(?:week|wk\\.?)\\s*|w)(\\d{1,2})(?![-–.,/]w?k?\\d|[\\s-]*(?:${MEASURE_UNIT_SOURCE}|${DURATION_UNIT_SOURCE}))`;
+/** Also matches "6th week". */
+export const WEEK_NUMBER_PATTERN = new RegExp(
+  `\\b(?<!\\d[-–])(?:${CARDINAL_WEEK_SOURCE}|(\\d{1,2})(?:st|nd|rd|th)\\s+week)\\b`,
+  'gi',
+);
 
 const END_OF_TERM_PATTERN = /\bend of (?:the |this )?(?:term|semester)\b/i;
 

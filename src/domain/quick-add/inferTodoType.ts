@@ -13,11 +13,19 @@ const TYPE_PATTERNS: [TodoType, RegExp][] = [
   ],
   [
     'assignment',
-    /\b(?:assignment|book review|case note|coursework|dissertation|essay|formative|hand[ -]in|homework|hw|lit(?:erature)? review|portfolio|presentation|problem (?:question|set|sheet)|pset|report|skeleton argument|submit|summative|thesis|worksheet)\b/i,
+    /\b(?:assignment|book review|case note|coursework|dissertation|essay|formative|hand[ -]in|homework|hw|lit(?:erature)? review|portfolio|poster|presentation|problem (?:question|set|sheet)|project(?! meeting)|proposal|pset|report|(?:research|response|term) paper|skeleton argument|submit|summative|thesis|worksheet|write[ -]?up)s?\b/i,
   ],
   ['reading', /\b(?:read|readings?|chapters?)\b/i],
 ];
 
 export function inferTodoType(text: string): TodoType | null {
   return TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+/** Words that tie a task to a course, as in "stats quiz" and "email law tutor". */
+const STUDY_WORD_PATTERN =
+  /\b(?:class|exam|lab|lecturer?|midterm|practical|prof(?:essor)?|quiz(?:ze)?|seminar|slide|test|textbook|tutor(?:ial)?|workshop)s?\b/i;
+
+export function isAboutStudy(text: string): boolean {
+  return (inferTodoType(text) ?? 'task') !== 'task' || STUDY_WORD_PATTERN.test(text);
 }

@@ -7,32 +7,37 @@ import { max } from 'date-fns/max';
 import { setDay } from 'date-fns/setDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { MONTH_SOURCE, PHRASE_END_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
+import {
+  getWeekdayIndex,
+  MONTH_SOURCE,
+  PHRASE_END_SOURCE,
+  TIME_SOURCE,
+  WEEKDAY_SOURCE,
+} from './datePatterns';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { FRIDAY_INDEX } from '../todos/deadline';
 
-const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const ORDINAL_SOURCE = '\\d{1,2}(?:st|nd|rd|th)';
 /** Every day of the month, including the 31st, occurs within this many days. */
 const DAY_OF_MONTH_SEARCH_DAYS = 62;
 
-function findNameIndex(prefixes: readonly string[], name: string): number {
-  return prefixes.findIndex((prefix) => name.toLowerCase().startsWith(prefix));
+function getMonthIndex(name: string): number {
+  return MONTH_PREFIXES.indexOf(name.slice(0, 3).toLowerCase());
 }
 
 function getUpcomingWeekday(now: Date, weekdayName: string): Date {
-  const dayOffset = findNameIndex(WEEKDAY_PREFIXES, weekdayName) - now.getDay();
+  const dayOffset = getWeekdayIndex(weekdayName) - now.getDay();
   return addDays(now, (dayOffset + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 function getWeekdayOfNextWeek(now: Date, weekdayName: string): Date {
-  const weekdayIndex = findNameIndex(WEEKDAY_PREFIXES, weekdayName);
+  const weekdayIndex = getWeekdayIndex(weekdayName);
   return setDay(addWeeks(now, 1), weekdayIndex, { weekStartsOn: 1 });
 }
 
 function getUpcomingMonthEnd(now: Date, monthName: string): Date {
-  const monthOffset = findNameIndex(MONTH_PREFIXES, monthName) - now.getMonth();
+  const monthOffset = getMonthIndex(monthName) - now.getMonth();
   return endOfMonth(addMonths(now, (monthOffset + MONTH_PREFIXES.length) % MONTH_PREFIXES.length));
 }
 
@@ -40,6 +45,13 @@ function getUpcomingMonthEnd(now: Date, monthName: string): Date {
 function findUpcomingDayOfMonth(now: Date, ordinal: string): Date | undefined {
   const days = Array.from({ length: DAY_OF_MONTH_SEARCH_DAYS }, (_, index) => addDays(now, index));
   return days.find((day) => day.getDate() === Number.parseInt(ordinal, 10));
+}
+
+/** `phrase` is, for example, "sunday 14". Returns the next 14th only if it is a Sunday. */
+function findMatchingDayOfMonth(now: Date, phrase: string): Date | undefined {
+  const [weekdayName = '', dayOfMonth = ''] = phrase.split(' ');
+  const day = findUpcomingDayOfMonth(now, dayOfMonth);
+  return day?.getDay() === getWeekdayIndex(weekdayName) ? day : undefined;
 }
 
 function findDayOfNextMonth(now: Date, ordinal: string): Date | undefined {
@@ -83,14 +95,14 @@ const MONTH_AND_ORDINAL_PATTERN = new RegExp(
 const MONTH_AND_ORDINAL_PARSER: Parser = {
   pattern: () => MONTH_AND_ORDINAL_PATTERN,
   extract: (_, [, monthName = '', ordinal = '']) => ({
-    month: findNameIndex(MONTH_PREFIXES, monthName) + 1,
+    month: getMonthIndex(monthName) + 1,
     day: Number.parseInt(ordinal, 10),
   }),
 };
 
 /** Parsers for the informal times and days that chrono-node misses or reads only in part. */
 export const INFORMAL_PARSERS: Parser[] = [
-  { pattern: () => /\b12\s*(?:noon|midday)\b/i, extract: () => ({ hour: 12, minute: 0 }) },
+  { pattern: () => /\b12\s*(?:noon|midday|midnight)\b/i, extract: () => ({ hour: 12, minute: 0 }) },
   { pattern: () => /\b(?:eod|end of (?:the )?day)\b/i, extract: () => ({ hour: 23, minute: 59 }) },
   WEDNESDAY_PARSER,
   MONTH_AND_ORDINAL_PARSER,
@@ -110,6 +122,7 @@ export const INFORMAL_PARSERS: Parser[] = [
   ),
   createDayParser('next wk|in a wk', (now) => addWeeks(now, 1)),
   createDayParser('in (\\d{1,2}) ?wks?', (now, count) => addWeeks(now, Number(count))),
+  createDayParser('(\\d) weeks today', (now, count) => addWeeks(now, Number(count))),
   createDayParser('in a fortnight', (now) => addWeeks(now, 2)),
   createDayParser('eom|end of (?:the |this )?month|this month', (now) => endOfMonth(now)),
   createDayParser('end of next month', (now) => endOfMonth(addMonths(now, 1))),
@@ -121,6 +134,15 @@ export const INFORMAL_PARSERS: Parser[] = [
   createDayParser(
     `(?:${WEEKDAY_SOURCE},? (?:the )?|(?:by|on|due) (?:the )?)(${ORDINAL_SOURCE})(?! (?!at |by |noon|midday|midnight)[a-z])`,
     findUpcomingDayOfMonth,
+  ),
+  // "sunday 14 17:00". Without a time after it, the number could be an hour.
+  createDayParser(
+    `${WEEKDAY_SOURCE},? (\\d{1,2})(?=,? (?!noon|mid)${TIME_SOURCE})`,
+    findUpcomingDayOfMonth,
+  ),
+  createDayParser(
+    `(${WEEKDAY_SOURCE} \\d{1,2})(?=\\W*$| (?<! 12 )(?:noon|mid))`,
+    findMatchingDayOfMonth,
   ),
   // "essay 15th" or "15th 5pm", but not "2nd draft" or "19th-century".
   createDayParser(`(${ORDINAL_SOURCE})${PHRASE_END_SOURCE}`, findUpcomingDayOfMonth),

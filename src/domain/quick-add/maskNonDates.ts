@@ -1,13 +1,19 @@
-import { MONTH_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
+import {
+  DURATION_UNIT_SOURCE,
+  MEASURE_UNIT_SOURCE,
+  MONTH_SOURCE,
+  WEEKDAY_SOURCE,
+} from './datePatterns';
 import { WEEK_NUMBER_PATTERN } from './findNamedWeek';
+import { maskQuantities } from './maskQuantities';
 import { maskMatches } from './textRange';
 
 const REFERENCE_LABEL_SOURCE =
   '(?:ch|chap|chapters?|pp?|pages?|qs?|questions?|ss?|sections?|ex|exercises?|arts?|paras?|fig|figure|table|rule|reg|regulation|directive|[ct]-)';
 const NUMBERED_ITEM_SOURCE = '(?:part|lecture|article)';
 const ITEM_LABEL_SOURCE = `(?:${NUMBERED_ITEM_SOURCE}|set|sheet|pset|lab|quiz|essay|assignment|homework|hw|seminar|tutorial)`;
-/** "26" or "26th", but not the hour of "12:00" or "5 pm". */
-const DAY_OF_MONTH_SOURCE = '\\d{1,2}(?:st|nd|rd|th)?\\b(?![:.]\\d|\\s*(?:[ap]m|noon))';
+/** "26" or "26th", but not the start of "12:00", "5 pm", "30%" or "6 sources". */
+const DAY_OF_MONTH_SOURCE = `\\d{1,2}(?:st|nd|rd|th)?\\b(?![-–:.,/]\\d|[\\s-]*(?:[ap]\\.?m\\b|noon|mid(?:day|night)|o.?clock|[a-z]+s\\b|${MEASURE_UNIT_SOURCE}|${DURATION_UNIT_SOURCE}))`;
 
 const NON_DATE_PATTERNS = [
   WEEK_NUMBER_PATTERN,
@@ -25,8 +31,6 @@ const NON_DATE_PATTERNS = [
     `(?<=\\b(?:${NUMBERED_ITEM_SOURCE}|pay \\w+)\\s+)\\d+\\.\\d+\\b(?!\\.\\d|\\s*[ap]m)`,
     'gi',
   ),
-  // A quantity: "2000 words", "1/2 of".
-  /\b\d[\d,]*[\s-]*(?:words?|pages?|marks?|questions?|slides?)\b|\b\d\/\d\s+of\b/gi,
   // An item's number before a month-first date: "set 3" in "problem set 3 feb 26".
   new RegExp(
     `\\b${ITEM_LABEL_SOURCE}\\s+\\d+(?=\\s+${MONTH_SOURCE}\\s+${DAY_OF_MONTH_SOURCE})`,
@@ -42,6 +46,6 @@ const NON_DATE_PATTERNS = [
 ];
 
 /** Masks text that chrono-node would read as a date, or as the year or time of an adjacent date. */
-export function maskNonDates(text: string): string {
-  return NON_DATE_PATTERNS.reduce(maskMatches, text);
+export function maskNonDates(text: string, now: Date): string {
+  return maskQuantities(NON_DATE_PATTERNS.reduce(maskMatches, text), now);
 }

@@ -6,6 +6,7 @@ import { convertDottedDates } from './convertDottedDates';
 import { TIME_UNIT_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
 import { INFORMAL_PARSERS } from './informalParsers';
 import { maskNonDates } from './maskNonDates';
+import { normalizeTimes } from './normalizeTimes';
 import { createRange, type TextRange } from './textRange';
 import { isDayBeforeMonth } from '../text/dateOrder';
 import type { TimeOfDay } from '../todos/deadline';
@@ -76,7 +77,7 @@ function isDeadlinePhrase(result: ParsedResult): boolean {
 
 function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
   return parser
-    .parse(convertDottedDates(maskNonDates(text)), now, { forwardDate: true })
+    .parse(convertDottedDates(normalizeTimes(maskNonDates(text, now))), now, { forwardDate: true })
     .filter(isDeadlinePhrase)
     .map((result) => {
       const dayKind = getDayKind(result);

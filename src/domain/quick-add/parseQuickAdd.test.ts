@@ -1,35 +1,9 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
+
+import { buildTermWeeks, OPTIONS, parseDeadline } from '@test/support/quickAddFixtures';
 
 import { parseQuickAdd } from './parseQuickAdd';
 import { removeSpans } from './quickAddResult';
-import { addCalendarDays } from '../calendar/calendarDate';
-
-function buildTermWeeks(termId, startDate, firstNumber = 1) {
-  return Array.from({ length: 11 }, (_, index) => ({
-    termId,
-    number: firstNumber + index,
-    startDate: addCalendarDays(startDate, index * 7),
-  }));
-}
-
-const OPTIONS = {
-  // Wednesday of week 4.
-  now: new Date(2027, 1, 3, 10, 24),
-  locale: 'en-GB',
-  weeks: [...buildTermWeeks('spring', '2027-01-11'), ...buildTermWeeks('summer', '2027-04-26')],
-  modules: [
-    { id: 'law', code: 'LAW204', title: 'Contract Law' },
-    { id: 'statistics', code: 'STAT210', title: 'Statistics' },
-    { id: 'appliedStatistics', code: 'STAT 310', title: 'Applied Statistics' },
-    { id: 'theatre', code: null, title: 'Théâtre' },
-  ],
-};
-
-function parseDeadline(text, options = {}) {
-  const { deadline } = parseQuickAdd(text, { ...OPTIONS, ...options });
-  return deadline?.dueAt ? lightFormat(deadline.dueAt, 'yyyy-MM-dd HH:mm') : deadline?.dueDate;
-}
 
 describe('parseQuickAdd', () => {
   it('reads every field of "essay law204 26 feb noon"', () => {
@@ -37,6 +11,7 @@ describe('parseQuickAdd', () => {
       type: 'assignment',
       moduleId: 'law',
       deadline: { dueDate: '2027-02-26', dueAt: new Date(2027, 1, 26, 12) },
+      repeatRule: null,
       spans: [
         { field: 'module', startIndex: 6, endIndex: 12, isPartOfTitle: false },
         { field: 'deadline', startIndex: 13, endIndex: 24, isPartOfTitle: false },
@@ -127,6 +102,31 @@ describe('parseQuickAdd', () => {
     ['read s 14 SGA 1979 mon', '2027-02-08'],
     ['read art 10 feb 26', '2027-02-26'],
     ['problem question 26 feb', '2027-02-26'],
+    ['essay 26 feb 12 noon', '2027-02-26 12:00'],
+    ['essay feb 26 12noon', '2027-02-26 12:00'],
+    ['essay 26 feb 12 midnight', '2027-02-26 23:59'],
+    ['report due Fri 26 Feb 11.59pm', '2027-02-26 23:59'],
+    ['report 26 feb 11 p.m.', '2027-02-26 23:00'],
+    ['essay 26 feb 14.00', '2027-02-26 14:00'],
+    ['essay 26 feb 9.05', '2027-02-26 09:05'],
+    ['essay feb 26th, 14.30', '2027-02-26 14:30'],
+    ['essay 26/2 14.00', '2027-02-26 14:00'],
+    ['talk 5 march 10 mins', '2027-03-05'],
+    ['talk 5 march 30 mins', '2027-03-05'],
+    ['essay due 5 march 30%', '2027-03-05'],
+    ['essay 5 march 25%', '2027-03-05'],
+    ['essay 5 march 30 credits', '2027-03-05'],
+    ['talk 5 march 30', '2027-03-05'],
+    ['talk 5 march 28', '2028-03-05'],
+    ['march 5 stats quiz', '2027-03-05'],
+    ['essay sunday 14 17:00', '2027-02-14 17:00'],
+    ['essay sun 14 at 5pm', '2027-02-14 17:00'],
+    ['essay sunday 14 noon', '2027-02-14 12:00'],
+    ['essay sunday 14', '2027-02-14'],
+    ['essay fri 12 noon', '2027-02-05 12:00'],
+    ['essay due 2 weeks today', '2027-02-17'],
+    ['essay feb 26 12 noon', '2027-02-26 12:00'],
+    ['week 6 slides', '2027-02-19'],
     ['ESSAY 26 FEB', '2027-02-26'],
     ['essay\u00a026\u00a0feb', '2027-02-26'],
   ])('reads the deadline of "%s" as %s', (text, expectedDeadline) => {
@@ -210,6 +210,11 @@ describe('parseQuickAdd', () => {
     ['statistics essay law204', 'law'],
     ['theatre essay', 'theatre'],
     ['contract essay', 'law'],
+    ['law essay fri', 'law'],
+    ['essays for law', 'law'],
+    ['applied quiz thursday', 'appliedStatistics'],
+    ['email law tutor', 'law'],
+    ['essay on the law of demand', null],
     ['applied stats problem set', 'appliedStatistics'],
     ['stats problem set', null],
     ['sign housing contract', null],
@@ -221,6 +226,10 @@ describe('parseQuickAdd', () => {
 
   it.each([
     ['Case note', 'assignment'],
+    ['lab write-up fri', 'assignment'],
+    ['stat210 project 5 march', 'assignment'],
+    ['essays for law', 'assignment'],
+    ['project meeting', null],
     ['book review', 'assignment'],
     ['read the annual report', 'reading'],
     ['Past paper 2025', 'revision'],
@@ -246,6 +255,8 @@ describe('parseQuickAdd', () => {
     ['essay: due 26 feb!', 'essay!'],
     ['watch lecture 12 tomorrow', 'watch lecture 12'],
     ['revise statistics tomorrow', 'revise statistics'],
+    ['essay 5 march, 25%', 'essay, 25%'],
+    ['essay 26 feb 12 noon', 'essay'],
     ['essay hand in fri', 'essay hand in'],
   ])('leaves the title of "%s" as "%s"', (text, expectedTitle) => {
     expect(removeSpans(text, parseQuickAdd(text, OPTIONS).spans)).toBe(expectedTitle);
@@ -254,7 +265,7 @@ describe('parseQuickAdd', () => {
   it('returns spans that do not overlap for any text', () => {
     const word = fc.oneof(
       fc.constantFrom(
-        ...'law204 for by in week 6 26 feb fri noon 5pm ch - / : @ read contract end of term 12th'.split(
+        ...'law204 for by in week 6 26 feb fri noon 5pm ch - / : @ read contract end of term 12th every weekly before next seminar'.split(
           ' ',
         ),
       ),

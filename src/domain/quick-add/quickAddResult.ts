@@ -1,8 +1,8 @@
 import { splitByRanges, type TextRange } from './textRange';
 import { collapseWhitespace } from '../text/normalizeText';
-import type { Deadline, TodoType } from '../todos/todo';
+import type { Deadline, RepeatRule, TodoType } from '../todos/todo';
 
-export type QuickAddField = 'module' | 'deadline';
+export type QuickAddField = 'module' | 'deadline' | 'repeatRule';
 
 /** A part of the typed text that set `field`. */
 export interface QuickAddSpan extends TextRange {
@@ -14,7 +14,9 @@ export interface QuickAddSpan extends TextRange {
 export interface QuickAddResult {
   type: TodoType | null;
   moduleId: string | null;
+  /** With `repeatRule`, the day on which the series starts and its time. */
   deadline: Deadline | null;
+  repeatRule: RepeatRule | null;
   /** In text order. */
   spans: QuickAddSpan[];
 }
@@ -23,6 +25,7 @@ export const EMPTY_QUICK_ADD_RESULT: QuickAddResult = {
   type: null,
   moduleId: null,
   deadline: null,
+  repeatRule: null,
   spans: [],
 };
 
@@ -39,5 +42,7 @@ export function removeSpans(text: string, spans: readonly QuickAddSpan[]): strin
     .map((segment) => (segment.range ? ' ' : segment.text))
     .join('')
     .replace(EMPTY_BRACKETS_PATTERN, '');
-  return collapseWhitespace(remainingText).replace(OUTER_SEPARATOR_PATTERN, '');
+  return collapseWhitespace(remainingText)
+    .replaceAll(' ,', ',')
+    .replace(OUTER_SEPARATOR_PATTERN, '');
 }

@@ -11,6 +11,10 @@ export function createRange(startIndex: number, text: string): TextRange {
   return { startIndex, endIndex: startIndex + text.length };
 }
 
+export function doRangesOverlap(first: TextRange, second: TextRange): boolean {
+  return first.startIndex < second.endIndex && second.startIndex < first.endIndex;
+}
+
 /** Hides `range` from later parsers. Every index stays valid. */
 export function maskRange(text: string, { startIndex, endIndex }: TextRange): string {
   const mask = MASK_CHARACTER.repeat(endIndex - startIndex);

@@ -7,6 +7,7 @@ import {
   setDraftDeadline,
   setDraftExam,
   setDraftModule,
+  setDraftRepeatRule,
 } from './todoDraft';
 import { NO_DEADLINE } from '../todos/todo';
 
@@ -68,13 +69,30 @@ describe('setDraftDeadline', () => {
     expect(input).toMatchObject({ title: 'Essay on Black Friday', dueDate: null });
   });
 
-  it('replaces the typed date with the chosen one', () => {
-    const draft = { text: 'Essay fri' };
+  it.each([
+    ['essay on 9/11', 'essay on 9/11'],
+    ['Essay due fri', 'Essay'],
+    ['Essay 1 march', 'Essay'],
+  ])('titles "%s" as "%s" when 1 March is chosen', (text, title) => {
     const deadline = { dueDate: '2027-03-01', dueAt: null };
 
-    const input = resolveDraft(setDraftDeadline(draft, parseDraft(draft), deadline));
+    const input = resolveDraft(setDraftDeadline({ text }, parseDraft({ text }), deadline));
 
-    expect(input).toMatchObject({ title: 'Essay', dueDate: '2027-03-01' });
+    expect(input).toMatchObject({ title, dueDate: '2027-03-01' });
+  });
+});
+
+describe('setDraftRepeatRule', () => {
+  it('keeps the typed word in the title when no rule is chosen', () => {
+    const draft = { text: 'weekly report fri' };
+
+    const input = resolveDraft(setDraftRepeatRule(draft, parseDraft(draft), null));
+
+    expect(input).toMatchObject({
+      title: 'Weekly report',
+      dueDate: '2027-02-05',
+      repeatRule: null,
+    });
   });
 });
 

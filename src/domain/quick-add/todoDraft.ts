@@ -6,12 +6,23 @@ import {
 } from './quickAddResult';
 import type { Exam } from '../exams/exam';
 import { capitalizeFirstLetter } from '../text/formatText';
-import type { Deadline, TodoInput, TodoType } from '../todos/todo';
+import {
+  type Deadline,
+  NO_DEADLINE,
+  type RepeatRule,
+  type TodoInput,
+  type TodoType,
+} from '../todos/todo';
+
+/** "due " in "due friday", which is a date whereas "on 9/11" may be a topic. */
+const DEADLINE_CUE_PATTERN = /^(?:due|by|deadline)\b/i;
 
 /** What the student has entered in the editor. A field is absent until they choose its value. */
 export interface TodoDraft {
   text: string;
+  details?: string;
   type?: TodoType;
+  repeatRule?: RepeatRule | null;
   deadline?: Deadline;
   moduleId?: string | null;
   examId?: string | null;
@@ -19,15 +30,13 @@ export interface TodoDraft {
 
 /** Every field counts as chosen, so a date in a saved title is never read again. */
 export function createDraftFromTodo(todo: TodoInput): TodoDraft {
-  const { title, type, dueDate, dueAt, moduleId, examId } = todo;
-  return { text: title, type, deadline: { dueDate, dueAt }, moduleId, examId };
+  const { title, type, dueDate, dueAt, moduleId, examId, details, repeatRule = null } = todo;
+  return { text: title, type, deadline: { dueDate, dueAt }, moduleId, examId, details, repeatRule };
 }
 
 /** Returns the spans whose field the student has not chosen. */
 export function getActiveSpans(draft: TodoDraft, { spans }: QuickAddResult): QuickAddSpan[] {
-  return spans.filter(
-    ({ field }) => (field === 'module' ? draft.moduleId : draft.deadline) === undefined,
-  );
+  return spans.filter(({ field }) => draft[field === 'module' ? 'moduleId' : field] === undefined);
 }
 
 function removeFieldText(draft: TodoDraft, parsed: QuickAddResult, field: QuickAddField): string {
@@ -35,17 +44,37 @@ function removeFieldText(draft: TodoDraft, parsed: QuickAddResult, field: QuickA
   return removeSpans(draft.text, spans);
 }
 
-/** A chosen date replaces a typed one. Choosing no date makes the typed words part of the title. */
+/**
+ * Choosing another day corrects a guess, so the typed words stay in the title. They are removed
+ * only if they were surely a date: the day is confirmed, or a word such as "due" introduces them.
+ */
 export function setDraftDeadline(
   draft: TodoDraft,
   parsed: QuickAddResult,
   deadline: Deadline,
 ): TodoDraft {
-  const text = deadline.dueDate === null ? draft.text : removeFieldText(draft, parsed, 'deadline');
-  return { ...draft, text, deadline };
+  if (deadline.dueDate === null) return { ...draft, deadline };
+
+  const isConfirmed = deadline.dueDate === parsed.deadline?.dueDate || parsed.repeatRule !== null;
+  const dateSpans = getActiveSpans(draft, parsed).filter(
+    ({ field, startIndex }) =>
+      field === 'deadline' &&
+      (isConfirmed || DEADLINE_CUE_PATTERN.test(draft.text.slice(startIndex))),
+  );
+  return { ...draft, text: removeSpans(draft.text, dateSpans), deadline };
 }
 
-/** Treats a typed module as `setDraftDeadline` treats a date. The exam follows the module. */
+/** A chosen rule replaces a typed one. Choosing none makes the typed words part of the title. */
+export function setDraftRepeatRule(
+  draft: TodoDraft,
+  parsed: QuickAddResult,
+  repeatRule: RepeatRule | null,
+): TodoDraft {
+  const text = repeatRule === null ? draft.text : removeFieldText(draft, parsed, 'repeatRule');
+  return { ...draft, text, repeatRule };
+}
+
+/** Treats a typed module as `setDraftRepeatRule` treats a rule. The exam follows the module. */
 export function setDraftModule(
   draft: TodoDraft,
   parsed: QuickAddResult,
@@ -82,7 +111,10 @@ export function resolveTodoDraft(
   // "Read past essays", added on an exam's screen, is revision for that exam.
   const inferredType = defaults.examId ? 'revision' : parsed.type;
   const type = draft.type ?? inferredType ?? defaults.type ?? 'task';
-  const { dueDate = null, dueAt = null } = draft.deadline ?? parsed.deadline ?? defaults;
+  const { repeatRule = parsed.repeatRule } = draft;
+  // A default of Friday must not make "every Thursday" skip tomorrow.
+  const defaultDeadline = repeatRule ? NO_DEADLINE : defaults;
+  const { dueDate = null, dueAt = null } = draft.deadline ?? parsed.deadline ?? defaultDeadline;
   const { moduleId = parsed.moduleId ?? defaults.moduleId ?? null } = draft;
 
   const defaultExamId = moduleId === (defaults.moduleId ?? null) ? defaults.examId : null;
@@ -91,7 +123,9 @@ export function resolveTodoDraft(
 
   return {
     title: resolveTitle(draft, parsed),
+    details: draft.details,
     type,
+    repeatRule,
     dueDate,
     dueAt,
     moduleId,

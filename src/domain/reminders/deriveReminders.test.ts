@@ -148,6 +148,10 @@ describe('to-do reminders', () => {
     );
   });
 
+  it('has none once it is cancelled', () => {
+    expect(listTodoFireTimes({ dueDate: '2027-02-10', isCancelled: true })).toEqual([]);
+  });
+
   it('has none without a date', () => {
     expect(listTodoFireTimes({ type: 'assignment' })).toEqual([]);
   });

@@ -53,12 +53,15 @@ function listTodoSequences({ openTodos, occurrences }: ReminderSources): Reminde
     return previousOccurrence?.dueDate ?? null;
   }
 
-  return [...openTodos].sort(compareDeadlines).map((todo) => ({
-    kind: todo.type,
-    subject: { type: 'todo', todo },
-    subjectKey: `${todo.id}:${todo.dueAt?.getTime() ?? todo.dueDate}`,
-    ...getTodoReminderTimes(todo, findPreviousDueDate(todo)),
-  }));
+  return openTodos
+    .filter(({ isCancelled }) => !isCancelled)
+    .sort(compareDeadlines)
+    .map((todo) => ({
+      kind: todo.type,
+      subject: { type: 'todo', todo },
+      subjectKey: `${todo.id}:${todo.dueAt?.getTime() ?? todo.dueDate}`,
+      ...getTodoReminderTimes(todo, findPreviousDueDate(todo)),
+    }));
 }
 
 function listExamSequences({ exams, openTodos }: ReminderSources): ReminderSequence[] {

@@ -5,7 +5,7 @@ import { max } from 'date-fns/max';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { Deadline } from './todo';
+import type { DatedDeadline, Deadline } from './todo';
 import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK, type Week } from '../calendar/week';
 import type { DateFormatter } from '../text/dateFormatter';
@@ -22,8 +22,17 @@ export function getTimeOfDay(instant: Date): TimeOfDay {
   return { hours: instant.getHours(), minutes: instant.getMinutes() };
 }
 
-export function createDeadline(day: Date, time?: TimeOfDay | null): Deadline {
+export function createDeadline(day: Date, time?: TimeOfDay | null): DatedDeadline {
   return { dueDate: toCalendarDate(day), dueAt: time ? set(startOfDay(day), time) : null };
+}
+
+export function createClassDeadline({ startsAt }: { startsAt: Date }): DatedDeadline {
+  return { dueDate: toCalendarDate(startsAt), dueAt: startsAt };
+}
+
+/** Timed deadlines are compared as instants, because their stored days depend on the time zone. */
+export function isSameDeadline(first: Deadline, second: Deadline): boolean {
+  return (first.dueAt?.getTime() ?? first.dueDate) === (second.dueAt?.getTime() ?? second.dueDate);
 }
 
 /** Returns a deadline on `day` that keeps the time of day of `dueAt`. */

@@ -22,6 +22,24 @@ function getGroupId(overrides, now = WEDNESDAY) {
 }
 
 describe('groupTodoItems', () => {
+  it('lists only the next occurrence of a series under later', () => {
+    const items = ['2027-02-19', '2027-02-12', '2027-02-05', '2027-01-29'].map((dueDate) =>
+      buildTodoListItem({ seriesId: 'series', dueDate }),
+    );
+
+    const groups = groupTodoItems(items, { now: WEDNESDAY, shownAt: WEDNESDAY, weeks: WEEKS });
+
+    expect(groups.map((group) => group.items.map(({ dueDate }) => dueDate))).toEqual([
+      ['2027-01-29'],
+      ['2027-02-05'],
+      ['2027-02-12'],
+    ]);
+  });
+
+  it('does not list a cancelled item as overdue', () => {
+    expect(getGroupId({ dueDate: '2027-02-02', isCancelled: true })).toBe('thisWeek');
+  });
+
   it.each([
     ['2027-02-02', 'overdue'],
     ['2027-02-03', 'thisWeek'],

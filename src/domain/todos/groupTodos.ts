@@ -39,14 +39,34 @@ export interface DueRange {
 const LOOKAHEAD_DAY_COUNT = 3;
 const MONDAY_INDEX = 1;
 
-/** Returns the last day that counts as "this week". `weeks` only supplies the first weekday. */
-export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
+/** `weeks` only supplies the first weekday, so `date` may lie outside them. */
+export function getWeekStartDate(weeks: readonly Week[], date: CalendarDate): CalendarDate {
   const [week] = weeks;
   const firstWeekdayIndex = week ? parseCalendarDate(week.startDate).getDay() : MONDAY_INDEX;
   const elapsedDayCount =
-    (parseCalendarDate(today).getDay() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const remainingDayCount = DAYS_PER_WEEK - 1 - elapsedDayCount;
-  return addCalendarDays(today, Math.max(remainingDayCount, LOOKAHEAD_DAY_COUNT));
+    (parseCalendarDate(date).getDay() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addCalendarDays(date, -elapsedDayCount);
+}
+
+/** Returns the last day that counts as "this week". */
+export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
+  const weekEndDate = getWeekEndDate({ startDate: getWeekStartDate(weeks, today) });
+  const lookaheadEndDate = addCalendarDays(today, LOOKAHEAD_DAY_COUNT);
+  return weekEndDate > lookaheadEndDate ? weekEndDate : lookaheadEndDate;
+}
+
+/** Of each series' occurrences after this week, keeps those up to the first open one. */
+export function omitLaterOccurrences(
+  items: readonly TodoListItem[],
+  thisWeekEndDate: CalendarDate,
+): TodoListItem[] {
+  const listedSeriesIds = new Set<string>();
+  return [...items].sort(compareDeadlines).filter(({ seriesId, dueDate, completedAt }) => {
+    if (seriesId === null || dueDate === null || dueDate <= thisWeekEndDate) return true;
+    if (listedSeriesIds.has(seriesId)) return false;
+    if (completedAt === null) listedSeriesIds.add(seriesId);
+    return true;
+  });
 }
 
 /** The week that the app opens on follows `today`, also outside the terms. Others list their own days. */
@@ -109,10 +129,11 @@ export function groupTodoItems(
     if (item.dueDate === null) return hasExamPassed(item, now) ? 'overdue' : 'later';
     // A plan's later steps would hide the deadlines. Its assignment's row represents them.
     if (item.dueDate > thisWeekEndDate) return item.kind === 'step' ? null : 'later';
-    return isOverdue(item, now) ? 'overdue' : 'thisWeek';
+    return isOverdue(item, now) && !item.isCancelled ? 'overdue' : 'thisWeek';
   }
 
-  const itemsByGroupId = groupByKey(sortTodoItems(items, shownAt), getGroupId);
+  const listedItems = omitLaterOccurrences(items, thisWeekEndDate);
+  const itemsByGroupId = groupByKey(sortTodoItems(listedItems, shownAt), getGroupId);
   return TODO_GROUP_IDS.flatMap((id) => {
     const groupItems = itemsByGroupId.get(id);
     return groupItems ? [{ id, items: groupItems }] : [];
@@ -134,6 +155,6 @@ export function formatRemainingCount(groups: readonly TodoGroup[]): string {
   const remainingCount = groups
     .filter(({ id }) => id !== 'later')
     .flatMap(({ items }) => items)
-    .filter(({ completedAt }) => completedAt === null).length;
+    .filter(({ completedAt, isCancelled }) => completedAt === null && !isCancelled).length;
   return `${remainingCount === 0 ? 'Nothing' : remainingCount} left this week`;
 }

@@ -1,16 +1,84 @@
-export interface WeeklyRule {
-  kind: 'weekly';
-  /** 1 is every teaching week, and 2 is every other. */
-  intervalWeekCount: number;
-  /** 0 is Sunday. */
-  weekdayIndexes: number[];
+import { FRIDAY_INDEX } from './deadline';
+import type { RepeatRule, TodoInput, WeeklyRule } from './todo';
+import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
+import type { ModuleClass } from '../modules/moduleClass';
+import { formatList } from '../text/formatText';
+
+/** In display order. */
+export const WEEKDAYS = [
+  { index: 1, name: 'Monday' },
+  { index: 2, name: 'Tuesday' },
+  { index: 3, name: 'Wednesday' },
+  { index: 4, name: 'Thursday' },
+  { index: 5, name: 'Friday' },
+  { index: 6, name: 'Saturday' },
+  { index: 0, name: 'Sunday' },
+];
+
+/** With no weekday given, the rule takes that of `dueDate`, or else Friday. */
+export function createWeeklyRule(
+  { intervalWeekCount, weekdayIndexes }: Omit<WeeklyRule, 'kind'>,
+  dueDate: CalendarDate | null,
+): WeeklyRule {
+  const defaultIndex = dueDate === null ? FRIDAY_INDEX : parseCalendarDate(dueDate).getDay();
+  return {
+    kind: 'weekly',
+    intervalWeekCount,
+    weekdayIndexes: weekdayIndexes.length > 0 ? weekdayIndexes : [defaultIndex],
+  };
 }
 
-/** Each occurrence is due when a class of the to-do's module starts. */
-export interface ClassRule {
-  kind: 'beforeClass';
-  /** Null matches every class. */
-  classType: string | null;
+/** A null `moduleId` or `classType` matches every class. */
+export function filterClasses(
+  classes: readonly ModuleClass[],
+  { moduleId, classType }: { moduleId: string | null; classType: string | null },
+): ModuleClass[] {
+  return classes.filter(
+    (moduleClass) =>
+      (moduleId === null || moduleClass.moduleId === moduleId) &&
+      (classType === null || moduleClass.classType === classType),
+  );
 }
 
-export type RepeatRule = WeeklyRule | ClassRule;
+/** Returns "Every Friday", "Every other Mon and Thu", "Before each seminar" or "Never". */
+export function formatRepeatRule(rule: RepeatRule | null): string {
+  if (!rule) return 'Never';
+  if (rule.kind === 'beforeClass') return `Before each ${rule.classType?.toLowerCase() ?? 'class'}`;
+
+  const weekdays = WEEKDAYS.filter(({ index }) => rule.weekdayIndexes.includes(index));
+  if (weekdays.length === WEEKDAYS.length && rule.intervalWeekCount === 1) return 'Every day';
+  const names = weekdays.map(({ name }) => (weekdays.length === 1 ? name : name.slice(0, 3)));
+  return `${rule.intervalWeekCount === 1 ? 'Every' : 'Every other'} ${formatList(names)}`;
+}
+
+export function isSameRule(first: RepeatRule | null, second: RepeatRule | null): boolean {
+  return formatRepeatRule(first) === formatRepeatRule(second);
+}
+
+/** Returns the rules to choose from: none, the weekly ones, and one for each of the module's class types. */
+export function listRepeatOptions(
+  { repeatRule, moduleId, dueDate }: TodoInput,
+  upcomingClasses: readonly ModuleClass[],
+): { label: string; rule: RepeatRule | null }[] {
+  const weekdayIndexes = repeatRule?.kind === 'weekly' ? repeatRule.weekdayIndexes : [];
+  const moduleClasses = upcomingClasses.filter((moduleClass) => moduleClass.moduleId === moduleId);
+  const classTypes = new Set(moduleClasses.map(({ classType }) => classType));
+  if (classTypes.size > 1) classTypes.add(null);
+  if (repeatRule?.kind === 'beforeClass') classTypes.add(repeatRule.classType);
+
+  return [
+    { label: 'Never', rule: null },
+    {
+      label: 'Every teaching week',
+      rule: createWeeklyRule({ intervalWeekCount: 1, weekdayIndexes }, dueDate),
+    },
+    {
+      label: 'Every other teaching week',
+      rule: createWeeklyRule({ intervalWeekCount: 2, weekdayIndexes }, dueDate),
+    },
+    ...Array.from(classTypes, (classType) => {
+      const rule: RepeatRule = { kind: 'beforeClass', classType };
+      return { label: formatRepeatRule(rule), rule };
+    }),
+  ];
+}

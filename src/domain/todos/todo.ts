@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar/calendarDate';
+import { formatCount } from '../text/formatText';
 import { collapseWhitespace } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 
@@ -13,6 +14,7 @@ export const TODO_TYPE_LABELS: Record<TodoType, string> = {
 };
 
 export const MAX_TODO_TITLE_LENGTH = 500;
+const MAX_DETAILS_LENGTH = 20_000;
 
 export interface Deadline {
   /** When `dueAt` is set, its day in the device's current time zone. */
@@ -21,7 +23,28 @@ export interface Deadline {
   dueAt: Date | null;
 }
 
+export interface DatedDeadline extends Deadline {
+  dueDate: CalendarDate;
+}
+
 export const NO_DEADLINE: Deadline = { dueDate: null, dueAt: null };
+
+export interface WeeklyRule {
+  kind: 'weekly';
+  /** 1 is every teaching week, and 2 is every other. */
+  intervalWeekCount: number;
+  /** 0 is Sunday. */
+  weekdayIndexes: number[];
+}
+
+/** Each occurrence is due when a class of the to-do's module starts. */
+export interface ClassRule {
+  kind: 'beforeClass';
+  /** Null matches every class. */
+  classType: string | null;
+}
+
+export type RepeatRule = WeeklyRule | ClassRule;
 
 /** The fields that a student edits. */
 export interface TodoInput extends Deadline {
@@ -29,6 +52,9 @@ export interface TodoInput extends Deadline {
   type: TodoType;
   moduleId: string | null;
   examId: string | null;
+  /** If absent, an edit keeps the stored text. */
+  details?: string;
+  repeatRule?: RepeatRule | null;
 }
 
 export interface Todo extends TodoInput {
@@ -36,8 +62,13 @@ export interface Todo extends TodoInput {
   details: string;
   /** The page of an imported to-do on its learning platform. */
   url: string | null;
+  /** "Canvas" */
+  platformName: string | null;
+  /** Its source has cancelled it. It stays listed, but has no reminder and is never overdue. */
+  isCancelled: boolean;
   /** Set on each occurrence of a repeating to-do. */
   seriesId: string | null;
+  repeatRule: RepeatRule | null;
   /** The note that holds this to-do as a checkbox. */
   noteId: string | null;
   /** The start of the linked exam, or null if there is none or it is deleted. */
@@ -45,8 +76,8 @@ export interface Todo extends TodoInput {
   completedAt: Date | null;
 }
 
-/** Returns `input` with a single-line title. Throws `UserFacingError` if the title is invalid. */
-export function validateTodoInput(input: TodoInput): TodoInput {
+/** Returns the fields of a to-do row, with a single-line title. Throws `UserFacingError` if invalid. */
+export function validateTodoInput(input: TodoInput): Omit<TodoInput, 'repeatRule'> {
   const title = collapseWhitespace(input.title);
   if (title === '') {
     throw new UserFacingError('title must not be empty', {
@@ -59,6 +90,13 @@ export function validateTodoInput(input: TodoInput): TodoInput {
       { userMessage: `Shorten the name to ${MAX_TODO_TITLE_LENGTH} characters.` },
     );
   }
+  const details = input.details?.trim();
+  if (details && details.length > MAX_DETAILS_LENGTH) {
+    throw new UserFacingError(
+      `details must have at most ${MAX_DETAILS_LENGTH} characters, received ${details.length}`,
+      { userMessage: `Shorten the details to ${formatCount(MAX_DETAILS_LENGTH, 'character')}.` },
+    );
+  }
   const { type, dueDate, dueAt, moduleId, examId } = input;
-  return { title, type, dueDate, dueAt, moduleId, examId };
+  return { title, details, type, dueDate, dueAt, moduleId, examId };
 }

@@ -11,13 +11,14 @@ function getLabels(overrides) {
 
 describe('getTodoLabels', () => {
   it.each([
-    ['Yesterday', 'urgent', { dueDate: '2027-02-02' }],
-    ['Tomorrow 12:00', 'urgent', { dueDate: '2027-02-04', dueAt: new Date(2027, 1, 4, 12) }],
+    ['Cancelled', 'none', { dueDate: '2027-02-02', isCancelled: true }],
+    ['Yesterday', 'overdue', { dueDate: '2027-02-02' }],
+    ['Tomorrow 12:00', 'soon', { dueDate: '2027-02-04', dueAt: new Date(2027, 1, 4, 12) }],
     ['Fri', 'none', { dueDate: '2027-02-05' }],
     ['16 Feb', 'none', { dueDate: '2027-02-16', dueAt: new Date(2027, 1, 16, 12) }],
-    ['12 days to exam', 'countdown', { examStartsAt: new Date(2027, 1, 15, 9, 30) }],
-    ['1 day to exam', 'countdown', { examStartsAt: new Date(2027, 1, 4, 9) }],
-    ['Exam today', 'countdown', { examStartsAt: new Date(2027, 1, 3, 14) }],
+    ['12 days to exam', 'none', { examStartsAt: new Date(2027, 1, 15, 9, 30) }],
+    ['1 day to exam', 'none', { examStartsAt: new Date(2027, 1, 4, 9) }],
+    ['Exam today', 'none', { examStartsAt: new Date(2027, 1, 3, 14) }],
   ])('returns the label "%s" with emphasis %s', (text, emphasis, overrides) => {
     expect(getLabels(overrides).dueLabel).toEqual({ text, emphasis });
   });

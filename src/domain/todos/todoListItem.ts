@@ -1,4 +1,4 @@
-import { formatExamCountdown, formatShortDeadline } from './deadline';
+import { formatExamCountdown, formatShortDeadline, isOverdue } from './deadline';
 import { type Deadline, type Todo, TODO_TYPE_LABELS, type TodoType } from './todo';
 import { addCalendarDays, toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
@@ -12,13 +12,14 @@ import type { DateFormatter } from '../text/dateFormatter';
 import { joinDetails } from '../text/formatText';
 
 /** A row of a to-do list: a to-do, or a step of an assignment's plan. */
-export interface TodoListItem extends Deadline {
+export interface TodoListItem
+  extends Deadline, Pick<Todo, 'seriesId' | 'repeatRule' | 'isCancelled'> {
   kind: 'todo' | 'step';
   id: string;
   title: string;
   /** A step has its assignment's type. */
   type: TodoType;
-  /** "Reading", "Assignment · 1 of 7 steps" or "Essay step 2 of 7". */
+  /** "Reading", "Canvas", "Assignment · 1 of 7 steps" or "Essay step 2 of 7". */
   description: string;
   module: Module | null;
   planId: string | null;
@@ -28,7 +29,7 @@ export interface TodoListItem extends Deadline {
 
 export interface DueLabel {
   text: string;
-  emphasis: 'urgent' | 'countdown' | 'none';
+  emphasis: 'overdue' | 'soon' | 'none';
 }
 
 export function buildTodoListItems(sources: {
@@ -42,11 +43,12 @@ export function buildTodoListItems(sources: {
   );
   const todoItems = sources.todos.map((todo): TodoListItem => {
     const progress = sources.progressByTodoId.get(todo.id);
+    const isModuleTask = todo.type === 'task' && todo.moduleId !== null;
     return {
       ...todo,
       kind: 'todo',
       description: joinDetails([
-        TODO_TYPE_LABELS[todo.type],
+        todo.platformName ?? (!isModuleTask && TODO_TYPE_LABELS[todo.type]),
         progress && formatPlanProgress(progress),
       ]),
       module: modulesById.get(todo.moduleId) ?? null,
@@ -65,8 +67,17 @@ export function buildTodoListItems(sources: {
     module: modulesById.get(step.moduleId) ?? null,
     dueAt: null,
     examStartsAt: null,
+    seriesId: null,
+    repeatRule: null,
+    isCancelled: false,
   }));
   return [...todoItems, ...stepItems];
+}
+
+function getEmphasis(deadline: Deadline, now: Date): DueLabel['emphasis'] {
+  if (isOverdue(deadline, now)) return 'overdue';
+  const tomorrow = addCalendarDays(toCalendarDate(now), 1);
+  return deadline.dueDate !== null && deadline.dueDate <= tomorrow ? 'soon' : 'none';
 }
 
 /** Returns a row's texts. With both a deadline and an exam, the countdown joins the caption. */
@@ -75,19 +86,15 @@ export function getTodoLabels(
   now: Date,
   formatter: DateFormatter,
 ): { caption: string; dueLabel: DueLabel | null } {
-  if (item.completedAt) return { caption: item.description, dueLabel: null };
+  const caption = joinDetails([item.module?.title, item.description]);
+  if (item.completedAt) return { caption, dueLabel: null };
+  if (item.isCancelled) return { caption, dueLabel: { text: 'Cancelled', emphasis: 'none' } };
 
   const countdown = item.examStartsAt && formatExamCountdown(item.examStartsAt, now);
   const deadlineText = formatShortDeadline(item, now, formatter);
-  if (item.dueDate === null || deadlineText === null) {
-    return {
-      caption: item.description,
-      dueLabel: countdown === null ? null : { text: countdown, emphasis: 'countdown' },
-    };
-  }
-  const isUrgent = item.dueDate <= addCalendarDays(toCalendarDate(now), 1);
+  const text = deadlineText ?? countdown;
   return {
-    caption: joinDetails([item.description, countdown]),
-    dueLabel: { text: deadlineText, emphasis: isUrgent ? 'urgent' : 'none' },
+    caption: joinDetails([caption, deadlineText && countdown]),
+    dueLabel: text === null ? null : { text, emphasis: getEmphasis(item, now) },
   };
 }

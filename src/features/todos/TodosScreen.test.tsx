@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedTimetable } from '@dev/scenarios/midTerm';
-import { seedTodoList } from '@dev/scenarios/todos.scenarios';
+import { scenarios, seedTodoList } from '@dev/scenarios/todos.scenarios';
 import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 
@@ -24,7 +24,41 @@ describe('TodosScreen', () => {
 
     await pressButton('Add to-do');
 
-    expect(await findButton('Essay, LAW204, Assignment, 26 Feb')).toBeOnTheScreen();
+    expect(await findButton('Essay, Contract Law · Assignment, 26 Feb')).toBeOnTheScreen();
+  });
+
+  it('adds a term of weekly work with one entry', async () => {
+    const { pressButton } = await renderTodos(seedTimetable);
+    await pressButton('New to-do');
+    await enterName('problem set every friday 11:59pm');
+    await findButton('Due, Fri 5 Feb, 23:59');
+
+    await pressButton('Add to-do');
+
+    expect(await findButton('Problem set, Assignment, Repeats, 12 Feb')).toBeOnTheScreen();
+  });
+
+  it('renames the later occurrences when the student chooses them', async () => {
+    const { pressButton } = await renderTodos(scenarios['todos-repeating']);
+    await pressButton(/^Problem sheet.*Fri/);
+    await enterName('Exercises');
+    await pressButton('Save');
+
+    await pressButton('This and all later ones');
+
+    expect(await findButton(/^Exercises.*12 Feb/)).toBeOnTheScreen();
+  });
+
+  it('opens the page of an imported to-do', async () => {
+    const { services, user, pressButton } = await renderTodos(scenarios['todos-repeating']);
+    const openUrl = jest.spyOn(services.linking, 'openUrl');
+    await pressButton(/^Market failure essay/);
+
+    await user.press(await screen.findByRole('link', { name: 'Open in Canvas' }));
+
+    await waitFor(() =>
+      expect(openUrl).toHaveBeenCalledWith('https://canvas.example.edu/courses/201/assignments/7'),
+    );
   });
 
   it('saves a date chosen in the picker', async () => {
@@ -36,7 +70,7 @@ describe('TodosScreen', () => {
 
     await pressButton('Save');
 
-    expect(await findButton('Read chapter 6, LAW204, Reading, Sat')).toBeOnTheScreen();
+    expect(await findButton('Read chapter 6, Contract Law · Reading, Sat')).toBeOnTheScreen();
   });
 
   it('keeps typed text after going back from a picker', async () => {
@@ -89,7 +123,7 @@ describe('TodosScreen', () => {
 
     await pressButton('Move to tomorrow');
 
-    expect(await findButton('Email lab partner, PSY230, Task, Tomorrow')).toBeOnTheScreen();
+    expect(await findButton('Email lab partner, Cognition, Tomorrow')).toBeOnTheScreen();
   });
 
   it('changes a date from the menu', async () => {
@@ -99,7 +133,7 @@ describe('TodosScreen', () => {
 
     await user.press(await screen.findByRole('radio', { name: 'In a week' }));
 
-    expect(await findButton('Read chapter 6, LAW204, Reading, 10 Feb')).toBeOnTheScreen();
+    expect(await findButton('Read chapter 6, Contract Law · Reading, 10 Feb')).toBeOnTheScreen();
   });
 
   it('restores the previous deadline with Undo', async () => {

@@ -3,19 +3,15 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { PlatformBanner } from '@/components/deadlines/OfferBanners';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
-import { type TodoSection, TodoSectionList } from '@/components/todo-list/TodoSectionList';
-import {
-  EMPTY_TODO_FILTER,
-  formatRemainingCount,
-  type TodoGroupId,
-} from '@/domain/todos/groupTodos';
+import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
+import { EMPTY_TODO_FILTER, formatRemainingCount } from '@/domain/todos/groupTodos';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanNavigation } from '@/hooks/usePlanNavigation';
 import { IconButton } from '@/ui/IconButton';
@@ -30,12 +26,7 @@ import { TodoFilterSheet } from './components/TodoFilterSheet';
 import { TodosEmptyState } from './components/TodosEmptyState';
 import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
-
-const GROUP_HEADERS: Record<TodoGroupId, Pick<TodoSection, 'title' | 'titleColor'>> = {
-  overdue: { title: 'Overdue', titleColor: 'danger' },
-  thisWeek: { title: 'This week' },
-  later: { title: 'Later' },
-};
+import { useTodoSections } from './hooks/useTodoSections';
 
 export function TodosScreen(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
@@ -44,21 +35,18 @@ export function TodosScreen(): ReactElement | null {
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
-  const sections = useMemo(
-    () => groups?.map((group) => ({ ...group, ...GROUP_HEADERS[group.id] })),
-    [groups],
-  );
-  if (!sections) return null;
+  const { sections, toggleWeek } = useTodoSections(groups);
+  if (!groups) return null;
 
   const isFiltered = filterLabel !== '';
-  const hasOpenItems = sections.some(({ items }) => items.some((item) => !item.completedAt));
+  const hasOpenItems = groups.some(({ items }) => items.some((item) => !item.completedAt));
   const closeSheet = (): void => setOpenSheet(null);
 
   const header = (
     <>
       <ScreenHeader
         title="To-dos"
-        overline={isFiltered ? filterLabel : formatRemainingCount(sections)}
+        overline={isFiltered ? filterLabel : formatRemainingCount(groups)}
       >
         <IconButton
           icon={ListFilterIcon}
@@ -115,7 +103,12 @@ export function TodosScreen(): ReactElement | null {
 
   return (
     <Screen>
-      <TodoSectionList sections={sections} header={header} footer={footer} />
+      <TodoSectionList
+        sections={sections}
+        header={header}
+        footer={footer}
+        onToggleWeek={toggleWeek}
+      />
       {openSheet === 'filter' && (
         <TodoFilterSheet filter={filter} onChange={setFilter} onClose={closeSheet} />
       )}

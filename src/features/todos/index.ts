@@ -3,6 +3,7 @@ import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { CompletedTodosScreen } from './CompletedTodosScreen';
 import { RemindersHost } from './RemindersHost';
+import { SeriesHost } from './SeriesHost';
 import { TodosScreen } from './TodosScreen';
 
 declare module '@/ui/navigation/routes' {
@@ -14,5 +15,5 @@ declare module '@/ui/navigation/routes' {
 export const todosFeature: FeatureDefinition = {
   tabScreens: { Todos: TodosScreen },
   browsingScreens: { CompletedTodos: CompletedTodosScreen },
-  hosts: [RemindersHost],
+  hosts: [SeriesHost, RemindersHost],
 };

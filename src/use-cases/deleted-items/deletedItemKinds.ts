@@ -20,6 +20,7 @@ import { classSeries, modules } from '@/database/schema/modules';
 import { notes, undoEntries } from '@/database/schema/notes';
 import { deletedPlanSteps, plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
+import { purgeOccurrences } from '@/database/todoSeries';
 import { listUndoEntries } from '@/database/undoEntries';
 import type { DeletedItemIconName, DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 import { getDeletedNodeTitle } from '@/domain/notes/describeDeletedNodes';
@@ -48,6 +49,8 @@ export interface DeletedItemKind {
   /** Omits the items whose parent is deleted. The caller omits those of a deleted module. */
   listSummaries: (executor: QueryExecutor) => Promise<DeletedItemSummary[]>;
   restoreItem: (context: AppContext, id: string) => Promise<unknown>;
+  /** Purges the rows that were deleted with the item and that no cascade reaches. */
+  purgeDependents?: (transaction: QueryExecutor, id: string) => Promise<void>;
 }
 
 /** An entry here gives a kind its row in Recently deleted, Restore, Delete for good and expiry. */
@@ -121,6 +124,7 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     table: todos,
     listSummaries: listDeletedTodos,
     restoreItem: restoreTodo,
+    purgeDependents: purgeOccurrences,
   },
   {
     name: 'exam',

@@ -4,6 +4,7 @@ import { listDeletedModules, listDeletedRows, purgeDeletedRow } from '@/database
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
 import { drawingElements } from '@/database/schema/drawings';
 import { deviceState } from '@/database/schema/settings';
+import { todoOccurrences } from '@/database/schema/todos';
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
 
@@ -68,12 +69,17 @@ export async function restoreDeletedItem(
   return { hasReplacedItem: rows.some((row) => !previousIds.has(row.id)) };
 }
 
+async function purgeItem(transaction: QueryExecutor, { kind, id }: DeletedRow): Promise<void> {
+  await purgeDeletedRow(transaction, kind.table, id);
+  await kind.purgeDependents?.(transaction, id);
+}
+
 export async function purgeDeletedItems(
   context: AppContext,
   items: readonly DeletedItem[],
 ): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
-    for (const { kind, id } of items) await purgeDeletedRow(transaction, kind.table, id);
+    for (const item of items) await purgeItem(transaction, item);
   });
   await deleteUnreferencedAssets(context);
 }
@@ -85,13 +91,13 @@ export async function purgeExpiredItems(context: AppContext): Promise<void> {
       items: await listAllDeletedRows(transaction),
       now: context.services.clock.getCurrentTime(),
     });
-    for (const { kind, id } of purgeableRows) await purgeDeletedRow(transaction, kind.table, id);
+    for (const row of purgeableRows) await purgeItem(transaction, row);
   });
   await deleteUnreferencedAssets(context);
 }
 
 // Each foreground records the clock in `deviceState`, which re-evaluates expiry.
 export const deletedItemsQuery = defineQuery(
-  [deviceState, drawingElements, ...DELETED_ITEM_KINDS.map(({ table }) => table)],
+  [deviceState, drawingElements, todoOccurrences, ...DELETED_ITEM_KINDS.map(({ table }) => table)],
   listDeletedItems,
 );

@@ -9,8 +9,9 @@ import { getSettings, updateSettings } from '@/database/settings';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getReminderKindChanges, REMINDER_KINDS } from '@/domain/reminders/reminder';
 import { TODO_TYPES } from '@/domain/todos/todo';
-import { createTodoTestContext, insertTestExam } from '@test/support/createTodoTestContext';
+import { insertTestExam } from '@test/support/createTodoTestContext';
 import { createReminderModel, reconcileModel } from '@test/support/reminderModel';
+import { addSeries, createSeriesTestContext } from '@test/support/seriesFixtures';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { startReminderSync } from './startReminderSync';
@@ -20,6 +21,7 @@ import { addTodo, deleteTodo, editTodo, restoreTodo } from '../todos/editTodos';
 import { setTodoCompleted } from '../todos/setTodoCompleted';
 
 const MODULE_IDS = ['law', 'statistics'];
+const LATEST_SERIES_START = new Date(2027, 2, 14);
 const HALF_HOURS_PER_DAY = 48;
 
 const getNow = ({ services }) => services.clock.getCurrentTime();
@@ -51,6 +53,16 @@ const OPERATIONS = {
   async addTodo(context, model, parameters) {
     const input = buildTodoInput(context, parameters);
     model.todos.push({ ...input, id: await addTodo(context, input) });
+  },
+  async addSeries(context, model, parameters) {
+    if (getNow(context) > LATEST_SERIES_START || model.deletedModuleIds.size > 0) return;
+    const weekdayIndexes = [...new Set([parameters.index % 7, parameters.index % 5])];
+    const todos = await addSeries(context, {
+      ...buildTodoInput(context, parameters),
+      dueDate: null,
+      repeatRule: { kind: 'weekly', intervalWeekCount: 1, weekdayIndexes },
+    });
+    model.todos.push(...todos.filter(({ id }) => !model.todos.some((todo) => todo.id === id)));
   },
   async editTodo(context, model, parameters) {
     const todo = Object.assign(
@@ -171,7 +183,7 @@ function expectPendingToMatchModel(context, model) {
 
 async function createInitialState(assignmentCount) {
   setTimeZone('Europe/London');
-  const context = await createTodoTestContext();
+  const context = await createSeriesTestContext();
   const model = createReminderModel();
   for (const moduleId of MODULE_IDS) {
     const exam = { id: `${moduleId}Exam`, moduleId, startsAt: new Date(2027, 1, 15, 9, 30) };

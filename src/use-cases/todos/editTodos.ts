@@ -1,14 +1,18 @@
-import { insertTodo, updateTodo } from '@/database/todos';
+import type { QueryExecutor } from '@/database/Database';
+import { getTodo, insertTodo, updateTodo } from '@/database/todos';
+import { restoreOccurrences } from '@/database/todoSeries';
+import { isSameDeadline } from '@/domain/todos/deadline';
 import { type Deadline, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 
 import type { AppContext } from '../AppContext';
+import { startSeries } from './editSeries';
 
 /** The checkbox in a note that a new to-do is made from. */
 export interface SourceCheckbox {
   isCompleted?: boolean;
 }
 
-/** Returns the new to-do's id. */
+/** Returns the id of the new to-do, which is the first occurrence if it repeats. */
 export async function addTodo(
   { database, services }: AppContext,
   input: TodoInput,
@@ -16,21 +20,41 @@ export async function addTodo(
 ): Promise<string> {
   const id = services.idGenerator.createId();
   const now = services.clock.getCurrentTime();
-  await insertTodo(database, {
-    ...validateTodoInput(input),
-    id,
-    createdAt: now,
-    completedAt: checkbox.isCompleted ? now : null,
+  await database.runTransaction(async (transaction) => {
+    await insertTodo(transaction, {
+      ...validateTodoInput(input),
+      id,
+      createdAt: now,
+      completedAt: checkbox.isCompleted ? now : null,
+    });
+    if (input.repeatRule) await startSeries(transaction, services, id, input);
   });
   return id;
 }
 
+/** A new deadline reinstates a cancelled to-do. */
+async function saveChanges(
+  transaction: QueryExecutor,
+  todoId: string,
+  changes: Deadline,
+): Promise<void> {
+  const todo = await getTodo(transaction, todoId);
+  const isCancelled = todo ? todo.isCancelled && isSameDeadline(todo, changes) : undefined;
+  await updateTodo(transaction, todoId, { ...changes, isCancelled });
+}
+
+/** Edits one to-do, also within a series. A `repeatRule` starts a series if it has none. */
 export async function editTodo(
-  { database }: AppContext,
+  { database, services }: AppContext,
   todoId: string,
   input: TodoInput,
 ): Promise<void> {
-  await updateTodo(database, todoId, validateTodoInput(input));
+  await database.runTransaction(async (transaction) => {
+    await saveChanges(transaction, todoId, validateTodoInput(input));
+    if (input.repeatRule && (await getTodo(transaction, todoId))?.seriesId === null) {
+      await startSeries(transaction, services, todoId, input);
+    }
+  });
 }
 
 export function setTodoDeadline(
@@ -38,7 +62,9 @@ export function setTodoDeadline(
   todoId: string,
   { dueDate, dueAt }: Deadline,
 ): Promise<void> {
-  return updateTodo(database, todoId, { dueDate, dueAt });
+  return database.runTransaction((transaction) =>
+    saveChanges(transaction, todoId, { dueDate, dueAt }),
+  );
 }
 
 export function deleteTodo({ database, services }: AppContext, todoId: string): Promise<void> {
@@ -46,5 +72,8 @@ export function deleteTodo({ database, services }: AppContext, todoId: string): 
 }
 
 export function restoreTodo({ database }: AppContext, todoId: string): Promise<void> {
-  return updateTodo(database, todoId, { deletedAt: null });
+  return database.runTransaction(async (transaction) => {
+    await updateTodo(transaction, todoId, { deletedAt: null });
+    await restoreOccurrences(transaction, todoId);
+  });
 }

@@ -83,6 +83,10 @@ export class ContentModel {
   restoreDeletedItem(id, now) {
     this.deletionTimes.delete(id);
     this.planner.restoreRecord(id);
+    for (const occurrenceId of this.planner.listIdsDeletedWith(id)) {
+      this.deletionTimes.delete(occurrenceId);
+      this.planner.updateRecord(occurrenceId, { deletedWithId: null });
+    }
     this.deleteSiblingPlans(id, now);
     this.appendItems((item) => item.deletedNoteId === id, { deletedNoteId: null });
     this.appendItems((item) => item.entryId === id, {

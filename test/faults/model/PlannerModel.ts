@@ -16,6 +16,26 @@ export class PlannerModel {
     return new PlannerModel(this.#records);
   }
 
+  hasRecord(id) {
+    return this.#records.has(id);
+  }
+
+  /** Returns `id` and the later occurrences of its series. */
+  listOccurrenceIdsFrom(id) {
+    const first = this.#records.get(id);
+    return [...this.#records]
+      .filter(
+        ([, { seriesId, dueDate }]) => seriesId === first.seriesId && dueDate >= first.dueDate,
+      )
+      .map(([occurrenceId]) => occurrenceId);
+  }
+
+  listIdsDeletedWith(id) {
+    return [...this.#records.keys()].filter(
+      (otherId) => this.#records.get(otherId).deletedWithId === id,
+    );
+  }
+
   updateRecord(id, changes) {
     this.#records.set(id, { ...this.#records.get(id), ...changes });
   }
@@ -47,6 +67,7 @@ export class PlannerModel {
   purgeRecord(id) {
     this.#records.delete(id);
     for (const childId of this.#listChildIds(id)) this.purgeRecord(childId);
+    for (const otherId of this.listIdsDeletedWith(id)) this.purgeRecord(otherId);
   }
 
   listViolations(storedRecords, deletionTimes) {

@@ -15,6 +15,7 @@ import { plannerOperations } from './plannerOperations';
 import { readDeletedIds } from './readStorage';
 import { assertPrecondition } from './Simulation';
 import { timetableOperations } from './timetableOperations';
+import { todoSeriesOperations } from './todoSeriesOperations';
 
 const DELETE_OPERATIONS = Object.entries({
   ...calendarLinkOperations,
@@ -22,6 +23,7 @@ const DELETE_OPERATIONS = Object.entries({
   ...noteOperations,
   ...plannerOperations,
   ...timetableOperations,
+  ...todoSeriesOperations,
 }).flatMap(([name, operation]) => (name.startsWith('delete') ? operation : []));
 
 async function chooseDeletedItem(simulation) {

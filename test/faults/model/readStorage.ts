@@ -18,7 +18,8 @@ const QUERIES = {
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
   shares: `SELECT value FROM device_state WHERE key = 'pendingShares'`,
   exams: 'SELECT id, deleted_at, module_id, starts_at, location FROM exams',
-  assignments: `SELECT id, deleted_at, module_id, title, due_date FROM todos WHERE type = 'assignment'`,
+  assignments: `SELECT id, deleted_at, module_id, title, due_date, series_id, deleted_with_id
+                FROM todos LEFT JOIN todo_occurrences ON todo_id = id WHERE type = 'assignment'`,
   plans: `SELECT id, deleted_at, todo_id, brief_text,
             (SELECT json_group_object(title, state) FROM plan_steps WHERE plan_id = plans.id)
           FROM plans`,
@@ -77,8 +78,13 @@ function getPlannerRecords({ links, exams, assignments, plans, deletedSteps, del
   for (const [id, deletedAt, url, icsText] of links) addRecord(id, deletedAt, { url, icsText });
   for (const [id, deletedAt, moduleId, startsAt, location] of exams)
     addRecord(id, deletedAt, { moduleId, startsAt: new Date(startsAt), location });
-  for (const [id, deletedAt, moduleId, title, dueDate] of assignments)
-    addRecord(id, deletedAt, { moduleId, title, dueDate });
+  for (const [id, deletedAt, moduleId, title, dueDate, seriesId, deletedWithId] of assignments)
+    addRecord(id, deletedAt, {
+      moduleId,
+      title,
+      dueDate,
+      ...(seriesId && { seriesId, deletedWithId }),
+    });
   for (const [id, deletedAt, todoId, briefText, stepsJson] of plans)
     addRecord(id, deletedAt, { todoId, briefText, stepStates: JSON.parse(stepsJson) });
   for (const [id, deletedAt, planId, title, state] of deletedSteps)

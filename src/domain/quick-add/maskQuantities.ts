@@ -1,0 +1,49 @@
+import {
+  DURATION_UNIT_SOURCE,
+  MEASURE_UNIT_SOURCE,
+  MONTH_SOURCE,
+  WEEKDAY_SOURCE,
+} from './datePatterns';
+import { maskMatches } from './textRange';
+
+/** A lookbehind that excludes the last part of "14:00", "26/2" and "law204". */
+const NUMBER_START_SOURCE = '(?<!\\w|\\d[-:./])';
+/** "30", "1.5", "2,000", "2k" or "10-15" */
+const AMOUNT_SOURCE = `${NUMBER_START_SOURCE}\\d[\\d,]*(?:\\.\\d+)?(?:[-–]\\d[\\d,]*)?k?`;
+
+const QUANTITY_PATTERNS = [
+  // "£30", "1/2 of", "18/25 marks"
+  /[£$€]\d[\d,.]*|\b\d\/\d\s+(?:of|page|hour)\b|\b\d+\/\d+\s+(?:marks|points)\b/gi,
+  // "30%", "2000 words"
+  new RegExp(`${AMOUNT_SOURCE}[\\s-]*${MEASURE_UNIT_SOURCE}`, 'gi'),
+  // "10 mins", but not "in 10 mins" or "2 weeks from now".
+  new RegExp(
+    `(?<!\\b(?:in|within|next)\\s+)${AMOUNT_SOURCE}[\\s-]*${DURATION_UNIT_SOURCE}(?!\\s+(?:from|before|after|today)\\b)`,
+    'gi',
+  ),
+  // A count of anything else: "6 sources", but not "march 5 stats quiz" or "at 4 stats quiz".
+  new RegExp(
+    `(?<!(?:\\b(?:at|by|in|within|next|${MONTH_SOURCE})|@)\\s+)${NUMBER_START_SOURCE}\\d{1,3}\\s+(?!${WEEKDAY_SOURCE}\\b|${DURATION_UNIT_SOURCE})[a-z]{2,}s\\b`,
+    'gi',
+  ),
+];
+
+/** "30" in "5 march 30", with a plural after it, unless it starts a time or abbreviates `years`. */
+function createTrailingNumberPattern(years: number[]): RegExp {
+  const dateSource = `(?:\\d(?:st|nd|rd|th)?\\s+(?:of\\s+)?${MONTH_SOURCE}|end of ${MONTH_SOURCE}|\\b${MONTH_SOURCE}\\s+\\d{1,2}(?:st|nd|rd|th)?)`;
+  const yearSource = `(?:${years.map((year) => year % 100).join('|')})(?!\\s+[a-z]+s\\b)`;
+  const timeEndSource = '[-–:.]\\d|\\s*(?:[ap]\\.?m|noon|midday|midnight|o.?clock)\\b';
+  return new RegExp(
+    `(?<=${dateSource},?\\s+)(?!${yearSource})\\d{1,3}\\b(?!${timeEndSource})(?:\\s+[a-z]+s\\b)?`,
+    'gi',
+  );
+}
+
+/** Masks the amounts that chrono-node would read as the day, year or hour of an adjacent date. */
+export function maskQuantities(text: string, now: Date): string {
+  const year = now.getFullYear();
+  return [...QUANTITY_PATTERNS, createTrailingNumberPattern([year, year + 1])].reduce(
+    maskMatches,
+    text,
+  );
+}

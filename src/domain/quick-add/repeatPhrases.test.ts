@@ -1,0 +1,54 @@
+import { OPTIONS, parseDeadline } from '@test/support/quickAddFixtures';
+
+import { parseQuickAdd } from './parseQuickAdd';
+import { removeSpans } from './quickAddResult';
+import { formatRepeatRule } from '../todos/repeatRule';
+
+it.each([
+  ['problem set every friday 11:59pm', 'Every Friday', 'problem set'],
+  ['quiz due every other tue', 'Every other Tuesday', 'quiz'],
+  ['reading weekly', 'Every Friday', 'reading'],
+  ['weekly reading thursday', 'Every Thursday', 'reading'],
+  ['weekly quiz every monday', 'Every Monday', 'weekly quiz'],
+  ['log fortnightly starting 10 feb', 'Every other Wednesday', 'log'],
+  ['vocab every mon, wed and fri', 'Every Mon, Wed and Fri', 'vocab'],
+  ['vocab on tuesdays and thursdays', 'Every Tue and Thu', 'vocab'],
+  ['vocab every day', 'Every day', 'vocab'],
+  ['quiz every fri until 12 march', 'Every Friday', 'quiz until 12 march'],
+  ['read before every Contract Law seminar', 'Before each seminar', 'read'],
+  ['print slides before each law class', 'Before each class', 'print slides'],
+  ['read before every lab', 'Never', 'read before every lab'],
+  ['tidy mondays lecture notes', 'Never', 'tidy mondays lecture notes'],
+  ['read every chapter', 'Never', 'read every chapter'],
+  ['rent every month', 'Never', 'rent every month'],
+])('reads "%s" as the rule "%s" for the title "%s"', (text, expectedRule, expectedTitle) => {
+  const { repeatRule, spans } = parseQuickAdd(text, OPTIONS);
+
+  expect([formatRepeatRule(repeatRule), removeSpans(text, spans)]).toEqual([
+    expectedRule,
+    expectedTitle,
+  ]);
+});
+
+it.each([
+  ['read ch 3 before next seminar', '2027-02-05 11:00'],
+  ['read ch 3 for the next lecture', '2027-02-03 14:00'],
+  ['read ch 3 before next law lecture', '2027-02-04 09:00'],
+  ['law204 prep by next class', '2027-02-04 09:00'],
+  ['read ch 3 before next lab', undefined],
+])('reads the deadline of "%s" as %s', (text, expectedDeadline) => {
+  expect(parseDeadline(text)).toBe(expectedDeadline);
+});
+
+it('takes the next class from the default module', () => {
+  expect(parseDeadline('read before next lecture', { defaultModuleId: 'law' })).toBe(
+    '2027-02-04 09:00',
+  );
+});
+
+it.each([
+  ['read before every seminar', 'law'],
+  ['read before every lecture', null],
+])('infers the module of "%s" as %s', (text, expectedModuleId) => {
+  expect(parseQuickAdd(text, OPTIONS).moduleId).toBe(expectedModuleId);
+});
