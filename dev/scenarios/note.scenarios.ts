@@ -40,6 +40,17 @@ const SCORE_TABLE = `## Recall scores
 | E | 63 |
 | F | 69 |`;
 
+const GROUPED_CHART = `## Recall by condition
+
+| Delay | Condition | Words recalled | Errors |
+| --- | --- | --- | --- |
+| 1 hour | Spaced | 18 | 1 |
+| 1 hour | Massed | 17 | 2 |
+| 1 week | Spaced | 14 | 3 |
+| 1 week | Massed | 7 | 6 |
+
+<!-- chart: bar -->`;
+
 const THEORIST_TABLE = `## Models of memory
 
 | Model | Authors |
@@ -108,6 +119,7 @@ export const scenarios: ScenarioMap = {
   'note-table': createCognitionScenario(RECALL_TABLE),
   'note-category-table': createCognitionScenario(STRATEGY_TABLE),
   'note-sample-table': createCognitionScenario(SCORE_TABLE),
+  'note-grouped-chart': createCognitionScenario(GROUPED_CHART),
   'note-text-table': createCognitionScenario(THEORIST_TABLE),
   'note-pictures': async (context) => {
     await seedNoteWithAssets(context);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildChart } from '@/domain/chart/buildChart';
-import { getTableRows } from '@/domain/document/documentText';
+import { getChartSource } from '@/domain/document/getChartSource';
 import { CURRENT_WEEK_DATE, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 import { renderAppWithEditor } from '@test/support/renderAppWithEditor';
 
@@ -25,7 +25,7 @@ describe('acceptance check 4: a 3-column table becomes a bar chart', () => {
     await user.press(screen.getByRole('radio', { name: 'Bar' }));
 
     const [table] = editor.page.body.content;
-    expect(buildChart(table.attrs.chartType, getTableRows(table))).toMatchObject({
+    expect(buildChart(getChartSource(table))).toMatchObject({
       type: 'bar',
       xTitle: 'Price',
       yTitle: 'Coffee, Tea',

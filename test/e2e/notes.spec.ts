@@ -29,6 +29,23 @@ test.describe('acceptance check 4: a 3-column table becomes a bar chart', () => 
   });
 });
 
+test('redraws a chart with the chosen columns', async ({ page, openScenario }) => {
+  await openScenario('mid-term');
+  await openNote(page, 'Microeconomics');
+  await getEditor(page).getByText('72', { exact: true }).click();
+  await getEditor(page).getByRole('button', { name: 'Chart type' }).click();
+
+  await pressExactButtons(page, 'Columns');
+  await page
+    .getByRole('radiogroup', { name: 'Coffee' })
+    .getByRole('radio', { name: 'Off' })
+    .click();
+
+  await expect(
+    getEditor(page).getByRole('img', { name: /^Bar chart of Tea by Price/ }),
+  ).toBeVisible();
+});
+
 test.describe('acceptance check 7: restoring the first of three versions', () => {
   test('shows that body as a fourth version', async ({ page, openScenario }) => {
     await openScenario('mid-term');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { getEditor } from '../support/notePage';
 import { test } from '../support/previewTest';
 
 test.describe('with more results than one page', () => {
@@ -24,4 +25,14 @@ test.describe('with more results than one page', () => {
 
     await expect(page.getByRole('heading', { name: 'Notes', exact: true })).toBeInViewport();
   });
+});
+
+test('opens a note at the match that its result showed', async ({ openScenario, page }) => {
+  await openScenario('note-grouped-chart');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByLabel(/^Search notes/).fill('s');
+
+  await page.getByRole('button', { name: /^Cognition.*1 hour Spaced/ }).click();
+
+  await expect(getEditor(page).locator('p:has(.find-match.is-active)')).toHaveText('Spaced');
 });

@@ -96,8 +96,9 @@ const table = fc
   .tuple(
     createChildrenArbitrary(fc.tuple(paragraph, paragraph)),
     fc.constantFrom(undefined, ...CHART_TYPES),
+    fc.constantFrom({}, { chartColumns: 'value label' }, { chartColumns: 'group auto' }),
   )
-  .map(([rows, chartType]) => {
+  .map(([rows, chartType, columnAttributes]) => {
     const rowNodes = rows.map((cells, rowIndex) => {
       const cellType = rowIndex === 0 ? 'tableHeader' : 'tableCell';
       return buildNode(
@@ -105,7 +106,7 @@ const table = fc
         cells.map((cell) => buildNode(cellType, [cell])),
       );
     });
-    return buildNode('table', rowNodes, chartType && { chartType });
+    return buildNode('table', rowNodes, chartType && { chartType, ...columnAttributes });
   });
 
 const blockMath = fc

@@ -25,10 +25,16 @@ import { finishMath } from './plugins/mathEditing';
 import { revealChart, revealEditingPosition } from './viewport';
 import { VirtualizationController } from './virtualization/VirtualizationController';
 
+const CHART_COMMAND_TYPES = new Set<EditorCommand['type']>([
+  'setChartType',
+  'setColumnRole',
+  'resetColumnRoles',
+]);
+
 /** The commands after which the student is not about to type. */
 const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
   'insertNodes',
-  'setChartType',
+  ...CHART_COMMAND_TYPES,
   'insertMath',
   'updateMath',
   'deleteSelectedNode',
@@ -104,7 +110,7 @@ export class EditorInstance {
 
     const isAtPrompt = isUnansweredPrompt(view.state.selection.$from.parent);
     if (command.type === 'insertNodes' && isAtPrompt) view.focus();
-    if (command.type === 'setChartType') revealChart(view);
+    if (CHART_COMMAND_TYPES.has(command.type)) revealChart(view);
     else revealEditingPosition(view);
   }
 

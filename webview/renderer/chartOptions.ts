@@ -10,7 +10,7 @@ import type {
 import { getLegendEntries } from '@/domain/chart/describeChart';
 
 import { getCategoryXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
-import type { ChartLayout } from './libraries';
+import type { ChartLayout } from './chartLayout';
 import { getSeriesColor } from './seriesColor';
 
 const SURFACE_COLOR = 'var(--color-surface)';
@@ -20,6 +20,8 @@ const MIN_PIE_PLOT_WIDTH_EM = 20;
 
 function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
   const isHistogram = chart.type === 'histogram';
+  const hasCounts =
+    isHistogram && chart.series.every(({ values }) => values.every(Number.isInteger));
   const isStacked = chart.type === 'stackedBar';
   // With several series, only a gap shows which bars share a bin.
   const binGap = chart.series.length > 1 ? '24%' : 2;
@@ -28,8 +30,8 @@ function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption 
     : { barGap: '14%', barCategoryGap: '34%', barMaxWidth: 44 };
   const outline = isStacked ? { borderColor: SURFACE_COLOR, borderWidth: 1 } : {};
   return {
-    xAxis: getCategoryXAxis(chart.xTitle, chart.categories, layout),
-    yAxis: getValueYAxis(chart.yTitle, layout, isHistogram ? { minInterval: 1 } : {}),
+    xAxis: getCategoryXAxis(layout),
+    yAxis: getValueYAxis(layout, hasCounts ? { minInterval: 1 } : {}),
     series: chart.series.map(({ values }, index) => ({
       type: 'bar',
       data: values,
@@ -43,10 +45,8 @@ function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption 
 function getLineOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
   const { positions } = chart;
   return {
-    xAxis: positions
-      ? getValueXAxis(chart.xTitle, layout)
-      : getCategoryXAxis(chart.xTitle, chart.categories, layout),
-    yAxis: getValueYAxis(chart.yTitle, layout, { scale: chart.type === 'line' }),
+    xAxis: positions ? getValueXAxis(layout) : getCategoryXAxis(layout),
+    yAxis: getValueYAxis(layout, { scale: chart.type === 'line' }),
     series: chart.series.map(({ values }, index) => ({
       type: 'line',
       data: positions?.map((position, rowIndex) => [position, values[rowIndex]]) ?? values,
@@ -63,8 +63,8 @@ function getLineOption(chart: CategoryChart, layout: ChartLayout): EChartsOption
 
 function getScatterOption(chart: ScatterChart, layout: ChartLayout): EChartsOption {
   return {
-    xAxis: getValueXAxis(chart.xTitle, layout),
-    yAxis: getValueYAxis(chart.yTitle, layout, { scale: true }),
+    xAxis: getValueXAxis(layout),
+    yAxis: getValueYAxis(layout, { scale: true }),
     series: chart.series.map(({ points }, index) => ({
       type: 'scatter',
       data: points,
@@ -95,7 +95,6 @@ function getPieOption(chart: PieChart, layout: ChartLayout): EChartsOption {
 }
 
 function getBoxPlotOption(chart: BoxPlotChart, layout: ChartLayout): EChartsOption {
-  const names = chart.series.map(({ name }) => name);
   const boxes = chart.series.map((box, index) => ({
     value: [box.lowerWhisker, box.lowerQuartile, box.median, box.upperQuartile, box.upperWhisker],
     itemStyle: { color: 'var(--color-panel)', borderColor: getSeriesColor(index), borderWidth: 2 },
@@ -107,9 +106,8 @@ function getBoxPlotOption(chart: BoxPlotChart, layout: ChartLayout): EChartsOpti
     })),
   );
   return {
-    xAxis: getCategoryXAxis(chart.xTitle, names, layout),
-    // The x-axis already names each series.
-    yAxis: getValueYAxis(names.length > 1 ? 'Value' : chart.yTitle, layout, { scale: true }),
+    xAxis: getCategoryXAxis(layout),
+    yAxis: getValueYAxis(layout, { scale: true }),
     series: [
       { type: 'boxplot', data: boxes },
       { type: 'scatter', data: outliers, symbolSize: 7 },

@@ -1,12 +1,7 @@
 import type { Chart } from '@/domain/chart/buildChart';
 import type { LibraryName } from '@/domain/document/libraries';
 
-export interface ChartLayout {
-  width: number;
-  height: number;
-  fontFamily: string;
-  fontSize: number;
-}
+import type { ChartLayout } from './chartLayout';
 
 declare global {
   interface Window {

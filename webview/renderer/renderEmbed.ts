@@ -1,5 +1,5 @@
-import { getTableRows } from '@/domain/document/documentText';
-import { getChartType, getLatex } from '@/domain/document/nodeAttributes';
+import { getChartSource } from '@/domain/document/getChartSource';
+import { getLatex } from '@/domain/document/nodeAttributes';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
 import { renderChartHtml } from './renderChart';
@@ -35,8 +35,8 @@ export function subscribeToChartWidth(listener: () => void): void {
 
 /** Renders a node that needs a library: a table's chart, or maths. */
 export function renderEmbedHtml(node: DocumentNode, chartWidth: number): string {
-  const chartType = getChartType(node);
-  return chartType
-    ? renderChartHtml(chartType, getTableRows(node), chartWidth)
+  const chartSource = getChartSource(node);
+  return chartSource
+    ? renderChartHtml(chartSource, chartWidth)
     : renderMathHtml(getLatex(node), node.type === 'blockMath');
 }

@@ -1,6 +1,7 @@
 import type { FontId, HighlightColor } from '@/theme/appearance';
 
 import type { ChartType } from '../chart/chartType';
+import type { ChartColumnState, ColumnRole } from '../chart/columnRole';
 import type { DocumentNode } from '../document/noteDocument';
 
 export const TEXT_STYLES = ['bold', 'italic', 'strike', 'code'] as const;
@@ -45,6 +46,8 @@ export type EditorCommand =
   | { type: 'insertTable' }
   | { type: 'editTable'; action: TableAction }
   | { type: 'setChartType'; chartType: ChartType | null }
+  | { type: 'setColumnRole'; columnIndex: number; role: ColumnRole }
+  | { type: 'resetColumnRoles' }
   /** Inserts a formula, made of the selected text if any. `mathEditRequested` follows. */
   | { type: 'insertMath'; isBlock: boolean }
   /** Updates the formula of the last `mathEditRequested`. The node in the page is the preview. */
@@ -70,7 +73,8 @@ export interface SelectionState {
   isInQuote: boolean;
   /** The innermost list. */
   listType: ListType | null;
-  table: { chartType: ChartType | null } | null;
+  /** `columnState` reads every cell, too slow for each keystroke, so it is null while focused. */
+  table: { chartType: ChartType | null; columnState: ChartColumnState | null } | null;
   /** The innermost checkbox. `text` is cut to 200 characters. */
   taskItem: { text: string; isChecked: boolean; todoId: string | null } | null;
   /** The selected image or attachment. */

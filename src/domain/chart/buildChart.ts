@@ -1,17 +1,17 @@
-import { sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 
+import { createColumnError, parseValueColumns, type Series } from './chartColumns';
 import {
-  type Column,
-  createColumnError,
-  getColumns,
-  omitLabelColumn,
-  omitTextColumns,
-  parseValueColumns,
-  type Series,
-} from './chartColumns';
+  type ChartData,
+  getCategorySeries,
+  getLabelColumn,
+  readChartData,
+  splitSeriesByGroup,
+} from './chartData';
 import type { ChartType } from './chartType';
 import { formatChartNumber } from './formatChartNumber';
-import { parseNumberColumn } from './parseNumbers';
+import { parseCompleteColumn } from './parseNumbers';
+import type { ChartSource } from './selectColumns';
 import { type BoxSummary, countValuesByBin, getBinEdges, getBoxSummary } from './statistics';
 
 interface AxisTitles {
@@ -53,55 +53,41 @@ function omitGaps({ values }: Series): number[] {
   return values.filter((value) => value !== null);
 }
 
-/** Returns the values of `cells` if every cell is a number, otherwise an empty array. */
-function parseCompleteColumn(cells: readonly string[] = []): number[] {
-  const result = parseNumberColumn(cells);
-  if (result.type !== 'numbers') return [];
-  return result.values.every((value) => value !== null) ? result.values : [];
-}
-
-function getIntervals(values: readonly number[]): number[] {
-  return values.slice(1).map((value, index) => value - (values[index] ?? value));
-}
-
 /** Times such as 0, 1, 5, 30 would misstate a line's slope if they were spaced equally. */
 function getUnevenPositions(categories: readonly string[]): number[] | null {
   const positions = parseCompleteColumn(categories);
-  const intervals = getIntervals(positions);
-  const isUneven = intervals.every((interval) => interval > 0) && new Set(intervals).size > 1;
-  return isUneven ? positions : null;
+  const intervals = pairs(positions, (previous, next) => next - previous);
+  const isMonotonic =
+    intervals.every((interval) => interval >= 0) || intervals.every((interval) => interval <= 0);
+  return isMonotonic && new Set(intervals).size > 1 ? positions : null;
 }
 
-function buildCategoryChart(type: CategoryChart['type'], columns: readonly Column[]): Chart {
-  const series = parseValueColumns(columns.slice(1));
-  const categories = columns[0]?.cells ?? [];
+function buildCategoryChart(type: CategoryChart['type'], data: ChartData): Chart {
+  const { categories, series } = getCategorySeries(data);
   return {
     type,
-    xTitle: columns[0]?.heading ?? '',
-    yTitle: joinNames(series),
+    xTitle: getLabelColumn(data).heading,
+    yTitle: joinNames(data.series),
     categories,
     positions: type === 'line' || type === 'area' ? getUnevenPositions(categories) : null,
     series,
   };
 }
 
-function buildScatterChart(columns: readonly Column[]): Chart {
-  // With only two columns the first must be numeric, and the error should name it.
-  const valueColumns = columns.length > 2 ? omitLabelColumn(columns) : columns;
-  const [xSeries] = parseValueColumns(valueColumns.slice(0, 1));
-  const ySeries = parseValueColumns(valueColumns.slice(1));
-  const series = ySeries.map(({ name, values }) => ({
+function buildScatterChart(data: ChartData): Chart {
+  const [xSeries] = parseValueColumns([getLabelColumn(data)]);
+  const series = splitSeriesByGroup(data).map(({ name, values }) => ({
     name,
     points: values.flatMap<[number, number]>((y, rowIndex) => {
       const x = xSeries.values[rowIndex] ?? null;
       return x === null || y === null ? [] : [[x, y]];
     }),
   }));
-  return { type: 'scatter', xTitle: xSeries.name, yTitle: joinNames(ySeries), series };
+  return { type: 'scatter', xTitle: xSeries.name, yTitle: joinNames(data.series), series };
 }
 
-function buildPieChart(columns: readonly Column[]): Chart {
-  const [series] = parseValueColumns(columns.slice(1, 2));
+function buildPieChart(data: ChartData): Chart {
+  const [series] = data.series;
   const values = omitGaps(series);
   if (values.some((value) => value < 0)) {
     throw createColumnError(series.name, 'has a negative number, which a pie chart can’t show.');
@@ -110,10 +96,11 @@ function buildPieChart(columns: readonly Column[]): Chart {
   if (total === 0) throw createColumnError(series.name, 'needs a number above zero.');
 
   const slices = series.values.flatMap((value, rowIndex) => {
-    const name = columns[0]?.cells[rowIndex] || `Row ${rowIndex + 1}`;
+    const name = data.label?.cells[rowIndex] || `Row ${rowIndex + 1}`;
     return value === null ? [] : { name, value, percentage: (100 * value) / total };
   });
-  return { type: 'pie', title: `${series.name} by ${columns[0]?.heading}`, slices };
+  const title = data.label ? `${series.name} by ${data.label.heading}` : series.name;
+  return { type: 'pie', title, slices };
 }
 
 function formatBinLabels(edges: readonly number[]): string[] {
@@ -122,55 +109,53 @@ function formatBinLabels(edges: readonly number[]): string[] {
   return labels.slice(1).map((upperLabel, index) => `${labels[index]}${separator}${upperLabel}`);
 }
 
-/** Returns each column as a sample, except a first column of names, row numbers or years. */
-function parseSamples(columns: readonly Column[]): Series[] {
-  const intervals = getIntervals(parseCompleteColumn(columns[0]?.cells));
-  const hasCounterColumn =
-    columns.length > 1 && intervals.length > 1 && intervals.every((interval) => interval === 1);
-  return parseValueColumns(hasCounterColumn ? columns.slice(1) : omitLabelColumn(columns));
-}
-
-function buildHistogram(columns: readonly Column[]): Chart {
-  const samples = parseSamples(columns);
-  const edges = getBinEdges(samples.flatMap(omitGaps));
+function buildHistogram(data: ChartData): Chart {
+  // With a label column, the table is already binned.
+  if (data.label) return buildCategoryChart('histogram', data);
+  const edges = getBinEdges(data.series.flatMap(omitGaps));
   return {
     type: 'histogram',
-    xTitle: joinNames(samples),
+    xTitle: joinNames(data.series),
     yTitle: 'Frequency',
     categories: formatBinLabels(edges),
     positions: null,
-    series: samples.map((sample) => ({
+    series: splitSeriesByGroup(data).map((sample) => ({
       name: sample.name,
       values: countValuesByBin(omitGaps(sample), edges),
     })),
   };
 }
 
-function buildBoxPlot(columns: readonly Column[]): Chart {
-  const samples = parseSamples(columns);
-  const series = samples.map((sample) => ({
+function buildBoxPlot(data: ChartData): Chart {
+  const series = splitSeriesByGroup(data).map((sample) => ({
     name: sample.name,
     ...getBoxSummary(omitGaps(sample)),
   }));
-  return { type: 'boxPlot', xTitle: '', yTitle: joinNames(samples), series };
+  return {
+    type: 'boxPlot',
+    xTitle: data.group?.heading ?? '',
+    yTitle: joinNames(data.series),
+    series,
+  };
 }
 
-/**
- * The first of `rows` holds the headings. Throws a `UserFacingError` that names the column if the
- * table cannot be charted.
- */
-export function buildChart(type: ChartType, rows: readonly string[][]): Chart {
-  const columns = omitTextColumns(getColumns(rows));
+function buildChartOfType(type: ChartType, data: ChartData): Chart {
   switch (type) {
     case 'scatter':
-      return buildScatterChart(columns);
+      return buildScatterChart(data);
     case 'pie':
-      return buildPieChart(columns);
+      return buildPieChart(data);
     case 'histogram':
-      return buildHistogram(columns);
+      return buildHistogram(data);
     case 'boxPlot':
-      return buildBoxPlot(columns);
+      return buildBoxPlot(data);
     default:
-      return buildCategoryChart(type, columns);
+      return buildCategoryChart(type, data);
   }
+}
+
+/** Throws a `UserFacingError` that names the column if `source` cannot be charted. */
+export function buildChart(source: ChartSource): Chart & Pick<ChartData, 'omittedTotals'> {
+  const data = readChartData(source);
+  return { ...buildChartOfType(source.type, data), omittedTotals: data.omittedTotals };
 }

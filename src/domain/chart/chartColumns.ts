@@ -1,16 +1,20 @@
-import { isMissingValue, isNumericCell, parseNumberColumn } from './parseNumbers';
+import { isMissingValue, parseNumberColumn } from './parseNumbers';
 import { collapseWhitespace } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
 /** "Total" or "Grand total:". Such a row would be half of a pie chart. */
 const TOTAL_LABEL_PATTERN = /^(?:grand )?totals?:?$/i;
-/** "120/80" or "1:30", which are meant as values although they are not numbers. */
-const LEADING_DIGIT_PATTERN = /^\d/;
 
 export interface Column {
   heading: string;
   cells: string[];
+}
+
+export interface ColumnSelection {
+  label?: Column;
+  group?: Column;
+  values: Column[];
 }
 
 export interface Series {
@@ -29,6 +33,10 @@ export function getColumns(rows: readonly string[][]): Column[] {
     heading: heading || `Column ${columnIndex + 1}`,
     cells: dataRows.map((row) => row[columnIndex] ?? ''),
   }));
+}
+
+export function isEmptyColumn({ cells }: Column): boolean {
+  return cells.every(isMissingValue);
 }
 
 export function createColumnError(heading: string, reason: string): UserFacingError {
@@ -63,25 +71,14 @@ export function parseValueColumns(columns: readonly Column[]): [Series, ...Serie
       userMessage: 'This chart needs another column of numbers. Add one on the right.',
     });
   }
-  const filledColumns = columns.filter(({ cells }) => !cells.every(isMissingValue));
+  const filledColumns = columns.filter((column) => !isEmptyColumn(column));
   const [firstSeries, ...otherSeries] = filledColumns.map(parseSeries);
   if (!firstSeries) throw createColumnError(firstColumn.heading, 'has no numbers yet.');
   return [firstSeries, ...otherSeries];
 }
 
-/** Omits the first of several columns if it holds more text than numbers. */
-export function omitLabelColumn(columns: readonly Column[]): readonly Column[] {
-  const cells = columns[0]?.cells.filter((cell) => !isMissingValue(cell)) ?? [];
-  const isLabelColumn = cells.filter(isNumericCell).length < cells.length / 2;
-  return isLabelColumn && columns.length > 1 ? columns.slice(1) : columns;
-}
-
-function hasNumericContent({ cells }: Column): boolean {
-  return cells.some((cell) => isNumericCell(cell) || LEADING_DIGIT_PATTERN.test(cell));
-}
-
-/** Omits each column after the first that has only words, unless nothing would be left to chart. */
-export function omitTextColumns(columns: readonly Column[]): readonly Column[] {
-  const keptColumns = columns.filter((column, index) => index === 0 || hasNumericContent(column));
-  return keptColumns.length > 1 ? keptColumns : columns;
+/** Returns a series with no values if `column` is not numeric. */
+export function toLenientSeries({ heading, cells }: Column): Series {
+  const result = parseNumberColumn(cells);
+  return { name: heading, values: result.type === 'numbers' ? result.values : [] };
 }

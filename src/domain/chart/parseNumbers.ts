@@ -12,6 +12,17 @@ const QUANTITY_PATTERN =
 /** A unit that a student may omit from some cells of a column. "1.2k" beside "900" is an error. */
 const SYMBOL_UNIT_PATTERN = /^[A-Z]{0,2}[%$£€¥₹₩]$/;
 
+const MONTH_SOURCE =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+const DATE_PATTERNS = [
+  // "3 Feb", "3rd February 2027" and "03-Feb-27"
+  new RegExp(`^\\d{1,4}(?:st|nd|rd|th)?[ ./-]{0,2}(?:of )?${MONTH_SOURCE}\\b`, 'i'),
+  // "03/02/2027", "3.2.27" and "2027-02-03"
+  /^\d{1,4}([./-])\d{1,2}\1\d{1,4}\b/,
+  // "03/02" and "14/02". Without a leading zero, "7/10" may be a score.
+  /^(?:0\d\/\d\d|[1-3]\d\/0\d)$/,
+];
+
 /** The integer and fraction digits under each decimal mark, the default first. */
 const DIGIT_PATTERNS = [
   // "1,200.5", "1 200.5", "1'200.5" and the Indian "1,20,000"
@@ -38,6 +49,10 @@ function parseDigits(digits: string, exponent: string, pattern: RegExp): number 
   return Number.isFinite(value) ? value : null;
 }
 
+export function isDateCell(cell: string): boolean {
+  return DATE_PATTERNS.some((pattern) => pattern.test(cell));
+}
+
 function parseQuantity(cell: string): Quantity | null {
   const text = cell
     .trim()
@@ -45,7 +60,7 @@ function parseQuantity(cell: string): Quantity | null {
     .replace(MINUS_PATTERN, '-')
     .replace(PARENTHESIZED_PATTERN, '-$1');
   const match = QUANTITY_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match || isDateCell(text)) return null;
 
   const [, outerSign, currency = '', innerSign, digits = '', exponent = '', suffix = ''] = match;
   const sign = outerSign === '-' || innerSign === '-' ? -1 : 1;
@@ -96,4 +111,11 @@ export function parseNumberColumn(cells: readonly string[]): ColumnParseResult {
   const ambiguousCell = cells[valuesByCell.findIndex((values) => values.length > 1)];
   if (ambiguousCell !== undefined) return { type: 'mixedDecimalMarks', cell: ambiguousCell };
   return { type: 'numbers', values: valuesByCell.map(([value]) => value ?? null) };
+}
+
+/** Returns the values of `cells` if every cell is a number, otherwise an empty array. */
+export function parseCompleteColumn(cells: readonly string[]): number[] {
+  const result = parseNumberColumn(cells);
+  if (result.type !== 'numbers') return [];
+  return result.values.every((value) => value !== null) ? result.values : [];
 }

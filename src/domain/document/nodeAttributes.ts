@@ -2,6 +2,7 @@ import { FONT_IDS, type FontId, HIGHLIGHT_COLORS, type HighlightColor } from '@/
 
 import type { DocumentMark, DocumentNode } from './noteDocument';
 import { CHART_TYPES, type ChartType } from '../chart/chartType';
+import { type ChosenRoles, parseChosenRoles } from '../chart/columnRole';
 
 export const MAX_HEADING_LEVEL = 3;
 
@@ -35,6 +36,10 @@ export function getLatex(math: DocumentNode): string {
 
 export function getChartType(table: DocumentNode): ChartType | null {
   return CHART_TYPES.find((chartType) => chartType === table.attrs?.chartType) ?? null;
+}
+
+export function getChosenRoles(table: DocumentNode): ChosenRoles {
+  return parseChosenRoles(getStringAttribute(table, 'chartColumns'));
 }
 
 export function getHighlightColor(highlight: DocumentMark): HighlightColor {

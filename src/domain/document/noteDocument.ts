@@ -37,7 +37,10 @@ export const NODE_TYPES = [
   'taskList',
   /** `checked`, and `todoId` when the checkbox is linked to a to-do. */
   'taskItem',
-  /** `chartType`: the chart shown under the table, or null. The first row holds the headings. */
+  /**
+   * `chartType`: the chart shown under the table, or null. `chartColumns`: the role that the student
+   * chose for each column, or null. The first row holds the headings.
+   */
   'table',
   'tableRow',
   'tableHeader',

@@ -41,6 +41,26 @@ test.describe('tables', () => {
     });
   }
 
+  test('pastes a spreadsheet column downwards', async ({ editor }) => {
+    await editor.openDocument(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('90');
+
+    await editor.pasteContent({ text: '1\r\n2\r\n3\r\n' });
+
+    expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|1', '£3|2', '|3']);
+  });
+
+  test('pastes a spreadsheet row across', async ({ editor }) => {
+    await editor.openDocument(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('£3');
+
+    await editor.pasteContent({ text: '£4\t48' });
+
+    expect(await editor.getBlocks()).toContainEqual(
+      buildNodes('|Price|Coffee|\n|-|-|\n|£2|90|\n|£4|48|')[0],
+    );
+  });
+
   const EXPECTED_TYPED_ROWS = {
     addRowBefore: ['Price|Coffee', '|x', '£2|90', '£3|72'],
     addRowAfter: ['Price|Coffee', '£2|90', '|x', '£3|72'],

@@ -10,7 +10,9 @@ import {
   type SelectionState,
   TEXT_STYLES,
 } from '@/domain/bridge/editorCommand';
+import { getChartColumnState } from '@/domain/chart/selectColumns';
 import { getPlainText } from '@/domain/document/documentText';
+import { getChartSource } from '@/domain/document/getChartSource';
 import type { MarkType } from '@/domain/document/noteDocument';
 
 import { findAncestor, hasType } from '../document/documentQueries';
@@ -49,6 +51,11 @@ function getTaskItem(selection: Selection): SelectionState['taskItem'] {
   };
 }
 
+function getTableState(table: Node, isFocused: boolean): SelectionState['table'] {
+  const source = isFocused ? null : getChartSource(serializeNode(table));
+  return { chartType: table.attrs.chartType, columnState: source && getChartColumnState(source) };
+}
+
 export function getSelectionState(view: EditorView): SelectionState {
   const { state } = view;
   const { selection } = state;
@@ -66,7 +73,7 @@ export function getSelectionState(view: EditorView): SelectionState {
     blockType: getBlockType(selection.$from.parent),
     isInQuote: findAncestor(selection, 'blockquote') !== undefined,
     listType: LIST_TYPES.find((listType) => hasType(list, listType)) ?? null,
-    table: table ? { chartType: table.attrs.chartType } : null,
+    table: table ? getTableState(table, view.hasFocus()) : null,
     taskItem: getTaskItem(selection),
     selectedNode: isAssetSelected ? serializeNode(selection.node) : null,
     canUndo: undoDepth(state) > 0,

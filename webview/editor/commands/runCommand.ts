@@ -7,6 +7,7 @@ import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorC
 import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/paste/parsePastedText';
 
+import { setChartType, setChosenRoles, setColumnRole } from './chartCommands';
 import { setCodeBlock, toggleInlineCode } from './codeCommands';
 import { replacePlaceholder } from './imagePlaceholders';
 import { setLink } from './setLink';
@@ -108,7 +109,11 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
     case 'editTable':
       return runTableAction(editor, command.action);
     case 'setChartType':
-      return setAncestorAttribute(editor, 'table', 'chartType', command.chartType);
+      return setChartType(editor.view, command.chartType);
+    case 'setColumnRole':
+      return setColumnRole(editor.view, command.columnIndex, command.role);
+    case 'resetColumnRoles':
+      return setChosenRoles(editor.view, []);
     case 'insertMath':
       return insertMath(editor.view, command.isBlock);
     case 'updateMath':

@@ -7,10 +7,12 @@ import {
   removeRow,
   selectedRect,
   selectionCell,
+  type TableRect,
 } from '@tiptap/pm/tables';
 import type { EditorView } from '@tiptap/pm/view';
 
 import type { TableAction } from '@/domain/bridge/editorCommand';
+import { formatChosenRoles, parseChosenRoles } from '@/domain/chart/columnRole';
 
 import { moveCaretToParagraph } from '../document/insertBlocks';
 
@@ -35,9 +37,25 @@ function moveCaretToAdjacentCell(
   return transaction.setSelection(Selection.near($cellEnd, -1));
 }
 
+/** Keeps each chosen chart role with its column. `rect` is the selection before `action`. */
+function shiftChosenRoles(transaction: Transaction, rect: TableRect, action: TableAction): void {
+  const { table, tableStart, left, right } = rect;
+  const roles = [...parseChosenRoles(table.attrs.chartColumns)];
+  if (action === 'addColumnBefore') roles.splice(left, 0, null);
+  else if (action === 'addColumnAfter') roles.splice(right, 0, null);
+  else if (action === 'deleteColumn') roles.splice(left, right - left);
+  else return;
+  transaction.setNodeAttribute(tableStart - 1, 'chartColumns', formatChosenRoles(roles));
+}
+
 export function runTableAction(editor: Editor, action: TableAction): void {
   if (!isInTable(editor.state)) return;
-  const isApplied = editor.commands[action]();
+  const rect = selectedRect(editor.state);
+  const isApplied = editor.commands.command(({ commands, tr: transaction }) => {
+    if (!commands[action]()) return false;
+    shiftChosenRoles(transaction, rect, action);
+    return true;
+  });
   const direction = NEW_CELL_DIRECTIONS[action];
   const { state, dispatch } = editor.view;
   if (direction) dispatch(moveCaretToAdjacentCell(state.tr, selectionCell(state).pos, direction));

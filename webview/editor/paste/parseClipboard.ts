@@ -1,7 +1,10 @@
 import { DOMParser as SchemaParser, Fragment, type Node } from '@tiptap/pm/model';
+import type { EditorState } from '@tiptap/pm/state';
+import { isInTable } from '@tiptap/pm/tables';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
-import { parsePastedText } from '@/domain/document/paste/parsePastedText';
+import { createTable, parsePastedText } from '@/domain/document/paste/parsePastedText';
+import { parseSingleRowOrColumn } from '@/domain/document/paste/spreadsheetCells';
 
 import { normalizeHtml } from './normalizeHtml';
 import type { PastedImage } from './normalizeImages';
@@ -78,9 +81,10 @@ function convertHtml(doc: Node, body: HTMLElement): ParsedClipboard {
  * HTML, and an unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
  */
 export function parseClipboard(
-  doc: Node,
+  state: EditorState,
   { text, html }: ClipboardContent,
 ): ParsedClipboard | null {
+  const { doc } = state;
   const markupLength = html.replace(DATA_URI_PATTERN, '').length;
   const body = html && markupLength <= MAX_HTML_LENGTH ? parseInertHtml(html) : null;
   if (body?.querySelector('[data-pm-slice]')) return null;
@@ -91,6 +95,10 @@ export function parseClipboard(
 
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
   const blocks = createFragment(doc.type.schema, parsePastedText(text).content);
+  const canBeCells = isInTable(state) && (isUnformatted(blocks) || text.includes('\t'));
+  const rows = canBeCells && parseSingleRowOrColumn(text);
+  if (rows) return { blocks: createFragment(state.schema, [createTable(rows)]), images: [] };
+
   const textResult = { blocks, images: [] };
   if (!isUnformatted(blocks) || TEXT_NOTATION_PATTERN.test(text)) return textResult;
   return htmlResult ?? (html || text.includes('\n') ? textResult : null);

@@ -16,6 +16,9 @@ import { sendEmbeddedImages, sendImageFiles } from './sendPastedImages';
 import type { AppChannel } from '../bridge/AppChannel';
 import { hasType } from '../document/documentQueries';
 
+/** The line break or tab between two lines or cells. */
+const SEPARATOR_PATTERN = /[\n\t]/;
+
 /** ProseMirror's clipboard HTML carries the attributes of the nodes around the copied text. */
 function unlinkTodos(node: Node): Node {
   if (node.isLeaf || node.isTextblock) return node;
@@ -25,17 +28,17 @@ function unlinkTodos(node: Node): Node {
 /** Returns false to leave `content` to ProseMirror's own paste handling. */
 function pasteContent(view: EditorView, channel: AppChannel, content: ClipboardContent): boolean {
   assertTextSize(content.text);
-  const { doc, selection } = view.state;
+  const { selection } = view.state;
   const isLinkingSelection = !selection.empty && isBareLink(content.text);
   if (selection.$from.parent.type.spec.code || isLinkingSelection) return false;
 
-  const parsedClipboard = parseClipboard(doc, content);
+  const parsedClipboard = parseClipboard(view.state, content);
   if (!parsedClipboard) return false;
   const { blocks, images } = parsedClipboard;
   // In the middle of a line, "> 5" is a comparison and "- 2" is a subtraction.
   const isPhrase =
     !content.html && !content.text.includes('\n') && selection.$from.parentOffset > 0;
-  if (isPhrase && !hasType(blocks.firstChild, 'paragraph', 'blockMath')) return false;
+  if (isPhrase && !hasType(blocks.firstChild, 'paragraph', 'blockMath', 'table')) return false;
 
   insertPastedBlocks(view, restoreEdgeSpaces(blocks, content.text));
   sendEmbeddedImages(channel, images).catch((error: unknown) => channel.reportError(error));
@@ -91,7 +94,7 @@ export function createPastePlugin(channel: AppChannel): Plugin {
         // An Android keyboard's clipboard key inserts its text with no paste event.
         beforeinput: (view, event) => {
           const text = event.inputType === 'insertText' ? (event.data ?? '') : '';
-          if (text.trim().includes('\n')) handleContent(view, event, { text, html: '' });
+          if (SEPARATOR_PATTERN.test(text.trim())) handleContent(view, event, { text, html: '' });
         },
       },
       handlePaste: (view, _event, slice) => pasteBlocksInCell(view, slice),

@@ -4,6 +4,7 @@ import { Table, TableCell, TableHeader, TableRow } from '@tiptap/extension-table
 import { StarterKit } from '@tiptap/starter-kit';
 
 import { CHART_TYPES } from '@/domain/chart/chartType';
+import { formatChosenRoles, parseChosenRoles } from '@/domain/chart/columnRole';
 import { getListMarkerStyle } from '@/domain/document/html/listMarkerStyle';
 
 import { Attachment, Image } from './assetNodes';
@@ -43,6 +44,10 @@ const ChartTable = Table.extend({
     chartType: {
       parseHTML: ({ dataset }) => CHART_TYPES.find((type) => type === dataset.chartType),
       renderHTML: ({ chartType }) => ({ 'data-chart-type': chartType }),
+    },
+    chartColumns: {
+      parseHTML: ({ dataset }) => formatChosenRoles(parseChosenRoles(dataset.chartColumns ?? null)),
+      renderHTML: ({ chartColumns }) => ({ 'data-chart-columns': chartColumns }),
     },
   }),
 }).configure({ View: null });

@@ -3,11 +3,13 @@ import { Selection } from '@tiptap/pm/state';
 import type { NodeView, ViewMutationRecord } from '@tiptap/pm/view';
 
 import { CHART_TYPE_LABELS, type ChartType } from '@/domain/chart/chartType';
+import { parseChosenRoles } from '@/domain/chart/columnRole';
 import { getNumericColumnsAttribute } from '@/domain/chart/numericColumns';
 import { getTableRows } from '@/domain/document/documentText';
 
 import type { NodeViewProps } from './NodeViewProps';
-import { getChartFontSize, renderChartHtml } from '../../renderer/renderChart';
+import { getChartFontSize } from '../../renderer/chartLayout';
+import { renderChartHtml } from '../../renderer/renderChart';
 import { getChartWidth } from '../../renderer/renderEmbed';
 import { findAncestor } from '../document/documentQueries';
 import { serializeNode } from '../document/serializeNode';
@@ -101,7 +103,11 @@ export class TableView implements NodeView {
     this.props.resources.loadLibrary('chart', () => this.render());
     this.chartWidth = getChartWidth();
     this.chartFontSize = getChartFontSize();
-    this.chartContent.innerHTML = renderChartHtml(chartType, rows, this.chartWidth);
+    const chosenRoles = parseChosenRoles(this.node.attrs.chartColumns);
+    this.chartContent.innerHTML = renderChartHtml(
+      { type: chartType, rows, chosenRoles },
+      this.chartWidth,
+    );
   }
 
   private selectTable(): void {

@@ -66,15 +66,39 @@
 
 .chart-swatch {
   display: inline-block;
+  flex: none;
   width: 0.7em;
   height: 0.7em;
   margin-right: 0.45em;
   border-radius: 3px;
 }
 
-.chart-legend b {
+.chart-slices {
+  max-width: 22em;
+  margin: 0 auto;
+  padding: 0 4px;
+}
+
+.chart-slices > span {
+  display: flex;
+  align-items: baseline;
+  padding: 0.45em 0;
+  border-top: 1px solid var(--color-border);
+}
+
+.chart-slices b {
+  flex: none;
+  margin-left: auto;
+  padding-left: 1em;
   color: var(--color-text);
+  font-variant-numeric: tabular-nums;
   font-weight: 600;
+}
+
+.chart-footnote {
+  padding: 4px;
+  font-size: 0.9em;
+  text-align: center;
 }
 
 .chart-plot {

@@ -65,7 +65,13 @@ function convertTable({ children }: TokenTree, nextToken: Token | undefined): Do
   const chartType = CHART_TYPES.find(
     (type) => nextToken?.type === 'chart' && nextToken.info === type,
   );
-  return chartType ? { type: 'table', attrs: { chartType }, content } : { type: 'table', content };
+  if (!chartType) return { type: 'table', content };
+  const chartColumns = nextToken?.content;
+  return {
+    type: 'table',
+    attrs: chartColumns ? { chartType, chartColumns } : { chartType },
+    content,
+  };
 }
 
 function convertListItem({ token, children }: TokenTree, depth: number): DocumentNode {

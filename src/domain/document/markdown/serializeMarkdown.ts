@@ -7,11 +7,13 @@ import {
   isLanguageName,
 } from './escapeMarkdown';
 import { serializeInline } from './serializeInline';
+import { formatChosenRoles } from '../../chart/columnRole';
 import { getPlainText } from '../documentText';
 import {
   getAssetId,
   getBooleanAttribute,
   getChartType,
+  getChosenRoles,
   getHeadingLevel,
   getLatex,
   getNumberAttribute,
@@ -84,7 +86,9 @@ function serializeTable(table: DocumentNode, options: MarkdownOptions): string {
     (cells) => `| ${cells.join(' | ')} |`,
   );
   const chartType = getChartType(table);
-  return lines.join('\n') + (chartType ? `\n\n<!-- chart: ${chartType} -->` : '');
+  const chartColumns = formatChosenRoles(getChosenRoles(table));
+  const columnsField = chartColumns ? `; columns: ${chartColumns}` : '';
+  return lines.join('\n') + (chartType ? `\n\n<!-- chart: ${chartType}${columnsField} -->` : '');
 }
 
 function serializeListItem(item: DocumentNode, marker: string, options: MarkdownOptions): string {

@@ -19,8 +19,9 @@ import { collectFootnoteLabels, restoreDefinitions, tokenizeFootnoteLabel } from
 import { restoreSurplusCells } from './tableRowRule';
 import { MAX_NESTING_DEPTH } from '../inputLimits';
 
-/** "<!-- chart: bar -->" */
-const CHART_COMMENT_PATTERN = /^<!--\s*chart:\s*(\w+)\s*-->$/;
+/** "<!-- chart: bar -->" or "<!-- chart: bar; columns: label ignored value -->" */
+const CHART_COMMENT_PATTERN =
+  /^<!--\s*chart:\s*(\w+)(?:; columns:((?: (?:label|value|group|ignored|auto))+))?\s*-->$/;
 
 /** The block types that our block rules may interrupt without a blank line. */
 const INTERRUPTIBLE_BLOCKS = { alt: ['paragraph', 'reference', 'blockquote'] };
@@ -32,13 +33,15 @@ function tokenizeChartComment(
   isSilent: boolean,
 ): boolean {
   const line = state.getLines(startLine, startLine + 1, state.blkIndent, false).trim();
-  const chartType = CHART_COMMENT_PATTERN.exec(line)?.[1];
+  const [, chartType, chartColumns = ''] = CHART_COMMENT_PATTERN.exec(line) ?? [];
   if (!chartType) return false;
   if (isSilent) return true;
 
   // With no table to apply to, the comment stays text.
   if (state.tokens.at(-1)?.type !== 'table_close') return false;
-  state.push('chart', '', 0).info = chartType;
+  const token = state.push('chart', '', 0);
+  token.info = chartType;
+  token.content = chartColumns.trim();
   state.line = startLine + 1;
   return true;
 }

@@ -5,6 +5,8 @@ const CELL_PATTERN = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\r\n]*))(\t|\r\n?|\n|$)/g;
 /** The "•" or "1." that word processors put before a tab in a copied list. */
 const LIST_MARKER_PATTERN = /^(?:[-*+•◦▪·]|\d+[.)])$/;
 const MAX_TITLE_COUNT = 5;
+/** A line that reads as prose and not as a cell: "Prices rose.", or one of over 60 characters. */
+const PROSE_PATTERN = /^.{61}|\s\S{4,}[.!?]$/;
 
 interface SpreadsheetCells {
   /** The single-cell rows above the headings. */
@@ -18,7 +20,7 @@ function splitRows(text: string): string[][] {
   for (const [, quotedText, bareText = '', terminator] of text.matchAll(CELL_PATTERN)) {
     cells.push(collapseWhitespace(quotedText?.replaceAll('""', '"') ?? bareText));
     if (terminator === '\t') continue;
-    if (cells.some(Boolean)) rows.push(cells);
+    rows.push(cells);
     cells = [];
   }
   return rows;
@@ -46,7 +48,7 @@ function countUsedColumns(cells: readonly string[]): number {
 /** Returns the cells of tab-separated `text`, or null unless it is a grid of at least 2 by 2. */
 export function parseSpreadsheetCells(text: string): SpreadsheetCells | null {
   if (!text.includes('\t') || text.includes('```')) return null;
-  const allRows = splitRows(text);
+  const allRows = splitRows(text).filter((cells) => cells.some(Boolean));
   const titleCount = allRows.findIndex((cells) => countUsedColumns(cells) > 1);
   const rows = allRows.slice(titleCount);
   if (titleCount < 0 || titleCount > MAX_TITLE_COUNT || !isGrid(rows)) return null;
@@ -60,4 +62,17 @@ export function parseSpreadsheetCells(text: string): SpreadsheetCells | null {
       Array.from({ length: columnCount }, (_, index) => cells[index] ?? ''),
     ),
   };
+}
+
+/** Returns the cells of `text` if it is one row or one column. Empty cells keep their position. */
+export function parseSingleRowOrColumn(text: string): string[][] | null {
+  const allRows = splitRows(text);
+  const rows = allRows.slice(0, allRows.findLastIndex((cells) => cells.some(Boolean)) + 1);
+  if (rows.length === 1) return rows.every(hasMultipleCellValues) ? rows : null;
+  const values = rows.flat().filter(Boolean);
+  const isColumn =
+    values.length > 1 &&
+    rows.every((cells) => cells.length === 1) &&
+    !values.some((value) => PROSE_PATTERN.test(value));
+  return isColumn ? rows : null;
 }

@@ -5,7 +5,7 @@ import type { PageMessageBody } from '@/domain/bridge/pageMessage';
 import type { OpenNoteOptions } from '@/use-cases/note-sessions/NoteSessionController';
 
 /** Decides which bar sits above the keyboard. */
-export type PaneMode = 'edit' | 'find' | 'math' | 'selfTest';
+export type PaneMode = 'edit' | 'chartColumns' | 'find' | 'math' | 'selfTest';
 
 /** A menu attached to the format bar. The keyboard stays open under it. */
 export type PanelName = 'insert' | 'text' | 'highlight' | 'chart' | 'row' | 'column';
@@ -78,10 +78,15 @@ export function reducePageMessage(state: PaneState, message: PageMessageBody): P
     case 'opened':
       return { shouldFocus: false, selection: INITIAL_SELECTION_STATE };
     case 'closed':
-      return state.mode === 'math' ? { mode: 'edit' } : state;
+      return state.mode === 'math' || state.mode === 'chartColumns' ? { mode: 'edit' } : state;
     case 'selectionChanged': {
       const hasLeftTable = message.selection.table === null && isTablePanel(state.panel);
-      return { selection: message.selection, panel: hasLeftTable ? null : state.panel };
+      const hasLostColumns = state.mode === 'chartColumns' && !message.selection.table?.columnState;
+      return {
+        selection: message.selection,
+        mode: hasLostColumns ? 'edit' : state.mode,
+        panel: hasLeftTable ? null : state.panel,
+      };
     }
     case 'findResult':
       return { findResult: message };

@@ -7,6 +7,7 @@ import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import ChartNoAxesColumnIcon from 'lucide-react-native/icons/chart-no-axes-column';
 import ChartPieIcon from 'lucide-react-native/icons/chart-pie';
 import ChartScatterIcon from 'lucide-react-native/icons/chart-scatter';
+import ColumnsIcon from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
 
 import { CHART_TYPE_LABELS, CHART_TYPES, type ChartType } from '@/domain/chart/chartType';
@@ -27,7 +28,7 @@ const CHART_ICONS: Record<ChartType, IconComponent> = {
 };
 
 export function ChartPanel(): ReactElement {
-  const { sendCommand, closePanel } = usePane();
+  const { store, sendCommand, closePanel, hideKeyboard } = usePane();
   const selectedType = usePaneState(({ selection }) => selection.table?.chartType ?? null);
 
   const tiles = [...CHART_TYPES, null].map((chartType): Tile => ({
@@ -38,5 +39,17 @@ export function ChartPanel(): ReactElement {
     onPress: () => sendCommand({ type: 'setChartType', chartType }),
   }));
 
-  return <TileGrid tiles={tiles} onTilePress={closePanel} />;
+  const columnsTile: Tile = {
+    label: 'Columns',
+    icon: ColumnsIcon,
+    tone: 'slate',
+    onPress: () => {
+      hideKeyboard();
+      store.setState({ mode: 'chartColumns' });
+    },
+  };
+
+  return (
+    <TileGrid tiles={selectedType ? [...tiles, columnsTile] : tiles} onTilePress={closePanel} />
+  );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { ToastClearance } from '@/ui/ToastClearance';
 
+import { ChartColumnsBar } from './ChartColumnsBar';
 import { FindBar } from './FindBar';
 import { FormatBar } from './FormatBar';
 import { MathBar } from './MathBar';
@@ -14,6 +15,7 @@ import { useIsToolbarVisible } from '../../hooks/useIsToolbarVisible';
 
 const BARS: Record<PaneMode, ComponentType> = {
   edit: FormatBar,
+  chartColumns: ChartColumnsBar,
   find: FindBar,
   math: MathBar,
   selfTest: SelfTestBar,
