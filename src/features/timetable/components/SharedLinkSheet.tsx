@@ -7,7 +7,7 @@ import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import type { AppContext } from '@/use-cases/AppContext';
-import { addCalendarLink } from '@/use-cases/calendar-links/editCalendarLinks';
+import { connectDeadlineLink } from '@/use-cases/exams/connectPlatform';
 import { addTimetableLink } from '@/use-cases/timetable/syncTimetable';
 
 import { useImportResultHandler } from '../hooks/useImportResultHandler';
@@ -30,7 +30,7 @@ export function SharedLinkSheet({ sharedLink, onClose }: SharedLinkSheetProps): 
 
   async function addLink(context: AppContext, link: DownloadedLink): Promise<void> {
     if (purpose === 'timetable') return showImportResult(await addTimetableLink(context, link));
-    await addCalendarLink(context, link, { purpose });
+    await connectDeadlineLink(context, link);
     showImportResult(null);
   }
 
