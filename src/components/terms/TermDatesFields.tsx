@@ -99,7 +99,7 @@ export function TermDatesFields({
       {singleBreakDate !== undefined && (
         <ListGroup>
           <PickerRow
-            title="A week off is called"
+            title="Break name"
             options={listBreakNames(profile).map((name) => ({ value: name, label: name }))}
             selectedValue={getBreakName(term, singleBreakDate, profile)}
             onSelect={(breakName) => onChange({ ...term, breakName })}

@@ -18,6 +18,8 @@ export interface TimetableChanges {
 export interface TimetableOffer extends TimetableChanges {
   /** Those that the student has declined. None is selected. */
   declined: TimetableChanges;
+  /** Set by an import that added to `modules`, even if it suggests none of them. */
+  hasNewModules?: boolean;
 }
 
 export const NO_CHANGES: TimetableChanges = {

@@ -11,7 +11,7 @@ import {
 } from './termChanges';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { findWeekContaining } from '../calendar/week';
-import { countWeeksBetween } from '../calendar/weekGrid';
+import { addCalendarWeeks, countWeeksBetween } from '../calendar/weekGrid';
 
 export interface StoredCalendar {
   terms: readonly Term[];
@@ -44,13 +44,19 @@ export function listRenumberedWeeks(
   });
 }
 
-/** Many feeds omit past events, so one that starts well into a running term says nothing of its start. */
+/** Many feeds omit past events, so a short one that begins mid-term says nothing of the term's start. */
 function keepElapsedWeeks(derivedTerm: Term, term: Term, today: CalendarDate): Term {
   const lateWeekCount = countWeeksBetween(term.startDate, derivedTerm.startDate);
-  const elapsedWeekCount = countWeeksBetween(term.startDate, today);
-  return Math.min(lateWeekCount, elapsedWeekCount) > NOMINAL_TOLERANCE_WEEKS
-    ? prependWeeks(derivedTerm, lateWeekCount)
-    : derivedTerm;
+  const lacksElapsedWeeks =
+    lateWeekCount > NOMINAL_TOLERANCE_WEEKS &&
+    derivedTerm.weekCount < term.weekCount &&
+    derivedTerm.startDate <= addCalendarWeeks(today, 1);
+  if (!lacksElapsedWeeks) return derivedTerm;
+  const elapsedBreakDates = term.breakStartDates.filter((date) => date < derivedTerm.startDate);
+  return {
+    ...prependWeeks(derivedTerm, lateWeekCount),
+    breakStartDates: [...elapsedBreakDates, ...derivedTerm.breakStartDates],
+  };
 }
 
 /** Returns the changes that bring the stored terms in line with `derivedTerms`, declined or not. */

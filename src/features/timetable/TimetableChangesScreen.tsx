@@ -43,7 +43,7 @@ const LIST_TEXTS = {
     footnote: 'Anything you untick moves to Left out. Your notes stay in their weeks.',
     emptyState: {
       title: 'All up to date',
-      message: 'Changes to your terms and modules wait here.',
+      message: 'There is nothing new to review.',
     },
   },
   declined: {

@@ -167,6 +167,7 @@ describe('mergeModules', () => {
       where keys."table" = 'modules' order by tables.name`);
 
     expect(rows.flat()).toEqual([
+      'class_series',
       'classes',
       'exam_modules',
       'exams',
@@ -174,6 +175,8 @@ describe('mergeModules', () => {
       'module_term_offers',
       'module_terms',
       'notes',
+      'platform_courses',
+      'todo_series',
       'todos',
     ]);
   });

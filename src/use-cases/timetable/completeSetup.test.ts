@@ -169,6 +169,16 @@ describe('importTimetableFile', () => {
     expect(offer.moduleTerms).toEqual([]);
   });
 
+  it('reports a new module that it does not suggest', async () => {
+    await completeSetup(context, await createFileDraft(context));
+    const file = pickIcsFile(context, [{ ...SEMINARS, date: '20251007' }]);
+
+    expect(await importTimetableFile(context, file)).toMatchObject({
+      hasNewModules: true,
+      modules: [{ isSuggested: false }],
+    });
+  });
+
   it('adds classes that survive a calendar sync', async () => {
     const calendarContext = await createTimetableContext();
     const offer = await importTimetableFile(

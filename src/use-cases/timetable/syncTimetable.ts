@@ -98,7 +98,10 @@ export async function importTimetableFile(
       await storeFileEvents(transaction, sourceTimetable);
       await applySourceTimetable(transaction, context.services, sourceTimetable);
     });
-    return finishSync(context);
+    const previousOffer = context.timetableSync.store.getState().offer;
+    const previousIds = new Set(previousOffer?.modules.map(({ id }) => id));
+    const offer = await finishSync(context);
+    return { ...offer, hasNewModules: offer.modules.some(({ id }) => !previousIds.has(id)) };
   });
 }
 

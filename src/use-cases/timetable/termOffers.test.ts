@@ -137,6 +137,15 @@ describe('a term made by hand', () => {
     });
   });
 
+  it('is offered the start of a full-length term that began weeks later', async () => {
+    context.services.clock.setCurrentTime(new Date(2027, 1, 17));
+    const lateEvents = buildWeeklyEvents('STAT210 Statistics Lecture', '2027-02-09T09:00', 10);
+
+    const { offer } = await syncEvents(context, lateEvents);
+
+    expect(offer.termChanges[0]).toMatchObject({ kind: 'start', date: '2027-02-08' });
+  });
+
   it('keeps its start when a feed without past events arrives mid-term', async () => {
     context.services.clock.setCurrentTime(new Date(2027, 1, 8));
 

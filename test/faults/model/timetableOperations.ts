@@ -13,6 +13,7 @@ import {
   buildLawEvents,
   buildTerm,
   buildWeeklyEvents,
+  selectAllChanges,
   syncEvents,
 } from '../../support/timetableFixtures';
 
@@ -37,7 +38,12 @@ export const timetableOperations = {
   async syncTimetable(simulation) {
     const { offer } = await syncEvents(simulation.context, simulation.chooseFrom(FEEDS));
     assertPrecondition(offer);
-    await confirmTimetableOffer(simulation.context, offer);
+    const changes = simulation.chooseFrom([
+      offer,
+      selectAllChanges(offer, false),
+      selectAllChanges({ ...offer.declined, terms: [] }, true),
+    ]);
+    await confirmTimetableOffer(simulation.context, changes);
   },
 
   async correctEventGroup(simulation) {

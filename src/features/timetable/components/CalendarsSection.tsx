@@ -107,7 +107,7 @@ export function CalendarsSection({
       </ListGroup>
       {hasSources && (
         <Footnote>
-          Times and rooms update whenever you open the app. New modules and terms wait here for you.
+          Times and rooms update whenever you open the app. Anything else waits for your review.
         </Footnote>
       )}
     </Section>

@@ -12,6 +12,7 @@ export function useImportResultHandler(
   return (offer) => {
     if (offer && countSelectedChanges(offer) > 0)
       navigateTo('TimetableChanges', { list: 'pending' });
+    else if (offer?.hasNewModules) navigateTo('TimetableChanges', { list: 'declined' });
     else showToast({ message: successMessage, icon: CheckIcon });
   };
 }
