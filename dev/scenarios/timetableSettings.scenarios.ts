@@ -5,7 +5,10 @@ import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 import { findModule } from '@/database/modules';
 import type { CalendarEvent } from '@/domain/timetable/calendarEvent';
 import { correctEventGroup } from '@/use-cases/event-corrections/correctEventGroup';
-import { listEventGroups, loadCorrectionState } from '@/use-cases/event-corrections/loadEventGroups';
+import {
+  listEventGroups,
+  loadCorrectionState,
+} from '@/use-cases/event-corrections/loadEventGroups';
 import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 import { seedMidTerm } from './midTerm';
@@ -52,11 +55,17 @@ async function seedCorrectedTimetable(context: ScenarioContext): Promise<void> {
     const endsAt = addHours(startsAt, 1);
     return { id: title, title, notes: '', location: '', isAllDay: false, startsAt, endsAt };
   });
-  services.calendar.setCalendar(SAMPLE_CALENDAR, [...buildTimetableEvents(SAMPLE_CLASSES), ...oneOffEvents]);
+  services.calendar.setCalendar(SAMPLE_CALENDAR, [
+    ...buildTimetableEvents(SAMPLE_CLASSES),
+    ...oneOffEvents,
+  ]);
   await syncTimetable(context);
 
   const feed = timetableSync.store.getState().sourceTimetable?.uncorrected;
-  for (const { key, label, moduleId } of listEventGroups(await loadCorrectionState(database), feed)) {
+  for (const { key, label, moduleId } of listEventGroups(
+    await loadCorrectionState(database),
+    feed,
+  )) {
     if (label !== CLASS_TEST_TITLE || moduleId === null) continue;
     const module = (await findModule(database, moduleId)) ?? null;
     await correctEventGroup(context, key, { role: 'exam', module });

@@ -49,7 +49,15 @@ defineScreenStates('modules-and-terms', [
 ]);
 
 defineScreenStates('event-corrections', [
-  buildState('corrected-group', ['Modules and terms', 'Something missing or wrong?', 'STAT210 Statistics Class Test'], 'timetable-corrected'),
-  buildState('all-events', ['Modules and terms', 'Something missing or wrong?'], 'timetable-corrected'),
+  buildState(
+    'corrected-group',
+    ['Modules and terms', 'Something missing or wrong?', 'STAT210 Statistics Class Test'],
+    'timetable-corrected',
+  ),
+  buildState(
+    'all-events',
+    ['Modules and terms', 'Something missing or wrong?'],
+    'timetable-corrected',
+  ),
   buildState('event-group', ['Modules and terms', 'Statistics', 'STAT210 Statistics Lecture']),
 ]);

@@ -77,7 +77,7 @@ export function EventGroupSheet({
             tone={module?.color}
             title={group.label}
             titleLineCount={4}
-            subtitle={formatEventGroup({ ...group, role }, formatter)}
+            subtitle={formatEventGroup({ ...group, role, moduleId: module?.id ?? null }, formatter)}
           />
         </ListGroup>
         <LabeledField label="Treat as">

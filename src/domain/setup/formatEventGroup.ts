@@ -1,3 +1,4 @@
+import type { LinkedEventGroup } from './eventChoice';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
 import type { EventGroup } from '../timetable/corrections/eventGroups';
@@ -33,6 +34,8 @@ function formatTimes({ entries }: EventGroup, formatter: DateFormatter): string 
 }
 
 /** "10 classes · Mon 10:00", "22 classes · 5 Oct – 11 Dec" or "1 exam · Tue 12 Jan" */
-export function formatEventGroup(group: EventGroup, formatter: DateFormatter): string {
-  return `${formatCount(group.entries.length, ...ROLE_NOUNS[group.role])} · ${formatTimes(group, formatter)}`;
+export function formatEventGroup(group: LinkedEventGroup, formatter: DateFormatter): string {
+  const isUnassignedClass = group.role === 'class' && group.moduleId === null;
+  const [singular, plural] = isUnassignedClass ? ['event', 'events'] : ROLE_NOUNS[group.role];
+  return `${formatCount(group.entries.length, singular, plural)} · ${formatTimes(group, formatter)}`;
 }

@@ -13,6 +13,8 @@ describe('the module editor', () => {
     await user.press(await screen.findByRole('radio', { name: 'Nothing' }));
     await pressAppButtons(user, 'Done');
 
-    expect(await screen.findByRole('button', { name: /Lecture, \d+ hidden events/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Lecture, \d+ hidden events/ }),
+    ).toBeOnTheScreen();
   });
 });

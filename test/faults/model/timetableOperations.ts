@@ -3,7 +3,10 @@ import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { correctEventGroup } from '@/use-cases/event-corrections/correctEventGroup';
-import { listEventGroups, loadCorrectionState } from '@/use-cases/event-corrections/loadEventGroups';
+import {
+  listEventGroups,
+  loadCorrectionState,
+} from '@/use-cases/event-corrections/loadEventGroups';
 import { deleteTerm, saveCalendarProfile, saveTerm } from '@/use-cases/terms/editTerms';
 import { confirmTimetableOffer } from '@/use-cases/timetable/syncTimetable';
 
@@ -49,7 +52,9 @@ export const timetableOperations = {
   async correctEventGroup(simulation) {
     const { database, timetableSync } = simulation.context;
     const feed = timetableSync.store.getState().sourceTimetable?.uncorrected;
-    const { key } = simulation.chooseFrom(listEventGroups(await loadCorrectionState(database), feed));
+    const { key } = simulation.chooseFrom(
+      listEventGroups(await loadCorrectionState(database), feed),
+    );
     const module = simulation.chooseFrom(await listModules(database));
     const role = simulation.chooseFrom(['class', 'ignored']);
     await correctEventGroup(simulation.context, key, { role, module });

@@ -30,19 +30,25 @@ export function DraftModulesSection({
   onSave,
 }: DraftModulesSectionProps): ReactElement {
   const { idGenerator } = useServices();
-  const [editedModule, setEditedModule] = useState<DraftModule | 'new' | null>(null);
+  // A correction can change the module's classes while its sheet is open.
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const editedModule = editedId === 'new' ? 'new' : modules.find(({ id }) => id === editedId);
   const [isExpanded, setIsExpanded] = useState(() => {
     const otherCount = modules.filter(({ isSuggested }) => !isSuggested).length;
     return otherCount <= MAX_EXPANDED_OTHER_COUNT || otherCount === modules.length;
   });
-  const visibleModules = modules.filter(
+  // Corrections can leave a detected group with no classes.
+  const listedModules = modules.filter(
+    ({ matchKey, classes, isSelected }) => matchKey === null || classes.length > 0 || isSelected,
+  );
+  const visibleModules = listedModules.filter(
     ({ isSuggested, isSelected }) => isExpanded || isSuggested || isSelected,
   );
 
   function saveFields(module: DraftModule | 'new', fields: Omit<Module, 'id'>): void {
     if (module === 'new') onSave(createTypedModule({ ...fields, id: idGenerator.createId() }));
     else onSave({ ...module, ...fields, isSelected: true });
-    setEditedModule(null);
+    setEditedId(null);
   }
 
   return (
@@ -51,7 +57,7 @@ export function DraftModulesSection({
       action={{
         label: 'Add',
         accessibilityLabel: 'Add module',
-        onPress: () => setEditedModule('new'),
+        onPress: () => setEditedId('new'),
       }}
     >
       <ListGroup>
@@ -65,7 +71,7 @@ export function DraftModulesSection({
               accessibilityLabel={`Edit ${module.title}`}
               hasChevron={false}
               style={styles.details}
-              onPress={() => setEditedModule(module)}
+              onPress={() => setEditedId(module.id)}
             />
             <View>
               <Checkbox
@@ -82,7 +88,7 @@ export function DraftModulesSection({
             icon={CalendarSearchIcon}
             title="Show other events"
             titleColor="accent"
-            value={String(modules.length - visibleModules.length)}
+            value={String(listedModules.length - visibleModules.length)}
             hasChevron={false}
             onPress={() => setIsExpanded(true)}
           />
@@ -94,7 +100,7 @@ export function DraftModulesSection({
           module={editedModule}
           modules={modules.filter(({ isSelected }) => isSelected)}
           onSave={(fields) => saveFields(editedModule, fields)}
-          onClose={() => setEditedModule(null)}
+          onClose={() => setEditedId(null)}
         >
           {editedModule !== 'new' && (
             <ModuleEventList moduleId={editedModule.id} editor={eventGroupEditor} />
