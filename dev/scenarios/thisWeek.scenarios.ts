@@ -1,5 +1,7 @@
+import { updateExam } from '@/database/exams';
 import { listModules } from '@/database/modules';
 import { deleteModule } from '@/use-cases/modules/deleteModule';
+import { addModule } from '@/use-cases/modules/editModules';
 
 import { seedMidTerm, seedTimetable } from './midTerm';
 import { SAMPLE_CLASSES, type WeeklyClass } from './sampleTimetable';
@@ -34,6 +36,25 @@ function createMidTermScenario(localTime: string): Scenario {
 export const scenarios: ScenarioMap = {
   'week-class-next': createMidTermScenario('2027-02-03T13:35'),
   'week-no-classes-left': createMidTermScenario('2027-02-05T16:10'),
+  'week-agenda-full': createMidTermScenario('2027-02-03T08:30'),
+  'week-agenda-empty': async (context) => {
+    await seedTimetable(context);
+    context.services.clock.setCurrentTime(new Date('2027-02-03T16:10'));
+  },
+  'week-exam': async (context) => {
+    await seedMidTerm(context);
+    await updateExam(context.database, 'exam-cognition', {
+      startsAt: new Date('2027-02-05T14:30'),
+    });
+  },
+  'week-three-of-ten-taught': async (context) => {
+    await seedTimetable(
+      context,
+      SAMPLE_CLASSES.filter(([title]) => !title.startsWith('PSY230')),
+    );
+    for (const title of LONG_MODULE_TITLES.slice(0, 7))
+      await addModule(context, { code: null, title });
+  },
   'week-no-notes': seedTimetable,
   'week-nine-modules': (context) => seedTimetable(context, LONG_TITLE_CLASSES),
   'week-no-modules': async (context) => {

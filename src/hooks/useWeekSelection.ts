@@ -18,12 +18,11 @@ export interface WeekSelection {
 }
 
 /** Follows the current week. Selecting another week lasts until the date changes. */
-export function useWeekSelection(initialWeekId?: string): WeekSelection | undefined {
+export function useWeekSelection(): WeekSelection | undefined {
   const weeks = useWeeks();
   const today = useToday();
   const currentWeek = useCurrentWeek();
   const [selection, setSelection] = useState<{ weekId?: string; selectedOn: CalendarDate }>({
-    weekId: initialWeekId,
     selectedOn: today,
   });
 

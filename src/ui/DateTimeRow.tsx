@@ -7,37 +7,53 @@ import { useTheme } from './ThemeContext';
 import { useDateFormatter } from './TimeProvider';
 import { getFontFamily } from './useLoadedFont';
 
-interface DateTimeRowProps extends Omit<ControlRowProps, 'children'> {
+interface DateTimeProps {
   mode: 'date' | 'time';
   value: Date;
   onChange: (value: Date) => void;
 }
 
-/** A list row that opens the system's date or time picker. */
-export function DateTimeRow({
+/** A compact control that opens the system's date or time picker. */
+export function DateTimeControl({
   mode,
   value,
+  accessibilityLabel,
   onChange,
-  ...rowProps
-}: DateTimeRowProps): ReactElement {
+}: DateTimeProps & { accessibilityLabel: string }): ReactElement {
   const { DateTimePicker } = useServices();
   const { colorScheme, palette, fontId } = useTheme();
   const { formatDayMonthYear, formatTime } = useDateFormatter();
 
   return (
+    <DateTimePicker
+      mode={mode}
+      value={value}
+      formattedValue={mode === 'date' ? formatDayMonthYear(value) : formatTime(value)}
+      accessibilityLabel={accessibilityLabel}
+      appearance={{
+        colorScheme,
+        accentColor: palette.tones.accent.color,
+        textColor: palette.text,
+        backgroundColor: palette.controlBackground,
+        fontFamily: getFontFamily(fontId, 400),
+      }}
+      onChange={onChange}
+    />
+  );
+}
+
+export function DateTimeRow({
+  mode,
+  value,
+  onChange,
+  ...rowProps
+}: DateTimeProps & Omit<ControlRowProps, 'children'>): ReactElement {
+  return (
     <ControlRow {...rowProps}>
-      <DateTimePicker
+      <DateTimeControl
         mode={mode}
         value={value}
-        formattedValue={mode === 'date' ? formatDayMonthYear(value) : formatTime(value)}
         accessibilityLabel={rowProps.title}
-        appearance={{
-          colorScheme,
-          accentColor: palette.tones.accent.color,
-          textColor: palette.text,
-          backgroundColor: palette.controlBackground,
-          fontFamily: getFontFamily(fontId, 400),
-        }}
         onChange={onChange}
       />
     </ControlRow>

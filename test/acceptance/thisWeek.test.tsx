@@ -105,7 +105,8 @@ describe('screens opened from This Week', () => {
   it('marks both overlapping classes in the timetable', async () => {
     const { user } = await renderApp({ scenario: scenarios['timetable-overlapping'] });
 
-    await user.press(await findButton(/^Timetable/));
+    await user.press(await screen.findByRole('tab', { name: 'Timetable' }));
+    await user.press(await findButton('Show as a list'));
 
     expect(await screen.findAllByText('Clash')).toHaveLength(2);
   });

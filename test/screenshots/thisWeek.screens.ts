@@ -1,13 +1,16 @@
 import { defineScreenStates } from '../support/defineScreenStates';
 import { pressButton } from '../support/pressButtons';
 
-const openTimetable = (page) => pressButton(page, /^Timetable/);
 const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
 
 defineScreenStates('this-week', [
   { name: 'class-now', scenario: 'mid-term' },
   { name: 'class-next', scenario: 'week-class-next' },
   { name: 'no-classes-left', scenario: 'week-no-classes-left' },
+  { name: 'agenda-full', scenario: 'week-agenda-full' },
+  { name: 'agenda-empty', scenario: 'week-agenda-empty' },
+  { name: 'exam-this-week', scenario: 'week-exam' },
+  { name: 'three-of-ten-taught', scenario: 'week-three-of-ten-taught' },
   { name: 'no-notes', scenario: 'week-no-notes' },
   { name: 'nine-modules', scenario: 'week-nine-modules' },
   { name: 'no-modules', scenario: 'week-no-modules' },
@@ -26,20 +29,6 @@ defineScreenStates('this-week', [
     prepare: (page) => page.getByText('Calendar access is off').waitFor(),
   },
   { name: 'week-picker', scenario: 'mid-term', prepare: (page) => pressButton(page, 'Go to week') },
-]);
-
-defineScreenStates('timetable', [
-  { name: 'week', scenario: 'mid-term', prepare: openTimetable },
-  { name: 'overlapping', scenario: 'timetable-overlapping', prepare: openTimetable },
-  {
-    name: 'overlapping-large-text',
-    scenario: 'large-text,timetable-overlapping',
-    async prepare(page) {
-      await openTimetable(page);
-      await page.getByText('Clash').first().scrollIntoViewIfNeeded();
-    },
-  },
-  { name: 'none', scenario: 'week-no-modules', prepare: openTimetable },
 ]);
 
 defineScreenStates('module', [

@@ -5,6 +5,8 @@ import {
   MINUTES_PER_HOUR,
   type SeriesWeek,
 } from './classSeries';
+import type { CalendarDate } from '../calendar/calendarDate';
+import { findWeekContaining } from '../calendar/week';
 import { collapseWhitespace } from '../text/normalizeText';
 
 export const CLASS_TYPE_NAMES = [
@@ -47,7 +49,10 @@ export function suggestClassPattern(
     location: null,
     weekdays,
     recurrence: { kind: 'everyWeek' },
-    ...moveStartMinute(similarLecture ?? { startMinute: 0, endMinute: MINUTES_PER_HOUR }, startMinute),
+    ...moveStartMinute(
+      similarLecture ?? { startMinute: 0, endMinute: MINUTES_PER_HOUR },
+      startMinute,
+    ),
   };
 }
 
@@ -58,6 +63,16 @@ export function suggestClassModule<Item extends { id: string }>(
 ): Item | undefined {
   const taughtIds = new Set(existingClasses.map(({ moduleId }) => moduleId));
   return modules.find(({ id }) => !taughtIds.has(id)) ?? modules[0];
+}
+
+/** Returns the term that contains `date`, else the next term, else the last. */
+export function findSeriesTermId(weeks: readonly SeriesWeek[], date: CalendarDate): string | null {
+  const termWeeks = weeks.filter(({ termId }) => termId !== null);
+  const week =
+    findWeekContaining(termWeeks, date) ??
+    termWeeks.find(({ startDate }) => startDate > date) ??
+    termWeeks.at(-1);
+  return week?.termId ?? null;
 }
 
 export function countPatternClasses(

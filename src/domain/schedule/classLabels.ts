@@ -1,4 +1,5 @@
-import type { ClassRecurrence, SeriesOccurrence } from './classSeries';
+import { isClassInProgress } from './classSchedule';
+import { type ClassRecurrence, isCancelled, type TimetableClass } from './classSeries';
 import type { Module } from '../modules/module';
 import type { ModuleClass } from '../modules/moduleClass';
 import { joinDetails } from '../text/formatText';
@@ -13,12 +14,6 @@ export const RECURRENCE_LABELS: Record<ClassRecurrence['kind'], string> = {
   once: 'Once',
 };
 
-export const OCCURRENCE_STATUS_LABELS: Record<SeriesOccurrence['status'], string | null> = {
-  scheduled: null,
-  moved: 'Moved',
-  cancelled: 'Cancelled',
-};
-
 /** " - " in "Acid-base balance - Renal", or ": " in "Lecture 3: Elasticity" */
 const TITLE_SEPARATOR_PATTERN = /\s+[-–—|:]+\s+|:\s+/;
 /** "a" or "01" in "Lab A01" */
@@ -30,7 +25,9 @@ export function getClassTopic(
   module: Pick<Module, 'code' | 'title'>,
 ): string | null {
   if (title === null) return null;
-  const knownWords = new Set(splitWords([module.code, module.title, classType, location].join(' ')));
+  const knownWords = new Set(
+    splitWords([module.code, module.title, classType, location].join(' ')),
+  );
   const isInformative = (word: string): boolean =>
     !knownWords.has(word) && !GROUP_LABEL_PATTERN.test(word) && !CLASS_TYPES.hasMatch([word]);
   const topicParts = title
@@ -45,4 +42,10 @@ export function formatClassName(
   { title }: Pick<Module, 'title'>,
 ): string {
   return classType === null ? title : `${title} ${classType.toLowerCase()}`;
+}
+
+export function getClassStatusLabel(timetableClass: TimetableClass, now: Date): string | null {
+  if (isCancelled(timetableClass)) return 'Cancelled';
+  if (isClassInProgress(timetableClass, now)) return 'Now';
+  return timetableClass.occurrence?.status === 'moved' ? 'Moved' : null;
 }

@@ -33,17 +33,14 @@ export function hasOverlap(
 }
 
 /**
- * Moves the modules that have one of `weekClasses` to the front when they are at most half. A course
- * taught in blocks, such as medicine, has classes in only a few of a term's modules each week.
+ * Returns the modules with no class or note in a week when others are taught. A course taught in
+ * blocks, such as medicine, has classes in only a few of a term's modules each week.
  */
-export function prioritizeTaughtModules<Item extends { id: string }>(
-  modules: Item[],
-  weekClasses: readonly Pick<ModuleClass, 'moduleId'>[],
+export function listInactiveModules<Item extends { id: string }>(
+  modules: readonly Item[],
+  { classes, notes }: Record<'classes' | 'notes', readonly { moduleId: string }[]>,
 ): Item[] {
-  const taughtIds = new Set(weekClasses.map(({ moduleId }) => moduleId));
-  if (taughtIds.size > modules.length / 2) return modules;
-  return [
-    ...modules.filter(({ id }) => taughtIds.has(id)),
-    ...modules.filter(({ id }) => !taughtIds.has(id)),
-  ];
+  if (classes.length === 0) return [];
+  const activeIds = new Set([...classes, ...notes].map(({ moduleId }) => moduleId));
+  return modules.filter(({ id }) => !activeIds.has(id));
 }

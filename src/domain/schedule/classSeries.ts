@@ -83,7 +83,7 @@ export function listWeekDates({ startDate }: Pick<Week, 'startDate'>): CalendarD
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addCalendarDays(startDate, index));
 }
 
-export function includesWeekNumber(recurrence: ClassRecurrence, weekNumber: number): boolean {
+function includesWeekNumber(recurrence: ClassRecurrence, weekNumber: number): boolean {
   switch (recurrence.kind) {
     case 'everyWeek':
       return true;
@@ -98,8 +98,15 @@ export function includesWeekNumber(recurrence: ClassRecurrence, weekNumber: numb
   }
 }
 
-export function isInSegment({ startDate, endDate }: SeriesSegment, date: CalendarDate): boolean {
+function isInSegment({ startDate, endDate }: SeriesSegment, date: CalendarDate): boolean {
   return (startDate === null || startDate <= date) && (endDate === null || date < endDate);
+}
+
+export function findOccurrenceSegment({
+  series,
+  originalDate,
+}: SeriesOccurrence): SeriesSegment | undefined {
+  return series.segments.find((segment) => isInSegment(segment, originalDate));
 }
 
 /** Returns the dates on which `segment` has a class in the teaching weeks among `termWeeks`. */

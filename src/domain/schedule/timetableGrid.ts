@@ -12,6 +12,7 @@ import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import type { Week } from '../calendar/week';
 import { groupByKey } from '../collections';
 import { ASSUMED_DURATION_HOURS, type Exam } from '../exams/exam';
+import type { TodoListItem } from '../todos/todoListItem';
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 /** A shorter block has no room for one line of text. */
@@ -20,9 +21,12 @@ const DEFAULT_START_HOUR = 9;
 const MIN_HOUR_COUNT = 9;
 const WEEKEND_WEEKDAYS = [6, 0];
 
-export type TimetableEvent =
-  | { kind: 'class'; item: TimetableClass }
-  | { kind: 'exam'; item: Exam };
+interface ExamEvent {
+  kind: 'exam';
+  item: Exam;
+}
+
+export type TimetableEvent = { kind: 'class'; item: TimetableClass } | ExamEvent;
 
 interface TimedEvent {
   event: TimetableEvent;
@@ -36,12 +40,12 @@ export interface GridBlock extends TimedEvent {
   laneCount: number;
 }
 
-export interface TimetableDay<Deadline> {
+export interface TimetableDay {
   date: CalendarDate;
   /** In start order. */
   blocks: GridBlock[];
-  allDayExams: Exam[];
-  deadlines: Deadline[];
+  allDayEvents: ExamEvent[];
+  deadlines: TodoListItem[];
 }
 
 export interface HourRange {
@@ -88,33 +92,37 @@ function layOutBlocks(events: readonly TimetableEvent[]): GridBlock[] {
   return groupOverlappingEvents(timedEvents).flatMap(assignLanes);
 }
 
-export function isDayEmpty({ blocks, allDayExams, deadlines }: TimetableDay<unknown>): boolean {
-  return blocks.length + allDayExams.length + deadlines.length === 0;
+export function isDayEmpty({ blocks, allDayEvents, deadlines }: TimetableDay): boolean {
+  return blocks.length + allDayEvents.length + deadlines.length === 0;
 }
 
 /** Returns Monday to Friday of `week`, and each weekend day that is not empty. */
-export function buildTimetableDays<Deadline extends { dueDate: CalendarDate | null }>(
+export function buildTimetableDays(
   week: Pick<Week, 'startDate'>,
   contents: {
     classes: readonly TimetableClass[];
     exams: readonly Exam[];
-    deadlines: readonly Deadline[];
+    deadlines: readonly TodoListItem[];
   },
-): TimetableDay<Deadline>[] {
+): TimetableDay[] {
   const classesByDate = groupByKey(contents.classes, ({ startsAt }) => toCalendarDate(startsAt));
   const examsByDate = groupByKey(contents.exams, ({ startsAt }) => toCalendarDate(startsAt));
   const days = listWeekDates(week).map((date) => {
     const classes = classesByDate.get(date) ?? [];
-    const exams = examsByDate.get(date) ?? [];
-    const timedExams = exams.filter(({ isAllDay }) => !isAllDay);
+    const examEvents = (examsByDate.get(date) ?? []).map((item): ExamEvent => ({
+      kind: 'exam',
+      item,
+    }));
     return {
       date,
       blocks: layOutBlocks([
         ...classes.map((item): TimetableEvent => ({ kind: 'class', item })),
-        ...timedExams.map((item): TimetableEvent => ({ kind: 'exam', item })),
+        ...examEvents.filter(({ item }) => !item.isAllDay),
       ]),
-      allDayExams: exams.filter(({ isAllDay }) => isAllDay),
-      deadlines: contents.deadlines.filter(({ dueDate }) => dueDate === date),
+      allDayEvents: examEvents.filter(({ item }) => item.isAllDay),
+      deadlines: contents.deadlines.filter(
+        ({ dueDate, completedAt }) => dueDate === date && completedAt === null,
+      ),
     };
   });
   return days.filter((day) => !isDayEmpty(day) || !WEEKEND_WEEKDAYS.includes(getWeekday(day.date)));

@@ -1,6 +1,7 @@
 import { createTypedModule, type DraftModule } from './draftModule';
 import type { SetupDraft } from './setupDraft';
 import { getNextModuleColor, type ModuleName, validateModuleName } from '../modules/moduleInput';
+import type { SeriesInput } from '../schedule/editSeries';
 import type { CalendarProfile } from '../terms/calendarProfile';
 import type { Term } from '../terms/term';
 import { collapseWhitespace } from '../text/normalizeText';
@@ -26,15 +27,24 @@ export function validateModuleTexts(texts: readonly string[]): (string | undefin
   });
 }
 
+/** A module's provisional id is the index of its text, which stays the same while the student types. */
+export function createManualModules(moduleTexts: readonly string[]): DraftModule[] {
+  const modules: DraftModule[] = [];
+  for (const [index, name] of moduleTexts.map(parseModuleText).entries()) {
+    if (name.title === '') continue;
+    modules.push(
+      createTypedModule({ ...name, color: getNextModuleColor(modules), id: String(index) }),
+    );
+  }
+  return modules;
+}
+
 export function createManualDraft(
   profile: CalendarProfile,
   terms: Term[],
   moduleTexts: readonly string[],
+  seriesInputs: SeriesInput[] = [],
 ): SetupDraft {
-  const modules: DraftModule[] = [];
-  for (const name of moduleTexts.map(parseModuleText).filter(({ title }) => title !== '')) {
-    const color = getNextModuleColor(modules);
-    modules.push(createTypedModule({ ...name, color, id: String(modules.length) }));
-  }
-  return { sourceTimetable: null, profile, terms, dismissedTerms: [], modules };
+  const modules = createManualModules(moduleTexts);
+  return { sourceTimetable: null, profile, terms, dismissedTerms: [], modules, seriesInputs };
 }

@@ -2,6 +2,7 @@ import { createDraftModules, type DraftModule, listDraftClasses } from './draftM
 import type { SourceTimetable } from './sourceTimetable';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { findWeekContaining } from '../calendar/week';
+import type { SeriesInput } from '../schedule/editSeries';
 import { type CalendarProfile, createCalendarProfile } from '../terms/calendarProfile';
 import { countMissingWeeks, deriveTerms } from '../terms/deriveTerms';
 import { canRenumberWeek } from '../terms/editTerms';
@@ -28,6 +29,8 @@ export interface SetupDraft {
   terms: Term[];
   dismissedTerms: Term[];
   modules: DraftModule[];
+  /** Classes entered by hand, with the provisional ids of their modules and terms. */
+  seriesInputs?: SeriesInput[];
 }
 
 /** A calendar often still holds last year's classes, which set-up leaves out. */

@@ -5,6 +5,10 @@ import { isSameYear } from 'date-fns/isSameYear';
 export interface DateFormatter {
   /** "14:00" */
   formatTime(date: Date): string;
+  /** "14" or "2 PM" */
+  formatHour(date: Date): string;
+  /** "T" */
+  formatNarrowWeekday(date: Date): string;
   /** "Thu" */
   formatWeekday(date: Date): string;
   /** "Thursday" */
@@ -27,6 +31,8 @@ export interface DateFormatter {
 
 const FORMAT_OPTIONS = {
   time: { timeStyle: 'short' },
+  hour: { hour: 'numeric' },
+  narrowWeekday: { weekday: 'narrow' },
   weekday: { weekday: 'short' },
   longWeekday: { weekday: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
@@ -83,6 +89,8 @@ export function createDateFormatter(locale: string): DateFormatter {
 
   return {
     formatTime,
+    formatHour: createLazyFormat(locale, FORMAT_OPTIONS.hour),
+    formatNarrowWeekday: createLazyFormat(locale, FORMAT_OPTIONS.narrowWeekday),
     formatWeekday,
     formatLongWeekday: createLazyFormat(locale, FORMAT_OPTIONS.longWeekday),
     formatDayMonth,

@@ -3,7 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import { TermDatesFields } from '@/components/terms/TermDatesFields';
 import { UniversityCard } from '@/components/terms/UniversityCard';
-import { createManualDraft, validateModuleTexts } from '@/domain/setup/manualSetup';
+import type { SeriesInput } from '@/domain/schedule/editSeries';
+import {
+  createManualDraft,
+  createManualModules,
+  validateModuleTexts,
+} from '@/domain/setup/manualSetup';
 import { createCalendarProfile } from '@/domain/terms/calendarProfile';
 import { getDefaultTermName } from '@/domain/terms/deriveTerms';
 import { applyTermEdit, suggestNextTerm, validateTerm } from '@/domain/terms/editTerms';
@@ -23,6 +28,8 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { useCompleteSetup } from './hooks/useCompleteSetup';
 
+import { DraftClassesSection } from './components/DraftClassesSection';
+
 const INITIAL_MODULE_TEXTS = ['', ''];
 
 export function ManualSetupScreen(): ReactElement {
@@ -40,6 +47,7 @@ export function ManualSetupScreen(): ReactElement {
   const [moduleTexts, setModuleTexts] = useState(INITIAL_MODULE_TEXTS);
   const [moduleErrors, setModuleErrors] = useState<(string | undefined)[]>([]);
   const complete = useCompleteSetup();
+  const [seriesInputs, setSeriesInputs] = useState<SeriesInput[]>([]);
 
   const term = editedTerm
     ? {
@@ -63,7 +71,10 @@ export function ManualSetupScreen(): ReactElement {
     // The invalid field may have scrolled out of view.
     const message = [...errors, ...Object.values(termErrors)].find(Boolean);
     if (message) showToast({ message, icon: CircleAlertIcon });
-    else complete.run(createManualDraft(profile, applyTermEdit([], term, today), moduleTexts));
+    else
+      complete.run(
+        createManualDraft(profile, applyTermEdit([], term, today), moduleTexts, seriesInputs),
+      );
   }
 
   return (
@@ -99,6 +110,13 @@ export function ManualSetupScreen(): ReactElement {
           onChange={setEditedTerm}
         />
       </Section>
+      <DraftClassesSection
+        modules={createManualModules(moduleTexts)}
+        term={term}
+        profile={profile}
+        seriesInputs={seriesInputs}
+        onChange={setSeriesInputs}
+      />
     </ScrollScreen>
   );
 }

@@ -1,68 +1,110 @@
-import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
-import ClockIcon from 'lucide-react-native/icons/clock';
-import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { WeekArrows } from '@/components/weeks/WeekArrows';
-import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { formatWeekTitle } from '@/domain/calendar/week';
-import { groupByKey } from '@/domain/collections';
-import { hasOverlap } from '@/domain/schedule/classSchedule';
+import { ClassDetailsSheet } from '@/components/classes/ClassDetailsSheet';
+import { TodoList } from '@/components/todo-list/TodoList';
+import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
+import { examsQuery } from '@/database/exams';
+import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { buildTimetableDays, type TimetableEvent } from '@/domain/schedule/timetableGrid';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useWeekSelection } from '@/hooks/useWeekSelection';
-import { EmptyState } from '@/ui/EmptyState';
-import { ListGroup } from '@/ui/ListGroup';
+import { SCREEN_MARGIN } from '@/theme/layout';
+import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import type { ScreenProps } from '@/ui/navigation/routes';
-import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Screen } from '@/ui/Screen';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { Section } from '@/ui/Section';
-import { useDateFormatter, useToday } from '@/ui/TimeProvider';
-import { TopBar } from '@/ui/TopBar';
+import { Sheet } from '@/ui/Sheet';
+import { useDateFormatter } from '@/ui/TimeProvider';
+import { activeTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
-import { ClassRow } from './components/ClassRow';
+import { AddClassSheet } from './components/week/AddClassSheet';
+import type { GridSlot } from './components/week/HourRows';
+import { NoClassesState } from './components/week/NoClassesState';
+import { TimetableHeader } from './components/week/TimetableHeader';
+import { WeekGrid } from './components/week/WeekGrid';
+import { WeekList } from './components/week/WeekList';
+import { useTimetableLayout } from './hooks/useTimetableLayout';
 
-export function TimetableScreen({ route }: ScreenProps<'Timetable'>): ReactElement | null {
-  const selection = useWeekSelection(route.params.weekId);
-  const today = useToday();
+export function TimetableScreen(): ReactElement {
+  const selection = useWeekSelection();
+  const exams = useDatabaseQuery(examsQuery);
+  const todoItems = useDatabaseQuery(activeTodoItemsQuery);
+  const [layout, setLayout] = useTimetableLayout();
   const { navigateTo } = useAppNavigation();
-  const { formatLongWeekday, formatDayMonth } = useDateFormatter();
-  if (!selection) return null;
+  const { formatDate } = useDateFormatter();
+  const [openClassId, setOpenClassId] = useState<string | null>(null);
+  const [openDueDate, setOpenDueDate] = useState<CalendarDate | null>(null);
+  const [newClassSlot, setNewClassSlot] = useState<Partial<GridSlot> | null>(null);
+  if (!selection || !exams || !todoItems || !layout) {
+    return (
+      <ScrollScreen>
+        <LoadingState />
+      </ScrollScreen>
+    );
+  }
 
-  const { week, classes } = selection.overview;
-  const classesByDate = groupByKey(classes, ({ startsAt }) => toCalendarDate(startsAt));
+  function openEvent({ kind, item }: TimetableEvent): void {
+    if (kind === 'exam') navigateTo('Exam', { examId: item.id });
+    else setOpenClassId(item.id);
+  }
+
+  const { overview } = selection;
+  const classes = [...overview.classes, ...overview.cancelledClasses];
+  const deadlines = todoItems.filter(({ kind }) => kind === 'todo');
+  const days = buildTimetableDays(overview.week, { classes, exams, deadlines });
+  const viewProps = { days, onEventPress: openEvent, onDeadlinesPress: setOpenDueDate };
+  const addClass = (): void => setNewClassSlot({});
+  const emptyState = <NoClassesState week={overview.week} onAddClass={addClass} />;
+  const header = (
+    <TimetableHeader
+      selection={selection}
+      layout={layout}
+      onLayoutChange={setLayout}
+      onAddClass={addClass}
+    />
+  );
 
   return (
-    <ScrollScreen topBar={<TopBar />}>
-      <ScreenHeader overline={formatWeekTitle(week)} title="Timetable">
-        <WeekArrows selection={selection} />
-      </ScreenHeader>
-      {[...classesByDate].map(([date, dayClasses]) => (
-        <Section
-          key={date}
-          title={date === today ? 'Today' : formatLongWeekday(dayClasses[0].startsAt)}
-          titleColor={date === today ? 'accent' : 'text'}
-          detail={formatDayMonth(dayClasses[0].startsAt)}
-        >
-          <ListGroup>
-            {dayClasses.map((moduleClass) => (
-              <ClassRow
-                key={moduleClass.id}
-                moduleClass={moduleClass}
-                weekId={week.id}
-                isOverlapping={hasOverlap(moduleClass, dayClasses)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      ))}
-      {classes.length === 0 && (
-        <EmptyState
-          icons={[ClockIcon, CalendarDaysIcon, MapPinIcon]}
-          title="No classes this week"
-          message="Expecting some? Check your calendars."
-          action={{ label: 'Timetable settings', onPress: () => navigateTo('TimetableSettings') }}
+    <WeekSwipeArea selection={selection}>
+      {layout === 'grid' ? (
+        <Screen surface="surface">
+          <View style={styles.gridHeader}>{header}</View>
+          <WeekGrid {...viewProps} emptyState={emptyState} onSlotPress={setNewClassSlot} />
+        </Screen>
+      ) : (
+        <ScrollScreen compactTitle="Timetable">
+          {header}
+          <WeekList {...viewProps} classes={overview.classes} />
+          {days.every(({ blocks }) => blocks.length === 0) && emptyState}
+        </ScrollScreen>
+      )}
+      {openClassId !== null && (
+        <ClassDetailsSheet
+          overview={overview}
+          classId={openClassId}
+          onClose={() => setOpenClassId(null)}
         />
       )}
-    </ScrollScreen>
+      {openDueDate !== null && (
+        <Sheet
+          title={`Due ${formatDate(parseCalendarDate(openDueDate))}`}
+          onClose={() => setOpenDueDate(null)}
+        >
+          <TodoList items={deadlines.filter(({ dueDate }) => dueDate === openDueDate)} />
+        </Sheet>
+      )}
+      {newClassSlot && (
+        <AddClassSheet
+          overview={overview}
+          slot={newClassSlot}
+          onClose={() => setNewClassSlot(null)}
+        />
+      )}
+    </WeekSwipeArea>
   );
 }
+
+const styles = StyleSheet.create({
+  gridHeader: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -10,7 +10,6 @@ import { TimetableSyncHost } from './TimetableSyncHost';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
-    Timetable: { weekId: string };
     TimetableChanges: { list: ReviewList };
     TimetableSettings: undefined;
     ChooseCalendars: undefined;
@@ -18,8 +17,8 @@ declare module '@/ui/navigation/routes' {
 }
 
 export const timetableFeature: FeatureDefinition = {
+  tabScreens: { Timetable: TimetableScreen },
   browsingScreens: {
-    Timetable: TimetableScreen,
     TimetableChanges: TimetableChangesScreen,
     TimetableSettings: TimetableSettingsScreen,
     ChooseCalendars: ChooseCalendarsScreen,

@@ -1,6 +1,7 @@
 /** The parameters of every screen. Each feature adds its screens by module augmentation. */
 export interface RouteParams {
   ThisWeek: undefined;
+  Timetable: undefined;
   Todos: undefined;
   Exams: undefined;
   Settings: undefined;

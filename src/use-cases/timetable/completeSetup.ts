@@ -1,11 +1,15 @@
 import { setCalendarProfile } from '@/database/calendarProfiles';
 import { setConnectedCalendars } from '@/database/connectedCalendars';
 import { setEventCorrection } from '@/database/eventCorrections';
+import type { QueryExecutor } from '@/database/Database';
+import { listModules } from '@/database/modules';
 import { getSettings, updateSettings } from '@/database/settings';
-import { declineTermChanges } from '@/database/terms';
+import { declineTermChanges, listTerms } from '@/database/terms';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
 import { NO_CHANGES } from '@/domain/setup/timetableOffer';
+import { findOverlappingTerm } from '@/domain/terms/term';
 import { UserFacingError } from '@/domain/UserFacingError';
+import type { IdGenerator } from '@/services/IdGenerator';
 
 import type { AppContext } from '../AppContext';
 import { applySourceTimetable } from './applySourceTimetable';
@@ -13,6 +17,31 @@ import { loadTimetableOffer } from './loadTimetableOffer';
 import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
 import { storeCalendarLink } from '../calendar-links/editCalendarLinks';
+import { createClassSeries } from '../classes/editClasses';
+
+/** Omits the classes of a module whose name the student has since erased. */
+async function storeDraftSeries(
+  transaction: QueryExecutor,
+  idGenerator: IdGenerator,
+  { seriesInputs = [], ...draft }: SetupDraft,
+): Promise<void> {
+  const modules = await listModules(transaction);
+  const terms = await listTerms(transaction);
+  for (const { moduleId, termId, pattern } of seriesInputs) {
+    const draftModule = draft.modules.find(({ id }) => id === moduleId);
+    const draftTerm = draft.terms.find(({ id }) => id === termId);
+    const module = modules.find(
+      ({ code, title }) => code === draftModule?.code && title === draftModule.title,
+    );
+    const term = draftTerm && findOverlappingTerm(terms, draftTerm);
+    if (module && term)
+      await createClassSeries(transaction, idGenerator, {
+        moduleId: module.id,
+        termId: term.id,
+        pattern,
+      });
+  }
+}
 
 /** Stores `draft` in one transaction. It does nothing once set-up is complete. */
 export function completeSetup(
@@ -36,6 +65,7 @@ export function completeSetup(
         ...draft.dismissedTerms.map((term) => ({ ...term, isSelected: false })),
       ],
     });
+    await storeDraftSeries(transaction, services.idGenerator, draft);
     if (sourceTimetable) {
       for (const [groupKey, correction] of sourceTimetable.corrections)
         await setEventCorrection(transaction, groupKey, correction);

@@ -13,7 +13,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
@@ -21,13 +20,17 @@ import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
+interface ClassCardProps {
+  overview: WeekOverview;
+  onClassPress: (classId: string) => void;
+}
+
 /** The class that is on now or next in the current week. */
-export function ClassCard({ overview }: { overview: WeekOverview }): ReactElement | null {
+export function ClassCard({ overview, onClassPress }: ClassCardProps): ReactElement | null {
   const styles = useStyles();
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
   const { formatTime, formatRelativeDay } = useDateFormatter();
-  const { navigateTo } = useAppNavigation();
   const { openNote } = useNoteNavigation();
   const now = useNow();
   const { week, moduleIds } = overview;
@@ -44,21 +47,20 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
     ? `Now · until ${formatTime(endsAt)}`
     : `Next · ${formatRelativeDay(startsAt, now)} ${formatTime(startsAt)}`;
   const detail = joinDetails([classType, location]);
-  const isStacked = isLargeText || isNarrow;
 
   return (
     <View
       style={[
         styles.card,
-        !isStacked && styles.horizontalCard,
+        !isLargeText && styles.horizontalCard,
         { backgroundColor: palette.tones[module.color].color },
       ]}
     >
       <Touchable
         accessibilityLabel={joinDetails([timeText, module.title, detail])}
-        accessibilityHint="Opens the timetable"
-        style={!isStacked && styles.labels}
-        onPress={() => navigateTo('Timetable', { weekId: week.id })}
+        accessibilityHint="Opens the class"
+        style={!isLargeText && styles.labels}
+        onPress={() => onClassPress(moduleClass.id)}
       >
         <Text variant="caption" weight={600} color="onAccent">
           {timeText}
@@ -79,7 +81,7 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
       >
         <Icon icon={PencilLineIcon} color={module.color} size={17} />
         <Text variant="detail" weight={600} color={module.color}>
-          Take notes
+          {isNarrow && !isLargeText ? 'Notes' : 'Take notes'}
         </Text>
       </Touchable>
     </View>

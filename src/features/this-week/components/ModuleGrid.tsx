@@ -2,9 +2,9 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import FlaskIcon from 'lucide-react-native/icons/flask-conical';
 import ScaleIcon from 'lucide-react-native/icons/scale';
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { prioritizeTaughtModules } from '@/domain/schedule/classSchedule';
+import { listInactiveModules } from '@/domain/schedule/classSchedule';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
@@ -12,6 +12,7 @@ import { Grid } from '@/ui/Grid';
 import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useTheme } from '@/ui/ThemeContext';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
 import { getCardLayout } from './cardLayout';
@@ -19,6 +20,7 @@ import { WeekModuleCard } from './WeekModuleCard';
 
 export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactElement | null {
   const theme = useTheme();
+  const { isNarrow } = useWindowLayout();
   // The initial value is exact on a phone, so its first frame needs no correction.
   const [gridWidth, setGridWidth] = useState(useWindowDimensions().width - 2 * SCREEN_MARGIN);
   const { navigateTo } = useAppNavigation();
@@ -44,21 +46,40 @@ export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactEleme
     );
   }
 
+  const inactiveModules = listInactiveModules(modules, overview);
+  const activeModules = modules.filter((module) => !inactiveModules.includes(module));
+  // One full card would fill the rest of a small phone's screen.
+  const fullModules = isNarrow ? [] : activeModules;
+  const compactModules = isNarrow ? [...activeModules, ...inactiveModules] : inactiveModules;
   const textWidth = (gridWidth - SPACING.md) / 2 - 2 * MODULE_CARD_PADDING;
-  const titles = modules.map(({ title }) => title);
+  const titles = fullModules.map(({ title }) => title);
   const { columnCount, titleVariant } = getCardLayout(titles, textWidth, theme);
   return (
-    <View onLayout={updateGridWidth}>
-      <Grid columnCount={columnCount} gap={SPACING.md}>
-        {prioritizeTaughtModules(modules, overview.classes).map((module) => (
-          <WeekModuleCard
-            key={module.id}
-            module={module}
-            overview={overview}
-            titleVariant={titleVariant}
-          />
-        ))}
-      </Grid>
+    <View style={styles.container} onLayout={updateGridWidth}>
+      {fullModules.length > 0 && (
+        <Grid columnCount={columnCount} gap={SPACING.md}>
+          {fullModules.map((module) => (
+            <WeekModuleCard
+              key={module.id}
+              module={module}
+              overview={overview}
+              titleVariant={titleVariant}
+            />
+          ))}
+        </Grid>
+      )}
+      {compactModules.length > 0 && (
+        <View style={styles.compactCards}>
+          {compactModules.map((module) => (
+            <WeekModuleCard key={module.id} isCompact module={module} overview={overview} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  compactCards: { gap: SPACING.sm },
+});

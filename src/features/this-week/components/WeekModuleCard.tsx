@@ -1,4 +1,4 @@
-import LayersIcon from 'lucide-react-native/icons/layers';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,8 @@ import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
+import { CompactModuleCard } from './CompactModuleCard';
+
 /** Returns, for example, "Lecture Thu 14:00": the next of `classes`, or the last if all have ended. */
 function useClassCaption(classes: ModuleClass[]): string | null {
   const { formatWeekday, formatTime } = useDateFormatter();
@@ -31,13 +33,15 @@ function useClassCaption(classes: ModuleClass[]): string | null {
 interface WeekModuleCardProps {
   module: Module;
   overview: WeekOverview;
-  titleVariant: TextVariant;
+  titleVariant?: TextVariant;
+  isCompact?: boolean;
 }
 
 export function WeekModuleCard({
   module,
   overview,
   titleVariant,
+  isCompact = false,
 }: WeekModuleCardProps): ReactElement {
   const { color } = useTheme().palette.tones[module.color];
   const { navigateTo } = useAppNavigation();
@@ -67,24 +71,31 @@ export function WeekModuleCard({
         onPress={() => openNote(noteKey, { shouldFocus: !note })}
         onLongPress={openModule}
       >
-        <ModuleCard
-          module={module}
-          overline={getDistinctCode(module) ?? weekSummary}
-          titleVariant={titleVariant}
-          preview={preview}
-          caption={caption}
-          style={styles.fill}
-        />
+        {isCompact ? (
+          <CompactModuleCard
+            module={module}
+            caption={joinDetails([getDistinctCode(module), caption])}
+          />
+        ) : (
+          <ModuleCard
+            module={module}
+            overline={getDistinctCode(module) ?? weekSummary}
+            titleVariant={titleVariant}
+            preview={preview}
+            caption={caption}
+            style={styles.fill}
+          />
+        )}
       </Touchable>
       {isSameNoteKey(noteKey, openNoteKey) && (
         <View style={[styles.openOutline, { borderColor: color }]} />
       )}
       <Touchable
         accessibilityLabel={`All weeks of ${module.title}`}
-        style={styles.moduleButton}
+        style={[styles.moduleButton, isCompact ? styles.centeredButton : styles.cornerButton]}
         onPress={openModule}
       >
-        <Icon icon={LayersIcon} color={module.color} size={16} />
+        <Icon icon={ChevronRightIcon} color={module.color} size={16} />
       </Touchable>
     </View>
   );
@@ -104,8 +115,8 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    paddingTop: SPACING.md,
   },
+  cornerButton: { height: MIN_TOUCH_SIZE, paddingTop: SPACING.md },
+  centeredButton: { bottom: 0, justifyContent: 'center' },
 });

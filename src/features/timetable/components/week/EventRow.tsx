@@ -1,79 +1,78 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ModuleClass } from '@/domain/modules/moduleClass';
-import { isClassInProgress } from '@/domain/schedule/classSchedule';
+import type { TimetableEvent } from '@/domain/schedule/timetableGrid';
 import { joinDetails } from '@/domain/text/formatText';
-import { useModules } from '@/hooks/CoreDataProvider';
-import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
-import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-interface ClassRowProps {
-  moduleClass: ModuleClass;
-  weekId: string;
+import { formatEventTimes, useEventSummary } from '../../hooks/useEventSummary';
+
+interface EventRowProps {
+  event: TimetableEvent;
   isOverlapping: boolean;
+  onPress: () => void;
 }
 
-export function ClassRow({
-  moduleClass,
-  weekId,
-  isOverlapping,
-}: ClassRowProps): ReactElement | null {
-  const { moduleId, startsAt, endsAt, classType, location } = moduleClass;
+export function EventRow({ event, isOverlapping, onPress }: EventRowProps): ReactElement | null {
   const { palette } = useTheme();
   const { isLargeText } = useWindowLayout();
-  const { formatTime } = useDateFormatter();
-  const { openNote } = useNoteNavigation();
-  const isInProgress = isClassInProgress(moduleClass, useNow());
-  const module = useModules().find(({ id }) => id === moduleId);
-  if (!module) return null;
+  const summary = useEventSummary(event);
+  if (!summary) return null;
 
-  const detail = joinDetails([classType ?? 'Class', location]);
-  const timeRange = `${formatTime(startsAt)} to ${formatTime(endsAt)}`;
-  const tags = (isOverlapping || isInProgress) && (
+  const { module, title, startText, endText, statusLabel, variant } = summary;
+  const isCancelled = variant === 'cancelled';
+  const detail = joinDetails([summary.description ?? 'Class', summary.location]);
+  const timeRange = formatEventTimes(summary);
+  const barColor = isCancelled ? palette.controlBorder : palette.tones[module.color].color;
+  const tags = (isOverlapping || statusLabel !== null) && (
     <View style={styles.tags}>
       {isOverlapping && <Tag label="Clash" tone="danger" />}
-      {isInProgress && <Tag label="Now" tone={module.color} />}
+      {statusLabel !== null && (
+        <Tag label={statusLabel} tone={isCancelled ? 'slate' : module.color} />
+      )}
     </View>
   );
   return (
     <Touchable
       accessibilityLabel={joinDetails([
-        module.title,
+        title,
         timeRange,
         detail,
-        isInProgress && 'Now',
+        statusLabel,
         isOverlapping && 'Clash',
       ])}
-      accessibilityHint="Opens the note"
       style={styles.row}
-      onPress={() => openNote({ moduleId, weekId }, { shouldFocus: isInProgress })}
+      onPress={onPress}
     >
       {!isLargeText && (
         <View style={styles.times}>
-          <Text variant="section">{formatTime(startsAt)}</Text>
+          <Text variant="section">{startText}</Text>
           <Text variant="caption" color="secondaryText">
-            {formatTime(endsAt)}
+            {endText}
           </Text>
         </View>
       )}
-      <View style={[styles.colorBar, { backgroundColor: palette.tones[module.color].color }]} />
+      <View style={[styles.colorBar, { backgroundColor: barColor }]} />
       <View style={styles.labels}>
         {isLargeText && (
           <Text variant="caption" weight={600} color={module.color}>
             {timeRange}
           </Text>
         )}
-        <Text weight={600} numberOfLines={2}>
-          {module.title}
+        <Text
+          weight={600}
+          color={isCancelled ? 'secondaryText' : 'text'}
+          numberOfLines={2}
+          style={isCancelled && styles.cancelledTitle}
+        >
+          {title}
         </Text>
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" numberOfLines={3}>
           {detail}
         </Text>
         {isLargeText && tags}
@@ -94,5 +93,6 @@ const styles = StyleSheet.create({
   times: { minWidth: 46 },
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.full },
   labels: { flex: 1 },
+  cancelledTitle: { textDecorationLine: 'line-through' },
   tags: { alignItems: 'flex-start', gap: SPACING.xs },
 });

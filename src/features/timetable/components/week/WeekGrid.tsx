@@ -1,0 +1,126 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { getMinuteOfDay, getWeekday, MINUTES_PER_HOUR } from '@/domain/schedule/classSeries';
+import { getHourRange } from '@/domain/schedule/timetableGrid';
+import { RADIUS, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useNow, useToday } from '@/ui/TimeProvider';
+
+import { DayHeaders } from './DayHeaders';
+import { EventBlock } from './EventBlock';
+import { BLOCK_GAP, GRID_END_PADDING, HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { type GridSlot, HourRows } from './HourRows';
+import type { WeekViewProps } from './WeekViewProps';
+
+/** Fits a 50-minute class's code, type and room. */
+const MIN_HOUR_HEIGHT = 62;
+const VERTICAL_PADDING = SPACING.sm;
+const NOW_DOT_SIZE = 8;
+
+interface WeekGridProps extends WeekViewProps {
+  /** Replaces the hours in a week without classes or exams. */
+  emptyState: ReactNode;
+  /** Must have a stable identity. */
+  onSlotPress: (slot: GridSlot) => void;
+}
+
+export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProps): ReactElement {
+  const { days, onEventPress } = viewProps;
+  const styles = useStyles();
+  const today = useToday();
+  const nowMinute = getMinuteOfDay(useNow());
+  const [viewport, setViewport] = useState({ width: useWindowDimensions().width, height: 0 });
+
+  function updateViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (layout.width > 0) setViewport(layout);
+  }
+
+  const allBlocks = days.flatMap(({ blocks }) => blocks);
+  const { startHour, endHour } = getHourRange(allBlocks);
+  const hourCount = endHour - startHour;
+  const hourHeight = Math.max(
+    MIN_HOUR_HEIGHT,
+    Math.floor((viewport.height - 2 * VERTICAL_PADDING) / hourCount),
+  );
+  const dayWidth = (viewport.width - HOUR_COLUMN_WIDTH - GRID_END_PADDING) / days.length;
+  const getOffset = (minute: number): number =>
+    (minute / MINUTES_PER_HOUR - startHour) * hourHeight;
+  const nowOffset = getOffset(nowMinute);
+  const isNowVisible =
+    days.some(({ date }) => date === today) &&
+    nowOffset >= 0 &&
+    nowOffset <= hourCount * hourHeight;
+
+  const eventBlocks = days.flatMap(({ blocks }, dayIndex) =>
+    blocks.map(({ event, startMinute, endMinute, laneIndex, laneCount }, blockIndex) => (
+      <EventBlock
+        // Keys by position let the next week reuse the views.
+        key={`${dayIndex}:${blockIndex}`}
+        event={event}
+        frame={{
+          top: getOffset(startMinute) + 2,
+          left: HOUR_COLUMN_WIDTH + (dayIndex + laneIndex / laneCount) * dayWidth,
+          width: dayWidth / laneCount - BLOCK_GAP,
+          height: getOffset(endMinute) - getOffset(startMinute) - BLOCK_GAP,
+        }}
+        onPress={() => onEventPress(event)}
+      />
+    )),
+  );
+
+  return (
+    <>
+      <DayHeaders {...viewProps} dayWidth={dayWidth} />
+      <ScrollView
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+        onLayout={updateViewport}
+      >
+        {allBlocks.length === 0 ? (
+          emptyState
+        ) : (
+          <View style={styles.grid}>
+            <HourRows
+              startHour={startHour}
+              endHour={endHour}
+              weekdayDigits={days.map(({ date }) => getWeekday(date)).join('')}
+              hourHeight={hourHeight}
+              onSlotPress={onSlotPress}
+            />
+            {eventBlocks}
+            {isNowVisible && (
+              <View style={[styles.nowLine, { top: nowOffset }]}>
+                <View style={styles.nowDot} />
+              </View>
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, paddingVertical: VERTICAL_PADDING },
+  grid: { marginRight: GRID_END_PADDING },
+  nowLine: {
+    position: 'absolute',
+    left: HOUR_COLUMN_WIDTH,
+    right: 0,
+    height: 1,
+    backgroundColor: palette.tones.danger.color,
+    pointerEvents: 'none',
+  },
+  nowDot: {
+    position: 'absolute',
+    top: (1 - NOW_DOT_SIZE) / 2,
+    left: -NOW_DOT_SIZE / 2,
+    width: NOW_DOT_SIZE,
+    height: NOW_DOT_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: palette.tones.danger.color,
+  },
+}));
