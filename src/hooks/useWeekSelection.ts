@@ -5,11 +5,11 @@ import type { Week } from '@/domain/calendar/week';
 import { useToday } from '@/ui/TimeProvider';
 import { type WeekOverview, weekOverviewQuery } from '@/use-cases/timetable/loadWeekOverview';
 
-import { useCurrentWeek, useWeeks } from './CoreDataProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export interface WeekSelection {
   overview: WeekOverview;
+  weeks: readonly Week[];
   currentWeek: Week;
   previousWeek: Week | undefined;
   nextWeek: Week | undefined;
@@ -17,27 +17,30 @@ export interface WeekSelection {
   selectWeek: (week: Week | undefined) => void;
 }
 
-/** Follows the current week. Selecting another week lasts until the date changes. */
-export function useWeekSelection(): WeekSelection | undefined {
-  const weeks = useWeeks();
+/** Follows `currentWeek`. Selecting another of `weeks` lasts until the date changes. */
+export function useWeekSelection(
+  weeks: readonly Week[],
+  currentWeek: Week | undefined,
+): WeekSelection | undefined {
   const today = useToday();
-  const currentWeek = useCurrentWeek();
-  const [selection, setSelection] = useState<{ weekId?: string; selectedOn: CalendarDate }>({
-    selectedOn: today,
-  });
+  const [selection, setSelection] = useState<{
+    startDate: CalendarDate;
+    selectedOn: CalendarDate;
+  }>();
 
-  const selectedWeekId = selection.selectedOn === today ? selection.weekId : undefined;
-  const week = weeks.find(({ id }) => id === selectedWeekId) ?? currentWeek;
+  const selectedDate = selection?.selectedOn === today ? selection.startDate : undefined;
+  const week = weeks.find(({ startDate }) => startDate === selectedDate) ?? currentWeek;
   const overview = useDatabaseQuery(weekOverviewQuery, week, { shouldKeepPreviousData: true });
 
   if (!week || !currentWeek || !overview) return undefined;
   const weekIndex = weeks.indexOf(week);
   return {
     overview,
+    weeks,
     currentWeek,
     previousWeek: weeks[weekIndex - 1],
     nextWeek: weeks[weekIndex + 1],
     selectWeek: (targetWeek) =>
-      targetWeek && setSelection({ weekId: targetWeek.id, selectedOn: today }),
+      targetWeek && setSelection({ startDate: targetWeek.startDate, selectedOn: today }),
   };
 }

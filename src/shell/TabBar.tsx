@@ -8,6 +8,7 @@ import { Icon } from '@/ui/Icon';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { TABS } from './tabs';
 
@@ -20,6 +21,7 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { navigateTo } = useAppNavigation();
+  const { isLargeText } = useWindowLayout();
   const isSide = position === 'side';
 
   return (
@@ -40,7 +42,7 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
             role="tab"
             aria-selected={isActive}
             accessibilityLabel={label}
-            style={[styles.tab, !isSide && styles.bottomTab]}
+            style={[styles.tab, !isSide && (isLargeText ? styles.labelWidthTab : styles.bottomTab)]}
             onPress={() => navigateTo(name)}
           >
             <Icon icon={icon} color={color} size={24} strokeWidth={isActive ? 2.1 : 1.8} />
@@ -76,4 +78,5 @@ const useStyles = createThemedStyles((palette) => ({
     paddingTop: SPACING.xs,
   },
   bottomTab: { flex: 1 },
+  labelWidthTab: { flexGrow: 1 },
 }));

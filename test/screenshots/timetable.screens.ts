@@ -21,13 +21,13 @@ function buildState(name, scenario, buttonNames = [], checkboxNames = []) {
   };
 }
 
-const WEDNESDAY_LAB = /^Statistics · Wednesday/;
+const WEDNESDAY_LAB = /^Statistics · (Wednesday )?14:00/;
 
 defineScreenStates('timetable', [
   buildState('grid', 'timetable-by-hand'),
   buildState('clashes', 'timetable-clashes'),
   buildState('weekend-and-evening', 'timetable-weekend-and-evening'),
-  buildState('exam-week', 'timetable-exam-week', [/Go to week/, /17.23 May|17 May/]),
+  buildState('exam-week', 'timetable-exam-week'),
   buildState('moved-and-cancelled', 'timetable-changed-classes'),
   buildState('list', 'timetable-changed-classes', ['Show as a list']),
   buildState('list-clashes', 'timetable-overlapping', ['Show as a list']),

@@ -15,7 +15,7 @@ const CHARACTER_WIDTH = 7.6;
 
 interface AgendaRowProps {
   /** A time, a day or an icon. */
-  leading: ReactNode;
+  leading: string | ReactElement;
   /** The color of the bar before the title. Without it there is no bar. */
   tone?: ToneName;
   title: string;

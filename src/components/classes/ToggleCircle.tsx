@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
+import { RADIUS } from '@/theme/layout';
 import { useContrastingFill } from '@/ui/SurfaceContext';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 
 export const TOGGLE_GAP = 6;
+const MAX_DIAMETER = 52;
 
 interface ToggleCircleProps {
   label: string;
@@ -51,7 +52,10 @@ export function ToggleCircle({
 
 const styles = StyleSheet.create({
   circle: {
-    minHeight: MIN_TOUCH_SIZE + 2,
+    width: '100%',
+    maxWidth: MAX_DIAMETER,
+    aspectRatio: 1,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,

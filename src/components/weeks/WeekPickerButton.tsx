@@ -49,6 +49,7 @@ export function WeekPickerButton({
         <WeekPickerSheet
           title="Go to week"
           selectedWeekId={overview.week.id}
+          range={selection}
           onSelect={handleSelect}
           onClose={() => setIsPickerOpen(false)}
         />

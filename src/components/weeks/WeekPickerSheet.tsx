@@ -17,6 +17,8 @@ import { WeekTile } from './WeekTile';
 interface WeekPickerSheetProps {
   title: string;
   selectedWeekId: string;
+  /** Replaces the stored weeks and the current week. */
+  range?: { weeks: readonly Week[]; currentWeek: Week };
   onSelect: (week: Week) => void;
   onClose: () => void;
 }
@@ -24,12 +26,14 @@ interface WeekPickerSheetProps {
 export function WeekPickerSheet({
   title,
   selectedWeekId,
+  range,
   onSelect,
   onClose,
 }: WeekPickerSheetProps): ReactElement {
   const { isLargeText } = useWindowLayout();
-  const currentWeek = useCurrentWeek();
-  const sections = splitIntoTermSections(useWeeks());
+  const storedRange = { weeks: useWeeks(), currentWeek: useCurrentWeek() };
+  const { weeks: allWeeks, currentWeek } = range ?? storedRange;
+  const sections = splitIntoTermSections(allWeeks);
   const [termId, setTermId] = useState(findTermSection(sections, selectedWeekId)?.termId ?? null);
 
   const weeks = sections.find((section) => section.termId === termId)?.weeks ?? [];

@@ -8,7 +8,7 @@ import { DueTodosSection } from '@/components/todo-list/TodoSections';
 import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
 import { getWeekEndDate } from '@/domain/calendar/week';
 import { NextStepPanel } from '@/features/planning';
-import { useSettings } from '@/hooks/CoreDataProvider';
+import { useCurrentWeek, useSettings, useWeeks } from '@/hooks/CoreDataProvider';
 import { useWeekSelection } from '@/hooks/useWeekSelection';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
@@ -23,7 +23,7 @@ import { WeekBanners } from './components/WeekBanners';
 import { WeekHeader } from './components/WeekHeader';
 
 export function ThisWeekScreen(): ReactElement | null {
-  const selection = useWeekSelection();
+  const selection = useWeekSelection(useWeeks(), useCurrentWeek());
   const today = useToday();
   const { isSplitView } = useWindowLayout();
   const { isNextStepPinned } = useSettings();
@@ -31,7 +31,7 @@ export function ThisWeekScreen(): ReactElement | null {
   if (!selection) return null;
 
   const { overview, currentWeek } = selection;
-  const { week } = overview;
+  const { week, classes } = overview;
   const isCurrentWeek = week.id === currentWeek.id;
   const isAfterLastTerm = isCurrentWeek && today > getWeekEndDate(week);
   const moduleGrid = <ModuleGrid overview={overview} />;

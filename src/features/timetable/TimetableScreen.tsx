@@ -8,13 +8,13 @@ import { examsQuery } from '@/database/exams';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { buildTimetableDays, type TimetableEvent } from '@/domain/schedule/timetableGrid';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useWeekSelection } from '@/hooks/useWeekSelection';
 import { SCREEN_MARGIN } from '@/theme/layout';
 import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen } from '@/ui/Screen';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Sheet } from '@/ui/Sheet';
+import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { activeTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
@@ -25,13 +25,15 @@ import { TimetableHeader } from './components/week/TimetableHeader';
 import { WeekGrid } from './components/week/WeekGrid';
 import { WeekList } from './components/week/WeekList';
 import { useTimetableLayout } from './hooks/useTimetableLayout';
+import { useTimetableSelection } from './hooks/useTimetableSelection';
 
 export function TimetableScreen(): ReactElement {
-  const selection = useWeekSelection();
   const exams = useDatabaseQuery(examsQuery);
+  const selection = useTimetableSelection(exams);
   const todoItems = useDatabaseQuery(activeTodoItemsQuery);
   const [layout, setLayout] = useTimetableLayout();
   const { navigateTo } = useAppNavigation();
+  const { colorScheme } = useTheme();
   const { formatDate } = useDateFormatter();
   const [openClassId, setOpenClassId] = useState<string | null>(null);
   const [openDueDate, setOpenDueDate] = useState<CalendarDate | null>(null);
@@ -39,7 +41,7 @@ export function TimetableScreen(): ReactElement {
   if (!selection || !exams || !todoItems || !layout) {
     return (
       <ScrollScreen>
-        <LoadingState />
+        <LoadingState label="Loading your timetable" />
       </ScrollScreen>
     );
   }
@@ -68,7 +70,7 @@ export function TimetableScreen(): ReactElement {
   return (
     <WeekSwipeArea selection={selection}>
       {layout === 'grid' ? (
-        <Screen surface="surface">
+        <Screen surface={colorScheme === 'light' ? 'surface' : 'background'}>
           <View style={styles.gridHeader}>{header}</View>
           <WeekGrid {...viewProps} emptyState={emptyState} onSlotPress={setNewClassSlot} />
         </Screen>

@@ -1,7 +1,7 @@
 import { setCalendarProfile } from '@/database/calendarProfiles';
 import { setConnectedCalendars } from '@/database/connectedCalendars';
-import { setEventCorrection } from '@/database/eventCorrections';
 import type { QueryExecutor } from '@/database/Database';
+import { setEventCorrection } from '@/database/eventCorrections';
 import { listModules } from '@/database/modules';
 import { getSettings, updateSettings } from '@/database/settings';
 import { declineTermChanges, listTerms } from '@/database/terms';

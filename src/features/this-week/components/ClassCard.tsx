@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate } from '@/domain/calendar/week';
 import { findCurrentOrNextClass, isClassInProgress } from '@/domain/schedule/classSchedule';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
@@ -70,7 +70,7 @@ export function ClassCard({ overview, onClassPress }: ClassCardProps): ReactElem
         </Text>
         {detail !== '' && (
           <Text variant="caption" color="onAccent" numberOfLines={2}>
-            {detail}
+            {preventDetailBreaks(detail)}
           </Text>
         )}
       </Touchable>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimetableEvent } from '@/domain/schedule/timetableGrid';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -73,7 +73,7 @@ export function EventRow({ event, isOverlapping, onPress }: EventRowProps): Reac
           {title}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={3}>
-          {detail}
+          {preventDetailBreaks(detail)}
         </Text>
         {isLargeText && tags}
       </View>

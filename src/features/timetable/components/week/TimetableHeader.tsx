@@ -8,12 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { TodayButton } from '@/components/weeks/TodayButton';
 import { WeekArrows } from '@/components/weeks/WeekArrows';
 import { WeekPickerButton } from '@/components/weeks/WeekPickerButton';
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { joinDetails } from '@/domain/text/formatText';
 import type { WeekSelection } from '@/hooks/useWeekSelection';
 import { SPACING } from '@/theme/layout';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { useDateFormatter } from '@/ui/TimeProvider';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import type { TimetableLayout } from '../../hooks/useTimetableLayout';
@@ -33,6 +35,7 @@ export function TimetableHeader({
 }: TimetableHeaderProps): ReactElement {
   const { week } = selection.overview;
   const { isSplitView } = useWindowLayout();
+  const startText = useDateFormatter().formatDayMonth(parseCalendarDate(week.startDate));
   const otherLayout = layout === 'grid' ? 'list' : 'grid';
 
   return (
@@ -40,7 +43,7 @@ export function TimetableHeader({
       <View style={[styles.row, styles.overline]}>
         <WeekPickerButton selection={selection} style={styles.weekButton}>
           <Text variant="section" weight={500} color="secondaryText" style={styles.weekLabel}>
-            {joinDetails([week.termName, week.label])}
+            {joinDetails([week.termName, week.label, week.number === null && startText])}
           </Text>
           <Icon icon={ChevronDownIcon} color="secondaryText" size={16} />
         </WeekPickerButton>

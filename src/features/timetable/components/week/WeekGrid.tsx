@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getMinuteOfDay, getWeekday, MINUTES_PER_HOUR } from '@/domain/schedule/classSeries';
@@ -20,7 +20,7 @@ const NOW_DOT_SIZE = 8;
 
 interface WeekGridProps extends WeekViewProps {
   /** Replaces the hours in a week without classes or exams. */
-  emptyState: ReactNode;
+  emptyState: ReactElement;
   /** Must have a stable identity. */
   onSlotPress: (slot: GridSlot) => void;
 }
@@ -89,12 +89,12 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
               hourHeight={hourHeight}
               onSlotPress={onSlotPress}
             />
-            {eventBlocks}
             {isNowVisible && (
               <View style={[styles.nowLine, { top: nowOffset }]}>
                 <View style={styles.nowDot} />
               </View>
             )}
+            {eventBlocks}
           </View>
         )}
       </ScrollView>

@@ -5,6 +5,8 @@ const MIN_HORIZONTAL_WIDTH = 40;
 /** The average width of a bold letter, as a fraction of the font size. */
 const LETTER_WIDTH_RATIO = 0.6;
 const MAX_TITLE_LINE_COUNT = 3;
+/** "N" in "ECON201", or "/" in "Lecture/Lab": a word that is too long may break after it. */
+const WORD_PART_END_PATTERN = /[A-Z](?=\d{3})|\//g;
 
 interface TextArea {
   width: number;
@@ -36,7 +38,12 @@ function wrapWords(text: string, { width, fontSize }: TextArea, maxLineCount: nu
   if (maxLineCount < 1) return [];
   const maxLength = width / (fontSize * LETTER_WIDTH_RATIO);
   const lines: string[] = [];
-  for (const word of text.split(' ').filter(Boolean)) {
+  const words = text
+    .split(' ')
+    .flatMap((word) =>
+      word.length + 1 > maxLength ? word.replace(WORD_PART_END_PATTERN, '$& ').split(' ') : word,
+    );
+  for (const word of words.filter(Boolean)) {
     const extendedLine = `${lines.at(-1)} ${word}`;
     const startsLine =
       lines.length === 0 || (extendedLine.length > maxLength && lines.length < maxLineCount);
