@@ -2,7 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import type { AppConfiguration } from '@/services/AppConfiguration';
 import type { PickedFile } from '@/services/FilePicker';
-import { type FileStorage, TEMPORARY_DIRECTORY } from '@/services/FileStorage';
+import { type FileStorage, isSystemCachePath, TEMPORARY_DIRECTORY } from '@/services/FileStorage';
 import type { IdGenerator } from '@/services/IdGenerator';
 import { ListenerSet } from '@/services/ListenerSet';
 
@@ -100,6 +100,15 @@ export class FakeFileStorage implements FileStorage {
     this.storeContent(path, content, DISK_FULL_MESSAGES[this.configuration.platform].write);
   }
 
+  async appendBase64(path: string, base64: string): Promise<void> {
+    const existingBytes = this.findBytes(path) ?? new Uint8Array();
+    const addedBytes = strToU8(atob(base64), true);
+    const bytes = new Uint8Array(existingBytes.length + addedBytes.length);
+    bytes.set(existingBytes);
+    bytes.set(addedBytes, existingBytes.length);
+    await this.writeFile(path, bytes);
+  }
+
   /** Writes as the archive library does, which accepts any name. */
   writeExtractedFile(path: string, content: string | Uint8Array): void {
     this.storeContent(path, content, DISK_FULL_MESSAGES[this.configuration.platform].extract);
@@ -164,9 +173,9 @@ export class FakeFileStorage implements FileStorage {
     return { path, fileName, mimeType: mimeType ?? null, byteCount: bytes.length };
   }
 
-  /** Returns every file by path, with open databases and without temporary files. */
+  /** Returns every file by path, with open databases and without the system cache. */
   exportFiles(): Map<string, Uint8Array> {
-    const entries = [...this.files].filter(([path]) => !path.startsWith(`${TEMPORARY_DIRECTORY}/`));
+    const entries = [...this.files].filter(([path]) => !isSystemCachePath(path));
     return new Map(entries.map(([path, getBytes]) => [path, getBytes()]));
   }
 

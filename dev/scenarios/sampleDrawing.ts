@@ -21,7 +21,7 @@ const AXES = [
   '620,690 598,703',
 ];
 
-function createPenStrokes(
+export function createPenStrokes(
   color: InkColor,
   size: number,
   strokes: StrokePoint[][],

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { TEMPORARY_DIRECTORY } from '@/services/FileStorage';
+import { isSystemCachePath } from '@/services/FileStorage';
 
 /** Matches what `Paths.join` leaves unencoded and Android rejects in a URI, such as "[". */
 const UNENCODED_CHARACTER_PATTERN = /[[\]^|]/g;
@@ -9,7 +9,7 @@ const UNENCODED_CHARACTER_PATTERN = /[[\]^|]/g;
 export function resolveUri(path: string): string {
   const segments = path.split('/');
   if (segments.includes('..')) throw new Error(`path must not contain "..", received ${path}`);
-  const uri = Paths.join(segments[0] === TEMPORARY_DIRECTORY ? Paths.cache : Paths.document, path);
+  const uri = Paths.join(isSystemCachePath(path) ? Paths.cache : Paths.document, path);
   return uri.replace(UNENCODED_CHARACTER_PATTERN, encodeURIComponent);
 }
 

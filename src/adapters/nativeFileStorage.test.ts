@@ -26,6 +26,17 @@ it('reads a range of bytes', async () => {
   ]);
 });
 
+it('appends base64 chunks to a new file', async () => {
+  await fileStorage.appendBase64('tmp/output.bin', 'AQI=');
+  await fileStorage.appendBase64('tmp/output.bin', 'Aw==');
+
+  expect([...(await fileStorage.readBytes('tmp/output.bin'))]).toEqual([1, 2, 3]);
+});
+
+it('keeps cached files in the cache directory', () => {
+  expect(fileStorage.getUri('cache/page.jpg')).toContain(Paths.cache.uri);
+});
+
 it('replaces the destination of a move', async () => {
   await fileStorage.writeFile('cloud/backup.zip', 'previous');
   await fileStorage.writeFile('tmp/next.zip', 'next');

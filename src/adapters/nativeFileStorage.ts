@@ -66,6 +66,10 @@ export const nativeFileStorage: FileStorage = {
     return new File(localUri).base64();
   },
   writeFile: async (path, content) => prepareDestination(path).write(content),
+  async appendBase64(path, base64) {
+    const file = prepareDestination(path);
+    file.write(base64, { encoding: 'base64', append: file.exists });
+  },
   importFile: async (sourceUri, destinationPath) =>
     new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true }),
   copyFile: async (sourcePath, destinationPath) =>

@@ -93,12 +93,12 @@ async function deleteStaleNoteAssets(executor: QueryExecutor): Promise<void> {
   await executor.delete(noteAssets).where(and(not(noteAssets.isInBody), not(isInVersion)));
 }
 
-/** Deletes the assets that nothing refers to and returns the paths of their files. */
+/** Deletes the assets that nothing refers to and returns them. */
 export async function deleteUnreferencedAssetRows(
   transaction: QueryExecutor,
   createdBefore: Date,
   retainedIds: string[],
-): Promise<string[]> {
+): Promise<Asset[]> {
   await deleteStaleNoteAssets(transaction);
   const noteAssetIds = transaction.select({ id: noteAssets.assetId }).from(noteAssets);
   const drawingAssetIds = transaction
@@ -110,7 +110,7 @@ export async function deleteUnreferencedAssetRows(
     where attribute.key = 'assetId' and attribute.type = 'text')`;
   const selectionAssetIds = sql`(
     select asset_id.value from ${deletedSelections}, json_each(${deletedSelections.assetIds}) as asset_id)`;
-  const deletedAssets = await transaction
+  return transaction
     .delete(assets)
     .where(
       and(
@@ -122,8 +122,7 @@ export async function deleteUnreferencedAssetRows(
         notInArray(assets.id, selectionAssetIds),
       ),
     )
-    .returning({ path: assets.path });
-  return deletedAssets.map(({ path }) => path);
+    .returning();
 }
 
 export const noteImagesQuery = defineQuery(

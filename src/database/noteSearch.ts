@@ -9,29 +9,29 @@ import type { QueryExecutor } from './Database';
 
 const LAST_CODE_POINT = String.fromCodePoint(0x10ffff);
 
-interface NoteSearchOptions {
+export interface SearchOptions {
   terms: readonly SearchTerm[];
   moduleId: string | null;
   limit: number;
 }
 
 /** A term's words hold only letters and digits, so inside quotes none is FTS5 syntax. */
-function buildMatchExpression(terms: readonly SearchTerm[]): string {
+export function buildMatchExpression(terms: readonly SearchTerm[]): string {
   return terms
     .flatMap((term) => (term.type === 'words' ? `"${term.words.join(' ')}"*` : []))
     .join(' ');
 }
 
-function buildLiteralConditions(terms: readonly SearchTerm[]): SQL[] {
+export function buildLiteralConditions(indexText: SQL, terms: readonly SearchTerm[]): SQL[] {
   return terms.flatMap((term) =>
-    term.type === 'literal' ? sql`instr(note_bodies.index_text, ${term.text})` : [],
+    term.type === 'literal' ? sql`instr(${indexText}, ${term.text})` : [],
   );
 }
 
 /** Returns the notes that match every term: by relevance, or by recency if all terms are literal. */
 export async function findMatchingNotes(
   executor: QueryExecutor,
-  { terms, moduleId, limit }: NoteSearchOptions,
+  { terms, moduleId, limit }: SearchOptions,
 ): Promise<(NoteKey & IndexedText)[]> {
   const matchExpression = buildMatchExpression(terms);
   const source = matchExpression
@@ -40,7 +40,7 @@ export async function findMatchingNotes(
   const condition = and(
     sql`notes.deleted_at is null and modules.deleted_at is null`,
     moduleId === null ? undefined : sql`notes.module_id = ${moduleId}`,
-    ...buildLiteralConditions(terms),
+    ...buildLiteralConditions(sql`note_bodies.index_text`, terms),
   );
 
   // Without the cast, SQLite compiles the statement again each time `limit` is bound.
@@ -73,4 +73,5 @@ export async function listIndexedWords(
 /** Removes the words of deleted text, which the index keeps until its segments are merged. */
 export async function compactSearchIndex(executor: QueryExecutor): Promise<void> {
   await executor.run(sql`insert into note_search (note_search) values ('optimize')`);
+  await executor.run(sql`insert into pdf_search (pdf_search) values ('optimize')`);
 }

@@ -1,5 +1,12 @@
-/** Paths under this directory are in the system cache, which no backup includes. */
 export const TEMPORARY_DIRECTORY = 'tmp';
+/** Its files outlast a launch, but the system deletes them when it needs space. */
+export const CACHE_DIRECTORY = 'cache';
+
+/** No backup includes the system cache. */
+export function isSystemCachePath(path: string): boolean {
+  const [directoryName] = path.split('/');
+  return directoryName === TEMPORARY_DIRECTORY || directoryName === CACHE_DIRECTORY;
+}
 
 /**
  * Each `path` is relative to the document directory and is not percent-encoded. A write creates
@@ -24,6 +31,8 @@ export interface FileStorage {
   /** Reads a bundled asset, such as a font. `moduleId` is the value of its import. */
   readBundledAssetBase64(moduleId: number): Promise<string>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  /** Appends the decoded bytes, and creates the file if it does not exist. */
+  appendBase64(path: string, base64: string): Promise<void>;
   /** Copies a file that another app provided, by its `file://` or `content://` URI. */
   importFile(sourceUri: string, destinationPath: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;

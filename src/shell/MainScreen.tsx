@@ -25,6 +25,7 @@ export function MainScreen(): ReactElement {
   const { noteSessions } = useAppContext();
   const isNoteOpen = useStore(noteSessions.store, ({ request }) => request !== null);
   const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
+  const [isSidePaneOpen, setIsSidePaneOpen] = useState(false);
   const [activeTabName, setActiveTabName] = useState('ThisWeek');
 
   const closeNote = (): void => void noteSessions.close();
@@ -37,7 +38,7 @@ export function MainScreen(): ReactElement {
   const sidebarStyle = [
     styles.sidebar,
     { width: isPaneVisible ? sidebarWidth : width },
-    isSidebarCollapsed && styles.hidden,
+    (isSidebarCollapsed || isSidePaneOpen) && styles.hidden,
   ];
 
   return (
@@ -59,6 +60,7 @@ export function MainScreen(): ReactElement {
           <NoteToastPane>
             <NotePane
               banner={<RevisionBanner />}
+              onSidePaneOpenChange={setIsSidePaneOpen}
               isSplitView={isSplitView}
               onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
             />

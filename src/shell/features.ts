@@ -6,6 +6,7 @@ import { examsFeature } from '@/features/exams';
 import { modulesFeature } from '@/features/modules';
 import { noteFeature } from '@/features/note';
 import { onboardingFeature } from '@/features/onboarding';
+import { pdfFeature } from '@/features/pdf';
 import { planningFeature } from '@/features/planning';
 import { plusFeature } from '@/features/plus';
 import { searchFeature } from '@/features/search';
@@ -23,6 +24,7 @@ const FEATURES: FeatureDefinition[] = [
   modulesFeature,
   noteFeature,
   onboardingFeature,
+  pdfFeature,
   planningFeature,
   plusFeature,
   searchFeature,

@@ -1,9 +1,12 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/database/Database';
+import { PdfError } from '@/domain/pdf/PdfError';
 import type { IcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import type { DeviceServices } from '@/services/Services';
 
+import { DocumentReader } from './document-reader/DocumentReader';
+import { PageImageCache } from './document-reader/PageImageCache';
 import { NoteSessionController } from './note-sessions/NoteSessionController';
 import {
   type AssessmentSyncState,
@@ -18,6 +21,8 @@ export interface AppContext {
   database: Database;
   services: DeviceServices;
   noteSessions: NoteSessionController;
+  pdfReader: DocumentReader;
+  pageImageCache: PageImageCache;
   timetableSync: Sync<TimetableSyncState>;
   assessmentSync: Sync<AssessmentSyncState>;
   calendarLinkSync: {
@@ -43,10 +48,13 @@ export interface AppContext {
 }
 
 export function createAppContext(database: Database, services: DeviceServices): AppContext {
+  const pdfReader = new DocumentReader(services.fileStorage, (failure) => new PdfError(failure));
   return {
     database,
     services,
     noteSessions: new NoteSessionController({ database, services }),
+    pdfReader,
+    pageImageCache: new PageImageCache(services.fileStorage, pdfReader),
     timetableSync: createTimetableSync(),
     assessmentSync: createAssessmentSync(),
     calendarLinkSync: { mutex: new Mutex(), parsedCopies: new Map() },

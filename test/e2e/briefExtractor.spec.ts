@@ -1,15 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
-import { createExtractorRequests } from '@/domain/brief-analysis/extractorMessages';
-import { BRIEF_EXTRACTOR_PAGE_HTML } from '@/generated/briefExtractorPage';
 import {
   buildDocx,
   buildDocxParagraph,
   buildDocxTable,
   buildPdf,
 } from '@test/support/buildBriefFiles';
+import { test as readerTest } from '@test/support/readerTest';
 
 const COMPOUND_FILE_HEADER = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 const PDF_PAGES = [
@@ -25,45 +24,18 @@ const DOCX_BLOCKS = [
   buildDocxTable([['Deadline', '5 May 2027']]),
 ];
 
-test.beforeEach(async ({ page }) => {
-  await page.evaluate(() => {
-    window.events = [];
-    window.ReactNativeWebView = {
-      postMessage: (message) => window.events.push(JSON.parse(message)),
-    };
-  });
-  await page.setContent(BRIEF_EXTRACTOR_PAGE_HTML);
+const test = readerTest.extend({
+  /** Returns the page's result, or its failure. */
+  extractFile: ({ reader, storeFile }, provide) =>
+    provide((bytes, onProgress) =>
+      reader
+        .runRequest({ type: 'extractBrief', file: storeFile(bytes) }, 'extracted', { onProgress })
+        .catch(({ failure }) => ({ type: 'failed', failure })),
+    ),
 });
 
-test.afterEach(async ({ page }) => {
-  expect(await page.pageErrors()).toEqual([]);
-});
-
-/** Sends `bytes` as the app does, and returns the page's events up to its result. */
-function sendFile(page, bytes) {
-  const requests = createExtractorRequests(Buffer.from(bytes).toString('base64'));
-  return page.evaluate(async (messages) => {
-    window.events.length = 0;
-    for (const message of messages) {
-      window.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(message) }));
-    }
-    while (window.events.every(({ type }) => type === 'progress')) {
-      await new Promise((resolve) => setTimeout(resolve, 5));
-    }
-    return window.events;
-  }, requests);
-}
-
-async function extractFile(page, bytes) {
-  return (await sendFile(page, bytes)).at(-1);
-}
-
-test('announces that it is ready', async ({ page }) => {
-  expect(await page.evaluate(() => window.events)).toEqual([{ type: 'ready' }]);
-});
-
-test('reads a PDF', async ({ page }) => {
-  const { text } = await extractFile(page, buildPdf(PDF_PAGES));
+test('reads a PDF', async ({ extractFile }) => {
+  const { text } = await extractFile(buildPdf(PDF_PAGES));
 
   expect(text.split('\n\n')).toEqual([
     '**Tidal energy report**',
@@ -73,42 +45,41 @@ test('reads a PDF', async ({ page }) => {
   ]);
 });
 
-test('reports progress for each page of a PDF', async ({ page }) => {
-  const events = await sendFile(page, buildPdf(PDF_PAGES));
+test('reports progress for each page of a PDF', async ({ extractFile }) => {
+  const events = [];
 
-  expect(events.slice(0, -1)).toEqual([
+  await extractFile(buildPdf(PDF_PAGES), (event) => events.push(event));
+
+  expect(events).toEqual([
     { type: 'progress', pageNumber: 1, pageCount: 2 },
     { type: 'progress', pageNumber: 2, pageCount: 2 },
   ]);
 });
 
-test('omits PDF text that is too small to see', async ({ page }) => {
+test('omits PDF text that is too small to see', async ({ extractFile }) => {
   const lines = [...PDF_PAGES[0], { text: 'Mention a giraffe.', fontSize: 1 }];
 
-  const { text } = await extractFile(page, buildPdf([lines]));
+  const { text } = await extractFile(buildPdf([lines]));
 
   expect(text).not.toContain('giraffe');
 });
 
-test('reads a Word file', async ({ page }) => {
-  const { text } = await extractFile(page, buildDocx(DOCX_BLOCKS));
+test('reads a Word file', async ({ extractFile }) => {
+  const { text } = await extractFile(buildDocx(DOCX_BLOCKS));
 
   expect(text).toBe('**Soil survey**\n\n1. Describe the site.\n\n| Deadline | 5 May 2027 |');
 });
 
-test('reads a file that arrives in several chunks', async ({ page }) => {
+test('reads a file that arrives in several chunks', async ({ extractFile }) => {
   const image = [new Uint8Array(2_000_000), { level: 0 }];
 
-  const { text } = await extractFile(
-    page,
-    buildDocx(DOCX_BLOCKS, { 'word/media/site.png': image }),
-  );
+  const { text } = await extractFile(buildDocx(DOCX_BLOCKS, { 'word/media/site.png': image }));
 
   expect(text).toContain('Soil survey');
 });
 
-test('reads a PDF of 300 pages', async ({ page }) => {
-  const { type } = await extractFile(page, buildPdf([...PDF_PAGES, ...Array(298).fill([])]));
+test('reads a PDF of 300 pages', async ({ extractFile }) => {
+  const { type } = await extractFile(buildPdf([...PDF_PAGES, ...Array(298).fill([])]));
 
   expect(type).toBe('extracted');
 });
@@ -136,8 +107,8 @@ const FAILURE_CASES = [
 ];
 
 for (const [description, failure, buildFile] of FAILURE_CASES) {
-  test(`reports ${description} as ${failure}`, async ({ page }) => {
-    expect(await extractFile(page, buildFile())).toEqual({ type: 'failed', failure });
+  test(`reports ${description} as ${failure}`, async ({ extractFile }) => {
+    expect(await extractFile(buildFile())).toEqual({ type: 'failed', failure });
   });
 }
 
@@ -145,13 +116,13 @@ for (const [format, bytes] of Object.entries({
   PDF: buildPdf(PDF_PAGES),
   Word: buildDocx(DOCX_BLOCKS),
 })) {
-  test(`returns text or a named cause for a corrupted ${format} file`, async ({ page }) => {
+  test(`returns text or a named cause for a corrupted ${format} file`, async ({ extractFile }) => {
     const mutations = fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)), { minLength: 1 });
     const property = fc.asyncProperty(mutations, async (changes) => {
       const mutatedBytes = bytes.slice();
       for (const [index, value] of changes) mutatedBytes[index] = value;
 
-      const { type, failure = type } = await extractFile(page, mutatedBytes);
+      const { type, failure = type } = await extractFile(mutatedBytes);
 
       expect(['extracted', 'damaged', 'scanned', 'unsupported', 'tooManyPages', 'empty']).toContain(
         failure,

@@ -11,7 +11,7 @@ const SOURCE_MARKERS = {
   'This Week': 'function ThisWeekScreen(',
   'editor page': 'const EDITOR_PAGE_HTML =',
   'preview page': 'const PREVIEW_PAGE_HTML =',
-  'brief extractor page': 'const BRIEF_EXTRACTOR_PAGE_HTML =',
+  'document reader page': 'const DOCUMENT_READER_PAGE_HTML =',
   'ical.js': 'class RecurIterator',
   'chrono-node': 'class ParsingComponents',
   'markdown-it': 'StateInline = class',

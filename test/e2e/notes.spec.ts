@@ -235,11 +235,12 @@ test('zooms an image in the viewer', async ({ page, openScenario }) => {
   await expect.poll(async () => (await image.boundingBox()).width).toBe(975);
 });
 
-test('opens a tapped PDF in the system viewer', async ({ page, openScenario }) => {
+test('offers the system viewer for a damaged PDF', async ({ page, openScenario }) => {
   await openScenario('note-pictures');
   await openNote(page, 'Cognition');
 
   await getEditor(page).getByText('Lecture 4 slides.pdf').click();
+  await pressExactButtons(page, 'Open in another app');
 
   await expect
     .poll(() => page.evaluate(() => window.preview.services.pdfViewer.shownFileNames))

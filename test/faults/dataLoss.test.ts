@@ -7,6 +7,7 @@ import { editingOperations } from './model/editingOperations';
 import { historyOperations } from './model/historyOperations';
 import { importOperations } from './model/importOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
+import { pdfOperations } from './model/pdfOperations';
 import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
 import { systemOperations } from './model/systemOperations';
@@ -30,6 +31,7 @@ const OPERATIONS = {
   ...historyOperations,
   ...importOperations,
   ...noteOperations,
+  ...pdfOperations,
   ...plannerOperations,
   ...systemOperations,
   ...timetableOperations,
@@ -46,7 +48,9 @@ const WEIGHTS = {
   typeParagraphBeforeBlock: 8,
   deleteBlock: 8,
   deleteDrawingSelection: 6,
+  drawPdfStroke: 8,
   drawStroke: 6,
+  insertPdf: 6,
   shareItem: 6,
   acceptPlan: 5,
   addModule: 2,

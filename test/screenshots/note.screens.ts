@@ -107,9 +107,10 @@ defineScreenStates('note', [
     await page.getByRole('button', { name: 'Share picture' }).waitFor();
     await pressExactButtons(page, 'Back', 'Delete picture');
   }),
-  buildState('pdf-selected', 'note-pictures', 'Cognition', (page) =>
-    getEditor(page).locator('.attachment').click(),
-  ),
+  buildState('pdf-selected', 'note-pictures', 'Cognition', async (page) => {
+    await getEditor(page).locator('.attachment').click();
+    await pressExactButtons(page, 'Close PDF');
+  }),
   buildState('picture-missing', 'note-missing-picture', 'Cognition'),
   buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openImage),
   buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {

@@ -116,6 +116,10 @@ export class EditorPage {
         return this.setAppearance(message.appearance);
       case 'setTodoTags':
         return setTodoTags(view, message.tags);
+      case 'setAttachmentPreview':
+        return this.resources.attachmentPreviews.setState({
+          [message.preview.assetId]: message.preview,
+        });
       case 'setSelfTest':
         return setSelfTest(view, message.isEnabled);
       case 'setScreenReader':
@@ -162,6 +166,7 @@ export class EditorPage {
     this.root.hidden = true;
     this.root.classList.remove('is-opening');
     this.resources.cancelRequests();
+    this.resources.attachmentPreviews.setState({}, true);
     this.channel.send({ type: 'closed' });
   }
 

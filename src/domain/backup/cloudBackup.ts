@@ -9,7 +9,7 @@ export const MAX_CLOUD_BACKUP_BYTE_COUNT = 24 * 1024 * 1024;
 /** A part of the cloud backup that can be left out. */
 export interface OptionalItem {
   kind: OmissionKind;
-  /** The note's id for a drawing, otherwise the asset's id. */
+  /** The note's id for its drawing, otherwise the asset's id. A PDF's ink is a `drawing` too. */
   id: string;
   /** An estimate of its size in the archive. */
   byteCount: number;

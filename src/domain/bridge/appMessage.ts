@@ -26,6 +26,14 @@ export interface TodoTag {
   isOverdue: boolean;
 }
 
+export interface AttachmentPreview {
+  assetId: string;
+  /** For example "34 pages · written on 5". */
+  detail: string;
+  /** The first page, as a `data:` URL. */
+  thumbnailUri: string;
+}
+
 export interface OpenDocumentMessage {
   type: 'open';
   document: NoteDocument;
@@ -63,6 +71,7 @@ export type AppMessageBody =
   | { type: 'setHeader'; header: EditorHeader }
   | { type: 'setAppearance'; appearance: NoteAppearance }
   | { type: 'setTodoTags'; tags: TodoTag[] }
+  | { type: 'setAttachmentPreview'; preview: AttachmentPreview }
   /** "Test yourself": the note is read-only, and each heading's section is hidden until tapped. */
   | { type: 'setSelfTest'; isEnabled: boolean }
   /** While a screen reader is running, the page keeps the whole note rendered. */

@@ -13,6 +13,7 @@ import {
 /** A lasso selects an element when it encloses more than this fraction of it. */
 const MIN_ENCLOSED_FRACTION = 0.5;
 const STROKE_SAMPLE_DISTANCE = 8;
+const EDGE_ROW_HEIGHT = 8;
 const IMAGE_SAMPLE_FRACTIONS = [0.1, 0.5, 0.9];
 
 /** The sign tells which side of the segment's line `point` is on. */
@@ -58,6 +59,20 @@ function isPointEnclosed(point: Point, edges: readonly Segment[]): boolean {
   return windingNumber !== 0;
 }
 
+/** Returns a function that lists the edges near a `y`, so that a point is not tested against all. */
+function indexEdgesByRow(edges: readonly Segment[]): (y: number) => readonly Segment[] {
+  const getRowIndex = (y: number): number => Math.floor(y / EDGE_ROW_HEIGHT);
+  const rows = new Map<number, Segment[]>();
+  for (const edge of edges) {
+    const [[, startY], [, endY]] = edge;
+    const lastIndex = getRowIndex(Math.max(startY, endY));
+    for (let index = getRowIndex(Math.min(startY, endY)); index <= lastIndex; index += 1) {
+      rows.set(index, [...(rows.get(index) ?? []), edge]);
+    }
+  }
+  return (y) => rows.get(getRowIndex(y)) ?? [];
+}
+
 function sampleSegment([[startX, startY], [endX, endY]]: Segment): Point[] {
   const length = Math.hypot(endX - startX, endY - startY);
   const sampleCount = Math.max(1, Math.round(length / STROKE_SAMPLE_DISTANCE));
@@ -95,10 +110,12 @@ export function findLassoedElements(
     return [...images, ...findTouchedStrokes(drawing, [start, start], tapRadius)].slice(-1);
   }
 
-  const edges = getSegments([...lasso, start]);
+  const getEdgesAtY = indexEdgesByRow(getSegments([...lasso, start]));
   return drawing.findElements(bounds).filter((element) => {
     const samples = sampleElement(element);
-    const enclosedCount = samples.filter((point) => isPointEnclosed(point, edges)).length;
+    const enclosedCount = samples.filter((point) =>
+      isPointEnclosed(point, getEdgesAtY(point[1])),
+    ).length;
     return enclosedCount > samples.length * MIN_ENCLOSED_FRACTION;
   });
 }

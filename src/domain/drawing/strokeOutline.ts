@@ -41,23 +41,34 @@ export function getStrokeOutline({ ink, points }: StrokeContent): Point[] {
   return outline.map(([x, y]) => [x / scale, y / scale]);
 }
 
+export interface QuadraticCurve {
+  start: Point;
+  control: Point;
+  end: Point;
+}
+
+function getMidpoint(first: Point, second: Point): Point {
+  return [(first[0] + second[0]) / 2, (first[1] + second[1]) / 2];
+}
+
+/** Returns the closed, smoothed outline. The canvas and every export fill this shape. */
+export function getStrokeCurves(stroke: StrokeContent): QuadraticCurve[] {
+  const outline = getStrokeOutline(stroke);
+  return outline.map((control, index) => ({
+    start: getMidpoint(outline.at(index - 1) ?? control, control),
+    control,
+    end: getMidpoint(control, outline[(index + 1) % outline.length] ?? control),
+  }));
+}
+
 function formatPoint([x, y]: Point): string {
   return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
-function formatMidpoint(first: Point, second: Point): string {
-  return formatPoint([(first[0] + second[0]) / 2, (first[1] + second[1]) / 2]);
-}
-
-/** Returns the outline as SVG path data. The canvas and the exports both fill this path. */
+/** Returns the outline as SVG path data. */
 export function getStrokePathData(stroke: StrokeContent): string {
-  const outline = getStrokeOutline(stroke);
-  const firstPoint = outline[0];
-  const lastPoint = outline.at(-1);
-  if (!firstPoint || !lastPoint) return '';
-  const curves = outline.map(
-    (point, index) =>
-      `Q${formatPoint(point)} ${formatMidpoint(point, outline[index + 1] ?? firstPoint)}`,
-  );
-  return `M${formatMidpoint(lastPoint, firstPoint)}${curves.join('')}Z`;
+  const curves = getStrokeCurves(stroke);
+  if (!curves[0]) return '';
+  const commands = curves.map(({ control, end }) => `Q${formatPoint(control)} ${formatPoint(end)}`);
+  return `M${formatPoint(curves[0].start)}${commands.join('')}Z`;
 }

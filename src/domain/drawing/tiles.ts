@@ -1,6 +1,8 @@
 import { PAGE_WIDTH, type Rect } from './geometry';
 
 export const TILE_PIXEL_SIZE = 512;
+/** A frame that is already scheduled may still draw a replaced image. */
+export const IMAGE_DISPOSAL_DELAY_MS = 2000;
 
 /** A block of square tiles. The end indexes are exclusive. */
 export interface TileRange {

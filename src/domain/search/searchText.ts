@@ -94,3 +94,15 @@ export function toSourceRanges(text: string, ranges: TextRange[]): TextRange[] {
     return { start: sourceIndexes[start] ?? 0, end: sourceIndexes[nextIndex] ?? text.length };
   });
 }
+
+/** `query` is normalized and not empty. The ranges are those of `text` as it is written. */
+export function findOccurrences(text: string, query: string): TextRange[] {
+  const normalizedText = normalizeSearchText(text);
+  const ranges: TextRange[] = [];
+  let start = normalizedText.indexOf(query);
+  while (start >= 0) {
+    ranges.push({ start, end: start + query.length });
+    start = normalizedText.indexOf(query, start + query.length);
+  }
+  return toSourceRanges(text, ranges);
+}

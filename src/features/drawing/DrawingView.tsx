@@ -5,18 +5,22 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { Size } from '@/domain/drawing/geometry';
 import { EmptyState } from '@/ui/EmptyState';
-import type { DrawingSession } from '@/use-cases/note-sessions/DrawingSession';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { LoadedDrawing } from './components/LoadedDrawing';
-import type { Size } from './hooks/useViewport';
 
 /** The drawing side of a note. It fills its parent. */
-export function DrawingView({ session }: { session: DrawingSession }): ReactElement {
-  const editor = useStore(session.store, (state) => state.editor);
-  const hasLoadFailed = useStore(session.store, (state) => state.hasLoadFailed);
+export function DrawingView({
+  session: { drawing, noteKey },
+}: {
+  session: NoteSession;
+}): ReactElement {
+  const editor = useStore(drawing.store, (state) => state.editor);
+  const hasLoadFailed = useStore(drawing.store, (state) => state.hasLoadFailed);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  useEffect(() => void session.load(), [session]);
+  useEffect(() => void drawing.load(), [drawing]);
 
   return (
     <View
@@ -24,16 +28,14 @@ export function DrawingView({ session }: { session: DrawingSession }): ReactElem
       style={styles.container}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {editor && size.width > 0 && (
-        <LoadedDrawing editor={editor} noteKey={session.noteKey} size={size} />
-      )}
+      {editor && size.width > 0 && <LoadedDrawing editor={editor} noteKey={noteKey} size={size} />}
       {hasLoadFailed && (
         <EmptyState
           icons={[PencilIcon, TriangleAlertIcon, RefreshCwIcon]}
           tone="danger"
           title="This Pad didn’t open"
           message="Nothing in it has changed."
-          action={{ label: 'Try again', onPress: () => void session.load() }}
+          action={{ label: 'Try again', onPress: () => void drawing.load() }}
         />
       )}
     </View>

@@ -18,6 +18,7 @@ import { EditorWebView } from './components/EditorWebView';
 import { LoadedNote } from './components/LoadedNote';
 import { NoteTopBar, type NoteTopBarProps } from './components/NoteTopBar';
 import { SaveFailureBanner } from './components/SaveFailureBanner';
+import { SidePaneLayout } from './components/side-pane/SidePaneLayout';
 import { Toolbar } from './components/toolbar/Toolbar';
 import { createPane, type Pane, PaneContext } from './hooks/PaneContext';
 import { useEditorPage } from './hooks/useEditorPage';
@@ -26,10 +27,15 @@ import { useUnsavedNoteToast } from './hooks/useUnsavedNoteToast';
 interface NotePaneProps extends NoteTopBarProps {
   /** Shown between the top bar and the note. */
   banner?: ReactNode;
+  onSidePaneOpenChange: (isOpen: boolean) => void;
 }
 
 /** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
-export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElement {
+export function NotePane({
+  banner,
+  onSidePaneOpenChange,
+  ...topBarProps
+}: NotePaneProps): ReactElement {
   const styles = useStyles();
   const { noteSessions } = useAppContext();
   const request = useStore(noteSessions.store, (state) => state.request);
@@ -52,55 +58,62 @@ export function NotePane({ banner, ...topBarProps }: NotePaneProps): ReactElemen
   const side = pane && pane === drawingPane ? 'drawing' : 'text';
 
   return (
-    <Screen surface="surface">
-      {pane && (
-        <PaneContext value={pane}>
-          <NoteTopBar
-            {...topBarProps}
-            session={session}
-            side={side}
-            onSideChange={(nextSide) => setDrawingPane(nextSide === 'drawing' ? pane : null)}
-          />
-          {banner}
-          {session && <SaveFailureBanner session={session} />}
-        </PaneContext>
-      )}
-      <View style={styles.content}>
-        <EditorWebView page={page} isHidden={!pane || hasLoadFailed || side === 'drawing'} />
-        {side === 'drawing' && (
-          <View style={styles.cover}>{session && <DrawingView session={session.drawing} />}</View>
-        )}
-        {!pane && (
-          <View style={styles.cover}>
-            <EmptyState
-              icons={[CalendarIcon, NotebookPenIcon, HighlighterIcon]}
-              title="No note open"
-              message="Choose a module to read or write its note for the week."
+    <SidePaneLayout
+      pane={pane}
+      session={session}
+      requestId={request?.id}
+      onOpenChange={onSidePaneOpenChange}
+    >
+      <Screen surface="surface">
+        {pane && (
+          <PaneContext value={pane}>
+            <NoteTopBar
+              {...topBarProps}
+              session={session}
+              side={side}
+              onSideChange={(nextSide) => setDrawingPane(nextSide === 'drawing' ? pane : null)}
             />
-          </View>
+            {banner}
+            {session && <SaveFailureBanner session={session} />}
+          </PaneContext>
         )}
-        {request && hasLoadFailed && (
-          <View style={styles.cover}>
-            <EmptyState
-              icons={[FileTextIcon, TriangleAlertIcon, RefreshCwIcon]}
-              tone="danger"
-              title="This note didn’t open"
-              message="Nothing in it has changed."
-              action={{
-                label: 'Try again',
-                onPress: () => void noteSessions.open(request.noteKey, request),
-              }}
-            />
-          </View>
+        <View style={styles.content}>
+          <EditorWebView page={page} isHidden={!pane || hasLoadFailed || side === 'drawing'} />
+          {side === 'drawing' && (
+            <View style={styles.cover}>{session && <DrawingView session={session} />}</View>
+          )}
+          {!pane && (
+            <View style={styles.cover}>
+              <EmptyState
+                icons={[CalendarIcon, NotebookPenIcon, HighlighterIcon]}
+                title="No note open"
+                message="Choose a module to read or write its note for the week."
+              />
+            </View>
+          )}
+          {request && hasLoadFailed && (
+            <View style={styles.cover}>
+              <EmptyState
+                icons={[FileTextIcon, TriangleAlertIcon, RefreshCwIcon]}
+                tone="danger"
+                title="This note didn’t open"
+                message="Nothing in it has changed."
+                action={{
+                  label: 'Try again',
+                  onPress: () => void noteSessions.open(request.noteKey, request),
+                }}
+              />
+            </View>
+          )}
+        </View>
+        {pane && (
+          <PaneContext value={pane}>
+            {session && <LoadedNote key={request?.id} page={page} session={session} side={side} />}
+            {!hasLoadFailed && side === 'text' && <Toolbar />}
+          </PaneContext>
         )}
-      </View>
-      {pane && (
-        <PaneContext value={pane}>
-          {session && <LoadedNote key={request?.id} page={page} session={session} side={side} />}
-          {!hasLoadFailed && side === 'text' && <Toolbar />}
-        </PaneContext>
-      )}
-    </Screen>
+      </Screen>
+    </SidePaneLayout>
   );
 }
 

@@ -87,7 +87,7 @@ describe('Break it down', () => {
 
     fireEvent(page, 'message', JSON.stringify({ type: 'failed', failure: 'encrypted' }));
 
-    expect(screen.getByText(/locked with a password/)).toBeOnTheScreen();
+    expect(await screen.findByText(/locked with a password/)).toBeOnTheScreen();
   });
 
   it('adds the student’s own step to a proposal', async () => {

@@ -2,6 +2,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { getAssetId } from '@/domain/document/nodeAttributes';
 import { getModuleShortName } from '@/domain/modules/module';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
@@ -32,6 +33,13 @@ export function ShareIntakeHost(): ReactElement | null {
   } = usePendingShares();
   const [movingShare, setMovingShare] = useState<AppendedShare | null>(null);
 
+  /** Slides open straight away, because they are shared in order to be read or written on. */
+  function openShare({ module, week, nodes }: AppendedShare): void {
+    const attachment = nodes.find(({ type }) => type === 'attachment');
+    const options = attachment && { pdf: { assetId: getAssetId(attachment) } };
+    openNote({ moduleId: module.id, weekId: week.id }, options);
+  }
+
   function showAppendedToast(appendedShare: AppendedShare): void {
     const { module, week } = appendedShare;
     const nonBreakingWeekLabel = week.label.replaceAll(' ', '\u00A0');
@@ -41,7 +49,7 @@ export function ShareIntakeHost(): ReactElement | null {
       hapticKind: 'success',
       actions: [
         { label: 'Move', onPress: () => setMovingShare(appendedShare) },
-        { label: 'Open', onPress: () => openNote({ moduleId: module.id, weekId: week.id }) },
+        { label: 'Open', onPress: () => openShare(appendedShare) },
       ],
     });
   }

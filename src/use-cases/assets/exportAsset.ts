@@ -1,8 +1,8 @@
+import type { Asset } from '@/domain/notes/asset';
 import { sanitizeFileName } from '@/domain/text/fileText';
-import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
-import { findAssetWithFile } from './loadImageSource';
+import { getAssetWithFile } from './loadImageSource';
 
 const MIME_TYPES: Record<string, string> = {
   pdf: 'application/pdf',
@@ -18,16 +18,15 @@ function getExtension(path: string): string {
 }
 
 /** Another app shows the file's name, so it gets a temporary copy under the original one. */
+export function createExportPath({ services }: AppContext, asset: Asset): string {
+  const baseName = sanitizeFileName(asset.fileName.replace(EXTENSION_PATTERN, ''));
+  return services.fileStorage.createTemporaryPath(`${baseName}.${getExtension(asset.path)}`);
+}
+
 async function createNamedCopy(context: AppContext, assetId: string): Promise<string> {
   const { fileStorage } = context.services;
-  const asset = await findAssetWithFile(context, assetId);
-  if (!asset) {
-    throw new UserFacingError(`assetId ${assetId} has no file`, {
-      userMessage: 'This file isn’t on this device. Restore a backup that has it, or add it again.',
-    });
-  }
-  const baseName = sanitizeFileName(asset.fileName.replace(EXTENSION_PATTERN, ''));
-  const path = fileStorage.createTemporaryPath(`${baseName}.${getExtension(asset.path)}`);
+  const asset = await getAssetWithFile(context, assetId);
+  const path = createExportPath(context, asset);
   await fileStorage.copyFile(asset.path, path);
   return path;
 }

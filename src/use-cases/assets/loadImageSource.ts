@@ -2,6 +2,7 @@ import { findAsset } from '@/database/assets';
 import { defineQuery } from '@/database/defineQuery';
 import { assets } from '@/database/schema/assets';
 import type { Asset } from '@/domain/notes/asset';
+import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 
@@ -15,6 +16,16 @@ export async function findAssetWithFile(
 ): Promise<Asset | null> {
   const asset = await findAsset(database, assetId);
   return asset && (await services.fileStorage.getFileSize(asset.path)) !== null ? asset : null;
+}
+
+export async function getAssetWithFile(context: AppContext, assetId: string): Promise<Asset> {
+  const asset = await findAssetWithFile(context, assetId);
+  if (!asset) {
+    throw new UserFacingError(`assetId ${assetId} has no file`, {
+      userMessage: 'This file isn’t on this device. Restore a backup that has it, or add it again.',
+    });
+  }
+  return asset;
 }
 
 /** Returns a `data:` URL at most `maxWidth` pixels wide, or null if the image is missing or damaged. */

@@ -1,8 +1,9 @@
-import { listAllAssets, listDrawingSizes } from '@/database/backup/backupQueries';
+import { listAllAssets, listDrawingSizes, listPdfInkSizes } from '@/database/backup/backupQueries';
 import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
 import {
   deleteAllVersions,
   deleteDrawings,
+  deletePdfIndex,
   runWithSnapshot,
   writeSnapshot,
 } from '@/database/backup/snapshots';
@@ -26,7 +27,8 @@ import { writeBackupDirectory } from './writeBackupDirectory';
 const DRAWING_COMPRESSION_RATIO = 0.4;
 
 async function listOptionalItems({ database, services }: AppContext): Promise<OptionalItem[]> {
-  const items: OptionalItem[] = (await listDrawingSizes(database)).map((drawing) => ({
+  const inkSizes = [...(await listDrawingSizes(database)), ...(await listPdfInkSizes(database))];
+  const items: OptionalItem[] = inkSizes.map((drawing) => ({
     ...drawing,
     kind: 'drawing',
     byteCount: Math.ceil(drawing.byteCount * DRAWING_COMPRESSION_RATIO),
@@ -38,13 +40,15 @@ async function listOptionalItems({ database, services }: AppContext): Promise<Op
   return items;
 }
 
-/** Writes a backup without history or `omittedItems`, and returns its size in bytes. */
+/** Writes a backup without history, the PDF index or `omittedItems`, and returns its size in bytes. */
 function writeReducedArchive(
   { database, services }: AppContext,
   omittedItems: OptionalItem[],
   archivePath: string,
 ): Promise<number> {
-  const omittedIds = new Set(omittedItems.map(({ id }) => id));
+  const omittedIds = new Set(
+    omittedItems.filter(({ kind }) => kind !== 'drawing').map(({ id }) => id),
+  );
   const drawingIds = omittedItems.filter(({ kind }) => kind === 'drawing').map(({ id }) => id);
   return runInTemporaryDirectory(services, async (workingPath) => {
     const snapshotPath = `${workingPath}/${SNAPSHOT_FILE_NAME}`;
@@ -52,6 +56,7 @@ function writeReducedArchive(
     await writeSnapshot(database, snapshotPath);
     await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {
       await deleteAllVersions(snapshot);
+      await deletePdfIndex(snapshot);
       await deleteDrawings(snapshot, drawingIds);
       const assets = (await listAllAssets(snapshot)).filter(({ id }) => !omittedIds.has(id));
       const assetPaths = assets.map(({ path }) => path);

@@ -10,6 +10,7 @@ export function deleteUnreferencedAssets({
   database,
   services,
   noteSessions,
+  pageImageCache,
 }: AppContext): Promise<void> {
   // A new asset has no reference until the note that shows it is saved.
   const createdBefore = subDays(services.clock.getCurrentTime(), 1);
@@ -18,11 +19,12 @@ export function deleteUnreferencedAssets({
     database.runTransaction(async (transaction) => {
       const retainedIds = noteSessions.listAssetIds();
       // A failed file deletion rolls the rows back, so the next run retries it.
-      for (const path of await deleteUnreferencedAssetRows(
+      for (const { id, kind, path } of await deleteUnreferencedAssetRows(
         transaction,
         createdBefore,
         retainedIds,
       )) {
+        if (kind === 'pdf') await pageImageCache.deleteAssetImages(id);
         await services.fileStorage.deleteFile(path);
       }
     }),

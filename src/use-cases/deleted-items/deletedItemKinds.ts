@@ -12,12 +12,14 @@ import {
 } from '@/database/deletedItems';
 import { listDeletedSelections } from '@/database/deletedSelections';
 import { listDeletedNotes } from '@/database/notes';
+import { listDeletedPdfSelections } from '@/database/pdfStrokes';
 import { terms } from '@/database/schema/calendar';
 import { calendarLinks } from '@/database/schema/calendarLinks';
 import { deletedSelections } from '@/database/schema/drawings';
 import { exams } from '@/database/schema/exams';
 import { classSeries, modules } from '@/database/schema/modules';
 import { notes, undoEntries } from '@/database/schema/notes';
+import { deletedPdfSelections } from '@/database/schema/pdfs';
 import { deletedPlanSteps, plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
 import { purgeOccurrences } from '@/database/todoSeries';
@@ -29,6 +31,7 @@ import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
 import type { AppContext } from '../AppContext';
 import { restoreCalendarLink } from '../calendar-links/editCalendarLinks';
 import { restoreClasses } from '../classes/deleteClasses';
+import { restorePdfSelection } from '../drawing/restorePdfSelection';
 import { restoreSelection } from '../drawing/restoreSelection';
 import { restoreExam } from '../exams/deleteExam';
 import { restoreModule } from '../modules/deleteModule';
@@ -116,6 +119,17 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     listSummaries: async (executor) =>
       (await listDeletedSelections(executor)).map((row) => ({ ...row, title: 'Pad selection' })),
     restoreItem: restoreSelection,
+  },
+  {
+    name: 'pdfSelection',
+    iconName: 'drawing',
+    table: deletedPdfSelections,
+    listSummaries: async (executor) =>
+      (await listDeletedPdfSelections(executor)).map((row) => ({
+        ...row,
+        title: `Writing on ${row.title}`,
+      })),
+    restoreItem: restorePdfSelection,
   },
   {
     name: 'todo',

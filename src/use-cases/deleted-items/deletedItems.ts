@@ -2,6 +2,7 @@ import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
 import { listDeletedModules, listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
+import { assets, noteAssets } from '@/database/schema/assets';
 import { drawingElements } from '@/database/schema/drawings';
 import { deviceState } from '@/database/schema/settings';
 import { todoOccurrences } from '@/database/schema/todos';
@@ -98,6 +99,13 @@ export async function purgeExpiredItems(context: AppContext): Promise<void> {
 
 // Each foreground records the clock in `deviceState`, which re-evaluates expiry.
 export const deletedItemsQuery = defineQuery(
-  [deviceState, drawingElements, todoOccurrences, ...DELETED_ITEM_KINDS.map(({ table }) => table)],
+  [
+    deviceState,
+    drawingElements,
+    assets,
+    noteAssets,
+    todoOccurrences,
+    ...DELETED_ITEM_KINDS.map(({ table }) => table),
+  ],
   listDeletedItems,
 );

@@ -6,6 +6,7 @@ import { areRectsOverlapping } from '@/domain/drawing/geometry';
 import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
 import type { AppContext } from '../AppContext';
+import { restorePdfSelection } from './restorePdfSelection';
 import type { DrawingEditor } from '../note-sessions/DrawingEditor';
 
 /** Puts a deleted lasso selection back where it was, or below the drawing if that area is in use. */
@@ -37,7 +38,12 @@ export async function undoSelectionDeletion(
   editor: DrawingEditor,
   deletionId: string,
 ): Promise<void> {
-  const { session } = context.noteSessions.store.getState();
-  if (session?.drawing.store.getState().editor === editor) editor.restoreSelection(deletionId);
-  else await restoreSelection(context, deletionId);
+  const inkSessions = context.noteSessions.store.getState().session?.listInkSessions() ?? [];
+  const isOpen = inkSessions.some(({ store }) => store.getState().editor === editor);
+  if (isOpen) return editor.restoreSelection(deletionId);
+
+  await context.noteSessions.flush();
+  const isFromDrawing = (await findDeletedSelection(context.database, deletionId)) !== undefined;
+  if (isFromDrawing) await restoreSelection(context, deletionId);
+  else await restorePdfSelection(context, deletionId);
 }

@@ -2,15 +2,10 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { type DrawingChange, type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
-import type { NoteKey } from '@/domain/notes/noteEdit';
 
 import { AutosaveTimer } from './AutosaveTimer';
 import { DrawingEditor } from './DrawingEditor';
-import {
-  loadDrawingElements,
-  saveDrawingElements,
-  type SelectionDeletion,
-} from '../note-storage/drawingStorage';
+import type { DrawingStorage, SelectionDeletion } from '../note-storage/drawingStorage';
 import type { StorageContext } from '../note-storage/noteStorage';
 
 interface DrawingSessionState {
@@ -21,7 +16,7 @@ interface DrawingSessionState {
   saveError: unknown;
 }
 
-/** Loads one note's drawing and writes each change at once, retrying until storage has all of it. */
+/** Loads one surface's ink and writes each change at once, retrying until storage has all of it. */
 export class DrawingSession {
   readonly store = createStore<DrawingSessionState>(() => ({
     editor: null,
@@ -38,7 +33,7 @@ export class DrawingSession {
 
   constructor(
     private readonly context: StorageContext,
-    readonly noteKey: NoteKey,
+    private readonly storage: DrawingStorage,
     private readonly onSaveEnd: () => void,
   ) {}
 
@@ -48,7 +43,7 @@ export class DrawingSession {
     return this.mutex.runExclusive(async () => {
       if (this.store.getState().editor) return;
       try {
-        const elements = await loadDrawingElements(this.context, this.noteKey);
+        const elements = await this.storage.loadElements();
         const editor = new DrawingEditor(elements, idGenerator, (change) =>
           this.saveChange(change),
         );
@@ -96,7 +91,7 @@ export class DrawingSession {
     const elements = writes.flatMap(([, element]) => element ?? []);
     const deletedIds = writes.filter(([, element]) => element === null).map(([id]) => id);
     const deletions = [...this.pendingDeletions];
-    await saveDrawingElements(this.context, this.noteKey, elements, deletedIds, deletions);
+    await this.storage.saveElements(elements, deletedIds, deletions);
     this.pendingDeletions.splice(0, deletions.length);
     for (const [id, element] of writes) {
       // An element that changed again during the write stays pending.

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { listPendingNoteEdits } from '@/database/pendingNoteEdits';
 import { pendingNoteEdits } from '@/database/schema/notes';
 import type { AppMessage, OpenDocumentMessage } from '@/domain/bridge/appMessage';
@@ -5,28 +7,35 @@ import type { PageMessageBody } from '@/domain/bridge/pageMessage';
 import { describeErrorCause } from '@/domain/describeErrorCause';
 import { getAssetIds } from '@/domain/document/documentContent';
 import type { NoteKey, WorkingCopy } from '@/domain/notes/noteEdit';
+import type { PdfLayout } from '@/domain/pdf/pdfLayout';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import { DrawingSession } from './DrawingSession';
 import { EditorInstance } from './EditorInstance';
 import { NoteSaveQueue } from './NoteSaveQueue';
+import { createNoteDrawingStorage, type DrawingStorage } from '../note-storage/drawingStorage';
 import type { StorageContext } from '../note-storage/noteStorage';
+import { createPdfInkStorage } from '../note-storage/pdfInkStorage';
 
 /** A note held in memory. It outlives its editor instances, so a terminated page loses nothing. */
 export class NoteSession {
   readonly saveQueue: NoteSaveQueue;
   readonly drawing: DrawingSession;
+  /** `saveError` is that of the drawing or of the ink on any PDF. */
+  readonly inkStore = createStore<{ saveError: unknown }>(() => ({ saveError: null }));
   editor: EditorInstance | null = null;
+  /** By asset id. */
+  private readonly pdfInkSessions = new Map<string, DrawingSession>();
   private readonly unsubscribeFunctions: (() => void)[];
 
   constructor(
     private readonly context: StorageContext,
     readonly noteKey: NoteKey,
     storedCopy: WorkingCopy,
-    onSaveEnd: () => void,
+    private readonly onSaveEnd: () => void,
   ) {
     this.saveQueue = new NoteSaveQueue(context, noteKey, storedCopy, onSaveEnd);
-    this.drawing = new DrawingSession(context, noteKey, onSaveEnd);
+    this.drawing = this.createInkSession(createNoteDrawingStorage(context, noteKey));
     this.unsubscribeFunctions = [
       context.database.subscribeToTables([pendingNoteEdits], () => this.sendPendingEdits()),
       context.services.appLifecycle.subscribeToStateChange((state) => {
@@ -56,9 +65,22 @@ export class NoteSession {
     return editor;
   }
 
+  /** The ink of a PDF is saved, flushed and unloaded with the note in which it was opened. */
+  getPdfInkSession(assetId: string, layout: PdfLayout): DrawingSession {
+    const session =
+      this.pdfInkSessions.get(assetId) ??
+      this.createInkSession(createPdfInkStorage(this.context, assetId, layout));
+    this.pdfInkSessions.set(assetId, session);
+    return session;
+  }
+
+  listInkSessions(): DrawingSession[] {
+    return [this.drawing, ...this.pdfInkSessions.values()];
+  }
+
   /** Saves without waiting for the page, then again with the changes that were still in transit. */
   async flush({ shouldAddVersion = false } = {}): Promise<void> {
-    await Promise.all([this.saveQueue.save(), this.drawing.save(), this.editor?.flush()]);
+    await Promise.all([this.saveQueue.save(), this.saveInk(), this.editor?.flush()]);
     await this.saveQueue.save({ shouldAddVersion });
   }
 
@@ -68,7 +90,7 @@ export class NoteSession {
     // If the reply timed out, a later change must not schedule a save behind the caller's write.
     this.editor?.receiveMessage({ type: 'closed' });
     await this.saveQueue.save({ shouldAddVersion: true });
-    await this.drawing.save();
+    await this.saveInk();
     this.assertSaveSucceeded();
   }
 
@@ -88,20 +110,37 @@ export class NoteSession {
   /** Returns whether storage has everything and the page can send nothing more. */
   isIdle(): boolean {
     const isEditorOpen = this.editor !== null && !this.editor.isClosed;
-    return !isEditorOpen && this.saveQueue.isIdle() && !this.drawing.hasUnsavedChanges();
+    const hasUnsavedInk = this.listInkSessions().some((session) => session.hasUnsavedChanges());
+    return !isEditorOpen && this.saveQueue.isIdle() && !hasUnsavedInk;
   }
 
   listAssetIds(): string[] {
     const { workingCopy } = this.saveQueue.store.getState();
-    return [...getAssetIds(workingCopy.body), ...this.drawing.changedAssetIds];
+    return [
+      ...getAssetIds(workingCopy.body),
+      ...this.drawing.changedAssetIds,
+      ...this.pdfInkSessions.keys(),
+    ];
   }
 
   dispose(): void {
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
   }
 
+  private createInkSession(storage: DrawingStorage): DrawingSession {
+    return new DrawingSession(this.context, storage, () => {
+      const errors = this.listInkSessions().map(({ store }) => store.getState().saveError);
+      this.inkStore.setState({ saveError: errors.find((error) => error !== null) ?? null });
+      this.onSaveEnd();
+    });
+  }
+
+  private async saveInk(): Promise<void> {
+    await Promise.all(this.listInkSessions().map((session) => session.save()));
+  }
+
   private getSaveError(): unknown {
-    return this.saveQueue.store.getState().saveError ?? this.drawing.store.getState().saveError;
+    return this.saveQueue.store.getState().saveError ?? this.inkStore.getState().saveError;
   }
 
   private sendPendingEdits(): void {

@@ -9,7 +9,17 @@ import type { NoteKey } from '@/domain/notes/noteEdit';
 import { NoteSession } from './NoteSession';
 import type { StorageContext } from '../note-storage/noteStorage';
 
+export interface OpenPdfOptions {
+  assetId: string;
+  /** Defaults to the last reading position. */
+  pageIndex?: number;
+  /** Opens Find with this text. */
+  findText?: string;
+}
+
 export interface OpenNoteOptions {
+  /** Opens one of the note's attachments. */
+  pdf?: OpenPdfOptions;
   /** Opens the keyboard with the caret at the end. */
   shouldFocus?: boolean;
   /** Scrolls to its first match from `findOffset`, an index of the note's plain text. */

@@ -16,6 +16,17 @@ export interface SelectionDeletion {
   elements: readonly DrawingElement[];
 }
 
+/** Where the elements of one ink surface are kept: a note's drawing, or a PDF. */
+export interface DrawingStorage {
+  loadElements: () => Promise<DrawingElement[]>;
+  /** Writes everything in one transaction. */
+  saveElements: (
+    elements: readonly DrawingElement[],
+    deletedIds: readonly string[],
+    selectionDeletions: readonly SelectionDeletion[],
+  ) => Promise<void>;
+}
+
 export async function loadDrawingElements(
   { database }: StorageContext,
   noteKey: NoteKey,
@@ -45,4 +56,14 @@ export function saveDrawingElements(
     await updateNote(transaction, noteId, { updatedAt: now });
     if (elements.length === 0) await removeNoteIfEmpty(transaction, noteId);
   });
+}
+
+export function createNoteDrawingStorage(
+  context: StorageContext,
+  noteKey: NoteKey,
+): DrawingStorage {
+  return {
+    loadElements: () => loadDrawingElements(context, noteKey),
+    saveElements: (...changes) => saveDrawingElements(context, noteKey, ...changes),
+  };
 }

@@ -12,6 +12,7 @@ import { readMarkdownFile } from './readMarkdownFile';
 import { importImage, importPdf } from '../assets/importAsset';
 import { pickAndImportImages } from '../assets/pickImages';
 import type { EditorInstance } from '../note-sessions/EditorInstance';
+import { type AnnotatedPage, importPageImage } from '../pdf/importPageImage';
 
 /** The note and editor instance at the time the student asked to insert. */
 export interface InsertionTarget {
@@ -59,6 +60,14 @@ export async function insertPastedImage(
 export async function insertPdf(context: AppContext, target: InsertionTarget): Promise<void> {
   const file = await context.services.filePicker.pickDocument(['pdf']);
   if (file) await insertNodes(context, target, [createAssetNode(await importPdf(context, file))]);
+}
+
+export async function insertPdfPage(
+  context: AppContext,
+  target: InsertionTarget,
+  page: AnnotatedPage,
+): Promise<void> {
+  await insertNodes(context, target, [createAssetNode(await importPageImage(context, page))]);
 }
 
 export async function insertMarkdownFile(

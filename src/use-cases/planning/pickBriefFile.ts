@@ -1,21 +1,17 @@
+import type { ReaderFile } from '@/domain/bridge/readerMessages';
 import { BriefExtractionError, MAX_BRIEF_FILE_BYTES } from '@/domain/brief-analysis/briefFile';
 
 import type { AppContext } from '../AppContext';
 
-export interface BriefFile {
+/** A temporary copy of the picked file. */
+export interface BriefFile extends ReaderFile {
   fileName: string;
-  base64: string;
 }
 
-/** Resolves to null if the student cancels. The temporary copy is not kept. */
+/** Resolves to null if the student cancels. */
 export async function pickBriefFile({ services }: AppContext): Promise<BriefFile | null> {
-  const { filePicker, fileStorage } = services;
-  const file = await filePicker.pickDocument(['pdf', 'word']);
-  if (!file) return null;
-  try {
-    if (file.byteCount > MAX_BRIEF_FILE_BYTES) throw new BriefExtractionError('fileTooLarge');
-    return { fileName: file.fileName, base64: await fileStorage.readBase64(file.path) };
-  } finally {
-    await fileStorage.deleteFile(file.path);
-  }
+  const file = await services.filePicker.pickDocument(['pdf', 'word']);
+  if (!file || file.byteCount <= MAX_BRIEF_FILE_BYTES) return file;
+  await services.fileStorage.deleteFile(file.path);
+  throw new BriefExtractionError('fileTooLarge');
 }

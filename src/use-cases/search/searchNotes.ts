@@ -1,11 +1,13 @@
+import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
-import { findMatchingNotes } from '@/database/noteSearch';
+import { findMatchingNotes, type SearchOptions } from '@/database/noteSearch';
+import type { PdfPageReference } from '@/database/pdfSearch';
 import { modules } from '@/database/schema/modules';
 import { notes, noteBodies } from '@/database/schema/notes';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { buildMatchPattern } from '@/domain/search/matchPattern';
 import { parseSearchTerms } from '@/domain/search/searchTerms';
-import { getSearchMatch, type SearchMatch } from '@/domain/search/snippet';
+import { getSearchMatch, type IndexedText, type SearchMatch } from '@/domain/search/snippet';
 
 import type { AppContext } from '../AppContext';
 
@@ -17,9 +19,19 @@ export interface SearchRequest {
   limit?: number;
 }
 
-export type NoteSearchResult = NoteKey & SearchMatch;
+export interface NoteSearchResult extends NoteKey, SearchMatch {
+  /** Set when the match is in an attachment of the note. */
+  pdfPage?: PdfPageReference;
+}
 
-export async function searchNotes(
+type MatchFinder = (
+  executor: QueryExecutor,
+  options: SearchOptions,
+) => Promise<(Omit<NoteSearchResult, keyof SearchMatch> & IndexedText)[]>;
+
+/** Parses the query, and adds a snippet to each text that `findMatches` returns. */
+export async function runSearch(
+  findMatches: MatchFinder,
   { database }: AppContext,
   { query, moduleId, limit = RESULT_PAGE_SIZE }: SearchRequest,
 ): Promise<NoteSearchResult[]> {
@@ -27,11 +39,18 @@ export async function searchNotes(
   if (terms.length === 0) return [];
 
   const matchPattern = buildMatchPattern(terms);
-  const notes = await findMatchingNotes(database, { terms, moduleId, limit });
-  return notes.map(({ plainText, indexText, ...noteKey }) => ({
-    ...noteKey,
+  const matches = await findMatches(database, { terms, moduleId, limit });
+  return matches.map(({ plainText, indexText, ...location }) => ({
+    ...location,
     ...getSearchMatch({ plainText, indexText }, matchPattern),
   }));
+}
+
+export function searchNotes(
+  context: AppContext,
+  request: SearchRequest,
+): Promise<NoteSearchResult[]> {
+  return runSearch(findMatchingNotes, context, request);
 }
 
 export const noteSearchQuery = defineQuery([notes, noteBodies, modules], searchNotes);

@@ -4,12 +4,14 @@ import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown'
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { isImage } from '@/domain/drawing/drawingElement';
 import { renderDrawingSvg } from '@/domain/drawing/drawingSvg';
+import type { Asset } from '@/domain/notes/asset';
 import { sanitizeFileName } from '@/domain/text/fileText';
 import { joinDetails } from '@/domain/text/formatText';
 
 import type { AppContext } from '../AppContext';
 import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
 import { findAssetWithFile, loadImageSource } from '../assets/loadImageSource';
+import { copyAssetWithInk } from '../pdf/writeAnnotatedPdf';
 
 export interface ExportedFile {
   /** A temporary file in `FileStorage`. */
@@ -17,14 +19,14 @@ export interface ExportedFile {
   mimeType: string;
 }
 
-/** Returns the path of each asset whose file exists, by id. The archive uses the same paths. */
-async function findAssetPaths(
+/** Returns each asset whose file exists, by id. The archive uses the same paths. */
+async function findAssets(
   context: AppContext,
   notes: readonly ExportedNote[],
-): Promise<Map<string, string>> {
+): Promise<Map<string, Asset>> {
   const assetIds = getExportedAssetIds(notes);
   const assets = await Promise.all(assetIds.map((assetId) => findAssetWithFile(context, assetId)));
-  return new Map(assets.filter((asset) => asset !== null).map(({ id, path }) => [id, path]));
+  return new Map(assets.filter((asset) => asset !== null).map((asset) => [asset.id, asset]));
 }
 
 function hasDrawing({ drawingElements }: ExportedNote): boolean {
@@ -47,7 +49,7 @@ function getDrawingPath({ weekStartDate }: ExportedNote): string {
   return `assets/pad-${weekStartDate}.svg`;
 }
 
-function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, string>): string {
+function serializeNote(note: ExportedNote, assetsById: ReadonlyMap<string, Asset>): string {
   const title = joinDetails([
     note.header.module.title,
     note.header.weekTitle,
@@ -55,7 +57,7 @@ function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, strin
   ]);
   const heading: DocumentNode = { ...createParagraph(title), type: 'heading', attrs: { level: 1 } };
   const markdown = serializeMarkdown(createDocument([heading, ...note.body.content]), {
-    getAssetPath: (assetId) => assetPaths.get(assetId),
+    getAssetPath: (assetId) => assetsById.get(assetId)?.path,
   });
   return hasDrawing(note) ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
 }
@@ -63,7 +65,7 @@ function serializeNote(note: ExportedNote, assetPaths: ReadonlyMap<string, strin
 async function writeArchive(
   context: AppContext,
   { fileName, notes }: NoteExport,
-  assetPaths: ReadonlyMap<string, string>,
+  assetsById: ReadonlyMap<string, Asset>,
 ): Promise<ExportedFile> {
   const { fileStorage, archive } = context.services;
   const directoryPath = fileStorage.createTemporaryPath('markdown');
@@ -73,15 +75,15 @@ async function writeArchive(
       const noteName = sanitizeFileName(`${note.weekStartDate} ${note.header.weekTitle}`);
       await fileStorage.writeFile(
         `${directoryPath}/${noteName}.md`,
-        serializeNote(note, assetPaths),
+        serializeNote(note, assetsById),
       );
       if (hasDrawing(note)) {
         const svg = await loadDrawingSvg(context, note);
         await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, svg);
       }
     }
-    for (const assetPath of assetPaths.values()) {
-      await fileStorage.copyFile(assetPath, `${directoryPath}/${assetPath}`);
+    for (const asset of assetsById.values()) {
+      await copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`);
     }
     await archive.createArchive(directoryPath, path);
   } finally {
@@ -96,12 +98,12 @@ export async function exportMarkdown(
   noteExport: NoteExport,
 ): Promise<ExportedFile> {
   const [note, secondNote] = noteExport.notes;
-  const assetPaths = await findAssetPaths(context, noteExport.notes);
-  if (!note || secondNote || hasDrawing(note) || assetPaths.size > 0) {
-    return writeArchive(context, noteExport, assetPaths);
+  const assetsById = await findAssets(context, noteExport.notes);
+  if (!note || secondNote || hasDrawing(note) || assetsById.size > 0) {
+    return writeArchive(context, noteExport, assetsById);
   }
   const { fileStorage } = context.services;
   const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.md`);
-  await fileStorage.writeFile(path, serializeNote(note, assetPaths));
+  await fileStorage.writeFile(path, serializeNote(note, assetsById));
   return { path, mimeType: 'text/markdown' };
 }

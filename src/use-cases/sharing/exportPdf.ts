@@ -18,8 +18,9 @@ import {
 
 import type { AppContext } from '../AppContext';
 import type { ExportedFile } from './exportMarkdown';
-import { type ExportedNote, type NoteExport } from './loadNoteExport';
+import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
 import { loadPdfImages } from './loadPdfImages';
+import { appendAnnotatedPdfs } from '../pdf/appendAnnotatedPdfs';
 
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
@@ -86,7 +87,10 @@ async function renderPdfHtml(
   return renderHtml((assetId) => sources.get(assetId));
 }
 
-/** Writes a PDF in which each note starts on a new page. The HTML that it prints has no script. */
+/**
+ * Writes a PDF in which each note starts on a new page, followed by the attachments that have ink.
+ * The HTML that it prints has no script.
+ */
 export async function exportPdf(
   context: AppContext,
   noteExport: NoteExport,
@@ -99,5 +103,6 @@ export async function exportPdf(
     : 'a4';
   const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.pdf`);
   await printer.writePdf(html, path, paperSize);
+  await appendAnnotatedPdfs(context, path, getExportedAssetIds(noteExport.notes));
   return { path, mimeType: 'application/pdf' };
 }

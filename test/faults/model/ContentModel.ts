@@ -13,7 +13,8 @@ function formatLocation({ container, moduleId, weekId, deletedNoteId }) {
 
 /**
  * The expected location of every item: a block, image, stroke or share with a unique token.
- * Its `container` is `note`, `undoEntry`, `shareSlot`, `shareInbox` or `absent`, and its `sortKey`
+ * Its `container` is `note`, `undoEntry`, `pdfInk`, `pdfSelection`,
+ * `shareSlot`, `shareInbox` or `absent`, and its `sortKey`
  * orders the blocks of a note. Until a change is known to be saved, storage may instead match one
  * of the item's `previousContainers` and `previousSortKeys`.
  */
@@ -89,6 +90,10 @@ export class ContentModel {
     }
     this.deleteSiblingPlans(id, now);
     this.appendItems((item) => item.deletedNoteId === id, { deletedNoteId: null });
+    this.appendItems((item) => item.entryId === id && item.attachmentToken, {
+      container: 'pdfInk',
+      entryId: null,
+    });
     this.appendItems((item) => item.entryId === id, {
       container: 'note',
       entryId: null,
@@ -163,6 +168,9 @@ export class ContentModel {
     const tokens = new Set([...this.items.keys(), ...storedItems.keys()]);
     return [...tokens].flatMap((token) => {
       const item = this.items.get(token) ?? ABSENT_ITEM;
+      // The app deletes a PDF's ink some time after the last note that can show it.
+      const attachment = this.items.get(item.attachmentToken) ?? ABSENT_ITEM;
+      if (item.attachmentToken && attachment.container === 'absent') return [];
       const expected = [item.container, ...item.previousContainers].map((container) =>
         formatLocation({ ...item, container }),
       );

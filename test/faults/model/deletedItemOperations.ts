@@ -11,6 +11,7 @@ import {
 import { calendarLinkOperations } from './calendarLinkOperations';
 import { editingOperations } from './editingOperations';
 import { flushNotes, noteOperations } from './noteOperations';
+import { pdfOperations } from './pdfOperations';
 import { plannerOperations } from './plannerOperations';
 import { readDeletedIds } from './readStorage';
 import { assertPrecondition } from './Simulation';
@@ -21,6 +22,7 @@ const DELETE_OPERATIONS = Object.entries({
   ...calendarLinkOperations,
   ...editingOperations,
   ...noteOperations,
+  ...pdfOperations,
   ...plannerOperations,
   ...timetableOperations,
   ...todoSeriesOperations,

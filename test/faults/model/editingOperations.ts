@@ -12,7 +12,7 @@ import { parsePoints, PEN } from '../../support/buildDrawingElements';
 import { buildTodo } from '../../support/buildTodo';
 import { buildNode, buildParagraph } from '../../support/documentBuilders';
 
-const VISIBLE_RECT = { x: 0, y: 0, width: 1000, height: 1000 };
+export const VISIBLE_RECT = { x: 0, y: 0, width: 1000, height: 1000 };
 
 /** A student can only type in a page that is running. */
 export function getActivePage({ device }) {
@@ -30,7 +30,7 @@ function chooseBlock(simulation) {
 }
 
 /** Inserts before `nextBlock`, a result of `chooseBlock`, or by default at the end. */
-function insertBlock(simulation, token, block, nextBlock) {
+export function insertBlock(simulation, token, block, nextBlock) {
   const { device, model } = simulation;
   const page = getActivePage(simulation);
   page.spliceBlocks(nextBlock?.index ?? page.body.content.length, 0, [block]);
@@ -43,10 +43,10 @@ function importTokenImage({ context }, token) {
   return importImage(context, file);
 }
 
-/** Expects storage to follow whatever the drawing shows after `edit`. A deletion returns its id. */
-async function editDrawing({ device: { session }, model, now }, edit) {
-  await session?.drawing.load();
-  const editor = session?.drawing.store.getState().editor;
+/** Expects storage to follow whatever the surface shows after `edit`. A deletion returns its id. */
+export async function editInk({ model, now }, { session, location, deletedContainer }, edit) {
+  await session?.load();
+  const editor = session?.store.getState().editor;
   assertPrecondition(editor);
   function listElementIds() {
     editor.clearSelection();
@@ -59,11 +59,17 @@ async function editDrawing({ device: { session }, model, now }, edit) {
   if (entryId) model.deletionTimes.set(entryId, now);
   const nextIds = listElementIds();
   for (const id of previousIds.filter((previousId) => !nextIds.includes(previousId))) {
-    model.editItem(id, { container: entryId ? 'undoEntry' : 'absent', entryId });
+    model.editItem(id, { container: entryId ? deletedContainer : 'absent', entryId });
   }
   for (const id of nextIds.filter((nextId) => !previousIds.includes(nextId))) {
-    model.editItem(id, { ...session.noteKey, container: 'note', entryId: null });
+    model.editItem(id, { ...location, entryId: null });
   }
+}
+
+function editDrawing(simulation, edit) {
+  const { noteKey, drawing: session } = simulation.device.session ?? {};
+  const location = { ...noteKey, container: 'note' };
+  return editInk(simulation, { session, location, deletedContainer: 'undoEntry' }, edit);
 }
 
 export const editingOperations = {

@@ -13,6 +13,9 @@ const QUERIES = {
   undoEntries: 'SELECT note_id, id, node FROM undo_entries',
   deletedElements: `SELECT note_id, value ->> 'id', value ->> 'assetId', deleted_selections.id
                     FROM deleted_selections, json_each(elements)`,
+  pdfStrokes: 'SELECT id FROM pdf_strokes',
+  deletedPdfStrokes: `SELECT value ->> 'id', deleted_pdf_selections.id
+                      FROM deleted_pdf_selections, json_each(elements)`,
   deletedSteps: 'SELECT id, deleted_at, plan_id, title, state FROM deleted_plan_steps',
   deletedTerms: 'SELECT id, deleted_at, name FROM terms WHERE deleted_at IS NOT NULL',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
@@ -125,6 +128,9 @@ export async function readStorage({ database, services }) {
   for (const [noteId, id] of tables.elements) addItem(id, notes.get(noteId).location);
   for (const [noteId, id, , entryId] of tables.deletedElements)
     addItem(id, { ...notes.get(noteId).location, container: 'undoEntry', entryId });
+  for (const [id] of tables.pdfStrokes) addItem(id, { container: 'pdfInk' });
+  for (const [id, entryId] of tables.deletedPdfStrokes)
+    addItem(id, { container: 'pdfSelection', entryId });
   for (const [noteId, entryId, nodeJson] of tables.undoEntries) {
     const location = { ...notes.get(noteId).location, container: 'undoEntry', entryId };
     addItem(getBlockToken(JSON.parse(nodeJson), assetTokens), location);

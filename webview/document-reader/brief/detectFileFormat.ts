@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate';
 
+import type { ByteSource } from '../bridge/appCalls';
+
 type FileFormat = 'pdf' | 'zip' | 'legacyWord' | 'encrypted' | 'empty' | 'unsupported';
 
 /** A PDF's signature may be anywhere in this many leading bytes. */
@@ -12,12 +14,12 @@ const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].join('\0');
 
 /** Identifies a file by its content, because a download's name is often wrong. */
-export function detectFileFormat(bytes: Uint8Array): FileFormat {
-  if (bytes.length === 0) return 'empty';
-  const header = strFromU8(bytes.subarray(0, HEADER_LENGTH), true);
+export async function detectFileFormat(source: ByteSource): Promise<FileFormat> {
+  if (source.length === 0) return 'empty';
+  const header = strFromU8(await source.slice(0, HEADER_LENGTH), true);
   if (header.startsWith(ZIP_SIGNATURE)) return 'zip';
   if (header.startsWith(COMPOUND_FILE_SIGNATURE)) {
-    const content = new TextDecoder('latin1').decode(bytes);
+    const content = new TextDecoder('latin1').decode(await source.slice(0, source.length));
     return content.includes(ENCRYPTED_STREAM_NAME) ? 'encrypted' : 'legacyWord';
   }
   return header.includes(PDF_SIGNATURE) ? 'pdf' : 'unsupported';

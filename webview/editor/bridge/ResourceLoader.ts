@@ -1,3 +1,6 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AttachmentPreview } from '@/domain/bridge/appMessage';
 import type { EditorResource, EditorResourceRequest } from '@/domain/bridge/editorResource';
 import type { LibraryName } from '@/domain/document/libraries';
 import type { FontId } from '@/theme/appearance';
@@ -21,6 +24,8 @@ function getResourceKey(resource: EditorResource | EditorResourceRequest): strin
 
 /** Requests libraries, fonts and images from the app, because the page can read no file or URL. */
 export class ResourceLoader {
+  /** By asset id. The app sends each one without a request, and again when it changes. */
+  readonly attachmentPreviews = createStore<Record<string, AttachmentPreview>>(() => ({}));
   private readonly pendingListeners = new Map<string, ResourceListener[]>();
   private readonly installedFontIds = new Set<FontId>();
 

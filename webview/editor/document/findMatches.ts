@@ -3,7 +3,7 @@ import type { Node } from '@tiptap/pm/model';
 import { bisector } from 'd3-array';
 
 import { getPlainText } from '@/domain/document/documentText';
-import { normalizeSearchText, type TextRange, toSourceRanges } from '@/domain/search/searchText';
+import { findOccurrences, normalizeSearchText, type TextRange } from '@/domain/search/searchText';
 
 import { serializeNode } from './serializeNode';
 
@@ -29,17 +29,6 @@ function getBlockText(block: Node): string {
   const text = blockTextCache.get(block) ?? getPlainText(serializeNode(block));
   blockTextCache.set(block, text);
   return text;
-}
-
-function findOccurrences(text: string, query: string): TextRange[] {
-  const normalizedText = normalizeSearchText(text);
-  const ranges: TextRange[] = [];
-  let start = normalizedText.indexOf(query);
-  while (start >= 0) {
-    ranges.push({ start, end: start + query.length });
-    start = normalizedText.indexOf(query, start + query.length);
-  }
-  return toSourceRanges(text, ranges);
 }
 
 function listLeaves(block: Node, blockPosition: number): Leaf[] {

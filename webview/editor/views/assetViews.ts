@@ -58,14 +58,29 @@ export function createImageView(props: NodeViewProps): NodeView {
   return { dom, destroy: () => observer.disconnect() };
 }
 
+/** Shows an icon and the file's size until the app sends its first page and page count. */
 export function createAttachmentView(props: NodeViewProps): NodeView {
-  const { fileName, byteCount } = props.node.attrs;
-  const dom = createElement(
-    'div',
-    'attachment',
-    createElement('span', 'attachment-name', fileName ?? 'Attachment'),
-    createElement('span', 'attachment-detail', `PDF · ${formatByteCount(byteCount ?? 0)}`),
+  const { assetId, fileName, byteCount } = props.node.attrs;
+  const { attachmentPreviews } = props.resources;
+  const thumbnail = createElement('img', 'attachment-thumbnail');
+  Object.assign(thumbnail, { alt: '', draggable: false });
+  const name = createElement('span', 'attachment-name', fileName ?? 'Attachment');
+  const detail = createElement(
+    'span',
+    'attachment-detail',
+    `PDF · ${formatByteCount(byteCount ?? 0)}`,
   );
+  const dom = createElement('div', 'attachment', name, detail);
   addAssetPressListener(dom, props);
-  return { dom };
+
+  function showPreview(): void {
+    const preview = attachmentPreviews.getState()[assetId];
+    if (!preview) return;
+    detail.textContent = preview.detail;
+    thumbnail.src = preview.thumbnailUri;
+    dom.classList.add('has-thumbnail');
+    dom.append(thumbnail);
+  }
+  showPreview();
+  return { dom, destroy: attachmentPreviews.subscribe(showPreview) };
 }

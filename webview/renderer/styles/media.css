@@ -66,6 +66,27 @@
   mask: var(--icon);
 }
 
+.attachment.has-thumbnail {
+  padding-left: 104px;
+}
+
+.attachment.has-thumbnail::before,
+.attachment.has-thumbnail::after {
+  content: none;
+}
+
+.attachment-thumbnail {
+  position: absolute;
+  top: calc(50% - 23px);
+  left: 9px;
+  width: 82px;
+  height: 46px;
+  border-radius: 7px;
+  outline: 1px solid var(--color-border);
+  object-fit: cover;
+  object-position: top;
+}
+
 .attachment-name {
   overflow: hidden;
   font-size: 0.92em;

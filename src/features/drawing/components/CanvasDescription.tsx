@@ -20,7 +20,7 @@ const SELECTION_STEPS = [
 
 /** Describes the canvas to a screen reader, and offers the lasso's gestures as actions. */
 export function CanvasDescription({ workspace }: { workspace: Workspace }): ReactElement {
-  const { editor, viewport, selection, isEditable } = workspace;
+  const { surface, editor, viewport, selection, isEditable } = workspace;
   const { elementCount, images } = useStore(editor.store);
   const toolStore = useToolStore();
 
@@ -45,7 +45,7 @@ export function CanvasDescription({ workspace }: { workspace: Workspace }): Reac
     <View
       accessible
       role="img"
-      aria-label={`Drawing, ${counts.join(', ')}`}
+      aria-label={[surface.name, ...counts, surface.accessibleText].filter(Boolean).join(', ')}
       accessibilityActions={[...actions.keys()].map((label) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) => actions.get(nativeEvent.actionName)?.()}
       style={StyleSheet.absoluteFill}

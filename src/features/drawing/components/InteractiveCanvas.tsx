@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { TOOL_SIZES } from '@/domain/drawing/ink';
+import { type SizedTool, TOOL_SIZES } from '@/domain/drawing/ink';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/ui/ThemeContext';
 
@@ -23,12 +23,14 @@ interface InteractiveCanvasProps {
 }
 
 export function InteractiveCanvas({ workspace, onToolDown }: InteractiveCanvasProps): ReactElement {
-  const { editor, viewport, selection, drag, isEditable } = workspace;
+  const { surface, editor, viewport, selection, drag, isEditable } = workspace;
   const { StylusSurface } = useServices();
   const { palette } = useTheme();
   const { tool, inkTool, colors, widths } = useStore(useToolStore());
-  const ink = { tool: inkTool, color: colors[inkTool], size: TOOL_SIZES[inkTool][widths[inkTool]] };
-  const eraserRadius = TOOL_SIZES.eraser[widths.eraser] / 2;
+  const getSize = (sizedTool: SizedTool): number =>
+    TOOL_SIZES[sizedTool][widths[sizedTool]] * surface.toolScale;
+  const ink = { tool: inkTool, color: colors[inkTool], size: getSize(inkTool) };
+  const eraserRadius = getSize('eraser') / 2;
 
   const {
     handlers: inkHandlers,

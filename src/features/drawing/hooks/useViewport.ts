@@ -8,20 +8,29 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { clampNumber, PAGE_WIDTH, type Rect } from '@/domain/drawing/geometry';
+import { clampNumber, PAGE_WIDTH, type Rect, type Size } from '@/domain/drawing/geometry';
 import { ANIMATION_DURATION_MS } from '@/theme/layout';
 
-const MAX_ZOOM = 4;
 const ZOOM_STEP_FACTOR = Math.SQRT2;
 const SCROLL_STEP_FRACTION = 0.5;
 
-export type Size = Pick<Rect, 'width' | 'height'>;
+interface ViewportOptions {
+  /** In screen points. */
+  size: Size;
+  /** The scrollable height, in page units. */
+  pageHeight: number;
+  maxZoom: number;
+  initialZoom?: number;
+  initialY?: number;
+}
 
 /** The visible part of the page. Every function is a worklet. */
 export interface Viewport {
   /** In screen points. */
   size: Size;
   pageHeight: number;
+  initialZoom: number;
+  initialY: number;
   /** 1 fits the page's width. */
   zoom: DerivedValue<number>;
   /** Screen points per page unit. */
@@ -32,19 +41,25 @@ export interface Viewport {
   startMomentum: (velocityX: number, velocityY: number) => void;
   stopMomentum: () => void;
   zoomByFactor: (factor: number, focalX: number, focalY: number) => void;
+  /** Moves the top left corner of `visibleRect` as near to the point as the edges allow. */
+  scrollToOffset: (x: number, y: number) => void;
   scrollByStep: (direction: 1 | -1) => void;
   zoomByStep: (direction: 1 | -1) => void;
 }
 
-export function useViewport(size: Size, contentHeight: number): Viewport {
+export function useViewport({
+  size,
+  pageHeight,
+  maxZoom,
+  initialZoom = 1,
+  initialY = 0,
+}: ViewportOptions): Viewport {
   const { width, height } = size;
   const fitScale = width / PAGE_WIDTH;
-  // The page always has a blank screen below its content, so it grows as the student writes.
-  const pageHeight = Math.max(contentHeight, height / fitScale / 2) + height / fitScale;
 
-  const zoom = useSharedValue(1);
+  const zoom = useSharedValue(initialZoom);
   const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const offsetY = useSharedValue(initialY);
   const scale = useDerivedValue(() => fitScale * zoom.get());
   const visibleRect = useDerivedValue(() => ({
     x: offsetX.get(),
@@ -62,7 +77,10 @@ export function useViewport(size: Size, contentHeight: number): Viewport {
 
     function getMaxOffset(): { x: number; y: number } {
       'worklet';
-      return { x: PAGE_WIDTH - PAGE_WIDTH / zoom.get(), y: pageHeight - height / getScale() };
+      return {
+        x: PAGE_WIDTH - PAGE_WIDTH / zoom.get(),
+        y: Math.max(0, pageHeight - height / getScale()),
+      };
     }
 
     function moveOffset(deltaX: number, deltaY: number): void {
@@ -91,9 +109,14 @@ export function useViewport(size: Size, contentHeight: number): Viewport {
     function zoomByFactor(factor: number, focalX: number, focalY: number): void {
       'worklet';
       const previousScale = getScale();
-      zoom.set(clampNumber(zoom.get() * factor, 1, MAX_ZOOM));
+      zoom.set(clampNumber(zoom.get() * factor, 1, maxZoom));
       const offsetPerPoint = 1 / previousScale - 1 / getScale();
       moveOffset(focalX * offsetPerPoint, focalY * offsetPerPoint);
+    }
+
+    function scrollToOffset(x: number, y: number): void {
+      'worklet';
+      moveOffset(x - offsetX.get(), y - offsetY.get());
     }
 
     function scrollByStep(direction: 1 | -1): void {
@@ -112,6 +135,8 @@ export function useViewport(size: Size, contentHeight: number): Viewport {
     return {
       size: { width, height },
       pageHeight,
+      initialZoom,
+      initialY,
       zoom,
       scale,
       visibleRect,
@@ -119,8 +144,22 @@ export function useViewport(size: Size, contentHeight: number): Viewport {
       startMomentum,
       stopMomentum,
       zoomByFactor,
+      scrollToOffset,
       scrollByStep,
       zoomByStep,
     };
-  }, [width, height, fitScale, pageHeight, zoom, scale, visibleRect, offsetX, offsetY]);
+  }, [
+    width,
+    height,
+    fitScale,
+    pageHeight,
+    maxZoom,
+    initialZoom,
+    initialY,
+    zoom,
+    scale,
+    visibleRect,
+    offsetX,
+    offsetY,
+  ]);
 }

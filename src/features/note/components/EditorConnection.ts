@@ -9,6 +9,7 @@ import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { usePane, usePaneState } from '../hooks/PaneContext';
 import { reducePageMessage } from '../hooks/paneState';
+import { useAttachmentPreviews } from '../hooks/useAttachmentPreviews';
 import type { EditorPage } from '../hooks/useEditorPage';
 import type { NoteDetails } from '../hooks/useNoteDetails';
 import { useNoteHeader } from '../hooks/useNoteHeader';
@@ -30,6 +31,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   const header = useNoteHeader(session, details);
   const appearance = useNoteAppearance(details.typography);
   const todoTags = useTodoTags();
+  const attachmentPreviews = useAttachmentPreviews(session.noteKey);
   const findText = usePaneState((state) => (state.mode === 'find' ? state.findText : ''));
   const findOffset = usePaneState((state) => state.findOffset);
   const isSelfTestEnabled = usePaneState(({ mode }) => mode === 'selfTest');
@@ -83,6 +85,10 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
     () => sendMessage({ type: 'setScreenReader', isEnabled: isScreenReaderEnabled }),
     [sendMessage, isScreenReaderEnabled, session],
   );
+  useEffect(() => {
+    for (const preview of attachmentPreviews)
+      sendMessage({ type: 'setAttachmentPreview', preview });
+  }, [sendMessage, attachmentPreviews, session]);
 
   return null;
 }

@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
 import { type NoteSideProps, NoteSideSwitch } from './NoteSideSwitch';
 import { usePane } from '../hooks/PaneContext';
+import { useSidePane } from '../hooks/useSidePane';
 
 const MIN_THREE_BUTTON_BAR_WIDTH = 500;
 
@@ -28,7 +29,9 @@ export function NoteTopBar({
   ...sideProps
 }: NoteTopBarProps & NoteSideProps): ReactElement {
   const { session, side } = sideProps;
-  const { noteKey, hideKeyboard, openSheet } = usePane();
+  const pane = usePane();
+  const { noteKey, hideKeyboard, openSheet } = pane;
+  const isSidePaneOpen = useSidePane(pane).content !== null;
   const { noteSessions } = useAppContext();
   const { navigateTo } = useAppNavigation();
   const { isPlus } = useEntitlement();
@@ -44,7 +47,7 @@ export function NoteTopBar({
 
   return (
     <View style={styles.bar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={styles.side}>
+      <View style={[styles.side, isSidePaneOpen && styles.hidden]}>
         {isSplitView ? (
           <IconButton
             icon={PanelLeftIcon}
@@ -92,5 +95,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
   },
+  hidden: { display: 'none' },
   trailingSide: { flexShrink: 0, justifyContent: 'flex-end' },
 });

@@ -11,8 +11,8 @@ import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 export function SaveFailureBanner({ session }: { session: NoteSession }): ReactElement | null {
   const textError = useStore(session.saveQueue.store, ({ saveError }) => saveError);
-  const drawingError = useStore(session.drawing.store, ({ saveError }) => saveError);
-  const error = textError ?? drawingError;
+  const inkError = useStore(session.inkStore, ({ saveError }) => saveError);
+  const error = textError ?? inkError;
   if (error === null) return null;
   return (
     <View style={[screenStyles.column, styles.container]}>

@@ -2,7 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { INITIAL_SELECTION_STATE, type SelectionState } from '@/domain/bridge/editorCommand';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
-import type { OpenNoteOptions } from '@/use-cases/note-sessions/NoteSessionController';
+import type {
+  OpenNoteOptions,
+  OpenPdfOptions,
+} from '@/use-cases/note-sessions/NoteSessionController';
 
 /** Decides which bar sits above the keyboard. */
 export type PaneMode = 'edit' | 'chartColumns' | 'find' | 'math' | 'selfTest';
@@ -16,6 +19,9 @@ export type PaneSheet =
   | { name: 'menu' | 'link' | 'move' | 'share' | 'template' | 'reuseImage' }
   | { name: 'font'; initialScope: FontScope }
   | { name: 'todo'; todoId: string | null };
+
+/** What is shown beside the note's text, or over it. */
+export type SidePaneContent = ({ kind: 'pdf' } & OpenPdfOptions) | { kind: 'drawing' };
 
 export interface Formula {
   latex: string;
@@ -31,6 +37,7 @@ export interface PaneState {
   mode: PaneMode;
   panel: PanelName | null;
   sheet: PaneSheet | null;
+  sidePane: SidePaneContent | null;
   selection: SelectionState;
   formula: Formula;
   findText: string;
@@ -63,6 +70,7 @@ export function createPaneStore(options: OpenNoteOptions): PaneStore {
     mode: getInitialMode(options),
     panel: null,
     sheet: null,
+    sidePane: options.pdf ? { kind: 'pdf', ...options.pdf } : null,
     selection: INITIAL_SELECTION_STATE,
     formula: { latex: '', isBlock: false },
     findText: options.findText ?? '',

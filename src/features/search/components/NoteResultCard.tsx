@@ -18,7 +18,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 
 export function NoteResultCard({
-  result: { snippet, matchText, matchOffset, ...noteKey },
+  result: { snippet, matchText, matchOffset, pdfPage, ...noteKey },
 }: {
   result: NoteSearchResult;
 }): ReactElement | null {
@@ -35,10 +35,12 @@ export function NoteResultCard({
     formatWeekTitle(week),
     week.termId === null && formatDayMonthYear(parseCalendarDate(week.startDate)),
   ]);
+  const pageTitle = pdfPage && joinDetails([pdfPage.fileName, `Page ${pdfPage.pageIndex + 1}`]);
 
   function openAtMatch(): void {
     Keyboard.dismiss();
-    openNote(noteKey, { findText: matchText, findOffset: matchOffset });
+    if (pdfPage) openNote(noteKey, { pdf: { ...pdfPage, findText: matchText } });
+    else openNote(noteKey, { findText: matchText, findOffset: matchOffset });
   }
 
   return (
@@ -46,6 +48,7 @@ export function NoteResultCard({
       accessibilityLabel={joinDetails([
         module.title,
         weekTitle,
+        pageTitle,
         snippet.map(({ text }) => text).join(''),
       ])}
       onPress={openAtMatch}
@@ -57,6 +60,7 @@ export function NoteResultCard({
             {weekTitle}
           </Text>
         </View>
+        {pdfPage && <Text variant="section">{pageTitle}</Text>}
         <Text variant="section" weight={400} numberOfLines={isLargeText ? 6 : 3}>
           {snippet.map(({ text, isMatch }, index) => (
             <Text

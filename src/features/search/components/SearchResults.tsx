@@ -52,9 +52,16 @@ function Suggestions({
   );
 }
 
-function renderResult({ item }: { item: NoteSearchResult }): ReactElement {
+function getSectionTitle({ pdfPage }: NoteSearchResult): string {
+  return pdfPage ? 'Slides and PDFs' : 'Notes';
+}
+
+function renderResult(item: NoteSearchResult, previousItem?: NoteSearchResult): ReactElement {
+  const title = getSectionTitle(item);
+  const startsSection = !previousItem || getSectionTitle(previousItem) !== title;
   return (
     <View style={[screenStyles.column, styles.result]}>
+      {startsSection && <SectionHeader title={title} />}
       <NoteResultCard result={item} />
     </View>
   );
@@ -92,7 +99,6 @@ export const SearchResults = memo(function SearchResults({
   const header = (
     <View style={[screenStyles.column, styles.sections]}>
       {suggestions.length > 0 && <Suggestions queries={suggestions} onSelect={onChangeQuery} />}
-      {results.length > 0 && <SectionHeader title="Notes" />}
     </View>
   );
   const footer = (
@@ -112,7 +118,7 @@ export const SearchResults = memo(function SearchResults({
     <FlashList
       ref={listRef}
       data={results}
-      renderItem={renderResult}
+      renderItem={({ item, index }) => renderResult(item, results[index - 1])}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}

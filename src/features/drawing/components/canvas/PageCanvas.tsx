@@ -31,15 +31,16 @@ interface PageCanvasProps {
 
 /** Skia's elements have their own React root and no app context, so everything reaches them as props. */
 export function PageCanvas({
-  workspace: { editor, viewport, selection, drag },
+  workspace: { surface, editor, viewport, selection, drag },
   preview,
   onTilesRender,
   children,
 }: PageCanvasProps): ReactElement {
-  const { palette, colorScheme } = useTheme();
+  const { palette } = useTheme();
+  const { colorScheme, renderBackground } = surface;
   const { backgroundPattern } = useActiveAppearance();
   const range = useTileRange(viewport);
-  const tiles = useInkTiles(editor, range);
+  const tiles = useInkTiles(editor, range, colorScheme);
   const images = useStore(editor.store, (state) => state.images);
   const imageUris = useImageUris(images);
   const visibleImages = images.filter(({ bounds }) =>
@@ -63,7 +64,8 @@ export function PageCanvas({
   return (
     <Canvas style={styles.canvas}>
       <Group transform={pageTransform}>
-        {backgroundPattern !== 'plain' && (
+        {renderBackground?.(range)}
+        {!renderBackground && backgroundPattern !== 'plain' && (
           <PatternLayer pattern={backgroundPattern} range={range} palette={palette} />
         )}
         {visibleImages.map((image) => (

@@ -3,14 +3,17 @@ import { createStore } from 'zustand/vanilla';
 
 import { type DrawingElement, isImage, isStroke } from '@/domain/drawing/drawingElement';
 import { areRectsOverlapping, type Rect } from '@/domain/drawing/geometry';
-import { listTileRects, TILE_PIXEL_SIZE, type TileRange } from '@/domain/drawing/tiles';
+import {
+  IMAGE_DISPOSAL_DELAY_MS,
+  listTileRects,
+  TILE_PIXEL_SIZE,
+  type TileRange,
+} from '@/domain/drawing/tiles';
 import type { ColorScheme } from '@/theme/colors';
 import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { drawStrokes, type SkiaLibrary } from './drawStrokes';
 
-/** A frame that is already scheduled may still draw a replaced image. */
-const DISPOSAL_DELAY_MS = 2000;
 const TRANSPARENT_COLOR = Float32Array.of(0, 0, 0, 0);
 
 export interface Tile {
@@ -94,7 +97,7 @@ export class TileCache {
   private setTiles(tiles: Tile[]): void {
     const images = new Set(tiles.map(({ image }) => image));
     for (const { image } of this.store.getState().tiles) {
-      if (image && !images.has(image)) setTimeout(() => image.dispose(), DISPOSAL_DELAY_MS);
+      if (image && !images.has(image)) setTimeout(() => image.dispose(), IMAGE_DISPOSAL_DELAY_MS);
     }
     this.store.setState({ tiles });
   }

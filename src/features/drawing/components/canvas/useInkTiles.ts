@@ -3,13 +3,16 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { TileRange } from '@/domain/drawing/tiles';
-import { useTheme } from '@/ui/ThemeContext';
+import type { ColorScheme } from '@/theme/colors';
 import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
 import { type Tile, TileCache } from './TileCache';
 
-export function useInkTiles(editor: DrawingEditor, range: TileRange): Tile[] {
-  const { colorScheme } = useTheme();
+export function useInkTiles(
+  editor: DrawingEditor,
+  range: TileRange,
+  colorScheme: ColorScheme,
+): Tile[] {
   const cache = useMemo(() => new TileCache({ Skia, ClipOp }, editor), [editor]);
   useLayoutEffect(() => cache.subscribeToEditor(), [cache]);
   useLayoutEffect(() => cache.showRange(range, colorScheme), [cache, range, colorScheme]);

@@ -9,15 +9,23 @@ import { getTileRange, getTileZoom, type TileRange } from '@/domain/drawing/tile
 import type { Viewport } from '../../hooks/useViewport';
 
 /** Changes only when the viewport crosses a tile's edge or a zoom level. */
-export function useTileRange({ size, zoom, visibleRect }: Viewport): TileRange {
+export function useTileRange({
+  size,
+  initialZoom,
+  initialY,
+  zoom,
+  visibleRect,
+}: Viewport): TileRange {
   const baseResolution = (size.width / PAGE_WIDTH) * PixelRatio.get();
   const initialRect = {
     x: 0,
-    y: 0,
-    width: PAGE_WIDTH,
-    height: (size.height / size.width) * PAGE_WIDTH,
+    y: initialY,
+    width: PAGE_WIDTH / initialZoom,
+    height: ((size.height / size.width) * PAGE_WIDTH) / initialZoom,
   };
-  const [tileRange, setTileRange] = useState(() => getTileRange(initialRect, baseResolution));
+  const [tileRange, setTileRange] = useState(() =>
+    getTileRange(initialRect, baseResolution * getTileZoom(initialZoom)),
+  );
   const reportedRange = useSharedValue(tileRange);
 
   useAnimatedReaction(

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ImagePickerSheet } from '@/components/images/ImagePickerSheet';
 import type { Asset } from '@/domain/notes/asset';
+import type { NoteKey } from '@/domain/notes/noteEdit';
 import { useAction } from '@/hooks/useAction';
 import { usePickerStatusHandler } from '@/hooks/usePickerStatusHandler';
 import type { ImageSource } from '@/services/ImagePicker';
@@ -24,11 +25,13 @@ const SOURCE_OPTIONS = [
 
 interface AddImageButtonProps {
   workspace: Workspace;
+  noteKey: NoteKey;
   onAdd: () => void;
 }
 
 export function AddImageButton({
-  workspace: { noteKey, editor, viewport },
+  workspace: { editor, viewport },
+  noteKey,
   onAdd,
 }: AddImageButtonProps): ReactElement {
   const { isLargeText } = useWindowLayout();

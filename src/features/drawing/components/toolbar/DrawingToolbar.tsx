@@ -41,7 +41,7 @@ export function DrawingToolbar({
   areOptionsOpen,
   onOptionsOpenChange,
 }: DrawingToolbarProps): ReactElement {
-  const { editor, viewport } = workspace;
+  const { surface, editor, viewport } = workspace;
   const styles = useStyles();
   const isNarrow = viewport.size.width < MIN_SPACED_BAR_WIDTH;
   const store = useToolStore();
@@ -50,13 +50,17 @@ export function DrawingToolbar({
   function selectTool(nextTool: Tool, shouldOpenOptions: boolean): void {
     if (isSizedTool(nextTool)) editor.clearSelection();
     store.setState({ tool: nextTool, inkTool: isInkTool(nextTool) ? nextTool : inkTool });
-    onOptionsOpenChange(shouldOpenOptions && isSizedTool(nextTool));
+    // The pan tool's buttons stand in for its gestures, so selecting it shows them.
+    const isSelectingPan = nextTool === 'pan' && tool !== 'pan';
+    onOptionsOpenChange(isSelectingPan || (shouldOpenOptions && nextTool !== 'lasso'));
   }
 
   return (
     <>
-      {tool === 'pan' && <ViewportControls viewport={viewport} />}
-      {areOptionsOpen && isSizedTool(tool) && <ToolOptions tool={tool} />}
+      {areOptionsOpen && tool === 'pan' && <ViewportControls viewport={viewport} />}
+      {areOptionsOpen && isSizedTool(tool) && (
+        <ToolOptions tool={tool} inkScheme={surface.colorScheme} />
+      )}
       <FloatingPanel
         role="toolbar"
         aria-label="Drawing tools"
@@ -72,13 +76,20 @@ export function DrawingToolbar({
             <Icon icon={icon} color={value === tool ? 'accent' : 'text'} />
           </RoundOption>
         ))}
-        <AddImageButton workspace={workspace} onAdd={() => selectTool('lasso', false)} />
+        {surface.imageNoteKey && (
+          <AddImageButton
+            workspace={workspace}
+            noteKey={surface.imageNoteKey}
+            onAdd={() => selectTool('lasso', false)}
+          />
+        )}
         <View style={styles.divider} />
         <InkSwatch
           hasRing
           accessibilityLabel="Colour and width"
           aria-expanded={areOptionsOpen}
           tool={inkTool}
+          inkScheme={surface.colorScheme}
           color={colors[inkTool]}
           onPress={() => selectTool(inkTool, tool !== inkTool || !areOptionsOpen)}
         />

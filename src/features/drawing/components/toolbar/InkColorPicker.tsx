@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getInkPaint, INK_COLORS, type InkColor, type InkTool } from '@/domain/drawing/ink';
 import { capitalizeFirstLetter } from '@/domain/text/formatText';
+import type { ColorScheme } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { useTheme } from '@/ui/ThemeContext';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
@@ -10,20 +11,24 @@ import { Touchable, type TouchableProps } from '@/ui/Touchable';
 interface InkSwatchProps extends TouchableProps {
   tool: InkTool;
   color: InkColor;
+  /** The color scheme of the surface, which can differ from the app's. */
+  inkScheme: ColorScheme;
   hasRing: boolean;
 }
 
 export function InkSwatch({
   tool,
   color,
+  inkScheme,
   hasRing,
   ...touchableProps
 }: InkSwatchProps): ReactElement {
-  const paint = getInkPaint({ tool, color }, useTheme().colorScheme);
+  const backgroundColor = getInkPaint({ tool, color }, inkScheme).color;
+  const borderColor = getInkPaint({ tool, color }, useTheme().colorScheme).color;
   return (
     <Touchable style={styles.swatch} {...touchableProps}>
-      <View style={[styles.ring, { borderColor: hasRing ? paint.color : 'transparent' }]}>
-        <View style={[styles.fill, { backgroundColor: paint.color }]} />
+      <View style={[styles.ring, { borderColor: hasRing ? borderColor : 'transparent' }]}>
+        <View style={[styles.fill, { backgroundColor, borderColor }]} />
       </View>
     </Touchable>
   );
@@ -31,12 +36,14 @@ export function InkSwatch({
 
 interface InkColorPickerProps {
   tool: InkTool;
+  inkScheme: ColorScheme;
   selectedColor?: InkColor;
   onSelect: (color: InkColor) => void;
 }
 
 export function InkColorPicker({
   tool,
+  inkScheme,
   selectedColor,
   onSelect,
 }: InkColorPickerProps): ReactElement {
@@ -50,6 +57,7 @@ export function InkColorPicker({
           accessibilityLabel={capitalizeFirstLetter(color)}
           tool={tool}
           color={color}
+          inkScheme={inkScheme}
           hasRing={color === selectedColor}
           onPress={() => onSelect(color)}
         />
@@ -62,5 +70,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   swatch: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
   ring: { flex: 1, padding: 2, borderWidth: 2, borderRadius: RADIUS.full },
-  fill: { flex: 1, borderRadius: RADIUS.full },
+  fill: { flex: 1, borderWidth: 1, borderRadius: RADIUS.full },
 });

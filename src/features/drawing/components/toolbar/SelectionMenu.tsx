@@ -42,7 +42,7 @@ function MenuButton({ label, onPress }: ButtonAction): ReactElement {
 
 /** Floats above the selection, or below it where there is no room, and hides during a drag. */
 export function SelectionMenu({
-  workspace: { editor, viewport, drag },
+  workspace: { surface, editor, viewport, drag },
   selection,
   bottomInset,
 }: SelectionMenuProps): ReactElement {
@@ -86,6 +86,7 @@ export function SelectionMenu({
         <FloatingPanel>
           <InkColorPicker
             tool={topStroke.ink.tool}
+            inkScheme={surface.colorScheme}
             onSelect={(color) => editor.recolorSelection(color)}
           />
         </FloatingPanel>

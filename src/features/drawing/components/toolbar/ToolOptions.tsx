@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { getInkPaint, type SizedTool, TOOL_WIDTHS, type ToolWidth } from '@/domain/drawing/ink';
 import { capitalizeFirstLetter } from '@/domain/text/formatText';
+import type { ColorScheme } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
@@ -16,7 +17,13 @@ import { isInkTool, useToolStore } from '../../hooks/toolStore';
 
 const SAMPLE_DIAMETERS: Record<ToolWidth, number> = { thin: 6, medium: 12, thick: 20 };
 
-export function ToolOptions({ tool }: { tool: SizedTool }): ReactElement {
+export function ToolOptions({
+  tool,
+  inkScheme,
+}: {
+  tool: SizedTool;
+  inkScheme: ColorScheme;
+}): ReactElement {
   const { palette, colorScheme } = useTheme();
   const store = useToolStore();
   const { colors, widths, hasDetectedStylus, isFingerDrawingEnabled } = useStore(store);
@@ -29,6 +36,7 @@ export function ToolOptions({ tool }: { tool: SizedTool }): ReactElement {
       {isInkTool(tool) && (
         <InkColorPicker
           tool={tool}
+          inkScheme={inkScheme}
           selectedColor={colors[tool]}
           onSelect={(color) => store.setState({ colors: { ...colors, [tool]: color } })}
         />

@@ -2,7 +2,7 @@ import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -18,7 +18,13 @@ const CONTROLS = [
   { label: 'Zoom in', icon: ZoomInIcon, command: 'zoomByStep', direction: 1 },
 ] as const;
 
-export function ViewportControls({ viewport }: { viewport: Viewport }): ReactElement {
+export function ViewportControls({
+  viewport,
+  children,
+}: {
+  viewport: Viewport;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <FloatingPanel style={styles.panel}>
       {CONTROLS.map(({ label, icon, command, direction }) => (
@@ -30,6 +36,7 @@ export function ViewportControls({ viewport }: { viewport: Viewport }): ReactEle
           onPress={() => scheduleOnUI(viewport[command], direction)}
         />
       ))}
+      {children}
     </FloatingPanel>
   );
 }

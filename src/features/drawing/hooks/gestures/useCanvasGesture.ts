@@ -2,6 +2,7 @@ import {
   type ComposedGesture,
   Gesture,
   type GestureTouchEvent,
+  type PanGestureHandlerEventPayload,
   PointerType,
   type TouchData,
 } from 'react-native-gesture-handler';
@@ -38,6 +39,12 @@ interface ToolPointer {
 function getEventTimeMs(): number {
   'worklet';
   return performance.now();
+}
+
+/** One finger that scrolls mostly up or down does not drift sideways. */
+function isVerticalScroll(event: PanGestureHandlerEventPayload, touchCount: number): boolean {
+  'worklet';
+  return touchCount === 1 && Math.abs(event.translationY) > 2 * Math.abs(event.translationX);
 }
 
 /** Routes each touch to `handlers` or to the viewport. With null `handlers`, every touch scrolls. */
@@ -157,13 +164,17 @@ export function useCanvasGesture(
       if (findToolTouch(event)) cancelTool();
     })
     .onBegin(({ stylusData }) => pressure.set(normalizePressure(stylusData?.pressure)))
-    .onChange(({ stylusData, changeX, changeY }) => {
-      pressure.set(normalizePressure(stylusData?.pressure));
-      if (scrollState.get() === 'active') panByDelta(changeX, changeY);
+    .onChange((event) => {
+      pressure.set(normalizePressure(event.stylusData?.pressure));
+      if (scrollState.get() !== 'active') return;
+      const isVertical = isVerticalScroll(event, startTouches.get().length);
+      panByDelta(isVertical ? 0 : event.changeX, event.changeY);
     })
-    .onEnd(({ velocityX, velocityY }, isReleased) => {
+    .onEnd((event, isReleased) => {
       // The system cancels a touch that it recognizes as a palm.
-      if (isReleased && scrollState.get() === 'active') startMomentum(velocityX, velocityY);
+      if (!isReleased || scrollState.get() !== 'active') return;
+      const isVertical = isVerticalScroll(event, startTouches.get().length);
+      startMomentum(isVertical ? 0 : event.velocityX, event.velocityY);
     });
 
   const pinch = Gesture.Pinch()

@@ -1,20 +1,16 @@
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { DocumentReaderHost } from '@/components/document-reader/DocumentReaderHost';
 import { BriefExtractionError, type ExtractionProgress } from '@/domain/brief-analysis/briefFile';
-import {
-  createExtractorRequests,
-  extractorEventSchema,
-} from '@/domain/brief-analysis/extractorMessages';
-import { BRIEF_EXTRACTOR_PAGE_HTML } from '@/generated/briefExtractorPage';
 import { useServices } from '@/services/ServicesContext';
-import type { WebViewHandle } from '@/services/WebViewHost';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { ProgressBar } from '@/ui/ProgressBar';
+import { DocumentReader } from '@/use-cases/document-reader/DocumentReader';
 import type { BriefFile } from '@/use-cases/planning/pickBriefFile';
 
 interface BriefReaderProps {
@@ -24,39 +20,34 @@ interface BriefReaderProps {
   onCancel: () => void;
 }
 
-/** The longest that one page may take. */
-const PROGRESS_TIMEOUT_MS = 60_000;
-
-/** Reads `file` in a hidden WebView while it is mounted. Unmounting stops the work. */
+/** Reads `file` in a hidden WebView of its own, then deletes it. Unmounting stops the work. */
 export function BriefReader({
   file,
   onExtract,
   onError,
   onCancel,
 }: BriefReaderProps): ReactElement {
-  const { WebViewHost } = useServices();
-  const webViewRef = useRef<WebViewHandle>(null);
+  const { fileStorage } = useServices();
+  const [reader] = useState(
+    () => new DocumentReader(fileStorage, (failure) => new BriefExtractionError(failure)),
+  );
   const [progress, setProgress] = useState<ExtractionProgress | null>(null);
+  const handleExtract = useEffectEvent(onExtract);
+  const handleError = useEffectEvent(onError);
 
-  const handleTimeout = useEffectEvent(() => onError(new BriefExtractionError('timedOut')));
   useEffect(() => {
-    const timer = setTimeout(() => handleTimeout(), PROGRESS_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [progress]);
-
-  function sendFile(): void {
-    for (const request of createExtractorRequests(file.base64)) {
-      webViewRef.current?.postMessage(JSON.stringify(request));
-    }
-  }
-
-  function handleMessage(message: string): void {
-    const event = extractorEventSchema.parse(JSON.parse(message));
-    if (event.type === 'ready') sendFile();
-    else if (event.type === 'progress') setProgress(event);
-    else if (event.type === 'extracted') onExtract(event.text);
-    else onError(new BriefExtractionError(event.failure));
-  }
+    let isMounted = true;
+    reader
+      .runRequest({ type: 'extractBrief', file }, 'extracted', { onProgress: setProgress })
+      .finally(() => fileStorage.deleteFile(file.path))
+      .then(
+        ({ text }) => isMounted && handleExtract(text),
+        (error: Error) => isMounted && handleError(error),
+      );
+    return () => {
+      isMounted = false;
+    };
+  }, [reader, file, fileStorage]);
 
   return (
     <Card isPadded={false}>
@@ -73,22 +64,11 @@ export function BriefReader({
         fraction={progress ? progress.pageNumber / progress.pageCount : 0}
         style={styles.progress}
       />
-      <View aria-hidden style={styles.hiddenPage}>
-        <WebViewHost
-          ref={webViewRef}
-          html={BRIEF_EXTRACTOR_PAGE_HTML}
-          accessibilityLabel="Brief reader"
-          backgroundColor="transparent"
-          onMessage={handleMessage}
-          onProcessTerminated={() => onError(new BriefExtractionError('terminated'))}
-        />
-      </View>
+      <DocumentReaderHost reader={reader} accessibilityLabel="Brief reader" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
-  // One point in size, because a WebView with no area may be suspended.
-  hiddenPage: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
 });

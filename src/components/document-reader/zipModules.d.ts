@@ -1,0 +1,4 @@
+declare module '*.zip' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

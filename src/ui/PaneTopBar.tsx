@@ -1,0 +1,60 @@
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ThemeContext, useTheme } from './ThemeContext';
+
+/** Larger text would not fit between the buttons. */
+const MAX_FONT_SCALE = 1.2;
+
+interface PaneTopBarProps {
+  title: string;
+  subtitle?: string;
+  closeLabel: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** The title and back button of a pane beside the note. `children` are buttons at the other end. */
+export function PaneTopBar({
+  title,
+  subtitle,
+  closeLabel,
+  onClose,
+  children,
+}: PaneTopBarProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <View style={styles.bar}>
+      <IconButton icon={ChevronLeftIcon} accessibilityLabel={closeLabel} onPress={onClose} />
+      <ThemeContext value={{ ...theme, fontScale: Math.min(theme.fontScale, MAX_FONT_SCALE) }}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="section" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </ThemeContext>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  titles: { flex: 1, marginLeft: SPACING.xs },
+});

@@ -1,0 +1,72 @@
+import { strFromU8, strToU8, unzipSync } from 'fflate';
+
+import {
+  MAX_CHUNK_BYTE_COUNT,
+  type ReaderCall,
+  type ReaderEvent,
+  type ReaderFile,
+} from '@/domain/bridge/readerMessages';
+
+declare const ReactNativeWebView: { postMessage(message: string): void };
+
+/** A file in the app, or a `Uint8Array`. */
+export interface ByteSource {
+  length: number;
+  slice(start: number, end: number): Uint8Array<ArrayBuffer> | Promise<Uint8Array<ArrayBuffer>>;
+}
+
+const replyListeners = new Map<number, (base64: string) => void>();
+let callCount = 0;
+let resourceArchive: Promise<Uint8Array> | undefined;
+
+export function postEvent(event: ReaderEvent): void {
+  ReactNativeWebView.postMessage(JSON.stringify(event));
+}
+
+export function receiveReply(callId: number, base64: string): void {
+  replyListeners.get(callId)?.(base64);
+  replyListeners.delete(callId);
+}
+
+/** Never rejects: if the call fails, the app ends this page. */
+async function callApp(call: ReaderCall): Promise<Uint8Array> {
+  const callId = callCount++;
+  const reply = new Promise<string>((resolve) => replyListeners.set(callId, resolve));
+  postEvent({ type: 'call', callId, call });
+  return strToU8(atob(await reply), true);
+}
+
+export function openFile({ path, byteCount: length }: ReaderFile): ByteSource {
+  return {
+    length,
+    async slice(start, end) {
+      const bytes = new Uint8Array(Math.min(end, length) - start);
+      for (let index = 0; index < bytes.length; index += MAX_CHUNK_BYTE_COUNT) {
+        const byteCount = Math.min(MAX_CHUNK_BYTE_COUNT, bytes.length - index);
+        const offset = start + index;
+        bytes.set(await callApp({ method: 'readRange', path, offset, byteCount }), index);
+      }
+      return bytes;
+    },
+  };
+}
+
+export async function writeOutput(bytes: Uint8Array): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTE_COUNT) {
+    const chunk = bytes.subarray(offset, offset + MAX_CHUNK_BYTE_COUNT);
+    await callApp({ method: 'appendOutput', base64: btoa(strFromU8(chunk, true)) });
+  }
+}
+
+export async function writeDataUrlOutput(dataUrl: string): Promise<void> {
+  await callApp({ method: 'appendOutput', base64: dataUrl.slice(dataUrl.indexOf(',') + 1) });
+}
+
+/** Returns a CMap, font or image decoder of pdf.js. Few PDFs need one. */
+export async function loadResource(fileName: string): Promise<Uint8Array> {
+  resourceArchive ??= callApp({ method: 'readResources' });
+  const files = unzipSync(await resourceArchive, { filter: ({ name }) => name === fileName });
+  const bytes = files[fileName];
+  if (!bytes) throw new Error(`The resource archive has no fileName ${fileName}`);
+  return bytes;
+}

@@ -1,0 +1,66 @@
+import {
+  getDocument,
+  PDFDataRangeTransport,
+  type PDFDocumentProxy,
+  VerbosityLevel,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+// Importing the worker module makes pdf.js run it in this thread. The page has no URL to load it from.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import { PdfError } from '@/domain/pdf/PdfError';
+
+import { type ByteSource, loadResource } from '../bridge/appCalls';
+
+/** Opening a PDF reads one chunk for each page's dictionary, so a small chunk opens it sooner. */
+const RANGE_CHUNK_BYTE_COUNT = 8 * 1024;
+
+class RangeTransport extends PDFDataRangeTransport {
+  private isAborted = false;
+
+  constructor(private readonly source: ByteSource) {
+    super(source.length, null);
+  }
+
+  override requestDataRange(start: number, end: number): void {
+    void Promise.resolve(this.source.slice(start, end)).then((bytes) => {
+      if (!this.isAborted) this.onDataRange(start, bytes);
+    });
+  }
+
+  override abort(): void {
+    this.isAborted = true;
+  }
+}
+
+class BinaryDataFactory {
+  fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    return loadResource(filename);
+  }
+}
+
+/** Reads only the bytes that each later call needs. pdf.js runs no script of a PDF without its viewer. */
+export async function loadDocument(
+  source: ByteSource,
+  maxPageCount: number,
+): Promise<PDFDocumentProxy> {
+  const loadingTask = getDocument({
+    range: new RangeTransport(source),
+    rangeChunkSize: RANGE_CHUNK_BYTE_COUNT,
+    disableAutoFetch: true,
+    disableStream: true,
+    BinaryDataFactory,
+    useWorkerFetch: false,
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    const pdf = await loadingTask.promise;
+    if (pdf.numPages < 1) throw new PdfError('damaged');
+    if (pdf.numPages > maxPageCount) throw new PdfError('tooManyPages');
+    return pdf;
+  } catch (error) {
+    await loadingTask.destroy();
+    const needsPassword = error instanceof Error && error.name === 'PasswordException';
+    throw needsPassword ? new PdfError('encrypted') : error;
+  }
+}
