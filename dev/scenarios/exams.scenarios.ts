@@ -40,7 +40,7 @@ function setExamCalendar(
     { ...buildEvent('STAT210 Statistics Exam', statisticsTime, 'Sports Hall'), ...changes },
     buildEvent('LAW204 Contract Law Exam', '2027-05-18T09:30', 'Great Hall'),
     buildEvent('STAT210 Statistics Final Exam', '2027-05-24T09:30', 'Sports Hall'),
-    buildEvent('PSY230 Cognition Practical Exam', '2027-05-25T14:00', 'Lab 2'),
+    buildEvent('PSY230 Cognition Practical Exam', '2027-03-23T14:00', 'Lab 2'),
     buildEvent('FREN101 French Oral Exam', '2027-06-01T11:00', 'Room 12'),
   ]);
 }

@@ -23,6 +23,8 @@ import { ReplacementQuestion } from './ReplacementQuestion';
 interface CandidateRowProps {
   candidate: ImportCandidate;
   title: string;
+  /** Shows the event's own title too, where `title` does not distinguish two rows. */
+  isEventTitleShown?: boolean;
   /** Defaults to the room. */
   detail?: string | null;
   tone?: ToneName;
@@ -34,6 +36,7 @@ interface CandidateRowProps {
 export function CandidateRow({
   candidate,
   title,
+  isEventTitleShown = false,
   detail = candidate.booking.location,
   tone,
   picker,
@@ -69,6 +72,11 @@ export function CandidateRow({
           <CheckboxIndicator isChecked={isSelected} tone={tone} />
           <View style={styles.fill}>
             <Text numberOfLines={3}>{title}</Text>
+            {isEventTitleShown && (
+              <Text variant="caption" color="secondaryText" numberOfLines={2}>
+                {candidate.assessment.title}
+              </Text>
+            )}
             <Text variant="caption" color="secondaryText">
               {formatExamTime(parseStart(booking.start), now, formatter)}
             </Text>

@@ -7,7 +7,7 @@ import { createWordList, splitWords } from '../timetable/vocabulary/Vocabulary';
 const ORDINAL = String.raw`(?:\d|[A-D]|I{1,3})(?![\w:./]| h)`;
 /** "Paper 2", "Midterm 1", "Mock" or "Final" */
 const NAME_PART_PATTERN = new RegExp(
-  String.raw`\b(?:(paper|part|exam|test|quiz|prelim|mid-?term|osce) ?#?(${ORDINAL})|(mid-?term|final|mock|osce|viva|re-?sit|retake)\b)`,
+  String.raw`\b(?:(paper|part|exam|test|quiz|prelim|mid-?term|osce) ?#?(${ORDINAL})|(mid-?term|final|mock|osce|viva|oral|practical|re-?sit|retake)\b)`,
   'gi',
 );
 const RESCHEDULING_WORDS =

@@ -22,17 +22,15 @@ export function formatBooking(
   return joinDetails([formatExamTime(parseStart(start), now, formatter), location]);
 }
 
-/** Returns "Statistics: Paper 2 · Group B". An exam's own title can list every invigilator and cohort. */
+/** Returns "Statistics: Paper 2 (Group B)". An exam's own title can list every invigilator and cohort. */
 export function formatAssessmentTitle(
   assessment: Assessment,
   module: ModuleName = getNewModuleName(assessment),
 ): string {
   if (assessment.kind === 'deadline') return assessment.title;
   const groupNames = listGroupNames(assessment.title);
-  return joinDetails([
-    formatExamListTitle({ module, name: inferExamName(assessment, module.title) }),
-    groupNames.length > 0 && `Group ${groupNames.join(', ')}`,
-  ]);
+  const title = formatExamListTitle({ module, name: inferExamName(assessment, module.title) });
+  return groupNames.length > 0 ? `${title} (Group\u00a0${groupNames.join(', ')})` : title;
 }
 
 /** Returns "2 exams" or "2 exams and 1 deadline". */

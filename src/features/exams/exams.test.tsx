@@ -66,7 +66,7 @@ describe('exams', () => {
     await pressAppButtons(user, 'Import 4 exams');
 
     expect(
-      await findButton('Cognition exam, 118 days, Tue 1 Jun, 11:00, Room 12'),
+      await findButton('Cognition: Oral, 118 days, Tue 1 Jun, 11:00, Room 12'),
     ).toBeOnTheScreen();
   });
 

@@ -45,28 +45,39 @@ export async function listTargets(
   const recordsByTargetId = new Map(records.map((record) => [record.targetId, record]));
   const todoTargets = (await listTodos(executor))
     .filter(({ id, type }) => type !== 'revision' || recordsByTargetId.has(id))
-    .flatMap(({ id, title, moduleId, dueAt, dueDate, type, completedAt }): AssessmentTarget[] => {
-      const record = recordsByTargetId.get(id);
-      const start = dueAt?.toISOString() ?? dueDate ?? record?.start;
-      const status = {
-        isCancelled: record?.isCancelled ?? false,
-        isCompleted: completedAt !== null,
-      };
-      return start
-        ? [
-            {
-              kind: 'deadline',
-              id,
-              title,
-              moduleId,
-              start,
-              location: null,
-              todoType: type,
-              ...status,
-            },
-          ]
-        : [];
-    });
+    .flatMap(
+      ({
+        id,
+        title,
+        moduleId,
+        dueAt,
+        dueDate,
+        type,
+        completedAt,
+        isCancelled,
+      }): AssessmentTarget[] => {
+        const record = recordsByTargetId.get(id);
+        const start = dueAt?.toISOString() ?? dueDate ?? record?.start;
+        const status = {
+          isCancelled,
+          isCompleted: completedAt !== null,
+        };
+        return start
+          ? [
+              {
+                kind: 'deadline',
+                id,
+                title,
+                moduleId,
+                start,
+                location: null,
+                todoType: type,
+                ...status,
+              },
+            ]
+          : [];
+      },
+    );
   return [...examTargets, ...todoTargets];
 }
 

@@ -47,7 +47,7 @@ export function ConnectedSources(): ReactElement | null {
           <ListRow
             icon={ListChecksIcon}
             title="Your courses"
-            subtitle="Choose which to follow, and their modules"
+            subtitle="Choose which to follow"
             onPress={() => navigateTo('DeadlineReview', { feeds })}
           />
         )}

@@ -9,7 +9,6 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { ListGroup } from '@/ui/ListGroup';
 import { Sheet } from '@/ui/Sheet';
 import { SwitchRow } from '@/ui/SwitchRow';
-import { Text } from '@/ui/Text';
 
 import { ModuleChoiceRow } from './ModuleChoiceRow';
 
@@ -67,11 +66,7 @@ export function DeadlineOptionsSheet({
         <ListGroup>
           <SwitchRow
             title={`Also for ${formatCount(similarCandidates.length, 'other')} like it`}
-            subtitle={
-              <Text variant="caption" color="secondaryText" numberOfLines={1}>
-                {similarCandidates.map(({ assessment }) => assessment.title).join(', ')}
-              </Text>
-            }
+            subtitle={`Such as ${similarCandidates.at(-1)?.assessment.title}`}
             isOn={includesSimilar}
             onChange={setIncludesSimilar}
           />

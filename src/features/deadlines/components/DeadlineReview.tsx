@@ -55,6 +55,7 @@ export function DeadlineReview({ feeds, candidates }: DeadlineReviewProps): Reac
             <ListSeparator />
             <ModuleChoiceRow
               moduleId={course.moduleId}
+              courseName={course.name}
               isUnknown={course.isUnknown}
               onSelect={(moduleId) => assignModule(course, moduleId)}
             />

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NumberedSteps } from '@/components/calendars/NumberedSteps';
 import { PLATFORM_NAMES } from '@/domain/exams/platformCourses';
+import { SPACING } from '@/theme/layout';
 import { ChipGroup } from '@/ui/ChipGroup';
+import { Section } from '@/ui/Section';
 
 const PLATFORMS = ['canvas', 'moodle', 'blackboard', 'brightspace'] as const;
 type NamedPlatform = (typeof PLATFORMS)[number];
@@ -33,15 +36,21 @@ const STEPS: Record<NamedPlatform, string[]> = {
 export function LinkDirections(): ReactElement {
   const [platform, setPlatform] = useState<NamedPlatform>('canvas');
   return (
-    <>
-      <ChipGroup
-        isScrollable
-        accessibilityLabel="Course site"
-        options={PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }))}
-        selectedValue={platform}
-        onSelect={setPlatform}
-      />
-      <NumberedSteps steps={STEPS[platform]} />
-    </>
+    <Section title="Find your link">
+      <View style={styles.content}>
+        <ChipGroup
+          isScrollable
+          accessibilityLabel="Course site"
+          options={PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }))}
+          selectedValue={platform}
+          onSelect={setPlatform}
+        />
+        <NumberedSteps steps={STEPS[platform]} />
+      </View>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm },
+});

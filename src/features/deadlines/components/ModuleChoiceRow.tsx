@@ -10,6 +10,8 @@ import { addModule } from '@/use-cases/modules/editModules';
 
 interface ModuleChoiceRowProps {
   moduleId: string | null;
+  /** The picker's title, and the initial name of a new module. */
+  courseName?: string;
   /** Words the row as a question. */
   isUnknown?: boolean;
   onSelect: (moduleId: string | null) => void;
@@ -18,6 +20,7 @@ interface ModuleChoiceRowProps {
 /** Picks one of the student's modules, a new one, or none. */
 export function ModuleChoiceRow({
   moduleId,
+  courseName,
   isUnknown = false,
   onSelect,
 }: ModuleChoiceRowProps): ReactElement {
@@ -51,6 +54,7 @@ export function ModuleChoiceRow({
       )}
       {openSheet === 'picker' && (
         <ModulePickerSheet
+          title={courseName}
           modules={modules}
           selectedModuleId={moduleId}
           action={{ label: 'No module', onPress: () => selectModule(null) }}
@@ -61,7 +65,13 @@ export function ModuleChoiceRow({
         </ModulePickerSheet>
       )}
       {openSheet === 'newModule' && (
-        <ModuleSheet module="new" modules={modules} onSave={addAction.run} onClose={closeSheet} />
+        <ModuleSheet
+          module="new"
+          suggestedName={{ code: null, title: courseName ?? '' }}
+          modules={modules}
+          onSave={addAction.run}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { CandidateRow } from '@/components/deadlines/CandidateRow';
 import { ImportButton } from '@/components/deadlines/ImportButton';
@@ -18,7 +18,7 @@ import { SectionedList } from '@/ui/SectionedList';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 
-import { listReviewSections } from './reviewSections';
+import { findAmbiguousIds, listReviewSections } from './reviewSections';
 import { useImportChoices } from '../hooks/useImportChoices';
 
 const UNASSIGNED_LABELS = { exam: 'New module', deadline: 'No module' };
@@ -44,6 +44,7 @@ export function ImportReview({
   const { applyEdits, editCandidate, assignModule, groupNames, groupName, setGroupName } =
     useImportChoices(candidates);
   const [pickerCandidate, setPickerCandidate] = useState<ImportCandidate | null>(null);
+  const ambiguousIds = useMemo(() => findAmbiguousIds(candidates), [candidates]);
 
   function selectModule(moduleId: string | null): void {
     if (pickerCandidate) assignModule(pickerCandidate, moduleId);
@@ -56,6 +57,7 @@ export function ImportReview({
       <CandidateRow
         candidate={candidate}
         title={formatAssessmentTitle(candidate.assessment, module)}
+        isEventTitleShown={ambiguousIds.has(candidate.id)}
         picker={{
           name: 'Module',
           value: module ? getModuleShortName(module) : UNASSIGNED_LABELS[candidate.assessment.kind],

@@ -1,5 +1,6 @@
 import { groupByKey } from '@/domain/collections';
 import { isResit } from '@/domain/exams/assessment';
+import { formatAssessmentTitle } from '@/domain/exams/describeAssessments';
 import type { ImportCandidate } from '@/domain/exams/importCandidates';
 import type { ListSection } from '@/ui/SectionedList';
 
@@ -37,4 +38,13 @@ export function listReviewSections(
     const items = sections.get(title);
     return items ? { id: title, title, items } : [];
   });
+}
+
+/** Returns the ids of the exams that only their events' own titles distinguish. */
+export function findAmbiguousIds(candidates: readonly ImportCandidate[]): Set<string> {
+  const groups = groupByKey(candidates, ({ assessment }) => formatAssessmentTitle(assessment));
+  const ambiguousGroups = [...groups.values()].filter((group) =>
+    group.some(({ assessment }) => assessment.title !== group[0].assessment.title),
+  );
+  return new Set(ambiguousGroups.flat().map(({ id }) => id));
 }
