@@ -4,6 +4,7 @@ import type { QueryExecutor } from './Database';
 import { addModuleTerms } from './moduleTerms';
 import { platformCourses } from './schema/assessments';
 import { examModules, exams } from './schema/exams';
+import { gradeItems } from './schema/grades';
 import { classes, classSeries, moduleMatchKeys, moduleTerms } from './schema/modules';
 import { notes } from './schema/notes';
 import { todos, todoSeries } from './schema/todos';
@@ -37,6 +38,7 @@ export async function reassignModuleRows(
     classes, classSeries,
     moduleMatchKeys,
     platformCourses,
+    gradeItems,
   ]) {
     await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
   }

@@ -1,4 +1,4 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import { CLASS_SOURCES } from '@/domain/modules/moduleClass';
@@ -15,6 +15,7 @@ export const modules = sqliteTable('modules', {
   title: text().notNull(),
   color: text({ enum: MODULE_COLORS }).notNull(),
   sortIndex: integer().notNull(),
+  credits: real(),
   /** Deleting a module hides its notes, to-dos, exams and plans without changing their rows. */
   deletedAt: createInstantColumn(),
 });

@@ -171,6 +171,7 @@ describe('mergeModules', () => {
       'classes',
       'exam_modules',
       'exams',
+      'grade_items',
       'module_match_keys',
       'module_term_offers',
       'module_terms',
