@@ -20,6 +20,14 @@ defineScreenStates('deadline-sources', [
       await page.getByRole('radio', { name }).click();
     },
   })),
+  {
+    name: 'after-setup',
+    scenario: 'first-run',
+    prepare: async (page) => {
+      await pressButtons(page, ['Connect my timetable', 'Continue', 'Looks right']);
+      await page.getByText('Add your deadlines too').waitFor();
+    },
+  },
   { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(SOURCES) },
   {
     name: 'failed',

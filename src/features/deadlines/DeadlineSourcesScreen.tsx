@@ -64,6 +64,7 @@ export function DeadlineSourcesScreen(): ReactElement {
   return (
     <ScrollScreen
       topBar={<TopBar />}
+      hasFooterBorder
       footer={
         <Button label="Paste the link" icon={LinkIcon} onPress={() => setOpenSheet('link')} />
       }
