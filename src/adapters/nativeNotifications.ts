@@ -19,6 +19,7 @@ const DONE_ACTION_ID = 'done';
 
 const CHANNEL_NAMES: Record<NotificationChannel, string> = {
   deadlines: 'Deadlines and exams',
+  classes: 'Classes',
   recall: 'Bring notes back',
   subscription: 'Subscription',
 };

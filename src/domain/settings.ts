@@ -19,6 +19,7 @@ export const settingsSchema = z.object({
   backgroundPattern: z.catch(z.enum(BACKGROUND_PATTERNS), 'plain'),
   isHeadingHighlightEnabled: z.catch(z.boolean(), false),
   isRecallEnabled: z.catch(z.boolean(), false),
+  isClassReminderEnabled: z.catch(z.boolean(), false),
   disabledReminderKinds: z.catch(z.array(z.string()), []),
   isNextStepPinned: z.catch(z.boolean(), false),
   isSetupComplete: z.catch(z.boolean(), false),

@@ -1,7 +1,7 @@
 import type { PermissionStatus } from './PermissionStatus';
 
 /** Android channels, which the student can silence separately. */
-export const NOTIFICATION_CHANNELS = ['deadlines', 'recall', 'subscription'] as const;
+export const NOTIFICATION_CHANNELS = ['deadlines', 'classes', 'recall', 'subscription'] as const;
 
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 

@@ -11,6 +11,7 @@ import { pdfOperations } from './model/pdfOperations';
 import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
 import { systemOperations } from './model/systemOperations';
+import { classOperations } from './model/classOperations';
 import { timetableOperations } from './model/timetableOperations';
 import { todoSeriesOperations } from './model/todoSeriesOperations';
 import { transferOperations } from './model/transferOperations';
@@ -35,6 +36,7 @@ const OPERATIONS = {
   ...plannerOperations,
   ...systemOperations,
   ...timetableOperations,
+  ...classOperations,
   ...calendarLinkOperations,
   ...todoSeriesOperations,
   ...transferOperations,

@@ -45,14 +45,14 @@ export function ClassTimesRow({ value, onChange }: FieldProps<ClassTimes>): Reac
         <View style={styles.times}>
           <DateTimeControl
             mode="time"
-            accessibilityLabel="Starts"
+            accessibilityLabel="Start time"
             value={createInstant(today, startMinute)}
             onChange={(time) => onChange(moveStartMinute(value, getMinuteOfDay(time)))}
           />
           <Text aria-hidden>–</Text>
           <DateTimeControl
             mode="time"
-            accessibilityLabel="Ends"
+            accessibilityLabel="End time"
             value={createInstant(today, endMinute)}
             onChange={(time) => onChange({ startMinute, endMinute: getMinuteOfDay(time) })}
           />

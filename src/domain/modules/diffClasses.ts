@@ -6,7 +6,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { getCalendarReadRange } from '../calendar/getCalendarReadRange';
 import { groupByKey } from '../collections';
-import type { CachedClass, ClassSource, ModuleClass } from './moduleClass';
+import { getSlotKey, type CachedClass, type ClassSource, type ModuleClass } from './moduleClass';
 
 export type IncomingClass = Omit<ModuleClass, 'id'>;
 
@@ -22,10 +22,6 @@ type ClassPredicate = (cachedClass: CachedClass) => boolean;
 
 function getSeriesKey({ moduleId, classType }: IncomingClass): string {
   return `${moduleId}\n${classType}`;
-}
-
-function getSlotKey({ moduleId, startsAt }: IncomingClass): string {
-  return `${moduleId}\n${startsAt.getTime()}`;
 }
 
 function getContentKey(moduleClass: IncomingClass): string {

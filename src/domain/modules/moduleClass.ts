@@ -33,3 +33,8 @@ export function toTermClasses(
     isUnselected: !activeIds.has(moduleClass.moduleId),
   }));
 }
+
+/** Identifies a class by its module and start, which outlast its id. */
+export function getSlotKey({ moduleId, startsAt }: Pick<ModuleClass, 'moduleId' | 'startsAt'>): string {
+  return `${moduleId}:${startsAt.getTime()}`;
+}

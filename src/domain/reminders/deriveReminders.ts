@@ -7,7 +7,7 @@ import type { Reminder, ReminderGroup, ReminderKind, ScheduledTimes } from './re
 /** iOS keeps at most 64 pending notifications per app. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 60;
 /** The kinds that are not deadlines, each limited so that deadlines always have capacity. */
-const MAX_COUNT_BY_KIND: Partial<Record<ReminderKind, number>> = { recall: 30 };
+const MAX_COUNT_BY_KIND: Partial<Record<ReminderKind, number>> = { class: 10, recall: 30 };
 const MAX_SEPARATE_REMINDER_COUNT = 2;
 /** Android's inexact alarms can be this late. */
 const MAX_DELIVERY_DELAY_HOURS = 1;

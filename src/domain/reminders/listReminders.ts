@@ -3,6 +3,7 @@ import { min } from 'date-fns/min';
 
 import { groupByKey } from '../collections';
 import {
+  CLASS_REMINDER_LEAD_MINUTES,
   isReminderKindEnabled,
   type RecallNote,
   type Reminder,
@@ -19,6 +20,7 @@ import {
 } from './reminderTimes';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Exam } from '../exams/exam';
+import { getSlotKey, type ModuleClass } from '../modules/moduleClass';
 import { compareDeadlines } from '../todos/deadline';
 import type { Todo } from '../todos/todo';
 
@@ -29,6 +31,7 @@ export interface ReminderSources {
   /** The open and completed occurrences of every series that are due today or later. */
   occurrences: readonly Todo[];
   exams: readonly Exam[];
+  classes?: readonly ModuleClass[];
   notes: readonly RecallNote[];
   settings: ReminderSettings;
   scheduledTimes: ScheduledTimes;
@@ -80,6 +83,20 @@ function listExamSequences({ exams, openTodos }: ReminderSources): ReminderSeque
       },
       { kind: 'exam', subject: { type: 'exam', exam }, subjectKey, ...getExamReminderTimes(exam) },
     ];
+  });
+}
+
+/** A module's simultaneous classes are for different groups, so they share one reminder. */
+function listClassSequences({ classes = [] }: ReminderSources): ReminderSequence[] {
+  return [...groupByKey(classes, getSlotKey)].map(([subjectKey, group]) => {
+    const locations = new Set(group.flatMap(({ location }) => location ?? []));
+    const moduleClass = { ...group[0], location: [...locations].join(' or ') || null };
+    return {
+      kind: 'class',
+      subject: { type: 'class', moduleClass },
+      subjectKey,
+      times: [addMinutes(moduleClass.startsAt, -CLASS_REMINDER_LEAD_MINUTES)],
+    };
   });
 }
 
@@ -141,6 +158,7 @@ export function listReminders(sources: ReminderSources, now: Date): Reminder[] {
     ...listRenewalSequences(sources),
     ...listExamSequences(sources),
     ...listTodoSequences(sources),
+    ...listClassSequences(sources),
     ...listRecallSequences(sources),
   ]
     .filter(({ kind }) => isReminderKindEnabled(kind, sources.settings))

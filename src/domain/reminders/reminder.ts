@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Exam } from '../exams/exam';
+import type { ModuleClass } from '../modules/moduleClass';
 import type { Settings } from '../settings';
 import type { Todo } from '../todos/todo';
 
@@ -10,10 +11,13 @@ export const REMINDER_KINDS = [
   'reading',
   'revision',
   'exam',
+  'class',
   'recall',
   'renewal',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+export const CLASS_REMINDER_LEAD_MINUTES = 15;
 
 /** When each kind fires, as students read it. */
 export const REMINDER_SCHEDULE_LABELS: Record<ReminderKind, string> = {
@@ -22,11 +26,12 @@ export const REMINDER_SCHEDULE_LABELS: Record<ReminderKind, string> = {
   reading: 'On the morning it’s due',
   revision: 'Daily in the week before the exam',
   exam: 'The evening before the exam',
+  class: `${CLASS_REMINDER_LEAD_MINUTES} minutes before, with the room`,
   recall: '1, 2 and 4 weeks after each note',
   renewal: 'A week before yearly renewal',
 };
 
-export type ReminderSettings = Pick<Settings, 'isRecallEnabled' | 'disabledReminderKinds'>;
+export type ReminderSettings = Pick<Settings, 'isRecallEnabled' | 'isClassReminderEnabled' | 'disabledReminderKinds'>;
 
 export interface RecallNote {
   id: string;
@@ -39,6 +44,7 @@ export type ReminderSubject =
   | { type: 'todo'; todo: Todo }
   | { type: 'examCountdown'; exam: Exam; openTodoCount: number }
   | { type: 'exam'; exam: Exam }
+  | { type: 'class'; moduleClass: ModuleClass }
   | { type: 'recall'; note: RecallNote }
   | { type: 'renewal'; renewsAt: Date };
 
@@ -62,12 +68,14 @@ export const reminderTargetSchema = z.discriminatedUnion('type', [
   // `todoIds` is comma-separated, because a notification's data holds only strings.
   z.object({ type: z.literal('todoList'), todoIds: z.string() }),
   z.object({ type: z.literal('exam'), examId: z.string() }),
+  z.object({ type: z.literal('class'), moduleId: z.string(), date: z.string() }),
   z.object({ type: z.literal('note'), noteId: z.string() }),
   z.object({ type: z.literal('subscription') }),
 ]);
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 export function isReminderKindEnabled(kind: ReminderKind, settings: ReminderSettings): boolean {
+  if (kind === 'class') return settings.isClassReminderEnabled;
   if (kind === 'recall') return settings.isRecallEnabled;
   return !settings.disabledReminderKinds.includes(kind);
 }
@@ -78,6 +86,7 @@ export function getReminderKindChanges(
   kind: ReminderKind,
   isEnabled: boolean,
 ): Partial<ReminderSettings> {
+  if (kind === 'class') return { isClassReminderEnabled: isEnabled };
   if (kind === 'recall') return { isRecallEnabled: isEnabled };
   const otherKinds = settings.disabledReminderKinds.filter((otherKind) => otherKind !== kind);
   return { disabledReminderKinds: isEnabled ? otherKinds : [...otherKinds, kind] };

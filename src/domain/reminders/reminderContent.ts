@@ -1,10 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Reminder, ReminderGroup, ReminderTarget } from './reminder';
-import { parseCalendarDate } from '../calendar/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK } from '../calendar/week';
 import { formatExamListTitle, formatExamTitle } from '../exams/exam';
 import { getModuleShortName, type Module } from '../modules/module';
+import { formatClassName } from '../schedule/classLabels';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
 import { formatExamCountdown, formatFullDeadline } from '../todos/deadline';
@@ -67,6 +68,16 @@ function getReminderContent(
         title: `${formatExamTitle(exam)} ${dayText}`,
         body: joinDetails([timeText, exam.location]),
         target: { type: 'exam', examId: exam.id },
+      };
+    }
+    case 'class': {
+      const { moduleId, startsAt, location } = subject.moduleClass;
+      const module = modules.find(({ id }) => id === moduleId);
+      const name = module ? formatClassName(subject.moduleClass, module) : 'Class';
+      return {
+        title: `${name} at ${formatter.formatTime(startsAt)}`,
+        body: location ?? 'Tap to open your note.',
+        target: { type: 'class', moduleId, date: toCalendarDate(startsAt) },
       };
     }
     case 'recall': {

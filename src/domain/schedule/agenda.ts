@@ -38,7 +38,7 @@ function listLaterClassEntries(classes: readonly ModuleClass[], now: Date): Agen
 function listDeadlineEntries(todos: readonly Todo[]): AgendaEntry[] {
   return todos
     .flatMap((item): AgendaEntry[] => {
-      if (item.dueDate === null || item.completedAt !== null) return [];
+      if (item.dueDate === null || item.completedAt !== null || item.isCancelled) return [];
       const time = item.dueAt ?? endOfDay(parseCalendarDate(item.dueDate));
       return [{ kind: 'deadline', item, time }];
     })

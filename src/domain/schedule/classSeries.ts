@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 
 import { addCalendarDays, type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK, type Week } from '../calendar/week';
-import type { ModuleClass } from '../modules/moduleClass';
+import { getSlotKey, type ModuleClass } from '../modules/moduleClass';
 
 export const MINUTES_PER_HOUR = 60;
 
@@ -160,10 +160,6 @@ export function expandSeries(series: ClassSeries, weeks: readonly SeriesWeek[]):
 
 export function isCancelled({ occurrence }: TimetableClass): boolean {
   return occurrence?.status === 'cancelled';
-}
-
-function getSlotKey({ moduleId, startsAt }: ModuleClass): string {
-  return `${moduleId}\n${startsAt.getTime()}`;
 }
 
 /** Returns both lists in time order. A feed's class replaces the same class entered by hand. */

@@ -1,5 +1,6 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check-big';
+import ClockIcon from 'lucide-react-native/icons/clock';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
@@ -32,6 +33,7 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
   reading: { title: 'Reading', icon: BookOpenIcon, tone: 'orange' },
   revision: { title: 'Revision', icon: HourglassIcon, tone: 'teal' },
   exam: { title: 'Exams', icon: GraduationCapIcon, tone: 'pink' },
+  class: { title: 'Classes', icon: ClockIcon, tone: 'purple' },
   recall: { title: 'Bring notes back', icon: RepeatIcon, tone: 'accent' },
   renewal: { title: 'Plus renewal', icon: SparklesIcon, tone: 'ochre' },
 };

@@ -9,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import type { NotificationResponse } from '@/services/NotificationService';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
+import { openClassNote } from '@/use-cases/classes/openClassNote';
 import { openNoteById } from '@/use-cases/notes/openNoteById';
 import { startReminderSync } from '@/use-cases/reminders/startReminderSync';
 import { completeTodoIfPresent, setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
@@ -40,6 +41,7 @@ export function RemindersHost(): ReactElement {
   const { navigateTo, dismissRootScreens } = useAppNavigation();
   const completeTodo = useCompleteTodo();
   const openNoteAction = useAction(openNoteById, { onSuccess: dismissRootScreens });
+  const openClassNoteAction = useAction(openClassNote, { onSuccess: dismissRootScreens });
   // Editors stack, so that a second tap does not discard text typed after the first.
   const [openTodoIds, setOpenTodoIds] = useState<string[]>([]);
 
@@ -51,6 +53,8 @@ export function RemindersHost(): ReactElement {
         return navigateTo('Todos');
       case 'exam':
         return navigateTo('Exam', { examId: target.examId });
+      case 'class':
+        return openClassNoteAction.run(target.moduleId, target.date);
       case 'note':
         return openNoteAction.run(target.noteId, { isSelfTest: true });
       case 'subscription':

@@ -1,3 +1,6 @@
+import { addWeeks } from 'date-fns/addWeeks';
+
+import { CLASS_TABLES, listClassesBetween } from '@/database/classes';
 import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
 import { getDeviceState } from '@/database/deviceState';
@@ -33,10 +36,13 @@ const CHANNELS_BY_KIND: Record<ReminderKind, NotificationChannel> = {
   reading: 'deadlines',
   revision: 'deadlines',
   exam: 'deadlines',
+  class: 'classes',
   recall: 'recall',
   renewal: 'subscription',
 };
 
+/** Long enough to reach the first classes after a summer vacation. */
+const CLASS_LOOKAHEAD_WEEK_COUNT = 16;
 const OPEN_APP_MESSAGE = 'More deadlines follow. Open the app to keep your reminders coming.';
 
 interface NotificationSchedule {
@@ -50,12 +56,14 @@ interface NotificationSchedule {
 }
 
 async function loadReminderSources(executor: QueryExecutor, now: Date): Promise<ReminderSources> {
+  const settings = await getSettings(executor);
   return {
     openTodos: await listOpenTodos(executor),
     occurrences: await listCurrentOccurrences(executor, toCalendarDate(now)),
     exams: await listExams(executor),
     notes: await listRecallNotes(executor, now),
-    settings: await getSettings(executor),
+    classes: settings.isClassReminderEnabled ? await listClassesBetween(executor, now, addWeeks(now, CLASS_LOOKAHEAD_WEEK_COUNT)) : [],
+    settings,
     scheduledTimes: await getDeviceState(executor, SCHEDULED_TIMES),
     renewsAt: findYearlyRenewal(await listPurchasedEntitlements(executor)),
   };
@@ -106,6 +114,6 @@ export async function loadNotificationSchedule(
 }
 
 export const notificationScheduleQuery = defineQuery(
-  [...TODO_TABLES, notesTable, drawingElements, weeks, settingsTable, deviceState],
+  [...TODO_TABLES, ...CLASS_TABLES, notesTable, drawingElements, weeks, settingsTable, deviceState],
   loadNotificationSchedule,
 );

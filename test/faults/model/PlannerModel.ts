@@ -84,7 +84,7 @@ export class PlannerModel {
 
   #listChildIds(parentId) {
     return [...this.#records]
-      .filter(([, { moduleId, todoId, planId }]) => [moduleId, todoId, planId].includes(parentId))
+      .filter(([, { moduleId, termId, todoId, planId }]) => [moduleId, termId, todoId, planId].includes(parentId))
       .map(([id]) => id);
   }
 }

@@ -15,6 +15,7 @@ import { pdfOperations } from './pdfOperations';
 import { plannerOperations } from './plannerOperations';
 import { readDeletedIds } from './readStorage';
 import { assertPrecondition } from './Simulation';
+import { classOperations } from './classOperations';
 import { timetableOperations } from './timetableOperations';
 import { todoSeriesOperations } from './todoSeriesOperations';
 
@@ -25,6 +26,7 @@ const DELETE_OPERATIONS = Object.entries({
   ...pdfOperations,
   ...plannerOperations,
   ...timetableOperations,
+  ...classOperations,
   ...todoSeriesOperations,
 }).flatMap(([name, operation]) => (name.startsWith('delete') ? operation : []));
 

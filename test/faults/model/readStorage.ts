@@ -17,6 +17,8 @@ const QUERIES = {
   deletedPdfStrokes: `SELECT value ->> 'id', deleted_pdf_selections.id
                       FROM deleted_pdf_selections, json_each(elements)`,
   deletedSteps: 'SELECT id, deleted_at, plan_id, title, state FROM deleted_plan_steps',
+  classSeries: `SELECT id, deleted_at, module_id, term_id, segments ->> '$[0].location'
+                FROM class_series`,
   deletedTerms: 'SELECT id, deleted_at, name FROM terms WHERE deleted_at IS NOT NULL',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
   shares: `SELECT value FROM device_state WHERE key = 'pendingShares'`,
@@ -72,7 +74,7 @@ function listInconsistencies(tables, notes, assetTokens) {
   ];
 }
 
-function getPlannerRecords({ links, exams, assignments, plans, deletedSteps, deletedTerms }) {
+function getPlannerRecords({ classSeries, links, exams, assignments, plans, deletedSteps, deletedTerms }) {
   const records = new Map();
   function addRecord(id, deletedAt, fields) {
     records.set(id, { ...fields, isDeleted: deletedAt !== null });
@@ -93,6 +95,8 @@ function getPlannerRecords({ links, exams, assignments, plans, deletedSteps, del
   for (const [id, deletedAt, planId, title, state] of deletedSteps)
     addRecord(id, deletedAt, { planId, title, state });
   for (const [id, deletedAt, termName] of deletedTerms) addRecord(id, deletedAt, { termName });
+  for (const [id, deletedAt, moduleId, termId, location] of classSeries)
+    addRecord(id, deletedAt, { moduleId, termId, location });
   return records;
 }
 

@@ -53,13 +53,13 @@ function wrapWords(text: string, { width, fontSize }: TextArea, maxLineCount: nu
   return lines;
 }
 
-/** Shares a block's lines among `title` and `details`. Each gets one line before any gets two. */
+/** Shares a block's lines among `title` and `details`. The title may use the last detail's line. */
 export function splitBlockLines(
   title: string,
   details: readonly string[],
   layout: BlockTextLayout,
 ): { titleLines: string[]; detailLines: string[] } {
-  const titleLimit = Math.min(MAX_TITLE_LINE_COUNT, Math.max(1, layout.lineCount - details.length));
+  const titleLimit = Math.min(MAX_TITLE_LINE_COUNT, Math.max(1, layout.lineCount - Math.max(0, details.length - 1)));
   const titleLines = wrapWords(title, layout, titleLimit);
   const detailLines: string[] = [];
   for (const [index, detail] of details.entries()) {

@@ -1,0 +1,26 @@
+import { getBlockTextLayout, splitBlockLines } from './blockText';
+
+const FONT = { fontSize: 11, lineHeight: 14 };
+
+function splitLines(width, height) {
+  return splitBlockLines('ECON201', ['Market failure', 'LT 1'], getBlockTextLayout({ width, height }, FONT));
+}
+
+it('rotates the text of a block that shares its day', () => {
+  expect(getBlockTextLayout({ width: 32, height: 60 }, FONT).isRotated).toBe(true);
+});
+
+it('keeps a line for the room before wrapping the topic', () => {
+  expect(splitLines(67, 50).detailLines).toEqual(['Market failure', 'LT 1']);
+});
+
+it('wraps between words in a tall block', () => {
+  expect(splitLines(67, 120).detailLines).toEqual(['Market', 'failure', 'LT 1']);
+});
+
+it.each([
+  [67, ['ECON201']],
+  [47, ['ECON', '201']],
+])('shows a code in a block of width %i as %j', (width, expectedLines) => {
+  expect(splitLines(width, 120).titleLines).toEqual(expectedLines);
+});
