@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isSameRule, listRepeatOptions } from '@/domain/todos/repeatRule';
 import { describeSeries } from '@/domain/todos/seriesSchedule';
+import { useWeeks } from '@/hooks/CoreDataProvider';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { OptionRow } from '@/ui/OptionRow';
@@ -10,7 +11,7 @@ import { useDateFormatter } from '@/ui/TimeProvider';
 
 import type { TodoForm } from './useTodoForm';
 import { useUpcomingClasses } from './useUpcomingClasses';
-import { WeekdayPicker } from './WeekdayPicker';
+import { WeekdayPicker } from '../classes/RecurrencePickers';
 
 interface RepeatSheetProps {
   form: TodoForm;
@@ -36,10 +37,13 @@ export function RepeatSheet({ form, onClose }: RepeatSheetProps): ReactElement {
           />
         ))}
       </ListGroup>
-      {repeatRule?.kind === 'weekly' && (
+      {repeatRule?.kind === 'weekly' && firstWeek && (
         <WeekdayPicker
-          selectedIndexes={repeatRule.weekdayIndexes}
-          onChange={(weekdayIndexes) => setRepeatRule({ ...repeatRule, weekdayIndexes })}
+          week={firstWeek}
+          weekdays={repeatRule.weekdayIndexes}
+          onChange={(weekdayIndexes) => {
+            if (weekdayIndexes.length > 0) setRepeatRule({ ...repeatRule, weekdayIndexes });
+          }}
         />
       )}
       {seriesDeadlines && <Footnote>{describeSeries(input, seriesDeadlines, formatter)}</Footnote>}

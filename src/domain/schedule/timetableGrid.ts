@@ -121,7 +121,7 @@ export function buildTimetableDays(
       ]),
       allDayEvents: examEvents.filter(({ item }) => item.isAllDay),
       deadlines: contents.deadlines.filter(
-        ({ dueDate, completedAt }) => dueDate === date && completedAt === null,
+        ({ dueDate, completedAt, isCancelled }) => dueDate === date && completedAt === null && !isCancelled,
       ),
     };
   });
