@@ -17,16 +17,25 @@ export interface WeekSelection {
   selectWeek: (week: Week | undefined) => void;
 }
 
-/** Follows `currentWeek`. Selecting another of `weeks` lasts until the date changes. */
+/**
+ * Follows `currentWeek`. Selecting another of `weeks` lasts until the date changes. Each new
+ * `request` object, such as a route's parameters, selects its week.
+ */
 export function useWeekSelection(
   weeks: readonly Week[],
   currentWeek: Week | undefined,
+  request?: Pick<Week, 'startDate'>,
 ): WeekSelection | undefined {
   const today = useToday();
   const [selection, setSelection] = useState<{
     startDate: CalendarDate;
     selectedOn: CalendarDate;
   }>();
+  const [handledRequest, setHandledRequest] = useState<typeof request>();
+  if (request && request !== handledRequest) {
+    setHandledRequest(request);
+    setSelection({ startDate: request.startDate, selectedOn: today });
+  }
 
   const selectedDate = selection?.selectedOn === today ? selection.startDate : undefined;
   const week = weeks.find(({ startDate }) => startDate === selectedDate) ?? currentWeek;

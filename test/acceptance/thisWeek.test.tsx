@@ -111,6 +111,16 @@ describe('screens opened from This Week', () => {
     expect(await screen.findAllByText('Clash')).toHaveLength(2);
   });
 
+  it('opens the timetable at the week that was shown', async () => {
+    const { user } = await renderApp({ scenario: scenarios['week-no-notes'] });
+    await user.press(await findButton('Previous week'));
+    await findButton(/^Spring, Week 3/);
+
+    await user.press(await findButton('Timetable, 9 classes'));
+
+    expect(await screen.findByText('Spring · Week 3')).toBeOnTheScreen();
+  });
+
   it('lists a module’s notes in week order', async () => {
     const { user } = await renderApp({ scenario: seedMidTerm });
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { backupOperations } from './model/backupOperations';
 import { calendarLinkOperations } from './model/calendarLinkOperations';
+import { classOperations } from './model/classOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
 import { historyOperations } from './model/historyOperations';
@@ -11,7 +12,6 @@ import { pdfOperations } from './model/pdfOperations';
 import { plannerOperations } from './model/plannerOperations';
 import { Simulation } from './model/Simulation';
 import { systemOperations } from './model/systemOperations';
-import { classOperations } from './model/classOperations';
 import { timetableOperations } from './model/timetableOperations';
 import { todoSeriesOperations } from './model/todoSeriesOperations';
 import { transferOperations } from './model/transferOperations';

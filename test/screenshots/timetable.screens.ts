@@ -56,3 +56,19 @@ defineScreenStates('class-editor', [
   buildState('validation', 'timetable-by-hand', [/^New class$/, 'Add class']),
   buildState('move-one', 'timetable-by-hand', [WEDNESDAY_LAB, 'Move or edit', 'Only this class']),
 ]);
+
+defineScreenStates('manual-setup-classes', [
+  {
+    name: 'one-class',
+    scenario: 'first-run',
+    viewport: { width: 390, height: 844 },
+    async prepare(page) {
+      await pressButtons(page, ['Set up by hand']);
+      await page.getByLabel('Module 1').fill('STAT210 Statistics');
+      await pressButtons(page, ['Add a class']);
+      await pressCheckboxes(page, ['Monday', 'Wednesday', 'Friday']);
+      await pressButtons(page, [/^Add \d+ classes$/]);
+      await page.getByRole('button', { name: 'Add a class' }).scrollIntoViewIfNeeded();
+    },
+  },
+]);

@@ -21,6 +21,7 @@ interface RepeatSheetProps {
 export function RepeatSheet({ form, onClose }: RepeatSheetProps): ReactElement {
   const { input, seriesDeadlines, setRepeatRule } = form;
   const { repeatRule = null } = input;
+  const [firstWeek] = useWeeks();
   const formatter = useDateFormatter();
   const options = listRepeatOptions(input, useUpcomingClasses());
 

@@ -35,6 +35,9 @@ export function toTermClasses(
 }
 
 /** Identifies a class by its module and start, which outlast its id. */
-export function getSlotKey({ moduleId, startsAt }: Pick<ModuleClass, 'moduleId' | 'startsAt'>): string {
+export function getSlotKey({
+  moduleId,
+  startsAt,
+}: Pick<ModuleClass, 'moduleId' | 'startsAt'>): string {
   return `${moduleId}:${startsAt.getTime()}`;
 }

@@ -31,7 +31,10 @@ export const REMINDER_SCHEDULE_LABELS: Record<ReminderKind, string> = {
   renewal: 'A week before yearly renewal',
 };
 
-export type ReminderSettings = Pick<Settings, 'isRecallEnabled' | 'isClassReminderEnabled' | 'disabledReminderKinds'>;
+export type ReminderSettings = Pick<
+  Settings,
+  'isRecallEnabled' | 'isClassReminderEnabled' | 'disabledReminderKinds'
+>;
 
 export interface RecallNote {
   id: string;

@@ -6,7 +6,9 @@ import { buildAgenda } from './agenda';
 const NOW = new Date(2027, 1, 3, 10, 24);
 
 function listEntryIds(sources) {
-  return buildAgenda({ classes: [], todos: [], exams: [], ...sources }, NOW, 4).map(({ item }) => item.id);
+  return buildAgenda({ classes: [], todos: [], exams: [], ...sources }, NOW, 4).map(
+    ({ item }) => item.id,
+  );
 }
 
 function buildExam(dayOfMonth) {

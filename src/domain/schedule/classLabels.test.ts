@@ -12,6 +12,8 @@ describe('getClassTopic', () => {
   ])('reduces %j to %j', (title, expectedTopic) => {
     const moduleClass = buildClass('2027-02-03T10:00', { title });
 
-    expect(getClassTopic(moduleClass, { code: 'LAW204', title: 'Contract Law' })).toBe(expectedTopic);
+    expect(getClassTopic(moduleClass, { code: 'LAW204', title: 'Contract Law' })).toBe(
+      expectedTopic,
+    );
   });
 });

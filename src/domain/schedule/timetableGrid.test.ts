@@ -3,15 +3,21 @@ import { buildClass } from '@test/support/classFixtures';
 import { buildTimetableDays, getHourRange } from './timetableGrid';
 
 function buildDays(contents) {
-  return buildTimetableDays({ startDate: '2027-02-01' }, { classes: [], exams: [], deadlines: [], ...contents });
+  return buildTimetableDays(
+    { startDate: '2027-02-01' },
+    { classes: [], exams: [], deadlines: [], ...contents },
+  );
 }
 
 function listMondayBlocks(startTimes) {
-  return buildDays({ classes: startTimes.map((time) => buildClass(`2027-02-01T${time}`)) })[0].blocks;
+  return buildDays({ classes: startTimes.map((time) => buildClass(`2027-02-01T${time}`)) })[0]
+    .blocks;
 }
 
 function listLanes(startTimes) {
-  return listMondayBlocks(startTimes).map(({ laneIndex, laneCount }) => `${laneIndex}/${laneCount}`);
+  return listMondayBlocks(startTimes).map(
+    ({ laneIndex, laneCount }) => `${laneIndex}/${laneCount}`,
+  );
 }
 
 describe('buildTimetableDays', () => {

@@ -121,7 +121,8 @@ export function buildTimetableDays(
       ]),
       allDayEvents: examEvents.filter(({ item }) => item.isAllDay),
       deadlines: contents.deadlines.filter(
-        ({ dueDate, completedAt, isCancelled }) => dueDate === date && completedAt === null && !isCancelled,
+        ({ dueDate, completedAt, isCancelled }) =>
+          dueDate === date && completedAt === null && !isCancelled,
       ),
     };
   });

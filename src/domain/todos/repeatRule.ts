@@ -5,7 +5,7 @@ import type { ModuleClass } from '../modules/moduleClass';
 import { formatList } from '../text/formatText';
 
 /** In display order. */
-export const WEEKDAYS = [
+const WEEKDAYS = [
   { index: 1, name: 'Monday' },
   { index: 2, name: 'Tuesday' },
   { index: 3, name: 'Wednesday' },

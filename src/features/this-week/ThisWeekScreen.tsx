@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { ClassDetailsSheet } from '@/components/classes/ClassDetailsSheet';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { OfferBanner, PlatformBanner } from '@/components/deadlines/OfferBanners';
-import { ClassDetailsSheet } from '@/components/classes/ClassDetailsSheet';
 import { UpcomingExamsSection } from '@/components/exams/ExamSections';
 import { DueTodosSection } from '@/components/todo-list/TodoSections';
 import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
@@ -19,6 +19,7 @@ import { AgendaCard } from './components/AgendaCard';
 import { ClassCard } from './components/ClassCard';
 import { ModuleGrid } from './components/ModuleGrid';
 import { NoTeachingState } from './components/NoTeachingState';
+import { TimetableLink } from './components/TimetableLink';
 import { WeekBanners } from './components/WeekBanners';
 import { WeekHeader } from './components/WeekHeader';
 
@@ -43,7 +44,7 @@ export function ThisWeekScreen(): ReactElement | null {
         {isCurrentWeek && <WeekBanners currentWeek={week} />}
         {isCurrentWeek && <ChangeNotices />}
         {isAfterLastTerm && <UpcomingExamsSection week={week} />}
-        {isCurrentWeek && <ClassCard overview={overview} onClassPress={setOpenClassId} />}
+        {isCurrentWeek && <ClassCard overview={overview} />}
         {isCurrentWeek && (
           <AgendaCard
             overview={overview}
@@ -62,6 +63,7 @@ export function ThisWeekScreen(): ReactElement | null {
         )}
         {isSplitView && !isNextStepPinned && <NextStepPanel />}
         <DueTodosSection week={week} />
+        {classes.length > 0 && <TimetableLink overview={overview} />}
       </ScrollScreen>
       {openClassId !== null && (
         <ClassDetailsSheet

@@ -47,7 +47,8 @@ it('enters a five-course week in under 60 taps from first launch', async () => {
   const counter = createTapCounter((await renderApp()).user);
 
   await counter.pressControls('button', 'Set up by hand');
-  for (const [index, course] of COURSES.entries()) await counter.enterText(`Module ${index + 1}`, course);
+  for (const [index, course] of COURSES.entries())
+    await counter.enterText(`Module ${index + 1}`, course);
   await addClass(counter, ['Add a class'], ['Monday', 'Wednesday', 'Friday'], '09:50');
   await counter.pressControls('button', 'Start taking notes');
   await counter.pressControls('tab', 'Timetable');
@@ -61,7 +62,9 @@ it('enters a five-course week in under 60 taps from first launch', async () => {
     await screen.findAllByLabelText(new RegExp(`^${course} · \\w+day`));
   }
 
-  const blockLabels = screen.getAllByLabelText(BLOCK_LABEL_PATTERN).map(({ props }) => BLOCK_LABEL_PATTERN.exec(props.accessibilityLabel)[1]);
+  const blockLabels = screen
+    .getAllByLabelText(BLOCK_LABEL_PATTERN)
+    .map(({ props }) => BLOCK_LABEL_PATTERN.exec(props.accessibilityLabel)[1]);
   expect(blockLabels).toHaveLength(13);
   expect(blockLabels.slice(-5)).toEqual([
     'History · Thursday 10:00 to 11:15',

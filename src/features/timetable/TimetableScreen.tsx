@@ -11,6 +11,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SCREEN_MARGIN } from '@/theme/layout';
 import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen } from '@/ui/Screen';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Sheet } from '@/ui/Sheet';
@@ -27,9 +28,9 @@ import { WeekList } from './components/week/WeekList';
 import { useTimetableLayout } from './hooks/useTimetableLayout';
 import { useTimetableSelection } from './hooks/useTimetableSelection';
 
-export function TimetableScreen(): ReactElement {
+export function TimetableScreen({ route }: ScreenProps<'Timetable'>): ReactElement {
   const exams = useDatabaseQuery(examsQuery);
-  const selection = useTimetableSelection(exams);
+  const selection = useTimetableSelection(exams, route.params);
   const todoItems = useDatabaseQuery(activeTodoItemsQuery);
   const [layout, setLayout] = useTimetableLayout();
   const { navigateTo } = useAppNavigation();

@@ -1,7 +1,8 @@
 /** The parameters of every screen. Each feature adds its screens by module augmentation. */
 export interface RouteParams {
   ThisWeek: undefined;
-  Timetable: undefined;
+  /** `startDate` is the first day of the week to show. */
+  Timetable: { startDate: string } | undefined;
   Todos: undefined;
   Exams: undefined;
   Settings: undefined;

@@ -62,7 +62,9 @@ async function loadReminderSources(executor: QueryExecutor, now: Date): Promise<
     occurrences: await listCurrentOccurrences(executor, toCalendarDate(now)),
     exams: await listExams(executor),
     notes: await listRecallNotes(executor, now),
-    classes: settings.isClassReminderEnabled ? await listClassesBetween(executor, now, addWeeks(now, CLASS_LOOKAHEAD_WEEK_COUNT)) : [],
+    classes: settings.isClassReminderEnabled
+      ? await listClassesBetween(executor, now, addWeeks(now, CLASS_LOOKAHEAD_WEEK_COUNT))
+      : [],
     settings,
     scheduledTimes: await getDeviceState(executor, SCHEDULED_TIMES),
     renewsAt: findYearlyRenewal(await listPurchasedEntitlements(executor)),

@@ -84,7 +84,9 @@ export class PlannerModel {
 
   #listChildIds(parentId) {
     return [...this.#records]
-      .filter(([, { moduleId, termId, todoId, planId }]) => [moduleId, termId, todoId, planId].includes(parentId))
+      .filter(([, { moduleId, termId, todoId, planId }]) =>
+        [moduleId, termId, todoId, planId].includes(parentId),
+      )
       .map(([id]) => id);
   }
 }

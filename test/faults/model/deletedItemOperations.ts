@@ -9,13 +9,13 @@ import {
 } from '@/use-cases/deleted-items/deletedItems';
 
 import { calendarLinkOperations } from './calendarLinkOperations';
+import { classOperations } from './classOperations';
 import { editingOperations } from './editingOperations';
 import { flushNotes, noteOperations } from './noteOperations';
 import { pdfOperations } from './pdfOperations';
 import { plannerOperations } from './plannerOperations';
 import { readDeletedIds } from './readStorage';
 import { assertPrecondition } from './Simulation';
-import { classOperations } from './classOperations';
 import { timetableOperations } from './timetableOperations';
 import { todoSeriesOperations } from './todoSeriesOperations';
 

@@ -74,7 +74,15 @@ function listInconsistencies(tables, notes, assetTokens) {
   ];
 }
 
-function getPlannerRecords({ classSeries, links, exams, assignments, plans, deletedSteps, deletedTerms }) {
+function getPlannerRecords({
+  classSeries,
+  links,
+  exams,
+  assignments,
+  plans,
+  deletedSteps,
+  deletedTerms,
+}) {
   const records = new Map();
   function addRecord(id, deletedAt, fields) {
     records.set(id, { ...fields, isDeleted: deletedAt !== null });

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
@@ -20,17 +21,13 @@ import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
-interface ClassCardProps {
-  overview: WeekOverview;
-  onClassPress: (classId: string) => void;
-}
-
 /** The class that is on now or next in the current week. */
-export function ClassCard({ overview, onClassPress }: ClassCardProps): ReactElement | null {
+export function ClassCard({ overview }: { overview: WeekOverview }): ReactElement | null {
   const styles = useStyles();
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
   const { formatTime, formatRelativeDay } = useDateFormatter();
+  const { navigateTo } = useAppNavigation();
   const { openNote } = useNoteNavigation();
   const now = useNow();
   const { week, moduleIds } = overview;
@@ -58,9 +55,9 @@ export function ClassCard({ overview, onClassPress }: ClassCardProps): ReactElem
     >
       <Touchable
         accessibilityLabel={joinDetails([timeText, module.title, detail])}
-        accessibilityHint="Opens the class"
+        accessibilityHint="Opens the timetable"
         style={!isLargeText && styles.labels}
-        onPress={() => onClassPress(moduleClass.id)}
+        onPress={() => navigateTo('Timetable', { startDate: week.startDate })}
       >
         <Text variant="caption" weight={600} color="onAccent">
           {timeText}

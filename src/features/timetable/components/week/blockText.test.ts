@@ -3,7 +3,11 @@ import { getBlockTextLayout, splitBlockLines } from './blockText';
 const FONT = { fontSize: 11, lineHeight: 14 };
 
 function splitLines(width, height) {
-  return splitBlockLines('ECON201', ['Market failure', 'LT 1'], getBlockTextLayout({ width, height }, FONT));
+  return splitBlockLines(
+    'ECON201',
+    ['Market failure', 'LT 1'],
+    getBlockTextLayout({ width, height }, FONT),
+  );
 }
 
 it('rotates the text of a block that shares its day', () => {

@@ -59,7 +59,10 @@ export function splitBlockLines(
   details: readonly string[],
   layout: BlockTextLayout,
 ): { titleLines: string[]; detailLines: string[] } {
-  const titleLimit = Math.min(MAX_TITLE_LINE_COUNT, Math.max(1, layout.lineCount - Math.max(0, details.length - 1)));
+  const titleLimit = Math.min(
+    MAX_TITLE_LINE_COUNT,
+    Math.max(1, layout.lineCount - Math.max(0, details.length - 1)),
+  );
   const titleLines = wrapWords(title, layout, titleLimit);
   const detailLines: string[] = [];
   for (const [index, detail] of details.entries()) {
