@@ -1,6 +1,8 @@
 import { buildIndexText } from '@/domain/search/searchText';
 import type { SqlConnection } from '@/services/SqlDriver';
 
+import { migrateHighlights } from './migrateHighlights';
+
 export type DataMigration = (connection: SqlConnection) => Promise<void>;
 
 async function reindexNotes(connection: SqlConnection): Promise<void> {
@@ -23,4 +25,5 @@ async function reindexNotes(connection: SqlConnection): Promise<void> {
  */
 export const DATA_MIGRATIONS: Record<string, DataMigration> = {
   normalized_search_index: reindexNotes,
+  flashcards: migrateHighlights,
 };

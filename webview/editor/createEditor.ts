@@ -3,12 +3,14 @@ import { Editor, Extension } from '@tiptap/core';
 import type { AppChannel } from './bridge/AppChannel';
 import type { ResourceLoader } from './bridge/ResourceLoader';
 import { toggleCodeBlock, toggleInlineCode } from './commands/codeCommands';
+import { FlashcardInput } from './input/flashcardInput';
 import { createInputHandlersPlugin } from './input/inputHandlers';
 import { INPUT_RULES } from './input/inputRules';
 import { createPastePlugin } from './paste/pastePlugin';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
 import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
 import { createFindPlugin } from './plugins/find';
+import { createFlashcardIdsPlugin } from './plugins/flashcardIds';
 import { createListStartsPlugin } from './plugins/listStarts';
 import { createMathEditingPlugin } from './plugins/mathEditing';
 import { createPromptsPlugin } from './plugins/prompts';
@@ -38,6 +40,7 @@ export function createEditor(
       createInputHandlersPlugin(channel),
       createPastePlugin(channel),
       createDocumentInvariantsPlugin(),
+      createFlashcardIdsPlugin(),
       createListStartsPlugin(),
       createDeletedNodesPlugin(channel),
       createMathEditingPlugin(channel),
@@ -50,7 +53,7 @@ export function createEditor(
 
   return new Editor({
     element,
-    extensions: [...SCHEMA_EXTENSIONS, NoteBehavior],
+    extensions: [...SCHEMA_EXTENSIONS, FlashcardInput, NoteBehavior],
     // The paste plugin parses Markdown as a whole, and nothing listens to the delete event.
     enablePasteRules: false,
     enableCoreExtensions: { delete: false },

@@ -5,4 +5,5 @@
 @import './styles/tables.css';
 @import './styles/charts.css';
 @import './styles/media.css';
+@import './styles/flashcards.css';
 @import './styles/print.css';

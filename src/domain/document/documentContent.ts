@@ -7,6 +7,25 @@ export function createParagraph(text = ''): DocumentNode {
   return text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' };
 }
 
+function createFlashcardSide(content: DocumentNode[], prompt: string): DocumentNode {
+  const paragraph: DocumentNode = { type: 'paragraph', attrs: { prompt } };
+  return {
+    type: 'flashcardSide',
+    content: [content.length > 0 ? { ...paragraph, content } : paragraph],
+  };
+}
+
+/** Returns a two-sided flashcard without an id. `question` and `answer` are inline nodes. */
+export function createFlashcardNode(
+  question: DocumentNode[] = [],
+  answer: DocumentNode[] = [],
+): DocumentNode {
+  return {
+    type: 'flashcard',
+    content: [createFlashcardSide(question, 'Question'), createFlashcardSide(answer, 'Answer')],
+  };
+}
+
 /** The editor's schema requires one block, so an empty `blocks` becomes an empty paragraph. */
 export function createDocument(blocks: DocumentNode[]): NoteDocument {
   return { type: 'doc', content: blocks.length > 0 ? blocks : [createParagraph()] };

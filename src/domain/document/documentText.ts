@@ -59,6 +59,10 @@ export function splitWords(text: string): string[] {
   return text.match(WORD_PATTERN) ?? [];
 }
 
+export function hasWord(text: string): boolean {
+  return text.search(WORD_PATTERN) >= 0;
+}
+
 /** Returns the text of each cell of `table`, by row. */
 export function getTableRows(table: DocumentNode): string[][] {
   return (table.content ?? []).map(getChildTexts);

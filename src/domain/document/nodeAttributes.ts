@@ -46,6 +46,10 @@ export function getHighlightColor(highlight: DocumentMark): HighlightColor {
   return HIGHLIGHT_COLORS.find((color) => color === highlight.attrs?.color) ?? 'yellow';
 }
 
+export function getFlashcardId(owner: AttributeOwner): string | null {
+  return getStringAttribute(owner, 'flashcardId');
+}
+
 export function getFontId(font: DocumentMark): FontId | null {
   return FONT_IDS.find((fontId) => fontId === font.attrs?.fontId) ?? null;
 }

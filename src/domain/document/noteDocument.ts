@@ -14,7 +14,7 @@ export type MarkType = (typeof MARK_TYPES)[number];
 
 export interface DocumentMark {
   type: MarkType;
-  /** link: `href`. highlight: `color` (a `HighlightColor`). font: `fontId`. */
+  /** link: `href`. highlight: `color` (a `HighlightColor`) and `flashcardId`. font: `fontId`. */
   attrs?: Record<string, AttributeValue>;
 }
 
@@ -53,6 +53,9 @@ export const NODE_TYPES = [
   'inlineMath',
   /** `latex` */
   'blockMath',
+  /** `flashcardId`. It holds two sides: the question, then the answer. */
+  'flashcard',
+  'flashcardSide',
 ] as const;
 export type NodeType = (typeof NODE_TYPES)[number];
 

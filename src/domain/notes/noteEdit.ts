@@ -1,4 +1,5 @@
 import { appendNodes } from '../document/documentContent';
+import { mapFlashcardIds } from '../document/flashcardIds';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
 /** Identifies a note whether or not it is stored yet. */
@@ -10,6 +11,7 @@ export interface NoteKey {
 /** A change to a note's body that originates outside the editor. */
 export type NoteEdit =
   | { type: 'appendNodes'; nodes: DocumentNode[] }
+  | { type: 'replaceFlashcardIds'; replacements: [oldId: string, newId: string][] }
   | { type: 'setTodoChecked'; todoId: string; isChecked: boolean };
 
 /** The app's copy of the document in the editor page. */
@@ -32,6 +34,10 @@ function setTodoChecked(node: DocumentNode, todoId: string, isChecked: boolean):
 
 export function applyEditToBody(body: NoteDocument, edit: NoteEdit): NoteDocument {
   if (edit.type === 'appendNodes') return appendNodes(body, edit.nodes);
+  if (edit.type === 'replaceFlashcardIds') {
+    const newIds = new Map<string | null, string>(edit.replacements);
+    return mapFlashcardIds(body, (id) => newIds.get(id) ?? id);
+  }
   const content = body.content.map((node) => setTodoChecked(node, edit.todoId, edit.isChecked));
   return { ...body, content };
 }

@@ -1,6 +1,7 @@
 import { setBodyAssets } from '@/database/assets';
 import type { Database, QueryExecutor } from '@/database/Database';
 import { getNoteBodyById, setNoteBody } from '@/database/noteBodies';
+import { setNoteFlashcards } from '@/database/noteFlashcards';
 import { findNote, getNoteById, insertNote } from '@/database/notes';
 import { setNoteTopics } from '@/database/noteTopics';
 import { addNoteVersion } from '@/database/noteVersions';
@@ -44,6 +45,7 @@ export async function writeNoteBody(
   await setNoteBody(transaction, noteId, corrections.reduce(applyEditToBody, body), now);
   await setBodyAssets(transaction, noteId, getAssetIds(body));
   await setNoteTopics(transaction, noteId, body);
+  await setNoteFlashcards(transaction, noteId, body);
   for (const edit of corrections) await insertPendingNoteEdit(transaction, noteId, edit);
 }
 

@@ -11,6 +11,7 @@ import {
   type StorageContext,
   writeNoteBody,
 } from './noteStorage';
+import { reassignCopiedFlashcardIds } from './uniqueFlashcardIds';
 
 export interface UndoEntryChange {
   entryId: string;
@@ -39,7 +40,8 @@ export function saveWorkingCopy(context: StorageContext, request: SaveRequest): 
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);
     await deletePendingNoteEdits(transaction, noteId, lastAppliedEditId);
     const pendingEdits = await listPendingNoteEdits(transaction, noteKey);
-    const body = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, request.body);
+    const editedBody = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, request.body);
+    const body = await reassignCopiedFlashcardIds(context, transaction, noteId, editedBody);
 
     if (request.shouldVersionStoredBody) await addStoredBodyVersion(transaction, noteId);
     if (earlierVersionBody) await addNoteVersion(transaction, noteId, earlierVersionBody, now);

@@ -7,17 +7,20 @@ import { applyEditToBody, type NoteEdit, type NoteKey } from '@/domain/notes/not
 
 import type { AppContext } from '../AppContext';
 import { getOrCreateNoteId, writeNoteBody } from '../note-storage/noteStorage';
+import { assignAppendedFlashcardIds } from '../note-storage/uniqueFlashcardIds';
 
 /**
  * Applies an outside edit inside the caller's transaction, whether or not the note is open.
  * The stored body gets the edit at once, so a crash after the commit needs no recovery.
  */
 export async function applyNoteEdit(
-  { services, noteSessions }: AppContext,
+  context: AppContext,
   transaction: QueryExecutor,
   noteId: string,
-  edit: NoteEdit,
+  requestedEdit: NoteEdit,
 ): Promise<void> {
+  const { services, noteSessions } = context;
+  const edit = await assignAppendedFlashcardIds(context, transaction, requestedEdit);
   const note = await getNoteById(transaction, noteId);
   const body = applyEditToBody(await getNoteBodyById(transaction, noteId), edit);
   // Before the write, which may add pending edits that must follow this one.

@@ -33,7 +33,9 @@ test.describe('commands', () => {
     await editor.runCommand({ type: 'setHighlight', color: 'pink' });
 
     const [{ content }] = await editor.getBlocks();
-    expect(content[0].marks).toEqual([{ type: 'highlight', attrs: { color: 'pink' } }]);
+    expect(content[0].marks).toEqual([
+      { type: 'highlight', attrs: { color: 'pink', flashcardId: expect.any(String) } },
+    ]);
   });
 
   test('formats the selection that was made before a sheet opened', async ({ editor }) => {

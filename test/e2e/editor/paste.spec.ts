@@ -141,7 +141,7 @@ test.describe('HTML', () => {
   test('copies every kind of node between notes', async ({ editor }) => {
     const chart = { ...buildNodes(TABLE_MARKDOWN)[0], attrs: { chartType: 'pie' } };
     const marks = [
-      { type: 'highlight', attrs: { color: 'pink' } },
+      { type: 'highlight', attrs: { color: 'pink', flashcardId: 'end' } },
       { type: 'font', attrs: { fontId: 'lora' } },
     ];
     const styledText = { type: 'paragraph', content: [{ type: 'text', text: 'End', marks }] };

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { createFlashcardNode } from '@/domain/document/documentContent';
+
 import { buildNodes, expect, IMAGE_NODE, TABLE_MARKDOWN, test } from './editorFixture';
 import { HTML_SAMPLES } from './htmlSamples';
 
@@ -24,6 +26,8 @@ const COMMANDS = [
   { type: 'toggleList', listType: 'bulletList' },
   { type: 'outdent' },
   { type: 'insertNodes', nodes: buildNodes(IMAGE_NODE) },
+  { type: 'insertNodes', nodes: [createFlashcardNode()] },
+  { type: 'setHighlight', color: 'pink' },
   { type: 'insertTable' },
   { type: 'editTable', action: 'deleteRow' },
   { type: 'insertMath', isBlock: false },

@@ -6,6 +6,7 @@ import type { DocumentNode } from '@/domain/document/noteDocument';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
 
 import { findBlocks } from '../document/documentQueries';
+import { listFlashcardRanges, setFlashcardId } from '../document/flashcardRanges';
 import { createFragment, getEndSelection } from '../document/insertBlocks';
 import { serializeNode } from '../document/serializeNode';
 
@@ -33,10 +34,19 @@ function setTodoChecked(transaction: Transaction, todoId: string, isChecked: boo
   taskItems.forEach(({ pos }) => transaction.setNodeAttribute(pos, 'checked', isChecked));
 }
 
+function replaceFlashcardIds(transaction: Transaction, newIds: Map<string | null, string>): void {
+  for (const range of listFlashcardRanges(transaction.doc)) {
+    const newId = newIds.get(range.flashcardId);
+    if (newId) setFlashcardId(transaction, range, newId);
+  }
+}
+
 /** The student did not make `edit` in the editor, so Undo does not revert it. */
 export function createEditTransaction(state: EditorState, edit: NoteEdit): Transaction {
   const transaction = state.tr.setMeta('addToHistory', false);
   if (edit.type === 'appendNodes') appendNodes(transaction, edit.nodes);
+  else if (edit.type === 'replaceFlashcardIds')
+    replaceFlashcardIds(transaction, new Map(edit.replacements));
   else setTodoChecked(transaction, edit.todoId, edit.isChecked);
   return transaction;
 }

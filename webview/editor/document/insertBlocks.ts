@@ -4,7 +4,7 @@ import { Selection, TextSelection, type Transaction } from '@tiptap/pm/state';
 
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
-import { findBlocks, hasType } from './documentQueries';
+import { findAncestor, findBlocks, hasType } from './documentQueries';
 
 /** Throws a `RangeError` if `nodes` do not satisfy `schema`. */
 export function createFragment(schema: Schema, nodes: readonly DocumentNode[]): Fragment {
@@ -66,20 +66,30 @@ export function moveCaretAfterSelection(transaction: Transaction): Transaction {
     : moveCaretToEmptyParagraph(transaction, $to.pos);
 }
 
+/** Returns the top level, or the depth inside a flashcard's side if the side can hold `blocks`. */
+function getInsertionDepth(selection: Selection, blocks: Fragment): number {
+  const side = findAncestor(selection, 'flashcardSide');
+  const isInSide = side && selection.to < side.pos + side.node.nodeSize;
+  return isInSide && side.node.type.validContent(blocks)
+    ? selection.$to.sharedDepth(side.pos + 1) + 1
+    : 1;
+}
+
 /** Returns the empty line that has the caret, or else the position after the selected block. */
-function getInsertionRange({ $to }: Selection): { from: number; to: number } {
-  if ($to.depth === 0) return { from: $to.pos, to: $to.pos };
-  const block = $to.node(1);
-  const isReplaceable = isEmptyParagraph(block) && !isUnansweredPrompt(block);
-  return { from: isReplaceable ? $to.before(1) : $to.after(1), to: $to.after(1) };
+function getInsertionRange({ $to }: Selection, depth: number): { from: number; to: number } {
+  if ($to.depth < depth) return { from: $to.pos, to: $to.pos };
+  const block = $to.node(depth);
+  const isReplaceable = isEmptyParagraph(block) && (depth > 1 || !isUnansweredPrompt(block));
+  return { from: isReplaceable ? $to.before(depth) : $to.after(depth), to: $to.after(depth) };
 }
 
 /**
- * Inserts top-level `blocks` after the selection. The caret goes to their first prompt or empty
+ * Inserts `blocks` after the selection. The caret goes to their first prompt or empty
  * table, or else after them.
  */
 export function insertBlocks(transaction: Transaction, blocks: Fragment): Transaction {
-  const { from, to } = getInsertionRange(transaction.selection);
+  const { selection } = transaction;
+  const { from, to } = getInsertionRange(selection, getInsertionDepth(selection, blocks));
   const endPosition = from + blocks.size;
   transaction.replaceWith(from, to, blocks).scrollIntoView();
 

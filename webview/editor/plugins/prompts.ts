@@ -27,12 +27,13 @@ export function createPromptsPlugin(): Plugin {
     key: promptsKey,
     state: {
       init: (_, { doc }) => createDecorations(doc),
-      apply: (transaction, decorations) => {
+      apply: (transaction, decorations, oldState) => {
         const { doc, docChanged, mapping, selection } = transaction;
         if (!docChanged) return decorations;
         const canAffectPrompts =
           doc.childCount === 1 ||
-          Boolean(selection.$from.parent.attrs.prompt) ||
+          isUnansweredPrompt(selection.$from.parent) ||
+          isUnansweredPrompt(oldState.selection.$from.parent) ||
           hasBlockChange(transaction);
         return canAffectPrompts ? createDecorations(doc) : decorations.map(mapping, doc);
       },

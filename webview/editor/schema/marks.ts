@@ -8,7 +8,9 @@ import { Plugin } from '@tiptap/pm/state';
 import { isAllowedLink } from '@/domain/document/links';
 import { FONT_IDS, HIGHLIGHT_COLORS } from '@/theme/appearance';
 
+import { FLASHCARD_ID_ATTRIBUTE } from './flashcardNodes';
 import { hasBlockChange } from '../document/documentQueries';
+import { createFlashcardId } from '../document/flashcardRanges';
 
 /** The "javascript:" of "javascript:alert(1)". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
@@ -18,12 +20,16 @@ const EXPLICIT_ADDRESS_PATTERN = /^(?:https?:\/\/|www\.)|@/i;
 const ADDRESS_PART_PATTERN = /:\/\/|www\.|@/i;
 
 /** Matches "*term*" for the delimiter "*". Tiptap's own rules also match the "* 3 *" of "2 * 3 * 4". */
-function createDelimiterRule(type: MarkType, delimiter: string, attributes?: Attrs): InputRule {
+function createDelimiterRule(
+  type: MarkType,
+  delimiter: string,
+  getAttributes?: () => Attrs,
+): InputRule {
   const character = delimiter.charAt(0);
   const delimiterPattern = `[${character}]{${delimiter.length}}`;
   const textPattern = `(?!\\s)[^${character}]+(?<!\\s)`;
   const find = new RegExp(`(?:^|\\s)(${delimiterPattern}(${textPattern})${delimiterPattern})$`);
-  return markInputRule({ find, type, getAttributes: attributes });
+  return markInputRule({ find, type, getAttributes });
 }
 
 export const NoteBold = Bold.extend({
@@ -46,11 +52,18 @@ export const Highlight = Mark.create({
       parseHTML: ({ dataset }) =>
         HIGHLIGHT_COLORS.find((color) => color === dataset.color) ?? 'yellow',
     },
+    flashcardId: FLASHCARD_ID_ATTRIBUTE,
   }),
   parseHTML: () => [{ tag: 'mark' }],
-  renderHTML: ({ mark }) => ['mark', { 'data-color': mark.attrs.color ?? 'yellow' }, 0],
+  renderHTML: ({ mark }) => [
+    'mark',
+    { 'data-color': mark.attrs.color ?? 'yellow', 'data-flashcard-id': mark.attrs.flashcardId },
+    0,
+  ],
   addInputRules() {
-    return [createDelimiterRule(this.type, '==', { color: 'yellow' })];
+    // An id added by a later transaction would stop Backspace from undoing the rule.
+    const getAttributes = (): Attrs => ({ color: 'yellow', flashcardId: createFlashcardId() });
+    return [createDelimiterRule(this.type, '==', getAttributes)];
   },
   addKeyboardShortcuts() {
     return { 'Mod-Shift-h': () => this.editor.commands.toggleMark(this.name, { color: 'yellow' }) };

@@ -8,6 +8,7 @@ import { formatChosenRoles, parseChosenRoles } from '@/domain/chart/columnRole';
 import { getListMarkerStyle } from '@/domain/document/html/listMarkerStyle';
 
 import { Attachment, Image } from './assetNodes';
+import { Flashcard, FlashcardSide } from './flashcardNodes';
 import { Font, Highlight, NoteBold, NoteItalic, NoteLink } from './marks';
 import { BlockMath, InlineMath } from './mathNodes';
 
@@ -92,4 +93,6 @@ export const SCHEMA_EXTENSIONS: Extensions = [
   Attachment,
   InlineMath,
   BlockMath,
+  Flashcard,
+  FlashcardSide,
 ];

@@ -1,5 +1,5 @@
 /* A block has a margin above it only, so spacing does not depend on margin collapsing. */
-:where(.note) :where(p, ul, ol) {
+:where(.note) :where(p, ul, ol, [data-type='flashcard']) {
   margin: var(--block-gap) 0 0;
 }
 

@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { getListMarkerStyle } from './listMarkerStyle';
 import { getMinTableWidth, type PrintedTable, splitTableForPrint } from './printedTables';
-import { renderTextHtml } from './renderTextHtml';
+import { renderTextHtml, wrapInMarks } from './renderTextHtml';
 import { getNumericColumnsAttribute } from '../../chart/numericColumns';
 import { formatByteCount } from '../../text/fileText';
 import { getPlainText, getTableRows } from '../documentText';
@@ -136,12 +136,15 @@ export function renderNodeHtml(node: DocumentNode, resources: HtmlResources): st
       return `<ul data-type="taskList">${content}</ul>`;
     case 'taskItem':
       return renderTaskItem(node, content);
+    case 'flashcard':
+    case 'flashcardSide':
+      return `<div data-type="${node.type}">${content}</div>`;
     case 'image':
       return renderImage(node, resources);
     case 'attachment':
       return renderAttachment(node);
     case 'inlineMath':
-      return `<span class="math-inline">${resources.getEmbedHtml(node)}</span>`;
+      return wrapInMarks(`<span class="math-inline">${resources.getEmbedHtml(node)}</span>`, node);
     case 'blockMath':
       return `<div class="math-block" tabindex="0">${resources.getEmbedHtml(node)}</div>`;
     default:

@@ -22,6 +22,10 @@ function wrapInMark(html: string, mark: DocumentMark): string {
   }
 }
 
-export function renderTextHtml({ text = '', marks = [] }: DocumentNode): string {
-  return marks.reduceRight(wrapInMark, escapeHtml(text));
+export function wrapInMarks(html: string, { marks = [] }: DocumentNode): string {
+  return marks.reduceRight(wrapInMark, html);
+}
+
+export function renderTextHtml(node: DocumentNode): string {
+  return wrapInMarks(escapeHtml(node.text ?? ''), node);
 }

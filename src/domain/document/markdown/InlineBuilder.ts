@@ -33,6 +33,12 @@ export class InlineBuilder {
     else this.nodes.push(marks.length > 0 ? { type: 'text', text, marks } : { type: 'text', text });
   }
 
+  /** A formula keeps only a highlight, which makes it a flashcard. */
+  addMath(latex: string): void {
+    const marks = this.activeMarks.filter(({ type }) => type === 'highlight');
+    this.nodes.push({ type: 'inlineMath', attrs: { latex }, ...(marks.length > 0 && { marks }) });
+  }
+
   private updateActiveMarks(): void {
     this.activeMarks = MARK_TYPES.flatMap((markType) => this.openMarks.get(markType)?.at(-1) ?? []);
   }

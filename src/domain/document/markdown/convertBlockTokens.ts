@@ -1,5 +1,6 @@
 import type { Token } from 'markdown-it';
 
+import { convertFlashcardLines } from './convertFlashcardLines';
 import { convertInlineTokens } from './convertInlineTokens';
 import { isLanguageName } from './escapeMarkdown';
 import { CHART_TYPES } from '../../chart/chartType';
@@ -74,8 +75,15 @@ function convertTable({ children }: TokenTree, nextToken: Token | undefined): Do
   };
 }
 
-function convertListItem({ token, children }: TokenTree, depth: number): DocumentNode {
-  const blocks = convertBlocks(children, depth);
+/** A checkbox's own line is never a flashcard. */
+function convertItemBlocks({ token, children }: TokenTree, depth: number): DocumentNode[] {
+  const [firstChild, ...laterChildren] = children;
+  const isTask = typeof token.meta?.isChecked === 'boolean';
+  if (!isTask || firstChild?.token.type !== 'paragraph_open') return convertBlocks(children, depth);
+  return [convertTextBlock(firstChild, createParagraph()), ...convertBlocks(laterChildren, depth)];
+}
+
+function createListItem(token: Token, blocks: DocumentNode[]): DocumentNode {
   // The editor's schema requires an item to start with a paragraph.
   const content = blocks[0]?.type === 'paragraph' ? blocks : [createParagraph(), ...blocks];
   const checked = token.meta?.isChecked;
@@ -110,7 +118,13 @@ function convertList(list: TokenTree, depth: number): DocumentNode[] {
   const numbers = getItemNumbers(list);
   const lists: DocumentNode[] = [];
   list.children.forEach((child, index) => {
-    const item = convertListItem(child, depth);
+    const blocks = convertItemBlocks(child, depth);
+    // An item cannot start with a flashcard, so the flashcard replaces it.
+    if (blocks[0]?.type === 'flashcard') {
+      lists.push(...blocks);
+      return;
+    }
+    const item = createListItem(child.token, blocks);
     const number = numbers[index];
     const isTask = item.type === 'taskItem';
     if (isTask && number !== undefined) prependNumber(item, number);
@@ -129,7 +143,10 @@ function convertBlocks(trees: readonly TokenTree[], depth: number): DocumentNode
     const { token, children } = tree;
     switch (token.type) {
       case 'paragraph_open':
-        return convertTextBlock(tree, createParagraph());
+        return (
+          convertFlashcardLines(children[0]?.token.children ?? []) ??
+          convertTextBlock(tree, createParagraph())
+        );
       case 'heading_open': {
         const level = Math.min(Number(token.tag.slice(1)), MAX_HEADING_LEVEL);
         return convertTextBlock(tree, { type: 'heading', attrs: { level } });

@@ -105,7 +105,7 @@ function addLeaf(builder: InlineBuilder, token: Token): void {
       builder.nodes.push({ type: 'hardBreak' });
       break;
     case 'math_inline':
-      builder.nodes.push({ type: 'inlineMath', attrs: { latex: token.content } });
+      builder.addMath(token.content);
       break;
     case 'image':
       addImage(builder, token);
@@ -115,7 +115,12 @@ function addLeaf(builder: InlineBuilder, token: Token): void {
   }
 }
 
-export function convertInlineTokens(tokens: readonly Token[]): DocumentNode[] {
+/** Returns the nodes between the tokens that satisfy `isBoundary`. Marks continue across those. */
+export function convertInlineSegments(
+  tokens: readonly Token[],
+  isBoundary: (token: Token) => boolean,
+): DocumentNode[][] {
+  const segments: DocumentNode[][] = [];
   const builder = new InlineBuilder();
   const lastHtmlIndexes = new Map<string, number>();
   tokens.forEach(({ type, content }, index) => {
@@ -125,7 +130,8 @@ export function convertInlineTokens(tokens: readonly Token[]): DocumentNode[] {
   let link: OpenLink | undefined;
   tokens.forEach((token, index) => {
     const mark = MARKS_BY_TOKEN_TAG.get(token.tag);
-    if (mark && token.nesting > 0) builder.openMark(mark);
+    if (isBoundary(token)) segments.push(builder.nodes.splice(0));
+    else if (mark && token.nesting > 0) builder.openMark(mark);
     else if (mark) builder.closeMark(mark.type);
     else if (token.type === 'link_open') link = openLink(builder, token);
     else if (token.type === 'link_close' && link) closeLink(builder, link);
@@ -133,5 +139,9 @@ export function convertInlineTokens(tokens: readonly Token[]): DocumentNode[] {
       addHtml(builder, token.content, (html) => (lastHtmlIndexes.get(html) ?? 0) > index);
     } else addLeaf(builder, token);
   });
-  return builder.nodes;
+  return [...segments, builder.nodes];
+}
+
+export function convertInlineTokens(tokens: readonly Token[]): DocumentNode[] {
+  return convertInlineSegments(tokens, () => false).flat();
 }

@@ -1,6 +1,6 @@
 /** Characters that start inline syntax. "_" is safe in "row_count", "&" in "Q & A", and " == ". */
 const INLINE_SYNTAX_PATTERN =
-  /[\\`*~$[<]|(?<![A-Za-z\d])_|_(?![A-Za-z\d])|&(?=#?\w+;)|:(?=\/\/)|(?<! )=(?==)|=(?==(?! ))/g;
+  /[\\`*~$[<]|(?<![A-Za-z\d])_|_(?![A-Za-z\d])|&(?=#?\w+;)|:(?=\/\/)|(?<!\S):(?=:(?!\S))|(?<! )=(?==)|=(?==(?! ))/g;
 /** A bullet, heading, quote, underline or table marker, or the "." of "1. ". */
 const BLOCK_SYNTAX_PATTERN = /^[-+#>=|:]|(?<=^\d{1,9})[.)](?=\s|$)/;
 /** Indentation, or a bullet that `normalizeMarkdown` reads. A backslash cannot escape these. */

@@ -35,8 +35,9 @@ interface MarkRun {
 function splitIntoRuns(nodes: readonly DocumentNode[], markType: MarkType): MarkRun[] {
   const runs: MarkRun[] = [];
   for (const node of nodes) {
-    const mark =
-      node.type === 'text' ? node.marks?.find(({ type }) => type === markType) : undefined;
+    const canHaveMark =
+      node.type === 'text' || (node.type === 'inlineMath' && markType === 'highlight');
+    const mark = canHaveMark ? node.marks?.find(({ type }) => type === markType) : undefined;
     const lastRun = runs.at(-1);
     if (lastRun && JSON.stringify(lastRun.mark) === JSON.stringify(mark)) lastRun.nodes.push(node);
     else runs.push({ mark, nodes: [node] });

@@ -69,13 +69,23 @@ function serializeAsset(node: DocumentNode, { getAssetPath }: MarkdownOptions): 
   return node.type === 'image' ? `!${link}` : link;
 }
 
+/** Returns the blocks of a table cell or a flashcard's side without a line feed. */
+function serializeBlocksInline({ content = [] }: DocumentNode, options: MarkdownOptions): string {
+  const lines = content.flatMap((block) => {
+    if (block.type === 'paragraph') return serializeSingleLine(block);
+    if (block.type === 'blockMath') return serializeInline([{ ...block, type: 'inlineMath' }]);
+    return serializeBlocks([block], options).split('\n');
+  });
+  return lines.join('<br>');
+}
+
 function serializeCell(cell: DocumentNode, options: MarkdownOptions): string {
-  const lines = (cell.content ?? []).flatMap((block) =>
-    block.type === 'paragraph'
-      ? serializeSingleLine(block)
-      : serializeBlocks([block], options).split('\n'),
-  );
-  return lines.join('<br>').replaceAll('|', '\\|');
+  return serializeBlocksInline(cell, options).replaceAll('|', '\\|');
+}
+
+function serializeFlashcard({ content = [] }: DocumentNode, options: MarkdownOptions): string {
+  const sides = content.map((side) => serializeBlocksInline(side, options));
+  return escapeLineStart(sides.filter(Boolean).join(' :: '));
 }
 
 function serializeTable(table: DocumentNode, options: MarkdownOptions): string {
@@ -140,6 +150,8 @@ function serializeBlock(
       return serializeBlockMath(getLatex(block).trim());
     case 'table':
       return serializeTable(block, options);
+    case 'flashcard':
+      return serializeFlashcard(block, options);
     case 'horizontalRule':
       return '---';
     case 'image':

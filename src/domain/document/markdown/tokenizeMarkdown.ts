@@ -2,6 +2,7 @@ import createMarkdownIt, { type MarkdownIt, type StateBlock, type Token } from '
 import markPlugin from 'markdown-it-mark';
 
 import { extractCheckboxes } from './checkboxRule';
+import { tokenizeFlashcardSeparator } from './flashcardRule';
 import { isLinkDestination } from './linkDestinations';
 import { tokenizeBlockMath, tokenizeInlineMath } from './mathRules';
 import { labelCallouts, tokenizeWikiLink } from './noteAppRules';
@@ -67,6 +68,7 @@ function addRules({ block, core, inline }: MarkdownIt): void {
   inline.ruler.before('emphasis', 'dunder', tokenizeDunder);
   inline.ruler.before('link', 'footnote_label', tokenizeFootnoteLabel);
   inline.ruler.before('link', 'wiki_link', tokenizeWikiLink);
+  inline.ruler.push('flashcard_separator', tokenizeFlashcardSeparator);
 }
 
 function createTokenizer(): MarkdownIt {

@@ -1,5 +1,6 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import FileDownIcon from 'lucide-react-native/icons/file-down';
+import GalleryVerticalEndIcon from 'lucide-react-native/icons/gallery-vertical-end';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import LayoutTemplateIcon from 'lucide-react-native/icons/layout-template';
@@ -9,6 +10,8 @@ import PaperclipIcon from 'lucide-react-native/icons/paperclip';
 import SigmaIcon from 'lucide-react-native/icons/sigma';
 import TableIcon from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
+
+import { createFlashcardNode } from '@/domain/document/documentContent';
 
 import { type Tile, TileGrid } from './TileGrid';
 import { usePane } from '../../hooks/PaneContext';
@@ -35,6 +38,12 @@ export function InsertPanel(): ReactElement {
       icon: LayoutTemplateIcon,
       tone: 'purple',
       onPress: () => openSheet({ name: 'template' }),
+    },
+    {
+      label: 'Flashcard',
+      icon: GalleryVerticalEndIcon,
+      tone: 'purple',
+      onPress: () => sendCommand({ type: 'insertNodes', nodes: [createFlashcardNode()] }),
     },
     {
       label: 'Table',
