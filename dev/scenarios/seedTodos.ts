@@ -98,52 +98,48 @@ export function seedTodos({ database, services }: AppContext): Promise<void> {
   });
 }
 
-/** Adds `todoCount` open assignments, five a day from tomorrow. */
-export function seedManyTodos(
+/** Adds `rows`, giving them each module in turn. */
+function seedAcrossModules(
   { database, services }: AppContext,
-  todoCount: number,
+  rows: Omit<Parameters<typeof insertTodo>[1], 'id' | 'createdAt'>[],
 ): Promise<void> {
-  const now = services.clock.getCurrentTime();
-
   return database.runTransaction(async (transaction) => {
     const modules = await listModules(transaction);
-    for (let index = 0; index < todoCount; index += 1) {
+    for (const [index, row] of rows.entries()) {
       await insertTodo(transaction, {
+        ...row,
         id: services.idGenerator.createId(),
-        title: `Worksheet ${index + 1}`,
-        type: 'assignment',
-        ...createDeadline(addDays(now, 1 + Math.floor(index / 5))),
         moduleId: modules[index % modules.length]?.id,
-        createdAt: now,
+        createdAt: services.clock.getCurrentTime(),
       });
     }
   });
 }
 
-const REMAINING_TERM_DAY_COUNT = 60;
+/** Adds `todoCount` open assignments, five a day from tomorrow. */
+export function seedManyTodos(context: AppContext, todoCount: number): Promise<void> {
+  const now = context.services.clock.getCurrentTime();
+  return seedAcrossModules(
+    context,
+    Array.from({ length: todoCount }, (_, index) => ({
+      title: `Worksheet ${index + 1}`,
+      type: 'assignment',
+      ...createDeadline(addDays(now, 1 + Math.floor(index / 5))),
+    })),
+  );
+}
 
-/** Adds `todoCount` deadlines from a learning platform, spread over the rest of the term. */
-export function seedImportedTodos(
-  { database, services }: AppContext,
-  todoCount: number,
-): Promise<void> {
-  const now = services.clock.getCurrentTime();
-
-  return database.runTransaction(async (transaction) => {
-    const modules = await listModules(transaction);
-    for (let index = 0; index < todoCount; index += 1) {
-      const isAssignment = index % 3 === 0;
-      const day = addDays(now, 3 + Math.floor((index * REMAINING_TERM_DAY_COUNT) / todoCount));
-      await insertTodo(transaction, {
-        id: services.idGenerator.createId(),
-        title: `${isAssignment ? 'Worksheet' : 'Quiz'} ${1 + Math.floor(index / modules.length)}`,
-        type: isAssignment ? 'assignment' : 'task',
-        ...createDeadline(day, { hours: 23, minutes: 59 }),
-        moduleId: modules[index % modules.length]?.id,
-        url: `https://canvas.example.edu/assignments/${index}`,
-        platformName: 'Canvas',
-        createdAt: now,
-      });
-    }
-  });
+/** Adds `todoCount` deadlines from a learning platform, two a day. */
+export function seedImportedTodos(context: AppContext, todoCount: number): Promise<void> {
+  const now = context.services.clock.getCurrentTime();
+  return seedAcrossModules(
+    context,
+    Array.from({ length: todoCount }, (_, index) => ({
+      title: `${index % 3 === 0 ? 'Worksheet' : 'Quiz'} ${1 + Math.floor(index / 4)}`,
+      type: index % 3 === 0 ? 'assignment' : 'task',
+      ...createDeadline(addDays(now, 3 + Math.floor(index / 2)), { hours: 23, minutes: 59 }),
+      url: `https://canvas.example.edu/assignments/${index}`,
+      platformName: 'Canvas',
+    })),
+  );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
@@ -14,7 +13,6 @@ import { SectionHeader } from './Section';
 export interface ListSection<Item> {
   id: string;
   title: string;
-  titleColor?: ToneName;
   items: readonly Item[];
 }
 
@@ -48,7 +46,7 @@ function ListCell<Item>({
   if (entry.type === 'header') {
     return (
       <View style={[screenStyles.column, styles.sectionHeader]}>
-        <SectionHeader title={entry.section.title} titleColor={entry.section.titleColor} />
+        <SectionHeader title={entry.section.title} />
       </View>
     );
   }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isSameRule } from '@/domain/todos/repeatRule';
 import { getUserMessage } from '@/domain/UserFacingError';
@@ -105,6 +106,7 @@ export function TodoFormSheet({
           multiline
           value={details}
           onChangeText={form.setDetails}
+          style={styles.details}
         />
         <TodoLinks todo={todo} details={details} />
         {todo && (
@@ -126,3 +128,7 @@ export function TodoFormSheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { maxHeight: 200 },
+});

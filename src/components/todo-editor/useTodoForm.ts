@@ -14,6 +14,7 @@ import {
   type TodoDraft,
 } from '@/domain/quick-add/todoDraft';
 import { isOverdue } from '@/domain/todos/deadline';
+import { isSameRule } from '@/domain/todos/repeatRule';
 import {
   createSchedule,
   getEditedSchedule,
@@ -36,7 +37,7 @@ export interface TodoForm {
   spans: QuickAddSpan[];
   /** What saving would store. */
   input: TodoInput;
-  /** The deadlines of the series that saving would start or change, or null if there is none. */
+  /** The deadlines that a new or changed repeat rule gives, or null if there is no such rule. */
   seriesDeadlines: DatedDeadline[] | null;
   /** The first of `seriesDeadlines`, or else that of `input`. */
   deadline: Deadline;
@@ -61,6 +62,9 @@ function useSeriesDeadlines(
   const today = useToday();
   const weeks = useWeeks();
   const classes = useUpcomingClasses();
+  // With an unchanged rule, the edit may apply to this occurrence alone.
+  if (isSameRule(input.repeatRule ?? null, todo?.repeatRule ?? null)) return null;
+
   const schedule =
     todo && position
       ? getEditedSchedule({ ...todo, ...position }, input, { weeks, today })

@@ -181,6 +181,12 @@ describe('parseQuickAdd', () => {
     expect(parseDeadline(text)).toBeUndefined();
   });
 
+  it('reads the module of a quiz from its abbreviation', () => {
+    const options = { ...OPTIONS, modules: OPTIONS.modules.slice(0, 2) };
+
+    expect(parseQuickAdd('stats quiz thursday', options).moduleId).toBe('statistics');
+  });
+
   it('reads the month first in a month-first locale', () => {
     expect(parseDeadline('essay 5/3', { locale: 'en-US' })).toBe('2027-05-03');
   });

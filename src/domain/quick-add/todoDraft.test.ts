@@ -61,6 +61,21 @@ describe('resolveTodoDraft', () => {
 });
 
 describe('setDraftDeadline', () => {
+  it.each([
+    ['moves a typed', { text: 'quiz weekly' }, [1]],
+    [
+      'keeps a saved',
+      createDraftFromTodo(buildTodo({ repeatRule: { kind: 'weekly', weekdayIndexes: [5] } })),
+      [5],
+    ],
+  ])('%s weekly rule when a Monday is chosen', (_, draft, expectedIndexes) => {
+    const deadline = { dueDate: '2027-03-01', dueAt: null };
+
+    const input = resolveDraft(setDraftDeadline(draft, parseDraft(draft), deadline));
+
+    expect(input.repeatRule.weekdayIndexes).toEqual(expectedIndexes);
+  });
+
   it('keeps the typed date in the title when no date is chosen', () => {
     const draft = { text: 'Essay on Black Friday' };
 

@@ -6,6 +6,7 @@ import {
 } from './quickAddResult';
 import type { Exam } from '../exams/exam';
 import { capitalizeFirstLetter } from '../text/formatText';
+import { createWeeklyRule } from '../todos/repeatRule';
 import {
   type Deadline,
   NO_DEADLINE,
@@ -23,6 +24,8 @@ export interface TodoDraft {
   details?: string;
   type?: TodoType;
   repeatRule?: RepeatRule | null;
+  /** The rule of the to-do being edited. */
+  savedRule?: RepeatRule | null;
   deadline?: Deadline;
   moduleId?: string | null;
   examId?: string | null;
@@ -31,7 +34,16 @@ export interface TodoDraft {
 /** Every field counts as chosen, so a date in a saved title is never read again. */
 export function createDraftFromTodo(todo: TodoInput): TodoDraft {
   const { title, type, dueDate, dueAt, moduleId, examId, details, repeatRule = null } = todo;
-  return { text: title, type, deadline: { dueDate, dueAt }, moduleId, examId, details, repeatRule };
+  return {
+    text: title,
+    type,
+    deadline: { dueDate, dueAt },
+    moduleId,
+    examId,
+    details,
+    repeatRule,
+    savedRule: repeatRule,
+  };
 }
 
 /** Returns the spans whose field the student has not chosen. */
@@ -55,6 +67,21 @@ export function setDraftDeadline(
 ): TodoDraft {
   if (deadline.dueDate === null) return { ...draft, deadline };
 
+  // A new rule with one weekday follows the date, which could not otherwise be its first.
+  const { repeatRule = parsed.repeatRule, savedRule } = draft;
+  if (
+    repeatRule?.kind === 'weekly' &&
+    repeatRule.weekdayIndexes.length === 1 &&
+    repeatRule !== savedRule
+  ) {
+    const scheduleSpans = getActiveSpans(draft, parsed).filter(({ field }) => field !== 'module');
+    return {
+      ...draft,
+      text: removeSpans(draft.text, scheduleSpans),
+      deadline,
+      repeatRule: createWeeklyRule({ ...repeatRule, weekdayIndexes: [] }, deadline.dueDate),
+    };
+  }
   const isConfirmed = deadline.dueDate === parsed.deadline?.dueDate || parsed.repeatRule !== null;
   const dateSpans = getActiveSpans(draft, parsed).filter(
     ({ field, startIndex }) =>

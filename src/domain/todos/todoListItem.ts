@@ -27,7 +27,7 @@ export interface TodoListItem
   completedAt: Date | null;
 }
 
-export interface DueLabel {
+interface DueLabel {
   text: string;
   emphasis: 'overdue' | 'soon' | 'none';
 }

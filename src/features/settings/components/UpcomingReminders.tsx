@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { groupByKey } from '@/domain/collections';
 import { MAX_PENDING_NOTIFICATION_COUNT } from '@/domain/reminders/deriveReminders';
-import { formatCount, formatList, joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { formatDay } from '@/domain/todos/deadline';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScheduledNotification } from '@/services/NotificationService';
@@ -39,11 +39,11 @@ function ReminderDetails({ notification }: { notification: ScheduledNotification
   );
 }
 
-/** Returns, for example, "Essay, Quiz and 3 more". */
+/** Returns, for example, "Essay · Quiz · 3 more". */
 function summarizeTitles(notifications: readonly ScheduledNotification[]): string {
   const titles = notifications.slice(0, MAX_SUMMARY_TITLE_COUNT).map(({ title }) => title);
   const remainingCount = notifications.length - titles.length;
-  return formatList(remainingCount > 0 ? [...titles, `${remainingCount} more`] : titles);
+  return joinDetails([...titles, remainingCount > 0 && `${remainingCount} more`]);
 }
 
 function ReminderDay({ dayLabel, notifications }: ReminderDayProps): ReactElement {
