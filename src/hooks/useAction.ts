@@ -4,12 +4,13 @@ import { useCallback } from 'react';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { showErrorToast } from '@/ui/showToast';
 import type { AppContext } from '@/use-cases/AppContext';
+import { TaskAbortedError } from '@/use-cases/runInTimeSlices';
 
 import { useAppContext } from './AppContextProvider';
 
-interface ActionCallbacks<Args, Result> {
+export interface ActionCallbacks<Args, Result> {
   onSuccess?: (result: Result, args: Args) => void;
-  /** Defaults to a toast. */
+  /** Defaults to a toast. A cancellation is not an error. */
   onError?: (error: Error) => void;
 }
 
@@ -29,6 +30,7 @@ export function useAction<Args extends unknown[], Result>(
     mutationFn: (args: Args) => operation(context, ...args),
     onSuccess: (result, args) => onSuccess?.(result, args),
     onError: (error) => {
+      if (error instanceof TaskAbortedError) return;
       if (!(error instanceof UserFacingError)) context.services.diagnostics.reportError(error);
       onError(error);
     },
