@@ -10,6 +10,7 @@ import { notes } from '@/database/schema/notes';
 import { plans } from '@/database/schema/plans';
 import { StatementCache } from '@/database/StatementCache';
 import { listWeeks } from '@/database/weeks';
+import { seedGrades } from '@dev/scenarios/grades.scenarios';
 import { seedAcceptedPlan } from '@dev/scenarios/planning.scenarios';
 import { buildLinkedNote } from '@test/support/buildLinkedNote';
 import { createTestContext } from '@test/support/createTestContext';
@@ -29,9 +30,12 @@ const ARGUMENT_BUILDERS = {
   examCoverageQuery: ({ exam }) => [exam.id],
   examTodoItemsQuery: ({ exam }) => [exam.id],
   examTopicsQuery: ({ exam }) => [[exam]],
+  gradeSourcesQuery: ({ note }) => [note.moduleId],
   hasLinkedNoteQuery: ({ note }) => [{ noteKey: note, note: buildLinkedNote() }],
   imageUrisQuery: () => [['asset']],
   importReviewQuery: () => [[FEED]],
+  linkedGradeItemQuery: ({ exam }) => [exam.id],
+  moduleGradesQuery: ({ note }) => [note.moduleId],
   moduleNotesQuery: ({ note }) => [note.moduleId],
   noteAttachmentsQuery: ({ note }) => [note],
   noteHistoryQuery: ({ note }) => [note],
@@ -76,6 +80,7 @@ let sampleRows;
 beforeAll(async () => {
   context = await createTestContext();
   await seedAcceptedPlan(context);
+  await seedGrades(context);
   const { database } = context;
   connection = await database.runExclusive(async (openConnection) => openConnection);
   const [exam] = await listExams(database);

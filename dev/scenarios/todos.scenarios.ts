@@ -57,7 +57,7 @@ export async function seedTodoList(context: ScenarioContext): Promise<void> {
   await seedEssayPlan(context);
 }
 
-async function seedSeries(context: ScenarioContext): Promise<void> {
+export async function seedSeries(context: ScenarioContext): Promise<void> {
   await addTodo(context, {
     title: 'Problem sheet',
     type: 'assignment',

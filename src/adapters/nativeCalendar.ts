@@ -13,10 +13,10 @@ import {
 } from 'expo-calendar';
 import { PermissionsAndroid, Platform } from 'react-native';
 
+import { convertDigitsToAscii } from '@/domain/text/convertDigitsToAscii';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { CalendarService } from '@/services/CalendarService';
 
-import { convertDigitsToAscii } from './convertDigitsToAscii';
 import { convertPermission } from './convertPermission';
 
 // expo-calendar's helpers also require WRITE_CALENDAR on Android, which this app blocks.

@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Todo } from '@/domain/todos/todo';
@@ -6,6 +6,7 @@ import type { Todo } from '@/domain/todos/todo';
 import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { exams } from './schema/exams';
+import { gradeItems } from './schema/grades';
 import { modules } from './schema/modules';
 import { todoOccurrences, todos, todoSeries } from './schema/todos';
 
@@ -110,6 +111,15 @@ export function listCurrentOccurrences(
   return selectTodos(
     executor,
     and(isNotNull(todoOccurrences.seriesId), gte(todos.dueDate, earliestDate)),
+  );
+}
+
+/** Returns the to-dos that are a grade item's source, alone or through their series. */
+export function listWeightedTodos(executor: QueryExecutor): Promise<Todo[]> {
+  const sourceIds = executor.select({ id: gradeItems.sourceId }).from(gradeItems);
+  return selectTodos(
+    executor,
+    or(inArray(todos.id, sourceIds), inArray(todoOccurrences.seriesId, sourceIds)),
   );
 }
 

@@ -9,6 +9,8 @@ import {
   TEXT_SIZES,
 } from '@/theme/appearance';
 
+export const GRADE_SCALE_IDS = ['uk', 'us', 'australia', 'percentage'] as const;
+
 /** Each field falls back to its default when its stored value is absent or invalid. */
 export const settingsSchema = z.object({
   fontId: z.catch(z.enum(FONT_IDS), 'inter'),
@@ -22,6 +24,10 @@ export const settingsSchema = z.object({
   isClassReminderEnabled: z.catch(z.boolean(), false),
   disabledReminderKinds: z.catch(z.array(z.string()), []),
   isNextStepPinned: z.catch(z.boolean(), false),
+  /** Null follows the device's region. */
+  gradeScaleId: z.catch(z.nullable(z.enum(GRADE_SCALE_IDS)), null),
+  /** By scale id, highest band first. */
+  gradeBoundaries: z.catch(z.record(z.string(), z.array(z.number())), {}),
   isSetupComplete: z.catch(z.boolean(), false),
   /** Epoch milliseconds. */
   firstLaunchAt: z.catch(z.nullable(z.number()), null),

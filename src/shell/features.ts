@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { backupFeature } from '@/features/backup';
 import { deadlinesFeature } from '@/features/deadlines';
 import { examsFeature } from '@/features/exams';
+import { gradesFeature } from '@/features/grades';
 import { modulesFeature } from '@/features/modules';
 import { noteFeature } from '@/features/note';
 import { onboardingFeature } from '@/features/onboarding';
@@ -21,6 +22,7 @@ const FEATURES: FeatureDefinition[] = [
   backupFeature,
   deadlinesFeature,
   examsFeature,
+  gradesFeature,
   modulesFeature,
   noteFeature,
   onboardingFeature,

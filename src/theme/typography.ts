@@ -13,6 +13,7 @@ export interface TextMetrics {
 }
 
 export const TEXT_VARIANTS = {
+  display: { fontSize: 52, lineHeight: 58, weight: 700, letterSpacing: -2, maxScale: 1.2 },
   largeTitle: { fontSize: 34, lineHeight: 40, weight: 700, letterSpacing: -1, maxScale: 1.2 },
   mediumTitle: { fontSize: 26, lineHeight: 32, weight: 700, letterSpacing: -0.6, maxScale: 1.35 },
   title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4, maxScale: 1.55 },

@@ -5,6 +5,7 @@ import { calendarLinkOperations } from './model/calendarLinkOperations';
 import { classOperations } from './model/classOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
+import { gradeOperations } from './model/gradeOperations';
 import { historyOperations } from './model/historyOperations';
 import { importOperations } from './model/importOperations';
 import { flushNotes, noteOperations } from './model/noteOperations';
@@ -29,6 +30,7 @@ const OPERATIONS = {
   ...backupOperations,
   ...deletedItemOperations,
   ...editingOperations,
+  ...gradeOperations,
   ...historyOperations,
   ...importOperations,
   ...noteOperations,
@@ -62,6 +64,7 @@ const WEIGHTS = {
   changeClockAndCorrect: 1,
   changeFirstWeekday: 1,
   deleteAssignment: 1,
+  deleteGradeItem: 1,
   deleteModule: 1,
   deletePlan: 1,
   deleteStep: 1,

@@ -20,6 +20,7 @@ import { TodoHints } from './TodoHints';
 import { TodoLinks } from './TodoLinks';
 import { TODO_TYPE_OPTIONS } from './todoTypeOptions';
 import { type TodoDefaults, useTodoForm } from './useTodoForm';
+import { LinkedGradeRow } from '../grades/GradeRows';
 
 interface TodoFormSheetProps {
   data: TodoEditorData;
@@ -109,6 +110,7 @@ export function TodoFormSheet({
           style={styles.details}
         />
         <TodoLinks todo={todo} details={details} />
+        {todo && <LinkedGradeRow id={todo.id} />}
         {todo && (
           <SavedTodoActions
             todo={{ ...todo, type: form.input.type }}

@@ -1,7 +1,7 @@
 import type { DocumentNode } from '../document/noteDocument';
 
 export type DeletedItemIconName =
-  'attachment' | 'calendar' | 'drawing' | 'exam' | 'module' | 'note' | 'plan' | 'todo';
+  'attachment' | 'calendar' | 'drawing' | 'exam' | 'grade' | 'module' | 'note' | 'plan' | 'todo';
 
 /** What Recently deleted shows about one item. */
 export interface DeletedItemSummary {

@@ -29,3 +29,8 @@ export const NUMBER_WORDS =
 export function formatSmallNumber(value: number): string {
   return NUMBER_WORDS[value] ?? String(value);
 }
+
+/** Returns, for example, "40%" or "3.33%". */
+export function formatWeight(weight: number): string {
+  return `${Number(weight.toFixed(2))}%`;
+}

@@ -9,7 +9,7 @@ import {
   type PlanStepListItem,
 } from '../plans/plan';
 import type { DateFormatter } from '../text/dateFormatter';
-import { joinDetails } from '../text/formatText';
+import { formatWeight, joinDetails } from '../text/formatText';
 
 /** A row of a to-do list: a to-do, or a step of an assignment's plan. */
 export interface TodoListItem
@@ -19,7 +19,7 @@ export interface TodoListItem
   title: string;
   /** A step has its assignment's type. */
   type: TodoType;
-  /** "Reading", "Canvas", "Assignment · 1 of 7 steps" or "Essay step 2 of 7". */
+  /** "Reading", "Canvas", "40%", "Assignment · 1 of 7 steps" or "Essay step 2 of 7". */
   description: string;
   module: Module | null;
   planId: string | null;
@@ -37,6 +37,8 @@ export function buildTodoListItems(sources: {
   steps: readonly PlanStepListItem[];
   modules: readonly Module[];
   progressByTodoId: ReadonlyMap<string, PlanProgress>;
+  /** Percentages of the module. */
+  weightsByTodoId: ReadonlyMap<string | null, number>;
 }): TodoListItem[] {
   const modulesById = new Map<string | null, Module>(
     sources.modules.map((module) => [module.id, module]),
@@ -44,11 +46,13 @@ export function buildTodoListItems(sources: {
   const todoItems = sources.todos.map((todo): TodoListItem => {
     const progress = sources.progressByTodoId.get(todo.id);
     const isModuleTask = todo.type === 'task' && todo.moduleId !== null;
+    const weight = sources.weightsByTodoId.get(todo.id);
     return {
       ...todo,
       kind: 'todo',
       description: joinDetails([
-        todo.platformName ?? (!isModuleTask && TODO_TYPE_LABELS[todo.type]),
+        todo.platformName ?? (!isModuleTask && weight === undefined && TODO_TYPE_LABELS[todo.type]),
+        weight !== undefined && formatWeight(weight),
         progress && formatPlanProgress(progress),
       ]),
       module: modulesById.get(todo.moduleId) ?? null,

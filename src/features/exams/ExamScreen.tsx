@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useExamActions } from '@/components/exams/useExamActions';
+import { LinkedGradeRow } from '@/components/grades/GradeRows';
 import { ExamTodosSection } from '@/components/todo-list/TodoSections';
 import { allExamsQuery } from '@/database/exams';
 import { formatExamListTitle, isExamOver } from '@/domain/exams/exam';
@@ -90,6 +91,7 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
       )}
       <ExamTodosSection examId={examId} />
       {isUpcoming && isPlus && <RevisionTopicsSection exam={exam} />}
+      <LinkedGradeRow id={examId} tone={exam.module.color} />
       <ListGroup>
         <ListRow
           icon={NotebookTextIcon}

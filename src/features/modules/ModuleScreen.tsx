@@ -6,6 +6,7 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { ModuleExamsSection } from '@/components/exams/ExamSections';
+import { ModuleGradesRow } from '@/components/grades/GradeRows';
 import { ModuleTodosSection } from '@/components/todo-list/TodoSections';
 import { moduleNotesQuery } from '@/database/notes';
 import { ExportModuleSheet } from '@/features/sharing';
@@ -84,6 +85,7 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
       ) : (
         <NoNotesState moduleId={moduleId} />
       )}
+      <ModuleGradesRow module={module} />
       <ModuleTodosSection moduleId={moduleId} />
       <ModuleExamsSection moduleId={moduleId} />
       {isExporting && (

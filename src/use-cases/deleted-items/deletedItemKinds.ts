@@ -11,12 +11,14 @@ import {
   listDeletedTodos,
 } from '@/database/deletedItems';
 import { listDeletedSelections } from '@/database/deletedSelections';
+import { listDeletedGradeItems, listDeletedGrades } from '@/database/grades';
 import { listDeletedNotes } from '@/database/notes';
 import { listDeletedPdfSelections } from '@/database/pdfStrokes';
 import { terms } from '@/database/schema/calendar';
 import { calendarLinks } from '@/database/schema/calendarLinks';
 import { deletedSelections } from '@/database/schema/drawings';
 import { exams } from '@/database/schema/exams';
+import { gradeItems, grades } from '@/database/schema/grades';
 import { classSeries, modules } from '@/database/schema/modules';
 import { notes, undoEntries } from '@/database/schema/notes';
 import { deletedPdfSelections } from '@/database/schema/pdfs';
@@ -34,6 +36,7 @@ import { restoreClasses } from '../classes/deleteClasses';
 import { restorePdfSelection } from '../drawing/restorePdfSelection';
 import { restoreSelection } from '../drawing/restoreSelection';
 import { restoreExam } from '../exams/deleteExam';
+import { restoreGrade, restoreGradeItem } from '../grades/editGrades';
 import { restoreModule } from '../modules/deleteModule';
 import { restoreNote } from '../notes/deleteNote';
 import { restoreUndoEntry } from '../notes/restoreUndoEntry';
@@ -147,6 +150,22 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     table: exams,
     listSummaries: listDeletedExams,
     restoreItem: restoreExam,
+  },
+  {
+    name: 'gradeItem',
+    label: 'Assessment, with its marks',
+    iconName: 'grade',
+    table: gradeItems,
+    listSummaries: listDeletedGradeItems,
+    restoreItem: restoreGradeItem,
+  },
+  {
+    name: 'grade',
+    label: 'Mark',
+    iconName: 'grade',
+    table: grades,
+    listSummaries: listDeletedGrades,
+    restoreItem: restoreGrade,
   },
   {
     name: 'plan',

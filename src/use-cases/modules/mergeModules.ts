@@ -4,6 +4,7 @@ import { deleteModuleRow, findModule } from '@/database/modules';
 import { listModuleNoteRows, reassignModuleRows } from '@/database/reassignModuleRows';
 
 import type { AppContext } from '../AppContext';
+import { mergeModuleGrades } from '../grades/editGrades';
 import { assignNoteKey } from '../note-storage/mergeNotes';
 
 interface MergedModuleIds {
@@ -23,6 +24,7 @@ export async function mergeModuleRows(
   for (const { id, weekId } of await listModuleNoteRows(transaction, sourceId)) {
     await assignNoteKey(transaction, id, { moduleId: targetId, weekId }, now);
   }
+  await mergeModuleGrades(transaction, { sourceId, targetId }, now);
   await reassignModuleRows(transaction, sourceId, targetId);
   await deleteDuplicateClasses(transaction, targetId);
   await deleteModuleRow(transaction, sourceId);

@@ -3,9 +3,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
 import { listExams } from '@/database/exams';
+import { GRADE_TABLES, listGradeItems } from '@/database/grades';
 import { listModules } from '@/database/modules';
 import { getPlanProgressByTodoId, listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
 import { listOpenTodos, listTodos, listTodosDueBetween, TODO_TABLES } from '@/database/todos';
+import { getWeightsById } from '@/domain/grades/gradeItem';
 import type { PlanStepListItem } from '@/domain/plans/plan';
 import type { DueRange } from '@/domain/todos/groupTodos';
 import type { Todo } from '@/domain/todos/todo';
@@ -13,23 +15,25 @@ import { buildTodoListItems, type TodoListItem } from '@/domain/todos/todoListIt
 
 import type { AppContext } from '../AppContext';
 
-const TODO_LIST_TABLES = [...TODO_TABLES, ...PLAN_TABLES];
+const TODO_LIST_TABLES = [...TODO_TABLES, ...PLAN_TABLES, ...GRADE_TABLES];
 
 async function buildItems(
   executor: QueryExecutor,
   todos: Todo[],
   includesStep: (step: PlanStepListItem) => boolean,
 ): Promise<TodoListItem[]> {
-  const [steps, modules, progressByTodoId] = await Promise.all([
+  const [steps, modules, progressByTodoId, gradeItems] = await Promise.all([
     listPlanStepItems(executor),
     listModules(executor),
     getPlanProgressByTodoId(executor),
+    listGradeItems(executor),
   ]);
   return buildTodoListItems({
     todos,
     steps: steps.filter(includesStep),
     modules,
     progressByTodoId,
+    weightsByTodoId: getWeightsById(gradeItems),
   });
 }
 

@@ -74,10 +74,10 @@ export class ContentModel {
     this.planner.mergeModules(sourceId, targetId);
   }
 
-  /** An assignment has at most one plan that is not deleted. */
-  deleteSiblingPlans(id, now) {
-    for (const planId of this.planner.listSiblingPlanIds(id)) {
-      if (!this.deletionTimes.has(planId)) this.deletionTimes.set(planId, now);
+  /** Of the records that share a unique key, at most one is not deleted. */
+  deleteSiblings(id, now) {
+    for (const siblingId of this.planner.listSiblingIds(id)) {
+      if (!this.deletionTimes.has(siblingId)) this.deletionTimes.set(siblingId, now);
     }
   }
 
@@ -88,7 +88,7 @@ export class ContentModel {
       this.deletionTimes.delete(occurrenceId);
       this.planner.updateRecord(occurrenceId, { deletedWithId: null });
     }
-    this.deleteSiblingPlans(id, now);
+    this.deleteSiblings(id, now);
     this.appendItems((item) => item.deletedNoteId === id, { deletedNoteId: null });
     this.appendItems((item) => item.entryId === id && item.attachmentToken, {
       container: 'pdfInk',

@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
+/** An assignment has one plan, a source has one grade item, and a part has one grade. */
+function getUniqueKey({ todoId, sourceId, gradeItemId, occurrenceId }) {
+  if (todoId) return `plan ${todoId}`;
+  if (sourceId) return `gradeItem ${sourceId}`;
+  return gradeItemId && `grade ${gradeItemId} ${occurrenceId}`;
+}
+
 /**
  * The expected fields of every exam, assignment and plan, by id. A plan has the `todoId` of its
  * assignment, and `stepStates` by the title of each step. A step or term has a record only while it
@@ -38,6 +45,11 @@ export class PlannerModel {
 
   updateRecord(id, changes) {
     this.#records.set(id, { ...this.#records.get(id), ...changes });
+    if (!changes.moduleId) return;
+    // A grade item follows its source to another module.
+    for (const [itemId, { sourceId }] of this.#records) {
+      if (sourceId === id) this.updateRecord(itemId, { moduleId: changes.moduleId });
+    }
   }
 
   /** A `state` of null deletes the step. */
@@ -53,10 +65,14 @@ export class PlannerModel {
     if (planId || termName) this.#records.delete(id);
   }
 
-  /** Returns the other plans of the assignment, if `id` is a plan. */
-  listSiblingPlanIds(id) {
-    const todoId = this.#records.get(id)?.todoId;
-    return todoId ? this.#listChildIds(todoId).filter((planId) => planId !== id) : [];
+  /** Returns the other records with the same unique key. */
+  listSiblingIds(id) {
+    const uniqueKey = getUniqueKey(this.#records.get(id) ?? {});
+    return [...this.#records]
+      .filter(
+        ([otherId, record]) => uniqueKey && otherId !== id && getUniqueKey(record) === uniqueKey,
+      )
+      .map(([otherId]) => otherId);
   }
 
   mergeModules(sourceId, targetId) {
@@ -84,8 +100,8 @@ export class PlannerModel {
 
   #listChildIds(parentId) {
     return [...this.#records]
-      .filter(([, { moduleId, termId, todoId, planId }]) =>
-        [moduleId, termId, todoId, planId].includes(parentId),
+      .filter(([, { moduleId, termId, todoId, planId, gradeItemId }]) =>
+        [moduleId, termId, todoId, planId, gradeItemId].includes(parentId),
       )
       .map(([id]) => id);
   }

@@ -11,6 +11,7 @@ import {
 import { calendarLinkOperations } from './calendarLinkOperations';
 import { classOperations } from './classOperations';
 import { editingOperations } from './editingOperations';
+import { gradeOperations } from './gradeOperations';
 import { flushNotes, noteOperations } from './noteOperations';
 import { pdfOperations } from './pdfOperations';
 import { plannerOperations } from './plannerOperations';
@@ -22,6 +23,7 @@ import { todoSeriesOperations } from './todoSeriesOperations';
 const DELETE_OPERATIONS = Object.entries({
   ...calendarLinkOperations,
   ...editingOperations,
+  ...gradeOperations,
   ...noteOperations,
   ...pdfOperations,
   ...plannerOperations,

@@ -90,7 +90,7 @@ export const plannerOperations = {
     const { id: todoId, title, moduleId, dueDate } = await chooseAssignment(simulation);
     const planId = await acceptNewBrief(simulation, { todoId, title, moduleId, dueDate });
     simulation.model.planner.updateRecord(planId, { todoId });
-    simulation.model.deleteSiblingPlans(planId, simulation.now);
+    simulation.model.deleteSiblings(planId, simulation.now);
   },
 
   /** Another brief with the title, module and date of a planned assignment replaces no plan. */

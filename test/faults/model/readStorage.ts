@@ -25,6 +25,8 @@ const QUERIES = {
   exams: 'SELECT id, deleted_at, module_id, starts_at, location FROM exams',
   assignments: `SELECT id, deleted_at, module_id, title, due_date, series_id, deleted_with_id
                 FROM todos LEFT JOIN todo_occurrences ON todo_id = id WHERE type = 'assignment'`,
+  gradeItems: 'SELECT id, deleted_at, module_id, source_id, weight FROM grade_items',
+  grades: 'SELECT id, deleted_at, item_id, occurrence_id, points FROM grades',
   plans: `SELECT id, deleted_at, todo_id, brief_text,
             (SELECT json_group_object(title, state) FROM plan_steps WHERE plan_id = plans.id)
           FROM plans`,
@@ -75,6 +77,8 @@ function listInconsistencies(tables, notes, assetTokens) {
 }
 
 function getPlannerRecords({
+  gradeItems,
+  grades,
   classSeries,
   links,
   exams,
@@ -105,6 +109,10 @@ function getPlannerRecords({
   for (const [id, deletedAt, termName] of deletedTerms) addRecord(id, deletedAt, { termName });
   for (const [id, deletedAt, moduleId, termId, location] of classSeries)
     addRecord(id, deletedAt, { moduleId, termId, location });
+  for (const [id, deletedAt, moduleId, sourceId, weight] of gradeItems)
+    addRecord(id, deletedAt, { moduleId, sourceId, weight });
+  for (const [id, deletedAt, gradeItemId, occurrenceId, points] of grades)
+    addRecord(id, deletedAt, { gradeItemId, occurrenceId, points });
   return records;
 }
 

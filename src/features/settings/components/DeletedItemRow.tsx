@@ -7,6 +7,7 @@ import LassoIcon from 'lucide-react-native/icons/lasso';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import PaperclipIcon from 'lucide-react-native/icons/paperclip';
+import PercentIcon from 'lucide-react-native/icons/percent';
 import TableIcon from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
@@ -27,6 +28,7 @@ const ICONS: Record<DeletedItemIconName, IconComponent> = {
   calendar: CalendarIcon,
   drawing: LassoIcon,
   exam: GraduationCapIcon,
+  grade: PercentIcon,
   module: BookOpenIcon,
   note: NotebookTextIcon,
   plan: ListTreeIcon,

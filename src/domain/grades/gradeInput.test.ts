@@ -1,0 +1,44 @@
+import { parseBoundaries, parseCredits, parseScore } from './gradeInput';
+
+describe('parseScore', () => {
+  it.each([
+    ['64,5', '', { points: 64.5, maxPoints: null }],
+    [' 64.5 % ', '', { points: 64.5, maxPoints: null }],
+    ['٦٤٫٥', '', { points: 64.5, maxPoints: null }],
+    ['0', '', { points: 0, maxPoints: null }],
+    ['18', '25', { points: 18, maxPoints: 25 }],
+    ['17,5 / 25', '', { points: 17.5, maxPoints: 25 }],
+    ['', '25', null],
+  ])('reads "%s" out of "%s"', (pointsText, maxPointsText, expected) => {
+    expect(parseScore({ pointsText, maxPointsText })).toEqual({ value: expected });
+  });
+
+  it.each([
+    ['abc', ''],
+    ['-5', ''],
+    ['101', ''],
+    ['1e1', ''],
+    ['6,4,5', ''],
+    ['1/2/3', ''],
+    ['26', '25'],
+    ['0', '0'],
+    ['1', '1,000'],
+  ])('refuses "%s" out of "%s"', (pointsText, maxPointsText) => {
+    expect(parseScore({ pointsText, maxPointsText })).toEqual({ errorMessage: expect.any(String) });
+  });
+});
+
+it('refuses a boundary that is not below the previous one', () => {
+  expect(parseBoundaries(['70', '70'])).toEqual([
+    { value: 70 },
+    { errorMessage: 'This must be lower than the 70 above.' },
+  ]);
+});
+
+it.each([
+  ['7,5', { value: 7.5 }],
+  ['', { value: null }],
+  ['2000', { errorMessage: 'Enter a number from 0 to 360.' }],
+])('parses the credits "%s"', (text, expected) => {
+  expect(parseCredits(text)).toEqual(expected);
+});

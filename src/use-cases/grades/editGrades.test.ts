@@ -1,0 +1,280 @@
+import { listGradeItems } from '@/database/grades';
+import { createManualItem, listScores } from '@/domain/grades/gradeItem';
+import { buildTodo } from '@test/support/buildTodo';
+import {
+  addSeries,
+  createSeriesTestContext,
+  EVERY_FRIDAY,
+  listSortedTodos,
+  setWeeks,
+} from '@test/support/seriesFixtures';
+
+import {
+  deleteGradeItem,
+  restoreGrade,
+  restoreGradeItem,
+  saveCredits,
+  saveGradeItem,
+} from './editGrades';
+import {
+  gradedYearsQuery,
+  gradeSourcesQuery,
+  linkedGradeItemQuery,
+  moduleGradesQuery,
+} from './gradeQueries';
+import {
+  listDeletedItems,
+  purgeDeletedItems,
+  restoreDeletedItem,
+} from '../deleted-items/deletedItems';
+import { deleteExam } from '../exams/deleteExam';
+import { saveExam } from '../exams/saveExam';
+import { deleteModule } from '../modules/deleteModule';
+import { mergeModules } from '../modules/mergeModules';
+import { deleteTodoAndLater, editTodoAndLater } from '../todos/editSeries';
+import { addTodo, deleteTodo, editTodo, restoreTodo } from '../todos/editTodos';
+import { loadActiveTodoItems } from '../todos/loadTodoListItems';
+import { refreshAllSeries } from '../todos/refreshSeries';
+
+const ESSAY = { title: 'Essay', type: 'assignment', moduleId: 'law' };
+const EXAM = { moduleId: 'law', startsAt: new Date(2027, 4, 21), isAllDay: true, format: 'essay' };
+
+let context;
+beforeEach(async () => {
+  context = await createSeriesTestContext();
+});
+
+/** Gives the to-do or exam `id` a percentage, or clears it if `points` is null. */
+async function saveGrade(id, points, weight = 40) {
+  const item = await linkedGradeItemQuery.read(context, id);
+  const part = item.parts.find(({ occurrenceId }) => [id, null].includes(occurrenceId));
+  const score = points === null ? null : { points, maxPoints: null };
+  return saveGradeItem(context, item, { title: item.title, weight, parts: [{ ...part, score }] });
+}
+
+async function addGradedEssay(overrides = {}, points = 64) {
+  const todoId = await addTodo(context, buildTodo({ ...ESSAY, ...overrides }));
+  return { todoId, ...(await saveGrade(todoId, points)) };
+}
+
+const editEssay = (id, overrides) =>
+  editTodo(context, id, buildTodo({ ...ESSAY, id, ...overrides }));
+const readModule = (moduleId = 'law') => moduleGradesQuery.read(context, moduleId);
+const purgeAll = async () => purgeDeletedItems(context, await listDeletedItems(context));
+const listDeletedTitles = async () => (await listDeletedItems(context)).map(({ title }) => title);
+const listPoints = async () =>
+  (await listGradeItems(context.database)).flatMap(listScores).map(({ points }) => points);
+
+describe('a graded assignment', () => {
+  let todoId;
+  beforeEach(async () => {
+    ({ todoId } = await addGradedEssay());
+  });
+
+  it('shows its weight in the to-do list', async () => {
+    expect(await loadActiveTodoItems(context)).toMatchObject([{ description: '40%' }]);
+  });
+
+  it('keeps its last title after the to-do is purged', async () => {
+    await editEssay(todoId, { title: 'Report' });
+    await deleteTodo(context, todoId);
+
+    await purgeAll();
+
+    expect(await readModule()).toMatchObject({
+      items: [{ title: 'Report' }],
+      result: { average: 64 },
+    });
+  });
+
+  it('survives the purge of a module that it has left', async () => {
+    await editEssay(todoId, { moduleId: 'statistics' });
+    await deleteModule(context, 'law');
+
+    await purgeAll();
+
+    expect((await readModule('statistics')).result.average).toBe(64);
+  });
+
+  it('stays in its module if the to-do becomes a task without one', async () => {
+    await editEssay(todoId, { moduleId: null, type: 'task' });
+
+    expect((await readModule()).result.average).toBe(64);
+  });
+
+  it('is not offered again after the to-do is restored', async () => {
+    await deleteTodo(context, todoId);
+
+    await restoreTodo(context, todoId);
+
+    expect(await gradeSourcesQuery.read(context, 'law')).toEqual([]);
+  });
+
+  it('takes no share of a series that it starts', async () => {
+    await editEssay(todoId, { repeatRule: EVERY_FRIDAY });
+
+    await saveGrade((await listSortedTodos(context))[1].id, 80, 30);
+
+    expect((await readModule()).result).toMatchObject({ totalWeight: 70, gradedShare: 50 });
+  });
+
+  it('leaves the year while its module is deleted', async () => {
+    await deleteModule(context, 'law');
+
+    expect(await gradedYearsQuery.read(context)).toMatchObject([
+      { modules: [{ id: 'statistics' }] },
+    ]);
+  });
+});
+
+describe('a graded exam', () => {
+  let examId;
+  beforeEach(async () => {
+    examId = await saveExam(context, EXAM);
+    await saveGrade(examId, 71);
+  });
+
+  it('follows an edit of the exam', async () => {
+    await saveExam(context, { ...EXAM, moduleId: 'statistics', name: 'Paper 2' }, examId);
+
+    expect((await readModule('statistics')).items).toMatchObject([{ title: 'Paper 2' }]);
+  });
+
+  it('outlives the exam', async () => {
+    await deleteExam(context, examId);
+
+    await purgeAll();
+
+    expect(await listPoints()).toEqual([71]);
+  });
+});
+
+describe('a series of four with two grades', () => {
+  let occurrences;
+  beforeEach(async () => {
+    occurrences = await addSeries(context);
+    await saveGrade(occurrences[0].id, 60);
+    await saveGrade(occurrences[1].id, 80);
+  });
+
+  it('has half of its weight graded', async () => {
+    expect((await readModule()).result).toMatchObject({ average: 70, gradedShare: 20 });
+  });
+
+  it('shows the share of each occurrence in the to-do list', async () => {
+    expect((await loadActiveTodoItems(context))[0].description).toBe('10%');
+  });
+
+  it('shares the weight of deleted ungraded occurrences between the rest', async () => {
+    await deleteTodoAndLater(context, occurrences[2].id);
+
+    expect((await readModule()).result.gradedShare).toBe(40);
+  });
+
+  it('keeps the grade of an occurrence that a new break cancels', async () => {
+    await setWeeks(context, 'TBBTT-NN');
+
+    await refreshAllSeries(context);
+
+    expect(await listPoints()).toEqual([60, 80]);
+  });
+
+  it('follows the series to another module', async () => {
+    await editTodoAndLater(context, occurrences[0].id, {
+      ...occurrences[0],
+      moduleId: 'statistics',
+    });
+
+    expect((await readModule('statistics')).result.average).toBe(70);
+  });
+
+  it('outlives the series', async () => {
+    await deleteTodoAndLater(context, occurrences[0].id);
+
+    await purgeAll();
+
+    expect(await listPoints()).toEqual([60, 80]);
+  });
+});
+
+describe('Recently deleted', () => {
+  let todoId;
+  let itemId;
+  beforeEach(async () => {
+    ({ todoId, itemId } = await addGradedEssay());
+  });
+
+  it('lists a cleared grade', async () => {
+    await saveGrade(todoId, null);
+
+    expect(await listDeletedTitles()).toEqual(['Essay: 64%']);
+  });
+
+  it.each([
+    ['grade', () => saveGrade(todoId, null), 'Essay: 70%'],
+    ['item', () => deleteGradeItem(context, itemId), 'Essay'],
+  ])('exchanges a restored %s for its replacement', async (_, deleteOriginal, expectedTitle) => {
+    await deleteOriginal();
+    await saveGrade(todoId, 70);
+
+    await restoreDeletedItem(context, (await listDeletedItems(context))[0]);
+
+    expect(await listPoints()).toEqual([64]);
+    expect(await listDeletedTitles()).toEqual([expectedTitle]);
+  });
+
+  it('counts a restored item instead of its later grade within a series', async () => {
+    await deleteGradeItem(context, itemId);
+    await editEssay(todoId, { repeatRule: EVERY_FRIDAY });
+    await saveGrade(todoId, 70);
+
+    await restoreGradeItem(context, itemId);
+
+    expect(await listPoints()).toEqual([64]);
+  });
+
+  it('keeps a grade that is restored twice', async () => {
+    const { deletedGradeIds } = await saveGrade(todoId, null);
+    await restoreGrade(context, deletedGradeIds[0]);
+
+    await restoreGrade(context, deletedGradeIds[0]);
+
+    expect(await listPoints()).toEqual([64]);
+  });
+});
+
+describe('merging modules', () => {
+  const mergeIntoLaw = () => mergeModules(context, { sourceId: 'statistics', targetId: 'law' });
+
+  it('moves an item that was added by hand', async () => {
+    await saveGradeItem(context, createManualItem('statistics'), {
+      title: 'Viva',
+      weight: 5,
+      parts: [],
+    });
+
+    await mergeIntoLaw();
+
+    expect((await readModule()).items).toMatchObject([{ title: 'Viva' }]);
+  });
+
+  it.each([
+    ['counts a result recorded in both once', 64, [64]],
+    ['keeps different results with the same title', 58, [64, 58]],
+  ])('%s', async (_, points, expectedPoints) => {
+    await addGradedEssay();
+    await addGradedEssay({ moduleId: 'statistics' }, points);
+
+    await mergeIntoLaw();
+
+    expect(await listPoints()).toEqual(expectedPoints);
+  });
+
+  it('takes the source credits if the target has none', async () => {
+    await saveCredits(context, [{ id: 'statistics', credits: 15 }]);
+
+    await mergeIntoLaw();
+
+    expect((await readModule()).credits).toBe(15);
+  });
+});

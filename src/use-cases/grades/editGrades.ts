@@ -1,0 +1,116 @@
+import type { QueryExecutor } from '@/database/Database';
+import {
+  deleteOccurrenceGrade,
+  deleteSourceItem,
+  findGrade,
+  findPartGrade,
+  findSourceId,
+  getCreditsByModuleId,
+  listGradeItems,
+  setGradeDeletedAt,
+  setGradeItemDeletedAt,
+  upsertGrade,
+  upsertGradeItem,
+} from '@/database/grades';
+import { updateModule } from '@/database/modules';
+import {
+  type EditableGradeItem,
+  type GradeItemInput,
+  isDuplicateItem,
+} from '@/domain/grades/gradeItem';
+
+import type { AppContext } from '../AppContext';
+
+/** Adds or edits an item. A part without a score moves its grade to Recently deleted. */
+export function saveGradeItem(
+  { database, services: { clock, idGenerator } }: AppContext,
+  { id: itemId = idGenerator.createId(), moduleId, sourceKind, sourceId }: EditableGradeItem,
+  { title, weight, parts }: GradeItemInput,
+): Promise<{ itemId: string; deletedGradeIds: string[] }> {
+  return database.runTransaction(async (transaction) => {
+    await upsertGradeItem(transaction, {
+      id: itemId,
+      moduleId,
+      sourceKind,
+      sourceId,
+      title,
+      weight,
+    });
+    const deletedGradeIds: string[] = [];
+    for (const { occurrenceId, occurrenceDate, score } of parts) {
+      const storedGrade = await findPartGrade(transaction, { itemId, occurrenceId });
+      if (score) {
+        const id = storedGrade?.id ?? idGenerator.createId();
+        await upsertGrade(transaction, { id, itemId, occurrenceId, occurrenceDate, ...score });
+      } else if (storedGrade) {
+        await setGradeDeletedAt(transaction, storedGrade.id, clock.getCurrentTime());
+        deletedGradeIds.push(storedGrade.id);
+      }
+    }
+    return { itemId, deletedGradeIds };
+  });
+}
+
+/** Hides the item with its grades. Its to-do or exam stays. */
+export function deleteGradeItem({ database, services }: AppContext, itemId: string): Promise<void> {
+  return setGradeItemDeletedAt(database, itemId, services.clock.getCurrentTime());
+}
+
+/** A newer item for the same source, or its grade as a series' occurrence, is deleted in exchange. */
+export function restoreGradeItem(
+  { database, services }: AppContext,
+  itemId: string,
+): Promise<void> {
+  const now = services.clock.getCurrentTime();
+  return database.runTransaction(async (transaction) => {
+    const sourceId = await findSourceId(transaction, itemId);
+    if (sourceId !== null) {
+      await deleteSourceItem(transaction, sourceId, now);
+      await deleteOccurrenceGrade(transaction, sourceId, now);
+    }
+    await setGradeItemDeletedAt(transaction, itemId, null);
+  });
+}
+
+/** A newer grade for the same part, or its occurrence's own item, is deleted in exchange. */
+export function restoreGrade({ database, services }: AppContext, gradeId: string): Promise<void> {
+  const now = services.clock.getCurrentTime();
+  return database.runTransaction(async (transaction) => {
+    const grade = await findGrade(transaction, gradeId);
+    if (!grade) return;
+    const newerGrade = await findPartGrade(transaction, grade);
+    if (newerGrade) await setGradeDeletedAt(transaction, newerGrade.id, now);
+    if (grade.occurrenceId !== null) await deleteSourceItem(transaction, grade.occurrenceId, now);
+    await setGradeDeletedAt(transaction, gradeId, null);
+  });
+}
+
+export function saveCredits(
+  { database }: AppContext,
+  modules: readonly { id: string; credits: number | null }[],
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const { id, credits } of modules) await updateModule(transaction, id, { credits });
+  });
+}
+
+/**
+ * Call it before the source module's rows move. The target takes the source's credits if it has
+ * none, and the second copy of a result recorded in both modules goes to Recently deleted.
+ */
+export async function mergeModuleGrades(
+  transaction: QueryExecutor,
+  { sourceId, targetId }: { sourceId: string; targetId: string },
+  now: Date,
+): Promise<void> {
+  const creditsById = await getCreditsByModuleId(transaction);
+  const credits = creditsById.get(targetId) ?? creditsById.get(sourceId) ?? null;
+  await updateModule(transaction, targetId, { credits });
+
+  const targetItems = await listGradeItems(transaction, targetId);
+  for (const item of await listGradeItems(transaction, sourceId)) {
+    if (targetItems.some((targetItem) => isDuplicateItem(item, targetItem))) {
+      await setGradeItemDeletedAt(transaction, item.id, now);
+    }
+  }
+}
