@@ -4,7 +4,7 @@ import type { AppChannel } from './bridge/AppChannel';
 import type { ResourceLoader } from './bridge/ResourceLoader';
 import { toggleCodeBlock, toggleInlineCode } from './commands/codeCommands';
 import { FlashcardInput } from './input/flashcardInput';
-import { createInputHandlersPlugin } from './input/inputHandlers';
+import { createInputHandlersPlugin, createPendingMathPlugin } from './input/inputHandlers';
 import { INPUT_RULES } from './input/inputRules';
 import { createPastePlugin } from './paste/pastePlugin';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
@@ -37,6 +37,7 @@ export function createEditor(
     }),
     addProseMirrorPlugins: () => [
       createNodeViewsPlugin(channel, resources),
+      createPendingMathPlugin(),
       createInputHandlersPlugin(channel),
       createPastePlugin(channel),
       createDocumentInvariantsPlugin(),

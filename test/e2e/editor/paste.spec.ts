@@ -241,3 +241,33 @@ test.describe('limits', () => {
     });
   }
 });
+
+for (const [listName, text, expected] of [
+  ['bullets', '- b\n- c', '- a\n- b\n- c!\n- d'],
+  ['numbers', '1. b\n2. c', '- a\n\n1. b\n2. c!\n\n- d'],
+]) {
+  test(`replaces an empty bullet with pasted ${listName}`, async ({ editor }) => {
+    await editor.openDocument('- a\n- d');
+    await editor.moveCaretAfter('a');
+    await editor.pressKey('Enter');
+
+    await editor.pasteContent({ text });
+    await editor.typeText('!');
+
+    expect(await editor.getMarkdown()).toBe(formatMarkdown(expected));
+  });
+}
+
+test('replaces an empty bullet with a list copied from a note', async ({ editor }) => {
+  await editor.openDocument('- b\n- c');
+  await editor.moveCaretAfter('b');
+  await editor.pressKey('Control+a');
+  const content = await editor.dispatchClipboardEvent('copy');
+  await editor.openDocument('- a');
+  await editor.moveCaretAfter('a');
+  await editor.pressKey('Enter');
+
+  await editor.pasteContent(content);
+
+  expect(await editor.getMarkdown()).toBe(formatMarkdown('- a\n- b\n- c'));
+});

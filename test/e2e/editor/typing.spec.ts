@@ -30,7 +30,19 @@ test.describe('Markdown shortcuts', () => {
     'Costs $5-$10 each',
     'Area is 2 * 3 * 4',
     'Open main.py now',
+    'So y=$x^2$ in $HOME/$USER',
+    '==P = MC== (**bold**) ***both*** plain',
+    '**area $r^2$ here** and ==**nested**== plain',
   ];
+
+  test('converts a formula that ends its line', async ({ editor }) => {
+    await editor.openDocument();
+
+    await editor.typeText('Twice $2x$\nNext');
+
+    expect(await editor.getMarkdown()).toBe(formatMarkdown('Twice $2x$\n\nNext'));
+  });
+
   for (const markdown of SHORTCUTS) {
     test(`typing ${markdown} equals importing it`, async ({ editor }) => {
       await editor.openDocument();

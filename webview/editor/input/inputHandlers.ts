@@ -1,9 +1,10 @@
-import { keydownHandler } from '@tiptap/pm/keymap';
+import { keydownHandler, keymap } from '@tiptap/pm/keymap';
 import { type Command, NodeSelection, Plugin, Selection } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 
 import { isAllowedLink } from '@/domain/document/links';
 
+import { convertPendingMath } from './inputRules';
 import type { AppChannel } from '../bridge/AppChannel';
 import { goToCellBelow } from '../commands/tableCommands';
 import { moveCaretAfterSelection } from '../document/insertBlocks';
@@ -51,6 +52,15 @@ const preparePageMove: Command = (_state, _dispatch, view) => {
   if (view) renderAllBlocks(view);
   return false;
 };
+
+/** Must precede every other handler of these keys. */
+export function createPendingMathPlugin(): Plugin {
+  return keymap({
+    Enter: convertPendingMath,
+    'Shift-Enter': convertPendingMath,
+    Tab: convertPendingMath,
+  });
+}
 
 /** Handles the keys and taps whose behavior differs from Tiptap's. */
 export function createInputHandlersPlugin(channel: AppChannel): Plugin {

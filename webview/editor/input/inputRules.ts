@@ -1,16 +1,22 @@
 import { InputRule } from '@tiptap/core';
+import type { Command } from '@tiptap/pm/state';
 
+import { convertDelimitedMark, getTextBeforeCaret } from './delimitedMarks';
 import { convertToCodeBlocks } from '../commands/codeCommands';
 import { hasType } from '../document/documentQueries';
 import { moveCaretToParagraph } from '../document/insertBlocks';
 import { replaceWithMath, requestMathEdit } from '../plugins/mathEditing';
 
+/** The "$2x$" of "y=$2x$", but nothing in "US$5-$" or "df$a+df$". It captures the LaTeX. */
+const DOLLAR_MATH_SOURCE = /(?<![\p{L}\d$\\)\]])\$([^\s$](?:[^$]*[^\s$\\])?)\$/u.source;
+const PENDING_MATH_PATTERN = new RegExp(`${DOLLAR_MATH_SOURCE}$`, 'u');
+
 /** Each pattern captures the LaTeX, and optionally a character typed after the formula. */
 const INLINE_MATH_PATTERNS = [
-  // "$x^2$"
-  /(?<![^\s([])\$([^\s\d$](?:[^$]*[^\s$\\])?)\$$/,
-  // "$2x$ ". It waits for the next character, because "$5-$" may go on to be "$5-$10".
-  /(?<![^\s([])\$(\d(?:[^$]*[^\s$\\])?)\$([ .,;:!?)])$/,
+  // "$x^2$", unless it starts with a digit or ends with an operator
+  new RegExp(`(?!\\$\\d)${DOLLAR_MATH_SOURCE}(?<![-+*/:=,]\\$)$`, 'u'),
+  // "$2x$ ". Those wait for the next character, which may make them "$5-$10" or "$HOME/$USER".
+  new RegExp(`${DOLLAR_MATH_SOURCE}([^\\p{L}\\d\\n{$])$`, 'u'),
   // "\(x^2\)"
   /\\\((.+)\\\)$/,
 ];
@@ -22,6 +28,8 @@ const EMPTY_BLOCK_MATH_PATTERN = /^\$\$\s$/;
 const CODE_FENCE_PATTERN = /^(?:```|~~~)([a-z]+)?\s$/;
 /** The "[ ] " or "[x] " of "- [ ] ". */
 const CHECKBOX_PATTERN = /^\[([ xX]?)\] $/;
+/** The last "*" of "**bold**". */
+const MARK_DELIMITER_PATTERN = /[*_=~]$/;
 
 const inlineMathRules = INLINE_MATH_PATTERNS.map(
   (find) =>
@@ -31,9 +39,27 @@ const inlineMathRules = INLINE_MATH_PATTERNS.map(
         const endPosition = suffix ? range.to - suffix.length : range.to;
         const math = schema.node('inlineMath', { latex: latex.trim() });
         transaction.replaceWith(range.from, endPosition, math);
+        convertDelimitedMark(transaction);
       },
     }),
 );
+
+/** Converts a formula that waits for its next character. The key then has its usual effect. */
+export const convertPendingMath: Command = ({ schema, selection, tr: transaction }, dispatch) => {
+  const { parent, pos } = selection.$from;
+  if (!selection.empty || !parent.isTextblock || parent.type.spec.code) return false;
+  const [source, latex] = PENDING_MATH_PATTERN.exec(getTextBeforeCaret(transaction)) ?? [];
+  if (source)
+    dispatch?.(
+      transaction.replaceWith(pos - source.length, pos, schema.node('inlineMath', { latex })),
+    );
+  return false;
+};
+
+const delimitedMarkRule = new InputRule({
+  find: MARK_DELIMITER_PATTERN,
+  handler: ({ state }) => convertDelimitedMark(state.tr),
+});
 
 const blockMathRule = new InputRule({
   find: BLOCK_MATH_PATTERN,
@@ -80,6 +106,7 @@ export const INPUT_RULES = [
   blockMathRule,
   emptyBlockMathRule,
   ...inlineMathRules,
+  delimitedMarkRule,
   codeFenceRule,
   bulletCheckboxRule,
 ];

@@ -1,10 +1,14 @@
 import { closeHistory } from '@tiptap/pm/history';
 import { Fragment, type Node, type Schema, Slice } from '@tiptap/pm/model';
+import { Selection, type Transaction } from '@tiptap/pm/state';
 import { handlePaste as pasteCells, isInTable } from '@tiptap/pm/tables';
+import { ReplaceStep } from '@tiptap/pm/transform';
 import type { EditorView } from '@tiptap/pm/view';
 
+import { LIST_TYPES } from '@/domain/bridge/editorCommand';
+
 import { findAncestor, hasType } from '../document/documentQueries';
-import { moveCaretToParagraph } from '../document/insertBlocks';
+import { isEmptyParagraph, moveCaretToParagraph } from '../document/insertBlocks';
 
 /** A table cell holds only paragraphs, so the numbers of list items become text. */
 function flattenToParagraphs(schema: Schema, blocks: Fragment): Fragment {
@@ -44,6 +48,36 @@ function insertAssetsAfterTable(view: EditorView, blocks: Fragment): void {
   view.dispatch(view.state.tr.insert(table.pos + table.node.nodeSize, assets));
 }
 
+/** Returns true if `blocks` start with a list and the caret is in an empty list item. */
+export function shouldReplaceListItem({ $from, empty }: Selection, blocks: Fragment): boolean {
+  if (!hasType(blocks.firstChild, ...LIST_TYPES)) return false;
+  if (!empty || !isEmptyParagraph($from.parent)) return false;
+  return hasType($from.node(-1), 'listItem', 'taskItem') && $from.node(-1).childCount === 1;
+}
+
+/** A single list of the same type joins the item's list. Other `blocks` split that list. */
+function replaceListItem(transaction: Transaction, blocks: Fragment): Transaction {
+  const { $from } = transaction.selection;
+  const list = $from.node(-2);
+  const isFirstItem = $from.index(-2) === 0;
+  const isLastItem = $from.indexAfter(-2) === list.childCount;
+  const isJoined =
+    list.childCount > 1 && blocks.childCount === 1 && blocks.child(0).type === list.type;
+  const from = $from.before(isFirstItem && !isJoined ? -2 : -1);
+  const to = $from.after(isLastItem && !isJoined ? -2 : -1);
+
+  // An open, empty copy of the list closes the items before `blocks`, or reopens those after.
+  const createEdge = (isOpen: boolean): Fragment =>
+    isOpen ? Fragment.from(list.copy()) : Fragment.empty;
+  const splitContent = createEdge(!isFirstItem).append(blocks).append(createEdge(!isLastItem));
+  const slice = isJoined
+    ? new Slice(blocks.child(0).content, 0, 0)
+    : new Slice(splitContent, isFirstItem ? 0 : 1, isLastItem ? 0 : 1);
+  transaction.step(new ReplaceStep(from, to, slice));
+  const $end = transaction.doc.resolve(from + slice.size - slice.openEnd);
+  return transaction.setSelection(Selection.near($end, -1));
+}
+
 export function insertPastedBlocks(view: EditorView, blocks: Fragment): void {
   const { state } = view;
   const transaction = closeHistory(state.tr).scrollIntoView();
@@ -56,7 +90,9 @@ export function insertPastedBlocks(view: EditorView, blocks: Fragment): void {
     return;
   }
 
-  const { selection } = transaction.replaceSelection(createSlice(blocks));
+  const { selection } = shouldReplaceListItem(state.selection, blocks)
+    ? replaceListItem(transaction, blocks)
+    : transaction.replaceSelection(createSlice(blocks));
   const lastBlock = findAncestor(selection, 'table', 'codeBlock');
   if (lastBlock) moveCaretToParagraph(transaction, lastBlock.pos + lastBlock.node.nodeSize);
   else if (!selection.$to.parent.isTextblock) moveCaretToParagraph(transaction, selection.to);

@@ -5,7 +5,7 @@ import type { EditorView } from '@tiptap/pm/view';
 
 import { assertTextSize } from '@/domain/document/inputLimits';
 
-import { insertPastedBlocks } from './insertPastedBlocks';
+import { insertPastedBlocks, shouldReplaceListItem } from './insertPastedBlocks';
 import {
   type ClipboardContent,
   isBareLink,
@@ -55,6 +55,13 @@ function pasteBlocksInCell(view: EditorView, { content }: Slice): boolean {
   return true;
 }
 
+/** ProseMirror would nest a whole list copied from a note under an empty list item. */
+function pasteWholeList(view: EditorView, { content, openStart }: Slice): boolean {
+  if (openStart > 0 || !shouldReplaceListItem(view.state.selection, content)) return false;
+  insertPastedBlocks(view, content);
+  return true;
+}
+
 /** Converts pasted and dropped content, and refuses what exceeds a limit. */
 export function createPastePlugin(channel: AppChannel): Plugin {
   function handleContent(view: EditorView, event: Event, content: ClipboardContent): void {
@@ -97,7 +104,8 @@ export function createPastePlugin(channel: AppChannel): Plugin {
           if (SEPARATOR_PATTERN.test(text.trim())) handleContent(view, event, { text, html: '' });
         },
       },
-      handlePaste: (view, _event, slice) => pasteBlocksInCell(view, slice),
+      handlePaste: (view, _event, slice) =>
+        pasteBlocksInCell(view, slice) || pasteWholeList(view, slice),
       transformPasted: ({ content, openStart, openEnd }) =>
         new Slice(Fragment.from(content.content.map(unlinkTodos)), openStart, openEnd),
     },

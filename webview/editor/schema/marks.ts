@@ -1,8 +1,8 @@
-import { InputRule, Mark, markInputRule } from '@tiptap/core';
+import { InputRule, Mark } from '@tiptap/core';
 import { Bold } from '@tiptap/extension-bold';
 import { Italic } from '@tiptap/extension-italic';
 import { Link } from '@tiptap/extension-link';
-import type { Attrs, MarkType, Node } from '@tiptap/pm/model';
+import type { Node } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 
 import { isAllowedLink } from '@/domain/document/links';
@@ -10,7 +10,6 @@ import { FONT_IDS, HIGHLIGHT_COLORS } from '@/theme/appearance';
 
 import { FLASHCARD_ID_ATTRIBUTE } from './flashcardNodes';
 import { hasBlockChange } from '../document/documentQueries';
-import { createFlashcardId } from '../document/flashcardRanges';
 
 /** The "javascript:" of "javascript:alert(1)". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
@@ -19,30 +18,9 @@ const EXPLICIT_ADDRESS_PATTERN = /^(?:https?:\/\/|www\.)|@/i;
 /** The "://", "www." or "@" that every such address contains. */
 const ADDRESS_PART_PATTERN = /:\/\/|www\.|@/i;
 
-/** Matches "*term*" for the delimiter "*". Tiptap's own rules also match the "* 3 *" of "2 * 3 * 4". */
-function createDelimiterRule(
-  type: MarkType,
-  delimiter: string,
-  getAttributes?: () => Attrs,
-): InputRule {
-  const character = delimiter.charAt(0);
-  const delimiterPattern = `[${character}]{${delimiter.length}}`;
-  const textPattern = `(?!\\s)[^${character}]+(?<!\\s)`;
-  const find = new RegExp(`(?:^|\\s)(${delimiterPattern}(${textPattern})${delimiterPattern})$`);
-  return markInputRule({ find, type, getAttributes });
-}
-
-export const NoteBold = Bold.extend({
-  addInputRules() {
-    return ['**', '__'].map((delimiter) => createDelimiterRule(this.type, delimiter));
-  },
-});
-
-export const NoteItalic = Italic.extend({
-  addInputRules() {
-    return ['*', '_'].map((delimiter) => createDelimiterRule(this.type, delimiter));
-  },
-});
+// `convertDelimitedMark` replaces Tiptap's rules, which also match the "* 3 *" of "2 * 3 * 4".
+export const NoteBold = Bold.extend({ addInputRules: () => [] });
+export const NoteItalic = Italic.extend({ addInputRules: () => [] });
 
 export const Highlight = Mark.create({
   name: 'highlight',
@@ -60,11 +38,6 @@ export const Highlight = Mark.create({
     { 'data-color': mark.attrs.color ?? 'yellow', 'data-flashcard-id': mark.attrs.flashcardId },
     0,
   ],
-  addInputRules() {
-    // An id added by a later transaction would stop Backspace from undoing the rule.
-    const getAttributes = (): Attrs => ({ color: 'yellow', flashcardId: createFlashcardId() });
-    return [createDelimiterRule(this.type, '==', getAttributes)];
-  },
   addKeyboardShortcuts() {
     return { 'Mod-Shift-h': () => this.editor.commands.toggleMark(this.name, { color: 'yellow' }) };
   },
