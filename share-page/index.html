@@ -24,6 +24,7 @@
       <a id="open-in-app" class="button" hidden>Open in the app</a>
     </header>
     <main>
+      <p id="omitted-content" class="notice" role="note" hidden></p>
       <article id="note" class="paper" hidden></article>
       <section id="error" class="paper error" hidden>
         <svg viewBox="0 0 24 24" aria-hidden="true">

@@ -139,3 +139,12 @@
     display: none;
   }
 }
+
+.notice {
+  width: min(100% - 32px, 704px);
+  margin: 0 auto 12px;
+  padding: 12px 16px;
+  border-radius: var(--block-radius);
+  background: var(--color-accent-tint);
+  font-size: 0.88em;
+}

@@ -1,6 +1,7 @@
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getRequiredLibraries, type LibraryName } from '@/domain/document/libraries';
 import { type LinkedNote, parseNoteLink } from '@/domain/share-link/noteLink';
+import { formatRecipientNotice } from '@/domain/share-link/omittedContent';
 import { joinDetails } from '@/domain/text/formatText';
 import { getUserMessage } from '@/domain/UserFacingError';
 
@@ -46,6 +47,11 @@ function showNote(note: LinkedNote): void {
   window.addEventListener('beforeprint', () => renderNote(note, { isPrint: true }));
   window.addEventListener('afterprint', renderForScreen);
 
+  if (note.omittedContent) {
+    const notice = getElement('omitted-content');
+    notice.textContent = formatRecipientNotice(note.omittedContent);
+    notice.hidden = false;
+  }
   document.title = joinDetails([note.header.module.title, note.header.weekTitle]);
   getElement('open-in-app').setAttribute('href', `${APP_SCHEME}://n${location.hash}`);
   getElement('print').addEventListener('click', () => window.print());

@@ -24,3 +24,10 @@ export const SHARED_CALENDARS: DeviceStateEntry<SharedCalendar[]> = {
   schema: z.array(sharedCalendarSchema),
   defaultValue: [],
 };
+
+/** The note links that came before set-up or through the share sheet, and are still to be offered. */
+export const PENDING_NOTE_LINKS: DeviceStateEntry<string[]> = {
+  key: 'pendingNoteLinks',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 
+import { GuardedTouchable } from './GuardedTouchable';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import type { ColorName } from './resolveColor';
@@ -28,6 +29,8 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   accessory?: ReactNode;
   /** Defaults to true for a pressable row with no accessory. */
   hasChevron?: boolean;
+  /** Ignores the second tap of a double tap. */
+  isGuarded?: boolean;
   onPress?: () => void;
 }
 
@@ -43,6 +46,7 @@ export function ListRow({
   accessory,
   onPress,
   hasChevron = Boolean(onPress) && !accessory,
+  isGuarded,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
@@ -94,15 +98,16 @@ export function ListRow({
   const label = [title, subtitle, value]
     .filter((part) => part && typeof part === 'string')
     .join(', ');
+  const Control = isGuarded ? GuardedTouchable : Touchable;
   return (
-    <Touchable
+    <Control
       {...touchableProps}
       accessibilityLabel={touchableProps.accessibilityLabel ?? label}
       onPress={() => onPress()}
       style={[styles.row, style]}
     >
       {content}
-    </Touchable>
+    </Control>
   );
 }
 

@@ -15,6 +15,8 @@ interface ModulePickerSheetProps extends Pick<SheetProps, 'action' | 'primaryAct
   /** Listed first, under their own heading. */
   suggestedModules?: readonly Module[];
   selectedModuleId?: string | null;
+  /** Set when a selection brings up the next item to choose for. */
+  isGuarded?: boolean;
   onSelect: (module: Module) => void;
   /** Shown above the list. */
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function ModulePickerSheet({
   modules,
   suggestedModules = [],
   selectedModuleId,
+  isGuarded,
   onSelect,
   children,
   ...sheetProps
@@ -43,6 +46,7 @@ export function ModulePickerSheet({
         title={module.title}
         subtitle={getDistinctCode(module)}
         isChecked={module.id === selectedModuleId}
+        isGuarded={isGuarded}
         onPress={() => onSelect(module)}
       />
     );

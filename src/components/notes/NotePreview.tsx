@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/bridge/previewMessages';
 import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { NoteTypography } from '@/domain/notes/note';
 import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useAction } from '@/hooks/useAction';
 import { useNoteAppearance } from '@/hooks/useNoteAppearance';
@@ -15,12 +16,17 @@ import { loadPageResource } from './loadPageResource';
 interface NotePreviewProps {
   document: NoteDocument;
   header?: RenderedNoteHeader;
+  typography?: NoteTypography;
 }
 
 /** A read-only note that fills its parent and scrolls by itself. */
-export function NotePreview({ document: body, header }: NotePreviewProps): ReactElement {
+export function NotePreview({
+  document: body,
+  header,
+  typography,
+}: NotePreviewProps): ReactElement {
   const { WebViewHost } = useServices();
-  const appearance = useNoteAppearance();
+  const appearance = useNoteAppearance(typography);
   const webViewRef = useRef<WebViewHandle>(null);
   const [mountCount, setMountCount] = useState(0);
   const [pageLoadCount, setPageLoadCount] = useState(0);

@@ -10,6 +10,7 @@ import {
 import { isNoteLink } from './isNoteLink';
 import { decodeFragment, encodeFragment } from './linkFragment';
 import { createNoteLink, parseNoteLink } from './noteLink';
+import { formatRecipientNotice } from './omittedContent';
 import { UserFacingError } from '../UserFacingError';
 
 const BASE_URL = 'https://notes.example.com';
@@ -20,6 +21,14 @@ const [PAGE_URL, FRAGMENT] = LINK.split('#');
 describe('parseNoteLink', () => {
   it('returns the note that was sent', () => {
     expect(parseNoteLink(LINK)).toEqual(NOTE);
+  });
+
+  it('tells the recipient what was omitted', () => {
+    const omittedContent = { imageCount: 2, attachmentCount: 0, hasDrawing: true };
+
+    const note = parseNoteLink(createNoteLink({ ...NOTE, omittedContent }, BASE_URL));
+
+    expect(formatRecipientNotice(note.omittedContent)).toContain('2 pictures and a drawing');
   });
 
   it('ignores punctuation after the link', () => {

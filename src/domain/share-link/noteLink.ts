@@ -4,6 +4,7 @@ import { MODULE_COLORS } from '@/theme/appearance';
 
 import { createLinkError } from './linkErrors';
 import { decodeFragment, encodeFragment } from './linkFragment';
+import { type OmittedContent, omittedContentSchema } from './omittedContent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { RenderedNoteHeader } from '../document/html/renderNoteHtml';
 import { parseMarkdown } from '../document/markdown/parseMarkdown';
@@ -14,6 +15,7 @@ export interface LinkedNote {
   header: RenderedNoteHeader;
   weekStartDate: CalendarDate;
   body: NoteDocument;
+  omittedContent?: OmittedContent;
 }
 
 const payloadSchema = z.object({
@@ -23,11 +25,12 @@ const payloadSchema = z.object({
   weekTitle: z.string(),
   weekStartDate: z.iso.date(),
   markdown: z.string(),
+  omittedContent: z.optional(omittedContentSchema),
 });
 
 /** Returns null if the note is too long for a link. Images and attachments are omitted. */
 export function createNoteLink(
-  { header, weekStartDate, body }: LinkedNote,
+  { header, weekStartDate, body, omittedContent }: LinkedNote,
   sharePageBaseUrl: string,
 ): string | null {
   const payload: z.infer<typeof payloadSchema> = {
@@ -37,6 +40,7 @@ export function createNoteLink(
     weekTitle: header.weekTitle,
     weekStartDate,
     markdown: serializeMarkdown(body),
+    omittedContent,
   };
   const fragment = encodeFragment(JSON.stringify(payload));
   return fragment && `${sharePageBaseUrl}/n#${fragment}`;
@@ -57,6 +61,7 @@ export function parseNoteLink(url: string): LinkedNote {
       header: { module, weekTitle: payload.weekTitle },
       weekStartDate: payload.weekStartDate,
       body: parseMarkdown(payload.markdown, { isSerialized: true }),
+      omittedContent: payload.omittedContent,
     };
   } catch (error) {
     throw createLinkError('damaged', error);

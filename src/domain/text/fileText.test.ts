@@ -1,4 +1,4 @@
-import { formatByteCount, sanitizeFileName } from './fileText';
+import { formatByteCount, joinFileName, sanitizeFileName } from './fileText';
 
 it.each([
   [1, '1 KB'],
@@ -19,4 +19,12 @@ it.each([
   ['📚'.repeat(60), '📚'.repeat(50)],
 ])('sanitizes the file name %j', (text, expected) => {
   expect(sanitizeFileName(text)).toBe(expected);
+});
+
+it('shortens a long module name to keep the week', () => {
+  const title = 'Introduction to Quantitative Methods for the Social Sciences';
+
+  expect(joinFileName(title, 'Spring, Week 4')).toBe(
+    'Introduction to Quantitative Method Spring, Week 4',
+  );
 });

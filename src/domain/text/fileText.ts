@@ -2,6 +2,7 @@ const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
 /** At four bytes per character, this leaves room within the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 50;
+const MIN_PREFIX_LENGTH = 10;
 
 /**
  * Matches whitespace, what a file system forbids in a name, such as ": " or "/", and what Android
@@ -24,8 +25,15 @@ export function formatByteCount(byteCount: number): string {
 }
 
 /** Returns `text` as one path segment, without an extension. */
-export function sanitizeFileName(text: string): string {
+export function sanitizeFileName(text: string, maxLength = MAX_FILE_NAME_LENGTH): string {
   const characters = [...text.replace(UNSAFE_CHARACTERS_PATTERN, ' ')];
-  const name = characters.slice(0, MAX_FILE_NAME_LENGTH).join('').replace(UNSAFE_ENDS_PATTERN, '');
+  const name = characters.slice(0, maxLength).join('').replace(UNSAFE_ENDS_PATTERN, '');
   return name || 'Untitled';
+}
+
+/** As `sanitizeFileName`, but shortens `prefix` so that `suffix` is kept. */
+export function joinFileName(prefix: string, suffix: string): string {
+  const safeSuffix = ` ${sanitizeFileName(suffix)}`;
+  const prefixLength = Math.max(MIN_PREFIX_LENGTH, MAX_FILE_NAME_LENGTH - safeSuffix.length);
+  return sanitizeFileName(prefix, prefixLength) + safeSuffix;
 }

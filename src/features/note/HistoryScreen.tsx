@@ -3,6 +3,7 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { noteTypographyQuery } from '@/database/notes';
 import { noteHistoryQuery } from '@/database/noteVersions';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { groupByKey } from '@/domain/collections';
@@ -34,6 +35,7 @@ export function HistoryScreen({
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
   const header = module && week && { module, weekTitle: formatWeekTitle(week) };
   const rows = useDatabaseQuery(noteHistoryQuery, noteKey);
+  const typography = useDatabaseQuery(noteTypographyQuery, noteKey);
   const rowsByDay = groupByKey(rows ?? [], ({ version }) =>
     formatRelativeDay(version.savedAt, now),
   );
@@ -48,7 +50,7 @@ export function HistoryScreen({
         <Section key={day} title={day}>
           <ListGroup>
             {dayRows.map((row) => (
-              <VersionRow key={row.version.id} header={header} {...row} />
+              <VersionRow key={row.version.id} header={header} typography={typography} {...row} />
             ))}
           </ListGroup>
         </Section>

@@ -17,7 +17,7 @@ import { TopBar } from '@/ui/TopBar';
 import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
 
 export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactElement {
-  const { versionId, isCurrent, header } = route.params;
+  const { versionId, isCurrent, header, typography } = route.params;
   const { dismissRootScreens } = useAppNavigation();
   const { formatDateTime } = useDateFormatter();
   const version = useDatabaseQuery(noteVersionQuery, versionId);
@@ -30,6 +30,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
 
   const restoreButton = (
     <Button
+      isGuarded
       label="Restore this version"
       isLoading={restoreAction.isPending}
       onPress={() => restoreAction.run(versionId)}
@@ -46,7 +47,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
           </Text>
         )}
       </TopBar>
-      {version && <NotePreview document={version.body} header={header} />}
+      {version && <NotePreview document={version.body} header={header} typography={typography} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
+import type { NoteTypography } from '@/domain/notes/note';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
@@ -12,7 +13,12 @@ export { NotePane } from './NotePane';
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     History: NoteKey;
-    NoteVersion: { versionId: number; isCurrent: boolean; header?: RenderedNoteHeader };
+    NoteVersion: {
+      versionId: number;
+      isCurrent: boolean;
+      header?: RenderedNoteHeader;
+      typography?: NoteTypography;
+    };
     Image: { assetId: string };
   }
 }

@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
 
 import { ReceivedNote } from './components/ReceivedNote';
+import { usePendingLinkRemoval } from './hooks/usePendingLinkRemoval';
 
 function tryParseNoteLink(url: string): { note: LinkedNote } | { errorMessage: string } {
   try {
@@ -25,6 +26,7 @@ export function ReceivedNoteScreen({ route }: ScreenProps<'ReceivedNote'>): Reac
   const { url } = route.params;
   const { goBack } = useAppNavigation();
   const result = useMemo(() => tryParseNoteLink(url), [url]);
+  usePendingLinkRemoval(url);
 
   if ('note' in result) return <ReceivedNote key={url} note={result.note} />;
   return (

@@ -22,15 +22,21 @@ import { ChooseModuleSheet } from './components/ChooseModuleSheet';
 import { MoveShareSheet } from './components/MoveShareSheet';
 import { usePendingShares } from './hooks/usePendingShares';
 
+/** Returns "1 of 2", then "2 of 2" as the queue shrinks, or null for a single item. */
+function useQueuePositionLabel(remainingCount: number): string | null {
+  const [previousTotalCount, setPreviousTotalCount] = useState(0);
+  const totalCount = remainingCount === 0 ? 0 : Math.max(previousTotalCount, remainingCount);
+  if (totalCount !== previousTotalCount) setPreviousTotalCount(totalCount);
+  return totalCount > 1 ? `${totalCount - remainingCount + 1} of ${totalCount}` : null;
+}
+
 export function ShareIntakeHost(): ReactElement | null {
   const { share: shareService } = useServices();
   const { isSetupComplete } = useSettings();
   const { openNote } = useNoteNavigation();
-  const {
-    shares: [pendingShare],
-    isChooserOpen,
-    setIsChooserOpen,
-  } = usePendingShares();
+  const { shares, isChooserOpen, setIsChooserOpen } = usePendingShares();
+  const [pendingShare] = shares;
+  const positionLabel = useQueuePositionLabel(isChooserOpen ? shares.length : 0);
   const [movingShare, setMovingShare] = useState<AppendedShare | null>(null);
 
   /** Slides open straight away, because they are shared in order to be read or written on. */
@@ -95,6 +101,7 @@ export function ShareIntakeHost(): ReactElement | null {
   return (
     <ChooseModuleSheet
       share={pendingShare}
+      positionLabel={positionLabel}
       onSelect={(module) => append.run(pendingShare, module)}
       onClose={() => setIsChooserOpen(false)}
     />

@@ -35,6 +35,14 @@ it('opens a link that arrives while the app is running', async () => {
   ).toBeOnTheScreen();
 });
 
+it('opens a link that arrives through the share sheet', async () => {
+  const { services } = await launchWithUrl(null);
+
+  act(() => services.share.receiveShare([{ kind: 'url', url: createLink('Theirs.') }]));
+
+  expect(await screen.findByText('Shared with you')).toBeOnTheScreen();
+});
+
 it('adds the note after the recipient’s own text', async () => {
   const { user } = await launchWithUrl(createLink('Theirs.'));
 

@@ -12,6 +12,7 @@ import {
 
 import { deleteNote, restoreNote } from './deleteNote';
 import { restoreUndoEntry } from './restoreUndoEntry';
+import { replaceNoteBody } from '../note-storage/saveWorkingCopy';
 
 let context;
 
@@ -101,6 +102,17 @@ describe('a deleted table', () => {
     await restoreUndoEntry(context, 'deletion');
 
     expect(await getBlockTypes()).toEqual(['paragraph', 'table']);
+  });
+
+  it('is not duplicated after a version has brought it back', async () => {
+    await context.noteSessions.runWithNotesUnloaded('all', async () => {
+      const [{ node }] = await listUndoEntries(context.database);
+      await replaceNoteBody(context, ECONOMICS_KEY, { type: 'doc', content: [node] });
+    });
+
+    await restoreUndoEntry(context, 'deletion');
+
+    expect(await getBlockTypes()).toEqual(['table']);
   });
 
   it('is restored into a new note if its note was deleted', async () => {

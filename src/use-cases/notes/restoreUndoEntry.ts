@@ -1,6 +1,8 @@
+import { getNoteBodyById } from '@/database/noteBodies';
 import { getNoteById } from '@/database/notes';
 import { deleteUndoEntries, findUndoEntry } from '@/database/undoEntries';
 import type { NodeDeletion } from '@/domain/bridge/pageMessage';
+import { hasBlock } from '@/domain/notes/matchBlocks';
 
 import type { AppContext } from '../AppContext';
 import { applyNoteEdit } from './applyNoteEdit';
@@ -15,7 +17,12 @@ export async function restoreUndoEntry(context: AppContext, entryId: string): Pr
     if (!entry) return;
     const noteKey = await getNoteById(transaction, entry.noteId);
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);
-    await applyNoteEdit(context, transaction, noteId, { type: 'appendNodes', nodes: [entry.node] });
+    // A restored version may already have brought the node back.
+    if (!hasBlock(await getNoteBodyById(transaction, noteId), entry.node))
+      await applyNoteEdit(context, transaction, noteId, {
+        type: 'appendNodes',
+        nodes: [entry.node],
+      });
     await deleteUndoEntries(transaction, [entryId]);
   });
 }

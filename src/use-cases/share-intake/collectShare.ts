@@ -13,6 +13,7 @@ import type { SharedPayload } from '@/services/ShareService';
 
 import type { AppContext } from '../AppContext';
 import { convertEachItem } from './convertEachItem';
+import { addPendingNoteLinks, extractNoteLinks } from './pendingNoteLinks';
 import { assertAssetSize } from '../assets/importAsset';
 
 const MAX_SIGNATURE_LENGTH = 4000;
@@ -89,11 +90,12 @@ async function storeShare(
 ): Promise<CollectionResult> {
   const { database, services } = context;
   const id = services.idGenerator.createId();
-  const notePayloads = payloads.filter((payload) => !isCalendarPayload(payload));
+  const { urls, otherPayloads } = extractNoteLinks(context, payloads);
+  const notePayloads = otherPayloads.filter((payload) => !isCalendarPayload(payload));
   const items = await convertEachItem(notePayloads, (payload, index) =>
     storePayload(context, payload, `${getShareDirectory(id)}/${index}`),
   );
-  const calendars = await convertEachItem(payloads.filter(isCalendarPayload), (payload) =>
+  const calendars = await convertEachItem(otherPayloads.filter(isCalendarPayload), (payload) =>
     storeCalendar(context, payload),
   );
   const receivedAt = services.clock.getCurrentTime().getTime();
@@ -108,6 +110,7 @@ async function storeShare(
       ...(await getDeviceState(transaction, SHARED_CALENDARS)),
       ...calendars.values,
     ]);
+    await addPendingNoteLinks(transaction, urls);
     await setDeviceState(transaction, UNCLEARED_SHARE_SIGNATURE, signature);
   });
   return {

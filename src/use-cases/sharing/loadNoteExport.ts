@@ -9,7 +9,8 @@ import { type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
 import { getModuleShortName, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
-import { sanitizeFileName } from '@/domain/text/fileText';
+import { findOmittedContent } from '@/domain/share-link/omittedContent';
+import { joinFileName } from '@/domain/text/fileText';
 import type { FontId } from '@/theme/appearance';
 
 import type { AppContext } from '../AppContext';
@@ -49,12 +50,15 @@ async function loadExportedNote(
   module: Module,
   week: Week,
 ): Promise<ExportedNote> {
+  const body = await getNoteBodyById(database, note.id);
+  const drawingElements = await listDrawingElements(database, note.id);
   return {
     header: { module, weekTitle: formatWeekTitle(week) },
     weekStartDate: week.startDate,
-    body: await getNoteBodyById(database, note.id),
+    body,
     fontId: (await getNoteTypography(database, note)).fontId,
-    drawingElements: await listDrawingElements(database, note.id),
+    drawingElements,
+    omittedContent: findOmittedContent(body, drawingElements.length > 0),
   };
 }
 
@@ -81,5 +85,5 @@ export async function loadNoteExport(
     }),
   );
   const suffix = weekId && weeks[0] ? formatUniqueWeekTitle(weeks[0]) : 'notes';
-  return { module, notes, fileName: sanitizeFileName(`${getModuleShortName(module)} ${suffix}`) };
+  return { module, notes, fileName: joinFileName(getModuleShortName(module), suffix) };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
+import type { NoteTypography } from '@/domain/notes/note';
 import type { NoteVersion } from '@/domain/notes/noteVersion';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
@@ -15,6 +16,7 @@ interface VersionRowProps {
   isCurrent: boolean;
   /** Shown above the version's preview. */
   header: RenderedNoteHeader | undefined;
+  typography: NoteTypography | undefined;
 }
 
 function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {
@@ -31,7 +33,7 @@ function describeChange({ version, previousVersion, isCurrent }: VersionRowProps
 }
 
 export function VersionRow(props: VersionRowProps): ReactElement {
-  const { version, isCurrent, header } = props;
+  const { version, isCurrent, header, typography } = props;
   const { navigateTo } = useAppNavigation();
   const time = useDateFormatter().formatTime(version.savedAt);
   const wordCountLabel = formatCount(version.wordCount, 'word');
@@ -44,7 +46,10 @@ export function VersionRow(props: VersionRowProps): ReactElement {
       subtitle={wordCountLabel}
       accessory={<Tag {...change} />}
       hasChevron
-      onPress={() => navigateTo('NoteVersion', { versionId: version.id, isCurrent, header })}
+      isGuarded
+      onPress={() =>
+        navigateTo('NoteVersion', { versionId: version.id, isCurrent, header, typography })
+      }
     />
   );
 }

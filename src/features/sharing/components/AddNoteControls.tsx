@@ -22,7 +22,11 @@ import { OptionRow } from '@/ui/OptionRow';
 import { SectionHeader } from '@/ui/Section';
 import { showToast } from '@/ui/showToast';
 import { useWindowLayout } from '@/ui/useWindowLayout';
-import { addLinkedNote, hasLinkedNoteQuery } from '@/use-cases/sharing/addLinkedNote';
+import {
+  addLinkedNote,
+  hasLinkedNoteQuery,
+  undoAddLinkedNote,
+} from '@/use-cases/sharing/addLinkedNote';
 
 interface AddNoteControlsProps {
   note: LinkedNote;
@@ -41,10 +45,15 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
 
   const isAlreadyAdded = useDatabaseQuery(hasLinkedNoteQuery, { noteKey, note });
 
+  const undoAction = useAction(undoAddLinkedNote);
   const addNote = useAction(addLinkedNote, {
-    onSuccess: (addedNoteKey) => {
-      openNote(addedNoteKey);
-      showToast({ message: 'Added to the end of your note', icon: CheckIcon });
+    onSuccess: (addedLink) => {
+      openNote(addedLink.noteKey);
+      showToast({
+        message: 'Added to the end of your note',
+        icon: CheckIcon,
+        actions: [{ label: 'Undo', onPress: () => undoAction.run(addedLink) }],
+      });
     },
   });
 

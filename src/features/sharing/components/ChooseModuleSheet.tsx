@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Module } from '@/domain/modules/module';
 import { listMentionedModules } from '@/domain/share-intake/listMentionedModules';
 import { formatSharePreview, type PendingShare } from '@/domain/share-intake/pendingShare';
+import { joinDetails } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
@@ -16,12 +17,15 @@ import { discardShare } from '@/use-cases/share-intake/appendShare';
 
 interface ChooseModuleSheetProps {
   share: PendingShare;
+  /** For example "1 of 2". */
+  positionLabel: string | null;
   onSelect: (module: Module) => void;
   onClose: () => void;
 }
 
 export function ChooseModuleSheet({
   share,
+  positionLabel,
   onSelect,
   onClose,
 }: ChooseModuleSheetProps): ReactElement {
@@ -43,13 +47,17 @@ export function ChooseModuleSheet({
         action={{ label: 'Later', onPress: onClose }}
         modules={modules}
         suggestedModules={listMentionedModules(modules, share)}
+        isGuarded
         onSelect={onSelect}
         onClose={onClose}
       >
         <Banner
           icon={InboxIcon}
           tone="slate"
-          title={`Shared ${formatDateTime(new Date(share.receivedAt))}`}
+          title={joinDetails([
+            positionLabel,
+            `Shared ${formatDateTime(new Date(share.receivedAt))}`,
+          ])}
           message={formatSharePreview(share)}
           action={{ label: 'Discard', onPress: () => setIsConfirmingDiscard(true) }}
         />

@@ -5,11 +5,13 @@ import { NotePreview } from '@/components/notes/NotePreview';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { findLinkedModule, findLinkedWeek } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
+import { formatRecipientNotice } from '@/domain/share-link/omittedContent';
 import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { Button } from '@/ui/Button';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Footnote } from '@/ui/Footnote';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { Screen } from '@/ui/Screen';
+import { Screen, screenStyles } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';
 import { TopBar } from '@/ui/TopBar';
 
@@ -39,6 +41,11 @@ export function ReceivedNote({ note }: { note: LinkedNote }): ReactElement {
       <TopBar>
         <Tag label="Shared with you" />
       </TopBar>
+      {note.omittedContent && (
+        <View style={screenStyles.column}>
+          <Footnote>{formatRecipientNotice(note.omittedContent)}</Footnote>
+        </View>
+      )}
       <View style={styles.preview}>
         <NotePreview document={note.body} header={header} />
       </View>

@@ -6,8 +6,8 @@ import { type ReactElement, useMemo } from 'react';
 
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteKey } from '@/domain/notes/noteEdit';
-import { describeOmittedContent } from '@/domain/share-link/describeOmittedContent';
 import { createNoteLink } from '@/domain/share-link/noteLink';
+import { describeOmittedContent } from '@/domain/share-link/omittedContent';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
@@ -28,7 +28,8 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
     () => note && hasText && createNoteLink(note, configuration.sharePageBaseUrl),
     [note, hasText, configuration],
   );
-  const omittedContent = note && describeOmittedContent(note.body, note.drawingElements.length > 0);
+  const omittedContent =
+    note?.omittedContent && describeOmittedContent(note.omittedContent, 'your Pad');
 
   const fileExport = useFileExport(noteExport, onSent);
   const sendLink = useAction((_context, url: string) => share.sendText(url), {
