@@ -1,3 +1,5 @@
+import type { NoteDocument } from '@/domain/document/noteDocument';
+import { extractNoteTitle, extractTopicHeadings } from '@/domain/revision/noteTopics';
 import { buildIndexText } from '@/domain/search/searchText';
 import type { SqlConnection } from '@/services/SqlDriver';
 
@@ -18,6 +20,20 @@ async function reindexNotes(connection: SqlConnection): Promise<void> {
   }
 }
 
+async function rebuildNoteTopics(connection: SqlConnection): Promise<void> {
+  for (const [noteId] of await connection.executeStatement('SELECT note_id FROM note_bodies')) {
+    const [row] = await connection.executeStatement(
+      'SELECT body FROM note_bodies WHERE note_id = ?',
+      [String(noteId)],
+    );
+    const body: NoteDocument = JSON.parse(String(row?.[0]));
+    await connection.executeStatement(
+      'INSERT INTO note_topics (note_id, title, headings) VALUES (?, ?, ?)',
+      [String(noteId), extractNoteTitle(body), JSON.stringify(extractTopicHeadings(body))],
+    );
+  }
+}
+
 /**
  * The steps that SQL cannot express, by the name of their SQL migration without its number. A step
  * runs after that SQL, in the same transaction. It sees the tables as they were at that version, so
@@ -26,4 +42,5 @@ async function reindexNotes(connection: SqlConnection): Promise<void> {
 export const DATA_MIGRATIONS: Record<string, DataMigration> = {
   normalized_search_index: reindexNotes,
   flashcards: migrateHighlights,
+  rebuild_note_topics: rebuildNoteTopics,
 };

@@ -1,35 +1,76 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { Module } from '@/domain/modules/module';
-import { extractTopicHeadings } from '@/domain/revision/extractTopicHeadings';
+import {
+  extractNoteTitle,
+  extractTopicHeadings,
+  findCurrentHeadingKey,
+} from '@/domain/revision/noteTopics';
+import { foldText } from '@/domain/text/normalizeText';
 
 import type { QueryExecutor } from './Database';
 import { moduleColumns } from './modules';
-import { isListedNote } from './notes';
+import { getNoteBodyById } from './noteBodies';
+import { isListedNote, summaryColumns } from './notes';
 import { modules } from './schema/modules';
 import { notes } from './schema/notes';
-import { noteTopics } from './schema/revision';
+import { noteTopics, topicRatings } from './schema/revision';
+import { upsertTopicRating } from './topicRatings';
 
 interface NoteTopics {
   noteId: string;
   weekId: string;
   module: Module;
-  hasBody: boolean;
+  hasDrawing: boolean;
   /** Null for a note that has never had a body. */
   headings: string[] | null;
 }
 
+async function moveRenamedRatings(
+  transaction: QueryExecutor,
+  noteId: string,
+  body: NoteDocument,
+  headingKeys: string[],
+): Promise<void> {
+  const isInNote = eq(topicRatings.noteId, noteId);
+  const unmatchedRatings = await transaction
+    .select()
+    .from(topicRatings)
+    .where(and(isInNote, notInArray(topicRatings.headingKey, headingKeys)));
+  if (unmatchedRatings.length === 0) return;
+
+  const storedBody = await getNoteBodyById(transaction, noteId);
+  for (const rating of unmatchedRatings) {
+    const headingKey = findCurrentHeadingKey(rating.headingKey, storedBody, body);
+    if (headingKey === null) continue;
+    await upsertTopicRating(transaction, { ...rating, headingKey });
+    await transaction
+      .delete(topicRatings)
+      .where(and(isInNote, eq(topicRatings.headingKey, rating.headingKey)));
+  }
+}
+
+/** Call it before storing `body`: it detects a renamed heading by comparing with the stored body. */
 export async function setNoteTopics(
   transaction: QueryExecutor,
   noteId: string,
   body: NoteDocument,
 ): Promise<void> {
+  const title = extractNoteTitle(body);
   const headings = extractTopicHeadings(body);
+  const [storedRow] = await transaction
+    .select()
+    .from(noteTopics)
+    .where(eq(noteTopics.noteId, noteId));
+  if (storedRow?.title === title && JSON.stringify(storedRow.headings) === JSON.stringify(headings))
+    return;
+
+  await moveRenamedRatings(transaction, noteId, body, headings.map(foldText));
   await transaction
     .insert(noteTopics)
-    .values({ noteId, headings })
-    .onConflictDoUpdate({ target: noteTopics.noteId, set: { headings } });
+    .values({ noteId, title, headings })
+    .onConflictDoUpdate({ target: noteTopics.noteId, set: { title, headings } });
 }
 
 export function listNoteTopics(
@@ -41,7 +82,7 @@ export function listNoteTopics(
       noteId: notes.id,
       weekId: notes.weekId,
       module: moduleColumns,
-      hasBody: notes.hasBody,
+      hasDrawing: summaryColumns.hasDrawing,
       headings: noteTopics.headings,
     })
     .from(notes)

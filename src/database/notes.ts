@@ -29,7 +29,7 @@ export function buildMatchesNoteKey({ moduleId, weekId }: NoteKey): SQL | undefi
   return and(eq(notes.weekId, weekId), eq(notes.moduleId, moduleId), isNull(notes.deletedAt));
 }
 
-const summaryColumns = {
+export const summaryColumns = {
   id: notes.id,
   moduleId: notes.moduleId,
   weekId: notes.weekId,

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NotePane } from '@/features/note';
-import { RevisionBanner } from '@/features/revision';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { NoteToastPane } from '@/ui/ToastClearance';
@@ -59,7 +58,6 @@ export function MainScreen(): ReactElement {
         <AfterFirstFrame>
           <NoteToastPane>
             <NotePane
-              banner={<RevisionBanner />}
               onSidePaneOpenChange={setIsSidePaneOpen}
               isSplitView={isSplitView}
               onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}

@@ -6,11 +6,13 @@ import { createInstantColumn } from './columns';
 import { exams } from './exams';
 import { notes } from './notes';
 
-/** Derived from each body as it is saved, so that the revision planner reads no bodies. */
+/** Derived from each body as it is saved, so that lists of topics read no bodies. */
 export const noteTopics = sqliteTable('note_topics', {
   noteId: text()
     .primaryKey()
     .references(() => notes.id, { onDelete: 'cascade' }),
+  /** What the note is about, if its headings say. */
+  title: text(),
   headings: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 

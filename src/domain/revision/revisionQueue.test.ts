@@ -3,7 +3,12 @@ import { subDays } from 'date-fns/subDays';
 
 import { buildExam } from '@test/support/examFixtures';
 
-import { findNextRevisionDay, selectInterleavedExams, suggestRevision } from './revisionQueue';
+import {
+  findNextRevisionDay,
+  isEveryTopicSolid,
+  selectInterleavedExams,
+  suggestRevision,
+} from './revisionQueue';
 
 const NOW = new Date(2027, 1, 3, 10);
 
@@ -85,6 +90,15 @@ describe('suggestRevision', () => {
     expect(headings).toEqual(['a1', 'b1', 'a2', 'b2', 'a3', 'b3']);
   });
 
+  it('omits an exam that started earlier today', () => {
+    const startedEntry = {
+      exam: buildExam({ startsAt: new Date(2027, 1, 3, 9) }),
+      topics: [buildTopic('a1')],
+    };
+
+    expect(listSuggestedHeadings(startedEntry, buildUnratedEntry(['b1']))).toEqual(['b1']);
+  });
+
   it('concentrates on an exam that is tomorrow', () => {
     const headings = listSuggestedHeadings(
       buildUnratedEntry(['a1', 'a2', 'a3'], 1),
@@ -101,11 +115,26 @@ describe('findNextRevisionDay', () => {
     ['ok', new Date(2027, 1, 6)],
     ['solid', new Date(2027, 1, 9)],
   ])('schedules a topic rated %s', (confidence, expected) => {
-    expect(findNextRevisionDay(buildEntry([buildTopic('topic', confidence)]))).toEqual(expected);
+    expect(findNextRevisionDay([buildEntry([buildTopic('topic', confidence)])])).toEqual(expected);
   });
 
   it('returns no day after the exam', () => {
-    expect(findNextRevisionDay(buildEntry([buildTopic('topic', 'shaky')], 0))).toBeUndefined();
+    expect(findNextRevisionDay([buildEntry([buildTopic('topic', 'shaky')], 0)])).toBeUndefined();
+  });
+});
+
+describe('with a solid topic in one exam and a shaky topic in the next', () => {
+  const entries = [
+    buildEntry([buildTopic('a', 'solid')]),
+    buildEntry([buildTopic('b', 'shaky')], 13),
+  ];
+
+  it('finds the earliest revision day of either', () => {
+    expect(findNextRevisionDay(entries)).toEqual(new Date(2027, 1, 4));
+  });
+
+  it('does not report every topic as solid', () => {
+    expect(isEveryTopicSolid(entries)).toBe(false);
   });
 });
 

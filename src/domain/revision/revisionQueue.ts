@@ -33,6 +33,11 @@ export interface RevisionSuggestion extends ExamTopics {
   topic: Topic;
 }
 
+/** Revision ends when the exam starts, which is noon for an exam with no time. */
+export function isRevisionOpen({ startsAt }: Exam, now: Date): boolean {
+  return now < startsAt;
+}
+
 /** Returns the start of the day on which a topic with `rating` is due again. */
 function getDueDay({ confidence, revisedAt }: Rating, exam: Exam): Date {
   const { intervalFraction, maxIntervalDays } = CONFIDENCE_RULES[confidence];
@@ -61,6 +66,7 @@ export function suggestRevision(
   now: Date,
 ): RevisionSuggestion | undefined {
   const candidates = examTopics.flatMap((entry) => {
+    if (!isRevisionOpen(entry.exam, now)) return [];
     const examWeight = getExamWeight(entry, now);
     return entry.topics
       .filter(({ rating }) => !rating || getDueDay(rating, entry.exam) <= now)
@@ -72,18 +78,26 @@ export function suggestRevision(
   return candidates.sort((first, second) => second.priority - first.priority)[0]?.suggestion;
 }
 
-/** Returns the first day on which a rated topic is due again, unless that is after the exam. */
-export function findNextRevisionDay({ exam, topics }: ExamTopics): Date | undefined {
-  const dueDays = topics
-    .flatMap(({ rating }) => (rating ? getDueDay(rating, exam) : []))
-    .filter((dueDay) => dueDay <= exam.startsAt);
+/** Returns the first day on which a rated topic is due again before its exam. */
+export function findNextRevisionDay(examTopics: readonly ExamTopics[]): Date | undefined {
+  const dueDays = examTopics.flatMap(({ exam, topics }) =>
+    topics
+      .flatMap(({ rating }) => (rating ? getDueDay(rating, exam) : []))
+      .filter((dueDay) => dueDay <= exam.startsAt),
+  );
   return dueDays.length > 0 ? min(dueDays) : undefined;
 }
 
-/** Returns the next exam and those close after it. `exams` must be sorted by `startsAt`. */
+export function isEveryTopicSolid(examTopics: readonly ExamTopics[]): boolean {
+  return examTopics
+    .flatMap(({ topics }) => topics)
+    .every(({ rating }) => rating?.confidence === 'solid');
+}
+
+/** Returns any exam in progress, the next, and those close after it. `exams` must be sorted by `startsAt`. */
 export function selectInterleavedExams(exams: readonly Exam[], now: Date): Exam[] {
   const upcomingExams = exams.filter((exam) => !isExamOver(exam, now));
-  const [nextExam] = upcomingExams;
+  const nextExam = upcomingExams.find((exam) => isRevisionOpen(exam, now));
   if (!nextExam) return [];
   return upcomingExams.filter(
     (exam) => countDaysToExam(exam, nextExam.startsAt) <= MAX_INTERLEAVED_GAP_DAYS,

@@ -17,12 +17,12 @@ export interface Rating {
 
 export interface TopicKey {
   noteId: string;
-  /** The heading without case or accents. Empty when the topic is the whole note. */
+  /** The heading without case or accents. Empty when `heading` is null. */
   headingKey: string;
 }
 
 export interface Topic extends TopicKey {
-  /** Null for a note with no headings of the student's own. */
+  /** Null for the content that is under none of the student's own headings. */
   heading: string | null;
   module: Module;
   week: Week;

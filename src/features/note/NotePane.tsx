@@ -4,7 +4,7 @@ import HighlighterIcon from 'lucide-react-native/icons/highlighter';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -25,17 +25,11 @@ import { useEditorPage } from './hooks/useEditorPage';
 import { useUnsavedNoteToast } from './hooks/useUnsavedNoteToast';
 
 interface NotePaneProps extends NoteTopBarProps {
-  /** Shown between the top bar and the note. */
-  banner?: ReactNode;
   onSidePaneOpenChange: (isOpen: boolean) => void;
 }
 
 /** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
-export function NotePane({
-  banner,
-  onSidePaneOpenChange,
-  ...topBarProps
-}: NotePaneProps): ReactElement {
+export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps): ReactElement {
   const styles = useStyles();
   const { noteSessions } = useAppContext();
   const request = useStore(noteSessions.store, (state) => state.request);
@@ -73,7 +67,6 @@ export function NotePane({
               side={side}
               onSideChange={(nextSide) => setDrawingPane(nextSide === 'drawing' ? pane : null)}
             />
-            {banner}
             {session && <SaveFailureBanner session={session} />}
           </PaneContext>
         )}

@@ -1,4 +1,4 @@
 export { NextRevision } from './components/NextRevision';
-export { RevisionBanner } from './components/RevisionBanner';
+export { RevisionBar } from './components/RevisionBar';
 export { RevisionTopicsSection } from './components/RevisionTopicsSection';
-export { RevisionSessionProvider } from './hooks/useRevisionSession';
+export { RevisionSessionProvider, useActiveRevision } from './hooks/useRevisionSession';

@@ -42,9 +42,9 @@ export async function writeNoteBody(
   now: Date,
 ): Promise<void> {
   const corrections = await syncLinkedTodos(transaction, { noteId, body, now });
+  await setNoteTopics(transaction, noteId, body);
   await setNoteBody(transaction, noteId, corrections.reduce(applyEditToBody, body), now);
   await setBodyAssets(transaction, noteId, getAssetIds(body));
-  await setNoteTopics(transaction, noteId, body);
   await setNoteFlashcards(transaction, noteId, body);
   for (const edit of corrections) await insertPendingNoteEdit(transaction, noteId, edit);
 }

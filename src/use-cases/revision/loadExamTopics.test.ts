@@ -4,7 +4,7 @@ import { formatTopicTitle } from '@/domain/revision/topic';
 import { editNote } from '@dev/scenarios/editNote';
 import { createTimetableContext, getNoteKey } from '@test/support/timetableFixtures';
 
-import { rateTopic, saveExamCoverage } from './editRevision';
+import { finishRevision, saveExamCoverage, startRevision } from './editRevision';
 import { loadExamTopics } from './loadExamTopics';
 import { saveExam } from '../exams/saveExam';
 import { mergeModules } from '../modules/mergeModules';
@@ -26,6 +26,16 @@ async function listTopics() {
 
 async function listTopicTitles() {
   return (await listTopics()).map((topic) => formatTopicTitle(topic));
+}
+
+async function startFirstTopic() {
+  const [exam] = await listExams(context.database);
+  const [topic] = await listTopics();
+  return startRevision(context, { exam, topic, queuedExams: [exam] });
+}
+
+async function listRatings() {
+  return (await listTopics()).map(({ heading, rating }) => [heading, rating?.confidence]);
 }
 
 function setCoverage(coverage) {
@@ -103,8 +113,7 @@ describe('loadExamTopics', () => {
   });
 
   it('keeps a rating with its heading when the note is edited', async () => {
-    const [topic] = await listTopics();
-    await rateTopic(context, examId, topic, 'shaky');
+    await finishRevision(context, await startFirstTopic(), 'shaky');
 
     await writeNote('ECON201', '2026-10-12', '## Supply\n\ntext\n\n## DEMAND\n\nmore text');
 
@@ -112,5 +121,53 @@ describe('loadExamTopics', () => {
       undefined,
       'shaky',
     ]);
+  });
+});
+
+describe('finishRevision', () => {
+  const rewriteNote = (markdown) => writeNote('ECON201', '2026-10-12', markdown);
+
+  it('keeps the rating while its heading is cleared and retyped', async () => {
+    await finishRevision(context, await startFirstTopic(), 'shaky');
+
+    for (const heading of ['', 'Ela', 'Elasticity']) await rewriteNote(`## ${heading}\n\ntext`);
+
+    expect(await listRatings()).toEqual([['Elasticity', 'shaky']]);
+  });
+
+  it('does not pass the rating to a different section', async () => {
+    await finishRevision(context, await startFirstTopic(), 'solid');
+
+    await rewriteNote('## Supply\n\nother text');
+
+    expect(await listRatings()).toEqual([['Supply', undefined]]);
+  });
+
+  it('rates a heading that was renamed during the revision', async () => {
+    const revision = await startFirstTopic();
+    await rewriteNote('## Elasticity\n\ntext');
+
+    await finishRevision(context, revision, 'shaky');
+
+    expect(await listRatings()).toEqual([['Elasticity', 'shaky']]);
+  });
+
+  it('rejects a topic that was removed during the revision', async () => {
+    const revision = await startFirstTopic();
+    await rewriteNote('## Supply\n\nother text');
+
+    await expect(finishRevision(context, revision, 'shaky')).rejects.toThrow('matches no topic');
+  });
+
+  it('starts the next topic', async () => {
+    await writeNote('ECON201', '2026-10-19', '## Surplus\n\ntext');
+
+    const nextRevision = await finishRevision(context, await startFirstTopic(), 'ok');
+
+    expect(nextRevision.topic.heading).toBe('Surplus');
+  });
+
+  it('returns null after the last due topic', async () => {
+    expect(await finishRevision(context, await startFirstTopic(), 'shaky')).toBeNull();
   });
 });

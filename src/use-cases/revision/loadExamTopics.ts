@@ -43,12 +43,21 @@ export async function loadExamTopics(
 
   const topics: Topic[] = [];
   for (const week of weeks) {
-    for (const { noteId, module, hasBody, headings } of notesByWeekId.get(week.id) ?? []) {
-      for (const heading of headings?.length ? headings : [null]) {
-        const headingKey = foldText(heading ?? '');
+    for (const { noteId, module, hasDrawing, headings } of notesByWeekId.get(week.id) ?? []) {
+      const hasBody = Boolean(headings?.length);
+      for (const heading of hasDrawing && !hasBody ? [''] : (headings ?? [])) {
+        const headingKey = foldText(heading);
         const rating =
           ratingsByNoteId.get(noteId)?.find((row) => row.headingKey === headingKey) ?? null;
-        topics.push({ noteId, headingKey, heading, module, week, hasBody, rating });
+        topics.push({
+          noteId,
+          headingKey,
+          heading: heading || null,
+          module,
+          week,
+          hasBody,
+          rating,
+        });
       }
     }
   }

@@ -31,7 +31,7 @@ function hasAnswer({ blocks }: Section): boolean {
   );
 }
 
-/** A note with nothing under any heading is one section. */
+/** The text before the first heading is a section too. */
 function findSections(doc: Node): Section[] {
   const leadingSection: Section = { title: 'this note', position: 0, blocks: [] };
   const headedSections: Section[] = [];
@@ -42,7 +42,7 @@ function findSections(doc: Node): Section[] {
       (headedSections.at(-1) ?? leadingSection).blocks.push({ node, pos });
     }
   });
-  return (headedSections.some(hasAnswer) ? headedSections : [leadingSection]).filter(hasAnswer);
+  return [leadingSection, ...headedSections].filter(hasAnswer);
 }
 
 function toggleSection(view: EditorView, sectionIndex: number): void {

@@ -9,6 +9,8 @@ import { getRevisionMethod, PHASE_LABELS } from '@/domain/revision/revisionMetho
 import {
   type ExamTopics,
   findNextRevisionDay,
+  isEveryTopicSolid,
+  isRevisionOpen,
   type RevisionSuggestion,
   suggestRevision,
 } from '@/domain/revision/revisionQueue';
@@ -47,16 +49,16 @@ function RevisionProgress({ exam, topics }: ExamTopics): ReactElement {
 
 function SuggestedTopic({
   suggestion,
-  isOtherExam,
+  queuedExams,
 }: {
   suggestion: RevisionSuggestion;
-  isOtherExam: boolean;
+  queuedExams: readonly Exam[];
 }): ReactElement {
   const { exam, topic, topics } = suggestion;
   const currentWeek = useCurrentWeek();
   const startRevision = useStartRevision();
   const method = getRevisionMethod(exam.format, countDaysToExam(exam, useNow()));
-  const isOtherModule = isOtherExam || topic.module.id !== exam.module.id;
+  const isOtherModule = exam.id !== queuedExams[0]?.id || topic.module.id !== exam.module.id;
 
   return (
     <View style={styles.panel}>
@@ -80,21 +82,28 @@ function SuggestedTopic({
         </Text>
       </View>
       <RevisionProgress exam={exam} topics={topics} />
-      <Button label="Start revising" onPress={() => startRevision(exam, topic)} />
+      <Button label="Start revising" onPress={() => startRevision({ exam, topic, queuedExams })} />
     </View>
   );
 }
 
-function FinishedState(examTopics: ExamTopics): ReactElement {
+function FinishedState({
+  exam,
+  examTopics,
+}: {
+  exam: Exam;
+  examTopics: ExamTopics[];
+}): ReactElement {
   const { formatLongDate } = useDateFormatter();
   const nextDay = findNextRevisionDay(examTopics);
-  const isAllSolid = examTopics.topics.every(({ rating }) => rating?.confidence === 'solid');
   return (
     <View style={styles.panel}>
       <ListRow
         icon={CircleCheckIcon}
         tone="green"
-        title={isAllSolid ? 'Every topic is solid' : 'That’s everything for today'}
+        title={
+          isEveryTopicSolid(examTopics) ? 'Every topic is solid' : 'That’s everything for today'
+        }
         subtitle={
           nextDay
             ? `The next topic comes back on ${formatLongDate(nextDay)}.`
@@ -102,7 +111,7 @@ function FinishedState(examTopics: ExamTopics): ReactElement {
         }
         style={styles.message}
       />
-      <RevisionProgress {...examTopics} />
+      <RevisionProgress exam={exam} topics={examTopics.flatMap(({ topics }) => topics)} />
     </View>
   );
 }
@@ -134,16 +143,15 @@ function NoNotesState({ exam }: { exam: Exam }): ReactElement {
 
 function UnlockedNextRevision({ exams }: { exams: readonly Exam[] }): ReactElement | null {
   const examTopics = useExamTopics(exams) ?? [];
-  const suggestion = suggestRevision(examTopics, useNow());
+  const now = useNow();
+  const suggestion = suggestRevision(examTopics, now);
   const [firstEntry] = examTopics;
   if (!firstEntry) return null;
 
-  if (suggestion)
-    return (
-      <SuggestedTopic suggestion={suggestion} isOtherExam={suggestion.exam !== firstEntry.exam} />
-    );
+  if (suggestion) return <SuggestedTopic suggestion={suggestion} queuedExams={exams} />;
+  if (!isRevisionOpen(firstEntry.exam, now)) return null;
   if (firstEntry.topics.length === 0) return <NoNotesState exam={firstEntry.exam} />;
-  return <FinishedState {...firstEntry} />;
+  return <FinishedState exam={firstEntry.exam} examTopics={examTopics} />;
 }
 
 /** The lower part of the card of `exams[0]`: what to revise next across `exams`, and how. */

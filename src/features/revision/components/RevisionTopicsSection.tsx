@@ -41,18 +41,22 @@ export function RevisionTopicsSection({ exam }: { exam: Exam }): ReactElement | 
           subtitle={joinDetails([moduleNames.join(', '), formatCoveredWeeks(weeks, coverage)])}
           onPress={() => setIsEditing(true)}
         />
-        {topics.slice(0, visibleCount).map((topic) => (
-          <TopicRow key={`${topic.noteId}:${topic.headingKey}`} exam={exam} topic={topic} />
-        ))}
-        {topics.length > visibleCount && (
-          <ListRow
-            title="Show more topics"
-            titleColor="accent"
-            hasChevron={false}
-            onPress={() => setVisibleCount(visibleCount + TOPIC_PAGE_SIZE)}
-          />
-        )}
       </ListGroup>
+      {topics.length > 0 && (
+        <ListGroup>
+          {topics.slice(0, visibleCount).map((topic) => (
+            <TopicRow key={`${topic.noteId}:${topic.headingKey}`} exam={exam} topic={topic} />
+          ))}
+          {topics.length > visibleCount && (
+            <ListRow
+              title="Show more topics"
+              titleColor="accent"
+              hasChevron={false}
+              onPress={() => setVisibleCount(visibleCount + TOPIC_PAGE_SIZE)}
+            />
+          )}
+        </ListGroup>
+      )}
       {isEditing && (
         <CoverageSheet exam={exam} savedCoverage={coverage} onClose={() => setIsEditing(false)} />
       )}

@@ -22,18 +22,23 @@ export function TopicRow({ exam, topic }: { exam: Exam; topic: Topic }): ReactEl
     formatWeekTitle(week),
     rating && `revised ${formatDayMonth(rating.revisedAt)}`,
   ]);
-  const confidenceLabel = rating ? CONFIDENCE_LABELS[rating.confidence] : 'Not revised';
+  const confidenceLabel = rating ? CONFIDENCE_LABELS[rating.confidence] : 'New';
 
   return (
     <ListRow
       title={title}
+      titleLineCount={2}
       subtitle={subtitle}
       accessibilityLabel={[title, subtitle, confidenceLabel].join(', ')}
       accessibilityHint="Starts revising this topic"
       accessory={
-        rating && <Tag label={confidenceLabel} tone={CONFIDENCE_TONES[rating.confidence]} />
+        <Tag
+          label={confidenceLabel}
+          tone={rating ? CONFIDENCE_TONES[rating.confidence] : 'slate'}
+        />
       }
-      onPress={() => startRevision(exam, topic)}
+      hasChevron
+      onPress={() => startRevision({ exam, topic, queuedExams: [exam] })}
     />
   );
 }

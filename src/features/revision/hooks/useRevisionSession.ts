@@ -1,49 +1,69 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import { useStore } from 'zustand';
 
-import { countDaysToExam, type Exam } from '@/domain/exams/exam';
-import { getRevisionMethod, type RevisionMethod } from '@/domain/revision/revisionMethod';
-import type { Topic } from '@/domain/revision/topic';
+import { type Confidence, CONFIDENCE_LABELS } from '@/domain/revision/topic';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createStoreContext } from '@/hooks/createStoreContext';
+import { type Action, useAction } from '@/hooks/useAction';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
-
-export interface RevisionSession {
-  /** The opening of the note. The session ends with it. */
-  requestId: number;
-  exam: Exam;
-  topic: Topic;
-  method: RevisionMethod;
-  startedAt: Date;
-}
+import { showToast } from '@/ui/showToast';
+import {
+  finishRevision,
+  type RevisionRequest,
+  startRevision,
+  type TopicRevision,
+} from '@/use-cases/revision/editRevision';
 
 const [RevisionSessionProvider, useSessionStore] = createStoreContext<{
-  session: RevisionSession | null;
-}>('RevisionSession', { session: null });
+  revision: TopicRevision | null;
+  /** The opening of the note. The revision ends with it. */
+  requestId?: number;
+}>('RevisionSession', { revision: null });
 
 export { RevisionSessionProvider };
 
-/** Returns the session of the open note, or null if the note was opened in another way. */
-export function useRevisionSession(): RevisionSession | null {
-  const context = useAppContext();
-  const { session } = useStore(useSessionStore());
-  const requestId = useStore(context.noteSessions.store, ({ request }) => request?.id);
-  return session && session.requestId === requestId ? session : null;
+/** Returns null if the open note was not opened for revision. */
+export function useActiveRevision(): TopicRevision | null {
+  const { revision, requestId } = useStore(useSessionStore());
+  const openRequestId = useStore(useAppContext().noteSessions.store, ({ request }) => request?.id);
+  return requestId === openRequestId ? revision : null;
 }
 
-/** Returns a function that opens a topic's note at its heading as a self-test, under the method. */
-export function useStartRevision(): (exam: Exam, topic: Topic) => void {
-  const context = useAppContext();
+/** Returns a function that opens a topic's note at its heading, as a self-test. */
+function useOpenRevision(): (revision: TopicRevision) => void {
+  const { noteSessions } = useAppContext();
   const sessionStore = useSessionStore();
   const { openNote } = useNoteNavigation();
 
-  return (exam, topic) => {
-    const noteKey = { moduleId: topic.module.id, weekId: topic.week.id };
-    openNote(noteKey, { isSelfTest: topic.hasBody, headingText: topic.heading ?? undefined });
-    const { request } = context.noteSessions.store.getState();
-    const startedAt = context.services.clock.getCurrentTime();
-    const method = getRevisionMethod(exam.format, countDaysToExam(exam, startedAt));
-    sessionStore.setState({
-      session: request && { requestId: request.id, exam, topic, method, startedAt },
-    });
+  return (revision) => {
+    const { module, week, hasBody, heading } = revision.topic;
+    openNote(
+      { moduleId: module.id, weekId: week.id },
+      { isSelfTest: hasBody, headingText: heading ?? undefined },
+    );
+    sessionStore.setState({ revision, requestId: noteSessions.store.getState().request?.id });
   };
+}
+
+export function useStartRevision(): (request: RevisionRequest) => void {
+  return useAction(startRevision, { onSuccess: useOpenRevision() }).run;
+}
+
+/** Rates the topic, then opens the next one or closes the note. */
+export function useFinishRevision(): Action<[TopicRevision, Confidence]> {
+  const openRevision = useOpenRevision();
+  const { closeNote } = useNoteNavigation();
+
+  return useAction(finishRevision, {
+    onSuccess(nextRevision, [, confidence]) {
+      if (nextRevision) openRevision(nextRevision);
+      else closeNote();
+      const status = nextRevision ? 'Here’s the next topic.' : 'That’s everything for today.';
+      showToast({
+        message: `Marked ${CONFIDENCE_LABELS[confidence]}. ${status}`,
+        icon: CheckIcon,
+        hapticKind: 'success',
+      });
+    },
+  });
 }

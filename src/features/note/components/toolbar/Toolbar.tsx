@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RevisionBar, useActiveRevision } from '@/features/revision';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { ToastClearance } from '@/ui/ToastClearance';
 
@@ -9,8 +10,8 @@ import { FindBar } from './FindBar';
 import { FormatBar } from './FormatBar';
 import { MathBar } from './MathBar';
 import { SelfTestBar } from './SelfTestBar';
-import { usePaneState } from '../../hooks/PaneContext';
-import type { PaneMode } from '../../hooks/paneState';
+import { usePane, usePaneState } from '../../hooks/PaneContext';
+import { isReading, type PaneMode } from '../../hooks/paneState';
 import { useIsToolbarVisible } from '../../hooks/useIsToolbarVisible';
 
 const BARS: Record<PaneMode, ComponentType> = {
@@ -26,11 +27,24 @@ export function Toolbar(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isVisible = useIsToolbarVisible();
-  const Bar = BARS[usePaneState(({ mode }) => mode)];
-  if (!isVisible) return null;
+  const { store } = usePane();
+  const mode = usePaneState((state) => state.mode);
+  const isSelfTest = mode === 'selfTest';
+  const revision = useActiveRevision();
+  const isRevising = (usePaneState(isReading) || isSelfTest) && revision !== null;
+  const Bar = BARS[mode];
+  if (!isVisible && !isRevising) return null;
   return (
     <ToastClearance style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
-      <Bar />
+      {isRevising ? (
+        <RevisionBar
+          revision={revision}
+          isTextHidden={isSelfTest}
+          onToggleText={() => store.setState({ mode: isSelfTest ? 'edit' : 'selfTest' })}
+        />
+      ) : (
+        <Bar />
+      )}
     </ToastClearance>
   );
 }

@@ -1,4 +1,4 @@
-import { extractTopicHeadings } from './extractTopicHeadings';
+import { extractNoteTitle, extractTopicHeadings } from './noteTopics';
 import { createDocument } from '../document/documentContent';
 import { parseMarkdown } from '../document/markdown/parseMarkdown';
 import { STUDY_TEMPLATES } from '../templates/studyTemplates';
@@ -45,8 +45,10 @@ describe('extractTopicHeadings', () => {
     expect(extractFromLines('## Mean', 'text', '## MEAN', 'text')).toEqual(['Mean']);
   });
 
-  it('omits the headings of every template', () => {
-    expect(TEMPLATES.map(fillTemplate).flatMap(extractTopicHeadings)).toEqual([]);
+  it('treats a filled template as one topic', () => {
+    expect(TEMPLATES.map(fillTemplate).flatMap(extractTopicHeadings)).toEqual(
+      TEMPLATES.map(() => ''),
+    );
   });
 
   it('omits the headings of a template whose prompts were deleted', () => {
@@ -54,16 +56,49 @@ describe('extractTopicHeadings', () => {
       extractFromLines(...sections.map(([heading]) => `## ${heading}\n\ntext`)),
     );
 
-    expect(headings).toEqual([]);
+    expect(headings).toEqual(TEMPLATES.map(() => ''));
   });
 
   it('finds the student’s heading under a template’s', () => {
-    expect(
-      extractFromLines('## Key ideas', '### Elasticity', 'text', '## Summary', 'text'),
-    ).toEqual(['Elasticity']);
+    expect(extractFromLines('## Notes', '### Elasticity', 'text', '## Cues', '## Summary')).toEqual(
+      ['Elasticity'],
+    );
   });
 
-  it('keeps a typed heading that a subject template also has', () => {
-    expect(extractFromLines('## Facts', 'text')).toEqual(['Facts']);
+  it.each(['Facts', 'Evidence', 'Sources'])(
+    'keeps a typed %s, which a template also has',
+    (heading) => {
+      expect(extractFromLines('## Hearsay', 'text', `## ${heading}`, 'text')).toEqual([
+        'Hearsay',
+        heading,
+      ]);
+    },
+  );
+
+  it('has a topic for the text before the first heading', () => {
+    expect(extractFromLines('text', '## Mean', 'text')).toEqual(['', 'Mean']);
   });
+
+  it('has a topic for the text directly under a title', () => {
+    expect(extractFromLines('# Averages', 'text', '## Mean', 'text', '## Mode', 'text')).toEqual([
+      '',
+      'Mean',
+      'Mode',
+    ]);
+  });
+
+  it('has no topic for an untouched template', () => {
+    const bodies = TEMPLATES.map((template) => createDocument(createTemplateNodes(template)));
+
+    expect(bodies.flatMap(extractTopicHeadings)).toEqual([]);
+  });
+});
+
+it.each([
+  ['# Averages\n## Mean\ntext\n## Mode\ntext', 'Averages'],
+  ['## Key ideas\ntext\n## Elasticity\ntext', 'Elasticity'],
+  ['## Topic\nWhy prices move\n## Key ideas\ntext', 'Why prices move'],
+  ['text', null],
+])('extracts the title of %j', (markdown, expected) => {
+  expect(extractNoteTitle(parseMarkdown(markdown))).toBe(expected);
 });
