@@ -45,6 +45,15 @@ describe('buildTimetableDays', () => {
     expect(listLanes(['09:00', '10:00'])).toEqual(['0/1', '0/1']);
   });
 
+  it('does not treat a short class as overlapping the next', () => {
+    const classes = [
+      buildClass('2027-02-01T12:50', { durationMinutes: 10 }),
+      buildClass('2027-02-01T13:00'),
+    ];
+
+    expect(buildDays({ classes })[0].blocks).toMatchObject([{ laneCount: 1 }, { laneCount: 1 }]);
+  });
+
   it('reuses a free lane in a chain of overlaps', () => {
     expect(listLanes(['09:00', '09:30', '10:00'])).toEqual(['0/2', '1/2', '0/2']);
   });

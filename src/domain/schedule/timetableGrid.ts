@@ -15,8 +15,6 @@ import { ASSUMED_DURATION_HOURS, type Exam } from '../exams/exam';
 import type { TodoListItem } from '../todos/todoListItem';
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-/** A shorter block has no room for one line of text. */
-const MIN_BLOCK_MINUTES = 15;
 const DEFAULT_START_HOUR = 9;
 const MIN_HOUR_COUNT = 9;
 const WEEKEND_WEEKDAYS = [6, 0];
@@ -53,14 +51,14 @@ export interface HourRange {
   endHour: number;
 }
 
-/** An event that continues past midnight ends with its first day. */
+/** An event lasts at least a minute, and at most until the end of its first day. */
 function toTimedEvent(event: TimetableEvent): TimedEvent {
   const { startsAt } = event.item;
   const endsAt =
     event.kind === 'class' ? event.item.endsAt : addHours(startsAt, ASSUMED_DURATION_HOURS);
-  const startMinute = Math.min(getMinuteOfDay(startsAt), MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
+  const startMinute = getMinuteOfDay(startsAt);
   const endMinute = isSameDay(startsAt, endsAt) ? getMinuteOfDay(endsAt) : MINUTES_PER_DAY;
-  return { event, startMinute, endMinute: Math.max(endMinute, startMinute + MIN_BLOCK_MINUTES) };
+  return { event, startMinute, endMinute: Math.max(endMinute, startMinute + 1) };
 }
 
 /** Groups `timedEvents`, which are in start order, into runs that are connected by overlaps. */

@@ -15,8 +15,10 @@ import type { WeekViewProps } from './WeekViewProps';
 
 /** Fits a 50-minute class's code, type and room. */
 const MIN_HOUR_HEIGHT = 62;
+/** Fits one line of text. */
+const MIN_BLOCK_HEIGHT = 11;
 const VERTICAL_PADDING = SPACING.sm;
-const NOW_DOT_SIZE = 8;
+const NOW_DOT_SIZE = 7;
 
 interface WeekGridProps extends WeekViewProps {
   /** Replaces the hours in a week without classes or exams. */
@@ -63,7 +65,10 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
           top: getOffset(startMinute) + 2,
           left: HOUR_COLUMN_WIDTH + (dayIndex + laneIndex / laneCount) * dayWidth,
           width: dayWidth / laneCount - BLOCK_GAP,
-          height: getOffset(endMinute) - getOffset(startMinute) - BLOCK_GAP,
+          height: Math.max(
+            MIN_BLOCK_HEIGHT,
+            getOffset(endMinute) - getOffset(startMinute) - BLOCK_GAP,
+          ),
         }}
         onPress={() => onEventPress(event)}
       />
@@ -117,7 +122,7 @@ const useStyles = createThemedStyles((palette) => ({
   nowDot: {
     position: 'absolute',
     top: (1 - NOW_DOT_SIZE) / 2,
-    left: -NOW_DOT_SIZE / 2,
+    left: -NOW_DOT_SIZE,
     width: NOW_DOT_SIZE,
     height: NOW_DOT_SIZE,
     borderRadius: RADIUS.full,
