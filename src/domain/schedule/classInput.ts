@@ -88,7 +88,7 @@ export function validateClassTimes({ startMinute, endMinute }: ClassTimes): stri
 }
 
 /** Each field is a message for the student, or null. */
-export type ClassPatternErrors = Record<'weekdays' | 'times' | 'recurrence', string | null>;
+type ClassPatternErrors = Record<'weekdays' | 'times' | 'recurrence', string | null>;
 
 export function validateClassPattern(
   pattern: ClassPattern,

@@ -32,7 +32,7 @@ interface TimedEvent {
   endMinute: number;
 }
 
-export interface GridBlock extends TimedEvent {
+interface GridBlock extends TimedEvent {
   /** Events that overlap share the day's width in `laneCount` lanes. */
   laneIndex: number;
   laneCount: number;

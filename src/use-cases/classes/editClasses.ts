@@ -22,7 +22,7 @@ import type { AppContext } from '../AppContext';
 import { getOrCreateWeekForDate } from '../terms/ensureWeeks';
 
 /** One class of a series. */
-export interface OccurrenceKey {
+interface OccurrenceKey {
   seriesId: string;
   originalDate: CalendarDate;
 }
@@ -118,7 +118,8 @@ export function moveClass(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const userMessage = validateClassTimes(movedClass);
-    if (userMessage) throw new UserFacingError('endMinute must exceed startMinute', { userMessage });
+    if (userMessage)
+      throw new UserFacingError('endMinute must exceed startMinute', { userMessage });
 
     const series = await getActiveSeries(transaction, seriesId);
     await ensureDateIsListed(transaction, services.idGenerator, series.moduleId, movedClass.date);

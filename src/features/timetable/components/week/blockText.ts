@@ -13,7 +13,7 @@ interface TextArea {
   fontSize: number;
 }
 
-export interface BlockTextLayout extends TextArea {
+interface BlockTextLayout extends TextArea {
   isRotated: boolean;
   lineCount: number;
   /** The space before the first line. It shrinks in a block that fits only one line. */
