@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
 import { ListGroup } from './ListGroup';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
 const LINE_WIDTHS = ['62%', '44%', '72%', '52%'] as const;
@@ -21,10 +22,12 @@ interface LoadingStateProps {
   /** Adds the shape of a `ScreenHeader`, for a screen whose title is also loading. */
   hasHeader?: boolean;
   rowCount?: number;
+  /** From 0 to 1. */
+  progressFraction?: number;
 }
 
 /** The skeleton of a list, with `label` as its section title. */
-export function LoadingState({ label, hasHeader, rowCount = 3 }: LoadingStateProps): ReactElement {
+export function LoadingState({ label, hasHeader, rowCount = 3, progressFraction }: LoadingStateProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
@@ -33,6 +36,7 @@ export function LoadingState({ label, hasHeader, rowCount = 3 }: LoadingStatePro
       <Text variant="section" color="secondaryText" style={styles.label}>
         {label}
       </Text>
+      {progressFraction !== undefined && (<ProgressBar accessibilityLabel={label} fraction={progressFraction} style={styles.progress} />)}
       <Animated.View aria-hidden style={!isMotionReduced && PULSE_ANIMATION}>
         <ListGroup>
           {Array.from({ length: rowCount }, (_, index) => (
@@ -61,6 +65,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.border,
   },
   label: { paddingHorizontal: SPACING.xs },
+  progress: { margin: SPACING.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,7 +28,7 @@ export interface AppContext {
   calendarLinkSync: {
     /** Held during a refresh, so that two never download the same link. */
     mutex: Mutex;
-    /** By link id. */
+    /** By URL. */
     parsedCopies: Map<string, { icsText: string; utcOffset: number; calendar: IcsCalendar }>;
   };
   reminderSync: {

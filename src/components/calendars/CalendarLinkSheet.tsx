@@ -1,13 +1,15 @@
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { DownloadedLink, LinkPurpose } from '@/domain/calendar-links/calendarLink';
 import { CalendarLinkError, LINK_FAILURE_TEXTS } from '@/domain/calendar-links/linkFailure';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Banner } from '@/ui/Banner';
 import { Footnote } from '@/ui/Footnote';
 import { FormSheet } from '@/ui/FormSheet';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import type { AppContext } from '@/use-cases/AppContext';
@@ -49,20 +51,11 @@ export function CalendarLinkSheet({
 }: CalendarLinkSheetProps): ReactElement {
   const [text, setText] = useState(sharedUrl ?? '');
   const [error, setError] = useState<Error | null>(null);
-  // Closing the sheet cancels the submission of a download that is in progress.
-  const isOpenRef = useRef(false);
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
 
-  const submit = useAction(
-    async (context, pastedText: string) => {
+  const submit = useCancellableAction(
+    async (context, task, pastedText: string) => {
       setError(null);
-      const link = await downloadCalendarLink(context, pastedText);
-      if (!isOpenRef.current) return;
+      const link = await downloadCalendarLink(context, pastedText, task);
       await onSubmit(context, link);
       onClose();
     },
@@ -115,6 +108,7 @@ export function CalendarLinkSheet({
         onChangeText={changeText}
         onSubmitEditing={() => submit.run(text)}
       />
+      {submit.progressFraction !== null && (<ProgressBar accessibilityLabel="Reading the calendar" fraction={submit.progressFraction} />)}
       {problem && (
         <Banner icon={UnlinkIcon} tone="danger" title={problem.title} message={problem.advice} />
       )}

@@ -1,6 +1,7 @@
 import { CalendarLinkError, type LinkFailure } from './linkFailure';
+import type { Computation } from '../computation';
 import { IcsLimitError } from '../timetable/ics/icsErrors';
-import { type IcsCalendar, parseIcsCalendar } from '../timetable/ics/parseIcsCalendar';
+import { type IcsCalendar, parseIcsCalendarInSteps } from '../timetable/ics/parseIcsCalendar';
 
 /** `<input type="password">`, a single sign-on form's "SAMLRequest", or "<title>Sign in to…" */
 const SIGN_IN_PAGE_PATTERN =
@@ -16,14 +17,15 @@ function getStatusFailure(status: number): LinkFailure {
 }
 
 /** Returns the calendar in an HTTP response. Throws `CalendarLinkError` unless it is complete. */
-export function parseLinkResponse({ status, text }: { status: number; text: string }): IcsCalendar {
+export function* parseLinkResponse({ status, text }: { status: number; text: string }): Computation<IcsCalendar> {
   if (status !== 200) throw new CalendarLinkError(getStatusFailure(status));
   if (!CALENDAR_START_PATTERN.test(text))
     throw new CalendarLinkError(SIGN_IN_PAGE_PATTERN.test(text) ? 'signInRequired' : 'notCalendar');
   const lastDelimiter = text.match(DELIMITER_PATTERN)?.at(-1);
   if (lastDelimiter?.toUpperCase() !== 'END:VCALENDAR') throw new CalendarLinkError('truncated');
+  yield;
   try {
-    return parseIcsCalendar(text);
+    return yield* parseIcsCalendarInSteps(text);
   } catch (error) {
     // The parser's errors quote lines of the calendar, which can hold its URL.
     throw new CalendarLinkError(error instanceof IcsLimitError ? 'tooManyEvents' : 'malformed');

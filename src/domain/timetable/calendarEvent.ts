@@ -35,6 +35,7 @@ function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined)
     first.location === second.location &&
     first.startsAt.getTime() === second.startsAt.getTime() &&
     first.endsAt.getTime() === second.endsAt.getTime() &&
+    first.url === second.url &&
     first.isCancelled === second.isCancelled &&
     first.isAllDay === second.isAllDay
   );
@@ -56,6 +57,7 @@ function getOccurrenceKey({ title, startsAt, endsAt }: CalendarEvent): string {
 
 /** Appends the events of `second` that `first` lacks. One feed can be both a calendar and a link. */
 export function mergeEventLists(first: CalendarEvent[], second: CalendarEvent[]): CalendarEvent[] {
+  if (first.length === 0) return second;
   const firstKeys = new Set(first.map(getOccurrenceKey));
   return [...first, ...second.filter((event) => !firstKeys.has(getOccurrenceKey(event)))];
 }

@@ -3,7 +3,7 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { LinkCopy } from '@/domain/calendar-links/calendarLink';
 import type { SetupDraft } from '@/domain/setup/setupDraft';
@@ -18,6 +18,7 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 import {
   createDraftFromCalendars,
   createDraftFromTimetable,
@@ -31,11 +32,11 @@ import { SetupReview } from './components/SetupReview';
 export type SetupSource =
   { calendars: DeviceCalendar[] } | { file: PickedFile } | { linkCopy: LinkCopy };
 
-async function readDraft(context: AppContext, source: SetupSource): Promise<SetupDraft> {
-  if ('calendars' in source) return createDraftFromCalendars(context, source.calendars);
+async function readDraft(context: AppContext, source: SetupSource, task: TaskOptions): Promise<SetupDraft> {
+  if ('calendars' in source) return createDraftFromCalendars(context, source.calendars, task);
   if ('linkCopy' in source)
-    return createDraftFromTimetable(context, await readLinkTimetable(context, source.linkCopy));
-  return createDraftFromTimetable(context, await readFileTimetable(context, source.file));
+    return createDraftFromTimetable(context, await readLinkTimetable(context, source.linkCopy, task));
+  return createDraftFromTimetable(context, await readFileTimetable(context, source.file, task));
 }
 
 export function SetupReviewScreen({
@@ -43,13 +44,14 @@ export function SetupReviewScreen({
 }: ScreenProps<'SetupReview'>): ReactElement {
   const context = useAppContext();
   const { goBack } = useAppNavigation();
+  const [progressFraction, setProgressFraction] = useState<number>();
   const {
     data: draft,
     error,
     isPending,
   } = useQuery({
     queryKey: ['setupDraft', source],
-    queryFn: () => readDraft(context, source),
+    queryFn: ({ signal }) => readDraft(context, source, { signal, onProgress: setProgressFraction }),
     gcTime: 0,
   });
 
@@ -57,7 +59,7 @@ export function SetupReviewScreen({
   if (isPending) {
     return (
       <ScrollScreen topBar={<TopBar />}>
-        <LoadingState hasHeader label="Reading your timetable…" rowCount={5} />
+        <LoadingState hasHeader label="Reading your timetable…" rowCount={5} progressFraction={progressFraction} />
       </ScrollScreen>
     );
   }

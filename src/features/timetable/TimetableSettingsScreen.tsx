@@ -9,14 +9,17 @@ import { timetableSettingsQuery } from '@/database/connectedCalendars';
 import type { TimetableOffer } from '@/domain/setup/timetableOffer';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 import { saveCalendarProfile } from '@/use-cases/terms/editTerms';
 import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
 
@@ -24,9 +27,9 @@ import { CalendarsSection } from './components/CalendarsSection';
 import { ReviewLinks } from './components/ReviewLinks';
 import { useImportResultHandler } from './hooks/useImportResultHandler';
 
-async function pickAndImportFile(context: AppContext): Promise<TimetableOffer | null> {
+async function pickAndImportFile(context: AppContext, task: TaskOptions): Promise<TimetableOffer | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
-  return file && importTimetableFile(context, file);
+  return file && importTimetableFile(context, file, task);
 }
 
 export function TimetableSettingsScreen(): ReactElement {
@@ -34,7 +37,7 @@ export function TimetableSettingsScreen(): ReactElement {
   const settings = useDatabaseQuery(timetableSettingsQuery);
   const showImportResult = useImportResultHandler();
   const saveProfile = useAction(saveCalendarProfile);
-  const importFile = useAction(pickAndImportFile, {
+  const importFile = useCancellableAction(pickAndImportFile, {
     onSuccess: (offer) => offer && showImportResult(offer),
   });
 
@@ -52,14 +55,14 @@ export function TimetableSettingsScreen(): ReactElement {
           </Section>
           <Section title="Something missing?">
             <ListGroup>
-              <ListRow
-                icon={FileUpIcon}
+{importFile.progressFraction === null ? (<ListRow
+ icon={FileUpIcon}
                 tone="orange"
                 title="Import an .ics file"
                 subtitle={importFile.isPending ? 'Importing…' : 'Add a term or update classes'}
                 disabled={importFile.isPending}
                 onPress={importFile.run}
-              />
+/>) : (<TaskProgress label="Importing…" fraction={importFile.progressFraction} onCancel={importFile.cancel} />)}
             </ListGroup>
           </Section>
         </>

@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 
 import { FAILING_RESPONSES } from '@dev/scenarios/sampleLink';
 import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
-import { createTestServices } from '@test/support/createTestContext';
+import { createTestContext } from '@test/support/createTestContext';
 
 import { downloadCalendarLink } from './downloadCalendarLink';
 
@@ -10,24 +10,24 @@ const LINK_URL = 'https://example.edu/feed.ics?token=s3cret';
 const EVENT = buildIcsEvent('SUMMARY:Lecture', 'DTSTART:20270203T100000');
 const ICS_TEXT = buildIcsText(EVENT);
 
-let services;
+let context;
 
-beforeEach(() => {
-  services = createTestServices();
+beforeEach(async () => {
+  context = await createTestContext();
 });
 
 afterEach(() => jest.useRealTimers());
 
 function downloadResponse(response, pastedText = LINK_URL) {
-  services.downloads.responses.set(LINK_URL, response);
-  return downloadCalendarLink({ services }, pastedText);
+  context.services.downloads.responses.set(LINK_URL, response);
+  return downloadCalendarLink(context, pastedText);
 }
 
 function downloadThroughRedirects(redirectCount) {
   for (let index = 1; index <= redirectCount; index += 1) {
     const response =
       index < redirectCount ? { status: 302, location: `/${index + 1}` } : { text: ICS_TEXT };
-    services.downloads.responses.set(`https://example.edu/${index}`, response);
+    context.services.downloads.responses.set(`https://example.edu/${index}`, response);
   }
   return downloadResponse({ status: 301, location: '/1' });
 }
@@ -50,9 +50,9 @@ it.each([
   ['file:///timetable.ics', 'invalidUrl'],
   ['http://example.edu/feed.ics', 'insecure'],
 ])('refuses %j without a request', async (pastedText, failure) => {
-  await expect(downloadCalendarLink({ services }, pastedText)).rejects.toMatchObject({ failure });
+  await expect(downloadCalendarLink(context, pastedText)).rejects.toMatchObject({ failure });
 
-  expect(services.downloads.requests).toEqual([]);
+  expect(context.services.downloads.requests).toEqual([]);
 });
 
 it.each([
@@ -105,7 +105,7 @@ it('does not follow a redirect to HTTP', async () => {
   const download = downloadResponse({ status: 302, location: 'http://example.edu/feed.ics' });
 
   await expect(download).rejects.toMatchObject({ failure: 'insecure' });
-  expect(services.downloads.requests).toHaveLength(1);
+  expect(context.services.downloads.requests).toHaveLength(1);
 });
 
 it('times out after 30 seconds', async () => {

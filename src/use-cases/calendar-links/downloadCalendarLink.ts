@@ -1,11 +1,12 @@
 import type { DownloadedLink, LinkCopy } from '@/domain/calendar-links/calendarLink';
 import { CalendarLinkError } from '@/domain/calendar-links/linkFailure';
 import { parseLinkUrl, resolveHttpsUrl } from '@/domain/calendar-links/linkUrl';
-import { parseLinkResponse } from '@/domain/calendar-links/parseLinkResponse';
 import { MAX_ICS_BYTE_COUNT } from '@/domain/timetable/ics/parseIcsCalendar';
 import type { DownloadResponse } from '@/services/DownloadService';
 
 import type { AppContext } from '../AppContext';
+import type { TaskOptions } from '../runInTimeSlices';
+import { parseDownload } from './parseLinkCopy';
 
 const TIMEOUT_MS = 30_000;
 const MAX_REDIRECT_COUNT = 5;
@@ -41,9 +42,10 @@ export async function requestLink(
 export async function downloadCalendarLink(
   context: AppContext,
   pastedText: string,
+  task?: TaskOptions,
 ): Promise<DownloadedLink> {
   const url = parseLinkUrl(pastedText);
   const response = await requestLink(context, { url, entityTag: null });
-  const calendar = parseLinkResponse(response);
+  const calendar = await parseDownload(context, url, response, task);
   return { url, icsText: response.text, entityTag: response.entityTag, calendar };
 }

@@ -12,11 +12,11 @@ import {
   type LinkPurpose,
 } from '@/domain/calendar-links/calendarLink';
 import { CalendarLinkError } from '@/domain/calendar-links/linkFailure';
-import { parseLinkResponse } from '@/domain/calendar-links/parseLinkResponse';
 
 import type { AppContext } from '../AppContext';
 import { waitForAll } from '../waitForAll';
 import { requestLink } from './downloadCalendarLink';
+import { parseDownload } from './parseLinkCopy';
 
 const NOT_MODIFIED_STATUS = 304;
 /** "DTSTAMP:20270203T102400Z", which many servers set to the time of the request. */
@@ -32,7 +32,7 @@ async function downloadNewCopy(context: AppContext, copy: LinkCopy): Promise<Lin
   if (response.status === NOT_MODIFIED_STATUS) return null;
   if (removeTimestamps(response.text) === removeTimestamps(copy.icsText)) return null;
   // Only a calendar that parses may replace the stored copy.
-  parseLinkResponse(response);
+  await parseDownload(context, copy.url, response);
   return { url: copy.url, icsText: response.text, entityTag: response.entityTag };
 }
 

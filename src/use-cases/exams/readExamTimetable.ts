@@ -10,14 +10,15 @@ import { listCancellations } from '@/domain/timetable/detection/listCancellation
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
+import { runInTimeSlices } from '../runInTimeSlices';
 import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_SITTING_COUNT = 5000;
 
-function createExamFeed(sourceId: string, events: readonly CalendarEvent[]): AssessmentFeed {
+async function createExamFeed(sourceId: string, events: readonly CalendarEvent[]): Promise<AssessmentFeed> {
   return {
     sourceId,
-    assessments: toAssessments('exam', detectExamTimetable(events)),
+    assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events))),
     cancellations: toAssessments('exam', listCancellations(events)),
   };
 }
@@ -42,7 +43,7 @@ export async function readCalendarFeed(
   calendar: DeviceCalendar,
 ): Promise<AssessmentFeed> {
   const events = await readCalendarEvents(context, [calendar]);
-  return { ...createExamFeed(getCalendarSourceId(calendar), events), calendar };
+  return { ...(await createExamFeed(getCalendarSourceId(calendar), events)), calendar };
 }
 
 /** Rejects with a `UserFacingError` if `calendar` has no exams. */
@@ -58,7 +59,7 @@ export async function pickExamFile(context: AppContext): Promise<AssessmentFeed 
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
   const { events } = await readIcsFile(context, file);
-  return validateFeed(createExamFeed(EXAM_FILE_SOURCE_ID, events), file.fileName);
+  return validateFeed(await createExamFeed(EXAM_FILE_SOURCE_ID, events), file.fileName);
 }
 
 /** Resolves to null without calendar access. */

@@ -60,6 +60,16 @@ describe('after set-up from a link', () => {
     expect(await listThursdayRooms()).toEqual(['Room 9']);
   });
 
+  it('parses a changed copy once', async () => {
+    context.services.downloads.responses.set(SAMPLE_LINK_URL, { text: MOVED_FEED });
+    await refreshCalendarLinks(context, 'timetable', { isForced: true });
+    const { calendar } = context.calendarLinkSync.parsedCopies.get(SAMPLE_LINK_URL);
+
+    const { sourceTimetable } = await syncEvents(context);
+
+    expect(sourceTimetable.events).toBe(calendar.events);
+  });
+
   it.each([
     [59, 0],
     [60, 1],

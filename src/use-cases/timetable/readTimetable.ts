@@ -23,28 +23,40 @@ import {
   type DeviceCalendar,
   mergeEventLists,
 } from '@/domain/timetable/calendarEvent';
-import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
+import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
+import { detectTimetableInSteps } from '@/domain/timetable/detection/detectTimetable';
 import {
   type IcsCalendar,
   MAX_ICS_BYTE_COUNT,
-  parseIcsCalendar,
+  parseIcsCalendarInSteps,
 } from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
+import { parseLinkCopy } from '../calendar-links/parseLinkCopy';
+import { createSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
 
 /** Most foreground syncs read the same events as the last one, and reuse its result. */
+async function getDetectedTimetable(
+  context: AppContext,
+  events: readonly CalendarEvent[],
+  task?: TaskOptions,
+): Promise<DetectedTimetable> {
+  const { sourceTimetable } = context.timetableSync.store.getState();
+  if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
+    return sourceTimetable.uncorrected;
+  const moduleIds = await getModuleIdsByMatchKey(context.database);
+  return runInTimeSlices(detectTimetableInSteps(events, new Set(moduleIds.keys())), task);
+}
+
 async function getCorrectedTimetable(
   context: AppContext,
   events: readonly CalendarEvent[],
+  task?: TaskOptions,
 ): Promise<CorrectedTimetable> {
-  const corrections = await getEventCorrections(context.database);
-  const { sourceTimetable } = context.timetableSync.store.getState();
-  if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
-    return correctTimetable(sourceTimetable.uncorrected, corrections);
-  const moduleIds = await getModuleIdsByMatchKey(context.database);
-  return correctTimetable(detectTimetable(events, new Set(moduleIds.keys())), corrections);
+  const detected = await getDetectedTimetable(context, events, task);
+  return correctTimetable(detected, await getEventCorrections(context.database));
 }
 
 export function readCalendarEvents(
@@ -62,6 +74,7 @@ export async function readCalendarTimetable(
   context: AppContext,
   calendars: DeviceCalendar[],
   linkedCalendars: readonly IcsCalendar[] = [],
+  task?: TaskOptions,
 ): Promise<SourceTimetable> {
   // A student with only links has not granted calendar access.
   const deviceEvents = calendars.length > 0 ? await readCalendarEvents(context, calendars) : [];
@@ -76,7 +89,7 @@ export async function readCalendarTimetable(
       calendars.every(({ isSynced }) => isSynced) &&
       linkEventLists.every(({ length }) => length > 0),
     events,
-    ...(await getCorrectedTimetable(context, events)),
+    ...(await getCorrectedTimetable(context, events, task)),
   };
 }
 
@@ -84,10 +97,11 @@ export async function readCalendarTimetable(
 export async function readLinkTimetable(
   context: AppContext,
   linkCopy: LinkCopy,
+  task?: TaskOptions,
 ): Promise<SourceTimetable> {
-  const calendar = parseIcsCalendar(linkCopy.icsText);
+  const calendar = await parseLinkCopy(context, linkCopy);
   return {
-    ...(await readCalendarTimetable(context, [], [calendar])),
+    ...(await readCalendarTimetable(context, [], [calendar], task)),
     sourceTexts: [getLinkHost(linkCopy.url), calendar.name ?? '', ...calendar.sourceHints],
     newLink: { ...linkCopy, calendar },
   };
@@ -96,6 +110,7 @@ export async function readLinkTimetable(
 export async function readIcsFile(
   { services }: AppContext,
   file: PickedFile,
+  task?: TaskOptions,
 ): Promise<IcsCalendar> {
   if (file.byteCount > MAX_ICS_BYTE_COUNT) {
     throw new UserFacingError(
@@ -103,21 +118,23 @@ export async function readIcsFile(
       { userMessage: 'That file is over 20 MB. Export just your timetable and try again.' },
     );
   }
-  return parseIcsCalendar(await services.fileStorage.readText(file.path));
+  const text = await services.fileStorage.readText(file.path);
+  return runInTimeSlices(parseIcsCalendarInSteps(text), task);
 }
 
 export async function readFileTimetable(
   context: AppContext,
   file: PickedFile,
+  task: TaskOptions = {},
 ): Promise<SourceTimetable> {
-  const { name, sourceHints, events } = await readIcsFile(context, file);
+  const { name, sourceHints, events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));
   return {
     source: 'file',
     calendars: [],
     sourceTexts: [file.fileName, name ?? '', ...sourceHints],
     isComplete: true,
     events,
-    ...(await getCorrectedTimetable(context, events)),
+    ...(await getCorrectedTimetable(context, events, createSubtask(task, 0.5, 1))),
   };
 }
 
@@ -160,6 +177,7 @@ export function createDraftFromTimetable(
 export async function createDraftFromCalendars(
   context: AppContext,
   calendars: DeviceCalendar[],
+  task?: TaskOptions,
 ): Promise<SetupDraft> {
-  return createDraftFromTimetable(context, await readCalendarTimetable(context, calendars));
+  return createDraftFromTimetable(context, await readCalendarTimetable(context, calendars, [], task));
 }

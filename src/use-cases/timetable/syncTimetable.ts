@@ -14,6 +14,7 @@ import { readFileTimetable } from './readTimetable';
 import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
 import { addCalendarLink } from '../calendar-links/editCalendarLinks';
+import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 import { type TimetableSyncState } from '../syncState';
 import { ensureClassWeek } from '../terms/ensureWeeks';
 
@@ -86,8 +87,9 @@ export async function restoreCalendarAccess(context: AppContext): Promise<void> 
 export async function importTimetableFile(
   context: AppContext,
   file: PickedFile,
+  task: TaskOptions = {},
 ): Promise<TimetableOffer> {
-  const sourceTimetable = await readFileTimetable(context, file);
+  const sourceTimetable = await readFileTimetable(context, file, task);
   if (sourceTimetable.detected.modules.length === 0) {
     throw new UserFacingError(`file has ${sourceTimetable.events.length} events and no classes`, {
       userMessage: 'There are no classes in that file. Nothing has changed.',
@@ -97,6 +99,7 @@ export async function importTimetableFile(
     await context.database.runTransaction(async (transaction) => {
       await storeFileEvents(transaction, sourceTimetable);
       await applySourceTimetable(transaction, context.services, sourceTimetable);
+      throwIfAborted(task);
     });
     const previousOffer = context.timetableSync.store.getState().offer;
     const previousIds = new Set(previousOffer?.modules.map(({ id }) => id));

@@ -1,3 +1,4 @@
+import { runToCompletion } from '@/domain/computation';
 import fc from 'fast-check';
 
 import {
@@ -19,6 +20,8 @@ function listLikelyModules(events) {
 function listMatchKeys(modules) {
   return modules.map(({ matchKey }) => matchKey);
 }
+
+const detectExams = (events) => runToCompletion(detectExamTimetable(events));
 
 describe('detectTimetable', () => {
   it.each(layouts)('finds the modules in a layout with $layout', ({ series, expectedModules }) => {
@@ -185,7 +188,7 @@ describe('detectTimetable', () => {
 
 describe('detectExamTimetable', () => {
   it('reads a sitting that has no exam word', () => {
-    const exams = detectExamTimetable([
+    const exams = detectExams([
       buildCalendarEvent({ title: 'AB1234 Algebra', startsAt: EXAM_TIME }),
     ]);
 
@@ -195,21 +198,21 @@ describe('detectExamTimetable', () => {
   });
 
   it('names a module without the exam word', () => {
-    expect(detectExamTimetable([buildCalendarEvent('Klausur Statik')])[0].module.title).toBe(
+    expect(detectExams([buildCalendarEvent('Klausur Statik')])[0].module.title).toBe(
       'Statik',
     );
   });
 
   it('reads sittings that have a date but no time', () => {
     expect(
-      detectExamTimetable([buildCalendarEvent({ title: 'Algebra', ...EXAM_DAY })]),
+      detectExams([buildCalendarEvent({ title: 'Algebra', ...EXAM_DAY })]),
     ).toHaveLength(1);
   });
 
   it.each(['Bank holiday', 'Exam week', 'Exam registration', 'Essay due'])(
     'omits "%s"',
     (title) => {
-      expect(detectExamTimetable([buildCalendarEvent(title)])).toEqual([]);
+      expect(detectExams([buildCalendarEvent(title)])).toEqual([]);
     },
   );
 
@@ -219,6 +222,6 @@ describe('detectExamTimetable', () => {
       ...['Guest talk', 'AB1234 Exam'].map(buildCalendarEvent),
     ];
 
-    expect(detectExamTimetable(events)).toMatchObject([{ title: 'AB1234 Exam' }]);
+    expect(detectExams(events)).toMatchObject([{ title: 'AB1234 Exam' }]);
   });
 });

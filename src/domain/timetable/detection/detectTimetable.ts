@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { groupByKey } from '../../collections';
+import { type Computation, runToCompletion, scaleProgress } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from '../detectedTimetable';
 import { detectModuleTerms } from '../detectTerms';
@@ -40,21 +41,22 @@ function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
   );
 }
 
-function identifyEvents(
+function* identifyEvents(
   events: readonly CalendarEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
-): { identifiedEvents: IdentifiedEvent[]; markers: ClassifiedEvent[] } {
+): Computation<{ identifiedEvents: IdentifiedEvent[]; markers: ClassifiedEvent[] }> {
   const sortedEvents = mergeDuplicates(events.filter(({ isCancelled }) => !isCancelled)).sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
-  const classifiedEvents = classifyEvents(
-    learnClassTypes(parseEvents(removeConstantExamWord(sortedEvents))),
-    knownMatchKeys,
-  );
-  const codedEvents = selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker'));
-  const identifiedEvents = assignLetterCodes(identifyModules(codedEvents, knownMatchKeys));
+  yield;
+  const parsedEvents = yield* scaleProgress(parseEvents(removeConstantExamWord(sortedEvents)), 0, 0.6);
+  const typedEvents = learnClassTypes(parsedEvents);
+  yield;
+  const classifiedEvents = yield* scaleProgress(classifyEvents(typedEvents, knownMatchKeys), 0.6, 0.8);
+  const codedEvents = yield* scaleProgress(selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')), 0.8, 0.9);
+  const identifiedEvents = yield* scaleProgress(identifyModules(codedEvents, knownMatchKeys), 0.9, 1);
   return {
-    identifiedEvents: inferExams(identifiedEvents, knownMatchKeys),
+    identifiedEvents: inferExams(assignLetterCodes(identifiedEvents), knownMatchKeys),
     markers: classifiedEvents.filter(({ kind }) => kind === 'marker'),
   };
 }
@@ -63,13 +65,16 @@ function identifyEvents(
  * Finds the modules, terms, exams and deadlines in the `events` of one or more calendars.
  * `knownMatchKeys` are those of earlier syncs. They disambiguate the layout when there are too few events.
  */
-export function detectTimetable(
+export function* detectTimetableInSteps(
   events: readonly CalendarEvent[],
   knownMatchKeys?: ReadonlySet<string>,
-): DetectedTimetable {
+): Computation<DetectedTimetable> {
   const { timetableEvents, platformDeadlines } = separatePlatformEvents(events);
-  const { identifiedEvents, markers } = identifyEvents(timetableEvents, knownMatchKeys);
+  yield;
+  const { identifiedEvents, markers } = yield* identifyEvents(timetableEvents, knownMatchKeys);
+  yield;
   const modules = groupModules(identifiedEvents);
+  yield;
   const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
   // An all-day exam event that names no module marks the exam period.
   const isSitting = (event: IdentifiedEvent): boolean =>
@@ -97,12 +102,21 @@ export function detectTimetable(
   };
 }
 
+/** The blocking form, for scripts and tests. */
+export function detectTimetable(
+  events: readonly CalendarEvent[],
+  knownMatchKeys?: ReadonlySet<string>,
+): DetectedTimetable {
+  return runToCompletion(detectTimetableInSteps(events, knownMatchKeys));
+}
+
 /**
  * Returns the sittings in `events`, which the student has declared to be an exam timetable. A
  * sitting needs no exam word, but holidays, deadlines and weekly classes are still left out.
  */
-export function detectExamTimetable(events: readonly CalendarEvent[]): DetectedAssessment[] {
-  const identifiedEvents = identifyEvents(events).identifiedEvents.filter(
+export function* detectExamTimetable(events: readonly CalendarEvent[]): Computation<DetectedAssessment[]> {
+  const { identifiedEvents: allEvents } = yield* identifyEvents(events);
+  const identifiedEvents = allEvents.filter(
     ({ kind }) => kind !== 'deadline',
   );
   const classes = identifiedEvents.filter(({ kind }) => kind === 'class');

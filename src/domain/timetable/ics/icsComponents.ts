@@ -1,7 +1,8 @@
 import ICAL from 'ical.js';
 
+import { type Computation, scaleProgress } from '../../computation';
 import { MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
-import { repairIcsLines } from './repairIcsLines';
+import { LINES_PER_STEP, repairIcsLines } from './repairIcsLines';
 
 const ROOT_NAME = 'x-text-calendar';
 /** Reads every value as text. The default set misreads irregular dates and throws on such rules. */
@@ -15,10 +16,28 @@ const TEXT_DESIGN_SET = {
 // ical.js selects the design set by the name of the root component.
 Object.assign(ICAL.design.components, { [ROOT_NAME]: TEXT_DESIGN_SET });
 
+/** `ICAL.parse` cannot be suspended, so it gets `lines` in chunks that end with an event. */
+function* parseLines(lines: readonly string[]): Computation<ICAL.Component[]> {
+  const chunks: ICAL.Component[] = [];
+  let startIndex = 0;
+  while (startIndex < lines.length) {
+    const eventEndIndex = lines.indexOf('END:VEVENT', startIndex + LINES_PER_STEP);
+    const endIndex = eventEndIndex === -1 ? lines.length : eventEndIndex + 1;
+    const content = lines.slice(startIndex, endIndex).join('\n');
+    chunks.push(new ICAL.Component(ICAL.parse(`BEGIN:${ROOT_NAME}\n${content}\nEND:${ROOT_NAME}`)));
+    startIndex = endIndex;
+    yield endIndex / lines.length;
+  }
+  return chunks;
+}
+
 /** Returns one component with the content of every VCALENDAR in `text`. Its values are strings. */
-export function parseRootComponent(text: string): ICAL.Component {
-  const content = repairIcsLines(text).join('\n');
-  return new ICAL.Component(ICAL.parse(`BEGIN:${ROOT_NAME}\n${content}\nEND:${ROOT_NAME}`));
+export function* parseRootComponent(text: string): Computation<ICAL.Component> {
+  const lines = yield* scaleProgress(repairIcsLines(text), 0, 0.6);
+  const chunks = yield* scaleProgress(parseLines(lines), 0.6, 1);
+  const properties = chunks.flatMap(({ jCal }): unknown => jCal[1]);
+  const subcomponents = chunks.flatMap(({ jCal }): unknown => jCal[2]);
+  return new ICAL.Component([ROOT_NAME, properties, subcomponents]);
 }
 
 export function readValue(property: ICAL.Property): string {

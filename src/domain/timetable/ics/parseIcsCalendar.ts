@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import type ICAL from 'ical.js';
 
+import { type Computation, forEachInSteps, mapInSteps, runToCompletion, scaleProgress } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
@@ -69,38 +70,55 @@ function indexReplacedInstants(
   return instantsByUid;
 }
 
+function* createExpansionContext(
+  events: readonly ICAL.Component[],
+  resolveTimeZone: TimeZoneResolver,
+): Computation<ExpansionContext> {
+  const overrides: ICAL.Component[] = [];
+  yield* forEachInSteps(events, (event) => {
+    if (event.hasProperty('recurrence-id')) overrides.push(event);
+  });
+  return {
+    resolveTimeZone,
+    expandRecurrence: createRecurrenceExpander(resolveTimeZone),
+    replacedInstants: indexReplacedInstants(overrides, resolveTimeZone),
+    rangeOverrides: indexRangeOverrides(overrides, resolveTimeZone),
+  };
+}
+
+function* expandEvents(
+  events: readonly ICAL.Component[],
+  resolveTimeZone: TimeZoneResolver,
+): Computation<CalendarEvent[]> {
+  const listedDateCounts = yield* scaleProgress(mapInSteps(events, countListedDates), 0, 0.1);
+  assertOccurrenceCount(sum(listedDateCounts));
+  const context = yield* scaleProgress(createExpansionContext(events, resolveTimeZone), 0.1, 0.15);
+
+  const occurrences: CalendarEvent[] = [];
+  function addOccurrences(event: ICAL.Component): void {
+    for (const occurrence of expandEvent(event, context)) occurrences.push(occurrence);
+    assertOccurrenceCount(occurrences.length);
+  }
+  yield* scaleProgress(forEachInSteps(events, addOccurrences), 0.15, 1);
+  return occurrences;
+}
+
 /**
  * Reads an iCalendar file and expands its recurrences. Floating times and dates are in the device's
  * time zone. Throws `UserFacingError` if `text` is invalid or exceeds a limit.
  */
-export function parseIcsCalendar(text: string): IcsCalendar {
+export function* parseIcsCalendarInSteps(text: string): Computation<IcsCalendar> {
   if (text.length > MAX_ICS_BYTE_COUNT) {
     throw createLimitError(
       `text length must be at most ${MAX_ICS_BYTE_COUNT}, received ${text.length}`,
       'is larger than 20 MB',
     );
   }
-  const calendar = parseRootComponent(text);
+  const calendar = yield* scaleProgress(parseRootComponent(text), 0, 0.4);
   const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
-  const eventComponents = removeSupersededEvents(
-    calendar.getAllSubcomponents('vevent'),
-    resolveTimeZone,
-  );
-  assertOccurrenceCount(sum(eventComponents.map(countListedDates)));
-  const context: ExpansionContext = {
-    resolveTimeZone,
-    expandRecurrence: createRecurrenceExpander(resolveTimeZone),
-    replacedInstants: indexReplacedInstants(eventComponents, resolveTimeZone),
-    rangeOverrides: indexRangeOverrides(eventComponents, resolveTimeZone),
-  };
-
-  let occurrenceCount = 0;
-  const events = eventComponents.flatMap((event) => {
-    const occurrences = expandEvent(event, context);
-    occurrenceCount += occurrences.length;
-    assertOccurrenceCount(occurrenceCount);
-    return occurrences;
-  });
+  const eventComponents = yield* scaleProgress(
+    removeSupersededEvents(calendar.getAllSubcomponents('vevent'), resolveTimeZone), 0.4, 0.5);
+  const events = yield* scaleProgress(expandEvents(eventComponents, resolveTimeZone), 0.5, 1);
 
   return {
     name: readText(calendar, 'x-wr-calname') || readText(calendar, 'name') || null,
@@ -111,4 +129,9 @@ export function parseIcsCalendar(text: string): IcsCalendar {
     ].filter(Boolean),
     events: events.sort((left, right) => left.startsAt.getTime() - right.startsAt.getTime()),
   };
+}
+
+/** The blocking form, for scripts and tests. */
+export function parseIcsCalendar(text: string): IcsCalendar {
+  return runToCompletion(parseIcsCalendarInSteps(text));
 }

@@ -5,6 +5,7 @@ import { readText } from './icsComponents';
 import type { TimeZoneResolver } from './timeZones';
 import { readZonedTimes, toInstant } from './zonedTime';
 import { groupByKey } from '../../collections';
+import { type Computation, mapInSteps } from '../../computation';
 
 /** More events with one UID are the classes of a course, which the exporter has numbered. */
 const MAX_REVISION_COUNT = 4;
@@ -21,16 +22,20 @@ function areRevisions(events: readonly ICAL.Component[]): boolean {
 }
 
 /** Of the revisions of one event or occurrence, keeps the one with the highest SEQUENCE. */
-export function removeSupersededEvents(
+export function* removeSupersededEvents(
   events: readonly ICAL.Component[],
   resolveTimeZone: TimeZoneResolver,
-): ICAL.Component[] {
+): Computation<ICAL.Component[]> {
   function getIdentity(event: ICAL.Component): string | ICAL.Component {
     const uid = readText(event, 'uid');
     const [replacedTime] = readZonedTimes(event, 'recurrence-id', resolveTimeZone);
     return uid ? `${uid}\n${replacedTime && toInstant(replacedTime)}` : event;
   }
-  return [...groupByKey(events, getIdentity).values()].flatMap((group) =>
-    group.length > 1 && areRevisions(group) ? (greatest(group, readSequence) ?? []) : group,
-  );
+  const entries = yield* mapInSteps(events, (event) => ({ event, identity: getIdentity(event) }));
+  const groups = [...groupByKey(entries, ({ identity }) => identity).values()];
+  const keptGroups = yield* mapInSteps(groups, (groupEntries) => {
+    const group = groupEntries.map(({ event }) => event);
+    return group.length > 1 && areRevisions(group) ? (greatest(group, readSequence) ?? []) : group;
+  });
+  return keptGroups.flat();
 }

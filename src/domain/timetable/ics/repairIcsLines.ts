@@ -1,4 +1,5 @@
 import { createLimitError } from './icsErrors';
+import { type Computation, forEachInSteps, scaleProgress } from '../../computation';
 import { UserFacingError } from '../../UserFacingError';
 
 /** CR LF, LF, CR, and the CR CR LF that results from writing CR LF in Windows text mode. */
@@ -13,6 +14,7 @@ const PROPERTY_NAME_PATTERNS = [
   /^(location|status|categories|sequence|transp|created|last-modified|url|class)$/,
 ];
 const MAX_LINE_COUNT = 1_000_000;
+export const LINES_PER_STEP = 500;
 const TEXT_PROPERTY_PATTERN = /^(SUMMARY|DESCRIPTION|LOCATION)$/i;
 /** The start of a file that was generated from an indented template. */
 const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
@@ -27,18 +29,20 @@ const DELIMITER_PATTERN = /^(BEGIN|END)[;:](.*)/;
 const COMPONENT_NAMES = new Set(['VCALENDAR', 'VEVENT', 'VTIMEZONE']);
 const SUBCOMPONENT_NAMES = new Set(['VALARM', 'STANDARD', 'DAYLIGHT']);
 
-function unfoldLines(text: string): string[] {
+function* unfoldLines(text: string): Computation<string[]> {
   const isIndented = INDENTED_EVENT_PATTERN.test(text);
+  yield;
   const lines: string[] = [];
   const foldedLines = text.trim().split(LINE_END_PATTERN, MAX_LINE_COUNT + 1);
   if (foldedLines.length > MAX_LINE_COUNT) {
     throw createLimitError(`Line count exceeds ${MAX_LINE_COUNT}`, 'has more than a million lines');
   }
-  for (const line of foldedLines) {
+  function unfoldLine(line: string): void {
     const isContinuation = !isIndented && (line.startsWith(' ') || line.startsWith('\t'));
     if (isContinuation) lines.push(`${lines.pop() ?? ''}${line.slice(1)}`);
     else if (line !== '') lines.push(line.trimStart());
   }
+  yield* forEachInSteps(foldedLines, unfoldLine, LINES_PER_STEP);
   return lines;
 }
 
@@ -50,10 +54,10 @@ function repairParameters(parameters: string): string {
 }
 
 /** Exporters write line breaks in text unescaped, so a line that is no property continues one. */
-function repairContentLines(lines: readonly string[]): string[] {
+function* repairContentLines(lines: readonly string[]): Computation<string[]> {
   const repairedLines: string[] = [];
   let isAfterText = false;
-  for (const line of lines) {
+  function repairLine(line: string): void {
     const match = CONTENT_LINE_PATTERN.exec(line);
     const name = match?.[1] ?? '';
     if (isAfterText && !PROPERTY_NAME_PATTERNS.some((pattern) => pattern.test(name))) {
@@ -66,18 +70,19 @@ function repairContentLines(lines: readonly string[]): string[] {
       isAfterText = TEXT_PROPERTY_PATTERN.test(name);
     }
   }
+  yield* forEachInSteps(lines, repairLine, LINES_PER_STEP);
   return repairedLines;
 }
 
 /** Gives each BEGIN one END, and removes the delimiters of VCALENDAR and of unknown components. */
-function balanceDelimiters(lines: readonly string[]): string[] {
+function* balanceDelimiters(lines: readonly string[]): Computation<string[]> {
   const balancedLines: string[] = [];
   const openNames: string[] = [];
-  for (const line of lines) {
+  function balanceLine(line: string): void {
     const match = DELIMITER_PATTERN.exec(line);
     if (!match) balancedLines.push(line);
     const name = match?.[2]?.toUpperCase() ?? '';
-    if (!COMPONENT_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)) continue;
+    if (!COMPONENT_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)) return;
     if (SUBCOMPONENT_NAMES.has(openNames.at(-1) ?? ''))
       balancedLines.push(`END:${openNames.pop()}`);
     if (COMPONENT_NAMES.has(name) && openNames.length > 0)
@@ -87,6 +92,7 @@ function balanceDelimiters(lines: readonly string[]): string[] {
       balancedLines.push(line);
     }
   }
+  yield* forEachInSteps(lines, balanceLine, LINES_PER_STEP);
   if (openNames.length > 0) {
     throw new UserFacingError('text ends inside a component', {
       userMessage: 'This calendar file is cut short. Download it again and retry.',
@@ -96,12 +102,13 @@ function balanceDelimiters(lines: readonly string[]): string[] {
 }
 
 /** Returns the lines within VCALENDAR, repaired: `ICAL.parse` throws on any irregular line. */
-export function repairIcsLines(text: string): string[] {
-  const lines = repairContentLines(unfoldLines(text));
+export function* repairIcsLines(text: string): Computation<string[]> {
+  const unfoldedLines = yield* scaleProgress(unfoldLines(text), 0, 0.2);
+  const lines = yield* scaleProgress(repairContentLines(unfoldedLines), 0.2, 0.8);
   if (!lines.some((line) => CALENDAR_START_PATTERN.test(line))) {
     throw new UserFacingError('text has no BEGIN:VCALENDAR line', {
       userMessage: 'This isn’t a calendar file. Choose the .ics file from your timetable’s export.',
     });
   }
-  return balanceDelimiters(lines);
+  return yield* scaleProgress(balanceDelimiters(lines), 0.8, 1);
 }

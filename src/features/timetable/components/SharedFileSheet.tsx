@@ -5,13 +5,15 @@ import { type ReactElement, useState } from 'react';
 import type { SharedCalendarFile } from '@/domain/share-intake/sharedCalendar';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useSettings } from '@/hooks/CoreDataProvider';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Banner } from '@/ui/Banner';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Sheet } from '@/ui/Sheet';
+import { TaskProgress } from '@/ui/TaskProgress';
 import type { AppContext } from '@/use-cases/AppContext';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 import { copySharedCalendar } from '@/use-cases/share-intake/sharedCalendars';
 import { importTimetableFile } from '@/use-cases/timetable/syncTimetable';
 
@@ -28,13 +30,13 @@ export function SharedFileSheet({ sharedFile, onClose }: SharedFileSheetProps): 
   const showImportResult = useImportResultHandler();
   const [error, setError] = useState<Error | null>(null);
 
-  async function importSharedFile(context: AppContext): Promise<void> {
+  async function importSharedFile(context: AppContext, task: TaskOptions): Promise<void> {
     const file = await copySharedCalendar(context, sharedFile);
     if (!isSetupComplete) return navigateTo('SetupReview', { file });
-    showImportResult(await importTimetableFile(context, file));
+    showImportResult(await importTimetableFile(context, file, task));
   }
 
-  const importFile = useAction(importSharedFile, { onSuccess: onClose, onError: setError });
+  const importFile = useCancellableAction(importSharedFile, { onSuccess: onClose, onError: setError });
 
   return (
     <Sheet
@@ -51,6 +53,7 @@ export function SharedFileSheet({ sharedFile, onClose }: SharedFileSheetProps): 
           titleLineCount={2}
           subtitle="You choose which new modules to add"
         />
+        {importFile.progressFraction !== null && (<TaskProgress label="Reading your timetable…" fraction={importFile.progressFraction} />)}
       </ListGroup>
       {error && (
         <Banner

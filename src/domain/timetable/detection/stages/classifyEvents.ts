@@ -1,6 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { listKeywordSegments, type ParsedEvent } from './parseEvents';
+import { type Computation, forEachInSteps, scaleProgress, mapInSteps } from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { RECURRING_WEEK_COUNT } from '../../statistics';
 import { TEST_CLASS_TYPE } from '../../vocabulary/classTypes';
@@ -158,9 +159,9 @@ function listTexts(event: ParsedEvent): string[] {
 }
 
 /** Returns a test of whether a text occurs in more weeks than an exam and its resits can fill. */
-function createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): (text: string) => boolean {
+function* createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): Computation<(text: string) => boolean> {
   const counters = new Map<string, { weekCount: number; lastWeekIndex: number }>();
-  for (const event of sortedEvents) {
+  yield* forEachInSteps(sortedEvents, (event) => {
     for (const text of listTexts(event)) {
       const counter = counters.get(text);
       if (counter?.lastWeekIndex === event.weekIndex) continue;
@@ -169,7 +170,7 @@ function createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): (text: stri
         lastWeekIndex: event.weekIndex,
       });
     }
-  }
+  });
   return (text) => (counters.get(text)?.weekCount ?? 0) > RECURRING_WEEK_COUNT;
 }
 
@@ -191,11 +192,11 @@ function createModuleNameTest(
 }
 
 /** Stage 3: separates classes from exams, deadlines and markers. `events` are in start order. */
-export function classifyEvents(
+export function* classifyEvents(
   events: readonly ParsedEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
-): ClassifiedEvent[] {
-  const isRecurring = createRecurrenceTest(events.filter(hasClassDuration));
+): Computation<ClassifiedEvent[]> {
+  const isRecurring = yield* scaleProgress(createRecurrenceTest(events.filter(hasClassDuration)), 0, 0.3);
   const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
   const isModuleName = createModuleNameTest(events, isRecurring);
   const getKeyword = memoizeByKey((segment: Segment) => findKeyword(segment, isModuleName));
@@ -213,5 +214,6 @@ export function classifyEvents(
     return isUntimed(event) ? 'untimed' : 'class';
   }
 
-  return events.map((event) => ({ kind: getKind(event), ...event }));
+  const classifyEvent = (event: ParsedEvent): ClassifiedEvent => ({ kind: getKind(event), ...event });
+  return yield* scaleProgress(mapInSteps(events, classifyEvent), 0.3, 1);
 }

@@ -2,6 +2,7 @@ import { type CodedEvent, getFirstName } from './selectCodes';
 import { selectCodeTitles } from './selectCodeTitles';
 import { selectUncodedNames } from './selectUncodedNames';
 import { groupByKey } from '../../../collections';
+import { type Computation, mapInSteps } from '../../../computation';
 import type { ModuleIdentity } from '../../detectedTimetable';
 import { memoizeByKey } from '../../memoizeByKey';
 import { findMode } from '../../statistics';
@@ -90,10 +91,10 @@ function findMentionedModule(
 }
 
 /** Stage 5: gives each event its module, by code where it has one and otherwise by name. */
-export function identifyModules(
+export function* identifyModules(
   events: readonly CodedEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
-): IdentifiedEvent[] {
+): Computation<IdentifiedEvent[]> {
   const getKey = memoizeByKey(toComparisonKey);
   const getMatchKey = memoizeByKey(getTitleMatchKey);
   const isKnownName = (name: string): boolean =>
@@ -101,6 +102,7 @@ export function identifyModules(
   // In a short feed, a name such as "POM 3" can be misread as a code.
   const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
   const codedModules = identifyCodedModules(events.filter(hasCode), knownMatchKeys);
+  yield;
   const uncodedNames = selectUncodedNames(
     events.filter((event) => !hasCode(event)),
     isKnownName,
@@ -128,7 +130,7 @@ export function identifyModules(
     return module ?? (event.kind === 'deadline' ? null : createModule(name));
   }
 
-  return events.map((event) => ({
+  return yield* mapInSteps(events, (event) => ({
     module: codedModules.get(event) ?? findUncodedModule(event),
     fitsLayout: uncodedNames.get(event)?.fitsLayout ?? true,
     ...event,

@@ -1,3 +1,4 @@
+import { type Computation, mapInSteps } from '../../../computation';
 import { collapseWhitespace } from '../../../text/normalizeText';
 import { type CalendarEvent, MAX_EVENT_TEXT_LENGTH } from '../../calendarEvent';
 import { memoizeByKey } from '../../memoizeByKey';
@@ -82,7 +83,7 @@ function findClassType(event: ParsedEvent): string | null {
   return segments.find(({ classType }) => classType)?.classType ?? null;
 }
 
-function parseEachEvent(events: readonly CalendarEvent[], typeEndsName: boolean): ParsedEvent[] {
+function* parseEachEvent(events: readonly CalendarEvent[], typeEndsName: boolean): Computation<ParsedEvent[]> {
   // A timetable repeats a few texts many times.
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
   const getPhrase = memoizeByKey((text: string) => parsePhrase(text, typeEndsName));
@@ -102,7 +103,7 @@ function parseEachEvent(events: readonly CalendarEvent[], typeEndsName: boolean)
     return laterParts.filter((part) => getPhrase(part).name === '');
   }
 
-  return events.map((source) => {
+  return yield* mapInSteps(events, (source) => {
     const titleFields = getFields(source.title);
     const noteFields = getFields(source.notes);
     const locationFields = getFields(source.location);
@@ -145,11 +146,11 @@ function hasTypeInsideName({ segments }: ParsedText): boolean {
 }
 
 /** Stage 1: reads the labeled fields, code candidates and segments of each event. */
-export function parseEvents(events: readonly CalendarEvent[]): ParsedEvent[] {
-  const parsedEvents = parseEachEvent(events, false);
+export function* parseEvents(events: readonly CalendarEvent[]): Computation<ParsedEvent[]> {
+  const parsedEvents = yield* parseEachEvent(events, false);
   const titles = [...new Set(parsedEvents.map(({ title }) => title))];
   const typeEndsName =
     titles.length >= MIN_LAYOUT_TITLE_COUNT &&
     getShare(titles, hasTypeInsideName) > MIN_LAYOUT_SHARE;
-  return typeEndsName ? parseEachEvent(events, true) : parsedEvents;
+  return typeEndsName ? yield* parseEachEvent(events, true) : parsedEvents;
 }

@@ -8,6 +8,7 @@ import {
   removeNameSuffixes,
 } from './listCodeMentions';
 import { groupByKey } from '../../../collections';
+import { type Computation, mapInSteps } from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { toComparisonKey } from '../text/toComparisonKey';
@@ -154,16 +155,16 @@ function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<Code
 }
 
 /** Stage 4: chooses each event's module code by how its candidates recur in the whole timetable. */
-export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
+export function* selectCodes(events: readonly ClassifiedEvent[]): Computation<CodedEvent[]> {
   const getLabeledCodes = memoizeByKey(parseCodeField);
   const getKey = memoizeByKey(toComparisonKey);
-  const allMentions = removeNameSuffixes(
-    events.map((event) => listCodeMentions(event, getLabeledCodes(event.codeField ?? ''))),
-  );
+  const mentionsByEvent = yield* mapInSteps(events, (event) => listCodeMentions(event, getLabeledCodes(event.codeField ?? '')));
+  const allMentions = removeNameSuffixes(mentionsByEvent);
   const codesByEvent = new Map<ClassifiedEvent, string>();
   const acceptedKeys = new Set<string>();
 
   for (const position of CODE_POSITIONS) {
+    yield;
     const mentions = allMentions.filter(
       (mention) => mention.position === position && !codesByEvent.has(mention.event),
     );
@@ -176,6 +177,7 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
     // Where most titles have a code, the notes of the other events name cohorts and prerequisites.
     const acceptsNewCodes = position !== 'notes' || evidence.events.length >= events.length / 4;
     const codeMentions = findCodeMentions(acceptsNewCodes ? mentions : [], evidence);
+    yield;
     for (const mention of mentions) {
       const key = getKey(mention.code);
       const isCode = codeMentions.has(mention) || acceptedKeys.has(key);
@@ -185,7 +187,7 @@ export function selectCodes(events: readonly ClassifiedEvent[]): CodedEvent[] {
     }
   }
 
-  return events.map((event) => {
+  return yield* mapInSteps(events, (event) => {
     const code = codesByEvent.get(event) ?? null;
     const usesNameLikeCode = event.title.codeCandidates.some(
       (candidate) => candidate.isNameLike && candidate.code === code,

@@ -1,5 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
 
+import { runToCompletion } from '@/domain/computation';
 import {
   buildCalendarEvent,
   buildEventSeries,
@@ -14,10 +15,10 @@ import { selectCodes } from './selectCodes';
 
 const START = new Date(2026, 9, 5, 9);
 
-const parseEvent = (fields) => parseEvents([buildCalendarEvent(fields)])[0];
-const runClassification = (events) => classifyEvents(parseEvents(events));
-const runCodeSelection = (events) => selectCodes(runClassification(events));
-const runModuleIdentification = (events) => identifyModules(runCodeSelection(events));
+const parseEvent = (fields) => runToCompletion(parseEvents([buildCalendarEvent(fields)]))[0];
+const runClassification = (events) => runToCompletion(classifyEvents(runToCompletion(parseEvents(events))));
+const runCodeSelection = (events) => runToCompletion(selectCodes(runClassification(events)));
+const runModuleIdentification = (events) => runToCompletion(identifyModules(runCodeSelection(events)));
 const runModuleGrouping = (events) => groupModules(runModuleIdentification(events));
 
 function buildEventPerWeek(titles) {

@@ -1,0 +1,38 @@
+import type { LinkCopy } from '@/domain/calendar-links/calendarLink';
+import { parseLinkResponse } from '@/domain/calendar-links/parseLinkResponse';
+import { type IcsCalendar, parseIcsCalendarInSteps } from '@/domain/timetable/ics/parseIcsCalendar';
+import type { DownloadResponse } from '@/services/DownloadService';
+
+import type { AppContext } from '../AppContext';
+import { runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
+
+function getUtcOffset({ services }: AppContext): number {
+  return services.clock.getCurrentTime().getTimezoneOffset();
+}
+
+/** Rejects with `CalendarLinkError` unless `response` is a calendar, which `parseLinkCopy` then reuses. */
+export async function parseDownload(
+  context: AppContext,
+  url: string,
+  response: DownloadResponse,
+  task?: TaskOptions,
+): Promise<IcsCalendar> {
+  const utcOffset = getUtcOffset(context);
+  const calendar = await runInTimeSlices(parseLinkResponse(response), task);
+  context.calendarLinkSync.parsedCopies.set(url, { icsText: response.text, utcOffset, calendar });
+  return calendar;
+}
+
+/** Floating times are parsed in the device's time zone, so a new offset invalidates the cache. */
+export async function parseLinkCopy(
+  context: AppContext,
+  { url, icsText }: LinkCopy,
+): Promise<IcsCalendar> {
+  const { parsedCopies } = context.calendarLinkSync;
+  const utcOffset = getUtcOffset(context);
+  const cached = parsedCopies.get(url);
+  if (cached?.icsText === icsText && cached.utcOffset === utcOffset) return cached.calendar;
+  const calendar = await runInTimeSlices(parseIcsCalendarInSteps(icsText));
+  parsedCopies.set(url, { icsText, utcOffset, calendar });
+  return calendar;
+}
