@@ -9,6 +9,25 @@ import { classes, classSeries, moduleMatchKeys, moduleTerms } from './schema/mod
 import { notes } from './schema/notes';
 import { todos, todoSeries } from './schema/todos';
 
+const CONTENT_TABLES = [
+    notes,
+    todos,
+    todoSeries,
+    exams,
+    examModules,
+    classes, classSeries,
+    platformCourses,
+    gradeItems,
+  ];
+
+/** Deleted rows count as content, because they can be restored. */
+export async function isModuleEmpty(executor: QueryExecutor, moduleId: string): Promise<boolean> {
+  for (const table of CONTENT_TABLES) {
+    if ((await executor.$count(table, eq(table.moduleId, moduleId))) > 0) return false;
+  }
+  return true;
+}
+
 /** Includes empty notes, which may hold history. */
 export function listModuleNoteRows(
   executor: QueryExecutor,
@@ -29,17 +48,7 @@ export async function reassignModuleRows(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  for (const table of [
-    notes,
-    todos,
-    todoSeries,
-    exams,
-    examModules,
-    classes, classSeries,
-    moduleMatchKeys,
-    platformCourses,
-    gradeItems,
-  ]) {
+  for (const table of [...CONTENT_TABLES, moduleMatchKeys]) {
     await transaction.update(table).set({ moduleId: targetId }).where(eq(table.moduleId, sourceId));
   }
   const sourceTerms = await transaction

@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             label={label}
             labelColor={isSelected ? 'text' : 'secondaryText'}
             isSelected={isSelected}
-            pillStyle={[styles.segment, isSelected && selectedStyle]}
+            pillStyle={[styles.segment, !isCompact && styles.stretchedSegment, isSelected && selectedStyle]}
             style={[styles.target, !isCompact && styles.stretchedTarget]}
             onPress={() => onSelect(value)}
           />
@@ -59,6 +59,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.full,
   },
+  stretchedSegment: { paddingHorizontal: SPACING.xs },
   lightSelection: { backgroundColor: palette.surface },
   // In a dark palette `surface` is darker than the track.
   darkSelection: { backgroundColor: 'rgba(255, 255, 255, 0.14)' },

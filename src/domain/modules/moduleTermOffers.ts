@@ -78,12 +78,19 @@ function listDroppedModuleTerms(sync: SyncResult): ModuleTerm[] {
   });
 }
 
-/** Only a module's first classes in a term count, so one that the student took out stays out. */
+/**
+ * Only a module's first classes in a term count, or upcoming ones after it had none. One that the
+ * student took out while it was taught therefore stays out.
+ */
 function listAddedModuleTerms(sync: SyncResult): ModuleTerm[] {
-  return subtractModuleTerms(deriveModuleTerms(sync.nextClasses, sync.terms), [
-    ...deriveModuleTerms(sync.previousClasses, sync.previousTerms),
-    ...sync.moduleTerms,
-  ]);
+  const listGainedPairs = (isCounted: (cachedClass: CachedClass) => boolean): ModuleTerm[] =>
+    subtractModuleTerms(deriveModuleTerms(sync.nextClasses.filter(isCounted), sync.terms), [
+      ...deriveModuleTerms(sync.previousClasses.filter(isCounted), sync.previousTerms),
+      ...sync.moduleTerms,
+    ]);
+  const firstPairs = listGainedPairs(() => true);
+  const resumedPairs = listGainedPairs(({ endsAt }) => endsAt > sync.now);
+  return [...firstPairs, ...subtractModuleTerms(resumedPairs, firstPairs)];
 }
 
 export function createModuleTermOffers(sync: SyncResult): ModuleTermOffer[] {

@@ -1,7 +1,8 @@
 import { createTypedModule, type DraftModule } from './draftModule';
-import { type EventChoice, type LinkedEventGroup, toCorrection } from './eventChoice';
+import { type EventChoice, getSplitMatchKey, type LinkedEventGroup, toCorrection } from './eventChoice';
 import type { SetupDraft } from './setupDraft';
 import { correctTimetable } from './sourceTimetable';
+import type { Module } from '../modules/module';
 import { groupEntries } from '../timetable/corrections/eventGroups';
 import { listEntries } from '../timetable/corrections/timetableEntry';
 import type { DetectedTimetable } from '../timetable/detectedTimetable';
@@ -24,6 +25,10 @@ function refreshClasses(module: DraftModule, detected: DetectedTimetable): Draft
   return { ...module, classes, isSelected: hasClasses && module.isSuggested };
 }
 
+function createSplitModule(module: Module): DraftModule {
+  return { ...createTypedModule(module), matchKey: getSplitMatchKey(module.id) };
+}
+
 /** Applies `choice` to the group with `groupKey`. A null `choice` restores what was detected. */
 export function correctDraft(
   draft: SetupDraft,
@@ -34,7 +39,7 @@ export function correctDraft(
   const corrections = new Map(draft.sourceTimetable.corrections);
   const modulesById = new Map(draft.modules.map((module) => [module.id, module]));
   const target =
-    choice?.module && (modulesById.get(choice.module.id) ?? createTypedModule(choice.module));
+    choice?.module && (modulesById.get(choice.module.id) ?? createSplitModule(choice.module));
   const correction = choice && toCorrection(choice, target?.matchKey ?? null);
   if (correction) corrections.set(groupKey, correction);
   else corrections.delete(groupKey);

@@ -24,6 +24,11 @@ export function suggestModuleName(
   return { code: null, title: label };
 }
 
+/** The match key of a module that a correction created, as opposed to one added by hand. */
+export function getSplitMatchKey(moduleId: string): string {
+  return `split:${moduleId}`;
+}
+
 /** `matchKey` is one of the chosen module's, or null if no timetable has named that module. */
 export function toCorrection(
   { role, module }: EventChoice,

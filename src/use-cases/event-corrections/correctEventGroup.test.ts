@@ -1,24 +1,27 @@
 import { listClassesBetween } from '@/database/classes';
 import { listExams } from '@/database/exams';
+import MIGRATIONS from '@/database/migrations/bundle.json';
 import { listModules } from '@/database/modules';
 import { listTodos } from '@/database/todos';
 import { correctDraft, listDraftEventGroups } from '@/domain/setup/correctDraft';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
 import { createTestContext } from '@test/support/createTestContext';
-import { findModuleByCode, TIMETABLE_CALENDAR } from '@test/support/timetableFixtures';
+import { findModuleByCode, getNoteKey, TIMETABLE_CALENDAR } from '@test/support/timetableFixtures';
 
 import { completeCorrectedSetup } from './completeCorrectedSetup';
 import { correctEventGroup } from './correctEventGroup';
 import { listEventGroups, loadCorrectionState } from './loadEventGroups';
+import { addModule } from '../modules/editModules';
 import { mergeModules } from '../modules/mergeModules';
+import { getOrCreateNoteId } from '../note-storage/noteStorage';
 import { completeSetup } from '../timetable/completeSetup';
 import {
   createDraftFromCalendars,
   createDraftFromTimetable,
   readFileTimetable,
 } from '../timetable/readTimetable';
-import { importTimetableFile, syncTimetable } from '../timetable/syncTimetable';
+import { connectCalendars, importTimetableFile, syncTimetable } from '../timetable/syncTimetable';
 
 const ALGEBRA_LAB = 'MATH101 Algebra Lab';
 const ETHICS_SEMINAR = 'PHIL220 Ethics Seminar';
@@ -51,6 +54,10 @@ function pickFile() {
   return context.services.fileStorage.addPickedFile({ fileName: 'a.ics', content: ICS_TEXT });
 }
 
+async function createFileDraft() {
+ return createDraftFromTimetable(context, await readFileTimetable(context, pickFile()));
+}
+
 const SOURCES = [
   {
     source: 'a calendar',
@@ -64,8 +71,7 @@ const SOURCES = [
   },
   {
     source: 'a file',
-    createDraft: async () =>
-      createDraftFromTimetable(context, await readFileTimetable(context, pickFile())),
+    createDraft: createFileDraft,
     readAgain: () => importTimetableFile(context, pickFile()),
   },
 ];
@@ -124,6 +130,32 @@ describe.each(SOURCES)('a correction after set-up from $source', ({ createDraft,
     await correctGroup(ALGEBRA_LAB, null);
 
     expect(await countClassesByModule()).toEqual({ Algebra: 18, Ethics: 11 });
+  });
+
+  it('deletes the empty module of a split that is reverted', async () => {
+    await correctGroup(ALGEBRA_LAB, { role: 'class', module: NEW_MODULE });
+
+    await correctGroup(ALGEBRA_LAB, null);
+
+    expect(await countClassesByModule()).toEqual({ Algebra: 18, Ethics: 11 });
+  });
+
+  it('keeps the module of a reverted split if it has a note', async () => {
+    await correctGroup(ALGEBRA_LAB, { role: 'class', module: NEW_MODULE });
+    await getOrCreateNoteId(context, context.database, await getNoteKey(context, null));
+
+    await correctGroup(ALGEBRA_LAB, null);
+
+    expect(await countClassesByModule()).toEqual({ Algebra: 18, Ethics: 11, Computing: 0 });
+  });
+
+  it('keeps a module added by hand when a move to it is reverted', async () => {
+    await addModule(context, { code: 'CS100', title: 'Computing', color: 'blue', termIds: [] });
+    await correctGroup(ALGEBRA_LAB, { role: 'class', module: await findModuleByCode(context, 'CS100') });
+
+    await correctGroup(ALGEBRA_LAB, null);
+
+    expect(await countClassesByModule()).toEqual({ Algebra: 18, Ethics: 11, Computing: 0 });
   });
 
   it('follows its module into a merge', async () => {
@@ -222,4 +254,42 @@ describe.each(SOURCES)('a correction during set-up from $source', ({ createDraft
 
     expect(await countClassesByModule()).toEqual({ Algebra: 18, Ethics: 11 });
   });
+});
+
+describe('a split of a file that version 1.0.0 imported', () => {
+  beforeEach(async () => {
+    await completeSetup(context, await createFileDraft());
+    const sql = MIGRATIONS.find((migration) => migration.includes('CREATE TABLE `imported_entries`'));
+    await context.database.runExclusive((connection) =>
+      connection.executeScript(
+        `UPDATE classes SET title = NULL; DROP TABLE event_corrections; DROP TABLE imported_entries; ${sql}`,
+      ),
+    );
+    await correctGroup('Algebra · Lab', { role: 'class', module: NEW_MODULE });
+  });
+
+  it('moves the classes of one type', async () => {
+    expect(await countClassesByModule()).toEqual({ Algebra: 10, Ethics: 11, Computing: 8 });
+  });
+
+  it('holds when the file is imported again', async () => {
+    await importTimetableFile(context, pickFile());
+
+    expect(await countClassesByModule()).toEqual({ Algebra: 10, Ethics: 11, Computing: 8 });
+  });
+});
+
+it('keeps the calendar’s times when it splits a group that an older file also holds', async () => {
+  await completeSetup(context, await createFileDraft());
+  const { calendar } = context.services;
+  calendar.permissionStatus = 'granted';
+  calendar.setCalendar(TIMETABLE_CALENDAR, parseIcsCalendar(ICS_TEXT.replaceAll('T100000', 'T090000')).events);
+  await connectCalendars(context, await calendar.listCalendars());
+  await syncTimetable(context);
+
+  await correctGroup(ALGEBRA_LAB, { role: 'class', module: NEW_MODULE });
+
+  expect(await listClassesBetween(context.database, new Date(2026, 10, 3), new Date(2026, 10, 4))).toMatchObject([
+    { moduleId: NEW_MODULE.id, startsAt: new Date(2026, 10, 3, 9) },
+  ]);
 });

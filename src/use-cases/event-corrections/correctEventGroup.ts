@@ -8,9 +8,10 @@ import {
 } from '@/database/importedModules';
 import { getModuleIdsByMatchKey, setModuleMatchKey } from '@/database/moduleMatchKeys';
 import { findModule, insertModule } from '@/database/modules';
-import { type EventChoice, toCorrection } from '@/domain/setup/eventChoice';
+import { isModuleEmpty } from '@/database/reassignModuleRows';
+import { type EventChoice, getSplitMatchKey, toCorrection } from '@/domain/setup/eventChoice';
 import { correctTimetable } from '@/domain/setup/sourceTimetable';
-import { groupEntries, listCorrectedEntries } from '@/domain/timetable/corrections/eventGroups';
+import { type EventCorrections, groupEntries, listCorrectedEntries } from '@/domain/timetable/corrections/eventGroups';
 import { toDetectedClass } from '@/domain/timetable/corrections/timetableEntry';
 
 import {
@@ -23,6 +24,8 @@ import { moveGroupAssessments } from './moveGroupAssessments';
 import { moveGroupClasses } from './moveGroupClasses';
 import type { AppContext } from '../AppContext';
 import { syncAssessments } from '../exams/syncAssessments';
+import { deleteModule } from '../modules/deleteModule';
+import { applySourceTimetable } from '../timetable/applySourceTimetable';
 import { refreshTimetableOffer } from '../timetable/loadTimetableOffer';
 
 async function storeChoice(
@@ -31,12 +34,15 @@ async function storeChoice(
   choice: EventChoice,
 ): Promise<void> {
   const { module } = choice;
+  if (module && !(await findModule(transaction, module.id))) {
+    await insertModule(transaction, module);
+    await setModuleMatchKey(transaction, getSplitMatchKey(module.id), module.id);
+  }
   const matchKeys = [...(await getModuleIdsByMatchKey(transaction))];
   const [matchKey = null] = matchKeys.find(([, moduleId]) => moduleId === module?.id) ?? [];
   const correction = toCorrection(choice, matchKey);
   await setEventCorrection(transaction, groupKey, correction);
   if (!module || !correction.module) return;
-  if (!(await findModule(transaction, module.id))) await insertModule(transaction, module);
   await setModuleMatchKey(transaction, correction.module.matchKey, module.id);
 }
 
@@ -64,6 +70,20 @@ async function refreshFileOffers(
     await insertImportedModules(transaction, [{ ...detectedModule, isLikelyModule, classes }]);
 }
 
+/** Deletes the module that `group` was split into, if it now holds nothing. */
+async function deleteEmptySplitModule(
+  context: AppContext,
+  { module, moduleId }: SourceEventGroup,
+  corrections: EventCorrections,
+): Promise<void> {
+  if (!moduleId || module?.matchKey !== getSplitMatchKey(moduleId)) return;
+  const hasGroups = [...corrections.values()].some(
+    (correction) => correction.module?.matchKey === module.matchKey,
+  );
+  if (!hasGroups && (await isModuleEmpty(context.database, moduleId)))
+    await deleteModule(context, moduleId);
+}
+
 /**
  * Stores `choice` for every later sync, and applies it at once to the classes, exams and assignments
  * of the group with `groupKey`. A null `choice` restores what was detected.
@@ -77,11 +97,11 @@ export async function correctEventGroup(
   const { store, mutex } = context.timetableSync;
   await mutex.runExclusive(async () => {
     const { sourceTimetable: feed } = store.getState();
-    const { corrections } = await database.runTransaction(async (transaction) => {
-      const previousGroups = listEventGroups(
-        await loadCorrectionState(transaction),
-        feed?.uncorrected,
-      ).filter(({ key }) => key === groupKey);
+    // The file's group comes first, so that the feed's classes replace its older ones.
+    const previousGroups = listEventGroups(await loadCorrectionState(database), feed?.uncorrected)
+      .filter(({ key }) => key === groupKey)
+      .reverse();
+    const { corrections, sourceTimetable } = await database.runTransaction(async (transaction) => {
       if (choice) await storeChoice(transaction, groupKey, choice);
       else await setEventCorrection(transaction, groupKey, null);
 
@@ -95,12 +115,12 @@ export async function correctEventGroup(
         await moveGroupAssessments(transaction, services, previous, next);
         if (next.source === 'file') await refreshFileOffers(transaction, state, next);
       }
-      return state;
+      const correctedFeed = feed && { ...feed, ...correctTimetable(feed.uncorrected, state.corrections) };
+      if (correctedFeed) await applySourceTimetable(transaction, services, correctedFeed);
+      return { corrections: state.corrections, sourceTimetable: correctedFeed };
     });
-    if (feed) {
-      const timetable = correctTimetable(feed.uncorrected, corrections);
-      store.setState({ sourceTimetable: { ...feed, ...timetable } });
-    }
+    store.setState({ sourceTimetable });
+    if (previousGroups[0]) await deleteEmptySplitModule(context, previousGroups[0], corrections);
     await refreshTimetableOffer(context);
   });
   await syncAssessments(context);

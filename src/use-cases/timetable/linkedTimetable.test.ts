@@ -11,6 +11,7 @@ import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtu
 import { createTestContext, restartTestContext } from '@test/support/createTestContext';
 import { syncEvents } from '@test/support/timetableFixtures';
 
+import { confirmTimetableOffer, importTimetableFile } from './syncTimetable';
 import { downloadCalendarLink } from '../calendar-links/downloadCalendarLink';
 import { addCalendarLink, deleteCalendarLink } from '../calendar-links/editCalendarLinks';
 import { refreshCalendarLinks } from '../calendar-links/refreshCalendarLinks';
@@ -194,6 +195,25 @@ describe('beside a device calendar', () => {
     const { offer } = await addLink(OTHER_URL, ETHICS_FEED);
 
     expect(offer.modules).toMatchObject([{ code: 'PHIL220' }]);
+  });
+
+  it('offers a dropped module again when its link is added back', async () => {
+    await confirmTimetableOffer(context, (await addLink(OTHER_URL, ETHICS_FEED)).offer);
+    await deleteCalendarLink(context, (await listLinks())[0].id);
+    await confirmTimetableOffer(context, (await syncEvents(context)).offer);
+
+    const { offer } = await addLink(OTHER_URL, ETHICS_FEED);
+
+    expect(offer.moduleTerms).toMatchObject([{ kind: 'add' }]);
+  });
+
+  it('keeps the calendar’s room when an older file is imported', async () => {
+    await syncEvents(context);
+    const file = context.services.fileStorage.addPickedFile({ fileName: 'old.ics', content: MOVED_FEED });
+
+    await importTimetableFile(context, file);
+
+    expect(await listThursdayRooms()).toEqual(['Darwin Theatre']);
   });
 
   it('reads no class from a deadlines link', async () => {

@@ -96,12 +96,14 @@ export async function importTimetableFile(
     });
   }
   return context.timetableSync.mutex.runExclusive(async () => {
+    const { sourceTimetable: feed, offer: previousOffer } = context.timetableSync.store.getState();
     await context.database.runTransaction(async (transaction) => {
       await storeFileEvents(transaction, sourceTimetable);
       await applySourceTimetable(transaction, context.services, sourceTimetable);
+      // A feed is authoritative for its own modules.
+      if (feed) await applySourceTimetable(transaction, context.services, feed);
       throwIfAborted(task);
     });
-    const previousOffer = context.timetableSync.store.getState().offer;
     const previousIds = new Set(previousOffer?.modules.map(({ id }) => id));
     const offer = await finishSync(context);
     return { ...offer, hasNewModules: offer.modules.some(({ id }) => !previousIds.has(id)) };

@@ -48,8 +48,12 @@ function createGroupKeyGetter(
 
   return (entry) => {
     const titleKey = getTitleKey(entry);
-    if (corrections.has(titleKey) || !isOneOffClass(entry)) return titleKey;
+    if (corrections.has(titleKey)) return titleKey;
     const typeKey = getTypeKey(entry);
+    // Version 1.0.0 stored classes without titles. Their correction holds once a source gives titles.
+    const untitledKey = `${typeKey}\n`;
+    if (entry.role === 'class' && corrections.has(untitledKey)) return untitledKey;
+    if (!isOneOffClass(entry)) return titleKey;
     const hasTopics = (oneOffCounts.get(typeKey) ?? 0) > MAX_ONE_OFF_TITLE_COUNT;
     return hasTopics || corrections.has(typeKey) ? typeKey : titleKey;
   };

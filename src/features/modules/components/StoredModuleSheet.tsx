@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { ModuleEventList } from '@/components/modules/EventGroupList';
 import { ModuleSheet } from '@/components/modules/ModuleSheet';
@@ -57,6 +57,11 @@ export function StoredModuleSheet({
     },
   });
   const edit = useAction(editModule, { onSuccess: onClose });
+  // Undoing a split deletes its module.
+  const isDeleted = module !== 'new' && !modules.some(({ id }) => id === module.id);
+  useEffect(() => {
+    if (isDeleted) onClose();
+  }, [isDeleted, onClose]);
 
   function saveModule(fields: Omit<Module, 'id'>): void {
     if (module !== 'new') edit.run(module.id, { ...fields, termIds });
