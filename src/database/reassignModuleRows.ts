@@ -10,15 +10,16 @@ import { notes } from './schema/notes';
 import { todos, todoSeries } from './schema/todos';
 
 const CONTENT_TABLES = [
-    notes,
-    todos,
-    todoSeries,
-    exams,
-    examModules,
-    classes, classSeries,
-    platformCourses,
-    gradeItems,
-  ];
+  notes,
+  todos,
+  todoSeries,
+  exams,
+  examModules,
+  classes,
+  classSeries,
+  platformCourses,
+  gradeItems,
+];
 
 /** Deleted rows count as content, because they can be restored. */
 export async function isModuleEmpty(executor: QueryExecutor, moduleId: string): Promise<boolean> {

@@ -27,7 +27,12 @@ interface LoadingStateProps {
 }
 
 /** The skeleton of a list, with `label` as its section title. */
-export function LoadingState({ label, hasHeader, rowCount = 3, progressFraction }: LoadingStateProps): ReactElement {
+export function LoadingState({
+  label,
+  hasHeader,
+  rowCount = 3,
+  progressFraction,
+}: LoadingStateProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
@@ -36,7 +41,13 @@ export function LoadingState({ label, hasHeader, rowCount = 3, progressFraction 
       <Text variant="section" color="secondaryText" style={styles.label}>
         {label}
       </Text>
-      {progressFraction !== undefined && (<ProgressBar accessibilityLabel={label} fraction={progressFraction} style={styles.progress} />)}
+      {progressFraction !== undefined && (
+        <ProgressBar
+          accessibilityLabel={label}
+          fraction={progressFraction}
+          style={styles.progress}
+        />
+      )}
       <Animated.View aria-hidden style={!isMotionReduced && PULSE_ANIMATION}>
         <ListGroup>
           {Array.from({ length: rowCount }, (_, index) => (

@@ -33,7 +33,11 @@ export function SegmentedControl<Value extends string | number>({
             label={label}
             labelColor={isSelected ? 'text' : 'secondaryText'}
             isSelected={isSelected}
-            pillStyle={[styles.segment, !isCompact && styles.stretchedSegment, isSelected && selectedStyle]}
+            pillStyle={[
+              styles.segment,
+              !isCompact && styles.stretchedSegment,
+              isSelected && selectedStyle,
+            ]}
             style={[styles.target, !isCompact && styles.stretchedTarget]}
             onPress={() => onSelect(value)}
           />

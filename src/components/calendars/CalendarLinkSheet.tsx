@@ -108,7 +108,9 @@ export function CalendarLinkSheet({
         onChangeText={changeText}
         onSubmitEditing={() => submit.run(text)}
       />
-      {submit.progressFraction !== null && (<ProgressBar accessibilityLabel="Reading the calendar" fraction={submit.progressFraction} />)}
+      {submit.progressFraction !== null && (
+        <ProgressBar accessibilityLabel="Reading the calendar" fraction={submit.progressFraction} />
+      )}
       {problem && (
         <Banner icon={UnlinkIcon} tone="danger" title={problem.title} message={problem.advice} />
       )}

@@ -17,7 +17,13 @@ function getStatusFailure(status: number): LinkFailure {
 }
 
 /** Returns the calendar in an HTTP response. Throws `CalendarLinkError` unless it is complete. */
-export function* parseLinkResponse({ status, text }: { status: number; text: string }): Computation<IcsCalendar> {
+export function* parseLinkResponse({
+  status,
+  text,
+}: {
+  status: number;
+  text: string;
+}): Computation<IcsCalendar> {
   if (status !== 200) throw new CalendarLinkError(getStatusFailure(status));
   if (!CALENDAR_START_PATTERN.test(text))
     throw new CalendarLinkError(SIGN_IN_PAGE_PATTERN.test(text) ? 'signInRequired' : 'notCalendar');

@@ -1,5 +1,10 @@
 import { createTypedModule, type DraftModule } from './draftModule';
-import { type EventChoice, getSplitMatchKey, type LinkedEventGroup, toCorrection } from './eventChoice';
+import {
+  type EventChoice,
+  getSplitMatchKey,
+  type LinkedEventGroup,
+  toCorrection,
+} from './eventChoice';
 import type { SetupDraft } from './setupDraft';
 import { correctTimetable } from './sourceTimetable';
 import type { Module } from '../modules/module';

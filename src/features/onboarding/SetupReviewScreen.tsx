@@ -32,10 +32,17 @@ import { SetupReview } from './components/SetupReview';
 export type SetupSource =
   { calendars: DeviceCalendar[] } | { file: PickedFile } | { linkCopy: LinkCopy };
 
-async function readDraft(context: AppContext, source: SetupSource, task: TaskOptions): Promise<SetupDraft> {
+async function readDraft(
+  context: AppContext,
+  source: SetupSource,
+  task: TaskOptions,
+): Promise<SetupDraft> {
   if ('calendars' in source) return createDraftFromCalendars(context, source.calendars, task);
   if ('linkCopy' in source)
-    return createDraftFromTimetable(context, await readLinkTimetable(context, source.linkCopy, task));
+    return createDraftFromTimetable(
+      context,
+      await readLinkTimetable(context, source.linkCopy, task),
+    );
   return createDraftFromTimetable(context, await readFileTimetable(context, source.file, task));
 }
 
@@ -51,7 +58,8 @@ export function SetupReviewScreen({
     isPending,
   } = useQuery({
     queryKey: ['setupDraft', source],
-    queryFn: ({ signal }) => readDraft(context, source, { signal, onProgress: setProgressFraction }),
+    queryFn: ({ signal }) =>
+      readDraft(context, source, { signal, onProgress: setProgressFraction }),
     gcTime: 0,
   });
 
@@ -59,7 +67,12 @@ export function SetupReviewScreen({
   if (isPending) {
     return (
       <ScrollScreen topBar={<TopBar />}>
-        <LoadingState hasHeader label="Reading your timetable…" rowCount={5} progressFraction={progressFraction} />
+        <LoadingState
+          hasHeader
+          label="Reading your timetable…"
+          rowCount={5}
+          progressFraction={progressFraction}
+        />
       </ScrollScreen>
     );
   }

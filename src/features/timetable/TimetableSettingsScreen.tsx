@@ -27,7 +27,10 @@ import { CalendarsSection } from './components/CalendarsSection';
 import { ReviewLinks } from './components/ReviewLinks';
 import { useImportResultHandler } from './hooks/useImportResultHandler';
 
-async function pickAndImportFile(context: AppContext, task: TaskOptions): Promise<TimetableOffer | null> {
+async function pickAndImportFile(
+  context: AppContext,
+  task: TaskOptions,
+): Promise<TimetableOffer | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
   return file && importTimetableFile(context, file, task);
 }
@@ -55,14 +58,22 @@ export function TimetableSettingsScreen(): ReactElement {
           </Section>
           <Section title="Something missing?">
             <ListGroup>
-{importFile.progressFraction === null ? (<ListRow
- icon={FileUpIcon}
-                tone="orange"
-                title="Import an .ics file"
-                subtitle={importFile.isPending ? 'Importing…' : 'Add a term or update classes'}
-                disabled={importFile.isPending}
-                onPress={importFile.run}
-/>) : (<TaskProgress label="Importing…" fraction={importFile.progressFraction} onCancel={importFile.cancel} />)}
+              {importFile.progressFraction === null ? (
+                <ListRow
+                  icon={FileUpIcon}
+                  tone="orange"
+                  title="Import an .ics file"
+                  subtitle={importFile.isPending ? 'Importing…' : 'Add a term or update classes'}
+                  disabled={importFile.isPending}
+                  onPress={importFile.run}
+                />
+              ) : (
+                <TaskProgress
+                  label="Importing…"
+                  fraction={importFile.progressFraction}
+                  onCancel={importFile.cancel}
+                />
+              )}
             </ListGroup>
           </Section>
         </>

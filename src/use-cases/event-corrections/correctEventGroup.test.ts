@@ -55,7 +55,7 @@ function pickFile() {
 }
 
 async function createFileDraft() {
- return createDraftFromTimetable(context, await readFileTimetable(context, pickFile()));
+  return createDraftFromTimetable(context, await readFileTimetable(context, pickFile()));
 }
 
 const SOURCES = [
@@ -151,7 +151,10 @@ describe.each(SOURCES)('a correction after set-up from $source', ({ createDraft,
 
   it('keeps a module added by hand when a move to it is reverted', async () => {
     await addModule(context, { code: 'CS100', title: 'Computing', color: 'blue', termIds: [] });
-    await correctGroup(ALGEBRA_LAB, { role: 'class', module: await findModuleByCode(context, 'CS100') });
+    await correctGroup(ALGEBRA_LAB, {
+      role: 'class',
+      module: await findModuleByCode(context, 'CS100'),
+    });
 
     await correctGroup(ALGEBRA_LAB, null);
 
@@ -259,7 +262,9 @@ describe.each(SOURCES)('a correction during set-up from $source', ({ createDraft
 describe('a split of a file that version 1.0.0 imported', () => {
   beforeEach(async () => {
     await completeSetup(context, await createFileDraft());
-    const sql = MIGRATIONS.find((migration) => migration.includes('CREATE TABLE `imported_entries`'));
+    const sql = MIGRATIONS.find((migration) =>
+      migration.includes('CREATE TABLE `imported_entries`'),
+    );
     await context.database.runExclusive((connection) =>
       connection.executeScript(
         `UPDATE classes SET title = NULL; DROP TABLE event_corrections; DROP TABLE imported_entries; ${sql}`,
@@ -283,13 +288,16 @@ it('keeps the calendar’s times when it splits a group that an older file also 
   await completeSetup(context, await createFileDraft());
   const { calendar } = context.services;
   calendar.permissionStatus = 'granted';
-  calendar.setCalendar(TIMETABLE_CALENDAR, parseIcsCalendar(ICS_TEXT.replaceAll('T100000', 'T090000')).events);
+  calendar.setCalendar(
+    TIMETABLE_CALENDAR,
+    parseIcsCalendar(ICS_TEXT.replaceAll('T100000', 'T090000')).events,
+  );
   await connectCalendars(context, await calendar.listCalendars());
   await syncTimetable(context);
 
   await correctGroup(ALGEBRA_LAB, { role: 'class', module: NEW_MODULE });
 
-  expect(await listClassesBetween(context.database, new Date(2026, 10, 3), new Date(2026, 10, 4))).toMatchObject([
-    { moduleId: NEW_MODULE.id, startsAt: new Date(2026, 10, 3, 9) },
-  ]);
+  expect(
+    await listClassesBetween(context.database, new Date(2026, 10, 3), new Date(2026, 10, 4)),
+  ).toMatchObject([{ moduleId: NEW_MODULE.id, startsAt: new Date(2026, 10, 3, 9) }]);
 });

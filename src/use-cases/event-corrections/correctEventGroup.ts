@@ -11,7 +11,11 @@ import { findModule, insertModule } from '@/database/modules';
 import { isModuleEmpty } from '@/database/reassignModuleRows';
 import { type EventChoice, getSplitMatchKey, toCorrection } from '@/domain/setup/eventChoice';
 import { correctTimetable } from '@/domain/setup/sourceTimetable';
-import { type EventCorrections, groupEntries, listCorrectedEntries } from '@/domain/timetable/corrections/eventGroups';
+import {
+  type EventCorrections,
+  groupEntries,
+  listCorrectedEntries,
+} from '@/domain/timetable/corrections/eventGroups';
 import { toDetectedClass } from '@/domain/timetable/corrections/timetableEntry';
 
 import {
@@ -115,7 +119,10 @@ export async function correctEventGroup(
         await moveGroupAssessments(transaction, services, previous, next);
         if (next.source === 'file') await refreshFileOffers(transaction, state, next);
       }
-      const correctedFeed = feed && { ...feed, ...correctTimetable(feed.uncorrected, state.corrections) };
+      const correctedFeed = feed && {
+        ...feed,
+        ...correctTimetable(feed.uncorrected, state.corrections),
+      };
       if (correctedFeed) await applySourceTimetable(transaction, services, correctedFeed);
       return { corrections: state.corrections, sourceTimetable: correctedFeed };
     });

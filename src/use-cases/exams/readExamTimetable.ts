@@ -15,7 +15,10 @@ import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_SITTING_COUNT = 5000;
 
-async function createExamFeed(sourceId: string, events: readonly CalendarEvent[]): Promise<AssessmentFeed> {
+async function createExamFeed(
+  sourceId: string,
+  events: readonly CalendarEvent[],
+): Promise<AssessmentFeed> {
   return {
     sourceId,
     assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events))),

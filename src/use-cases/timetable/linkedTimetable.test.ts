@@ -209,7 +209,10 @@ describe('beside a device calendar', () => {
 
   it('keeps the calendar’s room when an older file is imported', async () => {
     await syncEvents(context);
-    const file = context.services.fileStorage.addPickedFile({ fileName: 'old.ics', content: MOVED_FEED });
+    const file = context.services.fileStorage.addPickedFile({
+      fileName: 'old.ics',
+      content: MOVED_FEED,
+    });
 
     await importTimetableFile(context, file);
 

@@ -127,7 +127,11 @@ export async function readFileTimetable(
   file: PickedFile,
   task: TaskOptions = {},
 ): Promise<SourceTimetable> {
-  const { name, sourceHints, events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));
+  const { name, sourceHints, events } = await readIcsFile(
+    context,
+    file,
+    createSubtask(task, 0, 0.5),
+  );
   return {
     source: 'file',
     calendars: [],
@@ -179,5 +183,8 @@ export async function createDraftFromCalendars(
   calendars: DeviceCalendar[],
   task?: TaskOptions,
 ): Promise<SetupDraft> {
-  return createDraftFromTimetable(context, await readCalendarTimetable(context, calendars, [], task));
+  return createDraftFromTimetable(
+    context,
+    await readCalendarTimetable(context, calendars, [], task),
+  );
 }

@@ -1,6 +1,6 @@
-import { runToCompletion } from '@/domain/computation';
 import fc from 'fast-check';
 
+import { runToCompletion } from '@/domain/computation';
 import {
   buildCalendarEvent,
   buildEventSeries,
@@ -198,15 +198,11 @@ describe('detectExamTimetable', () => {
   });
 
   it('names a module without the exam word', () => {
-    expect(detectExams([buildCalendarEvent('Klausur Statik')])[0].module.title).toBe(
-      'Statik',
-    );
+    expect(detectExams([buildCalendarEvent('Klausur Statik')])[0].module.title).toBe('Statik');
   });
 
   it('reads sittings that have a date but no time', () => {
-    expect(
-      detectExams([buildCalendarEvent({ title: 'Algebra', ...EXAM_DAY })]),
-    ).toHaveLength(1);
+    expect(detectExams([buildCalendarEvent({ title: 'Algebra', ...EXAM_DAY })])).toHaveLength(1);
   });
 
   it.each(['Bank holiday', 'Exam week', 'Exam registration', 'Essay due'])(

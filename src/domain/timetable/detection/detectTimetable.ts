@@ -49,12 +49,28 @@ function* identifyEvents(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
   yield;
-  const parsedEvents = yield* scaleProgress(parseEvents(removeConstantExamWord(sortedEvents)), 0, 0.6);
+  const parsedEvents = yield* scaleProgress(
+    parseEvents(removeConstantExamWord(sortedEvents)),
+    0,
+    0.6,
+  );
   const typedEvents = learnClassTypes(parsedEvents);
   yield;
-  const classifiedEvents = yield* scaleProgress(classifyEvents(typedEvents, knownMatchKeys), 0.6, 0.8);
-  const codedEvents = yield* scaleProgress(selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')), 0.8, 0.9);
-  const identifiedEvents = yield* scaleProgress(identifyModules(codedEvents, knownMatchKeys), 0.9, 1);
+  const classifiedEvents = yield* scaleProgress(
+    classifyEvents(typedEvents, knownMatchKeys),
+    0.6,
+    0.8,
+  );
+  const codedEvents = yield* scaleProgress(
+    selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')),
+    0.8,
+    0.9,
+  );
+  const identifiedEvents = yield* scaleProgress(
+    identifyModules(codedEvents, knownMatchKeys),
+    0.9,
+    1,
+  );
   return {
     identifiedEvents: inferExams(assignLetterCodes(identifiedEvents), knownMatchKeys),
     markers: classifiedEvents.filter(({ kind }) => kind === 'marker'),
@@ -114,11 +130,11 @@ export function detectTimetable(
  * Returns the sittings in `events`, which the student has declared to be an exam timetable. A
  * sitting needs no exam word, but holidays, deadlines and weekly classes are still left out.
  */
-export function* detectExamTimetable(events: readonly CalendarEvent[]): Computation<DetectedAssessment[]> {
+export function* detectExamTimetable(
+  events: readonly CalendarEvent[],
+): Computation<DetectedAssessment[]> {
   const { identifiedEvents: allEvents } = yield* identifyEvents(events);
-  const identifiedEvents = allEvents.filter(
-    ({ kind }) => kind !== 'deadline',
-  );
+  const identifiedEvents = allEvents.filter(({ kind }) => kind !== 'deadline');
   const classes = identifiedEvents.filter(({ kind }) => kind === 'class');
   const weeklyClasses = new Set(
     [...groupByKey(classes, ({ module }) => module).values()]

@@ -1,7 +1,13 @@
 import { sum } from 'd3-array';
 import type ICAL from 'ical.js';
 
-import { type Computation, forEachInSteps, mapInSteps, runToCompletion, scaleProgress } from '../../computation';
+import {
+  type Computation,
+  forEachInSteps,
+  mapInSteps,
+  runToCompletion,
+  scaleProgress,
+} from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
@@ -117,7 +123,10 @@ export function* parseIcsCalendarInSteps(text: string): Computation<IcsCalendar>
   const calendar = yield* scaleProgress(parseRootComponent(text), 0, 0.4);
   const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
   const eventComponents = yield* scaleProgress(
-    removeSupersededEvents(calendar.getAllSubcomponents('vevent'), resolveTimeZone), 0.4, 0.5);
+    removeSupersededEvents(calendar.getAllSubcomponents('vevent'), resolveTimeZone),
+    0.4,
+    0.5,
+  );
   const events = yield* scaleProgress(expandEvents(eventComponents, resolveTimeZone), 0.5, 1);
 
   return {

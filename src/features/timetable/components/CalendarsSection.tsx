@@ -99,7 +99,11 @@ export function CalendarsSection({
             icon={UnplugIcon}
             tone="slate"
             title={links.length > 0 ? 'Stop syncing device calendars' : 'Stop syncing'}
-            subtitle={links.length > 0 ? 'Upcoming classes then come from your links. Notes stay' : 'Your classes and notes stay'}
+            subtitle={
+              links.length > 0
+                ? 'Upcoming classes then come from your links. Notes stay'
+                : 'Your classes and notes stay'
+            }
             hasChevron={false}
             onPress={() => connect.run([])}
           />

@@ -36,7 +36,10 @@ export function SharedFileSheet({ sharedFile, onClose }: SharedFileSheetProps): 
     showImportResult(await importTimetableFile(context, file, task));
   }
 
-  const importFile = useCancellableAction(importSharedFile, { onSuccess: onClose, onError: setError });
+  const importFile = useCancellableAction(importSharedFile, {
+    onSuccess: onClose,
+    onError: setError,
+  });
 
   return (
     <Sheet
@@ -53,7 +56,9 @@ export function SharedFileSheet({ sharedFile, onClose }: SharedFileSheetProps): 
           titleLineCount={2}
           subtitle="You choose which new modules to add"
         />
-        {importFile.progressFraction !== null && (<TaskProgress label="Reading your timetable…" fraction={importFile.progressFraction} />)}
+        {importFile.progressFraction !== null && (
+          <TaskProgress label="Reading your timetable…" fraction={importFile.progressFraction} />
+        )}
       </ListGroup>
       {error && (
         <Banner

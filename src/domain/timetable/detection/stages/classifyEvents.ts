@@ -159,7 +159,9 @@ function listTexts(event: ParsedEvent): string[] {
 }
 
 /** Returns a test of whether a text occurs in more weeks than an exam and its resits can fill. */
-function* createRecurrenceTest(sortedEvents: readonly ParsedEvent[]): Computation<(text: string) => boolean> {
+function* createRecurrenceTest(
+  sortedEvents: readonly ParsedEvent[],
+): Computation<(text: string) => boolean> {
   const counters = new Map<string, { weekCount: number; lastWeekIndex: number }>();
   yield* forEachInSteps(sortedEvents, (event) => {
     for (const text of listTexts(event)) {
@@ -196,7 +198,11 @@ export function* classifyEvents(
   events: readonly ParsedEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): Computation<ClassifiedEvent[]> {
-  const isRecurring = yield* scaleProgress(createRecurrenceTest(events.filter(hasClassDuration)), 0, 0.3);
+  const isRecurring = yield* scaleProgress(
+    createRecurrenceTest(events.filter(hasClassDuration)),
+    0,
+    0.3,
+  );
   const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
   const isModuleName = createModuleNameTest(events, isRecurring);
   const getKeyword = memoizeByKey((segment: Segment) => findKeyword(segment, isModuleName));
@@ -214,6 +220,9 @@ export function* classifyEvents(
     return isUntimed(event) ? 'untimed' : 'class';
   }
 
-  const classifyEvent = (event: ParsedEvent): ClassifiedEvent => ({ kind: getKind(event), ...event });
+  const classifyEvent = (event: ParsedEvent): ClassifiedEvent => ({
+    kind: getKind(event),
+    ...event,
+  });
   return yield* scaleProgress(mapInSteps(events, classifyEvent), 0.3, 1);
 }

@@ -83,7 +83,10 @@ function findClassType(event: ParsedEvent): string | null {
   return segments.find(({ classType }) => classType)?.classType ?? null;
 }
 
-function* parseEachEvent(events: readonly CalendarEvent[], typeEndsName: boolean): Computation<ParsedEvent[]> {
+function* parseEachEvent(
+  events: readonly CalendarEvent[],
+  typeEndsName: boolean,
+): Computation<ParsedEvent[]> {
   // A timetable repeats a few texts many times.
   const getFields = memoizeByKey((text: string) => splitLines(text).flatMap(extractLineFields));
   const getPhrase = memoizeByKey((text: string) => parsePhrase(text, typeEndsName));

@@ -158,7 +158,9 @@ function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<Code
 export function* selectCodes(events: readonly ClassifiedEvent[]): Computation<CodedEvent[]> {
   const getLabeledCodes = memoizeByKey(parseCodeField);
   const getKey = memoizeByKey(toComparisonKey);
-  const mentionsByEvent = yield* mapInSteps(events, (event) => listCodeMentions(event, getLabeledCodes(event.codeField ?? '')));
+  const mentionsByEvent = yield* mapInSteps(events, (event) =>
+    listCodeMentions(event, getLabeledCodes(event.codeField ?? '')),
+  );
   const allMentions = removeNameSuffixes(mentionsByEvent);
   const codesByEvent = new Map<ClassifiedEvent, string>();
   const acceptedKeys = new Set<string>();

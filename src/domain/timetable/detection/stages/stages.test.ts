@@ -16,9 +16,11 @@ import { selectCodes } from './selectCodes';
 const START = new Date(2026, 9, 5, 9);
 
 const parseEvent = (fields) => runToCompletion(parseEvents([buildCalendarEvent(fields)]))[0];
-const runClassification = (events) => runToCompletion(classifyEvents(runToCompletion(parseEvents(events))));
+const runClassification = (events) =>
+  runToCompletion(classifyEvents(runToCompletion(parseEvents(events))));
 const runCodeSelection = (events) => runToCompletion(selectCodes(runClassification(events)));
-const runModuleIdentification = (events) => runToCompletion(identifyModules(runCodeSelection(events)));
+const runModuleIdentification = (events) =>
+  runToCompletion(identifyModules(runCodeSelection(events)));
 const runModuleGrouping = (events) => groupModules(runModuleIdentification(events));
 
 function buildEventPerWeek(titles) {
