@@ -1,4 +1,4 @@
-import { buf as computeCrc32 } from 'crc-32';
+import CRC32 from 'crc-32';
 import { unzipSync, zipSync } from 'fflate';
 
 import type { ArchiveService, ProgressListener } from '@/services/ArchiveService';
@@ -56,7 +56,7 @@ export class FakeArchiveService implements ArchiveService {
     const checksums = readChecksums(archive);
     for (const [index, [name, bytes]] of entries.entries()) {
       if (name.split('/').includes('..')) throw new Error(`Entry ${name} is outside directoryPath`);
-      if (!checksums.has(computeCrc32(bytes))) throw new Error(`Entry ${name} fails its CRC-32`);
+      if (!checksums.has(CRC32.buf(bytes))) throw new Error(`Entry ${name} fails its CRC-32`);
       if (!name.endsWith('/'))
         this.fileStorage.writeExtractedFile(`${directoryPath}/${name}`, bytes);
       onProgress?.((index + 1) / entries.length);

@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   titles: { flex: 1, marginLeft: SPACING.xs },
 });

@@ -89,7 +89,9 @@ test('an exported PDF fits wide fractions without JavaScript', async ({
 }) => {
   await openScenario('link-with-pictures');
   await pressButtons(page, ['Microeconomics note']);
-  const note = page.frameLocator('iframe').locator('.note', { hasText: 'Seminar' });
+  const note = page
+    .frameLocator('iframe[title="Note editor"]')
+    .locator('.note', { hasText: 'Seminar' });
   await note.evaluate(
     (element, text) => {
       const clipboardData = new DataTransfer();

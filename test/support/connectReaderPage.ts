@@ -15,7 +15,8 @@ export async function connectReaderPage(
   const readerPage: ReaderPage = {
     postMessage(data) {
       const expression = `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`;
-      void session.send('Runtime.evaluate', { expression });
+      // As in a WebView, a message to a page that has closed is lost.
+      void Promise.allSettled([session.send('Runtime.evaluate', { expression })]);
     },
     readResources: async () => readFileSync('src/generated/pdfResources.zip', 'base64'),
   };

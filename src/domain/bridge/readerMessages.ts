@@ -7,9 +7,6 @@ import type { PageImageSpec } from '../pdf/pageImages';
 import type { PageLayout } from '../pdf/pdfLayout';
 import type { TextRange } from '../search/searchText';
 
-/** Bounds the size of a message, and the time that the app takes to encode one. */
-export const MAX_CHUNK_BYTE_COUNT = 512 * 1024;
-
 /** A file in `FileStorage`, which the page reads by byte ranges. */
 export interface ReaderFile {
   path: string;
@@ -37,10 +34,10 @@ export type ReaderMessage = ReaderRequest | { type: 'reply'; callId: number; bas
 
 const readerCallSchema = z.discriminatedUnion('method', [
   z.object({
-    method: z.literal('readRange'),
+    method: z.literal('readRanges'),
     path: z.string(),
-    offset: z.number(),
-    byteCount: z.number().check(z.lte(MAX_CHUNK_BYTE_COUNT)),
+    /** The reply holds their bytes, concatenated. */
+    ranges: z.array(z.object({ offset: z.number(), byteCount: z.number() })),
   }),
   z.object({ method: z.literal('readResources') }),
   z.object({ method: z.literal('appendOutput'), base64: z.string() }),

@@ -71,7 +71,11 @@ describe('DocumentReader', () => {
   it('serves no file that a request has not named', async () => {
     readerPage.isSuspended = true;
     const read = readPage(0);
-    const call = { method: 'readRange', path: 'assets/other.pdf', offset: 0, byteCount: 1 };
+    const call = {
+      method: 'readRanges',
+      path: 'assets/other.pdf',
+      ranges: [{ offset: 0, byteCount: 1 }],
+    };
 
     readerPage.sendEvent({ type: 'call', callId: 0, call });
 

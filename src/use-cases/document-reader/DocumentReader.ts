@@ -161,9 +161,13 @@ export class DocumentReader {
     switch (call.method) {
       case 'readResources':
         return page.readResources();
-      case 'readRange':
+      case 'readRanges': {
         if (!this.readablePaths.has(call.path)) throw new Error('No request names call.path');
-        return btoa(strFromU8(await this.fileStorage.readBytes(call.path, call), true));
+        const chunks = await Promise.all(
+          call.ranges.map((range) => this.fileStorage.readBytes(call.path, range)),
+        );
+        return btoa(chunks.map((chunk) => strFromU8(chunk, true)).join(''));
+      }
       case 'appendOutput':
         if (!this.activeJob?.outputPath) throw new Error('The request has no outputPath');
         await this.fileStorage.appendBase64(this.activeJob.outputPath, call.base64);

@@ -12,7 +12,7 @@ import { listDeletedItems, purgeDeletedItems } from '../deleted-items/deletedIte
 import { deleteNote } from '../notes/deleteNote';
 import { searchPdfs } from '../search/searchPdfs';
 
-const PAGE_TEXTS = [...Array(11).fill('Demand'), 'The ﬁrm’s Giffen goods', '細胞のDNA'];
+const PAGE_TEXTS = [...Array(11).fill('Demand'), '• The ﬁrm’s Giffen goods', '細胞のDNA'];
 
 let context;
 let readerPage;
@@ -39,6 +39,12 @@ it('names the note, file and page of a PDF that was already stored', async () =>
   expect(await searchPdfs(context, { query: 'giff', moduleId: null })).toMatchObject([
     { ...ECONOMICS_KEY, pdfPage: { fileName: 'Slides.pdf', pageIndex: 11 }, matchText: 'Giff' },
   ]);
+});
+
+it('omits bullets from a snippet', async () => {
+  const [{ snippet }] = await searchPdfs(context, { query: 'giffen', moduleId: null });
+
+  expect(snippet[0].text).toBe('The ﬁrm’s ');
 });
 
 it.each([

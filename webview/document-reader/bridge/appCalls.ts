@@ -1,11 +1,7 @@
+import { bisectRight, cumsum } from 'd3-array';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
-import {
-  MAX_CHUNK_BYTE_COUNT,
-  type ReaderCall,
-  type ReaderEvent,
-  type ReaderFile,
-} from '@/domain/bridge/readerMessages';
+import { type ReaderCall, type ReaderEvent, type ReaderFile } from '@/domain/bridge/readerMessages';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
@@ -14,6 +10,16 @@ export interface ByteSource {
   length: number;
   slice(start: number, end: number): Uint8Array<ArrayBuffer> | Promise<Uint8Array<ArrayBuffer>>;
 }
+
+interface ChunkRead {
+  offset: number;
+  /** Receives the bytes. Its length is at most `MAX_CHUNK_BYTE_COUNT`. */
+  target: Uint8Array;
+  resolve: () => void;
+}
+
+/** Bounds the size of a message, and the time that the app takes to encode one. */
+const MAX_CHUNK_BYTE_COUNT = 512 * 1024;
 
 const replyListeners = new Map<number, (base64: string) => void>();
 let callCount = 0;
@@ -36,15 +42,39 @@ async function callApp(call: ReaderCall): Promise<Uint8Array> {
   return strToU8(atob(await reply), true);
 }
 
+/** Reads that arrive during a call share the next one, because opening a PDF makes one for each page. */
+function createChunkReader(path: string): (offset: number, target: Uint8Array) => Promise<void> {
+  const queue: ChunkRead[] = [];
+
+  async function sendQueuedReads(): Promise<void> {
+    while (queue.length > 0) {
+      const endOffsets = cumsum(queue, ({ target }) => target.length);
+      const reads = queue.slice(0, bisectRight(endOffsets, MAX_CHUNK_BYTE_COUNT));
+      const ranges = reads.map(({ offset, target }) => ({ offset, byteCount: target.length }));
+      let bytes = await callApp({ method: 'readRanges', path, ranges });
+      for (const { target, resolve } of queue.splice(0, reads.length)) {
+        target.set(bytes.subarray(0, target.length));
+        bytes = bytes.subarray(target.length);
+        resolve();
+      }
+    }
+  }
+
+  return (offset, target) =>
+    new Promise((resolve) => {
+      queue.push({ offset, target, resolve });
+      if (queue.length === 1) void sendQueuedReads();
+    });
+}
+
 export function openFile({ path, byteCount: length }: ReaderFile): ByteSource {
+  const readChunk = createChunkReader(path);
   return {
     length,
     async slice(start, end) {
       const bytes = new Uint8Array(Math.min(end, length) - start);
       for (let index = 0; index < bytes.length; index += MAX_CHUNK_BYTE_COUNT) {
-        const byteCount = Math.min(MAX_CHUNK_BYTE_COUNT, bytes.length - index);
-        const offset = start + index;
-        bytes.set(await callApp({ method: 'readRange', path, offset, byteCount }), index);
+        await readChunk(start + index, bytes.subarray(index, index + MAX_CHUNK_BYTE_COUNT));
       }
       return bytes;
     },
