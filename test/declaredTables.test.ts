@@ -10,6 +10,7 @@ import { notes } from '@/database/schema/notes';
 import { plans } from '@/database/schema/plans';
 import { StatementCache } from '@/database/StatementCache';
 import { listWeeks } from '@/database/weeks';
+import { createModuleRange } from '@/domain/flashcards/flashcard';
 import { seedGrades } from '@dev/scenarios/grades.scenarios';
 import { seedAcceptedPlan } from '@dev/scenarios/planning.scenarios';
 import { buildLinkedNote } from '@test/support/buildLinkedNote';
@@ -28,13 +29,16 @@ const ARGUMENT_BUILDERS = {
   deviceStateQuery: () => ['key'],
   dueTodoItemsQuery: () => [DATE_RANGE, { ...DATE_RANGE, includesEarlier: true }],
   examCoverageQuery: ({ exam }) => [exam.id],
+  examProgressQuery: ({ exam }) => [exam.id],
   examTodoItemsQuery: ({ exam }) => [exam.id],
   examTopicsQuery: ({ exam }) => [[exam]],
+  flashcardDetailsQuery: ({ note }) => [{ id: 'flashcard', noteId: note.id }],
   gradeSourcesQuery: ({ note }) => [note.moduleId],
   hasLinkedNoteQuery: ({ note }) => [{ noteKey: note, note: buildLinkedNote() }],
   imageUrisQuery: () => [['asset']],
   importReviewQuery: () => [[FEED]],
   linkedGradeItemQuery: ({ exam }) => [exam.id],
+  moduleFlashcardsQuery: ({ note }) => [note.moduleId],
   moduleGradesQuery: ({ note }) => [note.moduleId],
   moduleNotesQuery: ({ note }) => [note.moduleId],
   noteAttachmentsQuery: ({ note }) => [note],
@@ -50,6 +54,8 @@ const ARGUMENT_BUILDERS = {
   pdfPageTextsQuery: () => ['asset'],
   pdfSearchQuery: () => ['demand', 'C++'].map((query) => ({ query, moduleId: null })),
   planQuery: ({ plan }) => [plan.id],
+  rangeProgressQuery: ({ note }) => [createModuleRange(note.moduleId)],
+  reviewQueueQuery: () => [{ scope: 'daily', addedIds: [] }],
   searchSuggestionsQuery: () => [{ query: 'demend', moduleId: null }],
   todoEditorQuery: ({ plan }) => [plan.todoId],
   todoQuery: ({ plan }) => [plan.todoId],

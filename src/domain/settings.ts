@@ -24,6 +24,7 @@ export const settingsSchema = z.object({
   isClassReminderEnabled: z.catch(z.boolean(), false),
   disabledReminderKinds: z.catch(z.array(z.string()), []),
   isNextStepPinned: z.catch(z.boolean(), false),
+  isFlashcardLineEnabled: z.catch(z.boolean(), true),
   /** Null follows the device's region. */
   gradeScaleId: z.catch(z.nullable(z.enum(GRADE_SCALE_IDS)), null),
   /** By scale id, highest band first. */

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { backupFeature } from '@/features/backup';
 import { deadlinesFeature } from '@/features/deadlines';
 import { examsFeature } from '@/features/exams';
+import { flashcardsFeature } from '@/features/flashcards';
 import { gradesFeature } from '@/features/grades';
 import { modulesFeature } from '@/features/modules';
 import { noteFeature } from '@/features/note';
@@ -22,6 +23,7 @@ const FEATURES: FeatureDefinition[] = [
   backupFeature,
   deadlinesFeature,
   examsFeature,
+  flashcardsFeature,
   gradesFeature,
   modulesFeature,
   noteFeature,

@@ -5,6 +5,7 @@ import { calendarLinkOperations } from './model/calendarLinkOperations';
 import { classOperations } from './model/classOperations';
 import { deletedItemOperations, expectAllItemsToExpire } from './model/deletedItemOperations';
 import { editingOperations } from './model/editingOperations';
+import { flashcardOperations } from './model/flashcardOperations';
 import { gradeOperations } from './model/gradeOperations';
 import { historyOperations } from './model/historyOperations';
 import { importOperations } from './model/importOperations';
@@ -30,6 +31,7 @@ const OPERATIONS = {
   ...backupOperations,
   ...deletedItemOperations,
   ...editingOperations,
+  ...flashcardOperations,
   ...gradeOperations,
   ...historyOperations,
   ...importOperations,
@@ -50,6 +52,7 @@ const WEIGHTS = {
   typeParagraph: 16,
   restoreDeletedItem: 10,
   typeParagraphBeforeBlock: 8,
+  typeFlashcard: 8,
   deleteBlock: 8,
   deleteDrawingSelection: 6,
   drawPdfStroke: 8,

@@ -10,6 +10,7 @@ import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getRequiredLibraries } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
+import { presentFlashcard } from './presentFlashcard';
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';
 import { renderPrintedEmbedHtml } from '../renderer/printEmbed';
@@ -62,6 +63,7 @@ function renderContent(): void {
     getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
     getImageSource,
   });
+  if (content.flashcard) presentFlashcard(content.flashcard);
 }
 
 function installResource(resource: EditorResource): void {

@@ -1,6 +1,10 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 
-import { encodePreviewMessage, type PreviewPageMessage } from '@/domain/bridge/previewMessages';
+import {
+  encodePreviewMessage,
+  type FlashcardPresentation,
+  type PreviewPageMessage,
+} from '@/domain/bridge/previewMessages';
 import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteTypography } from '@/domain/notes/note';
@@ -17,6 +21,7 @@ interface NotePreviewProps {
   document: NoteDocument;
   header?: RenderedNoteHeader;
   typography?: NoteTypography;
+  flashcard?: FlashcardPresentation;
 }
 
 /** A read-only note that fills its parent and scrolls by itself. */
@@ -24,6 +29,7 @@ export function NotePreview({
   document: body,
   header,
   typography,
+  flashcard,
 }: NotePreviewProps): ReactElement {
   const { WebViewHost } = useServices();
   const appearance = useNoteAppearance(typography);
@@ -33,8 +39,8 @@ export function NotePreview({
 
   // A string compares by value, so equal props from a new render do not redraw the page.
   const showMessage = useMemo(
-    () => encodePreviewMessage({ type: 'show', content: { body, header, appearance } }),
-    [body, header, appearance],
+    () => encodePreviewMessage({ type: 'show', content: { body, header, flashcard, appearance } }),
+    [body, header, flashcard, appearance],
   );
   useEffect(() => {
     if (pageLoadCount > 0) webViewRef.current?.postMessage(showMessage);
@@ -64,7 +70,7 @@ export function NotePreview({
       key={mountCount}
       ref={webViewRef}
       html={PREVIEW_PAGE_HTML}
-      accessibilityLabel="Note preview"
+      accessibilityLabel={flashcard ? 'Flashcard' : 'Note preview'}
       backgroundColor={appearance.palette.surface}
       onMessage={handleMessage}
       onProcessTerminated={() => setMountCount((count) => count + 1)}

@@ -1,10 +1,21 @@
+import type { ModuleColor } from '@/theme/appearance';
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import type { EditorResource, EditorResourceRequest } from './editorResource';
 import type { RenderedNoteHeader } from '../document/html/renderNoteHtml';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
+export interface FlashcardPresentation {
+  isCloze: boolean;
+  isRevealed: boolean;
+  color: ModuleColor;
+  /** Of the question and the answer together, so that revealing keeps the text size. */
+  textLength: number;
+}
+
 export interface PreviewContent {
+  /** Set if `body` is one flashcard. */
+  flashcard?: FlashcardPresentation;
   header?: RenderedNoteHeader;
   body: NoteDocument;
   appearance: NoteAppearance;

@@ -20,9 +20,9 @@ export interface FlashcardSource extends FlashcardLocation {
   headings: string[];
 }
 
-/** Returns the blocks of a `flashcardSide` without its blank paragraphs. */
-export function listSideBlocks(side: DocumentNode | undefined): DocumentNode[] {
-  return (side?.content ?? []).filter(
+/** Returns the blocks of a side or a table cell without its blank paragraphs. */
+export function listFilledBlocks(container: DocumentNode | undefined): DocumentNode[] {
+  return (container?.content ?? []).filter(
     (block) => block.type !== 'paragraph' || getPlainText(block).trim() !== '',
   );
 }
@@ -59,7 +59,7 @@ function locateFlashcards(node: DocumentNode, ancestors: DocumentNode[]): Flashc
     return content.flatMap((child) => locateFlashcards(child, [...ancestors, node]));
   }
   const id = getFlashcardId(node);
-  const hasBothSides = content.every((side) => listSideBlocks(side).length > 0);
+  const hasBothSides = content.every((side) => listFilledBlocks(side).length > 0);
   return id && hasBothSides ? [{ id, node, ancestors, clozeRun: null }] : [];
 }
 

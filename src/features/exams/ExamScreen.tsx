@@ -12,6 +12,7 @@ import { LinkedGradeRow } from '@/components/grades/GradeRows';
 import { ExamTodosSection } from '@/components/todo-list/TodoSections';
 import { allExamsQuery } from '@/database/exams';
 import { formatExamListTitle, isExamOver } from '@/domain/exams/exam';
+import { ExamFlashcardsSection } from '@/features/flashcards';
 import { NextRevision, RevisionTopicsSection } from '@/features/revision';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -89,6 +90,7 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactElement | null 
           action={{ label: 'It’s still on', onPress: () => reinstateAction.run(examId) }}
         />
       )}
+      <ExamFlashcardsSection exam={exam} />
       <ExamTodosSection examId={examId} />
       {isUpcoming && isPlus && <RevisionTopicsSection exam={exam} />}
       <LinkedGradeRow id={examId} tone={exam.module.color} />

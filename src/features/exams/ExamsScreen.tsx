@@ -15,6 +15,7 @@ import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { allExamsQuery } from '@/database/exams';
 import { countDaysToExam, type Exam, formatDaysToExam, isExamOver } from '@/domain/exams/exam';
 import { selectInterleavedExams } from '@/domain/revision/revisionQueue';
+import { TodayFlashcardsCard } from '@/features/flashcards';
 import { NextRevision } from '@/features/revision';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { Card } from '@/ui/Card';
@@ -81,6 +82,7 @@ export function ExamsScreen(): ReactElement | null {
       </ScreenHeader>
       <ChangeNotices kind="exam" />
       <OfferBanner />
+      <TodayFlashcardsCard />
       {nextExam && (
         <>
           <ReminderBanner />

@@ -9,12 +9,14 @@ import { ModuleExamsSection } from '@/components/exams/ExamSections';
 import { ModuleGradesRow } from '@/components/grades/GradeRows';
 import { ModuleTodosSection } from '@/components/todo-list/TodoSections';
 import { moduleNotesQuery } from '@/database/notes';
+import { ModuleFlashcardsRow } from '@/features/flashcards';
 import { ExportModuleSheet } from '@/features/sharing';
 import { useCurrentWeek, useModules } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -84,6 +86,11 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
         <ModuleWeekList module={module} notes={notes} />
       ) : (
         <NoNotesState moduleId={moduleId} />
+      )}
+      {hasNotes && (
+        <ListGroup>
+          <ModuleFlashcardsRow module={module} />
+        </ListGroup>
       )}
       <ModuleGradesRow module={module} />
       <ModuleTodosSection moduleId={moduleId} />

@@ -7,6 +7,7 @@ import { UpcomingExamsSection } from '@/components/exams/ExamSections';
 import { DueTodosSection } from '@/components/todo-list/TodoSections';
 import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
 import { getWeekEndDate } from '@/domain/calendar/week';
+import { DueFlashcardsRow, useAgendaFlashcardCount } from '@/features/flashcards';
 import { NextStepPanel } from '@/features/planning';
 import { useCurrentWeek, useSettings, useWeeks } from '@/hooks/CoreDataProvider';
 import { useWeekSelection } from '@/hooks/useWeekSelection';
@@ -29,6 +30,7 @@ export function ThisWeekScreen(): ReactElement | null {
   const { isSplitView } = useWindowLayout();
   const { isNextStepPinned } = useSettings();
   const [openClassId, setOpenClassId] = useState<string | null>(null);
+  const dueFlashcardCount = useAgendaFlashcardCount();
   if (!selection) return null;
 
   const { overview, currentWeek } = selection;
@@ -48,6 +50,9 @@ export function ThisWeekScreen(): ReactElement | null {
         {isCurrentWeek && (
           <AgendaCard
             overview={overview}
+            extraRow={
+              dueFlashcardCount > 0 ? <DueFlashcardsRow dueCount={dueFlashcardCount} /> : null
+            }
             includesExams={week.isTeaching && !isAfterLastTerm}
             onClassPress={setOpenClassId}
           />

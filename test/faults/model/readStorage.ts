@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { findNodes } from '@/domain/document/documentContent';
+import { findFlashcards } from '@/domain/flashcards/findFlashcards';
 import { getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
 
 // Plain SQL, so that a fault in one of the app's queries cannot hide a fault in its writes.
@@ -21,6 +22,11 @@ const QUERIES = {
                 FROM class_series`,
   deletedTerms: 'SELECT id, deleted_at, name FROM terms WHERE deleted_at IS NOT NULL',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
+  flashcards: 'SELECT note_id, id FROM flashcards ORDER BY sort_index',
+  reviewLogs: `SELECT flashcard_id, json_group_array(action ORDER BY id), coalesce(answer_count, 0)
+               FROM flashcard_reviews LEFT JOIN flashcard_schedules USING (flashcard_id)
+               GROUP BY flashcard_id`,
+  suspensions: 'SELECT flashcard_id FROM suspended_flashcards',
   shares: `SELECT value FROM device_state WHERE key = 'pendingShares'`,
   exams: 'SELECT id, deleted_at, module_id, starts_at, location FROM exams',
   assignments: `SELECT id, deleted_at, module_id, title, due_date, series_id, deleted_with_id
@@ -60,6 +66,25 @@ export function getBlockToken(block, assetTokens) {
   return findNodes(block, ({ text }) => text !== undefined)[0]?.text;
 }
 
+function countStandingAnswers(actions) {
+  return actions.reduce((count, action) => Math.max(count + (action === 'undo' ? -1 : 1), 0), 0);
+}
+
+function listFlashcardInconsistencies({ flashcards, reviewLogs }, notes) {
+  const misindexedNotes = [...notes].filter(([noteId, { body }]) => {
+    const indexedIds = flashcards.filter((row) => row[0] === noteId).map(([, id]) => id);
+    const expectedIds = body ? findFlashcards(body).map(({ id }) => id) : [];
+    return indexedIds.join() !== expectedIds.join();
+  });
+  const outdatedLogs = reviewLogs.filter(
+    ([, actionsJson, answerCount]) => countStandingAnswers(JSON.parse(actionsJson)) !== answerCount,
+  );
+  return [
+    ...misindexedNotes.map(([id]) => `note ${id}: flashcards disagrees with its body`),
+    ...outdatedLogs.map(([id]) => `flashcard ${id}: its schedule disagrees with its log`),
+  ];
+}
+
 function listInconsistencies(tables, notes, assetTokens) {
   const unlistedNotes = [...notes].filter(([, { hasBody, body }]) => hasBody !== (body !== null));
   const brokenImages = [...tables.elements, ...tables.deletedElements].filter(
@@ -72,11 +97,14 @@ function listInconsistencies(tables, notes, assetTokens) {
   return [
     ...unlistedNotes.map(([id]) => `note ${id}: has_body disagrees with note_bodies`),
     ...brokenImages.map(([, id]) => `drawing element ${id}: its asset is missing`),
+    ...listFlashcardInconsistencies(tables, notes),
     ...conflictingTodos.map(([, id]) => `todo ${id}: completed_at disagrees with its checkbox`),
   ];
 }
 
 function getPlannerRecords({
+  reviewLogs,
+  suspensions,
   gradeItems,
   grades,
   classSeries,
@@ -109,6 +137,9 @@ function getPlannerRecords({
   for (const [id, deletedAt, termName] of deletedTerms) addRecord(id, deletedAt, { termName });
   for (const [id, deletedAt, moduleId, termId, location] of classSeries)
     addRecord(id, deletedAt, { moduleId, termId, location });
+  for (const [id, actionsJson] of reviewLogs)
+    addRecord(`log of ${id}`, null, { entryCount: JSON.parse(actionsJson).length });
+  for (const [id] of suspensions) addRecord(`suspension of ${id}`, null, {});
   for (const [id, deletedAt, moduleId, sourceId, weight] of gradeItems)
     addRecord(id, deletedAt, { moduleId, sourceId, weight });
   for (const [id, deletedAt, gradeItemId, occurrenceId, points] of grades)

@@ -21,6 +21,13 @@ export interface Tile {
   onPress: () => void;
 }
 
+const MAX_COLUMN_COUNT = 5;
+
+/** Avoids a last row with one tile. */
+function getColumnCount(tileCount: number): number {
+  return tileCount % MAX_COLUMN_COUNT === 1 ? MAX_COLUMN_COUNT - 1 : MAX_COLUMN_COUNT;
+}
+
 interface TileGridProps {
   tiles: readonly Tile[];
   /** Called before the tile's own `onPress`. */
@@ -32,7 +39,7 @@ export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
   const { isLargeText } = useWindowLayout();
   return (
     <View style={styles.container}>
-      <Grid columnCount={isLargeText ? 2 : 5} gap={0}>
+      <Grid columnCount={isLargeText ? 2 : getColumnCount(tiles.length)} gap={0}>
         {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
           <Touchable
             key={label}

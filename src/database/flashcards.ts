@@ -1,0 +1,58 @@
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+
+import type { Flashcard } from '@/domain/flashcards/flashcard';
+
+import type { QueryExecutor } from './Database';
+import { scheduleColumns } from './flashcardReviews';
+import { weeks } from './schema/calendar';
+import { flashcards, flashcardSchedules, suspendedFlashcards } from './schema/flashcards';
+import { modules } from './schema/modules';
+import { notes } from './schema/notes';
+
+/** The tables that a `Flashcard` is read from. */
+export const FLASHCARD_TABLES = [
+  flashcards,
+  flashcardSchedules,
+  suspendedFlashcards,
+  notes,
+  modules,
+  weeks,
+];
+
+/** Returns the flashcards of the modules' notes by week, then module, then position in the note. */
+export function listFlashcards(
+  executor: QueryExecutor,
+  moduleIds: readonly string[],
+): Promise<Flashcard[]> {
+  return executor
+    .select({
+      id: flashcards.id,
+      noteId: flashcards.noteId,
+      moduleId: notes.moduleId,
+      weekStartDate: weeks.startDate,
+      isSuspended: isNotNull(suspendedFlashcards.flashcardId).mapWith(Boolean),
+      schedule: scheduleColumns,
+    })
+    .from(modules)
+    .innerJoin(notes, eq(notes.moduleId, modules.id))
+    .innerJoin(weeks, eq(weeks.id, notes.weekId))
+    .innerJoin(flashcards, eq(flashcards.noteId, notes.id))
+    .leftJoin(flashcardSchedules, eq(flashcardSchedules.flashcardId, flashcards.id))
+    .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
+    .where(and(inArray(modules.id, moduleIds), isNull(modules.deletedAt), isNull(notes.deletedAt)))
+    .orderBy(weeks.startDate, modules.sortIndex, flashcards.sortIndex);
+}
+
+export async function updateFlashcardSuspension(
+  executor: QueryExecutor,
+  flashcardId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  if (isSuspended) {
+    await executor.insert(suspendedFlashcards).values({ flashcardId }).onConflictDoNothing();
+  } else {
+    await executor
+      .delete(suspendedFlashcards)
+      .where(eq(suspendedFlashcards.flashcardId, flashcardId));
+  }
+}

@@ -1,0 +1,26 @@
+import { getEffectiveDueDate, type PlannedFlashcard } from './examDeadlines';
+import { type RecallRating, REPEAT_DELAY_MINUTES } from './schedule';
+import { applyAnswer } from './scheduler';
+import { countDaysBetween, toCalendarDate } from '../calendar/calendarDate';
+import { formatCount } from '../text/formatText';
+
+const DAYS_PER_MONTH = 30;
+const MAX_DAY_COUNT = 99;
+
+/** Returns how long `rating` would put the flashcard off: "10 min", "5 days" or "4 months". */
+export function formatInterval(
+  { schedule, deadline }: PlannedFlashcard,
+  rating: RecallRating,
+  now: Date,
+): string {
+  const today = toCalendarDate(now);
+  const nextSchedule = applyAnswer(schedule, {
+    action: rating,
+    reviewedAt: now,
+    reviewDate: today,
+  });
+  const dayCount = countDaysBetween(today, getEffectiveDueDate(nextSchedule, deadline));
+  if (dayCount === 0) return `${REPEAT_DELAY_MINUTES[rating === 'again' ? 'again' : 'hard']} min`;
+  if (dayCount <= MAX_DAY_COUNT) return formatCount(dayCount, 'day');
+  return formatCount(Math.round(dayCount / DAYS_PER_MONTH), 'month');
+}

@@ -1,0 +1,155 @@
+import { min, sort } from 'd3-array';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { getEffectiveDueDate, type PlannedFlashcard } from './examDeadlines';
+import { REPEAT_DELAY_MINUTES } from './schedule';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+  toCalendarDate,
+} from '../calendar/calendarDate';
+import { groupByKey } from '../collections';
+
+const DAILY_NEW_COUNT = 20;
+const DAILY_OVERDUE_COUNT = 30;
+const OPTIONAL_BATCH_SIZE = 20;
+/** The share of the days before an exam on which the student is assumed to review. */
+const ASSUMED_ATTENDANCE = 0.5;
+
+export interface ReviewQueue {
+  /** What is left today, in the order of asking. */
+  flashcards: PlannedFlashcard[];
+  finishedCount: number;
+  /** The ids of the flashcards to add if the student wants more. */
+  optionalIds: string[];
+  /** The first later day that has something to review. */
+  nextReviewDate: CalendarDate | null;
+}
+
+interface QueueEntry {
+  flashcard: PlannedFlashcard;
+  isAnsweredToday: boolean;
+  /** As it was at the start of today, so that answers do not change today's plan. Null if new. */
+  dueDate: CalendarDate | null;
+}
+
+function createEntry(
+  flashcard: PlannedFlashcard,
+  today: CalendarDate,
+  tomorrow: CalendarDate,
+): QueueEntry {
+  const { schedule, deadline } = flashcard;
+  const isAnsweredToday = schedule?.reviewDate === today;
+  const reviewDate = isAnsweredToday ? schedule.previousReviewDate : schedule?.reviewDate;
+  const dueDate = isAnsweredToday ? schedule.previousDueDate : schedule?.dueDate;
+  // An answer dated after tomorrow was given with a wrong clock, so its due date means nothing.
+  const isScheduled = reviewDate && dueDate && reviewDate <= tomorrow;
+  return {
+    flashcard,
+    isAnsweredToday,
+    dueDate: isScheduled ? getEffectiveDueDate({ reviewDate, dueDate }, deadline) : null,
+  };
+}
+
+/** Selects what each exam needs today from `backlog`, then more up to `dailyCount`. */
+function selectDailyShare(
+  backlog: readonly QueueEntry[],
+  dailyCount: number,
+  today: CalendarDate,
+): QueueEntry[] {
+  const entries = sort(backlog, ({ isAnsweredToday }) => !isAnsweredToday);
+  const selectedEntries = new Set<QueueEntry>();
+  for (const [examDate, examEntries] of groupByKey(
+    entries,
+    ({ flashcard }) => flashcard.deadline?.examDate,
+  )) {
+    if (!examDate) continue;
+    const dayCount = Math.max(
+      1,
+      Math.floor(countDaysBetween(today, examDate) * ASSUMED_ATTENDANCE),
+    );
+    const requiredCount = Math.ceil(examEntries.length / dayCount);
+    for (const entry of examEntries.slice(0, requiredCount)) selectedEntries.add(entry);
+  }
+  for (const entry of entries) {
+    if (selectedEntries.size >= dailyCount) break;
+    selectedEntries.add(entry);
+  }
+  return backlog.filter((entry) => selectedEntries.has(entry));
+}
+
+/** Returns the flashcards to ask again today, earliest answer first. */
+function listRepeats(
+  flashcards: readonly PlannedFlashcard[],
+  today: CalendarDate,
+): PlannedFlashcard[] {
+  return sort(
+    flashcards.filter(
+      ({ schedule }) => schedule?.reviewDate === today && schedule.dueDate === today,
+    ),
+    ({ schedule }) => schedule?.reviewedAt,
+  );
+}
+
+function isRepeatReady({ schedule }: PlannedFlashcard, now: Date): boolean {
+  return differenceInMinutes(now, schedule?.reviewedAt ?? now) >= REPEAT_DELAY_MINUTES.again;
+}
+
+function findNextReviewDate(
+  flashcards: readonly PlannedFlashcard[],
+  tomorrow: CalendarDate,
+): CalendarDate | null {
+  const dueDate = min(flashcards, ({ schedule, deadline }) =>
+    schedule ? getEffectiveDueDate(schedule, deadline) : tomorrow,
+  );
+  if (!dueDate) return null;
+  return dueDate > tomorrow ? dueDate : tomorrow;
+}
+
+function listUnanswered(entries: readonly QueueEntry[]): PlannedFlashcard[] {
+  return entries.filter((entry) => !entry.isAnsweredToday).map((entry) => entry.flashcard);
+}
+
+/** `flashcards` must be in teaching order. `addedIds` are earlier `optionalIds` that the student took. */
+export function buildReviewQueue(
+  flashcards: readonly PlannedFlashcard[],
+  now: Date,
+  addedIds: readonly string[] = [],
+): ReviewQueue {
+  const today = toCalendarDate(now);
+  const tomorrow = addCalendarDays(today, 1);
+  const entries = flashcards.map((flashcard) => createEntry(flashcard, today, tomorrow));
+  const newEntries = entries.filter(({ dueDate }) => dueDate === null);
+  const scheduledEntries = sort(
+    entries.filter(({ dueDate }) => dueDate !== null),
+    ({ dueDate }) => dueDate,
+  );
+  const overdueEntries = scheduledEntries.filter(({ dueDate }) => dueDate && dueDate < today);
+  const laterEntries = scheduledEntries.filter(({ dueDate }) => dueDate && dueDate > today);
+  const isCatchingUp = overdueEntries.length > DAILY_OVERDUE_COUNT;
+
+  const unanswered = new Set(
+    listUnanswered([
+      ...scheduledEntries.filter(({ dueDate }) => dueDate === today),
+      ...selectDailyShare(overdueEntries, DAILY_OVERDUE_COUNT, today),
+      ...selectDailyShare(newEntries, isCatchingUp ? 0 : DAILY_NEW_COUNT, today),
+      ...entries.filter(({ flashcard }) => addedIds.includes(flashcard.id)),
+    ]),
+  );
+  const repeats = listRepeats(flashcards, today);
+
+  return {
+    flashcards: [
+      ...repeats.filter((flashcard) => isRepeatReady(flashcard, now)),
+      ...unanswered,
+      ...repeats.filter((flashcard) => !isRepeatReady(flashcard, now)),
+    ],
+    finishedCount: entries.filter((entry) => entry.isAnsweredToday).length - repeats.length,
+    optionalIds: listUnanswered([...overdueEntries, ...newEntries, ...laterEntries])
+      .filter((flashcard) => !unanswered.has(flashcard))
+      .slice(0, OPTIONAL_BATCH_SIZE)
+      .map(({ id }) => id),
+    nextReviewDate: findNextReviewDate(flashcards, tomorrow),
+  };
+}

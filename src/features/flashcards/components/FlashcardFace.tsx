@@ -1,0 +1,121 @@
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { NotePreview } from '@/components/notes/NotePreview';
+import { createDocument } from '@/domain/document/documentContent';
+import { getPlainText } from '@/domain/document/documentText';
+import type { Flashcard } from '@/domain/flashcards/flashcard';
+import {
+  type FlashcardContent,
+  getQuestionDocument,
+  getRevealedDocument,
+} from '@/domain/flashcards/flashcardContent';
+import { getModuleShortName } from '@/domain/modules/module';
+import { joinDetails } from '@/domain/text/formatText';
+import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { Announcement } from '@/ui/Announcement';
+import { Card } from '@/ui/Card';
+import { createThemedStyles } from '@/ui/createThemedStyles';
+import { Icon } from '@/ui/Icon';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { FlashcardDetails } from '@/use-cases/flashcards/loadFlashcardDetails';
+
+import { useFlashcardActions } from '../hooks/useFlashcardActions';
+
+function getSpokenText(content: FlashcardContent, isRevealed: boolean): string {
+  const side = isRevealed ? createDocument(content.answer) : getQuestionDocument(content, 'blank');
+  return `${isRevealed ? 'Answer' : 'Question'}: ${getPlainText(side) || 'a picture'}`;
+}
+
+interface FlashcardFaceProps {
+  flashcard: Flashcard & FlashcardDetails;
+  isRevealed: boolean;
+  /** Draws the edge of another flashcard behind this one. */
+  hasNext: boolean;
+}
+
+export function FlashcardFace({
+  flashcard,
+  isRevealed,
+  hasNext,
+}: FlashcardFaceProps): ReactElement {
+  const styles = useStyles();
+  const { content, heading, moduleId, weekStartDate } = flashcard;
+  const module = useModules().find(({ id }) => id === moduleId);
+  const week = useWeeks().find(({ startDate }) => startDate === weekStartDate);
+  const { openInNote } = useFlashcardActions();
+  const revealedDocument = getRevealedDocument(content);
+
+  return (
+    <>
+      <View style={[styles.nextEdge, !hasNext && styles.invisible]} />
+      <Card isPadded={false} style={styles.card}>
+        <View style={styles.context}>
+          {module && (
+            <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
+          )}
+          <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.location}>
+            {joinDetails([week?.label, heading])}
+          </Text>
+        </View>
+        <NotePreview
+          document={isRevealed ? revealedDocument : getQuestionDocument(content, '?')}
+          flashcard={{
+            isCloze: content.kind === 'cloze',
+            isRevealed,
+            color: module?.color ?? 'slate',
+            textLength: getPlainText(revealedDocument).length,
+          }}
+        />
+        <Touchable
+          accessibilityLabel="Open in note"
+          style={styles.noteLink}
+          onPress={() => openInNote(flashcard)}
+        >
+          <Icon icon={FileTextIcon} color="secondaryText" size={16} />
+          <Text variant="caption" color="secondaryText">
+            Open in note
+          </Text>
+        </Touchable>
+      </Card>
+      <Announcement message={getSpokenText(content, isRevealed)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  nextEdge: {
+    height: RADIUS.card * 2,
+    marginBottom: SPACING.md - RADIUS.card * 2,
+    marginHorizontal: SPACING.xl,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.surface,
+    opacity: 0.55,
+  },
+  invisible: { opacity: 0 },
+  card: { flex: 1, borderRadius: RADIUS.sheet },
+  context: {
+    flexWrap: 'wrap',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg + SPACING.xs,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+  },
+  tag: { alignSelf: 'center' },
+  location: { flexGrow: 1, flexShrink: 1 },
+  noteLink: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACING.xs,
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+  },
+}));

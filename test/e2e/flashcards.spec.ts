@@ -1,0 +1,19 @@
+import { getEditorFrame } from '../support/notePage';
+import { pressButtons } from '../support/pressButtons';
+import { expect, test } from '../support/previewTest';
+
+test('returns to the same flashcard after rewording it in its note', async ({
+  page,
+  openScenario,
+}) => {
+  await openScenario('flashcards');
+  await pressButtons(page, [/^Review \d+ cards/, 'Show answer', 'Open in note']);
+
+  await getEditorFrame(page).getByText('Chappell v Nestlé').click();
+  await page.keyboard.press('End');
+  await page.keyboard.type(' 1960');
+  await pressButtons(page, [/^(Back|Close note)$/]);
+
+  const flashcard = page.frameLocator('iframe[title="Flashcard"]');
+  await expect(flashcard.getByRole('mark')).toHaveText('Chappell v Nestlé 1960');
+});
