@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
+import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -30,11 +31,15 @@ async function printPlan(): Promise<void> {
   const [inputPath] = positionals;
   if (inputPath === undefined || positionals.length > 1) throw new Error(USAGE);
 
-  const { taskText, ...plan } = analyzeBrief(await readBriefText(inputPath), {
+  const analysis = analyzeBrief(await readBriefText(inputPath), {
     today: toCalendarDate(new Date()),
     isMonthFirst: values['month-first'],
   });
-  console.log(JSON.stringify(plan, null, 2));
+  const { title, dueDate, dueTime, interimDeadlines, outline } = analysis;
+  const steps = composeSteps(analysis, outline);
+  console.log(
+    JSON.stringify({ title, dueDate, dueTime, interimDeadlines, ...outline, steps }, null, 2),
+  );
 }
 
 printPlan().catch((error: unknown) => {

@@ -23,7 +23,7 @@ const DATE_RANGE = { startDate: '2027-02-01', endDate: '2027-02-07' };
 /** One argument for each branch of a read. A query that takes an argument fails without an entry. */
 const ARGUMENT_BUILDERS = {
   assetWithFileQuery: () => ['asset'],
-  briefBlocksQuery: ({ plan }) => [plan.id],
+  planBriefQuery: ({ plan }) => [plan.id],
   calendarLinksQuery: () => ['timetable'],
   deletedSelectionQuery: () => ['deletion'],
   deviceStateQuery: () => ['key'],

@@ -26,6 +26,7 @@ export async function seedAcceptedPlan(
     dueDate: '2027-02-24',
     briefText: ESSAY_BRIEF,
     analysis,
+    outline: analysis.outline,
   });
   const planId = await acceptPlan(context, proposal);
   for (const { id: stepId } of proposal.steps.slice(0, completedStepCount)) {

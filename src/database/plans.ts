@@ -1,7 +1,7 @@
 import { and, asc, eq, getTableColumns, isNull } from 'drizzle-orm';
 
-import { listDisplayBlocks } from '@/domain/brief-analysis/parsing/listDisplayBlocks';
-import type { Plan, PlanStep } from '@/domain/plans/plan';
+import type { Plan, PlanStep, WorkOutline } from '@/domain/plans/plan';
+import type { Deadline } from '@/domain/todos/todo';
 
 import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
@@ -47,12 +47,29 @@ export async function findPlan(executor: QueryExecutor, planId: string): Promise
   return { ...row, dueDate: row.dueDate ?? row.scheduledDueDate, steps };
 }
 
-async function getBriefText(executor: QueryExecutor, planId: string): Promise<string> {
+/** What a plan was made from. */
+export interface PlanBrief {
+  todoId: string;
+  briefText: string;
+  outline: WorkOutline;
+  deadline: Deadline;
+}
+
+export async function findPlanBrief(
+  executor: QueryExecutor,
+  planId: string,
+): Promise<PlanBrief | null> {
   const [row] = await executor
-    .select({ text: plans.briefText })
+    .select({
+      todoId: plans.todoId,
+      briefText: plans.briefText,
+      outline: { workKind: plans.workKind, wordCount: plans.wordCount, parts: plans.parts },
+      deadline: { dueDate: todos.dueDate, dueAt: todos.dueAt },
+    })
     .from(plans)
+    .innerJoin(todos, eq(todos.id, plans.todoId))
     .where(eq(plans.id, planId));
-  return row?.text ?? '';
+  return row ?? null;
 }
 
 export async function findAssignmentPlan(
@@ -113,8 +130,8 @@ export async function replaceSteps(
     .values(steps.map((step, sortIndex) => ({ ...step, planId, sortIndex })));
 }
 
-export const briefBlocksQuery = defineQuery([plans], async ({ database }, planId: string) =>
-  listDisplayBlocks(await getBriefText(database, planId)),
+export const planBriefQuery = defineQuery([plans, todos], ({ database }, planId: string) =>
+  findPlanBrief(database, planId),
 );
 
 export const planQuery = defineQuery(PLAN_TABLES, ({ database }, planId: string) =>

@@ -1,9 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
 import { useHeaderScrollProps } from './CompactHeader';
 
 /** The virtualized list that fills a `Screen`. Scrolling it collapses the screen's header. */
-export function ScreenList<Item>(props: Omit<FlashListProps<Item>, 'onScroll'>): ReactElement {
+export function ScreenList<Item>(
+  props: Omit<FlashListProps<Item>, 'onScroll'> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return <FlashList {...props} {...useHeaderScrollProps()} />;
 }

@@ -9,7 +9,8 @@ describe('acceptance check 9: a brief due in 21 days', () => {
     const { user } = await renderBriefInput();
 
     fireEvent.changeText(screen.getByLabelText('Or paste its text'), ESSAY_BRIEF);
-    await user.press(screen.getByRole('button', { name: 'Plan my steps' }));
+    await user.press(screen.getByRole('button', { name: 'Find the parts' }));
+    await user.press(await screen.findByRole('button', { name: 'Plan 2 parts' }));
     await user.press(await screen.findByRole('button', { name: 'Add 9 steps to my weeks' }));
     await screen.findByText('0 of 9 done');
 

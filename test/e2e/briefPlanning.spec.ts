@@ -19,7 +19,8 @@ for (const [fileName, bytes] of Object.entries(FILES)) {
 
     await attachBrief(page, fileName, bytes);
     await page.getByText('Ready to plan').waitFor();
-    await pressButton(page, 'Plan my steps');
+    await pressButton(page, 'Find the parts');
+    await pressButton(page, 'Plan 2 parts');
     await pressButton(page, 'Add 9 steps to my weeks');
 
     await expect(page.getByText('0 of 9 done')).toBeVisible();

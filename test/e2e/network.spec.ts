@@ -80,7 +80,7 @@ async function searchNotes(page) {
 async function planBrief(page) {
   await attachBrief(page, 'brief.pdf', buildPdf([ESSAY_BRIEF.split('\n')]));
   await page.getByText('Ready to plan').waitFor();
-  await pressButtons(page, ['Plan my steps', /^Add \d+ steps/]);
+  await pressButtons(page, ['Find the parts', 'Plan 2 parts', /^Add \d+ steps/]);
 }
 
 async function exportBackup(page) {

@@ -1,4 +1,4 @@
-import { ESSAY_BRIEF, PROJECT_BRIEF } from '@dev/scenarios/sampleBriefs';
+import { ESSAY_BRIEF, LONG_BRIEF, PROJECT_BRIEF, PROSE_BRIEF } from '@dev/scenarios/sampleBriefs';
 
 import { buildPdf } from '../support/buildBriefFiles';
 import { defineScreenStates } from '../support/defineScreenStates';
@@ -10,7 +10,12 @@ const ESSAY_PAGE = ESSAY_BRIEF.split('\n');
 async function submitBrief(page, text) {
   await openBriefInput(page);
   await page.getByLabel('Or paste its text').fill(text);
-  await pressButton(page, 'Plan my steps');
+  await pressButton(page, 'Find the parts');
+}
+
+async function proposePlan(page, text) {
+  await submitBrief(page, text);
+  await pressButton(page, /^Plan \d+ parts/);
 }
 
 async function openPlan(page) {
@@ -64,28 +69,58 @@ defineScreenStates('brief', [
   { name: 'refusal', scenario, prepare: (page) => submitBrief(page, 'Write my essay on tariffs') },
 ]);
 
+function definePartsState(name, text, prepare) {
+  return {
+    name,
+    scenario,
+    prepare: async (page) => {
+      await submitBrief(page, text);
+      await page.getByRole('checkbox').last().waitFor();
+      await prepare?.(page);
+    },
+  };
+}
+
+defineScreenStates('parts', [
+  definePartsState('long-brief', LONG_BRIEF),
+  definePartsState('suggested', PROJECT_BRIEF),
+  definePartsState('none-suggested', PROSE_BRIEF),
+  definePartsState('work-kind', ESSAY_BRIEF, (page) => pressButton(page, 'Kind of work')),
+  definePartsState('word-count', ESSAY_BRIEF, (page) => pressButton(page, 'Word count')),
+  definePartsState('typed-part', PROSE_BRIEF, async (page) => {
+    await pressButton(page, 'Type a part');
+    await page.getByLabel('Part', { exact: true }).fill('Two farmers’ diaries (600 words)');
+    await pressButton(page, 'Save');
+  }),
+]);
+
 defineScreenStates('proposal', [
-  { name: 'steps', scenario, prepare: (page) => submitBrief(page, ESSAY_BRIEF) },
+  { name: 'steps', scenario, prepare: (page) => proposePlan(page, ESSAY_BRIEF) },
   {
     name: 'replaced-plan',
     scenario: 'plan-accepted,plus',
     prepare: async (page) => {
-      await submitBrief(page, ESSAY_BRIEF);
+      await proposePlan(page, ESSAY_BRIEF);
       await pressButton(page, 'Add 9 steps to my weeks');
       await page.getByText('Earlier plan replaced').waitFor();
     },
   },
-  { name: 'interim-deadlines', scenario, prepare: (page) => submitBrief(page, PROJECT_BRIEF) },
+  {
+    name: 'overloaded',
+    scenario,
+    prepare: (page) => proposePlan(page, LONG_BRIEF.replace('12 March', '6 February')),
+  },
+  { name: 'interim-deadlines', scenario, prepare: (page) => proposePlan(page, PROJECT_BRIEF) },
   {
     name: 'under-three-days',
     scenario,
-    prepare: (page) => submitBrief(page, ESSAY_BRIEF.replace('Wednesday 24', 'Friday 5')),
+    prepare: (page) => proposePlan(page, ESSAY_BRIEF.replace('Wednesday 24', 'Friday 5')),
   },
   {
     name: 'smaller-step',
     scenario,
     prepare: async (page) => {
-      await submitBrief(page, ESSAY_BRIEF);
+      await proposePlan(page, ESSAY_BRIEF);
       await selectStepAction(page, 'Make it smaller');
     },
   },
@@ -107,6 +142,15 @@ defineScreenStates('plan', [
   definePlanState('step-menu', (page) => pressButton(page, 'Find six sources')),
   definePlanState('smaller-step', (page) => selectStepAction(page, 'Make it smaller')),
   definePlanState('edit-step', (page) => selectStepAction(page, 'Edit or change week')),
+  definePlanState('change-parts', async (page) => {
+    await pressButton(page, 'Plan options');
+    await pressButton(page, 'Change the parts');
+  }),
+  {
+    name: 'overdue-row',
+    scenario: 'plan-behind,plus',
+    prepare: (page) => page.getByRole('tab', { name: 'To-dos' }).click(),
+  },
   definePlanState('brief-text', async (page) => {
     await pressButton(page, 'Plan options');
     await pressButton(page, 'Read the brief');

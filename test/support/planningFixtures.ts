@@ -1,6 +1,8 @@
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
+import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
 import { createPlanStep } from '@/domain/plans/editSteps';
+import { createStepDraft } from '@/domain/plans/plan';
 
 export const DATE_OPTIONS = { today: '2027-02-03', isMonthFirst: false };
 
@@ -8,18 +10,17 @@ export function analyzeLines(...lines) {
   return analyzeBrief(lines.join('\n\n'), DATE_OPTIONS);
 }
 
+export function listDefaultSteps(...lines) {
+  const analysis = analyzeLines(...lines);
+  return composeSteps(analysis, analysis.outline);
+}
+
 export function listStepTitles(...lines) {
-  return analyzeLines(...lines).steps.map(({ title }) => title);
+  return listDefaultSteps(...lines).map(({ title }) => title);
 }
 
 export function buildStep(id, overrides = {}) {
-  const draft = {
-    title: `Draft ${id}`,
-    estimatedMinutes: 60,
-    wordCount: null,
-    marksLabel: null,
-    interimDueDate: null,
-  };
+  const draft = createStepDraft(`Draft ${id}`, 60);
   return { ...createPlanStep(draft, id, '2027-02-07'), ...overrides };
 }
 

@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
+import { collapseOverdueSteps } from '@/domain/todos/collapseOverdueSteps';
 import { sortTodoItems } from '@/domain/todos/groupTodos';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useShownAt } from '@/hooks/useShownAt';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
+import { useToday } from '@/ui/TimeProvider';
 
+import { OverdueStepsRow } from './OverdueStepsRow';
 import { TodoRow } from './TodoRow';
 import { useTodoRowActions } from './useTodoRowActions';
 
@@ -21,16 +24,21 @@ interface TodoListProps {
 export function TodoList({ items, emptyRow }: TodoListProps): ReactElement {
   const { actions, sheets } = useTodoRowActions();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visibleItems = sortTodoItems(items, useShownAt()).slice(0, visibleCount);
-  const hiddenCount = items.length - visibleItems.length;
+  const rows = collapseOverdueSteps(sortTodoItems(items, useShownAt()), useToday());
+  const visibleItems = rows.slice(0, visibleCount);
+  const hiddenCount = rows.length - visibleItems.length;
 
   return (
     <>
       <ListGroup>
         {items.length === 0 && emptyRow}
-        {visibleItems.map((item) => (
-          <TodoRow key={item.id} item={item} actions={actions} />
-        ))}
+        {visibleItems.map((item) =>
+          item.kind === 'overdueSteps' ? (
+            <OverdueStepsRow key={item.id} item={item} />
+          ) : (
+            <TodoRow key={item.id} item={item} actions={actions} />
+          ),
+        )}
         {hiddenCount > 0 && (
           <Button
             variant="plain"

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { STEP_STATES, type Substep, WORK_KINDS } from '@/domain/plans/plan';
+import { type BriefPart, STEP_STATES, type Substep, WORK_KINDS } from '@/domain/plans/plan';
 
 import { createBooleanColumn, createInstantColumn } from './columns';
 import { todos } from './todos';
@@ -21,8 +21,9 @@ export const plans = sqliteTable(
     includesHolidays: createBooleanColumn().notNull(),
     createdAt: createInstantColumn().notNull(),
     deletedAt: createInstantColumn(),
-    // Last, so that reading the other columns does not traverse its overflow pages.
+    // After the often-read columns, so that reading those does not traverse its overflow pages.
     briefText: text().notNull(),
+    parts: text({ mode: 'json' }).$type<BriefPart[]>().notNull().default([]),
   },
   (table) => [
     uniqueIndex('plans_active_todo')
@@ -47,6 +48,8 @@ const stepColumns = {
   state: text({ enum: STEP_STATES }).notNull(),
   completedAt: createInstantColumn(),
   substeps: text({ mode: 'json' }).$type<Substep[]>().notNull(),
+  details: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  sourceKey: text(),
 };
 
 export const planSteps = sqliteTable('plan_steps', stepColumns, (table) => [

@@ -1,62 +1,44 @@
-import { listPartWordCounts } from './deliverables/deliverable';
-import { findDeliverables } from './deliverables/findDeliverables';
-import { selectTaskSections } from './deliverables/selectTaskSections';
 import { classifyWork } from './facts/classifyWork';
 import { type BriefDeadlines, type DateOptions, findDeadlines } from './facts/findDeadlines';
-import { findSourceCount, findTitle, findTopic } from './facts/findSubject';
+import { findSourceCount } from './facts/findSourceCount';
+import { findTitle } from './facts/findTitle';
 import { findWordCount } from './facts/findWordCount';
-import { findWorkloadMinutes } from './facts/findWorkloadMinutes';
-import type { Block } from './parsing/block';
-import { buildOutline, flattenOutline } from './parsing/buildOutline';
+import { buildLineTree, flattenLines } from './parsing/briefLines';
 import { parseBlocks } from './parsing/parseBlocks';
-import type { StepDraft, WorkKind } from '../plans/plan';
-import { isWholeWork } from './steps/adaptDeliverables';
-import { composeSteps } from './steps/composeSteps';
-import { scaleToWorkload } from './steps/estimateMinutes';
-import { linkInterimDeadlines } from './steps/linkInterimDeadlines';
+import { createLinePart } from './parts/describePart';
+import { listSeries } from './parts/listSeries';
+import { isChoice } from './parts/scoreSeries';
+import { suggestLines } from './parts/suggestLines';
+import type { BriefContent } from './steps/composeSteps';
+import { parseWordCount } from './text/sizes';
+import type { WorkOutline } from '../plans/plan';
 
-export interface BriefAnalysis extends BriefDeadlines {
+export interface BriefAnalysis extends BriefDeadlines, BriefContent {
   title: string;
-  workKind: WorkKind;
-  wordCount: number | null;
-  /** The brief without its policy and rubrics. It is all that a language model receives. */
-  taskText: string;
-  steps: StepDraft[];
+  /** The suggestion, for the student to correct. */
+  outline: WorkOutline;
 }
 
-function joinBlocks(blocks: readonly Block[]): string {
-  return blocks.map(({ marker, text }) => (marker?.text ?? '') + text).join('\n');
-}
-
-/** The rule-based planner: reads a brief's facts and proposes its steps. */
+/** Reads a brief's lines and facts, and suggests its parts by rules. */
 export function analyzeBrief(briefText: string, dateOptions: DateOptions): BriefAnalysis {
   const blocks = parseBlocks(briefText);
-  const taskOutline = selectTaskSections(buildOutline(blocks));
-  const taskBlocks = flattenOutline(taskOutline);
-  const deliverables = findDeliverables(taskOutline);
+  const rootLines = buildLineTree(blocks);
+  const lines = flattenLines(rootLines);
+  const series = listSeries(rootLines);
+  const partLines = suggestLines(lines, series);
+  const workKind = classifyWork(lines, partLines);
+  const partWordCounts = partLines.flatMap(({ fullText }) => parseWordCount(fullText) ?? []);
 
-  const workType = classifyWork(blocks, deliverables);
-  const parts = deliverables.filter((deliverable) => !isWholeWork(deliverable, workType.workKind));
-  const wordCount = findWordCount(blocks, listPartWordCounts(parts));
-  const topic = workType.workKind === 'problemSet' ? null : findTopic(taskBlocks);
-  const deadlines = findDeadlines(blocks, dateOptions);
-
-  const steps = composeSteps(parts, {
-    ...workType,
-    topic,
-    wordCount,
-    sourceCount: findSourceCount(blocks),
-    text: joinBlocks(blocks),
-  });
   return {
-    ...deadlines,
-    title: findTitle(blocks, workType.workNoun, topic),
-    workKind: workType.workKind,
-    wordCount,
-    taskText: joinBlocks(taskBlocks),
-    steps: linkInterimDeadlines(
-      scaleToWorkload(steps, findWorkloadMinutes(blocks)),
-      deadlines.interimDeadlines,
-    ),
+    ...findDeadlines(blocks, dateOptions),
+    title: findTitle(blocks, workKind),
+    lines,
+    hasChoice: series.some(isChoice),
+    sourceCount: findSourceCount(blocks),
+    outline: {
+      workKind,
+      wordCount: findWordCount(blocks, partWordCounts),
+      parts: partLines.map(createLinePart),
+    },
   };
 }

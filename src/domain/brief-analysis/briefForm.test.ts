@@ -1,7 +1,10 @@
 import { findDetailErrors, suggestDetails } from './briefForm';
 
 const TODAY = '2027-02-03';
-const MODULES = [{ id: 'law', code: 'LAW204', title: 'Contract Law' }];
+const MODULES = [
+  { id: 'law', code: 'LAW204', title: 'Contract Law' },
+  { id: 'stats', code: null, title: 'Statistics' },
+];
 
 function suggestTextDetails(pastedText, analysis = null) {
   return suggestDetails({ pastedText, attachment: null }, analysis, MODULES, TODAY);
@@ -14,6 +17,17 @@ describe('suggestDetails', () => {
 
   it('does not take a longer code for the module', () => {
     expect(suggestTextDetails('LAW2045 essay').moduleId).toBeNull();
+  });
+
+  it.each([
+    ['Statistics coursework', 'stats'],
+    ['Quote some statistics.', null],
+  ])('matches a one-word module title in %j to %s', (text, expectedId) => {
+    expect(suggestTextDetails(text).moduleId).toBe(expectedId);
+  });
+
+  it('adds the module to a generic title', () => {
+    expect(suggestTextDetails('LAW204', { title: 'Report' }).title).toBe('Contract Law report');
   });
 
   it('does not suggest a deadline that has passed', () => {

@@ -9,7 +9,8 @@ const WRITING_VERBS = toAlternation(
 );
 const WORK_NOUNS =
   toAlternation(`essay, report, paper, assignment, homework, coursework, dissertation, intro,
-  introduction, conclusion, paragraph*, answer*, solution*, question*, problem*, presentation, speech,
+  introduction, conclusion, paragraph, paragraphs, answer, answers, solution, solutions, question,
+  questions, problem, problems, presentation, speech,
   code, section, draft, reflection, work`);
 const REQUEST_PHRASES =
   toAlternation(`can you, could you, will you, would you, can u, i need you to, i want you to,

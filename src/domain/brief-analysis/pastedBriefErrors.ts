@@ -2,6 +2,8 @@ import { MAX_TEXT_BYTE_COUNT } from '../document/inputLimits';
 import { UserFacingError } from '../UserFacingError';
 import { isWritingRequest } from './isWritingRequest';
 
+const LETTER_PATTERN = /\p{L}/u;
+
 export class WritingRequestError extends UserFacingError {
   constructor() {
     super('text asks the app to write the work', {
@@ -13,7 +15,7 @@ export class WritingRequestError extends UserFacingError {
 
 /** Returns why `text` cannot be planned, or null if it can. */
 export function findPastedBriefError(text: string): UserFacingError | null {
-  if (!/\p{L}/u.test(text)) {
+  if (!LETTER_PATTERN.test(text)) {
     return new UserFacingError('text must contain a letter', {
       userMessage: 'Attach the brief or paste its text.',
     });

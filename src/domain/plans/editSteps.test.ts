@@ -1,8 +1,10 @@
 import { buildStep } from '@test/support/planningFixtures';
 
 import { applyStepEdit } from './editSteps';
+import { sumMinutes } from './plan';
 import { splitStep } from '../step-splitting/splitStep';
 
+const TODAY = '2027-02-03';
 const STEPS = [buildStep('a'), buildStep('b'), buildStep('c', { dueDate: '2027-02-14' })];
 const INPUT = { title: 'Ask the tutor', estimatedMinutes: 15, dueDate: '2027-02-07' };
 
@@ -30,7 +32,7 @@ describe('applyStepEdit', () => {
   });
 
   it('swaps neighbours within a week', () => {
-    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: -1 })).toEqual([
+    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: -1, today: TODAY })).toEqual([
       'b 07',
       'a 07',
       'c 14',
@@ -38,11 +40,36 @@ describe('applyStepEdit', () => {
   });
 
   it('moves the last step of a week down into the next', () => {
-    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: 1 })).toEqual([
+    expect(listEditedSteps({ type: 'reorder', stepId: 'b', offset: 1, today: TODAY })).toEqual([
       'a 07',
       'b 14',
       'c 14',
     ]);
+  });
+
+  it('does not move a step up into a past week', () => {
+    const edit = { type: 'reorder', stepId: 'c', offset: -1, today: '2027-02-10' };
+
+    expect(applyStepEdit(STEPS, edit)).toEqual(STEPS);
+  });
+
+  describe('on a split step', () => {
+    const step = { ...STEPS[0], substeps: splitStep(STEPS[0]) };
+    const listSubsteps = (changes) =>
+      applyStepEdit([step], { type: 'update', stepId: 'a', input: { ...step, ...changes } })[0]
+        .substeps;
+
+    it('removes the substeps when the title changes', () => {
+      expect(listSubsteps({ title: 'Email the tutor' })).toEqual([]);
+    });
+
+    it('rescales the substeps when the estimate changes', () => {
+      expect(sumMinutes(listSubsteps({ estimatedMinutes: 115 }))).toBe(115);
+    });
+
+    it('keeps the substeps when the week changes', () => {
+      expect(listSubsteps({ dueDate: '2027-02-14' })).toEqual(step.substeps);
+    });
   });
 
   it('restores a deleted step to its position', () => {
@@ -53,10 +80,10 @@ describe('applyStepEdit', () => {
     ).toEqual(STEPS);
   });
 
-  it.each([' ', 'x'.repeat(91)])('rejects the title %j', (title) => {
+  it.each([' ', 'x'.repeat(601)])('rejects invalid title %#', (title) => {
     expect(() =>
       applyStepEdit(STEPS, { type: 'update', stepId: 'a', input: { ...INPUT, title } }),
-    ).toThrow('title must have 1 to 90 characters');
+    ).toThrow('title must have 1 to 600 characters');
   });
 
   it('ticks one substep', () => {

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import { collapseWhitespace } from '../text/normalizeText';
 import { UserFacingError } from '../UserFacingError';
 import {
+  createStepDraft,
   MAX_STEP_TITLE_LENGTH,
   type PlanStep,
   type StepDraft,
@@ -17,7 +18,7 @@ export type StepEdit = { stepId: string } & (
   | { type: 'update'; input: StepInput }
   | { type: 'delete' }
   | { type: 'restore'; step: PlanStep; index: number }
-  | { type: 'reorder'; offset: -1 | 1 }
+  | { type: 'reorder'; offset: -1 | 1; today: CalendarDate }
   | { type: 'setState'; state: StepState; now: Date }
   | { type: 'setSubsteps'; substeps: Substep[] }
   | { type: 'toggleSubstep'; substepIndex: number }
@@ -48,12 +49,41 @@ function validateInput(input: StepInput): StepInput {
   return { title: collapseWhitespace(input.title), estimatedMinutes, dueDate };
 }
 
+/** False at either end of the plan, and if the step would take its neighbour's past date. */
+export function canReorderStep(
+  steps: readonly PlanStep[],
+  index: number,
+  offset: -1 | 1,
+  today: CalendarDate,
+): boolean {
+  const newDate = steps[index + offset]?.dueDate;
+  return newDate !== undefined && (newDate >= today || newDate === steps[index]?.dueDate);
+}
+
+/** Substeps are written for a title, so a new title removes them. A new estimate rescales them. */
+function updateSubsteps(step: PlanStep, { title, estimatedMinutes }: StepInput): Substep[] {
+  const [firstSubstep, ...laterSubsteps] = step.substeps;
+  if (!firstSubstep || title !== step.title) return [];
+  const firstMinutes = firstSubstep.estimatedMinutes;
+  const factor = (estimatedMinutes - firstMinutes) / (step.estimatedMinutes - firstMinutes);
+  return [
+    firstSubstep,
+    ...laterSubsteps.map((substep) => ({
+      ...substep,
+      estimatedMinutes: Math.max(1, Math.round(substep.estimatedMinutes * factor)),
+    })),
+  ];
+}
+
 /** Within a week, swaps the step with its neighbour. At the edge of one, joins the neighbour's week. */
-function reorderStep(steps: readonly PlanStep[], stepId: string, offset: number): PlanStep[] {
+function reorderStep(
+  steps: readonly PlanStep[],
+  { stepId, offset, today }: Extract<StepEdit, { type: 'reorder' }>,
+): PlanStep[] {
   const index = steps.findIndex(({ id }) => id === stepId);
   const [step, neighbor] = [steps[index], steps[index + offset]];
   const result = [...steps];
-  if (!step || !neighbor) return result;
+  if (!step || !neighbor || !canReorderStep(steps, index, offset, today)) return result;
   if (step.dueDate === neighbor.dueDate) [result[index], result[index + offset]] = [neighbor, step];
   else result[index] = { ...step, dueDate: neighbor.dueDate };
   return result;
@@ -66,18 +96,20 @@ function applyEditWithoutSorting(steps: readonly PlanStep[], edit: StepEdit): Pl
 
   switch (edit.type) {
     case 'add': {
-      const { dueDate, ...fields } = validateInput(edit.input);
-      const draft = { ...fields, wordCount: null, marksLabel: null, interimDueDate: null };
+      const { title, estimatedMinutes, dueDate } = validateInput(edit.input);
+      const draft = createStepDraft(title, estimatedMinutes);
       return [...otherSteps, createPlanStep(draft, edit.stepId, dueDate)];
     }
-    case 'update':
-      return updateStep(() => validateInput(edit.input));
+    case 'update': {
+      const input = validateInput(edit.input);
+      return updateStep((step) => ({ ...input, substeps: updateSubsteps(step, input) }));
+    }
     case 'delete':
       return otherSteps;
     case 'restore':
       return [...otherSteps.slice(0, edit.index), edit.step, ...otherSteps.slice(edit.index)];
     case 'reorder':
-      return reorderStep(steps, edit.stepId, edit.offset);
+      return reorderStep(steps, edit);
     case 'setState':
       return updateStep(() => ({
         state: edit.state,

@@ -9,7 +9,12 @@ export const WORK_KINDS = [
   'report',
   'lab',
   'problemSet',
+  'code',
   'presentation',
+  'literatureReview',
+  'reflection',
+  'proposal',
+  'legalProblem',
   'project',
 ] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
@@ -17,20 +22,35 @@ export type WorkKind = (typeof WORK_KINDS)[number];
 export const STEP_STATES = ['todo', 'doing', 'done'] as const;
 export type StepState = (typeof STEP_STATES)[number];
 
-const WORK_KIND_LABELS: Record<WorkKind, string> = {
+export const WORK_KIND_LABELS: Record<WorkKind, string> = {
   essay: 'Essay',
   report: 'Report',
-  lab: 'Lab',
+  lab: 'Lab report',
   problemSet: 'Problem set',
+  code: 'Code',
   presentation: 'Presentation',
+  literatureReview: 'Literature review',
+  reflection: 'Reflection',
+  proposal: 'Proposal',
+  legalProblem: 'Problem question',
   project: 'Project',
 };
 
-export function isWrittenWork(workKind: WorkKind): boolean {
-  return workKind === 'essay' || workKind === 'report' || workKind === 'lab';
+/** A line of the brief that the student selected, or a part that they typed. */
+export interface BriefPart {
+  text: string;
+  /** Null for a typed part. */
+  lineIndex: number | null;
 }
 
-export const MAX_STEP_TITLE_LENGTH = 90;
+/** What the student confirms about the work. The steps are composed from it. */
+export interface WorkOutline {
+  workKind: WorkKind;
+  wordCount: number | null;
+  parts: BriefPart[];
+}
+
+export const MAX_STEP_TITLE_LENGTH = 600;
 /** The most steps that a planner proposes. The student can add more. */
 export const MAX_STEP_COUNT = 18;
 
@@ -43,6 +63,15 @@ export interface StepDraft {
   marksLabel: string | null;
   /** The brief's own earlier deadline for this step. */
   interimDueDate: CalendarDate | null;
+  /** The sub-points of the step's part, in the brief's words. */
+  details: string[];
+  /** Identifies the part or template that the step was composed from, whatever its title is now. */
+  sourceKey: string | null;
+}
+
+export function createStepDraft(title: string, estimatedMinutes: number): StepDraft {
+  const emptyFields = { wordCount: null, marksLabel: null, interimDueDate: null, sourceKey: null };
+  return { ...emptyFields, title, estimatedMinutes, details: [] };
 }
 
 export interface Substep {
@@ -116,10 +145,17 @@ export function formatMinutes(totalMinutes: number): string {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
+/** Returns, for example, "800 words · 40% of marks". */
+export function formatPartSize({
+  wordCount,
+  marksLabel,
+}: Pick<StepDraft, 'wordCount' | 'marksLabel'>): string {
+  return joinDetails([wordCount !== null && formatCount(wordCount, 'word'), marksLabel]);
+}
+
 /** Returns, for example, "800 words · 40% of marks · 3 h". */
-export function formatStepSize({ wordCount, marksLabel, estimatedMinutes }: StepDraft): string {
-  const length = wordCount !== null && formatCount(wordCount, 'word');
-  return joinDetails([length, marksLabel, formatMinutes(estimatedMinutes)]);
+export function formatStepSize(step: StepDraft): string {
+  return joinDetails([formatPartSize(step), formatMinutes(step.estimatedMinutes)]);
 }
 
 export function sumMinutes(steps: readonly Pick<StepDraft, 'estimatedMinutes'>[]): number {

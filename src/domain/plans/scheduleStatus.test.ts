@@ -1,7 +1,8 @@
-import { buildStep } from '@test/support/planningFixtures';
+import { buildStep, buildWeeks } from '@test/support/planningFixtures';
 
 import { getScheduleStatus } from './scheduleStatus';
 
+const WEEKS = buildWeeks('TTT');
 const SCHEDULE = {
   steps: [buildStep('a'), buildStep('b', { dueDate: '2027-02-14' })],
   dueDate: '2027-02-16',
@@ -10,7 +11,7 @@ const SCHEDULE = {
 
 describe('getScheduleStatus', () => {
   it('is on schedule until a step’s day has ended', () => {
-    expect(getScheduleStatus(SCHEDULE, '2027-02-07')).toEqual({
+    expect(getScheduleStatus(SCHEDULE, WEEKS, '2027-02-07')).toEqual({
       kind: 'scheduled',
       finishDate: '2027-02-14',
       spareDayCount: 2,
@@ -18,9 +19,25 @@ describe('getScheduleStatus', () => {
   });
 
   it('is behind the day after', () => {
-    expect(getScheduleStatus(SCHEDULE, '2027-02-08')).toEqual({
+    expect(getScheduleStatus(SCHEDULE, WEEKS, '2027-02-08')).toEqual({
       kind: 'behind',
       overdueStepCount: 1,
+    });
+  });
+
+  it('does not warn a student who reaches the last step on its day', () => {
+    const steps = [buildStep('a', { state: 'done' }), SCHEDULE.steps[1]];
+
+    expect(getScheduleStatus({ ...SCHEDULE, steps }, WEEKS, '2027-02-14').kind).toBe('scheduled');
+  });
+
+  it('reports a week whose hours do not fit', () => {
+    const steps = [buildStep('a', { estimatedMinutes: 1140 })];
+
+    expect(getScheduleStatus({ ...SCHEDULE, steps }, WEEKS, '2027-02-06')).toEqual({
+      kind: 'overloaded',
+      minutes: 1140,
+      dayCount: 2,
     });
   });
 
@@ -30,6 +47,6 @@ describe('getScheduleStatus', () => {
     ['urgent', { steps: SCHEDULE.steps.slice(1) }, '2027-02-14'],
     ['stepsCompleted', { steps: [buildStep('a', { state: 'done' })] }, '2027-02-17'],
   ])('reports %s', (expectedKind, changes, today) => {
-    expect(getScheduleStatus({ ...SCHEDULE, ...changes }, today).kind).toBe(expectedKind);
+    expect(getScheduleStatus({ ...SCHEDULE, ...changes }, WEEKS, today).kind).toBe(expectedKind);
   });
 });

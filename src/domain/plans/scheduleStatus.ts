@@ -1,6 +1,8 @@
 import type { PlanStep } from './plan';
+import { findOverload, groupStepsByWeek, type Overload } from './planWeeks';
 import { isDueWithinMinPlanningDays } from './scheduleSteps';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import type { Week } from '../calendar/week';
 import { formatSmallNumber } from '../text/formatText';
 
 export type ScheduleStatus =
@@ -10,6 +12,7 @@ export type ScheduleStatus =
   | { kind: 'deadlinePassed' }
   | { kind: 'behind'; overdueStepCount: number }
   | { kind: 'urgent' }
+  | ({ kind: 'overloaded' } & Overload)
   | { kind: 'scheduled'; finishDate: CalendarDate; spareDayCount: number };
 
 interface Schedule {
@@ -21,6 +24,7 @@ interface Schedule {
 
 export function getScheduleStatus(
   { steps, dueDate, scheduledDueDate, completedAt }: Schedule,
+  weeks: readonly Week[],
   today: CalendarDate,
 ): ScheduleStatus {
   if (completedAt) return { kind: 'assignmentCompleted' };
@@ -32,7 +36,12 @@ export function getScheduleStatus(
 
   const overdueStepCount = remainingSteps.filter((step) => step.dueDate < today).length;
   if (overdueStepCount > 0) return { kind: 'behind', overdueStepCount };
-  if (isDueWithinMinPlanningDays(today, dueDate)) return { kind: 'urgent' };
+  const hasStarted = remainingSteps.length < steps.length;
+  if (!hasStarted && isDueWithinMinPlanningDays(today, dueDate)) return { kind: 'urgent' };
+  const [overload] = groupStepsByWeek(steps, weeks).flatMap(
+    (week) => findOverload(week, today) ?? [],
+  );
+  if (overload) return { kind: 'overloaded', ...overload };
   return { kind: 'scheduled', finishDate, spareDayCount: countDaysBetween(finishDate, dueDate) };
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildStep, buildWeeks } from '@test/support/planningFixtures';
 
-import { scheduleSteps, shouldIncludeHolidays } from './scheduleSteps';
+import { getFirstWorkDate, scheduleSteps, shouldIncludeHolidays } from './scheduleSteps';
 import { addCalendarDays } from '../calendar/calendarDate';
 import { findWeekContaining } from '../calendar/week';
 
@@ -50,6 +50,12 @@ describe('scheduleSteps', () => {
     ];
 
     expect(listDates(steps).slice(0, 2)).toEqual(['2027-02-04', '2027-02-04']);
+  });
+
+  it('ends two days early when teaching ends weeks before the deadline', () => {
+    const options = { weeks: buildWeeks('TTTTTT-----'), dueDate: '2027-04-17' };
+
+    expect(listDates(STEPS, options).at(-1)).toBe('2027-04-15');
   });
 
   it('keeps the date of a finished step', () => {
@@ -108,28 +114,57 @@ describe('scheduleSteps over random calendars', () => {
     );
   });
 
-  it('uses only teaching weeks when today is in one', () => {
+  it('uses only teaching weeks before the last step when today is in one', () => {
     fc.assert(
       fc.property(schedule, ({ steps, options }) => {
         const isTeachingDay = (date) =>
           findWeekContaining(options.weeks, date)?.isTeaching === true;
         fc.pre(isTeachingDay(options.today));
 
-        expect(listDates(steps, { ...options, includesHolidays: false }).every(isTeachingDay)).toBe(
-          true,
-        );
+        expect(
+          listDates(steps, { ...options, includesHolidays: false })
+            .slice(0, -1)
+            .every(isTeachingDay),
+        ).toBe(true);
       }),
     );
   });
 });
 
+describe('getFirstWorkDate', () => {
+  it.each([
+    [10, '2027-02-16', '2027-02-07'],
+    [20, '2027-02-16', '2027-02-08'],
+    [20, '2027-02-09', '2027-02-07'],
+  ])('at %i:00 on Sunday, for work due on %s, returns %s', (hours, dueDate, expectedDate) => {
+    expect(getFirstWorkDate(new Date(2027, 1, 7, hours), dueDate)).toBe(expectedDate);
+  });
+});
+
 describe('shouldIncludeHolidays', () => {
+  it.each([
+    ['the Monday of a reading week', { today: '2027-02-08', dueDate: '2027-02-17' }],
+    ['the Sunday before a reading week', { today: '2027-02-07', dueDate: '2027-02-16' }],
+  ])('is true on %s', (_, dates) => {
+    expect(shouldIncludeHolidays(STEPS, { weeks: buildWeeks('T-T'), ...dates })).toBe(true);
+  });
+
+  it('is true when each teaching day would need over four hours', () => {
+    const steps = [buildStep('a', { estimatedMinutes: 57 * 60 })];
+
+    expect(shouldIncludeHolidays(steps, { ...OPTIONS, weeks: buildWeeks('T-T') })).toBe(true);
+  });
+
   it.each([
     ['T---', true],
     ['TT--', false],
   ])('returns for the weeks %s: %s', (pattern, expected) => {
     expect(
-      shouldIncludeHolidays({ ...OPTIONS, weeks: buildWeeks(pattern), dueDate: '2027-02-28' }),
+      shouldIncludeHolidays(STEPS, {
+        ...OPTIONS,
+        weeks: buildWeeks(pattern),
+        dueDate: '2027-02-28',
+      }),
     ).toBe(expected);
   });
 });

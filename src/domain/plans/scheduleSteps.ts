@@ -1,13 +1,18 @@
-import { addCalendarDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
-import { findWeekContaining, getWeekEndDate, type Week } from '../calendar/week';
-import { groupByKey } from '../collections';
 import { type PlanStep, sumMinutes } from './plan';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  countDaysBetween,
+  toCalendarDate,
+} from '../calendar/calendarDate';
+import { findWeekContaining, getWeekEndDate, type Week } from '../calendar/week';
 
 type ScheduleWeek = Pick<Week, 'startDate' | 'isTeaching'>;
 
 export interface ScheduleWindow {
   /** Sorted by `startDate`. */
   weeks: readonly ScheduleWeek[];
+  /** The first day of work, from `getFirstWorkDate`. */
   today: CalendarDate;
   dueDate: CalendarDate;
 }
@@ -24,6 +29,16 @@ interface WorkDay {
 
 const FINISH_MARGIN_DAY_COUNT = 2;
 const MIN_PLANNING_DAY_COUNT = 3;
+const EVENING_START_HOUR = 18;
+const MAX_TEACHING_DAY_MINUTES = 4 * 60;
+
+/** A plan that is made in the evening starts the next day, if it can still finish two days early. */
+export function getFirstWorkDate(now: Date, dueDate: CalendarDate): CalendarDate {
+  const today = toCalendarDate(now);
+  const canDefer =
+    now.getHours() >= EVENING_START_HOUR && !isDueWithinMinPlanningDays(today, dueDate);
+  return canDefer ? addCalendarDays(today, 1) : today;
+}
 
 export function isDueWithinMinPlanningDays(today: CalendarDate, dueDate: CalendarDate): boolean {
   return countDaysBetween(today, dueDate) < MIN_PLANNING_DAY_COUNT;
@@ -51,17 +66,25 @@ function listDays({ weeks, today, dueDate }: ScheduleWindow): WorkDay[] {
   return days;
 }
 
-/** Returns the share, from 0 to 1, of the remaining weeks that are teaching weeks. */
+/** Returns the share, from 0 to 1, of the remaining days that are in teaching weeks. */
 export function getTeachingShare(scheduleWindow: ScheduleWindow): number {
-  const daysByWeek = [
-    ...groupByKey(listDays(scheduleWindow), ({ weekEndDate }) => weekEndDate).values(),
-  ];
-  return daysByWeek.filter(([firstDay]) => firstDay.isTeaching).length / daysByWeek.length;
+  const days = listDays(scheduleWindow);
+  return days.filter(({ isTeaching }) => isTeaching).length / days.length;
 }
 
 /** The initial state of "Work in the holidays". */
-export function shouldIncludeHolidays(scheduleWindow: ScheduleWindow): boolean {
-  return getTeachingShare(scheduleWindow) < 0.5;
+export function shouldIncludeHolidays(
+  steps: readonly PlanStep[],
+  scheduleWindow: ScheduleWindow,
+): boolean {
+  const days = listDays(scheduleWindow);
+  const teachingDayCount = days.filter(({ isTeaching }) => isTeaching).length;
+  if (teachingDayCount === days.length) return false;
+  const remainingMinutes = sumMinutes(steps.filter(({ state }) => state !== 'done'));
+  return (
+    teachingDayCount * 2 < days.length ||
+    remainingMinutes > teachingDayCount * MAX_TEACHING_DAY_MINUTES
+  );
 }
 
 /** Distributes `steps` consecutively over `days`. Each is due at the end of the week that holds its midpoint. */
@@ -121,8 +144,13 @@ export function scheduleSteps(steps: readonly PlanStep[], options: ScheduleOptio
   const allDays = listDays(options);
   const teachingDays = allDays.filter(({ isTeaching }) => isTeaching);
   const days = options.includesHolidays || teachingDays.length === 0 ? allDays : teachingDays;
+  const scheduledSteps = distributeStepsAroundDeadlines(remainingSteps, days, today, targetDate);
+  const lastStep = scheduledSteps.at(-1);
+  // The last step hands the work in, so it is due on `targetDate` even in a holiday.
   return [
     ...finishedSteps,
-    ...distributeStepsAroundDeadlines(remainingSteps, days, today, targetDate),
+    ...scheduledSteps.map((step) =>
+      step === lastStep && step.interimDueDate === null ? { ...step, dueDate: targetDate } : step,
+    ),
   ];
 }

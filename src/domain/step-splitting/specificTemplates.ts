@@ -5,6 +5,17 @@ interface SpecificTemplate extends SubstepTemplate {
   titlePattern: RegExp;
 }
 
+/** "Proofread and submit the essay" */
+const SUBMISSION_PATTERN = /^(?:(?:\w+ ){1,2}and )?(?:submit|upload|hand in)\b/i;
+/** "Revise my draft" or "Check the talk against the brief" */
+const DRAFT_REVIEW_PATTERN =
+  /against the brief$|^revise (?:the|your|my) (?:draft|essay|paper|report)\b/i;
+/** "Analyse the survey data" */
+const DATA_ANALYSIS_PATTERN =
+  /^(?:analy[sz]e|explore|clean|fit|run|perform|test) (?:\S+ ){0,3}?(?:data|dataset|results|regression|analysis|hypothesis|test)\b/i;
+/** "Record a short video" */
+const RECORDING_PATTERN = /^(?:record|film)\b.*\b(?:video|podcast|episode|presentation|demo)\b/i;
+
 const PRODUCTION_VERBS = toAlternation(
   'draft, write, prepare, make, create, produce, design, develop, draw, do, finish, compile, sort out',
 );
@@ -17,7 +28,7 @@ function createProductPattern(nounList: string): RegExp {
 /** Templates for steps whose verb does not determine the substeps. The first match is used. */
 export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
   {
-    titlePattern: /^(?:(?:\w+ ){1,2}and )?(?:submit|upload|hand in)\b/i,
+    titlePattern: SUBMISSION_PATTERN,
     firstTitle: 'Open the submission page and check what it asks for',
     followUps: [
       ['Go through your work once, slowly, and fix any slips', 0.7],
@@ -26,7 +37,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
   },
   {
     ...SUBSTEP_TEMPLATES.check,
-    titlePattern: /against the brief$|^revise (?:the|your|my) (?:draft|essay|paper|report)\b/i,
+    titlePattern: DRAFT_REVIEW_PATTERN,
   },
   {
     titlePattern: createPrefixPattern('review your notes, revise'),
@@ -46,7 +57,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: /^read (?:your sources|and annotate the set readings)/i,
+    titlePattern: createPrefixPattern('read your sources, read and annotate the set readings'),
     firstTitle: 'Open the shortest one and read its first paragraph',
     followUps: [
       ['Finish it and note its main claim, with page numbers', 0.2],
@@ -55,7 +66,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: /^check the citations\b/i,
+    titlePattern: createPrefixPattern('check the citations'),
     firstTitle: 'Find your first citation and check it’s in the reference list',
     followUps: [
       ['Do the same for the rest, adding what’s missing', 0.6],
@@ -64,7 +75,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
   },
   {
     titlePattern: createProductPattern(
-      'references, referencing, reference list, the bibliography, bibliography$, works cited',
+      'references, referencing, reference list, the bibliography, works cited',
     ),
     firstTitle: 'Write one full reference in the required style',
     followUps: [
@@ -82,7 +93,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: createProductPattern('conclusion*, abstract$, abstract of, executive summary'),
+    titlePattern: createProductPattern('conclusion, conclusions, abstract, executive summary'),
     firstTitle: 'Write your main finding in one sentence',
     followUps: [
       ['Sum up each section in a sentence', 0.45],
@@ -91,7 +102,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: createProductPattern('slide*, presentation, poster'),
+    titlePattern: createProductPattern('slide, slides, presentation, poster'),
     firstTitle: 'Open a blank slide and type your title',
     followUps: [
       ['Add a heading for each main point', 0.2],
@@ -101,7 +112,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
   },
   {
     titlePattern: createProductPattern(
-      'diagram*, chart*, graph, graphs, plot, plots, figures, curve, visuali*, wireframe*',
+      'diagram, diagrams, chart, charts, graph, graphs, plot, plots, figures, curve, visualisation, wireframes',
     ),
     firstTitle: 'Sketch it roughly on paper',
     followUps: [
@@ -111,7 +122,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: createProductPattern('^implement, program, code, function, functions, queries'),
+    titlePattern: createProductPattern('implement, program, code, function, functions, queries'),
     firstTitle: 'Open the project and note one input and its expected output',
     followUps: [
       ['Get that one case working', 0.35],
@@ -120,8 +131,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern:
-      /^(?:analy[sz]e|explore|clean|fit|run|perform|test) (?:\S+ ){0,3}?(?:data|dataset|results|regression|analysis|hypothesis|test)\b/i,
+    titlePattern: DATA_ANALYSIS_PATTERN,
     firstTitle: 'Open the data and write down what you want to find out',
     followUps: [
       ['Check it for gaps and odd values', 0.25],
@@ -130,7 +140,7 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
     ],
   },
   {
-    titlePattern: /^(?:record|film)\b.*\b(?:video|podcast|episode|presentation|demo)\b/i,
+    titlePattern: RECORDING_PATTERN,
     firstTitle: 'Record ten seconds to test the sound',
     followUps: [
       ['List what you’ll say, in order', 0.25],
@@ -138,5 +148,5 @@ export const SPECIFIC_TEMPLATES: readonly SpecificTemplate[] = [
       ['Edit it to length and export it', 0.35],
     ],
   },
-  { ...SUBSTEP_TEMPLATES.choose, titlePattern: /^find (?:an?|one) /i },
+  { ...SUBSTEP_TEMPLATES.choose, titlePattern: createPrefixPattern('find a, find an, find one') },
 ];

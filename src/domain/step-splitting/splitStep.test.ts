@@ -28,6 +28,8 @@ describe('splitStep', () => {
       'Open the project and note one input and its expected output',
     ],
     ['Proofread and submit the essay', 'Open the submission page and check what it asks for'],
+    ['4. Prove the lemma', 'Copy out what you’re given and what you’re asked for'],
+    ['Results', 'Open your draft and type three rough bullet points for “Results”'],
     ['ethics form', 'Jot down everything that it involves'],
   ])('starts %j with a substep that suits it', (title, expectedTitle) => {
     expect(splitStep({ title, estimatedMinutes: 60 })[0].title).toBe(expectedTitle);

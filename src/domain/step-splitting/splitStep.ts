@@ -1,9 +1,12 @@
 import { SPECIFIC_TEMPLATES } from './specificTemplates';
 import { SUBSTEP_TEMPLATES, type SubstepTemplate } from './substepTemplates';
-import { getImperativeActivity } from '../brief-analysis/text/instructions';
 import { listWords, removeParentheticals } from '../brief-analysis/text/sentences';
-import { type Activity, findGerundVerb, getVerbActivity } from '../brief-analysis/vocabulary/verbs';
-import { hasWorkNoun, NON_PROSE_PATTERN } from '../brief-analysis/vocabulary/workNouns';
+import {
+  type Activity,
+  getInstructionActivity,
+  getVerbActivity,
+} from '../brief-analysis/vocabulary/verbs';
+import { createPhrasePattern } from '../brief-analysis/vocabulary/wordLists';
 import { type StepDraft, type Substep, sumMinutes } from '../plans/plan';
 import { capitalizeFirstLetter } from '../text/formatText';
 
@@ -14,28 +17,32 @@ const MAX_SUBJECT_LENGTH = 30;
 const PART_PREFIX_PATTERN = /^[^:]{1,25}: /;
 /** "Draft Part A: the ", "Write about " or "Draft the " */
 const ACTION_PATTERN = /^(?:[^:]{1,25}: |\S+ (?:about |on |up |out )?)(?:the |an? |my )?/;
-const QUESTION_PREFIX_PATTERN = /^(?:Answer Question|Solve Problem|Do Exercise|Work through) /i;
+/** "Question 2", "Answer Question 2" or "4. " */
+const QUESTION_PREFIX_PATTERN = /^(?:(?:\w+ )?(?:Question|Problem|Exercise) \d|\(?\w{1,2}[.)] )/i;
+/** "“Method”" */
 const QUOTED_NAME_PATTERN = /“([^“”]+)”/;
+const PROSE_NOUN_PATTERN =
+  createPhrasePattern(`essay, report, paper, proposal, reflection, review, summary,
+  memo, background, method, methods, methodology, results, findings, discussion, recommendations`);
 
-function classifyTitle(title: string): Activity {
-  // An unnumbered question is treated as a writing task.
-  if (title.startsWith('Answer: ')) return 'write';
-  const [firstWord = ''] = listWords(title);
+type SplittableStep = Pick<StepDraft, 'title' | 'estimatedMinutes' | 'wordCount'>;
+
+function classifyStep({ title, wordCount }: SplittableStep): Activity {
   const activity =
-    getImperativeActivity(title.replace(PART_PREFIX_PATTERN, '')) ??
-    getVerbActivity(findGerundVerb(firstWord) ?? firstWord) ??
+    getInstructionActivity(title.replace(PART_PREFIX_PATTERN, '')) ??
+    getVerbActivity(listWords(title)[0] ?? '') ??
     'other';
   if (QUESTION_PREFIX_PATTERN.test(title)) return activity === 'write' ? 'write' : 'solve';
-  if (activity !== 'other' || !hasWorkNoun(title)) return activity;
-  return NON_PROSE_PATTERN.test(title) ? 'build' : 'write';
+  const isProse = Boolean(wordCount) || title.endsWith('?') || PROSE_NOUN_PATTERN.test(title);
+  return activity === 'other' && isProse ? 'write' : activity;
 }
 
-function selectTemplate(title: string): SubstepTemplate {
-  const phrases = [title, title.replace(PART_PREFIX_PATTERN, '')];
+function selectTemplate(step: SplittableStep): SubstepTemplate {
+  const phrases = [step.title, step.title.replace(PART_PREFIX_PATTERN, '')];
   const specificTemplate = SPECIFIC_TEMPLATES.find(({ titlePattern }) =>
     phrases.some((phrase) => titlePattern.test(phrase)),
   );
-  return specificTemplate ?? SUBSTEP_TEMPLATES[classifyTitle(title)];
+  return specificTemplate ?? SUBSTEP_TEMPLATES[classifyStep(step)];
 }
 
 /** Returns " for “Method”" for "Draft the method", or nothing if the subject is too long to quote. */
@@ -47,10 +54,10 @@ function formatSubject(title: string): string {
 }
 
 /** "Make it smaller": splits any step into substeps, the first of which takes five minutes. */
-export function splitStep(step: Pick<StepDraft, 'title' | 'estimatedMinutes'>): Substep[] {
+export function splitStep(step: SplittableStep): Substep[] {
   const { estimatedMinutes } = step;
   const title = removeParentheticals(step.title) || step.title;
-  const { firstTitle, followUps } = selectTemplate(title);
+  const { firstTitle, followUps } = selectTemplate({ ...step, title });
   const substeps = [
     {
       title: firstTitle.replace('{subject}', () => formatSubject(title)),

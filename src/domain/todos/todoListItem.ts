@@ -23,6 +23,8 @@ export interface TodoListItem
   description: string;
   module: Module | null;
   planId: string | null;
+  /** Set on a step. */
+  assignmentTitle?: string;
   examStartsAt: Date | null;
   completedAt: Date | null;
 }

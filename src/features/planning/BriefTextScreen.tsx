@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { briefBlocksQuery } from '@/database/plans';
-import type { DisplayBlock } from '@/domain/brief-analysis/parsing/listDisplayBlocks';
+import { planBriefQuery } from '@/database/plans';
+import {
+  type BriefLine,
+  buildLineTree,
+  flattenLines,
+} from '@/domain/brief-analysis/parsing/briefLines';
+import { parseBlocks } from '@/domain/brief-analysis/parsing/parseBlocks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -13,7 +18,8 @@ import { ScreenList } from '@/ui/ScreenList';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
 
-function BriefBlock({ isHeading, markerText, text, listDepth }: DisplayBlock): ReactElement {
+function BriefBlock({ kind, markerText, text, listDepth }: BriefLine): ReactElement {
+  const isHeading = kind === 'heading';
   return (
     <View style={screenStyles.column}>
       <View
@@ -36,13 +42,14 @@ function BriefBlock({ isHeading, markerText, text, listDepth }: DisplayBlock): R
 export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactElement {
   const { planId } = route.params;
   const insets = useSafeAreaInsets();
-  const blocks = useDatabaseQuery(briefBlocksQuery, planId);
+  const briefText = useDatabaseQuery(planBriefQuery, planId)?.briefText ?? '';
+  const lines = useMemo(() => flattenLines(buildLineTree(parseBlocks(briefText))), [briefText]);
 
   return (
     <Screen surface="surface">
       <TopBar />
       <ScreenList
-        data={blocks}
+        data={lines}
         ListHeaderComponent={
           <View style={screenStyles.column}>
             <ScreenHeader title="The brief" />

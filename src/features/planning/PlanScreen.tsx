@@ -62,7 +62,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
             <PlanProgressBar plan={plan} />
           </View>
           <ScheduleBanner
-            status={getScheduleStatus(plan, today)}
+            status={getScheduleStatus(plan, weeks, today)}
             onReschedule={rescheduleSteps}
             onChangeDeadline={changeDeadline}
             onComplete={() => completeAction.run(plan.todoId, true)}
@@ -71,6 +71,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactElement {
       )}
       <StepList
         isAccepted
+        tone={plan.module?.color}
         steps={steps}
         weeks={weeks}
         dueDate={dueDate}

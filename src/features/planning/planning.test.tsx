@@ -11,7 +11,7 @@ import { renderBriefInput } from '@test/support/renderBriefInput';
 async function submitBrief(text) {
   const { user } = await renderBriefInput();
   fireEvent.changeText(screen.getByLabelText('Or paste its text'), text);
-  await pressAppButtons(user, 'Plan my steps');
+  await pressAppButtons(user, 'Find the parts');
   return user;
 }
 
@@ -66,12 +66,21 @@ describe('Break it down', () => {
       },
     });
     fireEvent.changeText(screen.getByLabelText('Or paste its text'), ESSAY_BRIEF);
-    await pressAppButtons(user, 'Plan my steps', /^Add \d+ steps/);
+    await pressAppButtons(user, 'Find the parts', 'Plan 2 parts', /^Add \d+ steps/);
     await screen.findByText('0 of 9 done');
 
     await pressAppButtons(user, 'Undo');
 
     expect(await screen.findByText('1 of 9 done')).toBeOnTheScreen();
+  });
+
+  it('keeps a deselected part deselected after a return to the form', async () => {
+    const user = await submitBrief(ESSAY_BRIEF);
+    await user.press(await screen.findByRole('checkbox', { name: /^Part A/ }));
+
+    await pressAppButtons(user, 'Back', 'Find the parts');
+
+    expect(await screen.findByRole('button', { name: 'Plan 1 part' })).toBeOnTheScreen();
   });
 
   it('unmounts the extractor on Cancel', async () => {
@@ -93,7 +102,7 @@ describe('Break it down', () => {
   it('adds the student’s own step to a proposal', async () => {
     const user = await submitBrief(ESSAY_BRIEF);
 
-    await pressAppButtons(user, 'Add a step');
+    await pressAppButtons(user, 'Plan 2 parts', 'Add a step');
     fireEvent.changeText(await screen.findByLabelText('Step'), 'Ask the tutor');
     await pressAppButtons(user, 'Save');
 
@@ -116,6 +125,16 @@ describe('an accepted plan', () => {
     await pressAppButtons(user, /^Find six sources/, /^Make it smaller/);
 
     expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+  });
+
+  it('keeps its progress when a part is added', async () => {
+    const user = await openPlan(seedAcceptedPlan, seedPlus);
+    await pressAppButtons(user, 'Plan options', 'Change the parts', 'Type a part');
+    fireEvent.changeText(await screen.findByLabelText('Part'), 'Interview a trader');
+
+    await pressAppButtons(user, 'Save', 'Update the plan');
+
+    expect(await screen.findByText('1 of 10 done')).toBeOnTheScreen();
   });
 
   it('is back on schedule after spreading what is left', async () => {

@@ -1,12 +1,11 @@
 import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
 import {
   createModelOutputJsonSchema,
-  truncateTaskText,
+  createModelPrompt,
   MODEL_INSTRUCTIONS,
-  parseModelSteps,
-} from '@/domain/brief-analysis/modelSteps';
-import { linkInterimDeadlines } from '@/domain/brief-analysis/steps/linkInterimDeadlines';
-import type { StepDraft } from '@/domain/plans/plan';
+  parseModelParts,
+} from '@/domain/brief-analysis/parts/modelParts';
+import type { BriefPart } from '@/domain/plans/plan';
 import type { DiagnosticsService } from '@/services/DiagnosticsService';
 import { LANGUAGE_MODEL_CONTEXT_TOKEN_COUNT, type LanguageModel } from '@/services/LanguageModel';
 
@@ -20,34 +19,30 @@ const CHARACTERS_PER_TOKEN = 3;
 const MAX_PROMPT_LENGTH =
   (LANGUAGE_MODEL_CONTEXT_TOKEN_COUNT - RESERVED_TOKEN_COUNT) * CHARACTERS_PER_TOKEN;
 
-/** Proposes steps with the built-in model where it works, and by rules otherwise. */
+/** Suggests a brief's parts with the built-in model where it works, and by rules otherwise. */
 export class BriefPlanner {
   constructor(
     private readonly languageModel: LanguageModel,
     private readonly diagnostics: DiagnosticsService,
   ) {}
 
-  async planSteps(analysis: BriefAnalysis): Promise<StepDraft[]> {
+  async suggestParts(analysis: BriefAnalysis): Promise<BriefPart[]> {
     try {
-      const modelSteps = await rejectAfterTimeout(this.generateSteps(analysis), MODEL_TIMEOUT_MS);
-      return modelSteps ?? analysis.steps;
+      const modelParts = await rejectAfterTimeout(this.generateParts(analysis), MODEL_TIMEOUT_MS);
+      return modelParts ?? analysis.outline.parts;
     } catch (error) {
       this.diagnostics.reportError(error);
-      return analysis.steps;
+      return analysis.outline.parts;
     }
   }
 
-  private async generateSteps({
-    taskText,
-    interimDeadlines,
-  }: BriefAnalysis): Promise<StepDraft[] | null> {
-    if (taskText === '' || !(await this.languageModel.isAvailable())) return null;
+  private async generateParts({ lines }: BriefAnalysis): Promise<BriefPart[] | null> {
+    if (!(await this.languageModel.isAvailable())) return null;
     const response = await this.languageModel.generateJson({
       instructions: MODEL_INSTRUCTIONS,
-      prompt: truncateTaskText(taskText, MAX_PROMPT_LENGTH),
+      prompt: createModelPrompt(lines, MAX_PROMPT_LENGTH),
       schema: createModelOutputJsonSchema(),
     });
-    const steps = parseModelSteps(JSON.parse(response));
-    return steps && linkInterimDeadlines(steps, interimDeadlines);
+    return parseModelParts(JSON.parse(response), lines);
   }
 }

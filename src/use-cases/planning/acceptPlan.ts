@@ -6,24 +6,25 @@ import {
   replaceSteps,
 } from '@/database/plans';
 import { getTodo, insertTodo, listOpenTodos, updateTodo } from '@/database/todos';
-import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendarDate';
-import { moveDeadline } from '@/domain/todos/deadline';
+import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
+import { createDeadline, moveDeadline } from '@/domain/todos/deadline';
 import { type Todo, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
+import { ensurePlanWeeks } from './ensurePlanWeeks';
 import type { PlanProposal } from './proposePlan';
 
-function createAssignmentInput(
-  title: string,
-  dueDate: CalendarDate,
-  moduleId: string | null,
-): TodoInput {
+function createAssignmentInput({
+  title,
+  dueDate,
+  dueTime,
+  moduleId,
+}: Pick<PlanProposal, 'title' | 'dueDate' | 'dueTime' | 'moduleId'>): TodoInput {
   return validateTodoInput({
     title,
     type: 'assignment',
-    dueDate,
-    dueAt: null,
+    ...createDeadline(parseCalendarDate(dueDate), dueTime),
     moduleId,
     examId: null,
   });
@@ -50,7 +51,7 @@ async function findAssignment(
   const selectedTodo = todoId === null ? null : await getTodo(executor, todoId);
   if (selectedTodo) return selectedTodo;
 
-  const input = createAssignmentInput(title, dueDate, moduleId);
+  const input = createAssignmentInput({ title, dueDate, moduleId });
   let unplannedTodo: Todo | undefined;
   for (const todo of await listEqualAssignments(executor, input)) {
     const plan = await findAssignmentPlan(executor, todo.id);
@@ -75,12 +76,12 @@ async function saveAssignment(
   services: DeviceServices,
   proposal: PlanProposal,
 ): Promise<string> {
-  const { title, dueDate, moduleId } = proposal;
-  const input = createAssignmentInput(title, dueDate, moduleId);
+  const { dueDate, dueTime } = proposal;
+  const input = createAssignmentInput(proposal);
   const todo = await findAssignment(transaction, proposal);
   if (!todo) return addAssignment(transaction, services, input);
 
-  const { dueAt } = moveDeadline(todo, parseCalendarDate(dueDate));
+  const { dueAt } = dueTime === undefined ? moveDeadline(todo, parseCalendarDate(dueDate)) : input;
   await updateTodo(transaction, todo.id, { ...input, dueAt });
   return todo.id;
 }
@@ -99,15 +100,16 @@ export function acceptPlan(
   { database, services }: AppContext,
   proposal: PlanProposal,
 ): Promise<string> {
-  const { analysis, briefText, dueDate, includesHolidays, moduleId } = proposal;
+  const { outline, briefText, dueDate, includesHolidays, moduleId } = proposal;
   const selectedDeadlines = proposal.interimDeadlines.filter(({ isSelected }) => isSelected);
   const now = services.clock.getCurrentTime();
   const planId = services.idGenerator.createId();
 
   return database.runTransaction(async (transaction) => {
+    await ensurePlanWeeks(transaction, services.idGenerator, toCalendarDate(now), dueDate);
     const todoId = await saveAssignment(transaction, services, proposal);
-    for (const { title, date } of selectedDeadlines) {
-      const input = createAssignmentInput(title, date, moduleId);
+    for (const { title, date, time } of selectedDeadlines) {
+      const input = createAssignmentInput({ title, dueDate: date, dueTime: time, moduleId });
       const equalAssignments = await listEqualAssignments(transaction, input);
       if (equalAssignments.length === 0) await addAssignment(transaction, services, input);
     }
@@ -115,8 +117,7 @@ export function acceptPlan(
     await insertPlan(transaction, {
       id: planId,
       todoId,
-      workKind: analysis.workKind,
-      wordCount: analysis.wordCount,
+      ...outline,
       scheduledDueDate: dueDate,
       includesHolidays,
       createdAt: now,

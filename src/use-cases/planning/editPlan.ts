@@ -9,7 +9,11 @@ import {
 } from '@/domain/calendar/calendarDate';
 import { applyStepEdit, type StepEdit } from '@/domain/plans/editSteps';
 import type { Plan } from '@/domain/plans/plan';
-import { scheduleSteps, shouldIncludeHolidays } from '@/domain/plans/scheduleSteps';
+import {
+  getFirstWorkDate,
+  scheduleSteps,
+  shouldIncludeHolidays,
+} from '@/domain/plans/scheduleSteps';
 import { moveDeadline } from '@/domain/todos/deadline';
 import type { DeviceServices } from '@/services/Services';
 
@@ -42,7 +46,7 @@ interface RescheduleOptions {
   includesHolidays?: boolean;
 }
 
-async function rescheduleSteps(
+export async function rescheduleSteps(
   transaction: QueryExecutor,
   { clock, idGenerator }: DeviceServices,
   planId: string,
@@ -51,13 +55,14 @@ async function rescheduleSteps(
   const plan = await findPlan(transaction, planId);
   if (!plan) throw new Error(`No plan has planId=${planId}`);
   const { dueDate } = plan;
-  const today = toCalendarDate(clock.getCurrentTime());
-  const weeks = await ensurePlanWeeks(transaction, idGenerator, today, dueDate);
+  const now = clock.getCurrentTime();
+  const weeks = await ensurePlanWeeks(transaction, idGenerator, toCalendarDate(now), dueDate);
+  const scheduleWindow = { weeks, today: getFirstWorkDate(now, dueDate), dueDate };
   const includesHolidays =
     options.includesHolidays ??
-    (plan.includesHolidays || shouldIncludeHolidays({ weeks, today, dueDate }));
+    (plan.includesHolidays || shouldIncludeHolidays(plan.steps, scheduleWindow));
 
-  const steps = scheduleSteps(plan.steps, { weeks, today, dueDate, includesHolidays });
+  const steps = scheduleSteps(plan.steps, { ...scheduleWindow, includesHolidays });
   await replaceSteps(transaction, planId, steps);
   await updatePlan(transaction, planId, { scheduledDueDate: dueDate, includesHolidays });
 }

@@ -31,7 +31,8 @@ function proposeTestPlan({ briefText = ESSAY_BRIEF, ...overrides } = {}) {
     dueDate: '2026-11-18',
     briefText,
   };
-  return proposePlan(context, { ...request, analysis: analyzeLines(briefText), ...overrides });
+  const analysis = analyzeLines(briefText);
+  return proposePlan(context, { ...request, analysis, outline: analysis.outline, ...overrides });
 }
 
 async function createPlan(overrides) {
@@ -70,6 +71,12 @@ describe('acceptPlan', () => {
       title: 'Essay',
       dueDate: '2026-11-18',
     });
+  });
+
+  it('gives the assignment the requested time', async () => {
+    const { todoId } = await createPlan({ dueTime: { hours: 9, minutes: 0 } });
+
+    expect((await getTodo(context.database, todoId)).dueAt).toEqual(new Date(2026, 10, 18, 9));
   });
 
   it('keeps the due time of an existing assignment whose date changes', async () => {
@@ -188,7 +195,7 @@ describe('loadNextStep', () => {
   it('prefers a step in progress', async () => {
     await setStepState(await createPlan(), 4, 'doing');
 
-    expect((await loadNextStep(context)).step.title).toBe('Draft Part A: the theory');
+    expect((await loadNextStep(context)).step.title).toBe('Part A: The theory');
   });
 });
 

@@ -1,14 +1,19 @@
 import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
 import type { Deadline } from '@/domain/brief-analysis/facts/findDeadlines';
+import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
 import { createPlanStep } from '@/domain/plans/editSteps';
-import type { PlanStep } from '@/domain/plans/plan';
-import { scheduleSteps, shouldIncludeHolidays } from '@/domain/plans/scheduleSteps';
+import type { PlanStep, WorkOutline } from '@/domain/plans/plan';
+import {
+  getFirstWorkDate,
+  scheduleSteps,
+  shouldIncludeHolidays,
+} from '@/domain/plans/scheduleSteps';
+import type { TimeOfDay } from '@/domain/todos/deadline';
 
 import type { AppContext } from '../AppContext';
-import { BriefPlanner } from './BriefPlanner';
-import { ensurePlanWeeks } from './ensurePlanWeeks';
+import { previewWeeksThrough } from '../terms/ensureWeeks';
 
 export interface PlanRequest {
   /** The assignment to plan, or null to create one on acceptance. */
@@ -16,8 +21,11 @@ export interface PlanRequest {
   title: string;
   moduleId: string | null;
   dueDate: CalendarDate;
+  /** If omitted, an existing assignment keeps its time. */
+  dueTime?: TimeOfDay | null;
   briefText: string;
   analysis: BriefAnalysis;
+  outline: WorkOutline;
 }
 
 export interface InterimDeadlineOffer extends Deadline {
@@ -32,24 +40,22 @@ export interface PlanProposal extends PlanRequest {
   weeks: Week[];
 }
 
-/** Plans and schedules a brief. Nothing is stored, apart from any weeks that the plan needs. */
+/** Plans and schedules a brief. Nothing is stored. */
 export async function proposePlan(
   { database, services }: AppContext,
   request: PlanRequest,
 ): Promise<PlanProposal> {
-  const { clock, diagnostics, idGenerator, languageModel } = services;
-  const { analysis, dueDate } = request;
-  const today = toCalendarDate(clock.getCurrentTime());
-  const weeks = await database.runTransaction((transaction) =>
-    ensurePlanWeeks(transaction, idGenerator, today, dueDate),
-  );
+  const { analysis, outline, dueDate } = request;
+  const now = services.clock.getCurrentTime();
+  const today = toCalendarDate(now);
+  const weeks = await previewWeeksThrough(database, [today, dueDate]);
+  const scheduleWindow = { weeks, today: getFirstWorkDate(now, dueDate), dueDate };
 
-  const drafts = await new BriefPlanner(languageModel, diagnostics).planSteps(analysis);
-  const includesHolidays = shouldIncludeHolidays({ weeks, today, dueDate });
-  const steps = scheduleSteps(
-    drafts.map((draft) => createPlanStep(draft, idGenerator.createId(), today)),
-    { weeks, today, dueDate, includesHolidays },
+  const newSteps = composeSteps(analysis, outline).map((draft) =>
+    createPlanStep(draft, services.idGenerator.createId(), today),
   );
+  const includesHolidays = shouldIncludeHolidays(newSteps, scheduleWindow);
+  const steps = scheduleSteps(newSteps, { ...scheduleWindow, includesHolidays });
   const interimDeadlines = analysis.interimDeadlines
     .filter(({ date }) => date >= today && date < dueDate)
     .map((deadline) => ({ ...deadline, isSelected: true }));

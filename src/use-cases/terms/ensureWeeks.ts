@@ -54,6 +54,29 @@ export async function reconcileWeeks(
   await upsertWeeks(transaction, changedWeeks);
 }
 
+function validateWeekDistance(weeks: readonly Week[], date: CalendarDate): void {
+  const nearestWeek = weeks.find(({ startDate }) => startDate > date) ?? weeks.at(-1);
+  if (nearestWeek && Math.abs(countWeeksBetween(nearestWeek.startDate, date)) > MAX_WEEK_DISTANCE) {
+    throw new UserFacingError(
+      `date must be within ${MAX_WEEK_DISTANCE} weeks of ${nearestWeek.startDate}, received ${date}`,
+      { userMessage: 'That date is more than ten years from your terms.' },
+    );
+  }
+}
+
+/** Returns the weeks as they would be if they covered `dates`, and stores none. */
+export async function previewWeeksThrough(
+  executor: QueryExecutor,
+  dates: readonly CalendarDate[],
+): Promise<Week[]> {
+  const weeks = await listWeeks(executor);
+  for (const date of dates) validateWeekDistance(weeks, date);
+  return labelWeeks(await listTerms(executor), await getCalendarProfile(executor), dates).map(
+    (week) =>
+      findWeekContaining(weeks, week.startDate) ?? { ...week, id: week.startDate, termName: null },
+  );
+}
+
 /** Creates any weeks that are missing up to `date`, earlier or later, and returns all weeks. */
 export async function ensureWeeksThrough(
   transaction: QueryExecutor,
@@ -63,13 +86,7 @@ export async function ensureWeeksThrough(
   const weeks = await listWeeks(transaction);
   if (findWeekContaining(weeks, date)) return weeks;
 
-  const nearestWeek = weeks.find(({ startDate }) => startDate > date) ?? weeks.at(-1);
-  if (nearestWeek && Math.abs(countWeeksBetween(nearestWeek.startDate, date)) > MAX_WEEK_DISTANCE) {
-    throw new UserFacingError(
-      `date must be within ${MAX_WEEK_DISTANCE} weeks of ${nearestWeek.startDate}, received ${date}`,
-      { userMessage: 'That date is more than ten years from your terms.' },
-    );
-  }
+  validateWeekDistance(weeks, date);
   await reconcileWeeks(transaction, idGenerator, [date]);
   return listWeeks(transaction);
 }

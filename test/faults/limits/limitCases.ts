@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
+import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { decodeFragment } from '@/domain/share-link/linkFragment';
 import { createNoteLink, parseNoteLink } from '@/domain/share-link/noteLink';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -75,7 +76,8 @@ const shareFile = (context, fileName, content) =>
   shareItem(context, { kind: 'file', fileName, content });
 
 function planBrief(text) {
-  analyzeBrief(text, { today: '2027-02-03', isMonthFirst: false });
+  const analysis = analyzeBrief(text, { today: '2027-02-03', isMonthFirst: false });
+  composeSteps(analysis, analysis.outline);
 }
 
 async function planBriefFile(context, content) {

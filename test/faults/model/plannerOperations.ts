@@ -49,7 +49,7 @@ async function acceptNewBrief(simulation, request) {
     ...request,
     briefText,
     steps: stepTitles.map((token) => buildStep(token, { title: token, dueDate })),
-    analysis: { workKind: 'essay', wordCount: null },
+    outline: { workKind: 'essay', wordCount: null, parts: [] },
     includesHolidays: false,
     interimDeadlines: [],
   });

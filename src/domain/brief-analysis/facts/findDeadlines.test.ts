@@ -16,6 +16,8 @@ describe('findDeadlines', () => {
     'Due Friday 3/5/2027',
     'It must reach the office on 5 March 2027.',
     'Submit by 11:59 p.m. (ET) on March 5, 2027.',
+    'The feedback control report is due 5 March 2027.',
+    'Submit the essay on Late Antiquity by 5 March 2027.',
     'Revised version due 5 March 2027',
     '---\ndue_date: 2027-03-05\n---\n',
     'Due: 5 March 2027\n\nThe loan is due on 30 June 2027.',
@@ -26,6 +28,16 @@ describe('findDeadlines', () => {
     '## Key dates\n- Submission: 5 March 2027\n- Feedback: 26 March 2027',
   ])('reads 5 March from %j', (text) => {
     expect(parseDeadlines(text).dueDate).toBe('2027-03-05');
+  });
+
+  it.each([
+    ['Due 5 March 2027 at 9:00am', 9, 0],
+    ['Submit by 11.59 p.m. on 5 March', 23, 59],
+    ['Due 5 March, 17:30', 17, 30],
+    ['Due 5 March, 12 noon', 12, 0],
+    ['Due at midnight on 5 March', 23, 59],
+  ])('reads the time in %j', (text, hours, minutes) => {
+    expect(parseDeadlines(text).dueTime).toEqual({ hours, minutes });
   });
 
   it('reads an ambiguous numeric date in the locale’s order', () => {
@@ -52,7 +64,7 @@ describe('findDeadlines', () => {
       'Your proposal is due on 19 February.\n\nThe report is due 5 March.',
     );
 
-    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19' }]);
+    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19', time: null }]);
   });
 
   it('names a hand-in after its heading', () => {
@@ -60,6 +72,6 @@ describe('findDeadlines', () => {
       '## Proposal\nDue 19 February\n## Report\nDue 5 March',
     );
 
-    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19' }]);
+    expect(interimDeadlines).toEqual([{ title: 'Proposal', date: '2027-02-19', time: null }]);
   });
 });

@@ -2,9 +2,10 @@ import type { CalendarDate } from '../../calendar/calendarDate';
 import { groupByKey } from '../../collections';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { collapseWhitespace } from '../../text/normalizeText';
+import type { TimeOfDay } from '../../todos/deadline';
 import type { Block } from '../parsing/block';
-import { expandPartLabel } from '../parsing/partLabel';
-import { DATE_PATTERN, type DateContext, parseDates } from '../text/parseDates';
+import { isPolicyLabel } from '../parsing/isPolicyLabel';
+import { DATE_PATTERN, type DateContext, parseDates, parseTime } from '../text/parseDates';
 import {
   CELL_SEPARATOR,
   containsWord,
@@ -12,17 +13,17 @@ import {
   splitSentences,
   trimPunctuation,
 } from '../text/sentences';
-import { shortenText } from '../text/shortenText';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
-import { hasWorkNoun } from '../vocabulary/workNouns';
 
 export interface Deadline {
   title: string;
   date: CalendarDate;
+  time: TimeOfDay | null;
 }
 
 export interface BriefDeadlines {
   dueDate: CalendarDate | null;
+  dueTime: TimeOfDay | null;
   /** Earlier hand-ins, such as a proposal or a draft, in order of date. */
   interimDeadlines: Deadline[];
 }
@@ -34,22 +35,29 @@ const MAX_SENTENCE_LENGTH = 400;
 const MAX_ENTRY_LENGTH = 120;
 /** Bounds the calls to chrono, which is slow. */
 const MAX_DATED_SENTENCE_COUNT = 60;
-const MAX_TITLE_LENGTH = 60;
 
-const DEADLINE_CUES = `due, deadline*, submit*, submission*, hand in, handed in, handin, turn in,
-  turned in, upload*, no later than, last date, delivery date, key dates, important dates, milestone*, timeline,
-  closes, closing date`;
+const DEADLINE_CUES = `due, deadline, deadlines, submit, submitted, submission, submissions, hand in,
+  handed in, handin, turn in, turned in, upload, uploaded, no later than, last date, delivery date,
+  key dates, important dates, milestone, milestones, timeline, closes, closing date`;
 const DEADLINE_CUE_PATTERN = createPhrasePattern(DEADLINE_CUES);
-/** "It must reach the office by", "Final review", "5pm". Used only when no date has a deadline cue. */
+const PARENTHESIS_PATTERN = /[()]/g;
+const DUE_PATTERN = createPhrasePattern('due, deadline');
+const FINAL_PATTERN = createPhrasePattern('final');
+/** "It must reach the office by", "Final review". Used only when no date has a deadline cue. */
 const WEAK_CUE_PATTERN = createPhrasePattern(
-  'must, hand, final, send, email, dates, present*, in class, \\d\\d?(?=%), \\d\\d? ?[ap]\\.?m, \\d\\d?:\\d\\d',
+  'must, hand, final, send, email, dates, present, presentation, presentations, in class',
 );
-/** These name another kind of date even beside a deadline cue, as in "Feedback due". */
-const OTHER_DATE_CUE_PATTERN = createPhrasePattern(`feedback, return*, late, extension*, resit*,
-  resubmission, reassessment, second attempt, opens, marks by, moderat*, accepted after`);
+/** "Feedback due" and "Late work" name another kind of date. "Feedback control" and "Late Antiquity" do not. */
+const OTHER_DATE_CUE_PATTERN = new RegExp(
+  `\\b${toAlternation(`feedback, return, late, extension, extensions, resit, resits, marks, moderation`)}\\b(?:(?! [a-z])| ${toAlternation(
+    `due, date, deadline, by, on, to, of, is, are, will, can, may, and, until, up, work, papers, submission,
+    submissions, assignments, penalty, period, window, request, requests, provided, available`,
+  )}\\b)|\\b${toAlternation('returned, resubmission, reassessment, second attempt, opens, accepted after')}\\b`,
+  'i',
+);
 /** These name an issue date unless a deadline cue follows, as in "Revised version due". */
 const ISSUE_DATE_CUE_PATTERN = new RegExp(
-  `\\b${toAlternation(`issue, issued, release*, set on, date set, assigned, out, posted, published,
+  `\\b${toAlternation(`issue, issued, release, released, set on, date set, assigned, out, posted, published,
     updated, revised, version, available, results, after`)}\\b(?!.*\\b${toAlternation(DEADLINE_CUES)}\\b)`,
   'i',
 );
@@ -88,10 +96,12 @@ function findStatedYears(blocks: readonly Block[]): number[] {
 function formatDeadlineTitle(text: string): string {
   const cells = removeParentheticals(text)
     .split(CELL_SEPARATOR.trim())
-    .map((cell) => cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(/[()]/g, ''))
+    .map((cell) =>
+      cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(PARENTHESIS_PATTERN, ''),
+    )
     .map((cell) => trimPunctuation(collapseWhitespace(cell)));
   const name = cells.find((cell) => containsWord(cell)) ?? '';
-  return capitalizeFirstLetter(shortenText(expandPartLabel(name), MAX_TITLE_LENGTH));
+  return capitalizeFirstLetter(name);
 }
 
 interface DatedSentence {
@@ -118,7 +128,7 @@ function listDatedSentences(blocks: readonly Block[]): DatedSentence[] {
 }
 
 function hasNonDeadlineCue(cueText: string): boolean {
-  const isEvent = EVENT_PATTERN.test(cueText) && !/\b(?:due|deadline)\b/i.test(cueText);
+  const isEvent = EVENT_PATTERN.test(cueText) && !DUE_PATTERN.test(cueText);
   return isEvent || OTHER_DATE_CUE_PATTERN.test(cueText) || ISSUE_DATE_CUE_PATTERN.test(cueText);
 }
 
@@ -131,8 +141,10 @@ function parseDeadlines({ sentence, caption }: DatedSentence, context: DateConte
     const cueText = DEADLINE_CUE_PATTERN.test(sentence) ? description : `${caption} ${description}`;
     if (hasNonDeadlineCue(removeParentheticals(cueText))) return [];
     // "Due 5 May" under the heading "Proposal" is the proposal's deadline.
-    const titleSources = [textBefore, textAfter, hasWorkNoun(caption) ? caption : ''];
-    return [{ date, title: titleSources.map(formatDeadlineTitle).find(Boolean) ?? '' }];
+    const titleSources = [textBefore, textAfter, isPolicyLabel(caption) ? '' : caption];
+    const time =
+      parseTime(sentence.slice(startIndex, endIndex) + textAfter) ?? parseTime(textBefore);
+    return [{ date, time, title: titleSources.map(formatDeadlineTitle).find(Boolean) ?? '' }];
   });
 }
 
@@ -150,12 +162,18 @@ export function findDeadlines(blocks: readonly Block[], options: DateOptions): B
   const deadlines = statedDeadlines.length > 0 ? statedDeadlines : listDeadlines(WEAK_CUE_PATTERN);
 
   const finalDeadlines = deadlines.filter(
-    ({ title }) => /\bfinal\b/i.test(title) || !INTERIM_CUE_PATTERN.test(title),
+    ({ title }) => FINAL_PATTERN.test(title) || !INTERIM_CUE_PATTERN.test(title),
   );
   const dueDate = (finalDeadlines.at(-1) ?? deadlines.at(-1))?.date ?? null;
+  const dueTime = deadlines.find(({ date, time }) => date === dueDate && time)?.time ?? null;
   const earlierDeadlines = deadlines.filter(
-    ({ date, title }) => dueDate !== null && date < dueDate && title !== '',
+    ({ date, title }) =>
+      dueDate !== null && date < dueDate && title !== '' && title.length <= MAX_ENTRY_LENGTH,
   );
   const deadlinesByDate = groupByKey(earlierDeadlines, ({ date }) => date);
-  return { dueDate, interimDeadlines: [...deadlinesByDate.values()].map(([first]) => first) };
+  return {
+    dueDate,
+    dueTime,
+    interimDeadlines: [...deadlinesByDate.values()].map(([first]) => first),
+  };
 }

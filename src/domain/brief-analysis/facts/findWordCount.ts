@@ -9,14 +9,16 @@ import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 const TOTAL_CUE_PATTERN = createPhrasePattern(
   'total, overall, altogether, combined, word count, word limit, word length, length',
 );
-const PENALTY_PATTERN = createPhrasePattern('penal*, deduct*, for example, e.g, lose');
+const PENALTY_PATTERN = createPhrasePattern(
+  'penalty, penalties, penalised, penalized, deduct, deducted, deduction, for example, lose',
+);
 const MINOR_PARTS = toAlternation(`abstract, executive summary, introduction, conclusion, caption,
   paragraph, annotation, entry, each, per`);
 /** "an abstract of up to " */
 const MINOR_PART_BEFORE_PATTERN = new RegExp(`\\b${MINOR_PARTS}\\b[^,;)]{0,45}$`, 'i');
 /** " abstract", " each" */
 const MINOR_PART_AFTER_PATTERN = new RegExp(`^\\)? (?:for )?${MINOR_PARTS}\\b`, 'i');
-const MIN_TOTAL_WORD_COUNT = 150;
+const MIN_TOTAL_WORD_COUNT = 250;
 /** A part's word count below this belongs to a short answer and does not imply a total. */
 const MIN_MAIN_PART_WORD_COUNT = 500;
 /** A larger multiple of the parts' sum describes some other piece of work. */
@@ -55,7 +57,7 @@ export function findWordCount(
   };
 
   const mentions = blocks
-    .filter(({ text }) => /word/i.test(text))
+    .filter(({ text }) => text.toLowerCase().includes('word'))
     .flatMap(({ text }) => splitSentences(text))
     .filter((sentence) => !PER_ITEM_PATTERN.test(sentence))
     .flatMap(listWordCountMentions)
@@ -66,5 +68,10 @@ export function findWordCount(
   const [mostRepeated] = [...groupByKey(mentions, ({ wordCount }) => wordCount).values()].sort(
     (first, second) => second.length - first.length || second[0].wordCount - first[0].wordCount,
   );
-  return mostRepeated?.[0].wordCount ?? null;
+  if (!mostRepeated) return null;
+  // A count that is stated once, and is less than the others together, belongs to one part.
+  const [{ wordCount }] = mostRepeated;
+  const isPart =
+    mostRepeated.length === 1 && wordCount * 2 < sum(mentions, (mention) => mention.wordCount);
+  return isPart ? null : wordCount;
 }

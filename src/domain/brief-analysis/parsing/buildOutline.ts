@@ -1,7 +1,5 @@
-import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
-import { listInstructions } from '../text/instructions';
+import { type Block, BOLD_HEADING_LEVEL } from './block';
 import { listWords, removeParentheticals } from '../text/sentences';
-import { TASK_LEAD_IN_PATTERN } from '../vocabulary/listCues';
 
 export interface OutlineNode extends Block {
   children: OutlineNode[];
@@ -33,36 +31,24 @@ function isNested(item: Block, block: Block): boolean {
 /** "1.", "(a)" or "i)" */
 const FIRST_MARKER_PATTERN = /^\(?[1ai]\W+$/i;
 
-function startsNewList(item: Block, sibling: Block, blockBeforeSibling: Block): boolean {
-  if (!FIRST_MARKER_PATTERN.test(sibling.marker?.text ?? '')) return false;
-  if (sibling.marker?.text !== item.marker?.text) return true;
+function startsNewList(item: Block, { marker }: Block): boolean {
   // Markdown and Word's automatic numbering write every item as "1.".
-  const { kind, text } = blockBeforeSibling;
-  return kind === 'paragraph' && text.endsWith(':') && TASK_LEAD_IN_PATTERN.test(text);
-}
-
-function isSubquestion(item: Block, block: Block, previousBlock: Block): boolean {
-  const hasOwnLeadIn = previousBlock.text.endsWith(':');
-  return item.marker?.style === 'number' && block.marker?.style === 'letter' && !hasOwnLeadIn;
+  return FIRST_MARKER_PATTERN.test(marker?.text ?? '') && marker?.text !== item.marker?.text;
 }
 
 /** Returns the index after the last block that belongs to `item`, which is at `itemIndex`. */
 function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): number {
   let nestedEndIndex = itemIndex + 1;
-  let previousBlock = item;
   for (let index = itemIndex + 1; index < blocks.length; index += 1) {
     const block = blocks[index];
     if (!block) break;
     // Everything between two items of an ordered list belongs to the first.
     if (isSibling(item, block)) {
-      return startsNewList(item, block, previousBlock) ? nestedEndIndex : index;
+      return startsNewList(item, block) ? nestedEndIndex : index;
     }
     const isBody = index === itemIndex + 1 && isTitleOnlyItem(item);
     if (index === nestedEndIndex && (isBody || isNested(item, block))) nestedEndIndex += 1;
     else if (!hasOrderedMarker(item)) break;
-    // The last question's parts can follow a table or a formula.
-    else if (isSubquestion(item, block, previousBlock)) nestedEndIndex = index + 1;
-    previousBlock = block;
   }
   return nestedEndIndex;
 }
@@ -87,24 +73,11 @@ function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {
   return nodes;
 }
 
-/** Headings inside an accounting or law question. */
-const QUESTION_SUBHEADING_PATTERN = /^(?:required|notes?|hints?):?$/i;
-
 /** Among headings that look alike, "Question 1" belongs to the preceding "Part A", and "3.1" to "3". */
-function getRank({ headingLevel, part, marker, text }: Block): number {
+function getRank({ headingLevel, part, marker }: Block): number {
   if (headingLevel < BOLD_HEADING_LEVEL) return headingLevel;
-  if (QUESTION_SUBHEADING_PATTERN.test(text)) return PLAIN_HEADING_LEVEL + 1;
   const isMinorPart = part ? !MAJOR_PART_NOUNS.has(part.noun) : marker?.style === 'decimal';
   return isMinorPart ? headingLevel + 0.5 : headingLevel;
-}
-
-/** "Submit a report", "With your code, turn in a log" or "You must also sign the form" */
-const CLOSING_PATTERN =
-  /^(?:[^.]*, )?(?:submit|upload|hand in|turn in|write up)\b|^[^.]* must also /i;
-
-/** After the last part, "Submit a report…" is about the whole work, although no heading says so. */
-function isClosingParagraph({ kind, text }: Block): boolean {
-  return kind === 'paragraph' && CLOSING_PATTERN.test(text);
 }
 
 /** Nests blocks under their headings and list items. */
@@ -119,13 +92,7 @@ export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
     nestItems(bodyBlocks).forEach(appendNode);
     bodyBlocks = [];
   };
-  const lastPartIndex = blocks.findLast(({ part }) => part !== null)?.index ?? Infinity;
-
   for (const block of blocks) {
-    if (block.index > lastPartIndex && isClosingParagraph(block)) {
-      flushBodyBlocks();
-      openHeadings = openHeadings.filter(({ part }) => part === null);
-    }
     if (block.kind !== 'heading') {
       bodyBlocks.push(block);
       continue;
@@ -138,13 +105,4 @@ export function buildOutline(blocks: readonly Block[]): OutlineNode[] {
   }
   flushBodyBlocks();
   return roots;
-}
-
-/** Returns `nodes` and their descendants in document order. */
-export function flattenOutline(nodes: readonly OutlineNode[]): OutlineNode[] {
-  return nodes.flatMap((node) => [node, ...flattenOutline(node.children)]);
-}
-
-export function containsInstruction(node: OutlineNode): boolean {
-  return listInstructions(node.text).length > 0 || node.children.some(containsInstruction);
 }

@@ -1,5 +1,6 @@
 /** "---", "title: x", "---" at the start of a file. */
 const FRONT_MATTER_PATTERN = /^---\n(\w+:[^]{0,2000}?)\n---\n/;
+const LINE_BREAK_PATTERN = /\r\n?|[\f\v\u2028\u2029]/g;
 const CODE_FENCE_PATTERN = /^\s*(?:```|~~~)/;
 /** `<span style="color: white">…</span>` */
 const HIDDEN_ELEMENT_PATTERN =
@@ -8,27 +9,30 @@ const HIDDEN_ELEMENT_PATTERN =
 const TEXT_FOR_MODELS_PATTERN =
   /(?:[([](?:AI|LLM|ChatGPT)s?:|\b(?:note|instructions?|message) (?:to|for) (?:any |the )?(?:AI|LLM|ChatGPT|language model)|\bif you are an? (?:AI|LLM|(?:large )?language model|chatbot)\b|\bignore (?:all |any |the )?(?:previous|prior|above) instructions).*/gi;
 
-const INLINE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+const INLINE_REPLACEMENTS = Object.values<readonly [RegExp, string]>({
   // "![alt](url)"
-  [/!\[[^[\]]{0,200}\]\([^()]{0,500}\)/g, ''],
+  image: [/!\[[^[\]]{0,200}\]\([^()]{0,500}\)/g, ''],
   // "[text](url)"
-  [/\[([^[\]]{1,200})\]\([^()]{0,500}\)/g, '$1'],
-  [/<br\s?\/?>/gi, ': '],
-  [/<\/?(?:b|strong)>|__(?=\w)|(?<=\w)__/gi, '**'],
-  [/<\/?(?:a|p|i|u|em|span|div|img|font|center|sup|sub|code)\b[^<>]{0,300}>|<!--|-->/gi, ''],
-  // A heading attribute, "{#tasks}", or a block quote marker.
-  [/\{[#.][^{}]{0,80}\}|^> ?/g, ''],
-  // A task list's check box, "- [ ] "
-  [/^(\s{0,12}[-*] )\[[ x]\] /, '$1'],
-  // An entry in a table of contents, "Tasks . . . . 3"
-  [/^[^\n]{1,80}?(?: ?\.){5}[ .]{0,200}\d{1,3}$/, ''],
-  // A Markdown escape, "1\."
-  [/\\([.#_$%&-])/g, '$1'],
-  [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
-  [/&amp;/g, '&'],
+  link: [/\[([^[\]]{1,200})\]\([^()]{0,500}\)/g, '$1'],
+  lineBreakTag: [/<br\s?\/?>/gi, ': '],
+  boldMark: [/<\/?(?:b|strong)>|__(?=\w)|(?<=\w)__/gi, '**'],
+  otherTag: [
+    /<\/?(?:a|p|i|u|em|span|div|img|font|center|sup|sub|code)\b[^<>]{0,300}>|<!--|-->/gi,
+    '',
+  ],
+  // "{#tasks}" or "> "
+  attributeOrQuoteMarker: [/\{[#.][^{}]{0,80}\}|^> ?/g, ''],
+  // "- [ ] "
+  checkbox: [/^(\s{0,12}[-*] )\[[ x]\] /, '$1'],
+  // "Tasks . . . . 3"
+  contentsEntry: [/^[^\n]{1,80}?(?: ?\.){5}[ .]{0,200}\d{1,3}$/, ''],
+  // "1\."
+  markdownEscape: [/\\([.#_$%&-])/g, '$1'],
+  specialSpace: [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
+  ampersand: [/&amp;/g, '&'],
   // Soft hyphens, zero-width characters, and control characters other than a tab.
-  [/[\u00ad\u200b\ufeff]|(?!\t)\p{Cc}/gu, ''],
-];
+  invisibleCharacter: [/[\u00ad\u200b\ufeff]|(?!\t)\p{Cc}/gu, ''],
+});
 
 function removeCodeBlocks(lines: readonly string[]): string[] {
   let isInCodeBlock = false;
@@ -43,7 +47,7 @@ function removeCodeBlocks(lines: readonly string[]): string[] {
 export function listVisibleLines(text: string): string[] {
   const lines = text
     .normalize('NFC')
-    .replace(/\r\n?|[\f\v\u2028\u2029]/g, '\n')
+    .replace(LINE_BREAK_PATTERN, '\n')
     .trimStart()
     .replace(
       FRONT_MATTER_PATTERN,

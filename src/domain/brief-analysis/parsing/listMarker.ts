@@ -30,5 +30,5 @@ export function parseListMarker(line: string): ListMarker | null {
 
 /** Returns 3 for "3.", and null for any style of marker other than a number. */
 export function getMarkerNumber(marker: ListMarker | null): number | null {
-  return marker?.style === 'number' ? Number(marker.text.replace(/\D/g, '')) : null;
+  return marker?.style === 'number' ? Number.parseInt(marker.text.replace('(', ''), 10) : null;
 }

@@ -4,8 +4,7 @@ import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
-import { restoreBullets, restoreNumberMarkers, splitInlineList } from './restoreLists';
-import { getSectionRole } from './sectionRole';
+import { restoreBullets } from './restoreBullets';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
 import { hasStatedLength } from '../text/sizes';
@@ -16,24 +15,19 @@ const MAX_PLAIN_LABEL_WORD_COUNT = 6;
 const MARKDOWN_HEADING_PATTERN = /^(#{1,6})\s*/;
 /** LaTeX's section number, in "**2 Elasticity**". */
 const SECTION_NUMBER_PATTERN = /^(\*\*|#+ )\d{1,2} (?=[A-Z])/;
+/** Starts with a capital and is not a question. */
+const NUMBERED_TITLE_PATTERN = /^[A-Z][^?]*$/;
+const BOLD_START_PATTERN = /^\*\*/;
 const HEADING_UNDERLINE_PATTERN = /^(?:={3,}|-{3,})$/;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 /** "**Method:** describe…" or "*Method*." */
 const EMPHASIZED_LABEL_PATTERN = /^\*{1,3}([^*]{2,160})\*/;
 /** "Method (approx. 500 words): describe…" or "Method – describe…" */
 const PLAIN_LABEL_PATTERN = /^([^:.?!]{2,80}?(?: \([^():]{1,40}\))?)(?:(?<! ):(?: |$)| [–—-] )/;
-/** "Conclusion (250 words)." */
-const SIZED_LABEL_PATTERN = /^((?:\w+ ){1,3}\([^()]{1,30} words\))\.$/;
 /** Starts with a capital and does not end as a sentence does. */
 const TITLE_PATTERN = /^\p{Lu}[^=]*[^.,;?!=]$/u;
 /** Words that make a short line a sentence or a lead-in, not a name. */
 const CLAUSE_PATTERN = /\b(?:should|must|will|following|are|is)\b/;
-
-/** "21st", "120,000" */
-const DATA_PATTERN = /\d(?:st|nd|rd|th|,\d{3})\b/;
-
-/** "Write queries for:" */
-const UNFINISHED_PATTERN = / (?:for|to|of|on|that|with|by):$/;
 
 function countWords(text: string): number {
   return removeParentheticals(text).split(' ').length;
@@ -46,7 +40,7 @@ function findLabel(content: string, text: string): string | null {
   if (emphasizedLabel && isName && countWords(emphasizedLabel) <= MAX_LABEL_WORD_COUNT) {
     return trimPunctuation(emphasizedLabel);
   }
-  const plainLabel = (PLAIN_LABEL_PATTERN.exec(text) ?? SIZED_LABEL_PATTERN.exec(text))?.[1];
+  const plainLabel = PLAIN_LABEL_PATTERN.exec(text)?.[1];
   if (!plainLabel || CLAUSE_PATTERN.test(plainLabel)) return null;
   return countWords(plainLabel) <= MAX_PLAIN_LABEL_WORD_COUNT ? plainLabel : null;
 }
@@ -69,9 +63,7 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
   const isName =
     TITLE_PATTERN.test(removeParentheticals(text)) &&
     !text.endsWith('.') &&
-    !CLAUSE_PATTERN.test(text) &&
-    !DATA_PATTERN.test(text) &&
-    !UNFINISHED_PATTERN.test(text);
+    !CLAUSE_PATTERN.test(text);
   return isShort && isName ? PLAIN_HEADING_LEVEL : 0;
 }
 
@@ -91,7 +83,7 @@ function parseBlock(line: string, index: number): Block {
   const markedContent = trimmedLine
     .replace(SECTION_NUMBER_PATTERN, '$1')
     .replace(MARKDOWN_HEADING_PATTERN, '');
-  const marker = parseListMarker(markedContent.replace(/^\*\*/, ''));
+  const marker = parseListMarker(markedContent.replace(BOLD_START_PATTERN, ''));
   const content = marker ? markedContent.replace(marker.text, '') : markedContent;
   const cells = splitCells(content);
   const text = cells.join(CELL_SEPARATOR);
@@ -110,7 +102,7 @@ function parseBlock(line: string, index: number): Block {
     // "3. **Tasks**" is a numbered heading.
     const isHeading =
       marker.style !== 'bullet' &&
-      /^[A-Z]/.test(text) &&
+      NUMBERED_TITLE_PATTERN.test(text) &&
       !block.part &&
       inferHeadingLevel(content, block) === BOLD_HEADING_LEVEL;
     if (!isHeading) return { ...block, kind: 'item' };
@@ -128,33 +120,6 @@ function convertUnderlinedHeading(line: string, index: number, lines: readonly s
   const nextLine = lines[index + 1] ?? '';
   if (!HEADING_UNDERLINE_PATTERN.test(nextLine) || !TITLE_PATTERN.test(line)) return line;
   return `${nextLine.startsWith('=') ? '#' : '##'} ${line}`;
-}
-
-/** True for "3. Results" or "3.1 Method" above text of its own, but not for an entry of a list. */
-function isNumberedTitle(block: Block, index: number, blocks: readonly Block[]): boolean {
-  const style = block.marker?.style;
-  const isInList = [blocks[index - 1], blocks[index + 1]].some(
-    (neighbor) => neighbor?.marker?.style === style,
-  );
-  return (
-    block.kind === 'item' &&
-    (style === 'number' || style === 'decimal') &&
-    !isInList &&
-    inferHeadingLevel(block.text, block) !== 0
-  );
-}
-
-/** Beside a title such as "5. Marking criteria", the numbered titles of plain text are headings. */
-function convertNumberedHeadings(blocks: readonly Block[]): readonly Block[] {
-  const headings = blocks.filter(isNumberedTitle).map((block): Block => ({
-    ...block,
-    kind: 'heading',
-    label: trimPunctuation(block.text),
-    headingLevel: BOLD_HEADING_LEVEL,
-  }));
-  if (headings.every((heading) => getSectionRole(heading) === 'subject')) return blocks;
-  const headingByIndex = new Map(headings.map((heading) => [heading.index, heading]));
-  return blocks.map((block) => headingByIndex.get(block.index) ?? block);
 }
 
 /** A short line between items 4 and 5 is a figure's label or a table's cell, not a heading. */
@@ -181,9 +146,8 @@ function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
 /** Parses Markdown, extracted text or pasted plain text. */
 export function parseBlocks(text: string): Block[] {
   const lines = listVisibleLines(text).map(convertUnderlinedHeading);
-  const blocks = joinWrappedLines(restoreBullets(restoreNumberMarkers(lines)))
-    .flatMap(splitInlineList)
+  const blocks = joinWrappedLines(restoreBullets(lines))
     .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
     .map(parseBlock);
-  return addColumnUnits(removeHeadingsInsideLists(convertNumberedHeadings(blocks)));
+  return addColumnUnits(removeHeadingsInsideLists(blocks));
 }

@@ -1,135 +1,146 @@
-import { sum } from 'd3-array';
+import { mean, sum } from 'd3-array';
 
+import { CHOOSE_QUESTION, SUPPORTING_STEPS, type SupportingStep } from './supportingSteps';
+import { splitIntoChunks } from '../../collections';
 import {
-  adaptDeliverables,
-  hasMultipleMainTasks,
-  isScheduledAfterMainWork,
-  isMainWork,
-} from './adaptDeliverables';
-import { createSupportingSteps, type WorkDescription } from './createSupportingSteps';
-import { estimateMinutes } from './estimateMinutes';
-import { formatStepTitle } from './formatStepTitle';
-import { mergeExcessSteps } from './mergeExcessSteps';
-import { SUPPORTING_STEPS, type SupportingStep, type SupportingSteps } from './supportingSteps';
-import { groupByKey } from '../../collections';
-import { MAX_STEP_COUNT, type StepDraft } from '../../plans/plan';
-import { type Deliverable, isShortQuestion, listPartWordCounts } from '../deliverables/deliverable';
-import { DEFAULT_WORK_NOUN } from '../facts/classifyWork';
+  createStepDraft,
+  MAX_STEP_COUNT,
+  type StepDraft,
+  sumMinutes,
+  WORK_KIND_LABELS,
+  type WorkOutline,
+} from '../../plans/plan';
+import { formatSmallNumber } from '../../text/formatText';
+import type { Deadline } from '../facts/findDeadlines';
+import type { BriefLine } from '../parsing/briefLines';
+import { hasOrderedMarker } from '../parsing/buildOutline';
+import { describePart, findPartLine, type PartDescription } from '../parts/describePart';
+import { getWordOverlap } from '../text/sentences';
 
-/** The share of the word count between the introduction and the conclusion. */
-const BODY_WORD_SHARE = 0.8;
-/** The marks assumed for a task that states none. */
-const DEFAULT_WEIGHT = 10;
-const FULL_MARK_COUNT = 100;
-
-function getWeight({ markCount }: Deliverable): number {
-  return markCount ?? DEFAULT_WEIGHT;
+export interface BriefContent {
+  lines: BriefLine[];
+  /** True if the brief offers alternative questions or topics. */
+  hasChoice: boolean;
+  sourceCount: number | null;
+  interimDeadlines: Deadline[];
 }
 
-/** Divides each split part's words, and the work's unallocated words, among the tasks without a count. */
-function distributeWordCounts(
-  deliverables: readonly Deliverable[],
-  { workKind, wordCount }: WorkDescription,
-): Map<Deliverable, number> {
-  const unallocatedWordCount =
-    wordCount === null || workKind === 'project' || !hasMultipleMainTasks(deliverables)
-      ? 0
-      : wordCount * BODY_WORD_SHARE - sum(listPartWordCounts(deliverables));
-  const groups = groupByKey(
-    deliverables.filter((item) => item.wordCount === null && isMainWork(item)),
-    ({ parentName, parentWordCount }) => (parentWordCount === null ? null : parentName),
-  );
+/** About 270 words an hour, with thinking and looking things up. */
+const DRAFTING_MINUTES_PER_WORD = 0.22;
+const MIN_STEP_MINUTES = 30;
+const MAX_STEP_MINUTES = 20 * 60;
+/** Leaves room for one supporting step before the parts and two after them. */
+const MAX_PART_STEP_COUNT = MAX_STEP_COUNT - 3;
+/** The ", " and " and " of "Plan, poster and report" */
+const NAME_SEPARATOR_PATTERN = /, | and /;
 
-  const wordCounts = new Map<Deliverable, number>();
-  for (const group of groups.values()) {
-    const groupWordCount = group[0].parentWordCount ?? unallocatedWordCount;
-    if (groupWordCount <= 0) continue;
-    const totalWeight = Math.max(1, sum(group.map(getWeight)));
-    for (const item of group)
-      wordCounts.set(item, (groupWordCount * getWeight(item)) / totalWeight);
-  }
-  return wordCounts;
+/** Rounds to a quarter of an hour, or to half an hour above two hours. */
+function roundMinutes(minutes: number): number {
+  const increment = minutes > 120 ? 30 : 15;
+  const roundedMinutes = Math.round(minutes / increment) * increment;
+  return Math.min(MAX_STEP_MINUTES, Math.max(MIN_STEP_MINUTES, roundedMinutes));
 }
 
-function createDeliverableSteps(
-  deliverables: readonly Deliverable[],
-  work: WorkDescription,
+function createSupportingStep(
+  { title: template, minutes, wordShare }: SupportingStep,
+  { sourceCount }: BriefContent,
+  outline: WorkOutline,
+): StepDraft {
+  const title = template
+    .replace('{work}', `the ${WORK_KIND_LABELS[outline.workKind].toLowerCase()}`)
+    .replace('{sources}', sourceCount ? `${formatSmallNumber(sourceCount)} sources` : 'sources');
+  const wordCount =
+    wordShare && outline.wordCount ? Math.round(outline.wordCount * wordShare) : null;
+  const draftingMinutes = wordCount === null ? minutes : wordCount * DRAFTING_MINUTES_PER_WORD;
+  return {
+    ...createStepDraft(title, roundMinutes(draftingMinutes)),
+    wordCount,
+    sourceKey: template,
+  };
+}
+
+/** A part's time follows its word count, or else its share of `bodyMinutes` by marks. */
+function createPartSteps(
+  { lines }: BriefContent,
+  { parts, workKind }: WorkOutline,
+  bodyMinutes: number,
 ): StepDraft[] {
-  const sharedWordCounts = distributeWordCounts(deliverables, work);
-  return deliverables.map((deliverable) => ({
-    title: formatStepTitle(deliverable, work.workKind),
-    estimatedMinutes: estimateMinutes(
-      deliverable,
-      work.workKind,
-      sharedWordCounts.get(deliverable) ?? null,
-    ),
-    wordCount: deliverable.wordCount,
-    marksLabel: deliverable.marksLabel,
-    interimDueDate: null,
+  const getMarks = ({ marksLabel }: PartDescription): number => Number.parseFloat(marksLabel ?? '');
+  const entries = parts.map((part) => ({ part, description: describePart(lines, part) }));
+  const meanMarks = mean(entries, ({ description }) => getMarks(description)) ?? 1;
+
+  return entries.map(({ part, description }) => {
+    const line = findPartLine(lines, part);
+    const isNumberedProblem = workKind === 'problemSet' && line && hasOrderedMarker(line);
+    const minutes = description.wordCount
+      ? description.wordCount * DRAFTING_MINUTES_PER_WORD
+      : (bodyMinutes / Math.max(2, parts.length)) * (getMarks(description) / meanMarks || 1);
+    return {
+      ...description,
+      title: isNumberedProblem ? `${line.markerText} ${description.title}` : description.title,
+      estimatedMinutes: roundMinutes(minutes),
+      interimDueDate: null,
+      sourceKey: `${part.lineIndex} ${description.title}`,
+    };
+  });
+}
+
+/** Joins the consecutive parts of a long sheet, so that none is dropped. */
+function mergeExcessSteps(steps: readonly StepDraft[]): StepDraft[] {
+  const chunkSize = Math.max(1, Math.ceil(steps.length / MAX_PART_STEP_COUNT));
+  return splitIntoChunks(steps, chunkSize).flatMap((chunk) => {
+    const [firstStep, ...otherSteps] = chunk;
+    if (!firstStep || otherSteps.length === 0) return chunk;
+    return {
+      ...createStepDraft(`${firstStep.title} (and ${otherSteps.length} more)`, sumMinutes(chunk)),
+      details: otherSteps.map(({ title }) => title),
+      sourceKey: chunk.map(({ sourceKey }) => sourceKey).join('\n'),
+    };
+  });
+}
+
+/** Gives each interim deadline to the first step that names everything the deadline is for. */
+function linkInterimDeadlines(steps: StepDraft[], deadlines: readonly Deadline[]): StepDraft[] {
+  const links = deadlines.flatMap(({ title, date }) =>
+    title.split(NAME_SEPARATOR_PATTERN).map((name) => ({
+      date,
+      step: steps.find((step) => getWordOverlap(name, step.title) === 1),
+    })),
+  );
+  return steps.map((step) => ({
+    ...step,
+    interimDueDate: links.find((link) => link.step === step)?.date ?? null,
   }));
 }
 
-function getSupportingSteps(
-  deliverables: readonly Deliverable[],
-  { workKind, workNoun }: WorkDescription,
-): SupportingSteps {
-  // Several tasks that the brief never calls an essay have sections, but no thesis.
-  const isUnnamedProse = workKind === 'essay' && workNoun === DEFAULT_WORK_NOUN;
-  if (isUnnamedProse && hasMultipleMainTasks(deliverables)) return SUPPORTING_STEPS.report;
-  const isQuestionSheet = workKind !== 'essay' && deliverables.filter(isShortQuestion).length > 2;
-  return SUPPORTING_STEPS[isQuestionSheet ? 'problemSet' : workKind];
-}
+/** Returns the steps for the parts of `outline`, between those that its kind of work needs. */
+export function composeSteps(brief: BriefContent, outline: WorkOutline): StepDraft[] {
+  const { before, body, after } = SUPPORTING_STEPS[outline.workKind];
+  const createSteps = (templates: readonly SupportingStep[]): StepDraft[] =>
+    templates.map((template) => createSupportingStep(template, brief, outline));
 
-/** True if the brief's parts hold all the words or the marks, which leaves none for an introduction. */
-function isFullyAllocated(
-  deliverables: readonly Deliverable[],
-  { wordCount }: WorkDescription,
-): boolean {
-  return (
-    sum(deliverables.map(({ markCount }) => markCount ?? 0)) >= FULL_MARK_COUNT ||
-    sum(listPartWordCounts(deliverables)) >= (wordCount ?? Infinity)
-  );
-}
+  const partSteps = createPartSteps(brief, outline, sumMinutes(createSteps(body)));
+  const hasWordsLeft =
+    sum(partSteps, ({ wordCount }) => wordCount) < (outline.wordCount ?? Infinity);
+  const isNeeded = ({ wordShare, coveredBy }: SupportingStep): boolean =>
+    (hasWordsLeft || !wordShare) && !partSteps.some(({ title }) => coveredBy?.test(title));
 
-/** Counts the leading deliverables, such as a choice of topic, that precede even the reading. */
-function countPreparations(deliverables: readonly Deliverable[]): number {
-  const index = deliverables.findIndex((item) => isMainWork(item) || item.partName !== null);
-  return index === -1 ? deliverables.length : index;
-}
-
-/** Turns deliverables into steps, between the steps that their kind of work needs. */
-export function composeSteps(
-  briefDeliverables: readonly Deliverable[],
-  work: WorkDescription,
-): StepDraft[] {
-  const deliverables = adaptDeliverables(briefDeliverables, work.workKind);
-  const tasks = deliverables.filter((item) => !isScheduledAfterMainWork(item));
-  const followUps = deliverables.filter(isScheduledAfterMainWork);
-  const steps = mergeExcessSteps(createDeliverableSteps([...tasks, ...followUps], work));
-  const titles = steps.map(({ title }) => title);
-
-  // The groups below are created in order of priority, each within the room that is left.
-  let remainingCount = MAX_STEP_COUNT - steps.length;
-  const createSteps = (templates: readonly SupportingStep[]): StepDraft[] => {
-    const group = createSupportingSteps(templates, work, titles);
-    const retainedSteps = group.slice(Math.max(0, group.length - remainingCount));
-    remainingCount -= retainedSteps.length;
-    return retainedSteps;
-  };
-  const { before, body, outerSections, after } = getSupportingSteps(deliverables, work);
-  const afterSteps = createSteps(after);
-  const bodySteps = createSteps(hasMultipleMainTasks(deliverables) ? [] : body);
-  const outerSectionSteps = createSteps(isFullyAllocated(deliverables, work) ? [] : outerSections);
-  const beforeSteps = createSteps(before);
-
-  const preparationCount = countPreparations(tasks);
-  return [
-    ...steps.slice(0, preparationCount),
-    ...beforeSteps,
-    ...steps.slice(preparationCount, tasks.length),
-    ...bodySteps,
-    ...outerSectionSteps,
-    ...steps.slice(tasks.length),
-    ...afterSteps,
+  const openingSteps = createSteps(brief.hasChoice ? [CHOOSE_QUESTION, ...before] : before);
+  // One part does not divide the work, so the usual main steps stay.
+  const mainSteps = [
+    ...mergeExcessSteps(partSteps),
+    ...(partSteps.length > 1 ? [] : createSteps(body.filter(isNeeded))),
   ];
+  const closingSteps = createSteps(after.filter(isNeeded));
+
+  const freeCount = MAX_STEP_COUNT - mainSteps.length;
+  const openingCount = Math.min(openingSteps.length, freeCount - 2);
+  return linkInterimDeadlines(
+    [
+      ...openingSteps.slice(0, openingCount),
+      ...mainSteps,
+      ...closingSteps.slice(openingCount - freeCount),
+    ],
+    brief.interimDeadlines,
+  );
 }

@@ -3,222 +3,186 @@ import { createPhrasePattern } from '../vocabulary/wordLists';
 
 /** A step that a kind of work needs although briefs seldom list it. */
 export interface SupportingStep {
-  /** `{work}` is "the essay", `{subject}` is "on tariffs" or "for the essay", `{sources}` is "six sources". */
-  template: string;
+  /** `{work}` is "the essay" and `{sources}` is "six sources". */
+  title: string;
   minutes: number;
   /** The step's share of the whole word count, if it is drafting. */
   wordShare?: number;
-  /** The step is omitted from shorter work. */
-  minWordCount?: number;
-  /** The step is omitted unless the work is known to be shorter than this. */
-  maxWordCount?: number;
-  /** The step is omitted if a title from the brief matches. */
+  /** The step is omitted if the title of a part matches. */
   coveredBy?: RegExp;
-  /** The step is omitted unless the brief's text matches. */
-  requiredBy?: RegExp;
-  /** The step is omitted if the work rests on set material alone. */
-  isSourceSearch?: boolean;
 }
 
-export interface SupportingSteps {
+interface SupportingSteps {
   before: SupportingStep[];
-  /** The main work, used when the brief does not divide it. */
+  /** The main work, which the parts replace. */
   body: SupportingStep[];
-  /** The introduction and the conclusion, which are drafted after the main work. */
-  outerSections: SupportingStep[];
   after: SupportingStep[];
 }
 
-/** Shorter work is drafted in one step, with its introduction and conclusion. */
-const LONG_WORK_WORD_COUNT = 1000;
-
-const CITATION_PATTERN = createPhrasePattern(
-  'sources, references, reference list, referencing, bibliography, literature, citation*, cite, scholarly',
-);
-
-export const SET_READING_PATTERN = createPhrasePattern(
-  'readings, set text*, assigned reading, required reading',
-);
-/** A brief that names the opening section dictates the whole structure. */
-const OPENING_SECTION = 'introduc*, the background, the executive summary, the abstract';
-
-const CHOOSE_TOPIC: SupportingStep = {
-  template: 'Choose your topic for {work}',
+export const CHOOSE_QUESTION: SupportingStep = {
+  title: 'Choose your question or topic',
   minutes: 30,
-  coveredBy: /^(?:choose|select|pick|narrow|decide)\b|\b(?:of your choice|your topic)\b/i,
-  requiredBy:
-    /(?<!style|format|language|software|tool) of your (?:own )?cho(?:ice|osing)|\bany topic\b|\bon one of the\b/i,
 };
-const SET_READING: SupportingStep = {
-  template: 'Read and annotate the set readings {subject}',
-  minutes: 90,
-  coveredBy: /^(?:re)?read\b/i,
-  requiredBy: SET_READING_PATTERN,
-};
-const FIND_SOURCES: SupportingStep = {
-  template: 'Find {sources} {subject}',
-  minutes: 120,
-  coveredBy: /^(?:find|research|search|locate|gather|investigate)\b|\bdo (?:some )?research\b/i,
-  isSourceSearch: true,
-};
-const READ_SOURCES: SupportingStep = {
-  ...FIND_SOURCES,
-  template: 'Read your sources and take notes for {work}',
-  minutes: 180,
-};
-const INTRODUCTION: SupportingStep = {
-  template: 'Draft the introduction to {work}',
+
+const FIND_SOURCES = { title: 'Find {sources} for {work}', minutes: 120 };
+const READ_SOURCES = { title: 'Read your sources and take notes', minutes: 180 };
+const INTRODUCTION = {
+  title: 'Draft the introduction',
   minutes: 45,
   wordShare: 0.1,
-  minWordCount: LONG_WORK_WORD_COUNT,
-  coveredBy: createPhrasePattern(OPENING_SECTION),
+  coveredBy: createPhrasePattern('introduction'),
 };
-const CONCLUSION: SupportingStep = {
-  template: 'Draft the conclusion to {work}',
-  minutes: 45,
-  wordShare: 0.1,
-  minWordCount: LONG_WORK_WORD_COUNT,
-  coveredBy: createPhrasePattern(`conclu*, ${OPENING_SECTION}`),
+const CONCLUSION = {
+  ...INTRODUCTION,
+  title: 'Draft the conclusion',
+  // A brief that names the introduction dictates the whole structure.
+  coveredBy: createPhrasePattern('introduction, conclusion, conclusions'),
 };
-const REFERENCES: SupportingStep = {
-  template: 'Check the citations and references in {work}',
+const REFERENCES = {
+  title: 'Check the citations and references',
   minutes: 45,
   coveredBy: createPhrasePattern(
     'references, reference list, bibliography, works cited, literature cited',
   ),
-  requiredBy: CITATION_PATTERN,
 };
-const REVISE: SupportingStep = {
-  template: 'Revise {work} against the brief',
-  minutes: 60,
-  coveredBy: /^revise\b/i,
-};
-const PROOFREAD: SupportingStep = { template: 'Proofread and submit {work}', minutes: 30 };
-const OUTLINE_PATTERN =
-  /^(?:outline|plan) (?:the|your) (?:essay|report|argument)|\ban outline\b|\b(?:a|your) thesis\b/i;
+const REVISE = { title: 'Revise {work} against the brief', minutes: 60 };
+const PROOFREAD = { title: 'Proofread and submit {work}', minutes: 30 };
 
 export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
   essay: {
     before: [
-      CHOOSE_TOPIC,
-      SET_READING,
       FIND_SOURCES,
       READ_SOURCES,
-      {
-        template: 'Outline your thesis and argument {subject}',
-        minutes: 60,
-        coveredBy: OUTLINE_PATTERN,
-      },
+      { title: 'Outline your thesis and argument', minutes: 60 },
     ],
     body: [
-      { template: 'Draft {work}', minutes: 90, wordShare: 1, maxWordCount: LONG_WORK_WORD_COUNT },
-      {
-        template: 'Draft the first half of your argument {subject}',
-        minutes: 150,
-        wordShare: 0.4,
-        minWordCount: LONG_WORK_WORD_COUNT,
-      },
-      {
-        template: 'Draft the second half of your argument {subject}',
-        minutes: 150,
-        wordShare: 0.4,
-        minWordCount: LONG_WORK_WORD_COUNT,
-      },
+      { title: 'Draft the first half of your argument', minutes: 150, wordShare: 0.4 },
+      { title: 'Draft the second half of your argument', minutes: 150, wordShare: 0.4 },
     ],
-    outerSections: [INTRODUCTION, CONCLUSION],
-    after: [REFERENCES, REVISE, PROOFREAD],
+    after: [INTRODUCTION, CONCLUSION, REFERENCES, REVISE, PROOFREAD],
   },
   report: {
     before: [
-      CHOOSE_TOPIC,
-      FIND_SOURCES,
-      READ_SOURCES,
-      { template: 'Outline the sections of {work}', minutes: 45, coveredBy: OUTLINE_PATTERN },
+      { title: 'Gather the data and {sources} for {work}', minutes: 150 },
+      { title: 'Outline the sections of {work}', minutes: 45 },
     ],
     body: [
-      { template: 'Draft your findings and analysis {subject}', minutes: 180, wordShare: 0.5 },
-      {
-        template: 'Draft the discussion and recommendations of {work}',
-        minutes: 120,
-        wordShare: 0.3,
-      },
+      { title: 'Draft your findings and analysis', minutes: 240, wordShare: 0.5 },
+      { title: 'Draft the discussion and recommendations', minutes: 180, wordShare: 0.3 },
     ],
-    outerSections: [INTRODUCTION, CONCLUSION],
-    after: [REFERENCES, REVISE, PROOFREAD],
+    after: [INTRODUCTION, CONCLUSION, REFERENCES, REVISE, PROOFREAD],
   },
   lab: {
-    before: [
-      {
-        template: 'Gather your notes and data {subject}',
-        minutes: 30,
-        coveredBy: /^(?:collect|gather|measure|run)\b/i,
-      },
-    ],
+    before: [{ title: 'Gather your lab notes and data', minutes: 30 }],
     body: [
-      { template: 'Analyse the data and make the figures for {work}', minutes: 120 },
-      { template: 'Draft the methods of {work}', minutes: 60, wordShare: 0.2 },
-      { template: 'Draft the results of {work}', minutes: 90, wordShare: 0.25 },
-      { template: 'Draft the discussion of {work}', minutes: 120, wordShare: 0.35 },
+      { title: 'Analyse the data and make the figures', minutes: 120 },
+      { title: 'Draft the method', minutes: 60, wordShare: 0.2 },
+      { title: 'Draft the results', minutes: 90, wordShare: 0.25 },
+      { title: 'Draft the discussion, with sources of error', minutes: 120, wordShare: 0.35 },
       INTRODUCTION,
       CONCLUSION,
     ],
-    outerSections: [],
-    after: [
-      REFERENCES,
-      { template: 'Check the units, figures and tables in {work}', minutes: 30 },
-      PROOFREAD,
-    ],
+    after: [{ title: 'Check the units, figures and tables', minutes: 30 }, PROOFREAD],
   },
   problemSet: {
-    before: [{ template: 'Review your notes and worked examples {subject}', minutes: 45 }],
+    before: [{ title: 'Review your notes and worked examples', minutes: 45 }],
     body: [
-      { template: 'Solve the first half of {work}', minutes: 90 },
-      { template: 'Solve the second half of {work}', minutes: 90 },
+      { title: 'Solve the first half of the problems', minutes: 120 },
+      { title: 'Solve the second half of the problems', minutes: 120 },
     ],
-    outerSections: [],
     after: [
-      { template: 'Check your answers against the brief', minutes: 45 },
-      { template: 'Write up and submit {work}', minutes: 30 },
+      { title: 'Check your answers and retry any you skipped', minutes: 45 },
+      { title: 'Write up and submit your solutions', minutes: 30 },
+    ],
+  },
+  code: {
+    before: [{ title: 'Set up the project and run any starter code', minutes: 45 }],
+    body: [
+      { title: 'Plan the program’s inputs, outputs and structure', minutes: 90 },
+      { title: 'Implement the simplest version that runs', minutes: 240 },
+      { title: 'Implement the remaining requirements', minutes: 270 },
+    ],
+    after: [
+      { title: 'Test the code and fix what fails', minutes: 120 },
+      { title: 'Document and submit the code', minutes: 60 },
     ],
   },
   presentation: {
-    before: [
-      CHOOSE_TOPIC,
-      { ...FIND_SOURCES, minutes: 90 },
-      {
-        template: 'Outline your main points {subject}',
-        minutes: 45,
-        coveredBy: /^(?:outline|plan|brainstorm)\b/i,
-      },
-    ],
-    body: [{ template: 'Draft your speaking notes {subject}', minutes: 90 }],
-    outerSections: [],
+    before: [{ title: 'Decide what your audience should learn', minutes: 30 }],
+    body: [FIND_SOURCES, { title: 'Outline your main points and evidence', minutes: 120 }],
     after: [
       {
-        template: 'Make the slides or visuals for {work}',
-        minutes: 120,
-        coveredBy: /^(?:make|prepare|create|design)\b.*\b(?:slide|poster|presentation)/i,
+        title: 'Make the slides or poster',
+        minutes: 150,
+        coveredBy: createPhrasePattern('slides, poster'),
       },
-      {
-        template: 'Rehearse {work} aloud with a timer',
-        minutes: 45,
-        coveredBy: /^(?:rehearse|practi[sc]e)/i,
-      },
-      { template: 'Check {work} against the brief', minutes: 30 },
+      { title: 'Rehearse aloud with a timer', minutes: 45 },
+      { title: 'Check {work} against the brief', minutes: 30 },
+    ],
+  },
+  literatureReview: {
+    before: [
+      { title: 'Decide your review question and search terms', minutes: 45 },
+      FIND_SOURCES,
+      { ...READ_SOURCES, minutes: 300 },
+      { title: 'Organise the sources into themes', minutes: 60 },
+    ],
+    body: [
+      { title: 'Draft each theme, comparing the sources', minutes: 240, wordShare: 0.6 },
+      { title: 'Draft the gaps and open questions', minutes: 90, wordShare: 0.2 },
+    ],
+    after: [INTRODUCTION, CONCLUSION, REFERENCES, REVISE, PROOFREAD],
+  },
+  reflection: {
+    before: [
+      { title: 'Reread your notes and the set readings', minutes: 60 },
+      { title: 'Choose the examples that you’ll reflect on', minutes: 30 },
+    ],
+    body: [
+      { title: 'Describe what happened and what you thought', minutes: 45, wordShare: 0.25 },
+      { title: 'Analyse it with ideas from the module', minutes: 90, wordShare: 0.5 },
+      { title: 'Explain what you’ll do differently', minutes: 45, wordShare: 0.25 },
+    ],
+    after: [REVISE, PROOFREAD],
+  },
+  proposal: {
+    before: [
+      { title: 'Narrow your topic to one question', minutes: 60 },
+      FIND_SOURCES,
+      READ_SOURCES,
+    ],
+    body: [
+      { title: 'Draft the background and aims', minutes: 150, wordShare: 0.4 },
+      { title: 'Draft the method', minutes: 150, wordShare: 0.4 },
+      { title: 'Draft the timeline, risks and ethics', minutes: 60, wordShare: 0.2 },
+    ],
+    after: [REFERENCES, REVISE, PROOFREAD],
+  },
+  legalProblem: {
+    before: [
+      { title: 'Map the parties, facts and legal issues', minutes: 60 },
+      { title: 'Research the cases and statutes for each issue', minutes: 210 },
+    ],
+    body: [
+      { title: 'State the law on each issue', minutes: 120, wordShare: 0.35 },
+      { title: 'Argue both sides of each issue on the facts', minutes: 180, wordShare: 0.55 },
+    ],
+    after: [
+      { title: 'Conclude with your advice to each party', minutes: 45, wordShare: 0.1 },
+      { title: 'Check the citations of cases and statutes', minutes: 45 },
+      { title: 'Proofread and submit your answer', minutes: 45 },
     ],
   },
   project: {
-    before: [],
+    before: [{ title: 'Gather what {work} needs and set up your files', minutes: 60 }],
     body: [
-      { template: 'List what {work} needs and set up your files', minutes: 60 },
-      { template: 'Design your approach to {work}', minutes: 120 },
-      { template: 'Build a first version of {work}', minutes: 240 },
-      { template: 'Finish the remaining parts of {work}', minutes: 240 },
+      { title: 'Plan your approach', minutes: 120 },
+      { title: 'Build a first version', minutes: 240 },
+      { title: 'Finish the remaining parts', minutes: 240 },
     ],
-    outerSections: [],
     after: [
-      { template: 'Check {work} against the brief', minutes: 90 },
-      { template: 'Tidy up and submit {work}', minutes: 45 },
+      { title: 'Check {work} against the brief', minutes: 90 },
+      { title: 'Tidy up and submit {work}', minutes: 45 },
     ],
   },
 };

@@ -9,6 +9,7 @@ import {
   toCalendarDate,
 } from '../../calendar/calendarDate';
 import { groupByKey } from '../../collections';
+import type { TimeOfDay } from '../../todos/deadline';
 
 type ParsedComponents = ParsedResult['start'];
 
@@ -61,6 +62,24 @@ function isExplicitDate({ start, text }: ParsedResult): boolean {
 /** A month name beside a digit, or a numeric date. Text with no match is not passed to chrono. */
 export const DATE_PATTERN =
   /\d(?:st|nd|rd|th)?(?: of)?[ ,-]{0,2}(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?!k)|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? \d|\b\d\d?\/\d\d?\b|\d[.-]\d\d?[.-]\d\d/i;
+
+/** "9:00am", "11.59 p.m.", "5 PM", "17:30", "noon" or "midnight" */
+const TIME_PATTERN =
+  /\b(1[0-2]|0?\d)(?:[:.]([0-5]\d))? ?([ap])\.?m\b|\b(?:12(?:[:.]00)? ?)?(noon|midday|midnight)\b|\b([01]?\d|2[0-3]):([0-5]\d)\b/i;
+
+/** Returns the first time of day in `text`. A deadline at midnight is at the end of its day. */
+export function parseTime(text: string): TimeOfDay | null {
+  const match = TIME_PATTERN.exec(text.toLowerCase());
+  if (!match) return null;
+  const [, hours12, minutes12 = '0', meridiem, timeName, hours24, minutes24] = match;
+  if (timeName === 'midnight') return { hours: 23, minutes: 59 };
+  if (timeName) return { hours: 12, minutes: 0 };
+  if (!meridiem) return { hours: Number(hours24), minutes: Number(minutes24) };
+  return {
+    hours: (Number(hours12) % 12) + (meridiem === 'p' ? 12 : 0),
+    minutes: Number(minutes12),
+  };
+}
 
 /** Returns the dates in `text` that state a day and a month. */
 export function parseDates(text: string, context: DateContext): DateMention[] {

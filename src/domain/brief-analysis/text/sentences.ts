@@ -12,6 +12,8 @@ const WORD_PATTERN = /[a-z\u00df-\u1fff]+/g;
 const PARENTHETICAL_PATTERN =
   /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)(?! v\b)|\[(?!\D\])[^[\]]{0,60}\])|\(s\)/g;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.,:;|–—-]+|[\s.,:;|–—-]{1,8}$/g;
+const THREE_LETTERS_PATTERN = /\p{L}{3}/u;
+const PLURAL_ENDING_PATTERN = /s$/;
 const STEM_LENGTH = 6;
 
 export function splitSentences(text: string): string[] {
@@ -25,7 +27,7 @@ export function listWords(text: string): string[] {
 
 /** False for what remains of a date or a label: "5", "at", "(b)". */
 export function containsWord(text: string): boolean {
-  return /\p{L}{3}/u.test(text);
+  return THREE_LETTERS_PATTERN.test(text);
 }
 
 export function trimPunctuation(text: string): string {
@@ -38,7 +40,9 @@ export function removeParentheticals(text: string): string {
 
 function getStems(text: string): Set<string> {
   const contentWords = listWords(text).filter((word) => !FUNCTION_WORDS.has(word));
-  return new Set(contentWords.map((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH)));
+  return new Set(
+    contentWords.map((word) => word.replace(PLURAL_ENDING_PATTERN, '').slice(0, STEM_LENGTH)),
+  );
 }
 
 /** Returns the share, from 0 to 1, of the content words of `text` that `otherText` also has. */
@@ -46,8 +50,4 @@ export function getWordOverlap(text: string, otherText: string): number {
   const stems = [...getStems(text)];
   const otherStems = getStems(otherText);
   return stems.filter((stem) => otherStems.has(stem)).length / Math.max(1, stems.length);
-}
-
-export function isTitleCase(text: string): boolean {
-  return text.split(' ').every((word) => FUNCTION_WORDS.has(word) || /^[^a-z]/.test(word));
 }

@@ -9,6 +9,7 @@ export interface WordCountMention {
 
 const CONTEXT_LENGTH = 70;
 const MIN_WORD_COUNT = 50;
+const NON_DIGIT_PATTERN = /\D/g;
 
 /** "2000", "2,000", "2.000" or "2 000" */
 const COUNT = '\\b(\\d{1,2}[,. ]\\d{3}|\\d{2,5})\\b';
@@ -33,13 +34,13 @@ const WEIGHT_PATTERN =
   /(?:[([|–—:-] ?|(?:words|pages?|minutes)[,;] |worth )(\d{1,2}) ?%(?= ?(?:[)\],;|.]|of the (?:total )?marks?|$))/i;
 
 export function listWordCountMentions(text: string): WordCountMention[] {
-  if (!/word/i.test(text)) return [];
+  if (!text.toLowerCase().includes('word')) return [];
   return [...text.matchAll(WORD_COUNT_PATTERN)]
     .map((match) => {
       const countText = match[2] ?? match[1] ?? match[4] ?? match[3] ?? '';
       const endIndex = match.index + match[0].length;
       return {
-        wordCount: Number(countText.replace(/\D/g, '')),
+        wordCount: Number(countText.replace(NON_DIGIT_PATTERN, '')),
         textBefore: text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
         textAfter: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
       };
@@ -75,10 +76,11 @@ export function hasLengthOrMarks(text: string): boolean {
   return hasStatedLength(text) || parseMarksLabel(text) !== null;
 }
 
-/** The last number of "4 pages", "1-2 pages" or "4-page". */
-const PAGE_COUNT_PATTERN = /\b(\d{1,2})[ -]pages?\b/i;
+/** " (800 words, 40%)", " [Total 10 marks]" or a cell such as " | 25%", but not " (about the 10% sample)". */
+const SIZE_NOTE_PATTERN =
+  /(?:^| )[([](?:[a-z.]{2,13}:? ){0,2}(?:\d[\d,. –-]{0,14}(?:words|marks?|points?|pts?|%)[,; ]{0,2}){1,2}[)\]]| \| \d[\d,–-]{0,12} ?(?:words|marks|%)(?= \||$)/gi;
 
-export function parsePageCount(text: string): number | null {
-  const pageCount = PAGE_COUNT_PATTERN.exec(text)?.[1];
-  return pageCount ? Number(pageCount) : null;
+/** Removes the word counts and marks that a step shows under its title. */
+export function removeSizeNotes(text: string): string {
+  return text.replace(SIZE_NOTE_PATTERN, '').trim();
 }

@@ -1,9 +1,4 @@
-import {
-  createPrefixPattern,
-  DETERMINER_PATTERN,
-  FUNCTION_WORDS,
-  parseWordList,
-} from './wordLists';
+import { parseWordList } from './wordLists';
 
 export type Activity =
   | 'choose'
@@ -70,108 +65,18 @@ const ACTIVITY_BY_VERB = new Map(
 /** The ending of "summarize" and "analyze". */
 const AMERICAN_ENDING_PATTERN = /([iy])ze$/;
 
-/** Verbs whose gerund is not an adjective, as in "Finding sources". */
-const BARE_OBJECT_VERB_PATTERN = /^(?:find|choose|collect)$/;
+/** What precedes the verb in "(a) Briefly explain", "Using the data, plot" or "You should also test". */
+const VERB_PREFIX_PATTERN =
+  /^(?:\([^()]{1,20}\) )?(?:(?:using|based|for|in|from|with|then|next|first|finally)\b[^,]{0,100}, )?(?:(?:you|it|(?:your|the) \w+) (?:should|must|will|(?:will )?need to|(?:is|are) (?:\w+ )?to) )?(?:(?:\w{4,}ly|also|then|now) )?/i;
+/** "Plot" in "Plot the data", but not "Model" in "Model: a pendulum". */
+const LEADING_WORD_PATTERN = /^[a-z]+(?=,? [^(|–—-])/i;
 
 export function getVerbActivity(word: string): Activity | null {
-  const verb = word.toLowerCase().replace(/^re-/, '').replace(AMERICAN_ENDING_PATTERN, '$1se');
-  return ACTIVITY_BY_VERB.get(verb) ?? null;
+  return ACTIVITY_BY_VERB.get(word.toLowerCase().replace(AMERICAN_ENDING_PATTERN, '$1se')) ?? null;
 }
 
-/** Returns "choose" for "Choosing", and null for a word that is not a known verb's gerund. */
-export function findGerundVerb(word: string): string | null {
-  const stem = /^(\w{3,})ing$/.exec(word.toLowerCase())?.[1];
-  if (!stem) return null;
-  return [stem, `${stem}e`, stem.slice(0, -1)].find(getVerbActivity) ?? null;
-}
-
-/** Returns "identify" for "identifies" or "identifying". */
-export function findInflectedVerb(word: string): string | null {
-  if (!word.endsWith('s')) return findGerundVerb(word);
-  return (
-    [word.slice(0, -1), word.slice(0, -2), word.replace(/ies$/, 'y')].find(getVerbActivity) ?? null
-  );
-}
-
-const VERB_BY_IRREGULAR_PARTICIPLE = new Map([
-  ['built', 'build'],
-  ['chosen', 'choose'],
-  ['drawn', 'draw'],
-  ['made', 'make'],
-  ['run', 'run'],
-]);
-
-/** Returns "justify" for "justified", and null for a word that is not a known verb's past participle. */
-export function findParticipleVerb(word: string): string | null {
-  const stem = /^(\w{3,})ed$/.exec(word)?.[1];
-  if (!stem) return VERB_BY_IRREGULAR_PARTICIPLE.get(word) ?? null;
-  return (
-    [stem, `${stem}e`, stem.replace(/i$/, 'y'), stem.slice(0, -1)].find(getVerbActivity) ?? null
-  );
-}
-
-/** Returns "choose a topic" for "Choosing a topic", and null for a noun phrase such as "Training data". */
-export function convertGerundPhrase(phrase: string): string | null {
-  const [, gerund = '', object = ''] = /^(\w+) (.+)/.exec(phrase) ?? [];
-  const verb = findGerundVerb(gerund);
-  const isObject = DETERMINER_PATTERN.test(object) || BARE_OBJECT_VERB_PATTERN.test(verb ?? '');
-  return verb && isObject ? `${verb} ${object}` : null;
-}
-
-/** Verbs that also start noun phrases, such as "Design review". */
-export const AMBIGUOUS_VERBS = new Set(
-  parseWordList(`design, research, report, review, plan, test, outline, study, model, list, state,
-    record, survey, interview, graph, estimate, comment, search, code, program, film, map, draft, set,
-    work, profile, document, forecast, practice, post, book, contact, email, format, cover, answer,
-    balance, load, place, detail, address, label, plot, sketch, storyboard, rank, present, complete, link, trace, schedule, split, share`),
-);
-
-export const VERB_BY_NOUN = new Map([
-  ['analysis', 'Analyse'],
-  ['answers', 'Answer'],
-  ['assessment', 'Assess'],
-  ['calculation', 'Calculate'],
-  ['comparison', 'Compare'],
-  ['definition', 'Define'],
-  ['description', 'Describe'],
-  ['development', 'Develop'],
-  ['discussion', 'Discuss'],
-  ['evaluation', 'Evaluate'],
-  ['explanation', 'Explain'],
-  ['identification', 'Identify'],
-  ['implementation', 'Implement'],
-  ['interpretation', 'Interpret'],
-  ['justification', 'Justify'],
-  ['summary', 'Summarise'],
-]);
-
-/** Imperatives that introduce a scenario or a method and not a task. */
-export const GUIDANCE_VERB_PATTERN = createPrefixPattern(`use, include, consider, imagine, suppose,
-  assume, let, have, think, put, get, go, look, support, focus, attach, recall, notice, leave, spend,
-  bring, stay, limit, number, name, title, open, click, type, copy, paste, start, begin, end`);
-
-/** Words other than verbs that can precede "the" at the start of a sentence. */
-const NON_VERB_PATTERN = createPrefixPattern(`after, before, while, although, though, once, since,
-  because, until, given, within, without, under, over, across, among, throughout, through, upon, unlike,
-  like, despite, beyond, against, per, via, both, half, only, even, just, often, here, there, however,
-  therefore, thus, overall, otherwise, either, neither, yet, today, perhaps, maybe, below, above, not,
-  rather, such, quite, whatever, whenever, together, alongside, around, behind, inside, outside, again,
-  instead, moreover, furthermore, had, did, could, might, shall, written, taken, chosen, shown`);
-
-/** Imperatives of a software walkthrough or a laboratory procedure. */
-export const PROCEDURE_VERB_PATTERN = createPrefixPattern(
-  'open, click, right click, double click, press, enter, drag, wait, rinse, pour, pipette, plug',
-);
-
-/** "reconstruct", but not "testing", "based", "briefly" or "results". */
-const UNINFLECTED_WORD_PATTERN = /^[a-z]{3,}$(?<!ing|ed|ly|[^s]s)/;
-
-/** True if the lower-case `word` could be a task verb that the lists above lack. */
-export function canBeVerb(word: string): boolean {
-  const isOtherWord =
-    FUNCTION_WORDS.has(word) ||
-    [DETERMINER_PATTERN, NON_VERB_PATTERN, GUIDANCE_VERB_PATTERN].some((pattern) =>
-      pattern.test(word),
-    );
-  return UNINFLECTED_WORD_PATTERN.test(word) && !isOtherWord;
+/** Returns what `sentence` tells the student to do, or null if it is not an instruction. */
+export function getInstructionActivity(sentence: string): Activity | null {
+  const [verb = ''] = LEADING_WORD_PATTERN.exec(sentence.replace(VERB_PREFIX_PATTERN, '')) ?? [];
+  return getVerbActivity(verb);
 }

@@ -3,11 +3,11 @@ export function parseWordList(list: string): string[] {
   return list.split(',').map((entry) => entry.trim());
 }
 
-/** Returns a regular expression source for the entries of `list`. "cit*" matches "citation". */
+/** Returns a regular expression source for the literal entries of `list`. A space also matches a hyphen. */
 export function toAlternation(list: string): string {
   const entries = parseWordList(list)
     .sort((first, second) => second.length - first.length)
-    .map((entry) => entry.replaceAll('*', '[a-z]{0,12}').replaceAll(' ', '[ -]'));
+    .map((entry) => entry.replaceAll(' ', '[ -]'));
   return `(?:${entries.join('|')})`;
 }
 
@@ -20,10 +20,6 @@ export function createPhrasePattern(list: string): RegExp {
 export function createPrefixPattern(list: string): RegExp {
   return new RegExp(`^${toAlternation(list)}\\b`, 'i');
 }
-
-export const DETERMINER_LIST = `a, an, the, your, its, their, this, these,
-  that, those, each, every, all, any, some, both, at least, one, two, three, four, five, six`;
-export const DETERMINER_PATTERN = createPrefixPattern(DETERMINER_LIST);
 
 export const FUNCTION_WORDS = new Set(
   parseWordList(`a, an, the, and, or, but, of, to, in, on, at, by, for, from, with, into, about, as,

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { applyStepEdit, type StepEdit } from '@/domain/plans/editSteps';
 import { getScheduleStatus } from '@/domain/plans/scheduleStatus';
-import { scheduleSteps } from '@/domain/plans/scheduleSteps';
+import { getFirstWorkDate, scheduleSteps } from '@/domain/plans/scheduleSteps';
 import { formatCount } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { Button } from '@/ui/Button';
 import { DiscardChangesSheet } from '@/ui/DiscardChangesSheet';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { useToday } from '@/ui/TimeProvider';
+import { useNow, useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { useBackHandler } from '@/ui/useBackHandler';
 import type { PlanProposal } from '@/use-cases/planning/proposePlan';
@@ -35,9 +35,14 @@ export function ProposalEditor({
   const [proposal, setProposal] = useState(initialProposal);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const acceptAction = useAcceptPlan(onAccept);
-  const { title, analysis, dueDate, steps, weeks, includesHolidays } = proposal;
+  const { title, outline, dueDate, steps, weeks, includesHolidays } = proposal;
   const module = useModules().find(({ id }) => id === proposal.moduleId) ?? null;
-  const scheduleOptions = { weeks, today, dueDate, includesHolidays };
+  const scheduleOptions = {
+    weeks,
+    today: getFirstWorkDate(useNow(), dueDate),
+    dueDate,
+    includesHolidays,
+  };
 
   function requestBack(): void {
     if (proposal === initialProposal) onBack();
@@ -68,10 +73,10 @@ export function ProposalEditor({
         />
       }
     >
-      <PlanHeader title={title} module={module} wordCount={analysis.wordCount} dueDate={dueDate} />
+      <PlanHeader title={title} module={module} wordCount={outline.wordCount} dueDate={dueDate} />
       {steps.length > 0 && (
         <ScheduleBanner
-          status={getScheduleStatus({ steps, dueDate, scheduledDueDate: dueDate }, today)}
+          status={getScheduleStatus({ steps, dueDate, scheduledDueDate: dueDate }, weeks, today)}
           onReschedule={() => rescheduleSteps(includesHolidays)}
           onChangeDeadline={requestBack}
         />

@@ -5,6 +5,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { formatMinutes } from '@/domain/plans/plan';
 import { formatSpareDays, type ScheduleStatus } from '@/domain/plans/scheduleStatus';
 import { formatCount } from '@/domain/text/formatText';
 import { Banner } from '@/ui/Banner';
@@ -46,6 +47,15 @@ export function ScheduleBanner({
           tone="orange"
           title="Less than three days left"
           message="Every step is in this week. Start the first one now, and drop any you can do without."
+        />
+      );
+    case 'overloaded':
+      return (
+        <Banner
+          icon={TriangleAlertIcon}
+          tone="orange"
+          title={`${formatMinutes(status.minutes)} won’t fit in ${formatCount(status.dayCount, 'day')}`}
+          message="Move or shorten some steps, or ask for more time."
         />
       );
     case 'behind':

@@ -11,13 +11,16 @@ import {
   suggestDetails,
 } from '@/domain/brief-analysis/briefForm';
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
-import { isDayBeforeMonth } from '@/domain/text/dateOrder';
+import { getTimeOfDay } from '@/domain/todos/deadline';
 import type { Todo } from '@/domain/todos/todo';
 import type { UserFacingError } from '@/domain/UserFacingError';
 import { useModules } from '@/hooks/CoreDataProvider';
-import { useServices } from '@/services/ServicesContext';
 import { useToday } from '@/ui/TimeProvider';
 import type { PlanRequest } from '@/use-cases/planning/proposePlan';
+
+import { useDateOptions } from './useDateOptions';
+
+type BriefRequest = Omit<PlanRequest, 'outline'>;
 
 export interface BriefFormState {
   source: BriefSource;
@@ -30,12 +33,12 @@ export interface BriefFormState {
   setSource: (source: BriefSource) => void;
   updateDetails: (changes: Partial<AssignmentDetails>) => void;
   /** Returns the request, or shows the errors and returns null. */
-  submitForm: () => PlanRequest | null;
+  submitForm: () => BriefRequest | null;
 }
 
 /** Each detail comes from the student's edit, or else from `todo`, or else from the brief. */
 export function useBriefForm(todo: Todo | null): BriefFormState {
-  const { deviceSettings } = useServices();
+  const dateOptions = useDateOptions();
   const modules = useModules();
   const today = useToday();
   const [source, setSource] = useState<BriefSource>({ pastedText: '', attachment: null });
@@ -44,29 +47,34 @@ export function useBriefForm(todo: Todo | null): BriefFormState {
 
   const { sourceError, analysis } = useMemo(() => {
     const error = findSourceError(source);
-    const dateOptions = { today, isMonthFirst: !isDayBeforeMonth(deviceSettings.getLocale()) };
     return {
       sourceError: error,
       analysis: error ? null : analyzeBrief(getSourceText(source), dateOptions),
     };
-  }, [deviceSettings, source, today]);
+  }, [dateOptions, source]);
 
   const suggestion = suggestDetails(source, analysis, modules, today);
+  // The brief's time applies only to the brief's date.
+  const hasOtherDate = Boolean(todo?.dueDate) && todo?.dueDate !== suggestion.dueDate;
+  const suggestedTime = hasOtherDate ? null : suggestion.dueTime;
   const details = {
     title: todo?.title ?? suggestion.title,
     moduleId: todo?.moduleId ?? suggestion.moduleId,
     dueDate: todo?.dueDate ?? suggestion.dueDate,
+    dueTime: todo?.dueAt ? getTimeOfDay(todo.dueAt) : suggestedTime,
     ...editedDetails,
   };
   const detailErrors = findDetailErrors(details, today);
 
-  function submitForm(): PlanRequest | null {
+  function submitForm(): BriefRequest | null {
     setHasSubmitted(true);
     const { dueDate } = details;
     if (!analysis || dueDate === null || Object.keys(detailErrors).length > 0) return null;
     return {
       ...details,
       dueDate,
+      // Acceptance may match an assignment that this form never showed, whose time must stay.
+      dueTime: todo ? details.dueTime : (details.dueTime ?? undefined),
       todoId: todo?.id ?? null,
       briefText: getSourceText(source),
       analysis,

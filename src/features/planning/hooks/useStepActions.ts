@@ -4,6 +4,7 @@ import { splitStep } from '@/domain/step-splitting/splitStep';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useServices } from '@/services/ServicesContext';
 import { showUndoToast } from '@/ui/showToast';
+import { useToday } from '@/ui/TimeProvider';
 
 export interface StepActions {
   setState: (step: PlanStep, state: StepState) => void;
@@ -17,6 +18,7 @@ export interface StepActions {
 /** Recording progress is free. Changing the steps needs Plus. */
 export function useStepActions(onEdit: (edit: StepEdit) => void): StepActions {
   const { clock } = useServices();
+  const today = useToday();
   const { requirePlus } = useEntitlement();
   const editWithPlus = (edit: StepEdit): void => requirePlus(() => onEdit(edit));
 
@@ -28,7 +30,7 @@ export function useStepActions(onEdit: (edit: StepEdit) => void): StepActions {
     splitStep: (step) =>
       editWithPlus({ type: 'setSubsteps', stepId: step.id, substeps: splitStep(step) }),
     removeSubsteps: ({ id }) => editWithPlus({ type: 'setSubsteps', stepId: id, substeps: [] }),
-    reorderStep: ({ id }, offset) => editWithPlus({ type: 'reorder', stepId: id, offset }),
+    reorderStep: ({ id }, offset) => editWithPlus({ type: 'reorder', stepId: id, offset, today }),
     deleteStep: (step, index) =>
       requirePlus(() => {
         onEdit({ type: 'delete', stepId: step.id });

@@ -5,10 +5,11 @@ import { type CalendarDate, parseCalendarDate } from '@/domain/calendar/calendar
 import { getWeekEndDate, type Week } from '@/domain/calendar/week';
 import type { StepEdit } from '@/domain/plans/editSteps';
 import { formatMinutes, type PlanStep, sumMinutes } from '@/domain/plans/plan';
-import { groupStepsByWeek, listWeekOptions } from '@/domain/plans/planWeeks';
+import { findOverload, groupStepsByWeek, listWeekOptions } from '@/domain/plans/planWeeks';
 import { joinDetails } from '@/domain/text/formatText';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useServices } from '@/services/ServicesContext';
+import type { ToneName } from '@/theme/colors';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
@@ -27,6 +28,8 @@ interface StepListProps {
   dueDate: CalendarDate;
   /** The steps of a proposal have no states. */
   isAccepted: boolean;
+  /** The module's colour. */
+  tone?: ToneName;
   onEdit: (edit: StepEdit) => void;
 }
 
@@ -40,6 +43,7 @@ export function StepList({
   weeks,
   dueDate,
   isAccepted,
+  tone,
   onEdit,
 }: StepListProps): ReactElement {
   const { idGenerator } = useServices();
@@ -63,6 +67,7 @@ export function StepList({
           detail={joinDetails([
             !isLargeText && formatWeekDates(week),
             formatMinutes(sumMinutes(weekSteps)),
+            findOverload({ week, steps: weekSteps }, today) && 'won’t fit',
           ])}
         >
           <ListGroup>
@@ -73,6 +78,7 @@ export function StepList({
               >
                 <StepRow
                   step={step}
+                  tone={tone}
                   isAccepted={isAccepted}
                   actions={actions}
                   onOpenMenu={() => setSheet({ name: 'menu', step })}

@@ -7,8 +7,10 @@ import PlayIcon from 'lucide-react-native/icons/play';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { canReorderStep } from '@/domain/plans/editSteps';
 import type { PlanStep } from '@/domain/plans/plan';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { useToday } from '@/ui/TimeProvider';
 
 import type { StepActions } from '../../hooks/useStepActions';
 
@@ -29,6 +31,7 @@ export function StepMenuSheet({
   onOpenEditor,
   onClose,
 }: StepMenuSheetProps): ReactElement {
+  const today = useToday();
   const index = steps.findIndex(({ id }) => id === step.id);
   const isSplit = step.substeps.length > 0;
   const isDoing = step.state === 'doing';
@@ -46,12 +49,12 @@ export function StepMenuSheet({
       onPress: () => actions.setState(step, isDoing ? 'todo' : 'doing'),
     },
     { title: 'Edit or change week', icon: PencilIcon, onPress: onOpenEditor },
-    index > 0 && {
+    canReorderStep(steps, index, -1, today) && {
       title: 'Move up',
       icon: ArrowUpIcon,
       onPress: () => actions.reorderStep(step, -1),
     },
-    index < steps.length - 1 && {
+    canReorderStep(steps, index, 1, today) && {
       title: 'Move down',
       icon: ArrowDownIcon,
       onPress: () => actions.reorderStep(step, 1),

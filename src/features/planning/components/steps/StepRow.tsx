@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatStepSize, type PlanStep } from '@/domain/plans/plan';
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
+import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
@@ -11,17 +12,25 @@ import { Text } from '@/ui/Text';
 import { useToday } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 
+import { StepDetails } from './StepDetails';
 import { SubstepRow } from './SubstepRow';
 import type { StepActions } from '../../hooks/useStepActions';
 
 interface StepRowProps {
   step: PlanStep;
   isAccepted: boolean;
+  tone?: ToneName;
   actions: StepActions;
   onOpenMenu: () => void;
 }
 
-export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps): ReactElement {
+export function StepRow({
+  step,
+  isAccepted,
+  tone,
+  actions,
+  onOpenMenu,
+}: StepRowProps): ReactElement {
   const today = useToday();
   const isDone = step.state === 'done';
   const isOverdue = !isDone && step.dueDate < today;
@@ -34,6 +43,7 @@ export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps)
         {isAccepted && (
           <Checkbox
             accessibilityLabel={step.title}
+            tone={tone}
             isChecked={isDone}
             onChange={(isChecked) => actions.setState(step, isChecked ? 'done' : 'todo')}
           />
@@ -59,11 +69,17 @@ export function StepRow({ step, isAccepted, actions, onOpenMenu }: StepRowProps)
           <Icon icon={EllipsisIcon} color="secondaryText" size={20} />
         </Touchable>
       </View>
+      {!isDone && step.details.length > 0 && (
+        <View style={[styles.substeps, isAccepted && styles.detailsUnderCheckbox]}>
+          <StepDetails details={step.details} />
+        </View>
+      )}
       {!isDone && step.substeps.length > 0 && (
         <View style={[styles.substeps, isAccepted && styles.substepsUnderCheckbox]}>
           {step.substeps.map((substep, index) => (
             <SubstepRow
               key={substep.title}
+              tone={tone}
               substep={substep}
               isFirst={index === 0}
               onToggle={isAccepted ? () => actions.toggleSubstep(step, index) : undefined}
@@ -88,5 +104,6 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   substeps: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  detailsUnderCheckbox: { paddingLeft: MIN_TOUCH_SIZE + SPACING.xs },
   substepsUnderCheckbox: { paddingLeft: MIN_TOUCH_SIZE - SPACING.xs },
 });

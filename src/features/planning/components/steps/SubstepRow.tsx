@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatMinutes, type Substep } from '@/domain/plans/plan';
+import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { createThemedStyles } from '@/ui/createThemedStyles';
@@ -14,6 +15,9 @@ const NO_BREAK_SPACE = '\u00a0';
 interface SubstepRowProps {
   substep: Substep;
   isFirst: boolean;
+  tone?: ToneName;
+  /** Unlimited by default. */
+  lineCount?: number;
   /** Set where the next substep replaces this one once it is completed. */
   isGuarded?: boolean;
   /** Omitted in a proposal, where nothing can be ticked yet. */
@@ -23,6 +27,8 @@ interface SubstepRowProps {
 export function SubstepRow({
   substep,
   isFirst,
+  tone,
+  lineCount,
   isGuarded,
   onToggle,
 }: SubstepRowProps): ReactElement {
@@ -34,6 +40,7 @@ export function SubstepRow({
       {onToggle ? (
         <Checkbox
           accessibilityLabel={title}
+          tone={tone}
           isChecked={isCompleted}
           isGuarded={isGuarded}
           onChange={onToggle}
@@ -43,7 +50,12 @@ export function SubstepRow({
           <Icon icon={CornerDownRightIcon} color={isFirst ? 'accent' : 'secondaryText'} size={18} />
         </View>
       )}
-      <Text variant="detail" color={isCompleted ? 'secondaryText' : 'text'} style={styles.title}>
+      <Text
+        variant="detail"
+        color={isCompleted ? 'secondaryText' : 'text'}
+        numberOfLines={lineCount}
+        style={styles.title}
+      >
         {isFirst && (
           <Text variant="detail" weight={600} color="accent">
             {'First move: '}

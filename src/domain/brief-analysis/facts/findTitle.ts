@@ -1,0 +1,85 @@
+import { WORK_KIND_LABELS, type WorkKind } from '../../plans/plan';
+import { capitalizeFirstLetter } from '../../text/formatText';
+import type { Block } from '../parsing/block';
+import { isPolicyLabel } from '../parsing/isPolicyLabel';
+import { listWords, removeParentheticals, trimPunctuation } from '../text/sentences';
+import { createPhrasePattern, FUNCTION_WORDS, parseWordList } from '../vocabulary/wordLists';
+
+const HEADER_BLOCK_COUNT = 4;
+const SEARCHED_BLOCK_COUNT = 20;
+const MAX_TITLE_LENGTH = 80;
+/** Room for "ECON201 Coursework 1: " before a title. */
+const MAX_PREFIX_LENGTH = 30;
+
+/** "Essay title", "Title of assignment" */
+const TITLE_LABEL_PATTERN =
+  /^(?:(?:assignment|assessment|essay|coursework|project) )?(?:title|topic)(?: of \w+)?$/i;
+/** "ECON201", "HIST 1200/1201" */
+const MODULE_CODE_PATTERN = /\b[A-Z]{2,5} ?\d{3,5}[A-Z]?(?:\/\d+)?\b/;
+/** The ": " of "Essay 2: Tariffs" */
+const TITLE_SEPARATOR_PATTERN = /: | ?[–—|-] |, /;
+const SENTENCE_END_PATTERN = /[.:]["”]?$/;
+/** "essay on the causes of the Dust Bowl.", capturing the topic. */
+const TOPIC_PATTERN =
+  /\b(?:essay|report|paper|presentation|talk|review) (?:on|about) (?!one |the following)([^.,:;(]{3,55})(?:[.,]| \(|$)/i;
+const WORK_NAME_PATTERN = createPhrasePattern(`assignment, assessment, coursework, homework, essay,
+  report, paper, project, presentation, proposal, reflection, review, plan, lab, laboratory, problem set`);
+/** Names the institution, the term or a person. */
+const NON_TITLE_PATTERN =
+  createPhrasePattern(`university, school, faculty, department, college, due,
+  deadline, semester, term, spring, autumn, fall, winter, summer, dr, prof, professor, words, points,
+  programme, programmes`);
+const GENERIC_WORDS = new Set(
+  parseWordList(`assignment, assessment, coursework, essay, report, paper, project, presentation, brief,
+    specification, summative, individual, group, final, writing, written, short, overview, introduction,
+    background, description, content, instructions, guide, guidelines, task, tasks, item, one, two, title`),
+);
+
+function isDistinctive(segment: string): boolean {
+  return (
+    segment.length <= MAX_TITLE_LENGTH &&
+    !NON_TITLE_PATTERN.test(segment) &&
+    !isPolicyLabel(segment) &&
+    listWords(segment).some(
+      (word) => word.length > 2 && !GENERIC_WORDS.has(word) && !FUNCTION_WORDS.has(word),
+    )
+  );
+}
+
+/** Returns the last part of a heading that is specific to this work: "Tariffs" in "Essay 2: Tariffs". */
+function findTitleSegment(text: string): string | undefined {
+  return removeParentheticals(text.replace(MODULE_CODE_PATTERN, ''))
+    .split(TITLE_SEPARATOR_PATTERN)
+    .map(trimPunctuation)
+    .findLast(isDistinctive);
+}
+
+/** Returns the brief's own title for the work, or else its kind with its topic or module code. */
+export function findTitle(allBlocks: readonly Block[], workKind: WorkKind): string {
+  const blocks = allBlocks.slice(0, SEARCHED_BLOCK_COUNT);
+  const statedTitles = blocks
+    .filter(({ label }) => TITLE_LABEL_PATTERN.test(label ?? ''))
+    .map(({ text, label }) => text.slice(label?.length));
+  const headers = blocks
+    .slice(0, HEADER_BLOCK_COUNT)
+    .filter(
+      ({ kind, text, part }) =>
+        kind !== 'item' && kind !== 'row' && !part && !SENTENCE_END_PATTERN.test(text),
+    )
+    .filter(({ text }) => text.length <= MAX_TITLE_LENGTH + MAX_PREFIX_LENGTH);
+  const headings = [
+    ...headers.filter(({ text }) => WORK_NAME_PATTERN.test(text)),
+    ...headers.filter(({ index, kind }) => index === 0 && kind === 'heading'),
+  ];
+  const title = [...statedTitles, ...headings.map(({ text }) => text)]
+    .map(findTitleSegment)
+    .find(Boolean);
+  if (title)
+    return capitalizeFirstLetter(title === title.toUpperCase() ? title.toLowerCase() : title);
+
+  const kindLabel = WORK_KIND_LABELS[workKind];
+  const topic = blocks.map(({ text }) => TOPIC_PATTERN.exec(text)?.[1]).find(Boolean);
+  if (topic) return `${kindLabel} on ${topic}`;
+  const moduleCode = blocks.map(({ text }) => MODULE_CODE_PATTERN.exec(text)?.[0]).find(Boolean);
+  return moduleCode ? `${moduleCode} ${kindLabel.toLowerCase()}` : kindLabel;
+}
