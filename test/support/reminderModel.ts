@@ -94,16 +94,22 @@ function listSequences(model) {
 }
 
 function listFutureReminders(model, { times, fallbacks = [], ...subject }, now) {
+  const getKey = (name) => [subject.kind, subject.targetId, subject.date, name].join();
   const selectFuture = (namedTimes) =>
     namedTimes.flatMap(([name, time]) => {
-      const key = [subject.kind, subject.targetId, subject.date, name].join();
+      const key = getKey(name);
       if (model.deliveredKeys.has(key)) return [];
       if (time > now) return { ...subject, key, time };
       const missed = model.pendingReminders.find((reminder) => reminder.key === key);
       return missed ? { ...missed, time: Math.min(missed.time, now.getTime() + HOUR_MS / 4) } : [];
     });
   const reminders = selectFuture(times);
-  return reminders.length > 0 ? reminders : selectFuture(fallbacks).slice(0, 1);
+  const isFallbackDelivered = fallbacks.some(
+    ([name]) => !new Map(times).has(name) && model.deliveredKeys.has(getKey(name)),
+  );
+  return reminders.length > 0 || isFallbackDelivered
+    ? reminders
+    : selectFuture(fallbacks).slice(0, 1);
 }
 
 /** Advances `model` to `now`. Returns every future reminder, and the time of each notification. */

@@ -38,6 +38,20 @@ function listTodoFireTimes(overrides) {
   return listFireTimes({ openTodos: [buildTodo(overrides)] });
 }
 
+/** Returns the delivery times if the app is opened after each one. */
+function listDeliveredTimes(overrides) {
+  const openTodos = [buildTodo(overrides)];
+  const deliveredTimes = [];
+  let schedule = deriveSchedule({ openTodos });
+  while (schedule.groups.length > 0) {
+    const [{ fireAt }] = schedule.groups[0];
+    deliveredTimes.push(lightFormat(fireAt, 'MM-dd HH:mm'));
+    const { scheduledTimes } = schedule;
+    schedule = deriveSchedule({ openTodos, scheduledTimes }, addMinutes(fireAt, 1));
+  }
+  return deliveredTimes;
+}
+
 /** One reminder a day from 1 April. */
 function buildReadings(count) {
   return Array.from({ length: count }, (_, index) =>
@@ -90,6 +104,15 @@ describe('to-do reminders', () => {
     ['today', '2027-02-03', null, '02-03 18:00'],
   ])('gives a task due %s a fallback reminder', (_, dueDate, dueAt, expectedTime) => {
     expect(listTodoFireTimes({ dueDate, dueAt })).toEqual([expectedTime]);
+  });
+
+  it.each([
+    ['task', '2027-02-05', ['02-04 09:00', '02-05 09:00']],
+    ['task', '2027-02-04', ['02-04 09:00']],
+    ['task', '2027-02-03', ['02-03 18:00']],
+    ['reading', '2027-02-05', ['02-05 09:00', '02-05 18:00']],
+  ])('delivers only one fallback reminder for a %s due on %s', (type, dueDate, expectedTimes) => {
+    expect(listDeliveredTimes({ type, dueDate })).toEqual(expectedTimes);
   });
 
   it.each([

@@ -146,10 +146,14 @@ function expandSequence(
   }
 
   const reminders = createReminders(times, 'regular');
-  for (const fallback of createReminders(fallbackTimes, 'fallback')) {
-    if (reminders.every(({ fireAt }) => fireAt <= now)) reminders.push(fallback);
-  }
-  return reminders;
+  if (reminders.some(({ fireAt }) => fireAt > now)) return reminders;
+
+  const fallbacks = createReminders(fallbackTimes, 'fallback');
+  const deliveredFallback = fallbacks.find(
+    ({ key, fireAt }) => key in scheduledTimes && fireAt <= now,
+  );
+  const fallback = deliveredFallback ?? fallbacks.find(({ fireAt }) => fireAt > now);
+  return fallback ? [...reminders, fallback] : reminders;
 }
 
 /** Returns the past and future reminders of every enabled kind, the most important kind first. */

@@ -28,7 +28,7 @@ const RENEWAL_OFFSET_DAYS = 7;
 /** Both lists are in ascending order. */
 export interface ReminderTimes {
   times: Date[];
-  /** Once all of `times` have passed, the next of these applies. */
+  /** Once all of `times` have passed, the next of these applies. At most one is delivered. */
   fallbackTimes?: Date[];
 }
 

@@ -170,6 +170,20 @@ describe('reconcileNotifications', () => {
     expect(await getStatus()).toBe(expectedStatus);
   });
 
+  it('keeps the fallback reminder of a to-do until permission is granted', async () => {
+    notifications.permissionStatus = 'denied';
+    await addTodo(context, buildTodo({ type: 'task', dueDate: '2027-02-04' }));
+    await reconcileNotifications(context);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 4, 10));
+    notifications.permissionStatus = 'granted';
+
+    await reconcileNotifications(context);
+
+    expect(notifications.getPendingNotifications()).toMatchObject([
+      { fireAt: new Date(2027, 1, 4, 18) },
+    ]);
+  });
+
   it('needs no permission while there is no reminder', async () => {
     notifications.permissionStatus = 'undetermined';
 

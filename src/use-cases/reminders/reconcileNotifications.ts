@@ -38,10 +38,15 @@ async function applySchedule(context: AppContext): Promise<SchedulingStatus> {
   const expectedIds = new Set([...notifications.map(({ id }) => id), ...recentlyDueIds]);
   const obsoleteNotifications = pendingNotifications.filter(({ id }) => !expectedIds.has(id));
   await waitForAll(obsoleteNotifications.map(({ id }) => service.cancelNotification(id)));
-  await storeIfChanged(context, SCHEDULED_TIMES, scheduledTimes);
-  if (!needsPermission) return 'upToDate';
 
+  // Without permission nothing is delivered, so no fallback reminder may be recorded as sent.
   const permissionStatus = await service.getPermissionStatus();
+  await storeIfChanged(
+    context,
+    SCHEDULED_TIMES,
+    permissionStatus === 'granted' ? scheduledTimes : {},
+  );
+  if (!needsPermission) return 'upToDate';
   if (permissionStatus === 'undetermined') return 'permissionRequired';
   if (permissionStatus === 'denied') return 'permissionDenied';
 
