@@ -14,6 +14,8 @@ export const DURATION_UNIT_SOURCE =
   '(?:[mh]|(?:sec|second|min|minute|hr|hour)s?|(?:day|week|month|year)s)\\b';
 export const MEASURE_UNIT_SOURCE =
   '(?:%|(?:per ?cent|ects|(?:word|page|mark|point|pt|credit)s?)\\b)';
+/** "sources", but not a subject such as "physics", "calculus" or "maths". */
+export const PLURAL_NOUN_SOURCE = '(?:(?!(?:stat|math)s\\b)(?:topic|[a-z]{2,}(?<!ic|[sui]))s\\b)';
 
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
 

@@ -6,9 +6,11 @@ import { capitalizeFirstLetter } from '../text/formatText';
 const MODULE_NAME_SOURCE = `(?:(?!(?:week|month|term|${WEEKDAY_SOURCE})s?\\b)\\S+\\s+){0,4}?`;
 /** "before every Contract Law seminar" or "for the next class", but not "for next lab report". */
 const CLASS_PHRASE_PATTERN = new RegExp(
-  `\\b(?:due\\s+)?(?:before|for|by|due)\\s+(?:the\\s+|my\\s+)?(next|every|each)\\s+${MODULE_NAME_SOURCE}(?:(lecture|seminar|tutorial|lab|practical|workshop|discussion|studio)|class|lesson)\\b(?!\\s+report)`,
+  `\\b(?:due\\s+)?(?:before|for|by|due)\\s+(?:the\\s+|my\\s+)?(next|every|each)\\s+${MODULE_NAME_SOURCE}(?:(lecture|seminar|tutorial|tute|lab|practical|prac|workshop|discussion|studio)|class|lesson)\\b(?!\\s+report)`,
   'i',
 );
+
+const FULL_TYPE_NAMES: Record<string, string> = { tute: 'tutorial', prac: 'practical' };
 
 export interface ClassPhrase {
   isRepeating: boolean;
@@ -20,10 +22,11 @@ export interface ClassPhrase {
 export function findClassPhrase(text: string): ClassPhrase | null {
   const match = CLASS_PHRASE_PATTERN.exec(text);
   if (!match) return null;
-  const [phrase, determiner, typeName] = match;
+  const [phrase, determiner] = match;
+  const typeName = match[2]?.toLowerCase();
   return {
     isRepeating: determiner?.toLowerCase() !== 'next',
-    classType: typeName ? capitalizeFirstLetter(typeName.toLowerCase()) : null,
+    classType: typeName ? capitalizeFirstLetter(FULL_TYPE_NAMES[typeName] ?? typeName) : null,
     range: createRange(match.index, phrase),
   };
 }

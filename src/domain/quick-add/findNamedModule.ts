@@ -1,5 +1,6 @@
+import { MONTH_SOURCE, PLURAL_NOUN_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
 import type { QuickAddSpan } from './quickAddResult';
-import { createRange, extendRangeStart, maskMatches, type TextRange } from './textRange';
+import { createRange, extendRangeStart, maskMatches, maskRange, type TextRange } from './textRange';
 import type { Module } from '../modules/module';
 import { foldText } from '../text/normalizeText';
 
@@ -10,6 +11,10 @@ const CODE_PREFIX_PATTERN = /(?:\bfor\s+|[#@])$/i;
 const KEYWORD_PATTERN = /^\p{L}{3,}$/u;
 /** A short word that is part of a topic: "Boyle’s law", "law of demand", "art 10". */
 const TOPIC_WORD_PATTERN = /(?<=\w['’]s\s+)[a-z]{3}s?\b|\b[a-z]{3}s?(?=\s+(?:of\b|\d)|\d)/gi;
+const PLURAL_AFTER_DATE_PATTERN = new RegExp(
+  `(?<=${MONTH_SOURCE}\\s+\\d{1,2}\\s+)(?!${WEEKDAY_SOURCE}\\b)${PLURAL_NOUN_SOURCE}`,
+  'gi',
+);
 /** Words of module titles that a to-do also uses in their general sense. */
 const GENERIC_WORDS = new Set(
   `academic advanced analysis and case data design essay final for from group intro introduction into its lab new set the
@@ -72,11 +77,24 @@ function toKeyword({ value }: Token): string | null {
   return KEYWORD_PATTERN.test(singular) && !GENERIC_WORDS.has(singular) ? singular : null;
 }
 
+function listKeywords({ code, title }: Module): string[] {
+  return tokenizeText(`${code ?? ''} ${title}`).flatMap((token) => toKeyword(token) ?? []);
+}
+
+/** Masks "databases" in "quiz 3 feb 26 databases" if it names a module, so that 26 is not its count. */
+export function maskPluralKeywords(text: string, modules: readonly Module[]): string {
+  const keywords = new Set(modules.flatMap(listKeywords));
+  return Array.from(text.matchAll(PLURAL_AFTER_DATE_PATTERN))
+    .filter(([word]) => keywords.has(foldText(word).slice(0, -1)))
+    .map((match) => createRange(match.index, match[0]))
+    .reduce(maskRange, text);
+}
+
 /** Finds the first word of `text` that is in the title or code of exactly one module. */
 export function findModuleByKeyword(text: string, modules: readonly Module[]): ModuleMatch | null {
-  const candidates = modules.map(({ id, code, title }) => ({
-    moduleId: id,
-    keywords: tokenizeText(`${code ?? ''} ${title}`).map(toKeyword),
+  const candidates = modules.map((module) => ({
+    moduleId: module.id,
+    keywords: listKeywords(module),
   }));
 
   for (const token of tokenizeText(maskMatches(text, TOPIC_WORD_PATTERN))) {

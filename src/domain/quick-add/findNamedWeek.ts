@@ -7,11 +7,11 @@ import { getWeekEndDate, type Week } from '../calendar/week';
 const CARDINAL_WEEK_SOURCE = `(?<!\\b(?:next|this|in a|end of the) )(?:(?:week|wk\\.?)\\s*|w)(\\d{1,2})(?![-–.,/]w?k?\\d|[\\s-]*(?:${MEASURE_UNIT_SOURCE}|${DURATION_UNIT_SOURCE}))`;
 /** Also matches "6th week". */
 export const WEEK_NUMBER_PATTERN = new RegExp(
-  `\\b(?<!\\d[-–])(?:${CARDINAL_WEEK_SOURCE}|(\\d{1,2})(?:st|nd|rd|th)\\s+week)\\b`,
+  `\\b(?<!\\d[-–])(?:${CARDINAL_WEEK_SOURCE}|(\\d{1,2})(?:st|nd|rd|th)\\s+week(?! \\d+$))\\b`,
   'gi',
 );
 
-const END_OF_TERM_PATTERN = /\bend of (?:the |this )?(?:term|semester)\b/i;
+const END_OF_TERM_PATTERN = /\bend of (?:the |this )?(?:term|sem|semester)\b/i;
 
 /**
  * Finds "end of term", or the last week that `text` names by number and that has not ended. A number

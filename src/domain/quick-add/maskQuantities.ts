@@ -6,8 +6,8 @@ import {
 } from './datePatterns';
 import { maskMatches } from './textRange';
 
-/** A lookbehind that excludes the last part of "14:00", "26/2" and "law204". */
-const NUMBER_START_SOURCE = '(?<!\\w|\\d[-:./])';
+/** A lookbehind that excludes the last part of "14:00", "26/2", "law204" and "@1400hrs". */
+const NUMBER_START_SOURCE = '(?<![\\w@]|\\d[-:./])';
 /** "30", "1.5", "2,000", "2k" or "10-15" */
 const AMOUNT_SOURCE = `${NUMBER_START_SOURCE}\\d[\\d,]*(?:\\.\\d+)?(?:[-–]\\d[\\d,]*)?k?`;
 
@@ -18,7 +18,7 @@ const QUANTITY_PATTERNS = [
   new RegExp(`${AMOUNT_SOURCE}[\\s-]*${MEASURE_UNIT_SOURCE}`, 'gi'),
   // "10 mins", but not "in 10 mins" or "2 weeks from now".
   new RegExp(
-    `(?<!\\b(?:in|within|next)\\s+)${AMOUNT_SOURCE}[\\s-]*${DURATION_UNIT_SOURCE}(?!\\s+(?:from|before|after|today)\\b)`,
+    `(?<!\\b(?:in|within|next)\\s+)${AMOUNT_SOURCE}[\\s-]*${DURATION_UNIT_SOURCE}(?!\\s+(?:from|before|after|today|(?<=weeks )(?:tomorrow|on ${WEEKDAY_SOURCE}))\\b)`,
     'gi',
   ),
   // A count of anything else: "6 sources", but not "march 5 stats quiz" or "at 4 stats quiz".

@@ -6,7 +6,7 @@ import { convertDottedDates } from './convertDottedDates';
 import { TIME_UNIT_SOURCE, WEEKDAY_SOURCE } from './datePatterns';
 import { INFORMAL_PARSERS } from './informalParsers';
 import { maskNonDates } from './maskNonDates';
-import { normalizeTimes } from './normalizeTimes';
+import { markFourDigitTimes, normalizeTimes } from './normalizeTimes';
 import { createRange, type TextRange } from './textRange';
 import { isDayBeforeMonth } from '../text/dateOrder';
 import type { TimeOfDay } from '../todos/deadline';
@@ -21,13 +21,16 @@ export interface DatePhrase extends TextRange {
 
 /** A length of time, such as "for 2 hours" or "10 min", unlike "in 2 weeks" or "Friday week". */
 const DURATION_PATTERN = new RegExp(
-  `^(?!(?:in|within|next)\\b).*(?:\\b|\\d)(?<!(?:next|this|of|of the|${WEEKDAY_SOURCE}) )${TIME_UNIT_SOURCE}$`,
+  `^(?!(?:in|within|next)\\b|.*(?: in |@\\d{4})).*(?:\\b|\\d)(?<!(?:next|this|of|of the|today|tomorrow|${WEEKDAY_SOURCE}) )${TIME_UNIT_SOURCE}$`,
   'i',
 );
 /** A time that is unambiguous without a day: "5pm", "17:00" or "noon", but not "at 5" or "3:16". */
-const EXPLICIT_TIME_PATTERN = /\d\s*[ap]\.?m|\d\d:\d\d|noon|midday|midnight|eod|end of/i;
+const EXPLICIT_TIME_PATTERN = /\d\s*[ap]\.?m|\d\d:\d\d|@\d{4}|noon|midday|midnight|eod|end of/i;
 const NOW_PATTERN = /^now$/i;
 const MIDNIGHT_PATTERN = /midnight/i;
+const MORNING_PATTERN = /morning/i;
+/** "11:59" and "11:55", which course sites use for the end of a day. */
+const END_OF_DAY_PATTERN = /\b11[:.]?5[59]\b/;
 
 const MAX_PAST_DAY_COUNT = 30;
 const MAX_FUTURE_DAY_COUNT = 3650;
@@ -65,8 +68,11 @@ function getTime({ start, text }: ParsedResult): TimeOfDay | null {
   const date = start.date();
   const hours = date.getHours();
   const isAmbiguous = !start.isCertain('meridiem') && !EXPLICIT_TIME_PATTERN.test(text);
-  const isAfternoon = isAmbiguous && hours < EARLIEST_IMPLICIT_MORNING_HOUR;
-  return { hours: isAfternoon ? hours + 12 : hours, minutes: date.getMinutes() };
+  const isImplicitlyAfterNoon =
+    (isAmbiguous && hours < EARLIEST_IMPLICIT_MORNING_HOUR) ||
+    (hours === 11 && END_OF_DAY_PATTERN.test(text) && !start.isCertain('meridiem'));
+  const isAfterNoon = isImplicitlyAfterNoon && !MORNING_PATTERN.test(text);
+  return { hours: isAfterNoon ? hours + 12 : hours, minutes: date.getMinutes() };
 }
 
 function isDeadlinePhrase(result: ParsedResult): boolean {
@@ -75,10 +81,18 @@ function isDeadlinePhrase(result: ParsedResult): boolean {
   return !result.start.isCertain('month') && EXPLICIT_TIME_PATTERN.test(result.text);
 }
 
+/** "Fri 25 Feb" has no reading if that date is a Thursday. */
+function hasConsistentWeekday(result: ParsedResult, now: Date): boolean {
+  const { start, end } = result;
+  if (end || start.isCertain('timezoneOffset')) return true;
+  if (!start.isCertain('weekday') || !start.isCertain('day')) return true;
+  return start.get('weekday') === getDate(result, now).getDay();
+}
+
 function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
   return parser
-    .parse(convertDottedDates(normalizeTimes(maskNonDates(text, now))), now, { forwardDate: true })
-    .filter(isDeadlinePhrase)
+    .parse(text, now, { forwardDate: true })
+    .filter((result) => isDeadlinePhrase(result) && hasConsistentWeekday(result, now))
     .map((result) => {
       const dayKind = getDayKind(result);
       const date = dayKind === null ? now : getDate(result, now);
@@ -92,10 +106,13 @@ function runParser(parser: Chrono, text: string, now: Date): DatePhrase[] {
 
 /** Returns the English phrases in `text` that could be a deadline, in text order. */
 export function parseDatePhrases(text: string, now: Date, locale: string): DatePhrase[] {
-  if (isDayBeforeMonth(locale)) {
-    const phrases = runParser(DAY_FIRST_PARSER, text, now);
+  const isDayFirst = isDayBeforeMonth(locale);
+  const maskedText = maskNonDates(markFourDigitTimes(text), now, isDayFirst);
+  const normalizedText = convertDottedDates(normalizeTimes(maskedText));
+  if (isDayFirst) {
+    const phrases = runParser(DAY_FIRST_PARSER, normalizedText, now);
     // The day-first parser finds no day in "Feb 26", which it takes for February 2026.
     if (phrases.some(({ dayKind }) => dayKind !== null)) return phrases;
   }
-  return runParser(MONTH_FIRST_PARSER, text, now);
+  return runParser(MONTH_FIRST_PARSER, normalizedText, now);
 }

@@ -126,6 +126,33 @@ describe('parseQuickAdd', () => {
     ['essay fri 12 noon', '2027-02-05 12:00'],
     ['essay due 2 weeks today', '2027-02-17'],
     ['essay feb 26 12 noon', '2027-02-26 12:00'],
+    ['problem set 3 feb 26 stats', '2027-02-26'],
+    ['quiz 3 feb 26 physics', '2027-02-26'],
+    ['quiz 3 feb 26 contracts', '2027-02-26'],
+    ['assessment 2 march 5', '2027-03-05'],
+    ['hw #3 feb 26', '2027-02-26'],
+    ['essay 26 feb 12', '2027-02-26'],
+    ['essay 26 feb 1400', '2027-02-26 14:00'],
+    ['essay 26 feb 2027 0900', '2027-02-26 09:00'],
+    ['essay 26/2 1415hrs', '2027-02-26 14:15'],
+    ['essay fri at 2000', '2027-02-05 20:00'],
+    ['essay fri 1500 words', '2027-02-05'],
+    ['essay fri 1000-1500 words', '2027-02-05'],
+    ['essay fri by 4', '2027-02-05 16:00'],
+    ['hw sunday by 11:59', '2027-02-07 23:59'],
+    ['hw sunday 11:59am', '2027-02-07 11:59'],
+    ['gym tomorrow morning at 7', '2027-02-04 07:00'],
+    ['essay a week today', '2027-02-10'],
+    ['essay tomorrow week', '2027-02-11'],
+    ['essay two weeks on friday', '2027-02-19'],
+    ['essay 2 weeks on friday', '2027-02-19'],
+    ['essay fri fortnight', '2027-02-19'],
+    ['essay fri in 2 weeks', '2027-02-19'],
+    ['essay in 2 weeks on mon', '2027-02-15'],
+    ['essay nxt fri', '2027-02-12'],
+    ['essay mon 15th week 6', '2027-02-15'],
+    ['plan the week on sunday', '2027-02-07'],
+    ['essay friday after class', '2027-02-05'],
     ['week 6 slides', '2027-02-19'],
     ['ESSAY 26 FEB', '2027-02-26'],
     ['essay\u00a026\u00a0feb', '2027-02-26'],
@@ -177,6 +204,18 @@ describe('parseQuickAdd', () => {
     'revise week 5-8',
     'essay week 40',
     'essay 31 feb',
+    'essay 31 feb 5pm',
+    'essay fri 25 feb',
+    'essay fri 13th',
+    'essay on 28 june 1914',
+    'essay first monday of march',
+    'essay friday after easter 5pm',
+    'essay thursday after next',
+    'essay day before 26 feb',
+    'essay week 6 next term',
+    'essay sem 2 week 6',
+    'assignment 5 mar 27',
+    'buy sun cream',
   ])('finds no deadline in "%s"', (text) => {
     expect(parseDeadline(text)).toBeUndefined();
   });
@@ -190,6 +229,13 @@ describe('parseQuickAdd', () => {
   it('reads the month first in a month-first locale', () => {
     expect(parseDeadline('essay 5/3', { locale: 'en-US' })).toBe('2027-05-03');
   });
+
+  it.each(['econ 10 march 5', 'CS 101 march 5'])(
+    'reads the number after the month of "%s" as the day in a month-first locale',
+    (text) => {
+      expect(parseDeadline(text, { locale: 'en-US' })).toBe('2027-03-05');
+    },
+  );
 
   it('reads a week number in a vacation as a week of the next term', () => {
     expect(parseDeadline('essay week 2', { now: new Date(2027, 3, 7) })).toBe('2027-05-07');
@@ -271,7 +317,7 @@ describe('parseQuickAdd', () => {
   it('returns spans that do not overlap for any text', () => {
     const word = fc.oneof(
       fc.constantFrom(
-        ...'law204 for by in week 6 26 feb fri noon 5pm ch - / : @ read contract end of term 12th every weekly before next seminar'.split(
+        ...'law204 for by in week 6 26 feb fri noon 5pm ch - / : @ read contract end of term 12th every weekly before next seminar until from at 1400'.split(
           ' ',
         ),
       ),

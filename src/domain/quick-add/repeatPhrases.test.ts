@@ -14,7 +14,11 @@ it.each([
   ['vocab every mon, wed and fri', 'Every Mon, Wed and Fri', 'vocab'],
   ['vocab on tuesdays and thursdays', 'Every Tue and Thu', 'vocab'],
   ['vocab every day', 'Every day', 'vocab'],
-  ['quiz every fri until 12 march', 'Every Friday', 'quiz until 12 march'],
+  ['quiz every fri until 12 march', 'Every Friday', 'quiz'],
+  ['quiz every fri at 5 from 12 feb till week 8', 'Every Friday', 'quiz'],
+  ['quiz every fri until easter', 'Every Friday', 'quiz until easter'],
+  ['go through notes every fri', 'Every Friday', 'go through notes'],
+  ['quiz weekly 5pm', 'Every Friday', 'quiz'],
   ['read before every Contract Law seminar', 'Before each seminar', 'read'],
   ['print slides before each law class', 'Before each class', 'print slides'],
   ['read before every lab', 'Never', 'read before every lab'],
@@ -36,8 +40,23 @@ it.each([
   ['read ch 3 before next law lecture', '2027-02-04 09:00'],
   ['law204 prep by next class', '2027-02-04 09:00'],
   ['read ch 3 before next lab', undefined],
+  ['quiz every friday at 5', '2027-02-03 17:00'],
+  ['quiz every mon 9.30', '2027-02-04 09:30'],
+  ['quiz every fri until 12 march 5pm', '2027-02-03 17:00'],
+  ['quiz every fri until 12 march from 12 feb', '2027-02-12'],
+  ['quiz every fri at 5 from 12 feb', '2027-02-12 17:00'],
+  ['read John 3:16 every sunday', undefined],
 ])('reads the deadline of "%s" as %s', (text, expectedDeadline) => {
   expect(parseDeadline(text)).toBe(expectedDeadline);
+});
+
+it.each([
+  ['quiz every fri until 12 march', '2027-03-12'],
+  ['quiz every sun thru week 8', '2027-03-07'],
+  ['read before every seminar until 1 march', '2027-03-01'],
+  ['quiz every fri until 5pm', undefined],
+])('reads the end of "%s" as %s', (text, expectedEndDate) => {
+  expect(parseQuickAdd(text, OPTIONS).repeatRule.endDate).toBe(expectedEndDate);
 });
 
 it('takes the next class from the default module', () => {

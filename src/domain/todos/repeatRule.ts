@@ -17,13 +17,13 @@ const WEEKDAYS = [
 
 /** With no weekday given, the rule takes that of `dueDate`, or else Friday. */
 export function createWeeklyRule(
-  { intervalWeekCount, weekdayIndexes }: Omit<WeeklyRule, 'kind'>,
+  { weekdayIndexes, ...fields }: Omit<WeeklyRule, 'kind'>,
   dueDate: CalendarDate | null,
 ): WeeklyRule {
   const defaultIndex = dueDate === null ? FRIDAY_INDEX : parseCalendarDate(dueDate).getDay();
   return {
+    ...fields,
     kind: 'weekly',
-    intervalWeekCount,
     weekdayIndexes: weekdayIndexes.length > 0 ? weekdayIndexes : [defaultIndex],
   };
 }
@@ -52,7 +52,7 @@ export function formatRepeatRule(rule: RepeatRule | null): string {
 }
 
 export function isSameRule(first: RepeatRule | null, second: RepeatRule | null): boolean {
-  return formatRepeatRule(first) === formatRepeatRule(second);
+  return formatRepeatRule(first) === formatRepeatRule(second) && first?.endDate === second?.endDate;
 }
 
 /** Returns the rules to choose from: none, the weekly ones, and one for each of the module's class types. */
@@ -61,6 +61,7 @@ export function listRepeatOptions(
   upcomingClasses: readonly ModuleClass[],
 ): { label: string; rule: RepeatRule | null }[] {
   const weekdayIndexes = repeatRule?.kind === 'weekly' ? repeatRule.weekdayIndexes : [];
+  const endDate = repeatRule?.endDate;
   const moduleClasses = upcomingClasses.filter((moduleClass) => moduleClass.moduleId === moduleId);
   const classTypes = new Set(moduleClasses.map(({ classType }) => classType));
   if (classTypes.size > 1) classTypes.add(null);
@@ -70,14 +71,14 @@ export function listRepeatOptions(
     { label: 'Never', rule: null },
     {
       label: 'Every teaching week',
-      rule: createWeeklyRule({ intervalWeekCount: 1, weekdayIndexes }, dueDate),
+      rule: createWeeklyRule({ intervalWeekCount: 1, weekdayIndexes, endDate }, dueDate),
     },
     {
       label: 'Every other teaching week',
-      rule: createWeeklyRule({ intervalWeekCount: 2, weekdayIndexes }, dueDate),
+      rule: createWeeklyRule({ intervalWeekCount: 2, weekdayIndexes, endDate }, dueDate),
     },
     ...Array.from(classTypes, (classType) => {
-      const rule: RepeatRule = { kind: 'beforeClass', classType };
+      const rule: RepeatRule = { kind: 'beforeClass', classType, endDate };
       return { label: formatRepeatRule(rule), rule };
     }),
   ];

@@ -62,7 +62,7 @@ function listClassDeadlines(
   return Array.from(groupByKey(deadlines, ({ dueDate }) => dueDate).values(), ([first]) => first);
 }
 
-/** Returns the deadlines from `schedule.startDate` to the end of the first term that has any. */
+/** Returns the deadlines from `schedule.startDate` to the rule's end, within the first term that has any. */
 export function listSeriesDeadlines(
   schedule: SeriesSchedule,
   { weeks, classes }: SeriesCalendar,
@@ -80,7 +80,10 @@ export function listSeriesDeadlines(
   );
   deadlinesByTermId.delete(null);
   const [termDeadlines = []] = deadlinesByTermId.values();
-  return termDeadlines.slice(0, MAX_OCCURRENCE_COUNT);
+  const { endDate } = repeatRule;
+  return termDeadlines
+    .filter(({ dueDate }) => !endDate || dueDate <= endDate)
+    .slice(0, MAX_OCCURRENCE_COUNT);
 }
 
 function getLaterDate(first: CalendarDate, second: CalendarDate | null): CalendarDate {
@@ -150,6 +153,7 @@ export function describeEmptySchedule({
   repeatRule,
   moduleId,
 }: Pick<TodoInput, 'repeatRule' | 'moduleId'>): string {
+  if (repeatRule?.endDate) return 'None fall before the end date. Choose a later one.';
   if (repeatRule?.kind !== 'beforeClass') {
     return 'There are no teaching weeks left to repeat in. Add your next term in Settings.';
   }
@@ -166,6 +170,7 @@ export function describeSeries(
 ): string {
   const lastDeadline = deadlines.at(-1);
   if (!lastDeadline) return describeEmptySchedule(input);
-  if (deadlines.length === 1) return 'Only once before the end of term';
+  if (deadlines.length === 1)
+    return `Only once before the end ${input.repeatRule?.endDate ? 'date' : 'of term'}`;
   return `${deadlines.length} times, until ${formatDate(parseCalendarDate(lastDeadline.dueDate))}`;
 }

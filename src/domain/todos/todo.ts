@@ -29,7 +29,12 @@ export interface DatedDeadline extends Deadline {
 
 export const NO_DEADLINE: Deadline = { dueDate: null, dueAt: null };
 
-export interface WeeklyRule {
+interface BoundedRule {
+  /** The last day that can have an occurrence. If absent, the series ends with its term. */
+  endDate?: CalendarDate;
+}
+
+export interface WeeklyRule extends BoundedRule {
   kind: 'weekly';
   /** 1 is every teaching week, and 2 is every other. */
   intervalWeekCount: number;
@@ -38,7 +43,7 @@ export interface WeeklyRule {
 }
 
 /** Each occurrence is due when a class of the to-do's module starts. */
-export interface ClassRule {
+export interface ClassRule extends BoundedRule {
   kind: 'beforeClass';
   /** Null matches every class. */
   classType: string | null;

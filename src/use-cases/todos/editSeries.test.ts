@@ -22,6 +22,27 @@ beforeEach(async () => {
 
 const listValues = async (field) => (await listSortedTodos(context)).map((todo) => todo[field]);
 
+describe('the end date of a rule', () => {
+  const repeatRule = { ...EVERY_FRIDAY, endDate: '2027-02-26' };
+
+  it('is the last day with an occurrence', async () => {
+    await addSeries(context, { repeatRule });
+
+    expect(await listDeadlines(context)).toEqual(['02-05', '02-12', '02-26']);
+  });
+
+  it.each([
+    ['2027-02-12', ['02-05', '02-12']],
+    [undefined, ['02-05', '02-12', '02-26', '03-05']],
+  ])('can be changed to %s', async (endDate, expectedDeadlines) => {
+    const [, todo] = await addSeries(context, { repeatRule });
+
+    await editTodoAndLater(context, todo.id, { ...todo, repeatRule: { ...repeatRule, endDate } });
+
+    expect(await listDeadlines(context)).toEqual(expectedDeadlines);
+  });
+});
+
 describe('a new series', () => {
   it.each([
     ['every teaching week', {}, ['02-05', '02-12', '02-26', '03-05']],
