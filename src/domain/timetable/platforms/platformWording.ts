@@ -1,6 +1,9 @@
 import { foldText } from '../../text/normalizeText';
 
-/** A `closing` entry is the deadline of an item that has no `due` entry. */
+/**
+ * A `closing` entry is the deadline of an item that has no `due` entry. `opening` includes a
+ * teacher's grading date, which is not the student's deadline either.
+ */
 export type EntryRole = 'due' | 'closing' | 'completion' | 'opening';
 
 export interface Wording {
@@ -18,6 +21,8 @@ const MOODLE_TEMPLATES: Templates = [
     `* is due | * is due (extension) | * due | * (due date) | * closes | * (quiz closes) | * (lesson closes)
     * deadline for submissions | * deadline for assessment | * (submissions deadline) | * (assessment deadline)
     * ist fällig | * endet | * schließt | * (abgabetermin) | * (fälligkeitsdatum) | * (test schließt)
+    * est due | * est due (extension) | * está pendente | fecha '*' | * cierran | * - надо сдать
+    موعد * سر رسیده است | תאריך סגירה: * | * đóng | *-(r)en itxiera-data
     * doit être rendu | * doit être effectué | * se termine | * ferme | fermeture de * | * (date de remise)
     vencimiento de * | * está en fecha de entrega | * fecha de entrega | * está pendiente | * pendiente
     se cierra * | * se cierra | * cierra | * vence | venciment de * | * venç | es tanca * | * es tanca
@@ -34,7 +39,9 @@ const MOODLE_TEMPLATES: Templates = [
     'completion',
     `* should be completed | * sollte abgeschlossen sein | * devrait être achevé | * doit être achevé
     * debería completarse | * debe ser completado | * deve ser concluído | * deve essere completato
-    * moet voltooid zijn | * tulisi suorittaa`,
+    * moet voltooid zijn | * tulisi suorittaa | abschluss erwartet für * | * debería ser completado
+    * hauria d'estar completa | * tamamlanmalı | * мусіць быць выканана | cần hoàn thành *
+    يجب إكمال * | ينبغي أن يكون * مكتملاً`,
   ],
   [
     'opening',
@@ -45,7 +52,11 @@ const MOODLE_TEMPLATES: Templates = [
     se abre * | * se abre | * abre | * abren | * pendiente de revisión | s'obre * | * s'obre | início de *
     * apre | apertura * | apertura di * | * opent | * öppnar | * öppnas | * åpner | * åbner | * avautuu
     * otwiera się | otwarcie * | * začíná | * nyílik | * açılıyor | * открывается | * відкривається
-    * يفتح | * נפתח | * dibuka | * mở ra | *開始 | *开放 | *开启 | *啟用 | * 시작`,
+    * يفتح | * נפתח | * dibuka | * mở ra | *開始 | *开放 | *开启 | *啟用 | * 시작
+    abre '*' | תאריך פתיחה: * | * mở | *開啟 | *-(r)en hasiera-data | * doit être classé
+    * moet worden beoordeeld | * - должно быть оценено | * s'ha de qualificar | *の評価締切
+    * está com avaliação pendente | * está com avaliação marcada para esta data
+    * está pendiente de ser calificado | * مستحق لمنح التقدير`,
   ],
 ];
 

@@ -1,44 +1,17 @@
 import { median } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { listPairedOpenings } from './listPairedOpenings';
 import { CATEGORIES_LINE_PATTERN, type PlatformEntry } from './parsePlatformEntry';
 import { groupByKey } from '../../collections';
-import { collapseWhitespace } from '../../text/normalizeText';
 import type { PlatformDeadline } from '../detectedTimetable';
 
 const MAX_COURSE_AGE_MS = 2 * 366 * millisecondsInDay;
-const MIN_PAIR_COUNT = 2;
-/** The last word of a title, unless it is a number or a short label such as "II". */
-const LAST_WORD_PATTERN = / \p{L}{4,}\.?$/u;
 /** "View event - https://…", which Brightspace appends to the notes. */
 const EVENT_LINK_LINE_PATTERN = /^.*\/d2l\/le\/calendar\/.*$/m;
 
 function getItemKey({ course, title }: PlatformEntry): string {
   return `${course}\n${title}`;
-}
-
-/**
- * Finds Moodle's openings in a language without templates. Two entries that differ in their last
- * word are an opening and a closing, if the same two words pair several items.
- */
-function listPairedOpenings(sortedEntries: readonly PlatformEntry[]): PlatformEntry[] {
-  const unparsedEntries = sortedEntries.filter(
-    ({ platform, title, event }) =>
-      platform === 'moodle' &&
-      title === collapseWhitespace(event.title) &&
-      LAST_WORD_PATTERN.test(title),
-  );
-  const getStemKey = (entry: PlatformEntry): string =>
-    getItemKey(entry).replace(LAST_WORD_PATTERN, '');
-  const pairs = [...groupByKey(unparsedEntries, getStemKey).values()].filter(
-    (group) => group.length === 2 && group[0].title !== group[1]?.title,
-  );
-  const pairsByWords = groupByKey(pairs, (pair) =>
-    pair.map(({ title }) => LAST_WORD_PATTERN.exec(title)?.[0]).join(),
-  );
-  return [...pairsByWords.values()]
-    .filter(({ length }) => length >= MIN_PAIR_COUNT)
-    .flatMap((group) => group.map(([opening]) => opening));
 }
 
 /** Returns the deadlines among the `entries` of one assignment or quiz. */

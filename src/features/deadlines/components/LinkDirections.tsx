@@ -23,12 +23,12 @@ const STEPS: Record<NamedPlatform, string[]> = {
   ],
   blackboard: [
     'Open Blackboard in a browser and go to Calendar.',
-    'In Calendar Settings, open the ··· menu and choose Share Calendar.',
+    'In Calendar Settings, open the ··· menu and choose Share Calendar. On older sites, choose Get External Calendar Link.',
     'Copy the link.',
   ],
   brightspace: [
     'Open Brightspace in a browser and go to Calendar.',
-    'In Settings, turn on Enable Calendar Feeds.',
+    'In Settings, tick Enable Calendar Feeds and save.',
     'Choose Subscribe, pick All Calendars and Tasks and copy the link.',
   ],
 };
