@@ -68,3 +68,10 @@ export const deadlineCalendarsQuery = defineQuery(
 export function subscribeToDeadlineSources(database: Database, listener: () => void): () => void {
   return database.subscribeToTables([calendarLinks, deadlineCalendars], listener);
 }
+
+/** True from the end of set-up until the student connects a learning platform or declines to. */
+export const IS_PLATFORM_SUGGESTED: DeviceStateEntry<boolean> = {
+  key: 'isPlatformSuggested',
+  schema: z.boolean(),
+  defaultValue: false,
+};

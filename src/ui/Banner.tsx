@@ -1,3 +1,4 @@
+import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { RADIUS, SPACING } from '@/theme/layout';
 import { Announcement } from './Announcement';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
@@ -18,6 +20,7 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: ButtonAction;
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -26,6 +29,7 @@ export function Banner({
   title,
   message,
   action,
+  onDismiss,
 }: BannerProps): ReactElement {
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
@@ -59,6 +63,17 @@ export function Banner({
         )}
         {isStacked && button}
       </View>
+      {onDismiss && (
+        <View style={styles.dismissButton}>
+          <IconButton
+            icon={XIcon}
+            variant="plain"
+            color="secondaryText"
+            accessibilityLabel={`Dismiss: ${title}`}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
       {/* iOS has no live regions, and Android's speak only a change. */}
       {tone === 'danger' && <Announcement message={title} />}
     </View>
@@ -77,6 +92,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   title: { flex: 1 },
   inlineAction: { maxWidth: '50%', marginVertical: -SPACING.md, justifyContent: 'flex-end' },
+  dismissButton: { margin: -SPACING.md },
   stackedAction: {
     alignSelf: 'flex-start',
     justifyContent: 'flex-start',

@@ -20,8 +20,8 @@ export interface TimetableSyncState {
 export interface AssessmentSyncState {
   /** The sources that held an exam or a deadline at the last sync. */
   feeds: AssessmentFeed[];
-  /** True from the end of set-up until the student opens the suggestion or leaves the app. */
-  isPlatformSuggested: boolean;
+  /** True if the last sync skipped a learning platform that has too many deadlines. */
+  hasOversizedSource: boolean;
 }
 
 export interface Sync<State> {
@@ -42,6 +42,6 @@ export function createTimetableSync(): Sync<TimetableSyncState> {
 }
 
 export function createAssessmentSync(): Sync<AssessmentSyncState> {
-  const store = createStore<AssessmentSyncState>(() => ({ feeds: [], isPlatformSuggested: false }));
+  const store = createStore<AssessmentSyncState>(() => ({ feeds: [], hasOversizedSource: false }));
   return { store, mutex: new Mutex() };
 }

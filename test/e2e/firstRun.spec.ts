@@ -54,6 +54,20 @@ test('a calendar added in the control panel gives a card for each module', async
   ]);
 });
 
+test('the offer to connect a course site persists across a reload', async ({
+  page,
+  previewUrl,
+}) => {
+  const appFrame = await completeSetup(page, previewUrl);
+  await appFrame.getByText('Add your deadlines too').waitFor();
+
+  await page.reload();
+
+  await expect(appFrame.getByText('Add your deadlines too')).toBeVisible({
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
+});
+
 test('a formatted note persists across a reload', async ({ page, previewUrl }) => {
   const appFrame = await completeSetup(page, previewUrl);
   await pressExactButtons(appFrame, 'Take notes');

@@ -1,14 +1,19 @@
 import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { IS_PLATFORM_SUGGESTED } from '@/database/assessmentCalendars';
 import { formatAssessmentCounts } from '@/domain/exams/describeAssessments';
 import { getPlatformName } from '@/domain/exams/platformCourses';
 import { useAppContext } from '@/hooks/AppContextProvider';
+import { useAction } from '@/hooks/useAction';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useOffers } from '@/hooks/useOffers';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { setPlatformSuggested } from '@/use-cases/exams/setPlatformSuggested';
 
 export function OfferBanner(): ReactElement | null {
   const { candidates } = useOffers('timetables');
@@ -28,19 +33,27 @@ export function OfferBanner(): ReactElement | null {
   );
 }
 
-/** Leads to the deadlines that need an answer or, just after set-up, to connecting a platform. */
+/** Leads to the deadlines that need an answer or, after set-up, to connecting a platform. */
 export function PlatformBanner(): ReactElement | null {
   const { feeds, candidates = [] } = useOffers('platforms');
-  const { store } = useAppContext().assessmentSync;
-  const { isPlatformSuggested } = useStore(store);
+  const { hasOversizedSource } = useStore(useAppContext().assessmentSync.store);
+  const isPlatformSuggested = useDeviceState(IS_PLATFORM_SUGGESTED);
+  const suggestionAction = useAction(setPlatformSuggested);
   const { navigateTo } = useAppNavigation();
   const [candidate] = candidates;
+  const openSources = (): void => navigateTo('DeadlineSources');
 
-  function openSources(): void {
-    store.setState({ isPlatformSuggested: false });
-    navigateTo('DeadlineSources');
+  if (hasOversizedSource) {
+    return (
+      <Banner
+        icon={CircleAlertIcon}
+        tone="danger"
+        title="Your deadlines aren’t updating"
+        message="A calendar has over 5,000. Connect one with just your own courses."
+        action={{ label: 'Fix', accessibilityLabel: 'Fix your course site', onPress: openSources }}
+      />
+    );
   }
-
   if (candidate) {
     return (
       <Banner
@@ -65,6 +78,7 @@ export function PlatformBanner(): ReactElement | null {
         accessibilityLabel: 'Connect your course site',
         onPress: openSources,
       }}
+      onDismiss={() => suggestionAction.run(false)}
     />
   );
 }

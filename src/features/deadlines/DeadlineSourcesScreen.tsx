@@ -28,6 +28,7 @@ import {
   connectDeadlineLink,
   pickDeadlineFile,
 } from '@/use-cases/exams/connectPlatform';
+import { setPlatformSuggested } from '@/use-cases/exams/setPlatformSuggested';
 
 import { ConnectedSources } from './components/ConnectedSources';
 import { LinkDirections } from './components/LinkDirections';
@@ -36,11 +37,13 @@ export function DeadlineSourcesScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'link' | 'calendar' | null>(null);
   const [error, setError] = useState<Error | null>(null);
+  const suggestionAction = useAction(setPlatformSuggested);
   const closeSheet = (): void => setOpenSheet(null);
 
   function reviewFeeds(feeds: AssessmentFeed[] | null): void {
     setError(null);
     if (!feeds) return;
+    suggestionAction.run(false);
     if (feeds.length > 0) navigateTo('DeadlineReview', { feeds });
     else showToast({ message: 'Connected. It has no deadlines yet.', icon: CheckIcon });
   }

@@ -257,3 +257,27 @@ describe('a sync', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+describe('the limit of 5,000 deadlines', () => {
+  const buildQuizzes = (count) =>
+    Array.from({ length: count }, (_, id) => ({ ...QUIZ, id, title: `Quiz ${id}` }));
+
+  it('accepts a file at the limit', async () => {
+    const [feed] = await readFile(...buildQuizzes(5000));
+
+    expect(feed.assessments).toHaveLength(5000);
+  });
+
+  it('refuses a link above the limit', async () => {
+    await expect(connectLink(...buildQuizzes(5001))).rejects.toThrow('received 5001');
+  });
+
+  it('skips a connected link that grows above the limit', async () => {
+    await importLink(QUIZ);
+
+    await syncLink(...buildQuizzes(5001));
+
+    expect(await listTitles()).toEqual(['Quiz 1']);
+    expect(context.assessmentSync.store.getState().hasOversizedSource).toBe(true);
+  });
+});

@@ -21,12 +21,15 @@ export function detectPlatformSource(events: readonly CalendarEvent[]): Platform
   };
 }
 
+export function isWithinDeadlineLimit({ platformDeadlines }: PlatformSource): boolean {
+  return platformDeadlines.length <= MAX_DEADLINE_COUNT;
+}
+
 function detectFeeds(events: readonly CalendarEvent[]): AssessmentFeed[] {
   const source = detectPlatformSource(events);
-  const deadlineCount = source.platformDeadlines.length;
-  if (deadlineCount <= MAX_DEADLINE_COUNT) return createPlatformFeeds([source]);
+  if (isWithinDeadlineLimit(source)) return createPlatformFeeds([source]);
   throw new UserFacingError(
-    `deadlineCount must be at most ${MAX_DEADLINE_COUNT}, received ${deadlineCount}`,
+    `deadlineCount must be at most ${MAX_DEADLINE_COUNT}, received ${source.platformDeadlines.length}`,
     {
       userMessage:
         'That calendar has over 5,000 deadlines. Export just your own courses and try again.',

@@ -7,18 +7,19 @@ import {
   TIMETABLE_SOURCE_ID,
   toAssessments,
 } from '@/domain/exams/assessment';
-import { createPlatformFeeds } from '@/domain/exams/platformCourses';
+import { createPlatformFeeds, type PlatformSource } from '@/domain/exams/platformCourses';
 import { findDeviceCalendar } from '@/domain/setup/connectedCalendar';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
 import { applyCancellations, applyFeedChanges } from './applyFeedChanges';
 import { loadImportState } from './assessmentTargets';
-import { detectPlatformSource } from './connectPlatform';
+import { detectPlatformSource, isWithinDeadlineLimit } from './connectPlatform';
 import { addNewDeadlines } from './importAssessments';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
 import { readLinkedCalendars } from '../calendar-links/readLinkedCalendars';
+import type { AssessmentSyncState } from '../syncState';
 import { readCalendarEvents } from '../timetable/readTimetable';
 
 function createTimetableFeed(
@@ -46,31 +47,35 @@ async function listReadableCalendars(
   });
 }
 
-async function readPlatformFeeds(
+async function readPlatformSources(
   context: AppContext,
   timetable?: DetectedTimetable,
-): Promise<AssessmentFeed[]> {
+): Promise<PlatformSource[]> {
   const links = await readLinkedCalendars(context, 'deadlines');
   const sources = links.map(({ calendar }) => detectPlatformSource(calendar.events));
   for (const calendar of await listReadableCalendars(context, 'deadline')) {
     sources.push(detectPlatformSource(await readCalendarEvents(context, [calendar])));
   }
-  return createPlatformFeeds(timetable ? [...sources, timetable] : sources);
+  return timetable ? [...sources, timetable] : sources;
 }
 
-async function readFeeds(context: AppContext): Promise<AssessmentFeed[]> {
+async function readFeeds(context: AppContext): Promise<AssessmentSyncState> {
   const timetable = context.timetableSync.store.getState().sourceTimetable?.detected;
+  const platformSources = await readPlatformSources(context, timetable);
   const feeds = [
     createTimetableFeed(TIMETABLE_SOURCE_ID, timetable),
     createTimetableFeed(TIMETABLE_FILE_SOURCE_ID, await getImportedAssessments(context.database)),
-    ...(await readPlatformFeeds(context, timetable)),
+    ...createPlatformFeeds(platformSources.filter(isWithinDeadlineLimit)),
   ];
   for (const calendar of await listReadableCalendars(context, 'exam')) {
     feeds.push(await readCalendarFeed(context, calendar));
   }
-  return feeds.filter(
-    ({ assessments, cancellations }) => assessments.length + cancellations.length > 0,
-  );
+  return {
+    feeds: feeds.filter(
+      ({ assessments, cancellations }) => assessments.length + cancellations.length > 0,
+    ),
+    hasOversizedSource: !platformSources.every(isWithinDeadlineLimit),
+  };
 }
 
 export function syncFeed({ database, services }: AppContext, feed: AssessmentFeed): Promise<void> {
@@ -87,10 +92,12 @@ export function syncAssessments(context: AppContext): Promise<void> {
   const { store, mutex } = context.assessmentSync;
   return mutex.runExclusive(async () => {
     try {
-      const feeds = await readFeeds(context);
+      const { feeds, hasOversizedSource } = await readFeeds(context);
       for (const feed of feeds) await syncFeed(context, feed);
       const previous = store.getState();
       if (feeds.length > 0 || previous.feeds.length > 0) store.setState({ feeds });
+      if (hasOversizedSource !== previous.hasOversizedSource)
+        store.setState({ hasOversizedSource });
     } catch (error) {
       context.services.diagnostics.reportError(error);
     }

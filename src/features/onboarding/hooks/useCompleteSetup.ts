@@ -1,12 +1,10 @@
 import type { SetupDraft } from '@/domain/setup/setupDraft';
-import { useAppContext } from '@/hooks/AppContextProvider';
 import { type Action, useAction } from '@/hooks/useAction';
 import { completeCorrectedSetup } from '@/use-cases/event-corrections/completeCorrectedSetup';
+import { setPlatformSuggested } from '@/use-cases/exams/setPlatformSuggested';
 
 /** Stores the set-up. This Week then suggests connecting a learning platform. */
 export function useCompleteSetup(): Action<[SetupDraft]> {
-  const { store } = useAppContext().assessmentSync;
-  return useAction(completeCorrectedSetup, {
-    onSuccess: () => store.setState({ isPlatformSuggested: true }),
-  });
+  const suggestionAction = useAction(setPlatformSuggested);
+  return useAction(completeCorrectedSetup, { onSuccess: () => suggestionAction.run(true) });
 }
