@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { type Exam, formatExamTime } from '@/domain/exams/exam';
 import { formatFullDeadline } from '@/domain/todos/deadline';
 import { formatRepeatRule } from '@/domain/todos/repeatRule';
@@ -17,6 +18,7 @@ import type { TodoForm } from './useTodoForm';
 /** The rows for the deadline, repeat rule, module and exam, with the pickers that they open. */
 export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
   const { input, module, exam } = form;
+  const endDate = input.repeatRule?.endDate;
   const now = useNow();
   const formatter = useDateFormatter();
   const modules = useModules();
@@ -45,6 +47,7 @@ export function TodoDetailFields({ form }: { form: TodoForm }): ReactElement {
         />
         <ListRow
           title="Repeat"
+          subtitle={endDate && `Until ${formatter.formatDate(parseCalendarDate(endDate))}`}
           value={formatRepeatRule(input.repeatRule ?? null)}
           onPress={() => setOpenPicker('repeat')}
         />
