@@ -23,6 +23,7 @@ interface NoteTopics {
   weekId: string;
   module: Module;
   hasDrawing: boolean;
+  title: string | null;
   /** Null for a note that has never had a body. */
   headings: string[] | null;
 }
@@ -83,6 +84,7 @@ export function listNoteTopics(
       weekId: notes.weekId,
       module: moduleColumns,
       hasDrawing: summaryColumns.hasDrawing,
+      title: noteTopics.title,
       headings: noteTopics.headings,
     })
     .from(notes)

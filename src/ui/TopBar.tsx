@@ -8,12 +8,16 @@ import { TopBarBorder, TopBarTitle } from './CompactHeader';
 import { IconButton } from './IconButton';
 import { useAppNavigation } from './navigation/AppNavigation';
 import { screenStyles } from './Screen';
+import { Text } from './Text';
 
 /** The back button of a pushed screen. `children` are buttons at the other end. */
 export function TopBar({
+  title,
   children,
   onBack,
 }: {
+  /** Always visible. Set it on a screen that has no large title. */
+  title?: string;
   children?: ReactNode;
   onBack?: () => void;
 }): ReactElement {
@@ -22,7 +26,13 @@ export function TopBar({
     <View>
       <View style={[screenStyles.column, styles.bar]}>
         <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />
-        <TopBarTitle />
+        {title ? (
+          <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        ) : (
+          <TopBarTitle />
+        )}
         <View style={styles.actions}>{children}</View>
       </View>
       <TopBarBorder />
@@ -32,6 +42,7 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
+  title: { flex: 1, paddingHorizontal: SPACING.md, textAlign: 'center' },
   // As wide as the back button, which centres the title.
   actions: {
     minWidth: MIN_TOUCH_SIZE,

@@ -15,7 +15,7 @@ function createExamSteps(...buttonNames) {
 
 async function startRevising(page) {
   await createExamSteps('Start revising')(page);
-  await getEditorFrame(page).getByText('Tap to check').waitFor();
+  await getEditorFrame(page).getByText('Tap to check').first().waitFor();
 }
 
 function openEconomicsNote(page) {
@@ -63,6 +63,21 @@ defineScreenStates('exam-import', [
 
 defineScreenStates('revision', [
   { name: 'self-test', scenario: 'revision', prepare: startRevising },
+  {
+    name: 'landscape',
+    scenario: 'revision',
+    viewport: { width: 844, height: 390 },
+    prepare: startRevising,
+  },
+  {
+    name: 'topics',
+    scenario: 'revision',
+    async prepare(page) {
+      await createExamSteps(STATISTICS_EXAM)(page);
+      await page.getByText('What this exam covers').waitFor();
+      await page.getByText('All notes for this module').scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'next-action',
     scenario: 'revision',

@@ -1,5 +1,6 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-import { pressButton } from '../support/pressButtons';
+import { getEditorFrame, openModuleReader, openNote } from '../support/notePage';
+import { pressButton, pressExactButtons } from '../support/pressButtons';
 
 const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
 
@@ -42,4 +43,36 @@ defineScreenStates('module', [
     },
   },
   { name: 'no-notes', scenario: 'week-no-notes', prepare: openModule },
+  {
+    name: 'note-outline',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await openNote(page, 'Statistics');
+      await pressExactButtons(page, 'More', 'Outline');
+    },
+  },
+  {
+    name: 'class-divider',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await pressExactButtons(page, 'Take notes');
+      await getEditorFrame(page).locator('[data-class-divider]').waitFor();
+    },
+  },
+]);
+
+defineScreenStates('module-reader', [
+  {
+    name: 'reading',
+    scenario: 'mid-term',
+    prepare: (page) => openModuleReader(page, 'Statistics'),
+  },
+  {
+    name: 'outline',
+    scenario: 'mid-term',
+    async prepare(page) {
+      await openModuleReader(page, 'Statistics');
+      await pressExactButtons(page, 'Outline', 'Show the headings of Spring, Week 4');
+    },
+  },
 ]);

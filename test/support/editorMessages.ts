@@ -10,6 +10,8 @@ export const HEADER: EditorHeader = {
   moduleTitle: 'Microeconomics',
   moduleColor: 'blue',
   weekLabel: 'Spring, Week 4',
+  hasPreviousWeek: true,
+  hasNextWeek: true,
   statusLabel: 'Saved',
   isStatusError: false,
 };
@@ -21,6 +23,7 @@ export function buildOpenMessage(body: NoteDocument): OpenDocumentMessage {
     appearance: getDefaultAppearance('light'),
     header: HEADER,
     shouldFocus: false,
+    classDivider: null,
     findText: '',
     findOffset: 0,
     headingText: '',

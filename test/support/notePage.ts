@@ -16,3 +16,13 @@ export async function openNote(page, moduleTitle) {
   await page.getByRole('button', { name: new RegExp(`^${moduleTitle} note`) }).click();
   await getEditorFrame(page).getByRole('heading', { name: moduleTitle }).waitFor();
 }
+
+export function getModuleReaderFrame(page) {
+  return page.frameLocator('iframe[title="All notes"]');
+}
+
+export async function openModuleReader(page, moduleTitle) {
+  await page.getByRole('button', { name: `All weeks of ${moduleTitle}` }).click();
+  await page.getByRole('button', { name: 'Read all' }).click();
+  await getModuleReaderFrame(page).locator('.note').first().waitFor();
+}

@@ -6,6 +6,7 @@ import { EditorState } from '@tiptap/pm/state';
 import { type EditorCommand, INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
 import { createEmptyDocument } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { ClassDivider } from '@/domain/module-notes/classDivider';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -20,6 +21,7 @@ import {
   moveCaretToEnd,
   moveCaretToParagraph,
 } from './document/insertBlocks';
+import { createDividerPreview } from './plugins/classDivider';
 import { getPluginPinnedRanges } from './plugins/getPluginPinnedRanges';
 import { finishMath } from './plugins/mathEditing';
 import { revealChart, revealEditingPosition } from './viewport';
@@ -112,6 +114,14 @@ export class EditorInstance {
     if (command.type === 'insertNodes' && isAtPrompt) view.focus();
     if (CHART_COMMAND_TYPES.has(command.type)) revealChart(view);
     else revealEditingPosition(view);
+  }
+
+  /** The stored note stays unchanged until the student writes. */
+  previewClassDivider(divider: ClassDivider): void {
+    const transaction = createDividerPreview(this.editor.state, divider);
+    if (!transaction) return;
+    this.changeTracker.deferChange(transaction.doc);
+    this.editor.view.dispatch(transaction);
   }
 
   focus(position: 'selection' | 'end'): void {

@@ -12,7 +12,13 @@ import { commitComposition } from './input/commitComposition';
 import { findText, moveActiveMatch } from './plugins/find';
 import { setSelfTest } from './plugins/selfTest';
 import { setTodoTags } from './plugins/todoTags';
-import { preventFocusZoom, revealEditingPosition, revealHeading, setCaretMargin } from './viewport';
+import {
+  preventFocusZoom,
+  revealBlock,
+  revealEditingPosition,
+  revealHeading,
+  setCaretMargin,
+} from './viewport';
 import { HeaderView } from './views/HeaderView';
 import { renderAllBlocks } from './virtualization/renderAllBlocks';
 import { applyAppearance } from '../renderer/pageStyles';
@@ -34,6 +40,7 @@ const FIRST_PAINT_DELAY_MS = 50;
 function canChangeDistantBlocks(message: AppMessage): boolean {
   switch (message.type) {
     case 'applyEdit':
+    case 'revealBlock':
     case 'setAppearance':
     case 'setSelfTest':
       return true;
@@ -50,7 +57,7 @@ function canChangeDistantBlocks(message: AppMessage): boolean {
 export class EditorPage {
   private readonly channel = new AppChannel();
   private readonly resources = new ResourceLoader(this.channel);
-  private readonly header = new HeaderView(() => this.channel.send({ type: 'moduleTitlePressed' }));
+  private readonly header = new HeaderView(this.channel);
   private readonly root: HTMLElement;
   private readonly editor: Editor;
   private instance: EditorInstance | null = null;
@@ -110,6 +117,8 @@ export class EditorPage {
         return instance.focus('selection');
       case 'blur':
         return view.dom.blur();
+      case 'revealBlock':
+        return revealBlock(view, view.state.doc.resolve(0).posAtIndex(message.blockIndex));
       case 'setHeader':
         return this.header.update(message.header);
       case 'setAppearance':
@@ -145,6 +154,8 @@ export class EditorPage {
 
     if (message.isSelfTestEnabled) setSelfTest(view, true);
     if (message.headingText) revealHeading(view, message.headingText);
+    if (message.shouldFocus && message.classDivider)
+      this.instance.previewClassDivider(message.classDivider);
     if (message.shouldFocus) this.instance.focus('end');
     if (message.findText) findText(view, message.findText, message.findOffset);
     const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;

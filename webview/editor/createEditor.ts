@@ -7,6 +7,7 @@ import { FlashcardInput } from './input/flashcardInput';
 import { createInputHandlersPlugin, createPendingMathPlugin } from './input/inputHandlers';
 import { INPUT_RULES } from './input/inputRules';
 import { createPastePlugin } from './paste/pastePlugin';
+import { createClassDividerPlugin } from './plugins/classDivider';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
 import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
 import { createFindPlugin } from './plugins/find';
@@ -46,6 +47,7 @@ export function createEditor(
       createDeletedNodesPlugin(channel),
       createMathEditingPlugin(channel),
       createPromptsPlugin(),
+      createClassDividerPlugin(),
       createTodoTagsPlugin(channel),
       createFindPlugin(channel),
       createSelfTestPlugin(channel),

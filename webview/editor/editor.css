@@ -68,8 +68,52 @@ main {
 
 /* Header */
 
-.save-status {
+.context-controls {
+  display: flex;
+  align-items: center;
   margin-left: auto;
+}
+
+.week-arrow {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: 44px;
+  height: 44px;
+  margin-block: -8px;
+  color: var(--color-secondary-text);
+}
+
+.week-arrow::before {
+  content: '';
+  width: 10px;
+  height: 10px;
+  border: solid;
+  border-width: 2px 2px 0 0;
+  border-radius: 1px;
+  rotate: 45deg;
+}
+
+.week-arrow.is-previous::before {
+  rotate: 225deg;
+}
+
+.week-arrow.is-next {
+  margin-right: -12px;
+}
+
+.note-header:has(+ [contenteditable='false']) .context-controls {
+  display: none;
+}
+
+.week-arrow:disabled {
+  opacity: 0.3;
+}
+
+/* Fits every label, so that saving never rewraps the header. */
+.save-status {
+  min-width: 8ch;
+  text-align: right;
 }
 
 .save-status.is-error {
@@ -92,6 +136,27 @@ main {
   content: '';
   position: absolute;
   inset: min(50% - 22px, 0px) 0;
+}
+
+/* A preview of the rule and heading that the first input adds. */
+.note [data-class-divider] {
+  position: relative;
+  margin-top: 4.7em;
+}
+
+.note [data-class-divider]::after {
+  content: attr(data-class-divider);
+  position: absolute;
+  inset: auto 0 calc(100% + 0.2em);
+  overflow: hidden;
+  padding-top: 1.2em;
+  border-top: 1px solid var(--color-border);
+  color: var(--color-secondary-text);
+  font-size: 1.18em;
+  font-weight: 700;
+  letter-spacing: -0.015em;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 /* Selection */

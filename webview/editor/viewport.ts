@@ -28,15 +28,18 @@ export function revealChart(view: EditorView): void {
   tableElement.querySelector('.chart')?.scrollIntoView({ block: 'nearest' });
 }
 
+export function revealBlock(view: EditorView, position: number): void {
+  const element = view.nodeDOM(position);
+  if (element instanceof Element)
+    window.scrollBy(0, element.getBoundingClientRect().top - HEADING_MARGIN);
+}
+
 /** Scrolls to the first heading with `text`. The note's first block is already in view. */
 export function revealHeading(view: EditorView, text: string): void {
   const heading = findBlocks(view.state.doc, (node) => hasType(node, 'heading')).find(
     ({ node }) => collapseWhitespace(getPlainText(serializeNode(node))) === text,
   );
-  if (!heading || heading.pos === 0) return;
-  const headingElement = view.nodeDOM(heading.pos);
-  if (!(headingElement instanceof Element)) return;
-  window.scrollBy(0, headingElement.getBoundingClientRect().top - HEADING_MARGIN);
+  if (heading && heading.pos > 0) revealBlock(view, heading.pos);
 }
 
 /**

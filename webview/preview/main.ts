@@ -1,53 +1,32 @@
-// The read-only note page. It also renders the charts and maths of a PDF.
-import type { EditorResource, EditorResourceRequest } from '@/domain/bridge/editorResource';
-import type {
-  PreviewAppMessage,
-  PreviewContent,
-  PreviewPageMessage,
-} from '@/domain/bridge/previewMessages';
-import { getMarkFontIds } from '@/domain/document/documentContent';
+// The read-only page for a note or a list of notes. It also renders the charts and maths of a PDF.
+import type { EditorResource } from '@/domain/bridge/editorResource';
+import type { PreviewAppMessage, PreviewContent } from '@/domain/bridge/previewMessages';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
-import { getRequiredLibraries } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
+import {
+  createImageRequest,
+  postMessage,
+  requestFontsAndLibraries,
+  requestResource,
+} from './appChannel';
+import { NoteList } from './NoteList';
 import { presentFlashcard } from './presentFlashcard';
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';
 import { renderPrintedEmbedHtml } from '../renderer/printEmbed';
-import {
-  getChartWidth,
-  getNoteWidth,
-  renderEmbedHtml,
-  subscribeToChartWidth,
-} from '../renderer/renderEmbed';
-
-declare const ReactNativeWebView: { postMessage(message: string): void };
+import { getChartWidth, renderEmbedHtml, subscribeToChartWidth } from '../renderer/renderEmbed';
 
 /** Resources that arrive within this interval share one render. */
 const RENDER_DELAY_MS = 30;
 
-const sentRequests = new Set<string>();
+const noteList = new NoteList();
 const imageSources = new Map<string, string | null>();
 let content: PreviewContent | undefined;
 let renderTimeoutId: number | undefined;
 
-function postMessage(message: PreviewPageMessage): void {
-  ReactNativeWebView.postMessage(JSON.stringify(message));
-}
-
-function requestResource(request: EditorResourceRequest): void {
-  const key = JSON.stringify(request);
-  if (sentRequests.has(key)) return;
-  sentRequests.add(key);
-  postMessage({ type: 'resourceRequested', request });
-}
-
 function getImageSource(assetId: string): string | null | undefined {
-  requestResource({
-    type: 'image',
-    assetId,
-    maxWidth: Math.ceil(getNoteWidth() * devicePixelRatio),
-  });
+  requestResource(createImageRequest(assetId));
   return imageSources.get(assetId);
 }
 
@@ -55,9 +34,8 @@ function renderContent(): void {
   if (!content) return;
   const { appearance, body } = content;
   applyAppearance(appearance);
-  for (const fontId of [appearance.fontId, ...getMarkFontIds(body)])
-    requestResource({ type: 'font', fontId });
-  for (const name of getRequiredLibraries(body)) requestResource({ type: 'library', name });
+  requestResource({ type: 'font', fontId: appearance.fontId });
+  requestFontsAndLibraries(body);
   const chartWidth = getChartWidth();
   document.body.innerHTML = renderNoteHtml(content, {
     getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
@@ -89,8 +67,18 @@ function handleMessage(message: PreviewAppMessage): void {
       content = message.content;
       renderContent();
       break;
+    case 'showNoteList':
+      noteList.update(message.content);
+      break;
+    case 'noteBody':
+      noteList.receiveBody(message.noteId, message.body);
+      break;
+    case 'reveal':
+      noteList.revealTarget(message.target);
+      break;
     case 'resource':
       installResource(message.resource);
+      noteList.receiveResource(message.resource);
       break;
     case 'renderEmbeds':
       message.libraryScripts.forEach(installLibrary);
@@ -112,4 +100,5 @@ document.addEventListener('click', (event) => {
   postMessage({ type: 'linkPressed', href: link.href });
 });
 subscribeToChartWidth(renderContent);
+subscribeToChartWidth(() => noteList.renderEmbeds('chart'));
 postMessage({ type: 'ready' });

@@ -6,4 +6,5 @@
 @import './styles/charts.css';
 @import './styles/media.css';
 @import './styles/flashcards.css';
+@import './styles/noteList.css';
 @import './styles/print.css';

@@ -4,6 +4,7 @@ import type { NoteAppearance } from '@/theme/noteAppearance';
 import type { EditorCommand } from './editorCommand';
 import type { EditorResource } from './editorResource';
 import type { NoteDocument } from '../document/noteDocument';
+import type { ClassDivider } from '../module-notes/classDivider';
 import type { NoteEdit } from '../notes/noteEdit';
 
 /** Shown above the text, and scrolls away with it. */
@@ -13,6 +14,8 @@ export interface EditorHeader {
   moduleColor: ModuleColor;
   /** For example "Spring, Week 4". */
   weekLabel: string;
+  hasPreviousWeek: boolean;
+  hasNextWeek: boolean;
   /** For example "Saved". Empty for no status. */
   statusLabel: string;
   isStatusError: boolean;
@@ -41,6 +44,8 @@ export interface OpenDocumentMessage {
   header: EditorHeader;
   /** Focuses the editor with the caret at the end. */
   shouldFocus: boolean;
+  /** With `shouldFocus`, added above the caret on the first input, unless the note has it. */
+  classDivider: ClassDivider | null;
   /** Highlights the matches and scrolls to the first from `findOffset`. Empty for none. */
   findText: string;
   /** An index of the note's plain text. */
@@ -68,6 +73,8 @@ export type AppMessageBody =
   | { type: 'focus' }
   /** Hides the keyboard. The selection is kept for later commands. */
   | { type: 'blur' }
+  /** Scrolls a top-level block to the top of the page. */
+  | { type: 'revealBlock'; blockIndex: number }
   | { type: 'setHeader'; header: EditorHeader }
   | { type: 'setAppearance'; appearance: NoteAppearance }
   | { type: 'setTodoTags'; tags: TodoTag[] }

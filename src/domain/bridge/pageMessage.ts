@@ -3,6 +3,7 @@ import type { SelectionState } from './editorCommand';
 import type { EditorResourceRequest } from './editorResource';
 import type { ChartType } from '../chart/chartType';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
+import type { WeekDirection } from '../module-notes/moduleWeeks';
 
 export interface ChangeMessage extends DocumentChange {
   type: 'change';
@@ -52,6 +53,7 @@ export type PageMessageBody =
   /** A hardware-keyboard shortcut for something native: Mod-K or Mod-F. */
   | { type: 'shortcutPressed'; action: 'editLink' | 'find' }
   | { type: 'moduleTitlePressed' }
+  | { type: 'weekArrowPressed'; direction: WeekDirection }
   /** An image or attachment was tapped. It is now `SelectionState.selectedNode`. */
   | { type: 'assetPressed'; node: DocumentNode }
   /** `href` is an http, https or mailto address. */

@@ -21,9 +21,35 @@ export interface PreviewContent {
   appearance: NoteAppearance;
 }
 
+export interface NoteListEntry {
+  noteId: string;
+  /** "Spring, Week 4" */
+  weekTitle: string;
+  wordCount: number;
+  hasDrawing: boolean;
+  /** Epoch milliseconds. The page requests the body again when it changes. */
+  updatedAt: number;
+}
+
+/** Several notes as one page, which requests each body when it nears the viewport. */
+export interface NoteListContent {
+  entries: NoteListEntry[];
+  color: ModuleColor;
+  appearance: NoteAppearance;
+}
+
+export interface NoteListTarget {
+  noteId: string;
+  /** Omitted for the top of the note. */
+  headingText?: string;
+}
+
 /** A message from the app to the preview page, sent as JSON. */
 export type PreviewAppMessage =
   | { type: 'show'; content: PreviewContent }
+  | { type: 'showNoteList'; content: NoteListContent }
+  | { type: 'noteBody'; noteId: string; body: NoteDocument }
+  | { type: 'reveal'; target: NoteListTarget }
   | { type: 'resource'; resource: EditorResource }
   /** Renders charts and maths for a PDF. */
   | { type: 'renderEmbeds'; nodes: DocumentNode[]; libraryScripts: string[] };
@@ -39,6 +65,7 @@ export interface RenderedEmbeds {
 export type PreviewPageMessage =
   | { type: 'ready' }
   | { type: 'resourceRequested'; request: EditorResourceRequest }
+  | { type: 'noteBodyRequested' | 'openNotePressed' | 'visibleNoteChanged'; noteId: string }
   | { type: 'linkPressed'; href: string }
   | { type: 'embedsRendered'; embeds: RenderedEmbeds }
   | { type: 'error'; message: string };

@@ -24,7 +24,7 @@ export const NODE_TYPES = [
   'hardBreak',
   /** `prompt`: a template's question, shown as a placeholder while the paragraph is empty. */
   'paragraph',
-  /** `level`: 1 to 3. */
+  /** `level`: 1 to 3. `classStartsAt`: set on the heading of a `ClassDivider`. */
   'heading',
   'blockquote',
   /** `language` */

@@ -1,6 +1,11 @@
 import { groupByKey } from '../collections';
 import { getPlainText } from '../document/documentText';
-import { getAssetId, getHeadingLevel, getStringAttribute } from '../document/nodeAttributes';
+import {
+  getAssetId,
+  getHeadingLevel,
+  getNumberAttribute,
+  getStringAttribute,
+} from '../document/nodeAttributes';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 import { STUDY_TEMPLATES } from '../templates/studyTemplates';
 import { SUBJECT_TEMPLATES } from '../templates/subjectTemplates';
@@ -15,6 +20,7 @@ const BLANK_HEADING_TITLE = 'Untitled';
 interface Section {
   heading: string;
   level: number;
+  isClassDivider?: boolean;
   /** The blocks before the first subsection. */
   blocks: DocumentNode[];
   subsections: Section[];
@@ -59,6 +65,7 @@ function buildSectionTree(body: NoteDocument): Section {
     const section: Section = {
       heading: collapseWhitespace(getPlainText(block)) || BLANK_HEADING_TITLE,
       level: getHeadingLevel(block),
+      isClassDivider: getNumberAttribute(block, 'classStartsAt') !== null,
       blocks: [],
       subsections: [],
     };
@@ -87,9 +94,12 @@ function listOwnSections({ subsections }: Section): Section[] {
   const siblingHeadings = new Set(subsections.map(({ heading }) => heading.toLowerCase()));
   return subsections
     .filter((section) => listContentBlocks(section).length > 0)
-    .flatMap((section) =>
-      isTemplateSection(section, siblingHeadings) ? listOwnSections(section) : [section],
-    );
+    .flatMap((section) => {
+      const isContainer = section.isClassDivider
+        ? section.subsections.length > 0
+        : isTemplateSection(section, siblingHeadings);
+      return isContainer ? listOwnSections(section) : [section];
+    });
 }
 
 /** Returns the topics by their `headingKey`. A repeated heading has several entries. */
@@ -128,6 +138,7 @@ export function extractNoteTitle(body: NoteDocument): string | null {
   if (topicAnswer?.type === 'paragraph') return collapseWhitespace(getPlainText(topicAnswer));
   const headings = listOwnSections(root)
     .flatMap((section) => [section, ...listOwnSections(section)])
+    .filter(({ isClassDivider }) => !isClassDivider)
     .map(({ heading }) => heading);
   return headings.find((heading) => !GENERIC_HEADINGS.has(heading.toLowerCase())) ?? null;
 }

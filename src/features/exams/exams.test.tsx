@@ -113,13 +113,13 @@ describe('revision planner', () => {
     expect(await findButton('Restore purchase')).toBeOnTheScreen();
   });
 
-  it('suggests another topic after a rating', async () => {
+  it('goes on to the next topic after a rating', async () => {
     const user = await renderExams(seedRevision);
     await screen.findByText('Week 2: Sampling distributions');
 
     await pressAppButtons(user, 'Start revising', 'Finish as Solid');
 
-    expect(await screen.findByText('Week 3: Estimators')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Estimators' })).toBeOnTheScreen();
   });
 
   it('limits the topics to the weeks that the student picks', async () => {

@@ -8,11 +8,12 @@ import { type ReactElement, useState } from 'react';
 import { ModuleExamsSection } from '@/components/exams/ExamSections';
 import { ModuleGradesRow } from '@/components/grades/GradeRows';
 import { ModuleTodosSection } from '@/components/todo-list/TodoSections';
-import { moduleNotesQuery } from '@/database/notes';
+import { listModuleSections } from '@/domain/module-notes/moduleWeeks';
 import { ModuleFlashcardsRow } from '@/features/flashcards';
 import { ExportModuleSheet } from '@/features/sharing';
-import { useCurrentWeek, useModules } from '@/hooks/CoreDataProvider';
+import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useModuleTermIds } from '@/hooks/useModuleTermIds';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
@@ -21,6 +22,7 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
+import { moduleOutlineQuery } from '@/use-cases/modules/moduleOutline';
 
 import { EditModuleButton } from './components/EditModuleButton';
 import { ModuleHeader } from './components/ModuleHeader';
@@ -48,7 +50,10 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
   const { moduleId } = route.params;
   const { goBack } = useAppNavigation();
   const module = useModules().find(({ id }) => id === moduleId);
-  const notes = useDatabaseQuery(moduleNotesQuery, moduleId);
+  const notes = useDatabaseQuery(moduleOutlineQuery, moduleId);
+  const weeks = useWeeks();
+  const currentWeek = useCurrentWeek();
+  const termIds = useModuleTermIds(moduleId);
   const [isExporting, setIsExporting] = useState(false);
 
   if (!module) {
@@ -64,6 +69,8 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
   }
   if (!notes) return null;
 
+  const noteWeekIds = notes.map(({ weekId }) => weekId);
+  const sections = listModuleSections({ weeks, termIds, noteWeekIds }, currentWeek);
   const hasNotes = notes.length > 0;
   return (
     <ScrollScreen
@@ -82,11 +89,10 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
       }
     >
       <ModuleHeader module={module} notes={notes} />
-      {hasNotes ? (
-        <ModuleWeekList module={module} notes={notes} />
-      ) : (
-        <NoNotesState moduleId={moduleId} />
-      )}
+      {sections.map((section) => (
+        <ModuleWeekList key={section.termId} module={module} section={section} notes={notes} />
+      ))}
+      {sections.length === 0 && <NoNotesState moduleId={moduleId} />}
       {hasNotes && (
         <ListGroup>
           <ModuleFlashcardsRow module={module} />

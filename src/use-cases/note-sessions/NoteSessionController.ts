@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getStoredCopy } from '@/database/noteBodies';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import type { ClassDivider } from '@/domain/module-notes/classDivider';
 import { isSameNoteKey } from '@/domain/notes/note';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 
@@ -22,6 +23,8 @@ export interface OpenNoteOptions {
   pdf?: OpenPdfOptions;
   /** Opens the keyboard with the caret at the end. */
   shouldFocus?: boolean;
+  /** With `shouldFocus`, goes above the first input. */
+  classDivider?: ClassDivider | null;
   /** Scrolls to its first match from `findOffset`, an index of the note's plain text. */
   findText?: string;
   findOffset?: number;

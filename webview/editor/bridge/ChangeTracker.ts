@@ -20,6 +20,7 @@ function hasSameIndexes(source: DocumentNode, node: Node): boolean {
 export class ChangeTracker {
   private revision = 0;
   private sentDoc: Node;
+  private deferredDoc: Node | null = null;
   private isCopyAligned: boolean;
   private readonly appliedEditIds = new Set<number>();
   private unacknowledgedEditIds: number[] = [];
@@ -40,10 +41,16 @@ export class ChangeTracker {
     this.unacknowledgedEditIds.push(editId);
   }
 
+  /** The change that produced `doc` is sent only together with a later one. */
+  deferChange(doc: Node): void {
+    this.deferredDoc = doc;
+  }
+
   /** Returns the change since the previous call, or null if there is nothing to send. */
   takeChange(doc: Node): ChangeMessage | null {
     const appliedEditIds = this.unacknowledgedEditIds;
-    if (doc === this.sentDoc && appliedEditIds.length === 0) return null;
+    const isUnchanged = doc === this.sentDoc || doc === this.deferredDoc;
+    if (isUnchanged && appliedEditIds.length === 0) return null;
 
     const change = this.computeChange(doc);
     this.revision += 1;

@@ -23,6 +23,7 @@ const NoteAttributes = Extension.create({
   name: 'noteAttributes',
   addGlobalAttributes: () => [
     { types: ['paragraph'], attributes: { prompt: UNCOPIED_ATTRIBUTE } },
+    { types: ['heading'], attributes: { classStartsAt: UNCOPIED_ATTRIBUTE } },
     { types: ['taskItem'], attributes: { todoId: UNCOPIED_ATTRIBUTE } },
   ],
 });

@@ -1,6 +1,20 @@
 import type { EditorHeader } from '@/domain/bridge/appMessage';
+import type { WeekDirection } from '@/domain/module-notes/moduleWeeks';
 
+import type { AppChannel } from '../bridge/AppChannel';
 import { createButton, createElement } from '../dom/elements';
+
+function createWeekArrow(
+  channel: AppChannel,
+  direction: WeekDirection,
+  label: string,
+): HTMLButtonElement {
+  const button = createButton(`week-arrow is-${direction}`, () =>
+    channel.send({ type: 'weekArrowPressed', direction }),
+  );
+  button.ariaLabel = label;
+  return button;
+}
 
 export class HeaderView {
   readonly dom: HTMLElement;
@@ -8,14 +22,27 @@ export class HeaderView {
   private readonly weekLabel = createElement('span');
   private readonly status = createElement('span', 'save-status');
   private readonly titleButton: HTMLButtonElement;
+  private readonly previousButton: HTMLButtonElement;
+  private readonly nextButton: HTMLButtonElement;
 
-  constructor(onTitlePress: () => void) {
-    this.titleButton = createButton('module-title', onTitlePress);
+  constructor(channel: AppChannel) {
+    this.previousButton = createWeekArrow(channel, 'previous', 'Previous week');
+    this.nextButton = createWeekArrow(channel, 'next', 'Next week');
+    this.titleButton = createButton('module-title', () =>
+      channel.send({ type: 'moduleTitlePressed' }),
+    );
     this.titleButton.title = 'Open module';
+    const controls = createElement(
+      'span',
+      'context-controls',
+      this.status,
+      this.previousButton,
+      this.nextButton,
+    );
     this.dom = createElement(
       'header',
       'note-header',
-      createElement('p', 'note-context', this.moduleTag, this.weekLabel, this.status),
+      createElement('p', 'note-context', this.moduleTag, this.weekLabel, controls),
       createElement('h1', '', this.titleButton),
     );
   }
@@ -26,6 +53,8 @@ export class HeaderView {
     this.moduleTag.style.color = `var(--color-${header.moduleColor})`;
     this.moduleTag.style.background = `var(--color-${header.moduleColor}-tint)`;
     this.weekLabel.textContent = header.weekLabel;
+    this.previousButton.disabled = !header.hasPreviousWeek;
+    this.nextButton.disabled = !header.hasNextWeek;
     this.status.textContent = header.statusLabel;
     this.status.classList.toggle('is-error', header.isStatusError);
     this.titleButton.textContent = header.moduleTitle;

@@ -1,43 +1,55 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseCalendarDate } from '@/domain/calendar/calendarDate';
-import { formatWeekTitle, type Week } from '@/domain/calendar/week';
+import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
+import { findWeekContaining, formatWeekTitle, type Week } from '@/domain/calendar/week';
 import type { Module } from '@/domain/modules/module';
 import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNoteSummary';
-import type { NoteSummary } from '@/domain/notes/note';
-import { splitIntoTermSections } from '@/domain/schedule/termSections';
+import type { TermSection } from '@/domain/schedule/termSections';
 import { joinDetails } from '@/domain/text/formatText';
-import { useCurrentWeek, useModuleTerms, useWeeks } from '@/hooks/CoreDataProvider';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
-import { SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
+import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { useDateFormatter } from '@/ui/TimeProvider';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { classTopicsQuery, type OutlinedNote } from '@/use-cases/modules/moduleOutline';
 
 interface WeekRowProps {
   module: Module;
   week: Week;
-  note: NoteSummary | undefined;
+  isCurrent: boolean;
+  note: OutlinedNote | undefined;
+  classTopic: string | null | undefined;
 }
 
-function WeekRow({ module, week, note }: WeekRowProps): ReactElement {
+function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): ReactElement {
   const { formatDayMonth } = useDateFormatter();
   const { openNote } = useNoteNavigation();
+  const title = note?.title ?? classTopic;
   const preview = note ? formatNotePreview(note) : 'Start this note';
 
   return (
     <Touchable
-      accessibilityLabel={joinDetails([formatWeekTitle(week), preview])}
+      accessibilityLabel={joinDetails([
+        formatWeekTitle(week),
+        isCurrent && 'This week',
+        title,
+        preview,
+      ])}
       style={styles.row}
       onPress={() => openNote({ moduleId: module.id, weekId: week.id }, { shouldFocus: !note })}
     >
       <View style={styles.rowHeader}>
-        <Text variant="section" color={module.color}>
-          {week.label}
-        </Text>
+        <View style={styles.weekLabel}>
+          <Text variant="detail" weight={600} color={module.color}>
+            {week.label}
+          </Text>
+          {isCurrent && <Tag label="This week" tone={module.color} />}
+        </View>
         <Text variant="caption" color="secondaryText">
           {joinDetails([
             formatDayMonth(parseCalendarDate(week.startDate)),
@@ -45,59 +57,71 @@ function WeekRow({ module, week, note }: WeekRowProps): ReactElement {
           ])}
         </Text>
       </View>
-      <Text
-        variant="section"
-        weight={400}
-        color={note ? 'text' : 'secondaryText'}
-        numberOfLines={2}
-      >
-        {preview}
-      </Text>
+      {Boolean(title) && (
+        <Text variant="headline" numberOfLines={2}>
+          {title}
+        </Text>
+      )}
+      {(note ?? isCurrent) && (
+        <Text
+          variant="section"
+          weight={400}
+          color={note && !title ? 'text' : 'secondaryText'}
+          numberOfLines={2}
+        >
+          {preview}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
-/** Lists, by term, the module's notes, and the current week while the module is taught. */
+interface ModuleWeekListProps {
+  module: Module;
+  section: TermSection;
+  notes: OutlinedNote[];
+}
+
+/** The module's weeks in one term, each titled by its note or else by its classes. */
 export function ModuleWeekList({
   module,
+  section: { termName, weeks },
   notes,
-}: {
-  module: Module;
-  notes: NoteSummary[];
-}): ReactElement[] {
-  const currentWeek = useCurrentWeek();
-  const moduleTerms = useModuleTerms().filter(({ moduleId }) => moduleId === module.id);
-  const notesByWeekId = new Map(notes.map((note) => [note.weekId, note]));
+}: ModuleWeekListProps): ReactElement {
+  const currentWeek = findWeekContaining(weeks, toCalendarDate(useNow()));
+  const classTopics = useDatabaseQuery(classTopicsQuery, { module, weeks });
 
-  function isWeekListed({ id }: Week, termId: string): boolean {
-    const isTaught = moduleTerms.some((pair) => pair.termId === termId);
-    return notesByWeekId.has(id) || (isTaught && id === currentWeek?.id);
-  }
-
-  return splitIntoTermSections(useWeeks())
-    .map((section) => ({
-      ...section,
-      weeks: section.weeks.filter((week) => isWeekListed(week, section.termId)),
-    }))
-    .filter(({ weeks }) => weeks.length > 0)
-    .map(({ termId, termName, weeks }) => (
-      <Section key={termId} title={termName}>
-        <ListGroup>
-          {weeks.map((week) => (
-            <WeekRow key={week.id} module={module} week={week} note={notesByWeekId.get(week.id)} />
-          ))}
-        </ListGroup>
-      </Section>
-    ));
+  return (
+    <Section title={termName}>
+      <ListGroup>
+        {weeks.map((week) => (
+          <WeekRow
+            key={week.id}
+            module={module}
+            week={week}
+            isCurrent={week === currentWeek}
+            note={notes.find(({ weekId }) => weekId === week.id)}
+            classTopic={classTopics?.[week.id]}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: 2,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   rowHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  weekLabel: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { usePane, usePaneState } from '../hooks/PaneContext';
 import { reducePageMessage } from '../hooks/paneState';
+import { useAdjacentWeeks } from '../hooks/useAdjacentWeeks';
 import { useAttachmentPreviews } from '../hooks/useAttachmentPreviews';
 import type { EditorPage } from '../hooks/useEditorPage';
 import type { NoteDetails } from '../hooks/useNoteDetails';
@@ -28,7 +29,8 @@ interface EditorConnectionProps {
 /** Shows the session's note in the page while mounted, and keeps the page's presentation current. */
 export function EditorConnection({ page, session, details }: EditorConnectionProps): null {
   const { store, sendMessage } = usePane();
-  const header = useNoteHeader(session, details);
+  const adjacentWeeks = useAdjacentWeeks(details);
+  const header = useNoteHeader(session, details, adjacentWeeks);
   const appearance = useNoteAppearance(details.typography);
   const todoTags = useTodoTags();
   const attachmentPreviews = useAttachmentPreviews(session.noteKey);
@@ -36,7 +38,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   const findOffset = usePaneState((state) => state.findOffset);
   const isSelfTestEnabled = usePaneState(({ mode }) => mode === 'selfTest');
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const handlePageEvent = useEffectEvent(usePageEventHandler());
+  const handlePageEvent = useEffectEvent(usePageEventHandler(adjacentWeeks));
 
   // On mount these precede `open`, so the page ignores them and takes the values from `open`.
   useEffect(() => sendMessage({ type: 'setHeader', header }), [sendMessage, header]);
@@ -51,7 +53,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
   );
 
   const attachEditor = useEffectEvent((): EditorInstance => {
-    const { shouldFocus, headingText } = store.getState();
+    const { shouldFocus, classDivider, headingText } = store.getState();
     if (shouldFocus) page.requestFocus();
     return session.attachEditor(page.postMessage, {
       header,
@@ -61,6 +63,7 @@ export function EditorConnection({ page, session, details }: EditorConnectionPro
       headingText,
       isSelfTestEnabled,
       shouldFocus,
+      classDivider,
     });
   });
 

@@ -40,6 +40,7 @@ export function LoadedNote({
       )}
       {isEmpty && !isToolOpen && side === 'text' && <EmptyNoteSuggestions />}
       <NoteSheet
+        session={session}
         details={details}
         side={side}
         hasText={!isEmpty}

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { INITIAL_SELECTION_STATE, type SelectionState } from '@/domain/bridge/editorCommand';
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import type { ClassDivider } from '@/domain/module-notes/classDivider';
 import type {
   OpenNoteOptions,
   OpenPdfOptions,
@@ -16,7 +17,7 @@ export type PanelName = 'insert' | 'text' | 'highlight' | 'chart' | 'row' | 'col
 export type FontScope = 'selection' | 'note';
 
 export type PaneSheet =
-  | { name: 'menu' | 'link' | 'move' | 'share' | 'template' | 'reuseImage' }
+  | { name: 'menu' | 'outline' | 'link' | 'move' | 'share' | 'template' | 'reuseImage' }
   | { name: 'font'; initialScope: FontScope }
   | { name: 'todo'; todoId: string | null };
 
@@ -32,6 +33,7 @@ export interface Formula {
 export interface PaneState {
   /** Cleared once the page has the note, so that a remounted page does not open the keyboard. */
   shouldFocus: boolean;
+  classDivider: ClassDivider | null;
   /** The heading that the note opens at. Empty for the top of the note. */
   headingText: string;
   mode: PaneMode;
@@ -66,6 +68,7 @@ function getInitialMode({ isSelfTest, findText }: OpenNoteOptions): PaneMode {
 export function createPaneStore(options: OpenNoteOptions): PaneStore {
   return createStore<PaneState>(() => ({
     shouldFocus: options.shouldFocus ?? false,
+    classDivider: options.classDivider ?? null,
     headingText: options.headingText ?? '',
     mode: getInitialMode(options),
     panel: null,

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { EditorHeader } from '@/domain/bridge/appMessage';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
+import type { AdjacentWeeks } from '@/domain/module-notes/moduleWeeks';
 import type { SaveStatus } from '@/use-cases/note-sessions/NoteSaveQueue';
 import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
@@ -18,6 +19,7 @@ const STATUS_LABELS: Record<SaveStatus, string> = {
 export function useNoteHeader(
   { saveQueue }: NoteSession,
   { module, week }: NoteDetails,
+  { previous, next }: AdjacentWeeks,
 ): EditorHeader {
   const saveStatus = useStore(saveQueue.store, (state) => state.saveStatus);
   const isEmpty = useStore(saveQueue.store, (state) => isDocumentEmpty(state.workingCopy.body));
@@ -28,9 +30,11 @@ export function useNoteHeader(
       moduleTitle: module.title,
       moduleColor: module.color,
       weekLabel: formatWeekTitle(week),
+      hasPreviousWeek: previous !== undefined,
+      hasNextWeek: next !== undefined,
       statusLabel: isEmpty ? '' : STATUS_LABELS[saveStatus],
       isStatusError: saveStatus === 'failed',
     }),
-    [module, week, isEmpty, saveStatus],
+    [module, week, previous, next, isEmpty, saveStatus],
   );
 }

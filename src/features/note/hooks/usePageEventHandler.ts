@@ -1,5 +1,7 @@
 import type { PageMessageBody } from '@/domain/bridge/pageMessage';
+import type { AdjacentWeeks } from '@/domain/module-notes/moduleWeeks';
 import { UserFacingError } from '@/domain/UserFacingError';
+import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showErrorToast } from '@/ui/showToast';
@@ -11,9 +13,12 @@ import { useDeletionToast } from './useDeletionToast';
 import { useFileInsertion } from './useFileInsertion';
 
 /** Returns the handler for the page messages that have an effect outside the pane's state. */
-export function usePageEventHandler(): (message: PageMessageBody, editor: EditorInstance) => void {
+export function usePageEventHandler(
+  adjacentWeeks: AdjacentWeeks,
+): (message: PageMessageBody, editor: EditorInstance) => void {
   const { diagnostics, haptics } = useServices();
   const { navigateTo } = useAppNavigation();
+  const { openNote } = useNoteNavigation();
   const { moduleId } = usePane().noteKey;
   const { openAsset, openLink } = useContentOpener();
   const { insertPastedImage } = useFileInsertion();
@@ -31,6 +36,10 @@ export function usePageEventHandler(): (message: PageMessageBody, editor: Editor
         return openLink(message.href);
       case 'moduleTitlePressed':
         return navigateTo('Module', { moduleId });
+      case 'weekArrowPressed': {
+        const week = adjacentWeeks[message.direction];
+        return week && openNote({ moduleId, weekId: week.id });
+      }
       case 'imagePasted':
         return insertPastedImage(message);
       case 'taskToggled':

@@ -23,7 +23,15 @@ import { useFinishRevision } from '../hooks/useRevisionSession';
 /** Of the window's height. A longer instruction scrolls. */
 const MAX_INSTRUCTION_FRACTION = 0.22;
 
-function Instruction({ exam, topic, startedAt }: TopicRevision): ReactElement {
+function Instruction({
+  revision,
+  isWide,
+}: {
+  revision: TopicRevision;
+  isWide: boolean;
+}): ReactElement {
+  const { exam, topic, startedAt } = revision;
+  const { isLargeText } = useWindowLayout();
   const { height } = useWindowDimensions();
   const method = getRevisionMethod(exam.format, countDaysToExam(exam, startedAt));
   const remainingMinutes = method.durationMinutes - differenceInMinutes(useNow(), startedAt);
@@ -31,12 +39,18 @@ function Instruction({ exam, topic, startedAt }: TopicRevision): ReactElement {
 
   return (
     <ScrollView style={[styles.fill, { maxHeight: height * MAX_INSTRUCTION_FRACTION }]}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
-          {topic.heading ?? formatTopicTitle(topic)}
-        </Text>
+      <View style={isWide && styles.row}>
+        {/* At large sizes the instruction needs the title's space. */}
+        {!isLargeText && (
+          <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+            {topic.heading ?? formatTopicTitle(topic)}
+          </Text>
+        )}
         <Text variant="caption" weight={600} color={topic.module.color}>
-          {joinDetails([PHASE_LABELS[method.phase], preventDetailBreaks(timeLabel)])}
+          {joinDetails([
+            !isLargeText && PHASE_LABELS[method.phase],
+            preventDetailBreaks(timeLabel),
+          ])}
         </Text>
       </View>
       <Text variant="detail" color="secondaryText">
@@ -66,7 +80,7 @@ export function RevisionBar({
   return (
     <View style={[screenStyles.column, styles.bar, isPhoneLandscape && styles.landscapeBar]}>
       <View style={[styles.row, isPhoneLandscape && styles.fill]}>
-        <Instruction {...revision} />
+        <Instruction revision={revision} isWide={isPhoneLandscape} />
         {revision.topic.hasBody && (
           <IconButton
             icon={isTextHidden ? EyeIcon : EyeOffIcon}
@@ -99,13 +113,7 @@ const styles = StyleSheet.create({
   landscapeBar: { maxWidth: '100%', flexDirection: 'row', paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
-  title: { maxWidth: '100%' },
+  title: { flexShrink: 1 },
   rating: { flexGrow: 1, minWidth: 76, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
   equalWidth: { flexBasis: 0 },
 });

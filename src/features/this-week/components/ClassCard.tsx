@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { getWeekEndDate } from '@/domain/calendar/week';
+import { getClassDivider } from '@/domain/module-notes/classDivider';
 import { findCurrentOrNextClass, isClassInProgress } from '@/domain/schedule/classSchedule';
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
@@ -26,7 +27,8 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
   const styles = useStyles();
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
-  const { formatTime, formatRelativeDay } = useDateFormatter();
+  const formatter = useDateFormatter();
+  const { formatTime, formatRelativeDay } = formatter;
   const { navigateTo } = useAppNavigation();
   const { openNote } = useNoteNavigation();
   const now = useNow();
@@ -43,6 +45,7 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
   const timeText = isClassInProgress(moduleClass, now)
     ? `Now · until ${formatTime(endsAt)}`
     : `Next · ${formatRelativeDay(startsAt, now)} ${formatTime(startsAt)}`;
+  const classDivider = getClassDivider(moduleClass, classes, formatter);
   const detail = joinDetails([classType, location]);
 
   return (
@@ -74,7 +77,9 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
       <Touchable
         accessibilityLabel="Take notes"
         style={styles.button}
-        onPress={() => openNote({ moduleId: module.id, weekId: week.id }, { shouldFocus: true })}
+        onPress={() =>
+          openNote({ moduleId: module.id, weekId: week.id }, { shouldFocus: true, classDivider })
+        }
       >
         <Icon icon={PencilLineIcon} color={module.color} size={17} />
         <Text variant="detail" weight={600} color={module.color}>

@@ -1,6 +1,7 @@
 import BrainIcon from 'lucide-react-native/icons/brain';
 import FolderInputIcon from 'lucide-react-native/icons/folder-input';
 import ShareIcon from 'lucide-react-native/icons/share';
+import TableOfContentsIcon from 'lucide-react-native/icons/table-of-contents';
 import TextSearchIcon from 'lucide-react-native/icons/text-search';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TypeIcon from 'lucide-react-native/icons/type';
@@ -35,6 +36,7 @@ export function NoteMenuSheet({
   });
 
   const textItems: MenuItem[] = [
+    { title: 'Outline', icon: TableOfContentsIcon, onPress: () => openSheet({ name: 'outline' }) },
     {
       title: 'Find in note',
       icon: TextSearchIcon,

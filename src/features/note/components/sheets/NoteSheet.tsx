@@ -4,17 +4,22 @@ import { ImagePickerSheet } from '@/components/images/ImagePickerSheet';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { createAssetNode } from '@/domain/notes/asset';
 import { ShareNoteSheet } from '@/features/sharing';
+import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { CheckboxTodoSheet } from './CheckboxTodoSheet';
 import { FontSheet } from './FontSheet';
 import { LinkSheet } from './LinkSheet';
 import { MoveNoteSheet } from './MoveNoteSheet';
 import { NoteMenuSheet, type NoteMenuSheetProps } from './NoteMenuSheet';
+import { NoteOutlineSheet } from './NoteOutlineSheet';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
 import { TemplatePickerSheet } from '../templates/TemplatePickerSheet';
 
 /** Renders whichever sheet is open. */
-export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
+export function NoteSheet({
+  session,
+  ...props
+}: NoteMenuSheetProps & { session: NoteSession }): ReactElement | null {
   const { noteKey, sendCommand, focusEditor, closeSheet } = usePane();
   const sheet = usePaneState((state) => state.sheet);
 
@@ -31,6 +36,8 @@ export function NoteSheet(props: NoteMenuSheetProps): ReactElement | null {
   switch (sheet?.name) {
     case 'menu':
       return <NoteMenuSheet {...props} />;
+    case 'outline':
+      return <NoteOutlineSheet session={session} />;
     case 'link':
       return <LinkSheet />;
     case 'font':
