@@ -35,6 +35,14 @@ defineScreenStates('grades', [
     prepare: createPreparation([/^Problem sheet, 35%/], 'Statistics'),
   },
   {
+    name: 'exam',
+    scenario: 'grades',
+    async prepare(page) {
+      await page.getByRole('tab', { name: 'Exams' }).click();
+      await clickButton(page, /Final exam/);
+    },
+  },
+  {
     name: 'todo-editor',
     scenario: 'grades',
     async prepare(page) {

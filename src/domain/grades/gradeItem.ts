@@ -75,7 +75,9 @@ export function listScores({ parts }: Pick<GradeSource, 'parts'>): Score[] {
 export function isDuplicateItem(first: GradeItem, second: GradeItem): boolean {
   const getKey = (item: GradeItem): string =>
     JSON.stringify([item.title.toLowerCase(), item.weight, listScores(item)]);
-  return listScores(first).length > 0 && getKey(first) === getKey(second);
+  const haveDifferentDates =
+    first.date !== null && second.date !== null && first.date !== second.date;
+  return !haveDifferentDates && listScores(first).length > 0 && getKey(first) === getKey(second);
 }
 
 /** Maps each weighted to-do and exam to its share of the module. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { GradeItemSheet } from '@/components/grades/GradeItemSheet';
 import { createManualItem, type EditableGradeItem } from '@/domain/grades/gradeItem';
-import { formatCount, joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { ListGroup } from '@/ui/ListGroup';
@@ -62,7 +62,10 @@ export function GradesScreen({ route }: ScreenProps<'Grades'>): ReactElement {
     >
       <ScreenHeader
         title="Marks"
-        overline={joinDetails([module.title, credits !== null && formatCount(credits, 'credit')])}
+        overline={joinDetails([
+          module.title,
+          credits !== null && preventDetailBreaks(formatCount(credits, 'credit')),
+        ])}
       />
       {items.length === 0 ? (
         <GradesEmptyState

@@ -270,6 +270,15 @@ describe('merging modules', () => {
     expect(await listPoints()).toEqual(expectedPoints);
   });
 
+  it('keeps equal results of work due on different dates', async () => {
+    await addGradedEssay({ dueDate: '2027-02-05' });
+    await addGradedEssay({ dueDate: '2027-03-05', moduleId: 'statistics' });
+
+    await mergeIntoLaw();
+
+    expect(await listPoints()).toEqual([64, 64]);
+  });
+
   it('takes the source credits if the target has none', async () => {
     await saveCredits(context, [{ id: 'statistics', credits: 15 }]);
 

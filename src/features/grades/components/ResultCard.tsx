@@ -34,7 +34,7 @@ export function ResultCard({
           <Text variant="display" color={tone}>
             {headline.figure}
           </Text>
-          <Text variant="headline" color={tone} style={styles.qualifier}>
+          <Text weight={600} color={tone} style={styles.qualifier}>
             {headline.qualifier}
           </Text>
           {headline.bandName !== undefined && (
