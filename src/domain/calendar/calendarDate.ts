@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
@@ -8,7 +8,7 @@ export type CalendarDate = string;
 
 /** Returns the day that contains `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns the start of `date` in the device's time zone. */

@@ -7,6 +7,7 @@ import { listTeachingWeekStartDates, type TermDates } from './term';
 import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import { countWeeksBetween, getWeekStartDate } from '../calendar/weekGrid';
 import { groupByKey } from '../collections';
+import { memoizeByKey } from '../timetable/memoizeByKey';
 
 const MAX_SPARSE_CLASS_COUNT = 2;
 /** Of the term's median number of classes a week. */
@@ -27,8 +28,11 @@ export function addSparseBreaks(
 ): TermDates {
   const selectedClasses = classes.filter(({ isUnselected }) => !isUnselected);
   const classesBySlot = groupByKey(selectedClasses, getWeeklySlotKey);
+  const getWeekDate = memoizeByKey((date: CalendarDate) =>
+    getWeekStartDate(date, profile.numbering.firstWeekday),
+  );
   const classesByWeek = groupByKey(selectedClasses, ({ startsAt }) =>
-    getWeekStartDate(toCalendarDate(startsAt), profile.numbering.firstWeekday),
+    getWeekDate(toCalendarDate(startsAt)),
   );
   const weekDates = listTeachingWeekStartDates(term);
   const usualClassCount = median(weekDates, (date) => classesByWeek.get(date)?.length) ?? 0;

@@ -23,6 +23,7 @@ import {
   type DeviceCalendar,
   mergeEventLists,
 } from '@/domain/timetable/calendarEvent';
+import { areCorrectionsEqual } from '@/domain/timetable/corrections/eventGroups';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 import { detectTimetableInSteps } from '@/domain/timetable/detection/detectTimetable';
 import {
@@ -55,8 +56,15 @@ async function getCorrectedTimetable(
   events: readonly CalendarEvent[],
   task?: TaskOptions,
 ): Promise<CorrectedTimetable> {
-  const detected = await getDetectedTimetable(context, events, task);
-  return correctTimetable(detected, await getEventCorrections(context.database));
+  const uncorrected = await getDetectedTimetable(context, events, task);
+  const corrections = await getEventCorrections(context.database);
+  const { sourceTimetable: previous } = context.timetableSync.store.getState();
+  if (
+    previous?.uncorrected === uncorrected &&
+    areCorrectionsEqual(previous.corrections, corrections)
+  )
+    return { uncorrected, corrections, detected: previous.detected };
+  return correctTimetable(uncorrected, corrections);
 }
 
 export function readCalendarEvents(

@@ -79,3 +79,7 @@ export function groupEntries(
 export function listCorrectedEntries({ entries, role, module }: EventGroup): TimetableEntry[] {
   return entries.map((entry) => ({ ...entry, role, module }));
 }
+
+export function areCorrectionsEqual(first: EventCorrections, second: EventCorrections): boolean {
+  return JSON.stringify([...first]) === JSON.stringify([...second]);
+}

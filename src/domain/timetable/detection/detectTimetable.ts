@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { groupByKey } from '../../collections';
-import { type Computation, runToCompletion, scaleProgress } from '../../computation';
+import { type Computation, mapInSteps, runToCompletion, scaleProgress } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from '../detectedTimetable';
 import { detectModuleTerms } from '../detectTerms';
@@ -30,28 +30,32 @@ import { joinLocations, toAssessment, toSittings } from './stages/toSittings';
 const LONGEST_DAY_MS = 25 * millisecondsInHour;
 
 /** Merges the copies of an event that two calendars hold. */
-function mergeDuplicates(events: readonly CalendarEvent[]): CalendarEvent[] {
+function* mergeDuplicates(events: readonly CalendarEvent[]): Computation<CalendarEvent[]> {
   // Keys hold numbers, so that a series does not copy its notes once per occurrence.
   let textCount = 0;
   const getTextId = memoizeByKey<string, number>(() => (textCount += 1));
   const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
     [startsAt.getTime(), endsAt.getTime(), getTextId(title), getTextId(notes)].join();
-  return [...groupByKey(events, getKey).values()].map((copies) =>
-    copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) },
-  );
+  const keyedEvents = yield* mapInSteps(events, (event) => ({ event, key: getKey(event) }));
+  return [...groupByKey(keyedEvents, ({ key }) => key).values()].map((copies) => {
+    if (copies.length === 1) return copies[0].event;
+    return { ...copies[0].event, location: joinLocations(copies.map(({ event }) => event)) };
+  });
 }
 
 function* identifyEvents(
   events: readonly CalendarEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): Computation<{ identifiedEvents: IdentifiedEvent[]; markers: ClassifiedEvent[] }> {
-  const sortedEvents = mergeDuplicates(events.filter(({ isCancelled }) => !isCancelled)).sort(
+  const activeEvents = events.filter(({ isCancelled }) => !isCancelled);
+  const uniqueEvents = yield* scaleProgress(mergeDuplicates(activeEvents), 0, 0.1);
+  const sortedEvents = uniqueEvents.sort(
     (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
   );
   yield;
   const parsedEvents = yield* scaleProgress(
     parseEvents(removeConstantExamWord(sortedEvents)),
-    0,
+    0.1,
     0.6,
   );
   const typedEvents = learnClassTypes(parsedEvents);
@@ -72,7 +76,7 @@ function* identifyEvents(
     1,
   );
   return {
-    identifiedEvents: inferExams(assignLetterCodes(identifiedEvents), knownMatchKeys),
+    identifiedEvents: inferExams(yield* assignLetterCodes(identifiedEvents), knownMatchKeys),
     markers: classifiedEvents.filter(({ kind }) => kind === 'marker'),
   };
 }

@@ -1,6 +1,7 @@
 import type { IdentifiedEvent } from './identifyModules';
 import { selectCodeTitles } from './selectCodeTitles';
 import { groupByKey } from '../../../collections';
+import type { Computation } from '../../../computation';
 import type { ModuleIdentity } from '../../detectedTimetable';
 import { memoizeByKey } from '../../memoizeByKey';
 import { countValues } from '../../statistics';
@@ -87,10 +88,10 @@ function isAbbreviation(code: string, title: string): boolean {
  * Stage 6: finds the codes that have no digits to mark them. A surname or a name in upper case has
  * the same shape, so most of them must abbreviate their titles. Match keys stay those of the names.
  */
-export function assignLetterCodes(events: IdentifiedEvent[]): IdentifiedEvent[] {
+export function* assignLetterCodes(events: IdentifiedEvent[]): Computation<IdentifiedEvent[]> {
   const groups = listCodedGroups(events);
   if (groups.length < MIN_ABBREVIATION_COUNT) return events;
-  const titles = selectCodeTitles(
+  const titles = yield* selectCodeTitles(
     new Map(groups.map((group) => [group.module.matchKey, removeCode(group)])),
   );
   const codedModules = groups.flatMap(({ module: { matchKey }, code }) => {

@@ -52,21 +52,23 @@ function selectMatchKey(
   return knownMatchKeys.has(titleKey) ? titleKey : codeKey;
 }
 
-function identifyCodedModules(
+function* identifyCodedModules(
   events: readonly CodedEvent[],
   knownMatchKeys: ReadonlySet<string>,
-): Map<CodedEvent, ModuleIdentity> {
+): Computation<Map<CodedEvent, ModuleIdentity>> {
   const getMatchKey = memoizeByKey((code: string | null) => `code:${toComparisonKey(code ?? '')}`);
   const jointCodes = findJointCodes(events);
   const getCode = ({ code }: CodedEvent): string | null => jointCodes.get(code) ?? code;
   const eventsByKey = groupByKey(events, (event) => getMatchKey(getCode(event)));
-  const titles = selectCodeTitles(eventsByKey);
+  yield;
+  const titles = yield* selectCodeTitles(eventsByKey);
   const modulesByEvent = new Map<CodedEvent, ModuleIdentity>();
   for (const [codeKey, group] of eventsByKey) {
     const code = findMode(group.map(getCode))?.value ?? '';
     const title = titles.get(codeKey) ?? code;
     const module = { matchKey: selectMatchKey(codeKey, title, knownMatchKeys), code, title };
     for (const event of group) modulesByEvent.set(event, module);
+    yield;
   }
   return modulesByEvent;
 }
@@ -101,7 +103,7 @@ export function* identifyModules(
     knownMatchKeys.size > 0 && knownMatchKeys.has(getMatchKey(name));
   // In a short feed, a name such as "POM 3" can be misread as a code.
   const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
-  const codedModules = identifyCodedModules(events.filter(hasCode), knownMatchKeys);
+  const codedModules = yield* identifyCodedModules(events.filter(hasCode), knownMatchKeys);
   yield;
   const uncodedNames = selectUncodedNames(
     events.filter((event) => !hasCode(event)),

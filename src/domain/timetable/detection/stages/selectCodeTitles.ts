@@ -1,5 +1,6 @@
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
+import { type Computation, mapInSteps } from '../../../computation';
 import { countValues, findMode, getShare } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import { hasAcademicWord } from '../../vocabulary/personalEvents';
@@ -104,9 +105,12 @@ function* generateTitleSources(groups: readonly CodedEvent[][]): Generator<Title
 }
 
 /** Returns the title that `source` gives for each module for which it is consistent. */
-function readTitles(eventsByKey: EventsByKey, source: TitleSource): Map<string, string> {
+function* readTitles(
+  eventsByKey: EventsByKey,
+  source: TitleSource,
+): Computation<Map<string, string>> {
   const namesByKey = new Map(
-    [...eventsByKey].map(([key, events]) => [key, events.flatMap(source)]),
+    yield* mapInSteps([...eventsByKey], ([key, events]) => [key, events.flatMap(source)] as const),
   );
   const codeCounts = countValues([...namesByKey.values()].flatMap((names) => [...new Set(names)]));
   const titles = new Map<string, string>();
@@ -127,13 +131,13 @@ function listNamingEvents(events: readonly CodedEvent[]): CodedEvent[] {
 }
 
 /** Returns the title of each coded module that has one, by the same key as `eventsByKey`. */
-export function selectCodeTitles(eventsByKey: EventsByKey): Map<string, string> {
+export function* selectCodeTitles(eventsByKey: EventsByKey): Computation<Map<string, string>> {
   const namingEvents = new Map(
     [...eventsByKey].map(([key, events]) => [key, listNamingEvents(events)]),
   );
   const results: Map<string, string>[] = [];
   for (const source of generateTitleSources([...namingEvents.values()])) {
-    const result = readTitles(namingEvents, source);
+    const result = yield* readTitles(namingEvents, source);
     results.push(result);
     if (result.size === namingEvents.size) break;
   }
