@@ -19,6 +19,7 @@ export function listAllExams(executor: QueryExecutor): Promise<Exam[]> {
       isCancelled: exams.isCancelled,
       startsAt: exams.startsAt,
       isAllDay: exams.isAllDay,
+      durationMinutes: exams.durationMinutes,
       format: exams.format,
       location: exams.location,
     })

@@ -1,4 +1,4 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ASSESSMENT_KINDS, type Booking } from '@/domain/exams/assessment';
 import type { ModuleIdentity } from '@/domain/timetable/detectedTimetable';

@@ -1,4 +1,4 @@
-import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { EXAM_FORMATS } from '@/domain/exams/exam';
 
@@ -15,6 +15,7 @@ export const exams = sqliteTable(
       .references(() => modules.id, { onDelete: 'cascade' }),
     startsAt: createInstantColumn().notNull(),
     isAllDay: createBooleanColumn().notNull().default(false),
+    durationMinutes: integer(),
     format: text({ enum: EXAM_FORMATS }).notNull(),
     location: text(),
     name: text(),

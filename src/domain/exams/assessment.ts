@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 
 import { findExamName } from './compareTitles';
@@ -47,6 +48,8 @@ export interface Assessment extends Booking {
   eventId: string;
   title: string;
   module: ModuleIdentity | null;
+  /** Null for a deadline, and for an exam that has no end time. */
+  durationMinutes: number | null;
   /** A learning platform's page and description. A record holds neither. */
   url?: string | null;
   details?: string;
@@ -97,6 +100,15 @@ export function parseStart(start: string): ExamTime {
   return start.includes('T') ? { startsAt, isAllDay: false } : createExamTime(startsAt, null);
 }
 
+function getDurationMinutes({
+  startsAt,
+  endsAt,
+  isAllDay,
+}: Pick<DetectedAssessment, 'startsAt' | 'endsAt' | 'isAllDay'>): number | null {
+  const durationMinutes = differenceInMinutes(endsAt, startsAt);
+  return !isAllDay && durationMinutes > 0 ? durationMinutes : null;
+}
+
 export function toAssessments(
   kind: AssessmentKind,
   detected: readonly DetectedAssessment[],
@@ -107,7 +119,8 @@ export function toAssessments(
     title,
     module,
     start: serializeStart(time),
-    // A to-do has no location.
+    // A to-do has no duration or location.
+    durationMinutes: kind === 'exam' ? getDurationMinutes(time) : null,
     location: kind === 'exam' ? location : null,
   }));
 }

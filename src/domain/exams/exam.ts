@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { set } from 'date-fns/set';
@@ -30,14 +30,15 @@ export const EXAM_FORMAT_LABELS: Record<ExamFormat, string> = {
   other: 'Other',
 };
 
-/** An exam has no stored end time. */
-export const ASSUMED_DURATION_HOURS = 3;
+const ASSUMED_DURATION_MINUTES = 180;
 const NOON = { hours: 12, minutes: 0 };
 
 export interface ExamTime {
   startsAt: Date;
   /** True when only the day is known. `startsAt` is then noon, which keeps its day in nearby zones. */
   isAllDay: boolean;
+  /** Null or absent if the exam's length is unknown. */
+  durationMinutes?: number | null;
 }
 
 export interface Exam extends ExamTime {
@@ -78,8 +79,13 @@ export function createExamTime(day: Date, time: TimeOfDay | null): ExamTime {
   return { startsAt: set(startOfDay(day), time ?? NOON), isAllDay: time === null };
 }
 
-export function isExamOver({ startsAt, isAllDay }: ExamTime, now: Date): boolean {
-  return now > (isAllDay ? endOfDay(startsAt) : addHours(startsAt, ASSUMED_DURATION_HOURS));
+export function getExamEnd({ startsAt, isAllDay, durationMinutes }: ExamTime): Date {
+  if (isAllDay) return endOfDay(startsAt);
+  return addMinutes(startsAt, durationMinutes ?? ASSUMED_DURATION_MINUTES);
+}
+
+export function isExamOver(time: ExamTime, now: Date): boolean {
+  return now > getExamEnd(time);
 }
 
 export function countDaysToExam({ startsAt }: ExamTime, now: Date): number {

@@ -41,6 +41,15 @@ describe('buildTimetableDays', () => {
     expect(buildDays({ exams })[0]).toMatchObject({ blocks: [], allDayEvents: [{ kind: 'exam' }] });
   });
 
+  it.each([
+    [90, 630],
+    [null, 720],
+  ])('ends a 09:00 exam of %j minutes at minute %i', (durationMinutes, endMinute) => {
+    const exams = [{ startsAt: new Date(2027, 1, 1, 9), isAllDay: false, durationMinutes }];
+
+    expect(buildDays({ exams })[0].blocks).toMatchObject([{ endMinute }]);
+  });
+
   it('gives consecutive classes the whole width', () => {
     expect(listLanes(['09:00', '10:00'])).toEqual(['0/1', '0/1']);
   });

@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import {
@@ -11,7 +10,7 @@ import {
 import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import type { Week } from '../calendar/week';
 import { groupByKey } from '../collections';
-import { ASSUMED_DURATION_HOURS, type Exam } from '../exams/exam';
+import { type Exam, getExamEnd } from '../exams/exam';
 import type { TodoListItem } from '../todos/todoListItem';
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -55,7 +54,7 @@ export interface HourRange {
 function toTimedEvent(event: TimetableEvent): TimedEvent {
   const { startsAt } = event.item;
   const endsAt =
-    event.kind === 'class' ? event.item.endsAt : addHours(startsAt, ASSUMED_DURATION_HOURS);
+    event.kind === 'class' ? event.item.endsAt : getExamEnd(event.item);
   const startMinute = getMinuteOfDay(startsAt);
   const endMinute = isSameDay(startsAt, endsAt) ? getMinuteOfDay(endsAt) : MINUTES_PER_DAY;
   return { event, startMinute, endMinute: Math.max(endMinute, startMinute + 1) };

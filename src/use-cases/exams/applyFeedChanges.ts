@@ -1,5 +1,6 @@
 import { upsertAssessmentRecord } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
+import { updateExam } from '@/database/exams';
 import { updateTodo } from '@/database/todos';
 import type {
   Assessment,
@@ -14,7 +15,7 @@ import type { IdGenerator } from '@/services/IdGenerator';
 
 import { getTodoTitle, moveTarget, setTargetCancelled } from './assessmentTargets';
 
-/** Applies a new title, unless the student has changed it, and the end of a cancellation. */
+/** Applies the end of a cancellation, a new duration, and a new title unless the student changed it. */
 export async function applyPublishedDetails(
   transaction: QueryExecutor,
   assessment: Assessment,
@@ -22,6 +23,9 @@ export async function applyPublishedDetails(
   target: AssessmentTarget,
 ): Promise<void> {
   if (record.isCancelled) await setTargetCancelled(transaction, target, false);
+  const { durationMinutes } = assessment;
+  if (target.kind === 'exam' && durationMinutes !== record.durationMinutes)
+    await updateExam(transaction, target.id, { durationMinutes });
   if (
     target.kind === 'deadline' &&
     target.title === record.title &&
@@ -64,6 +68,7 @@ export async function applyFeedChanges(
     if (
       isSameBooking(assessment, record) &&
       assessment.title === record.title &&
+      assessment.durationMinutes === record.durationMinutes &&
       !record.isCancelled
     )
       continue;

@@ -223,3 +223,17 @@ describe('an imported exam calendar', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+describe('the duration of an exam', () => {
+  beforeEach(() => acceptFromTimetable({ ...EXAM, endsAt: new Date(2027, 0, 12, 11) }));
+
+  it('is imported', async () => {
+    expect(await listExams(context.database)).toMatchObject([{ durationMinutes: 90 }]);
+  });
+
+  it('follows a change of only its end time', async () => {
+    await syncTeachingTimetable({ ...EXAM, endsAt: new Date(2027, 0, 12, 11, 30) });
+
+    expect(await listExams(context.database)).toMatchObject([{ durationMinutes: 120 }]);
+  });
+});

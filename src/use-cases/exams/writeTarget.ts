@@ -1,6 +1,6 @@
 import { upsertAssessmentRecord } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
-import { upsertExam } from '@/database/exams';
+import { updateExam, upsertExam } from '@/database/exams';
 import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { insertOrRestoreTodo } from '@/database/todos';
@@ -72,6 +72,7 @@ async function addTarget(
     ...time,
     moduleId: moduleId ?? (await getOrCreateModuleId(transaction, services, assessment)),
     name: inferExamName(assessment, module.title) ?? undefined,
+    durationMinutes: assessment.durationMinutes,
     format: inferExamFormat(assessment),
     location: assessment.location,
   });
@@ -81,10 +82,11 @@ async function addTarget(
 async function replaceTarget(
   transaction: QueryExecutor,
   target: AssessmentTarget,
-  { start, location }: Assessment,
+  { start, location, durationMinutes }: Assessment,
 ): Promise<void> {
   await moveTarget(transaction, target, { start, location: location ?? target.location });
   await setTargetCancelled(transaction, target, false);
+  if (durationMinutes) await updateExam(transaction, target.id, { durationMinutes });
 }
 
 /** Returns the id of the exam or to-do that `candidate` stands for, or null if it is declined. */

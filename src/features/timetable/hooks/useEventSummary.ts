@@ -1,4 +1,4 @@
-import { formatExamTitle } from '@/domain/exams/exam';
+import { formatExamTitle, getExamEnd } from '@/domain/exams/exam';
 import type { Module } from '@/domain/modules/module';
 import { getClassStatusLabel, getClassTopic } from '@/domain/schedule/classLabels';
 import { isClassInProgress } from '@/domain/schedule/classSchedule';
@@ -15,7 +15,7 @@ export interface EventSummary {
   description: string | null;
   location: string | null;
   startText: string;
-  /** Null for an exam, whose end is unknown. */
+  /** Null for an exam whose end is unknown. */
   endText: string | null;
   statusLabel: string | null;
   variant: 'regular' | 'inProgress' | 'cancelled' | 'exam';
@@ -38,7 +38,7 @@ export function useEventSummary({ kind, item }: TimetableEvent): EventSummary | 
       description: 'Exam',
       location: item.location,
       startText: item.isAllDay ? 'TBC' : formatTime(item.startsAt),
-      endText: null,
+      endText: item.durationMinutes && !item.isAllDay ? formatTime(getExamEnd(item)) : null,
       statusLabel: null,
       variant: 'exam',
     };
