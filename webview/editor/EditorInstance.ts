@@ -31,6 +31,7 @@ const CHART_COMMAND_TYPES = new Set<EditorCommand['type']>([
   'setChartType',
   'setColumnRole',
   'resetColumnRoles',
+  'setTotalsIncluded',
 ]);
 
 /** The commands after which the student is not about to type. */

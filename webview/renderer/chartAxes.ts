@@ -52,6 +52,27 @@ export function getValueXAxis(layout: ChartLayout): XAXisComponentOption {
   return { ...getXAxisStyle(layout), ...VALUE_AXIS, axisLabel, scale: true };
 }
 
+/** Labels each of `timestamps` with the date as the table writes it. */
+export function getDateXAxis(
+  layout: ChartLayout,
+  timestamps: number[],
+  dateLabels: readonly string[],
+): XAXisComponentOption {
+  return {
+    ...getXAxisStyle(layout),
+    ...VALUE_AXIS,
+    min: 'dataMin',
+    max: 'dataMax',
+    splitLine: { show: false },
+    axisLabel: {
+      ...getLabelStyle(layout),
+      hideOverlap: true,
+      customValues: timestamps,
+      formatter: (timestamp: number) => dateLabels[timestamps.indexOf(timestamp)] ?? '',
+    },
+  };
+}
+
 /** `scale` lets the axis omit zero. `minInterval` of 1 keeps its ticks whole. */
 export function getValueYAxis(
   layout: ChartLayout,

@@ -1,4 +1,4 @@
-import type { EChartsOption } from 'echarts';
+import type { EChartsOption, XAXisComponentOption } from 'echarts';
 
 import type {
   BoxPlotChart,
@@ -9,7 +9,7 @@ import type {
 } from '@/domain/chart/buildChart';
 import { getLegendEntries } from '@/domain/chart/describeChart';
 
-import { getCategoryXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
+import { getCategoryXAxis, getDateXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
 import type { ChartLayout } from './chartLayout';
 import { getSeriesColor } from './seriesColor';
 
@@ -42,10 +42,16 @@ function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption 
   };
 }
 
+function getLineXAxis(chart: CategoryChart, layout: ChartLayout): XAXisComponentOption {
+  const { positions, hasDateAxis, categories } = chart;
+  if (!positions) return getCategoryXAxis(layout);
+  return hasDateAxis ? getDateXAxis(layout, positions, categories) : getValueXAxis(layout);
+}
+
 function getLineOption(chart: CategoryChart, layout: ChartLayout): EChartsOption {
   const { positions } = chart;
   return {
-    xAxis: positions ? getValueXAxis(layout) : getCategoryXAxis(layout),
+    xAxis: getLineXAxis(chart, layout),
     yAxis: getValueYAxis(layout, { scale: chart.type === 'line' }),
     series: chart.series.map(({ values }, index) => ({
       type: 'line',

@@ -34,7 +34,7 @@ function renderPlotWithLegend(chart: Chart, width: number): string {
 
 function renderOmittedTotals(names: readonly string[]): string {
   if (names.length === 0) return '';
-  return `<div class="chart-footnote">Left out as a total: ${escapeHtml(names.join(', '))}</div>`;
+  return `<div class="chart-footnote">Left out of the chart: ${escapeHtml(names.join(', '))}</div>`;
 }
 
 /**

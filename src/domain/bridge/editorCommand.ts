@@ -48,6 +48,7 @@ export type EditorCommand =
   | { type: 'setChartType'; chartType: ChartType | null }
   | { type: 'setColumnRole'; columnIndex: number; role: ColumnRole }
   | { type: 'resetColumnRoles' }
+  | { type: 'setTotalsIncluded'; includesTotals: boolean }
   /** Inserts a formula, made of the selected text if any. `mathEditRequested` follows. */
   | { type: 'insertMath'; isBlock: boolean }
   /** Updates the formula of the last `mathEditRequested`. The node in the page is the preview. */

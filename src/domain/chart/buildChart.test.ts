@@ -1,11 +1,13 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import { buildChart } from './buildChart';
 import { CHART_TYPES } from './chartType';
 import { describeChart } from './describeChart';
 
 const SALES = ['Price|Coffee|Tea', '£2|90|70', '£3||62', '||'];
 
-function buildChartFromLines(type, lines, chosenRoles = []) {
-  return buildChart({ type, rows: lines.map((line) => line.split('|')), chosenRoles });
+function buildChartFromLines(type, lines, chosenRoles = [], options = {}) {
+  return buildChart({ type, rows: lines.map((line) => line.split('|')), chosenRoles, ...options });
 }
 
 function getSeriesNames(type, lines, chosenRoles) {
@@ -153,7 +155,49 @@ describe('default columns', () => {
   });
 });
 
+describe('dates on the x-axis of a line', () => {
+  function getDayOffsets(dates) {
+    const { positions } = buildChartFromLines('line', ['Date|Mass', ...dates.map((date) => `${date}|1`)]);
+    return positions?.map((position) => differenceInCalendarDays(position, positions[0]));
+  }
+
+  it.each([
+    ['1 Feb', '2 Feb', '15 Feb'],
+    ['1st Sept 2027', '2nd Sept 2027', '15th of September 2027'],
+    ['Feb 1, 2027', 'Feb 2, 2027', 'Feb 15, 2027'],
+    ['01/02/2027', '02/02/2027', '15/02/2027'],
+    ['2/1/27', '2/2/27', '2/15/27'],
+    ['2027-02-01', '2027-02-02', '2027-02-15'],
+    ['30 Dec', '31 Dec', '13 Jan'],
+  ])('positions %s, %s and %s by their days', (...dates) => {
+    expect(getDayOffsets(dates)).toEqual([0, 1, 14]);
+  });
+
+  it.each([
+    ['Jan', 'Feb', 'Mar'],
+    ['1 Feb', '2 Feb', 'Later'],
+    ['1/2', '1/4', '1/8'],
+  ])('spaces %s, %s and %s equally', (...labels) => {
+    expect(getDayOffsets(labels)).toBeUndefined();
+  });
+});
+
 describe('rows of totals', () => {
+  it.each(['Total', 'Total cost'])('charts the row %j if the student includes totals', (name) => {
+    const lines = ['Item|Cost', 'Rent|4', 'Food|2', `${name}|6`];
+
+    expect(buildChartFromLines('bar', lines, [], { includesTotals: true })).toMatchObject({
+      categories: ['Rent', 'Food', name],
+      omittedTotals: [],
+    });
+  });
+
+  it('omits the mean of a sample from a box plot', () => {
+    const chart = buildChartFromLines('boxPlot', ['Name|Mark', 'Al|10', 'Bo|20', 'Cy|90', 'Mean|40']);
+
+    expect(chart).toMatchObject({ series: [{ median: 20 }], omittedTotals: ['Mean'] });
+  });
+
   it.each([
     [['Rent|400', 'Food|200', 'Total cost|600'], ['Total cost']],
     [['All regions|100', 'North|33', 'South|33', 'East|33'], ['All regions']],
@@ -164,6 +208,7 @@ describe('rows of totals', () => {
     [['C|610', 'I|170', 'G|200', 'NX|15', 'GDP|995'], ['GDP']],
     [['Total fixed cost|4', 'Total variable cost|6', 'Total cost|10'], ['Total cost']],
     [['Shell|40', 'BP|30', 'Total Energies|20'], []],
+    [['Shell|40', 'BP|30', 'Total|20'], ['Total']],
     [['A|10', 'B|20', 'C|30'], []],
     [['A|5', 'B|10', 'C|15', 'D|20', 'E|50'], []],
   ])('a pie of %j omits %j', (lines, expectedNames) => {
@@ -184,6 +229,16 @@ describe('chosen columns', () => {
 
   it('charts a numeric column that was added after the choice', () => {
     expect(getSeriesNames('bar', SALES, ['label', null, 'value'])).toEqual(['Coffee', 'Tea']);
+  });
+
+  it.each([
+    ['boxPlot', 'bar', ['label', 'value', 'ignored', 'value'], { yTitle: 'Quiz, Exam' }],
+    ['scatter', 'bar', ['label', 'value', 'ignored', 'value'], { xTitle: 'Quiz', yTitle: 'Exam' }],
+    ['bar', 'histogram', ['ignored', 'ignored', 'ignored', 'value'], { xTitle: 'Name', yTitle: 'Exam' }],
+  ])('a %s chart omits the columns switched off in a %s chart', (type, chosenRolesType, roles, expected) => {
+    const lines = ['Name|Quiz|Essay|Exam', 'Al|5|60|70', 'Bo|8|55|62'];
+
+    expect(buildChartFromLines(type, lines, roles, { chosenRolesType })).toMatchObject(expected);
   });
 
   it('leaves a gap where a group has no row', () => {

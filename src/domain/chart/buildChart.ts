@@ -1,4 +1,4 @@
-import { pairs, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import { createColumnError, parseValueColumns, type Series } from './chartColumns';
 import {
@@ -10,7 +10,7 @@ import {
 } from './chartData';
 import type { ChartType } from './chartType';
 import { formatChartNumber } from './formatChartNumber';
-import { parseCompleteColumn } from './parseNumbers';
+import { type AxisPositions, EQUAL_SPACING, getLinePositions } from './linePositions';
 import type { ChartSource } from './selectColumns';
 import { type BoxSummary, countValuesByBin, getBinEdges, getBoxSummary } from './statistics';
 
@@ -19,11 +19,9 @@ interface AxisTitles {
   yTitle: string;
 }
 
-export interface CategoryChart extends AxisTitles {
+export interface CategoryChart extends AxisTitles, AxisPositions {
   type: 'bar' | 'line' | 'area' | 'stackedBar' | 'histogram';
   categories: string[];
-  /** The position of each category on a numeric x-axis, or null to space them equally. */
-  positions: number[] | null;
   series: Series[];
 }
 
@@ -53,15 +51,6 @@ function omitGaps({ values }: Series): number[] {
   return values.filter((value) => value !== null);
 }
 
-/** Times such as 0, 1, 5, 30 would misstate a line's slope if they were spaced equally. */
-function getUnevenPositions(categories: readonly string[]): number[] | null {
-  const positions = parseCompleteColumn(categories);
-  const intervals = pairs(positions, (previous, next) => next - previous);
-  const isMonotonic =
-    intervals.every((interval) => interval >= 0) || intervals.every((interval) => interval <= 0);
-  return isMonotonic && new Set(intervals).size > 1 ? positions : null;
-}
-
 function buildCategoryChart(type: CategoryChart['type'], data: ChartData): Chart {
   const { categories, series } = getCategorySeries(data);
   return {
@@ -69,7 +58,7 @@ function buildCategoryChart(type: CategoryChart['type'], data: ChartData): Chart
     xTitle: getLabelColumn(data).heading,
     yTitle: joinNames(data.series),
     categories,
-    positions: type === 'line' || type === 'area' ? getUnevenPositions(categories) : null,
+    ...(type === 'line' || type === 'area' ? getLinePositions(categories) : EQUAL_SPACING),
     series,
   };
 }
@@ -118,7 +107,7 @@ function buildHistogram(data: ChartData): Chart {
     xTitle: joinNames(data.series),
     yTitle: 'Frequency',
     categories: formatBinLabels(edges),
-    positions: null,
+    ...EQUAL_SPACING,
     series: splitSeriesByGroup(data).map((sample) => ({
       name: sample.name,
       values: countValuesByBin(omitGaps(sample), edges),

@@ -6,6 +6,13 @@ const MAX_QUOTED_CELL_LENGTH = 30;
 /** "Total" or "Grand total:". Such a row would be half of a pie chart. */
 const TOTAL_LABEL_PATTERN = /^(?:grand )?totals?:?$/i;
 
+export interface ChartTable {
+  /** The first row holds the headings. */
+  rows: readonly string[][];
+  /** True if the student chose to chart the rows that appear to be totals. */
+  includesTotals: boolean;
+}
+
 export interface Column {
   heading: string;
   cells: string[];
@@ -23,11 +30,15 @@ export interface Series {
   values: (number | null)[];
 }
 
-/** Returns the columns under the first of `rows`, without empty rows and totals. */
-export function getColumns(rows: readonly string[][]): Column[] {
+export function isTotalLabel(label: string): boolean {
+  return TOTAL_LABEL_PATTERN.test(label);
+}
+
+/** Returns the columns under the first of `rows`, without empty rows. */
+export function getColumns({ rows, includesTotals }: ChartTable): Column[] {
   const [headings = [], ...bodyRows] = rows.map((row) => row.map(collapseWhitespace));
   const dataRows = bodyRows.filter(
-    (row) => row.some(Boolean) && !TOTAL_LABEL_PATTERN.test(row[0] ?? ''),
+    (row) => row.some(Boolean) && (includesTotals || !isTotalLabel(row[0] ?? '')),
   );
   return headings.map((heading, columnIndex) => ({
     heading: heading || `Column ${columnIndex + 1}`,

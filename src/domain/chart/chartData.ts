@@ -1,65 +1,27 @@
-import { sum } from 'd3-array';
-
 import {
   type Column,
-  type ColumnSelection,
   createColumnError,
   getColumns,
   parseValueColumns,
   type Series,
-  toLenientSeries,
 } from './chartColumns';
-import type { ChartType } from './chartType';
-import { isNumericColumn } from './columnKinds';
 import { type ChartSource, selectColumns } from './selectColumns';
-import { findNamedTotals, isSumOfOthers } from './totals';
+import { findTotalRows } from './totalRows';
 import { UserFacingError } from '../UserFacingError';
 
-/** In 10, 20, 30 or 10, 20, 30, 60 the last number is a sum by chance. */
-const MIN_PART_COUNT_FOR_UNNAMED_TOTAL = 3;
-const MIN_CELL_COUNT_FOR_UNNAMED_TOTAL = 4;
 const MAX_GROUP_COUNT = 24;
 
 export interface ChartData {
   label?: Column;
   group?: Column;
   series: [Series, ...Series[]];
-  /** The names of the rows that are omitted because they sum the others. */
+  /** The names of the rows that are omitted because they summarize the others. */
   omittedTotals: string[];
-}
-
-function endsWithUnnamedTotal(rows: readonly Series[], lastRow: Series): boolean {
-  const partCount = rows.length - 1;
-  // A share of 50% always equals the sum of the other shares.
-  const arePercentages = Math.round(sum(rows, ({ values }) => values[0])) === 100;
-  return (
-    partCount >= MIN_PART_COUNT_FOR_UNNAMED_TOTAL &&
-    partCount * lastRow.values.length >= MIN_CELL_COUNT_FOR_UNNAMED_TOTAL &&
-    !arePercentages &&
-    isSumOfOthers(lastRow, rows)
-  );
-}
-
-function findTotalRowIndexes(
-  type: ChartType,
-  names: Column,
-  { values }: ColumnSelection,
-): number[] {
-  const allSeries = values.map(toLenientSeries);
-  const rows = names.cells.map((name, rowIndex) => ({
-    name,
-    values: allSeries.map((series) => series.values[rowIndex] ?? null),
-  }));
-  const totals = findNamedTotals(rows);
-  const lastRow = rows.at(-1);
-  const showsParts = (type === 'pie' || type === 'stackedBar') && !isNumericColumn(names);
-  if (showsParts && lastRow && endsWithUnnamedTotal(rows, lastRow)) totals.add(lastRow);
-  return rows.flatMap((row, rowIndex) => (totals.has(row) ? rowIndex : []));
 }
 
 /** Returns the selected columns, without their rows of totals. */
 export function readChartData(source: ChartSource): ChartData {
-  const columns = getColumns(source.rows);
+  const columns = getColumns(source);
   const selection = selectColumns(source, columns);
   const { label, group, values } = selection;
   if (values.length === 0 && source.chosenRoles.length > 0) {
@@ -68,17 +30,16 @@ export function readChartData(source: ChartSource): ChartData {
     });
   }
 
-  const names = label ?? columns[0];
-  const totalIndexes = names ? findTotalRowIndexes(source.type, names, selection) : [];
+  const totalRows = findTotalRows(source, columns, selection);
   const omitTotals = ({ heading, cells }: Column): Column => ({
     heading,
-    cells: cells.filter((_, rowIndex) => !totalIndexes.includes(rowIndex)),
+    cells: cells.filter((_, rowIndex) => !totalRows.indexes.includes(rowIndex)),
   });
   return {
     label: label && omitTotals(label),
     group: group && omitTotals(group),
     series: parseValueColumns(values.map(omitTotals)),
-    omittedTotals: totalIndexes.map((rowIndex) => names?.cells[rowIndex] || 'Last row'),
+    omittedTotals: totalRows.names,
   };
 }
 

@@ -10,6 +10,9 @@ export type ChosenRoles = readonly (ColumnRole | null)[];
 export interface ChartColumnState {
   columns: { heading: string; role: ColumnRole }[];
   hasChosenRoles: boolean;
+  /** The names of the rows that appear to be totals. */
+  totalNames: string[];
+  includesTotals: boolean;
 }
 
 export function listColumnRoles(type: ChartType): readonly ColumnRole[] {
@@ -27,9 +30,9 @@ export function formatChosenRoles(roles: ChosenRoles): string | null {
   return roles.some(Boolean) ? roles.map((role) => role ?? 'auto').join(' ') : null;
 }
 
-const LABELED_TYPES = new Set<ChartType | null>(['bar', 'line', 'area', 'stackedBar', 'pie']);
+const LABELED_TYPES = new Set<ChartType>(['bar', 'line', 'area', 'stackedBar', 'pie']);
 
 /** Returns true if a choice of columns means the same in both types. */
-export function hasCompatibleRoles(first: ChartType | null, second: ChartType | null): boolean {
+export function hasCompatibleRoles(first: ChartType, second: ChartType): boolean {
   return first === second || (LABELED_TYPES.has(first) && LABELED_TYPES.has(second));
 }

@@ -17,6 +17,8 @@ const MONTH_SOURCE =
 const DATE_PATTERNS = [
   // "3 Feb", "3rd February 2027" and "03-Feb-27"
   new RegExp(`^\\d{1,4}(?:st|nd|rd|th)?[ ./-]{0,2}(?:of )?${MONTH_SOURCE}\\b`, 'i'),
+  // "Feb 3" and "February"
+  new RegExp(`^${MONTH_SOURCE}\\b`, 'i'),
   // "03/02/2027", "3.2.27" and "2027-02-03"
   /^\d{1,4}([./-])\d{1,2}\1\d{1,4}\b/,
   // "03/02" and "14/02". Without a leading zero, "7/10" may be a score.

@@ -1,14 +1,14 @@
-import { type Column, type ColumnSelection, getColumns, isEmptyColumn } from './chartColumns';
+import { type ChartTable, type Column, type ColumnSelection, getColumns, isEmptyColumn } from './chartColumns';
 import type { ChartType } from './chartType';
 import { isMeasurementColumn } from './columnKinds';
-import type { ChartColumnState, ChosenRoles, ColumnRole } from './columnRole';
+import { type ChosenRoles, type ColumnRole, hasCompatibleRoles } from './columnRole';
 import { inferColumns } from './inferColumns';
 
-export interface ChartSource {
+export interface ChartSource extends ChartTable {
   type: ChartType;
-  /** The first row holds the headings. */
-  rows: readonly string[][];
   chosenRoles: ChosenRoles;
+  /** The chart type in which `chosenRoles` were chosen. Null means `type`. */
+  chosenRolesType: ChartType | null;
 }
 
 function applyChosenRoles(
@@ -26,30 +26,31 @@ function applyChosenRoles(
   };
 }
 
-export function selectColumns(source: ChartSource, columns: readonly Column[]): ColumnSelection {
-  const { label, group, values } =
-    source.chosenRoles.length > 0
-      ? applyChosenRoles(source, columns)
-      : inferColumns(source.type, columns);
-  return source.type === 'pie' ? { label, values: values.slice(0, 1) } : { label, group, values };
-}
-
-function getColumnRole({ label, group, values }: ColumnSelection, column: Column): ColumnRole {
+export function getColumnRole({ label, group, values }: ColumnSelection, column: Column): ColumnRole {
   if (column === label) return 'label';
   if (column === group) return 'group';
   return values.includes(column) ? 'value' : 'ignored';
 }
 
-export function getChartColumnState(source: ChartSource): ChartColumnState {
-  const columns = getColumns(source.rows);
-  const selection = selectColumns(source, columns);
-  return {
-    columns: columns.map((column) => ({
-      heading: column.heading,
-      role: getColumnRole(selection, column),
-    })),
-    hasChosenRoles: source.chosenRoles.length > 0,
-  };
+/** Of the roles chosen in an incompatible type, only the columns that were switched off apply. */
+function resolveRoles(source: ChartSource, columns: readonly Column[]): ColumnSelection {
+  const { type, chosenRoles } = source;
+  const rolesType = source.chosenRolesType ?? type;
+  if (chosenRoles.length === 0) return inferColumns(type, columns);
+  if (hasCompatibleRoles(rolesType, type)) return applyChosenRoles(source, columns);
+
+  const defaultSelection = inferColumns(rolesType, columns);
+  const isSwitchedOff = (column: Column, index: number): boolean =>
+    chosenRoles[index] === 'ignored' && getColumnRole(defaultSelection, column) !== 'ignored';
+  return inferColumns(
+    type,
+    columns.filter((column, index) => !isSwitchedOff(column, index)),
+  );
+}
+
+export function selectColumns(source: ChartSource, columns: readonly Column[]): ColumnSelection {
+  const { label, group, values } = resolveRoles(source, columns);
+  return source.type === 'pie' ? { label, values: values.slice(0, 1) } : { label, group, values };
 }
 
 /** Returns the current roles with `role` at `columnIndex`, taken from its holder if only one may have it. */
@@ -58,7 +59,7 @@ export function chooseColumnRole(
   columnIndex: number,
   role: ColumnRole,
 ): ChosenRoles {
-  const columns = getColumns(source.rows);
+  const columns = getColumns(source);
   const selection = selectColumns(source, columns);
   const isExclusive = role !== 'value' || source.type === 'pie';
   // Choosing the other column as a scatter chart's x swaps the axes.

@@ -1,4 +1,4 @@
-import { bin, quantile, sort, thresholdSturges } from 'd3-array';
+import { bin, pairs, quantile, sort, thresholdSturges } from 'd3-array';
 
 const ROUND_MULTIPLIERS = [1, 2, 5];
 const WHISKER_IQR_FACTOR = 1.5;
@@ -66,4 +66,11 @@ export function getBinEdges(values: readonly number[]): number[] {
 export function countValuesByBin(values: readonly number[], edges: readonly number[]): number[] {
   const splitIntoBins = bin().domain([-Infinity, Infinity]).thresholds(edges.slice(1, -1));
   return splitIntoBins(values).map(({ length }) => length);
+}
+
+export function isMonotonic(values: readonly number[]): boolean {
+  const intervals = pairs(values, (previous, next) => next - previous);
+  return (
+    intervals.every((interval) => interval >= 0) || intervals.every((interval) => interval <= 0)
+  );
 }

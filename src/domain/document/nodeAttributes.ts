@@ -38,6 +38,10 @@ export function getChartType(table: DocumentNode): ChartType | null {
   return CHART_TYPES.find((chartType) => chartType === table.attrs?.chartType) ?? null;
 }
 
+export function getChosenRolesType(table: DocumentNode): ChartType | null {
+  return CHART_TYPES.find((chartType) => chartType === table.attrs?.chartColumnsType) ?? null;
+}
+
 export function getChosenRoles(table: DocumentNode): ChosenRoles {
   return parseChosenRoles(getStringAttribute(table, 'chartColumns'));
 }

@@ -39,7 +39,8 @@ export const NODE_TYPES = [
   'taskItem',
   /**
    * `chartType`: the chart shown under the table, or null. `chartColumns`: the role that the student
-   * chose for each column, or null. The first row holds the headings.
+   * chose for each column, or null. `chartColumnsType`: the type in which they chose, if it has
+   * changed since. `chartTotals`: "included" or null. The first row holds the headings.
    */
   'table',
   'tableRow',

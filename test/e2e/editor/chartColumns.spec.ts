@@ -33,6 +33,18 @@ test('restores the role of a deleted column on undo', async ({ editor }) => {
   expect(await getChartColumns(editor)).toBe('label ignored value');
 });
 
+test('keeps the chosen columns through other chart types', async ({ editor }) => {
+  await editor.openDocument(CHOSEN_COLUMNS_TABLE);
+  await editor.moveCaretAfter('90');
+
+  for (const chartType of ['scatter', null, 'line'])
+    await editor.runCommand({ type: 'setChartType', chartType });
+
+  await expect(editor.note.locator('.chart-plot')).toHaveAccessibleName(
+    /^Line chart of Quantity supplied by Price/,
+  );
+});
+
 test('wraps a long axis title', async ({ editor }) => {
   await editor.openDocument(`${TABLE}\n<!-- chart: bar -->`);
 

@@ -10,7 +10,7 @@ import {
   type SelectionState,
   TEXT_STYLES,
 } from '@/domain/bridge/editorCommand';
-import { getChartColumnState } from '@/domain/chart/selectColumns';
+import { getChartColumnState } from '@/domain/chart/getChartColumnState';
 import { getPlainText } from '@/domain/document/documentText';
 import { getChartSource } from '@/domain/document/getChartSource';
 import type { MarkType } from '@/domain/document/noteDocument';

@@ -7,7 +7,7 @@ import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorC
 import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/paste/parsePastedText';
 
-import { setChartType, setChosenRoles, setColumnRole } from './chartCommands';
+import { setChartType, setChosenRoles, setColumnRole, setTotalsIncluded } from './chartCommands';
 import { setCodeBlock, toggleInlineCode } from './codeCommands';
 import { replacePlaceholder } from './imagePlaceholders';
 import { setLink } from './setLink';
@@ -114,6 +114,8 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
       return setColumnRole(editor.view, command.columnIndex, command.role);
     case 'resetColumnRoles':
       return setChosenRoles(editor.view, []);
+    case 'setTotalsIncluded':
+      return setTotalsIncluded(editor.view, command.includesTotals);
     case 'insertMath':
       return insertMath(editor.view, command.isBlock);
     case 'updateMath':

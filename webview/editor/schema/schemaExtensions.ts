@@ -51,6 +51,14 @@ const ChartTable = Table.extend({
       parseHTML: ({ dataset }) => formatChosenRoles(parseChosenRoles(dataset.chartColumns ?? null)),
       renderHTML: ({ chartColumns }) => ({ 'data-chart-columns': chartColumns }),
     },
+    chartColumnsType: {
+      parseHTML: ({ dataset }) => CHART_TYPES.find((type) => type === dataset.chartColumnsType),
+      renderHTML: ({ chartColumnsType }) => ({ 'data-chart-columns-type': chartColumnsType }),
+    },
+    chartTotals: {
+      parseHTML: ({ dataset }) => (dataset.chartTotals === 'included' ? 'included' : null),
+      renderHTML: ({ chartTotals }) => ({ 'data-chart-totals': chartTotals }),
+    },
   }),
 }).configure({ View: null });
 

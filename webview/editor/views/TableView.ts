@@ -3,9 +3,9 @@ import { Selection } from '@tiptap/pm/state';
 import type { NodeView, ViewMutationRecord } from '@tiptap/pm/view';
 
 import { CHART_TYPE_LABELS, type ChartType } from '@/domain/chart/chartType';
-import { parseChosenRoles } from '@/domain/chart/columnRole';
 import { getNumericColumnsAttribute } from '@/domain/chart/numericColumns';
 import { getTableRows } from '@/domain/document/documentText';
+import { getChartSource } from '@/domain/document/getChartSource';
 
 import type { NodeViewProps } from './NodeViewProps';
 import { getChartFontSize } from '../../renderer/chartLayout';
@@ -90,22 +90,22 @@ export class TableView implements NodeView {
   }
 
   private render(): void {
-    const { chartType } = this;
-    const rows = getTableRows(serializeNode(this.node));
+    const table = serializeNode(this.node);
+    const source = getChartSource(table);
+    const rows = source?.rows ?? getTableRows(table);
     this.table.dataset.numericColumns = getNumericColumnsAttribute(rows);
-    if (!chartType) {
+    if (!source) {
       this.chart.remove();
       return;
     }
     if (!this.chart.parentNode) this.dom.append(this.chart);
-    this.typeButton.textContent = CHART_TYPE_LABELS[chartType];
-    this.typeButton.ariaLabel = `Chart type: ${CHART_TYPE_LABELS[chartType]}`;
+    this.typeButton.textContent = CHART_TYPE_LABELS[source.type];
+    this.typeButton.ariaLabel = `Chart type: ${CHART_TYPE_LABELS[source.type]}`;
     this.props.resources.loadLibrary('chart', () => this.render());
     this.chartWidth = getChartWidth();
     this.chartFontSize = getChartFontSize();
-    const chosenRoles = parseChosenRoles(this.node.attrs.chartColumns);
     this.chartContent.innerHTML = renderChartHtml(
-      { type: chartType, rows, chosenRoles },
+      source,
       this.chartWidth,
     );
   }

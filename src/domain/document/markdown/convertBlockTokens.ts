@@ -63,16 +63,9 @@ function convertTable({ children }: TokenTree, nextToken: Token | undefined): Do
       content: [convertTextBlock(cell, createParagraph())],
     })),
   }));
-  const chartType = CHART_TYPES.find(
-    (type) => nextToken?.type === 'chart' && nextToken.info === type,
-  );
-  if (!chartType) return { type: 'table', content };
-  const chartColumns = nextToken?.content;
-  return {
-    type: 'table',
-    attrs: chartColumns ? { chartType, chartColumns } : { chartType },
-    content,
-  };
+  const attrs = Object.fromEntries(nextToken?.type === 'chart' ? (nextToken.attrs ?? []) : []);
+  const hasChart = CHART_TYPES.some((type) => type === attrs.chartType);
+  return hasChart ? { type: 'table', attrs, content } : { type: 'table', content };
 }
 
 /** A checkbox's own line is never a flashcard. */

@@ -7,13 +7,12 @@ import {
   isLanguageName,
 } from './escapeMarkdown';
 import { serializeInline } from './serializeInline';
-import { formatChosenRoles } from '../../chart/columnRole';
+import { formatChartComment } from './chartComment';
+import { getChartSource } from '../getChartSource';
 import { getPlainText } from '../documentText';
 import {
   getAssetId,
   getBooleanAttribute,
-  getChartType,
-  getChosenRoles,
   getHeadingLevel,
   getLatex,
   getNumberAttribute,
@@ -95,10 +94,8 @@ function serializeTable(table: DocumentNode, options: MarkdownOptions): string {
   const lines = [headings, headings.map(() => '---'), ...rows].map(
     (cells) => `| ${cells.join(' | ')} |`,
   );
-  const chartType = getChartType(table);
-  const chartColumns = formatChosenRoles(getChosenRoles(table));
-  const columnsField = chartColumns ? `; columns: ${chartColumns}` : '';
-  return lines.join('\n') + (chartType ? `\n\n<!-- chart: ${chartType}${columnsField} -->` : '');
+  const chartSource = getChartSource(table);
+  return lines.join('\n') + (chartSource ? `\n\n${formatChartComment(chartSource)}` : '');
 }
 
 function serializeListItem(item: DocumentNode, marker: string, options: MarkdownOptions): string {

@@ -1,6 +1,7 @@
 import createMarkdownIt, { type MarkdownIt, type StateBlock, type Token } from 'markdown-it';
 import markPlugin from 'markdown-it-mark';
 
+import { parseChartComment } from './chartComment';
 import { extractCheckboxes } from './checkboxRule';
 import { tokenizeFlashcardSeparator } from './flashcardRule';
 import { isLinkDestination } from './linkDestinations';
@@ -20,10 +21,6 @@ import { collectFootnoteLabels, restoreDefinitions, tokenizeFootnoteLabel } from
 import { restoreSurplusCells } from './tableRowRule';
 import { MAX_NESTING_DEPTH } from '../inputLimits';
 
-/** "<!-- chart: bar -->" or "<!-- chart: bar; columns: label ignored value -->" */
-const CHART_COMMENT_PATTERN =
-  /^<!--\s*chart:\s*(\w+)(?:; columns:((?: (?:label|value|group|ignored|auto))+))?\s*-->$/;
-
 /** The block types that our block rules may interrupt without a blank line. */
 const INTERRUPTIBLE_BLOCKS = { alt: ['paragraph', 'reference', 'blockquote'] };
 
@@ -34,15 +31,13 @@ function tokenizeChartComment(
   isSilent: boolean,
 ): boolean {
   const line = state.getLines(startLine, startLine + 1, state.blkIndent, false).trim();
-  const [, chartType, chartColumns = ''] = CHART_COMMENT_PATTERN.exec(line) ?? [];
-  if (!chartType) return false;
+  const attributes = parseChartComment(line);
+  if (!attributes) return false;
   if (isSilent) return true;
 
   // With no table to apply to, the comment stays text.
   if (state.tokens.at(-1)?.type !== 'table_close') return false;
-  const token = state.push('chart', '', 0);
-  token.info = chartType;
-  token.content = chartColumns.trim();
+  state.push('chart', '', 0).attrs = Object.entries(attributes);
   state.line = startLine + 1;
   return true;
 }

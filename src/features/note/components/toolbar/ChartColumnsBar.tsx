@@ -7,8 +7,10 @@ import { type ColumnRole, listColumnRoles } from '@/domain/chart/columnRole';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
 import { screenStyles } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -37,7 +39,7 @@ export function ChartColumnsBar(): ReactElement | null {
   const table = usePaneState(({ selection }) => selection.table);
   if (!table?.chartType || !table.columnState) return null;
 
-  const { columns, hasChosenRoles } = table.columnState;
+  const { columns, hasChosenRoles, totalNames, includesTotals } = table.columnState;
   const labels = ROLE_LABELS_BY_TYPE[table.chartType] ?? ROLE_LABELS;
   const options = listColumnRoles(table.chartType).map((value) => ({
     value,
@@ -65,6 +67,15 @@ export function ChartColumnsBar(): ReactElement | null {
         style={styles.list}
         contentContainerStyle={styles.listContent}
       >
+        {totalNames.length > 0 && (
+          <ListGroup>
+            <SwitchRow
+              title={`Include “${[...new Set(totalNames)].join('”, “')}”`}
+              isOn={includesTotals}
+              onChange={(isOn) => sendCommand({ type: 'setTotalsIncluded', includesTotals: isOn })}
+            />
+          </ListGroup>
+        )}
         {columns.map(({ heading, role }, columnIndex) => (
           <View key={columnIndex} style={isStacked ? styles.stackedRow : styles.row}>
             <Text variant="detail" weight={500} style={!isStacked && styles.title}>
