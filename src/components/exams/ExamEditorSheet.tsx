@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { type ReactElement, useState } from 'react';
 
@@ -9,6 +10,7 @@ import {
   type ExamInput,
   MAX_EXAM_NAME_LENGTH,
 } from '@/domain/exams/exam';
+import { formatMinutes } from '@/domain/plans/plan';
 import { MAX_EVENT_TEXT_LENGTH } from '@/domain/timetable/calendarEvent';
 import { getTimeOfDay } from '@/domain/todos/deadline';
 import { useModules } from '@/hooks/CoreDataProvider';
@@ -18,6 +20,7 @@ import { DateTimeRow } from '@/ui/DateTimeRow';
 import { FormSheet } from '@/ui/FormSheet';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { PickerRow } from '@/ui/PickerRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { TextInputRow } from '@/ui/TextInputRow';
@@ -28,6 +31,7 @@ import { ExamModuleSheet } from './ExamModuleSheet';
 
 const DEFAULT_DAY_OFFSET = 14;
 const DEFAULT_TIME = { hours: 9, minutes: 30 };
+const COMMON_DURATION_MINUTES = [30, 45, 50, 60, 75, 90, 120, 150, 180, 240];
 const FORMAT_OPTIONS = EXAM_FORMATS.map((value) => ({ value, label: EXAM_FORMAT_LABELS[value] }));
 
 type ExamDraft = Omit<ExamInput, 'moduleId'> & { moduleId?: string };
@@ -46,10 +50,18 @@ function createDraft({ exam, defaultModuleId }: ExamEditorSheetProps, now: Date)
     moduleId: exam?.module.id ?? defaultModuleId,
     startsAt,
     isAllDay,
+    durationMinutes: exam?.durationMinutes ?? null,
     name: exam?.name ?? null,
     format: exam?.format ?? 'essay',
     location: exam?.location ?? null,
   };
+}
+
+/** Includes `storedMinutes`, because an imported exam can have any duration. */
+function listDurationOptions(storedMinutes?: number | null): { value: number | null; label: string }[] {
+  const values = new Set(COMMON_DURATION_MINUTES.concat(storedMinutes ?? []));
+  const options = sort(values).map((value) => ({ value, label: formatMinutes(value) }));
+  return [{ value: null, label: 'Not known' }, ...options];
 }
 
 export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
@@ -133,6 +145,14 @@ export function ExamEditorSheet(props: ExamEditorSheetProps): ReactElement {
               title="Time"
               value={draft.startsAt}
               onChange={(value) => changeDraft(createExamTime(draft.startsAt, getTimeOfDay(value)))}
+            />
+          )}
+          {!draft.isAllDay && (
+            <PickerRow
+              title="Length"
+              options={listDurationOptions(exam?.durationMinutes)}
+              selectedValue={draft.durationMinutes ?? null}
+              onSelect={(durationMinutes) => changeDraft({ durationMinutes })}
             />
           )}
           <TextInputRow

@@ -17,6 +17,7 @@ export const assessmentRecords = sqliteTable('assessment_records', {
   title: text().notNull(),
   module: text({ mode: 'json' }).$type<ModuleIdentity>(),
   start: text().notNull(),
+  durationMinutes: integer(),
   location: text(),
   previousBooking: text({ mode: 'json' }).$type<Booking>(),
   isCancelled: createBooleanColumn().notNull().default(false),
