@@ -58,7 +58,7 @@ export function splitSeries(
   };
   const later = {
     ...filterExceptions(series, (date) => date >= splitDate),
-    segments: segments.slice(earlier.segments.length),
+    segments: segments.filter((segment) => !earlier.segments.includes(segment)),
   };
   return expandSeries(earlier, weeks).length > 0 ? { earlier, later } : null;
 }

@@ -1,10 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { listClassesBetween, listTimetableClasses } from '@/database/classes';
+import { getNoteBody } from '@/database/noteBodies';
 import { listTerms } from '@/database/terms';
 import { listWeeks } from '@/database/weeks';
 import { findWeekContaining } from '@/domain/calendar/week';
+import { getPlainText } from '@/domain/document/documentText';
 import { createManualDraft } from '@/domain/setup/manualSetup';
+import { findNoteKey } from '@dev/scenarios/midTerm';
 import { buildClassPattern } from '@test/support/classFixtures';
 import { createTestContext } from '@test/support/createTestContext';
 import { buildSystemProfile, buildTerm, findModuleByCode } from '@test/support/timetableFixtures';
@@ -20,6 +23,7 @@ import {
 import { listDeletedItems } from '../deleted-items/deletedItems';
 import { deleteModule } from '../modules/deleteModule';
 import { mergeModules } from '../modules/mergeModules';
+import { processShares } from '../share-intake/processShares';
 import { saveTerm } from '../terms/editTerms';
 import { completeSetup } from '../timetable/completeSetup';
 
@@ -138,6 +142,17 @@ describe('a series', () => {
   });
 });
 
+it('files a share under the module of a class in progress', async () => {
+  await addSeries();
+  context.services.clock.setCurrentTime(new Date(2026, 9, 7, 9, 30));
+  context.services.share.receiveShare([{ kind: 'text', text: 'Elasticity' }]);
+
+  await processShares(context);
+
+  const body = await getNoteBody(context.database, await findNoteKey(context, 'ECON201', '2026-10-07'));
+  expect(getPlainText(body)).toBe('Elasticity');
+});
+
 describe('one class', () => {
   it('moves into another week', async () => {
     await addSeriesWithMove();
@@ -232,6 +247,17 @@ describe('a class and all later ones', () => {
     await editClassSeries(context, { ...range, fromDate: '2026-10-14' }, buildInput(AFTERNOON));
 
     expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 14:00', '10-28 14:00', '11-04 14:00']);
+  });
+
+  it('can be edited after two deletions are restored in the order of deletion', async () => {
+    const lastId = await deleteSeriesClasses(context, { ...range, fromDate: '2026-11-04' });
+    const middleId = await deleteSeriesClasses(context, { ...range, fromDate: '2026-10-14' });
+    await restoreClasses(context, lastId);
+    await restoreClasses(context, middleId);
+
+    await editClassSeries(context, range, buildInput(AFTERNOON));
+
+    expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 09:00', '10-28 14:00', '11-04 14:00']);
   });
 
   it('leave nothing for an earlier term start when deleted from the first', async () => {
