@@ -84,6 +84,7 @@ export class ContentModel {
   restoreDeletedItem(id, now) {
     this.deletionTimes.delete(id);
     this.planner.restoreRecord(id);
+    this.planner.rejoinClassSeries(id, this.deletionTimes);
     for (const occurrenceId of this.planner.listIdsDeletedWith(id)) {
       this.deletionTimes.delete(occurrenceId);
       this.planner.updateRecord(occurrenceId, { deletedWithId: null });

@@ -27,6 +27,10 @@ export class PlannerModel {
     return this.#records.has(id);
   }
 
+  getRecord(id) {
+    return this.#records.get(id);
+  }
+
   /** Returns `id` and the later occurrences of its series. */
   listOccurrenceIdsFrom(id) {
     const first = this.#records.get(id);
@@ -63,6 +67,19 @@ export class PlannerModel {
     const { planId, title, state, termName } = this.#records.get(id) ?? {};
     if (planId) this.setStepState(planId, title, state);
     if (planId || termName) this.#records.delete(id);
+  }
+
+  /** Restored later classes rejoin their series, unless `deletionTimes` has it or it is purged. */
+  rejoinClassSeries(id, deletionTimes) {
+    const { splitFromId, classesByDate } = this.#records.get(id) ?? {};
+    if (!splitFromId) return;
+    const source = this.#records.get(splitFromId);
+    if (!source || deletionTimes.has(splitFromId)) {
+      this.updateRecord(id, { splitFromId: null });
+      return;
+    }
+    this.updateRecord(splitFromId, { classesByDate: { ...source.classesByDate, ...classesByDate } });
+    this.#records.delete(id);
   }
 
   /** Returns the other records with the same unique key. */

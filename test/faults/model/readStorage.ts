@@ -4,6 +4,8 @@ import { findNodes } from '@/domain/document/documentContent';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
 import { getCheckboxStates } from '@/domain/todos/linkedCheckboxes';
 
+import { readClassesByDate } from './classRecords';
+
 // Plain SQL, so that a fault in one of the app's queries cannot hide a fault in its writes.
 const QUERIES = {
   assets: 'SELECT id, path FROM assets',
@@ -18,8 +20,8 @@ const QUERIES = {
   deletedPdfStrokes: `SELECT value ->> 'id', deleted_pdf_selections.id
                       FROM deleted_pdf_selections, json_each(elements)`,
   deletedSteps: 'SELECT id, deleted_at, plan_id, title, state FROM deleted_plan_steps',
-  classSeries: `SELECT id, deleted_at, module_id, term_id, segments ->> '$[0].location'
-                FROM class_series`,
+  classSeries: `SELECT id, deleted_at, module_id, term_id, split_from_id, segments, moved_classes,
+                cancelled_dates FROM class_series`,
   deletedTerms: 'SELECT id, deleted_at, name FROM terms WHERE deleted_at IS NOT NULL',
   linkedTodos: 'SELECT note_id, id, completed_at FROM todos WHERE note_id IS NOT NULL',
   flashcards: 'SELECT note_id, id FROM flashcards ORDER BY sort_index',
@@ -135,11 +137,14 @@ function getPlannerRecords({
   for (const [id, deletedAt, planId, title, state] of deletedSteps)
     addRecord(id, deletedAt, { planId, title, state });
   for (const [id, deletedAt, termName] of deletedTerms) addRecord(id, deletedAt, { termName });
-  for (const [id, deletedAt, moduleId, termId, location] of classSeries)
-    addRecord(id, deletedAt, { moduleId, termId, location });
   for (const [id, actionsJson] of reviewLogs)
     addRecord(`log of ${id}`, null, { entryCount: JSON.parse(actionsJson).length });
   for (const [id] of suspensions) addRecord(`suspension of ${id}`, null, {});
+  for (const [id, deletedAt, moduleId, termId, splitFromId, ...jsonTexts] of classSeries) {
+    const [segments, movedClasses, cancelledDates] = jsonTexts.map((text) => JSON.parse(text));
+    const classesByDate = readClassesByDate({ segments, movedClasses, cancelledDates });
+    addRecord(id, deletedAt, { moduleId, termId, splitFromId, classesByDate });
+  }
   for (const [id, deletedAt, moduleId, sourceId, weight] of gradeItems)
     addRecord(id, deletedAt, { moduleId, sourceId, weight });
   for (const [id, deletedAt, gradeItemId, occurrenceId, points] of grades)
