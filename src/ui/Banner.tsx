@@ -34,8 +34,8 @@ export function Banner({
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
   const isStacked = isLargeText || isNarrow;
-  // The other tones are module colours, whose tint would make the banner look like a module card.
-  const isTinted = tone === 'accent' || tone === 'danger';
+  // Any other tint would make the banner look like a module card.
+  const isTinted = tone === 'danger';
   const backgroundColor = isTinted ? palette.tones[tone].tint : palette.controlBackground;
   const button = action && (
     <Button
