@@ -1,6 +1,6 @@
 import { buildClass } from '@test/support/classFixtures';
 
-import { getClassTopic } from './classLabels';
+import { getClassTopic, shortenLocation, shortenTopic } from './classLabels';
 
 describe('getClassTopic', () => {
   it.each([
@@ -16,4 +16,19 @@ describe('getClassTopic', () => {
       expectedTopic,
     );
   });
+});
+
+it.each([
+  ['[Required] Law204 Moot practice {Group B}', 'Moot practice'],
+  ['[Online]', '[Online]'],
+])('shortens the topic %j to %j', (topic, expectedTopic) => {
+  expect(shortenTopic(topic, { code: 'LAW204', title: 'Contract Law' })).toBe(expectedTopic);
+});
+
+it.each([
+  ['5th Floor Rm 512 North Tower', 'Rm 512'],
+  ['Bentham House, Room B1.04', 'Room B1.04'],
+  ['Reading Room', 'Reading Room'],
+])('shortens the location %j to %j', (location, expectedLocation) => {
+  expect(shortenLocation(location)).toBe(expectedLocation);
 });

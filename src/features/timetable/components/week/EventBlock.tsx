@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type Insets, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getModuleShortName } from '@/domain/modules/module';
-import type { TimetableEvent } from '@/domain/schedule/timetableGrid';
 import { joinDetails } from '@/domain/text/formatText';
 import type { Palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
-import { TEXT_VARIANTS } from '@/theme/typography';
 import type { ColorName } from '@/ui/resolveColor';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 
-import { BLOCK_PADDING, getBlockTextLayout, splitBlockLines } from './blockText';
-import { type EventSummary, formatEventTimes, useEventSummary } from '../../hooks/useEventSummary';
-
-/** A block of this width shows its module's title in larger text, instead of the code. */
-const MIN_WIDE_BLOCK_WIDTH = 112;
+import { BLOCK_PADDING, type BlockContent, getBlockTextLayout, splitBlockLines } from './blockText';
+import type { BlockFrame } from './gridMetrics';
+import { type EventSummary, formatEventTimes } from '../../hooks/useEventSummarizer';
 
 function getBlockAppearance(
   { variant, module }: EventSummary,
@@ -48,34 +43,21 @@ function getBlockAppearance(
 }
 
 interface EventBlockProps {
-  event: TimetableEvent;
-  frame: { top: number; left: number; width: number; height: number };
+  summary: EventSummary;
+  content: BlockContent;
+  frame: BlockFrame;
+  hitSlop: Insets | undefined;
   onPress: () => void;
 }
 
-export function EventBlock({ event, frame, onPress }: EventBlockProps): ReactElement | null {
+export function EventBlock({ summary, content, frame, hitSlop, onPress }: EventBlockProps): ReactElement {
   const { palette, fontScale } = useTheme();
   const { formatLongWeekday } = useDateFormatter();
-  const summary = useEventSummary(event);
-  if (!summary) return null;
 
-  const { module, title, description, location, statusLabel, variant } = summary;
+  const { title, description, location, statusLabel, variant } = summary;
   const { width, height } = frame;
-  const isWide = width >= MIN_WIDE_BLOCK_WIDTH * fontScale;
-  const textVariant = isWide ? 'tag' : 'tabLabel';
-  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[textVariant];
-  const scale = Math.min(fontScale, maxScale);
-  const layout = getBlockTextLayout(frame, {
-    fontSize: fontSize * scale,
-    lineHeight: lineHeight * scale,
-  });
-  // The fill and the line across the grid already mark the class in progress.
-  const details = [variant === 'inProgress' ? null : statusLabel, description, location];
-  const { titleLines, detailLines } = splitBlockLines(
-    isWide ? module.title : getModuleShortName(module),
-    details.filter((detail) => detail !== null),
-    layout,
-  );
+  const layout = getBlockTextLayout(frame, content);
+  const { titleLines, detailLines } = splitBlockLines(content.title, content.details, layout);
   const { style, textColor } = getBlockAppearance(summary, palette);
   const rotatedFrame = {
     top: (height - width) / 2,
@@ -89,7 +71,8 @@ export function EventBlock({ event, frame, onPress }: EventBlockProps): ReactEle
   return (
     <Touchable
       accessibilityLabel={joinDetails([title, timeText, description, location, statusLabel])}
-      style={[styles.block, frame]}
+      hitSlop={hitSlop}
+      style={[styles.block, frame, hitSlop && styles.shortBlock]}
       onPress={onPress}
     >
       <View style={[styles.background, style]} />
@@ -97,7 +80,7 @@ export function EventBlock({ event, frame, onPress }: EventBlockProps): ReactEle
         {[...titleLines, ...detailLines].map((line, index) => (
           <Text
             key={index}
-            variant={textVariant}
+            variant={content.textVariant}
             weight={index < titleLines.length ? 700 : 400}
             color={textColor}
             numberOfLines={1}
@@ -116,7 +99,9 @@ export function EventBlock({ event, frame, onPress }: EventBlockProps): ReactEle
 
 const styles = StyleSheet.create({
   block: { position: 'absolute' },
+  // Above its neighbours, so that it receives the taps in its `hitSlop`.
+  shortBlock: { zIndex: 1 },
   background: { position: 'absolute', inset: 0, borderRadius: RADIUS.tile },
-  content: { paddingLeft: BLOCK_PADDING, paddingRight: 1 },
+  content: { paddingLeft: BLOCK_PADDING },
   cancelledTitle: { textDecorationLine: 'line-through' },
 });

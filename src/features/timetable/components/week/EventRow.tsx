@@ -10,7 +10,7 @@ import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-import { formatEventTimes, useEventSummary } from '../../hooks/useEventSummary';
+import { formatEventTimes, useEventSummarizer } from '../../hooks/useEventSummarizer';
 
 interface EventRowProps {
   event: TimetableEvent;
@@ -21,7 +21,8 @@ interface EventRowProps {
 export function EventRow({ event, isOverlapping, onPress }: EventRowProps): ReactElement | null {
   const { palette } = useTheme();
   const { isLargeText } = useWindowLayout();
-  const summary = useEventSummary(event);
+  const summarizeEvent = useEventSummarizer();
+  const summary = summarizeEvent(event);
   if (!summary) return null;
 
   const { module, title, startText, endText, statusLabel, variant } = summary;

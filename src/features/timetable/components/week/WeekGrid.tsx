@@ -5,16 +5,17 @@ import { getMinuteOfDay, getWeekday, MINUTES_PER_HOUR } from '@/domain/schedule/
 import { getHourRange } from '@/domain/schedule/timetableGrid';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { useTheme } from '@/ui/ThemeContext';
 import { useNow, useToday } from '@/ui/TimeProvider';
 
+import { getBlockContent, getContentHeight } from './blockText';
 import { DayHeaders } from './DayHeaders';
 import { EventBlock } from './EventBlock';
-import { BLOCK_GAP, GRID_END_PADDING, HOUR_COLUMN_WIDTH } from './gridMetrics';
+import { BLOCK_GAP, type BlockFrame, fitHourHeight, getBlockHitSlop, GRID_END_PADDING, HOUR_COLUMN_WIDTH } from './gridMetrics';
 import { type GridSlot, HourRows } from './HourRows';
 import type { WeekViewProps } from './WeekViewProps';
+import { useEventSummarizer } from '../../hooks/useEventSummarizer';
 
-/** Fits a 50-minute class's code, type and room. */
-const MIN_HOUR_HEIGHT = 62;
 /** Fits one line of text. */
 const MIN_BLOCK_HEIGHT = 11;
 const VERTICAL_PADDING = SPACING.sm;
@@ -30,6 +31,8 @@ interface WeekGridProps extends WeekViewProps {
 export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProps): ReactElement {
   const { days, onEventPress } = viewProps;
   const styles = useStyles();
+  const { fontScale } = useTheme();
+  const summarizeEvent = useEventSummarizer();
   const today = useToday();
   const nowMinute = getMinuteOfDay(useNow());
   const [viewport, setViewport] = useState({ width: useWindowDimensions().width, height: 0 });
@@ -39,14 +42,23 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
     if (layout.width > 0) setViewport(layout);
   }
 
-  const allBlocks = days.flatMap(({ blocks }) => blocks);
+  const dayWidth = (viewport.width - HOUR_COLUMN_WIDTH - GRID_END_PADDING) / days.length;
+  const blocksByDay = days.map(({ blocks }) =>
+    blocks.flatMap((block) => {
+      const summary = summarizeEvent(block.event);
+      if (!summary) return [];
+      const width = dayWidth / block.laneCount - BLOCK_GAP;
+      const content = getBlockContent(summary, width, fontScale);
+      return { ...block, summary, width, content, contentHeight: getContentHeight(content, width) };
+    }),
+  );
+  const allBlocks = blocksByDay.flat();
   const { startHour, endHour } = getHourRange(allBlocks);
   const hourCount = endHour - startHour;
   const hourHeight = Math.max(
-    MIN_HOUR_HEIGHT,
+    fitHourHeight(allBlocks),
     Math.floor((viewport.height - 2 * VERTICAL_PADDING) / hourCount),
   );
-  const dayWidth = (viewport.width - HOUR_COLUMN_WIDTH - GRID_END_PADDING) / days.length;
   const getOffset = (minute: number): number =>
     (minute / MINUTES_PER_HOUR - startHour) * hourHeight;
   const nowOffset = getOffset(nowMinute);
@@ -55,25 +67,29 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
     nowOffset >= 0 &&
     nowOffset <= hourCount * hourHeight;
 
-  const eventBlocks = days.flatMap(({ blocks }, dayIndex) =>
-    blocks.map(({ event, startMinute, endMinute, laneIndex, laneCount }, blockIndex) => (
+  const eventBlocks = blocksByDay.flatMap((blocks, dayIndex) => {
+    const getFrame = (block: (typeof blocks)[number]): BlockFrame => ({
+      top: getOffset(block.startMinute) + 2,
+      left: HOUR_COLUMN_WIDTH + (dayIndex + block.laneIndex / block.laneCount) * dayWidth,
+      width: block.width,
+      height: Math.max(
+        MIN_BLOCK_HEIGHT,
+        Math.round(getOffset(block.endMinute) - getOffset(block.startMinute)) - BLOCK_GAP,
+      ),
+    });
+    const dayFrames = blocks.map(getFrame);
+    return blocks.map((block, blockIndex) => (
       <EventBlock
         // Keys by position let the next week reuse the views.
         key={`${dayIndex}:${blockIndex}`}
-        event={event}
-        frame={{
-          top: getOffset(startMinute) + 2,
-          left: HOUR_COLUMN_WIDTH + (dayIndex + laneIndex / laneCount) * dayWidth,
-          width: dayWidth / laneCount - BLOCK_GAP,
-          height: Math.max(
-            MIN_BLOCK_HEIGHT,
-            getOffset(endMinute) - getOffset(startMinute) - BLOCK_GAP,
-          ),
-        }}
-        onPress={() => onEventPress(event)}
+        summary={block.summary}
+        content={block.content}
+        frame={getFrame(block)}
+        hitSlop={getBlockHitSlop(getFrame(block), dayFrames)}
+        onPress={() => onEventPress(block.event)}
       />
-    )),
-  );
+    ));
+  });
 
   return (
     <>

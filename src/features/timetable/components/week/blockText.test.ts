@@ -28,3 +28,12 @@ it.each([
 ])('shows a code in a block of width %i as %j', (width, expectedLines) => {
   expect(splitLines(width, 120).titleLines).toEqual(expectedLines);
 });
+
+it.each([
+  [120, ['Microeco-', 'nomics']],
+  [36, ['Microeconomics']],
+])('breaks a long word in a block of height %i as %j', (height, expectedLines) => {
+  const layout = getBlockTextLayout({ width: 67, height }, FONT);
+
+  expect(splitBlockLines('ECON201', ['Microeconomics'], layout).detailLines).toEqual(expectedLines);
+});

@@ -1,16 +1,25 @@
+import { getModuleShortName } from '@/domain/modules/module';
+import { shortenLocation, shortenTopic } from '@/domain/schedule/classLabels';
+import { TEXT_VARIANTS } from '@/theme/typography';
+
+import { type TextArea, wrapText } from './wrapText';
+import type { EventSummary } from '../../hooks/useEventSummarizer';
+
 export const BLOCK_PADDING = 5;
 
 /** A narrower block cuts most words, so its text is rotated. */
 const MIN_HORIZONTAL_WIDTH = 40;
-/** The average width of a bold letter, as a fraction of the font size. */
-const LETTER_WIDTH_RATIO = 0.6;
+/** A block of this width shows its module's title and its whole topic and room, in larger text. */
+const MIN_WIDE_BLOCK_WIDTH = 112;
+const BOLD_WIDTH_RATIO = 1.06;
 const MAX_TITLE_LINE_COUNT = 3;
-/** "N" in "ECON201", or "/" in "Lecture/Lab": a word that is too long may break after it. */
-const WORD_PART_END_PATTERN = /[A-Z](?=\d{3})|\//g;
 
-interface TextArea {
-  width: number;
+export interface BlockContent {
+  title: string;
+  details: string[];
+  textVariant: 'tag' | 'tabLabel';
   fontSize: number;
+  lineHeight: number;
 }
 
 interface BlockTextLayout extends TextArea {
@@ -33,24 +42,43 @@ export function getBlockTextLayout(
   return { isRotated, lineCount, inset, fontSize, width: width - BLOCK_PADDING };
 }
 
-/** Breaks `text` between words only. The last of `maxLineCount` lines holds all that remains. */
-function wrapWords(text: string, { width, fontSize }: TextArea, maxLineCount: number): string[] {
-  if (maxLineCount < 1) return [];
-  const maxLength = width / (fontSize * LETTER_WIDTH_RATIO);
-  const lines: string[] = [];
-  const words = text
-    .split(' ')
-    .flatMap((word) =>
-      word.length + 1 > maxLength ? word.replace(WORD_PART_END_PATTERN, '$& ').split(' ') : word,
-    );
-  for (const word of words.filter(Boolean)) {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    const startsLine =
-      lines.length === 0 || (extendedLine.length > maxLength && lines.length < maxLineCount);
-    if (startsLine) lines.push(word);
-    else lines[lines.length - 1] = extendedLine;
-  }
-  return lines;
+export function getBlockContent(
+  { module, description, location, statusLabel, variant }: EventSummary,
+  blockWidth: number,
+  fontScale: number,
+): BlockContent {
+  const isWide = blockWidth >= MIN_WIDE_BLOCK_WIDTH * fontScale;
+  const textVariant = isWide ? 'tag' : 'tabLabel';
+  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[textVariant];
+  const scale = Math.min(fontScale, maxScale);
+  const details = [
+    // The fill and the line across the grid already mark the class in progress.
+    variant === 'inProgress' ? null : statusLabel,
+    description && !isWide ? shortenTopic(description, module) : description,
+    location && !isWide ? shortenLocation(location) : location,
+  ];
+  return {
+    title: isWide ? module.title : getModuleShortName(module),
+    details: details.filter((detail) => detail !== null),
+    textVariant,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
+  };
+}
+
+function wrapTitle(title: string, { width, fontSize }: TextArea, maxLineCount: number): string[] {
+  return wrapText(title, { width, fontSize: fontSize * BOLD_WIDTH_RATIO }, maxLineCount);
+}
+
+/** Returns the height that shows all of `content`, or 0 if `blockWidth` makes the text rotate. */
+export function getContentHeight(content: BlockContent, blockWidth: number): number {
+  if (blockWidth < MIN_HORIZONTAL_WIDTH) return 0;
+  const area = { width: blockWidth - BLOCK_PADDING, fontSize: content.fontSize };
+  const lines = [
+    ...wrapTitle(content.title, area, MAX_TITLE_LINE_COUNT),
+    ...content.details.flatMap((detail) => wrapText(detail, area)),
+  ];
+  return lines.length * content.lineHeight + BLOCK_PADDING;
 }
 
 /** Shares a block's lines among `title` and `details`. The title may use the last detail's line. */
@@ -63,13 +91,13 @@ export function splitBlockLines(
     MAX_TITLE_LINE_COUNT,
     Math.max(1, layout.lineCount - Math.max(0, details.length - 1)),
   );
-  const titleLines = wrapWords(title, layout, titleLimit);
+  const titleLines = wrapTitle(title, layout, titleLimit);
   const detailLines: string[] = [];
   for (const [index, detail] of details.entries()) {
     const freeCount = layout.lineCount - titleLines.length - detailLines.length;
     const laterCount = details.length - index - 1;
     const limit = Math.min(freeCount, Math.max(1, freeCount - laterCount));
-    detailLines.push(...wrapWords(detail, layout, limit));
+    detailLines.push(...wrapText(detail, layout, limit));
   }
   return { titleLines, detailLines };
 }

@@ -25,12 +25,13 @@ export function formatEventTimes({ startText, endText }: EventSummary): string {
   return endText === null ? startText : `${startText} to ${endText}`;
 }
 
-/** Returns `undefined` between a module's deletion and the next read of the week. */
-export function useEventSummary({ kind, item }: TimetableEvent): EventSummary | undefined {
+/** The function returns `undefined` between a module's deletion and the next read of the week. */
+export function useEventSummarizer(): (event: TimetableEvent) => EventSummary | undefined {
   const modules = useModules();
   const now = useNow();
   const { formatTime } = useDateFormatter();
 
+  return function summarizeEvent({ kind, item }) {
   if (kind === 'exam') {
     return {
       module: item.module,
@@ -57,4 +58,5 @@ export function useEventSummary({ kind, item }: TimetableEvent): EventSummary | 
       variant: isCancelled(item) ? 'cancelled' : activeVariant,
     }
   );
+};
 }
