@@ -75,6 +75,7 @@ function toPlatformAssessment(deadline: PlatformDeadline): Assessment {
     url,
     details,
     start: serializeStart(deadline),
+    durationMinutes: null,
     location: null,
   };
 }
