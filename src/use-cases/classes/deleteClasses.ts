@@ -32,14 +32,13 @@ export function deleteSeriesClasses(
   });
 }
 
-/** Deleted later classes rejoin their series, unless it is deleted or now in another term. */
 export function restoreClasses({ database }: AppContext, deletedId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const deletedSeries = await findDeletedClassSeries(transaction, deletedId);
     if (!deletedSeries) return;
     const { splitFromId } = deletedSeries;
-    const sourceSeries = splitFromId ? await findClassSeries(transaction, splitFromId) : undefined;
-    if (sourceSeries?.termId !== deletedSeries.termId) {
+    const sourceSeries = splitFromId && (await findClassSeries(transaction, splitFromId));
+    if (!sourceSeries) {
       await upsertClassSeries(transaction, { ...deletedSeries, splitFromId: null, deletedAt: null });
       return;
     }

@@ -14,6 +14,7 @@ export interface EventSummary {
   /** The class's topic or type, or "Exam". */
   description: string | null;
   location: string | null;
+  startsAt: Date;
   startText: string;
   /** Null for an exam whose end is unknown. */
   endText: string | null;
@@ -38,6 +39,7 @@ export function useEventSummarizer(): (event: TimetableEvent) => EventSummary | 
       title: formatExamTitle(item),
       description: 'Exam',
       location: item.location,
+      startsAt: item.startsAt,
       startText: item.isAllDay ? 'TBC' : formatTime(item.startsAt),
       endText: item.durationMinutes && !item.isAllDay ? formatTime(getExamEnd(item)) : null,
       statusLabel: null,
@@ -52,6 +54,7 @@ export function useEventSummarizer(): (event: TimetableEvent) => EventSummary | 
       title: module.title,
       description: getClassTopic(item, module) ?? item.classType,
       location: item.location,
+      startsAt: item.startsAt,
       startText: formatTime(item.startsAt),
       endText: formatTime(item.endsAt),
       statusLabel: getClassStatusLabel(item, now),

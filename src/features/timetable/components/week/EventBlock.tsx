@@ -51,7 +51,7 @@ interface EventBlockProps {
 }
 
 export function EventBlock({ summary, content, frame, hitSlop, onPress }: EventBlockProps): ReactElement {
-  const { palette, fontScale } = useTheme();
+  const { palette } = useTheme();
   const { formatLongWeekday } = useDateFormatter();
 
   const { title, description, location, statusLabel, variant } = summary;
@@ -66,7 +66,7 @@ export function EventBlock({ summary, content, frame, hitSlop, onPress }: EventB
     height: width,
     transform: [{ rotate: '90deg' }],
   };
-  const timeText = `${formatLongWeekday(event.item.startsAt)} ${formatEventTimes(summary)}`;
+  const timeText = `${formatLongWeekday(summary.startsAt)} ${formatEventTimes(summary)}`;
 
   return (
     <Touchable
