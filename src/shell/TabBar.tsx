@@ -21,8 +21,9 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { navigateTo } = useAppNavigation();
-  const { isLargeText } = useWindowLayout();
+  const { isLargeText, isNarrow } = useWindowLayout();
   const isSide = position === 'side';
+  const hasRoomForAllLabels = !(isLargeText && isNarrow);
 
   return (
     <View
@@ -46,9 +47,9 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
             onPress={() => navigateTo(name)}
           >
             <Icon icon={icon} color={color} size={24} strokeWidth={isActive ? 2.1 : 1.8} />
-            <Text variant="tabLabel" color={color} weight={isActive ? 600 : 500} numberOfLines={1}>
+            {(isActive || hasRoomForAllLabels) && (<Text variant="tabLabel" color={color} weight={isActive ? 600 : 500} numberOfLines={1}>
               {label}
-            </Text>
+            </Text>)}
           </Touchable>
         );
       })}

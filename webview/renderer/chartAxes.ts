@@ -67,6 +67,7 @@ export function getDateXAxis(
     axisLabel: {
       ...getLabelStyle(layout),
       hideOverlap: true,
+      showMinLabel: true,
       customValues: timestamps,
       formatter: (timestamp: number) => dateLabels[timestamps.indexOf(timestamp)] ?? '',
     },

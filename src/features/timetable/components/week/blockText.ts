@@ -5,7 +5,9 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 import { type TextArea, wrapText } from './wrapText';
 import type { EventSummary } from '../../hooks/useEventSummarizer';
 
-export const BLOCK_PADDING = 5;
+export const BLOCK_PADDING = 4;
+/** The padding before a line, and the least space after it. */
+const LINE_PADDING = BLOCK_PADDING + 1;
 
 /** A narrower block cuts most words, so its text is rotated. */
 const MIN_HORIZONTAL_WIDTH = 40;
@@ -39,7 +41,7 @@ export function getBlockTextLayout(
   const centeredInset = (height - lineCount * lineHeight) / 2;
   const topInset = Math.min(BLOCK_PADDING, (height - lineHeight) / 2);
   const inset = isRotated ? centeredInset : topInset;
-  return { isRotated, lineCount, inset, fontSize, width: width - BLOCK_PADDING };
+  return { isRotated, lineCount, inset, fontSize, width: width - LINE_PADDING };
 }
 
 export function getBlockContent(
@@ -73,12 +75,12 @@ function wrapTitle(title: string, { width, fontSize }: TextArea, maxLineCount: n
 /** Returns the height that shows all of `content`, or 0 if `blockWidth` makes the text rotate. */
 export function getContentHeight(content: BlockContent, blockWidth: number): number {
   if (blockWidth < MIN_HORIZONTAL_WIDTH) return 0;
-  const area = { width: blockWidth - BLOCK_PADDING, fontSize: content.fontSize };
+  const area = { width: blockWidth - LINE_PADDING, fontSize: content.fontSize };
   const lines = [
     ...wrapTitle(content.title, area, MAX_TITLE_LINE_COUNT),
     ...content.details.flatMap((detail) => wrapText(detail, area)),
   ];
-  return lines.length * content.lineHeight + BLOCK_PADDING;
+  return lines.length * content.lineHeight + 2 * BLOCK_PADDING;
 }
 
 /** Shares a block's lines among `title` and `details`. The title may use the last detail's line. */
