@@ -47,9 +47,16 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
             onPress={() => navigateTo(name)}
           >
             <Icon icon={icon} color={color} size={24} strokeWidth={isActive ? 2.1 : 1.8} />
-            {(isActive || hasRoomForAllLabels) && (<Text variant="tabLabel" color={color} weight={isActive ? 600 : 500} numberOfLines={1}>
-              {label}
-            </Text>)}
+            {(isActive || hasRoomForAllLabels) && (
+              <Text
+                variant="tabLabel"
+                color={color}
+                weight={isActive ? 600 : 500}
+                numberOfLines={1}
+              >
+                {label}
+              </Text>
+            )}
           </Touchable>
         );
       })}

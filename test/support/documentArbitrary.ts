@@ -108,7 +108,12 @@ const table = fc
   .tuple(
     createChildrenArbitrary(fc.tuple(paragraph, paragraph)),
     fc.constantFrom(undefined, ...CHART_TYPES),
-    fc.constantFrom({}, { chartColumns: 'value label' }, { chartColumns: 'group auto', chartColumnsType: 'scatter' }, { chartTotals: 'included' }),
+    fc.constantFrom(
+      {},
+      { chartColumns: 'value label' },
+      { chartColumns: 'group auto', chartColumnsType: 'scatter' },
+      { chartTotals: 'included' },
+    ),
   )
   .map(([rows, chartType, columnAttributes]) => {
     const rowNodes = rows.map((cells, rowIndex) => {

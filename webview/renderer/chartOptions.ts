@@ -9,7 +9,13 @@ import type {
 } from '@/domain/chart/buildChart';
 import { getLegendEntries } from '@/domain/chart/describeChart';
 
-import { getCategoryXAxis, getDateXAxis, getLabelStyle, getValueXAxis, getValueYAxis } from './chartAxes';
+import {
+  getCategoryXAxis,
+  getDateXAxis,
+  getLabelStyle,
+  getValueXAxis,
+  getValueYAxis,
+} from './chartAxes';
 import type { ChartLayout } from './chartLayout';
 import { getSeriesColor } from './seriesColor';
 

@@ -58,7 +58,9 @@ function createDraft({ exam, defaultModuleId }: ExamEditorSheetProps, now: Date)
 }
 
 /** Includes `storedMinutes`, because an imported exam can have any duration. */
-function listDurationOptions(storedMinutes?: number | null): { value: number | null; label: string }[] {
+function listDurationOptions(
+  storedMinutes?: number | null,
+): { value: number | null; label: string }[] {
   const values = new Set(COMMON_DURATION_MINUTES.concat(storedMinutes ?? []));
   const options = sort(values).map((value) => ({ value, label: formatMinutes(value) }));
   return [{ value: null, label: 'Not known' }, ...options];

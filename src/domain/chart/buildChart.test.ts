@@ -157,7 +157,10 @@ describe('default columns', () => {
 
 describe('dates on the x-axis of a line', () => {
   function getDayOffsets(dates) {
-    const { positions } = buildChartFromLines('line', ['Date|Mass', ...dates.map((date) => `${date}|1`)]);
+    const { positions } = buildChartFromLines('line', [
+      'Date|Mass',
+      ...dates.map((date) => `${date}|1`),
+    ]);
     return positions?.map((position) => differenceInCalendarDays(position, positions[0]));
   }
 
@@ -193,7 +196,13 @@ describe('rows of totals', () => {
   });
 
   it('omits the mean of a sample from a box plot', () => {
-    const chart = buildChartFromLines('boxPlot', ['Name|Mark', 'Al|10', 'Bo|20', 'Cy|90', 'Mean|40']);
+    const chart = buildChartFromLines('boxPlot', [
+      'Name|Mark',
+      'Al|10',
+      'Bo|20',
+      'Cy|90',
+      'Mean|40',
+    ]);
 
     expect(chart).toMatchObject({ series: [{ median: 20 }], omittedTotals: ['Mean'] });
   });
@@ -234,12 +243,20 @@ describe('chosen columns', () => {
   it.each([
     ['boxPlot', 'bar', ['label', 'value', 'ignored', 'value'], { yTitle: 'Quiz, Exam' }],
     ['scatter', 'bar', ['label', 'value', 'ignored', 'value'], { xTitle: 'Quiz', yTitle: 'Exam' }],
-    ['bar', 'histogram', ['ignored', 'ignored', 'ignored', 'value'], { xTitle: 'Name', yTitle: 'Exam' }],
-  ])('a %s chart omits the columns switched off in a %s chart', (type, chosenRolesType, roles, expected) => {
-    const lines = ['Name|Quiz|Essay|Exam', 'Al|5|60|70', 'Bo|8|55|62'];
+    [
+      'bar',
+      'histogram',
+      ['ignored', 'ignored', 'ignored', 'value'],
+      { xTitle: 'Name', yTitle: 'Exam' },
+    ],
+  ])(
+    'a %s chart omits the columns switched off in a %s chart',
+    (type, chosenRolesType, roles, expected) => {
+      const lines = ['Name|Quiz|Essay|Exam', 'Al|5|60|70', 'Bo|8|55|62'];
 
-    expect(buildChartFromLines(type, lines, roles, { chosenRolesType })).toMatchObject(expected);
-  });
+      expect(buildChartFromLines(type, lines, roles, { chosenRolesType })).toMatchObject(expected);
+    },
+  );
 
   it('leaves a gap where a group has no row', () => {
     const lines = ['Year|Country|GDP', '2020|UK|1', '2020|US|2', '2021|US|4'];

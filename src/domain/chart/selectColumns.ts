@@ -1,4 +1,10 @@
-import { type ChartTable, type Column, type ColumnSelection, getColumns, isEmptyColumn } from './chartColumns';
+import {
+  type ChartTable,
+  type Column,
+  type ColumnSelection,
+  getColumns,
+  isEmptyColumn,
+} from './chartColumns';
 import type { ChartType } from './chartType';
 import { isMeasurementColumn } from './columnKinds';
 import { type ChosenRoles, type ColumnRole, hasCompatibleRoles } from './columnRole';
@@ -26,7 +32,10 @@ function applyChosenRoles(
   };
 }
 
-export function getColumnRole({ label, group, values }: ColumnSelection, column: Column): ColumnRole {
+export function getColumnRole(
+  { label, group, values }: ColumnSelection,
+  column: Column,
+): ColumnRole {
   if (column === label) return 'label';
   if (column === group) return 'group';
   return values.includes(column) ? 'value' : 'ignored';

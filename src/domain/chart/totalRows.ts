@@ -1,6 +1,12 @@
 import { sum } from 'd3-array';
 
-import { type Column, type ColumnSelection, isTotalLabel, type Series, toLenientSeries } from './chartColumns';
+import {
+  type Column,
+  type ColumnSelection,
+  isTotalLabel,
+  type Series,
+  toLenientSeries,
+} from './chartColumns';
 import type { ChartType } from './chartType';
 import { isNumericColumn } from './columnKinds';
 import type { ChartSource } from './selectColumns';

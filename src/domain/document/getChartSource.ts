@@ -1,5 +1,10 @@
 import { getTableRows } from './documentText';
-import { getChartType, getChosenRoles, getChosenRolesType, getStringAttribute } from './nodeAttributes';
+import {
+  getChartType,
+  getChosenRoles,
+  getChosenRolesType,
+  getStringAttribute,
+} from './nodeAttributes';
 import type { DocumentNode } from './noteDocument';
 import type { ChartSource } from '../chart/selectColumns';
 

@@ -53,8 +53,7 @@ export interface HourRange {
 /** An event lasts at least a minute, and at most until the end of its first day. */
 function toTimedEvent(event: TimetableEvent): TimedEvent {
   const { startsAt } = event.item;
-  const endsAt =
-    event.kind === 'class' ? event.item.endsAt : getExamEnd(event.item);
+  const endsAt = event.kind === 'class' ? event.item.endsAt : getExamEnd(event.item);
   const startMinute = getMinuteOfDay(startsAt);
   const endMinute = isSameDay(startsAt, endsAt) ? getMinuteOfDay(endsAt) : MINUTES_PER_DAY;
   return { event, startMinute, endMinute: Math.max(endMinute, startMinute + 1) };

@@ -149,7 +149,10 @@ it('files a share under the module of a class in progress', async () => {
 
   await processShares(context);
 
-  const body = await getNoteBody(context.database, await findNoteKey(context, 'ECON201', '2026-10-07'));
+  const body = await getNoteBody(
+    context.database,
+    await findNoteKey(context, 'ECON201', '2026-10-07'),
+  );
   expect(getPlainText(body)).toBe('Elasticity');
 });
 
@@ -220,13 +223,23 @@ describe('a class and all later ones', () => {
   it('move without the earlier ones', async () => {
     await editClassSeries(context, range, buildInput({ ...AFTERNOON, weekdays: [4] }));
 
-    expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 09:00', '10-29 14:00', '11-05 14:00']);
+    expect(await listStartTimes()).toEqual([
+      '10-07 09:00',
+      '10-14 09:00',
+      '10-29 14:00',
+      '11-05 14:00',
+    ]);
   });
 
   it('move to an earlier weekday without losing the first', async () => {
     await editClassSeries(context, range, buildInput({ weekdays: [1] }));
 
-    expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 09:00', '10-26 09:00', '11-02 09:00']);
+    expect(await listStartTimes()).toEqual([
+      '10-07 09:00',
+      '10-14 09:00',
+      '10-26 09:00',
+      '11-02 09:00',
+    ]);
   });
 
   it('are deleted without the earlier ones', async () => {
@@ -246,7 +259,12 @@ describe('a class and all later ones', () => {
 
     await editClassSeries(context, { ...range, fromDate: '2026-10-14' }, buildInput(AFTERNOON));
 
-    expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 14:00', '10-28 14:00', '11-04 14:00']);
+    expect(await listStartTimes()).toEqual([
+      '10-07 09:00',
+      '10-14 14:00',
+      '10-28 14:00',
+      '11-04 14:00',
+    ]);
   });
 
   it('can be edited after two deletions are restored in the order of deletion', async () => {
@@ -257,7 +275,12 @@ describe('a class and all later ones', () => {
 
     await editClassSeries(context, range, buildInput(AFTERNOON));
 
-    expect(await listStartTimes()).toEqual(['10-07 09:00', '10-14 09:00', '10-28 14:00', '11-04 14:00']);
+    expect(await listStartTimes()).toEqual([
+      '10-07 09:00',
+      '10-14 09:00',
+      '10-28 14:00',
+      '11-04 14:00',
+    ]);
   });
 
   it('leave nothing for an earlier term start when deleted from the first', async () => {
@@ -270,7 +293,10 @@ describe('a class and all later ones', () => {
 });
 
 it('restores a whole deleted series', async () => {
-  const deletedId = await deleteSeriesClasses(context, { seriesId: await addSeries(), fromDate: null });
+  const deletedId = await deleteSeriesClasses(context, {
+    seriesId: await addSeries(),
+    fromDate: null,
+  });
 
   await restoreClasses(context, deletedId);
 

@@ -78,7 +78,9 @@ export class PlannerModel {
       this.updateRecord(id, { splitFromId: null });
       return;
     }
-    this.updateRecord(splitFromId, { classesByDate: { ...source.classesByDate, ...classesByDate } });
+    this.updateRecord(splitFromId, {
+      classesByDate: { ...source.classesByDate, ...classesByDate },
+    });
     this.#records.delete(id);
   }
 

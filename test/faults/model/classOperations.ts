@@ -4,7 +4,12 @@ import { listWeeks } from '@/database/weeks';
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
 import { listWeekDates } from '@/domain/schedule/classSeries';
 import { deleteSeriesClasses } from '@/use-cases/classes/deleteClasses';
-import { addClassSeries, editClassSeries, moveClass, setClassCancelled } from '@/use-cases/classes/editClasses';
+import {
+  addClassSeries,
+  editClassSeries,
+  moveClass,
+  setClassCancelled,
+} from '@/use-cases/classes/editClasses';
 
 import { WEDNESDAYS } from './classRecords';
 import { chooseModule } from './noteOperations';
@@ -18,7 +23,8 @@ async function chooseClass(simulation) {
   const classes = await listSeriesClassesBetween(simulation.context.database, ...CLASS_RANGE);
   const { series, originalDate, status } = simulation.chooseFrom(classes).occurrence;
   const hasEarlierClass = classes.some(
-    ({ occurrence }) => occurrence.series.id === series.id && occurrence.originalDate < originalDate,
+    ({ occurrence }) =>
+      occurrence.series.id === series.id && occurrence.originalDate < originalDate,
   );
   const { id: seriesId, moduleId, termId } = series;
   return { seriesId, moduleId, termId, originalDate, status, hasEarlierClass };
@@ -65,7 +71,12 @@ export const classOperations = {
 
     const record = { location: input.pattern.location, ...NO_EXCEPTION };
     const classesByDate = Object.fromEntries(WEDNESDAYS.map((date) => [date, record]));
-    simulation.model.planner.updateRecord(seriesId, { moduleId, termId, splitFromId: null, classesByDate });
+    simulation.model.planner.updateRecord(seriesId, {
+      moduleId,
+      termId,
+      splitFromId: null,
+      classesByDate,
+    });
   },
 
   async editClassSeries(simulation) {
@@ -75,7 +86,8 @@ export const classOperations = {
   },
 
   async editLaterClasses(simulation) {
-    const { seriesId, moduleId, termId, originalDate, hasEarlierClass } = await chooseClass(simulation);
+    const { seriesId, moduleId, termId, originalDate, hasEarlierClass } =
+      await chooseClass(simulation);
     assertPrecondition(hasEarlierClass);
     const input = buildInput(simulation, moduleId, termId);
     await editClasses(simulation, { seriesId, fromDate: originalDate }, input);
@@ -84,9 +96,16 @@ export const classOperations = {
   async moveClass(simulation) {
     const key = await chooseClass(simulation);
     const location = simulation.createToken();
-    const movedClass = { ...buildClassPattern({ location }), date: addCalendarDays(key.originalDate, 1) };
+    const movedClass = {
+      ...buildClassPattern({ location }),
+      date: addCalendarDays(key.originalDate, 1),
+    };
     await moveClass(simulation.context, key, movedClass);
-    updateClasses(simulation, key.seriesId, (date) => date === key.originalDate && { movedLocation: location });
+    updateClasses(
+      simulation,
+      key.seriesId,
+      (date) => date === key.originalDate && { movedLocation: location },
+    );
   },
 
   async toggleClassCancellation(simulation) {
@@ -97,16 +116,25 @@ export const classOperations = {
   },
 
   async deleteLaterClasses(simulation) {
-    const { seriesId, moduleId, termId, originalDate, hasEarlierClass } = await chooseClass(simulation);
+    const { seriesId, moduleId, termId, originalDate, hasEarlierClass } =
+      await chooseClass(simulation);
     assertPrecondition(hasEarlierClass);
-    const deletedId = await deleteSeriesClasses(simulation.context, { seriesId, fromDate: originalDate });
+    const deletedId = await deleteSeriesClasses(simulation.context, {
+      seriesId,
+      fromDate: originalDate,
+    });
 
     const { planner, deletionTimes } = simulation.model;
     const entries = listClassEntries(simulation, seriesId);
     const earlier = Object.fromEntries(entries.filter(([date]) => date < originalDate));
     const later = Object.fromEntries(entries.filter(([date]) => date >= originalDate));
     planner.updateRecord(seriesId, { classesByDate: earlier });
-    planner.updateRecord(deletedId, { moduleId, termId, splitFromId: seriesId, classesByDate: later });
+    planner.updateRecord(deletedId, {
+      moduleId,
+      termId,
+      splitFromId: seriesId,
+      classesByDate: later,
+    });
     deletionTimes.set(deletedId, simulation.now);
   },
 

@@ -9,7 +9,10 @@ export const WEDNESDAYS = Array.from({ length: 156 }, (_, index) =>
 export function readClassesByDate({ segments, movedClasses, cancelledDates }) {
   const entries = WEDNESDAYS.flatMap((date) => {
     const locations = segments
-      .filter(({ startDate, endDate }) => (!startDate || startDate <= date) && (!endDate || date < endDate))
+      .filter(
+        ({ startDate, endDate }) =>
+          (!startDate || startDate <= date) && (!endDate || date < endDate),
+      )
       .map(({ location }) => location);
     const record = {
       location: locations.join(),

@@ -21,6 +21,7 @@ async function loadFeed({ context }, source) {
     .map(({ kind, eventId, title, module, start, location }) => ({
       kind,
       eventId,
+      durationMinutes: null,
       title,
       module,
       start,
@@ -52,6 +53,7 @@ function buildDeadline(simulation) {
   return {
     kind: 'deadline',
     eventId: token,
+    durationMinutes: null,
     title: `Essay ${token}`,
     module: { matchKey: token, code: null, title: token },
     start: toCalendarDate(addDays(simulation.now, DAYS_UNTIL_DUE)),

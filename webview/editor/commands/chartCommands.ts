@@ -3,11 +3,7 @@ import type { Attrs } from '@tiptap/pm/model';
 import type { EditorView } from '@tiptap/pm/view';
 
 import type { ChartType } from '@/domain/chart/chartType';
-import {
-  type ChosenRoles,
-  type ColumnRole,
-  formatChosenRoles,
-} from '@/domain/chart/columnRole';
+import { type ChosenRoles, type ColumnRole, formatChosenRoles } from '@/domain/chart/columnRole';
 import { chooseColumnRole } from '@/domain/chart/selectColumns';
 import { getChartSource } from '@/domain/document/getChartSource';
 

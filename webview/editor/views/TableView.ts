@@ -104,10 +104,7 @@ export class TableView implements NodeView {
     this.props.resources.loadLibrary('chart', () => this.render());
     this.chartWidth = getChartWidth();
     this.chartFontSize = getChartFontSize();
-    this.chartContent.innerHTML = renderChartHtml(
-      source,
-      this.chartWidth,
-    );
+    this.chartContent.innerHTML = renderChartHtml(source, this.chartWidth);
   }
 
   private selectTable(): void {

@@ -1,3 +1,4 @@
+import { formatChartComment } from './chartComment';
 import {
   escapeLeadingSymbol,
   escapeLineStart,
@@ -7,9 +8,8 @@ import {
   isLanguageName,
 } from './escapeMarkdown';
 import { serializeInline } from './serializeInline';
-import { formatChartComment } from './chartComment';
-import { getChartSource } from '../getChartSource';
 import { getPlainText } from '../documentText';
+import { getChartSource } from '../getChartSource';
 import {
   getAssetId,
   getBooleanAttribute,

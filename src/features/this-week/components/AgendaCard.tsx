@@ -6,7 +6,12 @@ import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { examsQuery } from '@/database/exams';
 import { formatExamTitle } from '@/domain/exams/exam';
 import { type AgendaEntry, buildAgenda } from '@/domain/schedule/agenda';
-import { formatClassName, getClassTopic, shortenLocation, shortenTopic } from '@/domain/schedule/classLabels';
+import {
+  formatClassName,
+  getClassTopic,
+  shortenLocation,
+  shortenTopic,
+} from '@/domain/schedule/classLabels';
 import { formatCount, joinDetails } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -52,7 +57,11 @@ function useEntryLabels({ kind, item, time }: AgendaEntry): EntryLabels {
     const detail = item.dueAt ? `Due ${formatTime(item.dueAt)}` : 'Due';
     return { leading: dayText, tone, title: item.title, detail };
   }
-  const labels = { leading: formatTime(time), tone, detail: item.location && shortenLocation(item.location) };
+  const labels = {
+    leading: formatTime(time),
+    tone,
+    detail: item.location && shortenLocation(item.location),
+  };
   if (!module) return { ...labels, title: 'Class' };
   const topic = getClassTopic(item, module);
   return { ...labels, title: topic ? shortenTopic(topic, module) : formatClassName(item, module) };

@@ -33,33 +33,33 @@ export function useEventSummarizer(): (event: TimetableEvent) => EventSummary | 
   const { formatTime } = useDateFormatter();
 
   return function summarizeEvent({ kind, item }) {
-  if (kind === 'exam') {
-    return {
-      module: item.module,
-      title: formatExamTitle(item),
-      description: 'Exam',
-      location: item.location,
-      startsAt: item.startsAt,
-      startText: item.isAllDay ? 'TBC' : formatTime(item.startsAt),
-      endText: item.durationMinutes && !item.isAllDay ? formatTime(getExamEnd(item)) : null,
-      statusLabel: null,
-      variant: 'exam',
-    };
-  }
-  const module = modules.find(({ id }) => id === item.moduleId);
-  const activeVariant = isClassInProgress(item, now) ? 'inProgress' : 'regular';
-  return (
-    module && {
-      module,
-      title: module.title,
-      description: getClassTopic(item, module) ?? item.classType,
-      location: item.location,
-      startsAt: item.startsAt,
-      startText: formatTime(item.startsAt),
-      endText: formatTime(item.endsAt),
-      statusLabel: getClassStatusLabel(item, now),
-      variant: isCancelled(item) ? 'cancelled' : activeVariant,
+    if (kind === 'exam') {
+      return {
+        module: item.module,
+        title: formatExamTitle(item),
+        description: 'Exam',
+        location: item.location,
+        startsAt: item.startsAt,
+        startText: item.isAllDay ? 'TBC' : formatTime(item.startsAt),
+        endText: item.durationMinutes && !item.isAllDay ? formatTime(getExamEnd(item)) : null,
+        statusLabel: null,
+        variant: 'exam',
+      };
     }
-  );
-};
+    const module = modules.find(({ id }) => id === item.moduleId);
+    const activeVariant = isClassInProgress(item, now) ? 'inProgress' : 'regular';
+    return (
+      module && {
+        module,
+        title: module.title,
+        description: getClassTopic(item, module) ?? item.classType,
+        location: item.location,
+        startsAt: item.startsAt,
+        startText: formatTime(item.startsAt),
+        endText: formatTime(item.endsAt),
+        statusLabel: getClassStatusLabel(item, now),
+        variant: isCancelled(item) ? 'cancelled' : activeVariant,
+      }
+    );
+  };
 }

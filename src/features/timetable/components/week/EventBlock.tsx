@@ -50,7 +50,13 @@ interface EventBlockProps {
   onPress: () => void;
 }
 
-export function EventBlock({ summary, content, frame, hitSlop, onPress }: EventBlockProps): ReactElement {
+export function EventBlock({
+  summary,
+  content,
+  frame,
+  hitSlop,
+  onPress,
+}: EventBlockProps): ReactElement {
   const { palette } = useTheme();
   const { formatLongWeekday } = useDateFormatter();
 

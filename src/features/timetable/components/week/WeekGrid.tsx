@@ -11,7 +11,14 @@ import { useNow, useToday } from '@/ui/TimeProvider';
 import { getBlockContent, getContentHeight } from './blockText';
 import { DayHeaders } from './DayHeaders';
 import { EventBlock } from './EventBlock';
-import { BLOCK_GAP, type BlockFrame, fitHourHeight, getBlockHitSlop, GRID_END_PADDING, HOUR_COLUMN_WIDTH } from './gridMetrics';
+import {
+  BLOCK_GAP,
+  type BlockFrame,
+  fitHourHeight,
+  getBlockHitSlop,
+  GRID_END_PADDING,
+  HOUR_COLUMN_WIDTH,
+} from './gridMetrics';
 import { type GridSlot, HourRows } from './HourRows';
 import type { WeekViewProps } from './WeekViewProps';
 import { useEventSummarizer } from '../../hooks/useEventSummarizer';

@@ -5,9 +5,12 @@ it.each([
   [89, 60, 92],
   [300, 60, 106],
   [89, 10, 62],
-])('fits text of height %i in %i minutes with hours of height %i', (contentHeight, endMinute, expectedHeight) => {
-  expect(fitHourHeight([{ contentHeight, startMinute: 0, endMinute }])).toBe(expectedHeight);
-});
+])(
+  'fits text of height %i in %i minutes with hours of height %i',
+  (contentHeight, endMinute, expectedHeight) => {
+    expect(fitHourHeight([{ contentHeight, startMinute: 0, endMinute }])).toBe(expectedHeight);
+  },
+);
 
 describe('getBlockHitSlop', () => {
   const SHORT_FRAME = { top: 100, height: 12 };

@@ -43,7 +43,9 @@ export function getBlockHitSlop(
 
   const getFreeHeight = (gaps: number[]): number => Math.max(1, Math.min(missingHeight, ...gaps));
   const freeAbove = getFreeHeight(
-    dayFrames.filter(({ top }) => top < frame.top).map(({ top, height }) => frame.top - top - height),
+    dayFrames
+      .filter(({ top }) => top < frame.top)
+      .map(({ top, height }) => frame.top - top - height),
   );
   const freeBelow = getFreeHeight(
     dayFrames.filter(({ top }) => top > frame.top).map(({ top }) => top - frame.top - frame.height),

@@ -54,6 +54,11 @@ function fillLines(words: readonly string[], area: TextArea, maxLineCount = Infi
 export function wrapText(text: string, area: TextArea, maxLineCount = Infinity): string[] {
   if (maxLineCount < 1) return [];
   const words = text.split(' ').flatMap((word) => splitLongWord(word, area));
-  const hyphenatedLines = fillLines(words.flatMap((word) => hyphenateWord(word, area)), area);
-  return hyphenatedLines.length <= maxLineCount ? hyphenatedLines : fillLines(words, area, maxLineCount);
+  const hyphenatedLines = fillLines(
+    words.flatMap((word) => hyphenateWord(word, area)),
+    area,
+  );
+  return hyphenatedLines.length <= maxLineCount
+    ? hyphenatedLines
+    : fillLines(words, area, maxLineCount);
 }
