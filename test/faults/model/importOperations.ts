@@ -30,10 +30,12 @@ async function loadFeed({ context }, source) {
   return { ...source, assessments, cancellations: [] };
 }
 
-async function findTargetId({ context }, { eventId }) {
-  return (await listAssessmentRecords(context.database)).find(
-    (record) => record.eventId === eventId,
-  ).targetId;
+/** Runs without faults, because the import is already committed and the model must record it. */
+async function findTargetId({ context, device }, { eventId }) {
+  const records = await device.faults.runWithoutFaults(() =>
+    listAssessmentRecords(context.database),
+  );
+  return records.find((record) => record.eventId === eventId).targetId;
 }
 
 /** Returns an imported one of `targets`, and its entry in `feed`. */
