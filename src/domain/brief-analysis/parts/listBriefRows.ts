@@ -2,7 +2,7 @@ import type { BriefLine } from '../parsing/briefLines';
 import { trimPunctuation } from '../text/sentences';
 
 /** Stands for consecutive lines that look like policy. */
-export interface PolicyRow {
+interface PolicyRow {
   kind: 'policy';
   /** The index of its first line. */
   index: number;

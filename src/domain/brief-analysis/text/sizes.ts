@@ -27,8 +27,8 @@ const MATERIAL_BEFORE_PATTERN = new RegExp(
   'i',
 );
 const MATERIAL_AFTER_PATTERN = new RegExp(`^ ${MATERIAL_NOUNS}\\b`, 'i');
-/** "15 marks", "25points", "10 pts" */
-const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts?)(?= ?(?:[)\].,;:|/]|total|$))/i;
+/** "15 marks", "25points", "10 pts", but not the font size "12 pt". */
+const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts)(?= ?(?:[)\].,;:|/]|total|$))/i;
 /** "(40%)", "(800 words, 40%)", "worth 40%" or a cell that holds only "40%" */
 const WEIGHT_PATTERN =
   /(?:[([|–—:-] ?|(?:words|pages?|minutes)[,;] |worth )(\d{1,2}) ?%(?= ?(?:[)\],;|.]|of the (?:total )?marks?|$))/i;
@@ -78,7 +78,7 @@ export function hasLengthOrMarks(text: string): boolean {
 
 /** " (800 words, 40%)", " [Total 10 marks]" or a cell such as " | 25%", but not " (about the 10% sample)". */
 const SIZE_NOTE_PATTERN =
-  /(?:^| )[([](?:[a-z.]{2,13}:? ){0,2}(?:\d[\d,. –-]{0,14}(?:words|marks?|points?|pts?|%)[,; ]{0,2}){1,2}[)\]]| \| \d[\d,–-]{0,12} ?(?:words|marks|%)(?= \||$)/gi;
+  /(?:^| )[([](?:[a-z.]{2,13}:? ){0,2}(?:\d[\d,. –-]{0,14}(?:words|marks?|points?|pts|%)[,; ]{0,2}){1,2}[)\]]| \| \d[\d,–-]{0,12} ?(?:words|marks|%)(?= \||$)/gi;
 
 /** Removes the word counts and marks that a step shows under its title. */
 export function removeSizeNotes(text: string): string {
