@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Flashcard } from '@/domain/flashcards/flashcard';
+import type { ForgottenFlashcard } from '@/domain/revision/forgottenFlashcards';
 
 import type { QueryExecutor } from './Database';
 import { scheduleColumns } from './flashcardReviews';
@@ -41,6 +42,17 @@ export function listFlashcards(
     .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
     .where(and(inArray(modules.id, moduleIds), isNull(modules.deletedAt), isNull(notes.deletedAt)))
     .orderBy(weeks.startDate, modules.sortIndex, flashcards.sortIndex);
+}
+
+/** Omits suspended flashcards, and answers after `now`, which no rating could supersede. */
+export function listForgottenFlashcards(executor: QueryExecutor, noteIds: readonly string[], now: Date): Promise<ForgottenFlashcard[]> {
+  const { forgottenAt } = flashcardSchedules;
+  return executor
+    .select({ noteId: flashcards.noteId, headings: flashcards.headings, forgottenAt: sql`${forgottenAt}`.mapWith(forgottenAt) })
+    .from(flashcards)
+    .innerJoin(flashcardSchedules, eq(flashcardSchedules.flashcardId, flashcards.id))
+    .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
+    .where(and(inArray(flashcards.noteId, noteIds), lte(forgottenAt, now), isNull(suspendedFlashcards.flashcardId)));
 }
 
 export async function updateFlashcardSuspension(

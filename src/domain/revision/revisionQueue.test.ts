@@ -15,6 +15,7 @@ const NOW = new Date(2027, 1, 3, 10);
 function buildTopic(heading, confidence, elapsedDayCount = 0) {
   return {
     heading,
+    forgottenCount: 0,
     rating: confidence ? { confidence, revisedAt: subDays(NOW, elapsedDayCount) } : null,
   };
 }
@@ -39,6 +40,12 @@ function listSuggestedHeadings(...entries) {
 }
 
 describe('suggestRevision', () => {
+  it('puts a solid topic with three forgotten flashcards before a new topic', () => {
+    const solidTopic = { ...buildTopic('solid', 'solid'), forgottenCount: 3 };
+
+    expect(suggestRevision([buildEntry([buildTopic('new'), solidTopic])], NOW).topic).toBe(solidTopic);
+  });
+
   it('starts with the earliest topic', () => {
     expect(listSuggestedHeadings(buildUnratedEntry(['first', 'second']))).toEqual([
       'first',

@@ -12,6 +12,8 @@ const MAX_INTERLEAVED_GAP_DAYS = 14;
 const PRIORITY_GROWTH_DAYS = 14;
 const RECENT_REVISION_DAYS = 3;
 const UNRATED_WEIGHT = 3;
+/** Each forgotten flashcard adds 1 to its topic's priority, up to this. */
+const MAX_FORGOTTEN_WEIGHT = 4;
 
 /** A rated topic returns after `intervalFraction` of the days then left, up to `maxIntervalDays`. */
 const CONFIDENCE_RULES: Record<
@@ -45,10 +47,14 @@ function getDueDay({ confidence, revisedAt }: Rating, exam: Exam): Date {
   return addDays(startOfDay(revisedAt), Math.max(1, Math.min(intervalDays, maxIntervalDays)));
 }
 
-function getTopicPriority({ rating }: Topic, now: Date): number {
+function getRatingPriority(rating: Rating | null, now: Date): number {
   if (!rating) return UNRATED_WEIGHT;
   const elapsedDays = differenceInCalendarDays(now, rating.revisedAt);
   return CONFIDENCE_RULES[rating.confidence].weight * (1 + elapsedDays / PRIORITY_GROWTH_DAYS);
+}
+
+function getTopicPriority({ rating, forgottenCount }: Topic, now: Date): number {
+  return getRatingPriority(rating, now) + Math.min(forgottenCount, MAX_FORGOTTEN_WEIGHT);
 }
 
 /** Each recently revised topic lowers its exam's weight, which makes close exams alternate. */
@@ -69,7 +75,7 @@ export function suggestRevision(
     if (!isRevisionOpen(entry.exam, now)) return [];
     const examWeight = getExamWeight(entry, now);
     return entry.topics
-      .filter(({ rating }) => !rating || getDueDay(rating, entry.exam) <= now)
+      .filter(({ rating, forgottenCount }) => !rating || forgottenCount > 0 || getDueDay(rating, entry.exam) <= now)
       .map((topic) => ({
         suggestion: { ...entry, topic },
         priority: getTopicPriority(topic, now) * examWeight,

@@ -1,5 +1,6 @@
 import { formatWeekTitle, type Week } from '../calendar/week';
 import type { Module } from '../modules/module';
+import { formatCount } from '../text/formatText';
 
 export const CONFIDENCE_LEVELS = ['shaky', 'ok', 'solid'] as const;
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
@@ -30,10 +31,16 @@ export interface Topic extends TopicKey {
   hasBody: boolean;
   /** The latest rating for one exam. */
   rating: Rating | null;
+  /** The topic's flashcards that were forgotten after `rating`. */
+  forgottenCount: number;
 }
 
 /** Returns "Week 2: Estimators" or "Week 2 notes". It names a term other than `currentWeek`'s. */
 export function formatTopicTitle({ week, heading }: Topic, currentWeek: Week = week): string {
   const weekName = week.termId === currentWeek.termId ? week.label : formatWeekTitle(week);
   return heading === null ? `${weekName} notes` : `${weekName}: ${heading}`;
+}
+
+export function formatForgottenCount({ forgottenCount }: Topic): string | null {
+  return forgottenCount > 0 ? `${formatCount(forgottenCount, 'card')} forgotten` : null;
 }

@@ -4,11 +4,13 @@ import { formatTopicTitle } from '@/domain/revision/topic';
 import { editNote } from '@dev/scenarios/editNote';
 import { createTimetableContext, getNoteKey } from '@test/support/timetableFixtures';
 
-import { finishRevision, saveExamCoverage, startRevision } from './editRevision';
+import { finishRevision, rateTopic, saveExamCoverage, startRevision } from './editRevision';
 import { loadExamTopics } from './loadExamTopics';
 import { saveExam } from '../exams/saveExam';
 import { mergeModules } from '../modules/mergeModules';
 import { deleteNote } from '../notes/deleteNote';
+import { DAILY_REVIEW, loadReviewQueue } from '../flashcards/loadReviewQueue';
+import { answerFlashcard } from '../flashcards/reviewFlashcard';
 
 let context;
 let examId;
@@ -169,5 +171,40 @@ describe('finishRevision', () => {
 
   it('returns null after the last due topic', async () => {
     expect(await finishRevision(context, await startFirstTopic(), 'shaky')).toBeNull();
+  });
+});
+
+describe('forgotten flashcards', () => {
+  async function answerDailyQueue(rating) {
+    const { flashcards } = await loadReviewQueue(context, DAILY_REVIEW);
+    for (const flashcard of flashcards) await answerFlashcard(context, flashcard, rating);
+  }
+
+  async function listForgottenCounts() {
+    return (await listTopics()).map(({ forgottenCount }) => forgottenCount);
+  }
+
+  beforeEach(async () => {
+    const markdown = 'A :: 1\n\n## Demand\n\nText\n\n## Supply\n\nB :: 2\n\n### Costs\n\nC :: 3';
+    await writeNote('ECON201', '2026-10-12', markdown);
+    await answerDailyQueue('again');
+  });
+
+  it('count towards the topic that holds them', async () => {
+    expect(await listForgottenCounts()).toEqual([1, 0, 2]);
+  });
+
+  it('stop counting once their topic is rated', async () => {
+    await rateTopic(context, examId, (await listTopics())[2], 'ok');
+
+    expect(await listForgottenCounts()).toEqual([1, 0, 0]);
+  });
+
+  it('stop counting once they are recalled on a later day', async () => {
+    context.services.clock.advanceTime(24 * 60 * 60 * 1000);
+
+    await answerDailyQueue('good');
+
+    expect(await listForgottenCounts()).toEqual([0, 0, 0]);
   });
 });

@@ -16,9 +16,12 @@ import type { Topic } from '@/domain/revision/topic';
 import { foldText } from '@/domain/text/normalizeText';
 
 import type { AppContext } from '../AppContext';
+import { FLASHCARD_TABLES, listForgottenFlashcards } from '@/database/flashcards';
+import { countForgottenFlashcards } from '@/domain/revision/forgottenFlashcards';
 
 const EXAM_TOPIC_TABLES = [
   ...NOTE_SUMMARY_TABLES,
+  ...FLASHCARD_TABLES,
   noteTopics,
   topicRatings,
   exams,
@@ -32,7 +35,8 @@ export async function loadExamTopics(
   exam: Exam,
 ): Promise<ExamTopics> {
   const coverage = await getExamCoverage(database, exam.id);
-  const today = toCalendarDate(services.clock.getCurrentTime());
+  const now = services.clock.getCurrentTime();
+  const today = toCalendarDate(now);
   const weeks = listCoveredWeeks(await listWeeks(database), coverage, today);
   const notes = await listNoteTopics(database, [exam.module.id, ...coverage.extraModuleIds]);
   const notesByWeekId = groupByKey(notes, ({ weekId }) => weekId);
@@ -40,6 +44,7 @@ export async function loadExamTopics(
     await listTopicRatings(database, exam.id),
     ({ noteId }) => noteId,
   );
+  const forgottenFlashcards = await listForgottenFlashcards(database, notes.map(({ noteId }) => noteId), now);
 
   const topics: Topic[] = [];
   for (const week of weeks) {
@@ -57,6 +62,7 @@ export async function loadExamTopics(
           week,
           hasBody,
           rating,
+          forgottenCount: countForgottenFlashcards({ noteId, headingKey, rating }, headings ?? [], forgottenFlashcards),
         });
       }
     }

@@ -14,7 +14,7 @@ import {
   type RevisionSuggestion,
   suggestRevision,
 } from '@/domain/revision/revisionQueue';
-import { formatTopicTitle } from '@/domain/revision/topic';
+import { formatForgottenCount, formatTopicTitle } from '@/domain/revision/topic';
 import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useCurrentWeek } from '@/hooks/CoreDataProvider';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -72,6 +72,7 @@ function SuggestedTopic({
             isOtherModule ? `Switch to ${topic.module.title}` : 'Revise next',
             method.phase === 'timed' && PHASE_LABELS.timed,
             preventDetailBreaks(`${method.durationMinutes} min`),
+            formatForgottenCount(topic),
           ])}
         </Text>
         <Text variant="headline" numberOfLines={3}>

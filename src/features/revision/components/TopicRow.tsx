@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import type { Exam } from '@/domain/exams/exam';
 import { getModuleShortName } from '@/domain/modules/module';
-import { CONFIDENCE_LABELS, formatTopicTitle, type Topic } from '@/domain/revision/topic';
+import { CONFIDENCE_LABELS, formatForgottenCount, formatTopicTitle, type Topic } from '@/domain/revision/topic';
 import { joinDetails } from '@/domain/text/formatText';
 import { ListRow } from '@/ui/ListRow';
 import { Tag } from '@/ui/Tag';
@@ -20,7 +20,7 @@ export function TopicRow({ exam, topic }: { exam: Exam; topic: Topic }): ReactEl
   const subtitle = joinDetails([
     module.id !== exam.module.id && getModuleShortName(module),
     formatWeekTitle(week),
-    rating && `revised ${formatDayMonth(rating.revisedAt)}`,
+    formatForgottenCount(topic) ?? (rating && `revised ${formatDayMonth(rating.revisedAt)}`),
   ]);
   const confidenceLabel = rating ? CONFIDENCE_LABELS[rating.confidence] : 'New';
 
