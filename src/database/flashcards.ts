@@ -45,14 +45,28 @@ export function listFlashcards(
 }
 
 /** Omits suspended flashcards, and answers after `now`, which no rating could supersede. */
-export function listForgottenFlashcards(executor: QueryExecutor, noteIds: readonly string[], now: Date): Promise<ForgottenFlashcard[]> {
+export function listForgottenFlashcards(
+  executor: QueryExecutor,
+  noteIds: readonly string[],
+  now: Date,
+): Promise<ForgottenFlashcard[]> {
   const { forgottenAt } = flashcardSchedules;
   return executor
-    .select({ noteId: flashcards.noteId, headings: flashcards.headings, forgottenAt: sql`${forgottenAt}`.mapWith(forgottenAt) })
+    .select({
+      noteId: flashcards.noteId,
+      headings: flashcards.headings,
+      forgottenAt: sql`${forgottenAt}`.mapWith(forgottenAt),
+    })
     .from(flashcards)
     .innerJoin(flashcardSchedules, eq(flashcardSchedules.flashcardId, flashcards.id))
     .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
-    .where(and(inArray(flashcards.noteId, noteIds), lte(forgottenAt, now), isNull(suspendedFlashcards.flashcardId)));
+    .where(
+      and(
+        inArray(flashcards.noteId, noteIds),
+        lte(forgottenAt, now),
+        isNull(suspendedFlashcards.flashcardId),
+      ),
+    );
 }
 
 export async function updateFlashcardSuspension(

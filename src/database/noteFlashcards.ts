@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
@@ -12,12 +12,25 @@ function buildHasId(ids: readonly string[]): SQL {
   return inArray(flashcards.id, sql`(select value from json_each(${JSON.stringify(ids)}))`);
 }
 
-/** Writes only the rows that differ, so that ordinary typing outdates no flashcard query. */
+/** Returns the `ids` that a stored note has. */
+export async function listUsedFlashcardIds(
+  executor: QueryExecutor,
+  ids: readonly string[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const rows = await executor.select({ id: flashcards.id }).from(flashcards).where(buildHasId(ids));
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Writes only the rows that differ, so that ordinary typing outdates no flashcard query. Returns
+ * the ids in `body` that it omitted because another note has them.
+ */
 export async function setNoteFlashcards(
   transaction: QueryExecutor,
   noteId: string,
   body: NoteDocument,
-): Promise<void> {
+): Promise<string[]> {
   const storedRows = await transaction
     .select()
     .from(flashcards)
@@ -35,24 +48,10 @@ export async function setNoteFlashcards(
   }
 
   if (outdatedIds.length > 0) await transaction.delete(flashcards).where(buildHasId(outdatedIds));
+  const copiedIds = await listUsedFlashcardIds(transaction, [...missingRows.keys()]);
+  for (const id of copiedIds) missingRows.delete(id);
   await writeInChunks([...missingRows.values()], (chunk) =>
-    transaction.insert(flashcards).values(chunk).onConflictDoNothing(),
+    transaction.insert(flashcards).values(chunk),
   );
-}
-
-/** Returns the flashcard ids in `body` that a stored note has, ignoring `excludedNoteId`. */
-export async function listUsedFlashcardIds(
-  executor: QueryExecutor,
-  body: NoteDocument,
-  excludedNoteId?: string,
-): Promise<string[]> {
-  const ids = findFlashcards(body).map(({ id }) => id);
-  if (ids.length === 0) return [];
-  const rows = await executor
-    .select({ id: flashcards.id })
-    .from(flashcards)
-    .where(
-      and(buildHasId(ids), excludedNoteId ? ne(flashcards.noteId, excludedNoteId) : undefined),
-    );
-  return rows.map(({ id }) => id);
+  return copiedIds;
 }

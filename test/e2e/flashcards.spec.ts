@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { getEditorFrame } from '../support/notePage';
 import { pressButtons } from '../support/pressButtons';
-import { expect, test } from '../support/previewTest';
+import { test } from '../support/previewTest';
 
 test('returns to the same flashcard after rewording it in its note', async ({
   page,

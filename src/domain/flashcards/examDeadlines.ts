@@ -6,7 +6,7 @@ import { groupByKey, splitIntoChunks } from '../collections';
 const MIN_FINAL_REVIEWS_PER_DAY = 50;
 const MAX_FINAL_REVIEW_DAYS = 14;
 
-export interface ExamDeadline {
+interface ExamDeadline {
   examDate: CalendarDate;
   /** The flashcard is asked at least once from this day until the exam. */
   finalReviewDate: CalendarDate;

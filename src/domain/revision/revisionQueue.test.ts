@@ -43,7 +43,9 @@ describe('suggestRevision', () => {
   it('puts a solid topic with three forgotten flashcards before a new topic', () => {
     const solidTopic = { ...buildTopic('solid', 'solid'), forgottenCount: 3 };
 
-    expect(suggestRevision([buildEntry([buildTopic('new'), solidTopic])], NOW).topic).toBe(solidTopic);
+    expect(suggestRevision([buildEntry([buildTopic('new'), solidTopic])], NOW).topic).toBe(
+      solidTopic,
+    );
   });
 
   it('starts with the earliest topic', () => {

@@ -75,7 +75,10 @@ export function suggestRevision(
     if (!isRevisionOpen(entry.exam, now)) return [];
     const examWeight = getExamWeight(entry, now);
     return entry.topics
-      .filter(({ rating, forgottenCount }) => !rating || forgottenCount > 0 || getDueDay(rating, entry.exam) <= now)
+      .filter(
+        ({ rating, forgottenCount }) =>
+          !rating || forgottenCount > 0 || getDueDay(rating, entry.exam) <= now,
+      )
       .map((topic) => ({
         suggestion: { ...entry, topic },
         priority: getTopicPriority(topic, now) * examWeight,

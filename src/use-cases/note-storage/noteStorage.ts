@@ -40,13 +40,14 @@ export async function writeNoteBody(
   noteId: string,
   body: NoteDocument,
   now: Date,
-): Promise<void> {
+): Promise<{ copiedFlashcardIds: string[] }> {
   const corrections = await syncLinkedTodos(transaction, { noteId, body, now });
   await setNoteTopics(transaction, noteId, body);
   await setNoteBody(transaction, noteId, corrections.reduce(applyEditToBody, body), now);
   await setBodyAssets(transaction, noteId, getAssetIds(body));
-  await setNoteFlashcards(transaction, noteId, body);
+  const copiedFlashcardIds = await setNoteFlashcards(transaction, noteId, body);
   for (const edit of corrections) await insertPendingNoteEdit(transaction, noteId, edit);
+  return { copiedFlashcardIds };
 }
 
 /** Adds the stored body to the history, dated when it was written, unless it is already the latest version. */

@@ -5,13 +5,8 @@ import { deleteUndoEntries, insertUndoEntry } from '@/database/undoEntries';
 import type { DocumentNode, NoteDocument } from '@/domain/document/noteDocument';
 import { applyEditToBody, type NoteKey } from '@/domain/notes/noteEdit';
 
-import {
-  addStoredBodyVersion,
-  getOrCreateNoteId,
-  type StorageContext,
-  writeNoteBody,
-} from './noteStorage';
-import { reassignCopiedFlashcardIds } from './uniqueFlashcardIds';
+import { addStoredBodyVersion, getOrCreateNoteId, type StorageContext } from './noteStorage';
+import { writeBodyWithUniqueIds } from './uniqueFlashcardIds';
 
 export interface UndoEntryChange {
   entryId: string;
@@ -40,13 +35,12 @@ export function saveWorkingCopy(context: StorageContext, request: SaveRequest): 
     const noteId = await getOrCreateNoteId(context, transaction, noteKey);
     await deletePendingNoteEdits(transaction, noteId, lastAppliedEditId);
     const pendingEdits = await listPendingNoteEdits(transaction, noteKey);
-    const editedBody = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, request.body);
-    const body = await reassignCopiedFlashcardIds(context, transaction, noteId, editedBody);
+    const body = pendingEdits.map(({ edit }) => edit).reduce(applyEditToBody, request.body);
 
     if (request.shouldVersionStoredBody) await addStoredBodyVersion(transaction, noteId);
     if (earlierVersionBody) await addNoteVersion(transaction, noteId, earlierVersionBody, now);
-    await writeNoteBody(transaction, noteId, body, now);
-    if (request.shouldVersionNewBody) await addNoteVersion(transaction, noteId, body, now);
+    const newBody = await writeBodyWithUniqueIds(context, transaction, { noteId, body, now });
+    if (request.shouldVersionNewBody) await addNoteVersion(transaction, noteId, newBody, now);
 
     for (const { entryId, node } of request.undoEntryChanges) {
       await deleteUndoEntries(transaction, [entryId]);

@@ -7,10 +7,10 @@ import { createTimetableContext, getNoteKey } from '@test/support/timetableFixtu
 import { finishRevision, rateTopic, saveExamCoverage, startRevision } from './editRevision';
 import { loadExamTopics } from './loadExamTopics';
 import { saveExam } from '../exams/saveExam';
-import { mergeModules } from '../modules/mergeModules';
-import { deleteNote } from '../notes/deleteNote';
 import { DAILY_REVIEW, loadReviewQueue } from '../flashcards/loadReviewQueue';
 import { answerFlashcard } from '../flashcards/reviewFlashcard';
+import { mergeModules } from '../modules/mergeModules';
+import { deleteNote } from '../notes/deleteNote';
 
 let context;
 let examId;

@@ -1,5 +1,6 @@
 import { defineQuery } from '@/database/defineQuery';
 import { getExamCoverage } from '@/database/examCoverage';
+import { FLASHCARD_TABLES, listForgottenFlashcards } from '@/database/flashcards';
 import { NOTE_SUMMARY_TABLES } from '@/database/notes';
 import { listNoteTopics } from '@/database/noteTopics';
 import { terms } from '@/database/schema/calendar';
@@ -11,13 +12,12 @@ import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { groupByKey } from '@/domain/collections';
 import type { Exam } from '@/domain/exams/exam';
 import { listCoveredWeeks } from '@/domain/revision/coverage';
+import { countForgottenFlashcards } from '@/domain/revision/forgottenFlashcards';
 import type { ExamTopics } from '@/domain/revision/revisionQueue';
 import type { Topic } from '@/domain/revision/topic';
 import { foldText } from '@/domain/text/normalizeText';
 
 import type { AppContext } from '../AppContext';
-import { FLASHCARD_TABLES, listForgottenFlashcards } from '@/database/flashcards';
-import { countForgottenFlashcards } from '@/domain/revision/forgottenFlashcards';
 
 const EXAM_TOPIC_TABLES = [
   ...NOTE_SUMMARY_TABLES,
@@ -44,7 +44,11 @@ export async function loadExamTopics(
     await listTopicRatings(database, exam.id),
     ({ noteId }) => noteId,
   );
-  const forgottenFlashcards = await listForgottenFlashcards(database, notes.map(({ noteId }) => noteId), now);
+  const forgottenFlashcards = await listForgottenFlashcards(
+    database,
+    notes.map(({ noteId }) => noteId),
+    now,
+  );
 
   const topics: Topic[] = [];
   for (const week of weeks) {
@@ -62,7 +66,11 @@ export async function loadExamTopics(
           week,
           hasBody,
           rating,
-          forgottenCount: countForgottenFlashcards({ noteId, headingKey, rating }, headings ?? [], forgottenFlashcards),
+          forgottenCount: countForgottenFlashcards(
+            { noteId, headingKey, rating },
+            headings ?? [],
+            forgottenFlashcards,
+          ),
         });
       }
     }

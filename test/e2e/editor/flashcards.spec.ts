@@ -31,6 +31,20 @@ for (const [typedText, expectedMarkdown] of [
   });
 }
 
+for (const [format, html] of [
+  ['Markdown', ''],
+  ['formatted text', '<ul><li><b>Aspirin</b> :: COX</li><li>std::vector</li></ul>'],
+]) {
+  test(`converts a line pasted as ${format}`, async ({ editor }) => {
+    await editor.openDocument();
+
+    await editor.pasteContent({ text: '- **Aspirin** :: COX\n- std::vector', html });
+
+    expect(await editor.getMarkdown()).toBe('**Aspirin** :: COX\n\n- std::vector');
+    expect(await listIds(editor)).toEqual([NEW_ID]);
+  });
+}
+
 test('restores a typed separator on Backspace', async ({ editor }) => {
   await editor.openDocument();
   await editor.typeText('map :: ');

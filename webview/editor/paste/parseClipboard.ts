@@ -3,6 +3,7 @@ import type { EditorState } from '@tiptap/pm/state';
 import { isInTable } from '@tiptap/pm/tables';
 
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
+import { convertPastedFlashcards } from '@/domain/document/paste/convertPastedFlashcards';
 import { createTable, parsePastedText } from '@/domain/document/paste/parsePastedText';
 import { parseSingleRowOrColumn } from '@/domain/document/paste/spreadsheetCells';
 
@@ -11,6 +12,7 @@ import type { PastedImage } from './normalizeImages';
 import { getNextPlaceholderNumber } from '../commands/imagePlaceholders';
 import { hasType } from '../document/documentQueries';
 import { createFragment } from '../document/insertBlocks';
+import { serializeNode } from '../document/serializeNode';
 
 /** Word's HTML is ten times the size of its text. Past this length the plain text is used. */
 const MAX_HTML_LENGTH = 10_000_000;
@@ -76,6 +78,16 @@ function convertHtml(doc: Node, body: HTMLElement): ParsedClipboard {
   return { blocks: pastedDoc.content, images };
 }
 
+function convertFlashcardBlocks({ content }: Fragment): Fragment {
+  return Fragment.from(
+    content.flatMap((block) =>
+      block.textContent.includes('::')
+        ? createFragment(block.type.schema, convertPastedFlashcards(serializeNode(block))).content
+        : block,
+    ),
+  );
+}
+
 /**
  * Returns the content to insert in `doc`, or null for what ProseMirror pastes exactly: its own
  * HTML, and an unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
@@ -90,7 +102,7 @@ export function parseClipboard(
   if (body?.querySelector('[data-pm-slice]')) return null;
   const htmlResult = body && convertHtml(doc, body);
   if (htmlResult && (htmlResult.images.length > 0 || !isUnformatted(htmlResult.blocks))) {
-    return htmlResult;
+    return { ...htmlResult, blocks: convertFlashcardBlocks(htmlResult.blocks) };
   }
 
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.

@@ -19,9 +19,7 @@ function Example({ title, children }: { title: string; children: ReactNode }): R
   return (
     <View style={styles.example}>
       <Text variant="section">{title}</Text>
-      <View style={styles.sample}>
-        {children}
-      </View>
+      <View style={styles.sample}>{children}</View>
     </View>
   );
 }
@@ -30,16 +28,20 @@ export function FlashcardInstructions(): ReactElement {
   const styles = useStyles();
   return (
     <Card>
-      <Example title="Highlight the part to remember"><Text>
-        Aspirin inhibits <Text style={styles.highlight}>cyclooxygenase</Text>.
-      </Text></Example>
-      <Example title="Or type a question, :: and its answer"><Text>
-        Unit of force{' '}
-        <Text weight={700} color="accent">
-          ::
-        </Text>{' '}
-        newton
-      </Text></Example>
+      <Example title="Highlight the part to remember">
+        <Text>
+          Aspirin inhibits <Text style={styles.highlight}>cyclooxygenase</Text>.
+        </Text>
+      </Example>
+      <Example title="Or type a question, :: and its answer">
+        <Text>
+          Unit of force{' '}
+          <Text weight={700} color="accent">
+            ::
+          </Text>{' '}
+          newton
+        </Text>
+      </Example>
     </Card>
   );
 }

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import type { Exam } from '@/domain/exams/exam';
 import { getModuleShortName } from '@/domain/modules/module';
-import { CONFIDENCE_LABELS, formatForgottenCount, formatTopicTitle, type Topic } from '@/domain/revision/topic';
+import {
+  CONFIDENCE_LABELS,
+  formatForgottenCount,
+  formatTopicTitle,
+  type Topic,
+} from '@/domain/revision/topic';
 import { joinDetails } from '@/domain/text/formatText';
 import { ListRow } from '@/ui/ListRow';
 import { Tag } from '@/ui/Tag';
