@@ -78,7 +78,8 @@ function promoteTask(texts: PartTexts, { children }: BriefLine): PartTexts {
 /** Joins a sentence to its rest, which a formula or a margin note has put on later lines. */
 function completeSentence([text = '', ...details]: PartTexts): PartTexts {
   if (!isInterrupted(text)) {
-    return [...(SENTENCE_END_PATTERN.test(text) ? [text] : splitSentences(text)), ...details];
+    const isFinished = SENTENCE_END_PATTERN.test(text) || text.endsWith(')');
+    return [...(isFinished ? [text] : splitSentences(text)), ...details];
   }
   const lastIndex = details.findIndex((detail) => SENTENCE_END_PATTERN.test(detail));
   const endIndex = lastIndex === -1 ? details.length : lastIndex + 1;
