@@ -11,6 +11,7 @@ import { TodoList } from '@/components/todo-list/TodoList';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { ListCellContainer } from '@/ui/ListCellContainer';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { screenStyles } from '@/ui/Screen';
@@ -116,6 +117,7 @@ export const SearchResults = memo(function SearchResults({
 
   return (
     <FlashList
+      CellRendererComponent={ListCellContainer}
       ref={listRef}
       data={results}
       renderItem={({ item, index }) => renderResult(item, results[index - 1])}
