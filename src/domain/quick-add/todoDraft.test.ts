@@ -109,6 +109,15 @@ describe('setDraftRepeatRule', () => {
       repeatRule: null,
     });
   });
+
+  it('keeps the time of a typed rule when another rule is chosen', () => {
+    const draft = { text: 'Quiz every friday at 5' };
+    const repeatRule = { kind: 'weekly', intervalWeekCount: 2, weekdayIndexes: [5] };
+
+    const input = resolveDraft(setDraftRepeatRule(draft, parseDraft(draft), repeatRule));
+
+    expect(input).toMatchObject({ title: 'Quiz', dueAt: new Date(2027, 1, 3, 17) });
+  });
 });
 
 describe('setDraftModule', () => {

@@ -17,6 +17,7 @@ import {
 
 /** "due " in "due friday", which is a date whereas "on 9/11" may be a topic. */
 const DEADLINE_CUE_PATTERN = /^(?:due|by|deadline)\b/i;
+const SCHEDULE_FIELDS: QuickAddField[] = ['deadline', 'repeatRule'];
 
 /** What the student has entered in the editor. A field is absent until they choose its value. */
 export interface TodoDraft {
@@ -51,8 +52,12 @@ export function getActiveSpans(draft: TodoDraft, { spans }: QuickAddResult): Qui
   return spans.filter(({ field }) => draft[field === 'module' ? 'moduleId' : field] === undefined);
 }
 
-function removeFieldText(draft: TodoDraft, parsed: QuickAddResult, field: QuickAddField): string {
-  const spans = getActiveSpans(draft, parsed).filter((span) => span.field === field);
+function removeFieldText(
+  draft: TodoDraft,
+  parsed: QuickAddResult,
+  fields: QuickAddField[],
+): string {
+  const spans = getActiveSpans(draft, parsed).filter(({ field }) => fields.includes(field));
   return removeSpans(draft.text, spans);
 }
 
@@ -74,10 +79,9 @@ export function setDraftDeadline(
     repeatRule.weekdayIndexes.length === 1 &&
     repeatRule !== savedRule
   ) {
-    const scheduleSpans = getActiveSpans(draft, parsed).filter(({ field }) => field !== 'module');
     return {
       ...draft,
-      text: removeSpans(draft.text, scheduleSpans),
+      text: removeFieldText(draft, parsed, SCHEDULE_FIELDS),
       deadline,
       repeatRule: createWeeklyRule({ ...repeatRule, weekdayIndexes: [] }, deadline.dueDate),
     };
@@ -97,8 +101,12 @@ export function setDraftRepeatRule(
   parsed: QuickAddResult,
   repeatRule: RepeatRule | null,
 ): TodoDraft {
-  const text = repeatRule === null ? draft.text : removeFieldText(draft, parsed, 'repeatRule');
-  return { ...draft, text, repeatRule };
+  const hasTypedRule = getActiveSpans(draft, parsed).some(({ field }) => field === 'repeatRule');
+  if (repeatRule === null || !hasTypedRule) return { ...draft, repeatRule };
+
+  // "at 5" is a time only beside "every friday", so it is stored before those words are removed.
+  const deadline = draft.deadline ?? parsed.deadline ?? undefined;
+  return { ...draft, text: removeFieldText(draft, parsed, SCHEDULE_FIELDS), repeatRule, deadline };
 }
 
 /** Treats a typed module as `setDraftRepeatRule` treats a rule. The exam follows the module. */
@@ -108,7 +116,7 @@ export function setDraftModule(
   moduleId: string | null,
 ): TodoDraft {
   if (moduleId === draft.moduleId) return draft;
-  const text = moduleId === null ? draft.text : removeFieldText(draft, parsed, 'module');
+  const text = moduleId === null ? draft.text : removeFieldText(draft, parsed, ['module']);
   return { ...draft, text, moduleId, examId: undefined };
 }
 
