@@ -116,6 +116,11 @@ export const scenarios: ScenarioMap = {
       LAB,
       ...OTHER_DEADLINES,
     ]),
+  'deadlines-oversized': (context) =>
+    seedChangedFeed(
+      context,
+      Array.from({ length: 5001 }, (_, index) => ({ ...MOOT, title: `Quiz ${index}` })),
+    ),
   'deadlines-cancelled': (context) =>
     seedChangedFeed(context, [MOOT, { ...LAB, isCancelled: true }, ...OTHER_DEADLINES]),
 };

@@ -51,5 +51,13 @@ defineScreenStates('deadline-changes', [
   { name: 'new', scenario: 'deadlines-new', prepare: createSteps() },
   { name: 'new-list', scenario: 'deadlines-new', prepare: createSteps(/^Review: /) },
   { name: 'moved', scenario: 'deadlines-moved', prepare: createSteps() },
+  {
+    name: 'oversized',
+    scenario: 'deadlines-oversized',
+    prepare: async (page) => {
+      await createSteps()(page);
+      await page.getByRole('button', { name: 'Fix your course site' }).waitFor();
+    },
+  },
   { name: 'cancelled', scenario: 'deadlines-cancelled', prepare: createSteps() },
 ]);

@@ -84,6 +84,7 @@ defineScreenStates(
   Object.entries({
     options: createPreparation(/^Problem sheet.*Fri/, /^Repeat,/),
     'add-weekly': createAddPreparation('Lab report psy230 every friday 11:59pm'),
+    'end-date': createAddPreparation('Quiz every friday at 5 until 5 march', /^Repeat,/),
     'add-before-class': createAddPreparation('Read cases before every Contract Law seminar'),
     'next-class': createAddPreparation('Read cases law204', /^Due/),
     'delete-which': createPreparation(/^Problem sheet.*Fri/, 'Delete'),

@@ -25,7 +25,8 @@ const SHORT_TASK_WORDS =
   feedback, peer review, attendance, participation, cuestionario`);
 const READING_WORDS = createWordList('read, reading, readings');
 const ASSIGNMENT_WORDS = createWordList(
-  'presentation, lab, laboratory, exam, midterm, thesis, submission, deliverable, deliverables',
+  `presentation, lab, laboratory, exam, midterm, thesis, submission, deliverable, deliverables
+  assessment, summative, poster, case note, case study, literature review, skeleton argument`,
 );
 const MIN_TRUNCATED_TITLE_LENGTH = 8;
 /** Shorter words are labels, such as the "B" of "Week 1B". */

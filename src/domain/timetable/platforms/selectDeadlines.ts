@@ -1,14 +1,13 @@
 import { median } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { formatDetails } from './formatDetails';
 import { listPairedOpenings } from './listPairedOpenings';
-import { CATEGORIES_LINE_PATTERN, type PlatformEntry } from './parsePlatformEntry';
+import type { PlatformEntry } from './parsePlatformEntry';
 import { groupByKey } from '../../collections';
 import type { PlatformDeadline } from '../detectedTimetable';
 
 const MAX_COURSE_AGE_MS = 2 * 366 * millisecondsInDay;
-/** "View event - https://…", which Brightspace appends to the notes. */
-const EVENT_LINK_LINE_PATTERN = /^.*\/d2l\/le\/calendar\/.*$/m;
 
 function getItemKey({ course, title }: PlatformEntry): string {
   return `${course}\n${title}`;
@@ -65,7 +64,7 @@ function toDeadline({
     endsAt,
     isAllDay,
     url: url?.startsWith('https://') ? url : null,
-    details: notes.replace(CATEGORIES_LINE_PATTERN, '').replace(EVENT_LINK_LINE_PATTERN, '').trim(),
+    details: formatDetails(notes),
   };
 }
 
