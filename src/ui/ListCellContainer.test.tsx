@@ -1,23 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
 
 import { ListCellContainer } from './ListCellContainer';
 
-function buildList(data) {
-  return (
-    <FlashList
-      CellRendererComponent={ListCellContainer}
-      data={data}
-      renderItem={({ item }) => <Text>{item}</Text>}
-    />
-  );
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 320, height: 44 } } };
+
+function renderCell() {
+  const onLayout = jest.fn();
+  render(<ListCellContainer testID="cell" onLayout={onLayout} />);
+  return { onLayout, emitLayout: screen.getByTestId('cell').props.onLayout };
 }
 
-it('ignores the layout event of a row that was removed', async () => {
-  await render(buildList(['First', 'Second']));
-  const { onLayout } = screen.getByText('Second').parent.props;
-  await screen.rerender(buildList(['First']));
+it('forwards the layout event of a mounted row', () => {
+  const { onLayout, emitLayout } = renderCell();
 
-  expect(() => onLayout({ nativeEvent: { layout: { width: 320, height: 44 } } })).not.toThrow();
+  emitLayout(LAYOUT_EVENT);
+
+  expect(onLayout).toHaveBeenCalledWith(LAYOUT_EVENT);
+});
+
+it('drops the layout event of an unmounted row', () => {
+  const { onLayout, emitLayout } = renderCell();
+  screen.unmount();
+
+  emitLayout(LAYOUT_EVENT);
+
+  expect(onLayout).not.toHaveBeenCalled();
 });
