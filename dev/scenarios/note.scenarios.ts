@@ -51,6 +51,16 @@ const GROUPED_CHART = `## Recall by condition
 
 <!-- chart: bar -->`;
 
+const CHART_WITH_TOTAL = `## Recall errors
+
+| Error | Count |
+| --- | --- |
+| Omission | 14 |
+| Intrusion | 6 |
+| All errors | 20 |
+
+<!-- chart: pie -->`;
+
 const THEORIST_TABLE = `## Models of memory
 
 | Model | Authors |
@@ -120,6 +130,7 @@ export const scenarios: ScenarioMap = {
   'note-category-table': createCognitionScenario(STRATEGY_TABLE),
   'note-sample-table': createCognitionScenario(SCORE_TABLE),
   'note-grouped-chart': createCognitionScenario(GROUPED_CHART),
+  'note-chart-with-total': createCognitionScenario(CHART_WITH_TOTAL),
   'note-text-table': createCognitionScenario(THEORIST_TABLE),
   'note-pictures': async (context) => {
     await seedNoteWithAssets(context);

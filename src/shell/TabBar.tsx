@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -86,5 +86,5 @@ const useStyles = createThemedStyles((palette) => ({
     paddingTop: SPACING.xs,
   },
   bottomTab: { flex: 1 },
-  labelWidthTab: { flexGrow: 1 },
+  labelWidthTab: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
 }));
