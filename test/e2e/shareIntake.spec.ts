@@ -30,3 +30,19 @@ test.describe('acceptance check 3: sharing text into the open note during a lect
     await expect(getEditor(page).locator('p')).toHaveText(['Typed']);
   });
 });
+
+test('files one of two waiting shares on a double tap', async ({ page, openScenario }) => {
+  await openScenario('week-vacation');
+  for (const text of ['First', 'Second']) {
+    await page.evaluate((item) => window.preview.services.share.receiveShare([item]), {
+      kind: 'text',
+      text,
+    });
+    await page.getByText('Which module?').last().waitFor();
+  }
+  await page.getByText('1 of 2').last().waitFor();
+
+  await page.getByRole('radio', { name: 'Statistics' }).last().dblclick({ delay: 50 });
+
+  await expect(page.getByText('2 of 2').last()).toBeVisible();
+});

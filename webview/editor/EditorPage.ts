@@ -61,6 +61,8 @@ export class EditorPage {
   private readonly root: HTMLElement;
   private readonly editor: Editor;
   private instance: EditorInstance | null = null;
+  /** The heading that the note opened at, which stays in view when a self-test starts or ends. */
+  private headingText = '';
   private messageQueue = Promise.resolve();
 
   constructor() {
@@ -130,7 +132,9 @@ export class EditorPage {
           [message.preview.assetId]: message.preview,
         });
       case 'setSelfTest':
-        return setSelfTest(view, message.isEnabled);
+        setSelfTest(view, message.isEnabled);
+        if (this.headingText) revealHeading(view, this.headingText);
+        return;
       case 'setScreenReader':
         return instance.setScreenReader(message.isEnabled);
       case 'find':
@@ -149,6 +153,7 @@ export class EditorPage {
     this.setAppearance(message.appearance);
     this.header.update(message.header);
     this.instance = new EditorInstance(this.editor, this.channel, message.document);
+    this.headingText = message.headingText;
     this.root.hidden = false;
     this.channel.send({ type: 'opened' });
 

@@ -85,6 +85,15 @@ test.describe('self-test', () => {
     });
   });
 
+  test('keeps the given heading in view when it ends', async ({ editor, page }) => {
+    const filler = 'Introduction\n\n'.repeat(60);
+    await editor.openDocument(`${filler}${MARKDOWN}`, { ...OPTIONS, headingText: 'Supply' });
+
+    await editor.sendMessage({ type: 'setSelfTest', isEnabled: false });
+
+    await expect(page.getByText('Slopes up')).toBeInViewport();
+  });
+
   test('hides a note that has no headings', async ({ editor, page }) => {
     await editor.openDocument('Slopes down', OPTIONS);
 
