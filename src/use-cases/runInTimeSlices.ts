@@ -28,6 +28,20 @@ export function createSubtask(
   return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
 }
 
+/** Visits `items` in sequence, each with an equal share of the progress of `task`. */
+export async function forEachAsSubtask<Item>(
+  items: readonly Item[],
+  task: TaskOptions,
+  visitItem: (item: Item, subtask: TaskOptions) => Promise<void>,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    throwIfAborted(task);
+    const endFraction = (index + 1) / items.length;
+    await visitItem(item, createSubtask(task, index / items.length, endFraction));
+    task.onProgress?.(endFraction);
+  }
+}
+
 /**
  * Runs `computation`, returning to the event loop after each slice. Work shorter than one slice uses
  * no timer. Rejects with `TaskAbortedError` once `task.signal` is aborted.

@@ -1,12 +1,13 @@
 import { buildImage, buildStroke, HIGHLIGHTER } from '@test/support/buildDrawingElements';
 
+import { runToCompletion } from '../computation';
 import { renderDrawingPages, renderDrawingSvg } from './drawingSvg';
 
 function getViewBoxes(verticalSpans) {
   const elements = verticalSpans.map(([y, height]) =>
     buildImage('picture', { x: 0, y, width: 100, height }),
   );
-  return renderDrawingPages(elements, () => null).map((svg) => svg.match(/viewBox="(.*?)"/)[1]);
+  return runToCompletion(renderDrawingPages(elements)).map((renderSvg) => renderSvg(() => null).match(/viewBox="(.*?)"/)[1]);
 }
 
 it('paints images, then highlighter, then pen', () => {
@@ -16,11 +17,11 @@ it('paints images, then highlighter, then pen', () => {
     buildImage('picture'),
   ];
 
-  expect(renderDrawingSvg(elements, () => 'data:')).toMatch(/<image.*#FFD400.*#15161C/);
+  expect(runToCompletion(renderDrawingSvg(elements))(() => 'data:')).toMatch(/<image.*#FFD400.*#15161C/);
 });
 
 it('shows a missing image as a box', () => {
-  expect(renderDrawingSvg([buildImage('picture')], () => null)).toContain(
+  expect(runToCompletion(renderDrawingSvg([buildImage('picture')]))(() => null)).toContain(
     '<rect x="100" y="100" width="300" height="200"',
   );
 });

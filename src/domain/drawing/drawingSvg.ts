@@ -2,18 +2,25 @@ import escapeHtml from 'escape-html';
 
 import { DEFAULT_PALETTES } from '@/theme/colors';
 
+import { type Computation, mapInSteps, scaleProgress } from '../computation';
 import {
   type DrawingElement,
   getCombinedBounds,
+  isImage,
   isStroke,
+  type PlacedImage,
   sortByPaintOrder,
+  type Stroke,
 } from './drawingElement';
 import { areRectsOverlapping, PAGE_WIDTH, type Rect, roundCoordinate } from './geometry';
 import { getInkPaint } from './ink';
-import { getStrokePathData } from './strokeOutline';
+import { COMPACT_PATH_SCALE, getCompactPathData } from './strokeOutline';
 
 /** Returns an image's URL, or nothing if its file is missing. */
 type ImageSourceLookup = (assetId: string) => string | null | undefined;
+
+/** An SVG element whose strokes are already outlined, so that each call is cheap. */
+export type SvgTemplate = (getImageSource: ImageSourceLookup) => string;
 
 const MARGIN = 16;
 /** At the full printable width, this height fits both A4 and US Letter. */
@@ -25,11 +32,12 @@ function formatRectAttributes({ x, y, width, height }: Rect): string {
     .join(' ');
 }
 
-function renderElement(element: DrawingElement, getImageSource: ImageSourceLookup): string {
-  if (isStroke(element)) {
-    const { color, opacity } = getInkPaint(element.ink, 'light');
-    return `<path fill="${color}" fill-opacity="${opacity}" d="${getStrokePathData(element)}"/>`;
-  }
+function renderStroke(stroke: Stroke): string {
+  const { color, opacity } = getInkPaint(stroke.ink, 'light');
+  return `<path fill="${color}" fill-opacity="${opacity}" transform="scale(${COMPACT_PATH_SCALE})" d="${getCompactPathData(stroke)}"/>`;
+}
+
+function renderImage(element: PlacedImage, getImageSource: ImageSourceLookup): string {
   const source = getImageSource(element.assetId);
   const attributes = formatRectAttributes(element.bounds);
   return source
@@ -37,17 +45,16 @@ function renderElement(element: DrawingElement, getImageSource: ImageSourceLooku
     : `<rect ${attributes} fill="${DEFAULT_PALETTES.light.controlBackground}"/>`;
 }
 
-function renderRegion(
-  elements: readonly DrawingElement[],
-  region: Rect,
-  getImageSource: ImageSourceLookup,
-): string {
+function* renderRegion(elements: readonly DrawingElement[], region: Rect): Computation<SvgTemplate> {
   const { y, width, height } = region;
   const visibleElements = elements.filter(({ bounds }) => areRectsOverlapping(bounds, region));
-  return [
+  const images = sortByPaintOrder(visibleElements.filter(isImage));
+  const paths = yield* mapInSteps(sortByPaintOrder(visibleElements.filter(isStroke)), renderStroke);
+  return (getImageSource) => [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 ${y} ${width} ${height}">`,
     `<rect ${formatRectAttributes(region)} fill="${DEFAULT_PALETTES.light.surface}"/>`,
-    ...sortByPaintOrder(visibleElements).map((element) => renderElement(element, getImageSource)),
+    ...images.map((image) => renderImage(image, getImageSource)),
+    ...paths,
     '</svg>',
   ].join('');
 }
@@ -88,21 +95,19 @@ function getPrintedRegions(elements: readonly DrawingElement[]): Rect[] {
 }
 
 /** Returns a standalone SVG file in the light colors. `elements` must not be empty. */
-export function renderDrawingSvg(
-  elements: readonly DrawingElement[],
-  getImageSource: ImageSourceLookup,
-): string {
+export function renderDrawingSvg(elements: readonly DrawingElement[]): Computation<SvgTemplate> {
   const bounds = getCombinedBounds(elements);
   const region = createRegion(Math.floor(bounds.y) - MARGIN, getBottom(bounds) + MARGIN);
-  return renderRegion(elements, region, getImageSource);
+  return renderRegion(elements, region);
 }
 
 /** Returns one SVG element for each printed page, breaking between lines of writing where possible. */
-export function renderDrawingPages(
-  elements: readonly DrawingElement[],
-  getImageSource: ImageSourceLookup,
-): string[] {
-  return getPrintedRegions(elements).map((region) =>
-    renderRegion(elements, region, getImageSource),
-  );
+export function* renderDrawingPages(elements: readonly DrawingElement[]): Computation<SvgTemplate[]> {
+  const regions = getPrintedRegions(elements);
+  const pages: SvgTemplate[] = [];
+  for (const [index, region] of regions.entries()) {
+    const page = renderRegion(elements, region);
+    pages.push(yield* scaleProgress(page, index / regions.length, (index + 1) / regions.length));
+  }
+  return pages;
 }

@@ -51,14 +51,17 @@ function getMidpoint(first: Point, second: Point): Point {
   return [(first[0] + second[0]) / 2, (first[1] + second[1]) / 2];
 }
 
-/** Returns the closed, smoothed outline. The canvas and every export fill this shape. */
-export function getStrokeCurves(stroke: StrokeContent): QuadraticCurve[] {
-  const outline = getStrokeOutline(stroke);
+function getOutlineCurves(outline: readonly Point[]): QuadraticCurve[] {
   return outline.map((control, index) => ({
     start: getMidpoint(outline.at(index - 1) ?? control, control),
     control,
     end: getMidpoint(control, outline[(index + 1) % outline.length] ?? control),
   }));
+}
+
+/** Returns the closed, smoothed outline. The canvas and every export fill this shape. */
+export function getStrokeCurves(stroke: StrokeContent): QuadraticCurve[] {
+  return getOutlineCurves(getStrokeOutline(stroke));
 }
 
 function formatPoint([x, y]: Point): string {
@@ -71,4 +74,22 @@ export function getStrokePathData(stroke: StrokeContent): string {
   if (!curves[0]) return '';
   const commands = curves.map(({ control, end }) => `Q${formatPoint(control)} ${formatPoint(end)}`);
   return `M${formatPoint(curves[0].start)}${commands.join('')}Z`;
+}
+
+/** The size in page units of one unit of `getCompactPathData`. */
+export const COMPACT_PATH_SCALE = 0.05;
+
+/**
+ * Returns the shape of `getStrokePathData` in a quarter of the bytes. Each curve ends midway between
+ * two control points, so SVG's `t` command can infer every control point after the first.
+ */
+export function getCompactPathData(stroke: StrokeContent): string {
+  // Even coordinates have integer midpoints, so no rounding error accumulates along the path.
+  const roundToEven = (value: number): number => 2 * Math.round(value / COMPACT_PATH_SCALE / 2);
+  const outline = getStrokeOutline(stroke).map(([x, y]): Point => [roundToEven(x), roundToEven(y)]);
+  const [firstCurve, ...curves] = getOutlineCurves(outline);
+  if (!firstCurve) return '';
+  const commands = curves.map(({ start, end }) => `t${end[0] - start[0]} ${end[1] - start[1]}`);
+  const { start, control, end } = firstCurve;
+  return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}${commands.join('')}Z`;
 }

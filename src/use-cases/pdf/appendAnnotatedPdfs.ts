@@ -15,6 +15,7 @@ export async function appendAnnotatedPdfs(
   context: AppContext,
   path: string,
   assetIds: readonly string[],
+  signal?: AbortSignal,
 ): Promise<void> {
   const appendedParts: PdfPart[] = [];
   for (const assetId of assetIds) {
@@ -40,6 +41,7 @@ export async function appendAnnotatedPdfs(
   const outputPath = fileStorage.createTemporaryPath('combined.pdf');
   await context.pdfReader.runRequest({ type: 'writePdf', file, appendedParts }, 'written', {
     outputPath,
+    signal,
   });
   await fileStorage.moveFile(outputPath, path);
 }

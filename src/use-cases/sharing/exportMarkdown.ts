@@ -2,7 +2,6 @@ import { createDocument, createParagraph } from '@/domain/document/documentConte
 import { formatWeekDates } from '@/domain/document/html/renderNoteHtml';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import { isImage } from '@/domain/drawing/drawingElement';
 import { renderDrawingSvg } from '@/domain/drawing/drawingSvg';
 import type { Asset } from '@/domain/notes/asset';
 import { sanitizeFileName } from '@/domain/text/fileText';
@@ -10,8 +9,10 @@ import { joinDetails } from '@/domain/text/formatText';
 
 import type { AppContext } from '../AppContext';
 import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
+import { renderNoteDrawing } from './renderNoteDrawing';
 import { findAssetWithFile, loadImageSource } from '../assets/loadImageSource';
 import { copyAssetWithInk } from '../pdf/writeAnnotatedPdf';
+import { createSubtask, forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 
 export interface ExportedFile {
   /** A temporary file in `FileStorage`. */
@@ -29,20 +30,18 @@ async function findAssets(
   return new Map(assets.filter((asset) => asset !== null).map((asset) => [asset.id, asset]));
 }
 
-function hasDrawing({ drawingElements }: ExportedNote): boolean {
-  return drawingElements.length > 0;
-}
-
 /** Embeds the images, because an SVG that is shown as an image cannot load other files. */
 async function loadDrawingSvg(
   context: AppContext,
-  { drawingElements }: ExportedNote,
+  { id, drawingAssetIds }: ExportedNote,
+  task: TaskOptions,
 ): Promise<string> {
   const imageSources = new Map<string, string | null>();
-  for (const { assetId } of drawingElements.filter(isImage)) {
+  for (const assetId of drawingAssetIds) {
     imageSources.set(assetId, await loadImageSource(context, assetId));
   }
-  return renderDrawingSvg(drawingElements, (assetId) => imageSources.get(assetId));
+  const renderSvg = await renderNoteDrawing(context, id, renderDrawingSvg, task);
+  return renderSvg((assetId) => imageSources.get(assetId));
 }
 
 function getDrawingPath({ weekStartDate }: ExportedNote): string {
@@ -59,32 +58,33 @@ function serializeNote(note: ExportedNote, assetsById: ReadonlyMap<string, Asset
   const markdown = serializeMarkdown(createDocument([heading, ...note.body.content]), {
     getAssetPath: (assetId) => assetsById.get(assetId)?.path,
   });
-  return hasDrawing(note) ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
+  return note.hasDrawing ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
 }
 
 async function writeArchive(
   context: AppContext,
   { fileName, notes }: NoteExport,
   assetsById: ReadonlyMap<string, Asset>,
+  task: TaskOptions,
 ): Promise<ExportedFile> {
   const { fileStorage, archive } = context.services;
   const directoryPath = fileStorage.createTemporaryPath('markdown');
   const path = fileStorage.createTemporaryPath(`${fileName}.zip`);
   try {
-    for (const note of notes) {
+    await forEachAsSubtask(notes, createSubtask(task, 0, 0.8), async (note, subtask) => {
       const noteName = sanitizeFileName(`${note.weekStartDate} ${note.header.weekTitle}`);
       await fileStorage.writeFile(
         `${directoryPath}/${noteName}.md`,
         serializeNote(note, assetsById),
       );
-      if (hasDrawing(note)) {
-        const svg = await loadDrawingSvg(context, note);
+      if (note.hasDrawing) {
+        const svg = await loadDrawingSvg(context, note, subtask);
         await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, svg);
       }
-    }
-    for (const asset of assetsById.values()) {
-      await copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`);
-    }
+    });
+    await forEachAsSubtask([...assetsById.values()], createSubtask(task, 0.8, 0.95), (asset, { signal }) =>
+      copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`, { signal }),
+    );
     await archive.createArchive(directoryPath, path);
   } finally {
     await fileStorage.deleteDirectory(directoryPath);
@@ -96,11 +96,12 @@ async function writeArchive(
 export async function exportMarkdown(
   context: AppContext,
   noteExport: NoteExport,
+  task: TaskOptions = {},
 ): Promise<ExportedFile> {
   const [note, secondNote] = noteExport.notes;
   const assetsById = await findAssets(context, noteExport.notes);
-  if (!note || secondNote || hasDrawing(note) || assetsById.size > 0) {
-    return writeArchive(context, noteExport, assetsById);
+  if (!note || secondNote || note.hasDrawing || assetsById.size > 0) {
+    return writeArchive(context, noteExport, assetsById, task);
   }
   const { fileStorage } = context.services;
   const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.md`);

@@ -17,6 +17,7 @@ import { exportMarkdown } from './exportMarkdown';
 import { exportPdf } from './exportPdf';
 import { loadNoteExport } from './loadNoteExport';
 import { saveDrawingElements } from '../note-storage/drawingStorage';
+import { TaskAbortedError } from '../runInTimeSlices';
 
 const MODULE_SCOPE = { moduleId: 'economics' };
 const PDF_RESOURCES = {
@@ -93,6 +94,23 @@ describe('exportMarkdown', () => {
       '2027-01-25 Week 3.md',
       '2027-02-01 Week 4.md',
     ]);
+  });
+});
+
+describe.each([
+  ['exportPdf', (noteExport, task) => exportPdf(context, noteExport, PDF_RESOURCES, task)],
+  ['exportMarkdown', (noteExport, task) => exportMarkdown(context, noteExport, task)],
+])('%s of handwritten notes', (_name, exportNotes) => {
+  it('leaves no file when it is cancelled after the first note', async () => {
+    await saveDrawingElements(context, ECONOMICS_KEY, [buildStroke('first')]);
+    await saveDrawingElements(context, EARLIER_ECONOMICS_KEY, [buildStroke('second')]);
+    const controller = new AbortController();
+    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    const result = exportNotes(await loadNoteExport(context, MODULE_SCOPE), task);
+
+    await expect(result).rejects.toThrow(TaskAbortedError);
+    expect(await context.services.fileStorage.listFiles('tmp')).toEqual([]);
   });
 });
 

@@ -1,13 +1,15 @@
+import { sum } from 'd3-array';
 import escapeHtml from 'escape-html';
 
 import { getSettings } from '@/database/settings';
 import type { RenderedEmbeds } from '@/domain/bridge/previewMessages';
+import { mapInSteps } from '@/domain/computation';
 import { createDocument, findNodes, getMarkFontIds } from '@/domain/document/documentContent';
 import type { HtmlResources } from '@/domain/document/html/renderNodeHtml';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getNodeLibrary } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import { renderDrawingPages } from '@/domain/drawing/drawingSvg';
+import { renderDrawingPages, type SvgTemplate } from '@/domain/drawing/drawingSvg';
 import type { FontId } from '@/theme/appearance';
 import {
   type FontFile,
@@ -19,9 +21,12 @@ import {
 import type { AppContext } from '../AppContext';
 import type { ExportedFile } from './exportMarkdown';
 import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
-import { loadPdfImages } from './loadPdfImages';
+import { assertHtmlSize, loadPdfImages } from './loadPdfImages';
+import { renderNoteDrawing } from './renderNoteDrawing';
 import { appendAnnotatedPdfs } from '../pdf/appendAnnotatedPdfs';
+import { createSubtask, forEachAsSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
 
+const EMPTY_IMAGE_SOURCE = 'data:,';
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** The parts of a PDF that need a WebView or the app's bundle. */
@@ -46,9 +51,31 @@ async function loadAppearanceCss(
   return getFontFaceCss(fontFiles.flat()) + getAppearanceCss(appearance);
 }
 
-function renderArticleHtml(note: ExportedNote, resources: HtmlResources): string {
-  const drawing = renderDrawingPages(note.drawingElements, resources.getImageSource)
-    .map((svg) => `<figure class="drawing">${svg}</figure>`)
+/** Returns each note's pages by note id. Throws as soon as they exceed the printer's limit. */
+async function loadDrawingPages(
+  context: AppContext,
+  notes: readonly ExportedNote[],
+  task: TaskOptions,
+): Promise<Map<string, SvgTemplate[]>> {
+  const pagesByNoteId = new Map<string, SvgTemplate[]>();
+  let byteCount = 0;
+  const drawnNotes = notes.filter(({ hasDrawing }) => hasDrawing);
+  await forEachAsSubtask(drawnNotes, task, async ({ id }, subtask) => {
+    const pages = await renderNoteDrawing(context, id, renderDrawingPages, subtask);
+    pagesByNoteId.set(id, pages);
+    byteCount += sum(pages, (renderSvg) => renderSvg(() => EMPTY_IMAGE_SOURCE).length);
+    assertHtmlSize(byteCount);
+  });
+  return pagesByNoteId;
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+function renderArticleHtml(note: ExportedNote, drawingPages: readonly SvgTemplate[], resources: HtmlResources): string {
+  const drawing = drawingPages
+    .map((renderSvg) => `<figure class="drawing">${renderSvg(resources.getImageSource)}</figure>`)
     .join('');
   return `<article data-font="${note.fontId ?? ''}">${renderNoteHtml(note, resources)}${drawing}</article>`;
 }
@@ -57,6 +84,7 @@ async function renderPdfHtml(
   context: AppContext,
   { fileName, notes }: NoteExport,
   resources: PdfResources,
+  task: TaskOptions,
 ): Promise<string> {
   const allContent = createDocument(notes.flatMap(({ body }) => body.content));
   const embedNodes = findNodes(allContent, (node) => getNodeLibrary(node) !== null);
@@ -70,21 +98,34 @@ async function renderPdfHtml(
   ].join('');
   const head = `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`;
 
-  function renderHtml(getImageSource: HtmlResources['getImageSource']): string {
-    const articles = notes.map((note) =>
-      renderArticleHtml(note, { getEmbedHtml, getImageSource, isPrint: true }),
-    );
+  const pagesByNoteId = await loadDrawingPages(context, notes, createSubtask(task, 0, 0.7));
+
+  function renderHtml(articles: readonly string[]): string {
     return `<!doctype html><html lang="en-GB"><head>${head}</head><body>${articles.join('')}</body></html>`;
+  }
+
+  function renderArticle(note: ExportedNote, getImageSource: HtmlResources['getImageSource']): string {
+    const drawingPages = pagesByNoteId.get(note.id) ?? [];
+    return renderArticleHtml(note, drawingPages, { getEmbedHtml, getImageSource, isPrint: true });
   }
 
   // A first pass with empty images shows how many bytes remain for them.
   const assetIds: string[] = [];
-  const markup = renderHtml((assetId) => {
+  function recordImage(assetId: string): string {
     assetIds.push(assetId);
-    return 'data:,';
-  });
-  const sources = await loadPdfImages(context, assetIds, new TextEncoder().encode(markup).length);
-  return renderHtml((assetId) => sources.get(assetId));
+    return EMPTY_IMAGE_SOURCE;
+  }
+  const articleByteCounts = await runInTimeSlices(
+    mapInSteps(notes, (note) => countBytes(renderArticle(note, recordImage))),
+    createSubtask(task, 0.7, 0.75),
+  );
+  const markupByteCount = countBytes(renderHtml([])) + sum(articleByteCounts);
+  const sources = await loadPdfImages(context, assetIds, markupByteCount, createSubtask(task, 0.75, 0.95));
+  const articles = await runInTimeSlices(
+    mapInSteps(notes, (note) => renderArticle(note, (assetId) => sources.get(assetId))),
+    createSubtask(task, 0.95, 1),
+  );
+  return renderHtml(articles);
 }
 
 /**
@@ -95,14 +136,15 @@ export async function exportPdf(
   context: AppContext,
   noteExport: NoteExport,
   resources: PdfResources,
+  task: TaskOptions = {},
 ): Promise<ExportedFile> {
-  const html = await renderPdfHtml(context, noteExport, resources);
+  const html = await renderPdfHtml(context, noteExport, resources, createSubtask(task, 0, 0.9));
   const { deviceSettings, fileStorage, printer } = context.services;
   const paperSize = LETTER_REGION_CODES.includes(deviceSettings.getRegionCode() ?? '')
     ? 'letter'
     : 'a4';
   const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.pdf`);
   await printer.writePdf(html, path, paperSize);
-  await appendAnnotatedPdfs(context, path, getExportedAssetIds(noteExport.notes));
+  await appendAnnotatedPdfs(context, path, getExportedAssetIds(noteExport.notes), task.signal);
   return { path, mimeType: 'application/pdf' };
 }

@@ -1,11 +1,10 @@
-import { listDrawingElements } from '@/database/drawingElements';
+import { type DrawingSummary, getDrawingSummary } from '@/database/drawingElements';
 import { findModule } from '@/database/modules';
 import { getNoteBodyById } from '@/database/noteBodies';
 import { getNoteTypography, listModuleNotes } from '@/database/notes';
 import { listWeeks } from '@/database/weeks';
 import { formatWeekTitle, type Week } from '@/domain/calendar/week';
 import { getAssetIds } from '@/domain/document/documentContent';
-import { type DrawingElement, isImage } from '@/domain/drawing/drawingElement';
 import { getModuleShortName, type Module } from '@/domain/modules/module';
 import type { NoteSummary } from '@/domain/notes/note';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
@@ -15,10 +14,10 @@ import type { FontId } from '@/theme/appearance';
 
 import type { AppContext } from '../AppContext';
 
-export interface ExportedNote extends LinkedNote {
+export interface ExportedNote extends LinkedNote, DrawingSummary {
+  id: string;
   /** Null inherits the app's font. */
   fontId: FontId | null;
-  drawingElements: DrawingElement[];
 }
 
 export interface NoteExport {
@@ -37,9 +36,9 @@ export interface ExportScope {
 
 /** Returns each asset in the notes' bodies and drawings once. */
 export function getExportedAssetIds(notes: readonly ExportedNote[]): string[] {
-  const assetIds = notes.flatMap(({ body, drawingElements }) => [
+  const assetIds = notes.flatMap(({ body, drawingAssetIds }) => [
     ...getAssetIds(body),
-    ...drawingElements.filter(isImage).map(({ assetId }) => assetId),
+    ...drawingAssetIds,
   ]);
   return [...new Set(assetIds)];
 }
@@ -51,14 +50,15 @@ async function loadExportedNote(
   week: Week,
 ): Promise<ExportedNote> {
   const body = await getNoteBodyById(database, note.id);
-  const drawingElements = await listDrawingElements(database, note.id);
+  const drawingSummary = await getDrawingSummary(database, note.id);
   return {
+    id: note.id,
     header: { module, weekTitle: formatWeekTitle(week) },
     weekStartDate: week.startDate,
     body,
     fontId: (await getNoteTypography(database, note)).fontId,
-    drawingElements,
-    omittedContent: findOmittedContent(body, drawingElements.length > 0),
+    ...drawingSummary,
+    omittedContent: findOmittedContent(body, drawingSummary.hasDrawing),
   };
 }
 

@@ -2,6 +2,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 import { loadImageSource } from '../assets/loadImageSource';
+import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 
 /** Android's printer drops a data URL above about 20 MB, and Base64 adds a third to the HTML. */
 const MAX_HTML_BYTE_COUNT = 14_000_000;
@@ -12,7 +13,7 @@ const MIN_IMAGE_WIDTH = 400;
 /** An image's size is only roughly proportional to its area, so each retry aims lower. */
 const SCALE_MARGIN = 0.9;
 
-function assertHtmlSize(byteCount: number): void {
+export function assertHtmlSize(byteCount: number): void {
   if (byteCount < MAX_HTML_BYTE_COUNT) return;
   throw new UserFacingError(
     `byteCount must be below ${MAX_HTML_BYTE_COUNT}, received ${byteCount}`,
@@ -44,13 +45,14 @@ export async function loadPdfImages(
   context: AppContext,
   assetIds: readonly string[],
   markupByteCount: number,
+  task: TaskOptions,
 ): Promise<Map<string, string | null>> {
   const sources = new Map<string, string | null>();
   let remainingCount = assetIds.length;
   let byteCount = markupByteCount;
   assertHtmlSize(byteCount);
   // One at a time, because each decoded image needs about 20 MB.
-  for (const assetId of new Set(assetIds)) {
+  await forEachAsSubtask([...new Set(assetIds)], task, async (assetId) => {
     const maxByteCount = (MAX_HTML_BYTE_COUNT - 1 - byteCount) / remainingCount;
     const source = await loadScaledSource(context, assetId, maxByteCount);
     const occurrenceCount = assetIds.filter((id) => id === assetId).length;
@@ -58,6 +60,6 @@ export async function loadPdfImages(
     remainingCount -= occurrenceCount;
     byteCount += occurrenceCount * (source?.length ?? 0);
     assertHtmlSize(byteCount);
-  }
+  });
   return sources;
 }

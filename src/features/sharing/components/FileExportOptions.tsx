@@ -2,12 +2,11 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import HashIcon from 'lucide-react-native/icons/hash';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Banner } from '@/ui/Banner';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useTheme } from '@/ui/ThemeContext';
+import { TaskProgress } from '@/ui/TaskProgress';
 
 import { EmbedRenderer } from './EmbedRenderer';
 import type { FileExport } from './useFileExport';
@@ -36,12 +35,13 @@ interface FileExportOptionsProps extends FileExport {
 
 export function FileExportOptions({
   sendFile,
+  cancelExport,
   pendingFormat,
+  progressFraction,
   errorMessage,
   embedJob,
   children,
 }: FileExportOptionsProps): ReactElement {
-  const { palette } = useTheme();
   return (
     <>
       {errorMessage !== null && (
@@ -54,20 +54,13 @@ export function FileExportOptions({
       )}
       <ListGroup>
         {children}
-        {FORMAT_OPTIONS.map(({ format, subtitle, ...rowProps }) => (
-          <ListRow
-            key={format}
-            {...rowProps}
-            subtitle={format === pendingFormat ? 'Preparing…' : subtitle}
-            accessory={
-              format === pendingFormat && (
-                <ActivityIndicator aria-hidden color={palette.secondaryText} />
-              )
-            }
-            disabled={pendingFormat !== null}
-            onPress={format === pendingFormat ? undefined : () => sendFile(format)}
-          />
-        ))}
+        {FORMAT_OPTIONS.map(({ format, ...rowProps }) =>
+          format === pendingFormat ? (
+            <TaskProgress key={format} label={`Preparing ${rowProps.title}…`} fraction={progressFraction} onCancel={cancelExport} />
+          ) : (
+            <ListRow key={format} {...rowProps} disabled={pendingFormat !== null} onPress={() => sendFile(format)} />
+          ),
+        )}
       </ListGroup>
       {embedJob && <EmbedRenderer {...embedJob} />}
     </>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { loadFontFiles } from '@/components/notes/loadFontFiles';
 import { loadLibraryScript } from '@/components/notes/loadLibraryScript';
@@ -8,10 +8,11 @@ import { getRequiredLibraries } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { NOTE_CSS } from '@/generated/previewPage';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import type { AppContext } from '@/use-cases/AppContext';
+import { TaskAbortedError, type TaskOptions, throwIfAborted } from '@/use-cases/runInTimeSlices';
 import { type ExportedFile, exportMarkdown } from '@/use-cases/sharing/exportMarkdown';
-import { exportPdf } from '@/use-cases/sharing/exportPdf';
+import { exportPdf, type PdfResources } from '@/use-cases/sharing/exportPdf';
 import type { NoteExport } from '@/use-cases/sharing/loadNoteExport';
 
 import type { EmbedJob } from './EmbedRenderer';
@@ -20,25 +21,19 @@ type ExportFormat = 'pdf' | 'markdown';
 
 export interface FileExport {
   sendFile: (format: ExportFormat) => void;
+  cancelExport: () => void;
   pendingFormat: ExportFormat | null;
+  progressFraction: number;
   errorMessage: string | null;
   /** While this is set, the caller mounts an `EmbedRenderer` for it. */
   embedJob: EmbedJob | null;
 }
 
-/** Writes `noteExport` to a file and opens the system share sheet, unless the caller has unmounted. */
+/** Writes `noteExport` to a file and opens the system share sheet, unless it is cancelled first. */
 export function useFileExport(noteExport: NoteExport, onSent: () => void): FileExport {
   const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [embedJob, setEmbedJob] = useState<EmbedJob | null>(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   async function renderEmbeds(nodes: DocumentNode[]): Promise<RenderedEmbeds> {
     const libraryNames = getRequiredLibraries(createDocument(nodes));
@@ -48,26 +43,40 @@ export function useFileExport(noteExport: NoteExport, onSent: () => void): FileE
     ).finally(() => setEmbedJob(null));
   }
 
-  function writeFile(context: AppContext, format: ExportFormat): Promise<ExportedFile> {
-    if (format === 'markdown') return exportMarkdown(context, noteExport);
-    return exportPdf(context, noteExport, {
+  function writeFile(context: AppContext, format: ExportFormat, task: TaskOptions): Promise<ExportedFile> {
+    if (format === 'markdown') return exportMarkdown(context, noteExport, task);
+    const resources: PdfResources = {
       noteCss: NOTE_CSS,
       loadFontFiles: (fontId) => loadFontFiles(context.services.fileStorage, fontId),
       renderEmbeds,
-    });
+    };
+    return exportPdf(context, noteExport, resources, task);
   }
 
-  const { run: sendFile } = useAction(
-    async (context, format: ExportFormat) => {
+  const action = useCancellableAction(
+    async (context, task, format: ExportFormat) => {
       setErrorMessage(null);
       setPendingFormat(format);
-      const file = await writeFile(context, format).finally(() => setPendingFormat(null));
-      if (!isMountedRef.current) return;
+      // A cancelled export has neither a result nor an error.
+      const file = await writeFile(context, format, task).finally(() => throwIfAborted(task));
+      setPendingFormat(null);
       await context.services.share.sendFile(file.path, file.mimeType);
       onSent();
     },
-    { onError: (error) => setErrorMessage(getUserMessage(error)) },
+    {
+      onError: (error) => {
+        setPendingFormat(null);
+        setErrorMessage(getUserMessage(error));
+      },
+    },
   );
 
-  return { sendFile, pendingFormat, errorMessage, embedJob };
+  function cancelExport(): void {
+    action.cancel();
+    embedJob?.reject(new TaskAbortedError());
+    setPendingFormat(null);
+  }
+
+  const progressFraction = action.progressFraction ?? 0;
+  return { sendFile: action.run, cancelExport, pendingFormat, progressFraction, errorMessage, embedJob };
 }
