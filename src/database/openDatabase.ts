@@ -12,7 +12,9 @@ import { StatementCache } from './StatementCache';
 /** Relative to the document directory. */
 export const DATABASE_PATH = 'database/notes.db';
 
-function createQueryExecutor(executeStatement: SqlConnection['executeStatement']): QueryExecutor {
+export function createQueryExecutor(
+  executeStatement: SqlConnection['executeStatement'],
+): QueryExecutor {
   return drizzle(
     async (sql, parameters, method) => {
       if (method === 'get')

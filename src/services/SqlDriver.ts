@@ -15,7 +15,7 @@ export interface SqlConnection {
   executeScript(sql: string): Promise<void>;
   /** Writes a copy without free pages or deleted rows to a new file at `path`. Call it outside a transaction. */
   writeSnapshot(path: string): Promise<void>;
-  /** Attaches the closed database at `path` for reading, until `DETACH schemaName`. */
+  /** Attaches the database at `path` for reading, until `DETACH schemaName`. */
   attachDatabase(path: string, schemaName: string): Promise<void>;
   close(): Promise<void>;
 }

@@ -40,6 +40,13 @@ export const CLOUD_BACKUP_STATUS: DeviceStateEntry<CloudBackupStatus> = {
   defaultValue: { state: 'pending' },
 };
 
+/** The size of the latest cloud backup beyond the estimates of its optional items: mostly its text. */
+export const CLOUD_BACKUP_BASE_BYTE_COUNT: DeviceStateEntry<number> = {
+  key: 'cloudBackupBaseByteCount',
+  schema: z.number(),
+  defaultValue: 0,
+};
+
 export const IS_CLOUD_BACKUP_STALE: DeviceStateEntry<boolean> = {
   key: 'isCloudBackupStale',
   schema: z.boolean(),

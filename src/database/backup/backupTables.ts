@@ -1,7 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { sqliteTable } from 'drizzle-orm/sqlite-core';
 
-import type { SqlConnection } from '@/services/SqlDriver';
+import type { SqlConnection, SqlValue } from '@/services/SqlDriver';
 
 import type { Database } from '../Database';
 import { listTableNames } from '../listTableNames';
@@ -10,6 +10,29 @@ import { deviceState } from '../schema/settings';
 /** Returns the name of every table that a backup holds. */
 export async function listBackupTableNames(connection: SqlConnection): Promise<string[]> {
   return (await listTableNames(connection)).filter((name) => name !== getTableName(deviceState));
+}
+
+export interface RowFilter {
+  condition: string;
+  parameters?: SqlValue[];
+}
+
+/** Replaces the rows of a table with those of the same table in the attached `schemaName`. */
+export async function replaceTable(
+  connection: SqlConnection,
+  schemaName: string,
+  tableName: string,
+  { condition, parameters }: RowFilter = { condition: 'TRUE' },
+): Promise<void> {
+  const rows = await connection.executeStatement(`SELECT name FROM pragma_table_info(?, 'main')`, [
+    tableName,
+  ]);
+  const columns = rows.map(([name]) => `\`${String(name)}\``).join(', ');
+  await connection.executeScript(`DELETE FROM main.${tableName}`);
+  await connection.executeStatement(
+    `INSERT INTO main.${tableName} (${columns}) SELECT ${columns} FROM ${schemaName}.${tableName} WHERE ${condition}`,
+    parameters,
+  );
 }
 
 /** Calls `listener` after each change to data that a backup holds. Returns a function that unsubscribes. */

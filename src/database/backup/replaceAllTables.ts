@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/services/SqlDriver';
 
 import { runSqlTransaction } from '../runSqlTransaction';
-import { listBackupTableNames } from './backupTables';
+import { listBackupTableNames, replaceTable } from './backupTables';
 
 export interface TableReplacement {
   /** A validated and migrated database. */
@@ -10,16 +10,6 @@ export interface TableReplacement {
   relocatedAssets: { id: string; path: string }[];
   /** The `device_state` values to write, by key. */
   deviceStateValues: Record<string, unknown>;
-}
-
-async function replaceTable(connection: SqlConnection, tableName: string): Promise<void> {
-  const rows = await connection.executeStatement(`SELECT name FROM pragma_table_info(?, 'main')`, [
-    tableName,
-  ]);
-  const columns = rows.map(([name]) => `\`${String(name)}\``).join(', ');
-  await connection.executeScript(`
-    DELETE FROM main.${tableName};
-    INSERT INTO main.${tableName} (${columns}) SELECT ${columns} FROM snapshot.${tableName};`);
 }
 
 export async function updateAssetPaths(
@@ -45,7 +35,7 @@ export async function replaceAllTables(
     await connection.attachDatabase(snapshotPath, 'snapshot');
     await runSqlTransaction(connection, async () => {
       for (const tableName of await listBackupTableNames(connection)) {
-        await replaceTable(connection, tableName);
+        await replaceTable(connection, 'snapshot', tableName);
       }
       await updateAssetPaths(connection, relocatedAssets);
       for (const [key, value] of Object.entries(deviceStateValues)) {

@@ -1,4 +1,4 @@
-import { inArray, ne, sql } from 'drizzle-orm';
+import { ne } from 'drizzle-orm';
 
 import { BackupError } from '@/domain/backup/BackupError';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -9,9 +9,6 @@ import { IS_DIAGNOSTICS_ENABLED } from '../diagnosticsState';
 import { assertSupportedVersion } from '../migrate';
 import { compactSearchIndex } from '../noteSearch';
 import { openDatabase } from '../openDatabase';
-import { deletedSelections, drawingElements } from '../schema/drawings';
-import { noteVersions } from '../schema/notes';
-import { deletedPdfSelections, pdfPages, pdfStrokes } from '../schema/pdfs';
 import { deviceState } from '../schema/settings';
 
 /** Opens and migrates the database at `path` for the duration of `operation`. */
@@ -39,24 +36,6 @@ export async function eraseDeviceState(snapshot: Database): Promise<void> {
     connection.executeScript('PRAGMA secure_delete = ON'),
   );
   await snapshot.delete(deviceState).where(ne(deviceState.key, IS_DIAGNOSTICS_ENABLED.key));
-}
-
-export async function deleteAllVersions(snapshot: Database): Promise<void> {
-  await snapshot.delete(noteVersions);
-}
-
-/** Each of `ownerIds` is the id of a note or of a PDF asset. */
-export async function deleteDrawings(snapshot: Database, ownerIds: string[]): Promise<void> {
-  for (const table of [drawingElements, deletedSelections])
-    await snapshot.delete(table).where(inArray(table.noteId, ownerIds));
-  for (const table of [pdfStrokes, deletedPdfSelections])
-    await snapshot.delete(table).where(inArray(table.assetId, ownerIds));
-}
-
-/** The app indexes the PDFs again after a restore. */
-export async function deletePdfIndex(snapshot: Database): Promise<void> {
-  await snapshot.delete(pdfPages);
-  await snapshot.run(sql`insert into pdf_search (pdf_search) values ('delete-all')`);
 }
 
 async function assertValidFile(connection: SqlConnection): Promise<void> {

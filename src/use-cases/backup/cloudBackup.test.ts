@@ -93,6 +93,25 @@ describe('refreshCloudBackup', () => {
     expect(tables.drawing_elements).toEqual([]);
   });
 
+  it('writes one archive once it knows the size of the text', async () => {
+    for (let index = 0; index < 40; index += 1) await importNewestImage(5000);
+    await refreshCloudBackup(context, 150_000);
+    await importNewestImage(5000);
+    const createArchive = jest.spyOn(context.services.archive, 'createArchive');
+
+    await refreshCloudBackup(context, 150_000);
+
+    expect(createArchive).toHaveBeenCalledTimes(1);
+  });
+
+  it('copies the database without sole use of the app’s connection', async () => {
+    const runExclusive = jest.spyOn(context.database, 'runExclusive');
+
+    await refreshCloudBackup(context);
+
+    expect(runExclusive).not.toHaveBeenCalled();
+  });
+
   it('says so when the text alone is too large', async () => {
     await Promise.allSettled([refreshCloudBackup(context, 100)]);
 

@@ -1,13 +1,8 @@
 import { listAllAssets, listDrawingSizes, listPdfInkSizes } from '@/database/backup/backupQueries';
-import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
-import {
-  deleteAllVersions,
-  deleteDrawings,
-  deletePdfIndex,
-  runWithSnapshot,
-  writeSnapshot,
-} from '@/database/backup/snapshots';
-import { setDeviceState } from '@/database/deviceState';
+import { CLOUD_BACKUP_BASE_BYTE_COUNT, CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
+import { readLiveDatabase, writeCloudSnapshot } from '@/database/backup/cloudSnapshot';
+import type { QueryExecutor } from '@/database/Database';
+import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { SNAPSHOT_FILE_NAME } from '@/domain/backup/backupFormat';
 import {
   createCloudBackupStatus,
@@ -18,22 +13,29 @@ import {
 } from '@/domain/backup/cloudBackup';
 import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import { getUserMessage, UserFacingError } from '@/domain/UserFacingError';
+import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
+import { copyAssetsToBackup } from './assetFiles';
 import { runBackupOperation, runInTemporaryDirectory } from './runBackupOperation';
-import { writeBackupDirectory } from './writeBackupDirectory';
+import { writeManifest } from './writeBackupDirectory';
 
 /** A low estimate, so that no drawing is omitted needlessly. The archive's real size corrects it. */
 const DRAWING_COMPRESSION_RATIO = 0.4;
+/** Leaves room for the text written since the previous refresh, so that the first archive fits. */
+const BASE_GROWTH_FACTOR = 1.05;
 
-async function listOptionalItems({ database, services }: AppContext): Promise<OptionalItem[]> {
-  const inkSizes = [...(await listDrawingSizes(database)), ...(await listPdfInkSizes(database))];
+async function listOptionalItems(
+  executor: QueryExecutor,
+  services: DeviceServices,
+): Promise<OptionalItem[]> {
+  const inkSizes = [...(await listDrawingSizes(executor)), ...(await listPdfInkSizes(executor))];
   const items: OptionalItem[] = inkSizes.map((drawing) => ({
     ...drawing,
     kind: 'drawing',
     byteCount: Math.ceil(drawing.byteCount * DRAWING_COMPRESSION_RATIO),
   }));
-  for (const { id, kind, path, createdAt } of await listAllAssets(database)) {
+  for (const { id, kind, path, createdAt } of await listAllAssets(executor)) {
     const byteCount = await services.fileStorage.getFileSize(path);
     if (byteCount !== null) items.push({ id, kind, byteCount, changedAt: createdAt });
   }
@@ -42,7 +44,7 @@ async function listOptionalItems({ database, services }: AppContext): Promise<Op
 
 /** Writes a backup without history, the PDF index or `omittedItems`, and returns its size in bytes. */
 function writeReducedArchive(
-  { database, services }: AppContext,
+  services: DeviceServices,
   omittedItems: OptionalItem[],
   archivePath: string,
 ): Promise<number> {
@@ -50,21 +52,12 @@ function writeReducedArchive(
     omittedItems.filter(({ kind }) => kind !== 'drawing').map(({ id }) => id),
   );
   const drawingIds = omittedItems.filter(({ kind }) => kind === 'drawing').map(({ id }) => id);
-  return runInTemporaryDirectory(services, async (workingPath) => {
-    const snapshotPath = `${workingPath}/${SNAPSHOT_FILE_NAME}`;
-    const directoryPath = `${workingPath}/unpacked`;
-    await writeSnapshot(database, snapshotPath);
-    await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {
-      await deleteAllVersions(snapshot);
-      await deletePdfIndex(snapshot);
-      await deleteDrawings(snapshot, drawingIds);
-      const assets = (await listAllAssets(snapshot)).filter(({ id }) => !omittedIds.has(id));
-      const assetPaths = assets.map(({ path }) => path);
-      await writeBackupDirectory({ database: snapshot, services }, directoryPath, {
-        assetPaths,
-        omittedDrawingCount: drawingIds.length,
-      });
-    });
+  return runInTemporaryDirectory(services, async (directoryPath) => {
+    const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
+    await writeManifest(services, directoryPath, drawingIds.length);
+    const assets = await writeCloudSnapshot(services.sqlDriver, snapshotPath, drawingIds);
+    const assetPaths = assets.filter(({ id }) => !omittedIds.has(id)).map(({ path }) => path);
+    await copyAssetsToBackup(services.fileStorage, { directoryPath, assetPaths });
     await services.archive.createArchive(directoryPath, archivePath);
     return (await services.fileStorage.getFileSize(archivePath)) ?? 0;
   });
@@ -72,13 +65,19 @@ function writeReducedArchive(
 
 /** Omits more items until the archive fits `maxByteCount`, and returns the omitted ones. */
 async function writeArchiveWithinLimit(
-  context: AppContext,
+  { database, services }: AppContext,
   archivePath: string,
   maxByteCount: number,
 ): Promise<OptionalItem[]> {
-  const items = await listOptionalItems(context);
-  let omittedItems = selectOmittedItems(items, maxByteCount);
-  let byteCount = await writeReducedArchive(context, omittedItems, archivePath);
+  const items = await runInTemporaryDirectory(services, (directoryPath) =>
+    readLiveDatabase(services.sqlDriver, `${directoryPath}/empty.db`, (executor) =>
+      listOptionalItems(executor, services),
+    ),
+  );
+  const baseByteCount = await getDeviceState(database, CLOUD_BACKUP_BASE_BYTE_COUNT);
+  let omittedItems = selectOmittedItems(items, maxByteCount - baseByteCount * BASE_GROWTH_FACTOR);
+  const countIncludedBytes = (): number => sumByteCounts(items) - sumByteCounts(omittedItems);
+  let byteCount = await writeReducedArchive(services, omittedItems, archivePath);
   while (byteCount > maxByteCount) {
     if (omittedItems.length === items.length) {
       throw new UserFacingError(
@@ -88,10 +87,14 @@ async function writeArchiveWithinLimit(
         },
       );
     }
-    const includedByteCount = sumByteCounts(items) - sumByteCounts(omittedItems);
-    omittedItems = selectOmittedItems(items, includedByteCount - (byteCount - maxByteCount));
-    byteCount = await writeReducedArchive(context, omittedItems, archivePath);
+    omittedItems = selectOmittedItems(items, countIncludedBytes() - (byteCount - maxByteCount));
+    byteCount = await writeReducedArchive(services, omittedItems, archivePath);
   }
+  await setDeviceState(
+    database,
+    CLOUD_BACKUP_BASE_BYTE_COUNT,
+    Math.max(0, byteCount - countIncludedBytes()),
+  );
   return omittedItems;
 }
 

@@ -6,41 +6,35 @@ import {
   SNAPSHOT_FILE_NAME,
 } from '@/domain/backup/backupFormat';
 import type { ProgressListener } from '@/services/ArchiveService';
+import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
 import { copyAssetsToBackup } from './assetFiles';
 
-interface BackupDirectoryOptions {
-  /** Defaults to every asset in the database. */
-  assetPaths?: string[];
-  omittedDrawingCount?: number;
-  onProgress?: ProgressListener;
+export function writeManifest(
+  { clock, configuration, fileStorage }: DeviceServices,
+  directoryPath: string,
+  omittedDrawingCount: number,
+): Promise<void> {
+  const manifest = serializeManifest(
+    { createdAt: clock.getCurrentTime(), omittedDrawingCount },
+    configuration.version,
+  );
+  return fileStorage.writeFile(`${directoryPath}/${MANIFEST_FILE_NAME}`, manifest);
 }
 
 /** Writes an unpacked backup of `database`. */
 export async function writeBackupDirectory(
   { database, services }: Pick<AppContext, 'database' | 'services'>,
   directoryPath: string,
-  { assetPaths, omittedDrawingCount = 0, onProgress }: BackupDirectoryOptions,
+  { onProgress }: { onProgress?: ProgressListener },
 ): Promise<void> {
-  const { clock, configuration, fileStorage, sqlDriver } = services;
-  const manifest = serializeManifest(
-    { createdAt: clock.getCurrentTime(), omittedDrawingCount },
-    configuration.version,
-  );
-  await fileStorage.writeFile(`${directoryPath}/${MANIFEST_FILE_NAME}`, manifest);
-
+  await writeManifest(services, directoryPath, 0);
   const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
   await writeSnapshot(database, snapshotPath);
-  await runWithSnapshot(sqlDriver, snapshotPath, async (snapshot) => {
+  await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {
     await eraseDeviceState(snapshot);
-    await copyAssetsToBackup(
-      fileStorage,
-      {
-        directoryPath,
-        assetPaths: assetPaths ?? (await listAssetPaths(snapshot)),
-      },
-      onProgress,
-    );
+    const assetPaths = await listAssetPaths(snapshot);
+    await copyAssetsToBackup(services.fileStorage, { directoryPath, assetPaths }, onProgress);
   });
 }
