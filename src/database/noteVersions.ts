@@ -1,11 +1,12 @@
-import { desc, eq, inArray } from 'drizzle-orm';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import { getAssetIds, isDocumentEmpty } from '@/domain/document/documentContent';
 import { summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
+import { encodeVersion, MAX_STEP_BYTE_COUNT } from '@/domain/notes/versionCompression';
 
 import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
@@ -13,8 +14,8 @@ import { getNoteBodyById } from './noteBodies';
 import { buildMatchesNoteKey, findNote } from './notes';
 import { notes, noteVersions, noteBodies } from './schema/notes';
 
-/** The fastest level: compression runs on the JavaScript thread. */
-const COMPRESSION_LEVEL = 1;
+/** Each version is compressed soon after it is added, so only the latest few can be waiting. */
+const RECENT_VERSION_COUNT = 100;
 /** A merged history can exceed `MAX_VERSION_COUNT`. It shrinks by one with each new version. */
 const MAX_PRUNED_VERSION_COUNT = 2;
 
@@ -82,7 +83,7 @@ export async function insertNoteVersion(
     preview,
     wordCount,
     assetIds: getAssetIds(body),
-    compressedBody: deflateSync(strToU8(bodyJson), { level: COMPRESSION_LEVEL }),
+    compressedBody: encodeVersion(bodyJson),
   });
   return true;
 }
@@ -118,6 +119,48 @@ export async function deleteLatestVersionIfEqual(
   const version = await findLatestVersion(transaction, noteId);
   if (version?.bodyJson !== JSON.stringify(body)) return;
   await transaction.delete(noteVersions).where(eq(noteVersions.id, version.id));
+}
+
+type EncodedVersion = Pick<typeof noteVersions.$inferSelect, 'id' | 'compressedBody'>;
+
+/** Returns a recent version that `encodeVersion` left uncompressed. */
+export async function findUncompressedVersion(
+  executor: QueryExecutor,
+): Promise<EncodedVersion | undefined> {
+  const { id, compressedBody } = noteVersions;
+  const recentIds = executor
+    .select({ id })
+    .from(noteVersions)
+    .orderBy(desc(id))
+    .limit(RECENT_VERSION_COUNT);
+  // These are the headers of an uncompressed DEFLATE block (RFC 1951, section 3.2.3).
+  const isUncompressed = sql`substr(${compressedBody}, 1, 1) in (x'00', x'01')`;
+  const [version] = await executor
+    .select({ id, compressedBody })
+    .from(noteVersions)
+    .where(
+      and(
+        inArray(id, recentIds),
+        gt(sql`length(${compressedBody})`, MAX_STEP_BYTE_COUNT),
+        isUncompressed,
+      ),
+    )
+    .limit(1);
+  return version;
+}
+
+/** Changes nothing if a restore has given the id of `version` to another version. */
+export async function replaceCompressedBody(
+  executor: QueryExecutor,
+  version: EncodedVersion,
+  compressedBody: Uint8Array,
+): Promise<void> {
+  await executor
+    .update(noteVersions)
+    .set({ compressedBody })
+    .where(
+      and(eq(noteVersions.id, version.id), eq(noteVersions.compressedBody, version.compressedBody)),
+    );
 }
 
 export const noteHistoryQuery = defineQuery(

@@ -7,6 +7,7 @@ import { HistoryScreen } from './HistoryScreen';
 import { ImageRecoveryHost } from './ImageRecoveryHost';
 import { ImageScreen } from './ImageScreen';
 import { NoteVersionScreen } from './NoteVersionScreen';
+import { VersionCompressionHost } from './VersionCompressionHost';
 
 export { NotePane } from './NotePane';
 
@@ -25,5 +26,5 @@ declare module '@/ui/navigation/routes' {
 
 export const noteFeature: FeatureDefinition = {
   rootScreens: { History: HistoryScreen, NoteVersion: NoteVersionScreen, Image: ImageScreen },
-  hosts: [ImageRecoveryHost],
+  hosts: [ImageRecoveryHost, VersionCompressionHost],
 };
