@@ -49,7 +49,10 @@ export async function getDrawingSummary(
     .selectDistinct({ assetId: drawingElements.assetId })
     .from(drawingElements)
     .where(eq(drawingElements.noteId, noteId));
-  return { hasDrawing: rows.length > 0, drawingAssetIds: rows.flatMap(({ assetId }) => assetId ?? []) };
+  return {
+    hasDrawing: rows.length > 0,
+    drawingAssetIds: rows.flatMap(({ assetId }) => assetId ?? []),
+  };
 }
 
 /** Undo can restore an image after its asset was deleted. A null reference keeps the row valid. */

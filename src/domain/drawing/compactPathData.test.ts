@@ -5,7 +5,9 @@ import { COMPACT_PATH_SCALE, getCompactPathData, getStrokeOutline } from './stro
 
 /** Follows the SVG specification: `t` reflects the previous control point about the current point. */
 function parseControlPoints(pathData) {
-  const [, curve, ...offsets] = pathData.match(/[-\d ]+/g).map((text) => text.split(' ').map(Number));
+  const [, curve, ...offsets] = pathData
+    .match(/[-\d ]+/g)
+    .map((text) => text.split(' ').map(Number));
   let [controlX, controlY, x, y] = curve;
   const points = [[controlX, controlY]];
   for (const [offsetX, offsetY] of offsets) {
@@ -17,11 +19,17 @@ function parseControlPoints(pathData) {
 }
 
 it('keeps every control point of a long stroke within 0.1 page units', () => {
-  const points = Array.from({ length: 500 }, (_, index) => [index * 1.3, 9000 + 40 * Math.sin(index / 7), 0.5]);
+  const points = Array.from({ length: 500 }, (_, index) => [
+    index * 1.3,
+    9000 + 40 * Math.sin(index / 7),
+    0.5,
+  ]);
   const stroke = { ...buildStroke('stroke'), points };
 
   const controlPoints = parseControlPoints(getCompactPathData(stroke));
 
-  const errors = getStrokeOutline(stroke).map((point, index) => getDistance(point, controlPoints[index]));
+  const errors = getStrokeOutline(stroke).map((point, index) =>
+    getDistance(point, controlPoints[index]),
+  );
   expect(Math.max(...errors)).toBeLessThan(0.1);
 });

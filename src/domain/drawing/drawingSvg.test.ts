@@ -7,7 +7,9 @@ function getViewBoxes(verticalSpans) {
   const elements = verticalSpans.map(([y, height]) =>
     buildImage('picture', { x: 0, y, width: 100, height }),
   );
-  return runToCompletion(renderDrawingPages(elements)).map((renderSvg) => renderSvg(() => null).match(/viewBox="(.*?)"/)[1]);
+  return runToCompletion(renderDrawingPages(elements)).map(
+    (renderSvg) => renderSvg(() => null).match(/viewBox="(.*?)"/)[1],
+  );
 }
 
 it('paints images, then highlighter, then pen', () => {
@@ -17,7 +19,9 @@ it('paints images, then highlighter, then pen', () => {
     buildImage('picture'),
   ];
 
-  expect(runToCompletion(renderDrawingSvg(elements))(() => 'data:')).toMatch(/<image.*#FFD400.*#15161C/);
+  expect(runToCompletion(renderDrawingSvg(elements))(() => 'data:')).toMatch(
+    /<image.*#FFD400.*#15161C/,
+  );
 });
 
 it('shows a missing image as a box', () => {

@@ -45,18 +45,22 @@ function renderImage(element: PlacedImage, getImageSource: ImageSourceLookup): s
     : `<rect ${attributes} fill="${DEFAULT_PALETTES.light.controlBackground}"/>`;
 }
 
-function* renderRegion(elements: readonly DrawingElement[], region: Rect): Computation<SvgTemplate> {
+function* renderRegion(
+  elements: readonly DrawingElement[],
+  region: Rect,
+): Computation<SvgTemplate> {
   const { y, width, height } = region;
   const visibleElements = elements.filter(({ bounds }) => areRectsOverlapping(bounds, region));
   const images = sortByPaintOrder(visibleElements.filter(isImage));
   const paths = yield* mapInSteps(sortByPaintOrder(visibleElements.filter(isStroke)), renderStroke);
-  return (getImageSource) => [
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 ${y} ${width} ${height}">`,
-    `<rect ${formatRectAttributes(region)} fill="${DEFAULT_PALETTES.light.surface}"/>`,
-    ...images.map((image) => renderImage(image, getImageSource)),
-    ...paths,
-    '</svg>',
-  ].join('');
+  return (getImageSource) =>
+    [
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 ${y} ${width} ${height}">`,
+      `<rect ${formatRectAttributes(region)} fill="${DEFAULT_PALETTES.light.surface}"/>`,
+      ...images.map((image) => renderImage(image, getImageSource)),
+      ...paths,
+      '</svg>',
+    ].join('');
 }
 
 function createRegion(top: number, bottom: number): Rect {
@@ -102,7 +106,9 @@ export function renderDrawingSvg(elements: readonly DrawingElement[]): Computati
 }
 
 /** Returns one SVG element for each printed page, breaking between lines of writing where possible. */
-export function* renderDrawingPages(elements: readonly DrawingElement[]): Computation<SvgTemplate[]> {
+export function* renderDrawingPages(
+  elements: readonly DrawingElement[],
+): Computation<SvgTemplate[]> {
   const regions = getPrintedRegions(elements);
   const pages: SvgTemplate[] = [];
   for (const [index, region] of regions.entries()) {

@@ -84,17 +84,19 @@ export function diffClasses(
   options: DiffOptions,
 ): { addedClasses: IncomingClass[]; removedIds: string[] } {
   if (incoming.length === 0) return { addedClasses: [], removedIds: [] };
+  const unmatchedClasses = new Map(
+    incoming.map((moduleClass) => [getContentKey(moduleClass), moduleClass]),
+  );
+  const changedClasses = cached.filter(
+    (cachedClass) => !unmatchedClasses.delete(getContentKey(cachedClass)),
+  );
+  const addedClasses = [...unmatchedClasses.values()];
+  // Most syncs change nothing, and the scope costs more than the comparison.
+  if (changedClasses.length === 0) return { addedClasses, removedIds: [] };
+
   const isInScope =
     options.source === 'file'
       ? createFileScope(incoming)
       : createFeedScope(cached, incoming, options);
-  const unmatchedClasses = new Map(
-    incoming.map((moduleClass) => [getContentKey(moduleClass), moduleClass]),
-  );
-  const removedIds: string[] = [];
-  for (const cachedClass of cached) {
-    const isUnchanged = unmatchedClasses.delete(getContentKey(cachedClass));
-    if (!isUnchanged && isInScope(cachedClass)) removedIds.push(cachedClass.id);
-  }
-  return { addedClasses: [...unmatchedClasses.values()], removedIds };
+  return { addedClasses, removedIds: changedClasses.filter(isInScope).map(({ id }) => id) };
 }

@@ -10,13 +10,16 @@ import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 import { addCalendarLink } from '../calendar-links/editCalendarLinks';
+import { runInTimeSlices } from '../runInTimeSlices';
 import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_DEADLINE_COUNT = 5000;
 
-export function detectPlatformSource(events: readonly CalendarEvent[]): PlatformSource {
+export async function detectPlatformSource(
+  events: readonly CalendarEvent[],
+): Promise<PlatformSource> {
   return {
-    platformDeadlines: detectPlatformDeadlines(events),
+    platformDeadlines: await runInTimeSlices(detectPlatformDeadlines(events)),
     cancellations: listCancellations(events),
   };
 }
@@ -25,8 +28,8 @@ export function isWithinDeadlineLimit({ platformDeadlines }: PlatformSource): bo
   return platformDeadlines.length <= MAX_DEADLINE_COUNT;
 }
 
-function detectFeeds(events: readonly CalendarEvent[]): AssessmentFeed[] {
-  const source = detectPlatformSource(events);
+async function detectFeeds(events: readonly CalendarEvent[]): Promise<AssessmentFeed[]> {
+  const source = await detectPlatformSource(events);
   if (isWithinDeadlineLimit(source)) return createPlatformFeeds([source]);
   throw new UserFacingError(
     `deadlineCount must be at most ${MAX_DEADLINE_COUNT}, received ${source.platformDeadlines.length}`,
@@ -37,11 +40,11 @@ function detectFeeds(events: readonly CalendarEvent[]): AssessmentFeed[] {
   );
 }
 
-function detectRequiredFeeds(
+async function detectRequiredFeeds(
   events: readonly CalendarEvent[],
   sourceName: string,
-): AssessmentFeed[] {
-  const feeds = detectFeeds(events);
+): Promise<AssessmentFeed[]> {
+  const feeds = await detectFeeds(events);
   if (feeds.length > 0) return feeds;
   throw new UserFacingError(`source has ${events.length} events and no deadlines`, {
     userMessage: `There are no deadlines in “${sourceName}”. Try another calendar or file.`,
@@ -53,7 +56,7 @@ export async function connectDeadlineLink(
   context: AppContext,
   link: DownloadedLink,
 ): Promise<AssessmentFeed[]> {
-  const feeds = detectFeeds(link.calendar.events);
+  const feeds = await detectFeeds(link.calendar.events);
   await addCalendarLink(context, link, { purpose: 'deadlines' });
   return feeds;
 }
@@ -63,7 +66,10 @@ export async function connectDeadlineCalendar(
   context: AppContext,
   calendar: DeviceCalendar,
 ): Promise<AssessmentFeed[]> {
-  const feeds = detectRequiredFeeds(await readCalendarEvents(context, [calendar]), calendar.title);
+  const feeds = await detectRequiredFeeds(
+    await readCalendarEvents(context, [calendar]),
+    calendar.title,
+  );
   await context.database.runTransaction((transaction) =>
     addAssessmentCalendar(transaction, 'deadline', calendar),
   );

@@ -52,9 +52,10 @@ async function readPlatformSources(
   timetable?: DetectedTimetable,
 ): Promise<PlatformSource[]> {
   const links = await readLinkedCalendars(context, 'deadlines');
-  const sources = links.map(({ calendar }) => detectPlatformSource(calendar.events));
+  const sources: PlatformSource[] = [];
+  for (const { calendar } of links) sources.push(await detectPlatformSource(calendar.events));
   for (const calendar of await listReadableCalendars(context, 'deadline')) {
-    sources.push(detectPlatformSource(await readCalendarEvents(context, [calendar])));
+    sources.push(await detectPlatformSource(await readCalendarEvents(context, [calendar])));
   }
   return timetable ? [...sources, timetable] : sources;
 }

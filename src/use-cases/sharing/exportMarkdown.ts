@@ -82,8 +82,11 @@ async function writeArchive(
         await fileStorage.writeFile(`${directoryPath}/${getDrawingPath(note)}`, svg);
       }
     });
-    await forEachAsSubtask([...assetsById.values()], createSubtask(task, 0.8, 0.95), (asset, { signal }) =>
-      copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`, { signal }),
+    await forEachAsSubtask(
+      [...assetsById.values()],
+      createSubtask(task, 0.8, 0.95),
+      (asset, { signal }) =>
+        copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`, { signal }),
     );
     await archive.createArchive(directoryPath, path);
   } finally {

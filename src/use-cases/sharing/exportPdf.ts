@@ -24,7 +24,12 @@ import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadN
 import { assertHtmlSize, loadPdfImages } from './loadPdfImages';
 import { renderNoteDrawing } from './renderNoteDrawing';
 import { appendAnnotatedPdfs } from '../pdf/appendAnnotatedPdfs';
-import { createSubtask, forEachAsSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
+import {
+  createSubtask,
+  forEachAsSubtask,
+  runInTimeSlices,
+  type TaskOptions,
+} from '../runInTimeSlices';
 
 const EMPTY_IMAGE_SOURCE = 'data:,';
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
@@ -73,7 +78,11 @@ function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-function renderArticleHtml(note: ExportedNote, drawingPages: readonly SvgTemplate[], resources: HtmlResources): string {
+function renderArticleHtml(
+  note: ExportedNote,
+  drawingPages: readonly SvgTemplate[],
+  resources: HtmlResources,
+): string {
   const drawing = drawingPages
     .map((renderSvg) => `<figure class="drawing">${renderSvg(resources.getImageSource)}</figure>`)
     .join('');
@@ -104,7 +113,10 @@ async function renderPdfHtml(
     return `<!doctype html><html lang="en-GB"><head>${head}</head><body>${articles.join('')}</body></html>`;
   }
 
-  function renderArticle(note: ExportedNote, getImageSource: HtmlResources['getImageSource']): string {
+  function renderArticle(
+    note: ExportedNote,
+    getImageSource: HtmlResources['getImageSource'],
+  ): string {
     const drawingPages = pagesByNoteId.get(note.id) ?? [];
     return renderArticleHtml(note, drawingPages, { getEmbedHtml, getImageSource, isPrint: true });
   }
@@ -120,7 +132,12 @@ async function renderPdfHtml(
     createSubtask(task, 0.7, 0.75),
   );
   const markupByteCount = countBytes(renderHtml([])) + sum(articleByteCounts);
-  const sources = await loadPdfImages(context, assetIds, markupByteCount, createSubtask(task, 0.75, 0.95));
+  const sources = await loadPdfImages(
+    context,
+    assetIds,
+    markupByteCount,
+    createSubtask(task, 0.75, 0.95),
+  );
   const articles = await runInTimeSlices(
     mapInSteps(notes, (note) => renderArticle(note, (assetId) => sources.get(assetId))),
     createSubtask(task, 0.95, 1),

@@ -89,9 +89,16 @@ export function* detectTimetableInSteps(
   events: readonly CalendarEvent[],
   knownMatchKeys?: ReadonlySet<string>,
 ): Computation<DetectedTimetable> {
-  const { timetableEvents, platformDeadlines } = separatePlatformEvents(events);
-  yield;
-  const { identifiedEvents, markers } = yield* identifyEvents(timetableEvents, knownMatchKeys);
+  const { timetableEvents, platformDeadlines } = yield* scaleProgress(
+    separatePlatformEvents(events),
+    0,
+    0.1,
+  );
+  const { identifiedEvents, markers } = yield* scaleProgress(
+    identifyEvents(timetableEvents, knownMatchKeys),
+    0.1,
+    1,
+  );
   yield;
   const modules = groupModules(identifiedEvents);
   yield;

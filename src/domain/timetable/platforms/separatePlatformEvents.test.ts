@@ -1,6 +1,7 @@
 import { buildCalendarEvent, buildEventSeries } from '@test/support/buildCalendarEvents';
 
 import { detectPlatformDeadlines, separatePlatformEvents } from './separatePlatformEvents';
+import { runToCompletion } from '../../computation';
 
 /** Returns events of zero duration on consecutive days from 1 February 2027. */
 function buildInstants(entries) {
@@ -11,7 +12,7 @@ function buildInstants(entries) {
 }
 
 function listDeadlines(entries) {
-  return separatePlatformEvents(buildInstants(entries)).platformDeadlines;
+  return runToCompletion(separatePlatformEvents(buildInstants(entries))).platformDeadlines;
 }
 
 function buildMoodleEntries(...titles) {
@@ -50,7 +51,9 @@ describe('Moodle', () => {
       [opening, closing].map((template) => template.replace('*', name)),
     );
 
-    const deadlines = detectPlatformDeadlines(buildInstants(buildMoodleEntries(...titles)));
+    const deadlines = runToCompletion(
+      detectPlatformDeadlines(buildInstants(buildMoodleEntries(...titles))),
+    );
 
     expect(deadlines.map(({ startsAt }) => startsAt.getDate())).toEqual([2, 4]);
   });
@@ -99,7 +102,7 @@ describe('Canvas', () => {
   ])('leaves the weekly "%s" %i times in the timetable', (title, expected) => {
     const events = buildEventSeries({ id: 'event-calendar-event-1', title });
 
-    expect(separatePlatformEvents(events).timetableEvents).toHaveLength(expected);
+    expect(runToCompletion(separatePlatformEvents(events)).timetableEvents).toHaveLength(expected);
   });
 });
 
@@ -130,11 +133,11 @@ it('needs no keyword in a Blackboard item', () => {
 it('keeps a timetable that has brackets and no end times', () => {
   const events = buildEventSeries(buildInstants([{ title: 'Algebra [Lecture]' }])[0]);
 
-  expect(separatePlatformEvents(events).timetableEvents).toEqual(events);
+  expect(runToCompletion(separatePlatformEvents(events)).timetableEvents).toEqual(events);
 });
 
 it('finds deadlines by shape in a declared calendar without ids', () => {
   const events = [...buildInstants([{ title: 'Poster' }]), buildCalendarEvent('Algebra Lecture')];
 
-  expect(detectPlatformDeadlines(events)).toMatchObject([{ title: 'Poster' }]);
+  expect(runToCompletion(detectPlatformDeadlines(events))).toMatchObject([{ title: 'Poster' }]);
 });

@@ -7,6 +7,7 @@ import {
 } from './parsePlatformEntry';
 import { selectDeadlines } from './selectDeadlines';
 import { groupByKey } from '../../collections';
+import { type Computation, mapInSteps, scaleProgress } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import type { PlatformDeadline } from '../detectedTimetable';
 import { CLASS_TYPES } from '../vocabulary/classTypes';
@@ -17,8 +18,11 @@ import { splitWords } from '../vocabulary/Vocabulary';
 const MIN_EVENT_COUNT = 3;
 const MIN_DISTINCT_TITLE_SHARE = 0.5;
 
-function parseEntries(events: readonly CalendarEvent[]): PlatformEntry[] {
-  return events.flatMap((event) => (event.isCancelled ? [] : (parsePlatformEntry(event) ?? [])));
+function* parseEntries(events: readonly CalendarEvent[]): Computation<PlatformEntry[]> {
+  const entries = yield* mapInSteps(events, (event) =>
+    event.isCancelled ? [] : (parsePlatformEntry(event) ?? []),
+  );
+  return entries.flat();
 }
 
 /** A timetable without end times has the shape of a platform's feed, but its titles repeat. */
@@ -50,16 +54,18 @@ function listTimetableEntries(courseEntries: readonly PlatformEntry[]): Platform
 }
 
 /** Removes the entries of learning platforms from `events`, except their classes and exams. */
-export function separatePlatformEvents(events: readonly CalendarEvent[]): {
+export function* separatePlatformEvents(events: readonly CalendarEvent[]): Computation<{
   timetableEvents: CalendarEvent[];
   platformDeadlines: PlatformDeadline[];
-} {
-  const entries = [...groupByKey(parseEntries(events), ({ platform }) => platform).values()]
+}> {
+  const parsedEntries = yield* parseEntries(events);
+  const entries = [...groupByKey(parsedEntries, ({ platform }) => platform).values()]
     .filter(isPlatformFeed)
     .flat();
   const removedEvents = new Set(entries.map(({ event }) => event));
   for (const courseEntries of groupByKey(entries, ({ course }) => course).values()) {
     for (const { event } of listTimetableEntries(courseEntries)) removedEvents.delete(event);
+    yield;
   }
   return {
     timetableEvents: events.filter((event) => !removedEvents.has(event)),
@@ -68,12 +74,13 @@ export function separatePlatformEvents(events: readonly CalendarEvent[]): {
 }
 
 /** Returns the deadlines in `events`, which the student has declared to come from a learning platform. */
-export function detectPlatformDeadlines(events: readonly CalendarEvent[]): PlatformDeadline[] {
-  const entries = parseEntries(events);
-  const genericEntries = events
-    .filter(({ isCancelled }) => !isCancelled)
-    .map(parseGenericEntry)
-    .filter(({ role }) => role !== null);
+export function* detectPlatformDeadlines(
+  events: readonly CalendarEvent[],
+): Computation<PlatformDeadline[]> {
+  const entries = yield* scaleProgress(parseEntries(events), 0, 0.5);
+  const activeEvents = events.filter(({ isCancelled }) => !isCancelled);
+  const parsedEntries = yield* scaleProgress(mapInSteps(activeEvents, parseGenericEntry), 0.5, 1);
+  const genericEntries = parsedEntries.filter(({ role }) => role !== null);
   const isKnownPlatform =
     entries.some(({ isCertain }) => isCertain) || entries.length * 2 > genericEntries.length;
   return selectDeadlines(isKnownPlatform ? entries : genericEntries);

@@ -56,9 +56,19 @@ export function FileExportOptions({
         {children}
         {FORMAT_OPTIONS.map(({ format, ...rowProps }) =>
           format === pendingFormat ? (
-            <TaskProgress key={format} label={`Preparing ${rowProps.title}…`} fraction={progressFraction} onCancel={cancelExport} />
+            <TaskProgress
+              key={format}
+              label={`Preparing ${rowProps.title}…`}
+              fraction={progressFraction}
+              onCancel={cancelExport}
+            />
           ) : (
-            <ListRow key={format} {...rowProps} disabled={pendingFormat !== null} onPress={() => sendFile(format)} />
+            <ListRow
+              key={format}
+              {...rowProps}
+              disabled={pendingFormat !== null}
+              onPress={() => sendFile(format)}
+            />
           ),
         )}
       </ListGroup>

@@ -43,7 +43,11 @@ export function useFileExport(noteExport: NoteExport, onSent: () => void): FileE
     ).finally(() => setEmbedJob(null));
   }
 
-  function writeFile(context: AppContext, format: ExportFormat, task: TaskOptions): Promise<ExportedFile> {
+  function writeFile(
+    context: AppContext,
+    format: ExportFormat,
+    task: TaskOptions,
+  ): Promise<ExportedFile> {
     if (format === 'markdown') return exportMarkdown(context, noteExport, task);
     const resources: PdfResources = {
       noteCss: NOTE_CSS,
@@ -78,5 +82,12 @@ export function useFileExport(noteExport: NoteExport, onSent: () => void): FileE
   }
 
   const progressFraction = action.progressFraction ?? 0;
-  return { sendFile: action.run, cancelExport, pendingFormat, progressFraction, errorMessage, embedJob };
+  return {
+    sendFile: action.run,
+    cancelExport,
+    pendingFormat,
+    progressFraction,
+    errorMessage,
+    embedJob,
+  };
 }
