@@ -1,98 +1,78 @@
+import { range } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 
 import type { QueryExecutor } from '@/database/Database';
 import { listModules } from '@/database/modules';
 import { addModuleTerms } from '@/database/moduleTerms';
-import { addNoteVersion } from '@/database/noteVersions';
 import { classes, modules } from '@/database/schema/modules';
 import { todos } from '@/database/schema/todos';
 import { upsertTerm } from '@/database/terms';
-import { addCalendarDays, parseCalendarDate } from '@/domain/calendar/calendarDate';
+import { writeInChunks } from '@/database/writeInChunks';
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
-import { createDocument, createParagraph } from '@/domain/document/documentContent';
-import type { NoteDocument } from '@/domain/document/noteDocument';
-import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MODULE_COLORS } from '@/theme/appearance';
-import { getOrCreateNoteId, writeNoteBody } from '@/use-cases/note-storage/noteStorage';
 import { ensureWeeksThrough, reconcileWeeks } from '@/use-cases/terms/ensureWeeks';
 
+import { insertRichNotes, insertTextNotes, type NoteRow } from './generatedNotes';
 import { CURRENT_WEEK_DATE, findNoteKey, seedTimetable } from './midTerm';
 import type { ScenarioContext } from './scenario';
 import { seedTodos } from './seedTodos';
 
-const SYLLABLES = 'con pre ta mi lo ver sta in de ra tion ment al ex po li ne us'.split(' ');
-const VOCABULARY_SIZE = 20_000;
 const PAST_WEEK_COUNT = 200;
 const NOTE_COUNT_PER_MODULE = 25;
 const PAST_TERM_COUNT = PAST_WEEK_COUNT / NOTE_COUNT_PER_MODULE;
-const VERSION_COUNT_PER_NOTE = 2;
 const CLASS_COUNT_PER_NOTE = 4;
 
-/** Returns 1,000 words with Zipf-distributed frequencies, the same for each `noteIndex`. */
-function generateBody(noteIndex: number): NoteDocument {
-  let randomState = noteIndex + 1;
-  function generateWord(): string {
-    randomState = (randomState * 48_271) % 2_147_483_647;
-    const rank = Math.floor(VOCABULARY_SIZE ** (randomState / 2_147_483_647));
-    return [...rank.toString(SYLLABLES.length)]
-      .map((digit) => SYLLABLES[parseInt(digit, SYLLABLES.length)])
-      .reverse()
-      .join('');
-  }
-  const paragraphs = Array.from({ length: 20 }, () =>
-    Array.from({ length: 50 }, generateWord).join(' '),
-  );
-  return createDocument(paragraphs.map((text) => createParagraph(text)));
-}
-
-async function insertGeneratedNote(
-  context: ScenarioContext,
-  transaction: QueryExecutor,
-  noteKey: NoteKey,
-  noteIndex: number,
-  savedAt: Date,
-): Promise<void> {
-  const noteId = await getOrCreateNoteId(context, transaction, noteKey);
-  const body = generateBody(noteIndex);
-  await writeNoteBody(transaction, noteId, body, savedAt);
-  for (let index = 0; index < VERSION_COUNT_PER_NOTE; index += 1) {
-    await addNoteVersion(
-      transaction,
-      noteId,
-      createDocument(body.content.slice(index)),
-      addHours(savedAt, index),
-    );
-  }
-}
-
-/** Inserts four classes, and one or two completed to-dos in alternate calls. */
+/** Inserts 4 classes and 1.5 completed to-dos for each note. */
 async function insertPlannerRows(
   transaction: QueryExecutor,
-  moduleId: string,
-  week: Week,
-  noteIndex: number,
+  noteRows: readonly NoteRow[],
 ): Promise<void> {
-  const weekStart = parseCalendarDate(week.startDate);
-  await transaction.insert(classes).values(
-    Array.from({ length: CLASS_COUNT_PER_NOTE }, (_, day) => ({
-      id: `class-${noteIndex}-${day}`,
+  const classRows = noteRows.flatMap(({ id, moduleId, createdAt }) =>
+    range(CLASS_COUNT_PER_NOTE).map((day) => ({
+      id: `${id}-class-${day}`,
       moduleId,
-      startsAt: addHours(addDays(weekStart, day), 9),
-      endsAt: addHours(addDays(weekStart, day), 10),
+      startsAt: addHours(addDays(createdAt, day), 9),
+      endsAt: addHours(addDays(createdAt, day), 10),
     })),
   );
-  await transaction.insert(todos).values(
-    Array.from({ length: 1 + (noteIndex % 2) }, (_, index) => ({
-      id: `todo-${noteIndex}-${index}`,
+  const todoRows = noteRows.flatMap(({ id, moduleId, createdAt }, noteIndex) =>
+    range(1 + (noteIndex % 2)).map((index) => ({
+      id: `${id}-todo-${index}`,
       title: `Read chapter ${noteIndex}`,
       type: 'reading' as const,
       moduleId,
-      dueDate: week.startDate,
-      createdAt: weekStart,
-      completedAt: weekStart,
+      dueDate: toCalendarDate(createdAt),
+      createdAt,
+      completedAt: createdAt,
     })),
   );
+  await writeInChunks(classRows, (chunk) => transaction.insert(classes).values(chunk));
+  await writeInChunks(todoRows, (chunk) => transaction.insert(todos).values(chunk));
+}
+
+async function insertPastModules(transaction: QueryExecutor, moduleCount: number): Promise<void> {
+  for (const index of range(moduleCount)) {
+    const moduleId = `module-${index}`;
+    const indexInTerm = Math.floor(index / PAST_TERM_COUNT);
+    await transaction.insert(modules).values({
+      id: moduleId,
+      code: `OLD${100 + index}`,
+      title: `Past module ${index}`,
+      color: MODULE_COLORS[indexInTerm % MODULE_COLORS.length] ?? 'blue',
+      sortIndex: index - moduleCount,
+    });
+    await addModuleTerms(transaction, [{ moduleId, termId: `term-${index % PAST_TERM_COUNT}` }]);
+  }
+}
+
+function buildPastNote(weeks: readonly Week[], noteIndex: number): NoteRow {
+  const week = weeks[noteIndex % PAST_WEEK_COUNT];
+  if (!week) throw new Error(`No week exists for noteIndex ${noteIndex}`);
+  const createdAt = parseCalendarDate(week.startDate);
+  const moduleId = `module-${Math.floor(noteIndex / NOTE_COUNT_PER_MODULE)}`;
+  return { id: `note-${noteIndex}`, moduleId, weekId: week.id, createdAt, updatedAt: createdAt };
 }
 
 /** Inserts a term for each run of weeks that a past module's notes cover. */
@@ -113,10 +93,10 @@ async function insertPastTerms(transaction: QueryExecutor, weeks: Week[]): Promi
   }
 }
 
-/** Seeds the current week, then `pastNoteCount` older notes with 1.5 to-dos and 4 classes for each. */
+/** Seeds the current week, then older notes with their to-dos and classes. */
 export async function seedGeneratedDataset(
   context: ScenarioContext,
-  pastNoteCount: number,
+  { richNoteCount = 0, textNoteCount = 0 }: { richNoteCount?: number; textNoteCount?: number },
 ): Promise<void> {
   const { database, services } = context;
   const now = services.clock.getCurrentTime();
@@ -125,10 +105,14 @@ export async function seedGeneratedDataset(
   const { weekId } = await findNoteKey(context, 'ECON201');
 
   await database.runTransaction(async (transaction) => {
-    for (const [index, { id }] of (await listModules(transaction)).entries()) {
-      await insertGeneratedNote(context, transaction, { moduleId: id, weekId }, index + 1, now);
-    }
-    if (pastNoteCount === 0) return;
+    const currentNotes = (await listModules(transaction)).map(({ id: moduleId }) => ({
+      id: services.idGenerator.createId(),
+      moduleId,
+      weekId,
+      createdAt: now,
+      updatedAt: now,
+    }));
+    await insertTextNotes(transaction, currentNotes);
 
     const weeks = await ensureWeeksThrough(
       transaction,
@@ -137,37 +121,12 @@ export async function seedGeneratedDataset(
     );
     await insertPastTerms(transaction, weeks);
     await reconcileWeeks(transaction, services.idGenerator);
-    for (let noteIndex = 0; noteIndex < pastNoteCount; noteIndex += 1) {
-      const moduleIndex = Math.floor(noteIndex / NOTE_COUNT_PER_MODULE);
-      const moduleId = `module-${moduleIndex}`;
-      const week = weeks[noteIndex % PAST_WEEK_COUNT];
-      if (!week) throw new Error(`No week exists for noteIndex ${noteIndex}`);
-
-      const indexInTerm = Math.floor(moduleIndex / PAST_TERM_COUNT);
-      const color = MODULE_COLORS[indexInTerm % MODULE_COLORS.length] ?? 'blue';
-      await transaction
-        .insert(modules)
-        .values({
-          id: moduleId,
-          code: `OLD${100 + moduleIndex}`,
-          title: `Past module ${moduleIndex}`,
-          color,
-          sortIndex: moduleIndex - pastNoteCount,
-        })
-        .onConflictDoNothing();
-      await addModuleTerms(transaction, [
-        { moduleId, termId: `term-${moduleIndex % PAST_TERM_COUNT}` },
-      ]);
-      services.clock.setCurrentTime(parseCalendarDate(week.startDate));
-      await insertGeneratedNote(
-        context,
-        transaction,
-        { moduleId, weekId: week.id },
-        noteIndex,
-        services.clock.getCurrentTime(),
-      );
-      await insertPlannerRows(transaction, moduleId, week, noteIndex);
-    }
+    const pastNotes = range(richNoteCount + textNoteCount).map((index) =>
+      buildPastNote(weeks, index),
+    );
+    await insertPastModules(transaction, Math.ceil(pastNotes.length / NOTE_COUNT_PER_MODULE));
+    await insertRichNotes(transaction, services.fileStorage, pastNotes.slice(0, richNoteCount));
+    await insertTextNotes(transaction, pastNotes.slice(richNoteCount));
+    await insertPlannerRows(transaction, pastNotes);
   });
-  services.clock.setCurrentTime(now);
 }

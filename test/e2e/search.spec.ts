@@ -5,7 +5,7 @@ import { test } from '../support/previewTest';
 
 test.describe('with more results than one page', () => {
   test.beforeEach(async ({ openScenario, page }) => {
-    await openScenario('dataset-one-term');
+    await openScenario('dataset-text-notes');
     await page.getByRole('button', { name: 'Search' }).click();
     await page.getByLabel('Search notes and to-dos').fill('con');
   });
