@@ -1,7 +1,7 @@
 import type { Week } from '../calendar/week';
 import { splitIntoTermSections, type TermSection } from '../schedule/termSections';
 
-export interface ModuleCalendar {
+interface ModuleCalendar {
   weeks: readonly Week[];
   /** The terms in which the module is taught. */
   termIds: readonly string[];
