@@ -1,107 +1,77 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
-import { getPlainText } from '@/domain/document/documentText';
-import { mapFlashcardIds } from '@/domain/document/flashcardIds';
-import type { DocumentNode } from '@/domain/document/noteDocument';
+import { addDerivedFlashcardIds } from '@/domain/document/derivedFlashcardIds';
+import type { NoteDocument } from '@/domain/document/noteDocument';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
 import type { SqlConnection } from '@/services/SqlDriver';
 
-/** Returns a node's JSON with an id on each highlight, or null if it has no highlight. */
-type IdAssigner = (nodeJson: string) => string | null;
+const HIGHLIGHT_JSON = '"type":"highlight"';
 
-/**
- * Before this migration only its text relates a highlight to itself in another version, so the nth
- * highlight with a given text gets one id throughout the note's history.
- */
-function createIdAssigner(noteId: string): IdAssigner {
-  const idsByKey = new Map<string, string>();
-  return (nodeJson) => {
-    if (!nodeJson.includes('"type":"highlight"')) return null;
-    const occurrenceCounts = new Map<string, number>();
-    const node = mapFlashcardIds<DocumentNode>(JSON.parse(nodeJson), (_currentId, content) => {
-      const text = content.map(getPlainText).join('');
-      const occurrenceCount = (occurrenceCounts.get(text) ?? 0) + 1;
-      occurrenceCounts.set(text, occurrenceCount);
-      const key = `${occurrenceCount} ${text}`;
-      const id = idsByKey.get(key) ?? `${noteId}-${idsByKey.size}`;
-      idsByKey.set(key, id);
-      return id;
-    });
-    return JSON.stringify(node);
-  };
-}
-
-async function migrateBody(
+/** A latest version that equals the body must still equal it, or History shows no current version. */
+async function migrateLatestVersion(
   connection: SqlConnection,
   noteId: string,
-  assignIds: IdAssigner,
+  { oldJson, newJson }: { oldJson: string; newJson: string },
 ): Promise<void> {
+  const [row] = await connection.executeStatement(
+    'SELECT id, compressed_body FROM note_versions WHERE note_id = ? ORDER BY id DESC LIMIT 1',
+    [noteId],
+  );
+  if (!row) return;
+  const [id, blob] = row;
+  if (!ArrayBuffer.isView(blob)) throw new Error(`compressed_body of version ${id} is not a blob`);
+  const bytes = new Uint8Array(blob.buffer, blob.byteOffset, blob.byteLength);
+  if (strFromU8(inflateSync(bytes)) !== oldJson) return;
+  await connection.executeStatement('UPDATE note_versions SET compressed_body = ? WHERE id = ?', [
+    deflateSync(strToU8(newJson), { level: 1 }),
+    Number(id),
+  ]);
+}
+
+async function migrateNote(connection: SqlConnection, noteId: string): Promise<void> {
   const [row] = await connection.executeStatement(
     'SELECT body FROM note_bodies WHERE note_id = ?',
     [noteId],
   );
-  const json = row && assignIds(String(row[0]));
-  if (!json) return;
+  const oldJson = String(row?.[0]);
+  const body = addDerivedFlashcardIds<NoteDocument>(JSON.parse(oldJson), noteId);
+  const newJson = JSON.stringify(body);
   await connection.executeStatement('UPDATE note_bodies SET body = ? WHERE note_id = ?', [
-    json,
+    newJson,
     noteId,
   ]);
-  for (const [sortIndex, { id, headings }] of findFlashcards(JSON.parse(json)).entries()) {
-    await connection.executeStatement(
-      'INSERT INTO flashcards (id, note_id, sort_index, headings) VALUES (?, ?, ?, ?)',
-      [id, noteId, sortIndex, JSON.stringify(headings)],
-    );
-  }
+  const flashcards = findFlashcards(body).map(({ id, headings }) => ({ id, headings }));
+  await connection.executeStatement(
+    `INSERT INTO flashcards (id, note_id, sort_index, headings)
+      SELECT value ->> 'id', ?, key, value -> 'headings' FROM json_each(?)`,
+    [noteId, JSON.stringify(flashcards)],
+  );
+  await migrateLatestVersion(connection, noteId, { oldJson, newJson });
 }
 
-async function migrateVersions(
-  connection: SqlConnection,
-  noteId: string,
-  assignIds: IdAssigner,
-): Promise<void> {
+async function migrateUndoEntries(connection: SqlConnection): Promise<void> {
   const rows = await connection.executeStatement(
-    'SELECT id, compressed_body FROM note_versions WHERE note_id = ?',
-    [noteId],
+    'SELECT id, note_id, node FROM undo_entries WHERE instr(node, ?)',
+    [HIGHLIGHT_JSON],
   );
-  for (const [id, blob] of rows) {
-    if (!ArrayBuffer.isView(blob))
-      throw new Error(`compressed_body of version ${id} is not a blob`);
-    const bytes = new Uint8Array(blob.buffer, blob.byteOffset, blob.byteLength);
-    const json = assignIds(strFromU8(inflateSync(bytes)));
-    if (!json) continue;
-    await connection.executeStatement('UPDATE note_versions SET compressed_body = ? WHERE id = ?', [
-      deflateSync(strToU8(json), { level: 1 }),
-      Number(id),
-    ]);
-  }
-}
-
-async function migrateUndoEntries(
-  connection: SqlConnection,
-  noteId: string,
-  assignIds: IdAssigner,
-): Promise<void> {
-  const rows = await connection.executeStatement(
-    'SELECT id, node FROM undo_entries WHERE note_id = ?',
-    [noteId],
-  );
-  for (const [id, node] of rows) {
-    const json = assignIds(String(node));
-    if (!json) continue;
+  for (const [id, noteId, nodeJson] of rows) {
+    const node = addDerivedFlashcardIds(JSON.parse(String(nodeJson)), String(noteId));
     await connection.executeStatement('UPDATE undo_entries SET node = ? WHERE id = ?', [
-      json,
+      JSON.stringify(node),
       String(id),
     ]);
   }
 }
 
-/** Gives a flashcard id to each highlight of every note, version and deleted table. */
+/**
+ * Gives a flashcard id to each highlight of every note and deleted table. An earlier version gets
+ * its ids when it is read, because decompressing a whole history would delay the launch.
+ */
 export async function migrateHighlights(connection: SqlConnection): Promise<void> {
-  for (const [id] of await connection.executeStatement('SELECT id FROM notes')) {
-    const noteId = String(id);
-    const assignIds = createIdAssigner(noteId);
-    await migrateBody(connection, noteId, assignIds);
-    await migrateVersions(connection, noteId, assignIds);
-    await migrateUndoEntries(connection, noteId, assignIds);
-  }
+  const rows = await connection.executeStatement(
+    'SELECT note_id FROM note_bodies WHERE instr(body, ?)',
+    [HIGHLIGHT_JSON],
+  );
+  for (const [noteId] of rows) await migrateNote(connection, String(noteId));
+  await migrateUndoEntries(connection);
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { inflateSync, strFromU8 } from 'fflate';
 
+import { addDerivedFlashcardIds } from '@/domain/document/derivedFlashcardIds';
 import { getAssetIds, isDocumentEmpty } from '@/domain/document/documentContent';
 import { summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
@@ -39,9 +40,9 @@ export async function findNoteVersion(
 ): Promise<(NoteVersion & { noteId: string; body: NoteDocument }) | undefined> {
   const [row] = await executor.select().from(noteVersions).where(eq(noteVersions.id, versionId));
   if (!row) return undefined;
-  const { compressedBody, ...version } = row;
+  const { compressedBody, originalNoteId, ...version } = row;
   const body: NoteDocument = JSON.parse(strFromU8(inflateSync(compressedBody)));
-  return { ...version, body };
+  return { ...version, body: addDerivedFlashcardIds(body, originalNoteId ?? version.noteId) };
 }
 
 async function findLatestVersion(

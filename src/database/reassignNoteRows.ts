@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { offsetAppendedElements } from '@/domain/drawing/transforms';
 
@@ -46,6 +46,10 @@ export async function reassignNoteRows(
 ): Promise<void> {
   await appendDrawing(transaction, sourceNoteId, targetNoteId);
   await mergeTopicRatings(transaction, sourceNoteId, targetNoteId);
+  await transaction
+    .update(noteVersions)
+    .set({ originalNoteId: sourceNoteId })
+    .where(and(eq(noteVersions.noteId, sourceNoteId), isNull(noteVersions.originalNoteId)));
   for (const table of [noteVersions, undoEntries, deletedSelections, todos]) {
     await transaction
       .update(table)

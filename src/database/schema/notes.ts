@@ -68,6 +68,8 @@ export const noteVersions = sqliteTable(
     wordCount: integer().notNull(),
     assetIds: text({ mode: 'json' }).$type<string[]>().notNull(),
     compressedBody: createBytesColumn().notNull(),
+    /** The note in which the version was saved, if a merge has moved it to another. */
+    originalNoteId: text(),
   },
   (table) => [index('note_versions_note').on(table.noteId)],
 );
