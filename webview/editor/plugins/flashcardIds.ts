@@ -1,4 +1,4 @@
-import type { Mark } from '@tiptap/pm/model';
+import type { Mark, Node } from '@tiptap/pm/model';
 import { Plugin, type Transaction } from '@tiptap/pm/state';
 import { Mapping, ReplaceStep } from '@tiptap/pm/transform';
 
@@ -14,12 +14,23 @@ import {
   setFlashcardId,
 } from '../document/flashcardRanges';
 
-/** Returns false for a keystroke outside a highlight. */
+/** Returns whether all that `step` inserts joins an adjacent highlight that has an id. */
+function extendsHighlight({ from, slice }: ReplaceStep, doc: Node): boolean {
+  const highlight = findHighlightMark(doc.resolve(from).nodeBefore?.marks ?? []);
+  if (!highlight?.attrs.flashcardId) return false;
+  return slice.content.content.every(({ marks }) => highlight.isInSet(marks));
+}
+
+/** Returns false for a keystroke that starts no highlight, so that typing scans no document. */
 function canAddFlashcard(transaction: Transaction): boolean {
-  const insertsHighlight = transaction.steps.some(
-    (step) => step instanceof ReplaceStep && step.slice.content.content.some(hasHighlightMark),
+  const { steps, docs, before } = transaction;
+  const startsHighlight = steps.some(
+    (step, index) =>
+      step instanceof ReplaceStep &&
+      step.slice.content.content.some(hasHighlightMark) &&
+      !extendsHighlight(step, docs[index] ?? before),
   );
-  return insertsHighlight || hasBlockChange(transaction);
+  return startsHighlight || hasBlockChange(transaction);
 }
 
 /** Of several ranges with one id, the first that `edits` did not insert keeps it. */
