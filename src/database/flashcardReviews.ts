@@ -9,6 +9,9 @@ import { flashcardReviews, flashcardSchedules } from './schema/flashcards';
 const { flashcardId: scheduleIdColumn, ...scheduleColumns } = getTableColumns(flashcardSchedules);
 export { scheduleColumns };
 
+/** The tables that an answer writes. */
+export const ANSWER_TABLES = [flashcardReviews, flashcardSchedules];
+
 /** Returns the flashcard's entries in the order of writing. */
 export function listReviewLog(
   executor: QueryExecutor,

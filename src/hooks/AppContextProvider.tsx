@@ -1,5 +1,5 @@
 import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
 import { useNow, useToday } from '@/ui/TimeProvider';
@@ -13,12 +13,25 @@ declare module '@tanstack/react-query' {
 
 const [Context, useAppContext] = createRequiredContext<AppContext>('AppContext');
 
-export { useAppContext };
+/** The names of the tables whose changes refresh no query. See `useDeferredRefresh`. */
+const [DeferredTableNamesContext, useDeferredTableNames] =
+  createRequiredContext<Set<string>>('DeferredTableNamesContext');
+
+export { useAppContext, useDeferredTableNames };
 
 async function refreshQueries(queryClient: QueryClient, filters?: QueryFilters): Promise<void> {
   // Invalidation alone would reuse a first read that started before the write.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
+}
+
+export function refreshTableQueries(
+  queryClient: QueryClient,
+  tableNames: readonly string[],
+): Promise<void> {
+  return refreshQueries(queryClient, {
+    predicate: ({ meta }) => tableNames.some((name) => meta?.tableNames.includes(name)),
+  });
 }
 
 /** Provides `context`, and refreshes each `useDatabaseQuery` when its data becomes stale. */
@@ -30,15 +43,17 @@ export function AppContextProvider({
   children: ReactNode;
 }): ReactElement {
   const queryClient = useQueryClient();
+  const [deferredTableNames] = useState(() => new Set<string>());
 
   useLayoutEffect(
     () =>
       context.database.subscribeToChanges((tableNames) => {
-        void refreshQueries(queryClient, {
-          predicate: ({ meta }) => tableNames.some((name) => meta?.tableNames.includes(name)),
-        });
+        void refreshTableQueries(
+          queryClient,
+          tableNames.filter((name) => !deferredTableNames.has(name)),
+        );
       }),
-    [context, queryClient],
+    [context, deferredTableNames, queryClient],
   );
 
   // Any read may depend on today's date, and the day of an instant depends on the time zone.
@@ -49,5 +64,5 @@ export function AppContextProvider({
     previousDateKey.current = dateKey;
   }, [dateKey, queryClient]);
 
-  return <Context value={context}>{children}</Context>;
+  return (<Context value={context}><DeferredTableNamesContext value={deferredTableNames}>{children}</DeferredTableNamesContext></Context>);
 }

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
+import { reviewQueueQuery } from '@/use-cases/flashcards/loadReviewQueue';
 import { seedFlashcards } from '@dev/scenarios/flashcards.scenarios';
 import { seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 
@@ -74,6 +75,24 @@ it('completes a review through announcements and labelled buttons', async () => 
   }
 
   await waitForAnnouncement('That’s all for today');
+});
+
+it('asks the next flashcard without rebuilding the queue', async () => {
+  const user = await startReview();
+  const readQueue = jest.spyOn(reviewQueueQuery, 'read');
+
+  await pressAppButtons(user, 'Show answer', /^Good/);
+
+  await waitForAnnouncement('Question: Carlill');
+  expect(readQueue).not.toHaveBeenCalled();
+});
+
+it('updates the count on the Exams tab when a review is closed', async () => {
+  const user = await startReview();
+
+  await pressAppButtons(user, 'Show answer', /^Good/, 'Close review');
+
+  expect(await findButton('Review 1 card')).toBeOnTheScreen();
 });
 
 it('asks a flashcard again after its answer is undone', async () => {

@@ -7,19 +7,24 @@ import { formatCount } from '../text/formatText';
 const DAYS_PER_MONTH = 30;
 const MAX_DAY_COUNT = 99;
 
-/** Returns how long `rating` would put the flashcard off: "10 min", "5 days" or "4 months". */
+/**
+ * Returns the interval that `rating` would give: "10 min", "5 days" or "4 months". Returns null if
+ * the flashcard would not be asked again before its exam.
+ */
 export function formatInterval(
   { schedule, deadline }: PlannedFlashcard,
   rating: RecallRating,
   now: Date,
-): string {
+): string | null {
   const today = toCalendarDate(now);
   const nextSchedule = applyAnswer(schedule, {
     action: rating,
     reviewedAt: now,
     reviewDate: today,
   });
-  const dayCount = countDaysBetween(today, getEffectiveDueDate(nextSchedule, deadline));
+  const dueDate = getEffectiveDueDate(nextSchedule, deadline);
+  if (deadline && dueDate > deadline.examDate) return null;
+  const dayCount = countDaysBetween(today, dueDate);
   if (dayCount === 0) return `${REPEAT_DELAY_MINUTES[rating === 'again' ? 'again' : 'hard']} min`;
   if (dayCount <= MAX_DAY_COUNT) return formatCount(dayCount, 'day');
   return formatCount(Math.round(dayCount / DAYS_PER_MONTH), 'month');

@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addExamDeadlines } from './examDeadlines';
 import { createModuleRange } from './flashcard';
 import { formatInterval } from './formatInterval';
-import { buildReviewQueue } from './reviewQueue';
+import { advanceReviewQueue, buildReviewQueue } from './reviewQueue';
 import { RECALL_RATINGS } from './schedule';
 import { applyAnswer, isKnown } from './scheduler';
 import { toCalendarDate } from '../calendar/calendarDate';
@@ -92,9 +92,31 @@ describe('buildReviewQueue', () => {
   });
 });
 
+describe('advanceReviewQueue', () => {
+  const flashcards = buildFlashcards(30);
+  const answered = RECALL_RATINGS.map((rating, index) => addAnswer(flashcards[index], rating));
+  const updatedFlashcards = [...answered, ...flashcards.slice(answered.length)];
+  const schedulesById = new Map(answered.map(({ id, schedule }) => [id, schedule]));
+
+  it.each([0, 10])('equals a rebuilt queue %i minutes after the answers', (minuteCount) => {
+    const now = addMinutes(getTime(0), minuteCount);
+
+    const queue = advanceReviewQueue(buildReviewQueue(flashcards, now), schedulesById, now);
+
+    expect(queue).toEqual(buildReviewQueue(updatedFlashcards, now));
+  });
+
+  it.each([0, 1])('does not change a queue that was rebuilt on day %i', (dayIndex) => {
+    const queue = buildReviewQueue(updatedFlashcards, getTime(dayIndex));
+
+    expect(advanceReviewQueue(queue, schedulesById, getTime(dayIndex))).toEqual(queue);
+  });
+});
+
 it.each([
   [[], ['10 min', '15 min', '2 days', '8 days']],
   [[buildExamRange(5)], ['10 min', '15 min', '2 days', '4 days']],
+  [[buildExamRange(1)], ['10 min', '15 min', null, null]],
 ])('formats the intervals of a new flashcard with the exams %j', (exams, expectedIntervals) => {
   const [flashcard] = addExamDeadlines(buildFlashcards(1), exams);
 

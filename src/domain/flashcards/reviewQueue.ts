@@ -2,7 +2,7 @@ import { min, sort } from 'd3-array';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getEffectiveDueDate, type PlannedFlashcard } from './examDeadlines';
-import { REPEAT_DELAY_MINUTES } from './schedule';
+import { type FlashcardSchedule, REPEAT_DELAY_MINUTES } from './schedule';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -96,6 +96,19 @@ function isRepeatReady({ schedule }: PlannedFlashcard, now: Date): boolean {
   return differenceInMinutes(now, schedule?.reviewedAt ?? now) >= REPEAT_DELAY_MINUTES.again;
 }
 
+/** A repeat goes first once its delay has passed, and last until then. */
+function insertRepeats(
+  unanswered: Iterable<PlannedFlashcard>,
+  repeats: readonly PlannedFlashcard[],
+  now: Date,
+): PlannedFlashcard[] {
+  return [
+    ...repeats.filter((flashcard) => isRepeatReady(flashcard, now)),
+    ...unanswered,
+    ...repeats.filter((flashcard) => !isRepeatReady(flashcard, now)),
+  ];
+}
+
 function findNextReviewDate(
   flashcards: readonly PlannedFlashcard[],
   tomorrow: CalendarDate,
@@ -140,16 +153,36 @@ export function buildReviewQueue(
   const repeats = listRepeats(flashcards, today);
 
   return {
-    flashcards: [
-      ...repeats.filter((flashcard) => isRepeatReady(flashcard, now)),
-      ...unanswered,
-      ...repeats.filter((flashcard) => !isRepeatReady(flashcard, now)),
-    ],
+    flashcards: insertRepeats(unanswered, repeats, now),
     finishedCount: entries.filter((entry) => entry.isAnsweredToday).length - repeats.length,
     optionalIds: listUnanswered([...overdueEntries, ...newEntries, ...laterEntries])
       .filter((flashcard) => !unanswered.has(flashcard))
       .slice(0, OPTIONAL_BATCH_SIZE)
       .map(({ id }) => id),
     nextReviewDate: findNextReviewDate(flashcards, tomorrow),
+  };
+}
+
+/** Applies the answers that `queue` does not contain yet, without reading any other flashcard. */
+export function advanceReviewQueue(
+  queue: ReviewQueue,
+  schedulesById: ReadonlyMap<string, FlashcardSchedule>,
+  now: Date,
+): ReviewQueue {
+  const today = toCalendarDate(now);
+  const answered: PlannedFlashcard[] = [];
+  const unanswered: PlannedFlashcard[] = [];
+  for (const flashcard of queue.flashcards) {
+    const schedule = schedulesById.get(flashcard.id);
+    const isNewer = schedule && schedule.answerCount > (flashcard.schedule?.answerCount ?? 0);
+    if (isNewer) answered.push({ ...flashcard, schedule });
+    else if (flashcard.schedule?.reviewDate === today) answered.push(flashcard);
+    else unanswered.push(flashcard);
+  }
+  const repeats = listRepeats(answered, today);
+  return {
+    ...queue,
+    flashcards: insertRepeats(unanswered, repeats, now),
+    finishedCount: queue.finishedCount + answered.length - repeats.length,
   };
 }

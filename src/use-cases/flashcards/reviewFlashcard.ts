@@ -7,7 +7,7 @@ import {
 import { updateFlashcardSuspension } from '@/database/flashcards';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Flashcard } from '@/domain/flashcards/flashcard';
-import type { RecallRating, ReviewLogEntry } from '@/domain/flashcards/schedule';
+import type { FlashcardSchedule, RecallRating, ReviewLogEntry } from '@/domain/flashcards/schedule';
 import { applyAnswer, replayReviewLog } from '@/domain/flashcards/scheduler';
 
 import type { AppContext } from '../AppContext';
@@ -17,19 +17,20 @@ function getReviewTime({ services }: AppContext): Omit<ReviewLogEntry, 'action'>
   return { reviewedAt, reviewDate: toCalendarDate(reviewedAt) };
 }
 
-/** Returns false, storing nothing, if the flashcard has been answered since it was read. */
+/** Returns the new schedule, or null, storing nothing, if the flashcard has been answered since it was read. */
 export function answerFlashcard(
   context: AppContext,
   { id, schedule: displayedSchedule }: Pick<Flashcard, 'id' | 'schedule'>,
   rating: RecallRating,
-): Promise<boolean> {
+): Promise<FlashcardSchedule | null> {
   return context.database.runTransaction(async (transaction) => {
     const schedule = await findFlashcardSchedule(transaction, id);
-    if (schedule?.answerCount !== displayedSchedule?.answerCount) return false;
+    if (schedule?.answerCount !== displayedSchedule?.answerCount) return null;
     const answer = { ...getReviewTime(context), action: rating };
     await insertReviewLogEntry(transaction, id, answer);
-    await setFlashcardSchedule(transaction, id, applyAnswer(schedule, answer));
-    return true;
+    const nextSchedule = applyAnswer(schedule, answer);
+    await setFlashcardSchedule(transaction, id, nextSchedule);
+    return nextSchedule;
   });
 }
 

@@ -40,7 +40,7 @@ export function RatingButtons({ flashcard, onRate }: RatingButtonsProps): ReactE
         return (
           <GuardedTouchable
             key={rating}
-            accessibilityLabel={`${label}, ask in ${interval}`}
+            accessibilityLabel={interval ? `${label}, ask in ${interval}` : `${label}, ready for the exam`}
             style={[styles.button, { backgroundColor: palette.tones[tone].tint }]}
             onPress={() => onRate(rating)}
           >
@@ -48,7 +48,7 @@ export function RatingButtons({ flashcard, onRate }: RatingButtonsProps): ReactE
               {label}
             </Text>
             <Text variant="tag" weight={400} color={tone}>
-              {interval}
+              {interval ?? 'Exam ready'}
             </Text>
           </GuardedTouchable>
         );

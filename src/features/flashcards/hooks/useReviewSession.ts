@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { ANSWER_TABLES } from '@/database/flashcardReviews';
 import type { PlannedFlashcard } from '@/domain/flashcards/examDeadlines';
 import type { Flashcard } from '@/domain/flashcards/flashcard';
-import type { ReviewQueue } from '@/domain/flashcards/reviewQueue';
-import type { RecallRating } from '@/domain/flashcards/schedule';
+import { advanceReviewQueue, type ReviewQueue } from '@/domain/flashcards/reviewQueue';
+import type { FlashcardSchedule, RecallRating } from '@/domain/flashcards/schedule';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDeferredRefresh } from '@/hooks/useDeferredRefresh';
 import {
   type FlashcardDetails,
   flashcardDetailsQuery,
@@ -31,14 +33,35 @@ function getAttemptKey({ id, schedule }: Pick<Flashcard, 'id' | 'schedule'>): st
   return `${id} ${schedule?.answerCount ?? 0}`;
 }
 
-/** The queue is read again after each answer or edit, so a session holds no copy of it. */
+interface SessionAnswer {
+  /** As it was before the answer. */
+  flashcard: Flashcard;
+  nextSchedule: FlashcardSchedule;
+}
+
+function applySessionAnswers(queue: ReviewQueue, answers: readonly SessionAnswer[]): ReviewQueue {
+  const lastAnswer = answers.at(-1);
+  if (!lastAnswer) return queue;
+  const schedulesById = new Map(answers.map(({ flashcard, nextSchedule }) => [flashcard.id, nextSchedule]));
+  return advanceReviewQueue(queue, schedulesById, lastAnswer.nextSchedule.reviewedAt);
+}
+
+/** Building a queue reads every flashcard in its scope, so answers are applied to it in memory. */
 export function useReviewSession(initialRequest: ReviewRequest): ReviewSession {
   const [addedIds, setAddedIds] = useState(initialRequest.addedIds);
-  const [answeredFlashcards, setAnsweredFlashcards] = useState<Flashcard[]>([]);
+  const [answers, setAnswers] = useState<SessionAnswer[]>([]);
   // A revealed or undone flashcard stays in front, even if the queue's order changes.
   const [pinnedAttempt, setPinnedAttempt] = useState<{ key: string; isRevealed: boolean }>();
 
-  const queue = useDatabaseQuery(reviewQueueQuery, { ...initialRequest, addedIds }, QUERY_OPTIONS);
+  const refreshQueries = useDeferredRefresh(ANSWER_TABLES);
+  const storedQueue = useDatabaseQuery(reviewQueueQuery, { ...initialRequest, addedIds }, QUERY_OPTIONS);
+  const queue = storedQueue && applySessionAnswers(storedQueue, answers);
+  // The answers have changed `nextReviewDate`, which the end of the session shows.
+  const isFinished = queue?.flashcards.length === 0;
+  useEffect(() => {
+    if (isFinished) void refreshQueries();
+  }, [isFinished, refreshQueries]);
+
   const pinnedFlashcard = queue?.flashcards.find(
     (item) => getAttemptKey(item) === pinnedAttempt?.key,
   );
@@ -46,15 +69,17 @@ export function useReviewSession(initialRequest: ReviewRequest): ReviewSession {
   const flashcard = useDatabaseQuery(flashcardDetailsQuery, nextFlashcard, QUERY_OPTIONS);
 
   const answerAction = useAction(async (context, answered: Flashcard, rating: RecallRating) => {
-    const isStored = await answerFlashcard(context, answered, rating);
-    if (isStored) setAnsweredFlashcards((flashcards) => [...flashcards, answered]);
+    const nextSchedule = await answerFlashcard(context, answered, rating);
+    if (nextSchedule) setAnswers((previous) => [...previous, { flashcard: answered, nextSchedule }]);
+    else await refreshQueries();
   });
   const undoAction = useAction(async (context, answered: Flashcard) => {
     setPinnedAttempt({ key: getAttemptKey(answered), isRevealed: false });
     await undoFlashcardAnswer(context, answered.id);
-    setAnsweredFlashcards((flashcards) => flashcards.slice(0, -1));
+    setAnswers((previous) => previous.slice(0, -1));
+    await refreshQueries();
   });
-  const lastAnswered = answeredFlashcards.at(-1);
+  const lastAnswered = answers.at(-1)?.flashcard;
 
   return {
     queue,
