@@ -5,6 +5,7 @@ import { getTableName } from 'drizzle-orm';
 
 import { defineQuery } from '@/database/defineQuery';
 import { listExams } from '@/database/exams';
+import { noteLocations } from '@/database/noteLocations';
 import { exams } from '@/database/schema/exams';
 import { notes } from '@/database/schema/notes';
 import { plans } from '@/database/schema/plans';
@@ -127,7 +128,7 @@ async function listUndeclaredTables(query, queryArguments) {
   if (statements.length === 0) throw new Error('query.read ran no SQL for queryArguments');
 
   const openedNames = (await Promise.all(statements.map(listOpenedTables))).flat();
-  const declaredNames = query.tables.map(getTableName);
+  const declaredNames = query.tables.map((table) => getTableName(table === noteLocations ? notes : table));
   return [...new Set(openedNames)].filter((name) => !declaredNames.includes(name));
 }
 

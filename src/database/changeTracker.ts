@@ -5,6 +5,8 @@ import type { SqlConnection } from '@/services/SqlDriver';
 
 import type { Database } from './Database';
 import { listTableNames } from './listTableNames';
+import { NOTE_LOCATION_COLUMNS, noteLocations } from './noteLocations';
+import { notes } from './schema/notes';
 
 interface ChangeTracker extends Pick<Database, 'subscribeToChanges' | 'subscribeToTables'> {
   /** Returns the names of the tables changed since the previous call. */
@@ -12,10 +14,12 @@ interface ChangeTracker extends Pick<Database, 'subscribeToChanges' | 'subscribe
   notifyListeners(changedTableNames: string[]): void;
 }
 
-function buildTrackingSql(tableName: string): string {
-  const triggers = ['insert', 'update', 'delete'].map(
-    (operation) => `
-      CREATE TEMP TRIGGER track_${tableName}_${operation} AFTER ${operation} ON main.${tableName} BEGIN
+/** `tableName` can be an alias of `sourceName`, which then tracks updates of `columnNames` only. */
+function buildTrackingSql(tableName: string, sourceName = tableName, columnNames?: readonly string[]): string {
+  const updateEvent = columnNames ? `UPDATE OF ${columnNames.join()}` : 'UPDATE';
+  const triggers = Object.entries({ insert: 'INSERT', update: updateEvent, delete: 'DELETE' }).map(
+    ([operation, event]) => `
+      CREATE TEMP TRIGGER track_${tableName}_${operation} AFTER ${event} ON main.${sourceName} BEGIN
         UPDATE table_changes SET is_changed = 1 WHERE name = '${tableName}' AND NOT is_changed;
       END;`,
   );
@@ -31,7 +35,8 @@ export async function createChangeTracker(connection: SqlConnection): Promise<Ch
   const tableNames = await listTableNames(connection);
   await connection.executeScript(`
     CREATE TEMP TABLE table_changes (name TEXT PRIMARY KEY, is_changed INTEGER NOT NULL) WITHOUT ROWID;
-    ${tableNames.map(buildTrackingSql).join('')}`);
+    ${tableNames.map((name) => buildTrackingSql(name)).join('')}
+    ${buildTrackingSql(getTableName(noteLocations), getTableName(notes), NOTE_LOCATION_COLUMNS)}`);
 
   return {
     async takeChangedTableNames() {

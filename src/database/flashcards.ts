@@ -5,17 +5,17 @@ import type { ForgottenFlashcard } from '@/domain/revision/forgottenFlashcards';
 
 import type { QueryExecutor } from './Database';
 import { scheduleColumns } from './flashcardReviews';
+import { noteLocations } from './noteLocations';
 import { weeks } from './schema/calendar';
 import { flashcards, flashcardSchedules, suspendedFlashcards } from './schema/flashcards';
 import { modules } from './schema/modules';
-import { notes } from './schema/notes';
 
 /** The tables that a `Flashcard` is read from. */
 export const FLASHCARD_TABLES = [
   flashcards,
   flashcardSchedules,
   suspendedFlashcards,
-  notes,
+  noteLocations,
   modules,
   weeks,
 ];
@@ -29,18 +29,18 @@ export function listFlashcards(
     .select({
       id: flashcards.id,
       noteId: flashcards.noteId,
-      moduleId: notes.moduleId,
+      moduleId: noteLocations.moduleId,
       weekStartDate: weeks.startDate,
       isSuspended: isNotNull(suspendedFlashcards.flashcardId).mapWith(Boolean),
       schedule: scheduleColumns,
     })
     .from(modules)
-    .innerJoin(notes, eq(notes.moduleId, modules.id))
-    .innerJoin(weeks, eq(weeks.id, notes.weekId))
-    .innerJoin(flashcards, eq(flashcards.noteId, notes.id))
+    .innerJoin(noteLocations, eq(noteLocations.moduleId, modules.id))
+    .innerJoin(weeks, eq(weeks.id, noteLocations.weekId))
+    .innerJoin(flashcards, eq(flashcards.noteId, noteLocations.id))
     .leftJoin(flashcardSchedules, eq(flashcardSchedules.flashcardId, flashcards.id))
     .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
-    .where(and(inArray(modules.id, moduleIds), isNull(modules.deletedAt), isNull(notes.deletedAt)))
+    .where(and(inArray(modules.id, moduleIds), isNull(modules.deletedAt), isNull(noteLocations.deletedAt)))
     .orderBy(weeks.startDate, modules.sortIndex, flashcards.sortIndex);
 }
 

@@ -6,7 +6,6 @@ import { listReviewLog } from '@/database/flashcardReviews';
 import { listFlashcards } from '@/database/flashcards';
 import { getNoteBody } from '@/database/noteBodies';
 import { listNoteVersions } from '@/database/noteVersions';
-import { flashcards } from '@/database/schema/flashcards';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
 import { REVIEW_ACTIONS } from '@/domain/flashcards/schedule';
 import { replayReviewLog } from '@/domain/flashcards/scheduler';
@@ -22,7 +21,7 @@ import {
 } from '@test/support/noteFixtures';
 
 import { exportToAnki } from './exportToAnki';
-import { DAILY_REVIEW, loadReviewQueue } from './loadReviewQueue';
+import { DAILY_REVIEW, loadReviewQueue, reviewQueueQuery } from './loadReviewQueue';
 import { answerFlashcard, setFlashcardSuspended, undoFlashcardAnswer } from './reviewFlashcard';
 import { saveExam } from '../exams/saveExam';
 import { mergeModules } from '../modules/mergeModules';
@@ -148,13 +147,25 @@ it('stores one answer for a double tap', async () => {
   expect(await listReviewLog(context.database, 'id-0')).toHaveLength(1);
 });
 
-it('writes no flashcard row when only text changes', async () => {
+it('does not outdate the queue when only text changes', async () => {
   const listener = jest.fn();
-  context.database.subscribeToTables([flashcards], listener);
+  context.database.subscribeToTables(reviewQueueQuery.tables, listener);
 
   await editNote(context, LAW_KEY, parseWithFlashcardIds('It must be ==accepted==.'));
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['moved', () => moveNote(context, LAW_KEY, ECONOMICS_KEY)],
+  ['deleted', () => deleteNote(context, LAW_KEY)],
+])('outdates the queue when a note is %s', async (_title, operation) => {
+  const listener = jest.fn();
+  context.database.subscribeToTables(reviewQueueQuery.tables, listener);
+
+  await operation();
+
+  expect(listener).toHaveBeenCalled();
 });
 
 it('stores the new id of a copy in its note', async () => {
