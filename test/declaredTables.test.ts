@@ -128,7 +128,9 @@ async function listUndeclaredTables(query, queryArguments) {
   if (statements.length === 0) throw new Error('query.read ran no SQL for queryArguments');
 
   const openedNames = (await Promise.all(statements.map(listOpenedTables))).flat();
-  const declaredNames = query.tables.map((table) => getTableName(table === noteLocations ? notes : table));
+  const declaredNames = query.tables.map((table) =>
+    getTableName(table === noteLocations ? notes : table),
+  );
   return [...new Set(openedNames)].filter((name) => !declaredNames.includes(name));
 }
 

@@ -15,7 +15,11 @@ interface ChangeTracker extends Pick<Database, 'subscribeToChanges' | 'subscribe
 }
 
 /** `tableName` can be an alias of `sourceName`, which then tracks updates of `columnNames` only. */
-function buildTrackingSql(tableName: string, sourceName = tableName, columnNames?: readonly string[]): string {
+function buildTrackingSql(
+  tableName: string,
+  sourceName = tableName,
+  columnNames?: readonly string[],
+): string {
   const updateEvent = columnNames ? `UPDATE OF ${columnNames.join()}` : 'UPDATE';
   const triggers = Object.entries({ insert: 'INSERT', update: updateEvent, delete: 'DELETE' }).map(
     ([operation, event]) => `

@@ -40,7 +40,13 @@ export function listFlashcards(
     .innerJoin(flashcards, eq(flashcards.noteId, noteLocations.id))
     .leftJoin(flashcardSchedules, eq(flashcardSchedules.flashcardId, flashcards.id))
     .leftJoin(suspendedFlashcards, eq(suspendedFlashcards.flashcardId, flashcards.id))
-    .where(and(inArray(modules.id, moduleIds), isNull(modules.deletedAt), isNull(noteLocations.deletedAt)))
+    .where(
+      and(
+        inArray(modules.id, moduleIds),
+        isNull(modules.deletedAt),
+        isNull(noteLocations.deletedAt),
+      ),
+    )
     .orderBy(weeks.startDate, modules.sortIndex, flashcards.sortIndex);
 }
 

@@ -51,7 +51,11 @@ it('gives an old version the same ids after its note is merged into another', as
   await database.runExclusive(migrateHighlights);
   const [, expectedId] = listIds(await getNoteBodyById(database, noteId));
 
-  await reassignNoteRows(database, noteId, await getOrCreateNoteId(context, database, ECONOMICS_KEY));
+  await reassignNoteRows(
+    database,
+    noteId,
+    await getOrCreateNoteId(context, database, ECONOMICS_KEY),
+  );
 
   expect(listIds((await findNoteVersion(database, 1)).body)).toEqual([expectedId]);
 });

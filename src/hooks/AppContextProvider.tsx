@@ -1,5 +1,12 @@
 import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { createRequiredContext } from '@/services/createRequiredContext';
 import { useNow, useToday } from '@/ui/TimeProvider';
@@ -14,8 +21,9 @@ declare module '@tanstack/react-query' {
 const [Context, useAppContext] = createRequiredContext<AppContext>('AppContext');
 
 /** The names of the tables whose changes refresh no query. See `useDeferredRefresh`. */
-const [DeferredTableNamesContext, useDeferredTableNames] =
-  createRequiredContext<Set<string>>('DeferredTableNamesContext');
+const [DeferredTableNamesContext, useDeferredTableNames] = createRequiredContext<Set<string>>(
+  'DeferredTableNamesContext',
+);
 
 export { useAppContext, useDeferredTableNames };
 
@@ -64,5 +72,9 @@ export function AppContextProvider({
     previousDateKey.current = dateKey;
   }, [dateKey, queryClient]);
 
-  return (<Context value={context}><DeferredTableNamesContext value={deferredTableNames}>{children}</DeferredTableNamesContext></Context>);
+  return (
+    <Context value={context}>
+      <DeferredTableNamesContext value={deferredTableNames}>{children}</DeferredTableNamesContext>
+    </Context>
+  );
 }

@@ -18,7 +18,10 @@ function hashText(text: string): string {
  * Gives an id to each highlight that was stored without one. The id depends only on `noteId` and
  * the highlight's text, so a version gets its note's ids whenever it is read.
  */
-export function addDerivedFlashcardIds<Root extends DocumentNode>(root: Root, noteId: string): Root {
+export function addDerivedFlashcardIds<Root extends DocumentNode>(
+  root: Root,
+  noteId: string,
+): Root {
   const occurrenceCounts = new Map<string, number>();
   return mapFlashcardIds(root, (currentId, content) => {
     if (currentId) return currentId;

@@ -40,7 +40,9 @@ export function RatingButtons({ flashcard, onRate }: RatingButtonsProps): ReactE
         return (
           <GuardedTouchable
             key={rating}
-            accessibilityLabel={interval ? `${label}, ask in ${interval}` : `${label}, ready for the exam`}
+            accessibilityLabel={
+              interval ? `${label}, ask in ${interval}` : `${label}, ready for the exam`
+            }
             style={[styles.button, { backgroundColor: palette.tones[tone].tint }]}
             onPress={() => onRate(rating)}
           >

@@ -42,7 +42,9 @@ interface SessionAnswer {
 function applySessionAnswers(queue: ReviewQueue, answers: readonly SessionAnswer[]): ReviewQueue {
   const lastAnswer = answers.at(-1);
   if (!lastAnswer) return queue;
-  const schedulesById = new Map(answers.map(({ flashcard, nextSchedule }) => [flashcard.id, nextSchedule]));
+  const schedulesById = new Map(
+    answers.map(({ flashcard, nextSchedule }) => [flashcard.id, nextSchedule]),
+  );
   return advanceReviewQueue(queue, schedulesById, lastAnswer.nextSchedule.reviewedAt);
 }
 
@@ -54,7 +56,11 @@ export function useReviewSession(initialRequest: ReviewRequest): ReviewSession {
   const [pinnedAttempt, setPinnedAttempt] = useState<{ key: string; isRevealed: boolean }>();
 
   const refreshQueries = useDeferredRefresh(ANSWER_TABLES);
-  const storedQueue = useDatabaseQuery(reviewQueueQuery, { ...initialRequest, addedIds }, QUERY_OPTIONS);
+  const storedQueue = useDatabaseQuery(
+    reviewQueueQuery,
+    { ...initialRequest, addedIds },
+    QUERY_OPTIONS,
+  );
   const queue = storedQueue && applySessionAnswers(storedQueue, answers);
   // The answers have changed `nextReviewDate`, which the end of the session shows.
   const isFinished = queue?.flashcards.length === 0;
@@ -70,7 +76,8 @@ export function useReviewSession(initialRequest: ReviewRequest): ReviewSession {
 
   const answerAction = useAction(async (context, answered: Flashcard, rating: RecallRating) => {
     const nextSchedule = await answerFlashcard(context, answered, rating);
-    if (nextSchedule) setAnswers((previous) => [...previous, { flashcard: answered, nextSchedule }]);
+    if (nextSchedule)
+      setAnswers((previous) => [...previous, { flashcard: answered, nextSchedule }]);
     else await refreshQueries();
   });
   const undoAction = useAction(async (context, answered: Flashcard) => {

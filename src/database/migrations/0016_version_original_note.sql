@@ -1,0 +1,1 @@
+ALTER TABLE `note_versions` ADD `original_note_id` text;
