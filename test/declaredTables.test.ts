@@ -58,6 +58,7 @@ const ARGUMENT_BUILDERS = {
   pdfSearchQuery: () => ['demand', 'C++'].map((query) => ({ query, moduleId: null })),
   planQuery: ({ plan }) => [plan.id],
   rangeProgressQuery: ({ note }) => [createModuleRange(note.moduleId)],
+  recentNotesQuery: () => [{ moduleId: null, limit: 1 }],
   reviewQueueQuery: () => [{ scope: 'daily', addedIds: [] }],
   searchSuggestionsQuery: () => [{ query: 'demend', moduleId: null }],
   todoEditorQuery: ({ plan }) => [plan.todoId],

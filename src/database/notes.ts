@@ -61,6 +61,28 @@ export function listModuleNotes(executor: QueryExecutor, moduleId: string): Prom
   return listNoteSummaries(executor, eq(notes.moduleId, moduleId));
 }
 
+interface RecentNotesRequest {
+  /** Null matches every module. */
+  moduleId: string | null;
+  limit: number;
+}
+
+/** Returns the notes that were edited last, latest first. */
+export function listRecentNotes(
+  executor: QueryExecutor,
+  { moduleId, limit }: RecentNotesRequest,
+): Promise<NoteSummary[]> {
+  const matchesModule = moduleId === null ? undefined : eq(notes.moduleId, moduleId);
+  return executor
+    .select(summaryColumns)
+    .from(notes)
+    .innerJoin(modules, eq(modules.id, notes.moduleId))
+    .innerJoin(weeks, eq(weeks.id, notes.weekId))
+    .where(and(matchesModule, isListedNote, isNull(modules.deletedAt)))
+    .orderBy(desc(notes.updatedAt), desc(weeks.startDate), modules.sortIndex)
+    .limit(limit);
+}
+
 /** Returns the deleted notes of modules that are not deleted, latest deletion first. */
 export function listDeletedNotes(
   executor: QueryExecutor,
@@ -135,6 +157,10 @@ export async function removeNoteIfEmpty(executor: QueryExecutor, noteId: string)
 
 export const moduleNotesQuery = defineQuery(NOTE_SUMMARY_TABLES, ({ database }, moduleId: string) =>
   listModuleNotes(database, moduleId),
+);
+
+export const recentNotesQuery = defineQuery(NOTE_SUMMARY_TABLES, ({ database }, request: RecentNotesRequest) =>
+  listRecentNotes(database, request),
 );
 
 export const noteTypographyQuery = defineQuery([notes], ({ database }, noteKey: NoteKey) =>

@@ -11,6 +11,7 @@ import { type AppNavigation, AppNavigationContext } from '@/ui/navigation/AppNav
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { ROOT_SCREENS } from './features';
+import { EXPANDED_SIDEBAR, useSidebarStore } from './sidebarState';
 import { TABS } from './tabs';
 
 type Navigator = NavigationContainerRef<ParamListBase>;
@@ -49,13 +50,15 @@ export function AppNavigationProvider({
 }): ReactElement {
   const { noteSessions } = useAppContext();
   const { isSplitView } = useWindowLayout();
+  const sidebarStore = useSidebarStore();
 
   const navigation = useMemo(
     () =>
       createAppNavigation(navigationRef, () => {
-        if (!isSplitView) void noteSessions.close();
+        if (isSplitView) sidebarStore.setState(EXPANDED_SIDEBAR);
+        else void noteSessions.close();
       }),
-    [navigationRef, isSplitView, noteSessions],
+    [navigationRef, isSplitView, sidebarStore, noteSessions],
   );
 
   return <AppNavigationContext value={navigation}>{children}</AppNavigationContext>;

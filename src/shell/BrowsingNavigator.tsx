@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,20 +6,24 @@ import { ToastClearance } from '@/ui/ToastClearance';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { BROWSING_SCREENS, TAB_SCREENS } from './features';
+import { ListDetailStack } from './ListDetailNavigator';
 import { PinnedNextStep } from './PinnedNextStep';
 import { TabBar } from './TabBar';
 
-const Stack = createNativeStackNavigator();
+const LIST_DETAIL_TAB_NAMES = ['Todos', 'Exams', 'Settings'];
+
 const Tab = createBottomTabNavigator();
 
 interface BrowsingNavigatorProps {
   activeTabName: string;
+  isNoteOpen: boolean;
   onTabFocus: (tabName: string) => void;
 }
 
 /** The tabs and the screens pushed over them, with the side rail in a split view. */
 export function BrowsingNavigator({
   activeTabName,
+  isNoteOpen,
   onTabFocus,
 }: BrowsingNavigatorProps): ReactElement {
   const { isSplitView } = useWindowLayout();
@@ -48,20 +51,21 @@ export function BrowsingNavigator({
   return (
     <View style={styles.container}>
       {isSplitView && <TabBar position="side" activeTabName={activeTabName} />}
-      <View style={styles.content}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs">{renderTabs}</Stack.Screen>
-          {BROWSING_SCREENS.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-        {isSplitView && <PinnedNextStep />}
-      </View>
+      <ListDetailStack.Navigator
+        activeTabName={activeTabName}
+        hasDetailPane={isSplitView && LIST_DETAIL_TAB_NAMES.includes(activeTabName)}
+        isCompact={isNoteOpen}
+        listFooter={isSplitView && <PinnedNextStep />}
+      >
+        <ListDetailStack.Screen name="Tabs">{renderTabs}</ListDetailStack.Screen>
+        {BROWSING_SCREENS.map(([name, component]) => (
+          <ListDetailStack.Screen key={name} name={name} component={component} />
+        ))}
+      </ListDetailStack.Navigator>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
-  content: { flex: 1 },
 });

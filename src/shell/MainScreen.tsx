@@ -12,6 +12,8 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { BrowsingNavigator } from './BrowsingNavigator';
 import { PaneContainer } from './PaneContainer';
+import { useDefaultNote } from './useDefaultNote';
+import { useSidebar } from './useSidebar';
 
 const MAX_SIDEBAR_WIDTH = 480;
 const MAX_SIDEBAR_FRACTION = 0.54;
@@ -22,22 +24,31 @@ export function MainScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const { isSplitView } = useWindowLayout();
   const { noteSessions } = useAppContext();
-  const isNoteOpen = useStore(noteSessions.store, ({ request }) => request !== null);
-  const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
+  const request = useStore(noteSessions.store, (state) => state.request);
+  const isNoteOpen = request !== null;
+  const sidebar = useSidebar(request);
   const [isSidePaneOpen, setIsSidePaneOpen] = useState(false);
   const [activeTabName, setActiveTabName] = useState('ThisWeek');
 
-  const closeNote = (): void => void noteSessions.close();
-  useBackHandler(isNoteOpen, closeNote);
+  // This Week always has a note beside it. The other tabs use that space themselves.
+  const isNotePersistent = isSplitView && activeTabName === 'ThisWeek';
+  const hasDefaultNote = useDefaultNote(isNotePersistent);
+  const isPaneVisible = isNoteOpen || hasDefaultNote;
 
-  if (isSidebarCollapsed && !isNoteOpen) setIsSidebarCollapsed(false);
-  // Only This Week has modules to choose from, so the other tabs push an empty pane off screen.
-  const isPaneVisible = isNoteOpen || (isSplitView && activeTabName === 'ThisWeek');
+  const closeNote = (): void => void noteSessions.close();
+  useBackHandler(isNoteOpen && !isNotePersistent, closeNote);
+  useBackHandler(isNotePersistent && sidebar.isCollapsed && !isSidePaneOpen, sidebar.toggleCollapsed);
+
+  function handleTabFocus(tabName: string): void {
+    if (isSplitView && tabName !== activeTabName && tabName !== 'ThisWeek') closeNote();
+    setActiveTabName(tabName);
+  }
+
   const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width * MAX_SIDEBAR_FRACTION);
   const sidebarStyle = [
     styles.sidebar,
     { width: isPaneVisible ? sidebarWidth : width },
-    (isSidebarCollapsed || isSidePaneOpen) && styles.hidden,
+    (sidebar.isCollapsed || isSidePaneOpen) && styles.hidden,
   ];
 
   return (
@@ -47,7 +58,7 @@ export function MainScreen(): ReactElement {
         aria-hidden={isNoteOpen && !isSplitView}
         style={isSplitView ? sidebarStyle : styles.fullScreen}
       >
-        <BrowsingNavigator activeTabName={activeTabName} onTabFocus={setActiveTabName} />
+        <BrowsingNavigator activeTabName={activeTabName} isNoteOpen={isNoteOpen} onTabFocus={handleTabFocus} />
       </View>
       <PaneContainer
         isSplitView={isSplitView}
@@ -59,8 +70,8 @@ export function MainScreen(): ReactElement {
           <NoteToastPane>
             <NotePane
               onSidePaneOpenChange={setIsSidePaneOpen}
-              isSplitView={isSplitView}
-              onToggleSidebar={() => setIsSidebarCollapsed(!isSidebarCollapsed)}
+              onToggleSidebar={isNotePersistent ? sidebar.toggleCollapsed : undefined}
+ onEditStart={sidebar.collapseInPortrait}
             />
           </NoteToastPane>
         </AfterFirstFrame>

@@ -5,13 +5,15 @@ import { RevisionSessionProvider } from '@/features/revision';
 import { ShareChooserProvider } from '@/features/sharing';
 import { PaywallRequestProvider } from '@/hooks/paywallRequest';
 
+import { SidebarProvider } from './sidebarState';
+
 /** Holds the UI state that outlives a screen and is not stored. */
 export function UiStateProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <PaywallRequestProvider>
       <DrawingToolProvider>
         <RevisionSessionProvider>
-          <ShareChooserProvider>{children}</ShareChooserProvider>
+          <ShareChooserProvider><SidebarProvider>{children}</SidebarProvider></ShareChooserProvider>
         </RevisionSessionProvider>
       </DrawingToolProvider>
     </PaywallRequestProvider>

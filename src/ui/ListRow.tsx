@@ -11,6 +11,7 @@ import { IconTile } from './IconTile';
 import type { ColorName } from './resolveColor';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useSelectedRowStyle } from './useSelectedRowStyle';
 import { useWindowLayout } from './useWindowLayout';
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'onPress'>> {
@@ -31,6 +32,8 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   hasChevron?: boolean;
   /** Ignores the second tap of a double tap. */
   isGuarded?: boolean;
+  /** The row's screen is shown beside the list. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -47,10 +50,12 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !accessory,
   isGuarded,
+  isSelected = false,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useWindowLayout();
+  const selectedStyle = useSelectedRowStyle(isSelected);
   const valueText = Boolean(value) && (
     <Text
       variant="section"
@@ -101,10 +106,11 @@ export function ListRow({
   const Control = isGuarded ? GuardedTouchable : Touchable;
   return (
     <Control
+      aria-selected={isSelected || undefined}
       {...touchableProps}
       accessibilityLabel={touchableProps.accessibilityLabel ?? label}
       onPress={() => onPress()}
-      style={[styles.row, style]}
+      style={[styles.row, selectedStyle, style]}
     >
       {content}
     </Control>

@@ -1,11 +1,12 @@
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { TopBarBorder, TopBarTitle } from './CompactHeader';
 import { IconButton } from './IconButton';
+import { IsBesideListContext } from './ListDetailLayout';
 import { useAppNavigation } from './navigation/AppNavigation';
 import { screenStyles } from './Screen';
 import { Text } from './Text';
@@ -22,12 +23,13 @@ export function TopBar({
   onBack?: () => void;
 }): ReactElement {
   const { goBack } = useAppNavigation();
+  const hasBackButton = !use(IsBesideListContext) || onBack !== undefined;
   return (
     <View>
       <View style={[screenStyles.column, styles.bar]}>
-        <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />
+        <View style={styles.backButton}>{hasBackButton && <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />}</View>
         {title ? (
-          <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+          <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
         ) : (
@@ -42,6 +44,7 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
+  backButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   title: { flex: 1, paddingHorizontal: SPACING.md, textAlign: 'center' },
   // As wide as the back button, which centres the title.
   actions: {

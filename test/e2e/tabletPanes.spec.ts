@@ -1,29 +1,62 @@
 import { expect } from '@playwright/test';
 
-import { getEditor, openNote } from '../support/notePage';
+import { getEditor, getEditorFrame, openNote } from '../support/notePage';
+import { pressButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
-test.use({ viewport: { width: 1180, height: 820 } });
+const getTab = (page, name) => page.getByRole('tab', { name });
 
 test.beforeEach(({ openScenario }) => openScenario('mid-term'));
 
-test('This Week shows the empty note pane', async ({ page }) => {
-  await expect(page.getByText('No note open')).toBeInViewport();
+test.describe('in landscape', () => {
+  test.use({ viewport: { width: 1180, height: 820 } });
+
+  test('This Week opens the note of the class in progress', async ({ page }) => {
+    await expect(getEditor(page).getByText('Key ideas')).toBeInViewport();
+  });
+
+  test('This Week reopens its note after another tab', async ({ page }) => {
+    await openNote(page, 'Statistics');
+    await getTab(page, 'Settings').click();
+    await page.getByRole('radio', { name: 'Literata' }).waitFor();
+
+    await getTab(page, 'This Week').click();
+
+    await page.getByRole('button', { name: 'History' }).waitFor();
+    await expect(getEditorFrame(page).getByRole('heading', { name: 'Statistics' })).toBeInViewport();
+  });
+
+  test('a row replaces the detail beside its list', async ({ page }) => {
+    await getTab(page, 'Settings').click();
+
+    await pressButtons(page, ['Privacy and diagnostics', 'About']);
+
+    await expect(page.getByRole('button', { name: 'Open-source licences' })).toBeVisible();
+    await expect(page.getByText('Your data')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
+  });
+
+  test('Back returns to the default detail', async ({ page }) => {
+    await getTab(page, 'Exams').click();
+
+    await pressButtons(page, ['All notes for this module', /^Back$/]);
+
+    await expect(page.getByRole('button', { name: 'Edit exam' })).toBeVisible();
+  });
 });
 
-test('Settings hides the empty note pane', async ({ page }) => {
-  await page.getByText('No note open').waitFor();
+test.describe('in portrait', () => {
+  test.use({ viewport: { width: 820, height: 1180 } });
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  test('opening a note hides the sidebar', async ({ page }) => {
+    await openNote(page, 'Statistics');
 
-  await expect(page.getByText('No note open')).not.toBeInViewport();
-});
+    await expect(getTab(page, 'This Week')).toBeHidden();
+  });
 
-test('an open note stays beside Settings', async ({ page }) => {
-  await openNote(page, 'Microeconomics');
+  test('writing in the default note hides the sidebar', async ({ page }) => {
+    await getEditor(page).getByText('Key ideas').click();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByText('Your data').waitFor();
-
-  await expect(getEditor(page).getByText('Key ideas')).toBeInViewport();
+    await expect(getTab(page, 'This Week')).toBeHidden();
+  });
 });

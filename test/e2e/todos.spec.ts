@@ -86,6 +86,8 @@ test('ticks the checkbox in the open note when its to-do is ticked', async ({
   await pressExactButtons(page, 'Make a to-do', 'Add to-do');
   await getEditorFrame(page).getByText('Reading', { exact: true }).waitFor();
   await page.getByRole('tab', { name: 'To-dos' }).click();
+  await pressExactButtons(page, 'Open note');
+  await getEditor(page).getByText('Read Baddeley').waitFor();
 
   await page.getByRole('checkbox', { name: 'Read Baddeley' }).click();
 

@@ -3,6 +3,7 @@ import { getEditorFrame, openNote } from '../support/notePage';
 import { pressButtons } from '../support/pressButtons';
 
 const TABLET = { width: 1180, height: 820 };
+const SMALL_TABLET = { width: 744, height: 1133 };
 const IMPORT = 'Import exam timetable';
 const STATISTICS_EXAM = /^Statistics exam/;
 
@@ -96,8 +97,9 @@ defineScreenStates('revision', [
 ]);
 
 defineScreenStates('tablet', [
-  { name: 'two-panes', scenario: 'mid-term', viewport: TABLET, prepare: openEconomicsNote },
-  { name: 'no-note', scenario: 'mid-term', viewport: TABLET },
+  { name: 'two-panes', scenario: 'mid-term', viewport: TABLET },
+  { name: 'small', scenario: 'mid-term', viewport: SMALL_TABLET },
+  { name: 'small-exams', scenario: 'revision', viewport: SMALL_TABLET, prepare: createExamSteps() },
   {
     name: 'next-step-unpinned',
     scenario: 'plan-accepted,plus',

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
 
+import { useDetailRoute } from '@/ui/navigation/DetailPane';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import {
   type Exam,
   formatDaysToExam,
@@ -29,6 +31,9 @@ interface ExamButtonProps {
 export function ExamButton({ exam, actions, style, children }: ExamButtonProps): ReactElement {
   const now = useNow();
   const { navigateTo } = useAppNavigation();
+  const detailRoute = useDetailRoute();
+  const isSelected = detailRoute?.name === 'Exam' && detailRoute.params.examId === exam.id;
+  const selectedStyle = useSelectedRowStyle(isSelected);
   const labelParts = [
     formatExamTitle(exam),
     getExamEndLabel(exam, now) ?? formatDaysToExam(exam, now),
@@ -49,7 +54,8 @@ export function ExamButton({ exam, actions, style, children }: ExamButtonProps):
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => navigateTo('Exam', { examId: exam.id })}
         onLongPress={() => actions.openMenu(exam)}
-        style={style}
+        aria-selected={isSelected}
+ style={[style, selectedStyle]}
       >
         {children}
       </Touchable>

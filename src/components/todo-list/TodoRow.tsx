@@ -2,6 +2,8 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { useDetailRoute } from '@/ui/navigation/DetailPane';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import { getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
 import { SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
@@ -58,6 +60,9 @@ export const TodoRow = memo(function TodoRow({
   const { caption, dueLabel } = getTodoLabels(item, now, useDateFormatter());
   const isCompleted = item.completedAt !== null;
   const isDeletable = item.kind === 'todo';
+  const detailRoute = useDetailRoute();
+  const isSelected = detailRoute?.name === 'Todo' && detailRoute.params.todoId === item.id;
+  const selectedStyle = useSelectedRowStyle(isSelected);
   const labelParts = [
     item.title,
     caption,
@@ -72,7 +77,7 @@ export const TodoRow = memo(function TodoRow({
   }
 
   const row = (
-    <View style={styles.row}>
+    <View style={[styles.row, selectedStyle]}>
       <Checkbox
         accessibilityLabel={item.title}
         isChecked={isCompleted}
@@ -82,6 +87,7 @@ export const TodoRow = memo(function TodoRow({
       <Touchable
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={isDeletable ? [MENU_ACTION, DELETE_ACTION] : [MENU_ACTION]}
+        aria-selected={isSelected}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => actions.openItem(item)}
         onLongPress={() => actions.openMenu(item)}

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { useDetailRoute } from '@/ui/navigation/DetailPane';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
@@ -17,6 +18,7 @@ import { useDeleteTodo } from '../todo-editor/useDeleteTodo';
 export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactElement } {
   const { haptics } = useServices();
   const { navigateTo } = useAppNavigation();
+  const hasDetailPane = useDetailRoute() !== null;
   const setCompleted = useAction(setItemCompleted).run;
   const deleteTodo = useDeleteTodo();
   const rescheduleTodo = useRescheduleTodo();
@@ -29,7 +31,8 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
       setCompleted,
       deleteTodo,
       openItem({ kind, id, planId }) {
-        if (kind === 'todo') setEditedTodoId(id);
+        if (kind === 'todo' && hasDetailPane) navigateTo('Todo', { todoId: id });
+        else if (kind === 'todo') setEditedTodoId(id);
         else if (planId !== null) navigateTo('Plan', { planId });
       },
       openMenu(item) {
@@ -37,7 +40,7 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
         setMenuItem(item);
       },
     }),
-    [setCompleted, deleteTodo, navigateTo, haptics],
+    [setCompleted, deleteTodo, navigateTo, haptics, hasDetailPane],
   );
 
   const sheets = (

@@ -4,8 +4,9 @@ import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { OfferBanner } from '@/components/deadlines/OfferBanners';
 import { ExamButton } from '@/components/exams/ExamButton';
@@ -62,11 +63,21 @@ export function ExamsScreen(): ReactElement | null {
   const allExams = useDatabaseQuery(allExamsQuery);
   const actions = useExamActions();
   const { navigateTo } = useAppNavigation();
+  const exams = (allExams ?? []).filter(({ isCancelled }) => !isCancelled);
+  const [nextExam, ...laterExams] = exams.filter((exam) => !isExamOver(exam, now));
+  const examId = nextExam?.id;
+  const defaultDetailRoute = useMemo<AppRoute | null>(
+    () => (examId ? { name: 'Exam', params: { examId } } : null),
+    [examId],
+  );
+  useDefaultDetailRoute('Exams', defaultDetailRoute);
+  const hasDetailPane = useDetailRoute() !== null;
   if (!allExams) return null;
 
-  const exams = allExams.filter(({ isCancelled }) => !isCancelled);
+  const interleavedExams = selectInterleavedExams(exams, now);
+  // The detail pane shows the revision for a single exam.
+  const showsRevision = !hasDetailPane || interleavedExams.length > 1;
   const cancelledExams = allExams.filter(({ isCancelled }) => isCancelled);
-  const [nextExam, ...laterExams] = exams.filter((exam) => !isExamOver(exam, now));
   const pastExams = exams.filter((exam) => isExamOver(exam, now)).reverse();
   const openImport = (): void => navigateTo('ExamImport');
 
@@ -90,7 +101,7 @@ export function ExamsScreen(): ReactElement | null {
             <ExamButton exam={nextExam} actions={actions}>
               <ExamHeader exam={nextExam} isSummary />
             </ExamButton>
-            <NextRevision exams={selectInterleavedExams(exams, now)} />
+            {showsRevision && <NextRevision exams={interleavedExams} />}
           </Card>
         </>
       )}

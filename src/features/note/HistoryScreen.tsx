@@ -1,14 +1,16 @@
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { ListDetailLayout } from '@/ui/ListDetailLayout';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { noteTypographyQuery } from '@/database/notes';
 import { noteHistoryQuery } from '@/database/noteVersions';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { groupByKey } from '@/domain/collections';
 import { getModuleShortName } from '@/domain/modules/module';
-import { MAX_VERSION_COUNT } from '@/domain/notes/noteVersion';
+import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
 import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -16,7 +18,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import type { ScreenProps } from '@/ui/navigation/routes';
+import type { RouteParams, ScreenProps } from '@/ui/navigation/routes';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
@@ -24,11 +26,18 @@ import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 
 import { VersionRow } from './components/VersionRow';
+import { NoteVersionScreen } from './NoteVersionScreen';
+
+interface HistoryRow {
+  version: NoteVersion;
+  isCurrent: boolean;
+}
 
 export function HistoryScreen({
   route: { params: noteKey },
 }: ScreenProps<'History'>): ReactElement {
-  const { goBack } = useAppNavigation();
+  const { goBack, navigateTo } = useAppNavigation();
+  const { isSplitView } = useWindowLayout();
   const now = useNow();
   const { formatRelativeDay } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
@@ -39,8 +48,21 @@ export function HistoryScreen({
   const rowsByDay = groupByKey(rows ?? [], ({ version }) =>
     formatRelativeDay(version.savedAt, now),
   );
+  const [selectedVersionId, setSelectedVersionId] = useState<number | null>(null);
+  const selectedRow = isSplitView
+    ? (rows?.find(({ version }) => version.id === selectedVersionId) ?? rows?.[0])
+    : undefined;
 
-  return (
+  function getVersionParams({ version, isCurrent }: HistoryRow): RouteParams['NoteVersion'] {
+    return { versionId: version.id, isCurrent, header, typography };
+  }
+
+  function openVersion(row: HistoryRow): void {
+    if (isSplitView) setSelectedVersionId(row.version.id);
+    else navigateTo('NoteVersion', getVersionParams(row));
+  }
+
+  const list = (
     <ScrollScreen topBar={<TopBar />}>
       <ScreenHeader
         title="History"
@@ -50,7 +72,7 @@ export function HistoryScreen({
         <Section key={day} title={day}>
           <ListGroup>
             {dayRows.map((row) => (
-              <VersionRow key={row.version.id} header={header} typography={typography} {...row} />
+              <VersionRow key={row.version.id} {...row} isSelected={row === selectedRow} onPress={() => openVersion(row)} />
             ))}
           </ListGroup>
         </Section>
@@ -70,5 +92,13 @@ export function HistoryScreen({
         />
       )}
     </ScrollScreen>
+  );
+
+  return (
+    <ListDetailLayout
+      visiblePane={selectedRow ? 'both' : 'list'}
+      list={list}
+      detail={selectedRow && <NoteVersionScreen route={{ params: getVersionParams(selectedRow) }} />}
+    />
   );
 }

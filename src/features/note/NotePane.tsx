@@ -1,13 +1,12 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import HighlighterIcon from 'lucide-react-native/icons/highlighter';
-import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { NoteSide } from '@/domain/notes/note';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { DrawingView } from '@/features/drawing';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
@@ -26,11 +25,14 @@ import { useUnsavedNoteToast } from './hooks/useUnsavedNoteToast';
 
 interface NotePaneProps extends NoteTopBarProps {
   onSidePaneOpenChange: (isOpen: boolean) => void;
+  /** Called when the text gains the focus or the drawing opens. */
+  onEditStart: () => void;
 }
 
 /** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
-export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps): ReactElement {
+export function NotePane({ onSidePaneOpenChange, onEditStart, ...topBarProps }: NotePaneProps): ReactElement {
   const styles = useStyles();
+  const { isSplitView } = useWindowLayout();
   const { noteSessions } = useAppContext();
   const request = useStore(noteSessions.store, (state) => state.request);
   const session = useStore(noteSessions.store, (state) => state.session);
@@ -41,7 +43,7 @@ export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps
   // On a phone the closed note's bars stay in place while the pane slides away.
   const [lastRequest, setLastRequest] = useState(request);
   if (request && request !== lastRequest) setLastRequest(request);
-  const shownRequest = request ?? (topBarProps.isSplitView ? null : lastRequest);
+  const shownRequest = request ?? (isSplitView ? null : lastRequest);
   const pane = useMemo(
     () => shownRequest && createPane(noteSessions, shownRequest, page.requestFocus),
     [noteSessions, shownRequest, page.requestFocus],
@@ -50,6 +52,19 @@ export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps
   // Each opening has a new pane, so it starts on the text side.
   const [drawingPane, setDrawingPane] = useState<Pane | null>(null);
   const side = pane && pane === drawingPane ? 'drawing' : 'text';
+
+  useEffect(
+    () =>
+      pane?.store.subscribe(({ selection }, previousState) => {
+        if (selection.isFocused && !previousState.selection.isFocused) onEditStart();
+      }),
+    [pane, onEditStart],
+  );
+
+  function changeSide(nextSide: NoteSide): void {
+    setDrawingPane(nextSide === 'drawing' ? pane : null);
+    if (nextSide === 'drawing') onEditStart();
+  }
 
   return (
     <SidePaneLayout
@@ -65,7 +80,7 @@ export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps
               {...topBarProps}
               session={session}
               side={side}
-              onSideChange={(nextSide) => setDrawingPane(nextSide === 'drawing' ? pane : null)}
+              onSideChange={changeSide}
             />
             {session && <SaveFailureBanner session={session} />}
           </PaneContext>
@@ -75,15 +90,7 @@ export function NotePane({ onSidePaneOpenChange, ...topBarProps }: NotePaneProps
           {side === 'drawing' && (
             <View style={styles.cover}>{session && <DrawingView session={session} />}</View>
           )}
-          {!pane && (
-            <View style={styles.cover}>
-              <EmptyState
-                icons={[CalendarIcon, NotebookPenIcon, HighlighterIcon]}
-                title="No note open"
-                message="Choose a module to read or write its note for the week."
-              />
-            </View>
-          )}
+          {!pane && <View style={styles.cover} />}
           {request && hasLoadFailed && (
             <View style={styles.cover}>
               <EmptyState

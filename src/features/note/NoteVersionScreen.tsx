@@ -10,8 +10,6 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/showToast';
-import { Tag } from '@/ui/Tag';
-import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import { restoreNoteVersion } from '@/use-cases/notes/restoreNoteVersion';
@@ -39,14 +37,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
 
   return (
     <Screen surface="surface" footer={!isCurrent && restoreButton}>
-      <TopBar>
-        {isCurrent && <Tag label="Current" />}
-        {version && (
-          <Text role="heading" variant="section" color="secondaryText">
-            {formatDateTime(version.savedAt)}
-          </Text>
-        )}
-      </TopBar>
+      <TopBar title={isCurrent ? 'Current version' : version && formatDateTime(version.savedAt)} />
       {version && <NotePreview document={version.body} header={header} typography={typography} />}
     </Screen>
   );

@@ -1,18 +1,15 @@
-import ListChecksIcon from 'lucide-react-native/icons/list-checks';
-import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
-import SearchIcon from 'lucide-react-native/icons/search';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen, screenStyles } from '@/ui/Screen';
 import { ScrollBody } from '@/ui/ScrollScreen';
 import { SearchField } from '@/ui/SearchField';
 
 import { ModuleFilter } from './components/ModuleFilter';
+import { RecentNotes } from './components/RecentNotes';
 import { SearchResults } from './components/SearchResults';
 
 export function SearchScreen(): ReactElement {
@@ -43,11 +40,7 @@ export function SearchScreen(): ReactElement {
       {searchBar}
       {query === '' ? (
         <ScrollBody>
-          <EmptyState
-            icons={[NotebookTextIcon, SearchIcon, ListChecksIcon]}
-            title="Search every week"
-            message="The first few letters of a word are enough."
-          />
+          <RecentNotes moduleId={moduleId} />
         </ScrollBody>
       ) : (
         <SearchResults

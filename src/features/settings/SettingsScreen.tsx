@@ -11,6 +11,7 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
+import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { FONTS } from '@/theme/typography';
@@ -26,12 +27,16 @@ import { Tag } from '@/ui/Tag';
 import { useReminderSwitch } from './hooks/useReminderSwitch';
 import { useSettingsSummary } from './hooks/useSettingsSummary';
 
+const DEFAULT_DETAIL_ROUTE: AppRoute = { name: 'FontSettings', params: undefined };
+
 export function SettingsScreen(): ReactElement {
   const { fontId, isRecallEnabled } = useSettings();
   const setKindEnabled = useReminderSwitch();
   const { isPlus } = useEntitlement();
   const summary = useSettingsSummary();
   const { navigateTo } = useAppNavigation();
+  const detailName = useDetailRoute()?.name;
+  useDefaultDetailRoute('Settings', DEFAULT_DETAIL_ROUTE);
 
   return (
     <ScrollScreen>
@@ -43,7 +48,7 @@ export function SettingsScreen(): ReactElement {
             tone="blue"
             title="Font, size and spacing"
             value={FONTS[fontId].displayName}
-            onPress={() => navigateTo('FontSettings')}
+            isSelected={detailName === 'FontSettings'} onPress={() => navigateTo('FontSettings')}
           />
           <ListRow
             icon={PaletteIcon}
@@ -51,7 +56,7 @@ export function SettingsScreen(): ReactElement {
             title="Looks"
             hasChevron
             accessory={!isPlus && <Tag label="Plus" />}
-            onPress={() => navigateTo('Appearance')}
+            isSelected={detailName === 'Appearance'} onPress={() => navigateTo('Appearance')}
           />
         </ListGroup>
       </Section>
@@ -62,20 +67,20 @@ export function SettingsScreen(): ReactElement {
             tone="green"
             title="Timetable"
             value={summary.timetable}
-            onPress={() => navigateTo('TimetableSettings')}
+            isSelected={detailName === 'TimetableSettings'} onPress={() => navigateTo('TimetableSettings')}
           />
           <ListRow
             icon={BookOpenIcon}
             tone="orange"
             title="Modules and terms"
-            onPress={() => navigateTo('ModulesAndTerms')}
+            isSelected={detailName === 'ModulesAndTerms'} onPress={() => navigateTo('ModulesAndTerms')}
           />
           <ListRow
             icon={BellIcon}
             tone="danger"
             title="Reminders"
             value={summary.reminders}
-            onPress={() => navigateTo('ReminderSettings')}
+            isSelected={detailName === 'ReminderSettings'} onPress={() => navigateTo('ReminderSettings')}
           />
           <SwitchRow
             icon={RepeatIcon}
@@ -100,13 +105,13 @@ export function SettingsScreen(): ReactElement {
             tone="orange"
             title="Recently deleted"
             value={summary.deletedItems}
-            onPress={() => navigateTo('DeletedItems')}
+            isSelected={detailName === 'DeletedItems'} onPress={() => navigateTo('DeletedItems')}
           />
           <ListRow
             icon={ShieldCheckIcon}
             tone="green"
             title="Privacy and diagnostics"
-            onPress={() => navigateTo('Privacy')}
+            isSelected={detailName === 'Privacy'} onPress={() => navigateTo('Privacy')}
           />
         </ListGroup>
       </Section>
@@ -116,9 +121,9 @@ export function SettingsScreen(): ReactElement {
             icon={SparklesIcon}
             title="Subscription"
             value={isPlus ? 'Plus' : 'Free'}
-            onPress={() => navigateTo('Subscription')}
+            isSelected={detailName === 'Subscription'} onPress={() => navigateTo('Subscription')}
           />
-          <ListRow icon={InfoIcon} tone="slate" title="About" onPress={() => navigateTo('About')} />
+          <ListRow icon={InfoIcon} tone="slate" title="About" isSelected={detailName === 'About'} onPress={() => navigateTo('About')} />
         </ListGroup>
       </Section>
     </ScrollScreen>

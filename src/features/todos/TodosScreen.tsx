@@ -3,15 +3,16 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { PlatformBanner } from '@/components/deadlines/OfferBanners';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
-import { EMPTY_TODO_FILTER, formatRemainingCount } from '@/domain/todos/groupTodos';
+import { EMPTY_TODO_FILTER, formatRemainingCount, type TodoGroup } from '@/domain/todos/groupTodos';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanNavigation } from '@/hooks/usePlanNavigation';
 import { IconButton } from '@/ui/IconButton';
@@ -28,6 +29,11 @@ import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
 import { useTodoSections } from './hooks/useTodoSections';
 
+function getFirstTodoRoute(groups: readonly TodoGroup[]): AppRoute | null {
+  const todo = groups.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
+  return todo ? { name: 'Todo', params: { todoId: todo.id } } : null;
+}
+
 export function TodosScreen(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
   const { openBriefInput } = usePlanNavigation();
@@ -36,6 +42,9 @@ export function TodosScreen(): ReactElement | null {
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
   const { sections, toggleWeek } = useTodoSections(groups);
+  const detailName = useDetailRoute()?.name;
+  const defaultDetailRoute = useMemo(() => getFirstTodoRoute(groups ?? []), [groups]);
+  useDefaultDetailRoute('Todos', defaultDetailRoute);
   if (!groups) return null;
 
   const isFiltered = filterLabel !== '';
@@ -82,7 +91,7 @@ export function TodosScreen(): ReactElement | null {
           tone="orange"
           title="Course site"
           subtitle="Deadlines from Canvas, Moodle and more"
-          onPress={() => navigateTo('DeadlineSources')}
+          isSelected={detailName === 'DeadlineSources'} onPress={() => navigateTo('DeadlineSources')}
         />
         <ListRow
           icon={ListTreeIcon}
@@ -95,7 +104,7 @@ export function TodosScreen(): ReactElement | null {
           icon={CheckCheckIcon}
           tone="green"
           title="Completed"
-          onPress={() => navigateTo('CompletedTodos', filter)}
+          isSelected={detailName === 'CompletedTodos'} onPress={() => navigateTo('CompletedTodos', filter)}
         />
       </ListGroup>
     </>

@@ -31,6 +31,8 @@ export interface OpenNoteOptions {
   /** Scrolls to the first heading with this text. */
   headingText?: string;
   isSelfTest?: boolean;
+  /** The app chose this note to fill a tablet's pane. */
+  isAutomatic?: boolean;
 }
 
 export interface OpenNoteRequest extends OpenNoteOptions {

@@ -19,12 +19,11 @@ import { useSidePane } from '../hooks/useSidePane';
 const MIN_THREE_BUTTON_BAR_WIDTH = 500;
 
 export interface NoteTopBarProps {
-  isSplitView: boolean;
-  onToggleSidebar: () => void;
+  /** If set, a sidebar button replaces the back button. */
+  onToggleSidebar?: () => void;
 }
 
 export function NoteTopBar({
-  isSplitView,
   onToggleSidebar,
   ...sideProps
 }: NoteTopBarProps & NoteSideProps): ReactElement {
@@ -48,7 +47,7 @@ export function NoteTopBar({
   return (
     <View style={styles.bar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={[styles.side, isSidePaneOpen && styles.hidden]}>
-        {isSplitView ? (
+        {onToggleSidebar ? (
           <IconButton
             icon={PanelLeftIcon}
             accessibilityLabel="Show or hide sidebar"

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { RenderedNoteHeader } from '@/domain/document/html/renderNoteHtml';
-import type { NoteTypography } from '@/domain/notes/note';
 import type { NoteVersion } from '@/domain/notes/noteVersion';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { ListRow } from '@/ui/ListRow';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Tag } from '@/ui/Tag';
 import { useDateFormatter } from '@/ui/TimeProvider';
 
@@ -14,9 +11,8 @@ interface VersionRowProps {
   version: NoteVersion;
   previousVersion: NoteVersion | undefined;
   isCurrent: boolean;
-  /** Shown above the version's preview. */
-  header: RenderedNoteHeader | undefined;
-  typography: NoteTypography | undefined;
+  isSelected: boolean;
+  onPress: () => void;
 }
 
 function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {
@@ -33,8 +29,7 @@ function describeChange({ version, previousVersion, isCurrent }: VersionRowProps
 }
 
 export function VersionRow(props: VersionRowProps): ReactElement {
-  const { version, isCurrent, header, typography } = props;
-  const { navigateTo } = useAppNavigation();
+  const { version, isSelected, onPress } = props;
   const time = useDateFormatter().formatTime(version.savedAt);
   const wordCountLabel = formatCount(version.wordCount, 'word');
   const change = describeChange(props);
@@ -47,9 +42,8 @@ export function VersionRow(props: VersionRowProps): ReactElement {
       accessory={<Tag {...change} />}
       hasChevron
       isGuarded
-      onPress={() =>
-        navigateTo('NoteVersion', { versionId: version.id, isCurrent, header, typography })
-      }
+      isSelected={isSelected}
+      onPress={onPress}
     />
   );
 }

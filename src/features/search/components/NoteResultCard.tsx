@@ -20,7 +20,8 @@ import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 export function NoteResultCard({
   result: { snippet, matchText, matchOffset, pdfPage, ...noteKey },
 }: {
-  result: NoteSearchResult;
+  /** Without `matchText`, the note opens at its top. */
+  result: Partial<NoteSearchResult> & Pick<NoteSearchResult, 'moduleId' | 'weekId' | 'snippet'>;
 }): ReactElement | null {
   const styles = useStyles();
   const { isLargeText } = useWindowLayout();
