@@ -126,6 +126,12 @@ test.describe('a new note', () => {
     await expect(getEditor(page).getByRole('heading', { name: 'Assumptions' })).toBeVisible();
   });
 
+  test('inserts a template from its preview', async ({ page }) => {
+    await pressExactButtons(page, 'Start with Cornell');
+
+    await expect(getEditor(page).getByRole('heading')).toHaveText(['Notes', 'Cues', 'Summary']);
+  });
+
   test('imports a Markdown file', async ({ page }) => {
     await page.evaluate(() =>
       window.preview.services.filePicker.queueFile({ fileName: 'week.md', content: '## Recall' }),
@@ -149,6 +155,21 @@ test.describe('a written note', () => {
     await pressExactButtons(page, 'Delete table', 'Undo');
 
     await expect(getEditor(page).locator('h2 + .table-block')).toContainText('Coffee');
+  });
+
+  test('marks the table row that has the caret', async ({ page }) => {
+    await getEditor(page).getByText('72').click();
+
+    await expect(getEditor(page).locator('.is-active-row')).toContainText('72');
+  });
+
+  test('swaps the table’s tools for the format row on request', async ({ page }) => {
+    await getEditor(page).getByText('72').click();
+
+    await pressExactButtons(page, 'Formatting');
+
+    await expect(page.getByRole('button', { name: 'Bold' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Next cell' })).toBeHidden();
   });
 
   test('keeps Next cell in view on a small phone', async ({ page }) => {

@@ -52,6 +52,7 @@ const openImage = (page) => getEditor(page).locator('.picture').click();
 
 defineScreenStates('note', [
   buildWrittenState('written'),
+  { ...buildMenuState('landscape-phone'), viewport: { width: 844, height: 390 } },
   buildState('empty', 'mid-term', 'Cognition'),
   buildState('template-prompts', 'mid-term', 'Cognition', (page) =>
     pressExactButtons(page, 'Use a template', /^Cornell/, 'Use this template'),
@@ -144,6 +145,7 @@ defineScreenStates('templates', [
   buildState('locked-preview', 'mid-term', 'Cognition', (page) =>
     pressExactButtons(page, 'Use a template', /^Design log/),
   ),
+  buildState('preview-large-text', 'large-text,mid-term', 'Cognition', (page) => pressExactButtons(page, 'Use a template', /^Worked problem/)),
 ]);
 
 defineScreenStates('history', [
@@ -151,5 +153,6 @@ defineScreenStates('history', [
   buildState('preview', 'note-history', 'Cognition', (page) =>
     pressExactButtons(page, 'History', /^Version from 09:12/),
   ),
+  buildState('preview-large-text', 'large-text,note-history', 'Cognition', (page) => pressExactButtons(page, 'History', /^Version from 09:12/)),
   buildState('none', 'mid-term', 'Cognition', (page) => pressExactButtons(page, 'History')),
 ]);

@@ -7,6 +7,7 @@ import { FlashcardInput } from './input/flashcardInput';
 import { createInputHandlersPlugin, createPendingMathPlugin } from './input/inputHandlers';
 import { INPUT_RULES } from './input/inputRules';
 import { createPastePlugin } from './paste/pastePlugin';
+import { createActiveTableRowPlugin } from './plugins/activeTableRow';
 import { createClassDividerPlugin } from './plugins/classDivider';
 import { createDeletedNodesPlugin } from './plugins/deletedNodes';
 import { createDocumentInvariantsPlugin } from './plugins/documentInvariants';
@@ -47,6 +48,7 @@ export function createEditor(
       createDeletedNodesPlugin(channel),
       createMathEditingPlugin(channel),
       createPromptsPlugin(),
+      createActiveTableRowPlugin(),
       createClassDividerPlugin(),
       createTodoTagsPlugin(channel),
       createFindPlugin(channel),

@@ -116,6 +116,16 @@ main {
   text-align: right;
 }
 
+.save-status:not(.is-error) > span {
+  animation: fade-out 220ms 1.5s forwards;
+}
+
+@keyframes fade-out {
+  to {
+    opacity: 0;
+  }
+}
+
 .save-status.is-error {
   color: var(--color-danger);
   font-weight: 600;
@@ -141,15 +151,15 @@ main {
 /* A preview of the rule and heading that the first input adds. */
 .note [data-class-divider] {
   position: relative;
-  margin-top: 4.7em;
+  margin-top: 5.3em;
 }
 
 .note [data-class-divider]::after {
   content: attr(data-class-divider);
   position: absolute;
-  inset: auto 0 calc(100% + 0.2em);
+  inset: auto 0 calc(100% + 0.3em);
   overflow: hidden;
-  padding-top: 1.2em;
+  padding-top: 1.65em;
   border-top: 1px solid var(--color-border);
   color: var(--color-secondary-text);
   font-size: 1.18em;
@@ -198,6 +208,14 @@ main {
 
 .note .selectedCell {
   background: var(--color-accent-tint);
+}
+
+.note.ProseMirror-focused .is-active-row {
+  background: var(--color-panel);
+}
+
+.note.ProseMirror-focused .is-active-row > :first-child {
+  box-shadow: inset 3px 0 var(--color-accent);
 }
 
 .table-entry {

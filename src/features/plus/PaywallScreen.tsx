@@ -14,6 +14,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
 import { PaywallFooter } from './components/PaywallFooter';
+import { PaywallLinks } from './components/PaywallLinks';
 import { PlusBenefits } from './components/PlusBenefits';
 import { ProductOption } from './components/ProductOption';
 import { type Paywall, usePaywall } from './hooks/usePaywall';
@@ -59,7 +60,7 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen surface="surface" topBar={topBar}>
+    <ScrollScreen surface="surface" topBar={topBar} hasFooterBorder footer={paywall.selectedOffer && <PaywallFooter paywall={paywall} offer={paywall.selectedOffer} />}>
       <View style={styles.introduction}>
         <Text role="heading" variant="largeTitle">
           {'Always know\nwhat to do next'}
@@ -67,7 +68,7 @@ export function PaywallScreen(): ReactElement {
         <PlusBenefits />
       </View>
       <ProductList paywall={paywall} />
-      <PaywallFooter paywall={paywall} />
+      <PaywallLinks />
     </ScrollScreen>
   );
 }

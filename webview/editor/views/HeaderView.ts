@@ -55,7 +55,9 @@ export class HeaderView {
     this.weekLabel.textContent = header.weekLabel;
     this.previousButton.disabled = !header.hasPreviousWeek;
     this.nextButton.disabled = !header.hasNextWeek;
-    this.status.textContent = header.statusLabel;
+    // A new element restarts the fade-out.
+    if (this.status.textContent !== header.statusLabel)
+      this.status.replaceChildren(createElement('span', '', header.statusLabel));
     this.status.classList.toggle('is-error', header.isStatusError);
     this.titleButton.textContent = header.moduleTitle;
   }

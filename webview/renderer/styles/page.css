@@ -46,11 +46,11 @@ body {
 }
 
 .note-header {
-  padding-bottom: 4px;
+  padding-bottom: 14px;
 }
 
 .note-header h1 {
-  margin: 6px 0 0;
+  margin: 12px 0 0;
   font-size: clamp(1em, 8.5vw, 1.6em);
   line-height: 1.2;
   letter-spacing: -0.025em;

@@ -9,11 +9,11 @@
 }
 
 :where(.note) :where(h1, h2, h3) + * {
-  margin-top: 0.35em;
+  margin-top: 0.45em;
 }
 
 :where(.note) :where(h1, h2, h3) {
-  margin: 0.95em 0 0;
+  margin: 1.4em 0 0;
   font-weight: 700;
   line-height: calc(var(--note-line-height) * 0.86);
   letter-spacing: -0.015em;

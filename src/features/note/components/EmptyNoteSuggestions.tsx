@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastClearance } from '@/ui/ToastClearance';
 
 import { usePane } from '../hooks/PaneContext';
+import { TemplateSuggestions } from './templates/TemplateSuggestions';
 import { ToolChip, ToolRow } from './toolbar/ToolRow';
 import { useFileInsertion } from '../hooks/useFileInsertion';
 import { useIsToolbarVisible } from '../hooks/useIsToolbarVisible';
@@ -18,6 +19,7 @@ export function EmptyNoteSuggestions(): ReactElement {
   const isToolbarVisible = useIsToolbarVisible();
   return (
     <ToastClearance style={{ paddingBottom: isToolbarVisible ? 0 : insets.bottom }}>
+      <TemplateSuggestions />
       <ToolRow>
         <ToolChip
           icon={LayoutTemplateIcon}

@@ -38,6 +38,8 @@ export interface PaneState {
   headingText: string;
   mode: PaneMode;
   panel: PanelName | null;
+  /** Shows the format row although the selection has tools of its own. */
+  isFormatRowRequested: boolean;
   sheet: PaneSheet | null;
   sidePane: SidePaneContent | null;
   selection: SelectionState;
@@ -53,6 +55,14 @@ export type PaneStore = StoreApi<PaneState>;
 
 export function isTablePanel(panel: PanelName | null): boolean {
   return panel === 'chart' || panel === 'row' || panel === 'column';
+}
+
+/** Returns what the selection is in, if that has tools that replace the format row. */
+export function getSelectionKind({ selectedNode, link, table, taskItem }: SelectionState): 'asset' | 'link' | 'table' | 'taskItem' | null {
+  if (selectedNode) return 'asset';
+  if (link) return 'link';
+  if (table) return 'table';
+  return taskItem ? 'taskItem' : null;
 }
 
 /** Returns true if the note has no caret, no selected image or attachment and no open tool. */
@@ -72,6 +82,7 @@ export function createPaneStore(options: OpenNoteOptions): PaneStore {
     headingText: options.headingText ?? '',
     mode: getInitialMode(options),
     panel: null,
+    isFormatRowRequested: false,
     sheet: null,
     sidePane: options.pdf ? { kind: 'pdf', ...options.pdf } : null,
     selection: INITIAL_SELECTION_STATE,
@@ -93,8 +104,10 @@ export function reducePageMessage(state: PaneState, message: PageMessageBody): P
     case 'selectionChanged': {
       const hasLeftTable = message.selection.table === null && isTablePanel(state.panel);
       const hasLostColumns = state.mode === 'chartColumns' && !message.selection.table?.columnState;
+      const isSameKind = getSelectionKind(message.selection) === getSelectionKind(state.selection);
       return {
         selection: message.selection,
+        isFormatRowRequested: state.isFormatRowRequested && isSameKind,
         mode: hasLostColumns ? 'edit' : state.mode,
         panel: hasLeftTable ? null : state.panel,
       };
@@ -110,7 +123,7 @@ export function reducePageMessage(state: PaneState, message: PageMessageBody): P
         formula: { latex: message.latex, isBlock: message.isBlock },
       };
     case 'chartMenuRequested':
-      return { mode: 'edit', panel: 'chart' };
+      return { mode: 'edit', panel: 'chart', isFormatRowRequested: false };
     case 'shortcutPressed':
       return message.action === 'find' ? { mode: 'find' } : { sheet: { name: 'link' } };
     case 'todoTagPressed':

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { EditorHeader } from '@/domain/bridge/appMessage';
@@ -23,6 +23,9 @@ export function useNoteHeader(
 ): EditorHeader {
   const saveStatus = useStore(saveQueue.store, (state) => state.saveStatus);
   const isEmpty = useStore(saveQueue.store, (state) => isDocumentEmpty(state.workingCopy.body));
+  const [isEdited, setIsEdited] = useState(false);
+  if (saveStatus !== 'saved' && !isEdited) setIsEdited(true);
+  const hasStatus = isEdited && !isEmpty;
 
   return useMemo(
     () => ({
@@ -32,9 +35,9 @@ export function useNoteHeader(
       weekLabel: formatWeekTitle(week),
       hasPreviousWeek: previous !== undefined,
       hasNextWeek: next !== undefined,
-      statusLabel: isEmpty ? '' : STATUS_LABELS[saveStatus],
+      statusLabel: hasStatus ? STATUS_LABELS[saveStatus] : '',
       isStatusError: saveStatus === 'failed',
     }),
-    [module, week, previous, next, isEmpty, saveStatus],
+    [module, week, previous, next, hasStatus, saveStatus],
   );
 }

@@ -1,19 +1,15 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
-import InfoIcon from 'lucide-react-native/icons/info';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 import type { ProductOffer } from '@/use-cases/purchases/purchaseProduct';
 
 import type { Paywall, PurchaseState } from '../hooks/usePaywall';
-import { NO_PURCHASE_MESSAGE, useRestorePurchases } from '../hooks/useRestorePurchases';
+import { useRestorePurchases } from '../hooks/useRestorePurchases';
 
 function formatPurchaseLabel({ product, displayPrice }: ProductOffer): string {
   return {
@@ -54,77 +50,28 @@ const BANNERS_BY_STATE: Partial<Record<PurchaseState, BannerProps>> = {
   },
 };
 
-function PurchaseNotice({ state }: { state: PurchaseState }): ReactElement {
-  const banner = BANNERS_BY_STATE[state];
-  if (banner) return <Banner {...banner} />;
-  return (
-    <Text variant="caption" color="secondaryText" style={styles.centeredText}>
-      Everything that’s free stays free.
-    </Text>
-  );
-}
-
-export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
-  const { selectedOffer, purchaseState, startPurchase } = paywall;
-  const { termsUrl, privacyPolicyUrl } = useServices().configuration;
-  // The default toast would cover the purchase button.
-  const [hasNothingToRestore, setHasNothingToRestore] = useState(false);
-  const restore = useRestorePurchases(() => setHasNothingToRestore(true));
-  const { run: openUrl } = useAction(({ services }, url: string) => services.linking.openUrl(url));
+/** The purchase button with its price, under the result of the last attempt. */
+export function PaywallFooter({ paywall, offer }: { paywall: Paywall; offer: ProductOffer }): ReactElement {
+  const { purchaseState, startPurchase } = paywall;
+  const restore = useRestorePurchases();
+  const banner = BANNERS_BY_STATE[purchaseState];
 
   return (
     <View style={styles.footer}>
-      {hasNothingToRestore ? (
-        <Banner icon={InfoIcon} tone="slate" title={NO_PURCHASE_MESSAGE} />
+      {banner && <Banner {...banner} />}
+      {purchaseState === 'notStored' ? (
+        <Button label="Switch on Plus" isLoading={restore.isPending} onPress={restore.run} />
       ) : (
-        <PurchaseNotice state={purchaseState} />
-      )}
-      {purchaseState === 'notStored' && (
         <Button
-          label="Switch on Plus"
-          isLoading={restore.isPending}
-          style={styles.purchaseButton}
-          onPress={restore.run}
-        />
-      )}
-      {purchaseState !== 'notStored' && selectedOffer && (
-        <Button
-          label={formatPurchaseLabel(selectedOffer)}
+          label={formatPurchaseLabel(offer)}
           isLoading={purchaseState === 'purchasing'}
-          style={styles.purchaseButton}
-          onPress={() => {
-            setHasNothingToRestore(false);
-            startPurchase(selectedOffer.product);
-          }}
+          onPress={() => startPurchase(offer.product)}
         />
       )}
-      <View style={styles.links}>
-        <Button
-          label="Restore purchase"
-          variant="plain"
-          isLoading={restore.isPending}
-          onPress={restore.run}
-        />
-        <Button label="Terms" variant="plain" tone="slate" onPress={() => openUrl(termsUrl)} />
-        <Button
-          label="Privacy"
-          variant="plain"
-          tone="slate"
-          onPress={() => openUrl(privacyPolicyUrl)}
-        />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: 'auto', marginBottom: -SPACING.xl },
-  centeredText: { textAlign: 'center' },
-  purchaseButton: { marginTop: SPACING.sm },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.lg,
-  },
+  footer: { gap: SPACING.sm },
 });

@@ -10,66 +10,70 @@ import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
-import { Touchable } from '@/ui/Touchable';
+import { GuardedTouchable } from '@/ui/GuardedTouchable';
 
-const MAX_LINE_COUNT = 4;
+/** The page is an illustration, so its text does not follow the system text size. */
+const PAGE_METRICS = {
+  small: { height: 88, padding: 8, fontSize: 8, ruleHeight: 2, sectionCount: 3 },
+  large: { height: 176, padding: 14, fontSize: 12, ruleHeight: 3, sectionCount: 4 },
+};
 
 interface TemplateCardProps {
   template: NoteTemplate;
   tone: ToneName;
-  isLocked: boolean;
+  size: keyof typeof PAGE_METRICS;
+  isLocked?: boolean;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
+/** A miniature of the template's page, above its name. */
 export function TemplateCard({
   template,
   tone,
-  isLocked,
+  size,
+  isLocked = false,
+  accessibilityLabel = joinDetails([template.name, isLocked && 'Plus']),
   onPress,
 }: TemplateCardProps): ReactElement {
   const styles = useStyles();
-  const { tint } = useTheme().palette.tones[tone];
-  const { sections } = template;
-  const visibleSections =
-    sections.length > MAX_LINE_COUNT ? sections.slice(0, MAX_LINE_COUNT - 1) : sections;
-  const omittedCount = sections.length - visibleSections.length;
+  const { palette } = useTheme();
+  const { height, padding, fontSize, ruleHeight, sectionCount } = PAGE_METRICS[size];
+  const ruleStyle = { height: ruleHeight, borderRadius: ruleHeight, backgroundColor: palette.border };
 
   return (
-    <Touchable
-      accessibilityLabel={joinDetails([template.name, isLocked && 'Plus'])}
-      style={styles.card}
-      onPress={onPress}
-    >
-      <View style={[styles.header, { backgroundColor: tint }]}>
-        <Text variant="section" style={styles.name}>
+    <GuardedTouchable accessibilityLabel={accessibilityLabel} style={styles.card} onPress={onPress}>
+      <View aria-hidden style={[styles.page, { height, padding, gap: padding / 2 }]}>
+        {template.sections.slice(0, sectionCount).map(([heading]) => (
+          <View key={heading} style={{ gap: ruleHeight }}>
+            <Text weight={700} color={tone} numberOfLines={1} style={{ fontSize, lineHeight: 1.5 * fontSize }}>
+              {heading}
+            </Text>
+            <View style={ruleStyle} />
+            <View style={[ruleStyle, styles.shortRule]} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.caption}>
+        {isLocked && <Icon icon={LockIcon} color="secondaryText" size={14} />}
+        <Text variant={size === 'small' ? 'tag' : 'detail'} weight={500} style={styles.name}>
           {template.name}
         </Text>
-        {isLocked && <Icon icon={LockIcon} color={tone} size={14} />}
       </View>
-      <View style={styles.headings}>
-        {visibleSections.map(([heading]) => (
-          <Text key={heading} variant="caption" numberOfLines={2}>
-            {heading}
-          </Text>
-        ))}
-        {omittedCount > 0 && (
-          <Text variant="caption" color="secondaryText">
-            and {omittedCount} more
-          </Text>
-        )}
-      </View>
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: {
-    flexGrow: 1,
-    backgroundColor: palette.surface,
-    borderRadius: RADIUS.button,
+  card: { gap: SPACING.xs },
+  page: {
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.field,
+    backgroundColor: palette.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
-  name: { flex: 1 },
-  headings: { gap: 2, marginHorizontal: SPACING.md, marginVertical: 10 },
+  shortRule: { width: '62%' },
+  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -55,6 +55,7 @@ export function TemplatePickerSheet({ onSelect, onClose }: TemplatePickerSheetPr
                   key={template.name}
                   template={template}
                   tone={getCardTone(groupIndex, index)}
+                  size="large"
                   isLocked={isLocked(template)}
                   onPress={() => setPreviewedTemplate(template)}
                 />

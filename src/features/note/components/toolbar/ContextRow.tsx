@@ -1,26 +1,20 @@
+import ALargeSmallIcon from 'lucide-react-native/icons/a-large-small';
 import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
-import ListIndentDecreaseIcon from 'lucide-react-native/icons/list-indent-decrease';
-import ListIndentIncreaseIcon from 'lucide-react-native/icons/list-indent-increase';
-import MaximizeIcon from 'lucide-react-native/icons/maximize-2';
 import PencilIcon from 'lucide-react-native/icons/pencil';
-import RedoIcon from 'lucide-react-native/icons/redo-2';
-import ShareIcon from 'lucide-react-native/icons/share';
-import TrashIcon from 'lucide-react-native/icons/trash-2';
-import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/ui/IconButton';
 import type { SelectionState } from '@/domain/bridge/editorCommand';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { SPACING } from '@/theme/layout';
 
+import { FormatTools } from './FormatTools';
 import { TableTools } from './TableTools';
-import { CommandButton } from './ToolButtons';
+import { CommandButton, KeyboardButton, UndoButton } from './ToolButtons';
 import { ToolChip, ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
-import { isTablePanel } from '../../hooks/paneState';
 import { useContentOpener } from '../../hooks/useContentOpener';
 import { useTodoTags } from '../../hooks/useTodoTags';
 
@@ -31,19 +25,16 @@ function AssetTools({ node }: { node: DocumentNode }): ReactElement {
   return (
     <>
       <ToolChip
-        icon={MaximizeIcon}
         label="Open"
         accessibilityLabel={`Open ${name}`}
         onPress={() => openAsset(node)}
       />
       <ToolChip
-        icon={ShareIcon}
         label="Share"
         accessibilityLabel={`Share ${name}`}
         onPress={() => shareAsset(node)}
       />
       <ToolChip
-        icon={TrashIcon}
         label="Delete"
         accessibilityLabel={`Delete ${name}`}
         tone="danger"
@@ -58,11 +49,10 @@ function LinkTools({ href }: { href: string }): ReactElement {
   const { openLink } = useContentOpener();
   return (
     <>
-      <ToolChip icon={ExternalLinkIcon} label="Open link" onPress={() => openLink(href)} />
-      <ToolChip icon={PencilIcon} label="Edit link" onPress={() => openSheet({ name: 'link' })} />
+      <ToolChip label="Open link" onPress={() => openLink(href)} />
+      <ToolChip label="Edit" accessibilityLabel="Edit link" onPress={() => openSheet({ name: 'link' })} />
       <ToolChip
-        icon={UnlinkIcon}
-        label="Remove link"
+        label="Remove" accessibilityLabel="Remove link"
         onPress={() => sendCommand({ type: 'removeLink' })}
       />
     </>
@@ -83,61 +73,51 @@ function TodoChip({ checkboxTodoId }: { checkboxTodoId: string | null }): ReactE
   );
 }
 
-function ListTools({ taskItem }: Pick<SelectionState, 'taskItem'>): ReactElement {
-  const { sendCommand } = usePane();
-  return (
-    <>
-      {taskItem && <TodoChip checkboxTodoId={taskItem.todoId} />}
-      <ToolChip
-        icon={ListIndentIncreaseIcon}
-        label="Indent"
-        onPress={() => sendCommand({ type: 'indent' })}
-      />
-      <ToolChip
-        icon={ListIndentDecreaseIcon}
-        label="Outdent"
-        onPress={() => sendCommand({ type: 'outdent' })}
-      />
-    </>
-  );
-}
-
 function getSelectionTools(selection: SelectionState): ReactElement | null {
   const { selectedNode, link, table, listType, taskItem } = selection;
   if (selectedNode) return <AssetTools node={selectedNode} />;
   if (link) return <LinkTools href={link.href} />;
   if (table) return <TableTools />;
-  return listType && <ListTools taskItem={taskItem} />;
+  return taskItem && (
+    <>
+      <TodoChip checkboxTodoId={taskItem.todoId} />
+      <FormatTools names={['indent', 'outdent']} />
+    </>
+  );
 }
 
-/** The tools for whatever the caret is in. Redo and Next cell stay in view when the rest scroll. */
-export function ContextRow(): ReactElement | null {
+/** The tools for whatever the caret is in. The buttons at each end stay in view when they scroll. */
+export function ContextRow(): ReactElement {
+  const { store } = usePane();
   const selection = usePaneState((state) => state.selection);
-  const isReplacedByPanel = usePaneState(({ panel }) => panel !== null && !isTablePanel(panel));
-  const tools = getSelectionTools(selection);
 
-  if (isReplacedByPanel || (!tools && !selection.canRedo)) return null;
   return (
     <View style={styles.row}>
+      <IconButton
+        variant="plain"
+        icon={ALargeSmallIcon}
+        accessibilityLabel="Formatting"
+        onPress={() => store.setState({ isFormatRowRequested: true, panel: null })}
+      />
       <View style={styles.scrollingTools}>
-        <ToolRow>{tools}</ToolRow>
+        <ToolRow isPadded={false}>{getSelectionTools(selection)}</ToolRow>
       </View>
-      {selection.canRedo && (
-        <CommandButton icon={RedoIcon} label="Redo" command={{ type: 'redo' }} />
-      )}
-      {selection.table && (
+      <UndoButton />
+      {selection.table ? (
         <CommandButton
           icon={ArrowRightToLineIcon}
           label="Next cell"
           color="accent"
           command={{ type: 'editTable', action: 'goToNextCell' }}
         />
+      ) : (
+        <KeyboardButton />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: 2 },
   scrollingTools: { flex: 1 },
 });

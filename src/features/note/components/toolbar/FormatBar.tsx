@@ -1,31 +1,25 @@
 import ALargeSmallIcon from 'lucide-react-native/icons/a-large-small';
 import BoldIcon from 'lucide-react-native/icons/bold';
 import HighlighterIcon from 'lucide-react-native/icons/highlighter';
-import ItalicIcon from 'lucide-react-native/icons/italic';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import KeyboardOffIcon from 'lucide-react-native/icons/keyboard-off';
-import ListTodoIcon from 'lucide-react-native/icons/list-todo';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
-import { IconButton } from '@/ui/IconButton';
 
 import { ChartPanel } from './ChartPanel';
 import { ContextRow } from './ContextRow';
+import { FormatTools } from './FormatTools';
 import { HighlightPanel } from './HighlightPanel';
 import { InsertPanel } from './InsertPanel';
 import { ColumnPanel, RowPanel } from './TableTools';
 import { TextPanel } from './TextPanel';
-import { CommandButton, ListButton, PanelButton, TextStyleButton } from './ToolButtons';
+import { KeyboardButton, PanelButton, TextStyleButton, UndoButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
-import { usePane, usePaneState } from '../../hooks/PaneContext';
-import type { PanelName } from '../../hooks/paneState';
-import { useIsFormatBarNarrow } from '../../hooks/useIsFormatBarNarrow';
-import { useIsKeyboardDismissed } from '../../hooks/useIsKeyboardDismissed';
+import { usePaneState } from '../../hooks/PaneContext';
+import { getSelectionKind, isTablePanel, type PanelName, type PaneState } from '../../hooks/paneState';
+import { useFormatTools } from '../../hooks/useFormatTools';
 
 const PANELS: Record<PanelName, ReactElement> = {
   insert: <InsertPanel />,
@@ -36,19 +30,31 @@ const PANELS: Record<PanelName, ReactElement> = {
   column: <ColumnPanel />,
 };
 
+function isContextRowVisible({ selection, panel, isFormatRowRequested }: PaneState): boolean {
+  const isFormatPanelOpen = panel !== null && !isTablePanel(panel);
+  return getSelectionKind(selection) !== null && !isFormatRowRequested && !isFormatPanelOpen;
+}
+
+function FormatRow(): ReactElement {
+  const isHighlighted = usePaneState(({ selection }) => selection.highlightColor !== null);
+  const { rowTools } = useFormatTools();
+  return (
+    <ToolRow isJustified>
+      <PanelButton icon={PlusIcon} label="Insert" panel="insert" />
+      <PanelButton icon={ALargeSmallIcon} label="Text style" panel="text" />
+      <PanelButton icon={HighlighterIcon} label="Highlight" panel="highlight" isActive={isHighlighted} />
+      <TextStyleButton icon={BoldIcon} label="Bold" textStyle="bold" />
+      <FormatTools names={rowTools} />
+      <UndoButton />
+      <KeyboardButton />
+    </ToolRow>
+  );
+}
+
 export function FormatBar(): ReactElement {
   const styles = useStyles();
-  const { hideKeyboard, focusEditor, closePanel } = usePane();
-  const { isFocused, canUndo, highlightColor } = usePaneState(({ selection }) => selection);
   const panel = usePaneState((state) => state.panel);
-  const isKeyboardDismissed = useIsKeyboardDismissed();
-  const isKeyboardOpen = isFocused && !isKeyboardDismissed;
-  const isNarrow = useIsFormatBarNarrow();
-
-  function stopEditing(): void {
-    closePanel();
-    hideKeyboard();
-  }
+  const hasContextRow = usePaneState(isContextRowVisible);
 
   return (
     <>
@@ -62,32 +68,7 @@ export function FormatBar(): ReactElement {
           {PANELS[panel]}
         </ScrollView>
       )}
-      <ContextRow />
-      <ToolRow isJustified>
-        <PanelButton icon={PlusIcon} label="Insert" panel="insert" />
-        <PanelButton icon={ALargeSmallIcon} label="Text style" panel="text" />
-        <TextStyleButton icon={BoldIcon} label="Bold" textStyle="bold" />
-        {!isNarrow && <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />}
-        <PanelButton
-          icon={HighlighterIcon}
-          label="Highlight"
-          panel="highlight"
-          isActive={highlightColor !== null}
-        />
-        <ListButton icon={ListTodoIcon} label="Checklist" listType="taskList" />
-        <CommandButton
-          icon={UndoIcon}
-          label="Undo last edit"
-          command={{ type: 'undo' }}
-          isDisabled={!canUndo}
-        />
-        <IconButton
-          variant="plain"
-          icon={isKeyboardOpen ? KeyboardOffIcon : KeyboardIcon}
-          accessibilityLabel={isKeyboardOpen ? 'Hide keyboard' : 'Show keyboard'}
-          onPress={isKeyboardOpen ? stopEditing : focusEditor}
-        />
-      </ToolRow>
+      {hasContextRow ? <ContextRow /> : <FormatRow />}
     </>
   );
 }

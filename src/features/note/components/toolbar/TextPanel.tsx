@@ -1,8 +1,5 @@
 import CodeIcon from 'lucide-react-native/icons/code';
-import ItalicIcon from 'lucide-react-native/icons/italic';
 import ListIcon from 'lucide-react-native/icons/list';
-import ListIndentDecreaseIcon from 'lucide-react-native/icons/list-indent-decrease';
-import ListIndentIncreaseIcon from 'lucide-react-native/icons/list-indent-increase';
 import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import StrikethroughIcon from 'lucide-react-native/icons/strikethrough';
 import TextQuoteIcon from 'lucide-react-native/icons/text-quote';
@@ -15,10 +12,11 @@ import { SCREEN_MARGIN } from '@/theme/layout';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { IconButton } from '@/ui/IconButton';
 
+import { FormatTools } from './FormatTools';
 import { CommandButton, ListButton, TextStyleButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
-import { useIsFormatBarNarrow } from '../../hooks/useIsFormatBarNarrow';
+import { useFormatTools } from '../../hooks/useFormatTools';
 
 const BLOCK_OPTIONS: { value: BlockType; label: string }[] = [
   { value: 'heading1', label: 'Title' },
@@ -30,8 +28,8 @@ const BLOCK_OPTIONS: { value: BlockType; label: string }[] = [
 
 export function TextPanel(): ReactElement {
   const { sendCommand, openSheet } = usePane();
-  const { blockType, isInQuote, listType } = usePaneState(({ selection }) => selection);
-  const isFormatBarNarrow = useIsFormatBarNarrow();
+  const { blockType, isInQuote } = usePaneState(({ selection }) => selection);
+  const { panelTools } = useFormatTools();
 
   return (
     <>
@@ -47,24 +45,10 @@ export function TextPanel(): ReactElement {
         />
       </View>
       <ToolRow isJustified>
-        {isFormatBarNarrow && (
-          <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />
-        )}
         <ListButton icon={ListIcon} label="Bulleted list" listType="bulletList" />
         <ListButton icon={ListOrderedIcon} label="Numbered list" listType="orderedList" />
-        <CommandButton
-          icon={ListIndentDecreaseIcon}
-          label="Outdent"
-          command={{ type: 'outdent' }}
-          isDisabled={!listType}
-        />
-        <CommandButton
-          icon={ListIndentIncreaseIcon}
-          label="Indent"
-          command={{ type: 'indent' }}
-          isDisabled={!listType}
-        />
-        <CommandButton
+        <FormatTools names={panelTools} />
+<CommandButton
           icon={TextQuoteIcon}
           label="Quote"
           command={{ type: 'toggleQuote' }}

@@ -1,3 +1,6 @@
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import KeyboardOffIcon from 'lucide-react-native/icons/keyboard-off';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import type { EditorCommand, ListType, TextStyle } from '@/domain/bridge/editorCommand';
@@ -7,6 +10,7 @@ import type { ColorName } from '@/ui/resolveColor';
 
 import { usePane, usePaneState } from '../../hooks/PaneContext';
 import type { PanelName } from '../../hooks/paneState';
+import { useIsKeyboardDismissed } from '../../hooks/useIsKeyboardDismissed';
 
 interface ToolButtonProps {
   icon: IconComponent;
@@ -85,6 +89,31 @@ export function PanelButton({
       accessibilityLabel={label}
       isSelected={isOpen || isActive}
       onPress={() => togglePanel(panel)}
+    />
+  );
+}
+
+export function UndoButton(): ReactElement {
+  const canUndo = usePaneState(({ selection }) => selection.canUndo);
+  return <CommandButton icon={UndoIcon} label="Undo last edit" command={{ type: 'undo' }} isDisabled={!canUndo} />;
+}
+
+export function KeyboardButton(): ReactElement {
+  const { hideKeyboard, focusEditor, closePanel } = usePane();
+  const isFocused = usePaneState(({ selection }) => selection.isFocused);
+  const isKeyboardOpen = !useIsKeyboardDismissed() && isFocused;
+
+  function stopEditing(): void {
+    closePanel();
+    hideKeyboard();
+  }
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={isKeyboardOpen ? KeyboardOffIcon : KeyboardIcon}
+      accessibilityLabel={isKeyboardOpen ? 'Hide keyboard' : 'Show keyboard'}
+      onPress={isKeyboardOpen ? stopEditing : focusEditor}
     />
   );
 }

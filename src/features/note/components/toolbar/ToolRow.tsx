@@ -14,11 +14,13 @@ const CHIP_GAP = 6;
 interface ToolRowProps {
   /** Spreads icon buttons across the full width. */
   isJustified?: boolean;
+  /** False where the row sits between other controls. */
+  isPadded?: boolean;
   children: ReactNode;
 }
 
 /** One line of controls. It scrolls when they do not fit, and a tap leaves the keyboard open. */
-export function ToolRow({ isJustified, children }: ToolRowProps): ReactElement {
+export function ToolRow({ isJustified, isPadded = true, children }: ToolRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -26,7 +28,7 @@ export function ToolRow({ isJustified, children }: ToolRowProps): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.scrollView}
-      contentContainerStyle={[styles.row, isJustified ? styles.justified : styles.packed]}
+      contentContainerStyle={[styles.row, isJustified ? styles.justified : styles.packed, !isPadded && styles.unpadded]}
     >
       {children}
     </ScrollView>
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   packed: { gap: CHIP_GAP, paddingHorizontal: SPACING.md },
+  unpadded: { paddingHorizontal: 0 },
   target: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
