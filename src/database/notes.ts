@@ -159,8 +159,9 @@ export const moduleNotesQuery = defineQuery(NOTE_SUMMARY_TABLES, ({ database }, 
   listModuleNotes(database, moduleId),
 );
 
-export const recentNotesQuery = defineQuery(NOTE_SUMMARY_TABLES, ({ database }, request: RecentNotesRequest) =>
-  listRecentNotes(database, request),
+export const recentNotesQuery = defineQuery(
+  NOTE_SUMMARY_TABLES,
+  ({ database }, request: RecentNotesRequest) => listRecentNotes(database, request),
 );
 
 export const noteTypographyQuery = defineQuery([notes], ({ database }, noteKey: NoteKey) =>

@@ -1,18 +1,13 @@
-import { type ComponentType, createElement, type ReactElement, type ReactNode, useMemo } from 'react';
+import { createElement, type ReactElement, type ReactNode, useMemo } from 'react';
 
 import {
   type AppNavigation,
   AppNavigationContext,
   useAppNavigation,
 } from '@/ui/navigation/AppNavigation';
-import type { AppRoute } from '@/ui/navigation/DetailPane';
+import type { DetailRoute } from '@/ui/navigation/DetailPane';
 
 import { BROWSING_SCREENS } from './features';
-
-export interface DetailRoute {
-  name: string;
-  params?: object;
-}
 
 type DetailRoutesSetter = (routes: DetailRoute[]) => void;
 
@@ -57,7 +52,7 @@ export function DefaultDetailScreen({
   route,
   onSetDetailRoutes,
 }: {
-  route: AppRoute;
+  route: DetailRoute;
   onSetDetailRoutes: DetailRoutesSetter;
 }): ReactElement {
   const appNavigation = useAppNavigation();
@@ -70,8 +65,12 @@ export function DefaultDetailScreen({
     }),
     [appNavigation, onSetDetailRoutes, route],
   );
-  const screen = BROWSING_SCREENS_BY_NAME.get(route.name) as ComponentType<{ route: AppRoute }>;
+  const screen = BROWSING_SCREENS_BY_NAME.get(route.name);
+  if (!screen) throw new Error(`route.name ${route.name} is not a browsing screen`);
+  const screenProps = { key: route.name, route };
   return (
-    <AppNavigationContext value={navigation}>{createElement(screen, { route })}</AppNavigationContext>
+    <AppNavigationContext value={navigation}>
+      {createElement(screen, screenProps)}
+    </AppNavigationContext>
   );
 }

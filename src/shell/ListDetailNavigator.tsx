@@ -16,12 +16,13 @@ import {
   NativeStackView,
 } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { IsBesideListContext, ListDetailLayout } from '@/ui/ListDetailLayout';
-import { type AppRoute, DetailPaneContext } from '@/ui/navigation/DetailPane';
+import { type DetailRoute, DetailPaneContext } from '@/ui/navigation/DetailPane';
 
-import { DefaultDetailScreen, type DetailRoute, ListNavigationProvider } from './DetailNavigation';
+import { DefaultDetailScreen, ListNavigationProvider } from './DetailNavigation';
 
 interface ListDetailNavigatorProps {
   activeTabName: string;
@@ -31,6 +32,10 @@ interface ListDetailNavigatorProps {
   isCompact: boolean;
   listFooter: ReactNode;
   children: ReactNode;
+}
+
+function isSameRoute(first?: DetailRoute | null, second?: DetailRoute | null): boolean {
+  return first?.name === second?.name && shallow(first?.params, second?.params);
 }
 
 /** A native stack whose first screen, the list, can stay visible beside the screens pushed from it. */
@@ -56,15 +61,16 @@ function ListDetailNavigator({
   const listRoutes = isStackSplit ? state.routes.slice(0, 1) : state.routes;
   const detailRoutes = state.routes.slice(listRoutes.length);
 
-  const [defaultRoutes, setDefaultRoutes] = useState<Record<string, AppRoute | null>>({});
+  const [defaultRoutes, setDefaultRoutes] = useState<Record<string, DetailRoute | null>>({});
   const setDefaultRoute = useCallback(
-    (tabName: string, route: AppRoute | null) =>
-      setDefaultRoutes((routes) => ({ ...routes, [tabName]: route })),
+    (tabName: string, route: DetailRoute | null) =>
+      setDefaultRoutes((routes) =>
+        isSameRoute(routes[tabName], route) ? routes : { ...routes, [tabName]: route },
+      ),
     [],
   );
   const defaultRoute = isStackSplit ? defaultRoutes[activeTabName] : null;
-  // `navigateTo` has checked each route's params against its name.
-  const selectedRoute = detailRoutes[0] as AppRoute | undefined;
+  const selectedRoute = isStackSplit ? state.routes[1] : undefined;
   const detailRoute = selectedRoute ?? defaultRoute ?? null;
   const canShowBoth = isStackSplit && hasDetailPane && !isCompact;
   const detailPane = useMemo(
@@ -120,4 +126,5 @@ type ListDetailTypeBag = Omit<NativeStackTypeBag, 'Navigator'> & {
   Navigator: typeof ListDetailNavigator;
 };
 
-export const ListDetailStack = createNavigatorFactory(ListDetailNavigator)() as TypedNavigator<ListDetailTypeBag>;
+export const ListDetailStack: TypedNavigator<ListDetailTypeBag> =
+  createNavigatorFactory(ListDetailNavigator)();

@@ -37,7 +37,10 @@ export function MainScreen(): ReactElement {
 
   const closeNote = (): void => void noteSessions.close();
   useBackHandler(isNoteOpen && !isNotePersistent, closeNote);
-  useBackHandler(isNotePersistent && sidebar.isCollapsed && !isSidePaneOpen, sidebar.toggleCollapsed);
+  useBackHandler(
+    isNotePersistent && sidebar.isCollapsed && !isSidePaneOpen,
+    sidebar.toggleCollapsed,
+  );
 
   function handleTabFocus(tabName: string): void {
     if (isSplitView && tabName !== activeTabName && tabName !== 'ThisWeek') closeNote();
@@ -58,7 +61,11 @@ export function MainScreen(): ReactElement {
         aria-hidden={isNoteOpen && !isSplitView}
         style={isSplitView ? sidebarStyle : styles.fullScreen}
       >
-        <BrowsingNavigator activeTabName={activeTabName} isNoteOpen={isNoteOpen} onTabFocus={handleTabFocus} />
+        <BrowsingNavigator
+          activeTabName={activeTabName}
+          isNoteOpen={isNoteOpen}
+          onTabFocus={handleTabFocus}
+        />
       </View>
       <PaneContainer
         isSplitView={isSplitView}
@@ -71,7 +78,7 @@ export function MainScreen(): ReactElement {
             <NotePane
               onSidePaneOpenChange={setIsSidePaneOpen}
               onToggleSidebar={isNotePersistent ? sidebar.toggleCollapsed : undefined}
- onEditStart={sidebar.collapseInPortrait}
+              onEditStart={sidebar.collapseInPortrait}
             />
           </NoteToastPane>
         </AfterFirstFrame>

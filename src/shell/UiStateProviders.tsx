@@ -13,7 +13,9 @@ export function UiStateProviders({ children }: PropsWithChildren): ReactElement 
     <PaywallRequestProvider>
       <DrawingToolProvider>
         <RevisionSessionProvider>
-          <ShareChooserProvider><SidebarProvider>{children}</SidebarProvider></ShareChooserProvider>
+          <ShareChooserProvider>
+            <SidebarProvider>{children}</SidebarProvider>
+          </ShareChooserProvider>
         </RevisionSessionProvider>
       </DrawingToolProvider>
     </PaywallRequestProvider>

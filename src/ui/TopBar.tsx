@@ -27,7 +27,15 @@ export function TopBar({
   return (
     <View>
       <View style={[screenStyles.column, styles.bar]}>
-        <View style={styles.backButton}>{hasBackButton && <IconButton icon={ChevronLeftIcon} accessibilityLabel="Back" onPress={onBack ?? goBack} />}</View>
+        <View style={styles.backButton}>
+          {hasBackButton && (
+            <IconButton
+              icon={ChevronLeftIcon}
+              accessibilityLabel="Back"
+              onPress={onBack ?? goBack}
+            />
+          )}
+        </View>
         {title ? (
           <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
             {title}

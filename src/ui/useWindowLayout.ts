@@ -6,12 +6,14 @@ const MIN_SPLIT_VIEW_WIDTH = 740;
 /** Excludes a phone in landscape. */
 const MIN_SPLIT_VIEW_HEIGHT = 520;
 const MAX_NARROW_WIDTH = 350;
+/** Up to this window width, a split view's list column is as narrow as a small phone. */
+const MAX_NARROW_SPLIT_VIEW_WIDTH = 790;
 const MIN_LARGE_TEXT_SCALE = 1.3;
 
 interface WindowLayout {
   /** The window has room for the side rail and two panes. */
   isSplitView: boolean;
-  /** A small phone, or a narrow window on a tablet. */
+  /** A small phone, or a narrow window or column on a tablet. */
   isNarrow: boolean;
   /** Side-by-side text should stack. */
   isLargeText: boolean;
@@ -20,9 +22,10 @@ interface WindowLayout {
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const { fontScale } = useTheme();
+  const isSplitView = width >= MIN_SPLIT_VIEW_WIDTH && height >= MIN_SPLIT_VIEW_HEIGHT;
   return {
-    isSplitView: width >= MIN_SPLIT_VIEW_WIDTH && height >= MIN_SPLIT_VIEW_HEIGHT,
-    isNarrow: width <= MAX_NARROW_WIDTH,
+    isSplitView,
+    isNarrow: width <= (isSplitView ? MAX_NARROW_SPLIT_VIEW_WIDTH : MAX_NARROW_WIDTH),
     isLargeText: fontScale >= MIN_LARGE_TEXT_SCALE,
   };
 }

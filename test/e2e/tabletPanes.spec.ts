@@ -23,7 +23,9 @@ test.describe('in landscape', () => {
     await getTab(page, 'This Week').click();
 
     await page.getByRole('button', { name: 'History' }).waitFor();
-    await expect(getEditorFrame(page).getByRole('heading', { name: 'Statistics' })).toBeInViewport();
+    await expect(
+      getEditorFrame(page).getByRole('heading', { name: 'Statistics' }),
+    ).toBeInViewport();
   });
 
   test('a row replaces the detail beside its list', async ({ page }) => {

@@ -19,6 +19,13 @@ async function startRevising(page) {
   await getEditorFrame(page).getByText('Tap to check').first().waitFor();
 }
 
+function waitForDefaultNote(page) {
+  return getEditorFrame(page)
+    .getByRole('img', { name: /^Bar chart/ })
+    .locator('svg')
+    .waitFor();
+}
+
 function openEconomicsNote(page) {
   return openNote(page, 'Microeconomics');
 }
@@ -97,8 +104,8 @@ defineScreenStates('revision', [
 ]);
 
 defineScreenStates('tablet', [
-  { name: 'two-panes', scenario: 'mid-term', viewport: TABLET },
-  { name: 'small', scenario: 'mid-term', viewport: SMALL_TABLET },
+  { name: 'two-panes', scenario: 'mid-term', viewport: TABLET, prepare: waitForDefaultNote },
+  { name: 'small', scenario: 'mid-term', viewport: SMALL_TABLET, prepare: waitForDefaultNote },
   { name: 'small-exams', scenario: 'revision', viewport: SMALL_TABLET, prepare: createExamSteps() },
   {
     name: 'next-step-unpinned',

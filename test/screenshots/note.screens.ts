@@ -145,7 +145,9 @@ defineScreenStates('templates', [
   buildState('locked-preview', 'mid-term', 'Cognition', (page) =>
     pressExactButtons(page, 'Use a template', /^Design log/),
   ),
-  buildState('preview-large-text', 'large-text,mid-term', 'Cognition', (page) => pressExactButtons(page, 'Use a template', /^Worked problem/)),
+  buildState('preview-large-text', 'large-text,mid-term', 'Cognition', (page) =>
+    pressExactButtons(page, 'Use a template', /^Worked problem/),
+  ),
 ]);
 
 defineScreenStates('history', [
@@ -153,6 +155,8 @@ defineScreenStates('history', [
   buildState('preview', 'note-history', 'Cognition', (page) =>
     pressExactButtons(page, 'History', /^Version from 09:12/),
   ),
-  buildState('preview-large-text', 'large-text,note-history', 'Cognition', (page) => pressExactButtons(page, 'History', /^Version from 09:12/)),
+  buildState('preview-large-text', 'large-text,note-history', 'Cognition', (page) =>
+    pressExactButtons(page, 'History', /^Version from 09:12/),
+  ),
   buildState('none', 'mid-term', 'Cognition', (page) => pressExactButtons(page, 'History')),
 ]);

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityActionEvent, StyleProp, ViewStyle } from 'react-native';
 
-import { useDetailRoute } from '@/ui/navigation/DetailPane';
-import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import {
   type Exam,
   formatDaysToExam,
@@ -11,9 +9,11 @@ import {
   getExamEndLabel,
 } from '@/domain/exams/exam';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDetailPane } from '@/ui/navigation/DetailPane';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 
 import type { ExamActions } from './useExamActions';
 
@@ -31,8 +31,7 @@ interface ExamButtonProps {
 export function ExamButton({ exam, actions, style, children }: ExamButtonProps): ReactElement {
   const now = useNow();
   const { navigateTo } = useAppNavigation();
-  const detailRoute = useDetailRoute();
-  const isSelected = detailRoute?.name === 'Exam' && detailRoute.params.examId === exam.id;
+  const isSelected = useDetailPane().showsRoute('Exam', { examId: exam.id });
   const selectedStyle = useSelectedRowStyle(isSelected);
   const labelParts = [
     formatExamTitle(exam),
@@ -55,7 +54,7 @@ export function ExamButton({ exam, actions, style, children }: ExamButtonProps):
         onPress={() => navigateTo('Exam', { examId: exam.id })}
         onLongPress={() => actions.openMenu(exam)}
         aria-selected={isSelected}
- style={[style, selectedStyle]}
+        style={[style, selectedStyle]}
       >
         {children}
       </Touchable>

@@ -2,16 +2,16 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import { useDetailRoute } from '@/ui/navigation/DetailPane';
-import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import { getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
 import { SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
+import { useDetailPane } from '@/ui/navigation/DetailPane';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { Text, useTextStyle } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import type { SeriesScope } from '../todo-editor/SeriesScopeSheet';
@@ -60,8 +60,7 @@ export const TodoRow = memo(function TodoRow({
   const { caption, dueLabel } = getTodoLabels(item, now, useDateFormatter());
   const isCompleted = item.completedAt !== null;
   const isDeletable = item.kind === 'todo';
-  const detailRoute = useDetailRoute();
-  const isSelected = detailRoute?.name === 'Todo' && detailRoute.params.todoId === item.id;
+  const isSelected = useDetailPane().showsRoute('Todo', { todoId: item.id });
   const selectedStyle = useSelectedRowStyle(isSelected);
   const labelParts = [
     item.title,

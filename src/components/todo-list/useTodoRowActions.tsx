@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useDetailRoute } from '@/ui/navigation/DetailPane';
 import type { TodoListItem } from '@/domain/todos/todoListItem';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDetailPane } from '@/ui/navigation/DetailPane';
 import { setItemCompleted } from '@/use-cases/todos/setTodoCompleted';
 
 import { TodoMenuSheet } from './TodoMenuSheet';
@@ -18,7 +18,7 @@ import { useDeleteTodo } from '../todo-editor/useDeleteTodo';
 export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactElement } {
   const { haptics } = useServices();
   const { navigateTo } = useAppNavigation();
-  const hasDetailPane = useDetailRoute() !== null;
+  const hasDetailPane = useDetailPane().isVisible;
   const setCompleted = useAction(setItemCompleted).run;
   const deleteTodo = useDeleteTodo();
   const rescheduleTodo = useRescheduleTodo();

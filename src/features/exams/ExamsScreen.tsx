@@ -4,9 +4,8 @@ import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { OfferBanner } from '@/components/deadlines/OfferBanners';
 import { ExamButton } from '@/components/exams/ExamButton';
@@ -24,6 +23,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDefaultDetailRoute, useDetailPane } from '@/ui/navigation/DetailPane';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
@@ -65,13 +65,11 @@ export function ExamsScreen(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
   const exams = (allExams ?? []).filter(({ isCancelled }) => !isCancelled);
   const [nextExam, ...laterExams] = exams.filter((exam) => !isExamOver(exam, now));
-  const examId = nextExam?.id;
-  const defaultDetailRoute = useMemo<AppRoute | null>(
-    () => (examId ? { name: 'Exam', params: { examId } } : null),
-    [examId],
+  useDefaultDetailRoute(
+    'Exams',
+    nextExam ? { name: 'Exam', params: { examId: nextExam.id } } : null,
   );
-  useDefaultDetailRoute('Exams', defaultDetailRoute);
-  const hasDetailPane = useDetailRoute() !== null;
+  const hasDetailPane = useDetailPane().isVisible;
   if (!allExams) return null;
 
   const interleavedExams = selectInterleavedExams(exams, now);

@@ -3,8 +3,6 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
-import { ListDetailLayout } from '@/ui/ListDetailLayout';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 import { noteTypographyQuery } from '@/database/notes';
 import { noteHistoryQuery } from '@/database/noteVersions';
 import { formatWeekTitle } from '@/domain/calendar/week';
@@ -16,6 +14,7 @@ import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { EmptyState } from '@/ui/EmptyState';
 import { Footnote } from '@/ui/Footnote';
+import { ListDetailLayout } from '@/ui/ListDetailLayout';
 import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { RouteParams, ScreenProps } from '@/ui/navigation/routes';
@@ -24,6 +23,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { VersionRow } from './components/VersionRow';
 import { NoteVersionScreen } from './NoteVersionScreen';
@@ -72,7 +72,12 @@ export function HistoryScreen({
         <Section key={day} title={day}>
           <ListGroup>
             {dayRows.map((row) => (
-              <VersionRow key={row.version.id} {...row} isSelected={row === selectedRow} onPress={() => openVersion(row)} />
+              <VersionRow
+                key={row.version.id}
+                {...row}
+                isSelected={row === selectedRow}
+                onPress={() => openVersion(row)}
+              />
             ))}
           </ListGroup>
         </Section>
@@ -98,7 +103,9 @@ export function HistoryScreen({
     <ListDetailLayout
       visiblePane={selectedRow ? 'both' : 'list'}
       list={list}
-      detail={selectedRow && <NoteVersionScreen route={{ params: getVersionParams(selectedRow) }} />}
+      detail={
+        selectedRow && <NoteVersionScreen route={{ params: getVersionParams(selectedRow) }} />
+      }
     />
   );
 }

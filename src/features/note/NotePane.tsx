@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { NoteSide } from '@/domain/notes/note';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 import { DrawingView } from '@/features/drawing';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { EditorWebView } from './components/EditorWebView';
 import { LoadedNote } from './components/LoadedNote';
@@ -30,7 +30,11 @@ interface NotePaneProps extends NoteTopBarProps {
 }
 
 /** The contents of the note pane. Its WebView stays mounted whether or not a note is open. */
-export function NotePane({ onSidePaneOpenChange, onEditStart, ...topBarProps }: NotePaneProps): ReactElement {
+export function NotePane({
+  onSidePaneOpenChange,
+  onEditStart,
+  ...topBarProps
+}: NotePaneProps): ReactElement {
   const styles = useStyles();
   const { isSplitView } = useWindowLayout();
   const { noteSessions } = useAppContext();
@@ -76,12 +80,7 @@ export function NotePane({ onSidePaneOpenChange, onEditStart, ...topBarProps }: 
       <Screen surface="surface">
         {pane && (
           <PaneContext value={pane}>
-            <NoteTopBar
-              {...topBarProps}
-              session={session}
-              side={side}
-              onSideChange={changeSide}
-            />
+            <NoteTopBar {...topBarProps} session={session} side={side} onSideChange={changeSide} />
             {session && <SaveFailureBanner session={session} />}
           </PaneContext>
         )}

@@ -60,7 +60,14 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen surface="surface" topBar={topBar} hasFooterBorder footer={paywall.selectedOffer && <PaywallFooter paywall={paywall} offer={paywall.selectedOffer} />}>
+    <ScrollScreen
+      surface="surface"
+      topBar={topBar}
+      hasFooterBorder
+      footer={
+        paywall.selectedOffer && <PaywallFooter paywall={paywall} offer={paywall.selectedOffer} />
+      }
+    >
       <View style={styles.introduction}>
         <Text role="heading" variant="largeTitle">
           {'Always know\nwhat to do next'}

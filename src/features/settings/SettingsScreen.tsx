@@ -11,13 +11,13 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 
-import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { FONTS } from '@/theme/typography';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDefaultDetailRoute, useDetailPane } from '@/ui/navigation/DetailPane';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
@@ -27,16 +27,14 @@ import { Tag } from '@/ui/Tag';
 import { useReminderSwitch } from './hooks/useReminderSwitch';
 import { useSettingsSummary } from './hooks/useSettingsSummary';
 
-const DEFAULT_DETAIL_ROUTE: AppRoute = { name: 'FontSettings', params: undefined };
-
 export function SettingsScreen(): ReactElement {
   const { fontId, isRecallEnabled } = useSettings();
   const setKindEnabled = useReminderSwitch();
   const { isPlus } = useEntitlement();
   const summary = useSettingsSummary();
   const { navigateTo } = useAppNavigation();
-  const detailName = useDetailRoute()?.name;
-  useDefaultDetailRoute('Settings', DEFAULT_DETAIL_ROUTE);
+  const { showsRoute } = useDetailPane();
+  useDefaultDetailRoute('Settings', { name: 'FontSettings', params: undefined });
 
   return (
     <ScrollScreen>
@@ -48,7 +46,8 @@ export function SettingsScreen(): ReactElement {
             tone="blue"
             title="Font, size and spacing"
             value={FONTS[fontId].displayName}
-            isSelected={detailName === 'FontSettings'} onPress={() => navigateTo('FontSettings')}
+            isSelected={showsRoute('FontSettings')}
+            onPress={() => navigateTo('FontSettings')}
           />
           <ListRow
             icon={PaletteIcon}
@@ -56,7 +55,8 @@ export function SettingsScreen(): ReactElement {
             title="Looks"
             hasChevron
             accessory={!isPlus && <Tag label="Plus" />}
-            isSelected={detailName === 'Appearance'} onPress={() => navigateTo('Appearance')}
+            isSelected={showsRoute('Appearance')}
+            onPress={() => navigateTo('Appearance')}
           />
         </ListGroup>
       </Section>
@@ -67,20 +67,23 @@ export function SettingsScreen(): ReactElement {
             tone="green"
             title="Timetable"
             value={summary.timetable}
-            isSelected={detailName === 'TimetableSettings'} onPress={() => navigateTo('TimetableSettings')}
+            isSelected={showsRoute('TimetableSettings')}
+            onPress={() => navigateTo('TimetableSettings')}
           />
           <ListRow
             icon={BookOpenIcon}
             tone="orange"
             title="Modules and terms"
-            isSelected={detailName === 'ModulesAndTerms'} onPress={() => navigateTo('ModulesAndTerms')}
+            isSelected={showsRoute('ModulesAndTerms')}
+            onPress={() => navigateTo('ModulesAndTerms')}
           />
           <ListRow
             icon={BellIcon}
             tone="danger"
             title="Reminders"
             value={summary.reminders}
-            isSelected={detailName === 'ReminderSettings'} onPress={() => navigateTo('ReminderSettings')}
+            isSelected={showsRoute('ReminderSettings')}
+            onPress={() => navigateTo('ReminderSettings')}
           />
           <SwitchRow
             icon={RepeatIcon}
@@ -105,13 +108,15 @@ export function SettingsScreen(): ReactElement {
             tone="orange"
             title="Recently deleted"
             value={summary.deletedItems}
-            isSelected={detailName === 'DeletedItems'} onPress={() => navigateTo('DeletedItems')}
+            isSelected={showsRoute('DeletedItems')}
+            onPress={() => navigateTo('DeletedItems')}
           />
           <ListRow
             icon={ShieldCheckIcon}
             tone="green"
             title="Privacy and diagnostics"
-            isSelected={detailName === 'Privacy'} onPress={() => navigateTo('Privacy')}
+            isSelected={showsRoute('Privacy')}
+            onPress={() => navigateTo('Privacy')}
           />
         </ListGroup>
       </Section>
@@ -121,9 +126,16 @@ export function SettingsScreen(): ReactElement {
             icon={SparklesIcon}
             title="Subscription"
             value={isPlus ? 'Plus' : 'Free'}
-            isSelected={detailName === 'Subscription'} onPress={() => navigateTo('Subscription')}
+            isSelected={showsRoute('Subscription')}
+            onPress={() => navigateTo('Subscription')}
           />
-          <ListRow icon={InfoIcon} tone="slate" title="About" isSelected={detailName === 'About'} onPress={() => navigateTo('About')} />
+          <ListRow
+            icon={InfoIcon}
+            tone="slate"
+            title="About"
+            isSelected={showsRoute('About')}
+            onPress={() => navigateTo('About')}
+          />
         </ListGroup>
       </Section>
     </ScrollScreen>

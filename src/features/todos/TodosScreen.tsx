@@ -3,22 +3,22 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { type AppRoute, useDefaultDetailRoute, useDetailRoute } from '@/ui/navigation/DetailPane';
 import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
 import { PlatformBanner } from '@/components/deadlines/OfferBanners';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
-import { EMPTY_TODO_FILTER, formatRemainingCount, type TodoGroup } from '@/domain/todos/groupTodos';
+import { EMPTY_TODO_FILTER, formatRemainingCount } from '@/domain/todos/groupTodos';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanNavigation } from '@/hooks/usePlanNavigation';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useDefaultDetailRoute, useDetailPane } from '@/ui/navigation/DetailPane';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Tag } from '@/ui/Tag';
@@ -29,11 +29,6 @@ import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
 import { useTodoSections } from './hooks/useTodoSections';
 
-function getFirstTodoRoute(groups: readonly TodoGroup[]): AppRoute | null {
-  const todo = groups.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
-  return todo ? { name: 'Todo', params: { todoId: todo.id } } : null;
-}
-
 export function TodosScreen(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
   const { openBriefInput } = usePlanNavigation();
@@ -42,9 +37,12 @@ export function TodosScreen(): ReactElement | null {
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
   const { sections, toggleWeek } = useTodoSections(groups);
-  const detailName = useDetailRoute()?.name;
-  const defaultDetailRoute = useMemo(() => getFirstTodoRoute(groups ?? []), [groups]);
-  useDefaultDetailRoute('Todos', defaultDetailRoute);
+  const { showsRoute } = useDetailPane();
+  const firstTodo = groups?.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
+  useDefaultDetailRoute(
+    'Todos',
+    firstTodo ? { name: 'Todo', params: { todoId: firstTodo.id } } : null,
+  );
   if (!groups) return null;
 
   const isFiltered = filterLabel !== '';
@@ -91,7 +89,8 @@ export function TodosScreen(): ReactElement | null {
           tone="orange"
           title="Course site"
           subtitle="Deadlines from Canvas, Moodle and more"
-          isSelected={detailName === 'DeadlineSources'} onPress={() => navigateTo('DeadlineSources')}
+          isSelected={showsRoute('DeadlineSources')}
+          onPress={() => navigateTo('DeadlineSources')}
         />
         <ListRow
           icon={ListTreeIcon}
@@ -104,7 +103,8 @@ export function TodosScreen(): ReactElement | null {
           icon={CheckCheckIcon}
           tone="green"
           title="Completed"
-          isSelected={detailName === 'CompletedTodos'} onPress={() => navigateTo('CompletedTodos', filter)}
+          isSelected={showsRoute('CompletedTodos')}
+          onPress={() => navigateTo('CompletedTodos', filter)}
         />
       </ListGroup>
     </>

@@ -41,7 +41,9 @@ it('skips a last open note that was deleted', async () => {
   const noteKey = await writeNote('LAW204');
   await deleteNote(context, noteKey);
 
-  expect(await findDefaultNote(context, week, noteKey)).toEqual(await findNoteKey(context, 'ECON201'));
+  expect(await findDefaultNote(context, week, noteKey)).toEqual(
+    await findNoteKey(context, 'ECON201'),
+  );
 });
 
 it('returns the latest note outside a class', async () => {

@@ -10,7 +10,7 @@ import {
   formatExamListTitle,
 } from '@/domain/exams/exam';
 import { getDistinctCode } from '@/domain/modules/module';
-import { joinDetails } from '@/domain/text/formatText';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
@@ -92,7 +92,7 @@ export function ExamHeader({
           {formatExamListTitle(exam)}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={maxLineCount}>
-          {joinDetails([timeText, exam.location])}
+          {preventDetailBreaks(joinDetails([timeText, exam.location]))}
         </Text>
       </View>
       <Countdown exam={exam} />

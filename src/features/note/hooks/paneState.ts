@@ -58,7 +58,12 @@ export function isTablePanel(panel: PanelName | null): boolean {
 }
 
 /** Returns what the selection is in, if that has tools that replace the format row. */
-export function getSelectionKind({ selectedNode, link, table, taskItem }: SelectionState): 'asset' | 'link' | 'table' | 'taskItem' | null {
+export function getSelectionKind({
+  selectedNode,
+  link,
+  table,
+  taskItem,
+}: SelectionState): 'asset' | 'link' | 'table' | 'taskItem' | null {
   if (selectedNode) return 'asset';
   if (link) return 'link';
   if (table) return 'table';

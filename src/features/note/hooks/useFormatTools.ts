@@ -6,7 +6,8 @@ import { getSelectionKind } from './paneState';
 /** Eight 44-point buttons and their padding. */
 const FULL_BAR_WIDTH = 360;
 
-export type FormatToolName = 'contextTools' | 'redo' | 'indent' | 'outdent' | 'checklist' | 'italic';
+export type FormatToolName =
+  'contextTools' | 'redo' | 'indent' | 'outdent' | 'checklist' | 'italic';
 
 /**
  * Gives the format row's variable slots to the tools that suit the selection best, and the rest to

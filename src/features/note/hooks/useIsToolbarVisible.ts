@@ -4,6 +4,6 @@ import { usePaneState } from './PaneContext';
 import { isReading } from './paneState';
 
 export function useIsToolbarVisible(): boolean {
-  const { isSplitView } = useWindowLayout();
-  return !usePaneState(isReading) || isSplitView;
+  const { isSplitView, isNarrow } = useWindowLayout();
+  return !usePaneState(isReading) || (isSplitView && !isNarrow);
 }

@@ -51,7 +51,13 @@ const BANNERS_BY_STATE: Partial<Record<PurchaseState, BannerProps>> = {
 };
 
 /** The purchase button with its price, under the result of the last attempt. */
-export function PaywallFooter({ paywall, offer }: { paywall: Paywall; offer: ProductOffer }): ReactElement {
+export function PaywallFooter({
+  paywall,
+  offer,
+}: {
+  paywall: Paywall;
+  offer: ProductOffer;
+}): ReactElement {
   const { purchaseState, startPurchase } = paywall;
   const restore = useRestorePurchases();
   const banner = BANNERS_BY_STATE[purchaseState];

@@ -20,9 +20,19 @@ export function PaywallLinks(): ReactElement {
         Everything that’s free stays free.
       </Text>
       <View style={styles.links}>
-        <Button label="Restore purchase" variant="plain" isLoading={restore.isPending} onPress={restore.run} />
+        <Button
+          label="Restore purchase"
+          variant="plain"
+          isLoading={restore.isPending}
+          onPress={restore.run}
+        />
         <Button label="Terms" variant="plain" tone="slate" onPress={() => openUrl(termsUrl)} />
-        <Button label="Privacy" variant="plain" tone="slate" onPress={() => openUrl(privacyPolicyUrl)} />
+        <Button
+          label="Privacy"
+          variant="plain"
+          tone="slate"
+          onPress={() => openUrl(privacyPolicyUrl)}
+        />
       </View>
     </View>
   );
@@ -31,5 +41,10 @@ export function PaywallLinks(): ReactElement {
 const styles = StyleSheet.create({
   container: { marginTop: 'auto', marginBottom: -SPACING.xl },
   centeredText: { textAlign: 'center' },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+  },
 });

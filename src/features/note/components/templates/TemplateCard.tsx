@@ -7,10 +7,10 @@ import { joinDetails } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { GuardedTouchable } from '@/ui/GuardedTouchable';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
-import { GuardedTouchable } from '@/ui/GuardedTouchable';
 
 /** The page is an illustration, so its text does not follow the system text size. */
 const PAGE_METRICS = {
@@ -39,14 +39,23 @@ export function TemplateCard({
   const styles = useStyles();
   const { palette } = useTheme();
   const { height, padding, fontSize, ruleHeight, sectionCount } = PAGE_METRICS[size];
-  const ruleStyle = { height: ruleHeight, borderRadius: ruleHeight, backgroundColor: palette.border };
+  const ruleStyle = {
+    height: ruleHeight,
+    borderRadius: ruleHeight,
+    backgroundColor: palette.border,
+  };
 
   return (
     <GuardedTouchable accessibilityLabel={accessibilityLabel} style={styles.card} onPress={onPress}>
       <View aria-hidden style={[styles.page, { height, padding, gap: padding / 2 }]}>
         {template.sections.slice(0, sectionCount).map(([heading]) => (
           <View key={heading} style={{ gap: ruleHeight }}>
-            <Text weight={700} color={tone} numberOfLines={1} style={{ fontSize, lineHeight: 1.5 * fontSize }}>
+            <Text
+              weight={700}
+              color={tone}
+              numberOfLines={1}
+              style={{ fontSize, lineHeight: 1.5 * fontSize }}
+            >
               {heading}
             </Text>
             <View style={ruleStyle} />
@@ -74,6 +83,11 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   shortRule: { width: '62%' },
-  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   name: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -15,7 +15,6 @@ import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { usePane, usePaneState } from '../../hooks/PaneContext';
-import { useIsFormatBarNarrow } from '../../hooks/useIsFormatBarNarrow';
 
 /** Part of a fifth row is in view, which shows that the list scrolls. */
 const MAX_LIST_HEIGHT = 236;
@@ -34,8 +33,8 @@ const ROLE_LABELS_BY_TYPE: Partial<Record<ChartType, Record<ColumnRole, string>>
 
 export function ChartColumnsBar(): ReactElement | null {
   const { store, sendCommand } = usePane();
-  const { isLargeText } = useWindowLayout();
-  const isStacked = useIsFormatBarNarrow() || isLargeText;
+  const { isNarrow, isLargeText } = useWindowLayout();
+  const isStacked = isNarrow || isLargeText;
   const table = usePaneState(({ selection }) => selection.table);
   if (!table?.chartType || !table.columnState) return null;
 

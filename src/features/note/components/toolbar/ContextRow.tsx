@@ -5,10 +5,11 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/ui/IconButton';
 import type { SelectionState } from '@/domain/bridge/editorCommand';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 import { SPACING } from '@/theme/layout';
+import { IconButton } from '@/ui/IconButton';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { FormatTools } from './FormatTools';
 import { TableTools } from './TableTools';
@@ -24,11 +25,7 @@ function AssetTools({ node }: { node: DocumentNode }): ReactElement {
   const name = node.type === 'image' ? 'picture' : 'PDF';
   return (
     <>
-      <ToolChip
-        label="Open"
-        accessibilityLabel={`Open ${name}`}
-        onPress={() => openAsset(node)}
-      />
+      <ToolChip label="Open" accessibilityLabel={`Open ${name}`} onPress={() => openAsset(node)} />
       <ToolChip
         label="Share"
         accessibilityLabel={`Share ${name}`}
@@ -50,9 +47,14 @@ function LinkTools({ href }: { href: string }): ReactElement {
   return (
     <>
       <ToolChip label="Open link" onPress={() => openLink(href)} />
-      <ToolChip label="Edit" accessibilityLabel="Edit link" onPress={() => openSheet({ name: 'link' })} />
       <ToolChip
-        label="Remove" accessibilityLabel="Remove link"
+        label="Edit"
+        accessibilityLabel="Edit link"
+        onPress={() => openSheet({ name: 'link' })}
+      />
+      <ToolChip
+        label="Remove"
+        accessibilityLabel="Remove link"
         onPress={() => sendCommand({ type: 'removeLink' })}
       />
     </>
@@ -74,21 +76,24 @@ function TodoChip({ checkboxTodoId }: { checkboxTodoId: string | null }): ReactE
 }
 
 function getSelectionTools(selection: SelectionState): ReactElement | null {
-  const { selectedNode, link, table, listType, taskItem } = selection;
+  const { selectedNode, link, table, taskItem } = selection;
   if (selectedNode) return <AssetTools node={selectedNode} />;
   if (link) return <LinkTools href={link.href} />;
   if (table) return <TableTools />;
-  return taskItem && (
-    <>
-      <TodoChip checkboxTodoId={taskItem.todoId} />
-      <FormatTools names={['indent', 'outdent']} />
-    </>
+  return (
+    taskItem && (
+      <>
+        <TodoChip checkboxTodoId={taskItem.todoId} />
+        <FormatTools names={['indent', 'outdent']} />
+      </>
+    )
   );
 }
 
 /** The tools for whatever the caret is in. The buttons at each end stay in view when they scroll. */
 export function ContextRow(): ReactElement {
   const { store } = usePane();
+  const { isNarrow } = useWindowLayout();
   const selection = usePaneState((state) => state.selection);
 
   return (
@@ -102,7 +107,7 @@ export function ContextRow(): ReactElement {
       <View style={styles.scrollingTools}>
         <ToolRow isPadded={false}>{getSelectionTools(selection)}</ToolRow>
       </View>
-      <UndoButton />
+      {!isNarrow && <UndoButton />}
       {selection.table ? (
         <CommandButton
           icon={ArrowRightToLineIcon}
@@ -118,6 +123,11 @@ export function ContextRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 2,
+  },
   scrollingTools: { flex: 1 },
 });

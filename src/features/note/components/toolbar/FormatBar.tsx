@@ -18,7 +18,12 @@ import { TextPanel } from './TextPanel';
 import { KeyboardButton, PanelButton, TextStyleButton, UndoButton } from './ToolButtons';
 import { ToolRow } from './ToolRow';
 import { usePaneState } from '../../hooks/PaneContext';
-import { getSelectionKind, isTablePanel, type PanelName, type PaneState } from '../../hooks/paneState';
+import {
+  getSelectionKind,
+  isTablePanel,
+  type PanelName,
+  type PaneState,
+} from '../../hooks/paneState';
 import { useFormatTools } from '../../hooks/useFormatTools';
 
 const PANELS: Record<PanelName, ReactElement> = {
@@ -42,7 +47,12 @@ function FormatRow(): ReactElement {
     <ToolRow isJustified>
       <PanelButton icon={PlusIcon} label="Insert" panel="insert" />
       <PanelButton icon={ALargeSmallIcon} label="Text style" panel="text" />
-      <PanelButton icon={HighlighterIcon} label="Highlight" panel="highlight" isActive={isHighlighted} />
+      <PanelButton
+        icon={HighlighterIcon}
+        label="Highlight"
+        panel="highlight"
+        isActive={isHighlighted}
+      />
       <TextStyleButton icon={BoldIcon} label="Bold" textStyle="bold" />
       <FormatTools names={rowTools} />
       <UndoButton />

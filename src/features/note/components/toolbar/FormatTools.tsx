@@ -28,8 +28,12 @@ function ContextToolsButton(): ReactElement {
 const TOOLS: Record<FormatToolName, ReactElement> = {
   italic: <TextStyleButton icon={ItalicIcon} label="Italic" textStyle="italic" />,
   checklist: <ListButton icon={ListTodoIcon} label="Checklist" listType="taskList" />,
-  outdent: <CommandButton icon={ListIndentDecreaseIcon} label="Outdent" command={{ type: 'outdent' }} />,
-  indent: <CommandButton icon={ListIndentIncreaseIcon} label="Indent" command={{ type: 'indent' }} />,
+  outdent: (
+    <CommandButton icon={ListIndentDecreaseIcon} label="Outdent" command={{ type: 'outdent' }} />
+  ),
+  indent: (
+    <CommandButton icon={ListIndentIncreaseIcon} label="Indent" command={{ type: 'indent' }} />
+  ),
   contextTools: <ContextToolsButton />,
   redo: <CommandButton icon={RedoIcon} label="Redo" command={{ type: 'redo' }} />,
 };

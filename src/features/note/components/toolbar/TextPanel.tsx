@@ -48,7 +48,7 @@ export function TextPanel(): ReactElement {
         <ListButton icon={ListIcon} label="Bulleted list" listType="bulletList" />
         <ListButton icon={ListOrderedIcon} label="Numbered list" listType="orderedList" />
         <FormatTools names={panelTools} />
-<CommandButton
+        <CommandButton
           icon={TextQuoteIcon}
           label="Quote"
           command={{ type: 'toggleQuote' }}

@@ -95,7 +95,14 @@ export function PanelButton({
 
 export function UndoButton(): ReactElement {
   const canUndo = usePaneState(({ selection }) => selection.canUndo);
-  return <CommandButton icon={UndoIcon} label="Undo last edit" command={{ type: 'undo' }} isDisabled={!canUndo} />;
+  return (
+    <CommandButton
+      icon={UndoIcon}
+      label="Undo last edit"
+      command={{ type: 'undo' }}
+      isDisabled={!canUndo}
+    />
+  );
 }
 
 export function KeyboardButton(): ReactElement {

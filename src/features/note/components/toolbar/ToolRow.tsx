@@ -28,7 +28,11 @@ export function ToolRow({ isJustified, isPadded = true, children }: ToolRowProps
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.scrollView}
-      contentContainerStyle={[styles.row, isJustified ? styles.justified : styles.packed, !isPadded && styles.unpadded]}
+      contentContainerStyle={[
+        styles.row,
+        isJustified ? styles.justified : styles.packed,
+        !isPadded && styles.unpadded,
+      ]}
     >
       {children}
     </ScrollView>
