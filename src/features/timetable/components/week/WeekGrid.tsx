@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getMinuteOfDay, getWeekday, MINUTES_PER_HOUR } from '@/domain/schedule/classSeries';
@@ -27,6 +27,8 @@ import { useEventSummarizer } from '../../hooks/useEventSummarizer';
 const MIN_BLOCK_HEIGHT = 11;
 const VERTICAL_PADDING = SPACING.sm;
 const NOW_DOT_SIZE = 7;
+/** The fraction of the viewport that is above the current time when the grid opens. */
+const NOW_VIEWPORT_FRACTION = 1 / 3;
 
 interface WeekGridProps extends WeekViewProps {
   /** Replaces the hours in a week without classes or exams. */
@@ -43,6 +45,7 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
   const today = useToday();
   const nowMinute = getMinuteOfDay(useNow());
   const [viewport, setViewport] = useState({ width: useWindowDimensions().width, height: 0 });
+  const scrollViewRef = useRef<ScrollView>(null);
 
   function updateViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab reports a width of 0.
@@ -74,6 +77,17 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
     nowOffset >= 0 &&
     nowOffset <= hourCount * hourHeight;
 
+  const scrollToNow = useEffectEvent(() => {
+    if (!isNowVisible) return;
+    const y = Math.max(0, nowOffset - viewport.height * NOW_VIEWPORT_FRACTION);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  });
+  const isMeasured = viewport.height > 0;
+  // The tab stays mounted overnight, so a new `today` scrolls again. A change of week does not.
+  useEffect(() => {
+    if (isMeasured) scrollToNow();
+  }, [isMeasured, today]);
+
   const eventBlocks = blocksByDay.flatMap((blocks, dayIndex) => {
     const getFrame = (block: (typeof blocks)[number]): BlockFrame => ({
       top: getOffset(block.startMinute) + 2,
@@ -102,6 +116,7 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
     <>
       <DayHeaders {...viewProps} dayWidth={dayWidth} />
       <ScrollView
+        ref={scrollViewRef}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
         onLayout={updateViewport}
