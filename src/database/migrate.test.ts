@@ -57,6 +57,23 @@ it('rolls back the SQL of a migration whose migrateData rejects', async () => {
   ).toEqual([['1', 1]]);
 });
 
+// Rebuilding a table drops its triggers, and drizzle-kit does not recreate them.
+it('keeps every trigger that a migration has created', async () => {
+  const connection = await openConnection();
+  const matches = MIGRATIONS.join('').matchAll(/CREATE TRIGGER (\w+)/g);
+  const expectedNames = new Set(Array.from(matches, ([, name]) => name));
+
+  await applyMigrations(
+    connection,
+    MIGRATIONS.map((sql) => ({ sql })),
+  );
+
+  const rows = await connection.executeStatement(
+    `SELECT name FROM sqlite_schema WHERE type = 'trigger'`,
+  );
+  expect(new Set(rows.flat())).toEqual(expectedNames);
+});
+
 it('bundles every SQL migration file', () => {
   const directory = `${__dirname}/migrations`;
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.sql'));

@@ -1,5 +1,6 @@
 import { listGradeItems } from '@/database/grades';
 import { createManualItem, listScores } from '@/domain/grades/gradeItem';
+import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtures';
 import { buildTodo } from '@test/support/buildTodo';
 import {
   addSeries,
@@ -100,6 +101,17 @@ describe('a graded assignment', () => {
     await editEssay(todoId, { moduleId: null, type: 'task' });
 
     expect((await readModule()).result.average).toBe(64);
+  });
+
+  it('has its backed-up title and module after a restore over a later edit', async () => {
+    const backupBytes = await exportBackupBytes(context);
+    await editEssay(todoId, { title: 'Report', moduleId: 'statistics' });
+
+    await restoreBackupBytes(context, backupBytes);
+
+    expect(await listGradeItems(context.database)).toMatchObject([
+      { title: 'Essay', moduleId: 'law' },
+    ]);
   });
 
   it('is not offered again after the to-do is restored', async () => {
