@@ -76,6 +76,7 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
         <Button label="Open my note" onPress={() => openNote(noteKey)} />
       ) : (
         <Button
+          isGuarded
           label={module ? 'Add to my note' : 'Add module and note'}
           isLoading={addNote.isPending || isAlreadyAdded === undefined}
           onPress={() => addNote.run(note, destination)}
