@@ -33,6 +33,12 @@ test.describe('Markdown shortcuts', () => {
     'So y=$x^2$ in $HOME/$USER',
     '==P = MC== (**bold**) ***both*** plain',
     '**area $r^2$ here** and ==**nested**== plain',
+    'See:**bold** «**mot**» plain',
+    'これは**重要**で==必要==です',
+    'At $P^{*} + Q^{*}$ plain',
+    'So $a *b* c$ and `x *y* z` plain',
+    'Call __init__ first',
+    'Only $5 is **cheap** here',
   ];
 
   test('converts a formula that ends its line', async ({ editor }) => {

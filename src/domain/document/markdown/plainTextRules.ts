@@ -15,7 +15,8 @@ const EQUALITY_PATTERN = /={3,}|==(?=>)|(?<=<)==|(?<=[\w)\]])==(?=[A-Za-z\d(]|"\
 /** "__init__" or "__FILE__" */
 const DUNDER_PATTERN = /__(?:[a-z][a-z\d_]{0,40}|[A-Z][A-Z\d_]{0,40})__/y;
 /** A dunder that is code even in Markdown: "a.__dict__", "__len__()" or a common Python name. */
-const CODE_DUNDER_PATTERN = /(?<=\w\.)__|__\w{1,41}__(?:\(|\.\w)|__(?:init|main|name|repr|str)__/y;
+export const CODE_DUNDER_PATTERN =
+  /(?<=\w\.)__|__\w{1,41}__(?:\(|\.\w)|__(?:init|main|name|repr|str)__/y;
 /** A heading, bold text, a code fence, a link or a table's delimiter row. */
 const MARKUP_PATTERN = /^#{1,6} |(?:^|\s)\*\*[^*\n]{1,200}\*\*|^```|\]\(http|\| ?:?---/m;
 
