@@ -50,6 +50,15 @@ test.describe('tables', () => {
     expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|1', '£3|2', '|3']);
   });
 
+  test('pastes a column whose values resemble Markdown markers', async ({ editor }) => {
+    await editor.openDocument(TABLE_MARKDOWN);
+    await editor.moveCaretAfter('90');
+
+    await editor.pasteContent({ text: '>10\r\n-\r\n<5\r\n' });
+
+    expect(await getRowTexts(editor)).toEqual(['Price|Coffee', '£2|>10', '£3|-', '|<5']);
+  });
+
   test('pastes a spreadsheet row across', async ({ editor }) => {
     await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('£3');

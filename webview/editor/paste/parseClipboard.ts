@@ -22,6 +22,8 @@ const DATA_URI_PATTERN = /data:image\/[^"'>]+/g;
 const BARE_LINK_PATTERN = /^https?:\/\/\S+$/i;
 /** What the Markdown reader turns into unformatted text: "</sub>", "[[a]]", "[^1]:", indentation. */
 const TEXT_NOTATION_PATTERN = /<\/su[bp]>|\[\[|^\[\^|\n(?:\t| {2})/m;
+/** What Markdown reads as a block marker in a cell's value: a lone "-", or the ">" of ">10". */
+const VALUE_SYMBOL_PATTERN = /^(?:[-+*=]+$|>(?==? ?[\d.]))/gm;
 
 export interface ClipboardContent {
   text: string;
@@ -43,6 +45,13 @@ function isUnformatted(blocks: Fragment): boolean {
       hasType(block, 'paragraph') &&
       block.children.every((node) => hasType(node, 'text', 'hardBreak') && node.marks.length === 0),
   );
+}
+
+function canFillCells(state: EditorState, text: string): boolean {
+  if (!isInTable(state)) return false;
+  if (text.includes('\t')) return true;
+  const { content } = parsePastedText(text.replace(VALUE_SYMBOL_PATTERN, ''));
+  return isUnformatted(createFragment(state.schema, content));
 }
 
 /** Both parsers trim a phrase, which would join it to the words around the caret. */
@@ -107,8 +116,7 @@ export function parseClipboard(
 
   // Code editors and messaging apps wrap Markdown source in HTML that has no formatting.
   const blocks = createFragment(doc.type.schema, parsePastedText(text).content);
-  const canBeCells = isInTable(state) && (isUnformatted(blocks) || text.includes('\t'));
-  const rows = canBeCells && parseSingleRowOrColumn(text);
+  const rows = canFillCells(state, text) && parseSingleRowOrColumn(text);
   if (rows) return { blocks: createFragment(state.schema, [createTable(rows)]), images: [] };
 
   const textResult = { blocks, images: [] };
