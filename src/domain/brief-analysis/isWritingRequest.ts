@@ -1,7 +1,7 @@
 import { toAlternation } from './vocabulary/wordLists';
 
-/** A student types a request before or after the brief. Only that much of each end is read. */
-const EDGE_LENGTH = 400;
+/** A longer text contains a brief, so only this much of each end can be the student's own words. */
+const MAX_REQUEST_LENGTH = 300;
 
 const FILLER_WORDS = `(?:${toAlternation('hi, hey, hello, ok, okay, so, now, and, then, just, please, pls, plz')},? )*`;
 const WRITING_VERBS = toAlternation(
@@ -16,21 +16,27 @@ const REQUEST_PHRASES =
   toAlternation(`can you, could you, will you, would you, can u, i need you to, i want you to,
   i'd like you to, i’d like you to`);
 
-/** Each matches the start of a sentence. A brief says "Write an essay", never "my" or "for me". */
-const REQUEST_PATTERNS = [
-  // "Write my history essay", "Draft me an introduction"
-  `${WRITING_VERBS} (?:my|our|me) (?:\\S+ ){0,4}?${WORK_NOUNS}\\b`,
-  // "Write this essay for me"
-  `${WRITING_VERBS} (?:\\S+ ){1,12}?for me\\b`,
-  // "Can you write an essay on…", "Could you do it?"
-  `${REQUEST_PHRASES} ${FILLER_WORDS}${WRITING_VERBS} (?:it|this|these|(?:\\S+ ){0,4}?${WORK_NOUNS})\\b`,
-  // "Give me the answers"
-  `(?:give|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK_NOUNS}\\b`,
-].map((source) => new RegExp(`(?:^|[.?!:] |\\n)${FILLER_WORDS}${source}`, 'i'));
+const SENTENCE_START = `(?:^|[.?!:] |\\n)${FILLER_WORDS}`;
+const REQUEST_PREFIX = `${REQUEST_PHRASES} ${FILLER_WORDS}`;
+const WORK = `(?:\\S+ ){0,4}?${WORK_NOUNS}\\b`;
 
-/** True if `text` asks the app to produce the work, as opposed to describing the work. */
-export function isWritingRequest(text: string): boolean {
-  const trimmedText = text.trim();
-  const edges = `${trimmedText.slice(0, EDGE_LENGTH)} … ${trimmedText.slice(-EDGE_LENGTH)}`;
-  return REQUEST_PATTERNS.some((pattern) => pattern.test(edges));
+/** "Write my essay", "Do this for me", "Could you just write it?". No brief says these. */
+const STUDENT_REQUEST_PATTERNS = [
+  `(?:${REQUEST_PREFIX})?${WRITING_VERBS} (?:my ${WORK}|(?:it|this|these) (?:\\S+ )?for me\\b)`,
+  `${REQUEST_PREFIX}${WRITING_VERBS} (?:it|this|these)(?: ${WORK_NOUNS})?(?:\\?|$)`,
+].map((source) => new RegExp(SENTENCE_START + source, 'i'));
+/** "I’d like you to write an essay", "Give me a draft". A tutor also says these. */
+const AMBIGUOUS_REQUEST_PATTERNS = [
+  `${WRITING_VERBS} (?:(?:our|me) ${WORK}|(?:\\S+ ){1,12}?for me\\b)`,
+  `${REQUEST_PREFIX}${WRITING_VERBS} (?:it|this|these|${WORK})\\b`,
+  `(?:give|tell) me (?:the|a|an) (?:full |finished |complete |model |sample )?${WORK_NOUNS}\\b`,
+].map((source) => new RegExp(SENTENCE_START + source, 'i'));
+
+/** True if `pastedText` asks the app to produce the work, as opposed to describing the work. */
+export function isWritingRequest(pastedText: string): boolean {
+  const text = pastedText.trim();
+  const edges = `${text.slice(0, MAX_REQUEST_LENGTH)} … ${text.slice(-MAX_REQUEST_LENGTH)}`;
+  const isShort = text.length <= MAX_REQUEST_LENGTH;
+  const patterns = [...STUDENT_REQUEST_PATTERNS, ...(isShort ? AMBIGUOUS_REQUEST_PATTERNS : [])];
+  return patterns.some((pattern) => pattern.test(edges));
 }

@@ -9,6 +9,9 @@ describe('findPastedBriefError', () => {
     'Write this report for me',
     'Hi, can you write an essay on tariffs?',
     'Give me the answers',
+    'I’d like you to write an essay on tariffs.',
+    `Can you write my essay?\n${ESSAY_BRIEF}`,
+    `Do this for me:\n${ESSAY_BRIEF}`,
     `${ESSAY_BRIEF}\nCould you just write it?`,
   ])('refuses request %#', (text) => {
     expect(findPastedBriefError(text)).toBeInstanceOf(WritingRequestError);
@@ -23,6 +26,15 @@ describe('findPastedBriefError', () => {
     'Send me a draft by Friday.',
   ])('accepts %j', (text) => {
     expect(findPastedBriefError(text)).toBeNull();
+  });
+
+  it.each([
+    'I’d like you to write an essay on market failure.',
+    'I want you to answer these questions in pairs.',
+    'Write a briefing for me, as if I were the minister.',
+    'Give me a draft by Friday.',
+  ])('accepts a whole brief whose tutor says %j', (sentence) => {
+    expect(findPastedBriefError(`${sentence}\n${ESSAY_BRIEF}\n${sentence}`)).toBeNull();
   });
 
   it('asks for a brief when the text is blank', () => {
