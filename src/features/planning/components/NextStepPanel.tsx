@@ -38,7 +38,8 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
   const substep = step.substeps[substepIndex];
   const doneLabel = substep ? 'Whole step done' : 'Done';
   const isSplit = step.substeps.length > 0;
-  const pinnedLineCount = useWindowLayout().isLargeText ? 1 : 2;
+  // At large text, the label "First move" would fill the pinned row.
+  const isCompact = useWindowLayout().isLargeText && isNextStepPinned;
 
   function completeStep(): void {
     actions.setState(step, 'done');
@@ -70,9 +71,9 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
     <SubstepRow
       isGuarded
       substep={substep}
-      isFirst={substepIndex === 0}
+      isFirst={substepIndex === 0 && !isCompact}
       tone={plan.module?.color}
-      lineCount={isNextStepPinned ? pinnedLineCount : undefined}
+      lineCount={isNextStepPinned ? 2 : undefined}
       onToggle={() => actions.toggleSubstep(step, substepIndex)}
     />
   );
@@ -84,7 +85,7 @@ function NextStepCard({ plan, step }: NextStep): ReactElement {
         <View style={styles.pinnedContent}>
           <View style={styles.pinnedRow}>
             <Touchable {...titleButtonProps}>
-              <Text variant="headline" numberOfLines={pinnedLineCount}>
+              <Text variant="headline" numberOfLines={isCompact ? 1 : 2}>
                 {step.title}
               </Text>
             </Touchable>
