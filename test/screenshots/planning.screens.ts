@@ -26,7 +26,7 @@ async function openPlan(page) {
 }
 
 async function selectStepAction(page, actionName) {
-  await pressButton(page, 'Find six sources');
+  await pressButton(page, 'Find sources');
   await pressButton(page, actionName);
 }
 
@@ -139,7 +139,7 @@ function definePlanState(name, prepare) {
 
 defineScreenStates('plan', [
   definePlanState('accepted'),
-  definePlanState('step-menu', (page) => pressButton(page, 'Find six sources')),
+  definePlanState('step-menu', (page) => pressButton(page, 'Find sources')),
   definePlanState('smaller-step', (page) => selectStepAction(page, 'Make it smaller')),
   definePlanState('edit-step', (page) => selectStepAction(page, 'Edit or change week')),
   definePlanState('change-parts', async (page) => {

@@ -1,6 +1,5 @@
 import { classifyWork } from './facts/classifyWork';
 import { type BriefDeadlines, type DateOptions, findDeadlines } from './facts/findDeadlines';
-import { findSourceCount } from './facts/findSourceCount';
 import { findTitle } from './facts/findTitle';
 import { findWordCount } from './facts/findWordCount';
 import { buildLineTree, flattenLines } from './parsing/briefLines';
@@ -25,8 +24,8 @@ export function analyzeBrief(briefText: string, dateOptions: DateOptions): Brief
   const rootLines = buildLineTree(blocks);
   const lines = flattenLines(rootLines);
   const series = listSeries(rootLines);
-  const partLines = suggestLines(lines, series);
-  const workKind = classifyWork(lines, partLines);
+  const workKind = classifyWork(lines);
+  const partLines = suggestLines(lines, series, workKind);
   const partWordCounts = partLines.flatMap(({ fullText }) => parseWordCount(fullText) ?? []);
 
   return {
@@ -34,7 +33,6 @@ export function analyzeBrief(briefText: string, dateOptions: DateOptions): Brief
     title: findTitle(blocks, workKind),
     lines,
     hasChoice: series.some(isChoice),
-    sourceCount: findSourceCount(blocks),
     outline: {
       workKind,
       wordCount: findWordCount(blocks, partWordCounts),

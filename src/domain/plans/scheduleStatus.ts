@@ -1,4 +1,4 @@
-import type { PlanStep } from './plan';
+import type { Plan } from './plan';
 import { findOverload, groupStepsByWeek, type Overload } from './planWeeks';
 import { isDueWithinMinPlanningDays } from './scheduleSteps';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
@@ -15,12 +15,7 @@ export type ScheduleStatus =
   | ({ kind: 'overloaded' } & Overload)
   | { kind: 'scheduled'; finishDate: CalendarDate; spareDayCount: number };
 
-interface Schedule {
-  steps: readonly PlanStep[];
-  dueDate: CalendarDate;
-  scheduledDueDate: CalendarDate;
-  completedAt?: Date | null;
-}
+type Schedule = Pick<Plan, 'steps' | 'dueDate' | 'scheduledDueDate'> & Partial<Plan>;
 
 export function getScheduleStatus(
   { steps, dueDate, scheduledDueDate, completedAt }: Schedule,

@@ -22,7 +22,7 @@ export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export const NUMBER_WORDS =
+const NUMBER_WORDS =
   'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 /** Returns "six" for 6 and "20" for 20. */

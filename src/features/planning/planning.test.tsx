@@ -114,7 +114,7 @@ describe('an accepted plan', () => {
   it('can be ticked without Plus', async () => {
     const user = await openPlan(seedAcceptedPlan);
 
-    await user.press(screen.getByRole('checkbox', { name: 'Find six sources for the essay' }));
+    await user.press(screen.getByRole('checkbox', { name: 'Find sources for the essay' }));
 
     expect(await screen.findByText('2 of 9 done')).toBeOnTheScreen();
   });
@@ -122,7 +122,7 @@ describe('an accepted plan', () => {
   it('shows the paywall for Make it smaller without Plus', async () => {
     const user = await openPlan(seedAcceptedPlan);
 
-    await pressAppButtons(user, /^Find six sources/, /^Make it smaller/);
+    await pressAppButtons(user, /^Find sources/, /^Make it smaller/);
 
     expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
   });
@@ -175,10 +175,10 @@ describe('an accepted plan', () => {
   it('returns to To-dos after Undo', async () => {
     const user = await openPlan(seedAcceptedPlan);
     await pressAppButtons(user, 'Plan options', /^Delete plan/);
-    await waitFor(() => expect(screen.queryByText(/^Find six sources/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText(/^Find sources/)).not.toBeOnTheScreen());
 
     await pressAppButtons(user, 'Undo');
 
-    expect(await screen.findByText('Find six sources for the essay')).toBeOnTheScreen();
+    expect(await screen.findByText('Find sources for the essay')).toBeOnTheScreen();
   });
 });

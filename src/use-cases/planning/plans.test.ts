@@ -189,7 +189,7 @@ describe('loadNextStep', () => {
   it('returns the first unfinished step', async () => {
     await setStepState(await createPlan(), 0, 'done');
 
-    expect((await loadNextStep(context)).step.title).toBe('Find six sources for the essay');
+    expect((await loadNextStep(context)).step.title).toBe('Find sources for the essay');
   });
 
   it('prefers a step in progress', async () => {

@@ -1,4 +1,4 @@
-import { greatest, sum } from 'd3-array';
+import { greatest } from 'd3-array';
 
 import { WORK_KINDS, type WorkKind } from '../../plans/plan';
 import type { BriefLine } from '../parsing/briefLines';
@@ -27,7 +27,7 @@ const WORK_NAMES: Record<WorkKind, readonly [number, RegExp]> = {
 };
 
 const TITLE_LINE_COUNT = 4;
-const TITLE_WEIGHT = 6;
+const TITLE_BONUS = 5;
 
 function isProblem({ part, text }: BriefLine): boolean {
   const instruction = part?.remainder ?? text;
@@ -36,21 +36,15 @@ function isProblem({ part, text }: BriefLine): boolean {
 }
 
 /** Guesses the kind of work from what the brief calls it, above all in its title. */
-export function classifyWork(
-  lines: readonly BriefLine[],
-  partLines: readonly BriefLine[],
-): WorkKind {
-  if (partLines.filter(isProblem).length * 2 > partLines.length) return 'problemSet';
+export function classifyWork(lines: readonly BriefLine[]): WorkKind {
   const taskLines = lines.filter(({ isPolicy }) => !isPolicy);
+  const numberedLines = taskLines.filter(({ part, marker }) => part ?? marker?.style === 'number');
+  if (numberedLines.filter(isProblem).length * 3 > numberedLines.length) return 'problemSet';
   const scoreKind = (workKind: WorkKind): number => {
     const [weight, namePattern] = WORK_NAMES[workKind];
     const mentions = taskLines.filter(({ text }) => namePattern.test(text));
-    return (
-      weight *
-      sum(mentions, ({ index, kind }) =>
-        index < TITLE_LINE_COUNT && kind !== 'item' ? TITLE_WEIGHT : 1,
-      )
-    );
+    const titleMentions = mentions.filter(({ index }) => index < TITLE_LINE_COUNT);
+    return weight * (mentions.length + titleMentions.length * TITLE_BONUS);
   };
   return greatest(WORK_KINDS, scoreKind) ?? 'essay';
 }

@@ -7,7 +7,6 @@ import type { Block } from '../parsing/block';
 import { isPolicyLabel } from '../parsing/isPolicyLabel';
 import { DATE_PATTERN, type DateContext, parseDates, parseTime } from '../text/parseDates';
 import {
-  CELL_SEPARATOR,
   containsWord,
   removeParentheticals,
   splitSentences,
@@ -40,13 +39,8 @@ const DEADLINE_CUES = `due, deadline, deadlines, submit, submitted, submission, 
   handed in, handin, turn in, turned in, upload, uploaded, no later than, last date, delivery date,
   key dates, important dates, milestone, milestones, timeline, closes, closing date`;
 const DEADLINE_CUE_PATTERN = createPhrasePattern(DEADLINE_CUES);
-const PARENTHESIS_PATTERN = /[()]/g;
+const FIELD_SEPARATOR_PATTERN = /[|()]/;
 const DUE_PATTERN = createPhrasePattern('due, deadline');
-const FINAL_PATTERN = createPhrasePattern('final');
-/** "It must reach the office by", "Final review". Used only when no date has a deadline cue. */
-const WEAK_CUE_PATTERN = createPhrasePattern(
-  'must, hand, final, send, email, dates, present, presentation, presentations, in class',
-);
 /** "Feedback due" and "Late work" name another kind of date. "Feedback control" and "Late Antiquity" do not. */
 const OTHER_DATE_CUE_PATTERN = new RegExp(
   `\\b${toAlternation(`feedback, return, late, extension, extensions, resit, resits, marks, moderation`)}\\b(?:(?! [a-z])| ${toAlternation(
@@ -66,12 +60,9 @@ const EVENT_PATTERN = createPhrasePattern(
 );
 /** "A loan of $500 is due on" belongs to a question's scenario. */
 const PAYMENT_PATTERN = /[$£€] ?\d|\b(?:loan|payment|invoice|rent|instal+ment|payable)s?\b/i;
-const INTERIM_CUE_PATTERN = createPhrasePattern('draft, proposal, outline, formative, peer review');
 /** "2027", "2026/27" or "2026-2027", but not the number of a module such as "HIST 2010". */
 const YEAR_PATTERN =
   /(?<!\b(?!FALL|TERM|YEAR|AY)[A-Z]{2,4} |[\w/])(20\d\d)(?: ?[/–-] ?(?:20)?(\d\d))?(?![\d/])/;
-/** "Fall 2027" or "Semester 1, 2027", which gives the year even inside a sentence. */
-const TERM_PATTERN = /\b(?:fall|autumn|winter|spring|summer|semester|term)\b[\w ,]{0,12}20\d\d/i;
 /** Everything in a deadline's sentence except the name of what is due. */
 const DEADLINE_WORDING_PATTERN = new RegExp(
   `\\b(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d|week \\d+|[\\d,]+ words|${toAlternation(`is due, are due, due, date,
@@ -83,10 +74,7 @@ const DEADLINE_WORDING_PATTERN = new RegExp(
 function findStatedYears(blocks: readonly Block[]): number[] {
   const headerLines = blocks
     .slice(0, HEADER_BLOCK_COUNT)
-    .filter(
-      ({ text }) =>
-        TERM_PATTERN.test(text) || (!text.endsWith('.') && text.length <= MAX_ENTRY_LENGTH),
-    );
+    .filter(({ text }) => !text.endsWith('.') && text.length <= MAX_ENTRY_LENGTH);
   const match = YEAR_PATTERN.exec(headerLines.map(({ text }) => text).join('\n'));
   if (!match) return [];
   const year = Number(match[1]);
@@ -94,14 +82,11 @@ function findStatedYears(blocks: readonly Block[]): number[] {
 }
 
 function formatDeadlineTitle(text: string): string {
-  const cells = removeParentheticals(text)
-    .split(CELL_SEPARATOR.trim())
-    .map((cell) =>
-      cell.trim().replace(DEADLINE_WORDING_PATTERN, ' ').replace(PARENTHESIS_PATTERN, ''),
-    )
-    .map((cell) => trimPunctuation(collapseWhitespace(cell)));
-  const name = cells.find((cell) => containsWord(cell)) ?? '';
-  return capitalizeFirstLetter(name);
+  const name = removeParentheticals(text)
+    .split(FIELD_SEPARATOR_PATTERN)
+    .map((field) => collapseWhitespace(field.trim().replace(DEADLINE_WORDING_PATTERN, ' ')))
+    .find(containsWord);
+  return capitalizeFirstLetter(trimPunctuation(name ?? ''));
 }
 
 interface DatedSentence {
@@ -151,20 +136,13 @@ function parseDeadlines({ sentence, caption }: DatedSentence, context: DateConte
 /** Finds the final deadline and any earlier hand-ins, ignoring issue, feedback and late dates. */
 export function findDeadlines(blocks: readonly Block[], options: DateOptions): BriefDeadlines {
   const context = { ...options, statedYears: findStatedYears(blocks) };
-  const datedSentences = listDatedSentences(blocks);
-  const listDeadlines = (cuePattern: RegExp): Deadline[] =>
-    datedSentences
-      .filter(({ caption, sentence }) => cuePattern.test(`${caption} ${sentence}`))
-      .slice(0, MAX_DATED_SENTENCE_COUNT)
-      .flatMap((datedSentence) => parseDeadlines(datedSentence, context))
-      .sort((first, second) => first.date.localeCompare(second.date));
-  const statedDeadlines = listDeadlines(DEADLINE_CUE_PATTERN);
-  const deadlines = statedDeadlines.length > 0 ? statedDeadlines : listDeadlines(WEAK_CUE_PATTERN);
+  const deadlines = listDatedSentences(blocks)
+    .filter(({ caption, sentence }) => DEADLINE_CUE_PATTERN.test(`${caption} ${sentence}`))
+    .slice(0, MAX_DATED_SENTENCE_COUNT)
+    .flatMap((datedSentence) => parseDeadlines(datedSentence, context))
+    .sort((first, second) => first.date.localeCompare(second.date));
 
-  const finalDeadlines = deadlines.filter(
-    ({ title }) => FINAL_PATTERN.test(title) || !INTERIM_CUE_PATTERN.test(title),
-  );
-  const dueDate = (finalDeadlines.at(-1) ?? deadlines.at(-1))?.date ?? null;
+  const dueDate = deadlines.at(-1)?.date ?? null;
   const dueTime = deadlines.find(({ date, time }) => date === dueDate && time)?.time ?? null;
   const earlierDeadlines = deadlines.filter(
     ({ date, title }) =>

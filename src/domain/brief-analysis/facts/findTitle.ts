@@ -8,8 +8,7 @@ import { createPhrasePattern, FUNCTION_WORDS, parseWordList } from '../vocabular
 const HEADER_BLOCK_COUNT = 4;
 const SEARCHED_BLOCK_COUNT = 20;
 const MAX_TITLE_LENGTH = 80;
-/** Room for "ECON201 Coursework 1: " before a title. */
-const MAX_PREFIX_LENGTH = 30;
+const MAX_HEADER_LENGTH = 110;
 
 /** "Essay title", "Title of assignment" */
 const TITLE_LABEL_PATTERN =
@@ -19,16 +18,16 @@ const MODULE_CODE_PATTERN = /\b[A-Z]{2,5} ?\d{3,5}[A-Z]?(?:\/\d+)?\b/;
 /** The ": " of "Essay 2: Tariffs" */
 const TITLE_SEPARATOR_PATTERN = /: | ?[–—|-] |, /;
 const SENTENCE_END_PATTERN = /[.:]["”]?$/;
-/** "essay on the causes of the Dust Bowl.", capturing the topic. */
+/** " on the Dust Bowl" in "Write an essay on the Dust Bowl." */
 const TOPIC_PATTERN =
-  /\b(?:essay|report|paper|presentation|talk|review) (?:on|about) (?!one |the following)([^.,:;(]{3,55})(?:[.,]| \(|$)/i;
+  /(?<=essay|report|paper|talk|review) on (?!one |the following)[^.,:;(]{3,55}(?=[.,]| \(|$)/;
 const WORK_NAME_PATTERN = createPhrasePattern(`assignment, assessment, coursework, homework, essay,
   report, paper, project, presentation, proposal, reflection, review, plan, lab, laboratory, problem set`);
 /** Names the institution, the term or a person. */
 const NON_TITLE_PATTERN =
   createPhrasePattern(`university, school, faculty, department, college, due,
   deadline, semester, term, spring, autumn, fall, winter, summer, dr, prof, professor, words, points,
-  programme, programmes`);
+  programme, programmes, http, https`);
 const GENERIC_WORDS = new Set(
   parseWordList(`assignment, assessment, coursework, essay, report, paper, project, presentation, brief,
     specification, summative, individual, group, final, writing, written, short, overview, introduction,
@@ -54,7 +53,7 @@ function findTitleSegment(text: string): string | undefined {
     .findLast(isDistinctive);
 }
 
-/** Returns the brief's own title for the work, or else its kind with its topic or module code. */
+/** Returns the brief's own title for the work, or else its kind and topic. */
 export function findTitle(allBlocks: readonly Block[], workKind: WorkKind): string {
   const blocks = allBlocks.slice(0, SEARCHED_BLOCK_COUNT);
   const statedTitles = blocks
@@ -62,24 +61,15 @@ export function findTitle(allBlocks: readonly Block[], workKind: WorkKind): stri
     .map(({ text, label }) => text.slice(label?.length));
   const headers = blocks
     .slice(0, HEADER_BLOCK_COUNT)
-    .filter(
-      ({ kind, text, part }) =>
-        kind !== 'item' && kind !== 'row' && !part && !SENTENCE_END_PATTERN.test(text),
-    )
-    .filter(({ text }) => text.length <= MAX_TITLE_LENGTH + MAX_PREFIX_LENGTH);
-  const headings = [
-    ...headers.filter(({ text }) => WORK_NAME_PATTERN.test(text)),
-    ...headers.filter(({ index, kind }) => index === 0 && kind === 'heading'),
-  ];
-  const title = [...statedTitles, ...headings.map(({ text }) => text)]
+    .filter(({ kind, part }) => kind !== 'item' && kind !== 'row' && !part)
+    .map(({ text }) => text)
+    .filter((text) => text.length <= MAX_HEADER_LENGTH && !SENTENCE_END_PATTERN.test(text));
+  const workHeaders = headers.filter((text) => WORK_NAME_PATTERN.test(text));
+  const documentTitle = blocks[0]?.kind === 'heading' && !blocks[0].part ? blocks[0].text : '';
+  const title = [...statedTitles, ...workHeaders, documentTitle]
     .map(findTitleSegment)
     .find(Boolean);
-  if (title)
-    return capitalizeFirstLetter(title === title.toUpperCase() ? title.toLowerCase() : title);
-
-  const kindLabel = WORK_KIND_LABELS[workKind];
-  const topic = blocks.map(({ text }) => TOPIC_PATTERN.exec(text)?.[1]).find(Boolean);
-  if (topic) return `${kindLabel} on ${topic}`;
-  const moduleCode = blocks.map(({ text }) => MODULE_CODE_PATTERN.exec(text)?.[0]).find(Boolean);
-  return moduleCode ? `${moduleCode} ${kindLabel.toLowerCase()}` : kindLabel;
+  const topic = blocks.map(({ text }) => TOPIC_PATTERN.exec(text)?.[0]).find(Boolean) ?? '';
+  if (!title) return WORK_KIND_LABELS[workKind] + topic;
+  return capitalizeFirstLetter(title === title.toUpperCase() ? title.toLowerCase() : title);
 }

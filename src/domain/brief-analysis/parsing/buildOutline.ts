@@ -1,5 +1,4 @@
 import { type Block, BOLD_HEADING_LEVEL } from './block';
-import { listWords, removeParentheticals } from '../text/sentences';
 
 export interface OutlineNode extends Block {
   children: OutlineNode[];
@@ -9,7 +8,6 @@ export interface OutlineNode extends Block {
 const MAX_LIST_DEPTH = 4;
 /** Right-aligned numbers and PDF positions shift an indent by this many spaces. */
 const INDENT_TOLERANCE = 1;
-const MAX_ITEM_TITLE_WORD_COUNT = 4;
 const MAJOR_PART_NOUNS = new Set(['Part', 'Section', 'Stage', 'Phase', 'Milestone', 'Component']);
 
 export function hasOrderedMarker({ marker }: Block): boolean {
@@ -43,22 +41,11 @@ function findItemEnd(blocks: readonly Block[], item: Block, itemIndex: number): 
     const block = blocks[index];
     if (!block) break;
     // Everything between two items of an ordered list belongs to the first.
-    if (isSibling(item, block)) {
-      return startsNewList(item, block) ? nestedEndIndex : index;
-    }
-    const isBody = index === itemIndex + 1 && isTitleOnlyItem(item);
-    if (index === nestedEndIndex && (isBody || isNested(item, block))) nestedEndIndex += 1;
+    if (isSibling(item, block)) return startsNewList(item, block) ? nestedEndIndex : index;
+    if (index === nestedEndIndex && isNested(item, block)) nestedEndIndex += 1;
     else if (!hasOrderedMarker(item)) break;
   }
   return nestedEndIndex;
-}
-
-/** True for "3. (10 marks)" and "3. **Method**", whose content is the next block. */
-function isTitleOnlyItem(item: Block): boolean {
-  const maxWordCount = item.label === null ? 0 : MAX_ITEM_TITLE_WORD_COUNT;
-  return (
-    hasOrderedMarker(item) && listWords(removeParentheticals(item.text)).length <= maxWordCount
-  );
 }
 
 function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {
@@ -73,11 +60,10 @@ function nestItems(blocks: readonly Block[], depth = 0): OutlineNode[] {
   return nodes;
 }
 
-/** Among headings that look alike, "Question 1" belongs to the preceding "Part A", and "3.1" to "3". */
-function getRank({ headingLevel, part, marker }: Block): number {
-  if (headingLevel < BOLD_HEADING_LEVEL) return headingLevel;
-  const isMinorPart = part ? !MAJOR_PART_NOUNS.has(part.noun) : marker?.style === 'decimal';
-  return isMinorPart ? headingLevel + 0.5 : headingLevel;
+/** Among inferred headings, "Question 1" belongs to the preceding "Part A". */
+function getRank({ headingLevel, part }: Block): number {
+  const isMinorPart = part && !MAJOR_PART_NOUNS.has(part.noun);
+  return isMinorPart && headingLevel >= BOLD_HEADING_LEVEL ? headingLevel + 0.5 : headingLevel;
 }
 
 /** Nests blocks under their headings and list items. */

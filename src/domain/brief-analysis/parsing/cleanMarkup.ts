@@ -1,7 +1,4 @@
-/** "---", "title: x", "---" at the start of a file. */
-const FRONT_MATTER_PATTERN = /^---\n(\w+:[^]{0,2000}?)\n---\n/;
 const LINE_BREAK_PATTERN = /\r\n?|[\f\v\u2028\u2029]/g;
-const CODE_FENCE_PATTERN = /^\s*(?:```|~~~)/;
 /** `<span style="color: white">…</span>` */
 const HIDDEN_ELEMENT_PATTERN =
   /<(\w+)\s[^<>]{0,200}(?:[^-]color:\s*(?:white|#fff|transparent)|display:\s*none|font-size:\s*0(?!\.))[^<>]{0,200}>[^]{0,2000}?<\/\1>/gi;
@@ -24,39 +21,22 @@ const INLINE_REPLACEMENTS = Object.values<readonly [RegExp, string]>({
   attributeOrQuoteMarker: [/\{[#.][^{}]{0,80}\}|^> ?/g, ''],
   // "- [ ] "
   checkbox: [/^(\s{0,12}[-*] )\[[ x]\] /, '$1'],
-  // "Tasks . . . . 3"
-  contentsEntry: [/^[^\n]{1,80}?(?: ?\.){5}[ .]{0,200}\d{1,3}$/, ''],
   // "1\."
   markdownEscape: [/\\([.#_$%&-])/g, '$1'],
   specialSpace: [/&nbsp;|[\u00a0\u2000-\u200a\u202f\u3000]/g, ' '],
-  ampersand: [/&amp;/g, '&'],
   // Soft hyphens, zero-width characters, and control characters other than a tab.
   invisibleCharacter: [/[\u00ad\u200b\ufeff]|(?!\t)\p{Cc}/gu, ''],
 });
 
-function removeCodeBlocks(lines: readonly string[]): string[] {
-  let isInCodeBlock = false;
-  return lines.filter((line) => {
-    if (!CODE_FENCE_PATTERN.test(line)) return !isInCodeBlock;
-    isInCodeBlock = !isInCodeBlock;
-    return false;
-  });
-}
-
-/** Returns the lines that a student reads: no code, link targets, tags or text aimed at AI tools. */
+/** Returns the lines that a student reads: no link targets, tags or text aimed at AI tools. */
 export function listVisibleLines(text: string): string[] {
   const lines = text
     .normalize('NFC')
     .replace(LINE_BREAK_PATTERN, '\n')
-    .trimStart()
-    .replace(
-      FRONT_MATTER_PATTERN,
-      (_, fields: string) => `${fields.replaceAll('_', ' ').replaceAll('\n', '\n\n')}\n\n`,
-    )
     .replace(HIDDEN_ELEMENT_PATTERN, '')
     .replace(TEXT_FOR_MODELS_PATTERN, '')
     .split('\n');
-  return removeCodeBlocks(lines).map((line) =>
+  return lines.map((line) =>
     INLINE_REPLACEMENTS.reduce(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),
       line,

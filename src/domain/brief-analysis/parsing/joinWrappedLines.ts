@@ -1,17 +1,11 @@
 import { parseListMarker } from './listMarker';
-import { parsePartLabel } from './partLabel';
-import { getVerbActivity } from '../vocabulary/verbs';
 import { FUNCTION_WORDS } from '../vocabulary/wordLists';
-
-/** Text copied from a PDF or an email has lines in this range of lengths. */
-const MIN_WRAPPED_LENGTH = 60;
-const MAX_WRAPPED_LENGTH = 130;
 
 /** A heading, a table row, a rule, or a label such as "**Due" or "Word limit:". */
 const BLOCK_START_PATTERN = /^(?:#|\||[-=_]{3}|\*\*[A-Z]|[A-Z][\w ]{1,24}:)|\t| {4}/;
 /** A heading, a table row, a rule or a line that is all bold. */
 const COMPLETE_BLOCK_PATTERN = /^\s*(?:#|\||[-=_]{3}|\*\*[^*]+\*\*$)/;
-const SENTENCE_END_PATTERN = /[.:?!)\]]["”*]{0,2}$/;
+const SENTENCE_END_PATTERN = /[.:?!\]]["”*]{0,2}$/;
 const LOWERCASE_START_PATTERN = /^[(*"“]{0,2}[a-z]/;
 /** "Page 2 of 6" */
 const PAGE_NUMBER_PATTERN = /^\s*page \d+(?: of \d+)?$/i;
@@ -23,18 +17,7 @@ function isWrappedLine(previousLine: string, line: string): boolean {
 
   const lastWord = previousLine.slice(previousLine.lastIndexOf(' ') + 1);
   if (FUNCTION_WORDS.has(lastWord) || lastWord.endsWith(',')) return true;
-  if (SENTENCE_END_PATTERN.test(lastWord) && !lastWord.endsWith(')')) return false;
-  if (LOWERCASE_START_PATTERN.test(text)) return true;
-
-  const isFullLine =
-    previousLine.length >= MIN_WRAPPED_LENGTH && previousLine.length <= MAX_WRAPPED_LENGTH;
-  return isFullLine && !lastWord.endsWith(')') && !parsePartLabel(text) && !isSentenceStart(text);
-}
-
-/** A capitalized verb or function word starts a sentence. A name or a number may continue one. */
-function isSentenceStart(text: string): boolean {
-  const [firstWord = ''] = text.split(' ', 1);
-  return FUNCTION_WORDS.has(firstWord.toLowerCase()) || getVerbActivity(firstWord) !== null;
+  return !SENTENCE_END_PATTERN.test(lastWord) && LOWERCASE_START_PATTERN.test(text);
 }
 
 /** Returns one non-empty line per block. */

@@ -1,24 +1,16 @@
-import { addColumnUnits } from './addColumnUnits';
 import { type Block, BOLD_HEADING_LEVEL, PLAIN_HEADING_LEVEL } from './block';
 import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
-import { restoreBullets } from './restoreBullets';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
-import { hasStatedLength } from '../text/sizes';
 
 const MAX_LABEL_WORD_COUNT = 14;
 const MAX_PLAIN_LABEL_WORD_COUNT = 6;
 
 const MARKDOWN_HEADING_PATTERN = /^(#{1,6})\s*/;
-/** LaTeX's section number, in "**2 Elasticity**". */
-const SECTION_NUMBER_PATTERN = /^(\*\*|#+ )\d{1,2} (?=[A-Z])/;
-/** Starts with a capital and is not a question. */
-const NUMBERED_TITLE_PATTERN = /^[A-Z][^?]*$/;
 const BOLD_START_PATTERN = /^\*\*/;
-const HEADING_UNDERLINE_PATTERN = /^(?:={3,}|-{3,})$/;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 /** "**Method:** describe…" or "*Method*." */
 const EMPHASIZED_LABEL_PATTERN = /^\*{1,3}([^*]{2,160})\*/;
@@ -35,9 +27,7 @@ function countWords(text: string): number {
 
 function findLabel(content: string, text: string): string | null {
   const emphasizedLabel = collapseWhitespace(EMPHASIZED_LABEL_PATTERN.exec(content)?.[1] ?? '');
-  const continuesSentence = /^ [a-z]/.test(text.slice(emphasizedLabel.length));
-  const isName = emphasizedLabel.endsWith(':') || !continuesSentence;
-  if (emphasizedLabel && isName && countWords(emphasizedLabel) <= MAX_LABEL_WORD_COUNT) {
+  if (emphasizedLabel && countWords(emphasizedLabel) <= MAX_LABEL_WORD_COUNT) {
     return trimPunctuation(emphasizedLabel);
   }
   const plainLabel = PLAIN_LABEL_PATTERN.exec(text)?.[1];
@@ -57,9 +47,7 @@ function inferHeadingLevel(content: string, { text, label, part }: Block): numbe
     return isSentence || isParenthetical ? 0 : BOLD_HEADING_LEVEL;
   }
   if (label !== null && !isOnlyLabel) return 0;
-  const hasSizeNote = text.endsWith(')') && hasStatedLength(text);
-  const isShort =
-    countWords(text) <= (hasSizeNote ? MAX_LABEL_WORD_COUNT : MAX_PLAIN_LABEL_WORD_COUNT);
+  const isShort = countWords(text) <= MAX_PLAIN_LABEL_WORD_COUNT;
   const isName =
     TITLE_PATTERN.test(removeParentheticals(text)) &&
     !text.endsWith('.') &&
@@ -80,9 +68,7 @@ function splitCells(content: string): string[] {
 function parseBlock(line: string, index: number): Block {
   const trimmedLine = line.trimStart();
   const markdownLevel = MARKDOWN_HEADING_PATTERN.exec(trimmedLine)?.[1]?.length ?? 0;
-  const markedContent = trimmedLine
-    .replace(SECTION_NUMBER_PATTERN, '$1')
-    .replace(MARKDOWN_HEADING_PATTERN, '');
+  const markedContent = trimmedLine.replace(MARKDOWN_HEADING_PATTERN, '');
   const marker = parseListMarker(markedContent.replace(BOLD_START_PATTERN, ''));
   const content = marker ? markedContent.replace(marker.text, '') : markedContent;
   const cells = splitCells(content);
@@ -102,7 +88,7 @@ function parseBlock(line: string, index: number): Block {
     // "3. **Tasks**" is a numbered heading.
     const isHeading =
       marker.style !== 'bullet' &&
-      NUMBERED_TITLE_PATTERN.test(text) &&
+      TITLE_PATTERN.test(text) &&
       !block.part &&
       inferHeadingLevel(content, block) === BOLD_HEADING_LEVEL;
     if (!isHeading) return { ...block, kind: 'item' };
@@ -113,13 +99,6 @@ function parseBlock(line: string, index: number): Block {
   const headingLevel = markdownLevel || inferHeadingLevel(content, block);
   if (headingLevel === 0) return block;
   return { ...block, kind: 'heading', label: trimPunctuation(text), headingLevel };
-}
-
-/** Rewrites a heading that is underlined with "===" or "---" in the "#" form. */
-function convertUnderlinedHeading(line: string, index: number, lines: readonly string[]): string {
-  const nextLine = lines[index + 1] ?? '';
-  if (!HEADING_UNDERLINE_PATTERN.test(nextLine) || !TITLE_PATTERN.test(line)) return line;
-  return `${nextLine.startsWith('=') ? '#' : '##'} ${line}`;
 }
 
 /** A short line between items 4 and 5 is a figure's label or a table's cell, not a heading. */
@@ -145,9 +124,8 @@ function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
 
 /** Parses Markdown, extracted text or pasted plain text. */
 export function parseBlocks(text: string): Block[] {
-  const lines = listVisibleLines(text).map(convertUnderlinedHeading);
-  const blocks = joinWrappedLines(restoreBullets(lines))
+  const blocks = joinWrappedLines(listVisibleLines(text))
     .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
     .map(parseBlock);
-  return addColumnUnits(removeHeadingsInsideLists(blocks));
+  return removeHeadingsInsideLists(blocks);
 }

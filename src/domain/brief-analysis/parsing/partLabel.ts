@@ -1,4 +1,4 @@
-import { capitalizeFirstLetter, NUMBER_WORDS } from '../../text/formatText';
+import { capitalizeFirstLetter } from '../../text/formatText';
 import { toAlternation } from '../vocabulary/wordLists';
 
 export interface PartLabel {
@@ -31,7 +31,5 @@ export function parsePartLabel(text: string): PartLabel | null {
   if (separator.trim() === '' && SENTENCE_CONTINUATION_PATTERN.test(remainder)) return null;
 
   const noun = nounText.length === 1 ? 'Question' : capitalizeFirstLetter(nounText.toLowerCase());
-  const wordValue = NUMBER_WORDS.indexOf(numberText.toLowerCase());
-  const number = wordValue === -1 ? numberText : wordValue;
-  return { noun, name: `${noun} ${number}`, remainder };
+  return { noun, name: `${noun} ${numberText}`, remainder };
 }

@@ -1,6 +1,11 @@
 import { sort } from 'd3-array';
 
-import { type BriefPart, MAX_STEP_TITLE_LENGTH, type StepDraft } from '../../plans/plan';
+import {
+  type BriefPart,
+  MAX_STEP_TITLE_LENGTH,
+  type StepDraft,
+  type WorkKind,
+} from '../../plans/plan';
 import { capitalizeFirstLetter } from '../../text/formatText';
 import { type BriefLine, flattenLines } from '../parsing/briefLines';
 import { parsePartLabel } from '../parsing/partLabel';
@@ -12,23 +17,24 @@ import {
   trimPunctuation,
 } from '../text/sentences';
 import { parseMarksLabel, parseWordCount, removeSizeNotes } from '../text/sizes';
-import { getInstructionActivity } from '../vocabulary/verbs';
-import { createPrefixPattern, FUNCTION_WORDS } from '../vocabulary/wordLists';
 
 export type PartDescription = Pick<StepDraft, 'title' | 'details' | 'wordCount' | 'marksLabel'>;
 
 const MAX_DETAIL_COUNT = 30;
 /** A longer line that ends in a colon is an unfinished sentence, not a name. */
 const MAX_NAME_WORD_COUNT = 4;
-const MAX_COMPLETED_LENGTH = 300;
-/** "It sags.", "Why?" or "(See below.)" */
-const SENTENCE_END_PATTERN = /[.?!]["”)]?$/;
-/** "(that is, x = 2", with no closing parenthesis. */
-const OPEN_PARENTHESIS_PATTERN = /\([^)]{0,100}$/;
-/** The first word of a sentence that sets the scene for a question. */
-const PREMISE_PATTERN = createPrefixPattern('a, an, the, this, let, suppose, assume, consider');
+const MAX_READABLE_LENGTH = 300;
+/** A sentence that a formula, a list or a page break interrupts: "the load can be", "as follows:" */
+const UNFINISHED_SENTENCE_PATTERN = /(?::| (?:an?|the|and|or|of|as|is|are|be|that))$/;
+/** "Suppose the beam sags" sets the scene and asks nothing. */
+const PREMISE_PATTERN = /^(?:Let|Suppose|Assume) [^.?]*$/;
+/** Extraction flattens an equation's fractions and exponents, so its text is unreliable. */
+const FORMULA_PATTERN = /[=≈≠±√∑∫\u{1d400}-\u{1d7ff}]|\\[a-z]{2}/u;
 /** The punctuation that ends a sentence or joins an item to the next: ".", ";" or ", and". */
 const ITEM_ENDING_PATTERN = /(?:[,;] (?:and|or)| ?[.,;])$/;
+/** A line with any other ending may be cut off, so only its first sentence is a title. */
+const SENTENCE_END_PATTERN = /[.?!)]["”]?$/;
+const NON_DIGIT_PATTERN = /\D/g;
 
 export function createLinePart({ index, text }: BriefLine): BriefPart {
   return { lineIndex: index, text };
@@ -56,75 +62,65 @@ export function getPartSize(text: string): Pick<StepDraft, 'wordCount' | 'marksL
   return { wordCount: parseWordCount(text), marksLabel: parseMarksLabel(text) };
 }
 
-/** The text of a title, then its details. */
-type PartTexts = readonly string[];
-
-function isTask(text: string): boolean {
-  return text.includes('?') || getInstructionActivity(text) !== null;
+/** False if `title` is cut off, garbled or too long to read in a list. */
+export function isReadableTitle(title: string): boolean {
+  return (
+    title.length <= MAX_READABLE_LENGTH &&
+    title.split('(').length === title.split(')').length &&
+    !UNFINISHED_SENTENCE_PATTERN.test(title) &&
+    !PREMISE_PATTERN.test(title) &&
+    !FORMULA_PATTERN.test(title)
+  );
 }
 
-function isInterrupted(text: string): boolean {
-  return FUNCTION_WORDS.has(text.split(' ').at(-1) ?? '') || OPEN_PARENTHESIS_PATTERN.test(text);
-}
-
-/** Prefers the sentence "Find the load" to the "A beam sags" that precedes it. */
-function promoteTask(texts: PartTexts, { children }: BriefLine): PartTexts {
-  const [text = ''] = texts;
-  const isPremise = PREMISE_PATTERN.test(text) && !isInterrupted(text) && !isTask(text);
-  const task = children.find((child) => child.kind === 'paragraph' && isTask(child.text))?.text;
-  return isPremise && task ? [task, ...texts.filter((otherText) => otherText !== task)] : texts;
-}
-
-/** Joins a sentence to its rest, which a formula or a margin note has put on later lines. */
-function completeSentence([text = '', ...details]: PartTexts): PartTexts {
-  if (!isInterrupted(text)) {
-    const isFinished = SENTENCE_END_PATTERN.test(text) || text.endsWith(')');
-    return [...(isFinished ? [text] : splitSentences(text)), ...details];
-  }
-  const lastIndex = details.findIndex((detail) => SENTENCE_END_PATTERN.test(detail));
-  const endIndex = lastIndex === -1 ? details.length : lastIndex + 1;
-  const fragments = details.slice(0, endIndex).map((detail) => detail.split(CELL_SEPARATOR)[0]);
-  const sentence = [text, ...fragments].join(' ');
-  return sentence.length <= MAX_COMPLETED_LENGTH
-    ? [sentence, ...details.slice(endIndex)]
-    : [`${text}…`, ...details];
-}
-
-/** Joins a sentence that ends in a colon to its items, if they are short. */
-function completeList([text = '', ...details]: PartTexts, line: BriefLine): PartTexts {
+/** Joins a sentence that ends in a colon to its `details`, if they are short. */
+function completeLeadIn([text = '', ...details]: readonly string[]): string[] {
   if (!text.endsWith(':')) return [text, ...details];
   if (listWords(text).length <= MAX_NAME_WORD_COUNT) return [trimPunctuation(text), ...details];
-  const leadIn = flattenLines([line]).find((member) => member.text === text) ?? line;
-  const items = leadIn.children.filter(({ kind }) => kind === 'item').map((item) => item.text);
-  const entries = items.length > 0 ? items : details;
-  const sentence = `${text} ${entries.map(trimPunctuation).join('; ')}`;
-  if (sentence.length > MAX_COMPLETED_LENGTH) return [text, ...details];
-  return [trimPunctuation(sentence), ...details.filter((detail) => !entries.includes(detail))];
+  const sentence = `${text} ${details.map(trimPunctuation).join('; ')}`;
+  return sentence.length > MAX_READABLE_LENGTH ? [text, ...details] : [sentence];
 }
 
-function describeLine(line: BriefLine): PartDescription {
+function splitTitle(line: BriefLine): Pick<StepDraft, 'title' | 'details'> {
   const content = removeSizeNotes(line.text);
   const [name = '', ...cells] = line.kind === 'row' ? content.split(CELL_SEPARATOR) : [content];
   const subpoints = [...cells, ...flattenLines(line.children).map(({ text }) => text)];
   // "Task 2 (10 marks)" has no subject, so the text after it completes the title.
   const hasSubject = containsWord(parsePartLabel(name)?.remainder ?? name);
-  const texts = hasSubject ? [name, ...subpoints] : subpoints;
-  const [subject = '', ...details] = completeList(completeSentence(promoteTask(texts, line)), line);
+  const [lead = '', ...rest] = hasSubject ? [name, ...subpoints] : subpoints;
+  const sentences = SENTENCE_END_PATTERN.test(lead) ? [lead] : splitSentences(lead);
+  const [subject = '', ...details] = completeLeadIn([...sentences, ...rest]);
   const text = [hasSubject ? '' : trimPunctuation(name), removeSizeNotes(subject)]
     .filter(Boolean)
     .join(': ');
   const title = capitalizeFirstLetter(text.replace(ITEM_ENDING_PATTERN, '') || line.text);
-  const isOverlong = title.length > MAX_STEP_TITLE_LENGTH;
-  return {
+  return { title, details };
+}
+
+/** An unreadable title becomes the first detail if the line has a name, such as "Question 6". */
+export function describeLine(line: BriefLine, workKind: WorkKind): PartDescription {
+  const { title, details } = splitTitle(line);
+  const description = {
     ...getPartSize(line.fullText),
-    title: isOverlong ? `${title.slice(0, MAX_COMPLETED_LENGTH)}…` : title,
-    details: (isOverlong ? [title, ...details] : details).slice(0, MAX_DETAIL_COUNT),
+    details: details.slice(0, MAX_DETAIL_COUNT),
   };
+  const number =
+    workKind === 'problemSet' && line.marker?.style === 'number' ? line.markerText : null;
+  const name = line.part?.name ?? (number && `Question ${number.replace(NON_DIGIT_PATTERN, '')}`);
+  if (name ? isReadableTitle(title) : title.length <= MAX_STEP_TITLE_LENGTH) {
+    return { ...description, title: number ? `${number} ${title}` : title };
+  }
+  const shortTitle = name ?? `${title.slice(0, MAX_READABLE_LENGTH)}…`;
+  return { ...description, title: shortTitle, details: [title, ...description.details] };
 }
 
 /** Returns a part in the brief's own words, with its sub-points as details. */
-export function describePart(lines: readonly BriefLine[], part: BriefPart): PartDescription {
+export function describePart(
+  lines: readonly BriefLine[],
+  part: BriefPart,
+  workKind: WorkKind,
+): PartDescription {
   const line = findPartLine(lines, part);
-  if (line) return describeLine(line);
+  if (line) return describeLine(line, workKind);
   return { ...getPartSize(part.text), title: removeSizeNotes(part.text) || part.text, details: [] };
 }

@@ -20,16 +20,12 @@ export function isLongBrief(lines: readonly BriefLine[]): boolean {
   return lines.length > MAX_UNCOLLAPSED_LINE_COUNT;
 }
 
-/** Splits `lines` where policy starts or ends, and at each outermost policy heading. */
+/** Splits `lines` where policy starts or ends, and at each heading. */
 function splitSections(lines: readonly BriefLine[]): [BriefLine, ...BriefLine[]][] {
   const sections: [BriefLine, ...BriefLine[]][] = [];
   for (const line of lines) {
     const section = sections.at(-1);
-    const isSubordinate =
-      section?.[0].isPolicy === line.isPolicy &&
-      (line.kind !== 'heading' ||
-        (section[0].kind === 'heading' && line.headingLevel > section[0].headingLevel));
-    if (isSubordinate) section.push(line);
+    if (section?.[0].isPolicy === line.isPolicy && line.kind !== 'heading') section.push(line);
     else sections.push([line]);
   }
   return sections;

@@ -1,7 +1,7 @@
 import { groupByKey } from '../../collections';
 import type { BriefLine } from '../parsing/briefLines';
 import { DATE_PATTERN } from '../text/parseDates';
-import { hasLengthOrMarks } from '../text/sizes';
+import { hasLengthOrMarks, parseMarksLabel } from '../text/sizes';
 
 /** Sibling lines of one form, such as the items of a list or "Part A" to "Part C". */
 export interface Series {
@@ -12,54 +12,45 @@ export interface Series {
   isSubdivision: boolean;
 }
 
-type SeriesScope = Omit<Series, 'lines'>;
-
-const ROOT_SCOPE: SeriesScope = { leadIn: '', isSubdivision: false };
-
 /** Returns a key that the lines of one series share, or null for prose. */
 function getSeriesKey(line: BriefLine, runIndex: number): string | null {
   const { kind, part, marker, label, headingLevel } = line;
   if (part) return part.noun;
   if (kind === 'heading') {
     if (line.index === 0 || DATE_PATTERN.test(line.text)) return null;
-    return `heading ${headingLevel} ${marker?.style ?? hasLengthOrMarks(line.text)}`;
+    const sizeKind = parseMarksLabel(line.text) ? 'marks' : hasLengthOrMarks(line.text);
+    return `heading ${headingLevel} ${marker?.style ?? sizeKind}`;
   }
   if (kind === 'paragraph') return label === null || line.text.endsWith(':') ? null : 'label';
   return `${kind} ${runIndex}`;
 }
 
-function startsRun(line: BriefLine, previousLine: BriefLine | undefined): boolean {
-  return line.kind !== previousLine?.kind || line.marker?.style !== previousLine.marker?.style;
-}
-
-export function listSeries(siblings: readonly BriefLine[], scope = ROOT_SCOPE): Series[] {
+export function listSeries(
+  siblings: readonly BriefLine[],
+  parentText = '',
+  isSubdivision = false,
+): Series[] {
   let runIndex = 0;
   const entries = siblings.map((line, index) => {
     const previousLine = siblings[index - 1];
-    if (startsRun(line, previousLine)) runIndex += 1;
+    const isSameStyle = line.marker?.style === previousLine?.marker?.style;
+    if (line.kind !== previousLine?.kind || !isSameStyle) runIndex += 1;
     // A paragraph with sub-points introduces those, not the next line.
     const followsProse = previousLine?.kind === 'paragraph' && previousLine.children.length === 0;
-    const leadIn = followsProse ? previousLine.fullText : scope.leadIn;
+    const leadIn = followsProse ? previousLine.fullText : parentText;
     return { line, leadIn, key: getSeriesKey(line, runIndex) };
   });
   const siblingSeries = [...groupByKey(entries, ({ key }) => key)]
     .filter(([key, members]) => key !== null && members.length > 1)
     .map(([, members]) => ({
-      ...scope,
+      isSubdivision,
       lines: members.map(({ line }) => line),
       leadIn: members[0].leadIn,
     }));
-  const sizedLines = new Set(
-    siblingSeries
-      .map(({ lines }) => lines.filter(({ text }) => hasLengthOrMarks(text)))
-      .filter((lines) => lines.length > 1)
-      .flat(),
-  );
+  const sizedLines = new Set(siblings.filter(({ text }) => hasLengthOrMarks(text)));
+  const isSizedPart = (line: BriefLine): boolean => sizedLines.size > 1 && sizedLines.has(line);
   const nestedSeries = siblings.flatMap((line) =>
-    listSeries(line.children, {
-      leadIn: line.text,
-      isSubdivision: scope.isSubdivision || sizedLines.has(line),
-    }),
+    listSeries(line.children, line.text, isSubdivision || isSizedPart(line)),
   );
   return [...siblingSeries, ...nestedSeries];
 }

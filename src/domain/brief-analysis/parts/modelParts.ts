@@ -15,7 +15,7 @@ const modelOutputSchema = z
   .object({ lineNumbers: z.array(z.int()).check(z.minLength(1), z.maxLength(MAX_STEP_COUNT)) })
   .check(z.meta({ title: 'Parts' }));
 
-const LINE_LENGTH_LIMITS = [400, 200, 100, 50];
+const MIN_LINE_LENGTH = 50;
 
 export function createModelOutputJsonSchema(): Record<string, unknown> {
   return { ...z.toJSONSchema(modelOutputSchema) };
@@ -24,14 +24,9 @@ export function createModelOutputJsonSchema(): Record<string, unknown> {
 /** Shortens every line before it drops any, so that the last part of a long brief is still sent. */
 export function createModelPrompt(lines: readonly BriefLine[], maxLength: number): string {
   const taskLines = lines.filter(({ isPolicy }) => !isPolicy);
-  let prompt = '';
-  for (const lineLength of LINE_LENGTH_LIMITS) {
-    prompt = taskLines
-      .map(({ index, text }) => `${index}: ${text.slice(0, lineLength)}`)
-      .join('\n');
-    if (prompt.length <= maxLength) break;
-  }
-  return prompt.slice(0, maxLength);
+  const lineLength = Math.max(MIN_LINE_LENGTH, Math.floor(maxLength / taskLines.length) - 1);
+  const promptLines = taskLines.map(({ index, text }) => `${index}: ${text}`.slice(0, lineLength));
+  return promptLines.join('\n').slice(0, maxLength);
 }
 
 /** Returns null unless `output` lists existing lines. Numbers cannot contain drafted coursework. */

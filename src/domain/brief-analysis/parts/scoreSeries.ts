@@ -6,13 +6,13 @@ import { hasOrderedMarker } from '../parsing/buildOutline';
 import { trimPunctuation } from '../text/sentences';
 import { hasLengthOrMarks } from '../text/sizes';
 import { getInstructionActivity } from '../vocabulary/verbs';
-import { createPhrasePattern, createPrefixPattern } from '../vocabulary/wordLists';
+import { createPhrasePattern } from '../vocabulary/wordLists';
 
 const TASK_CUE_PATTERN = createPhrasePattern(`task, tasks, question, questions, problems, exercises,
   steps, sections, headings, components, elements, parts, deliverables, stages, structure, directions,
   content, include, contain, cover, address, addresses, describe, discuss, answer, you should, to do,
   following points`);
-const SECTION_NAME_PATTERN = createPrefixPattern(`abstract, executive summary, introduction,
+const SECTION_NAME_PATTERN = createPhrasePattern(`abstract, executive summary, introduction,
   literature review, method, methods, methodology, results, findings, analysis, discussion, conclusion,
   conclusions, recommendations`);
 /** "Answer ONE of the following", "choose either", "select two questions from" */
@@ -31,12 +31,11 @@ function isInstruction({ text, label, part }: BriefLine): boolean {
 
 /** Each weight applies in proportion to the lines that pass its test. */
 const LINE_RULES: readonly (readonly [number, (line: BriefLine) => boolean])[] = [
-  [4, ({ part }) => part !== null],
-  // A brief also numbers its own sections.
-  [-3, ({ part }) => part?.noun === 'Section'],
+  // "Section 2" is as often a section of the brief itself.
+  [4, ({ part }) => part !== null && part.noun !== 'Section'],
   [3, ({ fullText }) => hasLengthOrMarks(fullText)],
   [3, (line) => isInstruction(line) || line.children.some(isInstruction)],
-  [3, ({ text }) => SECTION_NAME_PATTERN.test(text)],
+  [3, ({ text }) => text.search(SECTION_NAME_PATTERN) === 0],
   [2.5, ({ fullText }) => fullText.includes('?')],
   [1, hasOrderedMarker],
   [-4, ({ isPolicy }) => isPolicy],

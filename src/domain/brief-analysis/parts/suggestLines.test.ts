@@ -31,6 +31,20 @@ describe('suggestLines', () => {
     ]);
   });
 
+  it.each(['Plot y = x2 a b', 'Compare the depth with the', 'Test the soil (as in'])(
+    'omits %j, which would make an unreadable title',
+    (text) => {
+      expect(listPartTexts('- Map the site', `- ${text}`)).toEqual(['Map the site']);
+    },
+  );
+
+  it('omits the weighted headings of a rubric that follows the parts', () => {
+    const parts = ['Site survey (2 pages)', 'Cost plan (3 pages)'];
+    const headings = ['Bridge', ...parts, 'Marking criteria', 'Teamwork (40%)', 'Insight (60%)'];
+
+    expect(listPartTexts(...headings.map((heading) => `**${heading}**`))).toEqual(parts);
+  });
+
   it('omits a placeholder', () => {
     expect(listPartTexts('1. Map the site', '2. <your own task>')).toEqual(['Map the site']);
   });

@@ -1,7 +1,6 @@
 import { mean, sum } from 'd3-array';
 
 import { CHOOSE_QUESTION, SUPPORTING_STEPS, type SupportingStep } from './supportingSteps';
-import { splitIntoChunks } from '../../collections';
 import {
   createStepDraft,
   MAX_STEP_COUNT,
@@ -10,18 +9,15 @@ import {
   WORK_KIND_LABELS,
   type WorkOutline,
 } from '../../plans/plan';
-import { formatSmallNumber } from '../../text/formatText';
 import type { Deadline } from '../facts/findDeadlines';
 import type { BriefLine } from '../parsing/briefLines';
-import { hasOrderedMarker } from '../parsing/buildOutline';
-import { describePart, findPartLine, type PartDescription } from '../parts/describePart';
-import { getWordOverlap } from '../text/sentences';
+import { describePart, type PartDescription } from '../parts/describePart';
+import { containsEveryWord } from '../text/sentences';
 
 export interface BriefContent {
   lines: BriefLine[];
   /** True if the brief offers alternative questions or topics. */
   hasChoice: boolean;
-  sourceCount: number | null;
   interimDeadlines: Deadline[];
 }
 
@@ -29,8 +25,8 @@ export interface BriefContent {
 const DRAFTING_MINUTES_PER_WORD = 0.22;
 const MIN_STEP_MINUTES = 30;
 const MAX_STEP_MINUTES = 20 * 60;
-/** Leaves room for one supporting step before the parts and two after them. */
-const MAX_PART_STEP_COUNT = MAX_STEP_COUNT - 3;
+/** One supporting step before the parts and two after them, however many parts there are. */
+const MIN_SUPPORTING_STEP_COUNT = 3;
 /** The ", " and " and " of "Plan, poster and report" */
 const NAME_SEPARATOR_PATTERN = /, | and /;
 
@@ -43,12 +39,12 @@ function roundMinutes(minutes: number): number {
 
 function createSupportingStep(
   { title: template, minutes, wordShare }: SupportingStep,
-  { sourceCount }: BriefContent,
   outline: WorkOutline,
 ): StepDraft {
-  const title = template
-    .replace('{work}', `the ${WORK_KIND_LABELS[outline.workKind].toLowerCase()}`)
-    .replace('{sources}', sourceCount ? `${formatSmallNumber(sourceCount)} sources` : 'sources');
+  const title = template.replace(
+    '{work}',
+    `the ${WORK_KIND_LABELS[outline.workKind].toLowerCase()}`,
+  );
   const wordCount =
     wordShare && outline.wordCount ? Math.round(outline.wordCount * wordShare) : null;
   const draftingMinutes = wordCount === null ? minutes : wordCount * DRAFTING_MINUTES_PER_WORD;
@@ -66,35 +62,18 @@ function createPartSteps(
   bodyMinutes: number,
 ): StepDraft[] {
   const getMarks = ({ marksLabel }: PartDescription): number => Number.parseFloat(marksLabel ?? '');
-  const entries = parts.map((part) => ({ part, description: describePart(lines, part) }));
+  const entries = parts.map((part) => ({ part, description: describePart(lines, part, workKind) }));
   const meanMarks = mean(entries, ({ description }) => getMarks(description)) ?? 1;
 
   return entries.map(({ part, description }) => {
-    const line = findPartLine(lines, part);
-    const isNumberedProblem = workKind === 'problemSet' && line && hasOrderedMarker(line);
     const minutes = description.wordCount
       ? description.wordCount * DRAFTING_MINUTES_PER_WORD
       : (bodyMinutes / Math.max(2, parts.length)) * (getMarks(description) / meanMarks || 1);
     return {
       ...description,
-      title: isNumberedProblem ? `${line.markerText} ${description.title}` : description.title,
       estimatedMinutes: roundMinutes(minutes),
       interimDueDate: null,
       sourceKey: `${part.lineIndex} ${description.title}`,
-    };
-  });
-}
-
-/** Joins the consecutive parts of a long sheet, so that none is dropped. */
-function mergeExcessSteps(steps: readonly StepDraft[]): StepDraft[] {
-  const chunkSize = Math.max(1, Math.ceil(steps.length / MAX_PART_STEP_COUNT));
-  return splitIntoChunks(steps, chunkSize).flatMap((chunk) => {
-    const [firstStep, ...otherSteps] = chunk;
-    if (!firstStep || otherSteps.length === 0) return chunk;
-    return {
-      ...createStepDraft(`${firstStep.title} (and ${otherSteps.length} more)`, sumMinutes(chunk)),
-      details: otherSteps.map(({ title }) => title),
-      sourceKey: chunk.map(({ sourceKey }) => sourceKey).join('\n'),
     };
   });
 }
@@ -104,7 +83,7 @@ function linkInterimDeadlines(steps: StepDraft[], deadlines: readonly Deadline[]
   const links = deadlines.flatMap(({ title, date }) =>
     title.split(NAME_SEPARATOR_PATTERN).map((name) => ({
       date,
-      step: steps.find((step) => getWordOverlap(name, step.title) === 1),
+      step: steps.find((step) => containsEveryWord(step.title, name)),
     })),
   );
   return steps.map((step) => ({
@@ -117,7 +96,7 @@ function linkInterimDeadlines(steps: StepDraft[], deadlines: readonly Deadline[]
 export function composeSteps(brief: BriefContent, outline: WorkOutline): StepDraft[] {
   const { before, body, after } = SUPPORTING_STEPS[outline.workKind];
   const createSteps = (templates: readonly SupportingStep[]): StepDraft[] =>
-    templates.map((template) => createSupportingStep(template, brief, outline));
+    templates.map((template) => createSupportingStep(template, outline));
 
   const partSteps = createPartSteps(brief, outline, sumMinutes(createSteps(body)));
   const hasWordsLeft =
@@ -128,12 +107,12 @@ export function composeSteps(brief: BriefContent, outline: WorkOutline): StepDra
   const openingSteps = createSteps(brief.hasChoice ? [CHOOSE_QUESTION, ...before] : before);
   // One part does not divide the work, so the usual main steps stay.
   const mainSteps = [
-    ...mergeExcessSteps(partSteps),
+    ...partSteps,
     ...(partSteps.length > 1 ? [] : createSteps(body.filter(isNeeded))),
   ];
   const closingSteps = createSteps(after.filter(isNeeded));
 
-  const freeCount = MAX_STEP_COUNT - mainSteps.length;
+  const freeCount = Math.max(MIN_SUPPORTING_STEP_COUNT, MAX_STEP_COUNT - mainSteps.length);
   const openingCount = Math.min(openingSteps.length, freeCount - 2);
   return linkInterimDeadlines(
     [

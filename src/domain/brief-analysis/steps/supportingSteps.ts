@@ -3,7 +3,7 @@ import { createPhrasePattern } from '../vocabulary/wordLists';
 
 /** A step that a kind of work needs although briefs seldom list it. */
 export interface SupportingStep {
-  /** `{work}` is "the essay" and `{sources}` is "six sources". */
+  /** `{work}` is "the essay". */
   title: string;
   minutes: number;
   /** The step's share of the whole word count, if it is drafting. */
@@ -24,7 +24,7 @@ export const CHOOSE_QUESTION: SupportingStep = {
   minutes: 30,
 };
 
-const FIND_SOURCES = { title: 'Find {sources} for {work}', minutes: 120 };
+const FIND_SOURCES = { title: 'Find sources for {work}', minutes: 120 };
 const READ_SOURCES = { title: 'Read your sources and take notes', minutes: 180 };
 const INTRODUCTION = {
   title: 'Draft the introduction',
@@ -63,7 +63,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
   },
   report: {
     before: [
-      { title: 'Gather the data and {sources} for {work}', minutes: 150 },
+      { title: 'Gather the data and sources for {work}', minutes: 150 },
       { title: 'Outline the sections of {work}', minutes: 45 },
     ],
     body: [
@@ -85,7 +85,7 @@ export const SUPPORTING_STEPS: Record<WorkKind, SupportingSteps> = {
     after: [{ title: 'Check the units, figures and tables', minutes: 30 }, PROOFREAD],
   },
   problemSet: {
-    before: [{ title: 'Review your notes and worked examples', minutes: 45 }],
+    before: [{ title: 'Reread your notes and worked examples', minutes: 45 }],
     body: [
       { title: 'Solve the first half of the problems', minutes: 120 },
       { title: 'Solve the second half of the problems', minutes: 120 },

@@ -13,8 +13,6 @@ const PARENTHETICAL_PATTERN =
   /(?:^| )(?:\((?:[^()]|\([^()]{0,40}\)){0,300}\)(?! v\b)|\[(?!\D\])[^[\]]{0,60}\])|\(s\)/g;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.,:;|–—-]+|[\s.,:;|–—-]{1,8}$/g;
 const THREE_LETTERS_PATTERN = /\p{L}{3}/u;
-const PLURAL_ENDING_PATTERN = /s$/;
-const STEM_LENGTH = 6;
 
 export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_BOUNDARY_PATTERN);
@@ -38,16 +36,8 @@ export function removeParentheticals(text: string): string {
   return collapseWhitespace(text.replace(PARENTHETICAL_PATTERN, ''));
 }
 
-function getStems(text: string): Set<string> {
-  const contentWords = listWords(text).filter((word) => !FUNCTION_WORDS.has(word));
-  return new Set(
-    contentWords.map((word) => word.replace(PLURAL_ENDING_PATTERN, '').slice(0, STEM_LENGTH)),
-  );
-}
-
-/** Returns the share, from 0 to 1, of the content words of `text` that `otherText` also has. */
-export function getWordOverlap(text: string, otherText: string): number {
-  const stems = [...getStems(text)];
-  const otherStems = getStems(otherText);
-  return stems.filter((stem) => otherStems.has(stem)).length / Math.max(1, stems.length);
+/** True if `text` has every content word of `phrase`. */
+export function containsEveryWord(text: string, phrase: string): boolean {
+  const words = listWords(phrase).filter((word) => !FUNCTION_WORDS.has(word));
+  return words.length > 0 && words.every((word) => foldText(text).includes(word));
 }

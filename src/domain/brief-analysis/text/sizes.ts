@@ -19,14 +19,6 @@ const WORD_COUNT_PATTERN = new RegExp(
   `${RANGE}\\+?(?: ?\\(?(?:±|\\+/-) ?10 ?%\\)?)?[ -]?words?\\b|(?<=\\bword[ -]?(?:count|limit|length)\\b[^\\d.]{1,30})${RANGE}(?! ?%)`,
   'gi',
 );
-/** "a passage of 300 words" and "the 600-word text" measure given material, not the student's work. */
-const MATERIAL_NOUNS =
-  '(?:passage|extract|excerpt|vocabulary|dictionary|corpus|source text|text below)';
-const MATERIAL_BEFORE_PATTERN = new RegExp(
-  `\\b${MATERIAL_NOUNS} (?:of|with|has) [a-z ]{0,16}$`,
-  'i',
-);
-const MATERIAL_AFTER_PATTERN = new RegExp(`^ ${MATERIAL_NOUNS}\\b`, 'i');
 /** "15 marks", "25points", "10 pts", but not the font size "12 pt". */
 const MARKS_PATTERN = /\b(\d{1,3}(?:\.\d)?) ?(?:marks?|points?|pts)(?= ?(?:[)\].,;:|/]|total|$))/i;
 /** "(40%)", "(800 words, 40%)", "worth 40%" or a cell that holds only "40%" */
@@ -45,12 +37,7 @@ export function listWordCountMentions(text: string): WordCountMention[] {
         textAfter: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
       };
     })
-    .filter(
-      ({ wordCount, textBefore, textAfter }) =>
-        wordCount >= MIN_WORD_COUNT &&
-        !MATERIAL_BEFORE_PATTERN.test(textBefore) &&
-        !MATERIAL_AFTER_PATTERN.test(textAfter),
-    );
+    .filter(({ wordCount }) => wordCount >= MIN_WORD_COUNT);
 }
 
 export function parseWordCount(text: string): number | null {
@@ -68,17 +55,15 @@ export function parseMarksLabel(text: string): string | null {
 /** "(max 4 pages)", "(1–2 paragraphs)", "(5 minutes)" */
 const LENGTH_PATTERN = /\([^()]{0,30}\d[ -](?:page|paragraph|slide|minute)/i;
 
-export function hasStatedLength(text: string): boolean {
-  return parseWordCount(text) !== null || LENGTH_PATTERN.test(text);
-}
-
 export function hasLengthOrMarks(text: string): boolean {
-  return hasStatedLength(text) || parseMarksLabel(text) !== null;
+  return (
+    parseWordCount(text) !== null || LENGTH_PATTERN.test(text) || parseMarksLabel(text) !== null
+  );
 }
 
 /** " (800 words, 40%)", " [Total 10 marks]" or a cell such as " | 25%", but not " (about the 10% sample)". */
 const SIZE_NOTE_PATTERN =
-  /(?:^| )[([](?:[a-z.]{2,13}:? ){0,2}(?:\d[\d,. –-]{0,14}(?:words|marks?|points?|pts|%)[,; ]{0,2}){1,2}[)\]]| \| \d[\d,–-]{0,12} ?(?:words|marks|%)(?= \||$)/gi;
+  / ?[([](?:[a-z.]{2,13}:? ){0,2}(?:\d[\d,. –-]{0,14}(?:words|marks?|points?|pts|%)[,; ]{0,2}){1,2}[)\]]| \| \d[\d,–-]{0,12} ?(?:words|marks|%)(?= \||$)/gi;
 
 /** Removes the word counts and marks that a step shows under its title. */
 export function removeSizeNotes(text: string): string {

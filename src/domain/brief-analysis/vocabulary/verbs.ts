@@ -1,64 +1,38 @@
 import { parseWordList } from './wordLists';
 
-export type Activity =
-  | 'choose'
-  | 'read'
-  | 'research'
-  | 'collect'
-  | 'outline'
-  | 'write'
-  | 'solve'
-  | 'build'
-  | 'rehearse'
-  | 'check'
-  | 'send'
-  | 'other';
-
 /** The verbs that start a task, in British spelling. */
-const VERB_LISTS: readonly (readonly [Activity, string])[] = [
-  ['choose', 'choose, select, pick, decide, agree, settle, narrow'],
-  ['read', 'read, reread, watch, listen, study, skim, annotate, revise, familiarise'],
-  ['research', 'find, research, search, locate, investigate, explore, engage'],
-  [
-    'collect',
-    `collect, gather, acquire, obtain, download, interview, observe, survey, visit, attend, measure,
-    recruit, photograph, transcribe, take`,
-  ],
-  ['outline', 'outline, plan, brainstorm, map, storyboard, organise, formulate'],
-  [
-    'write',
-    `write, rewrite, draft, compose, describe, explain, discuss, analyse, evaluate, assess, appraise,
+const VERB_LISTS = {
+  choose: 'choose, select, pick, decide, agree, settle, narrow',
+  read: 'read, reread, watch, listen, study, skim, annotate, familiarise',
+  research: 'find, research, search, locate, investigate, explore, engage',
+  outline: 'outline, plan, brainstorm, map, storyboard, organise, formulate',
+  write: `write, rewrite, draft, compose, describe, explain, discuss, analyse, evaluate, assess, appraise,
     compare, contrast, critique, examine, argue, justify, defend, reflect, summarise, define, state,
     identify, interpret, introduce, conclude, recommend, propose, suggest, advise, review, report,
     comment, list, present, provide, give, offer, respond, address, cover, synthesise, translate,
     illustrate, highlight, relate, connect, diagnose, specify, detail, document, characterise,
-    situate, articulate, tell, say, profile, prioritise, rank, paraphrase, distinguish, trace, link, criticise, elaborate, enumerate, reply, establish`,
-  ],
-  [
-    'solve',
-    `answer, solve, calculate, compute, derive, prove, show, determine, estimate, predict, forecast,
+    situate, articulate, tell, say, profile, prioritise, rank, paraphrase, distinguish,
+    trace, link, criticise, elaborate, enumerate, reply, establish`,
+  solve: `answer, solve, calculate, compute, derive, prove, show, determine, estimate, predict, forecast,
     plot, graph, sketch, draw, simplify, convert, express, fit, classify, quantify, tabulate, repeat,
     differentiate, integrate, deduce, balance, regress, normalise, approximate`,
-  ],
-  [
-    'build',
-    `build, implement, develop, create, design, construct, produce, prepare, make, generate, program,
+  build: `build, implement, develop, create, design, construct, produce, prepare, make, generate, program,
     code, model, simulate, train, deploy, install, configure, modify, extend, refactor, compile,
     assemble, record, film, visualise, devise, optimise, parse, redraw, tune`,
-  ],
-  ['rehearse', 'rehearse, practise, practice, deliver, demonstrate'],
-  ['check', 'check, proofread, edit, test, verify, validate, debug, fix, format'],
-  ['send', 'email, send, post, share, publish, contact, book, ask'],
-  [
-    'other',
-    `do, complete, perform, conduct, carry, run, undertake, apply, set, fill, add, load, import, clean,
-    merge, extract, detect, remove, update, replace, place, label, work, finish, meet, come, weigh, arrange, schedule, split, transform, preprocess`,
-  ],
-];
+  rehearse: 'rehearse, practise, practice, deliver, demonstrate',
+  check: 'check, proofread, revise, edit, test, verify, validate, debug, fix, format',
+  other: `collect, gather, acquire, obtain, download, interview, observe, survey, visit, attend, measure,
+    recruit, photograph, transcribe, take, email, send, post, share, publish, contact, book, ask,
+    do, complete, perform, conduct, carry, run, undertake, apply, set, fill, add, load, import, clean,
+    merge, extract, detect, remove, update, replace, place, label, work, finish, meet, come,
+    weigh, arrange, schedule, split, transform, preprocess`,
+};
+export type Activity = keyof typeof VERB_LISTS;
 
+const ACTIVITIES = Object.keys(VERB_LISTS).filter((key): key is Activity => key in VERB_LISTS);
 const ACTIVITY_BY_VERB = new Map(
-  VERB_LISTS.flatMap(([activity, list]) =>
-    parseWordList(list).map((verb): [string, Activity] => [verb, activity]),
+  ACTIVITIES.flatMap((activity) =>
+    parseWordList(VERB_LISTS[activity]).map((verb) => [verb, activity] as const),
   ),
 );
 
