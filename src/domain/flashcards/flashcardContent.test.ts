@@ -1,7 +1,7 @@
 import { parseWithFlashcardIds } from '@test/support/flashcardFixtures';
 
 import { findFlashcards } from './findFlashcards';
-import { getFindTarget, getFlashcardContent, getQuestionDocument } from './flashcardContent';
+import { containsAnswer, getFindTarget, getFlashcardContent, getQuestionDocument } from './flashcardContent';
 import { createDocument, createFlashcardNode } from '../document/documentContent';
 import { getPlainText } from '../document/documentText';
 import { serializeMarkdown } from '../document/markdown/serializeMarkdown';
@@ -57,6 +57,15 @@ it('lists the headings above each flashcard', () => {
     ['Drugs', 'Pain'],
     ['Drugs'],
   ]);
+});
+
+it.each([
+  ['Beta blockers', true],
+  ['Hypertension', false],
+])('for the heading %j, containsAnswer is %s', (heading, expected) => {
+  const [source] = findFlashcards(parseWithFlashcardIds('Atenolol is a ==beta blocker==.'));
+
+  expect(containsAnswer(heading, getFlashcardContent(source))).toBe(expected);
 });
 
 it('finds a cloze after an earlier occurrence of its text', () => {

@@ -3,6 +3,7 @@ import { createDocument } from '../document/documentContent';
 import { getPlainText } from '../document/documentText';
 import { findHighlightRuns, type HighlightRun } from '../document/highlightRuns';
 import type { DocumentMark, DocumentNode, NoteDocument } from '../document/noteDocument';
+import { foldText } from '../text/normalizeText';
 
 const CLOZE_MARK: DocumentMark = { type: 'highlight' };
 
@@ -106,6 +107,11 @@ export function getQuestionDocument(content: FlashcardContent, placeholder: stri
 export function getRevealedDocument(content: FlashcardContent): NoteDocument {
   if (content.kind === 'cloze') return createDocument(content.blocks);
   return createDocument([...content.question, { type: 'horizontalRule' }, ...content.answer]);
+}
+
+export function containsAnswer(text: string, { answer }: FlashcardContent): boolean {
+  const answerText = foldText(getPlainText(createDocument(answer))).trim();
+  return answerText !== '' && foldText(text).includes(answerText);
 }
 
 /** Returns the search that scrolls `body` to the flashcard: a cloze's answer or a question. */

@@ -7,6 +7,7 @@ import { createDocument } from '@/domain/document/documentContent';
 import { getPlainText } from '@/domain/document/documentText';
 import type { Flashcard } from '@/domain/flashcards/flashcard';
 import {
+  containsAnswer,
   type FlashcardContent,
   getQuestionDocument,
   getRevealedDocument,
@@ -49,6 +50,7 @@ export function FlashcardFace({
   const week = useWeeks().find(({ startDate }) => startDate === weekStartDate);
   const { openInNote } = useFlashcardActions();
   const revealedDocument = getRevealedDocument(content);
+  const isHeadingVisible = isRevealed || !containsAnswer(heading ?? '', content);
 
   return (
     <>
@@ -59,7 +61,7 @@ export function FlashcardFace({
             <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
           )}
           <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.location}>
-            {joinDetails([week?.label, heading])}
+            {joinDetails([week?.label, isHeadingVisible && heading])}
           </Text>
         </View>
         <NotePreview
