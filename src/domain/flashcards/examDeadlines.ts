@@ -44,12 +44,12 @@ export function addExamDeadlines(
   }));
 }
 
-/** Returns `dueDate`, or the day of the final review if `dueDate` would skip that review. */
+/** Returns `dueDate`, or the day of the final review if that is earlier and still to come. */
 export function getEffectiveDueDate(
   { reviewDate, dueDate }: Pick<FlashcardSchedule, 'reviewDate' | 'dueDate'>,
   deadline: ExamDeadline | null,
 ): CalendarDate {
-  const skipsFinalReview =
-    deadline && dueDate >= deadline.examDate && reviewDate < deadline.finalReviewDate;
-  return skipsFinalReview ? deadline.finalReviewDate : dueDate;
+  if (!deadline) return dueDate;
+  const { finalReviewDate } = deadline;
+  return reviewDate < finalReviewDate && finalReviewDate < dueDate ? finalReviewDate : dueDate;
 }

@@ -1,7 +1,12 @@
 import { parseWithFlashcardIds } from '@test/support/flashcardFixtures';
 
 import { findFlashcards } from './findFlashcards';
-import { containsAnswer, getFindTarget, getFlashcardContent, getQuestionDocument } from './flashcardContent';
+import {
+  containsAnswer,
+  getFindTarget,
+  getFlashcardContent,
+  getQuestionDocument,
+} from './flashcardContent';
 import { createDocument, createFlashcardNode } from '../document/documentContent';
 import { getPlainText } from '../document/documentText';
 import { serializeMarkdown } from '../document/markdown/serializeMarkdown';

@@ -125,6 +125,14 @@ it.each([
   expect(intervals).toEqual(expectedIntervals);
 });
 
+it('gives Good no longer an interval than Easy before an early final review', () => {
+  const [flashcard] = addExamDeadlines(buildFlashcards(200), [buildExamRange(5)]);
+
+  const intervals = ['good', 'easy'].map((rating) => formatInterval(flashcard, rating, getTime(0)));
+
+  expect(intervals).toEqual(['1 day', '1 day']);
+});
+
 it.each([
   ['good', 2, true],
   ['good', 30, false],
