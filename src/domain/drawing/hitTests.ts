@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import type { Drawing } from './Drawing';
 import { type DrawingElement, isImage, isStroke, type Stroke } from './drawingElement';
 import {
@@ -7,6 +9,7 @@ import {
   inflateRect,
   isPointInRect,
   type Point,
+  type Rect,
   type Segment,
 } from './geometry';
 
@@ -59,9 +62,18 @@ function isPointEnclosed(point: Point, edges: readonly Segment[]): boolean {
   return windingNumber !== 0;
 }
 
-/** Returns a function that lists the edges near a `y`, so that a point is not tested against all. */
-function indexEdgesByRow(edges: readonly Segment[]): (y: number) => readonly Segment[] {
-  const getRowIndex = (y: number): number => Math.floor(y / EDGE_ROW_HEIGHT);
+/** A lasso's edges by each row that they touch, so that a point is not tested against all. */
+type EdgeIndex = ReadonlyMap<number, readonly Segment[]>;
+
+function getRowIndex(y: number): number {
+  return Math.floor(y / EDGE_ROW_HEIGHT);
+}
+
+function listRowIndexes({ y, height }: Rect): number[] {
+  return range(getRowIndex(y), getRowIndex(y + height) + 1);
+}
+
+function indexEdgesByRow(edges: readonly Segment[]): EdgeIndex {
   const rows = new Map<number, Segment[]>();
   for (const edge of edges) {
     const [[, startY], [, endY]] = edge;
@@ -70,7 +82,13 @@ function indexEdgesByRow(edges: readonly Segment[]): (y: number) => readonly Seg
       rows.set(index, [...(rows.get(index) ?? []), edge]);
     }
   }
-  return (y) => rows.get(getRowIndex(y)) ?? [];
+  return rows;
+}
+
+function hasEdgeNearRect(edgeIndex: EdgeIndex, rect: Rect): boolean {
+  const isInColumn = ([[startX], [endX]]: Segment): boolean =>
+    Math.max(startX, endX) >= rect.x && Math.min(startX, endX) <= rect.x + rect.width;
+  return listRowIndexes(rect).some((rowIndex) => edgeIndex.get(rowIndex)?.some(isInColumn));
 }
 
 function sampleSegment([[startX, startY], [endX, endY]]: Segment): Point[] {
@@ -110,12 +128,14 @@ export function findLassoedElements(
     return [...images, ...findTouchedStrokes(drawing, [start, start], tapRadius)].slice(-1);
   }
 
-  const getEdgesAtY = indexEdgesByRow(getSegments([...lasso, start]));
+  const edgeIndex = indexEdgesByRow(getSegments([...lasso, start]));
+  const isEnclosed = (point: Point): boolean =>
+    isPointEnclosed(point, edgeIndex.get(getRowIndex(point[1])) ?? []);
   return drawing.findElements(bounds).filter((element) => {
+    // An element that no edge crosses is wholly inside or wholly outside.
+    if (!hasEdgeNearRect(edgeIndex, element.bounds))
+      return isEnclosed([element.bounds.x, element.bounds.y]);
     const samples = sampleElement(element);
-    const enclosedCount = samples.filter((point) =>
-      isPointEnclosed(point, getEdgesAtY(point[1])),
-    ).length;
-    return enclosedCount > samples.length * MIN_ENCLOSED_FRACTION;
+    return samples.filter(isEnclosed).length > samples.length * MIN_ENCLOSED_FRACTION;
   });
 }

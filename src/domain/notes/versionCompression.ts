@@ -6,7 +6,7 @@ import type { Computation } from '../computation';
 /** The fastest level: compression runs on the JavaScript thread. */
 const COMPRESSION_LEVEL = 1;
 /** The most that is compressed without a yield. */
-export const MAX_STEP_BYTE_COUNT = 32 * 1024;
+export const MAX_STEP_BYTE_COUNT = 16 * 1024;
 
 /**
  * Returns DEFLATE data. A save must not wait for a timer, which Android suspends in the background,
