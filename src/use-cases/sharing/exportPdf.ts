@@ -156,6 +156,7 @@ export async function exportPdf(
   task: TaskOptions = {},
 ): Promise<ExportedFile> {
   const html = await renderPdfHtml(context, noteExport, resources, createSubtask(task, 0, 0.9));
+  task.onProgress?.(0.9);
   const { deviceSettings, fileStorage, printer } = context.services;
   const paperSize = LETTER_REGION_CODES.includes(deviceSettings.getRegionCode() ?? '')
     ? 'letter'

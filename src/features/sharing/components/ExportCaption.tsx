@@ -14,5 +14,5 @@ export function ExportCaption(props: ComponentProps<typeof ModuleCaption>): Reac
 }
 
 const styles = StyleSheet.create({
-  caption: { marginTop: -SPACING.md, paddingHorizontal: SPACING.xs },
+  caption: { paddingHorizontal: SPACING.xs },
 });
