@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { INHERITED_TYPOGRAPHY, type NoteSummary, type NoteTypography } from '@/domain/notes/note';
@@ -42,14 +42,21 @@ export const summaryColumns = {
   updatedAt: notes.updatedAt,
 };
 
-function listNoteSummaries(executor: QueryExecutor, condition?: SQL): Promise<NoteSummary[]> {
+/** SQLite treats a negative `limit` as no limit. */
+function listNoteSummaries(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+  order: SQL[] = [asc(weeks.startDate)],
+  limit = -1,
+): Promise<NoteSummary[]> {
   return executor
     .select(summaryColumns)
     .from(notes)
     .innerJoin(modules, eq(modules.id, notes.moduleId))
     .innerJoin(weeks, eq(weeks.id, notes.weekId))
     .where(and(condition, isListedNote, isNull(modules.deletedAt)))
-    .orderBy(weeks.startDate, modules.sortIndex);
+    .orderBy(...order, modules.sortIndex)
+    .limit(limit);
 }
 
 export function listWeekNotes(executor: QueryExecutor, weekId: string): Promise<NoteSummary[]> {
@@ -73,14 +80,8 @@ export function listRecentNotes(
   { moduleId, limit }: RecentNotesRequest,
 ): Promise<NoteSummary[]> {
   const matchesModule = moduleId === null ? undefined : eq(notes.moduleId, moduleId);
-  return executor
-    .select(summaryColumns)
-    .from(notes)
-    .innerJoin(modules, eq(modules.id, notes.moduleId))
-    .innerJoin(weeks, eq(weeks.id, notes.weekId))
-    .where(and(matchesModule, isListedNote, isNull(modules.deletedAt)))
-    .orderBy(desc(notes.updatedAt), desc(weeks.startDate), modules.sortIndex)
-    .limit(limit);
+  const order = [desc(notes.updatedAt), desc(weeks.startDate)];
+  return listNoteSummaries(executor, matchesModule, order, limit);
 }
 
 /** Returns the deleted notes of modules that are not deleted, latest deletion first. */
