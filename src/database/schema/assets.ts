@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { createBooleanColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn, createParentIdColumn } from './columns';
 import { notes } from './notes';
 
 export const assets = sqliteTable('assets', {
@@ -19,9 +19,7 @@ export const assets = sqliteTable('assets', {
 export const noteAssets = sqliteTable(
   'note_assets',
   {
-    noteId: text()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: createParentIdColumn(() => notes.id),
     assetId: text()
       .notNull()
       .references(() => assets.id),

@@ -3,16 +3,14 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import { EXAM_FORMATS } from '@/domain/exams/exam';
 
 import { weeks } from './calendar';
-import { createBooleanColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn, createParentIdColumn } from './columns';
 import { modules } from './modules';
 
 export const exams = sqliteTable(
   'exams',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
     startsAt: createInstantColumn().notNull(),
     isAllDay: createBooleanColumn().notNull().default(false),
     durationMinutes: integer(),
@@ -32,12 +30,8 @@ export const exams = sqliteTable(
 export const examModules = sqliteTable(
   'exam_modules',
   {
-    examId: text()
-      .notNull()
-      .references(() => exams.id, { onDelete: 'cascade' }),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
+    examId: createParentIdColumn(() => exams.id),
+    moduleId: createParentIdColumn(() => modules.id),
   },
   (table) => [index('exam_modules_exam').on(table.examId)],
 );

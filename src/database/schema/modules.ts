@@ -7,7 +7,7 @@ import type { DetectedClass } from '@/domain/timetable/detectedTimetable';
 import { MODULE_COLORS } from '@/theme/appearance';
 
 import { terms } from './calendar';
-import { createBooleanColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn, createParentIdColumn } from './columns';
 
 export const modules = sqliteTable('modules', {
   id: text().primaryKey(),
@@ -30,12 +30,8 @@ export const moduleMatchKeys = sqliteTable('module_match_keys', {
 export const moduleTerms = sqliteTable(
   'module_terms',
   {
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
-    termId: text()
-      .notNull()
-      .references(() => terms.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
+    termId: createParentIdColumn(() => terms.id),
   },
   (table) => [primaryKey({ columns: [table.termId, table.moduleId] })],
 );
@@ -44,12 +40,8 @@ export const moduleTerms = sqliteTable(
 export const moduleTermOffers = sqliteTable(
   'module_term_offers',
   {
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
-    termId: text()
-      .notNull()
-      .references(() => terms.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
+    termId: createParentIdColumn(() => terms.id),
     kind: text({ enum: ['add', 'remove'] }).notNull(),
     isDeclined: createBooleanColumn().notNull().default(false),
   },
@@ -72,9 +64,7 @@ export const classes = sqliteTable(
   'classes',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
     /** The event's own title. */
     title: text(),
     /** As displayed: "Lecture", "Lab". */
@@ -90,9 +80,7 @@ export const classes = sqliteTable(
 /** The classes entered by hand. */
 export const classSeries = sqliteTable('class_series', {
   id: text().primaryKey(),
-  moduleId: text()
-    .notNull()
-    .references(() => modules.id, { onDelete: 'cascade' }),
+  moduleId: createParentIdColumn(() => modules.id),
   termId: text().references(() => terms.id, { onDelete: 'cascade' }),
   segments: text({ mode: 'json' }).$type<SeriesSegment[]>().notNull(),
   movedClasses: text({ mode: 'json' }).$type<Record<CalendarDate, DatedClass>>().notNull(),

@@ -6,7 +6,12 @@ import type { NoteEdit } from '@/domain/notes/noteEdit';
 import { FONT_IDS, LINE_SPACINGS, TEXT_SIZES } from '@/theme/appearance';
 
 import { weeks } from './calendar';
-import { createBooleanColumn, createBytesColumn, createInstantColumn } from './columns';
+import {
+  createBooleanColumn,
+  createBytesColumn,
+  createInstantColumn,
+  createParentIdColumn,
+} from './columns';
 import { modules } from './modules';
 
 /** What lists show. The body is in `note_bodies`, so that a list never reads it. */
@@ -14,9 +19,7 @@ export const notes = sqliteTable(
   'notes',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
     weekId: text()
       .notNull()
       .references(() => weeks.id),
@@ -45,10 +48,7 @@ export const notes = sqliteTable(
 export const noteBodies = sqliteTable('note_bodies', {
   /** An explicit rowid, which the full-text index refers to. */
   id: integer().primaryKey(),
-  noteId: text()
-    .notNull()
-    .unique()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: createParentIdColumn(() => notes.id).unique(),
   plainText: text().notNull(),
   body: text({ mode: 'json' }).$type<NoteDocument>().notNull(),
   /** `buildIndexText(plainText)`, which the full-text index reads. */
@@ -60,9 +60,7 @@ export const noteVersions = sqliteTable(
   {
     /** Increases with each version, so the order survives a change of the device's clock. */
     id: integer().primaryKey({ autoIncrement: true }),
-    noteId: text()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: createParentIdColumn(() => notes.id),
     savedAt: createInstantColumn().notNull(),
     preview: text().notNull(),
     wordCount: integer().notNull(),
@@ -80,18 +78,14 @@ export const noteVersions = sqliteTable(
  */
 export const pendingNoteEdits = sqliteTable('pending_note_edits', {
   id: integer().primaryKey({ autoIncrement: true }),
-  noteId: text()
-    .notNull()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: createParentIdColumn(() => notes.id),
   edit: text({ mode: 'json' }).$type<NoteEdit>().notNull(),
 });
 
 /** Tables, images and attachments deleted from a note. */
 export const undoEntries = sqliteTable('undo_entries', {
   id: text().primaryKey(),
-  noteId: text()
-    .notNull()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: createParentIdColumn(() => notes.id),
   node: text({ mode: 'json' }).$type<DocumentNode>().notNull(),
   deletedAt: createInstantColumn().notNull(),
 });

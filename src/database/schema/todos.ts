@@ -3,7 +3,7 @@ import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { TimeOfDay } from '@/domain/todos/deadline';
 import { type RepeatRule, TODO_TYPES } from '@/domain/todos/todo';
 
-import { createBooleanColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn, createParentIdColumn } from './columns';
 import { exams } from './exams';
 import { modules } from './modules';
 import { notes } from './notes';
@@ -62,9 +62,7 @@ export const todoOccurrences = sqliteTable(
   {
     /** Not a foreign key: the row outlives a purged to-do, so that the series never adds it again. */
     todoId: text().primaryKey(),
-    seriesId: text()
-      .notNull()
-      .references(() => todoSeries.id, { onDelete: 'cascade' }),
+    seriesId: createParentIdColumn(() => todoSeries.id),
     /** The deadline that the rule gave. The to-do's own differs if the student rescheduled it. */
     scheduledDate: text().notNull(),
     scheduledAt: createInstantColumn(),
