@@ -16,10 +16,10 @@ export class FakeDiagnosticsService implements DiagnosticsService {
     if (isEnabled) this.sentErrors.push(...pendingErrors);
   }
 
-  reportError(error: unknown): void {
+  reportError = (error: unknown): void => {
     this.reportedErrors.push(error);
     if (this.isEnabled === undefined) this.pendingErrors.push(error);
     if (this.isEnabled) this.sentErrors.push(error);
     this.onReportError?.(error);
-  }
+  };
 }

@@ -9,6 +9,7 @@ import type { Database, QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { type DeviceStateEntry, getDeviceState, setDeviceState } from './deviceState';
 import { deadlineCalendars } from './schema/assessments';
+import { importedAssessments } from './schema/calendar';
 import { calendarLinks } from './schema/calendarLinks';
 import { examCalendars } from './schema/exams';
 import { deviceState } from './schema/settings';
@@ -65,8 +66,11 @@ export const deadlineCalendarsQuery = defineQuery(
   ({ database }) => listAssessmentCalendars(database, 'deadline'),
 );
 
-export function subscribeToDeadlineSources(database: Database, listener: () => void): () => void {
-  return database.subscribeToTables([calendarLinks, deadlineCalendars], listener);
+export function subscribeToAssessmentSources(database: Database, listener: () => void): () => void {
+  return database.subscribeToTables(
+    [calendarLinks, deadlineCalendars, importedAssessments],
+    listener,
+  );
 }
 
 /** True from the end of set-up until the student connects a learning platform or declines to. */

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import * as z from 'zod/mini';
 
 import {
@@ -10,9 +10,8 @@ import {
   linkStatusSchema,
 } from '@/domain/calendar-links/calendarLink';
 import { getLinkHost } from '@/domain/calendar-links/linkUrl';
-import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 
-import type { Database, QueryExecutor } from './Database';
+import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { type DeviceStateEntry, getDeviceState, setDeviceState } from './deviceState';
 import { calendarLinks } from './schema/calendarLinks';
@@ -54,11 +53,6 @@ export const calendarLinksQuery = defineQuery(
   [calendarLinks, deviceState],
   ({ database }, purpose: LinkPurpose) => listCalendarLinks(database, purpose),
 );
-
-/** Calls `listener` when a link is added, deleted or restored, or has a new copy. */
-export function subscribeToCalendarLinks(database: Database, listener: () => void): () => void {
-  return database.subscribeToTables([calendarLinks], listener);
-}
 
 export async function findLinkCopy(
   executor: QueryExecutor,
@@ -108,11 +102,4 @@ export async function setLinkStatus(
 ): Promise<void> {
   const statuses = await getDeviceState(transaction, LINK_STATUSES);
   await setDeviceState(transaction, LINK_STATUSES, { ...statuses, [linkId]: status });
-}
-
-export function listDeletedCalendarLinks(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
-  return executor
-    .select({ id: calendarLinks.id, title: calendarLinks.title })
-    .from(calendarLinks)
-    .where(isNotNull(calendarLinks.deletedAt));
 }

@@ -19,17 +19,22 @@ const seriesColumns = {
   cancelledDates: classSeries.cancelledDates,
 };
 
+/** Omits deleted series and those of deleted modules. */
+export function listClassSeries(executor: QueryExecutor): Promise<ClassSeries[]> {
+  return executor
+    .select(seriesColumns)
+    .from(classSeries)
+    .innerJoin(modules, eq(modules.id, classSeries.moduleId))
+    .where(and(isNull(classSeries.deletedAt), isNull(modules.deletedAt)));
+}
+
 /** Returns the classes entered by hand with `start <= startsAt < end`, cancelled ones included. */
 export async function listSeriesClassesBetween(
   executor: QueryExecutor,
   start: Date,
   end: Date,
 ): Promise<TimetableClass[]> {
-  const allSeries = await executor
-    .select(seriesColumns)
-    .from(classSeries)
-    .innerJoin(modules, eq(modules.id, classSeries.moduleId))
-    .where(and(isNull(classSeries.deletedAt), isNull(modules.deletedAt)));
+  const allSeries = await listClassSeries(executor);
   if (allSeries.length === 0) return [];
 
   const earliestStartDate = addCalendarDays(toCalendarDate(start), 1 - DAYS_PER_WEEK);

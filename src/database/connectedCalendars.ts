@@ -9,6 +9,7 @@ import type { QueryExecutor, Database } from './Database';
 import { defineQuery } from './defineQuery';
 import { type DeviceStateEntry, getDeviceState, setDeviceState } from './deviceState';
 import { connectedCalendars, calendarProfiles } from './schema/calendar';
+import { calendarLinks } from './schema/calendarLinks';
 import { deviceState } from './schema/settings';
 
 /** The device's calendar id for each row of `connected_calendars`. */
@@ -44,11 +45,8 @@ export async function setConnectedCalendars(
   await setDeviceState(transaction, DEVICE_CALENDAR_IDS, deviceCalendarIds);
 }
 
-export function subscribeToConnectedCalendars(
-  database: Database,
-  listener: () => void,
-): () => void {
-  return database.subscribeToTables([connectedCalendars], listener);
+export function subscribeToTimetableSources(database: Database, listener: () => void): () => void {
+  return database.subscribeToTables([connectedCalendars, calendarLinks], listener);
 }
 
 export const timetableSettingsQuery = defineQuery(

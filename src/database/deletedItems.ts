@@ -6,7 +6,6 @@ import type { RetainedItem } from '@/domain/deleted-items/retention';
 import { formatExamListTitle } from '@/domain/exams/exam';
 
 import type { QueryExecutor } from './Database';
-import { terms } from './schema/calendar';
 import { exams } from './schema/exams';
 import { modules } from './schema/modules';
 import { deletedPlanSteps, plans } from './schema/plans';
@@ -38,18 +37,13 @@ export async function purgeDeletedRow(
   await executor.delete(table).where(and(eq(table.id, id), isNotNull(table.deletedAt)));
 }
 
-export function listDeletedModules(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
-  return executor
-    .select({ id: modules.id, title: modules.title })
-    .from(modules)
-    .where(isNotNull(modules.deletedAt));
-}
-
-export function listDeletedTerms(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
-  return executor
-    .select({ id: terms.id, title: terms.name })
-    .from(terms)
-    .where(isNotNull(terms.deletedAt));
+/** Returns the summaries of a table whose rows belong to no module. */
+export function listDeletedTitles(
+  executor: QueryExecutor,
+  table: DeletedItemTable,
+  title: AnySQLiteColumn<{ data: string; notNull: true }>,
+): Promise<DeletedItemSummary[]> {
+  return executor.select({ id: table.id, title }).from(table).where(isNotNull(table.deletedAt));
 }
 
 /** The occurrences that were deleted as "this and later ones" are listed as their first. */

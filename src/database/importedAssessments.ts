@@ -4,7 +4,6 @@ import type { TimetableEntry } from '@/domain/timetable/corrections/timetableEnt
 import type { DetectedAssessment, DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
 import type { QueryExecutor } from './Database';
-import { defineQuery } from './defineQuery';
 import { importedAssessments } from './schema/calendar';
 import { writeInChunks } from './writeInChunks';
 
@@ -58,7 +57,3 @@ export async function replaceImportedAssessments(
       await transaction.insert(importedAssessments).values({ ...entry, kind: entry.role });
   }
 }
-
-export const importedAssessmentsQuery = defineQuery([importedAssessments], ({ database }) =>
-  getImportedAssessments(database),
-);

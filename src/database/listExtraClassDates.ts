@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gte, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, or } from 'drizzle-orm';
 
 import {
   type CalendarDate,
@@ -9,8 +9,9 @@ import type { Week } from '@/domain/calendar/week';
 import { expandSeries, isCancelled } from '@/domain/schedule/classSeries';
 import { listBreakRanges } from '@/domain/terms/annotateWeeks';
 
+import { listClassSeries } from './classSeries';
 import type { QueryExecutor } from './Database';
-import { classes, classSeries, modules } from './schema/modules';
+import { classes, modules } from './schema/modules';
 
 /**
  * Returns the dates of the timetable's classes in the `weeks` without teaching, and of every moved or
@@ -33,12 +34,7 @@ export async function listExtraClassDates(
     .from(classes)
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(or(...rangeConditions), isNull(modules.deletedAt)));
-  const allSeries = await executor
-    .select(getTableColumns(classSeries))
-    .from(classSeries)
-    .innerJoin(modules, eq(modules.id, classSeries.moduleId))
-    .where(and(isNull(classSeries.deletedAt), isNull(modules.deletedAt)));
-  const seriesClasses = allSeries
+  const seriesClasses = (await listClassSeries(executor))
     .flatMap((series) => expandSeries(series, []))
     .filter((seriesClass) => !isCancelled(seriesClass));
   return [...feedClasses, ...seriesClasses].map(({ startsAt }) => toCalendarDate(startsAt));

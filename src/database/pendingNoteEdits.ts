@@ -1,4 +1,4 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 
 import type { NoteEdit, NoteKey } from '@/domain/notes/noteEdit';
 
@@ -19,17 +19,16 @@ export async function insertPendingNoteEdit(
   await executor.insert(pendingNoteEdits).values({ noteId, edit });
 }
 
-/** Returns the note's edits whose id is greater than `afterEditId`, oldest first. */
+/** Returns the note's edits, oldest first. */
 export function listPendingNoteEdits(
   executor: QueryExecutor,
   noteKey: NoteKey,
-  afterEditId = 0,
 ): Promise<PendingNoteEdit[]> {
   return executor
     .select({ id: pendingNoteEdits.id, edit: pendingNoteEdits.edit })
     .from(pendingNoteEdits)
     .innerJoin(notes, eq(notes.id, pendingNoteEdits.noteId))
-    .where(and(buildMatchesNoteKey(noteKey), gt(pendingNoteEdits.id, afterEditId)))
+    .where(buildMatchesNoteKey(noteKey))
     .orderBy(pendingNoteEdits.id);
 }
 

@@ -60,12 +60,11 @@ export async function getTodo(executor: QueryExecutor, todoId: string): Promise<
 /** Returns open and completed to-dos, oldest first. */
 export function listTodos(
   executor: QueryExecutor,
-  { moduleId, examId, noteId }: { moduleId?: string; examId?: string; noteId?: string } = {},
+  { examId, noteId }: { examId?: string; noteId?: string } = {},
 ): Promise<Todo[]> {
   return selectTodos(
     executor,
     and(
-      moduleId === undefined ? undefined : eq(todos.moduleId, moduleId),
       examId === undefined ? undefined : eq(todos.examId, examId),
       noteId === undefined ? undefined : eq(todos.noteId, noteId),
     ),

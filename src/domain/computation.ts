@@ -28,10 +28,9 @@ export function* forEachInSteps<Item>(
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result,
-  itemsPerStep = 1,
 ): Computation<Result[]> {
   const results: Result[] = [];
-  yield* forEachInSteps(items, (item) => results.push(mapItem(item)), itemsPerStep);
+  yield* forEachInSteps(items, (item) => results.push(mapItem(item)));
   return results;
 }
 

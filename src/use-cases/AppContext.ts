@@ -10,8 +10,7 @@ import { PageImageCache } from './document-reader/PageImageCache';
 import { NoteSessionController } from './note-sessions/NoteSessionController';
 import {
   type AssessmentSyncState,
-  createAssessmentSync,
-  createTimetableSync,
+  createSync,
   type Sync,
   type TimetableSyncState,
 } from './syncState';
@@ -55,8 +54,14 @@ export function createAppContext(database: Database, services: DeviceServices): 
     noteSessions: new NoteSessionController({ database, services }),
     pdfReader,
     pageImageCache: new PageImageCache(services.fileStorage, pdfReader),
-    timetableSync: createTimetableSync(),
-    assessmentSync: createAssessmentSync(),
+    timetableSync: createSync<TimetableSyncState>({
+      isSyncing: false,
+      problem: null,
+      lastSyncedAt: null,
+      sourceTimetable: null,
+      offer: null,
+    }),
+    assessmentSync: createSync<AssessmentSyncState>({ feeds: [], hasOversizedSource: false }),
     calendarLinkSync: { mutex: new Mutex(), parsedCopies: new Map() },
     reminderSync: { mutex: new Mutex(), hasScheduledSinceLaunch: false },
     entitlementSync: { hasRequestedDownloadDate: false },

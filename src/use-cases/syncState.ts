@@ -30,18 +30,6 @@ export interface Sync<State> {
   mutex: Mutex;
 }
 
-export function createTimetableSync(): Sync<TimetableSyncState> {
-  const store = createStore<TimetableSyncState>(() => ({
-    isSyncing: false,
-    problem: null,
-    lastSyncedAt: null,
-    sourceTimetable: null,
-    offer: null,
-  }));
-  return { store, mutex: new Mutex() };
-}
-
-export function createAssessmentSync(): Sync<AssessmentSyncState> {
-  const store = createStore<AssessmentSyncState>(() => ({ feeds: [], hasOversizedSource: false }));
-  return { store, mutex: new Mutex() };
+export function createSync<State>(initialState: State): Sync<State> {
+  return { store: createStore<State>(() => initialState), mutex: new Mutex() };
 }

@@ -1,17 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { sort } from 'd3-array';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { type ReactElement } from 'react';
 
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
-import { useAppContext } from '@/hooks/AppContextProvider';
-import { useAction } from '@/hooks/useAction';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { listDeviceCalendars } from '@/use-cases/exams/readExamTimetable';
-import { restoreCalendarAccess } from '@/use-cases/timetable/syncTimetable';
+
+import { useCalendarQuery } from './useCalendarQuery';
 
 /** Lists the device's calendars for choosing one, or explains why it cannot. */
 export function CalendarOptions({
@@ -19,33 +17,20 @@ export function CalendarOptions({
 }: {
   onSelect: (calendar: DeviceCalendar) => void;
 }): ReactElement {
-  const context = useAppContext();
-  const {
-    data: calendars,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['examImportCalendars'],
-    queryFn: () => listDeviceCalendars(context),
-    gcTime: 0,
-  });
-  const reloadCalendars = (): void => void refetch({ cancelRefetch: false });
-  const accessAction = useAction(restoreCalendarAccess, { onSuccess: reloadCalendars });
-  useForegroundEffect(reloadCalendars);
+  const query = useCalendarQuery('deviceCalendars', listDeviceCalendars);
+  const calendars = query.data;
   // A published timetable is usually a subscription.
-  const sortedCalendars = [...(calendars ?? [])].sort(
-    (first, second) => Number(second.isSubscribed) - Number(first.isSubscribed),
-  );
+  const sortedCalendars = sort(calendars ?? [], ({ isSubscribed }) => !isSubscribed);
 
   return (
     <ListGroup>
-      {isError && (
+      {query.isError && (
         <ListRow
           icon={CircleAlertIcon}
           tone="danger"
           title="Couldn’t read your calendars"
           subtitle="Tap to try again"
-          onPress={reloadCalendars}
+          onPress={query.reload}
         />
       )}
       {calendars === null && (
@@ -53,7 +38,7 @@ export function CalendarOptions({
           icon={LockIcon}
           title="Allow calendar access"
           subtitle="We only read it, and it stays on this device"
-          onPress={accessAction.run}
+          onPress={query.requestAccess}
         />
       )}
       {calendars?.length === 0 && (

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
@@ -9,19 +8,16 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
-import { useAppContext } from '@/hooks/AppContextProvider';
-import { useAction } from '@/hooks/useAction';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { LoadingState } from '@/ui/LoadingState';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { TopBar } from '@/ui/TopBar';
-import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { getCalendarChoices } from '@/use-cases/timetable/readTimetable';
-import { restoreCalendarAccess } from '@/use-cases/timetable/syncTimetable';
 
 import { CalendarList } from './CalendarList';
 import { SubscriptionSteps } from './SubscriptionSteps';
+import { useCalendarQuery } from './useCalendarQuery';
 
 interface CalendarPickerProps {
   confirmLabel: string;
@@ -38,20 +34,8 @@ export function CalendarPicker({
   onConfirm,
   alternatives,
 }: CalendarPickerProps): ReactElement {
-  const context = useAppContext();
-  const {
-    data: choices,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['calendarChoices'],
-    queryFn: () => getCalendarChoices(context),
-    gcTime: 0,
-  });
-  const reloadChoices = (): void => void refetch({ cancelRefetch: false });
-  const restoreAccess = useAction(restoreCalendarAccess, { onSuccess: reloadChoices });
-  // The student may have granted access or subscribed to a calendar in another app.
-  useForegroundEffect(reloadChoices);
+  const query = useCalendarQuery('calendarChoices', getCalendarChoices);
+  const choices = query.data;
 
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const selectedIds = editedIds ?? choices?.defaultIds ?? [];
@@ -66,14 +50,14 @@ export function CalendarPicker({
         <CalendarList candidates={candidates} selectedIds={selectedIds} onChange={setEditedIds} />
       );
     }
-    if (isError) {
+    if (query.isError) {
       return (
         <EmptyState
           icons={[BookOpenIcon, CalendarXIcon, ClockIcon]}
           tone="danger"
           title="Couldn’t read your calendars"
           message="Nothing has changed."
-          action={{ label: 'Try again', onPress: reloadChoices }}
+          action={{ label: 'Try again', onPress: query.reload }}
         />
       );
     }
@@ -84,7 +68,7 @@ export function CalendarPicker({
           icons={[CalendarIcon, LockIcon, BookOpenIcon]}
           title="Calendar access is off"
           message="Allow full access so we can find your modules. We only read your calendar, and it stays on this device."
-          action={{ label: 'Allow access', onPress: restoreAccess.run }}
+          action={{ label: 'Allow access', onPress: query.requestAccess }}
         />
       );
     }

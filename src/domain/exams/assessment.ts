@@ -100,11 +100,7 @@ export function parseStart(start: string): ExamTime {
   return start.includes('T') ? { startsAt, isAllDay: false } : createExamTime(startsAt, null);
 }
 
-function getDurationMinutes({
-  startsAt,
-  endsAt,
-  isAllDay,
-}: Pick<DetectedAssessment, 'startsAt' | 'endsAt' | 'isAllDay'>): number | null {
+function getDurationMinutes({ startsAt, endsAt, isAllDay }: DetectedAssessment): number | null {
   const durationMinutes = differenceInMinutes(endsAt, startsAt);
   return !isAllDay && durationMinutes > 0 ? durationMinutes : null;
 }
@@ -113,15 +109,15 @@ export function toAssessments(
   kind: AssessmentKind,
   detected: readonly DetectedAssessment[],
 ): Assessment[] {
-  return detected.map(({ eventId, title, module, location, ...time }) => ({
+  return detected.map((event) => ({
     kind,
-    eventId,
-    title,
-    module,
-    start: serializeStart(time),
+    eventId: event.eventId,
+    title: event.title,
+    module: event.module,
+    start: serializeStart(event),
     // A to-do has no duration or location.
-    durationMinutes: kind === 'exam' ? getDurationMinutes(time) : null,
-    location: kind === 'exam' ? location : null,
+    durationMinutes: kind === 'exam' ? getDurationMinutes(event) : null,
+    location: kind === 'exam' ? event.location : null,
   }));
 }
 

@@ -17,16 +17,15 @@ export function deriveModuleTerms(
   });
 }
 
+function includesPair(pairs: readonly ModuleTerm[], moduleId: string, termId: string): boolean {
+  return pairs.some((pair) => pair.moduleId === moduleId && pair.termId === termId);
+}
+
 export function subtractModuleTerms(
   pairs: readonly ModuleTerm[],
   excludedPairs: readonly ModuleTerm[],
 ): ModuleTerm[] {
-  return pairs.filter(
-    (pair) =>
-      !excludedPairs.some(
-        ({ moduleId, termId }) => moduleId === pair.moduleId && termId === pair.termId,
-      ),
-  );
+  return pairs.filter((pair) => !includesPair(excludedPairs, pair.moduleId, pair.termId));
 }
 
 /** Omits each class that falls in a term in which its module is not taught. */
@@ -38,10 +37,7 @@ export function filterTaughtClasses<Item extends Pick<ModuleClass, 'moduleId' | 
   const hiddenClasses = new Set(
     terms.flatMap((term) =>
       filterTermClasses(classes, term).filter(
-        (item) =>
-          !moduleTerms.some(
-            ({ moduleId, termId }) => moduleId === item.moduleId && termId === term.id,
-          ),
+        ({ moduleId }) => !includesPair(moduleTerms, moduleId, term.id),
       ),
     ),
   );

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { endOfDay } from 'date-fns/endOfDay';
 import { isSameDay } from 'date-fns/isSameDay';
 
@@ -24,10 +25,6 @@ interface AgendaSources {
   exams: readonly Exam[];
 }
 
-function compareEntryTimes(first: AgendaEntry, second: AgendaEntry): number {
-  return first.time.getTime() - second.time.getTime();
-}
-
 function listLaterClassEntries(classes: readonly ModuleClass[], now: Date): AgendaEntry[] {
   const leadingClass = findCurrentOrNextClass(classes, now);
   return classes
@@ -36,13 +33,12 @@ function listLaterClassEntries(classes: readonly ModuleClass[], now: Date): Agen
 }
 
 function listDeadlineEntries(todos: readonly Todo[]): AgendaEntry[] {
-  return todos
-    .flatMap((item): AgendaEntry[] => {
-      if (item.dueDate === null || item.completedAt !== null || item.isCancelled) return [];
-      const time = item.dueAt ?? endOfDay(parseCalendarDate(item.dueDate));
-      return [{ kind: 'deadline', item, time }];
-    })
-    .sort(compareEntryTimes);
+  const entries = todos.flatMap((item): AgendaEntry[] => {
+    if (item.dueDate === null || item.completedAt !== null || item.isCancelled) return [];
+    const time = item.dueAt ?? endOfDay(parseCalendarDate(item.dueDate));
+    return [{ kind: 'deadline', item, time }];
+  });
+  return sort(entries, ({ time }) => time);
 }
 
 function listExamEntries(exams: readonly Exam[], now: Date): AgendaEntry[] {
@@ -65,10 +61,10 @@ export function buildAgenda(
     listDeadlineEntries(todos).filter(({ time }) => time >= now),
     listLaterClassEntries(classes, now),
   ];
-  return entriesByKind
+  const selectedEntries = entriesByKind
     .flatMap((entries) => entries.map((entry, rank) => ({ entry, rank })))
     .sort((first, second) => first.rank - second.rank)
     .slice(0, maxEntryCount)
-    .map(({ entry }) => entry)
-    .sort(compareEntryTimes);
+    .map(({ entry }) => entry);
+  return sort(selectedEntries, ({ time }) => time);
 }

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import {
@@ -82,9 +83,7 @@ function assignLanes(group: readonly TimedEvent[]): GridBlock[] {
 }
 
 function layOutBlocks(events: readonly TimetableEvent[]): GridBlock[] {
-  const timedEvents = events
-    .map(toTimedEvent)
-    .sort((first, second) => first.startMinute - second.startMinute);
+  const timedEvents = sort(events.map(toTimedEvent), ({ startMinute }) => startMinute);
   return groupOverlappingEvents(timedEvents).flatMap(assignLanes);
 }
 

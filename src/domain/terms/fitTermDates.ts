@@ -1,3 +1,5 @@
+import { pairs } from 'd3-array';
+
 import type { CalendarProfile } from './calendarProfile';
 import { findNominalTerm, listNominalTerms, type NominalTerm } from './nominalTerms';
 import {
@@ -49,10 +51,9 @@ function findBoundary(
 /** Splits a span that runs through several terms with little or no vacation between them. */
 function splitSpan(span: TermDates, profile: CalendarProfile): TermDates[] {
   const nominalTerms = listNominalTerms(profile, span.startDate);
-  const boundaries = nominalTerms.flatMap((previous, index) => {
-    const next = nominalTerms[index + 1];
-    return (next && findBoundary(span, previous, next)) ?? [];
-  });
+  const boundaries = pairs(nominalTerms).flatMap(
+    ([previous, next]) => findBoundary(span, previous, next) ?? [],
+  );
   const teachingWeeks = listTeachingWeekStartDates(span);
   return [span.startDate, ...boundaries].flatMap((startDate, index) => {
     const endDate = boundaries[index];

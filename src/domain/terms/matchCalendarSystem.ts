@@ -1,4 +1,4 @@
-import { greatest, sum } from 'd3-array';
+import { greatest, least, sum } from 'd3-array';
 
 import { getCalendarCatalog } from './calendarCatalog';
 import { createCalendarProfile, DEFAULT_CALENDAR_PROFILE } from './calendarProfile';
@@ -12,10 +12,12 @@ import { countWeeksBetween } from '../calendar/weekGrid';
 const UNMATCHED_TERM_COST = 12;
 const GENERAL_SYSTEM_COST = 4;
 
-function isSystemAvailableInRegion(system: CalendarSystem, regionCode: string | null): boolean {
-  if (system.isInstitutionSpecific) return false;
-  if (system.regionCode !== null) return system.regionCode === regionCode;
-  return system.candidateRegionCodes?.some((code) => code === regionCode) ?? true;
+function listRegionSystems(regionCode: string | null): CalendarSystem[] {
+  return getCalendarCatalog().systems.filter((system) => {
+    if (system.isInstitutionSpecific) return false;
+    if (system.regionCode !== null) return system.regionCode === regionCode;
+    return system.candidateRegionCodes?.some((code) => code === regionCode) ?? true;
+  });
 }
 
 function getShapeCost(system: CalendarSystem, spans: readonly TermDates[]): number {
@@ -39,9 +41,7 @@ function getPrevalence(system: CalendarSystem): number {
 
 /** Returns the id of the system that most of the region's universities use. */
 export function getUsualCalendarSystem(regionCode: string | null): string {
-  const systems = getCalendarCatalog().systems.filter((system) =>
-    isSystemAvailableInRegion(system, regionCode),
-  );
+  const systems = listRegionSystems(regionCode);
   return greatest(systems, getPrevalence)?.id ?? DEFAULT_CALENDAR_PROFILE.systemId;
 }
 
@@ -50,12 +50,7 @@ export function matchCalendarSystem(
   spans: readonly TermDates[],
   regionCode: string | null,
 ): string {
-  const [bestMatch] = getCalendarCatalog()
-    .systems.filter((system) => isSystemAvailableInRegion(system, regionCode))
-    .map((system) => ({
-      systemId: system.id,
-      cost: getShapeCost(system, spans) + (system.regionCode === null ? GENERAL_SYSTEM_COST : 0),
-    }))
-    .sort((first, second) => first.cost - second.cost);
-  return (bestMatch ?? DEFAULT_CALENDAR_PROFILE).systemId;
+  const getCost = (system: CalendarSystem): number =>
+    getShapeCost(system, spans) + (system.regionCode === null ? GENERAL_SYSTEM_COST : 0);
+  return least(listRegionSystems(regionCode), getCost)?.id ?? DEFAULT_CALENDAR_PROFILE.systemId;
 }

@@ -1,5 +1,5 @@
+import { min } from 'd3-array';
 import { addHours } from 'date-fns/addHours';
-import { daysInWeek } from 'date-fns/constants';
 
 import { getShare } from '../timetable/statistics';
 
@@ -22,10 +22,7 @@ function getHourOfWeek({ startsAt }: { startsAt: Date }): number {
 export function shiftToCampusDays<Item extends { startsAt: Date }>(
   classes: readonly Item[],
 ): readonly Item[] {
-  const firstHour = classes.reduce(
-    (hour, item) => Math.min(hour, getHourOfWeek(item)),
-    daysInWeek * HOURS_PER_DAY,
-  );
+  const firstHour = min(classes, getHourOfWeek) ?? Infinity;
   if (firstHour < MIN_SUNDAY_START_HOUR || firstHour >= HOURS_PER_DAY) return classes;
   const isInWorkingWeek = (item: Item): boolean =>
     getHourOfWeek(item) < firstHour + WORKING_WEEK_HOURS;

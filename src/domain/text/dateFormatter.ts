@@ -29,18 +29,6 @@ export interface DateFormatter {
   formatRelativeDay(date: Date, now: Date): string;
 }
 
-const FORMAT_OPTIONS = {
-  time: { timeStyle: 'short' },
-  hour: { hour: 'numeric' },
-  narrowWeekday: { weekday: 'narrow' },
-  weekday: { weekday: 'short' },
-  longWeekday: { weekday: 'long' },
-  dayMonth: { day: 'numeric', month: 'short' },
-  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  date: { weekday: 'short', day: 'numeric', month: 'short' },
-  longDate: { weekday: 'long', day: 'numeric', month: 'long' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
-
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
@@ -64,11 +52,15 @@ function createLazyFormat(
 
 /** A formatter keeps the time zone of its first use. Create a new one when the zone changes. */
 export function createDateFormatter(locale: string): DateFormatter {
-  const formatTime = createLazyFormat(locale, FORMAT_OPTIONS.time);
-  const formatWeekday = createLazyFormat(locale, FORMAT_OPTIONS.weekday);
-  const formatDayMonth = createLazyFormat(locale, FORMAT_OPTIONS.dayMonth);
-  const formatDayMonthYear = createLazyFormat(locale, FORMAT_OPTIONS.dayMonthYear);
-  const formatDate = createLazyFormat(locale, FORMAT_OPTIONS.date);
+  const formatTime = createLazyFormat(locale, { timeStyle: 'short' });
+  const formatWeekday = createLazyFormat(locale, { weekday: 'short' });
+  const formatDayMonth = createLazyFormat(locale, { day: 'numeric', month: 'short' });
+  const formatDayMonthYear = createLazyFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const formatDate = createLazyFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
 
   function formatDateRange(start: Date, end: Date): string {
     const endText = formatDayMonth(end);
@@ -89,14 +81,14 @@ export function createDateFormatter(locale: string): DateFormatter {
 
   return {
     formatTime,
-    formatHour: createLazyFormat(locale, FORMAT_OPTIONS.hour),
-    formatNarrowWeekday: createLazyFormat(locale, FORMAT_OPTIONS.narrowWeekday),
+    formatHour: createLazyFormat(locale, { hour: 'numeric' }),
+    formatNarrowWeekday: createLazyFormat(locale, { weekday: 'narrow' }),
     formatWeekday,
-    formatLongWeekday: createLazyFormat(locale, FORMAT_OPTIONS.longWeekday),
+    formatLongWeekday: createLazyFormat(locale, { weekday: 'long' }),
     formatDayMonth,
     formatDayMonthYear,
     formatDate,
-    formatLongDate: createLazyFormat(locale, FORMAT_OPTIONS.longDate),
+    formatLongDate: createLazyFormat(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     formatDateTime: (date) => `${formatDate(date)}, ${formatTime(date)}`,
     formatDateRange,
     formatRelativeDay,

@@ -1,5 +1,5 @@
-import { addCalendarDays, type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
-import { DAYS_PER_WEEK, findWeekContaining, type Week } from '../calendar/week';
+import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
+import { findWeekContaining, getWeekEndDate, type Week } from '../calendar/week';
 import { groupByKey } from '../collections';
 import { getWeekStartDate } from './groupTodos';
 import type { TodoListItem } from './todoListItem';
@@ -32,7 +32,7 @@ function createWeekRow(
 ): WeekRow {
   const week = findWeekContaining(weeks, startDate);
   const label = week?.termId ? week.label : null;
-  const endDate = addCalendarDays(startDate, DAYS_PER_WEEK - 1);
+  const endDate = getWeekEndDate({ startDate });
   const dateRange = formatter.formatDateRange(
     parseCalendarDate(startDate),
     parseCalendarDate(endDate),

@@ -1,3 +1,4 @@
+import { visitNodes } from '../document/documentContent';
 import type { DocumentNode, NoteDocument } from '../document/noteDocument';
 
 function getLinkedTodoId({ type, attrs }: DocumentNode): string | null {
@@ -8,15 +9,12 @@ function getLinkedTodoId({ type, attrs }: DocumentNode): string | null {
 export function getCheckboxStates(body: NoteDocument): Map<string, boolean> {
   const checkboxStates = new Map<string, boolean>();
 
-  function visitNode(node: DocumentNode): void {
+  visitNodes(body, (node) => {
     const todoId = getLinkedTodoId(node);
     if (todoId !== null && !checkboxStates.has(todoId)) {
       checkboxStates.set(todoId, node.attrs?.checked === true);
     }
-    node.content?.forEach(visitNode);
-  }
-
-  visitNode(body);
+  });
   return checkboxStates;
 }
 

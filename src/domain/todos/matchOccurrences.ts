@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { least, sort } from 'd3-array';
 
 import { isOverdue, isSameDeadline } from './deadline';
 import type { DatedDeadline, RepeatRule } from './todo';
@@ -37,9 +37,7 @@ function pairWithDeadlines(
 ): Map<Occurrence, DatedDeadline> {
   const pairs = new Map<Occurrence, DatedDeadline>();
   const unpairedDeadlines = new Set(deadlines);
-  let candidates = [...occurrences].sort(
-    (first, second) => Number(first.isCancelled) - Number(second.isCancelled),
-  );
+  let candidates = sort(occurrences, ({ isCancelled }) => isCancelled);
 
   function pairRemaining(findMatch: (deadline: DatedDeadline) => Occurrence | undefined): void {
     for (const deadline of unpairedDeadlines) {

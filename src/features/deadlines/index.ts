@@ -3,7 +3,6 @@ import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 
 import { DeadlineReviewScreen } from './DeadlineReviewScreen';
 import { DeadlineSourcesScreen } from './DeadlineSourcesScreen';
-import { DeadlineSyncHost } from './DeadlineSyncHost';
 
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
@@ -14,5 +13,4 @@ declare module '@/ui/navigation/routes' {
 
 export const deadlinesFeature: FeatureDefinition = {
   browsingScreens: { DeadlineSources: DeadlineSourcesScreen, DeadlineReview: DeadlineReviewScreen },
-  hosts: [DeadlineSyncHost],
 };

@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 
-import { importedAssessmentsQuery } from '@/database/importedAssessments';
+import { subscribeToAssessmentSources } from '@/database/assessmentCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
+import { useForegroundEffect } from '@/ui/useForegroundEffect';
+import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
 import { syncAssessments } from '@/use-cases/exams/syncAssessments';
 
-/** Syncs exams and deadlines after each timetable sync and each import of a timetable file. */
+/** Downloads the platforms' links on each foreground. Syncs after a timetable sync or a source change. */
 export function AssessmentSyncHost(): null {
   const context = useAppContext();
+  useForegroundEffect(() => {
+    refreshCalendarLinks(context, 'deadlines').catch(context.services.diagnostics.reportError);
+  });
   useEffect(
     () =>
       context.timetableSync.store.subscribe((state, previousState) => {
@@ -15,11 +20,7 @@ export function AssessmentSyncHost(): null {
     [context],
   );
   useEffect(
-    () =>
-      context.database.subscribeToTables(
-        importedAssessmentsQuery.tables,
-        () => void syncAssessments(context),
-      ),
+    () => subscribeToAssessmentSources(context.database, () => void syncAssessments(context)),
     [context],
   );
   return null;

@@ -5,9 +5,7 @@ import { purgeExpiredItems } from '@/use-cases/deleted-items/deletedItems';
 export function PurgeHost(): null {
   const context = useAppContext();
   useForegroundEffect(() => {
-    purgeExpiredItems(context).catch((error: unknown) =>
-      context.services.diagnostics.reportError(error),
-    );
+    purgeExpiredItems(context).catch(context.services.diagnostics.reportError);
   });
   return null;
 }

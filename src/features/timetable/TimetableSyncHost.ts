@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
-import { subscribeToCalendarLinks } from '@/database/calendarLinks';
-import { subscribeToConnectedCalendars } from '@/database/connectedCalendars';
+import { subscribeToTimetableSources } from '@/database/connectedCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
 import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
@@ -11,18 +10,12 @@ import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
 /** Syncs at launch, on each return to the foreground, and when a calendar or link changes. */
 export function TimetableSyncHost(): null {
   const context = useAppContext();
-  useForegroundEffect(() => void syncTimetable(context));
-  useEffect(
-    () => subscribeToConnectedCalendars(context.database, () => void syncTimetable(context)),
-    [context],
-  );
   useForegroundEffect(() => {
-    refreshCalendarLinks(context, 'timetable').catch((error: unknown) =>
-      context.services.diagnostics.reportError(error),
-    );
+    void syncTimetable(context);
+    refreshCalendarLinks(context, 'timetable').catch(context.services.diagnostics.reportError);
   });
   useEffect(
-    () => subscribeToCalendarLinks(context.database, () => void syncTimetable(context)),
+    () => subscribeToTimetableSources(context.database, () => void syncTimetable(context)),
     [context],
   );
   useEffect(() => startOfferRefresh(context), [context]);

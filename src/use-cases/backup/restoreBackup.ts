@@ -98,9 +98,7 @@ async function replaceData(
     isReplaced = await tryReplaceTables(context, replacement, scaleProgress(onProgress, 0.4, 0.8));
   }
   // The data has been replaced, so a failure from here on must not reject.
-  await applyDiagnosticsPreference(context).catch((error: unknown) =>
-    services.diagnostics.reportError(error),
-  );
+  await applyDiagnosticsPreference(context).catch(services.diagnostics.reportError);
   onProgress?.(1);
 }
 

@@ -25,5 +25,5 @@ export function cleanUpRestoreFiles(context: AppContext): Promise<void> {
   return runBackupOperation(async () => {
     await purgeExpiredRestorePoints(context);
     await deleteOrphanedAssetFiles(context);
-  }).catch((error: unknown) => context.services.diagnostics.reportError(error));
+  }).catch(context.services.diagnostics.reportError);
 }

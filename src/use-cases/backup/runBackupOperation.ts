@@ -22,9 +22,7 @@ export function scaleProgress(
 
 /** Never rejects, since the next launch deletes whatever remains. */
 export function deleteTemporaryDirectory(services: DeviceServices, path: string): Promise<void> {
-  return services.fileStorage
-    .deleteDirectory(path)
-    .catch((error: unknown) => services.diagnostics.reportError(error));
+  return services.fileStorage.deleteDirectory(path).catch(services.diagnostics.reportError);
 }
 
 export async function runInTemporaryDirectory<Result>(

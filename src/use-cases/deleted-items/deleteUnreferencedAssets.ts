@@ -18,12 +18,9 @@ export function deleteUnreferencedAssets({
   return runBackupOperation(() =>
     database.runTransaction(async (transaction) => {
       const retainedIds = noteSessions.listAssetIds();
+      const assets = await deleteUnreferencedAssetRows(transaction, createdBefore, retainedIds);
       // A failed file deletion rolls the rows back, so the next run retries it.
-      for (const { id, kind, path } of await deleteUnreferencedAssetRows(
-        transaction,
-        createdBefore,
-        retainedIds,
-      )) {
+      for (const { id, kind, path } of assets) {
         if (kind === 'pdf') await pageImageCache.deleteAssetImages(id);
         await services.fileStorage.deleteFile(path);
       }

@@ -1,13 +1,11 @@
-import { listDeletedCalendarLinks } from '@/database/calendarLinks';
 import { listDeletedClassSeries } from '@/database/classSeries';
 import type { QueryExecutor } from '@/database/Database';
 import {
   type DeletedItemTable,
   listDeletedExams,
-  listDeletedModules,
   listDeletedPlans,
   listDeletedSteps,
-  listDeletedTerms,
+  listDeletedTitles,
   listDeletedTodos,
 } from '@/database/deletedItems';
 import { listDeletedSelections } from '@/database/deletedSelections';
@@ -66,7 +64,7 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     label: 'Module, with its notes',
     iconName: 'module',
     table: modules,
-    listSummaries: listDeletedModules,
+    listSummaries: (executor) => listDeletedTitles(executor, modules, modules.title),
     restoreItem: restoreModule,
   },
   {
@@ -74,7 +72,7 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     label: 'Term',
     iconName: 'calendar',
     table: terms,
-    listSummaries: listDeletedTerms,
+    listSummaries: (executor) => listDeletedTitles(executor, terms, terms.name),
     restoreItem: restoreTerm,
   },
   {
@@ -82,7 +80,7 @@ export const DELETED_ITEM_KINDS: readonly DeletedItemKind[] = [
     label: 'Calendar link',
     iconName: 'calendar',
     table: calendarLinks,
-    listSummaries: listDeletedCalendarLinks,
+    listSummaries: (executor) => listDeletedTitles(executor, calendarLinks, calendarLinks.title),
     restoreItem: restoreCalendarLink,
   },
   {

@@ -1,9 +1,10 @@
 import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
-import { listDeletedModules, listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
+import { listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
 import { assets, noteAssets } from '@/database/schema/assets';
 import { drawingElements } from '@/database/schema/drawings';
+import { modules } from '@/database/schema/modules';
 import { deviceState } from '@/database/schema/settings';
 import { todoOccurrences } from '@/database/schema/todos';
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
@@ -31,7 +32,7 @@ async function listAllDeletedRows(executor: QueryExecutor): Promise<DeletedRow[]
 
 /** The items of a deleted module are hidden with it. */
 async function getSummariesById(executor: QueryExecutor): Promise<Map<string, DeletedItemSummary>> {
-  const deletedModuleIds = new Set((await listDeletedModules(executor)).map(({ id }) => id));
+  const deletedModuleIds = new Set((await listDeletedRows(executor, modules)).map(({ id }) => id));
   const summariesById = new Map<string, DeletedItemSummary>();
   for (const kind of DELETED_ITEM_KINDS) {
     for (const summary of await kind.listSummaries(executor)) {

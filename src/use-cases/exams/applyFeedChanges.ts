@@ -65,19 +65,13 @@ export async function applyFeedChanges(
   { records, targets, now }: ImportState,
 ): Promise<void> {
   for (const [assessment, record] of matchSourceRecords(feed, records, now)) {
-    if (
+    const isUnchanged =
       isSameBooking(assessment, record) &&
       assessment.title === record.title &&
-      assessment.durationMinutes === record.durationMinutes &&
-      !record.isCancelled
-    )
-      continue;
-    await applyChange(
-      transaction,
-      assessment,
-      record,
-      targets.find(({ id }) => id === record.targetId),
-    );
+      assessment.durationMinutes === record.durationMinutes;
+    if (isUnchanged && !record.isCancelled) continue;
+    const target = targets.find(({ id }) => id === record.targetId);
+    await applyChange(transaction, assessment, record, target);
   }
 }
 
@@ -89,12 +83,8 @@ export async function applyCancellations(
 ): Promise<void> {
   for (const { event, record, target, isPostponement } of findCancellations(feed, state)) {
     if (record && isPostponement) {
-      await applyChange(
-        transaction,
-        { ...record, title: event.title, start: event.start },
-        record,
-        target,
-      );
+      const postponed = { ...record, title: event.title, start: event.start };
+      await applyChange(transaction, postponed, record, target);
       continue;
     }
     await setTargetCancelled(transaction, target, true);

@@ -45,39 +45,22 @@ export async function listTargets(
   const recordsByTargetId = new Map(records.map((record) => [record.targetId, record]));
   const todoTargets = (await listTodos(executor))
     .filter(({ id, type }) => type !== 'revision' || recordsByTargetId.has(id))
-    .flatMap(
-      ({
-        id,
-        title,
-        moduleId,
-        dueAt,
-        dueDate,
-        type,
-        completedAt,
-        isCancelled,
-      }): AssessmentTarget[] => {
-        const record = recordsByTargetId.get(id);
-        const start = dueAt?.toISOString() ?? dueDate ?? record?.start;
-        const status = {
-          isCancelled,
-          isCompleted: completedAt !== null,
-        };
-        return start
-          ? [
-              {
-                kind: 'deadline',
-                id,
-                title,
-                moduleId,
-                start,
-                location: null,
-                todoType: type,
-                ...status,
-              },
-            ]
-          : [];
-      },
-    );
+    .flatMap((todo): AssessmentTarget | [] => {
+      const start =
+        todo.dueAt?.toISOString() ?? todo.dueDate ?? recordsByTargetId.get(todo.id)?.start;
+      if (!start) return [];
+      return {
+        kind: 'deadline',
+        id: todo.id,
+        title: todo.title,
+        moduleId: todo.moduleId,
+        start,
+        location: null,
+        isCancelled: todo.isCancelled,
+        isCompleted: todo.completedAt !== null,
+        todoType: todo.type,
+      };
+    });
   return [...examTargets, ...todoTargets];
 }
 

@@ -90,12 +90,8 @@ export function importAssessments(
         const choice = choicesById.get(candidate.id);
         if (!choice || !shouldRecordChoice(candidate, choice)) continue;
         const { isSelected, moduleId, todoType, isReplacement } = choice;
-        await applyCandidate(
-          transaction,
-          services,
-          { ...candidate, isSelected, moduleId, todoType, isReplacement },
-          state,
-        );
+        const reviewed = { ...candidate, isSelected, moduleId, todoType, isReplacement };
+        await applyCandidate(transaction, services, reviewed, state);
       }
       for (const course of courses.filter(({ sourceId }) => sourceId === feed.sourceId)) {
         await saveCourse(transaction, course, candidates);

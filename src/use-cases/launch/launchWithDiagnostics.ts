@@ -8,7 +8,7 @@ import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference
 /** Launches the app and starts error reporting before the first screen, also if the launch fails. */
 export async function launchWithDiagnostics(services: DeviceServices): Promise<AppContext> {
   const { diagnostics, fileStorage } = services;
-  const reportError = (error: unknown): void => diagnostics.reportError(error);
+  const { reportError } = diagnostics;
   try {
     const context = await launchApp(services);
     await applyDiagnosticsPreference(context).catch(reportError);

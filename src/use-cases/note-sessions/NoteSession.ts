@@ -146,7 +146,7 @@ export class NoteSession {
   private sendPendingEdits(): void {
     listPendingNoteEdits(this.context.database, this.noteKey)
       .then((pendingEdits) => this.editor?.sendEdits(pendingEdits))
-      .catch((error: unknown) => this.context.services.diagnostics.reportError(error));
+      .catch(this.context.services.diagnostics.reportError);
   }
 
   private handleMessage(message: PageMessageBody): void {

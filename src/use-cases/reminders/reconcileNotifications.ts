@@ -78,9 +78,7 @@ export function reconcileNotifications(context: AppContext): Promise<void> {
       return 'failed';
     });
     await storeIfChanged(context, SCHEDULING_STATUS, status);
-    await dismissObsoleteNotifications(context).catch((error: unknown) =>
-      services.diagnostics.reportError(error),
-    );
+    await dismissObsoleteNotifications(context).catch(services.diagnostics.reportError);
   });
 }
 

@@ -43,9 +43,7 @@ export function startReminderSync(context: AppContext): ReminderSync {
   function queueRun(): void {
     if (isRunQueued) return;
     isRunQueued = true;
-    lastRun = lastRun
-      .then(reconcileIfStale)
-      .catch((error: unknown) => services.diagnostics.reportError(error));
+    lastRun = lastRun.then(reconcileIfStale).catch(services.diagnostics.reportError);
   }
 
   function invalidateSchedule(): void {

@@ -84,7 +84,7 @@ async function removePendingShare(transaction: QueryExecutor, shareId: string): 
 function deleteShareFiles({ services }: AppContext, shareId: string): Promise<void> {
   return services.fileStorage
     .deleteDirectory(getShareDirectory(shareId))
-    .catch((error: unknown) => services.diagnostics.reportError(error));
+    .catch(services.diagnostics.reportError);
 }
 
 async function convertAndAppendShare(

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { listCalendarLinks, subscribeToCalendarLinks } from '@/database/calendarLinks';
+import { listCalendarLinks } from '@/database/calendarLinks';
 import { listClassesBetween } from '@/database/classes';
+import { subscribeToTimetableSources } from '@/database/connectedCalendars';
 import { hasPersistentFailure } from '@/domain/calendar-links/calendarLink';
 import { seedLinkedTimetable } from '@dev/scenarios/calendarLinks.scenarios';
 import { seedTimetable } from '@dev/scenarios/midTerm';
@@ -133,7 +134,7 @@ describe('after set-up from a link', () => {
     const buildFeed = (timestamp) => MOVED_FEED.replaceAll('UID:', `DTSTAMP:${timestamp}\r\nUID:`);
     await refreshFrom({ text: buildFeed('20270203T100000Z') });
     const listener = jest.fn();
-    subscribeToCalendarLinks(context.database, listener);
+    subscribeToTimetableSources(context.database, listener);
 
     await refreshFrom({ text: buildFeed('20270203T110000Z') });
 

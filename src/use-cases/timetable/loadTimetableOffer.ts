@@ -67,7 +67,7 @@ export function startOfferRefresh(context: AppContext): () => void {
     () => {
       timetableSync.mutex
         .runExclusive(() => refreshTimetableOffer(context))
-        .catch((error: unknown) => services.diagnostics.reportError(error));
+        .catch(services.diagnostics.reportError);
     },
   );
 }

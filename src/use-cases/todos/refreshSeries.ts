@@ -87,9 +87,7 @@ export function refreshAllSeries({ database, services }: AppContext): Promise<vo
 /** Refreshes now and after each change to classes or weeks. Returns a function that stops it. */
 export function startSeriesRefresh(context: AppContext): () => void {
   function runRefresh(): void {
-    refreshAllSeries(context).catch((error: unknown) =>
-      context.services.diagnostics.reportError(error),
-    );
+    refreshAllSeries(context).catch(context.services.diagnostics.reportError);
   }
   runRefresh();
   return context.database.subscribeToTables(CLASS_TABLES, runRefresh);

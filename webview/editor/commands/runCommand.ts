@@ -4,7 +4,7 @@ import type { Attrs } from '@tiptap/pm/model';
 import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
-import type { DocumentNode, MarkType, NodeType } from '@/domain/document/noteDocument';
+import type { DocumentNode, MarkType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/paste/parsePastedText';
 
 import { setChartType, setChosenRoles, setColumnRole, setTotalsIncluded } from './chartCommands';
@@ -53,14 +53,9 @@ function insertNodes(
   else view.dispatch(insertBlocks(closeHistory(state.tr), blocks));
 }
 
-function setAncestorAttribute(
-  { state, view }: Editor,
-  type: NodeType,
-  name: string,
-  value: string | null,
-): void {
-  const ancestor = findAncestor(state.selection, type);
-  if (ancestor) view.dispatch(closeHistory(state.tr).setNodeAttribute(ancestor.pos, name, value));
+function linkTodo({ state, view }: Editor, todoId: string | null): void {
+  const item = findAncestor(state.selection, 'taskItem');
+  if (item) view.dispatch(closeHistory(state.tr).setNodeAttribute(item.pos, 'todoId', todoId));
 }
 
 function deleteSelectedNode({ state, view }: Editor): void {
@@ -127,6 +122,6 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
     case 'restoreNode':
       return restoreNode(editor.view, command.deletionId, command.node);
     case 'linkTodo':
-      return setAncestorAttribute(editor, 'taskItem', 'todoId', command.todoId);
+      return linkTodo(editor, command.todoId);
   }
 }

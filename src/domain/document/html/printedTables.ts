@@ -1,4 +1,6 @@
 // A printed page cannot scroll or run scripts, so column widths are estimated from text.
+import { max, sum } from 'd3-array';
+
 import { getLatex } from '../nodeAttributes';
 import type { DocumentNode } from '../noteDocument';
 
@@ -49,7 +51,7 @@ function estimateParagraphWidth({ content = [] }: DocumentNode): number {
     ...text.split(' ').map((word) => Math.min(estimateTextWidth(word), MAX_WORD_WIDTH)),
     ...content.filter(({ type }) => type === 'inlineMath').map(estimateFormulaWidth),
   ];
-  return widths.reduce((maximum, width) => Math.max(maximum, width));
+  return max(widths) ?? 0;
 }
 
 function estimateColumnWidth(rows: readonly DocumentNode[][], columnIndex: number): number {
@@ -62,7 +64,7 @@ function estimateColumnWidth(rows: readonly DocumentNode[][], columnIndex: numbe
 /** Splits a table that is too wide for a page by its columns. Each part repeats the first column. */
 export function splitTableForPrint(table: DocumentNode): PrintedTable[] {
   const rows = (table.content ?? []).map(({ content = [] }) => content);
-  const columnCount = rows.reduce((count, { length }) => Math.max(count, length), 0);
+  const columnCount = max(rows, ({ length }) => length) ?? 0;
   const labelWidth = estimateColumnWidth(rows, 0);
   const createPart = (): PrintedTable => ({
     rows: rows.map((cells) => cells.slice(0, 1)),
@@ -86,5 +88,5 @@ export function splitTableForPrint(table: DocumentNode): PrintedTable[] {
 }
 
 export function getMinTableWidth({ minWidths }: PrintedTable): number {
-  return minWidths.reduce((total, width) => total + width, 0);
+  return sum(minWidths);
 }

@@ -1,9 +1,9 @@
-import { collapseWhitespace } from '../../text/normalizeText';
 import type { CalendarEvent } from '../calendarEvent';
 import type { DetectedAssessment } from '../detectedTimetable';
 import { memoizeByKey } from '../memoizeByKey';
 import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
 import { splitWords } from '../vocabulary/Vocabulary';
+import { toAssessment } from './stages/toSittings';
 
 /** Returns the `events` that are cancelled by their status or their title, whatever their kind. */
 export function listCancellations(events: readonly CalendarEvent[]): DetectedAssessment[] {
@@ -12,13 +12,5 @@ export function listCancellations(events: readonly CalendarEvent[]): DetectedAss
   );
   return events
     .filter(({ isCancelled = false, title }) => isCancelled || hasCancellationWord(title))
-    .map(({ id, title, startsAt, endsAt, isAllDay }) => ({
-      eventId: id,
-      title: collapseWhitespace(title),
-      module: null,
-      location: null,
-      startsAt,
-      endsAt,
-      isAllDay,
-    }));
+    .map((source) => toAssessment({ source, module: null, location: null }));
 }

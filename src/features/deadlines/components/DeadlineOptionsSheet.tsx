@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { TODO_TYPE_OPTIONS } from '@/components/todo-editor/todoTypeOptions';
 import type { ReviewedCourse } from '@/domain/exams/courseReview';
 import type { ImportCandidate, ImportChoice } from '@/domain/exams/importCandidates';
 import { getSimilarityKey } from '@/domain/exams/platformCourses';
 import { formatCount } from '@/domain/text/formatText';
-import { TODO_TYPE_LABELS, TODO_TYPES } from '@/domain/todos/todo';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { ListGroup } from '@/ui/ListGroup';
 import { Sheet } from '@/ui/Sheet';
@@ -50,7 +50,7 @@ export function DeadlineOptionsSheet({
     >
       <ChipGroup
         accessibilityLabel="Type"
-        options={TODO_TYPES.map((value) => ({ value, label: TODO_TYPE_LABELS[value] }))}
+        options={TODO_TYPE_OPTIONS}
         selectedValue={todoType}
         onSelect={(value) => setChanges({ ...changes, todoType: value })}
       />

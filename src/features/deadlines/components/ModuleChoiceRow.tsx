@@ -27,7 +27,7 @@ export function ModuleChoiceRow({
   const modules = useModules();
   const [openSheet, setOpenSheet] = useState<'picker' | 'newModule' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const openPicker = (): void => setOpenSheet('picker');
+  const moduleTitle = modules.find(({ id }) => id === moduleId)?.title ?? 'None';
 
   function selectModule(module: { id: string } | null): void {
     onSelect(module?.id ?? null);
@@ -38,20 +38,12 @@ export function ModuleChoiceRow({
 
   return (
     <>
-      {isUnknown ? (
-        <ListRow
-          title="Which module is this?"
-          titleColor="accent"
-          value="Choose"
-          onPress={openPicker}
-        />
-      ) : (
-        <ListRow
-          title="Module"
-          value={modules.find(({ id }) => id === moduleId)?.title ?? 'None'}
-          onPress={openPicker}
-        />
-      )}
+      <ListRow
+        title={isUnknown ? 'Which module is this?' : 'Module'}
+        titleColor={isUnknown ? 'accent' : undefined}
+        value={isUnknown ? 'Choose' : moduleTitle}
+        onPress={() => setOpenSheet('picker')}
+      />
       {openSheet === 'picker' && (
         <ModulePickerSheet
           title={courseName}

@@ -41,7 +41,7 @@ export function ImportReview({
   cancelledTargets = [],
 }: ImportReviewProps): ReactElement {
   const modules = useModules();
-  const { applyEdits, editCandidate, assignModule, groupNames, groupName, setGroupName } =
+  const { applyEdits, editCandidates, assignModule, groupNames, groupName, setGroupName } =
     useImportChoices(candidates);
   const [pickerCandidate, setPickerCandidate] = useState<ImportCandidate | null>(null);
   const ambiguousIds = useMemo(() => findAmbiguousIds(candidates), [candidates]);
@@ -64,7 +64,7 @@ export function ImportReview({
           tone: module?.color ?? 'slate',
           onOpen: () => setPickerCandidate(candidate),
         }}
-        onEdit={(changes) => editCandidate(candidate, changes)}
+        onEdit={(changes) => editCandidates([candidate], changes)}
       />
     );
   }

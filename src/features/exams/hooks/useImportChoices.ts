@@ -2,13 +2,10 @@ import { useState } from 'react';
 
 import { getSubjectKey } from '@/domain/exams/assessment';
 import { indexExcludedSittings } from '@/domain/exams/groupSittings';
-import type { ImportCandidate, ImportChoice } from '@/domain/exams/importCandidates';
-import { useCandidateEdits } from '@/hooks/useCandidateEdits';
+import type { ImportCandidate } from '@/domain/exams/importCandidates';
+import { type CandidateEdits, useCandidateEdits } from '@/hooks/useCandidateEdits';
 
-interface ImportChoices {
-  /** Returns `candidate` with the student's changes. */
-  applyEdits: (candidate: ImportCandidate) => ImportCandidate;
-  editCandidate: (candidate: ImportCandidate, changes: Partial<ImportChoice>) => void;
+interface ImportChoices extends CandidateEdits {
   /** Applies to every new candidate that names the same module. */
   assignModule: (candidate: ImportCandidate, moduleId: string | null) => void;
   /** The groups that sit an exam separately. */
@@ -47,7 +44,7 @@ export function useImportChoices(candidates: readonly ImportCandidate[]): Import
 
   return {
     applyEdits: (candidate) => applyEdits({ ...candidate, isSelected: isSuggested(candidate) }),
-    editCandidate: (candidate, changes) => editCandidates([candidate], changes),
+    editCandidates,
     assignModule,
     groupNames,
     groupName,

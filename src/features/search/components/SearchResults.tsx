@@ -3,11 +3,13 @@ import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import SpellCheckIcon from 'lucide-react-native/icons/spell-check';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TodoList } from '@/components/todo-list/TodoList';
+import { filterTodoItems, searchTodoItems } from '@/domain/todos/groupTodos';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,9 +20,9 @@ import { screenStyles } from '@/ui/Screen';
 import { ScrollBody } from '@/ui/ScrollScreen';
 import { Section, SectionHeader } from '@/ui/Section';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
+import { allTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 import { NoteResultCard } from './NoteResultCard';
-import { useMatchingTodos } from '../hooks/useMatchingTodos';
 import { useNoteSearch } from '../hooks/useNoteSearch';
 
 interface SearchResultsProps {
@@ -77,7 +79,11 @@ export const SearchResults = memo(function SearchResults({
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<NoteSearchResult>>(null);
   const { results, suggestions, hasMoreResults, loadMoreResults } = useNoteSearch(query, moduleId);
-  const todos = useMatchingTodos(query, moduleId) ?? [];
+  const allTodos = useDatabaseQuery(allTodoItemsQuery);
+  const todos = useMemo(
+    () => searchTodoItems(filterTodoItems(allTodos ?? [], { moduleId, type: null }), query),
+    [allTodos, moduleId, query],
+  );
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, moduleId]);
   if (!results) return null;
 
