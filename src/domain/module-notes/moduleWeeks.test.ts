@@ -29,13 +29,10 @@ it.each([
 });
 
 it.each([
-  [[], [undefined, 'spring-2']],
-  [
-    ['vacation', 'reading'],
-    ['vacation', 'reading'],
-  ],
+  [[], { previousId: undefined, nextId: 'spring-2' }],
+  [['vacation', 'reading'], { previousId: 'vacation', nextId: 'reading' }],
 ])('finds the adjacent weeks of a module with notes in %j', (noteWeekIds, expected) => {
   const { previous, next } = findAdjacentWeeks(buildSpringModule(noteWeekIds), FIRST_SPRING_WEEK);
 
-  expect([previous?.id, next?.id]).toEqual(expected);
+  expect({ previousId: previous?.id, nextId: next?.id }).toEqual(expected);
 });

@@ -4,7 +4,7 @@ import { parseQuickAdd } from './parseQuickAdd';
 import { removeSpans } from './quickAddResult';
 import { formatRepeatRule } from '../todos/repeatRule';
 
-it.each([
+describe.each([
   ['problem set every friday 11:59pm', 'Every Friday', 'problem set'],
   ['quiz due every other tue', 'Every other Tuesday', 'quiz'],
   ['reading weekly', 'Every Friday', 'reading'],
@@ -25,13 +25,14 @@ it.each([
   ['tidy mondays lecture notes', 'Never', 'tidy mondays lecture notes'],
   ['read every chapter', 'Never', 'read every chapter'],
   ['rent every month', 'Never', 'rent every month'],
-])('reads "%s" as the rule "%s" for the title "%s"', (text, expectedRule, expectedTitle) => {
-  const { repeatRule, spans } = parseQuickAdd(text, OPTIONS);
+])('"%s"', (text, expectedRule, expectedTitle) => {
+  it(`has the rule "${expectedRule}"`, () => {
+    expect(formatRepeatRule(parseQuickAdd(text, OPTIONS).repeatRule)).toBe(expectedRule);
+  });
 
-  expect([formatRepeatRule(repeatRule), removeSpans(text, spans)]).toEqual([
-    expectedRule,
-    expectedTitle,
-  ]);
+  it(`has the title "${expectedTitle}"`, () => {
+    expect(removeSpans(text, parseQuickAdd(text, OPTIONS).spans)).toBe(expectedTitle);
+  });
 });
 
 it.each([
