@@ -6,12 +6,15 @@ import {
   toCalendarDate,
 } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
+import { filterTaughtClasses } from '@/domain/modules/moduleTerms';
 import { expandSeries, isCancelled } from '@/domain/schedule/classSeries';
 import { listBreakRanges } from '@/domain/terms/annotateWeeks';
 
 import { listClassSeries } from './classSeries';
 import type { QueryExecutor } from './Database';
+import { listModuleTerms } from './moduleTerms';
 import { classes, modules } from './schema/modules';
+import { listTerms } from './terms';
 
 /**
  * Returns the dates of the timetable's classes in the `weeks` without teaching, and of every moved or
@@ -30,12 +33,17 @@ export async function listExtraClassDates(
   if (rangeConditions.length === 0) return [];
 
   const feedClasses = await executor
-    .select({ startsAt: classes.startsAt })
+    .select({ moduleId: classes.moduleId, startsAt: classes.startsAt })
     .from(classes)
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(or(...rangeConditions), isNull(modules.deletedAt)));
   const seriesClasses = (await listClassSeries(executor))
     .flatMap((series) => expandSeries(series, []))
     .filter((seriesClass) => !isCancelled(seriesClass));
-  return [...feedClasses, ...seriesClasses].map(({ startsAt }) => toCalendarDate(startsAt));
+  const taughtClasses = filterTaughtClasses(
+    [...feedClasses, ...seriesClasses],
+    await listTerms(executor),
+    await listModuleTerms(executor),
+  );
+  return taughtClasses.map(({ startsAt }) => toCalendarDate(startsAt));
 }

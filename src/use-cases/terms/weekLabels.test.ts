@@ -1,4 +1,5 @@
 import { coreDataQuery } from '@/database/coreDataQuery';
+import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { getCurrentWeek } from '@/domain/calendar/week';
 import { toggleBreakWeek } from '@/domain/terms/editTerms';
@@ -11,6 +12,7 @@ import {
 } from '@test/support/timetableFixtures';
 
 import { saveCalendarProfile, saveTerm } from './editTerms';
+import { editModule } from '../modules/editModules';
 
 async function getOpeningWeek(context, today) {
   return getCurrentWeek((await coreDataQuery.read(context)).weeks, today);
@@ -57,4 +59,15 @@ describe('a reading week added by hand', () => {
 
     expect(await getOpeningWeek(context, '2026-11-10')).toMatchObject(expectedWeek);
   });
+});
+
+it('counts no extra class of a module that was taken out of the term', async () => {
+  const context = await createTimetableContext(buildEconomicsEvents());
+  const [term] = await listTerms(context.database);
+  await saveTerm(context, { ...term, breakStartDates: ['2026-10-19'] });
+
+  for (const module of await listModules(context.database))
+    await editModule(context, module.id, { ...module, termIds: [] });
+
+  expect((await getOpeningWeek(context, '2026-10-21')).hasExtraClasses).toBe(false);
 });
