@@ -41,3 +41,8 @@ export function getSlotKey({
 }: Pick<ModuleClass, 'moduleId' | 'startsAt'>): string {
   return `${moduleId}:${startsAt.getTime()}`;
 }
+
+/** Returns `classType` for use within a sentence: "Lab" becomes "lab", and "PBL" is unchanged. */
+export function formatInlineClassType(classType: string): string {
+  return classType === classType.toUpperCase() ? classType : classType.toLowerCase();
+}

@@ -1,6 +1,6 @@
 import { buildClass } from '@test/support/classFixtures';
 
-import { getClassTopic, shortenLocation, shortenTopic } from './classLabels';
+import { formatClassName, getClassTopic, shortenLocation, shortenTopic } from './classLabels';
 
 describe('getClassTopic', () => {
   it.each([
@@ -31,4 +31,13 @@ it.each([
   ['Reading Room', 'Reading Room'],
 ])('shortens the location %j to %j', (location, expectedLocation) => {
   expect(shortenLocation(location)).toBe(expectedLocation);
+});
+
+describe('formatClassName', () => {
+  it.each([
+    ['Lab', 'Anatomy lab'],
+    ['PBL', 'Anatomy PBL'],
+  ])('formats the class type %s as "%s"', (classType, expectedName) => {
+    expect(formatClassName({ classType }, { title: 'Anatomy' })).toBe(expectedName);
+  });
 });

@@ -1,7 +1,7 @@
 import { isClassInProgress } from './classSchedule';
 import { type ClassRecurrence, isCancelled, type TimetableClass } from './classSeries';
 import { getModuleShortName, type Module } from '../modules/module';
-import type { ModuleClass } from '../modules/moduleClass';
+import { formatInlineClassType, type ModuleClass } from '../modules/moduleClass';
 import { joinDetails } from '../text/formatText';
 import { collapseWhitespace } from '../text/normalizeText';
 import { CLASS_TYPES } from '../timetable/vocabulary/classTypes';
@@ -58,7 +58,7 @@ export function formatClassName(
   { classType }: Pick<ModuleClass, 'classType'>,
   { title }: Pick<Module, 'title'>,
 ): string {
-  return classType === null ? title : `${title} ${classType.toLowerCase()}`;
+  return classType === null ? title : `${title} ${formatInlineClassType(classType)}`;
 }
 
 export function getClassStatusLabel(timetableClass: TimetableClass, now: Date): string | null {

@@ -1,7 +1,7 @@
 import { FRIDAY_INDEX } from './deadline';
 import type { RepeatRule, TodoInput, WeeklyRule } from './todo';
 import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
-import type { ModuleClass } from '../modules/moduleClass';
+import { formatInlineClassType, type ModuleClass } from '../modules/moduleClass';
 import { formatList } from '../text/formatText';
 
 /** In display order. */
@@ -43,7 +43,8 @@ export function filterClasses(
 /** Returns "Every Friday", "Every other Mon and Thu", "Before each seminar" or "Never". */
 export function formatRepeatRule(rule: RepeatRule | null): string {
   if (!rule) return 'Never';
-  if (rule.kind === 'beforeClass') return `Before each ${rule.classType?.toLowerCase() ?? 'class'}`;
+  if (rule.kind === 'beforeClass')
+    return `Before each ${formatInlineClassType(rule.classType ?? 'class')}`;
 
   const weekdays = WEEKDAYS.filter(({ index }) => rule.weekdayIndexes.includes(index));
   if (weekdays.length === WEEKDAYS.length && rule.intervalWeekCount === 1) return 'Every day';
