@@ -11,8 +11,8 @@ import { PdfError } from '@/domain/pdf/PdfError';
 
 import { type ByteSource, loadResource } from '../bridge/appCalls';
 
-/** Opening a PDF reads one chunk for each page's dictionary, so a small chunk opens it sooner. */
-const RANGE_CHUNK_BYTE_COUNT = 8 * 1024;
+/** Opening a PDF reads one chunk for each page's dictionary, so a small chunk saves time and memory. */
+const RANGE_CHUNK_BYTE_COUNT = 2 * 1024;
 
 class RangeTransport extends PDFDataRangeTransport {
   private isAborted = false;
