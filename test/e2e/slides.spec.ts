@@ -1,3 +1,4 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, mergeTests } from '@playwright/test';
 
 import { PdfError } from '@/domain/pdf/PdfError';
@@ -5,6 +6,7 @@ import { DocumentReader } from '@/use-cases/document-reader/DocumentReader';
 
 import { connectReaderPage } from '../support/connectReaderPage';
 import { dragThrough, getDrawing } from '../support/drawingPage';
+import { drawJapaneseText } from '../support/drawJapaneseText';
 import { getEditor, openNote, selectRadio } from '../support/notePage';
 import { dragOnPdf, getPdfCanvas, openSlides } from '../support/pdfPage';
 import { pressExactButtons } from '../support/pressButtons';
@@ -62,6 +64,30 @@ test('shared slides are written on, found after a restart and exported with thei
   });
 });
 
+test('finds Japanese text through the bundled resource archive', async ({ page, openScenario }) => {
+  const pdfDocument = await PDFDocument.create();
+  drawJapaneseText(pdfDocument.addPage(), pdfDocument);
+  await openScenario('mid-term');
+  await page.evaluate(
+    (bytes) =>
+      window.preview.services.share.receiveShare([
+        {
+          kind: 'file',
+          fileName: 'Cells.pdf',
+          mimeType: 'application/pdf',
+          content: new Uint8Array(bytes),
+        },
+      ]),
+    [...(await pdfDocument.save())],
+  );
+
+  await pressExactButtons(page, 'Open', 'Find in PDF');
+  await page.getByPlaceholder('Find in PDF').fill('細胞');
+
+  await page.getByText('1 of 1', { exact: true }).waitFor();
+  await expect(getPdfCanvas(page)).toHaveAccessibleName(/細胞/);
+});
+
 test('reopens at the last page', async ({ page, openScenario }) => {
   await openScenario('mid-term,slides');
   await openSlides(page);
@@ -72,6 +98,15 @@ test('reopens at the last page', async ({ page, openScenario }) => {
   await getEditor(page).getByText('14 pages').click();
 
   await expect(page.getByText('Page 6 of 14')).toBeVisible();
+});
+
+test('Find closes the page grid', async ({ page, openScenario }) => {
+  await openScenario('mid-term,slides');
+  await openSlides(page);
+
+  await pressExactButtons(page, 'Pages', 'Find in PDF');
+
+  await expect(getPdfCanvas(page)).toBeVisible();
 });
 
 test('adds the current page to the note as an image', async ({ page, openScenario }) => {

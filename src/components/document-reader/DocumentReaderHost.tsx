@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import resourcesModuleId from '@/generated/pdfResources.zip';
 import { useServices } from '@/services/ServicesContext';
 import type { WebViewHandle } from '@/services/WebViewHost';
 import type { DocumentReader } from '@/use-cases/document-reader/DocumentReader';
@@ -34,17 +35,12 @@ export function DocumentReaderHost({
   useEffect(() => () => reader.cancelAllRequests(), [reader]);
   if (pageKey === null || html === undefined) return null;
 
-  async function readResources(): Promise<string> {
-    const { default: moduleId } = await import('@/generated/pdfResources.zip');
-    return fileStorage.readBundledAssetBase64(moduleId);
-  }
-
   function handleMessage(message: string): void {
     // An ended page can still send a message before React unmounts it.
     if (reader.store.getState().pageKey !== pageKey) return;
     reader.receiveMessage(message, {
       postMessage: (reply) => webViewRef.current?.postMessage(reply),
-      readResources,
+      readResources: () => fileStorage.readBundledAssetBase64(resourcesModuleId),
     });
   }
 

@@ -66,6 +66,11 @@ export function OpenedPdfView({
     canvasRef.current?.showPage(index);
   }
 
+  function showFind(): void {
+    setIsGridOpen(false);
+    openFind();
+  }
+
   function addCurrentPage(): void {
     const page = getPage(layout, pageIndex);
     editor.clearSelection();
@@ -90,7 +95,7 @@ export function OpenedPdfView({
           pdf={pdf}
           isWide={isSplitView}
           extraMenuItems={extraMenuItems}
-          onFind={openFind}
+          onFind={showFind}
           onTogglePages={() =>
             isSplitView ? setIsRailOpen(!isRailOpen) : setIsGridOpen(!isGridOpen)
           }
