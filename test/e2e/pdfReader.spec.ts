@@ -1,34 +1,25 @@
-import {
-  beginText,
-  degrees,
-  endText,
-  moveText,
-  PDFDocument,
-  PDFHexString,
-  PDFName,
-  PDFString,
-  setFontAndSize,
-  showText,
-} from '@cantoo/pdf-lib';
+import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect } from '@playwright/test';
 
 import { createStrokeContent } from '@/domain/drawing/drawingElement';
 
 import { buildPdf } from '../support/buildBriefFiles';
 import { parsePoints } from '../support/buildDrawingElements';
+import { drawJapaneseText } from '../support/drawJapaneseText';
 import { test as readerTest } from '../support/readerTest';
 import { measureLayout, readPageColor, readSpecColor } from '../support/readPdfPixel';
 
 const RED_PEN = { tool: 'pen', color: 'red', size: 6 };
+const YELLOW_HIGHLIGHTER = { tool: 'highlighter', color: 'yellow', size: 14 };
 // A square first page is at (8, 6) and 496 page units wide. This crosses (0.25, 0.1) of it.
-const STROKE_ON_PAGE = '122,55.6 142,55.6';
-const STROKE_IN_MARGIN = '630,254 650,254';
+const PAGE_POINTS = parsePoints('122,55.6 142,55.6');
+const STROKE_ON_PAGE = createStrokeContent(RED_PEN, PAGE_POINTS);
+const HIGHLIGHT_ON_PAGE = createStrokeContent(YELLOW_HIGHLIGHTER, PAGE_POINTS);
+const STROKE_IN_MARGIN = createStrokeContent(RED_PEN, parsePoints('630,254 650,254'));
 
 const test = readerTest.extend({
   pdf: async ({ page, reader, fileStorage, storeFile }, provide) => {
     const fixtures = { page, reader, fileStorage };
-    const storeInk = (pointsText) =>
-      storeFile(JSON.stringify([createStrokeContent(RED_PEN, parsePoints(pointsText))]));
     await provide({
       readColor: (file, point, pageIndex = 0) => readPageColor(fixtures, file, pageIndex, point),
       readSpecColor: (...parameters) => readSpecColor(fixtures, ...parameters),
@@ -41,10 +32,10 @@ const test = readerTest.extend({
             'pageTexts',
           )
         ).texts,
-      async exportInk(file, pointsText, appendedFiles = []) {
+      async exportInk(file, stroke, appendedFiles = []) {
         const [part, ...appendedParts] = [file, ...appendedFiles].map((partFile) => ({
           file: partFile,
-          inkFile: storeInk(pointsText),
+          inkFile: storeFile(JSON.stringify([stroke])),
         }));
         const outputPath = fileStorage.createTemporaryPath('output.pdf');
         await reader.runRequest({ type: 'writePdf', ...part, appendedParts }, 'written', {
@@ -65,6 +56,7 @@ const test = readerTest.extend({
 });
 
 const drawTitle = (page) => page.drawText('Price elasticity', { x: 150, y: 400, size: 20 });
+const fillWithBlack = (page) => page.drawRectangle({ width: 800, height: 900 });
 
 test.describe('reading', () => {
   test('measures each page after its rotation and crop', async ({ pdf }) => {
@@ -105,33 +97,7 @@ test.describe('reading', () => {
   });
 
   test('reads Japanese text through a bundled CMap', async ({ pdf }) => {
-    const file = await pdf.createFile((page, { context }) => {
-      const BaseFont = 'HeiseiMin-W3';
-      const CIDSystemInfo = {
-        Registry: PDFString.of('Adobe'),
-        Ordering: PDFString.of('Japan1'),
-        Supplement: 2,
-      };
-      const FontDescriptor = { Type: 'FontDescriptor', FontName: BaseFont, Flags: 6 };
-      const DescendantFonts = [
-        { Type: 'Font', Subtype: 'CIDFontType0', BaseFont, CIDSystemInfo, FontDescriptor },
-      ];
-      const font = {
-        Type: 'Font',
-        Subtype: 'Type0',
-        BaseFont,
-        Encoding: 'UniJIS-UCS2-H',
-        DescendantFonts,
-      };
-      page.node.setFontDictionary(PDFName.of('Japanese'), context.register(context.obj(font)));
-      page.pushOperators(
-        beginText(),
-        setFontAndSize('Japanese', 20),
-        moveText(150, 400),
-        showText(PDFHexString.of('7D3080DE')),
-        endText(),
-      );
-    });
+    const file = await pdf.createFile(drawJapaneseText);
 
     expect(await pdf.readTexts(file)).toEqual(['細胞']);
   });
@@ -180,6 +146,14 @@ test.describe('export', () => {
     });
   }
 
+  test('keeps black content black under the highlighter', async ({ pdf }) => {
+    const file = await pdf.createFile(fillWithBlack);
+
+    const output = await pdf.exportInk(file, HIGHLIGHT_ON_PAGE);
+
+    expect(await pdf.readColor(output, [0.25, 0.1])).toBe('black');
+  });
+
   test('adds the margin only to a page that uses it', async ({ pdf }) => {
     const file = await pdf.createFile((page, pdfDocument) => {
       page.setRotation(degrees(90));
@@ -195,7 +169,7 @@ test.describe('export', () => {
   });
 
   test('keeps cropped content out of the margin', async ({ pdf }) => {
-    const file = await pdf.createFile((page) => page.drawRectangle({ width: 800, height: 900 }));
+    const file = await pdf.createFile(fillWithBlack);
 
     const output = await pdf.exportInk(file, STROKE_IN_MARGIN);
 

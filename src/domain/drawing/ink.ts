@@ -61,6 +61,11 @@ const HIGHLIGHTER_COLORS: Record<InkColor, string> = {
 
 const HIGHLIGHTER_OPACITY: Record<ColorScheme, number> = { light: 0.4, dark: 0.32 };
 
+/** Multiplying keeps the text under a highlighter black, but would not show on a dark background. */
+export function getInkBlendMode(tool: InkTool, colorScheme: ColorScheme): 'multiply' | 'srcOver' {
+  return tool === 'highlighter' && colorScheme === 'light' ? 'multiply' : 'srcOver';
+}
+
 export function getInkPaint(
   { tool, color }: Pick<Ink, 'tool' | 'color'>,
   colorScheme: ColorScheme,

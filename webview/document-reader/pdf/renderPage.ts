@@ -1,13 +1,14 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Stroke } from '@/domain/drawing/drawingElement';
-import { getInkPaint } from '@/domain/drawing/ink';
+import { getInkBlendMode, getInkPaint } from '@/domain/drawing/ink';
 import { getStrokePathData } from '@/domain/drawing/strokeOutline';
 import type { PageImageSpec } from '@/domain/pdf/pageImages';
 
 import { getFittedViewport } from './pageGeometry';
 
 const JPEG_QUALITY = 0.92;
+const COMPOSITE_OPERATIONS = { multiply: 'multiply', srcOver: 'source-over' } as const;
 
 function drawStrokes(
   canvas: HTMLCanvasElement,
@@ -21,6 +22,8 @@ function drawStrokes(
     const { color, opacity } = getInkPaint(stroke.ink, 'light');
     context.fillStyle = color;
     context.globalAlpha = opacity;
+    context.globalCompositeOperation =
+      COMPOSITE_OPERATIONS[getInkBlendMode(stroke.ink.tool, 'light')];
     context.fill(new Path2D(getStrokePathData(stroke)));
   }
 }

@@ -1,5 +1,6 @@
 import {
   appendBezierCurve,
+  BlendMode,
   closePath,
   colorString,
   concatTransformationMatrix,
@@ -23,7 +24,7 @@ import { type PageViewport, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfPart, ReaderFile } from '@/domain/bridge/readerMessages';
 import type { Stroke } from '@/domain/drawing/drawingElement';
 import { getBoundingRect, type Point, type Rect, roundCoordinate } from '@/domain/drawing/geometry';
-import { getInkPaint } from '@/domain/drawing/ink';
+import { getInkBlendMode, getInkPaint } from '@/domain/drawing/ink';
 import { getStrokeCurves, type QuadraticCurve } from '@/domain/drawing/strokeOutline';
 import { groupInkByPage, type PageInk } from '@/domain/pdf/pageInk';
 import { createPdfLayout } from '@/domain/pdf/pdfLayout';
@@ -31,6 +32,8 @@ import { createPdfLayout } from '@/domain/pdf/pdfLayout';
 import { getCachedDocument } from './documentCache';
 import { getFittedViewport, measurePages } from './pageGeometry';
 import { openFile, postEvent } from '../bridge/appCalls';
+
+const BLEND_MODES = { multiply: BlendMode.Multiply, srcOver: BlendMode.Normal };
 
 async function readFile(file: ReaderFile): Promise<Uint8Array> {
   return openFile(file).slice(0, file.byteCount);
@@ -51,8 +54,12 @@ function drawStroke(page: PDFPage, stroke: Stroke): void {
   if (!curves[0]) return;
   const [startX, startY] = curves[0].start;
   const { color, opacity } = getInkPaint(stroke.ink, 'light');
+  const blendMode = BLEND_MODES[getInkBlendMode(stroke.ink.tool, 'light')];
   const stateName = PDFName.of(`Ink-${stroke.ink.tool}`);
-  page.node.setExtGState(stateName, page.doc.context.obj({ Type: 'ExtGState', ca: opacity }));
+  page.node.setExtGState(
+    stateName,
+    page.doc.context.obj({ Type: 'ExtGState', ca: opacity, BM: blendMode }),
+  );
   page.pushOperators(
     setGraphicsState(stateName),
     setFillingColor(colorString(color).rgb),

@@ -1,13 +1,27 @@
-import { Image } from '@shopify/react-native-skia';
+import { Image, type ImageProps } from '@shopify/react-native-skia';
 import { type ReactNode, useEffect } from 'react';
 
 import type { Tile } from './TileCache';
 
-export function InkTiles({ tiles, onRender }: { tiles: Tile[]; onRender: () => void }): ReactNode {
+interface InkTilesProps extends Pick<ImageProps, 'blendMode'> {
+  tiles: Tile[];
+  onRender: () => void;
+}
+
+export function InkTiles({ tiles, blendMode, onRender }: InkTilesProps): ReactNode {
   useEffect(onRender, [onRender, tiles]);
   // Antialiased edges would leave a seam between tiles.
   return tiles.map(
     ({ key, image, rect }) =>
-      image && <Image key={key} image={image} rect={rect} fit="fill" antiAlias={false} />,
+      image && (
+        <Image
+          key={key}
+          image={image}
+          rect={rect}
+          fit="fill"
+          antiAlias={false}
+          blendMode={blendMode}
+        />
+      ),
   );
 }

@@ -5,7 +5,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { areRectsOverlapping } from '@/domain/drawing/geometry';
-import { getInkPaint, type Ink } from '@/domain/drawing/ink';
+import { getInkBlendMode, getInkPaint, type Ink } from '@/domain/drawing/ink';
 import { getTileRangeRect } from '@/domain/drawing/tiles';
 import { useActiveAppearance } from '@/hooks/useActiveAppearance';
 import { useTheme } from '@/ui/ThemeContext';
@@ -40,7 +40,8 @@ export function PageCanvas({
   const { colorScheme, renderBackground } = surface;
   const { backgroundPattern } = useActiveAppearance();
   const range = useTileRange(viewport);
-  const tiles = useInkTiles(editor, range, colorScheme);
+  const highlighterTiles = useInkTiles(editor, 'highlighter', range, colorScheme);
+  const penTiles = useInkTiles(editor, 'pen', range, colorScheme);
   const images = useStore(editor.store, (state) => state.images);
   const imageUris = useImageUris(images);
   const visibleImages = images.filter(({ bounds }) =>
@@ -77,13 +78,22 @@ export function PageCanvas({
             drag={drag}
           />
         ))}
-        <InkTiles tiles={tiles} onRender={onTilesRender} />
+        <InkTiles
+          tiles={highlighterTiles}
+          blendMode={getInkBlendMode('highlighter', colorScheme)}
+          onRender={onTilesRender}
+        />
+        <InkTiles tiles={penTiles} onRender={onTilesRender} />
         {selection && (
           <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
             <SelectedStrokes selection={selection} images={images} colorScheme={colorScheme} />
           </DragGroup>
         )}
-        <Path path={preview.path} {...getInkPaint(preview.ink, colorScheme)} />
+        <Path
+          path={preview.path}
+          blendMode={getInkBlendMode(preview.ink.tool, colorScheme)}
+          {...getInkPaint(preview.ink, colorScheme)}
+        />
         {colorScheme === 'dark' &&
           preview.ink.tool === 'pen' &&
           visibleImages.map(({ id, bounds }) => (

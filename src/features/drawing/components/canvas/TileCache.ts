@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type DrawingElement, isImage, isStroke } from '@/domain/drawing/drawingElement';
 import { areRectsOverlapping, type Rect } from '@/domain/drawing/geometry';
+import type { InkTool } from '@/domain/drawing/ink';
 import {
   IMAGE_DISPOSAL_DELAY_MS,
   listTileRects,
@@ -26,7 +27,7 @@ export interface Tile {
   image: SkImage | null;
 }
 
-/** Rasterizes the finished strokes near the viewport, so that a frame's cost does not depend on them. */
+/** Rasterizes one tool's finished strokes near the viewport, so that a frame's cost does not depend on them. */
 export class TileCache {
   readonly store = createStore<{ tiles: Tile[] }>(() => ({ tiles: [] }));
   private surface: SkSurface | null = null;
@@ -34,6 +35,7 @@ export class TileCache {
   constructor(
     private readonly library: SkiaLibrary,
     private readonly editor: DrawingEditor,
+    private readonly tool: InkTool,
   ) {}
 
   /** Updates the tiles after each edit. Returns a function that stops and frees them. */
@@ -68,7 +70,9 @@ export class TileCache {
   /** If strokes were only added on top, draws just those over the previous image. */
   private updateTile(tile: Tile): Tile {
     const { rect, colorScheme } = tile;
-    const elements = this.editor.findStaticElements(rect);
+    const elements = this.editor
+      .findStaticElements(rect)
+      .filter((element) => !isStroke(element) || element.ink.tool === this.tool);
     const isAppendOnly = tile.elements.every((element, index) => element === elements[index]);
     const baseImage = isAppendOnly ? tile.image : null;
     const strokes = elements.slice(isAppendOnly ? tile.elements.length : 0).filter(isStroke);
