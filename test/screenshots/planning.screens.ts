@@ -20,7 +20,7 @@ async function proposePlan(page, text) {
 
 async function openPlan(page) {
   await page.getByRole('tab', { name: 'To-dos' }).click();
-  await pressButton(page, 'Market failure essay');
+  await pressButton(page, /^Market failure essay, /);
   await pressButton(page, 'Open plan');
   await page.getByRole('button', { name: 'Plan options' }).waitFor();
 }

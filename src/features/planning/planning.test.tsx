@@ -34,7 +34,7 @@ async function openPlan(...seedFunctions) {
     },
   });
   await user.press(screen.getByRole('tab', { name: /^To-dos/ }));
-  await pressAppButtons(user, /^Market failure essay/, 'Open plan');
+  await pressAppButtons(user, /^Market failure essay, /, 'Open plan');
   await screen.findByText(/ of 9 done$/);
   return user;
 }
