@@ -20,15 +20,13 @@ export function ModuleGradesRow({ module }: { module: Module }): ReactElement {
   const scale = useGradeScale();
   const { navigateTo } = useAppNavigation();
   return (
-    <ListGroup>
-      <ListRow
-        icon={PercentIcon}
-        tone={module.color}
-        title="Marks"
-        value={average === null ? undefined : formatAverage(average, scale)}
-        onPress={() => navigateTo('Grades', { moduleId: module.id })}
-      />
-    </ListGroup>
+    <ListRow
+      icon={PercentIcon}
+      tone={module.color}
+      title="Marks"
+      value={average === null ? undefined : formatAverage(average, scale)}
+      onPress={() => navigateTo('Grades', { moduleId: module.id })}
+    />
   );
 }
 

@@ -89,16 +89,14 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
       }
     >
       <ModuleHeader module={module} notes={notes} />
+      <ListGroup>
+        {hasNotes && <ModuleFlashcardsRow module={module} />}
+        <ModuleGradesRow module={module} />
+      </ListGroup>
       {sections.map((section) => (
         <ModuleWeekList key={section.termId} module={module} section={section} notes={notes} />
       ))}
       {sections.length === 0 && <NoNotesState moduleId={moduleId} />}
-      {hasNotes && (
-        <ListGroup>
-          <ModuleFlashcardsRow module={module} />
-        </ListGroup>
-      )}
-      <ModuleGradesRow module={module} />
       <ModuleTodosSection moduleId={moduleId} />
       <ModuleExamsSection moduleId={moduleId} />
       {isExporting && (
