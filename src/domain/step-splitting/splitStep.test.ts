@@ -6,14 +6,14 @@ import { sumMinutes } from '../plans/plan';
 describe('splitStep', () => {
   it.each([
     ['Find six sources', 'Open the reading list and save one article'],
-    ['Draft Part A: the theory', 'Open your draft and type three rough bullet points'],
+    ['Draft Part A: the theory', 'Open your draft and type three rough bullet points for “Theory”'],
     ['Answer Question 2: find the limit', 'Copy out what you’re given and what you’re asked for'],
     [
       'Revise the essay against the brief',
       'Open the brief beside your work and tick off one requirement',
     ],
     ['slides', 'Open a blank slide and type your title'],
-    ['Read the slides', 'Open your reading and skim its first page'],
+    ['Read the slides', 'Open it and skim the start and the end'],
     [
       'Explain how the tariff changed prices in the north',
       'Open your draft and type three rough bullet points',
@@ -23,10 +23,13 @@ describe('splitStep', () => {
       'Open your draft and type three rough bullet points',
     ],
     ['Draft the conclusion to the essay', 'Write your main finding in one sentence'],
-    ['Implement the parser (Task 2)', 'Open a blank page and list what it must include'],
+    [
+      'Implement the parser (Task 2)',
+      'Open the project and note one input and its expected output',
+    ],
     ['Proofread and submit the essay', 'Open the submission page and check what it asks for'],
     ['4. Prove the lemma', 'Copy out what you’re given and what you’re asked for'],
-    ['Results', 'Open your draft and type three rough bullet points'],
+    ['Results', 'Open your draft and type three rough bullet points for “Results”'],
     ['ethics form', 'Jot down everything that it involves'],
   ])('starts %j with a substep that suits it', (title, expectedTitle) => {
     expect(splitStep({ title, estimatedMinutes: 60 })[0].title).toBe(expectedTitle);

@@ -1,55 +1,69 @@
-import { SUBSTEP_TEMPLATES, type StepKind } from './substepTemplates';
+import { SPECIFIC_TEMPLATES } from './specificTemplates';
+import { SUBSTEP_TEMPLATES, type SubstepTemplate } from './substepTemplates';
 import { listWords, removeParentheticals } from '../brief-analysis/text/sentences';
-import { getInstructionActivity, getVerbActivity } from '../brief-analysis/vocabulary/verbs';
-import { createPhrasePattern, toAlternation } from '../brief-analysis/vocabulary/wordLists';
+import {
+  type Activity,
+  getInstructionActivity,
+  getVerbActivity,
+} from '../brief-analysis/vocabulary/verbs';
+import { createPhrasePattern } from '../brief-analysis/vocabulary/wordLists';
 import { type StepDraft, type Substep, sumMinutes } from '../plans/plan';
+import { capitalizeFirstLetter } from '../text/formatText';
 
 const FIRST_SUBSTEP_MINUTES = 5;
+const MAX_SUBJECT_LENGTH = 30;
 
 /** "Answer Question 2: " */
 const PART_PREFIX_PATTERN = /^[^:]{1,25}: /;
+/** "Draft Part A: the ", "Write about " or "Draft the " */
+const ACTION_PATTERN = /^(?:[^:]{1,25}: |\S+ (?:about |on |up |out )?)(?:the |an? |my )?/;
 /** "Question 2", "Answer Question 2" or "4. " */
 const QUESTION_PREFIX_PATTERN = /^(?:(?:\w+ )?(?:Question|Problem|Exercise) \d|\(?\w{1,2}[.)] )/i;
+/** "“Method”" */
+const QUOTED_NAME_PATTERN = /“([^“”]+)”/;
 const PROSE_NOUN_PATTERN =
   createPhrasePattern(`essay, report, paper, proposal, reflection, review, summary,
   memo, background, method, methods, methodology, results, findings, discussion, recommendations`);
-/** "Proofread and submit the essay" */
-const SUBMISSION_PATTERN = /^(?:(?:\w+ ){1,2}and )?(?:submit|upload|hand in)\b/i;
-const PRODUCTION_VERBS = toAlternation('draft, write, prepare, make, create, design, do, finish');
-
-/** Matches "Slides" or "Make the final slides" for the noun "slides", but not "Read the slides". */
-function createProductPattern(nounList: string): RegExp {
-  return new RegExp(`^(?:${PRODUCTION_VERBS} (?:\\S+ ){0,3}?)?${toAlternation(nounList)}\\b`, 'i');
-}
-
-/** The steps whose verb does not determine the substeps. The first match is used. */
-const TITLE_PATTERNS: readonly (readonly [StepKind, RegExp])[] = [
-  ['submission', SUBMISSION_PATTERN],
-  ['citations', createProductPattern('check the citations, references, reference list')],
-  ['summary', createProductPattern('intro, introduction, conclusion, conclusions, abstract')],
-  ['slides', createProductPattern('slide, slides, presentation, poster')],
-];
 
 type SplittableStep = Pick<StepDraft, 'title' | 'estimatedMinutes' | 'wordCount'>;
 
-function classifyStep({ title, wordCount }: SplittableStep): StepKind {
-  const task = title.replace(PART_PREFIX_PATTERN, '');
-  const match = TITLE_PATTERNS.find(([, pattern]) => pattern.test(title) || pattern.test(task));
-  if (match) return match[0];
+function classifyStep({ title, wordCount }: SplittableStep): Activity {
   const activity =
-    getInstructionActivity(task) ?? getVerbActivity(listWords(title)[0] ?? '') ?? 'other';
+    getInstructionActivity(title.replace(PART_PREFIX_PATTERN, '')) ??
+    getVerbActivity(listWords(title)[0] ?? '') ??
+    'other';
   if (QUESTION_PREFIX_PATTERN.test(title)) return activity === 'write' ? 'write' : 'solve';
   const isProse = Boolean(wordCount) || title.endsWith('?') || PROSE_NOUN_PATTERN.test(title);
   return activity === 'other' && isProse ? 'write' : activity;
+}
+
+function selectTemplate(step: SplittableStep): SubstepTemplate {
+  const phrases = [step.title, step.title.replace(PART_PREFIX_PATTERN, '')];
+  const specificTemplate = SPECIFIC_TEMPLATES.find(({ titlePattern }) =>
+    phrases.some((phrase) => titlePattern.test(phrase)),
+  );
+  return specificTemplate ?? SUBSTEP_TEMPLATES[classifyStep(step)];
+}
+
+/** Returns " for “Method”" for "Draft the method", or nothing if the subject is too long to quote. */
+function formatSubject(title: string): string {
+  const [firstWord = ''] = listWords(title);
+  const object = getVerbActivity(firstWord) ? title.replace(ACTION_PATTERN, '') : title;
+  const subject = QUOTED_NAME_PATTERN.exec(title)?.[1] ?? object;
+  return subject.length > MAX_SUBJECT_LENGTH ? '' : ` for “${capitalizeFirstLetter(subject)}”`;
 }
 
 /** "Make it smaller": splits any step into substeps, the first of which takes five minutes. */
 export function splitStep(step: SplittableStep): Substep[] {
   const { estimatedMinutes } = step;
   const title = removeParentheticals(step.title) || step.title;
-  const { firstTitle, followUps } = SUBSTEP_TEMPLATES[classifyStep({ ...step, title })];
+  const { firstTitle, followUps } = selectTemplate({ ...step, title });
   const substeps = [
-    { title: firstTitle, estimatedMinutes: FIRST_SUBSTEP_MINUTES, isCompleted: false },
+    {
+      title: firstTitle.replace('{subject}', () => formatSubject(title)),
+      estimatedMinutes: FIRST_SUBSTEP_MINUTES,
+      isCompleted: false,
+    },
   ];
 
   // Rounding each end time, not each duration, keeps the total equal to the step's estimate.

@@ -1,15 +1,13 @@
 import type { Activity } from '../brief-analysis/vocabulary/verbs';
 
-interface SubstepTemplate {
-  /** Takes about five minutes. */
+export interface SubstepTemplate {
+  /** Takes about five minutes. `{subject}` is ` for “Method”`, or empty if the step has no short subject. */
   firstTitle: string;
   /** Each title with its share of the remaining time. */
   followUps: readonly (readonly [string, number])[];
 }
 
-export type StepKind = Activity | 'submission' | 'citations' | 'summary' | 'slides';
-
-export const SUBSTEP_TEMPLATES: Record<StepKind, SubstepTemplate> = {
+export const SUBSTEP_TEMPLATES: Record<Activity, SubstepTemplate> = {
   choose: {
     firstTitle: 'Write down two options that you wouldn’t mind',
     followUps: [
@@ -18,7 +16,7 @@ export const SUBSTEP_TEMPLATES: Record<StepKind, SubstepTemplate> = {
     ],
   },
   read: {
-    firstTitle: 'Open your reading and skim its first page',
+    firstTitle: 'Open it and skim the start and the end',
     followUps: [
       ['Go through the first half, marking what you could use', 0.4],
       ['Go through the second half', 0.4],
@@ -33,6 +31,14 @@ export const SUBSTEP_TEMPLATES: Record<StepKind, SubstepTemplate> = {
       ['Save the full reference for each', 0.2],
     ],
   },
+  collect: {
+    firstTitle: 'Write down what you need and where it will come from',
+    followUps: [
+      ['Sort out any access, permission or booking', 0.2],
+      ['Collect it, noting where each piece came from', 0.6],
+      ['Check for gaps and keep it all in one place', 0.2],
+    ],
+  },
   outline: {
     firstTitle: 'Write your main idea as one rough sentence',
     followUps: [
@@ -42,7 +48,7 @@ export const SUBSTEP_TEMPLATES: Record<StepKind, SubstepTemplate> = {
     ],
   },
   write: {
-    firstTitle: 'Open your draft and type three rough bullet points',
+    firstTitle: 'Open your draft and type three rough bullet points{subject}',
     followUps: [
       ['Put a source or an example under each point', 0.2],
       ['Turn the first point into a rough paragraph', 0.2],
@@ -82,34 +88,11 @@ export const SUBSTEP_TEMPLATES: Record<StepKind, SubstepTemplate> = {
       ['Give it one last look', 0.15],
     ],
   },
-  submission: {
-    firstTitle: 'Open the submission page and check what it asks for',
+  send: {
+    firstTitle: 'Find out exactly where it needs to go',
     followUps: [
-      ['Go through your work once, slowly, and fix any slips', 0.7],
-      ['Upload it and keep the receipt', 0.3],
-    ],
-  },
-  citations: {
-    firstTitle: 'Find your first citation and check it’s in the reference list',
-    followUps: [
-      ['Do the same for the rest, adding what’s missing', 0.6],
-      ['Put the list in order and in the required style', 0.4],
-    ],
-  },
-  summary: {
-    firstTitle: 'Write your main finding in one sentence',
-    followUps: [
-      ['Sum up each section in a sentence', 0.45],
-      ['Join them up and say why it matters', 0.4],
-      ['Cut anything that isn’t in the work itself', 0.15],
-    ],
-  },
-  slides: {
-    firstTitle: 'Open a blank slide and type your title',
-    followUps: [
-      ['Add a heading for each main point', 0.2],
-      ['Put a picture or a few words under each', 0.6],
-      ['Cut whatever can’t be read from a distance', 0.2],
+      ['Get the message or file ready', 0.6],
+      ['Send it and check that it arrived', 0.4],
     ],
   },
   other: {

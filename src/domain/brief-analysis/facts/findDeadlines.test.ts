@@ -13,6 +13,7 @@ describe('findDeadlines', () => {
     '| Hand-in date | 05/03/2027 |',
     '**Deadline**\n\nFriday 5th March, 12 noon',
     'Due in week 7 (Fri, Mar. 5)',
+    'Due Friday 3/5/2027',
     'Submit by 11:59 p.m. (ET) on March 5, 2027.',
     'The feedback control report is due 5 March 2027.',
     'Submit the essay on Late Antiquity by 5 March 2027.',

@@ -1,4 +1,5 @@
 import { GB, type ParsedResult, casual as US } from 'chrono-node/en';
+import { isExists } from 'date-fns/isExists';
 import { setYear } from 'date-fns/setYear';
 
 import {
@@ -10,9 +11,11 @@ import {
 import { groupByKey } from '../../collections';
 import type { TimeOfDay } from '../../todos/deadline';
 
+type ParsedComponents = ParsedResult['start'];
+
 export interface DateContext {
   today: CalendarDate;
-  /** The order of day and month in 03/04. */
+  /** The order of day and month in 03/04 when no weekday disambiguates it. */
   isMonthFirst: boolean;
   /** The years in the brief's heading: one, or the two of an academic year. */
   statedYears: number[];
@@ -25,23 +28,31 @@ export interface DateMention {
 }
 
 /** Months from August on fall in the first year of "2026/27". */
-const AUGUST_MONTH_INDEX = 7;
+const ACADEMIC_YEAR_START_MONTH = 8;
 /** An undated year is the one that puts the date at most this far in the past. */
 const MAX_PAST_DAY_COUNT = 90;
 /** "Week 7" and "12 noon", whose numbers chrono would read as part of an adjacent date. */
 const NON_DATE_NUMBER_PATTERN =
   /\b(?:week|part|task|stage|assignment|milestone) \d{1,2}\b|\b12 ?(?:noon|midday|midnight)/gi;
 
-/** Returns the date of `components`, in the brief's year or else the nearest one if it states none. */
-function resolveDate(components: ParsedResult['start'], context: DateContext): Date {
-  // `components.date()` would shift the day by any time zone in the text.
-  const getValue = (unit: 'year' | 'month' | 'day'): number => components.get(unit) ?? 0;
-  const date = new Date(getValue('year'), getValue('month') - 1, getValue('day'));
-  if (components.isCertain('year')) return date;
-  const statedYear = context.statedYears.at(date.getMonth() >= AUGUST_MONTH_INDEX ? 0 : -1);
+function listCandidateYears(components: ParsedComponents, context: DateContext): number[] {
+  const year = components.get('year');
+  if (year !== null && components.isCertain('year')) return [year];
+  const isAutumn = (components.get('month') ?? 0) >= ACADEMIC_YEAR_START_MONTH;
+  const statedYears = isAutumn ? context.statedYears : [...context.statedYears].reverse();
+
   const earliest = parseCalendarDate(addCalendarDays(context.today, -MAX_PAST_DAY_COUNT));
-  const isPast = setYear(date, earliest.getFullYear()) < earliest;
-  return setYear(date, statedYear ?? earliest.getFullYear() + (isPast ? 1 : 0));
+  const isPast = setYear(components.date(), earliest.getFullYear()) < earliest;
+  return [...statedYears, earliest.getFullYear() + (isPast ? 1 : 0)];
+}
+
+/** Returns the dates that `components` can mean, likeliest first. */
+function listCandidateDates(components: ParsedComponents, context: DateContext): Date[] {
+  const monthIndex = (components.get('month') ?? 0) - 1;
+  const day = components.get('day') ?? 0;
+  return listCandidateYears(components, context)
+    .filter((year) => isExists(year, monthIndex, day))
+    .map((year) => new Date(year, monthIndex, day));
 }
 
 function isExplicitDate({ start, text }: ParsedResult): boolean {
@@ -54,14 +65,20 @@ export const DATE_PATTERN =
 
 /** "9:00am", "11.59 p.m.", "5 PM", "17:30", "noon" or "midnight" */
 const TIME_PATTERN =
-  /\b(?:(?:1[0-2]|0?\d)(?:[:.][0-5]\d)? ?[ap]\.?m|(?:12(?:[:.]00)? ?)?(noon|midday|midnight)|(?:[01]?\d|2[0-3]):[0-5]\d)\b/;
+  /\b(1[0-2]|0?\d)(?:[:.]([0-5]\d))? ?([ap])\.?m\b|\b(?:12(?:[:.]00)? ?)?(noon|midday|midnight)\b|\b([01]?\d|2[0-3]):([0-5]\d)\b/i;
 
 /** Returns the first time of day in `text`. A deadline at midnight is at the end of its day. */
 export function parseTime(text: string): TimeOfDay | null {
-  const [timeText = '', timeName] = TIME_PATTERN.exec(text.toLowerCase()) ?? [];
+  const match = TIME_PATTERN.exec(text.toLowerCase());
+  if (!match) return null;
+  const [, hours12, minutes12 = '0', meridiem, timeName, hours24, minutes24] = match;
   if (timeName === 'midnight') return { hours: 23, minutes: 59 };
-  const time = GB.parse(timeName ?? timeText.replace('.m', 'm'))[0]?.start;
-  return time ? { hours: time.get('hour') ?? 0, minutes: time.get('minute') ?? 0 } : null;
+  if (timeName) return { hours: 12, minutes: 0 };
+  if (!meridiem) return { hours: Number(hours24), minutes: Number(minutes24) };
+  return {
+    hours: (Number(hours12) % 12) + (meridiem === 'p' ? 12 : 0),
+    minutes: Number(minutes12),
+  };
 }
 
 /** Returns the dates in `text` that state a day and a month. */
@@ -73,10 +90,17 @@ export function parseDates(text: string, context: DateContext): DateMention[] {
     .flatMap(parseExplicitDates)
     .sort((first, second) => first.index - second.index);
 
-  const resultsByIndex = groupByKey(results, ({ index }) => index);
-  return [...resultsByIndex.values()].map(([{ start, end, index, text: dateText }]) => ({
-    date: toCalendarDate(resolveDate(end?.isCertain('day') ? end : start, context)),
-    startIndex: index,
-    endIndex: index + dateText.length,
-  }));
+  return [...groupByKey(results, ({ index }) => index).values()].flatMap((interpretations) => {
+    const [result] = interpretations;
+    const candidates = interpretations.flatMap(({ start, end }) =>
+      listCandidateDates(end?.isCertain('day') ? end : start, context),
+    );
+    const isStatedYear = (date: Date): boolean => context.statedYears.includes(date.getFullYear());
+    candidates.sort((first, second) => Number(isStatedYear(second)) - Number(isStatedYear(first)));
+    const weekday = result.start.isCertain('weekday') ? result.start.get('weekday') : null;
+    const date = candidates.find((candidate) => candidate.getDay() === weekday) ?? candidates[0];
+    if (!date) return [];
+    const endIndex = result.index + result.text.length;
+    return [{ date: toCalendarDate(date), startIndex: result.index, endIndex }];
+  });
 }

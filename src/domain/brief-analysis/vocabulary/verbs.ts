@@ -3,7 +3,7 @@ import { parseWordList } from './wordLists';
 /** The verbs that start a task, in British spelling. */
 const VERB_LISTS = {
   choose: 'choose, select, pick, decide, agree, settle, narrow',
-  read: 'read, reread, watch, listen, study, skim, annotate, familiarise',
+  read: 'read, reread, watch, listen, study, skim, annotate, revise, familiarise',
   research: 'find, research, search, locate, investigate, explore, engage',
   outline: 'outline, plan, brainstorm, map, storyboard, organise, formulate',
   write: `write, rewrite, draft, compose, describe, explain, discuss, analyse, evaluate, assess, appraise,
@@ -20,10 +20,11 @@ const VERB_LISTS = {
     code, model, simulate, train, deploy, install, configure, modify, extend, refactor, compile,
     assemble, record, film, visualise, devise, optimise, parse, redraw, tune`,
   rehearse: 'rehearse, practise, practice, deliver, demonstrate',
-  check: 'check, proofread, revise, edit, test, verify, validate, debug, fix, format',
-  other: `collect, gather, acquire, obtain, download, interview, observe, survey, visit, attend, measure,
-    recruit, photograph, transcribe, take, email, send, post, share, publish, contact, book, ask,
-    do, complete, perform, conduct, carry, run, undertake, apply, set, fill, add, load, import, clean,
+  check: 'check, proofread, edit, test, verify, validate, debug, fix, format',
+  collect: `collect, gather, acquire, obtain, download, interview, observe, survey, visit, attend,
+    measure, recruit, photograph, transcribe, take`,
+  send: 'email, send, post, share, publish, contact, book, ask',
+  other: `do, complete, perform, conduct, carry, run, undertake, apply, set, fill, add, load, import, clean,
     merge, extract, detect, remove, update, replace, place, label, work, finish, meet, come,
     weigh, arrange, schedule, split, transform, preprocess`,
 };

@@ -16,6 +16,11 @@ export function createPhrasePattern(list: string): RegExp {
   return new RegExp(`\\b${toAlternation(list)}\\b`, 'i');
 }
 
+/** Matches a text that starts with an entry of `list`. */
+export function createPrefixPattern(list: string): RegExp {
+  return new RegExp(`^${toAlternation(list)}\\b`, 'i');
+}
+
 export const FUNCTION_WORDS = new Set(
   parseWordList(`a, an, the, and, or, but, of, to, in, on, at, by, for, from, with, into, about, as,
     is, are, was, were, be, been, it, its, this, that, these, those, you, your, their, our, we, i,
