@@ -1,7 +1,4 @@
-// Version 1.0.0 wrote the files in fixtures/release-1.0.0. Never regenerate them.
-import { readFileSync } from 'node:fs';
-
-import { inflateSync, strFromU8, unzipSync } from 'fflate';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import { findAsset } from '@/database/assets';
 import { getDeviceState } from '@/database/deviceState';
@@ -13,45 +10,34 @@ import { findNoteVersion, listNoteVersions } from '@/database/noteVersions';
 import { getSettings } from '@/database/settings';
 import { PENDING_SHARES } from '@/database/shareInbox';
 import { getAssetIds } from '@/domain/document/documentContent';
+import { mapFlashcardIds } from '@/domain/document/flashcardIds';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
 import { parseNoteLink } from '@/domain/share-link/noteLink';
 import { listDeletedItems } from '@/use-cases/deleted-items/deletedItems';
-import { launchApp } from '@/use-cases/launch/launchApp';
+import { DAILY_REVIEW, loadReviewQueue } from '@/use-cases/flashcards/loadReviewQueue';
+import { startPdfIndexing } from '@/use-cases/pdf/startPdfIndexing';
 import { searchNotes } from '@/use-cases/search/searchNotes';
+import { searchPdfs } from '@/use-cases/search/searchPdfs';
 import { findNoteKey } from '@dev/scenarios/midTerm';
 
-import { queryRows, restoreBackupBytes } from './support/backupFixtures';
-import { createTestContext, createTestServices } from './support/createTestContext';
+import { queryRows } from './support/backupFixtures';
+import { buildFakePdf, connectFakeReaderPage, countStoredStrokes } from './support/pdfFixtures';
+import {
+  openReleasedDatabase,
+  readReleasedFile,
+  readReleasedRows,
+  readRowsByQuery,
+  restoreReleasedBackup,
+} from './support/releaseFixtures';
 
-function readFixture(fileName) {
-  return readFileSync(`${__dirname}/fixtures/release-1.0.0/${fileName}`);
-}
+const LINK_HEADER = {
+  module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
+  weekTitle: 'Spring, Week 4',
+};
 
-const DOCUMENT_FILES = new Map(Object.entries(unzipSync(readFixture('documents.zip'))));
-const BACKUP_BYTES = new Uint8Array(readFixture('backup.zip'));
-/** The ECON201 note of Week 4. It has every mark, and every node that a link can carry. */
-const NOTE_BODY = JSON.parse(readFixture('noteBody.json'));
-
-function createServicesWithFiles(files) {
-  const services = createTestServices();
-  services.fileStorage.importFiles(files);
-  return services;
-}
-
-/** Reads the released database without migrating it. Returns its rows by the query that selects them. */
-async function readReleasedRows() {
-  const { sqlDriver } = createServicesWithFiles(DOCUMENT_FILES);
-  const connection = await sqlDriver.openConnection('database/notes.db');
-  const queries = await connection.executeStatement(
-    `SELECT format('SELECT "%s" FROM "%w"', group_concat(info.name, '", "'), list.name)
-     FROM pragma_table_list AS list, pragma_table_info(list.name) AS info
-     WHERE list.type = 'table' AND list.name NOT GLOB 'sqlite_*' AND list.name <> 'device_state'
-     GROUP BY list.name`,
-  );
-  const rowsByQuery = {};
-  for (const [sql] of queries) rowsByQuery[sql] = await connection.executeStatement(sql);
-  await connection.close();
-  return rowsByQuery;
+/** Returns the ECON201 note of Week 4. It has every mark, and every node that a link can carry. */
+function readReleasedBody(version) {
+  return JSON.parse(readReleasedFile(version, 'noteBody.json'));
 }
 
 /** The property that migration adds to each highlight, also in JSON that is inside a JSON string. */
@@ -61,6 +47,11 @@ function omitFlashcardIds(value) {
   return JSON.parse(JSON.stringify(value).replace(FLASHCARD_ID_PATTERN, ''));
 }
 
+/** A link carries no flashcard ids. */
+function clearFlashcardIds(body) {
+  return mapFlashcardIds(body, () => null);
+}
+
 function inflateVersions(rowsByQuery) {
   const sql = Object.keys(rowsByQuery).find((query) => query.endsWith('"note_versions"'));
   const inflateValue = (value) =>
@@ -68,15 +59,13 @@ function inflateVersions(rowsByQuery) {
   return { ...rowsByQuery, [sql]: rowsByQuery[sql].map((row) => row.map(inflateValue)) };
 }
 
-function openReleasedDatabase() {
-  return launchApp(createServicesWithFiles(DOCUMENT_FILES));
+/** Returns the image and the PDF in the STAT210 note of Week 4. */
+async function listNoteAssets(context) {
+  const body = await getNoteBody(context.database, await findNoteKey(context, 'STAT210'));
+  return Promise.all(getAssetIds(body).map((id) => findAsset(context.database, id)));
 }
 
-async function restoreReleasedBackup() {
-  const context = await createTestContext();
-  await restoreBackupBytes(context, BACKUP_BYTES);
-  return context;
-}
+afterEach(() => jest.useRealTimers());
 
 describe.each([
   ['a database from 1.0.0', openReleasedDatabase],
@@ -86,15 +75,14 @@ describe.each([
   let noteKey;
 
   beforeAll(async () => {
-    context = await createContext();
+    context = await createContext('1.0.0');
     noteKey = await findNoteKey(context, 'ECON201');
   });
 
   it('keeps every row', async () => {
-    const expectedRows = await readReleasedRows();
+    const expectedRows = await readReleasedRows('1.0.0');
 
-    const rows = {};
-    for (const sql of Object.keys(expectedRows)) rows[sql] = await queryRows(context, sql);
+    const rows = await readRowsByQuery(context, Object.keys(expectedRows));
 
     expect(Object.keys(rows)).toHaveLength(27);
     expect(omitFlashcardIds(inflateVersions(rows))).toEqual(
@@ -103,7 +91,9 @@ describe.each([
   });
 
   it('opens a note', async () => {
-    expect(omitFlashcardIds(await getNoteBody(context.database, noteKey))).toEqual(NOTE_BODY);
+    expect(omitFlashcardIds(await getNoteBody(context.database, noteKey))).toEqual(
+      readReleasedBody('1.0.0'),
+    );
   });
 
   it('opens a version', async () => {
@@ -111,13 +101,21 @@ describe.each([
 
     const { body } = await findNoteVersion(context.database, id);
 
-    expect(omitFlashcardIds(body)).toEqual(NOTE_BODY);
+    expect(omitFlashcardIds(body)).toEqual(readReleasedBody('1.0.0'));
   });
 
   it('makes its highlight a flashcard', async () => {
     const [{ id }] = findFlashcards(await getNoteBody(context.database, noteKey));
 
     expect(await queryRows(context, 'SELECT id FROM flashcards')).toContainEqual([id]);
+  });
+
+  it('asks its highlight in the daily review', async () => {
+    const [{ id }] = findFlashcards(await getNoteBody(context.database, noteKey));
+
+    const { flashcards } = await loadReviewQueue(context, DAILY_REVIEW);
+
+    expect(flashcards.map((flashcard) => flashcard.id)).toContain(id);
   });
 
   it('opens a drawing', async () => {
@@ -129,13 +127,10 @@ describe.each([
   });
 
   it('opens the files of a note', async () => {
-    const { database, services } = context;
-    const body = await getNoteBody(database, await findNoteKey(context, 'STAT210'));
+    const assets = await listNoteAssets(context);
 
     const contents = await Promise.all(
-      getAssetIds(body).map(async (id) =>
-        services.fileStorage.readText((await findAsset(database, id)).path),
-      ),
+      assets.map(({ path }) => context.services.fileStorage.readText(path)),
     );
 
     expect(contents).toEqual(['pixels', '%PDF-1.7']);
@@ -144,6 +139,25 @@ describe.each([
   it('is searchable', async () => {
     expect(await searchNotes(context, { query: 'takings', moduleId: null })).toMatchObject([
       noteKey,
+    ]);
+  });
+
+  it('makes its PDF searchable', async () => {
+    const indexedContext = await createContext('1.0.0');
+    const [, pdf] = await listNoteAssets(indexedContext);
+    // The fixture's PDF is only a header, so it has no text to index.
+    await indexedContext.services.fileStorage.writeFile(
+      pdf.path,
+      buildFakePdf(['Title', 'Bootstrap']),
+    );
+    connectFakeReaderPage(indexedContext);
+    jest.useFakeTimers();
+
+    startPdfIndexing(indexedContext);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await searchPdfs(indexedContext, { query: 'bootstrap', moduleId: null })).toMatchObject([
+      { pdfPage: { fileName: pdf.fileName, pageIndex: 1 } },
     ]);
   });
 
@@ -165,13 +179,13 @@ describe.each([
 
 describe('device state from 1.0.0', () => {
   it('keeps the purchase', async () => {
-    const { database } = await openReleasedDatabase();
+    const { database } = await openReleasedDatabase('1.0.0');
 
     expect(await listPurchasedEntitlements(database)).toMatchObject([{ product: 'yearPass' }]);
   });
 
   it('keeps a share that is waiting for a module', async () => {
-    const { database } = await openReleasedDatabase();
+    const { database } = await openReleasedDatabase('1.0.0');
 
     expect(await getDeviceState(database, PENDING_SHARES)).toMatchObject([
       { items: [{ kind: 'text', text: 'Read before the seminar' }] },
@@ -180,12 +194,110 @@ describe('device state from 1.0.0', () => {
 });
 
 it('opens a note link from 1.0.0', () => {
-  expect(parseNoteLink(readFixture('noteLink.txt').toString())).toEqual({
-    header: {
-      module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
-      weekTitle: 'Spring, Week 4',
-    },
+  expect(parseNoteLink(readReleasedFile('1.0.0', 'noteLink.txt').toString())).toEqual({
+    header: LINK_HEADER,
     weekStartDate: '2027-02-01',
-    body: NOTE_BODY,
+    body: readReleasedBody('1.0.0'),
+  });
+});
+
+describe.each([
+  ['a database from 1.1.0', openReleasedDatabase],
+  ['a backup from 1.1.0', restoreReleasedBackup],
+])('%s', (_title, createContext) => {
+  let context;
+  let noteKey;
+
+  beforeAll(async () => {
+    context = await createContext('1.1.0');
+    noteKey = await findNoteKey(context, 'ECON201');
+    // Both of the note's flashcards are due on this date.
+    context.services.clock.setCurrentTime(new Date(2027, 1, 5, 12));
+  });
+
+  it('keeps every row', async () => {
+    const expectedRows = await readReleasedRows('1.1.0');
+
+    const rows = await readRowsByQuery(context, Object.keys(expectedRows));
+
+    expect(rows).toEqual(expectedRows);
+  });
+
+  it('opens a note', async () => {
+    expect(await getNoteBody(context.database, noteKey)).toEqual(readReleasedBody('1.1.0'));
+  });
+
+  it('opens the files of a note', async () => {
+    const assets = await listNoteAssets(context);
+
+    const byteCounts = assets.map(({ path }) => context.services.fileStorage.getBytes(path).length);
+
+    expect(byteCounts).toEqual([6, 1039]);
+  });
+
+  it('opens the ink on a PDF', async () => {
+    const [, pdf] = await listNoteAssets(context);
+
+    expect(await countStoredStrokes(context, pdf.id)).toBe(2);
+  });
+
+  it('asks the due flashcard that is not suspended', async () => {
+    const [, activeFlashcard] = findFlashcards(readReleasedBody('1.1.0'));
+
+    const { flashcards } = await loadReviewQueue(context, DAILY_REVIEW);
+
+    expect(flashcards).toMatchObject([{ id: activeFlashcard.id }]);
+  });
+
+  it('finds text in a note', async () => {
+    expect(await searchNotes(context, { query: 'veblen', moduleId: null })).toMatchObject([
+      noteKey,
+    ]);
+  });
+
+  it('finds text in a PDF without indexing it again', async () => {
+    expect(await searchPdfs(context, { query: 'bootstrap', moduleId: null })).toMatchObject([
+      { pdfPage: { fileName: 'Slides.pdf', pageIndex: 0 } },
+    ]);
+  });
+
+  it('lists its deleted items', async () => {
+    const items = await listDeletedItems(context);
+
+    expect(items.map(({ kind }) => kind.name).sort()).toEqual([
+      'module',
+      'node',
+      'node',
+      'note',
+      'pdfSelection',
+      'planStep',
+      'selection',
+      'term',
+      'todo',
+      'todo',
+    ]);
+  });
+});
+
+it('has a row in every table of the 1.1.0 fixture', async () => {
+  const rowsByQuery = await readReleasedRows('1.1.0');
+
+  expect(Object.values(rowsByQuery).filter((rows) => rows.length > 0)).toHaveLength(49);
+});
+
+it('keeps the purchase from 1.1.0', async () => {
+  const { database } = await openReleasedDatabase('1.1.0');
+
+  expect(await listPurchasedEntitlements(database)).toMatchObject([{ product: 'yearPass' }]);
+});
+
+it('opens a note link from 1.1.0', () => {
+  const note = parseNoteLink(readReleasedFile('1.1.0', 'noteLink.txt').toString());
+
+  expect({ ...note, body: clearFlashcardIds(note.body) }).toEqual({
+    header: LINK_HEADER,
+    weekStartDate: '2027-02-01',
+    body: clearFlashcardIds(readReleasedBody('1.1.0')),
+    omittedContent: { imageCount: 0, attachmentCount: 0, hasDrawing: true },
   });
 });

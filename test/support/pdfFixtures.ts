@@ -8,7 +8,7 @@ export const SQUARE_PAGE = { width: 400, height: 400 };
 const HEADER = '%PDF-';
 
 /**
- * Stands in for the document reader page, which Jest cannot run. It reads the files of `attachPdf`,
+ * Stands in for the document reader page, which Jest cannot run. It reads the files of `buildFakePdf`,
  * and its output is `outputText`. While `isSuspended`, it answers no request.
  */
 export function connectFakeReaderPage({ pdfReader, services }) {
@@ -45,8 +45,12 @@ export function connectFakeReaderPage({ pdfReader, services }) {
 }
 
 /** A PDF without `pageTexts` is damaged. */
+export function buildFakePdf(pageTexts) {
+  return HEADER + JSON.stringify(pageTexts);
+}
+
 export function attachPdf(context, pageTexts, noteKey = ECONOMICS_KEY) {
-  const content = HEADER + JSON.stringify(pageTexts);
+  const content = buildFakePdf(pageTexts);
   return seedAttachment(context, noteKey, { fileName: 'Slides.pdf', content });
 }
 
