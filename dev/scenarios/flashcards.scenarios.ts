@@ -61,7 +61,7 @@ Estoppel is a ==shield, not a sword==: Combe v Combe.
 
 Which case revived the doctrine? :: **High Trees** (1947)`;
 
-async function answerDailyQueue(
+export async function answerDailyQueue(
   context: ScenarioContext,
   ratings: RecallRating[] = [],
 ): Promise<void> {

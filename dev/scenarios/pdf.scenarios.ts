@@ -13,15 +13,17 @@ async function attachFile(context: ScenarioContext, file: ExternalFile): Promise
   return seedAttachment(context, await findNoteKey(context, 'ECON201'), file);
 }
 
+export async function seedSlidesWithInk(context: ScenarioContext): Promise<void> {
+  const { id } = await attachFile(context, await createSampleSlides());
+  await seedPdfInk(context, id, SAMPLE_PAGE_SIZES, createSampleInk());
+}
+
 /** Each adds to another scenario, as in `?scenario=mid-term,plus,slides`. */
 export const scenarios: ScenarioMap = {
   slides: async (context) => {
     await attachFile(context, await createSampleSlides());
   },
-  'slides-with-ink': async (context) => {
-    const { id } = await attachFile(context, await createSampleSlides());
-    await seedPdfInk(context, id, SAMPLE_PAGE_SIZES, createSampleInk());
-  },
+  'slides-with-ink': seedSlidesWithInk,
   'slides-shared': async ({ services }) =>
     services.share.receiveShare([{ kind: 'file', ...(await createSampleSlides()) }]),
   'slides-scanned': async (context) => {
