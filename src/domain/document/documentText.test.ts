@@ -31,7 +31,17 @@ describe('summarizeDocument', () => {
   });
 
   it('does not cut the preview inside an emoji', () => {
-    expect(summarizeMarkdown(`${'a'.repeat(159)}🙂`).preview).toBe('a'.repeat(159));
+    expect(summarizeMarkdown(`${'a'.repeat(159)}🙂`).preview).toBe(`${'a'.repeat(159)}…`);
+  });
+
+  it('truncates a long preview after a whole word', () => {
+    expect(summarizeMarkdown('consideration '.repeat(20)).preview).toMatch(/ consideration…$/);
+  });
+
+  it('leaves no separator at the end of a truncated preview', () => {
+    expect(summarizeMarkdown('- misrepresentation\n'.repeat(20)).preview).toMatch(
+      / misrepresentation…$/,
+    );
   });
 
   it.each([

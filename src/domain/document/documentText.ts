@@ -4,6 +4,8 @@ import type { DocumentNode, NoteDocument } from './noteDocument';
 import { collapseWhitespace } from '../text/normalizeText';
 
 const MAX_PREVIEW_LENGTH = 160;
+/** Characters read from one block. Exceeds the preview length because whitespace collapses. */
+const MAX_PREVIEW_SOURCE_LENGTH = 2 * MAX_PREVIEW_LENGTH;
 
 /**
  * One Chinese or Japanese character, or a run that starts with a letter or digit: "don’t", "3.5".
@@ -13,6 +15,8 @@ const WORD_PATTERN =
   /[\u3040-\u9fff]|[0-9A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\uac00-\ud7af][^\s\u3040-\u9fff]*/g;
 /** The first half of a surrogate pair, left at the end of a truncated string. */
 const TRAILING_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+/** The last word, which truncation may have split, and the separators before it: " · dem". */
+const LAST_WORD_PATTERN = /[\s·.,;:]*\s\S{0,30}$/;
 /** The "." of "Prices rose." */
 const TRAILING_PUNCTUATION_PATTERN = /[.!?:;,…。]$/;
 
@@ -81,17 +85,23 @@ function replaceLatexMarkup(node: DocumentNode): DocumentNode {
   return node.content ? { ...node, content: node.content.map(replaceLatexMarkup) } : node;
 }
 
+function truncatePreview(text: string): string {
+  if (text.length <= MAX_PREVIEW_LENGTH) return text;
+  const prefix = text.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_SURROGATE_PATTERN, '');
+  return `${prefix.replace(LAST_WORD_PATTERN, '')}…`;
+}
+
 function getLeadingText(blocks: readonly DocumentNode[]): string {
   let preview = '';
   for (const block of blocks) {
     const lines = getPlainText(replaceLatexMarkup(block))
       .trim()
-      .slice(0, MAX_PREVIEW_LENGTH)
+      .slice(0, MAX_PREVIEW_SOURCE_LENGTH)
       .split('\n');
     preview = lines.map(collapseWhitespace).filter(Boolean).reduce(joinPreviewLines, preview);
-    if (preview.length >= MAX_PREVIEW_LENGTH) break;
+    if (preview.length > MAX_PREVIEW_LENGTH) break;
   }
-  return preview.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_SURROGATE_PATTERN, '');
+  return truncatePreview(preview);
 }
 
 function isProseBlock({ type }: DocumentNode): boolean {
