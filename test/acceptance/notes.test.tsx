@@ -61,3 +61,22 @@ describe('acceptance check 7: restoring the first of three versions', () => {
     );
   });
 });
+
+it('opens the note under a divider from the details of today’s later class', async () => {
+  const { editor, pressButtons } = await renderAppWithEditor({
+    scenario: async (context) => {
+      await seedTimetable(context);
+      await seedNote(context, 'STAT210', CURRENT_WEEK_DATE, 'Monday’s lecture');
+    },
+  });
+  await waitFor(() => expect(editor.page).toBeDefined());
+
+  await pressButtons(/^14:00 · Statistics/, 'Open note');
+
+  await waitFor(() =>
+    expect(editor.page.receivedMessages.find(({ type }) => type === 'open')).toMatchObject({
+      shouldFocus: true,
+      classDivider: { label: 'Lab · Wed 3 Feb, 14:00' },
+    }),
+  );
+});

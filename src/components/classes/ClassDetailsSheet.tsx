@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
+import { getClassDivider } from '@/domain/module-notes/classDivider';
 import { getDistinctCode, type Module } from '@/domain/modules/module';
 import { getClassStatusLabel, RECURRENCE_LABELS } from '@/domain/schedule/classLabels';
 import { hasOverlap } from '@/domain/schedule/classSchedule';
@@ -86,7 +88,8 @@ export function ClassDetailsSheet({
   onClose,
 }: ClassDetailsSheetProps): ReactElement | null {
   const { week, classes, cancelledClasses, notes } = overview;
-  const { formatLongDate, formatTime } = useDateFormatter();
+  const formatter = useDateFormatter();
+  const { formatLongDate, formatTime } = formatter;
   const { openNote } = useNoteNavigation();
   const now = useNow();
   const modules = useModules();
@@ -96,6 +99,7 @@ export function ClassDetailsSheet({
 
   const { moduleId, classType, location, startsAt, endsAt, occurrence } = timetableClass;
   const hasNote = notes.some((note) => note.moduleId === moduleId);
+  const classDivider = getClassDivider(timetableClass, classes, formatter);
   const statusLabel = getClassStatusLabel(timetableClass, now);
   const segment = occurrence && findOccurrenceSegment(occurrence);
   const overlappingTitles = modules
@@ -109,7 +113,8 @@ export function ClassDetailsSheet({
 
   function openClassNote(): void {
     onClose();
-    openNote({ moduleId, weekId: week.id }, { shouldFocus: !hasNote });
+    const shouldFocus = !hasNote || isSameDay(startsAt, now);
+    openNote({ moduleId, weekId: week.id }, { shouldFocus, classDivider });
   }
 
   return (
