@@ -5,6 +5,7 @@ import { listTerms } from '@/database/terms';
 import { addModule } from '@/use-cases/modules/editModules';
 import { saveTerm } from '@/use-cases/terms/editTerms';
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
+import { seedTodos } from '@dev/scenarios/seedTodos';
 import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 
@@ -40,4 +41,10 @@ it('links to the classes of a break week', async () => {
   });
 
   expect(await findButton('Timetable, 9 classes')).toBeOnTheScreen();
+});
+
+it('names the module of a deadline in the agenda', async () => {
+  await renderWeek(seedTodos);
+
+  expect(await findButton(/^Thu · Problem set 3 · STAT210/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { AgendaRow } from '@/components/agenda/AgendaRow';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { examsQuery } from '@/database/exams';
 import { formatExamTitle } from '@/domain/exams/exam';
+import { getModuleShortName } from '@/domain/modules/module';
 import { type AgendaEntry, buildAgenda } from '@/domain/schedule/agenda';
 import {
   formatClassName,
@@ -55,7 +56,8 @@ function useEntryLabels({ kind, item, time }: AgendaEntry): EntryLabels {
   const tone = module?.color ?? 'slate';
   if (kind === 'deadline') {
     const detail = item.dueAt ? `Due ${formatTime(item.dueAt)}` : 'Due';
-    return { leading: dayText, tone, title: item.title, detail };
+    const title = joinDetails([item.title, module && getModuleShortName(module)]);
+    return { leading: dayText, tone, title, detail };
   }
   const labels = {
     leading: formatTime(time),
