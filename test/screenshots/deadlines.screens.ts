@@ -25,7 +25,7 @@ defineScreenStates('deadline-sources', [
     scenario: 'first-run',
     prepare: async (page) => {
       await pressButtons(page, ['Connect my timetable', 'Continue', 'Looks right']);
-      await page.getByText('Add your deadlines too').waitFor();
+      await page.getByText('Add your deadlines too').scrollIntoViewIfNeeded();
     },
   },
   { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(SOURCES) },

@@ -33,12 +33,10 @@ export function OfferBanner(): ReactElement | null {
   );
 }
 
-/** Leads to the deadlines that need an answer or, after set-up, to connecting a platform. */
+/** Leads to the deadlines that need an answer, or to a source that is too large to sync. */
 export function PlatformBanner(): ReactElement | null {
   const { feeds, candidates = [] } = useOffers('platforms');
   const { hasOversizedSource } = useStore(useAppContext().assessmentSync.store);
-  const isPlatformSuggested = useDeviceState(IS_PLATFORM_SUGGESTED);
-  const suggestionAction = useAction(setPlatformSuggested);
   const { navigateTo } = useAppNavigation();
   const [candidate] = candidates;
   const openSources = (): void => navigateTo('DeadlineSources');
@@ -67,7 +65,17 @@ export function PlatformBanner(): ReactElement | null {
       />
     );
   }
+  return null;
+}
+
+/** Suggests connecting a platform, from set-up until the student connects one or dismisses it. */
+export function PlatformSuggestionBanner(): ReactElement | null {
+  const { feeds } = useOffers('platforms');
+  const isPlatformSuggested = useDeviceState(IS_PLATFORM_SUGGESTED);
+  const suggestionAction = useAction(setPlatformSuggested);
+  const { navigateTo } = useAppNavigation();
   if (!isPlatformSuggested || feeds.length > 0) return null;
+
   return (
     <Banner
       icon={InboxIcon}
@@ -76,7 +84,7 @@ export function PlatformBanner(): ReactElement | null {
       action={{
         label: 'Connect',
         accessibilityLabel: 'Connect your course site',
-        onPress: openSources,
+        onPress: () => navigateTo('DeadlineSources'),
       }}
       onDismiss={() => suggestionAction.run(false)}
     />

@@ -2,7 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { ClassDetailsSheet } from '@/components/classes/ClassDetailsSheet';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
-import { OfferBanner, PlatformBanner } from '@/components/deadlines/OfferBanners';
+import {
+  OfferBanner,
+  PlatformBanner,
+  PlatformSuggestionBanner,
+} from '@/components/deadlines/OfferBanners';
 import { UpcomingExamsSection } from '@/components/exams/ExamSections';
 import { DueTodosSection } from '@/components/todo-list/TodoSections';
 import { WeekSwipeArea } from '@/components/weeks/WeekSwipeArea';
@@ -67,6 +71,7 @@ export function ThisWeekScreen(): ReactElement | null {
           moduleGrid
         )}
         {isSplitView && !isNextStepPinned && <NextStepPanel />}
+        {isCurrentWeek && <PlatformSuggestionBanner />}
         <DueTodosSection week={week} />
         {classes.length > 0 && <TimetableLink overview={overview} />}
       </ScrollScreen>

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { FailingLinkBanner } from '@/components/calendars/FailingLinkBanner';
 import { ChangeNotices } from '@/components/deadlines/ChangeNotices';
-import { PlatformBanner } from '@/components/deadlines/OfferBanners';
+import { PlatformBanner, PlatformSuggestionBanner } from '@/components/deadlines/OfferBanners';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
@@ -69,6 +69,7 @@ export function TodosScreen(): ReactElement | null {
       </ScreenHeader>
       <ChangeNotices kind="deadline" />
       <PlatformBanner />
+      <PlatformSuggestionBanner />
       <FailingLinkBanner purpose="deadlines" />
       <ReminderBanner />
     </>
