@@ -27,7 +27,10 @@ const [DeferredTableNamesContext, useDeferredTableNames] = createRequiredContext
 
 export { useAppContext, useDeferredTableNames };
 
-async function refreshQueries(queryClient: QueryClient, filters?: QueryFilters): Promise<void> {
+/** Excludes queries that must not run again, such as the launch, which creates the `AppContext`. */
+const DATABASE_QUERY_FILTERS: QueryFilters = { predicate: ({ meta }) => meta !== undefined };
+
+async function refreshQueries(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
   // Invalidation alone would reuse a first read that started before the write.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
@@ -68,7 +71,8 @@ export function AppContextProvider({
   const dateKey = `${useToday()} ${useNow().getTimezoneOffset()}`;
   const previousDateKey = useRef(dateKey);
   useEffect(() => {
-    if (dateKey !== previousDateKey.current) void refreshQueries(queryClient);
+    if (dateKey !== previousDateKey.current)
+      void refreshQueries(queryClient, DATABASE_QUERY_FILTERS);
     previousDateKey.current = dateKey;
   }, [dateKey, queryClient]);
 

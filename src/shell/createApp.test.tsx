@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { DATABASE_PATH } from '@/database/openDatabase';
@@ -38,6 +38,19 @@ it('applies the student’s dark mode choice to the system’s views', async () 
     colorSchemePreference: 'dark',
     windowColor: '#0E0F13',
   });
+});
+
+it('does not launch again at midnight', async () => {
+  const { services } = await renderApp({
+    scenario: seedTimetable,
+    now: new Date('2027-02-07T23:59'),
+  });
+  const openSpy = jest.spyOn(services.sqlDriver, 'openConnection');
+
+  await act(async () => services.clock.advanceTime(60_000));
+  await screen.findByText('Week 5');
+
+  expect(openSpy).not.toHaveBeenCalled();
 });
 
 describe('a database that cannot open', () => {
