@@ -68,6 +68,23 @@ main {
 
 /* Header */
 
+/* Only the last line is visible, so a narrow header omits the term instead of wrapping its arrows. */
+.week-label {
+  display: flex;
+  flex: 1 1 6ch;
+  flex-wrap: wrap;
+  align-content: flex-end;
+  height: 1.5em;
+  overflow: hidden;
+  line-height: 1.5;
+}
+
+.week-label > span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: pre;
+}
+
 .context-controls {
   display: flex;
   align-items: center;

@@ -19,7 +19,7 @@ function createWeekArrow(
 export class HeaderView {
   readonly dom: HTMLElement;
   private readonly moduleTag = createElement('span', 'module-tag');
-  private readonly weekLabel = createElement('span');
+  private readonly weekLabel = createElement('span', 'week-label');
   private readonly status = createElement('span', 'save-status');
   private readonly titleButton: HTMLButtonElement;
   private readonly previousButton: HTMLButtonElement;
@@ -52,7 +52,8 @@ export class HeaderView {
     this.moduleTag.textContent = header.moduleCode;
     this.moduleTag.style.color = `var(--color-${header.moduleColor})`;
     this.moduleTag.style.background = `var(--color-${header.moduleColor}-tint)`;
-    this.weekLabel.textContent = header.weekLabel;
+    const labelParts = header.weekLabel.match(/^.+, |.+/g) ?? [];
+    this.weekLabel.replaceChildren(...labelParts.map((part) => createElement('span', '', part)));
     this.previousButton.disabled = !header.hasPreviousWeek;
     this.nextButton.disabled = !header.hasNextWeek;
     // A new element restarts the fade-out.
