@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 const BENEFITS = [
   { icon: ListTreeIcon, tone: 'blue', label: 'Break a brief into weekly steps' },
   { icon: TargetIcon, tone: 'green', label: 'See what to revise next, and how' },
-  { icon: PenToolIcon, tone: 'orange', label: 'Draw beside every note' },
+  { icon: PenToolIcon, tone: 'orange', label: 'Draw beside notes and on slides' },
   { icon: PaletteIcon, tone: 'purple', label: 'Subject templates, themes and paper' },
 ] as const;
 
