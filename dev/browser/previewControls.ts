@@ -10,7 +10,7 @@ import { SAMPLE_CALENDAR } from '../scenarios/sampleTimetable';
 export interface PreviewControls {
   services: FakeDeviceServices;
   scenarioNames: string[];
-  /** `localTime` is `YYYY-MM-DDTHH:mm`. */
+  /** Sets the clock while the app is in the background. `localTime` is `YYYY-MM-DDTHH:mm`. */
   setTime(localTime: string): void;
   setFontScale(fontScale: number): Promise<void>;
   /** Adds an `.ics` file as a device calendar. A file with the same name replaces its calendar. */
@@ -37,8 +37,9 @@ export function createPreviewControls(services: FakeDeviceServices): PreviewCont
     scenarioNames: SCENARIO_NAMES,
     resumeApp,
     setTime(localTime) {
+      services.appLifecycle.setState('background');
       services.clock.setCurrentTime(new Date(localTime));
-      resumeApp();
+      services.appLifecycle.setState('foreground');
     },
     async setFontScale(fontScale) {
       services.deviceSettings.fontScale = fontScale;

@@ -18,6 +18,7 @@ interface BrowsingNavigatorProps {
   activeTabName: string;
   isNoteOpen: boolean;
   onTabFocus: (tabName: string) => void;
+  onScreenFocus: (screenName: string) => void;
 }
 
 /** The tabs and the screens pushed over them, with the side rail in a split view. */
@@ -25,6 +26,7 @@ export function BrowsingNavigator({
   activeTabName,
   isNoteOpen,
   onTabFocus,
+  onScreenFocus,
 }: BrowsingNavigatorProps): ReactElement {
   const { isSplitView } = useWindowLayout();
 
@@ -56,6 +58,7 @@ export function BrowsingNavigator({
         hasDetailPane={isSplitView && LIST_DETAIL_TAB_NAMES.includes(activeTabName)}
         isCompact={isNoteOpen}
         listFooter={isSplitView && <PinnedNextStep />}
+        onScreenFocus={onScreenFocus}
       >
         <ListDetailStack.Screen name="Tabs">{renderTabs}</ListDetailStack.Screen>
         {BROWSING_SCREENS.map(([name, component]) => (

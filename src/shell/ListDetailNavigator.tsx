@@ -31,6 +31,7 @@ interface ListDetailNavigatorProps {
   /** The panes do not fit side by side, so a pushed screen hides the list. */
   isCompact: boolean;
   listFooter: ReactNode;
+  onScreenFocus: (screenName: string) => void;
   children: ReactNode;
 }
 
@@ -44,6 +45,7 @@ function ListDetailNavigator({
   hasDetailPane,
   isCompact,
   listFooter,
+  onScreenFocus,
   children,
 }: ListDetailNavigatorProps): ReactElement {
   const { closeNote } = useNoteNavigation();
@@ -53,7 +55,11 @@ function ListDetailNavigator({
     StackActionHelpers<ParamListBase>,
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
-  >(StackRouter, { children, screenOptions: { headerShown: false } });
+  >(StackRouter, {
+    children,
+    screenOptions: { headerShown: false },
+    screenListeners: ({ route }) => ({ focus: () => onScreenFocus(route.name) }),
+  });
 
   // Pushed screens stay in the pane that they opened in, so a resize does not remount them.
   const [isStackSplit, setIsStackSplit] = useState(hasDetailPane);

@@ -12,6 +12,7 @@ import { useWindowLayout } from '@/ui/useWindowLayout';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { BrowsingNavigator } from './BrowsingNavigator';
 import { PaneContainer } from './PaneContainer';
+import { useClassNoteOnForeground } from './useClassNoteOnForeground';
 import { useDefaultNote } from './useDefaultNote';
 import { useSidebar } from './useSidebar';
 
@@ -29,10 +30,12 @@ export function MainScreen(): ReactElement {
   const sidebar = useSidebar(request);
   const [isSidePaneOpen, setIsSidePaneOpen] = useState(false);
   const [activeTabName, setActiveTabName] = useState('ThisWeek');
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
 
-  // This Week always has a note beside it. The other tabs use that space themselves.
-  const isNotePersistent = isSplitView && activeTabName === 'ThisWeek';
+  // This Week has a note beside it, except in a flashcard review, whose answers it would show.
+  const isNotePersistent = isSplitView && activeTabName === 'ThisWeek' && !isReviewOpen;
   const hasDefaultNote = useDefaultNote(isNotePersistent);
+  useClassNoteOnForeground(isNotePersistent);
   const isPaneVisible = isNoteOpen || hasDefaultNote;
 
   const closeNote = (): void => void noteSessions.close();
@@ -45,6 +48,12 @@ export function MainScreen(): ReactElement {
   function handleTabFocus(tabName: string): void {
     if (isSplitView && tabName !== activeTabName && tabName !== 'ThisWeek') closeNote();
     setActiveTabName(tabName);
+  }
+
+  function handleScreenFocus(screenName: string): void {
+    const isReview = screenName === 'FlashcardReview';
+    if (isReview && !isReviewOpen) closeNote();
+    setIsReviewOpen(isReview);
   }
 
   const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width * MAX_SIDEBAR_FRACTION);
@@ -65,6 +74,7 @@ export function MainScreen(): ReactElement {
           activeTabName={activeTabName}
           isNoteOpen={isNoteOpen}
           onTabFocus={handleTabFocus}
+          onScreenFocus={handleScreenFocus}
         />
       </View>
       <PaneContainer

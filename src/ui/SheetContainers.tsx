@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -85,12 +85,16 @@ export function BottomSheetContainer({
 export function DialogContainer({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // An `entering` animation hides the first frame on the web, where `autoFocus` then has no effect.
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: ANIMATION_DURATION_MS })), [opacity]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.dialogArea}>
       <Animated.View
-        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         style={[
           styles.dialog,
+          fadeStyle,
           { marginTop: top + DIALOG_MARGIN, marginBottom: bottom + DIALOG_MARGIN },
         ]}
       >

@@ -19,3 +19,28 @@ test('returns to the same flashcard after rewording it in its note', async ({
   const flashcard = page.frameLocator('iframe[title="Flashcard"]');
   await expect(flashcard.getByRole('mark')).toHaveText('Chappell v Nestlé 1960');
 });
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 1180, height: 820 } });
+
+  const getHistoryButton = (page) => page.getByRole('button', { name: 'History' });
+
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario('flashcards');
+    await getHistoryButton(page).waitFor();
+    await pressButtons(page, [/^Review \d+ cards/]);
+  });
+
+  test('a review closes the note beside This Week', async ({ page }) => {
+    await expect(getHistoryButton(page)).toBeHidden();
+  });
+
+  test('rating a flashcard closes its note', async ({ page }) => {
+    await pressButtons(page, ['Show answer', 'Open in note']);
+    await getHistoryButton(page).waitFor();
+
+    await pressButtons(page, [/^Good/]);
+
+    await expect(getHistoryButton(page)).toBeHidden();
+  });
+});

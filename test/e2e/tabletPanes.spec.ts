@@ -28,6 +28,33 @@ test.describe('in landscape', () => {
     ).toBeInViewport();
   });
 
+  test('returning to the app in a later class opens its note', async ({ page }) => {
+    await openNote(page, 'Statistics');
+
+    await page.evaluate(() => window.preview.setTime('2027-02-10T10:02'));
+
+    await expect(getEditorFrame(page).locator('.note-header')).toContainText(
+      /Week 5.*Microeconomics/,
+    );
+  });
+
+  test('a dialog focuses its first field', async ({ page }) => {
+    await getTab(page, 'To-dos').click();
+
+    await pressButtons(page, ['New to-do']);
+
+    await expect(page.getByRole('textbox', { name: 'To-do name' })).toBeFocused();
+  });
+
+  test('pressing the selected to-do opens its editor', async ({ page }) => {
+    await getTab(page, 'To-dos').click();
+    await page.getByRole('heading', { name: 'Email lab partner' }).waitFor();
+
+    await pressButtons(page, [/^Email lab partner/]);
+
+    await expect(page.getByRole('dialog', { name: 'Edit to-do' })).toBeVisible();
+  });
+
   test('a row replaces the detail beside its list', async ({ page }) => {
     await getTab(page, 'Settings').click();
 

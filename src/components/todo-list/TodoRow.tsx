@@ -18,6 +18,7 @@ import type { SeriesScope } from '../todo-editor/SeriesScopeSheet';
 
 export interface TodoRowActions {
   setCompleted: (item: TodoListItem, isCompleted: boolean) => void;
+  editTodo: (todoId: string) => void;
   openItem: (item: TodoListItem) => void;
   openMenu: (item: TodoListItem) => void;
   deleteTodo: (todoId: string, scope?: SeriesScope) => void;
@@ -88,7 +89,7 @@ export const TodoRow = memo(function TodoRow({
         accessibilityActions={isDeletable ? [MENU_ACTION, DELETE_ACTION] : [MENU_ACTION]}
         aria-selected={isSelected}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => actions.openItem(item)}
+        onPress={() => (isSelected ? actions.editTodo(item.id) : actions.openItem(item))}
         onLongPress={() => actions.openMenu(item)}
         style={[styles.content, isLargeText ? styles.stacked : styles.inline]}
       >

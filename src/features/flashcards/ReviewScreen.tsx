@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -14,12 +15,20 @@ import { useReviewSession } from './hooks/useReviewSession';
 
 export function ReviewScreen({ route }: ScreenProps<'FlashcardReview'>): ReactElement {
   const session = useReviewSession(route.params);
+  const { closeNote } = useNoteNavigation();
   const { queue, flashcard, isRevealed } = session;
   if (queue?.flashcards.length === 0) return <ReviewFinished session={session} queue={queue} />;
 
   const controls =
     flashcard && isRevealed ? (
-      <RatingButtons flashcard={flashcard} onRate={session.rateRecall} />
+      <RatingButtons
+        flashcard={flashcard}
+        onRate={(rating) => {
+          // In a split view the open note would show the next answer.
+          closeNote();
+          session.rateRecall(rating);
+        }}
+      />
     ) : (
       <Button
         isGuarded
