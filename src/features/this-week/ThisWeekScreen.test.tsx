@@ -5,6 +5,7 @@ import { listTerms } from '@/database/terms';
 import { addModule } from '@/use-cases/modules/editModules';
 import { saveTerm } from '@/use-cases/terms/editTerms';
 import { findNoteKey, seedTimetable } from '@dev/scenarios/midTerm';
+import { seedExams } from '@dev/scenarios/seedExams';
 import { seedTodos } from '@dev/scenarios/seedTodos';
 import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
@@ -47,4 +48,10 @@ it('names the module of a deadline in the agenda', async () => {
   await renderWeek(seedTodos);
 
   expect(await findButton(/^Thu · Problem set 3 · STAT210/)).toBeOnTheScreen();
+});
+
+it('dates an exam that is a week or more away in the agenda', async () => {
+  await renderWeek(seedExams);
+
+  expect(await findButton(/^15 Feb · Statistics exam/)).toBeOnTheScreen();
 });

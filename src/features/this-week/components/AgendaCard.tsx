@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { type ReactElement, useState } from 'react';
 
@@ -37,7 +38,7 @@ interface EntryLabels {
 
 function useEntryLabels({ kind, item, time }: AgendaEntry): EntryLabels {
   const modules = useModules();
-  const { formatTime, formatWeekday } = useDateFormatter();
+  const { formatDayMonth, formatTime, formatWeekday } = useDateFormatter();
   const dayCount = differenceInCalendarDays(time, useNow());
   const dayText = dayCount === 0 ? 'Today' : formatWeekday(time);
 
@@ -50,7 +51,7 @@ function useEntryLabels({ kind, item, time }: AgendaEntry): EntryLabels {
         detail: item.location,
       };
     const detail = dayCount === 1 ? 'Tomorrow' : `In ${formatCount(dayCount, 'day')}`;
-    return { ...labels, leading: dayText, detail };
+    return { ...labels, leading: dayCount < daysInWeek ? dayText : formatDayMonth(time), detail };
   }
   const module = modules.find(({ id }) => id === item.moduleId);
   const tone = module?.color ?? 'slate';
