@@ -135,6 +135,14 @@ test.describe('tables', () => {
     await expect(page.getByText('ECON201')).toBeInViewport();
   });
 
+  test('wraps three columns of text to the page', async ({ editor }) => {
+    await editor.openDocument(
+      `|A|B|C|\n|-|-|-|\n${'|a cell with many short words in it'.repeat(3)}|`,
+    );
+
+    await expect(editor.note.getByRole('cell').last()).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('fills cells from a pasted spreadsheet range', async ({ editor }) => {
     await editor.openDocument(TABLE_MARKDOWN);
     await editor.moveCaretAfter('£3');

@@ -27,6 +27,12 @@
   max-width: 12em;
 }
 
+/* A table of up to three columns wraps to the page instead. */
+.note tr > :first-child:nth-last-child(-n + 3) > p,
+.note tr > :first-child:nth-last-child(-n + 3) ~ * > p {
+  width: auto;
+}
+
 .note th {
   background: var(--color-panel);
   font-weight: 600;
