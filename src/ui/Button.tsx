@@ -42,9 +42,15 @@ export function Button({
   const { palette } = useTheme();
   const { isLargeText } = useWindowLayout();
   const { color, tint } = palette.tones[tone];
-  const backgroundColor = { filled: color, tinted: tint, plain: 'transparent' }[variant];
-  const contentColor = variant === 'filled' ? 'onAccent' : tone;
   const isPlain = variant === 'plain';
+  const appearances = {
+    filled: { backgroundColor: color, contentColor: 'onAccent' },
+    tinted: { backgroundColor: tint, contentColor: tone },
+    plain: { backgroundColor: 'transparent', contentColor: tone },
+    disabled: { backgroundColor: palette.controlBackground, contentColor: 'secondaryText' },
+  } as const;
+  const { backgroundColor, contentColor } =
+    appearances[isDisabled && !isPlain ? 'disabled' : variant];
   const Control = isGuarded ? GuardedTouchable : Touchable;
 
   return (
@@ -78,6 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
+    // Overrides Touchable's disabled opacity: a loading or disabled label must keep its contrast.
+    opacity: 1,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -24,9 +24,9 @@ export function Touchable({
       role={role}
       aria-label={accessibilityLabel}
       style={({ pressed }) => [
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -1,11 +1,13 @@
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { DownloadedLink, LinkPurpose } from '@/domain/calendar-links/calendarLink';
 import { CalendarLinkError, LINK_FAILURE_TEXTS } from '@/domain/calendar-links/linkFailure';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
 import { useCancellableAction } from '@/hooks/useCancellableAction';
+import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
 import { Footnote } from '@/ui/Footnote';
 import { FormSheet } from '@/ui/FormSheet';
@@ -91,7 +93,7 @@ export function CalendarLinkSheet({
       hasUnsavedChanges={hasText && !error}
       onClose={onClose}
     >
-      <Text variant="detail" color="secondaryText">
+      <Text variant="detail" color="secondaryText" style={styles.instruction}>
         {sharedUrl ? 'Add the calendar that you shared?' : instruction}
       </Text>
       {children}
@@ -120,3 +122,7 @@ export function CalendarLinkSheet({
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  instruction: { paddingHorizontal: SPACING.xs },
+});

@@ -2,6 +2,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
 import { formatByteCount } from '@/domain/text/fileText';
+import { preventDetailBreaks } from '@/domain/text/formatText';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
@@ -69,7 +70,7 @@ export function BackupScreen(): ReactElement {
         <Banner
           icon={CircleCheckIcon}
           tone="green"
-          title={`Your backup is ready · ${formatByteCount(file.byteCount)}`}
+          title={`Your backup is ready · ${preventDetailBreaks(formatByteCount(file.byteCount))}`}
           message={`Save “${file.fileName}” to cloud storage or a computer.`}
           action={{ label: 'Save or send', onPress: () => sendAction.run(file) }}
         />

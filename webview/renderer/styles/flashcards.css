@@ -54,7 +54,7 @@
 
 .flashcard-face.is-cloze mark {
   margin: 0;
-  padding: 0.1em 0.3em;
+  padding: 0 0.3em;
   border-radius: 8px;
   background: var(--cloze-tint);
   color: var(--cloze-color);

@@ -46,7 +46,7 @@ export function TodayFlashcardsCard(): ReactElement | null {
         onPress={openOverview}
       />
       <View style={styles.action}>
-        <StartReviewButton scope="daily" />
+        <StartReviewButton scope="daily" variant="tinted" />
       </View>
     </Card>
   );
