@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
+    rowGap: SPACING.xs,
     columnGap: SPACING.sm,
   },
   qualifier: { flexGrow: 1, marginBottom: 5 },

@@ -6,7 +6,7 @@ import { formatAverage, formatPercentage } from '@/domain/grades/formatGrades';
 import { getBand, type GradeScale } from '@/domain/grades/gradeScale';
 import { roundDown } from '@/domain/grades/rounding';
 import { getAssumedCredits, getYearResult, type GradedModule } from '@/domain/grades/yearResult';
-import { formatCount, joinDetails } from '@/domain/text/formatText';
+import { formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -62,7 +62,7 @@ function ModuleRow({ module, scale }: { module: GradedModule; scale: GradeScale 
     titleLineCount: 2,
     subtitle: joinDetails([
       module.credits !== null && formatCount(module.credits, 'credit'),
-      average !== null && `${formatPercentage(gradedShare)} marked`,
+      average !== null && preventDetailBreaks(`${formatPercentage(gradedShare)} marked`),
     ]),
     hasChevron: true,
     onPress: () => navigateTo('Grades', { moduleId: module.id }),

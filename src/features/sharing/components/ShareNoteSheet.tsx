@@ -51,7 +51,7 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
           icon={UnlinkIcon}
           tone="orange"
           title="Too long for a link"
-          message="A link holds the whole note and can’t be over 8 KB."
+          message={'A link holds the whole note and can’t be over 8\u00a0KB.'}
           action={fileExport.pendingFormat ? undefined : pdfAction}
         />
       )}
