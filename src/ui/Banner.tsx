@@ -91,7 +91,12 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   title: { flex: 1 },
-  inlineAction: { maxWidth: '50%', marginVertical: -SPACING.md, justifyContent: 'flex-end' },
+  inlineAction: {
+    maxWidth: '50%',
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+    justifyContent: 'flex-end',
+  },
   dismissButton: { margin: -SPACING.md },
   stackedAction: {
     alignSelf: 'flex-start',
