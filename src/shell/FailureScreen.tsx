@@ -1,7 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
-import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useEffect } from 'react';
 
 import { getUserMessage } from '@/domain/UserFacingError';
@@ -62,12 +60,7 @@ export function FailureScreen({
   return (
     <ThemeProvider>
       <ScrollScreen footer={footer}>
-        <EmptyState
-          icons={[ShieldCheckIcon, icon, NotebookTextIcon]}
-          tone="orange"
-          title={title}
-          message={message}
-        />
+        <EmptyState errorIcon={icon} title={title} message={message} />
       </ScrollScreen>
     </ThemeProvider>
   );

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/layout';
 
 import { Button } from './Button';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { TileIllustration, type TileIllustrationProps } from './TileIllustration';
 
-interface EmptyStateProps extends TileIllustrationProps {
+type EmptyStateProps = (TileIllustrationProps | { errorIcon: IconComponent }) & {
   title: string;
   message?: string;
   action?: ButtonAction;
-}
+};
 
 export function EmptyState({
   title,
@@ -22,7 +24,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <TileIllustration {...illustrationProps} />
+      {'errorIcon' in illustrationProps ? (
+        <IconTile icon={illustrationProps.errorIcon} tone="slate" size={72} />
+      ) : (
+        <TileIllustration {...illustrationProps} />
+      )}
       <Text role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </Text>

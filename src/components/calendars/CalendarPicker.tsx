@@ -53,8 +53,7 @@ export function CalendarPicker({
     if (query.isError) {
       return (
         <EmptyState
-          icons={[BookOpenIcon, CalendarXIcon, ClockIcon]}
-          tone="danger"
+          errorIcon={CalendarXIcon}
           title="Couldn’t read your calendars"
           message="Nothing has changed."
           action={{ label: 'Try again', onPress: query.reload }}

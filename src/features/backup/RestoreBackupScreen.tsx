@@ -40,8 +40,7 @@ export function RestoreBackupScreen(): ReactElement {
         />
       ) : (
         <EmptyState
-          icons={[FileTextIcon, FileXIcon, ImageIcon]}
-          tone="danger"
+          errorIcon={FileXIcon}
           title={isDiskFull ? 'No room to restore it' : 'Can’t restore that file'}
           message={`${errorMessage} Nothing on this device has changed.`}
         />

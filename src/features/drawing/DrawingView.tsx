@@ -1,5 +1,3 @@
-import PencilIcon from 'lucide-react-native/icons/pencil';
-import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,8 +29,7 @@ export function DrawingView({
       {editor && size.width > 0 && <LoadedDrawing editor={editor} noteKey={noteKey} size={size} />}
       {hasLoadFailed && (
         <EmptyState
-          icons={[PencilIcon, TriangleAlertIcon, RefreshCwIcon]}
-          tone="danger"
+          errorIcon={TriangleAlertIcon}
           title="This Pad didn’t open"
           message="Nothing in it has changed."
           action={{ label: 'Try again', onPress: () => void drawing.load() }}

@@ -1,5 +1,3 @@
-import FileTextIcon from 'lucide-react-native/icons/file-text';
-import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -93,8 +91,7 @@ export function NotePane({
           {request && hasLoadFailed && (
             <View style={styles.cover}>
               <EmptyState
-                icons={[FileTextIcon, TriangleAlertIcon, RefreshCwIcon]}
-                tone="danger"
+                errorIcon={TriangleAlertIcon}
                 title="This note didn’t open"
                 message="Nothing in it has changed."
                 action={{

@@ -78,19 +78,28 @@ export function SetupReviewScreen({
   }
 
   const sourceName = 'file' in source ? 'that file' : 'that calendar';
+  const action = {
+    label: 'calendars' in source ? 'Back to calendars' : 'Go back',
+    onPress: goBack,
+  };
   return (
     <ScrollScreen topBar={<TopBar />} footer={<SetupAlternatives />}>
-      <EmptyState
-        icons={[BookOpenIcon, error ? CalendarXIcon : CalendarSearchIcon, ClockIcon]}
-        tone={error ? 'danger' : 'orange'}
-        title={error ? `Couldn’t read ${sourceName}` : 'No classes found'}
-        message={
-          error
-            ? getUserMessage(error)
-            : `Nothing in ${sourceName} looks like a class. Your timetable may not be published yet.`
-        }
-        action={{ label: 'calendars' in source ? 'Back to calendars' : 'Go back', onPress: goBack }}
-      />
+      {error ? (
+        <EmptyState
+          errorIcon={CalendarXIcon}
+          title={`Couldn’t read ${sourceName}`}
+          message={getUserMessage(error)}
+          action={action}
+        />
+      ) : (
+        <EmptyState
+          icons={[BookOpenIcon, CalendarSearchIcon, ClockIcon]}
+          tone="orange"
+          title="No classes found"
+          message={`Nothing in ${sourceName} looks like a class. Your timetable may not be published yet.`}
+          action={action}
+        />
+      )}
     </ScrollScreen>
   );
 }

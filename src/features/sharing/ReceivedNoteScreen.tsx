@@ -1,5 +1,3 @@
-import FileTextIcon from 'lucide-react-native/icons/file-text';
-import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useMemo } from 'react';
 
@@ -32,8 +30,7 @@ export function ReceivedNoteScreen({ route }: ScreenProps<'ReceivedNote'>): Reac
   return (
     <ScrollScreen topBar={<TopBar />}>
       <EmptyState
-        icons={[MessageCircleIcon, UnlinkIcon, FileTextIcon]}
-        tone="danger"
+        errorIcon={UnlinkIcon}
         title="This note can’t be opened"
         message={result.errorMessage}
         action={{ label: 'Close', onPress: goBack }}
