@@ -66,7 +66,7 @@ defineScreenStates('appearance', [
     scenario: 'mid-term,plus',
     prepare: async (page) => {
       await openAppearance(page);
-      await page.getByRole('switch').click();
+      await page.getByRole('switch', { name: 'Highlighted headings' }).click();
       await selectOptions(page, ['Dotted', 'Sepia']);
     },
   },
