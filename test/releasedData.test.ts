@@ -1,6 +1,5 @@
 import { inflateSync, strFromU8 } from 'fflate';
 
-import { findAsset } from '@/database/assets';
 import { getDeviceState } from '@/database/deviceState';
 import { listDrawingElements } from '@/database/drawingElements';
 import { listPurchasedEntitlements } from '@/database/entitlements';
@@ -9,8 +8,6 @@ import { findNote } from '@/database/notes';
 import { findNoteVersion, listNoteVersions } from '@/database/noteVersions';
 import { getSettings } from '@/database/settings';
 import { PENDING_SHARES } from '@/database/shareInbox';
-import { getAssetIds } from '@/domain/document/documentContent';
-import { mapFlashcardIds } from '@/domain/document/flashcardIds';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
 import { parseNoteLink } from '@/domain/share-link/noteLink';
 import { listDeletedItems } from '@/use-cases/deleted-items/deletedItems';
@@ -23,22 +20,16 @@ import { findNoteKey } from '@dev/scenarios/midTerm';
 import { queryRows } from './support/backupFixtures';
 import { buildFakePdf, connectFakeReaderPage, countStoredStrokes } from './support/pdfFixtures';
 import {
+  clearFlashcardIds,
+  LINK_HEADER,
+  listNoteAssets,
   openReleasedDatabase,
+  readReleasedBody,
   readReleasedFile,
   readReleasedRows,
   readRowsByQuery,
   restoreReleasedBackup,
 } from './support/releaseFixtures';
-
-const LINK_HEADER = {
-  module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
-  weekTitle: 'Spring, Week 4',
-};
-
-/** Returns the ECON201 note of Week 4. It has every mark, and every node that a link can carry. */
-function readReleasedBody(version) {
-  return JSON.parse(readReleasedFile(version, 'noteBody.json'));
-}
 
 /** The property that migration adds to each highlight, also in JSON that is inside a JSON string. */
 const FLASHCARD_ID_PATTERN = /,\\?"flashcardId\\?":\\?"[\w-]+\\?"/g;
@@ -47,22 +38,11 @@ function omitFlashcardIds(value) {
   return JSON.parse(JSON.stringify(value).replace(FLASHCARD_ID_PATTERN, ''));
 }
 
-/** A link carries no flashcard ids. */
-function clearFlashcardIds(body) {
-  return mapFlashcardIds(body, () => null);
-}
-
 function inflateVersions(rowsByQuery) {
   const sql = Object.keys(rowsByQuery).find((query) => query.endsWith('"note_versions"'));
   const inflateValue = (value) =>
     ArrayBuffer.isView(value) ? strFromU8(inflateSync(value)) : value;
   return { ...rowsByQuery, [sql]: rowsByQuery[sql].map((row) => row.map(inflateValue)) };
-}
-
-/** Returns the image and the PDF in the STAT210 note of Week 4. */
-async function listNoteAssets(context) {
-  const body = await getNoteBody(context.database, await findNoteKey(context, 'STAT210'));
-  return Promise.all(getAssetIds(body).map((id) => findAsset(context.database, id)));
 }
 
 afterEach(() => jest.useRealTimers());

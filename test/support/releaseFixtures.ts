@@ -3,7 +3,12 @@ import { readFileSync } from 'node:fs';
 
 import { unzipSync } from 'fflate';
 
+import { findAsset } from '@/database/assets';
+import { getNoteBody } from '@/database/noteBodies';
+import { getAssetIds } from '@/domain/document/documentContent';
+import { mapFlashcardIds } from '@/domain/document/flashcardIds';
 import { launchApp } from '@/use-cases/launch/launchApp';
+import { findNoteKey } from '@dev/scenarios/midTerm';
 
 import { queryRows, restoreBackupBytes } from './backupFixtures';
 import { createTestContext, createTestServices } from './createTestContext';
@@ -49,4 +54,25 @@ export async function readRowsByQuery(context, queries) {
   const rowsByQuery = {};
   for (const sql of queries) rowsByQuery[sql] = await queryRows(context, sql);
   return rowsByQuery;
+}
+
+export const LINK_HEADER = {
+  module: { code: 'ECON201', title: 'Microeconomics', color: 'blue' },
+  weekTitle: 'Spring, Week 4',
+};
+
+/** Returns the ECON201 note of Week 4. It has every mark, and every node that a link can carry. */
+export function readReleasedBody(version) {
+  return JSON.parse(readReleasedFile(version, 'noteBody.json'));
+}
+
+/** A link carries no flashcard ids. */
+export function clearFlashcardIds(body) {
+  return mapFlashcardIds(body, () => null);
+}
+
+/** Returns the image and the PDF in the STAT210 note of Week 4. */
+export async function listNoteAssets(context) {
+  const body = await getNoteBody(context.database, await findNoteKey(context, 'STAT210'));
+  return Promise.all(getAssetIds(body).map((id) => findAsset(context.database, id)));
 }

@@ -26,9 +26,8 @@ import { TopBar } from '@/ui/TopBar';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-import { useCompleteSetup } from './hooks/useCompleteSetup';
-
 import { DraftClassesSection } from './components/DraftClassesSection';
+import { useCompleteSetup } from './hooks/useCompleteSetup';
 
 const INITIAL_MODULE_TEXTS = ['', ''];
 

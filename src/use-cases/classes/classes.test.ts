@@ -6,11 +6,10 @@ import { listTerms } from '@/database/terms';
 import { listWeeks } from '@/database/weeks';
 import { findWeekContaining } from '@/domain/calendar/week';
 import { getPlainText } from '@/domain/document/documentText';
-import { createManualDraft } from '@/domain/setup/manualSetup';
 import { findNoteKey } from '@dev/scenarios/midTerm';
 import { buildClassPattern } from '@test/support/classFixtures';
-import { createTestContext } from '@test/support/createTestContext';
-import { buildSystemProfile, buildTerm, findModuleByCode } from '@test/support/timetableFixtures';
+import { createManualSetupContext } from '@test/support/createManualSetupContext';
+import { buildTerm, findModuleByCode } from '@test/support/timetableFixtures';
 
 import { deleteSeriesClasses, restoreClasses } from './deleteClasses';
 import {
@@ -25,7 +24,6 @@ import { deleteModule } from '../modules/deleteModule';
 import { mergeModules } from '../modules/mergeModules';
 import { processShares } from '../share-intake/processShares';
 import { saveTerm } from '../terms/editTerms';
-import { completeSetup } from '../timetable/completeSetup';
 
 const RANGE = [new Date(2026, 0, 1), new Date(2028, 0, 1)];
 /** Four teaching weeks. The clocks go back on 25 October, at the end of the break. */
@@ -38,12 +36,7 @@ let term;
 let moduleId;
 
 beforeEach(async () => {
-  context = await createTestContext({ now: new Date(2026, 9, 5, 8) });
-  const profile = buildSystemProfile('general-semesters', { numberedBreaks: 'none' });
-  await completeSetup(
-    context,
-    createManualDraft(profile, [TERM], ['ECON201 Microeconomics', 'LAW204 Contract Law']),
-  );
+  context = await createManualSetupContext(TERM, new Date(2026, 9, 5, 8));
   [term] = await listTerms(context.database);
   moduleId = (await findModuleByCode(context, 'ECON201')).id;
 });

@@ -5,7 +5,7 @@ import { listModules } from '@/database/modules';
 import { listTodos } from '@/database/todos';
 import { correctDraft, listDraftEventGroups } from '@/domain/setup/correctDraft';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
-import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
+import { ALGEBRA_LAB, ETHICS_TEST, ICS_TEXT } from '@test/support/correctionFixtures';
 import { createTestContext } from '@test/support/createTestContext';
 import { findModuleByCode, getNoteKey, TIMETABLE_CALENDAR } from '@test/support/timetableFixtures';
 
@@ -23,26 +23,6 @@ import {
 } from '../timetable/readTimetable';
 import { connectCalendars, importTimetableFile, syncTimetable } from '../timetable/syncTimetable';
 
-const ALGEBRA_LAB = 'MATH101 Algebra Lab';
-const ETHICS_SEMINAR = 'PHIL220 Ethics Seminar';
-const ETHICS_TEST = 'PHIL220 Ethics Class Test';
-const ICS_TEXT = buildIcsText(
-  ...[
-    ['MATH101 Algebra Lecture', '20261005', 10],
-    [ALGEBRA_LAB, '20261006', 8],
-    [ETHICS_SEMINAR, '20261007', 10],
-    [ETHICS_TEST, '20261210', 1],
-    ['Study day', '20261120', 1],
-  ].map(([title, date, count]) =>
-    buildIcsEvent(
-      `UID:${date}`,
-      `SUMMARY:${title}`,
-      `DTSTART:${date}T100000`,
-      `DTEND:${date}T110000`,
-      `RRULE:FREQ=WEEKLY;COUNT=${count}`,
-    ),
-  ),
-);
 const NEW_MODULE = { id: 'new', code: null, title: 'Computing', color: 'blue' };
 
 let context;
