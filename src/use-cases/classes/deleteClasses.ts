@@ -1,8 +1,4 @@
-import {
-  findClassSeries,
-  findDeletedClassSeries,
-  upsertClassSeries,
-} from '@/database/classSeries';
+import { findClassSeries, findDeletedClassSeries, upsertClassSeries } from '@/database/classSeries';
 import { purgeDeletedRow } from '@/database/deletedItems';
 import { classSeries } from '@/database/schema/modules';
 import { listWeeks } from '@/database/weeks';
@@ -39,7 +35,11 @@ export function restoreClasses({ database }: AppContext, deletedId: string): Pro
     const { splitFromId } = deletedSeries;
     const sourceSeries = splitFromId && (await findClassSeries(transaction, splitFromId));
     if (!sourceSeries) {
-      await upsertClassSeries(transaction, { ...deletedSeries, splitFromId: null, deletedAt: null });
+      await upsertClassSeries(transaction, {
+        ...deletedSeries,
+        splitFromId: null,
+        deletedAt: null,
+      });
       return;
     }
     await upsertClassSeries(transaction, joinSeries(sourceSeries, deletedSeries));
