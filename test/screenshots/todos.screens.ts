@@ -100,7 +100,13 @@ defineScreenStates('todo-details', [
   {
     name: 'links',
     scenario: 'todos-repeating',
-    prepare: createPreparation(/^Market failure essay/),
+    prepare: async (page) => {
+      await openTodos(page);
+      // At large text sizes the row is outside the list's rendered range.
+      await page.getByRole('heading', { name: 'To-dos' }).hover();
+      await page.mouse.wheel(0, 3000);
+      await clickButton(page, /^Market failure essay/);
+    },
   },
 ]);
 
