@@ -41,7 +41,7 @@ it('creates channels only on Android', async () => {
   await scheduleRequest();
 
   expect(channels.setNotificationChannelAsync).toHaveBeenCalledTimes(
-    Platform.select({ ios: 0, android: 3 }),
+    Platform.select({ ios: 0, android: 4 }),
   );
 });
 
