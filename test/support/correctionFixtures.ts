@@ -1,7 +1,7 @@
 import { buildIcsEvent, buildIcsText } from './buildIcsText';
 
 export const ALGEBRA_LAB = 'MATH101 Algebra Lab';
-export const ETHICS_SEMINAR = 'PHIL220 Ethics Seminar';
+const ETHICS_SEMINAR = 'PHIL220 Ethics Seminar';
 export const ETHICS_TEST = 'PHIL220 Ethics Class Test';
 export const ICS_TEXT = buildIcsText(
   ...[
