@@ -5,11 +5,11 @@ import { pressButtons } from '../support/pressButtons';
 const TO_DOWNLOAD = ['Paste a link', /^Paste$/];
 
 function buildState(name, scenario, buttonNames, expectedText) {
-  async function prepare(page) {
+  async function preparePage(page) {
     await pressButtons(page, buttonNames);
     await page.getByText(expectedText).first().waitFor();
   }
-  return { name, scenario, prepare };
+  return { name, scenario, prepare: preparePage };
 }
 
 function buildSettingsState(name, scenario, ...buttonNames) {

@@ -6,21 +6,21 @@ const REVIEW = /^Review \d+ cards?$/;
 const OVERVIEW = /^Today’s cards/;
 
 function buildState(name, scenario, ...buttonNames) {
-  async function prepare(page) {
+  async function preparePage(page) {
     await page.getByRole('tab', { name: 'Exams' }).click();
     await pressButtons(page, buttonNames);
   }
-  return { name, scenario, prepare };
+  return { name, scenario, prepare: preparePage };
 }
 
 /** Waits until the flashcard's page shows `selector`. */
 function buildReviewState(name, scenario, selector, ...buttonNames) {
   const state = buildState(name, scenario, REVIEW, ...buttonNames);
-  async function prepare(page) {
+  async function preparePage(page) {
     await state.prepare(page);
     await page.frameLocator('iframe[title="Flashcard"]').locator(selector).waitFor();
   }
-  return { ...state, prepare };
+  return { ...state, prepare: preparePage };
 }
 
 defineScreenStates('flashcards', [

@@ -30,7 +30,7 @@ export function CalendarOptions({
           tone="danger"
           title="Couldn’t read your calendars"
           subtitle="Tap to try again"
-          onPress={query.reload}
+          onPress={query.refetchData}
         />
       )}
       {calendars === null && (

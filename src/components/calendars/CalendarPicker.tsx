@@ -56,7 +56,7 @@ export function CalendarPicker({
           errorIcon={CalendarXIcon}
           title="Couldn’t read your calendars"
           message="Nothing has changed."
-          action={{ label: 'Try again', onPress: query.reload }}
+          action={{ label: 'Try again', onPress: query.refetchData }}
         />
       );
     }

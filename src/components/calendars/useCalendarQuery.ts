@@ -10,15 +10,20 @@ import { restoreCalendarAccess } from '@/use-cases/timetable/syncTimetable';
 export function useCalendarQuery<Data>(
   queryName: string,
   readCalendars: (context: AppContext) => Promise<Data>,
-): { data: Data | undefined; isError: boolean; reload: () => void; requestAccess: () => void } {
+): {
+  data: Data | undefined;
+  isError: boolean;
+  refetchData: () => void;
+  requestAccess: () => void;
+} {
   const context = useAppContext();
   const query = useQuery({
     queryKey: [queryName],
     queryFn: () => readCalendars(context),
     gcTime: 0,
   });
-  const reload = (): void => void query.refetch({ cancelRefetch: false });
-  const accessAction = useAction(restoreCalendarAccess, { onSuccess: reload });
-  useForegroundEffect(reload);
-  return { data: query.data, isError: query.isError, reload, requestAccess: accessAction.run };
+  const refetchData = (): void => void query.refetch({ cancelRefetch: false });
+  const accessAction = useAction(restoreCalendarAccess, { onSuccess: refetchData });
+  useForegroundEffect(refetchData);
+  return { data: query.data, isError: query.isError, refetchData, requestAccess: accessAction.run };
 }
