@@ -72,10 +72,3 @@ export function subscribeToAssessmentSources(database: Database, listener: () =>
     listener,
   );
 }
-
-/** True from the end of set-up until the student connects a learning platform or declines to. */
-export const IS_PLATFORM_SUGGESTED: DeviceStateEntry<boolean> = {
-  key: 'isPlatformSuggested',
-  schema: z.boolean(),
-  defaultValue: false,
-};

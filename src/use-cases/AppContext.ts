@@ -61,7 +61,11 @@ export function createAppContext(database: Database, services: DeviceServices): 
       sourceTimetable: null,
       offer: null,
     }),
-    assessmentSync: createSync<AssessmentSyncState>({ feeds: [], hasOversizedSource: false }),
+    assessmentSync: createSync<AssessmentSyncState>({
+      feeds: [],
+      hasOversizedSource: false,
+      isPlatformSuggested: false,
+    }),
     calendarLinkSync: { mutex: new Mutex(), parsedCopies: new Map() },
     reminderSync: { mutex: new Mutex(), hasScheduledSinceLaunch: false },
     entitlementSync: { hasRequestedDownloadDate: false },

@@ -22,6 +22,8 @@ export interface AssessmentSyncState {
   feeds: AssessmentFeed[];
   /** True if the last sync skipped a learning platform that has too many deadlines. */
   hasOversizedSource: boolean;
+  /** True after set-up. It is not stored, so that the next launch suggests nothing. */
+  isPlatformSuggested: boolean;
 }
 
 export interface Sync<State> {

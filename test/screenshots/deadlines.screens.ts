@@ -1,8 +1,8 @@
 import { defineScreenStates } from '../support/defineScreenStates';
 import { pressButtons } from '../support/pressButtons';
 
-const SOURCES = /^Course site/;
-const REVIEW = [SOURCES, 'Paste the link', /^Paste$/];
+const SOURCES = ['To-do options', /^Course site/];
+const REVIEW = [...SOURCES, 'Paste the link', /^Paste$/];
 
 function createSteps(...buttonNames) {
   return async (page) => {
@@ -16,7 +16,7 @@ defineScreenStates('deadline-sources', [
     name: name.toLowerCase(),
     scenario: 'mid-term',
     prepare: async (page) => {
-      await createSteps(SOURCES)(page);
+      await createSteps(...SOURCES)(page);
       await page.getByRole('radio', { name }).click();
     },
   })),
@@ -28,11 +28,11 @@ defineScreenStates('deadline-sources', [
       await page.getByText('Add your deadlines too').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(SOURCES) },
+  { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(...SOURCES) },
   {
     name: 'failed',
     scenario: 'mid-term',
-    prepare: createSteps(SOURCES, 'Use a calendar on this device', 'Birthdays'),
+    prepare: createSteps(...SOURCES, 'Use a calendar on this device', 'Birthdays'),
   },
 ]);
 

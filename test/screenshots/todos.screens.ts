@@ -36,8 +36,17 @@ defineScreenStates('todos', [
   { name: 'week-expanded', scenario: 'todos-120-imported', prepare: createPreparation(/^Week 5,/) },
   { name: 'empty', scenario: 'todos-empty', prepare: openTodos },
   { name: 'all-done', scenario: 'todos-all-done', prepare: openTodos },
-  { name: 'completed', scenario: 'todos', prepare: createPreparation('Completed') },
-  { name: 'completed-empty', scenario: 'todos-empty', prepare: createPreparation('Completed') },
+  { name: 'options', scenario: 'todos', prepare: createPreparation('To-do options') },
+  {
+    name: 'completed',
+    scenario: 'todos',
+    prepare: createPreparation('To-do options', 'Completed'),
+  },
+  {
+    name: 'completed-empty',
+    scenario: 'todos-empty',
+    prepare: createPreparation('To-do options', 'Completed'),
+  },
   {
     name: 'filter',
     scenario: 'todos',

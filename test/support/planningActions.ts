@@ -2,6 +2,7 @@ import { pressButton } from './pressButtons';
 
 export async function openBriefInput(page) {
   await page.getByRole('tab', { name: 'To-dos' }).click();
+  await pressButton(page, 'To-do options');
   await pressButton(page, 'Break it down');
 }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { seedPlus } from '@dev/scenarios/plus.scenarios';
 
+import { pressAppButtons } from './appButtons';
 import { renderApp } from './renderApp';
 
 async function seedPlusStudent(context) {
@@ -14,7 +15,7 @@ async function seedPlusStudent(context) {
 export async function renderBriefInput(options) {
   const app = await renderApp({ scenario: seedPlusStudent, ...options });
   await app.user.press(screen.getByRole('tab', { name: /^To-dos/ }));
-  await app.user.press(await screen.findByRole('button', { name: /^Break it down/ }));
+  await pressAppButtons(app.user, 'To-do options', /^Break it down/);
   await screen.findByLabelText('Or paste its text');
   return app;
 }

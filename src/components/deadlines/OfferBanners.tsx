@@ -4,12 +4,9 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { IS_PLATFORM_SUGGESTED } from '@/database/assessmentCalendars';
 import { formatAssessmentCounts } from '@/domain/exams/describeAssessments';
 import { getPlatformName } from '@/domain/exams/platformCourses';
 import { useAppContext } from '@/hooks/AppContextProvider';
-import { useAction } from '@/hooks/useAction';
-import { useDeviceState } from '@/hooks/useDeviceState';
 import { useOffers } from '@/hooks/useOffers';
 import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
@@ -68,13 +65,12 @@ export function PlatformBanner(): ReactElement | null {
   return null;
 }
 
-/** Suggests connecting a platform, from set-up until the student connects one or dismisses it. */
+/** Suggests connecting a platform, from set-up until the student answers or the app closes. */
 export function PlatformSuggestionBanner(): ReactElement | null {
-  const { feeds } = useOffers('platforms');
-  const isPlatformSuggested = useDeviceState(IS_PLATFORM_SUGGESTED);
-  const suggestionAction = useAction(setPlatformSuggested);
+  const context = useAppContext();
+  const { feeds, isPlatformSuggested } = useStore(context.assessmentSync.store);
   const { navigateTo } = useAppNavigation();
-  if (!isPlatformSuggested || feeds.length > 0) return null;
+  if (!isPlatformSuggested || feeds.some(({ platform }) => platform)) return null;
 
   return (
     <Banner
@@ -86,7 +82,7 @@ export function PlatformSuggestionBanner(): ReactElement | null {
         accessibilityLabel: 'Connect your course site',
         onPress: () => navigateTo('DeadlineSources'),
       }}
-      onDismiss={() => suggestionAction.run(false)}
+      onDismiss={() => setPlatformSuggested(context, false)}
     />
   );
 }

@@ -10,6 +10,7 @@ import { CalendarOptions } from '@/components/calendars/CalendarOptions';
 import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { getUserMessage } from '@/domain/UserFacingError';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -34,16 +35,16 @@ import { ConnectedSources } from './components/ConnectedSources';
 import { LinkDirections } from './components/LinkDirections';
 
 export function DeadlineSourcesScreen(): ReactElement {
+  const appContext = useAppContext();
   const { navigateTo } = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'link' | 'calendar' | null>(null);
   const [error, setError] = useState<Error | null>(null);
-  const suggestionAction = useAction(setPlatformSuggested);
   const closeSheet = (): void => setOpenSheet(null);
 
   function reviewFeeds(feeds: AssessmentFeed[] | null): void {
     setError(null);
     if (!feeds) return;
-    suggestionAction.run(false);
+    setPlatformSuggested(appContext, false);
     if (feeds.length > 0) navigateTo('DeadlineReview', { feeds });
     else showToast({ message: 'Connected. It has no deadlines yet.', icon: CheckIcon });
   }

@@ -8,7 +8,14 @@ it('imports the upcoming deadlines of a pasted link', async () => {
   const { user } = await renderApp({ scenario: seedCopiedLink });
   await user.press(screen.getByRole('tab', { name: 'To-dos' }));
 
-  await pressAppButtons(user, /^Course site/, 'Paste the link', 'Paste', 'Import 9 deadlines');
+  await pressAppButtons(
+    user,
+    'To-do options',
+    /^Course site/,
+    'Paste the link',
+    'Paste',
+    'Import 9 deadlines',
+  );
 
   expect(await screen.findByRole('button', { name: /^Moot skeleton argument/ })).toBeOnTheScreen();
 });

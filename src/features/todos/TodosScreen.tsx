@@ -1,7 +1,5 @@
-import CheckCheckIcon from 'lucide-react-native/icons/check-check';
-import InboxIcon from 'lucide-react-native/icons/inbox';
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
-import ListTreeIcon from 'lucide-react-native/icons/list-tree';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -12,32 +10,23 @@ import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
 import { EMPTY_TODO_FILTER, formatRemainingCount } from '@/domain/todos/groupTodos';
-import { useEntitlement } from '@/hooks/useEntitlement';
-import { usePlanNavigation } from '@/hooks/usePlanNavigation';
 import { IconButton } from '@/ui/IconButton';
-import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { useDefaultDetailRoute, useDetailPane } from '@/ui/navigation/DetailPane';
+import { useDefaultDetailRoute } from '@/ui/navigation/DetailPane';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { Tag } from '@/ui/Tag';
 
 import { TodoFilterSheet } from './components/TodoFilterSheet';
 import { TodosEmptyState } from './components/TodosEmptyState';
+import { TodosMenuSheet } from './components/TodosMenuSheet';
 import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
 import { useTodoSections } from './hooks/useTodoSections';
 
 export function TodosScreen(): ReactElement | null {
-  const { navigateTo } = useAppNavigation();
-  const { openBriefInput } = usePlanNavigation();
-  const { isPlus } = useEntitlement();
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
-  const [openSheet, setOpenSheet] = useState<'add' | 'filter' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'add' | 'filter' | 'menu' | null>(null);
   const { sections, toggleWeek } = useTodoSections(groups);
-  const { showsRoute } = useDetailPane();
   const firstTodo = groups?.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
   useDefaultDetailRoute(
     'Todos',
@@ -55,6 +44,11 @@ export function TodosScreen(): ReactElement | null {
         title="To-dos"
         overline={isFiltered ? filterLabel : formatRemainingCount(groups)}
       >
+        <IconButton
+          icon={EllipsisIcon}
+          accessibilityLabel="To-do options"
+          onPress={() => setOpenSheet('menu')}
+        />
         <IconButton
           icon={ListFilterIcon}
           accessibilityLabel="Filter"
@@ -74,41 +68,13 @@ export function TodosScreen(): ReactElement | null {
       <ReminderBanner />
     </>
   );
-  const footer = (
-    <>
-      {!hasOpenItems && (
-        <TodosEmptyState
-          isFiltered={isFiltered}
-          hasCompletedItems={sections.length > 0}
-          onAdd={() => setOpenSheet('add')}
-          onClearFilter={() => setFilter(EMPTY_TODO_FILTER)}
-        />
-      )}
-      <ListGroup>
-        <ListRow
-          icon={InboxIcon}
-          tone="orange"
-          title="Course site"
-          subtitle="Deadlines from Canvas, Moodle and more"
-          isSelected={showsRoute('DeadlineSources')}
-          onPress={() => navigateTo('DeadlineSources')}
-        />
-        <ListRow
-          icon={ListTreeIcon}
-          title="Break it down"
-          subtitle="Turn an assignment brief into steps"
-          accessory={isPlus ? undefined : <Tag label="Plus" />}
-          onPress={() => openBriefInput()}
-        />
-        <ListRow
-          icon={CheckCheckIcon}
-          tone="green"
-          title="Completed"
-          isSelected={showsRoute('CompletedTodos')}
-          onPress={() => navigateTo('CompletedTodos', filter)}
-        />
-      </ListGroup>
-    </>
+  const emptyState = (
+    <TodosEmptyState
+      isFiltered={isFiltered}
+      hasCompletedItems={sections.length > 0}
+      onAdd={() => setOpenSheet('add')}
+      onClearFilter={() => setFilter(EMPTY_TODO_FILTER)}
+    />
   );
 
   return (
@@ -116,9 +82,10 @@ export function TodosScreen(): ReactElement | null {
       <TodoSectionList
         sections={sections}
         header={header}
-        footer={footer}
+        footer={hasOpenItems ? undefined : emptyState}
         onToggleWeek={toggleWeek}
       />
+      {openSheet === 'menu' && <TodosMenuSheet filter={filter} onClose={closeSheet} />}
       {openSheet === 'filter' && (
         <TodoFilterSheet filter={filter} onChange={setFilter} onClose={closeSheet} />
       )}

@@ -60,7 +60,9 @@ async function readPlatformSources(
   return timetable ? [...sources, timetable] : sources;
 }
 
-async function readFeeds(context: AppContext): Promise<AssessmentSyncState> {
+async function readFeeds(
+  context: AppContext,
+): Promise<Pick<AssessmentSyncState, 'feeds' | 'hasOversizedSource'>> {
   const timetable = context.timetableSync.store.getState().sourceTimetable?.detected;
   const platformSources = await readPlatformSources(context, timetable);
   const feeds = [

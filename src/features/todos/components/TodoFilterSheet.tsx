@@ -4,9 +4,7 @@ import { TODO_TYPE_OPTIONS } from '@/components/todo-editor/todoTypeOptions';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { TodoFilter } from '@/domain/todos/groupTodos';
 import { useModules } from '@/hooks/CoreDataProvider';
-import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 
@@ -20,16 +18,10 @@ interface TodoFilterSheetProps {
 }
 
 export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetProps): ReactElement {
-  const { navigateTo } = useAppNavigation();
   const moduleOptions = useModules().map((module) => ({
     value: module.id,
     label: getModuleShortName(module),
   }));
-
-  function showCompleted(): void {
-    onClose();
-    navigateTo('CompletedTodos', filter);
-  }
 
   return (
     <Sheet
@@ -54,7 +46,6 @@ export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetPr
           onSelect={(moduleId) => onChange({ ...filter, moduleId })}
         />
       </Section>
-      <Button label="Show completed" variant="plain" onPress={showCompleted} />
     </Sheet>
   );
 }
