@@ -6,9 +6,17 @@ const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
 /** What the index omits although it changes the meaning: "C++", "A*", "£5", the point of "3.14". */
 const SYMBOL_PATTERN = /[\p{S}#%&*@]|\d[.:/]\d/u;
 const UNSEGMENTED_CHARACTER_PATTERN = new RegExp(`[${UNSEGMENTED_RANGES}]`);
+/** A Hebrew or Arabic letter. Both attach articles and prepositions, so "كتاب" is in "والكتاب". */
+const ATTACHED_PREFIX_SCRIPT_PATTERN = /[\u05d0-\u05ea\u0621-\u064a]/;
+
+const LITERAL_TERM_PATTERNS = [
+  SYMBOL_PATTERN,
+  UNSEGMENTED_CHARACTER_PATTERN,
+  ATTACHED_PREFIX_SCRIPT_PATTERN,
+];
 
 /** The punctuation around "C++", or (C++). */
-const SURROUNDING_PUNCTUATION_PATTERN = /^["'(]+|["'),.?]+$/g;
+const SURROUNDING_PUNCTUATION_PATTERN = /^["'(]+|["'),.?،؟]+$/g;
 
 const MAX_TERM_COUNT = 12;
 const MAX_QUERY_LENGTH = 200;
@@ -22,7 +30,7 @@ export type SearchTerm =
 
 function parseSearchTerm(text: string): SearchTerm {
   const words = text.match(WORD_PATTERN);
-  const isLiteral = !words || SYMBOL_PATTERN.test(text) || UNSEGMENTED_CHARACTER_PATTERN.test(text);
+  const isLiteral = !words || LITERAL_TERM_PATTERNS.some((pattern) => pattern.test(text));
   return isLiteral ? { type: 'literal', text } : { type: 'words', words };
 }
 
