@@ -55,3 +55,25 @@ export const FONTS: Record<FontId, FontDefinition> = {
   atkinsonHyperlegible: { displayName: 'Atkinson Hyperlegible', sizeFactor: 1.04 },
   openDyslexic: { displayName: 'OpenDyslexic', sizeFactor: 0.82 },
 };
+
+export interface ScaledFont {
+  fontId: FontId;
+  weight: FontWeight;
+  fontSize: number;
+  lineHeight: number;
+}
+
+/** Returns the font of `variant` at the system's text size. */
+export function getScaledFont(
+  variant: TextVariant,
+  { fontId, fontScale }: { fontId: FontId; fontScale: number },
+): ScaledFont {
+  const { fontSize, lineHeight, weight, maxScale } = TEXT_VARIANTS[variant];
+  const scale = Math.min(fontScale, maxScale);
+  return {
+    fontId,
+    weight,
+    fontSize: fontSize * scale * FONTS[fontId].sizeFactor,
+    lineHeight: Math.round(lineHeight * scale),
+  };
+}

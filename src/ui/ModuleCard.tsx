@@ -8,6 +8,7 @@ import type { TextVariant } from '@/theme/typography';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { PreviewText } from './PreviewText';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
 
@@ -53,9 +54,7 @@ export function ModuleCard({
               </Text>
             </View>
           ) : (
-            <Text variant="detail" numberOfLines={2}>
-              {preview}
-            </Text>
+            <PreviewText text={preview} variant="detail" lineCount={2} />
           )}
         </View>
         <Text

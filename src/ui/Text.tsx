@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import type { FontId } from '@/theme/appearance';
-import { FONTS, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import { type FontWeight, getScaledFont, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 import { Announcement } from './Announcement';
 import { type ColorName, resolveColor } from './resolveColor';
@@ -25,13 +25,13 @@ export function useTextStyle(options: TextOptions): TextStyle {
   const theme = useTheme();
   const { variant = 'body', color = 'text', fontId = theme.fontId } = options;
   const metrics = TEXT_VARIANTS[variant];
-  const scale = Math.min(theme.fontScale, metrics.maxScale);
+  const { fontSize, lineHeight } = getScaledFont(variant, { ...theme, fontId });
 
   return {
     color: resolveColor(theme.palette, color),
     fontFamily: getFontFamily(fontId, options.weight ?? metrics.weight),
-    fontSize: metrics.fontSize * scale * FONTS[fontId].sizeFactor,
-    lineHeight: Math.round(metrics.lineHeight * scale),
+    fontSize,
+    lineHeight,
     // The tight tracking is tuned for Inter and would harm the legibility fonts.
     letterSpacing: fontId === 'inter' ? metrics.letterSpacing : 0,
   };

@@ -2,6 +2,7 @@ import { findNodes } from './documentContent';
 import { getChartType, getLatex, getStringAttribute } from './nodeAttributes';
 import type { DocumentNode, NoteDocument } from './noteDocument';
 import { collapseWhitespace } from '../text/normalizeText';
+import { truncateText } from '../text/truncateText';
 
 const MAX_PREVIEW_LENGTH = 160;
 /** Characters read from one block. Exceeds the preview length because whitespace collapses. */
@@ -13,10 +14,6 @@ const MAX_PREVIEW_SOURCE_LENGTH = 2 * MAX_PREVIEW_LENGTH;
  */
 const WORD_PATTERN =
   /[\u3040-\u9fff]|[0-9A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\uac00-\ud7af][^\s\u3040-\u9fff]*/g;
-/** The first half of a surrogate pair, left at the end of a truncated string. */
-const TRAILING_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
-/** The last word, which truncation may have split, and the separators before it: " · dem". */
-const LAST_WORD_PATTERN = /[\s·.,;:]*\s\S{0,30}$/;
 /** The "." of "Prices rose." */
 const TRAILING_PUNCTUATION_PATTERN = /[.!?:;,…。]$/;
 
@@ -85,12 +82,6 @@ function replaceLatexMarkup(node: DocumentNode): DocumentNode {
   return node.content ? { ...node, content: node.content.map(replaceLatexMarkup) } : node;
 }
 
-function truncatePreview(text: string): string {
-  if (text.length <= MAX_PREVIEW_LENGTH) return text;
-  const prefix = text.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_SURROGATE_PATTERN, '');
-  return `${prefix.replace(LAST_WORD_PATTERN, '')}…`;
-}
-
 function getLeadingText(blocks: readonly DocumentNode[]): string {
   let preview = '';
   for (const block of blocks) {
@@ -101,7 +92,7 @@ function getLeadingText(blocks: readonly DocumentNode[]): string {
     preview = lines.map(collapseWhitespace).filter(Boolean).reduce(joinPreviewLines, preview);
     if (preview.length > MAX_PREVIEW_LENGTH) break;
   }
-  return truncatePreview(preview);
+  return truncateText(preview, MAX_PREVIEW_LENGTH);
 }
 
 function isProseBlock({ type }: DocumentNode): boolean {

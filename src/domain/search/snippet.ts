@@ -1,8 +1,11 @@
 import { findMatchRanges, type MatchPattern } from './matchPattern';
 import { normalizeSearchText, type TextRange, toSourceRanges } from './searchText';
+import { joinDetails } from '../text/formatText';
+import { truncateText } from '../text/truncateText';
 
 const LEADING_CONTEXT_LENGTH = 40;
-const SNIPPET_LENGTH = 140;
+/** About three lines on a phone. */
+export const MAX_SNIPPET_LENGTH = 110;
 
 const WHITESPACE_PATTERN = /\s/;
 /** Everything from the full stop of a line such as "Demand falls." */
@@ -70,10 +73,11 @@ function getLeadingContext(text: string, matchStart: number): string {
 
 function getExcerpt(text: string, matchStart: number): string {
   const lines = text
-    .slice(matchStart, matchStart + SNIPPET_LENGTH)
+    .slice(matchStart, matchStart + 2 * MAX_SNIPPET_LENGTH)
     .replace(AFTER_PARAGRAPH_PATTERN, '$1')
     .split('\n');
-  return getLeadingContext(text, matchStart) + lines.filter(Boolean).join(' · ');
+  const excerpt = getLeadingContext(text, matchStart) + joinDetails(lines);
+  return truncateText(excerpt, MAX_SNIPPET_LENGTH);
 }
 
 function splitAtMatches(excerpt: string, { anyTerm }: MatchPattern): SnippetPart[] {

@@ -61,6 +61,9 @@ describe('searchNotes', () => {
     ['경제', '미시경제학은', '미시[경제]학은'],
     ['كتب', 'كَتَبَ', '[كَتَبَ]'],
     ['שלום', 'שָׁלוֹם', '[שָׁלוֹם]'],
+    ['كتاب', 'قرأت الكتاب', 'قرأت ال[كتاب]'],
+    ['اقتصاد؟', 'مقدمة للاقتصاد', 'مقدمة لل[اقتصاد]'],
+    ['ספר', 'והספר', 'וה[ספר]'],
     ['किताब', 'एक किताब', 'एक [किताब]'],
     ['strasse', 'Die Straße', 'Die [Straße]'],
     ['lodz', 'In Łódź', 'In [Łódź]'],
@@ -94,6 +97,12 @@ describe('searchNotes', () => {
     expect(await getSnippets('tax')).toEqual([
       '…we have studied so far this year the [tax] falls on buyers',
     ]);
+  });
+
+  it('ends a long snippet between words', async () => {
+    await writeNote(`Tax ${'incidence '.repeat(30)}`);
+
+    expect(await getSnippets('tax')).toEqual([`[Tax]${' incidence'.repeat(10)}…`]);
   });
 
   it('ranks the note with more matches first', async () => {

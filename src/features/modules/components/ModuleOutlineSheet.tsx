@@ -7,12 +7,15 @@ import { OutlineRow } from '@/components/notes/OutlineRow';
 import type { NoteListTarget } from '@/domain/bridge/previewMessages';
 import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
 import { joinDetails } from '@/domain/text/formatText';
+import { truncateText } from '@/domain/text/truncateText';
 import { SPACING } from '@/theme/layout';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import type { OutlinedNote } from '@/use-cases/modules/moduleOutline';
+
+const MAX_PREVIEW_LENGTH = 30;
 
 export interface ReaderNote extends OutlinedNote {
   weekTitle: string;
@@ -33,9 +36,9 @@ function NoteEntry({ note, isVisible, onSelect }: NoteEntryProps): ReactElement 
     <View>
       <View style={styles.row}>
         <ListRow
-          title={note.title ?? formatNotePreview(note)}
+          title={note.title ?? truncateText(formatNotePreview(note), MAX_PREVIEW_LENGTH)}
           titleColor={isVisible ? 'accent' : 'text'}
-          titleLineCount={note.title ? 2 : 1}
+          titleLineCount={2}
           subtitle={joinDetails([note.weekTitle, isVisible && 'Reading now'])}
           hasChevron={false}
           style={styles.label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
+import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { findWeekContaining, formatWeekTitle, type Week } from '@/domain/calendar/week';
 import type { Module } from '@/domain/modules/module';
 import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNoteSummary';
@@ -11,10 +11,11 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { ListGroup } from '@/ui/ListGroup';
+import { PreviewText } from '@/ui/PreviewText';
 import { Section } from '@/ui/Section';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { classTopicsQuery, type OutlinedNote } from '@/use-cases/modules/moduleOutline';
 
@@ -63,14 +64,7 @@ function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): R
         </Text>
       )}
       {(note ?? isCurrent) && (
-        <Text
-          variant="section"
-          weight={400}
-          color={note && !title ? 'text' : 'secondaryText'}
-          numberOfLines={2}
-        >
-          {preview}
-        </Text>
+        <PreviewText text={preview} variant="section" color={note && !title ? 'text' : 'secondaryText'} lineCount={2} />
       )}
     </Touchable>
   );
@@ -88,7 +82,7 @@ export function ModuleWeekList({
   section: { termName, weeks },
   notes,
 }: ModuleWeekListProps): ReactElement {
-  const currentWeek = findWeekContaining(weeks, toCalendarDate(useNow()));
+  const currentWeek = findWeekContaining(weeks, useToday());
   const classTopics = useDatabaseQuery(classTopicsQuery, { module, weeks });
 
   return (

@@ -14,7 +14,6 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
-import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 
 export function NoteResultCard({
@@ -24,7 +23,6 @@ export function NoteResultCard({
   result: Partial<NoteSearchResult> & Pick<NoteSearchResult, 'moduleId' | 'weekId' | 'snippet'>;
 }): ReactElement | null {
   const styles = useStyles();
-  const { isLargeText } = useWindowLayout();
   const { openNote } = useNoteNavigation();
   const { formatDayMonthYear } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
@@ -62,7 +60,7 @@ export function NoteResultCard({
           </Text>
         </View>
         {pdfPage && <Text variant="section">{pageTitle}</Text>}
-        <Text variant="section" weight={400} numberOfLines={isLargeText ? 6 : 3}>
+        <Text variant="section" weight={400}>
           {snippet.map(({ text, isMatch }, index) => (
             <Text
               key={index}

@@ -5,6 +5,9 @@ import type { ReactElement } from 'react';
 
 import { recentNotesQuery } from '@/database/notes';
 import { formatNotePreview } from '@/domain/notes/formatNoteSummary';
+import type { NoteSummary } from '@/domain/notes/note';
+import { MAX_SNIPPET_LENGTH, type SnippetPart } from '@/domain/search/snippet';
+import { truncateText } from '@/domain/text/truncateText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import { EmptyState } from '@/ui/EmptyState';
@@ -14,6 +17,10 @@ import { Section } from '@/ui/Section';
 import { NoteResultCard } from './NoteResultCard';
 
 const RECENT_NOTE_COUNT = 6;
+
+function getPreviewSnippet(note: NoteSummary): SnippetPart[] {
+  return [{ text: truncateText(formatNotePreview(note), MAX_SNIPPET_LENGTH), isMatch: false }];
+}
 
 export function RecentNotes({ moduleId }: { moduleId: string | null }): ReactElement | null {
   const notes = useDatabaseQuery(
@@ -38,7 +45,7 @@ export function RecentNotes({ moduleId }: { moduleId: string | null }): ReactEle
         {notes.map((note) => (
           <NoteResultCard
             key={note.id}
-            result={{ ...note, snippet: [{ text: formatNotePreview(note), isMatch: false }] }}
+            result={{ ...note, snippet: getPreviewSnippet(note) }}
           />
         ))}
       </Grid>

@@ -1,8 +1,8 @@
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import FlaskIcon from 'lucide-react-native/icons/flask-conical';
 import ScaleIcon from 'lucide-react-native/icons/scale';
-import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listInactiveModules } from '@/domain/schedule/classSchedule';
 import { useModules } from '@/hooks/CoreDataProvider';
@@ -12,6 +12,7 @@ import { Grid } from '@/ui/Grid';
 import { MODULE_CARD_PADDING } from '@/ui/ModuleCard';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { useTheme } from '@/ui/ThemeContext';
+import { useLayoutWidth } from '@/ui/useLayoutWidth';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
@@ -22,14 +23,9 @@ export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactEleme
   const theme = useTheme();
   const { isNarrow } = useWindowLayout();
   // The initial value is exact on a phone, so its first frame needs no correction.
-  const [gridWidth, setGridWidth] = useState(useWindowDimensions().width - 2 * SCREEN_MARGIN);
+  const [gridWidth, handleLayout] = useLayoutWidth(useWindowDimensions().width - 2 * SCREEN_MARGIN);
   const { navigateTo } = useAppNavigation();
   const modules = useModules().filter(({ id }) => overview.moduleIds.includes(id));
-
-  function updateGridWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab reports a width of 0.
-    if (layout.width > 0) setGridWidth(layout.width);
-  }
 
   if (modules.length === 0 && !overview.week.isTeaching) return null;
   if (modules.length === 0) {
@@ -55,7 +51,7 @@ export function ModuleGrid({ overview }: { overview: WeekOverview }): ReactEleme
   const titles = fullModules.map(({ title }) => title);
   const { columnCount, titleVariant } = getCardLayout(titles, textWidth, theme);
   return (
-    <View style={styles.container} onLayout={updateGridWidth}>
+    <View style={styles.container} onLayout={handleLayout}>
       {fullModules.length > 0 && (
         <Grid columnCount={columnCount} gap={SPACING.md}>
           {fullModules.map((module) => (

@@ -1,7 +1,7 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TodayButton } from '@/components/weeks/TodayButton';
 import { WeekArrows } from '@/components/weeks/WeekArrows';
@@ -12,17 +12,31 @@ import { findTermSection, splitIntoTermSections } from '@/domain/schedule/termSe
 import { joinDetails } from '@/domain/text/formatText';
 import { useWeeks } from '@/hooks/CoreDataProvider';
 import type { WeekSelection } from '@/hooks/useWeekSelection';
-import { SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { estimateTextWidth } from '@/theme/textWidth';
+import { getScaledFont, type TextVariant } from '@/theme/typography';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { TermStrip } from '@/ui/TermStrip';
 import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
-import { useWindowLayout } from '@/ui/useWindowLayout';
+import { useLayoutWidth } from '@/ui/useLayoutWidth';
 
-/** A longer label, such as "Reading week", does not fit beside the buttons as a large title. */
-const MAX_LARGE_LABEL_LENGTH = 8;
+/** From the largest to the smallest. */
+const LABEL_VARIANTS = ['largeTitle', 'mediumTitle', 'title', 'headline'] as const;
+/** The three buttons and the label's chevron, with their gaps. */
+const CONTROLS_WIDTH = 3 * (MIN_TOUCH_SIZE + SPACING.xs) + SPACING.xxl;
+
+/** Returns the largest variant in which `label` fits beside the buttons. Otherwise they wrap. */
+function useLabelVariant(label: string, headerWidth: number): TextVariant {
+  const theme = useTheme();
+  const fittingVariant = LABEL_VARIANTS.find(
+    (variant) => estimateTextWidth(label, getScaledFont(variant, theme)) <= headerWidth - CONTROLS_WIDTH,
+  );
+  return fittingVariant ?? 'title';
+}
 
 function WeekTermStrip({ week }: { week: Week }): ReactElement {
   const section = findTermSection(splitIntoTermSections(useWeeks()), week.id);
@@ -34,7 +48,8 @@ function WeekTermStrip({ week }: { week: Week }): ReactElement {
 export function WeekHeader({ selection }: { selection: WeekSelection }): ReactElement {
   const { week } = selection.overview;
   const { navigateTo } = useAppNavigation();
-  const { isNarrow } = useWindowLayout();
+  const [width, handleLayout] = useLayoutWidth(useWindowDimensions().width - 2 * SCREEN_MARGIN);
+  const labelVariant = useLabelVariant(week.label, width);
   const { formatDateRange } = useDateFormatter();
   const dateRange = formatDateRange(
     parseCalendarDate(week.startDate),
@@ -42,7 +57,7 @@ export function WeekHeader({ selection }: { selection: WeekSelection }): ReactEl
   );
 
   return (
-    <View style={styles.header}>
+    <View style={styles.header} onLayout={handleLayout}>
       <View style={[styles.row, styles.overlineRow]}>
         <Text variant="section" weight={500} color="secondaryText" style={styles.overline}>
           {joinDetails([week.termName, week.breakName, dateRange])}
@@ -51,12 +66,7 @@ export function WeekHeader({ selection }: { selection: WeekSelection }): ReactEl
       </View>
       <View style={[styles.row, styles.titleRow]}>
         <WeekPickerButton selection={selection} style={styles.title}>
-          <Text
-            variant={
-              isNarrow || week.label.length > MAX_LARGE_LABEL_LENGTH ? 'title' : 'largeTitle'
-            }
-            style={styles.label}
-          >
+          <Text variant={labelVariant} style={styles.label}>
             {week.label}
           </Text>
           <Icon icon={ChevronDownIcon} color="secondaryText" />

@@ -1,12 +1,10 @@
 import type { FontId } from '@/theme/appearance';
-import { TEXT_VARIANTS } from '@/theme/typography';
+import { estimateTextWidth } from '@/theme/textWidth';
+import { getScaledFont } from '@/theme/typography';
 
 /** From the largest to the smallest. */
 const TITLE_VARIANTS = ['headline', 'section'] as const;
 const MIN_TEXT_WIDTH = 126;
-/** The average width of a semibold letter, as a fraction of the font size. */
-const LETTER_WIDTH_RATIO = 0.59;
-const OPEN_DYSLEXIC_LETTER_WIDTH_RATIO = 0.7;
 /** A space or hyphen, as in "Evidence-Based Medicine". */
 const LINE_BREAK_PATTERN = /[\s-]/;
 
@@ -22,18 +20,14 @@ interface CardLayout {
 export function getCardLayout(
   titles: readonly string[],
   textWidth: number,
-  { fontId, fontScale }: { fontId: FontId; fontScale: number },
+  theme: { fontId: FontId; fontScale: number },
 ): CardLayout {
   const words = titles.flatMap((title) => title.split(LINE_BREAK_PATTERN));
-  const maxWordLength = Math.max(0, ...words.map((word) => word.length));
-  const widthRatio =
-    fontId === 'openDyslexic' ? OPEN_DYSLEXIC_LETTER_WIDTH_RATIO : LETTER_WIDTH_RATIO;
-  const unscaledWidth = textWidth / fontScale;
-  const titleVariant = TITLE_VARIANTS.find(
-    (variant) => maxWordLength * widthRatio * TEXT_VARIANTS[variant].fontSize <= unscaledWidth,
+  const titleVariant = TITLE_VARIANTS.find((variant) =>
+    words.every((word) => estimateTextWidth(word, getScaledFont(variant, theme)) <= textWidth),
   );
 
-  if (!titleVariant || unscaledWidth < MIN_TEXT_WIDTH)
+  if (!titleVariant || textWidth < MIN_TEXT_WIDTH * theme.fontScale)
     return { columnCount: 1, titleVariant: 'headline' };
   return { columnCount: 2, titleVariant };
 }

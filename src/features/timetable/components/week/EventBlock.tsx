@@ -62,7 +62,7 @@ export function EventBlock({
 
   const { title, description, location, statusLabel, variant } = summary;
   const { width, height } = frame;
-  const layout = getBlockTextLayout(frame, content);
+  const layout = getBlockTextLayout(frame, content.font);
   const { titleLines, detailLines } = splitBlockLines(content.title, content.details, layout);
   const { style, textColor } = getBlockAppearance(summary, palette);
   const rotatedFrame = {

@@ -40,7 +40,7 @@ interface WeekGridProps extends WeekViewProps {
 export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProps): ReactElement {
   const { days, onEventPress } = viewProps;
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const theme = useTheme();
   const summarizeEvent = useEventSummarizer();
   const today = useToday();
   const nowMinute = getMinuteOfDay(useNow());
@@ -58,7 +58,7 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
       const summary = summarizeEvent(block.event);
       if (!summary) return [];
       const width = dayWidth / block.laneCount - BLOCK_GAP;
-      const content = getBlockContent(summary, width, fontScale);
+      const content = getBlockContent(summary, width, theme);
       return { ...block, summary, width, content, contentHeight: getContentHeight(content, width) };
     }),
   );

@@ -1,6 +1,6 @@
 import { getBlockTextLayout, splitBlockLines } from './blockText';
 
-const FONT = { fontSize: 11, lineHeight: 14 };
+const FONT = { fontId: 'inter', fontSize: 11, lineHeight: 14 };
 
 function splitLines(width, height) {
   return splitBlockLines(

@@ -1,6 +1,7 @@
 import { getModuleShortName } from '@/domain/modules/module';
 import { shortenLocation, shortenTopic } from '@/domain/schedule/classLabels';
-import { TEXT_VARIANTS } from '@/theme/typography';
+import { getScaledFont, type ScaledFont } from '@/theme/typography';
+import type { Theme } from '@/ui/ThemeContext';
 
 import { type TextArea, wrapText } from './wrapText';
 import type { EventSummary } from '../../hooks/useEventSummarizer';
@@ -13,15 +14,13 @@ const LINE_PADDING = BLOCK_PADDING + 1;
 const MIN_HORIZONTAL_WIDTH = 40;
 /** A block of this width shows its module's title and its whole topic and room, in larger text. */
 const MIN_WIDE_BLOCK_WIDTH = 112;
-const BOLD_WIDTH_RATIO = 1.06;
 const MAX_TITLE_LINE_COUNT = 3;
 
 export interface BlockContent {
   title: string;
   details: string[];
   textVariant: 'tag' | 'tabLabel';
-  fontSize: number;
-  lineHeight: number;
+  font: ScaledFont;
 }
 
 interface BlockTextLayout extends TextArea {
@@ -33,26 +32,25 @@ interface BlockTextLayout extends TextArea {
 
 export function getBlockTextLayout(
   block: { width: number; height: number },
-  { fontSize, lineHeight }: { fontSize: number; lineHeight: number },
+  font: ScaledFont,
 ): BlockTextLayout {
+  const { lineHeight } = font;
   const isRotated = block.width < MIN_HORIZONTAL_WIDTH && block.height > block.width;
   const [width, height] = isRotated ? [block.height, block.width] : [block.width, block.height];
   const lineCount = Math.max(1, Math.floor((height - BLOCK_PADDING) / lineHeight));
   const centeredInset = (height - lineCount * lineHeight) / 2;
   const topInset = Math.min(BLOCK_PADDING, (height - lineHeight) / 2);
   const inset = isRotated ? centeredInset : topInset;
-  return { isRotated, lineCount, inset, fontSize, width: width - LINE_PADDING };
+  return { isRotated, lineCount, inset, font, width: width - LINE_PADDING };
 }
 
 export function getBlockContent(
   { module, description, location, statusLabel, variant }: EventSummary,
   blockWidth: number,
-  fontScale: number,
+  theme: Theme,
 ): BlockContent {
-  const isWide = blockWidth >= MIN_WIDE_BLOCK_WIDTH * fontScale;
+  const isWide = blockWidth >= MIN_WIDE_BLOCK_WIDTH * theme.fontScale;
   const textVariant = isWide ? 'tag' : 'tabLabel';
-  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[textVariant];
-  const scale = Math.min(fontScale, maxScale);
   const details = [
     // The fill and the line across the grid already mark the class in progress.
     variant === 'inProgress' ? null : statusLabel,
@@ -63,24 +61,23 @@ export function getBlockContent(
     title: isWide ? module.title : getModuleShortName(module),
     details: details.filter((detail) => detail !== null),
     textVariant,
-    fontSize: fontSize * scale,
-    lineHeight: lineHeight * scale,
+    font: getScaledFont(textVariant, theme),
   };
 }
 
-function wrapTitle(title: string, { width, fontSize }: TextArea, maxLineCount: number): string[] {
-  return wrapText(title, { width, fontSize: fontSize * BOLD_WIDTH_RATIO }, maxLineCount);
+function wrapTitle(title: string, { width, font }: TextArea, maxLineCount: number): string[] {
+  return wrapText(title, { width, font: { ...font, weight: 700 } }, maxLineCount);
 }
 
 /** Returns the height that shows all of `content`, or 0 if `blockWidth` makes the text rotate. */
 export function getContentHeight(content: BlockContent, blockWidth: number): number {
   if (blockWidth < MIN_HORIZONTAL_WIDTH) return 0;
-  const area = { width: blockWidth - LINE_PADDING, fontSize: content.fontSize };
+  const area = { width: blockWidth - LINE_PADDING, font: content.font };
   const lines = [
     ...wrapTitle(content.title, area, MAX_TITLE_LINE_COUNT),
     ...content.details.flatMap((detail) => wrapText(detail, area)),
   ];
-  return lines.length * content.lineHeight + 2 * BLOCK_PADDING;
+  return lines.length * content.font.lineHeight + 2 * BLOCK_PADDING;
 }
 
 /** Shares a block's lines among `title` and `details`. The title may use the last detail's line. */

@@ -1,27 +1,18 @@
-import { sum } from 'd3-array';
+import { estimateTextWidth } from '@/theme/textWidth';
+import type { ScaledFont } from '@/theme/typography';
 
 /** "N" in "ECON201", "/" in "Lecture/Lab" or "-" in "Check-in": a long word may break after it. */
 const WORD_PART_END_PATTERN = /[A-Z](?=\d{3})|[/-]/g;
 /** The start of "torships" in "Preceptorships": a consonant and a vowel, away from both ends. */
 const SYLLABLE_START_PATTERN = /(?<=[a-z]{3})(?=[b-df-gj-np-tvwz]h?[aeiouy][a-z]{2})/g;
-const NARROW_CHARACTER_PATTERN = /[ijltfrI1 .,:'/()-]/;
-const WIDE_CHARACTER_PATTERN = /[mwMW\u1100-\uffff]/;
-const CAPITAL_PATTERN = /[A-Z]/;
 
 export interface TextArea {
   width: number;
-  fontSize: number;
+  font: ScaledFont;
 }
 
-/** Returns the approximate width of `character` in Inter, as a fraction of the font size. */
-function getWidthRatio(character: string): number {
-  if (NARROW_CHARACTER_PATTERN.test(character)) return 0.31;
-  if (WIDE_CHARACTER_PATTERN.test(character)) return 0.9;
-  return CAPITAL_PATTERN.test(character) ? 0.69 : 0.58;
-}
-
-function fitsOneLine(text: string, { width, fontSize }: TextArea): boolean {
-  return sum(text, getWidthRatio) * fontSize <= width;
+function fitsOneLine(text: string, { width, font }: TextArea): boolean {
+  return estimateTextWidth(text, font) <= width;
 }
 
 function hyphenateWord(word: string, area: TextArea): string[] {
