@@ -28,7 +28,7 @@ const [DeferredTableNamesContext, useDeferredTableNames] = createRequiredContext
 export { useAppContext, useDeferredTableNames };
 
 /** Excludes queries that must not run again, such as the launch, which creates the `AppContext`. */
-const DATABASE_QUERY_FILTERS: QueryFilters = { predicate: ({ meta }) => meta !== undefined };
+export const DATABASE_QUERY_FILTERS: QueryFilters = { predicate: ({ meta }) => meta !== undefined };
 
 async function refreshQueries(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
   // Invalidation alone would reuse a first read that started before the write.

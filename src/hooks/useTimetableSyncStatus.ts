@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { calendarLinksQuery } from '@/database/calendarLinks';
 import { countSelectedChanges } from '@/domain/setup/timetableOffer';
-import { type SyncProblem } from '@/use-cases/syncState';
+import type { SyncProblem } from '@/use-cases/syncState';
 
 import { useAppContext } from './AppContextProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';

@@ -1,9 +1,11 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
+import { DATABASE_QUERY_FILTERS } from '@/hooks/AppContextProvider';
+
 /** Calls `onFrame` one frame after every database query on screen has its result. */
 function LoadedFrameObserver({ onFrame }: { onFrame: () => void }): null {
-  const isLoading = useIsFetching({ predicate: ({ meta }) => meta?.tableNames !== undefined }) > 0;
+  const isLoading = useIsFetching(DATABASE_QUERY_FILTERS) > 0;
   const handleFrame = useEffectEvent(onFrame);
 
   useEffect(() => {

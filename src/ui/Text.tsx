@@ -6,7 +6,12 @@ import {
 } from 'react-native';
 
 import type { FontId } from '@/theme/appearance';
-import { type FontWeight, getScaledFont, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import {
+  type FontWeight,
+  getScaledFont,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/theme/typography';
 
 import { Announcement } from './Announcement';
 import { type ColorName, resolveColor } from './resolveColor';

@@ -27,6 +27,10 @@ export function truncateToLines(
   }
   if (getFittingLength(remainingText, width, font) === remainingText.length) return text;
 
-  const lastLineLength = getFittingLength(remainingText, width - estimateTextWidth('…', font), font);
+  const lastLineLength = getFittingLength(
+    remainingText,
+    width - estimateTextWidth('…', font),
+    font,
+  );
   return truncateText(text, text.length - remainingText.length + lastLineLength);
 }

@@ -82,7 +82,7 @@ function assignLanes(group: readonly TimedEvent[]): GridBlock[] {
   return blocks.map((block) => ({ ...block, laneCount: laneEndMinutes.length }));
 }
 
-function layOutBlocks(events: readonly TimetableEvent[]): GridBlock[] {
+function buildGridBlocks(events: readonly TimetableEvent[]): GridBlock[] {
   const timedEvents = sort(events.map(toTimedEvent), ({ startMinute }) => startMinute);
   return groupOverlappingEvents(timedEvents).flatMap(assignLanes);
 }
@@ -110,7 +110,7 @@ export function buildTimetableDays(
     }));
     return {
       date,
-      blocks: layOutBlocks([
+      blocks: buildGridBlocks([
         ...classes.map((item): TimetableEvent => ({ kind: 'class', item })),
         ...examEvents.filter(({ item }) => !item.isAllDay),
       ]),

@@ -22,7 +22,7 @@ export function MergeModuleSheet({
 }: MergeModuleSheetProps): ReactElement {
   const otherModules = useModules().filter(({ id }) => id !== source.id);
   const [target, setTarget] = useState<Module | null>(null);
-  const merge = useAction(mergeModules, {
+  const mergeAction = useAction(mergeModules, {
     onSuccess: (_, [{ targetId }]) => {
       onMerged(targetId);
       showToast({ message: 'Modules merged', icon: MergeIcon });
@@ -43,7 +43,7 @@ export function MergeModuleSheet({
           message={`Everything in ${source.title} moves there, and notes from the same week are joined. Nothing is lost, but you can’t split them again.`}
           confirmLabel="Merge"
           tone="accent"
-          onConfirm={() => merge.run({ sourceId: source.id, targetId: target.id })}
+          onConfirm={() => mergeAction.run({ sourceId: source.id, targetId: target.id })}
           onClose={() => setTarget(null)}
         />
       )}

@@ -64,7 +64,12 @@ function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): R
         </Text>
       )}
       {(note ?? isCurrent) && (
-        <PreviewText text={preview} variant="section" color={note && !title ? 'text' : 'secondaryText'} lineCount={2} />
+        <PreviewText
+          text={preview}
+          variant="section"
+          color={note && !title ? 'text' : 'secondaryText'}
+          lineCount={2}
+        />
       )}
     </Touchable>
   );

@@ -34,7 +34,7 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
   const [isExpanded, setIsExpanded] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
   const eventGroupEditor = useEventGroupEditor();
-  const swap = useAction(swapModules);
+  const swapAction = useAction(swapModules);
 
   function renderRow(module: Module, index: number, termModules: Module[]): ReactElement {
     const { id, title, color } = module;
@@ -66,13 +66,13 @@ export function ModulesSection({ onEdit, onDelete }: ModulesSectionProps): React
           icon={ArrowUpIcon}
           accessibilityLabel={`Move ${title} up`}
           isDisabled={!previousModule}
-          onPress={() => previousModule && swap.run(id, previousModule.id)}
+          onPress={() => previousModule && swapAction.run(id, previousModule.id)}
         />
         <IconButton
           icon={ArrowDownIcon}
           accessibilityLabel={`Move ${title} down`}
           isDisabled={!nextModule}
-          onPress={() => nextModule && swap.run(id, nextModule.id)}
+          onPress={() => nextModule && swapAction.run(id, nextModule.id)}
         />
       </>
     );

@@ -48,15 +48,15 @@ export function StoredModuleSheet({
   );
   const [termIds, setTermIds] = useState(initialTermIds);
   const [isMerging, setIsMerging] = useState(false);
-  const sync = useAction(syncTimetable);
-  const add = useAction(addModule, {
+  const syncAction = useAction(syncTimetable);
+  const addAction = useAction(addModule, {
     onSuccess: () => {
       onClose();
       // The timetable may have classes with the new module's code.
-      sync.run();
+      syncAction.run();
     },
   });
-  const edit = useAction(editModule, { onSuccess: onClose });
+  const editAction = useAction(editModule, { onSuccess: onClose });
   // Undoing a split deletes its module.
   const isDeleted = module !== 'new' && !modules.some(({ id }) => id === module.id);
   useEffect(() => {
@@ -64,8 +64,8 @@ export function StoredModuleSheet({
   }, [isDeleted, onClose]);
 
   function saveModule(fields: Omit<Module, 'id'>): void {
-    if (module !== 'new') edit.run(module.id, { ...fields, termIds });
-    else if (!add.isPending) add.run({ ...fields, termIds });
+    if (module !== 'new') editAction.run(module.id, { ...fields, termIds });
+    else if (!addAction.isPending) addAction.run({ ...fields, termIds });
   }
 
   return (

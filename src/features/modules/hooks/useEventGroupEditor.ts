@@ -25,8 +25,8 @@ export function useEventGroupEditor(): EventGroupEditor {
     const sourceGroups = state ? listEventGroups(state, feed) : [];
     return [...groupByKey(sourceGroups, ({ key }) => key).values()].map(([group]) => group);
   }, [state, feed]);
-  const correct = useAction(correctEventGroup, {
+  const correctAction = useAction(correctEventGroup, {
     onSuccess: () => showToast({ message: 'Timetable updated', icon: CheckIcon }),
   });
-  return { groups, modules: useModules(), correctGroup: correct.run };
+  return { groups, modules: useModules(), correctGroup: correctAction.run };
 }

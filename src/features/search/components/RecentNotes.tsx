@@ -43,10 +43,7 @@ export function RecentNotes({ moduleId }: { moduleId: string | null }): ReactEle
     <Section title="Recent notes">
       <Grid columnCount={1} gap={SPACING.md}>
         {notes.map((note) => (
-          <NoteResultCard
-            key={note.id}
-            result={{ ...note, snippet: getPreviewSnippet(note) }}
-          />
+          <NoteResultCard key={note.id} result={{ ...note, snippet: getPreviewSnippet(note) }} />
         ))}
       </Grid>
     </Section>

@@ -32,8 +32,7 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
   const { navigateTo } = useAppNavigation();
   const { openNote } = useNoteNavigation();
   const now = useNow();
-  const { week, moduleIds } = overview;
-  const classes = overview.classes.filter(({ moduleId }) => moduleIds.includes(moduleId));
+  const { week, classes } = overview;
   const moduleClass = findCurrentOrNextClass(classes, now);
   const module = useModules().find(({ id }) => id === moduleClass?.moduleId);
 

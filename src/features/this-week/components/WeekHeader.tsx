@@ -33,7 +33,8 @@ const CONTROLS_WIDTH = 3 * (MIN_TOUCH_SIZE + SPACING.xs) + SPACING.xxl;
 function useLabelVariant(label: string, headerWidth: number): TextVariant {
   const theme = useTheme();
   const fittingVariant = LABEL_VARIANTS.find(
-    (variant) => estimateTextWidth(label, getScaledFont(variant, theme)) <= headerWidth - CONTROLS_WIDTH,
+    (variant) =>
+      estimateTextWidth(label, getScaledFont(variant, theme)) <= headerWidth - CONTROLS_WIDTH,
   );
   return fittingVariant ?? 'title';
 }
