@@ -2,7 +2,11 @@ import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } fr
 
 import type { WebViewHostProps } from '@/services/WebViewHost';
 
-const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, '*') };</script>`;
+/** Posts each of the page's messages as a string, and its scroll offset as a number. */
+const BRIDGE_SCRIPT = `<script>
+window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, '*') };
+addEventListener('scroll', () => parent.postMessage(scrollY, '*'));
+</script>`;
 
 /** `<!doctype html>`, or the empty string at the start of a page without it. */
 const DOCTYPE_PATTERN = /^\s*(<!doctype html>)?/i;
@@ -13,6 +17,7 @@ export function IframeWebViewHost({
   accessibilityLabel,
   backgroundColor,
   onMessage,
+  onScroll,
 }: WebViewHostProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const source = useMemo(
@@ -31,11 +36,13 @@ export function IframeWebViewHost({
 
   useEffect(() => {
     function handleMessage({ source: sender, data }: MessageEvent): void {
-      if (sender === iframeRef.current?.contentWindow && typeof data === 'string') onMessage(data);
+      if (sender !== iframeRef.current?.contentWindow) return;
+      if (typeof data === 'string') onMessage(data);
+      if (typeof data === 'number') onScroll?.(data);
     }
     window.addEventListener('message', handleMessage);
     return () => window.removeEventListener('message', handleMessage);
-  }, [onMessage]);
+  }, [onMessage, onScroll]);
 
   return (
     <iframe

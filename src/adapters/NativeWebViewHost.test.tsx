@@ -50,3 +50,13 @@ it('reports the end of the page’s process', () => {
 
   expect(onProcessTerminated).toHaveBeenCalledTimes(1);
 });
+
+it('reports the vertical scroll offset', () => {
+  const onScroll = jest.fn();
+
+  fireEvent.scroll(renderWebView({ onScroll }), {
+    nativeEvent: { contentOffset: { x: 0, y: 120 } },
+  });
+
+  expect(onScroll).toHaveBeenCalledWith(120);
+});

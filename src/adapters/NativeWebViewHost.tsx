@@ -20,6 +20,7 @@ export function NativeWebViewHost({
   accessibilityLabel,
   backgroundColor,
   onMessage,
+  onScroll,
   onProcessTerminated,
 }: WebViewHostProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
@@ -76,6 +77,7 @@ export function NativeWebViewHost({
         // The page applies the system font scale itself.
         textZoom={100}
         onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+        onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
         onContentProcessDidTerminate={onProcessTerminated}
         onRenderProcessGone={onProcessTerminated}
       />

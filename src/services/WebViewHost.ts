@@ -14,6 +14,7 @@ export interface WebViewHostProps {
   backgroundColor: string;
   /** Receives each string that the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage: (message: string) => void;
+  onScroll?: (offsetY: number) => void;
   /** The page's process ended. The caller remounts the host with a new `key`. */
   onProcessTerminated: () => void;
 }

@@ -14,7 +14,7 @@ interface ToastHostProps {
   isRootScreenOpen: boolean;
 }
 
-/** Toasts sit above the active pane's bottom controls. Over a sheet, they move to the top. */
+/** Toasts sit above the bottom controls of the open sheet, or else of the active pane. */
 export function ToastHost({ isSheetOpen, isRootScreenOpen }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
@@ -22,21 +22,21 @@ export function ToastHost({ isSheetOpen, isRootScreenOpen }: ToastHostProps): Re
     useAppContext().noteSessions.store,
     ({ request }) => request !== null,
   );
-  const { width, clearance } = useToastPaneLayout(
-    isNoteOpen && !isRootScreenOpen ? 'note' : 'screen',
-  );
-  const controlsHeight = Math.max(0, clearance - insets.bottom);
-  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + controlsHeight + SPACING.sm;
+  const activePaneName = isNoteOpen && !isRootScreenOpen ? 'note' : 'screen';
+  const { width, clearance } = useToastPaneLayout(isSheetOpen ? 'sheet' : activePaneName);
+  // The keyboard covers a screen's bottom inset, but lifts a sheet together with its inset.
+  const keyboardOffset = isSheetOpen ? keyboardHeight : Math.max(0, keyboardHeight - insets.bottom);
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight, keyboardOffset + clearance);
 
   return (
     <Toaster
-      position={isSheetOpen ? 'top-center' : 'bottom-center'}
+      position="bottom-center"
       // The iOS overlay is modal: VoiceOver could reach nothing else while a toast is shown.
       fullWindowOverlay={false}
       swipeToDismissDirection="left"
       gap={8}
-      offset={isSheetOpen ? undefined : bottomOffset}
-      positionerStyle={width && !isSheetOpen ? { right: 0, width } : undefined}
+      offset={bottomOffset + SPACING.sm}
+      positionerStyle={width ? { right: 0, width } : undefined}
     />
   );
 }

@@ -14,6 +14,9 @@ import { Text } from './Text';
 import { useTheme } from './ThemeContext';
 import { useWindowLayout } from './useWindowLayout';
 
+/** A longer label beside the title would leave too little width for the title. */
+const MAX_INLINE_LABEL_LENGTH = 9;
+
 interface BannerProps {
   icon: IconComponent;
   tone?: ToneName;
@@ -33,7 +36,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { palette } = useTheme();
   const { isLargeText, isNarrow } = useWindowLayout();
-  const isStacked = isLargeText || isNarrow;
+  const hasLongLabel = action !== undefined && action.label.length > MAX_INLINE_LABEL_LENGTH;
+  const isStacked = isLargeText || isNarrow || hasLongLabel;
   // Any other tint would make the banner look like a module card.
   const isTinted = tone === 'danger';
   const backgroundColor = isTinted ? palette.tones[tone].tint : palette.controlBackground;

@@ -23,20 +23,24 @@ interface CheckboxIndicatorProps {
   tone?: ToneName;
 }
 
+/** As tall as a line of body text, so at the top of a row it aligns with the label's first line. */
 export function CheckboxIndicator({ isChecked, tone }: CheckboxIndicatorProps): ReactElement {
   const { palette, fontScale } = useTheme();
+  const { lineHeight } = useTextStyle({ variant: 'body' });
   const size = Math.round(BOX_SIZE * Math.min(Math.max(fontScale, 1), MAX_BOX_SCALE));
   const { color } = palette.tones[tone ?? 'accent'];
   return (
-    <View
-      style={[
-        styles.box,
-        { width: size, height: size, borderRadius: size * 0.32 },
-        { borderColor: isChecked || tone ? color : palette.controlBorder },
-        isChecked && { backgroundColor: color },
-      ]}
-    >
-      {isChecked && <Icon icon={CheckIcon} color="onAccent" size={size * 0.68} strokeWidth={3} />}
+    <View style={[styles.firstLine, { minHeight: lineHeight }]}>
+      <View
+        style={[
+          styles.box,
+          { width: size, height: size, borderRadius: size * 0.32 },
+          { borderColor: isChecked || tone ? color : palette.controlBorder },
+          isChecked && { backgroundColor: color },
+        ]}
+      >
+        {isChecked && <Icon icon={CheckIcon} color="onAccent" size={size * 0.68} strokeWidth={3} />}
+      </View>
     </View>
   );
 }
@@ -56,7 +60,6 @@ export function Checkbox({
   isGuarded,
   onChange,
 }: CheckboxProps): ReactElement {
-  const { lineHeight } = useTextStyle({ variant: 'body' });
   const { haptics } = useServices();
   const Control = isGuarded ? GuardedTouchable : Touchable;
 
@@ -73,9 +76,7 @@ export function Checkbox({
       style={styles.target}
       onPress={toggleValue}
     >
-      <View style={[styles.firstLine, { minHeight: lineHeight }]}>
-        <CheckboxIndicator isChecked={isChecked} tone={tone} />
-      </View>
+      <CheckboxIndicator isChecked={isChecked} tone={tone} />
     </Control>
   );
 }

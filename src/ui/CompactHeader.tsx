@@ -56,13 +56,17 @@ export function useLargeTitle(title: string): void {
   }, [setLargeTitle, title]);
 }
 
-/** Returns the props with which a screen's scroll view collapses the header. */
-export function useHeaderScrollProps(): Pick<ScrollViewProps, 'onScroll'> {
+/** Returns a function that collapses or expands the header for the content's scroll offset. */
+export function useHeaderScrollHandler(): (offsetY: number) => void {
   const { setIsCollapsed } = useHeaderState();
   useEffect(() => () => setIsCollapsed(false), [setIsCollapsed]);
-  return {
-    onScroll: ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
-  };
+  return (offsetY) => setIsCollapsed(offsetY > COLLAPSE_OFFSET);
+}
+
+/** Returns the props with which a screen's scroll view collapses the header. */
+export function useHeaderScrollProps(): Pick<ScrollViewProps, 'onScroll'> {
+  const handleScroll = useHeaderScrollHandler();
+  return { onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y) };
 }
 
 /** Hidden from screen readers, which read the large title. */

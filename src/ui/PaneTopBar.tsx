@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { ThemeContext, useTheme } from './ThemeContext';
 
 /** Larger text would not fit between the buttons. */
 const MAX_FONT_SCALE = 1.2;
@@ -27,11 +27,10 @@ export function PaneTopBar({
   onClose,
   children,
 }: PaneTopBarProps): ReactElement {
-  const theme = useTheme();
   return (
     <View style={styles.bar}>
       <IconButton icon={ChevronLeftIcon} accessibilityLabel={closeLabel} onPress={onClose} />
-      <ThemeContext value={{ ...theme, fontScale: Math.min(theme.fontScale, MAX_FONT_SCALE) }}>
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
         <View style={styles.titles}>
           <Text role="heading" variant="section" numberOfLines={1}>
             {title}
@@ -42,7 +41,7 @@ export function PaneTopBar({
             </Text>
           )}
         </View>
-      </ThemeContext>
+      </FontScaleLimit>
       {children}
     </View>
   );

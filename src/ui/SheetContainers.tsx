@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,16 +19,31 @@ const HANDLE_HEIGHT = 21;
 const SHEET_TOP_MARGIN = SPACING.sm;
 const DIALOG_WIDTH = 520;
 const DIALOG_MARGIN = SPACING.xl;
+/** A toast of two lines, with its margins. */
+const TOAST_HEIGHT = 88;
 
 /** False on a screen and in a dialog. */
 export const IsInBottomSheetContext = createContext(false);
 
 /** Returns the page height above which the content scrolls while the keyboard is closed. */
-export function useMaxPageHeight(isInBottomSheet: boolean): number {
+export function useMaxPageHeight(): number {
+  const isInBottomSheet = use(IsInBottomSheetContext);
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   if (isInBottomSheet) return height - top - SHEET_TOP_MARGIN - HANDLE_HEIGHT;
   return height - top - bottom - 2 * DIALOG_MARGIN;
+}
+
+/** Returns the clearance that puts a toast outside the page if there is room, else above its footer. */
+export function usePageToastClearance(pageHeight: number, footerHeight: number): number {
+  const isInBottomSheet = use(IsInBottomSheetContext);
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const freeHeight = Math.max(0, useMaxPageHeight() - keyboardHeight - pageHeight);
+  if (isInBottomSheet)
+    return freeHeight >= TOAST_HEIGHT ? HANDLE_HEIGHT + pageHeight : footerHeight;
+  const bottomMargin = DIALOG_MARGIN + freeHeight / 2;
+  return bottomMargin >= TOAST_HEIGHT ? 0 : bottom + bottomMargin + footerHeight;
 }
 
 function SheetHandle(): ReactElement {

@@ -15,9 +15,10 @@ import { ANIMATION_DURATION_MS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { Button } from './Button';
 import { createThemedStyles } from './createThemedStyles';
 import { activateDoubleTapGuard } from './GuardedTouchable';
-import { IsInBottomSheetContext, useMaxPageHeight } from './SheetContainers';
+import { IsInBottomSheetContext, useMaxPageHeight, usePageToastClearance } from './SheetContainers';
 import { SheetHeader } from './SheetHeader';
 import type { SheetProps } from './SheetProps';
+import { useToastClearance } from './ToastClearance';
 import { useBackHandler } from './useBackHandler';
 import { useKeyboardAwareScrollProps } from './useKeyboardAwareScrollProps';
 import { useLayoutHeight } from './useLayoutHeight';
@@ -57,10 +58,12 @@ export function SheetPage({
   const [contentHeight, onContentLayout] = useLayoutHeight();
   const [footerHeight, onFooterLayout] = useLayoutHeight();
   const height = headerHeight + contentHeight + footerHeight;
-  const isScrollable = height > useMaxPageHeight(isInBottomSheet);
+  const isScrollable = height > useMaxPageHeight();
   const scrollProps = useKeyboardAwareScrollProps(footerHeight);
+  const toastClearance = usePageToastClearance(height, footerHeight);
 
   useBackHandler(isTopmost, onClose);
+  useToastClearance('sheet', isTopmost ? toastClearance : 0);
 
   useEffect(() => {
     if (isTopmost) onHeightChange(height);

@@ -13,18 +13,19 @@ import { createStore, useStore } from 'zustand';
 
 import { useLayoutHeight } from './useLayoutHeight';
 
-type PaneName = 'screen' | 'note';
+type PaneName = 'screen' | 'note' | 'sheet';
 
 interface PaneLayout {
   /** Undefined for a pane that fills the window. */
   width?: number;
-  /** The total height of the pane's visible `ToastClearance` views. */
+  /** The height at the bottom of the pane that toasts must not cover. */
   clearance: number;
 }
 
 const paneStores = {
   screen: createStore<PaneLayout>(() => ({ clearance: 0 })),
   note: createStore<PaneLayout>(() => ({ clearance: 0 })),
+  sheet: createStore<PaneLayout>(() => ({ clearance: 0 })),
 };
 const PaneNameContext = createContext<PaneName>('screen');
 
@@ -49,6 +50,14 @@ function addClearance(paneName: PaneName, height: number): void {
   paneStores[paneName].setState(({ clearance }) => ({ clearance: clearance + height }));
 }
 
+/** Raises the pane's toasts by `height` while the calling component is mounted. */
+export function useToastClearance(paneName: PaneName, height: number): void {
+  useEffect(() => {
+    addClearance(paneName, height);
+    return () => addClearance(paneName, -height);
+  }, [paneName, height]);
+}
+
 /** Unlike `useIsFocused`, this works on the failure screens, which are outside the navigator. */
 function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
@@ -70,13 +79,7 @@ function useIsScreenFocused(): boolean {
 export function ToastClearance(props: Omit<ViewProps, 'onLayout'>): ReactElement {
   const paneName = use(PaneNameContext);
   const [height, onLayout] = useLayoutHeight();
-  const visibleHeight = useIsScreenFocused() ? height : 0;
-
-  useEffect(() => {
-    addClearance(paneName, visibleHeight);
-    return () => addClearance(paneName, -visibleHeight);
-  }, [paneName, visibleHeight]);
-
+  useToastClearance(paneName, useIsScreenFocused() ? height : 0);
   return <View {...props} onLayout={onLayout} />;
 }
 

@@ -8,6 +8,8 @@ import { test } from '../support/previewTest';
 const SAFE_AREA_BOTTOM = 810;
 /** The gap under the toast, plus its padding. */
 const TOAST_TEXT_MARGIN = 12;
+/** From the top edge of a sheet to its title. */
+const SHEET_TITLE_OFFSET = 29;
 
 /** Shows a toast, and returns a function that reads the bottom edge of its text. */
 async function showToast(page) {
@@ -39,4 +41,15 @@ test('a toast stays above the format bar while a panel is open', async ({ page }
 
   const { y: buttonTop } = await page.getByRole('button', { name: 'Insert' }).boundingBox();
   await expect.poll(readTextBottom).toBeLessThan(buttonTop);
+});
+
+test('a toast stays above a short sheet', async ({ page }) => {
+  await pressExactButtons(page, 'More');
+
+  const readTextBottom = await showToast(page);
+
+  const title = page.getByRole('dialog').getByRole('heading');
+  await expect
+    .poll(async () => (await title.boundingBox()).y - (await readTextBottom()))
+    .toBe(SHEET_TITLE_OFFSET + TOAST_TEXT_MARGIN);
 });

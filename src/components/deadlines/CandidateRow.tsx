@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   inline: { flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  toggle: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, paddingVertical: 10 },
   moduleButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  inlineModuleButton: { maxWidth: '42%' },
+  inlineModuleButton: { alignSelf: 'flex-start', maxWidth: '42%' },
 });

@@ -10,6 +10,7 @@ import { PREVIEW_PAGE_HTML } from '@/generated/previewPage';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import type { WebViewHandle } from '@/services/WebViewHost';
+import { useHeaderScrollHandler } from '@/ui/CompactHeader';
 import { useTheme } from '@/ui/ThemeContext';
 import { openLink } from '@/use-cases/notes/openLink';
 
@@ -35,6 +36,7 @@ export function PreviewPage({
 }: PreviewPageProps): ReactElement {
   const { WebViewHost } = useServices();
   const { palette } = useTheme();
+  const handleScroll = useHeaderScrollHandler();
   const webViewRef = useRef<WebViewHandle>(null);
   const [mountCount, setMountCount] = useState(0);
   const [pageLoadCount, setPageLoadCount] = useState(0);
@@ -84,6 +86,7 @@ export function PreviewPage({
       accessibilityLabel={accessibilityLabel}
       backgroundColor={palette.surface}
       onMessage={handleMessage}
+      onScroll={handleScroll}
       onProcessTerminated={() => setMountCount((count) => count + 1)}
     />
   );

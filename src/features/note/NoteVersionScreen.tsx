@@ -36,7 +36,7 @@ export function NoteVersionScreen({ route }: ScreenProps<'NoteVersion'>): ReactE
   );
 
   return (
-    <Screen surface="surface" footer={!isCurrent && restoreButton}>
+    <Screen hasFooterBorder surface="surface" footer={!isCurrent && restoreButton}>
       <TopBar title={isCurrent ? 'Current version' : version && formatDateTime(version.savedAt)} />
       {version && <NotePreview document={version.body} header={header} typography={typography} />}
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
+import { useHeaderScrollHandler } from '@/ui/CompactHeader';
 import { useTheme } from '@/ui/ThemeContext';
 
 import type { EditorPage } from '../hooks/useEditorPage';
@@ -21,6 +22,7 @@ export function EditorWebView({
 }): ReactElement {
   const { WebViewHost } = useServices();
   const { palette } = useTheme();
+  const handleScroll = useHeaderScrollHandler();
   const { data: html } = useQuery({
     queryKey: ['editorHtml'],
     queryFn: loadEditorHtml,
@@ -35,6 +37,7 @@ export function EditorWebView({
           html={html}
           accessibilityLabel="Note editor"
           backgroundColor={palette.surface}
+          onScroll={handleScroll}
           {...page.hostProps}
         />
       )}

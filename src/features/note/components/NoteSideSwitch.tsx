@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { isDocumentEmpty } from '@/domain/document/documentContent';
 import type { NoteSide } from '@/domain/notes/note';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { ThemeContext, useTheme } from '@/ui/ThemeContext';
 import type { NoteSession } from '@/use-cases/note-sessions/NoteSession';
 
 import { usePane } from '../hooks/PaneContext';
@@ -27,7 +27,6 @@ export interface NoteSideProps {
 }
 
 export function NoteSideSwitch({ session, side, onSideChange }: NoteSideProps): ReactElement {
-  const theme = useTheme();
   const pane = usePane();
   const { noteKey, store, hideKeyboard } = pane;
   const { content, canShowBoth } = useSidePane(pane);
@@ -58,7 +57,7 @@ export function NoteSideSwitch({ session, side, onSideChange }: NoteSideProps): 
   }, [session, hasDrawing]);
 
   return (
-    <ThemeContext value={{ ...theme, fontScale: Math.min(theme.fontScale, MAX_FONT_SCALE) }}>
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
       <SegmentedControl
         isCompact
         accessibilityLabel="Note or Pad"
@@ -66,6 +65,6 @@ export function NoteSideSwitch({ session, side, onSideChange }: NoteSideProps): 
         selectedValue={selectedValue}
         onSelect={selectSide}
       />
-    </ThemeContext>
+    </FontScaleLimit>
   );
 }

@@ -9,6 +9,7 @@ import { DrawingHistoryButtons } from '@/features/drawing';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { TopBarBorder } from '@/ui/CompactHeader';
 import { IconButton } from '@/ui/IconButton';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 
@@ -75,6 +76,7 @@ export function NoteTopBar({
           />
         )}
       </View>
+      {side === 'text' && <TopBarBorder />}
     </View>
   );
 }

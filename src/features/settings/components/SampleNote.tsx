@@ -93,6 +93,6 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.tones.accent.tint,
   },
   highlight: { backgroundColor: palette.highlights.yellow },
-  task: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  task: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   taskLabel: { flex: 1 },
 }));

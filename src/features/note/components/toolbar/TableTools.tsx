@@ -4,12 +4,16 @@ import ArrowRightToLineIcon from 'lucide-react-native/icons/arrow-right-to-line'
 import ArrowUpToLineIcon from 'lucide-react-native/icons/arrow-up-to-line';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { TableAction } from '@/domain/bridge/editorCommand';
 
 import { CommandButton } from './ToolButtons';
 import { ToolChip, type ToolChipProps, ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
+
+/** In a narrower window, full-size chips do not fit between the row's other buttons. */
+const MIN_FULL_SIZE_WIDTH = 390;
 
 function TableActionChip({
   action,
@@ -54,6 +58,7 @@ export function ColumnPanel(): ReactElement {
 export function TableTools(): ReactElement {
   const { togglePanel, hideKeyboard } = usePane();
   const panel = usePaneState((state) => state.panel);
+  const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
 
   function toggleChartPanel(): void {
     // The keyboard and the panel together would cover the chart.
@@ -70,10 +75,21 @@ export function TableTools(): ReactElement {
         color="danger"
         command={{ type: 'editTable', action: 'deleteTable' }}
       />
-      <ToolChip label="Chart" isExpanded={panel === 'chart'} onPress={toggleChartPanel} />
-      <ToolChip label="Row" isExpanded={panel === 'row'} onPress={() => togglePanel('row')} />
+      <ToolChip
+        label="Chart"
+        isCompact={isCompact}
+        isExpanded={panel === 'chart'}
+        onPress={toggleChartPanel}
+      />
+      <ToolChip
+        label="Row"
+        isCompact={isCompact}
+        isExpanded={panel === 'row'}
+        onPress={() => togglePanel('row')}
+      />
       <ToolChip
         label="Column"
+        isCompact={isCompact}
         isExpanded={panel === 'column'}
         onPress={() => togglePanel('column')}
       />

@@ -39,7 +39,7 @@ export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
   const { isLargeText } = useWindowLayout();
   return (
     <View style={styles.container}>
-      <Grid columnCount={isLargeText ? 2 : getColumnCount(tiles.length)} gap={0}>
+      <Grid columnCount={isLargeText ? 3 : getColumnCount(tiles.length)} gap={0}>
         {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
           <Touchable
             key={label}

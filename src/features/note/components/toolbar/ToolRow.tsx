@@ -46,6 +46,7 @@ export interface ToolChipProps {
   tone?: ToneName;
   /** Set only for a chip that opens a panel. */
   isExpanded?: boolean;
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -54,6 +55,7 @@ export function ToolChip({
   accessibilityLabel = label,
   icon,
   isExpanded,
+  isCompact,
   tone = isExpanded ? 'accent' : undefined,
   onPress,
 }: ToolChipProps): ReactElement {
@@ -67,7 +69,11 @@ export function ToolChip({
       onPress={() => onPress()}
     >
       <View
-        style={[styles.chip, { backgroundColor: tone ? palette.tones[tone].tint : neutralFill }]}
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          { backgroundColor: tone ? palette.tones[tone].tint : neutralFill },
+        ]}
       >
         {icon && <Icon icon={icon} color={tone} size={17} />}
         <Text variant="detail" weight={500} color={tone}>
@@ -96,5 +102,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.full,
+  },
+  compactChip: {
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: CHIP_GAP,
+    borderRadius: RADIUS.tile,
   },
 });

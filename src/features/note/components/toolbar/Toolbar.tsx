@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RevisionBar, useActiveRevision } from '@/features/revision';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import { ToastClearance } from '@/ui/ToastClearance';
 
 import { ChartColumnsBar } from './ChartColumnsBar';
@@ -13,6 +14,9 @@ import { SelfTestBar } from './SelfTestBar';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
 import { isReading, type PaneMode } from '../../hooks/paneState';
 import { useIsToolbarVisible } from '../../hooks/useIsToolbarVisible';
+
+/** With larger text, a bar and the keyboard would leave no room for the note. */
+const MAX_FONT_SCALE = 1.4;
 
 const BARS: Record<PaneMode, ComponentType> = {
   edit: FormatBar,
@@ -43,7 +47,9 @@ export function Toolbar(): ReactElement | null {
           onToggleText={() => store.setState({ mode: isSelfTest ? 'edit' : 'selfTest' })}
         />
       ) : (
-        <Bar />
+        <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+          <Bar />
+        </FontScaleLimit>
       )}
     </ToastClearance>
   );
