@@ -1,15 +1,28 @@
+import { sum } from 'd3-array';
+
 import type { FlashcardSchedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
 
-/** A flashcard without its content, which only its note holds. */
-export interface Flashcard {
-  id: string;
+export interface NoteLocation {
   noteId: string;
   moduleId: string;
   weekStartDate: CalendarDate;
+}
+
+/** A flashcard without its content, which only its note holds. */
+export interface Flashcard extends NoteLocation {
+  id: string;
   isSuspended: boolean;
+  /** Whether it has been learnt and FSRS expects it to be recalled today. */
+  isKnown: boolean;
   /** Null for a new flashcard. */
   schedule: FlashcardSchedule | null;
+}
+
+/** Suspended flashcards are not counted. */
+export interface FlashcardProgress {
+  knownCount: number;
+  totalCount: number;
 }
 
 /** The notes of some modules. A null date leaves that end of the weeks open. */
@@ -31,8 +44,19 @@ export function createModuleRange(...moduleIds: string[]): NoteRange {
   return { moduleIds, firstWeekDate: null, lastWeekDate: null };
 }
 
+export function listModuleIds(ranges: readonly NoteRange[]): string[] {
+  return [...new Set(ranges.flatMap(({ moduleIds }) => moduleIds))];
+}
+
+export function sumProgress(progressList: readonly FlashcardProgress[]): FlashcardProgress {
+  return {
+    knownCount: sum(progressList, ({ knownCount }) => knownCount),
+    totalCount: sum(progressList, ({ totalCount }) => totalCount),
+  };
+}
+
 export function isInRange(
-  { moduleId, weekStartDate }: Flashcard,
+  { moduleId, weekStartDate }: NoteLocation,
   { moduleIds, firstWeekDate, lastWeekDate }: NoteRange,
 ): boolean {
   return (
@@ -40,4 +64,11 @@ export function isInRange(
     (firstWeekDate === null || weekStartDate >= firstWeekDate) &&
     (lastWeekDate === null || weekStartDate <= lastWeekDate)
   );
+}
+
+export function filterByRanges<Note extends NoteLocation>(
+  notes: readonly Note[],
+  ranges: readonly NoteRange[],
+): Note[] {
+  return notes.filter((note) => ranges.some((range) => isInRange(note, range)));
 }

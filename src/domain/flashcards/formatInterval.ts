@@ -1,4 +1,4 @@
-import { getEffectiveDueDate, type PlannedFlashcard } from './examDeadlines';
+import { getEffectiveDueDate, type ReviewFlashcard } from './examDeadlines';
 import { type RecallRating, REPEAT_DELAY_MINUTES } from './schedule';
 import { applyAnswer } from './scheduler';
 import { countDaysBetween, toCalendarDate } from '../calendar/calendarDate';
@@ -12,7 +12,7 @@ const MAX_DAY_COUNT = 99;
  * the flashcard would not be asked again before its exam.
  */
 export function formatInterval(
-  { schedule, deadline }: PlannedFlashcard,
+  { schedule, deadline }: ReviewFlashcard,
   rating: RecallRating,
   now: Date,
 ): string | null {

@@ -1,7 +1,13 @@
-import { min, sort } from 'd3-array';
+import { merge, min, sort } from 'd3-array';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { getEffectiveDueDate, type PlannedFlashcard } from './examDeadlines';
+import {
+  addExamDeadlines,
+  getEffectiveDueDate,
+  type NoteFlashcards,
+  type PlannedFlashcard,
+} from './examDeadlines';
+import { type ExamRange, filterByRanges, type NoteRange } from './flashcard';
 import { type FlashcardSchedule, REPEAT_DELAY_MINUTES } from './schedule';
 import {
   addCalendarDays,
@@ -10,6 +16,7 @@ import {
   toCalendarDate,
 } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
+import type { Computation } from '../computation';
 
 const DAILY_NEW_COUNT = 20;
 const DAILY_OVERDUE_COUNT = 30;
@@ -25,6 +32,16 @@ export interface ReviewQueue {
   optionalIds: string[];
   /** The first later day that has something to review. */
   nextReviewDate: CalendarDate | null;
+}
+
+interface ReviewQueueInput {
+  /** In teaching order. Those outside `ranges` are not asked, but share their exam's final reviews. */
+  notes: readonly NoteFlashcards[];
+  /** Sorted by date. */
+  exams: readonly ExamRange[];
+  ranges: readonly NoteRange[];
+  /** Earlier `optionalIds` that the student took. */
+  addedIds: readonly string[];
 }
 
 interface QueueEntry {
@@ -58,7 +75,11 @@ function selectDailyShare(
   dailyCount: number,
   today: CalendarDate,
 ): QueueEntry[] {
-  const entries = sort(backlog, ({ isAnsweredToday }) => !isAnsweredToday);
+  // Today's answers count towards the share, wherever they are in `backlog`.
+  const entries = [
+    ...backlog.filter((entry) => entry.isAnsweredToday),
+    ...backlog.filter((entry) => !entry.isAnsweredToday),
+  ];
   const selectedEntries = new Set<QueueEntry>();
   for (const [examDate, examEntries] of groupByKey(
     entries,
@@ -124,32 +145,38 @@ function listUnanswered(entries: readonly QueueEntry[]): PlannedFlashcard[] {
   return entries.filter((entry) => !entry.isAnsweredToday).map((entry) => entry.flashcard);
 }
 
-/** `flashcards` must be in teaching order. `addedIds` are earlier `optionalIds` that the student took. */
-export function buildReviewQueue(
-  flashcards: readonly PlannedFlashcard[],
+/** A stable bucket sort: there are far fewer dates than entries. */
+function sortByDueDate(entries: readonly QueueEntry[]): QueueEntry[] {
+  const groups = groupByKey(entries, ({ dueDate }) => dueDate).values();
+  return merge(sort(groups, ([{ dueDate }]) => dueDate));
+}
+
+export function* buildReviewQueue(
+  { notes, exams, ranges, addedIds }: ReviewQueueInput,
   now: Date,
-  addedIds: readonly string[] = [],
-): ReviewQueue {
+): Computation<ReviewQueue> {
+  const plannedNotes = filterByRanges(yield* addExamDeadlines(notes, exams), ranges);
+  const flashcards = merge<PlannedFlashcard>(plannedNotes.map((note) => note.flashcards));
   const today = toCalendarDate(now);
   const tomorrow = addCalendarDays(today, 1);
   const entries = flashcards.map((flashcard) => createEntry(flashcard, today, tomorrow));
+  yield;
   const newEntries = entries.filter(({ dueDate }) => dueDate === null);
-  const scheduledEntries = sort(
-    entries.filter(({ dueDate }) => dueDate !== null),
-    ({ dueDate }) => dueDate,
-  );
+  const scheduledEntries = sortByDueDate(entries.filter(({ dueDate }) => dueDate !== null));
   const overdueEntries = scheduledEntries.filter(({ dueDate }) => dueDate && dueDate < today);
   const laterEntries = scheduledEntries.filter(({ dueDate }) => dueDate && dueDate > today);
   const isCatchingUp = overdueEntries.length > DAILY_OVERDUE_COUNT;
-
+  yield;
+  const addedIdSet = new Set(addedIds);
   const unanswered = new Set(
     listUnanswered([
       ...scheduledEntries.filter(({ dueDate }) => dueDate === today),
       ...selectDailyShare(overdueEntries, DAILY_OVERDUE_COUNT, today),
       ...selectDailyShare(newEntries, isCatchingUp ? 0 : DAILY_NEW_COUNT, today),
-      ...entries.filter(({ flashcard }) => addedIds.includes(flashcard.id)),
+      ...entries.filter(({ flashcard }) => addedIdSet.has(flashcard.id)),
     ]),
   );
+  yield;
   const repeats = listRepeats(flashcards, today);
 
   return {

@@ -33,5 +33,14 @@ export interface FlashcardSchedule {
   forgottenAt: Date | null;
 }
 
+/** The part of a schedule that the review queue depends on. */
+export interface ScheduleSummary extends Pick<
+  FlashcardSchedule,
+  'answerCount' | 'reviewDate' | 'dueDate' | 'previousReviewDate' | 'previousDueDate'
+> {
+  /** A number is epoch milliseconds. */
+  reviewedAt: Date | number;
+}
+
 /** The delay before a flashcard is repeated on the same day. FSRS derives `hard` from `again`. */
 export const REPEAT_DELAY_MINUTES = { again: 10, hard: 15 } as const;

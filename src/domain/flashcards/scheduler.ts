@@ -15,7 +15,7 @@ import {
   REPEAT_DELAY_MINUTES,
   type ReviewLogEntry,
 } from './schedule';
-import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
 
 const DESIRED_RETENTION = 0.9;
 /** Below `DESIRED_RETENTION`, so that a flashcard is still known on the day that it falls due. */
@@ -52,6 +52,14 @@ const scheduler = defineScheduler({ model: FSRS6Model, chrono: dateChrono })
       relearningSteps: [`${REPEAT_DELAY_MINUTES.again}m`],
     },
   });
+
+/** FSRS rounds an interval to whole days, so the stability is large. */
+const SAMPLE_MEMORY_STATE = { stability: 36_500, difficulty: 5 };
+
+/** A flashcard stays known for this many days after an answer, for each day of its stability. */
+export const KNOWN_DAYS_PER_STABILITY =
+  scheduler.model.nextInterval(SAMPLE_MEMORY_STATE, MIN_KNOWN_RETRIEVABILITY) /
+  SAMPLE_MEMORY_STATE.stability;
 
 type SchedulerCard = ReturnType<typeof scheduler.newCard>;
 
@@ -114,13 +122,4 @@ export function replayReviewLog(entries: readonly ReviewLogEntry[]): FlashcardSc
     else answers.push({ action, ...time });
   }
   return answers.reduce<FlashcardSchedule | null>(applyAnswer, null);
-}
-
-/** Returns whether the flashcard has been learnt and FSRS expects it to be recalled `today`. */
-export function isKnown(schedule: FlashcardSchedule | null, today: CalendarDate): boolean {
-  if (schedule?.phase !== 'review' || schedule.forgottenAt) return false;
-  const { stability, difficulty, reviewDate } = schedule;
-  const elapsedDays = Math.max(0, countDaysBetween(reviewDate, today));
-  const retrievability = scheduler.model.forgettingCurve({ stability, difficulty }, elapsedDays);
-  return retrievability >= MIN_KNOWN_RETRIEVABILITY;
 }

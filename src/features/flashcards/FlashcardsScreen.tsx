@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import GalleryVerticalEndIcon from 'lucide-react-native/icons/gallery-vertical-end';
 import type { ReactElement } from 'react';
 
+import { sumProgress } from '@/domain/flashcards/flashcard';
 import { useModules, useSettings } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -29,10 +29,6 @@ export function FlashcardsScreen(): ReactElement | null {
   if (!progressList) return null;
   if (progressList.length === 0) return <NoFlashcardsScreen />;
 
-  const totalProgress = {
-    knownCount: sum(progressList, ({ knownCount }) => knownCount),
-    totalCount: sum(progressList, ({ totalCount }) => totalCount),
-  };
   const moduleRows = modules.map(({ id, title, color }) => {
     const progress = progressList.find(({ moduleId }) => moduleId === id);
     return (
@@ -54,7 +50,7 @@ export function FlashcardsScreen(): ReactElement | null {
     <ScrollScreen topBar={<TopBar />} footer={<StartReviewButton scope="daily" />} hasFooterBorder>
       <ScreenHeader title="Flashcards" />
       <Card>
-        <KnownProgress progress={totalProgress} tone="accent" />
+        <KnownProgress progress={sumProgress(progressList)} tone="accent" />
       </Card>
       <ListGroup>{moduleRows}</ListGroup>
       <ListGroup>

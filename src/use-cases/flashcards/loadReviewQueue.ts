@@ -1,12 +1,18 @@
+import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
-import { FLASHCARD_TABLES, listFlashcards } from '@/database/flashcards';
+import { FLASHCARD_TABLES, listFlashcardSummaries } from '@/database/flashcards';
 import { getCurrentTermRange, listExamRanges, NOTE_RANGE_TABLES } from '@/database/noteRanges';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { addExamDeadlines, type PlannedFlashcard } from '@/domain/flashcards/examDeadlines';
-import { isInRange, type ReviewScope } from '@/domain/flashcards/flashcard';
+import {
+  type ExamRange,
+  listModuleIds,
+  type NoteRange,
+  type ReviewScope,
+} from '@/domain/flashcards/flashcard';
 import { buildReviewQueue, type ReviewQueue } from '@/domain/flashcards/reviewQueue';
 
 import type { AppContext } from '../AppContext';
+import { runInTimeSlices } from '../runInTimeSlices';
 
 export const REVIEW_TABLES = [...FLASHCARD_TABLES, ...NOTE_RANGE_TABLES];
 
@@ -18,32 +24,25 @@ export interface ReviewRequest {
 
 export const DAILY_REVIEW: ReviewRequest = { scope: 'daily', addedIds: [] };
 
-/** Returns the flashcards in `scope` that are not suspended. It reads no other module's. */
-export async function loadPlannedFlashcards(
-  { database, services }: AppContext,
+export async function listScopeRanges(
+  executor: QueryExecutor,
   scope: ReviewScope,
-): Promise<PlannedFlashcard[]> {
-  const now = services.clock.getCurrentTime();
-  const exams = await listExamRanges(database, now);
-  const ranges =
-    scope === 'daily'
-      ? [await getCurrentTermRange(database, toCalendarDate(now)), ...exams]
-      : [scope];
-  const moduleIds = ranges.flatMap((range) => range.moduleIds);
-  const flashcards = (await listFlashcards(database, moduleIds)).filter(
-    ({ isSuspended }) => !isSuspended,
-  );
-  return addExamDeadlines(flashcards, exams).filter((flashcard) =>
-    ranges.some((range) => isInRange(flashcard, range)),
-  );
+  exams: readonly ExamRange[],
+  now: Date,
+): Promise<NoteRange[]> {
+  if (scope !== 'daily') return [scope];
+  return [await getCurrentTermRange(executor, toCalendarDate(now)), ...exams];
 }
 
 export async function loadReviewQueue(
-  context: AppContext,
+  { database, services }: AppContext,
   { scope, addedIds }: ReviewRequest,
 ): Promise<ReviewQueue> {
-  const flashcards = await loadPlannedFlashcards(context, scope);
-  return buildReviewQueue(flashcards, context.services.clock.getCurrentTime(), addedIds);
+  const now = services.clock.getCurrentTime();
+  const exams = await listExamRanges(database, now);
+  const ranges = await listScopeRanges(database, scope, exams, now);
+  const notes = await listFlashcardSummaries(database, listModuleIds(ranges));
+  return runInTimeSlices(buildReviewQueue({ notes, exams, ranges, addedIds }, now));
 }
 
 export const reviewQueueQuery = defineQuery(REVIEW_TABLES, loadReviewQueue);

@@ -1,47 +1,46 @@
 import { defineQuery } from '@/database/defineQuery';
+import { listNoteProgress } from '@/database/flashcards';
 import { listExamRanges } from '@/database/noteRanges';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { groupByKey } from '@/domain/collections';
-import type { Flashcard, NoteRange } from '@/domain/flashcards/flashcard';
-import { isKnown } from '@/domain/flashcards/scheduler';
+import {
+  filterByRanges,
+  type FlashcardProgress,
+  listModuleIds,
+  type NoteLocation,
+  type NoteRange,
+  sumProgress,
+} from '@/domain/flashcards/flashcard';
 
 import type { AppContext } from '../AppContext';
-import { loadPlannedFlashcards, REVIEW_TABLES } from './loadReviewQueue';
+import { listScopeRanges, REVIEW_TABLES } from './loadReviewQueue';
 
-export interface FlashcardProgress {
-  knownCount: number;
-  totalCount: number;
-}
-
-function getProgress(
-  { services }: AppContext,
-  flashcards: readonly Flashcard[],
-): FlashcardProgress {
+async function loadNoteProgress(
+  { database, services }: AppContext,
+  ranges: readonly NoteRange[],
+): Promise<(NoteLocation & FlashcardProgress)[]> {
   const today = toCalendarDate(services.clock.getCurrentTime());
-  return {
-    knownCount: flashcards.filter(({ schedule }) => isKnown(schedule, today)).length,
-    totalCount: flashcards.length,
-  };
+  return filterByRanges(await listNoteProgress(database, listModuleIds(ranges), today), ranges);
 }
 
 async function loadRangeProgress(
   context: AppContext,
   range: NoteRange,
 ): Promise<FlashcardProgress> {
-  return getProgress(context, await loadPlannedFlashcards(context, range));
+  return sumProgress(await loadNoteProgress(context, [range]));
 }
 
 export const rangeProgressQuery = defineQuery(REVIEW_TABLES, loadRangeProgress);
 
 /** The modules of the daily review that have flashcards. */
 export const moduleProgressQuery = defineQuery(REVIEW_TABLES, async (context: AppContext) => {
-  const flashcards = await loadPlannedFlashcards(context, 'daily');
-  return [...groupByKey(flashcards, ({ moduleId }) => moduleId)].map(
-    ([moduleId, moduleFlashcards]) => ({
-      moduleId,
-      ...getProgress(context, moduleFlashcards),
-    }),
-  );
+  const { database, services } = context;
+  const now = services.clock.getCurrentTime();
+  const ranges = await listScopeRanges(database, 'daily', await listExamRanges(database, now), now);
+  const notes = await loadNoteProgress(context, ranges);
+  return [...groupByKey(notes, ({ moduleId }) => moduleId)]
+    .map(([moduleId, moduleNotes]) => ({ moduleId, ...sumProgress(moduleNotes) }))
+    .filter(({ totalCount }) => totalCount > 0);
 });
 
 /** Null for an exam that is over or cancelled. */

@@ -1,18 +1,19 @@
+import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
 
 import { setExamCoverage } from '@/database/examCoverage';
 import { listReviewLog } from '@/database/flashcardReviews';
-import { listFlashcards } from '@/database/flashcards';
 import { getNoteBody } from '@/database/noteBodies';
 import { listNoteVersions } from '@/database/noteVersions';
 import { parseMarkdown } from '@/domain/document/markdown/parseMarkdown';
+import { createModuleRange } from '@/domain/flashcards/flashcard';
 import { REVIEW_ACTIONS } from '@/domain/flashcards/schedule';
 import { replayReviewLog } from '@/domain/flashcards/scheduler';
 import { editNote } from '@dev/scenarios/editNote';
 import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext } from '@test/support/createTestContext';
-import { parseWithFlashcardIds } from '@test/support/flashcardFixtures';
+import { listAllFlashcards, parseWithFlashcardIds } from '@test/support/flashcardFixtures';
 import {
   createNoteTestContext,
   ECONOMICS_KEY,
@@ -22,6 +23,7 @@ import {
 
 import { exportToAnki } from './exportToAnki';
 import { DAILY_REVIEW, loadReviewQueue, reviewQueueQuery } from './loadReviewQueue';
+import { rangeProgressQuery } from './progressQueries';
 import { answerFlashcard, setFlashcardSuspended, undoFlashcardAnswer } from './reviewFlashcard';
 import { saveExam } from '../exams/saveExam';
 import { mergeModules } from '../modules/mergeModules';
@@ -35,7 +37,7 @@ const BODY = parseWithFlashcardIds('An offer needs ==acceptance==.');
 let context;
 
 function listStored() {
-  return listFlashcards(context.database, ['economics', 'law']);
+  return listAllFlashcards(context);
 }
 
 async function answerFirst(rating) {
@@ -199,6 +201,29 @@ describe('the daily review of a module in no current term', () => {
     await operation();
 
     expect(await countDue()).toBe(0);
+  });
+});
+
+describe('progress', () => {
+  const loadProgress = () => rangeProgressQuery.read(context, createModuleRange('law'));
+
+  it.each([
+    ['good', 2, 1],
+    ['good', 30, 0],
+    ['again', 0, 0],
+  ])('after %s and %i days, has a knownCount of %i', async (rating, dayCount, knownCount) => {
+    const { clock } = context.services;
+    await answerFirst(rating);
+
+    clock.setCurrentTime(addDays(clock.getCurrentTime(), dayCount));
+
+    expect(await loadProgress()).toEqual({ knownCount, totalCount: 1 });
+  });
+
+  it('omits a suspended flashcard', async () => {
+    await setFlashcardSuspended(context, 'id-0', true);
+
+    expect(await loadProgress()).toEqual({ knownCount: 0, totalCount: 0 });
   });
 });
 

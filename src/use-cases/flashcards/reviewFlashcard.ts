@@ -6,7 +6,7 @@ import {
 } from '@/database/flashcardReviews';
 import { updateFlashcardSuspension } from '@/database/flashcards';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import type { Flashcard } from '@/domain/flashcards/flashcard';
+import type { FlashcardSummary } from '@/domain/flashcards/examDeadlines';
 import type { FlashcardSchedule, RecallRating, ReviewLogEntry } from '@/domain/flashcards/schedule';
 import { applyAnswer, replayReviewLog } from '@/domain/flashcards/scheduler';
 
@@ -20,7 +20,7 @@ function getReviewTime({ services }: AppContext): Omit<ReviewLogEntry, 'action'>
 /** Returns the new schedule, or null, storing nothing, if the flashcard has been answered since it was read. */
 export function answerFlashcard(
   context: AppContext,
-  { id, schedule: displayedSchedule }: Pick<Flashcard, 'id' | 'schedule'>,
+  { id, schedule: displayedSchedule }: FlashcardSummary,
   rating: RecallRating,
 ): Promise<FlashcardSchedule | null> {
   return context.database.runTransaction(async (transaction) => {

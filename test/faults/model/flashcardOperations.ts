@@ -1,6 +1,4 @@
 import { listReviewLog } from '@/database/flashcardReviews';
-import { listFlashcards } from '@/database/flashcards';
-import { listModules } from '@/database/modules';
 import { RECALL_RATINGS } from '@/domain/flashcards/schedule';
 import {
   answerFlashcard,
@@ -10,11 +8,10 @@ import {
 
 import { insertBlock } from './editingOperations';
 import { buildParagraph, buildText } from '../../support/documentBuilders';
+import { listAllFlashcards } from '../../support/flashcardFixtures';
 
 async function chooseFlashcard(simulation) {
-  const { database } = simulation.context;
-  const moduleIds = (await listModules(database)).map(({ id }) => id);
-  return simulation.chooseFrom(await listFlashcards(database, moduleIds));
+  return simulation.chooseFrom(await listAllFlashcards(simulation.context));
 }
 
 async function expectLogEntry(simulation, flashcardId, operation) {

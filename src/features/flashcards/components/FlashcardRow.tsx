@@ -5,24 +5,22 @@ import { summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { Flashcard } from '@/domain/flashcards/flashcard';
 import { getQuestionDocument } from '@/domain/flashcards/flashcardContent';
-import { isKnown } from '@/domain/flashcards/scheduler';
 import { ListRow } from '@/ui/ListRow';
 import type { ColorName } from '@/ui/resolveColor';
 import { Text } from '@/ui/Text';
-import { useToday } from '@/ui/TimeProvider';
 import type { FlashcardDetails } from '@/use-cases/flashcards/loadFlashcardDetails';
 
 function formatSide(side: NoteDocument): string {
   return summarizeDocument(side).preview || 'Picture';
 }
 
-function useStatus({ isSuspended, schedule }: Flashcard): { label: string; color: ColorName } {
-  const today = useToday();
+function getStatus({ isSuspended, isKnown, schedule }: Flashcard): {
+  label: string;
+  color: ColorName;
+} {
   if (isSuspended) return { label: 'Not asked', color: 'secondaryText' };
   if (!schedule) return { label: 'New', color: 'secondaryText' };
-  return isKnown(schedule, today)
-    ? { label: 'Known', color: 'green' }
-    : { label: 'Learning', color: 'orange' };
+  return isKnown ? { label: 'Known', color: 'green' } : { label: 'Learning', color: 'orange' };
 }
 
 interface FlashcardRowProps {
@@ -32,7 +30,7 @@ interface FlashcardRowProps {
 
 export function FlashcardRow({ flashcard, onPress }: FlashcardRowProps): ReactElement {
   const { content, isSuspended } = flashcard;
-  const status = useStatus(flashcard);
+  const status = getStatus(flashcard);
   const answer = formatSide(createDocument(content.answer));
   const spokenQuestion = formatSide(getQuestionDocument(content, 'blank'));
   return (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FlashcardProgress } from '@/domain/flashcards/flashcard';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import type { FlashcardProgress } from '@/use-cases/flashcards/progressQueries';
 
 /** Returns, for example, "12 of 40 cards known". */
 export function formatProgress({ knownCount, totalCount }: FlashcardProgress): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PlannedFlashcard } from '@/domain/flashcards/examDeadlines';
+import type { ReviewFlashcard } from '@/domain/flashcards/examDeadlines';
 import { formatInterval } from '@/domain/flashcards/formatInterval';
 import { RECALL_RATINGS, type RecallRating } from '@/domain/flashcards/schedule';
 import type { ToneName } from '@/theme/colors';
@@ -24,7 +24,7 @@ const RATING_OPTIONS: Record<RecallRating, { label: string; tone: ToneName }> = 
 };
 
 interface RatingButtonsProps {
-  flashcard: PlannedFlashcard;
+  flashcard: ReviewFlashcard;
   onRate: (rating: RecallRating) => void;
 }
 

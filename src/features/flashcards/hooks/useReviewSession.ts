@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { ANSWER_TABLES } from '@/database/flashcardReviews';
-import type { PlannedFlashcard } from '@/domain/flashcards/examDeadlines';
+import type { FlashcardSummary, ReviewFlashcard } from '@/domain/flashcards/examDeadlines';
 import type { Flashcard } from '@/domain/flashcards/flashcard';
 import { advanceReviewQueue, type ReviewQueue } from '@/domain/flashcards/reviewQueue';
 import type { FlashcardSchedule, RecallRating } from '@/domain/flashcards/schedule';
@@ -19,7 +19,7 @@ const QUERY_OPTIONS = { shouldKeepPreviousData: true };
 
 export interface ReviewSession {
   queue: ReviewQueue | undefined;
-  flashcard: (PlannedFlashcard & FlashcardDetails) | undefined;
+  flashcard: (ReviewFlashcard & FlashcardDetails) | undefined;
   isRevealed: boolean;
   revealAnswer: () => void;
   rateRecall: (rating: RecallRating) => void;
@@ -29,7 +29,7 @@ export interface ReviewSession {
 }
 
 /** Identifies one asking of a flashcard. Answering it changes the key. */
-function getAttemptKey({ id, schedule }: Pick<Flashcard, 'id' | 'schedule'>): string {
+function getAttemptKey({ id, schedule }: FlashcardSummary): string {
   return `${id} ${schedule?.answerCount ?? 0}`;
 }
 
