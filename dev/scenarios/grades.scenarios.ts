@@ -18,7 +18,7 @@ const SAMPLE_CREDITS = { ECON201: 20, STAT210: 20, LAW204: 40, PSY230: 20 };
 
 const SAMPLE_ITEMS: SampleItem[] = [
   ['ECON201', 'Online quiz', 10, createScore(18, 25)],
-  ['ECON201', 'Market failure essay', 30, createScore(64)],
+  ['ECON201', 'Elasticity essay', 30, createScore(64)],
   ['ECON201', 'Final exam', 60],
   ['STAT210', 'Problem sheet', 35, createScore(9, 10), createScore(17, 20)],
   ['STAT210', 'Exam', 65],
@@ -59,10 +59,10 @@ export const scenarios: ScenarioMap = {
   'grades-percentage': createScenario(SAMPLE_ITEMS, 'ZA'),
   'grades-incomplete-weights': createScenario([
     ['ECON201', 'Online quiz', 10, createScore(18, 25)],
-    ['ECON201', 'Final exam', 60],
+    ['ECON201', 'Market failure essay', 60],
   ]),
   'grades-unreachable': createScenario([
-    ['ECON201', 'Market failure essay', 75, createScore(54)],
+    ['ECON201', 'Elasticity essay', 75, createScore(54)],
     ['ECON201', 'Final exam', 25],
   ]),
 };

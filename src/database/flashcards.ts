@@ -2,7 +2,8 @@ import { and, eq, inArray, isNull, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '@/domain/calendar/calendarDate';
 import type { FlashcardSummary, NoteFlashcards } from '@/domain/flashcards/examDeadlines';
-import type { Flashcard, FlashcardProgress, NoteLocation } from '@/domain/flashcards/flashcard';
+import type { Flashcard, NoteLocation } from '@/domain/flashcards/flashcard';
+import type { FlashcardProgress } from '@/domain/flashcards/progress';
 import { KNOWN_DAYS_PER_STABILITY } from '@/domain/flashcards/scheduler';
 import type { ForgottenFlashcard } from '@/domain/revision/forgottenFlashcards';
 

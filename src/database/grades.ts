@@ -6,6 +6,7 @@ import { formatScore } from '@/domain/grades/formatGrades';
 import type { Grade, GradeItem, GradeSource } from '@/domain/grades/gradeItem';
 
 import type { QueryExecutor } from './Database';
+import { defineQuery } from './defineQuery';
 import { listAllExams, listExams } from './exams';
 import { gradeItems, grades } from './schema/grades';
 import { modules } from './schema/modules';
@@ -161,3 +162,8 @@ export async function listDeletedGrades(executor: QueryExecutor): Promise<Delete
     moduleId,
   }));
 }
+
+export const hasGradeItemsQuery = defineQuery(
+  [gradeItems],
+  async ({ database }) => (await database.$count(gradeItems, isNull(gradeItems.deletedAt))) > 0,
+);

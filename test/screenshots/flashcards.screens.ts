@@ -34,7 +34,14 @@ defineScreenStates('flashcards', [
   buildState('overview', 'flashcards', OVERVIEW),
   buildState('module', 'flashcards', OVERVIEW, /^Contract Law/),
   buildState('export', 'flashcards', OVERVIEW, /^Contract Law/, 'Export cards'),
-  buildState('empty', 'mid-term', /^Statistics exam/, 'All notes for this module', 'Flashcards'),
+  buildState(
+    'empty',
+    'mid-term',
+    /^Statistics exam/,
+    'All notes for this module',
+    'Module options',
+    'Flashcards',
+  ),
   { name: 'this-week', scenario: 'flashcards' },
   {
     name: 'note',

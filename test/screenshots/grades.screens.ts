@@ -5,7 +5,12 @@ const clickButton = (page, name) => page.getByRole('button', { name }).last().cl
 /** Returns a `prepare` function that opens a module's marks and presses each button in turn. */
 function createPreparation(buttonNames = [], moduleTitle = 'Microeconomics') {
   return async (page) => {
-    for (const name of [`All weeks of ${moduleTitle}`, /^Marks/, ...buttonNames]) {
+    for (const name of [
+      `All weeks of ${moduleTitle}`,
+      'Module options',
+      /^Marks$/,
+      ...buttonNames,
+    ]) {
       await clickButton(page, name);
     }
   };
@@ -44,7 +49,7 @@ defineScreenStates('grades', [
   },
   {
     name: 'todo-editor',
-    scenario: 'grades',
+    scenario: 'grades-incomplete-weights',
     async prepare(page) {
       await page.getByRole('tab', { name: 'To-dos' }).click();
       await clickButton(page, /^Market failure essay/);

@@ -7,17 +7,15 @@ import {
 } from '@/domain/grades/gradeInput';
 import type { EditableGradeItem } from '@/domain/grades/gradeItem';
 import { MAX_TODO_TITLE_LENGTH } from '@/domain/todos/todo';
-import { useAction } from '@/hooks/useAction';
 import { FormSheet } from '@/ui/FormSheet';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { showUndoToast } from '@/ui/showToast';
 import { TextInputRow } from '@/ui/TextInputRow';
-import { restoreGrade, saveGradeItem } from '@/use-cases/grades/editGrades';
 
 import { NumberInput, NumberRow } from './NumberRow';
 import { ScoreRow } from './ScoreRow';
 import { useDeleteGradeItem } from './useDeleteGradeItem';
+import { useSaveGradeItem } from './useSaveGradeItem';
 
 interface GradeItemSheetProps {
   item: EditableGradeItem;
@@ -31,20 +29,12 @@ export function GradeItemSheet({ item, occurrenceId, onClose }: GradeItemSheetPr
   const [initialForm] = useState(() => createGradeItemForm(item, occurrenceId));
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const hasWeight = initialForm.weightText !== '';
   const parsedForm = parseGradeItemForm(form);
-  const shownResults = hasSubmitted ? parsedForm : null;
+  const visibleResults = hasSubmitted ? parsedForm : null;
 
   const deleteItem = useDeleteGradeItem();
-  const restoreAction = useAction(restoreGrade);
-  const saveAction = useAction(saveGradeItem, {
-    onSuccess: ({ deletedGradeIds }) => {
-      onClose();
-      if (deletedGradeIds.length === 0) return;
-      showUndoToast(deletedGradeIds.length === 1 ? 'Mark deleted' : 'Marks deleted', () => {
-        for (const gradeId of deletedGradeIds) restoreAction.run(gradeId);
-      });
-    },
-  });
+  const saveAction = useSaveGradeItem(onClose);
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -73,7 +63,7 @@ export function GradeItemSheet({ item, occurrenceId, onClose }: GradeItemSheetPr
             autoFocus={itemId === undefined}
             maxLength={MAX_TODO_TITLE_LENGTH}
             value={form.title}
-            errorMessage={shownResults?.title.errorMessage}
+            errorMessage={visibleResults?.title.errorMessage}
             onChangeText={(title) => setForm({ ...form, title })}
           />
         )}
@@ -84,12 +74,12 @@ export function GradeItemSheet({ item, occurrenceId, onClose }: GradeItemSheetPr
               ? `Shared equally by all ${item.parts.length}`
               : 'Its share of the module'
           }
-          errorMessage={shownResults?.weight.errorMessage}
+          errorMessage={visibleResults?.weight.errorMessage}
         >
           <NumberInput
             accessibilityLabel="Weight in per cent"
             suffix="%"
-            autoFocus={itemId === undefined && isLinked}
+            autoFocus={!hasWeight && isLinked}
             value={form.weightText}
             onChangeText={(weightText) => setForm({ ...form, weightText })}
           />
@@ -98,8 +88,8 @@ export function GradeItemSheet({ item, occurrenceId, onClose }: GradeItemSheetPr
           <ScoreRow
             key={String(part.occurrenceId)}
             part={part}
-            errorMessage={shownResults?.scores[index]?.errorMessage}
-            shouldFocus={itemId !== undefined && form.parts.length === 1 && part.score === null}
+            errorMessage={visibleResults?.scores[index]?.errorMessage}
+            shouldFocus={hasWeight && form.parts.length === 1 && part.score === null}
             onChange={(changes) => changePart(index, changes)}
           />
         ))}

@@ -20,7 +20,7 @@ import { TodoHints } from './TodoHints';
 import { TodoLinks } from './TodoLinks';
 import { TODO_TYPE_OPTIONS } from './todoTypeOptions';
 import { type TodoDefaults, useTodoForm } from './useTodoForm';
-import { LinkedGradeRow } from '../grades/GradeRows';
+import { LinkedGradeRow } from '../grades/LinkedGradeRow';
 
 interface TodoFormSheetProps {
   data: TodoEditorData;

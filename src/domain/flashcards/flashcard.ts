@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import type { FlashcardSchedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
 
@@ -17,12 +15,6 @@ export interface Flashcard extends NoteLocation {
   isKnown: boolean;
   /** Null for a new flashcard. */
   schedule: FlashcardSchedule | null;
-}
-
-/** Suspended flashcards are not counted. */
-export interface FlashcardProgress {
-  knownCount: number;
-  totalCount: number;
 }
 
 /** The notes of some modules. A null date leaves that end of the weeks open. */
@@ -46,13 +38,6 @@ export function createModuleRange(...moduleIds: string[]): NoteRange {
 
 export function listModuleIds(ranges: readonly NoteRange[]): string[] {
   return [...new Set(ranges.flatMap(({ moduleIds }) => moduleIds))];
-}
-
-export function sumProgress(progressList: readonly FlashcardProgress[]): FlashcardProgress {
-  return {
-    knownCount: sum(progressList, ({ knownCount }) => knownCount),
-    totalCount: sum(progressList, ({ totalCount }) => totalCount),
-  };
 }
 
 export function isInRange(

@@ -1,4 +1,10 @@
-import { parseBoundaries, parseCredits, parseScore } from './gradeInput';
+import {
+  createGradeItemForm,
+  isGradeExpected,
+  parseBoundaries,
+  parseCredits,
+  parseScore,
+} from './gradeInput';
 
 describe('parseScore', () => {
   it.each([
@@ -41,4 +47,34 @@ it.each([
   ['2000', { errorMessage: 'Enter a number from 0 to 360.' }],
 ])('parses the credits "%s"', (text, expected) => {
   expect(parseCredits(text)).toEqual(expected);
+});
+
+describe('createGradeItemForm', () => {
+  it.each([
+    ['Essay (40%)', '40'],
+    ['Essay (40%) on tariffs', '40'],
+    ['Quiz [12,5 % of grade]', '12.5'],
+    ['Report, worth 30% overall', '30'],
+    ['Essay 2 - 25%', '25'],
+    ['Is 2% inflation right? (60%)', '60'],
+    ['Is 2% inflation right?', ''],
+    ['Essay (140%)', ''],
+  ])('prefills the weight of "%s" with "%s"', (title, expectedText) => {
+    expect(createGradeItemForm({ title, parts: [] }).weightText).toBe(expectedText);
+  });
+
+  it('prefers a stored weight to the title', () => {
+    expect(createGradeItemForm({ title: 'Essay (40%)', weight: 0, parts: [] }).weightText).toBe(
+      '0',
+    );
+  });
+});
+
+it.each([
+  ['Essay', '2027-02-02', true],
+  ['Essay', '2027-02-03', false],
+  ['Essay', null, false],
+  ['Essay (40%)', '2027-03-01', true],
+])('on 3 February, for "%s" due on %s, isGradeExpected is %s', (title, date, expected) => {
+  expect(isGradeExpected({ title, date }, '2027-02-03')).toBe(expected);
 });

@@ -1,4 +1,5 @@
-import type { EditableGradeItem, GradeItemInput, GradePart, Score } from './gradeItem';
+import type { EditableGradeItem, GradeItemInput, GradePart, GradeSource, Score } from './gradeItem';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { convertDigitsToAscii } from '../text/convertDigitsToAscii';
 import { collapseWhitespace } from '../text/normalizeText';
 
@@ -32,6 +33,12 @@ const DECIMAL_PATTERN = /^(\d{1,4}\.?|\d{0,4}\.\d{1,2})$/;
 const DECIMAL_SEPARATOR_PATTERN = /[,\u066b]/;
 /** Matches the end of "64 %". */
 const PERCENT_SUFFIX_PATTERN = /%\s*$/;
+/**
+ * Captures the number in "Essay (40%)", "Quiz [12,5 % of grade]", "Report worth 30% overall" and
+ * "Essay 40%", but not in "Is 2% inflation right?".
+ */
+const TITLE_WEIGHT_PATTERN =
+  /(?:[([]|\b(?:worth|weight|weighting):?)\s*([\d.,]+)\s*%|(?:^|\s)([\d.,]+)\s*%$/i;
 
 function parseDecimal(text: string): number | null {
   const normalizedText = convertDigitsToAscii(text).trim().replace(DECIMAL_SEPARATOR_PATTERN, '.');
@@ -84,6 +91,17 @@ export function parseBoundaries(texts: readonly string[]): ParseResult<number>[]
   });
 }
 
+function parseTitleWeight(title: string): number | undefined {
+  const [, labelledText, trailingText] =
+    TITLE_WEIGHT_PATTERN.exec(convertDigitsToAscii(title)) ?? [];
+  return parsePercentage(labelledText ?? trailingText ?? '').value;
+}
+
+/** Returns whether the work's date has passed or its title states a weight. */
+export function isGradeExpected({ title, date }: GradeSource, today: CalendarDate): boolean {
+  return (date !== null && date < today) || parseTitleWeight(title) !== undefined;
+}
+
 /** With an `occurrenceId`, the form holds only that part. */
 export function createGradeItemForm(
   { title, weight, parts }: EditableGradeItem,
@@ -92,7 +110,7 @@ export function createGradeItemForm(
   const editedParts = parts.filter((part) => !occurrenceId || part.occurrenceId === occurrenceId);
   return {
     title,
-    weightText: String(weight ?? ''),
+    weightText: String(weight ?? parseTitleWeight(title) ?? ''),
     parts: editedParts.map((part) => ({
       ...part,
       pointsText: String(part.score?.points ?? ''),

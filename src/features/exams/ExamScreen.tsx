@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useExamActions } from '@/components/exams/useExamActions';
-import { LinkedGradeRow } from '@/components/grades/GradeRows';
+import { LinkedGradeRow } from '@/components/grades/LinkedGradeRow';
 import { ExamTodosSection } from '@/components/todo-list/TodoSections';
 import { allExamsQuery } from '@/database/exams';
 import { formatExamListTitle, isExamOver } from '@/domain/exams/exam';

@@ -1,7 +1,7 @@
 import GalleryVerticalEndIcon from 'lucide-react-native/icons/gallery-vertical-end';
 import type { ReactElement } from 'react';
 
-import { sumProgress } from '@/domain/flashcards/flashcard';
+import { formatProgress, sumProgress } from '@/domain/flashcards/progress';
 import { useModules, useSettings } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -17,7 +17,7 @@ import { TopBar } from '@/ui/TopBar';
 import { moduleProgressQuery } from '@/use-cases/flashcards/progressQueries';
 
 import { FlashcardInstructions, NoFlashcardsScreen } from './components/FlashcardInstructions';
-import { formatProgress, KnownProgress } from './components/KnownProgress';
+import { KnownProgress } from './components/KnownProgress';
 import { StartReviewButton } from './components/StartReviewButton';
 
 export function FlashcardsScreen(): ReactElement | null {

@@ -7,7 +7,6 @@ import { ReviewScreen } from './ReviewScreen';
 
 export { DueFlashcardsRow } from './components/DueFlashcardsRow';
 export { ExamFlashcardsSection } from './components/ExamFlashcardsSection';
-export { ModuleFlashcardsRow } from './components/ModuleFlashcardsRow';
 export { TodayFlashcardsCard } from './components/TodayFlashcardsCard';
 export { useAgendaFlashcardCount } from './hooks/useAgendaFlashcardCount';
 

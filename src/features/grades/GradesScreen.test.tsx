@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { scenarios } from '@dev/scenarios/grades.scenarios';
+import { seedTimetable } from '@dev/scenarios/midTerm';
 import { findButton, pressAppButtons } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
 
@@ -53,4 +54,12 @@ it('grades an assignment from its editor', async () => {
   await pressAppButtons(user, 'Save');
 
   expect(await findButton('Mark, Worth 15% · got 64.5%')).toBeOnTheScreen();
+});
+
+it('offers marks and flashcards only in the menu of a module that has neither', async () => {
+  const { user } = await renderApp({ scenario: seedTimetable });
+
+  await pressAppButtons(user, 'All weeks of Microeconomics', 'Module options');
+
+  expect(screen.getAllByRole('button', { name: /^(Marks|Flashcards)/ })).toHaveLength(2);
 });

@@ -6,10 +6,8 @@ import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { ModuleExamsSection } from '@/components/exams/ExamSections';
-import { ModuleGradesRow } from '@/components/grades/GradeRows';
 import { ModuleTodosSection } from '@/components/todo-list/TodoSections';
 import { listModuleSections } from '@/domain/module-notes/moduleWeeks';
-import { ModuleFlashcardsRow } from '@/features/flashcards';
 import { ExportModuleSheet } from '@/features/sharing';
 import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -17,7 +15,6 @@ import { useModuleTermIds } from '@/hooks/useModuleTermIds';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
-import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -26,6 +23,7 @@ import { moduleOutlineQuery } from '@/use-cases/modules/moduleOutline';
 
 import { EditModuleButton } from './components/EditModuleButton';
 import { ModuleHeader } from './components/ModuleHeader';
+import { ModuleToolRows, ModuleToolsButton } from './components/ModuleTools';
 import { ModuleWeekList } from './components/ModuleWeekList';
 
 function NoNotesState({ moduleId }: { moduleId: string }): ReactElement {
@@ -85,14 +83,12 @@ export function ModuleScreen({ route }: ScreenProps<'Module'>): ReactElement | n
               onPress={() => setIsExporting(true)}
             />
           )}
+          <ModuleToolsButton module={module} />
         </TopBar>
       }
     >
       <ModuleHeader module={module} notes={notes} />
-      <ListGroup>
-        {hasNotes && <ModuleFlashcardsRow module={module} />}
-        <ModuleGradesRow module={module} />
-      </ListGroup>
+      <ModuleToolRows module={module} />
       {sections.map((section) => (
         <ModuleWeekList key={section.termId} module={module} section={section} notes={notes} />
       ))}

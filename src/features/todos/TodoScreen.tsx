@@ -4,7 +4,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
-import { LinkedGradeRow } from '@/components/grades/GradeRows';
+import { LinkedGradeRow } from '@/components/grades/LinkedGradeRow';
 import { SavedTodoActions } from '@/components/todo-editor/SavedTodoActions';
 import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoLinks } from '@/components/todo-editor/TodoLinks';

@@ -5,12 +5,11 @@ import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { groupByKey } from '@/domain/collections';
 import {
   filterByRanges,
-  type FlashcardProgress,
   listModuleIds,
   type NoteLocation,
   type NoteRange,
-  sumProgress,
 } from '@/domain/flashcards/flashcard';
+import { type FlashcardProgress, sumProgress } from '@/domain/flashcards/progress';
 
 import type { AppContext } from '../AppContext';
 import { listScopeRanges, REVIEW_TABLES } from './loadReviewQueue';

@@ -1,7 +1,9 @@
 import { listGradeItems } from '@/database/grades';
+import { listOpenTodos } from '@/database/todos';
 import { createManualItem, listScores } from '@/domain/grades/gradeItem';
 import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtures';
 import { buildTodo } from '@test/support/buildTodo';
+import { saveGrade } from '@test/support/saveGrade';
 import {
   addSeries,
   createSeriesTestContext,
@@ -17,12 +19,7 @@ import {
   saveCredits,
   saveGradeItem,
 } from './editGrades';
-import {
-  gradedYearsQuery,
-  gradeSourcesQuery,
-  linkedGradeItemQuery,
-  moduleGradesQuery,
-} from './gradeQueries';
+import { gradedYearsQuery, gradeSourcesQuery, moduleGradesQuery } from './gradeQueries';
 import {
   listDeletedItems,
   purgeDeletedItems,
@@ -36,6 +33,7 @@ import { deleteTodoAndLater, editTodoAndLater } from '../todos/editSeries';
 import { addTodo, deleteTodo, editTodo, restoreTodo } from '../todos/editTodos';
 import { loadActiveTodoItems } from '../todos/loadTodoListItems';
 import { refreshAllSeries } from '../todos/refreshSeries';
+import { setTodoCompleted } from '../todos/setTodoCompleted';
 
 const ESSAY = { title: 'Essay', type: 'assignment', moduleId: 'law' };
 const EXAM = { moduleId: 'law', startsAt: new Date(2027, 4, 21), isAllDay: true, format: 'essay' };
@@ -45,17 +43,9 @@ beforeEach(async () => {
   context = await createSeriesTestContext();
 });
 
-/** Gives the to-do or exam `id` a percentage, or clears it if `points` is null. */
-async function saveGrade(id, points, weight = 40) {
-  const item = await linkedGradeItemQuery.read(context, id);
-  const part = item.parts.find(({ occurrenceId }) => [id, null].includes(occurrenceId));
-  const score = points === null ? null : { points, maxPoints: null };
-  return saveGradeItem(context, item, { title: item.title, weight, parts: [{ ...part, score }] });
-}
-
 async function addGradedEssay(overrides = {}, points = 64) {
   const todoId = await addTodo(context, buildTodo({ ...ESSAY, ...overrides }));
-  return { todoId, ...(await saveGrade(todoId, points)) };
+  return { todoId, ...(await saveGrade(context, todoId, points)) };
 }
 
 const editEssay = (id, overrides) =>
@@ -74,6 +64,18 @@ describe('a graded assignment', () => {
 
   it('shows its weight in the to-do list', async () => {
     expect(await loadActiveTodoItems(context)).toMatchObject([{ description: '40%' }]);
+  });
+
+  it('is completed', async () => {
+    expect(await listOpenTodos(context.database)).toEqual([]);
+  });
+
+  it('stays reopened when its grade is corrected', async () => {
+    await setTodoCompleted(context, todoId, false);
+
+    await saveGrade(context, todoId, 66);
+
+    expect(await listOpenTodos(context.database)).toMatchObject([{ id: todoId }]);
   });
 
   it('keeps its last title after the to-do is purged', async () => {
@@ -123,7 +125,7 @@ describe('a graded assignment', () => {
   it('takes no share of a series that it starts', async () => {
     await editEssay(todoId, { repeatRule: EVERY_FRIDAY });
 
-    await saveGrade((await listSortedTodos(context))[1].id, 80, 30);
+    await saveGrade(context, (await listSortedTodos(context))[1].id, 80, 30);
 
     expect((await readModule()).result).toMatchObject({ totalWeight: 70, gradedShare: 50 });
   });
@@ -137,11 +139,17 @@ describe('a graded assignment', () => {
   });
 });
 
+it('leaves an assignment open when it has only a weight', async () => {
+  const { todoId } = await addGradedEssay({}, null);
+
+  expect(await listOpenTodos(context.database)).toMatchObject([{ id: todoId }]);
+});
+
 describe('a graded exam', () => {
   let examId;
   beforeEach(async () => {
     examId = await saveExam(context, EXAM);
-    await saveGrade(examId, 71);
+    await saveGrade(context, examId, 71);
   });
 
   it('follows an edit of the exam', async () => {
@@ -163,8 +171,12 @@ describe('a series of four with two grades', () => {
   let occurrences;
   beforeEach(async () => {
     occurrences = await addSeries(context);
-    await saveGrade(occurrences[0].id, 60);
-    await saveGrade(occurrences[1].id, 80);
+    await saveGrade(context, occurrences[0].id, 60);
+    await saveGrade(context, occurrences[1].id, 80);
+  });
+
+  it('has two open occurrences', async () => {
+    expect(await listOpenTodos(context.database)).toHaveLength(2);
   });
 
   it('has half of its weight graded', async () => {
@@ -215,17 +227,17 @@ describe('Recently deleted', () => {
   });
 
   it('lists a cleared grade', async () => {
-    await saveGrade(todoId, null);
+    await saveGrade(context, todoId, null);
 
     expect(await listDeletedTitles()).toEqual(['Essay: 64%']);
   });
 
   it.each([
-    ['grade', () => saveGrade(todoId, null), 'Essay: 70%'],
+    ['grade', () => saveGrade(context, todoId, null), 'Essay: 70%'],
     ['item', () => deleteGradeItem(context, itemId), 'Essay'],
   ])('exchanges a restored %s for its replacement', async (_, deleteOriginal, expectedTitle) => {
     await deleteOriginal();
-    await saveGrade(todoId, 70);
+    await saveGrade(context, todoId, 70);
 
     await restoreDeletedItem(context, (await listDeletedItems(context))[0]);
 
@@ -236,7 +248,7 @@ describe('Recently deleted', () => {
   it('counts a restored item instead of its later grade within a series', async () => {
     await deleteGradeItem(context, itemId);
     await editEssay(todoId, { repeatRule: EVERY_FRIDAY });
-    await saveGrade(todoId, 70);
+    await saveGrade(context, todoId, 70);
 
     await restoreGradeItem(context, itemId);
 
@@ -244,7 +256,7 @@ describe('Recently deleted', () => {
   });
 
   it('keeps a grade that is restored twice', async () => {
-    const { deletedGradeIds } = await saveGrade(todoId, null);
+    const { deletedGradeIds } = await saveGrade(context, todoId, null);
     await restoreGrade(context, deletedGradeIds[0]);
 
     await restoreGrade(context, deletedGradeIds[0]);

@@ -20,13 +20,26 @@ import {
 } from '@/domain/grades/gradeItem';
 
 import type { AppContext } from '../AppContext';
+import { writeTodoCompletion } from '../todos/setTodoCompleted';
 
-/** Adds or edits an item. A part without a score moves its grade to Recently deleted. */
+interface SaveResult {
+  itemId: string;
+  deletedGradeIds: string[];
+  completedTodoIds: string[];
+}
+
+/**
+ * Adds or edits an item. A part's first score completes its to-do. A part without a score moves its
+ * grade to Recently deleted.
+ */
 export function saveGradeItem(
-  { database, services: { clock, idGenerator } }: AppContext,
-  { id: itemId = idGenerator.createId(), moduleId, sourceKind, sourceId }: EditableGradeItem,
+  context: AppContext,
+  item: EditableGradeItem,
   { title, weight, parts }: GradeItemInput,
-): Promise<{ itemId: string; deletedGradeIds: string[] }> {
+): Promise<SaveResult> {
+  const { database, services } = context;
+  const { clock, idGenerator } = services;
+  const { id: itemId = idGenerator.createId(), moduleId, sourceKind, sourceId } = item;
   return database.runTransaction(async (transaction) => {
     await upsertGradeItem(transaction, {
       id: itemId,
@@ -37,6 +50,7 @@ export function saveGradeItem(
       weight,
     });
     const deletedGradeIds: string[] = [];
+    const completedTodoIds: string[] = [];
     for (const { occurrenceId, occurrenceDate, score } of parts) {
       const storedGrade = await findPartGrade(transaction, { itemId, occurrenceId });
       if (score) {
@@ -46,8 +60,13 @@ export function saveGradeItem(
         await setGradeDeletedAt(transaction, storedGrade.id, clock.getCurrentTime());
         deletedGradeIds.push(storedGrade.id);
       }
+
+      const todoId = sourceKind === 'todo' ? sourceId : occurrenceId;
+      if (!score || storedGrade || todoId === null) continue;
+      const hasChanged = await writeTodoCompletion(context, transaction, todoId, true);
+      if (hasChanged) completedTodoIds.push(todoId);
     }
-    return { itemId, deletedGradeIds };
+    return { itemId, deletedGradeIds, completedTodoIds };
   });
 }
 

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FlashcardProgress } from '@/domain/flashcards/flashcard';
+import type { FlashcardProgress } from '@/domain/flashcards/progress';
 import { formatCount } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-
-/** Returns, for example, "12 of 40 cards known". */
-export function formatProgress({ knownCount, totalCount }: FlashcardProgress): string {
-  return `${knownCount} of ${formatCount(totalCount, 'card')} known`;
-}
 
 export function KnownProgress({
   progress,

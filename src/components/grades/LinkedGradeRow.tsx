@@ -1,34 +1,18 @@
 import PercentIcon from 'lucide-react-native/icons/percent';
 import { type ReactElement, useState } from 'react';
 
-import { formatAverage, formatScore } from '@/domain/grades/formatGrades';
-import type { Module } from '@/domain/modules/module';
+import { hasGradeItemsQuery } from '@/database/grades';
+import { formatScore } from '@/domain/grades/formatGrades';
+import { isGradeExpected } from '@/domain/grades/gradeInput';
 import { formatWeight, joinDetails } from '@/domain/text/formatText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ToneName } from '@/theme/colors';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
-import { linkedGradeItemQuery, moduleGradesQuery } from '@/use-cases/grades/gradeQueries';
+import { useToday } from '@/ui/TimeProvider';
+import { linkedGradeItemQuery } from '@/use-cases/grades/gradeQueries';
 
 import { GradeItemSheet } from './GradeItemSheet';
-import { useGradeScale } from './useGradeScale';
-
-/** Shows the module's result so far, and opens its grades. */
-export function ModuleGradesRow({ module }: { module: Module }): ReactElement {
-  const average = useDatabaseQuery(moduleGradesQuery, module.id)?.result.average ?? null;
-  const scale = useGradeScale();
-  const { navigateTo } = useAppNavigation();
-  return (
-    <ListRow
-      icon={PercentIcon}
-      tone={module.color}
-      title="Marks"
-      value={average === null ? undefined : formatAverage(average, scale)}
-      onPress={() => navigateTo('Grades', { moduleId: module.id })}
-    />
-  );
-}
 
 interface LinkedGradeRowProps {
   /** The id of a to-do or an exam. */
@@ -37,11 +21,16 @@ interface LinkedGradeRowProps {
   tone?: ToneName;
 }
 
-/** Shows and edits a weight and a grade. Renders nothing for a to-do that cannot have them. */
+/**
+ * Shows and edits a weight and a grade. Renders nothing for a to-do that cannot have them. A student
+ * who has recorded none sees it only where a grade is expected.
+ */
 export function LinkedGradeRow({ id, tone }: LinkedGradeRowProps): ReactElement | null {
   const item = useDatabaseQuery(linkedGradeItemQuery, id);
+  const hasGradeItems = useDatabaseQuery(hasGradeItemsQuery);
+  const today = useToday();
   const [isEditing, setIsEditing] = useState(false);
-  if (!item) return null;
+  if (!item || !(hasGradeItems || isGradeExpected(item, today))) return null;
 
   const { weight, parts } = item;
   const part = parts.find(({ occurrenceId }) => occurrenceId === null || occurrenceId === id);
