@@ -62,6 +62,7 @@ const ARGUMENT_BUILDERS = {
   reviewQueueQuery: () => [{ scope: 'daily', addedIds: [] }],
   searchSuggestionsQuery: () => [{ query: 'demend', moduleId: null }],
   todoEditorQuery: ({ plan }) => [plan.todoId],
+  todoItemsByIdsQuery: ({ plan }) => [[plan.todoId]],
   todoQuery: ({ plan }) => [plan.todoId],
   weekNoteColorsQuery: ({ week }) => [[week.id]],
   weekOverviewQuery: ({ week }) => [week],

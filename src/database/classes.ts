@@ -6,7 +6,7 @@ import { isCancelled, mergeClasses, type TimetableClass } from '@/domain/schedul
 
 import { listSeriesClassesBetween } from './classSeries';
 import type { QueryExecutor } from './Database';
-import { listModuleTerms } from './moduleTerms';
+import { listTermsOfModules } from './moduleTerms';
 import { terms, weeks } from './schema/calendar';
 import { classes, classSeries, modules, moduleTerms } from './schema/modules';
 import { listTerms } from './terms';
@@ -36,10 +36,12 @@ export async function listTimetableClasses(
     .from(classes)
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)));
+  const allClasses = mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end));
+  const moduleIds = new Set(allClasses.map(({ moduleId }) => moduleId));
   return filterTaughtClasses(
-    mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end)),
+    allClasses,
     await listTerms(executor),
-    await listModuleTerms(executor),
+    await listTermsOfModules(executor, [...moduleIds]),
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { ModuleTerm } from '@/domain/modules/moduleTerms';
 
@@ -8,6 +8,10 @@ import { writeInChunks } from './writeInChunks';
 
 export function listModuleTerms(executor: QueryExecutor): Promise<ModuleTerm[]> {
   return executor.select().from(moduleTerms);
+}
+
+export function listTermsOfModules(executor: QueryExecutor, moduleIds: string[]): Promise<ModuleTerm[]> {
+  return executor.select().from(moduleTerms).where(inArray(moduleTerms.moduleId, moduleIds));
 }
 
 export function addModuleTerms(

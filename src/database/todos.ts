@@ -1,4 +1,4 @@
-import { and, between, eq, gte, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Todo } from '@/domain/todos/todo';
@@ -69,6 +69,12 @@ export function listTodos(
       noteId === undefined ? undefined : eq(todos.noteId, noteId),
     ),
   );
+}
+
+export function listTodosByIds(executor: QueryExecutor, todoIds: readonly string[]): Promise<Todo[]> {
+  // One JSON parameter, because SQLite limits the number of parameters.
+  const ids = sql`(select value from json_each(${JSON.stringify(todoIds)}))`;
+  return selectTodos(executor, inArray(todos.id, ids));
 }
 
 /** Returns the open to-dos, and also those completed at or after `completedSince`. */
@@ -210,6 +216,11 @@ export const noteTodosQuery = defineQuery(
   TODO_TABLES,
   async ({ database }, noteId: string | null | undefined) =>
     noteId ? listTodos(database, { noteId }) : [],
+);
+
+/** Includes deleted to-dos, which `listTodosByIds` omits. */
+export const todoTitlesQuery = defineQuery([todos], async ({ database }) =>
+  database.select({ id: todos.id, title: todos.title }).from(todos),
 );
 
 export const todoQuery = defineQuery(

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { type CoreData, coreDataQuery } from '@/database/coreDataQuery';
+import { type CalendarData, calendarDataQuery, type PreferenceData, preferenceDataQuery } from '@/database/coreDataQueries';
 import { getCurrentWeek, type Week } from '@/domain/calendar/week';
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 import type { ModuleTerm } from '@/domain/modules/moduleTerms';
@@ -12,39 +12,41 @@ import { useToday } from '@/ui/TimeProvider';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-const [CoreDataContext, useCoreData] = createRequiredContext<CoreData>('CoreDataContext');
+const [CalendarDataContext, useCalendarData] = createRequiredContext<CalendarData>('CalendarDataContext');
+const [PreferenceDataContext, usePreferenceData] = createRequiredContext<PreferenceData>('PreferenceDataContext');
 const [ListedModulesContext, useListedModules] =
   createRequiredContext<ListedModule[]>('ListedModulesContext');
 
 function ListedModulesProvider({ children }: { children: ReactNode }): ReactElement {
-  const coreData = useCoreData();
+  const { weeks, modules, moduleTerms } = useCalendarData();
   const currentWeek = useCurrentWeek();
   const listedModules = useMemo(() => {
-    const sections = splitIntoTermSections(coreData.weeks);
+    const sections = splitIntoTermSections(weeks);
     const currentTermId = currentWeek && findTermSection(sections, currentWeek.id)?.termId;
-    return sortModulesByTerm(coreData.modules, coreData.moduleTerms, sections, currentTermId);
-  }, [coreData.modules, coreData.moduleTerms, coreData.weeks, currentWeek]);
+    return sortModulesByTerm(modules, moduleTerms, sections, currentTermId);
+  }, [modules, moduleTerms, weeks, currentWeek]);
   return <ListedModulesContext value={listedModules}>{children}</ListedModulesContext>;
 }
 
 /** Renders `children` once the data that nearly every screen needs is loaded. */
 export function CoreDataProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const coreData = useDatabaseQuery(coreDataQuery);
-  if (!coreData) return null;
+  const calendarData = useDatabaseQuery(calendarDataQuery);
+  const preferenceData = useDatabaseQuery(preferenceDataQuery);
+  if (!calendarData || !preferenceData) return null;
   return (
-    <CoreDataContext value={coreData}>
+    <PreferenceDataContext value={preferenceData}><CalendarDataContext value={calendarData}>
       <ListedModulesProvider>{children}</ListedModulesProvider>
-    </CoreDataContext>
+    </CalendarDataContext></PreferenceDataContext>
   );
 }
 
 export function useSettings(): Settings {
-  return useCoreData().settings;
+  return usePreferenceData().settings;
 }
 
 /** Returns every week, sorted and contiguous. It is empty before set-up. */
 export function useWeeks(): Week[] {
-  return useCoreData().weeks;
+  return useCalendarData().weeks;
 }
 
 /** Returns the modules that are not deleted, those of the current term first. */
@@ -53,12 +55,12 @@ export function useModules(): ListedModule[] {
 }
 
 export function useModuleTerms(): ModuleTerm[] {
-  return useCoreData().moduleTerms;
+  return useCalendarData().moduleTerms;
 }
 
 /** To gate a feature, use `useEntitlement` instead. */
 export function usePurchasedEntitlements(): Entitlement[] {
-  return useCoreData().purchasedEntitlements;
+  return usePreferenceData().purchasedEntitlements;
 }
 
 export function useCurrentWeek(): Week | undefined {

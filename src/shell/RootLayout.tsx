@@ -5,7 +5,7 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
 
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useActiveAppearance } from '@/hooks/useActiveAppearance';
@@ -60,7 +60,8 @@ function NavigationRoot(): ReactElement {
   );
 }
 
-export function RootLayout(): ReactElement {
+/** Renders every minute, because Plus can expire. `children` keep their identity, so they do not. */
+function SettingsThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { fontId, colorSchemePreference } = useSettings();
   const { palettes } = COLOR_THEMES[useActiveAppearance().colorThemeId];
   return (
@@ -69,7 +70,15 @@ export function RootLayout(): ReactElement {
       fontId={fontId}
       colorSchemePreference={colorSchemePreference}
     >
-      <NavigationRoot />
+      {children}
     </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  return (
+    <SettingsThemeProvider>
+      <NavigationRoot />
+    </SettingsThemeProvider>
   );
 }

@@ -134,6 +134,15 @@ describe('screens opened from This Week', () => {
     ]);
   });
 
+  it('finds a to-do by its title', async () => {
+    const { user } = await renderApp({ scenario: seedMidTerm });
+    await user.press(await findButton('Search'));
+
+    await user.paste(await screen.findByLabelText('Search notes and to-dos'), 'problem set');
+
+    expect(await screen.findByRole('checkbox', { name: /Problem set 3/ })).toBeOnTheScreen();
+  });
+
   it('searches for a suggested spelling', async () => {
     const { user } = await renderApp({ scenario: seedMidTerm });
     await user.press(await findButton('Search'));

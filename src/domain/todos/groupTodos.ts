@@ -90,7 +90,7 @@ export function filterTodoItems(
 }
 
 /** Returns the items whose title matches `query` as the text of a note would. */
-export function searchTodoItems(items: readonly TodoListItem[], query: string): TodoListItem[] {
+export function searchTodoItems<Item extends { title: string }>(items: readonly Item[], query: string): Item[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return [];
 

@@ -1,4 +1,4 @@
-import { coreDataQuery } from '@/database/coreDataQuery';
+import { calendarDataQuery } from '@/database/coreDataQueries';
 import { listModules } from '@/database/modules';
 import { listTerms } from '@/database/terms';
 import { getCurrentWeek } from '@/domain/calendar/week';
@@ -15,7 +15,7 @@ import { saveCalendarProfile, saveTerm } from './editTerms';
 import { editModule } from '../modules/editModules';
 
 async function getOpeningWeek(context, today) {
-  return getCurrentWeek((await coreDataQuery.read(context)).weeks, today);
+  return getCurrentWeek((await calendarDataQuery.read(context)).weeks, today);
 }
 
 describe('a week with classes after the last term', () => {

@@ -3,13 +3,11 @@ import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import NotebookTextIcon from 'lucide-react-native/icons/notebook-text';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import SpellCheckIcon from 'lucide-react-native/icons/spell-check';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TodoList } from '@/components/todo-list/TodoList';
-import { filterTodoItems, searchTodoItems } from '@/domain/todos/groupTodos';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -20,10 +18,10 @@ import { screenStyles } from '@/ui/Screen';
 import { ScrollBody } from '@/ui/ScrollScreen';
 import { Section, SectionHeader } from '@/ui/Section';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
-import { allTodoItemsQuery } from '@/use-cases/todos/loadTodoListItems';
 
 import { NoteResultCard } from './NoteResultCard';
 import { useNoteSearch } from '../hooks/useNoteSearch';
+import { useTodoSearch } from '../hooks/useTodoSearch';
 
 interface SearchResultsProps {
   query: string;
@@ -79,13 +77,9 @@ export const SearchResults = memo(function SearchResults({
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<NoteSearchResult>>(null);
   const { results, suggestions, hasMoreResults, loadMoreResults } = useNoteSearch(query, moduleId);
-  const allTodos = useDatabaseQuery(allTodoItemsQuery);
-  const todos = useMemo(
-    () => searchTodoItems(filterTodoItems(allTodos ?? [], { moduleId, type: null }), query),
-    [allTodos, moduleId, query],
-  );
+  const todos = useTodoSearch(query, moduleId);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, moduleId]);
-  if (!results) return null;
+  if (!results || !todos) return null;
 
   if (results.length === 0 && todos.length === 0) {
     const allModulesAction = { label: 'Search all modules', onPress: () => onChangeModule(null) };

@@ -20,11 +20,14 @@ import { getSettings } from './settings';
 import { listTerms } from './terms';
 import { listWeeks } from './weeks';
 
-export interface CoreData {
-  settings: Settings;
+export interface CalendarData {
   weeks: Week[];
   modules: Module[];
   moduleTerms: ModuleTerm[];
+}
+
+export interface PreferenceData {
+  settings: Settings;
   purchasedEntitlements: Entitlement[];
 }
 
@@ -37,13 +40,20 @@ async function listDisplayedWeeks(executor: QueryExecutor): Promise<Week[]> {
   });
 }
 
-export const coreDataQuery = defineQuery(
-  [settings, calendarProfiles, deviceState, ...CLASS_TABLES],
-  async ({ database }): Promise<CoreData> => ({
-    settings: await getSettings(database),
+export const calendarDataQuery = defineQuery(
+  [calendarProfiles, ...CLASS_TABLES],
+  async ({ database }): Promise<CalendarData> => ({
     weeks: await listDisplayedWeeks(database),
     modules: await listModules(database),
     moduleTerms: await listModuleTerms(database),
+  }),
+);
+
+/** Separate from the calendar, which grows each year, because each foreground writes `deviceState`. */
+export const preferenceDataQuery = defineQuery(
+  [settings, deviceState],
+  async ({ database }): Promise<PreferenceData> => ({
+    settings: await getSettings(database),
     purchasedEntitlements: await listPurchasedEntitlements(database),
   }),
 );
