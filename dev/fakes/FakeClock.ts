@@ -1,3 +1,5 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
+
 import type { Clock } from '@/services/Clock';
 import { ListenerSet } from '@/services/ListenerSet';
 
@@ -20,7 +22,10 @@ export class FakeClock implements Clock {
     this.listeners.emit();
   }
 
+  /** Like the device's clock, it notifies only when the minute changes. */
   advanceTime(durationMs: number): void {
-    this.setCurrentTime(new Date(this.currentTime.getTime() + durationMs));
+    const previousTime = this.currentTime;
+    this.currentTime = new Date(previousTime.getTime() + durationMs);
+    if (!isSameMinute(previousTime, this.currentTime)) this.listeners.emit();
   }
 }
