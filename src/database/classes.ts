@@ -36,7 +36,10 @@ export async function listTimetableClasses(
     .from(classes)
     .innerJoin(modules, eq(modules.id, classes.moduleId))
     .where(and(gte(classes.startsAt, start), lt(classes.startsAt, end), isNull(modules.deletedAt)));
-  const allClasses = mergeClasses(feedClasses, await listSeriesClassesBetween(executor, start, end));
+  const allClasses = mergeClasses(
+    feedClasses,
+    await listSeriesClassesBetween(executor, start, end),
+  );
   const moduleIds = new Set(allClasses.map(({ moduleId }) => moduleId));
   return filterTaughtClasses(
     allClasses,

@@ -10,7 +10,10 @@ export function listModuleTerms(executor: QueryExecutor): Promise<ModuleTerm[]> 
   return executor.select().from(moduleTerms);
 }
 
-export function listTermsOfModules(executor: QueryExecutor, moduleIds: string[]): Promise<ModuleTerm[]> {
+export function listTermsOfModules(
+  executor: QueryExecutor,
+  moduleIds: string[],
+): Promise<ModuleTerm[]> {
   return executor.select().from(moduleTerms).where(inArray(moduleTerms.moduleId, moduleIds));
 }
 

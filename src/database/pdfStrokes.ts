@@ -97,6 +97,7 @@ export async function removeDeletedPdfSelection(
 
 /** The selections of a PDF that no note shows are hidden with it. */
 export function listDeletedPdfSelections(executor: QueryExecutor): Promise<DeletedItemSummary[]> {
+  // The cross join makes SQLite start from the selections instead of scanning every attachment.
   return executor
     .select({
       id: deletedPdfSelections.id,
@@ -105,10 +106,11 @@ export function listDeletedPdfSelections(executor: QueryExecutor): Promise<Delet
       weekId: notes.weekId,
     })
     .from(deletedPdfSelections)
-    .innerJoin(assets, eq(assets.id, deletedPdfSelections.assetId))
-    .innerJoin(noteAssets, and(eq(noteAssets.assetId, assets.id), eq(noteAssets.isInBody, true)))
+    .crossJoin(noteAssets)
+    .innerJoin(assets, eq(assets.id, noteAssets.assetId))
     .innerJoin(notes, and(eq(notes.id, noteAssets.noteId), isNull(notes.deletedAt)))
     .innerJoin(modules, and(eq(modules.id, notes.moduleId), isNull(modules.deletedAt)))
+    .where(and(eq(noteAssets.assetId, deletedPdfSelections.assetId), eq(noteAssets.isInBody, true)))
     .groupBy(deletedPdfSelections.id);
 }
 

@@ -71,7 +71,10 @@ export function listTodos(
   );
 }
 
-export function listTodosByIds(executor: QueryExecutor, todoIds: readonly string[]): Promise<Todo[]> {
+export function listTodosByIds(
+  executor: QueryExecutor,
+  todoIds: readonly string[],
+): Promise<Todo[]> {
   // One JSON parameter, because SQLite limits the number of parameters.
   const ids = sql`(select value from json_each(${JSON.stringify(todoIds)}))`;
   return selectTodos(executor, inArray(todos.id, ids));

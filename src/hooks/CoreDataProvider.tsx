@@ -1,6 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { type CalendarData, calendarDataQuery, type PreferenceData, preferenceDataQuery } from '@/database/coreDataQueries';
+import {
+  type CalendarData,
+  calendarDataQuery,
+  type PreferenceData,
+  preferenceDataQuery,
+} from '@/database/coreDataQueries';
 import { getCurrentWeek, type Week } from '@/domain/calendar/week';
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 import type { ModuleTerm } from '@/domain/modules/moduleTerms';
@@ -12,8 +17,10 @@ import { useToday } from '@/ui/TimeProvider';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-const [CalendarDataContext, useCalendarData] = createRequiredContext<CalendarData>('CalendarDataContext');
-const [PreferenceDataContext, usePreferenceData] = createRequiredContext<PreferenceData>('PreferenceDataContext');
+const [CalendarDataContext, useCalendarData] =
+  createRequiredContext<CalendarData>('CalendarDataContext');
+const [PreferenceDataContext, usePreferenceData] =
+  createRequiredContext<PreferenceData>('PreferenceDataContext');
 const [ListedModulesContext, useListedModules] =
   createRequiredContext<ListedModule[]>('ListedModulesContext');
 
@@ -34,9 +41,11 @@ export function CoreDataProvider({ children }: { children: ReactNode }): ReactEl
   const preferenceData = useDatabaseQuery(preferenceDataQuery);
   if (!calendarData || !preferenceData) return null;
   return (
-    <PreferenceDataContext value={preferenceData}><CalendarDataContext value={calendarData}>
-      <ListedModulesProvider>{children}</ListedModulesProvider>
-    </CalendarDataContext></PreferenceDataContext>
+    <PreferenceDataContext value={preferenceData}>
+      <CalendarDataContext value={calendarData}>
+        <ListedModulesProvider>{children}</ListedModulesProvider>
+      </CalendarDataContext>
+    </PreferenceDataContext>
   );
 }
 

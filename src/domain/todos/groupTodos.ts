@@ -90,7 +90,10 @@ export function filterTodoItems(
 }
 
 /** Returns the items whose title matches `query` as the text of a note would. */
-export function searchTodoItems<Item extends { title: string }>(items: readonly Item[], query: string): Item[] {
+export function searchTodoItems<Item extends { title: string }>(
+  items: readonly Item[],
+  query: string,
+): Item[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return [];
 

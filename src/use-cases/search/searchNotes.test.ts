@@ -169,11 +169,15 @@ describe('searchNotes with over 500 matching notes', () => {
   });
 
   it('returns the oldest notes when their module is selected', async () => {
-    expect(await searchNotes(largeContext, { query: 'pre', moduleId: 'module-0' })).toHaveLength(25);
+    expect(await searchNotes(largeContext, { query: 'pre', moduleId: 'module-0' })).toHaveLength(
+      25,
+    );
   });
 
   it('returns every note when the limit allows it', async () => {
-    expect(await searchNotes(largeContext, { query: 'pre', moduleId: null, limit: 550 })).toHaveLength(529);
+    expect(
+      await searchNotes(largeContext, { query: 'pre', moduleId: null, limit: 550 }),
+    ).toHaveLength(529);
   });
 });
 

@@ -6,7 +6,13 @@ import { listExams } from '@/database/exams';
 import { GRADE_TABLES, listGradeItems } from '@/database/grades';
 import { listModules } from '@/database/modules';
 import { getPlanProgressByTodoId, listPlanStepItems, PLAN_TABLES } from '@/database/planSteps';
-import { listOpenTodos, listTodos, listTodosByIds, listTodosDueBetween, TODO_TABLES } from '@/database/todos';
+import {
+  listOpenTodos,
+  listTodos,
+  listTodosByIds,
+  listTodosDueBetween,
+  TODO_TABLES,
+} from '@/database/todos';
 import { getWeightsById } from '@/domain/grades/gradeItem';
 import type { PlanStepListItem } from '@/domain/plans/plan';
 import type { DueRange } from '@/domain/todos/groupTodos';
@@ -72,8 +78,10 @@ export const allTodoItemsQuery = defineQuery(TODO_LIST_TABLES, async ({ database
 );
 
 /** The to-dos with `todoIds`, and every plan step. */
-export const todoItemsByIdsQuery = defineQuery(TODO_LIST_TABLES, async ({ database }, todoIds: string[]) =>
-  buildItems(database, await listTodosByIds(database, todoIds), () => true),
+export const todoItemsByIdsQuery = defineQuery(
+  TODO_LIST_TABLES,
+  async ({ database }, todoIds: string[]) =>
+    buildItems(database, await listTodosByIds(database, todoIds), () => true),
 );
 
 export const dueTodoItemsQuery = defineQuery(TODO_LIST_TABLES, loadDueTodoItems);
