@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { DrawingElement, ElementContent } from '@/domain/drawing/drawingElement';
@@ -18,7 +19,12 @@ export const drawingElements = sqliteTable(
     assetId: text().references(() => assets.id),
     data: text({ mode: 'json' }).$type<ElementContent>().notNull(),
   },
-  (table) => [index('drawing_elements_note').on(table.noteId, table.sortIndex)],
+  (table) => [
+    index('drawing_elements_note').on(table.noteId, table.sortIndex),
+    index('drawing_elements_asset')
+      .on(table.assetId)
+      .where(sql`asset_id IS NOT NULL`),
+  ],
 );
 
 /** One row per deleted lasso selection. */

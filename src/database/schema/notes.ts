@@ -42,6 +42,10 @@ export const notes = sqliteTable(
       .where(sql`deleted_at IS NULL`),
     index('notes_module').on(table.moduleId),
     index('notes_created_at').on(table.createdAt),
+    index('notes_updated_at').on(table.updatedAt),
+    index('notes_deleted_at')
+      .on(table.deletedAt)
+      .where(sql`deleted_at IS NOT NULL`),
   ],
 );
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { TimeOfDay } from '@/domain/todos/deadline';
@@ -38,6 +39,9 @@ export const todos = sqliteTable(
     index('todos_completed_at').on(table.completedAt, table.dueDate),
     index('todos_due_date').on(table.dueDate),
     index('todos_note').on(table.noteId),
+    index('todos_deleted_at')
+      .on(table.deletedAt)
+      .where(sql`deleted_at IS NOT NULL`),
   ],
 );
 
