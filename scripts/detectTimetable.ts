@@ -6,6 +6,7 @@ import { format } from 'date-fns/format';
 
 import { recognizeUniversity } from '@/domain/terms/recognizeUniversity';
 import { detectTimetable } from '@/domain/timetable/detection/detectTimetable';
+import { detectLikelyTerms } from '@/domain/timetable/detectTerms';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { UserFacingError } from '@/domain/UserFacingError';
 
@@ -24,7 +25,7 @@ function printTimetable(): void {
     process.env.TZ = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
   const calendar = parseIcsCalendar(readFileSync(inputPath, 'utf8'));
-  const { modules, terms, exams, deadlines, platformDeadlines } = detectTimetable(calendar.events);
+  const { modules, exams, deadlines, platformDeadlines } = detectTimetable(calendar.events);
   const university = recognizeUniversity({
     sourceTexts: [calendar.name ?? '', ...calendar.sourceHints],
     events: calendar.events,
@@ -35,7 +36,7 @@ function printTimetable(): void {
     modules: modules
       .filter(({ isLikelyModule }) => isLikelyModule)
       .map(({ code, title }) => ({ code, title })),
-    terms,
+    terms: detectLikelyTerms(modules),
     exams: exams.map(({ module, startsAt }) => ({ moduleCode: module?.code ?? null, startsAt })),
     deadlines: [...deadlines, ...platformDeadlines].map(
       ({ eventId, title, module, startsAt, isAllDay }) => ({

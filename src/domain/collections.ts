@@ -1,15 +1,20 @@
+export function addToGroup<Item, Key>(
+  groups: Map<Key, [Item, ...Item[]]>,
+  key: Key,
+  item: Item,
+): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** Groups `items` by key, in order of first appearance. Hermes has no `Map.groupBy`. */
 export function groupByKey<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
 ): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
   return groups;
 }
 

@@ -9,6 +9,8 @@ const SIGN_IN_PAGE_PATTERN =
 const CALENDAR_START_PATTERN = /BEGIN:VCALENDAR/i;
 /** "BEGIN:VEVENT" or "END:VCALENDAR" */
 const DELIMITER_PATTERN = /(?:BEGIN|END):V[A-Z]+/gi;
+/** Some servers append a page or a log to the calendar. */
+const MAX_TRAILER_LENGTH = 500_000;
 
 function getStatusFailure(status: number): LinkFailure {
   if (status === 401 || status === 403) return 'signInRequired';
@@ -27,7 +29,7 @@ export function* parseLinkResponse({
   if (status !== 200) throw new CalendarLinkError(getStatusFailure(status));
   if (!CALENDAR_START_PATTERN.test(text))
     throw new CalendarLinkError(SIGN_IN_PAGE_PATTERN.test(text) ? 'signInRequired' : 'notCalendar');
-  const lastDelimiter = text.match(DELIMITER_PATTERN)?.at(-1);
+  const lastDelimiter = text.slice(-MAX_TRAILER_LENGTH).match(DELIMITER_PATTERN)?.at(-1);
   if (lastDelimiter?.toUpperCase() !== 'END:VCALENDAR') throw new CalendarLinkError('truncated');
   yield;
   try {

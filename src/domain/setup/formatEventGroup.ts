@@ -4,6 +4,7 @@ import { formatCount } from '../text/formatText';
 import type { EventGroup } from '../timetable/corrections/eventGroups';
 import type { EventRole } from '../timetable/corrections/timetableEntry';
 import { findMode } from '../timetable/statistics';
+import { getWeeklySlotKey } from '../timetable/weekIndex';
 
 export const ROLE_LABELS: Record<EventRole, string> = {
   class: 'Class',
@@ -24,7 +25,7 @@ function formatTimes({ entries }: EventGroup, formatter: DateFormatter): string 
   const [first, ...others] = entries;
   const last = others.at(-1);
   if (!last) return formatter.formatDate(first.startsAt);
-  const slots = entries.map(({ startsAt }) => `${startsAt.getDay()} ${startsAt.getHours()}`);
+  const slots = entries.map(({ startsAt }) => getWeeklySlotKey(startsAt));
   const usualSlot = findMode(slots);
   const usualEntry = entries[slots.indexOf(usualSlot?.value ?? '')];
   const isWeekly = (usualSlot?.count ?? 0) >= MIN_WEEKLY_SLOT_SHARE * entries.length;

@@ -8,13 +8,14 @@ import { type CalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import { countWeeksBetween, getWeekStartDate } from '../calendar/weekGrid';
 import { groupByKey } from '../collections';
 import { memoizeByKey } from '../timetable/memoizeByKey';
+import { getWeeklySlotKey } from '../timetable/weekIndex';
 
 const MAX_SPARSE_CLASS_COUNT = 2;
 /** Of the term's median number of classes a week. */
 const MAX_SPARSE_CLASS_SHARE = 0.25;
 
-function getWeeklySlotKey({ matchKey, startsAt }: TermClass): string {
-  return `${matchKey}\n${startsAt.getDay()}\n${startsAt.getHours()}`;
+function getModuleSlotKey({ matchKey, startsAt }: TermClass): string {
+  return `${matchKey}\n${getWeeklySlotKey(startsAt)}`;
 }
 
 /**
@@ -27,7 +28,7 @@ export function addSparseBreaks(
   profile: CalendarProfile,
 ): TermDates {
   const selectedClasses = classes.filter(({ isUnselected }) => !isUnselected);
-  const classesBySlot = groupByKey(selectedClasses, getWeeklySlotKey);
+  const classesBySlot = groupByKey(selectedClasses, getModuleSlotKey);
   const getWeekDate = memoizeByKey((date: CalendarDate) =>
     getWeekStartDate(date, profile.numbering.firstWeekday),
   );
@@ -44,7 +45,7 @@ export function addSparseBreaks(
     if (!weekClasses || weekClasses.length > maxClassCount) return false;
     return (
       nominalBreakIndexes.includes(countWeeksBetween(term.startDate, date)) ||
-      weekClasses.every((item) => classesBySlot.get(getWeeklySlotKey(item))?.length === 1)
+      weekClasses.every((item) => classesBySlot.get(getModuleSlotKey(item))?.length === 1)
     );
   }
 

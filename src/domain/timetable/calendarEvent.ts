@@ -1,5 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 /** Only this many characters of an event's title, notes or location are read. */
 export const MAX_EVENT_TEXT_LENGTH = 2000;
+/** The day on which the clocks go back. */
+export const LONGEST_DAY_MS = 25 * millisecondsInHour;
 
 /** One occurrence from a device calendar or an `.ics` file. */
 export interface CalendarEvent {

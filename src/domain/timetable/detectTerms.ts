@@ -86,7 +86,7 @@ function mergeSpans(
   return mergedSpans;
 }
 
-/** Stage 9: returns the spans of weeks in which `classes` are taught, in the device's time zone. */
+/** Returns the spans of weeks in which `classes` are taught, in the device's time zone. */
 export function detectTerms(classes: readonly TermClass[]): ObservedTerm[] {
   const taughtClasses = classes.filter(isTeachingClass);
   const classesByWeek = groupByKey(taughtClasses, ({ startsAt }) => getWeekIndex(startsAt));
@@ -135,4 +135,12 @@ export function detectModuleTerms(
       (date) => !otherWeeks.has(getWeekIndex(parseCalendarDate(date))),
     ),
   }));
+}
+
+/** Returns the terms of the likely `modules`, before a calendar system is applied. */
+export function detectLikelyTerms(modules: readonly DetectedModule[]): ObservedTerm[] {
+  return detectModuleTerms(
+    modules.filter(({ isLikelyModule }) => isLikelyModule),
+    modules.filter(({ isLikelyModule }) => !isLikelyModule),
+  );
 }

@@ -60,8 +60,6 @@ export interface PlatformDeadline extends DetectedAssessment {
 export interface DetectedTimetable {
   /** Likely modules first, each part in order of first class. */
   modules: DetectedModule[];
-  /** Observed in the classes of likely modules. */
-  terms: ObservedTerm[];
   exams: DetectedAssessment[];
   deadlines: DetectedAssessment[];
   /** Holidays, notices and other events that the app has no use for. */

@@ -15,3 +15,8 @@ export function getWeekIndex(instant: Date): number {
 export function getMondayOfWeekIndex(weekIndex: number): CalendarDate {
   return addCalendarDays(FIRST_MONDAY, weekIndex * daysInWeek);
 }
+
+/** Equal for instants on the same weekday and in the same hour. */
+export function getWeeklySlotKey(instant: Date): string {
+  return `${instant.getDay()} ${instant.getHours()}`;
+}

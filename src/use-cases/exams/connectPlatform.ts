@@ -20,7 +20,7 @@ export async function detectPlatformSource(
 ): Promise<PlatformSource> {
   return {
     platformDeadlines: await runInTimeSlices(detectPlatformDeadlines(events)),
-    cancellations: listCancellations(events),
+    cancellations: await runInTimeSlices(listCancellations(events)),
   };
 }
 

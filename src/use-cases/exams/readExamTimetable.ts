@@ -22,7 +22,7 @@ async function createExamFeed(
   return {
     sourceId,
     assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events))),
-    cancellations: toAssessments('exam', listCancellations(events)),
+    cancellations: toAssessments('exam', await runInTimeSlices(listCancellations(events))),
   };
 }
 

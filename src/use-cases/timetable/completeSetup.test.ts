@@ -64,7 +64,7 @@ describe('getCalendarChoices', () => {
   });
 });
 
-describe('readFileSnapshot', () => {
+describe('readFileTimetable', () => {
   it('reads a file at the size limit', async () => {
     const file = { ...pickIcsFile(context, [LECTURES]), byteCount: MAX_ICS_BYTE_COUNT };
 

@@ -8,6 +8,7 @@ import {
 } from '@test/support/buildCalendarEvents';
 
 import { detectTimetable } from './detectTimetable';
+import { detectLikelyTerms } from '../detectTerms';
 
 const FIRST_CLASS_TIME = new Date(2026, 9, 5, 9);
 const INDUCTION_TIME = new Date(2026, 8, 30, 14);
@@ -44,17 +45,23 @@ describe('an induction', () => {
   ])('does not start the term as $title', (fields) => {
     const induction = buildCalendarEvent({ ...fields, startsAt: INDUCTION_TIME });
 
-    const { terms } = detectTimetable([induction, ...buildEventSeries('AB1234 Algebra - Lecture')]);
+    const { modules } = detectTimetable([
+      induction,
+      ...buildEventSeries('AB1234 Algebra - Lecture'),
+    ]);
 
-    expect(terms[0].startDate).toBe('2026-10-05');
+    expect(detectLikelyTerms(modules)[0].startDate).toBe('2026-10-05');
   });
 
   it('starts the term when it is in the weekly slot of its module', () => {
     const [first, ...others] = buildEventSeries('AB1234 Lecture');
 
-    const { terms } = detectTimetable([{ ...first, title: 'AB1234 Lecture: Welcome' }, ...others]);
+    const { modules } = detectTimetable([
+      { ...first, title: 'AB1234 Lecture: Welcome' },
+      ...others,
+    ]);
 
-    expect(terms[0].startDate).toBe('2026-10-05');
+    expect(detectLikelyTerms(modules)[0].startDate).toBe('2026-10-05');
   });
 
   it('is no module when it has a code of its own', () => {

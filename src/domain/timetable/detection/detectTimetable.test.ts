@@ -9,6 +9,7 @@ import {
 
 import { detectExamTimetable, detectTimetable } from './detectTimetable';
 import layouts from './layouts.fixture.json';
+import { detectLikelyTerms } from '../detectTerms';
 
 const EXAM_TIME = new Date(2027, 0, 12, 9, 30);
 const EXAM_DAY = { isAllDay: true, startsAt: new Date(2027, 0, 12), endsAt: new Date(2027, 0, 13) };
@@ -79,7 +80,6 @@ describe('detectTimetable', () => {
   it('returns nothing for an empty calendar', () => {
     expect(detectTimetable([])).toEqual({
       modules: [],
-      terms: [],
       exams: [],
       deadlines: [],
       ignoredEvents: [],
@@ -119,7 +119,9 @@ describe('detectTimetable', () => {
   it('does not extend a term with personal events', () => {
     const events = [...buildEventSeries('AB1234 Algebra', 8), ...buildEventSeries('Gym', 20)];
 
-    expect(detectTimetable(events).terms[0].lastTeachingWeekStartDate).toBe('2026-11-23');
+    const [term] = detectLikelyTerms(detectTimetable(events).modules);
+
+    expect(term.lastTeachingWeekStartDate).toBe('2026-11-23');
   });
 
   it('links an exam without a code to its module', () => {

@@ -1,10 +1,15 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
-import { groupByKey } from '../../collections';
-import { type Computation, mapInSteps, runToCompletion, scaleProgress } from '../../computation';
-import type { CalendarEvent } from '../calendarEvent';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  groupInSteps,
+  mapInSteps,
+  runToCompletion,
+  scaleProgress,
+  sortInSteps,
+} from '../../computation';
+import { type CalendarEvent, LONGEST_DAY_MS } from '../calendarEvent';
 import type { DetectedAssessment, DetectedTimetable } from '../detectedTimetable';
-import { detectModuleTerms } from '../detectTerms';
 import { memoizeByKey } from '../memoizeByKey';
 import { listCancellations } from './listCancellations';
 import { separatePlatformEvents } from '../platforms/separatePlatformEvents';
@@ -26,9 +31,6 @@ import { removeConstantExamWord } from './stages/removeConstantExamWord';
 import { selectCodes } from './stages/selectCodes';
 import { joinLocations, toAssessment, toSittings } from './stages/toSittings';
 
-/** The day on which the clocks go back. */
-const LONGEST_DAY_MS = 25 * millisecondsInHour;
-
 /** Merges the copies of an event that two calendars hold. */
 function* mergeDuplicates(events: readonly CalendarEvent[]): Computation<CalendarEvent[]> {
   // Keys hold numbers, so that a series does not copy its notes once per occurrence.
@@ -36,53 +38,41 @@ function* mergeDuplicates(events: readonly CalendarEvent[]): Computation<Calenda
   const getTextId = memoizeByKey<string, number>(() => (textCount += 1));
   const getKey = ({ startsAt, endsAt, title, notes }: CalendarEvent): string =>
     [startsAt.getTime(), endsAt.getTime(), getTextId(title), getTextId(notes)].join();
-  const keyedEvents = yield* mapInSteps(events, (event) => ({ event, key: getKey(event) }));
-  return [...groupByKey(keyedEvents, ({ key }) => key).values()].map((copies) => {
-    if (copies.length === 1) return copies[0].event;
-    return { ...copies[0].event, location: joinLocations(copies.map(({ event }) => event)) };
-  });
+  const copiesByKey = yield* groupInSteps(events, getKey);
+  return yield* mapInSteps([...copiesByKey.values()], (copies) =>
+    copies.length === 1 ? copies[0] : { ...copies[0], location: joinLocations(copies) },
+  );
+}
+
+function* normalizeEvents(events: readonly CalendarEvent[]): Computation<CalendarEvent[]> {
+  const activeEvents = yield* filterInSteps(events, ({ isCancelled }) => !isCancelled);
+  const uniqueEvents = yield* mergeDuplicates(activeEvents);
+  const sortedEvents = yield* sortInSteps(uniqueEvents, ({ startsAt }) => startsAt.getTime());
+  return yield* removeConstantExamWord(sortedEvents);
 }
 
 function* identifyEvents(
   events: readonly CalendarEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): Computation<{ identifiedEvents: IdentifiedEvent[]; markers: ClassifiedEvent[] }> {
-  const activeEvents = events.filter(({ isCancelled }) => !isCancelled);
-  const uniqueEvents = yield* scaleProgress(mergeDuplicates(activeEvents), 0, 0.1);
-  const sortedEvents = uniqueEvents.sort(
-    (left, right) => left.startsAt.getTime() - right.startsAt.getTime(),
-  );
-  yield;
-  const parsedEvents = yield* scaleProgress(
-    parseEvents(removeConstantExamWord(sortedEvents)),
-    0.1,
-    0.6,
-  );
-  const typedEvents = learnClassTypes(parsedEvents);
-  yield;
+  const sortedEvents = yield* scaleProgress(normalizeEvents(events), 0, 0.1);
+  const parsedEvents = yield* scaleProgress(parseEvents(sortedEvents), 0.1, 0.55);
+  const typedEvents = yield* scaleProgress(learnClassTypes(parsedEvents), 0.55, 0.6);
   const classifiedEvents = yield* scaleProgress(
     classifyEvents(typedEvents, knownMatchKeys),
     0.6,
     0.8,
   );
-  const codedEvents = yield* scaleProgress(
-    selectCodes(classifiedEvents.filter(({ kind }) => kind !== 'marker')),
-    0.8,
-    0.9,
-  );
-  const identifiedEvents = yield* scaleProgress(
-    identifyModules(codedEvents, knownMatchKeys),
-    0.9,
-    1,
-  );
-  return {
-    identifiedEvents: inferExams(yield* assignLetterCodes(identifiedEvents), knownMatchKeys),
-    markers: classifiedEvents.filter(({ kind }) => kind === 'marker'),
-  };
+  const markers = yield* filterInSteps(classifiedEvents, ({ kind }) => kind === 'marker');
+  const otherEvents = yield* filterInSteps(classifiedEvents, ({ kind }) => kind !== 'marker');
+  const codedEvents = yield* scaleProgress(selectCodes(otherEvents), 0.8, 0.9);
+  const namedEvents = yield* scaleProgress(identifyModules(codedEvents, knownMatchKeys), 0.9, 1);
+  const letterCodedEvents = yield* assignLetterCodes(namedEvents);
+  return { identifiedEvents: yield* inferExams(letterCodedEvents, knownMatchKeys), markers };
 }
 
 /**
- * Finds the modules, terms, exams and deadlines in the `events` of one or more calendars.
+ * Finds the modules, exams and deadlines in the `events` of one or more calendars.
  * `knownMatchKeys` are those of earlier syncs. They disambiguate the layout when there are too few events.
  */
 export function* detectTimetableInSteps(
@@ -99,33 +89,28 @@ export function* detectTimetableInSteps(
     0.1,
     1,
   );
-  yield;
-  const modules = groupModules(identifiedEvents);
-  yield;
+  const modules = yield* groupModules(identifiedEvents);
   const taughtKeys = new Set(modules.map(({ matchKey }) => matchKey));
   // An all-day exam event that names no module marks the exam period.
   const isSitting = (event: IdentifiedEvent): boolean =>
     !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
   const isPersonal = createPersonalAssessmentTest(identifiedEvents, modules);
-  const eventsByRole = groupByKey(identifiedEvents, (event) => {
+  const eventsByRole = yield* groupInSteps(identifiedEvents, (event) => {
     if (event.kind === 'class') return event.module ? 'class' : 'ignored';
     if (event.kind === 'untimed' || isPersonal(event)) return 'ignored';
     return event.kind === 'exam' && !isSitting(event) ? 'ignored' : event.kind;
   });
+  const ignoredEvents = [
+    ...(eventsByRole.get('ignored') ?? []),
+    ...markers.map(({ source, location }) => ({ source, location, module: null })),
+  ];
   return {
     modules,
-    terms: detectModuleTerms(
-      modules.filter(({ isLikelyModule }) => isLikelyModule),
-      modules.filter(({ isLikelyModule }) => !isLikelyModule),
-    ),
-    exams: toSittings(eventsByRole.get('exam') ?? []),
-    deadlines: (eventsByRole.get('deadline') ?? []).map(toAssessment),
-    ignoredEvents: [
-      ...(eventsByRole.get('ignored') ?? []),
-      ...markers.map(({ source, location }) => ({ source, location, module: null })),
-    ].map(toAssessment),
+    exams: yield* toSittings(eventsByRole.get('exam') ?? []),
+    deadlines: yield* mapInSteps(eventsByRole.get('deadline') ?? [], toAssessment),
+    ignoredEvents: yield* mapInSteps(ignoredEvents, toAssessment),
     platformDeadlines,
-    cancellations: listCancellations(events),
+    cancellations: yield* listCancellations(events),
   };
 }
 
@@ -147,13 +132,14 @@ export function* detectExamTimetable(
   const { identifiedEvents: allEvents } = yield* identifyEvents(events);
   const identifiedEvents = allEvents.filter(({ kind }) => kind !== 'deadline');
   const classes = identifiedEvents.filter(({ kind }) => kind === 'class');
+  const classesByModule = yield* groupInSteps(classes, ({ module }) => module);
   const weeklyClasses = new Set(
-    [...groupByKey(classes, ({ module }) => module).values()]
-      .filter((group) => countWeeks(group) > RECURRING_WEEK_COUNT)
-      .flat(),
+    yield* flatMapInSteps([...classesByModule.values()], (group) =>
+      countWeeks(group) > RECURRING_WEEK_COUNT ? group : [],
+    ),
   );
   // The other one-off events of a teaching timetable are talks and meetings.
-  const requiresExamWord = groupModules([...weeklyClasses]).some(
+  const requiresExamWord = (yield* groupModules([...weeklyClasses])).some(
     ({ isLikelyModule }) => isLikelyModule,
   );
   const candidates = identifiedEvents.filter((event) =>
@@ -166,5 +152,5 @@ export function* detectExamTimetable(
     const isOneModuleOnOneDay = event.module !== null && getDurationMs(event) <= LONGEST_DAY_MS;
     return isOneModuleOnOneDay && !requiresExamWord && (event.kind === 'exam' || !hasTimedSittings);
   };
-  return toSittings(candidates.filter(isSitting));
+  return yield* toSittings(yield* filterInSteps(candidates, isSitting));
 }

@@ -1,3 +1,4 @@
+import { type Computation, filterInSteps, mapInSteps } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import type { DetectedAssessment } from '../detectedTimetable';
 import { memoizeByKey } from '../memoizeByKey';
@@ -6,11 +7,17 @@ import { splitWords } from '../vocabulary/Vocabulary';
 import { toAssessment } from './stages/toSittings';
 
 /** Returns the `events` that are cancelled by their status or their title, whatever their kind. */
-export function listCancellations(events: readonly CalendarEvent[]): DetectedAssessment[] {
+export function* listCancellations(
+  events: readonly CalendarEvent[],
+): Computation<DetectedAssessment[]> {
   const hasCancellationWord = memoizeByKey((title: string) =>
     KIND_KEYWORDS.findMatches(splitWords(title)).some(({ value }) => value === 'cancellation'),
   );
-  return events
-    .filter(({ isCancelled = false, title }) => isCancelled || hasCancellationWord(title))
-    .map((source) => toAssessment({ source, module: null, location: null }));
+  const cancelledEvents = yield* filterInSteps(
+    events,
+    ({ isCancelled = false, title }) => isCancelled || hasCancellationWord(title),
+  );
+  return yield* mapInSteps(cancelledEvents, (source) =>
+    toAssessment({ source, module: null, location: null }),
+  );
 }

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { type Computation, scaleProgress } from '../../computation';
+import { type Computation, flatMapInSteps, scaleProgress } from '../../computation';
 import { MAX_EVENT_TEXT_LENGTH } from '../calendarEvent';
 import { LINES_PER_STEP, repairIcsLines } from './repairIcsLines';
 
@@ -15,6 +15,14 @@ const TEXT_DESIGN_SET = {
 };
 // ical.js selects the design set by the name of the root component.
 Object.assign(ICAL.design.components, { [ROOT_NAME]: TEXT_DESIGN_SET });
+
+/** The content of every VCALENDAR in a file. All values are strings. */
+interface IcsComponents {
+  /** Holds the properties that are outside every event and time zone. */
+  calendar: ICAL.Component;
+  timeZones: ICAL.Component[];
+  events: ICAL.Component[];
+}
 
 /** `ICAL.parse` cannot be suspended, so it gets `lines` in chunks that end with an event. */
 function* parseLines(lines: readonly string[]): Computation<ICAL.Component[]> {
@@ -31,13 +39,15 @@ function* parseLines(lines: readonly string[]): Computation<ICAL.Component[]> {
   return chunks;
 }
 
-/** Returns one component with the content of every VCALENDAR in `text`. Its values are strings. */
-export function* parseRootComponent(text: string): Computation<ICAL.Component> {
+export function* parseComponents(text: string): Computation<IcsComponents> {
   const lines = yield* scaleProgress(repairIcsLines(text), 0, 0.6);
   const chunks = yield* scaleProgress(parseLines(lines), 0.6, 1);
   const properties = chunks.flatMap(({ jCal }): unknown => jCal[1]);
-  const subcomponents = chunks.flatMap(({ jCal }): unknown => jCal[2]);
-  return new ICAL.Component([ROOT_NAME, properties, subcomponents]);
+  return {
+    calendar: new ICAL.Component([ROOT_NAME, properties, []]),
+    timeZones: yield* flatMapInSteps(chunks, (chunk) => chunk.getAllSubcomponents('vtimezone')),
+    events: yield* flatMapInSteps(chunks, (chunk) => chunk.getAllSubcomponents('vevent')),
+  };
 }
 
 export function readValue(property: ICAL.Property): string {

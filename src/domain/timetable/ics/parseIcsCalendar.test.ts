@@ -115,6 +115,14 @@ describe('parseIcsCalendar', () => {
     expect(event.notes).toHaveLength(2000);
   });
 
+  it('unfolds lines throughout a file that is split in several steps', () => {
+    const event = buildIcsEvent('DTSTART:20261005', `SUMMARY:${[...'Algebra'].join('\r\n ')}`);
+
+    const { events } = parseIcsCalendar(buildIcsText(...Array(5000).fill(event)));
+
+    expect(events.map(({ title }) => title)).toEqual(Array(5000).fill('Algebra'));
+  });
+
   it('marks a cancelled event', () => {
     expect(parseEvents('DTSTART:20261005T090000', 'STATUS:CANCELLED')).toMatchObject([
       { isCancelled: true },

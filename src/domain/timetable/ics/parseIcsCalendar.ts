@@ -3,15 +3,17 @@ import type ICAL from 'ical.js';
 
 import {
   type Computation,
+  filterInSteps,
   forEachInSteps,
   mapInSteps,
   runToCompletion,
   scaleProgress,
+  sortInSteps,
 } from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import { expandEvent, type ExpansionContext } from './expandEvent';
 import { createRecurrenceExpander } from './expandRecurrence';
-import { parseRootComponent, readText, readValue } from './icsComponents';
+import { parseComponents, readText, readValue } from './icsComponents';
 import { createLimitError } from './icsErrors';
 import { indexRangeOverrides } from './rangeOverrides';
 import { removeSupersededEvents } from './removeSupersededEvents';
@@ -80,10 +82,7 @@ function* createExpansionContext(
   events: readonly ICAL.Component[],
   resolveTimeZone: TimeZoneResolver,
 ): Computation<ExpansionContext> {
-  const overrides: ICAL.Component[] = [];
-  yield* forEachInSteps(events, (event) => {
-    if (event.hasProperty('recurrence-id')) overrides.push(event);
-  });
+  const overrides = yield* filterInSteps(events, (event) => event.hasProperty('recurrence-id'));
   return {
     resolveTimeZone,
     expandRecurrence: createRecurrenceExpander(resolveTimeZone),
@@ -120,23 +119,23 @@ export function* parseIcsCalendarInSteps(text: string): Computation<IcsCalendar>
       'is larger than 20 MB',
     );
   }
-  const calendar = yield* scaleProgress(parseRootComponent(text), 0, 0.4);
-  const resolveTimeZone = createTimeZoneResolver(calendar.getAllSubcomponents('vtimezone'));
-  const eventComponents = yield* scaleProgress(
-    removeSupersededEvents(calendar.getAllSubcomponents('vevent'), resolveTimeZone),
+  const { calendar, timeZones, events } = yield* scaleProgress(parseComponents(text), 0, 0.4);
+  const resolveTimeZone = createTimeZoneResolver(timeZones);
+  const currentEvents = yield* scaleProgress(
+    removeSupersededEvents(events, resolveTimeZone),
     0.4,
     0.5,
   );
-  const events = yield* scaleProgress(expandEvents(eventComponents, resolveTimeZone), 0.5, 1);
+  const occurrences = yield* scaleProgress(expandEvents(currentEvents, resolveTimeZone), 0.5, 1);
 
   return {
     name: readText(calendar, 'x-wr-calname') || readText(calendar, 'name') || null,
     sourceHints: [
       readText(calendar, 'prodid'),
       readText(calendar, 'x-wr-caldesc'),
-      ...listHosts([calendar, ...eventComponents.slice(0, MAX_HOST_EVENT_COUNT)]),
+      ...listHosts([calendar, ...currentEvents.slice(0, MAX_HOST_EVENT_COUNT)]),
     ].filter(Boolean),
-    events: events.sort((left, right) => left.startsAt.getTime() - right.startsAt.getTime()),
+    events: yield* sortInSteps(occurrences, ({ startsAt }) => startsAt.getTime()),
   };
 }
 

@@ -4,8 +4,7 @@ import type ICAL from 'ical.js';
 import { readText } from './icsComponents';
 import type { TimeZoneResolver } from './timeZones';
 import { readZonedTimes, toInstant } from './zonedTime';
-import { groupByKey } from '../../collections';
-import { type Computation, mapInSteps } from '../../computation';
+import { type Computation, flatMapInSteps, groupInSteps } from '../../computation';
 
 /** More events with one UID are the classes of a course, which the exporter has numbered. */
 const MAX_REVISION_COUNT = 4;
@@ -17,7 +16,9 @@ function readSequence(event: ICAL.Component): number {
 /** Some exporters give different events one UID. Those repeat a SEQUENCE, and revisions never do. */
 function areRevisions(events: readonly ICAL.Component[]): boolean {
   return (
-    events.length <= MAX_REVISION_COUNT && new Set(events.map(readSequence)).size === events.length
+    events.length > 1 &&
+    events.length <= MAX_REVISION_COUNT &&
+    new Set(events.map(readSequence)).size === events.length
   );
 }
 
@@ -31,11 +32,9 @@ export function* removeSupersededEvents(
     const [replacedTime] = readZonedTimes(event, 'recurrence-id', resolveTimeZone);
     return uid ? `${uid}\n${replacedTime && toInstant(replacedTime)}` : event;
   }
-  const entries = yield* mapInSteps(events, (event) => ({ event, identity: getIdentity(event) }));
-  const groups = [...groupByKey(entries, ({ identity }) => identity).values()];
-  const keptGroups = yield* mapInSteps(groups, (groupEntries) => {
-    const group = groupEntries.map(({ event }) => event);
-    return group.length > 1 && areRevisions(group) ? (greatest(group, readSequence) ?? []) : group;
+  const groups = yield* groupInSteps(events, getIdentity);
+  return yield* flatMapInSteps([...groups.values()], (group) => {
+    const latestRevision = areRevisions(group) && greatest(group, readSequence);
+    return latestRevision ? [latestRevision] : group;
   });
-  return keptGroups.flat();
 }

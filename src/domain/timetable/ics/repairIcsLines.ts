@@ -1,5 +1,5 @@
 import { createLimitError } from './icsErrors';
-import { type Computation, forEachInSteps, scaleProgress } from '../../computation';
+import { type Computation, filterInSteps, forEachInSteps, scaleProgress } from '../../computation';
 import { UserFacingError } from '../../UserFacingError';
 
 /** CR LF, LF, CR, and the CR CR LF that results from writing CR LF in Windows text mode. */
@@ -15,9 +15,10 @@ const PROPERTY_NAME_PATTERNS = [
 ];
 const MAX_LINE_COUNT = 1_000_000;
 export const LINES_PER_STEP = 500;
+const CHARACTERS_PER_STEP = 50_000;
 const TEXT_PROPERTY_PATTERN = /^(SUMMARY|DESCRIPTION|LOCATION)$/i;
-/** The start of a file that was generated from an indented template. */
-const INDENTED_EVENT_PATTERN = /^[ \t]{2,}BEGIN:VEVENT|^\tBEGIN:VEVENT/m;
+/** The start of an event that was generated from an indented template. */
+const INDENTED_EVENT_PATTERN = /^(?:[ \t]{2,}|\t)BEGIN:VEVENT/;
 /** `;TZID=Europe/Paris` or `;TZID="Romance Standard Time"` */
 const TIME_ZONE_PARAMETER_PATTERN = /;TZID=("[^"]*"|[^;]*)/i;
 /** `DTSTART;VALUE=DATE:20261005T000000`, as Canvas once wrote a date. The capture is the date. */
@@ -29,17 +30,38 @@ const DELIMITER_PATTERN = /^(BEGIN|END)[;:](.*)/;
 const COMPONENT_NAMES = new Set(['VCALENDAR', 'VEVENT', 'VTIMEZONE']);
 const SUBCOMPONENT_NAMES = new Set(['VALARM', 'STANDARD', 'DAYLIGHT']);
 
-function* unfoldLines(text: string): Computation<string[]> {
-  const isIndented = INDENTED_EVENT_PATTERN.test(text);
-  yield;
+function* splitLines(text: string): Computation<string[]> {
   const lines: string[] = [];
-  const foldedLines = text.trim().split(LINE_END_PATTERN, MAX_LINE_COUNT + 1);
-  if (foldedLines.length > MAX_LINE_COUNT) {
-    throw createLimitError(`Line count exceeds ${MAX_LINE_COUNT}`, 'has more than a million lines');
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const lineFeedIndex = text.indexOf('\n', startIndex + CHARACTERS_PER_STEP);
+    const endIndex = lineFeedIndex === -1 ? text.length : lineFeedIndex + 1;
+    // The previous chunk ended with a line feed, which left an empty last line.
+    lines.pop();
+    const chunk = text.slice(startIndex, endIndex);
+    for (const line of chunk.split(LINE_END_PATTERN, MAX_LINE_COUNT + 1)) lines.push(line);
+    if (lines.length > MAX_LINE_COUNT) {
+      throw createLimitError(
+        `Line count exceeds ${MAX_LINE_COUNT}`,
+        'has more than a million lines',
+      );
+    }
+    startIndex = endIndex;
+    yield;
   }
+  return lines;
+}
+
+function* unfoldLines(text: string): Computation<string[]> {
+  const foldedLines = yield* splitLines(text.trimEnd());
+  const indentedLines = yield* filterInSteps(foldedLines, (line) =>
+    INDENTED_EVENT_PATTERN.test(line),
+  );
+  const isIndented = indentedLines.length > 0;
+  const lines: string[] = [];
   function unfoldLine(line: string): void {
     const isContinuation = !isIndented && (line.startsWith(' ') || line.startsWith('\t'));
-    if (isContinuation) lines.push(`${lines.pop() ?? ''}${line.slice(1)}`);
+    if (isContinuation && lines.at(-1)) lines.push(`${lines.pop()}${line.slice(1)}`);
     else if (line !== '') lines.push(line.trimStart());
   }
   yield* forEachInSteps(foldedLines, unfoldLine, LINES_PER_STEP);

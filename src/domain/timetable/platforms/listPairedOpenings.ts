@@ -1,5 +1,6 @@
 import type { PlatformEntry } from './parsePlatformEntry';
 import { groupByKey } from '../../collections';
+import { type Computation, filterInSteps, mapInSteps } from '../../computation';
 import { collapseWhitespace } from '../../text/normalizeText';
 
 const MIN_PAIR_COUNT = 2;
@@ -56,9 +57,15 @@ function compareTitles(opening: string[], closing: string[]): TitleDifference | 
 }
 
 /** Returns the wording that marks the opening in several pairs. */
-function listOpeningWordings(entries: readonly PlatformEntry[], tokenize: Tokenizer): string[] {
-  const differences = listConsecutivePairs(entries)
-    .flatMap(([opening, closing]) => compareTitles(tokenize(opening), tokenize(closing)) ?? [])
+function* listOpeningWordings(
+  entries: readonly PlatformEntry[],
+  tokenize: Tokenizer,
+): Computation<string[]> {
+  const pairDifferences = yield* mapInSteps(listConsecutivePairs(entries), ([opening, closing]) =>
+    compareTitles(tokenize(opening), tokenize(closing)),
+  );
+  const differences = pairDifferences
+    .filter((difference) => difference !== null)
     // The word before a number belongs to the name, as in "Quiz 1" and "Lab 1".
     .filter(({ name }) => tokenize === tokenizeFromEnd || Number.isNaN(Number(name[0])));
   const groups = groupByKey(
@@ -74,15 +81,20 @@ function listOpeningWordings(entries: readonly PlatformEntry[], tokenize: Tokeni
  * Finds Moodle's openings in a language without templates. The wording is inferred from pairs and
  * applied to every entry, because a closing may be outside the feed's window.
  */
-export function listPairedOpenings(entries: readonly PlatformEntry[]): PlatformEntry[] {
+export function* listPairedOpenings(
+  entries: readonly PlatformEntry[],
+): Computation<PlatformEntry[]> {
   const moodleEntries = entries.filter(({ platform }) => platform === 'moodle');
-  const unparsedEntries = moodleEntries.filter(
-    ({ title, event }) => title === collapseWhitespace(event.title),
-  );
-  return [tokenizeFromStart, tokenizeFromEnd].flatMap((tokenize) => {
-    const wordings = listOpeningWordings(moodleEntries, tokenize);
-    return unparsedEntries.filter((entry) =>
-      wordings.some((wording) => tokenize(entry).join(' ').startsWith(`${wording} `)),
+  const prefixes = yield* listOpeningWordings(moodleEntries, tokenizeFromStart);
+  const suffixes = yield* listOpeningWordings(moodleEntries, tokenizeFromEnd);
+  const hasWording = (entry: PlatformEntry, wordings: string[], tokenize: Tokenizer): boolean =>
+    wordings.some((wording) => tokenize(entry).join(' ').startsWith(`${wording} `));
+  return yield* filterInSteps(moodleEntries, (entry) => {
+    const isUnparsed = entry.title === collapseWhitespace(entry.event.title);
+    return (
+      isUnparsed &&
+      (hasWording(entry, prefixes, tokenizeFromStart) ||
+        hasWording(entry, suffixes, tokenizeFromEnd))
     );
   });
 }

@@ -1,9 +1,9 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { type EntryRole, parseBrightspaceWording, parseMoodleWording } from './platformWording';
 import { collapseWhitespace } from '../../text/normalizeText';
-import type { CalendarEvent } from '../calendarEvent';
+import { type CalendarEvent, LONGEST_DAY_MS } from '../calendarEvent';
 import type { LearningPlatform } from '../detectedTimetable';
 import { COURSEWORK_WORDS, KIND_KEYWORDS } from '../vocabulary/eventKinds';
 import { createWordList, splitWords } from '../vocabulary/Vocabulary';
@@ -22,8 +22,6 @@ export interface PlatformEntry {
   url?: string;
 }
 
-/** The day on which the clocks go back. */
-const LONGEST_DAY_MS = 25 * millisecondsInHour;
 /** "event-assignment-12", "event-assignment-override-7" or "event-calendar-event-3" */
 const CANVAS_ID_PATTERN = /^event-(?:((?:sub.)?assignment)(.override)?|calendar.event)-/;
 /** "Essay [LAW204 Contract Law]". The course may hold one level of brackets. */

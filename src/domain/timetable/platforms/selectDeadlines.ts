@@ -4,10 +4,20 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { formatDetails } from './formatDetails';
 import { listPairedOpenings } from './listPairedOpenings';
 import type { PlatformEntry } from './parsePlatformEntry';
-import { groupByKey } from '../../collections';
+import {
+  type Computation,
+  flatMapInSteps,
+  groupInSteps,
+  mapInSteps,
+  sortInSteps,
+} from '../../computation';
 import type { PlatformDeadline } from '../detectedTimetable';
 
 const MAX_COURSE_AGE_MS = 2 * 366 * millisecondsInDay;
+
+function getStartTime({ event }: PlatformEntry): number {
+  return event.startsAt.getTime();
+}
 
 function getItemKey({ course, title }: PlatformEntry): string {
   return `${course}\n${title}`;
@@ -15,9 +25,7 @@ function getItemKey({ course, title }: PlatformEntry): string {
 
 /** Returns the deadlines among the `entries` of one assignment or quiz. */
 function selectItemDeadlines(entries: readonly PlatformEntry[]): PlatformEntry[] {
-  const dueTimes = new Set(
-    entries.filter(({ role }) => role === 'due').map(({ event }) => event.startsAt.getTime()),
-  );
+  const dueTimes = new Set(entries.filter(({ role }) => role === 'due').map(getStartTime));
   return entries.filter(({ role, event }) => {
     if (role === 'closing') return dueTimes.size === 0;
     return role === 'completion' ? !dueTimes.has(event.startsAt.getTime()) : role === 'due';
@@ -37,7 +45,7 @@ function applyExtension(entries: PlatformEntry[]): PlatformEntry[] {
 
 /** A copied Brightspace course keeps the dates of earlier years. */
 function removeCopiedDates(entries: PlatformEntry[]): PlatformEntry[] {
-  const medianTime = median(entries, ({ event }) => event.startsAt.getTime()) ?? 0;
+  const medianTime = median(entries, getStartTime) ?? 0;
   return entries.filter(
     ({ platform, event }) =>
       platform !== 'brightspace' || medianTime - event.startsAt.getTime() < MAX_COURSE_AGE_MS,
@@ -68,21 +76,22 @@ function toDeadline({
   };
 }
 
-function compareStartTimes(first: PlatformEntry, second: PlatformEntry): number {
-  return first.event.startsAt.getTime() - second.event.startsAt.getTime();
-}
-
 /** Returns the deadlines among `entries`, earliest first. */
-export function selectDeadlines(entries: readonly PlatformEntry[]): PlatformDeadline[] {
-  const candidates = entries.filter(({ role }) => role !== null).sort(compareStartTimes);
-  const openings = new Set(listPairedOpenings(candidates));
-  const items = groupByKey(
+export function* selectDeadlines(
+  entries: readonly PlatformEntry[],
+): Computation<PlatformDeadline[]> {
+  const candidates = yield* sortInSteps(
+    entries.filter(({ role }) => role !== null),
+    getStartTime,
+  );
+  const openings = new Set(yield* listPairedOpenings(candidates));
+  const items = yield* groupInSteps(
     candidates.filter((entry) => !openings.has(entry)),
     getItemKey,
   );
-  const dueEntries = [...items.values()].flatMap(selectItemDeadlines);
-  const extendedEntries = [...groupByKey(dueEntries, ({ title }) => title).values()].flatMap(
-    applyExtension,
-  );
-  return removeCopiedDates(extendedEntries).sort(compareStartTimes).map(toDeadline);
+  const dueEntries = yield* flatMapInSteps([...items.values()], selectItemDeadlines);
+  const entriesByTitle = yield* groupInSteps(dueEntries, ({ title }) => title);
+  const extendedEntries = yield* flatMapInSteps([...entriesByTitle.values()], applyExtension);
+  const sortedEntries = yield* sortInSteps(removeCopiedDates(extendedEntries), getStartTime);
+  return yield* mapInSteps(sortedEntries, toDeadline);
 }

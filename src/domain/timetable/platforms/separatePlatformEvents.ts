@@ -7,22 +7,29 @@ import {
 } from './parsePlatformEntry';
 import { selectDeadlines } from './selectDeadlines';
 import { groupByKey } from '../../collections';
-import { type Computation, mapInSteps, scaleProgress } from '../../computation';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  mapInSteps,
+  scaleProgress,
+} from '../../computation';
 import type { CalendarEvent } from '../calendarEvent';
 import type { PlatformDeadline } from '../detectedTimetable';
 import { CLASS_TYPES } from '../vocabulary/classTypes';
 import { KIND_KEYWORDS } from '../vocabulary/eventKinds';
 import { splitWords } from '../vocabulary/Vocabulary';
+import { getWeeklySlotKey } from '../weekIndex';
 
 /** The minimum event count from which a pattern is inferred. */
 const MIN_EVENT_COUNT = 3;
 const MIN_DISTINCT_TITLE_SHARE = 0.5;
 
-function* parseEntries(events: readonly CalendarEvent[]): Computation<PlatformEntry[]> {
-  const entries = yield* mapInSteps(events, (event) =>
-    event.isCancelled ? [] : (parsePlatformEntry(event) ?? []),
-  );
-  return entries.flat();
+function parseEntries(events: readonly CalendarEvent[]): Computation<PlatformEntry[]> {
+  return flatMapInSteps(events, (event) => {
+    const entry = !event.isCancelled && parsePlatformEntry(event);
+    return entry ? [entry] : [];
+  });
 }
 
 /** A timetable without end times has the shape of a platform's feed, but its titles repeat. */
@@ -39,10 +46,7 @@ function listTimetableEntries(courseEntries: readonly PlatformEntry[]): Platform
     ({ role, title }) => role === null && !MEETING_WORDS.hasMatch(splitWords(title)),
   );
   const timedEntries = entries.filter(({ event }) => !hasDeadlineShape(event));
-  const weeklySlots = groupByKey(
-    timedEntries,
-    ({ event: { startsAt } }) => `${startsAt.getDay()} ${startsAt.getHours()}`,
-  );
+  const weeklySlots = groupByKey(timedEntries, ({ event }) => getWeeklySlotKey(event.startsAt));
   const typedEntries = timedEntries.filter(({ title }) => CLASS_TYPES.hasMatch(splitWords(title)));
   const hasClasses = [typedEntries, ...weeklySlots.values()].some(
     ({ length }) => length >= MIN_EVENT_COUNT,
@@ -68,8 +72,8 @@ export function* separatePlatformEvents(events: readonly CalendarEvent[]): Compu
     yield;
   }
   return {
-    timetableEvents: events.filter((event) => !removedEvents.has(event)),
-    platformDeadlines: selectDeadlines(entries),
+    timetableEvents: yield* filterInSteps(events, (event) => !removedEvents.has(event)),
+    platformDeadlines: yield* selectDeadlines(entries),
   };
 }
 
@@ -83,5 +87,5 @@ export function* detectPlatformDeadlines(
   const genericEntries = parsedEntries.filter(({ role }) => role !== null);
   const isKnownPlatform =
     entries.some(({ isCertain }) => isCertain) || entries.length * 2 > genericEntries.length;
-  return selectDeadlines(isKnownPlatform ? entries : genericEntries);
+  return yield* selectDeadlines(isKnownPlatform ? entries : genericEntries);
 }

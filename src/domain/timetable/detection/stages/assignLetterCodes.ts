@@ -1,7 +1,6 @@
 import type { IdentifiedEvent } from './identifyModules';
 import { selectCodeTitles } from './selectCodeTitles';
-import { groupByKey } from '../../../collections';
-import type { Computation } from '../../../computation';
+import { type Computation, flatMapInSteps, groupInSteps, mapInSteps } from '../../../computation';
 import type { ModuleIdentity } from '../../detectedTimetable';
 import { memoizeByKey } from '../../memoizeByKey';
 import { countValues } from '../../statistics';
@@ -32,13 +31,14 @@ function listEventCodes({ title, noteLines }: IdentifiedEvent): string[] {
 }
 
 /** Returns the uncoded modules that have a word in upper case of their own in nearly every event. */
-function listCodedGroups(allEvents: readonly IdentifiedEvent[]): CodedGroup[] {
-  const groups = [...groupByKey(allEvents, ({ module }) => module)].flatMap(([module, events]) => {
+function* listCodedGroups(allEvents: readonly IdentifiedEvent[]): Computation<CodedGroup[]> {
+  const eventsByModule = yield* groupInSteps(allEvents, ({ module }) => module);
+  const groups = yield* flatMapInSteps([...eventsByModule], ([module, events]) => {
     if (module?.code !== null) return [];
     const codes = [...countValues(events.flatMap(listEventCodes))]
       .filter(([, count]) => count >= MIN_EVENT_SHARE * events.length)
       .map(([code]) => code);
-    return { module, events, codes };
+    return [{ module, events, codes }];
   });
   const moduleCounts = countValues(groups.flatMap(({ codes }) => codes));
   return groups.flatMap(({ module, events, codes }) => {
@@ -89,7 +89,7 @@ function isAbbreviation(code: string, title: string): boolean {
  * the same shape, so most of them must abbreviate their titles. Match keys stay those of the names.
  */
 export function* assignLetterCodes(events: IdentifiedEvent[]): Computation<IdentifiedEvent[]> {
-  const groups = listCodedGroups(events);
+  const groups = yield* listCodedGroups(events);
   if (groups.length < MIN_ABBREVIATION_COUNT) return events;
   const titles = yield* selectCodeTitles(
     new Map(groups.map((group) => [group.module.matchKey, removeCode(group)])),
@@ -105,7 +105,7 @@ export function* assignLetterCodes(events: IdentifiedEvent[]): Computation<Ident
     return events;
 
   const modulesByKey = new Map(codedModules.map((module) => [module.matchKey, module]));
-  return events.map((event) => {
+  return yield* mapInSteps(events, (event) => {
     const module = event.module && modulesByKey.get(event.module.matchKey);
     return module ? { ...event, module } : event;
   });

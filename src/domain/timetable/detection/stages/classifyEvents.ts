@@ -1,7 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { listKeywordSegments, type ParsedEvent } from './parseEvents';
-import { type Computation, forEachInSteps, scaleProgress, mapInSteps } from '../../../computation';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  forEachInSteps,
+  mapInSteps,
+  scaleProgress,
+} from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { RECURRING_WEEK_COUNT } from '../../statistics';
 import { TEST_CLASS_TYPE } from '../../vocabulary/classTypes';
@@ -177,18 +184,18 @@ function* createRecurrenceTest(
 }
 
 /** Returns a test of whether words are the name in the title of a series among `events`. */
-function createModuleNameTest(
+function* createModuleNameTest(
   events: readonly ParsedEvent[],
   isRecurring: (text: string) => boolean,
-): WordsPredicate {
-  const segments = [...new Set(events.map(({ title }) => title))].flatMap(
-    (title) => title.segments,
-  );
+): Computation<WordsPredicate> {
+  const titles = [...new Set(events.map(({ title }) => title))];
   // The stem of a weekly "Exam practice" is no module.
   const names = new Set(
-    segments
-      .filter(({ stem, words }) => isRecurring(stem) && !KIND_KEYWORDS.hasMatch(words))
-      .map(({ stem }) => splitWords(stem).join(' ')),
+    yield* flatMapInSteps(titles, ({ segments }) =>
+      segments
+        .filter(({ stem, words }) => isRecurring(stem) && !KIND_KEYWORDS.hasMatch(words))
+        .map(({ stem }) => splitWords(stem).join(' ')),
+    ),
   );
   return (words) => names.has(words.join(' '));
 }
@@ -198,13 +205,10 @@ export function* classifyEvents(
   events: readonly ParsedEvent[],
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): Computation<ClassifiedEvent[]> {
-  const isRecurring = yield* scaleProgress(
-    createRecurrenceTest(events.filter(hasClassDuration)),
-    0,
-    0.3,
-  );
+  const timedEvents = yield* filterInSteps(events, hasClassDuration);
+  const isRecurring = yield* scaleProgress(createRecurrenceTest(timedEvents), 0, 0.3);
   const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
-  const isModuleName = createModuleNameTest(events, isRecurring);
+  const isModuleName = yield* createModuleNameTest(events, isRecurring);
   const getKeyword = memoizeByKey((segment: Segment) => findKeyword(segment, isModuleName));
 
   function getKind(event: ParsedEvent): EventKind {

@@ -1,6 +1,12 @@
 import { groupByKey } from '../../../collections';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  groupInSteps,
+} from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
-import { addToSet, collectSets, findMode, getShare } from '../../statistics';
+import { addToSet, findMode } from '../../statistics';
 import { LIST_END_PATTERN, LIST_SEPARATOR } from '../text/joinWordLists';
 import type { ParsedText, Segment } from '../text/parseEventText';
 
@@ -53,18 +59,16 @@ function isNameContinuation({ joiner, tail }: NamePair): boolean {
  * Punctuation between two names in most texts separates fields, as in "Algebra - Sam Lee". Returns
  * how many times a text usually has each such separator.
  */
-function countFieldSeparators(texts: readonly ParsedText[]): Map<string, number> {
+function* countFieldSeparators(texts: readonly ParsedText[]): Computation<Map<string, number>> {
   const groupPairsByJoiner = memoizeByKey((text: ParsedText) => [
     ...groupByKey(
       listPairs(text).filter((pair) => !isNameContinuation(pair)),
       ({ joiner }) => joiner,
     ).values(),
   ]);
+  const pairGroups = yield* flatMapInSteps(texts, groupPairsByJoiner);
   const counts = new Map<string, number>();
-  for (const [joiner, groups] of groupByKey(
-    texts.flatMap(groupPairsByJoiner),
-    ([pair]) => pair.joiner,
-  )) {
+  for (const [joiner, groups] of yield* groupInSteps(pairGroups, ([pair]) => pair.joiner)) {
     const [[firstPair]] = groups;
     const hasDistinctPairs = groups.some(
       ([{ head, tail }]) => head !== firstPair.head || tail !== firstPair.tail,
@@ -76,13 +80,16 @@ function countFieldSeparators(texts: readonly ParsedText[]): Map<string, number>
 }
 
 /** Returns a test of whether a name of a pair also occurs alone, or in many other pairs. */
-function createCompletenessTest(textGroups: readonly ParsedText[][]): (pair: NamePair) => boolean {
+function* createCompletenessTest(
+  textGroups: readonly ParsedText[][],
+): Computation<(pair: NamePair) => boolean> {
   const completeHeads = new Set<string>();
   const completeTails = new Set<string>();
   for (const texts of textGroups) {
     const tailsByHead = new Map<string, Set<string>>();
     const headsByTail = new Map<string, Set<string>>();
     for (const text of texts) {
+      yield;
       for (const { head, tail } of listPairs(text)) {
         addToSet(tailsByHead, head, tail);
         addToSet(headsByTail, tail, head);
@@ -101,13 +108,18 @@ function createCompletenessTest(textGroups: readonly ParsedText[][]): (pair: Nam
 }
 
 /** Returns the stems that occur with different class types, or both with and without one. */
-function listVaryingStems(texts: readonly ParsedText[]): string[] {
-  const namesByStem = collectSets(
-    texts
-      .flatMap(({ segments }) => segments)
-      .map(({ stem, name }): [string, string] => [stem.toLowerCase(), name.toLowerCase()]),
-  );
-  return [...namesByStem].flatMap(([stem, { size }]) => (size > 1 ? stem : []));
+function* collectVaryingStems(textGroups: readonly ParsedText[][]): Computation<Set<string>> {
+  const varyingStems = new Set<string>();
+  for (const texts of textGroups) {
+    const namesByStem = new Map<string, Set<string>>();
+    for (const { segments } of texts) {
+      yield;
+      for (const { stem, name } of segments)
+        addToSet(namesByStem, stem.toLowerCase(), name.toLowerCase());
+    }
+    for (const [stem, { size }] of namesByStem) if (size > 1) varyingStems.add(stem);
+  }
+  return varyingStems;
 }
 
 function hasAttachedClassType({ segments }: ParsedText): boolean {
@@ -119,15 +131,19 @@ function hasAttachedClassType({ segments }: ParsedText): boolean {
  * Learns which punctuation and class types are parts of names. `textGroups` has one text per event,
  * grouped so that texts in different groups are known to belong to different modules.
  */
-export function createNameReader(textGroups: readonly (readonly ParsedText[])[]): NameReader {
-  const texts = textGroups.flat().filter(({ segments }) => segments.some(({ name }) => name));
+export function* createNameReader(
+  textGroups: readonly (readonly ParsedText[])[],
+): Computation<NameReader> {
+  const texts = yield* filterInSteps(textGroups.flat(), ({ segments }) =>
+    segments.some(({ name }) => name),
+  );
   const distinctTextGroups = textGroups.map((group) => [...new Set(group)]);
-  const fieldSeparatorCounts = countFieldSeparators(texts);
-  const hasCompleteName = createCompletenessTest(distinctTextGroups);
-  const varyingStems = new Set(distinctTextGroups.flatMap(listVaryingStems));
-  const attachesTypes =
-    getShare(texts, hasAttachedClassType) >=
-    (varyingStems.size > 0 ? LAYOUT_SHARE : ATTACHED_TYPE_SHARE);
+  const fieldSeparatorCounts = yield* countFieldSeparators(texts);
+  const hasCompleteName = yield* createCompletenessTest(distinctTextGroups);
+  const varyingStems = yield* collectVaryingStems(distinctTextGroups);
+  const typedTexts = yield* filterInSteps(texts, hasAttachedClassType);
+  const minTypedShare = varyingStems.size > 0 ? LAYOUT_SHARE : ATTACHED_TYPE_SHARE;
+  const attachesTypes = texts.length > 0 && typedTexts.length >= minTypedShare * texts.length;
 
   function isSingleModuleName(pair: NamePair, text: ParsedText): boolean {
     const usualCount = fieldSeparatorCounts.get(pair.joiner);

@@ -4,7 +4,13 @@ import { daysInWeek } from 'date-fns/constants';
 import { hasClassDuration } from './classifyEvents';
 import type { IdentifiedEvent } from './identifyModules';
 import { markInductions } from './markInductions';
-import { groupByKey } from '../../../collections';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  groupInSteps,
+  mapInSteps,
+} from '../../../computation';
 import type { DetectedClass, DetectedModule, ModuleIdentity } from '../../detectedTimetable';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { INDUCTION_CLASS_TYPE, isAcademicClassType } from '../../vocabulary/classTypes';
@@ -88,18 +94,20 @@ function isPersonalEventGroup({ module, events }: ClassGroup): boolean {
   return personalWordCount >= (hasNumberedRoom ? words.length : words.length / 2);
 }
 
-function buildProfile(groups: readonly ClassGroup[]): TimetableProfile {
-  const minWeekCount = getSeriesWeekCount(countWeeks(groups.flatMap((group) => group.events)));
-  const events = groups.flatMap((group) =>
-    countWeeks(group.events) >= minWeekCount ? group.events : [],
+function* buildProfile(groups: readonly ClassGroup[]): Computation<TimetableProfile> {
+  const minWeekCount = getSeriesWeekCount(
+    countWeeks(yield* flatMapInSteps(groups, ({ events }) => events)),
   );
-  return {
-    usesCodes: getShare(events, ({ module }) => Boolean(module?.code)) >= 0.5,
-    commonFeatures: FEATURE_PREDICATES.filter(
-      (hasFeature) => getShare(events, hasFeature) >= COMMON_FEATURE_SHARE,
-    ),
-    minWeekCount,
-  };
+  const seriesEvents = yield* flatMapInSteps(groups, ({ events }) =>
+    countWeeks(events) >= minWeekCount ? events : [],
+  );
+  const commonFeatures: FeaturePredicate[] = [];
+  for (const hasFeature of FEATURE_PREDICATES) {
+    const { length } = yield* filterInSteps(seriesEvents, hasFeature);
+    if (length / seriesEvents.length >= COMMON_FEATURE_SHARE) commonFeatures.push(hasFeature);
+  }
+  const usesCodes = getShare(seriesEvents, ({ module }) => Boolean(module?.code)) >= 0.5;
+  return { usesCodes, commonFeatures, minWeekCount };
 }
 
 function isLikelyModule({ module, events }: ClassGroup, profile: TimetableProfile): boolean {
@@ -126,14 +134,17 @@ function toClass({ classType, location: room, source }: IdentifiedEvent): Detect
 }
 
 /** Stage 8: collects each module's classes and marks the personal and low-confidence groups. */
-export function groupModules(events: readonly IdentifiedEvent[]): DetectedModule[] {
-  const classes = events.filter(({ kind }) => kind === 'class');
-  const groups = [...groupByKey(classes, ({ module }) => module)].flatMap(([module, group]) =>
-    module ? { module, events: markInductions(group) } : [],
+export function* groupModules(events: readonly IdentifiedEvent[]): Computation<DetectedModule[]> {
+  const classes = yield* filterInSteps(events, ({ kind }) => kind === 'class');
+  const classesByModule = yield* groupInSteps(classes, ({ module }) => module);
+  const groups = yield* flatMapInSteps([...classesByModule], ([module, group]) =>
+    module ? [{ module, events: markInductions(group) }] : [],
   );
-  const academicGroups = new Set(groups.filter((group) => !isPersonalEventGroup(group)));
-  const profile = buildProfile([...academicGroups]);
-  const modules = groups.map((group) => ({
+  const academicGroups = new Set(
+    yield* filterInSteps(groups, (group) => !isPersonalEventGroup(group)),
+  );
+  const profile = yield* buildProfile([...academicGroups]);
+  const modules = yield* mapInSteps(groups, (group) => ({
     ...group.module,
     isLikelyModule: academicGroups.has(group) && isLikelyModule(group, profile),
     classes: group.events.map(toClass),

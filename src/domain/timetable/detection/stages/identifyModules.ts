@@ -2,7 +2,13 @@ import { type CodedEvent, getFirstName } from './selectCodes';
 import { selectCodeTitles } from './selectCodeTitles';
 import { selectUncodedNames } from './selectUncodedNames';
 import { groupByKey } from '../../../collections';
-import { type Computation, mapInSteps } from '../../../computation';
+import {
+  type Computation,
+  filterInSteps,
+  forEachInSteps,
+  groupInSteps,
+  mapInSteps,
+} from '../../../computation';
 import type { ModuleIdentity } from '../../detectedTimetable';
 import { memoizeByKey } from '../../memoizeByKey';
 import { findMode } from '../../statistics';
@@ -21,8 +27,11 @@ const MAX_SEARCHED_WORD_COUNT = 30;
 const CODE_PARTS_PATTERN = /^(\D*)(.*)$/;
 
 /** Maps a code that joins two cross-listed subjects, "ABCD105", to the "AB105" of the same name. */
-function findJointCodes(events: readonly CodedEvent[]): Map<string | null, string | null> {
-  const codes = [...groupByKey(events, ({ code }) => code)].map(([code, [event]]) => {
+function* findJointCodes(
+  events: readonly CodedEvent[],
+): Computation<Map<string | null, string | null>> {
+  const eventsByCode = yield* groupInSteps(events, ({ code }) => code);
+  const codes = [...eventsByCode].map(([code, [event]]) => {
     const [, subject = '', number = ''] = CODE_PARTS_PATTERN.exec(code ?? '') ?? [];
     return { code, subject, number, name: getFirstName(event) };
   });
@@ -57,10 +66,9 @@ function* identifyCodedModules(
   knownMatchKeys: ReadonlySet<string>,
 ): Computation<Map<CodedEvent, ModuleIdentity>> {
   const getMatchKey = memoizeByKey((code: string | null) => `code:${toComparisonKey(code ?? '')}`);
-  const jointCodes = findJointCodes(events);
+  const jointCodes = yield* findJointCodes(events);
   const getCode = ({ code }: CodedEvent): string | null => jointCodes.get(code) ?? code;
-  const eventsByKey = groupByKey(events, (event) => getMatchKey(getCode(event)));
-  yield;
+  const eventsByKey = yield* groupInSteps(events, (event) => getMatchKey(getCode(event)));
   const titles = yield* selectCodeTitles(eventsByKey);
   const modulesByEvent = new Map<CodedEvent, ModuleIdentity>();
   for (const [codeKey, group] of eventsByKey) {
@@ -103,12 +111,10 @@ export function* identifyModules(
     knownMatchKeys.size > 0 && knownMatchKeys.has(getMatchKey(name));
   // In a short feed, a name such as "POM 3" can be misread as a code.
   const hasCode = ({ code }: CodedEvent): boolean => code !== null && !isKnownName(code);
-  const codedModules = yield* identifyCodedModules(events.filter(hasCode), knownMatchKeys);
-  yield;
-  const uncodedNames = selectUncodedNames(
-    events.filter((event) => !hasCode(event)),
-    isKnownName,
-  );
+  const codedEvents = yield* filterInSteps(events, hasCode);
+  const uncodedEvents = yield* filterInSteps(events, (event) => !hasCode(event));
+  const codedModules = yield* identifyCodedModules(codedEvents, knownMatchKeys);
+  const uncodedNames = yield* selectUncodedNames(uncodedEvents, isKnownName);
   const createModule = (title: string): ModuleIdentity => ({
     matchKey: getMatchKey(title),
     code: null,
@@ -118,10 +124,10 @@ export function* identifyModules(
   const modulesByTitle = new Map(
     [...new Set(codedModules.values())].map((module) => [getKey(module.title), module]),
   );
-  for (const [{ kind }, { name }] of uncodedNames) {
-    if (kind === 'class' && !modulesByTitle.has(getKey(name)))
+  yield* forEachInSteps([...uncodedNames.values()], ({ event, name }) => {
+    if (event.kind === 'class' && !modulesByTitle.has(getKey(name)))
       modulesByTitle.set(getKey(name), createModule(name));
-  }
+  });
 
   function findUncodedModule(event: CodedEvent): ModuleIdentity | null {
     const name = uncodedNames.get(event)?.name;

@@ -3,6 +3,7 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { getDurationMs } from './classifyEvents';
 import type { IdentifiedEvent } from './identifyModules';
 import { groupByKey } from '../../../collections';
+import { type Computation, flatMapInSteps, groupInSteps } from '../../../computation';
 import { countValues, countWeeks, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import { splitWords } from '../../vocabulary/Vocabulary';
@@ -61,10 +62,11 @@ function getAddedWords(sitting: IdentifiedEvent, firstEvent: IdentifiedEvent): s
 }
 
 /** Returns the last events of the modules, if several of them add the same words to their title. */
-function listFinalSittings(events: readonly IdentifiedEvent[]): IdentifiedEvent[] {
-  const candidates = [...groupByKey(events, ({ module }) => module).values()].flatMap((group) => {
+function* listFinalSittings(events: readonly IdentifiedEvent[]): Computation<IdentifiedEvent[]> {
+  const eventsByModule = yield* groupInSteps(events, ({ module }) => module);
+  const candidates = yield* flatMapInSteps([...eventsByModule.values()], (group) => {
     const sitting = findFinalSitting(group);
-    return sitting ? { sitting, addedWords: getAddedWords(sitting, group[0]) } : [];
+    return sitting ? [{ sitting, addedWords: getAddedWords(sitting, group[0]) }] : [];
   });
   return [...groupByKey(candidates, ({ addedWords }) => addedWords)]
     .filter(([addedWords, { length }]) => addedWords !== '' && length >= MIN_SITTING_COUNT)
@@ -72,15 +74,15 @@ function listFinalSittings(events: readonly IdentifiedEvent[]): IdentifiedEvent[
 }
 
 /** Stage 7: marks the exams that have no known exam word, by their position among the `events`. */
-export function inferExams(
+export function* inferExams(
   events: IdentifiedEvent[],
   knownMatchKeys: ReadonlySet<string>,
-): IdentifiedEvent[] {
+): Computation<IdentifiedEvent[]> {
   // The last classes of a feed also occur once each, but an earlier sync knows their modules.
   const isExamTimetable =
     events.length >= MIN_SITTING_COUNT &&
     isListOfSittings(events) &&
     !events.some(({ module }) => module && knownMatchKeys.has(module.matchKey));
-  const sittings = new Set(isExamTimetable ? events : listFinalSittings(events));
+  const sittings = new Set(isExamTimetable ? events : yield* listFinalSittings(events));
   return events.map((event) => (sittings.has(event) ? { ...event, kind: 'exam' } : event));
 }

@@ -1,5 +1,6 @@
 import type { ParsedEvent } from './parseEvents';
 import { groupByKey } from '../../../collections';
+import { type Computation, filterInSteps, mapInSteps } from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { collectSets, getShare } from '../../statistics';
 import {
@@ -73,28 +74,32 @@ function filterByAlternation(
   const names = [...groupByKey(candidates, ({ classType }) => classType).values()]
     .filter((group) => listStems(group).filter(hasSeveralTypes).length > 1)
     .flat();
+  const learnedShare = names.length / events.length;
+  if (learnedShare <= 0.5) return [];
   const untypedShare = getShare(
     events,
     ({ title }) => findUntypedName(title, 'first') !== undefined,
   );
-  const learnedShare = names.length / events.length;
-  const isLayout = learnedShare > 0.5 && learnedShare >= MIN_TYPED_SHARE * untypedShare;
+  const isLayout = learnedShare >= MIN_TYPED_SHARE * untypedShare;
   return isLayout && listStems(names).length >= MIN_STEM_COUNT ? names : [];
 }
 
-function learnTypesAt(
+function* learnTypesAt(
   events: readonly ParsedEvent[],
   position: WordPosition,
-): readonly ParsedEvent[] {
+): Computation<readonly ParsedEvent[]> {
   const getCandidate = memoizeByKey((title: ParsedText) => splitName(title, position));
   const titles = events.map(({ title }) => title);
-  const candidates = titles.flatMap((title) => getCandidate(title) ?? []);
+  const candidates = (yield* mapInSteps(titles, getCandidate)).filter((name) => name !== null);
   if (candidates.length === 0) return events;
+  const replacingNames = filterByKnownTypes(candidates, [...new Set(titles)], position);
+  yield;
+  const alternatingNames = filterByAlternation(candidates, events);
   const typedNames = new Set(
-    [
-      ...filterByKnownTypes(candidates, titles, position),
-      ...filterByAlternation(candidates, events),
-    ].filter(isClassTypeOutsideVocabulary),
+    yield* filterInSteps(
+      [...new Set([...replacingNames, ...alternatingNames])],
+      isClassTypeOutsideVocabulary,
+    ),
   );
   if (typedNames.size === 0) return events;
   const applyType = memoizeByKey((title: ParsedText): ParsedText => {
@@ -105,7 +110,7 @@ function learnTypesAt(
     return { ...title, segments };
   });
 
-  return events.map((event) => {
+  return yield* mapInSteps(events, (event) => {
     const candidate = getCandidate(event.title);
     if (!candidate || !typedNames.has(candidate)) return event;
     return {
@@ -118,6 +123,8 @@ function learnTypesAt(
 }
 
 /** Stage 2: finds the class types that no word list has, at either end of a module's name. */
-export function learnClassTypes(events: readonly ParsedEvent[]): readonly ParsedEvent[] {
-  return learnTypesAt(learnTypesAt(events, 'last'), 'first');
+export function* learnClassTypes(
+  events: readonly ParsedEvent[],
+): Computation<readonly ParsedEvent[]> {
+  return yield* learnTypesAt(yield* learnTypesAt(events, 'last'), 'first');
 }

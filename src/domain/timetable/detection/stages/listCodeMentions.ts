@@ -1,4 +1,5 @@
 import type { ClassifiedEvent } from './classifyEvents';
+import { type Computation, filterInSteps, flatMapInSteps } from '../../../computation';
 import { getShare } from '../../statistics';
 import { type CodeCandidate, findCodeCandidates } from '../text/findCodeCandidates';
 
@@ -67,14 +68,16 @@ export function listCodeMentions(event: ClassifiedEvent, labeledCodes: string[])
  * Flattens the mentions of each event. Unless codes usually follow a name, one that does is part of
  * the name if another has a field of its own: "Auditing to ISO 9001 - QM2010".
  */
-export function removeNameSuffixes(mentionsByEvent: readonly CodeMention[][]): CodeMention[] {
-  const groups = mentionsByEvent.filter(({ length }) => length > 0);
-  const startsAfterName = ([first]: CodeMention[]): boolean => first?.isAfterWord === true;
-  if (getShare(groups, startsAfterName) >= MIN_LAYOUT_SHARE) return groups.flat();
+export function* removeNameSuffixes(
+  mentionsByEvent: readonly CodeMention[][],
+): Computation<CodeMention[]> {
+  const groups = yield* filterInSteps(mentionsByEvent, ({ length }) => length > 0);
+  const startsAfterName = (mentions: CodeMention[]): boolean => mentions[0]?.isAfterWord === true;
+  const codesFollowNames = getShare(groups, startsAfterName) >= MIN_LAYOUT_SHARE;
   const hasOwnField = ({ position, isAfterWord }: CodeMention): boolean =>
     (position === 'title' || position === 'titleStart') && !isAfterWord;
-  return groups.flatMap((mentions) =>
-    startsAfterName(mentions) && mentions.some(hasOwnField)
+  return yield* flatMapInSteps(groups, (mentions) =>
+    !codesFollowNames && startsAfterName(mentions) && mentions.some(hasOwnField)
       ? mentions.filter(({ isAfterWord }) => !isAfterWord)
       : mentions,
   );

@@ -2,15 +2,12 @@ import type { IdentifiedEvent } from './identifyModules';
 import { collectSets } from '../../statistics';
 import { INDUCTION_CLASS_TYPE } from '../../vocabulary/classTypes';
 import { INDUCTION_WORDS } from '../../vocabulary/eventKinds';
+import { getWeeklySlotKey } from '../../weekIndex';
 
 function hasInductionWord({ title, typeField }: IdentifiedEvent): boolean {
   return [...title.segments, ...typeField.segments].some(({ words }) =>
     INDUCTION_WORDS.hasMatch(words),
   );
-}
-
-function getSlotKey({ source: { startsAt } }: IdentifiedEvent): string {
-  return `${startsAt.getDay()} ${startsAt.getHours()}`;
 }
 
 /**
@@ -19,9 +16,13 @@ function getSlotKey({ source: { startsAt } }: IdentifiedEvent): string {
  */
 export function markInductions(events: IdentifiedEvent[]): IdentifiedEvent[] {
   if (!events[0] || !hasInductionWord(events[0])) return events;
-  const weeksBySlot = collectSets(events.map((event) => [getSlotKey(event), event.weekIndex]));
+  const weeksBySlot = collectSets(
+    events.map((event) => [getWeeklySlotKey(event.source.startsAt), event.weekIndex]),
+  );
   const firstClassIndex = events.findIndex(
-    (event) => !hasInductionWord(event) || (weeksBySlot.get(getSlotKey(event))?.size ?? 0) > 1,
+    (event) =>
+      !hasInductionWord(event) ||
+      (weeksBySlot.get(getWeeklySlotKey(event.source.startsAt))?.size ?? 0) > 1,
   );
   const inductionCount = firstClassIndex === -1 ? events.length : firstClassIndex;
   return events.map((event, index) =>

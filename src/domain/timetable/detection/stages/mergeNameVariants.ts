@@ -1,8 +1,10 @@
 import type { NamePredicate, UncodedName } from './preferEstablishedNames';
 import { groupByKey } from '../../../collections';
+import { type Computation, groupInSteps, mapInSteps } from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { splitWords } from '../../vocabulary/Vocabulary';
+import { getWeeklySlotKey } from '../../weekIndex';
 
 /** The classes of one name in one weekly slot. */
 interface SlotSeries {
@@ -12,7 +14,7 @@ interface SlotSeries {
 }
 
 function getSlotKey({ event: { source } }: UncodedName): string {
-  return `${source.startsAt.getDay()} ${source.startsAt.getHours()}`;
+  return getWeeklySlotKey(source.startsAt);
 }
 
 function listSlotSeries(slotSelections: readonly UncodedName[]): SlotSeries[] {
@@ -32,13 +34,13 @@ function isMissingWeek({ weekIndexes }: SlotSeries, weekIndex: number): boolean 
 }
 
 /** Names "ONLINE Optics" or "Optics with guests" as "Optics" if it takes that series' usual slot. */
-export function mergeNameVariants(
+export function* mergeNameVariants(
   selections: UncodedName[],
   isKnownName: NamePredicate,
-): UncodedName[] {
+): Computation<UncodedName[]> {
   const classes = selections.filter(({ event }) => event.kind === 'class');
-  const classesBySlot = groupByKey(classes, getSlotKey);
-  const classesByName = groupByKey(classes, ({ name }) => name);
+  const classesBySlot = yield* groupInSteps(classes, getSlotKey);
+  const classesByName = yield* groupInSteps(classes, ({ name }) => name);
   const getSeries = memoizeByKey((slot: string) => listSlotSeries(classesBySlot.get(slot) ?? []));
   const getWordText = memoizeByKey((text: string) => ` ${splitWords(text).join(' ')} `);
   const mentionsName = ({ event }: UncodedName, name: string): boolean =>
@@ -57,7 +59,7 @@ export function mergeNameVariants(
   const newNames = new Map<UncodedName, string | undefined>();
   for (const [name, group] of classesByName) {
     if (isKnownName(name)) continue;
-    const replacedNames = group.map(findReplacedName);
+    const replacedNames = yield* mapInSteps(group, findReplacedName);
     if (getShare(replacedNames, Boolean) < 0.5) continue;
     const distinctNames = [...new Set(replacedNames)];
     for (const selection of group)
@@ -66,7 +68,7 @@ export function mergeNameVariants(
         distinctNames.find((other) => other && mentionsName(selection, other)),
       );
   }
-  return selections.map((selection) => ({
+  return yield* mapInSteps(selections, (selection) => ({
     ...selection,
     name: newNames.get(selection) ?? selection.name,
   }));

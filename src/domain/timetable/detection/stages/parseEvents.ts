@@ -1,8 +1,7 @@
-import { type Computation, mapInSteps } from '../../../computation';
+import { type Computation, filterInSteps, mapInSteps } from '../../../computation';
 import { collapseWhitespace } from '../../../text/normalizeText';
 import { type CalendarEvent, MAX_EVENT_TEXT_LENGTH } from '../../calendarEvent';
 import { memoizeByKey } from '../../memoizeByKey';
-import { getShare } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import type { FieldName } from '../../vocabulary/fieldLabels';
 import { getWeekIndex } from '../../weekIndex';
@@ -152,8 +151,9 @@ function hasTypeInsideName({ segments }: ParsedText): boolean {
 export function* parseEvents(events: readonly CalendarEvent[]): Computation<ParsedEvent[]> {
   const parsedEvents = yield* parseEachEvent(events, false);
   const titles = [...new Set(parsedEvents.map(({ title }) => title))];
+  const titlesWithInnerType = yield* filterInSteps(titles, hasTypeInsideName);
   const typeEndsName =
     titles.length >= MIN_LAYOUT_TITLE_COUNT &&
-    getShare(titles, hasTypeInsideName) > MIN_LAYOUT_SHARE;
+    titlesWithInnerType.length / titles.length > MIN_LAYOUT_SHARE;
   return typeEndsName ? yield* parseEachEvent(events, true) : parsedEvents;
 }

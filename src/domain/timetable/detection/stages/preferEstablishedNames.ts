@@ -1,6 +1,12 @@
 import type { CodedEvent } from './selectCodes';
-import { groupByKey } from '../../../collections';
-import { countWeeks, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  groupInSteps,
+  mapInSteps,
+} from '../../../computation';
+import { countWeeks, RECURRING_WEEK_COUNT } from '../../statistics';
 
 export interface UncodedName {
   event: CodedEvent;
@@ -16,12 +22,13 @@ export type NamePredicate = (name: string) => boolean;
 const MIN_TYPED_NAME_SHARE = 1 / 3;
 
 /** Replaces a class type that no word list has: "Huddle: Optics" beside "Lecture: Optics". */
-function preferTypedNames(selections: UncodedName[]): UncodedName[] {
+function* preferTypedNames(selections: UncodedName[]): Computation<UncodedName[]> {
   const isTypedName = ({ event, titleNames }: UncodedName): boolean =>
     titleNames.length === 1 && event.classType !== null;
-  if (getShare(selections, isTypedName) < MIN_TYPED_NAME_SHARE) return selections;
-  const typedNames = new Set(selections.filter(isTypedName).map(({ name }) => name));
-  return selections.map((selection) => {
+  const typedSelections = yield* filterInSteps(selections, isTypedName);
+  if (typedSelections.length / selections.length < MIN_TYPED_NAME_SHARE) return selections;
+  const typedNames = new Set(typedSelections.map(({ name }) => name));
+  return yield* mapInSteps(selections, (selection) => {
     if (selection.event.classType !== null || typedNames.has(selection.name)) return selection;
     const name = selection.titleNames.find((titleName) => typedNames.has(titleName));
     return name ? { ...selection, name } : selection;
@@ -29,11 +36,15 @@ function preferTypedNames(selections: UncodedName[]): UncodedName[] {
 }
 
 /** Replaces a topic: "Active Learning - Optics" in a feed that is too short to show its layout. */
-function preferKnownNames(selections: UncodedName[], isKnownName: NamePredicate): UncodedName[] {
+function* preferKnownNames(
+  selections: UncodedName[],
+  isKnownName: NamePredicate,
+): Computation<UncodedName[]> {
   const findKnownName = ({ event, titleNames }: UncodedName): string | undefined =>
     [...titleNames, ...event.title.segments.map(({ stem }) => stem)].find(isKnownName);
 
-  return [...groupByKey(selections, ({ name }) => name)].flatMap(([name, group]) => {
+  const selectionsByName = yield* groupInSteps(selections, ({ name }) => name);
+  return yield* flatMapInSteps([...selectionsByName], ([name, group]) => {
     if (isKnownName(name)) return group;
     const knownNames = group.map(findKnownName);
     // A series beside one known name is a new module, such as "Optics: Lasers" after "Optics".
@@ -47,9 +58,9 @@ function preferKnownNames(selections: UncodedName[], isKnownName: NamePredicate)
 }
 
 /** Corrects each selection whose title also has a name that other evidence shows to be a module. */
-export function preferEstablishedNames(
+export function* preferEstablishedNames(
   selections: UncodedName[],
   isKnownName: NamePredicate,
-): UncodedName[] {
-  return preferKnownNames(preferTypedNames(selections), isKnownName);
+): Computation<UncodedName[]> {
+  return yield* preferKnownNames(yield* preferTypedNames(selections), isKnownName);
 }

@@ -1,6 +1,12 @@
 import { createNameReader } from './createNameReader';
 import type { CodedEvent } from './selectCodes';
-import { type Computation, mapInSteps } from '../../../computation';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  forEachInSteps,
+  mapInSteps,
+} from '../../../computation';
 import { countValues, findMode, getShare } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
 import { hasAcademicWord } from '../../vocabulary/personalEvents';
@@ -9,6 +15,8 @@ import type { ParsedText } from '../text/parseEventText';
 import { toComparisonKey } from '../text/toComparisonKey';
 
 type EventsByKey = ReadonlyMap<string, readonly CodedEvent[]>;
+type EventGroups = readonly (readonly CodedEvent[])[];
+type TitlesByKey = Map<string, string>;
 /** Returns the names that one part of an event offers as its module's title. */
 type TitleSource = (event: CodedEvent) => string[];
 
@@ -44,10 +52,10 @@ function isPersonName({ segments }: ParsedText): boolean {
 }
 
 /** Returns which named line of the notes may be the title: the second if the first lists staff. */
-function findTitleLineIndex(events: readonly CodedEvent[]): number {
-  const listLines = (index: number): ParsedText[] => [
-    ...new Set(events.flatMap((event) => listNamedNoteLines(event)[index] ?? [])),
-  ];
+function* findTitleLineIndex(events: readonly CodedEvent[]): Computation<number> {
+  const namedLines = yield* mapInSteps(events, listNamedNoteLines);
+  const listLines = (index: number): ParsedText[] =>
+    [...new Set(namedLines.map((lines) => lines[index]))].filter((line) => line !== undefined);
   const firstLines = listLines(0);
   if (firstLines.length <= MAX_SHARING_CODE_COUNT || !firstLines.every(isPersonName)) return 0;
   return listLines(1).some(({ segments }) => segments.some(({ name }) => hasAcademicWord(name)))
@@ -78,50 +86,78 @@ function findCodeLine({ noteLines, code }: CodedEvent): ParsedText | undefined {
   );
 }
 
-/** Yields the sources from the most to the least trusted. `groups` has each module's events. */
-function* generateTitleSources(groups: readonly CodedEvent[][]): Generator<TitleSource> {
-  function createSource(getText: (event: CodedEvent) => ParsedText | undefined): TitleSource {
-    const readNames = createNameReader(
-      groups.map((events) => events.map((event) => getText(event) ?? EMPTY_TEXT)),
+/** Returns the title that `source` gives for each module for which it is consistent. */
+function* readTitles(eventsByKey: EventsByKey, source: TitleSource): Computation<TitlesByKey> {
+  const modules = yield* mapInSteps([...eventsByKey], ([key, events]) => ({
+    key,
+    eventCount: events.length,
+    names: events.flatMap(source),
+  }));
+  const codeCounts = countValues(
+    yield* flatMapInSteps(modules, ({ names }) => [...new Set(names)]),
+  );
+  const titles: TitlesByKey = new Map();
+  yield* forEachInSteps(modules, ({ key, eventCount, names }) => {
+    const mode = findMode(
+      names.filter((name) => (codeCounts.get(name) ?? 0) <= MAX_SHARING_CODE_COUNT),
     );
-    return (event) => readNames(getText(event) ?? EMPTY_TEXT).names;
-  }
-  yield createSource(({ moduleField }) => moduleField);
+    if (mode && mode.count >= MIN_EVENT_SHARE * eventCount) titles.set(key, mode.value);
+  });
+  return titles;
+}
 
-  const readTitleNames = createNameReader(groups.map((events) => events.map(({ title }) => title)));
-  yield ({ title, kind }) =>
+function* createTextSource(
+  groups: EventGroups,
+  findText: (event: CodedEvent) => ParsedText | undefined,
+): Computation<TitleSource> {
+  const getText = (event: CodedEvent): ParsedText => findText(event) ?? EMPTY_TEXT;
+  const textGroups = yield* mapInSteps(groups, (events) => events.map(getText));
+  const readNames = yield* createNameReader(textGroups);
+  return (event) => readNames(getText(event)).names;
+}
+
+/** Gives no names unless the notes of half the modules have one. */
+function* createNoteLineSource(groups: EventGroups): Computation<TitleSource> {
+  const lineIndex = yield* findTitleLineIndex(groups.flat());
+  const source = yield* createTextSource(groups, (event) => listNamedNoteLines(event)[lineIndex]);
+  const namedGroups = yield* filterInSteps(groups, (events) =>
+    events.some((event) => source(event).length > 0),
+  );
+  return namedGroups.length >= groups.length / 2 ? source : () => [];
+}
+
+/** Reads the sources from the most to the least trusted, until one names every module. */
+function* readEachSource(eventsByKey: EventsByKey): Computation<TitlesByKey[]> {
+  const groups = [...eventsByKey.values()];
+  const readTitleNames = yield* createNameReader(
+    groups.map((events) => events.map(({ title }) => title)),
+  );
+  const readEventTitle: TitleSource = ({ title, kind }) =>
     sortByCodeAttachment(
       readTitleNames(kind === 'exam' ? removeAssessmentWords(title) : title).names,
       title,
     );
-  yield createSource(findCodeLine);
-  yield ({ title }) => readTitleNames(title).bracketedNames;
+  const readBracketedNames: TitleSource = ({ title }) => readTitleNames(title).bracketedNames;
+  // A computation does no work unless the loop reaches it.
+  const sources = [
+    createTextSource(groups, ({ moduleField }) => moduleField),
+    readEventTitle,
+    createTextSource(groups, findCodeLine),
+    readBracketedNames,
+    createNoteLineSource(groups),
+    readTypeLikeName,
+  ];
 
-  const lineIndex = findTitleLineIndex(groups.flat());
-  const readNoteLine = createSource((event) => listNamedNoteLines(event)[lineIndex]);
-  const hasNoteLineName = (event: CodedEvent): boolean => readNoteLine(event).length > 0;
-  if (getShare(groups, (events) => events.some(hasNoteLineName)) >= 0.5) yield readNoteLine;
-  yield readTypeLikeName;
-}
-
-/** Returns the title that `source` gives for each module for which it is consistent. */
-function* readTitles(
-  eventsByKey: EventsByKey,
-  source: TitleSource,
-): Computation<Map<string, string>> {
-  const namesByKey = new Map(
-    yield* mapInSteps([...eventsByKey], ([key, events]) => [key, events.flatMap(source)] as const),
-  );
-  const codeCounts = countValues([...namesByKey.values()].flatMap((names) => [...new Set(names)]));
-  const titles = new Map<string, string>();
-  for (const [key, names] of namesByKey) {
-    const mode = findMode(
-      names.filter((name) => (codeCounts.get(name) ?? 0) <= MAX_SHARING_CODE_COUNT),
+  const results: TitlesByKey[] = [];
+  for (const source of sources) {
+    const titles = yield* readTitles(
+      eventsByKey,
+      typeof source === 'function' ? source : yield* source,
     );
-    const eventCount = eventsByKey.get(key)?.length ?? 0;
-    if (mode && mode.count >= MIN_EVENT_SHARE * eventCount) titles.set(key, mode.value);
+    results.push(titles);
+    if (titles.size === eventsByKey.size) break;
   }
-  return titles;
+  return results;
 }
 
 /** A deadline's title names the coursework, and an exam's is used only if there are no classes. */
@@ -131,16 +167,14 @@ function listNamingEvents(events: readonly CodedEvent[]): CodedEvent[] {
 }
 
 /** Returns the title of each coded module that has one, by the same key as `eventsByKey`. */
-export function* selectCodeTitles(eventsByKey: EventsByKey): Computation<Map<string, string>> {
+export function* selectCodeTitles(eventsByKey: EventsByKey): Computation<TitlesByKey> {
   const namingEvents = new Map(
-    [...eventsByKey].map(([key, events]) => [key, listNamingEvents(events)]),
+    yield* mapInSteps(
+      [...eventsByKey],
+      ([key, events]) => [key, listNamingEvents(events)] as const,
+    ),
   );
-  const results: Map<string, string>[] = [];
-  for (const source of generateTitleSources([...namingEvents.values()])) {
-    const result = yield* readTitles(namingEvents, source);
-    results.push(result);
-    if (result.size === namingEvents.size) break;
-  }
+  const results = yield* readEachSource(namingEvents);
 
   // An exporter puts every title in the same part, so a source that names most modules comes first.
   const maxTitleCount = Math.max(...results.map(({ size }) => size));

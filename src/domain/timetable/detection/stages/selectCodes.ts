@@ -8,7 +8,14 @@ import {
   removeNameSuffixes,
 } from './listCodeMentions';
 import { groupByKey } from '../../../collections';
-import { type Computation, mapInSteps } from '../../../computation';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  forEachInSteps,
+  groupInSteps,
+  mapInSteps,
+} from '../../../computation';
 import { memoizeByKey } from '../../memoizeByKey';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { toComparisonKey } from '../text/toComparisonKey';
@@ -54,6 +61,10 @@ const getNameAfterCode: NameSelector = (event) =>
     .find(({ stem, separator }) => stem && separator === null)
     ?.stem.toLowerCase() ?? getFirstName(event);
 
+function listTokenEvents(token: Token): ClassifiedEvent[] {
+  return token.map(({ event }) => event);
+}
+
 /** Returns how `code` starts: "W9" for "ECON2061", "L9" for "B101" and "9-" for "15-213". */
 function getShape(code: string): string {
   return code
@@ -89,29 +100,29 @@ function isShapeEstablished(
   { position, events, acceptedShapes }: Evidence,
 ): boolean {
   if (position === 'title' || acceptedShapes.has(shape)) return true;
-  const eventShare = new Set(tokens.flat().map(({ event }) => event)).size / events.length;
+  const eventShare = new Set(tokens.flatMap(listTokenEvents)).size / events.length;
   if (tokens.length === 1) return eventShare === 1;
   const isNameLike = tokens.every(([{ code }]) => NAME_LIKE_CODE_PATTERN.test(code));
   return eventShare >= (isNameLike ? MIN_NAME_LIKE_SHAPE_SHARE : MIN_UNUSUAL_SHAPE_SHARE);
 }
 
 /** Returns the tokens that behave like module codes if `getName` gives the module's name. */
-function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameSelector): Token[] {
+function* filterCodeTokens(
+  allTokens: Token[],
+  evidence: Evidence,
+  getName: NameSelector,
+): Computation<Token[]> {
   const { position, events } = evidence;
-  const eventsByName = groupByKey(events, getName);
-  const getTokenNames = memoizeByKey((token: Token) =>
-    groupByKey(
-      token.map(({ event }) => event),
-      getName,
-    ),
-  );
   const isTrusted = position === 'label' || position === 'titleStart';
   // A timetable has few cohorts, so many trusted tokens are codes whatever text follows them.
   if (isTrusted && allTokens.length > MAX_COHORT_COUNT) return allTokens;
+
+  const eventsByName = yield* groupInSteps(events, getName);
+  const getTokenNames = memoizeByKey((token: Token) => groupByKey(listTokenEvents(token), getName));
   const seriesWeekCount = getSeriesWeekCount(countWeeks(events));
   const nameCount = countRecurringNames(eventsByName, seriesWeekCount);
   const maxNameCount = Math.max(MAX_NAME_COUNT, isTrusted ? nameCount / 2 : 0);
-  const tokens = allTokens.filter((token) => {
+  const tokens = yield* filterInSteps(allTokens, (token) => {
     // In a short feed, the names beside an ordinary code are more often topics than modules.
     const minWeekCount = isLabeledOrSoleConventionalCode(token[0])
       ? RECURRING_WEEK_COUNT
@@ -128,8 +139,14 @@ function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameS
     );
   const hasOtherRoom = (token: Token): boolean =>
     position === 'title' && token.some(({ event }) => event.location !== null);
-  const isCodeLike = (token: Token): boolean =>
-    !token.every(hasRoomNumber) && (occursWithNameConsistently(token) || hasOtherRoom(token));
+  const codeLikeTokens = new Set(
+    yield* filterInSteps(
+      tokens,
+      (token) =>
+        !token.every(hasRoomNumber) && (occursWithNameConsistently(token) || hasOtherRoom(token)),
+    ),
+  );
+  const isCodeLike = (token: Token): boolean => codeLikeTokens.has(token);
 
   const shapedTokens = [...groupByKey(tokens, ([{ code }]) => getShape(code))].flatMap(
     ([shape, group]) =>
@@ -137,21 +154,23 @@ function filterCodeTokens(allTokens: Token[], evidence: Evidence, getName: NameS
   );
 
   // Where most events have a code in this position, the series that remain may have another shape.
-  const codedEvents = new Set(shapedTokens.flat().map(({ event }) => event));
+  const codedEvents = new Set(yield* flatMapInSteps(shapedTokens, listTokenEvents));
   if (codedEvents.size <= events.length / 2) return shapedTokens;
   const isRemainingSeries = (token: Token): boolean =>
     !token.some(({ event }) => codedEvents.has(event)) &&
-    countWeeks(token.map(({ event }) => event)) >= seriesWeekCount;
+    countWeeks(listTokenEvents(token)) >= seriesWeekCount;
   return [...shapedTokens, ...tokens.filter(isRemainingSeries).filter(isCodeLike)];
 }
 
-function findCodeMentions(mentions: CodeMention[], evidence: Evidence): Set<CodeMention> {
-  const tokens = [...groupByKey(mentions, ({ code }) => code).values()];
-  const byFirstName = filterCodeTokens(tokens, evidence, getFirstName);
-  if (byFirstName.length === tokens.length) return new Set(mentions);
-  const byNameAfterCode = filterCodeTokens(tokens, evidence, getNameAfterCode);
+/** Returns the candidates among `mentions` that are module codes. */
+function* findModuleCodes(mentions: CodeMention[], evidence: Evidence): Computation<Set<string>> {
+  const tokensByCode = yield* groupInSteps(mentions, ({ code }) => code);
+  const tokens = [...tokensByCode.values()];
+  const byFirstName = yield* filterCodeTokens(tokens, evidence, getFirstName);
+  if (byFirstName.length === tokens.length) return new Set(tokensByCode.keys());
+  const byNameAfterCode = yield* filterCodeTokens(tokens, evidence, getNameAfterCode);
   const prefersNameAfterCode = byNameAfterCode.length > Math.max(byFirstName.length, 1);
-  return new Set((prefersNameAfterCode ? byNameAfterCode : byFirstName).flat());
+  return new Set((prefersNameAfterCode ? byNameAfterCode : byFirstName).map(([{ code }]) => code));
 }
 
 /** Stage 4: chooses each event's module code by how its candidates recur in the whole timetable. */
@@ -161,32 +180,30 @@ export function* selectCodes(events: readonly ClassifiedEvent[]): Computation<Co
   const mentionsByEvent = yield* mapInSteps(events, (event) =>
     listCodeMentions(event, getLabeledCodes(event.codeField ?? '')),
   );
-  const allMentions = removeNameSuffixes(mentionsByEvent);
+  const allMentions = yield* removeNameSuffixes(mentionsByEvent);
   const codesByEvent = new Map<ClassifiedEvent, string>();
   const acceptedKeys = new Set<string>();
 
   for (const position of CODE_POSITIONS) {
-    yield;
-    const mentions = allMentions.filter(
+    const mentions = yield* filterInSteps(
+      allMentions,
       (mention) => mention.position === position && !codesByEvent.has(mention.event),
     );
     if (mentions.length === 0) continue;
     const evidence = {
       position,
-      events: events.filter((event) => !codesByEvent.has(event)),
+      events: yield* filterInSteps(events, (event) => !codesByEvent.has(event)),
       acceptedShapes: new Set([...new Set(codesByEvent.values())].map(getShape)),
     };
     // Where most titles have a code, the notes of the other events name cohorts and prerequisites.
     const acceptsNewCodes = position !== 'notes' || evidence.events.length >= events.length / 4;
-    const codeMentions = findCodeMentions(acceptsNewCodes ? mentions : [], evidence);
-    yield;
-    for (const mention of mentions) {
-      const key = getKey(mention.code);
-      const isCode = codeMentions.has(mention) || acceptedKeys.has(key);
-      if (!isCode || codesByEvent.has(mention.event)) continue;
-      codesByEvent.set(mention.event, mention.code);
-      acceptedKeys.add(key);
-    }
+    const codes = yield* findModuleCodes(acceptsNewCodes ? mentions : [], evidence);
+    yield* forEachInSteps(mentions, ({ event, code }) => {
+      const isCode = codes.has(code) || acceptedKeys.has(getKey(code));
+      if (!isCode || codesByEvent.has(event)) return;
+      codesByEvent.set(event, code);
+      acceptedKeys.add(getKey(code));
+    });
   }
 
   return yield* mapInSteps(events, (event) => {

@@ -8,7 +8,13 @@ import {
 import type { CodedEvent } from './selectCodes';
 import { listNamedNoteLines, removeAssessmentWords } from './selectCodeTitles';
 import { separateSubtitledModules } from './separateSubtitledModules';
-import { groupByKey } from '../../../collections';
+import {
+  type Computation,
+  filterInSteps,
+  flatMapInSteps,
+  groupInSteps,
+  mapInSteps,
+} from '../../../computation';
 import { collapseWhitespace } from '../../../text/normalizeText';
 import { countWeeks, getSeriesWeekCount, getShare, RECURRING_WEEK_COUNT } from '../../statistics';
 import { CLASS_TYPES } from '../../vocabulary/classTypes';
@@ -21,6 +27,13 @@ interface NameRow {
   weekIndex: number;
 }
 
+/** The events that have `name` at one index of their titles. */
+interface NameGroup {
+  name: string;
+  eventCount: number;
+  weekCount: number;
+}
+
 const LAST_INDEX = -1;
 const MAX_PROGRAMME_COUNT = 2;
 const MAX_CLASS_TYPE_COUNT = 3;
@@ -28,17 +41,20 @@ const MIN_STAFF_COUNT = 3;
 /** "Sam Lee", "LEE Sam" or "S. Lee" */
 const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}.'’-]*( \p{Lu}[\p{L}.'’-]*){1,2}$/u;
 
-function groupByName(rows: readonly NameRow[], index: number): NameRow[][] {
-  return [...groupByKey(rows, ({ names }) => names.at(index)).values()];
+function* groupByName(rows: readonly NameRow[], index: number): Computation<NameGroup[]> {
+  const rowsByName = yield* groupInSteps(rows, ({ names }) => names.at(index) ?? '');
+  return yield* mapInSteps([...rowsByName], ([name, group]) => ({
+    name,
+    eventCount: group.length,
+    weekCount: countWeeks(group),
+  }));
 }
 
 /** "Cell membranes - Physiology": a topic that changes from class to class comes first. */
-function startsWithTopic(rows: readonly NameRow[]): boolean {
-  const isRecurring = (group: NameRow[]): boolean => countWeeks(group) >= RECURRING_WEEK_COUNT;
-  const firstGroups = groupByName(rows, 0);
-  const lastGroups = groupByName(rows, LAST_INDEX);
+function startsWithTopic(firstGroups: NameGroup[], lastGroups: NameGroup[]): boolean {
+  const isRecurring = ({ weekCount }: NameGroup): boolean => weekCount >= RECURRING_WEEK_COUNT;
   // Before one or two last names, which may be campuses, a block course looks like a topic.
-  const hasOneOffFirstNames = getShare(firstGroups, ({ length }) => length === 1) > 0.5;
+  const hasOneOffFirstNames = getShare(firstGroups, ({ eventCount }) => eventCount === 1) > 0.5;
   return (
     getShare(firstGroups, isRecurring) < 1 / 3 &&
     firstGroups.length >= 2 * lastGroups.length &&
@@ -48,45 +64,50 @@ function startsWithTopic(rows: readonly NameRow[]): boolean {
 }
 
 /** "BSc Physics - Optics", "Colloque - Optics": a programme or an unknown class type comes first. */
-function startsWithSharedName(rows: readonly NameRow[]): boolean {
-  const seriesWeekCount = getSeriesWeekCount(countWeeks(rows));
-  const firstNameCount = groupByName(rows, 0).length;
-  const secondNameCount = groupByName(rows, 1).filter(
-    (group) => countWeeks(group) >= seriesWeekCount,
-  ).length;
+function startsWithSharedName(firstGroups: NameGroup[], secondSeries: NameGroup[]): boolean {
+  const firstNameCount = firstGroups.length;
   const isProgramme =
-    firstNameCount <= MAX_PROGRAMME_COUNT && secondNameCount >= 3 * firstNameCount;
+    firstNameCount <= MAX_PROGRAMME_COUNT && secondSeries.length >= 3 * firstNameCount;
   const isClassType =
     firstNameCount > 1 &&
     firstNameCount <= MAX_CLASS_TYPE_COUNT &&
-    secondNameCount >= 2 * firstNameCount &&
-    rows.every(({ names }) => !names[0]?.includes(' '));
+    secondSeries.length >= 2 * firstNameCount &&
+    firstGroups.every(({ name }) => !name.includes(' '));
   return isProgramme || isClassType;
 }
 
 /** "Sam Lee - Linear Algebra": every first name reads as a person, and several second ones as subjects. */
-function startsWithStaff(rows: readonly NameRow[]): boolean {
-  const seriesWeekCount = getSeriesWeekCount(countWeeks(rows));
-  const listSeriesNames = (index: number): string[] =>
-    groupByName(rows, index)
-      .filter((group) => countWeeks(group) >= seriesWeekCount)
-      .flatMap(([row]) => row?.names[index] ?? []);
-  const firstNames = listSeriesNames(0);
+function startsWithStaff(firstSeries: NameGroup[], secondSeries: NameGroup[]): boolean {
   return (
-    firstNames.length >= MIN_STAFF_COUNT &&
-    firstNames.every((name) => PERSON_NAME_PATTERN.test(name) && !hasAcademicWord(name)) &&
-    listSeriesNames(1).filter(hasAcademicWord).length > 1
+    firstSeries.length >= MIN_STAFF_COUNT &&
+    firstSeries.every(({ name }) => PERSON_NAME_PATTERN.test(name) && !hasAcademicWord(name)) &&
+    secondSeries.filter(({ name }) => hasAcademicWord(name)).length > 1
   );
 }
 
 /** Returns which of a title's names is the module. It is the first unless the others show not. */
-function findNameIndex(allRows: readonly NameRow[], isKnownName: NamePredicate): number {
-  const rows = allRows.filter(({ names }) => names.length > 1);
+function* findNameIndex(
+  allRows: readonly NameRow[],
+  isKnownName: NamePredicate,
+): Computation<number> {
+  const rows = yield* filterInSteps(allRows, ({ names }) => names.length > 1);
   if (rows.length <= allRows.length / 3) return 0;
   const endsWithKnownName = ({ names }: NameRow): boolean =>
     names.findIndex(isKnownName) === names.length - 1;
-  if (getShare(rows, endsWithKnownName) > 0.5 || startsWithTopic(rows)) return LAST_INDEX;
-  return startsWithSharedName(rows) || startsWithStaff(rows) ? 1 : 0;
+  const knownRows = yield* filterInSteps(rows, endsWithKnownName);
+  if (knownRows.length > rows.length / 2) return LAST_INDEX;
+
+  const firstGroups = yield* groupByName(rows, 0);
+  const lastGroups = yield* groupByName(rows, LAST_INDEX);
+  if (startsWithTopic(firstGroups, lastGroups)) return LAST_INDEX;
+
+  const seriesWeekCount = getSeriesWeekCount(countWeeks(rows));
+  const isSeries = ({ weekCount }: NameGroup): boolean => weekCount >= seriesWeekCount;
+  const secondSeries = (yield* groupByName(rows, 1)).filter(isSeries);
+  const isSecondName =
+    startsWithSharedName(firstGroups, secondSeries) ||
+    startsWithStaff(firstGroups.filter(isSeries), secondSeries);
+  return isSecondName ? 1 : 0;
 }
 
 /** Returns a name for a title that reads as keywords and identifiers only, such as "MA1 Lecture". */
@@ -107,27 +128,33 @@ function getFallbackName(event: CodedEvent): Pick<UncodedName, 'name' | 'fitsLay
 }
 
 /** Returns the module name of each of `events`, which have no code, that names anything. */
-export function selectUncodedNames(
+export function* selectUncodedNames(
   events: readonly CodedEvent[],
   isKnownName: NamePredicate,
-): Map<CodedEvent, UncodedName> {
+): Computation<Map<CodedEvent, UncodedName>> {
   const classes = events.filter(({ kind }) => kind === 'class');
   const layoutEvents = classes.length > 0 ? classes : events;
-  const readTitleNames = createNameReader([layoutEvents.map(({ title }) => title)]);
-  const readFieldNames = createNameReader([layoutEvents.map(({ moduleField }) => moduleField)]);
+  const readTitleNames = yield* createNameReader([layoutEvents.map(({ title }) => title)]);
+  const readFieldNames = yield* createNameReader([
+    layoutEvents.map(({ moduleField }) => moduleField),
+  ]);
 
-  const rows = layoutEvents.map(({ title, weekIndex }) => ({
+  const rows = yield* mapInSteps(layoutEvents, ({ title, weekIndex }) => ({
     names: readTitleNames(title).names,
     weekIndex,
   }));
-  const nameIndex = findNameIndex(rows, isKnownName);
-  const titleNames = rows.flatMap(({ names }) => names.at(nameIndex) ?? []);
+  const nameIndex = yield* findNameIndex(rows, isKnownName);
+  const titleNames = new Set(
+    rows.map(({ names }) => names.at(nameIndex)).filter((name) => name !== undefined),
+  );
   const suffix = findSharedSuffix(titleNames, isKnownName);
   // "Course: BSc Physics" on events with many different titles names the programme.
   const fieldNames = new Set(
-    events.flatMap(({ moduleField }) => readFieldNames(moduleField).names[0] ?? []),
+    yield* flatMapInSteps(events, ({ moduleField }) =>
+      readFieldNames(moduleField).names.slice(0, 1),
+    ),
   );
-  const isFieldProgramme = fieldNames.size === 1 && new Set(titleNames).size > 2;
+  const isFieldProgramme = fieldNames.size === 1 && titleNames.size > 2;
 
   function selectName(event: CodedEvent): UncodedName | null {
     const [fieldName] = readFieldNames(event.moduleField).names;
@@ -149,11 +176,11 @@ export function selectUncodedNames(
     };
   }
 
-  const selections = events.flatMap((event) => selectName(event) ?? []).filter(({ name }) => name);
-  const refinedSelections = [
-    separateSubtitledModules,
-    preferEstablishedNames,
-    mergeNameVariants,
-  ].reduce((current, refine) => refine(current, isKnownName), selections);
-  return new Map(refinedSelections.map((selection) => [selection.event, selection]));
+  let selections = yield* flatMapInSteps(events, (event) => {
+    const selection = selectName(event);
+    return selection?.name ? [selection] : [];
+  });
+  for (const refineNames of [separateSubtitledModules, preferEstablishedNames, mergeNameVariants])
+    selections = yield* refineNames(selections, isKnownName);
+  return new Map(selections.map((selection) => [selection.event, selection]));
 }

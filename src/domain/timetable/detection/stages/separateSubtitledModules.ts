@@ -2,7 +2,13 @@ import { sum } from 'd3-array';
 
 import type { NamePredicate, UncodedName } from './preferEstablishedNames';
 import { groupByKey } from '../../../collections';
-import { collectSets, countWeeks, RECURRING_WEEK_COUNT } from '../../statistics';
+import {
+  type Computation,
+  flatMapInSteps,
+  forEachInSteps,
+  groupInSteps,
+} from '../../../computation';
+import { addToSet, countWeeks, RECURRING_WEEK_COUNT } from '../../statistics';
 import { hasAcademicWord } from '../../vocabulary/personalEvents';
 
 /** A subtitle that is taught alone for fewer weeks is a block of one module. */
@@ -48,16 +54,20 @@ function listModuleSubtitles(
 }
 
 /** Makes two modules of "Computing: Databases" and "Computing: Networks", unless "Computing" is known. */
-export function separateSubtitledModules(
+export function* separateSubtitledModules(
   selections: UncodedName[],
   isKnownName: NamePredicate,
-): UncodedName[] {
+): Computation<UncodedName[]> {
   // A subtitle that follows several names is a class type, a campus or a teacher.
-  const namesBySubtitle = collectSets(selections.map((item) => [getSubtitle(item), item.name]));
+  const namesBySubtitle = new Map<string, Set<string>>();
+  yield* forEachInSteps(selections, (item) =>
+    addToSet(namesBySubtitle, getSubtitle(item), item.name),
+  );
   const isExclusive = (subtitle: string): boolean => namesBySubtitle.get(subtitle)?.size === 1;
   const feedWeekCount = countSelectionWeeks(selections);
+  const selectionsByName = yield* groupInSteps(selections, ({ name }) => name);
 
-  return [...groupByKey(selections, ({ name }) => name)].flatMap(([name, group]) => {
+  return yield* flatMapInSteps([...selectionsByName], ([name, group]) => {
     const subtitles = isKnownName(name)
       ? []
       : listModuleSubtitles(group, isExclusive, feedWeekCount);

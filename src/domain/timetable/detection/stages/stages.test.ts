@@ -21,7 +21,8 @@ const runClassification = (events) =>
 const runCodeSelection = (events) => runToCompletion(selectCodes(runClassification(events)));
 const runModuleIdentification = (events) =>
   runToCompletion(identifyModules(runCodeSelection(events)));
-const runModuleGrouping = (events) => groupModules(runModuleIdentification(events));
+const runModuleGrouping = (events) =>
+  runToCompletion(groupModules(runModuleIdentification(events)));
 
 function buildEventPerWeek(titles) {
   return titles.map((title, index) =>

@@ -1,6 +1,6 @@
 import { hasClassDuration } from './classifyEvents';
 import type { IdentifiedEvent } from './identifyModules';
-import { groupByKey } from '../../../collections';
+import { type Computation, filterInSteps, groupInSteps, mapInSteps } from '../../../computation';
 import { collapseWhitespace } from '../../../text/normalizeText';
 import type { DetectedAssessment } from '../../detectedTimetable';
 import { CHECK_IN_WORDS } from '../../vocabulary/eventKinds';
@@ -37,14 +37,15 @@ function isCheckInCandidate(event: IdentifiedEvent): boolean {
 }
 
 /** Removes each short check-in that ends as an exam of its module starts. */
-function removeCheckIns(events: readonly IdentifiedEvent[]): IdentifiedEvent[] {
-  const startKeys = new Set(
-    events
-      .filter((event) => !isCheckInCandidate(event))
-      .map((event) => getSlotKey(event, event.source.startsAt)),
+function* removeCheckIns(events: readonly IdentifiedEvent[]): Computation<IdentifiedEvent[]> {
+  const examsByStart = yield* groupInSteps(
+    yield* filterInSteps(events, (event) => !isCheckInCandidate(event)),
+    (event) => getSlotKey(event, event.source.startsAt),
   );
-  return events.filter(
-    (event) => !isCheckInCandidate(event) || !startKeys.has(getSlotKey(event, event.source.endsAt)),
+  return yield* filterInSteps(
+    events,
+    (event) =>
+      !isCheckInCandidate(event) || !examsByStart.has(getSlotKey(event, event.source.endsAt)),
   );
 }
 
@@ -58,10 +59,11 @@ function formatGroupSuffix(bookings: readonly IdentifiedEvent[]): string {
 }
 
 /** Returns one sitting for each exam in `events`. A large exam has one booking for each room. */
-export function toSittings(events: readonly IdentifiedEvent[]): DetectedAssessment[] {
+export function* toSittings(events: readonly IdentifiedEvent[]): Computation<DetectedAssessment[]> {
   const getKey = (event: IdentifiedEvent): string =>
     `${getSlotKey(event, event.source.startsAt)}\n${event.source.title}`;
-  return [...groupByKey(removeCheckIns(events), getKey).values()].map((bookings) => {
+  const bookingsByExam = yield* groupInSteps(yield* removeCheckIns(events), getKey);
+  return yield* mapInSteps([...bookingsByExam.values()], (bookings) => {
     const sitting = toAssessment({ ...bookings[0], location: joinLocations(bookings) || null });
     return { ...sitting, title: sitting.title + formatGroupSuffix(bookings) };
   });
