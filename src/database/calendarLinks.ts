@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 
 import {
@@ -25,6 +25,16 @@ const LINK_STATUSES: DeviceStateEntry<Record<string, LinkStatus>> = {
   defaultValue: {},
 };
 
+const COPY_COLUMNS = {
+  url: calendarLinks.url,
+  icsText: calendarLinks.icsText,
+  entityTag: calendarLinks.entityTag,
+};
+
+function isActiveLink(purpose: LinkPurpose): SQL | undefined {
+  return and(eq(calendarLinks.purpose, purpose), isNull(calendarLinks.deletedAt));
+}
+
 export async function listCalendarLinks(
   executor: QueryExecutor,
   purpose: LinkPurpose,
@@ -37,7 +47,7 @@ export async function listCalendarLinks(
       downloadedAt: calendarLinks.downloadedAt,
     })
     .from(calendarLinks)
-    .where(and(eq(calendarLinks.purpose, purpose), isNull(calendarLinks.deletedAt)))
+    .where(isActiveLink(purpose))
     .orderBy(calendarLinks.title, calendarLinks.id);
   const statuses = await getDeviceState(executor, LINK_STATUSES);
   return rows.map(({ id, url, title, downloadedAt }) => ({
@@ -58,12 +68,19 @@ export async function findLinkCopy(
   executor: QueryExecutor,
   linkId: string,
 ): Promise<LinkCopy | undefined> {
-  const { id, url, icsText, entityTag } = calendarLinks;
   const [copy] = await executor
-    .select({ url, icsText, entityTag })
+    .select(COPY_COLUMNS)
     .from(calendarLinks)
-    .where(eq(id, linkId));
+    .where(eq(calendarLinks.id, linkId));
   return copy;
+}
+
+export function listLinkCopies(executor: QueryExecutor, purpose: LinkPurpose): Promise<LinkCopy[]> {
+  return executor
+    .select(COPY_COLUMNS)
+    .from(calendarLinks)
+    .where(isActiveLink(purpose))
+    .orderBy(calendarLinks.title, calendarLinks.id);
 }
 
 export async function findCalendarLinkId(

@@ -1,15 +1,19 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/database/Database';
+import type { PlatformSource } from '@/domain/exams/platformCourses';
 import { PdfError } from '@/domain/pdf/PdfError';
+import type { FeedDetection } from '@/domain/setup/sourceTimetable';
 import type { IcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import type { DeviceServices } from '@/services/Services';
 
+import { DetectionCache } from './DetectionCache';
 import { DocumentReader } from './document-reader/DocumentReader';
 import { PageImageCache } from './document-reader/PageImageCache';
 import { NoteSessionController } from './note-sessions/NoteSessionController';
 import {
   type AssessmentSyncState,
+  type CalendarLinkSyncState,
   createSync,
   type Sync,
   type TimetableSyncState,
@@ -24,9 +28,9 @@ export interface AppContext {
   pageImageCache: PageImageCache;
   timetableSync: Sync<TimetableSyncState>;
   assessmentSync: Sync<AssessmentSyncState>;
-  calendarLinkSync: {
-    /** Held during a refresh, so that two never download the same link. */
-    mutex: Mutex;
+  timetableCache: DetectionCache<FeedDetection>;
+  deadlineLinkCache: DetectionCache<PlatformSource[]>;
+  calendarLinkSync: Sync<CalendarLinkSyncState> & {
     /** By URL. */
     parsedCopies: Map<string, { icsText: string; utcOffset: number; calendar: IcsCalendar }>;
   };
@@ -56,6 +60,7 @@ export function createAppContext(database: Database, services: DeviceServices): 
     pageImageCache: new PageImageCache(services.fileStorage, pdfReader),
     timetableSync: createSync<TimetableSyncState>({
       isSyncing: false,
+      readTask: null,
       problem: null,
       lastSyncedAt: null,
       sourceTimetable: null,
@@ -66,7 +71,12 @@ export function createAppContext(database: Database, services: DeviceServices): 
       hasOversizedSource: false,
       isPlatformSuggested: false,
     }),
-    calendarLinkSync: { mutex: new Mutex(), parsedCopies: new Map() },
+    timetableCache: new DetectionCache(services, 'timetable.jsonl'),
+    deadlineLinkCache: new DetectionCache(services, 'deadlines.jsonl'),
+    calendarLinkSync: {
+      ...createSync<CalendarLinkSyncState>({ downloadTasks: {} }),
+      parsedCopies: new Map(),
+    },
     reminderSync: { mutex: new Mutex(), hasScheduledSinceLaunch: false },
     entitlementSync: { hasRequestedDownloadDate: false },
     shareIntake: { collectMutex: new Mutex(), queueMutex: new Mutex(), appendMutex: new Mutex() },

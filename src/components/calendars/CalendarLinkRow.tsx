@@ -3,13 +3,16 @@ import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { type CalendarLink, hasPersistentFailure } from '@/domain/calendar-links/calendarLink';
 import { LINK_FAILURE_TEXTS } from '@/domain/calendar-links/linkFailure';
+import { useAppContext } from '@/hooks/AppContextProvider';
 import { useAction } from '@/hooks/useAction';
 import { ListRow, type ListRowProps } from '@/ui/ListRow';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showUndoToast } from '@/ui/showToast';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import {
   deleteCalendarLink,
@@ -38,6 +41,10 @@ export function CalendarLinkRow({ link }: { link: CalendarLink }): ReactElement 
   const { id, title, purpose } = link;
   const [openSheet, setOpenSheet] = useState<'menu' | 'replace' | null>(null);
   const statusProps = useStatusProps(link);
+  const downloadTask = useStore(
+    useAppContext().calendarLinkSync.store,
+    (state) => state.downloadTasks[id],
+  );
   const refresh = useAction(refreshCalendarLinks);
   const restore = useAction(restoreCalendarLink);
   const remove = useAction(deleteCalendarLink, {
@@ -56,13 +63,20 @@ export function CalendarLinkRow({ link }: { link: CalendarLink }): ReactElement 
 
   return (
     <>
-      <ListRow
-        {...statusProps}
-        title={title}
-        titleLineCount={2}
-        subtitle={refresh.isPending ? 'Downloading…' : statusProps.subtitle}
-        onPress={() => setOpenSheet('menu')}
-      />
+      {downloadTask ? (
+        <TaskProgress
+          label={`Downloading ${title}…`}
+          fraction={downloadTask.progressFraction ?? 0}
+          onCancel={downloadTask.cancel}
+        />
+      ) : (
+        <ListRow
+          {...statusProps}
+          title={title}
+          titleLineCount={2}
+          onPress={() => setOpenSheet('menu')}
+        />
+      )}
       {openSheet === 'menu' && (
         <MenuSheet title={title} items={menuItems} onClose={() => setOpenSheet(null)} />
       )}

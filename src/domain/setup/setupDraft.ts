@@ -1,5 +1,5 @@
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
-import type { SourceTimetable } from './sourceTimetable';
+import type { NewSourceTimetable } from './sourceTimetable';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { findWeekContaining } from '../calendar/week';
 import type { SeriesInput } from '../schedule/editSeries';
@@ -24,7 +24,7 @@ import { DEFAULT_WEEK_NUMBERING } from '../terms/weekNumbering';
 /** What the student reviews before set-up writes anything. Its ids are provisional. */
 export interface SetupDraft {
   /** Null in a manual set-up. */
-  sourceTimetable: SourceTimetable | null;
+  sourceTimetable: NewSourceTimetable | null;
   profile: CalendarProfile;
   terms: Term[];
   dismissedTerms: Term[];
@@ -47,7 +47,7 @@ function deriveCurrentTerms(
 }
 
 export function createSetupDraft(
-  sourceTimetable: SourceTimetable,
+  sourceTimetable: NewSourceTimetable,
   { today, regionCode }: { today: CalendarDate; regionCode: string | null },
 ): SetupDraft {
   const likelyModules = sourceTimetable.detected.modules.filter(

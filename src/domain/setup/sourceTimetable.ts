@@ -17,13 +17,24 @@ export interface SourceTimetable extends CorrectedTimetable {
   source: ClassSource;
   /** Empty for a file. */
   calendars: DeviceCalendar[];
-  /** A link pasted during set-up, which is stored when set-up completes. */
+  /** `false` if a connected calendar was missing or not synced, or a link was empty. */
+  isComplete: boolean;
+}
+
+/** A source that is not connected yet, with the evidence that set-up needs. */
+export interface NewSourceTimetable extends SourceTimetable {
+  /** A pasted link, which is stored when set-up completes. */
   newLink?: DownloadedLink;
   /** Names and hosts that may identify the university. */
   sourceTexts: string[];
-  /** `false` if a connected calendar was missing or not synced. */
-  isComplete: boolean;
   events: CalendarEvent[];
+}
+
+/** What a sync computes from the connected calendars and links. */
+export interface FeedDetection {
+  uncorrected: DetectedTimetable;
+  /** Some servers answer an expired link with an empty calendar. */
+  hasEmptyLink: boolean;
 }
 
 export function correctTimetable(

@@ -31,30 +31,6 @@ export interface DeviceCalendar {
   isSynced: boolean;
 }
 
-function areEventsEqual(first: CalendarEvent, second: CalendarEvent | undefined): boolean {
-  return (
-    first.id === second?.id &&
-    first.title === second.title &&
-    first.notes === second.notes &&
-    first.location === second.location &&
-    first.startsAt.getTime() === second.startsAt.getTime() &&
-    first.endsAt.getTime() === second.endsAt.getTime() &&
-    first.url === second.url &&
-    first.isCancelled === second.isCancelled &&
-    first.isAllDay === second.isAllDay
-  );
-}
-
-export function areEventListsEqual(
-  first: readonly CalendarEvent[],
-  second: readonly CalendarEvent[],
-): boolean {
-  return (
-    first.length === second.length &&
-    first.every((event, index) => areEventsEqual(event, second[index]))
-  );
-}
-
 function getOccurrenceKey({ title, startsAt, endsAt }: CalendarEvent): string {
   return `${title}\n${startsAt.getTime()}\n${endsAt.getTime()}`;
 }

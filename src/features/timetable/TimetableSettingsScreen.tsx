@@ -36,7 +36,7 @@ async function pickAndImportFile(
 }
 
 export function TimetableSettingsScreen(): ReactElement {
-  const { problem } = useStore(useAppContext().timetableSync.store);
+  const problem = useStore(useAppContext().timetableSync.store, (state) => state.problem);
   const settings = useDatabaseQuery(timetableSettingsQuery);
   const showImportResult = useImportResultHandler();
   const saveProfile = useAction(saveCalendarProfile);

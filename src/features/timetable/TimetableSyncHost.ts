@@ -3,16 +3,14 @@ import { useEffect } from 'react';
 import { subscribeToTimetableSources } from '@/database/connectedCalendars';
 import { useAppContext } from '@/hooks/AppContextProvider';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
-import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
 import { startOfferRefresh } from '@/use-cases/timetable/loadTimetableOffer';
-import { syncTimetable } from '@/use-cases/timetable/syncTimetable';
+import { refreshTimetable, syncTimetable } from '@/use-cases/timetable/syncTimetable';
 
 /** Syncs at launch, on each return to the foreground, and when a calendar or link changes. */
 export function TimetableSyncHost(): null {
   const context = useAppContext();
   useForegroundEffect(() => {
-    void syncTimetable(context);
-    refreshCalendarLinks(context, 'timetable').catch(context.services.diagnostics.reportError);
+    refreshTimetable(context).catch(context.services.diagnostics.reportError);
   });
   useEffect(
     () => subscribeToTimetableSources(context.database, () => void syncTimetable(context)),

@@ -5,6 +5,7 @@ import { buildIcsEvent, buildIcsText } from '@test/support/buildIcsText';
 import { createTestContext } from '@test/support/createTestContext';
 
 import { downloadCalendarLink } from './downloadCalendarLink';
+import { TaskAbortedError } from '../runInTimeSlices';
 
 const LINK_URL = 'https://example.edu/feed.ics?token=s3cret';
 const EVENT = buildIcsEvent('SUMMARY:Lecture', 'DTSTART:20270203T100000');
@@ -115,4 +116,14 @@ it('times out after 30 seconds', async () => {
   jest.advanceTimersByTime(30_000);
 
   await expect(download).rejects.toMatchObject({ failure: 'timeout' });
+});
+
+it('ends a stalled request when it is cancelled', async () => {
+  const controller = new AbortController();
+  context.services.downloads.responses.set(LINK_URL, 'stalled');
+  const download = downloadCalendarLink(context, LINK_URL, { signal: controller.signal });
+
+  controller.abort();
+
+  await expect(download).rejects.toThrow(TaskAbortedError);
 });

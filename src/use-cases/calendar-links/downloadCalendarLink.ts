@@ -5,7 +5,7 @@ import { MAX_ICS_BYTE_COUNT } from '@/domain/timetable/ics/parseIcsCalendar';
 import type { DownloadResponse } from '@/services/DownloadService';
 
 import type { AppContext } from '../AppContext';
-import type { TaskOptions } from '../runInTimeSlices';
+import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 import { parseDownload } from './parseLinkCopy';
 
 const TIMEOUT_MS = 30_000;
@@ -16,8 +16,10 @@ const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 export async function requestLink(
   { services }: AppContext,
   { url, entityTag }: Pick<LinkCopy, 'url' | 'entityTag'>,
+  task: TaskOptions,
 ): Promise<DownloadResponse> {
   const controller = new AbortController();
+  task.signal?.addEventListener('abort', () => controller.abort());
   const timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MS);
   try {
     let requestUrl = resolveHttpsUrl(url);
@@ -28,6 +30,7 @@ export async function requestLink(
         maxByteCount: MAX_ICS_BYTE_COUNT,
         timeoutSignal: controller.signal,
       });
+      throwIfAborted(task);
       if ('failure' in result) throw new CalendarLinkError(result.failure);
       if (!REDIRECT_STATUSES.has(result.status) || result.location === null) return result;
       requestUrl = resolveHttpsUrl(result.location, requestUrl);
@@ -42,10 +45,10 @@ export async function requestLink(
 export async function downloadCalendarLink(
   context: AppContext,
   pastedText: string,
-  task?: TaskOptions,
+  task: TaskOptions = {},
 ): Promise<DownloadedLink> {
   const url = parseLinkUrl(pastedText);
-  const response = await requestLink(context, { url, entityTag: null });
+  const response = await requestLink(context, { url, entityTag: null }, task);
   const calendar = await parseDownload(context, url, response, task);
   return { url, icsText: response.text, entityTag: response.entityTag, calendar };
 }

@@ -27,12 +27,13 @@ export async function parseDownload(
 export async function parseLinkCopy(
   context: AppContext,
   { url, icsText }: LinkCopy,
+  task?: TaskOptions,
 ): Promise<IcsCalendar> {
   const { parsedCopies } = context.calendarLinkSync;
   const utcOffset = getUtcOffset(context);
   const cached = parsedCopies.get(url);
   if (cached?.icsText === icsText && cached.utcOffset === utcOffset) return cached.calendar;
-  const calendar = await runInTimeSlices(parseIcsCalendarInSteps(icsText));
+  const calendar = await runInTimeSlices(parseIcsCalendarInSteps(icsText), task);
   parsedCopies.set(url, { icsText, utcOffset, calendar });
   return calendar;
 }

@@ -14,6 +14,8 @@ import {
 import { CalendarLinkError } from '@/domain/calendar-links/linkFailure';
 
 import type { AppContext } from '../AppContext';
+import type { TaskOptions } from '../runInTimeSlices';
+import { runPublishedTask } from '../syncState';
 import { waitForAll } from '../waitForAll';
 import { requestLink } from './downloadCalendarLink';
 import { parseDownload } from './parseLinkCopy';
@@ -27,22 +29,30 @@ function removeTimestamps(icsText: string): string {
 }
 
 /** Returns null if the calendar is unchanged. */
-async function downloadNewCopy(context: AppContext, copy: LinkCopy): Promise<LinkCopy | null> {
-  const response = await requestLink(context, copy);
-  if (response.status === NOT_MODIFIED_STATUS) return null;
+async function downloadNewCopy(
+  context: AppContext,
+  copy: LinkCopy,
+  task: TaskOptions,
+): Promise<LinkCopy | null> {
+  const response = await requestLink(context, copy, task);
+  if (response.status === NOT_MODIFIED_STATUS || response.text === copy.icsText) return null;
   if (removeTimestamps(response.text) === removeTimestamps(copy.icsText)) return null;
   // Only a calendar that parses may replace the stored copy.
-  await parseDownload(context, copy.url, response);
+  await parseDownload(context, copy.url, response, task);
   return { url: copy.url, icsText: response.text, entityTag: response.entityTag };
 }
 
-async function refreshLink(context: AppContext, { id, status }: CalendarLink): Promise<void> {
+async function refreshLink(
+  context: AppContext,
+  { id, status }: CalendarLink,
+  task: TaskOptions,
+): Promise<void> {
   const { database, services } = context;
   const now = services.clock.getCurrentTime();
   const copy = await findLinkCopy(database, id);
   if (!copy) return;
   try {
-    const newCopy = await downloadNewCopy(context, copy);
+    const newCopy = await downloadNewCopy(context, copy, task);
     await database.runTransaction(async (transaction) => {
       if (newCopy) await updateCalendarLink(transaction, id, { ...newCopy, downloadedAt: now });
       await setLinkStatus(transaction, id, createSuccessStatus(now));
@@ -65,10 +75,17 @@ export function refreshCalendarLinks(
   purpose: LinkPurpose,
   { isForced = false } = {},
 ): Promise<void> {
-  return context.calendarLinkSync.mutex.runExclusive(async () => {
+  const { store, mutex } = context.calendarLinkSync;
+  const runDownload = (link: CalendarLink): Promise<void> =>
+    runPublishedTask(
+      (task) => refreshLink(context, link, task),
+      (task) =>
+        store.setState((state) => ({ downloadTasks: { ...state.downloadTasks, [link.id]: task } })),
+    );
+  return mutex.runExclusive(async () => {
     const now = context.services.clock.getCurrentTime();
     const links = await listCalendarLinks(context.database, purpose);
     const dueLinks = links.filter(({ status }) => isForced || isRefreshDue(status, now));
-    await waitForAll(dueLinks.map((link) => refreshLink(context, link)));
+    await waitForAll(dueLinks.map(runDownload));
   });
 }

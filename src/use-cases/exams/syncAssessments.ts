@@ -1,4 +1,5 @@
 import { listAssessmentCalendars } from '@/database/assessmentCalendars';
+import { listLinkCopies } from '@/database/calendarLinks';
 import { getImportedAssessments } from '@/database/importedAssessments';
 import {
   type AssessmentFeed,
@@ -18,7 +19,7 @@ import { detectPlatformSource, isWithinDeadlineLimit } from './connectPlatform';
 import { addNewDeadlines } from './importAssessments';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
 import type { AppContext } from '../AppContext';
-import { readLinkedCalendars } from '../calendar-links/readLinkedCalendars';
+import { parseLinkCopy } from '../calendar-links/parseLinkCopy';
 import type { AssessmentSyncState } from '../syncState';
 import { readCalendarEvents } from '../timetable/readTimetable';
 
@@ -47,13 +48,30 @@ async function listReadableCalendars(
   });
 }
 
+async function readLinkSources(context: AppContext): Promise<PlatformSource[]> {
+  const copies = await listLinkCopies(context.database, 'deadlines');
+  if (copies.length === 0) {
+    await context.deadlineLinkCache.clearResult();
+    return [];
+  }
+  return context.deadlineLinkCache.getOrCompute(
+    copies.map(({ icsText }) => icsText),
+    async () => {
+      const sources: PlatformSource[] = [];
+      for (const copy of copies) {
+        const { events } = await parseLinkCopy(context, copy);
+        sources.push(await detectPlatformSource(events));
+      }
+      return sources;
+    },
+  );
+}
+
 async function readPlatformSources(
   context: AppContext,
   timetable?: DetectedTimetable,
 ): Promise<PlatformSource[]> {
-  const links = await readLinkedCalendars(context, 'deadlines');
-  const sources: PlatformSource[] = [];
-  for (const { calendar } of links) sources.push(await detectPlatformSource(calendar.events));
+  const sources = [...(await readLinkSources(context))];
   for (const calendar of await listReadableCalendars(context, 'deadline')) {
     sources.push(await detectPlatformSource(await readCalendarEvents(context, [calendar])));
   }

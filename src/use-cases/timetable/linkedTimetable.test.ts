@@ -1,9 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import ICAL from 'ical.js';
 
 import { listCalendarLinks } from '@/database/calendarLinks';
 import { listClassesBetween } from '@/database/classes';
 import { subscribeToTimetableSources } from '@/database/connectedCalendars';
 import { hasPersistentFailure } from '@/domain/calendar-links/calendarLink';
+import { CACHE_DIRECTORY } from '@/services/FileStorage';
 import { seedLinkedTimetable } from '@dev/scenarios/calendarLinks.scenarios';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { buildSampleFeed, FAILING_RESPONSES, SAMPLE_LINK_URL } from '@dev/scenarios/sampleLink';
@@ -49,6 +51,8 @@ async function addLink(url, text, options = {}) {
   return syncEvents(context);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('after set-up from a link', () => {
   beforeEach(async () => {
     context = await createTestContext();
@@ -65,11 +69,53 @@ describe('after set-up from a link', () => {
   it('parses a changed copy once', async () => {
     context.services.downloads.responses.set(SAMPLE_LINK_URL, { text: MOVED_FEED });
     await refreshCalendarLinks(context, 'timetable', { isForced: true });
-    const { calendar } = context.calendarLinkSync.parsedCopies.get(SAMPLE_LINK_URL);
+    const parseIcs = jest.spyOn(ICAL, 'parse');
 
-    const { sourceTimetable } = await syncEvents(context);
+    await syncEvents(context);
 
-    expect(sourceTimetable.events).toBe(calendar.events);
+    expect(parseIcs).not.toHaveBeenCalled();
+  });
+
+  it('does not parse an unchanged copy after a restart', async () => {
+    await syncEvents(context);
+    context = await restartTestContext(context);
+    const parseIcs = jest.spyOn(ICAL, 'parse');
+
+    await syncEvents(context);
+
+    expect(parseIcs).not.toHaveBeenCalled();
+  });
+
+  it('parses the copy again once the system has emptied its cache', async () => {
+    await syncEvents(context);
+    await context.services.fileStorage.deleteDirectory(CACHE_DIRECTORY);
+    context = await restartTestContext(context);
+    const parseIcs = jest.spyOn(ICAL, 'parse');
+
+    await syncEvents(context);
+
+    expect(parseIcs).toHaveBeenCalled();
+  });
+
+  it('keeps nothing of a deleted link in the cache', async () => {
+    await syncEvents(context);
+    await deleteCalendarLink(context, (await listLinks())[0].id);
+
+    await syncEvents(context);
+
+    expect(await context.services.fileStorage.listFiles(CACHE_DIRECTORY)).toEqual([]);
+  });
+
+  it('records no failure for a cancelled download', async () => {
+    const [{ id }] = await listLinks();
+    jest.spyOn(context.services.downloads, 'downloadText').mockImplementation(async () => {
+      context.calendarLinkSync.store.getState().downloadTasks[id].cancel();
+      return { failure: 'timeout' };
+    });
+
+    await refreshCalendarLinks(context, 'timetable', { isForced: true });
+
+    expect(await listLinks()).toMatchObject([{ status: { failure: null } }]);
   });
 
   it.each([
@@ -227,9 +273,12 @@ describe('beside a device calendar', () => {
   });
 
   it('reads an event that both sources hold once', async () => {
-    const { sourceTimetable } = await addLink(SAMPLE_LINK_URL, buildSampleFeed());
+    const { sourceTimetable } = await addLink(
+      SAMPLE_LINK_URL,
+      buildSampleFeed().replaceAll('UID:', 'DESCRIPTION:Online\r\nUID:'),
+    );
 
-    expect(sourceTimetable.events).toHaveLength(180);
+    expect(sourceTimetable.detected.modules.flatMap(({ classes }) => classes)).toHaveLength(180);
   });
 
   it('keeps the calendar’s classes while only the link can be read', async () => {

@@ -1,3 +1,4 @@
+import { listCachedClasses } from '@/database/classes';
 import {
   buildEconomicsEvents,
   buildWeeklyEvents,
@@ -31,5 +32,23 @@ describe('a repeated sync', () => {
     const { offer } = await syncEvents(context, events.slice(-2));
 
     expect(offer.modules).toEqual([]);
+  });
+});
+
+describe('a cancelled sync', () => {
+  let context;
+  beforeEach(async () => {
+    context = await createTimetableContext(buildEconomicsEvents());
+    context.timetableSync.store.subscribe(({ readTask }) => readTask?.cancel());
+  });
+
+  it('changes no class', async () => {
+    await syncEvents(context, buildEconomicsEvents(11));
+
+    expect(await listCachedClasses(context.database)).toHaveLength(10);
+  });
+
+  it('ends without a problem', async () => {
+    expect(await syncEvents(context)).toMatchObject({ isSyncing: false, problem: null });
   });
 });

@@ -15,16 +15,9 @@ import { createSetupDraft, type SetupDraft } from '@/domain/setup/setupDraft';
 import {
   type CorrectedTimetable,
   correctTimetable,
-  type SourceTimetable,
+  type NewSourceTimetable,
 } from '@/domain/setup/sourceTimetable';
-import {
-  areEventListsEqual,
-  type CalendarEvent,
-  type DeviceCalendar,
-  mergeEventLists,
-} from '@/domain/timetable/calendarEvent';
-import { areCorrectionsEqual } from '@/domain/timetable/corrections/eventGroups';
-import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
+import type { CalendarEvent, DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { detectTimetableInSteps } from '@/domain/timetable/detection/detectTimetable';
 import {
   type IcsCalendar,
@@ -38,33 +31,14 @@ import type { AppContext } from '../AppContext';
 import { parseLinkCopy } from '../calendar-links/parseLinkCopy';
 import { createSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
 
-/** Most foreground syncs read the same events as the last one, and reuse its result. */
-async function getDetectedTimetable(
-  context: AppContext,
-  events: readonly CalendarEvent[],
-  task?: TaskOptions,
-): Promise<DetectedTimetable> {
-  const { sourceTimetable } = context.timetableSync.store.getState();
-  if (sourceTimetable && areEventListsEqual(sourceTimetable.events, events))
-    return sourceTimetable.uncorrected;
-  const moduleIds = await getModuleIdsByMatchKey(context.database);
-  return runInTimeSlices(detectTimetableInSteps(events, new Set(moduleIds.keys())), task);
-}
-
-async function getCorrectedTimetable(
-  context: AppContext,
+async function detectCorrectedTimetable(
+  { database }: AppContext,
   events: readonly CalendarEvent[],
   task?: TaskOptions,
 ): Promise<CorrectedTimetable> {
-  const uncorrected = await getDetectedTimetable(context, events, task);
-  const corrections = await getEventCorrections(context.database);
-  const { sourceTimetable: previous } = context.timetableSync.store.getState();
-  if (
-    previous?.uncorrected === uncorrected &&
-    areCorrectionsEqual(previous.corrections, corrections)
-  )
-    return { uncorrected, corrections, detected: previous.detected };
-  return correctTimetable(uncorrected, corrections);
+  const knownMatchKeys = new Set((await getModuleIdsByMatchKey(database)).keys());
+  const uncorrected = await runInTimeSlices(detectTimetableInSteps(events, knownMatchKeys), task);
+  return correctTimetable(uncorrected, await getEventCorrections(database));
 }
 
 export function readCalendarEvents(
@@ -78,26 +52,19 @@ export function readCalendarEvents(
   );
 }
 
-export async function readCalendarTimetable(
+async function readCalendarTimetable(
   context: AppContext,
   calendars: DeviceCalendar[],
-  linkedCalendars: readonly IcsCalendar[] = [],
   task?: TaskOptions,
-): Promise<SourceTimetable> {
-  // A student with only links has not granted calendar access.
-  const deviceEvents = calendars.length > 0 ? await readCalendarEvents(context, calendars) : [];
-  const linkEventLists = linkedCalendars.map((calendar) => calendar.events);
-  const events = linkEventLists.reduce(mergeEventLists, deviceEvents);
+): Promise<NewSourceTimetable> {
+  const events = await readCalendarEvents(context, calendars);
   return {
     source: 'calendar',
     calendars,
     sourceTexts: calendars.flatMap(({ title, sourceName }) => [title, sourceName]),
-    // Some servers answer an expired link with an empty calendar.
-    isComplete:
-      calendars.every(({ isSynced }) => isSynced) &&
-      linkEventLists.every(({ length }) => length > 0),
+    isComplete: calendars.every(({ isSynced }) => isSynced),
     events,
-    ...(await getCorrectedTimetable(context, events, task)),
+    ...(await detectCorrectedTimetable(context, events, task)),
   };
 }
 
@@ -106,12 +73,16 @@ export async function readLinkTimetable(
   context: AppContext,
   linkCopy: LinkCopy,
   task?: TaskOptions,
-): Promise<SourceTimetable> {
+): Promise<NewSourceTimetable> {
   const calendar = await parseLinkCopy(context, linkCopy);
   return {
-    ...(await readCalendarTimetable(context, [], [calendar], task)),
+    source: 'calendar',
+    calendars: [],
     sourceTexts: [getLinkHost(linkCopy.url), calendar.name ?? '', ...calendar.sourceHints],
     newLink: { ...linkCopy, calendar },
+    isComplete: calendar.events.length > 0,
+    events: calendar.events,
+    ...(await detectCorrectedTimetable(context, calendar.events, task)),
   };
 }
 
@@ -134,7 +105,7 @@ export async function readFileTimetable(
   context: AppContext,
   file: PickedFile,
   task: TaskOptions = {},
-): Promise<SourceTimetable> {
+): Promise<NewSourceTimetable> {
   const { name, sourceHints, events } = await readIcsFile(
     context,
     file,
@@ -146,7 +117,7 @@ export async function readFileTimetable(
     sourceTexts: [file.fileName, name ?? '', ...sourceHints],
     isComplete: true,
     events,
-    ...(await getCorrectedTimetable(context, events, createSubtask(task, 0.5, 1))),
+    ...(await detectCorrectedTimetable(context, events, createSubtask(task, 0.5, 1))),
   };
 }
 
@@ -178,7 +149,7 @@ export async function getCalendarChoices(context: AppContext): Promise<CalendarC
 
 export function createDraftFromTimetable(
   { services }: AppContext,
-  sourceTimetable: SourceTimetable,
+  sourceTimetable: NewSourceTimetable,
 ): SetupDraft {
   return createSetupDraft(sourceTimetable, {
     today: toCalendarDate(services.clock.getCurrentTime()),
@@ -191,8 +162,5 @@ export async function createDraftFromCalendars(
   calendars: DeviceCalendar[],
   task?: TaskOptions,
 ): Promise<SetupDraft> {
-  return createDraftFromTimetable(
-    context,
-    await readCalendarTimetable(context, calendars, [], task),
-  );
+  return createDraftFromTimetable(context, await readCalendarTimetable(context, calendars, task));
 }

@@ -9,6 +9,7 @@ import {
   createTimetableContext,
   findModuleByCode,
   listModuleCodes,
+  selectAllChanges,
   syncEvents,
 } from '@test/support/timetableFixtures';
 
@@ -203,12 +204,7 @@ describe('a sync with new modules and terms', () => {
 
   it('does not repeat a declined offer', async () => {
     const { offer } = await syncEvents(context, [...autumnEvents, ...springEvents]);
-    const deselectItem = (item) => ({ ...item, isSelected: false });
-    await confirmTimetableOffer(context, {
-      ...offer,
-      modules: offer.modules.map(deselectItem),
-      terms: offer.terms.map(deselectItem),
-    });
+    await confirmTimetableOffer(context, selectAllChanges(offer, false));
 
     expect((await syncEvents(context)).offer).toMatchObject({ modules: [], terms: [] });
   });

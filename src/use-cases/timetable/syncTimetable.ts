@@ -14,13 +14,20 @@ import { readFileTimetable } from './readTimetable';
 import { storeFileEvents } from './storeFileEvents';
 import { storeSelection } from './storeSelection';
 import { addCalendarLink } from '../calendar-links/editCalendarLinks';
+import { refreshCalendarLinks } from '../calendar-links/refreshCalendarLinks';
 import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
-import { type TimetableSyncState } from '../syncState';
+import { runPublishedTask, type TimetableSyncState } from '../syncState';
 import { ensureClassWeek } from '../terms/ensureWeeks';
+import { waitForAll } from '../waitForAll';
 
 async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
-  const { database, services } = context;
-  const { sourceTimetable, problem } = await readConnectedTimetable(context);
+  const { database, services, timetableSync } = context;
+  const result = await runPublishedTask(
+    (task) => readConnectedTimetable(context, task),
+    (readTask) => timetableSync.store.setState({ readTask }),
+  );
+  if (!result) return {};
+  const { sourceTimetable, problem } = result;
   if (!sourceTimetable)
     return problem ? { problem } : { problem, sourceTimetable: null, lastSyncedAt: null };
 
@@ -53,6 +60,14 @@ export function syncTimetable(context: AppContext): Promise<void> {
       store.setState({ problem: 'readFailed', isSyncing: false });
     }
   });
+}
+
+/** Syncs while it downloads the links. `TimetableSyncHost` syncs again if a copy changes. */
+export function refreshTimetable(context: AppContext, { isForced = false } = {}): Promise<void> {
+  return waitForAll([
+    syncTimetable(context),
+    refreshCalendarLinks(context, 'timetable', { isForced }),
+  ]);
 }
 
 /** Replaces the connected calendars, which `TimetableSyncHost` then syncs. Modules and terms stay. */

@@ -17,9 +17,9 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { refreshCalendarLinks } from '@/use-cases/calendar-links/refreshCalendarLinks';
-import { connectCalendars, syncTimetable } from '@/use-cases/timetable/syncTimetable';
+import { connectCalendars, refreshTimetable } from '@/use-cases/timetable/syncTimetable';
 
 import { AddLinkRow } from './AddLinkRow';
 
@@ -27,11 +27,18 @@ function SyncNowRow(): ReactElement {
   const { formatTime, formatRelativeDay } = useDateFormatter();
   const now = useNow();
   const { lastSyncedAt } = useTimetableSyncStatus();
-  const { isSyncing } = useStore(useAppContext().timetableSync.store);
-  const sync = useAction(async (context) => {
-    await refreshCalendarLinks(context, 'timetable', { isForced: true });
-    await syncTimetable(context);
-  });
+  const { isSyncing, readTask } = useStore(useAppContext().timetableSync.store);
+  const sync = useAction(refreshTimetable);
+  if (readTask && readTask.progressFraction !== null) {
+    return (
+      <TaskProgress
+        label="Reading your timetable…"
+        fraction={readTask.progressFraction}
+        onCancel={readTask.cancel}
+      />
+    );
+  }
+
   const isChecking = isSyncing || sync.isPending;
   const statusText = lastSyncedAt
     ? `Last checked: ${formatRelativeDay(lastSyncedAt, now)}, ${formatTime(lastSyncedAt)}`
@@ -45,7 +52,7 @@ function SyncNowRow(): ReactElement {
       subtitle={isChecking ? 'Checking…' : statusText}
       hasChevron={false}
       disabled={isChecking}
-      onPress={sync.run}
+      onPress={() => sync.run({ isForced: true })}
     />
   );
 }
