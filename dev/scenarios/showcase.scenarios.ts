@@ -8,34 +8,26 @@ import { seedSlidesWithInk } from './pdf.scenarios';
 import { seedPlus } from './plus.scenarios';
 import { createSampleDrawing, seedDrawing } from './sampleDrawing';
 import { DEFAULT_TIME, type ScenarioContext, type ScenarioMap } from './scenario';
-import { COGNITION_NOTES } from './showcase/cognitionNotes';
-import { ECONOMICS_NOTES } from './showcase/economicsNotes';
-import { LAW_NOTES } from './showcase/lawNotes';
-import { STATISTICS_NOTES } from './showcase/statisticsNotes';
 import { seedSeries } from './todos.scenarios';
 
-/** Each module's Markdown for Spring, Weeks 1 to 4. */
-const NOTES_BY_MODULE_CODE = {
-  ECON201: ECONOMICS_NOTES,
-  STAT210: STATISTICS_NOTES,
-  LAW204: LAW_NOTES,
-  PSY230: COGNITION_NOTES,
-};
+const MODULE_CODES = ['ECON201', 'STAT210', 'LAW204', 'PSY230'];
+
+/** The notes for Spring, Weeks 1 to 4. They are assets, so only this scenario loads them. */
+const noteAssets = require.context('./showcase', true, /\.md$/);
 
 /** One for each week, later than the edits of `seedMidTerm` that it replaces. */
 const EDIT_TIMES = ['2027-01-15T17:00', '2027-01-22T17:00', '2027-01-29T17:00', '2027-02-02T17:00'];
 
 /** Writes each week's notes after reviewing the flashcards of the weeks before it. */
 async function seedWeeklyNotes(context: ScenarioContext): Promise<void> {
-  const { clock } = context.services;
+  const { clock, fileStorage } = context.services;
   for (const [weekIndex, localTime] of EDIT_TIMES.entries()) {
     const editedAt = new Date(localTime);
     clock.setCurrentTime(editedAt);
     await answerDailyQueue(context);
-    for (const [moduleCode, notes] of Object.entries(NOTES_BY_MODULE_CODE)) {
-      const markdown = notes[weekIndex];
-      if (!markdown)
-        throw new Error(`No note exists for moduleCode=${moduleCode}, weekIndex=${weekIndex}`);
+    for (const moduleCode of MODULE_CODES) {
+      const asset = noteAssets<number>(`./${moduleCode}/week-${weekIndex + 1}.md`);
+      const markdown = new TextDecoder().decode(await fileStorage.loadBundledAsset(asset));
       await seedNote(context, moduleCode, toCalendarDate(editedAt), markdown);
     }
   }
