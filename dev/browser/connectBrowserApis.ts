@@ -24,12 +24,15 @@ async function loadBundledAsset(moduleId: number): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-/** Gives the fakes the browser's file dialog, downloads, clipboard and canvas. */
+/** Gives the fakes the browser's locale, file dialog, downloads, clipboard and canvas. */
 export function connectBrowserApis(services: FakeDeviceServices): void {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
   const copyText = (text: string): void =>
     void navigator.clipboard.writeText(text).catch(console.warn);
 
   services.configuration.sharePageBaseUrl = `http://${location.hostname}:${SHARE_PAGE_PORT}`;
+  services.deviceSettings.locale = locale;
+  services.deviceSettings.regionCode = new Intl.Locale(locale).region ?? null;
   services.deviceSettings.doubleTapTimeoutMs = 300;
   services.deviceSettings.onSetWindowColor = (color) =>
     document.body.style.setProperty('--window-color', color);

@@ -20,6 +20,11 @@ export class FakeDeviceSettings implements DeviceSettings {
     return this.regionCode;
   }
 
+  is12HourClock(): boolean {
+    const format = new Intl.DateTimeFormat(this.locale, { hour: 'numeric' });
+    return format.resolvedOptions().hour12 === true;
+  }
+
   /** Returns the runtime's zone, so that it always agrees with `Date`. */
   getTimeZone(): string {
     return new Intl.DateTimeFormat().resolvedOptions().timeZone;

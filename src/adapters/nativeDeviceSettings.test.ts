@@ -1,6 +1,20 @@
+import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 
 import { nativeDeviceSettings } from './nativeDeviceSettings';
+
+jest.mock('expo-localization');
+
+it.each([
+  ['en-US', 'GB', 'en-GB'],
+  ['zh-Hant-HK', 'AU', 'zh-Hant-AU'],
+  ['en-US-u-mu-celsius', 'US', 'en-US'],
+  ['fr', null, 'fr'],
+])('combines language %s and region %s as %s', (languageTag, regionCode, expected) => {
+  getLocales.mockReturnValue([{ languageTag, regionCode }]);
+
+  expect(nativeDeviceSettings.getLocale()).toBe(expected);
+});
 
 it.each([
   ['dark', 'dark'],

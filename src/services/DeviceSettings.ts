@@ -1,10 +1,11 @@
 import type { ColorSchemePreference } from '@/theme/appearance';
 
 export interface DeviceSettings {
-  /** A BCP 47 language tag, such as `en-GB`. */
+  /** The BCP 47 tag that decides date formats, such as `en-GB`. */
   getLocale(): string;
   /** An ISO 3166-1 alpha-2 code, such as `GB`. */
   getRegionCode(): string | null;
+  is12HourClock(): boolean;
   /** An IANA name, such as `Europe/London`. */
   getTimeZone(): string;
   /** The system text size as a multiplier, 1 by default. */

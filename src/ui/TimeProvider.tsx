@@ -17,6 +17,7 @@ export { useDateFormatter, useNow, useToday };
 interface TimeState {
   now: Date;
   locale: string;
+  is12HourClock: boolean;
   timeZone: string;
 }
 
@@ -24,15 +25,19 @@ function readTimeState({ clock, deviceSettings }: DeviceServices): TimeState {
   return {
     now: clock.getCurrentTime(),
     locale: deviceSettings.getLocale(),
+    is12HourClock: deviceSettings.is12HourClock(),
     timeZone: deviceSettings.getTimeZone(),
   };
 }
 
 export function TimeProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const [{ now, locale, timeZone }, setTimeState] = useState(() => readTimeState(services));
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- Intl captures the device's time zone.
-  const dateFormatter = useMemo(() => createDateFormatter(locale), [locale, timeZone]);
+  const [{ now, locale, is12HourClock, timeZone }, setTimeState] = useState(() => readTimeState(services));
+  const dateFormatter = useMemo(
+    () => createDateFormatter(locale, { is12HourClock }),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- Intl captures the device's time zone.
+    [locale, is12HourClock, timeZone],
+  );
 
   useEffect(() => {
     const refreshState = (): void => setTimeState(readTimeState(services));

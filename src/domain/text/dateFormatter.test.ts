@@ -19,3 +19,14 @@ it.each([
 
   expect(createDateFormatter('en-GB').formatRelativeDay(date, now)).toBe(expectedText);
 });
+
+it.each([
+  ['en-GB', false, '00:05'],
+  ['en-US', false, '00:05'],
+  ['en-GB', true, '12:05 am'],
+  ['en-US', true, '12:05 AM'],
+])('formats a time in %s with is12HourClock %s as %j', (locale, is12HourClock, expectedText) => {
+  const { formatTime } = createDateFormatter(locale, { is12HourClock });
+
+  expect(formatTime(new Date(2027, 1, 3, 0, 5))).toBe(expectedText);
+});

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export interface DateFormatter {
-  /** "14:00" */
+  /** "14:00" or "2:00 PM" */
   formatTime(date: Date): string;
   /** "14" or "2 PM" */
   formatHour(date: Date): string;
@@ -50,9 +51,25 @@ function createLazyFormat(
   };
 }
 
+type TimeFormatter = Pick<DateFormatter, 'formatTime' | 'formatHour'>;
+
+/** Without `Intl`, because Hermes on Android maps every 24-hour cycle to the hours 1 to 24. */
+const TWENTY_FOUR_HOUR_FORMATTER: TimeFormatter = {
+  formatTime: (date) => lightFormat(date, 'HH:mm'),
+  formatHour: (date) => lightFormat(date, 'HH'),
+};
+
+function create12HourFormatter(locale: string): TimeFormatter {
+  const options = { hour: 'numeric', hourCycle: 'h12' } as const;
+  return {
+    formatTime: createLazyFormat(locale, { ...options, minute: '2-digit' }),
+    formatHour: createLazyFormat(locale, options),
+  };
+}
+
 /** A formatter keeps the time zone of its first use. Create a new one when the zone changes. */
-export function createDateFormatter(locale: string): DateFormatter {
-  const formatTime = createLazyFormat(locale, { timeStyle: 'short' });
+export function createDateFormatter(locale: string, { is12HourClock = false } = {}): DateFormatter {
+  const { formatTime, formatHour } = is12HourClock ? create12HourFormatter(locale) : TWENTY_FOUR_HOUR_FORMATTER;
   const formatWeekday = createLazyFormat(locale, { weekday: 'short' });
   const formatDayMonth = createLazyFormat(locale, { day: 'numeric', month: 'short' });
   const formatDayMonthYear = createLazyFormat(locale, {
@@ -81,7 +98,7 @@ export function createDateFormatter(locale: string): DateFormatter {
 
   return {
     formatTime,
-    formatHour: createLazyFormat(locale, { hour: 'numeric' }),
+    formatHour,
     formatNarrowWeekday: createLazyFormat(locale, { weekday: 'narrow' }),
     formatWeekday,
     formatLongWeekday: createLazyFormat(locale, { weekday: 'long' }),
