@@ -1,5 +1,4 @@
 import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
-import { inflateSync, strFromU8 } from 'fflate';
 
 import { addDerivedFlashcardIds } from '@/domain/document/derivedFlashcardIds';
 import { getAssetIds, isDocumentEmpty } from '@/domain/document/documentContent';
@@ -7,9 +6,9 @@ import { summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
-import { encodeVersion, MAX_STEP_BYTE_COUNT } from '@/domain/notes/versionCompression';
+import { decodeVersion, encodeVersion, MAX_STEP_BYTE_COUNT } from '@/domain/notes/versionCompression';
 
-import type { QueryExecutor } from './Database';
+import type { Database, QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
 import { getNoteBodyById } from './noteBodies';
 import { buildMatchesNoteKey, findNote } from './notes';
@@ -34,36 +33,59 @@ export function listNoteVersions(
     .orderBy(desc(id));
 }
 
-export async function findNoteVersion(
-  executor: QueryExecutor,
-  versionId: number,
-): Promise<(NoteVersion & { noteId: string; body: NoteDocument }) | undefined> {
-  const [row] = await executor.select().from(noteVersions).where(eq(noteVersions.id, versionId));
-  if (!row) return undefined;
-  const { compressedBody, originalNoteId, ...version } = row;
-  const body: NoteDocument = JSON.parse(strFromU8(inflateSync(compressedBody)));
-  return { ...version, body: addDerivedFlashcardIds(body, originalNoteId ?? version.noteId) };
+/** Each statement returns to the event loop without a timer, so a long version blocks nothing. */
+function readVersionJson(transaction: QueryExecutor, versionId: number): Promise<string> {
+  return decodeVersion(async (offset) => {
+    const bytes = sql<Uint8Array>`substr(${noteVersions.compressedBody}, ${offset + 1}, ${MAX_STEP_BYTE_COUNT})`;
+    const [row] = await transaction
+      .select({ bytes })
+      .from(noteVersions)
+      .where(eq(noteVersions.id, versionId));
+    if (!row) throw new Error(`versionId ${versionId} matches no version`);
+    return row.bytes;
+  });
 }
 
-async function findLatestVersion(
-  executor: QueryExecutor,
+/** Reads in a transaction, because compression can replace the version's data at any time. */
+export function findNoteVersion(
+  database: Database,
+  versionId: number,
+): Promise<{ noteId: string; savedAt: Date; body: NoteDocument } | undefined> {
+  const { noteId, originalNoteId, savedAt } = noteVersions;
+  return database.runTransaction(async (transaction) => {
+    const [row] = await transaction
+      .select({ noteId, originalNoteId, savedAt })
+      .from(noteVersions)
+      .where(eq(noteVersions.id, versionId));
+    if (!row) return undefined;
+    const storedBody: NoteDocument = JSON.parse(await readVersionJson(transaction, versionId));
+    const body = addDerivedFlashcardIds(storedBody, row.originalNoteId ?? row.noteId);
+    return { noteId: row.noteId, savedAt: row.savedAt, body };
+  });
+}
+
+/** Returns the id of the note's latest version if its JSON is `bodyJson`. */
+async function findEqualLatestVersionId(
+  transaction: QueryExecutor,
   noteId: string,
-): Promise<{ id: number; bodyJson: string } | undefined> {
-  const [version] = await executor
-    .select({ id: noteVersions.id, compressedBody: noteVersions.compressedBody })
+  bodyJson: string,
+): Promise<number | null> {
+  const [version] = await transaction
+    .select({ id: noteVersions.id })
     .from(noteVersions)
     .where(eq(noteVersions.noteId, noteId))
     .orderBy(desc(noteVersions.id))
     .limit(1);
-  return version && { id: version.id, bodyJson: strFromU8(inflateSync(version.compressedBody)) };
+  if (!version) return null;
+  return (await readVersionJson(transaction, version.id)) === bodyJson ? version.id : null;
 }
 
 /** Returns whether the note's latest version equals its stored body. */
-async function isLatestVersionCurrent(executor: QueryExecutor, noteKey: NoteKey): Promise<boolean> {
-  const note = await findNote(executor, noteKey);
+async function isLatestVersionCurrent(transaction: QueryExecutor, noteKey: NoteKey): Promise<boolean> {
+  const note = await findNote(transaction, noteKey);
   if (!note) return false;
-  const bodyJson = JSON.stringify(await getNoteBodyById(executor, note.id));
-  return (await findLatestVersion(executor, note.id))?.bodyJson === bodyJson;
+  const bodyJson = JSON.stringify(await getNoteBodyById(transaction, note.id));
+  return (await findEqualLatestVersionId(transaction, note.id, bodyJson)) !== null;
 }
 
 /** Adds `body` to the history unless it is empty or equals the latest version. Returns whether it did. */
@@ -75,7 +97,7 @@ export async function insertNoteVersion(
 ): Promise<boolean> {
   if (isDocumentEmpty(body)) return false;
   const bodyJson = JSON.stringify(body);
-  if ((await findLatestVersion(transaction, noteId))?.bodyJson === bodyJson) return false;
+  if ((await findEqualLatestVersionId(transaction, noteId, bodyJson)) !== null) return false;
 
   const { preview, wordCount } = summarizeDocument(body);
   await transaction.insert(noteVersions).values({
@@ -117,9 +139,9 @@ export async function deleteLatestVersionIfEqual(
   noteId: string,
   body: NoteDocument,
 ): Promise<void> {
-  const version = await findLatestVersion(transaction, noteId);
-  if (version?.bodyJson !== JSON.stringify(body)) return;
-  await transaction.delete(noteVersions).where(eq(noteVersions.id, version.id));
+  const versionId = await findEqualLatestVersionId(transaction, noteId, JSON.stringify(body));
+  if (versionId === null) return;
+  await transaction.delete(noteVersions).where(eq(noteVersions.id, versionId));
 }
 
 type EncodedVersion = Pick<typeof noteVersions.$inferSelect, 'id' | 'compressedBody'>;
@@ -168,7 +190,7 @@ export const noteHistoryQuery = defineQuery(
   [notes, noteBodies, noteVersions],
   async ({ database }, noteKey: NoteKey) => {
     const versions = await listNoteVersions(database, noteKey);
-    const isLatestCurrent = await isLatestVersionCurrent(database, noteKey);
+    const isLatestCurrent = await database.runTransaction((transaction) => isLatestVersionCurrent(transaction, noteKey));
     return versions.map((version, index) => ({
       version,
       previousVersion: versions[index + 1],
