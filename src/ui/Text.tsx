@@ -17,6 +17,7 @@ import { Announcement } from './Announcement';
 import { type ColorName, resolveColor } from './resolveColor';
 import { useTheme } from './ThemeContext';
 import { getFontFamily } from './useLoadedFont';
+import { useWordFit } from './useWordFit';
 
 interface TextOptions {
   variant?: TextVariant;
@@ -43,19 +44,22 @@ export function useTextStyle(options: TextOptions): TextStyle {
 }
 
 export function Text({
-  variant,
+  variant = 'body',
   color,
   weight,
   fontId,
   style,
   ...textProps
 }: TextOptions & NativeTextProps): ReactElement {
+  const theme = useTheme();
   const textStyle = useTextStyle({ variant, color, weight, fontId });
   const { role, children } = textProps;
+  const font = getScaledFont(variant, { ...theme, fontId: fontId ?? theme.fontId });
+  const { fontSize, onLayout } = useWordFit(typeof children === 'string' ? children : '', font);
   return (
     <>
       {/* `useTextStyle` has already applied the system font scale. */}
-      <NativeText allowFontScaling={false} style={[textStyle, style]} {...textProps} />
+      <NativeText allowFontScaling={false} style={[textStyle, { fontSize }, style]} onLayout={onLayout} {...textProps} />
       {/* Unlike a browser, a phone does not speak an alert when it appears. */}
       {role === 'alert' && typeof children === 'string' && <Announcement message={children} />}
     </>
