@@ -36,7 +36,7 @@ export const CHART_SERIES_COLORS: Record<ColorScheme, readonly string[]> = {
 
 const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 
-const PAPER_IMAGES: Record<BackgroundPattern, string> = {
+const PATTERN_IMAGES: Record<BackgroundPattern, string> = {
   plain: 'none',
   grid: 'linear-gradient(var(--paper-line) 1px, transparent 0), linear-gradient(90deg, var(--paper-line) 1px, transparent 0)',
   dots: 'radial-gradient(circle, var(--paper-dot) 1px, transparent 1.4px)',
@@ -93,7 +93,7 @@ function getColorDeclarations({ colorScheme, palette }: NoteAppearance): string[
   ];
 }
 
-/** Returns the CSS variables that webview/renderer/note.css reads, and a rule for each font mark. */
+/** Returns the CSS variables that webview/renderer/styles reads, and a rule for each font mark. */
 export function getAppearanceCss(appearance: NoteAppearance): string {
   const { fontId, textSize, lineSpacing, fontScale } = appearance;
   const { sizeFactor } = FONTS[fontId];
@@ -102,7 +102,7 @@ export function getAppearanceCss(appearance: NoteAppearance): string {
     `--note-font:${getFontFamily(fontId)}`,
     `--note-font-size:${(NOTE_FONT_SIZES[textSize] * sizeFactor * fontScale).toFixed(2)}px`,
     `--note-line-height:${NOTE_LINE_HEIGHTS[lineSpacing]}`,
-    `--paper-image:${PAPER_IMAGES[appearance.backgroundPattern]}`,
+    `--paper-image:${PATTERN_IMAGES[appearance.backgroundPattern]}`,
     `--heading-highlight:${appearance.isHeadingHighlightEnabled ? 'var(--highlight-accent)' : 'transparent'}`,
   ];
   const fontMarkRules = FONT_IDS.map((markFontId) => {

@@ -12,10 +12,7 @@ export async function restoreNoteVersion(context: AppContext, versionId: number)
   if (!version) throw new Error(`versionId ${versionId} matches no version`);
   const note = await getNoteById(database, version.noteId);
   await noteSessions.runWithNotesUnloaded([note], async () => {
-    await replaceNoteBody(
-      context,
-      note,
-      await applyLinkedTodoStates(database, note.id, version.body),
-    );
+    const body = await applyLinkedTodoStates(database, note.id, version.body);
+    await replaceNoteBody(context, note, body);
   });
 }

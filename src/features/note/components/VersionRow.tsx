@@ -15,10 +15,12 @@ interface VersionRowProps {
   onPress: () => void;
 }
 
-function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): {
+interface VersionChange {
   label: string;
   tone: ToneName;
-} {
+}
+
+function describeChange({ version, previousVersion, isCurrent }: VersionRowProps): VersionChange {
   if (isCurrent) return { label: 'Current', tone: 'accent' };
   if (!previousVersion) return { label: 'Oldest', tone: 'slate' };
   const addedWordCount = version.wordCount - previousVersion.wordCount;

@@ -31,7 +31,7 @@ function getColumnCount(tileCount: number): number {
 interface TileGridProps {
   tiles: readonly Tile[];
   /** Called before the tile's own `onPress`. */
-  onTilePress?: () => void;
+  onTilePress: () => void;
 }
 
 export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
@@ -48,7 +48,7 @@ export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
             accessibilityLabel={accessibilityLabel}
             style={styles.tile}
             onPress={() => {
-              onTilePress?.();
+              onTilePress();
               onPress();
             }}
           >

@@ -40,6 +40,7 @@ export function Toolbar(): ReactElement | null {
   if (!isVisible && !isRevising) return null;
   return (
     <ToastClearance style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
+<FontScaleLimit maxScale={MAX_FONT_SCALE}>
       {isRevising ? (
         <RevisionBar
           revision={revision}
@@ -47,10 +48,7 @@ export function Toolbar(): ReactElement | null {
           onToggleText={() => store.setState({ mode: isSelfTest ? 'edit' : 'selfTest' })}
         />
       ) : (
-        <FontScaleLimit maxScale={MAX_FONT_SCALE}>
-          <Bar />
-        </FontScaleLimit>
-      )}
+<Bar />)}</FontScaleLimit>
     </ToastClearance>
   );
 }
