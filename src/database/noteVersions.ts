@@ -6,7 +6,11 @@ import { summarizeDocument } from '@/domain/document/documentText';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { NoteKey } from '@/domain/notes/noteEdit';
 import { MAX_VERSION_COUNT, type NoteVersion } from '@/domain/notes/noteVersion';
-import { decodeVersion, encodeVersion, MAX_STEP_BYTE_COUNT } from '@/domain/notes/versionCompression';
+import {
+  decodeVersion,
+  encodeVersion,
+  MAX_STEP_BYTE_COUNT,
+} from '@/domain/notes/versionCompression';
 
 import type { Database, QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
@@ -81,7 +85,10 @@ async function findEqualLatestVersionId(
 }
 
 /** Returns whether the note's latest version equals its stored body. */
-async function isLatestVersionCurrent(transaction: QueryExecutor, noteKey: NoteKey): Promise<boolean> {
+async function isLatestVersionCurrent(
+  transaction: QueryExecutor,
+  noteKey: NoteKey,
+): Promise<boolean> {
   const note = await findNote(transaction, noteKey);
   if (!note) return false;
   const bodyJson = JSON.stringify(await getNoteBodyById(transaction, note.id));
@@ -190,7 +197,9 @@ export const noteHistoryQuery = defineQuery(
   [notes, noteBodies, noteVersions],
   async ({ database }, noteKey: NoteKey) => {
     const versions = await listNoteVersions(database, noteKey);
-    const isLatestCurrent = await database.runTransaction((transaction) => isLatestVersionCurrent(transaction, noteKey));
+    const isLatestCurrent = await database.runTransaction((transaction) =>
+      isLatestVersionCurrent(transaction, noteKey),
+    );
     return versions.map((version, index) => ({
       version,
       previousVersion: versions[index + 1],

@@ -18,6 +18,7 @@ export const TEXT_VARIANTS = {
   mediumTitle: { fontSize: 26, lineHeight: 32, weight: 700, letterSpacing: -0.6, maxScale: 1.35 },
   title: { fontSize: 22, lineHeight: 28, weight: 700, letterSpacing: -0.4, maxScale: 1.55 },
   headline: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.2, maxScale: 2 },
+  barTitle: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.2, maxScale: 1.3 },
   body: { fontSize: 16, lineHeight: 22, weight: 400, letterSpacing: 0, maxScale: 2 },
   section: { fontSize: 15, lineHeight: 20, weight: 600, letterSpacing: 0, maxScale: 2 },
   detail: { fontSize: 14, lineHeight: 20, weight: 400, letterSpacing: 0, maxScale: 2 },

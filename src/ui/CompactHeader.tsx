@@ -72,7 +72,7 @@ export function useHeaderScrollProps(): Pick<ScrollViewProps, 'onScroll'> {
 /** Hidden from screen readers, which read the large title. */
 function CompactTitle(): ReactElement {
   return (
-    <Text aria-hidden variant="headline" numberOfLines={1} style={useStyles().title}>
+    <Text aria-hidden variant="barTitle" numberOfLines={1} style={useStyles().title}>
       {useHeaderState().title}
     </Text>
   );

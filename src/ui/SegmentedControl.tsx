@@ -5,8 +5,12 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 import type { SelectionProps } from './ChipGroup';
 import { createThemedStyles } from './createThemedStyles';
+import { FontScaleLimit } from './FontScaleLimit';
 import { RadioPill } from './RadioPill';
 import { useTheme } from './ThemeContext';
+
+/** Four short labels still fit on one line of a phone. */
+const MAX_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   /** Fits the labels. Set it in a row, which Yoga would otherwise let the segments fill. */
@@ -24,26 +28,28 @@ export function SegmentedControl<Value extends string | number>({
   const { colorScheme } = useTheme();
   const selectedStyle = colorScheme === 'dark' ? styles.darkSelection : styles.lightSelection;
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
-      {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <RadioPill
-            key={value}
-            label={label}
-            labelColor={isSelected ? 'text' : 'secondaryText'}
-            isSelected={isSelected}
-            pillStyle={[
-              styles.segment,
-              !isCompact && styles.stretchedSegment,
-              isSelected && selectedStyle,
-            ]}
-            style={[styles.target, !isCompact && styles.stretchedTarget]}
-            onPress={() => onSelect(value)}
-          />
-        );
-      })}
-    </View>
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+      <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+        {options.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <RadioPill
+              key={value}
+              label={label}
+              labelColor={isSelected ? 'text' : 'secondaryText'}
+              isSelected={isSelected}
+              pillStyle={[
+                styles.segment,
+                !isCompact && styles.stretchedSegment,
+                isSelected && selectedStyle,
+              ]}
+              style={[styles.target, !isCompact && styles.stretchedTarget]}
+              onPress={() => onSelect(value)}
+            />
+          );
+        })}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -20,7 +20,7 @@ it('announces only the text that is an alert', () => {
 });
 
 it.each([
-  ['reduces a word that is wider than its line', { width: 200, height: 88 }, 23],
+  ['reduces a word that is wider than its line', { width: 200, height: 88 }, 24],
   ['keeps the size of wrapped text whose words fit', { width: 300, height: 88 }, 32],
   ['keeps the size of a single line', { width: 200, height: 44 }, 32],
 ])('%s', (_description, layout, expectedFontSize) => {

@@ -59,7 +59,12 @@ export function Text({
   return (
     <>
       {/* `useTextStyle` has already applied the system font scale. */}
-      <NativeText allowFontScaling={false} style={[textStyle, { fontSize }, style]} onLayout={onLayout} {...textProps} />
+      <NativeText
+        allowFontScaling={false}
+        style={[textStyle, { fontSize }, style]}
+        onLayout={onLayout}
+        {...textProps}
+      />
       {/* Unlike a browser, a phone does not speak an alert when it appears. */}
       {role === 'alert' && typeof children === 'string' && <Announcement message={children} />}
     </>

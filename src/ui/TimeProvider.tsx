@@ -32,7 +32,9 @@ function readTimeState({ clock, deviceSettings }: DeviceServices): TimeState {
 
 export function TimeProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const [{ now, locale, is12HourClock, timeZone }, setTimeState] = useState(() => readTimeState(services));
+  const [{ now, locale, is12HourClock, timeZone }, setTimeState] = useState(() =>
+    readTimeState(services),
+  );
   const dateFormatter = useMemo(
     () => createDateFormatter(locale, { is12HourClock }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- Intl captures the device's time zone.

@@ -37,7 +37,7 @@ export function TopBar({
           )}
         </View>
         {title ? (
-          <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+          <Text role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
         ) : (

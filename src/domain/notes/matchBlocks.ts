@@ -19,10 +19,12 @@ export function removeBlocks(
   body: NoteDocument,
   blocks: readonly DocumentNode[],
 ): NoteDocument | null {
-  const bodyTexts = body.content.map(serializeBlock);
   const blockTexts = blocks.map(serializeBlock);
-  const startIndex = bodyTexts.findLastIndex((_, index) =>
-    blockTexts.every((text, offset) => text === bodyTexts[index + offset]),
+  const startIndex = body.content.findLastIndex((_, index) =>
+    blockTexts.every((text, offset) => {
+      const block = body.content[index + offset];
+      return block !== undefined && serializeBlock(block) === text;
+    }),
   );
   if (startIndex === -1) return null;
   return createDocument([

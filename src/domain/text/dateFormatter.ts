@@ -69,7 +69,9 @@ function create12HourFormatter(locale: string): TimeFormatter {
 
 /** A formatter keeps the time zone of its first use. Create a new one when the zone changes. */
 export function createDateFormatter(locale: string, { is12HourClock = false } = {}): DateFormatter {
-  const { formatTime, formatHour } = is12HourClock ? create12HourFormatter(locale) : TWENTY_FOUR_HOUR_FORMATTER;
+  const { formatTime, formatHour } = is12HourClock
+    ? create12HourFormatter(locale)
+    : TWENTY_FOUR_HOUR_FORMATTER;
   const formatWeekday = createLazyFormat(locale, { weekday: 'short' });
   const formatDayMonth = createLazyFormat(locale, { day: 'numeric', month: 'short' });
   const formatDayMonthYear = createLazyFormat(locale, {

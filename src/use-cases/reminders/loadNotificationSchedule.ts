@@ -87,7 +87,9 @@ export async function loadNotificationSchedule(
   const modules = await listModules(database);
   const schedule = deriveReminders(sources, now);
   // A new formatter each time, because one keeps the time zone of its first use.
-  const formatter = createDateFormatter(services.deviceSettings.getLocale(), { is12HourClock: services.deviceSettings.is12HourClock() });
+  const formatter = createDateFormatter(services.deviceSettings.getLocale(), {
+    is12HourClock: services.deviceSettings.is12HourClock(),
+  });
 
   function buildNotification(group: ReminderGroup): ScheduledNotification {
     const [reminder] = group;

@@ -7,7 +7,6 @@ import { type ColumnRole, listColumnRoles } from '@/domain/chart/columnRole';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { ListGroup } from '@/ui/ListGroup';
 import { screenStyles } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -67,13 +66,13 @@ export function ChartColumnsBar(): ReactElement | null {
         contentContainerStyle={styles.listContent}
       >
         {totalNames.length > 0 && (
-          <ListGroup>
+          <View style={styles.totalsRow}>
             <SwitchRow
               title={`Include “${[...new Set(totalNames)].join('”, “')}”`}
               isOn={includesTotals}
               onChange={(isOn) => sendCommand({ type: 'setTotalsIncluded', includesTotals: isOn })}
             />
-          </ListGroup>
+          </View>
         )}
         {columns.map(({ heading, role }, columnIndex) => (
           <View key={columnIndex} style={isStacked ? styles.stackedRow : styles.row}>
@@ -102,6 +101,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   list: { flexGrow: 0, maxHeight: MAX_LIST_HEIGHT },
   listContent: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  totalsRow: { marginHorizontal: -SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   stackedRow: { gap: SPACING.xs },
 });

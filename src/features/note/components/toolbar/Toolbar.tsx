@@ -40,15 +40,17 @@ export function Toolbar(): ReactElement | null {
   if (!isVisible && !isRevising) return null;
   return (
     <ToastClearance style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
-<FontScaleLimit maxScale={MAX_FONT_SCALE}>
-      {isRevising ? (
-        <RevisionBar
-          revision={revision}
-          isTextHidden={isSelfTest}
-          onToggleText={() => store.setState({ mode: isSelfTest ? 'edit' : 'selfTest' })}
-        />
-      ) : (
-<Bar />)}</FontScaleLimit>
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+        {isRevising ? (
+          <RevisionBar
+            revision={revision}
+            isTextHidden={isSelfTest}
+            onToggleText={() => store.setState({ mode: isSelfTest ? 'edit' : 'selfTest' })}
+          />
+        ) : (
+          <Bar />
+        )}
+      </FontScaleLimit>
     </ToastClearance>
   );
 }
