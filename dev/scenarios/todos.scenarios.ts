@@ -87,6 +87,11 @@ export const scenarios: ScenarioMap = {
       platformName: 'Canvas',
     });
   },
+  'todos-missed': async (context) => {
+    await seedTimetable(context);
+    await seedSeries(context);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 15, 10, 24));
+  },
   'todos-120-imported': async (context) => {
     await seedTimetable(context);
     await seedImportedTodos(context, 120);

@@ -202,6 +202,14 @@ export async function updateTodo(
   await executor.update(todos).set(changes).where(eq(todos.id, todoId));
 }
 
+export async function setTodosDeletedAt(
+  executor: QueryExecutor,
+  todoIds: readonly string[],
+  deletedAt: Date | null,
+): Promise<void> {
+  await executor.update(todos).set({ deletedAt }).where(inArray(todos.id, todoIds));
+}
+
 /** The only update of `completedAt`. A to-do that is already completed keeps its completion time. */
 export async function updateTodoCompletion(
   executor: QueryExecutor,

@@ -105,6 +105,15 @@ defineScreenStates(
   }).map(([name, prepare]) => ({ name, scenario: 'todos-repeating', prepare })),
 );
 
+defineScreenStates(
+  'todos-missed',
+  Object.entries({
+    collapsed: openTodos,
+    expanded: createPreparation(/^2\smissed/),
+    cleared: createPreparation(/^Clear 2/),
+  }).map(([name, prepare]) => ({ name, scenario: 'todos-missed', prepare })),
+);
+
 defineScreenStates('todo-details', [
   {
     name: 'links',

@@ -11,17 +11,13 @@ export interface OverdueSteps {
   stepCount: number;
 }
 
-function isStep(row: { kind: string }): row is TodoListItem {
-  return row.kind === 'step';
-}
-
 /** Replaces two or more overdue steps of a plan with one row, at the index of the first. */
-export function collapseOverdueSteps<Row extends { kind: string; id: string }>(
-  rows: readonly Row[],
+export function collapseOverdueSteps(
+  items: readonly TodoListItem[],
   today: CalendarDate,
-): (Row | OverdueSteps)[] {
-  const overdueSteps = rows
-    .flatMap((row): TodoListItem[] => (isStep(row) ? [row] : []))
+): (TodoListItem | OverdueSteps)[] {
+  const overdueSteps = items
+    .filter(({ kind }) => kind === 'step')
     .filter(({ completedAt, dueDate }) => !completedAt && dueDate !== null && dueDate < today);
 
   const replacementsById = new Map<string, OverdueSteps[]>();
@@ -33,5 +29,5 @@ export function collapseOverdueSteps<Row extends { kind: string; id: string }>(
       { kind: 'overdueSteps', id, assignmentTitle, stepCount: steps.length },
     ]);
   }
-  return rows.flatMap<Row | OverdueSteps>((row) => replacementsById.get(row.id) ?? [row]);
+  return items.flatMap<TodoListItem | OverdueSteps>((item) => replacementsById.get(item.id) ?? item);
 }

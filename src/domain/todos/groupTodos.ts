@@ -12,13 +12,18 @@ import type { TodoListItem } from './todoListItem';
 import { buildMatchPattern, matchesEveryTerm } from '../search/matchPattern';
 import { parseSearchTerms } from '../search/searchTerms';
 
-const TODO_GROUP_IDS = ['overdue', 'thisWeek', 'later'] as const;
-export type TodoGroupId = (typeof TODO_GROUP_IDS)[number];
-
 export interface TodoGroup {
-  id: TodoGroupId;
+  id: 'overdue' | 'thisWeek' | 'later';
+  title: string;
+  isGroupedByWeek?: boolean;
   items: TodoListItem[];
 }
+
+const TODO_GROUPS: Omit<TodoGroup, 'items'>[] = [
+  { id: 'overdue', title: 'Overdue' },
+  { id: 'thisWeek', title: 'This week' },
+  { id: 'later', title: 'Later', isGroupedByWeek: true },
+];
 
 export interface TodoFilter {
   moduleId: string | null;
@@ -101,7 +106,7 @@ export function searchTodoItems<Item extends { title: string }>(
   return items.filter(({ title }) => matchesEveryTerm(title, matchPattern));
 }
 
-function wasCompletedBefore({ completedAt }: TodoListItem, instant: Date): boolean {
+export function wasCompletedBefore({ completedAt }: TodoListItem, instant: Date): boolean {
   return completedAt !== null && completedAt < instant;
 }
 
@@ -127,7 +132,7 @@ export function groupTodoItems(
 ): TodoGroup[] {
   const thisWeekEndDate = getThisWeekEndDate(weeks, toCalendarDate(now));
 
-  function getGroupId(item: TodoListItem): TodoGroupId | null {
+  function getGroupId(item: TodoListItem): TodoGroup['id'] | null {
     if (wasCompletedBefore(item, shownAt)) return 'thisWeek';
     if (item.dueDate === null) return hasExamPassed(item, now) ? 'overdue' : 'later';
     // A plan's later steps would hide the deadlines. Its assignment's row represents them.
@@ -137,9 +142,9 @@ export function groupTodoItems(
 
   const listedItems = omitLaterOccurrences(items, thisWeekEndDate);
   const itemsByGroupId = groupByKey(sortTodoItems(listedItems, shownAt), getGroupId);
-  return TODO_GROUP_IDS.flatMap((id) => {
-    const groupItems = itemsByGroupId.get(id);
-    return groupItems ? [{ id, items: groupItems }] : [];
+  return TODO_GROUPS.flatMap((group) => {
+    const groupItems = itemsByGroupId.get(group.id);
+    return groupItems ? [{ ...group, items: groupItems }] : [];
   });
 }
 

@@ -23,6 +23,8 @@ export interface TodoListItem
   description: string;
   module: Module | null;
   planId: string | null;
+  /** True if it counts towards its module's grade. */
+  isWeighted: boolean;
   /** Set on a step. */
   assignmentTitle?: string;
   examStartsAt: Date | null;
@@ -59,6 +61,7 @@ export function buildTodoListItems(sources: {
       ]),
       module: modulesById.get(todo.moduleId) ?? null,
       planId: progress?.planId ?? null,
+      isWeighted: weight !== undefined,
     };
   });
   const stepItems = sources.steps.map((step): TodoListItem => ({
@@ -76,6 +79,7 @@ export function buildTodoListItems(sources: {
     seriesId: null,
     repeatRule: null,
     isCancelled: false,
+    isWeighted: false,
   }));
   return [...todoItems, ...stepItems];
 }

@@ -117,6 +117,16 @@ describe('TodosScreen', () => {
     expect(await findButton(/^Read chapter 6/)).toBeOnTheScreen();
   });
 
+  it('restores cleared occurrences with Undo', async () => {
+    const { pressButton } = await renderTodos(scenarios['todos-missed']);
+    await pressButton('Clear 2 missed: Seminar reading');
+    await waitFor(() => expect(screen.queryByRole('button', { name: /^Clear/ })).toBeNull());
+
+    await pressButton('Undo');
+
+    expect(await findButton('Clear 2 missed: Seminar reading')).toBeOnTheScreen();
+  });
+
   it('moves an overdue to-do to tomorrow from its menu', async () => {
     const { user, pressButton } = await renderTodos();
     await user.longPress(await findButton(/^Email lab partner/));

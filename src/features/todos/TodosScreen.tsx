@@ -20,13 +20,11 @@ import { TodosEmptyState } from './components/TodosEmptyState';
 import { TodosMenuSheet } from './components/TodosMenuSheet';
 import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
-import { useTodoSections } from './hooks/useTodoSections';
 
 export function TodosScreen(): ReactElement | null {
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | 'menu' | null>(null);
-  const { sections, toggleWeek } = useTodoSections(groups);
   const firstTodo = groups?.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
   useDefaultDetailRoute(
     'Todos',
@@ -71,7 +69,7 @@ export function TodosScreen(): ReactElement | null {
   const emptyState = (
     <TodosEmptyState
       isFiltered={isFiltered}
-      hasCompletedItems={sections.length > 0}
+      hasCompletedItems={groups.length > 0}
       onAdd={() => setOpenSheet('add')}
       onClearFilter={() => setFilter(EMPTY_TODO_FILTER)}
     />
@@ -80,10 +78,10 @@ export function TodosScreen(): ReactElement | null {
   return (
     <Screen>
       <TodoSectionList
-        sections={sections}
+        sections={groups}
         header={header}
         footer={hasOpenItems ? undefined : emptyState}
-        onToggleWeek={toggleWeek}
+        
       />
       {openSheet === 'menu' && <TodosMenuSheet filter={filter} onClose={closeSheet} />}
       {openSheet === 'filter' && (

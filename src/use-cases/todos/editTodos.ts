@@ -1,5 +1,5 @@
 import type { QueryExecutor } from '@/database/Database';
-import { getTodo, insertTodo, updateTodo } from '@/database/todos';
+import { getTodo, insertTodo, setTodosDeletedAt, updateTodo } from '@/database/todos';
 import { restoreOccurrences } from '@/database/todoSeries';
 import { isSameDeadline } from '@/domain/todos/deadline';
 import { type Deadline, type TodoInput, validateTodoInput } from '@/domain/todos/todo';
@@ -76,4 +76,16 @@ export function restoreTodo({ database }: AppContext, todoId: string): Promise<v
     await updateTodo(transaction, todoId, { deletedAt: null });
     await restoreOccurrences(transaction, todoId);
   });
+}
+
+/** Each becomes its own item in Recently deleted. A series that they belong to continues. */
+export function deleteTodos(
+  { database, services }: AppContext,
+  todoIds: readonly string[],
+): Promise<void> {
+  return setTodosDeletedAt(database, todoIds, services.clock.getCurrentTime());
+}
+
+export function restoreTodos({ database }: AppContext, todoIds: readonly string[]): Promise<void> {
+  return setTodosDeletedAt(database, todoIds, null);
 }

@@ -10,7 +10,7 @@ import {
 import { setTimeZone } from '@test/support/setTimeZone';
 
 import { deleteTodoAndLater } from './editSeries';
-import { deleteTodo, editTodo, setTodoDeadline } from './editTodos';
+import { deleteTodo, deleteTodos, editTodo, setTodoDeadline } from './editTodos';
 import { refreshAllSeries } from './refreshSeries';
 import { listDeletedItems, purgeDeletedItems } from '../deleted-items/deletedItems';
 
@@ -110,6 +110,17 @@ describe('a weekly series', () => {
     await refreshAllSeries(context);
 
     expect(await listDeadlines(context)).toEqual(['02-05']);
+  });
+
+  it('continues after its missed occurrences are cleared', async () => {
+    const [first, second] = await addSeries(context);
+    context.services.clock.setCurrentTime(new Date(2027, 1, 15));
+    await deleteTodos(context, [first.id, second.id]);
+    await setWeeks(context, 'TTBTTT');
+
+    await refreshAllSeries(context);
+
+    expect(await listDeadlines(context)).toEqual(['02-26', '03-05', '03-12']);
   });
 
   it('keeps its instants in another time zone', async () => {

@@ -1,7 +1,7 @@
 import { listTodos } from '@/database/todos';
 import { UserFacingError } from '@/domain/UserFacingError';
 import { deleteTodoAndLater, editTodoAndLater } from '@/use-cases/todos/editSeries';
-import { addTodo } from '@/use-cases/todos/editTodos';
+import { addTodo, deleteTodos } from '@/use-cases/todos/editTodos';
 import { refreshAllSeries } from '@/use-cases/todos/refreshSeries';
 
 import { chooseModule } from './noteOperations';
@@ -64,6 +64,16 @@ export const todoSeriesOperations = {
       planner.updateRecord(id, { deletedWithId: todo.id });
       deletionTimes.set(id, simulation.now);
     }
+  },
+
+  async clearEarlierOccurrences(simulation) {
+    const occurrences = await listOccurrences(simulation);
+    const { seriesId, dueDate } = simulation.chooseFrom(occurrences);
+    const todoIds = occurrences
+      .filter((todo) => todo.seriesId === seriesId && todo.dueDate <= dueDate)
+      .map(({ id }) => id);
+    await deleteTodos(simulation.context, todoIds);
+    for (const id of todoIds) simulation.model.deletionTimes.set(id, simulation.now);
   },
 
   async refreshTodoSeries(simulation) {
