@@ -48,3 +48,14 @@ it('reads the same deadline after any quantity is appended', () => {
     { numRuns: 2000 },
   );
 });
+
+it.each(['750', '1000', '1500', '2000', '2500', '10000', '2,000', '2k', '1.5k', '1500w'])(
+  'reads the same deadline for an essay after the word count %s is appended',
+  (wordCount) => {
+    const changedDates = DATES.filter(
+      (date) => parseDeadline(`essay ${date} ${wordCount}`) !== parseDeadline(`essay ${date}`),
+    );
+
+    expect(changedDates).toEqual([]);
+  },
+);

@@ -14,6 +14,8 @@ const AMOUNT_SOURCE = `${NUMBER_START_SOURCE}\\d[\\d,]*(?:\\.\\d+)?(?:[-–]\\d[
 const QUANTITY_PATTERNS = [
   // "£30", "1/2 of", "18/25 marks"
   /[£$€]\d[\d,.]*|\b\d\/\d\s+(?:of|page|hour)\b|\b\d+\/\d+\s+(?:marks|points)\b/gi,
+  // "2k", "1.5k", "2,000", "1500w"
+  /\b\d+(?:\.\d)?k\b|\b\d{1,2},\d{3}\b|\b\d{3,5} ?(?:w|wds|wc)\b/gi,
   // "30%", "2000 words"
   new RegExp(`${AMOUNT_SOURCE}[\\s-]*${MEASURE_UNIT_SOURCE}`, 'gi'),
   // "10 mins", but not "in 10 mins" or "2 weeks from now".
@@ -27,6 +29,20 @@ const QUANTITY_PATTERNS = [
     'gi',
   ),
 ];
+
+/** Work whose length is given in words. */
+const WRITTEN_WORK_PATTERN =
+  /\b(?:abstract|assignment|blog|case (?:note|study)|commentary|coursework|critique|dissertation|draft|essay|paper|problem question|proposal|reflect(?:ion|ive)|report|review|summary|thesis|write|writeup)s?\b/i;
+/** "1500" or "750", but not "at 1500", "1500hrs", "0900" or a part of "5/3/2100". */
+const ROUND_NUMBER_PATTERN = new RegExp(
+  `(?<!(?:\\b(?:at|by)|@)\\s+)${NUMBER_START_SOURCE}[1-9]\\d{0,2}[05]0\\b(?![-–]\\d| ?(?:h|hrs|[ap]m)\\b)`,
+  'gi',
+);
+
+/** Masks "1500" in "essay fri 1500", which may be a word count as well as a time or a year. */
+export function maskWordCounts(text: string): string {
+  return WRITTEN_WORK_PATTERN.test(text) ? maskMatches(text, ROUND_NUMBER_PATTERN) : text;
+}
 
 /** "30" in "5 march 30", with a plural after it, unless it starts a time or abbreviates `years`. */
 function createTrailingNumberPattern(years: number[]): RegExp {

@@ -4,6 +4,7 @@ import { findModuleByKeyword, findNamedModule, maskPluralKeywords } from './find
 import { findSeriesEnd, findSeriesTime } from './findSeriesBounds';
 import { findWeeklyPhrase } from './findWeeklyPhrase';
 import { inferTodoType, isAboutStudy } from './inferTodoType';
+import { maskWordCounts } from './maskQuantities';
 import {
   EMPTY_QUICK_ADD_RESULT,
   type QuickAddField,
@@ -120,7 +121,7 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   if (text.length > MAX_TODO_TITLE_LENGTH) return EMPTY_QUICK_ADD_RESULT;
 
   const namedModule = findNamedModule(text, options.modules);
-  const textWithoutModule = namedModule ? maskRange(text, namedModule.span) : text;
+  const textWithoutModule = maskWordCounts(namedModule ? maskRange(text, namedModule.span) : text);
   const classPhrase = findClassPhrase(textWithoutModule);
   const dateSchedule = classPhrase
     ? EMPTY_QUICK_ADD_RESULT
