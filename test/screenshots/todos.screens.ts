@@ -14,7 +14,7 @@ function createPreparation(...buttonNames) {
 function createAddPreparation(text, buttonName) {
   return async (page) => {
     await createPreparation('New to-do')(page);
-    await page.getByLabel('To-do name').pressSequentially(text);
+    await page.getByRole('dialog').getByLabel('To-do name').pressSequentially(text);
     if (buttonName) await clickButton(page, buttonName);
   };
 }
@@ -91,7 +91,7 @@ defineScreenStates(
 defineScreenStates(
   'todo-repeat',
   Object.entries({
-    options: createPreparation(/^Problem sheet.*Fri/, /^Repeat,/),
+    options: createPreparation(/^Problem sheet.*Fri/, 'Repeat, Every Friday'),
     'add-weekly': createAddPreparation('Lab report psy230 every friday 11:59pm'),
     'end-date': createAddPreparation('Quiz every friday at 5 until 5 march', /^Repeat,/),
     'add-before-class': createAddPreparation('Read cases before every Contract Law seminar'),

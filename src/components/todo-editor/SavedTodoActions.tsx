@@ -22,16 +22,17 @@ import { usePlanMenuItem } from './usePlanMenuItem';
 interface SavedTodoActionsProps {
   todo: Todo;
   planId: string | null;
-  /** Saves any edits and closes the editor, then calls `runAction`. */
+  /** Saves any edits, then calls `runAction`. */
   onSave: (runAction: () => void) => void;
-  onClose: () => void;
+  /** Called before the to-do is deleted. */
+  onDelete: () => void;
 }
 
 export function SavedTodoActions({
   todo,
   planId,
   onSave,
-  onClose,
+  onDelete,
 }: SavedTodoActionsProps): ReactElement {
   const { id, type, noteId } = todo;
   const completeAction = useAction(setTodoCompleted);
@@ -42,7 +43,7 @@ export function SavedTodoActions({
   const isCompleted = todo.completedAt !== null;
 
   function closeAndDelete(scope: SeriesScope): void {
-    onClose();
+    onDelete();
     deleteTodo(id, scope);
   }
 

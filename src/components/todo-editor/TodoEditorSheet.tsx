@@ -39,6 +39,7 @@ export function TodoEditorSheet({
     // A new row can be off screen, or outside the list that it was added from.
     if (todoId === undefined) showToast({ message: 'To-do added', icon: CircleCheckIcon });
     onSaved?.(savedTodoId);
+    onClose();
   }
 
   if (!data || isTodoDeleted) return null;

@@ -45,6 +45,8 @@ export interface TodoForm {
   exam: Exam | undefined;
   upcomingExams: Exam[];
   hasChanges: boolean;
+  /** Makes the form follow the stored to-do again. */
+  resetDraft: () => void;
   setText: (text: string) => void;
   setDetails: (details: string) => void;
   setRepeatRule: (repeatRule: RepeatRule | null) => void;
@@ -79,10 +81,9 @@ export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoF
   const now = useNow();
   const { todo, exams } = data;
   const modules = useModules();
-  const [initialDraft] = useState<TodoDraft>(
-    todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' },
-  );
-  const [draft, setDraft] = useState(initialDraft);
+  const savedDraft = todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' };
+  const [editedDraft, setDraft] = useState<TodoDraft | null>(null);
+  const draft = editedDraft ?? savedDraft;
   const parsed = useQuickAdd(draft, defaults.moduleId);
   const upcomingExams = exams.filter((exam) => !isExamOver(exam, now));
   const input = resolveTodoDraft(draft, parsed, { defaults, upcomingExams });
@@ -97,9 +98,10 @@ export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoF
     module: modules.find(({ id }) => id === input.moduleId),
     exam: exams.find(({ id }) => id === input.examId),
     upcomingExams,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
-    setText: (text) => setDraft((previousDraft) => ({ ...previousDraft, text })),
-    setDetails: (details) => setDraft((previousDraft) => ({ ...previousDraft, details })),
+    hasChanges: JSON.stringify(draft) !== JSON.stringify(savedDraft),
+    resetDraft: () => setDraft(null),
+    setText: (text) => setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), text })),
+    setDetails: (details) => setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), details })),
     setRepeatRule: (repeatRule) => setDraft(setDraftRepeatRule(draft, parsed, repeatRule)),
     setType: (type) => setDraft({ ...draft, type }),
     setDeadline: (deadline) => setDraft(setDraftDeadline(draft, parsed, deadline)),

@@ -44,7 +44,7 @@ export function TodoMenuSheet({
       icon: isCompleted ? UndoIcon : CheckIcon,
       onPress: () => actions.setCompleted(item, !isCompleted),
     },
-    isTodo && { title: 'Edit', icon: PencilIcon, onPress: () => actions.editTodo(item.id) },
+    isTodo && { title: 'Edit', icon: PencilIcon, onPress: () => actions.openItem(item) },
     isTodo &&
       isDue && {
         title: 'Move to tomorrow',

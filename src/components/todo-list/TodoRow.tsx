@@ -18,7 +18,6 @@ import type { SeriesScope } from '../todo-editor/SeriesScopeSheet';
 
 export interface TodoRowActions {
   setCompleted: (item: TodoListItem, isCompleted: boolean) => void;
-  editTodo: (todoId: string) => void;
   openItem: (item: TodoListItem) => void;
   openMenu: (item: TodoListItem) => void;
   deleteTodo: (todoId: string, scope?: SeriesScope) => void;
@@ -89,7 +88,7 @@ export const TodoRow = memo(function TodoRow({
         accessibilityActions={isDeletable ? [MENU_ACTION, DELETE_ACTION] : [MENU_ACTION]}
         aria-selected={isSelected}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => (isSelected ? actions.editTodo(item.id) : actions.openItem(item))}
+        onPress={() => actions.openItem(item)}
         onLongPress={() => actions.openMenu(item)}
         style={[styles.content, isLargeText ? styles.stacked : styles.inline]}
       >

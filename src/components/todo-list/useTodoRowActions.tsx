@@ -30,7 +30,6 @@ export function useTodoRowActions(): { actions: TodoRowActions; sheets: ReactEle
     () => ({
       setCompleted,
       deleteTodo,
-      editTodo: setEditedTodoId,
       openItem({ kind, id, planId }) {
         if (kind === 'todo' && hasDetailPane) navigateTo('Todo', { todoId: id });
         else if (kind === 'todo') setEditedTodoId(id);
