@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;
@@ -13,14 +11,21 @@ export function toCalendarDate(instant: Date): CalendarDate {
 
 /** Returns the start of `date` in the device's time zone. */
 export function parseCalendarDate(date: CalendarDate): Date {
-  return parseISO(date);
+  const [year, month, day] = date.split('-');
+  return new Date(Number(year), Number(month) - 1, Number(day));
+}
+
+/** `Date.parse` reads a date without a time as UTC, in which every day has the same length. */
+function toEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / millisecondsInDay;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+  const utcMidnight = new Date((toEpochDay(date) + dayCount) * millisecondsInDay);
+  return utcMidnight.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }

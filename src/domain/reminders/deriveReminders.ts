@@ -25,21 +25,28 @@ export interface ReminderSchedule {
   scheduledTimes: ScheduledTimes;
 }
 
-function applyKindLimits(sortedReminders: readonly Reminder[]): Reminder[] {
+/** Returns the reminders of each distinct time, in ascending order. Most share a few times. */
+function groupByFireTime(reminders: readonly Reminder[]): ReminderGroup[] {
+  return [...groupByKey(reminders, ({ fireAt }) => fireAt.getTime())]
+    .sort(([firstTimeMs], [secondTimeMs]) => firstTimeMs - secondTimeMs)
+    .map(([, group]) => group);
+}
+
+/** Applies `MAX_COUNT_BY_KIND`, and returns one group for each notification. */
+function listNotificationGroups(timeGroups: readonly ReminderGroup[]): ReminderGroup[] {
   const countsByKind = new Map<ReminderKind, number>();
-  return sortedReminders.filter(({ kind }) => {
+  function takeKindSlot({ kind }: Reminder): boolean {
     const count = (countsByKind.get(kind) ?? 0) + 1;
     countsByKind.set(kind, count);
     return count <= (MAX_COUNT_BY_KIND[kind] ?? Infinity);
-  });
-}
+  }
 
-function groupSimultaneousReminders(reminders: readonly Reminder[]): ReminderGroup[] {
-  return [...groupByKey(reminders, ({ fireAt }) => fireAt.getTime()).values()].flatMap((group) =>
-    group.length > MAX_SEPARATE_REMINDER_COUNT
-      ? [group]
-      : group.map((reminder): ReminderGroup => [reminder]),
-  );
+  return timeGroups.flatMap((timeGroup): ReminderGroup[] => {
+    const [first, ...others] = timeGroup.filter(takeKindSlot);
+    if (!first) return [];
+    const group: ReminderGroup = [first, ...others];
+    return group.length > MAX_SEPARATE_REMINDER_COUNT ? [group] : group.map((reminder) => [reminder]);
+  });
 }
 
 function updateScheduledTimes(
@@ -59,11 +66,8 @@ function updateScheduledTimes(
 
 /** Returns the reminders that should be pending at `now`: the nearest ones up to the limits. */
 export function deriveReminders(sources: ReminderSources, now: Date): ReminderSchedule {
-  const reminders = listReminders(sources, now);
-  const upcomingReminders = reminders
-    .filter(({ fireAt }) => fireAt > now)
-    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
-  const upcomingGroups = groupSimultaneousReminders(applyKindLimits(upcomingReminders));
+  const timeGroups = groupByFireTime(listReminders(sources, now));
+  const upcomingGroups = listNotificationGroups(timeGroups.filter(([{ fireAt }]) => fireAt > now));
   const groups = upcomingGroups.slice(0, MAX_PENDING_NOTIFICATION_COUNT);
   const omittedReminders = upcomingGroups.slice(MAX_PENDING_NOTIFICATION_COUNT).flat();
   const earliestUndeliveredAt = subHours(now, MAX_DELIVERY_DELAY_HOURS);
@@ -71,9 +75,7 @@ export function deriveReminders(sources: ReminderSources, now: Date): ReminderSc
   return {
     groups,
     hasOmittedDeadlines: omittedReminders.some(({ kind }) => !(kind in MAX_COUNT_BY_KIND)),
-    recentlyDueReminders: reminders.filter(
-      ({ fireAt }) => fireAt >= earliestUndeliveredAt && fireAt <= now,
-    ),
+    recentlyDueReminders: timeGroups.filter(([{ fireAt }]) => fireAt >= earliestUndeliveredAt && fireAt <= now).flat(),
     scheduledTimes: updateScheduledTimes(sources.scheduledTimes, groups.flat(), now),
   };
 }

@@ -45,17 +45,22 @@ interface ReminderSequence extends ReminderTimes, Pick<Reminder, 'kind' | 'subje
   subjectKey: string;
 }
 
-function listTodoSequences({ openTodos, occurrences }: ReminderSources): ReminderSequence[] {
+/** Returns, by to-do id, the latest earlier day on which its series is due. */
+function indexPreviousDueDates(occurrences: readonly Todo[]): Map<string, CalendarDate | null> {
+  const previousDueDates = new Map<string, CalendarDate | null>();
   const sortedOccurrences = [...occurrences].sort(compareDeadlines);
-  const occurrencesBySeriesId = groupByKey(sortedOccurrences, ({ seriesId }) => seriesId);
-
-  function findPreviousDueDate(todo: Todo): CalendarDate | null {
-    const previousOccurrence = occurrencesBySeriesId
-      .get(todo.seriesId)
-      ?.findLast(({ dueDate }) => dueDate && todo.dueDate && dueDate < todo.dueDate);
-    return previousOccurrence?.dueDate ?? null;
+  for (const series of groupByKey(sortedOccurrences, ({ seriesId }) => seriesId).values()) {
+    let previousDueDate: CalendarDate | null = null;
+    for (const [dueDate, todos] of groupByKey(series, (todo) => todo.dueDate)) {
+      for (const { id } of todos) previousDueDates.set(id, previousDueDate);
+      previousDueDate = dueDate;
+    }
   }
+  return previousDueDates;
+}
 
+function listTodoSequences({ openTodos, occurrences }: ReminderSources): ReminderSequence[] {
+  const previousDueDates = indexPreviousDueDates(occurrences);
   return openTodos
     .filter(({ isCancelled }) => !isCancelled)
     .sort(compareDeadlines)
@@ -63,7 +68,7 @@ function listTodoSequences({ openTodos, occurrences }: ReminderSources): Reminde
       kind: todo.type,
       subject: { type: 'todo', todo },
       subjectKey: `${todo.id}:${todo.dueAt?.getTime() ?? todo.dueDate}`,
-      ...getTodoReminderTimes(todo, findPreviousDueDate(todo)),
+      ...getTodoReminderTimes(todo, previousDueDates.get(todo.id)),
     }));
 }
 
@@ -140,7 +145,7 @@ function expandSequence(
   function createReminders(localTimes: Date[], role: 'regular' | 'fallback'): Reminder[] {
     return localTimes.map((localTime, index) => {
       // Counted from the last, because a sequence can omit its earliest times.
-      const key = [kind, subjectKey, role, localTimes.length - index].join(':');
+      const key = `${kind}:${subjectKey}:${role}:${localTimes.length - index}`;
       return { key, kind, subject, fireAt: resolveFireTime(localTime, scheduledTimes[key], now) };
     });
   }

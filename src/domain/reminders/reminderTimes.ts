@@ -1,7 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { clamp } from 'date-fns/clamp';
-import { min } from 'date-fns/min';
-import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
@@ -32,18 +30,19 @@ export interface ReminderTimes {
   fallbackTimes?: Date[];
 }
 
-function getTimeOnDay(day: Date, hour: number): Date {
-  return setHours(startOfDay(day), hour);
+/** Returns `hour` o'clock on the day that is `offsetDays` before `day`. */
+function getTimeOnDay(day: Date, hour: number, offsetDays = 0): Date {
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate() - offsetDays, hour);
 }
 
 function getMorningBefore(day: Date, offsetDays: number): Date {
-  return getTimeOnDay(subDays(day, offsetDays), MORNING_HOUR);
+  return getTimeOnDay(day, MORNING_HOUR, offsetDays);
 }
 
-/** 09:00, or one hour before `dueAt` if that is earlier. */
-function getReminderMorning(dueDay: Date, dueAt: Date | null, offsetDays: number): Date {
+/** 09:00, or `latestTime` if that is earlier. */
+function getReminderMorning(dueDay: Date, latestTime: Date | null, offsetDays: number): Date {
   const morning = getMorningBefore(dueDay, offsetDays);
-  return dueAt ? min([morning, subHours(dueAt, 1)]) : morning;
+  return latestTime && latestTime < morning ? latestTime : morning;
 }
 
 /** `previousDueDate` is that of the previous occurrence. The days up to it have no reminder. */
@@ -56,14 +55,15 @@ export function getTodoReminderTimes(
   const dueDay = parseCalendarDate(dueDate);
   const intervalDays = previousDueDate ? countDaysBetween(previousDueDate, dueDate) : Infinity;
   const offsets = TODO_OFFSET_DAYS[type].filter((offsetDays) => offsetDays < intervalDays);
-  const lateTimes = dueAt
-    ? [subHours(dueAt, 1)]
+  const latestTime = dueAt && subHours(dueAt, 1);
+  const lateTimes = latestTime
+    ? [latestTime]
     : [getTimeOnDay(dueDay, EVENING_HOUR), getTimeOnDay(dueDay, LAST_HOUR)];
   return {
-    times: offsets.map((offsetDays) => getReminderMorning(dueDay, dueAt, offsetDays)),
+    times: offsets.map((offsetDays) => getReminderMorning(dueDay, latestTime, offsetDays)),
     fallbackTimes: offsets.includes(0)
       ? lateTimes
-      : [getReminderMorning(dueDay, dueAt, 0), ...lateTimes],
+      : [getReminderMorning(dueDay, latestTime, 0), ...lateTimes],
   };
 }
 
@@ -72,11 +72,12 @@ export function getExamCountdownTimes(startsAt: Date): Date[] {
 }
 
 export function getExamReminderTimes({ startsAt, isAllDay }: Exam): ReminderTimes {
+  const latestTime = subHours(startsAt, 1);
   return {
-    times: [getTimeOnDay(subDays(startsAt, 1), EVENING_HOUR)],
+    times: [getTimeOnDay(startsAt, EVENING_HOUR, 1)],
     fallbackTimes: isAllDay
       ? [getMorningBefore(startsAt, 0)]
-      : [getReminderMorning(startsAt, startsAt, 0), subHours(startsAt, 1)],
+      : [getReminderMorning(startsAt, latestTime, 0), latestTime],
   };
 }
 

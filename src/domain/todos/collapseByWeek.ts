@@ -1,7 +1,7 @@
 import { type CalendarDate, parseCalendarDate } from '../calendar/calendarDate';
 import { findWeekContaining, getWeekEndDate, type Week } from '../calendar/week';
 import { groupByKey } from '../collections';
-import { getWeekStartDate } from './groupTodos';
+import { getGridWeekStartDate } from './groupTodos';
 import type { TodoListItem } from './todoListItem';
 import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount, joinDetails } from '../text/formatText';
@@ -61,7 +61,7 @@ export function collapseByWeek(
 
   const itemsByStartDate = groupByKey(
     items,
-    ({ dueDate }) => dueDate && getWeekStartDate(options.weeks, dueDate),
+    ({ dueDate }) => dueDate && getGridWeekStartDate(options.weeks, dueDate),
   );
   return [...itemsByStartDate].flatMap<TodoListItem | WeekRow>(([startDate, weekItems]) => {
     if (startDate === null) return weekItems;

@@ -1,10 +1,11 @@
 import {
   addCalendarDays,
   type CalendarDate,
-  parseCalendarDate,
+  countDaysBetween,
   toCalendarDate,
 } from '../calendar/calendarDate';
 import { DAYS_PER_WEEK, getCurrentWeek, getWeekEndDate, type Week } from '../calendar/week';
+import { addCalendarWeeks, getWeekStartDate } from '../calendar/weekGrid';
 import { groupByKey } from '../collections';
 import { compareDeadlines, isOverdue } from './deadline';
 import type { TodoType } from './todo';
@@ -45,17 +46,16 @@ const LOOKAHEAD_DAY_COUNT = 3;
 const MONDAY_INDEX = 1;
 
 /** `weeks` only supplies the first weekday, so `date` may lie outside them. */
-export function getWeekStartDate(weeks: readonly Week[], date: CalendarDate): CalendarDate {
+export function getGridWeekStartDate(weeks: readonly Week[], date: CalendarDate): CalendarDate {
   const [week] = weeks;
-  const firstWeekdayIndex = week ? parseCalendarDate(week.startDate).getDay() : MONDAY_INDEX;
-  const elapsedDayCount =
-    (parseCalendarDate(date).getDay() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return addCalendarDays(date, -elapsedDayCount);
+  if (!week) return getWeekStartDate(date, MONDAY_INDEX);
+  const weekOffset = Math.floor(countDaysBetween(week.startDate, date) / DAYS_PER_WEEK);
+  return addCalendarWeeks(week.startDate, weekOffset);
 }
 
 /** Returns the last day that counts as "this week". */
 export function getThisWeekEndDate(weeks: readonly Week[], today: CalendarDate): CalendarDate {
-  const weekEndDate = getWeekEndDate({ startDate: getWeekStartDate(weeks, today) });
+  const weekEndDate = getWeekEndDate({ startDate: getGridWeekStartDate(weeks, today) });
   const lookaheadEndDate = addCalendarDays(today, LOOKAHEAD_DAY_COUNT);
   return weekEndDate > lookaheadEndDate ? weekEndDate : lookaheadEndDate;
 }

@@ -14,7 +14,8 @@ export async function dismissObsoleteNotifications({
   const deliveredNotifications = await services.notifications.listDeliveredNotifications();
   if (deliveredNotifications.length === 0) return;
   const [openTodos, exams] = await Promise.all([listOpenTodos(database), listExams(database)]);
-  const isOpen = (todoId: string): boolean => openTodos.some(({ id }) => id === todoId);
+  const openTodoIds = new Set(openTodos.map(({ id }) => id));
+  const isOpen = (todoId: string): boolean => openTodoIds.has(todoId);
 
   function isObsolete({ data }: ScheduledNotification): boolean {
     const target = reminderTargetSchema.safeParse(data).data;
