@@ -2,6 +2,7 @@ import {
   DURATION_UNIT_SOURCE,
   MEASURE_UNIT_SOURCE,
   MONTH_SOURCE,
+  PLURAL_NOUN_SOURCE,
   WEEKDAY_SOURCE,
 } from './datePatterns';
 import { maskMatches } from './textRange';
@@ -33,9 +34,9 @@ const QUANTITY_PATTERNS = [
 /** Work whose length is given in words. */
 const WRITTEN_WORK_PATTERN =
   /\b(?:abstract|assignment|blog|case (?:note|study)|commentary|coursework|critique|dissertation|draft|essay|paper|problem question|proposal|reflect(?:ion|ive)|report|review|summary|thesis|write|writeup)s?\b/i;
-/** "1500" or "750", but not "at 1500", "1500hrs", "0900" or a part of "5/3/2100". */
+/** "1500" or "750" with no unit, but not "at 1500", "1500hrs", "0900" or a part of "5/3/2100". */
 const ROUND_NUMBER_PATTERN = new RegExp(
-  `(?<!(?:\\b(?:at|by)|@)\\s+)${NUMBER_START_SOURCE}[1-9]\\d{0,2}[05]0\\b(?![-–]\\d| ?(?:h|hrs|[ap]m)\\b)`,
+  `(?<!(?:\\b(?:at|by)|@)\\s+)${NUMBER_START_SOURCE}[1-9]\\d{0,2}[05]0\\b(?![-–]\\d| ?[ap]m\\b|[\\s-]*(?:${MEASURE_UNIT_SOURCE}|${DURATION_UNIT_SOURCE}|${PLURAL_NOUN_SOURCE}))`,
   'gi',
 );
 
