@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 
 import { listReviewedCourses } from '@/domain/exams/courseReview';
 import { downloadCalendarLink } from '@/use-cases/calendar-links/downloadCalendarLink';
-import { importReviewQuery } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery } from '@/use-cases/exams/compareFeeds';
 import { connectDeadlineLink } from '@/use-cases/exams/connectPlatform';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
 

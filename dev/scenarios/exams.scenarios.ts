@@ -1,10 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 
 import { listExams } from '@/database/exams';
-import { listImportCandidates } from '@/domain/exams/importCandidates';
 import type { Confidence } from '@/domain/revision/topic';
 import type { CalendarEvent } from '@/domain/timetable/calendarEvent';
-import { loadImportState } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery } from '@/use-cases/exams/compareFeeds';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
 import { readExamCalendar } from '@/use-cases/exams/readExamTimetable';
 import { rateTopic } from '@/use-cases/revision/editRevision';
@@ -52,14 +51,13 @@ export async function seedExamCalendar(context: ScenarioContext): Promise<void> 
 }
 
 async function seedImportedExams(context: ScenarioContext): Promise<void> {
-  const { database, services } = context;
   await seedMidTerm(context);
   setExamCalendar(context, '2027-02-15T09:30');
-  const calendars = await services.calendar.listCalendars();
+  const calendars = await context.services.calendar.listCalendars();
   for (const calendar of calendars.filter(({ id }) => id === EXAM_CALENDAR.id)) {
     const feed = await readExamCalendar(context, calendar);
-    const state = await loadImportState(database, services.clock.getCurrentTime());
-    await importAssessments(context, [feed], listImportCandidates(feed, state));
+    const { candidates } = await importReviewQuery.read(context, [feed]);
+    await importAssessments(context, [feed], candidates);
   }
 }
 

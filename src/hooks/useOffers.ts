@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { ImportCandidate } from '@/domain/exams/importCandidates';
-import { offeredCandidatesQuery } from '@/use-cases/exams/assessmentTargets';
+import { offeredCandidatesQuery } from '@/use-cases/exams/compareFeeds';
 
 import { useAppContext } from './AppContextProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';

@@ -1,6 +1,5 @@
 import { listExams } from '@/database/exams';
-import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/importCandidates';
-import { loadImportState } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery, offeredCandidatesQuery } from '@/use-cases/exams/compareFeeds';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
 import { pickExamFile, readExamCalendar } from '@/use-cases/exams/readExamTimetable';
 
@@ -22,10 +21,6 @@ export function buildExam(overrides = {}) {
   };
 }
 
-function loadState({ database, services }) {
-  return loadImportState(database, services.clock.getCurrentTime());
-}
-
 /** Puts `events` in the device's exam calendar and returns its feed. */
 export async function readExamEvents(context, events) {
   const { calendar } = context.services;
@@ -34,7 +29,7 @@ export async function readExamEvents(context, events) {
 }
 
 export async function listCandidates(context, feed) {
-  return listImportCandidates(feed, await loadState(context));
+  return (await importReviewQuery.read(context, [feed])).candidates;
 }
 
 /** Imports `feed` with the suggested choices, each changed by `choice`. */
@@ -47,11 +42,8 @@ export async function importFeed(context, feed, choice = {}) {
   );
 }
 
-export async function listOffers(context) {
-  return listOfferedCandidates(
-    context.assessmentSync.store.getState().feeds,
-    await loadState(context),
-  );
+export function listOffers(context) {
+  return offeredCandidatesQuery.read(context, context.assessmentSync.store.getState().feeds);
 }
 
 export async function answerOffers(context, { isSelected }) {

@@ -14,6 +14,7 @@ import { useModules } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -22,6 +23,8 @@ import { changeNoticesQuery, dismissChangeNotices } from '@/use-cases/exams/chan
 
 import { TodoEditorSheet } from '../todo-editor/TodoEditorSheet';
 
+/** A sheet is not virtualized, so its rows are paged. */
+const PAGE_SIZE = 50;
 const BANNER_STYLES = {
   added: { icon: InboxIcon, tone: 'accent' },
   moved: { icon: CalendarClockIcon, tone: 'orange' },
@@ -33,6 +36,7 @@ function NoticeBanner({ notices }: { notices: [ChangeNotice, ...ChangeNotice[]] 
   const formatter = useDateFormatter();
   const modules = useModules();
   const [isListOpen, setIsListOpen] = useState(false);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [editedTodoId, setEditedTodoId] = useState<string | null>(null);
   const dismissAction = useAction(dismissChangeNotices);
   const [firstNotice] = notices;
@@ -70,7 +74,7 @@ function NoticeBanner({ notices }: { notices: [ChangeNotice, ...ChangeNotice[]] 
       {isListOpen && (
         <Sheet title={title} primaryAction={dismissButton} onClose={() => setIsListOpen(false)}>
           <ListGroup>
-            {notices.map((notice) => (
+            {notices.slice(0, visibleCount).map((notice) => (
               <ListRow
                 key={notice.recordId}
                 title={notice.target.title}
@@ -80,6 +84,13 @@ function NoticeBanner({ notices }: { notices: [ChangeNotice, ...ChangeNotice[]] 
               />
             ))}
           </ListGroup>
+          {notices.length > visibleCount && (
+            <Button
+              variant="plain"
+              label={`Show more (${notices.length - visibleCount})`}
+              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            />
+          )}
         </Sheet>
       )}
       {editedTodoId !== null && (

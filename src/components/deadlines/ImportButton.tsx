@@ -6,10 +6,11 @@ import { formatAssessmentCounts } from '@/domain/exams/describeAssessments';
 import { type ImportCandidate, isUnanswered } from '@/domain/exams/importCandidates';
 import type { PlatformCourse } from '@/domain/exams/platformCourses';
 import { formatCount } from '@/domain/text/formatText';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Button } from '@/ui/Button';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { importAssessments } from '@/use-cases/exams/importAssessments';
 
 interface ImportButtonProps {
@@ -30,8 +31,8 @@ export function ImportButton({ feeds, candidates, courses }: ImportButtonProps):
     selection.length > 0 && selection.every(({ assessment }) => assessment.kind === 'deadline');
 
   // The candidates change as the import commits, so the confirmation is fixed when it starts.
-  const importAction = useAction(async (context) => {
-    await importAssessments(context, feeds, candidates, courses);
+  const importAction = useCancellableAction(async (context, task) => {
+    await importAssessments(context, feeds, candidates, courses, task);
     navigateTo(courses || hasOnlyDeadlines ? 'Todos' : 'Exams');
     if (selection.length === 0) return;
     showToast({
@@ -47,6 +48,9 @@ export function ImportButton({ feeds, candidates, courses }: ImportButtonProps):
     return `${isUpdate ? 'Update' : 'Import'} ${countText}`;
   }
 
+  const { progressFraction, cancel } = importAction;
+  if (progressFraction !== null && progressFraction < 1)
+    return <TaskProgress label="Importing…" fraction={progressFraction} onCancel={cancel} />;
   return (
     <Button
       label={getLabel()}

@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { parseISO } from 'date-fns/parseISO';
 
 import { findExamName } from './compareTitles';
 import { createExamTime, type ExamFormat, type ExamTime } from './exam';
-import { toCalendarDate } from '../calendar/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../calendar/calendarDate';
 import type { ModuleName } from '../modules/moduleInput';
 import { foldText } from '../text/normalizeText';
 import type { DeviceCalendar } from '../timetable/calendarEvent';
@@ -96,8 +95,8 @@ export function serializeStart({ startsAt, isAllDay }: ExamTime): string {
 }
 
 export function parseStart(start: string): ExamTime {
-  const startsAt = parseISO(start);
-  return start.includes('T') ? { startsAt, isAllDay: false } : createExamTime(startsAt, null);
+  if (start.includes('T')) return { startsAt: new Date(start), isAllDay: false };
+  return createExamTime(parseCalendarDate(start), null);
 }
 
 function getDurationMinutes({ startsAt, endsAt, isAllDay }: DetectedAssessment): number | null {

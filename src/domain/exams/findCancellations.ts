@@ -3,10 +3,11 @@ import { canBeSameExam } from './compareTitles';
 import { matchCancellations } from './matchAssessments';
 import type { ImportState } from './matchFeed';
 import { findCourseModule } from './platformCourses';
+import type { Computation } from '../computation';
 import { KIND_KEYWORDS } from '../timetable/vocabulary/eventKinds';
 import { splitWords } from '../timetable/vocabulary/Vocabulary';
 
-interface Cancellation {
+export interface Cancellation {
   event: Assessment;
   /** Undefined if the exam was entered manually or came from another source. */
   record?: AssessmentRecord;
@@ -49,9 +50,10 @@ function findUnrecordedCancellations(
 }
 
 /** Returns the exams and to-dos that `feed` has cancelled or postponed since it was last applied. */
-export function findCancellations(feed: AssessmentFeed, state: ImportState): Cancellation[] {
+export function* findCancellations(feed: AssessmentFeed, state: ImportState): Computation<Cancellation[]> {
   const { records, targets, now } = state;
-  const recordedCancellations = [...matchCancellations(feed, records, now)].flatMap(
+  const recordsByEvent = yield* matchCancellations(feed, records, now);
+  const recordedCancellations = [...recordsByEvent].flatMap(
     ([event, record]) => {
       const target = targets.find(({ id }) => id === record.targetId);
       if (!target || record.isCancelled) return [];

@@ -10,6 +10,8 @@ import {
 import { isBookingPast, isSameBooking, isSameSitting, mergeBooking } from './matchAssessments';
 import { type FeedMatch, type ImportState, matchFeed } from './matchFeed';
 import { getSimilarityKey, inferDeadlineType } from './platformCourses';
+import { groupByKey } from '../collections';
+import { type Computation, forEachInSteps, mapInSteps } from '../computation';
 import type { TodoType } from '../todos/todo';
 
 /** A feed with more unknown modules than this is a whole faculty's timetable. */
@@ -92,15 +94,14 @@ export function isCourseFollowed({ course }: FeedMatch, { modules }: ImportState
 }
 
 /** Returns a function that gives a deadline the type of the latest one like it, or else its title's. */
-function createTypeSelector(
+function* createTypeSelector(
   { platform }: AssessmentFeed,
   matches: readonly FeedMatch[],
-): (match: FeedMatch) => TodoType {
-  const typesByKey = new Map(
-    matches.flatMap(({ assessment, target }) =>
-      target?.todoType ? [[getSimilarityKey(assessment), target.todoType] as const] : [],
-    ),
-  );
+): Computation<(match: FeedMatch) => TodoType> {
+  const typesByKey = new Map<string, TodoType>();
+  yield* forEachInSteps(matches, ({ assessment, target }) => {
+    if (target?.todoType) typesByKey.set(getSimilarityKey(assessment), target.todoType);
+  });
   // A timetable lists only major hand-ins, whereas a platform lists every small exercise.
   const defaultType = platform ? 'task' : 'assignment';
   return ({ assessment, target }) => {
@@ -131,17 +132,17 @@ function shouldOfferForReview(match: FeedMatch, feed: AssessmentFeed, state: Imp
 }
 
 /** Compares `feed` with what the student already has. */
-export function listImportCandidates(feed: AssessmentFeed, state: ImportState): ImportCandidate[] {
-  const matches = matchFeed(feed, state);
+export function* listImportCandidates(feed: AssessmentFeed, state: ImportState): Computation<ImportCandidate[]> {
+  const matches = yield* matchFeed(feed, state);
   const isRelevant = createRelevanceTest(matches, state);
   const isProvisionalResit = createProvisionalResitTest(feed, state.now);
-  const selectType = createTypeSelector(feed, matches);
+  const selectType = yield* createTypeSelector(feed, matches);
   const isSuggested = (match: FeedMatch): boolean =>
     feed.platform
       ? !isBookingPast(match.assessment, state.now)
       : isRelevant(match) && !isProvisionalResit(match.assessment);
   const copyCounts = new Map<string, number>();
-  return matches.map((match) => {
+  return yield* mapInSteps(matches, (match) => {
     const { status, booking } = compareWithTarget(match);
     const { kind, eventId, start, title } = match.assessment;
     const identity = JSON.stringify([
@@ -177,15 +178,16 @@ export function isUnanswered({
 }
 
 /** Returns the upcoming assessments that the student has neither added nor declined, earliest first. */
-export function listOfferedCandidates(
+export function* listOfferedCandidates(
   feeds: readonly AssessmentFeed[],
   state: ImportState,
-): ImportCandidate[] {
+): Computation<ImportCandidate[]> {
   const offers: ImportCandidate[] = [];
   for (const feed of feeds) {
-    const feedOffers = listImportCandidates(feed, state).filter(
+    const offersByStart = groupByKey(offers, ({ assessment }) => assessment.start);
+    const feedOffers = (yield* listImportCandidates(feed, state)).filter(
       ({ isOffered, assessment }) =>
-        isOffered && !offers.some((offer) => isSameSitting(offer.assessment, assessment)),
+        isOffered && !offersByStart.get(assessment.start)?.some((offer) => isSameSitting(offer.assessment, assessment)),
     );
     const isProvisionalResit = createProvisionalResitTest(feed, state.now);
     for (const offer of feedOffers) {

@@ -1,5 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
 import {
   type Assessment,
   type AssessmentFeed,
@@ -11,7 +9,9 @@ import {
 } from './assessment';
 import { canBeSameExam, includesTitle, isEitherTitleContained } from './compareTitles';
 import { isExamOver } from './exam';
+import { type CalendarDate, countDaysBetween, toCalendarDate } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
+import type { Computation } from '../computation';
 
 export const MAX_EXAM_PERIOD_DAYS = 28;
 
@@ -29,11 +29,11 @@ function selectUniquelyTitled<Item extends Assessment>(items: readonly Item[]): 
 }
 
 /** Pairs each assessment with at most one record. Each rule receives those still unpaired. */
-function pairRecords(
+function* pairRecords(
   assessments: readonly Assessment[],
   records: readonly AssessmentRecord[],
   rules: readonly MatchRule[],
-): Map<Assessment, AssessmentRecord> {
+): Computation<Map<Assessment, AssessmentRecord>> {
   const pairs = new Map<Assessment, AssessmentRecord>();
   const pairedItems = new Set<Assessment>();
   for (const { field, isMatch, requiresUniqueTitle } of rules) {
@@ -43,6 +43,7 @@ function pairRecords(
     };
     const recordsByValue = groupByKey(selectEligible(records), (record) => record[field]);
     for (const assessment of selectEligible(assessments)) {
+      yield;
       const match = recordsByValue
         .get(assessment[field])
         ?.find((record) => !pairedItems.has(record) && isMatch(assessment, record));
@@ -54,10 +55,12 @@ function pairRecords(
   return pairs;
 }
 
-export function countDaysApart(first: Booking, second: Booking): number {
-  return Math.abs(
-    differenceInCalendarDays(parseStart(first.start).startsAt, parseStart(second.start).startsAt),
-  );
+export function getBookingDate({ start }: Booking): CalendarDate {
+  return toCalendarDate(parseStart(start).startsAt);
+}
+
+function countDaysApart(first: Booking, second: Booking): number {
+  return Math.abs(countDaysBetween(getBookingDate(first), getBookingDate(second)));
 }
 
 function isSameExamPeriod(first: Booking, second: Booking): boolean {
@@ -104,11 +107,11 @@ const SAME_TIME_RULES: MatchRule[] = [
 ];
 
 /** Pairs the assessments of `feed` with the records of the same source, also after a move. */
-export function matchSourceRecords(
+export function* matchSourceRecords(
   { sourceId, platform, assessments }: AssessmentFeed,
   records: readonly AssessmentRecord[],
   now: Date,
-): Map<Assessment, AssessmentRecord> {
+): Computation<Map<Assessment, AssessmentRecord>> {
   const occurrences = groupByKey(assessments, ({ eventId }) => eventId);
 
   function isMovedEvent(assessment: Assessment, record: AssessmentRecord): boolean {
@@ -129,7 +132,7 @@ export function matchSourceRecords(
     );
   }
 
-  return pairRecords(
+  return yield* pairRecords(
     assessments,
     records.filter((record) => record.sourceId === sourceId),
     [
@@ -142,13 +145,13 @@ export function matchSourceRecords(
 }
 
 /** Pairs the assessments that `sourceRecords` lacks with what other sources publish for the same time. */
-export function matchOtherRecords(
+export function* matchOtherRecords(
   feed: AssessmentFeed,
   records: readonly AssessmentRecord[],
   sourceRecords: ReadonlyMap<Assessment, AssessmentRecord>,
-): Map<Assessment, AssessmentRecord> {
+): Computation<Map<Assessment, AssessmentRecord>> {
   const linkedIds = new Set([...sourceRecords.values()].map(({ targetId }) => targetId));
-  return pairRecords(
+  return yield* pairRecords(
     feed.assessments.filter((assessment) => !sourceRecords.has(assessment)),
     records.filter(
       ({ sourceId, targetId }) =>
@@ -159,16 +162,16 @@ export function matchOtherRecords(
 }
 
 /** Returns the records that `feed` no longer lists, each with the cancelled event that it lists instead. */
-export function matchCancellations(
+export function* matchCancellations(
   feed: AssessmentFeed,
   records: readonly AssessmentRecord[],
   now: Date,
-): Map<Assessment, AssessmentRecord> {
+): Computation<Map<Assessment, AssessmentRecord>> {
   if (feed.cancellations.length === 0) return new Map();
-  const listedRecords = new Set(matchSourceRecords(feed, records, now).values());
+  const listedRecords = new Set((yield* matchSourceRecords(feed, records, now)).values());
   const hasSameTitle = (first: Assessment, second: Assessment): boolean =>
     includesTitle(first.title, second.title) && canBeSameExam(first.title, second.title);
-  return pairRecords(
+  return yield* pairRecords(
     feed.cancellations,
     records.filter((record) => record.sourceId === feed.sourceId && !listedRecords.has(record)),
     [

@@ -6,20 +6,23 @@ import {
   type AssessmentFeed,
   type AssessmentRecord,
   type AssessmentTarget,
+  type Booking,
   getNewModuleName,
   getSubjectKey,
   parseStart,
 } from './assessment';
 import { canBeSameExam, canBeSameWork, hasReschedulingWord } from './compareTitles';
 import {
-  countDaysApart,
+  getBookingDate,
   isBookingPast,
   matchOtherRecords,
   matchSourceRecords,
   MAX_EXAM_PERIOD_DAYS,
 } from './matchAssessments';
 import { findCourseModule, getCourseKey, type PlatformCourse } from './platformCourses';
+import { countDaysBetween } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
+import { type Computation, mapInSteps } from '../computation';
 import type { Module } from '../modules/module';
 import { isSameModuleName } from '../modules/moduleInput';
 import { foldText } from '../text/normalizeText';
@@ -79,30 +82,26 @@ function createModuleFinder(
 }
 
 /** Pairs each match that has no target with an unused one, nearest in time first. */
-function pairTargets(
+function* pairTargets(
   matches: readonly FeedMatch[],
   targets: readonly AssessmentTarget[],
   isMatch: TargetTest,
-): Map<FeedMatch, AssessmentTarget> {
+): Computation<Map<FeedMatch, AssessmentTarget>> {
   const usedTargets = new Set(matches.map(({ target }) => target));
-  const getTime = ({ start }: { start: string }): number => parseStart(start).startsAt.getTime();
-  const options = matches
-    .filter(({ target }) => !target)
-    .flatMap((match) =>
-      targets
-        .filter(
-          (target) =>
-            target.kind === match.assessment.kind &&
-            !usedTargets.has(target) &&
-            isMatch(match, target),
-        )
+  const unusedTargets = targets.filter((target) => !usedTargets.has(target));
+  const getTime = ({ start }: Booking): number => parseStart(start).startsAt.getTime();
+  const optionsByMatch = yield* mapInSteps(
+    matches.filter(({ target }) => !target),
+    (match) =>
+      unusedTargets
+        .filter((target) => target.kind === match.assessment.kind && isMatch(match, target))
         .map((target) => ({
           match,
           target,
           distanceMs: Math.abs(getTime(target) - getTime(match.assessment)),
         })),
-    )
-    .sort((first, second) => first.distanceMs - second.distanceMs);
+  );
+  const options = optionsByMatch.flat().sort((first, second) => first.distanceMs - second.distanceMs);
 
   const pairs = new Map<FeedMatch, AssessmentTarget>();
   for (const { match, target } of options) {
@@ -123,9 +122,11 @@ function createTargetTests(
     recordsByTargetId.get(id) ?? [];
   const isFromFeed = (target: AssessmentTarget): boolean =>
     listRecords(target).some(({ sourceId }) => sourceId === feed.sourceId);
-  const pastAssessments = new Set(
-    feed.assessments.filter((assessment) => isBookingPast(assessment, now)),
-  );
+  // Each assessment is tested against each target.
+  const isPast = memoizeByKey((booking: Booking) => isBookingPast(booking, now));
+  const getDate = memoizeByKey(getBookingDate);
+  const countDaysApart = (first: Booking, second: Booking): number =>
+    Math.abs(countDaysBetween(getDate(first), getDate(second)));
   const windowStart = min(feed.assessments, ({ start }) => start) ?? '';
 
   const isCompatibleExam: TargetTest = ({ assessment, moduleId }, target) =>
@@ -156,26 +157,21 @@ function createTargetTests(
         canBeSameWork(assessment.title, target.title)
       );
     }
-    const hasLeftWindow = target.start < windowStart && isBookingPast(target, now);
+    const hasLeftWindow = target.start < windowStart && isPast(target);
     return !hasLeftWindow && canBeSameWork(assessment.title, target.title);
   };
 
   return {
     isCertain(match, target) {
       const { assessment, moduleId } = match;
-      const isSameName =
-        target.kind === 'exam'
-          ? isCompatibleExam(match, target)
-          : moduleId === target.moduleId && foldText(assessment.title) === foldText(target.title);
-      return (
-        isSameName &&
-        !target.isCancelled &&
-        countDaysApart(assessment, target) === 0 &&
-        !isFromFeed(target)
-      );
+      if (getDate(assessment) !== getDate(target) || target.isCancelled || isFromFeed(target))
+        return false;
+      return target.kind === 'exam'
+        ? isCompatibleExam(match, target)
+        : moduleId === target.moduleId && foldText(assessment.title) === foldText(target.title);
     },
     isPossible(match, target) {
-      if (match.record || pastAssessments.has(match.assessment)) return false;
+      if (match.record || isPast(match.assessment)) return false;
       return target.kind === 'exam'
         ? isPossibleExam(match, target)
         : isPossibleDeadline(match, target);
@@ -184,15 +180,15 @@ function createTargetTests(
 }
 
 /** Compares each assessment of `feed` with what the student already has. */
-export function matchFeed(feed: AssessmentFeed, state: ImportState): FeedMatch[] {
+export function* matchFeed(feed: AssessmentFeed, state: ImportState): Computation<FeedMatch[]> {
   const { records, targets, courses, modules, now } = state;
   const targetsById = new Map<string | null, AssessmentTarget>(
     targets.map((target) => [target.id, target]),
   );
   const findModuleId = createModuleFinder(state, targetsById);
-  const sourceRecords = matchSourceRecords(feed, records, now);
-  const otherRecords = matchOtherRecords(feed, records, sourceRecords);
-  const recordMatches = feed.assessments.map((assessment): FeedMatch => {
+  const sourceRecords = yield* matchSourceRecords(feed, records, now);
+  const otherRecords = yield* matchOtherRecords(feed, records, sourceRecords);
+  const recordMatches = yield* mapInSteps(feed.assessments, (assessment): FeedMatch => {
     const record = sourceRecords.get(assessment) ?? otherRecords.get(assessment);
     const target = record && targetsById.get(record.targetId);
     const course = courses.find(
@@ -206,11 +202,11 @@ export function matchFeed(feed: AssessmentFeed, state: ImportState): FeedMatch[]
   });
 
   const { isCertain, isPossible } = createTargetTests(feed, state);
-  const certainTargets = pairTargets(recordMatches, targets, isCertain);
-  const matches = recordMatches.map((match) => ({
+  const certainTargets = yield* pairTargets(recordMatches, targets, isCertain);
+  const matches = yield* mapInSteps(recordMatches, (match) => ({
     ...match,
     target: match.target ?? certainTargets.get(match),
   }));
-  const possibleTargets = pairTargets(matches, targets, isPossible);
-  return matches.map((match) => ({ ...match, possibleTarget: possibleTargets.get(match) }));
+  const possibleTargets = yield* pairTargets(matches, targets, isPossible);
+  return yield* mapInSteps(matches, (match) => ({ ...match, possibleTarget: possibleTargets.get(match) }));
 }

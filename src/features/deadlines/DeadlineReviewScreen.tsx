@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { importReviewQuery } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery } from '@/use-cases/exams/compareFeeds';
 
 import { DeadlineReview } from './components/DeadlineReview';
 

@@ -7,16 +7,16 @@ import { type ReactElement, useState } from 'react';
 
 import { CalendarLinkSheet } from '@/components/calendars/CalendarLinkSheet';
 import { CalendarOptions } from '@/components/calendars/CalendarOptions';
+import { SourceLoadingState } from '@/components/deadlines/SourceLoadingState';
 import type { AssessmentFeed } from '@/domain/exams/assessment';
 import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAppContext } from '@/hooks/AppContextProvider';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -50,18 +50,23 @@ export function DeadlineSourcesScreen(): ReactElement {
   }
 
   const callbacks = { onSuccess: reviewFeeds, onError: setError };
-  const fileAction = useAction(pickDeadlineFile, callbacks);
-  const calendarAction = useAction(connectDeadlineCalendar, callbacks);
+  const fileAction = useCancellableAction(pickDeadlineFile, callbacks);
+  const calendarAction = useCancellableAction<[DeviceCalendar], AssessmentFeed[]>(
+    (context, task, calendar) => connectDeadlineCalendar(context, calendar, task),
+    callbacks,
+  );
+  const pendingAction = [fileAction, calendarAction].find(({ isPending }) => isPending);
 
   function selectCalendar(calendar: DeviceCalendar): void {
     closeSheet();
     calendarAction.run(calendar);
   }
 
-  if (fileAction.isPending || calendarAction.isPending) {
+  if (pendingAction) {
     return (
       <ScrollScreen topBar={<TopBar />}>
-        <LoadingState hasHeader label="Looking for deadlines…" />
+        <ScreenHeader title="Course site" />
+<SourceLoadingState label="Looking for deadlines…" action={pendingAction} />
       </ScrollScreen>
     );
   }

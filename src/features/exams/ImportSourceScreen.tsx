@@ -3,14 +3,15 @@ import FileDownIcon from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useState } from 'react';
 
 import { CalendarOptions } from '@/components/calendars/CalendarOptions';
+import { SourceLoadingState } from '@/components/deadlines/SourceLoadingState';
 import type { AssessmentFeed } from '@/domain/exams/assessment';
+import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import { getUserMessage } from '@/domain/UserFacingError';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Banner } from '@/ui/Banner';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { LoadingState } from '@/ui/LoadingState';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -27,8 +28,13 @@ export function ImportSourceScreen(): ReactElement {
     if (feed) navigateTo('ExamImportReview', { feed });
   }
 
-  const fileAction = useAction(pickExamFile, { onSuccess: reviewFeed, onError: setError });
-  const calendarAction = useAction(readExamCalendar, { onSuccess: reviewFeed, onError: setError });
+  const callbacks = { onSuccess: reviewFeed, onError: setError };
+  const fileAction = useCancellableAction(pickExamFile, callbacks);
+  const calendarAction = useCancellableAction<[DeviceCalendar], AssessmentFeed>(
+    (context, task, calendar) => readExamCalendar(context, calendar, task),
+    callbacks,
+  );
+  const pendingAction = [fileAction, calendarAction].find(({ isPending }) => isPending);
 
   return (
     <ScrollScreen topBar={<TopBar />}>
@@ -36,8 +42,8 @@ export function ImportSourceScreen(): ReactElement {
         title="Import exams"
         description="Pick your exam timetable. You’ll check the list before anything is added."
       />
-      {fileAction.isPending || calendarAction.isPending ? (
-        <LoadingState label="Looking for exams…" />
+      {pendingAction ? (
+        <SourceLoadingState label="Looking for exams…" action={pendingAction} />
       ) : (
         <>
           {error && (

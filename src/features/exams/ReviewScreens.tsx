@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOffers } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { importReviewQuery } from '@/use-cases/exams/assessmentTargets';
+import { importReviewQuery } from '@/use-cases/exams/compareFeeds';
 
 import { ImportReview } from './components/ImportReview';
 

@@ -4,16 +4,14 @@ import { updateExam } from '@/database/exams';
 import { updateTodo } from '@/database/todos';
 import type {
   Assessment,
-  AssessmentFeed,
   AssessmentRecord,
   AssessmentTarget,
 } from '@/domain/exams/assessment';
-import { findCancellations } from '@/domain/exams/findCancellations';
-import { isSameBooking, matchSourceRecords, mergeBooking } from '@/domain/exams/matchAssessments';
-import type { ImportState } from '@/domain/exams/matchFeed';
+import { isSameBooking, mergeBooking } from '@/domain/exams/matchAssessments';
 import type { IdGenerator } from '@/services/IdGenerator';
 
 import { getTodoTitle, moveTarget, setTargetCancelled } from './assessmentTargets';
+import type { FeedComparison } from './compareFeeds';
 
 /** Applies the end of a cancellation, a new duration, and a new title unless the student changed it. */
 export async function applyPublishedDetails(
@@ -61,27 +59,26 @@ async function applyChange(
 /** Updates the exams and to-dos whose events have changed. It writes nothing if none has. */
 export async function applyFeedChanges(
   transaction: QueryExecutor,
-  feed: AssessmentFeed,
-  { records, targets, now }: ImportState,
+  { feed, candidates }: FeedComparison,
 ): Promise<void> {
-  for (const [assessment, record] of matchSourceRecords(feed, records, now)) {
+  for (const { assessment, record, target } of candidates) {
+    if (record?.sourceId !== feed.sourceId) continue;
     const isUnchanged =
       isSameBooking(assessment, record) &&
       assessment.title === record.title &&
       assessment.durationMinutes === record.durationMinutes;
     if (isUnchanged && !record.isCancelled) continue;
-    const target = targets.find(({ id }) => id === record.targetId);
-    await applyChange(transaction, assessment, record, target);
+    const linkedTarget = target?.id === record.targetId ? target : undefined;
+    await applyChange(transaction, assessment, record, linkedTarget);
   }
 }
 
 export async function applyCancellations(
   transaction: QueryExecutor,
   idGenerator: IdGenerator,
-  feed: AssessmentFeed,
-  state: ImportState,
+  { feed, cancellations }: FeedComparison,
 ): Promise<void> {
-  for (const { event, record, target, isPostponement } of findCancellations(feed, state)) {
+  for (const { event, record, target, isPostponement } of cancellations) {
     if (record && isPostponement) {
       const postponed = { ...record, title: event.title, start: event.start };
       await applyChange(transaction, postponed, record, target);

@@ -1,13 +1,5 @@
-import {
-  listAssessmentRecords,
-  listPlatformCourses,
-  ASSESSMENT_TABLES,
-} from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
-import { defineQuery } from '@/database/defineQuery';
 import { listAllExams, updateExam } from '@/database/exams';
-import { getModuleIdsByMatchKey } from '@/database/moduleMatchKeys';
-import { listModules } from '@/database/modules';
 import { listTodos, updateTodo } from '@/database/todos';
 import {
   type Assessment,
@@ -16,15 +8,10 @@ import {
   type Booking,
   parseStart,
   serializeStart,
-  type AssessmentFeed,
 } from '@/domain/exams/assessment';
 import { formatExamTitle, toDeadline } from '@/domain/exams/exam';
-import { findCancellations } from '@/domain/exams/findCancellations';
-import { listImportCandidates, listOfferedCandidates } from '@/domain/exams/importCandidates';
-import type { ImportState } from '@/domain/exams/matchFeed';
 import { MAX_TODO_TITLE_LENGTH } from '@/domain/todos/todo';
 
-import type { AppContext } from '../AppContext';
 
 /** Returns every exam, every dated to-do except revision, and any other that one of `records` links to. */
 export async function listTargets(
@@ -86,37 +73,3 @@ export function setTargetCancelled(
 export function getTodoTitle({ title }: Assessment): string {
   return title.slice(0, MAX_TODO_TITLE_LENGTH) || 'Hand-in';
 }
-
-export async function loadImportState(executor: QueryExecutor, now: Date): Promise<ImportState> {
-  const records = await listAssessmentRecords(executor);
-  return {
-    records,
-    targets: await listTargets(executor, records),
-    courses: await listPlatformCourses(executor),
-    modules: await listModules(executor),
-    moduleIdsByMatchKey: await getModuleIdsByMatchKey(executor),
-    now,
-  };
-}
-
-export const importReviewQuery = defineQuery(
-  ASSESSMENT_TABLES,
-  async ({ database, services }: AppContext, feeds: AssessmentFeed[]) => {
-    const state = await loadImportState(database, services.clock.getCurrentTime());
-    return {
-      candidates: feeds.flatMap((feed) => listImportCandidates(feed, state)),
-      cancelledTargets: feeds
-        .flatMap((feed) => findCancellations(feed, state))
-        .flatMap(({ target, isPostponement }) => (isPostponement ? [] : target)),
-    };
-  },
-);
-
-export const offeredCandidatesQuery = defineQuery(
-  ASSESSMENT_TABLES,
-  async ({ database, services }: AppContext, feeds: AssessmentFeed[]) => {
-    if (feeds.length === 0) return [];
-    const now = services.clock.getCurrentTime();
-    return listOfferedCandidates(feeds, await loadImportState(database, now));
-  },
-);

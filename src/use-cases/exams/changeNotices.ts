@@ -4,6 +4,7 @@ import {
   listRecordsWithNotices,
 } from '@/database/assessmentRecords';
 import { defineQuery } from '@/database/defineQuery';
+import type { AssessmentTarget } from '@/domain/exams/assessment';
 import type { ChangeNotice } from '@/domain/exams/describeAssessments';
 import { isSameBooking } from '@/domain/exams/matchAssessments';
 
@@ -16,9 +17,12 @@ export async function listChangeNotices({ database }: AppContext): Promise<Chang
   if (records.length === 0) return [];
 
   const targets = await listTargets(database, records);
+  const targetsById = new Map<string | null, AssessmentTarget>(
+    targets.map((target) => [target.id, target]),
+  );
   return records.flatMap(
     ({ id: recordId, sourceId, targetId, previousBooking, notice }): ChangeNotice[] => {
-      const target = targets.find(({ id }) => id === targetId);
+      const target = targetsById.get(targetId);
       if (!target || target.isCompleted) return [];
       const fields = { recordId, sourceId, target, previousBooking: null };
       if (target.isCancelled)

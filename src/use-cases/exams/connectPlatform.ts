@@ -10,17 +10,18 @@ import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
 import { addCalendarLink } from '../calendar-links/editCalendarLinks';
-import { runInTimeSlices } from '../runInTimeSlices';
+import { createSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
 import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_DEADLINE_COUNT = 5000;
 
 export async function detectPlatformSource(
   events: readonly CalendarEvent[],
+  task?: TaskOptions,
 ): Promise<PlatformSource> {
   return {
-    platformDeadlines: await runInTimeSlices(detectPlatformDeadlines(events)),
-    cancellations: await runInTimeSlices(listCancellations(events)),
+    platformDeadlines: await runInTimeSlices(detectPlatformDeadlines(events), task),
+    cancellations: await runInTimeSlices(listCancellations(events), { signal: task?.signal }),
   };
 }
 
@@ -28,8 +29,8 @@ export function isWithinDeadlineLimit({ platformDeadlines }: PlatformSource): bo
   return platformDeadlines.length <= MAX_DEADLINE_COUNT;
 }
 
-async function detectFeeds(events: readonly CalendarEvent[]): Promise<AssessmentFeed[]> {
-  const source = await detectPlatformSource(events);
+async function detectFeeds(events: readonly CalendarEvent[], task?: TaskOptions): Promise<AssessmentFeed[]> {
+  const source = await detectPlatformSource(events, task);
   if (isWithinDeadlineLimit(source)) return createPlatformFeeds([source]);
   throw new UserFacingError(
     `deadlineCount must be at most ${MAX_DEADLINE_COUNT}, received ${source.platformDeadlines.length}`,
@@ -43,8 +44,9 @@ async function detectFeeds(events: readonly CalendarEvent[]): Promise<Assessment
 async function detectRequiredFeeds(
   events: readonly CalendarEvent[],
   sourceName: string,
+  task?: TaskOptions,
 ): Promise<AssessmentFeed[]> {
-  const feeds = await detectFeeds(events);
+  const feeds = await detectFeeds(events, task);
   if (feeds.length > 0) return feeds;
   throw new UserFacingError(`source has ${events.length} events and no deadlines`, {
     userMessage: `There are no deadlines in “${sourceName}”. Try another calendar or file.`,
@@ -65,10 +67,12 @@ export async function connectDeadlineLink(
 export async function connectDeadlineCalendar(
   context: AppContext,
   calendar: DeviceCalendar,
+  task?: TaskOptions,
 ): Promise<AssessmentFeed[]> {
   const feeds = await detectRequiredFeeds(
     await readCalendarEvents(context, [calendar]),
     calendar.title,
+    task,
   );
   await context.database.runTransaction((transaction) =>
     addAssessmentCalendar(transaction, 'deadline', calendar),
@@ -85,7 +89,9 @@ export function disconnectDeadlineCalendar(
 }
 
 /** Resolves to null if the student cancels. Rejects with a `UserFacingError` if the file has no deadlines. */
-export async function pickDeadlineFile(context: AppContext): Promise<AssessmentFeed[] | null> {
+export async function pickDeadlineFile(context: AppContext, task: TaskOptions = {}): Promise<AssessmentFeed[] | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
-  return file && detectRequiredFeeds((await readIcsFile(context, file)).events, file.fileName);
+  if (!file) return null;
+  const { events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));
+  return detectRequiredFeeds(events, file.fileName, createSubtask(task, 0.5, 1));
 }

@@ -122,6 +122,19 @@ describe('a first import', () => {
     ]);
   });
 
+  it('adds nothing when it is cancelled part-way', async () => {
+    const { id: moduleId } = await findModuleByCode(context, 'ECON201');
+    const feed = await readExamFile(context, buildUnknownSittings(201));
+    const candidates = await listCandidates(context, feed);
+    const choices = candidates.map((choice) => ({ ...choice, isSelected: true, moduleId }));
+    const controller = new AbortController();
+    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    await expect(importAssessments(context, [feed], choices, [], task)).rejects.toThrow('aborted');
+
+    expect(await listExams(context.database)).toEqual([]);
+  });
+
   it('adds one exam when the same choices are submitted twice', async () => {
     const feed = await readExamFile(context);
     const choices = await listCandidates(context, feed);

@@ -2,36 +2,37 @@ import { addAssessmentCalendar } from '@/database/assessmentCalendars';
 import { upsertAssessmentRecord, upsertPlatformCourse } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
 import { updateTodo } from '@/database/todos';
-import { type AssessmentFeed } from '@/domain/exams/assessment';
+import { groupByKey, splitIntoChunks } from '@/domain/collections';
+import type { AssessmentFeed, AssessmentRecord } from '@/domain/exams/assessment';
 import {
   isCourseFollowed,
   type ImportCandidate,
   type ImportChoice,
-  listImportCandidates,
 } from '@/domain/exams/importCandidates';
 import { isBookingPast } from '@/domain/exams/matchAssessments';
-import type { ImportState } from '@/domain/exams/matchFeed';
 import { getCourseKey, type PlatformCourse } from '@/domain/exams/platformCourses';
 import type { DeviceServices } from '@/services/Services';
 
 import { applyCancellations } from './applyFeedChanges';
-import { loadImportState } from './assessmentTargets';
+import { type FeedComparison, writeFeedChanges } from './compareFeeds';
+import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 import type { AppContext } from '../AppContext';
 import { createRecord, writeTarget } from './writeTarget';
 
+/** Each step reports progress, which renders the screen. */
+const CANDIDATES_PER_STEP = 200;
+
+/** `recordsByTargetId` holds the records of the candidate's own source. */
 async function applyCandidate(
   transaction: QueryExecutor,
   services: DeviceServices,
   candidate: ImportCandidate,
-  state: ImportState,
+  recordsByTargetId: ReadonlyMap<string | null, AssessmentRecord[]>,
 ): Promise<void> {
   const { assessment, record, sourceId } = candidate;
   const targetId = await writeTarget(transaction, services, candidate);
-  const sourceRecord = state.records.find(
-    (other) =>
-      other.sourceId === sourceId &&
-      (other === record || (targetId !== null && other.targetId === targetId)),
-  );
+  const targetRecord = targetId === null ? undefined : recordsByTargetId.get(targetId)?.[0];
+  const sourceRecord = record?.sourceId === sourceId ? record : targetRecord;
   await upsertAssessmentRecord(transaction, {
     ...createRecord(services, candidate, targetId),
     ...sourceRecord,
@@ -75,29 +76,31 @@ async function saveCourse(
  * database again, so repeating a call adds nothing. An unselected suggestion is recorded as declined.
  */
 export function importAssessments(
-  { database, services }: AppContext,
+  context: AppContext,
   feeds: readonly AssessmentFeed[],
   choices: readonly ImportChoice[],
   courses: readonly PlatformCourse[] = [],
+  task: TaskOptions = {},
 ): Promise<void> {
   const choicesById = new Map(choices.map((choice) => [choice.id, choice]));
-  return database.runTransaction(async (transaction) => {
-    for (const feed of feeds) {
-      const state = await loadImportState(transaction, services.clock.getCurrentTime());
-      await applyCancellations(transaction, services.idGenerator, feed, state);
-      const candidates = listImportCandidates(feed, state);
-      for (const candidate of candidates) {
-        const choice = choicesById.get(candidate.id);
-        if (!choice || !shouldRecordChoice(candidate, choice)) continue;
-        const { isSelected, moduleId, todoType, isReplacement } = choice;
-        const reviewed = { ...candidate, isSelected, moduleId, todoType, isReplacement };
-        await applyCandidate(transaction, services, reviewed, state);
-      }
-      for (const course of courses.filter(({ sourceId }) => sourceId === feed.sourceId)) {
-        await saveCourse(transaction, course, candidates);
-      }
-      if (feed.calendar) await addAssessmentCalendar(transaction, 'exam', feed.calendar);
+  const { services } = context;
+  return writeFeedChanges(context, feeds, async (transaction, comparison) => {
+    const { feed, state, candidates } = comparison;
+    const sourceRecords = state.records.filter(({ sourceId }) => sourceId === feed.sourceId);
+    const recordsByTargetId = groupByKey(sourceRecords, ({ targetId }) => targetId);
+    await applyCancellations(transaction, services.idGenerator, comparison);
+    await forEachAsSubtask(splitIntoChunks(candidates, CANDIDATES_PER_STEP), task, async (chunk) => {
+for (const candidate of chunk) {
+      const choice = choicesById.get(candidate.id);
+      if (!choice || !shouldRecordChoice(candidate, choice)) continue;
+      const { isSelected, moduleId, todoType, isReplacement } = choice;
+      const reviewed = { ...candidate, isSelected, moduleId, todoType, isReplacement };
+      await applyCandidate(transaction, services, reviewed, recordsByTargetId);
+    }});
+    for (const course of courses.filter(({ sourceId }) => sourceId === feed.sourceId)) {
+      await saveCourse(transaction, course, candidates);
     }
+    if (feed.calendar) await addAssessmentCalendar(transaction, 'exam', feed.calendar);
   });
 }
 
@@ -105,10 +108,9 @@ export function importAssessments(
 export async function addNewDeadlines(
   transaction: QueryExecutor,
   services: DeviceServices,
-  feed: AssessmentFeed,
-  state: ImportState,
+  { feed, state, candidates }: FeedComparison,
 ): Promise<void> {
-  for (const candidate of listImportCandidates(feed, state)) {
+  for (const candidate of candidates) {
     const { assessment, record, possibleTarget, status } = candidate;
     if (record?.sourceId === feed.sourceId || possibleTarget) continue;
     if (!isCourseFollowed(candidate, state) || isBookingPast(assessment, state.now)) continue;

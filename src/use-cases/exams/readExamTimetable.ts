@@ -10,7 +10,7 @@ import { listCancellations } from '@/domain/timetable/detection/listCancellation
 import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppContext } from '../AppContext';
-import { runInTimeSlices } from '../runInTimeSlices';
+import { createSubtask, runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
 import { readCalendarEvents, readIcsFile } from '../timetable/readTimetable';
 
 const MAX_SITTING_COUNT = 5000;
@@ -18,11 +18,12 @@ const MAX_SITTING_COUNT = 5000;
 async function createExamFeed(
   sourceId: string,
   events: readonly CalendarEvent[],
+  task?: TaskOptions,
 ): Promise<AssessmentFeed> {
   return {
     sourceId,
-    assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events))),
-    cancellations: toAssessments('exam', await runInTimeSlices(listCancellations(events))),
+    assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events), task)),
+    cancellations: toAssessments('exam', await runInTimeSlices(listCancellations(events), { signal: task?.signal })),
   };
 }
 
@@ -44,25 +45,28 @@ function validateFeed(feed: AssessmentFeed, sourceName: string): AssessmentFeed 
 export async function readCalendarFeed(
   context: AppContext,
   calendar: DeviceCalendar,
+  task?: TaskOptions,
 ): Promise<AssessmentFeed> {
   const events = await readCalendarEvents(context, [calendar]);
-  return { ...(await createExamFeed(getCalendarSourceId(calendar), events)), calendar };
+  return { ...(await createExamFeed(getCalendarSourceId(calendar), events, task)), calendar };
 }
 
 /** Rejects with a `UserFacingError` if `calendar` has no exams. */
 export async function readExamCalendar(
   context: AppContext,
   calendar: DeviceCalendar,
+  task?: TaskOptions,
 ): Promise<AssessmentFeed> {
-  return validateFeed(await readCalendarFeed(context, calendar), calendar.title);
+  return validateFeed(await readCalendarFeed(context, calendar, task), calendar.title);
 }
 
 /** Resolves to null if the student cancels. Rejects with a `UserFacingError` if the file has no exams. */
-export async function pickExamFile(context: AppContext): Promise<AssessmentFeed | null> {
+export async function pickExamFile(context: AppContext, task: TaskOptions = {}): Promise<AssessmentFeed | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
-  const { events } = await readIcsFile(context, file);
-  return validateFeed(await createExamFeed(EXAM_FILE_SOURCE_ID, events), file.fileName);
+  const { events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));
+  const feed = await createExamFeed(EXAM_FILE_SOURCE_ID, events, createSubtask(task, 0.5, 1));
+  return validateFeed(feed, file.fileName);
 }
 
 /** Resolves to null without calendar access. */

@@ -14,7 +14,7 @@ import type { DeviceCalendar } from '@/domain/timetable/calendarEvent';
 import type { DetectedTimetable } from '@/domain/timetable/detectedTimetable';
 
 import { applyCancellations, applyFeedChanges } from './applyFeedChanges';
-import { loadImportState } from './assessmentTargets';
+import { writeFeedChanges } from './compareFeeds';
 import { detectPlatformSource, isWithinDeadlineLimit } from './connectPlatform';
 import { addNewDeadlines } from './importAssessments';
 import { listDeviceCalendars, readCalendarFeed } from './readExamTimetable';
@@ -99,12 +99,12 @@ async function readFeeds(
   };
 }
 
-export function syncFeed({ database, services }: AppContext, feed: AssessmentFeed): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const state = await loadImportState(transaction, services.clock.getCurrentTime());
-    await applyFeedChanges(transaction, feed, state);
-    await applyCancellations(transaction, services.idGenerator, feed, state);
-    if (feed.platform) await addNewDeadlines(transaction, services, feed, state);
+export function syncFeed(context: AppContext, feed: AssessmentFeed): Promise<void> {
+  const { services } = context;
+  return writeFeedChanges(context, [feed], async (transaction, comparison) => {
+    await applyFeedChanges(transaction, comparison);
+    await applyCancellations(transaction, services.idGenerator, comparison);
+    if (feed.platform) await addNewDeadlines(transaction, services, comparison);
   });
 }
 
