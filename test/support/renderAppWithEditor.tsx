@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
+import { pressAppButtons } from './appButtons';
 import { FakeEditorPage } from './FakeEditorPage';
 import { renderApp } from './renderApp';
 
@@ -52,9 +53,7 @@ export async function renderAppWithEditor(options) {
 
   const { services, user } = await renderApp({ ...options, WebViewHost });
 
-  async function pressButtons(...names) {
-    for (const name of names) await user.press(await screen.findByRole('button', { name }));
-  }
+  const pressButtons = (...names) => pressAppButtons(user, ...names);
 
   async function openNote(moduleTitle) {
     await waitFor(() => expect(editor.page).toBeDefined());

@@ -1,7 +1,7 @@
 import CalendarSearchIcon from 'lucide-react-native/icons/calendar-search';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import InboxIcon from 'lucide-react-native/icons/inbox';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { formatAssessmentCounts } from '@/domain/exams/describeAssessments';
@@ -12,7 +12,9 @@ import { Banner } from '@/ui/Banner';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { setPlatformSuggested } from '@/use-cases/exams/setPlatformSuggested';
 
-export function OfferBanner(): ReactElement | null {
+// `useOffers` hashes every feed as its query key on each render, so its banners are memoized.
+
+export const OfferBanner = memo(function OfferBanner(): ReactElement | null {
   const { candidates } = useOffers('timetables');
   const { navigateTo } = useAppNavigation();
   if (!candidates?.length) return null;
@@ -28,10 +30,10 @@ export function OfferBanner(): ReactElement | null {
       }}
     />
   );
-}
+});
 
 /** Leads to the deadlines that need an answer, or to a source that is too large to sync. */
-export function PlatformBanner(): ReactElement | null {
+export const PlatformBanner = memo(function PlatformBanner(): ReactElement | null {
   const { feeds, candidates = [] } = useOffers('platforms');
   const { hasOversizedSource } = useStore(useAppContext().assessmentSync.store);
   const { navigateTo } = useAppNavigation();
@@ -63,7 +65,7 @@ export function PlatformBanner(): ReactElement | null {
     );
   }
   return null;
-}
+});
 
 /** Suggests connecting a platform, from set-up until the student answers or the app closes. */
 export function PlatformSuggestionBanner(): ReactElement | null {

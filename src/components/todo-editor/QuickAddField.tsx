@@ -4,7 +4,7 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 import type { QuickAddSpan } from '@/domain/quick-add/quickAddResult';
 import { splitByRanges } from '@/domain/quick-add/textRange';
 import type { Tone, ToneName } from '@/theme/colors';
-import { SPACING } from '@/theme/layout';
+import { RADIUS, SPACING } from '@/theme/layout';
 import { Text, useTextStyle } from '@/ui/Text';
 import { TextInput } from '@/ui/TextInput';
 import { useTheme } from '@/ui/ThemeContext';
@@ -34,7 +34,7 @@ export function QuickAddField({
   onChangeText,
   onSubmit,
 }: QuickAddFieldProps): ReactElement {
-  const { tones } = useTheme().palette;
+  const { tones, surface } = useTheme().palette;
   const textStyle = useTextStyle(TEXT_OPTIONS);
 
   const segments = splitByRanges(text, spans);
@@ -68,7 +68,7 @@ export function QuickAddField({
   ));
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { backgroundColor: surface }]}>
       <View>
         {spans.length > 0 && highlights}
         <Text
@@ -96,7 +96,7 @@ export function QuickAddField({
         />
       </View>
       {errorMessage !== null && (
-        <Text role="alert" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger" style={styles.error}>
           {errorMessage}
         </Text>
       )}
@@ -105,8 +105,13 @@ export function QuickAddField({
 }
 
 const styles = StyleSheet.create({
-  field: { marginBottom: -SPACING.sm, paddingHorizontal: SPACING.xs },
+  field: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+  },
   text: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  error: { paddingBottom: SPACING.sm },
   layer: { position: 'absolute', inset: 0 },
   // Android treats `transparent`, whose value is 0, as an unset color.
   transparent: { color: 'rgba(255, 255, 255, 0)' },

@@ -26,41 +26,41 @@ export function TodoFormFields({ editor, onDelete }: TodoFormFieldsProps): React
 
   return (
     <>
-        <QuickAddField
-          text={form.text}
-          spans={form.spans}
-          moduleTone={form.module?.color}
-          errorMessage={errorMessage}
-          shouldFocus={!todo}
-          onChangeText={form.setText}
-          onSubmit={() => submitForm()}
+      <QuickAddField
+        text={form.text}
+        spans={form.spans}
+        moduleTone={form.module?.color}
+        errorMessage={errorMessage}
+        shouldFocus={!todo}
+        onChangeText={form.setText}
+        onSubmit={() => submitForm()}
+      />
+      <ChipGroup
+        accessibilityLabel="Type"
+        options={TODO_TYPE_OPTIONS}
+        selectedValue={form.input.type}
+        onSelect={form.setType}
+      />
+      <TodoDetailFields form={form} />
+      {!todo?.completedAt && <TodoHints form={form} todo={todo} />}
+      <TextField
+        label="Details"
+        placeholder="Notes and links"
+        multiline
+        value={details}
+        onChangeText={form.setDetails}
+        style={styles.details}
+      />
+      <TodoLinks todo={todo} details={details} />
+      {todo && <LinkedGradeRow id={todo.id} />}
+      {todo && (
+        <SavedTodoActions
+          todo={{ ...todo, type: form.input.type }}
+          planId={planId}
+          onSave={submitForm}
+          onDelete={onDelete}
         />
-        <ChipGroup
-          accessibilityLabel="Type"
-          options={TODO_TYPE_OPTIONS}
-          selectedValue={form.input.type}
-          onSelect={form.setType}
-        />
-        <TodoDetailFields form={form} />
-        {!todo?.completedAt && <TodoHints form={form} todo={todo} />}
-        <TextField
-          label="Details"
-          placeholder="Notes and links"
-          multiline
-          value={details}
-          onChangeText={form.setDetails}
-          style={styles.details}
-        />
-        <TodoLinks todo={todo} details={details} />
-        {todo && <LinkedGradeRow id={todo.id} />}
-        {todo && (
-          <SavedTodoActions
-            todo={{ ...todo, type: form.input.type }}
-            planId={planId}
-            onSave={submitForm}
-            onDelete={onDelete}
-          />
-        )}
+      )}
     </>
   );
 }

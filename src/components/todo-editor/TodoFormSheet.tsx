@@ -28,7 +28,10 @@ export function TodoFormSheet({
       <FormSheet
         title={data.todo ? 'Edit to-do' : 'New to-do'}
         isTitleHidden
-        primaryAction={{ label: data.todo ? 'Save' : 'Add to-do', onPress: () => editor.submitForm() }}
+        primaryAction={{
+          label: data.todo ? 'Save' : 'Add to-do',
+          onPress: () => editor.submitForm(),
+        }}
         hasUnsavedChanges={editor.form.hasChanges}
         onClose={onClose}
       >

@@ -101,7 +101,8 @@ export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoF
     hasChanges: JSON.stringify(draft) !== JSON.stringify(savedDraft),
     resetDraft: () => setDraft(null),
     setText: (text) => setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), text })),
-    setDetails: (details) => setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), details })),
+    setDetails: (details) =>
+      setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), details })),
     setRepeatRule: (repeatRule) => setDraft(setDraftRepeatRule(draft, parsed, repeatRule)),
     setType: (type) => setDraft({ ...draft, type }),
     setDeadline: (deadline) => setDraft(setDraftDeadline(draft, parsed, deadline)),

@@ -9,8 +9,10 @@ import type { ButtonAction } from '@/ui/Section';
 import { Text, useTextStyle } from '@/ui/Text';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 
-interface OverdueSummaryRowProps
-  extends Pick<TouchableProps, 'accessibilityHint' | 'aria-expanded' | 'onPress'> {
+interface OverdueSummaryRowProps extends Pick<
+  TouchableProps,
+  'accessibilityHint' | 'aria-expanded' | 'onPress'
+> {
   icon: IconComponent;
   title: string;
   moduleTitle?: string;

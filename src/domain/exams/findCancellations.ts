@@ -50,21 +50,22 @@ function findUnrecordedCancellations(
 }
 
 /** Returns the exams and to-dos that `feed` has cancelled or postponed since it was last applied. */
-export function* findCancellations(feed: AssessmentFeed, state: ImportState): Computation<Cancellation[]> {
+export function* findCancellations(
+  feed: AssessmentFeed,
+  state: ImportState,
+): Computation<Cancellation[]> {
   const { records, targets, now } = state;
   const recordsByEvent = yield* matchCancellations(feed, records, now);
-  const recordedCancellations = [...recordsByEvent].flatMap(
-    ([event, record]) => {
-      const target = targets.find(({ id }) => id === record.targetId);
-      if (!target || record.isCancelled) return [];
-      const isPostponement = isPostponedToNewDate(event, record);
-      if (isPostponement && event.start === record.start) return [];
-      // Another source may already have supplied the sitting that replaces the cancelled one.
-      const isReplaced =
-        target.start !== record.start &&
-        records.some(({ targetId, start }) => targetId === target.id && start === target.start);
-      return isReplaced ? [] : { event, record, target, isPostponement };
-    },
-  );
+  const recordedCancellations = [...recordsByEvent].flatMap(([event, record]) => {
+    const target = targets.find(({ id }) => id === record.targetId);
+    if (!target || record.isCancelled) return [];
+    const isPostponement = isPostponedToNewDate(event, record);
+    if (isPostponement && event.start === record.start) return [];
+    // Another source may already have supplied the sitting that replaces the cancelled one.
+    const isReplaced =
+      target.start !== record.start &&
+      records.some(({ targetId, start }) => targetId === target.id && start === target.start);
+    return isReplaced ? [] : { event, record, target, isPostponement };
+  });
   return [...recordedCancellations, ...findUnrecordedCancellations(feed, state)];
 }

@@ -132,7 +132,10 @@ function shouldOfferForReview(match: FeedMatch, feed: AssessmentFeed, state: Imp
 }
 
 /** Compares `feed` with what the student already has. */
-export function* listImportCandidates(feed: AssessmentFeed, state: ImportState): Computation<ImportCandidate[]> {
+export function* listImportCandidates(
+  feed: AssessmentFeed,
+  state: ImportState,
+): Computation<ImportCandidate[]> {
   const matches = yield* matchFeed(feed, state);
   const isRelevant = createRelevanceTest(matches, state);
   const isProvisionalResit = createProvisionalResitTest(feed, state.now);
@@ -187,7 +190,10 @@ export function* listOfferedCandidates(
     const offersByStart = groupByKey(offers, ({ assessment }) => assessment.start);
     const feedOffers = (yield* listImportCandidates(feed, state)).filter(
       ({ isOffered, assessment }) =>
-        isOffered && !offersByStart.get(assessment.start)?.some((offer) => isSameSitting(offer.assessment, assessment)),
+        isOffered &&
+        !offersByStart
+          .get(assessment.start)
+          ?.some((offer) => isSameSitting(offer.assessment, assessment)),
     );
     const isProvisionalResit = createProvisionalResitTest(feed, state.now);
     for (const offer of feedOffers) {

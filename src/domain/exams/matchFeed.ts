@@ -101,7 +101,9 @@ function* pairTargets(
           distanceMs: Math.abs(getTime(target) - getTime(match.assessment)),
         })),
   );
-  const options = optionsByMatch.flat().sort((first, second) => first.distanceMs - second.distanceMs);
+  const options = optionsByMatch
+    .flat()
+    .sort((first, second) => first.distanceMs - second.distanceMs);
 
   const pairs = new Map<FeedMatch, AssessmentTarget>();
   for (const { match, target } of options) {
@@ -208,5 +210,8 @@ export function* matchFeed(feed: AssessmentFeed, state: ImportState): Computatio
     target: match.target ?? certainTargets.get(match),
   }));
   const possibleTargets = yield* pairTargets(matches, targets, isPossible);
-  return yield* mapInSteps(matches, (match) => ({ ...match, possibleTarget: possibleTargets.get(match) }));
+  return yield* mapInSteps(matches, (match) => ({
+    ...match,
+    possibleTarget: possibleTargets.get(match),
+  }));
 }

@@ -15,8 +15,6 @@ const AMOUNT_SOURCE = `${NUMBER_START_SOURCE}\\d[\\d,]*(?:\\.\\d+)?(?:[-–]\\d[
 const QUANTITY_PATTERNS = [
   // "£30", "1/2 of", "18/25 marks"
   /[£$€]\d[\d,.]*|\b\d\/\d\s+(?:of|page|hour)\b|\b\d+\/\d+\s+(?:marks|points)\b/gi,
-  // "2k", "1.5k", "2,000", "1500w"
-  /\b\d+(?:\.\d)?k\b|\b\d{1,2},\d{3}\b|\b\d{3,5} ?(?:w|wds|wc)\b/gi,
   // "30%", "2000 words"
   new RegExp(`${AMOUNT_SOURCE}[\\s-]*${MEASURE_UNIT_SOURCE}`, 'gi'),
   // "10 mins", but not "in 10 mins" or "2 weeks from now".
@@ -24,6 +22,8 @@ const QUANTITY_PATTERNS = [
     `(?<!\\b(?:in|within|next)\\s+)${AMOUNT_SOURCE}[\\s-]*${DURATION_UNIT_SOURCE}(?!\\s+(?:from|before|after|today|(?<=weeks )(?:tomorrow|on ${WEEKDAY_SOURCE}))\\b)`,
     'gi',
   ),
+  // "2k", "1.5k", "2,000", "1500w"
+  /\b\d+(?:\.\d)?k\b|\b\d{1,2},\d{3}\b|\b\d{3,5} ?(?:w|wds|wc)\b/gi,
   // A count of anything else: "6 sources", but not "march 5 stats quiz" or "at 4 stats quiz".
   new RegExp(
     `(?<!(?:\\b(?:at|by|in|within|next|${MONTH_SOURCE})|@)\\s+)${NUMBER_START_SOURCE}\\d{1,3}\\s+(?!${WEEKDAY_SOURCE}\\b|${DURATION_UNIT_SOURCE})[a-z]{2,}s\\b`,

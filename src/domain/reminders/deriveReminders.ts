@@ -45,7 +45,9 @@ function listNotificationGroups(timeGroups: readonly ReminderGroup[]): ReminderG
     const [first, ...others] = timeGroup.filter(takeKindSlot);
     if (!first) return [];
     const group: ReminderGroup = [first, ...others];
-    return group.length > MAX_SEPARATE_REMINDER_COUNT ? [group] : group.map((reminder) => [reminder]);
+    return group.length > MAX_SEPARATE_REMINDER_COUNT
+      ? [group]
+      : group.map((reminder) => [reminder]);
   });
 }
 
@@ -75,7 +77,9 @@ export function deriveReminders(sources: ReminderSources, now: Date): ReminderSc
   return {
     groups,
     hasOmittedDeadlines: omittedReminders.some(({ kind }) => !(kind in MAX_COUNT_BY_KIND)),
-    recentlyDueReminders: timeGroups.filter(([{ fireAt }]) => fireAt >= earliestUndeliveredAt && fireAt <= now).flat(),
+    recentlyDueReminders: timeGroups
+      .filter(([{ fireAt }]) => fireAt >= earliestUndeliveredAt && fireAt <= now)
+      .flat(),
     scheduledTimes: updateScheduledTimes(sources.scheduledTimes, groups.flat(), now),
   };
 }

@@ -1,5 +1,5 @@
 import type { OverdueSteps } from './collapseOverdueSteps';
-import { wasCompletedBefore } from './groupTodos';
+import { isRoutineWork, wasCompletedBefore } from './groupTodos';
 import type { TodoListItem } from './todoListItem';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
@@ -21,11 +21,9 @@ interface CollapseOptions {
   expandedIds: readonly string[];
 }
 
-/** An assignment, or work with a weight, is still owed after its deadline and keeps its own row. */
 function isMissedOccurrence(item: TodoListItem, { today, shownAt }: CollapseOptions): boolean {
-  const { seriesId, type, isWeighted, dueDate } = item;
-  if (seriesId === null || type === 'assignment' || isWeighted) return false;
-  return dueDate !== null && dueDate < today && !wasCompletedBefore(item, shownAt);
+  const isPast = item.dueDate !== null && item.dueDate < today;
+  return isPast && isRoutineWork(item) && !wasCompletedBefore(item, shownAt);
 }
 
 /** Replaces a series' two or more missed occurrences of one title with a row, at the index of the first. */
@@ -34,7 +32,9 @@ export function collapseMissedOccurrences(
   options: CollapseOptions,
 ): Row[] {
   const groups = groupByKey(
-    rows.filter((row) => row.kind !== 'overdueSteps').filter((item) => isMissedOccurrence(item, options)),
+    rows
+      .filter((row) => row.kind !== 'overdueSteps')
+      .filter((item) => isMissedOccurrence(item, options)),
     ({ seriesId, title }) => `${seriesId} ${title}`,
   );
 
@@ -48,7 +48,5 @@ export function collapseMissedOccurrences(
     for (const item of items) replacementsById.set(item.id, []);
     replacementsById.set(firstId, isExpanded ? [row, ...items] : [row]);
   }
-  return rows.flatMap(
-    (row) => replacementsById.get(row.id) ?? row,
-  );
+  return rows.flatMap((row) => replacementsById.get(row.id) ?? row);
 }

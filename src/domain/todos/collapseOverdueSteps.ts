@@ -29,5 +29,7 @@ export function collapseOverdueSteps(
       { kind: 'overdueSteps', id, assignmentTitle, stepCount: steps.length },
     ]);
   }
-  return items.flatMap<TodoListItem | OverdueSteps>((item) => replacementsById.get(item.id) ?? item);
+  return items.flatMap<TodoListItem | OverdueSteps>(
+    (item) => replacementsById.get(item.id) ?? item,
+  );
 }

@@ -2,6 +2,7 @@ import { buildTodoListItem } from '@test/support/buildTodo';
 
 import {
   filterTodoItems,
+  formatRemainingCount,
   getDueRange,
   getThisWeekEndDate,
   groupByCompletionDate,
@@ -74,6 +75,17 @@ describe('groupTodoItems', () => {
     const completedAt = new Date(2027, 1, 3, 9);
 
     expect(getGroupId({ dueDate: '2027-02-02', completedAt })).toBe('thisWeek');
+  });
+});
+
+describe('formatRemainingCount', () => {
+  it.each([
+    ['reading', '1 left this week'],
+    ['assignment', '2 left this week'],
+  ])('counts two overdue occurrences of type %s as "%s"', (type, expectedText) => {
+    const items = ['a', 'b'].map((id) => buildTodoListItem({ id, type, seriesId: 'series' }));
+
+    expect(formatRemainingCount([{ id: 'overdue', items }])).toBe(expectedText);
   });
 });
 

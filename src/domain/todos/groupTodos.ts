@@ -158,11 +158,19 @@ export function groupByCompletionDate(
   return groupByKey(completedItems, ({ completedAt }) => toCalendarDate(completedAt));
 }
 
-/** Returns, for example, "4 left this week". Overdue items count as this week's. */
+/** False for an assignment and for work with a weight, which are still owed after their deadlines. */
+export function isRoutineWork({ seriesId, type, isWeighted }: TodoListItem): boolean {
+  return seriesId !== null && type !== 'assignment' && !isWeighted;
+}
+
+/** Returns, for example, "4 left this week". Overdue items count too, routine work once a series. */
 export function formatRemainingCount(groups: readonly TodoGroup[]): string {
-  const remainingCount = groups
+  const remainingIds = groups
     .filter(({ id }) => id !== 'later')
-    .flatMap(({ items }) => items)
-    .filter(({ completedAt, isCancelled }) => completedAt === null && !isCancelled).length;
-  return `${remainingCount === 0 ? 'Nothing' : remainingCount} left this week`;
+    .flatMap(({ id, items }) =>
+      items
+        .filter(({ completedAt, isCancelled }) => completedAt === null && !isCancelled)
+        .map((item) => (id === 'overdue' && isRoutineWork(item) ? item.seriesId : item.id)),
+    );
+  return `${new Set(remainingIds).size || 'Nothing'} left this week`;
 }

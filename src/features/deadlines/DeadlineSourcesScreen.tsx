@@ -66,7 +66,7 @@ export function DeadlineSourcesScreen(): ReactElement {
     return (
       <ScrollScreen topBar={<TopBar />}>
         <ScreenHeader title="Course site" />
-<SourceLoadingState label="Looking for deadlines…" action={pendingAction} />
+        <SourceLoadingState label="Looking for deadlines…" action={pendingAction} />
       </ScrollScreen>
     );
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ReviewLoadingScreen } from '@/components/deadlines/ReviewLoadingScreen';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOffers } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -7,12 +8,10 @@ import { importReviewQuery } from '@/use-cases/exams/compareFeeds';
 
 import { ImportReview } from './components/ImportReview';
 
-export function ImportReviewScreen({
-  route,
-}: ScreenProps<'ExamImportReview'>): ReactElement | null {
+export function ImportReviewScreen({ route }: ScreenProps<'ExamImportReview'>): ReactElement {
   const { feed } = route.params;
   const review = useDatabaseQuery(importReviewQuery, [feed]);
-  if (!review) return null;
+  if (!review) return <ReviewLoadingScreen />;
   return (
     <ImportReview
       title="Check your exams"
@@ -23,9 +22,9 @@ export function ImportReviewScreen({
   );
 }
 
-export function AssessmentOffersScreen(): ReactElement | null {
+export function AssessmentOffersScreen(): ReactElement {
   const { feeds, candidates } = useOffers('timetables');
-  if (!candidates) return null;
+  if (!candidates) return <ReviewLoadingScreen />;
   return (
     <ImportReview
       title="In your timetable"

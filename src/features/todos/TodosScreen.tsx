@@ -81,7 +81,6 @@ export function TodosScreen(): ReactElement | null {
         sections={groups}
         header={header}
         footer={hasOpenItems ? undefined : emptyState}
-        
       />
       {openSheet === 'menu' && <TodosMenuSheet filter={filter} onClose={closeSheet} />}
       {openSheet === 'filter' && (

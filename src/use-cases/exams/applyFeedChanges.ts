@@ -2,11 +2,7 @@ import { upsertAssessmentRecord } from '@/database/assessmentRecords';
 import type { QueryExecutor } from '@/database/Database';
 import { updateExam } from '@/database/exams';
 import { updateTodo } from '@/database/todos';
-import type {
-  Assessment,
-  AssessmentRecord,
-  AssessmentTarget,
-} from '@/domain/exams/assessment';
+import type { Assessment, AssessmentRecord, AssessmentTarget } from '@/domain/exams/assessment';
 import { isSameBooking, mergeBooking } from '@/domain/exams/matchAssessments';
 import type { IdGenerator } from '@/services/IdGenerator';
 

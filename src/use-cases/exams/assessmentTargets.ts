@@ -12,7 +12,6 @@ import {
 import { formatExamTitle, toDeadline } from '@/domain/exams/exam';
 import { MAX_TODO_TITLE_LENGTH } from '@/domain/todos/todo';
 
-
 /** Returns every exam, every dated to-do except revision, and any other that one of `records` links to. */
 export async function listTargets(
   executor: QueryExecutor,

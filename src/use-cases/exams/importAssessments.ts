@@ -15,8 +15,8 @@ import type { DeviceServices } from '@/services/Services';
 
 import { applyCancellations } from './applyFeedChanges';
 import { type FeedComparison, writeFeedChanges } from './compareFeeds';
-import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 import type { AppContext } from '../AppContext';
+import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 import { createRecord, writeTarget } from './writeTarget';
 
 /** Each step reports progress, which renders the screen. */
@@ -89,14 +89,19 @@ export function importAssessments(
     const sourceRecords = state.records.filter(({ sourceId }) => sourceId === feed.sourceId);
     const recordsByTargetId = groupByKey(sourceRecords, ({ targetId }) => targetId);
     await applyCancellations(transaction, services.idGenerator, comparison);
-    await forEachAsSubtask(splitIntoChunks(candidates, CANDIDATES_PER_STEP), task, async (chunk) => {
-for (const candidate of chunk) {
-      const choice = choicesById.get(candidate.id);
-      if (!choice || !shouldRecordChoice(candidate, choice)) continue;
-      const { isSelected, moduleId, todoType, isReplacement } = choice;
-      const reviewed = { ...candidate, isSelected, moduleId, todoType, isReplacement };
-      await applyCandidate(transaction, services, reviewed, recordsByTargetId);
-    }});
+    await forEachAsSubtask(
+      splitIntoChunks(candidates, CANDIDATES_PER_STEP),
+      task,
+      async (chunk) => {
+        for (const candidate of chunk) {
+          const choice = choicesById.get(candidate.id);
+          if (!choice || !shouldRecordChoice(candidate, choice)) continue;
+          const { isSelected, moduleId, todoType, isReplacement } = choice;
+          const reviewed = { ...candidate, isSelected, moduleId, todoType, isReplacement };
+          await applyCandidate(transaction, services, reviewed, recordsByTargetId);
+        }
+      },
+    );
     for (const course of courses.filter(({ sourceId }) => sourceId === feed.sourceId)) {
       await saveCourse(transaction, course, candidates);
     }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { NumberedSteps } from '@/components/calendars/NumberedSteps';
 import { PLATFORM_NAMES } from '@/domain/exams/platformCourses';
 import { SPACING } from '@/theme/layout';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { Section } from '@/ui/Section';
+import { SegmentedControl } from '@/ui/SegmentedControl';
 
 const PLATFORMS = ['canvas', 'moodle', 'blackboard', 'brightspace'] as const;
 type NamedPlatform = (typeof PLATFORMS)[number];
@@ -38,8 +38,7 @@ export function LinkDirections(): ReactElement {
   return (
     <Section title="Find your link">
       <View style={styles.content}>
-        <ChipGroup
-          isScrollable
+        <SegmentedControl
           accessibilityLabel="Course site"
           options={PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }))}
           selectedValue={platform}

@@ -58,6 +58,7 @@ export function ImportReview({
         candidate={candidate}
         title={formatAssessmentTitle(candidate.assessment, module)}
         isEventTitleShown={ambiguousIds.has(candidate.id)}
+        tone={module?.color}
         picker={{
           name: 'Module',
           value: module ? getModuleShortName(module) : UNASSIGNED_LABELS[candidate.assessment.kind],

@@ -5,9 +5,7 @@ import { SeriesScopeSheet } from '@/components/todo-editor/SeriesScopeSheet';
 import { TodoFormFields } from '@/components/todo-editor/TodoFormFields';
 import { useTodoEditor } from '@/components/todo-editor/useTodoEditor';
 import { useAction } from '@/hooks/useAction';
-import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { showToast } from '@/ui/showToast';
@@ -33,9 +31,7 @@ export function TodoPane({ data }: { data: TodoEditorData }): ReactElement {
       topBar={<TopBar />}
       footer={form.hasChanges ? <Button label="Save" onPress={submitForm} /> : undefined}
     >
-      <Card style={{ gap: SPACING.md }}>
-        <TodoFormFields editor={editor} onDelete={goBack} />
-      </Card>
+      <TodoFormFields editor={editor} onDelete={goBack} />
       {scopeQuestion && <SeriesScopeSheet operation="edit" {...scopeQuestion} />}
     </ScrollScreen>
   );
