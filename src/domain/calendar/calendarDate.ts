@@ -9,15 +9,19 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }
 
-/** Returns the start of `date` in the device's time zone. */
-export function parseCalendarDate(date: CalendarDate): Date {
+function splitDate(date: CalendarDate): [year: number, monthIndex: number, day: number] {
   const [year, month, day] = date.split('-');
-  return new Date(Number(year), Number(month) - 1, Number(day));
+  return [Number(year), Number(month) - 1, Number(day)];
 }
 
-/** `Date.parse` reads a date without a time as UTC, in which every day has the same length. */
+/** Returns the start of `date` in the device's time zone. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return new Date(...splitDate(date));
+}
+
+/** Counts in UTC, in which every day has the same length. */
 function toEpochDay(date: CalendarDate): number {
-  return Date.parse(date) / millisecondsInDay;
+  return Date.UTC(...splitDate(date)) / millisecondsInDay;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

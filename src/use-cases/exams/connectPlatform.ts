@@ -29,7 +29,10 @@ export function isWithinDeadlineLimit({ platformDeadlines }: PlatformSource): bo
   return platformDeadlines.length <= MAX_DEADLINE_COUNT;
 }
 
-async function detectFeeds(events: readonly CalendarEvent[], task?: TaskOptions): Promise<AssessmentFeed[]> {
+async function detectFeeds(
+  events: readonly CalendarEvent[],
+  task?: TaskOptions,
+): Promise<AssessmentFeed[]> {
   const source = await detectPlatformSource(events, task);
   if (isWithinDeadlineLimit(source)) return createPlatformFeeds([source]);
   throw new UserFacingError(
@@ -89,7 +92,10 @@ export function disconnectDeadlineCalendar(
 }
 
 /** Resolves to null if the student cancels. Rejects with a `UserFacingError` if the file has no deadlines. */
-export async function pickDeadlineFile(context: AppContext, task: TaskOptions = {}): Promise<AssessmentFeed[] | null> {
+export async function pickDeadlineFile(
+  context: AppContext,
+  task: TaskOptions = {},
+): Promise<AssessmentFeed[] | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
   const { events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));

@@ -23,7 +23,10 @@ async function createExamFeed(
   return {
     sourceId,
     assessments: toAssessments('exam', await runInTimeSlices(detectExamTimetable(events), task)),
-    cancellations: toAssessments('exam', await runInTimeSlices(listCancellations(events), { signal: task?.signal })),
+    cancellations: toAssessments(
+      'exam',
+      await runInTimeSlices(listCancellations(events), { signal: task?.signal }),
+    ),
   };
 }
 
@@ -61,7 +64,10 @@ export async function readExamCalendar(
 }
 
 /** Resolves to null if the student cancels. Rejects with a `UserFacingError` if the file has no exams. */
-export async function pickExamFile(context: AppContext, task: TaskOptions = {}): Promise<AssessmentFeed | null> {
+export async function pickExamFile(
+  context: AppContext,
+  task: TaskOptions = {},
+): Promise<AssessmentFeed | null> {
   const file = await context.services.filePicker.pickDocument(['calendar']);
   if (!file) return null;
   const { events } = await readIcsFile(context, file, createSubtask(task, 0, 0.5));
