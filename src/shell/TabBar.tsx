@@ -21,7 +21,7 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { navigateTo } = useAppNavigation();
-  const { isLargeText, isNarrow } = useWindowLayout();
+  const { isLargeText, isNarrow, isShort } = useWindowLayout();
   const isSide = position === 'side';
   const hasRoomForAllLabels = !(isLargeText && isNarrow);
 
@@ -31,7 +31,14 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
       style={
         isSide
           ? [styles.sideBar, { paddingTop: insets.top + SPACING.md }]
-          : [styles.bottomBar, { paddingBottom: insets.bottom }]
+          : [
+              styles.bottomBar,
+              {
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]
       }
     >
       {TABS.map(({ name, label, icon }) => {
@@ -43,7 +50,10 @@ export function TabBar({ position, activeTabName }: TabBarProps): ReactElement {
             role="tab"
             aria-selected={isActive}
             accessibilityLabel={label}
-            style={[styles.tab, !isSide && (isLargeText ? styles.labelWidthTab : styles.bottomTab)]}
+            style={[
+              isShort ? styles.horizontalTab : styles.tab,
+              !isSide && (isLargeText ? styles.labelWidthTab : styles.bottomTab),
+            ]}
             onPress={() => navigateTo(name)}
           >
             <Icon icon={icon} color={color} size={24} strokeWidth={isActive ? 2.1 : 1.8} />
@@ -84,6 +94,13 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'center',
     gap: 3,
     paddingTop: SPACING.xs,
+  },
+  horizontalTab: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
   },
   bottomTab: { flex: 1 },
   labelWidthTab: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },

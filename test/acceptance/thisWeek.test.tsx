@@ -134,6 +134,18 @@ describe('screens opened from This Week', () => {
     ]);
   });
 
+  it('shows only the weeks of a module until another feature is used', async () => {
+    const { user } = await renderApp({ scenario: seedTimetable });
+
+    await user.press(await findButton('All weeks of Contract Law'));
+    await findButton('Edit module');
+
+    expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+      'Contract Law',
+      'Spring',
+    ]);
+  });
+
   it('finds a to-do by its title', async () => {
     const { user } = await renderApp({ scenario: seedMidTerm });
     await user.press(await findButton('Search'));

@@ -15,34 +15,45 @@ async function dragPointer(page, { x, y = 0 }) {
   await page.mouse.up();
 }
 
-test.beforeEach(({ openScenario }) => openScenario('week-no-notes'));
+test.describe('in Week 4', () => {
+  test.beforeEach(({ openScenario }) => openScenario('week-no-notes'));
 
-test('swiping left shows the next week', async ({ page }) => {
-  await dragPointer(page, { x: -120 });
+  test('swiping left shows the next week', async ({ page }) => {
+    await dragPointer(page, { x: -120 });
 
-  await expect(getWeekButton(page)).toHaveText('Week 5');
+    await expect(getWeekButton(page)).toHaveText('Week 5');
+  });
+
+  test('swiping right within one card shows the previous week', async ({ page }) => {
+    await dragPointer(page, { x: 120 });
+
+    await expect(getWeekButton(page)).toHaveText('Week 3');
+  });
+
+  test('a mostly vertical drag does not change the week', async ({ page }) => {
+    await dragPointer(page, { x: 120, y: 200 });
+
+    await page.getByRole('button', { name: 'Next week' }).click();
+
+    await expect(getWeekButton(page)).toHaveText('Week 5');
+  });
+
+  test('a card keeps a long word on one line on a portrait tablet', async ({ page }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+
+    const title = page
+      .getByRole('button', { name: 'Microeconomics note' })
+      .getByText('Microeconomics');
+
+    await expect(title).toHaveCSS('height', '20px');
+  });
 });
 
-test('swiping right within one card shows the previous week', async ({ page }) => {
-  await dragPointer(page, { x: 120 });
+test('a two-digit week stays beside its buttons at large text', async ({ page, openScenario }) => {
+  await openScenario('large-text,week-after-last-term');
 
-  await expect(getWeekButton(page)).toHaveText('Week 3');
-});
+  const labelBox = await getWeekButton(page).boundingBox();
+  const searchBox = await page.getByRole('button', { name: 'Search' }).boundingBox();
 
-test('a mostly vertical drag does not change the week', async ({ page }) => {
-  await dragPointer(page, { x: 120, y: 200 });
-
-  await page.getByRole('button', { name: 'Next week' }).click();
-
-  await expect(getWeekButton(page)).toHaveText('Week 5');
-});
-
-test('a card keeps a long word on one line on a portrait tablet', async ({ page }) => {
-  await page.setViewportSize({ width: 820, height: 1180 });
-
-  const title = page
-    .getByRole('button', { name: 'Microeconomics note' })
-    .getByText('Microeconomics');
-
-  await expect(title).toHaveCSS('height', '20px');
+  expect(searchBox.y).toBeLessThan(labelBox.y + labelBox.height);
 });

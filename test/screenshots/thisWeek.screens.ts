@@ -6,6 +6,7 @@ const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
 
 defineScreenStates('this-week', [
   { name: 'class-now', scenario: 'mid-term' },
+  { name: 'small-tablet', scenario: 'mid-term', viewport: { width: 744, height: 1133 } },
   { name: 'class-next', scenario: 'week-class-next' },
   { name: 'no-classes-left', scenario: 'week-no-classes-left' },
   { name: 'agenda-full', scenario: 'week-agenda-full' },

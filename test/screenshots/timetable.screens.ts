@@ -33,6 +33,7 @@ defineScreenStates('timetable', [
   buildState('list-clashes', 'timetable-overlapping', ['Show as a list']),
   buildState('deadlines', 'timetable-by-hand', [/due on Friday/]),
   buildState('none', 'timetable-none'),
+  { ...buildState('phone-landscape', 'timetable-by-hand'), viewport: { width: 844, height: 390 } },
 ]);
 
 defineScreenStates('class-details', [

@@ -3,15 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { estimateTextWidth } from '@/theme/textWidth';
+import { getScaledFont, type ScaledFont } from '@/theme/typography';
+import { PreviewText } from '@/ui/PreviewText';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-/** Its text, "22:00" or "10:00 PM", sets the width of the first column. */
-const LONGEST_TIME = new Date(2025, 0, 15, 22);
-const CHARACTER_WIDTH = 7.6;
+/** Its time and its date, such as "10:00 PM" and "20 May", are the widest. */
+const WIDEST_INSTANT = new Date(2025, 4, 20, 22);
+
+/** Every row uses this width, so that their bars align. */
+function useLeadingWidth(): number {
+  const { formatTime, formatDayMonth } = useDateFormatter();
+  const font: ScaledFont = { ...getScaledFont('caption', useTheme()), weight: 700 };
+  const texts = [formatTime(WIDEST_INSTANT), formatDayMonth(WIDEST_INSTANT)];
+  return Math.max(...texts.map((text) => estimateTextWidth(text, font)));
+}
 
 interface AgendaRowProps {
   /** A time, a day or an icon. */
@@ -32,10 +42,9 @@ export function AgendaRow({
   detail,
   ...touchableProps
 }: AgendaRowProps): ReactElement {
-  const { palette, fontScale } = useTheme();
+  const { palette } = useTheme();
   const { isLargeText } = useWindowLayout();
-  const { formatTime } = useDateFormatter();
-  const minWidth = formatTime(LONGEST_TIME).length * CHARACTER_WIDTH * fontScale;
+  const minWidth = useLeadingWidth();
   const leadingContent =
     typeof leading === 'string' ? (
       <Text variant="caption" weight={600} color="secondaryText">
@@ -60,7 +69,7 @@ export function AgendaRow({
       {!isLargeText && <View style={{ minWidth }}>{leadingContent}</View>}
       <View style={[styles.bar, tone && { backgroundColor: palette.tones[tone].color }]} />
       <View style={styles.labels}>
-        <Text numberOfLines={isLargeText ? 2 : 1}>{title}</Text>
+        <PreviewText text={title} variant="body" lineCount={isLargeText ? 2 : 1} />
         {isLargeText && (
           <View style={styles.captions}>
             {leadingContent}

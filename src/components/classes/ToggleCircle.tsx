@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import { RADIUS } from '@/theme/layout';
@@ -35,27 +35,29 @@ export function ToggleCircle({
   }
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      accessibilityLabel={accessibilityLabel}
-      hitSlop={TOGGLE_GAP / 2}
-      style={[styles.circle, { backgroundColor: isChecked ? checkedColor : uncheckedColor }]}
-      onPress={handlePress}
-    >
-      <Text variant="section" color={isChecked ? 'onAccent' : 'text'} numberOfLines={1}>
-        {label}
-      </Text>
-    </Touchable>
+    <View style={styles.frame}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        accessibilityLabel={accessibilityLabel}
+        hitSlop={TOGGLE_GAP / 2}
+        style={[styles.circle, { backgroundColor: isChecked ? checkedColor : uncheckedColor }]}
+        onPress={handlePress}
+      >
+        <Text variant="section" color={isChecked ? 'onAccent' : 'text'} numberOfLines={1}>
+          {label}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // On one view, Yoga would apply `aspectRatio` before `maxWidth` and draw an oval.
+  frame: { width: '100%', maxWidth: MAX_DIAMETER, alignSelf: 'center' },
   circle: {
     width: '100%',
-    maxWidth: MAX_DIAMETER,
     aspectRatio: 1,
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,

@@ -44,11 +44,13 @@ export function UpcomingExamsSection({ week }: { week: Week }): ReactElement | n
   );
 }
 
+/** Renders nothing until the student has an exam in some module. */
 export function ModuleExamsSection({ moduleId }: { moduleId: string }): ReactElement | null {
-  const exams = useDatabaseQuery(examsQuery)?.filter(({ module }) => module.id === moduleId);
+  const allExams = useDatabaseQuery(examsQuery) ?? [];
   const actions = useExamActions();
-  if (!exams) return null;
+  if (allExams.length === 0) return null;
 
+  const exams = allExams.filter(({ module }) => module.id === moduleId);
   return (
     <Section
       title="Exams"

@@ -77,10 +77,11 @@ export function DueTodosSection({ week }: { week: Week }): ReactElement | null {
   );
 }
 
+/** Renders nothing while the student has no to-dos at all. */
 export function ModuleTodosSection({ moduleId }: { moduleId: string }): ReactElement | null {
   const items = useDatabaseQuery(activeTodoItemsQuery);
   const thisWeekEndDate = getThisWeekEndDate(useWeeks(), useToday());
-  if (!items) return null;
+  if (!items?.length) return null;
 
   return (
     <TodosSection

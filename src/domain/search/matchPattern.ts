@@ -25,7 +25,7 @@ function buildLeadingTermSource(term: SearchTerm): string {
   return term.type === 'words' ? `(${buildTermSource(term)})` : buildTermSource(term);
 }
 
-/** `terms` must not be empty. */
+/** With no `terms`, every text matches, and `anyTerm` and `phrase` must not be searched for. */
 export function buildMatchPattern(terms: readonly SearchTerm[]): MatchPattern {
   const sources = terms.map(buildLeadingTermSource);
   const phraseSources = [sources[0], ...terms.slice(1).map(buildTermSource)];

@@ -47,22 +47,24 @@ export function ThisWeekScreen(): ReactElement | null {
     <WeekSwipeArea selection={selection}>
       <ScrollScreen compactTitle={week.label}>
         <WeekHeader selection={selection} />
-        {isCurrentWeek && <WeekBanners currentWeek={week} />}
-        {isCurrentWeek && <ChangeNotices />}
-        {isAfterLastTerm && <UpcomingExamsSection week={week} />}
-        {isCurrentWeek && <ClassCard overview={overview} />}
         {isCurrentWeek && (
-          <AgendaCard
-            overview={overview}
-            extraRow={
-              dueFlashcardCount > 0 ? <DueFlashcardsRow dueCount={dueFlashcardCount} /> : null
-            }
-            includesExams={week.isTeaching && !isAfterLastTerm}
-            onClassPress={setOpenClassId}
-          />
+          <>
+            <WeekBanners currentWeek={week} />
+            <ChangeNotices />
+            {isAfterLastTerm && <UpcomingExamsSection week={week} />}
+            <ClassCard overview={overview} />
+            <AgendaCard
+              overview={overview}
+              extraRow={
+                dueFlashcardCount > 0 ? <DueFlashcardsRow dueCount={dueFlashcardCount} /> : null
+              }
+              includesExams={week.isTeaching && !isAfterLastTerm}
+              onClassPress={setOpenClassId}
+            />
+            <OfferBanner />
+            <PlatformBanner />
+          </>
         )}
-        {isCurrentWeek && <OfferBanner />}
-        {isCurrentWeek && <PlatformBanner />}
         {!week.isTeaching && classes.length === 0 && <NoTeachingState week={week} />}
         {!week.isTeaching && !isAfterLastTerm && <UpcomingExamsSection week={week} />}
         {isAfterLastTerm && week.isTeaching ? (

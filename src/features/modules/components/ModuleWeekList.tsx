@@ -5,6 +5,7 @@ import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { findWeekContaining, formatWeekTitle, type Week } from '@/domain/calendar/week';
 import type { Module } from '@/domain/modules/module';
 import { formatNoteContents, formatNotePreview } from '@/domain/notes/formatNoteSummary';
+import { isSameNoteKey } from '@/domain/notes/note';
 import type { TermSection } from '@/domain/schedule/termSections';
 import { joinDetails } from '@/domain/text/formatText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -17,6 +18,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import { classTopicsQuery, type OutlinedNote } from '@/use-cases/modules/moduleOutline';
 
 interface WeekRowProps {
@@ -29,7 +31,10 @@ interface WeekRowProps {
 
 function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): ReactElement {
   const { formatDayMonth } = useDateFormatter();
-  const { openNote } = useNoteNavigation();
+  const { openNote, openNoteKey } = useNoteNavigation();
+  const noteKey = { moduleId: module.id, weekId: week.id };
+  const isOpen = isSameNoteKey(noteKey, openNoteKey);
+  const selectedStyle = useSelectedRowStyle(isOpen);
   const title = note?.title ?? classTopic;
   const preview = note ? formatNotePreview(note) : 'Start this note';
 
@@ -41,8 +46,9 @@ function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): R
         title,
         preview,
       ])}
-      style={styles.row}
-      onPress={() => openNote({ moduleId: module.id, weekId: week.id }, { shouldFocus: !note })}
+      aria-selected={isOpen}
+      style={[styles.row, selectedStyle]}
+      onPress={() => openNote(noteKey, { shouldFocus: !note })}
     >
       <View style={styles.rowHeader}>
         <View style={styles.weekLabel}>

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
+import { isSameNoteKey } from '@/domain/notes/note';
 import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
@@ -14,6 +15,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
 
 export function NoteResultCard({
@@ -23,7 +25,9 @@ export function NoteResultCard({
   result: Partial<NoteSearchResult> & Pick<NoteSearchResult, 'moduleId' | 'weekId' | 'snippet'>;
 }): ReactElement | null {
   const styles = useStyles();
-  const { openNote } = useNoteNavigation();
+  const { openNote, openNoteKey } = useNoteNavigation();
+  const isOpen = !pdfPage && isSameNoteKey(noteKey, openNoteKey);
+  const selectedStyle = useSelectedRowStyle(isOpen);
   const { formatDayMonthYear } = useDateFormatter();
   const module = useModules().find(({ id }) => id === noteKey.moduleId);
   const week = useWeeks().find(({ id }) => id === noteKey.weekId);
@@ -50,9 +54,10 @@ export function NoteResultCard({
         pageTitle,
         snippet.map(({ text }) => text).join(''),
       ])}
+      aria-selected={isOpen}
       onPress={openAtMatch}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, selectedStyle]}>
         <View style={styles.header}>
           <Tag label={getModuleShortName(module)} tone={module.color} />
           <Text variant="caption" color="secondaryText">

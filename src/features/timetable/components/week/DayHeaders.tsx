@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter, useToday } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { BLOCK_GAP, GRID_END_PADDING, HOUR_COLUMN_WIDTH } from './gridMetrics';
 import type { WeekViewProps } from './WeekViewProps';
@@ -21,6 +22,8 @@ const CHIP_HEIGHT = 24;
 const CHIP_HIT_SLOP = { top: MIN_TOUCH_SIZE - CHIP_HEIGHT };
 /** A narrower day has no room for a chip's icon. */
 const MIN_ICON_DAY_WIDTH = 54;
+/** Fits a day's name, its date and one chip on a line. */
+const MIN_INLINE_DAY_WIDTH = 124;
 
 interface DayChipProps {
   icon: IconComponent | null;
@@ -59,6 +62,8 @@ export function DayHeaders({
   const styles = useStyles();
   const today = useToday();
   const { formatWeekday, formatLongWeekday } = useDateFormatter();
+  const { isShort } = useWindowLayout();
+  const isInline = isShort && dayWidth >= MIN_INLINE_DAY_WIDTH;
   const hasIcons = dayWidth >= MIN_ICON_DAY_WIDTH;
 
   return (
@@ -66,7 +71,7 @@ export function DayHeaders({
       {days.map(({ date, deadlines, allDayEvents }) => {
         const day = parseCalendarDate(date);
         return (
-          <View key={day.getDay()} style={styles.day}>
+          <View key={day.getDay()} style={[styles.day, isInline && styles.inlineDay]}>
             <Text variant="tabLabel" color="secondaryText" numberOfLines={1}>
               {formatWeekday(day)}
             </Text>
@@ -75,27 +80,29 @@ export function DayHeaders({
                 {day.getDate()}
               </Text>
             </View>
-            {deadlines.length > 0 && (
-              <DayChip
-                isFirst
-                icon={hasIcons ? FlagIcon : null}
-                label={`${deadlines.length} due`}
-                accessibilityLabel={`${deadlines.length} due on ${formatLongWeekday(day)}`}
-                tone={deadlines[0]?.module?.color ?? 'slate'}
-                onPress={() => onDeadlinesPress(date)}
-              />
-            )}
-            {allDayEvents.map((event, index) => (
-              <DayChip
-                key={event.item.id}
-                isFirst={index === 0 && deadlines.length === 0}
-                icon={hasIcons ? GraduationCapIcon : null}
-                label="Exam"
-                accessibilityLabel={`${formatExamTitle(event.item)} on ${formatLongWeekday(day)}`}
-                tone={event.item.module.color}
-                onPress={() => onEventPress(event)}
-              />
-            ))}
+            <View style={isInline ? styles.inlineChips : styles.chips}>
+              {deadlines.length > 0 && (
+                <DayChip
+                  isFirst
+                  icon={hasIcons ? FlagIcon : null}
+                  label={`${deadlines.length} due`}
+                  accessibilityLabel={`${deadlines.length} due on ${formatLongWeekday(day)}`}
+                  tone={deadlines[0]?.module?.color ?? 'slate'}
+                  onPress={() => onDeadlinesPress(date)}
+                />
+              )}
+              {allDayEvents.map((event, index) => (
+                <DayChip
+                  key={event.item.id}
+                  isFirst={index === 0 && deadlines.length === 0}
+                  icon={hasIcons ? GraduationCapIcon : null}
+                  label="Exam"
+                  accessibilityLabel={`${formatExamTitle(event.item)} on ${formatLongWeekday(day)}`}
+                  tone={event.item.module.color}
+                  onPress={() => onEventPress(event)}
+                />
+              ))}
+            </View>
           </View>
         );
       })}
@@ -112,6 +119,9 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: GRID_END_PADDING,
   },
   day: { flex: 1, alignItems: 'center', gap: BLOCK_GAP, paddingRight: BLOCK_GAP },
+  inlineDay: { flexDirection: 'row', alignSelf: 'flex-start', paddingLeft: SPACING.sm },
+  chips: { alignSelf: 'stretch', gap: BLOCK_GAP },
+  inlineChips: { flex: 1, gap: BLOCK_GAP },
   date: {
     minWidth: 30,
     minHeight: 30,
@@ -122,7 +132,6 @@ const useStyles = createThemedStyles((palette) => ({
   },
   today: { backgroundColor: palette.tones.accent.color },
   chip: {
-    alignSelf: 'stretch',
     height: CHIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

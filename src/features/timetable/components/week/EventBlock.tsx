@@ -10,7 +10,7 @@ import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 
-import { BLOCK_PADDING, type BlockContent, getBlockTextLayout, splitBlockLines } from './blockText';
+import { type BlockContent, getBlockTextLayout, splitBlockLines } from './blockText';
 import type { BlockFrame } from './gridMetrics';
 import { type EventSummary, formatEventTimes } from '../../hooks/useEventSummarizer';
 
@@ -62,7 +62,7 @@ export function EventBlock({
 
   const { title, description, location, statusLabel, variant } = summary;
   const { width, height } = frame;
-  const layout = getBlockTextLayout(frame, content.font);
+  const layout = getBlockTextLayout(frame, content);
   const { titleLines, detailLines } = splitBlockLines(content.title, content.details, layout);
   const { style, textColor } = getBlockAppearance(summary, palette);
   const rotatedFrame = {
@@ -82,7 +82,7 @@ export function EventBlock({
       onPress={onPress}
     >
       <View style={[styles.background, style]} />
-      <View style={[styles.content, layout.isRotated && rotatedFrame]}>
+      <View style={[{ paddingLeft: content.indent }, layout.isRotated && rotatedFrame]}>
         {[...titleLines, ...detailLines].map((line, index) => (
           <Text
             key={index}
@@ -108,6 +108,5 @@ const styles = StyleSheet.create({
   // Above its neighbours, so that it receives the taps in its `hitSlop`.
   shortBlock: { zIndex: 1 },
   background: { position: 'absolute', inset: 0, borderRadius: RADIUS.tile },
-  content: { paddingLeft: BLOCK_PADDING },
   cancelledTitle: { textDecorationLine: 'line-through' },
 });

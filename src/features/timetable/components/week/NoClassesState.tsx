@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Week } from '@/domain/calendar/week';
+import { useTimetableSyncStatus } from '@/hooks/useTimetableSyncStatus';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,6 +19,8 @@ export function NoClassesState({
   onAddClass: () => void;
 }): ReactElement {
   const { navigateTo } = useAppNavigation();
+  const isConnected = useTimetableSyncStatus().lastSyncedAt !== null;
+  const needsTimetable = week.isTeaching && !isConnected;
   return (
     <View style={styles.container}>
       <View>
@@ -25,14 +28,14 @@ export function NoClassesState({
           icons={[ClockIcon, CalendarDaysIcon, MapPinIcon]}
           title={week.isTeaching ? 'No classes this week' : 'No teaching this week'}
           message={
-            week.isTeaching
+            needsTimetable
               ? 'Add your classes, and the right note is always one tap away.'
               : undefined
           }
           action={{ label: 'Add a class', onPress: onAddClass }}
         />
       </View>
-      {week.isTeaching && (
+      {needsTimetable && (
         <Button
           variant="plain"
           label="Connect a timetable"

@@ -34,32 +34,39 @@ export function TimetableHeader({
   onAddClass,
 }: TimetableHeaderProps): ReactElement {
   const { week } = selection.overview;
-  const { isSplitView } = useWindowLayout();
+  const { isSplitView, isShort } = useWindowLayout();
   const startText = useDateFormatter().formatDayMonth(parseCalendarDate(week.startDate));
   const otherLayout = layout === 'grid' ? 'list' : 'grid';
 
+  const weekButtons = (
+    <>
+      <WeekPickerButton selection={selection} style={styles.weekButton}>
+        <Text variant="section" weight={500} color="secondaryText" style={styles.weekLabel}>
+          {joinDetails([week.termName, week.label, week.number === null && startText])}
+        </Text>
+        <Icon icon={ChevronDownIcon} color="secondaryText" size={16} />
+      </WeekPickerButton>
+      <TodayButton selection={selection} />
+    </>
+  );
+
   return (
     <View>
-      <View style={[styles.row, styles.overline]}>
-        <WeekPickerButton selection={selection} style={styles.weekButton}>
-          <Text variant="section" weight={500} color="secondaryText" style={styles.weekLabel}>
-            {joinDetails([week.termName, week.label, week.number === null && startText])}
-          </Text>
-          <Icon icon={ChevronDownIcon} color="secondaryText" size={16} />
-        </WeekPickerButton>
-        <TodayButton selection={selection} />
-      </View>
+      {!isShort && <View style={[styles.row, styles.overline]}>{weekButtons}</View>}
       <View style={[styles.row, styles.titleRow]}>
-        <Text role="heading" variant="largeTitle" style={styles.title}>
+        <Text role="heading" variant={isShort ? 'title' : 'largeTitle'}>
           Timetable
         </Text>
-        {isSplitView && <WeekArrows selection={selection} />}
-        <IconButton
-          icon={otherLayout === 'list' ? ListIcon : GridIcon}
-          accessibilityLabel={`Show as a ${otherLayout}`}
-          onPress={() => onLayoutChange(otherLayout)}
-        />
-        <IconButton icon={PlusIcon} accessibilityLabel="New class" onPress={onAddClass} />
+        {isShort && weekButtons}
+        <View style={[styles.row, styles.buttons]}>
+          {(isSplitView || isShort) && <WeekArrows selection={selection} />}
+          <IconButton
+            icon={otherLayout === 'list' ? ListIcon : GridIcon}
+            accessibilityLabel={`Show as a ${otherLayout}`}
+            onPress={() => onLayoutChange(otherLayout)}
+          />
+          <IconButton icon={PlusIcon} accessibilityLabel="New class" onPress={onAddClass} />
+        </View>
       </View>
     </View>
   );
@@ -77,5 +84,5 @@ const styles = StyleSheet.create({
   weekButton: { flexShrink: 1 },
   weekLabel: { flexShrink: 1, paddingVertical: SPACING.md },
   titleRow: { flexWrap: 'wrap' },
-  title: { flexGrow: 1 },
+  buttons: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -1,17 +1,17 @@
 import { getBlockTextLayout, splitBlockLines } from './blockText';
 
-const FONT = { fontId: 'inter', fontSize: 11, lineHeight: 14 };
+const CONTENT = { font: { fontId: 'inter', fontSize: 11, lineHeight: 14 }, indent: 4 };
 
 function splitLines(width, height) {
   return splitBlockLines(
     'ECON201',
     ['Market failure', 'LT 1'],
-    getBlockTextLayout({ width, height }, FONT),
+    getBlockTextLayout({ width, height }, CONTENT),
   );
 }
 
 it('rotates the text of a block that shares its day', () => {
-  expect(getBlockTextLayout({ width: 32, height: 60 }, FONT).isRotated).toBe(true);
+  expect(getBlockTextLayout({ width: 32, height: 60 }, CONTENT).isRotated).toBe(true);
 });
 
 it('keeps a line for the room before wrapping the topic', () => {
@@ -33,7 +33,7 @@ it.each([
   [120, ['Microeco-', 'nomics']],
   [36, ['Microeconomics']],
 ])('breaks a long word in a block of height %i as %j', (height, expectedLines) => {
-  const layout = getBlockTextLayout({ width: 67, height }, FONT);
+  const layout = getBlockTextLayout({ width: 67, height }, CONTENT);
 
   expect(splitBlockLines('ECON201', ['Microeconomics'], layout).detailLines).toEqual(expectedLines);
 });

@@ -6,9 +6,9 @@ import type { Theme } from '@/ui/ThemeContext';
 import { type TextArea, wrapText } from './wrapText';
 import type { EventSummary } from '../../hooks/useEventSummarizer';
 
-export const BLOCK_PADDING = 4;
-/** The padding before a line, and the least space after it. */
-const LINE_PADDING = BLOCK_PADDING + 1;
+const BLOCK_PADDING = 4;
+const WIDE_BLOCK_INDENT = 8;
+const MIN_LINE_END_GAP = 1;
 
 /** A narrower block cuts most words, so its text is rotated. */
 const MIN_HORIZONTAL_WIDTH = 40;
@@ -21,6 +21,8 @@ export interface BlockContent {
   details: string[];
   textVariant: 'tag' | 'tabLabel';
   font: ScaledFont;
+  /** The space before each line. */
+  indent: number;
 }
 
 interface BlockTextLayout extends TextArea {
@@ -32,7 +34,7 @@ interface BlockTextLayout extends TextArea {
 
 export function getBlockTextLayout(
   block: { width: number; height: number },
-  font: ScaledFont,
+  { font, indent }: Pick<BlockContent, 'font' | 'indent'>,
 ): BlockTextLayout {
   const { lineHeight } = font;
   const isRotated = block.width < MIN_HORIZONTAL_WIDTH && block.height > block.width;
@@ -41,7 +43,7 @@ export function getBlockTextLayout(
   const centeredInset = (height - lineCount * lineHeight) / 2;
   const topInset = Math.min(BLOCK_PADDING, (height - lineHeight) / 2);
   const inset = isRotated ? centeredInset : topInset;
-  return { isRotated, lineCount, inset, font, width: width - LINE_PADDING };
+  return { isRotated, lineCount, inset, font, width: width - indent - MIN_LINE_END_GAP };
 }
 
 export function getBlockContent(
@@ -62,6 +64,7 @@ export function getBlockContent(
     details: details.filter((detail) => detail !== null),
     textVariant,
     font: getScaledFont(textVariant, theme),
+    indent: isWide ? WIDE_BLOCK_INDENT : BLOCK_PADDING,
   };
 }
 
@@ -72,7 +75,7 @@ function wrapTitle(title: string, { width, font }: TextArea, maxLineCount: numbe
 /** Returns the height that shows all of `content`, or 0 if `blockWidth` makes the text rotate. */
 export function getContentHeight(content: BlockContent, blockWidth: number): number {
   if (blockWidth < MIN_HORIZONTAL_WIDTH) return 0;
-  const area = { width: blockWidth - LINE_PADDING, font: content.font };
+  const area = { width: blockWidth - content.indent - MIN_LINE_END_GAP, font: content.font };
   const lines = [
     ...wrapTitle(content.title, area, MAX_TITLE_LINE_COUNT),
     ...content.details.flatMap((detail) => wrapText(detail, area)),
