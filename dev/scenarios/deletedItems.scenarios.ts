@@ -2,7 +2,7 @@ import { listPlanStepItems } from '@/database/planSteps';
 import { listTerms } from '@/database/terms';
 import { listOpenTodos } from '@/database/todos';
 import { insertUndoEntry } from '@/database/undoEntries';
-import { createTable } from '@/domain/document/paste/parsePastedText';
+import { createTable } from '@/domain/document/documentContent';
 import { createAssetNode } from '@/domain/notes/asset';
 import { importImage } from '@/use-cases/assets/importAsset';
 import { deleteModule } from '@/use-cases/modules/deleteModule';

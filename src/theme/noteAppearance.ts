@@ -36,6 +36,16 @@ export const CHART_SERIES_COLORS: Record<ColorScheme, readonly string[]> = {
 
 const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 
+/**
+ * Inter's `ccmp` feature searches for a combining mark after every letter, which takes a third of a
+ * note's layout time. The range leaves a letter with a combining accent to the system font.
+ */
+const INTER_DESCRIPTORS =
+  'font-feature-settings:"ccmp" 0;unicode-range:U+0-2FF,U+370-10FFFF;';
+
+/** From this size, a long word can be wider than a phone's line. */
+const MIN_HYPHENATED_FONT_SIZE = 26;
+
 const PATTERN_IMAGES: Record<BackgroundPattern, string> = {
   plain: 'none',
   grid: 'linear-gradient(var(--paper-line) 1px, transparent 0), linear-gradient(90deg, var(--paper-line) 1px, transparent 0)',
@@ -63,6 +73,7 @@ export function getFontFaceCss(files: readonly FontFile[]): string {
   const rules = files.map(
     ({ fontId, weight, isItalic, base64 }) =>
       `@font-face{font-family:note-${fontId};font-weight:${weight};` +
+      (fontId === 'inter' ? INTER_DESCRIPTORS : '') +
       `font-style:${isItalic ? 'italic' : 'normal'};src:url(data:font/ttf;base64,${base64})}`,
   );
   return rules.join('');
@@ -97,10 +108,13 @@ function getColorDeclarations({ colorScheme, palette }: NoteAppearance): string[
 export function getAppearanceCss(appearance: NoteAppearance): string {
   const { fontId, textSize, lineSpacing, fontScale } = appearance;
   const { sizeFactor } = FONTS[fontId];
+  const fontSize = NOTE_FONT_SIZES[textSize] * fontScale;
   const declarations = [
     ...getColorDeclarations(appearance),
     `--note-font:${getFontFamily(fontId)}`,
-    `--note-font-size:${(NOTE_FONT_SIZES[textSize] * sizeFactor * fontScale).toFixed(2)}px`,
+    `--note-font-size:${(fontSize * sizeFactor).toFixed(2)}px`,
+    `--font-size-factor:${sizeFactor}`,
+    `--note-hyphens:${fontSize >= MIN_HYPHENATED_FONT_SIZE ? 'auto' : 'manual'}`,
     `--note-line-height:${NOTE_LINE_HEIGHTS[lineSpacing]}`,
     `--paper-image:${PATTERN_IMAGES[appearance.backgroundPattern]}`,
     `--heading-highlight:${appearance.isHeadingHighlightEnabled ? 'var(--highlight-accent)' : 'transparent'}`,

@@ -233,7 +233,7 @@ test('reuses an image from an earlier week', async ({ page, openScenario }) => {
     'Picture from Statistics · Spring, Week 2',
   );
 
-  await expect(getEditor(page).locator('.picture img')).toHaveAttribute('src', /^data:image/);
+  await expect(getEditor(page).locator('.image img')).toHaveAttribute('src', /^data:image/);
 });
 
 test('opens the current class’s note with the caret at its end', async ({ page, openScenario }) => {
@@ -248,7 +248,7 @@ test('opens the current class’s note with the caret at its end', async ({ page
 test('zooms an image in the viewer', async ({ page, openScenario }) => {
   await openScenario('note-pictures');
   await openNote(page, 'Cognition');
-  await getEditor(page).locator('.picture').click();
+  await getEditor(page).locator('.image').click();
 
   await pressExactButtons(page, 'Zoom in or out');
 

@@ -58,7 +58,7 @@ test('the HTML of a PDF is complete without JavaScript', async ({
 
   await expect(printPage.locator('.chart svg')).toContainText('Coffee, Tea');
   await expect(printPage.locator('.katex').first()).toHaveCSS('font-family', /KaTeX/);
-  await expect(printPage.locator('.picture img')).toHaveJSProperty('naturalWidth', 1200);
+  await expect(printPage.locator('.image img')).toHaveJSProperty('naturalWidth', 1200);
   await printPage.close();
 });
 

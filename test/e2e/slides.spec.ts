@@ -115,7 +115,7 @@ test('adds the current page to the note as an image', async ({ page, openScenari
 
   await pressExactButtons(page, 'PDF options', 'Add this page to the note', 'Close PDF');
 
-  await expect(getEditor(page).locator('.attachment + .picture img')).toBeVisible();
+  await expect(getEditor(page).locator('.attachment + .image img')).toBeVisible();
 });
 
 test.describe('on a landscape tablet', () => {

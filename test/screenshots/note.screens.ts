@@ -48,7 +48,7 @@ async function typeWithFailingWrites(page) {
   await page.getByText('Your latest changes aren’t saved').waitFor();
 }
 
-const openImage = (page) => getEditor(page).locator('.picture').click();
+const openImage = (page) => getEditor(page).locator('.image').click();
 
 defineScreenStates('note', [
   buildWrittenState('written'),

@@ -1,14 +1,11 @@
 import type { Editor } from '@tiptap/core';
 import { GapCursor } from '@tiptap/pm/gapcursor';
-import type { Node, Schema } from '@tiptap/pm/model';
-import { EditorState } from '@tiptap/pm/state';
 
 import { type EditorCommand, INITIAL_SELECTION_STATE } from '@/domain/bridge/editorCommand';
 import { createEmptyDocument } from '@/domain/document/documentContent';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import type { ClassDivider } from '@/domain/module-notes/classDivider';
 import type { NoteEdit } from '@/domain/notes/noteEdit';
-import { UserFacingError } from '@/domain/UserFacingError';
 
 import type { AppChannel } from './bridge/AppChannel';
 import { ChangeTracker } from './bridge/ChangeTracker';
@@ -21,6 +18,7 @@ import {
   moveCaretToEnd,
   moveCaretToParagraph,
 } from './document/insertBlocks';
+import { replaceDocument } from './document/replaceDocument';
 import { createDividerPreview } from './plugins/classDivider';
 import { getPluginPinnedRanges } from './plugins/getPluginPinnedRanges';
 import { finishMath } from './plugins/mathEditing';
@@ -45,24 +43,6 @@ const UNFOCUSED_COMMAND_TYPES = new Set<EditorCommand['type']>([
   'linkTodo',
 ]);
 
-function parseBody(schema: Schema, body: NoteDocument): Node {
-  try {
-    return schema.nodeFromJSON(body);
-  } catch (cause) {
-    throw new UserFacingError('body does not match the editor schema', {
-      userMessage: 'This note can’t be shown, but it’s still saved. Open History to restore it.',
-      cause,
-    });
-  }
-}
-
-/** A new state resets every plugin, so no undo history or search carries over to another note. */
-function replaceState({ schema, state, view }: Editor, body: NoteDocument): void {
-  const doc = parseBody(schema, body);
-  const selection = getEndSelection(doc);
-  view.updateState(EditorState.create({ doc, selection, plugins: state.plugins }));
-}
-
 /** One opening of one note in the page's editor. */
 export class EditorInstance {
   private readonly changeTracker: ChangeTracker;
@@ -75,7 +55,7 @@ export class EditorInstance {
     private readonly channel: AppChannel,
     body: NoteDocument,
   ) {
-    replaceState(editor, body);
+    replaceDocument(editor, body);
     this.changeTracker = new ChangeTracker(body, editor.state.doc);
     this.virtualization = new VirtualizationController(editor, getPluginPinnedRanges);
     editor.on('transaction', this.sendUpdates);
@@ -86,7 +66,7 @@ export class EditorInstance {
     this.isClosed = true;
     this.editor.off('transaction', this.sendUpdates);
     this.editor.view.dom.blur();
-    replaceState(this.editor, createEmptyDocument());
+    replaceDocument(this.editor, createEmptyDocument());
     this.virtualization.destroy();
   }
 

@@ -1,11 +1,13 @@
 import type { Editor } from '@tiptap/core';
 
 import type { AppMessage, AppMessageBody, OpenDocumentMessage } from '@/domain/bridge/appMessage';
+import type { EditorResource } from '@/domain/bridge/editorResource';
 import type { NoteAppearance } from '@/theme/noteAppearance';
 
 import { AppChannel } from './bridge/AppChannel';
 import { ResourceLoader } from './bridge/ResourceLoader';
 import { createEditor } from './createEditor';
+import { isLongDocument } from './document/documentQueries';
 import { addPressListener, createElement } from './dom/elements';
 import { EditorInstance } from './EditorInstance';
 import { commitComposition } from './input/commitComposition';
@@ -20,7 +22,9 @@ import {
   setCaretMargin,
 } from './viewport';
 import { HeaderView } from './views/HeaderView';
-import { renderAllBlocks } from './virtualization/renderAllBlocks';
+import { renderAllBlocks } from './virtualization/renderRequests';
+import { warmUpEditor } from './warmUpEditor';
+import { FormulaQueue } from '../renderer/FormulaQueue';
 import { applyAppearance } from '../renderer/pageStyles';
 
 /** The messages that need the composed text, or that change the text or selection under it. */
@@ -40,9 +44,7 @@ const FIRST_PAINT_DELAY_MS = 50;
 function canChangeDistantBlocks(message: AppMessage): boolean {
   switch (message.type) {
     case 'applyEdit':
-    case 'revealBlock':
     case 'setAppearance':
-    case 'setSelfTest':
       return true;
     case 'resource':
       return message.resource.type !== 'image';
@@ -72,7 +74,11 @@ export class EditorPage {
     this.root = createElement('main', '', endSpace, noteContainer);
     this.root.hidden = true;
     document.body.append(this.root);
-    this.editor = createEditor(noteContainer, this.channel, this.resources);
+    this.editor = createEditor(noteContainer, {
+      channel: this.channel,
+      resources: this.resources,
+      formulaQueue: new FormulaQueue(() => renderAllBlocks(this.editor.view)),
+    });
   }
 
   start(): void {
@@ -92,7 +98,7 @@ export class EditorPage {
 
   private async handleMessage(message: AppMessage): Promise<void> {
     if (canChangeDistantBlocks(message)) renderAllBlocks(this.editor.view);
-    if (message.type === 'resource') return this.resources.receiveResource(message.resource);
+    if (message.type === 'resource') return this.receiveResource(message.resource);
     if (message.type === 'preload') return this.preloadAppearance(message.appearance);
     const isForCurrentInstance = message.editorInstanceId === this.channel.editorInstanceId;
     if (message.type !== 'open' && !isForCurrentInstance) return;
@@ -165,7 +171,7 @@ export class EditorPage {
     if (message.findText) findText(view, message.findText, message.findOffset);
     const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;
     // A self-test hides most of the first blocks, so they would not fill the viewport.
-    if (opensAtTop && !message.isSelfTestEnabled) this.deferLaterBlocks();
+    if (opensAtTop && !message.isSelfTestEnabled && isLongDocument(view.state.doc)) this.deferLaterBlocks();
   }
 
   /** Shows the top of the note before the browser lays out the rest. */
@@ -176,14 +182,23 @@ export class EditorPage {
 
   private closeNote(): void {
     if (!this.instance) return;
-    window.scrollTo(0, 0);
+    // Hidden first, so that the steps of closing force no layout of the note.
+    this.root.hidden = true;
     this.instance.close();
     this.instance = null;
-    this.root.hidden = true;
+    window.scrollTo(0, 0);
     this.root.classList.remove('is-opening');
     this.resources.cancelRequests();
     this.resources.attachmentPreviews.setState({}, true);
     this.channel.send({ type: 'closed' });
+  }
+
+  private receiveResource(resource: EditorResource): void {
+    this.resources.receiveResource(resource);
+    if (resource.type !== 'font') return;
+    void document.fonts.ready.then(() => {
+      if (!this.instance) warmUpEditor(this.editor, this.root);
+    });
   }
 
   private preloadAppearance(appearance: NoteAppearance): void {

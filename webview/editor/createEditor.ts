@@ -1,7 +1,5 @@
 import { Editor, Extension } from '@tiptap/core';
 
-import type { AppChannel } from './bridge/AppChannel';
-import type { ResourceLoader } from './bridge/ResourceLoader';
 import { toggleCodeBlock, toggleInlineCode } from './commands/codeCommands';
 import { FlashcardInput } from './input/flashcardInput';
 import { createInputHandlersPlugin, createPendingMathPlugin } from './input/inputHandlers';
@@ -19,6 +17,7 @@ import { createPromptsPlugin } from './plugins/prompts';
 import { createSelfTestPlugin } from './plugins/selfTest';
 import { createTodoTagsPlugin } from './plugins/todoTags';
 import { SCHEMA_EXTENSIONS } from './schema/schemaExtensions';
+import type { PageServices } from './views/NodeViewProps';
 import { createNodeViewsPlugin } from './views/nodeViews';
 
 /** Above every built-in extension, so that the note's key and paste handlers run first. */
@@ -26,9 +25,9 @@ const NOTE_BEHAVIOR_PRIORITY = 2000;
 
 export function createEditor(
   element: HTMLElement,
-  channel: AppChannel,
-  resources: ResourceLoader,
+  services: PageServices,
 ): Editor {
+  const { channel } = services;
   const NoteBehavior = Extension.create({
     name: 'noteBehavior',
     priority: NOTE_BEHAVIOR_PRIORITY,
@@ -38,7 +37,7 @@ export function createEditor(
       'Mod-Alt-c': ({ editor }) => toggleCodeBlock(editor),
     }),
     addProseMirrorPlugins: () => [
-      createNodeViewsPlugin(channel, resources),
+      createNodeViewsPlugin(services),
       createPendingMathPlugin(),
       createInputHandlersPlugin(channel),
       createPastePlugin(channel),

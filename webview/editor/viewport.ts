@@ -6,6 +6,7 @@ import { collapseWhitespace } from '@/domain/text/normalizeText';
 import { findAncestor, findBlocks, hasType } from './document/documentQueries';
 import { serializeNode } from './document/serializeNode';
 import { getEditedMath } from './plugins/mathEditing';
+import { renderBlockAt } from './virtualization/renderRequests';
 
 /** The space kept between the caret and the edges of the visible area, in CSS pixels. */
 const CARET_MARGIN = 28;
@@ -29,6 +30,7 @@ export function revealChart(view: EditorView): void {
 }
 
 export function revealBlock(view: EditorView, position: number): void {
+  renderBlockAt(view, position);
   const element = view.nodeDOM(position);
   if (element instanceof Element)
     window.scrollBy(0, element.getBoundingClientRect().top - HEADING_MARGIN);

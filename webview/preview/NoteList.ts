@@ -1,11 +1,10 @@
-import type { EditorResource } from '@/domain/bridge/editorResource';
 import type { NoteListContent, NoteListTarget } from '@/domain/bridge/previewMessages';
-import type { LibraryName } from '@/domain/document/libraries';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 
-import { postMessage, requestResource } from './appChannel';
+import { postMessage } from './appChannel';
 import { NoteSection } from './NoteSection';
-import { applyAppearance } from '../renderer/pageStyles';
+import type { NoteView } from './NoteView';
+import { FormulaQueue } from '../renderer/FormulaQueue';
 
 /** A note is rendered while it is within two viewport heights of the viewport. */
 const RENDER_MARGIN = '200% 0px';
@@ -22,6 +21,8 @@ export class NoteList {
   private sections = new Map<string, NoteSection>();
   private pendingTarget: NoteListTarget | null = null;
   private readonly heights = new WeakMap<Element, number>();
+  /** The queue has already compensated for the heights that it changed. */
+  private readonly formulaQueue = new FormulaQueue(() => this.recordHeights());
 
   private readonly observers = [
     new IntersectionObserver((entries) => this.updateLoadedSections(entries), {
@@ -35,14 +36,12 @@ export class NoteList {
     new ResizeObserver(() => this.preserveScrollPosition()),
   ];
 
-  update({ entries, color, appearance }: NoteListContent): void {
-    applyAppearance(appearance);
-    requestResource({ type: 'font', fontId: appearance.fontId });
+  update({ entries, color }: NoteListContent): void {
     document.body.style.setProperty('--module-color', `var(--color-${color})`);
 
     const sections = new Map<string, NoteSection>();
     for (const entry of entries) {
-      const section = this.sections.get(entry.noteId) ?? new NoteSection(entry);
+      const section = this.sections.get(entry.noteId) ?? new NoteSection(entry, this.formulaQueue);
       section.update(entry);
       sections.set(entry.noteId, section);
       for (const observer of this.observers) observer.observe(section.element);
@@ -59,15 +58,8 @@ export class NoteList {
     this.pendingTarget = null;
   }
 
-  receiveResource(resource: EditorResource): void {
-    if (resource.type === 'library') this.renderEmbeds(resource.name);
-    if (resource.type !== 'image') return;
-    for (const section of this.sections.values())
-      section.receiveImage(resource.assetId, resource.dataUri);
-  }
-
-  renderEmbeds(libraryName: LibraryName): void {
-    for (const section of this.sections.values()) section.renderEmbeds(libraryName);
+  listViews(): NoteView[] {
+    return [...this.sections.values()].map(({ view }) => view);
   }
 
   /** Scrolls to the note at once, which loads it, and to its heading when the body arrives. */
@@ -86,9 +78,15 @@ export class NoteList {
       const previousHeight = this.heights.get(element) ?? height;
       const previousBottom = top - heightChange + previousHeight;
       if (previousBottom < 1) heightChange += height - previousHeight;
-      this.heights.set(element, height);
     }
+    this.recordHeights();
     if (heightChange !== 0) window.scrollBy(0, heightChange);
+  }
+
+  private recordHeights(): void {
+    for (const { element } of this.sections.values()) {
+      this.heights.set(element, element.getBoundingClientRect().height);
+    }
   }
 
   private updateLoadedSections(entries: IntersectionObserverEntry[]): void {

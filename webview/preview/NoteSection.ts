@@ -2,13 +2,12 @@ import escapeHtml from 'escape-html';
 
 import type { NoteListEntry } from '@/domain/bridge/previewMessages';
 import { getPlainText } from '@/domain/document/documentText';
-import { renderNodeHtml } from '@/domain/document/html/renderNodeHtml';
-import { getRequiredLibraries, type LibraryName } from '@/domain/document/libraries';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { collapseWhitespace } from '@/domain/text/normalizeText';
 
-import { createImageRequest, postMessage, requestFontsAndLibraries } from './appChannel';
-import { getChartWidth, renderEmbedHtml } from '../renderer/renderEmbed';
+import { postMessage } from './appChannel';
+import { NoteView } from './NoteView';
+import type { FormulaQueue } from '../renderer/FormulaQueue';
 
 /** For the height of a note that has not been rendered yet. */
 const ESTIMATED_EM_PER_WORD = 0.25;
@@ -16,14 +15,15 @@ const ESTIMATED_EM_PER_WORD = 0.25;
 /** One note of a `NoteList`. It holds its body only while it is near the viewport. */
 export class NoteSection {
   readonly element = document.createElement('section');
+  readonly view: NoteView;
   private readonly header = document.createElement('header');
   private readonly content = document.createElement('div');
-  private readonly imageSources = new Map<string, string | null | undefined>();
   private body: NoteDocument | null = null;
   private isNearViewport = false;
 
-  constructor(private entry: NoteListEntry) {
+  constructor(private entry: NoteListEntry, formulaQueue: FormulaQueue) {
     const { noteId, wordCount } = entry;
+    this.view = new NoteView(this.content, formulaQueue);
     this.element.id = noteId;
     this.element.className = 'listed-note';
     this.element.append(this.header, this.content);
@@ -50,29 +50,15 @@ export class NoteSection {
     this.isNearViewport = false;
     if (!this.body) return;
     this.content.style.height = `${this.content.getBoundingClientRect().height}px`;
-    this.content.replaceChildren();
-    this.imageSources.clear();
+    this.view.clearNote();
     this.body = null;
   }
 
   receiveBody(body: NoteDocument): void {
     if (!this.isNearViewport) return;
     this.body = body;
-    requestFontsAndLibraries(body);
-    this.renderBody();
-  }
-
-  receiveImage(assetId: string, dataUri: string | null): void {
-    if (!this.imageSources.has(assetId)) return;
-    this.imageSources.set(assetId, dataUri);
-    if (dataUri === null) return this.renderBody();
-    for (const image of this.content.querySelectorAll('img')) {
-      if (image.dataset.assetId === assetId) image.src = dataUri;
-    }
-  }
-
-  renderEmbeds(libraryName: LibraryName): void {
-    if (this.body && getRequiredLibraries(this.body).includes(libraryName)) this.renderBody();
+    this.view.showNote({ body });
+    this.content.style.height = '';
   }
 
   /** Returns `undefined` while the body is not loaded. */
@@ -83,23 +69,5 @@ export class NoteSection {
       (heading) => collapseWhitespace(getPlainText(heading)) === text,
     );
     return this.content.querySelectorAll('.note > :is(h1, h2, h3)')[index];
-  }
-
-  private getImageSource(assetId: string): string | null | undefined {
-    if (!this.imageSources.has(assetId)) {
-      this.imageSources.set(assetId, undefined);
-      postMessage({ type: 'resourceRequested', request: createImageRequest(assetId) });
-    }
-    return this.imageSources.get(assetId);
-  }
-
-  private renderBody(): void {
-    if (!this.body) return;
-    const chartWidth = getChartWidth();
-    this.content.innerHTML = renderNodeHtml(this.body, {
-      getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
-      getImageSource: (assetId) => this.getImageSource(assetId),
-    });
-    this.content.style.height = '';
   }
 }

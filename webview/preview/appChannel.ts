@@ -27,6 +27,7 @@ export function requestFontsAndLibraries(body: NoteDocument): void {
   for (const name of getRequiredLibraries(body)) requestResource({ type: 'library', name });
 }
 
-export function createImageRequest(assetId: string): EditorResourceRequest {
-  return { type: 'image', assetId, maxWidth: Math.ceil(getNoteWidth() * devicePixelRatio) };
+export function requestImage(assetId: string): void {
+  const maxWidth = Math.ceil(getNoteWidth() * devicePixelRatio);
+  postMessage({ type: 'resourceRequested', request: { type: 'image', assetId, maxWidth } });
 }

@@ -1,58 +1,41 @@
 // The read-only page for a note or a list of notes. It also renders the charts and maths of a PDF.
 import type { EditorResource } from '@/domain/bridge/editorResource';
-import type { PreviewAppMessage, PreviewContent } from '@/domain/bridge/previewMessages';
-import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
+import type { FlashcardPresentation, PreviewAppMessage } from '@/domain/bridge/previewMessages';
 import type { DocumentNode } from '@/domain/document/noteDocument';
+import type { NoteAppearance } from '@/theme/noteAppearance';
 
-import {
-  createImageRequest,
-  postMessage,
-  requestFontsAndLibraries,
-  requestResource,
-} from './appChannel';
+import { postMessage, requestResource } from './appChannel';
 import { NoteList } from './NoteList';
+import { NoteView } from './NoteView';
 import { presentFlashcard } from './presentFlashcard';
+import { FormulaQueue } from '../renderer/FormulaQueue';
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';
 import { renderPrintedEmbedHtml } from '../renderer/printEmbed';
-import { getChartWidth, renderEmbedHtml, subscribeToChartWidth } from '../renderer/renderEmbed';
-
-/** Resources that arrive within this interval share one render. */
-const RENDER_DELAY_MS = 30;
+import { subscribeToChartWidth } from '../renderer/renderEmbed';
 
 const noteList = new NoteList();
-const imageSources = new Map<string, string | null>();
-let content: PreviewContent | undefined;
-let renderTimeoutId: number | undefined;
+const singleNoteView = new NoteView(document.body, new FormulaQueue(updateFlashcard));
+let flashcard: FlashcardPresentation | undefined;
 
-function getImageSource(assetId: string): string | null | undefined {
-  requestResource(createImageRequest(assetId));
-  return imageSources.get(assetId);
+function updateFlashcard(): void {
+  if (flashcard) presentFlashcard(flashcard);
 }
 
-function renderContent(): void {
-  if (!content) return;
-  const { appearance, body } = content;
+function listViews(): NoteView[] {
+  return [singleNoteView, ...noteList.listViews()];
+}
+
+function setAppearance(appearance: NoteAppearance): void {
   applyAppearance(appearance);
   requestResource({ type: 'font', fontId: appearance.fontId });
-  requestFontsAndLibraries(body);
-  const chartWidth = getChartWidth();
-  document.body.innerHTML = renderNoteHtml(content, {
-    getEmbedHtml: (node) => renderEmbedHtml(node, chartWidth),
-    getImageSource,
-  });
-  if (content.flashcard) presentFlashcard(content.flashcard);
 }
 
-function installResource(resource: EditorResource): void {
-  if (resource.type === 'font') {
-    installFonts(resource.files);
-    return;
-  }
+function receiveResource(resource: EditorResource): void {
+  if (resource.type === 'font') return installFonts(resource.files);
   if (resource.type === 'library') installLibrary(resource.script);
-  else imageSources.set(resource.assetId, resource.dataUri);
-  window.clearTimeout(renderTimeoutId);
-  renderTimeoutId = window.setTimeout(renderContent, RENDER_DELAY_MS);
+  for (const view of listViews()) view.receiveResource(resource);
+  updateFlashcard();
 }
 
 async function renderEmbeds(nodes: readonly DocumentNode[]): Promise<void> {
@@ -64,10 +47,13 @@ async function renderEmbeds(nodes: readonly DocumentNode[]): Promise<void> {
 function handleMessage(message: PreviewAppMessage): void {
   switch (message.type) {
     case 'show':
-      content = message.content;
-      renderContent();
+      setAppearance(message.content.appearance);
+      singleNoteView.showNote(message.content);
+      flashcard = message.content.flashcard;
+      updateFlashcard();
       break;
     case 'showNoteList':
+      setAppearance(message.content.appearance);
       noteList.update(message.content);
       break;
     case 'noteBody':
@@ -77,8 +63,7 @@ function handleMessage(message: PreviewAppMessage): void {
       noteList.revealTarget(message.target);
       break;
     case 'resource':
-      installResource(message.resource);
-      noteList.receiveResource(message.resource);
+      receiveResource(message.resource);
       break;
     case 'renderEmbeds':
       message.libraryScripts.forEach(installLibrary);
@@ -99,6 +84,5 @@ document.addEventListener('click', (event) => {
   event.preventDefault();
   postMessage({ type: 'linkPressed', href: link.href });
 });
-subscribeToChartWidth(renderContent);
-subscribeToChartWidth(() => noteList.renderEmbeds('chart'));
+subscribeToChartWidth(() => listViews().forEach((view) => view.resizeCharts()));
 postMessage({ type: 'ready' });

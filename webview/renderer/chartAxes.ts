@@ -92,7 +92,7 @@ export function getCategoryXAxis(layout: ChartLayout): XAXisComponentOption {
     axisTick: { show: false },
     axisLabel: {
       ...getLabelStyle(layout),
-      interval: 0,
+      interval: layout.labelStep - 1,
       hideOverlap: true,
       rotate: layout.labelRotationDegrees,
     },

@@ -34,6 +34,8 @@ interface CategoryLayout {
   categoryLabels: string[];
   labelRotationDegrees: number;
   labelHeight: number;
+  /** 2 if only every second label has room. */
+  labelStep: number;
 }
 
 export interface ChartLayout extends CategoryLayout {
@@ -58,7 +60,12 @@ function createTextMeasurer(font: string): MeasureText {
   const context = document.createElement('canvas').getContext('2d');
   if (!context) throw new Error('canvas must provide a 2d context');
   context.font = font;
-  return (text) => context.measureText(text.trimEnd()).width;
+  const widthCache = new Map<string, number>();
+  return (text) => {
+    const width = widthCache.get(text) ?? context.measureText(text.trimEnd()).width;
+    widthCache.set(text, width);
+    return width;
+  };
 }
 
 /** A word that is wider than `maxWidth` stays whole. */
@@ -105,7 +112,8 @@ function layOutCategories(
     };
   }
 
-  const availableWidth = bandWidth - LABEL_GAP_EM * fontSize;
+  const labelGap = LABEL_GAP_EM * fontSize;
+  const availableWidth = bandWidth - labelGap;
   const horizontal = wrapLabels(availableWidth);
   const fitsHorizontally =
     horizontal.width <= availableWidth &&
@@ -115,17 +123,18 @@ function layOutCategories(
       categoryLabels: horizontal.categoryLabels,
       labelRotationDegrees: 0,
       labelHeight: horizontal.height,
+      labelStep: fitsHorizontally ? 1 : Math.ceil((horizontal.width + labelGap) / bandWidth),
     };
   }
 
   const rotated = wrapLabels(ROTATED_LABEL_WIDTH_EM * fontSize);
   if (rotated.height <= availableWidth * Math.SQRT1_2) {
     const labelHeight = (rotated.width + rotated.height) * Math.SQRT1_2;
-    return { categoryLabels: rotated.categoryLabels, labelRotationDegrees: 45, labelHeight };
+    return { categoryLabels: rotated.categoryLabels, labelRotationDegrees: 45, labelHeight, labelStep: 1 };
   }
-  const { categoryLabels, width } =
+  const { categoryLabels, width, height } =
     rotated.height <= availableWidth ? rotated : wrapLabels(Infinity);
-  return { categoryLabels, labelRotationDegrees: 90, labelHeight: width };
+  return { categoryLabels, labelRotationDegrees: 90, labelHeight: width, labelStep: Math.ceil(height / bandWidth) };
 }
 
 function getAxisText(chart: Chart): { xTitle: string; yTitle: string; categories: string[] } {

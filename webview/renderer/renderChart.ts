@@ -16,15 +16,14 @@ function renderLegendEntries(chart: Chart): string {
   return entries.join('');
 }
 
-function renderPlot(chart: Chart, containerWidth: number): string {
+function renderPlot(chart: Chart, containerWidth: number, isPlotEmpty: boolean): string {
   const layout = layOutChart(chart, containerWidth);
-  const svg = window.renderChartSvg?.(chart, layout);
+  const svg = isPlotEmpty ? '' : window.renderChartSvg?.(chart, layout);
   const label = escapeHtml(describeChart(chart));
   return `<div class="chart-plot" role="img" aria-label="${label}" style="height:${layout.height}px">${svg ?? ''}</div>`;
 }
 
-function renderPlotWithLegend(chart: Chart, width: number): string {
-  const plot = renderPlot(chart, width);
+function addLegend(chart: Chart, plot: string): string {
   const entries = renderLegendEntries(chart);
   if (chart.type !== 'pie')
     return `<div class="chart-legend" aria-hidden="true">${entries}</div>${plot}`;
@@ -39,12 +38,13 @@ function renderOmittedTotals(names: readonly string[]): string {
 
 /**
  * Returns the content of a chart card: the legend and plot, or the reason that `source` cannot be
- * charted. The plot is empty, at its final height, until the chart library is installed.
+ * charted. With `isPlotEmpty`, or without the chart library, the plot has only its final height.
  */
-export function renderChartHtml(source: ChartSource, width: number): string {
+export function renderChartHtml(source: ChartSource, width: number, { isPlotEmpty = false } = {}): string {
   try {
     const chart = buildChart(source);
-    return renderPlotWithLegend(chart, width) + renderOmittedTotals(chart.omittedTotals);
+    const plot = renderPlot(chart, width, isPlotEmpty);
+    return addLegend(chart, plot) + renderOmittedTotals(chart.omittedTotals);
   } catch (error) {
     if (!(error instanceof UserFacingError)) throw error;
     return `<div class="chart-message"><strong>No chart yet</strong>${escapeHtml(error.userMessage)}</div>`;

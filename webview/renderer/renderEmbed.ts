@@ -3,7 +3,7 @@ import { getLatex } from '@/domain/document/nodeAttributes';
 import type { DocumentNode } from '@/domain/document/noteDocument';
 
 import { renderChartHtml } from './renderChart';
-import { renderMathHtml } from './renderMath';
+import { renderMathHtml, renderMathSource } from './renderMath';
 
 // These repeat page.css and charts.css, because a chart is rendered before its element exists.
 const MAX_NOTE_WIDTH = 704;
@@ -39,4 +39,12 @@ export function renderEmbedHtml(node: DocumentNode, chartWidth: number): string 
   return chartSource
     ? renderChartHtml(chartSource, chartWidth)
     : renderMathHtml(getLatex(node), node.type === 'blockMath');
+}
+
+/** Returns what stands for `renderEmbedHtml` until it runs: an empty plot, or a formula's source. */
+export function renderEmbedPlaceholderHtml(node: DocumentNode, chartWidth: number): string {
+  const chartSource = getChartSource(node);
+  return chartSource
+    ? renderChartHtml(chartSource, chartWidth, { isPlotEmpty: true })
+    : renderMathSource(getLatex(node));
 }

@@ -51,7 +51,7 @@ export function isEmptyColumn({ cells }: Column): boolean {
 }
 
 export function createColumnError(heading: string, reason: string): UserFacingError {
-  return new UserFacingError('column cannot be charted', {
+  return new UserFacingError('column cells are not valid for the chart type', {
     userMessage: `The “${heading}” column ${reason}`,
   });
 }

@@ -7,6 +7,20 @@ export function createParagraph(text = ''): DocumentNode {
   return text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' };
 }
 
+/** The first of `rows` holds the headings. */
+export function createTable(rows: readonly string[][]): DocumentNode {
+  return {
+    type: 'table',
+    content: rows.map((cells, rowIndex) => ({
+      type: 'tableRow',
+      content: cells.map((cell) => ({
+        type: rowIndex === 0 ? 'tableHeader' : 'tableCell',
+        content: [createParagraph(cell)],
+      })),
+    })),
+  };
+}
+
 function createFlashcardSide(content: DocumentNode[], prompt: string): DocumentNode {
   const paragraph: DocumentNode = { type: 'paragraph', attrs: { prompt } };
   return {

@@ -1,5 +1,5 @@
 import { describeDeletedNodes, getDeletedNodeTitle } from './describeDeletedNodes';
-import { createTable } from '../document/paste/parsePastedText';
+import { createTable } from '../document/documentContent';
 
 it.each([
   [['table'], 'Table'],

@@ -41,9 +41,16 @@ for (const [format, html] of [
     await editor.pasteContent({ text: '- **Aspirin** :: COX\n- std::vector', html });
 
     expect(await editor.getMarkdown()).toBe('**Aspirin** :: COX\n\n- std::vector');
-    expect(await listIds(editor)).toEqual([NEW_ID]);
   });
 }
+
+test('gives an id to a pasted flashcard', async ({ editor }) => {
+  await editor.openDocument();
+
+  await editor.pasteContent({ text: 'Aspirin :: COX', html: '<b>Aspirin</b> :: COX' });
+
+  expect(await listIds(editor)).toEqual([NEW_ID]);
+});
 
 test('restores a typed separator on Backspace', async ({ editor }) => {
   await editor.openDocument();

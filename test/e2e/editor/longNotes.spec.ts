@@ -132,6 +132,18 @@ test.describe('while writing in the middle of a long note', () => {
     await expect(page.getByText('Paragraph 20.')).toBeInViewport();
   });
 
+  test('keeps distant blocks hidden during Find', async ({ editor, page }) => {
+    await editor.sendMessage({ type: 'find', text: 'Paragraph 20.', offset: 0 });
+
+    expect(await page.getByText('Paragraph 250.').isHidden()).toBe(true);
+  });
+
+  test('scrolls to a hidden block of the outline', async ({ editor, page }) => {
+    await editor.sendMessage({ type: 'revealBlock', blockIndex: 250 });
+
+    await expect(page.getByText('Paragraph 255.')).toBeInViewport();
+  });
+
   test('returns to the caret on typing after a scroll', async ({ editor, page }) => {
     await scrollPage(page, 0);
 

@@ -8,6 +8,29 @@ test('typesets a formula once the library arrives', async ({ editor }) => {
   await expect(editor.note.locator('.katex')).toBeVisible();
 });
 
+test.describe('a note with many formulas', () => {
+  const FORMULAS = '$$\\frac{a}{b}$$\n\n'.repeat(40);
+
+  test('typesets every formula', async ({ editor }) => {
+    await editor.openDocument(FORMULAS);
+
+    await editor.answerResourceRequests();
+
+    await expect(editor.note.locator('.katex')).toHaveCount(40);
+  });
+
+  test('keeps its position without the browser’s scroll anchoring', async ({ editor, page }) => {
+    await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+    const options = { headingText: 'Proof', shouldFocus: false };
+    await editor.openDocument([FORMULAS, '## Proof', FORMULAS], options);
+
+    await editor.answerResourceRequests();
+    await expect(editor.note.locator('.math-source')).toHaveCount(0);
+
+    await expect(page.getByText('Proof')).toBeInViewport();
+  });
+});
+
 test('asks the app to edit a tapped formula', async ({ editor, page }) => {
   await editor.openDocument('Area $r^2$');
 

@@ -169,18 +169,18 @@ test.describe('active content', () => {
     <iframe src="https://example.test/frame"></iframe><link rel="stylesheet" href="https://example.test/a.css">
     <p style="background:url(https://example.test/b.png)"><a href="javascript:window.hasRun = true">text</a></p>`;
 
-  /** Answers every request locally, and returns the array that collects their URLs. */
-  async function interceptRequests(page) {
-    const urls = [];
+  let requestedUrls;
+
+  // Answers every request locally.
+  test.beforeEach(async ({ page }) => {
+    requestedUrls = [];
     await page.route('**', (route) => {
-      urls.push(route.request().url());
+      requestedUrls.push(route.request().url());
       return route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' } });
     });
-    return urls;
-  }
+  });
 
-  test('pastes only the inert text', async ({ editor, page }) => {
-    const requestedUrls = await interceptRequests(page);
+  test('pastes only the inert text', async ({ editor }) => {
     await editor.openDocument();
 
     await editor.pasteContent({ text: 'Safe text', html: HTML });
@@ -188,12 +188,26 @@ test.describe('active content', () => {
     expect(await editor.getMarkdown()).toBe(
       '## Safe\n\n[Picture](https://example.test/a.png)\n\ntext',
     );
+  });
+
+  test('runs no pasted script', async ({ editor, page }) => {
+    await editor.openDocument();
+
+    await editor.pasteContent({ text: 'Safe text', html: HTML });
+
     expect(await page.evaluate(() => window.hasRun)).toBeUndefined();
+  });
+
+  test('requests no pasted URL', async ({ editor }) => {
+    await editor.openDocument();
+
+    await editor.pasteContent({ text: 'Safe text', html: HTML });
+    await editor.waitForMessage('change');
+
     expect(requestedUrls).toEqual([]);
   });
 
   test('blocks network requests by policy', async ({ editor, page }) => {
-    await interceptRequests(page);
     await editor.openDocument();
 
     const response = page.evaluate(() => fetch('https://example.test/'));

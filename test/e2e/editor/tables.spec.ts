@@ -187,6 +187,18 @@ test.describe('charts', () => {
     await expect(editor.note.locator('svg').getByText('Cost')).toBeVisible();
   });
 
+  test('shows an edit that was made while it was far from the viewport', async ({ editor }) => {
+    await editor.openDocument(`${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(80)}\n<!-- chart: bar -->`);
+    await editor.answerResourceRequests();
+    await editor.selectText('Price');
+    await editor.typeText('Cost');
+    await expect(editor.note.locator('.chart-plot')).toBeEmpty();
+
+    await editor.note.locator('.chart').scrollIntoViewIfNeeded();
+
+    await expect(editor.note.locator('svg').getByText('Cost')).toBeVisible();
+  });
+
   test('enlarges its labels with the text size', async ({ editor }) => {
     await editor.openDocument([CHARTED_TABLE]);
     await editor.answerResourceRequests();

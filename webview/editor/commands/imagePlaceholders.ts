@@ -10,14 +10,14 @@ import { moveCaretToParagraph } from '../document/insertBlocks';
 /** "[Picture 2]" */
 const PLACEHOLDER_PATTERN = /\[Picture (\d{1,9})\]/g;
 
-export function formatPlaceholder(number: number): string {
-  return `[Picture ${number}]`;
+export function formatPlaceholder(imageNumber: number): string {
+  return `[Picture ${imageNumber}]`;
 }
 
 /** Returns a number above that of every placeholder in `doc`. */
 export function getNextPlaceholderNumber(doc: Node): number {
   const matches = [...doc.textContent.matchAll(PLACEHOLDER_PATTERN)];
-  return matches.reduce((maximum, [, number]) => Math.max(maximum, Number(number)), 0) + 1;
+  return matches.reduce((maximum, [, digits]) => Math.max(maximum, Number(digits)), 0) + 1;
 }
 
 /** Does nothing if the student has removed `placeholder`, for example by undoing the paste. */

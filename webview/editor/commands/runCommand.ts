@@ -5,7 +5,7 @@ import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
 import type { DocumentNode, MarkType } from '@/domain/document/noteDocument';
-import { createTable } from '@/domain/document/paste/parsePastedText';
+import { createTable } from '@/domain/document/documentContent';
 
 import { setChartType, setChosenRoles, setColumnRole, setTotalsIncluded } from './chartCommands';
 import { setCodeBlock, toggleInlineCode } from './codeCommands';

@@ -5,6 +5,13 @@ import { ReplaceStep, type Step } from '@tiptap/pm/transform';
 
 import type { NodeType } from '@/domain/document/noteDocument';
 
+/** In ProseMirror positions, which are roughly characters: about 5,000 words. */
+const MIN_LONG_DOCUMENT_SIZE = 30_000;
+
+export function isLongDocument(doc: Node): boolean {
+  return doc.content.size >= MIN_LONG_DOCUMENT_SIZE;
+}
+
 export function hasType(node: Node | null | undefined, ...types: readonly NodeType[]): boolean {
   return types.some((type) => type === node?.type.name);
 }

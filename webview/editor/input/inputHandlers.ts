@@ -8,7 +8,7 @@ import { convertPendingMath } from './inputRules';
 import type { AppChannel } from '../bridge/AppChannel';
 import { goToCellBelow } from '../commands/tableCommands';
 import { moveCaretAfterSelection } from '../document/insertBlocks';
-import { renderAllBlocks } from '../virtualization/renderAllBlocks';
+import { renderAllBlocks } from '../virtualization/renderRequests';
 
 function getLinkHref({ target }: MouseEvent): string | null {
   return target instanceof Element ? (target.closest('a')?.getAttribute('href') ?? null) : null;

@@ -2,9 +2,10 @@ import { DOMParser as SchemaParser, Fragment, type Node } from '@tiptap/pm/model
 import type { EditorState } from '@tiptap/pm/state';
 import { isInTable } from '@tiptap/pm/tables';
 
+import { createTable } from '@/domain/document/documentContent';
 import { assertNestingDepth, assertTextSize } from '@/domain/document/inputLimits';
 import { convertPastedFlashcards } from '@/domain/document/paste/convertPastedFlashcards';
-import { createTable, parsePastedText } from '@/domain/document/paste/parsePastedText';
+import { parsePastedText } from '@/domain/document/paste/parsePastedText';
 import { parseSingleRowOrColumn } from '@/domain/document/paste/spreadsheetCells';
 
 import { normalizeHtml } from './normalizeHtml';
@@ -98,7 +99,7 @@ function convertFlashcardBlocks({ content }: Fragment): Fragment {
 }
 
 /**
- * Returns the content to insert in `doc`, or null for what ProseMirror pastes exactly: its own
+ * Returns the content to insert in `state`, or null for what ProseMirror pastes exactly: its own
  * HTML, and an unformatted phrase. Throws a `UserFacingError` past the size or nesting limit.
  */
 export function parseClipboard(

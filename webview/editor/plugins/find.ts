@@ -4,6 +4,7 @@ import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { AppChannel } from '../bridge/AppChannel';
 import { type FindMatch, findMatches, findMatchIndex } from '../document/findMatches';
+import { renderBlockAt } from '../virtualization/renderRequests';
 
 /** One letter can match 50,000 times in a long note, so only the nearby matches are highlighted. */
 const MAX_HIGHLIGHT_DISTANCE = 300;
@@ -15,14 +16,15 @@ interface FindRequest {
 
 interface FindState {
   request: FindRequest;
-  matchCount: number;
+  /** Their positions are stale during a composition. */
+  matches: FindMatch[];
   activeIndex: number;
   decorations: DecorationSet;
 }
 
 const INITIAL_STATE: FindState = {
   request: { text: '', activeIndex: 0 },
-  matchCount: 0,
+  matches: [],
   activeIndex: 0,
   decorations: DecorationSet.empty,
 };
@@ -31,10 +33,6 @@ const findKey = new PluginKey<FindState>('find');
 
 function getFindState(state: EditorState): FindState {
   return findKey.getState(state) ?? INITIAL_STATE;
-}
-
-export function isFindActive(state: EditorState): boolean {
-  return getFindState(state).request.text !== '';
 }
 
 function createDecoration({ from, to, isNode }: FindMatch, isActive: boolean): Decoration {
@@ -50,7 +48,7 @@ function createFindState(doc: Node, request: FindRequest): FindState {
     .map((match) => createDecoration(match, match === matches[activeIndex]));
   return {
     request,
-    matchCount: matches.length,
+    matches,
     activeIndex,
     decorations: DecorationSet.create(doc, decorations),
   };
@@ -75,10 +73,10 @@ export function createFindPlugin(channel: AppChannel): Plugin {
     props: { decorations: (state) => getFindState(state).decorations },
     view: () => ({
       update: ({ state }, previousState) => {
-        const { request, matchCount, activeIndex } = getFindState(state);
+        const { request, matches, activeIndex } = getFindState(state);
         const previous = getFindState(previousState);
-        if (request === previous.request && matchCount === previous.matchCount) return;
-        channel.send({ type: 'findResult', matchCount, activeIndex });
+        if (request === previous.request && matches.length === previous.matches.length) return;
+        channel.send({ type: 'findResult', matchCount: matches.length, activeIndex });
       },
     }),
   });
@@ -86,6 +84,10 @@ export function createFindPlugin(channel: AppChannel): Plugin {
 
 function showMatch(view: EditorView, request: FindRequest): void {
   view.dispatch(view.state.tr.setMeta(findKey, request));
+  const { matches, activeIndex } = getFindState(view.state);
+  const activeMatch = matches[activeIndex];
+  if (!activeMatch) return;
+  renderBlockAt(view, activeMatch.from);
   view.dom.querySelector('.find-match.is-active')?.scrollIntoView({ block: 'center' });
 }
 
@@ -98,7 +100,8 @@ export function findText(view: EditorView, text: string, textOffset: number): vo
 
 /** Moves to the next or previous match, wrapping around at the ends. */
 export function moveActiveMatch(view: EditorView, offset: 1 | -1): void {
-  const { request, matchCount, activeIndex } = getFindState(view.state);
+  const { request, matches, activeIndex } = getFindState(view.state);
+  const matchCount = matches.length;
   if (matchCount === 0) return;
   showMatch(view, { ...request, activeIndex: (activeIndex + offset + matchCount) % matchCount });
 }

@@ -16,10 +16,10 @@ import type { AppChannel } from '../bridge/AppChannel';
 import { hasType } from '../document/documentQueries';
 import { moveCaretAfterSelection, moveCaretToParagraph } from '../document/insertBlocks';
 
-/** The state is the position of the formula that the app's sheet is editing. */
 const mathEditingKey = new PluginKey<MathEditingState>('mathEditing');
 
 interface MathEditingState {
+  /** Of the formula that the app's sheet is editing. */
   position: number | null;
   /** Increases with each tap or insertion that needs the sheet. */
   requestCount: number;

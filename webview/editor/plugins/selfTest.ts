@@ -6,6 +6,7 @@ import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 import type { AppChannel } from '../bridge/AppChannel';
 import { hasType } from '../document/documentQueries';
 import { createButton, createElement } from '../dom/elements';
+import { renderAllBlocks } from '../virtualization/renderRequests';
 
 const DEFAULT_CUE = 'What do you remember?';
 
@@ -121,6 +122,9 @@ export function setSelfTest(view: EditorView, isEnabled: boolean): void {
   if (isEnabled) {
     view.dom.blur();
     window.scrollTo(0, 0);
+  } else {
+    // The hidden sections were measured with no height.
+    renderAllBlocks(view);
   }
   view.dispatch(view.state.tr.setMeta(selfTestKey, isEnabled ? [] : null));
 }

@@ -7,7 +7,7 @@ import type { TodoTag } from '@/domain/bridge/appMessage';
 import type { AppChannel } from '../bridge/AppChannel';
 import { findBlocks, hasBlockChange } from '../document/documentQueries';
 import { createButton } from '../dom/elements';
-import { renderAllBlocks } from '../virtualization/renderAllBlocks';
+import { renderAllBlocks } from '../virtualization/renderRequests';
 
 interface TodoTagsState {
   tags: TodoTag[];

@@ -4,6 +4,9 @@ import type { WeekDirection } from '@/domain/module-notes/moduleWeeks';
 import type { AppChannel } from '../bridge/AppChannel';
 import { createButton, createElement } from '../dom/elements';
 
+/** "Spring, " and then "Week 4" of "Spring, Week 4". */
+const WEEK_LABEL_PART_PATTERN = /^.+, |.+/g;
+
 function createWeekArrow(
   channel: AppChannel,
   direction: WeekDirection,
@@ -52,7 +55,7 @@ export class HeaderView {
     this.moduleTag.textContent = header.moduleCode;
     this.moduleTag.style.color = `var(--color-${header.moduleColor})`;
     this.moduleTag.style.background = `var(--color-${header.moduleColor}-tint)`;
-    const labelParts = header.weekLabel.match(/^.+, |.+/g) ?? [];
+    const labelParts = header.weekLabel.match(WEEK_LABEL_PART_PATTERN) ?? [];
     this.weekLabel.replaceChildren(...labelParts.map((part) => createElement('span', '', part)));
     this.previousButton.disabled = !header.hasPreviousWeek;
     this.nextButton.disabled = !header.hasNextWeek;

@@ -9,6 +9,7 @@ import { getChartSource } from '@/domain/document/getChartSource';
 
 import type { NodeViewProps } from './NodeViewProps';
 import { getChartFontSize } from '../../renderer/chartLayout';
+import { observeNearViewport } from '../../renderer/observeNearViewport';
 import { renderChartHtml } from '../../renderer/renderChart';
 import { getChartWidth } from '../../renderer/renderEmbed';
 import { findAncestor } from '../document/documentQueries';
@@ -20,7 +21,7 @@ const RENDER_DELAY_MS = 150;
 /** By then the chart menu has opened and shortened the page. */
 const MENU_OPENING_DELAY_MS = 400;
 
-/** A table that scrolls sideways, with its live chart below. */
+/** A table that scrolls sideways, with its live chart below. The plot is drawn only near the viewport. */
 export class TableView implements NodeView {
   readonly dom: HTMLElement;
   readonly contentDOM = createElement('tbody');
@@ -29,7 +30,12 @@ export class TableView implements NodeView {
   private readonly chartContent = createElement('div', 'chart-content');
   private readonly chart = createElement('figure', 'chart', this.typeButton, this.chartContent);
   private readonly resizeObserver = new ResizeObserver(() => this.handleChartResize());
+  private readonly viewportObserver = observeNearViewport(this.chart, (isNearViewport) => {
+    this.isChartNearViewport = isNearViewport;
+    this.fillEmptyPlot();
+  });
   private node: Node;
+  private isChartNearViewport = false;
   private chartWidth = 0;
   private chartFontSize = 0;
   private renderTimer: number | undefined;
@@ -72,6 +78,7 @@ export class TableView implements NodeView {
   destroy(): void {
     window.clearTimeout(this.renderTimer);
     this.resizeObserver.disconnect();
+    this.viewportObserver.disconnect();
   }
 
   private get chartType(): ChartType | null {
@@ -82,6 +89,10 @@ export class TableView implements NodeView {
     const isStale =
       getChartWidth() !== this.chartWidth || getChartFontSize() !== this.chartFontSize;
     if (isStale) this.scheduleRender();
+  }
+
+  private fillEmptyPlot(): void {
+    if (this.isChartNearViewport && this.chart.querySelector('.chart-plot:empty')) this.render();
   }
 
   private scheduleRender(): void {
@@ -101,10 +112,10 @@ export class TableView implements NodeView {
     if (!this.chart.parentNode) this.dom.append(this.chart);
     this.typeButton.textContent = CHART_TYPE_LABELS[source.type];
     this.typeButton.ariaLabel = `Chart type: ${CHART_TYPE_LABELS[source.type]}`;
-    this.props.resources.loadLibrary('chart', () => this.render());
+    this.props.resources.loadLibrary('chart', () => this.fillEmptyPlot());
     this.chartWidth = getChartWidth();
     this.chartFontSize = getChartFontSize();
-    this.chartContent.innerHTML = renderChartHtml(source, this.chartWidth);
+    this.chartContent.innerHTML = renderChartHtml(source, this.chartWidth, { isPlotEmpty: !this.isChartNearViewport });
   }
 
   private selectTable(): void {

@@ -4,6 +4,7 @@ import type { NodeView } from '@tiptap/pm/view';
 import { formatByteCount } from '@/domain/text/fileText';
 
 import type { NodeViewProps } from './NodeViewProps';
+import { observeNearViewport } from '../../renderer/observeNearViewport';
 import { serializeNode } from '../document/serializeNode';
 import { addPressListener, createElement } from '../dom/elements';
 
@@ -31,7 +32,7 @@ export function createImageView(props: NodeViewProps): NodeView {
   if (width && height) Object.assign(image, { width, height });
   image.ariaHidden = 'true';
   image.draggable = false;
-  const dom = createElement('div', 'picture', image);
+  const dom = createElement('div', 'image', image);
   dom.ariaLabel = alt || 'Picture';
   addAssetPressListener(dom, props);
 
@@ -42,19 +43,15 @@ export function createImageView(props: NodeViewProps): NodeView {
   }
   image.addEventListener('error', showMissingImage);
 
-  const observer = new IntersectionObserver(
-    (entries) => {
-      if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
+  const observer = observeNearViewport(dom, (isNearViewport) => {
+      if (!isNearViewport) return;
       observer.disconnect();
       const maxWidth = Math.ceil(dom.clientWidth * window.devicePixelRatio);
       props.resources.loadImage(assetId, maxWidth, (dataUri) => {
         if (dataUri) image.src = dataUri;
         else showMissingImage();
       });
-    },
-    { root: document, rootMargin: '100% 0px' },
-  );
-  observer.observe(dom);
+  });
   return { dom, destroy: () => observer.disconnect() };
 }
 

@@ -3,21 +3,19 @@ import type { MarkViewConstructor, NodeView, NodeViewConstructor } from '@tiptap
 
 import { createAttachmentView, createImageView } from './assetViews';
 import { createMathView } from './mathView';
-import type { NodeViewProps } from './NodeViewProps';
+import type { NodeViewProps, PageServices } from './NodeViewProps';
 import { TableView } from './TableView';
 import { createTaskItemView } from './taskItemView';
-import type { AppChannel } from '../bridge/AppChannel';
-import type { ResourceLoader } from '../bridge/ResourceLoader';
 import { createElement } from '../dom/elements';
 
 /** Draws the interactive nodes with the markup that ../../renderer/note.css styles. */
-export function createNodeViewsPlugin(channel: AppChannel, resources: ResourceLoader): Plugin {
+export function createNodeViewsPlugin(services: PageServices): Plugin {
   function bindView(createView: (props: NodeViewProps) => NodeView): NodeViewConstructor {
-    return (node, view, getPosition) => createView({ node, view, getPosition, channel, resources });
+    return (node, view, getPosition) => createView({ ...services, node, view, getPosition });
   }
 
   const createFontView: MarkViewConstructor = ({ attrs }) => {
-    resources.loadFont(attrs.fontId);
+    services.resources.loadFont(attrs.fontId);
     const dom = createElement('span');
     dom.dataset.font = attrs.fontId;
     return { dom };

@@ -3,6 +3,7 @@ import type { Node } from '@tiptap/pm/model';
 import type { EditorState } from '@tiptap/pm/state';
 
 import {
+  type BlockRange,
   buildHiddenRangesCss,
   findHiddenRanges,
   type HiddenRange,
@@ -10,7 +11,7 @@ import {
 } from './hiddenRanges';
 import { measureBlocks } from './measureBlocks';
 import { getEdgeRanges, getSelectedRange, type PinnedRangesGetter } from './pinnedRanges';
-import { isRenderAllTransaction, renderAllBlocks } from './renderAllBlocks';
+import { getRequestedRanges, isRenderAllTransaction, renderAllBlocks } from './renderRequests';
 import { setStylesheet } from '../../renderer/pageStyles';
 
 /** The least distance, in CSS pixels, that stays rendered above and below the viewport. */
@@ -83,7 +84,7 @@ export class BlockVirtualizer {
     if (transaction.docChanged) this.setOverscan(TYPING_OVERSCAN);
     if (transaction.docChanged && hasSameBlockIndexes(editor.state, nextState)) return;
     if (isRenderAllTransaction(transaction)) this.discardHeights();
-    this.hideBlocks(nextState);
+    this.hideBlocks(nextState, getRequestedRanges(transaction));
     this.scheduleUpdate();
   };
 
@@ -139,11 +140,12 @@ export class BlockVirtualizer {
     else renderAllBlocks(view);
   }
 
-  private hideBlocks(state: EditorState): void {
+  private hideBlocks(state: EditorState, requestedRanges: BlockRange[] = []): void {
     const heights = state.doc.children.map((block) => this.blockHeights?.get(block));
     const selectedRange = getSelectedRange(state);
     const pinnedRanges = [
       selectedRange,
+      ...requestedRanges,
       ...getEdgeRanges(state),
       ...this.getPluginPinnedRanges(state),
     ];

@@ -2,9 +2,7 @@ import type { Editor } from '@tiptap/core';
 
 import { BlockVirtualizer } from './BlockVirtualizer';
 import type { PinnedRangesGetter } from './pinnedRanges';
-
-/** In ProseMirror positions, which are roughly characters: about 5,000 words. */
-const MIN_VIRTUALIZED_DOCUMENT_SIZE = 30_000;
+import { isLongDocument } from '../document/documentQueries';
 
 /** Runs a `BlockVirtualizer` only while the note is long and no screen reader is enabled. */
 export class VirtualizationController {
@@ -31,8 +29,7 @@ export class VirtualizationController {
   }
 
   private readonly updateVirtualizer = (): void => {
-    const isLongNote = this.editor.state.doc.content.size >= MIN_VIRTUALIZED_DOCUMENT_SIZE;
-    if (isLongNote && !this.isScreenReaderEnabled) {
+    if (isLongDocument(this.editor.state.doc) && !this.isScreenReaderEnabled) {
       this.virtualizer ??= new BlockVirtualizer(this.editor, this.getPluginPinnedRanges);
     } else {
       this.destroyVirtualizer();

@@ -28,10 +28,6 @@
   font-weight: 600;
 }
 
-.chart-type-button:active {
-  opacity: 0.6;
-}
-
 /* Extends the touch target to 44px. */
 .chart-type-button::before {
   content: '';

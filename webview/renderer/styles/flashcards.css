@@ -73,7 +73,7 @@
   padding-inline: 2em;
 }
 
-.flashcard-face .picture img {
+.flashcard-face .image img {
   width: auto;
   max-width: 100%;
   max-height: 55vh;

@@ -1,4 +1,4 @@
-.picture img {
+.image img {
   display: block;
   max-width: 100%;
   height: auto;
@@ -11,7 +11,7 @@
   color: transparent;
 }
 
-.picture.is-missing {
+.image.is-missing {
   --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M5 3h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM6 21l10-10 5 5M7 9a2 2 0 1 0 4 0a2 2 0 1 0-4 0'/%3E%3C/svg%3E");
   display: flex;
   flex-direction: column;
@@ -58,7 +58,7 @@
 }
 
 .attachment::after,
-.picture.is-missing::before {
+.image.is-missing::before {
   content: '';
   width: 22px;
   height: 22px;
@@ -102,6 +102,8 @@
 
 .math-block {
   overflow: auto hidden;
+  /* The browser then skips the formula's many elements when it only moves. */
+  contain: content;
   padding: 0.5em 0;
   text-align: center;
 }

@@ -68,6 +68,7 @@
 
   .math-block {
     overflow: visible;
+    contain: none;
   }
 
   .note .katex {
@@ -93,7 +94,7 @@
     white-space: normal;
   }
 
-  .picture img {
+  .image img {
     max-height: 200mm;
     background: none;
     object-fit: contain;

@@ -93,7 +93,7 @@ function renderTable(table: DocumentNode, resources: HtmlResources): string {
 function renderImage(image: DocumentNode, resources: HtmlResources): string {
   const assetId = getAssetId(image);
   const source = resources.getImageSource(assetId);
-  if (source === null) return '<figure class="picture is-missing">This picture is missing</figure>';
+  if (source === null) return '<figure class="image is-missing">This picture is missing</figure>';
 
   const attributes = Object.entries({
     'data-asset-id': assetId,
@@ -102,7 +102,7 @@ function renderImage(image: DocumentNode, resources: HtmlResources): string {
     width: getNumberAttribute(image, 'width'),
     height: getNumberAttribute(image, 'height'),
   }).flatMap(([name, value]) => (value ? `${name}="${escapeHtml(String(value))}"` : []));
-  return `<figure class="picture"><img ${attributes.join(' ')}></figure>`;
+  return `<figure class="image"><img ${attributes.join(' ')}></figure>`;
 }
 
 function renderAttachment(attachment: DocumentNode): string {

@@ -15,7 +15,7 @@ export interface RenderedNoteHeader {
   weekTitle: string;
 }
 
-interface RenderedNote {
+export interface RenderedNote {
   header?: RenderedNoteHeader;
   /** Set for a note that leaves the app, where a title such as "Break" identifies no week. */
   weekStartDate?: CalendarDate;
