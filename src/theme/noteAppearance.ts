@@ -38,10 +38,10 @@ const SYSTEM_FONTS = 'system-ui, -apple-system, Roboto, sans-serif';
 
 /**
  * Inter's `ccmp` feature searches for a combining mark after every letter, which takes a third of a
- * note's layout time. The range leaves a letter with a combining accent to the system font.
+ * note's layout time. The range leaves a letter with such a mark to the system font.
  */
 const INTER_DESCRIPTORS =
-  'font-feature-settings:"ccmp" 0;unicode-range:U+0-2FF,U+370-10FFFF;';
+  'font-feature-settings:"ccmp" 0;unicode-range:U+0-2FF,U+370-20CF,U+2100-10FFFF;';
 
 /** From this size, a long word can be wider than a phone's line. */
 const MIN_HYPHENATED_FONT_SIZE = 26;

@@ -3,7 +3,7 @@ import { pressButtons } from '../support/pressButtons';
 import { getPrintedHtml, openShareSheet } from '../support/sharingSteps';
 
 function waitForPreview(page) {
-  return page.frameLocator('[title="Note preview"]').locator('.chart svg').waitFor();
+  return page.frameLocator('[title="Note preview"]').locator('.katex').first().waitFor();
 }
 
 async function openRecipientPage(page, { sharePageUrl }) {

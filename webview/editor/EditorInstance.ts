@@ -12,12 +12,7 @@ import { ChangeTracker } from './bridge/ChangeTracker';
 import { getSelectionState } from './bridge/getSelectionState';
 import { createEditTransaction } from './commands/createEditTransaction';
 import { runCommand } from './commands/runCommand';
-import {
-  getEndSelection,
-  isUnansweredPrompt,
-  moveCaretToEnd,
-  moveCaretToParagraph,
-} from './document/insertBlocks';
+import { isUnansweredPrompt, moveCaretToEnd, moveCaretToParagraph } from './document/insertBlocks';
 import { replaceDocument } from './document/replaceDocument';
 import { createDividerPreview } from './plugins/classDivider';
 import { getPluginPinnedRanges } from './plugins/getPluginPinnedRanges';

@@ -171,7 +171,8 @@ export class EditorPage {
     if (message.findText) findText(view, message.findText, message.findOffset);
     const opensAtTop = !message.headingText && !message.shouldFocus && !message.findText;
     // A self-test hides most of the first blocks, so they would not fill the viewport.
-    if (opensAtTop && !message.isSelfTestEnabled && isLongDocument(view.state.doc)) this.deferLaterBlocks();
+    if (opensAtTop && !message.isSelfTestEnabled && isLongDocument(view.state.doc))
+      this.deferLaterBlocks();
   }
 
   /** Shows the top of the note before the browser lays out the rest. */

@@ -23,10 +23,7 @@ import { createNodeViewsPlugin } from './views/nodeViews';
 /** Above every built-in extension, so that the note's key and paste handlers run first. */
 const NOTE_BEHAVIOR_PRIORITY = 2000;
 
-export function createEditor(
-  element: HTMLElement,
-  services: PageServices,
-): Editor {
+export function createEditor(element: HTMLElement, services: PageServices): Editor {
   const { channel } = services;
   const NoteBehavior = Extension.create({
     name: 'noteBehavior',

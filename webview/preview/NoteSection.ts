@@ -21,7 +21,10 @@ export class NoteSection {
   private body: NoteDocument | null = null;
   private isNearViewport = false;
 
-  constructor(private entry: NoteListEntry, formulaQueue: FormulaQueue) {
+  constructor(
+    private entry: NoteListEntry,
+    formulaQueue: FormulaQueue,
+  ) {
     const { noteId, wordCount } = entry;
     this.view = new NoteView(this.content, formulaQueue);
     this.element.id = noteId;

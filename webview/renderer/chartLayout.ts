@@ -130,11 +130,21 @@ function layOutCategories(
   const rotated = wrapLabels(ROTATED_LABEL_WIDTH_EM * fontSize);
   if (rotated.height <= availableWidth * Math.SQRT1_2) {
     const labelHeight = (rotated.width + rotated.height) * Math.SQRT1_2;
-    return { categoryLabels: rotated.categoryLabels, labelRotationDegrees: 45, labelHeight, labelStep: 1 };
+    return {
+      categoryLabels: rotated.categoryLabels,
+      labelRotationDegrees: 45,
+      labelHeight,
+      labelStep: 1,
+    };
   }
   const { categoryLabels, width, height } =
     rotated.height <= availableWidth ? rotated : wrapLabels(Infinity);
-  return { categoryLabels, labelRotationDegrees: 90, labelHeight: width, labelStep: Math.ceil(height / bandWidth) };
+  return {
+    categoryLabels,
+    labelRotationDegrees: 90,
+    labelHeight: width,
+    labelStep: Math.ceil(height / bandWidth),
+  };
 }
 
 function getAxisText(chart: Chart): { xTitle: string; yTitle: string; categories: string[] } {
@@ -164,9 +174,11 @@ export function layOutChart(chart: Chart, containerWidth: number): ChartLayout {
   const measureTitle = createTextMeasurer(`600 ${fontSize}px ${fontFamily}`);
 
   const width = Math.max(containerWidth, MIN_PLOT_WIDTH);
+  const axisTextHeight =
+    chart.type === 'pie' ? 0 : (fontSize - MIN_FONT_SIZE) * HEIGHT_PER_FONT_PIXEL;
   const baseHeight =
     Math.min(Math.max(width / PLOT_ASPECT_RATIO, MIN_PLOT_HEIGHT), MAX_PLOT_HEIGHT) +
-    (fontSize - MIN_FONT_SIZE) * HEIGHT_PER_FONT_PIXEL;
+    axisTextHeight;
   const yTitleLength = Math.min(measureTitle(yTitle) / Y_TITLE_LINE_COUNT, 2 * baseHeight);
   const yAxisLength = Math.max(baseHeight - axisThickness, yTitleLength);
   const yTitleLines = wrapText(yTitle, yAxisLength, measureTitle);

@@ -34,7 +34,9 @@ function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption 
   const spacing = isHistogram
     ? { barGap: '0%', barCategoryGap: binGap }
     : { barGap: '14%', barCategoryGap: '34%', barMaxWidth: 44 };
-  const outline = isStacked ? { borderColor: SURFACE_COLOR, borderWidth: 1 } : {};
+  const segmentStyle = isStacked
+    ? { borderColor: SURFACE_COLOR, borderWidth: 1, borderRadius: BAR_RADIUS / 2 }
+    : {};
   return {
     xAxis: getCategoryXAxis(layout),
     yAxis: getValueYAxis(layout, hasCounts ? { minInterval: 1 } : {}),
@@ -42,7 +44,7 @@ function getBarOption(chart: CategoryChart, layout: ChartLayout): EChartsOption 
       type: 'bar',
       data: values,
       stack: isStacked ? 'total' : undefined,
-      itemStyle: { color: getSeriesColor(index), borderRadius: BAR_RADIUS, ...outline },
+      itemStyle: { color: getSeriesColor(index), borderRadius: BAR_RADIUS, ...segmentStyle },
       ...spacing,
     })),
   };

@@ -24,6 +24,8 @@ function renderPlot(chart: Chart, containerWidth: number, isPlotEmpty: boolean):
 }
 
 function addLegend(chart: Chart, plot: string): string {
+  // The x-axis names each box.
+  if (chart.type === 'boxPlot') return plot;
   const entries = renderLegendEntries(chart);
   if (chart.type !== 'pie')
     return `<div class="chart-legend" aria-hidden="true">${entries}</div>${plot}`;
@@ -40,7 +42,11 @@ function renderOmittedTotals(names: readonly string[]): string {
  * Returns the content of a chart card: the legend and plot, or the reason that `source` cannot be
  * charted. With `isPlotEmpty`, or without the chart library, the plot has only its final height.
  */
-export function renderChartHtml(source: ChartSource, width: number, { isPlotEmpty = false } = {}): string {
+export function renderChartHtml(
+  source: ChartSource,
+  width: number,
+  { isPlotEmpty = false } = {},
+): string {
   try {
     const chart = buildChart(source);
     const plot = renderPlot(chart, width, isPlotEmpty);

@@ -188,7 +188,9 @@ test.describe('charts', () => {
   });
 
   test('shows an edit that was made while it was far from the viewport', async ({ editor }) => {
-    await editor.openDocument(`${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(80)}\n<!-- chart: bar -->`);
+    await editor.openDocument(
+      `${TABLE_MARKDOWN}${'\n| £4 | 48 |'.repeat(80)}\n<!-- chart: bar -->`,
+    );
     await editor.answerResourceRequests();
     await editor.selectText('Price');
     await editor.typeText('Cost');

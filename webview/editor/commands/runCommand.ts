@@ -4,8 +4,8 @@ import type { Attrs } from '@tiptap/pm/model';
 import { NodeSelection, Selection } from '@tiptap/pm/state';
 
 import type { BlockType, EditorCommand, ListType } from '@/domain/bridge/editorCommand';
-import type { DocumentNode, MarkType } from '@/domain/document/noteDocument';
 import { createTable } from '@/domain/document/documentContent';
+import type { DocumentNode, MarkType } from '@/domain/document/noteDocument';
 
 import { setChartType, setChosenRoles, setColumnRole, setTotalsIncluded } from './chartCommands';
 import { setCodeBlock, toggleInlineCode } from './codeCommands';

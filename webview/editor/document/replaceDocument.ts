@@ -24,4 +24,3 @@ export function replaceDocument({ schema, state, view }: Editor, body: NoteDocum
   const selection = getEndSelection(doc);
   view.updateState(EditorState.create({ doc, selection, plugins: state.plugins }));
 }
-

@@ -5,7 +5,7 @@
   color: var(--color-text);
 }
 
-.find-match.is-active:not(.attachment, .picture) {
+.find-match.is-active:not(.attachment, .image) {
   background: var(--color-accent);
   color: var(--color-on-accent);
 }

@@ -3,17 +3,17 @@
   background: var(--highlight-accent);
 }
 
-.note .picture,
-.note .picture + :not(h1, h2, h3) {
+.note .image,
+.note .image + :not(h1, h2, h3) {
   margin-top: var(--figure-gap);
 }
 
-.picture img {
+.image img {
   min-height: 44px;
   object-fit: contain;
 }
 
-.picture.ProseMirror-selectednode img,
+.image.ProseMirror-selectednode img,
 :is(.is-missing, .attachment, hr).ProseMirror-selectednode {
   outline: 3px solid var(--color-accent);
   outline-offset: -3px;

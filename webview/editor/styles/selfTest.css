@@ -5,11 +5,12 @@
   color: var(--color-accent);
   font-size: 0.82em;
   font-weight: 600;
+  line-height: 1.4;
 }
 
 .note .section-toggle[aria-expanded='false'] {
   width: 100%;
-  padding: 14px 16px;
+  padding: 1em 16px;
   border-radius: var(--block-radius);
   background: var(--color-accent-tint);
 }
@@ -23,15 +24,19 @@
 /* The button lies over its heading, so a tap on the heading hides the section again. */
 .note :is(h1, h2, h3) + .section-toggle[aria-expanded='true'] {
   width: 100%;
-  margin: -35px 0 -12px;
+  margin: calc(-22px - 0.9em) 0 calc(0.9em - 24px);
 }
 
-.note[contenteditable='false'] > :is(h1, h2, h3) {
-  padding-right: 2.4em;
+/* Keeps the end of the heading's last line free for the button's label. */
+.note[contenteditable='false'] > :is(h1, h2, h3):has(+ [aria-expanded='true'])::after {
+  content: '';
+  display: inline-block;
+  width: 3em;
 }
 
 .section-cue {
   display: block;
+  margin-bottom: 0.4em;
   color: var(--color-text);
   font-size: 1.16em;
   font-weight: 400;

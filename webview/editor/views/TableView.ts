@@ -115,7 +115,9 @@ export class TableView implements NodeView {
     this.props.resources.loadLibrary('chart', () => this.fillEmptyPlot());
     this.chartWidth = getChartWidth();
     this.chartFontSize = getChartFontSize();
-    this.chartContent.innerHTML = renderChartHtml(source, this.chartWidth, { isPlotEmpty: !this.isChartNearViewport });
+    this.chartContent.innerHTML = renderChartHtml(source, this.chartWidth, {
+      isPlotEmpty: !this.isChartNearViewport,
+    });
   }
 
   private selectTable(): void {

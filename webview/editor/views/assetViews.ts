@@ -44,13 +44,13 @@ export function createImageView(props: NodeViewProps): NodeView {
   image.addEventListener('error', showMissingImage);
 
   const observer = observeNearViewport(dom, (isNearViewport) => {
-      if (!isNearViewport) return;
-      observer.disconnect();
-      const maxWidth = Math.ceil(dom.clientWidth * window.devicePixelRatio);
-      props.resources.loadImage(assetId, maxWidth, (dataUri) => {
-        if (dataUri) image.src = dataUri;
-        else showMissingImage();
-      });
+    if (!isNearViewport) return;
+    observer.disconnect();
+    const maxWidth = Math.ceil(dom.clientWidth * window.devicePixelRatio);
+    props.resources.loadImage(assetId, maxWidth, (dataUri) => {
+      if (dataUri) image.src = dataUri;
+      else showMissingImage();
+    });
   });
   return { dom, destroy: () => observer.disconnect() };
 }

@@ -17,9 +17,9 @@
   float: right;
   align-items: center;
   gap: 0.7em;
-  min-height: 30px;
-  margin-left: 8px;
-  padding: 0 1em;
+  min-height: max(30px, 1.7em);
+  margin: 0 0 4px 8px;
+  padding: 0 min(1em, 16px);
   border: 0;
   border-radius: 999px;
   background: var(--color-control);
@@ -70,9 +70,8 @@
 }
 
 .chart-slices {
-  max-width: 22em;
+  max-width: 30em;
   margin: 0 auto;
-  padding: 0 4px;
 }
 
 .chart-slices > span {

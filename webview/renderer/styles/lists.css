@@ -1,5 +1,6 @@
+/* At large text sizes the indentation grows less, to leave room for words. */
 .note ul {
-  padding-left: 1.8em;
+  padding-left: clamp(1em, 36px, 1.8em);
 }
 
 /* On screen, a second digit extends into the page margin, so short lists stay aligned. */

@@ -104,7 +104,7 @@
   overflow: auto hidden;
   /* The browser then skips the formula's many elements when it only moves. */
   contain: content;
-  padding: 0.5em 0;
+  padding: 0.25em 0;
   text-align: center;
 }
 
@@ -117,8 +117,20 @@
   margin: 0;
 }
 
+/* A long formula wraps after its operators. Only a part that is still too wide scrolls. */
 .note .katex-display > .katex {
-  white-space: nowrap;
+  white-space: normal;
+}
+
+.katex-display .katex-base {
+  margin-block: 0.15em;
+}
+
+/* An equation number would otherwise cover the end of a full line. */
+.note .katex-display > .katex > .katex-html > .katex-tag {
+  position: static;
+  float: right;
+  margin-top: 0.15em;
 }
 
 .math-source {

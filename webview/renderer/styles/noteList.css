@@ -27,6 +27,7 @@
 
 .listed-note > header > * {
   margin: 0;
+  padding: 8px 0;
   color: var(--module-color);
   font: inherit;
   font-weight: 700;
@@ -35,7 +36,6 @@
 .listed-note > header > button {
   min-width: 44px;
   min-height: 44px;
-  padding: 0;
   border: 0;
   background: none;
   color: var(--color-accent);
@@ -48,6 +48,10 @@
   opacity: 0.6;
 }
 
+.listed-note .note {
+  padding-block: 20px 40px;
+}
+
 .listed-note .note > * {
-  scroll-margin-top: 60px;
+  scroll-margin-top: max(60px, 2.8em);
 }

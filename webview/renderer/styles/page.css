@@ -1,8 +1,8 @@
 :root {
   --code-font: ui-monospace, Menlo, 'Roboto Mono', monospace;
   --block-radius: 16px;
-  --block-gap: 0.55em;
-  --figure-gap: 0.8em;
+  --block-gap: 0.7em;
+  --figure-gap: 1em;
   --note-padding: 16px;
 }
 
@@ -35,6 +35,11 @@ body {
   font-size: var(--note-font-size);
   line-height: var(--note-line-height);
   overflow-wrap: break-word;
+  /* Only a word of 14 letters or more is hyphenated. WebKit has no limit on the whole word. */
+  hyphens: var(--note-hyphens);
+  hyphenate-limit-chars: 14 5 5;
+  -webkit-hyphenate-limit-before: 9;
+  -webkit-hyphenate-limit-after: 5;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -51,7 +56,7 @@ body {
 
 .note-header h1 {
   margin: 12px 0 0;
-  font-size: clamp(1em, 8.5vw, 1.6em);
+  font-size: clamp(0.9em, 8vw * var(--font-size-factor), 1.6em);
   line-height: 1.2;
   letter-spacing: -0.025em;
 }

@@ -80,16 +80,6 @@
     --line-width: calc(var(--column-width) - 1.2em);
   }
 
-  .note .katex-display > .katex {
-    white-space: normal;
-  }
-
-  /* An equation number would otherwise cover the end of a full line. */
-  .note .katex-display > .katex > .katex-html > .katex-tag {
-    position: static;
-    float: right;
-  }
-
   .attachment-name {
     white-space: normal;
   }

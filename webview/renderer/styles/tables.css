@@ -14,8 +14,8 @@
 }
 
 .note :is(th, td) {
-  min-width: 5em;
-  padding: 0.6em 0.9em;
+  min-width: min(5em, 88px);
+  padding: 0.6em min(0.9em, 12px);
   text-align: left;
   vertical-align: top;
 }

@@ -32,15 +32,15 @@
 
 /* At very large text sizes, headings grow less so that a word still fits on a line. */
 .note h1 {
-  font-size: clamp(1.1em, 9vw, 1.38em);
+  font-size: clamp(1em, 8vw * var(--font-size-factor), 1.38em);
 }
 
 .note h2 {
-  font-size: clamp(1.05em, 8vw, 1.18em);
+  font-size: clamp(1em, 7.5vw * var(--font-size-factor), 1.18em);
 }
 
 .note h3 {
-  font-size: 1.02em;
+  font-size: 1em;
 }
 
 .note :where(p, h1, h2, h3) {
@@ -114,6 +114,7 @@
   background: var(--color-control);
   font-family: var(--code-font);
   font-size: 0.86em;
+  hyphens: manual;
 }
 
 .note pre {
