@@ -1,39 +1,25 @@
 import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 
-import type { DrawingElement, ElementContent } from '@/domain/drawing/drawingElement';
+import type { DrawingElement } from '@/domain/drawing/drawingElement';
 
 import type { QueryExecutor } from './Database';
+import { readInBatches } from './readInBatches';
 import { assets } from './schema/assets';
 import { drawingElements } from './schema/drawings';
 import { writeInChunks } from './writeInChunks';
 
-/** An element whose content is still JSON, so that a caller can parse many in time slices. */
-interface DrawingRow {
-  id: string;
-  sortIndex: number;
-  contentJson: string;
-}
-
-/** Returns the note's rows in the order in which they were added. */
-export function listDrawingRows(executor: QueryExecutor, noteId: string): Promise<DrawingRow[]> {
-  const { id, sortIndex, data } = drawingElements;
-  return executor
-    .select({ id, sortIndex, contentJson: sql<string>`${data}` })
-    .from(drawingElements)
-    .where(eq(drawingElements.noteId, noteId))
-    .orderBy(sortIndex);
-}
-
-export function parseDrawingRow({ id, sortIndex, contentJson }: DrawingRow): DrawingElement {
-  const content: ElementContent = JSON.parse(contentJson);
-  return { ...content, id, sortIndex };
-}
-
-export async function listDrawingElements(
-  executor: QueryExecutor,
-  noteId: string,
-): Promise<DrawingElement[]> {
-  return (await listDrawingRows(executor, noteId)).map(parseDrawingRow);
+/** Returns the note's elements in the order in which they were added. */
+export async function listDrawingElements(transaction: QueryExecutor, noteId: string): Promise<DrawingElement[]> {
+  const rows = await readInBatches((limit, offset) =>
+    transaction
+      .select({ id: drawingElements.id, sortIndex: drawingElements.sortIndex, data: drawingElements.data })
+      .from(drawingElements)
+      .where(eq(drawingElements.noteId, noteId))
+      .orderBy(drawingElements.sortIndex, sql`rowid`)
+      .limit(limit)
+      .offset(offset),
+  );
+  return rows.map(({ id, sortIndex, data }) => ({ ...data, id, sortIndex }));
 }
 
 export interface DrawingSummary {

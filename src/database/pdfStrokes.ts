@@ -7,6 +7,7 @@ import type { PdfLayout } from '@/domain/pdf/pdfLayout';
 
 import type { QueryExecutor } from './Database';
 import { defineQuery } from './defineQuery';
+import { readInBatches } from './readInBatches';
 import { assets, noteAssets } from './schema/assets';
 import { modules } from './schema/modules';
 import { notes } from './schema/notes';
@@ -15,22 +16,17 @@ import { writeInChunks } from './writeInChunks';
 
 type DeletedPdfSelectionRow = typeof deletedPdfSelections.$inferSelect;
 
-/** Parsing more strokes than this at once would drop frames. */
-const READ_BATCH_SIZE = 500;
-
-export async function listPdfStrokes(executor: QueryExecutor, assetId: string): Promise<Stroke[]> {
-  const strokes: Stroke[] = [];
-  for (let offset = 0; strokes.length === offset; offset += READ_BATCH_SIZE) {
-    const rows = await executor
+export async function listPdfStrokes(transaction: QueryExecutor, assetId: string): Promise<Stroke[]> {
+  const rows = await readInBatches((limit, offset) =>
+    transaction
       .select({ id: pdfStrokes.id, sortIndex: pdfStrokes.sortIndex, data: pdfStrokes.data })
       .from(pdfStrokes)
       .where(eq(pdfStrokes.assetId, assetId))
       .orderBy(pdfStrokes.pageIndex, sql`rowid`)
-      .limit(READ_BATCH_SIZE)
-      .offset(offset);
-    strokes.push(...rows.map(({ data, ...identity }) => ({ ...data, ...identity })));
-  }
-  return strokes;
+      .limit(limit)
+      .offset(offset),
+  );
+  return rows.map(({ id, sortIndex, data }) => ({ ...data, id, sortIndex }));
 }
 
 /** Returns the strokes as a JSON array without parsing them, or null if there is none. */

@@ -1,10 +1,13 @@
-import { buildStroke } from '@test/support/buildDrawingElements';
+import { PEN } from '@test/support/buildDrawingElements';
 
+import { createStrokeContent } from './drawingElement';
 import { getDistance } from './geometry';
-import { COMPACT_PATH_SCALE, getCompactPathData, getStrokeOutline } from './strokeOutline';
+import { getCompactPathData, getStrokeOutline } from './strokeOutline';
+
+const SCALE = 0.05;
 
 /** Follows the SVG specification: `t` reflects the previous control point about the current point. */
-function parseControlPoints(pathData) {
+function parseControlPoints(pathData, origin) {
   const [, curve, ...offsets] = pathData
     .match(/[-\d ]+/g)
     .map((text) => text.split(' ').map(Number));
@@ -15,7 +18,7 @@ function parseControlPoints(pathData) {
     [x, y] = [x + offsetX, y + offsetY];
     points.push([controlX, controlY]);
   }
-  return points.map((point) => point.map((value) => value * COMPACT_PATH_SCALE));
+  return points.map((point) => [origin.x + point[0] * SCALE, origin.y + point[1] * SCALE]);
 }
 
 it('keeps every control point of a long stroke within 0.1 page units', () => {
@@ -24,9 +27,9 @@ it('keeps every control point of a long stroke within 0.1 page units', () => {
     9000 + 40 * Math.sin(index / 7),
     0.5,
   ]);
-  const stroke = { ...buildStroke('stroke'), points };
+  const stroke = createStrokeContent(PEN, points);
 
-  const controlPoints = parseControlPoints(getCompactPathData(stroke));
+  const controlPoints = parseControlPoints(getCompactPathData(stroke, SCALE), stroke.bounds);
 
   const errors = getStrokeOutline(stroke).map((point, index) =>
     getDistance(point, controlPoints[index]),

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import {
+  decimatePoints,
   getAngle,
   getBoundingRect,
   getDistance,
@@ -24,16 +25,6 @@ const MAX_LINE_DEVIATION = 0.08;
 const MAX_CIRCLE_DEVIATION = 0.095;
 const MIN_TURN_COUNT = 0.82;
 const MAX_TURN_COUNT = 1.4;
-
-/** Drops points that are close to the previous one, since jitter adds length but no shape. */
-function decimatePoints(points: readonly Point[], minDistance: number): Point[] {
-  const samples: Point[] = [];
-  for (const point of points) {
-    const previous = samples.at(-1);
-    if (!previous || getDistance(previous, point) >= minDistance) samples.push(point);
-  }
-  return samples;
-}
 
 function getPathLength(points: readonly Point[]): number {
   return sum(getSegments(points).map(([start, end]) => getDistance(start, end)));
@@ -81,6 +72,7 @@ function detectCircle(points: readonly Point[], minRadius: number): Shape | null
 
 /** Returns the shape that `points` approximate, or null. `scale` is screen points per page unit. */
 export function detectShape(points: readonly Point[], scale: number): Shape | null {
+  // Jitter adds length but no shape.
   const samples = [...decimatePoints(points, MIN_SAMPLE_DISTANCE / scale), ...points.slice(-1)];
   return (
     detectLine(samples, MIN_LINE_LENGTH / scale) ?? detectCircle(samples, MIN_CIRCLE_RADIUS / scale)

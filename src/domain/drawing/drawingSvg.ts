@@ -14,7 +14,7 @@ import {
 } from './drawingElement';
 import { areRectsOverlapping, PAGE_WIDTH, type Rect, roundCoordinate } from './geometry';
 import { getInkPaint } from './ink';
-import { COMPACT_PATH_SCALE, getCompactPathData } from './strokeOutline';
+import { getCompactPathData } from './strokeOutline';
 
 /** Returns an image's URL, or nothing if its file is missing. */
 type ImageSourceLookup = (assetId: string) => string | null | undefined;
@@ -23,6 +23,8 @@ type ImageSourceLookup = (assetId: string) => string | null | undefined;
 export type SvgTemplate = (getImageSource: ImageSourceLookup) => string;
 
 const MARGIN = 16;
+/** In page units, about 0.01 mm on paper. */
+const PATH_SCALE = 0.05;
 /** At the full printable width, this height fits both A4 and US Letter. */
 const MAX_PRINTED_HEIGHT = 900;
 
@@ -34,7 +36,9 @@ function formatRectAttributes({ x, y, width, height }: Rect): string {
 
 function renderStroke(stroke: Stroke): string {
   const { color, opacity } = getInkPaint(stroke.ink, 'light');
-  return `<path fill="${color}" fill-opacity="${opacity}" transform="scale(${COMPACT_PATH_SCALE})" d="${getCompactPathData(stroke)}"/>`;
+  const { x, y } = stroke.bounds;
+  const transform = `translate(${roundCoordinate(x)} ${roundCoordinate(y)}) scale(${PATH_SCALE})`;
+  return `<path fill="${color}" fill-opacity="${opacity}" transform="${transform}" d="${getCompactPathData(stroke, PATH_SCALE)}"/>`;
 }
 
 function renderImage(element: PlacedImage, getImageSource: ImageSourceLookup): string {

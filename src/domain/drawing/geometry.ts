@@ -20,9 +20,9 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-export function getDistance([startX, startY]: Point, [endX, endY]: Point): number {
+export function getDistance(start: Point, end: Point): number {
   'worklet';
-  return Math.hypot(endX - startX, endY - startY);
+  return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
 
 /** Returns the direction from the first point to the second, in radians. */
@@ -89,6 +89,16 @@ export function getBoundingRect(points: readonly Point[]): Rect {
 /** Returns the segment that ends at each point. The first has zero length, so a dot has one too. */
 export function getSegments(points: readonly Point[]): Segment[] {
   return points.map((point, index) => [points[index - 1] ?? point, point]);
+}
+
+/** Omits each point that is nearer than `minDistance` to the last retained one. */
+export function decimatePoints(points: readonly Point[], minDistance: number): Point[] {
+  const samples: Point[] = [];
+  for (const point of points) {
+    const previous = samples.at(-1);
+    if (!previous || getDistance(previous, point) >= minDistance) samples.push(point);
+  }
+  return samples;
 }
 
 export function getDistanceToSegment(point: Point, [start, end]: Segment): number {

@@ -1,7 +1,7 @@
 import { getStroke } from 'perfect-freehand';
 
 import type { StrokeContent, StrokePoint } from './drawingElement';
-import { type Point, roundCoordinate } from './geometry';
+import { decimatePoints, type Point, roundCoordinate } from './geometry';
 import { PRESSURE_THINNING } from './ink';
 
 /** The weight of a new input sample against the previous point. */
@@ -12,6 +12,8 @@ const SAMPLE_WEIGHT = 0.6;
  * writing intact, and keeps a stroke's shape when it is resized.
  */
 const REFERENCE_SIZE = 16;
+/** perfect-freehand gives caps and corners more points than a smoothed outline needs. */
+const MIN_OUTLINE_POINT_DISTANCE = REFERENCE_SIZE / 5;
 
 /** A low-pass filter. It runs on input, so the active and the finished stroke share their points. */
 export function smoothPoint(previous: StrokePoint, sample: StrokePoint): StrokePoint {
@@ -38,7 +40,7 @@ export function getStrokeOutline({ ink, points }: StrokeContent): Point[] {
       last: true,
     },
   );
-  return outline.map(([x, y]) => [x / scale, y / scale]);
+  return decimatePoints(outline, MIN_OUTLINE_POINT_DISTANCE).map((point) => [point[0] / scale, point[1] / scale]);
 }
 
 export interface QuadraticCurve {
@@ -76,20 +78,20 @@ export function getStrokePathData(stroke: StrokeContent): string {
   return `M${formatPoint(curves[0].start)}${commands.join('')}Z`;
 }
 
-/** The size in page units of one unit of `getCompactPathData`. */
-export const COMPACT_PATH_SCALE = 0.05;
-
 /**
- * Returns the shape of `getStrokePathData` in a quarter of the bytes. Each curve ends midway between
- * two control points, so SVG's `t` command can infer every control point after the first.
+ * Returns the shape of `getStrokePathData` in a quarter of the bytes. Coordinates are integer
+ * multiples of `scale` page units, from the top left corner of `stroke.bounds`.
  */
-export function getCompactPathData(stroke: StrokeContent): string {
+export function getCompactPathData(stroke: StrokeContent, scale: number): string {
+  const { x, y } = stroke.bounds;
   // Even coordinates have integer midpoints, so no rounding error accumulates along the path.
-  const roundToEven = (value: number): number => 2 * Math.round(value / COMPACT_PATH_SCALE / 2);
-  const outline = getStrokeOutline(stroke).map(([x, y]): Point => [roundToEven(x), roundToEven(y)]);
-  const [firstCurve, ...curves] = getOutlineCurves(outline);
-  if (!firstCurve) return '';
-  const commands = curves.map(({ start, end }) => `t${end[0] - start[0]} ${end[1] - start[1]}`);
-  const { start, control, end } = firstCurve;
+  const roundToEven = (length: number): number => 2 * Math.round(length / scale / 2);
+  const curves = getOutlineCurves(
+    getStrokeOutline(stroke).map((point) => [roundToEven(point[0] - x), roundToEven(point[1] - y)]),
+  );
+  if (!curves[0]) return '';
+  // Each curve ends midway between two control points, so the `t` command can infer the next one.
+  const commands = curves.slice(1).map(({ start, end }) => `t${end[0] - start[0]} ${end[1] - start[1]}`);
+  const { start, control, end } = curves[0];
   return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}${commands.join('')}Z`;
 }

@@ -27,12 +27,14 @@ export interface DrawingStorage {
   ) => Promise<void>;
 }
 
-export async function loadDrawingElements(
+export function loadDrawingElements(
   { database }: StorageContext,
   noteKey: NoteKey,
 ): Promise<DrawingElement[]> {
-  const note = await findNote(database, noteKey);
-  return note ? listDrawingElements(database, note.id) : [];
+  return database.runTransaction(async (transaction) => {
+    const note = await findNote(transaction, noteKey);
+    return note ? listDrawingElements(transaction, note.id) : [];
+  });
 }
 
 /** Creates the note with its first element, and removes it again if nothing is left in it. */

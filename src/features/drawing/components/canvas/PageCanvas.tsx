@@ -1,5 +1,5 @@
-import { Canvas, Group, Path, type SkPath } from '@shopify/react-native-skia';
-import type { ReactElement, ReactNode } from 'react';
+import { Canvas, ClipOp, Group, Path, Skia, type SkPath } from '@shopify/react-native-skia';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -15,6 +15,7 @@ import { ImageElement } from './ImageElement';
 import { InkTiles } from './InkTiles';
 import { PatternLayer } from './PatternLayer';
 import { SelectedStrokes } from './SelectedStrokes';
+import { StrokePainter } from './StrokePainter';
 import { useImageUris } from './useImageUris';
 import { useInkTiles } from './useInkTiles';
 import { useTileRange } from './useTileRange';
@@ -40,8 +41,9 @@ export function PageCanvas({
   const { colorScheme, renderBackground } = surface;
   const { backgroundPattern } = useActiveAppearance();
   const range = useTileRange(viewport);
-  const highlighterTiles = useInkTiles(editor, 'highlighter', range, colorScheme);
-  const penTiles = useInkTiles(editor, 'pen', range, colorScheme);
+  const [painter] = useState(() => new StrokePainter({ Skia, ClipOp }));
+  const highlighterTiles = useInkTiles(painter, editor, 'highlighter', range, colorScheme);
+  const penTiles = useInkTiles(painter, editor, 'pen', range, colorScheme);
   const images = useStore(editor.store, (state) => state.images);
   const imageUris = useImageUris(images);
   const visibleImages = images.filter(({ bounds }) =>
@@ -86,7 +88,7 @@ export function PageCanvas({
         <InkTiles tiles={penTiles} onRender={onTilesRender} />
         {selection && (
           <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
-            <SelectedStrokes selection={selection} images={images} colorScheme={colorScheme} />
+            <SelectedStrokes painter={painter} selection={selection} images={images} colorScheme={colorScheme} />
           </DragGroup>
         )}
         <Path

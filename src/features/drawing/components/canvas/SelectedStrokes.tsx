@@ -1,8 +1,6 @@
 import {
-  ClipOp,
   createPicture,
   Picture as RecordedPicture,
-  Skia,
 } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 
@@ -10,9 +8,10 @@ import { isStroke, type PlacedImage } from '@/domain/drawing/drawingElement';
 import type { ColorScheme } from '@/theme/colors';
 import type { Selection } from '@/use-cases/note-sessions/DrawingEditor';
 
-import { drawStrokes } from './drawStrokes';
+import type { StrokePainter } from './StrokePainter';
 
 interface SelectedStrokesProps {
+  painter: StrokePainter;
   selection: Selection;
   images: PlacedImage[];
   colorScheme: ColorScheme;
@@ -20,6 +19,7 @@ interface SelectedStrokesProps {
 
 /** Selected strokes leave the tiles and are drawn as vectors, so that the UI thread can drag them. */
 export function SelectedStrokes({
+  painter,
   selection,
   images,
   colorScheme,
@@ -27,9 +27,9 @@ export function SelectedStrokes({
   const recording = useMemo(() => {
     const strokes = selection.elements.filter(isStroke);
     return createPicture(
-      (canvas) => drawStrokes({ Skia, ClipOp }, canvas, strokes, images, colorScheme),
+      (canvas) => painter.drawStrokes(canvas, strokes, images, colorScheme),
       selection.bounds,
     );
-  }, [selection, images, colorScheme]);
+  }, [painter, selection, images, colorScheme]);
   return <RecordedPicture picture={recording} />;
 }

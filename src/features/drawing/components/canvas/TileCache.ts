@@ -1,6 +1,7 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
 
+import type { Computation } from '@/domain/computation';
 import { type DrawingElement, isImage, isStroke } from '@/domain/drawing/drawingElement';
 import { areRectsOverlapping, type Rect } from '@/domain/drawing/geometry';
 import type { InkTool } from '@/domain/drawing/ink';
@@ -12,8 +13,9 @@ import {
 } from '@/domain/drawing/tiles';
 import type { ColorScheme } from '@/theme/colors';
 import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
+import { runInTimeSlices } from '@/use-cases/runInTimeSlices';
 
-import { drawStrokes, type SkiaLibrary } from './drawStrokes';
+import type { StrokePainter } from './StrokePainter';
 
 const TRANSPARENT_COLOR = Float32Array.of(0, 0, 0, 0);
 
@@ -21,8 +23,8 @@ export interface Tile {
   key: string;
   rect: Rect;
   colorScheme: ColorScheme;
-  /** What `image` was rendered from, in paint order. */
-  elements: DrawingElement[];
+  /** What `image` was rendered from, in paint order. Null until the tile is rendered. */
+  elements: DrawingElement[] | null;
   /** Null if the tile has no stroke. */
   image: SkImage | null;
 }
@@ -31,51 +33,70 @@ export interface Tile {
 export class TileCache {
   readonly store = createStore<{ tiles: Tile[] }>(() => ({ tiles: [] }));
   private surface: SkSurface | null = null;
+  private isRendering = false;
 
   constructor(
-    private readonly library: SkiaLibrary,
+    private readonly painter: StrokePainter,
     private readonly editor: DrawingEditor,
     private readonly tool: InkTool,
   ) {}
 
   /** Updates the tiles after each edit. Returns a function that stops and frees them. */
   subscribeToEditor(): () => void {
-    const unsubscribe = this.editor.subscribeToInvalidation((elements) => {
-      const isAffected = ({ rect }: Tile): boolean =>
-        elements.some(({ bounds }) => areRectsOverlapping(bounds, rect));
-      this.setTiles(
-        this.store
-          .getState()
-          .tiles.map((tile) => (isAffected(tile) ? this.updateTile(tile) : tile)),
-      );
-    });
+    const unsubscribe = this.editor.subscribeToInvalidation((elements) =>
+      this.renderMatchingTiles(({ rect }) => elements.some(({ bounds }) => areRectsOverlapping(bounds, rect))),
+    );
     return () => {
       unsubscribe();
       this.setTiles([]);
     };
   }
 
-  showRange(range: TileRange, colorScheme: ColorScheme): void {
+  /** Renders a tile at once if its paths are cached, so zooming never flickers, and others in time slices. */
+  async showRange(range: TileRange, colorScheme: ColorScheme): Promise<void> {
     const tilesByKey = new Map(this.store.getState().tiles.map((tile) => [tile.key, tile]));
     const tiles = listTileRects(range).map((rect) => {
       const key = [rect.x, rect.y, rect.width, colorScheme].join();
-      return (
-        tilesByKey.get(key) ??
-        this.updateTile({ key, rect, colorScheme, elements: [], image: null })
-      );
+      const tile = tilesByKey.get(key) ?? { key, rect, colorScheme, elements: null, image: null };
+      const canRender = !tile.elements && this.painter.hasPaths(this.findElements(tile).filter(isStroke));
+      return canRender ? this.renderTile(tile) : tile;
     });
     this.setTiles(tiles);
+    if (!this.isRendering) await runInTimeSlices(this.renderPendingTiles());
+  }
+
+  private *renderPendingTiles(): Computation<void> {
+    const findPendingTile = (): Tile | undefined => this.store.getState().tiles.find(({ elements }) => !elements);
+    this.isRendering = true;
+    try {
+      for (let tile = findPendingTile(); tile; tile = findPendingTile()) {
+        yield* this.painter.computePaths(this.findElements(tile).filter(isStroke));
+        this.renderMatchingTiles((candidate) => candidate === tile);
+      }
+    } finally {
+      this.isRendering = false;
+    }
+  }
+
+  private renderMatchingTiles(isMatch: (tile: Tile) => boolean): void {
+    const { tiles } = this.store.getState();
+    this.setTiles(tiles.map((tile) => (isMatch(tile) ? this.renderTile(tile) : tile)));
+  }
+
+  private findElements({ rect }: Tile): DrawingElement[] {
+    return this.editor
+      .findStaticElements(rect)
+      .filter((element) => !isStroke(element) || element.ink.tool === this.tool);
   }
 
   /** If strokes were only added on top, draws just those over the previous image. */
-  private updateTile(tile: Tile): Tile {
+  private renderTile(tile: Tile): Tile {
     const { rect, colorScheme } = tile;
-    const elements = this.editor
-      .findStaticElements(rect)
-      .filter((element) => !isStroke(element) || element.ink.tool === this.tool);
-    const isAppendOnly = tile.elements.every((element, index) => element === elements[index]);
+    const previousElements = tile.elements ?? [];
+    const elements = this.findElements(tile);
+    const isAppendOnly = previousElements.every((element, index) => element === elements[index]);
     const baseImage = isAppendOnly ? tile.image : null;
-    const strokes = elements.slice(isAppendOnly ? tile.elements.length : 0).filter(isStroke);
+    const strokes = elements.slice(isAppendOnly ? previousElements.length : 0).filter(isStroke);
     if (strokes.length === 0) return { ...tile, elements, image: baseImage };
 
     const surface = this.getSurface();
@@ -86,14 +107,14 @@ export class TileCache {
     canvas.save();
     canvas.scale(resolution, resolution);
     canvas.translate(-rect.x, -rect.y);
-    drawStrokes(this.library, canvas, strokes, elements.filter(isImage), colorScheme);
+    this.painter.drawStrokes(canvas, strokes, elements.filter(isImage), colorScheme);
     canvas.restore();
     return { ...tile, elements, image: surface.makeImageSnapshot() };
   }
 
   /** A raster surface, because the UI thread cannot draw a texture from this thread's GPU context. */
   private getSurface(): SkSurface {
-    this.surface ??= this.library.Skia.Surface.Make(TILE_PIXEL_SIZE, TILE_PIXEL_SIZE);
+    this.surface ??= this.painter.library.Skia.Surface.Make(TILE_PIXEL_SIZE, TILE_PIXEL_SIZE);
     if (!this.surface) throw new Error(`Could not allocate a ${TILE_PIXEL_SIZE} px tile surface`);
     return this.surface;
   }

@@ -1,4 +1,3 @@
-import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,16 +6,18 @@ import type { TileRange } from '@/domain/drawing/tiles';
 import type { ColorScheme } from '@/theme/colors';
 import type { DrawingEditor } from '@/use-cases/note-sessions/DrawingEditor';
 
+import type { StrokePainter } from './StrokePainter';
 import { type Tile, TileCache } from './TileCache';
 
 export function useInkTiles(
+  painter: StrokePainter,
   editor: DrawingEditor,
   tool: InkTool,
   range: TileRange,
   colorScheme: ColorScheme,
 ): Tile[] {
-  const cache = useMemo(() => new TileCache({ Skia, ClipOp }, editor, tool), [editor, tool]);
+  const cache = useMemo(() => new TileCache(painter, editor, tool), [painter, editor, tool]);
   useLayoutEffect(() => cache.subscribeToEditor(), [cache]);
-  useLayoutEffect(() => cache.showRange(range, colorScheme), [cache, range, colorScheme]);
+  useLayoutEffect(() => void cache.showRange(range, colorScheme), [cache, range, colorScheme]);
   return useStore(cache.store).tiles;
 }
