@@ -14,7 +14,7 @@ function renderWebView(props) {
   return screen.getByLabelText('Note editor');
 }
 
-it('delivers a message to the page’s window as unchanged text', () => {
+it.each(['"})); \\ \n </script> 😀', '*/ throw 1; /* **// *\\/ *', '\u2028\r\0\ud83d', ''])('delivers %j to the page’s window as unchanged text', (message) => {
   const ref = createRef();
   const window = { dispatchEvent: jest.fn() };
   jest
@@ -22,9 +22,9 @@ it('delivers a message to the page’s window as unchanged text', () => {
     .mockImplementation((_view, script) => runInNewContext(script, { window, MessageEvent }));
   renderWebView({ ref });
 
-  ref.current.postMessage('"})); \\ \n </script> 😀');
+  ref.current.postMessage(message);
 
-  expect(window.dispatchEvent.mock.lastCall[0].data).toBe('"})); \\ \n </script> 😀');
+  expect(window.dispatchEvent.mock.lastCall[0].data).toBe(message);
 });
 
 it.each([

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { createMessageScript } from '@/adapters/createMessageScript';
 import { DOCUMENT_READER_PAGE_HTML } from '@/generated/documentReaderPage';
 import type { DocumentReader, ReaderPage } from '@/use-cases/document-reader/DocumentReader';
 
@@ -14,7 +15,7 @@ export async function connectReaderPage(
   const session = await page.context().newCDPSession(page);
   const readerPage: ReaderPage = {
     postMessage(data) {
-      const expression = `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`;
+      const expression = createMessageScript(data);
       // As in a WebView, a message to a page that has closed is lost.
       void Promise.allSettled([session.send('Runtime.evaluate', { expression })]);
     },
