@@ -3,10 +3,13 @@ import { useEffect } from 'react';
 
 import { useAction } from '@/hooks/useAction';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
-import { showToast } from '@/ui/showToast';
+import { LONG_TIMEOUT_MS, showToast } from '@/ui/showToast';
 import { type ImageRecovery, recoverImages } from '@/use-cases/notes/recoverImages';
 
 function describeRecovery({ imageCount, side }: ImageRecovery): string {
+  if (imageCount === 0) {
+    return 'The app was closed before your photo arrived. Take it in your Camera app, then add it from Photos.';
+  }
   const subject = imageCount === 1 ? 'Your photo is' : 'Your photos are';
   return `${subject} at the end of ${side === 'drawing' ? 'the Pad' : 'this note'}`;
 }
@@ -18,7 +21,7 @@ export function ImageRecoveryHost(): null {
     onSuccess: (recovery) => {
       if (!recovery) return;
       openNote(recovery.noteKey);
-      showToast({ icon: ImageIcon, message: describeRecovery(recovery) });
+      showToast({ icon: ImageIcon, message: describeRecovery(recovery) }, LONG_TIMEOUT_MS);
     },
   });
   useEffect(() => runRecovery(), [runRecovery]);

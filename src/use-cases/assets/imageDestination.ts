@@ -9,12 +9,18 @@ export interface ImageDestination {
   side: NoteSide;
 }
 
+interface ImageRequest extends ImageDestination {
+  /** Still true at launch if the app ended before the camera returned. */
+  isCameraOpen?: boolean;
+}
+
 /** What the latest picker was opened for. It is stored because the picker can outlive the process. */
-export const LATEST_IMAGE_DESTINATION: DeviceStateEntry<ImageDestination | null> = {
+export const LATEST_IMAGE_DESTINATION: DeviceStateEntry<ImageRequest | null> = {
   key: 'latestPictureDestination',
   schema: z.object({
     noteKey: z.object({ moduleId: z.string(), weekId: z.string() }),
     side: z.enum(NOTE_SIDES),
+    isCameraOpen: z.optional(z.boolean()),
   }),
   defaultValue: null,
 };

@@ -34,8 +34,14 @@ export async function pickAndImportImages(
   destination: ImageDestination,
   onImport: ImportHandler,
 ): Promise<ImagePickerResult['status']> {
-  await setDeviceState(context.database, LATEST_IMAGE_DESTINATION, destination);
-  const result = await context.services.imagePicker.pickImages(source);
-  if (result.status === 'picked') await importImages(context, result.files, onImport);
-  return result.status;
+  const { database, services } = context;
+  const isCameraOpen = source === 'camera';
+  await setDeviceState(database, LATEST_IMAGE_DESTINATION, { ...destination, isCameraOpen });
+  try {
+    const result = await services.imagePicker.pickImages(source);
+    if (result.status === 'picked') await importImages(context, result.files, onImport);
+    return result.status;
+  } finally {
+    if (isCameraOpen) await setDeviceState(database, LATEST_IMAGE_DESTINATION, destination);
+  }
 }

@@ -21,7 +21,11 @@ beforeEach(async () => {
 });
 
 async function restartWithCameraOpen(destination, files) {
-  await pickAndImportImages(context, 'camera', destination, () => {});
+  await new Promise((resolve) => {
+    // The camera opens and never returns.
+    context.services.imagePicker.chooseFiles = () => new Promise(() => resolve());
+    void pickAndImportImages(context, 'camera', destination, () => {});
+  });
   context.services.imagePicker.undeliveredFiles = files;
   context = await restartTestContext(context);
 }
@@ -46,8 +50,21 @@ it('adds an image that was taken for a drawing below its strokes', async () => {
   expect(elements.find(({ kind }) => kind === 'picture').bounds.y).toBeGreaterThan(900);
 });
 
-it('returns null if no image was taken', async () => {
+it('names the note of a camera whose result was dropped', async () => {
   await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'text' }, []);
+
+  expect(await recoverImages(context)).toEqual({ noteKey: LAW_KEY, side: 'text', imageCount: 0 });
+});
+
+it('reports a dropped result only once', async () => {
+  await restartWithCameraOpen({ noteKey: LAW_KEY, side: 'text' }, []);
+  await recoverImages(context);
+
+  expect(await recoverImages(context)).toBeNull();
+});
+
+it('returns null after a cancelled camera', async () => {
+  await pickAndImportImages(context, 'camera', { noteKey: LAW_KEY, side: 'text' }, () => {});
 
   expect(await recoverImages(context)).toBeNull();
 });
