@@ -14,7 +14,6 @@ trailer << /Root 1 0 R >>
 export class FakePrinter implements Printer {
   readonly failures = new FailureInjector<'print'>();
   readonly printedHtml: string[] = [];
-  onPrint?: (html: string) => void;
 
   constructor(private readonly fileStorage: FileStorage) {}
 
@@ -22,6 +21,5 @@ export class FakePrinter implements Printer {
     this.failures.throwIfInjected('print');
     await this.fileStorage.writeFile(path, BLANK_PDF);
     this.printedHtml.push(html);
-    this.onPrint?.(html);
   }
 }

@@ -9,7 +9,6 @@ import {
   postEvent,
   receiveReply,
   writeDataUrlOutput,
-  writeOutput,
 } from './bridge/appCalls';
 import { getCachedDocument } from './pdf/documentCache';
 import { measurePages } from './pdf/pageGeometry';
@@ -27,7 +26,7 @@ async function runRequest(request: ReaderRequest): Promise<ReaderResult> {
   }
   if (request.type === 'writePdf') {
     const { writePdf } = await import('./pdf/writePdf');
-    await writeOutput(await writePdf(request, request.appendedParts));
+    await writePdf(request);
     return { type: 'written' };
   }
 

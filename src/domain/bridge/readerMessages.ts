@@ -52,6 +52,7 @@ export const readerEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('call'), callId: z.number(), call: readerCallSchema }),
   z.object({ type: z.literal('progress'), pageNumber: z.number(), pageCount: z.number() }),
+  z.object({ type: z.literal('writeProgress'), fraction: z.number() }),
   z.object({ type: z.literal('failed'), failure: z.enum(EXTRACTION_FAILURES) }),
   z.object({ type: z.literal('extracted'), text: z.string() }),
   z.object({ type: z.literal('measured'), pageSizes: z.array(sizeSchema) }),
@@ -61,7 +62,7 @@ export const readerEventSchema = z.discriminatedUnion('type', [
 ]);
 /** From the page to the app. */
 export type ReaderEvent = z.infer<typeof readerEventSchema>;
-export type ReaderResult = Exclude<ReaderEvent, { type: 'ready' | 'call' | 'progress' | 'failed' }>;
+export type ReaderResult = Exclude<ReaderEvent, { type: 'ready' | 'call' | 'progress' | 'writeProgress' | 'failed' }>;
 
 export function listRequestFiles(request: ReaderRequest): ReaderFile[] {
   if (request.type !== 'writePdf') return [request.file];

@@ -13,6 +13,8 @@ import {
 import type { ExtractionFailure, ExtractionProgress } from '@/domain/brief-analysis/briefFile';
 import type { FileStorage } from '@/services/FileStorage';
 
+import { TaskAbortedError } from '../runInTimeSlices';
+
 /** The longest that the page may be silent during a request. */
 const RESPONSE_TIMEOUT_MS = 60_000;
 /** An unused page is unmounted after this time, which frees its process. */
@@ -32,11 +34,14 @@ export interface ReaderPage {
 
 export interface RequestOptions {
   priority?: keyof typeof PRIORITY_RANKS;
-  /** Rejects a request that is waiting, or an export that is running. */
+  /** Rejects a waiting request, or a running `writePdf`, with `TaskAbortedError`. */
   signal?: AbortSignal;
   /** An unused path for the file that the request outputs. */
   outputPath?: string;
+  /** Receives the page that `extractBrief` is reading. */
   onProgress?: (progress: ExtractionProgress) => void;
+  /** Receives the completed fraction of `writePdf`. */
+  onWriteProgress?: (fraction: number) => void;
 }
 
 interface Job extends RequestOptions {
@@ -95,6 +100,8 @@ export class DocumentReader {
         return void this.answerCall(event.callId, event.call, page);
       case 'progress':
         return this.activeJob?.onProgress?.(event);
+      case 'writeProgress':
+        return this.activeJob?.onWriteProgress?.(event.fraction);
       case 'failed':
         this.activeJob?.reject(this.createError(event.failure));
         return this.startNextJob();
@@ -132,7 +139,7 @@ export class DocumentReader {
   }
 
   private cancelJob(job: Job): void {
-    const error = new Error(`The ${job.request.type} request was cancelled`);
+    const error = new TaskAbortedError();
     if (this.waitingJobs.delete(job)) job.reject(error);
     // Any other request ends sooner than a new page would load.
     else if (job === this.activeJob && job.request.type === 'writePdf') this.endPage(error);

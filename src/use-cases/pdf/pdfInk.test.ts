@@ -37,6 +37,7 @@ import {
 import { undoSelectionDeletion } from '../drawing/restoreSelection';
 import { deleteNote } from '../notes/deleteNote';
 import { moveNote } from '../notes/moveNote';
+import { TaskAbortedError } from '../runInTimeSlices';
 import { exportMarkdown } from '../sharing/exportMarkdown';
 import { exportPdf } from '../sharing/exportPdf';
 import { loadNoteExport } from '../sharing/loadNoteExport';
@@ -185,7 +186,7 @@ describe('an export', () => {
   it('sends the reader a stroke that was not saved yet', async () => {
     editor.addStroke(PEN, POINTS);
 
-    await sendAnnotatedPdf(context, asset, {});
+    await sendAnnotatedPdf(context, {}, asset);
 
     const json = await context.services.fileStorage.readText(
       readerPage.requests.at(-1).inkFile.path,
@@ -196,12 +197,12 @@ describe('an export', () => {
   it('sends no file after it is cancelled', async () => {
     const controller = new AbortController();
     readerPage.isSuspended = true;
-    const sending = sendAnnotatedPdf(context, asset, { signal: controller.signal });
+    const sending = sendAnnotatedPdf(context, { signal: controller.signal }, asset);
     await jest.advanceTimersByTimeAsync(0);
 
     controller.abort();
-    await sending;
 
+    await expect(sending).rejects.toThrow(TaskAbortedError);
     expect(context.services.share.sentFiles).toEqual([]);
   });
 

@@ -4,52 +4,45 @@ import type { Asset } from '@/domain/notes/asset';
 
 import type { AppContext } from '../AppContext';
 import { createExportPath } from '../assets/exportAsset';
-import type { RequestOptions } from '../document-reader/DocumentReader';
+import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 
 export async function getReaderFile({ services }: AppContext, path: string): Promise<ReaderFile> {
   return { path, byteCount: (await services.fileStorage.getFileSize(path)) ?? 0 };
 }
 
-/** Writes the asset's ink to a temporary file for the reader page. Returns null if it has none. */
-export async function createAnnotatedPart(
-  context: AppContext,
-  asset: Asset,
-): Promise<PdfPart | null> {
+/** Writes the asset's ink, if it has any, to a temporary file for the reader page. */
+export async function createAssetPart(context: AppContext, asset: Asset): Promise<PdfPart> {
   const { fileStorage } = context.services;
   const json = await serializePdfStrokes(context.database, asset.id);
-  if (json === null) return null;
+  if (json === null) return { file: asset };
   const inkPath = fileStorage.createTemporaryPath('ink.json');
   await fileStorage.writeFile(inkPath, json);
   return { file: asset, inkFile: await getReaderFile(context, inkPath) };
 }
 
-/** Copies any asset to the unused `outputPath`. The copy of a PDF has the student's ink on it. */
-export async function copyAssetWithInk(
-  context: AppContext,
-  asset: Asset,
+/** Writes `parts` with their ink to the unused `outputPath`. A single file of any type without ink is copied. */
+export async function writePdfParts(
+  { pdfReader, services }: AppContext,
+  [firstPart, ...appendedParts]: readonly PdfPart[],
   outputPath: string,
-  options?: RequestOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<void> {
-  const part = await createAnnotatedPart(context, asset);
-  if (!part) return context.services.fileStorage.copyFile(asset.path, outputPath);
-  await context.pdfReader.runRequest({ type: 'writePdf', ...part, appendedParts: [] }, 'written', {
-    ...options,
+  if (!firstPart) throw new Error('parts must not be empty');
+  if (!firstPart.inkFile && appendedParts.length === 0) {
+    return services.fileStorage.copyFile(firstPart.file.path, outputPath);
+  }
+  await pdfReader.runRequest({ type: 'writePdf', ...firstPart, appendedParts }, 'written', {
     outputPath,
+    signal,
+    onWriteProgress: onProgress,
   });
 }
 
-/** Opens the system share sheet with the PDF and its ink. Cancelling through `signal` resolves. */
-export async function sendAnnotatedPdf(
-  context: AppContext,
-  asset: Asset,
-  options: RequestOptions,
-): Promise<void> {
+/** Opens the system share sheet with the PDF and its ink. */
+export async function sendAnnotatedPdf(context: AppContext, task: TaskOptions, asset: Asset): Promise<void> {
   const path = createExportPath(context, asset);
-  try {
-    await context.noteSessions.flush();
-    await copyAssetWithInk(context, asset, path, options);
-  } catch (error) {
-    if (!options.signal?.aborted) throw error;
-  }
-  if (!options.signal?.aborted) await context.services.share.sendFile(path, 'application/pdf');
+  await context.noteSessions.flush();
+  await writePdfParts(context, [await createAssetPart(context, asset)], path, task);
+  throwIfAborted(task);
+  await context.services.share.sendFile(path, 'application/pdf');
 }

@@ -8,17 +8,12 @@ import { sanitizeFileName } from '@/domain/text/fileText';
 import { joinDetails } from '@/domain/text/formatText';
 
 import type { AppContext } from '../AppContext';
+import { createExportedArchive, type ExportedFile } from './exportedFile';
 import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
 import { renderNoteDrawing } from './renderNoteDrawing';
 import { findAssetWithFile, loadImageSource } from '../assets/loadImageSource';
-import { copyAssetWithInk } from '../pdf/writeAnnotatedPdf';
+import { createAssetPart, writePdfParts } from '../pdf/writeAnnotatedPdf';
 import { createSubtask, forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
-
-export interface ExportedFile {
-  /** A temporary file in `FileStorage`. */
-  path: string;
-  mimeType: string;
-}
 
 /** Returns each asset whose file exists, by id. The archive uses the same paths. */
 async function findAssets(
@@ -61,16 +56,14 @@ function serializeNote(note: ExportedNote, assetsById: ReadonlyMap<string, Asset
   return note.hasDrawing ? `${markdown}\n\n![Pad](${getDrawingPath(note)})\n` : `${markdown}\n`;
 }
 
-async function writeArchive(
+function writeArchive(
   context: AppContext,
   { fileName, notes }: NoteExport,
   assetsById: ReadonlyMap<string, Asset>,
   task: TaskOptions,
 ): Promise<ExportedFile> {
-  const { fileStorage, archive } = context.services;
-  const directoryPath = fileStorage.createTemporaryPath('markdown');
-  const path = fileStorage.createTemporaryPath(`${fileName}.zip`);
-  try {
+  const { fileStorage } = context.services;
+  return createExportedArchive(context, fileName, async (directoryPath) => {
     await forEachAsSubtask(notes, createSubtask(task, 0, 0.8), async (note, subtask) => {
       const noteName = sanitizeFileName(`${note.weekStartDate} ${note.header.weekTitle}`);
       await fileStorage.writeFile(
@@ -85,14 +78,12 @@ async function writeArchive(
     await forEachAsSubtask(
       [...assetsById.values()],
       createSubtask(task, 0.8, 0.95),
-      (asset, { signal }) =>
-        copyAssetWithInk(context, asset, `${directoryPath}/${asset.path}`, { signal }),
+      async (asset, subtask) => {
+        const part = await createAssetPart(context, asset);
+        await writePdfParts(context, [part], `${directoryPath}/${asset.path}`, subtask);
+      },
     );
-    await archive.createArchive(directoryPath, path);
-  } finally {
-    await fileStorage.deleteDirectory(directoryPath);
-  }
-  return { path, mimeType: 'application/zip' };
+  });
 }
 
 /** Writes a `.md` file for one note that has only text, and otherwise a ZIP. */

@@ -12,6 +12,7 @@ import {
   importTestImage,
   saveNoteText,
 } from '@test/support/noteFixtures';
+import { connectFakeReaderPage } from '@test/support/pdfFixtures';
 
 import { exportMarkdown } from './exportMarkdown';
 import { exportPdf } from './exportPdf';
@@ -202,5 +203,46 @@ describe('exportPdf', () => {
     context.services.deviceSettings.regionCode = regionCode;
 
     expect((await printNotes(ECONOMICS_KEY)).paperSize).toBe(expected);
+  });
+});
+
+describe('exportPdf of a drawing that exceeds the printer’s limit', () => {
+  /** The style sheet leaves room for one page with an image in each batch. */
+  const resources = { ...PDF_RESOURCES, noteCss: ' '.repeat(13_600_000) };
+  let readerPage;
+
+  beforeEach(async () => {
+    readerPage = connectFakeReaderPage(context);
+    const images = [0, 1000, 2000].map((y) => buildImage(`at-${y}`, { x: 0, y, width: 99, height: 800 }));
+    await saveDrawingElements(context, ECONOMICS_KEY, images);
+  });
+
+  afterEach(() => context.pdfReader.cancelAllRequests());
+
+  const exportNote = async () => exportPdf(context, await loadNoteExport(context, ECONOMICS_KEY), resources);
+
+  it('prints each page once, in order', async () => {
+    await exportNote();
+
+    const contents = context.services.printer.printedHtml.map((html) => html.match(/Demand|viewBox="0 \d+/g));
+    expect(contents).toEqual([['Demand', 'viewBox="0 0'], ['viewBox="0 984'], ['viewBox="0 1984']]);
+  });
+
+  it('appends the later batches to the first', async () => {
+    await exportNote();
+
+    expect(readerPage.requests[0].appendedParts).toHaveLength(2);
+  });
+
+  it('archives batches that total over 100 MB', async () => {
+    context.services.fileStorage.getFileSize = async () => 40_000_000;
+
+    const { path } = await exportNote();
+
+    expect(Object.keys(unzipSync(context.services.fileStorage.getBytes(path)))).toEqual([
+      'ECON201 Week 4, part 1.pdf',
+      'ECON201 Week 4, part 2.pdf',
+      'ECON201 Week 4, part 3.pdf',
+    ]);
   });
 });

@@ -1,15 +1,15 @@
-import { sum } from 'd3-array';
 import escapeHtml from 'escape-html';
 
 import { getSettings } from '@/database/settings';
 import type { RenderedEmbeds } from '@/domain/bridge/previewMessages';
-import { mapInSteps } from '@/domain/computation';
+import type { PdfPart } from '@/domain/bridge/readerMessages';
+import { type Computation, mapInSteps } from '@/domain/computation';
 import { createDocument, findNodes, getMarkFontIds } from '@/domain/document/documentContent';
-import type { HtmlResources } from '@/domain/document/html/renderNodeHtml';
 import { renderNoteHtml } from '@/domain/document/html/renderNoteHtml';
 import { getNodeLibrary } from '@/domain/document/libraries';
 import type { DocumentNode } from '@/domain/document/noteDocument';
-import { renderDrawingPages, type SvgTemplate } from '@/domain/drawing/drawingSvg';
+import type { DrawingElement } from '@/domain/drawing/drawingElement';
+import { renderDrawingPages } from '@/domain/drawing/drawingSvg';
 import type { FontId } from '@/theme/appearance';
 import {
   type FontFile,
@@ -19,20 +19,19 @@ import {
 } from '@/theme/noteAppearance';
 
 import type { AppContext } from '../AppContext';
-import type { ExportedFile } from './exportMarkdown';
+import { BatchPrinter, createPrintSection, type PrintSection } from './BatchPrinter';
+import { combinePdfParts } from './combinePdfParts';
+import type { ExportedFile } from './exportedFile';
 import { type ExportedNote, getExportedAssetIds, type NoteExport } from './loadNoteExport';
-import { assertHtmlSize, loadPdfImages } from './loadPdfImages';
 import { renderNoteDrawing } from './renderNoteDrawing';
-import { appendAnnotatedPdfs } from '../pdf/appendAnnotatedPdfs';
+import { findAssetWithFile } from '../assets/loadImageSource';
+import { createAssetPart, getReaderFile } from '../pdf/writeAnnotatedPdf';
 import {
   createSubtask,
   forEachAsSubtask,
   runInTimeSlices,
   type TaskOptions,
 } from '../runInTimeSlices';
-
-const EMPTY_IMAGE_SOURCE = 'data:,';
-const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** The parts of a PDF that need a WebView or the app's bundle. */
 export interface PdfResources {
@@ -56,93 +55,55 @@ async function loadAppearanceCss(
   return getFontFaceCss(fontFiles.flat()) + getAppearanceCss(appearance);
 }
 
-/** Returns each note's pages by note id. Throws as soon as they exceed the printer's limit. */
-async function loadDrawingPages(
-  context: AppContext,
+/** Renders the charts and maths of `notes`. */
+async function loadEmbeds(
   notes: readonly ExportedNote[],
-  task: TaskOptions,
-): Promise<Map<string, SvgTemplate[]>> {
-  const pagesByNoteId = new Map<string, SvgTemplate[]>();
-  let byteCount = 0;
-  const drawnNotes = notes.filter(({ hasDrawing }) => hasDrawing);
-  await forEachAsSubtask(drawnNotes, task, async ({ id }, subtask) => {
-    const pages = await renderNoteDrawing(context, id, renderDrawingPages, subtask);
-    pagesByNoteId.set(id, pages);
-    byteCount += sum(pages, (renderSvg) => renderSvg(() => EMPTY_IMAGE_SOURCE).length);
-    assertHtmlSize(byteCount);
+  resources: PdfResources,
+): Promise<{ css: string; getEmbedHtml: (node: DocumentNode) => string }> {
+  const allContent = createDocument(notes.flatMap(({ body }) => body.content));
+  const nodes = findNodes(allContent, (node) => getNodeLibrary(node) !== null);
+  const embeds = nodes.length > 0 ? await resources.renderEmbeds(nodes) : undefined;
+  const fragments = new Map(nodes.map((node, index) => [node, embeds?.fragments[index]]));
+  return { css: embeds?.css ?? '', getEmbedHtml: (node) => fragments.get(node) ?? '' };
+}
+
+function createTextSection(note: ExportedNote, getEmbedHtml: (node: DocumentNode) => string): PrintSection {
+  return createPrintSection((getImageSource) => {
+    const html = renderNoteHtml(note, { getEmbedHtml, getImageSource, isPrint: true });
+    return `<article data-font="${note.fontId ?? ''}">${html}</article>`;
   });
-  return pagesByNoteId;
 }
 
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+function* createDrawingSections(elements: readonly DrawingElement[]): Computation<PrintSection[]> {
+  const pages = yield* renderDrawingPages(elements);
+  return yield* mapInSteps(pages, (renderSvg) =>
+    createPrintSection((getImageSource) => `<figure class="drawing">${renderSvg(getImageSource)}</figure>`),
+  );
 }
 
-function renderArticleHtml(
-  note: ExportedNote,
-  drawingPages: readonly SvgTemplate[],
-  resources: HtmlResources,
-): string {
-  const drawing = drawingPages
-    .map((renderSvg) => `<figure class="drawing">${renderSvg(resources.getImageSource)}</figure>`)
-    .join('');
-  return `<article data-font="${note.fontId ?? ''}">${renderNoteHtml(note, resources)}${drawing}</article>`;
-}
-
-async function renderPdfHtml(
+/** Holds only one drawing and one batch of HTML in memory at a time. */
+async function printNotes(
   context: AppContext,
   { fileName, notes }: NoteExport,
   resources: PdfResources,
   task: TaskOptions,
-): Promise<string> {
-  const allContent = createDocument(notes.flatMap(({ body }) => body.content));
-  const embedNodes = findNodes(allContent, (node) => getNodeLibrary(node) !== null);
-  const embeds = embedNodes.length > 0 ? await resources.renderEmbeds(embedNodes) : undefined;
-  const embedFragments = new Map(embedNodes.map((node, index) => [node, embeds?.fragments[index]]));
-  const getEmbedHtml = (node: DocumentNode): string => embedFragments.get(node) ?? '';
-  const css = [
-    embeds?.css,
-    resources.noteCss,
-    await loadAppearanceCss(context, notes, resources),
-  ].join('');
-  const head = `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`;
-
-  const pagesByNoteId = await loadDrawingPages(context, notes, createSubtask(task, 0, 0.7));
-
-  function renderHtml(articles: readonly string[]): string {
-    return `<!doctype html><html lang="en-GB"><head>${head}</head><body>${articles.join('')}</body></html>`;
-  }
-
-  function renderArticle(
-    note: ExportedNote,
-    getImageSource: HtmlResources['getImageSource'],
-  ): string {
-    const drawingPages = pagesByNoteId.get(note.id) ?? [];
-    return renderArticleHtml(note, drawingPages, { getEmbedHtml, getImageSource, isPrint: true });
-  }
-
-  // A first pass with empty images shows how many bytes remain for them.
-  const assetIds: string[] = [];
-  function recordImage(assetId: string): string {
-    assetIds.push(assetId);
-    return EMPTY_IMAGE_SOURCE;
-  }
-  const articleByteCounts = await runInTimeSlices(
-    mapInSteps(notes, (note) => countBytes(renderArticle(note, recordImage))),
-    createSubtask(task, 0.7, 0.75),
+): Promise<PdfPart[]> {
+  const embeds = await loadEmbeds(notes, resources);
+  const entries = await runInTimeSlices(
+    mapInSteps(notes, (note) => ({ note, text: createTextSection(note, embeds.getEmbedHtml) })),
+    createSubtask(task, 0, 0.05),
   );
-  const markupByteCount = countBytes(renderHtml([])) + sum(articleByteCounts);
-  const sources = await loadPdfImages(
-    context,
-    assetIds,
-    markupByteCount,
-    createSubtask(task, 0.75, 0.95),
-  );
-  const articles = await runInTimeSlices(
-    mapInSteps(notes, (note) => renderArticle(note, (assetId) => sources.get(assetId))),
-    createSubtask(task, 0.95, 1),
-  );
-  return renderHtml(articles);
+  const css = embeds.css + resources.noteCss + (await loadAppearanceCss(context, notes, resources));
+  const printer = new BatchPrinter(context, `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`);
+
+  await forEachAsSubtask(entries, createSubtask(task, 0.05, 0.8), async ({ note, text }, subtask) => {
+    const pages = note.hasDrawing ? await renderNoteDrawing(context, note.id, createDrawingSections, subtask) : [];
+    // A drawing's first page can share a sheet with the text.
+    await printer.addSections([text, ...pages.slice(0, 1)], task.signal);
+    for (const page of pages.slice(1)) await printer.addSections([page], task.signal);
+  });
+  await printer.printBatch(createSubtask(task, 0.8, 1));
+  return Promise.all(printer.outputPaths.map(async (path) => ({ file: await getReaderFile(context, path) })));
 }
 
 /**
@@ -155,14 +116,11 @@ export async function exportPdf(
   resources: PdfResources,
   task: TaskOptions = {},
 ): Promise<ExportedFile> {
-  const html = await renderPdfHtml(context, noteExport, resources, createSubtask(task, 0, 0.9));
-  task.onProgress?.(0.9);
-  const { deviceSettings, fileStorage, printer } = context.services;
-  const paperSize = LETTER_REGION_CODES.includes(deviceSettings.getRegionCode() ?? '')
-    ? 'letter'
-    : 'a4';
-  const path = fileStorage.createTemporaryPath(`${noteExport.fileName}.pdf`);
-  await printer.writePdf(html, path, paperSize);
-  await appendAnnotatedPdfs(context, path, getExportedAssetIds(noteExport.notes), task.signal);
-  return { path, mimeType: 'application/pdf' };
+  const parts = await printNotes(context, noteExport, resources, createSubtask(task, 0, 0.8));
+  for (const assetId of getExportedAssetIds(noteExport.notes)) {
+    const asset = await findAssetWithFile(context, assetId);
+    const part = asset && (await createAssetPart(context, asset));
+    if (part?.inkFile) parts.push(part);
+  }
+  return combinePdfParts(context, parts, noteExport.fileName, createSubtask(task, 0.8, 1));
 }

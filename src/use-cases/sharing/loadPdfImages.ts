@@ -5,7 +5,7 @@ import { loadImageSource } from '../assets/loadImageSource';
 import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 
 /** Android's printer drops a data URL above about 20 MB, and Base64 adds a third to the HTML. */
-const MAX_HTML_BYTE_COUNT = 14_000_000;
+export const MAX_HTML_BYTE_COUNT = 14_000_000;
 
 const MAX_IMAGE_WIDTH = 1400;
 /** Below this width, the writing on an image of a slide is not legible. */
@@ -13,13 +13,13 @@ const MIN_IMAGE_WIDTH = 400;
 /** An image's size is only roughly proportional to its area, so each retry aims lower. */
 const SCALE_MARGIN = 0.9;
 
-export function assertHtmlSize(byteCount: number): void {
+function assertHtmlSize(byteCount: number): void {
   if (byteCount < MAX_HTML_BYTE_COUNT) return;
   throw new UserFacingError(
     `byteCount must be below ${MAX_HTML_BYTE_COUNT}, received ${byteCount}`,
     {
       userMessage:
-        'This is too large for one PDF. Send it as Markdown, which keeps every picture, or send less at a time.',
+        'A note with this many pictures is too large for one PDF. Send it as Markdown, which keeps every picture.',
     },
   );
 }

@@ -1,7 +1,7 @@
 import { bisectRight, cumsum } from 'd3-array';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
-import { type ReaderCall, type ReaderEvent, type ReaderFile } from '@/domain/bridge/readerMessages';
+import type { ReaderCall, ReaderEvent, ReaderFile } from '@/domain/bridge/readerMessages';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
@@ -10,6 +10,9 @@ export interface ByteSource {
   length: number;
   slice(start: number, end: number): Uint8Array<ArrayBuffer> | Promise<Uint8Array<ArrayBuffer>>;
 }
+
+/** Receives the size of each chunk after its transfer. */
+type ChunkListener = (byteCount: number) => void;
 
 interface ChunkRead {
   offset: number;
@@ -67,24 +70,27 @@ function createChunkReader(path: string): (offset: number, target: Uint8Array) =
     });
 }
 
-export function openFile({ path, byteCount: length }: ReaderFile): ByteSource {
+export function openFile({ path, byteCount: length }: ReaderFile, onChunk?: ChunkListener): ByteSource {
   const readChunk = createChunkReader(path);
   return {
     length,
     async slice(start, end) {
       const bytes = new Uint8Array(Math.min(end, length) - start);
       for (let index = 0; index < bytes.length; index += MAX_CHUNK_BYTE_COUNT) {
-        await readChunk(start + index, bytes.subarray(index, index + MAX_CHUNK_BYTE_COUNT));
+        const chunk = bytes.subarray(index, index + MAX_CHUNK_BYTE_COUNT);
+        await readChunk(start + index, chunk);
+        onChunk?.(chunk.length);
       }
       return bytes;
     },
   };
 }
 
-export async function writeOutput(bytes: Uint8Array): Promise<void> {
+export async function writeOutput(bytes: Uint8Array, onChunk: ChunkListener): Promise<void> {
   for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTE_COUNT) {
     const chunk = bytes.subarray(offset, offset + MAX_CHUNK_BYTE_COUNT);
     await callApp({ method: 'appendOutput', base64: btoa(strFromU8(chunk, true)) });
+    onChunk(chunk.length);
   }
 }
 

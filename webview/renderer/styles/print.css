@@ -17,7 +17,7 @@
     padding: 8px 2px 0;
   }
 
-  article + article {
+  article ~ article {
     break-before: page;
   }
 

@@ -1,18 +1,18 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import FilePenLineIcon from 'lucide-react-native/icons/file-pen-line';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { formatByteCount } from '@/domain/text/fileText';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { sendAsset } from '@/use-cases/assets/exportAsset';
 import { sendAnnotatedPdf } from '@/use-cases/pdf/writeAnnotatedPdf';
 
@@ -29,22 +29,14 @@ export function PdfExportSheet({
   onClose,
 }: PdfExportSheetProps): ReactElement {
   const hasInk = useStore(editor.store, ({ elementCount }) => elementCount > 0);
-  const [controller] = useState(() => new AbortController());
-  const [fraction, setFraction] = useState(0);
   const [error, setError] = useState<Error | null>(null);
-  const annotatedAction = useAction(sendAnnotatedPdf, { onSuccess: onClose, onError: setError });
+  const annotatedAction = useCancellableAction(sendAnnotatedPdf, { onSuccess: onClose, onError: setError });
   const originalAction = useAction(sendAsset, { onSuccess: onClose, onError: setError });
   const isExporting = annotatedAction.isPending;
-  useEffect(() => () => controller.abort(), [controller]);
 
   function exportWithInk(): void {
     setError(null);
-    setFraction(0);
-    annotatedAction.run(asset, {
-      signal: controller.signal,
-      // Saving the file is one more step after the last page.
-      onProgress: ({ pageNumber, pageCount }) => setFraction(pageNumber / (pageCount + 1)),
-    });
+    annotatedAction.run(asset);
   }
 
   return (
@@ -58,12 +50,15 @@ export function PdfExportSheet({
         />
       )}
       <ListGroup>
-        {hasInk && (
+        {isExporting && (
+          <TaskProgress label="Preparing PDF…" fraction={annotatedAction.progressFraction ?? 0} onCancel={annotatedAction.cancel} />
+        )}
+        {hasInk && !isExporting && (
           <ListRow
             icon={FilePenLineIcon}
             title="With your writing"
-            subtitle={isExporting ? 'Preparing…' : 'Includes the margins you used'}
-            onPress={isExporting ? undefined : exportWithInk}
+            subtitle="Includes the margins you used"
+            onPress={exportWithInk}
           />
         )}
         <ListRow
@@ -75,12 +70,6 @@ export function PdfExportSheet({
           onPress={() => originalAction.run(asset.id)}
         />
       </ListGroup>
-      {isExporting && (
-        <>
-          <ProgressBar accessibilityLabel="Exporting" fraction={fraction} />
-          <Button variant="tinted" label="Cancel" onPress={onClose} />
-        </>
-      )}
     </Sheet>
   );
 }

@@ -11,7 +11,8 @@ import { NOTE_CSS } from '@/generated/previewPage';
 import { useCancellableAction } from '@/hooks/useCancellableAction';
 import type { AppContext } from '@/use-cases/AppContext';
 import { TaskAbortedError, type TaskOptions, throwIfAborted } from '@/use-cases/runInTimeSlices';
-import { type ExportedFile, exportMarkdown } from '@/use-cases/sharing/exportMarkdown';
+import type { ExportedFile } from '@/use-cases/sharing/exportedFile';
+import { exportMarkdown } from '@/use-cases/sharing/exportMarkdown';
 import { exportPdf, type PdfResources } from '@/use-cases/sharing/exportPdf';
 import type { NoteExport } from '@/use-cases/sharing/loadNoteExport';
 
