@@ -72,6 +72,15 @@
   text-align: center;
 }
 
+.notice {
+  width: min(100% - 32px, 704px);
+  margin: 0 auto 12px;
+  padding: 12px 16px;
+  border-radius: var(--block-radius);
+  background: var(--color-accent-tint);
+  font-size: 0.88em;
+}
+
 .error {
   text-align: center;
 }
@@ -80,9 +89,9 @@
   width: 72px;
   padding: 20px;
   border-radius: 22px;
-  background: var(--color-orange-tint);
+  background: var(--color-slate-tint);
   fill: none;
-  stroke: var(--color-orange);
+  stroke: var(--color-slate);
   stroke-linecap: round;
   stroke-width: 2;
 }
@@ -113,7 +122,8 @@
   }
 
   .paper.error {
-    padding: 72px 24px;
+    padding: 22vh 24px 0;
+    background: none;
   }
 }
 
@@ -138,13 +148,4 @@
   .site-footer {
     display: none;
   }
-}
-
-.notice {
-  width: min(100% - 32px, 704px);
-  margin: 0 auto 12px;
-  padding: 12px 16px;
-  border-radius: var(--block-radius);
-  background: var(--color-accent-tint);
-  font-size: 0.88em;
 }

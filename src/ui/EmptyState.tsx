@@ -14,12 +14,14 @@ type EmptyStateProps = (TileIllustrationProps | { errorIcon: IconComponent }) & 
   title: string;
   message?: string;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
 };
 
 export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
   ...illustrationProps
 }: EmptyStateProps): ReactElement {
   return (
@@ -38,6 +40,7 @@ export function EmptyState({
         </Text>
       )}
       {action && <Button variant="tinted" style={styles.action} {...action} />}
+      {secondaryAction && <Button variant="plain" {...secondaryAction} />}
     </View>
   );
 }

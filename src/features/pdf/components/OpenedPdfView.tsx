@@ -93,7 +93,6 @@ export function OpenedPdfView({
       >
         <PdfActions
           pdf={pdf}
-          isWide={isSplitView}
           extraMenuItems={extraMenuItems}
           onFind={showFind}
           onTogglePages={() =>

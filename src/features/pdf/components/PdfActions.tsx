@@ -21,7 +21,6 @@ import type { OpenedPdf } from '../hooks/useOpenedPdf';
 
 interface PdfActionsProps {
   pdf: OpenedPdf;
-  isWide: boolean;
   extraMenuItems: MenuItem[];
   onFind: () => void;
   onTogglePages: () => void;
@@ -36,7 +35,6 @@ function renderButton({ title, icon, onPress }: MenuItem): ReactElement {
 /** The top bar's buttons. An action that has no room there is in the menu. */
 export function PdfActions({
   pdf,
-  isWide,
   extraMenuItems,
   onFind,
   onTogglePages,
@@ -44,7 +42,7 @@ export function PdfActions({
   onAddPage,
 }: PdfActionsProps): ReactElement {
   const { isPlus } = useEntitlement();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isSplitView } = useWindowLayout();
   const hasHistory = useStore(pdf.editor.store, ({ canUndo, canRedo }) => canUndo || canRedo);
   const [sheetName, setSheetName] = useState<'menu' | 'export' | null>(null);
   const openAction = useAction(openPdf);
@@ -63,10 +61,10 @@ export function PdfActions({
       onPress: () => openAction.run(pdf.asset.id),
     },
   ];
-  const hasHistoryButtons = isPlus && (isWide || hasHistory);
+  const hasHistoryButtons = isPlus && (isSplitView || hasHistory);
 
   function getButtonCount(): number {
-    if (isWide) return 3;
+    if (isSplitView) return 3;
     if (hasHistoryButtons) return 0;
     return isNarrow ? 1 : 2;
   }

@@ -30,7 +30,10 @@ export function PdfExportSheet({
 }: PdfExportSheetProps): ReactElement {
   const hasInk = useStore(editor.store, ({ elementCount }) => elementCount > 0);
   const [error, setError] = useState<Error | null>(null);
-  const annotatedAction = useCancellableAction(sendAnnotatedPdf, { onSuccess: onClose, onError: setError });
+  const annotatedAction = useCancellableAction(sendAnnotatedPdf, {
+    onSuccess: onClose,
+    onError: setError,
+  });
   const originalAction = useAction(sendAsset, { onSuccess: onClose, onError: setError });
   const isExporting = annotatedAction.isPending;
 
@@ -51,11 +54,17 @@ export function PdfExportSheet({
       )}
       <ListGroup>
         {isExporting && (
-          <TaskProgress label="Preparing PDF…" fraction={annotatedAction.progressFraction ?? 0} onCancel={annotatedAction.cancel} />
+          <TaskProgress
+            label="Preparing PDF…"
+            fraction={annotatedAction.progressFraction ?? 0}
+            onCancel={annotatedAction.cancel}
+          />
         )}
         {hasInk && !isExporting && (
           <ListRow
             icon={FilePenLineIcon}
+            iconVariant="plain"
+            hasChevron={false}
             title="With your writing"
             subtitle="Includes the margins you used"
             onPress={exportWithInk}
@@ -63,7 +72,8 @@ export function PdfExportSheet({
         )}
         <ListRow
           icon={FileTextIcon}
-          tone="slate"
+          iconVariant="plain"
+          hasChevron={false}
           title="Original"
           subtitle={formatByteCount(asset.byteCount)}
           disabled={isExporting || originalAction.isPending}

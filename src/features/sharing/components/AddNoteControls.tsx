@@ -9,7 +9,7 @@ import { formatWeekTitle } from '@/domain/calendar/week';
 import { getDistinctCode, getModuleShortName } from '@/domain/modules/module';
 import type { LinkDestination } from '@/domain/share-link/linkDestination';
 import type { LinkedNote } from '@/domain/share-link/noteLink';
-import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
+import { joinDetails } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -41,9 +41,11 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { module, week } = destination;
   const noteKey = module && { moduleId: module.id, weekId: week.id };
+  const moduleName = getModuleShortName(module ?? note.header.module);
   const explanation = module ? 'Goes after what you’ve written' : 'You don’t have this module yet';
 
   const isAlreadyAdded = useDatabaseQuery(hasLinkedNoteQuery, { noteKey, note });
+  const status = isAlreadyAdded ? 'Already in your note' : explanation;
 
   const undoAction = useAction(undoAddLinkedNote);
   const addNote = useAction(addLinkedNote, {
@@ -63,11 +65,8 @@ export function AddNoteControls({ note, initialDestination }: AddNoteControlsPro
         <ListRow
           icon={module ? BookOpenIcon : BookPlusIcon}
           tone={module?.color ?? 'slate'}
-          title={joinDetails([
-            getModuleShortName(module ?? note.header.module),
-            isLargeText ? preventDetailBreaks(week.label) : formatWeekTitle(week),
-          ])}
-          subtitle={!isLargeText && (isAlreadyAdded ? 'Already in your note' : explanation)}
+          title={isLargeText ? moduleName : joinDetails([moduleName, formatWeekTitle(week)])}
+          subtitle={isLargeText ? week.label : status}
           accessibilityHint="Changes the module or week"
           onPress={() => setIsSheetOpen(true)}
         />

@@ -17,14 +17,12 @@ const FORMAT_OPTIONS = [
     title: 'PDF',
     subtitle: 'With pictures, charts and maths',
     icon: FileTextIcon,
-    tone: 'orange',
   },
   {
     format: 'markdown',
     title: 'Markdown',
     subtitle: 'Text and pictures for other apps',
     icon: HashIcon,
-    tone: 'purple',
   },
 ] as const;
 
@@ -66,6 +64,8 @@ export function FileExportOptions({
             <ListRow
               key={format}
               {...rowProps}
+              iconVariant="plain"
+              hasChevron={false}
               disabled={pendingFormat !== null}
               onPress={() => sendFile(format)}
             />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NotePreview } from '@/components/notes/NotePreview';
 import { formatWeekTitle } from '@/domain/calendar/week';
@@ -8,7 +8,6 @@ import type { LinkedNote } from '@/domain/share-link/noteLink';
 import { formatRecipientNotice } from '@/domain/share-link/omittedContent';
 import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { Button } from '@/ui/Button';
-import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Footnote } from '@/ui/Footnote';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Screen, screenStyles } from '@/ui/Screen';
@@ -19,7 +18,6 @@ import { AddNoteControls } from './AddNoteControls';
 
 /** Previews `note` under the recipient's own module and week. Nothing is stored until they add it. */
 export function ReceivedNote({ note }: { note: LinkedNote }): ReactElement {
-  const styles = useStyles();
   const { goBack } = useAppNavigation();
   const linkedModule = findLinkedModule(note, useModules());
   const linkedWeek = findLinkedWeek(note, useWeeks());
@@ -37,7 +35,7 @@ export function ReceivedNote({ note }: { note: LinkedNote }): ReactElement {
   );
 
   return (
-    <Screen surface="surface" footer={footer}>
+    <Screen surface="surface" footer={footer} hasFooterBorder>
       <TopBar>
         <Tag label="Shared with you" />
       </TopBar>
@@ -53,6 +51,6 @@ export function ReceivedNote({ note }: { note: LinkedNote }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  preview: { flex: 1, borderBottomWidth: 1, borderColor: palette.border },
-}));
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+});

@@ -67,6 +67,8 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
         {link && (
           <ListRow
             icon={LinkIcon}
+            iconVariant="plain"
+            hasChevron={false}
             title="Send a link"
             subtitle="Anyone with it can read this note"
             onPress={() => sendLink.run(link)}
@@ -75,7 +77,7 @@ function NoteShareOptions({ noteExport, onSent }: ExportOptionsProps): ReactElem
         {link && (
           <ListRow
             icon={CopyIcon}
-            tone="teal"
+            iconVariant="plain"
             title="Copy link"
             hasChevron={false}
             onPress={() => copyLink.run(link)}
