@@ -14,18 +14,21 @@ function renderWebView(props) {
   return screen.getByLabelText('Note editor');
 }
 
-it.each(['"})); \\ \n </script> 😀', '*/ throw 1; /* **// *\\/ *', '\u2028\r\0\ud83d', ''])('delivers %j to the page’s window as unchanged text', (message) => {
-  const ref = createRef();
-  const window = { dispatchEvent: jest.fn() };
-  jest
-    .spyOn(Commands, 'injectJavaScript')
-    .mockImplementation((_view, script) => runInNewContext(script, { window, MessageEvent }));
-  renderWebView({ ref });
+it.each(['"})); \\ \n </script> 😀', '*/ throw 1; /* **// *\\/ *', '\u2028\r\0\ud83d', ''])(
+  'delivers %j to the page’s window as unchanged text',
+  (message) => {
+    const ref = createRef();
+    const window = { dispatchEvent: jest.fn() };
+    jest
+      .spyOn(Commands, 'injectJavaScript')
+      .mockImplementation((_view, script) => runInNewContext(script, { window, MessageEvent }));
+    renderWebView({ ref });
 
-  ref.current.postMessage(message);
+    ref.current.postMessage(message);
 
-  expect(window.dispatchEvent.mock.lastCall[0].data).toBe(message);
-});
+    expect(window.dispatchEvent.mock.lastCall[0].data).toBe(message);
+  },
+);
 
 it.each([
   ['about:blank', true],

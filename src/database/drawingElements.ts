@@ -9,10 +9,17 @@ import { drawingElements } from './schema/drawings';
 import { writeInChunks } from './writeInChunks';
 
 /** Returns the note's elements in the order in which they were added. */
-export async function listDrawingElements(transaction: QueryExecutor, noteId: string): Promise<DrawingElement[]> {
+export async function listDrawingElements(
+  transaction: QueryExecutor,
+  noteId: string,
+): Promise<DrawingElement[]> {
   const rows = await readInBatches((limit, offset) =>
     transaction
-      .select({ id: drawingElements.id, sortIndex: drawingElements.sortIndex, data: drawingElements.data })
+      .select({
+        id: drawingElements.id,
+        sortIndex: drawingElements.sortIndex,
+        data: drawingElements.data,
+      })
       .from(drawingElements)
       .where(eq(drawingElements.noteId, noteId))
       .orderBy(drawingElements.sortIndex, sql`rowid`)

@@ -16,7 +16,10 @@ import { writeInChunks } from './writeInChunks';
 
 type DeletedPdfSelectionRow = typeof deletedPdfSelections.$inferSelect;
 
-export async function listPdfStrokes(transaction: QueryExecutor, assetId: string): Promise<Stroke[]> {
+export async function listPdfStrokes(
+  transaction: QueryExecutor,
+  assetId: string,
+): Promise<Stroke[]> {
   const rows = await readInBatches((limit, offset) =>
     transaction
       .select({ id: pdfStrokes.id, sortIndex: pdfStrokes.sortIndex, data: pdfStrokes.data })

@@ -58,6 +58,11 @@ const test = readerTest.extend({
 const drawTitle = (page) => page.drawText('Price elasticity', { x: 150, y: 400, size: 20 });
 const fillWithBlack = (page) => page.drawRectangle({ width: 800, height: 900 });
 
+function restrictEditing(page, pdfDocument) {
+  drawTitle(page);
+  pdfDocument.encrypt({ ownerPassword: 'secret' });
+}
+
 test.describe('reading', () => {
   test('measures each page after its rotation and crop', async ({ pdf }) => {
     const file = await pdf.createFile((_page, pdfDocument) =>
@@ -177,14 +182,14 @@ test.describe('export', () => {
   });
 
   test('keeps the text of a PDF that restricts editing', async ({ pdf }) => {
-    const file = await pdf.createFile((page, pdfDocument) => {
-      drawTitle(page);
-      pdfDocument.encrypt({ ownerPassword: 'secret' });
-    });
-
-    const output = await pdf.exportInk(file, STROKE_ON_PAGE);
+    const output = await pdf.exportInk(await pdf.createFile(restrictEditing), STROKE_ON_PAGE);
 
     expect(await pdf.readTexts(output)).toEqual(['Price elasticity']);
+  });
+
+  test('adds ink to a PDF that restricts editing', async ({ pdf }) => {
+    const output = await pdf.exportInk(await pdf.createFile(restrictEditing), STROKE_ON_PAGE);
+
     expect(await pdf.readColor(output, [0.25, 0.1])).toBe('red');
   });
 

@@ -4,12 +4,7 @@ import type { ReaderMessage, ReaderRequest, ReaderResult } from '@/domain/bridge
 import { BriefExtractionError } from '@/domain/brief-analysis/briefFile';
 import { PdfError } from '@/domain/pdf/PdfError';
 
-import {
-  openFile,
-  postEvent,
-  receiveReply,
-  writeDataUrlOutput,
-} from './bridge/appCalls';
+import { openFile, postEvent, receiveReply, writeDataUrlOutput } from './bridge/appCalls';
 import { getCachedDocument } from './pdf/documentCache';
 import { measurePages } from './pdf/pageGeometry';
 import { locateText, readPageText } from './pdf/pageText';

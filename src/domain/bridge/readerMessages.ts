@@ -62,7 +62,10 @@ export const readerEventSchema = z.discriminatedUnion('type', [
 ]);
 /** From the page to the app. */
 export type ReaderEvent = z.infer<typeof readerEventSchema>;
-export type ReaderResult = Exclude<ReaderEvent, { type: 'ready' | 'call' | 'progress' | 'writeProgress' | 'failed' }>;
+export type ReaderResult = Exclude<
+  ReaderEvent,
+  { type: 'ready' | 'call' | 'progress' | 'writeProgress' | 'failed' }
+>;
 
 export function listRequestFiles(request: ReaderRequest): ReaderFile[] {
   if (request.type !== 'writePdf') return [request.file];

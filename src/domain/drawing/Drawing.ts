@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import {
   type DrawingChange,
   type DrawingElement,
@@ -10,9 +12,7 @@ import { areRectsOverlapping, type Rect } from './geometry';
 const ROW_HEIGHT = 256;
 
 function getRowIndexes({ y, height }: Rect): number[] {
-  const firstIndex = Math.floor(y / ROW_HEIGHT);
-  const lastIndex = Math.floor((y + height) / ROW_HEIGHT);
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+  return range(Math.floor(y / ROW_HEIGHT), Math.floor((y + height) / ROW_HEIGHT) + 1);
 }
 
 /** A drawing's elements, indexed by page row so that no edit or lookup scans all of them. */

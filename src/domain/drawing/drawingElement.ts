@@ -37,10 +37,11 @@ export interface DrawingChange {
 }
 
 export function createStrokeContent(ink: Ink, exactPoints: readonly StrokePoint[]): StrokeContent {
-  const points = exactPoints.map(([x, y, pressure]): StrokePoint => [
-    roundCoordinate(x),
-    roundCoordinate(y),
-    roundCoordinate(pressure),
+  // Without a JIT, destructuring each point is slower than indexing it.
+  const points = exactPoints.map((point): StrokePoint => [
+    roundCoordinate(point[0]),
+    roundCoordinate(point[1]),
+    roundCoordinate(point[2]),
   ]);
   const bounds = inflateRect(getBoundingRect(points), getInkRadius(ink, 1));
   return { kind: 'stroke', ink, points, bounds };

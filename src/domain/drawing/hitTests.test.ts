@@ -16,7 +16,7 @@ describe('findTouchedStrokes', () => {
     ['ignores a stroke when only its bounds are touched', '450,420 480,450', []],
     ['finds a dot', '590,100 590,100', ['dot']],
     ['includes the width of the ink', '250,212 250,212', ['annotation']],
-    ['ignores a picture', '120,120 380,120', []],
+    ['ignores an image', '120,120 380,120', []],
   ])('%s', (_title, path, expectedIds) => {
     expect(findTouchedStrokes(drawing, parsePoints(path), 10).map(({ id }) => id)).toEqual(
       expectedIds,
@@ -27,17 +27,17 @@ describe('findTouchedStrokes', () => {
 describe('findLassoedElements', () => {
   it.each([
     [
-      'selects a picture with the ink on it',
+      'selects an image with the ink on it',
       '50,50 450,50 450,350 50,350',
       ['picture', 'annotation'],
     ],
-    ['selects ink without the picture under it', '200,170 300,170 300,230 200,230', ['annotation']],
+    ['selects ink without the image under it', '200,170 300,170 300,230 200,230', ['annotation']],
     ['selects a stroke that is mostly enclosed', '50,350 550,350 550,700 50,700', ['diagonal']],
     ['ignores a stroke that is mostly outside', '50,350 550,350 550,500 50,500', []],
     ['selects what is circled twice', '550,50 650,50 600,150 550,50 650,50 600,150', ['dot']],
     ['selects the topmost element under a tap', '250,203', ['annotation']],
-    ['selects a tapped picture', '120,120', ['picture']],
-    ['selects nothing for a tap on blank paper', '650,650', []],
+    ['selects a tapped image', '120,120', ['picture']],
+    ['selects nothing for a tap on an empty area', '650,650', []],
   ])('%s', (_title, lasso, expectedIds) => {
     expect(findLassoedElements(drawing, parsePoints(lasso), 10).map(({ id }) => id)).toEqual(
       expectedIds,

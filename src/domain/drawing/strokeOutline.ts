@@ -40,7 +40,10 @@ export function getStrokeOutline({ ink, points }: StrokeContent): Point[] {
       last: true,
     },
   );
-  return decimatePoints(outline, MIN_OUTLINE_POINT_DISTANCE).map((point) => [point[0] / scale, point[1] / scale]);
+  return decimatePoints(outline, MIN_OUTLINE_POINT_DISTANCE).map((point) => [
+    point[0] / scale,
+    point[1] / scale,
+  ]);
 }
 
 export interface QuadraticCurve {
@@ -91,7 +94,9 @@ export function getCompactPathData(stroke: StrokeContent, scale: number): string
   );
   if (!curves[0]) return '';
   // Each curve ends midway between two control points, so the `t` command can infer the next one.
-  const commands = curves.slice(1).map(({ start, end }) => `t${end[0] - start[0]} ${end[1] - start[1]}`);
+  const commands = curves
+    .slice(1)
+    .map(({ start, end }) => `t${end[0] - start[0]} ${end[1] - start[1]}`);
   const { start, control, end } = curves[0];
   return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}${commands.join('')}Z`;
 }

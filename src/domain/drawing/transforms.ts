@@ -60,10 +60,10 @@ export function getResizeTransform(bounds: Rect, deltaX: number, deltaY: number)
 export function transformElement(element: DrawingElement, transform: Transform): DrawingElement {
   if (isImage(element)) return { ...element, bounds: transformRect(element.bounds, transform) };
   const { scale, translateX, translateY } = transform;
-  const points = element.points.map(([x, y, pressure]): StrokePoint => [
-    x * scale + translateX,
-    y * scale + translateY,
-    pressure,
+  const points = element.points.map((point): StrokePoint => [
+    point[0] * scale + translateX,
+    point[1] * scale + translateY,
+    point[2],
   ]);
   const ink = { ...element.ink, size: element.ink.size * scale };
   return { ...element, ...createStrokeContent(ink, points) };

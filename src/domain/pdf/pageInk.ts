@@ -23,7 +23,9 @@ export function getStrokePageIndex(layout: PdfLayout, { bounds }: Stroke): numbe
 
 export function isMarginUsed({ contentRect }: PageLayout, strokes: readonly Stroke[]): boolean {
   const marginX = contentRect.x + contentRect.width;
-  return strokes.some(({ bounds, points }) => bounds.x + bounds.width > marginX && points.some(([x]) => x > marginX));
+  return strokes.some(
+    ({ bounds, points }) => bounds.x + bounds.width > marginX && points.some(([x]) => x > marginX),
+  );
 }
 
 function getExportRect(layout: PdfLayout, page: PageLayout, strokes: readonly Stroke[]): Rect {

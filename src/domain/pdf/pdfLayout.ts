@@ -1,7 +1,7 @@
 // Stored ink is in the page units of this layout, so changing a length here would misalign it.
 import { bisector } from 'd3-array';
 
-import { PAGE_WIDTH, type Rect, type Size } from '../drawing/geometry';
+import { clampNumber, PAGE_WIDTH, type Rect, type Size } from '../drawing/geometry';
 
 const SIDE_PADDING = 8;
 const MAX_CONTENT_WIDTH = 496;
@@ -38,7 +38,7 @@ export function createPdfLayout(pageSizes: readonly Size[]): PdfLayout {
 
 /** Returns the nearest page if `pageIndex` is out of range. */
 export function getPage(layout: PdfLayout, pageIndex: number): PageLayout {
-  const page = layout[Math.max(0, Math.min(pageIndex, layout.length - 1))];
+  const page = layout[clampNumber(pageIndex, 0, layout.length - 1)];
   if (!page) throw new Error('layout must have at least one page');
   return page;
 }

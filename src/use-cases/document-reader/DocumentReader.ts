@@ -13,8 +13,6 @@ import {
 import type { ExtractionFailure, ExtractionProgress } from '@/domain/brief-analysis/briefFile';
 import type { FileStorage } from '@/services/FileStorage';
 
-import { TaskAbortedError } from '../runInTimeSlices';
-
 /** The longest that the page may be silent during a request. */
 const RESPONSE_TIMEOUT_MS = 60_000;
 /** An unused page is unmounted after this time, which frees its process. */
@@ -34,7 +32,7 @@ export interface ReaderPage {
 
 export interface RequestOptions {
   priority?: keyof typeof PRIORITY_RANKS;
-  /** Rejects a waiting request, or a running `writePdf`, with `TaskAbortedError`. */
+  /** Rejects a request that is waiting, or an export that is running. */
   signal?: AbortSignal;
   /** An unused path for the file that the request outputs. */
   outputPath?: string;
@@ -139,7 +137,7 @@ export class DocumentReader {
   }
 
   private cancelJob(job: Job): void {
-    const error = new TaskAbortedError();
+    const error = new Error(`The ${job.request.type} request was cancelled`);
     if (this.waitingJobs.delete(job)) job.reject(error);
     // Any other request ends sooner than a new page would load.
     else if (job === this.activeJob && job.request.type === 'writePdf') this.endPage(error);

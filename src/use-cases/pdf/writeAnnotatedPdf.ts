@@ -25,21 +25,23 @@ export async function writePdfParts(
   { pdfReader, services }: AppContext,
   [firstPart, ...appendedParts]: readonly PdfPart[],
   outputPath: string,
-  { signal, onProgress }: TaskOptions,
+  task: TaskOptions,
 ): Promise<void> {
   if (!firstPart) throw new Error('parts must not be empty');
   if (!firstPart.inkFile && appendedParts.length === 0) {
     return services.fileStorage.copyFile(firstPart.file.path, outputPath);
   }
-  await pdfReader.runRequest({ type: 'writePdf', ...firstPart, appendedParts }, 'written', {
-    outputPath,
-    signal,
-    onWriteProgress: onProgress,
-  });
+  const request = { type: 'writePdf', ...firstPart, appendedParts } as const;
+  const options = { outputPath, signal: task.signal, onWriteProgress: task.onProgress };
+  await pdfReader.runRequest(request, 'written', options).finally(() => throwIfAborted(task));
 }
 
 /** Opens the system share sheet with the PDF and its ink. */
-export async function sendAnnotatedPdf(context: AppContext, task: TaskOptions, asset: Asset): Promise<void> {
+export async function sendAnnotatedPdf(
+  context: AppContext,
+  task: TaskOptions,
+  asset: Asset,
+): Promise<void> {
   const path = createExportPath(context, asset);
   await context.noteSessions.flush();
   await writePdfParts(context, [await createAssetPart(context, asset)], path, task);

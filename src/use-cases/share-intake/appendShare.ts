@@ -40,26 +40,20 @@ function convertText(text: string): DocumentNode[] {
   return body.content;
 }
 
+function createLinkParagraph(href: string): DocumentNode {
+  return {
+    type: 'paragraph',
+    content: [{ type: 'text', text: href, marks: [{ type: 'link', attrs: { href } }] }],
+  };
+}
+
 async function convertItem(context: AppContext, item: SharedItem): Promise<DocumentNode[]> {
   const { fileStorage } = context.services;
   switch (item.kind) {
     case 'text':
       return convertText(item.text);
-    case 'url': {
-      if (!isAllowedLink(item.text)) return convertText(item.text);
-      return [
-        {
-          type: 'paragraph',
-          content: [
-            {
-              type: 'text',
-              text: item.text,
-              marks: [{ type: 'link', attrs: { href: item.text } }],
-            },
-          ],
-        },
-      ];
-    }
+    case 'url':
+      return isAllowedLink(item.text) ? [createLinkParagraph(item.text)] : convertText(item.text);
     case 'markdown':
       return readMarkdownFile(context, item);
     case 'image':

@@ -143,7 +143,10 @@ describe('after set-up, during an ECON201 lecture', () => {
     expect(await getDeviceState(context.database, PENDING_SHARES)).toEqual([share]);
   });
 
-  it('moves only the shared blocks to another module', async () => {
+  it.each([
+    ['ECON201', 'Mine'],
+    ['STAT210', 'Shared'],
+  ])('leaves %s with only "%s" after a share is moved', async (moduleCode, expectedText) => {
     await seedNote(context, 'ECON201', CURRENT_WEEK_DATE, 'Mine');
     const [appendedShare] = (await shareItems(buildText('Shared'))).appendedShares;
     const [, statistics] = await listModules(context.database);
@@ -153,8 +156,7 @@ describe('after set-up, during an ECON201 lecture', () => {
       week: appendedShare.week,
     });
 
-    expect(await readText('ECON201')).toBe('Mine');
-    expect(await readText('STAT210')).toBe('Shared');
+    expect(await readText(moduleCode)).toBe(expectedText);
   });
 });
 

@@ -53,8 +53,10 @@ export class BatchPrinter {
 
   /** Keeps `sections` in one PDF. Prints the earlier sections first if there is no room for them. */
   async addSections(sections: readonly PrintSection[], signal?: AbortSignal): Promise<void> {
-    const byteCount = this.emptyHtmlByteCount + sum([...this.sections, ...sections], estimateByteCount);
-    if (byteCount >= MAX_HTML_BYTE_COUNT && this.sections.length > 0) await this.printBatch({ signal });
+    const byteCount =
+      this.emptyHtmlByteCount + sum([...this.sections, ...sections], estimateByteCount);
+    if (byteCount >= MAX_HTML_BYTE_COUNT && this.sections.length > 0)
+      await this.printBatch({ signal });
     this.sections.push(...sections);
   }
 

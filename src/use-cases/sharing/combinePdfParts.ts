@@ -20,7 +20,12 @@ export async function combinePdfParts(
   if (sum(parts, ({ file }) => file.byteCount) > MAX_COMBINED_BYTE_COUNT) {
     return createExportedArchive(context, fileName, (directoryPath) =>
       forEachAsSubtask([...parts.entries()], task, ([index, part], subtask) =>
-        writePdfParts(context, [part], `${directoryPath}/${fileName}, part ${index + 1}.pdf`, subtask),
+        writePdfParts(
+          context,
+          [part],
+          `${directoryPath}/${fileName}, part ${index + 1}.pdf`,
+          subtask,
+        ),
       ),
     );
   }

@@ -213,18 +213,23 @@ describe('exportPdf of a drawing that exceeds the printer’s limit', () => {
 
   beforeEach(async () => {
     readerPage = connectFakeReaderPage(context);
-    const images = [0, 1000, 2000].map((y) => buildImage(`at-${y}`, { x: 0, y, width: 99, height: 800 }));
+    const images = [0, 1000, 2000].map((y) =>
+      buildImage(`at-${y}`, { x: 0, y, width: 99, height: 800 }),
+    );
     await saveDrawingElements(context, ECONOMICS_KEY, images);
   });
 
   afterEach(() => context.pdfReader.cancelAllRequests());
 
-  const exportNote = async () => exportPdf(context, await loadNoteExport(context, ECONOMICS_KEY), resources);
+  const exportNote = async () =>
+    exportPdf(context, await loadNoteExport(context, ECONOMICS_KEY), resources);
 
   it('prints each page once, in order', async () => {
     await exportNote();
 
-    const contents = context.services.printer.printedHtml.map((html) => html.match(/Demand|viewBox="0 \d+/g));
+    const contents = context.services.printer.printedHtml.map((html) =>
+      html.match(/Demand|viewBox="0 \d+/g),
+    );
     expect(contents).toEqual([['Demand', 'viewBox="0 0'], ['viewBox="0 984'], ['viewBox="0 1984']]);
   });
 

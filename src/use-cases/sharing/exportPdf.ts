@@ -67,7 +67,10 @@ async function loadEmbeds(
   return { css: embeds?.css ?? '', getEmbedHtml: (node) => fragments.get(node) ?? '' };
 }
 
-function createTextSection(note: ExportedNote, getEmbedHtml: (node: DocumentNode) => string): PrintSection {
+function createTextSection(
+  note: ExportedNote,
+  getEmbedHtml: (node: DocumentNode) => string,
+): PrintSection {
   return createPrintSection((getImageSource) => {
     const html = renderNoteHtml(note, { getEmbedHtml, getImageSource, isPrint: true });
     return `<article data-font="${note.fontId ?? ''}">${html}</article>`;
@@ -77,7 +80,9 @@ function createTextSection(note: ExportedNote, getEmbedHtml: (node: DocumentNode
 function* createDrawingSections(elements: readonly DrawingElement[]): Computation<PrintSection[]> {
   const pages = yield* renderDrawingPages(elements);
   return yield* mapInSteps(pages, (renderSvg) =>
-    createPrintSection((getImageSource) => `<figure class="drawing">${renderSvg(getImageSource)}</figure>`),
+    createPrintSection(
+      (getImageSource) => `<figure class="drawing">${renderSvg(getImageSource)}</figure>`,
+    ),
   );
 }
 
@@ -94,16 +99,27 @@ async function printNotes(
     createSubtask(task, 0, 0.05),
   );
   const css = embeds.css + resources.noteCss + (await loadAppearanceCss(context, notes, resources));
-  const printer = new BatchPrinter(context, `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`);
+  const printer = new BatchPrinter(
+    context,
+    `<meta charset="utf-8"><title>${escapeHtml(fileName)}</title><style>${css}</style>`,
+  );
 
-  await forEachAsSubtask(entries, createSubtask(task, 0.05, 0.8), async ({ note, text }, subtask) => {
-    const pages = note.hasDrawing ? await renderNoteDrawing(context, note.id, createDrawingSections, subtask) : [];
-    // A drawing's first page can share a sheet with the text.
-    await printer.addSections([text, ...pages.slice(0, 1)], task.signal);
-    for (const page of pages.slice(1)) await printer.addSections([page], task.signal);
-  });
+  await forEachAsSubtask(
+    entries,
+    createSubtask(task, 0.05, 0.8),
+    async ({ note, text }, subtask) => {
+      const pages = note.hasDrawing
+        ? await renderNoteDrawing(context, note.id, createDrawingSections, subtask)
+        : [];
+      // A drawing's first page can share a sheet with the text.
+      await printer.addSections([text, ...pages.slice(0, 1)], task.signal);
+      for (const page of pages.slice(1)) await printer.addSections([page], task.signal);
+    },
+  );
   await printer.printBatch(createSubtask(task, 0.8, 1));
-  return Promise.all(printer.outputPaths.map(async (path) => ({ file: await getReaderFile(context, path) })));
+  return Promise.all(
+    printer.outputPaths.map(async (path) => ({ file: await getReaderFile(context, path) })),
+  );
 }
 
 /**

@@ -12,6 +12,8 @@ export async function renderNoteDrawing<Result>(
   renderElements: (elements: DrawingElement[]) => Computation<Result>,
   task: TaskOptions,
 ): Promise<Result> {
-  const elements = await database.runTransaction((transaction) => listDrawingElements(transaction, noteId));
+  const elements = await database.runTransaction((transaction) =>
+    listDrawingElements(transaction, noteId),
+  );
   return runInTimeSlices(renderElements(elements), task);
 }

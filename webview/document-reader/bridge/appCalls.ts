@@ -70,7 +70,10 @@ function createChunkReader(path: string): (offset: number, target: Uint8Array) =
     });
 }
 
-export function openFile({ path, byteCount: length }: ReaderFile, onChunk?: ChunkListener): ByteSource {
+export function openFile(
+  { path, byteCount: length }: ReaderFile,
+  onChunk?: ChunkListener,
+): ByteSource {
   const readChunk = createChunkReader(path);
   return {
     length,

@@ -7,7 +7,7 @@ import { BriefExtractionError } from '@/domain/brief-analysis/briefFile';
 import { type DocxElement, formatDocxElements } from './formatDocxElements';
 
 /** Far more than 300 pages of markup. It bounds the memory that a small archive can claim. */
-const MAX_XML_BYTES = 30 * 1024 * 1024;
+const MAX_XML_BYTE_COUNT = 30 * 1024 * 1024;
 
 function listArchiveEntries(bytes: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
@@ -25,7 +25,7 @@ function validateArchive(bytes: Uint8Array): void {
     ({ name }) => name.startsWith('word/') && name.endsWith('.xml'),
   );
   if (xmlEntries.length === 0) throw new BriefExtractionError('unsupported');
-  if (sum(xmlEntries.map(({ originalSize }) => originalSize)) > MAX_XML_BYTES) {
+  if (sum(xmlEntries.map(({ originalSize }) => originalSize)) > MAX_XML_BYTE_COUNT) {
     throw new BriefExtractionError('tooManyPages');
   }
 }

@@ -1,4 +1,4 @@
-import { median, quantile, sum } from 'd3-array';
+import { greatest, median, quantile, sum } from 'd3-array';
 
 import { parseListMarker } from '@/domain/brief-analysis/parsing/listMarker';
 import { parsePartLabel } from '@/domain/brief-analysis/parsing/partLabel';
@@ -57,15 +57,13 @@ function getBodyStyle(lines: readonly PdfLine[]): BodyStyle | null {
     lines.flatMap(({ fragments }) => fragments),
     ({ fontName, fontSize }) => `${fontName} ${Math.round(fontSize)}`,
   );
-  const [mostUsed] = [...fonts.values()]
-    .map((group) => ({ font: group[0], length: sum(group.map(({ text }) => text.length)) }))
-    .sort((first, second) => second.length - first.length);
-  if (!mostUsed) return null;
+  const bodyFragments = greatest(fonts.values(), (group) => sum(group, ({ text }) => text.length));
+  if (!bodyFragments) return null;
 
   const rightEdges = lines.map(({ right }) => right);
   return {
-    fontName: mostUsed.font.fontName,
-    fontSize: mostUsed.font.fontSize,
+    fontName: bodyFragments[0].fontName,
+    fontSize: bodyFragments[0].fontSize,
     left: lines.reduce((minimum, { left }) => Math.min(minimum, left), Infinity),
     right: quantile(rightEdges, RIGHT_MARGIN_PERCENTILE) ?? 0,
     lineSpacing: getLineSpacing(lines),

@@ -41,7 +41,9 @@ function formatStrokePath(stroke: Stroke): string {
     const points = [getCubicControlPoint(start, control), getCubicControlPoint(end, control), end];
     return `${points.map(formatPoint).join(' ')} ${PDFOperatorNames.AppendBezierCurve}`;
   });
-  return [`${formatPoint(curves[0].start)} ${PDFOperatorNames.MoveTo}`, ...curveOperators].join('\n');
+  return [`${formatPoint(curves[0].start)} ${PDFOperatorNames.MoveTo}`, ...curveOperators].join(
+    '\n',
+  );
 }
 
 /** Also adds the graphics state of the stroke's tool to the resources of `page`. */
@@ -50,7 +52,10 @@ function formatStroke(page: PDFPage, stroke: Stroke): string {
   const { color, opacity } = getInkPaint(ink, 'light');
   const blendMode = BLEND_MODES[getInkBlendMode(ink.tool, 'light')];
   const stateName = PDFName.of(`Ink-${ink.tool}`);
-  page.node.setExtGState(stateName, page.doc.context.obj({ Type: 'ExtGState', ca: opacity, BM: blendMode }));
+  page.node.setExtGState(
+    stateName,
+    page.doc.context.obj({ Type: 'ExtGState', ca: opacity, BM: blendMode }),
+  );
   const [x, y] = [roundCoordinate(bounds.x), roundCoordinate(bounds.y)];
   return [
     pushGraphicsState(),
@@ -89,7 +94,9 @@ export function drawPageInk(page: PDFPage, viewport: PageViewport, ink: PageInk)
     concatTransformationMatrix(scaleX, skewY, skewX, scaleY, translateX, translateY),
     // White covers the cropped content that a larger page would reveal.
     setFillingGrayscaleColor(1),
-    ...[ink.exportRect, ink.page.contentRect].map(({ x, y, width, height }) => rectangle(x, y, width, height)),
+    ...[ink.exportRect, ink.page.contentRect].map(({ x, y, width, height }) =>
+      rectangle(x, y, width, height),
+    ),
     PDFOperatorNames.FillEvenOdd,
     ...ink.strokes.map((stroke) => formatStroke(page, stroke)),
     popGraphicsState(),

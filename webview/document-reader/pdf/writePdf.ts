@@ -1,7 +1,12 @@
 import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import { sum } from 'd3-array';
 
-import { listRequestFiles, type PdfPart, type ReaderFile, type ReaderRequest } from '@/domain/bridge/readerMessages';
+import {
+  listRequestFiles,
+  type PdfPart,
+  type ReaderFile,
+  type ReaderRequest,
+} from '@/domain/bridge/readerMessages';
 import type { Stroke } from '@/domain/drawing/drawingElement';
 import { groupInkByPage } from '@/domain/pdf/pageInk';
 import { createPdfLayout } from '@/domain/pdf/pdfLayout';
@@ -14,8 +19,12 @@ import { openFile, postEvent, writeOutput } from '../bridge/appCalls';
 /** Receives the number of input bytes that have just been processed. */
 type ProgressListener = (byteCount: number) => void;
 
-async function loadPart({ file, inkFile }: PdfPart, onProgress: ProgressListener): Promise<PDFDocument> {
-  const readFile = async (input: ReaderFile): Promise<Uint8Array> => openFile(input, onProgress).slice(0, input.byteCount);
+async function loadPart(
+  { file, inkFile }: PdfPart,
+  onProgress: ProgressListener,
+): Promise<PDFDocument> {
+  const readFile = async (input: ReaderFile): Promise<Uint8Array> =>
+    openFile(input, onProgress).slice(0, input.byteCount);
   // The empty password opens a PDF that only restricts editing. Timers are slow in a hidden page.
   const output = await PDFDocument.load(await readFile(file), {
     password: '',
@@ -37,7 +46,9 @@ async function loadPart({ file, inkFile }: PdfPart, onProgress: ProgressListener
 }
 
 /** The first part keeps its outline and links. */
-export async function writePdf(request: Extract<ReaderRequest, { type: 'writePdf' }>): Promise<void> {
+export async function writePdf(
+  request: Extract<ReaderRequest, { type: 'writePdf' }>,
+): Promise<void> {
   // Each input counts twice: when it is read, and when it is drawn or written.
   const totalByteCount = 2 * sum(listRequestFiles(request), ({ byteCount }) => byteCount);
   let fraction = 0;
@@ -55,5 +66,7 @@ export async function writePdf(request: Extract<ReaderRequest, { type: 'writePdf
   }
   const bytes = await output.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
   const pdfByteCount = sum([request, ...request.appendedParts], ({ file }) => file.byteCount);
-  await writeOutput(bytes, (byteCount) => reportProgress((pdfByteCount * byteCount) / bytes.length));
+  await writeOutput(bytes, (byteCount) =>
+    reportProgress((pdfByteCount * byteCount) / bytes.length),
+  );
 }

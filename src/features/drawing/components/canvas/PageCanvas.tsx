@@ -88,7 +88,12 @@ export function PageCanvas({
         <InkTiles tiles={penTiles} onRender={onTilesRender} />
         {selection && (
           <DragGroup key={selection.id} selectionId={selection.id} drag={drag}>
-            <SelectedStrokes painter={painter} selection={selection} images={images} colorScheme={colorScheme} />
+            <SelectedStrokes
+              painter={painter}
+              selection={selection}
+              images={images}
+              colorScheme={colorScheme}
+            />
           </DragGroup>
         )}
         <Path

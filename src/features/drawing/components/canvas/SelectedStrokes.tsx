@@ -1,7 +1,4 @@
-import {
-  createPicture,
-  Picture as RecordedPicture,
-} from '@shopify/react-native-skia';
+import { createPicture, Picture as RecordedPicture } from '@shopify/react-native-skia';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { isStroke, type PlacedImage } from '@/domain/drawing/drawingElement';
@@ -36,7 +33,11 @@ export function SelectedStrokes({
   }, [painter, strokes]);
 
   const recording = useMemo(
-    () => createPicture((canvas) => painter.drawStrokes(canvas, hasPaths ? strokes : [], images, colorScheme), selection.bounds),
+    () =>
+      createPicture(
+        (canvas) => painter.drawStrokes(canvas, hasPaths ? strokes : [], images, colorScheme),
+        selection.bounds,
+      ),
     [painter, hasPaths, strokes, images, colorScheme, selection],
   );
   return <RecordedPicture picture={recording} />;

@@ -1,4 +1,4 @@
-import type { ClipOp, SkCanvas, Skia } from '@shopify/react-native-skia';
+import type { ClipOp, SkCanvas, Skia, SkPath } from '@shopify/react-native-skia';
 
 import { type Computation, forEachInSteps } from '@/domain/computation';
 import type { PlacedImage, Stroke } from '@/domain/drawing/drawingElement';
@@ -16,8 +16,8 @@ interface SkiaLibrary {
 }
 
 interface CachedPath {
-  pathData: string;
-  /** The stroke's `ink.size` when `pathData` was computed. */
+  path: SkPath | null;
+  /** The stroke's `ink.size` when `path` was computed. */
   inkSize: number;
 }
 
@@ -64,21 +64,24 @@ export class StrokePainter {
   }
 
   private getPath(stroke: Stroke): CachedPath {
-    const path = this.paths.get(stroke.id) ?? {
-      pathData: getCompactPathData(stroke, PATH_SCALE),
+    const cachedPath = this.paths.get(stroke.id) ?? {
+      path: this.library.Skia.Path.MakeFromSVGString(getCompactPathData(stroke, PATH_SCALE)),
       inkSize: stroke.ink.size,
     };
-    this.paths.set(stroke.id, path);
-    return path;
+    this.paths.set(stroke.id, cachedPath);
+    return cachedPath;
   }
 
-  private fillStrokes(canvas: SkCanvas, strokes: readonly Stroke[], colorScheme: ColorScheme): void {
+  private fillStrokes(
+    canvas: SkCanvas,
+    strokes: readonly Stroke[],
+    colorScheme: ColorScheme,
+  ): void {
     const { library } = this;
     const paint = library.Skia.Paint();
     paint.setAntiAlias(true);
     for (const stroke of strokes) {
-      const { pathData, inkSize } = this.getPath(stroke);
-      const path = library.Skia.Path.MakeFromSVGString(pathData);
+      const { path, inkSize } = this.getPath(stroke);
       if (!path) continue;
       const { color, opacity } = getInkPaint(stroke.ink, colorScheme);
       const scale = (PATH_SCALE * stroke.ink.size) / inkSize;
@@ -89,7 +92,6 @@ export class StrokePainter {
       canvas.scale(scale, scale);
       canvas.drawPath(path, paint);
       canvas.restore();
-      path.dispose();
     }
     paint.dispose();
   }

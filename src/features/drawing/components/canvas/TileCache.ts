@@ -44,7 +44,9 @@ export class TileCache {
   /** Updates the tiles after each edit. Returns a function that stops and frees them. */
   subscribeToEditor(): () => void {
     const unsubscribe = this.editor.subscribeToInvalidation((elements) =>
-      this.renderMatchingTiles(({ rect }) => elements.some(({ bounds }) => areRectsOverlapping(bounds, rect))),
+      this.renderMatchingTiles(({ rect }) =>
+        elements.some(({ bounds }) => areRectsOverlapping(bounds, rect)),
+      ),
     );
     return () => {
       unsubscribe();
@@ -58,7 +60,8 @@ export class TileCache {
     const tiles = listTileRects(range).map((rect) => {
       const key = [rect.x, rect.y, rect.width, colorScheme].join();
       const tile = tilesByKey.get(key) ?? { key, rect, colorScheme, elements: null, image: null };
-      const canRender = !tile.elements && this.painter.hasPaths(this.findElements(tile).filter(isStroke));
+      const canRender =
+        !tile.elements && this.painter.hasPaths(this.findElements(tile).filter(isStroke));
       return canRender ? this.renderTile(tile) : tile;
     });
     this.setTiles(tiles);
@@ -66,7 +69,8 @@ export class TileCache {
   }
 
   private *renderPendingTiles(): Computation<void> {
-    const findPendingTile = (): Tile | undefined => this.store.getState().tiles.find(({ elements }) => !elements);
+    const findPendingTile = (): Tile | undefined =>
+      this.store.getState().tiles.find(({ elements }) => !elements);
     this.isRendering = true;
     try {
       for (let tile = findPendingTile(); tile; tile = findPendingTile()) {
