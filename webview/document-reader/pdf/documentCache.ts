@@ -12,27 +12,30 @@ const MAX_DOCUMENT_COUNT = 2;
 const MAX_REQUEST_COUNT = 40;
 
 interface CachedDocument {
-  path: string;
   pdf: PDFDocumentProxy;
   requestCount: number;
 }
 
-/** Most recently used first. */
-let documents: CachedDocument[] = [];
+/** By path, least recently used first. */
+const documents = new Map<string, CachedDocument>();
 
-/** Call it once for each request. It closes the documents that are too old or too used. */
-export async function getCachedDocument(file: ReaderFile): Promise<PDFDocumentProxy> {
-  const { path } = file;
-  const entry = documents.find(
-    (candidate) => candidate.path === path && candidate.requestCount < MAX_REQUEST_COUNT,
-  ) ?? { path, pdf: await loadDocument(openFile(file), MAX_PDF_PAGE_COUNT), requestCount: 0 };
-  entry.requestCount += 1;
-
-  const previousDocuments = documents;
-  const otherDocuments = documents.filter((candidate) => candidate.path !== path);
-  documents = [entry, ...otherDocuments].slice(0, MAX_DOCUMENT_COUNT);
-  for (const candidate of previousDocuments) {
-    if (!documents.includes(candidate)) await candidate.pdf.destroy();
+/** Closes each document that has served its requests or would exceed the count once `path` is open. */
+async function evictDocuments(path: string): Promise<void> {
+  for (const [cachedPath, { pdf, requestCount }] of documents) {
+    const isExcess = !documents.has(path) && documents.size >= MAX_DOCUMENT_COUNT;
+    if (!isExcess && requestCount < MAX_REQUEST_COUNT) continue;
+    documents.delete(cachedPath);
+    await pdf.destroy();
   }
-  return entry.pdf;
+}
+
+/** Call it once for each request. */
+export async function getCachedDocument(file: ReaderFile): Promise<PDFDocumentProxy> {
+  // Eviction is first, because pdf.js allocates the file's size for each open document.
+  await evictDocuments(file.path);
+  const entry = documents.get(file.path);
+  const pdf = entry?.pdf ?? (await loadDocument(openFile(file), MAX_PDF_PAGE_COUNT));
+  documents.delete(file.path);
+  documents.set(file.path, { pdf, requestCount: (entry?.requestCount ?? 0) + 1 });
+  return pdf;
 }
