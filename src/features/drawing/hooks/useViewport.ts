@@ -129,7 +129,9 @@ export function useViewport({
 
     function zoomByStep(direction: 1 | -1): void {
       'worklet';
-      zoomByFactor(Math.pow(ZOOM_STEP_FACTOR, direction), width / 2, height / 2);
+      // A visible left edge stays in view, because lines of text start there.
+      const focalX = offsetX.get() === 0 ? 0 : width / 2;
+      zoomByFactor(Math.pow(ZOOM_STEP_FACTOR, direction), focalX, height / 2);
     }
 
     return {

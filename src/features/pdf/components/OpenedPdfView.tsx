@@ -104,7 +104,7 @@ export function OpenedPdfView({
       </PaneTopBar>
       {banner}
       {renderError !== null && (
-        <RenderFailureBanner assetId={asset.id} error={renderError} onRetry={remountCanvas} />
+        <RenderFailureBanner error={renderError} onRetry={remountCanvas} />
       )}
       {controlsProps && <FindControls label="Find in PDF" {...controlsProps} />}
       <View style={styles.body}>

@@ -3,26 +3,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getUserMessage } from '@/domain/UserFacingError';
-import { useAction } from '@/hooks/useAction';
+import { SPACING } from '@/theme/layout';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { screenStyles } from '@/ui/Screen';
-import { openPdf } from '@/use-cases/assets/exportAsset';
 
 interface RenderFailureBannerProps {
-  assetId: string;
   error: unknown;
   onRetry: () => void;
 }
 
 export function RenderFailureBanner({
-  assetId,
   error,
   onRetry,
 }: RenderFailureBannerProps): ReactElement {
-  const openAction = useAction(openPdf);
   return (
-    <View style={screenStyles.column}>
+    <View style={[screenStyles.column, { paddingBottom: SPACING.sm }]}>
       <Banner
         icon={FileXIcon}
         tone="danger"
@@ -30,7 +25,6 @@ export function RenderFailureBanner({
         message={`${getUserMessage(error)} Nothing you wrote is lost.`}
         action={{ label: 'Retry', onPress: onRetry }}
       />
-      <Button variant="plain" label="Open in another app" onPress={() => openAction.run(assetId)} />
     </View>
   );
 }
