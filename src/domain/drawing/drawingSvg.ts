@@ -12,8 +12,9 @@ import {
   sortByPaintOrder,
   type Stroke,
 } from './drawingElement';
-import { areRectsOverlapping, PAGE_WIDTH, type Rect, roundCoordinate } from './geometry';
+import { PAGE_WIDTH, type Rect, roundCoordinate } from './geometry';
 import { getInkPaint } from './ink';
+import { type DrawingPage, EXPORT_MARGIN, paginateDrawing } from './paginateDrawing';
 import { getCompactPathData } from './strokeOutline';
 
 /** Returns an image's URL, or nothing if its file is missing. */
@@ -22,11 +23,8 @@ type ImageSourceLookup = (assetId: string) => string | null | undefined;
 /** An SVG element whose strokes are already outlined, so that each call is cheap. */
 export type SvgTemplate = (getImageSource: ImageSourceLookup) => string;
 
-const MARGIN = 16;
 /** In page units, about 0.01 mm on paper. */
 const PATH_SCALE = 0.05;
-/** At the full printable width, this height fits both A4 and US Letter. */
-const MAX_PRINTED_HEIGHT = 900;
 
 function formatRectAttributes({ x, y, width, height }: Rect): string {
   return Object.entries({ x, y, width, height })
@@ -49,14 +47,11 @@ function renderImage(element: PlacedImage, getImageSource: ImageSourceLookup): s
     : `<rect ${attributes} fill="${DEFAULT_PALETTES.light.controlBackground}"/>`;
 }
 
-function* renderRegion(
-  elements: readonly DrawingElement[],
-  region: Rect,
-): Computation<SvgTemplate> {
+function* renderPage({ top, bottom, elements }: DrawingPage): Computation<SvgTemplate> {
+  const region = { x: 0, y: top, width: PAGE_WIDTH, height: bottom - top };
   const { y, width, height } = region;
-  const visibleElements = elements.filter(({ bounds }) => areRectsOverlapping(bounds, region));
-  const images = sortByPaintOrder(visibleElements.filter(isImage));
-  const paths = yield* mapInSteps(sortByPaintOrder(visibleElements.filter(isStroke)), renderStroke);
+  const images = sortByPaintOrder(elements.filter(isImage));
+  const paths = yield* mapInSteps(sortByPaintOrder(elements.filter(isStroke)), renderStroke);
   return (getImageSource) =>
     [
       `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 ${y} ${width} ${height}">`,
@@ -67,57 +62,23 @@ function* renderRegion(
     ].join('');
 }
 
-function createRegion(top: number, bottom: number): Rect {
-  return { x: 0, y: top, width: PAGE_WIDTH, height: bottom - top };
-}
-
-function getBottom({ y, height }: Rect): number {
-  return Math.ceil(y + height);
-}
-
-/** Returns the last y up to `maxY` that cuts none of `sortedBounds`, or `maxY` if there is none. */
-function findPageBreak(sortedBounds: readonly Rect[], maxY: number): number {
-  let pageBreak = maxY;
-  let bottom = -Infinity;
-  for (const [index, bounds] of sortedBounds.entries()) {
-    bottom = Math.max(bottom, getBottom(bounds));
-    if (bottom > maxY) break;
-    if (bottom <= (sortedBounds[index + 1]?.y ?? Infinity)) pageBreak = bottom;
-  }
-  return pageBreak;
-}
-
-function getPrintedRegions(elements: readonly DrawingElement[]): Rect[] {
-  const regions: Rect[] = [];
-  let remainingBounds = elements
-    .map(({ bounds }) => bounds)
-    .sort((first, second) => first.y - second.y);
-  let pageBreak = 0;
-  while (remainingBounds[0]) {
-    const top = Math.max(pageBreak, Math.floor(remainingBounds[0].y) - MARGIN);
-    pageBreak = findPageBreak(remainingBounds, top + MAX_PRINTED_HEIGHT);
-    regions.push(createRegion(top, pageBreak));
-    remainingBounds = remainingBounds.filter((bounds) => getBottom(bounds) > pageBreak);
-  }
-  return regions;
-}
-
 /** Returns a standalone SVG file in the light colors. `elements` must not be empty. */
 export function renderDrawingSvg(elements: readonly DrawingElement[]): Computation<SvgTemplate> {
-  const bounds = getCombinedBounds(elements);
-  const region = createRegion(Math.floor(bounds.y) - MARGIN, getBottom(bounds) + MARGIN);
-  return renderRegion(elements, region);
+  const { y, height } = getCombinedBounds(elements);
+  const top = Math.floor(y) - EXPORT_MARGIN;
+  return renderPage({ top, bottom: Math.ceil(y + height) + EXPORT_MARGIN, elements });
 }
 
-/** Returns one SVG element for each printed page, breaking between lines of writing where possible. */
+/** Returns one SVG element for each printed page. */
 export function* renderDrawingPages(
   elements: readonly DrawingElement[],
 ): Computation<SvgTemplate[]> {
-  const regions = getPrintedRegions(elements);
-  const pages: SvgTemplate[] = [];
-  for (const [index, region] of regions.entries()) {
-    const page = renderRegion(elements, region);
-    pages.push(yield* scaleProgress(page, index / regions.length, (index + 1) / regions.length));
+  const pages = yield* paginateDrawing(elements);
+  const templates: SvgTemplate[] = [];
+  for (const [index, page] of pages.entries()) {
+    templates.push(
+      yield* scaleProgress(renderPage(page), index / pages.length, (index + 1) / pages.length),
+    );
   }
-  return pages;
+  return templates;
 }

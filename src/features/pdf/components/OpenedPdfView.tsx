@@ -103,9 +103,7 @@ export function OpenedPdfView({
         />
       </PaneTopBar>
       {banner}
-      {renderError !== null && (
-        <RenderFailureBanner error={renderError} onRetry={remountCanvas} />
-      )}
+      {renderError !== null && <RenderFailureBanner error={renderError} onRetry={remountCanvas} />}
       {controlsProps && <FindControls label="Find in PDF" {...controlsProps} />}
       <View style={styles.body}>
         {isSplitView && isRailOpen && (

@@ -12,10 +12,7 @@ interface RenderFailureBannerProps {
   onRetry: () => void;
 }
 
-export function RenderFailureBanner({
-  error,
-  onRetry,
-}: RenderFailureBannerProps): ReactElement {
+export function RenderFailureBanner({ error, onRetry }: RenderFailureBannerProps): ReactElement {
   return (
     <View style={[screenStyles.column, { paddingBottom: SPACING.sm }]}>
       <Banner

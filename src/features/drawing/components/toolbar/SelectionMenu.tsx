@@ -7,6 +7,7 @@ import { clampNumber } from '@/domain/drawing/geometry';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/services/ServicesContext';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import type { ButtonAction } from '@/ui/Section';
 import { showUndoToast } from '@/ui/showToast';
 import { Text } from '@/ui/Text';
@@ -22,6 +23,8 @@ import { getDragTransform, useSelectionFrame } from '../../hooks/selectionDrag';
 import type { Workspace } from '../../hooks/Workspace';
 
 const MARGIN = SPACING.sm;
+/** Larger labels would wrap on a phone and cover the page. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SelectionMenuProps {
   workspace: Workspace;
@@ -33,9 +36,11 @@ interface SelectionMenuProps {
 function MenuButton({ label, onPress }: ButtonAction): ReactElement {
   return (
     <Touchable accessibilityLabel={label} style={styles.button} onPress={() => onPress()}>
-      <Text variant="section" weight={500} color="onAccent">
-        {label}
-      </Text>
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+        <Text variant="section" weight={500} color="onAccent">
+          {label}
+        </Text>
+      </FontScaleLimit>
     </Touchable>
   );
 }
