@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
+import { estimateTextWidth } from '@/theme/textWidth';
+import { getScaledFont } from '@/theme/typography';
 
 import { Announcement } from './Announcement';
 import { Button } from './Button';
@@ -12,10 +14,11 @@ import { IconButton } from './IconButton';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { useTheme } from './ThemeContext';
+import { useLayoutWidth } from './useLayoutWidth';
 import { useWindowLayout } from './useWindowLayout';
 
-/** A longer label beside the title would leave too little width for the title. */
-const MAX_INLINE_LABEL_LENGTH = 9;
+/** The width of the text on a typical phone, which applies until it is measured. */
+const INITIAL_CONTENT_WIDTH = 294;
 
 interface BannerProps {
   icon: IconComponent;
@@ -34,10 +37,15 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactElement {
-  const { palette } = useTheme();
-  const { isLargeText, isNarrow } = useWindowLayout();
-  const hasLongLabel = action !== undefined && action.label.length > MAX_INLINE_LABEL_LENGTH;
-  const isStacked = isLargeText || isNarrow || hasLongLabel;
+  const theme = useTheme();
+  const { palette } = theme;
+  const { isLargeText } = useWindowLayout();
+  const [contentWidth, handleContentLayout] = useLayoutWidth(INITIAL_CONTENT_WIDTH);
+  const lineWidth = estimateTextWidth(
+    title + (action?.label ?? ''),
+    getScaledFont('section', theme),
+  );
+  const isStacked = lineWidth + SPACING.xl > contentWidth;
   // Any other tint would make the banner look like a module card.
   const isTinted = tone === 'danger';
   const backgroundColor = isTinted ? palette.tones[tone].tint : palette.controlBackground;
@@ -53,7 +61,7 @@ export function Banner({
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
       {!isLargeText && <Icon icon={icon} color={tone} size={20} />}
-      <View style={styles.content}>
+      <View style={styles.content} onLayout={handleContentLayout}>
         <View style={styles.titleRow}>
           <Text variant="section" weight={500} style={styles.title}>
             {title}
@@ -96,7 +104,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   title: { flex: 1 },
   inlineAction: {
-    maxWidth: '50%',
     marginVertical: -SPACING.md,
     paddingVertical: SPACING.md,
     justifyContent: 'flex-end',

@@ -1,6 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import ArchiveRestoreIcon from 'lucide-react-native/icons/archive-restore';
-import CameraIcon from 'lucide-react-native/icons/camera';
 import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import ShareIcon from 'lucide-react-native/icons/share';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
@@ -57,7 +55,7 @@ function ImageViewer({ assetId }: { assetId: string }): ReactElement {
       )}
       {asset === null && (
         <EmptyState
-          icons={[CameraIcon, ImageOffIcon, ArchiveRestoreIcon]}
+          errorIcon={ImageOffIcon}
           title="This picture is missing"
           message="It isn’t on this device. Restore a backup that has it, or add it again."
           action={{ label: 'Back to note', onPress: goBack }}

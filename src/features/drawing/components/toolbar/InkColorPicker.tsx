@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   swatch: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
   ring: { flex: 1, padding: 2, borderWidth: 2, borderRadius: RADIUS.full },
-  fill: { flex: 1, borderWidth: 1, borderRadius: RADIUS.full },
+  fill: { flex: 1, borderWidth: 2, borderRadius: RADIUS.full },
 });

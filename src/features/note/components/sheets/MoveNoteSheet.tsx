@@ -37,7 +37,7 @@ export function MoveNoteSheet({ details }: { details: NoteDetails }): ReactEleme
       description={
         isMerge
           ? 'There’s already a note there. This one will be added to the end of it.'
-          : 'Its drawing, pictures and history move with it.'
+          : 'Its drawing, pictures and history move too.'
       }
       primaryAction={{
         label: isMerge ? 'Combine' : 'Move',

@@ -34,7 +34,6 @@ export function ChartPanel(): ReactElement {
   const tiles = [...CHART_TYPES, null].map((chartType): Tile => ({
     label: chartType ? CHART_TYPE_LABELS[chartType] : 'No chart',
     icon: chartType ? CHART_ICONS[chartType] : BanIcon,
-    tone: chartType === selectedType ? 'accent' : 'slate',
     isChecked: chartType === selectedType,
     onPress: () => sendCommand({ type: 'setChartType', chartType }),
   }));
@@ -42,7 +41,6 @@ export function ChartPanel(): ReactElement {
   const columnsTile: Tile = {
     label: 'Columns',
     icon: ColumnsIcon,
-    tone: 'slate',
     onPress: () => {
       hideKeyboard();
       store.setState({ mode: 'chartColumns' });

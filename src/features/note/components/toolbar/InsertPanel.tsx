@@ -22,46 +22,32 @@ export function InsertPanel(): ReactElement {
   const { insertImages, insertPdf, insertMarkdownFile } = useFileInsertion();
 
   const tiles: Tile[] = [
-    { label: 'Camera', icon: CameraIcon, tone: 'blue', onPress: () => insertImages('camera') },
-    { label: 'Photos', icon: ImageIcon, tone: 'blue', onPress: () => insertImages('library') },
+    { label: 'Camera', icon: CameraIcon, onPress: () => insertImages('camera') },
+    { label: 'Photos', icon: ImageIcon, onPress: () => insertImages('library') },
     {
       label: 'Reuse',
       accessibilityLabel: 'Reuse picture',
       icon: ImagesIcon,
-      tone: 'blue',
       onPress: () => openSheet({ name: 'reuseImage' }),
     },
-    { label: 'PDF', icon: PaperclipIcon, tone: 'orange', onPress: insertPdf },
-    { label: 'Markdown', icon: FileDownIcon, tone: 'orange', onPress: insertMarkdownFile },
-    {
-      label: 'Template',
-      icon: LayoutTemplateIcon,
-      tone: 'purple',
-      onPress: () => openSheet({ name: 'template' }),
-    },
+    { label: 'PDF', icon: PaperclipIcon, onPress: insertPdf },
+    { label: 'Markdown', icon: FileDownIcon, onPress: insertMarkdownFile },
+    { label: 'Template', icon: LayoutTemplateIcon, onPress: () => openSheet({ name: 'template' }) },
     {
       label: 'Flashcard',
       icon: GalleryVerticalEndIcon,
-      tone: 'purple',
       onPress: () => sendCommand({ type: 'insertNodes', nodes: [createFlashcardNode()] }),
     },
-    {
-      label: 'Table',
-      icon: TableIcon,
-      tone: 'green',
-      onPress: () => sendCommand({ type: 'insertTable' }),
-    },
+    { label: 'Table', icon: TableIcon, onPress: () => sendCommand({ type: 'insertTable' }) },
     {
       label: 'Maths',
       icon: SigmaIcon,
-      tone: 'green',
       onPress: () => sendCommand({ type: 'insertMath', isBlock: false }),
     },
-    { label: 'Link', icon: LinkIcon, tone: 'slate', onPress: () => openSheet({ name: 'link' }) },
+    { label: 'Link', icon: LinkIcon, onPress: () => openSheet({ name: 'link' }) },
     {
       label: 'Divider',
       icon: MinusIcon,
-      tone: 'slate',
       onPress: () => sendCommand({ type: 'insertNodes', nodes: [{ type: 'horizontalRule' }] }),
     },
   ];

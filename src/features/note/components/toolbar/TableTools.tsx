@@ -12,15 +12,27 @@ import { CommandButton } from './ToolButtons';
 import { ToolChip, type ToolChipProps, ToolRow } from './ToolRow';
 import { usePane, usePaneState } from '../../hooks/PaneContext';
 
-/** In a narrower window, full-size chips do not fit between the row's other buttons. */
+/** In a narrower window, full-size chips do not fit on one line. */
 const MIN_FULL_SIZE_WIDTH = 390;
+
+function useIsCompact(): boolean {
+  return useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+}
 
 function TableActionChip({
   action,
+  icon,
   ...chipProps
 }: Omit<ToolChipProps, 'onPress'> & { action: TableAction }): ReactElement {
   const { sendCommand } = usePane();
-  return <ToolChip {...chipProps} onPress={() => sendCommand({ type: 'editTable', action })} />;
+  const isCompact = useIsCompact();
+  return (
+    <ToolChip
+      {...chipProps}
+      icon={isCompact ? undefined : icon}
+      onPress={() => sendCommand({ type: 'editTable', action })}
+    />
+  );
 }
 
 export function RowPanel(): ReactElement {
@@ -58,7 +70,7 @@ export function ColumnPanel(): ReactElement {
 export function TableTools(): ReactElement {
   const { togglePanel, hideKeyboard } = usePane();
   const panel = usePaneState((state) => state.panel);
-  const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+  const isCompact = useIsCompact();
 
   function toggleChartPanel(): void {
     // The keyboard and the panel together would cover the chart.
@@ -72,7 +84,6 @@ export function TableTools(): ReactElement {
       <CommandButton
         icon={TrashIcon}
         label="Delete table"
-        color="danger"
         command={{ type: 'editTable', action: 'deleteTable' }}
       />
       <ToolChip

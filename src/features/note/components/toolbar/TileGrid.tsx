@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { ToneName } from '@/theme/colors';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/layout';
+import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Grid } from '@/ui/Grid';
-import type { IconComponent } from '@/ui/Icon';
-import { IconTile } from '@/ui/IconTile';
+import { Icon, type IconComponent } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -15,7 +13,6 @@ export interface Tile {
   label: string;
   accessibilityLabel?: string;
   icon: IconComponent;
-  tone: ToneName;
   /** Set only when the tiles are alternatives. */
   isChecked?: boolean;
   onPress: () => void;
@@ -35,33 +32,28 @@ interface TileGridProps {
 }
 
 export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
-  const { palette } = useTheme();
+  const styles = useStyles();
   const { isLargeText } = useWindowLayout();
   return (
     <View style={styles.container}>
       <Grid columnCount={isLargeText ? 3 : getColumnCount(tiles.length)} gap={0}>
-        {tiles.map(({ label, accessibilityLabel = label, icon, tone, isChecked, onPress }) => (
+        {tiles.map(({ label, accessibilityLabel = label, icon, isChecked, onPress }) => (
           <Touchable
             key={label}
             role={isChecked === undefined ? 'button' : 'radio'}
             aria-checked={isChecked}
             accessibilityLabel={accessibilityLabel}
-            style={styles.tile}
+            style={[styles.tile, isChecked && styles.checkedTile]}
             onPress={() => {
               onTilePress();
               onPress();
             }}
           >
-            <IconTile
-              icon={icon}
-              tone={tone}
-              size={44}
-              style={isChecked && { borderWidth: 2, borderColor: palette.tones[tone].color }}
-            />
+            <Icon icon={icon} color={isChecked ? 'accent' : 'text'} strokeWidth={1.8} />
             <Text
               variant="tag"
               weight={isChecked ? 600 : 500}
-              color={isChecked ? tone : 'text'}
+              color={isChecked ? 'accent' : 'secondaryText'}
               style={styles.label}
             >
               {label}
@@ -73,13 +65,19 @@ export function TileGrid({ tiles, onTilePress }: TileGridProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   container: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  tile: { alignItems: 'center', gap: SPACING.xs, paddingVertical: 6 },
+  tile: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+  },
+  checkedTile: { backgroundColor: palette.tones.accent.tint },
   label: { textAlign: 'center' },
-});
+}));

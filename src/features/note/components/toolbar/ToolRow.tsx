@@ -10,6 +10,8 @@ import { useTheme } from '@/ui/ThemeContext';
 import { Touchable } from '@/ui/Touchable';
 
 const CHIP_GAP = 6;
+/** Keeps the controls near the note's column in a wide pane. */
+const MAX_ROW_WIDTH = 740;
 
 interface ToolRowProps {
   /** Spreads icon buttons across the full width. */
@@ -85,7 +87,13 @@ export function ToolChip({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '100%',
+    maxWidth: MAX_ROW_WIDTH,
+    alignSelf: 'center',
+  },
   row: { flexGrow: 1, alignItems: 'center', paddingVertical: 2 },
   justified: {
     justifyContent: 'space-around',
