@@ -14,6 +14,9 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { useSelectedRowStyle } from './useSelectedRowStyle';
 import { useWindowLayout } from './useWindowLayout';
 
+/** In a narrow row with an icon, a longer value would leave no room for a word of the title. */
+const MAX_NARROW_VALUE_LENGTH = 8;
+
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'onPress'>> {
   title: string;
   titleColor?: ColorName;
@@ -42,7 +45,7 @@ export function ListRow({
   titleColor,
   titleLineCount,
   subtitle,
-  value,
+  value = '',
   icon,
   tone,
   iconVariant = 'tile',
@@ -54,7 +57,9 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const { isLargeText } = useWindowLayout();
+  const { isLargeText, isNarrow } = useWindowLayout();
+  const isValueStacked =
+    isLargeText || (isNarrow && icon !== undefined && value.length > MAX_NARROW_VALUE_LENGTH);
   const selectedStyle = useSelectedRowStyle(isSelected);
   const valueText = Boolean(value) && (
     <Text
@@ -62,7 +67,7 @@ export function ListRow({
       weight={400}
       color="secondaryText"
       numberOfLines={2}
-      style={!isLargeText && styles.trailingValue}
+      style={!isValueStacked && styles.trailingValue}
     >
       {value}
     </Text>
@@ -86,9 +91,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {isLargeText && valueText}
+        {isValueStacked && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isValueStacked && valueText}
       {accessory}
       {hasChevron && (
         <View style={styles.chevron}>

@@ -73,7 +73,9 @@ export function SampleNote({ appearance }: { appearance: PlusAppearance }): Reac
           <Text style={[bodyStyle, styles.highlight]}>price changes.</Text>
         </Text>
         <View style={styles.task}>
-          <CheckboxIndicator isChecked />
+          <View style={[styles.checkbox, { height: bodyStyle.lineHeight }]}>
+            <CheckboxIndicator isChecked />
+          </View>
           <Text color="secondaryText" style={[bodyStyle, styles.taskLabel]}>
             Read chapter 5
           </Text>
@@ -93,6 +95,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.tones.accent.tint,
   },
   highlight: { backgroundColor: palette.highlights.yellow },
-  task: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  task: { flexDirection: 'row', gap: SPACING.sm },
+  checkbox: { justifyContent: 'center' },
   taskLabel: { flex: 1 },
 }));
