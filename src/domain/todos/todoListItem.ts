@@ -19,7 +19,7 @@ export interface TodoListItem
   title: string;
   /** A step has its assignment's type. */
   type: TodoType;
-  /** "Reading", "Canvas", "40%", "Assignment · 1 of 7 steps" or "Essay step 2 of 7". */
+  /** "Reading", "Canvas", "40%", "1 of 7 steps" or "Essay step 2 of 7". */
   description: string;
   module: Module | null;
   planId: string | null;
@@ -51,11 +51,12 @@ export function buildTodoListItems(sources: {
     const progress = sources.progressByTodoId.get(todo.id);
     const isModuleTask = todo.type === 'task' && todo.moduleId !== null;
     const weight = sources.weightsByTodoId.get(todo.id);
+    const isTypeImplied = isModuleTask || weight !== undefined || progress !== undefined;
     return {
       ...todo,
       kind: 'todo',
       description: joinDetails([
-        todo.platformName ?? (!isModuleTask && weight === undefined && TODO_TYPE_LABELS[todo.type]),
+        todo.platformName ?? (!isTypeImplied && TODO_TYPE_LABELS[todo.type]),
         weight !== undefined && formatWeight(weight),
         progress && formatPlanProgress(progress),
       ]),
