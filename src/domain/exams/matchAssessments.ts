@@ -190,6 +190,16 @@ export function isSameBooking(first: Booking, second: Booking): boolean {
   return first.start === second.start && first.location === second.location;
 }
 
+/** True if `assessment` changes nothing that `record` has given its exam or to-do. */
+export function isRecordCurrent(record: AssessmentRecord, assessment: Assessment): boolean {
+  return (
+    !record.isCancelled &&
+    isSameBooking(assessment, record) &&
+    assessment.title === record.title &&
+    assessment.durationMinutes === record.durationMinutes
+  );
+}
+
 /**
  * A three-way merge: a field takes the `published` value only if that differs from `base`, the value
  * published before. The student's own edits in `current` therefore survive a sync.

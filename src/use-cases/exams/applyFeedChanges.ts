@@ -3,7 +3,7 @@ import type { QueryExecutor } from '@/database/Database';
 import { updateExam } from '@/database/exams';
 import { updateTodo } from '@/database/todos';
 import type { Assessment, AssessmentRecord, AssessmentTarget } from '@/domain/exams/assessment';
-import { isSameBooking, mergeBooking } from '@/domain/exams/matchAssessments';
+import { isRecordCurrent, isSameBooking, mergeBooking } from '@/domain/exams/matchAssessments';
 import type { IdGenerator } from '@/services/IdGenerator';
 
 import { getTodoTitle, moveTarget, setTargetCancelled } from './assessmentTargets';
@@ -58,12 +58,7 @@ export async function applyFeedChanges(
   { feed, candidates }: FeedComparison,
 ): Promise<void> {
   for (const { assessment, record, target } of candidates) {
-    if (record?.sourceId !== feed.sourceId) continue;
-    const isUnchanged =
-      isSameBooking(assessment, record) &&
-      assessment.title === record.title &&
-      assessment.durationMinutes === record.durationMinutes;
-    if (isUnchanged && !record.isCancelled) continue;
+    if (record?.sourceId !== feed.sourceId || isRecordCurrent(record, assessment)) continue;
     const linkedTarget = target?.id === record.targetId ? target : undefined;
     await applyChange(transaction, assessment, record, linkedTarget);
   }

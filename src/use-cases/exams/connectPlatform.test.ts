@@ -139,6 +139,16 @@ describe('a second import', () => {
     expect(await listTitles()).toEqual([ESSAY.title, 'Quiz 1']);
   });
 
+  it('writes no record of an unchanged file', async () => {
+    await importLink(QUIZ, ESSAY);
+    const listener = jest.fn();
+    context.database.subscribeToTables([todos, assessmentRecords], listener);
+
+    await acceptFeeds(await readFile(QUIZ, ESSAY));
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('adds nothing from a device calendar with the same feed', async () => {
     await importLink(QUIZ);
     const calendar = { id: 'canvas', title: 'Canvas', sourceName: 'Subscribed' };

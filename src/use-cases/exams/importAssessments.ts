@@ -9,7 +9,7 @@ import {
   type ImportCandidate,
   type ImportChoice,
 } from '@/domain/exams/importCandidates';
-import { isBookingPast } from '@/domain/exams/matchAssessments';
+import { isBookingPast, isRecordCurrent } from '@/domain/exams/matchAssessments';
 import { getCourseKey, type PlatformCourse } from '@/domain/exams/platformCourses';
 import type { DeviceServices } from '@/services/Services';
 
@@ -42,8 +42,19 @@ async function applyCandidate(
   });
 }
 
+function isAlreadyRecorded({ assessment, record, target, sourceId }: ImportCandidate): boolean {
+  return (
+    record?.sourceId === sourceId &&
+    record.targetId === target?.id &&
+    record.eventId === assessment.eventId &&
+    getCourseKey(record) === getCourseKey(assessment) &&
+    isRecordCurrent(record, assessment)
+  );
+}
+
 function shouldRecordChoice(suggestion: ImportCandidate, { isSelected }: ImportChoice): boolean {
   if (isSelected) return true;
+  if (isAlreadyRecorded(suggestion)) return false;
   // Leaving another student's exam unselected does not decline it.
   if (suggestion.status === 'new') return suggestion.isSelected || suggestion.isOffered;
   // The old record lets the next import suggest the move again.
