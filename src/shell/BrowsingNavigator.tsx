@@ -16,7 +16,8 @@ const Tab = createBottomTabNavigator();
 
 interface BrowsingNavigatorProps {
   activeTabName: string;
-  isNoteOpen: boolean;
+  /** A pushed screen hides its list instead of opening beside it. */
+  isCompact: boolean;
   onTabFocus: (tabName: string) => void;
   onScreenFocus: (screenName: string) => void;
 }
@@ -24,7 +25,7 @@ interface BrowsingNavigatorProps {
 /** The tabs and the screens pushed over them, with the side rail in a split view. */
 export function BrowsingNavigator({
   activeTabName,
-  isNoteOpen,
+  isCompact,
   onTabFocus,
   onScreenFocus,
 }: BrowsingNavigatorProps): ReactElement {
@@ -56,7 +57,7 @@ export function BrowsingNavigator({
       <ListDetailStack.Navigator
         activeTabName={activeTabName}
         hasDetailPane={isSplitView && LIST_DETAIL_TAB_NAMES.includes(activeTabName)}
-        isCompact={isNoteOpen}
+        isCompact={isCompact}
         listFooter={isSplitView && <PinnedNextStep />}
         onScreenFocus={onScreenFocus}
       >

@@ -72,7 +72,7 @@ export function MainScreen(): ReactElement {
       >
         <BrowsingNavigator
           activeTabName={activeTabName}
-          isNoteOpen={isNoteOpen}
+          isCompact={isNoteOpen || isReviewOpen}
           onTabFocus={handleTabFocus}
           onScreenFocus={handleScreenFocus}
         />

@@ -74,7 +74,8 @@ export function ExamsScreen(): ReactElement | null {
 
   const interleavedExams = selectInterleavedExams(exams, now);
   // The detail pane shows the revision for a single exam.
-  const showsRevision = !hasDetailPane || interleavedExams.length > 1;
+  const isRevisionVisible = !hasDetailPane || interleavedExams.length > 1;
+  const hasExamToday = nextExam !== undefined && countDaysToExam(nextExam, now) === 0;
   const cancelledExams = allExams.filter(({ isCancelled }) => isCancelled);
   const pastExams = exams.filter((exam) => isExamOver(exam, now)).reverse();
   const openImport = (): void => navigateTo('ExamImport');
@@ -91,7 +92,7 @@ export function ExamsScreen(): ReactElement | null {
       </ScreenHeader>
       <ChangeNotices kind="exam" />
       <OfferBanner />
-      <TodayFlashcardsCard />
+      {!hasExamToday && <TodayFlashcardsCard />}
       {nextExam && (
         <>
           <ReminderBanner />
@@ -99,10 +100,11 @@ export function ExamsScreen(): ReactElement | null {
             <ExamButton exam={nextExam} actions={actions}>
               <ExamHeader exam={nextExam} isSummary />
             </ExamButton>
-            {showsRevision && <NextRevision exams={interleavedExams} />}
+            {isRevisionVisible && <NextRevision exams={interleavedExams} />}
           </Card>
         </>
       )}
+      {hasExamToday && <TodayFlashcardsCard />}
       {allExams.length === 0 && (
         <EmptyState
           icons={[CalendarArrowDownIcon, GraduationCapIcon, HourglassIcon]}

@@ -18,15 +18,16 @@ import { moduleProgressQuery } from '@/use-cases/flashcards/progressQueries';
 
 import { FlashcardInstructions, NoFlashcardsScreen } from './components/FlashcardInstructions';
 import { KnownProgress } from './components/KnownProgress';
+import { LoadingFlashcardsScreen } from './components/LoadingFlashcardsScreen';
 import { StartReviewButton } from './components/StartReviewButton';
 
-export function FlashcardsScreen(): ReactElement | null {
+export function FlashcardsScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const modules = useModules();
   const { isFlashcardLineEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
   const progressList = useDatabaseQuery(moduleProgressQuery);
-  if (!progressList) return null;
+  if (!progressList) return <LoadingFlashcardsScreen />;
   if (progressList.length === 0) return <NoFlashcardsScreen />;
 
   const moduleRows = modules.map(({ id, title, color }) => {

@@ -22,6 +22,7 @@ import { ExportFlashcardsButton } from './components/ExportFlashcardsButton';
 import { NoFlashcardsScreen } from './components/FlashcardInstructions';
 import { FlashcardRow } from './components/FlashcardRow';
 import { KnownProgress } from './components/KnownProgress';
+import { LoadingFlashcardsScreen } from './components/LoadingFlashcardsScreen';
 import { StartReviewButton } from './components/StartReviewButton';
 import { WeekRangeRows } from './components/WeekRangeRows';
 import { useFlashcardActions } from './hooks/useFlashcardActions';
@@ -38,7 +39,7 @@ function EmptyModuleScreen({ moduleId }: { moduleId: string }): ReactElement {
 
 export function ModuleFlashcardsScreen({
   route,
-}: ScreenProps<'ModuleFlashcards'>): ReactElement | null {
+}: ScreenProps<'ModuleFlashcards'>): ReactElement {
   const { moduleId } = route.params;
   const module = useModules().find(({ id }) => id === moduleId);
   const allWeeks = useWeeks();
@@ -48,7 +49,7 @@ export function ModuleFlashcardsScreen({
   const flashcards = useDatabaseQuery(moduleFlashcardsQuery, moduleId);
   const progress = useDatabaseQuery(rangeProgressQuery, range, { shouldKeepPreviousData: true });
   if (!module) return <NoFlashcardsScreen />;
-  if (!flashcards || !progress) return null;
+  if (!flashcards || !progress) return <LoadingFlashcardsScreen />;
   if (flashcards.length === 0) return <EmptyModuleScreen moduleId={moduleId} />;
 
   const flashcardsByWeek = groupByKey(flashcards, ({ weekStartDate }) => weekStartDate);

@@ -19,13 +19,19 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { Announcement } from '@/ui/Announcement';
 import { Card } from '@/ui/Card';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import { Icon } from '@/ui/Icon';
+import { PreviewText } from '@/ui/PreviewText';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { FlashcardDetails } from '@/use-cases/flashcards/loadFlashcardDetails';
 
 import { useFlashcardActions } from '../hooks/useFlashcardActions';
+
+/** At larger sizes the module, week and heading would leave the question little room. */
+const MAX_CONTEXT_FONT_SCALE = 1.5;
 
 function getSpokenText(content: FlashcardContent, isRevealed: boolean): string {
   const side = isRevealed ? createDocument(content.answer) : getQuestionDocument(content, 'blank');
@@ -45,6 +51,7 @@ export function FlashcardFace({
   hasNext,
 }: FlashcardFaceProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   const { content, heading, moduleId, weekStartDate } = flashcard;
   const module = useModules().find(({ id }) => id === moduleId);
   const week = useWeeks().find(({ startDate }) => startDate === weekStartDate);
@@ -56,14 +63,21 @@ export function FlashcardFace({
     <>
       <View style={[styles.nextEdge, !hasNext && styles.invisible]} />
       <Card isPadded={false} style={styles.card}>
+<FontScaleLimit maxScale={MAX_CONTEXT_FONT_SCALE}>
         <View style={styles.context}>
           {module && (
             <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
           )}
-          <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.location}>
-            {joinDetails([week?.label, isHeadingVisible && heading])}
-          </Text>
+          <View style={isLargeText ? styles.stackedLocation : styles.location}>
+            <PreviewText
+              text={joinDetails([week?.label, isHeadingVisible && heading])}
+              lineCount={isLargeText ? 2 : 1}
+              variant="caption"
+              color="secondaryText"
+            />
+          </View>
         </View>
+</FontScaleLimit>
         <NotePreview
           document={isRevealed ? revealedDocument : getQuestionDocument(content, '?')}
           flashcard={{
@@ -110,7 +124,8 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.xl,
   },
   tag: { alignSelf: 'center' },
-  location: { flexGrow: 1, flexShrink: 1 },
+  location: { flex: 1 },
+  stackedLocation: { width: '100%' },
   noteLink: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -3,20 +3,23 @@ import GalleryVerticalEndIcon from 'lucide-react-native/icons/gallery-vertical-e
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatReviewDuration } from '@/domain/flashcards/formatWorkload';
+import { formatWorkload } from '@/domain/flashcards/formatWorkload';
+import { formatCount, preventDetailBreaks } from '@/domain/text/formatText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { DAILY_REVIEW, reviewQueueQuery } from '@/use-cases/flashcards/loadReviewQueue';
 
-import { StartReviewButton } from './StartReviewButton';
 import { useNextReviewLabel } from '../hooks/useNextReviewLabel';
 
 /** Leads the Exams tab. Nothing if the daily review has no flashcards on any day. */
 export function TodayFlashcardsCard(): ReactElement | null {
   const { navigateTo } = useAppNavigation();
+  const { isLargeText, isNarrow } = useWindowLayout();
   const queue = useDatabaseQuery(reviewQueueQuery, DAILY_REVIEW);
   const nextReviewLabel = useNextReviewLabel(queue?.nextReviewDate ?? null);
   if (!queue || !nextReviewLabel) return null;
@@ -38,21 +41,34 @@ export function TodayFlashcardsCard(): ReactElement | null {
   }
   return (
     <Card isPadded={false}>
-      <ListRow
-        icon={GalleryVerticalEndIcon}
-        title="Today’s cards"
-        subtitle={`About ${formatReviewDuration(dueCount)}`}
-        style={styles.row}
-        onPress={openOverview}
-      />
-      <View style={styles.action}>
-        <StartReviewButton scope="daily" variant="tinted" />
+      <View style={!isLargeText && styles.inline}>
+        <View style={!isLargeText && styles.fill}>
+          <ListRow
+            icon={isNarrow ? undefined : GalleryVerticalEndIcon}
+            title="Today’s cards"
+            subtitle={preventDetailBreaks(formatWorkload(dueCount))}
+            hasChevron={isLargeText}
+            style={[styles.row, !isLargeText && styles.inlineRow]}
+            onPress={openOverview}
+          />
+        </View>
+        <Button
+          variant="tinted"
+          label="Review"
+          accessibilityLabel={`Review ${formatCount(dueCount, 'card')}`}
+          style={isLargeText ? styles.stackedButton : styles.inlineButton}
+          onPress={() => navigateTo('FlashcardReview', DAILY_REVIEW)}
+        />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   row: { paddingVertical: SPACING.md },
-  action: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  inlineRow: { paddingRight: SPACING.sm },
+  inlineButton: { minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.md, borderRadius: RADIUS.full },
+  stackedButton: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
 });

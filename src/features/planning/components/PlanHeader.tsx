@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { Plan } from '@/domain/plans/plan';
-import { capitalizeFirstLetter, formatCount, joinDetails } from '@/domain/text/formatText';
+import { capitalizeFirstLetter, formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
@@ -24,7 +24,7 @@ export function PlanHeader({ title, module, wordCount, dueDate }: PlanHeaderProp
       <View style={styles.details}>
         {module && <Tag label={getModuleShortName(module)} tone={module.color} />}
         <Text variant="caption" color="secondaryText">
-          {capitalizeFirstLetter(details)}
+          {preventDetailBreaks(capitalizeFirstLetter(details))}
         </Text>
       </View>
       <Text role="heading" variant="mediumTitle">

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { formatMinutes } from '@/domain/plans/plan';
 import { formatSpareDays, type ScheduleStatus } from '@/domain/plans/scheduleStatus';
-import { formatCount } from '@/domain/text/formatText';
+import { formatCount, preventDetailBreaks } from '@/domain/text/formatText';
 import { Banner } from '@/ui/Banner';
 import { useDateFormatter } from '@/ui/TimeProvider';
 
@@ -30,7 +30,7 @@ export function ScheduleBanner({
 
   switch (status.kind) {
     case 'scheduled': {
-      const finishDay = formatDate(parseCalendarDate(status.finishDate));
+      const finishDay = preventDetailBreaks(formatDate(parseCalendarDate(status.finishDate)));
       const title = `Finishes ${finishDay}, ${formatSpareDays(status.spareDayCount)}`;
       return (
         <Banner

@@ -95,7 +95,7 @@ function FinishedState({
   exam: Exam;
   examTopics: ExamTopics[];
 }): ReactElement {
-  const { formatLongDate } = useDateFormatter();
+  const { formatDate } = useDateFormatter();
   const nextDay = findNextRevisionDay(examTopics);
   return (
     <View style={styles.panel}>
@@ -107,7 +107,7 @@ function FinishedState({
         }
         subtitle={
           nextDay
-            ? `The next topic comes back on ${formatLongDate(nextDay)}.`
+            ? `The next topic comes back on ${preventDetailBreaks(formatDate(nextDay))}.`
             : 'Good luck in the exam.'
         }
         style={styles.message}

@@ -10,6 +10,7 @@ import { CONFIDENCE_LABELS, CONFIDENCE_LEVELS, formatTopicTitle } from '@/domain
 import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import { IconButton } from '@/ui/IconButton';
 import { screenStyles } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -21,7 +22,8 @@ import { CONFIDENCE_TONES } from './confidenceTones';
 import { useFinishRevision } from '../hooks/useRevisionSession';
 
 /** Of the window's height. A longer instruction scrolls. */
-const MAX_INSTRUCTION_FRACTION = 0.22;
+const MAX_INSTRUCTION_FRACTION = 0.27;
+const MAX_RATING_FONT_SCALE = 1.5;
 
 function Instruction({
   revision,
@@ -89,6 +91,7 @@ export function RevisionBar({
           />
         )}
       </View>
+<FontScaleLimit maxScale={MAX_RATING_FONT_SCALE}>
       <View style={styles.row}>
         {CONFIDENCE_LEVELS.map((confidence) => (
           <Button
@@ -104,6 +107,7 @@ export function RevisionBar({
           />
         ))}
       </View>
+</FontScaleLimit>
     </View>
   );
 }

@@ -11,8 +11,9 @@ import { formatPartSize } from '@/domain/plans/plan';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
+import { Text, useTextStyle } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 interface PartRowProps {
   /** A part that the student typed has only `text`. */
@@ -22,9 +23,28 @@ interface PartRowProps {
 }
 
 const INDICATOR_SIZE = 22;
+const LARGE_INDICATOR_SIZE = 30;
 const MAX_INDENT_DEPTH = 2;
 /** A longer heading is a labelled question, which reads better as body text. */
 const MAX_HEADING_LENGTH = 80;
+
+/** Grows with the text, and is centred on its first line. */
+function SelectionIndicator({ isSelected }: { isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  const { lineHeight } = useTextStyle({ variant: 'body' });
+  const size = useWindowLayout().isLargeText ? LARGE_INDICATOR_SIZE : INDICATOR_SIZE;
+  return (
+    <View style={[styles.firstLine, { height: lineHeight }]}>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator, { width: size, height: size }]}>
+        <Icon
+          icon={isSelected ? CheckIcon : PlusIcon}
+          color={isSelected ? 'onAccent' : 'secondaryText'}
+          size={size * 0.64}
+        />
+      </View>
+    </View>
+  );
+}
 
 export function PartRow({ line, isSelected, onToggle }: PartRowProps): ReactElement {
   const styles = useStyles();
@@ -47,13 +67,7 @@ export function PartRow({ line, isSelected, onToggle }: PartRowProps): ReactElem
       ]}
       onPress={onToggle}
     >
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon
-          icon={isSelected ? CheckIcon : PlusIcon}
-          color={isSelected ? 'onAccent' : 'secondaryText'}
-          size={14}
-        />
-      </View>
+      <SelectionIndicator isSelected={isSelected} />
       <View style={styles.labels}>
         <Text variant={isHeading ? 'headline' : 'body'}>{number + content}</Text>
         {size !== '' && (
@@ -77,9 +91,8 @@ const useStyles = createThemedStyles((palette) => ({
   },
   selectedRow: { backgroundColor: palette.tones.accent.tint },
   headingRow: { marginTop: SPACING.sm },
+  firstLine: { justifyContent: 'center' },
   indicator: {
-    width: INDICATOR_SIZE,
-    height: INDICATOR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,

@@ -24,6 +24,7 @@ import { ScreenList } from '@/ui/ScreenList';
 import { Text } from '@/ui/Text';
 import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { FactChips, type FactChipsProps } from './FactChips';
 import { PartRow } from './PartRow';
@@ -51,6 +52,7 @@ export function PartsEditor({
   ...facts
 }: PartsEditorProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useWindowLayout();
   const { outline, deadline, onChangeOutline } = facts;
   const dueDateError = findDueDateError(deadline.dueDate, useToday());
   const selectedIndexes = new Set(
@@ -120,7 +122,7 @@ export function PartsEditor({
   );
 
   return (
-    <Screen compactTitle="Tap the parts" hasFooterBorder surface="surface" footer={footer}>
+    <Screen compactTitle={isLargeText ? 'Parts' : 'Tap the parts'} hasFooterBorder surface="surface" footer={footer}>
       <TopBar onBack={onBack}>
         {isLongBrief(lines) && selectedIndexes.size > 0 && (
           <>
@@ -148,11 +150,13 @@ export function PartsEditor({
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={screenStyles.column}>
+<View style={styles.header}>
             <ScreenHeader
               overline="Tap a line to add or remove it"
               title="What are the parts?"
               description={description}
             />
+</View>
             {typedParts.map((part, index) => (
               <PartRow
                 key={index}
@@ -172,6 +176,7 @@ export function PartsEditor({
 
 const useStyles = createThemedStyles((palette) => ({
   list: { paddingBottom: SPACING.xl },
+  header: { marginBottom: SPACING.sm },
   policyRow: {
     marginTop: SPACING.sm,
     borderRadius: RADIUS.field,
