@@ -6,6 +6,7 @@ import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
 import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { runToCompletion } from '@/domain/computation';
 import { UserFacingError } from '@/domain/UserFacingError';
 
 const USAGE = 'Usage: npm run plan:brief -- <file.pdf|docx|md|txt> [--month-first]';
@@ -31,10 +32,12 @@ async function printPlan(): Promise<void> {
   const [inputPath] = positionals;
   if (inputPath === undefined || positionals.length > 1) throw new Error(USAGE);
 
-  const analysis = analyzeBrief(await readBriefText(inputPath), {
-    today: toCalendarDate(new Date()),
-    isMonthFirst: values['month-first'],
-  });
+  const analysis = runToCompletion(
+    analyzeBrief(await readBriefText(inputPath), {
+      today: toCalendarDate(new Date()),
+      isMonthFirst: values['month-first'],
+    }),
+  );
   const { title, dueDate, dueTime, interimDeadlines, outline } = analysis;
   const steps = composeSteps(analysis, outline);
   console.log(

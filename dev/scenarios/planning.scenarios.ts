@@ -1,6 +1,7 @@
 import { updateTodo } from '@/database/todos';
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
+import { runToCompletion } from '@/domain/computation';
 import { acceptPlan } from '@/use-cases/planning/acceptPlan';
 import { editPlanSteps } from '@/use-cases/planning/editPlan';
 import { proposePlan } from '@/use-cases/planning/proposePlan';
@@ -18,7 +19,9 @@ export async function seedAcceptedPlan(
 ): Promise<void> {
   await seedMidTerm(context);
   const now = context.services.clock.getCurrentTime();
-  const analysis = analyzeBrief(ESSAY_BRIEF, { today: toCalendarDate(now), isMonthFirst: false });
+  const analysis = runToCompletion(
+    analyzeBrief(ESSAY_BRIEF, { today: toCalendarDate(now), isMonthFirst: false }),
+  );
   const proposal = await proposePlan(context, {
     todoId: ESSAY_TODO_ID,
     title: analysis.title,

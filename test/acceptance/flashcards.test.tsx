@@ -77,9 +77,20 @@ it('completes a review through announcements and labelled buttons', async () => 
   await waitForAnnouncement('That’s all for today');
 });
 
+it('asks the first flashcard without rebuilding the queue', async () => {
+  const user = await openExamsTab({ scenario: seedFlashcards });
+  await findButton('Review 11 cards');
+  const readQueue = jest.spyOn(reviewQueueQuery, 'read').mockClear();
+
+  await pressAppButtons(user, 'Review 11 cards');
+
+  await findButton('Show answer');
+  expect(readQueue).not.toHaveBeenCalled();
+});
+
 it('asks the next flashcard without rebuilding the queue', async () => {
   const user = await startReview();
-  const readQueue = jest.spyOn(reviewQueueQuery, 'read');
+  const readQueue = jest.spyOn(reviewQueueQuery, 'read').mockClear();
 
   await pressAppButtons(user, 'Show answer', /^Good/);
 

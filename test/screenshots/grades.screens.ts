@@ -1,19 +1,15 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
+import { pressButton, pressButtons } from '../support/pressButtons';
 
 /** Returns a `prepare` function that opens a module's marks and presses each button in turn. */
 function createPreparation(buttonNames = [], moduleTitle = 'Microeconomics') {
-  return async (page) => {
-    for (const name of [
+  return (page) =>
+    pressButtons(page, [
       `All weeks of ${moduleTitle}`,
       'Module options',
       /^Marks$/,
       ...buttonNames,
-    ]) {
-      await clickButton(page, name);
-    }
-  };
+    ]);
 }
 
 const openGrades = createPreparation();
@@ -31,7 +27,7 @@ defineScreenStates('grades', [
     async prepare(page) {
       await createPreparation(['Add an assessment', 'Something else'])(page);
       await page.getByLabel('Mark', { exact: true }).fill('640');
-      await clickButton(page, 'Save');
+      await pressButton(page, 'Save');
     },
   },
   {
@@ -44,7 +40,7 @@ defineScreenStates('grades', [
     scenario: 'grades',
     async prepare(page) {
       await page.getByRole('tab', { name: 'Exams' }).click();
-      await clickButton(page, /Final exam/);
+      await pressButton(page, /Final exam/);
     },
   },
   {
@@ -52,7 +48,7 @@ defineScreenStates('grades', [
     scenario: 'grades-incomplete-weights',
     async prepare(page) {
       await page.getByRole('tab', { name: 'To-dos' }).click();
-      await clickButton(page, /^Market failure essay/);
+      await pressButton(page, /^Market failure essay/);
     },
   },
 ]);

@@ -69,7 +69,7 @@ defineScreenStates('brief', [
   { name: 'refusal', scenario, prepare: (page) => submitBrief(page, 'Write my essay on tariffs') },
 ]);
 
-function definePartsState(name, text, prepare) {
+function buildPartsState(name, text, prepare) {
   return {
     name,
     scenario,
@@ -82,12 +82,12 @@ function definePartsState(name, text, prepare) {
 }
 
 defineScreenStates('parts', [
-  definePartsState('long-brief', LONG_BRIEF),
-  definePartsState('suggested', PROJECT_BRIEF),
-  definePartsState('none-suggested', PROSE_BRIEF),
-  definePartsState('work-kind', ESSAY_BRIEF, (page) => pressButton(page, 'Kind of work')),
-  definePartsState('word-count', ESSAY_BRIEF, (page) => pressButton(page, 'Word count')),
-  definePartsState('typed-part', PROSE_BRIEF, async (page) => {
+  buildPartsState('long-brief', LONG_BRIEF),
+  buildPartsState('suggested', PROJECT_BRIEF),
+  buildPartsState('none-suggested', PROSE_BRIEF),
+  buildPartsState('work-kind', ESSAY_BRIEF, (page) => pressButton(page, 'Kind of work')),
+  buildPartsState('word-count', ESSAY_BRIEF, (page) => pressButton(page, 'Word count')),
+  buildPartsState('typed-part', PROSE_BRIEF, async (page) => {
     await pressButton(page, 'Type a part');
     await page.getByLabel('Part', { exact: true }).fill('Two farmers’ diaries (600 words)');
     await pressButton(page, 'Save');
@@ -126,7 +126,7 @@ defineScreenStates('proposal', [
   },
 ]);
 
-function definePlanState(name, prepare) {
+function buildPlanState(name, prepare) {
   return {
     name,
     scenario: 'plan-accepted,plus',
@@ -138,11 +138,11 @@ function definePlanState(name, prepare) {
 }
 
 defineScreenStates('plan', [
-  definePlanState('accepted'),
-  definePlanState('step-menu', (page) => pressButton(page, 'Find sources')),
-  definePlanState('smaller-step', (page) => selectStepAction(page, 'Make it smaller')),
-  definePlanState('edit-step', (page) => selectStepAction(page, 'Edit or change week')),
-  definePlanState('change-parts', async (page) => {
+  buildPlanState('accepted'),
+  buildPlanState('step-menu', (page) => pressButton(page, 'Find sources')),
+  buildPlanState('smaller-step', (page) => selectStepAction(page, 'Make it smaller')),
+  buildPlanState('edit-step', (page) => selectStepAction(page, 'Edit or change week')),
+  buildPlanState('change-parts', async (page) => {
     await pressButton(page, 'Plan options');
     await pressButton(page, 'Change the parts');
   }),
@@ -151,7 +151,7 @@ defineScreenStates('plan', [
     scenario: 'plan-behind,plus',
     prepare: (page) => page.getByRole('tab', { name: 'To-dos' }).click(),
   },
-  definePlanState('brief-text', async (page) => {
+  buildPlanState('brief-text', async (page) => {
     await pressButton(page, 'Plan options');
     await pressButton(page, 'Read the brief');
   }),

@@ -1,13 +1,19 @@
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
+import { parseBlocks } from '@/domain/brief-analysis/parsing/parseBlocks';
 import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
+import { runToCompletion } from '@/domain/computation';
 import { createPlanStep } from '@/domain/plans/editSteps';
 import { createStepDraft } from '@/domain/plans/plan';
 
 export const DATE_OPTIONS = { today: '2027-02-03', isMonthFirst: false };
 
 export function analyzeLines(...lines) {
-  return analyzeBrief(lines.join('\n\n'), DATE_OPTIONS);
+  return runToCompletion(analyzeBrief(lines.join('\n\n'), DATE_OPTIONS));
+}
+
+export function listBlocks(text) {
+  return runToCompletion(parseBlocks(text));
 }
 
 export function listDefaultSteps(...lines) {

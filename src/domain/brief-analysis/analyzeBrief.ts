@@ -1,3 +1,4 @@
+import type { Computation } from '../computation';
 import { classifyWork } from './facts/classifyWork';
 import { type BriefDeadlines, type DateOptions, findDeadlines } from './facts/findDeadlines';
 import { findTitle } from './facts/findTitle';
@@ -19,17 +20,26 @@ export interface BriefAnalysis extends BriefDeadlines, BriefContent {
 }
 
 /** Reads a brief's lines and facts, and suggests its parts by rules. */
-export function analyzeBrief(briefText: string, dateOptions: DateOptions): BriefAnalysis {
-  const blocks = parseBlocks(briefText);
+export function* analyzeBrief(
+  briefText: string,
+  dateOptions: DateOptions,
+): Computation<BriefAnalysis> {
+  const blocks = yield* parseBlocks(briefText);
   const rootLines = buildLineTree(blocks);
-  const lines = flattenLines(rootLines);
+  yield;
   const series = listSeries(rootLines);
+  yield;
+  const lines = flattenLines(rootLines);
   const workKind = classifyWork(lines);
+  yield;
   const partLines = suggestLines(lines, series, workKind);
   const partWordCounts = partLines.flatMap(({ fullText }) => parseWordCount(fullText) ?? []);
+  yield;
+  const deadlines = findDeadlines(blocks, dateOptions);
+  yield;
 
   return {
-    ...findDeadlines(blocks, dateOptions),
+    ...deadlines,
     title: findTitle(blocks, workKind),
     lines,
     hasChoice: series.some(isChoice),

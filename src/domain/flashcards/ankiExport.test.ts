@@ -3,11 +3,11 @@ import { parseWithFlashcardIds } from '@test/support/flashcardFixtures';
 import { serializeAnkiFile } from './ankiExport';
 import { findFlashcards } from './findFlashcards';
 import { getFlashcardContent } from './flashcardContent';
+import { runToCompletion } from '../computation';
 
 function serializeRow(content) {
-  const file = serializeAnkiFile(
-    [{ id: 'id', content, tags: ['Spring, Week 4', 'a::b'] }],
-    'My "Law"',
+  const file = runToCompletion(
+    serializeAnkiFile([{ id: 'id', content, tags: ['Spring, Week 4', 'a::b'] }], 'My "Law"'),
   );
   return file.trimEnd().split('\n').at(-1).split('\t');
 }

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import { type FlashcardContent, splitAtCloze } from './flashcardContent';
+import { type Computation, mapInSteps } from '../computation';
 import { getPlainText } from '../document/documentText';
 import { wrapInMarks } from '../document/html/renderTextHtml';
 import { formatImageLabel } from '../document/markdown/linkDestinations';
@@ -88,11 +89,11 @@ function quoteColumn(text: string): string {
 }
 
 /** A text file cannot hold an image, so each becomes its label. */
-export function serializeAnkiFile(
+export function* serializeAnkiFile(
   flashcards: readonly ExportedFlashcard[],
   deckName: string,
-): string {
-  const rows = flashcards.map((flashcard) =>
+): Computation<string> {
+  const rows = yield* mapInSteps(flashcards, (flashcard) =>
     listColumns(flashcard, deckName).map(quoteColumn).join('\t'),
   );
   return `${[...FILE_HEADERS, ...rows].join('\n')}\n`;

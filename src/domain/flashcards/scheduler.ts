@@ -22,13 +22,13 @@ const DESIRED_RETENTION = 0.9;
 const MIN_KNOWN_RETRIEVABILITY = 0.85;
 const MAX_INTERVAL_DAYS = 365;
 
-const GRADES = {
+const FSRS_RATINGS = {
   again: Rating.Again,
   hard: Rating.Hard,
   good: Rating.Good,
   easy: Rating.Easy,
 } as const;
-const STATES = {
+const FSRS_STATES = {
   learning: State.Learning,
   review: State.Review,
   relearning: State.Relearning,
@@ -75,7 +75,14 @@ function toSchedulerCard(schedule: FlashcardSchedule | null, now: Date): Schedul
   // The previous answer is in the future if the clock has been set back.
   const lastReviewAt = min([toUtcMidnight(reviewDate), now]);
   const scheduleStatus = phase === 'review' ? 'review' : 'learning';
-  return { ...newCard, state: STATES[phase], scheduleStatus, stability, difficulty, lastReviewAt };
+  return {
+    ...newCard,
+    state: FSRS_STATES[phase],
+    scheduleStatus,
+    stability,
+    difficulty,
+    lastReviewAt,
+  };
 }
 
 interface Answer extends ReviewLogEntry {
@@ -89,7 +96,7 @@ export function applyAnswer(
   const now = toUtcMidnight(reviewDate);
   const { card } = scheduler.review({
     card: toSchedulerCard(schedule, now),
-    grade: GRADES[action],
+    grade: FSRS_RATINGS[action],
     now,
   });
   const dayStart =
@@ -101,7 +108,7 @@ export function applyAnswer(
           forgottenAt: null,
         };
   return {
-    phase: LEARNING_PHASES.find((phase) => STATES[phase] === card.state) ?? 'learning',
+    phase: LEARNING_PHASES.find((phase) => FSRS_STATES[phase] === card.state) ?? 'learning',
     stability: card.stability,
     difficulty: card.difficulty,
     answerCount: (schedule?.answerCount ?? 0) + 1,

@@ -1,4 +1,5 @@
-import type { Topic } from './topic';
+import type { Rating } from './topic';
+import { groupByKey } from '../collections';
 import { foldText } from '../text/normalizeText';
 
 export interface ForgottenFlashcard {
@@ -8,16 +9,21 @@ export interface ForgottenFlashcard {
   forgottenAt: Date;
 }
 
-/** Counts the topic's `flashcards` since its rating. `topicHeadings` are those of its note. */
-export function countForgottenFlashcards(
-  { noteId, headingKey, rating }: Pick<Topic, 'noteId' | 'headingKey' | 'rating'>,
-  topicHeadings: readonly string[],
+/** Groups one note's `flashcards` by `headingKey`. `topicHeadings` are those of that note. */
+export function groupFlashcardsByTopic(
   flashcards: readonly ForgottenFlashcard[],
+  topicHeadings: readonly string[],
+): Map<string, ForgottenFlashcard[]> {
+  const headingKeys = new Set(topicHeadings.map(foldText));
+  return groupByKey(
+    flashcards,
+    ({ headings }) => headings.map(foldText).find((key) => headingKeys.has(key)) ?? '',
+  );
+}
+
+export function countForgottenSince(
+  rating: Rating | null,
+  flashcards: readonly ForgottenFlashcard[] = [],
 ): number {
-  const topicKeys = topicHeadings.map(foldText);
-  const getTopicKey = ({ headings }: ForgottenFlashcard): string =>
-    headings.map(foldText).find((key) => topicKeys.includes(key)) ?? '';
-  return flashcards
-    .filter((flashcard) => flashcard.noteId === noteId && getTopicKey(flashcard) === headingKey)
-    .filter(({ forgottenAt }) => !rating || forgottenAt > rating.revisedAt).length;
+  return flashcards.filter(({ forgottenAt }) => !rating || forgottenAt > rating.revisedAt).length;
 }

@@ -37,9 +37,7 @@ function EmptyModuleScreen({ moduleId }: { moduleId: string }): ReactElement {
   return <NoFlashcardsScreen action={action} />;
 }
 
-export function ModuleFlashcardsScreen({
-  route,
-}: ScreenProps<'ModuleFlashcards'>): ReactElement {
+export function ModuleFlashcardsScreen({ route }: ScreenProps<'ModuleFlashcards'>): ReactElement {
   const { moduleId } = route.params;
   const module = useModules().find(({ id }) => id === moduleId);
   const allWeeks = useWeeks();

@@ -1,14 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { planBriefQuery } from '@/database/plans';
-import {
-  type BriefLine,
-  buildLineTree,
-  flattenLines,
-} from '@/domain/brief-analysis/parsing/briefLines';
-import { parseBlocks } from '@/domain/brief-analysis/parsing/parseBlocks';
+import type { BriefLine } from '@/domain/brief-analysis/parsing/briefLines';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import type { ScreenProps } from '@/ui/navigation/routes';
@@ -17,6 +12,8 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScreenList } from '@/ui/ScreenList';
 import { Text } from '@/ui/Text';
 import { TopBar } from '@/ui/TopBar';
+
+import { useBriefAnalysis } from './hooks/useBriefAnalysis';
 
 function BriefBlock({ kind, markerText, text, listDepth }: BriefLine): ReactElement {
   const isHeading = kind === 'heading';
@@ -42,8 +39,8 @@ function BriefBlock({ kind, markerText, text, listDepth }: BriefLine): ReactElem
 export function BriefTextScreen({ route }: ScreenProps<'BriefText'>): ReactElement {
   const { planId } = route.params;
   const insets = useSafeAreaInsets();
-  const briefText = useDatabaseQuery(planBriefQuery, planId)?.briefText ?? '';
-  const lines = useMemo(() => flattenLines(buildLineTree(parseBlocks(briefText))), [briefText]);
+  const briefText = useDatabaseQuery(planBriefQuery, planId)?.briefText ?? null;
+  const lines = useBriefAnalysis(briefText)?.lines ?? [];
 
   return (
     <Screen surface="surface">

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { type PlanBrief, planBriefQuery } from '@/database/plans';
-import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
+import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { LoadingState } from '@/ui/LoadingState';
@@ -13,18 +13,18 @@ import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 import { updatePlanOutline } from '@/use-cases/planning/updatePlanOutline';
 
 import { PartsEditor } from './components/parts/PartsEditor';
-import { useDateOptions } from './hooks/useDateOptions';
+import { useBriefAnalysis } from './hooks/useBriefAnalysis';
 
 function PlanPartsForm({
   planId,
   planBrief,
+  brief,
 }: {
   planId: string;
   planBrief: PlanBrief;
+  brief: BriefAnalysis;
 }): ReactElement {
   const { goBack } = useAppNavigation();
-  const dateOptions = useDateOptions();
-  const [brief] = useState(() => analyzeBrief(planBrief.briefText, dateOptions));
   const [changes, setChanges] = useState<Partial<PlanBrief>>({});
   const [isSaved, setIsSaved] = useState(false);
   const updateAction = useAction(updatePlanOutline, { onSuccess: () => setIsSaved(true) });
@@ -64,7 +64,9 @@ function PlanPartsForm({
 export function PlanPartsScreen({ route }: ScreenProps<'PlanParts'>): ReactElement {
   const { planId } = route.params;
   const planBrief = useDatabaseQuery(planBriefQuery, planId);
-  if (planBrief) return <PlanPartsForm planId={planId} planBrief={planBrief} />;
+  const brief = useBriefAnalysis(planBrief?.briefText ?? null);
+  if (planBrief && brief)
+    return <PlanPartsForm planId={planId} planBrief={planBrief} brief={brief} />;
   return (
     <ScrollScreen topBar={<TopBar />}>
       <LoadingState label="Loading the brief" />

@@ -6,6 +6,7 @@ import { sanitizeFileName } from '@/domain/text/fileText';
 
 import type { AppContext } from '../AppContext';
 import { loadModuleFlashcards } from './loadFlashcardDetails';
+import { runInTimeSlices } from '../runInTimeSlices';
 
 /** Opens the system share sheet with the module's flashcards, tagged by module, week and heading. */
 export async function exportToAnki(context: AppContext, module: Module): Promise<void> {
@@ -22,6 +23,9 @@ export async function exportToAnki(context: AppContext, module: Module): Promise
   const path = fileStorage.createTemporaryPath(
     `${sanitizeFileName(`${module.title} flashcards`)}.txt`,
   );
-  await fileStorage.writeFile(path, serializeAnkiFile(flashcards, module.title));
+  await fileStorage.writeFile(
+    path,
+    await runInTimeSlices(serializeAnkiFile(flashcards, module.title)),
+  );
   await share.sendFile(path, 'text/plain');
 }

@@ -1,5 +1,5 @@
 import type { BriefAnalysis } from '@/domain/brief-analysis/analyzeBrief';
-import type { Deadline } from '@/domain/brief-analysis/facts/findDeadlines';
+import type { StatedDeadline } from '@/domain/brief-analysis/facts/findDeadlines';
 import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import type { Week } from '@/domain/calendar/week';
@@ -28,7 +28,7 @@ export interface PlanRequest {
   outline: WorkOutline;
 }
 
-export interface InterimDeadlineOffer extends Deadline {
+export interface InterimDeadlineOffer extends StatedDeadline {
   /** Whether acceptance adds it as an assignment. */
   isSelected: boolean;
 }

@@ -12,7 +12,7 @@ import { toCalendarDate } from '@/domain/calendar/calendarDate';
 import { groupByKey } from '@/domain/collections';
 import type { Exam } from '@/domain/exams/exam';
 import { listCoveredWeeks } from '@/domain/revision/coverage';
-import { countForgottenFlashcards } from '@/domain/revision/forgottenFlashcards';
+import { countForgottenSince, groupFlashcardsByTopic } from '@/domain/revision/forgottenFlashcards';
 import type { ExamTopics } from '@/domain/revision/revisionQueue';
 import type { Topic } from '@/domain/revision/topic';
 import { foldText } from '@/domain/text/normalizeText';
@@ -49,11 +49,16 @@ export async function loadExamTopics(
     notes.map(({ noteId }) => noteId),
     now,
   );
+  const flashcardsByNoteId = groupByKey(forgottenFlashcards, ({ noteId }) => noteId);
 
   const topics: Topic[] = [];
   for (const week of weeks) {
     for (const { noteId, module, hasDrawing, headings } of notesByWeekId.get(week.id) ?? []) {
       const hasBody = Boolean(headings?.length);
+      const flashcardsByTopic = groupFlashcardsByTopic(
+        flashcardsByNoteId.get(noteId) ?? [],
+        headings ?? [],
+      );
       for (const heading of hasDrawing && !hasBody ? [''] : (headings ?? [])) {
         const headingKey = foldText(heading);
         const rating =
@@ -66,11 +71,7 @@ export async function loadExamTopics(
           week,
           hasBody,
           rating,
-          forgottenCount: countForgottenFlashcards(
-            { noteId, headingKey, rating },
-            headings ?? [],
-            forgottenFlashcards,
-          ),
+          forgottenCount: countForgottenSince(rating, flashcardsByTopic.get(headingKey)),
         });
       }
     }

@@ -3,6 +3,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import { findPastedBriefError } from '@/domain/brief-analysis/pastedBriefErrors';
 import { composeSteps } from '@/domain/brief-analysis/steps/composeSteps';
+import { runToCompletion } from '@/domain/computation';
 import { decodeFragment } from '@/domain/share-link/linkFragment';
 import { createNoteLink, parseNoteLink } from '@/domain/share-link/noteLink';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -76,7 +77,9 @@ const shareFile = (context, fileName, content) =>
   shareItem(context, { kind: 'file', fileName, content });
 
 function planBrief(text) {
-  const analysis = analyzeBrief(text, { today: '2027-02-03', isMonthFirst: false });
+  const analysis = runToCompletion(
+    analyzeBrief(text, { today: '2027-02-03', isMonthFirst: false }),
+  );
   composeSteps(analysis, analysis.outline);
 }
 

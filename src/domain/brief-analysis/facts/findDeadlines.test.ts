@@ -1,10 +1,9 @@
-import { DATE_OPTIONS } from '@test/support/planningFixtures';
+import { DATE_OPTIONS, listBlocks } from '@test/support/planningFixtures';
 
 import { findDeadlines } from './findDeadlines';
-import { parseBlocks } from '../parsing/parseBlocks';
 
 const parseDeadlines = (text, options) =>
-  findDeadlines(parseBlocks(text), { ...DATE_OPTIONS, ...options });
+  findDeadlines(listBlocks(text), { ...DATE_OPTIONS, ...options });
 
 describe('findDeadlines', () => {
   it.each([

@@ -14,7 +14,7 @@ import {
 } from '../text/sentences';
 import { createPhrasePattern, toAlternation } from '../vocabulary/wordLists';
 
-export interface Deadline {
+export interface StatedDeadline {
   title: string;
   date: CalendarDate;
   time: TimeOfDay | null;
@@ -24,7 +24,7 @@ export interface BriefDeadlines {
   dueDate: CalendarDate | null;
   dueTime: TimeOfDay | null;
   /** Earlier hand-ins, such as a proposal or a draft, in order of date. */
-  interimDeadlines: Deadline[];
+  interimDeadlines: StatedDeadline[];
 }
 
 export type DateOptions = Omit<DateContext, 'statedYears'>;
@@ -117,7 +117,10 @@ function hasNonDeadlineCue(cueText: string): boolean {
   return isEvent || OTHER_DATE_CUE_PATTERN.test(cueText) || ISSUE_DATE_CUE_PATTERN.test(cueText);
 }
 
-function parseDeadlines({ sentence, caption }: DatedSentence, context: DateContext): Deadline[] {
+function parseDeadlines(
+  { sentence, caption }: DatedSentence,
+  context: DateContext,
+): StatedDeadline[] {
   const mentions = parseDates(sentence, context);
   return mentions.flatMap(({ date, startIndex, endIndex }, index) => {
     const textBefore = sentence.slice(mentions[index - 1]?.endIndex ?? 0, startIndex);

@@ -1,5 +1,6 @@
+import { listBlocks } from '@test/support/planningFixtures';
+
 import { findWordCount } from './findWordCount';
-import { parseBlocks } from '../parsing/parseBlocks';
 
 describe('findWordCount', () => {
   it.each([
@@ -10,28 +11,26 @@ describe('findWordCount', () => {
     'Aim for 2 000 (+/- 10%) words.',
     'Add an abstract of 250 words. Write 2000 words.',
   ])('reads 2000 from %j', (text) => {
-    expect(findWordCount(parseBlocks(text), [])).toBe(2000);
+    expect(findWordCount(listBlocks(text), [])).toBe(2000);
   });
 
   it('ignores a count that applies to each entry', () => {
-    expect(findWordCount(parseBlocks('Write 150 words for each source.'), [])).toBeNull();
+    expect(findWordCount(listBlocks('Write 150 words for each source.'), [])).toBeNull();
   });
 
   it('does not take a part’s count for the total', () => {
     expect(
-      findWordCount(parseBlocks('Part A (500 words)\n\nPart B (900 words)'), [500, 900]),
+      findWordCount(listBlocks('Part A (500 words)\n\nPart B (900 words)'), [500, 900]),
     ).toBeNull();
   });
 
   it('ignores a count far above the sum of the parts', () => {
     expect(
-      findWordCount(parseBlocks('This prepares you for a thesis of 12,000 words.'), [500, 900]),
+      findWordCount(listBlocks('This prepares you for a thesis of 12,000 words.'), [500, 900]),
     ).toBeNull();
   });
 
   it('ignores the limit on one short answer', () => {
-    expect(
-      findWordCount(parseBlocks('Task 4: explain the result in 200 words.'), [200]),
-    ).toBeNull();
+    expect(findWordCount(listBlocks('Task 4: explain the result in 200 words.'), [200])).toBeNull();
   });
 });

@@ -1,10 +1,11 @@
+import { listBlocks } from '@test/support/planningFixtures';
+
 import { buildOutline } from './buildOutline';
-import { parseBlocks } from './parseBlocks';
 
 const describeNode = ({ text, children }) =>
   children.length > 0 ? { [text]: children.map(describeNode) } : text;
 const describeOutline = (...lines) =>
-  buildOutline(parseBlocks(lines.join('\n\n'))).map(describeNode);
+  buildOutline(listBlocks(lines.join('\n\n'))).map(describeNode);
 
 describe('buildOutline', () => {
   it('nests headings by level', () => {

@@ -1,3 +1,5 @@
+import { type Computation, mapInSteps } from '../../computation';
+
 const LINE_BREAK_PATTERN = /\r\n?|[\f\v\u2028\u2029]/g;
 /** `<span style="color: white">…</span>` */
 const HIDDEN_ELEMENT_PATTERN =
@@ -29,14 +31,14 @@ const INLINE_REPLACEMENTS = Object.values<readonly [RegExp, string]>({
 });
 
 /** Returns the lines that a student reads: no link targets, tags or text aimed at AI tools. */
-export function listVisibleLines(text: string): string[] {
+export function* listVisibleLines(text: string): Computation<string[]> {
   const lines = text
     .normalize('NFC')
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(HIDDEN_ELEMENT_PATTERN, '')
     .replace(TEXT_FOR_MODELS_PATTERN, '')
     .split('\n');
-  return lines.map((line) =>
+  return yield* mapInSteps(lines, (line) =>
     INLINE_REPLACEMENTS.reduce(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),
       line,

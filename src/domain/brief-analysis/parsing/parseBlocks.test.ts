@@ -1,6 +1,6 @@
-import { parseBlocks } from './parseBlocks';
+import { listBlocks } from '@test/support/planningFixtures';
 
-const describeBlocks = (text) => parseBlocks(text).map(({ kind, text }) => `${kind}: ${text}`);
+const describeBlocks = (text) => listBlocks(text).map(({ kind, text }) => `${kind}: ${text}`);
 
 describe('parseBlocks', () => {
   it.each(['## Method', '**Method**', 'Method', 'Method\n------', '3. **Method**'])(
@@ -39,7 +39,7 @@ describe('parseBlocks', () => {
     ['STEP TWO – Observe', 'Step TWO'],
     ['Part 1 is worth half.', undefined],
   ])('finds in %j the part name %j', (text, expectedName) => {
-    expect(parseBlocks(text)[0].part?.name).toBe(expectedName);
+    expect(listBlocks(text)[0].part?.name).toBe(expectedName);
   });
 
   it.each([

@@ -3,6 +3,7 @@ import { listVisibleLines, removeEmphasis } from './cleanMarkup';
 import { joinWrappedLines } from './joinWrappedLines';
 import { getMarkerNumber, parseListMarker } from './listMarker';
 import { parsePartLabel } from './partLabel';
+import { type Computation, mapInSteps } from '../../computation';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { CELL_SEPARATOR, removeParentheticals, trimPunctuation } from '../text/sentences';
 
@@ -123,9 +124,12 @@ function removeHeadingsInsideLists(blocks: readonly Block[]): Block[] {
 }
 
 /** Parses Markdown, extracted text or pasted plain text. */
-export function parseBlocks(text: string): Block[] {
-  const blocks = joinWrappedLines(listVisibleLines(text))
-    .filter((line) => LETTER_OR_DIGIT_PATTERN.test(line))
-    .map(parseBlock);
+export function* parseBlocks(text: string): Computation<Block[]> {
+  const lines = joinWrappedLines(yield* listVisibleLines(text)).filter((line) =>
+    LETTER_OR_DIGIT_PATTERN.test(line),
+  );
+  const blocks = yield* mapInSteps([...lines.entries()], ([index, line]) =>
+    parseBlock(line, index),
+  );
   return removeHeadingsInsideLists(blocks);
 }

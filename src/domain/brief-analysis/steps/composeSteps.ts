@@ -9,7 +9,7 @@ import {
   WORK_KIND_LABELS,
   type WorkOutline,
 } from '../../plans/plan';
-import type { Deadline } from '../facts/findDeadlines';
+import type { StatedDeadline } from '../facts/findDeadlines';
 import type { BriefLine } from '../parsing/briefLines';
 import { describePart, type PartDescription } from '../parts/describePart';
 import { containsEveryWord } from '../text/sentences';
@@ -18,7 +18,7 @@ export interface BriefContent {
   lines: BriefLine[];
   /** True if the brief offers alternative questions or topics. */
   hasChoice: boolean;
-  interimDeadlines: Deadline[];
+  interimDeadlines: StatedDeadline[];
 }
 
 /** About 270 words an hour, with thinking and looking things up. */
@@ -79,7 +79,10 @@ function createPartSteps(
 }
 
 /** Gives each interim deadline to the first step that names everything the deadline is for. */
-function linkInterimDeadlines(steps: StepDraft[], deadlines: readonly Deadline[]): StepDraft[] {
+function linkInterimDeadlines(
+  steps: StepDraft[],
+  deadlines: readonly StatedDeadline[],
+): StepDraft[] {
   const links = deadlines.flatMap(({ title, date }) =>
     title.split(NAME_SEPARATOR_PATTERN).map((name) => ({
       date,

@@ -63,21 +63,21 @@ export function FlashcardFace({
     <>
       <View style={[styles.nextEdge, !hasNext && styles.invisible]} />
       <Card isPadded={false} style={styles.card}>
-<FontScaleLimit maxScale={MAX_CONTEXT_FONT_SCALE}>
-        <View style={styles.context}>
-          {module && (
-            <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
-          )}
-          <View style={isLargeText ? styles.stackedLocation : styles.location}>
-            <PreviewText
-              text={joinDetails([week?.label, isHeadingVisible && heading])}
-              lineCount={isLargeText ? 2 : 1}
-              variant="caption"
-              color="secondaryText"
-            />
+        <FontScaleLimit maxScale={MAX_CONTEXT_FONT_SCALE}>
+          <View style={styles.context}>
+            {module && (
+              <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
+            )}
+            <View style={isLargeText ? styles.stackedLocation : styles.location}>
+              <PreviewText
+                text={joinDetails([week?.label, isHeadingVisible && heading])}
+                lineCount={isLargeText ? 2 : 1}
+                variant="caption"
+                color="secondaryText"
+              />
+            </View>
           </View>
-        </View>
-</FontScaleLimit>
+        </FontScaleLimit>
         <NotePreview
           document={isRevealed ? revealedDocument : getQuestionDocument(content, '?')}
           flashcard={{

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { getModuleShortName } from '@/domain/modules/module';
 import type { Plan } from '@/domain/plans/plan';
-import { capitalizeFirstLetter, formatCount, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
+import {
+  capitalizeFirstLetter,
+  formatCount,
+  joinDetails,
+  preventDetailBreaks,
+} from '@/domain/text/formatText';
 import { SPACING } from '@/theme/layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';

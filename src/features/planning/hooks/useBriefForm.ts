@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { analyzeBrief } from '@/domain/brief-analysis/analyzeBrief';
 import {
   type AssignmentDetails,
   type BriefSource,
@@ -18,7 +17,7 @@ import { useModules } from '@/hooks/CoreDataProvider';
 import { useToday } from '@/ui/TimeProvider';
 import type { PlanRequest } from '@/use-cases/planning/proposePlan';
 
-import { useDateOptions } from './useDateOptions';
+import { useBriefAnalysis } from './useBriefAnalysis';
 
 type BriefRequest = Omit<PlanRequest, 'outline'>;
 
@@ -27,6 +26,7 @@ export interface BriefFormState {
   details: AssignmentDetails;
   /** The deadline that the brief states. */
   briefDueDate: CalendarDate | null;
+  isAnalyzing: boolean;
   /** Both are empty until the first submission. */
   sourceError: UserFacingError | null;
   detailErrors: DetailErrors;
@@ -38,20 +38,14 @@ export interface BriefFormState {
 
 /** Each detail comes from the student's edit, or else from `todo`, or else from the brief. */
 export function useBriefForm(todo: Todo | null): BriefFormState {
-  const dateOptions = useDateOptions();
   const modules = useModules();
   const today = useToday();
   const [source, setSource] = useState<BriefSource>({ pastedText: '', attachment: null });
   const [editedDetails, setEditedDetails] = useState<Partial<AssignmentDetails>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const { sourceError, analysis } = useMemo(() => {
-    const error = findSourceError(source);
-    return {
-      sourceError: error,
-      analysis: error ? null : analyzeBrief(getSourceText(source), dateOptions),
-    };
-  }, [dateOptions, source]);
+  const sourceError = useMemo(() => findSourceError(source), [source]);
+  const analysis = useBriefAnalysis(sourceError ? null : getSourceText(source));
 
   const suggestion = suggestDetails(source, analysis, modules, today);
   // The brief's time applies only to the brief's date.
@@ -85,6 +79,7 @@ export function useBriefForm(todo: Todo | null): BriefFormState {
     source,
     details,
     briefDueDate: suggestion.dueDate,
+    isAnalyzing: !sourceError && !analysis,
     sourceError: hasSubmitted ? sourceError : null,
     // The brief may supply the details, so their errors are hidden while it is missing.
     detailErrors: hasSubmitted && !sourceError ? detailErrors : {},

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BriefLine } from '@/domain/brief-analysis/parsing/briefLines';
 import { type BriefRow, listBriefRows } from '@/domain/brief-analysis/parts/listBriefRows';
+import { toggleItem } from '@/domain/toggleItem';
 
 interface BriefRowsState {
   rows: BriefRow[];
@@ -44,12 +45,7 @@ export function useBriefRows(
   return {
     rows,
     listRef,
-    toggleSection: (lineIndex) =>
-      setExpandedIndexes((indexes) =>
-        indexes.includes(lineIndex)
-          ? indexes.filter((index) => index !== lineIndex)
-          : [...indexes, lineIndex],
-      ),
+    toggleSection: (lineIndex) => setExpandedIndexes((indexes) => toggleItem(indexes, lineIndex)),
     scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced }),
     scrollToTask() {
       const [firstRow] = partRows;

@@ -91,23 +91,26 @@ export function RevisionBar({
           />
         )}
       </View>
-<FontScaleLimit maxScale={MAX_RATING_FONT_SCALE}>
-      <View style={styles.row}>
-        {CONFIDENCE_LEVELS.map((confidence) => (
-          <Button
-            key={confidence}
-            isGuarded
-            variant="tinted"
-            tone={CONFIDENCE_TONES[confidence]}
-            label={CONFIDENCE_LABELS[confidence]}
-            accessibilityLabel={`Finish as ${CONFIDENCE_LABELS[confidence]}`}
-            isDisabled={finishAction.isPending}
-            style={[styles.rating, !isLargeText && !isPhoneLandscape && styles.equalWidth]}
-            onPress={() => finishAction.run(revision, confidence)}
-          />
-        ))}
-      </View>
-</FontScaleLimit>
+      <FontScaleLimit maxScale={MAX_RATING_FONT_SCALE}>
+        <View style={styles.row}>
+          {CONFIDENCE_LEVELS.map((confidence) => (
+            <Button
+              key={confidence}
+              isGuarded
+              variant="tinted"
+              tone={CONFIDENCE_TONES[confidence]}
+              label={CONFIDENCE_LABELS[confidence]}
+              accessibilityLabel={`Finish as ${CONFIDENCE_LABELS[confidence]}`}
+              isDisabled={finishAction.isPending}
+              style={[
+                styles.rating,
+                isPhoneLandscape ? styles.landscapeRating : !isLargeText && styles.equalWidth,
+              ]}
+              onPress={() => finishAction.run(revision, confidence)}
+            />
+          ))}
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }
@@ -118,6 +121,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
-  rating: { flexGrow: 1, minWidth: 76, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
+  rating: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
+  landscapeRating: { minWidth: 76 },
   equalWidth: { flexBasis: 0 },
 });

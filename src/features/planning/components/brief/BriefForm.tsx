@@ -33,7 +33,11 @@ export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): React
           {detailErrors.title ? 'The assignment needs a name.' : 'Check the due date first.'}
         </Text>
       )}
-      <Button label="Find the parts" isLoading={isPlanning} onPress={onSubmit} />
+      <Button
+        label="Find the parts"
+        isLoading={isPlanning || form.isAnalyzing}
+        onPress={onSubmit}
+      />
     </>
   );
 

@@ -114,7 +114,12 @@ export function FactChips({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {

@@ -8,6 +8,7 @@ import { getPartSize } from '@/domain/brief-analysis/parts/describePart';
 import { CELL_SEPARATOR } from '@/domain/brief-analysis/text/sentences';
 import { removeSizeNotes } from '@/domain/brief-analysis/text/sizes';
 import { formatPartSize } from '@/domain/plans/plan';
+import { preventDetailBreaks } from '@/domain/text/formatText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Icon } from '@/ui/Icon';
@@ -35,7 +36,13 @@ function SelectionIndicator({ isSelected }: { isSelected: boolean }): ReactEleme
   const size = useWindowLayout().isLargeText ? LARGE_INDICATOR_SIZE : INDICATOR_SIZE;
   return (
     <View style={[styles.firstLine, { height: lineHeight }]}>
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator, { width: size, height: size }]}>
+      <View
+        style={[
+          styles.indicator,
+          isSelected && styles.selectedIndicator,
+          { width: size, height: size },
+        ]}
+      >
         <Icon
           icon={isSelected ? CheckIcon : PlusIcon}
           color={isSelected ? 'onAccent' : 'secondaryText'}
@@ -72,7 +79,7 @@ export function PartRow({ line, isSelected, onToggle }: PartRowProps): ReactElem
         <Text variant={isHeading ? 'headline' : 'body'}>{number + content}</Text>
         {size !== '' && (
           <Text variant="caption" weight={600} color="accent">
-            {size}
+            {preventDetailBreaks(size)}
           </Text>
         )}
       </View>

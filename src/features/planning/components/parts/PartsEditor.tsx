@@ -122,7 +122,12 @@ export function PartsEditor({
   );
 
   return (
-    <Screen compactTitle={isLargeText ? 'Parts' : 'Tap the parts'} hasFooterBorder surface="surface" footer={footer}>
+    <Screen
+      compactTitle={isLargeText ? 'Parts' : 'Tap the parts'}
+      hasFooterBorder
+      surface="surface"
+      footer={footer}
+    >
       <TopBar onBack={onBack}>
         {isLongBrief(lines) && selectedIndexes.size > 0 && (
           <>
@@ -150,13 +155,13 @@ export function PartsEditor({
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={screenStyles.column}>
-<View style={styles.header}>
-            <ScreenHeader
-              overline="Tap a line to add or remove it"
-              title="What are the parts?"
-              description={description}
-            />
-</View>
+            <View style={styles.header}>
+              <ScreenHeader
+                overline="Tap a line to add or remove it"
+                title="What are the parts?"
+                description={description}
+              />
+            </View>
             {typedParts.map((part, index) => (
               <PartRow
                 key={index}
