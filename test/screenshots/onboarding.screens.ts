@@ -22,7 +22,14 @@ function buildSearchState(name, query) {
 defineScreenStates('onboarding-welcome', [buildState('welcome', [])]);
 
 defineScreenStates('onboarding-calendars', [
-  buildState('list', TO_CALENDARS),
+  {
+    name: 'list',
+    scenario: 'first-run',
+    async prepare(page) {
+      await pressButtons(page, TO_CALENDARS);
+      await page.getByText('Looks like a timetable').waitFor();
+    },
+  },
   buildState('help', [...TO_CALENDARS, 'Can’t see your timetable?']),
   buildState('no-calendars', TO_CALENDARS, 'onboarding-no-calendars'),
   buildState('permission-denied', TO_CALENDARS, 'onboarding-denied'),
@@ -55,7 +62,7 @@ defineScreenStates('onboarding-review', [
   buildState('mid-term-feed', TO_REVIEW, 'onboarding-mid-term-feed'),
   buildState('other-events', TO_REVIEW, 'medicine-first-run'),
   buildState('module-events', [...TO_REVIEW, 'Edit Statistics']),
-  buildState('which-week', [...TO_REVIEW, 'Set this week’s number'], 'onboarding-mid-term-feed'),
+  buildState('which-week', [...TO_REVIEW, 'Set week'], 'onboarding-mid-term-feed'),
   buildSearchState('university-search', 'london'),
   buildSearchState('university-not-listed', 'Bologna'),
   {

@@ -79,6 +79,9 @@ export function CalendarLinkSheet({
   const problem = error && describeError(error);
   const hasText = text.trim() !== '';
   const pasteAction = { label: 'Paste', onPress: paste.run };
+  const secondaryAction = submit.isPending
+    ? { label: 'Cancel', onPress: submit.cancel }
+    : pasteAction;
   const submitAction = {
     label: submit.isPending ? 'Downloading…' : 'Add link',
     isLoading: submit.isPending,
@@ -88,9 +91,9 @@ export function CalendarLinkSheet({
   return (
     <FormSheet
       title={title}
-      action={hasText && !submit.isPending ? pasteAction : undefined}
+      action={hasText ? secondaryAction : undefined}
       primaryAction={hasText ? submitAction : pasteAction}
-      hasUnsavedChanges={hasText && !error}
+      hasUnsavedChanges={hasText && !error && text !== sharedUrl}
       onClose={onClose}
     >
       <Text variant="detail" color="secondaryText" style={styles.instruction}>

@@ -23,7 +23,7 @@ interface CalendarPickerProps {
   confirmLabel: string;
   isConfirming?: boolean;
   onConfirm: (calendars: DeviceCalendar[]) => void;
-  /** Footer buttons for a student whose timetable is not in a calendar. */
+  /** Shown last, for a student whose timetable is not in a calendar. */
   alternatives?: ReactNode;
 }
 
@@ -83,23 +83,19 @@ export function CalendarPicker({
     );
   }
 
-  const footer = (
-    <>
-      {candidates.length > 0 && (
-        <Button
-          label={confirmLabel}
-          isLoading={isConfirming}
-          isDisabled={selectedCalendars.length === 0}
-          onPress={() => onConfirm(selectedCalendars)}
-        />
-      )}
-      {alternatives}
-    </>
+  const footer = candidates.length > 0 && (
+    <Button
+      label={confirmLabel}
+      isLoading={isConfirming}
+      isDisabled={selectedCalendars.length === 0}
+      onPress={() => onConfirm(selectedCalendars)}
+    />
   );
 
   return (
-    <ScrollScreen hasFooterBorder={candidates.length > 0} topBar={<TopBar />} footer={footer}>
+    <ScrollScreen hasFooterBorder topBar={<TopBar />} footer={footer}>
       {renderContent()}
+      {alternatives}
     </ScrollScreen>
   );
 }

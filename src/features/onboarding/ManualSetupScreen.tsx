@@ -1,5 +1,5 @@
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { TermDatesFields } from '@/components/terms/TermDatesFields';
 import { UniversityCard } from '@/components/terms/UniversityCard';
@@ -19,7 +19,6 @@ import { Button } from '@/ui/Button';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
-import { showToast } from '@/ui/showToast';
 import { TextField } from '@/ui/TextField';
 import { useToday } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
@@ -45,6 +44,7 @@ export function ManualSetupScreen(): ReactElement {
   const [editedTerm, setEditedTerm] = useState<Term | null>(null);
   const [moduleTexts, setModuleTexts] = useState(INITIAL_MODULE_TEXTS);
   const [moduleErrors, setModuleErrors] = useState<(string | undefined)[]>([]);
+  const moduleInputsRef = useRef<(TextInput | null | undefined)[]>([]);
   const complete = useCompleteSetup();
   const [seriesInputs, setSeriesInputs] = useState<SeriesInput[]>([]);
 
@@ -67,9 +67,9 @@ export function ManualSetupScreen(): ReactElement {
   function submitForm(): void {
     const errors = validateModuleTexts(moduleTexts);
     setModuleErrors(errors);
-    // The invalid field may have scrolled out of view.
-    const message = [...errors, ...Object.values(termErrors)].find(Boolean);
-    if (message) showToast({ message, icon: CircleAlertIcon });
+    const invalidIndex = errors.findIndex(Boolean);
+    // Focus scrolls the field and its error into view.
+    if (invalidIndex !== -1) moduleInputsRef.current[invalidIndex]?.focus();
     else
       complete.run(
         createManualDraft(profile, applyTermEdit([], term, today), moduleTexts, seriesInputs),
@@ -81,7 +81,12 @@ export function ManualSetupScreen(): ReactElement {
       hasFooterBorder
       topBar={<TopBar />}
       footer={
-        <Button label="Start taking notes" isLoading={complete.isPending} onPress={submitForm} />
+        <Button
+          label="Start taking notes"
+          isDisabled={Object.keys(termErrors).length > 0}
+          isLoading={complete.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <UnsavedChangesGuard hasUnsavedChanges={moduleTexts.some(Boolean)} />
@@ -90,6 +95,9 @@ export function ManualSetupScreen(): ReactElement {
         {moduleTexts.map((text, index) => (
           <TextField
             key={index}
+            ref={(input) => {
+              moduleInputsRef.current[index] = input;
+            }}
             label={`Module ${index + 1}`}
             placeholder={index === 0 ? exampleText : 'Add another'}
             value={text}

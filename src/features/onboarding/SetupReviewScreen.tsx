@@ -38,12 +38,10 @@ async function readDraft(
   task: TaskOptions,
 ): Promise<SetupDraft> {
   if ('calendars' in source) return createDraftFromCalendars(context, source.calendars, task);
-  if ('linkCopy' in source)
-    return createDraftFromTimetable(
-      context,
-      await readLinkTimetable(context, source.linkCopy, task),
-    );
-  return createDraftFromTimetable(context, await readFileTimetable(context, source.file, task));
+  const timetable = await ('linkCopy' in source
+    ? readLinkTimetable(context, source.linkCopy, task)
+    : readFileTimetable(context, source.file, task));
+  return createDraftFromTimetable(context, timetable);
 }
 
 export function SetupReviewScreen({
@@ -83,7 +81,7 @@ export function SetupReviewScreen({
     onPress: goBack,
   };
   return (
-    <ScrollScreen topBar={<TopBar />} footer={<SetupAlternatives />}>
+    <ScrollScreen topBar={<TopBar />}>
       {error ? (
         <EmptyState
           errorIcon={CalendarXIcon}
@@ -100,6 +98,7 @@ export function SetupReviewScreen({
           action={action}
         />
       )}
+      <SetupAlternatives />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import LockIcon from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
@@ -11,7 +11,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
-import { PasteLinkButton } from './components/PasteLinkButton';
+import { SetupLinkSheet } from './components/SetupLinkSheet';
 import { WelcomeIllustration } from './components/WelcomeIllustration';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 620;
@@ -20,6 +20,7 @@ export function WelcomeScreen(): ReactElement {
   const { navigateTo } = useAppNavigation();
   const { isLargeText } = useWindowLayout();
   const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const connect = useAction(({ services }) => services.calendar.requestPermission(), {
     onSuccess: () => navigateTo('SetupCalendars'),
   });
@@ -28,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
     <>
       <View style={styles.sourceButtons}>
         <Button label="Connect my timetable" isLoading={connect.isPending} onPress={connect.run} />
-        <PasteLinkButton variant="tinted" />
+        <Button label="Paste a link" variant="tinted" onPress={() => setIsLinkSheetOpen(true)} />
       </View>
       <View style={styles.buttonRow}>
         <Button label="Set up by hand" variant="plain" onPress={() => navigateTo('ManualSetup')} />
@@ -59,6 +60,7 @@ export function WelcomeScreen(): ReactElement {
         </View>
       </View>
       {isLargeText && <View>{buttons}</View>}
+      {isLinkSheetOpen && <SetupLinkSheet onClose={() => setIsLinkSheetOpen(false)} />}
     </ScrollScreen>
   );
 }

@@ -46,14 +46,7 @@ describe('the review screen', () => {
   it('numbers a mid-term feed from the student’s answer', async () => {
     const user = await renderReview(scenarios['onboarding-mid-term-feed']);
 
-    await pressAppButtons(
-      user,
-      'Set this week’s number',
-      /^Increase/,
-      /^Increase/,
-      'Save',
-      'Looks right',
-    );
+    await pressAppButtons(user, 'Set week', /^Increase/, /^Increase/, 'Save', 'Looks right');
 
     expect(await screen.findByRole('button', { name: /^Spring, Week 3/ })).toBeOnTheScreen();
   });

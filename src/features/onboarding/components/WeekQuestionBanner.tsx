@@ -32,8 +32,8 @@ export function WeekQuestionBanner({
       <Banner
         icon={CalendarClockIcon}
         title="Which week is it?"
-        message="Your timetable seems to start part-way through term."
-        action={{ label: 'Set this week’s number', onPress: () => setIsSheetOpen(true) }}
+        message="Your timetable seems to start mid-term."
+        action={{ label: 'Set week', onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
         <WeekNumberSheet

@@ -15,23 +15,23 @@ const EXAMPLE_CARDS: ComponentProps<typeof ModuleCard>[] = [
   {
     overline: 'LAW204',
     module: { title: 'Contract Law', color: 'orange' },
-    preview: 'Consideration must be sufficient but need not be adequate.',
+    preview: 'Past consideration is no consideration.',
     caption: '655 words',
     style: { left: 6, top: 22, transform: [{ rotate: '-9deg' }] },
   },
   {
     overline: 'STAT210',
     module: { title: 'Statistics', color: 'green' },
-    preview: 'A 95% interval describes the method, not one sample.',
+    preview: 'Bigger samples give tighter intervals.',
     caption: '268 words · 2 photos',
-    style: { right: 6, top: 8, transform: [{ rotate: '8deg' }] },
+    style: { right: 6, top: 2, transform: [{ rotate: '8deg' }] },
   },
   {
     overline: 'ECON201',
     module: { title: 'Microeconomics', color: 'blue' },
-    preview: 'Elasticity measures how far demand moves when the price changes.',
+    preview: 'Elasticity is how far demand moves.',
     caption: '412 words · 1 chart',
-    style: { left: 84, top: 112, transform: [{ rotate: '-1deg' }] },
+    style: { left: 84, top: 116, transform: [{ rotate: '-1deg' }] },
   },
 ];
 
