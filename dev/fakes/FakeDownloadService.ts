@@ -18,7 +18,7 @@ export class FakeDownloadService implements DownloadService {
     this.requests.push(request);
     const response = this.responses.get(request.url) ?? { status: 404 };
     if (response === 'stalled') {
-      await new Promise((resolve) => request.timeoutSignal.addEventListener('abort', resolve));
+      await new Promise((resolve) => request.abortSignal.addEventListener('abort', resolve));
       return { failure: 'timeout' };
     }
     if ('failure' in response) return response;

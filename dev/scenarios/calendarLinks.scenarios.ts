@@ -23,7 +23,7 @@ export async function seedLinkedTimetable(context: ScenarioContext): Promise<voi
   serveLink(context, { text: buildSampleFeed() });
   const link = await downloadCalendarLink(context, SAMPLE_LINK_URL);
   const sourceTimetable = await readLinkTimetable(context, link);
-  await completeSetup(context, createDraftFromTimetable(context, sourceTimetable));
+  await completeSetup(context, await createDraftFromTimetable(context, sourceTimetable));
 }
 
 /** The link last worked `dayCount` days ago, and has answered with `response` since. */
@@ -51,6 +51,10 @@ export const scenarios: ScenarioMap = {
   'calendar-link-web-page': (context) => serveLink(context, FAILING_RESPONSES['Web page']),
   'calendar-link-sign-in': (context) => serveLink(context, FAILING_RESPONSES['Sign-in page']),
   'calendar-link-synced': seedLinkedTimetable,
+  'calendar-link-slow': async (context) => {
+    await seedLinkedTimetable(context);
+    serveLink(context, FAILING_RESPONSES['No answer']);
+  },
   'calendar-link-offline': (context) => seedFailingLink(context, FAILING_RESPONSES.Offline, 1),
   'calendar-link-expired': (context) => seedFailingLink(context, FAILING_RESPONSES['Not found'], 9),
   'calendar-link-shared': async (context) => {

@@ -17,7 +17,7 @@ async function downloadFromServer(handleRequest, overrides = {}) {
     url: `http://127.0.0.1:${server.address().port}/feed.ics`,
     entityTag: null,
     maxByteCount: 1000,
-    timeoutSignal: new AbortController().signal,
+    abortSignal: new AbortController().signal,
     ...overrides,
   });
 }
@@ -86,7 +86,7 @@ it('reports a timeout in mid-body', async () => {
 
   const result = await downloadFromServer(
     (request, response) => response.write(FIRST_CHUNK, () => controller.abort()),
-    { timeoutSignal: controller.signal },
+    { abortSignal: controller.signal },
   );
 
   expect(result).toEqual({ failure: 'timeout' });

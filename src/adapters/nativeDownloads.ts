@@ -28,11 +28,11 @@ async function readResponse(
 
 async function downloadText(
   fetch: Fetch,
-  { url, entityTag, maxByteCount, timeoutSignal }: DownloadRequest,
+  { url, entityTag, maxByteCount, abortSignal }: DownloadRequest,
 ): Promise<DownloadResult> {
-  if (timeoutSignal.aborted) return { failure: 'timeout' };
+  if (abortSignal.aborted) return { failure: 'timeout' };
   const controller = new AbortController();
-  timeoutSignal.addEventListener('abort', () => controller.abort());
+  abortSignal.addEventListener('abort', () => controller.abort());
   let response: FetchResponse | undefined;
   try {
     response = await fetch(url, {

@@ -4,7 +4,8 @@ export interface DownloadRequest {
   entityTag: string | null;
   /** Applies to the decompressed body. */
   maxByteCount: number;
-  timeoutSignal: AbortSignal;
+  /** Once it is aborted, the result is the `timeout` failure. */
+  abortSignal: AbortSignal;
 }
 
 export interface DownloadResponse {

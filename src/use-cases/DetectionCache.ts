@@ -25,14 +25,13 @@ export class DetectionCache<Result> {
 
   /** Calls `computeResult` unless `inputs`, the app's version and the time zone are unchanged. */
   async getOrCompute(inputs: unknown, computeResult: () => Promise<Result>): Promise<Result> {
-    const { configuration, deviceSettings, diagnostics } = this.services;
+    const { configuration, deviceSettings } = this.services;
     const key = JSON.stringify([configuration.version, deviceSettings.getTimeZone(), inputs]);
     if (this.entry?.key === key) return this.entry.result;
 
-    // The file only saves time, so a failure to read or write it must not fail a sync.
-    const storedResult = await this.readResult(key).catch(diagnostics.reportError);
+    const storedResult = await this.readResult(key).catch(this.reportFileError);
     const result = storedResult ?? (await computeResult());
-    if (!storedResult) await this.writeResult(key, result).catch(diagnostics.reportError);
+    if (!storedResult) await this.writeResult(key, result).catch(this.reportFileError);
     this.entry = { key, result };
     return result;
   }
@@ -40,10 +39,13 @@ export class DetectionCache<Result> {
   /** Removes the copy of calendars that are no longer connected. */
   async clearResult(): Promise<void> {
     this.entry = null;
-    await this.services.fileStorage
-      .deleteFile(this.path)
-      .catch(this.services.diagnostics.reportError);
+    await this.services.fileStorage.deleteFile(this.path).catch(this.reportFileError);
   }
+
+  /** The file only saves time, so a failure to use it must not fail a sync. */
+  private readonly reportFileError = (error: unknown): undefined => {
+    this.services.diagnostics.reportError(error);
+  };
 
   private async readResult(key: string): Promise<Result | undefined> {
     const { fileStorage } = this.services;

@@ -22,6 +22,7 @@ defineScreenStates('calendar-link', [
   buildState('not-a-calendar', 'calendar-link-web-page', TO_DOWNLOAD, 'isn’t a calendar'),
   buildState('needs-sign-in', 'calendar-link-sign-in', TO_DOWNLOAD, 'asks for a sign-in'),
   buildSettingsState('menu', 'calendar-link-synced', /^My Timetable/),
+  buildSettingsState('refreshing', 'calendar-link-slow', /^Sync now/),
   buildSettingsState('offline', 'calendar-link-offline'),
   buildSettingsState('stopped-working', 'calendar-link-expired'),
   buildState('flagged', 'calendar-link-expired', [], 'stopped working'),

@@ -6,18 +6,25 @@ import {
   toCorrection,
 } from './eventChoice';
 import type { SetupDraft } from './setupDraft';
-import { correctTimetable } from './sourceTimetable';
+import { type CorrectedTimetable, correctTimetable } from './sourceTimetable';
 import type { Module } from '../modules/module';
-import { groupEntries } from '../timetable/corrections/eventGroups';
+import { type EventGroup, groupEntries } from '../timetable/corrections/eventGroups';
 import { listEntries } from '../timetable/corrections/timetableEntry';
 import type { DetectedTimetable } from '../timetable/detectedTimetable';
 
-export function listDraftEventGroups({ sourceTimetable, modules }: SetupDraft): LinkedEventGroup[] {
-  if (!sourceTimetable) return [];
+export function listSourceEventGroups(timetable: CorrectedTimetable | null): EventGroup[] {
+  return timetable ? groupEntries(listEntries(timetable.uncorrected), timetable.corrections) : [];
+}
+
+export function linkDraftEventGroups(
+  groups: readonly EventGroup[],
+  modules: readonly DraftModule[],
+): LinkedEventGroup[] {
   const moduleIds = new Map(modules.map(({ matchKey, id }) => [matchKey, id]));
-  return groupEntries(listEntries(sourceTimetable.uncorrected), sourceTimetable.corrections).map(
-    (group) => ({ ...group, moduleId: moduleIds.get(group.module?.matchKey ?? '') ?? null }),
-  );
+  return groups.map((group) => ({
+    ...group,
+    moduleId: moduleIds.get(group.module?.matchKey ?? '') ?? null,
+  }));
 }
 
 /** A module that loses its last class is unselected, and selected again when it regains one. */

@@ -5,14 +5,17 @@ import {
 } from '@test/support/timetableFixtures';
 
 import { createSetupDraft, isCurrentWeekUncertain, rederiveDraftTerms } from './setupDraft';
+import { runToCompletion } from '../computation';
 import { detectTimetable } from '../timetable/detection/detectTimetable';
 
 const TODAY = '2026-10-28';
 
 function createDraft(events, { regionCode = 'GB', sourceTexts = [] } = {}) {
-  return createSetupDraft(
-    { sourceTexts, events, detected: detectTimetable(events) },
-    { today: TODAY, regionCode },
+  return runToCompletion(
+    createSetupDraft(
+      { sourceTexts, events, detected: detectTimetable(events) },
+      { today: TODAY, regionCode },
+    ),
   );
 }
 

@@ -1,3 +1,4 @@
+import { type Computation, flatMapInSteps } from '../computation';
 import { createDraftModules, type DraftModule, listDraftClasses } from './draftModule';
 import type { NewSourceTimetable } from './sourceTimetable';
 import type { CalendarDate } from '../calendar/calendarDate';
@@ -46,17 +47,18 @@ function deriveCurrentTerms(
   return terms.slice(terms.findIndex((term) => getAcademicYear(profile, term) === currentYear));
 }
 
-export function createSetupDraft(
+export function* createSetupDraft(
   sourceTimetable: NewSourceTimetable,
   { today, regionCode }: { today: CalendarDate; regionCode: string | null },
-): SetupDraft {
+): Computation<SetupDraft> {
   const likelyModules = sourceTimetable.detected.modules.filter(
     ({ isLikelyModule }) => isLikelyModule,
   );
-  const classes = likelyModules.flatMap((module) =>
+  const classes = yield* flatMapInSteps(likelyModules, (module) =>
     module.classes.map((detectedClass) => ({ ...detectedClass, matchKey: module.matchKey })),
   );
   const spans = observeTermDates(classes, DEFAULT_WEEK_NUMBERING.firstWeekday);
+  yield;
 
   const university = recognizeUniversity({ ...sourceTimetable, regionCode });
   const standardProfile = createCalendarProfile({
@@ -68,8 +70,10 @@ export function createSetupDraft(
     ...standardProfile,
     clinicalPatternId: matchClinicalPattern(spans, titles, standardProfile),
   };
+  yield;
 
   const [firstTerm] = deriveCurrentTerms(classes, profile, today);
+  yield;
   const modules = createDraftModules(
     sourceTimetable.detected.modules,
     firstTerm?.startDate ?? today,

@@ -22,6 +22,15 @@ it('names the cause of a failed download', async () => {
   expect(await screen.findByText('The link asks for a sign-in')).toBeOnTheScreen();
 });
 
+it('cancels a sync that is waiting for its link', async () => {
+  const { user } = await renderApp({ scenario: scenarios['calendar-link-slow'] });
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  await pressAppButtons(user, /^Timetable/, /^Sync now/, 'Cancel');
+
+  expect(await screen.findByText(/^Last checked/)).toBeOnTheScreen();
+});
+
 it('replaces a link that has stopped working from This Week', async () => {
   const { user, services } = await renderApp({ scenario: scenarios['calendar-link-expired'] });
   services.clipboard.text = 'https://example.edu/new.ics';

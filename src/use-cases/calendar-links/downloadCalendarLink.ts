@@ -28,7 +28,7 @@ export async function requestLink(
         url: requestUrl,
         entityTag,
         maxByteCount: MAX_ICS_BYTE_COUNT,
-        timeoutSignal: controller.signal,
+        abortSignal: controller.signal,
       });
       throwIfAborted(task);
       if ('failure' in result) throw new CalendarLinkError(result.failure);

@@ -3,7 +3,7 @@ import { listExams } from '@/database/exams';
 import MIGRATIONS from '@/database/migrations/bundle.json';
 import { listModules } from '@/database/modules';
 import { listTodos } from '@/database/todos';
-import { correctDraft, listDraftEventGroups } from '@/domain/setup/correctDraft';
+import { correctDraft, listSourceEventGroups } from '@/domain/setup/correctDraft';
 import { parseIcsCalendar } from '@/domain/timetable/ics/parseIcsCalendar';
 import { ALGEBRA_LAB, ETHICS_TEST, ICS_TEXT } from '@test/support/correctionFixtures';
 import { createTestContext } from '@test/support/createTestContext';
@@ -207,7 +207,9 @@ describe.each(SOURCES)('a correction after set-up from $source', ({ createDraft,
 
 describe.each(SOURCES)('a correction during set-up from $source', ({ createDraft, readAgain }) => {
   function correctDraftGroup(draft, label, choice) {
-    const { key } = listDraftEventGroups(draft).find((group) => group.label === label);
+    const { key } = listSourceEventGroups(draft.sourceTimetable).find(
+      (group) => group.label === label,
+    );
     return correctDraft(draft, key, choice);
   }
 

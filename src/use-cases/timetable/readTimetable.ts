@@ -150,11 +150,13 @@ export async function getCalendarChoices(context: AppContext): Promise<CalendarC
 export function createDraftFromTimetable(
   { services }: AppContext,
   sourceTimetable: NewSourceTimetable,
-): SetupDraft {
-  return createSetupDraft(sourceTimetable, {
-    today: toCalendarDate(services.clock.getCurrentTime()),
-    regionCode: services.deviceSettings.getRegionCode(),
-  });
+): Promise<SetupDraft> {
+  return runInTimeSlices(
+    createSetupDraft(sourceTimetable, {
+      today: toCalendarDate(services.clock.getCurrentTime()),
+      regionCode: services.deviceSettings.getRegionCode(),
+    }),
+  );
 }
 
 export async function createDraftFromCalendars(

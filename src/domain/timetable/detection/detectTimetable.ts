@@ -21,7 +21,7 @@ import {
   getDurationMs,
   isUntimed,
 } from './stages/classifyEvents';
-import { createPersonalAssessmentTest } from './stages/createPersonalAssessmentTest';
+import { createPersonalAssessmentPredicate } from './stages/createPersonalAssessmentPredicate';
 import { groupModules } from './stages/groupModules';
 import { type IdentifiedEvent, identifyModules } from './stages/identifyModules';
 import { inferExams } from './stages/inferExams';
@@ -94,7 +94,7 @@ export function* detectTimetableInSteps(
   // An all-day exam event that names no module marks the exam period.
   const isSitting = (event: IdentifiedEvent): boolean =>
     !isUntimed(event) || event.code !== null || taughtKeys.has(event.module?.matchKey ?? '');
-  const isPersonal = createPersonalAssessmentTest(identifiedEvents, modules);
+  const isPersonal = createPersonalAssessmentPredicate(identifiedEvents, modules);
   const eventsByRole = yield* groupInSteps(identifiedEvents, (event) => {
     if (event.kind === 'class') return event.module ? 'class' : 'ignored';
     if (event.kind === 'untimed' || isPersonal(event)) return 'ignored';

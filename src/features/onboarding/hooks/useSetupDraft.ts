@@ -1,7 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import type { EventGroupEditor } from '@/components/modules/EventGroupList';
-import { correctDraft, listDraftEventGroups } from '@/domain/setup/correctDraft';
+import {
+  correctDraft,
+  linkDraftEventGroups,
+  listSourceEventGroups,
+} from '@/domain/setup/correctDraft';
 import type { DraftModule } from '@/domain/setup/draftModule';
 import {
   dismissDraftTerm,
@@ -27,7 +31,10 @@ interface SetupDraftEditor {
 export function useSetupDraft(initialDraft: SetupDraft): SetupDraftEditor {
   const today = useToday();
   const [draft, setDraft] = useState(initialDraft);
-  const groups = useMemo(() => listDraftEventGroups(draft), [draft]);
+  const groups = useMemo(
+    () => listSourceEventGroups(draft.sourceTimetable),
+    [draft.sourceTimetable],
+  );
 
   return {
     draft,
@@ -46,7 +53,7 @@ export function useSetupDraft(initialDraft: SetupDraft): SetupDraftEditor {
       setDraft(rederiveDraftTerms({ ...draft, modules }, today));
     },
     eventGroupEditor: {
-      groups,
+      groups: linkDraftEventGroups(groups, draft.modules),
       modules: draft.modules
         .filter(({ isSelected }) => isSelected)
         .map((module) => ({ ...module, termName: null })),

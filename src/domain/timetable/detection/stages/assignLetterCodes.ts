@@ -1,6 +1,6 @@
 import type { IdentifiedEvent } from './identifyModules';
 import { selectCodeTitles } from './selectCodeTitles';
-import { type Computation, flatMapInSteps, groupInSteps, mapInSteps } from '../../../computation';
+import { type Computation, groupInSteps, mapInSteps } from '../../../computation';
 import type { ModuleIdentity } from '../../detectedTimetable';
 import { memoizeByKey } from '../../memoizeByKey';
 import { countValues } from '../../statistics';
@@ -33,12 +33,14 @@ function listEventCodes({ title, noteLines }: IdentifiedEvent): string[] {
 /** Returns the uncoded modules that have a word in upper case of their own in nearly every event. */
 function* listCodedGroups(allEvents: readonly IdentifiedEvent[]): Computation<CodedGroup[]> {
   const eventsByModule = yield* groupInSteps(allEvents, ({ module }) => module);
-  const groups = yield* flatMapInSteps([...eventsByModule], ([module, events]) => {
-    if (module?.code !== null) return [];
+  const uncodedGroups = [...eventsByModule].flatMap(([module, events]) =>
+    module?.code === null ? { module, events } : [],
+  );
+  const groups = yield* mapInSteps(uncodedGroups, ({ module, events }) => {
     const codes = [...countValues(events.flatMap(listEventCodes))]
       .filter(([, count]) => count >= MIN_EVENT_SHARE * events.length)
       .map(([code]) => code);
-    return [{ module, events, codes }];
+    return { module, events, codes };
   });
   const moduleCounts = countValues(groups.flatMap(({ codes }) => codes));
   return groups.flatMap(({ module, events, codes }) => {
@@ -92,7 +94,9 @@ export function* assignLetterCodes(events: IdentifiedEvent[]): Computation<Ident
   const groups = yield* listCodedGroups(events);
   if (groups.length < MIN_ABBREVIATION_COUNT) return events;
   const titles = yield* selectCodeTitles(
-    new Map(groups.map((group) => [group.module.matchKey, removeCode(group)])),
+    new Map(
+      yield* mapInSteps(groups, (group) => [group.module.matchKey, removeCode(group)] as const),
+    ),
   );
   const codedModules = groups.flatMap(({ module: { matchKey }, code }) => {
     const title = titles.get(matchKey);

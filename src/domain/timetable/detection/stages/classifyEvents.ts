@@ -165,8 +165,8 @@ function listTexts(event: ParsedEvent): string[] {
   return texts;
 }
 
-/** Returns a test of whether a text occurs in more weeks than an exam and its resits can fill. */
-function* createRecurrenceTest(
+/** Returns a predicate for whether a text occurs in more weeks than an exam and its resits can fill. */
+function* createRecurrencePredicate(
   sortedEvents: readonly ParsedEvent[],
 ): Computation<(text: string) => boolean> {
   const counters = new Map<string, { weekCount: number; lastWeekIndex: number }>();
@@ -183,8 +183,8 @@ function* createRecurrenceTest(
   return (text) => (counters.get(text)?.weekCount ?? 0) > RECURRING_WEEK_COUNT;
 }
 
-/** Returns a test of whether words are the name in the title of a series among `events`. */
-function* createModuleNameTest(
+/** Returns a predicate for whether words are the name in the title of a series among `events`. */
+function* createModuleNamePredicate(
   events: readonly ParsedEvent[],
   isRecurring: (text: string) => boolean,
 ): Computation<WordsPredicate> {
@@ -206,9 +206,9 @@ export function* classifyEvents(
   knownMatchKeys: ReadonlySet<string> = new Set(),
 ): Computation<ClassifiedEvent[]> {
   const timedEvents = yield* filterInSteps(events, hasClassDuration);
-  const isRecurring = yield* scaleProgress(createRecurrenceTest(timedEvents), 0, 0.3);
+  const isRecurring = yield* scaleProgress(createRecurrencePredicate(timedEvents), 0, 0.3);
   const isKnownName = memoizeByKey((text: string) => knownMatchKeys.has(getTitleMatchKey(text)));
-  const isModuleName = yield* createModuleNameTest(events, isRecurring);
+  const isModuleName = yield* createModuleNamePredicate(events, isRecurring);
   const getKeyword = memoizeByKey((segment: Segment) => findKeyword(segment, isModuleName));
 
   function getKind(event: ParsedEvent): EventKind {

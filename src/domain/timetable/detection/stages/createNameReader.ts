@@ -79,8 +79,8 @@ function* countFieldSeparators(texts: readonly ParsedText[]): Computation<Map<st
   return counts;
 }
 
-/** Returns a test of whether a name of a pair also occurs alone, or in many other pairs. */
-function* createCompletenessTest(
+/** Returns a predicate for whether a name of a pair also occurs alone, or in many other pairs. */
+function* createCompletenessPredicate(
   textGroups: readonly ParsedText[][],
 ): Computation<(pair: NamePair) => boolean> {
   const completeHeads = new Set<string>();
@@ -139,7 +139,7 @@ export function* createNameReader(
   );
   const distinctTextGroups = textGroups.map((group) => [...new Set(group)]);
   const fieldSeparatorCounts = yield* countFieldSeparators(texts);
-  const hasCompleteName = yield* createCompletenessTest(distinctTextGroups);
+  const hasCompleteName = yield* createCompletenessPredicate(distinctTextGroups);
   const varyingStems = yield* collectVaryingStems(distinctTextGroups);
   const typedTexts = yield* filterInSteps(texts, hasAttachedClassType);
   const minTypedShare = varyingStems.size > 0 ? LAYOUT_SHARE : ATTACHED_TYPE_SHARE;

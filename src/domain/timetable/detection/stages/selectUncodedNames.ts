@@ -12,6 +12,7 @@ import {
   type Computation,
   filterInSteps,
   flatMapInSteps,
+  forEachInSteps,
   groupInSteps,
   mapInSteps,
 } from '../../../computation';
@@ -144,9 +145,8 @@ export function* selectUncodedNames(
     weekIndex,
   }));
   const nameIndex = yield* findNameIndex(rows, isKnownName);
-  const titleNames = new Set(
-    rows.map(({ names }) => names.at(nameIndex)).filter((name) => name !== undefined),
-  );
+  const rowNames = yield* mapInSteps(rows, ({ names }) => names.at(nameIndex));
+  const titleNames = [...new Set(rowNames)].filter((name) => name !== undefined);
   const suffix = findSharedSuffix(titleNames, isKnownName);
   // "Course: BSc Physics" on events with many different titles names the programme.
   const fieldNames = new Set(
@@ -154,7 +154,7 @@ export function* selectUncodedNames(
       readFieldNames(moduleField).names.slice(0, 1),
     ),
   );
-  const isFieldProgramme = fieldNames.size === 1 && titleNames.size > 2;
+  const isFieldProgramme = fieldNames.size === 1 && titleNames.length > 2;
 
   function selectName(event: CodedEvent): UncodedName | null {
     const [fieldName] = readFieldNames(event.moduleField).names;
@@ -182,5 +182,7 @@ export function* selectUncodedNames(
   });
   for (const refineNames of [separateSubtitledModules, preferEstablishedNames, mergeNameVariants])
     selections = yield* refineNames(selections, isKnownName);
-  return new Map(selections.map((selection) => [selection.event, selection]));
+  const namesByEvent = new Map<CodedEvent, UncodedName>();
+  yield* forEachInSteps(selections, (selection) => namesByEvent.set(selection.event, selection));
+  return namesByEvent;
 }

@@ -10,10 +10,10 @@ function getMonthlyKey({ source }: IdentifiedEvent): string {
 }
 
 /**
- * Returns a test of whether an exam or deadline among `events` is no part of a course: it names no
+ * Returns a predicate for whether an exam or deadline among `events` is no part of a course: it names no
  * module, subject or coursework, and has a personal word or recurs on one day of the month.
  */
-export function createPersonalAssessmentTest(
+export function createPersonalAssessmentPredicate(
   events: readonly IdentifiedEvent[],
   modules: readonly DetectedModule[],
 ): (event: IdentifiedEvent) => boolean {
