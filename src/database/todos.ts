@@ -230,12 +230,15 @@ export const noteTodosQuery = defineQuery(
 );
 
 /** Includes deleted to-dos, which `listTodosByIds` omits. */
-export const todoTitlesQuery = defineQuery([todos], async ({ database }): Promise<Pick<Todo, 'id' | 'title'>[]> => {
-  // One JSON value is read several times faster than thousands of short rows.
-  const json = sql<string>`json_group_array(json_object('id', ${todos.id}, 'title', ${todos.title}))`;
-  const [row] = await database.select({ json }).from(todos);
-  return row ? JSON.parse(row.json) : [];
-});
+export const todoTitlesQuery = defineQuery(
+  [todos],
+  async ({ database }): Promise<Pick<Todo, 'id' | 'title'>[]> => {
+    // One JSON value is read several times faster than thousands of short rows.
+    const json = sql<string>`json_group_array(json_object('id', ${todos.id}, 'title', ${todos.title}))`;
+    const [row] = await database.select({ json }).from(todos);
+    return row ? JSON.parse(row.json) : [];
+  },
+);
 
 export const todoQuery = defineQuery(
   TODO_TABLES,

@@ -43,7 +43,7 @@ export function AgendaRow({
   ...touchableProps
 }: AgendaRowProps): ReactElement {
   const { palette } = useTheme();
-  const { isLargeText } = useWindowLayout();
+  const { isLargeText, isNarrow } = useWindowLayout();
   const minWidth = useLeadingWidth();
   const leadingContent =
     typeof leading === 'string' ? (
@@ -65,7 +65,7 @@ export function AgendaRow({
   );
 
   return (
-    <Touchable style={styles.row} {...touchableProps}>
+    <Touchable style={[styles.row, isNarrow && styles.narrowRow]} {...touchableProps}>
       {!isLargeText && <View style={{ minWidth }}>{leadingContent}</View>}
       <View style={[styles.bar, tone && { backgroundColor: palette.tones[tone].color }]} />
       <View style={styles.labels}>
@@ -91,9 +91,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 11,
   },
+  narrowRow: { gap: 6 },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.full },
   labels: { flex: 1 },
   captions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   detail: { maxWidth: '34%' },
-  stackedDetail: { flex: 1 },
+  stackedDetail: { flex: 1, textAlign: 'right' },
 });

@@ -28,6 +28,7 @@ it.each([
 it.each([
   ['5th Floor Rm 512 North Tower', 'Rm 512'],
   ['Bentham House, Room B1.04', 'Room B1.04'],
+  ['Anatomy Building, Lecture Theatre G29', 'Theatre G29'],
   ['Reading Room', 'Reading Room'],
 ])('shortens the location %j to %j', (location, expectedLocation) => {
   expect(shortenLocation(location)).toBe(expectedLocation);

@@ -22,7 +22,7 @@ const GROUP_LABEL_PATTERN = /^(?:\d+|[a-z]{1,2})$/;
 /** "[MAND]" or "{Group B}" */
 const TAG_PATTERN = /\[[^\]]*\]|\{[^}]*\}/g;
 /** "Rm 512" in "5th Floor Rm 512 North Tower", or "Room B1.04" */
-const ROOM_PATTERN = /\b(?:room|rm|raum|salle|aula|sala)\.? ?[a-z]{0,3}\d[\w./-]*/i;
+const ROOM_PATTERN = /\b(?:room|rm|theatre|theater|raum|salle|aula|sala)\.? ?[a-z]{0,3}\d[\w./-]*/i;
 
 /** Returns the parts of a class's own title that say more than its module, type and room. */
 export function getClassTopic(

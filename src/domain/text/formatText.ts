@@ -8,9 +8,17 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Makes each space non-breaking unless it follows a separator, so "4 h 30 min" wraps as one. */
+/** A longer detail may not fit a line, and would then break inside a word. */
+const MAX_UNBROKEN_DETAIL_LENGTH = 24;
+
+/** Makes the spaces within each short detail non-breaking, so "4 h 30 min" wraps as one. */
 export function preventDetailBreaks(details: string): string {
-  return details.replace(/(?<!·) /g, '\u00a0');
+  return details
+    .split(' · ')
+    .map((detail) =>
+      detail.length <= MAX_UNBROKEN_DETAIL_LENGTH ? detail.replaceAll(' ', '\u00a0') : detail,
+    )
+    .join('\u00a0· ');
 }
 
 /** Returns, for example, "a, b and c". Hermes has no `Intl.ListFormat`. */

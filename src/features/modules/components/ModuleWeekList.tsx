@@ -37,6 +37,7 @@ function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): R
   const selectedStyle = useSelectedRowStyle(isOpen);
   const title = note?.title ?? classTopic;
   const preview = note ? formatNotePreview(note) : 'Start this note';
+  const previewColor = title ? 'secondaryText' : 'text';
 
   return (
     <Touchable
@@ -73,7 +74,7 @@ function WeekRow({ module, week, isCurrent, note, classTopic }: WeekRowProps): R
         <PreviewText
           text={preview}
           variant="section"
-          color={note && !title ? 'text' : 'secondaryText'}
+          color={note ? previewColor : module.color}
           lineCount={2}
         />
       )}

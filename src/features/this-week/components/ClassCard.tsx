@@ -68,7 +68,7 @@ export function ClassCard({ overview }: { overview: WeekOverview }): ReactElemen
           {module.title}
         </Text>
         {detail !== '' && (
-          <Text variant="caption" color="onAccent" numberOfLines={2}>
+          <Text variant="caption" color="onAccent" numberOfLines={3}>
             {preventDetailBreaks(detail)}
           </Text>
         )}

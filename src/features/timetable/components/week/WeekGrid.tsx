@@ -4,9 +4,12 @@ import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'r
 import { getMinuteOfDay, getWeekday, MINUTES_PER_HOUR } from '@/domain/schedule/classSeries';
 import { getHourRange } from '@/domain/schedule/timetableGrid';
 import { RADIUS, SPACING } from '@/theme/layout';
+import { TEXT_VARIANTS } from '@/theme/typography';
 import { createThemedStyles } from '@/ui/createThemedStyles';
+import { FontScaleLimit } from '@/ui/FontScaleLimit';
 import { useTheme } from '@/ui/ThemeContext';
 import { useNow, useToday } from '@/ui/TimeProvider';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 import { getBlockContent, getContentHeight } from './blockText';
 import { DayHeaders } from './DayHeaders';
@@ -18,6 +21,7 @@ import {
   getBlockHitSlop,
   GRID_END_PADDING,
   HOUR_COLUMN_WIDTH,
+  MIN_HOUR_HEIGHT,
 } from './gridMetrics';
 import { type GridSlot, HourRows } from './HourRows';
 import type { WeekViewProps } from './WeekViewProps';
@@ -41,6 +45,7 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
   const { days, onEventPress } = viewProps;
   const styles = useStyles();
   const theme = useTheme();
+  const { isShort } = useWindowLayout();
   const summarizeEvent = useEventSummarizer();
   const today = useToday();
   const nowMinute = getMinuteOfDay(useNow());
@@ -66,7 +71,7 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
   const { startHour, endHour } = getHourRange(allBlocks);
   const hourCount = endHour - startHour;
   const hourHeight = Math.max(
-    fitHourHeight(allBlocks),
+    isShort ? MIN_HOUR_HEIGHT : fitHourHeight(allBlocks),
     Math.floor((viewport.height - 2 * VERTICAL_PADDING) / hourCount),
   );
   const getOffset = (minute: number): number =>
@@ -114,7 +119,9 @@ export function WeekGrid({ emptyState, onSlotPress, ...viewProps }: WeekGridProp
 
   return (
     <>
-      <DayHeaders {...viewProps} dayWidth={dayWidth} />
+      <FontScaleLimit maxScale={TEXT_VARIANTS.tabLabel.maxScale}>
+        <DayHeaders {...viewProps} dayWidth={dayWidth} />
+      </FontScaleLimit>
       <ScrollView
         ref={scrollViewRef}
         style={styles.scrollView}

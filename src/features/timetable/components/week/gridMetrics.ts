@@ -8,7 +8,7 @@ export const GRID_END_PADDING = 2;
 export const BLOCK_GAP = 3;
 
 /** Fits a 50-minute class's code, type and room. */
-const MIN_HOUR_HEIGHT = 62;
+export const MIN_HOUR_HEIGHT = 62;
 /** Fits seven lines in a one-hour class. */
 const MAX_HOUR_HEIGHT = 106;
 /** A shorter block's text cannot fit at any hour height. */

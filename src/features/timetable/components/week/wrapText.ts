@@ -4,7 +4,7 @@ import type { ScaledFont } from '@/theme/typography';
 /** "N" in "ECON201", "/" in "Lecture/Lab" or "-" in "Check-in": a long word may break after it. */
 const WORD_PART_END_PATTERN = /[A-Z](?=\d{3})|[/-]/g;
 /** The start of "torships" in "Preceptorships": a consonant and a vowel, away from both ends. */
-const SYLLABLE_START_PATTERN = /(?<=[a-z]{3})(?=[b-df-gj-np-tvwz]h?[aeiouy][a-z]{2})/g;
+const SYLLABLE_START_PATTERN = /(?<=[a-z]{3})(?=[b-df-gj-np-tvwz]h?[aeiouy])(?=[a-z]{4})/g;
 
 export interface TextArea {
   width: number;
