@@ -198,7 +198,7 @@ export class EditorPage {
     this.resources.receiveResource(resource);
     if (resource.type !== 'font') return;
     void document.fonts.ready.then(() => {
-      if (!this.instance) warmUpEditor(this.editor, this.root);
+      if (!this.instance) warmUpEditor(this.editor, this.header, this.root);
     });
   }
 

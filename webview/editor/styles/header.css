@@ -1,3 +1,8 @@
+/* The height of the arrows, so that the note stays in place when a self-test hides them. */
+.note-context {
+  min-height: 28px;
+}
+
 /* Only the last line is visible, so a narrow header omits the term instead of wrapping its arrows. */
 .week-label {
   display: flex;

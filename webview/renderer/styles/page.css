@@ -56,7 +56,7 @@ body {
 
 .note-header h1 {
   margin: 12px 0 0;
-  font-size: clamp(0.9em, 8vw * var(--font-size-factor), 1.6em);
+  font-size: clamp(1em, 8.5vw * var(--font-size-factor), 1.6em);
   line-height: 1.2;
   letter-spacing: -0.025em;
 }
