@@ -53,6 +53,7 @@ export function Banner({
     <Button
       variant="plain"
       tone={isTinted ? tone : 'accent'}
+      textAlign="left"
       style={isStacked ? styles.stackedAction : styles.inlineAction}
       {...action}
     />
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     marginTop: -SPACING.xs,
     marginBottom: -10,
+    paddingVertical: SPACING.md,
   },
 });

@@ -24,6 +24,8 @@ interface ButtonProps {
   isLoading?: boolean;
   /** Ignores the second tap of a double tap. Set it on a button that saves or shows the next item. */
   isGuarded?: boolean;
+  /** Aligns the lines of a label that wraps. */
+  textAlign?: 'center' | 'left';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   isGuarded = false,
+  textAlign = 'center',
   style,
 }: ButtonProps): ReactElement {
   const { palette } = useTheme();
@@ -63,7 +66,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={resolveColor(palette, contentColor)} />}
       {icon && !isLoading && !isLargeText && <Icon icon={icon} color={contentColor} size={20} />}
-      <Text variant={isPlain ? 'section' : 'headline'} color={contentColor} style={styles.label}>
+      <Text
+        variant={isPlain ? 'section' : 'headline'}
+        color={contentColor}
+        style={[styles.label, { textAlign }]}
+      >
         {label}
       </Text>
     </Control>
@@ -87,5 +94,5 @@ const styles = StyleSheet.create({
     // Overrides Touchable's disabled opacity: a loading or disabled label must keep its contrast.
     opacity: 1,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
 });
