@@ -83,6 +83,17 @@ describe('Break it down', () => {
     expect(await screen.findByRole('button', { name: 'Plan 1 part' })).toBeOnTheScreen();
   });
 
+  it('takes the title from a brief that is analysed in time slices', async () => {
+    await renderBriefInput();
+
+    fireEvent.changeText(
+      screen.getByLabelText('Or paste its text'),
+      ESSAY_BRIEF.padEnd(21_000, '\n\nThe handbook applies.'),
+    );
+
+    expect(await screen.findByDisplayValue('Market failure essay')).toBeOnTheScreen();
+  });
+
   it('unmounts the extractor on Cancel', async () => {
     const { user } = await attachFile();
 

@@ -173,7 +173,7 @@ export function PartsEditor({
           </View>
         }
         contentContainerStyle={styles.list}
-        onLoad={scrollToTask}
+        onLoad={isLongBrief(lines) ? scrollToTask : undefined}
       />
     </Screen>
   );

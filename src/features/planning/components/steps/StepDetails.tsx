@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { PreviewText } from '@/ui/PreviewText';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
@@ -11,17 +12,12 @@ const MAX_UNCOLLAPSED_LENGTH = 100;
 export function StepDetails({ details }: { details: readonly string[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const text = details.map((detail) => (details.length > 1 ? `• ${detail}` : detail)).join('\n');
-  const isCollapsible = text.length > MAX_UNCOLLAPSED_LENGTH;
   const content = (
-    <Text
-      variant="detail"
-      color="secondaryText"
-      numberOfLines={isCollapsible && !isExpanded ? 1 : undefined}
-    >
+    <Text variant="detail" color="secondaryText">
       {text}
     </Text>
   );
-  if (!isCollapsible) return content;
+  if (text.length <= MAX_UNCOLLAPSED_LENGTH) return content;
 
   return (
     <Touchable
@@ -30,7 +26,16 @@ export function StepDetails({ details }: { details: readonly string[] }): ReactE
       style={styles.button}
       onPress={() => setIsExpanded(!isExpanded)}
     >
-      {content}
+      {isExpanded ? (
+        content
+      ) : (
+        <PreviewText
+          text={details.join(' ')}
+          lineCount={1}
+          variant="detail"
+          color="secondaryText"
+        />
+      )}
       <Text variant="caption" weight={600} color="accent">
         {isExpanded ? 'Show less' : 'Show details'}
       </Text>
