@@ -10,6 +10,15 @@ function getViewportOffset(element: Element): number {
   return bottom < 0 ? bottom : Math.max(top - window.innerHeight, 0);
 }
 
+/** Returns the top of what must not move: the caret's block if it is in view, or else the viewport. */
+function getAnchorTop(): number {
+  const node = window.getSelection()?.focusNode;
+  const element = node instanceof Element ? node : node?.parentElement;
+  if (!element || !document.activeElement?.matches('[contenteditable]')) return 0;
+  const { top } = element.getBoundingClientRect();
+  return top > 0 && top < window.innerHeight ? top : 0;
+}
+
 function getPageBottom(): number {
   return document.body.getBoundingClientRect().bottom;
 }
@@ -58,13 +67,16 @@ export class FormulaQueue {
       ({ offset }, index) => offset === 0 || index < FORMULAS_PER_FRAME,
     );
     for (const { element } of batch) this.pendingTasks.delete(element);
-    const tasksAbove = batch.filter(({ offset }) => offset < 0);
+    const anchorTop = getAnchorTop();
+    const tasksAbove = batch.filter(
+      ({ element, offset }) => offset <= 0 && element.getBoundingClientRect().bottom < anchorTop,
+    );
     if (tasksAbove.length > 0)
       this.preserveScrollPosition(() => tasksAbove.forEach(({ typeset }) => typeset()));
-    for (const { offset, typeset } of batch) if (offset >= 0) typeset();
+    for (const task of batch) if (!tasksAbove.includes(task)) task.typeset();
   }
 
-  /** Runs `resizeContentAbove` without moving what is in view. WebKit has no scroll anchoring. */
+  /** Runs `resizeContentAbove` without moving what is below it. WebKit has no scroll anchoring. */
   private preserveScrollPosition(resizeContentAbove: () => void): void {
     const expectedBottom = getPageBottom() - this.scrollRoundingError;
     resizeContentAbove();

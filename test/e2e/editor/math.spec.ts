@@ -19,6 +19,15 @@ test.describe('a note with many formulas', () => {
     await expect(editor.note.locator('.katex')).toHaveCount(40);
   });
 
+  test('keeps the caret in view', async ({ editor, page }) => {
+    await editor.openDocument([FORMULAS, 'End']);
+
+    await editor.answerResourceRequests();
+    await expect(editor.note.locator('.math-source')).toHaveCount(0);
+
+    await expect(page.getByText('End')).toBeInViewport();
+  });
+
   test('keeps its position without the browser’s scroll anchoring', async ({ editor, page }) => {
     await page.addStyleTag({ content: '* { overflow-anchor: none }' });
     const options = { headingText: 'Proof', shouldFocus: false };
