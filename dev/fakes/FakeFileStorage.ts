@@ -71,6 +71,12 @@ export class FakeFileStorage implements FileStorage {
     return this.configuration.platform === 'ios' ? Infinity : this.freeByteCount;
   }
 
+  async listChildPaths(directoryPath: string): Promise<string[]> {
+    const segmentCount = directoryPath.split('/').length + 1;
+    const filePaths = await this.listFiles(directoryPath);
+    return [...new Set(filePaths.map((path) => path.split('/', segmentCount).join('/')))];
+  }
+
   async listFiles(directoryPath: string): Promise<string[]> {
     return [...this.files.keys()].filter((path) => path.startsWith(`${directoryPath}/`)).sort();
   }

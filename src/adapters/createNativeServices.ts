@@ -32,7 +32,7 @@ import { nativeSqlDriver } from './nativeSqlDriver';
 import { NativeStylusSurface } from './NativeStylusSurface';
 import { NativeWebViewHost } from './NativeWebViewHost';
 
-/** Deletion is synchronous, so it waits until the launch has finished. */
+/** A large deletion would delay the native calls of the launch, which share its queue. */
 const CLEANUP_DELAY_MS = 5000;
 
 /** Call once, at module scope of the entry point, so that the splash screen is still visible. */

@@ -2,15 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { isSystemCachePath } from '@/services/FileStorage';
 
-/** Matches what `Paths.join` leaves unencoded and Android rejects in a URI, such as "[". */
-const UNENCODED_CHARACTER_PATTERN = /[[\]^|]/g;
+// Each ends with a slash.
+const CACHE_URI = Paths.cache.uri;
+const DOCUMENT_URI = Paths.document.uri;
 
 /** Returns the percent-encoded `file://` URI of a `FileStorage` path. */
 export function resolveUri(path: string): string {
   const segments = path.split('/');
   if (segments.includes('..')) throw new Error(`path must not contain "..", received ${path}`);
-  const uri = Paths.join(isSystemCachePath(path) ? Paths.cache : Paths.document, path);
-  return uri.replace(UNENCODED_CHARACTER_PATTERN, encodeURIComponent);
+  // `Paths.join` parses a URL in JavaScript, and leaves "[" unencoded, which Android rejects.
+  const rootUri = isSystemCachePath(path) ? CACHE_URI : DOCUMENT_URI;
+  return rootUri + segments.map(encodeURIComponent).join('/');
 }
 
 /** Returns the decoded absolute path, for libraries that do not accept URIs. */

@@ -26,7 +26,7 @@ function runWithProgress(
 export const nativeArchive: ArchiveService = {
   async createArchive(directoryPath, archivePath, onProgress) {
     // Android appends to an existing archive.
-    deleteIfPresent(prepareDestination(archivePath));
+    await deleteIfPresent(prepareDestination(archivePath).uri);
     await runWithProgress(
       () => zip(resolveAbsolutePath(directoryPath), resolveAbsolutePath(archivePath), BEST_SPEED),
       onProgress,

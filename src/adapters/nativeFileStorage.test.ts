@@ -12,6 +12,12 @@ it('lists nested files by their decoded paths', async () => {
   expect(await fileStorage.listFiles('export')).toEqual(['export/Law 101/100% #1?.md']);
 });
 
+it('lists only the direct children of a directory', async () => {
+  await fileStorage.writeFile('points/first/assets/1.jpg', 'pixels');
+
+  expect(await fileStorage.listChildPaths('points')).toEqual(['points/first']);
+});
+
 it('drops a byte order mark', async () => {
   await fileStorage.writeFile('note.md', new Uint8Array([0xef, 0xbb, 0xbf, 0x41]));
 

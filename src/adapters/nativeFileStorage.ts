@@ -1,6 +1,8 @@
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
+// The current API inspects, lists and deletes only synchronously, so a loop over files would block.
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/services/FilePicker';
@@ -8,23 +10,30 @@ import { type FileStorage, TEMPORARY_DIRECTORY } from '@/services/FileStorage';
 
 import { prepareDestination, resolveUri } from './filePaths';
 
-/** Names the directory of this launch's temporary files. */
-const LAUNCH_ID = randomUUID();
+/** Holds this launch's temporary files. */
+const LAUNCH_DIRECTORY = `${TEMPORARY_DIRECTORY}/${randomUUID()}`;
 
 function getFile(path: string): File {
   return new File(resolveUri(path));
 }
 
-function listEntries(directoryPath: string): (Directory | File)[] {
-  const directory = new Directory(resolveUri(directoryPath));
-  return directory.exists ? directory.list() : [];
+async function isDirectory(path: string): Promise<boolean> {
+  return (await getInfoAsync(resolveUri(path))).isDirectory;
 }
 
-function listFilePaths(directoryPath: string): string[] {
-  return listEntries(directoryPath).flatMap((entry) => {
-    const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory ? listFilePaths(path) : [path];
-  });
+async function listChildPaths(directoryPath: string): Promise<string[]> {
+  if (!(await isDirectory(directoryPath))) return [];
+  const names = await readDirectoryAsync(resolveUri(directoryPath));
+  return names.map((name) => `${directoryPath}/${name}`);
+}
+
+async function listFiles(directoryPath: string): Promise<string[]> {
+  const filePaths: string[] = [];
+  for (const path of await listChildPaths(directoryPath)) {
+    if (await isDirectory(path)) filePaths.push(...(await listFiles(path)));
+    else filePaths.push(path);
+  }
+  return filePaths;
 }
 
 function readRange(file: File, offset: number, byteCount: number): Uint8Array {
@@ -37,21 +46,22 @@ function readRange(file: File, offset: number, byteCount: number): Uint8Array {
   }
 }
 
-export function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
+export function deleteIfPresent(uri: string): Promise<void> {
+  return deleteAsync(uri, { idempotent: true });
 }
 
 export const nativeFileStorage: FileStorage = {
   createTemporaryPath: (fileName) =>
-    `${TEMPORARY_DIRECTORY}/${LAUNCH_ID}/${randomUUID()}/${fileName}`,
+    `${LAUNCH_DIRECTORY}/${randomUUID()}/${fileName}`,
   getUri: resolveUri,
   async getFileSize(path) {
-    const file = getFile(path);
-    return file.exists ? file.size : null;
+    const info = await getInfoAsync(resolveUri(path));
+    return info.exists && !info.isDirectory ? info.size : null;
   },
   // On iOS `availableDiskSpace` excludes purgeable space, which the system frees on demand.
   getFreeByteCount: async () => (Platform.OS === 'ios' ? Infinity : Paths.availableDiskSpace),
-  listFiles: async (directoryPath) => listFilePaths(directoryPath),
+  listChildPaths,
+  listFiles,
   // File.text() rejects invalid UTF-8 on iOS and keeps the byte order mark on Android.
   readText: async (path) => new TextDecoder().decode(await getFile(path).bytes()),
   readBase64: async (path) => getFile(path).base64(),
@@ -76,8 +86,8 @@ export const nativeFileStorage: FileStorage = {
     getFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
   moveFile: async (sourcePath, destinationPath) =>
     moveToPath(resolveUri(sourcePath), destinationPath),
-  deleteFile: async (path) => deleteIfPresent(getFile(path)),
-  deleteDirectory: async (path) => deleteIfPresent(new Directory(resolveUri(path))),
+  deleteFile: async (path) => deleteIfPresent(resolveUri(path)),
+  deleteDirectory: async (path) => deleteIfPresent(resolveUri(path)),
 };
 
 /** Moves the file at `sourceUri`, which this app owns, to a `FileStorage` path. */
@@ -99,7 +109,7 @@ export async function storePickedFile(
 
 /** Deletes the temporary files of earlier launches. */
 export async function deleteStaleTemporaryFiles(): Promise<void> {
-  for (const entry of listEntries(TEMPORARY_DIRECTORY)) {
-    if (entry.name !== LAUNCH_ID) entry.delete();
+  for (const path of await listChildPaths(TEMPORARY_DIRECTORY)) {
+    if (path !== LAUNCH_DIRECTORY) await deleteIfPresent(resolveUri(path));
   }
 }

@@ -41,7 +41,7 @@ export function createNativeShare(): ShareService {
   /** Files from "Open with", which is registered only for Markdown and plain text. */
   const openedFileUris: string[] = [];
   /** Clears what the latest `getSharedPayloads` returned, and nothing that has arrived since. */
-  let clearReadPayloads: (() => void) | undefined;
+  let clearReadPayloads: (() => Promise<void>) | undefined;
 
   function addOpenedFile(url: string | null): void {
     if (url && isFileUrl(url) && !openedFileUris.includes(url)) openedFileUris.push(url);
@@ -57,13 +57,14 @@ export function createNativeShare(): ShareService {
       addOpenedFile(takePendingUrl(isShareUrl));
       const payloads = getSharedPayloads();
       const openedFileCount = openedFileUris.length;
-      clearReadPayloads = () => {
+      clearReadPayloads = async () => {
+        clearReadPayloads = undefined;
         const isOverwritten = JSON.stringify(getSharedPayloads()) !== JSON.stringify(payloads);
         if (payloads.length > 0 && !isOverwritten) clearSharedPayloads();
         for (const uri of openedFileUris.splice(0, openedFileCount)) {
           // iOS copies an opened file into the app's Inbox. On Android, `uri` is the original.
           if (uri.includes('/Documents/Inbox/') && Platform.OS === 'ios')
-            deleteIfPresent(new File(uri));
+            await deleteIfPresent(uri);
         }
       };
       return [
@@ -72,8 +73,7 @@ export function createNativeShare(): ShareService {
       ];
     },
     async clearSharedPayloads() {
-      clearReadPayloads?.();
-      clearReadPayloads = undefined;
+      await clearReadPayloads?.();
     },
     subscribeToShares: (listener) => listeners.subscribe(listener),
     sendFile: (path, mimeType) => shareAsync(resolveUri(path), { mimeType }),

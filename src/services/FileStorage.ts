@@ -22,6 +22,8 @@ export interface FileStorage {
   getFileSize(path: string): Promise<number | null>;
   /** Returns `Infinity` on iOS, where only a failed write shows that the disk is full. */
   getFreeByteCount(): Promise<number>;
+  /** Returns the paths of the files and directories directly in `directoryPath`, if it exists. */
+  listChildPaths(directoryPath: string): Promise<string[]>;
   /** Returns the paths of all files below `directoryPath`, or none if it does not exist. */
   listFiles(directoryPath: string): Promise<string[]>;
   /** Decodes UTF-8 and drops a byte order mark. */

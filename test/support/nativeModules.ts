@@ -2,6 +2,7 @@
 // module up when it is loaded, so import this file before the adapter.
 import { randomUUID } from 'node:crypto';
 
+import { Directory, File, Paths } from 'expo-file-system';
 import { NativeModules, Platform } from 'react-native';
 
 // The preset mocks Expo Go, in which some libraries replace their module with a stub.
@@ -39,6 +40,20 @@ export const calendarModule = mockExpoModule('CalendarNext', {
 
 export const documentPickerModule = mockExpoModule('ExpoDocumentPicker', {
   getDocumentAsync: jest.fn(),
+});
+
+// These functions use the in-memory files of the module that expo-file-system ships for Jest.
+jest.unmock('expo-file-system/legacy');
+mockExpoModule('ExponentFileSystem', {
+  async deleteAsync(uri) {
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+  async getInfoAsync(uri) {
+    const { exists, isDirectory } = Paths.info(uri);
+    return { exists, isDirectory: isDirectory ?? false, size: isDirectory ? 0 : new File(uri).size };
+  },
+  readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name),
 });
 
 export const hapticsModule = mockExpoModule('ExpoHaptics', {

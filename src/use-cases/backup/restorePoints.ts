@@ -67,8 +67,7 @@ async function purgeRestorePoints(
   );
   if (purgedPoints.length > 0) await setDeviceState(database, RESTORE_POINTS, remainingPoints);
 
-  const filePaths = await services.fileStorage.listFiles(RESTORE_POINTS_DIRECTORY);
-  const unusedPaths = new Set(filePaths.map((path) => path.split('/', 2).join('/')));
+  const unusedPaths = new Set(await services.fileStorage.listChildPaths(RESTORE_POINTS_DIRECTORY));
   for (const { directoryPath } of remainingPoints) unusedPaths.delete(directoryPath);
   for (const path of unusedPaths) await services.fileStorage.deleteDirectory(path);
 }
