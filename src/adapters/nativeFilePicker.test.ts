@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { documentPickerModule } from '@test/support/nativeModules';
 
 import { nativeFilePicker } from './nativeFilePicker';
@@ -14,6 +16,20 @@ it('stores a picked document whatever its name', async () => {
   const { path } = await nativeFilePicker.pickDocument(['markdown']);
 
   expect(await nativeFileStorage.readText(path)).toBe('content');
+});
+
+it('leaves the original in place on Android, where the picker makes no copy', async () => {
+  await nativeFileStorage.writeFile('provider/backup.zip', 'PK');
+  const uri = nativeFileStorage.getUri('provider/backup.zip');
+  documentPickerModule.getDocumentAsync.mockResolvedValue({
+    assets: [{ uri, name: 'backup.zip' }],
+  });
+
+  await nativeFilePicker.pickDocument(['backup']);
+
+  expect(await nativeFileStorage.getFileSize('provider/backup.zip')).toBe(
+    Platform.select({ ios: null, android: 2 }),
+  );
 });
 
 it('returns no document on cancellation', async () => {

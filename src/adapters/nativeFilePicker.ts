@@ -1,9 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { DocumentKind, FilePicker } from '@/services/FilePicker';
 
-import { storePickedFile } from './nativeFileStorage';
+import { nativeFileStorage, storePickedFile } from './nativeFileStorage';
 
 const MIME_TYPES: Record<DocumentKind, string[]> = {
   calendar: ['text/calendar', 'application/ics'],
@@ -17,14 +18,28 @@ const MIME_TYPES: Record<DocumentKind, string[]> = {
   backup: ['application/zip', 'application/x-zip-compressed'],
 };
 
+/** Returns the URI of a temporary copy of the document at `uri`. */
+async function copyDocument({ uri, name }: DocumentPickerAsset): Promise<string> {
+  const path = nativeFileStorage.createTemporaryPath(`document${Paths.extname(name)}`);
+  await nativeFileStorage.importFile(uri, path);
+  return nativeFileStorage.getUri(path);
+}
+
 export const nativeFilePicker: FilePicker = {
   async pickDocument(kinds) {
+    const isAndroid = Platform.OS === 'android';
     const mimeTypes = kinds.flatMap((kind) => MIME_TYPES[kind]);
     // Android providers often report this type for downloads and attachments of any kind.
-    if (Platform.OS === 'android') mimeTypes.push('application/octet-stream');
+    if (isAndroid) mimeTypes.push('application/octet-stream');
 
-    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    // On Android the library copies on the main thread, which a large backup would block.
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      copyToCacheDirectory: !isAndroid,
+    });
     const asset = assets?.[0];
-    return asset ? storePickedFile(asset.uri, asset.name, asset.mimeType) : null;
+    if (!asset) return null;
+    const uri = isAndroid ? await copyDocument(asset) : asset.uri;
+    return storePickedFile(uri, asset.name, asset.mimeType);
   },
 };
