@@ -4,7 +4,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { DrawingElement, ElementContent } from '@/domain/drawing/drawingElement';
 
 import { assets } from './assets';
-import { createInstantColumn } from './columns';
+import { createInstantColumn, createParentIdColumn } from './columns';
 import { notes } from './notes';
 
 /** One row per stroke or placed image. */
@@ -12,9 +12,7 @@ export const drawingElements = sqliteTable(
   'drawing_elements',
   {
     id: text().primaryKey(),
-    noteId: text()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: createParentIdColumn(() => notes.id),
     sortIndex: integer().notNull(),
     assetId: text().references(() => assets.id),
     data: text({ mode: 'json' }).$type<ElementContent>().notNull(),
@@ -30,9 +28,7 @@ export const drawingElements = sqliteTable(
 /** One row per deleted lasso selection. */
 export const deletedSelections = sqliteTable('deleted_selections', {
   id: text().primaryKey(),
-  noteId: text()
-    .notNull()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: createParentIdColumn(() => notes.id),
   deletedAt: createInstantColumn().notNull(),
   assetIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   // Last, so that reading the other columns does not traverse its overflow pages.

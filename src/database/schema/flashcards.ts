@@ -2,7 +2,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import { LEARNING_PHASES, REVIEW_ACTIONS } from '@/domain/flashcards/schedule';
 
-import { createInstantColumn } from './columns';
+import { createInstantColumn, createParentIdColumn } from './columns';
 import { notes } from './notes';
 
 /** Derived from each body as it is saved. The question and answer are only in the body. */
@@ -10,9 +10,7 @@ export const flashcards = sqliteTable(
   'flashcards',
   {
     id: text().primaryKey(),
-    noteId: text()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: createParentIdColumn(() => notes.id),
     sortIndex: integer().notNull(),
     /** The headings of the sections around the flashcard, outermost first. */
     headings: text({ mode: 'json' }).$type<string[]>().notNull(),

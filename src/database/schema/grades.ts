@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { createInstantColumn } from './columns';
+import { createInstantColumn, createParentIdColumn } from './columns';
 import { modules } from './modules';
 
 /** A weighted piece of a module's work. Triggers copy its source's title and module into it. */
@@ -9,9 +9,7 @@ export const gradeItems = sqliteTable(
   'grade_items',
   {
     id: text().primaryKey(),
-    moduleId: text()
-      .notNull()
-      .references(() => modules.id, { onDelete: 'cascade' }),
+    moduleId: createParentIdColumn(() => modules.id),
     title: text().notNull(),
     /** A percentage of the module. */
     weight: real().notNull(),
@@ -32,9 +30,7 @@ export const grades = sqliteTable(
   'grades',
   {
     id: text().primaryKey(),
-    itemId: text()
-      .notNull()
-      .references(() => gradeItems.id, { onDelete: 'cascade' }),
+    itemId: createParentIdColumn(() => gradeItems.id),
     /** The id of the occurrence's to-do, which the grade outlives. */
     occurrenceId: text(),
     occurrenceDate: text(),

@@ -5,7 +5,7 @@ import type { DrawingElement, StrokeContent } from '@/domain/drawing/drawingElem
 import type { Size } from '@/domain/drawing/geometry';
 
 import { assets } from './assets';
-import { createInstantColumn } from './columns';
+import { createInstantColumn, createParentIdColumn } from './columns';
 
 /** One row per PDF that the app has tried to read. */
 export const pdfDocuments = sqliteTable('pdf_documents', {
@@ -24,9 +24,7 @@ export const pdfPages = sqliteTable(
   'pdf_pages',
   {
     id: integer().primaryKey(),
-    assetId: text()
-      .notNull()
-      .references(() => assets.id, { onDelete: 'cascade' }),
+    assetId: createParentIdColumn(() => assets.id),
     pageIndex: integer().notNull(),
     plainText: text().notNull(),
     /** `plainText` as the full-text index compares it. */
@@ -39,9 +37,7 @@ export const pdfStrokes = sqliteTable(
   'pdf_strokes',
   {
     id: text().primaryKey(),
-    assetId: text()
-      .notNull()
-      .references(() => assets.id, { onDelete: 'cascade' }),
+    assetId: createParentIdColumn(() => assets.id),
     /** The page under the stroke's center. */
     pageIndex: integer().notNull(),
     sortIndex: integer().notNull(),
@@ -54,9 +50,7 @@ export const pdfStrokes = sqliteTable(
 /** One row per lasso selection that was deleted from a PDF. */
 export const deletedPdfSelections = sqliteTable('deleted_pdf_selections', {
   id: text().primaryKey(),
-  assetId: text()
-    .notNull()
-    .references(() => assets.id, { onDelete: 'cascade' }),
+  assetId: createParentIdColumn(() => assets.id),
   deletedAt: createInstantColumn().notNull(),
   elements: text({ mode: 'json' }).$type<readonly DrawingElement[]>().notNull(),
 });

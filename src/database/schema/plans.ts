@@ -3,7 +3,7 @@ import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqli
 
 import { type BriefPart, STEP_STATES, type Substep, WORK_KINDS } from '@/domain/plans/plan';
 
-import { createBooleanColumn, createInstantColumn } from './columns';
+import { createBooleanColumn, createInstantColumn, createParentIdColumn } from './columns';
 import { todos } from './todos';
 
 export const plans = sqliteTable(
@@ -11,9 +11,7 @@ export const plans = sqliteTable(
   {
     id: text().primaryKey(),
     /** The assignment, which carries the title, module, deadline and reminders. */
-    todoId: text()
-      .notNull()
-      .references(() => todos.id, { onDelete: 'cascade' }),
+    todoId: createParentIdColumn(() => todos.id),
     workKind: text({ enum: WORK_KINDS }).notNull(),
     wordCount: integer(),
     /** The assignment's due date when the steps were last scheduled. */
@@ -34,9 +32,7 @@ export const plans = sqliteTable(
 
 const stepColumns = {
   id: text().primaryKey(),
-  planId: text()
-    .notNull()
-    .references(() => plans.id, { onDelete: 'cascade' }),
+  planId: createParentIdColumn(() => plans.id),
   /** Zero-based and without gaps within a plan. */
   sortIndex: integer().notNull(),
   title: text().notNull(),

@@ -2,7 +2,7 @@ import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { CONFIDENCE_LEVELS } from '@/domain/revision/topic';
 
-import { createInstantColumn } from './columns';
+import { createInstantColumn, createParentIdColumn } from './columns';
 import { exams } from './exams';
 import { notes } from './notes';
 
@@ -20,12 +20,8 @@ export const noteTopics = sqliteTable('note_topics', {
 export const topicRatings = sqliteTable(
   'topic_ratings',
   {
-    examId: text()
-      .notNull()
-      .references(() => exams.id, { onDelete: 'cascade' }),
-    noteId: text()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    examId: createParentIdColumn(() => exams.id),
+    noteId: createParentIdColumn(() => notes.id),
     headingKey: text().notNull(),
     confidence: text({ enum: CONFIDENCE_LEVELS }).notNull(),
     revisedAt: createInstantColumn().notNull(),
