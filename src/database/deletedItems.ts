@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
@@ -28,13 +28,13 @@ export async function listDeletedRows(
   return rows.flatMap(({ id, deletedAt }) => (deletedAt ? { id, deletedAt } : []));
 }
 
-/** Does nothing if the row has been restored. */
-export async function purgeDeletedRow(
+/** Skips a row that has been restored. */
+export async function purgeDeletedRows(
   executor: QueryExecutor,
   table: DeletedItemTable,
-  id: string,
+  ids: string[],
 ): Promise<void> {
-  await executor.delete(table).where(and(eq(table.id, id), isNotNull(table.deletedAt)));
+  await executor.delete(table).where(and(inArray(table.id, ids), isNotNull(table.deletedAt)));
 }
 
 /** Returns the summaries of a table whose rows belong to no module. */

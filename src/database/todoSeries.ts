@@ -134,11 +134,11 @@ export async function deleteOccurrences(
     .where(inArray(todoOccurrences.todoId, deletedIds));
 }
 
-function isDeletedWith(executor: QueryExecutor, firstTodoId: string): SQL {
+function isDeletedWith(executor: QueryExecutor, firstTodoIds: string[]): SQL {
   const todoIds = executor
     .select({ id: todoOccurrences.todoId })
     .from(todoOccurrences)
-    .where(eq(todoOccurrences.deletedWithId, firstTodoId));
+    .where(inArray(todoOccurrences.deletedWithId, firstTodoIds));
   return inArray(todos.id, todoIds);
 }
 
@@ -149,19 +149,19 @@ export async function restoreOccurrences(
   await transaction
     .update(todos)
     .set({ deletedAt: null })
-    .where(isDeletedWith(transaction, firstTodoId));
+    .where(isDeletedWith(transaction, [firstTodoId]));
   await transaction
     .update(todoOccurrences)
     .set({ deletedWithId: null })
     .where(eq(todoOccurrences.deletedWithId, firstTodoId));
 }
 
-/** Purges the occurrences that were deleted with `firstTodoId`, and any series left without one. */
+/** Purges the occurrences that were deleted with `firstTodoIds`, and any series left without one. */
 export async function purgeOccurrences(
   transaction: QueryExecutor,
-  firstTodoId: string,
+  firstTodoIds: string[],
 ): Promise<void> {
-  await transaction.delete(todos).where(isDeletedWith(transaction, firstTodoId));
+  await transaction.delete(todos).where(isDeletedWith(transaction, firstTodoIds));
   const usedSeriesIds = transaction
     .select({ id: todoOccurrences.seriesId })
     .from(todoOccurrences)

@@ -1,5 +1,5 @@
 import { findClassSeries, findDeletedClassSeries, upsertClassSeries } from '@/database/classSeries';
-import { purgeDeletedRow } from '@/database/deletedItems';
+import { purgeDeletedRows } from '@/database/deletedItems';
 import { classSeries } from '@/database/schema/modules';
 import { listWeeks } from '@/database/weeks';
 import { joinSeries, splitSeries } from '@/domain/schedule/editSeries';
@@ -43,6 +43,6 @@ export function restoreClasses({ database }: AppContext, deletedId: string): Pro
       return;
     }
     await upsertClassSeries(transaction, joinSeries(sourceSeries, deletedSeries));
-    await purgeDeletedRow(transaction, classSeries, deletedId);
+    await purgeDeletedRows(transaction, classSeries, [deletedId]);
   });
 }

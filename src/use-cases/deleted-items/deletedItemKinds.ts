@@ -53,8 +53,8 @@ export interface DeletedItemKind {
   /** Omits the items whose parent is deleted. The caller omits those of a deleted module. */
   listSummaries: (executor: QueryExecutor) => Promise<DeletedItemSummary[]>;
   restoreItem: (context: AppContext, id: string) => Promise<unknown>;
-  /** Purges the rows that were deleted with the item and that no cascade reaches. */
-  purgeDependents?: (transaction: QueryExecutor, id: string) => Promise<void>;
+  /** Purges the rows that were deleted with the items and that no cascade reaches. */
+  purgeDependents?: (transaction: QueryExecutor, ids: string[]) => Promise<void>;
 }
 
 /** An entry here gives a kind its row in Recently deleted, Restore, Delete for good and expiry. */

@@ -1,12 +1,14 @@
 import type { QueryExecutor } from '@/database/Database';
 import { defineQuery } from '@/database/defineQuery';
-import { listDeletedRows, purgeDeletedRow } from '@/database/deletedItems';
+import { listDeletedRows, purgeDeletedRows } from '@/database/deletedItems';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
 import { assets, noteAssets } from '@/database/schema/assets';
 import { drawingElements } from '@/database/schema/drawings';
 import { modules } from '@/database/schema/modules';
 import { deviceState } from '@/database/schema/settings';
 import { todoOccurrences } from '@/database/schema/todos';
+import { writeInChunks } from '@/database/writeInChunks';
+import { groupByKey } from '@/domain/collections';
 import type { DeletedItemSummary } from '@/domain/deleted-items/deletedItem';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
 
@@ -71,18 +73,21 @@ export async function restoreDeletedItem(
   return { hasReplacedItem: rows.some((row) => !previousIds.has(row.id)) };
 }
 
-async function purgeItem(transaction: QueryExecutor, { kind, id }: DeletedRow): Promise<void> {
-  await purgeDeletedRow(transaction, kind.table, id);
-  await kind.purgeDependents?.(transaction, id);
+async function purgeRows(transaction: QueryExecutor, rows: readonly DeletedRow[]): Promise<void> {
+  for (const [kind, kindRows] of groupByKey(rows, (row) => row.kind)) {
+    await writeInChunks(kindRows, async (chunk) => {
+      const ids = chunk.map(({ id }) => id);
+      await purgeDeletedRows(transaction, kind.table, ids);
+      await kind.purgeDependents?.(transaction, ids);
+    });
+  }
 }
 
 export async function purgeDeletedItems(
   context: AppContext,
   items: readonly DeletedItem[],
 ): Promise<void> {
-  await context.database.runTransaction(async (transaction) => {
-    for (const item of items) await purgeItem(transaction, item);
-  });
+  await context.database.runTransaction((transaction) => purgeRows(transaction, items));
   await deleteUnreferencedAssets(context);
 }
 
@@ -93,7 +98,7 @@ export async function purgeExpiredItems(context: AppContext): Promise<void> {
       items: await listAllDeletedRows(transaction),
       now: context.services.clock.getCurrentTime(),
     });
-    for (const row of purgeableRows) await purgeItem(transaction, row);
+    await purgeRows(transaction, purgeableRows);
   });
   await deleteUnreferencedAssets(context);
 }
