@@ -1,7 +1,8 @@
 import CRC32 from 'crc-32';
 import { unzipSync, zipSync } from 'fflate';
 
-import type { ArchiveService, ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
+import type { ArchiveService } from '@/services/ArchiveService';
 
 import type { FakeFileStorage } from './FakeFileStorage';
 

@@ -59,7 +59,7 @@ interface FakeDeviceOptions {
 
 function buildConfiguration(platform: AppConfiguration['platform']): AppConfiguration {
   return {
-    version: '1.1.0',
+    version: '1.2.0',
     platform,
     scheme: 'uninotes',
     sharePageBaseUrl: 'https://notes.example.com',

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { BEST_SPEED, getUncompressedSize, subscribe, unzip, zip } from 'react-native-zip-archive';
 
-import type { ArchiveService, ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
+import type { ArchiveService } from '@/services/ArchiveService';
 
 import { prepareDestination, resolveAbsolutePath } from './filePaths';
 import { deleteIfPresent } from './nativeFileStorage';

@@ -51,8 +51,7 @@ export function deleteIfPresent(uri: string): Promise<void> {
 }
 
 export const nativeFileStorage: FileStorage = {
-  createTemporaryPath: (fileName) =>
-    `${LAUNCH_DIRECTORY}/${randomUUID()}/${fileName}`,
+  createTemporaryPath: (fileName) => `${LAUNCH_DIRECTORY}/${randomUUID()}/${fileName}`,
   getUri: resolveUri,
   async getFileSize(path) {
     const info = await getInfoAsync(resolveUri(path));

@@ -1,14 +1,23 @@
 import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { ProgressListener } from '@/domain/progress';
 import { extractNoteTitle, extractTopicHeadings } from '@/domain/revision/noteTopics';
 import { buildIndexText } from '@/domain/search/searchText';
 import type { SqlConnection } from '@/services/SqlDriver';
 
+import { forEachRow } from './forEachRow';
 import { migrateHighlights } from './migrateHighlights';
 
-export type DataMigration = (connection: SqlConnection) => Promise<void>;
+export type DataMigration = (
+  connection: SqlConnection,
+  onProgress?: ProgressListener,
+) => Promise<void>;
 
-async function reindexNotes(connection: SqlConnection): Promise<void> {
-  for (const [id] of await connection.executeStatement('SELECT id FROM note_bodies')) {
+async function reindexNotes(
+  connection: SqlConnection,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const rows = await connection.executeStatement('SELECT id FROM note_bodies');
+  await forEachRow(rows, onProgress, async ([id]) => {
     const [row] = await connection.executeStatement(
       'SELECT plain_text FROM note_bodies WHERE id = ?',
       [Number(id)],
@@ -17,11 +26,15 @@ async function reindexNotes(connection: SqlConnection): Promise<void> {
       buildIndexText(String(row?.[0])),
       Number(id),
     ]);
-  }
+  });
 }
 
-async function rebuildNoteTopics(connection: SqlConnection): Promise<void> {
-  for (const [noteId] of await connection.executeStatement('SELECT note_id FROM note_bodies')) {
+async function rebuildNoteTopics(
+  connection: SqlConnection,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const rows = await connection.executeStatement('SELECT note_id FROM note_bodies');
+  await forEachRow(rows, onProgress, async ([noteId]) => {
     const [row] = await connection.executeStatement(
       'SELECT body FROM note_bodies WHERE note_id = ?',
       [String(noteId)],
@@ -31,7 +44,7 @@ async function rebuildNoteTopics(connection: SqlConnection): Promise<void> {
       'INSERT INTO note_topics (note_id, title, headings) VALUES (?, ?, ?)',
       [String(noteId), extractNoteTitle(body), JSON.stringify(extractTopicHeadings(body))],
     );
-  }
+  });
 }
 
 /**

@@ -13,9 +13,11 @@ function openConnection() {
 
 it('applies only the migrations after user_version', async () => {
   const connection = await openConnection();
-  await applyMigrations(connection, [FIRST_MIGRATION]);
+  await applyMigrations(connection, { migrations: [FIRST_MIGRATION] });
 
-  await applyMigrations(connection, [FIRST_MIGRATION, { sql: 'INSERT INTO items VALUES (2)' }]);
+  await applyMigrations(connection, {
+    migrations: [FIRST_MIGRATION, { sql: 'INSERT INTO items VALUES (2)' }],
+  });
 
   expect(await connection.executeStatement('SELECT name FROM items')).toEqual([['1'], ['2']]);
 });
@@ -24,7 +26,9 @@ it('rolls back the whole of a migration that fails', async () => {
   const connection = await openConnection();
 
   await expect(
-    applyMigrations(connection, [FIRST_MIGRATION, { sql: 'DELETE FROM items; INVALID SQL' }]),
+    applyMigrations(connection, {
+      migrations: [FIRST_MIGRATION, { sql: 'DELETE FROM items; INVALID SQL' }],
+    }),
   ).rejects.toThrow('syntax error');
 
   expect(
@@ -36,10 +40,12 @@ it('runs migrateData between its SQL and the next migration', async () => {
   const connection = await openConnection();
   const migrateData = () => connection.executeScript('UPDATE items SET name = 2');
 
-  await applyMigrations(connection, [
-    { ...FIRST_MIGRATION, migrateData },
-    { sql: 'ALTER TABLE items RENAME name TO title' },
-  ]);
+  await applyMigrations(connection, {
+    migrations: [
+      { ...FIRST_MIGRATION, migrateData },
+      { sql: 'ALTER TABLE items RENAME name TO title' },
+    ],
+  });
 
   expect(await connection.executeStatement('SELECT title FROM items')).toEqual([['2']]);
 });
@@ -49,12 +55,24 @@ it('rolls back the SQL of a migration whose migrateData rejects', async () => {
   const migrateData = () => Promise.reject(new Error('disk full'));
 
   await expect(
-    applyMigrations(connection, [FIRST_MIGRATION, { sql: 'DELETE FROM items', migrateData }]),
+    applyMigrations(connection, {
+      migrations: [FIRST_MIGRATION, { sql: 'DELETE FROM items', migrateData }],
+    }),
   ).rejects.toThrow('disk full');
 
   expect(
     await connection.executeStatement('SELECT name, user_version FROM items, pragma_user_version'),
   ).toEqual([['1', 1]]);
+});
+
+it('gives each data migration an equal share of the progress', async () => {
+  const onProgress = jest.fn();
+  const dataMigration = { sql: 'SELECT 1', migrateData: async (_, listener) => listener(0.5) };
+  const migrations = [dataMigration, FIRST_MIGRATION, dataMigration];
+
+  await applyMigrations(await openConnection(), { migrations, onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[0.25], [0.75]]);
 });
 
 // Rebuilding a table drops its triggers, and drizzle-kit does not recreate them.
@@ -63,10 +81,7 @@ it('keeps every trigger that a migration has created', async () => {
   const matches = MIGRATIONS.join('').matchAll(/CREATE TRIGGER (\w+)/g);
   const expectedNames = new Set(Array.from(matches, ([, name]) => name));
 
-  await applyMigrations(
-    connection,
-    MIGRATIONS.map((sql) => ({ sql })),
-  );
+  await applyMigrations(connection, { migrations: MIGRATIONS.map((sql) => ({ sql })) });
 
   const rows = await connection.executeStatement(
     `SELECT name FROM sqlite_schema WHERE type = 'trigger'`,

@@ -1,3 +1,4 @@
+import { createStepListener, type ProgressListener } from '@/domain/progress';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { SqlConnection } from '@/services/SqlDriver';
 
@@ -36,18 +37,32 @@ export async function assertSupportedVersion(connection: SqlConnection): Promise
   }
 }
 
+interface MigrationOptions {
+  migrations?: readonly Migration[];
+  /** Called only if a data migration has rows to rewrite. Each of those has an equal share. */
+  onProgress?: ProgressListener;
+}
+
 /** Applies each pending migration, together with its `user_version`, in one transaction. */
 export async function applyMigrations(
   connection: SqlConnection,
-  migrations: readonly Migration[] = MIGRATIONS,
+  { migrations = MIGRATIONS, onProgress }: MigrationOptions = {},
 ): Promise<void> {
   const schemaVersion = await readSchemaVersion(connection);
-  for (const [index, { sql, migrateData }] of migrations.entries()) {
-    if (index < schemaVersion) continue;
+  const pendingMigrations = migrations.slice(schemaVersion);
+  const countDataMigrations = (endIndex?: number): number =>
+    pendingMigrations.slice(0, endIndex).filter(({ migrateData }) => migrateData).length;
+  const getStartFraction = (index: number): number =>
+    countDataMigrations(index) / countDataMigrations();
+
+  for (const [index, { sql, migrateData }] of pendingMigrations.entries()) {
     await runSqlTransaction(connection, async () => {
       await connection.executeScript(sql);
-      await migrateData?.(connection);
-      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+      await migrateData?.(
+        connection,
+        createStepListener(onProgress, getStartFraction(index), getStartFraction(index + 1)),
+      );
+      await connection.executeScript(`PRAGMA user_version = ${schemaVersion + index + 1}`);
     });
   }
 }

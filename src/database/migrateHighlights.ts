@@ -3,7 +3,10 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { addDerivedFlashcardIds } from '@/domain/document/derivedFlashcardIds';
 import type { NoteDocument } from '@/domain/document/noteDocument';
 import { findFlashcards } from '@/domain/flashcards/findFlashcards';
+import type { ProgressListener } from '@/domain/progress';
 import type { SqlConnection } from '@/services/SqlDriver';
+
+import { forEachRow } from './forEachRow';
 
 const HIGHLIGHT_JSON = '"type":"highlight"';
 
@@ -67,11 +70,14 @@ async function migrateUndoEntries(connection: SqlConnection): Promise<void> {
  * Gives a flashcard id to each highlight of every note and deleted table. An earlier version gets
  * its ids when it is read, because decompressing a whole history would delay the launch.
  */
-export async function migrateHighlights(connection: SqlConnection): Promise<void> {
+export async function migrateHighlights(
+  connection: SqlConnection,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const rows = await connection.executeStatement(
     'SELECT note_id FROM note_bodies WHERE instr(body, ?)',
     [HIGHLIGHT_JSON],
   );
-  for (const [noteId] of rows) await migrateNote(connection, String(noteId));
+  await forEachRow(rows, onProgress, ([noteId]) => migrateNote(connection, String(noteId)));
   await migrateUndoEntries(connection);
 }

@@ -45,6 +45,11 @@ export async function getNoteBodyById(
   return row?.body ?? createEmptyDocument();
 }
 
+export function buildSearchColumns(body: NoteDocument): { plainText: string; indexText: string } {
+  const plainText = getPlainText(body);
+  return { plainText, indexText: buildIndexText(plainText) };
+}
+
 /** Stores `body` with its search text and summary. An empty body has no row. */
 export async function setNoteBody(
   transaction: QueryExecutor,
@@ -58,10 +63,9 @@ export async function setNoteBody(
     await transaction.delete(noteBodies).where(eq(noteBodies.noteId, noteId));
     return;
   }
-  const plainText = getPlainText(body);
   await transaction
     .insert(noteBodies)
-    .values({ noteId, body, plainText, indexText: buildIndexText(plainText) })
+    .values({ noteId, body, ...buildSearchColumns(body) })
     .onConflictDoUpdate({
       target: noteBodies.noteId,
       set: {

@@ -84,9 +84,3 @@ export async function listIndexedWords(
   );
   return rows.map(([word, noteCount]) => ({ word, noteCount }));
 }
-
-/** Removes the words of deleted text, which the index keeps until its segments are merged. */
-export async function compactSearchIndex(executor: QueryExecutor): Promise<void> {
-  await executor.run(sql`insert into note_search (note_search) values ('optimize')`);
-  await executor.run(sql`insert into pdf_search (pdf_search) values ('optimize')`);
-}

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import type { ProgressListener } from '@/domain/progress';
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 
 import { createChangeTracker } from './changeTracker';
@@ -78,14 +79,17 @@ async function createDatabase(connection: SqlConnection): Promise<Database> {
 }
 
 /** Opens and migrates the database at `path`. On failure the file keeps its data. */
-export async function openDatabase(sqlDriver: SqlDriver, path = DATABASE_PATH): Promise<Database> {
+export async function openDatabase(
+  sqlDriver: SqlDriver,
+  { path = DATABASE_PATH, onProgress }: { path?: string; onProgress?: ProgressListener } = {},
+): Promise<Database> {
   const connection = await sqlDriver.openConnection(path);
   try {
     await assertSupportedVersion(connection);
     await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA temp_store = MEMORY;');
     // Foreign keys stay off until after the migrations: recreating a table would cascade deletes.
     await connection.executeScript('PRAGMA foreign_keys = OFF;');
-    await applyMigrations(connection);
+    await applyMigrations(connection, { onProgress });
     await connection.executeScript('PRAGMA foreign_keys = ON;');
     return await createDatabase(connection);
   } catch (error) {

@@ -1,5 +1,4 @@
-/** Receives a value from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
+import type { ProgressListener } from '@/domain/progress';
 
 /** ZIP files. Paths are those of `FileStorage`, and no file content enters JavaScript. */
 export interface ArchiveService {

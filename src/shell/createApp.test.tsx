@@ -1,12 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { DATABASE_PATH } from '@/database/openDatabase';
 import { updateSettings } from '@/database/settings';
 import { scenarios } from '@dev/scenarios/launch.scenarios';
 import { seedTimetable } from '@dev/scenarios/midTerm';
+import { runScenario } from '@dev/scenarios/scenario';
 import { createTestServices } from '@test/support/createTestContext';
 import { renderApp } from '@test/support/renderApp';
+
+import { createApp } from './createApp';
 
 const CORRUPT_CONTENT = 'not a database '.repeat(100);
 
@@ -27,6 +30,17 @@ it('hides the splash screen only once the first screen has its data', async () =
   await renderApp({ services, scenario: seedTimetable });
 
   expect(isWeekShown).toBe(true);
+});
+
+it('replaces the splash screen with progress during a long launch', async () => {
+  const services = createTestServices();
+  await runScenario(services, scenarios['launch-progress']);
+  const App = createApp(services);
+
+  render(<App />);
+  await waitFor(() => expect(services.appLifecycle.isSplashScreenVisible).toBe(false));
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 45 });
 });
 
 it('applies the student’s dark mode choice to the system’s views', async () => {

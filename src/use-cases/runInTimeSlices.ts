@@ -1,4 +1,5 @@
 import type { Computation } from '@/domain/computation';
+import { createStepListener } from '@/domain/progress';
 
 /** React Native fires a timer on the next frame, so much shorter slices would mostly wait. */
 const SLICE_DURATION_MS = 30;
@@ -25,7 +26,7 @@ export function createSubtask(
   start: number,
   end: number,
 ): TaskOptions {
-  return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
+  return { signal, onProgress: createStepListener(onProgress, start, end) };
 }
 
 /** Visits `items` in sequence, each with an equal share of the progress of `task`. */

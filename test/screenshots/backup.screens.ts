@@ -55,7 +55,7 @@ defineScreenStates('backup-restore-points', [
     scenario: 'backup-restored',
     prepare: async (page) => {
       await openRestorePoint(page);
-      await page.getByRole('button', { name: 'Delete it now' }).click();
+      await page.getByRole('button', { name: 'Delete', exact: true }).click();
     },
   },
 ]);

@@ -4,6 +4,7 @@ import { defineScreenStates } from '../support/defineScreenStates';
 defineScreenStates('launch', [
   { name: 'database-error', scenario: 'launch-database-error' },
   { name: 'unexpected-error', scenario: 'launch-unexpected-error' },
+  { name: 'progress', scenario: 'launch-progress' },
   {
     name: 'splash',
     scenario: 'first-run',

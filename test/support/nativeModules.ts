@@ -51,7 +51,11 @@ mockExpoModule('ExponentFileSystem', {
   },
   async getInfoAsync(uri) {
     const { exists, isDirectory } = Paths.info(uri);
-    return { exists, isDirectory: isDirectory ?? false, size: isDirectory ? 0 : new File(uri).size };
+    return {
+      exists,
+      isDirectory: isDirectory ?? false,
+      size: isDirectory ? 0 : new File(uri).size,
+    };
   },
   readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name),
 });

@@ -17,7 +17,7 @@ export function readReleasedFile(version, fileName) {
   return readFileSync(`${__dirname}/../fixtures/release-${version}/${fileName}`);
 }
 
-function createReleasedServices(version) {
+export function createReleasedServices(version) {
   const services = createTestServices();
   const files = unzipSync(readReleasedFile(version, 'documents.zip'));
   services.fileStorage.importFiles(new Map(Object.entries(files)));

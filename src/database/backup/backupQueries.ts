@@ -12,11 +12,10 @@ import { moduleColumns } from '../modules';
 import { isListedNote } from '../notes';
 import { assets, noteAssets } from '../schema/assets';
 import { terms, weeks } from '../schema/calendar';
-import { deletedSelections, drawingElements } from '../schema/drawings';
+import { drawingElements } from '../schema/drawings';
 import { exams } from '../schema/exams';
 import { modules } from '../schema/modules';
 import { noteBodies, notes } from '../schema/notes';
-import { deletedPdfSelections, pdfStrokes } from '../schema/pdfs';
 import { plans } from '../schema/plans';
 import { todos } from '../schema/todos';
 
@@ -127,34 +126,4 @@ export function listExportedNotes(
     .where(and(gt(noteBodies.id, afterRowId), isNull(notes.deletedAt), isNull(modules.deletedAt)))
     .orderBy(noteBodies.id)
     .limit(limit);
-}
-
-interface InkSize {
-  id: string;
-  byteCount: number;
-  changedAt: Date;
-}
-
-/** Returns the stored size of each PDF's ink with its deleted selections, by asset id. */
-export function listPdfInkSizes(executor: QueryExecutor): Promise<InkSize[]> {
-  const isOwnStroke = eq(pdfStrokes.assetId, assets.id);
-  const byteCount = sql<number>`
-    (select total(octet_length(${pdfStrokes.data})) from ${pdfStrokes} where ${isOwnStroke}) +
-    (select total(octet_length(${deletedPdfSelections.elements})) from ${deletedPdfSelections} where ${eq(deletedPdfSelections.assetId, assets.id)})`;
-  const changedAt = sql`(select coalesce(max(${pdfStrokes.savedAt}), 0) from ${pdfStrokes} where ${isOwnStroke})`;
-  return executor
-    .select({ id: assets.id, byteCount, changedAt: changedAt.mapWith(pdfStrokes.savedAt) })
-    .from(assets)
-    .where(and(eq(assets.kind, 'pdf'), gt(byteCount, 0)));
-}
-
-/** Returns each drawing's stored size with its deleted selections, by the id of its note. */
-export function listDrawingSizes(executor: QueryExecutor): Promise<InkSize[]> {
-  const byteCount = sql<number>`
-    (select total(octet_length(${drawingElements.data})) from ${drawingElements} where ${eq(drawingElements.noteId, notes.id)}) +
-    (select total(octet_length(${deletedSelections.elements})) from ${deletedSelections} where ${eq(deletedSelections.noteId, notes.id)})`;
-  return executor
-    .select({ id: notes.id, byteCount, changedAt: notes.updatedAt })
-    .from(notes)
-    .where(gt(byteCount, 0));
 }

@@ -40,11 +40,14 @@ export const CLOUD_BACKUP_STATUS: DeviceStateEntry<CloudBackupStatus> = {
   defaultValue: { state: 'pending' },
 };
 
-/** The size of the latest cloud backup beyond the estimates of its optional items: mostly its text. */
-export const CLOUD_BACKUP_BASE_BYTE_COUNT: DeviceStateEntry<number> = {
+/**
+ * The size of the latest cloud backup beyond the estimates of its optional items: mostly its text.
+ * Null before the first refresh and after a restore.
+ */
+export const CLOUD_BACKUP_BASE_BYTE_COUNT: DeviceStateEntry<number | null> = {
   key: 'cloudBackupBaseByteCount',
-  schema: z.number(),
-  defaultValue: 0,
+  schema: z.nullable(z.number()),
+  defaultValue: null,
 };
 
 export const IS_CLOUD_BACKUP_STALE: DeviceStateEntry<boolean> = {

@@ -12,9 +12,12 @@ export async function listBackupTableNames(connection: SqlConnection): Promise<s
   return (await listTableNames(connection)).filter((name) => name !== getTableName(deviceState));
 }
 
-export interface RowFilter {
-  condition: string;
+export interface TableFilter {
+  /** Selects the rows to copy. */
+  condition?: string;
   parameters?: SqlValue[];
+  /** The text columns that get an empty string. */
+  clearedColumnNames?: string[];
 }
 
 /** Replaces the rows of a table with those of the same table in the attached `schemaName`. */
@@ -22,15 +25,17 @@ export async function replaceTable(
   connection: SqlConnection,
   schemaName: string,
   tableName: string,
-  { condition, parameters }: RowFilter = { condition: 'TRUE' },
+  { condition = 'TRUE', parameters, clearedColumnNames = [] }: TableFilter = {},
 ): Promise<void> {
   const rows = await connection.executeStatement(`SELECT name FROM pragma_table_info(?, 'main')`, [
     tableName,
   ]);
-  const columns = rows.map(([name]) => `\`${String(name)}\``).join(', ');
+  const values = rows.map(([name]) =>
+    clearedColumnNames.includes(String(name)) ? `''` : `\`${String(name)}\``,
+  );
   await connection.executeScript(`DELETE FROM main.${tableName}`);
   await connection.executeStatement(
-    `INSERT INTO main.${tableName} (${columns}) SELECT ${columns} FROM ${schemaName}.${tableName} WHERE ${condition}`,
+    `INSERT INTO main.${tableName} SELECT ${values.join(', ')} FROM ${schemaName}.${tableName} WHERE ${condition}`,
     parameters,
   );
 }

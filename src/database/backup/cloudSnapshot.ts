@@ -11,9 +11,9 @@ import { listTableNames } from '../listTableNames';
 import { applyMigrations } from '../migrate';
 import { createQueryExecutor, DATABASE_PATH } from '../openDatabase';
 import { listAllAssets } from './backupQueries';
-import { replaceTable, type RowFilter } from './backupTables';
+import { replaceTable, type TableFilter } from './backupTables';
 import { deletedSelections, drawingElements } from '../schema/drawings';
-import { noteVersions } from '../schema/notes';
+import { noteBodies, noteVersions } from '../schema/notes';
 import { deletedPdfSelections, pdfPages, pdfStrokes } from '../schema/pdfs';
 import { deviceState } from '../schema/settings';
 
@@ -46,13 +46,15 @@ export function readLiveDatabase<Result>(
 }
 
 /** Returns the filter of each table that is not copied whole, by table name. */
-function createRowFilters(omittedInkOwnerIds: readonly string[]): Record<string, RowFilter> {
-  const createInkFilter = (columnName: string): RowFilter => ({
+function createTableFilters(omittedInkOwnerIds: readonly string[]): Record<string, TableFilter> {
+  const createInkFilter = (columnName: string): TableFilter => ({
     condition: `${columnName} NOT IN (SELECT value FROM json_each(?))`,
     parameters: [JSON.stringify(omittedInkOwnerIds)],
   });
   return {
     [getTableName(noteVersions)]: { condition: 'FALSE' },
+    // With their index these are half of the database. `rebuildSearchText` derives them again.
+    [getTableName(noteBodies)]: { clearedColumnNames: ['plain_text', 'index_text'] },
     // The app indexes the PDFs again after a restore.
     [getTableName(pdfPages)]: { condition: 'FALSE' },
     [getTableName(deviceState)]: { condition: 'key = ?', parameters: [IS_DIAGNOSTICS_ENABLED.key] },
@@ -64,7 +66,7 @@ function createRowFilters(omittedInkOwnerIds: readonly string[]): Record<string,
 }
 
 /**
- * Copies the live database to the unused `path` without history, the PDF index or the ink of
+ * Copies the live database to the unused `path` without history, search text or the ink of
  * `omittedInkOwnerIds`, which are ids of notes or PDF assets. Returns the copy's assets.
  */
 export function writeCloudSnapshot(
@@ -72,7 +74,7 @@ export function writeCloudSnapshot(
   path: string,
   omittedInkOwnerIds: readonly string[],
 ): Promise<Asset[]> {
-  const rowFilters = createRowFilters(omittedInkOwnerIds);
+  const tableFilters = createTableFilters(omittedInkOwnerIds);
   return runWithConnection(sqlDriver, path, async (connection, executor) => {
     await connection.executeScript('PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY;');
     await applyMigrations(connection);
@@ -80,7 +82,7 @@ export function writeCloudSnapshot(
     // One transaction reads one state. BEGIN IMMEDIATE would lock the live database for writing too.
     await connection.executeScript('BEGIN DEFERRED');
     for (const tableName of await listTableNames(connection)) {
-      await replaceTable(connection, 'live', tableName, rowFilters[tableName]);
+      await replaceTable(connection, 'live', tableName, tableFilters[tableName]);
     }
     await connection.executeScript('COMMIT');
     return listAllAssets(executor);

@@ -2,6 +2,7 @@ import type { SqlConnection } from '@/services/SqlDriver';
 
 import { runSqlTransaction } from '../runSqlTransaction';
 import { listBackupTableNames, replaceTable } from './backupTables';
+import { runSearchIndexCommand } from './runSearchIndexCommand';
 
 export interface TableReplacement {
   /** A validated and migrated database. */
@@ -21,10 +22,19 @@ export async function updateAssetPaths(
   }
 }
 
-/**
- * Replaces every table except `device_state` with the snapshot's, in one transaction. Triggers
- * update the search index.
- */
+/** Triggers would remove each replaced row from its full-text index, word by word. */
+async function copyTablesWithoutTriggers(connection: SqlConnection): Promise<void> {
+  const triggers = await connection.executeStatement(
+    `SELECT name, sql FROM main.sqlite_schema WHERE type = 'trigger'`,
+  );
+  await connection.executeScript(triggers.map(([name]) => `DROP TRIGGER main.${name};`).join(''));
+  for (const tableName of await listBackupTableNames(connection)) {
+    await replaceTable(connection, 'snapshot', tableName);
+  }
+  await connection.executeScript(triggers.map(([, sql]) => `${sql};`).join(''));
+}
+
+/** Replaces every table except `device_state` with the snapshot's, in one transaction. */
 export async function replaceAllTables(
   connection: SqlConnection,
   { snapshotPath, relocatedAssets, deviceStateValues }: TableReplacement,
@@ -34,9 +44,8 @@ export async function replaceAllTables(
     await connection.executeScript('PRAGMA foreign_keys = OFF');
     await connection.attachDatabase(snapshotPath, 'snapshot');
     await runSqlTransaction(connection, async () => {
-      for (const tableName of await listBackupTableNames(connection)) {
-        await replaceTable(connection, 'snapshot', tableName);
-      }
+      await copyTablesWithoutTriggers(connection);
+      await runSearchIndexCommand(connection, 'rebuild');
       await updateAssetPaths(connection, relocatedAssets);
       for (const [key, value] of Object.entries(deviceStateValues)) {
         await connection.executeStatement(

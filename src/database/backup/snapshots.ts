@@ -1,14 +1,15 @@
 import { ne } from 'drizzle-orm';
 
 import { BackupError } from '@/domain/backup/BackupError';
+import type { ProgressListener } from '@/domain/progress';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { SqlConnection, SqlDriver } from '@/services/SqlDriver';
 
 import type { Database } from '../Database';
 import { IS_DIAGNOSTICS_ENABLED } from '../diagnosticsState';
 import { assertSupportedVersion } from '../migrate';
-import { compactSearchIndex } from '../noteSearch';
 import { openDatabase } from '../openDatabase';
+import { runSearchIndexCommand } from './runSearchIndexCommand';
 import { deviceState } from '../schema/settings';
 
 /** Opens and migrates the database at `path` for the duration of `operation`. */
@@ -16,8 +17,9 @@ export async function runWithSnapshot<Result>(
   sqlDriver: SqlDriver,
   path: string,
   operation: (snapshot: Database) => Promise<Result>,
+  onMigrationProgress?: ProgressListener,
 ): Promise<Result> {
-  const snapshot = await openDatabase(sqlDriver, path);
+  const snapshot = await openDatabase(sqlDriver, { path, onProgress: onMigrationProgress });
   try {
     return await operation(snapshot);
   } finally {
@@ -26,7 +28,8 @@ export async function runWithSnapshot<Result>(
 }
 
 export async function writeSnapshot(database: Database, path: string): Promise<void> {
-  await compactSearchIndex(database);
+  // An index keeps the words of deleted text until its segments are merged.
+  await database.runExclusive((connection) => runSearchIndexCommand(connection, 'optimize'));
   await database.runExclusive((connection) => connection.writeSnapshot(path));
 }
 

@@ -15,12 +15,15 @@ const headerSchema = z.object({ application: z.literal(APPLICATION_NAME), format
 const manifestSchema = z.object({
   createdAt: z.iso.datetime({ offset: true }),
   omittedDrawingCount: z.catch(z.int(), 0),
+  hasSearchText: z.catch(z.boolean(), true),
 });
 
-interface Manifest {
+export interface Manifest {
   createdAt: Date;
   /** An omitted drawing leaves no row, whereas an omitted asset does. */
   omittedDrawingCount: number;
+  /** False if a restore must derive each note's search text from its body. */
+  hasSearchText: boolean;
 }
 
 /** Counts of the user-visible items in a data set. Deleted items are not counted. */

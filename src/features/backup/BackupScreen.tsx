@@ -11,7 +11,6 @@ import { Footnote } from '@/ui/Footnote';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
-import { showToast } from '@/ui/showToast';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import {
@@ -20,14 +19,11 @@ import {
   recordBackupSaved,
   sendBackupFile,
 } from '@/use-cases/backup/exportBackup';
-import { revertToRestorePoint } from '@/use-cases/backup/restoreBackup';
-import type { ListedRestorePoint } from '@/use-cases/backup/restorePoints';
 
 import { CloudBackupSection } from './components/CloudBackupSection';
 import { ExportCard } from './components/ExportCard';
 import { FailureBanner } from './components/FailureBanner';
 import { RestorePointsSection } from './components/RestorePointsSection';
-import { RestoreProgressScreen } from './components/RestoreProgressScreen';
 import { RestoreSection } from './components/RestoreSection';
 import { useProgressAction } from './hooks/useProgressAction';
 
@@ -42,16 +38,6 @@ export function BackupScreen(): ReactElement {
     setFile(createdFile);
     sendAction.run(createdFile);
   });
-  const revertAction = useProgressAction(
-    (context, onProgress, restorePoint: ListedRestorePoint) =>
-      revertToRestorePoint(context, restorePoint, onProgress),
-    () =>
-      showToast({ message: 'Earlier data restored', icon: CircleCheckIcon, hapticKind: 'success' }),
-  );
-
-  if (revertAction.isPending) {
-    return <RestoreProgressScreen title="Going back…" fraction={revertAction.fraction} />;
-  }
 
   const isFileCurrent = !exportAction.isPending && exportAction.errorMessage === null;
   const lastExportText =
@@ -64,14 +50,13 @@ export function BackupScreen(): ReactElement {
         title="Backup"
         description="Your notes live only on this device. Keep a copy somewhere else."
       />
-      <FailureBanner title="The earlier data wasn’t restored" action={revertAction} />
       <FailureBanner title="The backup wasn’t made" action={exportAction} />
       {file && isFileCurrent && (
         <Banner
           icon={CircleCheckIcon}
           tone="green"
-          title={`Your backup is ready · ${preventDetailBreaks(formatByteCount(file.byteCount))}`}
-          message={`Save “${file.fileName}” to cloud storage or a computer.`}
+          title="Your backup is ready"
+          message={`Save “${file.fileName}” (${preventDetailBreaks(formatByteCount(file.byteCount))}) to cloud storage or a computer.`}
           action={{ label: 'Save or send', onPress: () => sendAction.run(file) }}
         />
       )}
@@ -83,7 +68,7 @@ export function BackupScreen(): ReactElement {
         </Footnote>
       </Section>
       <RestoreSection />
-      <RestorePointsSection onRevert={revertAction.run} />
+      <RestorePointsSection action="revert" />
       <CloudBackupSection onExport={exportAction.run} />
       {file && isConfirmingSave && (
         <ConfirmSheet

@@ -45,7 +45,7 @@ export function RestoreBackupScreen(): ReactElement {
           message={`${errorMessage} Nothing on this device has changed.`}
         />
       )}
-      {isDiskFull && <RestorePointsSection />}
+      {isDiskFull && <RestorePointsSection action="delete" />}
     </ScrollScreen>
   );
 }

@@ -101,6 +101,7 @@ export function SettingsScreen(): ReactElement {
             tone="blue"
             title="Back up and restore"
             value={summary.backup}
+            isSelected={showsRoute('Backup')}
             onPress={() => navigateTo('Backup')}
           />
           <ListRow

@@ -7,7 +7,7 @@ import { plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { Asset } from '@/domain/notes/asset';
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 import type { FileStorage } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 

@@ -9,20 +9,22 @@ import {
   dumpData,
   editBackupDatabase,
 } from '@test/support/backupFixtures';
-import { openTestContext, restartTestContext } from '@test/support/createTestContext';
-import { getStoredText, insertDrawingRow, LAW_KEY, saveNoteText } from '@test/support/noteFixtures';
+import { openTestContext } from '@test/support/createTestContext';
+import {
+  ECONOMICS_KEY,
+  getStoredText,
+  insertDrawingRow,
+  LAW_KEY,
+  saveNoteText,
+} from '@test/support/noteFixtures';
 
-import { CloudBackupScheduler } from './CloudBackupScheduler';
 import { getCloudRestoreProblem } from './cloudRestoreProblem';
 import { exportDatabaseFiles } from './exportDatabaseFiles';
 import { refreshCloudBackup } from './refreshCloudBackup';
 import { restoreCloudBackup } from './restoreCloudBackup';
 import { takeCloudBackupWarning } from './takeCloudBackupWarning';
 import { importImage } from '../assets/importAsset';
-import {
-  getDiagnosticsPreference,
-  setDiagnosticsPreference,
-} from '../diagnostics/diagnosticsPreference';
+import { searchNotes } from '../search/searchNotes';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -104,6 +106,17 @@ describe('refreshCloudBackup', () => {
     expect(createArchive).toHaveBeenCalledTimes(1);
   });
 
+  it('leaves room for the text in its first archive', async () => {
+    const text = createHash('shake128', { outputLength: 200_000 }).digest().join(' ');
+    await saveNoteText(context, LAW_KEY, text);
+    for (let index = 0; index < 20; index += 1) await importNewestImage(20_000);
+    const createArchive = jest.spyOn(context.services.archive, 'createArchive');
+
+    await refreshCloudBackup(context, 600_000);
+
+    expect(createArchive).toHaveBeenCalledTimes(1);
+  });
+
   it('copies the database without sole use of the app’s connection', async () => {
     const runExclusive = jest.spyOn(context.database, 'runExclusive');
 
@@ -158,6 +171,14 @@ describe('restoreCloudBackup', () => {
     });
   });
 
+  it('rebuilds the search index', async () => {
+    const restoredContext = await launchApp(await createNewDevice());
+
+    const results = await searchNotes(restoredContext, { query: 'slopes', moduleId: null });
+
+    expect(results).toMatchObject([ECONOMICS_KEY]);
+  });
+
   it('never replaces an existing database', async () => {
     await saveNoteText(context, LAW_KEY, 'Newer than the file');
     await context.database.close();
@@ -203,85 +224,5 @@ describe('restoreCloudBackup', () => {
     const { tables } = await dumpData(await launchApp(services));
 
     expect(tables.notes).toEqual([]);
-  });
-});
-
-describe('CloudBackupScheduler', () => {
-  let scheduler;
-
-  async function startScheduler() {
-    scheduler = new CloudBackupScheduler(context);
-    scheduler.start();
-    await scheduler.waitUntilIdle();
-  }
-
-  function moveToBackground() {
-    context.services.appLifecycle.setState('background');
-    return scheduler.waitUntilIdle();
-  }
-
-  function advanceOneMinute() {
-    context.services.clock.advanceTime(60_000);
-    return scheduler.waitUntilIdle();
-  }
-
-  it('does not rewrite the file when nothing has changed', async () => {
-    await startScheduler();
-    await moveToBackground();
-    const previousFile = getCloudFile();
-
-    await moveToBackground();
-
-    expect(getCloudFile()).toBe(previousFile);
-  });
-
-  it('backs up a change that an earlier launch left out', async () => {
-    await startScheduler();
-    await moveToBackground();
-    await saveNoteText(context, LAW_KEY, 'Offer');
-    scheduler.stop();
-    await scheduler.waitUntilIdle();
-    context = await restartTestContext(context);
-    await startScheduler();
-
-    await moveToBackground();
-
-    expect(await getStoredText(await launchApp(await createNewDevice()), LAW_KEY)).toBe('Offer');
-  });
-
-  it('backs up a diagnostics opt-out', async () => {
-    await startScheduler();
-    await moveToBackground();
-    await setDiagnosticsPreference(context, false);
-
-    await moveToBackground();
-
-    expect(await getDiagnosticsPreference(await launchApp(await createNewDevice()))).toBe(false);
-  });
-
-  it('refreshes after an idle minute in the foreground', async () => {
-    await startScheduler();
-
-    await advanceOneMinute();
-
-    expect(getCloudFile()).toBeDefined();
-  });
-
-  it('waits while the student is writing', async () => {
-    await startScheduler();
-    await saveNoteText(context, LAW_KEY, 'Offer');
-
-    await advanceOneMinute();
-
-    expect(getCloudFile()).toBeUndefined();
-  });
-
-  it('writes no file on iOS', async () => {
-    context.services.configuration.platform = 'ios';
-    await startScheduler();
-
-    await moveToBackground();
-
-    expect(getCloudFile()).toBeUndefined();
   });
 });

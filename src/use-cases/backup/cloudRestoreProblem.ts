@@ -8,7 +8,7 @@ import { deviceState } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import type { Omissions } from '@/domain/backup/omissions';
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { restoreBackup } from './restoreBackup';

@@ -4,10 +4,10 @@ import { updateSettings } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
 import { SNAPSHOT_FILE_NAME } from '@/domain/backup/backupFormat';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import type { ProgressListener } from '@/services/ArchiveService';
+import { createStepListener, type ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
-import { runBackupOperation, runInTemporaryDirectory, scaleProgress } from './runBackupOperation';
+import { runBackupOperation, runInTemporaryDirectory } from './runBackupOperation';
 import { writeBackupDirectory } from './writeBackupDirectory';
 import { writeMarkdownCopies } from './writeMarkdownCopies';
 
@@ -26,19 +26,17 @@ async function writeArchive(
 ): Promise<void> {
   const { archive, fileStorage, sqlDriver } = context.services;
   await runInTemporaryDirectory(context.services, async (directoryPath) => {
-    await writeBackupDirectory(context, directoryPath, {
-      onProgress: scaleProgress(onProgress, 0, 0.2),
-    });
+    await writeBackupDirectory(context, directoryPath, createStepListener(onProgress, 0, 0.2));
     await runWithSnapshot(sqlDriver, `${directoryPath}/${SNAPSHOT_FILE_NAME}`, async (snapshot) => {
       await updateSettings(snapshot, { lastBackupAt: createdAt.getTime() });
       await writeMarkdownCopies(
         snapshot,
         fileStorage,
         directoryPath,
-        scaleProgress(onProgress, 0.2, 0.5),
+        createStepListener(onProgress, 0.2, 0.5),
       );
     });
-    await archive.createArchive(directoryPath, path, scaleProgress(onProgress, 0.5, 1));
+    await archive.createArchive(directoryPath, path, createStepListener(onProgress, 0.5, 1));
   });
 }
 

@@ -1,5 +1,5 @@
 import { classifyFailures } from '@/domain/backup/BackupError';
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { stageBackup, type StagedBackup } from './stageBackup';

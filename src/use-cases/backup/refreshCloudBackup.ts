@@ -1,6 +1,11 @@
-import { listAllAssets, listDrawingSizes, listPdfInkSizes } from '@/database/backup/backupQueries';
+import { listAllAssets } from '@/database/backup/backupQueries';
 import { CLOUD_BACKUP_BASE_BYTE_COUNT, CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
 import { readLiveDatabase, writeCloudSnapshot } from '@/database/backup/cloudSnapshot';
+import {
+  getNoteBodyByteCount,
+  listDrawingSizes,
+  listPdfInkSizes,
+} from '@/database/backup/storedSizes';
 import type { QueryExecutor } from '@/database/Database';
 import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { SNAPSHOT_FILE_NAME } from '@/domain/backup/backupFormat';
@@ -24,6 +29,15 @@ import { writeManifest } from './writeBackupDirectory';
 const DRAWING_COMPRESSION_RATIO = 0.4;
 /** Leaves room for the text written since the previous refresh, so that the first archive fits. */
 const BASE_GROWTH_FACTOR = 1.05;
+/** A high estimate of the archive's text and planner data, relative to the stored note bodies. */
+const BASE_TO_BODY_RATIO = 0.6;
+
+/** Estimates the size of the archive without any optional item. */
+async function estimateBaseByteCount(executor: QueryExecutor): Promise<number> {
+  const previousByteCount = await getDeviceState(executor, CLOUD_BACKUP_BASE_BYTE_COUNT);
+  if (previousByteCount !== null) return previousByteCount * BASE_GROWTH_FACTOR;
+  return (await getNoteBodyByteCount(executor)) * BASE_TO_BODY_RATIO;
+}
 
 async function listOptionalItems(
   executor: QueryExecutor,
@@ -42,7 +56,7 @@ async function listOptionalItems(
   return items;
 }
 
-/** Writes a backup without history, the PDF index or `omittedItems`, and returns its size in bytes. */
+/** Writes a backup without history, search text or `omittedItems`, and returns its size in bytes. */
 function writeReducedArchive(
   services: DeviceServices,
   omittedItems: OptionalItem[],
@@ -54,7 +68,10 @@ function writeReducedArchive(
   const drawingIds = omittedItems.filter(({ kind }) => kind === 'drawing').map(({ id }) => id);
   return runInTemporaryDirectory(services, async (directoryPath) => {
     const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
-    await writeManifest(services, directoryPath, drawingIds.length);
+    await writeManifest(services, directoryPath, {
+      omittedDrawingCount: drawingIds.length,
+      hasSearchText: false,
+    });
     const assets = await writeCloudSnapshot(services.sqlDriver, snapshotPath, drawingIds);
     const assetPaths = assets.filter(({ id }) => !omittedIds.has(id)).map(({ path }) => path);
     await copyAssetsToBackup(services.fileStorage, { directoryPath, assetPaths });
@@ -69,13 +86,13 @@ async function writeArchiveWithinLimit(
   archivePath: string,
   maxByteCount: number,
 ): Promise<OptionalItem[]> {
-  const items = await runInTemporaryDirectory(services, (directoryPath) =>
-    readLiveDatabase(services.sqlDriver, `${directoryPath}/empty.db`, (executor) =>
-      listOptionalItems(executor, services),
-    ),
+  const { items, baseByteCount } = await runInTemporaryDirectory(services, (directoryPath) =>
+    readLiveDatabase(services.sqlDriver, `${directoryPath}/empty.db`, async (executor) => ({
+      items: await listOptionalItems(executor, services),
+      baseByteCount: await estimateBaseByteCount(executor),
+    })),
   );
-  const baseByteCount = await getDeviceState(database, CLOUD_BACKUP_BASE_BYTE_COUNT);
-  let omittedItems = selectOmittedItems(items, maxByteCount - baseByteCount * BASE_GROWTH_FACTOR);
+  let omittedItems = selectOmittedItems(items, maxByteCount - baseByteCount);
   const countIncludedBytes = (): number => sumByteCounts(items) - sumByteCounts(omittedItems);
   let byteCount = await writeReducedArchive(services, omittedItems, archivePath);
   while (byteCount > maxByteCount) {

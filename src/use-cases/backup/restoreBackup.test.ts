@@ -14,7 +14,7 @@ import {
   stageBackupBytes,
   truncateBackupEntry,
 } from '@test/support/backupFixtures';
-import { getStoredText, LAW_KEY, openInEditor } from '@test/support/noteFixtures';
+import { getStoredText, LAW_KEY, openInEditor, saveNoteText } from '@test/support/noteFixtures';
 
 import {
   getDiagnosticsPreference,
@@ -99,6 +99,14 @@ it.each([
   expect(await queryRows(target, 'SELECT rowid FROM note_search(?)', [word])).toHaveLength(
     matchCount,
   );
+});
+
+it('indexes a note that is saved afterwards', async () => {
+  await restoreSource();
+
+  await saveNoteText(target, LAW_KEY, 'Consideration');
+
+  expect(await queryRows(target, `SELECT rowid FROM note_search('consideration')`)).toHaveLength(1);
 });
 
 it('enforces foreign keys afterwards', async () => {

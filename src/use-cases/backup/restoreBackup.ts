@@ -1,5 +1,6 @@
 import { getStoredByteCount, listAssetPaths } from '@/database/backup/backupQueries';
 import {
+  CLOUD_BACKUP_BASE_BYTE_COUNT,
   CLOUD_RESTORE_OMISSIONS,
   RESTORE_ASSET_PATHS,
   RESTORE_POINTS,
@@ -12,13 +13,13 @@ import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
 import { getSettings, recordFirstLaunch } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
-import type { ProgressListener } from '@/services/ArchiveService';
+import { createStepListener, type ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
 import { cleanUpRestoreFiles } from './restoreFiles';
 import { writeRestorePoint } from './restorePoints';
-import { runBackupOperation, scaleProgress } from './runBackupOperation';
+import { runBackupOperation } from './runBackupOperation';
 import { readBackupDirectory, type StagedBackup } from './stageBackup';
 import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
 
@@ -86,16 +87,21 @@ async function replaceData(
     ...(await listAssetPaths(database)),
     ...copies.map(({ destinationPath }) => destinationPath),
   ]);
-  await copyFilesAtomically(services, copies, scaleProgress(onProgress, 0, 0.4));
+  await copyFilesAtomically(services, copies, createStepListener(onProgress, 0, 0.4));
 
   const deviceStateValues = {
+    [CLOUD_BACKUP_BASE_BYTE_COUNT.key]: null,
     [CLOUD_RESTORE_OMISSIONS.key]: null,
     ...(!backup.isDiagnosticsEnabled && { [IS_DIAGNOSTICS_ENABLED.key]: false }),
   };
   const replacement = { snapshotPath: backup.snapshotPath, relocatedAssets, deviceStateValues };
   let isReplaced = false;
   while (!isReplaced) {
-    isReplaced = await tryReplaceTables(context, replacement, scaleProgress(onProgress, 0.4, 0.8));
+    isReplaced = await tryReplaceTables(
+      context,
+      replacement,
+      createStepListener(onProgress, 0.4, 0.8),
+    );
   }
   // The data has been replaced, so a failure from here on must not reject.
   await applyDiagnosticsPreference(context).catch(services.diagnostics.reportError);

@@ -6,16 +6,24 @@ import { DATABASE_PATH } from '@/database/openDatabase';
 import { BackupError, classifyFailures } from '@/domain/backup/BackupError';
 import { CLOUD_BACKUP_PATH, UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import { hasOmissions } from '@/domain/backup/omissions';
+import { createStepListener, type ProgressListener } from '@/domain/progress';
 import type { DeviceServices } from '@/services/Services';
 
 import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
 import { discardStagedBackup, stageBackup } from './stageBackup';
 
-async function installBackup(services: DeviceServices): Promise<void> {
-  const backup = await stageBackup(services, CLOUD_BACKUP_PATH);
+async function installBackup(
+  services: DeviceServices,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const backup = await stageBackup(
+    services,
+    CLOUD_BACKUP_PATH,
+    createStepListener(onProgress, 0, 0.9),
+  );
   try {
     const { copies, relocatedAssets } = await resolveAssetCopies(services, backup);
-    await copyFilesAtomically(services, copies);
+    await copyFilesAtomically(services, copies, createStepListener(onProgress, 0.9, 1));
     await runWithSnapshot(services.sqlDriver, backup.snapshotPath, async (snapshot) => {
       await snapshot.runExclusive((connection) => updateAssetPaths(connection, relocatedAssets));
       const omissions = hasOmissions(backup.omissions) ? backup.omissions : null;
@@ -31,9 +39,12 @@ async function installBackup(services: DeviceServices): Promise<void> {
 }
 
 /** A transient I/O error is indistinguishable from damage, so an unreadable file is kept for a retry. */
-async function installOrKeepBackup(services: DeviceServices): Promise<void> {
+async function installOrKeepBackup(
+  services: DeviceServices,
+  onProgress?: ProgressListener,
+): Promise<void> {
   try {
-    await installBackup(services);
+    await installBackup(services, onProgress);
   } catch (error) {
     const isUnreadable =
       error instanceof BackupError && ['damaged', 'notBackup'].includes(error.reason);
@@ -54,8 +65,11 @@ export async function isCloudRestorePending({ fileStorage }: DeviceServices): Pr
 }
 
 /** Call it before `openDatabase`. It rejects only for a cause that a retry or an app update can remove. */
-export async function restoreCloudBackup(services: DeviceServices): Promise<void> {
+export async function restoreCloudBackup(
+  services: DeviceServices,
+  onProgress?: ProgressListener,
+): Promise<void> {
   if (await isCloudRestorePending(services)) {
-    await classifyFailures('interrupted', () => installOrKeepBackup(services));
+    await classifyFailures('interrupted', () => installOrKeepBackup(services, onProgress));
   }
 }

@@ -102,7 +102,7 @@ it('keeps the restore point that version 1.0.0 stored', async () => {
     examCount: 0,
   };
   const value = { directoryPath: 'restore-undo/a', createdAtMs: RESTORE_TIME.getTime(), contents };
-  await writeBackupDirectory(context, 'restore-undo/a', {});
+  await writeBackupDirectory(context, 'restore-undo/a');
   await setDeviceState(context.database, { key: 'restoreUndoPoint' }, value);
   await saveNoteText(context, ECONOMICS_KEY, 'Written after the upgrade');
   await restoreBackupBytes(context, backupBytes);

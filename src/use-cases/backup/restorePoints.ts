@@ -6,7 +6,7 @@ import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
 import { deviceState } from '@/database/schema/settings';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { countCurrentContents } from './assetFiles';
@@ -47,7 +47,7 @@ export async function writeRestorePoint(
 ): Promise<RestorePoint> {
   const { clock, idGenerator } = context.services;
   const directoryPath = `${RESTORE_POINTS_DIRECTORY}/${idGenerator.createId()}`;
-  await writeBackupDirectory(context, directoryPath, { onProgress });
+  await writeBackupDirectory(context, directoryPath, onProgress);
   return {
     directoryPath,
     createdAtMs: clock.getCurrentTime().getTime(),

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 
 import { classifyFailures } from '@/domain/backup/BackupError';
-import type { ProgressListener } from '@/services/ArchiveService';
 import type { DeviceServices } from '@/services/Services';
 
 const mutex = new Mutex();
@@ -9,15 +8,6 @@ const mutex = new Mutex();
 /** Runs `operation` after every earlier one, since each copies or deletes files that another reads. */
 export function runBackupOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
   return mutex.runExclusive(() => classifyFailures('interrupted', operation));
-}
-
-/** Maps a step's progress onto the range from `start` to `end` of the whole operation. */
-export function scaleProgress(
-  onProgress: ProgressListener | undefined,
-  start: number,
-  end: number,
-): ProgressListener {
-  return (fraction) => onProgress?.(start + fraction * (end - start));
 }
 
 /** Never rejects, since the next launch deletes whatever remains. */

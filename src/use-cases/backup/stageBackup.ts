@@ -4,6 +4,7 @@ import {
   listAllAssets,
   listVisibleAssets,
 } from '@/database/backup/backupQueries';
+import { rebuildSearchText } from '@/database/backup/rebuildSearchText';
 import { runWithSnapshot, validateSnapshot } from '@/database/backup/snapshots';
 import type { QueryExecutor } from '@/database/Database';
 import { getDeviceState } from '@/database/deviceState';
@@ -18,12 +19,12 @@ import {
 } from '@/domain/backup/backupFormat';
 import { countByKind, type Omissions } from '@/domain/backup/omissions';
 import type { Asset } from '@/domain/notes/asset';
-import type { ProgressListener } from '@/services/ArchiveService';
+import { createStepListener, type ProgressListener } from '@/domain/progress';
 import type { FileStorage } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 
 import { findMissingAssetIds } from './assetFiles';
-import { deleteTemporaryDirectory, runBackupOperation, scaleProgress } from './runBackupOperation';
+import { deleteTemporaryDirectory, runBackupOperation } from './runBackupOperation';
 
 /** The first two bytes of a ZIP file: "PK". */
 const ZIP_SIGNATURE = [0x50, 0x4b];
@@ -95,17 +96,29 @@ async function inspectSnapshot(
 export async function readBackupDirectory(
   { fileStorage, sqlDriver }: DeviceServices,
   directoryPath: string,
+  onProgress?: ProgressListener,
 ): Promise<StagedBackup> {
   const manifest = await fileStorage.readText(`${directoryPath}/${MANIFEST_FILE_NAME}`);
-  const { createdAt, omittedDrawingCount } = await classifyFailures('notBackup', async () =>
-    parseManifest(JSON.parse(manifest)),
+  const { createdAt, omittedDrawingCount, hasSearchText } = await classifyFailures(
+    'notBackup',
+    async () => parseManifest(JSON.parse(manifest)),
   );
 
   return classifyFailures('damaged', async () => {
     const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
     await validateSnapshot(sqlDriver, snapshotPath);
-    const summary = await runWithSnapshot(sqlDriver, snapshotPath, (snapshot) =>
-      inspectSnapshot(fileStorage, snapshot, directoryPath),
+    const summary = await runWithSnapshot(
+      sqlDriver,
+      snapshotPath,
+      async (snapshot) => {
+        if (!hasSearchText) {
+          await snapshot.runTransaction((transaction) =>
+            rebuildSearchText(transaction, createStepListener(onProgress, 0.5, 1)),
+          );
+        }
+        return inspectSnapshot(fileStorage, snapshot, directoryPath);
+      },
+      createStepListener(onProgress, 0, 0.5),
     );
     const omissions = { ...summary.omissions, drawingCount: omittedDrawingCount };
     return { ...summary, directoryPath, snapshotPath, createdAt, omissions };
@@ -127,9 +140,10 @@ export async function stageBackup(
         await fileStorage.getFreeByteCount(),
       );
       await classifyFailures('damaged', () =>
-        archive.extractArchive(archivePath, directoryPath, scaleProgress(onProgress, 0, 0.9)),
+        archive.extractArchive(archivePath, directoryPath, createStepListener(onProgress, 0, 0.5)),
       );
-      return readBackupDirectory(services, await findBackupRoot(services, directoryPath));
+      const rootPath = await findBackupRoot(services, directoryPath);
+      return readBackupDirectory(services, rootPath, createStepListener(onProgress, 0.5, 1));
     });
   } catch (error) {
     await deleteTemporaryDirectory(services, directoryPath);

@@ -1,11 +1,12 @@
 import { listAssetPaths } from '@/database/backup/backupQueries';
 import { eraseDeviceState, runWithSnapshot, writeSnapshot } from '@/database/backup/snapshots';
 import {
+  type Manifest,
   MANIFEST_FILE_NAME,
   serializeManifest,
   SNAPSHOT_FILE_NAME,
 } from '@/domain/backup/backupFormat';
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
@@ -14,10 +15,10 @@ import { copyAssetsToBackup } from './assetFiles';
 export function writeManifest(
   { clock, configuration, fileStorage }: DeviceServices,
   directoryPath: string,
-  omittedDrawingCount: number,
+  fields: Omit<Manifest, 'createdAt'>,
 ): Promise<void> {
   const manifest = serializeManifest(
-    { createdAt: clock.getCurrentTime(), omittedDrawingCount },
+    { createdAt: clock.getCurrentTime(), ...fields },
     configuration.version,
   );
   return fileStorage.writeFile(`${directoryPath}/${MANIFEST_FILE_NAME}`, manifest);
@@ -25,11 +26,11 @@ export function writeManifest(
 
 /** Writes an unpacked backup of `database`. */
 export async function writeBackupDirectory(
-  { database, services }: Pick<AppContext, 'database' | 'services'>,
+  { database, services }: AppContext,
   directoryPath: string,
-  { onProgress }: { onProgress?: ProgressListener },
+  onProgress?: ProgressListener,
 ): Promise<void> {
-  await writeManifest(services, directoryPath, 0);
+  await writeManifest(services, directoryPath, { omittedDrawingCount: 0, hasSearchText: true });
   const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
   await writeSnapshot(database, snapshotPath);
   await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {

@@ -10,8 +10,8 @@ import { formatWeekTitle } from '@/domain/calendar/week';
 import { getAssetIds } from '@/domain/document/documentContent';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteDocument } from '@/domain/document/noteDocument';
+import type { ProgressListener } from '@/domain/progress';
 import { sanitizeFileName } from '@/domain/text/fileText';
-import type { ProgressListener } from '@/services/ArchiveService';
 import type { FileStorage } from '@/services/FileStorage';
 
 /** Bounds the number of note bodies in memory. */

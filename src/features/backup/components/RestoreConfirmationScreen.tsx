@@ -1,21 +1,19 @@
-import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { hasOmissions } from '@/domain/backup/omissions';
 import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
+import type { ProgressListener } from '@/domain/progress';
+import { preventDetailBreaks } from '@/domain/text/formatText';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { ProgressListener } from '@/services/ArchiveService';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Section } from '@/ui/Section';
-import { showToast } from '@/ui/showToast';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
@@ -27,7 +25,7 @@ import { ContentsGrid } from './ContentsGrid';
 import { FailureBanner } from './FailureBanner';
 import { RestorePointsSection } from './RestorePointsSection';
 import { RestoreProgressScreen } from './RestoreProgressScreen';
-import { useProgressAction } from '../hooks/useProgressAction';
+import { useRestoreAction } from '../hooks/useRestoreAction';
 
 interface RestoreConfirmationScreenProps {
   backup: StagedBackup;
@@ -42,24 +40,13 @@ export function RestoreConfirmationScreen({
   backup,
   restoreBackup,
 }: RestoreConfirmationScreenProps): ReactElement {
-  const { navigateTo } = useAppNavigation();
   const { isSetupComplete } = useSettings();
   const { formatDayMonthYear, formatTime } = useDateFormatter();
   const currentContents = useDatabaseQuery(currentContentsQuery);
-  const [isRestored, setIsRestored] = useState(false);
-  const restoreAction = useProgressAction(
+  const restoreAction = useRestoreAction(
     (context, onProgress) => restoreBackup(context, backup, onProgress),
-    () => {
-      showToast({ message: 'Backup restored', icon: CircleCheckIcon, hapticKind: 'success' });
-      setIsRestored(true);
-    },
+    'Backup restored',
   );
-
-  // The progress screen blocks navigation, so this waits until it has unmounted.
-  const isFinished = isRestored && !restoreAction.isPending && isSetupComplete;
-  useEffect(() => {
-    if (isFinished) navigateTo('ThisWeek');
-  }, [isFinished, navigateTo]);
 
   if (restoreAction.isPending) {
     return (
@@ -67,6 +54,8 @@ export function RestoreConfirmationScreen({
     );
   }
 
+  const dateText = preventDetailBreaks(formatDayMonthYear(backup.createdAt));
+  const timeText = preventDetailBreaks(formatTime(backup.createdAt));
   const buttonLabel = isSetupComplete ? 'Replace with this backup' : 'Restore this backup';
   return (
     <ScrollScreen
@@ -76,10 +65,10 @@ export function RestoreConfirmationScreen({
     >
       <ScreenHeader
         title="Restore this backup?"
-        description={`Made on ${formatDayMonthYear(backup.createdAt)} at ${formatTime(backup.createdAt)}.`}
+        description={`Made on ${dateText} at ${timeText}.`}
       />
       <FailureBanner title="The backup wasn’t restored" action={restoreAction} />
-      {restoreAction.failureReason === 'diskFull' && <RestorePointsSection />}
+      {restoreAction.failureReason === 'diskFull' && <RestorePointsSection action="delete" />}
       <Section title="In the backup">
         <Card>
           <ContentsGrid contents={backup.contents} />

@@ -1,41 +1,48 @@
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
+import type { RestorePoint } from '@/database/backup/backupState';
 import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
 import { formatByteCount } from '@/domain/text/fileText';
-import { joinDetails } from '@/domain/text/formatText';
-import { useAction } from '@/hooks/useAction';
+import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { Footnote } from '@/ui/Footnote';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Section } from '@/ui/Section';
 import { useDateFormatter } from '@/ui/TimeProvider';
-import {
-  deleteRestorePoint,
-  type ListedRestorePoint,
-  restorePointsQuery,
-} from '@/use-cases/backup/restorePoints';
+import { type ListedRestorePoint, restorePointsQuery } from '@/use-cases/backup/restorePoints';
 
 import { summarizeContents } from './backupText';
-import { RestorePointSheet } from './RestorePointSheet';
+import { DeleteRestorePointSheet } from './DeleteRestorePointSheet';
 
 interface RestorePointsSectionProps {
-  /** Without it, the section offers to delete restore points to free space. */
-  onRevert?: (restorePoint: ListedRestorePoint) => void;
+  /** What pressing a restore point offers. */
+  action: 'revert' | 'delete';
 }
 
-export function RestorePointsSection({ onRevert }: RestorePointsSectionProps): ReactElement | null {
+export function RestorePointsSection({ action }: RestorePointsSectionProps): ReactElement | null {
   const { formatDateTime, formatDayMonth } = useDateFormatter();
-  const [selectedPoint, setSelectedPoint] = useState<ListedRestorePoint | null>(null);
-  const deleteAction = useAction(deleteRestorePoint);
+  const [selectedPoint, setSelectedPoint] = useState<RestorePoint | null>(null);
+  const { navigateTo } = useAppNavigation();
   const restorePoints = useDatabaseQuery(restorePointsQuery);
   if (!restorePoints?.length) return null;
 
   function describeRestorePoint({ contents, expiresAt, byteCount }: ListedRestorePoint): string {
-    const sizeText = byteCount !== undefined && formatByteCount(byteCount);
-    const details = joinDetails([`Kept until ${formatDayMonth(expiresAt)}`, sizeText]);
+    const sizeText = byteCount !== undefined && preventDetailBreaks(formatByteCount(byteCount));
+    const details = joinDetails([
+      `Kept until ${preventDetailBreaks(formatDayMonth(expiresAt))}`,
+      sizeText,
+    ]);
     return `${summarizeContents(contents)}\n${details}`;
+  }
+
+  function openRestorePoint({ directoryPath, createdAtMs, contents }: ListedRestorePoint): void {
+    // A route parameter cannot hold the `Date` of `expiresAt`.
+    const restorePoint = { directoryPath, createdAtMs, contents };
+    if (action === 'revert') navigateTo('RestorePoint', { restorePoint });
+    else setSelectedPoint(restorePoint);
   }
 
   return (
@@ -48,20 +55,18 @@ export function RestorePointsSection({ onRevert }: RestorePointsSectionProps): R
             subtitle={describeRestorePoint(restorePoint)}
             icon={UndoIcon}
             tone="orange"
-            onPress={() => setSelectedPoint(restorePoint)}
+            onPress={() => openRestorePoint(restorePoint)}
           />
         ))}
       </ListGroup>
       <Footnote>
-        {onRevert
+        {action === 'revert'
           ? `Each restore keeps what it replaced for ${RETENTION_DAY_COUNT} days, so you can go back.`
           : 'This is kept from earlier restores. To make room, tap any that you no longer need.'}
       </Footnote>
       {selectedPoint && (
-        <RestorePointSheet
+        <DeleteRestorePointSheet
           restorePoint={selectedPoint}
-          onRevert={onRevert && (() => onRevert(selectedPoint))}
-          onDelete={() => deleteAction.run(selectedPoint)}
           onClose={() => setSelectedPoint(null)}
         />
       )}

@@ -2,11 +2,13 @@ import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { IncompleteStatus } from '@/domain/backup/cloudBackup';
 import type { Omissions } from '@/domain/backup/omissions';
 import { formatByteCount } from '@/domain/text/fileText';
-import { formatCount, formatList } from '@/domain/text/formatText';
+import { formatCount, formatList, preventDetailBreaks } from '@/domain/text/formatText';
 
 /** Returns, for example, "12 notes and 1 to-do". */
 export function summarizeContents({ noteCount, todoCount }: BackupContents): string {
-  return `${formatCount(noteCount, 'note')} and ${formatCount(todoCount, 'to-do')}`;
+  // U+2060 prevents a line break after the hyphen.
+  const counts = [formatCount(noteCount, 'note'), formatCount(todoCount, 'to-\u2060do')];
+  return formatList(counts.map(preventDetailBreaks));
 }
 
 /** Returns, for example, "2 drawings and 1 PDF". */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { BackupError } from '@/domain/backup/BackupError';
+import type { ProgressListener } from '@/domain/progress';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
-import type { ProgressListener } from '@/services/ArchiveService';
 import type { AppContext } from '@/use-cases/AppContext';
 
 export interface ProgressAction<Args extends unknown[] = []> {

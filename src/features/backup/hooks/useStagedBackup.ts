@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ProgressListener } from '@/services/ArchiveService';
+import type { ProgressListener } from '@/domain/progress';
 import { useServices } from '@/services/ServicesContext';
 import type { AppContext } from '@/use-cases/AppContext';
 import { discardStagedBackup, type StagedBackup } from '@/use-cases/backup/stageBackup';
