@@ -4,7 +4,16 @@ import { defineScreenStates } from '../support/defineScreenStates';
 defineScreenStates('launch', [
   { name: 'database-error', scenario: 'launch-database-error' },
   { name: 'unexpected-error', scenario: 'launch-unexpected-error' },
-  { name: 'progress', scenario: 'launch-progress' },
+  {
+    name: 'progress',
+    scenario: 'first-run',
+    async prepare(page) {
+      // `openScenario` waits for a button, and this screen has none.
+      await page.goto(`${page.url()}&scenario=launch-progress`);
+      await page.getByRole('progressbar').waitFor();
+      await page.waitForFunction(() => !window.preview.services.appLifecycle.isSplashScreenVisible);
+    },
+  },
   {
     name: 'splash',
     scenario: 'first-run',
