@@ -38,13 +38,23 @@ class BinaryDataFactory {
   }
 }
 
+/** False for a file that was truncated or padded. */
+async function hasIntactEnd(source: ByteSource): Promise<boolean> {
+  const start = Math.max(0, source.length - RANGE_CHUNK_BYTE_COUNT);
+  return new TextDecoder().decode(await source.slice(start, source.length)).includes('startxref');
+}
+
 /** Reads only the bytes that each later call needs. pdf.js runs no script of a PDF without its viewer. */
 export async function loadDocument(
   source: ByteSource,
   maxPageCount: number,
 ): Promise<PDFDocumentProxy> {
+  // pdf.js searches backwards for `startxref` and restarts after each range, which is quadratic.
+  const input = (await hasIntactEnd(source))
+    ? { range: new RangeTransport(source) }
+    : { data: await source.slice(0, source.length) };
   const loadingTask = getDocument({
-    range: new RangeTransport(source),
+    ...input,
     rangeChunkSize: RANGE_CHUNK_BYTE_COUNT,
     disableAutoFetch: true,
     disableStream: true,
