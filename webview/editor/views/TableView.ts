@@ -16,8 +16,9 @@ import { findAncestor } from '../document/documentQueries';
 import { serializeNode } from '../document/serializeNode';
 import { createButton, createElement, preventFocusChange } from '../dom/elements';
 
-/** Drawing a chart takes longer than a keystroke may, so it waits for a pause in typing. */
-const RENDER_DELAY_MS = 150;
+/** Drawing a chart would delay a keystroke, so this exceeds the gap between keys on a phone. */
+const TYPING_DEBOUNCE_MS = 400;
+const RESIZE_DEBOUNCE_MS = 150;
 /** By then the chart menu has opened and shortened the page. */
 const MENU_OPENING_DELAY_MS = 400;
 
@@ -63,7 +64,7 @@ export class TableView implements NodeView {
     const previousNode = this.node;
     this.node = node;
     if (!node.sameMarkup(previousNode)) this.render();
-    else if (node !== previousNode) this.scheduleRender();
+    else if (node !== previousNode) this.scheduleRender(TYPING_DEBOUNCE_MS);
     return true;
   }
 
@@ -88,16 +89,16 @@ export class TableView implements NodeView {
   private handleChartResize(): void {
     const isStale =
       getChartWidth() !== this.chartWidth || getChartFontSize() !== this.chartFontSize;
-    if (isStale) this.scheduleRender();
+    if (isStale) this.scheduleRender(RESIZE_DEBOUNCE_MS);
   }
 
   private fillEmptyPlot(): void {
     if (this.isChartNearViewport && this.chart.querySelector('.chart-plot:empty')) this.render();
   }
 
-  private scheduleRender(): void {
+  private scheduleRender(delayMs: number): void {
     window.clearTimeout(this.renderTimer);
-    this.renderTimer = window.setTimeout(() => this.render(), RENDER_DELAY_MS);
+    this.renderTimer = window.setTimeout(() => this.render(), delayMs);
   }
 
   private render(): void {
