@@ -8,8 +8,6 @@ import type { IndexedWord } from '@/domain/search/spelling';
 import type { QueryExecutor } from './Database';
 
 const LAST_CODE_POINT = String.fromCodePoint(0x10ffff);
-/** About the notes of a four-year degree. Ranking reads every occurrence in every ranked note. */
-const RANKED_NOTE_COUNT = 500;
 
 export interface SearchOptions {
   terms: readonly SearchTerm[];
@@ -30,10 +28,7 @@ export function buildLiteralConditions(indexText: SQL, terms: readonly SearchTer
   );
 }
 
-/**
- * Returns the notes that match every term: by relevance, or by recency if all terms are literal.
- * Matches older than the latest `RANKED_NOTE_COUNT` are included once `limit` exceeds that count.
- */
+/** Returns the notes that match every term: by relevance, or by recency if all terms are literal. */
 export async function findMatchingNotes(
   executor: QueryExecutor,
   { terms, moduleId, limit }: SearchOptions,
@@ -48,25 +43,15 @@ export async function findMatchingNotes(
     ...buildLiteralConditions(sql`note_bodies.index_text`, terms),
   );
 
-  const rank = matchExpression ? sql`note_search.rank` : sql`-notes.updated_at`;
-  const bodyId = matchExpression ? sql`note_search.rowid` : sql`note_bodies.id`;
-
-  // Without the casts, SQLite compiles the statement again each time a limit is bound.
+  // Without the cast, SQLite compiles the statement again each time `limit` is bound.
   const rows = await executor.values<[string, string, string, string]>(sql`
-    select module_id, week_id, plain_text, index_text
-    from (
-      select * from (
-        select ${bodyId} as body_id, ${rank} as rank, notes.module_id, notes.week_id
-        from ${source}
-        cross join notes on notes.id = note_bodies.note_id
-        cross join modules on modules.id = notes.module_id
-        where ${condition}
-        order by ${bodyId} desc
-        limit cast(${Math.max(limit, RANKED_NOTE_COUNT)} as integer))
-      order by rank, body_id
-      limit cast(${limit} as integer))
-    cross join note_bodies on note_bodies.id = body_id
-    order by rank, body_id`);
+    select notes.module_id, notes.week_id, note_bodies.plain_text, note_bodies.index_text
+    from ${source}
+    cross join notes on notes.id = note_bodies.note_id
+    cross join modules on modules.id = notes.module_id
+    where ${condition}
+    order by ${matchExpression ? sql`note_search.rank` : sql`notes.updated_at desc`}
+    limit cast(${limit} as integer)`);
   return rows.map(([noteModuleId, weekId, plainText, indexText]) => ({
     moduleId: noteModuleId,
     weekId,
