@@ -25,6 +25,7 @@ import { FakePrinter } from './FakePrinter';
 import { FakePurchaseService } from './FakePurchaseService';
 import { FakeShareService } from './FakeShareService';
 import { WasmSqlDriver } from './WasmSqlDriver';
+import { version } from '../../package.json';
 
 export interface FakeDeviceServices extends DeviceServices {
   appLifecycle: FakeAppLifecycle;
@@ -59,7 +60,7 @@ interface FakeDeviceOptions {
 
 function buildConfiguration(platform: AppConfiguration['platform']): AppConfiguration {
   return {
-    version: '1.2.0',
+    version,
     platform,
     scheme: 'uninotes',
     sharePageBaseUrl: 'https://notes.example.com',
