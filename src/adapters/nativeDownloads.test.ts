@@ -10,17 +10,25 @@ const FIRST_CHUNK = 'BEGIN:VCALENDAR';
 
 let server;
 
-async function downloadFromServer(handleRequest, overrides = {}) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return downloads.downloadText({
+function buildRequest(overrides) {
+  return {
     url: `http://127.0.0.1:${server.address().port}/feed.ics`,
     entityTag: null,
     maxByteCount: 1000,
     abortSignal: new AbortController().signal,
     ...overrides,
-  });
+  };
 }
+
+function downloadFromServer(handleRequest, overrides) {
+  server.on('request', handleRequest);
+  return downloads.downloadText(buildRequest(overrides));
+}
+
+beforeEach(async () => {
+  server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+});
 
 afterEach(async () => {
   server.closeAllConnections();
@@ -52,6 +60,14 @@ it('sends the entity tag as If-None-Match', async () => {
   );
 
   expect(result.status).toBe(304);
+});
+
+it('asks caches to revalidate the response', async () => {
+  const result = await downloadFromServer(({ headers }, response) =>
+    response.end(headers['cache-control']),
+  );
+
+  expect(result.text).toBe('max-age=0');
 });
 
 it('returns a redirect without following it', async () => {
@@ -90,6 +106,16 @@ it('reports a timeout in mid-body', async () => {
   );
 
   expect(result).toEqual({ failure: 'timeout' });
+});
+
+it('reports a timeout when fetch ignores its signal', async () => {
+  const controller = new AbortController();
+  const stalledDownloads = createNativeDownloads(() => new Promise(() => {}));
+  const download = stalledDownloads.downloadText(buildRequest({ abortSignal: controller.signal }));
+
+  controller.abort();
+
+  expect(await download).toEqual({ failure: 'timeout' });
 });
 
 it('reports a connection that ends in mid-body', async () => {

@@ -26,29 +26,45 @@ async function readResponse(
   return { ...metadata, text: text + decoder.decode() };
 }
 
-async function downloadText(
+async function fetchText(
   fetch: Fetch,
   { url, entityTag, maxByteCount, abortSignal }: DownloadRequest,
 ): Promise<DownloadResult> {
-  if (abortSignal.aborted) return { failure: 'timeout' };
-  const controller = new AbortController();
-  abortSignal.addEventListener('abort', () => controller.abort());
   let response: FetchResponse | undefined;
   try {
     response = await fetch(url, {
       credentials: 'omit',
       redirect: 'manual',
-      headers: entityTag === null ? {} : { 'If-None-Match': entityTag },
-      signal: controller.signal,
+      headers: {
+        // expo/fetch has no `cache` option, and on iOS it uses the system's HTTP cache.
+        'Cache-Control': 'max-age=0',
+        ...(entityTag !== null && { 'If-None-Match': entityTag }),
+      },
+      signal: abortSignal,
     });
     return await readResponse(response, maxByteCount);
   } catch {
-    if (controller.signal.aborted) return { failure: 'timeout' };
     return { failure: response ? 'truncated' : 'unreachable' };
-  } finally {
-    // Ends the transfer of an unread body. Cancelling its reader does not on iOS.
-    controller.abort();
   }
+}
+
+function waitForTimeout(abortSignal: AbortSignal): Promise<DownloadResult> {
+  return new Promise((resolve) => {
+    abortSignal.addEventListener('abort', () => resolve({ failure: 'timeout' }));
+  });
+}
+
+async function downloadText(fetch: Fetch, request: DownloadRequest): Promise<DownloadResult> {
+  if (request.abortSignal.aborted) return { failure: 'timeout' };
+  const controller = new AbortController();
+  // On iOS, if the connection fails before the first read, that read never settles, even on abort.
+  const result = await Promise.race([
+    fetchText(fetch, { ...request, abortSignal: controller.signal }),
+    waitForTimeout(request.abortSignal),
+  ]);
+  // Ends the transfer of an unread body. Cancelling its reader does not on iOS.
+  controller.abort();
+  return result;
 }
 
 export function createNativeDownloads(fetch: Fetch): DownloadService {
