@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 
 import { linkingModule, sharingModule } from '@test/support/nativeModules';
 
+import { nativeFileStorage } from './nativeFileStorage';
 import { nativeLinking } from './nativeLinking';
 import { createNativeShare } from './nativeShare';
 
@@ -98,6 +99,19 @@ describe('a file that launched the app through “Open with”', () => {
   it('is not a link', () => {
     expect(nativeLinking.getInitialUrl()).toBeNull();
   });
+});
+
+it('deletes an opened file from the Inbox only on iOS', async () => {
+  await nativeFileStorage.writeFile('Inbox/Week 4.md', 'text');
+  linkingModule.getLinkingURL.mockReturnValue('file:///private/var/Documents/Inbox/Week%204.md');
+  const share = createNativeShare();
+  await share.getSharedPayloads();
+
+  await share.clearSharedPayloads();
+
+  expect(await nativeFileStorage.listFiles('Inbox')).toEqual(
+    Platform.select({ ios: [], android: ['Inbox/Week 4.md'] }),
+  );
 });
 
 it('reads a file that starts a new activity in the running process', async () => {

@@ -12,7 +12,7 @@ import type { SharedPayload, ShareService } from '@/services/ShareService';
 
 import { resolveUri } from './filePaths';
 import { isFileUrl, isShareUrl, subscribeToIncomingUrls, takePendingUrl } from './incomingUrls';
-import { deleteIfPresent } from './nativeFileStorage';
+import { nativeFileStorage } from './nativeFileStorage';
 
 function createFilePayload(uri: string, mimeType: string | null): SharedPayload {
   const file = new File(uri);
@@ -34,6 +34,13 @@ function convertPayload({
   // Android labels a text file, such as Markdown, as text, with its URI as the value.
   if (shareType === 'text' && !value.startsWith('content://')) return { kind: 'text', text: value };
   return createFilePayload(value, mimeType);
+}
+
+/** iOS copies an opened file into the app's Inbox. On Android, `uri` is the original. */
+async function deleteInboxCopy(uri: string): Promise<void> {
+  if (Platform.OS !== 'ios' || !uri.includes('/Documents/Inbox/')) return;
+  // `uri` starts with /private, so `deleteAsync` would reject it as outside the app's directories.
+  await nativeFileStorage.deleteFile(`Inbox/${new File(uri).name}`);
 }
 
 export function createNativeShare(): ShareService {
@@ -61,11 +68,7 @@ export function createNativeShare(): ShareService {
         clearReadPayloads = undefined;
         const isOverwritten = JSON.stringify(getSharedPayloads()) !== JSON.stringify(payloads);
         if (payloads.length > 0 && !isOverwritten) clearSharedPayloads();
-        for (const uri of openedFileUris.splice(0, openedFileCount)) {
-          // iOS copies an opened file into the app's Inbox. On Android, `uri` is the original.
-          if (uri.includes('/Documents/Inbox/') && Platform.OS === 'ios')
-            await deleteIfPresent(uri);
-        }
+        for (const uri of openedFileUris.splice(0, openedFileCount)) await deleteInboxCopy(uri);
       };
       return [
         ...payloads.map(convertPayload),
