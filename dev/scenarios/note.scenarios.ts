@@ -132,7 +132,7 @@ export const scenarios: ScenarioMap = {
   'note-grouped-chart': createCognitionScenario(GROUPED_CHART),
   'note-chart-with-total': createCognitionScenario(CHART_WITH_TOTAL),
   'note-text-table': createCognitionScenario(THEORIST_TABLE),
-  'note-pictures': async (context) => {
+  'note-images': async (context) => {
     await seedNoteWithAssets(context);
     await seedImage(context, 'ECON201', '2027-01-11', 'Production frontier', [
       'M190 250Q860 260 930 670',
@@ -142,7 +142,7 @@ export const scenarios: ScenarioMap = {
     await seedImage(context, 'ECON201', '2027-01-25', 'Equilibrium', [FALLING_CURVE, RISING_CURVE]);
     await seedImage(context, 'STAT210', '2027-01-18', 'Sample means', [BELL_CURVE]);
   },
-  'note-missing-picture': async (context) => {
+  'note-missing-image': async (context) => {
     const image = await seedNoteWithAssets(context);
     await context.services.fileStorage.deleteFile(image.path);
   },

@@ -75,7 +75,7 @@ export async function setGradeItemDeletedAt(
 }
 
 /** Includes a deleted item. */
-export async function findSourceId(
+export async function findGradeItemSourceId(
   executor: QueryExecutor,
   itemId: string,
 ): Promise<string | null> {
@@ -83,7 +83,7 @@ export async function findSourceId(
   return item?.sourceId ?? null;
 }
 
-export async function deleteSourceItem(
+export async function deleteSourceGradeItem(
   executor: QueryExecutor,
   sourceId: string,
   deletedAt: Date,

@@ -171,6 +171,8 @@ export const noteTypographyQuery = defineQuery([notes], ({ database }, noteKey: 
 
 export const noteSummaryQuery = defineQuery(
   NOTE_SUMMARY_TABLES,
-  async ({ database }, { weekId, moduleId }: NoteKey) =>
-    (await listWeekNotes(database, weekId)).find((note) => note.moduleId === moduleId),
+  async ({ database }, noteKey: NoteKey) => {
+    const [summary] = await listNoteSummaries(database, buildMatchesNoteKey(noteKey));
+    return summary;
+  },
 );

@@ -241,7 +241,7 @@ test.describe('a drawing with a line', () => {
 
 test('keeps ink dark over a reused image in dark mode', async ({ page, openScenario }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  await openScenario('note-pictures,plus');
+  await openScenario('note-images,plus');
   await openDrawing(page);
   await pressExactButtons(page, 'Reuse picture', /Week 3/);
   await selectThickPen(page);

@@ -4,7 +4,8 @@ import { getEditor, getEditorFrame, openNote, selectRadio } from '../support/not
 import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
-const getCard = (page, moduleTitle) => page.getByRole('button', { name: `${moduleTitle} note` });
+const getModuleCard = (page, moduleTitle) =>
+  page.getByRole('button', { name: `${moduleTitle} note` });
 
 /** Waits for the page to take the focus back from a control, which it does after the command. */
 async function typeText(page, text) {
@@ -72,13 +73,13 @@ test.describe('a new note', () => {
     await getEditor(page).click();
   });
 
-  test('keeps formatted text through going back at once and a reload', async ({ page }) => {
+  test('stores formatted text typed just before going back', async ({ page }) => {
     await typeText(page, 'Memory is ');
     await pressExactButtons(page, 'Highlight');
     await selectRadio(page, 'Green');
     await typeText(page, 'limited');
     await pressExactButtons(page, 'Back');
-    await expect(getCard(page, 'Cognition')).toContainText('Memory is limited');
+    await expect(getModuleCard(page, 'Cognition')).toContainText('Memory is limited');
     // The preview copies its in-memory files to IndexedDB after a short delay.
     await page.waitForTimeout(1500);
 
@@ -190,11 +191,11 @@ test.describe('a written note', () => {
 
   test('is restored by Undo after deletion', async ({ page }) => {
     await pressExactButtons(page, 'More', 'Delete note');
-    await expect(getCard(page, 'Microeconomics')).toContainText('Start this note');
+    await expect(getModuleCard(page, 'Microeconomics')).toContainText('Start this note');
 
     await pressExactButtons(page, 'Undo');
 
-    await expect(getCard(page, 'Microeconomics')).toContainText('Elasticity');
+    await expect(getModuleCard(page, 'Microeconomics')).toContainText('Elasticity');
   });
 
   test('stays open when it moves to another module', async ({ page }) => {
@@ -222,7 +223,7 @@ test.describe('a written note', () => {
 });
 
 test('reuses an image from an earlier week', async ({ page, openScenario }) => {
-  await openScenario('note-pictures');
+  await openScenario('note-images');
   await openNote(page, 'Statistics');
   await getEditor(page).focus();
 
@@ -246,7 +247,7 @@ test('opens the current class’s note with the caret at its end', async ({ page
 });
 
 test('zooms an image in the viewer', async ({ page, openScenario }) => {
-  await openScenario('note-pictures');
+  await openScenario('note-images');
   await openNote(page, 'Cognition');
   await getEditor(page).locator('.image').click();
 
@@ -257,7 +258,7 @@ test('zooms an image in the viewer', async ({ page, openScenario }) => {
 });
 
 test('offers the system viewer for a damaged PDF', async ({ page, openScenario }) => {
-  await openScenario('note-pictures');
+  await openScenario('note-images');
   await openNote(page, 'Cognition');
 
   await getEditor(page).getByText('Lecture 4 slides.pdf').click();

@@ -48,10 +48,10 @@ defineScreenStates('pad', [
     await selectRadio(page, 'Scroll and zoom');
     await pressExactButtons(page, 'Zoom in', 'Zoom in');
   }),
-  buildState('reuse-picture', 'note-pictures,plus', (page) =>
+  buildState('reuse-picture', 'note-images,plus', (page) =>
     pressExactButtons(page, 'Reuse picture'),
   ),
-  buildState('annotated-picture', 'note-pictures,plus', async (page) => {
+  buildState('annotated-picture', 'note-images,plus', async (page) => {
     await pressExactButtons(page, 'Reuse picture', /Week 3/);
     await selectRadio(page, 'Pen');
     await dragThrough(page, '200,250 330,280 400,400 390,600');

@@ -101,20 +101,20 @@ defineScreenStates('note', [
     selectChart(page, 'Histogram'),
   ),
   buildState('chart-refused', 'note-text-table', 'Cognition', (page) => selectChart(page, 'Bar')),
-  buildState('picture', 'note-pictures', 'Cognition'),
-  buildState('picture-viewer', 'note-pictures', 'Cognition', openImage),
-  buildState('picture-deleted', 'note-pictures', 'Cognition', async (page) => {
+  buildState('picture', 'note-images', 'Cognition'),
+  buildState('picture-viewer', 'note-images', 'Cognition', openImage),
+  buildState('picture-deleted', 'note-images', 'Cognition', async (page) => {
     await openImage(page);
     await page.getByRole('button', { name: 'Share picture' }).waitFor();
     await pressExactButtons(page, 'Back', 'Delete picture');
   }),
-  buildState('pdf-selected', 'note-pictures', 'Cognition', async (page) => {
+  buildState('pdf-selected', 'note-images', 'Cognition', async (page) => {
     await getEditor(page).locator('.attachment').click();
     await pressExactButtons(page, 'Close PDF');
   }),
-  buildState('picture-missing', 'note-missing-picture', 'Cognition'),
-  buildState('picture-missing-viewer', 'note-missing-picture', 'Cognition', openImage),
-  buildState('reuse-picture', 'note-pictures', 'Microeconomics', async (page) => {
+  buildState('picture-missing', 'note-missing-image', 'Cognition'),
+  buildState('picture-missing-viewer', 'note-missing-image', 'Cognition', openImage),
+  buildState('reuse-picture', 'note-images', 'Microeconomics', async (page) => {
     await getEditor(page).focus();
     await pressExactButtons(page, 'Insert', 'Reuse picture');
   }),

@@ -1,10 +1,10 @@
 import type { QueryExecutor } from '@/database/Database';
 import {
   deleteOccurrenceGrade,
-  deleteSourceItem,
+  deleteSourceGradeItem,
   findGrade,
+  findGradeItemSourceId,
   findPartGrade,
-  findSourceId,
   getCreditsByModuleId,
   listGradeItems,
   setGradeDeletedAt,
@@ -82,9 +82,9 @@ export function restoreGradeItem(
 ): Promise<void> {
   const now = services.clock.getCurrentTime();
   return database.runTransaction(async (transaction) => {
-    const sourceId = await findSourceId(transaction, itemId);
+    const sourceId = await findGradeItemSourceId(transaction, itemId);
     if (sourceId !== null) {
-      await deleteSourceItem(transaction, sourceId, now);
+      await deleteSourceGradeItem(transaction, sourceId, now);
       await deleteOccurrenceGrade(transaction, sourceId, now);
     }
     await setGradeItemDeletedAt(transaction, itemId, null);
@@ -99,7 +99,8 @@ export function restoreGrade({ database, services }: AppContext, gradeId: string
     if (!grade) return;
     const newerGrade = await findPartGrade(transaction, grade);
     if (newerGrade) await setGradeDeletedAt(transaction, newerGrade.id, now);
-    if (grade.occurrenceId !== null) await deleteSourceItem(transaction, grade.occurrenceId, now);
+    if (grade.occurrenceId !== null)
+      await deleteSourceGradeItem(transaction, grade.occurrenceId, now);
     await setGradeDeletedAt(transaction, gradeId, null);
   });
 }

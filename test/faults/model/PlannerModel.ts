@@ -8,9 +8,9 @@ function getUniqueKey({ todoId, sourceId, gradeItemId, occurrenceId }) {
 }
 
 /**
- * The expected fields of every exam, assignment and plan, by id. A plan has the `todoId` of its
- * assignment, and `stepStates` by the title of each step. A step or term has a record only while it
- * is deleted. A record is replaced, never mutated.
+ * The expected fields of every row outside a note, such as an exam, grade or calendar link, by id.
+ * A plan has the `todoId` of its assignment, and `stepStates` by the title of each step. A step or
+ * term has a record only while it is deleted. A record is replaced, never mutated.
  */
 export class PlannerModel {
   #records;
@@ -98,7 +98,7 @@ export class PlannerModel {
     for (const id of this.#listChildIds(sourceId)) this.updateRecord(id, { moduleId: targetId });
   }
 
-  /** Also purges a module's exams and assignments, and an assignment's plans. */
+  /** Also purges the record's children and the records that were deleted with it. */
   purgeRecord(id) {
     this.#records.delete(id);
     for (const childId of this.#listChildIds(id)) this.purgeRecord(childId);

@@ -27,8 +27,8 @@ const FEEDS = [
   [...buildLawEvents(), ...buildWeeklyEvents('STAT210 Statistics Lecture', '2027-01-18T10:00', 8)],
 ];
 
-/** The app refuses overlapping terms. */
-function ignoreRefusal(error) {
+/** `saveTerm` rejects overlapping terms with a `UserFacingError`. */
+function ignoreUserFacingError(error) {
   if (!(error instanceof UserFacingError)) throw error;
 }
 
@@ -63,7 +63,7 @@ export const timetableOperations = {
   async addTerm(simulation) {
     const startDate = simulation.chooseFrom(['2027-01-18', '2027-04-19', '2027-09-27']);
     const term = buildTerm(startDate, 8, { id: simulation.createToken() });
-    await saveTerm(simulation.context, term).catch(ignoreRefusal);
+    await saveTerm(simulation.context, term).catch(ignoreUserFacingError);
   },
 
   async editTerm(simulation) {
@@ -71,7 +71,7 @@ export const timetableOperations = {
       ...(await chooseTerm(simulation)),
       startDate: simulation.chooseFrom(['2026-09-21', '2026-10-05', '2026-11-02', '2027-01-11']),
       weekCount: simulation.chooseFrom([1, 4, 12]),
-    }).catch(ignoreRefusal);
+    }).catch(ignoreUserFacingError);
   },
 
   async deleteTerm(simulation) {
