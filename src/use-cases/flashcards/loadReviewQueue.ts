@@ -34,6 +34,13 @@ export async function listScopeRanges(
   return [await getCurrentTermRange(executor, toCalendarDate(now)), ...exams];
 }
 
+/** An exam spreads the final reviews of all its modules together, including those outside `ranges`. */
+function listPlannedModuleIds(ranges: readonly NoteRange[], exams: readonly ExamRange[]): string[] {
+  const moduleIds = listModuleIds(ranges);
+  const relatedExams = exams.filter((exam) => exam.moduleIds.some((id) => moduleIds.includes(id)));
+  return listModuleIds([...ranges, ...relatedExams]);
+}
+
 export async function loadReviewQueue(
   { database, services }: AppContext,
   { scope, addedIds }: ReviewRequest,
@@ -41,7 +48,7 @@ export async function loadReviewQueue(
   const now = services.clock.getCurrentTime();
   const exams = await listExamRanges(database, now);
   const ranges = await listScopeRanges(database, scope, exams, now);
-  const notes = await listFlashcardSummaries(database, listModuleIds(ranges));
+  const notes = await listFlashcardSummaries(database, listPlannedModuleIds(ranges, exams));
   return runInTimeSlices(buildReviewQueue({ notes, exams, ranges, addedIds }, now));
 }
 

@@ -13,7 +13,11 @@ import { replayReviewLog } from '@/domain/flashcards/scheduler';
 import { editNote } from '@dev/scenarios/editNote';
 import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtures';
 import { createTestContext } from '@test/support/createTestContext';
-import { listAllFlashcards, parseWithFlashcardIds } from '@test/support/flashcardFixtures';
+import {
+  buildClozeMarkdown,
+  listAllFlashcards,
+  parseWithFlashcardIds,
+} from '@test/support/flashcardFixtures';
 import {
   createNoteTestContext,
   ECONOMICS_KEY,
@@ -202,6 +206,19 @@ describe('the daily review of a module in no current term', () => {
 
     expect(await countDue()).toBe(0);
   });
+});
+
+it('plans a module’s final reviews together with the other modules of its exam', async () => {
+  await editNote(context, ECONOMICS_KEY, parseMarkdown(buildClozeMarkdown(60)));
+  await editNote(context, LAW_KEY, parseMarkdown(buildClozeMarkdown(60)));
+  await saveLawExam(new Date(2027, 4, 10, 12));
+  const coverage = { extraModuleIds: ['economics'], firstWeekId: null, lastWeekId: null };
+  await setExamCoverage(context.database, 'exam', coverage);
+
+  const scope = createModuleRange('economics');
+  const { flashcards } = await loadReviewQueue(context, { scope, addedIds: [] });
+
+  expect(flashcards[0].deadline.finalReviewDate).toBe('2027-05-07');
 });
 
 describe('progress', () => {
