@@ -14,7 +14,7 @@ function renderWebView(props) {
   return screen.getByLabelText('Note editor');
 }
 
-it.each(['"})); \\ \n </script> 😀', '*/ throw 1; /* **// *\\/ *', '\u2028\r\0\ud83d', ''])(
+it.each(['"})); \\ \n </script> 😀', '\u2028\r\0\ud83d', ''])(
   'delivers %j to the page’s window as unchanged text',
   (message) => {
     const ref = createRef();

@@ -4,8 +4,6 @@ import { WebView } from 'react-native-webview';
 
 import type { WebViewHostProps } from '@/services/WebViewHost';
 
-import { createMessageScript } from './createMessageScript';
-
 // The library opens a URL outside this list in the browser. With "*" it asks `isPageUrl` instead.
 const ORIGIN_ALLOWLIST = ['*'];
 
@@ -33,7 +31,11 @@ export function NativeWebViewHost({
     ref,
     () => ({
       // WebView.postMessage dispatches on `document` on Android, where `window` does not see it.
-      postMessage: (message) => webViewRef.current?.injectJavaScript(createMessageScript(message)),
+      postMessage(message) {
+        webViewRef.current?.injectJavaScript(
+          `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: message })}));`,
+        );
+      },
       requestFocus() {
         // Android opens the keyboard only for a native input, which then passes the focus on.
         if (Platform.OS === 'android') keyboardInputRef.current?.focus();

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { createMessageScript } from '@/adapters/createMessageScript';
 import { DOCUMENT_READER_PAGE_HTML } from '@/generated/documentReaderPage';
 import type { DocumentReader, ReaderPage } from '@/use-cases/document-reader/DocumentReader';
 
@@ -15,7 +14,7 @@ export async function connectReaderPage(
   const session = await page.context().newCDPSession(page);
   const readerPage: ReaderPage = {
     postMessage(data) {
-      const expression = createMessageScript(data);
+      const expression = `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`;
       // As in a WebView, a message to a page that has closed is lost.
       void Promise.allSettled([session.send('Runtime.evaluate', { expression })]);
     },
