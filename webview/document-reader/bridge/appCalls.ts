@@ -11,8 +11,8 @@ export interface ByteSource {
   slice(start: number, end: number): Uint8Array<ArrayBuffer> | Promise<Uint8Array<ArrayBuffer>>;
 }
 
-/** Receives the size of each chunk after its transfer. */
-type ChunkListener = (byteCount: number) => void;
+/** Receives the number of bytes that have just been processed. */
+export type ByteCountListener = (byteCount: number) => void;
 
 interface ChunkRead {
   offset: number;
@@ -72,7 +72,7 @@ function createChunkReader(path: string): (offset: number, target: Uint8Array) =
 
 export function openFile(
   { path, byteCount: length }: ReaderFile,
-  onChunk?: ChunkListener,
+  onChunk?: ByteCountListener,
 ): ByteSource {
   const readChunk = createChunkReader(path);
   return {
@@ -89,7 +89,7 @@ export function openFile(
   };
 }
 
-export async function writeOutput(bytes: Uint8Array, onChunk: ChunkListener): Promise<void> {
+export async function writeOutput(bytes: Uint8Array, onChunk: ByteCountListener): Promise<void> {
   for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTE_COUNT) {
     const chunk = bytes.subarray(offset, offset + MAX_CHUNK_BYTE_COUNT);
     await callApp({ method: 'appendOutput', base64: btoa(strFromU8(chunk, true)) });

@@ -14,14 +14,11 @@ import { createPdfLayout } from '@/domain/pdf/pdfLayout';
 import { getCachedDocument } from './documentCache';
 import { drawPageInk } from './drawPageInk';
 import { getFittedViewport, measurePages } from './pageGeometry';
-import { openFile, postEvent, writeOutput } from '../bridge/appCalls';
-
-/** Receives the number of input bytes that have just been processed. */
-type ProgressListener = (byteCount: number) => void;
+import { type ByteCountListener, openFile, postEvent, writeOutput } from '../bridge/appCalls';
 
 async function loadPart(
   { file, inkFile }: PdfPart,
-  onProgress: ProgressListener,
+  onProgress: ByteCountListener,
 ): Promise<PDFDocument> {
   const readFile = async (input: ReaderFile): Promise<Uint8Array> =>
     openFile(input, onProgress).slice(0, input.byteCount);
