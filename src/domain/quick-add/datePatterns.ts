@@ -7,7 +7,7 @@ export const MONTH_SOURCE =
 export const TIME_SOURCE =
   '(?:(?:at|by|@) ?\\d|\\d{1,2}(?::\\d\\d| ?[ap]m\\b)|(?:at |by |12 ?)?(?:noon|midday|midnight)\\b)';
 /** A lookahead for a time, or for nothing but punctuation and masked text up to the end. */
-export const PHRASE_END_SOURCE = `(?=\\W*$|\\W+${TIME_SOURCE}|\\s+for\\s+\\|+$)`;
+export const PHRASE_END_SOURCE = `(?=\\W*$|\\W+${TIME_SOURCE}|@\\d|\\s+for\\s+\\|+$)`;
 export const TIME_UNIT_SOURCE =
   '(?:[smhdwy]|(?:sec|second|min|minute|hr|hour|day|week|month|quarter|yr|year)s?)';
 export const DURATION_UNIT_SOURCE =

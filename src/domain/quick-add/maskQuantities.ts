@@ -5,7 +5,8 @@ import {
   PLURAL_NOUN_SOURCE,
   WEEKDAY_SOURCE,
 } from './datePatterns';
-import { maskMatches } from './textRange';
+import { markFourDigitTimes } from './normalizeTimes';
+import { createRange, maskMatches, maskRange } from './textRange';
 
 /** A lookbehind that excludes the last part of "14:00", "26/2", "law204" and "@1400hrs". */
 const NUMBER_START_SOURCE = '(?<![\\w@]|\\d[-:./])';
@@ -39,10 +40,26 @@ const ROUND_NUMBER_PATTERN = new RegExp(
   `(?<!(?:\\b(?:at|by)|@)\\s+)${NUMBER_START_SOURCE}[1-9]\\d{0,2}[05]0\\b(?![-–]\\d| ?[ap]m\\b|[\\s-]*(?:${MEASURE_UNIT_SOURCE}|${DURATION_UNIT_SOURCE}|${PLURAL_NOUN_SOURCE}))`,
   'gi',
 );
+/** "2000 words", "2k-word" or "1500w" */
+const STATED_WORD_COUNT_PATTERN = /\dk?[\s-]*(?:words?|wds|wc)\b|\d{3}w\b/i;
+/** "4pm", "14:00", "noon" or "at 4" */
+const STATED_TIME_PATTERN = /\d ?[ap]\.?m\b|\d:\d\d|\b(?:noon|midday|midnight|at \d)/i;
+/** Most word limits are a multiple of this. */
+const WORD_LIMIT_STEP = 500;
 
-/** Masks "1500" in "essay fri 1500", which may be a word count as well as a time or a year. */
+/** Returns whether `digits`, at `index` of `text`, are more likely a time than a word count. */
+function isLikelyTime(text: string, digits: string, index: number): boolean {
+  if (markFourDigitTimes(text)[index - 1] !== '@' || STATED_TIME_PATTERN.test(text)) return false;
+  return Number(digits) % WORD_LIMIT_STEP !== 0 || STATED_WORD_COUNT_PATTERN.test(text);
+}
+
+/** Masks the word count in "essay fri 1500", but not the time in "essay fri 1400". */
 export function maskWordCounts(text: string): string {
-  return WRITTEN_WORK_PATTERN.test(text) ? maskMatches(text, ROUND_NUMBER_PATTERN) : text;
+  if (!WRITTEN_WORK_PATTERN.test(text)) return text;
+  return [...text.matchAll(ROUND_NUMBER_PATTERN)]
+    .filter((match) => !isLikelyTime(text, match[0], match.index))
+    .map((match) => createRange(match.index, match[0]))
+    .reduce(maskRange, text);
 }
 
 /** "30" in "5 march 30", with a plural after it, unless it starts a time or abbreviates `years`. */
