@@ -19,6 +19,8 @@ it.each([
 it.each([
   ['Reading quiz 3', 'task'],
   ['Essay 1', 'assignment'],
+  ['Problem question – 25%', 'assignment'],
+  ['Moot bundle', 'assignment'],
   ['Read chapter 4', 'reading'],
 ])('infers that "%s" has the type %s', (title, expected) => {
   expect(inferDeadlineType(title)).toBe(expected);

@@ -26,7 +26,8 @@ const SHORT_TASK_WORDS =
 const READING_WORDS = createWordList('read, reading, readings');
 const ASSIGNMENT_WORDS = createWordList(
   `presentation, lab, laboratory, exam, midterm, thesis, submission, deliverable, deliverables
-  assessment, summative, poster, case note, case study, literature review, skeleton argument`,
+  assessment, summative, poster, case note, case study, literature review, skeleton argument
+  problem question, moot`,
 );
 const MIN_TRUNCATED_TITLE_LENGTH = 8;
 /** Shorter words are labels, such as the "B" of "Week 1B". */

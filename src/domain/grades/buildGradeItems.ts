@@ -11,6 +11,7 @@ import {
 import { toCalendarDate } from '../calendar/calendarDate';
 import { groupByKey } from '../collections';
 import type { Exam } from '../exams/exam';
+import { parseTitleWeight } from '../todos/parseTitleWeight';
 import type { Todo } from '../todos/todo';
 
 export interface SourceRecords {
@@ -80,7 +81,7 @@ export function buildGradeItems(
   });
 }
 
-/** Returns the assignments, series and exams that have a module and none of `items`. */
+/** Returns the assessed to-dos, series and exams that have a module and none of `items`. */
 export function listUnweightedSources(
   records: SourceRecords,
   series: readonly Pick<Todo, 'id' | 'title' | 'moduleId'>[],
@@ -101,8 +102,9 @@ export function listUnweightedSources(
     });
   }
 
-  const assignments = records.todos.filter(
-    ({ type, seriesId }) => type === 'assignment' && seriesId === null,
+  const assessedTodos = records.todos.filter(
+    ({ type, title, seriesId }) =>
+      seriesId === null && (type === 'assignment' || parseTitleWeight(title) !== undefined),
   );
   const exams = records.exams.map(({ id, name, module }) => ({
     id,
@@ -112,6 +114,6 @@ export function listUnweightedSources(
   return [
     ...createSources('exam', exams),
     ...createSources('series', series),
-    ...createSources('todo', assignments),
+    ...createSources('todo', assessedTodos),
   ];
 }

@@ -2,6 +2,7 @@ import type { EditableGradeItem, GradeItemInput, GradePart, GradeSource, Score }
 import type { CalendarDate } from '../calendar/calendarDate';
 import { convertDigitsToAscii } from '../text/convertDigitsToAscii';
 import { collapseWhitespace } from '../text/normalizeText';
+import { parseTitleWeight } from '../todos/parseTitleWeight';
 
 export type ParseResult<Value> =
   { value: Value; errorMessage?: undefined } | { value?: undefined; errorMessage: string };
@@ -33,12 +34,6 @@ const DECIMAL_PATTERN = /^(\d{1,4}\.?|\d{0,4}\.\d{1,2})$/;
 const DECIMAL_SEPARATOR_PATTERN = /[,\u066b]/;
 /** Matches the end of "64 %". */
 const PERCENT_SUFFIX_PATTERN = /%\s*$/;
-/**
- * Captures the number in "Essay (40%)", "Quiz [12,5 % of grade]", "Report worth 30% overall" and
- * "Essay 40%", but not in "Is 2% inflation right?".
- */
-const TITLE_WEIGHT_PATTERN =
-  /(?:[([]|\b(?:worth|weight|weighting):?)\s*([\d.,]+)\s*%|(?:^|\s)([\d.,]+)\s*%$/i;
 
 function parseDecimal(text: string): number | null {
   const normalizedText = convertDigitsToAscii(text).trim().replace(DECIMAL_SEPARATOR_PATTERN, '.');
@@ -89,12 +84,6 @@ export function parseBoundaries(texts: readonly string[]): ParseResult<number>[]
       ? { errorMessage: `This must be lower than the ${higherBoundary} above.` }
       : result;
   });
-}
-
-function parseTitleWeight(title: string): number | undefined {
-  const [, labelledText, trailingText] =
-    TITLE_WEIGHT_PATTERN.exec(convertDigitsToAscii(title)) ?? [];
-  return parsePercentage(labelledText ?? trailingText ?? '').value;
 }
 
 /** Returns whether the work's date has passed or its title states a weight. */

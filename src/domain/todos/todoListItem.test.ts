@@ -1,6 +1,6 @@
-import { buildTodoListItem } from '@test/support/buildTodo';
+import { buildTodo, buildTodoListItem } from '@test/support/buildTodo';
 
-import { getTodoLabels } from './todoListItem';
+import { buildTodoListItems, getTodoLabels } from './todoListItem';
 import { createDateFormatter } from '../text/dateFormatter';
 
 const NOW = new Date(2027, 1, 3, 10, 24);
@@ -36,4 +36,16 @@ describe('getTodoLabels', () => {
   it('gives a completed item no label', () => {
     expect(getLabels({ dueDate: '2027-02-02', completedAt: NOW }).dueLabel).toBeNull();
   });
+});
+
+it('marks a to-do as weighted if only its title states the weight', () => {
+  const items = buildTodoListItems({
+    todos: [buildTodo({ title: 'Quiz (2%)' })],
+    steps: [],
+    modules: [],
+    progressByTodoId: new Map(),
+    weightsByTodoId: new Map(),
+  });
+
+  expect(items).toMatchObject([{ isWeighted: true }]);
 });

@@ -1,4 +1,5 @@
 import { formatExamCountdown, formatShortDeadline, isOverdue } from './deadline';
+import { parseTitleWeight } from './parseTitleWeight';
 import { type Deadline, type Todo, TODO_TYPE_LABELS, type TodoType } from './todo';
 import { addCalendarDays, toCalendarDate } from '../calendar/calendarDate';
 import type { Module } from '../modules/module';
@@ -62,7 +63,7 @@ export function buildTodoListItems(sources: {
       ]),
       module: modulesById.get(todo.moduleId) ?? null,
       planId: progress?.planId ?? null,
-      isWeighted: weight !== undefined,
+      isWeighted: (weight ?? parseTitleWeight(todo.title)) !== undefined,
     };
   });
   const stepItems = sources.steps.map((step): TodoListItem => ({

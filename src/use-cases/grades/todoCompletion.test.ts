@@ -20,6 +20,14 @@ it('completes a to-do that is graded', async () => {
   expect(await listOpenIds()).toEqual([]);
 });
 
+it('accepts a grade for a task whose title states a weight', async () => {
+  const task = buildTodo({ type: 'task', title: 'Quiz (10%)', moduleId: 'law' });
+
+  await saveGrade(context, await addTodo(context, task), 64);
+
+  expect(await listOpenIds()).toEqual([]);
+});
+
 it('completes only the graded occurrence of a series', async () => {
   const [firstId, ...laterIds] = (await addSeries(context)).map(({ id }) => id);
 
