@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import type { AppContext } from '@/use-cases/AppContext';
 import { downloadCalendarLink } from '@/use-cases/calendar-links/downloadCalendarLink';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 
 const PURPOSE_TEXTS: Record<LinkPurpose, { title: string; instruction: string }> = {
   timetable: {
@@ -33,7 +34,7 @@ interface CalendarLinkSheetProps {
   /** A link from another app, which fills the field. */
   sharedUrl?: string;
   /** Receives a valid download. The sheet shows a rejection, and otherwise closes. */
-  onSubmit: (context: AppContext, link: DownloadedLink) => unknown;
+  onSubmit: (context: AppContext, link: DownloadedLink, task: TaskOptions) => unknown;
   onClose: () => void;
   /** Shown above the field. */
   children?: ReactNode;
@@ -58,7 +59,7 @@ export function CalendarLinkSheet({
     async (context, task, pastedText: string) => {
       setError(null);
       const link = await downloadCalendarLink(context, pastedText, task);
-      await onSubmit(context, link);
+      await onSubmit(context, link, { signal: task.signal });
       onClose();
     },
     { onError: setError },

@@ -111,7 +111,9 @@ export function DeadlineSourcesScreen(): ReactElement {
       {openSheet === 'link' && (
         <CalendarLinkSheet
           purpose="deadlines"
-          onSubmit={async (context, link) => reviewFeeds(await connectDeadlineLink(context, link))}
+          onSubmit={async (context, link, task) =>
+            reviewFeeds(await connectDeadlineLink(context, link, task))
+          }
           onClose={closeSheet}
         />
       )}

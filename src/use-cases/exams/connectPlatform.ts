@@ -60,8 +60,9 @@ async function detectRequiredFeeds(
 export async function connectDeadlineLink(
   context: AppContext,
   link: DownloadedLink,
+  task?: TaskOptions,
 ): Promise<AssessmentFeed[]> {
-  const feeds = await detectFeeds(link.calendar.events);
+  const feeds = await detectFeeds(link.calendar.events, task);
   await addCalendarLink(context, link, { purpose: 'deadlines' });
   return feeds;
 }

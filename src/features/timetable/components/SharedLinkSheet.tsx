@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import type { AppContext } from '@/use-cases/AppContext';
 import { connectDeadlineLink } from '@/use-cases/exams/connectPlatform';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 import { addTimetableLink } from '@/use-cases/timetable/syncTimetable';
 
 import { useImportResultHandler } from '../hooks/useImportResultHandler';
@@ -28,9 +29,13 @@ export function SharedLinkSheet({ sharedLink, onClose }: SharedLinkSheetProps): 
   const showImportResult = useImportResultHandler('Link added');
   const [purpose, setPurpose] = useState<LinkPurpose>('timetable');
 
-  async function addLink(context: AppContext, link: DownloadedLink): Promise<void> {
+  async function addLink(
+    context: AppContext,
+    link: DownloadedLink,
+    task: TaskOptions,
+  ): Promise<void> {
     if (purpose === 'timetable') return showImportResult(await addTimetableLink(context, link));
-    await connectDeadlineLink(context, link);
+    await connectDeadlineLink(context, link, task);
     showImportResult(null);
   }
 
