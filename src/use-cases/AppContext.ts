@@ -32,7 +32,7 @@ export interface AppContext {
   deadlineLinkCache: DetectionCache<PlatformSource[]>;
   calendarLinkSync: Sync<CalendarLinkSyncState> & {
     /** By URL. */
-    parsedCopies: Map<string, { icsText: string; utcOffset: number; calendar: IcsCalendar }>;
+    parsedCopies: Map<string, { icsText: string; timeZoneKey: string; calendar: IcsCalendar }>;
   };
   reminderSync: {
     mutex: Mutex;

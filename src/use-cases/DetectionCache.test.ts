@@ -31,6 +31,13 @@ it('computes again in another time zone', async () => {
   expect(await readAfterRestart('feed')).toEqual(NEW_RESULT);
 });
 
+it('computes again once Date adopts the zone that the device already reports', async () => {
+  services.deviceSettings.getTimeZone = () => 'Europe/London';
+  setTimeZone('Asia/Tokyo');
+
+  expect(await readAfterRestart('feed')).toEqual(NEW_RESULT);
+});
+
 it('computes again in another version of the app', async () => {
   services.configuration = { ...services.configuration, version: '99.0.0' };
 

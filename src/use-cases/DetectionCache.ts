@@ -1,6 +1,8 @@
 import { CACHE_DIRECTORY } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 
+import { getTimeZoneKey } from './getTimeZoneKey';
+
 const DATE_FIELD_NAMES = new Set(['startsAt', 'endsAt']);
 
 function reviveDate(fieldName: string, value: unknown): unknown {
@@ -25,8 +27,8 @@ export class DetectionCache<Result> {
 
   /** Calls `computeResult` unless `inputs`, the app's version and the time zone are unchanged. */
   async getOrCompute(inputs: unknown, computeResult: () => Promise<Result>): Promise<Result> {
-    const { configuration, deviceSettings } = this.services;
-    const key = JSON.stringify([configuration.version, deviceSettings.getTimeZone(), inputs]);
+    const { version } = this.services.configuration;
+    const key = JSON.stringify([version, getTimeZoneKey(this.services), inputs]);
     if (this.entry?.key === key) return this.entry.result;
 
     const storedResult = await this.readResult(key).catch(this.reportFileError);

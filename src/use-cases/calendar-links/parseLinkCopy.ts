@@ -4,11 +4,8 @@ import { type IcsCalendar, parseIcsCalendarInSteps } from '@/domain/timetable/ic
 import type { DownloadResponse } from '@/services/DownloadService';
 
 import type { AppContext } from '../AppContext';
+import { getTimeZoneKey } from '../getTimeZoneKey';
 import { runInTimeSlices, type TaskOptions } from '../runInTimeSlices';
-
-function getUtcOffset({ services }: AppContext): number {
-  return services.clock.getCurrentTime().getTimezoneOffset();
-}
 
 /** Rejects with `CalendarLinkError` unless `response` is a calendar, which `parseLinkCopy` then reuses. */
 export async function parseDownload(
@@ -17,23 +14,23 @@ export async function parseDownload(
   response: DownloadResponse,
   task?: TaskOptions,
 ): Promise<IcsCalendar> {
-  const utcOffset = getUtcOffset(context);
+  const timeZoneKey = getTimeZoneKey(context.services);
   const calendar = await runInTimeSlices(parseLinkResponse(response), task);
-  context.calendarLinkSync.parsedCopies.set(url, { icsText: response.text, utcOffset, calendar });
+  context.calendarLinkSync.parsedCopies.set(url, { icsText: response.text, timeZoneKey, calendar });
   return calendar;
 }
 
-/** Floating times are parsed in the device's time zone, so a new offset invalidates the cache. */
+/** Floating times are parsed in the device's time zone, so a new zone invalidates the cache. */
 export async function parseLinkCopy(
   context: AppContext,
   { url, icsText }: LinkCopy,
   task?: TaskOptions,
 ): Promise<IcsCalendar> {
   const { parsedCopies } = context.calendarLinkSync;
-  const utcOffset = getUtcOffset(context);
+  const timeZoneKey = getTimeZoneKey(context.services);
   const cached = parsedCopies.get(url);
-  if (cached?.icsText === icsText && cached.utcOffset === utcOffset) return cached.calendar;
+  if (cached?.icsText === icsText && cached.timeZoneKey === timeZoneKey) return cached.calendar;
   const calendar = await runInTimeSlices(parseIcsCalendarInSteps(icsText), task);
-  parsedCopies.set(url, { icsText, utcOffset, calendar });
+  parsedCopies.set(url, { icsText, timeZoneKey, calendar });
   return calendar;
 }

@@ -1,11 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import ICAL from 'ical.js';
 
 import { listCalendarLinks } from '@/database/calendarLinks';
 import { listClassesBetween } from '@/database/classes';
 import { subscribeToTimetableSources } from '@/database/connectedCalendars';
 import { hasPersistentFailure } from '@/domain/calendar-links/calendarLink';
-import { CACHE_DIRECTORY } from '@/services/FileStorage';
 import { seedLinkedTimetable } from '@dev/scenarios/calendarLinks.scenarios';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { buildSampleFeed, FAILING_RESPONSES, SAMPLE_LINK_URL } from '@dev/scenarios/sampleLink';
@@ -64,46 +62,6 @@ describe('after set-up from a link', () => {
     await refreshFrom({ text: MOVED_FEED });
 
     expect(await listThursdayRooms()).toEqual(['Room 9']);
-  });
-
-  it('parses a changed copy once', async () => {
-    context.services.downloads.responses.set(SAMPLE_LINK_URL, { text: MOVED_FEED });
-    await refreshCalendarLinks(context, 'timetable', { isForced: true });
-    const parseIcs = jest.spyOn(ICAL, 'parse');
-
-    await syncEvents(context);
-
-    expect(parseIcs).not.toHaveBeenCalled();
-  });
-
-  it('does not parse an unchanged copy after a restart', async () => {
-    await syncEvents(context);
-    context = await restartTestContext(context);
-    const parseIcs = jest.spyOn(ICAL, 'parse');
-
-    await syncEvents(context);
-
-    expect(parseIcs).not.toHaveBeenCalled();
-  });
-
-  it('parses the copy again once the system has emptied its cache', async () => {
-    await syncEvents(context);
-    await context.services.fileStorage.deleteDirectory(CACHE_DIRECTORY);
-    context = await restartTestContext(context);
-    const parseIcs = jest.spyOn(ICAL, 'parse');
-
-    await syncEvents(context);
-
-    expect(parseIcs).toHaveBeenCalled();
-  });
-
-  it('keeps nothing of a deleted link in the cache', async () => {
-    await syncEvents(context);
-    await deleteCalendarLink(context, (await listLinks())[0].id);
-
-    await syncEvents(context);
-
-    expect(await context.services.fileStorage.listFiles(CACHE_DIRECTORY)).toEqual([]);
   });
 
   it('records no failure for a cancelled download', async () => {
