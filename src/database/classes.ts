@@ -62,12 +62,16 @@ export async function listClassesBetween(
   return timetableClasses.filter((timetableClass) => !isCancelled(timetableClass));
 }
 
-/** Returns every class from `start` onwards in time order, including those of deleted modules. */
-export function listCachedClasses(executor: QueryExecutor, start?: Date): Promise<CachedClass[]> {
+/** Returns the classes with `start <= startsAt < end` in time order, including those of deleted modules. */
+export function listCachedClasses(
+  executor: QueryExecutor,
+  start?: Date,
+  end?: Date,
+): Promise<CachedClass[]> {
   return executor
     .select()
     .from(classes)
-    .where(start && gte(classes.startsAt, start))
+    .where(and(start && gte(classes.startsAt, start), end && lt(classes.startsAt, end)))
     .orderBy(classes.startsAt);
 }
 

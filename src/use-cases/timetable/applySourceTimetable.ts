@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { min } from 'date-fns/min';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
@@ -16,7 +17,7 @@ import { listModuleTerms } from '@/database/moduleTerms';
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar/calendarDate';
 import { diffClasses } from '@/domain/modules/diffClasses';
 import type { Module } from '@/domain/modules/module';
-import { toTermClasses } from '@/domain/modules/moduleClass';
+import { type CachedClass, toTermClasses } from '@/domain/modules/moduleClass';
 import { isSameModuleName } from '@/domain/modules/moduleInput';
 import {
   createModuleTermOffers,
@@ -32,6 +33,12 @@ import type { DetectedModule } from '@/domain/timetable/detectedTimetable';
 import type { DeviceServices } from '@/services/Services';
 
 import { writeTermRows } from '../terms/writeTerms';
+
+/** Every stored class from `start` onwards, in time order, as a sync left them. */
+export interface SyncedClasses {
+  start: Date;
+  classes: CachedClass[];
+}
 
 /** Returns the module id by match key, after linking modules that the student typed to their events. */
 async function resolveMatchKeys(
@@ -95,7 +102,7 @@ export async function applySourceTimetable(
   transaction: QueryExecutor,
   { clock, idGenerator }: DeviceServices,
   sourceTimetable: SourceTimetable,
-): Promise<void> {
+): Promise<SyncedClasses> {
   const { source, isComplete, detected } = sourceTimetable;
   const now = clock.getCurrentTime();
   const modules = await listModules(transaction);
@@ -153,4 +160,5 @@ export async function applySourceTimetable(
       detected.modules.filter(({ matchKey }) => !moduleIds.get(matchKey)),
     );
   }
+  return { start: syncStart, classes: sort(nextClasses, ({ startsAt }) => startsAt.getTime()) };
 }

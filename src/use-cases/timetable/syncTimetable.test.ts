@@ -13,6 +13,7 @@ import {
   syncEvents,
 } from '@test/support/timetableFixtures';
 
+import { loadTimetableOffer } from './loadTimetableOffer';
 import { confirmTimetableOffer } from './syncTimetable';
 import { deleteModule } from '../modules/deleteModule';
 import { addModule, editModule } from '../modules/editModules';
@@ -101,6 +102,17 @@ describe('a sync of known modules', () => {
     );
 
     expect(await listCachedClasses(context.database)).toHaveLength(20);
+  });
+
+  it('publishes the offer that a fresh read of the classes gives', async () => {
+    const now = new Date(2027, 0, 13);
+    context.services.clock.setCurrentTime(now);
+
+    const { offer, sourceTimetable } = await syncEvents(context, springEvents);
+
+    expect(offer).toEqual(
+      await loadTimetableOffer(context.database, now, sourceTimetable.detected.modules),
+    );
   });
 
   it('keeps every class when the feed is empty', async () => {

@@ -7,7 +7,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { PickedFile } from '@/services/FilePicker';
 
 import type { AppContext } from '../AppContext';
-import { applySourceTimetable } from './applySourceTimetable';
+import { applySourceTimetable, type SyncedClasses } from './applySourceTimetable';
 import { refreshTimetableOffer } from './loadTimetableOffer';
 import { readConnectedTimetable } from './readConnectedTimetable';
 import { readFileTimetable } from './readTimetable';
@@ -16,34 +16,42 @@ import { storeSelection } from './storeSelection';
 import { addCalendarLink } from '../calendar-links/editCalendarLinks';
 import { refreshCalendarLinks } from '../calendar-links/refreshCalendarLinks';
 import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
-import { runPublishedTask, type TimetableSyncState } from '../syncState';
+import { runPublishedTask } from '../syncState';
 import { ensureClassWeek } from '../terms/ensureWeeks';
 import { waitForAll } from '../waitForAll';
 
-async function syncConnectedCalendars(context: AppContext): Promise<Partial<TimetableSyncState>> {
-  const { database, services, timetableSync } = context;
+/** Resolves to `undefined` if no source can be read or the student cancels. */
+async function syncConnectedCalendars(context: AppContext): Promise<SyncedClasses | undefined> {
+  const { database, services } = context;
+  const { store } = context.timetableSync;
   const result = await runPublishedTask(
     (task) => readConnectedTimetable(context, task),
-    (readTask) => timetableSync.store.setState({ readTask }),
+    (readTask) => store.setState({ readTask }),
   );
-  if (!result) return {};
+  if (!result) return undefined;
   const { sourceTimetable, problem } = result;
-  if (!sourceTimetable)
-    return problem ? { problem } : { problem, sourceTimetable: null, lastSyncedAt: null };
+  if (!sourceTimetable) {
+    store.setState(problem ? { problem } : { problem, sourceTimetable: null, lastSyncedAt: null });
+    return undefined;
+  }
 
-  await database.runTransaction((transaction) =>
+  const syncedClasses = await database.runTransaction((transaction) =>
     applySourceTimetable(transaction, services, sourceTimetable),
   );
-  return { problem, sourceTimetable, lastSyncedAt: services.clock.getCurrentTime() };
+  store.setState({ problem, sourceTimetable, lastSyncedAt: services.clock.getCurrentTime() });
+  return syncedClasses;
 }
 
 /** Updates what depends on the stored classes: the current week and the offer. */
-async function finishSync(context: AppContext): Promise<TimetableOffer> {
+async function finishSync(
+  context: AppContext,
+  syncedClasses?: SyncedClasses,
+): Promise<TimetableOffer> {
   const { clock, idGenerator } = context.services;
   await context.database.runTransaction((transaction) =>
     ensureClassWeek(transaction, idGenerator, toCalendarDate(clock.getCurrentTime())),
   );
-  return refreshTimetableOffer(context);
+  return refreshTimetableOffer(context, syncedClasses);
 }
 
 /** Reads the connected calendars and publishes the result in the sync store. It never rejects. */
@@ -52,8 +60,7 @@ export function syncTimetable(context: AppContext): Promise<void> {
   return mutex.runExclusive(async () => {
     store.setState({ isSyncing: true });
     try {
-      store.setState(await syncConnectedCalendars(context));
-      await finishSync(context);
+      await finishSync(context, await syncConnectedCalendars(context));
       store.setState({ isSyncing: false });
     } catch (error) {
       context.services.diagnostics.reportError(error);
