@@ -1,8 +1,7 @@
 import CRC32 from 'crc-32';
 import { unzipSync, zipSync } from 'fflate';
 
-import type { ProgressListener } from '@/domain/progress';
-import type { ArchiveService } from '@/services/ArchiveService';
+import type { ArchiveOptions, ArchiveService } from '@/services/ArchiveService';
 
 import type { FakeFileStorage } from './FakeFileStorage';
 
@@ -37,10 +36,11 @@ export class FakeArchiveService implements ArchiveService {
   async createArchive(
     directoryPath: string,
     archivePath: string,
-    onProgress?: ProgressListener,
+    { signal, onProgress }: ArchiveOptions = {},
   ): Promise<void> {
     const entries: Record<string, Uint8Array> = {};
     for (const path of await this.fileStorage.listFiles(directoryPath)) {
+      signal?.throwIfAborted();
       entries[path.slice(directoryPath.length + 1)] = this.fileStorage.getBytes(path);
     }
     await this.fileStorage.writeFile(archivePath, zipSync(entries, { level: 1 }));
@@ -50,12 +50,13 @@ export class FakeArchiveService implements ArchiveService {
   async extractArchive(
     archivePath: string,
     directoryPath: string,
-    onProgress?: ProgressListener,
+    { signal, onProgress }: ArchiveOptions = {},
   ): Promise<void> {
     const archive = this.fileStorage.getBytes(archivePath);
     const entries = Object.entries(unzipSync(archive));
     const checksums = readChecksums(archive);
     for (const [index, [name, bytes]] of entries.entries()) {
+      signal?.throwIfAborted();
       if (name.split('/').includes('..')) throw new Error(`Entry ${name} is outside directoryPath`);
       if (!checksums.has(CRC32.buf(bytes))) throw new Error(`Entry ${name} fails its CRC-32`);
       if (!name.endsWith('/'))

@@ -21,7 +21,7 @@ export const scenarios: ScenarioMap = {
     await database.close();
     await services.fileStorage.deleteFile(DATABASE_PATH);
     await services.fileStorage.writeFile(CLOUD_BACKUP_PATH, zipSync({}));
-    services.archive.extractArchive = (_archivePath, _directoryPath, onProgress) =>
+    services.archive.extractArchive = (_archivePath, _directoryPath, { onProgress } = {}) =>
       new Promise(() => onProgress?.(1));
   },
   'launch-database-error': ({ services }) => services.sqlDriver.failures.inject('open'),

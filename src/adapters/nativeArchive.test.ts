@@ -20,3 +20,19 @@ it('deletes an existing archive, to which Android would append', async () => {
 
   expect(await nativeFileStorage.getFileSize('tmp/backup.zip')).toBeNull();
 });
+
+it('waits for the native operation that an abort cancels', async () => {
+  const controller = new AbortController();
+  const nativeError = new Error('The native operation stopped');
+  archiveModule.zipFolder.mockImplementationOnce(
+    () =>
+      new Promise((_resolve, reject) => {
+        archiveModule.cancel.mockImplementationOnce(async () => reject(nativeError));
+        controller.abort();
+      }),
+  );
+
+  await expect(
+    nativeArchive.createArchive('tmp/backup', 'tmp/backup.zip', { signal: controller.signal }),
+  ).rejects.toBe(nativeError);
+});

@@ -1,8 +1,14 @@
 import { Mutex } from 'async-mutex';
-import { BEST_SPEED, getUncompressedSize, subscribe, unzip, zip } from 'react-native-zip-archive';
+import {
+  BEST_SPEED,
+  cancel,
+  getUncompressedSize,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
 
-import type { ProgressListener } from '@/domain/progress';
-import type { ArchiveService } from '@/services/ArchiveService';
+import type { ArchiveOptions, ArchiveService } from '@/services/ArchiveService';
 
 import { prepareDestination, resolveAbsolutePath } from './filePaths';
 import { deleteIfPresent } from './nativeFileStorage';
@@ -10,33 +16,41 @@ import { deleteIfPresent } from './nativeFileStorage';
 // A progress event on iOS does not name its archive, so operations run one at a time.
 const mutex = new Mutex();
 
-function runWithProgress(
+function cancelOperation(): void {
+  void cancel();
+}
+
+function runArchiveOperation(
   operation: () => Promise<unknown>,
-  onProgress?: ProgressListener,
+  { signal, onProgress }: ArchiveOptions = {},
 ): Promise<void> {
   return mutex.runExclusive(async () => {
+    if (signal?.aborted) throw new Error('signal was aborted');
     const subscription = subscribe(({ progress }) => onProgress?.(progress));
+    // The library's `signal` option rejects while the native side is still writing files.
+    signal?.addEventListener('abort', cancelOperation);
     try {
       await operation();
     } finally {
+      signal?.removeEventListener('abort', cancelOperation);
       subscription.remove();
     }
   });
 }
 
 export const nativeArchive: ArchiveService = {
-  async createArchive(directoryPath, archivePath, onProgress) {
+  async createArchive(directoryPath, archivePath, options) {
     // Android appends to an existing archive.
     await deleteIfPresent(prepareDestination(archivePath).uri);
-    await runWithProgress(
+    await runArchiveOperation(
       () => zip(resolveAbsolutePath(directoryPath), resolveAbsolutePath(archivePath), BEST_SPEED),
-      onProgress,
+      options,
     );
   },
-  extractArchive: (archivePath, directoryPath, onProgress) =>
-    runWithProgress(
+  extractArchive: (archivePath, directoryPath, options) =>
+    runArchiveOperation(
       () => unzip(resolveAbsolutePath(archivePath), resolveAbsolutePath(directoryPath)),
-      onProgress,
+      options,
     ),
   getUncompressedSize: (archivePath) => getUncompressedSize(resolveAbsolutePath(archivePath)),
 };

@@ -9,16 +9,26 @@ const chooseFile = createSettingsSteps(
   'Choose a backup file',
 );
 
+async function startPendingExport(page) {
+  await page.evaluate(() => {
+    window.preview.services.archive.createArchive = () => new Promise(() => {});
+  });
+  await exportBackup(page);
+}
+
 defineScreenStates('backup', [
   { name: 'overview', scenario: 'mid-term', prepare: openBackup },
   {
     name: 'progress',
     scenario: 'mid-term',
+    prepare: startPendingExport,
+  },
+  {
+    name: 'cancelling',
+    scenario: 'mid-term',
     prepare: async (page) => {
-      await page.evaluate(() => {
-        window.preview.services.archive.createArchive = () => new Promise(() => {});
-      });
-      await exportBackup(page);
+      await startPendingExport(page);
+      await page.getByRole('button', { name: 'Cancel' }).click();
     },
   },
   { name: 'confirm-save', scenario: 'mid-term', prepare: exportBackup },
@@ -91,6 +101,10 @@ function createRestoreSteps(changeServices) {
   };
 }
 
+const startPendingRestore = createRestoreSteps(() => {
+  window.preview.services.fileStorage.writeFile = () => new Promise(() => {});
+});
+
 defineScreenStates('restore', [
   { name: 'confirmation', scenario: 'backup-file', prepare: chooseFile },
   {
@@ -113,9 +127,15 @@ defineScreenStates('restore', [
   {
     name: 'progress',
     scenario: 'backup-file',
-    prepare: createRestoreSteps(() => {
-      window.preview.services.fileStorage.writeFile = () => new Promise(() => {});
-    }),
+    prepare: startPendingRestore,
+  },
+  {
+    name: 'cancelling',
+    scenario: 'backup-file',
+    prepare: async (page) => {
+      await startPendingRestore(page);
+      await page.getByRole('button', { name: 'Cancel' }).click();
+    },
   },
   {
     name: 'failure',

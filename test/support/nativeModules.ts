@@ -144,6 +144,7 @@ export const storeModule = mockExpoModule('ExpoIap', {
 
 export const archiveModule = mockTurboModule('RNZipArchive', {
   addListener: jest.fn(),
+  cancel: jest.fn(),
   removeListeners: jest.fn(),
   unzip: jest.fn(),
   zipFolder: jest.fn(),

@@ -1,4 +1,3 @@
-import { isDiskFullError } from '../isDiskFullError';
 import { formatByteCount } from '../text/fileText';
 import { UserFacingError } from '../UserFacingError';
 
@@ -20,22 +19,6 @@ export class BackupError extends UserFacingError {
   ) {
     super(message, { userMessage: USER_MESSAGES[reason], ...options });
     this.name = 'BackupError';
-  }
-}
-
-/** Runs `operation` and converts a storage error to a `BackupError`, by default with `defaultReason`. */
-export async function classifyFailures<Result>(
-  defaultReason: BackupFailureReason,
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await operation();
-  } catch (error) {
-    if (error instanceof UserFacingError) throw error;
-    const reason = isDiskFullError(error) ? 'diskFull' : defaultReason;
-    throw new BackupError(reason, `Backup operation failed with reason ${reason}`, {
-      cause: error,
-    });
   }
 }
 

@@ -17,12 +17,12 @@ import { RestoreProgressScreen } from './components/RestoreProgressScreen';
 import { useStagedBackup } from './hooks/useStagedBackup';
 
 export function RestoreBackupScreen(): ReactElement {
-  const { backup, run, isPending, fraction, errorMessage, failureReason } =
-    useStagedBackup(pickBackup);
+  const stageAction = useStagedBackup(pickBackup);
+  const { backup, run, isPending, fraction, errorMessage, failureReason } = stageAction;
 
   if (backup) return <RestoreConfirmationScreen backup={backup} restoreBackup={restoreBackup} />;
   if (isPending && fraction > 0)
-    return <RestoreProgressScreen title="Checking your backup…" fraction={fraction} />;
+    return <RestoreProgressScreen title="Checking your backup…" action={stageAction} />;
 
   const isDiskFull = failureReason === 'diskFull';
   const buttonLabel =

@@ -26,12 +26,12 @@ export function RestorePointScreen({ route }: ScreenProps<'RestorePoint'>): Reac
   const { formatDateTime } = useDateFormatter();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const revertAction = useRestoreAction(
-    (context, onProgress) => revertToRestorePoint(context, restorePoint, onProgress),
+    (context, task) => revertToRestorePoint(context, restorePoint, task),
     'Earlier data restored',
   );
 
   if (revertAction.isPending) {
-    return <RestoreProgressScreen title="Going back…" fraction={revertAction.fraction} />;
+    return <RestoreProgressScreen title="Going back…" action={revertAction} />;
   }
 
   const createdAtText = preventDetailBreaks(formatDateTime(new Date(restorePoint.createdAtMs)));

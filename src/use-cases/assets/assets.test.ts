@@ -189,7 +189,9 @@ describe('deleteUnreferencedAssets', () => {
     await deleteNoteRow(context.database, await deleteNote(context, ECONOMICS_KEY));
     let cleanup;
 
-    await restoreBackup(context, backup, () => (cleanup ??= listFilesAfterCleanup()));
+    await restoreBackup(context, backup, {
+      onProgress: () => (cleanup ??= listFilesAfterCleanup()),
+    });
 
     expect(await cleanup).toEqual([asset.path]);
   });

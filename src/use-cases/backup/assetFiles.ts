@@ -7,12 +7,12 @@ import { plans } from '@/database/schema/plans';
 import { todos } from '@/database/schema/todos';
 import type { BackupContents } from '@/domain/backup/backupFormat';
 import type { Asset } from '@/domain/notes/asset';
-import type { ProgressListener } from '@/domain/progress';
 import type { FileStorage } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
 import { runInTemporaryDirectory } from './runBackupOperation';
+import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
 
 interface FileCopy {
   sourcePath: string;
@@ -50,15 +50,14 @@ export async function countCurrentContents({
 export async function copyAssetsToBackup(
   fileStorage: FileStorage,
   { directoryPath, assetPaths }: { directoryPath: string; assetPaths: string[] },
-  onProgress?: ProgressListener,
+  task: TaskOptions = {},
 ): Promise<void> {
-  for (const [index, path] of assetPaths.entries()) {
+  await forEachAsSubtask(assetPaths, task, async (path) => {
     if ((await fileStorage.getFileSize(path)) !== null) {
       await fileStorage.copyFile(path, `${directoryPath}/${path}`);
     }
-    onProgress?.((index + 1) / assetPaths.length);
-  }
-  if (assetPaths.length === 0) onProgress?.(1);
+  });
+  if (assetPaths.length === 0) task.onProgress?.(1);
 }
 
 /**
@@ -88,15 +87,14 @@ export async function resolveAssetCopies(
 export function copyFilesAtomically(
   services: DeviceServices,
   copies: FileCopy[],
-  onProgress?: ProgressListener,
+  task: TaskOptions = {},
 ): Promise<void> {
   return runInTemporaryDirectory(services, async (directoryPath) => {
     const temporaryPath = `${directoryPath}/copy`;
-    for (const [index, { sourcePath, destinationPath }] of copies.entries()) {
+    await forEachAsSubtask(copies, task, async ({ sourcePath, destinationPath }) => {
       await services.fileStorage.copyFile(sourcePath, temporaryPath);
       await services.fileStorage.moveFile(temporaryPath, destinationPath);
-      onProgress?.((index + 1) / copies.length);
-    }
+    });
   });
 }
 

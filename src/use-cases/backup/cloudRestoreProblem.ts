@@ -8,11 +8,11 @@ import { deviceState } from '@/database/schema/settings';
 import { getSettings } from '@/database/settings';
 import { UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import type { Omissions } from '@/domain/backup/omissions';
-import type { ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
-import { restoreBackup } from './restoreBackup';
+import { restoreBackup, type RestoreOptions } from './restoreBackup';
 import { stageBackup, type StagedBackup } from './stageBackup';
+import type { TaskOptions } from '../runInTimeSlices';
 
 /** Why the first launch did not restore everything from Android's cloud backup. */
 export type CloudRestoreProblem =
@@ -51,19 +51,19 @@ export function sendUnreadableCloudBackup({ services }: AppContext): Promise<voi
 
 export function stageUnreadableCloudBackup(
   { services }: AppContext,
-  onProgress?: ProgressListener,
+  task?: TaskOptions,
 ): Promise<StagedBackup> {
-  return stageBackup(services, UNREADABLE_CLOUD_BACKUP_PATH, onProgress);
+  return stageBackup(services, UNREADABLE_CLOUD_BACKUP_PATH, task);
 }
 
 /** Restores the result of `stageUnreadableCloudBackup`, and only then deletes the kept file. */
 export async function restoreRecoveredCloudBackup(
   context: AppContext,
   backup: StagedBackup,
-  onProgress?: ProgressListener,
+  task?: RestoreOptions,
 ): Promise<void> {
   const { diagnostics, fileStorage } = context.services;
-  await restoreBackup(context, backup, onProgress);
+  await restoreBackup(context, backup, task);
   try {
     await fileStorage.deleteFile(UNREADABLE_CLOUD_BACKUP_PATH);
     // This write also refreshes the queries that show the problem.

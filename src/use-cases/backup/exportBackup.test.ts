@@ -93,7 +93,9 @@ it('skips an asset whose file is missing', async () => {
 it('reports progress up to 1', async () => {
   const fractions = [];
 
-  await createBackupFile(await createPopulatedContext(), (fraction) => fractions.push(fraction));
+  await createBackupFile(await createPopulatedContext(), {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([0.2, 0.5, 1]);
 });

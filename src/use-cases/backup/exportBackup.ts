@@ -4,12 +4,12 @@ import { updateSettings } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
 import { SNAPSHOT_FILE_NAME } from '@/domain/backup/backupFormat';
 import { toCalendarDate } from '@/domain/calendar/calendarDate';
-import { createStepListener, type ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { runBackupOperation, runInTemporaryDirectory } from './runBackupOperation';
 import { writeBackupDirectory } from './writeBackupDirectory';
 import { writeMarkdownCopies } from './writeMarkdownCopies';
+import { createSubtask, type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 
 export interface BackupFile {
   /** A temporary file. */
@@ -22,31 +22,31 @@ export interface BackupFile {
 async function writeArchive(
   context: AppContext,
   { path, createdAt }: Pick<BackupFile, 'path' | 'createdAt'>,
-  onProgress?: ProgressListener,
+  task: TaskOptions,
 ): Promise<void> {
   const { archive, fileStorage, sqlDriver } = context.services;
   await runInTemporaryDirectory(context.services, async (directoryPath) => {
-    await writeBackupDirectory(context, directoryPath, createStepListener(onProgress, 0, 0.2));
+    await writeBackupDirectory(context, directoryPath, createSubtask(task, 0, 0.2));
     await runWithSnapshot(sqlDriver, `${directoryPath}/${SNAPSHOT_FILE_NAME}`, async (snapshot) => {
       await updateSettings(snapshot, { lastBackupAt: createdAt.getTime() });
       await writeMarkdownCopies(
         snapshot,
         fileStorage,
         directoryPath,
-        createStepListener(onProgress, 0.2, 0.5),
+        createSubtask(task, 0.2, 0.5),
       );
     });
-    await archive.createArchive(directoryPath, path, createStepListener(onProgress, 0.5, 1));
+    await archive
+      .createArchive(directoryPath, path, createSubtask(task, 0.5, 1))
+      .finally(() => throwIfAborted(task));
   });
 }
 
-/** Writes everything except `device_state` to one file. */
-export function createBackupFile(
-  context: AppContext,
-  onProgress?: ProgressListener,
-): Promise<BackupFile> {
+/** Writes everything except `device_state` to one file. A failed or cancelled export leaves no file. */
+export function createBackupFile(context: AppContext, task: TaskOptions = {}): Promise<BackupFile> {
   const { clock, fileStorage } = context.services;
   return runBackupOperation(async () => {
+    throwIfAborted(task);
     await context.noteSessions.flush();
     // The unpacked backup and its archive exist at the same time.
     assertFreeSpace(
@@ -58,7 +58,7 @@ export function createBackupFile(
     const fileName = `Notes backup ${toCalendarDate(createdAt)}.zip`;
     const path = fileStorage.createTemporaryPath(fileName);
     try {
-      await writeArchive(context, { path, createdAt }, onProgress);
+      await writeArchive(context, { path, createdAt }, task);
     } catch (error) {
       await fileStorage.deleteFile(path);
       throw error;

@@ -1,8 +1,8 @@
 import { DATABASE_PATH } from '@/database/openDatabase';
-import { classifyFailures } from '@/domain/backup/BackupError';
 import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import type { DeviceServices } from '@/services/Services';
 
+import { classifyFailures } from './classifyFailures';
 import { isCloudRestorePending } from './restoreCloudBackup';
 
 /**

@@ -13,7 +13,6 @@ import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
 import { getSettings, recordFirstLaunch } from '@/database/settings';
 import { assertFreeSpace } from '@/domain/backup/BackupError';
-import { createStepListener, type ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
@@ -22,22 +21,28 @@ import { writeRestorePoint } from './restorePoints';
 import { runBackupOperation } from './runBackupOperation';
 import { readBackupDirectory, type StagedBackup } from './stageBackup';
 import { applyDiagnosticsPreference } from '../diagnostics/diagnosticsPreference';
+import { createSubtask, type TaskOptions, throwIfAborted } from '../runInTimeSlices';
+
+export interface RestoreOptions extends TaskOptions {
+  /** Called when the replacement of the tables starts. From then on `signal` is ignored. */
+  onReplacementStart?: () => void;
+}
 
 /** Returns the stored restore points after one for the current data. Before set-up there is no data. */
 async function prependRestorePoint(
   context: AppContext,
-  onProgress: ProgressListener,
+  task: TaskOptions,
 ): Promise<RestorePoint[]> {
   const restorePoints = await getDeviceState(context.database, RESTORE_POINTS);
   if (!(await getSettings(context.database)).isSetupComplete) return restorePoints;
-  return [await writeRestorePoint(context, onProgress), ...restorePoints];
+  return [await writeRestorePoint(context, task), ...restorePoints];
 }
 
 /** Returns `false` and replaces nothing if a write, such as a timetable sync, is missing from the restore point. */
 async function tryReplaceTables(
   context: AppContext,
   replacement: TableReplacement,
-  onProgress: ProgressListener,
+  task: RestoreOptions,
 ): Promise<boolean> {
   let hasChanged = false;
   const unsubscribe = await subscribeToBackupTables(context.database, () => {
@@ -46,10 +51,12 @@ async function tryReplaceTables(
   try {
     const deviceStateValues = {
       ...replacement.deviceStateValues,
-      [RESTORE_POINTS.key]: await prependRestorePoint(context, onProgress),
+      [RESTORE_POINTS.key]: await prependRestorePoint(context, createSubtask(task, 0.4, 0.8)),
     };
     return await context.database.runExclusive(async (connection) => {
+      throwIfAborted(task);
       if (hasChanged) return false;
+      task.onReplacementStart?.();
       await replaceAllTables(connection, { ...replacement, deviceStateValues });
       return true;
     });
@@ -70,11 +77,11 @@ async function copyFirstLaunchToBackup(
   );
 }
 
-/** Every step before `replaceAllTables` only adds files, so a failure leaves the current data whole. */
+/** Every step before `replaceAllTables` only adds files, so a failure or cancellation leaves the current data whole. */
 async function replaceData(
   context: AppContext,
   backup: StagedBackup,
-  onProgress?: ProgressListener,
+  task: RestoreOptions,
 ): Promise<void> {
   const { database, services } = context;
   const requiredByteCount = backup.byteCount + (await getStoredByteCount(database));
@@ -87,7 +94,7 @@ async function replaceData(
     ...(await listAssetPaths(database)),
     ...copies.map(({ destinationPath }) => destinationPath),
   ]);
-  await copyFilesAtomically(services, copies, createStepListener(onProgress, 0, 0.4));
+  await copyFilesAtomically(services, copies, createSubtask(task, 0, 0.4));
 
   const deviceStateValues = {
     [CLOUD_BACKUP_BASE_BYTE_COUNT.key]: null,
@@ -97,22 +104,18 @@ async function replaceData(
   const replacement = { snapshotPath: backup.snapshotPath, relocatedAssets, deviceStateValues };
   let isReplaced = false;
   while (!isReplaced) {
-    isReplaced = await tryReplaceTables(
-      context,
-      replacement,
-      createStepListener(onProgress, 0.4, 0.8),
-    );
+    isReplaced = await tryReplaceTables(context, replacement, task);
   }
   // The data has been replaced, so a failure from here on must not reject.
   await applyDiagnosticsPreference(context).catch(services.diagnostics.reportError);
-  onProgress?.(1);
+  task.onProgress?.(1);
 }
 
 /** Replaces the current data with `backup`, and keeps the replaced data as a restore point. */
 export async function restoreBackup(
   context: AppContext,
   backup: StagedBackup,
-  onProgress?: ProgressListener,
+  task: RestoreOptions = {},
 ): Promise<void> {
   const { noteSessions } = context;
   try {
@@ -120,7 +123,7 @@ export async function restoreBackup(
       noteSessions.runWithNotesUnloaded('all', async () => {
         await noteSessions.close();
         await context.shareIntake.appendMutex.runExclusive(() =>
-          replaceData(context, backup, onProgress),
+          replaceData(context, backup, task),
         );
       }),
     );
@@ -133,10 +136,10 @@ export async function restoreBackup(
 export async function revertToRestorePoint(
   context: AppContext,
   restorePoint: RestorePoint,
-  onProgress?: ProgressListener,
+  task: RestoreOptions = {},
 ): Promise<void> {
   const backup = await runBackupOperation(() =>
-    readBackupDirectory(context.services, restorePoint.directoryPath),
+    readBackupDirectory(context.services, restorePoint.directoryPath, { signal: task.signal }),
   );
-  await restoreBackup(context, backup, onProgress);
+  await restoreBackup(context, backup, task);
 }

@@ -3,27 +3,28 @@ import { updateAssetPaths } from '@/database/backup/replaceAllTables';
 import { runWithSnapshot } from '@/database/backup/snapshots';
 import { setDeviceState } from '@/database/deviceState';
 import { DATABASE_PATH } from '@/database/openDatabase';
-import { BackupError, classifyFailures } from '@/domain/backup/BackupError';
+import { BackupError } from '@/domain/backup/BackupError';
 import { CLOUD_BACKUP_PATH, UNREADABLE_CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
 import { hasOmissions } from '@/domain/backup/omissions';
 import { createStepListener, type ProgressListener } from '@/domain/progress';
 import type { DeviceServices } from '@/services/Services';
 
 import { copyFilesAtomically, resolveAssetCopies } from './assetFiles';
+import { classifyFailures } from './classifyFailures';
 import { discardStagedBackup, stageBackup } from './stageBackup';
 
 async function installBackup(
   services: DeviceServices,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const backup = await stageBackup(
-    services,
-    CLOUD_BACKUP_PATH,
-    createStepListener(onProgress, 0, 0.9),
-  );
+  const backup = await stageBackup(services, CLOUD_BACKUP_PATH, {
+    onProgress: createStepListener(onProgress, 0, 0.9),
+  });
   try {
     const { copies, relocatedAssets } = await resolveAssetCopies(services, backup);
-    await copyFilesAtomically(services, copies, createStepListener(onProgress, 0.9, 1));
+    await copyFilesAtomically(services, copies, {
+      onProgress: createStepListener(onProgress, 0.9, 1),
+    });
     await runWithSnapshot(services.sqlDriver, backup.snapshotPath, async (snapshot) => {
       await snapshot.runExclusive((connection) => updateAssetPaths(connection, relocatedAssets));
       const omissions = hasOmissions(backup.omissions) ? backup.omissions : null;

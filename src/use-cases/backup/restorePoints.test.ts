@@ -74,8 +74,10 @@ it('keeps the work that a revert replaces', async () => {
 it('keeps a write that arrived during the restore', async () => {
   const backup = await stageBackupBytes(context, backupBytes);
   let write;
-  await restoreBackup(context, backup, (fraction) => {
-    if (fraction > 0.7) write ??= updateSettings(context.database, { fontId: 'lora' });
+  await restoreBackup(context, backup, {
+    onProgress: (fraction) => {
+      if (fraction > 0.7) write ??= updateSettings(context.database, { fontId: 'lora' });
+    },
   });
 
   await revertLatestRestore(context);

@@ -6,12 +6,12 @@ import { getDeviceState, setDeviceState } from '@/database/deviceState';
 import { filterUnexpiredItems, recordRetentionCheck } from '@/database/retention';
 import { deviceState } from '@/database/schema/settings';
 import type { RetainedItem } from '@/domain/deleted-items/retention';
-import type { ProgressListener } from '@/domain/progress';
 
 import type { AppContext } from '../AppContext';
 import { countCurrentContents } from './assetFiles';
 import { runBackupOperation } from './runBackupOperation';
 import { writeBackupDirectory } from './writeBackupDirectory';
+import type { TaskOptions } from '../runInTimeSlices';
 
 /** Holds one subdirectory for each restore point. */
 const RESTORE_POINTS_DIRECTORY = 'restore-undo';
@@ -43,11 +43,11 @@ export async function listRestorePoints({
 /** Copies the current data to a new directory. The caller adds the result to `RESTORE_POINTS`. */
 export async function writeRestorePoint(
   context: AppContext,
-  onProgress: ProgressListener,
+  task: TaskOptions,
 ): Promise<RestorePoint> {
   const { clock, idGenerator } = context.services;
   const directoryPath = `${RESTORE_POINTS_DIRECTORY}/${idGenerator.createId()}`;
-  await writeBackupDirectory(context, directoryPath, onProgress);
+  await writeBackupDirectory(context, directoryPath, task);
   return {
     directoryPath,
     createdAtMs: clock.getCurrentTime().getTime(),

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import { classifyFailures } from '@/domain/backup/BackupError';
 import type { DeviceServices } from '@/services/Services';
+
+import { classifyFailures } from './classifyFailures';
 
 const mutex = new Mutex();
 

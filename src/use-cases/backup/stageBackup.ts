@@ -9,7 +9,7 @@ import { runWithSnapshot, validateSnapshot } from '@/database/backup/snapshots';
 import type { QueryExecutor } from '@/database/Database';
 import { getDeviceState } from '@/database/deviceState';
 import { IS_DIAGNOSTICS_ENABLED } from '@/database/diagnosticsState';
-import { assertFreeSpace, BackupError, classifyFailures } from '@/domain/backup/BackupError';
+import { assertFreeSpace, BackupError } from '@/domain/backup/BackupError';
 import {
   assertAssetPath,
   type BackupContents,
@@ -19,12 +19,14 @@ import {
 } from '@/domain/backup/backupFormat';
 import { countByKind, type Omissions } from '@/domain/backup/omissions';
 import type { Asset } from '@/domain/notes/asset';
-import { createStepListener, type ProgressListener } from '@/domain/progress';
+import { createStepListener } from '@/domain/progress';
 import type { FileStorage } from '@/services/FileStorage';
 import type { DeviceServices } from '@/services/Services';
 
 import { findMissingAssetIds } from './assetFiles';
+import { classifyFailures } from './classifyFailures';
 import { deleteTemporaryDirectory, runBackupOperation } from './runBackupOperation';
+import { createSubtask, type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 
 /** The first two bytes of a ZIP file: "PK". */
 const ZIP_SIGNATURE = [0x50, 0x4b];
@@ -96,13 +98,19 @@ async function inspectSnapshot(
 export async function readBackupDirectory(
   { fileStorage, sqlDriver }: DeviceServices,
   directoryPath: string,
-  onProgress?: ProgressListener,
+  task: TaskOptions = {},
 ): Promise<StagedBackup> {
   const manifest = await fileStorage.readText(`${directoryPath}/${MANIFEST_FILE_NAME}`);
   const { createdAt, omittedDrawingCount, hasSearchText } = await classifyFailures(
     'notBackup',
     async () => parseManifest(JSON.parse(manifest)),
   );
+
+  // Called after each rewritten row, so throwing rolls back the migration that is running.
+  function onProgress(fraction: number): void {
+    throwIfAborted(task);
+    task.onProgress?.(fraction);
+  }
 
   return classifyFailures('damaged', async () => {
     const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
@@ -120,6 +128,7 @@ export async function readBackupDirectory(
       },
       createStepListener(onProgress, 0, 0.5),
     );
+    throwIfAborted(task);
     const omissions = { ...summary.omissions, drawingCount: omittedDrawingCount };
     return { ...summary, directoryPath, snapshotPath, createdAt, omissions };
   });
@@ -129,7 +138,7 @@ export async function readBackupDirectory(
 export async function stageBackup(
   services: DeviceServices,
   archivePath: string,
-  onProgress?: ProgressListener,
+  task: TaskOptions = {},
 ): Promise<StagedBackup> {
   const { archive, fileStorage } = services;
   const directoryPath = fileStorage.createTemporaryPath('restore');
@@ -140,10 +149,12 @@ export async function stageBackup(
         await fileStorage.getFreeByteCount(),
       );
       await classifyFailures('damaged', () =>
-        archive.extractArchive(archivePath, directoryPath, createStepListener(onProgress, 0, 0.5)),
+        archive
+          .extractArchive(archivePath, directoryPath, createSubtask(task, 0, 0.5))
+          .finally(() => throwIfAborted(task)),
       );
       const rootPath = await findBackupRoot(services, directoryPath);
-      return readBackupDirectory(services, rootPath, createStepListener(onProgress, 0.5, 1));
+      return readBackupDirectory(services, rootPath, createSubtask(task, 0.5, 1));
     });
   } catch (error) {
     await deleteTemporaryDirectory(services, directoryPath);

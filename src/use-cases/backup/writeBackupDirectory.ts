@@ -6,11 +6,11 @@ import {
   serializeManifest,
   SNAPSHOT_FILE_NAME,
 } from '@/domain/backup/backupFormat';
-import type { ProgressListener } from '@/domain/progress';
 import type { DeviceServices } from '@/services/Services';
 
 import type { AppContext } from '../AppContext';
 import { copyAssetsToBackup } from './assetFiles';
+import type { TaskOptions } from '../runInTimeSlices';
 
 export function writeManifest(
   { clock, configuration, fileStorage }: DeviceServices,
@@ -28,7 +28,7 @@ export function writeManifest(
 export async function writeBackupDirectory(
   { database, services }: AppContext,
   directoryPath: string,
-  onProgress?: ProgressListener,
+  task: TaskOptions = {},
 ): Promise<void> {
   await writeManifest(services, directoryPath, { omittedDrawingCount: 0, hasSearchText: true });
   const snapshotPath = `${directoryPath}/${SNAPSHOT_FILE_NAME}`;
@@ -36,6 +36,6 @@ export async function writeBackupDirectory(
   await runWithSnapshot(services.sqlDriver, snapshotPath, async (snapshot) => {
     await eraseDeviceState(snapshot);
     const assetPaths = await listAssetPaths(snapshot);
-    await copyAssetsToBackup(services.fileStorage, { directoryPath, assetPaths }, onProgress);
+    await copyAssetsToBackup(services.fileStorage, { directoryPath, assetPaths }, task);
   });
 }

@@ -10,9 +10,10 @@ import { formatWeekTitle } from '@/domain/calendar/week';
 import { getAssetIds } from '@/domain/document/documentContent';
 import { serializeMarkdown } from '@/domain/document/markdown/serializeMarkdown';
 import type { NoteDocument } from '@/domain/document/noteDocument';
-import type { ProgressListener } from '@/domain/progress';
 import { sanitizeFileName } from '@/domain/text/fileText';
 import type { FileStorage } from '@/services/FileStorage';
+
+import { type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 
 /** Bounds the number of note bodies in memory. */
 const BATCH_SIZE = 20;
@@ -38,7 +39,7 @@ export async function writeMarkdownCopies(
   snapshot: QueryExecutor,
   fileStorage: FileStorage,
   directoryPath: string,
-  onProgress: ProgressListener,
+  task: TaskOptions,
 ): Promise<void> {
   const moduleIds = (await listModules(snapshot)).map(({ id }) => id);
   const noteCount = await countListedNotes(snapshot);
@@ -48,11 +49,12 @@ export async function writeMarkdownCopies(
   do {
     notes = await listExportedNotes(snapshot, lastRowId, BATCH_SIZE);
     for (const note of notes) {
+      throwIfAborted(task);
       const path = `${directoryPath}/${buildMarkdownPath(note, moduleIds)}`;
       await fileStorage.writeFile(path, await serializeNote(snapshot, note.body));
       lastRowId = note.rowId;
     }
     writtenCount += notes.length;
-    onProgress(writtenCount < noteCount ? writtenCount / noteCount : 1);
+    task.onProgress?.(writtenCount < noteCount ? writtenCount / noteCount : 1);
   } while (notes.length === BATCH_SIZE);
 }

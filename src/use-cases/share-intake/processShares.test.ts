@@ -125,7 +125,9 @@ describe('after set-up, during an ECON201 lecture', () => {
     const backup = await stageBackupBytes(context, await exportBackupBytes(context));
     let intake;
 
-    await restoreBackup(context, backup, () => (intake ??= shareItems(buildText('During'))));
+    await restoreBackup(context, backup, {
+      onProgress: () => (intake ??= shareItems(buildText('During'))),
+    });
     await intake;
 
     expect(await readText()).toBe('During');

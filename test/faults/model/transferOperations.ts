@@ -78,7 +78,11 @@ export const transferOperations = {
       intake ??= Promise.allSettled([processShares(context)]);
     }
     try {
-      await expectRestore(simulation, () => restoreBackup(context, backup, startIntake), model);
+      await expectRestore(
+        simulation,
+        () => restoreBackup(context, backup, { onProgress: startIntake }),
+        model,
+      );
     } finally {
       await intake;
     }

@@ -6,8 +6,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Text } from '@/ui/Text';
+import { TaskProgress } from '@/ui/TaskProgress';
 import { currentContentsQuery } from '@/use-cases/backup/assetFiles';
 
 import { ContentsGrid } from './ContentsGrid';
@@ -20,8 +19,11 @@ export function ExportCard({ action }: { action: ProgressAction }): ReactElement
       {contents && <ContentsGrid contents={contents} />}
       {action.isPending ? (
         <View style={styles.progress}>
-          <Text variant="section">Making your backup…</Text>
-          <ProgressBar accessibilityLabel="Backup progress" fraction={action.fraction} />
+          <TaskProgress
+            label={action.isCancelling ? 'Cancelling…' : 'Making your backup…'}
+            fraction={action.fraction}
+            onCancel={action.cancel}
+          />
         </View>
       ) : (
         <Button label="Export backup" icon={ShareIcon} onPress={action.run} />
@@ -32,5 +34,6 @@ export function ExportCard({ action }: { action: ProgressAction }): ReactElement
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  progress: { minHeight: 52, justifyContent: 'center', gap: SPACING.sm },
+  // The row has its own padding, and takes the height of the button that it replaces.
+  progress: { minHeight: 52 + 2 * SPACING.lg, margin: -SPACING.lg, justifyContent: 'center' },
 });

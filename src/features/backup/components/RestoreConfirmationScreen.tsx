@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { hasOmissions } from '@/domain/backup/omissions';
 import { RETENTION_DAY_COUNT } from '@/domain/deleted-items/retention';
-import type { ProgressListener } from '@/domain/progress';
 import { preventDetailBreaks } from '@/domain/text/formatText';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -18,6 +17,7 @@ import { useDateFormatter } from '@/ui/TimeProvider';
 import { TopBar } from '@/ui/TopBar';
 import type { AppContext } from '@/use-cases/AppContext';
 import { currentContentsQuery } from '@/use-cases/backup/assetFiles';
+import type { RestoreOptions } from '@/use-cases/backup/restoreBackup';
 import type { StagedBackup } from '@/use-cases/backup/stageBackup';
 
 import { summarizeOmissions } from './backupText';
@@ -29,11 +29,7 @@ import { useRestoreAction } from '../hooks/useRestoreAction';
 
 interface RestoreConfirmationScreenProps {
   backup: StagedBackup;
-  restoreBackup: (
-    context: AppContext,
-    backup: StagedBackup,
-    onProgress: ProgressListener,
-  ) => Promise<void>;
+  restoreBackup: (context: AppContext, backup: StagedBackup, task: RestoreOptions) => Promise<void>;
 }
 
 export function RestoreConfirmationScreen({
@@ -44,14 +40,12 @@ export function RestoreConfirmationScreen({
   const { formatDayMonthYear, formatTime } = useDateFormatter();
   const currentContents = useDatabaseQuery(currentContentsQuery);
   const restoreAction = useRestoreAction(
-    (context, onProgress) => restoreBackup(context, backup, onProgress),
+    (context, task) => restoreBackup(context, backup, task),
     'Backup restored',
   );
 
   if (restoreAction.isPending) {
-    return (
-      <RestoreProgressScreen title="Restoring your notes…" fraction={restoreAction.fraction} />
-    );
+    return <RestoreProgressScreen title="Restoring your notes…" action={restoreAction} />;
   }
 
   const dateText = preventDetailBreaks(formatDayMonthYear(backup.createdAt));

@@ -7,20 +7,23 @@ import { AccessibilityInfo } from 'react-native';
 
 import { ProgressScreen } from '@/ui/ProgressScreen';
 
+import type { ProgressAction } from '../hooks/useProgressAction';
+
 /** Cannot be left, so that the student writes nothing into data that is about to be replaced. */
 export function RestoreProgressScreen({
   title,
-  fraction,
+  action,
 }: {
   title: string;
-  fraction: number;
+  action: ProgressAction;
 }): ReactElement {
   usePreventRemove(true, () => AccessibilityInfo.announceForAccessibility(title));
   return (
     <ProgressScreen
       icons={[FileTextIcon, ArchiveRestoreIcon, ImageIcon]}
-      title={title}
-      fraction={fraction}
+      title={action.isCancelling ? 'Cancelling…' : title}
+      fraction={action.fraction}
+      onCancel={action.cancel}
     />
   );
 }

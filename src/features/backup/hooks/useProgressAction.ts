@@ -1,14 +1,18 @@
 import { useState } from 'react';
 
 import { BackupError } from '@/domain/backup/BackupError';
-import type { ProgressListener } from '@/domain/progress';
 import { getUserMessage } from '@/domain/UserFacingError';
-import { useAction } from '@/hooks/useAction';
+import { useCancellableAction } from '@/hooks/useCancellableAction';
 import type { AppContext } from '@/use-cases/AppContext';
+import type { TaskOptions } from '@/use-cases/runInTimeSlices';
 
-export interface ProgressAction<Args extends unknown[] = []> {
-  run: (...args: Args) => void;
+export interface ProgressAction {
+  run: () => void;
+  /** Undefined once the run can no longer be cancelled. */
+  cancel?: () => void;
   isPending: boolean;
+  /** A cancelled run stays pending until it has deleted its files. */
+  isCancelling: boolean;
   /** From 0 to 1. */
   fraction: number;
   /** The cause of the latest run's failure, in the student's words. */
@@ -16,29 +20,40 @@ export interface ProgressAction<Args extends unknown[] = []> {
   failureReason: BackupError['reason'] | null;
 }
 
-export function useProgressAction<Result, Args extends unknown[] = []>(
-  operation: (context: AppContext, onProgress: ProgressListener, ...args: Args) => Promise<Result>,
+export function useProgressAction<Result>(
+  operation: (context: AppContext, task: TaskOptions) => Promise<Result>,
   onSuccess: (result: Result) => void,
-): ProgressAction<Args> {
-  const [percentage, setPercentage] = useState(0);
+): ProgressAction {
+  const [isCancelled, setIsCancelled] = useState(false);
   const [error, setError] = useState<Error | null>(null);
-  const action = useAction(operation, {
-    onSuccess: (result) => onSuccess(result),
-    onError: setError,
-  });
+  const action = useCancellableAction(
+    (context, { signal, onProgress }) =>
+      operation(context, {
+        signal,
+        // Whole percentages bound the number of renders, however many files there are.
+        onProgress: (fraction) => onProgress?.(Math.floor(fraction * 100) / 100),
+      }),
+    { onSuccess: (result) => onSuccess(result), onError: setError },
+  );
 
-  function runAction(...args: Args): void {
+  function runAction(): void {
     if (action.isPending) return;
-    setPercentage(0);
+    setIsCancelled(false);
     setError(null);
-    // Whole percentages bound the number of renders, however many files there are.
-    action.run((fraction) => setPercentage(Math.floor(fraction * 100)), ...args);
+    action.run();
+  }
+
+  function cancelAction(): void {
+    setIsCancelled(true);
+    action.cancel();
   }
 
   return {
     run: runAction,
+    cancel: isCancelled ? undefined : cancelAction,
     isPending: action.isPending,
-    fraction: percentage / 100,
+    isCancelling: action.isPending && isCancelled,
+    fraction: action.progressFraction ?? 0,
     errorMessage: error && getUserMessage(error),
     failureReason: error instanceof BackupError ? error.reason : null,
   };
