@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { DrawingToolProvider } from '@/features/drawing';
 import { RevisionSessionProvider } from '@/features/revision';
 import { ShareChooserProvider } from '@/features/sharing';
+import { TodoEditsProvider } from '@/features/todos';
 import { PaywallRequestProvider } from '@/hooks/paywallRequest';
 
 import { SidebarProvider } from './sidebarState';
@@ -14,7 +15,9 @@ export function UiStateProviders({ children }: PropsWithChildren): ReactElement 
       <DrawingToolProvider>
         <RevisionSessionProvider>
           <ShareChooserProvider>
-            <SidebarProvider>{children}</SidebarProvider>
+            <TodoEditsProvider>
+              <SidebarProvider>{children}</SidebarProvider>
+            </TodoEditsProvider>
           </ShareChooserProvider>
         </RevisionSessionProvider>
       </DrawingToolProvider>

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Todo } from '@/domain/todos/todo';
 import { useAction } from '@/hooks/useAction';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { GuardedTouchable } from '@/ui/GuardedTouchable';
 import { Icon } from '@/ui/Icon';
 import type { MenuItem } from '@/ui/MenuSheet';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { openNoteById } from '@/use-cases/notes/openNoteById';
 import { setTodoCompleted } from '@/use-cases/todos/setTodoCompleted';
 
@@ -72,12 +72,17 @@ export function SavedTodoActions({
       {actions
         .filter((action) => action !== false)
         .map(({ title, icon, tone, onPress }) => (
-          <Touchable key={title} accessibilityLabel={title} style={styles.action} onPress={onPress}>
+          <GuardedTouchable
+            key={title}
+            accessibilityLabel={title}
+            style={styles.action}
+            onPress={onPress}
+          >
             <Icon icon={icon} color={tone ?? 'accent'} size={20} />
             <Text variant="tag" color={tone ?? 'accent'}>
               {title}
             </Text>
-          </Touchable>
+          </GuardedTouchable>
         ))}
       {isChoosingScope && (
         <SeriesScopeSheet

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import type { TodoEdits } from '@/domain/quick-add/todoDraft';
 import { FormSheet } from '@/ui/FormSheet';
 import type { TodoEditorData } from '@/use-cases/todos/todoEditorQuery';
 
@@ -21,7 +22,8 @@ export function TodoFormSheet({
   onSaved,
   onClose,
 }: TodoFormSheetProps): ReactElement {
-  const editor = useTodoEditor(data, { defaults, onSaved });
+  const editsState = useState<TodoEdits>({});
+  const editor = useTodoEditor(data, editsState, { defaults, onSaved });
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isSameRule } from '@/domain/todos/repeatRule';
+import { changesSeriesRule } from '@/domain/todos/seriesSchedule';
 import { getUserMessage } from '@/domain/UserFacingError';
 import { useAction } from '@/hooks/useAction';
 import type { AppContext } from '@/use-cases/AppContext';
@@ -9,7 +9,7 @@ import { addTodo, editTodo } from '@/use-cases/todos/editTodos';
 import type { TodoEditorData } from '@/use-cases/todos/todoEditorQuery';
 
 import type { SeriesScope } from './SeriesScopeSheet';
-import { type TodoDefaults, type TodoForm, useTodoForm } from './useTodoForm';
+import { type TodoDefaults, type TodoEditsState, type TodoForm, useTodoForm } from './useTodoForm';
 
 export interface TodoEditor {
   data: TodoEditorData;
@@ -17,8 +17,6 @@ export interface TodoEditor {
   errorMessage: string | null;
   /** Set while the student must choose which occurrences change. */
   scopeQuestion: { onSelect: (scope: SeriesScope) => void; onClose: () => void } | null;
-  /** Stores the form without a question. Resolves to the to-do's id. */
-  saveForm: (context: AppContext, scope?: SeriesScope) => Promise<string>;
   /** Asks for the scope if necessary, saves, and then calls `runNextAction`. */
   submitForm: (runNextAction?: () => void) => void;
 }
@@ -31,14 +29,14 @@ interface TodoEditorOptions {
 
 export function useTodoEditor(
   data: TodoEditorData,
+  editsState: TodoEditsState,
   { defaults = {}, onSaved }: TodoEditorOptions = {},
 ): TodoEditor {
   const { todo } = data;
-  const form = useTodoForm(data, defaults);
+  const form = useTodoForm(data, editsState, defaults);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [scopeRequest, setScopeRequest] = useState<{ runNextAction?: () => void } | null>(null);
-  // A new rule always applies to the later occurrences too.
-  const hasNewRule = todo?.seriesId && !isSameRule(form.input.repeatRule ?? null, todo.repeatRule);
+  const hasNewRule = todo !== null && changesSeriesRule(todo, form.input);
 
   async function saveForm(context: AppContext, scope?: SeriesScope): Promise<string> {
     if (!todo) return addTodo(context, form.input, defaults);
@@ -52,7 +50,7 @@ export function useTodoEditor(
       setErrorMessage(null);
       const todoId = await saveForm(context, scope);
       if (onSaved) onSaved(todoId);
-      else form.resetDraft();
+      else form.clearEdits();
       runNextAction?.();
     },
     { onError: (error) => setErrorMessage(getUserMessage(error)) },
@@ -77,7 +75,6 @@ export function useTodoEditor(
       onSelect: (scope) => submitAction.run(scopeRequest.runNextAction, scope),
       onClose: () => setScopeRequest(null),
     },
-    saveForm,
     submitForm,
   };
 }

@@ -1,17 +1,17 @@
-import { useState } from 'react';
-
 import { type Exam, isExamOver } from '@/domain/exams/exam';
 import type { Module } from '@/domain/modules/module';
 import type { QuickAddSpan } from '@/domain/quick-add/quickAddResult';
 import {
   createDraftFromTodo,
   getActiveSpans,
+  getDraftEdits,
   resolveTodoDraft,
   setDraftDeadline,
   setDraftExam,
   setDraftModule,
   setDraftRepeatRule,
   type TodoDraft,
+  type TodoEdits,
 } from '@/domain/quick-add/todoDraft';
 import { isOverdue } from '@/domain/todos/deadline';
 import { isSameRule } from '@/domain/todos/repeatRule';
@@ -32,6 +32,11 @@ import { useUpcomingClasses } from './useUpcomingClasses';
 /** The initial values of a new to-do. Typed text overrides them. */
 export type TodoDefaults = Partial<TodoInput> & SourceCheckbox;
 
+export type TodoEditsState = [
+  edits: TodoEdits,
+  updateEdits: (getNextEdits: (edits: TodoEdits) => TodoEdits) => void,
+];
+
 export interface TodoForm {
   text: string;
   spans: QuickAddSpan[];
@@ -45,8 +50,9 @@ export interface TodoForm {
   exam: Exam | undefined;
   upcomingExams: Exam[];
   hasChanges: boolean;
-  /** Makes the form follow the stored to-do again. */
-  resetDraft: () => void;
+  /** Makes the form follow the stored to-do again, unless it has been edited since this render. */
+  clearEdits: () => void;
+  clearEditsExceptText: () => void;
   setText: (text: string) => void;
   setDetails: (details: string) => void;
   setRepeatRule: (repeatRule: RepeatRule | null) => void;
@@ -77,13 +83,18 @@ function useSeriesDeadlines(
   );
 }
 
-export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoForm {
+export function useTodoForm(
+  data: TodoEditorData,
+  [edits, updateEdits]: TodoEditsState,
+  defaults: TodoDefaults,
+): TodoForm {
   const now = useNow();
   const { todo, exams } = data;
   const modules = useModules();
   const savedDraft = todo ? createDraftFromTodo(todo) : { text: defaults.title ?? '' };
-  const [editedDraft, setDraft] = useState<TodoDraft | null>(null);
-  const draft = editedDraft ?? savedDraft;
+  const draft: TodoDraft = { ...savedDraft, ...edits };
+  const setDraft = (nextDraft: TodoDraft): void =>
+    updateEdits(() => getDraftEdits(nextDraft, savedDraft));
   const parsed = useQuickAdd(draft, defaults.moduleId);
   const upcomingExams = exams.filter((exam) => !isExamOver(exam, now));
   const input = resolveTodoDraft(draft, parsed, { defaults, upcomingExams });
@@ -98,11 +109,14 @@ export function useTodoForm(data: TodoEditorData, defaults: TodoDefaults): TodoF
     module: modules.find(({ id }) => id === input.moduleId),
     exam: exams.find(({ id }) => id === input.examId),
     upcomingExams,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(savedDraft),
-    resetDraft: () => setDraft(null),
-    setText: (text) => setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), text })),
-    setDetails: (details) =>
-      setDraft((previousDraft) => ({ ...(previousDraft ?? savedDraft), details })),
+    hasChanges: Object.keys(getDraftEdits(draft, savedDraft)).length > 0,
+    clearEdits: () => updateEdits((latestEdits) => (latestEdits === edits ? {} : latestEdits)),
+    clearEditsExceptText: () =>
+      updateEdits(({ text = draft.text, details = draft.details }) =>
+        getDraftEdits({ text, details }, savedDraft),
+      ),
+    setText: (text) => updateEdits((latestEdits) => ({ ...latestEdits, text })),
+    setDetails: (details) => updateEdits((latestEdits) => ({ ...latestEdits, details })),
     setRepeatRule: (repeatRule) => setDraft(setDraftRepeatRule(draft, parsed, repeatRule)),
     setType: (type) => setDraft({ ...draft, type }),
     setDeadline: (deadline) => setDraft(setDraftDeadline(draft, parsed, deadline)),

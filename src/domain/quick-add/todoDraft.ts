@@ -32,6 +32,18 @@ export interface TodoDraft {
   examId?: string | null;
 }
 
+/** The fields that the student has changed. The others follow the stored to-do. */
+export type TodoEdits = Partial<TodoDraft>;
+
+export function getDraftEdits(draft: TodoDraft, savedDraft: TodoDraft): TodoEdits {
+  const savedValues = new Map(Object.entries(savedDraft));
+  return Object.fromEntries(
+    Object.entries(draft).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(savedValues.get(field)),
+    ),
+  );
+}
+
 /** Every field counts as chosen, so a date in a saved title is never read again. */
 export function createDraftFromTodo(todo: TodoInput): TodoDraft {
   const { title, type, dueDate, dueAt, moduleId, examId, details, repeatRule = null } = todo;

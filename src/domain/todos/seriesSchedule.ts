@@ -117,6 +117,11 @@ export interface OccurrencePosition {
   previousDate: CalendarDate | null;
 }
 
+/** A new rule always applies to the later occurrences too. */
+export function changesSeriesRule(todo: Todo, input: TodoInput): boolean {
+  return todo.seriesId !== null && !isSameRule(input.repeatRule ?? null, todo.repeatRule);
+}
+
 /**
  * Returns the schedule after `input` is saved over `todo` and all later occurrences, or null if it
  * stays the same. It starts with the week of `input`, so that Friday can become the day before.

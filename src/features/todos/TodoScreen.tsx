@@ -18,7 +18,8 @@ export function TodoScreen({ route }: ScreenProps<'Todo'>): ReactElement | null 
     shouldKeepPreviousData: true,
   });
   if (!data) return null;
-  if (data.todo) return <TodoPane key={data.todo.id} data={data} />;
+  const { todo } = data;
+  if (todo) return <TodoPane key={todo.id} data={{ ...data, todo }} />;
 
   return (
     <ScrollScreen topBar={<TopBar />}>

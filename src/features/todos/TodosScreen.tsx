@@ -11,13 +11,13 @@ import { TodoEditorSheet } from '@/components/todo-editor/TodoEditorSheet';
 import { TodoSectionList } from '@/components/todo-list/TodoSectionList';
 import { EMPTY_TODO_FILTER, formatRemainingCount } from '@/domain/todos/groupTodos';
 import { IconButton } from '@/ui/IconButton';
-import { useDefaultDetailRoute } from '@/ui/navigation/DetailPane';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { TodoFilterSheet } from './components/TodoFilterSheet';
 import { TodosEmptyState } from './components/TodosEmptyState';
 import { TodosMenuSheet } from './components/TodosMenuSheet';
+import { useDefaultTodo } from './hooks/useDefaultTodo';
 import { useFilterLabel } from './hooks/useFilterLabel';
 import { useTodoGroups } from './hooks/useTodoGroups';
 
@@ -25,11 +25,7 @@ export function TodosScreen(): ReactElement | null {
   const { groups, filter, setFilter } = useTodoGroups();
   const filterLabel = useFilterLabel(filter);
   const [openSheet, setOpenSheet] = useState<'add' | 'filter' | 'menu' | null>(null);
-  const firstTodo = groups?.flatMap(({ items }) => items).find(({ kind }) => kind === 'todo');
-  useDefaultDetailRoute(
-    'Todos',
-    firstTodo ? { name: 'Todo', params: { todoId: firstTodo.id } } : null,
-  );
+  useDefaultTodo(groups?.flatMap(({ items }) => items) ?? []);
   if (!groups) return null;
 
   const isFiltered = filterLabel !== '';

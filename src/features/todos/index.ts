@@ -7,6 +7,8 @@ import { SeriesHost } from './SeriesHost';
 import { TodoScreen } from './TodoScreen';
 import { TodosScreen } from './TodosScreen';
 
+export { TodoEditsProvider } from './hooks/todoEditsStore';
+
 declare module '@/ui/navigation/routes' {
   interface RouteParams {
     CompletedTodos: TodoFilter;

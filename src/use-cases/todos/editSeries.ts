@@ -143,14 +143,17 @@ function getChangedFields(todo: Todo, input: TodoInput): SharedFields {
   return Object.fromEntries(fields.map((field) => [field, input[field]]));
 }
 
+/** If `input` is already stored for this occurrence, `previousTodo` has the values that it replaced. */
 export function editTodoAndLater(
   { database, services }: AppContext,
   todoId: string,
   input: TodoInput,
+  previousTodo?: TodoInput,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const todo = await findSeriesTodo(transaction, todoId);
-    if (!todo) throw new Error(`todoId ${todoId} is not an occurrence of a series`);
+    const storedTodo = await findSeriesTodo(transaction, todoId);
+    if (!storedTodo) throw new Error(`todoId ${todoId} is not an occurrence of a series`);
+    const todo = { ...storedTodo, ...previousTodo };
     const fields = validateTodoInput(input);
     const changes = getChangedFields(todo, fields);
 

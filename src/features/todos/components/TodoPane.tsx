@@ -1,30 +1,24 @@
-import CheckIcon from 'lucide-react-native/icons/check';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 
 import { SeriesScopeSheet } from '@/components/todo-editor/SeriesScopeSheet';
 import { TodoFormFields } from '@/components/todo-editor/TodoFormFields';
 import { useTodoEditor } from '@/components/todo-editor/useTodoEditor';
-import { useAction } from '@/hooks/useAction';
+import type { Todo } from '@/domain/todos/todo';
 import { Button } from '@/ui/Button';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { showToast } from '@/ui/showToast';
 import { TopBar } from '@/ui/TopBar';
 import type { TodoEditorData } from '@/use-cases/todos/todoEditorQuery';
 
-/** Edits a stored to-do in place. Selecting another row cannot ask first, so unmounting saves. */
-export function TodoPane({ data }: { data: TodoEditorData }): ReactElement {
-  const { goBack } = useAppNavigation();
-  const editor = useTodoEditor(data);
-  const { form, scopeQuestion, saveForm, submitForm } = editor;
-  const saveAction = useAction(saveForm, {
-    onSuccess: () => showToast({ message: 'Changes saved', icon: CheckIcon }),
-  });
+import { useTodoEdits } from '../hooks/todoEditsStore';
+import { useTodoAutosave } from '../hooks/useTodoAutosave';
 
-  const savePendingChanges = useEffectEvent(() => {
-    if (form.hasChanges) saveAction.run();
-  });
-  useEffect(() => () => savePendingChanges(), []);
+/** Edits a stored to-do in place. Selecting another row cannot ask first, so leaving saves. */
+export function TodoPane({ data }: { data: TodoEditorData & { todo: Todo } }): ReactElement {
+  const { goBack } = useAppNavigation();
+  const editor = useTodoEditor(data, useTodoEdits(data.todo.id));
+  const { form, scopeQuestion, submitForm } = editor;
+  useTodoAutosave(data.todo, form);
 
   return (
     <ScrollScreen
