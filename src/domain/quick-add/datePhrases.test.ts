@@ -220,6 +220,10 @@ it('reads the month first in a month-first locale', () => {
   expect(parseDeadline('essay 5/3', { locale: 'en-US' })).toBe('2027-05-03');
 });
 
+it('does not read a course number as the year of the date after it', () => {
+  expect(parseDeadline('lab ece 3710 2/5', { locale: 'en-US' })).toBe('2027-02-05');
+});
+
 it.each(['econ 10 march 5', 'CS 101 march 5'])(
   'reads the number after the month of "%s" as the day in a month-first locale',
   (text) => {

@@ -54,6 +54,8 @@ const NON_DATE_PATTERNS = [
     `(?<=\\s)(?<!(?:\\b(?:at|by|${MONTH_SOURCE})|@)\\s+)\\d+(?:[-–.]\\d+)?(?=\\s+(?:by\\s+|on\\s+)?(?:today|tonight|tomorrow|tmrw?|${WEEKDAY_SOURCE})\\b)`,
     'gi',
   ),
+  // A course number that would be read as the year: "3710" in "ece 3710 2/5".
+  /\b\d{4}(?=\s+\d{1,2}\/\d)/g,
   // A name that begins like a weekday: "Sun Alliance case", "Sunday Times", "SAT practice".
   /\b(?:(?:Sun|Mon|Sat)(?= [A-Z][a-z]+ (?:v|case)\b)|Sunday Times\b|SAT(?= (?:prep|practice|test)))/g,
 ];

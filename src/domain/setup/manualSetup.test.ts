@@ -6,6 +6,8 @@ describe('createManualDraft', () => {
     ['ECON201 Microeconomics', 'ECON201', 'Microeconomics'],
     [' Econ201:  Microeconomics ', 'ECON201', 'Microeconomics'],
     ['MATH 231 – Calculus', 'MATH 231', 'Calculus'],
+    ['ECE-3710: Circuits', 'ECE-3710', 'Circuits'],
+    ['math 2552 Diff eq', 'MATH 2552', 'Diff eq'],
     ['abc101', 'ABC101', 'ABC101'],
     ['China 1949 to Today', null, 'China 1949 to Today'],
   ])('reads "%s"', (text, code, title) => {

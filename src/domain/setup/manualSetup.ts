@@ -6,8 +6,9 @@ import type { CalendarProfile } from '../terms/calendarProfile';
 import type { Term } from '../terms/term';
 import { collapseWhitespace } from '../text/normalizeText';
 
-/** "ECON201: " in "ECON201: Microeconomics", or "MATH 231", but not "Europe 1945" */
-const LEADING_CODE_PATTERN = /^((?:[A-Z]{2,5} |[A-Za-z]{2,5})\d{3,5}[A-Za-z]?)(?:$|[\s:–-]+)/;
+/** "ECON201: " in "ECON201: Microeconomics", "MATH 1554", "ECE-3710" or "Phys 211", but not "China 1949" */
+const LEADING_CODE_PATTERN =
+  /^((?:[A-Z]{2,5} |[A-Za-z]{2,5}(?:-| (?!1\d{3}|20\d\d))?)\d{3,5}[A-Za-z]?)(?:$|[\s:–-]+)/;
 
 function parseModuleText(text: string): ModuleName {
   const title = collapseWhitespace(text);
