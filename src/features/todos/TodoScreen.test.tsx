@@ -39,8 +39,10 @@ describe('a to-do that is edited beside its list', () => {
   it('takes a date that is set in the list', async () => {
     const { user, pressButton } = await renderEditedTodo('Read chapter 7');
     await user.longPress(await findButton(/^Read chapter 6/));
+    await pressButton('Change date');
+    fireEvent(await screen.findByLabelText('Date'), 'change', new Date(2027, 1, 4));
 
-    await pressButton('Move to tomorrow');
+    await pressButton('Set date');
 
     expect(await findButton('Due, Thu 4 Feb')).toBeOnTheScreen();
   });
