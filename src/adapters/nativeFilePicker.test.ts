@@ -5,18 +5,21 @@ import { documentPickerModule } from '@test/support/nativeModules';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStorage } from './nativeFileStorage';
 
-it('stores a picked document whatever its name', async () => {
-  await nativeFileStorage.writeFile('tmp/DocumentPicker/1.md', 'content');
-  const uri = nativeFileStorage.getUri('tmp/DocumentPicker/1.md');
-  documentPickerModule.getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ uri, name: '../Week 1/2.md' }],
-  });
+it.each(['../Week 1/2.md', 'LAW204: Essay 40% of mark.md'])(
+  'stores a picked document named %j',
+  async (name) => {
+    await nativeFileStorage.writeFile('tmp/DocumentPicker/1.md', 'content');
+    const uri = nativeFileStorage.getUri('tmp/DocumentPicker/1.md');
+    documentPickerModule.getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, name }],
+    });
 
-  const { path } = await nativeFilePicker.pickDocument(['markdown']);
+    const { path } = await nativeFilePicker.pickDocument(['markdown']);
 
-  expect(await nativeFileStorage.readText(path)).toBe('content');
-});
+    expect(await nativeFileStorage.readText(path)).toBe('content');
+  },
+);
 
 it('leaves the original in place on Android, where the picker makes no copy', async () => {
   await nativeFileStorage.writeFile('provider/backup.zip', 'PK');

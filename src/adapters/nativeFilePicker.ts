@@ -1,5 +1,4 @@
-import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
-import { Paths } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
 import type { DocumentKind, FilePicker } from '@/services/FilePicker';
@@ -19,8 +18,8 @@ const MIME_TYPES: Record<DocumentKind, string[]> = {
 };
 
 /** Returns the URI of a temporary copy of the document at `uri`. */
-async function copyDocument({ uri, name }: DocumentPickerAsset): Promise<string> {
-  const path = nativeFileStorage.createTemporaryPath(`document${Paths.extname(name)}`);
+async function copyDocument(uri: string): Promise<string> {
+  const path = nativeFileStorage.createTemporaryPath('document');
   await nativeFileStorage.importFile(uri, path);
   return nativeFileStorage.getUri(path);
 }
@@ -39,7 +38,7 @@ export const nativeFilePicker: FilePicker = {
     });
     const asset = assets?.[0];
     if (!asset) return null;
-    const uri = isAndroid ? await copyDocument(asset) : asset.uri;
+    const uri = isAndroid ? await copyDocument(asset.uri) : asset.uri;
     return storePickedFile(uri, asset.name, asset.mimeType);
   },
 };

@@ -2,7 +2,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import '@test/support/nativeModules';
+import { legacyFileSystemModule } from '@test/support/nativeModules';
 
 import { deleteStaleTemporaryFiles, nativeFileStorage as fileStorage } from './nativeFileStorage';
 
@@ -16,6 +16,17 @@ it('lists only the direct children of a directory', async () => {
   await fileStorage.writeFile('points/first/assets/1.jpg', 'pixels');
 
   expect(await fileStorage.listChildPaths('points')).toEqual(['points/first']);
+});
+
+it('imports a content URI with the copy that reads until the end of the stream', async () => {
+  const sourceUri = 'content://provider/document/1';
+
+  await fileStorage.importFile(sourceUri, 'inbox/Week 1.pdf');
+
+  expect(legacyFileSystemModule.copyAsync).toHaveBeenCalledWith({
+    from: sourceUri,
+    to: fileStorage.getUri('inbox/Week 1.pdf'),
+  });
 });
 
 it('drops a byte order mark', async () => {

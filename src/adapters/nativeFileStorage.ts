@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths } from 'expo-file-system';
 // The current API inspects, lists and deletes only synchronously, so a loop over files would block.
-import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import { copyAsync, deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/services/FilePicker';
@@ -46,6 +46,13 @@ function readRange(file: File, offset: number, byteCount: number): Uint8Array {
   }
 }
 
+async function importFile(sourceUri: string, destinationPath: string): Promise<void> {
+  const destination = prepareDestination(destinationPath);
+  // A content provider can return a pipe. Its size is 0, so `File.copy` would write an empty file.
+  if (sourceUri.startsWith('content:')) await copyAsync({ from: sourceUri, to: destination.uri });
+  else await new File(sourceUri).copy(destination, { overwrite: true });
+}
+
 export function deleteIfPresent(uri: string): Promise<void> {
   return deleteAsync(uri, { idempotent: true });
 }
@@ -79,8 +86,7 @@ export const nativeFileStorage: FileStorage = {
     const file = prepareDestination(path);
     file.write(base64, { encoding: 'base64', append: file.exists });
   },
-  importFile: async (sourceUri, destinationPath) =>
-    new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true }),
+  importFile,
   copyFile: async (sourcePath, destinationPath) =>
     getFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
   moveFile: async (sourcePath, destinationPath) =>

@@ -44,7 +44,8 @@ export const documentPickerModule = mockExpoModule('ExpoDocumentPicker', {
 
 // These functions use the in-memory files of the module that expo-file-system ships for Jest.
 jest.unmock('expo-file-system/legacy');
-mockExpoModule('ExponentFileSystem', {
+export const legacyFileSystemModule = mockExpoModule('ExponentFileSystem', {
+  copyAsync: jest.fn(),
   async deleteAsync(uri) {
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
