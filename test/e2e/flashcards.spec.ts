@@ -20,6 +20,16 @@ test('returns to the same flashcard after rewording it in its note', async ({
   await expect(flashcard.getByRole('mark')).toHaveText('Chappell v Nestlé 1960');
 });
 
+test('shows the answer at large text on a phone in landscape', async ({ page, openScenario }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openScenario('large-text,flashcards');
+
+  await pressButtons(page, [/^Review \d+ cards/, 'Show answer']);
+
+  const answer = page.frameLocator('iframe[title="Flashcard"]').getByRole('mark');
+  await expect(answer).toBeInViewport({ ratio: 0.5 });
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 1180, height: 820 } });
 

@@ -26,6 +26,10 @@ function buildReviewState(name, scenario, selector, ...buttonNames) {
 defineScreenStates('flashcards', [
   buildReviewState('answer', 'flashcards', 'mark', 'Show answer'),
   buildReviewState('question', 'flashcards', 'mark'),
+  {
+    ...buildReviewState('landscape', 'large-text,flashcards', 'mark', 'Show answer'),
+    viewport: { width: 844, height: 390 },
+  },
   buildReviewState('math-and-image', 'flashcards-image', '.katex', 'Show answer'),
   buildState('finished', 'flashcards-image', REVIEW, 'Show answer', /^Good/),
   buildState('exams-tab', 'flashcards,plus'),

@@ -51,7 +51,8 @@ export function FlashcardFace({
   hasNext,
 }: FlashcardFaceProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useWindowLayout();
+  const { isLargeText, isShort } = useWindowLayout();
+  const isStacked = isLargeText && !isShort;
   const { content, heading, moduleId, weekStartDate } = flashcard;
   const module = useModules().find(({ id }) => id === moduleId);
   const week = useWeeks().find(({ startDate }) => startDate === weekStartDate);
@@ -68,10 +69,10 @@ export function FlashcardFace({
             {module && (
               <Tag label={getModuleShortName(module)} tone={module.color} style={styles.tag} />
             )}
-            <View style={isLargeText ? styles.stackedLocation : styles.location}>
+            <View style={isStacked ? styles.stackedLocation : styles.location}>
               <PreviewText
                 text={joinDetails([week?.label, isHeadingVisible && heading])}
-                lineCount={isLargeText ? 2 : 1}
+                lineCount={isStacked ? 2 : 1}
                 variant="caption"
                 color="secondaryText"
               />

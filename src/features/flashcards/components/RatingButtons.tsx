@@ -30,10 +30,11 @@ interface RatingButtonsProps {
 
 export function RatingButtons({ flashcard, onRate }: RatingButtonsProps): ReactElement {
   const { palette } = useTheme();
-  const { isLargeText } = useWindowLayout();
+  const { isShort, isLargeText } = useWindowLayout();
+  const footerColumnCount = isLargeText ? 2 : RECALL_RATINGS.length;
   const now = useNow();
   return (
-    <Grid columnCount={isLargeText ? 2 : RECALL_RATINGS.length} gap={SPACING.sm}>
+    <Grid columnCount={isShort ? 1 : footerColumnCount} gap={SPACING.sm}>
       {RECALL_RATINGS.map((rating) => {
         const { label, tone } = RATING_OPTIONS[rating];
         const interval = formatInterval(flashcard, rating, now);
@@ -43,7 +44,11 @@ export function RatingButtons({ flashcard, onRate }: RatingButtonsProps): ReactE
             accessibilityLabel={
               interval ? `${label}, ask in ${interval}` : `${label}, ready for the exam`
             }
-            style={[styles.button, { backgroundColor: palette.tones[tone].tint }]}
+            style={[
+              styles.button,
+              isShort && styles.sideButton,
+              { backgroundColor: palette.tones[tone].tint },
+            ]}
             onPress={() => onRate(rating)}
           >
             <Text weight={600} color={tone}>
@@ -67,4 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },
+  sideButton: { minHeight: 50, paddingVertical: 0 },
 });
