@@ -57,3 +57,15 @@ export function filterByRanges<Note extends NoteLocation>(
 ): Note[] {
   return notes.filter((note) => ranges.some((range) => isInRange(note, range)));
 }
+
+/** Opens each end of `range` whose week has none of `notes`. */
+export function removeUnusedBounds(range: NoteRange, notes: readonly NoteLocation[]): NoteRange {
+  function getUsedDate(date: CalendarDate | null): CalendarDate | null {
+    return notes.some(({ weekStartDate }) => weekStartDate === date) ? date : null;
+  }
+  return {
+    ...range,
+    firstWeekDate: getUsedDate(range.firstWeekDate),
+    lastWeekDate: getUsedDate(range.lastWeekDate),
+  };
+}

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { groupByKey } from '@/domain/collections';
-import { createModuleRange, type Flashcard, isInRange } from '@/domain/flashcards/flashcard';
+import {
+  createModuleRange,
+  type Flashcard,
+  isInRange,
+  removeUnusedBounds,
+} from '@/domain/flashcards/flashcard';
 import { useCurrentWeek, useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
@@ -41,10 +46,12 @@ export function ModuleFlashcardsScreen({ route }: ScreenProps<'ModuleFlashcards'
   const { moduleId } = route.params;
   const module = useModules().find(({ id }) => id === moduleId);
   const allWeeks = useWeeks();
-  const [range, setRange] = useState(() => createModuleRange(moduleId));
+  const [selectedRange, setSelectedRange] = useState(() => createModuleRange(moduleId));
   const [menuFlashcard, setMenuFlashcard] = useState<Flashcard | null>(null);
   const { listMenuItems } = useFlashcardActions();
   const flashcards = useDatabaseQuery(moduleFlashcardsQuery, moduleId);
+  // A selected week loses its flashcards if its note is moved or deleted.
+  const range = removeUnusedBounds(selectedRange, flashcards ?? []);
   const progress = useDatabaseQuery(rangeProgressQuery, range, { shouldKeepPreviousData: true });
   if (!module) return <NoFlashcardsScreen />;
   if (!flashcards || !progress) return <LoadingFlashcardsScreen />;
@@ -73,7 +80,9 @@ export function ModuleFlashcardsScreen({ route }: ScreenProps<'ModuleFlashcards'
             <Card>
               <KnownProgress progress={progress} tone={module.color} />
             </Card>
-            {weeks.length > 1 && <WeekRangeRows weeks={weeks} range={range} onChange={setRange} />}
+            {weeks.length > 1 && (
+              <WeekRangeRows weeks={weeks} range={range} onChange={setSelectedRange} />
+            )}
           </View>
         }
         renderRow={(flashcard) => (
