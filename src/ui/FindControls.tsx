@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { screenStyles } from './Screen';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
 
 export interface FindControlsProps {
   label: string;
@@ -31,18 +32,22 @@ export function FindControls({
   onStep,
   onDone,
 }: FindControlsProps): ReactElement {
+  // In landscape, two rows and the keyboard would leave no room for the match.
+  const { isShort } = useWindowLayout();
   return (
-    <View style={[screenStyles.column, styles.bar]}>
-      <SearchField
-        label={label}
-        // A search result opens with its text filled in, and the keyboard would cover the match.
-        autoFocus={findText === ''}
-        submitBehavior="submit"
-        value={findText}
-        onChangeText={onChangeText}
-        onSubmitEditing={() => onStep(1)}
-      />
-      <View style={styles.controls}>
+    <View style={[screenStyles.column, isShort ? styles.inlineBar : styles.bar]}>
+      <View style={isShort && styles.inlineField}>
+        <SearchField
+          label={label}
+          // A search result opens with its text filled in, and the keyboard would cover the match.
+          autoFocus={findText === ''}
+          submitBehavior="submit"
+          value={findText}
+          onChangeText={onChangeText}
+          onSubmitEditing={() => onStep(1)}
+        />
+      </View>
+      <View style={[styles.controls, isShort && styles.inlineControls]}>
         <IconButton
           variant="plain"
           icon={ChevronUpIcon}
@@ -68,6 +73,9 @@ export function FindControls({
 
 const styles = StyleSheet.create({
   bar: { paddingTop: SPACING.sm },
+  inlineBar: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs },
+  inlineField: { flex: 2 },
+  inlineControls: { flex: 3 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   result: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -73,3 +73,15 @@ test.describe('the format bar', () => {
     await expect(page.getByRole('button', { name: 'Show keyboard' })).toBeVisible();
   });
 });
+
+test('Find takes one row on a phone in landscape', async ({ page, openScenario }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openScenario('mid-term');
+  await openNote(page, 'Microeconomics');
+
+  await pressExactButtons(page, 'More', 'Find in note');
+
+  const field = await page.getByRole('textbox', { name: 'Find in note' }).boundingBox();
+  const button = await page.getByRole('button', { name: 'Previous match' }).boundingBox();
+  expect(button.x).toBeGreaterThanOrEqual(field.x + field.width);
+});
