@@ -2,7 +2,13 @@ import { truncateText } from '@/domain/text/truncateText';
 import { estimateTextWidth } from '@/theme/textWidth';
 import type { ScaledFont } from '@/theme/typography';
 
-/** Returns the length of the longest prefix of `text` that fits `width`. */
+/** "Glossopharyngeal" of "Glossopharyngeal nerve". */
+const FIRST_WORD_PATTERN = /^[A-Za-z\u00c0-\u052f]+/;
+
+/**
+ * Returns the length of the longest prefix of `text` that fits `width`. It includes the whole first
+ * word, which `Text` reduces to fit.
+ */
 function getFittingLength(text: string, width: number, font: ScaledFont): number {
   let remainingWidth = width;
   let length = 0;
@@ -11,7 +17,7 @@ function getFittingLength(text: string, width: number, font: ScaledFont): number
     if (remainingWidth < 0) break;
     length += character.length;
   }
-  return length;
+  return Math.max(length, text.match(FIRST_WORD_PATTERN)?.[0].length ?? 0);
 }
 
 /** Returns the whole words of `text` that are expected to fit `lineCount` lines of `width`. */

@@ -5,11 +5,11 @@ import type { LayoutChangeEvent } from 'react-native';
 import { estimateTextWidth } from '@/theme/textWidth';
 import type { ScaledFont } from '@/theme/typography';
 
-/** "Microeconomics", in a script whose lines break only between words. */
-const LONG_WORD_PATTERN = /[A-Za-z\u00c0-\u052f]{7,}/g;
+/** "Microeconomics" or "Pharmacology…", in a script whose lines break only between words. */
+const LONG_WORD_PATTERN = /[A-Za-z\u00c0-\u052f]{7,}[….,:;?!)]*/g;
 /** A word of this size fits any column, so smaller text is neither measured nor reduced. */
 const MIN_FONT_SIZE = 18;
-/** Leaves room for the error of `estimateTextWidth`, and for punctuation. */
+/** Leaves room for the error of `estimateTextWidth`. */
 const USABLE_WIDTH_FRACTION = 0.96;
 
 interface WordFit {
