@@ -14,13 +14,13 @@ import {
 } from '@/theme/layout';
 
 import { createThemedStyles } from './createThemedStyles';
+import { useToastHeight } from './ToastClearance';
 
 const HANDLE_HEIGHT = 21;
 const SHEET_TOP_MARGIN = SPACING.sm;
 const DIALOG_WIDTH = 520;
 const DIALOG_MARGIN = SPACING.xl;
-/** A toast of two lines, with its margins. */
-const TOAST_HEIGHT = 88;
+const TOAST_MARGIN = SPACING.sm;
 
 /** False on a screen and in a dialog. */
 export const IsInBottomSheetContext = createContext(false);
@@ -39,11 +39,12 @@ export function usePageToastClearance(pageHeight: number, footerHeight: number):
   const isInBottomSheet = use(IsInBottomSheetContext);
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const requiredHeight = useToastHeight() + 2 * TOAST_MARGIN;
   const freeHeight = Math.max(0, useMaxPageHeight() - keyboardHeight - pageHeight);
   if (isInBottomSheet)
-    return freeHeight >= TOAST_HEIGHT ? HANDLE_HEIGHT + pageHeight : footerHeight;
+    return freeHeight >= requiredHeight ? HANDLE_HEIGHT + pageHeight : footerHeight;
   const bottomMargin = DIALOG_MARGIN + freeHeight / 2;
-  return bottomMargin >= TOAST_HEIGHT ? 0 : bottom + bottomMargin + footerHeight;
+  return bottomMargin >= requiredHeight ? 0 : bottom + bottomMargin + footerHeight;
 }
 
 function SheetHandle(): ReactElement {

@@ -12,6 +12,7 @@ import { screenStyles } from './Screen';
 import type { ButtonAction } from './Section';
 import { Text } from './Text';
 import { ThemeContext, useTheme } from './ThemeContext';
+import { recordToastHeight } from './ToastClearance';
 import { useWindowLayout } from './useWindowLayout';
 
 export interface ToastOptions {
@@ -46,7 +47,7 @@ export function Toast({
 
   return (
     <ThemeContext value={{ ...theme, colorScheme: 'dark', palette: DEFAULT_PALETTES.dark }}>
-      <View style={screenStyles.column}>
+      <View style={screenStyles.column} onLayout={recordToastHeight}>
         <View style={[styles.toast, { backgroundColor }]}>
           {!isLargeText && <Icon icon={icon} size={18} />}
           <Text variant="section" weight={400} style={styles.message}>

@@ -8,7 +8,7 @@ import {
   useEffect,
   useSyncExternalStore,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View, type ViewProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { useLayoutHeight } from './useLayoutHeight';
@@ -27,6 +27,7 @@ const paneStores = {
   note: createStore<PaneLayout>(() => ({ clearance: 0 })),
   sheet: createStore<PaneLayout>(() => ({ clearance: 0 })),
 };
+const toastHeightStore = createStore(() => 0);
 const PaneNameContext = createContext<PaneName>('screen');
 
 export function useToastPaneLayout(paneName: PaneName): PaneLayout {
@@ -86,3 +87,12 @@ export function ToastClearance(props: Omit<ViewProps, 'onLayout'>): ReactElement
 const styles = StyleSheet.create({
   pane: { flex: 1 },
 });
+
+export function recordToastHeight({ nativeEvent }: LayoutChangeEvent): void {
+  toastHeightStore.setState(nativeEvent.layout.height);
+}
+
+/** Returns the height of the latest toast, which depends on its message and the text size. */
+export function useToastHeight(): number {
+  return useStore(toastHeightStore);
+}

@@ -53,3 +53,21 @@ test('a toast stays above a short sheet', async ({ page }) => {
     .poll(async () => (await title.boundingBox()).y - (await readTextBottom()))
     .toBe(SHEET_TITLE_OFFSET + TOAST_TEXT_MARGIN);
 });
+
+test('a toast that does not fit above a sheet goes below its title', async ({
+  page,
+  openScenario,
+}) => {
+  await page.setViewportSize({ width: 390, height: 900 });
+  await openScenario('large-text,mid-term');
+  await openNote(page, 'Microeconomics');
+  await pressExactButtons(page, 'More');
+
+  await showToast(page);
+
+  const title = page.getByRole('dialog').getByRole('heading');
+  const message = page.getByText('wasn’t added');
+  await expect
+    .poll(async () => (await message.boundingBox()).y - (await title.boundingBox()).y)
+    .toBeGreaterThan(0);
+});
