@@ -2,7 +2,12 @@ import { createHash } from 'node:crypto';
 
 import { CLOUD_BACKUP_STATUS } from '@/database/backup/backupState';
 import { getDeviceState } from '@/database/deviceState';
+import { insertPageTexts, listUnindexedPdfs } from '@/database/pdfDocuments';
+import { pdfDocuments } from '@/database/schema/pdfs';
 import { CLOUD_BACKUP_PATH } from '@/domain/backup/cloudBackupPath';
+import { createDocument } from '@/domain/document/documentContent';
+import { createAssetNode } from '@/domain/notes/asset';
+import { editNote } from '@dev/scenarios/editNote';
 import {
   createCloudRestoreServices,
   createPopulatedContext,
@@ -23,7 +28,7 @@ import { exportDatabaseFiles } from './exportDatabaseFiles';
 import { refreshCloudBackup } from './refreshCloudBackup';
 import { restoreCloudBackup } from './restoreCloudBackup';
 import { takeCloudBackupWarning } from './takeCloudBackupWarning';
-import { importImage } from '../assets/importAsset';
+import { importImage, importPdf } from '../assets/importAsset';
 import { searchNotes } from '../search/searchNotes';
 
 const MEGABYTE = 1024 * 1024;
@@ -177,6 +182,23 @@ describe('restoreCloudBackup', () => {
     const results = await searchNotes(restoredContext, { query: 'slopes', moduleId: null });
 
     expect(results).toMatchObject([ECONOMICS_KEY]);
+  });
+
+  it('queues an indexed PDF for indexing again', async () => {
+    const { database, services } = context;
+    const file = services.fileStorage.addPickedFile({
+      fileName: 'Slides.pdf',
+      content: '%PDF-1.7',
+    });
+    const asset = await importPdf(context, file);
+    await editNote(context, LAW_KEY, createDocument([createAssetNode(asset)]));
+    await database.insert(pdfDocuments).values({ assetId: asset.id, pageCount: 1, pageSizes: [] });
+    await insertPageTexts(database, asset.id, 0, ['Elasticity']);
+    await refreshCloudBackup(context);
+
+    const restoredContext = await launchApp(await createNewDevice());
+
+    expect(await listUnindexedPdfs(restoredContext.database)).toMatchObject([{ id: asset.id }]);
   });
 
   it('never replaces an existing database', async () => {
