@@ -40,13 +40,14 @@ function listDetailSpecs(pages: PdfLayout, range: TileRange): PageImageSpec[] {
     .map((page) => ({ page, rect: getIntersection(page.contentRect, rangeRect), resolution }));
 }
 
-/** Returns the images that `range` needs, with those above the viewport last. */
-export function listPageImageSpecs(layout: PdfLayout, range: TileRange): PageImageSpec[] {
+/** Returns the images that `range` needs, with those before `currentPageIndex` last. */
+export function listPageImageSpecs(
+  layout: PdfLayout,
+  range: TileRange,
+  currentPageIndex: number,
+): PageImageSpec[] {
   const pages = listPagesInRect(layout, getTileRangeRect(range));
   const fullPageSpecs = pages.map((page) => getFullPageSpec(page, FULL_PAGE_RESOLUTION));
-  // Below the top of the surface, the viewport starts inside the range's second row.
-  const firstWholeRow = range.startRow === 0 ? 0 : range.startRow + 2;
-  const { y: visibleY } = getTileRangeRect({ ...range, startRow: firstWholeRow });
   const specs = [...fullPageSpecs, ...listDetailSpecs(pages, range)];
-  return sort(specs, ({ rect }) => rect.y + rect.height < visibleY);
+  return sort(specs, ({ page }) => page.pageIndex < currentPageIndex);
 }

@@ -40,15 +40,22 @@ describe('listPageImageSpecs', () => {
   it('lists the page above the viewport last', () => {
     const range = getTileRange({ x: 0, y: 5080, width: 720, height: 600 }, 2);
 
-    expect(listPageImageSpecs(LAYOUT, range).map(({ page }) => page.pageIndex)).toEqual([
+    expect(listPageImageSpecs(LAYOUT, range, 10).map(({ page }) => page.pageIndex)).toEqual([
       10, 11, 12, 9,
     ]);
+  });
+
+  it('lists the current page first if it is shorter than a tile', () => {
+    const slideLayout = createPdfLayout(Array(30).fill({ width: 992, height: 558 }));
+    const range = getTileRange({ x: 0, y: 5820, width: 720, height: 600 }, 1);
+
+    expect(listPageImageSpecs(slideLayout, range, 20)[0].page.pageIndex).toBe(20);
   });
 
   it('adds only the visible part of a page at a high zoom', () => {
     const range = getTileRange({ x: 64, y: 64, width: 64, height: 64 }, 16);
 
-    expect(listPageImageSpecs(LAYOUT, range)).toMatchObject([
+    expect(listPageImageSpecs(LAYOUT, range, 0)).toMatchObject([
       { resolution: 3 },
       { resolution: 16, rect: { x: 64, y: 32, width: 64, height: 128 } },
     ]);

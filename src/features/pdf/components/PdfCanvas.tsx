@@ -101,7 +101,9 @@ export function PdfCanvas({
         colorScheme: 'light',
         toolScale: TOOL_SCALE,
         renderBackground: (range) =>
-          pagesModule && <pagesModule.PdfPages {...{ layout, range, imageSource, highlights }} />,
+          pagesModule && (
+            <pagesModule.PdfPages {...{ layout, range, pageIndex, imageSource, highlights }} />
+          ),
       }}
       readOnlyBar={
         <ViewportControls viewport={viewport}>

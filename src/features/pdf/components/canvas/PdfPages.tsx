@@ -92,16 +92,27 @@ function Highlights({ rects, activeRects }: MatchHighlights): ReactElement[] {
 interface PdfPagesProps {
   layout: PdfLayout;
   range: TileRange;
+  /** The current page, which loads first. */
+  pageIndex: number;
   /** A new source loads every image again. */
   imageSource: PageImageSource;
   highlights: MatchHighlights;
 }
 
 /** The Skia elements of the pages in `range`, with their margins and Find's matches. */
-export function PdfPages({ layout, range, imageSource, highlights }: PdfPagesProps): ReactElement {
+export function PdfPages({
+  layout,
+  range,
+  pageIndex,
+  imageSource,
+  highlights,
+}: PdfPagesProps): ReactElement {
   const loader = useMemo(() => new PageImageLoader(imageSource), [imageSource]);
   const { images } = useStore(loader.store);
-  useEffect(() => loader.showImages(listPageImageSpecs(layout, range)), [loader, layout, range]);
+  useEffect(
+    () => loader.showImages(listPageImageSpecs(layout, range, pageIndex)),
+    [loader, layout, range, pageIndex],
+  );
   useEffect(() => () => loader.showImages([]), [loader]);
 
   return (
