@@ -42,3 +42,17 @@ test('a section header wraps at large text in Yoga as in the browser', async ({
 
   await expect.poll(() => findLayoutDifferences(page)).toEqual([]);
 });
+
+test('a tablet’s Repeat dialog has the same layout in Yoga as in the browser', async ({
+  page,
+  openScenario,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openScenario('todos-repeating');
+  await openTab(page, 'To-dos');
+
+  await pressExactButtons(page, /^Problem sheet.*Fri/, 'Repeat, Every Friday');
+  await page.getByRole('checkbox', { name: 'Friday' }).hover();
+
+  await expect.poll(() => findLayoutDifferences(page)).toEqual([]);
+});
