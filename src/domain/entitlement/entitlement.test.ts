@@ -5,6 +5,7 @@ import {
   getPassExpiry,
 } from './entitlement';
 import { formatProductTerms } from './productText';
+import { createDateFormatter } from '../text/dateFormatter';
 
 it.each([
   [new Date(2026, 9, 10), 2027],
@@ -58,9 +59,15 @@ describe('getLegacyEntitlement', () => {
 });
 
 it.each([
-  [new Date(2027, 1, 3), 'Ends 31 August. Never renews.'],
-  [new Date(2027, 6, 20), 'Ends 31 August, in only 6 weeks. Never renews.'],
-  [new Date(2027, 7, 28), 'Ends 31 August, in only 3 days. Never renews.'],
+  [new Date(2027, 1, 3), 'Ends 31 Aug. Never renews.'],
+  [new Date(2027, 6, 20), 'Ends 31 Aug, in only 6 weeks. Never renews.'],
+  [new Date(2027, 7, 28), 'Ends 31 Aug, in only 3 days. Never renews.'],
 ])('describes the pass at %s', (now, expectedText) => {
-  expect(formatProductTerms('yearPass', now)).toBe(expectedText);
+  expect(formatProductTerms('yearPass', now, createDateFormatter('en-GB'))).toBe(expectedText);
+});
+
+it('formats the end of the pass for the locale', () => {
+  const terms = formatProductTerms('yearPass', new Date(2027, 1, 3), createDateFormatter('en-US'));
+
+  expect(terms).toBe('Ends Aug 31. Never renews.');
 });

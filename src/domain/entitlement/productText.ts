@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { type Entitlement, getPassExpiry, type PlusProduct } from './entitlement';
 import { DAYS_PER_WEEK } from '../calendar/week';
+import type { DateFormatter } from '../text/dateFormatter';
 import { formatCount } from '../text/formatText';
 
 export const PRODUCT_NAMES: Record<Entitlement['product'], string> = {
@@ -26,18 +27,23 @@ export function getDefaultProduct(now: Date): PlusProduct {
   return isPassNearExpiry(now) ? 'yearly' : 'yearPass';
 }
 
-function formatPassEnd(now: Date): string {
-  if (!isPassNearExpiry(now)) return 'Ends 31 August.';
+function formatPassEnd(now: Date, { formatDayMonth }: DateFormatter): string {
+  const endText = formatDayMonth(getPassExpiry(now));
+  if (!isPassNearExpiry(now)) return `Ends ${endText}.`;
   const dayCount = countPassDays(now);
   const weekCount = Math.floor(dayCount / DAYS_PER_WEEK);
-  if (dayCount === 0) return 'Ends today, 31 August.';
-  return `Ends 31 August, in only ${weekCount > 0 ? formatCount(weekCount, 'week') : formatCount(dayCount, 'day')}.`;
+  if (dayCount === 0) return `Ends today, ${endText}.`;
+  return `Ends ${endText}, in only ${weekCount > 0 ? formatCount(weekCount, 'week') : formatCount(dayCount, 'day')}.`;
 }
 
-export function formatProductTerms(product: PlusProduct, now: Date): string {
+export function formatProductTerms(
+  product: PlusProduct,
+  now: Date,
+  formatter: DateFormatter,
+): string {
   switch (product) {
     case 'yearPass':
-      return `${formatPassEnd(now)} Never renews.`;
+      return `${formatPassEnd(now, formatter)} Never renews.`;
     case 'yearly':
       return 'Renews each year. We remind you a week before.';
     case 'monthly':

@@ -13,6 +13,7 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
+import { PaywallContainer } from './components/PaywallContainer';
 import { PaywallFooter } from './components/PaywallFooter';
 import { PaywallLinks } from './components/PaywallLinks';
 import { PlusBenefits } from './components/PlusBenefits';
@@ -60,23 +61,25 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen
-      surface="surface"
-      topBar={topBar}
-      hasFooterBorder
-      footer={
-        paywall.selectedOffer && <PaywallFooter paywall={paywall} offer={paywall.selectedOffer} />
-      }
-    >
-      <View style={styles.introduction}>
-        <Text role="heading" variant="largeTitle">
-          {'Always know\nwhat to do next'}
-        </Text>
-        <PlusBenefits />
-      </View>
-      <ProductList paywall={paywall} />
-      <PaywallLinks />
-    </ScrollScreen>
+    <PaywallContainer>
+      <ScrollScreen
+        surface="surface"
+        topBar={topBar}
+        hasFooterBorder
+        footer={
+          paywall.selectedOffer && <PaywallFooter paywall={paywall} offer={paywall.selectedOffer} />
+        }
+      >
+        <View style={styles.introduction}>
+          <Text role="heading" variant="largeTitle">
+            {'Always know\nwhat to do next'}
+          </Text>
+          <PlusBenefits />
+        </View>
+        <ProductList paywall={paywall} />
+        <PaywallLinks />
+      </ScrollScreen>
+    </PaywallContainer>
   );
 }
 

@@ -70,6 +70,7 @@ export function PaywallFooter({
       ) : (
         <Button
           label={formatPurchaseLabel(offer)}
+          isGuarded
           isLoading={purchaseState === 'purchasing'}
           onPress={() => startPurchase(offer.product)}
         />

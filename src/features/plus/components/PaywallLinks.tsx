@@ -6,6 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/layout';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
+import { ToastClearance } from '@/ui/ToastClearance';
 
 import { useRestorePurchases } from '../hooks/useRestorePurchases';
 
@@ -15,7 +16,7 @@ export function PaywallLinks(): ReactElement {
   const { run: openUrl } = useAction(({ services }, url: string) => services.linking.openUrl(url));
 
   return (
-    <View style={styles.container}>
+    <ToastClearance style={styles.container}>
       <Text variant="caption" color="secondaryText" style={styles.centeredText}>
         Everything that’s free stays free.
       </Text>
@@ -34,7 +35,7 @@ export function PaywallLinks(): ReactElement {
           onPress={() => openUrl(privacyPolicyUrl)}
         />
       </View>
-    </View>
+    </ToastClearance>
   );
 }
 

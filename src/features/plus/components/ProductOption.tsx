@@ -7,7 +7,7 @@ import { SPACING } from '@/theme/layout';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { RadioTile } from '@/ui/RadioTile';
 import { Text } from '@/ui/Text';
-import { useNow } from '@/ui/TimeProvider';
+import { useDateFormatter, useNow } from '@/ui/TimeProvider';
 import type { ProductOffer } from '@/use-cases/purchases/purchaseProduct';
 
 interface ProductOptionProps {
@@ -22,7 +22,7 @@ export function ProductOption({
   onPress,
 }: ProductOptionProps): ReactElement {
   const styles = useStyles();
-  const terms = formatProductTerms(product, useNow());
+  const terms = formatProductTerms(product, useNow(), useDateFormatter());
 
   return (
     <RadioTile
