@@ -26,6 +26,7 @@ import { renderAllBlocks } from './virtualization/renderRequests';
 import { warmUpEditor } from './warmUpEditor';
 import { FormulaQueue } from '../renderer/FormulaQueue';
 import { applyAppearance } from '../renderer/pageStyles';
+import { preserveReadingPosition } from '../renderer/preserveReadingPosition';
 
 /** The messages that need the composed text, or that change the text or selection under it. */
 const COMPOSITION_ENDING_TYPES = new Set<AppMessage['type']>([
@@ -85,6 +86,7 @@ export class EditorPage {
     const { view } = this.editor;
     setCaretMargin(view);
     preventFocusZoom();
+    preserveReadingPosition(() => renderAllBlocks(view));
     window.visualViewport?.addEventListener('resize', () => revealEditingPosition(view));
     window.addEventListener('error', (event) =>
       this.channel.reportError(event.error ?? event.message),

@@ -83,7 +83,8 @@ export class NoteList {
     if (heightChange !== 0) window.scrollBy(0, heightChange);
   }
 
-  private recordHeights(): void {
+  /** Height changes up to now will not move the scroll position. */
+  recordHeights(): void {
     for (const { element } of this.sections.values()) {
       this.heights.set(element, element.getBoundingClientRect().height);
     }

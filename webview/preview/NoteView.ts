@@ -60,8 +60,11 @@ export class NoteView {
   }
 
   resizeCharts(): void {
-    const hasChart = this.embedNodes.some((node) => getNodeLibrary(node) === 'chart');
-    if (this.note && hasChart) this.showNote(this.note);
+    this.disconnectChartObservers();
+    const chartWidth = getChartWidth();
+    for (const { element, node } of this.listEmbeds('chart'))
+      element.innerHTML = renderEmbedPlaceholderHtml(node, chartWidth);
+    if (isLibraryInstalled('chart')) this.renderEmbeds('chart');
   }
 
   private getImageSource(assetId: string): string | null | undefined {
@@ -81,11 +84,16 @@ export class NoteView {
     }
   }
 
-  private renderEmbeds(libraryName: LibraryName): void {
+  private listEmbeds(libraryName: LibraryName): { element: Element; node: DocumentNode }[] {
     const elements = this.container.querySelectorAll(EMBED_SELECTOR);
-    for (const [index, node] of this.embedNodes.entries()) {
+    return this.embedNodes.flatMap((node, index) => {
       const element = elements[index];
-      if (!element || getNodeLibrary(node) !== libraryName) continue;
+      return element && getNodeLibrary(node) === libraryName ? { element, node } : [];
+    });
+  }
+
+  private renderEmbeds(libraryName: LibraryName): void {
+    for (const { element, node } of this.listEmbeds(libraryName)) {
       if (libraryName === 'chart') this.renderChartNearViewport(element, node);
       else this.queueFormula(element, node);
     }
@@ -106,9 +114,13 @@ export class NoteView {
     this.chartObservers.push(observer);
   }
 
-  private discardEmbeds(): void {
+  private disconnectChartObservers(): void {
     for (const observer of this.chartObservers) observer.disconnect();
     this.chartObservers = [];
+  }
+
+  private discardEmbeds(): void {
+    this.disconnectChartObservers();
     this.embedNodes = [];
   }
 }

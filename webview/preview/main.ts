@@ -11,6 +11,7 @@ import { presentFlashcard } from './presentFlashcard';
 import { FormulaQueue } from '../renderer/FormulaQueue';
 import { installLibrary } from '../renderer/libraries';
 import { applyAppearance, installFonts } from '../renderer/pageStyles';
+import { preserveReadingPosition } from '../renderer/preserveReadingPosition';
 import { renderPrintedEmbedHtml } from '../renderer/printEmbed';
 import { subscribeToChartWidth } from '../renderer/renderEmbed';
 
@@ -85,4 +86,5 @@ document.addEventListener('click', (event) => {
   postMessage({ type: 'linkPressed', href: link.href });
 });
 subscribeToChartWidth(() => listViews().forEach((view) => view.resizeCharts()));
+preserveReadingPosition(() => noteList.recordHeights());
 postMessage({ type: 'ready' });
