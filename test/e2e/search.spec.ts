@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getEditor } from '../support/notePage';
+import { getEditor, openNote } from '../support/notePage';
+import { pressExactButtons } from '../support/pressButtons';
 import { test } from '../support/previewTest';
 
 test.describe('with more results than one page', () => {
@@ -35,4 +36,17 @@ test('opens a note at the match that its result showed', async ({ openScenario, 
   await page.getByRole('button', { name: /^Cognition.*1 hour Spaced/ }).click();
 
   await expect(getEditor(page).locator('p:has(.find-match.is-active)')).toHaveText('Spaced');
+});
+
+test('keeps a long word of a result on one line at large text', async ({ openScenario, page }) => {
+  const word = 'sternocleidomastoid';
+  await openScenario('large-text,mid-term');
+  await openNote(page, 'Cognition');
+  await getEditor(page).pressSequentially(`The ${word}`);
+  await pressExactButtons(page, 'Back', 'Search');
+
+  await page.getByLabel('Search notes and to-dos').fill(word);
+
+  const match = page.getByText(word, { exact: true });
+  await expect.poll(() => match.evaluate((span) => span.getClientRects().length)).toBe(1);
 });

@@ -5,18 +5,47 @@ import { parseCalendarDate } from '@/domain/calendar/calendarDate';
 import { formatWeekTitle } from '@/domain/calendar/week';
 import { getModuleShortName } from '@/domain/modules/module';
 import { isSameNoteKey } from '@/domain/notes/note';
+import type { SnippetPart } from '@/domain/search/snippet';
 import { joinDetails } from '@/domain/text/formatText';
 import { useModules, useWeeks } from '@/hooks/CoreDataProvider';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { SPACING } from '@/theme/layout';
+import { getScaledFont } from '@/theme/typography';
 import { Card } from '@/ui/Card';
 import { createThemedStyles } from '@/ui/createThemedStyles';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter } from '@/ui/TimeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
+import { useWordFit } from '@/ui/useWordFit';
 import type { NoteSearchResult } from '@/use-cases/search/searchNotes';
+
+function joinSnippet(snippet: readonly SnippetPart[]): string {
+  return snippet.map(({ text }) => text).join('');
+}
+
+/** `Text` fits only a plain string, so the parts are fitted together here. */
+function SnippetText({ snippet }: { snippet: readonly SnippetPart[] }): ReactElement {
+  const styles = useStyles();
+  const font = getScaledFont('section', useTheme());
+  const { fontSize, onLayout } = useWordFit(joinSnippet(snippet), font);
+  return (
+    <Text variant="section" onLayout={onLayout}>
+      {snippet.map(({ text, isMatch }, index) => (
+        <Text
+          key={index}
+          variant="section"
+          weight={isMatch ? 600 : 400}
+          style={[{ fontSize }, isMatch && styles.match]}
+        >
+          {text}
+        </Text>
+      ))}
+    </Text>
+  );
+}
 
 export function NoteResultCard({
   result: { snippet, matchText, matchOffset, pdfPage, ...noteKey },
@@ -48,12 +77,7 @@ export function NoteResultCard({
 
   return (
     <Touchable
-      accessibilityLabel={joinDetails([
-        module.title,
-        weekTitle,
-        pageTitle,
-        snippet.map(({ text }) => text).join(''),
-      ])}
+      accessibilityLabel={joinDetails([module.title, weekTitle, pageTitle, joinSnippet(snippet)])}
       aria-selected={isOpen}
       onPress={openAtMatch}
     >
@@ -65,18 +89,7 @@ export function NoteResultCard({
           </Text>
         </View>
         {pdfPage && <Text variant="section">{pageTitle}</Text>}
-        <Text variant="section" weight={400}>
-          {snippet.map(({ text, isMatch }, index) => (
-            <Text
-              key={index}
-              variant="section"
-              weight={isMatch ? 600 : 400}
-              style={isMatch && styles.match}
-            >
-              {text}
-            </Text>
-          ))}
-        </Text>
+        <SnippetText snippet={snippet} />
       </Card>
     </Touchable>
   );
