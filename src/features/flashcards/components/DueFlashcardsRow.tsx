@@ -6,15 +6,17 @@ import { formatWorkload } from '@/domain/flashcards/formatWorkload';
 import { Icon } from '@/ui/Icon';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { Text } from '@/ui/Text';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import { DAILY_REVIEW } from '@/use-cases/flashcards/loadReviewQueue';
 
 /** The last line of This Week's agenda. */
 export function DueFlashcardsRow({ dueCount }: { dueCount: number }): ReactElement {
   const { navigateTo } = useAppNavigation();
+  const { isLargeText } = useWindowLayout();
   const title = formatWorkload(dueCount);
   return (
     <AgendaRow
-      leading={<Icon icon={GalleryVerticalEndIcon} color="accent" size={20} />}
+      leading={isLargeText ? '' : <Icon icon={GalleryVerticalEndIcon} color="accent" size={20} />}
       title={title}
       detail={
         <Text variant="section" color="accent">
