@@ -1,10 +1,10 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-import { getEditor, openNote } from '../support/notePage';
+import { getEditor, openNote, waitForTabletNote } from '../support/notePage';
 import { openSlides } from '../support/pdfPage';
 
 // The images in docs/images show these states.
 defineScreenStates('showcase', [
-  { name: 'this-week', scenario: 'showcase' },
+  { name: 'this-week', scenario: 'showcase', prepare: waitForTabletNote },
   {
     name: 'timetable',
     scenario: 'showcase',

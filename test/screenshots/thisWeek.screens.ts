@@ -1,12 +1,17 @@
 import { defineScreenStates } from '../support/defineScreenStates';
-import { getEditorFrame, openModuleReader, openNote } from '../support/notePage';
+import { getEditorFrame, openModuleReader, openNote, waitForTabletNote } from '../support/notePage';
 import { pressButton, pressExactButtons } from '../support/pressButtons';
 
 const openModule = (page) => pressButton(page, 'All weeks of Microeconomics');
 
 defineScreenStates('this-week', [
-  { name: 'class-now', scenario: 'mid-term' },
-  { name: 'small-tablet', scenario: 'mid-term', viewport: { width: 744, height: 1133 } },
+  { name: 'class-now', scenario: 'mid-term', prepare: waitForTabletNote },
+  {
+    name: 'small-tablet',
+    scenario: 'mid-term',
+    viewport: { width: 744, height: 1133 },
+    prepare: waitForTabletNote,
+  },
   { name: 'class-next', scenario: 'week-class-next' },
   { name: 'no-classes-left', scenario: 'week-no-classes-left' },
   { name: 'agenda-full', scenario: 'week-agenda-full' },
