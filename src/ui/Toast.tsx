@@ -59,6 +59,7 @@ export function Toast({
                 <Button
                   key={action.label}
                   {...action}
+                  isGuarded
                   variant="plain"
                   onPress={() => runAction(action)}
                 />

@@ -5,12 +5,12 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { getTodoLabels, type TodoListItem } from '@/domain/todos/todoListItem';
 import { SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
+import { GuardedTouchable } from '@/ui/GuardedTouchable';
 import { Icon } from '@/ui/Icon';
 import { useDetailPane } from '@/ui/navigation/DetailPane';
 import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { Text, useTextStyle } from '@/ui/Text';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
-import { Touchable } from '@/ui/Touchable';
 import { useSelectedRowStyle } from '@/ui/useSelectedRowStyle';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
@@ -83,7 +83,7 @@ export const TodoRow = memo(function TodoRow({
         tone={item.module?.color}
         onChange={(isChecked) => actions.setCompleted(item, isChecked)}
       />
-      <Touchable
+      <GuardedTouchable
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={isDeletable ? [MENU_ACTION, DELETE_ACTION] : [MENU_ACTION]}
         aria-selected={isSelected}
@@ -103,7 +103,7 @@ export const TodoRow = memo(function TodoRow({
             {dueLabel.text}
           </Text>
         )}
-      </Touchable>
+      </GuardedTouchable>
     </View>
   );
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { activateDoubleTapGuard } from '@/ui/GuardedTouchable';
 import { seedTimetable } from '@dev/scenarios/midTerm';
 import { scenarios, seedTodoList } from '@dev/scenarios/todos.scenarios';
 import { findButton } from '@test/support/appButtons';
@@ -14,6 +15,8 @@ async function renderTodos(scenario = seedTodoList) {
 async function enterName(text) {
   fireEvent.changeText(await screen.findByLabelText('To-do name'), text);
 }
+
+afterEach(() => act(() => activateDoubleTapGuard(0)));
 
 describe('TodosScreen', () => {
   it('adds the to-do that quick add understood', async () => {
@@ -125,6 +128,26 @@ describe('TodosScreen', () => {
     await pressButton('Undo');
 
     expect(await findButton('Clear 2 missed: Seminar reading')).toBeOnTheScreen();
+  });
+
+  it('opens no to-do with the second tap of a double tap on Clear', async () => {
+    const { services, user, pressButton } = await renderTodos(scenarios['todos-missed']);
+    services.deviceSettings.doubleTapTimeoutMs = 60_000;
+    await pressButton('Clear 2 missed: Seminar reading');
+
+    await user.press(screen.getAllByRole('button', { name: /^Seminar reading/ })[0]);
+
+    await expect(screen.findByLabelText('To-do name', {}, { timeout: 500 })).rejects.toThrow();
+  });
+
+  it('ignores the second tap of a double tap on Clear that lands on Undo', async () => {
+    const { services, pressButton } = await renderTodos(scenarios['todos-missed']);
+    services.deviceSettings.doubleTapTimeoutMs = 60_000;
+    await pressButton('Clear 2 missed: Seminar reading');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('2 missed to-dos cleared')).toBeOnTheScreen();
   });
 
   it('moves an overdue to-do to tomorrow from its menu', async () => {
