@@ -178,6 +178,14 @@ describe('an imported exam calendar', () => {
     ]);
   });
 
+  it('omits the notice of a move once both dates have passed', async () => {
+    await syncExamCalendar([MOVED_EXAM]);
+
+    context.services.clock.setCurrentTime(new Date(2027, 1, 1));
+
+    expect(await listChangeNotices(context)).toEqual([]);
+  });
+
   it('does not repeat a dismissed notice', async () => {
     await syncExamCalendar([MOVED_EXAM]);
     await dismissChangeNotices(context, await listChangeNotices(context));
