@@ -15,6 +15,8 @@ const SNAPSHOT_URI = 'file:/snapshot?vfs=memdb';
 export class WasmSqlDriver implements SqlDriver {
   /** `write` fails a commit, which every write through `Database` ends with. `statement` fails any SQL except ROLLBACK. */
   readonly failures = new FailureInjector<'open' | 'write' | 'statement'>();
+  /** `executeStatement` resolves in a later task, as on a phone, so screens render during a transaction. */
+  hasLatency = false;
 
   constructor(
     private readonly sqlite: Sqlite3Static,
@@ -42,7 +44,10 @@ export class WasmSqlDriver implements SqlDriver {
 
     return {
       prepareStatement: async (sql) => this.prepareStatement(database, sql),
-      executeStatement: async (sql, parameters) => executeSql(sql, parameters),
+      executeStatement: async (sql, parameters) => {
+        if (this.hasLatency) await new Promise((resolve) => setTimeout(resolve, 0));
+        return executeSql(sql, parameters);
+      },
       executeScript: async (sql) => {
         executeSql(sql);
       },

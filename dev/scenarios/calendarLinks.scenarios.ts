@@ -45,6 +45,18 @@ function buildEthicsFeed(): string {
   return buildSampleFeed([['PHIL220 Ethics Seminar', 3, 16, 'Room 305']], 'Philosophy');
 }
 
+/** Lists every seminar group, so that a sync takes many time slices. */
+function buildFacultyFeed(): string {
+  return buildSampleFeed(
+    Array.from({ length: 500 }, (_, index) => [
+      `LAW204 Contract Law Seminar Group ${index + 1}`,
+      index % 5,
+      9 + (index % 8),
+      `Room ${index + 1}`,
+    ]),
+  );
+}
+
 export const scenarios: ScenarioMap = {
   'calendar-link-first-run': (context) => serveLink(context, { text: buildSampleFeed() }),
   'calendar-link-stalled': (context) => serveLink(context, FAILING_RESPONSES['No answer']),
@@ -54,6 +66,10 @@ export const scenarios: ScenarioMap = {
   'calendar-link-slow': async (context) => {
     await seedLinkedTimetable(context);
     serveLink(context, FAILING_RESPONSES['No answer']);
+  },
+  'calendar-link-large': async (context) => {
+    await seedLinkedTimetable(context);
+    serveLink(context, { text: buildFacultyFeed() });
   },
   'calendar-link-offline': (context) => seedFailingLink(context, FAILING_RESPONSES.Offline, 1),
   'calendar-link-expired': (context) => seedFailingLink(context, FAILING_RESPONSES['Not found'], 9),

@@ -45,7 +45,7 @@ const OTHER_DEADLINES = [
 ];
 const DEADLINES = [MOOT, LAB, ...OTHER_DEADLINES];
 
-function publishFeed({ services }: ScenarioContext, deadlines: SampleDeadline[]): void {
+function buildFeedText(deadlines: SampleDeadline[]): string {
   const events = deadlines.flatMap(({ title, course, dueAt, isCancelled }, index) => [
     'BEGIN:VEVENT',
     `UID:event-assignment-${index}`,
@@ -61,7 +61,19 @@ function publishFeed({ services }: ScenarioContext, deadlines: SampleDeadline[])
     ...events,
     'END:VCALENDAR',
   ];
-  services.downloads.responses.set(FEED_URL, { text: lines.join('\r\n') });
+  return lines.join('\r\n');
+}
+
+function publishFeed({ services }: ScenarioContext, deadlines: SampleDeadline[]): void {
+  services.downloads.responses.set(FEED_URL, { text: buildFeedText(deadlines) });
+}
+
+function buildQuizzes(length: number): SampleDeadline[] {
+  return Array.from({ length }, (_, index) => ({
+    title: `Quiz ${index + 1}`,
+    course: LAW,
+    dueAt: addHours(MOOT.dueAt, index),
+  }));
 }
 
 /** The link to a Canvas feed is on the clipboard. */
@@ -116,11 +128,13 @@ export const scenarios: ScenarioMap = {
       LAB,
       ...OTHER_DEADLINES,
     ]),
-  'deadlines-oversized': (context) =>
-    seedChangedFeed(
-      context,
-      Array.from({ length: 5001 }, (_, index) => ({ ...MOOT, title: `Quiz ${index}` })),
-    ),
+  'deadlines-oversized': (context) => seedChangedFeed(context, buildQuizzes(5001)),
+  'deadlines-large-link': (context) => seedCopiedLink(context, buildQuizzes(300)),
+  'deadlines-large-file': async (context) => {
+    await seedMidTerm(context);
+    const content = buildFeedText(buildQuizzes(5000));
+    context.services.filePicker.queueFile({ fileName: 'Canvas.ics', content });
+  },
   'deadlines-cancelled': (context) =>
     seedChangedFeed(context, [MOOT, { ...LAB, isCancelled: true }, ...OTHER_DEADLINES]),
 };

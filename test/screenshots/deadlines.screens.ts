@@ -1,4 +1,5 @@
 import { defineScreenStates } from '../support/defineScreenStates';
+import { pauseProgress } from '../support/pauseProgress';
 import { pressButtons } from '../support/pressButtons';
 
 const SOURCES = ['To-do options', /^Course site/];
@@ -30,6 +31,12 @@ defineScreenStates('deadline-sources', [
   },
   { name: 'connected', scenario: 'deadlines-connected', prepare: createSteps(...SOURCES) },
   {
+    name: 'reading-file',
+    scenario: 'deadlines-large-file',
+    prepare: (page) =>
+      pauseProgress(page, 'Looking for deadlines…', createSteps(...SOURCES, 'Choose an .ics file')),
+  },
+  {
     name: 'failed',
     scenario: 'mid-term',
     prepare: createSteps(...SOURCES, 'Use a calendar on this device', 'Birthdays'),
@@ -45,6 +52,15 @@ defineScreenStates('deadline-review', [
   },
   { name: 'type', scenario: 'deadlines-link', prepare: createSteps(...REVIEW, 'Type for Quiz 3') },
   { name: 'replacement', scenario: 'deadlines-replacement', prepare: createSteps(...REVIEW) },
+  {
+    name: 'importing',
+    scenario: 'deadlines-large-link',
+    prepare: async (page) => {
+      await createSteps(...REVIEW)(page);
+      await page.evaluate(() => (window.preview.services.sqlDriver.hasLatency = true));
+      await pauseProgress(page, 'Importing…', () => pressButtons(page, [/^Import/]));
+    },
+  },
 ]);
 
 defineScreenStates('deadline-changes', [

@@ -1,5 +1,6 @@
 import { createSettingsSteps } from '../support/createSettingsSteps';
 import { defineScreenStates } from '../support/defineScreenStates';
+import { pauseProgress } from '../support/pauseProgress';
 import { pressButtons } from '../support/pressButtons';
 
 function buildState(name, buttonNames, scenario = 'mid-term') {
@@ -8,6 +9,16 @@ function buildState(name, buttonNames, scenario = 'mid-term') {
 
 defineScreenStates('timetable-settings', [
   buildState('synced', [/^Timetable/]),
+  {
+    name: 'syncing',
+    scenario: 'calendar-link-large',
+    prepare: (page) =>
+      pauseProgress(
+        page,
+        'Reading your timetable…',
+        createSettingsSteps(/^Timetable/, /^Sync now/),
+      ),
+  },
   buildState('changes', [/^Timetable/], 'sync-changes'),
   buildState('access-revoked', [/^Timetable/], 'week-calendar-revoked'),
   buildState('calendar-missing', [/^Timetable/], 'sync-calendar-missing'),
