@@ -122,13 +122,14 @@ describe('a first import', () => {
     ]);
   });
 
-  it('adds nothing when it is cancelled part-way', async () => {
+  it.each([0.5, 1])('adds nothing when it is cancelled at progress %d', async (abortFraction) => {
     const { id: moduleId } = await findModuleByCode(context, 'ECON201');
     const feed = await readExamFile(context, buildUnknownSittings(201));
     const candidates = await listCandidates(context, feed);
     const choices = candidates.map((choice) => ({ ...choice, isSelected: true, moduleId }));
     const controller = new AbortController();
-    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+    const onProgress = (fraction) => fraction === abortFraction && controller.abort();
+    const task = { signal: controller.signal, onProgress };
 
     await expect(importAssessments(context, [feed], choices, [], task)).rejects.toThrow('aborted');
 

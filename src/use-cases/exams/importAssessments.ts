@@ -16,7 +16,7 @@ import type { DeviceServices } from '@/services/Services';
 import { applyCancellations } from './applyFeedChanges';
 import { type FeedComparison, writeFeedChanges } from './compareFeeds';
 import type { AppContext } from '../AppContext';
-import { forEachAsSubtask, type TaskOptions } from '../runInTimeSlices';
+import { forEachAsSubtask, type TaskOptions, throwIfAborted } from '../runInTimeSlices';
 import { createRecord, writeTarget } from './writeTarget';
 
 /** Each step reports progress, which renders the screen. */
@@ -117,6 +117,7 @@ export function importAssessments(
       await saveCourse(transaction, course, candidates);
     }
     if (feed.calendar) await addAssessmentCalendar(transaction, 'exam', feed.calendar);
+    throwIfAborted(task);
   });
 }
 
