@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { addCalendarDays } from '@/domain/calendar/calendarDate';
+import { saveExam } from '@/use-cases/exams/saveExam';
 import { reviewQueueQuery } from '@/use-cases/flashcards/loadReviewQueue';
 import { seedFlashcards } from '@dev/scenarios/flashcards.scenarios';
-import { seedNote, seedTimetable } from '@dev/scenarios/midTerm';
+import { findNoteKey, seedNote, seedTimetable } from '@dev/scenarios/midTerm';
 
 import { findButton, pressAppButtons } from '../support/appButtons';
 import { buildClozeMarkdown } from '../support/flashcardFixtures';
@@ -104,6 +105,25 @@ it('updates the count on the Exams tab when a review is closed', async () => {
   await pressAppButtons(user, 'Show answer', /^Good/, 'Close review');
 
   expect(await findButton('Review 1 card')).toBeOnTheScreen();
+});
+
+it('returns to the usual daily count once the exam is over', async () => {
+  const { services, user } = await renderApp({
+    now: new Date(2027, 1, 3, 8),
+    scenario: async (context) => {
+      await seedTimetable(context);
+      await seedNote(context, 'LAW204', '2027-02-01', buildClozeMarkdown(30));
+      const { moduleId } = await findNoteKey(context, 'LAW204');
+      const startsAt = new Date(2027, 1, 3, 9);
+      await saveExam(context, { moduleId, startsAt, isAllDay: false, format: 'essay' }, 'exam');
+    },
+  });
+  await user.press(await screen.findByRole('tab', { name: 'Exams' }));
+  await findButton('Review 30 cards');
+
+  await act(async () => services.clock.setCurrentTime(new Date(2027, 1, 3, 15)));
+
+  expect(await findButton('Review 20 cards')).toBeOnTheScreen();
 });
 
 it('asks a flashcard again after its answer is undone', async () => {

@@ -1,6 +1,7 @@
 import type { FeatureDefinition } from '@/ui/navigation/FeatureDefinition';
 import type { ReviewRequest } from '@/use-cases/flashcards/loadReviewQueue';
 
+import { ExamEndHost } from './ExamEndHost';
 import { FlashcardsScreen } from './FlashcardsScreen';
 import { ModuleFlashcardsScreen } from './ModuleFlashcardsScreen';
 import { ReviewScreen } from './ReviewScreen';
@@ -25,4 +26,5 @@ export const flashcardsFeature: FeatureDefinition = {
     FlashcardReview: ReviewScreen,
     ModuleFlashcards: ModuleFlashcardsScreen,
   },
+  hosts: [ExamEndHost],
 };
