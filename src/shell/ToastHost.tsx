@@ -33,7 +33,8 @@ export function ToastHost({ isSheetOpen, isRootScreenOpen }: ToastHostProps): Re
       position="bottom-center"
       // The iOS overlay is modal: VoiceOver could reach nothing else while a toast is shown.
       fullWindowOverlay={false}
-      swipeToDismissDirection="left"
+      // At the bottom this means downwards. With "left", a tap pauses the toast's timer permanently.
+      swipeToDismissDirection="up"
       gap={8}
       offset={bottomOffset + SPACING.sm}
       positionerStyle={width ? { right: 0, width } : undefined}

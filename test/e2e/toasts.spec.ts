@@ -71,3 +71,12 @@ test('a toast that does not fit above a sheet goes below its title', async ({
     .poll(async () => (await message.boundingBox()).y - (await title.boundingBox()).y)
     .toBeGreaterThan(0);
 });
+
+test('a toast times out after it has been tapped', async ({ page }) => {
+  await showToast(page);
+  const message = page.getByText('wasn’t added');
+
+  await message.click();
+
+  await expect(message).toBeHidden();
+});
