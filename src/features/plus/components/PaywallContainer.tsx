@@ -7,7 +7,7 @@ import { useToastClearance } from '@/ui/ToastClearance';
 import { useWindowLayout } from '@/ui/useWindowLayout';
 
 const CARD_WIDTH = 480;
-const MAX_CARD_HEIGHT = 760;
+const MAX_CARD_HEIGHT = 820;
 
 /** Centres the paywall as a card on a tablet, which its content would not fill. */
 export function PaywallContainer({ children }: { children: ReactElement }): ReactElement {
