@@ -19,7 +19,7 @@ import {
   type SeriesSegment,
   type TimetableClass,
 } from '@/domain/schedule/classSeries';
-import { formatList, joinDetails } from '@/domain/text/formatText';
+import { formatList, joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { useNoteNavigation } from '@/hooks/useNoteNavigation';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -30,6 +30,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeContext';
 import { useDateFormatter, useNow } from '@/ui/TimeProvider';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 import type { WeekOverview } from '@/use-cases/timetable/loadWeekOverview';
 
 import { SeriesActions } from './SeriesActions';
@@ -42,8 +43,9 @@ function ClassHeading({
   module: Module;
 }): ReactElement {
   const { tint } = useTheme().palette.tones[module.color];
-  const { title } = timetableClass;
-  const overline = joinDetails([getDistinctCode(module), title !== null && module.title]);
+  const title = timetableClass.title ?? module.title;
+  const moduleNames = [getDistinctCode(module), module.title];
+  const overline = joinDetails(moduleNames.filter((name) => name && !title.includes(name)));
   return (
     <View style={[styles.heading, { backgroundColor: tint }]}>
       {overline !== '' && (
@@ -51,7 +53,7 @@ function ClassHeading({
           {overline}
         </Text>
       )}
-      <Text variant="headline">{title ?? module.title}</Text>
+      <Text variant="headline">{title}</Text>
     </View>
   );
 }
@@ -89,7 +91,8 @@ export function ClassDetailsSheet({
 }: ClassDetailsSheetProps): ReactElement | null {
   const { week, classes, cancelledClasses, notes } = overview;
   const formatter = useDateFormatter();
-  const { formatLongDate, formatTime } = formatter;
+  const { formatDate, formatLongDate, formatTime } = formatter;
+  const { isLargeText } = useWindowLayout();
   const { openNote } = useNoteNavigation();
   const now = useNow();
   const modules = useModules();
@@ -101,6 +104,10 @@ export function ClassDetailsSheet({
   const hasNote = notes.some((note) => note.moduleId === moduleId);
   const classDivider = getClassDivider(timetableClass, classes, formatter);
   const statusLabel = getClassStatusLabel(timetableClass, now);
+  // Large text leaves no room for a long date, or for a tag beside it.
+  const dateDetails = isLargeText
+    ? [statusLabel, formatDate(startsAt), week.label]
+    : [formatLongDate(startsAt), week.label];
   const segment = occurrence && findOccurrenceSegment(occurrence);
   const overlappingTitles = modules
     .filter(({ id }) =>
@@ -128,10 +135,11 @@ export function ClassDetailsSheet({
         <ListRow
           icon={ClockIcon}
           iconVariant="plain"
-          title={`${formatTime(startsAt)} – ${formatTime(endsAt)}`}
-          subtitle={joinDetails([formatLongDate(startsAt), week.label])}
+          title={[startsAt, endsAt].map(formatTime).map(preventDetailBreaks).join(' – ')}
+          subtitle={preventDetailBreaks(joinDetails(dateDetails))}
           accessory={
-            statusLabel !== null && (
+            statusLabel !== null &&
+            !isLargeText && (
               <Tag
                 label={statusLabel}
                 tone={isCancelled(timetableClass) ? 'danger' : module.color}

@@ -37,6 +37,7 @@ export function SeriesActions({
   const closeSheet = (): void => setSheetName(null);
   const key = { seriesId: series.id, originalDate };
   const isSingleClass = series.termId === null;
+  const cancelMenuTitle = status === 'cancelled' ? 'Delete classes' : 'Cancel or delete';
 
   const reinstateAction = useAction((context) => setClassCancelled(context, key, false));
   const cancelAction = useAction((context) => setClassCancelled(context, key, true), {
@@ -65,7 +66,7 @@ export function SeriesActions({
       ? { title: 'Put this class back', icon: CalendarCheckIcon, onPress: reinstateAction.run }
       : { title: 'Move or edit', icon: PencilIcon, onPress: () => setSheetName('editMenu') },
     {
-      title: 'Cancel or delete',
+      title: cancelMenuTitle,
       icon: CalendarXIcon,
       tone: 'danger',
       onPress: () => setSheetName('cancelMenu'),
@@ -110,7 +111,7 @@ export function SeriesActions({
       )}
       {sheetName === 'cancelMenu' && (
         <MenuSheet
-          title="Cancel or delete"
+          title={cancelMenuTitle}
           items={cancelItems.filter(({ tone }) => status !== 'cancelled' || tone === 'danger')}
           onClose={closeSheet}
         />
