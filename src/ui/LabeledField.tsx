@@ -24,5 +24,5 @@ export function LabeledField({
 }
 
 const styles = StyleSheet.create({
-  label: { paddingHorizontal: SPACING.xs, paddingBottom: 2 },
+  label: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
 });
