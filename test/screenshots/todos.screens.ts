@@ -52,7 +52,7 @@ defineScreenStates('todos', [
     scenario: 'todos',
     prepare: async (page) => {
       await createPreparation('Filter')(page);
-      await page.getByRole('radio', { name: 'LAW204' }).click();
+      await page.getByRole('radio', { name: 'Contract Law' }).click();
     },
   },
   {

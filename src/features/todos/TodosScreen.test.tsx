@@ -192,7 +192,7 @@ describe('TodosScreen', () => {
     const { user, pressButton } = await renderTodos();
     await pressButton('Filter');
 
-    await user.press(await screen.findByRole('radio', { name: 'PSY230' }));
+    await user.press(await screen.findByRole('radio', { name: 'Cognition' }));
     await pressButton('Show to-dos');
 
     expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Email lab partner');

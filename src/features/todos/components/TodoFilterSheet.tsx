@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { TODO_TYPE_OPTIONS } from '@/components/todo-editor/todoTypeOptions';
-import { getModuleShortName } from '@/domain/modules/module';
 import type { TodoFilter } from '@/domain/todos/groupTodos';
 import { useModules } from '@/hooks/CoreDataProvider';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -20,7 +19,7 @@ interface TodoFilterSheetProps {
 export function TodoFilterSheet({ filter, onChange, onClose }: TodoFilterSheetProps): ReactElement {
   const moduleOptions = useModules().map((module) => ({
     value: module.id,
-    label: getModuleShortName(module),
+    label: module.title,
   }));
 
   return (

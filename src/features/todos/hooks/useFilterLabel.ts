@@ -1,4 +1,3 @@
-import { getModuleShortName } from '@/domain/modules/module';
 import { joinDetails } from '@/domain/text/formatText';
 import type { TodoFilter } from '@/domain/todos/groupTodos';
 import { TODO_TYPE_LABELS } from '@/domain/todos/todo';
@@ -7,5 +6,5 @@ import { useModules } from '@/hooks/CoreDataProvider';
 /** Returns, for example, "LAW204 · Reading", or an empty string when nothing is filtered. */
 export function useFilterLabel({ moduleId, type }: TodoFilter): string {
   const module = useModules().find(({ id }) => id === moduleId);
-  return joinDetails([module && getModuleShortName(module), type && TODO_TYPE_LABELS[type]]);
+  return joinDetails([module?.title, type && TODO_TYPE_LABELS[type]]);
 }
