@@ -8,6 +8,7 @@ import { SPACING } from '@/theme/layout';
 import { GuardedTouchable } from './GuardedTouchable';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
+import { PreviewText } from './PreviewText';
 import type { ColorName } from './resolveColor';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -61,6 +62,11 @@ export function ListRow({
   const isValueStacked =
     isLargeText || (isNarrow && icon !== undefined && value.length > MAX_NARROW_VALUE_LENGTH);
   const selectedStyle = useSelectedRowStyle(isSelected);
+  const titleProps = {
+    variant: 'body',
+    color: titleColor,
+    weight: titleColor === 'accent' ? 600 : 400,
+  } as const;
   const valueText = Boolean(value) && (
     <Text
       variant="section"
@@ -79,13 +85,11 @@ export function ListRow({
         <Icon icon={icon} color={titleColor} size={20} strokeWidth={1.8} />
       )}
       <View style={styles.labels}>
-        <Text
-          color={titleColor}
-          weight={titleColor === 'accent' ? 600 : 400}
-          numberOfLines={titleLineCount}
-        >
-          {title}
-        </Text>
+        {titleLineCount ? (
+          <PreviewText {...titleProps} text={title} lineCount={titleLineCount} />
+        ) : (
+          <Text {...titleProps}>{title}</Text>
+        )}
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondaryText">
             {subtitle}

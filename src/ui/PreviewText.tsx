@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getScaledFont, type TextVariant } from '@/theme/typography';
+import { type FontWeight, getScaledFont, type TextVariant } from '@/theme/typography';
 
 import type { ColorName } from './resolveColor';
 import { Text } from './Text';
@@ -17,14 +17,21 @@ interface PreviewTextProps {
   lineCount: number;
   variant: TextVariant;
   color?: ColorName;
+  weight?: FontWeight;
 }
 
 /**
  * Prose that ends between words, where `numberOfLines` would end inside one. If the estimate of its
  * width is too low, it takes one more line.
  */
-export function PreviewText({ text, lineCount, variant, color }: PreviewTextProps): ReactElement {
-  const font = getScaledFont(variant, useTheme());
+export function PreviewText({
+  text,
+  lineCount,
+  variant,
+  color,
+  weight = 400,
+}: PreviewTextProps): ReactElement {
+  const font = { ...getScaledFont(variant, useTheme()), weight };
   const [width, handleLayout] = useLayoutWidth(0);
   const isMeasured = width > 0;
   const area = { lineCount, font, width: width * USABLE_WIDTH_FRACTION };
@@ -33,7 +40,7 @@ export function PreviewText({ text, lineCount, variant, color }: PreviewTextProp
     <View onLayout={handleLayout}>
       <Text
         variant={variant}
-        weight={400}
+        weight={weight}
         color={color}
         numberOfLines={isMeasured ? lineCount + 1 : lineCount}
       >
