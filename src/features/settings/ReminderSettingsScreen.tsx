@@ -11,7 +11,6 @@ import type { ReactElement } from 'react';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import {
   isReminderKindEnabled,
-  REMINDER_KINDS,
   REMINDER_SCHEDULE_LABELS,
   type ReminderKind,
 } from '@/domain/reminders/reminder';
@@ -25,6 +24,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 import { TopBar } from '@/ui/TopBar';
 
 import { UpcomingReminders } from './components/UpcomingReminders';
+import { useReminderKinds } from './hooks/useReminderKinds';
 import { useReminderSwitch } from './hooks/useReminderSwitch';
 
 const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone: ToneName }> = {
@@ -40,6 +40,7 @@ const KIND_ROWS: Record<ReminderKind, { title: string; icon: IconComponent; tone
 
 export function ReminderSettingsScreen(): ReactElement {
   const settings = useSettings();
+  const kinds = useReminderKinds();
   const setKindEnabled = useReminderSwitch();
 
   return (
@@ -47,7 +48,7 @@ export function ReminderSettingsScreen(): ReactElement {
       <ScreenHeader title="Reminders" />
       <ReminderBanner />
       <ListGroup>
-        {REMINDER_KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <SwitchRow
             key={kind}
             {...KIND_ROWS[kind]}

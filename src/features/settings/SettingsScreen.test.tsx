@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '@/database/settings';
 import { seedTimetable } from '@dev/scenarios/midTerm';
+import { scenarios as plusScenarios } from '@dev/scenarios/plus.scenarios';
 import { scenarios } from '@dev/scenarios/todos.scenarios';
 import { findButton } from '@test/support/appButtons';
 import { renderApp } from '@test/support/renderApp';
@@ -28,7 +29,7 @@ describe('the Reminders row', () => {
       await seedTimetable(context);
       await updateSettings(context.database, {
         isRecallEnabled: false,
-        disabledReminderKinds: ['assignment', 'task', 'reading', 'revision', 'exam', 'renewal'],
+        disabledReminderKinds: ['assignment', 'task', 'reading', 'revision', 'exam'],
       });
     });
 
@@ -44,4 +45,19 @@ describe('the Reminders row', () => {
 
     await waitFor(() => expect(screen.queryByText('On')).not.toBeOnTheScreen());
   });
+});
+
+it.each([
+  ['plus', 0],
+  ['plus-yearly', 1],
+])('in scenario %s, Reminders has %i renewal switches', async (scenarioName, expectedCount) => {
+  await renderSettings(async (context) => {
+    await seedTimetable(context);
+    await plusScenarios[scenarioName](context);
+  });
+
+  fireEvent.press(await findButton(/^Reminders/));
+
+  await screen.findByText('Assignments');
+  expect(screen.queryAllByText('Plus renewal')).toHaveLength(expectedCount);
 });

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useReminderKinds } from './useReminderKinds';
+
 import { SCHEDULING_STATUS } from '@/database/reminders';
-import { isReminderKindEnabled, REMINDER_KINDS } from '@/domain/reminders/reminder';
+import { isReminderKindEnabled } from '@/domain/reminders/reminder';
 import { useSettings } from '@/hooks/CoreDataProvider';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useServices } from '@/services/ServicesContext';
@@ -11,6 +13,7 @@ import { useForegroundEffect } from '@/ui/useForegroundEffect';
 export function useReminderStatusLabel(): string | undefined {
   const { notifications } = useServices();
   const settings = useSettings();
+  const kinds = useReminderKinds();
   const schedulingStatus = useDeviceState(SCHEDULING_STATUS);
   const { data: permissionStatus, refetch } = useQuery({
     // Answering the permission prompt changes `schedulingStatus`.
@@ -20,7 +23,7 @@ export function useReminderStatusLabel(): string | undefined {
   });
   useForegroundEffect(() => void refetch());
 
-  if (!REMINDER_KINDS.some((kind) => isReminderKindEnabled(kind, settings))) return 'Off';
+  if (!kinds.some((kind) => isReminderKindEnabled(kind, settings))) return 'Off';
   switch (schedulingStatus) {
     case 'permissionRequired':
     case 'permissionDenied':
