@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from '@/ui/Icon';
 import type { ButtonAction } from '@/ui/Section';
 import { Text, useTextStyle } from '@/ui/Text';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
+import { useWindowLayout } from '@/ui/useWindowLayout';
 
 interface OverdueSummaryRowProps extends Pick<
   TouchableProps,
@@ -30,12 +31,13 @@ export function OverdueSummaryRow({
   ...touchableProps
 }: OverdueSummaryRowProps): ReactElement {
   const { lineHeight } = useTextStyle({ variant: 'body' });
+  const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isLargeText && styles.inlineRow]}>
       <Touchable
         {...touchableProps}
         accessibilityLabel={[summary, title, moduleTitle].filter(Boolean).join(', ')}
-        style={styles.button}
+        style={[styles.button, !isLargeText && styles.inlineButton]}
       >
         <View style={[styles.icon, { height: lineHeight }]}>
           <Icon icon={icon} color="secondaryText" size={20} />
@@ -50,20 +52,19 @@ export function OverdueSummaryRow({
           </Text>
         </View>
       </Touchable>
-      {action && <Button isGuarded variant="plain" {...action} />}
+      {action && (
+        <Button isGuarded variant="plain" {...action} style={isLargeText && styles.stackedAction} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: 5,
-    paddingRight: SPACING.lg,
-  },
-  button: { flex: 1, flexDirection: 'row', paddingVertical: CHECKBOX_LABEL_PADDING },
+  row: { paddingLeft: 5, paddingRight: SPACING.lg },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  button: { flexDirection: 'row', paddingVertical: CHECKBOX_LABEL_PADDING },
+  inlineButton: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: MIN_TOUCH_SIZE, marginBottom: SPACING.sm },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   labels: { flex: 1 },
 });
