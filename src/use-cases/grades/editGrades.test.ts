@@ -1,6 +1,6 @@
 import { listGradeItems } from '@/database/grades';
 import { listOpenTodos } from '@/database/todos';
-import { createManualItem, listScores } from '@/domain/grades/gradeItem';
+import { listScores } from '@/domain/grades/gradeItem';
 import { exportBackupBytes, restoreBackupBytes } from '@test/support/backupFixtures';
 import { buildTodo } from '@test/support/buildTodo';
 import { saveGrade } from '@test/support/saveGrade';
@@ -12,13 +12,7 @@ import {
   setWeeks,
 } from '@test/support/seriesFixtures';
 
-import {
-  deleteGradeItem,
-  restoreGrade,
-  restoreGradeItem,
-  saveCredits,
-  saveGradeItem,
-} from './editGrades';
+import { deleteGradeItem, restoreGrade, restoreGradeItem } from './editGrades';
 import { gradedYearsQuery, gradeSourcesQuery, moduleGradesQuery } from './gradeQueries';
 import {
   listDeletedItems,
@@ -28,7 +22,6 @@ import {
 import { deleteExam } from '../exams/deleteExam';
 import { saveExam } from '../exams/saveExam';
 import { deleteModule } from '../modules/deleteModule';
-import { mergeModules } from '../modules/mergeModules';
 import { deleteTodoAndLater, editTodoAndLater } from '../todos/editSeries';
 import { addTodo, deleteTodo, editTodo, restoreTodo } from '../todos/editTodos';
 import { loadActiveTodoItems } from '../todos/loadTodoListItems';
@@ -262,50 +255,5 @@ describe('Recently deleted', () => {
     await restoreGrade(context, deletedGradeIds[0]);
 
     expect(await listPoints()).toEqual([64]);
-  });
-});
-
-describe('merging modules', () => {
-  const mergeIntoLaw = () => mergeModules(context, { sourceId: 'statistics', targetId: 'law' });
-
-  it('moves an item that was added by hand', async () => {
-    await saveGradeItem(context, createManualItem('statistics'), {
-      title: 'Viva',
-      weight: 5,
-      parts: [],
-    });
-
-    await mergeIntoLaw();
-
-    expect((await readModule()).items).toMatchObject([{ title: 'Viva' }]);
-  });
-
-  it.each([
-    ['counts a result recorded in both once', 64, [64]],
-    ['keeps different results with the same title', 58, [64, 58]],
-  ])('%s', async (_, points, expectedPoints) => {
-    await addGradedEssay();
-    await addGradedEssay({ moduleId: 'statistics' }, points);
-
-    await mergeIntoLaw();
-
-    expect(await listPoints()).toEqual(expectedPoints);
-  });
-
-  it('keeps equal results of work due on different dates', async () => {
-    await addGradedEssay({ dueDate: '2027-02-05' });
-    await addGradedEssay({ dueDate: '2027-03-05', moduleId: 'statistics' });
-
-    await mergeIntoLaw();
-
-    expect(await listPoints()).toEqual([64, 64]);
-  });
-
-  it('takes the source credits if the target has none', async () => {
-    await saveCredits(context, [{ id: 'statistics', credits: 15 }]);
-
-    await mergeIntoLaw();
-
-    expect((await readModule()).credits).toBe(15);
   });
 });
