@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
+import { useDetailPaneToasts } from './ToastClearance';
 
 const MAX_LIST_WIDTH = 396;
 
@@ -21,13 +22,18 @@ export function ListDetailLayout({
   detail,
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
+  const handleDetailLayout = useDetailPaneToasts(visiblePane === 'both');
   const listStyle = { list: styles.fill, detail: styles.hidden, both: styles.column }[visiblePane];
   return (
     <View style={styles.container}>
       <View collapsable={false} style={listStyle}>
         {list}
       </View>
-      <View collapsable={false} style={visiblePane === 'list' ? styles.hidden : styles.fill}>
+      <View
+        collapsable={false}
+        style={visiblePane === 'list' ? styles.hidden : styles.fill}
+        onLayout={handleDetailLayout}
+      >
         <IsBesideListContext value={visiblePane === 'both'}>{detail}</IsBesideListContext>
       </View>
     </View>

@@ -12,6 +12,7 @@ import { type LayoutChangeEvent, StyleSheet, View, type ViewProps } from 'react-
 import { createStore, useStore } from 'zustand';
 
 import { useLayoutHeight } from './useLayoutHeight';
+import { useLayoutWidth } from './useLayoutWidth';
 
 type PaneName = 'screen' | 'note' | 'sheet';
 
@@ -74,6 +75,18 @@ function useIsScreenFocused(): boolean {
     [navigation],
   );
   return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+}
+
+/** Returns the `onLayout` of a pane at the window's right edge, which holds the toasts if `isEnabled`. */
+export function useDetailPaneToasts(isEnabled: boolean): (event: LayoutChangeEvent) => void {
+  const [width, handleLayout] = useLayoutWidth(0);
+  const isActive = useIsScreenFocused() && isEnabled;
+  useEffect(() => {
+    if (!isActive) return;
+    paneStores.screen.setState({ width });
+    return () => paneStores.screen.setState({ width: undefined });
+  }, [isActive, width]);
+  return handleLayout;
 }
 
 /** Controls at the bottom of a pane, which toasts stay above. The lowest includes the safe area. */

@@ -10,6 +10,8 @@ const SAFE_AREA_BOTTOM = 810;
 const TOAST_TEXT_MARGIN = 12;
 /** From the top edge of a sheet to its title. */
 const SHEET_TITLE_OFFSET = 29;
+/** The right edge of the list, after the side tab bar. */
+const TABLET_LIST_RIGHT = 480;
 
 /** Shows a toast, and returns a function that reads the bottom edge of its text. */
 async function showToast(page) {
@@ -79,4 +81,14 @@ test('a toast times out after it has been tapped', async ({ page }) => {
   await message.click();
 
   await expect(message).toBeHidden();
+});
+
+test('a toast stays within the detail pane of a tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+
+  await showToast(page);
+
+  const message = await page.getByText('wasn’t added').boundingBox();
+  expect(message.x).toBeGreaterThan(TABLET_LIST_RIGHT);
 });
