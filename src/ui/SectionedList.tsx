@@ -55,7 +55,10 @@ function ListCell<Item>({
       <View
         style={[styles.item, entry.isFirst && styles.firstItem, entry.isLast && styles.lastItem]}
       >
-        {!entry.isFirst && <ListSeparator />}
+        {/* FlashList ignores a height change of one pixel, so every row has room for a line. */}
+        <View style={entry.isFirst && styles.transparent}>
+          <ListSeparator />
+        </View>
         {renderRow(entry.item)}
       </View>
     </View>
@@ -102,6 +105,7 @@ const useStyles = createThemedStyles((palette) => ({
   footer: { paddingTop: SPACING.xl },
   sectionHeader: { paddingTop: SPACING.sm },
   item: { backgroundColor: palette.surface, overflow: 'hidden' },
+  transparent: { opacity: 0 },
   firstItem: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastItem: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));
