@@ -54,7 +54,7 @@ test('a calendar added in the control panel gives a card for each module', async
   ]);
 });
 
-test('the offer to connect a course site persists across a reload', async ({
+test('the offer to connect a course site ends with the first launch', async ({
   page,
   previewUrl,
 }) => {
@@ -63,9 +63,10 @@ test('the offer to connect a course site persists across a reload', async ({
 
   await page.reload();
 
-  await expect(appFrame.getByText('Add your deadlines too')).toBeVisible({
-    timeout: LAUNCH_TIMEOUT_MS,
-  });
+  await appFrame
+    .getByRole('button', { name: 'Take notes' })
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  await expect(appFrame.getByText('Add your deadlines too')).toBeHidden();
 });
 
 test('a formatted note persists across a reload', async ({ page, previewUrl }) => {

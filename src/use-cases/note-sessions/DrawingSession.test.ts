@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listDrawingSizes } from '@/database/backup/backupQueries';
+import { listDrawingSizes } from '@/database/backup/storedSizes';
 import { findNote, listWeekNotes } from '@/database/notes';
 import { assets } from '@/database/schema/assets';
 import { sortByPaintOrder } from '@/domain/drawing/drawingElement';
