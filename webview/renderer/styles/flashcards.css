@@ -53,10 +53,10 @@
 }
 
 .flashcard-face.is-cloze mark {
+  --mark-color: var(--cloze-tint);
   margin: 0;
   padding: 0 0.3em;
   border-radius: 8px;
-  background: var(--cloze-tint);
   color: var(--cloze-color);
   font-weight: 700;
 }
