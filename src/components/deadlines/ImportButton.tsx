@@ -8,6 +8,7 @@ import type { PlatformCourse } from '@/domain/exams/platformCourses';
 import { formatCount } from '@/domain/text/formatText';
 import { useCancellableAction } from '@/hooks/useCancellableAction';
 import { Button } from '@/ui/Button';
+import { ListGroup } from '@/ui/ListGroup';
 import { useAppNavigation } from '@/ui/navigation/AppNavigation';
 import { showToast } from '@/ui/showToast';
 import { TaskProgress } from '@/ui/TaskProgress';
@@ -49,8 +50,13 @@ export function ImportButton({ feeds, candidates, courses }: ImportButtonProps):
   }
 
   const { progressFraction, cancel } = importAction;
-  if (progressFraction !== null && progressFraction < 1)
-    return <TaskProgress label="Importing…" fraction={progressFraction} onCancel={cancel} />;
+  if (progressFraction !== null && progressFraction < 1) {
+    return (
+      <ListGroup>
+        <TaskProgress label="Importing…" fraction={progressFraction} onCancel={cancel} />
+      </ListGroup>
+    );
+  }
   return (
     <Button
       label={getLabel()}
