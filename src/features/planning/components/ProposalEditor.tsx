@@ -66,6 +66,7 @@ export function ProposalEditor({
       topBar={<TopBar onBack={requestBack} />}
       footer={
         <Button
+          isGuarded
           label={`Add ${formatCount(steps.length, 'step')} to my weeks`}
           isDisabled={steps.length === 0}
           isLoading={acceptAction.isPending}

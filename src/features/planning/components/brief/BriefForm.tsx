@@ -34,6 +34,7 @@ export function BriefForm({ form, isPlanning, onSubmit }: BriefFormProps): React
         </Text>
       )}
       <Button
+        isGuarded
         label="Find the parts"
         isLoading={isPlanning || form.isAnalyzing}
         onPress={onSubmit}

@@ -111,6 +111,7 @@ export function PartsEditor({
       <View style={styles.buttons}>
         <TypePartButton onAdd={addTypedPart} />
         <Button
+          isGuarded
           label={submitLabel}
           isDisabled={dueDateError !== null}
           isLoading={isSubmitting}

@@ -22,7 +22,7 @@ export function TypePartButton({ onAdd }: { onAdd: (part: BriefPart) => void }):
       {isLargeText ? (
         <IconButton icon={PencilIcon} accessibilityLabel={LABEL} onPress={openSheet} />
       ) : (
-        <Button variant="tinted" label={LABEL} onPress={openSheet} />
+        <Button isGuarded variant="tinted" label={LABEL} onPress={openSheet} />
       )}
       {isTyping && (
         <TextPromptSheet
