@@ -7,10 +7,10 @@ import { joinDetails, preventDetailBreaks } from '@/domain/text/formatText';
 import type { ToneName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { Checkbox, CHECKBOX_LABEL_PADDING } from '@/ui/Checkbox';
+import { GuardedTouchable } from '@/ui/GuardedTouchable';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useToday } from '@/ui/TimeProvider';
-import { Touchable } from '@/ui/Touchable';
 
 import { StepDetails } from './StepDetails';
 import { SubstepRow } from './SubstepRow';
@@ -48,7 +48,7 @@ export function StepRow({
             onChange={(isChecked) => actions.setState(step, isChecked ? 'done' : 'todo')}
           />
         )}
-        <Touchable
+        <GuardedTouchable
           accessibilityLabel={`${step.title}, ${joinDetails([statusLabel, size])}`}
           accessibilityHint="Shows options for this step"
           style={styles.button}
@@ -67,7 +67,7 @@ export function StepRow({
             </Text>
           </View>
           <Icon icon={EllipsisIcon} color="secondaryText" size={20} />
-        </Touchable>
+        </GuardedTouchable>
       </View>
       {!isDone && step.details.length > 0 && (
         <View style={[styles.substeps, isAccepted && styles.detailsUnderCheckbox]}>
