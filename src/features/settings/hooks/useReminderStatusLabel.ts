@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useReminderKinds } from './useReminderKinds';
 
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { isReminderKindEnabled } from '@/domain/reminders/reminder';
@@ -8,6 +7,8 @@ import { useSettings } from '@/hooks/CoreDataProvider';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useServices } from '@/services/ServicesContext';
 import { useForegroundEffect } from '@/ui/useForegroundEffect';
+
+import { useReminderKinds } from './useReminderKinds';
 
 /** Returns `undefined` while permission is missing but no reminder needs it. */
 export function useReminderStatusLabel(): string | undefined {
