@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-
 import { SCHEDULING_STATUS } from '@/database/reminders';
 import { isReminderKindEnabled } from '@/domain/reminders/reminder';
 import { useSettings } from '@/hooks/CoreDataProvider';
