@@ -47,11 +47,17 @@ function updateClasses(simulation, seriesId, getChanges) {
   simulation.model.planner.updateRecord(seriesId, { classesByDate: Object.fromEntries(entries) });
 }
 
+async function listTaughtDates(simulation, termId) {
+  return (await listWeeks(simulation.context.database))
+    .filter((week) => week.termId === termId && week.isTeaching)
+    .flatMap(listWeekDates);
+}
+
 /** An edit discards the moves and cancellations of weeks that are no longer taught. */
 async function editClasses(simulation, range, input) {
-  const taughtDates = (await listWeeks(simulation.context.database))
-    .filter(({ termId, isTeaching }) => termId === input.termId && isTeaching)
-    .flatMap(listWeekDates);
+  const taughtDates = await listTaughtDates(simulation, input.termId);
+  // The app refuses a series in a term without a teaching week.
+  assertPrecondition(taughtDates.length > 0);
   await editClassSeries(simulation.context, range, input);
 
   const { location } = input.pattern;
@@ -65,6 +71,7 @@ async function editClasses(simulation, range, input) {
 export const classOperations = {
   async addClassSeries(simulation) {
     const { id: termId } = simulation.chooseFrom(await listTerms(simulation.context.database));
+    assertPrecondition((await listTaughtDates(simulation, termId)).length > 0);
     const { id: moduleId } = await chooseModule(simulation);
     const input = buildInput(simulation, moduleId, termId);
     const seriesId = await addClassSeries(simulation.context, input);
